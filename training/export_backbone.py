@@ -1,0 +1,171 @@
+"""Writes vision/models/backbone.onnx: DINOv2-small as a graph without weights.
+
+Its tensors point into the publisher's model.safetensors. The rounding to 8 bits is part of the graph, so
+onnxruntime folds it once at load time and no derived weights have to be shipped.
+"""
+
+import json
+import struct
+
+import cv2
+import numpy as np
+import numpy.typing as npt
+import onnx
+import torch
+from onnx import TensorProto, helper, numpy_helper
+from safetensors.numpy import load_file
+from transformers import Dinov2Model
+
+from common.backbone import PATCH, REPOSITORY, REVISION, TAPPED_LAYERS, WEIGHTS_FILE, WIDTH, weights_path
+from common.images import read_rgb
+from common.paths import MODELS
+from common.splits import garment_photos, street_photos
+
+LAYERS, HEADS, POSITION_GRID = 12, 6, 37
+MEAN = np.array([0.485, 0.456, 0.406], np.float32) * 255
+DEVIATION = np.array([0.229, 0.224, 0.225], np.float32) * 255
+# Seven bits: on processors without VNNI, sums of full-range 8-bit products saturate.
+WEIGHT_PEAK = 64.0
+
+Attribute = int | float | str | list[int]
+
+
+class Graph:
+    def __init__(self) -> None:
+        self.nodes: list[onnx.NodeProto] = []
+        self.tensors: dict[str, TensorProto] = {}
+        with weights_path().open("rb") as weights:
+            (header_size,) = struct.unpack("<Q", weights.read(8))
+            self.index = json.loads(weights.read(header_size))
+        self.data_start = 8 + header_size
+        self.values = load_file(weights_path())
+
+    def op(self, kind: str, *inputs: str, output: str = "", **attributes: Attribute) -> str:
+        domain, _, kind = kind.rpartition(".")
+        output = output or f"n{len(self.nodes)}"
+        node = helper.make_node(kind, inputs, [output], domain=domain)
+        node.attribute.extend(helper.make_attribute(name, value) for name, value in attributes.items())
+        self.nodes.append(node)
+        return output
+
+    def constant(self, value: npt.ArrayLike, dtype: npt.DTypeLike = np.float32) -> str:
+        name = f"c{len(self.tensors)}"
+        self.tensors[name] = numpy_helper.from_array(np.asarray(value, dtype), name)
+        return name
+
+    def integers(self, *values: int) -> str:
+        return self.constant(values, np.int64)
+
+    def weight(self, name: str) -> str:
+        start, end = self.index[name]["data_offsets"]
+        tensor = TensorProto(name=name, data_type=TensorProto.FLOAT, dims=self.index[name]["shape"])
+        tensor.data_location = TensorProto.EXTERNAL
+        for key, value in {"location": WEIGHTS_FILE, "offset": self.data_start + start, "length": end - start}.items():
+            tensor.external_data.add(key=key, value=str(value))
+        self.tensors[name] = tensor
+        return name
+
+    def normalise(self, x: str, name: str) -> str:
+        return self.op(
+            "LayerNormalization", x, self.weight(f"{name}.weight"), self.weight(f"{name}.bias"), epsilon=1e-6
+        )
+
+    def linear(self, x: str, name: str, input_peaks: np.ndarray) -> str:
+        """A linear layer in 8 bits. Loud input channels hand part of their range to the weights."""
+        smoothing = np.sqrt(np.maximum(input_peaks, 0.05))
+        step = self.constant(np.abs(self.values[f"{name}.weight"] * smoothing).max(axis=1) / WEIGHT_PEAK)
+        weight = self.op("Mul", self.weight(f"{name}.weight"), self.constant(smoothing))
+        zero = self.constant(np.zeros(self.index[f"{name}.bias"]["shape"]), np.int8)
+        rounded = self.op("Transpose", self.op("QuantizeLinear", weight, step, zero, axis=0))
+        smoothed = self.op("Mul", x, self.constant(1 / smoothing))
+        return self.op("com.microsoft.DynamicQuantizeMatMul", smoothed, rounded, step, "", self.weight(f"{name}.bias"))
+
+
+def measure_input_peaks() -> list[list[np.ndarray]]:
+    """For each layer, the largest value each input channel of its linear parts takes on a few photos."""
+    model = Dinov2Model.from_pretrained(REPOSITORY, revision=REVISION).eval()
+    peaks: dict[torch.nn.Module, np.ndarray] = {}
+
+    def record(module: torch.nn.Module, inputs: tuple[torch.Tensor]) -> None:
+        peaks[module] = np.maximum(peaks.get(module, 0), inputs[0].abs().amax((0, 1)).numpy())
+
+    for module in model.modules():
+        if isinstance(module, torch.nn.Linear):
+            module.register_forward_pre_hook(record)
+    for path in [photo.path for photo in garment_photos("train")[:10]] + street_photos("train")[:6]:
+        pixels = (cv2.resize(read_rgb(path), (280, 336), interpolation=cv2.INTER_AREA) - MEAN) / DEVIATION
+        with torch.no_grad():
+            model(torch.from_numpy(pixels).permute(2, 0, 1)[None])
+    in_call_order = list(peaks.values())
+    per_layer = len(in_call_order) // LAYERS
+    return [in_call_order[start : start + per_layer] for start in range(0, len(in_call_order), per_layer)]
+
+
+def embed(graph: Graph) -> tuple[str, str]:
+    """The class token followed by the patch tokens, and the size of the patch grid."""
+    op = graph.op
+    pixels = op("Sub", op("Cast", "pixels", to=TensorProto.FLOAT), graph.constant(MEAN))
+    pixels = op("Transpose", op("Div", pixels, graph.constant(DEVIATION)), perm=[0, 3, 1, 2])
+    projection = [graph.weight(f"embeddings.patch_embeddings.projection.{part}") for part in ("weight", "bias")]
+    patches = op("Conv", pixels, *projection, strides=[PATCH, PATCH])
+
+    table, axis = graph.weight("embeddings.position_embeddings"), graph.integers(1)
+    class_position = op("Slice", table, graph.integers(0), graph.integers(1), axis)
+    positions = op("Slice", table, graph.integers(1), graph.integers(1 + POSITION_GRID**2), axis)
+    positions = op("Reshape", positions, graph.integers(1, POSITION_GRID, POSITION_GRID, WIDTH))
+    positions = op("Resize", op("Transpose", positions, perm=[0, 3, 1, 2]), "", "", op("Shape", patches), mode="cubic")
+
+    tokens = op("Transpose", op("Reshape", op("Add", patches, positions), graph.integers(1, WIDTH, -1)), perm=[0, 2, 1])
+    class_token = op("Add", graph.weight("embeddings.cls_token"), class_position)
+    return op("Concat", class_token, tokens, axis=1), op("Shape", patches, start=2)
+
+
+def transformer_layer(graph: Graph, x: str, name: str, peaks: list[np.ndarray]) -> str:
+    op = graph.op
+    into_attention, _, _, into_projection, into_hidden, into_output = peaks
+    normalised = graph.normalise(x, f"{name}.norm1")
+    query, key, value = (
+        graph.linear(normalised, f"{name}.attention.attention.{part}", into_attention)
+        for part in ("query", "key", "value")
+    )
+    attended = op("com.microsoft.MultiHeadAttention", query, key, value, num_heads=HEADS)
+    attended = graph.linear(attended, f"{name}.attention.output.dense", into_projection)
+    x = op("Add", x, op("Mul", attended, graph.weight(f"{name}.layer_scale1.lambda1")))
+    hidden = graph.linear(graph.normalise(x, f"{name}.norm2"), f"{name}.mlp.fc1", into_hidden)
+    output = graph.linear(op("com.microsoft.Gelu", hidden), f"{name}.mlp.fc2", into_output)
+    return op("Add", x, op("Mul", output, graph.weight(f"{name}.layer_scale2.lambda1")))
+
+
+def main() -> None:
+    graph = Graph()
+    op = graph.op
+    x, grid = embed(graph)
+    taps = []
+    for layer, peaks in enumerate(measure_input_peaks()):
+        x = transformer_layer(graph, x, f"encoder.layer.{layer}", peaks)
+        if layer + 1 in TAPPED_LAYERS:
+            taps.append(graph.normalise(x, "layernorm"))
+
+    channels = WIDTH * len(TAPPED_LAYERS)
+    tokens = op("Concat", *taps, axis=2)
+    op("Gather", tokens, graph.constant(0, np.int64), axis=1, output="summary")
+    patches = op("Slice", tokens, graph.integers(1), graph.integers(2**31), graph.integers(1))
+    shape = op("Concat", graph.integers(1, channels), grid, axis=0)
+    op("Reshape", op("Transpose", patches, perm=[0, 2, 1]), shape, output="patches")
+
+    describe = helper.make_tensor_value_info
+    inputs = [describe("pixels", TensorProto.UINT8, [1, "height", "width", 3])]
+    outputs = [
+        describe("patches", TensorProto.FLOAT, [1, channels, "rows", "columns"]),
+        describe("summary", TensorProto.FLOAT, [1, channels]),
+    ]
+    model = helper.make_model(
+        helper.make_graph(graph.nodes, "backbone", inputs, outputs, list(graph.tensors.values())),
+        opset_imports=[helper.make_opsetid("", 17), helper.make_opsetid("com.microsoft", 1)],
+        ir_version=8,
+    )
+    (MODELS / "backbone.onnx").write_bytes(model.SerializeToString())
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,30 @@
+import { clamp } from "./scalar";
+
+export type Size = { width: number; height: number };
+export type Box = Size & { left: number; top: number };
+
+export const wholeOf = ({ width, height }: Size): Box => ({ left: 0, top: 0, width, height });
+
+export const padBox = (box: Box, margin: number): Box => ({
+  left: box.left - margin,
+  top: box.top - margin,
+  width: box.width + 2 * margin,
+  height: box.height + 2 * margin,
+});
+
+/** The whole pixels of `size` that the box touches; at least one. */
+export const clipBox = (box: Box, size: Size): Box => {
+  const left = clamp(Math.floor(box.left), 0, size.width - 1);
+  const top = clamp(Math.floor(box.top), 0, size.height - 1);
+  return {
+    left,
+    top,
+    width: clamp(Math.ceil(box.left + box.width), left + 1, size.width) - left,
+    height: clamp(Math.ceil(box.top + box.height), top + 1, size.height) - top,
+  };
+};
+
+export const scaleSize = ({ width, height }: Size, factor: number): Size => ({
+  width: Math.max(1, Math.round(width * factor)),
+  height: Math.max(1, Math.round(height * factor)),
+});

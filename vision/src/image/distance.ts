@@ -1,0 +1,47 @@
+import { clamp } from "../geometry/scalar";
+import { createMask, type Mask } from "./mask";
+
+const FAR = 1e6;
+
+/** Two sweeps with straight and diagonal steps: at most 8% above the true distance. */
+const distanceTo = (mask: Mask, wanted: boolean): Mask => {
+  const { width, height } = mask;
+  const distances = createMask(mask);
+  const { data } = distances;
+  for (let index = 0; index < data.length; index++) data[index] = mask.data[index] > 0.5 === wanted ? 0 : FAR;
+  for (const way of [1, -1]) {
+    for (let row = 0, index = way > 0 ? 0 : data.length - 1; row < height; row++) {
+      for (let column = 0; column < width; column++, index += way) {
+        let nearest = data[index];
+        if (nearest === 0) continue;
+        const behind = index - way * width;
+        if (column > 0) nearest = Math.min(nearest, data[index - way] + 1);
+        if (row > 0) {
+          nearest = Math.min(nearest, data[behind] + 1);
+          if (column > 0) nearest = Math.min(nearest, data[behind - way] + Math.SQRT2);
+          if (column < width - 1) nearest = Math.min(nearest, data[behind + way] + Math.SQRT2);
+        }
+        data[index] = nearest;
+      }
+    }
+  }
+  return distances;
+};
+
+/** For each pixel, how many pixels away the mask is. */
+export const distanceOutside = (mask: Mask): Mask => distanceTo(mask, true);
+
+/** For each pixel, how many pixels deep in the mask it lies. */
+export const depthInside = (mask: Mask): Mask => distanceTo(mask, false);
+
+export const grow = (mask: Mask, pixels: number): Mask => {
+  const grown = distanceOutside(mask);
+  for (let index = 0; index < grown.data.length; index++) grown.data[index] = clamp(pixels + 1 - grown.data[index]);
+  return grown;
+};
+
+export const shrink = (mask: Mask, pixels: number): Mask => {
+  const shrunk = depthInside(mask);
+  for (let index = 0; index < shrunk.data.length; index++) shrunk.data[index] = clamp(shrunk.data[index] - pixels);
+  return shrunk;
+};

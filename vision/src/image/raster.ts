@@ -1,0 +1,49 @@
+import sharp, { type Sharp } from "sharp";
+import type { Box, Size } from "../geometry/box";
+import type { Encoded } from "../types";
+
+/** sRGB pixels row by row, four bytes each. Alpha is not premultiplied. */
+export type Raster = Size & { data: Uint8ClampedArray };
+
+export type Rgb = [red: number, green: number, blue: number];
+
+export const luminance = (red: number, green: number, blue: number): number =>
+  0.299 * red + 0.587 * green + 0.114 * blue;
+
+export const createRaster = ({ width, height }: Size): Raster => ({
+  width,
+  height,
+  data: new Uint8ClampedArray(width * height * 4),
+});
+
+export const copyRaster = (raster: Raster): Raster => ({ ...raster, data: raster.data.slice() });
+
+export const toSharp = ({ width, height, data }: Raster): Sharp => sharp(data, { raw: { width, height, channels: 4 } });
+
+export const toRaster = async (image: Sharp): Promise<Raster> => {
+  const { data, info } = await image.toColourspace("srgb").ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return {
+    width: info.width,
+    height: info.height,
+    data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
+  };
+};
+
+export const resizeRaster = (raster: Raster, { width, height }: Size): Promise<Raster> =>
+  toRaster(toSharp(raster).resize(width, height, { fit: "fill" }));
+
+/** The box must lie inside the raster, on whole pixels. */
+export const cropRaster = (raster: Raster, box: Box): Raster => {
+  const cropped = createRaster(box);
+  for (let y = 0; y < box.height; y++) {
+    const start = ((box.top + y) * raster.width + box.left) * 4;
+    cropped.data.set(raster.data.subarray(start, start + box.width * 4), y * box.width * 4);
+  }
+  return cropped;
+};
+
+/** Runs a pipeline whose output format is already chosen. */
+export const encode = async (image: Sharp): Promise<Encoded> => {
+  const { data, info } = await image.toBuffer({ resolveWithObject: true });
+  return { bytes: data, format: info.format as Encoded["format"], width: info.width, height: info.height };
+};
