@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { Photo } from "../../ports";
+import { useFailureToast } from "../../services/useFailureToast";
+import { usePhotoPicker } from "../../services/usePhotoPicker";
+import { selectBodyPhotoStatus, setBodyPhoto, useAppDispatch, useAppSelector } from "../../store";
+import { space } from "../../styles/tokens";
+import { Button } from "../common/Button";
+
+export const BodyPhotoButtons = () => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const report = useFailureToast();
+  const { takePhoto, pickPhotos } = usePhotoPicker();
+  const status = useAppSelector(selectBodyPhotoStatus);
+
+  const submit = async ([photo]: Photo[]) => {
+    const outcome = photo && (await dispatch(setBodyPhoto(photo)));
+    if (outcome && !outcome.ok) report(outcome.code);
+  };
+  const handleTake = () => takePhoto().then(submit);
+  const handlePick = () => pickPhotos(1).then(submit);
+
+  if (status === "none") {
+    return (
+      <>
+        <Button icon="camera" label={t("common.takePhoto")} onPress={handleTake} />
+        <Button variant="secondary" icon="image-outline" label={t("common.chooseFromLibrary")} onPress={handlePick} />
+      </>
+    );
+  }
+  return (
+    <View style={styles.pair}>
+      <Button
+        variant={status === "refused" ? "primary" : "secondary"}
+        label={t("bodyPhoto.takeAnother")}
+        onPress={handleTake}
+        style={styles.half}
+      />
+      <Button variant="secondary" label={t("bodyPhoto.chooseAnother")} onPress={handlePick} style={styles.half} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: space.s },
+  half: { flex: 1 },
+});

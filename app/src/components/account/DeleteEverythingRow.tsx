@@ -1,0 +1,63 @@
+import type { Plan } from "@penderie/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAttempt } from "../../services/useAttempt";
+import { useFailureToast } from "../../services/useFailureToast";
+import { deleteEverything } from "../../store";
+import { ListRow } from "../common/ListRow";
+import { Notice } from "../common/Notice";
+import { Spinner } from "../common/Spinner";
+import { TextField } from "../common/TextField";
+import { showToast } from "../common/toast";
+import { useSheet } from "../common/useSheet";
+import { ConfirmSheet } from "./ConfirmSheet";
+
+type Props = { plan: Plan };
+
+const CONFIRMATION = "DELETE";
+
+export const DeleteEverythingRow = ({ plan }: Props) => {
+  const { t } = useTranslation();
+  const report = useFailureToast();
+  const sheet = useSheet();
+  const [run, isDeleting] = useAttempt();
+  const [typed, setTyped] = useState("");
+
+  const handleOpen = () => {
+    setTyped("");
+    if (!isDeleting) sheet.open();
+  };
+
+  const handleDelete = async () => {
+    const outcome = await run(deleteEverything());
+    if (outcome.ok) showToast(t("settings.deleted"), { type: "success" });
+    else report(outcome.code);
+  };
+
+  return (
+    <>
+      <ListRow label={t("settings.delete")} isDanger adornment={isDeleting && <Spinner />} onPress={handleOpen} />
+      <ConfirmSheet
+        {...sheet.state}
+        title={t("settings.delete")}
+        message={t("settings.deleteMessage")}
+        confirm={{
+          label: t("settings.delete"),
+          isDisabled: typed.normalize("NFKC").trim().toUpperCase() !== CONFIRMATION,
+          onPress: () => sheet.closeThen(handleDelete),
+        }}
+      >
+        {plan !== "none" && plan !== "trial" && (
+          <Notice icon="information-outline" message={t("settings.deletePlanNote")} />
+        )}
+        <TextField
+          label={t("settings.deleteConfirm", { word: CONFIRMATION })}
+          value={typed}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onChangeText={setTyped}
+        />
+      </ConfirmSheet>
+    </>
+  );
+};

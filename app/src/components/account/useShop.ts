@@ -1,0 +1,30 @@
+import type { PaidPlan } from "@penderie/core";
+import { useTranslation } from "react-i18next";
+import { useAttempt } from "../../services/useAttempt";
+import { useFailureToast } from "../../services/useFailureToast";
+import { buy, restorePurchases } from "../../store";
+import type { Attempt } from "../../store/thunks/attempt";
+import { showToast } from "../common/toast";
+
+/** Purchases, one at a time, each ending in a toast. */
+export const useShop = (onSuccess?: () => void) => {
+  const { t } = useTranslation();
+  const report = useFailureToast();
+  const [run, isBusy] = useAttempt();
+
+  const visit = async (errand: Attempt, success: string) => {
+    if (isBusy) return;
+    const outcome = await run(errand);
+    if (!outcome.ok) return report(outcome.code);
+    onSuccess?.();
+    // A closing sheet takes its toasts with it, so this one waits for the screen's own host.
+    requestAnimationFrame(() => showToast(success, { type: "success" }));
+  };
+
+  return {
+    isBusy,
+    buyPlan: (plan: PaidPlan) => visit(buy(plan), t("offer.planStarted", { plan: t(`plans.${plan}`) })),
+    buyCredit: () => visit(buy("credit"), t("offer.creditAdded")),
+    restore: () => visit(restorePurchases(), t("offer.restored")),
+  };
+};

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { BodyPhotoButtons } from "../components/account/BodyPhotoButtons";
+import { BodyPhotoView } from "../components/account/BodyPhotoView";
+import { ConfirmSheet } from "../components/account/ConfirmSheet";
+import { Header } from "../components/common/Header";
+import { IconButton } from "../components/common/IconButton";
+import { Screen } from "../components/common/Screen";
+import { useSheet } from "../components/common/useSheet";
+import { removeBodyPhoto, selectBodyPhotoStatus, useAppDispatch, useAppSelector } from "../store";
+import type { RootScreenProps } from "../types/navigation";
+
+export const BodyPhotoScreen = ({ navigation }: RootScreenProps<"BodyPhoto">) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const removal = useSheet();
+  const status = useAppSelector(selectBodyPhotoStatus);
+
+  return (
+    <Screen
+      header={
+        <Header title={t("bodyPhoto.title")} onBack={navigation.goBack}>
+          {(status === "ready" || status === "waiting") && (
+            <IconButton icon="trash-can-outline" label={t("common.remove")} onPress={removal.open} />
+          )}
+        </Header>
+      }
+      footer={<BodyPhotoButtons />}
+    >
+      <BodyPhotoView />
+      <ConfirmSheet
+        {...removal.state}
+        title={t("bodyPhoto.removeTitle")}
+        message={t("bodyPhoto.removeMessage")}
+        confirm={{ label: t("common.remove"), onPress: () => removal.closeThen(() => dispatch(removeBodyPhoto())) }}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,77 @@
+import { signInCodeSchema } from "@penderie/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Button } from "../../components/common/Button";
+import { Header } from "../../components/common/Header";
+import { Screen } from "../../components/common/Screen";
+import { TextField } from "../../components/common/TextField";
+import { showToast } from "../../components/common/toast";
+import { StepIntro } from "../../components/onboarding/StepIntro";
+import { useAttempt } from "../../services/useAttempt";
+import { whereabouts } from "../../services/whereabouts";
+import { requestCode, signIn } from "../../store";
+import type { OnboardingScreenProps } from "../../types/onboarding";
+
+export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">) => {
+  const { address } = route.params;
+  const { t } = useTranslation();
+  const [check, isChecking] = useAttempt();
+  const [resend, isResending] = useAttempt();
+  const [typed, setTyped] = useState("");
+  const [error, setError] = useState<string>();
+
+  const submit = async (text: string) => {
+    const code = signInCodeSchema.safeParse(text).data;
+    if (!code) return setError(t("signIn.codeInvalid"));
+    if (isChecking) return;
+    const outcome = await check(signIn({ ...address, ...whereabouts(), code }));
+    if (!outcome.ok) setError(t(`errors.${outcome.code}`));
+  };
+
+  const handleChange = (text: string) => {
+    setTyped(text);
+    setError(undefined);
+    if (signInCodeSchema.safeParse(text).success) void submit(text);
+  };
+
+  const handleResend = async () => {
+    const outcome = await resend(requestCode({ ...address, ...whereabouts() }));
+    if (!outcome.ok) return setError(t(`errors.${outcome.code}`));
+    handleChange("");
+    showToast(t("signIn.resent"), { type: "success" });
+  };
+
+  const isEmail = "email" in address;
+  return (
+    <Screen
+      header={<Header onBack={navigation.goBack} />}
+      footer={
+        <>
+          <Button label={t("common.continue")} isBusy={isChecking} onPress={() => submit(typed)} />
+          <Button variant="plain" label={t("signIn.resend")} isBusy={isResending} onPress={handleResend} />
+        </>
+      }
+    >
+      <StepIntro
+        title={t("signIn.codeTitle")}
+        message={t("signIn.codeSent", { address: isEmail ? address.email : address.phone })}
+      />
+      <TextField
+        label={t("signIn.code")}
+        value={typed}
+        error={error}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onChangeText={handleChange}
+        onSubmitEditing={() => submit(typed)}
+        style={styles.code}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  code: { minHeight: 68, fontSize: 30, letterSpacing: 10, textAlign: "center" },
+});

@@ -1,0 +1,22 @@
+import { addNetworkStateListener } from "expo-network";
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { useAppDispatch } from "../../store";
+import { woken } from "../../store/actions";
+import { onlineChanged } from "../../store/slices/session";
+
+/** The system can say that the network is gone, but only an answer from the server says that it is back. */
+export const useConnection = (): void => {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    const subscriptions = [
+      addNetworkStateListener(({ isConnected }) => {
+        if (!isConnected) dispatch(onlineChanged(false));
+        dispatch(woken());
+      }),
+      AppState.addEventListener("change", (status) => status === "active" && dispatch(woken())),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, [dispatch]);
+};

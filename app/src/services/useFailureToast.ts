@@ -1,0 +1,16 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { showToast } from "../components/common/toast";
+import { SHEET_FOR } from "../store/thunks/attempt";
+import type { FailureCode } from "./failure";
+
+/** Tells the user of a failure, unless a sheet has already opened for it. */
+export const useFailureToast = (): ((code: FailureCode) => void) => {
+  const { t } = useTranslation();
+  return useCallback(
+    (code) => {
+      if (!SHEET_FOR[code]) showToast(t(`errors.${code}`), { type: code === "purchaseCancelled" ? "info" : "error" });
+    },
+    [t],
+  );
+};

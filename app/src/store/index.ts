@@ -1,0 +1,18 @@
+export type { FailureCode, Outcome } from "../services/failure";
+export { accountCleared } from "./actions";
+export * from "./hooks";
+export * from "./selectors/account";
+export * from "./selectors/photos";
+export * from "./selectors/records";
+export { closeSheet, openSheet } from "./slices/sheet";
+export * from "./thunks/account";
+export * from "./thunks/garments";
+export * from "./thunks/matching";
+export * from "./thunks/outfits";
+export * from "./thunks/photos";
+export * from "./thunks/purchases";
+export { UNDO_MS } from "./thunks/queue";
+export * from "./thunks/session";
+export * from "./thunks/tryOns";
+export * from "./thunks/weather";
+export type { AppDispatch, AppThunk, RootState } from "./types";

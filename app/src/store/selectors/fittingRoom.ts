@@ -1,0 +1,44 @@
+import { CATEGORIES, type Category, type Garment } from "@penderie/core";
+import { createSelector } from "@reduxjs/toolkit";
+import type { RootState } from "../types";
+import { selectReadyGarments } from "./records";
+
+export type FittingRow = { category: Category; garments: Garment[]; worn: Garment[]; isLocked: boolean };
+
+const SEPARATES_ROWS: Category[] = ["head", "outer", "top", "bottom", "shoes", "accessory"];
+const DRESS_ROWS: Category[] = ["head", "outer", "dress", "shoes", "accessory"];
+const OPTIONAL_ROWS: Category[] = ["head", "outer", "accessory"];
+
+const selectRails = createSelector(
+  [selectReadyGarments],
+  (garments) =>
+    Object.fromEntries(CATEGORIES.map((row) => [row, garments.filter(({ category }) => category === row)])) as Record<
+      Category,
+      Garment[]
+    >,
+);
+
+export const selectIsDress = (state: RootState): boolean => {
+  const { top, dress } = selectRails(state);
+  return state.fittingRoom.isDress ?? (dress.length > 0 && top.length === 0);
+};
+
+/** The rows from head to toe. An essential row that is untouched, or whose piece is gone, shows its newest. */
+export const selectFittingRows = createSelector(
+  [selectRails, selectIsDress, (state: RootState) => state.fittingRoom],
+  (rails, isDress, { choices, lockedRows }): FittingRow[] =>
+    (isDress ? DRESS_ROWS : SEPARATES_ROWS).map((category) => {
+      const garments = rails[category];
+      const chosen = garments.filter(({ id }) => choices[category]?.includes(id));
+      const mayBeEmpty = OPTIONAL_ROWS.includes(category) || choices[category]?.length === 0;
+      const shown = chosen.length > 0 || mayBeEmpty ? chosen : garments;
+      return {
+        category,
+        garments,
+        worn: category === "accessory" ? shown : shown.slice(0, 1),
+        isLocked: lockedRows.includes(category),
+      };
+    }),
+);
+
+export const selectWornPieces = createSelector([selectFittingRows], (rows) => rows.flatMap(({ worn }) => worn));

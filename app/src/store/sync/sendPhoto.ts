@@ -1,0 +1,63 @@
+import { errorCodeSchema, LIMITS } from "@penderie/core";
+import type { Photo } from "../../ports/types";
+import { codeOf, Failure, isPassing } from "../../services/failure";
+import { photoFileName } from "../cache/outboxRow";
+import { selectHasConsent } from "../selectors/account";
+import { photoRemoved, photoUpdated, type UnsentPhoto } from "../slices/outbox";
+import { accountReceived, garmentAccepted } from "../slices/synced";
+import type { AppThunk } from "../types";
+
+/** Enough for a full-size photo on a poor mobile connection. */
+const UPLOAD_TIMEOUT_MS = 300_000;
+
+/** The one way a photo leaves the device. Resolves to its media key. */
+export const upload =
+  (photo: Photo): AppThunk<Promise<string>> =>
+  async (_, getState, { api, files, shrink }) => {
+    const { token } = getState().session;
+    const file = await shrink(photo)
+      .then(files.toFormPart)
+      .catch(() => Promise.reject(new Failure("damagedImage")));
+    // The server would hang up halfway, which looks like being offline and would be retried for ever.
+    if (file.size > LIMITS.uploadBytes) throw new Failure("imageTooLarge");
+    // Shrinking takes long enough for either to have changed.
+    if (token !== getState().session.token) throw new Failure("unauthorised");
+    if (!selectHasConsent(getState())) throw new Failure("consentNeeded");
+    const form = new FormData();
+    form.append("file", file);
+    return (await api.upload({ form, timeout: UPLOAD_TIMEOUT_MS })).key;
+  };
+
+const uploadQueued =
+  (photo: UnsentPhoto): AppThunk<Promise<string>> =>
+  async (dispatch, _, { files }) => {
+    const uri = await files.queue.find(photoFileName(photo));
+    if (!uri) throw new Failure("damagedImage");
+    return dispatch(upload({ ...photo, uri }));
+  };
+
+/**
+ * Takes a queued photo one step further: first its upload, then the record that uses it. A refusal is written on the
+ * photo, so that the next one can go; only a passing failure rejects.
+ */
+export const advancePhoto =
+  (photo: UnsentPhoto): AppThunk<Promise<void>> =>
+  async (dispatch, _, { api }) => {
+    const { id, mediaKey } = photo;
+    try {
+      if (!mediaKey) {
+        dispatch(photoUpdated({ id, mediaKey: await dispatch(uploadQueued(photo)) }));
+      } else if (photo.purpose === "garment") {
+        dispatch(garmentAccepted(await api.addGarment({ body: { id, sourceKey: mediaKey, skipRepeats: true } })));
+      } else {
+        dispatch(accountReceived(await api.changeUser({ body: { bodyPhotoKey: mediaKey } })));
+        dispatch(photoRemoved(id));
+      }
+    } catch (error) {
+      const code = codeOf(error);
+      if (isPassing(code)) throw error;
+      // The server drops an upload that no record has used for a day.
+      if (code === "notFound" && mediaKey) dispatch(photoUpdated({ id, mediaKey: null }));
+      else dispatch(photoUpdated({ id, refusal: errorCodeSchema.parse(code) }));
+    }
+  };

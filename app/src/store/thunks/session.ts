@@ -1,0 +1,79 @@
+import type { Address, User } from "@penderie/core";
+import { accountCleared, restored } from "../actions";
+import { selectLiveKeys } from "../selectors/media";
+import { tokenChanged } from "../slices/session";
+import { accountReceived } from "../slices/synced";
+import type { AppThunk } from "../types";
+import { attempt, type Attempt } from "./attempt";
+
+type Whereabouts = Partial<Pick<User, "locale" | "timeZone">>;
+
+/** Signing out must not hang on a bad connection; an unused session expires by itself. */
+const SIGN_OUT_TIMEOUT_MS = 3000;
+
+export const restore =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { cache, media, tokenStore }) => {
+    // Android cannot decrypt a token that came from another phone's backup.
+    const [cached, token] = await Promise.all([cache.load(), tokenStore.read().catch(() => null)]);
+    dispatch(restored({ ...cached, token }));
+    if (cached.synced.isFilled) await media.keepOnly(selectLiveKeys(getState()));
+  };
+
+/** Keeps the cache and the outbox for when the same person signs in again. */
+export const expireSession =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _, { tokenStore }) => {
+    dispatch(tokenChanged(null));
+    return tokenStore.clear();
+  };
+
+const clearDevice =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { cache, files, media, tokenStore }) => {
+    await tokenStore.clear();
+    dispatch(accountCleared());
+    await cache.save(getState());
+    for (const name of await files.queue.list()) await files.queue.remove(name);
+    await media.keepOnly(new Set());
+  };
+
+/** Not on signing in, when an image that was shared into the app may be among the temporary files. */
+const leaveDevice =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { files }) => {
+    await dispatch(clearDevice());
+    await files.clearTemporary();
+  };
+
+export const fetchSignInMethods = (): Attempt<{ email: boolean; phone: boolean }> =>
+  attempt((_, __, { api }) => api.signInMethods());
+
+export const requestCode = (body: Address & Whereabouts): Attempt =>
+  attempt((_, __, { api }) => api.requestCode({ body }));
+
+/** One account never sees what another left on the device. */
+export const openSession =
+  ({ token, user }: { token: string; user: User }): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { api, tokenStore }) => {
+    if (getState().synced.user?.id !== user.id) await dispatch(clearDevice());
+    await tokenStore.write(token);
+    dispatch(tokenChanged(token));
+    dispatch(accountReceived(await api.getAccount()));
+  };
+
+export const signIn = (body: Address & Whereabouts & { code: string }): Attempt =>
+  attempt(async (dispatch, _, { api }) => dispatch(openSession(await api.signIn({ body }))));
+
+export const signOut =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { api }) => {
+    await api.signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    await dispatch(leaveDevice());
+  };
+
+export const deleteEverything = (): Attempt =>
+  attempt(async (dispatch, _, { api }) => {
+    await api.deleteAccount();
+    await dispatch(leaveDevice());
+  });

@@ -1,0 +1,4 @@
+declare module "*.webp" {
+  const asset: number;
+  export default asset;
+}
