@@ -1,0 +1,3 @@
+export * from "./languages";
+export * from "./names";
+export * from "./translator";
