@@ -1,0 +1,20 @@
+import { useState } from "react";
+import { useFailureToast } from "../../services/useFailureToast";
+import { useAppDispatch, type AppThunk, type Outcome } from "../../store";
+
+/** Runs work that needs the server, and tells the user if it fails. */
+export const useAttempt = () => {
+  const dispatch = useAppDispatch();
+  const reportFailure = useFailureToast();
+  const [isBusy, setIsBusy] = useState(false);
+
+  const attempt = async <Value>(work: AppThunk<Promise<Outcome<Value>>>): Promise<Outcome<Value>> => {
+    setIsBusy(true);
+    const outcome = await dispatch(work);
+    setIsBusy(false);
+    if (!outcome.ok) reportFailure(outcome.code);
+    return outcome;
+  };
+
+  return { attempt, isBusy };
+};

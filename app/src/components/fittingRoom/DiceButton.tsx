@@ -1,0 +1,56 @@
+import { climateOf } from "@penderie/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { useOpenTab } from "../../navigation/useOpenTab";
+import { fetchWeather, useAppDispatch, useAppSelector } from "../../store";
+import { rollDice } from "../../store/thunks/fittingRoom";
+import { haptics } from "../common/haptics";
+import { Icon } from "../common/Icon";
+import { Tappable } from "../common/Tappable";
+import { showToast } from "../common/toast";
+import { useDayAndWeather } from "../today/useDayAndWeather";
+import { describeMissing } from "./describeMissing";
+
+type Props = {
+  /** Gets what the user should know about the roll, if anything. */
+  onRolled: (remark: string | undefined) => void;
+  style: StyleProp<ViewStyle>;
+};
+
+export const DiceButton = ({ onRolled, style }: Props) => {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const openTab = useOpenTab();
+  const { day, lat, weather } = useDayAndWeather();
+  const isOuterLocked = useAppSelector((state) => state.fittingRoom.lockedRows.includes("outer"));
+  const halfTurns = useSharedValue(0);
+  const tumble = useAnimatedStyle(() => ({ transform: [{ rotate: `${halfTurns.get() * 180}deg` }] }));
+
+  const handlePress = async () => {
+    haptics.tap();
+    halfTurns.set(withSpring(Math.round(halfTurns.get()) + 1));
+    const climate = climateOf({ day, lat, weather: weather === undefined ? await dispatch(fetchWeather()) : weather });
+    const roll = dispatch(rollDice(climate));
+
+    if (!roll.isPossible) {
+      showToast(describeMissing(t, roll.missing), {
+        action: { label: t("tabs.Wardrobe"), onPress: () => openTab("Wardrobe") },
+      });
+    } else if (roll.lacksOuter) onRolled(t("advice.noOuter"));
+    else if (roll.stretched.length > 0) onRolled(t("advice.nearest"));
+    else onRolled(climate.outerReason && !isOuterLocked ? t(`advice.${climate.outerReason}`) : undefined);
+  };
+
+  return (
+    <Tappable label={t("dice.roll")} onPress={handlePress} style={[styles.button, style]}>
+      <Animated.View style={tumble}>
+        <Icon name="dice-5" />
+      </Animated.View>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,109 @@
+import type { Category, Garment } from "@penderie/core";
+import { memo, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { useNames } from "../../i18n/useNames";
+import { useAppDispatch } from "../../store";
+import { pieceChosen, pieceRemoved } from "../../store/slices/fittingRoom";
+import { space } from "../../styles/tokens";
+import { AppText } from "../common/AppText";
+import { haptics } from "../common/haptics";
+import { Measured } from "../common/Measured";
+import { useSheet } from "../common/useSheet";
+import { EmptyRow } from "./EmptyRow";
+import { PieceCarousel } from "./PieceCarousel";
+import { PiecePicker } from "./PiecePicker";
+import { RowLock } from "./RowLock";
+
+type Props = { category: Category; garments: Garment[]; chosen: Garment | undefined; isLocked: boolean };
+
+/** How the rows share the height, about as a body does. */
+const HEIGHT_SHARES: Partial<Record<Category, number>> = {
+  head: 5,
+  outer: 9,
+  top: 10,
+  bottom: 13,
+  dress: 23,
+  shoes: 6,
+};
+const EMPTY_HEIGHT_SHARE = 3;
+const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }, { name: "activate" }];
+
+const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
+  const { t } = useTranslation();
+  const { namePiece } = useNames();
+  const dispatch = useAppDispatch();
+  const picker = useSheet();
+  const slots = useMemo(() => [null, ...garments], [garments]);
+  const index = slots.indexOf(chosen ?? null);
+  const title = t(`categories.${category}`);
+
+  const handleChange = (next: number) => {
+    const piece = slots.at(next % slots.length);
+    haptics.tick();
+    dispatch(piece ? pieceChosen(piece) : pieceRemoved(chosen ?? garments[0]));
+  };
+
+  const handleStep = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
+    if (actionName === "activate") picker.open();
+    else handleChange(index + (actionName === "increment" ? 1 : -1));
+  };
+
+  return (
+    <View style={[styles.row, { flex: garments.length > 0 ? HEIGHT_SHARES[category] : EMPTY_HEIGHT_SHARE }]}>
+      {garments.length === 0 ? (
+        <EmptyRow title={title} />
+      ) : (
+        <>
+          <View
+            accessible
+            role="slider"
+            aria-label={title}
+            aria-valuemin={0}
+            aria-valuemax={garments.length}
+            aria-valuenow={index}
+            aria-valuetext={chosen ? namePiece(chosen) : t("fittingRoom.none")}
+            accessibilityActions={STEP_ACTIONS}
+            onAccessibilityAction={handleStep}
+            style={styles.rail}
+          >
+            <Measured>
+              {(size) => (
+                <PieceCarousel
+                  key={slots.length}
+                  slots={slots}
+                  index={index}
+                  size={size}
+                  onChange={handleChange}
+                  onPressChosen={picker.open}
+                />
+              )}
+            </Measured>
+          </View>
+          <View style={styles.lock}>
+            <RowLock category={category} isLocked={isLocked} />
+          </View>
+          <PiecePicker
+            {...picker.state}
+            title={title}
+            garments={garments}
+            chosen={chosen}
+            onChoose={(piece) => dispatch(pieceChosen(piece))}
+          />
+        </>
+      )}
+      <AppText aria-hidden variant="caption" colour="textSecondary" style={styles.title}>
+        {title}
+      </AppText>
+    </View>
+  );
+};
+
+export const PieceRow = memo(Unmemoised);
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48 },
+  rail: { flex: 1 },
+  title: { position: "absolute", start: space.m, top: 2, pointerEvents: "none" },
+  lock: { position: "absolute", end: -2, top: -space.s },
+});

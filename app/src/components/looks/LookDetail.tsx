@@ -1,0 +1,138 @@
+import type { FixReason, Garment, TryOn } from "@penderie/core";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useNames } from "../../i18n/useNames";
+import { useShareMedia } from "../../services/useShareMedia";
+import { fixTryOn, offerAfterFirstLook, refineTryOn, useAppDispatch } from "../../store";
+import { space } from "../../styles/tokens";
+import type { Size } from "../../utils/geometry";
+import { Measured } from "../common/Measured";
+import { Notice } from "../common/Notice";
+import { Pill } from "../common/Pill";
+import { RoundAction } from "../common/RoundAction";
+import { Sweep } from "../common/Sweep";
+import { useAttempt } from "../common/useAttempt";
+import { useSheet } from "../common/useSheet";
+import { useOutfitActions } from "../outfit/useOutfitActions";
+import { FixSheet } from "./FixSheet";
+import { LookPicture } from "./LookPicture";
+
+type Props = { look: TryOn; pieces: Garment[] };
+
+/** A first look gets a moment to itself before the plans slide over it. */
+const OFFER_DELAY_MS = 1500;
+/** The figure is centred, so this much of the picture's width can go to let it stand taller. */
+const MAX_SIDE_TRIM = 0.12;
+
+const frameIn = (room: Size, aspect: number): Size => {
+  const height = Math.min(room.height, room.width / (aspect * (1 - MAX_SIDE_TRIM)));
+  return { width: Math.min(room.width, height * aspect), height };
+};
+
+export const LookDetail = ({ look, pieces }: Props) => {
+  const { t } = useTranslation();
+  const { nameOutfit } = useNames();
+  const dispatch = useAppDispatch();
+  const share = useShareMedia();
+  const { openInFittingRoom } = useOutfitActions(pieces);
+  const { attempt, isBusy } = useAttempt();
+  const fixSheet = useSheet();
+  const [isEarlierShown, setIsEarlierShown] = useState(false);
+  const [wantsToCompare, setWantsToCompare] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(offerAfterFirstLook(look.id)), OFFER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, look.id]);
+
+  const picture = (isEarlierShown && look.earlier) || look;
+  const bestKey = picture.refinedKey ?? picture.imageKey;
+  const isComparing = wantsToCompare && picture.refinedKey !== null;
+  const isWorking = isBusy || look.pending !== null;
+  const beside = pieces.filter(({ id }) => look.besideGarmentIds.includes(id));
+
+  const handleSwitchPicture = () => setIsEarlierShown(look.earlier !== null && !isEarlierShown);
+
+  const handleRefine = () => {
+    setWantsToCompare(true);
+    void attempt(refineTryOn(look.id));
+  };
+
+  const handleFix = (reason: FixReason) => attempt(fixTryOn(look.id, reason));
+
+  return (
+    <>
+      <Measured style={styles.room}>
+        {(room) => (
+          <LookPicture
+            picture={picture}
+            label={t("look.title")}
+            frame={frameIn(room, look.aspect)}
+            isComparing={isComparing}
+            onSwipe={handleSwitchPicture}
+          >
+            {look.earlier && (
+              <View style={styles.earlier}>
+                <Pill
+                  role="switch"
+                  fill="page"
+                  label={t("look.beforeFix")}
+                  isSelected={isEarlierShown}
+                  onPress={handleSwitchPicture}
+                />
+              </View>
+            )}
+            {isWorking && <Sweep />}
+          </LookPicture>
+        )}
+      </Measured>
+      {look.failure && !isWorking && (
+        <Notice icon="alert-circle-outline" fill="dangerSoft" message={t(`errors.${look.failure}`)} />
+      )}
+      {beside.length > 0 && (
+        <Notice icon="lightbulb-outline" fill="tile" message={t("look.besideTip", { pieces: nameOutfit(beside) })} />
+      )}
+      <View style={styles.actions}>
+        {picture.refinedKey ? (
+          <RoundAction
+            role="switch"
+            icon="compare"
+            label={t("look.compare")}
+            isOn={isComparing}
+            onPress={() => setWantsToCompare(!isComparing)}
+          />
+        ) : (
+          <RoundAction
+            icon="auto-fix"
+            label={t("look.refine")}
+            isBusy={look.pending === "refine"}
+            isDisabled={isWorking || isEarlierShown}
+            onPress={handleRefine}
+          />
+        )}
+        <RoundAction
+          icon="tune-variant"
+          label={t("look.fix")}
+          isBusy={look.pending === "fix"}
+          isDisabled={isWorking || look.fixUsed}
+          onPress={fixSheet.open}
+        />
+        <RoundAction icon="export-variant" label={t("common.share")} onPress={() => bestKey && share(bestKey)} />
+        <RoundAction
+          icon="hanger"
+          label={t("outfit.toFittingRoom")}
+          isDisabled={pieces.length === 0}
+          onPress={openInFittingRoom}
+        />
+      </View>
+      <FixSheet sheet={fixSheet} reasons={look.fixReasons} onFix={handleFix} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  room: { minHeight: 320 },
+  earlier: { position: "absolute", start: space.s, bottom: space.s, maxWidth: "75%" },
+  actions: { flexDirection: "row" },
+});

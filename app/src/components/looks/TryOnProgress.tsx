@@ -1,0 +1,61 @@
+import type { Garment } from "@penderie/core";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useMediaUri } from "../../services/useMediaUri";
+import { selectUser, TRY_ON_ESTIMATE_MS, useAppSelector } from "../../store";
+import { colours, durations, radii, sizes, space } from "../../styles/tokens";
+import { AppText } from "../common/AppText";
+import { PhotoFrame } from "../common/PhotoFrame";
+import { ProgressBar } from "../common/ProgressBar";
+import { Sticker } from "../common/Sticker";
+import { Wrap } from "../common/Wrap";
+
+type Props = { pieces: Garment[] };
+
+/** Quick at first, since most looks come early; 95% at the estimate; never full. */
+const progressAfter = (elapsedMs: number) => 1 - 0.05 ** (elapsedMs / TRY_ON_ESTIMATE_MS);
+
+export const TryOnProgress = ({ pieces }: Props) => {
+  const { t } = useTranslation();
+  const bodyPhotoUri = useMediaUri(useAppSelector(selectUser)?.bodyPhotoKey);
+  const [elapsedMs, setElapsedMs] = useState(0);
+
+  useEffect(() => {
+    const start = Date.now();
+    const timer = setInterval(() => setElapsedMs(Date.now() - start), durations.quick);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <>
+      <PhotoFrame isBusy uri={bodyPhotoUri} label={t("common.yourPicture")} />
+      <Wrap style={styles.pieces}>
+        {pieces.map((piece) => (
+          <View key={piece.id} style={styles.piece}>
+            <Sticker garment={piece} />
+          </View>
+        ))}
+      </Wrap>
+      <AppText role="heading" variant="heading" isCentred>
+        {t("look.dressing")}
+      </AppText>
+      <ProgressBar label={t("look.dressing")} fraction={progressAfter(elapsedMs)} />
+      <AppText colour="textSecondary" isCentred style={styles.estimate}>
+        {t("look.estimate")}
+      </AppText>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pieces: { justifyContent: "center" },
+  piece: {
+    width: sizes.iconCircle,
+    height: sizes.iconCircle,
+    padding: space.xs,
+    borderRadius: radii.tag,
+    backgroundColor: colours.tile,
+  },
+  estimate: { marginBottom: space.xl },
+});

@@ -1,0 +1,70 @@
+import { piecesOf, type PurchaseCheck } from "@penderie/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useOpenTab } from "../../navigation/useOpenTab";
+import type { Photo } from "../../ports";
+import { addCheckedPhoto, selectGarmentsById, selectOutfitsById, useAppSelector } from "../../store";
+import { Button } from "../common/Button";
+import { Screen } from "../common/Screen";
+import { Section } from "../common/Section";
+import { useAttempt } from "../common/useAttempt";
+import { StickerStage } from "../garment/StickerStage";
+import { OutfitShelf } from "../outfit/OutfitShelf";
+import { GarmentTile } from "../wardrobe/GarmentTile";
+import { VerdictCard } from "./VerdictCard";
+
+type Props = { check: PurchaseCheck & { imageKey: string }; photo: Photo; header: ReactNode };
+
+const TWIN_TILE_SIZE = 132;
+
+export const PurchaseResult = ({ check, photo, header }: Props) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const { attempt, isBusy } = useAttempt();
+  const garments = useAppSelector(selectGarmentsById);
+
+  const item = { ...check, id: check.stickerKey, thumbnailKey: check.stickerKey };
+  const twin = check.duplicateOfId ? garments[check.duplicateOfId] : undefined;
+  const outfits = piecesOf(check.matchingOutfitIds, useAppSelector(selectOutfitsById)).map(({ id, garmentIds }) => ({
+    id,
+    pieces: [item, ...piecesOf(garmentIds, garments).filter(({ category }) => category !== item.category)],
+  }));
+
+  const handleAdd = async () => {
+    if ((await attempt(addCheckedPhoto(photo, check.imageKey))).ok) openTab("Wardrobe");
+  };
+
+  const footer = (
+    <>
+      <Button icon="plus" label={t("purchaseCheck.add")} isBusy={isBusy} onPress={handleAdd} />
+      <Button
+        variant="plain"
+        label={t("purchaseCheck.recreateInstead")}
+        onPress={() => navigation.navigate("Recreate", { photo })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <StickerStage garment={item} />
+      <VerdictCard check={check} />
+      {twin && (
+        <Section title={t("purchaseCheck.alreadyOwned")}>
+          <GarmentTile
+            garment={twin}
+            size={TWIN_TILE_SIZE}
+            onPress={({ id }) => navigation.navigate("Garment", { garmentId: id })}
+          />
+        </Section>
+      )}
+      {outfits.length > 0 && (
+        <Section title={t("purchaseCheck.howToWear")}>
+          <OutfitShelf outfits={outfits} />
+        </Section>
+      )}
+    </Screen>
+  );
+};

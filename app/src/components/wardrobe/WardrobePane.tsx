@@ -1,0 +1,104 @@
+import { piecesOf, type Garment } from "@penderie/core";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../styles/tokens";
+import { selectGarmentsById, useAppSelector } from "../../store";
+import type { Size } from "../../utils/geometry";
+import { toggled } from "../../utils/toggled";
+import { ConsentBanner } from "../account/ConsentBanner";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { haptics } from "../common/haptics";
+import { OfflineNotice } from "../common/OfflineNotice";
+import { PillTabs } from "../common/PillTabs";
+import { Screen } from "../common/Screen";
+import { Strip } from "../common/Strip";
+import { TileGrid } from "../common/TileGrid";
+import { useSheet } from "../common/useSheet";
+import { ADD_MENU_CLEARANCE, AddMenu } from "./AddMenu";
+import { BatchProgress } from "./BatchProgress";
+import { EmptyWardrobe } from "./EmptyWardrobe";
+import { NO_FILTER } from "./filterGarments";
+import { GarmentTile } from "./GarmentTile";
+import { SelectionHeader } from "./SelectionHeader";
+import { TagChips } from "./TagChips";
+import { UnfinishedSheet } from "./UnfinishedSheet";
+import { UnfinishedTile } from "./UnfinishedTile";
+import { useWardrobeView, type WardrobeItem } from "./useWardrobeView";
+import { WardrobeHeader } from "./WardrobeHeader";
+
+type Props = {
+  /** Keep it stable, or every tile draws again with each change. */
+  onPressGarment: (garment: Garment) => void;
+  /** Beside the fitting room, the pieces that are in its rows. */
+  worn?: Garment[];
+};
+
+/** The whole wardrobe: a screen of its own, and the fitting room's first pane on a wide screen. */
+export const WardrobePane = ({ onPressGarment, worn }: Props) => {
+  const { t } = useTranslation();
+  const { items, tabs, tab, setTab, filter, setFilter, matchCount, isEmpty } = useWardrobeView();
+  const unfinishedSheet = useSheet<WardrobeItem>();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const selected = piecesOf(selectedIds, useAppSelector(selectGarmentsById));
+  const isSelecting = selected.length > 0;
+
+  const handleSelect = useCallback(({ id }: Garment) => {
+    haptics.tick();
+    setSelectedIds((ids) => toggled(ids, id));
+  }, []);
+
+  if (isEmpty) return <EmptyWardrobe />;
+
+  const handleShowAll = () => {
+    setFilter(NO_FILTER);
+    setTab("all");
+  };
+
+  const renderTile = (item: WardrobeItem, { width }: Size) =>
+    "status" in item && item.status === "ready" ? (
+      <GarmentTile
+        garment={item}
+        size={width}
+        isSelected={(isSelecting ? selected : worn)?.includes(item)}
+        onPress={isSelecting ? handleSelect : onPressGarment}
+        onLongPress={handleSelect}
+      />
+    ) : (
+      <UnfinishedTile item={item} size={width} onPress={unfinishedSheet.open} />
+    );
+
+  const header = isSelecting ? (
+    <SelectionHeader garments={selected} onEnd={() => setSelectedIds([])} />
+  ) : (
+    <WardrobeHeader filter={filter} matchCount={matchCount} onChange={setFilter} />
+  );
+
+  return (
+    <Screen isList header={header}>
+      <PillTabs tabs={tabs} selected={tab} onSelect={setTab} />
+      <Strip>
+        <TagChips selected={filter.tags} onChange={(tags) => setFilter({ ...filter, tags })} />
+      </Strip>
+      <View style={styles.notices}>
+        <ConsentBanner />
+        <OfflineNotice />
+        <BatchProgress />
+      </View>
+      {items.length > 0 ? (
+        <TileGrid key={tab} items={items} columns={3} renderTile={renderTile} clearance={ADD_MENU_CLEARANCE} />
+      ) : (
+        <EmptyState mood="thinking" title={t("wardrobe.noMatchTitle")} message={t("wardrobe.noMatchMessage")}>
+          <Button variant="secondary" label={t("wardrobe.showAll")} onPress={handleShowAll} />
+        </EmptyState>
+      )}
+      {!isSelecting && <AddMenu />}
+      {unfinishedSheet.subject && <UnfinishedSheet sheet={unfinishedSheet} item={unfinishedSheet.subject} />}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  notices: { gap: space.s, paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: space.s },
+});

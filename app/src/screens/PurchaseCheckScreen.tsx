@@ -1,0 +1,15 @@
+import { PhotoAnalysis } from "../components/matching/PhotoAnalysis";
+import { PurchaseResult } from "../components/matching/PurchaseResult";
+import { checkPurchase } from "../store";
+import type { RootScreenProps } from "../types/navigation";
+
+export const PurchaseCheckScreen = ({ navigation, route }: RootScreenProps<"PurchaseCheck">) => (
+  <PhotoAnalysis
+    feature="purchaseCheck"
+    photo={route.params?.photo}
+    analyse={checkPurchase}
+    onPick={(photo) => navigation.setParams({ photo })}
+  >
+    {(check, photo, header) => <PurchaseResult check={check} photo={photo} header={header} />}
+  </PhotoAnalysis>
+);

@@ -1,0 +1,15 @@
+import { PhotoAnalysis } from "../components/matching/PhotoAnalysis";
+import { RecreationResult } from "../components/matching/RecreationResult";
+import { recreateLook } from "../store";
+import type { RootScreenProps } from "../types/navigation";
+
+export const RecreateScreen = ({ navigation, route }: RootScreenProps<"Recreate">) => (
+  <PhotoAnalysis
+    feature="recreate"
+    photo={route.params?.photo}
+    analyse={recreateLook}
+    onPick={(photo) => navigation.setParams({ photo })}
+  >
+    {(recreation, photo, header) => <RecreationResult recreation={recreation} photo={photo} header={header} />}
+  </PhotoAnalysis>
+);
