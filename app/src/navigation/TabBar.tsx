@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 60,
+    minWidth: 64,
     maxWidth: sizes.wideScreen / TABS.length,
     alignItems: "center",
     gap: 2,

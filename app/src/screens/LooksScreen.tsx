@@ -29,9 +29,12 @@ export const LooksScreen = ({ navigation }: TabScreenProps<"Looks">) => {
   const Page = PAGES[tab];
 
   const header = (
-    <Header title={t("tabs.Looks")}>
-      <Pill label={t("recap.title")} adornment={<Pip size={28} />} onPress={() => navigation.navigate("Recap")} />
-    </Header>
+    <Header
+      title={t("tabs.Looks")}
+      pill={
+        <Pill label={t("recap.title")} adornment={<Pip size={28} />} onPress={() => navigation.navigate("Recap")} />
+      }
+    />
   );
 
   return (

@@ -23,7 +23,7 @@ export const TodayScreen = () => {
   const { wear } = useOutfitActions(pieces ?? [], "daily");
   const { tryOn, isStarting } = useTryOn(pieces ?? [], "daily");
 
-  const header = <Header title={t("tabs.Today")}>{weather !== undefined && <WeatherChip weather={weather} />}</Header>;
+  const header = <Header title={t("tabs.Today")} pill={weather !== undefined && <WeatherChip weather={weather} />} />;
 
   if (!pieces?.length) {
     return (
@@ -75,5 +75,5 @@ export const TodayScreen = () => {
 
 const styles = StyleSheet.create({
   pair: { rowGap: space.s },
-  half: { flexGrow: 1, minWidth: "40%" },
+  half: { flexGrow: 1, minWidth: "48%" },
 });

@@ -32,12 +32,13 @@ export const DayCell = ({ day, pieces, isSelected, isDisabled, onPress }: Props)
       label={isWorn ? `${formatFullDay(day)}, ${nameOutfit(pieces)}` : formatFullDay(day)}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.cell, !isDisabled && styles.past, isWorn && styles.worn, isSelected && styles.selected]}
+      style={[styles.cell, isDisabled && styles.future, isWorn && styles.worn, isSelected && styles.selected]}
     >
       <AppText
         variant="caption"
         weight={isSelected ? "bold" : "medium"}
         colour={isDisabled ? "disabled" : "text"}
+
         isCentred
       >
         {formatNumber(new Date(day).getUTCDate())}
@@ -54,8 +55,9 @@ const styles = StyleSheet.create({
     borderWidth: sizes.selectedBorder,
     borderColor: colours.page,
     borderRadius: radii.tag,
+    backgroundColor: colours.tile,
   },
-  past: { backgroundColor: colours.tile },
+  future: { backgroundColor: `${colours.tile}66` },
   worn: { backgroundColor: colours.accentSoft },
   selected: { borderColor: colours.text },
 });

@@ -1,3 +1,4 @@
+import { monthOf } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
@@ -18,12 +19,13 @@ export const WearCalendar = () => {
   const { capitalise, formatFullDay } = useLocale();
   const sheet = useSheet<Wear>();
   const today = useToday();
-  const [day = today, setDay] = useState<string>();
-  const wears = useAppSelector(selectWears).filter(({ date }) => date === day);
+  const allWears = useAppSelector(selectWears);
+  const [day = allWears.at(0)?.date ?? today, setDay] = useState<string>();
+  const wears = allWears.filter(({ date }) => date === day);
 
   return (
     <ScrollView contentContainerStyle={styles.page}>
-      <MonthGrid selectedDay={day} onSelect={setDay} />
+      <MonthGrid key={monthOf(day)} selectedDay={day} onSelect={setDay} />
       <Section title={capitalise(formatFullDay(day))}>
         {wears.length > 0 ? (
           <OutfitShelf outfits={wears} onPress={sheet.open} />

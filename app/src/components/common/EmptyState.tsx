@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.xl,
   },
-  actions: { alignSelf: "stretch", gap: space.xs, marginTop: space.xs },
+  actions: { alignSelf: "stretch", gap: space.s, marginTop: space.xs },
 });

@@ -9,14 +9,15 @@ type Props = {
   title?: string;
   /** With it the header has a back arrow and a centred title; without it, a tab's large title. */
   onBack?: () => void;
-  /** Actions at the end of the bar. */
+  pill?: ReactNode;
+  /** Icon buttons at the end of the bar. */
   children?: ReactNode;
 };
 
-export const Header = ({ title, onBack, children }: Props) => {
+export const Header = ({ title, onBack, pill, children }: Props) => {
   const { t } = useTranslation();
   return (
-    <View style={[styles.bar, onBack && styles.barWithBack]}>
+    <View style={[styles.bar, onBack && styles.startsWithIcon, (!pill || Boolean(children)) && styles.endsWithIcon]}>
       {onBack && <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />}
       <View style={styles.title}>
         {title ? (
@@ -25,7 +26,8 @@ export const Header = ({ title, onBack, children }: Props) => {
           </AppText>
         ) : null}
       </View>
-      <View style={styles.actions}>{children}</View>
+      {pill ? <View style={styles.pill}>{pill}</View> : null}
+      <View style={[styles.actions, onBack && styles.counterweight]}>{children}</View>
     </View>
   );
 };
@@ -35,17 +37,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     flexDirection: "row",
     alignItems: "center",
-    gap: space.xs,
+
     paddingHorizontal: space.gutter,
   },
   // Lines the icons, rather than their touch targets, up with the gutter.
-  barWithBack: { paddingHorizontal: space.xs },
+  startsWithIcon: { paddingStart: space.xs },
+  endsWithIcon: { paddingEnd: space.xs },
   title: { flex: 1 },
-  actions: {
-    minWidth: sizes.touchTarget,
-    maxWidth: "65%",
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-end",
-  },
+  pill: { maxWidth: "62%", marginStart: space.s },
+  actions: { flexDirection: "row" },
+  counterweight: { minWidth: sizes.touchTarget },
 });

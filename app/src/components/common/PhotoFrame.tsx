@@ -1,33 +1,52 @@
 import { Image } from "expo-image";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet } from "react-native";
 import { colours, radii } from "../../styles/tokens";
+import type { Size } from "../../utils/geometry";
+import { Measured } from "./Measured";
 import { Sweep } from "./Sweep";
+import { useImageSize } from "./useImageSize";
 
-type Props = { uri: string | undefined; label: string; isBusy?: boolean; style?: StyleProp<ViewStyle> };
+type Props = { uri: string | undefined; label: string; isBusy?: boolean };
 
-/** Shows the whole of a photo of any shape, over a blurred copy that fills the frame. */
-export const PhotoFrame = ({ uri, label, isBusy, style }: Props) => (
-  <View style={[styles.frame, style]}>
-    <Image
-      source={uri}
-      accessibilityLabel=""
-      cachePolicy="memory"
-      blurRadius={30}
-      style={[StyleSheet.absoluteFill, styles.backdrop]}
-    />
-    <Image
-      source={uri}
-      accessible
-      accessibilityLabel={label}
-      cachePolicy="memory"
-      contentFit="contain"
-      style={StyleSheet.absoluteFill}
-    />
-    {isBusy && <Sweep />}
-  </View>
-);
+const MAX_SIDE_TRIM = 0.25;
+
+const canFill = (frame: Size, photo: Size) => {
+  const trim = 1 - (frame.width * photo.height) / (frame.height * photo.width);
+  return trim >= 0 && trim <= MAX_SIDE_TRIM;
+};
+
+/** Shows a photo of any shape from top to bottom. Where it cannot fill the frame, a blurred copy does. */
+export const PhotoFrame = ({ uri, label, isBusy }: Props) => {
+  const photo = useImageSize(uri);
+  return (
+    <Measured style={styles.frame}>
+      {(frame) => (
+        <>
+          <Image
+            source={uri}
+            accessibilityLabel=""
+            cachePolicy="memory"
+            blurRadius={30}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          {photo && (
+            <Image
+              source={uri}
+              accessible
+              accessibilityLabel={label}
+              cachePolicy="memory"
+              contentFit={canFill(frame, photo) ? "cover" : "contain"}
+              style={frame}
+            />
+          )}
+          {isBusy && <Sweep />}
+        </>
+      )}
+    </Measured>
+  );
+};
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, minHeight: 240, overflow: "hidden", borderRadius: radii.card, backgroundColor: colours.tile },
+  frame: { minHeight: 240, overflow: "hidden", borderRadius: radii.card, backgroundColor: colours.tile },
   backdrop: { opacity: 0.6, transform: [{ scale: 1.3 }] },
 });

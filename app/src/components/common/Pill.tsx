@@ -9,6 +9,8 @@ import { Tappable } from "./Tappable";
 
 type Props = {
   label: string;
+  /** For a screen reader, where the label is terse. */
+  spokenLabel?: string;
   onPress: () => void;
   role?: "button" | "tab" | "radio" | "checkbox" | "switch";
   isSelected?: boolean;
@@ -19,14 +21,24 @@ type Props = {
   fill?: keyof typeof colours;
 };
 
-export const Pill = ({ label, onPress, role = "button", isSelected, count, icon, adornment, fill = "tile" }: Props) => {
+export const Pill = ({
+  label,
+  spokenLabel = label,
+  onPress,
+  role = "button",
+  isSelected,
+  count,
+  icon,
+  adornment,
+  fill = "tile",
+}: Props) => {
   const { formatNumber } = useLocale();
   const isLit = isSelected && role !== "switch";
 
   return (
     <Tappable
       role={role}
-      label={count === undefined ? label : `${label}, ${formatNumber(count)}`}
+      label={count === undefined ? spokenLabel : `${spokenLabel}, ${formatNumber(count)}`}
       {...(role === "tab" ? { "aria-selected": isSelected } : { "aria-checked": isSelected })}
       onPress={() => onPress()}
       style={styles.target}

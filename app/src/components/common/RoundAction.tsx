@@ -39,7 +39,7 @@ export const RoundAction = ({ icon, label, onPress, role, isOn, isBusy, isDisabl
 };
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, minWidth: 64, alignItems: "center", gap: space.xs },
+  action: { flexGrow: 1, flexShrink: 1, flexBasis: 0, alignItems: "center", gap: space.xs },
   circle: {
     width: sizes.iconCircle,
     height: sizes.iconCircle,

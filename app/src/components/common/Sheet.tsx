@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ReactNativeModal } from "react-native-modal";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -22,14 +22,14 @@ type Props = SheetState & {
   /** For a sheet that draws its own heading. The title still names it to screen readers. */
   isTitleHidden?: boolean;
   /** For children that are a list, which does its own scrolling and gutters. */
-  isList?: boolean;
+  listHeight?: number;
   footer?: ReactNode;
   children: ReactNode;
 };
 
-const LIST_HEIGHT_SHARE = 0.55;
+const MAX_LIST_SHARE = 0.6;
 
-export const Sheet = ({ isOpen, onClose, onClosed, title, isTitleHidden, isList, footer, children }: Props) => {
+export const Sheet = ({ isOpen, onClose, onClosed, title, isTitleHidden, listHeight, footer, children }: Props) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -39,12 +39,12 @@ export const Sheet = ({ isOpen, onClose, onClosed, title, isTitleHidden, isList,
     <ReactNativeModal
       aria-label={title}
       isVisible={isOpen}
-      onBackdropPress={onClose}
+      customBackdrop={<Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
       onBackButtonPress={onClose}
       onModalHide={() => onClosed?.()}
       animationIn={isMotionReduced ? "fadeIn" : "slideInUp"}
       animationOut={isMotionReduced ? "fadeOut" : "slideOutDown"}
-      backdropColor={colours.scrim}
+      useNativeDriverForBackdrop
       backdropOpacity={1}
       deviceWidth={width}
       deviceHeight={height}
@@ -61,8 +61,8 @@ export const Sheet = ({ isOpen, onClose, onClosed, title, isTitleHidden, isList,
               <IconButton icon="close" label={t("common.close")} onPress={onClose} />
             </View>
           )}
-          {isList ? (
-            <View style={{ height: height * LIST_HEIGHT_SHARE }}>{children}</View>
+          {listHeight ? (
+            <View style={{ height: Math.min(listHeight, height * MAX_LIST_SHARE) }}>{children}</View>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
@@ -83,6 +83,7 @@ export const Sheet = ({ isOpen, onClose, onClosed, title, isTitleHidden, isList,
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colours.scrim },
   stage: { flex: 1, alignItems: "center", justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,

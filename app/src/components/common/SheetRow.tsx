@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { colours, radii, space } from "../../styles/tokens";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
@@ -12,9 +12,10 @@ type Props = {
   /** Without it the row only informs. */
   onPress?: () => void;
   isDanger?: boolean;
+  style?: StyleProp<ViewStyle>;
 };
 
-export const SheetRow = ({ icon, title, detail, onPress, isDanger }: Props) => {
+export const SheetRow = ({ icon, title, detail, onPress, isDanger, style }: Props) => {
   const colour = isDanger ? "danger" : "text";
   const isStatement = !onPress && !detail;
   const content = (
@@ -38,11 +39,11 @@ export const SheetRow = ({ icon, title, detail, onPress, isDanger }: Props) => {
   );
 
   return onPress ? (
-    <Tappable label={title} accessibilityHint={detail} onPress={() => onPress()} style={styles.row}>
+    <Tappable label={title} accessibilityHint={detail} onPress={() => onPress()} style={[styles.row, style]}>
       {content}
     </Tappable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={[styles.row, style]}>{content}</View>
   );
 };
 
@@ -55,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colours.tile,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });

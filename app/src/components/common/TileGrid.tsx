@@ -27,7 +27,7 @@ export const TileGrid = <Item extends { id: string }>({
 }: Props<Item>) => (
   <Measured>
     {(room) => {
-      const columns = Math.max(phoneColumns, Math.floor((phoneColumns * room.width) / WIDEST_PHONE));
+      const columns = Math.max(phoneColumns, Math.round((phoneColumns * room.width) / WIDEST_PHONE));
       const width = (room.width - 2 * space.gutter - (columns - 1) * GAP) / columns;
       const height = width / aspect;
       return (

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useFailureToast } from "../../services/useFailureToast";
-import { useAppDispatch, type AppThunk, type Outcome } from "../../store";
+import { useAppDispatch, type AppThunk, type FailureCode, type Outcome } from "../../store";
 
-/** Runs work that needs the server, and tells the user if it fails. */
-export const useAttempt = () => {
+/** Runs work that needs the server, and tells the user if it fails: in a toast, unless given another way. */
+export const useAttempt = (onFailure?: (code: FailureCode) => void) => {
   const dispatch = useAppDispatch();
   const reportFailure = useFailureToast();
   const [isBusy, setIsBusy] = useState(false);
@@ -12,7 +12,7 @@ export const useAttempt = () => {
     setIsBusy(true);
     const outcome = await dispatch(work);
     setIsBusy(false);
-    if (!outcome.ok) reportFailure(outcome.code);
+    if (!outcome.ok) (onFailure ?? reportFailure)(outcome.code);
     return outcome;
   };
 

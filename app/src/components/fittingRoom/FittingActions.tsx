@@ -13,6 +13,7 @@ import { Pip } from "../common/Pip";
 import { useOutfitActions } from "../outfit/useOutfitActions";
 import { useTryOn } from "../outfit/useTryOn";
 import { DiceButton } from "./DiceButton";
+import { RecentTries } from "./RecentTries";
 
 export const FittingActions = () => {
   const { t } = useTranslation();
@@ -33,6 +34,7 @@ export const FittingActions = () => {
         <AppText aria-live="polite" variant="caption" colour="textSecondary" style={styles.grow}>
           {(origin === "dice" && remark) || t("fittingRoom.hint")}
         </AppText>
+        <RecentTries />
       </View>
       <View style={styles.actions}>
         <DiceButton onRolled={setRemark} style={styles.square} />

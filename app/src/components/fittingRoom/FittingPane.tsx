@@ -30,13 +30,17 @@ export const FittingPane = () => {
   }
 
   const header = (
-    <Header title={t("tabs.FittingRoom")}>
-      <Pill
-        role="switch"
-        label={t("categories.dress")}
-        isSelected={isDress}
-        onPress={() => dispatch(dressSwitched(!isDress))}
-      />
+    <Header
+      title={t("tabs.FittingRoom")}
+      pill={
+        <Pill
+          role="switch"
+          label={t("categories.dress")}
+          isSelected={isDress}
+          onPress={() => dispatch(dressSwitched(!isDress))}
+        />
+      }
+    >
       <IconButton
         icon="image-search-outline"
         label={t("recreate.title")}

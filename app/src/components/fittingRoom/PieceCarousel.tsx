@@ -18,10 +18,13 @@ type Props = {
 };
 
 const SLOTS_IN_VIEW = 3;
-const NEIGHBOUR = { scale: 0.74, opacity: 0.4 };
+/** Neighbours sink a few points, which clears the row's name and its lock. */
+const NEIGHBOUR = { scale: 0.68, opacity: 0.45, sink: 7 };
 /** Spinning through a longer row would draw every piece on the way, so it jumps instead. */
 const LONGEST_SPIN = 5;
 const SWIPE_SLOP = 10;
+/** A flick moves one piece, and a hard fling a few. */
+const COAST_SECONDS = 0.08;
 /** The carousel mirrors its swipes for right-to-left, and leaves mirroring a custom layout to us. */
 const READING_SIGN = I18nManager.isRTL ? -1 : 1;
 const SNAP = { type: "spring", duration: 280, dampingRatio: 1 } as const;
@@ -73,6 +76,7 @@ export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: P
         opacity: interpolate(distance, [0, 1], [1, NEIGHBOUR.opacity]),
         transform: [
           { translateX: offset * slotWidth * READING_SIGN },
+          { translateY: distance * NEIGHBOUR.sink },
           { scale: interpolate(distance, [0, 1], [1, NEIGHBOUR.scale]) },
         ],
       };
@@ -85,7 +89,9 @@ export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: P
       ref={carousel}
       data={slots}
       defaultIndex={index}
-      loop={slots.length >= SLOTS_IN_VIEW}
+      loop
+      snapMode="nearest"
+      snapMomentum={COAST_SECONDS}
       itemSize={slotWidth}
       renderWindowSize={SLOTS_IN_VIEW + 1}
       animation={SNAP}

@@ -10,6 +10,9 @@ type Props = SheetState & {
   onChoose: (garment: Garment) => void;
 };
 
+const COLUMNS = 3;
+const TALLEST_ROW = 150;
+
 /** A whole row at a glance, for when swiping to a piece would take long. */
 export const PiecePicker = ({ garments, chosen, onChoose, ...sheet }: Props) => {
   const handlePress = (garment: Garment) => {
@@ -18,10 +21,10 @@ export const PiecePicker = ({ garments, chosen, onChoose, ...sheet }: Props) => 
   };
 
   return (
-    <Sheet isList {...sheet}>
+    <Sheet listHeight={Math.ceil(garments.length / COLUMNS) * TALLEST_ROW} {...sheet}>
       <TileGrid
         items={garments}
-        columns={3}
+        columns={COLUMNS}
         renderTile={(garment, { width }) => (
           <GarmentTile garment={garment} size={width} isSelected={garment === chosen} onPress={handlePress} />
         )}

@@ -44,6 +44,7 @@ export const PieceSwitcher = ({ garment }: Props) => {
             >
               {crop && (
                 <Svg
+                  preserveAspectRatio="xMidYMid slice"
                   width={TILE_SIZE}
                   height={TILE_SIZE}
                   viewBox={[crop.left, crop.top, crop.width, crop.height].join(" ")}

@@ -5,13 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { useNames } from "../../i18n/useNames";
 import { useShareMedia } from "../../services/useShareMedia";
 import { fixTryOn, offerAfterFirstLook, refineTryOn, useAppDispatch } from "../../store";
-import { space } from "../../styles/tokens";
+import { sizes, space } from "../../styles/tokens";
 import type { Size } from "../../utils/geometry";
+import { Badge } from "../common/Badge";
+import { IconCircle } from "../common/IconCircle";
 import { Measured } from "../common/Measured";
 import { Notice } from "../common/Notice";
-import { Pill } from "../common/Pill";
 import { RoundAction } from "../common/RoundAction";
 import { Sweep } from "../common/Sweep";
+import { Tappable } from "../common/Tappable";
 import { useAttempt } from "../common/useAttempt";
 import { useSheet } from "../common/useSheet";
 import { useOutfitActions } from "../outfit/useOutfitActions";
@@ -74,13 +76,15 @@ export const LookDetail = ({ look, pieces }: Props) => {
           >
             {look.earlier && (
               <View style={styles.earlier}>
-                <Pill
+                <Tappable
                   role="switch"
-                  fill="page"
+                  aria-checked={isEarlierShown}
                   label={t("look.beforeFix")}
-                  isSelected={isEarlierShown}
                   onPress={handleSwitchPicture}
-                />
+                >
+                  <IconCircle name="history" size={sizes.touchTarget} fill={isEarlierShown ? "accent" : "page"} />
+                </Tappable>
+                {isEarlierShown && <Badge label={t("look.beforeFix")} style={null} />}
               </View>
             )}
             {isWorking && <Sweep />}
@@ -133,6 +137,13 @@ export const LookDetail = ({ look, pieces }: Props) => {
 
 const styles = StyleSheet.create({
   room: { minHeight: 320 },
-  earlier: { position: "absolute", start: space.s, bottom: space.s, maxWidth: "75%" },
+  earlier: {
+    position: "absolute",
+    start: space.s,
+    bottom: space.s,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.s,
+  },
   actions: { flexDirection: "row" },
 });

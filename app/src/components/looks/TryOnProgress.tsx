@@ -42,7 +42,7 @@ export const TryOnProgress = ({ pieces }: Props) => {
       </AppText>
       <ProgressBar label={t("look.dressing")} fraction={progressAfter(elapsedMs)} />
       <AppText colour="textSecondary" isCentred style={styles.estimate}>
-        {t("look.estimate")}
+        {`${t("look.estimate")}\n${t("look.followAlong")}`}
       </AppText>
     </>
   );

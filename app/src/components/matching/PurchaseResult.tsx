@@ -11,12 +11,10 @@ import { Section } from "../common/Section";
 import { useAttempt } from "../common/useAttempt";
 import { StickerStage } from "../garment/StickerStage";
 import { OutfitShelf } from "../outfit/OutfitShelf";
-import { GarmentTile } from "../wardrobe/GarmentTile";
+import { OwnedTwin } from "./OwnedTwin";
 import { VerdictCard } from "./VerdictCard";
 
 type Props = { check: PurchaseCheck & { imageKey: string }; photo: Photo; header: ReactNode };
-
-const TWIN_TILE_SIZE = 132;
 
 export const PurchaseResult = ({ check, photo, header }: Props) => {
   const { t } = useTranslation();
@@ -53,14 +51,10 @@ export const PurchaseResult = ({ check, photo, header }: Props) => {
       <VerdictCard check={check} />
       {twin && (
         <Section title={t("purchaseCheck.alreadyOwned")}>
-          <GarmentTile
-            garment={twin}
-            size={TWIN_TILE_SIZE}
-            onPress={({ id }) => navigation.navigate("Garment", { garmentId: id })}
-          />
+          <OwnedTwin garment={twin} />
         </Section>
       )}
-      {outfits.length > 0 && (
+      {!twin && outfits.length > 0 && (
         <Section title={t("purchaseCheck.howToWear")}>
           <OutfitShelf outfits={outfits} />
         </Section>

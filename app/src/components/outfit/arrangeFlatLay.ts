@@ -18,6 +18,7 @@ const ROOM_OF_KIND: Partial<Record<Kind, Size>> = {
   backpack: { width: 0.6, height: 0.7 },
   scarf: { width: 0.5, height: 0.8 },
   tie: { width: 0.4, height: 0.8 },
+  watch: { width: 0.32, height: 0.36 },
 };
 const GAP = 0.07;
 const HEAD_TO_TOE: Category[] = ["outer", "head", "dress", "top", "bottom", "accessory", "shoes"];

@@ -3,8 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 import { useLocale } from "../../i18n/locale";
+import { Button } from "../common/Button";
 import type { IconName } from "../common/Icon";
 import { Pill } from "../common/Pill";
+import { Sheet } from "../common/Sheet";
+import { SheetRow } from "../common/SheetRow";
+import { useSheet } from "../common/useSheet";
 
 type Props = { weather: WeatherSnapshot | null };
 
@@ -21,23 +25,43 @@ export const WeatherChip = ({ weather }: Props) => {
   const { formatNumber, formatPercent } = useLocale();
   const [{ temperatureUnit }] = useLocales();
   const navigation = useNavigation();
-  const handlePress = () => navigation.navigate("City");
+  const sheet = useSheet();
 
-  if (!weather)
-    return <Pill icon="weather-cloudy-alert" label={t("errors.weatherUnavailable")} onPress={handlePress} />;
+  const describe = ({ city, tMin, tMax, precipProb }: WeatherSnapshot) => {
+    // Adding zero turns a rounded -0 into 0.
+    const [low, high] = [tMin, tMax].map(
+      (celsius) => Math.round(temperatureUnit === "fahrenheit" ? celsius * 1.8 + 32 : celsius) + 0,
+    );
+    const rain = formatPercent(precipProb);
+    // A dash beside a minus sign cannot be read.
+    const range = `${formatNumber(low)}${low < 0 ? "° / " : "–"}${formatNumber(high)}°`;
+    return { brief: [range, rain, city].join(" · "), full: t("today.weather", { city, low, high, rain }) };
+  };
 
-  // Adding zero turns a rounded -0 into 0.
-  const [low, high] = [weather.tMin, weather.tMax].map(
-    (celsius) => Math.round(temperatureUnit === "fahrenheit" ? celsius * 1.8 + 32 : celsius) + 0,
-  );
-  // A dash beside a minus sign cannot be read.
-  const range = `${formatNumber(low)}${low < 0 ? "° / " : "–"}${formatNumber(high)}°`;
+  const icon = weather ? ICONS[weather.conditions] : "weather-cloudy-alert";
+  const words = weather && describe(weather);
 
   return (
-    <Pill
-      icon={ICONS[weather.conditions]}
-      label={[range, formatPercent(weather.precipProb), weather.city].join(" · ")}
-      onPress={handlePress}
-    />
+    <>
+      <Pill
+        icon={icon}
+        label={words?.brief ?? t("errors.weatherUnavailable")}
+        spokenLabel={words?.full}
+        onPress={sheet.open}
+      />
+      <Sheet {...sheet.state} title={t("today.weatherTitle")}>
+        <SheetRow
+          icon={icon}
+          title={words?.full ?? t("advice.season")}
+          detail={weather ? t("today.weatherCredit") : undefined}
+        />
+        <Button
+          variant="secondary"
+          icon="map-marker"
+          label={t("today.changeCity")}
+          onPress={() => sheet.closeThen(() => navigation.navigate("City"))}
+        />
+      </Sheet>
+    </>
   );
 };

@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
+import { ConfirmSheet } from "../account/ConfirmSheet";
 import { useSheet } from "../common/useSheet";
 
 type Props = { hasChanges: boolean };
@@ -13,14 +12,14 @@ export const DiscardGuard = ({ hasChanges }: Props) => {
   const { state, subject: leave, open, closeThen } = useSheet<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => open(data.action));
 
+  const onPress = () => closeThen(() => leave && navigation.dispatch(leave));
+
   return (
-    <Sheet {...state} title={t("touchUp.discardTitle")}>
-      <Button label={t("touchUp.keepEditing")} onPress={state.onClose} />
-      <Button
-        variant="secondary"
-        label={t("touchUp.discard")}
-        onPress={() => closeThen(() => leave && navigation.dispatch(leave))}
-      />
-    </Sheet>
+    <ConfirmSheet
+      {...state}
+      title={t("touchUp.discardTitle")}
+      message={t("touchUp.discardMessage")}
+      confirm={{ label: t("touchUp.discard"), onPress }}
+    />
   );
 };

@@ -16,9 +16,8 @@ import { SheetRow } from "../common/SheetRow";
 import { showUndoToast } from "../common/toast";
 import { useAttempt } from "../common/useAttempt";
 import type { SheetControl } from "../common/useSheet";
-import { hitchOf, type Hitch } from "./hitches";
+import { hitchOf, type Hitch, type WardrobeItem } from "./hitches";
 import { useItemPhotoUri } from "./useItemPhotoUri";
-import type { WardrobeItem } from "./useWardrobeView";
 
 type Props = { sheet: SheetControl<WardrobeItem>; item: WardrobeItem };
 
@@ -48,10 +47,7 @@ export const UnfinishedSheet = ({ sheet, item }: Props) => {
         act: () => attempt(keepUncropped(item.id)),
       },
     ],
-    refused:
-      failure === "repeatedPhoto"
-        ? []
-        : [{ icon: "refresh", title: t("common.retry"), act: () => dispatch(retryPhoto(item.id)) }],
+    refused: [{ icon: "refresh", title: t("common.retry"), act: () => dispatch(retryPhoto(item.id)) }],
     needsConsent: [
       { icon: "shield-check", title: t("wardrobe.giveConsent"), act: () => dispatch(openSheet({ name: "consent" })) },
     ],

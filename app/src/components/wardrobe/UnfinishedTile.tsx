@@ -6,9 +6,8 @@ import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Pulse } from "../common/Pulse";
 import { Tile } from "../common/Tile";
-import { HITCH_ICONS, hitchOf } from "./hitches";
+import { hasFailed, HITCH_ICONS, hitchOf, type WardrobeItem } from "./hitches";
 import { useItemPhotoUri } from "./useItemPhotoUri";
-import type { WardrobeItem } from "./useWardrobeView";
 
 type Props = { item: WardrobeItem; size: number; onPress: (item: WardrobeItem) => void };
 
@@ -17,8 +16,7 @@ export const UnfinishedTile = ({ item, size, onPress }: Props) => {
   const uri = useItemPhotoUri(item);
   const hitch = hitchOf(item);
   const label = t(`hitches.${hitch}`);
-  const hasFailed = hitch === "failed" || hitch === "refused";
-  const icon = <Icon name={HITCH_ICONS[hitch]} colour={hasFailed ? "danger" : "text"} />;
+  const icon = <Icon name={HITCH_ICONS[hitch]} colour={hasFailed(item) ? "danger" : "text"} />;
 
   return (
     <Tile
@@ -26,7 +24,7 @@ export const UnfinishedTile = ({ item, size, onPress }: Props) => {
       size={size}
       disabled={hitch === "processing"}
       onPress={() => onPress(item)}
-      style={[styles.tile, hasFailed && styles.failed]}
+      style={[styles.tile, hasFailed(item) && styles.failed]}
     >
       {uri && (
         <Image

@@ -21,11 +21,13 @@ import { BatchProgress } from "./BatchProgress";
 import { EmptyWardrobe } from "./EmptyWardrobe";
 import { NO_FILTER } from "./filterGarments";
 import { GarmentTile } from "./GarmentTile";
+import type { WardrobeItem } from "./hitches";
+import { RepeatsNotice } from "./RepeatsNotice";
 import { SelectionHeader } from "./SelectionHeader";
 import { TagChips } from "./TagChips";
 import { UnfinishedSheet } from "./UnfinishedSheet";
 import { UnfinishedTile } from "./UnfinishedTile";
-import { useWardrobeView, type WardrobeItem } from "./useWardrobeView";
+import { useWardrobeView } from "./useWardrobeView";
 import { WardrobeHeader } from "./WardrobeHeader";
 
 type Props = {
@@ -84,6 +86,7 @@ export const WardrobePane = ({ onPressGarment, worn }: Props) => {
       <View style={styles.notices}>
         <ConsentBanner />
         <OfflineNotice />
+        <RepeatsNotice />
         <BatchProgress />
       </View>
       {items.length > 0 ? (

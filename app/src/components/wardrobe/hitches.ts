@@ -1,5 +1,8 @@
+import type { Garment } from "@penderie/core";
+import type { QueuedPhoto } from "../../store";
 import type { IconName } from "../common/Icon";
-import type { WardrobeItem } from "./useWardrobeView";
+
+export type WardrobeItem = Garment | QueuedPhoto;
 
 /** Why a piece is not a sticker yet. */
 export type Hitch = "processing" | "failed" | "refused" | "offline" | "needsConsent" | "needsQuota";
@@ -13,7 +16,11 @@ export const HITCH_ICONS: Record<Hitch, IconName> = {
   needsQuota: "timer-sand",
 };
 
+export const isRepeat = ({ refusal }: QueuedPhoto): boolean => refusal === "repeatedPhoto";
+
 export const hitchOf = (item: WardrobeItem): Hitch => {
   if ("state" in item) return item.state === "sending" ? "processing" : item.state;
   return item.status === "failed" ? "failed" : "processing";
 };
+
+export const hasFailed = (item: WardrobeItem): boolean => ["failed", "refused"].includes(hitchOf(item));

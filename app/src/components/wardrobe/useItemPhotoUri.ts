@@ -1,7 +1,6 @@
 import { useMediaUri } from "../../services/useMediaUri";
 import { useQueuedPhotoUri } from "../../services/useQueuedPhotoUri";
-import { hitchOf } from "./hitches";
-import type { WardrobeItem } from "./useWardrobeView";
+import { hitchOf, type WardrobeItem } from "./hitches";
 
 /** The photo behind a piece that is stuck. One that is being cut is done too soon to be worth loading. */
 export const useItemPhotoUri = (item: WardrobeItem): string | undefined => {

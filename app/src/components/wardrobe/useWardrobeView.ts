@@ -1,17 +1,17 @@
 import type { Category, Garment } from "@penderie/core";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { selectGarments, selectQueuedPhotos, selectReadyGarments, useAppSelector, type QueuedPhoto } from "../../store";
+import { selectGarments, selectQueuedPhotos, selectReadyGarments, useAppSelector } from "../../store";
 import { filterGarments, NO_FILTER } from "./filterGarments";
+import { hasFailed, isRepeat, type WardrobeItem } from "./hitches";
 
-export type WardrobeItem = Garment | QueuedPhoto;
 type Tab = Category | "all";
 
 const TABS: Tab[] = ["all", "top", "bottom", "outer", "dress", "shoes", "head", "accessory"];
 
 const under = (tab: Tab, garments: Garment[]) => garments.filter(({ category }) => tab === "all" || category === tab);
 
-/** What the grid shows. Unfinished pieces have no category yet, so they lead every tab. */
+/** What the grid shows. Pieces on their way lead every view, since they have no category yet; failed ones only the full one. */
 export const useWardrobeView = () => {
   const { t } = useTranslation();
   const garments = useAppSelector(selectGarments);
@@ -22,14 +22,14 @@ export const useWardrobeView = () => {
 
   const settledFilter = useDeferredValue(filter);
   const matching = useMemo(() => filterGarments(ready, settledFilter, t), [ready, settledFilter, t]);
-  const items = useMemo(
-    (): WardrobeItem[] => [
-      ...photos.filter((photo) => !garments.some(({ id }) => id === photo.id)),
+  const items = useMemo((): WardrobeItem[] => {
+    const shown = under(tab, matching);
+    const unfinished = [
+      ...photos.filter((photo) => !isRepeat(photo) && !garments.some(({ id }) => id === photo.id)),
       ...garments.filter(({ status }) => status !== "ready"),
-      ...under(tab, matching),
-    ],
-    [photos, garments, tab, matching],
-  );
+    ];
+    return [...unfinished.filter((item) => shown.length === ready.length || !hasFailed(item)), ...shown];
+  }, [photos, garments, ready, tab, matching]);
   const tabs = TABS.map((value) => ({
     value,
     label: value === "all" ? t("wardrobe.all") : t(`categories.${value}`),
