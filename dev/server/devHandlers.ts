@@ -10,6 +10,7 @@ import { settlePeriod } from "@penderie/server/quotas/periods";
 import { getQuota, saveQuota } from "@penderie/server/quotas/quotas";
 import { now } from "@penderie/server/time";
 import { Client } from "./client";
+import { copyGarments } from "./copyGarments";
 import type { DEV_ROUTES } from "./devRoutes";
 import { furnish, photosIn, samplePhotos } from "./furnish";
 import type { StandIns } from "./standIns";
@@ -62,6 +63,8 @@ export const devHandlers = (
       });
       return { added: await furnish(await moveIn(context, userId), photos) };
     },
+
+    copyGarments: (context, { userId, body }) => ({ ids: copyGarments(context, body.fromUserId, userId, body.count) }),
 
     runMorningJob: (context, { userId }) => greetNow(context, userId),
 

@@ -38,6 +38,9 @@ export const DEV_ROUTES = {
   furnish: { summary: "Fill this account from the samples, or from a folder of photos on the server, and then answer",
     method: "POST", url: "/dev/furnish", body: z.object({ folder: z.string().trim().min(1).optional() }),
     reply: z.object({ added: z.int() }) },
+  copyGarments: { summary: "Add `count` copies of an account's finished garments to this one, without running vision",
+    method: "POST", url: "/dev/copy-garments", body: z.object({ fromUserId: z.uuid(), count: z.int().min(1).max(5000) }),
+    reply: z.object({ ids: z.array(z.uuid()) }) },
   runMorningJob: { summary: "Build and push this account's outfit of the day now",
     method: "POST", url: "/dev/morning" },
 

@@ -28,10 +28,13 @@ CREATE TABLE users (
 );
 CREATE INDEX usersByMorning ON users (nextMorningAt);
 
+-- Apart from users and indexed by hash: SQLite leaves stray copies of rows and keys that it moves about,
+-- and a deleted address must be gone from the file.
 CREATE TABLE addresses (
   userId TEXT PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  email TEXT UNIQUE,
-  phone TEXT UNIQUE
+  hash TEXT NOT NULL UNIQUE,
+  email TEXT,
+  phone TEXT
 );
 
 CREATE TABLE signInCodes (

@@ -13,6 +13,7 @@ import { type Handlers, registerRoutes } from "./http/registerRoutes";
 import { JobRunner } from "./jobs/runner";
 import { garmentsWithStaleLikeness } from "./matching/likenesses";
 import { matchingRoutes } from "./matching/routes";
+import { discardAbandonedDrafts } from "./media/files";
 import { mediaRoutes } from "./media/routes";
 import { clearIncoming } from "./media/upload";
 import type { Ports } from "./ports";
@@ -42,6 +43,7 @@ const HANDLERS: Handlers<typeof ROUTES> = {
 const startWorking = async ({ http, context }: Server): Promise<void> => {
   await clearIncoming(context);
   await finishErasures(context);
+  discardAbandonedDrafts(context);
   context.db.transaction(() =>
     garmentsWithStaleLikeness(context).forEach((garment) => requestAnalysis(context, garment)),
   );

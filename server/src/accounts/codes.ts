@@ -3,16 +3,14 @@ import { type Address, translatorFor } from "@penderie/core";
 import type { Context } from "../context";
 import { ApiError } from "../http/apiError";
 import { ago, HOUR, MINUTE, now } from "../time";
-import { addressText } from "./users";
+import { hashAddress } from "./users";
 
 const DIGITS = 6;
 const LIFETIME = 10 * MINUTE;
 const GUESSES = 5;
 const CODES_AN_HOUR = 5;
 
-const addressHashOf = ({ sign }: Context, address: Address): string => sign(`address ${addressText(address)}`);
-const codeHashOf = ({ sign }: Context, address: Address, code: string): string =>
-  sign(`code ${code} ${addressText(address)}`);
+const hashCode = ({ sign }: Context, addressHash: string, code: string): string => sign(`code ${code} ${addressHash}`);
 
 const deliver = async ({ ports }: Context, address: Address, code: string, locale: string): Promise<void> => {
   const t = await translatorFor(locale);
@@ -28,7 +26,7 @@ const deliver = async ({ ports }: Context, address: Address, code: string, local
 export const sendCode = async (context: Context, address: Address, locale = "en"): Promise<void> => {
   const { db, ports, log } = context;
   if ("phone" in address && !ports.sms) throw new ApiError("invalidRequest", "This server signs in by e-mail only.");
-  const addressHash = addressHashOf(context, address);
+  const addressHash = hashAddress(context, address);
   const recent = db.count(
     "SELECT count(*) FROM signInCodes WHERE addressHash = ? AND createdAt > ?",
     addressHash,
@@ -37,7 +35,7 @@ export const sendCode = async (context: Context, address: Address, locale = "en"
   if (recent >= CODES_AN_HOUR) throw new ApiError("tooManyRequests");
 
   const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, "0");
-  const codeHash = codeHashOf(context, address, code);
+  const codeHash = hashCode(context, addressHash, code);
   db.put("signInCodes", { addressHash, codeHash, guessesLeft: GUESSES, createdAt: now() });
   try {
     await deliver(context, address, code, locale);
@@ -52,13 +50,14 @@ export const sendCode = async (context: Context, address: Address, locale = "en"
 
 /** Only an address's newest code counts. A right guess uses it up. */
 export const redeemCode = (context: Context, address: Address, code: string): boolean => {
-  const guessHash = codeHashOf(context, address, code);
+  const addressHash = hashAddress(context, address);
+  const guessHash = hashCode(context, addressHash, code);
   const [codeHash] = context.db.column<string>(
     `UPDATE signInCodes SET guessesLeft = iif(codeHash = ?, 0, guessesLeft - 1)
      WHERE id = (SELECT max(id) FROM signInCodes WHERE addressHash = ?) AND guessesLeft > 0 AND createdAt > ?
      RETURNING codeHash`,
     guessHash,
-    addressHashOf(context, address),
+    addressHash,
     ago(LIFETIME),
   );
   return codeHash === guessHash;

@@ -30,11 +30,7 @@ export const exportAccount = (context: Context, userId: string): Readable => {
   const records = { version: FORMAT_VERSION, exportedAt: now(), ...recordsOf(context, userId) };
   zip.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), "records.json");
 
-  const keys = context.db.column<string>(
-    "SELECT key FROM media WHERE userId = ? AND (expiresAt IS NULL OR expiresAt > ?)",
-    userId,
-    now(),
-  );
+  const keys = context.db.column<string>("SELECT key FROM media WHERE userId = ? AND expiresAt IS NULL", userId);
   for (const key of keys.filter(isPicture)) {
     zip.addReadStreamLazy(`pictures/${key}`, { compress: false }, (provide) =>
       readMedia(context, { userId, key }).then(

@@ -9,16 +9,16 @@ const IDLE_LIFETIME = 90 * DAY;
 /** Noting every use would turn each read into a write. */
 const USE_RESOLUTION = HOUR;
 
-const hashOf = (token: string): string => createHash("sha256").update(token).digest("hex");
+export const hashToken = (token: string): string => createHash("sha256").update(token).digest("hex");
 
 export const openSession = ({ db }: Context, userId: string): string => {
   const token = randomBytes(32).toString("base64url");
-  db.put("sessions", { tokenHash: hashOf(token), userId, lastUsedAt: now() });
+  db.put("sessions", { tokenHash: hashToken(token), userId, lastUsedAt: now() });
   return token;
 };
 
 export const authenticate = ({ db }: Context, authorization = ""): Session => {
-  const tokenHash = hashOf(/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? "");
+  const tokenHash = hashToken(/^Bearer +(\S+)$/i.exec(authorization)?.[1] ?? "");
   const session = db.get<{ userId: string; lastUsedAt: string }>(
     "SELECT userId, lastUsedAt FROM sessions WHERE tokenHash = ? AND lastUsedAt > ?",
     tokenHash,

@@ -32,6 +32,9 @@ export const updateUser = (context: Context, before: UserRow, changes: Partial<U
   attachMedia(context, `user ${user.id}`, [user.bodyPhotoKey]);
 };
 
+export const hashAddress = ({ sign }: Context, address: Address): string =>
+  sign(`address ${"email" in address ? address.email : address.phone}`);
+
 const createUser = (context: Context, address: Address, device: Device): string => {
   const id = randomUUID();
   const timeZone = device.timeZone && isTimeZone(device.timeZone) ? device.timeZone : "UTC";
@@ -45,16 +48,16 @@ const createUser = (context: Context, address: Address, device: Device): string 
     createdAt,
     updatedAt: createdAt,
   });
-  context.db.put("addresses", { userId: id, ...address });
+  context.db.put("addresses", { userId: id, hash: hashAddress(context, address), ...address });
   saveQuota(context, openTrial(id, new Date(createdAt)));
   return id;
 };
 
-export const addressText = (address: Address): string => ("email" in address ? address.email : address.phone);
-
 /** The id of the address's account, which is created with its trial if there is none. */
 export const openAccount = (context: Context, address: Address, device: Device): string => {
-  const text = addressText(address);
-  const [userId] = context.db.column<string>("SELECT userId FROM addresses WHERE email = ? OR phone = ?", text, text);
+  const [userId] = context.db.column<string>(
+    "SELECT userId FROM addresses WHERE hash = ?",
+    hashAddress(context, address),
+  );
   return userId ?? createUser(context, address, device);
 };

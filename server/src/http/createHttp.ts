@@ -22,9 +22,6 @@ const readBodiesAsJson = (http: FastifyInstance): void => {
   http.addContentTypeParser<string>("*", { parseAs: "string" }, (request, text, done) =>
     parseJson(request, text || "{}", done),
   );
-  http.addHook("preValidation", async (request) => {
-    request.body ??= {};
-  });
 };
 
 /** A URL can hold a signature, a city or a position, so the log names only the route. */

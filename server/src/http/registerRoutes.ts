@@ -55,6 +55,13 @@ const schemaOf = ({ summary, isPublic, params, query, body, takesFile, reply, re
   },
 });
 
+const screenBody = (route: Route, request: FastifyRequest): void => {
+  if (route.takesFile || !request.isMultipart()) request.body ??= {};
+  const { "transfer-encoding": isChunked, "content-length": bytes } = request.headers;
+  const isLarge = isChunked || Number(bytes) > EXPLAINED_BODY_BYTES;
+  if (route.body && isLarge && !z.validate(route.body, request.body)) throw new ApiError("invalidRequest");
+};
+
 /** Validation, types, the session and consent checks and OpenAPI all follow from the table of routes. */
 export const registerRoutes = <Routes extends Record<string, Route>>(
   http: FastifyInstance,
@@ -78,10 +85,7 @@ export const registerRoutes = <Routes extends Record<string, Route>>(
         if (route.needsConsent) requireConsent(context, session.userId);
         sessions.set(request, session);
       },
-      preValidation: async ({ headers, body }) => {
-        const isSmall = !headers["transfer-encoding"] && Number(headers["content-length"] ?? 0) <= EXPLAINED_BODY_BYTES;
-        if (route.body && !isSmall && !z.validate(route.body, body)) throw new ApiError("invalidRequest");
-      },
+      preValidation: async (request) => screenBody(route, request),
       handler: async (request, reply) => {
         const { params, query, body } = request;
         const answer = await handle(context, { params, query, body, request, reply, ...sessions.get(request) });

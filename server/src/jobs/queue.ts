@@ -53,6 +53,10 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
     );
   }
 
+  has({ id }: Job): boolean {
+    return this.db.get("SELECT 1 FROM jobs WHERE id = ?", id) !== undefined;
+  }
+
   overdue(): Job[] {
     return this.db.all("SELECT * FROM jobs WHERE deadline <= ?", now());
   }

@@ -75,6 +75,8 @@ export class JobRunner {
     try {
       await withDrafts(context, job.userId, (saveDraft) =>
         context.vision.use(async (vision) => {
+          // It may have been cancelled while it waited for a process.
+          if (!context.jobs.has(job)) return;
           const start = performance.now();
           context.jobs.settle(job, await handlerOf(job).run(context, job, { vision, saveDraft }));
           context.jobs.noteDuration(job.kind, performance.now() - start);

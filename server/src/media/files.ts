@@ -107,3 +107,8 @@ export const withDrafts = async <T>(
     await discardUnused(context, userId, keys);
   }
 };
+
+/** The drafts of work that the server did not live to finish. */
+export const discardAbandonedDrafts = ({ db }: Context): void => {
+  db.run("UPDATE media SET expiresAt = ? WHERE expiresAt IS NOT NULL AND uploadHash IS NULL", DISCARDED);
+};

@@ -11,7 +11,7 @@ export const importForecast = async (table: ForecastTable, path: string, onProgr
     if (stations.every((days) => days.length === 0)) throw new Error("it holds no temperatures");
   } catch (cause) {
     throw new Error(
-      `${path} cannot be read as a MOSMIX_L forecast (.kmz): ${(cause as Error).message}\nThe forecast was left as it was.`,
+      `${path} cannot be read as a MOSMIX_L forecast (.kmz or .kml): ${(cause as Error).message}\nThe forecast was left as it was.`,
       { cause },
     );
   }

@@ -1,3 +1,5 @@
+import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
 import { SaxesParser } from "saxes";
 import { openPromise as openZip } from "yauzl";
 import type { Position } from "../ports";
@@ -14,6 +16,7 @@ const ELEMENTS: Record<string, [least: number, most: number] | undefined> = {
   Neff: [0, 100],
 };
 const MISSING = "-";
+const IS_KML = /\.kml$/i;
 
 const readNumber = (word: string, [least, most]: [number, number], what: string): number => {
   const value = word.trim() === "" ? NaN : Number(word);
@@ -73,21 +76,27 @@ const createKmlParser = (onStation: Listeners["onStation"]) => {
   return parser;
 };
 
-/** Streams the stations of a MOSMIX KMZ file, which unpacks to gigabytes. Throws at the first thing wrong with it. */
-export const readMosmix = async (path: string, { onStation, onProgress }: Listeners): Promise<void> => {
+/** The document inside a KMZ file, or one that has been unpacked already. */
+const openKml = async (path: string): Promise<{ chunks: AsyncIterable<Buffer>; size: number }> => {
+  if (IS_KML.test(path)) return { size: (await stat(path)).size, chunks: createReadStream(path) };
   const zip = await openZip(path);
   for await (const entry of zip.eachEntry()) {
-    if (!entry.fileName.toLowerCase().endsWith(".kml")) continue;
-    const parser = createKmlParser(onStation);
-    let bytesRead = 0;
-    for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
-      // Only the names of places, which we skip, go beyond ASCII.
-      parser.write(chunk.toString());
-      bytesRead += chunk.length;
-      onProgress(bytesRead / entry.uncompressedSize);
-    }
-    parser.close();
-    return;
+    if (IS_KML.test(entry.fileName))
+      return { size: entry.uncompressedSize, chunks: await zip.openReadStreamPromise(entry) };
   }
   throw new Error("it holds no KML document");
+};
+
+/** Streams the stations of a MOSMIX file, which unpacks to gigabytes. Throws at the first thing wrong with it. */
+export const readMosmix = async (path: string, { onStation, onProgress }: Listeners): Promise<void> => {
+  const { chunks, size } = await openKml(path);
+  const parser = createKmlParser(onStation);
+  let bytesRead = 0;
+  for await (const chunk of chunks) {
+    // Only the names of places, which we skip, go beyond ASCII.
+    parser.write(chunk.toString());
+    bytesRead += chunk.length;
+    onProgress(bytesRead / size);
+  }
+  parser.close();
 };
