@@ -1,0 +1,45 @@
+import type { Point, Sides } from "../geometry/point";
+import type { Mask } from "../image/mask";
+
+/** A line across a sleeve or trouser leg. `outer` is on the edge away from the garment's middle. */
+export type Rung = { outer: Point; inner: Point };
+
+/** A top, an outer or a dress. */
+export type UpperAnatomy = {
+  shape: "upper";
+  /** Where the shoulder line meets the neck opening, or the foot of the collar or hood. */
+  neck: Sides<Point>;
+  /** The lowest point of the neck opening at the front. */
+  throat: Point;
+  /** The top of the armhole: on a strap, its outer corner. */
+  shoulder: Sides<Point>;
+  /** The bottom of the armhole, even where a sleeve lies against the body and hides it. */
+  armpit: Sides<Point>;
+  hem: Sides<Point>;
+  /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one folded out of sight. */
+  sleeves: Sides<Rung[] | null>;
+  /** Set where a jumpsuit's legs part. */
+  crotch: Point | null;
+  /** A jumpsuit from its waist down; null for anything else. */
+  trousers: { waist: Sides<Point>; legs: Sides<Rung[]> } | null;
+  /** Which cloth is sleeve rather than body. */
+  sleeveMask: Mask;
+  /** What the wearer hides: the inside of the back, with its label, seen through the neckline or an open front, and a hood above collar height. */
+  insideMask: Mask;
+};
+
+/** Trousers, shorts or a skirt. */
+export type LowerAnatomy = {
+  shape: "lower";
+  waist: Sides<Point>;
+  /** The middle of the front waistband's top edge. Any cloth above it is the inside of the back, with its label. */
+  waistFront: Point;
+  /** The outer corners of the hem. */
+  hem: Sides<Point>;
+  /** Rungs from the crotch to each hem; null for a skirt. Trousers folded in half have the same rungs for both. */
+  legs: Sides<Rung[]> | null;
+  isFoldedInHalf: boolean;
+};
+
+/** How a piece of clothing is built. Points are in the sticker's pixels; masks are smaller and stretch over all of it. */
+export type Anatomy = UpperAnatomy | LowerAnatomy;

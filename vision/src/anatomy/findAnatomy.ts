@@ -1,0 +1,57 @@
+import type { GarmentFacts } from "@penderie/core";
+import { bothSides, type Point } from "../geometry/point";
+import type { Span } from "../geometry/strip";
+import { type Raster, resizeRaster } from "../image/raster";
+import type { Models } from "../models/runtime";
+import type { Anatomy, Rung } from "./anatomy";
+import { type Cloth, clothOf } from "./cloth";
+import { withLegs } from "./jumpsuit";
+import { findLower } from "./lower";
+import { findUpper } from "./upper";
+
+/** In pixels. Every sticker is read at this size, so a large one costs no more than a small one. */
+const LONGER_SIDE = 512;
+const SHORTEST_SIDE = 64;
+
+const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
+  if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
+  const upper = await findUpper(models, cloth, sleeveLength !== "sleeveless");
+  return kind === "jumpsuit" ? withLegs(models, cloth, upper) : upper;
+};
+
+const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => {
+  const span = (ends: Span): Span => bothSides((side) => move(ends[side]));
+  const limb = (rungs: Rung[]): Rung[] => rungs.map(({ outer, inner }) => ({ outer: move(outer), inner: move(inner) }));
+  if (anatomy.shape === "lower") {
+    const { waist, waistFront, hem, legs } = anatomy;
+    return {
+      ...anatomy,
+      waist: span(waist),
+      waistFront: move(waistFront),
+      hem: span(hem),
+      legs: legs && bothSides((side) => limb(legs[side])),
+    };
+  }
+  const { neck, throat, shoulder, armpit, hem, sleeves, crotch, trousers } = anatomy;
+  return {
+    ...anatomy,
+    neck: span(neck),
+    throat: move(throat),
+    shoulder: span(shoulder),
+    armpit: span(armpit),
+    hem: span(hem),
+    sleeves: bothSides((side) => sleeves[side] && limb(sleeves[side])),
+    crotch: crotch && move(crotch),
+    trousers: trousers && { waist: span(trousers.waist), legs: bothSides((side) => limb(trousers.legs[side])) },
+  };
+};
+
+/** How the piece on an upright sticker is built. Where the facts and the picture disagree, the facts win. */
+export const findAnatomy = async (models: Models, sticker: Raster, facts: GarmentFacts): Promise<Anatomy> => {
+  const zoom = LONGER_SIDE / Math.max(sticker.width, sticker.height);
+  const [width, height] = [sticker.width, sticker.height].map((side) =>
+    Math.max(SHORTEST_SIDE, Math.round(side * zoom)),
+  );
+  const anatomy = await read(models, clothOf(await resizeRaster(sticker, { width, height })), facts);
+  return mapPoints(anatomy, ({ x, y }) => ({ x: (x * sticker.width) / width, y: (y * sticker.height) / height }));
+};

@@ -1,0 +1,73 @@
+import { between, bothSides, distance, otherSide, type Point, type Sides } from "../geometry/point";
+import { clamp, evenly, lerp, mean } from "../geometry/scalar";
+import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { type Mask, sampleMask } from "../image/mask";
+import type { Models } from "../models/runtime";
+import type { LowerAnatomy, Rung } from "./anatomy";
+import { type Cloth, snap } from "./cloth";
+import { wholeFrame } from "./frames";
+import { stacked } from "./order";
+import { type Landmarks, readParts } from "./readParts";
+import { fitRung, traceRungs } from "./rungs";
+
+/** As shares of the waist's width: how far a corner, and a point where the legs may touch, move to the outline. */
+const CORNER_REACH = 0.15;
+const INSEAM_REACH = 0.05;
+/** As a share of the waist's width: the deepest that a front waistband sags below the back one. */
+const DEEPEST_SAG = 0.2;
+/** From the waistband to the crotch, against the width of a waist that is folded in half. */
+const FOLDED_RISE = 1.3;
+
+type Corners = { waist: Span; hem: Span };
+
+const isFolded = (legs: Sides<Mask>, { waist, hem }: Corners): boolean => {
+  const axis = evenly(9, (t) => between(middleOf(waist), middleOf(hem), lerp(0.1, 0.9, t)));
+  return mean(axis.map(({ x, y }) => Math.min(sampleMask(legs.left, x, y), sampleMask(legs.right, x, y)))) > 0.7;
+};
+
+const foldedLegs = (cloth: Cloth, { waist, hem }: Corners): Sides<Rung[]> => {
+  const seat = Math.min((FOLDED_RISE * widthOf(waist)) / distance(middleOf(waist), middleOf(hem)), 0.6);
+  const thigh = fitRung(
+    { outer: between(waist.left, hem.left, seat), inner: between(waist.right, hem.right, seat) },
+    cloth.covers,
+  );
+  return bothSides(() => traceRungs([thigh.outer, hem.left], [thigh.inner, hem.right], cloth.covers));
+};
+
+const spreadLegs = (cloth: Cloth, { waist, hem }: Corners, landmarks: Landmarks, masks: Sides<Mask>): Sides<Rung[]> => {
+  const reach = INSEAM_REACH * widthOf(waist);
+  const seen = snap(cloth, landmarks.crotch, reach);
+  const [top, bottom] = [middleOf(waist).y, cloth.mask.height];
+  const crotch = { x: seen.x, y: clamp(seen.y, lerp(top, bottom, 0.08), lerp(top, bottom, 0.96)) };
+  return bothSides((side) => {
+    const isLeg = (x: number, y: number): boolean =>
+      cloth.covers(x, y) && sampleMask(masks[side], x, y) >= sampleMask(masks[otherSide(side)], x, y);
+    const corner = snap(cloth, landmarks.innerHem[side], reach);
+    const innerHem = { x: corner.x, y: Math.max(corner.y, lerp(crotch.y, bottom, 0.25)) };
+    const rise = distance(middleOf(waist), crotch);
+    const hip = between(waist[side], hem[side], rise / (rise + distance(crotch, innerHem)));
+    return traceRungs([fitRung({ outer: hip, inner: crotch }, isLeg).outer, hem[side]], [crotch, innerHem], isLeg);
+  });
+};
+
+const frontOf = (cloth: Cloth, waist: Span, seen: Point): Point => {
+  const { x, y } = middleOf(waist);
+  return snap(cloth, { x, y: Math.min(seen.y, y + DEEPEST_SAG * widthOf(waist)) }, 0);
+};
+
+export const findLower = async (models: Models, cloth: Cloth, hasLegs: boolean): Promise<LowerAnatomy> => {
+  const { landmarks, maskOf } = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
+  const reach = CORNER_REACH * widthOf(landmarks.waist);
+  const seen = [landmarks.waist, landmarks.outerHem].map((span) => bothSides((side) => snap(cloth, span[side], reach)));
+  const [waist, hem] = stacked(seen, cloth.mask);
+  const panel = { shape: "lower", waist, waistFront: frontOf(cloth, waist, landmarks.waistFront), hem } as const;
+  if (!hasLegs) return { ...panel, legs: null, isFoldedInHalf: false };
+
+  const masks = bothSides((side) => maskOf(`${side}Leg`));
+  const isFoldedInHalf = isFolded(masks, panel);
+  return {
+    ...panel,
+    legs: isFoldedInHalf ? foldedLegs(cloth, panel) : spreadLegs(cloth, panel, landmarks, masks),
+    isFoldedInHalf,
+  };
+};

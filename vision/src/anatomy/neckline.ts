@@ -1,0 +1,73 @@
+import type { Box } from "../geometry/box";
+import { march } from "../geometry/path";
+import { between, bothSides, direction, distance, type Point, step } from "../geometry/point";
+import { clamp, evenly, lerp, mean, smoothStep } from "../geometry/scalar";
+import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { type Mask, maskFrom, sampleMask } from "../image/mask";
+import type { Models } from "../models/runtime";
+import type { UpperAnatomy } from "./anatomy";
+import { type Cloth, snap } from "./cloth";
+import { neckFrame } from "./frames";
+import { heldApart } from "./order";
+import { partMask } from "./partMask";
+import { type Reading, readParts } from "./readParts";
+
+/** How much the close-up counts against the view of the whole piece. */
+const CLOSE_WEIGHT = 0.7;
+/** As a share of the chest's width: the foot of a hood may lie this far from the outline and still be on it. */
+const NECK_REACH = 0.05;
+/** As a share of the chest's width squared: smaller patches of lining are more often a dark print or a zip. */
+const SMALLEST_LINING = 0.01;
+/** In heights of the yoke. An open front has no lowest point, so its throat is put here. */
+const DEEPEST_THROAT = 1.3;
+
+type Body = Pick<UpperAnatomy, "shoulder" | "armpit" | "hem">;
+
+const blendIn = (whole: Mask, close: Mask, { left, top, width, height }: Box): Mask =>
+  maskFrom(whole, (index, x, y) => {
+    const depth = Math.min(x - left, left + width - x, y - top, top + height - y);
+    return lerp(whole.data[index], close.data[index], CLOSE_WEIGHT * smoothStep(0, 0.12 * width, depth));
+  });
+
+/** Sounds the opening along lines down the piece. Neighbouring lines must agree, so a slit does not count. */
+const findThroat = (cloth: Cloth, inside: Mask, neck: Span, { armpit, hem }: Body): Point => {
+  const down = direction(middleOf(neck), middleOf(hem));
+  const yoke = distance(middleOf(neck), middleOf(armpit));
+  const isOpen = (x: number, y: number): boolean => !cloth.covers(x, y) || sampleMask(inside, x, y) > 0.5;
+  const above = (share: number): Point => step(between(neck.left, neck.right, share), down, -yoke);
+  const shares = evenly(21, (t) => lerp(0.25, 0.75, t));
+  const soundings = shares.map((share) => march(above(share), down, (1 + DEEPEST_THROAT) * yoke, isOpen));
+  const [, depth] = soundings.toSorted((a, b) => b - a);
+  const { x, y } = step(above(mean(shares.filter((_, at) => soundings[at] >= depth - 2))), down, depth);
+  return { x: clamp(x, neck.left.x, neck.right.x), y: clamp(y, 0, middleOf(hem).y) };
+};
+
+export const findNeckline = async (
+  models: Models,
+  cloth: Cloth,
+  whole: Reading,
+  body: Body,
+): Promise<Pick<UpperAnatomy, "neck" | "throat" | "insideMask">> => {
+  const { shoulder, armpit } = body;
+  const chest = widthOf(armpit);
+  const frame = neckFrame(shoulder, armpit);
+  const close = await readParts(models, cloth.raster, frame);
+
+  const likely = blendIn(whole.maskOf("inside"), close.maskOf("inside"), frame);
+  const { mask } = partMask(
+    cloth,
+    likely,
+    (region, largest) => region === largest || region.area > SMALLEST_LINING * chest ** 2,
+  );
+  const seen = bothSides((side) => {
+    const { x, y } = snap(
+      cloth,
+      between(whole.landmarks.neck[side], close.landmarks.neck[side], CLOSE_WEIGHT),
+      NECK_REACH * chest,
+    );
+    // On a thin strap the neck and the shoulder are all but one point.
+    return { x: clamp(x, shoulder.left.x + 0.01 * chest, shoulder.right.x - 0.01 * chest), y };
+  });
+  const neck = heldApart(seen, mask);
+  return { neck, throat: findThroat(cloth, mask, neck, body), insideMask: mask };
+};

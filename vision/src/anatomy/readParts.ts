@@ -1,0 +1,73 @@
+import { Tensor } from "onnxruntime-node";
+import type { Box } from "../geometry/box";
+import type { Point, Sides } from "../geometry/point";
+import { type Mask, resizeMask } from "../image/mask";
+import { type Raster, resizeRaster } from "../image/raster";
+import { extractFeatures, masksOf, type Models } from "../models/runtime";
+import { viewThrough } from "./frames";
+
+/** In pixels: the side of the view that the backbone sees, and of the one that sharpens the head's edges. */
+const SIDE = 224;
+const DETAIL = 128;
+
+/** In the order of training/anatomy/labels.py. */
+const PAIRED = [
+  "neck",
+  "shoulder",
+  "outerElbow",
+  "outerCuff",
+  "innerCuff",
+  "innerElbow",
+  "armpit",
+  "hem",
+  "waist",
+  "outerHem",
+  "innerHem",
+] as const;
+
+/** The head places every landmark on every piece. Only those of the piece's own shape mean anything. */
+export type Landmarks = Record<(typeof PAIRED)[number], Sides<Point>> & { waistFront: Point; crotch: Point };
+
+/** In the order of training/anatomy/piece.py. */
+const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as const;
+
+/** A mask has the raster's size, and holds only on cloth and within the frame. */
+export type Reading = { landmarks: Landmarks; maskOf: (part: (typeof PARTS)[number]) => Mask };
+
+const detailOf = async (view: Raster): Promise<Tensor> => {
+  const { data } = await resizeRaster(view, { width: DETAIL, height: DETAIL });
+  const onWhite = Uint8Array.from(data, (value, at) =>
+    at % 4 === 3 ? value : 255 - ((255 - value) * data[at | 3]) / 255,
+  );
+  return new Tensor("uint8", onWhite, [1, DETAIL, DETAIL, 4]);
+};
+
+/** Runs the head on one frame of a sticker, and answers in the sticker's pixels. */
+export const readParts = async (models: Models, sticker: Raster, frame: Box): Promise<Reading> => {
+  const view = await viewThrough(sticker, frame, SIDE);
+  const { patches } = await extractFeatures(models, view, view);
+  const outputs = await models.run("anatomy", { patches, detail: await detailOf(view) });
+
+  const shares = outputs.landmarks.data as Float32Array;
+  const pointAt = (index: number): Point => ({
+    x: frame.left + shares[2 * index] * frame.width,
+    y: frame.top + shares[2 * index + 1] * frame.height,
+  });
+  const pairs = PAIRED.map((name, at) => [name, { left: pointAt(2 * at), right: pointAt(2 * at + 1) }]);
+  const masks = masksOf(outputs.parts);
+  const [zoomX, zoomY] = [masks[0].width / frame.width, masks[0].height / frame.height];
+  const stickerInView = {
+    left: -frame.left * zoomX,
+    top: -frame.top * zoomY,
+    width: sticker.width * zoomX,
+    height: sticker.height * zoomY,
+  };
+  return {
+    landmarks: {
+      ...Object.fromEntries(pairs),
+      waistFront: pointAt(2 * PAIRED.length),
+      crotch: pointAt(2 * PAIRED.length + 1),
+    } as Landmarks,
+    maskOf: (part) => resizeMask(masks[PARTS.indexOf(part)], sticker, stickerInView),
+  };
+};

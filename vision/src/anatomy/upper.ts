@@ -1,0 +1,31 @@
+import { bothSides } from "../geometry/point";
+import { widthOf } from "../geometry/strip";
+import type { Models } from "../models/runtime";
+import type { UpperAnatomy } from "./anatomy";
+import { type Cloth, snap } from "./cloth";
+import { wholeFrame } from "./frames";
+import { findNeckline } from "./neckline";
+import { stacked } from "./order";
+import { readParts } from "./readParts";
+import { findSleeves, noSleeves } from "./sleeves";
+
+/** As shares of the chest's width. A landmark farther than this from the outline is under a sleeve, and stays. */
+const REACH = { shoulder: 0.1, armpit: 0.03, hem: 0.05 };
+
+export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {
+  const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
+  const chest = widthOf(whole.landmarks.armpit);
+  const seen = (["shoulder", "armpit", "hem"] as const).map((name) =>
+    bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest)),
+  );
+  const [shoulder, armpit, hem] = stacked(seen, cloth.mask);
+  const body = { shoulder, armpit, hem };
+  return {
+    shape: "upper",
+    ...body,
+    ...(await findNeckline(models, cloth, whole, body)),
+    ...(hasSleeves ? findSleeves(cloth, whole, body) : noSleeves(cloth)),
+    crotch: null,
+    trousers: null,
+  };
+};
