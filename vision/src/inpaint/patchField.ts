@@ -1,0 +1,157 @@
+import { clamp } from "../geometry/scalar";
+import { boxBlur } from "../image/blur";
+import { depthInside } from "../image/distance";
+import type { Level } from "./pyramid";
+
+/** A patch reaches this many pixels each way from its centre. */
+export const REACH = 4;
+const SIDE = 2 * REACH + 1;
+/** A real pixel counts this many times a made-up one when patches are compared. */
+const KNOWN_WEIGHT = 3;
+/** Scale and focus change with height in a photo, so a source costs more the higher or lower it lies, per photo height. */
+const CLIMB_COST = 6;
+/** Each pixel deeper into the hole, a patch has this much of the say: the fill grows from the edge inward. */
+const FADE = 0.8;
+/** A patch paints most strongly at its centre, so that overlaps do not average the grain away. */
+const BRUSH = Float32Array.from({ length: SIDE * SIDE }, (_, at) => {
+  const [x, y] = [(at % SIDE) - REACH, Math.floor(at / SIDE) - REACH];
+  return Math.exp(-(x * x + y * y) / 5);
+});
+
+/** Overlapping patches that cover a level's unknown pixels, each with the known patch that it copies (PatchMatch). */
+export class PatchField {
+  /** The centres of the patches, as pixel indexes in reading order. */
+  private readonly targets: number[] = [];
+  private readonly sources: number[] = [];
+  private readonly isSource: Uint8Array;
+  /** For the centre of each patch, the centre of its source; 0 elsewhere. */
+  private readonly sourceOf: Int32Array;
+  private readonly depth: Float32Array;
+
+  constructor(
+    readonly level: Level,
+    private readonly spacing: number,
+    private readonly random: () => number,
+  ) {
+    const { width, height } = level;
+    const unknown = { width, height, data: new Float32Array(level.unknown) };
+    const unknownShare = boxBlur(unknown, REACH).data;
+    this.depth = depthInside(unknown).data;
+    this.isSource = new Uint8Array(width * height);
+    this.sourceOf = new Int32Array(width * height);
+    for (let y = REACH; y < height - REACH; y++) {
+      for (let x = REACH, index = y * width + x; x < width - REACH; x++, index++) {
+        if (unknownShare[index] === 0) {
+          this.isSource[index] = 1;
+          if (index % spacing === 0) this.sources.push(index);
+        } else if (this.snap(x, width) === x && this.snap(y, height) === y) this.targets.push(index);
+      }
+    }
+  }
+
+  get hasSources(): boolean {
+    return this.sources.length > 0;
+  }
+
+  /** Starts from what the level of half this size has found. */
+  inherit(coarse: PatchField): void {
+    const { width, height, data, unknown } = this.level;
+    const { width: coarseWidth, height: coarseHeight } = coarse.level;
+    const [pixels, coarsePixels] = [data, coarse.level.data].map(({ buffer }) => new Uint32Array(buffer));
+    for (let y = 0, index = 0; y < height; y++) {
+      const row = Math.min(y >> 1, coarseHeight - 1) * coarseWidth;
+      for (let x = 0; x < width; x++, index++) {
+        if (unknown[index]) pixels[index] = coarsePixels[row + Math.min(x >> 1, coarseWidth - 1)];
+      }
+    }
+    for (const target of this.targets) {
+      const x = coarse.snap((target % width) >> 1, coarseWidth);
+      const y = coarse.snap((target / width) >> 1, coarseHeight);
+      const found = coarse.sourceOf[y * coarseWidth + x];
+      const source = target + 2 * ((found % coarseWidth) - x + (Math.floor(found / coarseWidth) - y) * width);
+      if (found && this.isSource[source]) this.sourceOf[target] = source;
+    }
+  }
+
+  /** Each patch tries its neighbours' sources, then ever nearer ones at random. `way` is 1 forward and -1 backward. */
+  search(way: number, farthest: number): void {
+    const { targets, sourceOf, sources, random } = this;
+    const { width } = this.level;
+    let [target, lowest] = [0, 0];
+    const consider = (source: number): void => {
+      if (source < 0 || source >= sourceOf.length || !this.isSource[source]) return;
+      if (source === sourceOf[target] && lowest < Infinity) return;
+      const cost = this.cost(target, source, lowest);
+      if (cost >= lowest) return;
+      lowest = cost;
+      sourceOf[target] = source;
+    };
+    const steps = [way * this.spacing, way * this.spacing * width];
+    for (let at = 0; at < targets.length; at++) {
+      target = targets[way > 0 ? at : targets.length - 1 - at];
+      lowest = Infinity;
+      consider(sourceOf[target] || sources[Math.floor(random() * sources.length)]);
+      for (const step of steps) if (sourceOf[target - step]) consider(sourceOf[target - step] + step);
+      consider(target - (target % width) + Math.floor(random() * width));
+      for (let reach = farthest; reach >= 1; reach /= 2) {
+        consider(
+          sourceOf[target] + Math.round((2 * random() - 1) * reach) + Math.round((2 * random() - 1) * reach) * width,
+        );
+      }
+    }
+  }
+
+  /** Paints the unknown pixels with the sources, and returns what they would make of every pixel that they cover. */
+  paint(): Uint8ClampedArray {
+    const { width, data, unknown } = this.level;
+    const sums = new Float32Array(data.length);
+    const weights = new Float32Array(unknown.length);
+    for (const target of this.targets) {
+      if (!this.sourceOf[target]) continue;
+      const shift = 4 * (this.sourceOf[target] - target);
+      const say = FADE ** Math.min(this.depth[target] / this.spacing, 100);
+      for (let row = 0, bristle = 0; row < SIDE; row++) {
+        for (let index = target + (row - REACH) * width - REACH, end = index + SIDE; index < end; index++) {
+          const weight = say * BRUSH[bristle++];
+          weights[index] += weight;
+          for (let at = index * 4; at < index * 4 + 4; at++) sums[at] += weight * data[at + shift];
+        }
+      }
+    }
+    const painted = data.slice();
+    for (let index = 0; index < weights.length; index++) {
+      if (!weights[index]) continue;
+      for (let at = index * 4; at < index * 4 + 4; at++) {
+        painted[at] = sums[at] / weights[index];
+        if (unknown[index]) data[at] = painted[at];
+      }
+    }
+    return painted;
+  }
+
+  /** The nearest place for a patch's centre along one side of the level. */
+  private snap(position: number, length: number): number {
+    const last = length - 1 - REACH;
+    return position >= last
+      ? last
+      : clamp(REACH + Math.round((position - REACH) / this.spacing) * this.spacing, REACH, last);
+  }
+
+  private cost(target: number, source: number, limit: number): number {
+    const { width, height, data, unknown } = this.level;
+    const shift = 4 * (source - target);
+    const factor = 1 + (CLIMB_COST * Math.abs(Math.floor(source / width) - Math.floor(target / width))) / height;
+    let sum = SIDE * SIDE;
+    for (let row = -REACH; row <= REACH && sum * factor < limit; row++) {
+      for (let index = target + row * width - REACH, end = index + SIDE; index < end; index++) {
+        const at = index * 4;
+        const red = data[at] - data[at + shift];
+        const green = data[at + 1] - data[at + shift + 1];
+        const blue = data[at + 2] - data[at + shift + 2];
+        const roughness = data[at + 3] - data[at + shift + 3];
+        sum += (unknown[index] ? 1 : KNOWN_WEIGHT) * (red * red + green * green + blue * blue + roughness * roughness);
+      }
+    }
+    return sum * factor;
+  }
+}

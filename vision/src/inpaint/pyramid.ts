@@ -1,0 +1,45 @@
+import { boxBlur } from "../image/blur";
+import { luminanceOf, type Mask, maskFrom } from "../image/mask";
+import { copyRaster, createRaster, type Raster } from "../image/raster";
+
+/**
+ * The photo at one scale. Each pixel's fourth byte is how rough the photo is there at full size, so that gravel is not
+ * filled from a smooth wall of the same grey. `unknown` is 1 where the background has to be made up.
+ */
+export type Level = Raster & { unknown: Uint8Array };
+
+const ROUGHNESS_RADIUS = 3;
+/** One level of difference between neighbours counts as much as this many levels of colour. */
+const ROUGHNESS_GAIN = 3;
+
+export const finestLevel = (photo: Raster, unknown: Mask): Level => {
+  const { data: grey, width } = luminanceOf(photo);
+  const steps = maskFrom(photo, (index, x, y) =>
+    x && y && !unknown.data[index]
+      ? Math.abs(grey[index] - grey[index - 1]) + Math.abs(grey[index] - grey[index - width])
+      : 0,
+  );
+  const [roughness, missing] = [boxBlur(steps, ROUGHNESS_RADIUS), boxBlur(unknown, ROUGHNESS_RADIUS)];
+  const level = { ...copyRaster(photo), unknown: new Uint8Array(unknown.data) };
+  for (let index = 0; index < grey.length; index++) {
+    level.data[index * 4 + 3] = (255 * ROUGHNESS_GAIN * roughness.data[index]) / (1.001 - missing.data[index]);
+  }
+  return level;
+};
+
+export const coarser = (fine: Level): Level => {
+  const { width, height, data } = createRaster({ width: fine.width >> 1, height: fine.height >> 1 });
+  const unknown = new Uint8Array(width * height);
+  for (let y = 0, index = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, index++) {
+      const upper = 2 * (y * fine.width + x);
+      const lower = upper + fine.width;
+      unknown[index] = fine.unknown[upper] | fine.unknown[upper + 1] | fine.unknown[lower] | fine.unknown[lower + 1];
+      for (let channel = 0; channel < 4; channel++) {
+        const above = fine.data[upper * 4 + channel] + fine.data[upper * 4 + 4 + channel];
+        data[index * 4 + channel] = (above + fine.data[lower * 4 + channel] + fine.data[lower * 4 + 4 + channel]) / 4;
+      }
+    }
+  }
+  return { width, height, data, unknown };
+};
