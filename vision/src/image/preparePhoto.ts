@@ -6,6 +6,9 @@ import type { Encoded } from "../types";
 import { openHeic } from "./heic";
 import { encode } from "./raster";
 
+// No two jobs share a picture, so the cache would only hold people's photos in memory.
+sharp.cache(false);
+
 /** How JPEG, PNG, WebP, and HEIC or AVIF begin. sharp would also open SVG, GIF and TIFF, which we never hand it. */
 const SIGNATURES = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP|.{4}ftyp(hei[cx]|hev[cx]|m[is]f1|avi[fs]))/s;
 

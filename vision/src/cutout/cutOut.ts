@@ -1,0 +1,52 @@
+import { describeSticker, describeWornPiece } from "../garment/describe";
+import { wholeOf } from "../geometry/box";
+import type { Models } from "../models/runtime";
+import { boxInMask } from "../person/frames";
+import { Refusal } from "../refusal";
+import type { Cutout, CutoutRequest } from "../types";
+import { findChoices } from "./choices";
+import { liftOut } from "./edge";
+import { hiddenCloth } from "./hanger";
+import { paintOver } from "./paintOver";
+import { openPhoto, viewOf } from "./photo";
+import type { Scrutiny } from "./segment";
+import { finishSticker, trim } from "./sticker";
+import { levelsOf } from "./storedMask";
+
+/** `leastGarment` is how likely the result must be to be something to wear. */
+type Attempt = Scrutiny & { leastGarment: number };
+
+const FIRST_ATTEMPT: Attempt = { patches: 768, generosity: 1, leastGarment: 0.5 };
+/** Whoever retries says that a garment is there. We look closer for a fine one, then from afar for a faint one. */
+const RETRIES: Attempt[] = [
+  { patches: 1300, generosity: 3, leastGarment: 0.1 },
+  { patches: 360, generosity: 8, leastGarment: 0.02 },
+];
+
+export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cutout> => {
+  const attempt = request.attempt === 0 ? FIRST_ATTEMPT : RETRIES[(request.attempt - 1) % RETRIES.length];
+  const photo = await openPhoto(request.photo);
+  const choices = await findChoices(models, photo, attempt);
+  const { pieceIndex = 0 } = request;
+  if (pieceIndex >= choices.length) throw new Refusal("noGarment");
+
+  const cut = await choices[pieceIndex].cut();
+  const picture = await viewOf(photo, cut.box);
+  const hidden = hiddenCloth(cut);
+  paintOver(picture, cut.garment, hidden);
+  const lifted = liftOut(picture, cut.garment);
+  const piece = trim(lifted);
+  if (!piece) throw new Refusal("noGarment");
+
+  const sticker = await finishSticker(piece, levelsOf(lifted, hidden, cut.box, photo), async (small) => {
+    if (cut.category) return describeWornPiece(models, small, cut.category);
+    const description = await describeSticker(models, small);
+    if (description.isGarment < attempt.leastGarment) throw new Refusal("noGarment");
+    return description;
+  });
+  const pieces = choices.map(({ box, category }, index) => ({
+    category: category && index !== pieceIndex ? category : sticker.facts.category,
+    box: boxInMask(box, { width: 1, height: 1 }, wholeOf(photo)),
+  }));
+  return { ...sticker, pieces, pieceIndex };
+};

@@ -1,0 +1,51 @@
+import { type Box, clipBox, padBox } from "../geometry/box";
+import { lerp, smoothStep } from "../geometry/scalar";
+import { grow } from "../image/distance";
+import { areaOf, boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import type { Models } from "../models/runtime";
+import { boxInMask, boxInPhoto } from "../person/frames";
+import { lengthOf } from "./findItems";
+import type { Photo } from "./photo";
+import { type Cut, segment } from "./segment";
+
+/** Margins are shares of the garment's length. These match the close-ups of training/cutout. */
+const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
+/** In the mask's pixels: less cover than this is noise. */
+const LEAST_COVER = 8;
+/** A hanger's blurred edge and its shadow reach this many of the mask's pixels beyond it. */
+const SHADOW = 2;
+
+const coverOnGarment = ({ garment, cover }: Cut, likelihood: number, reach: number): Mask => {
+  const near = grow(garment, reach);
+  return maskFrom(cover, (index) => Number(cover.data[index] > likelihood) * near.data[index]);
+};
+
+/** From 0 outside the box to 1 well inside it. A side on the photo's own border does not fade. */
+const fadeInto = (box: Box, cut: Cut, photo: Photo): Mask => {
+  const [stepX, stepY] = [cut.box.width / cut.garment.width, cut.box.height / cut.garment.height];
+  const depth = (at: number, start: number, length: number, limit: number): number =>
+    Math.min(start > 0 ? at - start : Infinity, start + length < limit ? start + length - at : Infinity);
+  return maskFrom(cut.garment, (_, x, y) => {
+    const across = depth(cut.box.left + x * stepX, box.left, box.width, photo.width);
+    const down = depth(cut.box.top + y * stepY, box.top, box.height, photo.height);
+    return smoothStep(0, CLOSE_UP.blend * lengthOf(cut.box), Math.min(across, down));
+  });
+};
+
+/** A hanger in a neckline is thinner than a patch of the whole photo, so the place where it shows gets a close-up. */
+export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Promise<Cut> => {
+  const suspect = coverOnGarment(cut, 0.3, 8);
+  const bounds = boundsOf(suspect);
+  if (!bounds || areaOf(suspect) < LEAST_COVER) return cut;
+  const box = clipBox(padBox(boxInPhoto(bounds, suspect, cut.box), CLOSE_UP.margin * lengthOf(cut.box)), photo);
+  const closeUp = await segment(models, photo, box, { patches: CLOSE_UP.patches, generosity: 1 });
+  const say = fadeInto(box, cut, photo);
+  const merge = (far: Mask, close: Mask): Mask => {
+    const placed = resizeMask(close, far, boxInMask(cut.box, close, box));
+    return maskFrom(far, (index) => lerp(far.data[index], placed.data[index], 0.65 * say.data[index]));
+  };
+  return { box: cut.box, garment: merge(cut.garment, closeUp.garment), cover: merge(cut.cover, closeUp.cover) };
+};
+
+/** The part of the garment that must be painted anew. */
+export const hiddenCloth = (cut: Cut): Mask => grow(coverOnGarment(cut, 0.35, SHADOW), SHADOW);

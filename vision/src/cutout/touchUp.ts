@@ -1,0 +1,44 @@
+import sharp from "sharp";
+import { describeSticker } from "../garment/describe";
+import { clipBox, padBox, wholeOf } from "../geometry/box";
+import { grow } from "../image/distance";
+import { boundsOf, maskFrom, resizeMask } from "../image/mask";
+import type { Models } from "../models/runtime";
+import { boxInPhoto } from "../person/frames";
+import { Refusal } from "../refusal";
+import type { Sticker, TouchUpRequest } from "../types";
+import { applyStroke } from "./brush";
+import { liftOut } from "./edge";
+import { paintOver } from "./paintOver";
+import { fitWithin, openPhoto, viewOf } from "./photo";
+import { finishSticker, trim } from "./sticker";
+import { PAINTED } from "./storedMask";
+
+/** In pixels: the background's colour is read from this far around the piece. */
+const MARGIN = 12;
+/** In pixels: about the size of the cutout head's own masks. */
+const OUTLINE_LENGTH = 512;
+
+export const touchUp = async (models: Models, request: TouchUpRequest): Promise<Sticker> => {
+  const { data, info } = await sharp(request.mask).extractChannel(0).raw().toBuffer({ resolveWithObject: true });
+  const levels = { width: info.width, height: info.height, data };
+  for (const stroke of request.strokes) applyStroke(levels, stroke);
+  const opacity = maskFrom(levels, (index) => Math.min(data[index] / PAINTED, 1));
+  const bounds = boundsOf(opacity);
+  if (!bounds) throw new Refusal("emptyTouchUp");
+
+  const photo = await openPhoto(request.photo);
+  const kept = clipBox(padBox(bounds, MARGIN), levels);
+  const picture = await viewOf(photo, boxInPhoto(kept, levels, wholeOf(photo)), fitWithin(kept));
+  const outline = resizeMask(opacity, fitWithin(kept, OUTLINE_LENGTH), kept);
+  const painted = resizeMask(
+    maskFrom(levels, (index) => Number(data[index] === PAINTED)),
+    outline,
+    kept,
+  );
+  paintOver(picture, outline, grow(painted, 1));
+  const piece = trim(liftOut(picture, outline, resizeMask(opacity, picture, kept)));
+  if (!piece) throw new Refusal("emptyTouchUp");
+  const { quarterTurns } = request;
+  return finishSticker(piece, levels, async (small) => ({ ...(await describeSticker(models, small)), quarterTurns }));
+};
