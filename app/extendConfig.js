@@ -9,8 +9,10 @@ const languages = readdirSync(dirname(require.resolve("@penderie/core/locales/en
   .filter((file) => file.endsWith(".json"))
   .map((file) => basename(file, ".json"));
 
+const permissionsIn = (language) => require(`@penderie/core/locales/${language}.json`).permissions;
+
 const permissionTexts = (language) => {
-  const { camera, photos, location } = require(`@penderie/core/locales/${language}.json`).permissions;
+  const { camera, photos, location } = { ...permissionsIn("en"), ...permissionsIn(language) };
   return {
     NSCameraUsageDescription: camera,
     NSPhotoLibraryUsageDescription: photos,

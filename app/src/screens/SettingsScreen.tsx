@@ -9,8 +9,7 @@ import { ListRow } from "../components/common/ListRow";
 import { Screen } from "../components/common/Screen";
 import { Spinner } from "../components/common/Spinner";
 import { showToast } from "../components/common/toast";
-import { useAttempt } from "../services/useAttempt";
-import { useFailureToast } from "../services/useFailureToast";
+import { useAttempt } from "../components/common/useAttempt";
 import {
   changeUser,
   exportData,
@@ -26,8 +25,7 @@ import type { TabScreenProps } from "../types/navigation";
 export const SettingsScreen = ({ navigation }: TabScreenProps<"Settings">) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const report = useFailureToast();
-  const [runExport, isExporting] = useAttempt();
+  const { attempt, isBusy: isExporting } = useAttempt();
   const user = useAppSelector(selectUser);
   const quota = useAppSelector(selectQuota);
   const bodyPhotoStatus = useAppSelector(selectBodyPhotoStatus);
@@ -39,10 +37,8 @@ export const SettingsScreen = ({ navigation }: TabScreenProps<"Settings">) => {
     showToast(t("consent.withdrawn"), { type: "success" });
   };
 
-  const handleExport = async () => {
-    if (isExporting) return;
-    const outcome = await runExport(exportData());
-    if (!outcome.ok) report(outcome.code);
+  const handleExport = () => {
+    if (!isExporting) void attempt(exportData());
   };
 
   return (

@@ -27,12 +27,13 @@ const TIMEOUT_MS = 100_000;
 
 export const bearer = (token: string | null) => ({ Authorization: `Bearer ${token}` });
 
-/** An answer that the contract does not know comes from a proxy or a captive portal, and counts as none. */
+/** An answer that the contract does not know comes from a proxy or a captive portal. */
 const interpret = (route: Route, { status, data }: AxiosResponse<unknown>): Outcome<unknown> => {
   if (status === HttpStatusCode.NoContent) return { ok: true, value: undefined };
   const reply = status < HttpStatusCode.MultipleChoices ? route.reply?.safeParse(data) : undefined;
   if (reply?.success) return { ok: true, value: reply.data };
-  return { ok: false, code: errorSchema.safeParse(data).data?.code ?? "offline" };
+  const unexplained = status === HttpStatusCode.PayloadTooLarge ? "tooLarge" : "offline";
+  return { ok: false, code: errorSchema.safeParse(data).data?.code ?? unexplained };
 };
 
 export const createClient = <Routes extends Record<string, Route>>(

@@ -17,6 +17,18 @@ export const createMediaCache = (api: Api, folder: Folder) => {
   const uris = new Map<string, string>();
   const loading = new Map<string, Promise<string>>();
   let signing: { keys: string[]; urls: Promise<Record<string, string>> } | undefined;
+  let names: Promise<Set<string>> | undefined;
+
+  /** Listing thousands of files is too slow to repeat after every change. */
+  const listNames = () => (names ??= folder.list().then((listed) => new Set(listed)));
+
+  const removeFiles = async (unwanted: string[]) => {
+    for (const name of unwanted) {
+      uris.delete(name);
+      (await listNames()).delete(name);
+      await folder.remove(name);
+    }
+  };
 
   const sign = async (keys: string[]) => (await api.signUrls({ body: { keys } })).urls;
 
@@ -41,7 +53,8 @@ export const createMediaCache = (api: Api, folder: Folder) => {
 
   const findOrDownload = async (key: string, signed?: Record<string, string>) => {
     const uri = (await folder.find(fileName(key))) ?? (await download(key, signed ?? (await signTogether(key))));
-    uris.set(key, uri);
+    uris.set(fileName(key), uri);
+    (await listNames()).add(fileName(key));
     return uri;
   };
 
@@ -53,37 +66,36 @@ export const createMediaCache = (api: Api, folder: Folder) => {
 
   return {
     /** The URI of a picture that was loaded before, so that it can be drawn without a flash. */
-    peek: (key: string) => uris.get(key),
+    peek: (key: string) => uris.get(fileName(key)),
     load: (key: string) => load(key),
 
-    /** Downloads, in the order given, those that are missing. */
+    /** Downloads those that are missing, in the order given. Rejects at the end if any of them failed. */
     prefetch: async (keys: string[], signal: AbortSignal) => {
-      const present = new Set(await folder.list());
-      const missing = keys.filter((key) => !present.has(fileName(key)));
-      for (const batch of chunks(missing, PREFETCH_PER_SIGNING)) {
+      const present = await listNames();
+      const failures: unknown[] = [];
+      for (const batch of chunks(
+        keys.filter((key) => !present.has(fileName(key))),
+        PREFETCH_PER_SIGNING,
+      )) {
         const signed = await sign(batch);
         for (const few of chunks(
           batch.filter((key) => key in signed),
           PREFETCH_AT_ONCE,
         )) {
           if (signal.aborted) return;
-          await Promise.all(few.map((key) => load(key, signed)));
+          await Promise.all(few.map((key) => load(key, signed).catch((error) => failures.push(error))));
         }
       }
+      if (failures.length > 0) throw failures[0];
     },
 
-    remove: async (keys: string[]) => {
-      for (const key of keys) {
-        uris.delete(key);
-        await folder.remove(fileName(key));
-      }
-    },
+    remove: (keys: string[]) => removeFiles(keys.map(fileName)),
 
     keepOnly: async (keys: Set<string>) => {
       await Promise.allSettled(loading.values());
-      for (const key of uris.keys()) if (!keys.has(key)) uris.delete(key);
-      const names = new Set([...keys].map(fileName));
-      for (const name of await folder.list()) if (!names.has(name)) await folder.remove(name);
+      const kept = new Set([...keys].map(fileName));
+      names = undefined;
+      await removeFiles([...(await listNames())].filter((name) => !kept.has(name)));
     },
   };
 };

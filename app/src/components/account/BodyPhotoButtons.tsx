@@ -1,23 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Photo } from "../../ports";
-import { useFailureToast } from "../../services/useFailureToast";
 import { usePhotoPicker } from "../../services/usePhotoPicker";
-import { selectBodyPhotoStatus, setBodyPhoto, useAppDispatch, useAppSelector } from "../../store";
+import { selectBodyPhotoStatus, setBodyPhoto, useAppSelector } from "../../store";
 import { space } from "../../styles/tokens";
 import { Button } from "../common/Button";
+import { useAttempt } from "../common/useAttempt";
 
 export const BodyPhotoButtons = () => {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const report = useFailureToast();
+  const { attempt } = useAttempt();
   const { takePhoto, pickPhotos } = usePhotoPicker();
   const status = useAppSelector(selectBodyPhotoStatus);
 
-  const submit = async ([photo]: Photo[]) => {
-    const outcome = photo && (await dispatch(setBodyPhoto(photo)));
-    if (outcome && !outcome.ok) report(outcome.code);
-  };
+  const submit = ([photo]: Photo[]) => photo && attempt(setBodyPhoto(photo));
   const handleTake = () => takePhoto().then(submit);
   const handlePick = () => pickPhotos(1).then(submit);
 

@@ -4,13 +4,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { locate } from "../../services/locate";
-import { useAttempt } from "../../services/useAttempt";
 import { changeUser, findNearestCity, selectUser, useAppDispatch, useAppSelector } from "../../store";
 import { Button } from "../common/Button";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { Spinner } from "../common/Spinner";
 import { TextField } from "../common/TextField";
+import { useAttempt } from "../common/useAttempt";
 import { useCitySearch } from "./useCitySearch";
 import { WeatherScene } from "./WeatherScene";
 
@@ -21,9 +21,9 @@ export const CityPicker = ({ onChosen }: Props) => {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const current = useAppSelector((state) => selectUser(state)?.city);
-  const [run, isLocating] = useAttempt();
   const [typed, setTyped] = useState("");
   const [hasLocationFailed, setHasLocationFailed] = useState(false);
+  const { attempt, isBusy: isLocating } = useAttempt(() => setHasLocationFailed(true));
   const query = typed.trim();
   const found = useCitySearch(query);
 
@@ -36,8 +36,8 @@ export const CityPicker = ({ onChosen }: Props) => {
   };
 
   const handleLocate = async () => {
-    const outcome = await run(findNearestCity(locate));
-    setHasLocationFailed(!outcome.ok);
+    setHasLocationFailed(false);
+    const outcome = await attempt(findNearestCity(locate));
     if (outcome.ok) handleChoose(outcome.value);
   };
 

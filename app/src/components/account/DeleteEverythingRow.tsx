@@ -1,14 +1,13 @@
 import type { Plan } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAttempt } from "../../services/useAttempt";
-import { useFailureToast } from "../../services/useFailureToast";
 import { deleteEverything } from "../../store";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { Spinner } from "../common/Spinner";
 import { TextField } from "../common/TextField";
 import { showToast } from "../common/toast";
+import { useAttempt } from "../common/useAttempt";
 import { useSheet } from "../common/useSheet";
 import { ConfirmSheet } from "./ConfirmSheet";
 
@@ -18,9 +17,8 @@ const CONFIRMATION = "DELETE";
 
 export const DeleteEverythingRow = ({ plan }: Props) => {
   const { t } = useTranslation();
-  const report = useFailureToast();
   const sheet = useSheet();
-  const [run, isDeleting] = useAttempt();
+  const { attempt, isBusy: isDeleting } = useAttempt();
   const [typed, setTyped] = useState("");
 
   const handleOpen = () => {
@@ -29,9 +27,8 @@ export const DeleteEverythingRow = ({ plan }: Props) => {
   };
 
   const handleDelete = async () => {
-    const outcome = await run(deleteEverything());
+    const outcome = await attempt(deleteEverything());
     if (outcome.ok) showToast(t("settings.deleted"), { type: "success" });
-    else report(outcome.code);
   };
 
   return (

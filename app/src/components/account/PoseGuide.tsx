@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Ellipse, G, Path, Svg } from "react-native-svg";
 import { colours } from "../../styles/tokens";
-import type { Size } from "../../types/geometry";
+import type { Size } from "../../utils/geometry";
 
 /** Paths in a 180 × 280 box whose middle is x = 0. Those of one side are mirrored for the other. */
 const VIEWFINDER = "M62 3h14q10 0 10 10v14M62 277h14q10 0 10 -10v-14";

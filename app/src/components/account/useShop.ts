@@ -1,21 +1,17 @@
 import type { PaidPlan } from "@penderie/core";
 import { useTranslation } from "react-i18next";
-import { useAttempt } from "../../services/useAttempt";
-import { useFailureToast } from "../../services/useFailureToast";
 import { buy, restorePurchases } from "../../store";
 import type { Attempt } from "../../store/thunks/attempt";
 import { showToast } from "../common/toast";
+import { useAttempt } from "../common/useAttempt";
 
 /** Purchases, one at a time, each ending in a toast. */
 export const useShop = (onSuccess?: () => void) => {
   const { t } = useTranslation();
-  const report = useFailureToast();
-  const [run, isBusy] = useAttempt();
+  const { attempt, isBusy } = useAttempt();
 
   const visit = async (errand: Attempt, success: string) => {
-    if (isBusy) return;
-    const outcome = await run(errand);
-    if (!outcome.ok) return report(outcome.code);
+    if (isBusy || !(await attempt(errand)).ok) return;
     onSuccess?.();
     // A closing sheet takes its toasts with it, so this one waits for the screen's own host.
     requestAnimationFrame(() => showToast(success, { type: "success" }));

@@ -7,26 +7,25 @@ import { Header } from "../../components/common/Header";
 import { Screen } from "../../components/common/Screen";
 import { TextField } from "../../components/common/TextField";
 import { showToast } from "../../components/common/toast";
+import { useAttempt } from "../../components/common/useAttempt";
 import { StepIntro } from "../../components/onboarding/StepIntro";
-import { useAttempt } from "../../services/useAttempt";
 import { whereabouts } from "../../services/whereabouts";
-import { requestCode, signIn } from "../../store";
+import { requestCode, signIn, type FailureCode } from "../../store";
 import type { OnboardingScreenProps } from "../../types/onboarding";
 
 export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">) => {
   const { address } = route.params;
   const { t } = useTranslation();
-  const [check, isChecking] = useAttempt();
-  const [resend, isResending] = useAttempt();
   const [typed, setTyped] = useState("");
   const [error, setError] = useState<string>();
+  const showFailure = (code: FailureCode) => setError(t(`errors.${code}`));
+  const checking = useAttempt(showFailure);
+  const resending = useAttempt(showFailure);
 
   const submit = async (text: string) => {
     const code = signInCodeSchema.safeParse(text).data;
     if (!code) return setError(t("signIn.codeInvalid"));
-    if (isChecking) return;
-    const outcome = await check(signIn({ ...address, ...whereabouts(), code }));
-    if (!outcome.ok) setError(t(`errors.${outcome.code}`));
+    if (!checking.isBusy) await checking.attempt(signIn({ ...address, ...whereabouts(), code }));
   };
 
   const handleChange = (text: string) => {
@@ -36,8 +35,8 @@ export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">)
   };
 
   const handleResend = async () => {
-    const outcome = await resend(requestCode({ ...address, ...whereabouts() }));
-    if (!outcome.ok) return setError(t(`errors.${outcome.code}`));
+    const outcome = await resending.attempt(requestCode({ ...address, ...whereabouts() }));
+    if (!outcome.ok) return;
     handleChange("");
     showToast(t("signIn.resent"), { type: "success" });
   };
@@ -48,8 +47,8 @@ export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">)
       header={<Header onBack={navigation.goBack} />}
       footer={
         <>
-          <Button label={t("common.continue")} isBusy={isChecking} onPress={() => submit(typed)} />
-          <Button variant="plain" label={t("signIn.resend")} isBusy={isResending} onPress={handleResend} />
+          <Button label={t("common.continue")} isBusy={checking.isBusy} onPress={() => submit(typed)} />
+          <Button variant="plain" label={t("signIn.resend")} isBusy={resending.isBusy} onPress={handleResend} />
         </>
       }
     >

@@ -6,8 +6,8 @@ import { Button } from "../../components/common/Button";
 import { Notice } from "../../components/common/Notice";
 import { Screen } from "../../components/common/Screen";
 import { TextField } from "../../components/common/TextField";
+import { useAttempt } from "../../components/common/useAttempt";
 import { WelcomeCollage } from "../../components/onboarding/WelcomeCollage";
-import { useAttempt } from "../../services/useAttempt";
 import { whereabouts } from "../../services/whereabouts";
 import { fetchSignInMethods, requestCode, selectUser, useAppDispatch, useAppSelector } from "../../store";
 import type { OnboardingScreenProps } from "../../types/onboarding";
@@ -17,13 +17,13 @@ const APP_NAME = "Penderie";
 export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [send, isSending] = useAttempt();
   // Only an expired session leaves its user behind.
   const returning = useAppSelector(selectUser);
   const [method, setMethod] = useState<"email" | "phone">(returning?.phone ? "phone" : "email");
   const [typed, setTyped] = useState({ email: returning?.email ?? "", phone: returning?.phone ?? "" });
   const [error, setError] = useState<string>();
   const [offersPhone, setOffersPhone] = useState(false);
+  const { attempt, isBusy } = useAttempt((code) => setError(t(`errors.${code}`)));
 
   useEffect(() => {
     void dispatch(fetchSignInMethods()).then((outcome) => setOffersPhone(outcome.ok && outcome.value.phone));
@@ -32,9 +32,9 @@ export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) =>
   const handleSend = async () => {
     const address = addressSchema.safeParse({ [method]: typed[method] }).data;
     if (!address) return setError(t(`signIn.${method}Invalid`));
-    if (isSending) return;
-    const outcome = await send(requestCode({ ...address, ...whereabouts() }));
-    setError(outcome.ok ? undefined : t(`errors.${outcome.code}`));
+    if (isBusy) return;
+    setError(undefined);
+    const outcome = await attempt(requestCode({ ...address, ...whereabouts() }));
     if (outcome.ok) navigation.navigate("Code", { address });
   };
 
@@ -67,7 +67,7 @@ export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) =>
             onChangeText={handleChange}
             onSubmitEditing={handleSend}
           />
-          <Button label={t("signIn.sendCode")} isBusy={isSending} onPress={handleSend} />
+          <Button label={t("signIn.sendCode")} isBusy={isBusy} onPress={handleSend} />
           {(offersPhone || !isEmail) && (
             <Button variant="plain" label={t(isEmail ? "signIn.usePhone" : "signIn.useEmail")} onPress={handleSwitch} />
           )}

@@ -21,19 +21,22 @@ const open = (navigation: RootNavigation, target: Target) => {
 /** Opens what a tapped notification or a shared image asks for, waiting through a cold start or a sign-in. */
 export const useIncoming = (navigation: RootNavigation): void => {
   const { notifications, useShareIn } = usePorts();
-  const isInApp = useAppSelector(selectStage) === "app";
   const [target, setTarget] = useState<Target>();
+  const canOpen = useAppSelector(
+    // A push can be quicker than the feed.
+    (state) => selectStage(state) === "app" && (target?.screen !== "look" || target.tryOnId in state.synced.tryOns),
+  );
 
   useShareIn(useCallback((photo) => setTarget({ screen: "purchaseCheck", photo }), []));
   useEffect(() => notifications.onTap((data) => setTarget(tappedSchema.safeParse(data).data)), [notifications]);
 
   useEffect(() => {
-    if (!target || !isInApp) return;
+    if (!target || !canOpen) return;
     // The navigator takes its routes in an effect of its own, so this goes after the frame that mounts it.
     const frame = requestAnimationFrame(() => {
       open(navigation, target);
       setTarget(undefined);
     });
     return () => cancelAnimationFrame(frame);
-  }, [navigation, target, isInApp]);
+  }, [navigation, target, canOpen]);
 };

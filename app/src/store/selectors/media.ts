@@ -13,7 +13,7 @@ export const selectOfflineKeys = createSelector(
     present([
       ...[...garments, ...tryOns].map(({ thumbnailKey }) => thumbnailKey),
       bodyPhotoKey,
-      ...tryOns.flatMap(({ imageKey, refinedKey }) => [imageKey, refinedKey]),
+      ...tryOns.map(({ imageKey }) => imageKey),
     ]),
 );
 

@@ -40,7 +40,7 @@ export const selectBodyPhotoStatus = (state: RootState): "none" | "waiting" | "r
 export const selectNextPhoto = (state: RootState): QueuedPhoto | undefined =>
   state.outbox.changes.some(({ table }) => table === "user")
     ? undefined
-    : selectQueue(state).find((photo) => photo.state === "sending" || photo.state === "offline");
+    : selectQueue(state).find((photo) => photo.state === "sending");
 
 /** Null when nothing is under way. Photos that wait for consent, quota or a connection are left out. */
 export const selectBatchProgress = createSelector(

@@ -53,8 +53,11 @@ export const { selectAll: selectWearLogs, selectById: selectWearLogsById } = tab
 export const selectGarment = (state: RootState, id: string): Garment | undefined => selectGarmentsById(state)[id];
 export const selectTryOn = (state: RootState, id: string): TryOn | undefined => tables.tryOns.selectById(state)[id];
 
-export const selectUpdatedAt = (state: RootState, table: Table, id: string): string | undefined =>
-  tables[table].selectVersions(state)[id]?.updatedAt;
+/** When a record last changed, here or on the server, in milliseconds; 0 for a new one. */
+export const selectLastChange = (state: RootState, table: Table, id: string): number => {
+  const versions = [state.synced[table][id], tables[table].selectVersions(state)[id]];
+  return Math.max(...versions.map((version) => Date.parse(version?.updatedAt) || 0));
+};
 
 export const selectReadyGarments = createSelector(
   [selectGarments],

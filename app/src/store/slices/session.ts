@@ -4,11 +4,13 @@ import { accountCleared, restored } from "../actions";
 type Session = {
   isRestored: boolean;
   token: string | null;
+  /** The user has asked to sign out or to delete the account. */
+  isLeaving: boolean;
   isOnline: boolean;
   mayNotify: boolean;
 };
 
-const initialState: Session = { isRestored: false, token: null, isOnline: true, mayNotify: false };
+const initialState: Session = { isRestored: false, token: null, isLeaving: false, isOnline: true, mayNotify: false };
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -16,6 +18,9 @@ export const sessionSlice = createSlice({
   reducers: {
     tokenChanged: (state, { payload }: PayloadAction<string | null>) => {
       state.token = payload;
+    },
+    leavingBegan: (state) => {
+      state.isLeaving = true;
     },
     onlineChanged: (state, { payload }: PayloadAction<boolean>) => {
       state.isOnline = payload;
@@ -27,7 +32,7 @@ export const sessionSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(restored, (state, { payload }) => ({ ...state, isRestored: true, token: payload.token }))
-      .addCase(accountCleared, (state) => ({ ...state, token: null })),
+      .addCase(accountCleared, (state) => ({ ...state, token: null, isLeaving: false })),
 });
 
-export const { tokenChanged, onlineChanged, mayNotifyChanged } = sessionSlice.actions;
+export const { tokenChanged, leavingBegan, onlineChanged, mayNotifyChanged } = sessionSlice.actions;

@@ -55,9 +55,9 @@ export const advancePhoto =
       }
     } catch (error) {
       const code = codeOf(error);
-      if (isPassing(code)) throw error;
       // The server drops an upload that no record has used for a day.
-      if (code === "notFound" && mediaKey) dispatch(photoUpdated({ id, mediaKey: null }));
-      else dispatch(photoUpdated({ id, refusal: errorCodeSchema.parse(code) }));
+      if (code === "notFound") dispatch(photoUpdated({ id, mediaKey: null }));
+      if (code === "notFound" || isPassing(code)) throw error;
+      dispatch(photoUpdated({ id, refusal: errorCodeSchema.parse(code) }));
     }
   };

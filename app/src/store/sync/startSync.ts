@@ -1,6 +1,7 @@
 import { accountCleared, woken } from "../actions";
 import { photoFileName } from "../cache/outboxRow";
 import { listen, type Listener, type Trigger } from "../listen";
+import { selectIsOnline } from "../selectors/account";
 import { selectLiveKeys, selectOfflineKeys } from "../selectors/media";
 import { selectNextPhoto } from "../selectors/photos";
 import { applyOwedPurchases } from "../thunks/purchases";
@@ -16,6 +17,9 @@ const LONGEST_RETRY_MS = 20_000;
 
 const onNewSession: Trigger = (_, state, before) => state.session.token !== before.session.token;
 const onNewSessionOrWaking: Trigger = (action, ...states) => woken.match(action) || onNewSession(action, ...states);
+/** When any request finds no server, the feed goes to look. The other jobs wait for it to say that the server is back. */
+const onAnyDoubt: Trigger = (action, state, before) =>
+  onNewSessionOrWaking(action, state, before) || (selectIsOnline(before) && !selectIsOnline(state));
 
 /** Runs a job for as long as the session lasts, starting it again after a failure with a growing pause. */
 const whileSignedIn = (job: (listener: Listener) => Promise<void>, restartOn = onNewSession) =>
@@ -28,9 +32,7 @@ const whileSignedIn = (job: (listener: Listener) => Promise<void>, restartOn = o
         return await job(listener);
       } catch {
         if (Date.now() - startedAt > LONGEST_RETRY_MS) pause = FIRST_RETRY_MS;
-        const isBack: Trigger = (action, state, before) =>
-          woken.match(action) || (state.session.isOnline && !before.session.isOnline);
-        await listener.condition(isBack, pause);
+        await listener.condition(woken.match, pause);
       }
     }
   });
@@ -52,7 +54,7 @@ const followFeed = async ({ dispatch, signal }: Listener) => {
 
 const drainChanges = async (listener: Listener) => {
   for (;;) {
-    await until(listener, (state) => selectNextChanges(state).length > 0);
+    await until(listener, (state) => selectIsOnline(state) && selectNextChanges(state).length > 0);
     await listener.dispatch(sendChanges());
   }
 };
@@ -85,7 +87,7 @@ const removeSentFiles = listen(
 /** Keeps the device and the server in step, in jobs that never wait for each other. Returns the way to stop. */
 export const startSync = (): AppThunk<() => void> => (dispatch) => {
   const stops = [
-    whileSignedIn(followFeed, onNewSessionOrWaking),
+    whileSignedIn(followFeed, onAnyDoubt),
     whileSignedIn(drainChanges),
     whileSignedIn(drainPhotos),
     whileSignedIn(mirrorMedia),

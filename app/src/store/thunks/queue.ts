@@ -1,4 +1,4 @@
-import { selectUpdatedAt } from "../selectors/records";
+import { selectLastChange } from "../selectors/records";
 import { changesConfirmed, changesQueued, changesRemoved, type Edit } from "../slices/outbox";
 import type { Table } from "../slices/synced";
 import type { AppThunk } from "../types";
@@ -11,8 +11,7 @@ const UNDO_GRACE_MS = 1000;
 export const stamp =
   (table: Table, id: string): AppThunk<string> =>
   (_, getState, { now }) => {
-    const edited = selectUpdatedAt(getState(), table, id);
-    const earliest = edited ? Date.parse(edited) + 1 : 0;
+    const earliest = selectLastChange(getState(), table, id) + 1;
     return new Date(Math.max(now() + getState().synced.clockOffset, earliest)).toISOString();
   };
 

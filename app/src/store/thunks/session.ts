@@ -1,9 +1,10 @@
 import type { Address, User } from "@penderie/core";
 import { accountCleared, restored } from "../actions";
 import { selectLiveKeys } from "../selectors/media";
-import { tokenChanged } from "../slices/session";
+import { leavingBegan, tokenChanged } from "../slices/session";
 import { accountReceived } from "../slices/synced";
 import type { AppThunk } from "../types";
+import { askToNotify } from "./account";
 import { attempt, type Attempt } from "./attempt";
 
 type Whereabouts = Partial<Pick<User, "locale" | "timeZone">>;
@@ -18,14 +19,6 @@ export const restore =
     const [cached, token] = await Promise.all([cache.load(), tokenStore.read().catch(() => null)]);
     dispatch(restored({ ...cached, token }));
     if (cached.synced.isFilled) await media.keepOnly(selectLiveKeys(getState()));
-  };
-
-/** Keeps the cache and the outbox for when the same person signs in again. */
-export const expireSession =
-  (): AppThunk<Promise<void>> =>
-  (dispatch, _, { tokenStore }) => {
-    dispatch(tokenChanged(null));
-    return tokenStore.clear();
   };
 
 const clearDevice =
@@ -46,6 +39,18 @@ const leaveDevice =
     await files.clearTemporary();
   };
 
+/**
+ * Keeps the cache and the outbox for when the same person signs in again. After a request to leave, though, a refused
+ * token means that the request went through, even if its answer is late or lost.
+ */
+export const expireSession =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { tokenStore }) => {
+    if (getState().session.isLeaving) return dispatch(leaveDevice());
+    dispatch(tokenChanged(null));
+    return tokenStore.clear();
+  };
+
 export const fetchSignInMethods = (): Attempt<{ email: boolean; phone: boolean }> =>
   attempt((_, __, { api }) => api.signInMethods());
 
@@ -63,17 +68,24 @@ export const openSession =
   };
 
 export const signIn = (body: Address & Whereabouts & { code: string }): Attempt =>
-  attempt(async (dispatch, _, { api }) => dispatch(openSession(await api.signIn({ body }))));
+  attempt(async (dispatch, _, { api }) => {
+    const session = await api.signIn({ body });
+    await dispatch(openSession(session));
+    // A returning user skips the step that asks.
+    if (session.user.onboarded) await dispatch(askToNotify());
+  });
 
 export const signOut =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _, { api }) => {
+    dispatch(leavingBegan());
     await api.signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
     await dispatch(leaveDevice());
   };
 
 export const deleteEverything = (): Attempt =>
   attempt(async (dispatch, _, { api }) => {
+    dispatch(leavingBegan());
     await api.deleteAccount();
     await dispatch(leaveDevice());
   });
