@@ -1,0 +1,1 @@
+"""Draws the sample garments and the mannequin. Lengths are centimetres and colours are linear RGB."""

@@ -1,0 +1,1 @@
+"""Tools for laying out a piece as a coloured height field and photographing it."""
