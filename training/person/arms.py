@@ -1,0 +1,76 @@
+"""Step 1: splits the street photos' skin label into arms and the rest, by the nearest of BlazePose's bones."""
+
+import cv2
+import numpy as np
+import onnxruntime
+
+from common.images import read_rgb
+from person.export_pose import PACKAGE, Converter
+from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, LABEL, labelled_photos, read_labels
+
+# Pairs of BlazePose's landmarks, and the limb's radius as a share of the figure's height.
+Bones = list[tuple[int, int, float]]
+ARM_BONES = [(11, 13, 0.02), (12, 14, 0.02), (13, 15, 0.02), (14, 16, 0.02), (15, 19, 0.025), (16, 20, 0.025)]
+BODY_BONES = [(23, 25, 0.03), (24, 26, 0.03), (25, 31, 0.03), (26, 32, 0.03), (7, 8, 0.04), (0, 33, 0.045)]
+KNUCKLES = [19, 20]
+# Where a hand lies on other skin, a band this wide between the two keeps the plain skin label.
+DOUBT = 0.02
+
+
+def find_landmarks(session: onnxruntime.InferenceSession, rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
+    left, top, width, height = cv2.boundingRect(labels)
+    zoom = 256 / (1.25 * height)
+    shift = 128 - zoom * np.array([left + width / 2, top + height / 2])
+    square = cv2.warpAffine(cv2.blur(rgb, (3, 3)), np.column_stack([np.eye(2) * zoom, shift]), (256, 256))
+    return (session.run(["landmarks"], {"pixels": square[None]})[0].reshape(-1, 5)[:, :2] - shift) / zoom
+
+
+def distance_to(bones: Bones, landmarks: np.ndarray, points: np.ndarray) -> np.ndarray:
+    distances = []
+    for start, end, radius in bones:
+        bone, offsets = landmarks[end] - landmarks[start], points - landmarks[start]
+        along = np.clip(offsets @ bone / (bone @ bone + 1e-9), 0, 1)
+        distances.append(np.linalg.norm(offsets - along[:, None] * bone, axis=1) - radius)
+    return np.min(distances, axis=0)
+
+
+def split_skin(labels: np.ndarray, landmarks: np.ndarray) -> np.ndarray:
+    height = cv2.boundingRect(labels)[3]
+    split = labels.copy()
+    count, patches = cv2.connectedComponents((labels == LABEL["skin"]).astype(np.uint8))
+    for patch in range(1, count):
+        rows, columns = np.nonzero(patches == patch)
+        points, joints = np.column_stack([columns, rows]) / height, landmarks / height
+        lead = distance_to(BODY_BONES, joints, points) - distance_to(ARM_BONES, joints, points)
+        # A hand in front of the clothes lies on the body's bones too, but no other skin is cut off like it.
+        is_lone_hand = distance_to(ARM_BONES[2:], joints, points).max() < 0.03
+        if is_lone_hand or (lead > -DOUBT).mean() > 0.97 and (lead > 0).mean() > 0.7:
+            split[rows, columns] = ARM_SKIN
+        elif lead.max() < DOUBT:
+            split[rows, columns] = BODY_SKIN
+        else:
+            is_clear_of_arms = distance_to(ARM_BONES, joints, points) > DOUBT
+            split[rows, columns] = np.select(
+                [lead > DOUBT, (lead < -DOUBT) & is_clear_of_arms], [ARM_SKIN, BODY_SKIN], LABEL["skin"]
+            )
+    split[np.isin(labels, [LABEL[name] for name in ("gloves", "bracelet", "ring", "watch")])] = ARM_SKIN
+    return split
+
+
+def main() -> None:
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = 1
+    options.add_session_config_entry("session.model_external_initializers_file_folder_path", str(PACKAGE))
+    session = onnxruntime.InferenceSession(Converter("pose_landmark_heavy.tflite").convert().SerializeToString(), options)
+    (FOLDER / "labels").mkdir(parents=True, exist_ok=True)
+    for photo in labelled_photos("tune") + labelled_photos("train"):
+        path = FOLDER / "labels" / f"{photo.stem}.npz"
+        if path.exists():
+            continue
+        labels = read_labels(photo)
+        landmarks = find_landmarks(session, read_rgb(photo), labels)
+        np.savez_compressed(path, labels=split_skin(labels, landmarks), hands=landmarks[KNUCKLES])
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,52 @@
+import { type Box, clipBox, padBox, scaleSize, wholeOf } from "../geometry/box";
+import { scale } from "../geometry/point";
+import { areaOf, boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { type Raster, resizeRaster } from "../image/raster";
+import type { Models } from "../models/runtime";
+import { Refusal } from "../refusal";
+import { dropStrangers } from "./dropStrangers";
+import { boxInMask, boxInPhoto } from "./frames";
+import { anyOf, FIGURE, type Parse, parseParts } from "./parseParts";
+import type { Person } from "./person";
+import { sightMainPerson } from "./sightMainPerson";
+import { toPose, toStance } from "./toPose";
+
+/** The pose is searched for in a copy this many pixels long. */
+const SEARCH_LENGTH = 1024;
+/** A first look finds what the silhouette leaves out, such as a bag or a wide hem. Margins are shares of the height. */
+const FIRST_LOOK = { margin: 0.14, patches: 380 };
+const CLOSE_LOOK = { margin: 0.035, rows: 56, mostPatches: 1900 };
+/** A face alone is about 2% of a figure. With much less skin than that, these are clothes without a wearer. */
+const LEAST_SKIN_SHARE = 0.004;
+
+/** Finds the main person's pose and parts, or refuses the photo. */
+export const findPerson = async (models: Models, photo: Raster): Promise<Person> => {
+  const small = await resizeRaster(photo, scaleSize(photo, SEARCH_LENGTH / Math.max(photo.width, photo.height)));
+  const sighting = await sightMainPerson(models, small);
+  if (!sighting) throw new Refusal("noPerson");
+  const square = boxInPhoto(sighting.square, small, wholeOf(photo));
+  const pose = toPose(sighting.landmarks.map((point) => ({ ...point, ...scale(point, photo.height / small.height) })));
+
+  const frame = (figure: Mask, over: Box, margin: number): Box => {
+    const bounds = boundsOf(figure);
+    if (!bounds) throw new Refusal("noPerson");
+    const tight = boxInPhoto(bounds, figure, over);
+    return clipBox(padBox(tight, margin * tight.height), photo);
+  };
+  const look = async (box: Box, patchCount: number): Promise<Parse> => {
+    const parse = await parseParts(models, photo, box, patchCount);
+    const { silhouette } = sighting;
+    dropStrangers(parse.parts, resizeMask(silhouette, parse.armShare, boxInMask(box, silhouette, square)));
+    return parse;
+  };
+
+  const wide = frame(sighting.silhouette, square, FIRST_LOOK.margin);
+  const box = frame(anyOf((await look(wide, FIRST_LOOK.patches)).parts, FIGURE), wide, CLOSE_LOOK.margin);
+  const { parts, armShare } = await look(
+    box,
+    Math.min((CLOSE_LOOK.rows ** 2 * box.width) / box.height, CLOSE_LOOK.mostPatches),
+  );
+  if (areaOf(parts.skin) <= LEAST_SKIN_SHARE * areaOf(anyOf(parts, FIGURE))) throw new Refusal("noPerson");
+  const arms = maskFrom(armShare, (index) => armShare.data[index] * parts.skin.data[index]);
+  return { pose, box, parts, arms, stance: toStance(sighting.skeleton) };
+};
