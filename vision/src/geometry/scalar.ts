@@ -15,3 +15,11 @@ export const quantile = (values: ArrayLike<number>, share: number): number =>
   Float32Array.from(values).sort()[Math.round(share * (values.length - 1))];
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
+
+/** A bump of height 1 at `centre`. */
+export const bell = (value: number, centre: number, spread: number): number =>
+  Math.exp(-(((value - centre) / spread) ** 2));
+
+/** Calls `make` at `count` even steps from 0 to 1. */
+export const evenly = <T>(count: number, make: (t: number, index: number) => T): T[] =>
+  Array.from({ length: count }, (_, index) => make(index / (count - 1), index));

@@ -73,3 +73,22 @@ export const boundsOf = ({ width, height, data }: Mask, threshold = 0.5): Box | 
   }
   return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
 };
+
+export const isInside =
+  (mask: Mask) =>
+  (x: number, y: number): boolean =>
+    x >= 0 && y >= 0 && x < mask.width && y < mask.height && sampleMask(mask, x, y) > 0.5;
+
+export const unionOf = (first: Mask, ...others: Mask[]): Mask => {
+  const data = first.data.slice();
+  for (const other of others) {
+    for (let index = 0; index < data.length; index++) data[index] = Math.min(1, data[index] + other.data[index]);
+  }
+  return { width: first.width, height: first.height, data };
+};
+
+export const without = (mask: Mask, removed: Mask): Mask => {
+  const data = mask.data.slice();
+  for (let index = 0; index < data.length; index++) data[index] = Math.max(0, data[index] - removed.data[index]);
+  return { width: mask.width, height: mask.height, data };
+};

@@ -1,0 +1,52 @@
+import { bell, clamp, lerp, median } from "./scalar";
+
+/** Values at rising positions, joined by straight lines. */
+export type Profile = readonly (readonly [position: number, value: number])[];
+
+export const profileAt = (profile: Profile, position: number): number => {
+  const next = profile.findIndex(([at]) => at >= position);
+  if (next <= 0) return profile[next === 0 ? 0 : profile.length - 1][1];
+  const [[from, low], [to, high]] = [profile[next - 1], profile[next]];
+  return lerp(low, high, (position - from) / (to - from));
+};
+
+/** The two evenly spaced items around `t`, and how far `t` is from the first to the second. Past 0 or 1, the end pair. */
+export const neighbours = <T>(items: readonly T[], t: number): [T, T, number] => {
+  const position = t * (items.length - 1);
+  const index = clamp(Math.floor(position), 0, items.length - 2);
+  return [items[index], items[index + 1], position - index];
+};
+
+export const seriesAt = (values: readonly number[], t: number): number => lerp(...neighbours(values, clamp(t)));
+
+/** A Gaussian over `spread` items. The window narrows toward the ends, so they and any straight slope stay put. */
+export const smoothSeries = (values: readonly number[], spread: number): number[] =>
+  values.map((_, index) => {
+    const reach = Math.min(Math.ceil(2 * spread), index, values.length - 1 - index);
+    let [sum, total] = [0, 0];
+    for (let offset = -reach; offset <= reach; offset++) {
+      const weight = bell(offset, 0, spread);
+      sum += values[index + offset] * weight;
+      total += weight;
+    }
+    return sum / total;
+  });
+
+export const dropSpikes = (values: readonly number[], reach: number): number[] =>
+  values.map((_, index) => median(values.slice(Math.max(0, index - reach), index + reach + 1)));
+
+export type Reading = { value: number; weight: number };
+
+/** A smooth series through uneven readings. Where none is near, it eases toward `fallback`. */
+export const fitReadings = (readings: readonly (Reading | null)[], spread: number, fallback: number): number[] =>
+  readings.map((_, index) => {
+    let total = 0.02;
+    let sum = fallback * total;
+    readings.forEach((reading, at) => {
+      if (!reading) return;
+      const weight = reading.weight * (bell(at, index, spread) + 0.02 * bell(at, index, 4 * spread));
+      sum += reading.value * weight;
+      total += weight;
+    });
+    return sum / total;
+  });

@@ -1,0 +1,41 @@
+import { type Path, resamplePath, smoothPath } from "./path";
+import { between, distance, type Point, type Side, type Sides } from "./point";
+import { neighbours } from "./series";
+
+/** A line across a shape. */
+export type Span = Sides<Point>;
+
+/** A long shape, as spans from its top to its bottom. */
+export type Strip = readonly Span[];
+
+/** A surface: `u` runs from 0 on its left to 1 on its right, `v` from 0 at its top to 1 at its bottom. */
+export type Patch = (u: number, v: number) => Point;
+
+export const middleOf = ({ left, right }: Span): Point => between(left, right);
+export const widthOf = ({ left, right }: Span): number => distance(left, right);
+
+export const spanAt = (strip: Strip, v: number): Span => {
+  const [above, below, t] = neighbours(strip, v);
+  return { left: between(above.left, below.left, t), right: between(above.right, below.right, t) };
+};
+
+export const patchOf =
+  (strip: Strip): Patch =>
+  (u, v) => {
+    const { left, right } = spanAt(strip, v);
+    return between(left, right, u);
+  };
+
+export const edgeOf = (strip: Strip, side: Side): Point[] => strip.map((span) => span[side]);
+
+export const joinEdges = (left: Path, right: Path): Span[] =>
+  left.map((point, index) => ({ left: point, right: right[index] }));
+
+/** The strip between the two edges of a limb, sleeve or trouser leg on that side of the figure. */
+export const stripBetween = (side: Side, outer: Path, inner: Path, count: number): Span[] => {
+  const [left, right] = side === "left" ? [outer, inner] : [inner, outer];
+  return joinEdges(resamplePath(left, count), resamplePath(right, count));
+};
+
+export const smoothStrip = (strip: Strip, spread: number): Span[] =>
+  joinEdges(smoothPath(edgeOf(strip, "left"), spread), smoothPath(edgeOf(strip, "right"), spread));

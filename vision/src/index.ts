@@ -1,0 +1,3 @@
+export { createVision } from "./createVision";
+export { Refusal } from "./refusal";
+export type * from "./types";

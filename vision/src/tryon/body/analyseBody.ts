@@ -1,0 +1,49 @@
+import sharp from "sharp";
+import { cropRaster, resizeRaster, toRaster } from "../../image/raster";
+import type { Raster } from "../../image/raster";
+import type { Models } from "../../models/runtime";
+import { checkBodyPhoto } from "../../person/checkBodyPhoto";
+import { findPerson } from "../../person/findPerson";
+import type { Person } from "../../person/person";
+import { type Body, packBody } from "./body";
+import { paintOutPerson } from "./emptyView";
+import { framePerson } from "./frame";
+import { readLighting } from "./lighting";
+import { measureFigure } from "./measureFigure";
+import { paintSkin } from "./skinTextures";
+
+/** In pixels: more would not sharpen the masks of a standard look. */
+const ANALYSIS_SIDE = 2048;
+
+export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
+  sharp(photo).flatten({ background: "#F2F0E8" });
+
+export const describeBody = async (photo: Raster, person: Person): Promise<Body> => {
+  const framed = framePerson(person, photo);
+  const { crop, parts } = framed;
+  const view = await resizeRaster(cropRaster(photo, crop), framed.size);
+  const figure = measureFigure(framed);
+  const lighting = readLighting(view, figure, parts);
+  return {
+    crop: {
+      left: crop.left / photo.width,
+      top: crop.top / photo.height,
+      width: crop.width / photo.width,
+      height: crop.height / photo.height,
+    },
+    figure,
+    parts,
+    lighting,
+    skin: paintSkin(view, figure, parts, lighting),
+    emptyView: await paintOutPerson(view, figure, parts),
+  };
+};
+
+export const analyseBody = async (models: Models, bytes: Uint8Array): Promise<Uint8Array> => {
+  const photo = await toRaster(
+    openBodyPhoto(bytes).resize(ANALYSIS_SIDE, ANALYSIS_SIDE, { fit: "inside", withoutEnlargement: true }),
+  );
+  const person = await findPerson(models, photo);
+  checkBodyPhoto(person, photo);
+  return packBody(await describeBody(photo, person));
+};

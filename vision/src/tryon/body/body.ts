@@ -1,0 +1,32 @@
+import type { Box } from "../../geometry/box";
+import type { Raster } from "../../image/raster";
+import { type ByteMask, fromBytes, pack, toBytes, unpack } from "../packing";
+import type { Figure } from "./figure";
+import type { BodyParts } from "./frame";
+import type { Lighting } from "./lighting";
+import type { SkinTextures } from "./skinTextures";
+
+/** All that is worked out once for a body photo. */
+export type Body = {
+  /** The part of the photo that a look shows, in fractions of its width and height. */
+  crop: Box;
+  figure: Figure;
+  parts: BodyParts;
+  lighting: Lighting;
+  skin: SkinTextures;
+  /** The look's view with the person painted out. */
+  emptyView: Raster;
+};
+
+type PartName = keyof BodyParts;
+type StoredBody = Omit<Body, "parts"> & { parts: Record<PartName, ByteMask> };
+
+const mapParts = <From, To>(parts: Record<PartName, From>, convert: (part: From) => To): Record<PartName, To> =>
+  Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, convert(part)])) as Record<PartName, To>;
+
+export const packBody = (body: Body): Uint8Array => pack({ ...body, parts: mapParts(body.parts, toBytes) });
+
+export const unpackBody = (bytes: Uint8Array): Body => {
+  const stored = unpack(bytes) as StoredBody;
+  return { ...stored, parts: mapParts(stored.parts, fromBytes) };
+};

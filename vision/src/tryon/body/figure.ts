@@ -1,0 +1,44 @@
+import { headingAt, type Path, pathAt } from "../../geometry/path";
+import { across, bothSides, outward, type Point, type Side, type Sides, step } from "../../geometry/point";
+import { clamp } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
+import { type Span, spanAt, type Strip } from "../../geometry/strip";
+import type { Pose } from "../../person/person";
+
+/** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
+export type Limb = { axis: Path; radii: readonly number[] };
+
+/** An arm whose hand is out of sight passes behind the body. */
+export type Arm = Limb & { isBehind: boolean };
+
+/** Heights in the picture. */
+export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;
+
+/** The body under the clothes, in the pixels of a standard look. */
+export type Figure = {
+  /** About the distance from shoulders to hips, 50 cm on most adults. Lengths "in units" are multiples of it. */
+  unit: number;
+  pose: Pose;
+  levels: Levels;
+  /** Across the neck behind the jaw, and where it meets the shoulders. */
+  neck: { top: Span; base: Span };
+  /** Where the shoulder line starts to round into the arm. */
+  shoulderTip: Sides<Point>;
+  /** Without the arms, from the armpits to the ankles; below the crotch, around both legs. */
+  outline: Strip;
+  arms: Sides<Arm>;
+  legs: Sides<Limb>;
+};
+
+export const outlineAt = ({ outline, levels }: Pick<Figure, "outline" | "levels">, y: number): Span =>
+  spanAt(outline, clamp((y - levels.armpit) / (levels.ankle - levels.armpit)));
+
+export const limbSpanAt = (limb: Limb, t: number, radius = seriesAt(limb.radii, t)): Span =>
+  bothSides((side) => step(pathAt(limb.axis, t), across(headingAt(limb.axis, t)), outward(side) * radius));
+
+/** How far down a leg a height in the picture lies. */
+export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
+  y < knee ? (0.5 * (y - hip)) / (knee - hip) : 0.5 + (0.5 * (y - knee)) / (ankle - knee);
+
+/** The nearer foot stands lower in the picture. */
+export const nearerLeg = ({ pose }: Figure): Side => (pose.ankle.left.y > pose.ankle.right.y ? "left" : "right");

@@ -1,0 +1,74 @@
+import { type Box, clipBox, scaleSize, type Size } from "../../geometry/box";
+import { bothSides } from "../../geometry/point";
+import { clamp } from "../../geometry/scalar";
+import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
+import { type Landmark, type Part, PARTS, type Person, type Pose } from "../../person/person";
+
+const LOOK_HEIGHT = 1024;
+const LOOK_ASPECT = 2 / 3;
+/** In figure heights: room for a hat above, and some floor below. */
+const HEADROOM = 0.085;
+const FOOTROOM = 0.055;
+
+/** `arms` is the skin of arms and hands, and `whole` all of the person. */
+export type BodyParts = Record<Exclude<Part, "background"> | "arms" | "whole", Mask>;
+
+/** A person in the pixels of a standard look, which shows the `crop` of their photo. */
+export type Framed = { crop: Box; size: Size; pose: Pose; parts: BodyParts };
+
+const chooseCrop = (figure: Box, photo: Size): Box => {
+  const wanted = figure.height * (1 + HEADROOM + FOOTROOM);
+  const height = Math.min(photo.height, Math.max(wanted, (1.1 * figure.width) / LOOK_ASPECT));
+  const width = Math.min(photo.width, Math.max(height * LOOK_ASPECT, figure.width));
+  const left = clamp(figure.left + (figure.width - width) / 2, 0, photo.width - width);
+  const top = clamp(figure.top - HEADROOM * figure.height - (height - wanted) / 2, 0, photo.height - height);
+  return clipBox({ left, top, width, height }, photo);
+};
+
+export const framePerson = ({ box, parts, arms, pose }: Person, photo: Size): Framed => {
+  const whole = maskFrom(parts.background, (index) => 1 - parts.background.data[index]);
+  const [stepX, stepY] = [box.width / whole.width, box.height / whole.height];
+  const bounds = boundsOf(whole);
+  const figure = bounds
+    ? {
+        left: box.left + bounds.left * stepX,
+        top: box.top + bounds.top * stepY,
+        width: bounds.width * stepX,
+        height: bounds.height * stepY,
+      }
+    : box;
+  const crop = chooseCrop(figure, photo);
+  const zoom = LOOK_HEIGHT / crop.height;
+  const size = scaleSize(crop, zoom);
+
+  const frameMask = (mask: Mask): Mask => {
+    const framed = createMask(size);
+    for (let y = 0; y < size.height; y++) {
+      const row = (crop.top + (y + 0.5) / zoom - box.top) / stepY;
+      if (row < 0 || row > mask.height) continue;
+      for (let x = 0; x < size.width; x++) {
+        const column = (crop.left + (x + 0.5) / zoom - box.left) / stepX;
+        if (column >= 0 && column <= mask.width) framed.data[y * size.width + x] = sampleMask(mask, column, row);
+      }
+    }
+    return framed;
+  };
+  const frameLandmark = ({ x, y, visibility }: Landmark): Landmark => ({
+    x: (x - crop.left) * zoom,
+    y: (y - crop.top) * zoom,
+    visibility,
+  });
+
+  const { nose, ...joints } = pose;
+  const framedJoints = Object.entries(joints).map(([name, joint]) => [
+    name,
+    bothSides((side) => frameLandmark(joint[side])),
+  ]);
+  const framedParts = PARTS.filter((part) => part !== "background").map((part) => [part, frameMask(parts[part])]);
+  return {
+    crop,
+    size,
+    pose: { ...Object.fromEntries(framedJoints), nose: frameLandmark(nose) },
+    parts: { ...Object.fromEntries(framedParts), arms: frameMask(arms), whole: frameMask(whole) },
+  };
+};

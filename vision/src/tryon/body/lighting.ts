@@ -1,0 +1,74 @@
+import { pathAt } from "../../geometry/path";
+import { between, SIDES } from "../../geometry/point";
+import { clamp, evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
+import { isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
+import { luminance, type Raster, type Rgb } from "../../image/raster";
+import { type Figure, limbSpanAt } from "./figure";
+import type { BodyParts } from "./frame";
+
+/** How the photo would have shown a piece of cloth. */
+export type Lighting = {
+  /** From -1, lit from the left, to 1. */
+  side: number;
+  /** What black and white cloth come out as. */
+  black: Rgb;
+  white: Rgb;
+  /** The deviation of the sensor's noise, in grey levels. */
+  grain: number;
+};
+
+const SAMPLE_STRIDE = 7;
+
+/** The mean colour of the chosen pixels whose brightness ranks between two shares. */
+export const colourBetween = (photo: Raster, indices: number[], low: number, high: number): Rgb => {
+  const colours = indices.map((index): Rgb => [
+    photo.data[index * 4],
+    photo.data[index * 4 + 1],
+    photo.data[index * 4 + 2],
+  ]);
+  const brightness = colours.map((colour) => luminance(...colour));
+  const [darkest, brightest] = [quantile(brightness, low), quantile(brightness, high)];
+  const band = colours.filter((_, at) => brightness[at] > darkest - 0.5 && brightness[at] < brightest + 0.5);
+  return [0, 1, 2].map((channel) => mean(band.map((colour) => colour[channel]))) as Rgb;
+};
+
+/** Compares the two sides of each limb. The median forgets the old clothes' pattern. */
+const lightSide = (grey: Mask, figure: Figure, parts: BodyParts): number => {
+  const limbs = SIDES.flatMap((side) => [figure.arms[side], figure.legs[side]]);
+  const contrasts = limbs.flatMap((limb) =>
+    evenly(30, (t) => {
+      const centre = pathAt(limb.axis, t);
+      if (!isInside(parts.whole)(centre.x, centre.y)) return 0;
+      const [left, right] = SIDES.map((side) => between(centre, limbSpanAt(limb, t)[side], 0.55)).map(({ x, y }) =>
+        sampleMask(grey, x, y),
+      );
+      return (right - left) / (right + left + 0.1);
+    }),
+  );
+  return clamp(6 * median(contrasts), -1, 1);
+};
+
+/** Read from the calmer pixels, where what differs from the neighbours is noise rather than detail. */
+const grainOf = ({ data, width }: Mask, indices: number[]): number => {
+  const inner = indices.filter((index) => index > width && index < data.length - width - 1);
+  const residuals = inner.map((at) =>
+    Math.abs(data[at] - (data[at - 1] + data[at + 1] + data[at - width] + data[at + width]) / 4),
+  );
+  return clamp(2 * 255 * quantile(residuals, 0.4), 0.4, 3);
+};
+
+export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): Lighting => {
+  const grey = luminanceOf(photo);
+  const indices = Array.from({ length: Math.floor(grey.data.length / SAMPLE_STRIDE) }, (_, at) => at * SAMPLE_STRIDE);
+  const shadows = colourBetween(photo, indices, 0, 0.01);
+  const highlights = colourBetween(photo, indices, 0.9, 0.995);
+  const brightest = luminance(...highlights);
+  const exposure = clamp(lerp(brightest, 255, 0.45), 190, 252);
+  return {
+    side: lightSide(grey, figure, parts),
+    black: shadows.map((value) => Math.min(0.6 * lerp(value, luminance(...shadows), 0.6), 14)) as Rgb,
+    // Bright things may have a colour of their own, so only part of their tint is put down to the light.
+    white: highlights.map((value) => exposure * clamp(lerp(1, value / (brightest || 1), 0.5), 0.94, 1.04)) as Rgb,
+    grain: grainOf(grey, indices),
+  };
+};

@@ -1,0 +1,80 @@
+import { pathAt, pathLength } from "../../geometry/path";
+import { bothSides, distance, outward, SIDES, type Sides } from "../../geometry/point";
+import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { profileAt, seriesAt } from "../../geometry/series";
+import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
+import type { Pose } from "../../person/person";
+import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
+import type { Framed } from "./frame";
+import { measureArm, measureLeg } from "./limbs";
+import { measureNeck, measureShoulderTip } from "./shoulders";
+import { measureTrunk } from "./trunk";
+
+const OUTLINE_ROWS = 96;
+/** In units, on an adult of middling build. */
+const LEG_LENGTH = 1.5;
+const SHOULDER_WIDTH = 0.64;
+const WAIST_WIDTH = 0.53;
+
+/** Three measures, since a low camera lengthens the legs and a turn narrows the shoulders. */
+const unitOf = (pose: Pose): number => {
+  const legs = mean(SIDES.map((side) => pathLength([pose.hip[side], pose.knee[side], pose.ankle[side]])));
+  const torso = distance(middleOf(pose.shoulder), middleOf(pose.hip));
+  return 0.6 * torso + (0.2 * legs) / LEG_LENGTH + (0.2 * widthOf(pose.shoulder)) / SHOULDER_WIDTH;
+};
+
+const levelsOf = (pose: Pose): Levels => {
+  const [shoulder, hip, knee, ankle] = [pose.shoulder, pose.hip, pose.knee, pose.ankle].map((pair) => middleOf(pair).y);
+  return {
+    shoulder,
+    armpit: lerp(shoulder, hip, 0.22),
+    waist: lerp(shoulder, hip, 0.62),
+    hip,
+    crotch: lerp(hip, knee, 0.23),
+    knee,
+    ankle,
+  };
+};
+
+const slopeOf = ({ left, right }: Span): number => clamp((right.y - left.y) / (right.x - left.x), -0.2, 0.2);
+
+const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, legs: Sides<Limb>): Strip => {
+  const slopes = [
+    [levels.shoulder, slopeOf(pose.shoulder)],
+    [levels.hip, slopeOf(pose.hip)],
+    [levels.ankle, 0],
+  ] as const;
+  const rows = evenly(OUTLINE_ROWS, (t) => {
+    const y = lerp(levels.armpit, levels.ankle, t);
+    const share = clamp(legShareAt(levels, y));
+    const xs = bothSides((side) => {
+      const way = outward(side);
+      const legEdges = SIDES.map((leg) => way * pathAt(legs[leg].axis, share).x + seriesAt(legs[leg].radii, share));
+      return lerp(trunkAt(y)[side].x, way * Math.max(...legEdges), smoothStep(0.03, 0.2, share));
+    });
+    const tilt = (profileAt(slopes, y) * (xs.right - xs.left)) / 2;
+    return bothSides((side) => ({ x: xs[side], y: y + outward(side) * tilt }));
+  });
+  return smoothStrip(rows, 1.5);
+};
+
+export const measureFigure = (person: Framed): Figure => {
+  const { pose } = person;
+  const unit = unitOf(pose);
+  const levels = levelsOf(pose);
+  const trunk = measureTrunk(person, levels, unit);
+  const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
+  const build = clamp(lerp(1, widthOf(trunkAt(levels.waist)) / (WAIST_WIDTH * unit), 0.7), 0.92, 1.5);
+  const arms = bothSides((side) => measureArm(person, side, unit, build));
+  const legs = bothSides((side) => measureLeg(person, side, unit, trunkAt(levels.hip)));
+  return {
+    unit,
+    pose,
+    levels,
+    neck: measureNeck(person, unit, build),
+    shoulderTip: bothSides((side) => measureShoulderTip(person, side, arms[side].radii[0])),
+    outline: traceOutline(pose, levels, trunkAt, legs),
+    arms,
+    legs,
+  };
+};

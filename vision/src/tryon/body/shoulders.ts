@@ -1,0 +1,62 @@
+import { march } from "../../geometry/path";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  outward,
+  type Point,
+  scale,
+  type Side,
+  step,
+} from "../../geometry/point";
+import { clamp, lerp } from "../../geometry/scalar";
+import { middleOf, type Span, widthOf } from "../../geometry/strip";
+import { isInside, without } from "../../image/mask";
+import type { Pose } from "../../person/person";
+import type { Figure } from "./figure";
+import type { Framed } from "./frame";
+
+/** In units. */
+const NECK_RADIUS = 0.108;
+const NECK_BASE_ABOVE_SHOULDERS = 0.18;
+
+const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
+
+export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
+
+export const measureNeck = ({ pose, parts }: Framed, unit: number, build: number): Figure["neck"] => {
+  const along = shoulderLine(pose);
+  const foot = step(middleOf(pose.shoulder), across(along), NECK_BASE_ABOVE_SHOULDERS * unit);
+  const head = {
+    x: lerp(middleOf(pose.ear).x, foot.x, 0.3),
+    y: Math.min(middleOf(pose.mouth).y, foot.y - 0.05 * unit),
+  };
+  let radius = NECK_RADIUS * unit * lerp(1, build, 0.6);
+
+  const underChin = { x: (head.x + foot.x) / 2, y: chinOf(pose).y };
+  const isNeck = isInside(without(parts.skin, parts.arms));
+  const bare = bothSides((side) =>
+    step(underChin, along, outward(side) * march(underChin, scale(along, outward(side)), 2 * radius, isNeck)),
+  );
+  if (Math.abs(widthOf(bare) / 2 / radius - 1.05) < 0.3) {
+    radius = lerp(radius, widthOf(bare) / 2, 0.8);
+    head.x = middleOf(bare).x;
+    foot.x = lerp(foot.x, head.x, 0.75);
+  }
+  const spanAround = (centre: Point, reach: number): Span =>
+    bothSides((side) => step(centre, along, outward(side) * reach));
+  return { top: spanAround(head, radius), base: spanAround(foot, 1.12 * radius) };
+};
+
+/** `radius` is that of the top of the arm. The old silhouette corrects it, within what padding could explain. */
+export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: number): Point => {
+  const joint = pose.shoulder[side];
+  const along = shoulderLine(pose);
+  const upAndOut = direction(joint, step(step(joint, across(along), 1), along, 0.42 * outward(side)));
+  return step(
+    joint,
+    upAndOut,
+    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.8 * radius, 1.05 * radius),
+  );
+};

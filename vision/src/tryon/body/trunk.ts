@@ -1,0 +1,79 @@
+import { march, nearestOnSegment } from "../../geometry/path";
+import { between, bothSides, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { clamp, evenly, lerp, median } from "../../geometry/scalar";
+import { fitReadings, type Profile, profileAt, type Reading, smoothSeries } from "../../geometry/series";
+import { joinEdges, middleOf, type Strip, widthOf } from "../../geometry/strip";
+import { isInside } from "../../image/mask";
+import type { Pose } from "../../person/person";
+import type { Levels } from "./figure";
+import type { Framed } from "./frame";
+
+const ROWS = 40;
+/** In units: how far the old clothes are taken to stand off the body. */
+const EASE = { clothes: 0.012, outer: 0.05 };
+/** In units: the radius of a clothed upper arm and forearm. */
+const SLEEVE_RADII = [0.105, 0.085];
+/** Times the skeleton's estimate. A coat says little of the body in it; a top or trousers say nearly all. */
+const WIDEST = { clothes: 1.75, outer: 1.2, hidden: 1.45 };
+
+const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile => {
+  const chest = 0.33 * widthOf(pose.shoulder) + 0.08 * unit;
+  const hips = 0.5 * widthOf(pose.hip) + 0.15 * unit;
+  return [
+    [levels.armpit, chest],
+    [levels.waist, 0.41 * (chest + hips)],
+    [levels.hip, hips],
+    [levels.crotch, 1.02 * hips],
+  ];
+};
+
+/** The half width at one row as a multiple of `expected`, weighted by how plainly the photo shows it. */
+const readEdge = ({ parts, pose }: Framed, unit: number, centre: Point, side: Side, expected: number): Reading => {
+  const joints = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
+  const isArm = (x: number, y: number): boolean =>
+    isInside(parts.arms)(x, y) ||
+    SLEEVE_RADII.some((radius, bone) => nearestOnSegment({ x, y }, joints[bone], joints[bone + 1]).gap < radius * unit);
+  const isCover = (x: number, y: number): boolean => isArm(x, y) || isInside(parts.bag)(x, y);
+  const xAt = (reach: number): number => centre.x + outward(side) * reach;
+  const away = { x: outward(side), y: 0 };
+
+  const toBackground = march(centre, away, unit, isInside(parts.whole));
+  const toCover = march(centre, away, toBackground, (x, y) => !isCover(x, y));
+  const isHidden = [0.02, 0.08].some((back) => isCover(xAt(toBackground - back * unit), centre.y));
+  const seen = isHidden ? toCover : toBackground;
+  const wrap = isInside(parts.outer)(xAt(seen - 0.04 * unit), centre.y) ? "outer" : "clothes";
+  const measured = clamp((seen - EASE[wrap] * unit) / expected, 0.65, WIDEST[wrap]);
+  if (!isHidden) return { value: measured, weight: wrap === "outer" ? 0.3 : 1 };
+  return { value: Math.min(clamp(measured, 1, WIDEST.hidden), Math.max(0.65, toBackground / expected)), weight: 0.15 };
+};
+
+/** The body from armpits to crotch, read from the silhouette wherever no arm or bag hides it. */
+export const measureTrunk = (person: Framed, levels: Levels, unit: number): Strip => {
+  const { pose } = person;
+  const skeleton = skeletonHalfWidths(pose, levels, unit);
+  const centres = evenly(ROWS, (t) => {
+    const share = (lerp(levels.armpit, levels.crotch, t) - levels.shoulder) / (levels.hip - levels.shoulder);
+    return between(middleOf(pose.shoulder), middleOf(pose.hip), share);
+  });
+  const expected = smoothSeries(
+    centres.map(({ y }) => profileAt(skeleton, y)),
+    4,
+  );
+  const readings = bothSides((side) =>
+    centres.map((centre, row) => readEdge(person, unit, centre, side, expected[row])),
+  );
+
+  // A flared skirt is not a wide hip: below the waist, the body is at most a little fuller than at it.
+  const atWaist = SIDES.flatMap((side) =>
+    readings[side].filter((_, row) => Math.abs(centres[row].y - levels.waist) < 0.15 * unit),
+  );
+  const fullest = 1.16 * Math.max(1, median(atWaist.map(({ value }) => value)));
+  const edges = bothSides((side) => {
+    const bounded = readings[side].map((reading) => ({ ...reading, value: Math.min(reading.value, fullest) }));
+    return fitReadings(bounded, 6, 1).map((ratio, row) => ({
+      x: centres[row].x + outward(side) * ratio * expected[row],
+      y: centres[row].y,
+    }));
+  });
+  return joinEdges(edges.left, edges.right);
+};

@@ -1,0 +1,23 @@
+import type { Strip } from "../../geometry/strip";
+import type { Figure } from "../body/figure";
+import type { Panel, Texture } from "../draw/panel";
+import type { Fit } from "./fit";
+import type { Bulk } from "./hang";
+
+/** What a garment is put on. */
+export type Form = { figure: Figure; fit: Fit; bulk: Bulk };
+
+export type ClothPanel = Panel & { texture: Texture };
+
+/** A garment laid on the figure, ready to draw. */
+export type Draped = {
+  /** Seen past the body: the inside of a collar, a hood, the lining of an open coat. */
+  back: ClothPanel[];
+  front: ClothPanel[];
+  sleeves: { left: ClothPanel; right: ClothPanel } | null;
+  /** How far down the arm the sleeves go, from 0 at the shoulder to 1 at the wrist. */
+  sleeveReach: number;
+  outline: Strip;
+  /** The height of the hem. */
+  hem: number;
+};

@@ -1,0 +1,43 @@
+import type { Category } from "@penderie/core";
+import { middleOf } from "../../geometry/strip";
+import { type Figure, outlineAt } from "../body/figure";
+import type { Clothing } from "./clothing";
+import type { Draped, Form } from "./draped";
+import type { Fit } from "./fit";
+import { addBulk } from "./hang";
+import { drapeSkirt } from "./skirt";
+import { drapeTrousers } from "./trousers";
+import { drapeUpper, type Gathered } from "./upper";
+
+export type Worn = Draped & { id: string; category: Category };
+
+const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
+/** The share of a top's body that still shows when it is tucked in. */
+const UNTUCKED_SHARE = 0.68;
+
+const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
+  const { anatomy } = piece;
+  if (anatomy.shape === "upper") return drapeUpper({ ...piece, anatomy }, form, gathered);
+  return anatomy.legs
+    ? drapeTrousers(piece, { waist: anatomy.waist, legs: anatomy.legs }, form)
+    : drapeSkirt({ ...piece, anatomy }, form);
+};
+
+/** Puts each piece on over the ones before it, and returns them from back to front. */
+export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
+  const bare: Form = { figure, fit, bulk: (y) => outlineAt(figure, y) };
+  const worn: Worn[] = [];
+  let form = bare;
+  for (const category of INNERMOST_FIRST) {
+    const piece = pieces.find(({ facts }) => facts.category === category);
+    if (!piece) continue;
+    if (category === "top" && fit.isTucked) {
+      const band = middleOf(worn[0].outline[0]).y;
+      worn.unshift({ ...drape(piece, bare, { at: band, flatShare: UNTUCKED_SHARE }), id: piece.id, category });
+    } else {
+      worn.push({ ...drape(piece, form, null), id: piece.id, category });
+    }
+    form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };
+  }
+  return worn;
+};

@@ -1,0 +1,56 @@
+import type { FixReason, GarmentFacts, Kind } from "@penderie/core";
+
+/** How an outfit is worn. */
+export type Fit = {
+  /** In units, added to hems. */
+  lengthen: number;
+  /** Scales the room between body and cloth, and widens or narrows the cut with it. */
+  room: number;
+  isTucked: boolean;
+  isOpen: boolean;
+  /** Picks where the folds fall. */
+  drape: number;
+};
+
+const THIN_TOPS: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "blouse"];
+
+const pieceOf = (outfit: GarmentFacts[], category: GarmentFacts["category"]): GarmentFacts | undefined =>
+  outfit.find((facts) => facts.category === category);
+
+const canTuck = (outfit: GarmentFacts[]): boolean =>
+  Boolean(pieceOf(outfit, "top") && pieceOf(outfit, "bottom") && !pieceOf(outfit, "dress"));
+
+/** A thin top goes into a skirt, and an outer hangs open so that every chosen piece is seen. */
+const usualFit = (outfit: GarmentFacts[]): Fit => {
+  const top = pieceOf(outfit, "top");
+  const isThin = top !== undefined && THIN_TOPS.includes(top.kind) && top.hemLength !== "waist";
+  const isTucked = canTuck(outfit) && isThin && pieceOf(outfit, "bottom")?.kind === "skirt";
+  return { lengthen: 0, room: 1, isTucked, isOpen: Boolean(top ?? pieceOf(outfit, "dress")), drape: 0 };
+};
+
+export const fitFor = (outfit: GarmentFacts[], fix: FixReason | null): Fit => {
+  const usual = usualFit(outfit);
+  const changes: Record<FixReason, Partial<Fit>> = {
+    anotherFit: { room: 1.35, lengthen: -0.06 },
+    shorter: { lengthen: -0.14 },
+    longer: { lengthen: 0.14 },
+    tighter: { room: 0.3 },
+    looser: { room: 2 },
+    tuck: { isTucked: canTuck(outfit) && !usual.isTucked },
+    outer: { isOpen: !usual.isOpen },
+  };
+  return fix ? { ...usual, drape: 17, ...changes[fix] } : usual;
+};
+
+export const fixReasonsFor = (outfit: GarmentFacts[]): FixReason[] => [
+  "anotherFit",
+  "shorter",
+  "longer",
+  "tighter",
+  "looser",
+  ...(canTuck(outfit) ? (["tuck"] as const) : []),
+  ...(pieceOf(outfit, "outer") ? (["outer"] as const) : []),
+];
+
+/** How much wider than its photo the cloth is cut for this fit. */
+export const cutFactor = ({ room }: Fit): number => 1 + 0.12 * (room - 1);

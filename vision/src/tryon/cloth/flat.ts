@@ -1,0 +1,85 @@
+import type { Rung } from "../../anatomy/anatomy";
+import { march, pathLength } from "../../geometry/path";
+import { between, bothSides, direction, distance, type Side, step } from "../../geometry/point";
+import { evenly, lerp } from "../../geometry/scalar";
+import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
+import {
+  joinEdges,
+  middleOf,
+  type Patch,
+  patchOf,
+  smoothStrip,
+  type Span,
+  spanAt,
+  type Strip,
+  stripBetween,
+  widthOf,
+} from "../../geometry/strip";
+
+/** Part of a garment as it lies in its photo. */
+export type Flat = { patch: Patch; length: number; widthAt: (v: number) => number };
+
+const ROWS = 40;
+const HEM_COLUMNS = 25;
+/** Shares of the width left out on each side, where the photo shows the cloth's shadow or turned edge. */
+const PANEL_MARGIN = 0.02;
+const TUBE_MARGIN = 0.05;
+
+const measured = (whole: Patch, margin: number): Flat => ({
+  patch: (u, v) => whole(lerp(margin, 1 - margin, u), v),
+  length: pathLength(evenly(9, (v) => whole(0.5, v))),
+  widthAt: (v) => pathLength(evenly(5, (u) => whole(u, v))),
+});
+
+const traceSides = (top: Span, hem: Span, isCloth: (x: number, y: number) => boolean): Strip => {
+  const rows = evenly(ROWS, (v) => spanAt([top, hem], v));
+  const edges = bothSides((side) => {
+    const reaches = rows.map((row, at) => {
+      if (at === 0 || at === ROWS - 1) return 1;
+      // Starting half way out steps over an open front.
+      const half = widthOf(row) / 2;
+      return (
+        0.5 + march(between(middleOf(row), row[side]), direction(middleOf(row), row[side]), 0.7 * half, isCloth) / half
+      );
+    });
+    const steady = smoothSeries(
+      dropSpikes(
+        reaches.map((reach) => (reach < 0.55 ? 1 : reach)),
+        3,
+      ),
+      2.5,
+    );
+    return rows.map((row, at) => between(middleOf(row), row[side], steady[at]));
+  });
+  return joinEdges(edges.left, edges.right);
+};
+
+/** The cloth between a line across the garment and its hem, following the real sides and the hem's curve. */
+export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) => boolean): Flat => {
+  const straight = patchOf(traceSides(top, hem, isCloth));
+  const downAt = (u: number) => direction(straight(u, 0.5), straight(u, 1));
+  const overhangs = evenly(HEM_COLUMNS, (share) => {
+    const u = lerp(0.04, 0.96, share);
+    const rest = distance(straight(u, 0.8), straight(u, 1));
+    const walked = march(step(straight(u, 1), downAt(u), -rest), downAt(u), 6 * rest, isCloth);
+    return walked < 0.3 * rest ? 0 : walked - rest;
+  });
+  const curve = smoothSeries(dropSpikes(overhangs, 2), 2);
+  const downs = evenly(HEM_COLUMNS, downAt);
+  const [shiftsX, shiftsY] = (["x", "y"] as const).map((axis) => downs.map((down, at) => down[axis] * curve[at]));
+  return measured((u, v) => {
+    const { x, y } = straight(u, v);
+    return { x: x + v * seriesAt(shiftsX, u), y: y + v * seriesAt(shiftsY, u) };
+  }, PANEL_MARGIN);
+};
+
+/** A sleeve or trouser leg, to be worn on `side`. One taken from the other side comes out mirrored. */
+export const flatTube = (rungs: Rung[], side: Side): Flat => {
+  const strip = stripBetween(
+    side,
+    rungs.map(({ outer }) => outer),
+    rungs.map(({ inner }) => inner),
+    ROWS,
+  );
+  return measured(patchOf(smoothStrip(strip, 2)), TUBE_MARGIN);
+};

@@ -1,0 +1,95 @@
+import { between, bothSides, outward } from "../../geometry/point";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { smoothSeries } from "../../geometry/series";
+import { joinEdges, middleOf, type Patch, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
+
+/** What lies under a garment at each height: the body and whatever is already on it. */
+export type Bulk = (y: number) => Span;
+
+export type Hanging = {
+  over: Bulk;
+  from: number;
+  to: number;
+  /** The least room between the cloth and what is under it. */
+  ease: number;
+  /** How wide the cloth would stand by itself. */
+  widthAt: (v: number) => number;
+};
+
+const ROWS = 48;
+/** Pixels sideways for each pixel down. Loose cloth falls almost straight, and flares no faster than it can stand. */
+const FALL_IN = 0.1;
+const FLARE_OUT = 0.3;
+/** How far the cloth's middle is spread and its sides squeezed by going round the body, from 0 (flat) to 1 (a tube). */
+const ROUNDNESS = 0.5;
+
+/** The outline of cloth that hangs from a line round the body. */
+export const hang = ({ over, from, to, ease, widthAt }: Hanging): Strip => {
+  const rows = evenly(ROWS, (v) => ({ y: lerp(from, to, v), under: over(lerp(from, to, v)), half: widthAt(v) / 2 }));
+  const drop = (to - from) / (ROWS - 1);
+  const plumb = smoothSeries(
+    rows.map(({ under }) => middleOf(under).x),
+    12,
+  );
+  const edges = bothSides((side) => {
+    const way = outward(side);
+    const reaches: number[] = [];
+    rows.forEach(({ under, half }, at) => {
+      const touching = way * under[side].x + ease;
+      if (at === 0) return reaches.push(touching);
+      const cutIn = Math.max(0, rows[at - 1].half - half);
+      const free = clamp(
+        way * plumb[at] + half,
+        reaches[at - 1] - FALL_IN * drop - cutIn,
+        reaches[at - 1] + FLARE_OUT * drop,
+      );
+      reaches.push(Math.max(touching, free));
+    });
+    return smoothSeries(reaches, 3).map((reach, at) => {
+      const { y, under } = rows[at];
+      return { x: way * reach, y: y + under[side].y - middleOf(under).y };
+    });
+  });
+  return joinEdges(edges.left, edges.right);
+};
+
+/** The bulk once a garment with this outline is on. */
+export const addBulk = (under: Bulk, outline: Strip): Bulk => {
+  const [from, to] = [middleOf(outline[0]).y, middleOf(outline[outline.length - 1]).y];
+  return (y) => {
+    const body = under(y);
+    if (y < from || y > to) return body;
+    const cloth = spanAt(outline, (y - from) / (to - from));
+    return bothSides((side) => ({
+      x: outward(side) * Math.max(outward(side) * body[side].x, outward(side) * cloth[side].x),
+      y: body[side].y,
+    }));
+  };
+};
+
+/** Where a place across the flat cloth is seen once it goes round the body. */
+export const seenAt = (u: number): number => lerp(u, 0.5 - 0.5 * Math.cos(u * Math.PI), ROUNDNESS);
+
+export const limbTurn = (u: number): number => 0.95 * (2 * seenAt(u) - 1);
+
+/** A trunk is flatter in front than a limb. */
+export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.5, 1, limbTurn(u) ** 2);
+
+/** Fills an outline with cloth. A line round it sags in the middle, by `sag` times its width at the hem. */
+export const wrap =
+  (outline: Strip, sag: number): Patch =>
+  (u, v) => {
+    const span = spanAt(outline, v);
+    const seen = seenAt(u);
+    const { x, y } = between(span.left, span.right, seen);
+    const dip = sag * smoothStep(-0.3, 1, v) * (4 * seen * (1 - seen) - 0.7);
+    return { x: x - dip * (span.right.y - span.left.y), y: y + dip * (span.right.x - span.left.x) };
+  };
+
+/** How much more cloth there is at the hem than it takes to go round the outline: 0 for a tube, 1 for a full skirt. */
+export const fullnessOf = (outline: Strip, flatHem: number): number =>
+  clamp(flatHem / widthOf(spanAt(outline, 1)) - 1.25);
+
+/** How wide cloth of a flat width looks from the front. Past the width of hips, most of it goes into folds. */
+export const standingWidth = (flatWidth: number, unit: number): number =>
+  0.7 * Math.min(flatWidth, 1.1 * unit) + 0.3 * Math.max(0, flatWidth - 1.1 * unit);

@@ -1,0 +1,31 @@
+import type { GarmentFacts, HemLength } from "@penderie/core";
+import { clamp, lerp } from "../../geometry/scalar";
+import type { Figure } from "../body/figure";
+import type { Fit } from "./fit";
+
+/** The highest and the lowest that a hem of each length may fall. */
+export const hemRange = ({ levels, unit }: Figure, { category, hemLength }: GarmentFacts): [number, number] => {
+  const { waist, hip, crotch, knee, ankle } = levels;
+  const coversHips = category === "bottom" || category === "dress";
+  const ranges: Record<HemLength, [number, number]> = {
+    waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
+    hip: [hip - 0.08 * unit, hip + 0.16 * unit],
+    thigh: [coversHips ? crotch + 0.11 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
+    knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
+    calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
+    ankle: [lerp(knee, ankle, 0.93), ankle + 0.02 * unit],
+  };
+  return ranges[hemLength ?? (coversHips ? "knee" : "hip")];
+};
+
+/** The photo's proportions place the hem, within the length that the garment is filed under. */
+export const hemLevel = (figure: Figure, facts: GarmentFacts, fit: Fit, proportionate: number): number => {
+  const { levels, unit } = figure;
+  const coversHips = facts.category === "bottom" || facts.category === "dress";
+  const highest = coversHips ? levels.crotch + 0.08 * unit : levels.waist - 0.08 * unit;
+  return clamp(
+    clamp(proportionate, ...hemRange(figure, facts)) + fit.lengthen * unit,
+    highest,
+    levels.ankle + 0.07 * unit,
+  );
+};

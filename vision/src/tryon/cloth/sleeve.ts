@@ -1,0 +1,57 @@
+import type { SleeveLength } from "@penderie/core";
+import { headingAt, pathLength } from "../../geometry/path";
+import { dot, outward, type Side } from "../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../geometry/series";
+import { type Armhole, armShape } from "../body/armShape";
+import type { Panel } from "../draw/panel";
+import type { Form } from "./draped";
+import { cutFactor } from "./fit";
+import type { Flat } from "./flat";
+import { sleeveFolds } from "./folds";
+import { limbTurn, wrap } from "./hang";
+
+/** How far down the arm a sleeve of each length may end. */
+const REACH: Record<SleeveLength, [number, number]> = {
+  sleeveless: [0, 0],
+  short: [0.17, 0.42],
+  threeQuarter: [0.56, 0.78],
+  long: [0.99, 0.99],
+};
+/** A flat tube of width 1 has about this radius when something fills it. */
+export const TUBE_RADIUS = 0.34;
+/** In units: the most that a sleeve stands off the arm. */
+const WIDEST_GAP = 0.05;
+
+type SleeveSetting = { flat: Flat; scale: number; ease: number; armhole: Armhole; reach: number };
+
+export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }: Form): number =>
+  clamp(
+    0.04 + flatLength / Math.max(pathLength(figure.arms.left.axis), pathLength(figure.arms.right.axis)),
+    ...REACH[length],
+  );
+
+export const drapeSleeve = (
+  { flat, scale, ease, armhole, reach }: SleeveSetting,
+  side: Side,
+  { figure, fit }: Form,
+): Panel => {
+  const { unit } = figure;
+  const arm = figure.arms[side];
+  const radii = smoothSeries(arm.radii, 4);
+  const radiusAt = (t: number): number => {
+    const snug = seriesAt(radii, t) + ease;
+    const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp(t / reach));
+    // The top of a sleeve rests on the shoulder, however wide it is cut.
+    return lerp(snug, clamp(cut, snug, snug + WIDEST_GAP * unit), smoothStep(0, 0.45, t));
+  };
+  const bend = clamp(1 - dot(headingAt(arm.axis, 0.25), headingAt(arm.axis, 0.75)));
+  return {
+    source: flat.patch,
+    target: wrap(armShape(arm, side, armhole, reach, radiusAt), 0.08),
+    turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, v * reach)),
+    relief: (u, v) => unit * sleeveFolds((2 * u - 1) * outward(side), v * reach, bend, fit.drape + 5 * outward(side)),
+    exposure: (u, v) =>
+      lerp(0.94, 1, smoothStep(0, 0.1, v * reach)) - 0.14 * smoothStep(0, -1, (2 * u - 1) * outward(side)),
+  };
+};

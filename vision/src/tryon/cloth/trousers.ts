@@ -1,0 +1,151 @@
+import type { Rung } from "../../anatomy/anatomy";
+import { march, smoothPath } from "../../geometry/path";
+import {
+  between,
+  bothSides,
+  direction,
+  distance,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  type Sides,
+  step,
+} from "../../geometry/point";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../geometry/series";
+import { middleOf, type Patch, patchOf, smoothStrip, type Span, type Strip, widthOf } from "../../geometry/strip";
+import { legShareAt, limbSpanAt, nearerLeg } from "../body/figure";
+import { type Clothing, coveredBy } from "./clothing";
+import type { ClothPanel, Draped, Form } from "./draped";
+import { cutFactor } from "./fit";
+import { type Flat, flatTube } from "./flat";
+import { trouserFolds } from "./folds";
+import { limbTurn, trunkTurn, wrap } from "./hang";
+import { hemLevel } from "./hem";
+import { TUBE_RADIUS } from "./sleeve";
+
+/** The flat width of both thighs against the width of the hips that they fit. */
+const FLAT_WIDTH = 1.42;
+/** In units: from waistband to crotch, low-rise to high-waisted; the room around a leg; the most around a wide one. */
+const RISE = [0.42, 0.58] as const;
+const EASE = 0.01;
+const WIDEST_GAP = 0.13;
+
+export type TrouserCut = { waist: Span; legs: Sides<Rung[]> };
+
+const spanOf = (side: Side, outer: Point, inner: Point): Span =>
+  side === "left" ? { left: outer, right: inner } : { left: inner, right: outer };
+
+/** One half of the seat, from the waistband down to where `leg` begins. */
+const flatSeat = (waist: Span, leg: Flat, side: Side, isCloth: (x: number, y: number) => boolean): Patch => {
+  const thigh = { left: leg.patch(0, 0), right: leg.patch(1, 0) };
+  const ontoCloth = (from: Point, to: Point): Point =>
+    step(
+      from,
+      direction(from, to),
+      2 + march(from, direction(from, to), 0.3 * distance(from, to), (x, y) => !isCloth(x, y)),
+    );
+  const fly = ontoCloth(middleOf(waist), thigh[otherSide(side)]);
+  return patchOf([spanOf(side, ontoCloth(waist[side], middleOf(thigh)), fly), thigh]);
+};
+
+type LegSetting = { flat: Flat; scale: number; band: number; crotch: number; hem: number };
+
+const legOutline = (
+  { flat, scale, band, crotch, hem }: LegSetting,
+  side: Side,
+  { figure, fit, bulk }: Form,
+): { outline: Strip; slack: number } => {
+  const { unit, levels } = figure;
+  const leg = figure.legs[side];
+  const radii = smoothSeries(leg.radii, 2.5);
+  const gapAt = (y: number): number => {
+    const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp((y - crotch) / (hem - crotch)));
+    return clamp(cut - seriesAt(radii, legShareAt(levels, y)), EASE * unit * Math.max(1, fit.room), WIDEST_GAP * unit);
+  };
+  const slack = smoothStep(0.01, 0.06, gapAt(lerp(crotch, hem, 0.65)) / unit);
+  // A wide leg falls past the knee rather than following it.
+  const hanging = { ...leg, axis: smoothPath(leg.axis, lerp(2, 7, slack)) };
+  const fork = middleOf(bulk(crotch));
+  const rows = evenly(64, (v) => {
+    const y = lerp(band, hem, v);
+    const t = legShareAt(levels, y);
+    const body = bulk(y);
+    const seat = {
+      outer: { x: body[side].x + outward(side) * EASE * unit, y: body[side].y },
+      inner: { x: middleOf(body).x - outward(side), y },
+    };
+    if (t < 0) return spanOf(side, seat.outer, seat.inner);
+    const tube = limbSpanAt(hanging, t, seriesAt(radii, t) + gapAt(y));
+    const inner =
+      y < crotch
+        ? seat.inner
+        : between(
+            { x: fork.x - outward(side), y },
+            tube[otherSide(side)],
+            smoothStep(crotch - 0.02 * unit, crotch + 0.2 * unit, y),
+          );
+    return spanOf(side, between(seat.outer, tube[side], smoothStep(0, 0.25, t)), inner);
+  });
+  return { outline: smoothStrip(rows, 1.5), slack };
+};
+
+/** Trousers, shorts or the legs of a jumpsuit. */
+export const drapeTrousers = (
+  { facts, silhouette, size, textures }: Clothing,
+  { waist, legs }: TrouserCut,
+  form: Form,
+): Draped => {
+  const { figure, fit, bulk } = form;
+  const { unit, levels } = figure;
+  const flats = bothSides((side) => flatTube(legs[side], side));
+  const flatLength = Math.max(flats.left.length, flats.right.length);
+  const flatRise = distance(middleOf(waist), between(legs.left[0].inner, legs.right[0].inner));
+  const byWidth = (FLAT_WIDTH * widthOf(bulk(levels.hip))) / (flats.left.widthAt(0) + flats.right.widthAt(0));
+  const crotch = levels.crotch + 0.02 * unit;
+  const band = crotch - clamp(flatRise * byWidth, RISE[0] * unit, RISE[1] * unit);
+  const hem = hemLevel(figure, facts, fit, crotch + flatLength * byWidth);
+  // Full-length trousers have a known length too, which tells a wide leg from a short one.
+  const scale =
+    facts.hemLength === "ankle"
+      ? Math.max(byWidth, lerp(byWidth, (levels.ankle - crotch) / flatLength, 0.7))
+      : 1.06 * byWidth;
+  const seatShare = (crotch - band) / (hem - band);
+
+  const shapes = bothSides((side) => legOutline({ flat: flats[side], scale, band, crotch, hem }, side, form));
+  const drapeLeg = (side: Side): ClothPanel => {
+    const { outline, slack } = shapes[side];
+    const seat = flatSeat(waist, flats[side], side, coveredBy(silhouette, size));
+    const [straight, round] = [patchOf(outline), wrap(outline, 0.09)];
+    const asLeg = (v: number): number => smoothStep(0.45 * seatShare, 1.15 * seatShare, v);
+    const seamless = (u: number, v: number): number =>
+      lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(seatShare, 1.3 * seatShare, v));
+    return {
+      texture: textures.bolt,
+      source: (u, v) =>
+        v < seatShare ? seat(u, v / seatShare) : flats[side].patch(u, (0.99 * (v - seatShare)) / (1 - seatShare)),
+      target: (u, v) => between(straight(u, v), round(u, v), asLeg(v)),
+      turn: (u, v) => lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), asLeg(v)),
+      relief: (u, v) =>
+        unit *
+        seamless(u, v) *
+        trouserFolds(
+          (2 * u - 1) * outward(side),
+          legShareAt(levels, lerp(band, hem, v)),
+          slack,
+          fit.drape + 7 * outward(side),
+        ),
+    };
+  };
+  const nearer = nearerLeg(figure);
+  const outline = shapes.left.outline.map(({ left }, row) => ({ left, right: shapes.right.outline[row].right }));
+  return {
+    back: [],
+    front: [drapeLeg(otherSide(nearer)), drapeLeg(nearer)],
+    sleeves: null,
+    sleeveReach: 0,
+    outline,
+    hem,
+  };
+};

@@ -1,0 +1,162 @@
+import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { between, bothSides, outward, SIDES } from "../../geometry/point";
+import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { middleOf, type Patch, type Strip, widthOf } from "../../geometry/strip";
+import type { Field, Panel } from "../draw/panel";
+import { type Clothing, coveredBy } from "./clothing";
+import type { Draped, Form } from "./draped";
+import { cutFactor } from "./fit";
+import { type Flat, flatPanel, flatTube } from "./flat";
+import { bodiceFolds, skirtFolds, tuckFolds } from "./folds";
+import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
+import { hemLevel } from "./hem";
+import { drapeSleeve, sleeveReach } from "./sleeve";
+import { shapeYoke, type Yoke } from "./yoke";
+
+/** A garment's flat chest width against the width of the chest that it fits. */
+const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
+/** In units: how far the cloth stands off what is under it. */
+const EASE = { inner: 0.014, outer: 0.024, padded: 0.038 };
+/** The share of the flat width by which each front of an open outer falls back. */
+const OPENING = 0.125;
+const LINING_LIGHT = 0.45;
+
+/** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
+export type Gathered = { at: number; flatShare: number } | null;
+
+const flatBody = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Flat => {
+  const [isCloth, isSleeve] = [coveredBy(silhouette, size), coveredBy(anatomy.sleeveMask, size)];
+  return flatPanel(anatomy.armpit, anatomy.hem, (x, y) => isCloth(x, y) && !isSleeve(x, y));
+};
+
+const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =>
+  outline.map((span) => {
+    const { y } = middleOf(span);
+    return bothSides((side) =>
+      between(span[side], bulk(y)[side], smoothStep(band - 0.12 * figure.unit, band + 0.02 * figure.unit, y)),
+    );
+  });
+
+/** The neck itself is always in front of the collar's back, whatever the sticker's inside mask missed. */
+const clearOfNeck = (target: Patch, yoke: Yoke, { figure }: Form): Field => {
+  const base = middleOf(figure.neck.base);
+  const radius = widthOf(figure.neck.top) / 2;
+  const lowest = Math.min(yoke.throat.y, base.y + 0.05 * figure.unit);
+  return (u, v) => {
+    if (v > 0.5) return 1;
+    const { x, y } = target(u, v);
+    const offCentre = Math.abs(x - base.x);
+    return 0.5 + Math.max(offCentre - radius, y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2) / 2;
+  };
+};
+
+/** Parts the two fronts of an outer, less whatever they already stand apart in its photo; or draws them together. */
+const partFronts = (closed: Panel, piece: Clothing<UpperAnatomy>, chestShare: number, isOpen: boolean): Panel[] => {
+  const isLining = coveredBy(piece.anatomy.insideMask, piece.size);
+  const probes = evenly(5, (v) => evenly(41, (u) => closed.source(u, lerp(chestShare, 0.9, v)))).flat();
+  const alreadyOpen = mean(probes.map(({ x, y }) => Number(isLining(x, y)))) / 2;
+  const opening = isOpen ? Math.max(0, OPENING - alreadyOpen) : -1.5 * alreadyOpen;
+  if (Math.abs(opening) < 0.01) return [closed];
+  return SIDES.map((side) => {
+    const flatU = (u: number): number => (side === "left" ? u : u + 1) / 2;
+    const wornU = (u: number, v: number): number => {
+      const toFront = 1 - Math.abs(2 * flatU(u) - 1);
+      const parted = smoothStep(0.25 * chestShare, 0.75 * chestShare, v) * lerp(0.72, 1.2, v);
+      return flatU(u) + outward(side) * opening * parted * toFront ** 1.5;
+    };
+    const follow =
+      <T>(field: (u: number, v: number) => T) =>
+      (u: number, v: number): T =>
+        field(wornU(u, v), v);
+    return {
+      source: (u, v) => closed.source(flatU(u), v),
+      target: follow(closed.target),
+      turn: closed.turn && follow(closed.turn),
+      relief: closed.relief && follow(closed.relief),
+      opacity: closed.opacity && follow(closed.opacity),
+    };
+  });
+};
+
+/** A top, an outer or a dress. */
+export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered = null): Draped => {
+  const { anatomy, facts, textures } = piece;
+  const { figure, fit, bulk } = form;
+  const { unit, levels } = figure;
+  const layer = facts.category === "outer" ? "outer" : "inner";
+  const ease = EASE[facts.kind === "puffer" ? "padded" : layer] * unit * lerp(1, fit.room, 0.6);
+
+  const flat = flatBody(piece);
+  const chest = levels.armpit + 2 * ease;
+  const nape = middleOf(figure.neck.base).y;
+  const flatLength = flat.length + middleOf(anatomy.armpit).y - middleOf(anatomy.neck).y;
+  const scale = (FLAT_WIDTH[layer] * widthOf(figure.outline[0])) / flat.widthAt(0.05);
+  const hem = gathered ? gathered.at + 0.07 * unit : hemLevel(figure, facts, fit, nape + flatLength * scale);
+  const flatShare = gathered?.flatShare ?? 1;
+
+  const widthAt = (v: number): number => standingWidth(flat.widthAt(v * flatShare) * scale * cutFactor(fit), unit);
+  const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt });
+  const outline = gathered ? gatherIn(hanging, form, gathered.at) : hanging;
+  const below = { source: (u: number, v: number) => flat.patch(u, v * flatShare), target: wrap(outline, 0.05) };
+
+  const rungs = bothSides((side) => anatomy.sleeves[side] ?? anatomy.sleeves.left ?? anatomy.sleeves.right);
+  const tubes = rungs.left &&
+    rungs.right && { left: flatTube(rungs.left, "left"), right: flatTube(rungs.right, "right") };
+  const yoke = shapeYoke({ anatomy, figure, hasSleeves: Boolean(tubes), thickness: ease, scale, below });
+
+  const chestShare = yoke.height / (yoke.height + hem - chest);
+  const joined =
+    (part: "source" | "target"): Patch =>
+    (u, v) =>
+      v < chestShare ? yoke[part](u, v / chestShare) : below[part](u, (v - chestShare) / (1 - chestShare));
+  const levelAt = (v: number): number => lerp(chest - yoke.height, hem, v);
+  const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
+  const closed: Panel = {
+    source: joined("source"),
+    target: joined("target"),
+    turn: (u, v) => trunkTurn(u) * lerp(0.45, 1, smoothStep(0.5 * chestShare, chestShare, v)),
+    relief: (u, v) => {
+      const [x, y] = [2 * u - 1, levelAt(v)];
+      const seed = fit.drape + (flat.length % 11);
+      const bodice = bodiceFolds(x, (y - chest) / unit, seed);
+      if (gathered) return unit * (bodice + tuckFolds(x, (gathered.at - y) / unit, seed));
+      const asSkirt = hem > levels.crotch ? smoothStep(levels.waist, levels.crotch, y) : 0;
+      return (
+        unit *
+        (asSkirt
+          ? lerp(bodice, skirtFolds(x, (y - levels.waist) / (hem - levels.waist), fullness, seed), asSkirt)
+          : bodice)
+      );
+    },
+    opacity: clearOfNeck(joined("target"), yoke, form),
+  };
+
+  const reach = tubes
+    ? sleeveReach(facts.sleeveLength ?? "long", Math.max(tubes.left.length, tubes.right.length) * scale, form)
+    : 0;
+  const sleeves =
+    tubes &&
+    bothSides((side) => {
+      const armhole = { tip: yoke.tips[side], armpit: between(outline[0][side], middleOf(outline[0]), 0.06) };
+      return { ...drapeSleeve({ flat: tubes[side], scale, ease, armhole, reach }, side, form), texture: textures.bolt };
+    });
+  const lining: Panel = {
+    ...below,
+    target: (u, v) => below.target(lerp(0.1, 0.9, u), 0.96 * v),
+    exposure: () => LINING_LIGHT,
+  };
+  return {
+    back: [
+      { source: yoke.source, target: yoke.target, exposure: () => 0.7, texture: textures.whole },
+      ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
+    ],
+    front: (layer === "outer" ? partFronts(closed, piece, chestShare, fit.isOpen) : [closed]).map((panel) => ({
+      ...panel,
+      texture: textures.front,
+    })),
+    sleeves,
+    sleeveReach: reach,
+    outline,
+    hem,
+  };
+};

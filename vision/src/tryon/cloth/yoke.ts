@@ -1,0 +1,99 @@
+import type { UpperAnatomy } from "../../anatomy/anatomy";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  distance,
+  dot,
+  outward,
+  type Point,
+  SIDES,
+  type Sides,
+  step,
+  subtract,
+} from "../../geometry/point";
+import { clamp, evenly } from "../../geometry/scalar";
+import { middleOf, type Patch, patchOf, type Span, widthOf } from "../../geometry/strip";
+import { type Pin, warpThrough } from "../../geometry/warp";
+import type { Figure } from "../body/figure";
+
+/** The part of a top above the armpits. `throat` is where the front of its neckline lands. */
+export type Yoke = { source: Patch; target: Patch; height: number; tips: Sides<Point>; throat: Point };
+
+type YokeSetting = {
+  anatomy: UpperAnatomy;
+  figure: Figure;
+  hasSleeves: boolean;
+  /** How far the cloth lies above the shoulders. */
+  thickness: number;
+  /** The figure's pixels to each of the sticker's. */
+  scale: number;
+  /** The part below, whose top edge the yoke shares. */
+  below: { source: Patch; target: Patch };
+};
+
+/** In units: a hood or collar lies down behind the neck rather than standing as tall as it lay flat. */
+const TALLEST_COLLAR = 0.17;
+/** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
+const LOWEST_NECKLINE = 0.05;
+
+const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
+
+/** Neck and shoulder seams keep their share of the garment's width, so a boat neck stays wide and a strap narrow. */
+const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting): Record<"neck" | "tips", Span> => {
+  const { base } = figure.neck;
+  const up = upFrom(figure.shoulderTip);
+  const garmentWidth = hasSleeves
+    ? Math.min(widthOf(anatomy.shoulder), widthOf(anatomy.armpit))
+    : 0.95 * widthOf(anatomy.armpit);
+  const shareOf = (seam: Span): number =>
+    ((widthOf(seam) / garmentWidth) * widthOf(figure.shoulderTip) - widthOf(base)) /
+    (widthOf(figure.shoulderTip) - widthOf(base));
+  const along = (share: number): Span =>
+    bothSides((side) => step(between(base[side], figure.shoulderTip[side], share), up, thickness));
+  const neckShare = clamp(shareOf(anatomy.neck) - 0.08, 0, 0.6);
+  return {
+    neck: along(neckShare),
+    tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 1.05)),
+  };
+};
+
+export const shapeYoke = (setting: YokeSetting): Yoke => {
+  const { anatomy, figure, hasSleeves, scale, below } = setting;
+  const { neck, tips } = restOnShoulders(setting);
+  const [flatUp, up] = [upFrom(anatomy.armpit), upFrom(neck)];
+  const [flatChest, chest] = [below.source, below.target].map((patch) => ({ left: patch(0, 0), right: patch(1, 0) }));
+  const flatHeight = Math.max(1, dot(subtract(middleOf(anatomy.neck), middleOf(flatChest)), flatUp));
+  const height = distance(middleOf(neck), middleOf(chest));
+
+  const flatCollar = Math.max(middleOf(anatomy.neck).y, 0) + 0.15 * flatHeight;
+  const collar = Math.min(flatCollar * scale, TALLEST_COLLAR * figure.unit);
+  const flatDepth = dot(subtract(middleOf(anatomy.neck), anatomy.throat), flatUp);
+  const depth = Math.min((flatDepth / flatHeight) * height, height - LOWEST_NECKLINE * figure.unit);
+  const throat = between(middleOf(neck), middleOf(chest), depth / height);
+
+  const pins: Pin[] = [
+    ...evenly(9, (u) => ({ from: below.source(u, 0), to: below.target(u, 0) })),
+    ...evenly(5, (u) => ({ from: below.source(u, 0.1), to: below.target(u, 0.1) })),
+    ...SIDES.flatMap((side) => [
+      { from: anatomy.neck[side], to: neck[side] },
+      { from: anatomy.shoulder[side], to: tips[side] },
+      { from: step(anatomy.neck[side], flatUp, flatCollar), to: step(neck[side], up, collar) },
+      ...(hasSleeves ? [1 / 3, 2 / 3] : []).map((t) => ({
+        from: between(anatomy.shoulder[side], flatChest[side], t),
+        to: between(tips[side], chest[side], t),
+      })),
+    ]),
+  ];
+  const warp = warpThrough(pins);
+
+  // With sleeves the yoke stops at the armhole seam. Without, it takes in the whole armhole, whose edge is its own.
+  const margin = (hasSleeves ? 0.012 : 0.25) * widthOf(flatChest);
+  const sideways = direction(flatChest.left, flatChest.right);
+  const shoulders = bothSides((side) => step(anatomy.shoulder[side], sideways, outward(side) * margin));
+  const rise = dot(subtract(middleOf(shoulders), middleOf(flatChest)), flatUp);
+  const crown = bothSides((side) => step(shoulders[side], flatUp, Math.max(flatHeight + flatCollar - rise, 1)));
+  const source = patchOf([crown, shoulders, flatChest]);
+  return { source, target: (u, v) => warp(source(u, v)), height: height + collar, tips, throat };
+};

@@ -1,0 +1,62 @@
+import { clipBox, padBox, wholeOf } from "../../geometry/box";
+import { blur } from "../../image/blur";
+import { createMask, type Mask, sampleMask } from "../../image/mask";
+import { copyRaster, type Raster } from "../../image/raster";
+import type { Scene } from "../scene";
+import { createLayer, type Layer, paintOver } from "./layer";
+
+/** `lift` is how far in units the layer stands off what is under it, which sets how wide its shadow falls. */
+export type Shadow = { strength: number; lift: number; caster?: Layer };
+
+export type Stacked = { layer: Layer; shadow?: Shadow };
+
+/** In a standard look's pixels: shadows are soft, so they are worked out coarsely. */
+const SHADOW_CELL = 2;
+
+const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
+  const mask = createMask({
+    width: Math.ceil(layer.width / cell) + 2 * margin,
+    height: Math.ceil(layer.height / cell) + 2 * margin,
+  });
+  const share = 1 / (255 * cell * cell);
+  for (let y = 0, at = 3; y < layer.height; y++) {
+    const row = (((y / cell) | 0) + margin) * mask.width + margin;
+    for (let x = 0; x < layer.width; x++, at += 4) mask.data[row + ((x / cell) | 0)] += layer.data[at] * share;
+  }
+  return mask;
+};
+
+const castShadow = ({ data, width }: Layer, caster: Layer, { strength, lift }: Shadow, scene: Scene): void => {
+  const cell = SHADOW_CELL * scene.zoom;
+  const spread = lift * scene.figure.unit * scene.zoom;
+  const margin = Math.ceil((3 * spread) / cell) + 2;
+  const shadow = blur(coarseOpacity(caster, cell, margin), spread / cell);
+  const fallen = padBox(
+    { ...caster, left: caster.left - 0.7 * scene.lighting.side * spread, top: caster.top + 0.8 * spread },
+    margin * cell,
+  );
+  const box = clipBox(fallen, scene.photo);
+  for (let y = box.top; y < box.top + box.height; y++) {
+    for (let x = box.left, at = (y * width + x) * 4; x < box.left + box.width; x++, at += 4) {
+      if (!data[at + 3]) continue;
+      const dark = strength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
+      // Light that has bounced between skin and cloth is warm, so red is lost last.
+      data[at] *= 1 - 0.92 * dark;
+      data[at + 1] *= 1 - dark;
+      data[at + 2] *= 1 - dark;
+    }
+  }
+};
+
+/** Stacks the layers from back to front. Their shadows fall on each other, not on the backdrop far behind. */
+export const compose = (backdrop: Layer, stack: Stacked[], scene: Scene): Raster => {
+  const { photo } = scene;
+  const figure = createLayer(wholeOf(photo), photo);
+  for (const { layer, shadow } of stack) {
+    if (shadow) castShadow(figure, shadow.caster ?? layer, shadow, scene);
+    paintOver(figure, layer);
+  }
+  const picture = { ...wholeOf(photo), ...copyRaster(photo) };
+  for (const layer of [backdrop, figure]) paintOver(picture, layer);
+  return picture;
+};

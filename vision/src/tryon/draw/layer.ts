@@ -1,0 +1,67 @@
+import { type Box, clipBox, padBox, type Size } from "../../geometry/box";
+import type { Point } from "../../geometry/point";
+import { createRaster, type Raster } from "../../image/raster";
+
+/** Part of the finished picture, in its pixels. It lies wholly inside the picture. */
+export type Layer = Raster & Box;
+
+export const createLayer = (box: Box, picture: Size): Layer => {
+  const clipped = clipBox(padBox(box, 1), picture);
+  return { ...clipped, ...createRaster(clipped) };
+};
+
+export const opacityAt = (layer: Layer, point: Point): number => {
+  const x = Math.floor(point.x) - layer.left;
+  const y = Math.floor(point.y) - layer.top;
+  return x < 0 || y < 0 || x >= layer.width || y >= layer.height ? 0 : layer.data[(y * layer.width + x) * 4 + 3] / 255;
+};
+
+/** A copy whose opacity is multiplied by `share` at each pixel's centre. */
+export const fadeLayer = (layer: Layer, share: (x: number, y: number) => number): Layer => {
+  const data = layer.data.slice();
+  for (let y = 0, at = 3; y < layer.height; y++) {
+    for (let x = 0; x < layer.width; x++, at += 4) {
+      if (data[at]) data[at] *= share(layer.left + x + 0.5, layer.top + y + 0.5);
+    }
+  }
+  return { ...layer, data };
+};
+
+/** Lays one colour over the pixel whose first byte is at `at`. */
+export const blendPixel = (
+  data: Uint8ClampedArray,
+  at: number,
+  red: number,
+  green: number,
+  blue: number,
+  opacity: number,
+): void => {
+  const total = opacity + (data[at + 3] / 255) * (1 - opacity);
+  const share = opacity / total;
+  data[at] += (red - data[at]) * share;
+  data[at + 1] += (green - data[at + 1]) * share;
+  data[at + 2] += (blue - data[at + 2]) * share;
+  data[at + 3] = total * 255;
+};
+
+/** Lays one layer over another that holds its whole box. */
+export const paintOver = (under: Layer, over: Layer): void => {
+  const { data } = over;
+  for (let y = 0, from = 0; y < over.height; y++) {
+    let to = ((over.top - under.top + y) * under.width + over.left - under.left) * 4;
+    for (let x = 0; x < over.width; x++, from += 4, to += 4) {
+      if (data[from + 3]) blendPixel(under.data, to, data[from], data[from + 1], data[from + 2], data[from + 3] / 255);
+    }
+  }
+};
+
+/** One layer out of several, given from back to front. */
+export const mergeLayers = (layers: Layer[]): Layer => {
+  const left = Math.min(...layers.map((layer) => layer.left));
+  const top = Math.min(...layers.map((layer) => layer.top));
+  const width = Math.max(...layers.map((layer) => layer.left + layer.width)) - left;
+  const height = Math.max(...layers.map((layer) => layer.top + layer.height)) - top;
+  const merged = { left, top, ...createRaster({ width, height }) };
+  for (const layer of layers) paintOver(merged, layer);
+  return merged;
+};

@@ -1,0 +1,94 @@
+import type { Size } from "../../geometry/box";
+import { clamp } from "../../geometry/scalar";
+import type { Raster } from "../../image/raster";
+import { blendPixel, createLayer, type Layer } from "./layer";
+
+export type Vertex = {
+  /** Where it lands in the picture. */
+  x: number;
+  y: number;
+  /** Where it lies in the texture. */
+  textureX: number;
+  textureY: number;
+  /** Multiplies the texture's colour. */
+  light: number;
+  /** Grey levels added to it: the only way that a fold shows on black cloth. */
+  sheen: number;
+  /** Cut off at 1 after blending, so that a steep ramp makes a crisp, smooth edge. */
+  opacity: number;
+};
+
+/** A grid of vertices, row by row. Later rows are drawn over earlier ones. */
+export type Mesh = Vertex[][];
+
+const edgeXAt = (from: Vertex, to: Vertex, y: number): number =>
+  from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y);
+
+/** `a`, `b` and `c` are in order from the top. Neighbours compute a shared edge alike, so no pixel is missed or hit twice. */
+const fillSorted = (layer: Layer, { data, width, height }: Raster, a: Vertex, b: Vertex, c: Vertex): void => {
+  const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
+  const lastRow = Math.min(Math.ceil(c.y - 0.5), layer.top + layer.height);
+  for (let row = Math.max(Math.ceil(a.y - 0.5), layer.top); row < lastRow; row++) {
+    const y = row + 0.5;
+    const long = edgeXAt(a, c, y);
+    const short = y < b.y ? edgeXAt(a, b, y) : edgeXAt(b, c, y);
+    const lastColumn = Math.min(Math.ceil(Math.max(long, short) - 0.5), layer.left + layer.width);
+    for (let column = Math.max(Math.ceil(Math.min(long, short) - 0.5), layer.left); column < lastColumn; column++) {
+      const towardB = ((column + 0.5 - a.x) * (c.y - a.y) - (c.x - a.x) * (y - a.y)) / area;
+      const towardC = ((b.x - a.x) * (y - a.y) - (column + 0.5 - a.x) * (b.y - a.y)) / area;
+      const towardA = 1 - towardB - towardC;
+
+      const textureX = clamp(
+        a.textureX * towardA + b.textureX * towardB + c.textureX * towardC - 0.5,
+        0,
+        width - 1.001,
+      );
+      const textureY = clamp(
+        a.textureY * towardA + b.textureY * towardB + c.textureY * towardC - 0.5,
+        0,
+        height - 1.001,
+      );
+      const right = textureX - (textureX | 0);
+      const down = textureY - (textureY | 0);
+      const upper = ((textureY | 0) * width + (textureX | 0)) * 4;
+      const lower = upper + width * 4;
+      const read = (channel: number): number =>
+        (data[upper + channel] * (1 - right) + data[upper + 4 + channel] * right) * (1 - down) +
+        (data[lower + channel] * (1 - right) + data[lower + 4 + channel] * right) * down;
+
+      const opacity = (clamp(a.opacity * towardA + b.opacity * towardB + c.opacity * towardC) * read(3)) / 255;
+      if (!(opacity > 0.002)) continue;
+      const light = a.light * towardA + b.light * towardB + c.light * towardC;
+      const sheen = a.sheen * towardA + b.sheen * towardB + c.sheen * towardC;
+      const at = ((row - layer.top) * layer.width + column - layer.left) * 4;
+      blendPixel(layer.data, at, read(0) * light + sheen, read(1) * light + sheen, read(2) * light + sheen, opacity);
+    }
+  }
+};
+
+const fillTriangle = (layer: Layer, texture: Raster, a: Vertex, b: Vertex, c: Vertex): void => {
+  if (a.y > b.y) fillTriangle(layer, texture, b, a, c);
+  else if (b.y > c.y) fillTriangle(layer, texture, a, c, b);
+  else fillSorted(layer, texture, a, b, c);
+};
+
+export const drawMesh = (mesh: Mesh, texture: Raster, picture: Size): Layer => {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const row of mesh) {
+    for (const { x, y } of row) {
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      if (y > bottom) bottom = y;
+    }
+  }
+  const layer = createLayer({ left, top, width: right - left, height: bottom - top }, picture);
+  for (let row = 1; row < mesh.length; row++) {
+    const [above, below] = [mesh[row - 1], mesh[row]];
+    for (let column = 1; column < below.length; column++) {
+      fillTriangle(layer, texture, above[column - 1], above[column], below[column - 1]);
+      fillTriangle(layer, texture, above[column], below[column], below[column - 1]);
+    }
+  }
+  return layer;
+};

@@ -1,0 +1,44 @@
+import { direction, type Point } from "../../geometry/point";
+import { clamp } from "../../geometry/scalar";
+import type { Lighting } from "../body/lighting";
+
+/** The share of the light that comes from all around. */
+const AMBIENT = 0.5;
+/** In grey levels: what cloth reflects of the light whatever its colour. */
+const SHEEN = 26;
+/** For each pixel of depth, the share of the light that the floor of a fold loses. */
+const HOLLOW_DARKENING = 0.022;
+
+/** How bright a surface is for its unit normal (x right, y down, z to the camera): 1 when it faces the camera. */
+export const brightnessUnder = ({ side }: Lighting): ((x: number, y: number, z: number) => number) => {
+  const toLight = { x: 0.6 * side, y: -0.55 };
+  return (x, y, z) => AMBIENT + (1 - AMBIENT) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
+};
+
+type Raised = Point & { height: number };
+type Shade = (
+  at: Raised & { turn: number },
+  left: Raised,
+  right: Raised,
+  above: Raised,
+  below: Raised,
+) => { light: number; sheen: number };
+
+/** Lights a point of cloth by the way it turns round the body and by the slope of the folds between its neighbours. */
+export const shadingUnder = (lighting: Lighting): Shade => {
+  const brightness = brightnessUnder(lighting);
+  return ({ turn, height }, left, right, above, below) => {
+    const area = (right.x - left.x) * (below.y - above.y) - (right.y - left.y) * (below.x - above.x) || 1;
+    const riseAcross = right.height - left.height;
+    const riseDown = below.height - above.height;
+    const slopeX = clamp((riseAcross * (below.y - above.y) - riseDown * (right.y - left.y)) / area, -1.2, 1.2);
+    const slopeY = clamp((riseDown * (right.x - left.x) - riseAcross * (below.x - above.x)) / area, -1.2, 1.2);
+    const sideways = direction(left, right);
+    const x = turn * sideways.x - slopeX;
+    const y = turn * sideways.y - slopeY;
+    const z = Math.sqrt(Math.max(0.04, 1 - turn * turn));
+    const length = Math.sqrt(x * x + y * y + z * z);
+    const light = brightness(x / length, y / length, z / length) * clamp(1.03 + HOLLOW_DARKENING * height, 0.7, 1.08);
+    return { light, sheen: SHEEN * (light - 0.9) };
+  };
+};
