@@ -7,6 +7,6 @@ const DEFAULTS = { dataDir: fileURLToPath(new URL("../.data", import.meta.url)),
 
 await runCommand(async () => {
   const { http, url } = await startDevServer({ ...DEFAULTS, settings: process.env });
-  closeOnSignal(http);
   console.log(`The dev server is ready at ${url}`);
+  await closeOnSignal(http);
 });

@@ -96,6 +96,7 @@ CREATE INDEX tryOnsByRevision ON tryOns (userId, revision);
 CREATE TABLE jobs (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
   userId TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+  subject TEXT NOT NULL,
   recordId TEXT NOT NULL,
   kind TEXT NOT NULL,
   input JSON TEXT,

@@ -15,5 +15,5 @@ await runCommand(async () => {
   };
   const { http } = await buildServer(ports, settings);
   await http.listen({ host: settings.HOST, port: settings.PORT });
-  closeOnSignal(http);
+  await closeOnSignal(http);
 });

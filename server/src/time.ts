@@ -1,7 +1,12 @@
+import { LIMITS } from "@penderie/core";
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+
+/** For any one piece of work on a picture. */
+export const TIME_LIMIT = LIMITS.jobSeconds * SECOND;
 
 export const fromNow = (milliseconds: number): string => new Date(Date.now() + milliseconds).toISOString();
 

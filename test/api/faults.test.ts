@@ -64,7 +64,8 @@ describe("on a full disk", () => {
 
 it("a vision process that hangs is killed at its time limit and replaced", async () => {
   const { vision } = server.context;
-  const cutOut = (signal?: AbortSignal) => vision.use((api) => api.cutOut({ photo: T_SHIRT, attempt: 0 }), signal);
-  await expect(cutOut(AbortSignal.timeout(20))).rejects.toMatchObject({ name: "TimeoutError" });
-  expect((await cutOut()).facts.category).toBe("top");
+  const cutOut = (limit: number) =>
+    vision.lend("test", AbortSignal.timeout(limit), (api) => api.cutOut({ photo: T_SHIRT, attempt: 0 }));
+  await expect(cutOut(20)).rejects.toMatchObject({ name: "TimeoutError" });
+  expect((await cutOut(90_000)).facts.category).toBe("top");
 });

@@ -97,3 +97,12 @@ describe("a signed link", () => {
     for (const link of altered) expect((await fetch(link)).status).toBe(404);
   });
 });
+
+it("one account's many uploads do not hold up another's", async () => {
+  const served: string[] = [];
+  const line = ["a", "a", "a", "a", "b"].map((userId) =>
+    server.context.intake.serve(userId, async () => served.push(userId)),
+  );
+  await Promise.all(line);
+  expect(served.join("")).toBe("aabaa");
+});

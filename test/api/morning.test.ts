@@ -174,6 +174,7 @@ it("the weather is for the user's own today", async () => {
     tMax: 6,
     precipProb: 70,
   });
+  expect((await account.call("getWeather", { query: { city: "munchen" } })).id).toBe("2025-06-02@48.14,11.58");
   chooseWeather("unavailable");
   await expectRefusal(account.call("getWeather", { query }), 503, "weatherUnavailable");
 });

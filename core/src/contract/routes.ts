@@ -12,7 +12,9 @@ import { citySchema, weatherSchema } from "./weather";
 
 const byId = z.object({ id });
 const image = z.object({ imageKey: mediaKey });
-const position = z.object({ lat: z.coerce.number().pipe(latitude), lon: z.coerce.number().pipe(longitude) });
+/** Coercion alone would read an empty parameter as 0. */
+const degrees = z.union([z.string().regex(/\d/), z.number()]).transform(Number);
+const position = z.object({ lat: degrees.pipe(latitude), lon: degrees.pipe(longitude) });
 
 // prettier-ignore
 export const ROUTES = {
@@ -83,9 +85,9 @@ export const ROUTES = {
   checkPurchase: { summary: "Judge an item against the wardrobe",
     method: "POST", url: "/purchase-check", needsConsent: true, body: image, reply: purchaseCheckSchema },
 
-  getWeather: { summary: "The forecast for the user's today, or for `date`",
+  getWeather: { summary: "The forecast for the user's today or for `date`, at the position or else in the city",
     method: "GET", url: "/weather",
-    query: position.extend({ city: z.string().max(120).default(""), date: day.optional() }), reply: weatherSchema },
+    query: position.partial().extend({ city: z.string().max(120).default(""), date: day.optional() }), reply: weatherSchema },
   findCities: { summary: "Cities by name, in any language",
     method: "GET", url: "/cities", query: z.object({ q: z.string().max(120) }), reply: z.array(citySchema) },
   nearestCity: { summary: "The city at a position",

@@ -37,7 +37,7 @@ export const changeUser = async (context: Context, userId: string, changes: User
     // Consent given or withdrawn in the same request already counts for the photo.
     if (aiConsent !== undefined) apply(context, userId, { aiConsent });
     requireConsent(context, userId);
-    await context.vision.use((vision) => analyseBodyPhoto(context, vision, photo));
+    await context.vision.serve(userId, (vision) => analyseBodyPhoto(context, vision, photo));
   }
   apply(context, userId, changes);
   await sweepMedia(context, userId);

@@ -9,7 +9,7 @@ import { type GarmentRow, releaseCharge, saveGarment } from "./garments";
 import { requestAnalysis } from "./jobs";
 
 const deletion = (context: Context, garment: GarmentRow, deletedAt: string): Partial<GarmentRow> => {
-  context.jobs.dropFor(garment.userId, garment.id);
+  context.jobs.dropFor("garment", garment.id);
   const charge = releaseCharge(context, garment);
   return { deletedAt: clampStamp(deletedAt), charge, tags: [], stickerKey: null, thumbnailKey: null, maskKey: null };
 };

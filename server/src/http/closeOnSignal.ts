@@ -1,13 +1,13 @@
-import closeWithGrace from "close-with-grace";
 import type { FastifyInstance } from "fastify";
 import { SECOND } from "../time";
 
-/** On a signal, requests under way get this long to finish. Jobs carry on at the next start. */
+/** Requests under way get this long to finish. Jobs carry on at the next start. */
 const GRACE = 20 * SECOND;
 
-export const closeOnSignal = (http: FastifyInstance): void => {
-  closeWithGrace({ delay: GRACE, logger: http.log }, async ({ err }) => {
-    if (err) http.log.fatal(err);
-    await http.close();
-  });
+/** Ctrl-C arrives twice, from the terminal and again from npm, so a second signal does not cut the shutdown short. */
+export const closeOnSignal = async (http: FastifyInstance): Promise<void> => {
+  await new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+  setTimeout(() => process.exit(1), GRACE);
+  await http.close();
+  process.exit(0);
 };

@@ -79,7 +79,9 @@ export const registerRoutes = <Routes extends Record<string, Route>>(
       schema: { operationId: name, ...schemaOf(route) },
       config: configs[name],
       bodyLimit: route.isPublic ? PUBLIC_BODY_BYTES : BODY_BYTES,
-      onRequest: async (request) => {
+      onRequest: async (request, reply) => {
+        // A phone's HTTP cache would keep an account's records after sign-out.
+        reply.header("cache-control", "no-store");
         if (route.isPublic) return;
         const session = authenticate(context, request.headers.authorization);
         if (route.needsConsent) requireConsent(context, session.userId);

@@ -1,21 +1,20 @@
 import { EventEmitter } from "node:events";
-import { LIMITS } from "@penderie/core";
 import type { Database } from "../database/database";
 import { ApiError } from "../http/apiError";
-import { fromNow, now, SECOND } from "../time";
+import { fromNow, now, SECOND, TIME_LIMIT } from "../time";
 import type { Job, JobKind, NewJob } from "./job";
-
-export const TIME_LIMIT = LIMITS.jobSeconds * SECOND;
 
 /** Lower lanes go first. Someone is watching a look being made, so its time limit runs from the request. */
 const LANES = { looks: 0, stickers: 1, spareTime: 2 };
 
-const KINDS: Record<JobKind, { lane: number; firstEstimate: number }> = {
-  tryOn: { lane: LANES.looks, firstEstimate: 2.5 * SECOND },
-  fix: { lane: LANES.looks, firstEstimate: 2.5 * SECOND },
-  refine: { lane: LANES.looks, firstEstimate: 6 * SECOND },
-  sticker: { lane: LANES.stickers, firstEstimate: 2 * SECOND },
-  analysis: { lane: LANES.spareTime, firstEstimate: SECOND },
+type Subject = "garment" | "tryOn";
+
+const KINDS: Record<JobKind, { subject: Subject; lane: number; firstEstimate: number }> = {
+  tryOn: { subject: "tryOn", lane: LANES.looks, firstEstimate: 2.5 * SECOND },
+  fix: { subject: "tryOn", lane: LANES.looks, firstEstimate: 2.5 * SECOND },
+  refine: { subject: "tryOn", lane: LANES.looks, firstEstimate: 6 * SECOND },
+  sticker: { subject: "garment", lane: LANES.stickers, firstEstimate: 2 * SECOND },
+  analysis: { subject: "garment", lane: LANES.spareTime, firstEstimate: SECOND },
 };
 
 /** The share of the time limit that may be promised; the rest absorbs a slow spell. */
@@ -37,12 +36,12 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
 
   /** Makes this its record's one job. Throws "busy" rather than accept a look that would miss its time limit. */
   enqueue<Kind extends JobKind>(job: NewJob<Kind>): void {
-    const { lane } = KINDS[job.kind];
+    const { subject, lane } = KINDS[job.kind];
     const isLook = lane === LANES.looks;
     if (isLook && this.#looksBacklog() > TIME_LIMIT * BOOKABLE_SHARE) throw new ApiError("busy");
     const deadline = isLook ? fromNow(TIME_LIMIT) : null;
-    this.dropFor(job.userId, job.recordId);
-    this.db.put("jobs", { ...job, lane, turn: this.#nextTurn(job.userId, lane), deadline });
+    this.dropFor(subject, job.recordId);
+    this.db.put("jobs", { ...job, subject, lane, turn: this.#nextTurn(job.userId, lane), deadline });
     this.emit("added");
   }
 
@@ -74,8 +73,8 @@ export class JobQueue extends EventEmitter<{ added: [] }> {
     });
   }
 
-  dropFor(userId: string, recordId: string): void {
-    this.db.run("DELETE FROM jobs WHERE recordId = ? AND userId = ?", recordId, userId);
+  dropFor(subject: Subject, recordId: string): void {
+    this.db.run("DELETE FROM jobs WHERE recordId = ? AND subject = ?", recordId, subject);
   }
 
   noteDuration(kind: JobKind, milliseconds: number): void {

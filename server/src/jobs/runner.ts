@@ -2,10 +2,10 @@ import { Refusal } from "@penderie/vision/refusal";
 import type { Context } from "../context";
 import { ApiError, isServerFault, toApiError } from "../http/apiError";
 import { withDrafts } from "../media/files";
-import { fromNow, now, SECOND } from "../time";
+import { fromNow, now, SECOND, TIME_LIMIT } from "../time";
 import { failJob, handlerOf } from "./handlers";
 import type { Job } from "./job";
-import { isSpareTimeJob, TIME_LIMIT } from "./queue";
+import { isSpareTimeJob } from "./queue";
 
 const TICK = SECOND / 4;
 /** Photos of a batch arrive moments apart, so spare-time work waits for a real lull. */
@@ -74,13 +74,13 @@ export class JobRunner {
     const { context } = this;
     try {
       await withDrafts(context, job.userId, (saveDraft) =>
-        context.vision.use(async (vision) => {
+        context.vision.lend("jobs", signal, async (vision) => {
           // It may have been cancelled while it waited for a process.
           if (!context.jobs.has(job)) return;
           const start = performance.now();
           context.jobs.settle(job, await handlerOf(job).run(context, job, { vision, saveDraft }));
           context.jobs.noteDuration(job.kind, performance.now() - start);
-        }, signal),
+        }),
       );
     } catch (error) {
       if (!this.closing.aborted) this.#fail(job, error);

@@ -11,7 +11,7 @@ const examineImage =
   <Answer>(examine: (context: Context, vision: Vision, image: MediaFile) => Promise<Answer>) =>
   (context: Context, { userId, body }: { userId: string; body: { imageKey: string } }): Promise<Answer> => {
     const image = getPicture(context, userId, body.imageKey);
-    return context.vision.use((vision) => {
+    return context.vision.serve(userId, (vision) => {
       requireConsent(context, userId);
       return examine(context, vision, image);
     });

@@ -7,6 +7,10 @@ import { DISCARDED, findPicture, type MediaFile, readMedia, withDrafts } from ".
 
 export type Analysed = { picture: Uint8Array; analysis: Uint8Array };
 
+const findAnalysis = ({ db }: Context, { key }: MediaFile, basis: string): MediaFile | undefined =>
+  db.get("SELECT key, userId FROM media WHERE analysisOf = ? AND analysisBasis = ? AND expiresAt IS NULL", key, basis);
+
+/** Consent may have been withdrawn, or the picture deleted, while it was being analysed. */
 const keepAnalysis = (context: Context, file: MediaFile, basis: string, bytes: Uint8Array): Promise<void> =>
   withDrafts(context, file.userId, async (saveDraft) => {
     const { db } = context;
@@ -24,9 +28,6 @@ const keepAnalysis = (context: Context, file: MediaFile, basis: string, bytes: U
     });
   });
 
-const findAnalysis = ({ db }: Context, { key }: MediaFile, basis: string): MediaFile | undefined =>
-  db.get("SELECT key, userId FROM media WHERE analysisOf = ? AND analysisBasis = ? AND expiresAt IS NULL", key, basis);
-
 /** Analyses a picture only if no result is stored for these facts and this version of the models. */
 const analyseOnce = async (
   context: Context,
@@ -36,8 +37,11 @@ const analyseOnce = async (
 ): Promise<Analysed> => {
   const basis = JSON.stringify([ANALYSIS_VERSION, facts]);
   const picture = await readMedia(context, file);
-  const stored = findAnalysis(context, file, basis);
-  if (stored) return { picture, analysis: await readMedia(context, stored) };
+  const known = findAnalysis(context, file, basis);
+  // Another job may replace it at this very moment.
+  const stored = known && (await readMedia(context, known).catch(() => undefined));
+  if (stored) return { picture, analysis: stored };
+  requireConsent(context, file.userId);
   const analysis = await analyse(picture);
   await keepAnalysis(context, file, basis, analysis);
   return { picture, analysis };

@@ -42,7 +42,7 @@ export const receivePhoto = async (context: Context, userId: string, request: Fa
   const path = join(context.folder.incoming, randomUUID());
   try {
     await writeFile(path, readUpload(request));
-    const photo = await context.intake.use(async ({ preparePhoto }) => preparePhoto(await readFile(path)));
+    const photo = await context.intake.serve(userId, async ({ preparePhoto }) => preparePhoto(await readFile(path)));
     // Either may have changed while the photo was arriving.
     requireConsent(context, userId);
     requireRoom(context, userId);

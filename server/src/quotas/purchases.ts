@@ -1,4 +1,4 @@
-import { addCredit, startPeriod } from "@penderie/core";
+import { addCredit, type Quota, startPeriod } from "@penderie/core";
 import type { Context } from "../context";
 import { ApiError } from "../http/apiError";
 import type { Purchase } from "../ports";
@@ -21,15 +21,23 @@ const belongsToAnother = ({ db }: Context, userId: string, purchase: Purchase): 
       db.get("SELECT 1 FROM subscriptions WHERE id = ? AND userId != ?", purchase.subscriptionId, userId)),
   );
 
-/** A transaction applies once, to one account. That account may show it again, to no effect. */
-export const grantPurchase = (context: Context, userId: string, receipt: string, purchase: Purchase): void =>
+const apply = (context: Context, quota: Quota, receipt: string, purchase: Purchase): Quota => {
+  if (purchase.product === "credit") return addCredit(quota);
+  context.db.put("subscriptions", { userId: quota.userId, id: purchase.subscriptionId, receipt }, "userId");
+  const [periodStart, periodEnd] = [purchase.periodStart, purchase.periodEnd].map((at) => new Date(at).toISOString());
+  return startPeriod(quota, purchase.product, { periodStart, periodEnd });
+};
+
+/** A transaction applies once; its account may show it again, to no effect. False if it is another account's. */
+export const grantPurchase = (context: Context, userId: string, receipt: string, purchase: Purchase): boolean =>
   context.db.transaction(() => {
-    const { db } = context;
     const quota = getQuota(context, userId);
-    if (belongsToAnother(context, userId, purchase)) throw new ApiError("invalidReceipt");
-    if (!db.run("INSERT OR IGNORE INTO storeTransactions VALUES (?, ?)", purchase.transactionId, userId)) return;
-    if (purchase.product === "credit") return saveQuota(context, addCredit(quota));
-    db.put("subscriptions", { userId, id: purchase.subscriptionId, receipt }, "userId");
-    const [periodStart, periodEnd] = [purchase.periodStart, purchase.periodEnd].map((at) => new Date(at).toISOString());
-    saveQuota(context, startPeriod(quota, purchase.product, { periodStart, periodEnd }));
+    if (belongsToAnother(context, userId, purchase)) return false;
+    const isNew = context.db.run(
+      "INSERT OR IGNORE INTO storeTransactions VALUES (?, ?)",
+      purchase.transactionId,
+      userId,
+    );
+    if (isNew) saveQuota(context, apply(context, quota, receipt, purchase));
+    return true;
   });

@@ -7,8 +7,7 @@ import { getQuota } from "./quotas";
 export const quotaRoutes = {
   applyPurchase: async (context, { userId, body: { receipt } }) => {
     const purchase = await askStore(context, receipt);
-    if (!purchase) throw new ApiError("invalidReceipt");
-    grantPurchase(context, userId, receipt, purchase);
+    if (!purchase || !grantPurchase(context, userId, receipt, purchase)) throw new ApiError("invalidReceipt");
     await settlePeriod(context, userId);
     return getQuota(context, userId);
   },

@@ -67,7 +67,7 @@ export const deleteTryOn = (context: Context, userId: string, id: string): void 
   const tryOn = findRecord(context, "tryOns", userId, id);
   if (!tryOn) throw new ApiError("notFound");
   if (tryOn.deletedAt) return;
-  context.jobs.dropFor(userId, id);
+  context.jobs.dropFor("tryOn", id);
   if (tryOn.status === "queued" || tryOn.status === "generating") refund(context, tryOn);
   changeTryOn(context, tryOn, { ...NO_PICTURES, pending: null, deletedAt: now() });
 };

@@ -1,7 +1,6 @@
 import { addAbortListener } from "node:events";
-import { LIMITS } from "@penderie/core";
 import { ApiError } from "../http/apiError";
-import { SECOND } from "../time";
+import { TIME_LIMIT } from "../time";
 import { VisionProcess } from "./process";
 
 type PoolSettings = {
@@ -11,9 +10,13 @@ type PoolSettings = {
   maxWaiting: number;
 };
 
-type Waiter<Api extends object> = { resolve: (child: VisionProcess<Api>) => void; reject: (reason: unknown) => void };
+type Waiter<Api extends object> = {
+  borrower: string;
+  resolve: (child: VisionProcess<Api>) => void;
+  reject: (reason: unknown) => void;
+};
 
-/** Warm vision processes, lent first come, first served. It starts with one and grows when work has to wait. */
+/** Warm vision processes, lent to borrowers in turn. It starts with one and grows when work has to wait. */
 export class VisionPool<Api extends object> {
   readonly #children = new Set<VisionProcess<Api>>();
   readonly #idle: VisionProcess<Api>[] = [];
@@ -23,17 +26,20 @@ export class VisionPool<Api extends object> {
   constructor(private readonly settings: PoolSettings) {}
 
   async start(): Promise<void> {
-    await this.use(async () => undefined).catch((cause: Error) => {
+    await this.serve("start-up", async () => undefined).catch((cause: Error) => {
       throw new Error(`Could not start vision: ${cause.message}`, { cause });
     });
   }
 
-  /** Lends `work` a process. When the signal aborts, the process is killed and the work fails with its reason. */
-  async use<T>(
-    work: (vision: Api) => Promise<T>,
-    signal = AbortSignal.timeout(LIMITS.jobSeconds * SECOND),
-  ): Promise<T> {
-    const child = await this.#borrow(signal);
+  /** For a request that waits for its answer: it is refused at once if the line is too long for the time limit. */
+  async serve<T>(userId: string, work: (vision: Api) => Promise<T>): Promise<T> {
+    if (this.#waiters.size >= this.settings.maxWaiting) throw new ApiError("busy");
+    return this.lend(userId, AbortSignal.timeout(TIME_LIMIT), work);
+  }
+
+  /** When the signal aborts, the process is killed and the work fails with the signal's reason. */
+  async lend<T>(borrower: string, signal: AbortSignal, work: (vision: Api) => Promise<T>): Promise<T> {
+    const child = await this.#borrow(borrower, signal);
     const listener = addAbortListener(signal, () => child.kill(signal.reason));
     try {
       return await work(child.api);
@@ -49,10 +55,10 @@ export class VisionPool<Api extends object> {
     for (const child of this.#children) child.kill();
   }
 
-  async #borrow(signal: AbortSignal): Promise<VisionProcess<Api>> {
-    if (this.#isClosed || this.#waiters.size >= this.settings.maxWaiting) throw new ApiError("busy");
+  async #borrow(borrower: string, signal: AbortSignal): Promise<VisionProcess<Api>> {
+    if (this.#isClosed) throw new ApiError("busy");
     return new Promise((resolve, reject) => {
-      const waiter = { resolve, reject };
+      const waiter = { borrower, resolve, reject };
       this.#waiters.add(waiter);
       addAbortListener(signal, () => this.#waiters.delete(waiter) && reject(signal.reason));
       const idle = this.#idle.pop();
@@ -69,9 +75,17 @@ export class VisionPool<Api extends object> {
       this.#grow();
     } else if (waiter) {
       this.#waiters.delete(waiter);
+      this.#sendToBack(waiter.borrower);
       waiter.resolve(child);
     } else {
       this.#idle.push(child);
+    }
+  }
+
+  #sendToBack(borrower: string): void {
+    for (const waiter of [...this.#waiters].filter((waiting) => waiting.borrower === borrower)) {
+      this.#waiters.delete(waiter);
+      this.#waiters.add(waiter);
     }
   }
 

@@ -8,7 +8,7 @@ export const T_SHIRT = sample("garments/white-t-shirt");
 export const JEANS = sample("garments/blue-jeans");
 export const TRAINERS = sample("garments/white-trainers");
 export const COAT = sample("garments/camel-coat");
-export const MANNEQUIN = sample("garments/green-dress");
+export const MANNEQUIN = sample("mannequin");
 
 export const BARE_WALL = await sharp({ create: { width: 300, height: 400, channels: 3, background: "#d8d2c8" } })
   .jpeg()

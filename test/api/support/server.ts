@@ -62,16 +62,12 @@ export const travelTo = (moment: string | number) => {
 export const travel = (milliseconds: number) => travelTo(Date.now() + milliseconds);
 
 /** Occupies the server's one vision process, so that jobs wait until the returned function is called. */
-export const holdVision = (server: DevServer) =>
-  new Promise<() => void>((onHeld) => {
-    const hold = () =>
-      new Promise<void>((release) => {
-        onHeld(release);
-        releaseAtEnd = release;
-      });
-    let releaseAtEnd = () => {};
-    onTestFinished(() => releaseAtEnd());
-    void server.context.vision.use(hold);
-  });
+export const holdVision = async (server: DevServer) => {
+  const release = await new Promise<() => void>((onHeld) =>
+    server.context.vision.serve("test", () => new Promise<void>(onHeld)),
+  );
+  onTestFinished(() => release());
+  return release;
+};
 
 export const eventually = <T>(check: () => T) => vi.waitFor(check, { timeout: 100_000, interval: 50 });
