@@ -1,4 +1,4 @@
-import english from "../../locales/en.json";
+import english from "../../locales/en.json" with { type: "json" };
 
 declare module "i18next" {
   interface CustomTypeOptions {

@@ -7,20 +7,17 @@ type Props = Pick<ImageProps, "contentFit" | "allowDownscaling"> & {
   mediaKey: string | null;
   /** A smaller picture to show until the real one is on the device. */
   previewKey?: string | null;
-  /** Left out, the picture is decoration to a screen reader. */
-  label?: string;
 };
 
-/** Fills its parent. */
-export const MediaImage = ({ mediaKey, previewKey, label = "", ...props }: Props) => {
+/** Fills its parent, which names it to screen readers. */
+export const MediaImage = ({ mediaKey, previewKey, ...props }: Props) => {
   const uri = useMediaUri(mediaKey);
   const previewUri = useMediaUri(previewKey);
   return (
     <View style={[StyleSheet.absoluteFill, styles.inert]}>
       <Image
         source={uri ?? previewUri}
-        accessible={label !== ""}
-        accessibilityLabel={label}
+        accessibilityLabel=""
         cachePolicy="memory"
         transition={durations.quick}
         style={StyleSheet.absoluteFill}

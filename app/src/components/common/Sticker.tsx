@@ -10,7 +10,7 @@ type Props = {
 };
 
 export const Sticker = ({ garment, isLarge, style = styles.fill }: Props) => (
-  <View style={[styles.shadow, style]}>
+  <View shouldRasterizeIOS style={[styles.shadow, style]}>
     <MediaImage mediaKey={isLarge ? garment.stickerKey : null} previewKey={garment.thumbnailKey} contentFit="contain" />
   </View>
 );

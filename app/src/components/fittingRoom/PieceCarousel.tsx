@@ -33,6 +33,8 @@ export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: P
   const carousel = useRef<CarouselRef>(null);
   const [restingIndex, setRestingIndex] = useState(index);
   const isSwiping = useSharedValue(false);
+  // A swipe with a mouse ends in a click.
+  const isTap = useSharedValue(true);
   const slotWidth = size.width / SLOTS_IN_VIEW;
 
   // Follows a choice made elsewhere: by the dice, a tap or a screen reader.
@@ -50,8 +52,7 @@ export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: P
   };
 
   const handlePress = (pressed: number) => {
-    // A swipe with a mouse ends in a click.
-    if (isSwiping.get()) return;
+    if (!isTap.get()) return;
     if (pressed === index) onPressChosen();
     else onChange(pressed);
   };
@@ -60,12 +61,17 @@ export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: P
     (swipe: CarouselPanGesture) => {
       swipe.config.touchAction = "pan-y";
       swipe.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP]);
+      swipe.onBegin(() => {
+        "worklet";
+        isTap.set(true);
+      });
       swipe.onStart(() => {
         "worklet";
+        isTap.set(false);
         isSwiping.set(true);
       });
     },
-    [isSwiping],
+    [isSwiping, isTap],
   );
 
   const placeSlot = useCallback(

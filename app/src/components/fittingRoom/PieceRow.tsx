@@ -1,11 +1,12 @@
 import type { Category, Garment } from "@penderie/core";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useNames } from "../../i18n/useNames";
 import { useAppDispatch } from "../../store";
 import { pieceChosen, pieceRemoved } from "../../store/slices/fittingRoom";
 import { space } from "../../styles/tokens";
+import { Adjustable } from "../common/Adjustable";
 import { AppText } from "../common/AppText";
 import { haptics } from "../common/haptics";
 import { Measured } from "../common/Measured";
@@ -27,7 +28,6 @@ const HEIGHT_SHARES: Partial<Record<Category, number>> = {
   shoes: 6,
 };
 const EMPTY_HEIGHT_SHARE = 3;
-const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }, { name: "activate" }];
 
 const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
   const { t } = useTranslation();
@@ -44,27 +44,18 @@ const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
     dispatch(piece ? pieceChosen(piece) : pieceRemoved(chosen ?? garments[0]));
   };
 
-  const handleStep = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
-    if (actionName === "activate") picker.open();
-    else handleChange(index + (actionName === "increment" ? 1 : -1));
-  };
-
   return (
     <View style={[styles.row, { flex: garments.length > 0 ? HEIGHT_SHARES[category] : EMPTY_HEIGHT_SHARE }]}>
       {garments.length === 0 ? (
         <EmptyRow title={title} />
       ) : (
         <>
-          <View
-            accessible
-            role="slider"
-            aria-label={title}
-            aria-valuemin={0}
-            aria-valuemax={garments.length}
-            aria-valuenow={index}
+          <Adjustable
+            label={title}
+            value={index}
+            max={garments.length}
             aria-valuetext={chosen ? namePiece(chosen) : t("fittingRoom.none")}
-            accessibilityActions={STEP_ACTIONS}
-            onAccessibilityAction={handleStep}
+            onStep={(direction) => handleChange(index + direction)}
             style={styles.rail}
           >
             <Measured>
@@ -79,7 +70,7 @@ const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
                 />
               )}
             </Measured>
-          </View>
+          </Adjustable>
           <View style={styles.lock}>
             <RowLock category={category} isLocked={isLocked} />
           </View>

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type AccessibilityActionEvent } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useLocale } from "../../i18n/locale";
 import { colours, radii, shadows, sizes, space } from "../../styles/tokens";
+import { Adjustable } from "../common/Adjustable";
 import { Badge } from "../common/Badge";
 import { IconCircle } from "../common/IconCircle";
 
@@ -15,7 +16,6 @@ type Props = {
   children: ReactNode;
 };
 
-const STEP_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const STEP = 0.25;
 
 export const BeforeAndAfter = ({ width, children }: Props) => {
@@ -29,8 +29,8 @@ export const BeforeAndAfter = ({ width, children }: Props) => {
     .onChange(({ changeX }) => share.set(clamp(share.get() + changeX / across, 0, 1)))
     .onEnd(() => scheduleOnRN(setRestingShare, share.get()));
 
-  const handleStep = ({ nativeEvent }: AccessibilityActionEvent) => {
-    const stepped = clamp(restingShare + (nativeEvent.actionName === "increment" ? STEP : -STEP), 0, 1);
+  const handleStep = (direction: number) => {
+    const stepped = clamp(restingShare + direction * STEP, 0, 1);
     setRestingShare(stepped);
     share.set(withTiming(stepped));
   };
@@ -50,19 +50,15 @@ export const BeforeAndAfter = ({ width, children }: Props) => {
       <Animated.View style={[StyleSheet.absoluteFill, styles.divider, divider]}>
         <View style={styles.line} />
         <GestureDetector gesture={drag}>
-          <View
-            accessible
-            role="slider"
-            aria-label={t("look.compare")}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={Math.round(100 * restingShare)}
-            accessibilityActions={STEP_ACTIONS}
-            onAccessibilityAction={handleStep}
+          <Adjustable
+            label={t("look.compare")}
+            value={Math.round(100 * restingShare)}
+            max={100}
+            onStep={handleStep}
             style={styles.handle}
           >
             <IconCircle name="unfold-more-vertical" size={sizes.touchTarget} />
-          </View>
+          </Adjustable>
         </GestureDetector>
       </Animated.View>
     </>

@@ -69,7 +69,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
         {(room) => (
           <LookPicture
             picture={picture}
-            label={t("look.title")}
+
             frame={frameIn(room, look.aspect)}
             isComparing={isComparing}
             onSwipe={handleSwitchPicture}

@@ -13,7 +13,7 @@ import { useZoom } from "./useZoom";
 
 type Props = {
   picture: Pick<TryOn, "imageKey" | "refinedKey">;
-  label: string;
+
   frame: Size;
   isComparing: boolean;
   onSwipe: () => void;
@@ -21,23 +21,16 @@ type Props = {
   children: ReactNode;
 };
 
-export const LookPicture = ({
-  picture: { imageKey, refinedKey },
-  label,
-  frame,
-  isComparing,
-  onSwipe,
-  children,
-}: Props) => {
+export const LookPicture = ({ picture: { imageKey, refinedKey }, frame, isComparing, onSwipe, children }: Props) => {
   const { t } = useTranslation();
   const zoom = useZoom(frame, onSwipe);
 
   return (
     <View style={[styles.frame, frame]}>
       <GestureDetector gesture={zoom.gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View accessible role="img" aria-label={t("look.title")} style={StyleSheet.absoluteFill}>
           <Animated.View style={[StyleSheet.absoluteFill, zoom.style]}>
-            <MediaImage mediaKey={refinedKey} previewKey={imageKey} label={label} allowDownscaling={false} />
+            <MediaImage mediaKey={refinedKey} previewKey={imageKey} allowDownscaling={false} />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -15,6 +15,7 @@ import { outfitLoaded } from "../../store/slices/fittingRoom";
 import { haptics } from "../common/haptics";
 import { showToast, showUndoToast } from "../common/toast";
 import { useToday } from "../today/useToday";
+import { useOutfitDraft } from "./useOutfitDraft";
 
 const keyOf = (pieces: Garment[]) => outfitKey(pieces.map(({ id }) => id));
 
@@ -34,7 +35,8 @@ export const useOutfitActions = (pieces: Garment[], origin: Outfit["origin"] = "
   const dispatch = useAppDispatch();
   const openTab = useOpenTab();
   const today = useToday();
-  const keep = () => dispatch(saveOutfit({ garmentIds: pieces.map(({ id }) => id), origin }));
+  const draft = useOutfitDraft(pieces, origin);
+  const keep = () => dispatch(saveOutfit(draft));
 
   return {
     save: () => {

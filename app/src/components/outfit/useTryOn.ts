@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useFailureToast } from "../../services/useFailureToast";
 import { startTryOn, useAppDispatch } from "../../store";
 import { showToast } from "../common/toast";
+import { useOutfitDraft } from "./useOutfitDraft";
 
 /** Starts a try-on and opens it, or leads to whatever has to be done first. */
 export const useTryOn = (pieces: Garment[], origin: Outfit["origin"] = "manual") => {
@@ -12,11 +13,12 @@ export const useTryOn = (pieces: Garment[], origin: Outfit["origin"] = "manual")
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const reportFailure = useFailureToast();
+  const draft = useOutfitDraft(pieces, origin);
   const [isStarting, setIsStarting] = useState(false);
 
   const tryOn = async (): Promise<boolean> => {
     setIsStarting(true);
-    const outcome = await dispatch(startTryOn({ garmentIds: pieces.map(({ id }) => id), origin }));
+    const outcome = await dispatch(startTryOn(draft));
     setIsStarting(false);
 
     const uncropped = pieces.find((piece) => piece.uncropped);

@@ -1,5 +1,5 @@
-import type { Stroke, TouchUp } from "@penderie/core";
-import { useRef, useState } from "react";
+import type { Stroke } from "@penderie/core";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -9,7 +9,8 @@ import type { Box, Point, Size } from "../../utils/geometry";
 import { IconButton } from "../common/IconButton";
 import { dragged, framing, keptInside, toPhoto, transformOf, zoomed, type Camera } from "./camera";
 import { CutoutPreview, type CutoutSources } from "./CutoutPreview";
-import { extendStroke, pathOf, startStroke } from "./strokes";
+import { pathOf, startStroke } from "./strokes";
+import type { Draft } from "./useDraft";
 
 export type Tool = Stroke["brush"] | "move";
 
@@ -17,12 +18,11 @@ type Props = {
   sources: CutoutSources;
   /** Where the piece lies, in the photo's pixels. */
   pieceBox: Box;
-  touchUp: TouchUp;
+  draft: Draft;
   tool: Tool;
   /** In points on the screen, so that zooming in gives a finer brush. */
   brushRadius: number;
   canvas: Size;
-  onStroke: (stroke: Stroke) => void;
 };
 
 const ZOOM_STEP = 1.6;
@@ -30,13 +30,11 @@ const MIDDLE = { x: 0, y: 0 };
 const WET_INK = { erase: colours.danger, restore: colours.success };
 
 /** One finger paints; two fingers move and zoom. */
-export const TouchUpCanvas = ({ sources, pieceBox, touchUp, tool, brushRadius, canvas, onStroke }: Props) => {
+export const TouchUpCanvas = ({ sources, pieceBox, draft, tool, brushRadius, canvas }: Props) => {
   const { t } = useTranslation();
   const { photo } = sources;
+  const { touchUp, wetStroke } = draft;
   const [camera, setCamera] = useState(() => framing(pieceBox, canvas, touchUp.quarterTurns));
-  const [wetStroke, setWetStroke] = useState<Stroke>();
-  // Touches can arrive faster than renders.
-  const latestStroke = useRef<Stroke>(undefined);
 
   const minScale = framing({ left: 0, top: 0, ...photo }, canvas, touchUp.quarterTurns).scale;
   const fromMiddle = ({ x, y }: Point) => ({ x: x - canvas.width / 2, y: y - canvas.height / 2 });
@@ -48,35 +46,27 @@ export const TouchUpCanvas = ({ sources, pieceBox, touchUp, tool, brushRadius, c
     });
   const zoom = (factor: number, focus: Point) => moveCamera((current) => zoomed(current, factor, focus, minScale));
 
-  const paint = (touch: Point) => {
-    if (tool === "move") return;
-    const stroke = latestStroke.current ?? startStroke(tool, brushRadius / camera.scale, photo);
-    latestStroke.current = extendStroke(stroke, toPhoto(camera, fromMiddle(touch)), photo);
-    setWetStroke(latestStroke.current);
-  };
-
-  const liftBrush = (isKept: boolean) => {
-    if (isKept && latestStroke.current) onStroke(latestStroke.current);
-    latestStroke.current = undefined;
-    setWetStroke(undefined);
-  };
+  const pixelUnder = (touch: Point) => toPhoto(camera, fromMiddle(touch));
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .averageTouches(true)
-    .onBegin(paint)
-    .onChange((touch) => {
+    .onBegin((touch) => {
+      if (tool !== "move") draft.lowerBrush(startStroke(tool, brushRadius / camera.scale, photo), pixelUnder(touch));
+    })
+    .onTouchesDown(({ numberOfTouches }) => {
       // The first finger of a pinch must leave no mark.
-      if (touch.numberOfPointers > 1) liftBrush(false);
-      if (latestStroke.current) paint(touch);
+      if (numberOfTouches > 1) draft.dropStroke();
+    })
+    .onChange((touch) => {
+      if (tool !== "move" && touch.numberOfPointers === 1) draft.moveBrush(pixelUnder(touch));
       else moveCamera((current) => dragged(current, { x: touch.changeX, y: touch.changeY }));
     })
-    .onFinalize(() => liftBrush(true));
+    .onFinalize(draft.liftBrush);
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onStart(() => liftBrush(false))
     .onChange(({ scaleChange, focalX, focalY }) => zoom(scaleChange, fromMiddle({ x: focalX, y: focalY })));
 
   const transform = transformOf(camera, canvas);

@@ -1,4 +1,4 @@
-import { LIMITS, type Garment, type Stroke, type TouchUp } from "@penderie/core";
+import { LIMITS, type Garment } from "@penderie/core";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,12 +13,12 @@ import { IconButton } from "../common/IconButton";
 import { Measured } from "../common/Measured";
 import { RoundAction } from "../common/RoundAction";
 import { Screen } from "../common/Screen";
-import { showToast } from "../common/toast";
 import { useAttempt } from "../common/useAttempt";
 import { BRUSHES, BrushSizes, type BrushSize } from "./BrushSizes";
 import type { CutoutSources } from "./CutoutPreview";
 import { DiscardGuard } from "./DiscardGuard";
 import { TouchUpCanvas, type Tool } from "./TouchUpCanvas";
+import { useDraft } from "./useDraft";
 
 type Props = { garment: Garment; sources: CutoutSources };
 
@@ -35,7 +35,7 @@ export const TouchUpEditor = ({ garment, sources }: Props) => {
   const { attempt, isBusy } = useAttempt();
   const [tool, setTool] = useState<Tool>("erase");
   const [brushSize, setBrushSize] = useState<BrushSize>("medium");
-  const [steps, setSteps] = useState<TouchUp[]>([]);
+  const draft = useDraft(garment.quarterTurns, sources.photo);
   const [isSaved, setIsSaved] = useState(false);
 
   // Leaves a render after saving, when the guard has let go.
@@ -43,49 +43,37 @@ export const TouchUpEditor = ({ garment, sources }: Props) => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  const touchUp = steps.at(-1) ?? { strokes: [], quarterTurns: garment.quarterTurns };
   const pieceBox = scaleBox(
     (!garment.uncropped && garment.pieces.at(garment.pieceIndex)?.box) || WHOLE_PHOTO,
     sources.photo,
   );
-  const addStep = (change: Partial<TouchUp>) => setSteps([...steps, { ...touchUp, ...change }]);
+  const isFull = draft.touchUp.strokes.length >= LIMITS.strokesPerTouchUp;
 
-  const handleStroke = (stroke: Stroke) => {
-    if (touchUp.strokes.length < LIMITS.strokesPerTouchUp) addStep({ strokes: [...touchUp.strokes, stroke] });
-    else showToast(t("touchUp.saveFirst"));
-  };
-
-  const handleSave = async () => setIsSaved((await attempt(touchUpGarment(garment.id, touchUp))).ok);
+  const handleSave = async () => setIsSaved((await attempt(touchUpGarment(garment.id, draft.touchUp))).ok);
 
   const header = (
     <Header title={t("touchUp.title")} onBack={navigation.goBack}>
-      <IconButton
-        icon="undo"
-        label={t("common.undo")}
-        isDisabled={steps.length === 0}
-        onPress={() => setSteps(steps.slice(0, -1))}
-      />
+      <IconButton icon="undo" label={t("common.undo")} isDisabled={!draft.hasChanges} onPress={draft.undo} />
     </Header>
   );
 
   return (
     <Screen
       header={header}
-      footer={<Button label={t("common.save")} isBusy={isBusy} isDisabled={steps.length === 0} onPress={handleSave} />}
+      footer={<Button label={t("common.save")} isBusy={isBusy} isDisabled={!draft.hasChanges} onPress={handleSave} />}
     >
       <Measured style={styles.canvas}>
         {(canvas) => (
           <>
             <TouchUpCanvas
               // Turning the photo frames the piece afresh.
-              key={touchUp.quarterTurns}
+              key={draft.touchUp.quarterTurns}
               sources={sources}
               pieceBox={pieceBox}
-              touchUp={touchUp}
-              tool={tool}
+              draft={draft}
+              tool={isFull ? "move" : tool}
               brushRadius={BRUSHES[brushSize]}
               canvas={canvas}
-              onStroke={handleStroke}
             />
             {tool !== "move" && (
               <View style={styles.brushSizes}>
@@ -95,8 +83,8 @@ export const TouchUpEditor = ({ garment, sources }: Props) => {
           </>
         )}
       </Measured>
-      <AppText variant="caption" colour="textSecondary" isCentred>
-        {t("touchUp.hint")}
+      <AppText variant="caption" colour={isFull ? "danger" : "textSecondary"} isCentred>
+        {t(isFull ? "touchUp.saveFirst" : "touchUp.hint")}
       </AppText>
       <View style={styles.tools}>
         {TOOLS.map(([name, icon]) => (
@@ -109,13 +97,9 @@ export const TouchUpEditor = ({ garment, sources }: Props) => {
             onPress={() => setTool(name)}
           />
         ))}
-        <RoundAction
-          icon="rotate-right"
-          label={t("touchUp.rotate")}
-          onPress={() => addStep({ quarterTurns: (touchUp.quarterTurns + 1) % 4 })}
-        />
+        <RoundAction icon="rotate-right" label={t("touchUp.rotate")} onPress={draft.turn} />
       </View>
-      <DiscardGuard hasChanges={steps.length > 0 && !isSaved} />
+      <DiscardGuard hasChanges={draft.hasChanges && !isSaved} />
     </Screen>
   );
 };
