@@ -17,7 +17,7 @@ export const add = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y 
 export const subtract = (a: Point, b: Point): Point => ({ x: a.x - b.x, y: a.y - b.y });
 export const scale = (a: Point, factor: number): Point => ({ x: a.x * factor, y: a.y * factor });
 export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
+export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 export const between = (a: Point, b: Point, t = 0.5): Point => ({ x: lerp(a.x, b.x, t), y: lerp(a.y, b.y, t) });
 export const direction = (from: Point, to: Point): Point => scale(subtract(to, from), 1 / (distance(from, to) || 1));
 export const step = (from: Point, along: Point, length: number): Point => add(from, scale(along, length));

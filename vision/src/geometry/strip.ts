@@ -1,5 +1,6 @@
-import { type Path, resamplePath, smoothPath } from "./path";
+import { type Path, pathAt, resamplePath, smoothPath } from "./path";
 import { between, distance, type Point, type Side, type Sides } from "./point";
+import { evenly } from "./scalar";
 import { neighbours } from "./series";
 
 /** A line across a shape. */
@@ -25,6 +26,15 @@ export const patchOf =
     const { left, right } = spanAt(strip, v);
     return between(left, right, u);
   };
+
+/** A quick stand-in for a smooth patch that is slow to work out. */
+export const tabulate = (patch: Patch, steps: number): Patch => {
+  const rows = evenly(steps, (v) => evenly(steps, (u) => patch(u, v)));
+  return (u, v) => {
+    const [above, below, t] = neighbours(rows, v);
+    return between(pathAt(above, u), pathAt(below, u), t);
+  };
+};
 
 export const edgeOf = (strip: Strip, side: Side): Point[] => strip.map((span) => span[side]);
 

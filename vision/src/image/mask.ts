@@ -60,6 +60,16 @@ export const resizeMask = (mask: Mask, size: Size, box: Box = wholeOf(mask)): Ma
   return resized;
 };
 
+/** The box must lie inside the mask, on whole pixels. */
+export const cropMask = (mask: Mask, box: Box): Mask => {
+  const cropped = createMask(box);
+  for (let y = 0; y < box.height; y++) {
+    const start = (box.top + y) * mask.width + box.left;
+    cropped.data.set(mask.data.subarray(start, start + box.width), y * box.width);
+  }
+  return cropped;
+};
+
 export const boundsOf = ({ width, height, data }: Mask, threshold = 0.5): Box | null => {
   let [left, top, right, bottom] = [width, height, -1, -1];
   for (let y = 0, index = 0; y < height; y++) {
@@ -78,17 +88,4 @@ export const isInside =
   (mask: Mask) =>
   (x: number, y: number): boolean =>
     x >= 0 && y >= 0 && x < mask.width && y < mask.height && sampleMask(mask, x, y) > 0.5;
-
-export const unionOf = (first: Mask, ...others: Mask[]): Mask => {
-  const data = first.data.slice();
-  for (const other of others) {
-    for (let index = 0; index < data.length; index++) data[index] = Math.min(1, data[index] + other.data[index]);
-  }
-  return { width: first.width, height: first.height, data };
-};
-
-export const without = (mask: Mask, removed: Mask): Mask => {
-  const data = mask.data.slice();
-  for (let index = 0; index < data.length; index++) data[index] = Math.max(0, data[index] - removed.data[index]);
-  return { width: mask.width, height: mask.height, data };
-};
+export { unionOf, without } from "./area";

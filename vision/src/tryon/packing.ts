@@ -1,24 +1,29 @@
 import { deserialize, serialize } from "node:v8";
 import { deflateSync, inflateSync } from "node:zlib";
-import type { Size } from "../geometry/box";
-import { createMask, type Mask } from "../image/mask";
+import type { Box, Size } from "../geometry/box";
+import { boundsOf, createMask, cropMask, type Mask } from "../image/mask";
+
+import type { Area } from "./wearer/masks";
 
 /** Node documents this format as safe to store: later versions read it. */
 export const pack = (value: unknown): Uint8Array => deflateSync(serialize(value), { level: 1 });
 
 export const unpack = (bytes: Uint8Array): unknown => deserialize(inflateSync(bytes, { chunkSize: 1 << 20 }));
 
-export type ByteMask = Size & { data: Uint8ClampedArray };
+/** A mask's values within the box that holds all of it. */
+export type ByteMask = { size: Size; box: Box; data: Uint8ClampedArray };
 
-export const toBytes = ({ width, height, data }: Mask): ByteMask => {
-  const bytes = new Uint8ClampedArray(data.length);
-  for (let index = 0; index < data.length; index++) bytes[index] = data[index] * 255;
-  return { width, height, data: bytes };
+export const toBytes = (mask: Mask): ByteMask => {
+  const box = boundsOf(mask, 0.02) ?? { left: 0, top: 0, width: 0, height: 0 };
+  const data = new Uint8ClampedArray(cropMask(mask, box).data.map((value) => value * 255));
+  return { size: { width: mask.width, height: mask.height }, box, data };
 };
 
-export const fromBytes = (bytes: ByteMask): Mask => {
-  const mask = createMask(bytes);
-  for (let index = 0; index < mask.data.length; index++)
-    if (bytes.data[index]) mask.data[index] = bytes.data[index] / 255;
-  return mask;
+export const fromBytes = ({ size, box, data }: ByteMask): Area => {
+  const mask = createMask(size);
+  for (let y = 0, from = 0; y < box.height; y++) {
+    const row = (box.top + y) * size.width + box.left;
+    for (let x = 0; x < box.width; x++) mask.data[row + x] = data[from++] / 255;
+  }
+  return { ...mask, box };
 };

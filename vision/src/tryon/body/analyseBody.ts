@@ -8,6 +8,7 @@ import type { Person } from "../../person/person";
 import { type Body, packBody } from "./body";
 import { paintOutPerson } from "./emptyView";
 import { framePerson } from "./frame";
+import { combHair } from "./hair";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { paintSkin } from "./skinTextures";
@@ -32,7 +33,7 @@ export const describeBody = async (photo: Raster, person: Person): Promise<Body>
       height: crop.height / photo.height,
     },
     figure,
-    parts,
+    parts: { ...parts, hair: combHair(view, parts, figure.unit) },
     lighting,
     skin: paintSkin(view, figure, parts, lighting),
     emptyView: await paintOutPerson(view, figure, parts),

@@ -1,4 +1,5 @@
 import { smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
 import { grow, shrink } from "../../image/distance";
 import { maskFrom } from "../../image/mask";
 import { copyRaster, type Raster } from "../../image/raster";
@@ -14,13 +15,14 @@ export const FRINGE = 5;
 const NAPE_LIGHT = 0.62;
 
 /** Where an old collar or shoulder hid long hair, it is hair that is uncovered, not the wall. */
-const continueHair = (empty: Raster, view: Raster, { levels, unit }: Figure, parts: BodyParts): void => {
+const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figure, parts: BodyParts): void => {
   const votes = copyRaster(view);
   parts.hair.data.forEach((hair, index) => (votes.data[index * 4] = hair * 255));
   const voters = maskFrom(view, (index) => (parts.hair.data[index] > 0.5 || parts.whole.data[index] < 0.5 ? 1 : 0));
   const nearHair = spreadColour(votes, voters).data;
   const { data } = spreadColour(view, shrink(parts.hair, 2));
-  for (let index = 0, at = 0; index < (levels.shoulder + 0.1 * unit) * view.width; index++, at += 4) {
+  const first = Math.max(0, Math.floor(middleOf(pose.ear).y)) * view.width;
+  for (let index = first, at = first * 4; index < (levels.shoulder + 0.1 * unit) * view.width; index++, at += 4) {
     const opacity = smoothStep(150, 200, nearHair[at]) * parts.whole.data[index];
     const light = 1 - (1 - NAPE_LIGHT) * (1 - parts.hair.data[index]);
     if (opacity) blendPixel(empty.data, at, data[at] * light, data[at + 1] * light, data[at + 2] * light, opacity);

@@ -1,4 +1,4 @@
-import { headingAt, type Path, pathAt } from "../../geometry/path";
+import { headingAt, nearestOnSegment, type Path, pathAt } from "../../geometry/path";
 import { across, bothSides, outward, type Point, type Side, type Sides, step } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
@@ -35,6 +35,14 @@ export const outlineAt = ({ outline, levels }: Pick<Figure, "outline" | "levels"
 
 export const limbSpanAt = (limb: Limb, t: number, radius = seriesAt(limb.radii, t)): Span =>
   bothSides((side) => step(pathAt(limb.axis, t), across(headingAt(limb.axis, t)), outward(side) * radius));
+
+/** The nearest place on a limb: how far along it, and how far away. */
+export const placeOn = ({ axis }: Limb, point: Point): { t: number; gap: number } => {
+  const middle = axis[axis.length >> 1];
+  const upper = nearestOnSegment(point, axis[0], middle);
+  const lower = nearestOnSegment(point, middle, axis[axis.length - 1]);
+  return upper.gap < lower.gap ? { t: upper.t / 2, gap: upper.gap } : { t: 0.5 + lower.t / 2, gap: lower.gap };
+};
 
 /** How far down a leg a height in the picture lies. */
 export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>

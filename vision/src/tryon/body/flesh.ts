@@ -15,25 +15,25 @@ export type Flesh = { faceX: number; faceY: number; exposure: number; flush: num
 type Swell = { x: number; t: number; width: number; length: number; slope: number };
 
 const LEG_SWELLS: Swell[] = [
-  { x: 0.1, t: 0.25, width: 0.6, length: 0.2, slope: 0.2 }, // front of the thigh
-  { x: -0.45, t: 0.41, width: 0.4, length: 0.055, slope: 0.26 }, // the muscle over the inner knee
-  { x: 0, t: 0.488, width: 0.42, length: 0.034, slope: 0.44 }, // kneecap
-  { x: 0.5, t: 0.515, width: 0.22, length: 0.04, slope: -0.22 },
-  { x: -0.42, t: 0.53, width: 0.22, length: 0.03, slope: -0.2 },
-  { x: 0.02, t: 0.56, width: 0.3, length: 0.03, slope: 0.14 },
-  { x: 0, t: 0.76, width: 0.28, length: 0.2, slope: 0.26 }, // shin
-  { x: -0.65, t: 0.68, width: 0.3, length: 0.08, slope: 0.2 }, // calf
+  { x: 0.1, t: 0.25, width: 0.6, length: 0.2, slope: 0.08 }, // front of the thigh
+  { x: -0.45, t: 0.41, width: 0.4, length: 0.055, slope: 0.13 }, // the muscle over the inner knee
+  { x: 0, t: 0.488, width: 0.5, length: 0.04, slope: 0.17 }, // kneecap
+  { x: 0.5, t: 0.515, width: 0.22, length: 0.04, slope: -0.09 },
+  { x: -0.42, t: 0.53, width: 0.22, length: 0.03, slope: -0.08 },
+  { x: 0.02, t: 0.56, width: 0.3, length: 0.03, slope: 0.06 },
+  { x: 0, t: 0.76, width: 0.28, length: 0.2, slope: 0.07 }, // shin
+  { x: -0.65, t: 0.68, width: 0.3, length: 0.08, slope: 0.1 }, // calf
 ];
 
 const ARM_SWELLS: Swell[] = [
-  { x: 0.3, t: 0.08, width: 0.8, length: 0.13, slope: 0.36 }, // shoulder
-  { x: -0.2, t: 0.3, width: 0.6, length: 0.12, slope: 0.24 }, // biceps
-  { x: -0.25, t: 0.46, width: 0.55, length: 0.03, slope: -0.22 }, // crook of the elbow
-  { x: 0.3, t: 0.57, width: 0.5, length: 0.12, slope: 0.22 }, // forearm
+  { x: 0.3, t: 0.08, width: 0.8, length: 0.13, slope: 0.22 }, // shoulder
+  { x: -0.2, t: 0.3, width: 0.6, length: 0.12, slope: 0.12 }, // biceps
+  { x: -0.25, t: 0.46, width: 0.55, length: 0.03, slope: -0.12 }, // crook of the elbow
+  { x: 0.3, t: 0.57, width: 0.5, length: 0.12, slope: 0.12 }, // forearm
 ];
 
 const limbFlesh = (swells: Swell[], x: number, t: number, outwardX: number): Flesh => {
-  const flesh = { faceX: x * outwardX, faceY: 0, exposure: 1, flush: 0.7 * bell(t, 0.5, 0.06) };
+  const flesh = { faceX: x * outwardX * lerp(0.8, 1, x * x), faceY: 0, exposure: 1, flush: 0.7 * bell(t, 0.5, 0.06) };
   for (const swell of swells) {
     const steepness = 2 * swell.slope * bell(x, swell.x, swell.width) * bell(t, swell.t, swell.length);
     flesh.faceX += (outwardX * steepness * (x - swell.x)) / swell.width;
@@ -77,7 +77,7 @@ export const trunkFlesh = (figure: Figure, point: Point): Flesh => {
 };
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
-const SHADE_DEPTH: Rgb = [1.02, 1.3, 1.45];
+const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** `place` is in units, and only sets the faint mottling. */
@@ -87,12 +87,12 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const length = Math.hypot(faceX, faceY, faceZ);
   const mottle = noise(9 * place.x, 6 * place.y) + 0.6 * noise(31 * place.x, 24 * place.y);
   const light =
-    1.04 *
+    1.02 *
     brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) *
     flesh.exposure *
-    (1 + 0.014 * mottle);
+    (1 + 0.018 * mottle);
   const flush = flesh.flush + 0.45 * noise(7 * place.x + 40, 7 * place.y);
-  const gloss = 12 * bell(faceX, 0.3 * lighting.side, 0.28) * bell(faceY, -0.12, 0.4) * flesh.exposure ** 4;
+  const gloss = 7 * bell(faceX, 0.3 * lighting.side, 0.28) * bell(faceY, -0.12, 0.4) * flesh.exposure ** 4;
   return tone.map(
     (value, channel) => value * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss,
   ) as Rgb;

@@ -1,6 +1,6 @@
 import { pathAt } from "../../geometry/path";
 import { between, SIDES } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
 import { isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { type Figure, limbSpanAt } from "./figure";
@@ -10,6 +10,8 @@ import type { BodyParts } from "./frame";
 export type Lighting = {
   /** From -1, lit from the left, to 1. */
   side: number;
+  /** From 0, soft light from all around, to 1, sun or a single lamp. */
+  hardness: number;
   /** What black and white cloth come out as. */
   black: Rgb;
   white: Rgb;
@@ -57,6 +59,11 @@ const grainOf = ({ data, width }: Mask, indices: number[]): number => {
   return clamp(2 * 255 * quantile(residuals, 0.4), 0.4, 3);
 };
 
+const hardnessOf = ({ data }: Mask, onSkin: number[]): number => {
+  const levels = onSkin.map((index) => data[index] + 0.02);
+  return levels.length ? smoothStep(1.3, 1.9, quantile(levels, 0.9) / quantile(levels, 0.25)) : 0;
+};
+
 export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): Lighting => {
   const grey = luminanceOf(photo);
   const indices = Array.from({ length: Math.floor(grey.data.length / SAMPLE_STRIDE) }, (_, at) => at * SAMPLE_STRIDE);
@@ -66,6 +73,10 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
   const exposure = clamp(lerp(brightest, 255, 0.45), 190, 252);
   return {
     side: lightSide(grey, figure, parts),
+    hardness: hardnessOf(
+      grey,
+      indices.filter((index) => parts.skin.data[index] > 0.9),
+    ),
     black: shadows.map((value) => Math.min(0.6 * lerp(value, luminance(...shadows), 0.6), 14)) as Rgb,
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
     white: highlights.map((value) => exposure * clamp(lerp(1, value / (brightest || 1), 0.5), 0.94, 1.04)) as Rgb,

@@ -1,9 +1,21 @@
 import { headingAt, march, type Path, pathAt, smoothPath } from "../../geometry/path";
-import { across, between, outward, type Point, scale, type Side, step } from "../../geometry/point";
+import {
+  across,
+  between,
+  direction,
+  distance,
+  otherSide,
+  outward,
+  type Point,
+  scale,
+  type Side,
+  step,
+} from "../../geometry/point";
 import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { fitReadings, type Profile, profileAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { isInside, type Mask, without } from "../../image/mask";
+import { isInside, type Mask } from "../../image/mask";
+import { unionOf, without } from "../wearer/masks";
 import type { Arm, Limb } from "./figure";
 import type { Framed } from "./frame";
 
@@ -65,7 +77,7 @@ const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask): Limb
     const bare = crossSection(skin, bones[at], normals[at], expected[at]);
     if (bare) return { ...bare, isBare: true };
     const clothed = crossSection(whole, bones[at], normals[at], expected[at]);
-    return clothed && { shift: clothed.shift, ratio: clamp(0.94 * clothed.ratio, 0.8, 1.06), isBare: false };
+    return clothed && { shift: clothed.shift, ratio: clamp(0.96 * clothed.ratio, 0.88, 1.08), isBare: false };
   });
   const fit = (field: "shift" | "ratio", fallback: number): number[] =>
     fitReadings(
@@ -100,16 +112,31 @@ const isHandSeen = ({ pose, parts }: Framed, side: Side, unit: number): boolean 
   const palm = between(pose.wrist[side], pose.knuckle[side]);
   const offsets = evenly(15, (t) => (t - 0.5) * 0.4 * unit);
   const hits = offsets.flatMap((dy) => offsets.filter((dx) => isInside(parts.arms)(palm.x + dx, palm.y + dy)));
-  return hits.length >= 7;
+  return hits.length >= 11;
+};
+
+/** The pose only guesses at a wrist under a cuff. This is where the hand really starts. */
+const settleWrist = ({ pose, parts }: Framed, side: Side, radius: number): Point => {
+  const along = direction(pose.elbow[side], pose.knuckle[side]);
+  for (const ahead of evenly(8, (t) => 2.5 * radius * t)) {
+    const centre = step(pose.wrist[side], along, ahead);
+    const section = crossSection(parts.arms, centre, across(along), 1.15 * radius);
+    if (section) return step(centre, across(along), section.shift);
+  }
+  return pose.wrist[side];
 };
 
 /** `build` is the trunk's width against a middling one. */
 export const measureArm = (person: Framed, side: Side, unit: number, build: number): Arm => {
   const { pose, parts } = person;
-  const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const radii = radiiOf(ARM_RADII, (t) => unit * lerp(build, 1, 0.6 * t));
-  const isFolded = wrist.y < elbow.y + 0.1 * unit;
-  if (isFolded || isHandSeen(person, side, unit)) {
+  const [shoulder, elbow, wrist] = [
+    pose.shoulder[side],
+    pose.elbow[side],
+    settleWrist(person, side, radii[SAMPLES - 1]),
+  ];
+  const isCrossed = distance(wrist, pose.elbow[otherSide(side)]) < 0.35 * unit;
+  if (isCrossed || isHandSeen(person, side, unit)) {
     return { ...fitLimb(boneLine([shoulder, elbow, wrist]), radii, parts.arms, parts.whole), isBehind: false };
   }
   // With no hand to show, the forearm goes behind the hip rather than ending in a stump.
@@ -117,10 +144,24 @@ export const measureArm = (person: Framed, side: Side, unit: number, build: numb
   return { axis: boneLine([shoulder, elbow, behindHip]), radii, isBehind: true };
 };
 
-export const measureLeg = ({ pose, parts }: Framed, side: Side, unit: number, hips: Span): Limb => {
+/** Under long trousers the pose puts the ankle too high. A leg has to go on until it meets its foot or shoe. */
+const settleAnkle = ({ pose, parts }: Framed, side: Side, unit: number): Point => {
+  const foot = unionOf(parts.shoes, parts.skin);
+  for (const down of evenly(14, (t) => 0.26 * unit * t)) {
+    const centre = { x: pose.ankle[side].x, y: pose.ankle[side].y + down };
+    const section = crossSection(foot, centre, { x: 1, y: 0 }, 0.085 * unit);
+    if (section) return { x: centre.x + section.shift, y: Math.max(pose.ankle[side].y, centre.y - 0.03 * unit) };
+    if (isInside(foot)(centre.x, centre.y - 0.03 * unit))
+      return { x: centre.x, y: Math.max(pose.ankle[side].y, centre.y - 0.06 * unit) };
+  }
+  return pose.ankle[side];
+};
+
+export const measureLeg = (person: Framed, side: Side, unit: number, hips: Span): Limb => {
+  const { pose, parts } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
-  const bones = boneLine([root, pose.knee[side], pose.ankle[side]]).map(({ x, y }, at) => ({
+  const bones = boneLine([root, pose.knee[side], settleAnkle(person, side, unit)]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
   }));

@@ -12,14 +12,15 @@ import {
 } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { isInside, without } from "../../image/mask";
+import { isInside } from "../../image/mask";
+import { without } from "../wearer/masks";
 import type { Pose } from "../../person/person";
 import type { Figure } from "./figure";
 import type { Framed } from "./frame";
 
 /** In units. */
-const NECK_RADIUS = 0.108;
-const NECK_BASE_ABOVE_SHOULDERS = 0.18;
+const NECK_RADIUS = 0.1;
+const NECK_BASE_ABOVE_SHOULDERS = 0.17;
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 

@@ -3,9 +3,10 @@ import { bothSides, outward, type Point, type Sides } from "../../geometry/point
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf, type Strip } from "../../geometry/strip";
 import { distanceOutside, grow, shrink } from "../../image/distance";
-import { createMask, type Mask, sampleMask, unionOf, without } from "../../image/mask";
+import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { createRaster, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
+import { unionOf, without } from "../wearer/masks";
 import type { Figure } from "./figure";
 import { armFlesh, type Flesh, legFlesh, skinColour, trunkFlesh } from "./flesh";
 import type { BodyParts } from "./frame";

@@ -1,14 +1,16 @@
 import type { GarmentFacts } from "@penderie/core";
 import sharp from "sharp";
-import type { Anatomy } from "../../anatomy/anatomy";
+import type { Anatomy, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
-import { alphaOf, isInside, type Mask, resizeMask, without } from "../../image/mask";
+import { alphaOf, isInside, type Mask, resizeMask } from "../../image/mask";
 import { copyRaster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { Texture } from "../draw/panel";
 import type { Scene } from "../scene";
+import { where, without } from "../wearer/masks";
 import { hemRange } from "./hem";
 
 /** A piece that is draped on the body. Its geometry is in the sticker's pixels. */
@@ -24,7 +26,7 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print. */
-const OVERSAMPLING = 1.4;
+const OVERSAMPLING = 1.25;
 /** In the sticker's pixels: how deep its background's colour may have seeped into the edge. */
 const SEEPAGE = 1.5;
 
@@ -48,13 +50,25 @@ export const unfold = async (
   const bolt = spreadColour(raster, shrink(silhouette, Math.max(1, SEEPAGE * density)));
   const cutTo = (mask: Mask): Texture => {
     const cut = copyRaster(bolt);
-    for (let index = 0; index < mask.data.length; index++)
-      cut.data[index * 4 + 3] = 255 * smoothStep(0.25, 0.85, mask.data[index]);
+    for (let index = 0; index < mask.data.length; index++) {
+      // A yoke reaches above the sticker, where the top row would repeat.
+      cut.data[index * 4 + 3] = index < mask.width ? 0 : 255 * smoothStep(0.25, 0.85, mask.data[index]);
+    }
     return { raster: cut, density };
   };
   for (let at = 3; at < bolt.data.length; at += 4) bolt.data[at] = 255;
   const whole = cutTo(silhouette);
-  const front = anatomy.shape === "upper" ? cutTo(without(silhouette, resizeMask(anatomy.insideMask, raster))) : whole;
+  const cutFront = ({ insideMask, armpit }: UpperAnatomy): Texture => {
+    // Only an outer may stay open below the armpits: under a shirt there is nothing to show.
+    const lowest = piece.facts.category === "outer" ? Infinity : middleOf(armpit).y * density;
+    return cutTo(
+      without(
+        silhouette,
+        where(resizeMask(insideMask, raster), (_x, y) => Number(y < lowest)),
+      ),
+    );
+  };
+  const front = anatomy.shape === "upper" ? cutFront(anatomy) : whole;
   return {
     id: piece.id,
     facts: piece.facts,

@@ -1,6 +1,9 @@
 import type { Strip } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
-import type { Panel, Texture } from "../draw/panel";
+import { develop } from "../draw/develop";
+import { type Layer, mergeLayers } from "../draw/layer";
+import { drawPanel, type Panel, type Texture } from "../draw/panel";
+import type { Scene } from "../scene";
 import type { Fit } from "./fit";
 import type { Bulk } from "./hang";
 
@@ -8,6 +11,9 @@ import type { Bulk } from "./hang";
 export type Form = { figure: Figure; fit: Fit; bulk: Bulk };
 
 export type ClothPanel = Panel & { texture: Texture };
+
+export const drawCloth = (panels: ClothPanel[], scene: Scene): Layer =>
+  develop(mergeLayers(panels.map((panel) => drawPanel(panel, panel.texture, scene))), scene);
 
 /** A garment laid on the figure, ready to draw. */
 export type Draped = {

@@ -12,15 +12,23 @@ import { drapeUpper, type Gathered } from "./upper";
 export type Worn = Draped & { id: string; category: Category };
 
 const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
-/** The share of a top's body that still shows when it is tucked in. */
-const UNTUCKED_SHARE = 0.68;
 
 const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
   const { anatomy } = piece;
-  if (anatomy.shape === "upper") return drapeUpper({ ...piece, anatomy }, form, gathered);
-  return anatomy.legs
-    ? drapeTrousers(piece, { waist: anatomy.waist, legs: anatomy.legs }, form)
-    : drapeSkirt({ ...piece, anatomy }, form);
+  if (anatomy.shape === "lower") {
+    const { legs } = anatomy;
+    return legs ? drapeTrousers(piece, { ...anatomy, legs }, form) : drapeSkirt({ ...piece, anatomy }, form);
+  }
+  if (!anatomy.trousers) return drapeUpper({ ...piece, anatomy }, form, gathered);
+
+  // A jumpsuit is a top gathered into trousers of the same cloth.
+  const { waist } = anatomy.trousers;
+  const legs = drapeTrousers(piece, { ...anatomy.trousers, waistFront: middleOf(waist) }, form);
+  const top = drapeUpper({ ...piece, anatomy: { ...anatomy, hem: waist } }, form, {
+    at: middleOf(legs.outline[0]).y,
+    isCutThere: true,
+  });
+  return { ...top, front: [...top.front, ...legs.front], hem: legs.hem };
 };
 
 /** Puts each piece on over the ones before it, and returns them from back to front. */
@@ -33,7 +41,7 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
     if (!piece) continue;
     if (category === "top" && fit.isTucked) {
       const band = middleOf(worn[0].outline[0]).y;
-      worn.unshift({ ...drape(piece, bare, { at: band, flatShare: UNTUCKED_SHARE }), id: piece.id, category });
+      worn.unshift({ ...drape(piece, bare, { at: band, isCutThere: false }), id: piece.id, category });
     } else {
       worn.push({ ...drape(piece, form, null), id: piece.id, category });
     }

@@ -25,7 +25,13 @@ const usualFit = (outfit: GarmentFacts[]): Fit => {
   const top = pieceOf(outfit, "top");
   const isThin = top !== undefined && THIN_TOPS.includes(top.kind) && top.hemLength !== "waist";
   const isTucked = canTuck(outfit) && isThin && pieceOf(outfit, "bottom")?.kind === "skirt";
-  return { lengthen: 0, room: 1, isTucked, isOpen: Boolean(top ?? pieceOf(outfit, "dress")), drape: 0 };
+  return {
+    lengthen: 0,
+    room: 1,
+    isTucked,
+    isOpen: Boolean(top ?? pieceOf(outfit, "dress") ?? pieceOf(outfit, "bottom")),
+    drape: 0,
+  };
 };
 
 export const fitFor = (outfit: GarmentFacts[], fix: FixReason | null): Fit => {

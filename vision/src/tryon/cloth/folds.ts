@@ -3,9 +3,11 @@ import { bell, lerp, smoothStep } from "../../geometry/scalar";
 
 // Heights and places along the cloth are in units. `x` runs across it, from -1 to 1.
 
+const softAbs = (value: number, rounding: number): number => Math.sqrt(value * value + rounding * rounding);
+
 /** Long crests with broad troughs that come and go, as creases in cloth do. They run along `along`. */
 const creases = (across: number, along: number): number => {
-  const crest = 0.5 - Math.hypot(noise(across + 0.25 * noise(0.7 * across + 9, 1.7 * along), along), 0.16);
+  const crest = 0.5 - softAbs(noise(across + 0.25 * noise(0.7 * across + 9, 1.7 * along), along), 0.16);
   return 1.7 * crest * smoothStep(-0.55, 0.45, noise(0.55 * across + 31, 1.1 * along + 17));
 };
 
@@ -19,8 +21,13 @@ export const bodiceFolds = (x: number, y: number, seed: number): number => {
   const fromSide = (way: number): number =>
     smoothStep(-0.35, 0.7, way * x) *
     creases(2.3 * way * x + 3.1 * y + seed + 13 * way, 1.1 * y - 0.3 * way * x + seed);
-  const chest = 0.034 * bell(y, 0, 0.24) * (1 - x ** 4);
-  return chest + 0.017 * smoothStep(-0.3, 0.35, y) * (fromSide(-1) + fromSide(1));
+  const pinches =
+    0.006 *
+    smoothStep(-0.1, 0.3, y) *
+    smoothStep(0.3, 0.95, Math.abs(x)) *
+    creases(8 * y + 2.6 * Math.abs(x) + seed, 1.3 * x);
+  const chest = 0.05 * bell(y, 0, 0.24) * (1 - x ** 4);
+  return chest + 0.021 * smoothStep(-0.35, 0.25, y) * (fromSide(-1) + fromSide(1)) + pinches;
 };
 
 /** Where a top is gathered into a waistband; `toBand` is the way left to it. */
@@ -30,16 +37,16 @@ export const tuckFolds = (x: number, toBand: number, seed: number): number =>
 /** Upright flutes that deepen toward the hem; `v` is the share of the way there. */
 export const skirtFolds = (x: number, v: number, fullness: number, seed: number): number => {
   const flutes =
-    0.5 - Math.hypot(noise(lerp(1.5, 2.6, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed), 0.22);
+    0.5 - softAbs(noise(lerp(1.5, 2.6, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed), 0.22);
   return -lerp(0.022, 0.062, fullness) * smoothStep(-0.1, 0.9, v) * flutes * (1 - x ** 6);
 };
 
 /** `t` is the share of the way from shoulder to wrist; `bend` runs from 0, a straight arm, to 1. */
 export const sleeveFolds = (x: number, t: number, bend: number, seed: number): number => {
-  const bunching = lerp(0.011, 0.02, bend) * bell(t, 0.52, 0.14) + 0.009 * bell(t, 0.86, 0.09);
+  const bunching = lerp(0.015, 0.024, bend) * bell(t, 0.52, 0.14) + 0.012 * bell(t, 0.86, 0.09);
   return (
     bunching * crumples(x, 1.1 * t, seed) +
-    0.008 * smoothStep(0, 0.15, t) * creases(1.3 * x - 4 * t + seed, 1.6 * t + 0.3 * x)
+    0.012 * smoothStep(0, 0.15, t) * creases(1.3 * x - 4 * t + seed, 1.6 * t + 0.3 * x)
   );
 };
 

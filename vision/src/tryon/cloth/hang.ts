@@ -73,7 +73,7 @@ export const seenAt = (u: number): number => lerp(u, 0.5 - 0.5 * Math.cos(u * Ma
 export const limbTurn = (u: number): number => 0.95 * (2 * seenAt(u) - 1);
 
 /** A trunk is flatter in front than a limb. */
-export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.5, 1, limbTurn(u) ** 2);
+export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.7, 1, limbTurn(u) ** 2);
 
 /** Fills an outline with cloth. A line round it sags in the middle, by `sag` times its width at the hem. */
 export const wrap =
@@ -82,7 +82,7 @@ export const wrap =
     const span = spanAt(outline, v);
     const seen = seenAt(u);
     const { x, y } = between(span.left, span.right, seen);
-    const dip = sag * smoothStep(-0.3, 1, v) * (4 * seen * (1 - seen) - 0.7);
+    const dip = sag * smoothStep(-0.2, 1, v) * (4 * seen * (1 - seen) - 0.7);
     return { x: x - dip * (span.right.y - span.left.y), y: y + dip * (span.right.x - span.left.x) };
   };
 

@@ -10,10 +10,10 @@ export const hemRange = ({ levels, unit }: Figure, { category, hemLength }: Garm
   const ranges: Record<HemLength, [number, number]> = {
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
     hip: [hip - 0.08 * unit, hip + 0.16 * unit],
-    thigh: [coversHips ? crotch + 0.11 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
+    thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
     knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
-    ankle: [lerp(knee, ankle, 0.93), ankle + 0.02 * unit],
+    ankle: [ankle + 0.02 * unit, ankle + 0.07 * unit],
   };
   return ranges[hemLength ?? (coversHips ? "knee" : "hip")];
 };
@@ -26,6 +26,6 @@ export const hemLevel = (figure: Figure, facts: GarmentFacts, fit: Fit, proporti
   return clamp(
     clamp(proportionate, ...hemRange(figure, facts)) + fit.lengthen * unit,
     highest,
-    levels.ankle + 0.07 * unit,
+    levels.ankle + 0.12 * unit,
   );
 };

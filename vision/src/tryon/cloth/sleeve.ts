@@ -14,7 +14,7 @@ import { limbTurn, wrap } from "./hang";
 /** How far down the arm a sleeve of each length may end. */
 const REACH: Record<SleeveLength, [number, number]> = {
   sleeveless: [0, 0],
-  short: [0.17, 0.42],
+  short: [0.21, 0.42],
   threeQuarter: [0.56, 0.78],
   long: [0.99, 0.99],
 };
@@ -40,18 +40,21 @@ export const drapeSleeve = (
   const arm = figure.arms[side];
   const radii = smoothSeries(arm.radii, 4);
   const radiusAt = (t: number): number => {
-    const snug = seriesAt(radii, t) + ease;
+    const snug = seriesAt(radii, t) + ease * lerp(0.6, 1, smoothStep(0, 0.25, t));
     const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp(t / reach));
     // The top of a sleeve rests on the shoulder, however wide it is cut.
-    return lerp(snug, clamp(cut, snug, snug + WIDEST_GAP * unit), smoothStep(0, 0.45, t));
+    return lerp(snug, clamp(cut, snug + (t < 0.85 ? 0.5 * ease : 0), snug + WIDEST_GAP * unit), smoothStep(0, 0.5, t));
   };
   const bend = clamp(1 - dot(headingAt(arm.axis, 0.25), headingAt(arm.axis, 0.75)));
   return {
     source: flat.patch,
     target: wrap(armShape(arm, side, armhole, reach, radiusAt), 0.08),
     turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, v * reach)),
-    relief: (u, v) => unit * sleeveFolds((2 * u - 1) * outward(side), v * reach, bend, fit.drape + 5 * outward(side)),
+    relief: (u, v) =>
+      unit *
+      smoothStep(0, 0.08, v * reach) *
+      sleeveFolds((2 * u - 1) * outward(side), v * reach, bend, fit.drape + 5 * outward(side)),
     exposure: (u, v) =>
-      lerp(0.94, 1, smoothStep(0, 0.1, v * reach)) - 0.14 * smoothStep(0, -1, (2 * u - 1) * outward(side)),
+      lerp(0.9, 1, smoothStep(0, 0.1, v * reach)) - 0.14 * smoothStep(0, -1, (2 * u - 1) * outward(side)),
   };
 };

@@ -32,13 +32,18 @@ const RISE = [0.42, 0.58] as const;
 const EASE = 0.01;
 const WIDEST_GAP = 0.13;
 
-export type TrouserCut = { waist: Span; legs: Sides<Rung[]> };
+export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
 const spanOf = (side: Side, outer: Point, inner: Point): Span =>
   side === "left" ? { left: outer, right: inner } : { left: inner, right: outer };
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
-const flatSeat = (waist: Span, leg: Flat, side: Side, isCloth: (x: number, y: number) => boolean): Patch => {
+const flatSeat = (
+  { waist, waistFront }: TrouserCut,
+  leg: Flat,
+  side: Side,
+  isCloth: (x: number, y: number) => boolean,
+): Patch => {
   const thigh = { left: leg.patch(0, 0), right: leg.patch(1, 0) };
   const ontoCloth = (from: Point, to: Point): Point =>
     step(
@@ -46,7 +51,7 @@ const flatSeat = (waist: Span, leg: Flat, side: Side, isCloth: (x: number, y: nu
       direction(from, to),
       2 + march(from, direction(from, to), 0.3 * distance(from, to), (x, y) => !isCloth(x, y)),
     );
-  const fly = ontoCloth(middleOf(waist), thigh[otherSide(side)]);
+  const fly = ontoCloth(waistFront, thigh[otherSide(side)]);
   return patchOf([spanOf(side, ontoCloth(waist[side], middleOf(thigh)), fly), thigh]);
 };
 
@@ -92,11 +97,8 @@ const legOutline = (
 };
 
 /** Trousers, shorts or the legs of a jumpsuit. */
-export const drapeTrousers = (
-  { facts, silhouette, size, textures }: Clothing,
-  { waist, legs }: TrouserCut,
-  form: Form,
-): Draped => {
+export const drapeTrousers = ({ facts, silhouette, size, textures }: Clothing, cut: TrouserCut, form: Form): Draped => {
+  const { waist, legs } = cut;
   const { figure, fit, bulk } = form;
   const { unit, levels } = figure;
   const flats = bothSides((side) => flatTube(legs[side], side));
@@ -116,7 +118,7 @@ export const drapeTrousers = (
   const shapes = bothSides((side) => legOutline({ flat: flats[side], scale, band, crotch, hem }, side, form));
   const drapeLeg = (side: Side): ClothPanel => {
     const { outline, slack } = shapes[side];
-    const seat = flatSeat(waist, flats[side], side, coveredBy(silhouette, size));
+    const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
     const [straight, round] = [patchOf(outline), wrap(outline, 0.09)];
     const asLeg = (v: number): number => smoothStep(0.45 * seatShare, 1.15 * seatShare, v);
     const seamless = (u: number, v: number): number =>

@@ -1,5 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { between, bothSides, outward, SIDES } from "../../geometry/point";
+import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, type Strip, widthOf } from "../../geometry/strip";
 import type { Field, Panel } from "../draw/panel";
@@ -11,7 +11,7 @@ import { bodiceFolds, skirtFolds, tuckFolds } from "./folds";
 import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { drapeSleeve, sleeveReach } from "./sleeve";
-import { shapeYoke, type Yoke } from "./yoke";
+import { isStrapless, shapeYoke, type Yoke } from "./yoke";
 
 /** A garment's flat chest width against the width of the chest that it fits. */
 const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
@@ -19,15 +19,22 @@ const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
 const EASE = { inner: 0.014, outer: 0.024, padded: 0.038 };
 /** The share of the flat width by which each front of an open outer falls back. */
 const OPENING = 0.125;
+/** The share of a top's body that still shows when it is tucked in. */
+const UNTUCKED_SHARE = 0.68;
+/** The share of the way to the middle by which a sleeve overlaps the body, so that folds cannot open the seam. */
+const SEAM_OVERLAP = 0.08;
 const LINING_LIGHT = 0.45;
 
 /** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
-export type Gathered = { at: number; flatShare: number } | null;
+export type Gathered = { at: number; isCutThere: boolean } | null;
 
 const flatBody = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Flat => {
   const [isCloth, isSleeve] = [coveredBy(silhouette, size), coveredBy(anatomy.sleeveMask, size)];
   return flatPanel(anatomy.armpit, anatomy.hem, (x, y) => isCloth(x, y) && !isSleeve(x, y));
 };
+
+const shownShare = ({ isCutThere }: NonNullable<Gathered>, { armpit, hem }: UpperAnatomy, flat: Flat): number =>
+  isCutThere ? distance(middleOf(armpit), middleOf(hem)) / flat.length : UNTUCKED_SHARE;
 
 const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =>
   outline.map((span) => {
@@ -87,12 +94,12 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const ease = EASE[facts.kind === "puffer" ? "padded" : layer] * unit * lerp(1, fit.room, 0.6);
 
   const flat = flatBody(piece);
-  const chest = levels.armpit + 2 * ease;
+  const chest = levels.armpit + (isStrapless(anatomy) ? -0.03 * unit : 2 * ease);
   const nape = middleOf(figure.neck.base).y;
   const flatLength = flat.length + middleOf(anatomy.armpit).y - middleOf(anatomy.neck).y;
   const scale = (FLAT_WIDTH[layer] * widthOf(figure.outline[0])) / flat.widthAt(0.05);
   const hem = gathered ? gathered.at + 0.07 * unit : hemLevel(figure, facts, fit, nape + flatLength * scale);
-  const flatShare = gathered?.flatShare ?? 1;
+  const flatShare = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v * flatShare) * scale * cutFactor(fit), unit);
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt });
@@ -102,7 +109,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const rungs = bothSides((side) => anatomy.sleeves[side] ?? anatomy.sleeves.left ?? anatomy.sleeves.right);
   const tubes = rungs.left &&
     rungs.right && { left: flatTube(rungs.left, "left"), right: flatTube(rungs.right, "right") };
-  const yoke = shapeYoke({ anatomy, figure, hasSleeves: Boolean(tubes), thickness: ease, scale, below });
+  const yoke = shapeYoke({ anatomy, figure, hasSleeves: Boolean(tubes), thickness: 0.55 * ease, scale, below });
 
   const chestShare = yoke.height / (yoke.height + hem - chest);
   const joined =
@@ -114,7 +121,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const closed: Panel = {
     source: joined("source"),
     target: joined("target"),
-    turn: (u, v) => trunkTurn(u) * lerp(0.45, 1, smoothStep(0.5 * chestShare, chestShare, v)),
+    turn: (u, v) => trunkTurn(u) * lerp(0.4, 1, smoothStep(0.55 * chestShare, 1.05 * chestShare, v)),
     relief: (u, v) => {
       const [x, y] = [2 * u - 1, levelAt(v)];
       const seed = fit.drape + (flat.length % 11);
@@ -137,7 +144,10 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const sleeves =
     tubes &&
     bothSides((side) => {
-      const armhole = { tip: yoke.tips[side], armpit: between(outline[0][side], middleOf(outline[0]), 0.06) };
+      const armhole = {
+        tip: between(yoke.tips[side], figure.neck.base[side], SEAM_OVERLAP),
+        armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP),
+      };
       return { ...drapeSleeve({ flat: tubes[side], scale, ease, armhole, reach }, side, form), texture: textures.bolt };
     });
   const lining: Panel = {
@@ -150,7 +160,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       { source: yoke.source, target: yoke.target, exposure: () => 0.7, texture: textures.whole },
       ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
     ],
-    front: (layer === "outer" ? partFronts(closed, piece, chestShare, fit.isOpen) : [closed]).map((panel) => ({
+    front: partFronts(closed, piece, chestShare, layer === "outer" && fit.isOpen).map((panel) => ({
       ...panel,
       texture: textures.front,
     })),

@@ -13,8 +13,8 @@ import {
   step,
   subtract,
 } from "../../geometry/point";
-import { clamp, evenly } from "../../geometry/scalar";
-import { middleOf, type Patch, patchOf, type Span, widthOf } from "../../geometry/strip";
+import { bell, clamp, evenly } from "../../geometry/scalar";
+import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
 
@@ -38,6 +38,9 @@ const TALLEST_COLLAR = 0.17;
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
 const LOWEST_NECKLINE = 0.05;
 
+/** In units: the neck leans forward and pushes a shallow neckline down by about this. */
+const NECK_PUSH = 0.03;
+
 const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
 
 /** Neck and shoulder seams keep their share of the garment's width, so a boat neck stays wide and a strap narrow. */
@@ -52,12 +55,15 @@ const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting
     (widthOf(figure.shoulderTip) - widthOf(base));
   const along = (share: number): Span =>
     bothSides((side) => step(between(base[side], figure.shoulderTip[side], share), up, thickness));
-  const neckShare = clamp(shareOf(anatomy.neck) - 0.08, 0, 0.6);
+  const neckShare = clamp(shareOf(anatomy.neck) - 0.14, 0, 0.6);
   return {
     neck: along(neckShare),
     tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 1.05)),
   };
 };
+
+export const isStrapless = ({ shoulder, armpit, sleeves }: UpperAnatomy): boolean =>
+  !sleeves.left && !sleeves.right && SIDES.every((side) => armpit[side].y - shoulder[side].y < 0.3 * widthOf(armpit));
 
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
@@ -70,12 +76,22 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const flatCollar = Math.max(middleOf(anatomy.neck).y, 0) + 0.15 * flatHeight;
   const collar = Math.min(flatCollar * scale, TALLEST_COLLAR * figure.unit);
   const flatDepth = dot(subtract(middleOf(anatomy.neck), anatomy.throat), flatUp);
-  const depth = Math.min((flatDepth / flatHeight) * height, height - LOWEST_NECKLINE * figure.unit);
+  const asCut = (flatDepth / flatHeight) * height;
+  const depth = Math.min(
+    asCut + NECK_PUSH * figure.unit * bell(asCut / figure.unit, 0.06, 0.06),
+    height - LOWEST_NECKLINE * figure.unit,
+  );
   const throat = between(middleOf(neck), middleOf(chest), depth / height);
 
-  const pins: Pin[] = [
-    ...evenly(9, (u) => ({ from: below.source(u, 0), to: below.target(u, 0) })),
-    ...evenly(5, (u) => ({ from: below.source(u, 0.1), to: below.target(u, 0.1) })),
+  const onChest = [0, 0.1].flatMap((v) =>
+    evenly(9, (u): Pin => ({ from: below.source(u, v), to: below.target(u, v) })),
+  );
+  const standingFree = evenly(5, (u): Pin => ({
+    from: step(below.source(u, 0), flatUp, flatHeight),
+    to: step(below.target(u, 0), up, flatHeight * scale),
+  }));
+  const onShoulders: Pin[] = [
+    { from: between(middleOf(anatomy.neck), middleOf(flatChest), Math.min(flatDepth / flatHeight, 0.92)), to: throat },
     ...SIDES.flatMap((side) => [
       { from: anatomy.neck[side], to: neck[side] },
       { from: anatomy.shoulder[side], to: tips[side] },
@@ -86,7 +102,7 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
       })),
     ]),
   ];
-  const warp = warpThrough(pins);
+  const warp = warpThrough([...onChest, ...(isStrapless(anatomy) ? standingFree : onShoulders)]);
 
   // With sleeves the yoke stops at the armhole seam. Without, it takes in the whole armhole, whose edge is its own.
   const margin = (hasSleeves ? 0.012 : 0.25) * widthOf(flatChest);
@@ -95,5 +111,5 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const rise = dot(subtract(middleOf(shoulders), middleOf(flatChest)), flatUp);
   const crown = bothSides((side) => step(shoulders[side], flatUp, Math.max(flatHeight + flatCollar - rise, 1)));
   const source = patchOf([crown, shoulders, flatChest]);
-  return { source, target: (u, v) => warp(source(u, v)), height: height + collar, tips, throat };
+  return { source, target: tabulate((u, v) => warp(source(u, v)), 25), height: height + collar, tips, throat };
 };

@@ -1,4 +1,4 @@
-import { type Box, clipBox, padBox, type Size } from "../../geometry/box";
+import { type Box, boxAround, clipBox, padBox, type Size } from "../../geometry/box";
 import type { Point } from "../../geometry/point";
 import { createRaster, type Raster } from "../../image/raster";
 
@@ -46,22 +46,25 @@ export const blendPixel = (
 
 /** Lays one layer over another that holds its whole box. */
 export const paintOver = (under: Layer, over: Layer): void => {
-  const { data } = over;
-  for (let y = 0, from = 0; y < over.height; y++) {
+  const { data, width, height } = over;
+  const [overPixels, underPixels] = [over, under].map(
+    (layer) => new Uint32Array(layer.data.buffer, layer.data.byteOffset, layer.data.length / 4),
+  );
+  const target = under.data;
+  for (let y = 0, from = 0; y < height; y++) {
     let to = ((over.top - under.top + y) * under.width + over.left - under.left) * 4;
-    for (let x = 0; x < over.width; x++, from += 4, to += 4) {
-      if (data[from + 3]) blendPixel(under.data, to, data[from], data[from + 1], data[from + 2], data[from + 3] / 255);
+    for (let x = 0; x < width; x++, from += 4, to += 4) {
+      const alpha = data[from + 3];
+      if (alpha === 255) underPixels[to >> 2] = overPixels[from >> 2];
+      else if (alpha) blendPixel(target, to, data[from], data[from + 1], data[from + 2], alpha / 255);
     }
   }
 };
 
 /** One layer out of several, given from back to front. */
 export const mergeLayers = (layers: Layer[]): Layer => {
-  const left = Math.min(...layers.map((layer) => layer.left));
-  const top = Math.min(...layers.map((layer) => layer.top));
-  const width = Math.max(...layers.map((layer) => layer.left + layer.width)) - left;
-  const height = Math.max(...layers.map((layer) => layer.top + layer.height)) - top;
-  const merged = { left, top, ...createRaster({ width, height }) };
+  const box = layers.reduce<Box>(boxAround, layers[0]);
+  const merged = { ...box, ...createRaster(box) };
   for (const layer of layers) paintOver(merged, layer);
   return merged;
 };

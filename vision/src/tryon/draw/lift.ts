@@ -1,15 +1,31 @@
+import { liftOut } from "../../cutout/edge";
 import { clipBox, padBox } from "../../geometry/box";
-import { boundsOf, type Mask, resizeMask } from "../../image/mask";
+import { boundsOf, cropMask, type Mask, resizeMask } from "../../image/mask";
 import { cropRaster } from "../../image/raster";
 import type { Scene } from "../scene";
+import { type Area, boxOf } from "../wearer/masks";
 import type { Layer } from "./layer";
 
-/** The photo's own pixels under a mask, which is in a standard look's pixels. */
-export const lift = (mask: Mask, { photo, zoom }: Scene): Layer => {
-  const box = clipBox(padBox(boundsOf(mask, 0.02) ?? { left: 0, top: 0, width: 1, height: 1 }, 2), mask);
+const MARGIN = 6;
+
+const cropToMask = (mask: Area, { photo, zoom }: Scene): { layer: Layer; shape: Mask } => {
+  const outer = boxOf(mask);
+  const inner = boundsOf(cropMask(mask, outer), 0.02) ?? { left: 0, top: 0, width: 1, height: 1 };
+  const box = clipBox(padBox({ ...inner, left: outer.left + inner.left, top: outer.top + inner.top }, MARGIN), mask);
   const zoomed = { left: box.left * zoom, top: box.top * zoom, width: box.width * zoom, height: box.height * zoom };
-  const layer = { ...zoomed, ...cropRaster(photo, zoomed) };
-  const { data } = resizeMask(mask, layer, box);
+  return { layer: { ...zoomed, ...cropRaster(photo, zoomed) }, shape: cropMask(mask, box) };
+};
+
+/** The photo's own pixels under a mask, which is in a standard look's pixels. */
+export const lift = (mask: Area, scene: Scene): Layer => {
+  const { layer, shape } = cropToMask(mask, scene);
+  const { data } = scene.zoom === 1 ? shape : resizeMask(shape, layer);
   for (let index = 0; index < data.length; index++) layer.data[index * 4 + 3] = data[index] * 255;
   return layer;
+};
+
+/** Slower, for hair: follows the edge in the photo itself, and takes the colour of what was behind out of it. */
+export const liftFinely = (mask: Area, scene: Scene): Layer => {
+  const { layer, shape } = cropToMask(mask, scene);
+  return { ...layer, ...liftOut(layer, shape) };
 };

@@ -24,6 +24,10 @@ export type Mesh = Vertex[][];
 const edgeXAt = (from: Vertex, to: Vertex, y: number): number =>
   from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y);
 
+const blendTexels = (data: Uint8ClampedArray, upper: number, lower: number, right: number, down: number): number =>
+  (data[upper] * (1 - right) + data[upper + 4] * right) * (1 - down) +
+  (data[lower] * (1 - right) + data[lower + 4] * right) * down;
+
 /** `a`, `b` and `c` are in order from the top. Neighbours compute a shared edge alike, so no pixel is missed or hit twice. */
 const fillSorted = (layer: Layer, { data, width, height }: Raster, a: Vertex, b: Vertex, c: Vertex): void => {
   const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
@@ -52,16 +56,17 @@ const fillSorted = (layer: Layer, { data, width, height }: Raster, a: Vertex, b:
       const down = textureY - (textureY | 0);
       const upper = ((textureY | 0) * width + (textureX | 0)) * 4;
       const lower = upper + width * 4;
-      const read = (channel: number): number =>
-        (data[upper + channel] * (1 - right) + data[upper + 4 + channel] * right) * (1 - down) +
-        (data[lower + channel] * (1 - right) + data[lower + 4 + channel] * right) * down;
 
-      const opacity = (clamp(a.opacity * towardA + b.opacity * towardB + c.opacity * towardC) * read(3)) / 255;
+      const coverage = blendTexels(data, upper + 3, lower + 3, right, down) / 255;
+      const opacity = clamp(a.opacity * towardA + b.opacity * towardB + c.opacity * towardC) * coverage;
       if (!(opacity > 0.002)) continue;
       const light = a.light * towardA + b.light * towardB + c.light * towardC;
       const sheen = a.sheen * towardA + b.sheen * towardB + c.sheen * towardC;
       const at = ((row - layer.top) * layer.width + column - layer.left) * 4;
-      blendPixel(layer.data, at, read(0) * light + sheen, read(1) * light + sheen, read(2) * light + sheen, opacity);
+      const red = blendTexels(data, upper, lower, right, down) * light + sheen;
+      const green = blendTexels(data, upper + 1, lower + 1, right, down) * light + sheen;
+      const blue = blendTexels(data, upper + 2, lower + 2, right, down) * light + sheen;
+      blendPixel(layer.data, at, red, green, blue, opacity);
     }
   }
 };

@@ -1,18 +1,19 @@
 import { direction, type Point } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import { clamp, lerp } from "../../geometry/scalar";
 import type { Lighting } from "../body/lighting";
 
-/** The share of the light that comes from all around. */
-const AMBIENT = 0.5;
+/** The share of the light that comes from all around, under a clouded sky and in hard light. */
+const AMBIENT = { soft: 0.48, hard: 0.34 };
 /** In grey levels: what cloth reflects of the light whatever its colour. */
 const SHEEN = 26;
 /** For each pixel of depth, the share of the light that the floor of a fold loses. */
 const HOLLOW_DARKENING = 0.022;
 
 /** How bright a surface is for its unit normal (x right, y down, z to the camera): 1 when it faces the camera. */
-export const brightnessUnder = ({ side }: Lighting): ((x: number, y: number, z: number) => number) => {
-  const toLight = { x: 0.6 * side, y: -0.55 };
-  return (x, y, z) => AMBIENT + (1 - AMBIENT) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
+export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: number, z: number) => number) => {
+  const toLight = { x: 0.55 * Math.sign(side || 1) * lerp(0.3, 1, Math.abs(side)), y: -0.55 };
+  const ambient = lerp(AMBIENT.soft, AMBIENT.hard, hardness);
+  return (x, y, z) => ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
 };
 
 type Raised = Point & { height: number };
@@ -38,7 +39,7 @@ export const shadingUnder = (lighting: Lighting): Shade => {
     const y = turn * sideways.y - slopeY;
     const z = Math.sqrt(Math.max(0.04, 1 - turn * turn));
     const length = Math.sqrt(x * x + y * y + z * z);
-    const light = brightness(x / length, y / length, z / length) * clamp(1.03 + HOLLOW_DARKENING * height, 0.7, 1.08);
+    const light = brightness(x / length, y / length, z / length) * clamp(1.06 + HOLLOW_DARKENING * height, 0.7, 1.09);
     return { light, sheen: SHEEN * (light - 0.9) };
   };
 };

@@ -1,11 +1,22 @@
-import { nearestOnSegment, pathAt } from "../../geometry/path";
-import { bothSides, otherSide, type Point, type Side, type Sides } from "../../geometry/point";
+import { headingAt, pathAt } from "../../geometry/path";
+import {
+  across,
+  bothSides,
+  direction,
+  dot,
+  otherSide,
+  type Point,
+  type Side,
+  type Sides,
+  subtract,
+} from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { patchOf, type Strip } from "../../geometry/strip";
-import { distanceOutside } from "../../image/distance";
-import { type Mask, sampleMask, unionOf, without } from "../../image/mask";
+import { seriesAt } from "../../geometry/series";
+import { patchOf, type Span, type Strip } from "../../geometry/strip";
+
+import { sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
-import { legShareAt, type Limb, nearerLeg } from "../body/figure";
+import { legShareAt, nearerLeg, placeOn } from "../body/figure";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { addGrain } from "../draw/develop";
@@ -13,21 +24,21 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import { drawPanel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { firm, where } from "./masks";
+import { type Area, firm, nearnessTo, unionOf, where, without } from "./masks";
 
 /** What the new clothes leave bare: arms past a share of their length, legs below a height, and a band of midriff. */
-export type Bared = { armsFrom: number; legsFrom: number; midriffFrom: number };
+export type Bared = { armsFrom: number; cuffs: Sides<Span> | null; legsFrom: number; midriffFrom: number };
 
 /** `real` is the skin taken from the photo. */
-export type Skin = { trunk: Layer; legs: Layer[]; arms: Sides<Layer>; real: Mask };
+export type Skin = { trunk: Layer; legs: Layer[]; arms: Sides<Layer>; real: Area };
 
 /** In units: skin runs this far up under a hem, so that no gap opens where the hem waves. */
 const UNDERLAP = 0.07;
 
-const placeOn = ({ axis }: Limb, point: Point): { t: number; gap: number } => {
-  const [upper, lower] = [0, 0.5].map((from) => nearestOnSegment(point, pathAt(axis, from), pathAt(axis, from + 0.5)));
-  return upper.gap < lower.gap ? { t: upper.t / 2, gap: upper.gap } : { t: 0.5 + lower.t / 2, gap: lower.gap };
-};
+/** In units: the edge of skin that lay against the old clothes is tinted by them. */
+const FRINGE = 0.011;
+/** In units, with room for a phone in it. */
+const HAND_LENGTH = 0.55;
 
 const paint = (shape: Strip, from: number, raster: Raster, scene: Scene): Layer => {
   const patch = patchOf(shape);
@@ -39,23 +50,43 @@ const paint = (shape: Strip, from: number, raster: Raster, scene: Scene): Layer 
 };
 
 /** Real skin wherever the photo shows it, melting into painted skin where the old clothes began. */
-export const bareSkin = ({ armsFrom, legsFrom, midriffFrom }: Bared, takenOff: Mask, scene: Scene): Skin => {
+export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area, scene: Scene): Skin => {
   const { figure, parts, skin, zoom } = scene;
   const { unit, levels } = figure;
-  const fromOldClothes = distanceOutside(takenOff).data;
+  const farthest = HEM_SHADOW * unit;
+  const nearOldClothes = nearnessTo(takenOff, farthest);
   const clearOfHem = (index: number, reach: number): number =>
-    smoothStep(0.2 * reach * unit, reach * unit, fromOldClothes[index]);
+    smoothStep(0.3 * reach * unit, reach * unit, farthest - nearOldClothes.data[index]);
+  // Beside real skin or a shoe, the photo's outline is the truth. Beside the old clothes it says nothing.
   const withinPerson = (layer: Layer): Layer =>
-    fadeLayer(layer, (x, y) => smoothStep(0.1, 0.6, sampleMask(parts.whole, x / zoom, y / zoom)));
+    fadeLayer(layer, (x, y) => {
+      const inside = smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom));
+      return inside < 1
+        ? Math.max(inside, smoothStep(0, 0.25 * farthest, sampleMask(nearOldClothes, x / zoom, y / zoom)))
+        : 1;
+    });
   const otherSkin = firm(without(parts.skin, parts.arms));
   const armSkin = firm(parts.arms);
 
+  const isInSleeve = (side: Side, point: Point, t = placeOn(figure.arms[side], point).t): boolean => {
+    if (!cuffs || t > armsFrom + 0.15) return false;
+    const { left, right } = cuffs[side];
+    return t < armsFrom - 0.15 || dot(subtract(point, left), across(direction(left, right))) > 0.012 * unit;
+  };
   const realArms = bothSides((side) =>
     where(armSkin, (x, y, index) => {
       const { t, gap } = placeOn(figure.arms[side], { x, y });
-      if (gap > placeOn(figure.arms[otherSide(side)], { x, y }).gap || t < armsFrom - UNDERLAP) return 0;
+      if (gap > placeOn(figure.arms[otherSide(side)], { x, y }).gap || isInSleeve(side, { x, y }, t)) return 0;
       if (figure.arms[side].isBehind) return clearOfHem(index, HEM_SHADOW) * smoothStep(0.5, 0.4, t);
-      return t > 0.99 ? 1 : clearOfHem(index, lerp(HEM_SHADOW, 0.01, smoothStep(0.85, 1, t)));
+      const pastWrist =
+        t < 1
+          ? 0
+          : dot(subtract({ x, y }, pathAt(figure.arms[side].axis, 1)), headingAt(figure.arms[side].axis, 0.95)) / unit;
+      if (gap > lerp(1.9 * seriesAt(figure.arms[side].radii, t), HAND_LENGTH * unit, smoothStep(0.8, 1, t))) return 0;
+      const isOverPaint =
+        smoothStep(0.065, 0.04, pastWrist) *
+        smoothStep(1.1, 0.8, gap / (seriesAt(figure.arms[side].radii, t) + pastWrist * unit));
+      return clearOfHem(index, lerp(FRINGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint));
     }),
   );
   const arms = bothSides((side) => {
@@ -65,12 +96,13 @@ export const bareSkin = ({ armsFrom, legsFrom, midriffFrom }: Bared, takenOff: M
       skin.arms[side],
       scene,
     );
-    return mergeLayers([figure.arms[side].isBehind ? painted : withinPerson(painted), lift(realArms[side], scene)]);
+    const bare = fadeLayer(painted, (x, y) => Number(!isInSleeve(side, { x: x / zoom, y: y / zoom })));
+    return mergeLayers([figure.arms[side].isBehind ? bare : withinPerson(bare), lift(realArms[side], scene)]);
   });
 
   const legTop = Math.max(levels.hip, legsFrom - UNDERLAP * unit);
   const realLegs = where(otherSkin, (_x, y, index) =>
-    y < legTop ? 0 : clearOfHem(index, y < levels.ankle ? HEM_SHADOW : 0.01),
+    y < legTop ? 0 : clearOfHem(index, y < levels.ankle ? HEM_SHADOW : FRINGE),
   );
   const paintLeg = (side: Side): Layer =>
     withinPerson(paint(bareLeg(figure, side), clamp(legShareAt(levels, legTop)) / LEG_REACH, skin.legs[side], scene));

@@ -1,13 +1,13 @@
 import { across, direction, distance, dot, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { type Mask, unionOf } from "../../image/mask";
+
 import { chinOf } from "../body/shoulders";
 import type { Scene } from "../scene";
-import { firm, where } from "./masks";
+import { type Area, firm, unionOf, where } from "./masks";
 
 /** Face, hair, glasses and head covering: what stays in front of every garment, pixel for pixel. */
-export const headMask = ({ figure: { pose, unit }, parts }: Scene): Mask => {
+export const headMask = ({ figure: { pose, unit }, parts }: Scene): Area => {
   const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
   const down = direction(eyes, chin);
   const halfWidth = Math.max(0.6 * widthOf(pose.ear), 0.15 * unit);

@@ -1,10 +1,12 @@
+import { bothSides, type Sides } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { patchOf, type Strip } from "../../geometry/strip";
+import { seriesAt } from "../../geometry/series";
+import { middleOf, patchOf, type Strip } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
-import { alphaOf, areaOf, boundsOf, createMask, type Mask, sampleMask, unionOf } from "../../image/mask";
+import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
 import { spreadColour } from "../../image/spread";
-import { outlineAt } from "../body/figure";
-import { bareTrunk } from "../body/skinShapes";
+import { outlineAt, placeOn } from "../body/figure";
+import { bareLeg, bareTrunk } from "../body/skinShapes";
 import type { Worn } from "../cloth/dress";
 import { trunkTurn } from "../cloth/hang";
 import { addGrain } from "../draw/develop";
@@ -12,68 +14,103 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import { drawPanel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { firm, where } from "./masks";
+import { type Area, firm, unionOf, where, without } from "./masks";
 
-/** Clothes that stay on because the outfit has nothing in their place. `mask` is the part seen in the photo. */
-export type Kept = { mask: Mask; layer: Layer };
+// What the person keeps on because the outfit has nothing in its place. `area` is the part that the photo shows.
+
+export type OwnLower = { area: Area; layer: Layer };
+
+/** `arms` is null when new sleeves cover them. */
+export type OwnUpper = { area: Area; top: Layer; outer: Layer[]; arms: Sides<Layer> | null };
 
 /** In square units: less of a garment than this tells too little of its cloth. */
-const ENOUGH_SEEN = 0.03;
+const ENOUGH_SEEN = 0.04;
+/** In units: how far an old sleeve may stand off the arm. */
+const SLEEVE_ROOM = 0.05;
 
-/** Carries a garment's cloth on over a shape where other clothes hid it. */
-const extend = (seen: Layer, shape: Strip, hidden: Mask, scene: Scene): Layer => {
+const isSeen = (area: Area, { figure }: Scene): boolean => areaOf(area) > ENOUGH_SEEN * figure.unit ** 2;
+
+/** Carries a garment's cloth on over shapes of the body, in the places where other clothes hid it. */
+const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Layer => {
   const { zoom } = scene;
-  const target = patchOf(shape);
-  const source = (u: number, v: number) => ({
-    x: target(u, v).x * zoom - seen.left,
-    y: target(u, v).y * zoom - seen.top,
-  });
-  const raster = spreadColour(seen, shrink(alphaOf(seen), 4 * zoom));
+  const seen = lift(garment, scene);
+  const raster = spreadColour(seen, shrink(alphaOf(seen), 6 * zoom));
   for (let at = 3; at < raster.data.length; at += 4) raster.data[at] = 255;
-  const cloth = addGrain(
-    drawPanel({ source, target, turn: (u) => 0.6 * trunkTurn(u) }, { raster, density: 1 }, scene),
+  const cloth = shapes.map(patchOf).map((target) => {
+    const source = (u: number, v: number) => ({
+      x: target(u, v).x - seen.left / zoom,
+      y: target(u, v).y - seen.top / zoom,
+    });
+    return drawPanel(
+      { source, target, turn: (u) => 0.7 * trunkTurn(u), exposure: () => 0.95 },
+      { raster, density: zoom },
+      scene,
+    );
+  });
+  return addGrain(
+    fadeLayer(mergeLayers(cloth), (x, y) => smoothStep(0.05, 0.25, sampleMask(hidden, x / zoom, y / zoom))),
     scene,
   );
-  return fadeLayer(cloth, (x, y) => sampleMask(hidden, x / zoom, y / zoom));
 };
 
-const firstSeen = (masks: Mask[], { figure }: Scene): Mask =>
-  masks.find((mask) => areaOf(mask) > ENOUGH_SEEN * figure.unit ** 2) ?? createMask(masks[0]);
-
-const allClothes = ({ parts }: Scene): Mask =>
-  firm(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.belt, parts.neckwear, parts.bag, parts.arms));
-
-export const keepOwnLower = (scene: Scene): Kept => {
+export const keepOwnLower = (scene: Scene): OwnLower => {
   const { parts, figure } = scene;
-  const { waist, crotch } = figure.levels;
-  const belowWaist = (mask: Mask): Mask => where(firm(mask), (_x, y) => Number(y > waist));
-  const mask = firstSeen(
-    [belowWaist(unionOf(parts.bottom, parts.dress, parts.belt)), belowWaist(unionOf(parts.top, parts.outer))],
-    scene,
-  );
-  const bounds = boundsOf(mask);
+  const { waist, crotch, knee } = figure.levels;
+  const belowWaist = (area: Area): Area => where(area, (_x, y) => Number(y > waist));
+  const worn = belowWaist(firm(unionOf(parts.bottom, parts.dress, parts.belt)));
+  const over = belowWaist(unionOf(parts.top, parts.outer, parts.neckwear, parts.arms));
+  // Under a long coat nothing shows, so its skirts have to stay.
+  const area = isSeen(worn, scene) ? worn : firm(without(over, parts.arms));
+
+  const bounds = boundsOf(area);
   const hem = Math.max(crotch + 0.1 * figure.unit, bounds ? bounds.top + bounds.height : 0);
-  const seen = lift(mask, scene);
-  const shape = evenly(30, (t) => outlineAt(figure, lerp(waist, hem, t)));
-  return { mask, layer: mergeLayers([extend(seen, shape, allClothes(scene), scene), seen]) };
+  const hasLegs = hem > knee + 0.4 * figure.unit && !isSeen(parts.dress, scene);
+  const seat = evenly(30, (t) => outlineAt(figure, lerp(waist, hasLegs ? crotch : hem, t)));
+  const shapes = hasLegs ? [bareLeg(figure, "left"), bareLeg(figure, "right"), seat] : [seat];
+  return { area, layer: mergeLayers([extend(area, shapes, unionOf(over, parts.bag), scene), lift(area, scene)]) };
 };
 
-export const keepOwnUpper = (worn: Worn[], scene: Scene): Kept => {
+export const keepOwnUpper = (worn: Worn[], scene: Scene): OwnUpper => {
   const { parts, figure, zoom } = scene;
   const bottom = worn.find(({ category }) => category === "bottom");
-  const band = bottom ? bottom.outline[0].left.y + 0.03 * figure.unit : figure.levels.hip;
-  const top = unionOf(
+  // A new waistband goes over the old top, whose own hem may be anywhere.
+  const hem = bottom ? middleOf(bottom.outline[0]).y + 0.08 * figure.unit : figure.levels.hip;
+  const aboveHem = (area: Area): Area => where(area, (_x, y) => Number(y < hem));
+  const [inner, outer] = [firm(unionOf(parts.top, parts.dress, parts.neckwear)), firm(parts.outer)];
+  const top = aboveHem(isSeen(inner, scene) ? inner : outer);
+  const hidden = unionOf(
     parts.top,
-    parts.neckwear,
-    where(parts.dress, (_x, y) => smoothStep(band + 1, band - 1, y)),
+    parts.outer,
+    parts.dress,
+    parts.bag,
+    parts.hair,
+    parts.arms,
+    ...(bottom ? [parts.bottom, parts.belt] : []),
   );
-  const isUnderSleeves = worn.some(({ sleeves }) => sleeves);
-  const mask = firm(isUnderSleeves ? firstSeen([top, parts.outer], scene) : unionOf(top, parts.outer));
-  const seen = lift(mask, scene);
-  const trunk = fadeLayer(extend(seen, bareTrunk(figure), allClothes(scene), scene), (x, y) =>
-    Number(y < band * zoom && (Boolean(bottom) || sampleMask(parts.bottom, x / zoom, y / zoom) < 0.5)),
+  const trunk = extend(
+    top,
+    [bareTrunk(figure)],
+    where(hidden, (_x, y) => Number(y < hem && y > middleOf(figure.neck.base).y)),
+    scene,
   );
-  if (!isUnderSleeves) return { mask, layer: mergeLayers([trunk, seen]) };
-  const onTrunk = where(mask, (x, y) => opacityAt(trunk, { x: x * zoom, y: y * zoom }));
-  return { mask: onTrunk, layer: mergeLayers([trunk, lift(onTrunk, scene)]) };
+
+  if (worn.some(({ sleeves }) => sleeves)) {
+    const onTrunk = where(top, (x, y) => opacityAt(trunk, { x: x * zoom, y: y * zoom }));
+    return { area: onTrunk, top: mergeLayers([trunk, lift(onTrunk, scene)]), outer: [], arms: null };
+  }
+  const upper = firm(unionOf(parts.top, parts.outer, parts.dress, parts.neckwear, parts.arms));
+  const arms = bothSides((side) =>
+    where(upper, (x, y, index) => {
+      const { t, gap } = placeOn(figure.arms[side], { x, y });
+      const room = seriesAt(figure.arms[side].radii, t) + SLEEVE_ROOM * figure.unit;
+      return Math.max(t < 1 ? smoothStep(room + 1, room - 1, gap) : 0, smoothStep(0.3, 0.75, parts.arms.data[index]));
+    }),
+  );
+  const dressed = aboveHem(firm(unionOf(upper, parts.skin)));
+  return {
+    area: unionOf(dressed, outer, arms.left, arms.right),
+    top: mergeLayers([trunk, lift(dressed, scene)]),
+    outer: worn.some(({ category }) => category === "outer") ? [] : [lift(outer, scene)],
+    arms: bothSides((side) => lift(arms[side], scene)),
+  };
 };

@@ -1,0 +1,60 @@
+import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
+import { smoothStep } from "../geometry/scalar";
+import { distanceOutside } from "./distance";
+import { createMask, cropMask, type Mask } from "./mask";
+
+/** A mask that is empty outside `box`. Most hold little, so work on them keeps to the box. */
+export type Area = Mask & { box?: Box };
+
+const FAINT = 0.02;
+
+export const boxOf = (area: Area): Box => area.box ?? wholeOf(area);
+
+const createArea = (like: Mask, box: Box): Area => ({ ...createMask(like), box });
+
+/** The area times a share for each pixel's centre. The share is only asked for where the area holds something. */
+export const where = (area: Area, share: (x: number, y: number, index: number) => number): Area => {
+  const { left, top, width, height } = boxOf(area);
+  const part = createArea(area, boxOf(area));
+  const [from, to] = [area.data, part.data];
+  for (let y = top; y < top + height; y++) {
+    for (let x = left, index = y * area.width + x; x < left + width; x++, index++) {
+      if (from[index] > FAINT) to[index] = from[index] * share(x + 0.5, y + 0.5, index);
+    }
+  }
+  return part;
+};
+
+/** Turns a likelihood into an opacity: what is likely becomes solid and what is unlikely goes. */
+export const firm = (area: Area): Area =>
+  where(area, (_x, _y, index) => smoothStep(0.3, 0.75, area.data[index]) / area.data[index]);
+
+export const without = (area: Area, removed: Mask): Area =>
+  where(area, (_x, _y, index) => Math.max(0, 1 - removed.data[index] / area.data[index]));
+
+export const unionOf = (...areas: Area[]): Area => {
+  const boxes = areas.map(boxOf).filter(({ width }) => width > 0);
+  const union = createArea(areas[0], boxes.reduce(boxAround, boxes[0] ?? boxOf(areas[0])));
+  const to = union.data;
+  for (const area of areas) {
+    const { left, top, width, height } = boxOf(area);
+    const from = area.data;
+    for (let y = top; y < top + height; y++) {
+      const start = y * area.width + left;
+      for (let index = start; index < start + width; index++) to[index] = Math.min(1, to[index] + from[index]);
+    }
+  }
+  return union;
+};
+
+/** For each pixel within `reach` of the area, by how many pixels it is nearer than that. */
+export const nearnessTo = (area: Area, reach: number): Area => {
+  const box = clipBox(padBox(boxOf(area), reach), area);
+  const { data } = distanceOutside(cropMask(area, box));
+  const nearness = createArea(area, box);
+  for (let y = 0, from = 0; y < box.height; y++) {
+    const row = (box.top + y) * area.width + box.left;
+    for (let x = 0; x < box.width; x++) nearness.data[row + x] = Math.max(0, reach - data[from++]);
+  }
+  return nearness;
+};

@@ -1,0 +1,37 @@
+import type { Side } from "../../geometry/point";
+import { smoothStep } from "../../geometry/scalar";
+import { placeOn } from "../body/figure";
+import { drawCloth } from "../cloth/draped";
+import type { Worn } from "../cloth/dress";
+import type { Stacked } from "../draw/compose";
+import { fadeLayer, type Layer } from "../draw/layer";
+import type { Scene } from "../scene";
+
+const SHADOW = { strength: 0.46, lift: 0.028 };
+
+/**
+ * An arm with every sleeve that shows on it, in the part behind the trunk's clothes and the part in front. Its root goes
+ * behind a sleeveless piece, and a forearm without a hand behind the hip.
+ */
+export const stackArm = (
+  side: Side,
+  skin: Layer,
+  worn: Worn[],
+  scene: Scene,
+): Record<"behind" | "inFront", Stacked[]> => {
+  const { zoom } = scene;
+  const arm = scene.figure.arms[side];
+  const fadeAlong = (layer: Layer, from: number, to: number): Layer =>
+    fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
+
+  const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
+  const layers = [skin, ...showing.flatMap(({ sleeves }) => (sleeves ? [drawCloth([sleeves[side]], scene)] : []))];
+  const isRootInFront = worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
+  const inFront = layers.map((whole): Stacked => {
+    const layer = arm.isBehind ? fadeAlong(whole, 0.45, 0.22) : whole;
+    const pastRoot = fadeAlong(layer, 0.04, 0.28);
+    return { layer: isRootInFront ? layer : pastRoot, shadow: { ...SHADOW, caster: pastRoot } };
+  });
+  const behind = isRootInFront && !arm.isBehind ? [] : layers.map((layer) => ({ layer, shadow: SHADOW }));
+  return { behind, inFront };
+};
