@@ -4,14 +4,14 @@ import { depthInside } from "../image/distance";
 import type { Level } from "./pyramid";
 
 /** A patch reaches this many pixels each way from its centre. */
-export const REACH = 4;
+const REACH = 4;
 const SIDE = 2 * REACH + 1;
 /** A real pixel counts this many times a made-up one when patches are compared. */
 const KNOWN_WEIGHT = 3;
-/** Scale and focus change with height in a photo, so a source costs more the higher or lower it lies, per photo height. */
-const CLIMB_COST = 6;
-/** Each pixel deeper into the hole, a patch has this much of the say: the fill grows from the edge inward. */
-const FADE = 0.8;
+/** Scale and focus change with height in a photo, so a source's cost grows by this much per photo height up or down. */
+const CLIMB_COST = 4;
+/** Each step deeper into the hole, a patch has this much of the say: the fill grows from the edge inward. */
+const FADE = 0.7;
 /** A patch paints most strongly at its centre, so that overlaps do not average the grain away. */
 const BRUSH = Float32Array.from({ length: SIDE * SIDE }, (_, at) => {
   const [x, y] = [(at % SIDE) - REACH, Math.floor(at / SIDE) - REACH];
@@ -40,17 +40,14 @@ export class PatchField {
     this.isSource = new Uint8Array(width * height);
     this.sourceOf = new Int32Array(width * height);
     for (let y = REACH; y < height - REACH; y++) {
+      const isRowOfPatches = this.snap(y, height) === y;
       for (let x = REACH, index = y * width + x; x < width - REACH; x++, index++) {
         if (unknownShare[index] === 0) {
           this.isSource[index] = 1;
-          if (index % spacing === 0) this.sources.push(index);
-        } else if (this.snap(x, width) === x && this.snap(y, height) === y) this.targets.push(index);
+          if (isRowOfPatches && x % spacing === 0) this.sources.push(index);
+        } else if (isRowOfPatches && this.snap(x, width) === x) this.targets.push(index);
       }
     }
-  }
-
-  get hasSources(): boolean {
-    return this.sources.length > 0;
   }
 
   /** Starts from what the level of half this size has found. */
@@ -76,7 +73,8 @@ export class PatchField {
   /** Each patch tries its neighbours' sources, then ever nearer ones at random. `way` is 1 forward and -1 backward. */
   search(way: number, farthest: number): void {
     const { targets, sourceOf, sources, random } = this;
-    const { width } = this.level;
+    const { width, height } = this.level;
+    if (sources.length === 0) return;
     let [target, lowest] = [0, 0];
     const consider = (source: number): void => {
       if (source < 0 || source >= sourceOf.length || !this.isSource[source]) return;
@@ -93,6 +91,7 @@ export class PatchField {
       consider(sourceOf[target] || sources[Math.floor(random() * sources.length)]);
       for (const step of steps) if (sourceOf[target - step]) consider(sourceOf[target - step] + step);
       consider(target - (target % width) + Math.floor(random() * width));
+      consider((target % width) + Math.floor(random() * height) * width);
       for (let reach = farthest; reach >= 1; reach /= 2) {
         consider(
           sourceOf[target] + Math.round((2 * random() - 1) * reach) + Math.round((2 * random() - 1) * reach) * width,
@@ -113,8 +112,12 @@ export class PatchField {
       for (let row = 0, bristle = 0; row < SIDE; row++) {
         for (let index = target + (row - REACH) * width - REACH, end = index + SIDE; index < end; index++) {
           const weight = say * BRUSH[bristle++];
+          const at = index * 4;
           weights[index] += weight;
-          for (let at = index * 4; at < index * 4 + 4; at++) sums[at] += weight * data[at + shift];
+          sums[at] += weight * data[at + shift];
+          sums[at + 1] += weight * data[at + shift + 1];
+          sums[at + 2] += weight * data[at + shift + 2];
+          sums[at + 3] += weight * data[at + shift + 3];
         }
       }
     }

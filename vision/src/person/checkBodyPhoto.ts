@@ -3,9 +3,16 @@ import { between, distance, SIDES } from "../geometry/point";
 import { Refusal } from "../refusal";
 import type { Person, Pose } from "./person";
 
-/** Lengths here are shares of the trunk's, from the shoulders to the hips. Angles are in degrees. */
+// Lengths here are shares of the trunk's, from the shoulders to the hips. Angles are in degrees.
+
+/** Shoulders span about 0.6 from the front, and 0.45 in a three-quarter stance. */
 const SIDE_ON = { shoulderSpan: 0.36, turn: 55, backTurn: 110 };
-const SEATED = { kneeDrop: 0.35, doubtfulKneeDrop: 0.55, thighLift: 50 };
+/** Of someone who stands or walks, one knee is 0.6 or more below the hip, and its thigh is lifted by 15 at most. */
+const SEATED = [
+  { kneeDrop: 0.35, thighLift: 0 },
+  { kneeDrop: 0.55, thighLift: 25 },
+  { kneeDrop: 0.75, thighLift: 45 },
+];
 
 const trunkLength = ({ shoulder, hip }: Pose): number =>
   distance(between(shoulder.left, shoulder.right), between(hip.left, hip.right));
@@ -18,7 +25,7 @@ const isCutOff = ({ pose }: Person, photo: Size): boolean =>
 
 const isSeated = ({ pose, stance }: Person): boolean => {
   const kneeDrop = Math.max(...SIDES.map((side) => pose.knee[side].y - pose.hip[side].y)) / trunkLength(pose);
-  return kneeDrop < (stance.thighLift > SEATED.thighLift ? SEATED.doubtfulKneeDrop : SEATED.kneeDrop);
+  return SEATED.some((limit) => kneeDrop < limit.kneeDrop && stance.thighLift >= limit.thighLift);
 };
 
 const isSideOn = ({ pose, stance }: Person): boolean => {

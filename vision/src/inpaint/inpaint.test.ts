@@ -1,0 +1,85 @@
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+import { seededRandom } from "../geometry/random";
+import { mean } from "../geometry/scalar";
+import { createMask, maskFrom } from "../image/mask";
+import { createRaster } from "../image/raster";
+import { inpaint } from "./inpaint";
+
+const SIZE = { width: 320, height: 400 };
+const RED = [255, 0, 0];
+
+const rectangle = (left, top, right, bottom, size = SIZE) =>
+  maskFrom(size, (_, x, y) => Number(x >= left && x < right && y >= top && y < bottom));
+const PERSON = rectangle(110, 80, 210, 330);
+
+/** A grey scene with a red figure in front of it. */
+const photograph = (greyAt, figure = PERSON) => {
+  const photo = createRaster(figure);
+  figure.data.forEach((isFigure, index) => {
+    const grey = greyAt(index % figure.width, Math.floor(index / figure.width));
+    photo.data.set([...(isFigure ? RED : [grey, grey, grey]), 255], index * 4);
+  });
+  return photo;
+};
+const levelsIn = (raster, mask, channel = 0) =>
+  [...mask.data.keys()].filter((index) => mask.data[index]).map((index) => raster.data[index * 4 + channel]);
+
+describe("inpaint", () => {
+  test.each([
+    ["a skirting board", (x, y) => (y < 200 ? 190 : y < 224 ? 250 : 90)],
+    ["a door frame", (x) => (x < 140 ? 190 : x < 164 ? 250 : 90)],
+    ["a wall that darkens to one side", (x, y) => 240 - 0.3 * x - 0.1 * y],
+  ])("continues %s behind the person", (_, greyAt) => {
+    const painted = levelsIn(inpaint(photograph(greyAt), PERSON, PERSON), PERSON);
+    const truth = levelsIn(photograph(greyAt, createMask(SIZE)), PERSON);
+    expect(mean(painted.map((level, at) => Math.abs(level - truth[at])))).toBeLessThan(5);
+  });
+
+  test("keeps the photo's grain", () => {
+    const random = seededRandom(7);
+    const painted = levelsIn(
+      inpaint(
+        photograph(() => 100 + 40 * random()),
+        PERSON,
+        PERSON,
+      ),
+      PERSON,
+    );
+    expect(mean(painted.map((level) => Math.abs(level - 120)))).toBeGreaterThan(7);
+  });
+
+  test("gives the same picture each time", () => {
+    const photo = photograph((x, y) => (x * y) % 251);
+    expect(
+      Buffer.from(inpaint(photo, PERSON, PERSON).data).equals(Buffer.from(inpaint(photo, PERSON, PERSON).data)),
+    ).toBe(true);
+  });
+
+  test("copies nothing from the person and changes only the hole, at any size and place", () => {
+    const side = fc.integer({ min: 12, max: 220 });
+    const share = fc.double({ min: 0, max: 0.5, noNaN: true });
+    fc.assert(
+      fc.property(side, side, share, share, (width, height, left, top) => {
+        const size = { width, height };
+        const figure = rectangle(left * width, top * height, (left + 0.5) * width, height, size);
+        const clothes = rectangle(left * width, (top + 0.2) * height, (left + 0.5) * width, height, size);
+        const photo = photograph((x, y) => 60 + ((x * 7 + y * 3) % 90), figure);
+        const result = inpaint(photo, clothes, figure);
+        expect(levelsIn(result, clothes, 0)).toEqual(levelsIn(result, clothes, 1));
+        expect(result.data.every((level, at) => clothes.data[at >> 2] || level === photo.data[at])).toBe(true);
+      }),
+      { seed: 1, numRuns: 10 },
+    );
+  });
+
+  test("leaves nothing of a person who fills the photo", () => {
+    const everything = rectangle(0, 0, SIZE.width, SIZE.height);
+    const result = inpaint(
+      photograph(() => 0, everything),
+      everything,
+      everything,
+    );
+    expect(new Set(levelsIn(result, everything))).toEqual(new Set([128]));
+  });
+});
