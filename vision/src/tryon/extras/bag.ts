@@ -1,0 +1,94 @@
+import { type Box, wholeOf } from "../../geometry/box";
+import { headingAt, pathAt } from "../../geometry/path";
+import { between, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { clamp, lerp } from "../../geometry/scalar";
+import { middleOf, spanAt } from "../../geometry/strip";
+import { outlineAt } from "../body/figure";
+import type { Panel } from "../draw/panel";
+import type { Scene } from "../scene";
+import { boxPatch, centimetreOf, offCentre, type Outcome, paint, type Prop, type PutOn } from "./prop";
+import { findSwatch, rowAreas, rowSpans } from "./silhouette";
+
+/** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
+const SIDE = { handbag: 27, shoulderBag: 22, clutch: 20, backpack: 34 };
+const LONGEST_DROP = 58;
+const STRAP_WIDTH = 1.5;
+/** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
+const HANDLES = { long: 1.25, none: 0.12 };
+
+/** In the pixels of a standard look, from the sticker's top left corner. `grip` is the top of the handles. */
+type Bag = { width: number; height: number; bodyTop: number; grip: Point; style: keyof typeof SIDE };
+
+const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
+  const areas = rowAreas(mask);
+  const fullest = Math.max(...areas);
+  const bodyTop = areas.findIndex((area) => area >= 0.6 * fullest);
+  const handles = bodyTop / (mask.height - bodyTop);
+  const byHandles = handles > HANDLES.long ? "shoulderBag" : handles < HANDLES.none ? "clutch" : "handbag";
+  const style = kind === "backpack" ? kind : byHandles;
+  const scale = cm * Math.min(SIDE[style] / Math.sqrt(mask.width * (mask.height - bodyTop)), LONGEST_DROP / bodyTop);
+  const grip = { x: middleOf(spanAt(rowSpans(mask), style === "clutch" ? 0.5 : 0.03)).x * scale, y: 0 };
+  return { width: mask.width * scale, height: mask.height * scale, bodyTop: bodyTop * scale, grip, style };
+};
+
+const hangsFree = ({ figure }: Scene, side: Side): boolean =>
+  !figure.arms[side].isBehind && headingAt(figure.arms[side].axis, 0.85).y > 0.85;
+
+/** A free hand first, and then the side with more room. */
+const sidesByEase = (scene: Scene): Side[] => {
+  const { width } = scene.emptyView;
+  const ease = (side: Side): number =>
+    Number(hangsFree(scene, side)) - outward(side) * (scene.figure.pose.wrist[side].x / width - 0.5);
+  return SIDES.toSorted((a, b) => ease(b) - ease(a));
+};
+
+/** In a hand that hangs free. Otherwise from the shoulder, on a strap of its own material if its handles are short. */
+export const carryBag: PutOn = (prop, scene, { earlier }) => {
+  const { figure, emptyView } = scene;
+  const cm = centimetreOf(scene);
+  const side = sidesByEase(scene)[earlier];
+  const bag = measureBag(prop, cm);
+  const hungFrom = ({ x, y }: Point): Box => ({
+    ...bag,
+    left: clamp(x - bag.grip.x, 0, emptyView.width - bag.width),
+    top: y,
+  });
+  const carried = (box: Box, straps: Panel[] = []): Outcome => ({
+    placed: [
+      ...straps.map((strap) => ({
+        depth: "outer" as const,
+        layer: paint(strap, prop.filled, scene),
+        shadow: { strength: 0.4, lift: 0.01 },
+      })),
+      {
+        depth: "outer",
+        layer: paint({ source: boxPatch(wholeOf(prop.mask)), target: boxPatch(box) }, prop.cutOut, scene),
+        shadow: { strength: 0.5, lift: 0.04 },
+      },
+    ],
+  });
+
+  const shoulder = between(figure.neck.base[side], figure.shoulderTip[side], 0.6);
+  if (bag.style === "shoulderBag") return carried(hungFrom({ x: shoulder.x, y: shoulder.y - cm }));
+  if (hangsFree(scene, side)) {
+    const wrist = pathAt(figure.arms[side].axis, 1);
+    return carried(hungFrom(between(wrist, figure.pose.knuckle[side], bag.style === "clutch" ? 0.4 : 1)));
+  }
+
+  const hip = outlineAt(figure, figure.levels.hip)[side];
+  const box = hungFrom({ x: hip.x + outward(side) * 2 * cm, y: hip.y - 8 * cm - bag.bodyTop });
+  const material = boxPatch(findSwatch(prop.mask));
+  const strapTo = (share: number): Panel => ({
+    source: (u, v) => material(lerp(0.15, 0.2, u), lerp(0.5, 0.8, v)),
+    target: (u, v) => {
+      const { x, y } = between(
+        { x: shoulder.x, y: shoulder.y - cm },
+        { x: box.left + share * box.width, y: box.top + bag.bodyTop + 4 * cm },
+        v,
+      );
+      return { x: x + (u - 0.5) * STRAP_WIDTH * cm, y };
+    },
+    turn: (u) => 0.7 * offCentre(u),
+  });
+  return carried(box, [strapTo(0.16), strapTo(0.84)]);
+};

@@ -1,0 +1,20 @@
+import type { GarmentFacts } from "@penderie/core";
+import type { Mask } from "../../image/mask";
+import type { View } from "../../types";
+import type { Stacked } from "../draw/compose";
+
+/** A piece that is put on as it is, not draped: shoes, a hat, an accessory, or a second garment of one category. */
+export type Extra = { id: string; facts: GarmentFacts; sticker: Uint8Array; view: View };
+
+/**
+ * From back to front: `behind` the body; `feet` over the legs and under hems; `inner` over top and bottom but under
+ * an outer; `outer` over that but under the arms; `arms` over sleeves and hands but under hair; `head` over all.
+ */
+export type Depth = "behind" | "feet" | "inner" | "outer" | "arms" | "head";
+
+export type Extras = {
+  placed: (Stacked & { depth: Depth })[];
+  /** What they replace, to be painted out: old shoes, hair above a brim. In a standard look's pixels. */
+  hides: Mask[];
+  besideIds: string[];
+};

@@ -1,0 +1,42 @@
+import { smoothStep } from "../../../geometry/scalar";
+import type { Mask } from "../../../image/mask";
+import { mergeLayers } from "../../draw/layer";
+import type { Scene } from "../../scene";
+import { where } from "../../wearer/masks";
+import { paint, type Prop, type PutOn } from "../prop";
+import { beanie, capFromAbove, type Hat, hatAsSeen } from "./hatShapes";
+import { measureSkull, type Skull } from "./skull";
+
+/** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
+const STEEP_ASPECT = 0.98;
+/** Below a hat, hair springs out by this much for each centimetre that it falls. */
+const HAIR_SPRING = 0.55;
+
+const shapeHat = (prop: Prop, skull: Skull): Hat | null => {
+  const isSteep = prop.mask.height > STEEP_ASPECT * prop.mask.width;
+  if (prop.kind === "beanie") return beanie(prop, skull);
+  if (prop.kind !== "cap") return isSteep && prop.view === "above" ? null : hatAsSeen(prop, skull);
+  if (prop.view === "side") return null;
+  return isSteep ? capFromAbove(prop, skull) : hatAsSeen(prop, skull);
+};
+
+/** The hair, or old hat, that would stick out above the band or just below it. */
+const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask =>
+  where(parts.whole, (x, y, index) => {
+    const { aside, up } = skull.fromPicture({ x, y });
+    if (up < band - 12 || parts.arms.data[index] > 0.5) return 0;
+    const beyond = Math.abs(aside) - skull.radius - HAIR_SPRING * Math.max(0, band - up) ** 1.25;
+    const overCrown = up > band ? Math.hypot(aside, up - band) - skull.radius : -1;
+    return smoothStep(-0.2, 0.2, Math.max(beyond, overCrown)) / parts.whole.data[index];
+  });
+
+export const putOnHat: PutOn = (prop, scene) => {
+  const skull = measureSkull(scene);
+  const hat = shapeHat(prop, skull);
+  if (!hat) return null;
+  const layer = mergeLayers(hat.panels.map((panel) => paint(panel, hat.texture, scene)));
+  return {
+    placed: [{ depth: "head", layer, shadow: { strength: 0.62, lift: hat.overhang } }],
+    hides: [pressedHair(scene, skull, hat.band)],
+  };
+};

@@ -1,0 +1,65 @@
+import { march } from "../../../geometry/path";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  distance,
+  dot,
+  outward,
+  type Point,
+  scale,
+  step,
+  subtract,
+} from "../../../geometry/point";
+import { clamp, median } from "../../../geometry/scalar";
+import { middleOf, widthOf } from "../../../geometry/strip";
+import { isInside } from "../../../image/mask";
+import type { Scene } from "../../scene";
+import { centimetreOf } from "../prop";
+
+/** The head's own frame, in centimetres: `aside` from its middle and `up` from the eyes. */
+export type Skull = {
+  /** Half its width at the forehead, with the hair pressed down. */
+  radius: number;
+  /** How far aside the middle of the face is, when the head is turned. */
+  face: number;
+  toPicture: (aside: number, up: number) => Point;
+  fromPicture: (point: Point) => { aside: number; up: number };
+};
+
+/** In centimetres, on most adults. */
+const EAR_TO_EAR = 14.4;
+const EYES_TO_MOUTH = 6.8;
+const FOREHEAD = 4;
+const RADIUS = { shaved: 7.6, thickHair: 9.4 };
+
+export const measureSkull = (scene: Scene): Skull => {
+  const { pose } = scene.figure;
+  const [eyes, mouth] = [middleOf(pose.eye), middleOf(pose.mouth)];
+  const cm = median([widthOf(pose.ear) / EAR_TO_EAR, distance(eyes, mouth) / EYES_TO_MOUTH, centimetreOf(scene)]);
+  const right = direction(between(pose.eye.left, pose.ear.left, 0.3), between(pose.eye.right, pose.ear.right, 0.3));
+  const up = across(right);
+
+  const betweenEars = step(eyes, right, dot(subtract(middleOf(pose.ear), eyes), right));
+  const reach = bothSides((side) => {
+    const walked = march(
+      step(betweenEars, up, FOREHEAD * cm),
+      scale(right, outward(side)),
+      11 * cm,
+      isInside(scene.parts.whole),
+    );
+    return Math.max(walked / cm, 5);
+  });
+  const centre = step(betweenEars, right, ((reach.right - reach.left) / 2) * cm);
+  const fromPicture = (point: Point) => ({
+    aside: dot(subtract(point, centre), right) / cm,
+    up: dot(subtract(point, centre), up) / cm,
+  });
+  return {
+    radius: clamp((reach.left + reach.right) / 2, RADIUS.shaved, RADIUS.thickHair),
+    face: fromPicture(eyes).aside,
+    toPicture: (aside, height) => step(step(centre, right, aside * cm), up, height * cm),
+    fromPicture,
+  };
+};

@@ -1,0 +1,69 @@
+import type { Kind } from "@penderie/core";
+import sharp from "sharp";
+import { type Box, scaleSize } from "../../geometry/box";
+import type { Patch } from "../../geometry/strip";
+import { alphaOf, type Mask } from "../../image/mask";
+import { type Raster, resizeRaster, toRaster } from "../../image/raster";
+import { spreadColour } from "../../image/spread";
+import type { View } from "../../types";
+import type { Worn } from "../cloth/dress";
+import { develop } from "../draw/develop";
+import type { Layer } from "../draw/layer";
+import { drawPanel, type Panel, type Texture } from "../draw/panel";
+import type { Scene } from "../scene";
+import type { Extra, Extras } from "./extras";
+
+/** An extra's sticker, opened. It is measured in the pixels of `sketch`, which is the same at every quality. */
+export type Prop = {
+  kind: Kind;
+  view: View;
+  sketch: Raster;
+  mask: Mask;
+  /** Keeps the piece's own outline. */
+  cutOut: Texture;
+  /** Opaque all over, for a panel that has an outline of its own. */
+  filled: Texture;
+};
+
+export type Outcome = Pick<Extras, "placed"> & Partial<Pick<Extras, "hides">>;
+
+/** Null when the piece's photo, or the pose, does not let it be worn. `earlier` counts the pieces in the same place. */
+export type PutOn = (prop: Prop, scene: Scene, outfit: { worn: Worn[]; earlier: number }) => Outcome | null;
+
+const SKETCH_SIDE = 160;
+const CENTIMETRES_PER_UNIT = 50;
+
+/** In the pixels of a standard look. */
+export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIMETRES_PER_UNIT;
+
+/** `length` is about how many centimetres its longer side will cover, so that its texture is as fine as the picture. */
+export const openProp = async ({ sticker, facts, view }: Extra, length: number, scene: Scene): Promise<Prop> => {
+  const whole = await toRaster(sharp(sticker));
+  const withSide = (side: number) => resizeRaster(whole, scaleSize(whole, side / Math.max(whole.width, whole.height)));
+  const side = length * centimetreOf(scene) * scene.zoom;
+  const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
+  const raster = spreadColour(fine, alphaOf(fine));
+  const opaque = { ...raster, data: raster.data.map((value, at) => (at % 4 === 3 ? 255 : value)) };
+  const density = side / SKETCH_SIDE;
+  return {
+    kind: facts.kind,
+    view,
+    sketch,
+    mask: alphaOf(sketch),
+    cutOut: { raster, density },
+    filled: { raster: opaque, density },
+  };
+};
+
+export const paint = (panel: Panel, texture: Texture, scene: Scene): Layer =>
+  develop(drawPanel(panel, texture, scene), scene);
+
+export const boxPatch =
+  ({ left, top, width, height }: Box): Patch =>
+  (u, v) => ({ x: left + u * width, y: top + v * height });
+
+/** From -1 at a patch's left edge to 1 at its right. */
+export const offCentre = (u: number): number => 2 * u - 1;
+
+/** 0 at both ends of a patch and 1 in its middle. */
+export const arch = (u: number): number => 1 - offCentre(u) ** 2;

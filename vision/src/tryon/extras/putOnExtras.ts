@@ -1,0 +1,51 @@
+import { type Kind, KINDS_BY_CATEGORY } from "@penderie/core";
+import type { Worn } from "../cloth/dress";
+import type { Scene } from "../scene";
+import { carryBag } from "./bag";
+import { putOnBelt } from "./belt";
+import { setBeside } from "./beside";
+import type { Extra, Extras } from "./extras";
+import { putOnGloves, putOnWatch } from "./hands";
+import { putOnGlasses } from "./head/putOnGlasses";
+import { putOnHat } from "./head/putOnHat";
+import { putOnNecklace, putOnScarf, putOnTie } from "./neckwear";
+import { openProp, type Outcome, type PutOn } from "./prop";
+import { putOnShoes } from "./shoes/putOnShoes";
+
+/** A place on the body, with room for so many pieces. `length` is a typical sticker's longer side in centimetres. */
+type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: number };
+
+/** In the order of dressing: at one depth, a later piece lies over an earlier one. */
+const PLACES: Place[] = [
+  { kinds: KINDS_BY_CATEGORY.shoes, putOn: putOnShoes, room: 1, length: 28 },
+  { kinds: ["belt"], putOn: putOnBelt, room: 1, length: 80 },
+  { kinds: ["tie"], putOn: putOnTie, room: 1, length: 50 },
+  { kinds: ["necklace"], putOn: putOnNecklace, room: 1, length: 22 },
+  { kinds: ["scarf"], putOn: putOnScarf, room: 1, length: 65 },
+  { kinds: ["bag", "backpack"], putOn: carryBag, room: 2, length: 52 },
+  { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25 },
+  { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10 },
+  { kinds: ["glasses"], putOn: putOnGlasses, room: 1, length: 17 },
+  { kinds: KINDS_BY_CATEGORY.head, putOn: putOnHat, room: 1, length: 30 },
+];
+
+/** Every extra ends up in the picture: worn where its photo allows that, and otherwise beside the figure. */
+export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): Promise<Extras> => {
+  const outcomes = new Map<Extra, Outcome>();
+  for (const { kinds, putOn, room, length } of PLACES) {
+    let earlier = 0;
+    for (const extra of extras.filter(({ facts }) => kinds.includes(facts.kind))) {
+      const outcome = earlier < room && putOn(await openProp(extra, length, scene), scene, { worn, earlier });
+      if (!outcome) continue;
+      outcomes.set(extra, outcome);
+      earlier++;
+    }
+  }
+  const beside = extras.filter((extra) => !outcomes.has(extra));
+  const cards = (await setBeside(beside, scene)).map((layer) => ({ depth: "head" as const, layer }));
+  return {
+    placed: [...[...outcomes.values()].flatMap(({ placed }) => placed), ...cards],
+    hides: [...outcomes.values()].flatMap(({ hides = [] }) => hides),
+    besideIds: beside.map(({ id }) => id),
+  };
+};

@@ -1,0 +1,95 @@
+import { march, pathAt } from "../../../geometry/path";
+import type { Point, Side } from "../../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
+import { isInside } from "../../../image/mask";
+import type { Scene } from "../../scene";
+import { centimetreOf, offCentre } from "../prop";
+
+/** A place on a shod foot, in centimetres from the floor under the ankle. */
+export type Spot = { forward: number; aside: number; height: number };
+
+/** A foot as a stack of oval slices. A bearing goes round a slice: 0 at the toe, and positive to the picture's right. */
+export type Foot = {
+  /** The bearing at `u` across the half of the foot that faces the camera. */
+  bearingAt: (u: number) => number;
+  /** `ease` moves the spot outward. */
+  spotAt: (bearing: number, height: number, ease?: number) => Spot;
+  project: (spot: Spot) => Point;
+};
+
+/** The form that a shoe holds a foot in: its heel's height in centimetres, and its width beside a trainer's. */
+export type Last = { heel: number; girth: number };
+
+/** By height, in centimetres. From LEG_FROM up, the slices are the leg's own. */
+const FRONT: Profile = [
+  [0, 19.6],
+  [1, 20],
+  [2.8, 19.6],
+  [4, 18],
+  [4.9, 14.5],
+  [6.6, 10],
+  [9, 5.6],
+  [11, 4],
+];
+const HALF_WIDTH: Profile = [
+  [0, 4.9],
+  [2.6, 4.9],
+  [4.5, 4.4],
+  [7, 3.7],
+  [9, 3.4],
+];
+const HEEL = -5.6;
+const LEG_FROM = 12;
+export const TOE = 20;
+
+/** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
+const MOST_TURN = 0.9;
+/** How far down the picture the floor runs for each step toward the camera. */
+const FLOOR_SLOPE = { least: 0.24, most: 0.46 };
+/** The profiles are those of a large trainer. */
+const SIZE = 0.93;
+const ANKLE_HEIGHT = 8.5;
+
+/** How far a spot is raised by a heel of that height. */
+const heelRise = (heel: number, forward: number): number => heel * smoothStep(14, 0, forward);
+
+/** Stands a foot where the photo's own foot meets the floor, turned the same way. */
+export const standFoot = (scene: Scene, side: Side, { heel, girth }: Last): Foot => {
+  const { pose, legs } = scene.figure;
+  const cm = SIZE * centimetreOf(scene);
+  const { axis, radii } = legs[side];
+  const [knee, ankle, toe] = [pathAt(axis, 0.5), pathAt(axis, 1), pose.toe[side]];
+  const turn = clamp(Math.asin(clamp((toe.x - ankle.x) / (0.8 * TOE * cm), -1, 1)), -MOST_TURN, MOST_TURN);
+  const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
+
+  const aboveToe = { x: lerp(toe.x, ankle.x, 0.15), y: toe.y - 3 * cm };
+  const floor = aboveToe.y + Math.max(2 * cm, march(aboveToe, { x: 0, y: 1 }, 9 * cm, isInside(scene.parts.whole)));
+  const drop = Math.max((floor - ankle.y) / cm, ANKLE_HEIGHT + 2);
+  const slope = clamp((drop - ANKLE_HEIGHT - heel) / (TOE * cos), FLOOR_SLOPE.least, FLOOR_SLOPE.most);
+  const ground = ankle.y + (drop - slope * TOE * cos) * cm;
+  const legShareAt = (height: number): number =>
+    clamp(1 - (0.5 * (ankle.y - ground + (height + heel) * cm)) / (ankle.y - knee.y));
+
+  return {
+    bearingAt: (u) => offCentre(u) * 0.5 * Math.PI * (1 + 0.25 * Math.abs(sin)) - Math.atan2(1.7 * sin, cos),
+    spotAt: (bearing, height, ease = 0) => {
+      const legRadius = seriesAt(radii, legShareAt(height)) / cm;
+      const blend = (ofFoot: number, from: number): number =>
+        lerp(ofFoot, legRadius, smoothStep(from, LEG_FROM, height)) + ease;
+      const [front, back] = [blend(profileAt(FRONT, height), 9), -blend(-HEEL, 3)];
+      const forward = lerp(back, front, (1 + Math.cos(bearing)) / 2);
+      // A sole is broadest at the ball of the foot.
+      const spread = 1 + 0.22 * girth ** 4 * Math.cos(bearing) * smoothStep(9, 3, height);
+      return {
+        forward,
+        aside: Math.sin(bearing) * spread * blend(Math.max(legRadius, girth * profileAt(HALF_WIDTH, height)), 6),
+        height,
+      };
+    },
+    project: ({ forward, aside, height }) => ({
+      x: pathAt(axis, legShareAt(height)).x + (forward * sin + aside * cos) * cm,
+      y: ground + (slope * (forward * cos - aside * sin) - height - heelRise(heel, forward)) * cm,
+    }),
+  };
+};
