@@ -16,6 +16,8 @@ export type UpperAnatomy = {
   /** The bottom of the armhole, even where a sleeve lies against the body and hides it. */
   armpit: Sides<Point>;
   hem: Sides<Point>;
+  /** It ends at the bust, so `neck` and `shoulder` are only the peaks of its top edge. */
+  isStrapless: boolean;
   /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one folded out of sight. */
   sleeves: Sides<Rung[] | null>;
   /** Set where a jumpsuit's legs part. */

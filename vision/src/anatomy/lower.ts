@@ -15,7 +15,9 @@ const CORNER_REACH = 0.15;
 const INSEAM_REACH = 0.05;
 /** As a share of the waist's width: the deepest that a front waistband sags below the back one. */
 const DEEPEST_SAG = 0.2;
-/** From the waistband to the crotch, against the width of a waist that is folded in half. */
+/** From the waistband to the crotch, against the waist's width. Legs that part any lower were touching above. */
+const LONGEST_RISE = 1.5;
+/** The usual rise, against the width of a waist that is folded in half. */
 const FOLDED_RISE = 1.3;
 
 type Corners = { waist: Span; hem: Span };
@@ -38,7 +40,10 @@ const spreadLegs = (cloth: Cloth, { waist, hem }: Corners, landmarks: Landmarks,
   const reach = INSEAM_REACH * widthOf(waist);
   const seen = snap(cloth, landmarks.crotch, reach);
   const [top, bottom] = [middleOf(waist).y, cloth.mask.height];
-  const crotch = { x: seen.x, y: clamp(seen.y, lerp(top, bottom, 0.08), lerp(top, bottom, 0.96)) };
+  const crotch = {
+    x: seen.x,
+    y: clamp(Math.min(seen.y, top + LONGEST_RISE * widthOf(waist)), lerp(top, bottom, 0.08), lerp(top, bottom, 0.96)),
+  };
   return bothSides((side) => {
     const isLeg = (x: number, y: number): boolean =>
       cloth.covers(x, y) && sampleMask(masks[side], x, y) >= sampleMask(masks[otherSide(side)], x, y);

@@ -28,15 +28,16 @@ export const findSleeves = (cloth: Cloth, { landmarks, maskOf }: Reading, { shou
   const found = bothSides((side) =>
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
+  const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
   const sleeves = bothSides((side) => {
     const { mask, area } = found[side];
-    if (area < Math.max(SMALLEST_SLEEVE * chest ** 2, LEAST_IN_SIGHT * found[otherSide(side)].area)) return null;
+    if (!hasSleeve[side] || area < LEAST_IN_SIGHT * found[otherSide(side)].area) return null;
     const [outerElbow, outerCuff, innerElbow, innerCuff] = (
       ["outerElbow", "outerCuff", "innerElbow", "innerCuff"] as const
     ).map((name) => snap(cloth, landmarks[name][side], CUFF_REACH * chest));
     const isSleeve = (x: number, y: number): boolean => cloth.covers(x, y) && sampleMask(mask, x, y) > 0.5;
     return traceRungs([shoulder[side], outerElbow, outerCuff], [armpit[side], innerElbow, innerCuff], isSleeve);
   });
-  const masks = SIDES.filter((side) => sleeves[side]).map((side) => found[side].mask);
+  const masks = SIDES.filter((side) => hasSleeve[side]).map((side) => found[side].mask);
   return { sleeves, sleeveMask: unionOf(createMask(cloth.mask), ...masks) };
 };

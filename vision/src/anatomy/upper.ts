@@ -1,5 +1,5 @@
-import { bothSides } from "../geometry/point";
-import { widthOf } from "../geometry/strip";
+import { bothSides, distance } from "../geometry/point";
+import { middleOf, widthOf } from "../geometry/strip";
 import type { Models } from "../models/runtime";
 import type { UpperAnatomy } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
@@ -11,6 +11,8 @@ import { findSleeves, noSleeves } from "./sleeves";
 
 /** As shares of the chest's width. A landmark farther than this from the outline is under a sleeve, and stays. */
 const REACH = { shoulder: 0.1, armpit: 0.03, hem: 0.05 };
+/** As a share of the chest's width: whatever hangs from the shoulders has an armhole at least this deep. */
+const SHALLOWEST_ARMHOLE = 0.3;
 
 export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {
   const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
@@ -25,6 +27,7 @@ export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolea
     ...body,
     ...(await findNeckline(models, cloth, whole, body)),
     ...(hasSleeves ? findSleeves(cloth, whole, body) : noSleeves(cloth)),
+    isStrapless: !hasSleeves && distance(middleOf(shoulder), middleOf(armpit)) < SHALLOWEST_ARMHOLE * chest,
     crotch: null,
     trousers: null,
   };
