@@ -21,5 +21,8 @@ export const bell = (value: number, centre: number, spread: number): number =>
   Math.exp(-(((value - centre) / spread) ** 2));
 
 /** Calls `make` at `count` even steps from 0 to 1. */
-export const evenly = <T>(count: number, make: (t: number, index: number) => T): T[] =>
-  Array.from({ length: count }, (_, index) => make(index / (count - 1), index));
+export const evenly = <T>(count: number, make: (t: number, index: number) => T): T[] => {
+  const made: T[] = [];
+  for (let index = 0; index < count; index++) made.push(make(index / (count - 1), index));
+  return made;
+};

@@ -1,38 +1,19 @@
-import sharp from "sharp";
-import { clipBox, scaleSize } from "../geometry/box";
-import { clamp } from "../geometry/scalar";
-import { encode, toRaster, toSharp } from "../image/raster";
+import type { GarmentFacts } from "@penderie/core";
+import { encode, toSharp } from "../image/raster";
 import type { Look, LookPiece, LookRequest } from "../types";
 import { unpackGarment } from "./analyseGarment";
-import { openBodyPhoto } from "./body/analyseBody";
-import { unpackBody } from "./body/body";
+
 import { type Clothing, unfold } from "./cloth/clothing";
-import { dress } from "./cloth/dress";
+import { dress, type Worn } from "./cloth/dress";
 import { fitFor, fixReasonsFor } from "./cloth/fit";
-import type { Extra } from "./extras/extras";
+import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
 import { paintLook } from "./paintLook";
-import type { Scene } from "./scene";
+import { type Scene, setScene } from "./scene";
 
-const ZOOM = { standard: 1, refined: 2 };
 const THUMBNAIL_HEIGHT = 600;
-/** In its own pixels, the width of a sharp edge in a photo. */
-const EDGE_WIDTH = 1.4;
 
-const setScene = async ({ bodyPhoto, bodyAnalysis, quality }: LookRequest): Promise<Scene> => {
-  const body = unpackBody(bodyAnalysis);
-  const { width, height } = await sharp(bodyPhoto).metadata();
-  const [left, cropWidth] = [body.crop.left, body.crop.width].map((share) => Math.round(share * width));
-  const [top, cropHeight] = [body.crop.top, body.crop.height].map((share) => Math.round(share * height));
-  const crop = clipBox({ left, top, width: cropWidth, height: cropHeight }, { width, height });
-  const zoom = ZOOM[quality];
-  const photo = await toRaster(
-    openBodyPhoto(bodyPhoto)
-      .extract(crop)
-      .resize({ ...scaleSize(body.emptyView, zoom), fit: "fill" }),
-  );
-  return { ...body, photo, zoom, softness: EDGE_WIDTH * clamp(body.emptyView.height / crop.height, 1 / zoom, 2) };
-};
+const outfitOf = ({ pieces }: LookRequest): GarmentFacts[] => pieces.map(({ facts }) => facts);
 
 /** One garment of each category is draped. All else, a second top included, is put on or set beside the figure. */
 const sortPieces = (pieces: LookPiece[], scene: Scene): { clothing: Promise<Clothing>[]; extras: Extra[] } => {
@@ -47,16 +28,20 @@ const sortPieces = (pieces: LookPiece[], scene: Scene): { clothing: Promise<Clot
   return { clothing, extras };
 };
 
-export const renderLook = async (request: LookRequest): Promise<Look> => {
+/** Lays the outfit on the figure without drawing it. */
+export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; worn: Worn[]; extras: Extras }> => {
   const scene = await setScene(request);
-  const outfit = request.pieces.map(({ facts }) => facts);
-  const pieces = sortPieces(request.pieces, scene);
-  const worn = dress(scene.figure, await Promise.all(pieces.clothing), fitFor(outfit, request.fix));
-  const extras = await putOnExtras(pieces.extras, worn, scene);
+  const { clothing, extras } = sortPieces(request.pieces, scene);
+  const worn = dress(scene.figure, await Promise.all(clothing), fitFor(outfitOf(request), request.fix));
+  return { scene, worn, extras: await putOnExtras(extras, worn, scene) };
+};
+
+export const renderLook = async (request: LookRequest): Promise<Look> => {
+  const { scene, worn, extras } = await drapeLook(request);
   const look = await paintLook(worn, extras, scene);
   const [picture, thumbnail] = await Promise.all([
     encode(toSharp(look).removeAlpha().jpeg({ quality: 92, chromaSubsampling: "4:4:4" })),
     encode(toSharp(look).removeAlpha().resize({ height: THUMBNAIL_HEIGHT }).jpeg({ quality: 82 })),
   ]);
-  return { picture, thumbnail, besideIds: extras.besideIds, fixReasons: fixReasonsFor(outfit) };
+  return { picture, thumbnail, besideIds: extras.besideIds, fixReasons: fixReasonsFor(outfitOf(request)) };
 };

@@ -27,7 +27,7 @@ export type Panel = {
   opacity?: Field;
 };
 
-/** In the picture's pixels: close enough that a fold's shading shows no facets. */
+/** In a standard look's pixels: close enough that a fold's shading shows no facets. */
 const VERTEX_SPACING = 3;
 /** The camera looks slightly down on folds, so what stands out also sits lower, and stripes bend with it. */
 const RELIEF_DROP = 0.45;
@@ -35,28 +35,29 @@ const RELIEF_DROP = 0.45;
 type Node = Point & { u: number; v: number; height: number; turn: number };
 
 const vertexCount = (line: (t: number) => Point, zoom: number): number =>
-  Math.ceil((pathLength(evenly(9, line)) * zoom) / VERTEX_SPACING) + 2;
+  Math.ceil((pathLength(evenly(9, line)) * Math.sqrt(zoom)) / VERTEX_SPACING) + 2;
 
-const layNodes = ({ target, relief, turn: turnAt }: Panel, zoom: number): Node[][] => {
-  const columns = Math.max(...evenly(4, (v) => vertexCount((u) => target(u, v), zoom)));
-  const rows = Math.max(...evenly(2, (u) => vertexCount((v) => target(u, v), zoom)));
-  return evenly(rows, (v) => {
-    const sideways = direction(target(0, v), target(1, v));
-    return evenly(columns, (u) => {
-      const { x, y } = target(u, v);
-      const height = relief?.(u, v) ?? 0;
-      const turn = turnAt?.(u, v) ?? 0;
-      // At the edges a fold stands out sideways, which is what breaks up the outline.
-      return {
-        x: x + sideways.x * turn * height,
-        y: y + (sideways.y * turn + RELIEF_DROP) * height,
-        u,
-        v,
-        height,
-        turn,
-      };
-    });
-  });
+const nodesAcross = ({ target, relief, turn: turnAt }: Panel, v: number): ((u: number) => Node) => {
+  const sideways = direction(target(0, v), target(1, v));
+  return (u) => {
+    const { x, y } = target(u, v);
+    const height = relief?.(u, v) ?? 0;
+    const turn = turnAt?.(u, v) ?? 0;
+    // At the edges a fold stands out sideways, which is what breaks up the outline.
+    return { x: x + sideways.x * turn * height, y: y + (sideways.y * turn + RELIEF_DROP) * height, u, v, height, turn };
+  };
+};
+
+/** Where a panel's cloth lands once its folds have moved it. */
+export const foldedTarget =
+  (panel: Panel): Patch =>
+  (u, v) =>
+    nodesAcross(panel, v)(u);
+
+const layNodes = (panel: Panel, zoom: number): Node[][] => {
+  const columns = Math.max(...evenly(4, (v) => vertexCount((u) => panel.target(u, v), zoom)));
+  const rows = Math.max(...evenly(2, (u) => vertexCount((v) => panel.target(u, v), zoom)));
+  return evenly(rows, (v) => evenly(columns, nodesAcross(panel, v)));
 };
 
 export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Scene): Layer => {

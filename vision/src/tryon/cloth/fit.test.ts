@@ -1,0 +1,33 @@
+import { expect, test } from "vitest";
+import { fitFor, fixReasonsFor } from "./fit";
+
+const [shirt, sweater] = ["shirt", "sweater"].map((kind) => ({ category: "top", kind, hemLength: "hip" }));
+const [skirt, jeans] = ["skirt", "jeans"].map((kind) => ({ category: "bottom", kind }));
+const [dress, coat] = [
+  { category: "dress", kind: "dress" },
+  { category: "outer", kind: "coat" },
+];
+
+test("only a thin top over a skirt starts tucked in", () => {
+  const outfits = [
+    [shirt, skirt],
+    [sweater, skirt],
+    [shirt, jeans],
+    [shirt],
+    [{ ...shirt, hemLength: "waist" }, skirt],
+  ];
+  expect(outfits.map((outfit) => fitFor(outfit, null).isTucked)).toEqual([true, false, false, false, false]);
+});
+
+test("tucking and opening are offered only where there is something to tuck or open", () => {
+  expect(fixReasonsFor([dress])).toEqual(["anotherFit", "shorter", "longer", "tighter", "looser"]);
+  expect(fixReasonsFor([shirt, jeans, coat]).slice(-2)).toEqual(["tuck", "outer"]);
+});
+
+test("each reason gives a fit of its own", () => {
+  const outfit = [shirt, jeans, coat];
+  const fits = [null, ...fixReasonsFor(outfit)].map((reason) =>
+    JSON.stringify({ ...fitFor(outfit, reason), drape: 0 }),
+  );
+  expect(new Set(fits).size).toBe(8);
+});
