@@ -125,7 +125,7 @@ describe("a session", () => {
 
   it("lasts while it is used and ends after 90 idle days", async () => {
     const account = await signUp(server);
-    for (const _ of [1, 2]) {
+    for (let visit = 0; visit < 2; visit++) {
       travel(89 * DAY);
       await account.call("getAccount");
     }

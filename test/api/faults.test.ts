@@ -1,17 +1,20 @@
 import { randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { VisionPool } from "@penderie/server/vision/pool";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { expectTidy } from "./support/dataFolder";
 import { T_SHIRT } from "./support/photos";
-import { eventually, expectRefusal, holdVision, signUp, stamp, useServer } from "./support/server";
+import { eventually, expectRefusal, holdVision, signUp, stamp, useFolder, useServer } from "./support/server";
 
 vi.mock("node:fs/promises", { spy: true });
 
 const server = useServer();
+const modelsDir = useFolder();
 
 /** After `room` more files, each write stops part way, as on a full disk. */
 const fillDisk = async (room: number) => {
-  const real = await vi.importActual<typeof import("node:fs/promises")>("node:fs/promises");
+  const real = await vi.importActual("node:fs/promises");
   vi.mocked(writeFile).mockImplementation(async (path, ...rest) => {
     if (room-- > 0) return real.writeFile(path, ...rest);
     await real.writeFile(path, "part");
@@ -68,4 +71,9 @@ it("a vision process that hangs is killed at its time limit and replaced", async
     vision.lend("test", AbortSignal.timeout(limit), (api) => api.cutOut({ photo: T_SHIRT, attempt: 0 }));
   await expect(cutOut(20)).rejects.toMatchObject({ name: "TimeoutError" });
   expect((await cutOut(90_000)).facts.category).toBe("top");
+});
+
+it("a damaged model file fails the work that needs it, rather than leave it waiting", async () => {
+  await writeFile(join(modelsDir, "model.safetensors"), "damaged");
+  await expect(new VisionPool({ modelsDir, size: 1, maxWaiting: 1 }).start()).rejects.toThrow("Could not start vision");
 });

@@ -1,4 +1,6 @@
+import { renameSync } from "node:fs";
 import { buffer } from "node:stream/consumers";
+import { beginErasure } from "@penderie/server/accounts/erase";
 import { describe, expect, it } from "vitest";
 import { fromBufferPromise } from "yauzl";
 import { Client } from "../../dev/server/client";
@@ -67,9 +69,18 @@ describe("Delete everything", () => {
 
   it("is finished at the next start if the server dies halfway", async () => {
     const account = await moveIn();
-    server.context.db.run("DELETE FROM users WHERE id = ?", account.id);
+    beginErasure(server.context, account.id);
     await server.close();
     await server.start();
     expect(account.traces()).toEqual([]);
   });
+});
+
+it("deletes no photo when it is started without its database", async () => {
+  const account = await signUp(server);
+  const key = await account.upload(T_SHIRT);
+  await server.close();
+  renameSync(server.context.folder.database, `${server.context.folder.database}.misplaced`);
+  await server.start();
+  expect(filesOf(server.dataDir, account.id)).toEqual([key]);
 });

@@ -1,5 +1,6 @@
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
+import { setTimeout as sleep } from "node:timers/promises";
 import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { Client } from "../../dev/server/client";
@@ -111,7 +112,7 @@ describe("the production server, from start to restore", () => {
   it("answers waiting devices and exits cleanly on SIGTERM", async () => {
     ({ cursor } = await client.call("readFeed"));
     const waiting = client.call("readFeed", { query: { since: cursor, wait: 50 } });
-    for (const _ of [1, 2]) await client.call("health");
+    expect(await Promise.race([waiting, sleep(1000, "still waiting")])).toBe("still waiting");
     expect(await server.stop()).toBe(0);
     expect(await waiting).toMatchObject({ cursor });
   });

@@ -26,6 +26,8 @@ const withChanges = (before: UserRow, changes: UserChanges): UserRow => {
 const apply = (context: Context, userId: string, changes: UserChanges): void =>
   context.db.transaction(() => {
     const before = getUser(context, userId);
+    // The upload may have expired while it was being checked.
+    if (changes.bodyPhotoKey) getPicture(context, userId, changes.bodyPhotoKey);
     updateUser(context, before, withChanges(before, changes));
     if (changes.aiConsent === false) stopAllProcessing(context, userId);
   });

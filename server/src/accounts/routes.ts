@@ -6,7 +6,7 @@ import { settlePeriod } from "../quotas/periods";
 import { getQuota } from "../quotas/quotas";
 import { changeUser } from "./changeUser";
 import { redeemCode, sendCode } from "./codes";
-import { eraseAccount } from "./erase";
+import { beginErasure, finishErasures } from "./erase";
 import { exportAccount } from "./export";
 import { closeSession, openSession, setPushToken } from "./sessions";
 import { getUser, openAccount } from "./users";
@@ -41,7 +41,10 @@ export const accountRoutes = {
     return readAccount(context, userId);
   },
 
-  deleteAccount: (context, { userId }) => eraseAccount(context, userId),
+  deleteAccount: (context, { userId }) => {
+    beginErasure(context, userId);
+    return finishErasures(context);
+  },
 
   exportAccount: (context, { userId, reply }) => {
     reply.type("application/zip").header("content-disposition", 'attachment; filename="penderie.zip"');

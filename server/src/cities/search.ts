@@ -13,25 +13,21 @@ const OWN_NAME_WEIGHT = 20;
 /** A town's radius is reckoned from this density, so that its outskirts do not go to the next village. */
 const PEOPLE_A_SQUARE_KM = 10_000;
 
-const placesWith = ({ names, lineStarts }: Gazetteer, text: string): number[] => {
-  const found: number[] = [];
-  let line = 0;
-  for (
-    let at = names.indexOf(text);
-    at >= 0 && found.length < CANDIDATES;
-    at = names.indexOf(text, lineStarts[line + 1])
-  ) {
-    while (lineStarts[line + 1] <= at) line++;
-    found.push(line);
+const placesWith = ({ names }: Gazetteer, start: string): number[] => {
+  const lines = names.get(start[0]) ?? "";
+  const found = new Set<number>();
+  let at = -1;
+  while (found.size < CANDIDATES && (at = lines.indexOf(`\n${start}`, at + 1)) >= 0) {
+    found.add(parseInt(lines.slice(lines.indexOf("\t", at)), 10));
   }
-  return found;
+  return [...found];
 };
 
 /** Places with a name, in any language, that starts as typed. Whatever follows a comma is ignored. */
 export const findCities = (gazetteer: Gazetteer, typed: string): Place[] => {
   const query = fold(typed).split(",")[0].trim();
   if (!query) return [];
-  const whole = placesWith(gazetteer, `,${query},`);
+  const whole = placesWith(gazetteer, `${query}\t`);
   const scoreOf = (index: number): number => {
     const { name, population } = gazetteer.places[index];
     return (
@@ -40,7 +36,7 @@ export const findCities = (gazetteer: Gazetteer, typed: string): Place[] => {
       (fold(name).startsWith(query) ? OWN_NAME_WEIGHT : 1)
     );
   };
-  return [...new Set([...whole, ...placesWith(gazetteer, `,${query}`)])]
+  return [...new Set([...whole, ...placesWith(gazetteer, query)])]
     .sort((a, b) => scoreOf(b) - scoreOf(a))
     .slice(0, RESULTS)
     .map((index) => gazetteer.places[index]);

@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { copyFile, mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
@@ -22,9 +22,11 @@ const snapshot = async (source: string, target: string): Promise<void> => {
   withSqlite(source, (sqlite) => sqlite.prepare("VACUUM INTO ?").run(target));
 };
 
-/** Files never change, so one that is there already is right. */
+const sizeOf = (path: string): number | undefined => statSync(path, { throwIfNoEntry: false })?.size;
+
+/** A file never changes once it is written, so a copy of the same size is right. */
 const copyMissing = async (from: DataFolder, to: DataFolder, file: MediaFile): Promise<void> => {
-  if (existsSync(to.mediaFile(file))) return;
+  if (sizeOf(to.mediaFile(file)) === sizeOf(from.mediaFile(file))) return;
   await mkdir(to.mediaOf(file.userId), { recursive: true });
   await copyFile(from.mediaFile(file), to.mediaFile(file)).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== "ENOENT") throw error;
@@ -49,12 +51,12 @@ const copyData = async (from: DataFolder, to: DataFolder, earlier: MediaRow[] = 
   return files.length - lacking.length;
 };
 
-/** Copies a data folder that may be in use. The copy gets its name only when it is whole. Returns how many files it holds. */
+/** Copies a data folder that may be in use, and counts its files. The copy gets its name only when it is whole. */
 export const backUp = async (dataDir: string, target: string): Promise<number> => {
   const from = dataFolder(dataDir);
   if (!existsSync(from.database)) throw new Error(`There is no database at ${from.database}. Check DATA_DIR.`);
-  if (existsSync(target) && (await readdir(target)).length > 0)
-    throw new Error(`${target} is not empty. Name a new folder.`);
+  const isTaken = existsSync(target) && (await readdir(target)).length > 0;
+  if (isTaken) throw new Error(`${target} is not empty. Name a new folder.`);
   await mkdir(dirname(target), { recursive: true });
   const partial = await mkdtemp(`${target}.partial-`);
   try {

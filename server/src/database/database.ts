@@ -1,4 +1,5 @@
 import { mkdirSync } from "node:fs";
+import { open } from "node:fs/promises";
 import { dirname } from "node:path";
 import Sqlite from "better-sqlite3";
 
@@ -35,8 +36,7 @@ export class Database {
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
     this.sqlite = new Sqlite(path);
     this.sqlite.pragma("journal_mode = WAL");
-    // What the server has acknowledged must survive a power cut.
-    this.sqlite.pragma("synchronous = FULL");
+    this.sqlite.pragma("synchronous = NORMAL");
     this.sqlite.pragma("secure_delete = ON");
   }
 
@@ -78,6 +78,12 @@ export class Database {
 
   transaction<T>(work: () => T): T {
     return this.sqlite.transaction(work).immediate();
+  }
+
+  /** Makes all that is committed survive a power cut. `synchronous = FULL` would stall every request meanwhile. */
+  async flush(): Promise<void> {
+    const log = await open(`${this.sqlite.name}-wal`, "r+");
+    await log.datasync().finally(() => log.close());
   }
 
   close(): void {

@@ -7,11 +7,9 @@ import { requireConsent } from "../accounts/users";
 import type { Context } from "../context";
 import { ApiError } from "./apiError";
 
-type Call<R extends Route> = RouteRequest<R> & { request: FastifyRequest; reply: FastifyReply } & (R extends {
-    isPublic: true;
-  }
-    ? unknown
-    : Session);
+type Caller<R extends Route> = R extends { isPublic: true } ? unknown : Session;
+
+type Call<R extends Route> = RouteRequest<R> & Caller<R> & { request: FastifyRequest; reply: FastifyReply };
 
 type Answer<R extends Route> = R extends { replyType: string }
   ? Readable | Buffer
@@ -91,6 +89,7 @@ export const registerRoutes = <Routes extends Record<string, Route>>(
       handler: async (request, reply) => {
         const { params, query, body } = request;
         const answer = await handle(context, { params, query, body, request, reply, ...sessions.get(request) });
+        if (route.method !== "GET") await context.db.flush();
         return route.reply || route.replyType ? answer : reply.code(204).send();
       },
     });

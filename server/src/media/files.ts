@@ -47,6 +47,7 @@ export const sweepMedia = async ({ db, folder }: Context, userId: string): Promi
     now(),
   );
   if (keys.length === 0) return;
+  await db.flush();
   for (const key of keys) await rm(folder.mediaFile({ userId, key }), { force: true });
   db.run("DELETE FROM media WHERE key IN (SELECT value FROM json_each(?))", keys);
 };
@@ -76,6 +77,7 @@ export const saveMedia = async (
   const key = `${randomUUID()}.${content.format}`;
   db.put("media", { key, userId, uploadHash, expiresAt: fromNow(UNUSED_LIFETIME) });
   try {
+    await db.flush();
     await mkdir(folder.mediaOf(userId), { recursive: true });
     await writeFile(folder.mediaFile({ userId, key }), content.bytes, { flush: true });
     return key;

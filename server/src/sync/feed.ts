@@ -25,18 +25,16 @@ const firstOfNextPage = ({ db }: Context, userId: string, after: number): number
   return db.column<number>(sql, ...tables.flatMap(() => [userId, after])).at(0);
 };
 
+const changesOf = <T extends Table>({ db }: Context, table: T, userId: string, span: [after: number, last: number]) =>
+  db.all<Rows[T]>(`SELECT * FROM ${table} WHERE userId = ? AND revision > ? AND revision <= ?`, userId, ...span);
+
 const readPage = (context: Context, userId: string, since = ""): FeedPage => {
   const user = getUser(context, userId);
   const after = revisionOf(context, since, user.revision);
-  const next = firstOfNextPage(context, userId, after);
+  const hasNews = after < user.revision;
+  const next = hasNews ? firstOfNextPage(context, userId, after) : undefined;
   const last = next ? next - 1 : user.revision;
-  const read = <T extends Table>(table: T) =>
-    context.db.all<Rows[T]>(
-      `SELECT * FROM ${table} WHERE userId = ? AND revision > ? AND revision <= ?`,
-      userId,
-      after,
-      last,
-    );
+  const read = <T extends Table>(table: T) => (hasNews ? changesOf(context, table, userId, [after, last]) : []);
   return {
     cursor: cursorAt(context, last),
     more: next !== undefined,
