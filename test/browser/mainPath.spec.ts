@@ -1,4 +1,5 @@
 import { button, choosePhotos, expect, expectAccessible, MANNEQUIN, openTab, sample, test } from "./fixtures";
+import { expectOnlyPicture } from "./harness/pictures";
 import { addFromLibrary, signIn, swipe } from "./harness/steps";
 
 test("a new user goes from signing in to a first look, which the offer then shows", async ({
@@ -56,12 +57,7 @@ test("a new user goes from signing in to a first look, which the offer then show
     const { tryOns } = await account.read();
     expect(tryOns).toMatchObject([{ status: "done", garmentIds: { length: 4 } }]);
 
-    const shownBytes = () =>
-      sheet
-        .locator("img")
-        .last()
-        .evaluate(async ({ src }) => (await (await fetch(src)).blob()).size);
-    await expect.poll(shownBytes).toBe((await account.download(tryOns[0].imageKey!)).length);
+    await expectOnlyPicture(sheet, account, tryOns[0].imageKey!);
     await expectAccessible(page);
 
     await button(sheet, "Not now").click();

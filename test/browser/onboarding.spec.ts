@@ -1,4 +1,5 @@
 import { button, choosePhotos, expect, expectAccessible, MANNEQUIN, sample, test } from "./fixtures";
+import { blankPhoto } from "./harness/pictures";
 import { askForCode, FAILED_REQUEST, recordPosts, typeCode } from "./harness/steps";
 
 const NOT_SET_UP = { onboarded: false, city: null, lat: null, lon: null };
@@ -58,7 +59,7 @@ test("the setup goes on without a location, resumes after a restart and explains
 
   await page.reload();
   await expect(page.getByText("Show yourself from head to toe")).toBeVisible();
-  await choosePhotos(button(page, "Choose from library"), sample("white-trainers"));
+  await choosePhotos(button(page, "Choose from library"), await blankPhoto());
   await expect(page.getByText("We found nobody in this photo.")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Not now").click();

@@ -5,7 +5,7 @@ import * as app from "../../app/src/store";
 import { changesConfirmed } from "../../app/src/store/slices/outbox";
 import { readFeed } from "../../app/src/store/sync/feed";
 import { sendChanges } from "../../app/src/store/sync/sendChanges";
-import { addReady, JEANS, T_SHIRT, TRAINERS } from "../api/support/photos";
+import { addReady, T_SHIRT } from "../api/support/photos";
 import { signUp, useServer } from "../api/support/server";
 import { LINK_STATES } from "./flakyLink";
 import { newPhone, selectRecords, until } from "./phone";
@@ -71,14 +71,17 @@ const steps = fc.array(fc.tuple(fc.nat(2), fc.constantFrom(...Object.keys(MOVES)
 });
 
 test("three devices end equal, and lose no record, after random edits, deletions, lost replies and wrong clocks", async () => {
+  const donor = await signUp(server);
+  await addReady(donor, T_SHIRT);
+
   const endEqual = async (script) => {
     const account = await signUp(server);
-    const garments = await Promise.all([T_SHIRT, JEANS, TRAINERS].map((photo) => addReady(account, photo)));
+    const { ids } = await account.call("copyGarments", { body: { fromUserId: donor.id, count: 8 } });
     const phones = [];
     while (phones.length < 3) phones.push(await newPhone(account, { isSyncing: false }));
     await Promise.all(phones.map(read));
 
-    const madeAndKept = new Set(garments.map(({ id }) => id));
+    const madeAndKept = new Set(ids);
     for (const [index, move, n] of script) await MOVES[move](phones[index], n, madeAndKept);
 
     for (const phone of phones) {

@@ -1,6 +1,8 @@
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 import { button, choosePhotos, expect } from "../fixtures";
 import type { Account } from "./account";
+
+export { swipe } from "./touch";
 
 /** Chromium logs every request that fails or is refused. */
 export const FAILED_REQUEST = /Failed to load resource/;
@@ -34,17 +36,4 @@ export const recordPosts = (page: Page) => {
   const paths: string[] = [];
   page.on("request", (request) => request.method() === "POST" && paths.push(new URL(request.url()).pathname));
   return paths;
-};
-
-/** Drags a finger across a row by a third of its width, which is one piece. */
-export const swipe = async (row: Locator) => {
-  await row.hover();
-  const { x, y, width, height } = (await row.boundingBox())!;
-  const fingerAt = (progress: number) => [{ x: x + width * (2 / 3 - progress / 3), y: y + height / 2 }];
-  const devTools = await row.page().context().newCDPSession(row.page());
-  await devTools.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: fingerAt(0) });
-  for (let step = 1; step <= 8; step++)
-    await devTools.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: fingerAt(step / 8) });
-  await devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-  await devTools.detach();
 };

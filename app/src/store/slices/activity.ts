@@ -1,6 +1,6 @@
 import type { WeatherSnapshot } from "@penderie/core";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { accountCleared } from "../actions";
+import { accountCleared, feedReceived } from "../actions";
 
 /** What this run of the app has asked of the server. None of it is stored. */
 type Activity = {
@@ -20,7 +20,13 @@ export const activitySlice = createSlice({
   reducers: {
     activityChanged: (state, { payload }: PayloadAction<Partial<Activity>>) => ({ ...state, ...payload }),
   },
-  extraReducers: (builder) => builder.addCase(accountCleared, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(feedReceived, (state, { payload }) => {
+        const asked = payload.page.tryOns.find(({ id }) => id === state.tryOnRequest?.id);
+        if (asked?.status === "failed" || asked?.deletedAt) state.tryOnRequest = null;
+      })
+      .addCase(accountCleared, () => initialState),
 });
 
 export const { activityChanged } = activitySlice.actions;
