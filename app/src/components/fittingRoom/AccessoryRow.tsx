@@ -37,7 +37,9 @@ export const AccessoryRow = ({ category, garments, worn, isLocked }: FittingRow)
         horizontal
         data={garments}
         getItemLayout={(_, index) => ({ index, length: STRIDE, offset: index * STRIDE })}
-        windowSize={3}
+        windowSize={2}
+        initialNumToRender={6}
+        maxToRenderPerBatch={3}
         showsHorizontalScrollIndicator={false}
         renderItem={({ item }) => (
           <Tile

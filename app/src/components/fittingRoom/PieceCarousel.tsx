@@ -1,15 +1,12 @@
 import type { Garment } from "@penderie/core";
-import { useCallback, useEffect, useRef, useState } from "react";
-import { I18nManager, Pressable, StyleSheet, View } from "react-native";
-import { interpolate, useSharedValue } from "react-native-reanimated";
-import { Carousel, type CarouselPanGesture, type CarouselRef } from "react-native-reanimated-carousel";
-import { colours, radii, space } from "../../styles/tokens";
+import { useEffect, useState } from "react";
+import { useAnimatedReaction, useSharedValue, withSpring } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import type { Size } from "../../utils/geometry";
-import { Icon } from "../common/Icon";
-import { Sticker } from "../common/Sticker";
+import { PlacedPiece, PlacedPieces } from "./PlacedPiece";
+import { PLACES, PLACES_IN_VIEW, SETTLE, Turntable } from "./Turntable";
 
 type Props = {
-  /** Null is the "none" slot. */
   slots: (Garment | null)[];
   index: number;
   size: Size;
@@ -17,118 +14,53 @@ type Props = {
   onPressChosen: () => void;
 };
 
-const SLOTS_IN_VIEW = 3;
-/** Neighbours sink a few points, which clears the row's name and its lock. */
-const NEIGHBOUR = { scale: 0.68, opacity: 0.45, sink: 7 };
-/** Spinning through a longer row would draw every piece on the way, so it jumps instead. */
-const LONGEST_SPIN = 5;
-const SWIPE_SLOP = 10;
-/** A flick moves one piece, and a hard fling a few. */
-const COAST_SECONDS = 0.08;
-/** The carousel mirrors its swipes for right-to-left, and leaves mirroring a custom layout to us. */
-const READING_SIGN = I18nManager.isRTL ? -1 : 1;
-const SNAP = { type: "spring", duration: 280, dampingRatio: 1 } as const;
+/** Less than half a place, so that it does not count as a turn. */
+const JOLT = 0.4;
 
+const wrapped = (value: number, length: number) => ((value % length) + length) % length;
+
+/** Deals the slots around the chosen one onto a turntable, so that a row of 500 pieces costs no more than a row of 5. */
 export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: Props) => {
-  const carousel = useRef<CarouselRef>(null);
-  const [restingIndex, setRestingIndex] = useState(index);
-  const isSwiping = useSharedValue(false);
-  // A swipe with a mouse ends in a click.
-  const isTap = useSharedValue(true);
-  const slotWidth = size.width / SLOTS_IN_VIEW;
+  const placeWidth = size.width / PLACES_IN_VIEW;
+  const offset = useSharedValue(0);
+  const shownIndex = useSharedValue(index);
+  const [turns, setTurns] = useState(0);
 
-  // Follows a choice made elsewhere: by the dice, a tap or a screen reader.
+  const handleTurn = (turnsNow: number) => {
+    const turnedTo = wrapped(index + turnsNow - turns, slots.length);
+    shownIndex.set(turnedTo);
+    setTurns(turnsNow);
+    onChange(turnedTo);
+  };
+
+  useAnimatedReaction(
+    () => Math.round(-offset.get() / placeWidth),
+    (turnsNow, before) => {
+      if (turnsNow !== (before ?? turns)) scheduleOnRN(handleTurn, turnsNow);
+    },
+  );
+
+  // A piece chosen elsewhere, as by the dice, swings in.
   useEffect(() => {
-    const distance = Math.abs(index - restingIndex);
-    if (distance === 0) return;
-    isSwiping.set(false);
-    carousel.current?.scrollTo({ index, animated: Math.min(distance, slots.length - distance) <= LONGEST_SPIN });
-  }, [index, restingIndex, slots.length, isSwiping]);
+    if (shownIndex.get() === index) return;
+    shownIndex.set(index);
+    offset.set((JOLT - turns) * placeWidth);
+    offset.set(withSpring(-turns * placeWidth, SETTLE));
+  }, [index, turns, placeWidth, offset, shownIndex]);
 
-  const handleSnap = (snapped: number) => {
-    setRestingIndex(snapped);
-    if (isSwiping.get()) onChange(snapped);
-    isSwiping.set(false);
-  };
-
-  const handlePress = (pressed: number) => {
-    if (!isTap.get()) return;
-    if (pressed === index) onPressChosen();
-    else onChange(pressed);
-  };
-
-  const configureSwipe = useCallback(
-    (swipe: CarouselPanGesture) => {
-      swipe.config.touchAction = "pan-y";
-      swipe.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP]);
-      swipe.onBegin(() => {
-        "worklet";
-        isTap.set(true);
-      });
-      swipe.onStart(() => {
-        "worklet";
-        isTap.set(false);
-        isSwiping.set(true);
-      });
-    },
-    [isSwiping, isTap],
-  );
-
-  const placeSlot = useCallback(
-    (offset: number) => {
-      "worklet";
-      const distance = Math.min(1, Math.abs(offset));
-      return {
-        opacity: interpolate(distance, [0, 1], [1, NEIGHBOUR.opacity]),
-        transform: [
-          { translateX: offset * slotWidth * READING_SIGN },
-          { translateY: distance * NEIGHBOUR.sink },
-          { scale: interpolate(distance, [0, 1], [1, NEIGHBOUR.scale]) },
-        ],
-      };
-    },
-    [slotWidth],
-  );
+  const middle = Math.floor(PLACES.length / 2);
+  const placed = PLACES.map((place) => {
+    const fromMiddle = wrapped(place - turns + middle, PLACES.length) - middle;
+    const bringToMiddle = () => offset.set(withSpring(-(turns + fromMiddle) * placeWidth, SETTLE));
+    return {
+      garment: slots[wrapped(index + fromMiddle, slots.length)],
+      onPress: fromMiddle === 0 ? onPressChosen : bringToMiddle,
+    };
+  });
 
   return (
-    <Carousel
-      ref={carousel}
-      data={slots}
-      defaultIndex={index}
-      loop
-      snapMode="nearest"
-      snapMomentum={COAST_SECONDS}
-      itemSize={slotWidth}
-      renderWindowSize={SLOTS_IN_VIEW + 1}
-      animation={SNAP}
-      itemAnimation={placeSlot}
-      onConfigurePanGesture={configureSwipe}
-      onSnapToItem={handleSnap}
-      style={size}
-      contentContainerStyle={styles.track}
-      renderItem={({ item, index: slotIndex }) => (
-        <Pressable accessible={false} tabIndex={-1} onPress={() => handlePress(slotIndex)} style={styles.slot}>
-          {item ? (
-            <Sticker garment={item} />
-          ) : (
-            <View style={styles.none}>
-              <Icon name="minus" size={18} colour="textSecondary" />
-            </View>
-          )}
-        </Pressable>
-      )}
-    />
+    <PlacedPieces value={placed}>
+      <Turntable size={size} offset={offset} Content={PlacedPiece} />
+    </PlacedPieces>
   );
 };
-
-const styles = StyleSheet.create({
-  track: { justifyContent: "center" },
-  slot: { flex: 1, alignItems: "center", justifyContent: "center", paddingVertical: space.xs },
-  none: {
-    padding: space.s,
-    borderWidth: 1,
-    borderStyle: "dashed",
-    borderColor: colours.textSecondary,
-    borderRadius: radii.round,
-  },
-});

@@ -61,7 +61,7 @@ const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
             <Measured>
               {(size) => (
                 <PieceCarousel
-                  key={slots.length}
+                  key={size.width}
                   slots={slots}
                   index={index}
                   size={size}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { useAppSelector } from "../../store";
+import { selectFittingRows } from "../../store/selectors/fittingRoom";
+import { colours, radii, space } from "../../styles/tokens";
+import { AccessoryRow } from "./AccessoryRow";
+import { PieceRow } from "./PieceRow";
+
+export const FittingRows = () => {
+  const rows = useAppSelector(selectFittingRows);
+  return (
+    <View style={styles.rows}>
+      {rows.map(({ worn, ...row }) =>
+        row.category === "accessory" ? (
+          <AccessoryRow key={row.category} worn={worn} {...row} />
+        ) : (
+          <PieceRow key={row.category} chosen={worn.at(0)} {...row} />
+        ),
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Below this height the pieces would be too small to tell apart, and the screen scrolls instead.
+  rows: { flex: 1, minHeight: 420, paddingVertical: space.s, borderRadius: radii.card, backgroundColor: colours.tile },
+});
