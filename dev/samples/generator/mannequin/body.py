@@ -13,7 +13,7 @@ from ..studio.fields import Field, mix, ramp, rgb
 SKIN = "#c49a80"
 SOLE_THICKNESS = 1.8
 BUILD = {"gender": 1.0, "age": 0.67, "weight": 0.5, "muscle": 0.5, "height": 0.45, "proportions": 0.2}
-EXPRESSION = {"mouthSmileLeft": 0.45, "mouthSmileRight": 0.45}
+EXPRESSION = {"mouthSmileLeft": 0.6, "mouthSmileRight": 0.6, "eyeBlinkLeft": 0.1, "eyeBlinkRight": 0.1}
 # Rotation vectors in degrees for the bones on the picture's right; the other side mirrors them.
 POSE = {
     "shoulder01": (0, 7, 0),
@@ -66,13 +66,14 @@ def skin(body: Body) -> Surface:
     eye = body.joints["eye.L"]
     x, depth, z = abs(vertices[:, 0]), vertices[:, 1] - eye[1], vertices[:, 2] - eye[2]
     aside, is_face = x - eye[0], ramp(depth, 3, 1.5)
-    lips = z + 6.55 - 0.045 * x**2
+    lips = z + 6.55 - 0.062 * x**2
+    brow = (z - 1.85 + 0.065 * (aside - 0.2) ** 2) / (0.34 - 0.06 * aside).clip(0.1)
     paints = [
         ("#c47a68", 0.3 * np.exp(-((aside - 1.2) ** 2 + (z + 3.2) ** 2) / 4)),
         ("#a85a52", 0.85 * ramp(np.hypot(x / 2.55, lips / (0.95 - 0.08 * x**2).clip(0.1)), 1.1, 0.85)),
         ("#8a6150", 0.5 * ramp(np.hypot(aside / 1.9, (z - 0.3) / 1.1), 1.2, 0.6)),
         ("#251812", ramp(np.hypot((aside - 0.1) / 1.55, (z - 0.05) / 0.62), 1.1, 0.9) * ramp(z, -0.4, 0.1)),
-        ("#43291c", 0.9 * ramp(np.hypot((aside / 2.3) ** 2, (z - 1.85 + 0.11 * (aside - 0.5) ** 2) / 0.27), 1.2, 0.5)),
+        ("#4a3123", 0.85 * ramp(np.hypot(((aside - 0.15) / 2.15) ** 2, brow), 1.3, 0.4) * ramp(aside, -2.6, -0.6)),
     ]
     colours = np.tile(rgb(SKIN), (len(vertices), 1))
     for colour, cover in paints:

@@ -45,19 +45,19 @@ def t_shirt(body: Body) -> Surface:
     grid = Grid(torso[torso[:, 2] > hem], (13, 4, 2), 0.4)
     x, y, z = grid.x, grid.y, grid.z
     drop = ramp(z, shoulder[2] - 8, hem + 8)
-    drape = 0.5 * swell(np.arctan2(x, -y * 1.4) * 7 + z / 30, z / 60, 5) + 0.8 * crumple(x * 1.3, z, 3)
+    drape = 0.5 * swell(np.arctan2(x, -y * 1.4) * 7 + z / 30, z / 60, 5) + 0.8 * crumple(x * 1.3, z * 0.7, 6)
     trunk = grid.hang(torso, 0.006) - 0.5 - drop * 0.6 - (0.25 + 0.75 * drop) * np.logaddexp(drape * 3, -2) / 3
 
     axis = (elbow - shoulder) / np.linalg.norm(elbow - shoulder)
     along = (np.stack([abs(x), y, z], axis=-1) - shoulder) @ axis
     arms = body.part("shoulder", "upperarm")
-    sleeves = np.minimum(*(grid.hang(arms[arms[:, 0] * side > 0], 0.08) for side in (1, -1)))
-    sleeves -= 0.15 + ramp(along, -3, 14) * (0.7 + 0.6 * crumple(abs(x) * 1.5 + z, z + x, 8))
+    sleeves = np.minimum(*(grid.hang(arms[arms[:, 0] * side > 0], 0.16) for side in (1, -1)))
+    sleeves -= 0.15 + ramp(along, -3, 14) * (0.5 + 0.4 * crumple(abs(x) * 1.5 + z, z + x, 8))
     sleeves = np.maximum(sleeves + _groove(along - 12.4), along - 14.5)
 
     neckline = 7.4 - np.hypot(x, (y - neck[1] + 0.8) * 0.95)
     neckline = np.minimum(neckline, z - neck[2] + 6.6 - 0.06 * x**2)
-    cloth = -np.logaddexp(-trunk * 3, -sleeves * 3) / 3 + _groove(neckline + 1.6) + _groove(z - hem - 2.2)
+    cloth = -np.logaddexp(-trunk * 6, -sleeves * 6) / 6 + _groove(neckline + 1.6) + _groove(z - hem - 2.2)
     return grid.surface(np.maximum.reduce([cloth, neckline, hem - z + 0.4 * drape]), "#8e9ca4")
 
 
@@ -68,7 +68,7 @@ def shorts(body: Body) -> Surface:
     grid = Grid(points, (4, 4, 2), 0.36)
     x, z = grid.x, grid.z
     legs = np.minimum(*(grid.hang(points[points[:, 0] * side > 0], 0.012) for side in (1, -1)))
-    ease = 0.3 + ramp(z, hips, hips - 16) * (0.6 + 0.9 * crumple(x * 1.3, z * 1.3, 11))
+    ease = 0.3 + ramp(z, hips, hips - 16) * (0.6 + 0.6 * crumple(x * 1.3, z * 0.8, 11))
     cloth = legs - ease + _groove(x) + _groove(z - hips + 22.4)
     return grid.surface(np.maximum(cloth, hips - 25 - z + 0.05 * abs(x)), "#3a4150")
 
@@ -87,7 +87,7 @@ def shoe(body: Body, side: int) -> Surface:
         return ramp(wave(forward, 1.6), 0, 0.5) * ramp(aside, 1.9, 1.6) * ramp(abs(forward - 8), 4, 3.8)
 
     forward, aside = on_foot(grid.x, grid.y)
-    upper = gaussian_filter(grid.hang(points, 0), 4) - 0.6 - 0.15 * ramp(grid.z, 2.7, 2.4) - 0.2 * laces(forward, aside)
+    upper = gaussian_filter(grid.hang(points, 0), 4) - 0.5 - 0.12 * ramp(grid.z, 2.7, 2.4) - 0.2 * laces(forward, aside)
     collar = 7.6 + 2.4 * ramp(forward, 0, 4)
     vertices, faces, colours = grid.surface(np.maximum.reduce([upper, -grid.z, grid.z - collar]), "#4b4f57")
     white = np.maximum(ramp(vertices[:, 2], 2.7, 2.5), laces(*on_foot(vertices[:, 0], vertices[:, 1])))

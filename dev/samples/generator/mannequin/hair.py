@@ -22,7 +22,7 @@ def wig(body: Body) -> Surface:
     random, eye, head = np.random.default_rng(2), body.joints["eye.L"], body.part("head")
     skull = head[head[:, 2] > eye[2] + 2.4]
     centre = np.array([0, (skull[:, 1].min() + skull[:, 1].max()) / 2, eye[2] + 2])
-    radii = skull.max(0) - centre + (0.8, 0.45, 0.45)
+    radii = skull.max(0) - centre + (1.25, 0.45, 0.3)
 
     # `back` is 0 for the strands that frame the face and 1 for those at the nape.
     back, layer = random.random((2, STRANDS, 1))
@@ -35,7 +35,7 @@ def wig(body: Body) -> Surface:
     crown = _unit(root * (1 - share) + temple * share) * radii * loft
 
     fall = np.linspace(0, 1, 13)[1:, None] * (1 + 0.02 * lock + random.normal(0, 0.025, back.shape))[..., None]
-    swing = 1 + (0.42 * fall - 0.44 * fall**2.4) * (1, 0, 0) - 0.16 * fall**2 * (0, 1, 0)
+    swing = 1 + (0.26 * fall**1.3 - 0.36 * fall**3) * (1, 0, 0) - 0.16 * fall**2 * (0, 1, 0)
     strands = np.concatenate([crown, crown[:, -1:] * swing - fall * (0, 0, 13.5)], axis=1)
 
     facing = _unit(strands * (1, 1, 0.6)) + random.normal(0, 0.22, (STRANDS, 1, 3))
