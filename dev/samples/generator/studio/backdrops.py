@@ -31,7 +31,7 @@ def floorboards(colour: str) -> Backdrop:
         rings = u + 0.8 * swell(u / 9, v / 45, 3)
         figure = 0.05 * noise(rings * 1.4, v / 40) + 0.035 * noise(rings * 7, v / 3, 1)
         tone = figure + 0.07 * noise(board * 3, (v + 85) // 170 * 3, 2) - 0.6 * joint
-        return rgb(colour) * np.exp(tone[..., None] * np.float32([0.9, 1.05, 1.25])), -0.05 * joint - 0.3
+        return rgb(colour) * np.exp(tone[..., None] * np.array([0.9, 1.05, 1.25], np.float32)), -0.05 * joint - 0.3
 
     return backdrop
 

@@ -8,9 +8,9 @@ from .backdrops import Backdrop
 from .canvas import Canvas
 from .fields import Field, blur, mix, ramp, swell, to_bytes
 
-TO_WINDOW = np.float32([-0.62, -0.5, 0.6])
-DAYLIGHT = np.float32([0.7, 0.69, 0.67])
-ROOM_LIGHT = np.float32([0.31, 0.315, 0.33])
+TO_WINDOW = np.array([-0.62, -0.5, 0.6], np.float32)
+DAYLIGHT = np.array([0.7, 0.69, 0.67], np.float32)
+ROOM_LIGHT = np.array([0.31, 0.315, 0.33], np.float32)
 
 
 def settle(canvas: Canvas, slack: float) -> None:
@@ -58,7 +58,7 @@ def _light(colour: Field, height: Field, gloss: Field, scale: float) -> Field:
     direct = ((normal @ TO_WINDOW + 0.15) / (TO_WINDOW[2] + 0.15)).clip(0) * (0.12 + 0.88 * seen)
     hollow = sum(np.tanh((blur(height, reach * scale) - height).clip(0) / reach) for reach in (0.2, 0.7, 2.5))
     ambient = np.exp(-0.9 * hollow) * (0.75 + 0.25 * normal[..., 2])
-    halfway = TO_WINDOW + np.float32([0, 0, 1])
+    halfway = TO_WINDOW + np.array([0, 0, 1], np.float32)
     facing = (normal @ (halfway / np.linalg.norm(halfway))).clip(0.3)
     shine = gloss * seen * (0.09 * facing**16 + 0.4 * gloss * facing**70) + 0.006 * direct**3
     return colour * (direct[..., None] * DAYLIGHT + ambient[..., None] * ROOM_LIGHT) + shine[..., None]

@@ -77,7 +77,8 @@ def stonewash(canvas: Canvas, strength: float) -> None:
     """Denim loses its dye wherever it stands proud, and keeps it in the hollows."""
     relief = blur(canvas.height + 0.5 * canvas.folds + 2.5 * canvas.grain, 0.08 * canvas.scale)
     proud = np.tanh((relief - blur(relief, 0.7 * canvas.scale)) * 9) * strength
-    canvas.colour = mix(canvas.colour, canvas.colour * np.float32([2.3, 2.0, 1.65]), np.maximum(proud, proud * 0.4))
+    faded = canvas.colour * np.array([2.3, 2.0, 1.65], np.float32)
+    canvas.colour = mix(canvas.colour, faded, np.maximum(proud, proud * 0.4))
 
 
 def button(canvas: Canvas, centre: Point, radius: float, colour: str) -> None:

@@ -44,7 +44,7 @@ def jeans(canvas: Canvas) -> None:
     _legs(canvas, denim("#405877"), "#cf9d58", outseam, inseam, "10,5.6 12.4,11 20.8,13")
     for flip in ((1, 1), (-1, 1)):
         window, thigh = canvas.shape(ellipse((13, 44), 4.4, 25) * flip, 10)
-        canvas.colour[window] *= 1 + blur(thigh, 3 * canvas.scale)[..., None] * np.float32([1.5, 1.15, 0.75])
+        canvas.colour[window] *= 1 + blur(thigh, 3 * canvas.scale)[..., None] * np.array([1.5, 1.15, 0.75], np.float32)
         folds(canvas, curve("4,56 6,98") * flip, curve("24,60 24,96") * flip, 5, 0.8, 0.5)
     stitch(canvas, curve("-18.6,7 -13,7.6 | -13.2,11"), "#cf9d58", (0, 0.5))
     stonewash(canvas, 0.8)
