@@ -71,7 +71,9 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
       .toReversed()
       .flatMap(({ back }) => (back.length ? [{ layer: aboveShoulders(drawCloth(back, scene)) }] : [])),
     ...arms.flatMap(({ behind }) => behind),
-    ...[skin.trunk, ...skin.legs, lift(shoes, scene)].map((layer) => ({ layer })),
+    { layer: skin.trunk },
+    ...skin.legs,
+    { layer: lift(shoes, scene) },
     ...extrasAt("feet"),
     ...underOuter.map((layer) => ({ layer, shadow: SHADOWS.cloth })),
     ...extrasAt("inner"),
@@ -83,5 +85,10 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     { layer: liftFinely(head, scene), shadow: SHADOWS.head },
     ...extrasAt("head"),
   ];
-  return compose(await uncover(without(parts.whole, unionOf(kept, skin.real)), scene), stack, scene);
+  const clothes = unionOf(parts.top, parts.outer, parts.bottom, parts.dress, parts.neckwear, parts.bag);
+  const gone = unionOf(
+    without(parts.whole, unionOf(kept, skin.real)),
+    ...(ownLower || ownUpper ? [] : [possibly(clothes)]),
+  );
+  return compose(await uncover(gone, scene), stack, scene);
 };

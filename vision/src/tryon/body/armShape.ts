@@ -16,7 +16,7 @@ const shoulderCap = (joint: Point, from: Point, to: Point, side: Side): Point[] 
   if (angleOf(to) <= angleOf(from)) return [from];
   return evenly(8, (t) => {
     const angle = lerp(angleOf(from), angleOf(to), t);
-    const radius = lerp(distance(joint, from), distance(joint, to), t * t);
+    const radius = lerp(distance(joint, from), distance(joint, to), t ** 4);
     return { x: joint.x + outward(side) * radius * Math.sin(angle), y: joint.y - radius * Math.cos(angle) };
   }).slice(0, -1);
 };
@@ -30,7 +30,7 @@ export const armShape = (
   radiusAt: (t: number) => number,
 ): Strip => {
   const edgeAt = (t: number, edge: Side): Point => limbSpanAt(arm, t, radiusAt(t))[edge];
-  const outer = evenly(ROWS, (t) => edgeAt(lerp(0.05, reach, t), side));
+  const outer = evenly(ROWS, (t) => edgeAt(lerp(0.08, reach, t), side));
   const innerStart = Math.min(ARMPIT_SHARE, reach - 0.03);
   const toArmpit = subtract(armhole.armpit, edgeAt(innerStart, otherSide(side)));
   const inner = evenly(ROWS, (share) => {

@@ -1,5 +1,6 @@
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
+import { type Area, where } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
 import { maskFrom } from "../../image/mask";
 import { copyRaster, type Raster } from "../../image/raster";
@@ -13,6 +14,9 @@ import type { BodyParts } from "./frame";
 export const FRINGE = 5;
 /** Hair behind the neck lies in the head's shadow. */
 const NAPE_LIGHT = 0.62;
+
+/** A scrap of the old clothes left behind is worse than a little more background to make up. */
+export const possibly = (area: Area): Area => where(area, () => 3);
 
 /** Where an old collar or shoulder hid long hair, it is hair that is uncovered, not the wall. */
 const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figure, parts: BodyParts): void => {
@@ -30,7 +34,7 @@ const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figur
 };
 
 export const paintOutPerson = async (view: Raster, figure: Figure, parts: BodyParts): Promise<Raster> => {
-  const hole = grow(parts.whole, FRINGE);
+  const hole = grow(possibly(parts.whole), FRINGE);
   const empty = await inpaint(view, hole, hole);
   continueHair(empty, view, figure, parts);
   return empty;

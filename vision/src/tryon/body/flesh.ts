@@ -1,55 +1,30 @@
+import learned from "../../../models/skin.json";
 import { noise } from "../../geometry/noise";
-import type { Point } from "../../geometry/point";
+import { outward, type Point, type Side } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-import type { Rgb } from "../../image/raster";
+import { sampleMask } from "../../image/mask";
+import { luminance, type Rgb } from "../../image/raster";
 import { brightnessUnder } from "../draw/shading";
 import { type Figure, outlineAt } from "./figure";
 import type { Lighting } from "./lighting";
 import { chinOf } from "./shoulders";
 
-/** The skin at one place: which way it faces (x right, y down), how open to the light it is, and how ruddy. */
-export type Flesh = { faceX: number; faceY: number; exposure: number; flush: number };
+/** The skin at one place: which way it faces (x right, y down), how open to the light it is, and its own tint. */
+export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb };
 
-/** A swell or hollow. `x` runs from the limb's inner edge (-1) to its outer edge (1), `t` down its length. */
-type Swell = { x: number; t: number; width: number; length: number; slope: number };
+/** An average of many limbs is flatter than any one of them. */
+const LIMB_CONTRAST = 1.9;
 
-const LEG_SWELLS: Swell[] = [
-  { x: 0.1, t: 0.25, width: 0.6, length: 0.2, slope: 0.08 }, // front of the thigh
-  { x: -0.45, t: 0.41, width: 0.4, length: 0.055, slope: 0.13 }, // the muscle over the inner knee
-  { x: 0, t: 0.488, width: 0.5, length: 0.04, slope: 0.17 }, // kneecap
-  { x: 0.5, t: 0.515, width: 0.22, length: 0.04, slope: -0.09 },
-  { x: -0.42, t: 0.53, width: 0.22, length: 0.03, slope: -0.08 },
-  { x: 0.02, t: 0.56, width: 0.3, length: 0.03, slope: 0.06 },
-  { x: 0, t: 0.76, width: 0.28, length: 0.2, slope: 0.07 }, // shin
-  { x: -0.65, t: 0.68, width: 0.3, length: 0.08, slope: 0.1 }, // calf
-];
-
-const ARM_SWELLS: Swell[] = [
-  { x: 0.3, t: 0.08, width: 0.8, length: 0.13, slope: 0.22 }, // shoulder
-  { x: -0.2, t: 0.3, width: 0.6, length: 0.12, slope: 0.12 }, // biceps
-  { x: -0.25, t: 0.46, width: 0.55, length: 0.03, slope: -0.12 }, // crook of the elbow
-  { x: 0.3, t: 0.57, width: 0.5, length: 0.12, slope: 0.12 }, // forearm
-];
-
-const limbFlesh = (swells: Swell[], x: number, t: number, outwardX: number): Flesh => {
-  const flesh = { faceX: x * outwardX * lerp(0.8, 1, x * x), faceY: 0, exposure: 1, flush: 0.7 * bell(t, 0.5, 0.06) };
-  for (const swell of swells) {
-    const steepness = 2 * swell.slope * bell(x, swell.x, swell.width) * bell(t, swell.t, swell.length);
-    flesh.faceX += (outwardX * steepness * (x - swell.x)) / swell.width;
-    flesh.faceY += (steepness * (t - swell.t)) / swell.length;
-  }
-  // The inner side lies in the shade of the body or the other leg.
-  flesh.exposure -= 0.14 * smoothStep(-0.2, -1, x) + 0.04 * flesh.flush;
-  return flesh;
-};
-
-export const armFlesh = (x: number, t: number, outwardX: number): Flesh => limbFlesh(ARM_SWELLS, x, t, outwardX);
-
-export const legFlesh = (x: number, t: number, outwardX: number): Flesh => {
-  const flesh = limbFlesh(LEG_SWELLS, x, t, outwardX);
-  // The shin leans back from the knee, away from a light overhead.
-  return { ...flesh, faceY: flesh.faceY + 0.14 * smoothStep(0.48, 0.55, t) * smoothStep(1, 0.7, t) };
+/** `x` runs from the limb's inner edge (-1) to its outer edge (1), and `t` down its length. */
+export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: number) => Flesh) => {
+  const { width, height } = learned;
+  const channels = learned[limb].map((perCent) => ({ width, height, data: Float32Array.from(perCent) }));
+  return (x, t) => {
+    const average = channels.map((channel) => sampleMask(channel, ((x + 1) / 2) * width, t * height) / 100) as Rgb;
+    const exposure = luminance(...average) ** (LIMB_CONTRAST - 1);
+    return { faceX: outward(side) * x * lerp(0.6, 0.9, x * x), faceY: 0, exposure, tint: average };
+  };
 };
 
 export const trunkFlesh = (figure: Figure, point: Point): Flesh => {
@@ -72,7 +47,7 @@ export const trunkFlesh = (figure: Figure, point: Point): Flesh => {
     faceX: lerp(trunkTurn * lerp(0.3, 0.85, smoothStep(0.25, 0.5, y)), 0.9 * neckTurn, onNeck),
     faceY: collarbone - 0.2 * (1 - onNeck) * smoothStep(0.5, 0.2, y),
     exposure: 1 - 0.36 * underChin - 0.13 * hollows - 0.4 * navel,
-    flush: 0,
+    tint: [1, 1, 1],
   };
 };
 
@@ -91,9 +66,10 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
     brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) *
     flesh.exposure *
     (1 + 0.018 * mottle);
-  const flush = flesh.flush + 0.45 * noise(7 * place.x + 40, 7 * place.y);
+  const flush = 0.5 * noise(7 * place.x + 40, 7 * place.y);
   const gloss = 7 * bell(faceX, 0.3 * lighting.side, 0.28) * bell(faceY, -0.12, 0.4) * flesh.exposure ** 4;
   return tone.map(
-    (value, channel) => value * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss,
+    (value, channel) =>
+      value * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss,
   ) as Rgb;
 };

@@ -23,8 +23,8 @@ const SAMPLES = 41;
 
 /** Radii in units along the limb of an adult of middling build. */
 const ARM_RADII: Profile = [
-  [0, 0.098],
-  [0.12, 0.098],
+  [0, 0.092],
+  [0.13, 0.1],
   [0.3, 0.086],
   [0.48, 0.071],
   [0.6, 0.078],

@@ -7,7 +7,7 @@ import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
 import type { Framed } from "./frame";
 import { measureArm, measureLeg } from "./limbs";
-import { measureNeck, measureShoulderTip } from "./shoulders";
+import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
 import { measureTrunk } from "./trunk";
 
 const OUTLINE_ROWS = 96;
@@ -58,9 +58,10 @@ const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, 
   return smoothStrip(rows, 1.5);
 };
 
-export const measureFigure = (person: Framed): Figure => {
-  const { pose } = person;
-  const unit = unitOf(pose);
+export const measureFigure = (framed: Framed): Figure => {
+  const unit = unitOf(framed.pose);
+  const pose = unpadShoulders(framed, unit);
+  const person = { ...framed, pose };
   const levels = levelsOf(pose);
   const trunk = measureTrunk(person, levels, unit);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));

@@ -12,7 +12,7 @@ import {
 } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { isInside } from "../../image/mask";
+import { isInside, sampleMask } from "../../image/mask";
 import { without } from "../wearer/masks";
 import type { Pose } from "../../person/person";
 import type { Figure } from "./figure";
@@ -22,9 +22,21 @@ import type { Framed } from "./frame";
 const NECK_RADIUS = 0.1;
 const NECK_BASE_ABOVE_SHOULDERS = 0.17;
 
+const PADDING = 0.016;
+
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
 export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
+
+/** The pose finds the shoulders of a jacket, which are wider and squarer than the ones in it. */
+export const unpadShoulders = ({ pose, parts }: Framed, unit: number): Pose => {
+  const shoulder = bothSides((side) => {
+    const joint = pose.shoulder[side];
+    const padding = PADDING * unit * sampleMask(parts.outer, joint.x, joint.y);
+    return { ...joint, x: joint.x - outward(side) * padding, y: joint.y + padding };
+  });
+  return { ...pose, shoulder };
+};
 
 export const measureNeck = ({ pose, parts }: Framed, unit: number, build: number): Figure["neck"] => {
   const along = shoulderLine(pose);
@@ -58,6 +70,6 @@ export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: 
   return step(
     joint,
     upAndOut,
-    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.8 * radius, 1.05 * radius),
+    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.72 * radius, 0.92 * radius),
   );
 };

@@ -1,5 +1,5 @@
 import type { Size } from "../../geometry/box";
-import { bothSides, outward, type Point, type Sides } from "../../geometry/point";
+import { bothSides, outward, type Point, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf, type Strip } from "../../geometry/strip";
 import { distanceOutside, grow, shrink } from "../../image/distance";
@@ -8,7 +8,7 @@ import { createRaster, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import { unionOf, without } from "../wearer/masks";
 import type { Figure } from "./figure";
-import { armFlesh, type Flesh, legFlesh, skinColour, trunkFlesh } from "./flesh";
+import { type Flesh, limbFlesh, skinColour, trunkFlesh } from "./flesh";
 import type { BodyParts } from "./frame";
 import { colourBetween, type Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "./skinShapes";
@@ -22,15 +22,23 @@ const TRUNK_TEXELS: Size = { width: 72, height: 160 };
 export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
+/** Real skin much darker than this share is a deep shadow or sheer tights, and should not spread. */
+const DARKEST = 0.55;
 /** In texels: how far the look of real skin carries into painted skin. */
 const CARRY = 60;
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 
+const BRIGHTEST_TONE = 226;
+
 const skinToneOf = (view: Raster, skin: Mask): Rgb => {
   const indices: number[] = [];
   skin.data.forEach((value, index) => value > 0.5 && indices.push(index));
-  return indices.length ? colourBetween(view, indices, 0.4, 0.85) : UNSEEN_TONE;
+  const [red, green, blue] = indices.length ? colourBetween(view, indices, 0.45, 0.92) : UNSEEN_TONE;
+  // Faces and hands are ruddier than the rest of the body, and a blown-out one would leave no room for shading.
+  const sallowing = Math.max(0, lerp(blue, red, 0.38) - green) / 2;
+  const dimming = Math.min(1, BRIGHTEST_TONE / red);
+  return [red * dimming, (green + sallowing) * dimming, (blue - sallowing) * dimming];
 };
 
 export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighting: Lighting): SkinTextures => {
@@ -59,24 +67,21 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
     const nearby = spreadColour(ratios, known).data;
     distanceOutside(known).data.forEach((gap, index) => {
       const trust = smoothStep(CARRY, 0, gap) ** 2;
-      for (let at = index * 4; at < index * 4 + 3; at++) painted.data[at] *= lerp(1, nearby[at] / EVEN, trust);
+      for (let at = index * 4; at < index * 4 + 3; at++)
+        painted.data[at] *= lerp(1, Math.max(DARKEST, nearby[at] / EVEN), trust);
     });
     return painted;
   };
 
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
+  const paintLimb = (limb: "arm" | "leg", side: Side, shape: Strip, reach: number, real: Mask): Raster => {
+    const flesh = limbFlesh(limb, side);
+    return paint(shape, LIMB_TEXELS, real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
+  };
   return {
-    arms: bothSides((side) =>
-      paint(bareArm(figure, side), LIMB_TEXELS, armSkin, (u, v) =>
-        armFlesh((2 * u - 1) * outward(side), v * ARM_REACH, outward(side)),
-      ),
-    ),
-    legs: bothSides((side) =>
-      paint(bareLeg(figure, side), LIMB_TEXELS, otherSkin, (u, v) =>
-        legFlesh((2 * u - 1) * outward(side), v * LEG_REACH, outward(side)),
-      ),
-    ),
+    arms: bothSides((side) => paintLimb("arm", side, bareArm(figure, side), ARM_REACH, armSkin)),
+    legs: bothSides((side) => paintLimb("leg", side, bareLeg(figure, side), LEG_REACH, otherSkin)),
     trunk: paint(bareTrunk(figure), TRUNK_TEXELS, otherSkin, (_u, _v, at) => trunkFlesh(figure, at)),
   };
 };

@@ -11,7 +11,7 @@ import { bodiceFolds, skirtFolds, tuckFolds } from "./folds";
 import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { drapeSleeve, sleeveReach } from "./sleeve";
-import { isStrapless, shapeYoke, type Yoke } from "./yoke";
+import { shapeYoke, type Yoke } from "./yoke";
 
 /** A garment's flat chest width against the width of the chest that it fits. */
 const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
@@ -94,7 +94,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const ease = EASE[facts.kind === "puffer" ? "padded" : layer] * unit * lerp(1, fit.room, 0.6);
 
   const flat = flatBody(piece);
-  const chest = levels.armpit + (isStrapless(anatomy) ? -0.03 * unit : 2 * ease);
+  const chest = levels.armpit + (anatomy.isStrapless ? -0.03 * unit : 2 * ease);
   const nape = middleOf(figure.neck.base).y;
   const flatLength = flat.length + middleOf(anatomy.armpit).y - middleOf(anatomy.neck).y;
   const scale = (FLAT_WIDTH[layer] * widthOf(figure.outline[0])) / flat.widthAt(0.05);

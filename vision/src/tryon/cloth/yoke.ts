@@ -62,9 +62,6 @@ const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting
   };
 };
 
-export const isStrapless = ({ shoulder, armpit, sleeves }: UpperAnatomy): boolean =>
-  !sleeves.left && !sleeves.right && SIDES.every((side) => armpit[side].y - shoulder[side].y < 0.3 * widthOf(armpit));
-
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
   const { neck, tips } = restOnShoulders(setting);
@@ -102,7 +99,7 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
       })),
     ]),
   ];
-  const warp = warpThrough([...onChest, ...(isStrapless(anatomy) ? standingFree : onShoulders)]);
+  const warp = warpThrough([...onChest, ...(anatomy.isStrapless ? standingFree : onShoulders)]);
 
   // With sleeves the yoke stops at the armhole seam. Without, it takes in the whole armhole, whose edge is its own.
   const margin = (hasSleeves ? 0.012 : 0.25) * widthOf(flatChest);

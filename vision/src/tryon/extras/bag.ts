@@ -10,9 +10,10 @@ import { boxPatch, centimetreOf, offCentre, type Outcome, paint, type Prop, type
 import { findSwatch, rowAreas, rowSpans } from "./silhouette";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
-const SIDE = { handbag: 27, shoulderBag: 22, clutch: 20, backpack: 34 };
+const SIDE = { handbag: 25, shoulderBag: 22, clutch: 20, backpack: 34 };
 const LONGEST_DROP = 58;
 const STRAP_WIDTH = 1.5;
+const FOREARM_RADIUS = 3;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
 const HANDLES = { long: 1.25, none: 0.12 };
 
@@ -42,7 +43,7 @@ const sidesByEase = (scene: Scene): Side[] => {
   return SIDES.toSorted((a, b) => ease(b) - ease(a));
 };
 
-/** In a hand that hangs free. Otherwise from the shoulder, on a strap of its own material if its handles are short. */
+/** In a hand or on a bent arm. Otherwise from the shoulder, on a strap of its own material if its handles are short. */
 export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
@@ -70,9 +71,11 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
 
   const shoulder = between(figure.neck.base[side], figure.shoulderTip[side], 0.6);
   if (bag.style === "shoulderBag") return carried(hungFrom({ x: shoulder.x, y: shoulder.y - cm }));
-  if (hangsFree(scene, side)) {
-    const wrist = pathAt(figure.arms[side].axis, 1);
-    return carried(hungFrom(between(wrist, figure.pose.knuckle[side], bag.style === "clutch" ? 0.4 : 1)));
+  const { axis, isBehind } = figure.arms[side];
+  if (hangsFree(scene, side)) return carried(hungFrom(between(pathAt(axis, 1), figure.pose.knuckle[side], bag.style === "clutch" ? 0.4 : 1)));
+  if (bag.style === "handbag" && !isBehind) {
+    const { x, y } = pathAt(axis, 0.68);
+    return carried(hungFrom({ x, y: y - FOREARM_RADIUS * cm }));
   }
 
   const hip = outlineAt(figure, figure.levels.hip)[side];

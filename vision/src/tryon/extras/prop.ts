@@ -31,17 +31,20 @@ export type Outcome = Pick<Extras, "placed"> & Partial<Pick<Extras, "hides">>;
 export type PutOn = (prop: Prop, scene: Scene, outfit: { worn: Worn[]; earlier: number }) => Outcome | null;
 
 const SKETCH_SIDE = 160;
+/** In the sketch's pixels: a thinner sliver has no shape to read. A belt laid out straight has five. */
+const THINNEST = 3;
 const CENTIMETRES_PER_UNIT = 50;
 
 /** In the pixels of a standard look. */
 export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIMETRES_PER_UNIT;
 
 /** `length` is about how many centimetres its longer side will cover, so that its texture is as fine as the picture. */
-export const openProp = async ({ sticker, facts, view }: Extra, length: number, scene: Scene): Promise<Prop> => {
+export const openProp = async ({ sticker, facts, view }: Extra, length: number, scene: Scene): Promise<Prop | null> => {
   const whole = await toRaster(sharp(sticker));
   const withSide = (side: number) => resizeRaster(whole, scaleSize(whole, side / Math.max(whole.width, whole.height)));
   const side = length * centimetreOf(scene) * scene.zoom;
   const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
+  if (Math.min(sketch.width, sketch.height) < THINNEST) return null;
   const raster = spreadColour(fine, alphaOf(fine));
   const opaque = { ...raster, data: raster.data.map((value, at) => (at % 4 === 3 ? 255 : value)) };
   const density = side / SKETCH_SIDE;

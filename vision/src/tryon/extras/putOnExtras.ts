@@ -1,4 +1,5 @@
 import { type Kind, KINDS_BY_CATEGORY } from "@penderie/core";
+import { alphaOf, areaOf } from "../../image/mask";
 import type { Worn } from "../cloth/dress";
 import type { Scene } from "../scene";
 import { carryBag } from "./bag";
@@ -9,7 +10,7 @@ import { putOnGloves, putOnWatch } from "./hands";
 import { putOnGlasses } from "./head/putOnGlasses";
 import { putOnHat } from "./head/putOnHat";
 import { putOnNecklace, putOnScarf, putOnTie } from "./neckwear";
-import { openProp, type Outcome, type PutOn } from "./prop";
+import { centimetreOf, openProp, type Outcome, type PutOn } from "./prop";
 import { putOnShoes } from "./shoes/putOnShoes";
 
 /** A place on the body, with room for so many pieces. `length` is a typical sticker's longer side in centimetres. */
@@ -29,14 +30,21 @@ const PLACES: Place[] = [
   { kinds: KINDS_BY_CATEGORY.head, putOn: putOnHat, room: 1, length: 30 },
 ];
 
+/** In square centimetres. Less is left of a piece when its sticker is not shaped like its kind. */
+const LEAST_SHOWN = 1;
+
+const shows = ({ placed }: Outcome, scene: Scene): boolean =>
+  placed.some(({ layer }) => areaOf(alphaOf(layer)) > LEAST_SHOWN * (centimetreOf(scene) * scene.zoom) ** 2);
+
 /** Every extra ends up in the picture: worn where its photo allows that, and otherwise beside the figure. */
 export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): Promise<Extras> => {
   const outcomes = new Map<Extra, Outcome>();
   for (const { kinds, putOn, room, length } of PLACES) {
     let earlier = 0;
     for (const extra of extras.filter(({ facts }) => kinds.includes(facts.kind))) {
-      const outcome = earlier < room && putOn(await openProp(extra, length, scene), scene, { worn, earlier });
-      if (!outcome) continue;
+      const prop = earlier < room && (await openProp(extra, length, scene));
+      const outcome = prop && putOn(prop, scene, { worn, earlier });
+      if (!outcome || !shows(outcome, scene)) continue;
       outcomes.set(extra, outcome);
       earlier++;
     }

@@ -19,6 +19,7 @@ import type { Raster } from "../../image/raster";
 import { legShareAt, nearerLeg, placeOn } from "../body/figure";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
+import type { Stacked } from "../draw/compose";
 import { addGrain } from "../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
@@ -30,7 +31,7 @@ import { type Area, firm, nearnessTo, unionOf, where, without } from "./masks";
 export type Bared = { armsFrom: number; cuffs: Sides<Span> | null; legsFrom: number; midriffFrom: number };
 
 /** `real` is the skin taken from the photo. */
-export type Skin = { trunk: Layer; legs: Layer[]; arms: Sides<Layer>; real: Area };
+export type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<Layer>; real: Area };
 
 /** In units: skin runs this far up under a hem, so that no gap opens where the hem waves. */
 const UNDERLAP = 0.07;
@@ -106,7 +107,11 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
   );
   const paintLeg = (side: Side): Layer =>
     withinPerson(paint(bareLeg(figure, side), clamp(legShareAt(levels, legTop)) / LEG_REACH, skin.legs[side], scene));
-  const legs = [paintLeg(otherSide(nearerLeg(figure))), paintLeg(nearerLeg(figure)), lift(realLegs, scene)];
+  const legs = [
+    { layer: paintLeg(otherSide(nearerLeg(figure))) },
+    { layer: paintLeg(nearerLeg(figure)), shadow: { strength: 0.4, lift: 0.03 } },
+    { layer: lift(realLegs, scene) },
+  ];
 
   // Only the neck and a bare midriff are ever painted: chest and hips have no skin under the cloth.
   const isShown = (y: number): boolean =>

@@ -1,7 +1,7 @@
 import { across, bothSides, dot, type Point, scale, step, subtract } from "../../../geometry/point";
 import { evenly, lerp, mean } from "../../../geometry/scalar";
 import { smoothStrip, spanAt, type Strip, widthOf } from "../../../geometry/strip";
-import type { Mask } from "../../../image/mask";
+import { isInside, type Mask } from "../../../image/mask";
 import { indexOfLargest, pointsOf, symmetryAbout } from "../silhouette";
 
 /** One shoe in its photo, from heel to toe. `slimness` is its length over its width. */
@@ -34,18 +34,22 @@ const outline = (points: Point[], along: Point): Shoe => {
   return { strip: smoothStrip(spans, 1.5), slimness: (end - start) / Math.max(...spans.map(widthOf)) };
 };
 
-/** The line between two shoes mirrors one onto the other, and runs through the notches at their heels and toes. */
-const findParting = (mask: Mask, points: Point[], centre: Point): { along: Point; symmetry: number } => {
-  const some = points.filter((_, at) => at % 7 === 0);
+type Axis = { along: Point; symmetry: number; isLone: boolean };
+
+/** A lone shoe's length, or the line that mirrors one of a pair onto the other and runs through the notches between them. */
+const findAxis = (mask: Mask, points: Point[], centre: Point): Axis => {
+  const some = points.filter((_, at) => at % 11 === 0);
+  const offsetsAlong = (heading: Point): number[] => some.map((point) => Math.abs(dot(subtract(point, centre), heading)));
   const lines = evenly(61, (t) => {
     const along = { x: Math.cos(t * Math.PI), y: Math.sin(t * Math.PI) };
-    const offsets = some.map((point) => Math.abs(dot(subtract(point, centre), across(along))));
-    const reach = extentOf(offsets)[1];
-    const within = (from: number, to: number): number =>
+    const offsets = offsetsAlong(across(along));
+    const reach = Math.max(...offsets);
+    const density = (from: number, to: number): number =>
       offsets.filter((offset) => offset >= from * reach && offset < to * reach).length / (to - from);
-    const notch = 1 - within(0, 0.1) / (within(0.3, 0.7) || 1);
+    const notch = 1 - density(0, 0.1) / (density(0.3, 0.7) || 1);
     const symmetry = symmetryAbout(mask, some, centre, along);
-    return { along, symmetry, score: symmetry + 0.6 * notch + 0.08 * along.y };
+    const isLone = Math.max(...offsetsAlong(along)) > LONE_SHOE_SLIMNESS * reach && isInside(mask)(centre.x, centre.y);
+    return { along, symmetry, isLone, score: symmetry + (isLone ? 1 : 0.6 * notch + 0.08 * along.y) };
   });
   return lines[indexOfLargest(lines.map(({ score }) => score))];
 };
@@ -55,12 +59,10 @@ export const findShoe = (mask: Mask): Shoe | null => {
   const points = pointsOf(mask);
   if (points.length < ROWS ** 2) return null;
   const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
-  const { along, symmetry } = findParting(mask, points, centre);
+  const { along, symmetry, isLone } = findAxis(mask, points, centre);
   if (symmetry < LEAST_SYMMETRY) return null;
 
-  const all = outline(points, along);
-  const isRightOfParting = (point: Point): boolean => dot(subtract(point, centre), across(along)) > 0;
-  const shoe = all.slimness > LONE_SHOE_SLIMNESS ? all : outline(points.filter(isRightOfParting), along);
+  const shoe = outline(isLone ? points : points.filter((point) => dot(subtract(point, centre), across(along)) > 0), along);
   const widthAround = (v: number): number =>
     mean(evenly(5, (t) => widthOf(spanAt(shoe.strip, v + lerp(-0.08, 0.08, t)))));
   const isToeUp = widthAround(0.3) > widthAround(0.7) * (1 + TOE_UP_WIDENING * along.y);

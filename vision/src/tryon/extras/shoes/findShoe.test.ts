@@ -1,0 +1,34 @@
+import { describe, expect, it } from "vitest";
+import { direction, dot } from "../../../geometry/point";
+import { middleOf } from "../../../geometry/strip";
+import { maskFrom } from "../../../image/mask";
+import { findShoe } from "./findShoe";
+
+const SIZE = { width: 160, height: 160 };
+
+/** Soles 120 pixels long that are widest near the toes, at these distances from the middle. */
+const soles = (toToe, places) =>
+  maskFrom(SIZE, (_, x, y) => {
+    const along = ((x - 80) * toToe.x + (y - 80) * toToe.y) / 60;
+    const aside = (x - 80) * toToe.y - (y - 80) * toToe.x;
+    const halfWidth = (20 + 6 * along) * (1 - along ** 4) ** 0.5;
+    return Number(places.some((place) => Math.abs(aside - place) < halfWidth));
+  });
+
+describe.each([
+  ["a pair that touches", [-19, 19]],
+  ["a pair with a gap", [-27, 27]],
+  ["a lone shoe", [0]],
+])("in %s", (_, places) => {
+  it.each([90, 60, 135, 0, 180, 270])("finds one shoe, heel first, when the toes point at %i degrees", (degrees) => {
+    const toToe = { x: Math.cos((degrees * Math.PI) / 180), y: Math.sin((degrees * Math.PI) / 180) };
+    const { strip, slimness } = findShoe(soles(toToe, places));
+    expect(dot(direction(middleOf(strip[0]), middleOf(strip.at(-1))), toToe)).toBeGreaterThan(0.98);
+    expect(slimness).toBeGreaterThan(2.4);
+    expect(slimness).toBeLessThan(3.1);
+  });
+});
+
+it("finds none in the outline of a boot from the side", () => {
+  expect(findShoe(maskFrom(SIZE, (_, x, y) => Number((x < 50 && y > 60) || y > 125)))).toBeNull();
+});
