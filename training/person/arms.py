@@ -1,5 +1,7 @@
 """Step 1: splits the street photos' skin label into arms and the rest, by the nearest of BlazePose's bones."""
 
+from functools import cache
+
 import cv2
 import numpy as np
 import onnxruntime
@@ -44,7 +46,7 @@ def split_skin(labels: np.ndarray, landmarks: np.ndarray) -> np.ndarray:
         lead = distance_to(BODY_BONES, joints, points) - distance_to(ARM_BONES, joints, points)
         # A hand in front of the clothes lies on the body's bones too, but no other skin is cut off like it.
         is_lone_hand = distance_to(ARM_BONES[2:], joints, points).max() < 0.03
-        if is_lone_hand or (lead > -DOUBT).mean() > 0.97 and (lead > 0).mean() > 0.7:
+        if is_lone_hand or ((lead > -DOUBT).mean() > 0.97 and (lead > 0).mean() > 0.7):
             split[rows, columns] = ARM_SKIN
         elif lead.max() < DOUBT:
             split[rows, columns] = BODY_SKIN
@@ -57,18 +59,22 @@ def split_skin(labels: np.ndarray, landmarks: np.ndarray) -> np.ndarray:
     return split
 
 
-def main() -> None:
+@cache
+def pose_session() -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = 1
     options.add_session_config_entry("session.model_external_initializers_file_folder_path", str(PACKAGE))
-    session = onnxruntime.InferenceSession(Converter("pose_landmark_heavy.tflite").convert().SerializeToString(), options)
+    return onnxruntime.InferenceSession(Converter("pose_landmark_heavy.tflite").convert().SerializeToString(), options)
+
+
+def main() -> None:
     (FOLDER / "labels").mkdir(parents=True, exist_ok=True)
     for photo in labelled_photos("tune") + labelled_photos("train"):
         path = FOLDER / "labels" / f"{photo.stem}.npz"
         if path.exists():
             continue
         labels = read_labels(photo)
-        landmarks = find_landmarks(session, read_rgb(photo), labels)
+        landmarks = find_landmarks(pose_session(), read_rgb(photo), labels)
         np.savez_compressed(path, labels=split_skin(labels, landmarks), hands=landmarks[KNUCKLES])
 
 

@@ -19,7 +19,7 @@ class ServedHead(nn.Module):
         self.head.load_state_dict(torch.load(CHECKPOINT)["head"])
         self.mean, self.deviation = torch.from_numpy(np.load(STATISTICS))
 
-    def forward(self, patches: Tensor, detail: Tensor) -> Tensor:
+    def forward(self, patches: Tensor, detail: Tensor) -> tuple[Tensor, Tensor]:
         return self.head((patches.permute(0, 2, 3, 1) - self.mean) / self.deviation, detail)
 
 
@@ -28,7 +28,10 @@ def main() -> None:
     rows, columns = 12, 10
     torch.onnx.export(
         head,
-        (torch.zeros(1, len(head.mean), rows, columns), torch.zeros(1, rows * CELL, columns * CELL, 3, dtype=torch.uint8)),
+        (
+            torch.zeros(1, len(head.mean), rows, columns),
+            torch.zeros(1, rows * CELL, columns * CELL, 3, dtype=torch.uint8),
+        ),
         MODELS / "person.onnx",
         input_names=["patches", "detail"],
         output_names=["parts", "armShare"],

@@ -43,13 +43,15 @@ with (PHOTOS / "street-labels.csv").open() as _table:
     LABEL = {row["label"]: int(row["value"]) for row in csv.DictReader(_table)}
 
 # Labels of our own. LIFELESS covers a photo of a garment that nobody wears: any part but the body's own is right.
-LIFELESS, ARM_SKIN, BODY_SKIN = range(len(LABEL), len(LABEL) + 3)
+# ABOVE_BAG is background between a hand and a bag, where the street labels often leave out the handles.
+LIFELESS, ARM_SKIN, BODY_SKIN, ABOVE_BAG = range(len(LABEL), len(LABEL) + 4)
 SKIN = [LABEL["skin"], ARM_SKIN, BODY_SKIN]
 
 PARTS_OF_LABEL = np.array(
     [[name in _LABELS_OF_PART[part].split() for part in PARTS] for name in LABEL]
     + [[part not in ("hair", "skin") for part in PARTS]]
-    + [[part == "skin" for part in PARTS]] * 2,
+    + [[part == "skin" for part in PARTS]] * 2
+    + [[{"background": 1, "bag": 0.6}.get(part, 0) for part in PARTS]],
     np.float32,
 )
 GROUP_OF_PART = np.array([[part in members for members in GROUPS.values()] for part in PARTS], np.float32)
@@ -63,3 +65,9 @@ def read_labels(photo: Path) -> np.ndarray:
 def labelled_photos(split: Split) -> list[Path]:
     """The street photos, but for any whose labels are blank."""
     return [photo for photo in street_photos(split) if read_labels(photo).any()]
+
+
+def read_notes(photo: str) -> dict[str, np.ndarray]:
+    """What the first step stored of a photo: its `labels` with the skin split, and where its `hands` are."""
+    with np.load(FOLDER / "labels" / f"{photo}.npz") as notes:
+        return dict(notes)

@@ -7,6 +7,7 @@ from torch.nn import functional
 from common.backbone import TAPPED_LAYERS, WIDTH
 from person.labels import GROUP_OF_PART, GROUPS, PARTS
 
+GROUPING = torch.from_numpy(GROUP_OF_PART)
 TRUNK_WIDTH = 128
 # One logit for each part, and a last one for whether skin is an arm's.
 LOGITS = len(PARTS) + 1
@@ -67,8 +68,7 @@ class Decoder(nn.Module):
     @staticmethod
     def likeness(logits: Tensor, colour: Tensor) -> Tensor:
         """How close each pixel's colour is to that of each group nearby: this person's own hair, skin and wall."""
-        grouping = torch.from_numpy(GROUP_OF_PART.T[:, :, None, None].copy())
-        weights = functional.conv2d(logits.softmax(1), grouping) ** 3
+        weights = functional.conv2d(logits.softmax(1), GROUPING.T[:, :, None, None]) ** 3
         at_half = functional.avg_pool2d(colour, 2)
         at_coarse = functional.avg_pool2d(at_half, COARSE_STRIDE // 2)
         totals = functional.avg_pool2d(weights, 5, 1, 2) + 1e-5

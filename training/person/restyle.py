@@ -109,7 +109,9 @@ def _room(height: int, width: int, rng: Generator) -> np.ndarray:
         room[top : top + rng.integers(80, 2 * height), left : left + rng.integers(8, 220)] = _paint(rng)
     grain = cv2.resize(rng.normal(0, rng.uniform(2, 16), (40, rng.integers(3, 120))), (width, height - floor))
     room[floor:] = _paint(rng) * rng.uniform(0.5, 1) + grain[..., None]
-    light = cv2.resize(rng.uniform(0.75, 1.1, (3, 3)).astype(np.float32), (width, height), interpolation=cv2.INTER_CUBIC)
+    light = cv2.resize(
+        rng.uniform(0.75, 1.1, (3, 3)).astype(np.float32), (width, height), interpolation=cv2.INTER_CUBIC
+    )
     return _blur(room * light[..., None], rng.uniform(0.6, 1.6))
 
 

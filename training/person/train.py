@@ -10,19 +10,19 @@ from numpy.random import Generator
 from torch import Tensor
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
-from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, GROUP_OF_PART, GROUPS, PARTS_OF_LABEL
-from person.network import COARSE_STRIDE, LOGITS, PersonHead
+from person.corrections import correct
+from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, GROUPS, PARTS_OF_LABEL
+from person.network import COARSE_STRIDE, GROUPING, LOGITS, PersonHead
 from person.views import STEPS_PER_DEVIATION
 
 CHECKPOINT = FOLDER / "head.pt"
 VIEWS_PER_STEP = 3
 # The trunk sees whole views. The decoder, which costs more a pixel, learns from small windows on the edges.
 WINDOWS_PER_VIEW, WINDOW = 5, 96
-PEAK_RATE, WARM_UP_STEPS, REPORT_EVERY = 2.5e-3, 60, 400
-CHANNEL_DROPOUT = 0.15
+PEAK_RATE, WARM_UP_STEPS, REPORT_EVERY = 2e-3, 60, 400
+CHANNEL_DROPOUT = 0.1
 
 PART_ALLOWED = torch.from_numpy(PARTS_OF_LABEL)
-GROUPING = torch.from_numpy(GROUP_OF_PART)
 GROUP_ALLOWED = (PART_ALLOWED @ GROUPING).clamp(max=1)
 GROUP_OF_LABEL = GROUP_ALLOWED.argmax(1).numpy()
 # How often a window is put on an edge of each group, for the same length of edge.
@@ -32,7 +32,7 @@ EDGE_INTEREST = np.array([1, 2.5, 2.5, 0.7, 1, 0.7])
 def read_view(path: Path) -> tuple[Tensor, Tensor, np.ndarray]:
     with np.load(path) as view:
         features = torch.from_numpy(view["features"])[None].float().div_(STEPS_PER_DEVIATION)
-        return features, torch.from_numpy(view["rgb"])[None], view["labels"]
+        return features, torch.from_numpy(view["rgb"])[None], correct(view["labels"], path.stem.split("-")[0])
 
 
 def thin_out(labels: np.ndarray, stride: int, rng: Generator) -> Tensor:
@@ -108,7 +108,7 @@ def main() -> None:
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
     head = PersonHead()
-    average = AveragedModel(head, multi_avg_fn=get_ema_multi_avg_fn(0.96), use_buffers=True).eval()
+    average = AveragedModel(head, multi_avg_fn=get_ema_multi_avg_fn(0.99), use_buffers=True).eval()
     optimiser = torch.optim.AdamW(head.parameters(), betas=(0.9, 0.98), weight_decay=0.08, fused=True)
     done = 0
     if CHECKPOINT.exists():

@@ -11,7 +11,7 @@ from common.backbone import PATCH, Backbone
 from common.images import read_rgb
 from common.splits import garment_photos
 from person import restyle
-from person.labels import FOLDER, LIFELESS, labelled_photos
+from person.labels import FOLDER, LIFELESS, labelled_photos, read_notes
 from person.restyle import Scene
 
 STATISTICS = FOLDER / "statistics.npy"
@@ -26,13 +26,8 @@ GLANCE_VIEW, UNWORN_VIEW = 4, 5
 Frame = tuple[float, float, float, float]
 
 
-def read_notes(photo: Path) -> dict[str, np.ndarray]:
-    with np.load(FOLDER / "labels" / f"{photo.stem}.npz") as notes:
-        return dict(notes)
-
-
 def read_scene(photo: Path) -> Scene:
-    return Scene(read_rgb(photo).astype(np.float32), read_notes(photo)["labels"])
+    return Scene(read_rgb(photo).astype(np.float32), read_notes(photo.stem)["labels"])
 
 
 def cut(scene: Scene, frame: Frame, rows: int, stretch: float = 1, tilt: float = 0) -> Scene:
@@ -96,7 +91,7 @@ def make_view(photo: Path, number: int, others: list[Path]) -> Scene:
         scene = restyle.add_headscarf(scene, rng)
     if (draw := rng.random()) < 0.36:
         scene = (restyle.darken_skin if draw < 0.3 else restyle.make_mannequin)(scene, rng)
-    scene = restyle.maybe_hold_phone(scene, read_notes(photo)["hands"], rng.spawn(1)[0])
+    scene = restyle.maybe_hold_phone(scene, read_notes(photo.stem)["hands"], rng.spawn(1)[0])
     stretch, tilt = 1 + 0.55 * rng.random() ** 2, rng.normal(0, 2.5)
     setting = ("shop", "room", "street")[(int(photo.stem) + number) % 3]
     if setting == "shop":
@@ -137,8 +132,8 @@ def main() -> None:
     mean, deviation = feature_statistics(backbone, photos)
 
     jobs = [("tune", photo, 0) for photo in labelled_photos("tune") if 0 in numbers]
-    unworn = [garment.path for garment in garment_photos("train")[::12]]
-    jobs += [("train", photo, number) for number in numbers for photo in (unworn if number == UNWORN_VIEW else photos)]
+    sources = {GLANCE_VIEW: photos[::2], UNWORN_VIEW: [garment.path for garment in garment_photos("train")[::12]]}
+    jobs += [("train", photo, number) for number in numbers for photo in sources.get(number, photos)]
     for split, photo, number in jobs:
         path = FOLDER / split / f"{photo.stem}-{number}.npz"
         if path.exists():
