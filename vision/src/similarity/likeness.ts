@@ -1,10 +1,12 @@
 import { COLOURS, KINDS } from "@penderie/core";
 import type { Likeness } from "../types";
 
+export const IDENTITY_LENGTH = 128;
+
 /** The parts of a likeness in their order, and how many numbers each has. */
 const LENGTHS = {
   /** Of unit length, and nearly the same for every picture of one garment. It hardly sees colour. */
-  identity: 128,
+  identity: IDENTITY_LENGTH,
   /** The main colour, the average colour and the deviation from it, each in CIELAB. */
   tints: 9,
   /** The odds of plain, stripes, check, all-over print and one graphic. */
