@@ -72,7 +72,8 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const shoulder = between(figure.neck.base[side], figure.shoulderTip[side], 0.6);
   if (bag.style === "shoulderBag") return carried(hungFrom({ x: shoulder.x, y: shoulder.y - cm }));
   const { axis, isBehind } = figure.arms[side];
-  if (hangsFree(scene, side)) return carried(hungFrom(between(pathAt(axis, 1), figure.pose.knuckle[side], bag.style === "clutch" ? 0.4 : 1)));
+  if (hangsFree(scene, side))
+    return carried(hungFrom(between(pathAt(axis, 1), figure.pose.knuckle[side], bag.style === "clutch" ? 0.4 : 1)));
   if (bag.style === "handbag" && !isBehind) {
     const { x, y } = pathAt(axis, 0.68);
     return carried(hungFrom({ x, y: y - FOREARM_RADIUS * cm }));

@@ -16,9 +16,21 @@ import { putOnExtras } from "./putOnExtras";
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];
 const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
 const CAP = [200, 290, '<rect width="200" height="290" rx="90"/>'];
-const BRIMMED = [300, 140, '<rect x="70" width="160" height="120" rx="30"/><ellipse cx="150" cy="115" rx="150" ry="25"/>'];
-const TOTE = [200, 260, '<circle cx="100" cy="60" r="55" fill="none" stroke="red" stroke-width="10"/><rect y="90" width="200" height="170"/>'];
-const glasses = (lens) => [300, 110, `<path d="M5 5h135v100h-135zM160 5h135v100h-135z" fill="${lens}" stroke="black" stroke-width="10"/>`];
+const BRIMMED = [
+  300,
+  140,
+  '<rect x="70" width="160" height="120" rx="30"/><ellipse cx="150" cy="115" rx="150" ry="25"/>',
+];
+const TOTE = [
+  200,
+  260,
+  '<circle cx="100" cy="60" r="55" fill="none" stroke="red" stroke-width="10"/><rect y="90" width="200" height="170"/>',
+];
+const glasses = (lens) => [
+  300,
+  110,
+  `<path d="M5 5h135v100h-135zM160 5h135v100h-135z" fill="${lens}" stroke="black" stroke-width="10"/>`,
+];
 
 let scene;
 beforeAll(async () => {
@@ -32,7 +44,9 @@ const extra = async (kind, [width, height, shapes], view = "front", id = kind) =
   id,
   view,
   facts: { kind, category: CATEGORY_OF_KIND[kind] },
-  sticker: await sharp(Buffer.from(`<svg width="${width}" height="${height}" fill="red">${shapes}</svg>`)).png().toBuffer(),
+  sticker: await sharp(Buffer.from(`<svg width="${width}" height="${height}" fill="red">${shapes}</svg>`))
+    .png()
+    .toBuffer(),
 });
 const wear = async (...extras) => putOnExtras(await Promise.all(extras), [], scene);
 const coverAt = ({ placed }, point) => Math.max(...placed.map(({ layer }) => opacityAt(layer, point)));
@@ -89,9 +103,12 @@ const ODD_STICKERS = {
   "two far corners": [300, 300, '<path d="M0 0h40v40h-40zM260 260h40v40h-40z"/>'],
 };
 
-it.each(KINDS.filter((kind) => !isClothing(CATEGORY_OF_KIND[kind])))("a sticker filed as %s shows, whatever its shape", async (kind) => {
-  for (const [name, shape] of Object.entries(ODD_STICKERS)) {
-    const { placed } = await wear(extra(kind, shape));
-    expect.soft(Math.max(...placed.map(({ layer }) => areaOf(alphaOf(layer)))), name).toBeGreaterThan(20);
-  }
-});
+it.each(KINDS.filter((kind) => !isClothing(CATEGORY_OF_KIND[kind])))(
+  "a sticker filed as %s shows, whatever its shape",
+  async (kind) => {
+    for (const [name, shape] of Object.entries(ODD_STICKERS)) {
+      const { placed } = await wear(extra(kind, shape));
+      expect.soft(Math.max(...placed.map(({ layer }) => areaOf(alphaOf(layer)))), name).toBeGreaterThan(20);
+    }
+  },
+);

@@ -12,7 +12,9 @@ it("finds a swatch that is all material, and no smaller than any rectangle in it
     const mask = maskFrom({ width: 30, height: 30 }, (_, x, y) => Number(boxes.some((each) => holds(each, x, y))));
     const swatch = findSwatch(mask);
     expect(mask.data.every((cover, at) => cover || !holds(swatch, at % 30, Math.floor(at / 30)))).toBe(true);
-    expect(swatch.width * swatch.height).toBeGreaterThanOrEqual(Math.max(...boxes.map((each) => each.width * each.height)));
+    expect(swatch.width * swatch.height).toBeGreaterThanOrEqual(
+      Math.max(...boxes.map((each) => each.width * each.height)),
+    );
   });
   fc.assert(property, { seed: 1 });
 });

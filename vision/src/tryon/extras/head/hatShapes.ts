@@ -1,5 +1,5 @@
 import { wholeOf } from "../../../geometry/box";
-import { clamp, evenly, lerp, smoothStep } from "../../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { middleOf, type Patch, patchOf, smoothStrip, spanAt, widthOf } from "../../../geometry/strip";
 import type { Panel, Texture } from "../../draw/panel";
 import { findEdge } from "../colours";
@@ -10,9 +10,9 @@ import type { Skull } from "./skull";
 /** `band` is how many centimetres above the eyes it grips the sides of the head. `overhang` is in units. */
 export type Hat = { panels: Panel[]; texture: Texture; band: number; overhang: number };
 
-/** Cloth that goes round the head is squeezed toward the edges, and its middle follows the face. */
+/** From -1 to 1 across the head, with the middle of the hat over the middle of the face. */
 const roundHead = (u: number, { face, radius }: Skull): number =>
-  lerp(offCentre(u), Math.sin((offCentre(u) * Math.PI) / 2), 0.5) + clamp(face / radius, -0.25, 0.25) * arch(u);
+  offCentre(u) + clamp(face / radius, -0.25, 0.25) * arch(u);
 
 /** The width of a dome at `v` of the way down it. */
 const dome = (v: number): number => (1 - (1 - clamp(v)) ** 2.3) ** 0.48;
@@ -38,7 +38,7 @@ export const beanie = ({ mask, cutOut }: Prop, skull: Skull): Hat => {
       // The head fills out the body of the hat, but not a bobble.
       const width = lerp(flatWidth, dome((crowded(v) - bobble) / (1 - bobble)), 0.8 * smoothStep(0.25, 0.6, flatWidth));
       return skull.toPicture(
-        roundHead(u, skull) * width * (skull.radius + 0.8),
+        roundHead(lerp(u, smoothStep(0, 1, u), 0.35), skull) * width * (skull.radius + 0.8),
         band + lerp(height, 2.7 * arch(u), crowded(v)),
       );
     },
@@ -60,9 +60,9 @@ export const capFromAbove = ({ mask, sketch, filled }: Prop, skull: Skull): Hat 
   const radius = skull.radius + 0.3;
   const seamHeight = (u: number): number => band + 3.2 * arch(u);
   const crown: Panel = {
-    source: (u, v) => bowed(u, lerp(0.12, seam, crowded(v))),
+    source: (u, v) => bowed(u, lerp(0.14, seam, Math.sqrt(crowded(v)))),
     target: (u, v) =>
-      skull.toPicture(roundHead(u, skull) * dome(crowded(v)) * radius, lerp(14, seamHeight(u) - 0.5, crowded(v))),
+      skull.toPicture(roundHead(u, skull) * dome(crowded(v)) * radius, lerp(14.6, seamHeight(u) - 0.5, crowded(v))),
     turn: (u) => 0.75 * offCentre(u),
     exposure: (_u, v) => lerp(1.06, 0.8, v ** 5),
   };
@@ -81,12 +81,13 @@ export const capFromAbove = ({ mask, sketch, filled }: Prop, skull: Skull): Hat 
 };
 
 /** A hat seen from about eye level already has the outline that it has on a head. */
-export const hatAsSeen = ({ mask, cutOut }: Prop, skull: Skull): Hat => {
+export const hatAsSeen = ({ kind, mask, cutOut }: Prop, skull: Skull): Hat => {
   const rows = rowSpans(mask);
   const crown = spanAt(rows, 0.42);
-  const cmPerPixel = (1.84 * skull.radius) / Math.max(widthOf(crown), 0.4 * mask.width);
+  const cmPerPixel =
+    (1.84 * skull.radius) / clamp(widthOf(crown), 0.4 * mask.width, (kind === "cap" ? 0.85 : 0.68) * mask.width);
   const height = clamp(mask.height * cmPerPixel, 11.5, 14);
-  const lowest = 2.4;
+  const lowest = 2;
   const panel: Panel = {
     source: boxPatch(wholeOf(mask)),
     target: (u, v) => skull.toPicture((u * mask.width - middleOf(crown).x) * cmPerPixel, lowest + (1 - v) * height),

@@ -3,7 +3,7 @@ import type { Mask } from "../../../image/mask";
 import { mergeLayers } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import { where } from "../../wearer/masks";
-import { paint, type Prop, type PutOn } from "../prop";
+import { paint, type Prop, type PutOn, softenOutline } from "../prop";
 import { beanie, capFromAbove, type Hat, hatAsSeen } from "./hatShapes";
 import { measureSkull, type Skull } from "./skull";
 
@@ -34,7 +34,7 @@ export const putOnHat: PutOn = (prop, scene) => {
   const skull = measureSkull(scene);
   const hat = shapeHat(prop, skull);
   if (!hat) return null;
-  const layer = mergeLayers(hat.panels.map((panel) => paint(panel, hat.texture, scene)));
+  const layer = softenOutline(mergeLayers(hat.panels.map((panel) => paint(panel, hat.texture, scene))));
   return {
     placed: [{ depth: "head", layer, shadow: { strength: 0.62, lift: hat.overhang } }],
     hides: [pressedHair(scene, skull, hat.band)],

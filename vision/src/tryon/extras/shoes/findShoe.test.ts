@@ -22,13 +22,23 @@ describe.each([
 ])("in %s", (_, places) => {
   it.each([90, 60, 135, 0, 180, 270])("finds one shoe, heel first, when the toes point at %i degrees", (degrees) => {
     const toToe = { x: Math.cos((degrees * Math.PI) / 180), y: Math.sin((degrees * Math.PI) / 180) };
-    const { strip, slimness } = findShoe(soles(toToe, places));
+    const { strip, slimness } = findShoe(soles(toToe, places), "trainers");
     expect(dot(direction(middleOf(strip[0]), middleOf(strip.at(-1))), toToe)).toBeGreaterThan(0.98);
     expect(slimness).toBeGreaterThan(2.4);
     expect(slimness).toBeLessThan(3.1);
   });
 });
 
+it("does not take the wide shaft of a boot for its toe", () => {
+  const { strip } = findShoe(soles({ x: 0, y: -1 }, [-19, 19]), "boots");
+  expect(strip.at(-1).left.y).toBeGreaterThan(strip[0].left.y);
+});
+
 it("finds none in the outline of a boot from the side", () => {
-  expect(findShoe(maskFrom(SIZE, (_, x, y) => Number((x < 50 && y > 60) || y > 125)))).toBeNull();
+  expect(
+    findShoe(
+      maskFrom(SIZE, (_, x, y) => Number((x < 50 && y > 60) || y > 125)),
+      "boots",
+    ),
+  ).toBeNull();
 });

@@ -1,3 +1,4 @@
+import type { Kind } from "@penderie/core";
 import { across, bothSides, dot, type Point, scale, step, subtract } from "../../../geometry/point";
 import { evenly, lerp, mean } from "../../../geometry/scalar";
 import { smoothStrip, spanAt, type Strip, widthOf } from "../../../geometry/strip";
@@ -39,7 +40,8 @@ type Axis = { along: Point; symmetry: number; isLone: boolean };
 /** A lone shoe's length, or the line that mirrors one of a pair onto the other and runs through the notches between them. */
 const findAxis = (mask: Mask, points: Point[], centre: Point): Axis => {
   const some = points.filter((_, at) => at % 11 === 0);
-  const offsetsAlong = (heading: Point): number[] => some.map((point) => Math.abs(dot(subtract(point, centre), heading)));
+  const offsetsAlong = (heading: Point): number[] =>
+    some.map((point) => Math.abs(dot(subtract(point, centre), heading)));
   const lines = evenly(61, (t) => {
     const along = { x: Math.cos(t * Math.PI), y: Math.sin(t * Math.PI) };
     const offsets = offsetsAlong(across(along));
@@ -55,17 +57,21 @@ const findAxis = (mask: Mask, points: Point[], centre: Point): Axis => {
 };
 
 /** Picks one shoe out of a pair seen from the front or above, whichever way the pair points. */
-export const findShoe = (mask: Mask): Shoe | null => {
+export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
   const points = pointsOf(mask);
   if (points.length < ROWS ** 2) return null;
   const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
   const { along, symmetry, isLone } = findAxis(mask, points, centre);
   if (symmetry < LEAST_SYMMETRY) return null;
 
-  const shoe = outline(isLone ? points : points.filter((point) => dot(subtract(point, centre), across(along)) > 0), along);
+  const shoe = outline(
+    isLone ? points : points.filter((point) => dot(subtract(point, centre), across(along)) > 0),
+    along,
+  );
   const widthAround = (v: number): number =>
     mean(evenly(5, (t) => widthOf(spanAt(shoe.strip, v + lerp(-0.08, 0.08, t)))));
-  const isToeUp = widthAround(0.3) > widthAround(0.7) * (1 + TOE_UP_WIDENING * along.y);
+  // A boot's shaft is as wide as its toe.
+  const isToeUp = kind !== "boots" && widthAround(0.3) > widthAround(0.7) * (1 + TOE_UP_WIDENING * along.y);
   return isToeUp
     ? { ...shoe, strip: shoe.strip.toReversed().map(({ left, right }) => ({ left: right, right: left })) }
     : shoe;

@@ -3,6 +3,7 @@ import type { Point, Side } from "../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
 import { isInside } from "../../../image/mask";
+import { LEG_REACH } from "../../body/skinShapes";
 import type { Scene } from "../../scene";
 import { centimetreOf, offCentre } from "../prop";
 
@@ -18,8 +19,15 @@ export type Foot = {
   project: (spot: Spot) => Point;
 };
 
-/** The form that a shoe holds a foot in: its heel's height in centimetres, and its width beside a trainer's. */
-export type Last = { heel: number; girth: number };
+/** The form that a shoe holds a foot in. */
+export type Last = {
+  /** In centimetres. */
+  heel: number;
+  /** Its width beside a trainer's. */
+  girth: number;
+  /** How much wider it is toward the toe than in the middle: below 0, it is pointed. */
+  flare: number;
+};
 
 /** By height, in centimetres. From LEG_FROM up, the slices are the leg's own. */
 const FRONT: Profile = [
@@ -46,7 +54,7 @@ export const TOE = 20;
 /** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
 const MOST_TURN = 0.9;
 /** How far down the picture the floor runs for each step toward the camera. */
-const FLOOR_SLOPE = { least: 0.24, most: 0.46 };
+const FLOOR_SLOPE = { least: 0.3, most: 0.46 };
 /** The profiles are those of a large trainer. */
 const SIZE = 0.93;
 const ANKLE_HEIGHT = 8.5;
@@ -55,12 +63,16 @@ const ANKLE_HEIGHT = 8.5;
 const heelRise = (heel: number, forward: number): number => heel * smoothStep(14, 0, forward);
 
 /** Stands a foot where the photo's own foot meets the floor, turned the same way. */
-export const standFoot = (scene: Scene, side: Side, { heel, girth }: Last): Foot => {
+export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last): Foot => {
   const { pose, legs } = scene.figure;
   const cm = SIZE * centimetreOf(scene);
   const { axis, radii } = legs[side];
   const [knee, ankle, toe] = [pathAt(axis, 0.5), pathAt(axis, 1), pose.toe[side]];
-  const turn = clamp(Math.asin(clamp((toe.x - ankle.x) / (0.8 * TOE * cm), -1, 1)), -MOST_TURN, MOST_TURN);
+  const turn = clamp(
+    Math.asin(clamp((toe.x - pathAt(axis, LEG_REACH).x) / (0.8 * TOE * cm), -1, 1)),
+    -MOST_TURN,
+    MOST_TURN,
+  );
   const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
 
   const aboveToe = { x: lerp(toe.x, ankle.x, 0.15), y: toe.y - 3 * cm };
@@ -69,7 +81,7 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth }: Last): Foot
   const slope = clamp((drop - ANKLE_HEIGHT - heel) / (TOE * cos), FLOOR_SLOPE.least, FLOOR_SLOPE.most);
   const ground = ankle.y + (drop - slope * TOE * cos) * cm;
   const legShareAt = (height: number): number =>
-    clamp(1 - (0.5 * (ankle.y - ground + (height + heel) * cm)) / (ankle.y - knee.y));
+    clamp(1 - (0.5 * (ankle.y - ground + (height + heel) * cm)) / (ankle.y - knee.y), 0, LEG_REACH);
 
   return {
     bearingAt: (u) => offCentre(u) * 0.5 * Math.PI * (1 + 0.25 * Math.abs(sin)) - Math.atan2(1.7 * sin, cos),
@@ -79,8 +91,7 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth }: Last): Foot
         lerp(ofFoot, legRadius, smoothStep(from, LEG_FROM, height)) + ease;
       const [front, back] = [blend(profileAt(FRONT, height), 9), -blend(-HEEL, 3)];
       const forward = lerp(back, front, (1 + Math.cos(bearing)) / 2);
-      // A sole is broadest at the ball of the foot.
-      const spread = 1 + 0.22 * girth ** 4 * Math.cos(bearing) * smoothStep(9, 3, height);
+      const spread = 1 + flare * Math.cos(bearing) * smoothStep(9, 3, height);
       return {
         forward,
         aside: Math.sin(bearing) * spread * blend(Math.max(legRadius, girth * profileAt(HALF_WIDTH, height)), 6),

@@ -1,17 +1,15 @@
 import { otherSide, type Side } from "../../../geometry/point";
 import { lerp, smoothStep } from "../../../geometry/scalar";
-import { boxBlur } from "../../../image/blur";
-import { alphaOf, sampleMask } from "../../../image/mask";
 import { nearerLeg } from "../../body/figure";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
-import { fadeLayer, type Layer } from "../../draw/layer";
+import type { Layer } from "../../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../../draw/panel";
 import type { Scene } from "../../scene";
-import { firm, unionOf, where } from "../../wearer/masks";
-import { arch, offCentre, type Outcome, paint, type PutOn } from "../prop";
+import { firm, nearnessTo, unionOf, where } from "../../wearer/masks";
+import { centimetreOf, offCentre, type Outcome, paint, type PutOn, softenOutline } from "../prop";
 import { findShoe } from "./findShoe";
-import { type Foot, standFoot, TOE } from "./foot";
+import { type Foot, type Spot, standFoot, TOE } from "./foot";
 import { cutOf, wrapUpper } from "./upper";
 
 const BLACK: Texture = {
@@ -20,29 +18,31 @@ const BLACK: Texture = {
 };
 /** In centimetres: the painted foot fades into the leg between these heights. */
 const SKIN_FADE = { from: 12, to: 19 };
-
-/** A foot's outline is where its surface turns away, not the edge of its panel, so it is softened afterwards. */
-const softenOutline = (layer: Layer): Layer => {
-  const cover = boxBlur(alphaOf(layer), 1);
-  return fadeLayer(layer, (x, y) => smoothStep(0.3, 0.95, sampleMask(cover, x - layer.left, y - layer.top)));
-};
+/** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
+const OLD_SHOE_SHADOW = 1.5;
+const TOE_WIDTH = 1.7;
 
 const floorShadow = (foot: Foot, heel: number, scene: Scene): Layer => {
   const panel: Panel = {
     source: () => ({ x: 1, y: 1 }),
     target: (u, v) =>
       foot.project({ forward: lerp(-10, TOE + 6, v), aside: 8.5 * offCentre(u), height: -0.3 - heel * (1 - v) }),
-    opacity: (u, v) => 0.55 * smoothStep(0.1, 0.85, arch(u) * Math.sqrt(arch(v))),
+    opacity: (u, v) => 0.6 * smoothStep(1, 0.45, Math.hypot(offCentre(u), offCentre(v) ** 2)) ** 1.5,
   };
   return drawPanel(panel, BLACK, scene);
 };
 
+const betweenToes = ({ forward, aside }: Spot): number =>
+  smoothStep(14.5, 16.5, forward + 0.5 * Math.abs(aside)) * Math.sin((Math.PI * aside) / TOE_WIDTH) ** 4;
+
 const bareFoot = (foot: Foot, side: Side, scene: Scene): Layer => {
   const raster = scene.skin.legs[side];
   const heightAt = (v: number): number => lerp(SKIN_FADE.to, 1, v);
+  const spotAt = (u: number, v: number): Spot => foot.spotAt(foot.bearingAt(u), heightAt(v), -0.45 * v ** 2);
   const panel: Panel = {
     source: (u, v) => ({ x: lerp(0.05, 0.95, u) * raster.width, y: (lerp(0.92, 1, v) / LEG_REACH) * raster.height }),
-    target: (u, v) => foot.project(foot.spotAt(foot.bearingAt(u), heightAt(v), -0.45 * v ** 2)),
+    target: (u, v) => foot.project(spotAt(u, v)),
+    exposure: (u, v) => 1 - 0.4 * betweenToes(spotAt(u, v)),
     opacity: (_u, v) => smoothStep(SKIN_FADE.to, SKIN_FADE.from, heightAt(v)),
   };
   return addGrain(drawPanel(panel, { raster, density: 1 }, scene), scene);
@@ -56,7 +56,7 @@ const heelPost = (foot: Foot, heel: number, upper: Panel): Panel => ({
 });
 
 export const putOnShoes: PutOn = (prop, scene) => {
-  const shoe = prop.view !== "side" && findShoe(prop.mask);
+  const shoe = prop.view !== "side" && findShoe(prop.mask, prop.kind);
   if (!shoe) return null;
   const { figure, parts } = scene;
   const last = cutOf(prop.kind);
@@ -76,6 +76,7 @@ export const putOnShoes: PutOn = (prop, scene) => {
     ];
   });
   const ankles = Math.max(figure.pose.ankle.left.y, figure.pose.ankle.right.y);
-  const oldFeet = where(parts.skin, (_x, y) => Number(y > ankles));
+  const oldShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene));
+  const oldFeet = where(parts.skin, (_x, y, index) => Number(y > ankles || oldShoes.data[index] > 0));
   return { placed, hides: [unionOf(parts.shoes, firm(parts.shoes), oldFeet)] };
 };

@@ -14,13 +14,13 @@ import { type Foot, type Last, type Spot, TOE } from "./foot";
  */
 type Cut = Last & { collar: [number, number, number]; throat: number };
 
-const TRAINER: Cut = { collar: [9.6, 7.6, 8.2], throat: 0.36, heel: 0, girth: 1 };
+const TRAINER: Cut = { collar: [9.6, 7.6, 8.2], throat: 0.36, heel: 0, girth: 1, flare: 0.2 };
 const CUTS: Partial<Record<Kind, Cut>> = {
-  boots: { collar: [17, 17, 17], throat: 0.17, heel: 0, girth: 1 },
-  dressShoes: { collar: [8.2, 6.2, 7.2], throat: 0.42, heel: 0, girth: 0.93 },
-  flats: { collar: [5, 4.4, 6.4], throat: 0.64, heel: 0, girth: 0.88 },
-  heels: { collar: [5, 4.2, 6.6], throat: 0.68, heel: 5.5, girth: 0.82 },
-  sandals: { collar: [9, 7.5, 7.5], throat: 0.3, heel: 0, girth: 0.97 },
+  boots: { collar: [17, 17, 17], throat: 0.17, heel: 0, girth: 1, flare: 0.2 },
+  dressShoes: { collar: [8.2, 6.2, 7.2], throat: 0.42, heel: 0, girth: 0.93, flare: 0.12 },
+  flats: { collar: [5, 4.4, 6.4], throat: 0.64, heel: 0, girth: 0.88, flare: 0.1 },
+  heels: { collar: [5, 4.2, 6.6], throat: 0.68, heel: 5.5, girth: 0.9, flare: -0.12 },
+  sandals: { collar: [9, 7.5, 7.5], throat: 0.3, heel: 0, girth: 0.97, flare: 0.22 },
 };
 
 export const cutOf = (kind: Kind): Cut => CUTS[kind] ?? TRAINER;
