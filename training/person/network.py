@@ -107,6 +107,6 @@ class PersonHead(nn.Module):
         return functional.pixel_shuffle(self.trunk(features).permute(0, 3, 1, 2), 2)
 
     def forward(self, features: Tensor, pixels: Tensor) -> tuple[Tensor, Tensor]:
-        """How likely each part is at each pixel, and how likely skin there is an arm's. Pixels are bytes, channels last."""
+        """How likely each part is at each pixel, and how likely skin there is an arm's."""
         logits = enlarge(self.decoder(self.coarse(features), pixels.float().permute(0, 3, 1, 2)), 2)
         return logits[:, :-1].softmax(1), logits[:, -1:].sigmoid()

@@ -1,7 +1,8 @@
-import type { Size } from "../geometry/box";
+import { type Size, wholeOf } from "../geometry/box";
 import { between, distance, SIDES } from "../geometry/point";
+import { areaOf, cropMask } from "../image/mask";
 import { Refusal } from "../refusal";
-import type { Person, Pose } from "./person";
+import type { Parts, Person, Pose } from "./person";
 
 // Lengths here are shares of the trunk's, from the shoulders to the hips. Angles are in degrees.
 
@@ -17,7 +18,14 @@ const SEATED = [
 const trunkLength = ({ shoulder, hip }: Pose): number =>
   distance(between(shoulder.left, shoulder.right), between(hip.left, hip.right));
 
-const isCutOff = ({ pose }: Person, photo: Size): boolean =>
+/** The pose model squeezes a whole body into a photo of legs, so the head's absence is read from the clothes. */
+const isHeadless = ({ top, outer, dress, bottom }: Parts): boolean => {
+  const firstRow = { ...wholeOf(top), height: 1 };
+  return [top, outer, dress, bottom].some((cloth) => areaOf(cropMask(cloth, firstRow)) > 0.1 * top.width);
+};
+
+const isCutOff = ({ pose, parts }: Person, photo: Size): boolean =>
+  isHeadless(parts) ||
   Math.min(pose.ankle.left.y, pose.ankle.right.y) > photo.height ||
   Math.min(pose.eye.left.y, pose.eye.right.y) < 0 ||
   pose.shoulder.left.x < 0 ||

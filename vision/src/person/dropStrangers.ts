@@ -1,15 +1,22 @@
+import { scaleSize } from "../geometry/box";
 import { grow } from "../image/distance";
-import { type Mask, maskFrom } from "../image/mask";
+import { areaOf, type Mask, maskFrom, resizeMask, unionOf, without } from "../image/mask";
 import { findRegions } from "../image/regions";
 import { anyOf, FIGURE, reassign } from "./parseParts";
 import type { Part, Parts } from "./person";
 
 /** A patch of skin, hair or cloth is the person's own if this share of it lies in their silhouette. */
 const OWN_SHARE = 0.15;
-/** How far the silhouette may miss the true outline, as a share of the masks' height. */
-const SILHOUETTE_SLACK = 0.02;
-/** The soft edge of what is kept, in pixels. */
-const FRINGE = 4;
+/** Patches are told apart in copies this many pixels tall, in which the silhouette may be `SLACK` pixels off. */
+const HEIGHT = 224;
+const SLACK = 4;
+
+/** Some are also checked apart, since a bystander can touch the person in the picture. Silhouettes leave out bags. */
+const LAYERS: Part[][] = [
+  FIGURE,
+  ["skin", "glasses", "hair", "head", "shoes"],
+  ["top", "outer", "dress", "neckwear", "bottom"],
+];
 
 /** The connected parts of the mask that lie mostly outside the silhouette. */
 const strayFrom = (silhouette: Mask, mask: Mask): Mask => {
@@ -21,27 +28,12 @@ const strayFrom = (silhouette: Mask, mask: Mask): Mask => {
   return maskFrom(mask, (index) => isStray[labels[index]]);
 };
 
-/** Checked apart, since a bystander can touch the person in the picture. Bags are not: silhouettes leave them out. */
-const SEPARABLE: Part[][] = [
-  ["skin", "glasses", "hair", "head", "shoes"],
-  ["top", "outer", "dress", "neckwear"],
-  ["bottom"],
-];
-
-/** Turns other people, and things mistaken for clothes, into background. The silhouette has the masks' size. */
+/** Turns other people, and things mistaken for clothes, into background. The silhouette covers the masks' view. */
 export const dropStrangers = (parts: Parts, silhouette: Mask): void => {
-  const own = grow(silhouette, SILHOUETTE_SLACK * silhouette.height);
-  const figure = anyOf(parts, FIGURE);
-  const drop = ({ data }: Mask): void => {
-    for (let index = 0; index < data.length; index++) if (data[index]) figure.data[index] = 0;
-  };
-  for (const names of SEPARABLE) drop(strayFrom(own, anyOf(parts, names)));
-  drop(strayFrom(own, figure));
-  const kept = grow(figure, FRINGE);
-  reassign(
-    parts,
-    FIGURE,
-    "background",
-    maskFrom(kept, (index) => 1 - kept.data[index]),
-  );
+  const size = scaleSize(parts.background, HEIGHT / parts.background.height);
+  const own = grow(resizeMask(silhouette, size), SLACK);
+  const strays = unionOf(...LAYERS.map((names) => strayFrom(own, resizeMask(anyOf(parts, names), size))));
+  if (areaOf(strays) === 0) return;
+  const rest = without(resizeMask(anyOf(parts, FIGURE), size), strays);
+  reassign(parts, FIGURE, "background", resizeMask(without(grow(strays, 2), grow(rest, 1)), parts.background));
 };

@@ -6,16 +6,17 @@ import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
 import { dropStrangers } from "./dropStrangers";
 import { boxInMask, boxInPhoto } from "./frames";
-import { anyOf, FIGURE, type Parse, parseParts } from "./parseParts";
-import type { Person } from "./person";
+import { anyOf, FIGURE, parseParts } from "./parseParts";
+import type { Parts, Person } from "./person";
+import { revisitHead } from "./revisitHead";
 import { sightMainPerson } from "./sightMainPerson";
 import { toPose, toStance } from "./toPose";
 
 /** The pose is searched for in a copy this many pixels long. */
 const SEARCH_LENGTH = 1024;
 /** A first look finds what the silhouette leaves out, such as a bag or a wide hem. Margins are shares of the height. */
-const FIRST_LOOK = { margin: 0.14, patches: 380 };
-const CLOSE_LOOK = { margin: 0.035, rows: 56, mostPatches: 1900 };
+const FIRST_LOOK = { margin: 0.14, patches: 280 };
+const CLOSE_LOOK = { margin: 0.035, rows: 56, mostPatches: 1600 };
 /** A face alone is about 2% of a figure. With much less skin than that, these are clothes without a wearer. */
 const LEAST_SKIN_SHARE = 0.004;
 
@@ -33,19 +34,19 @@ export const findPerson = async (models: Models, photo: Raster): Promise<Person>
     const tight = boxInPhoto(bounds, figure, over);
     return clipBox(padBox(tight, margin * tight.height), photo);
   };
-  const look = async (box: Box, patchCount: number): Promise<Parse> => {
-    const parse = await parseParts(models, photo, box, patchCount);
-    const { silhouette } = sighting;
-    dropStrangers(parse.parts, resizeMask(silhouette, parse.armShare, boxInMask(box, silhouette, square)));
-    return parse;
-  };
+  const { silhouette } = sighting;
+  const keepMainPerson = (parts: Parts, box: Box): void =>
+    dropStrangers(parts, resizeMask(silhouette, silhouette, boxInMask(box, silhouette, square)));
 
-  const wide = frame(sighting.silhouette, square, FIRST_LOOK.margin);
-  const box = frame(anyOf((await look(wide, FIRST_LOOK.patches)).parts, FIGURE), wide, CLOSE_LOOK.margin);
-  const { parts, armShare } = await look(
-    box,
-    Math.min((CLOSE_LOOK.rows ** 2 * box.width) / box.height, CLOSE_LOOK.mostPatches),
-  );
+  const wide = frame(silhouette, square, FIRST_LOOK.margin);
+  const { parts: roughParts } = await parseParts(models, photo, wide, FIRST_LOOK.patches);
+  keepMainPerson(roughParts, wide);
+
+  const box = frame(anyOf(roughParts, FIGURE), wide, CLOSE_LOOK.margin);
+  const patchCount = Math.min((CLOSE_LOOK.rows ** 2 * box.width) / box.height, CLOSE_LOOK.mostPatches);
+  const { parts, armShare } = await parseParts(models, photo, box, patchCount);
+  await revisitHead(models, photo, box, parts);
+  keepMainPerson(parts, box);
   if (areaOf(parts.skin) <= LEAST_SKIN_SHARE * areaOf(anyOf(parts, FIGURE))) throw new Refusal("noPerson");
   const arms = maskFrom(armShare, (index) => armShare.data[index] * parts.skin.data[index]);
   return { pose, box, parts, arms, stance: toStance(sighting.skeleton) };

@@ -6,9 +6,9 @@ import { masksOf, type Models } from "../models/runtime";
 import { type Part, PARTS, type Parts } from "./person";
 
 /** `armShare` is how likely any skin at a pixel is an arm's. */
-export type Parse = { parts: Parts; armShare: Mask };
+type Parse = { parts: Parts; armShare: Mask };
 
-/** The parts in a box of the photo, seen as about that many patches. Time grows a little faster than their number. */
+/** The parts in a box of the photo, seen as about that many patches. */
 export const parseParts = async (models: Models, photo: Raster, box: Box, patchCount: number): Promise<Parse> => {
   const outputs = await runDenseHead(models, "person", cropRaster(photo, box), gridFor(box, patchCount));
   const parts = Object.fromEntries(masksOf(outputs.parts).map((mask, at) => [PARTS[at], mask])) as Parts;

@@ -1,4 +1,8 @@
+import { areaOf } from "../image/mask";
+import type { Raster } from "../image/raster";
+import { anyOf } from "./parseParts";
 import type { Parts } from "./person";
+import { shareByColour } from "./shareByColour";
 
 const GARMENTS = ["top", "outer", "bottom", "dress"] as const;
 type Garment = (typeof GARMENTS)[number];
@@ -22,7 +26,10 @@ const PIECE_COST = 0.025;
 /** A preference up to this strong, as a log ratio, is the head wavering within one garment, and counts for little. */
 const WAVERING = 1.6;
 const WAVERING_WEIGHT = 0.06;
-const SAMPLE_EVERY = 13;
+const SAMPLE_EVERY = 37;
+/** A tie or belt smaller than this share of the cloth is a stripe or a waistband, and would leave a hole in it. */
+const LEAST_TRIM_SHARE = 0.01;
+const TRIMS = ["neckwear", "belt"] as const;
 
 /** How strongly the cloth's pixels, on average, would rather be a garment that the outfit lacks. */
 const regret = (parts: Parts, worn: Garment[]): number => {
@@ -44,18 +51,16 @@ const regret = (parts: Parts, worn: Garment[]): number => {
 };
 
 /** Decides what is worn as a whole, then gives each pixel of cloth to one of those garments. */
-export const settleOutfit = (parts: Parts): void => {
+export const settleOutfit = (parts: Parts, view: Raster): void => {
   const costs = OUTFITS.map(([worn, cost]) => regret(parts, worn) + PIECE_COST * cost);
   const [worn] = OUTFITS[costs.indexOf(Math.min(...costs))];
-  const layers = GARMENTS.map((garment) => ({ data: parts[garment].data, isWorn: worn.includes(garment) }));
-  for (let index = 0; index < parts.top.data.length; index++) {
-    let [cloth, claims] = [0, 0];
-    for (const { data, isWorn } of layers) {
-      const likelihood = data[index] + 1e-6;
-      cloth += data[index];
-      data[index] = isWorn ? likelihood * likelihood * likelihood * likelihood : 0;
-      claims += data[index];
-    }
-    for (const { data } of layers) data[index] *= cloth / claims;
-  }
+  const leastArea = LEAST_TRIM_SHARE * areaOf(anyOf(parts, GARMENTS));
+  const misread = TRIMS.filter((trim) => areaOf(parts[trim]) < leastArea);
+  const cloth = anyOf(parts, [...GARMENTS, ...misread]);
+  for (const part of [...GARMENTS.filter((garment) => !worn.includes(garment)), ...misread]) parts[part].data.fill(0);
+  shareByColour(
+    cloth,
+    worn.map((garment) => parts[garment]),
+    view,
+  );
 };

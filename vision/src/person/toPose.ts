@@ -3,7 +3,7 @@ import type { Sighting } from "./blazePose";
 import type { Landmark, Pose, Stance } from "./person";
 
 /** BlazePose's numbers for each joint on the person's own left and right. */
-export const JOINTS = {
+const JOINTS = {
   eye: [2, 5],
   ear: [7, 8],
   mouth: [9, 10],

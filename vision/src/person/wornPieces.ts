@@ -2,8 +2,8 @@ import { type Category, isClothing } from "@penderie/core";
 import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
 import { smoothStep } from "../geometry/scalar";
 import { grow } from "../image/distance";
-import { areaOf, boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
-import type { Raster } from "../image/raster";
+import { areaOf, boundsOf, cropMask, type Mask, maskFrom } from "../image/mask";
+import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import { findRegions } from "../image/regions";
 import type { Models } from "../models/runtime";
 import { boxInPhoto } from "./frames";
@@ -35,8 +35,8 @@ const PIECES: { part: Part; category: Category; leastShare: number }[] = [
   { part: "glasses", category: "accessory", leastShare: 0.002 },
 ];
 
-const GLANCE_PATCHES = 360;
-const CLOSE_LOOK = { margin: 0.06, patches: 900 };
+const GLANCE_PATCHES = 320;
+const CLOSE_LOOK = { margin: 0.05, patches: 800 };
 /** Someone covered to the wrists and cut off at the chin still shows this much skin. */
 const LEAST_SKIN_SHARE = 0.008;
 /** A scrap this much smaller than the piece's main body is a mistake, not a second shoe or a far sleeve. */
@@ -71,7 +71,7 @@ const cutPiece = (parts: Parts, frame: Box, part: Part, category: Category): Wor
   const tight = boundsOf(whole);
   if (!tight) return null;
   const bounds = clipBox(padBox(tight, FRINGE), whole);
-  const crop = (mask: Mask): Mask => resizeMask(mask, bounds, bounds);
+  const crop = (mask: Mask): Mask => cropMask(mask, bounds);
   const inFront: Part[] = isClothing(category) ? ["skin", "bag", "belt", "neckwear"] : ["skin", "bag"];
   const other = anyOf(
     parts,
@@ -99,7 +99,7 @@ export const findWornPieces = async (models: Models, photo: Raster): Promise<Wor
     "background",
     wearer.others,
   );
-  settleOutfit(parts);
+  settleOutfit(parts, await resizeRaster(cropRaster(photo, frame), parts.top));
 
   const figureArea = parts.background.data.length - areaOf(parts.background);
   return PIECES.flatMap(({ part, category, leastShare }) => {

@@ -1,0 +1,62 @@
+import { describe, expect, test } from "vitest";
+import { smoothStep } from "../geometry/scalar";
+import { areaOf, maskFrom } from "../image/mask";
+import { createRaster } from "../image/raster";
+import { dropStrangers } from "./dropStrangers";
+import { PARTS } from "./person";
+import { settleOutfit } from "./settleOutfit";
+
+const SIZE = { width: 100, height: 200 };
+
+const partsFrom = (likelihoodsAt) =>
+  Object.fromEntries(PARTS.map((part) => [part, maskFrom(SIZE, (_, x, y) => likelihoodsAt(x, y)[part] ?? 0)]));
+const shares = (parts) =>
+  Object.fromEntries(
+    PARTS.map((part) => [part, Math.round((100 * areaOf(parts[part])) / parts[part].data.length)]).filter(
+      ([, percent]) => percent > 0,
+    ),
+  );
+
+describe("settleOutfit", () => {
+  const settled = (likelihoodsAt, view = createRaster(SIZE)) => {
+    const parts = partsFrom(likelihoodsAt);
+    settleOutfit(parts, view);
+    return shares(parts);
+  };
+
+  test("keeps a dress whole though its bodice looks a little more like a top", () => {
+    expect(settled((_, y) => (y < 60 ? { top: 0.6, dress: 0.4 } : { dress: 0.8, bottom: 0.2 }))).toEqual({
+      dress: 100,
+    });
+  });
+
+  test("gives a doubtful hem to the skirt", () => {
+    const likelihoodsAt = (_, y) =>
+      y < 100 ? { top: 0.95, dress: 0.05 } : y < 180 ? { bottom: 0.9, dress: 0.1 } : { bottom: 0.4, dress: 0.6 };
+    expect(settled(likelihoodsAt)).toEqual({ top: 50, bottom: 50 });
+  });
+
+  test("moves a blurred waistline to where the colour changes", () => {
+    const whiteOverBlack = createRaster(SIZE);
+    whiteOverBlack.data.fill(255, 0, 0.45 * whiteOverBlack.data.length);
+    const likelihoodsAt = (_, y) => ({ top: smoothStep(130, 70, y), bottom: smoothStep(70, 130, y) });
+    expect(settled(likelihoodsAt, whiteOverBlack)).toEqual({ top: 45, bottom: 55 });
+  });
+
+  test("keeps the strip of a top that shows under an open coat", () => {
+    const likelihoodsAt = (x, y) =>
+      y >= 140 ? { bottom: 1 } : x >= 45 && x < 55 ? { top: 0.95, outer: 0.05 } : { outer: 1 };
+    expect(settled(likelihoodsAt)).toEqual({ top: 7, outer: 63, bottom: 30 });
+  });
+});
+
+test("dropStrangers clears a bystander, and keeps a bag that the silhouette leaves out", () => {
+  const parts = partsFrom((x) =>
+    x < 40 ? { dress: 1 } : x < 60 ? { bag: 1 } : x < 80 ? { background: 1 } : { outer: 1 },
+  );
+  dropStrangers(
+    parts,
+    maskFrom(SIZE, (_, x) => Number(x < 40)),
+  );
+  expect(shares(parts)).toEqual({ background: 40, dress: 40, bag: 20 });
+});
