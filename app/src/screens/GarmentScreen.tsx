@@ -48,7 +48,7 @@ export const GarmentScreen = ({ navigation, route }: RootScreenProps<"Garment">)
 
   return (
     <Screen header={header}>
-      <StickerStage garment={garment}>
+      <StickerStage garment={garment} minHeight={320}>
         {garment.status === "processing" ? (
           <Sweep />
         ) : (

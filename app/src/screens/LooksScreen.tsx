@@ -53,5 +53,5 @@ export const LooksScreen = ({ navigation }: TabScreenProps<"Looks">) => {
 };
 
 const styles = StyleSheet.create({
-  notices: { paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: space.s },
+  notices: { paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.s },
 });

@@ -9,6 +9,7 @@ import { haptics } from "../common/haptics";
 import { Icon } from "../common/Icon";
 import { Tappable } from "../common/Tappable";
 import { showToast } from "../common/toast";
+import { weatherAdvice } from "../today/advice";
 import { useDayAndWeather } from "../today/useDayAndWeather";
 import { describeMissing } from "./describeMissing";
 
@@ -30,7 +31,8 @@ export const DiceButton = ({ onRolled, style }: Props) => {
   const handlePress = async () => {
     haptics.tap();
     halfTurns.set(withSpring(Math.round(halfTurns.get()) + 1));
-    const climate = climateOf({ day, lat, weather: weather === undefined ? await dispatch(fetchWeather()) : weather });
+    const forecast = weather === undefined ? await dispatch(fetchWeather()) : weather;
+    const climate = climateOf({ day, lat, weather: forecast });
     const roll = dispatch(rollDice(climate));
 
     if (!roll.isPossible) {
@@ -39,7 +41,7 @@ export const DiceButton = ({ onRolled, style }: Props) => {
       });
     } else if (roll.lacksOuter) onRolled(t("advice.noOuter"));
     else if (roll.stretched.length > 0) onRolled(t("advice.nearest"));
-    else onRolled(climate.outerReason && !isOuterLocked ? t(`advice.${climate.outerReason}`) : undefined);
+    else onRolled(isOuterLocked ? undefined : t(`advice.${weatherAdvice(climate, forecast !== null)}`));
   };
 
   return (

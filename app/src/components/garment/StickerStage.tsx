@@ -1,20 +1,21 @@
 import type { Garment } from "@penderie/core";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useNames } from "../../i18n/useNames";
 import { colours, radii, space } from "../../styles/tokens";
 import { Sticker } from "../common/Sticker";
 
-type Props = { garment: Pick<Garment, "kind" | "colour" | "stickerKey" | "thumbnailKey">; children?: ReactNode };
+type Props = {
+  garment: Pick<Garment, "kind" | "colour" | "stickerKey" | "thumbnailKey">;
+  minHeight: number;
+  children?: ReactNode;
+};
 
-const SCREEN_HEIGHT_SHARE = 0.39;
-
-/** One sticker, large, at the head of a screen. */
-export const StickerStage = ({ garment, children }: Props) => {
+/** One sticker, large, at the head of a screen. It takes whatever height the rest leaves. */
+export const StickerStage = ({ garment, minHeight, children }: Props) => {
   const { namePiece } = useNames();
-  const { height } = useWindowDimensions();
   return (
-    <View style={[styles.stage, { height: height * SCREEN_HEIGHT_SHARE }]}>
+    <View style={[styles.stage, { minHeight }]}>
       <View accessible role="img" aria-label={namePiece(garment)} style={styles.sticker}>
         <Sticker isLarge garment={garment} />
       </View>
@@ -24,6 +25,6 @@ export const StickerStage = ({ garment, children }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  stage: { overflow: "hidden", borderRadius: radii.card, backgroundColor: colours.tile },
+  stage: { flexGrow: 1, overflow: "hidden", borderRadius: radii.card, backgroundColor: colours.tile },
   sticker: { flex: 1, padding: space.xl },
 });

@@ -47,7 +47,7 @@ export const PurchaseResult = ({ check, photo, header }: Props) => {
 
   return (
     <Screen header={header} footer={footer}>
-      <StickerStage garment={item} />
+      <StickerStage garment={item} minHeight={200} />
       <VerdictCard check={check} />
       {twin && (
         <Section title={t("purchaseCheck.alreadyOwned")}>

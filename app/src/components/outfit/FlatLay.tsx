@@ -5,7 +5,10 @@ import type { Size } from "../../utils/geometry";
 import { Sticker } from "../common/Sticker";
 import { arrangeFlatLay } from "./arrangeFlatLay";
 
-export type LaidPiece = Pick<Garment, "id" | "category" | "kind" | "colour" | "aspect" | "stickerKey" | "thumbnailKey">;
+export type LaidPiece = Pick<
+  Garment,
+  "id" | "category" | "kind" | "colour" | "hemLength" | "aspect" | "stickerKey" | "thumbnailKey"
+>;
 
 type Props<Piece> = { pieces: readonly Piece[]; size: Size; renderPiece?: (piece: Piece) => ReactNode };
 

@@ -1,13 +1,13 @@
 import type { Category, Garment, Kind } from "@penderie/core";
 import { fitWithin, type Box, type Size } from "../../utils/geometry";
 
-type Piece = Pick<Garment, "category" | "kind" | "aspect">;
+type Piece = Pick<Garment, "category" | "kind" | "hemLength" | "aspect">;
 
 /** The most room that a piece takes, in heights of a top, so that the pieces keep about their true proportions. */
 const ROOM: Record<Category, Size> = {
   head: { width: 0.54, height: 0.42 },
   top: { width: 1.1, height: 1 },
-  outer: { width: 1.15, height: 1.5 },
+  outer: { width: 1.15, height: 1.1 },
   bottom: { width: 0.88, height: 1.5 },
   dress: { width: 1.15, height: 2 },
   shoes: { width: 0.68, height: 0.56 },
@@ -20,10 +20,16 @@ const ROOM_OF_KIND: Partial<Record<Kind, Size>> = {
   tie: { width: 0.4, height: 0.8 },
   watch: { width: 0.32, height: 0.36 },
 };
+const ROOM_OF_LONG_COAT: Size = { width: 1.15, height: 1.6 };
 const GAP = 0.07;
 const HEAD_TO_TOE: Category[] = ["outer", "head", "dress", "top", "bottom", "accessory", "shoes"];
 
 export const isBodyPiece = ({ category }: Piece): boolean => ["top", "bottom", "dress"].includes(category);
+
+const roomFor = ({ category, kind, hemLength }: Piece): Size =>
+  category === "outer" && hemLength !== "waist" && hemLength !== "hip"
+    ? ROOM_OF_LONG_COAT
+    : (ROOM_OF_KIND[kind] ?? ROOM[category]);
 
 type Sized<Laid> = Size & { piece: Laid };
 type Line<Laid> = Size & { items: Sized<Laid>[] };
@@ -62,7 +68,7 @@ export const arrangeFlatLay = <Laid extends Piece>(
 ): { piece: Laid; box: Box }[] => {
   const sized = [...pieces]
     .sort((a, b) => HEAD_TO_TOE.indexOf(a.category) - HEAD_TO_TOE.indexOf(b.category))
-    .map((piece) => ({ piece, ...fitWithin(piece.aspect, ROOM_OF_KIND[piece.kind] ?? ROOM[piece.category]) }));
+    .map((piece) => ({ piece, ...fitWithin(piece.aspect, roomFor(piece)) }));
   const isBody = ({ piece }: Sized<Laid>) => isBodyPiece(piece);
 
   const { columns, width, height, scale } = SIDE_WIDTHS.map((sideWidth) => {

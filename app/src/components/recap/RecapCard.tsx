@@ -37,7 +37,7 @@ export const RecapCard = ({ recap, favourite, size, ref }: Props) => {
             garment={favourite}
             style={[
               styles.tilted,
-              fitWithin(favourite.aspect, { width: room.width * 0.82, height: room.height * 0.94 }),
+              fitWithin(favourite.aspect, { width: room.width * 0.76, height: room.height * 0.9 }),
             ]}
           />
         )}

@@ -1,9 +1,11 @@
 import { suitsClimate, type Climate, type DicePiece } from "@penderie/core";
 
-/** Which of Pip's lines explains the outfit. */
+/** Which of Pip's lines explains an outfit that is just what the day asks for. */
+export const weatherAdvice = ({ warmth, outerReason }: Climate, hasForecast: boolean) =>
+  hasForecast ? (outerReason ?? (["hot", "warm", "mild"] as const)[warmth - 1]) : "season";
+
+/** Pip owns up first to where the outfit falls short. */
 export const adviceFor = (pieces: DicePiece[], climate: Climate, hasForecast: boolean) => {
   if (climate.outerReason && !pieces.some(({ category }) => category === "outer")) return "noOuter";
-  if (!pieces.every((piece) => suitsClimate(piece, climate))) return "nearest";
-  if (!hasForecast) return "season";
-  return climate.outerReason ?? (["hot", "warm", "mild"] as const)[climate.warmth - 1];
+  return pieces.every((piece) => suitsClimate(piece, climate)) ? weatherAdvice(climate, hasForecast) : "nearest";
 };

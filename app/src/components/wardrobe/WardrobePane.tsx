@@ -103,5 +103,5 @@ export const WardrobePane = ({ onPressGarment, worn }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  notices: { gap: space.s, paddingHorizontal: space.gutter, paddingTop: 2, paddingBottom: space.s },
+  notices: { gap: space.s, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.s },
 });
