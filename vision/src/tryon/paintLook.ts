@@ -1,6 +1,7 @@
 import { bothSides, SIDES } from "../geometry/point";
 
 import type { Raster } from "../image/raster";
+import { possibly } from "./body/emptyView";
 import { drawCloth } from "./cloth/draped";
 import type { Worn } from "./cloth/dress";
 import { checkCoverage } from "./coverage";
