@@ -1,3 +1,4 @@
+/* global __dirname */
 const [untransformed, ...otherUntransformed] = require("jest-expo/jest-preset").transformIgnorePatterns;
 
 const ES_MODULES = "@rn-primitives|@reduxjs/toolkit|immer|react-redux";

@@ -7,10 +7,9 @@ import { createChannel } from "./channel";
 import { createLocalBilling } from "./localBilling";
 import { apiUrl, isBrowser } from "./settings";
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- the phone's adapters cannot even be loaded in a browser.
-const platformPorts: Omit<Ports, "apiUrl"> = isBrowser
-  ? browserPorts
-  : require("@penderie/app/src/ports/phone").phonePorts;
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- a browser cannot even load the phone's adapters.
+const loadPhonePorts = (): Omit<Ports, "apiUrl"> => require("@penderie/app/src/ports/phone").phonePorts;
+const platformPorts = isBrowser ? browserPorts : loadPhonePorts();
 
 /** Lets the panel stand in for another app's share sheet and for a tap on a notification. */
 export const sharedImages = createChannel<Photo>();

@@ -1,13 +1,9 @@
 import { button, choosePhotos, expect, openTab, sample, test } from "./fixtures";
 import { addFromLibrary, changeFact, FAILED_REQUEST, signIn } from "./harness/steps";
 
-test("offline, a new garment is queued, and it is processed on reconnecting", async ({
-  page,
-  account,
-  openApp,
-  consoleErrors,
-}) => {
-  consoleErrors.allow(FAILED_REQUEST);
+test.beforeEach(({ consoleErrors }) => consoleErrors.allow(FAILED_REQUEST));
+
+test("offline, a new garment is queued, and it is processed on reconnecting", async ({ page, account, openApp }) => {
   await openApp();
   await expect(page.getByText("Add your first piece")).toBeVisible();
   await page.context().setOffline(true);
@@ -20,13 +16,7 @@ test("offline, a new garment is queued, and it is processed on reconnecting", as
   expect(await account.read()).toMatchObject({ garments: [{ status: "ready" }], quota: { addsUsed: 1 } });
 });
 
-test("after a cold start with no server, the wardrobe opens with its pictures", async ({
-  page,
-  account,
-  openApp,
-  consoleErrors,
-}) => {
-  consoleErrors.allow(FAILED_REQUEST);
+test("after a cold start with no server, the wardrobe opens with its pictures", async ({ page, account, openApp }) => {
   await account.addSamples("white-t-shirt");
   await openApp();
   const picture = button(page, /T-shirt/).locator("img");
@@ -48,9 +38,7 @@ test("two devices edit one garment: each sees the other, and the later edit wins
   secondDevice,
   account,
   openApp,
-  consoleErrors,
 }) => {
-  consoleErrors.allow(FAILED_REQUEST);
   await account.addSamples("white-t-shirt");
   for (const device of [page, secondDevice]) {
     await openApp({ on: device });
@@ -70,7 +58,6 @@ test("two devices edit one garment: each sees the other, and the later edit wins
 });
 
 test("a session that ends with a full queue loses nothing", async ({ page, account, openApp, consoleErrors }) => {
-  consoleErrors.allow(FAILED_REQUEST);
   const [shirt] = await account.addSamples("white-t-shirt");
   await openApp();
   await button(page, /T-shirt/).click();

@@ -28,57 +28,50 @@ test("with consent off, Generate asks for it and sends nothing", async ({ page, 
   expect(posts.filter((path) => path !== "/media/urls")).toEqual([]);
 });
 
-test("Delete everything clears the device, and signing in again shows an empty wardrobe", async ({
-  page,
-  account,
-  openApp,
-  consoleErrors,
-}) => {
-  consoleErrors.allow(FAILED_REQUEST);
-  await account.addSamples("white-t-shirt");
-  await openApp();
-  await expect(button(page, /T-shirt/).locator("img")).toBeVisible();
-  expect(await deviceContents(page)).toMatch(ANY_ID_OR_ADDRESS);
+test.describe("leaving a device that holds a wardrobe", () => {
+  test.beforeEach(async ({ page, account, openApp, consoleErrors }) => {
+    consoleErrors.allow(FAILED_REQUEST);
+    await account.addSamples("white-t-shirt");
+    await openApp();
+    await expect(button(page, /T-shirt/).locator("img")).toBeVisible();
+    expect(await deviceContents(page)).toMatch(ANY_ID_OR_ADDRESS);
+  });
 
-  await openTab(page, "Settings");
-  await button(page, "Delete everything").click();
-  const confirm = button(page.getByRole("dialog"), "Delete everything");
-  await expect(confirm).toBeDisabled();
-  await page.getByLabel("Type DELETE to confirm").fill("DELETE");
-  await expectAccessible(page);
-  await confirm.click();
-  await expect(page.getByText("Everything has been deleted.")).toBeVisible();
-  expect(await deviceContents(page)).not.toMatch(ANY_ID_OR_ADDRESS);
+  test("Delete everything clears the device, and signing in again shows an empty wardrobe", async ({
+    page,
+    account,
+  }) => {
+    await openTab(page, "Settings");
+    await button(page, "Delete everything").click();
+    const confirm = button(page.getByRole("dialog"), "Delete everything");
+    await expect(confirm).toBeDisabled();
+    await page.getByLabel("Type DELETE to confirm").fill("DELETE");
+    await expectAccessible(page);
+    await confirm.click();
+    await expect(page.getByText("Everything has been deleted.")).toBeVisible();
+    expect(await deviceContents(page)).not.toMatch(ANY_ID_OR_ADDRESS);
 
-  await signIn(page, account);
-  await button(page, "Agree").click();
-  await expect(page.getByRole("dialog")).toBeHidden();
-  await button(page, "Not now").click();
-  await expect(page.getByText("Add a photo of yourself")).toBeVisible();
-  await button(page, "Not now").click();
-  await button(page, "Open my wardrobe").click();
-  await expect(page.getByText("Add your first piece")).toBeVisible();
-});
+    await signIn(page, account);
+    await button(page, "Agree").click();
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await button(page, "Not now").click();
+    await expect(page.getByText("Add a photo of yourself")).toBeVisible();
+    await button(page, "Not now").click();
+    await button(page, "Open my wardrobe").click();
+    await expect(page.getByText("Add your first piece")).toBeVisible();
+  });
 
-test("signing out warns of what is unsent, then leaves nothing behind", async ({
-  page,
-  account,
-  openApp,
-  consoleErrors,
-}) => {
-  consoleErrors.allow(FAILED_REQUEST);
-  await account.addSamples("white-t-shirt");
-  await openApp();
-  await expect(button(page, /T-shirt/).locator("img")).toBeVisible();
-  await page.context().setOffline(true);
-  await addFromLibrary(page, sample("blue-jeans"));
+  test("signing out warns of what is unsent, then leaves nothing behind", async ({ page }) => {
+    await page.context().setOffline(true);
+    await addFromLibrary(page, sample("blue-jeans"));
 
-  await openTab(page, "Settings");
-  await button(page, "Sign out").click();
-  await expect(page.getByText("1 photo or change hasn’t been sent yet.")).toBeVisible();
-  await button(page.getByRole("dialog"), "Sign out").click();
-  await expect(page.getByLabel("E-mail address")).toBeEmpty();
-  await expect.poll(() => deviceContents(page)).not.toMatch(ANY_ID_OR_ADDRESS);
+    await openTab(page, "Settings");
+    await button(page, "Sign out").click();
+    await expect(page.getByText("1 photo or change hasn’t been sent yet.")).toBeVisible();
+    await button(page.getByRole("dialog"), "Sign out").click();
+    await expect(page.getByLabel("E-mail address")).toBeEmpty();
+    await expect.poll(() => deviceContents(page)).not.toMatch(ANY_ID_OR_ADDRESS);
+  });
 });
 
 test("Settings changes the city and the morning time, explains privacy and exports a ZIP", async ({

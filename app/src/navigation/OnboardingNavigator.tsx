@@ -20,7 +20,7 @@ const Stack = createNativeStackNavigator<OnboardingRoutes>();
 const SCREEN_OPTIONS = { headerShown: false };
 
 /** Onboarding resumes after the last thing that the account has, on any device. */
-const selectResumePoint = (state: RootState) => {
+const selectResumePoint = (state: RootState): keyof OnboardingRoutes | "consent" => {
   const user = selectUser(state);
   if (user?.bodyPhotoKey) return "MorningStep";
   if (user?.city || selectQueuedBodyPhoto(state)) return "BodyPhotoStep";

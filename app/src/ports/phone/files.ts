@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import type { Files, Folder } from "../types";
 
-/** What the picker, the manipulator and share-in leave at the top of the cache directory. */
+/** What the picker, the manipulator and share-in leave at the top of the cache and of the iOS app group. */
 const LEFTOVER = /^Image(Picker|Manipulator)$|^(?!ExponentAsset).*\.(jpe?g|png|webp|hei[cf]|avif)$/i;
 
 const discard = (entry: File | Directory) => {
@@ -41,8 +41,8 @@ export const files: Files = {
   toFormPart: async (uri) =>
     ({ uri, name: "photo", type: "application/octet-stream", size: new File(uri).size }) as unknown as Blob,
   clearTemporary: async () =>
-    Paths.cache
-      .list()
+    [Paths.cache, ...Object.values(Paths.appleSharedContainers)]
+      .flatMap((directory) => directory.list())
       .filter(({ name }) => LEFTOVER.test(name))
       .forEach(discard),
 };

@@ -13,7 +13,8 @@ export const fetchWeather =
     const { city, lat, lon } = selectUser(getState()) ?? {};
     const patience = new AbortController();
     const timer = setTimeout(() => patience.abort(), WEATHER_PATIENCE_MS);
-    const weather = city
+    const isPlaced = city && typeof lat === "number" && typeof lon === "number";
+    const weather = isPlaced
       ? await api.getWeather({ query: { city, lat, lon }, signal: patience.signal }).catch(() => null)
       : null;
     clearTimeout(timer);
