@@ -24,6 +24,11 @@ test("swipes and taps put an outfit together, which is saved and later marked in
   await expectRows(page, { Outer: "Tan coat", Top: "White T-shirt", Bottom: "Blue jeans", Shoes: "White trainers" });
   await expectAccessible(page);
 
+  await row(page, "Top").tap();
+  await expect(page.getByRole("dialog").getByRole("checkbox")).toHaveCount(2);
+  await expectAccessible(page);
+  await page.getByRole("checkbox", { name: "White T-shirt", checked: true }).click();
+
   await toggle(page, "Dress");
   await expectRows(page, { Outer: "Tan coat", Dress: "Green dress", Shoes: "White trainers" });
   await toggle(page, "Dress");

@@ -25,11 +25,13 @@ test("a new top that goes with two outfits fits, and can be added", async ({ pag
   for (const pieces of [basics, [coat, ...basics]]) await account.saveOutfit(idsOf(pieces));
   await openApp();
   await button(page, "Add clothes").click();
+  await expectAccessible(page);
   await button(page, "Before you buy").click();
   await choosePhotos(button(page, "Choose from library"), sample("navy-striped-top"));
 
   await expect(page.getByRole("status")).toContainText("FitsGoes with 2 of your outfits");
   await expect(page.getByRole("img", { name: /blue jeans, white trainers$/ })).toHaveCount(2);
+  await expect(page.getByRole("img").first().locator("img")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Add to wardrobe").click();
   await expect(page.getByRole("tab", { name: "Top, 2" })).toBeVisible();

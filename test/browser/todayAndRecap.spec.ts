@@ -84,6 +84,7 @@ test("a wear can be moved to an earlier day and removed", async ({ page, account
   await expectAccessible(page);
 
   await outfit.click();
+  await expectAccessible(page);
   await button(page, "Move to another day").click();
   const calendar = page.getByRole("dialog", { name: "Move to another day" });
   await button(calendar, "Previous month").click();

@@ -65,6 +65,7 @@ test("a garment's facts, tags and cutout can all be changed", async ({ page, acc
   await button(page, "Add tag").click();
   await page.getByRole("checkbox", { name: "summer" }).click();
   await page.getByLabel("New tag").fill("wool, <b>gift</b>");
+  await expectAccessible(page);
   await button(page, "Done").click();
   await expect
     .poll(() => account.garment(tee))

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { colours, radii, space } from "../../styles/tokens";
+import { surfaces } from "../../styles/surfaces";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
 import { IconCircle } from "./IconCircle";
@@ -39,22 +39,14 @@ export const SheetRow = ({ icon, title, detail, onPress, isDanger, style }: Prop
   );
 
   return onPress ? (
-    <Tappable label={title} accessibilityHint={detail} onPress={() => onPress()} style={[styles.row, style]}>
+    <Tappable label={title} accessibilityHint={detail} onPress={() => onPress()} style={[surfaces.row, style]}>
       {content}
     </Tappable>
   ) : (
-    <View style={[styles.row, style]}>{content}</View>
+    <View style={[surfaces.row, style]}>{content}</View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.m,
-    padding: space.m,
-    borderRadius: radii.card,
-    backgroundColor: colours.tile,
-  },
   words: { flexShrink: 1 },
 });

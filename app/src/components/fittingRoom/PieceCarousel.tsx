@@ -1,5 +1,5 @@
 import type { Garment } from "@penderie/core";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useAnimatedReaction, useSharedValue, withSpring } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Size } from "../../utils/geometry";
@@ -23,12 +23,12 @@ const wrapped = (value: number, length: number) => ((value % length) + length) %
 export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: Props) => {
   const placeWidth = size.width / PLACES_IN_VIEW;
   const offset = useSharedValue(0);
-  const shownIndex = useSharedValue(index);
+  const shownIndex = useRef(index);
   const [turns, setTurns] = useState(0);
 
   const handleTurn = (turnsNow: number) => {
     const turnedTo = wrapped(index + turnsNow - turns, slots.length);
-    shownIndex.set(turnedTo);
+    shownIndex.current = turnedTo;
     setTurns(turnsNow);
     onChange(turnedTo);
   };
@@ -42,11 +42,11 @@ export const PieceCarousel = ({ slots, index, size, onChange, onPressChosen }: P
 
   // A piece chosen elsewhere, as by the dice, swings in.
   useEffect(() => {
-    if (shownIndex.get() === index) return;
-    shownIndex.set(index);
+    if (shownIndex.current === index) return;
+    shownIndex.current = index;
     offset.set((JOLT - turns) * placeWidth);
     offset.set(withSpring(-turns * placeWidth, SETTLE));
-  }, [index, turns, placeWidth, offset, shownIndex]);
+  }, [index, turns, placeWidth, offset]);
 
   const middle = Math.floor(PLACES.length / 2);
   const placed = PLACES.map((place) => {

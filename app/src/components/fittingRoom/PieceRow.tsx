@@ -29,7 +29,7 @@ const HEIGHT_SHARES: Partial<Record<Category, number>> = {
 };
 const EMPTY_HEIGHT_SHARE = 3;
 
-const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
+export const PieceRow = memo(({ category, garments, chosen, isLocked }: Props) => {
   const { t } = useTranslation();
   const { namePiece } = useNames();
   const dispatch = useAppDispatch();
@@ -88,9 +88,8 @@ const Unmemoised = ({ category, garments, chosen, isLocked }: Props) => {
       </AppText>
     </View>
   );
-};
-
-export const PieceRow = memo(Unmemoised);
+});
+PieceRow.displayName = "PieceRow";
 
 const styles = StyleSheet.create({
   row: { minHeight: 48 },

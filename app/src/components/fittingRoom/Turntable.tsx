@@ -29,7 +29,8 @@ const leaveScrollingAlone = (swipe: CarouselPanGesture) => {
   swipe.activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP]).failOffsetY([-SWIPE_SLOP, SWIPE_SLOP]);
 };
 
-const Unmemoised = ({ size, offset, Content }: Props) => {
+/** A loop of five places that a swipe turns. It renders once; only what lies on the places changes. */
+export const Turntable = memo(({ size, offset, Content }: Props) => {
   const placeWidth = size.width / PLACES_IN_VIEW;
 
   const arrange = useCallback(
@@ -64,10 +65,8 @@ const Unmemoised = ({ size, offset, Content }: Props) => {
       renderItem={({ item }) => <Content place={item} />}
     />
   );
-};
-
-/** A loop of five places that a swipe turns. It renders once; only what lies on the places changes. */
-export const Turntable = memo(Unmemoised);
+});
+Turntable.displayName = "Turntable";
 
 const styles = StyleSheet.create({
   track: { justifyContent: "center" },

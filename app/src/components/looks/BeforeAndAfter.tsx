@@ -35,14 +35,14 @@ export const BeforeAndAfter = ({ width, children }: Props) => {
     share.set(withTiming(stepped));
   };
 
-  // The window slides one way and the picture in it the other, so that the picture stands still.
-  const window = useAnimatedStyle(() => ({ transform: [{ translateX: (share.get() - 1) * across }] }));
+  // The opening slides one way and the picture in it the other, so that the picture stands still.
+  const opening = useAnimatedStyle(() => ({ transform: [{ translateX: (share.get() - 1) * across }] }));
   const picture = useAnimatedStyle(() => ({ transform: [{ translateX: (1 - share.get()) * across }] }));
   const divider = useAnimatedStyle(() => ({ transform: [{ translateX: (share.get() - 0.5) * across }] }));
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.window, window]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.opening, opening]}>
         <Animated.View style={[StyleSheet.absoluteFill, picture]}>{children}</Animated.View>
       </Animated.View>
       <Badge label={t("look.before")} style={styles.before} />
@@ -66,7 +66,7 @@ export const BeforeAndAfter = ({ width, children }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  window: { overflow: "hidden", pointerEvents: "none" },
+  opening: { overflow: "hidden", pointerEvents: "none" },
   divider: { alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
   line: { position: "absolute", width: 2, height: "100%", backgroundColor: colours.page },
   before: { position: "absolute", top: space.s, start: space.s },

@@ -6,7 +6,7 @@ import { useLocale } from "../../i18n/locale";
 import { useNames } from "../../i18n/useNames";
 import { useAppSelector } from "../../store";
 import { selectWearHistory } from "../../store/selectors/wardrobe";
-import { colours, radii, space } from "../../styles/tokens";
+import { surfaces } from "../../styles/surfaces";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
 import { Sticker } from "../common/Sticker";
@@ -26,7 +26,7 @@ export const OwnedTwin = ({ garment }: Props) => {
     <Tappable
       label={namePiece(garment)}
       onPress={() => navigation.navigate("Garment", { garmentId: garment.id })}
-      style={styles.row}
+      style={surfaces.row}
     >
       <Sticker garment={garment} style={styles.sticker} />
       <View style={styles.words}>
@@ -43,14 +43,6 @@ export const OwnedTwin = ({ garment }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.m,
-    padding: space.m,
-    borderRadius: radii.card,
-    backgroundColor: colours.tile,
-  },
   sticker: { width: 72, height: 72 },
   words: { flex: 1 },
 });

@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useNames } from "../../i18n/useNames";
 import type { Photo } from "../../ports";
 import { selectGarmentsById, useAppSelector } from "../../store";
-import { colours, radii, sizes, space } from "../../styles/tokens";
+import { surfaces } from "../../styles/surfaces";
+import { sizes, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
@@ -79,7 +80,7 @@ export const RecreationResult = ({ recreation, photo, header }: Props) => {
       ) : (
         <Section title={t("recreate.missing")}>
           {recreation.missing.map((piece, index) => (
-            <View key={index} style={styles.missing}>
+            <View key={index} style={surfaces.row}>
               <Swatch colour={piece.colour} size={36} />
               <AppText weight="semiBold" style={styles.name}>
                 {namePiece(piece)}
@@ -94,13 +95,5 @@ export const RecreationResult = ({ recreation, photo, header }: Props) => {
 
 const styles = StyleSheet.create({
   matches: { rowGap: space.s },
-  missing: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.m,
-    padding: 10,
-    borderRadius: radii.card,
-    backgroundColor: colours.tile,
-  },
   name: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import type { PurchaseCheck } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { colours, radii, space } from "../../styles/tokens";
+import { surfaces } from "../../styles/surfaces";
+import { colours } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { IconCircle } from "../common/IconCircle";
 
@@ -20,7 +21,7 @@ export const VerdictCard = ({ check: { verdict, matchCount, caveat, category } }
   const { icon, ink, fill } = verdict === "noMatch" && caveat ? UNSURE : LOOKS[verdict];
 
   return (
-    <View role="status" style={[styles.card, { backgroundColor: fill }]}>
+    <View role="status" style={[surfaces.row, { backgroundColor: fill }]}>
       <IconCircle name={icon} colour={ink} />
       <View style={styles.words}>
         <AppText role="heading" variant="heading">
@@ -40,6 +41,5 @@ export const VerdictCard = ({ check: { verdict, matchCount, caveat, category } }
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: space.m, padding: space.m, borderRadius: radii.card },
   words: { flex: 1 },
 });

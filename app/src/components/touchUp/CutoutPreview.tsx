@@ -17,7 +17,8 @@ type Props = CutoutSources & { strokes: Stroke[]; canvas: Size; transform: strin
 const MASK_INK = { restore: "white", erase: "black" };
 const GHOST_OPACITY = 0.2;
 
-const Unmemoised = ({ photo, photoUri, maskUri, strokes, canvas, transform }: Props) => {
+/** The sticker as the strokes would leave it, over a ghost of the rest of its photo. */
+export const CutoutPreview = memo(({ photo, photoUri, maskUri, strokes, canvas, transform }: Props) => {
   const maskId = useId();
   return (
     <Svg {...canvas} style={StyleSheet.absoluteFill}>
@@ -41,7 +42,5 @@ const Unmemoised = ({ photo, photoUri, maskUri, strokes, canvas, transform }: Pr
       </G>
     </Svg>
   );
-};
-
-/** The sticker as the strokes would leave it, over a ghost of the rest of its photo. */
-export const CutoutPreview = memo(Unmemoised);
+});
+CutoutPreview.displayName = "CutoutPreview";

@@ -16,7 +16,7 @@ type Props = {
   onLongPress?: (garment: Garment) => void;
 };
 
-const Unmemoised = ({ garment, size, isSelected, onPress, onLongPress }: Props) => {
+export const GarmentTile = memo(({ garment, size, isSelected, onPress, onLongPress }: Props) => {
   const { namePiece } = useNames();
   return (
     <Tile
@@ -36,9 +36,8 @@ const Unmemoised = ({ garment, size, isSelected, onPress, onLongPress }: Props) 
       )}
     </Tile>
   );
-};
-
-export const GarmentTile = memo(Unmemoised);
+});
+GarmentTile.displayName = "GarmentTile";
 
 const styles = StyleSheet.create({
   tick: { position: "absolute", top: space.xs, end: space.xs },
