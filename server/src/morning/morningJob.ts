@@ -13,7 +13,7 @@ import { morningOf, nextMorningAt } from "./schedule";
 /** By then the user is dressed, and the notification would only be noise. */
 const WORTH_PUSHING_FOR = 5 * HOUR;
 /** Few enough that requests hardly notice a batch. */
-const USERS_A_BATCH = 20;
+const USERS_A_BATCH = 5;
 /** As many as one request to the push service takes. */
 const NOTICES_A_PUSH = 100;
 

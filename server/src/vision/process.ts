@@ -8,7 +8,7 @@ const CHILD = new URL("./child.ts", import.meta.url);
 const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
 
 /** Native allocators keep their peak. A child that has grown past this is replaced, so two fit in 2 GB. */
-const MAX_MEMORY_BYTES = 850 * 2 ** 20;
+const MAX_MEMORY_BYTES = 800 * 2 ** 20;
 
 type Pending = { resolve: (result: unknown) => void; reject: (reason: unknown) => void };
 
