@@ -8,14 +8,14 @@ import { checkCoverage } from "./coverage";
 import { compose, type Shadow, type Stacked } from "./draw/compose";
 
 import { fadeLayer, type Layer } from "./draw/layer";
-import { lift, liftFinely } from "./draw/lift";
+import { lift } from "./draw/lift";
 
 import type { Depth, Extras } from "./extras/extras";
 import type { Scene } from "./scene";
 import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin } from "./wearer/bareSkin";
-import { headMask } from "./wearer/head";
+import { headMask, liftHead } from "./wearer/head";
 import { type Area, firm, unionOf, where, without } from "./wearer/masks";
 import { keepOwnLower, keepOwnUpper } from "./wearer/ownClothes";
 
@@ -46,6 +46,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   const unhidden = (area: Area): Area => extras.hides.reduce(without, area);
   const bared = baredBy(worn);
 
+  const clothes = unionOf(parts.top, parts.outer, parts.bottom, parts.dress, parts.neckwear, parts.bag);
   const head = unhidden(headMask(scene));
   const shoes = unhidden(where(firm(parts.shoes), (_x, y) => Number(y > bared.legsFrom - 0.05 * unit)));
   const ownLower = has("bottom") ? null : keepOwnLower(scene);
@@ -71,8 +72,8 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...worn
       .toReversed()
       .flatMap(({ back }) => (back.length ? [{ layer: aboveShoulders(drawCloth(back, scene)) }] : [])),
-    ...arms.flatMap(({ behind }) => behind),
     { layer: skin.trunk },
+    ...arms.flatMap(({ behind }) => behind),
     ...skin.legs,
     { layer: lift(shoes, scene) },
     ...extrasAt("feet"),
@@ -83,10 +84,10 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...extrasAt("outer"),
     ...arms.flatMap(({ inFront }) => inFront),
     ...extrasAt("arms"),
-    { layer: liftFinely(head, scene), shadow: SHADOWS.head },
+    { layer: liftHead(head, clothes, scene), shadow: SHADOWS.head },
     ...extrasAt("head"),
   ];
-  const clothes = unionOf(parts.top, parts.outer, parts.bottom, parts.dress, parts.neckwear, parts.bag);
+
   const gone = unionOf(
     without(parts.whole, unionOf(kept, skin.real)),
     ...(ownLower || ownUpper ? [] : [possibly(clothes)]),

@@ -14,9 +14,11 @@ export type Armhole = { tip: Point; armpit: Point };
 const shoulderCap = (joint: Point, from: Point, to: Point, side: Side): Point[] => {
   const angleOf = ({ x, y }: Point): number => Math.atan2(outward(side) * (x - joint.x), joint.y - y);
   if (angleOf(to) <= angleOf(from)) return [from];
+  const [start, end] = [distance(joint, from), distance(joint, to)];
   return evenly(8, (t) => {
     const angle = lerp(angleOf(from), angleOf(to), t);
-    const radius = lerp(distance(joint, from), distance(joint, to), t ** 4);
+    // Keeping to the smaller radius for most of the way makes the shoulder slope rather than bulge.
+    const radius = lerp(start, end, start < end ? t ** 4 : 1 - (1 - t) ** 4);
     return { x: joint.x + outward(side) * radius * Math.sin(angle), y: joint.y - radius * Math.cos(angle) };
   }).slice(0, -1);
 };

@@ -23,7 +23,12 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
   return (x, t) => {
     const average = channels.map((channel) => sampleMask(channel, ((x + 1) / 2) * width, t * height) / 100) as Rgb;
     const exposure = luminance(...average) ** (LIMB_CONTRAST - 1);
-    return { faceX: outward(side) * x * lerp(0.6, 0.9, x * x), faceY: 0, exposure, tint: average };
+    return {
+      faceX: outward(side) * x * lerp(0.6, 0.9, x * x) * smoothStep(-0.03, 0.16, t),
+      faceY: 0,
+      exposure,
+      tint: average,
+    };
   };
 };
 

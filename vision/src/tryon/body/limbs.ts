@@ -12,7 +12,7 @@ import {
   step,
 } from "../../geometry/point";
 import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
-import { fitReadings, type Profile, profileAt, smoothSeries } from "../../geometry/series";
+import { fitReadings, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { isInside, type Mask } from "../../image/mask";
 import { unionOf, without } from "../wearer/masks";
@@ -77,7 +77,13 @@ const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask): Limb
     const bare = crossSection(skin, bones[at], normals[at], expected[at]);
     if (bare) return { ...bare, isBare: true };
     const clothed = crossSection(whole, bones[at], normals[at], expected[at]);
-    return clothed && { shift: clothed.shift, ratio: clamp(0.96 * clothed.ratio, 0.88, 1.08), isBare: false };
+    return (
+      clothed && {
+        shift: clamp(clothed.shift, -0.5 * expected[at], 0.5 * expected[at]),
+        ratio: clamp(0.96 * clothed.ratio, 0.88, 1.08),
+        isBare: false,
+      }
+    );
   });
   const fit = (field: "shift" | "ratio", fallback: number): number[] =>
     fitReadings(
@@ -86,7 +92,15 @@ const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask): Limb
       fallback,
     );
   const bareRatios = sections.flatMap((section) => (section?.isBare ? [section.ratio] : []));
-  const shifts = fit("shift", 0);
+  // Bones are straight: away from bare skin only the joints move, however the old clothes billowed.
+  const traced = fit("shift", 0);
+  const jointShifts = [0, seriesAt(traced, 0.5), seriesAt(traced, 1)];
+  const bareness = fitReadings(
+    sections.map((section) => ({ value: Number(section?.isBare ?? 0), weight: section?.isBare ? 6 : 1 })),
+    4,
+    0,
+  );
+  const shifts = evenly(SAMPLES, (t, at) => lerp(seriesAt(jointShifts, t), traced[at], bareness[at]));
   const ratios = fit("ratio", bareRatios.length > 6 ? lerp(1, median(bareRatios), 0.7) : 1);
   // The root stays where the trunk expects it.
   const freedom = evenly(SAMPLES, (t) => smoothStep(0, 0.22, t));

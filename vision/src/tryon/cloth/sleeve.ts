@@ -55,6 +55,6 @@ export const drapeSleeve = (
       smoothStep(0, 0.08, v * reach) *
       sleeveFolds((2 * u - 1) * outward(side), v * reach, bend, fit.drape + 5 * outward(side)),
     exposure: (u, v) =>
-      lerp(0.9, 1, smoothStep(0, 0.1, v * reach)) - 0.14 * smoothStep(0, -1, (2 * u - 1) * outward(side)),
+      lerp(0.96, 1, smoothStep(0, 0.1, v * reach)) - 0.14 * smoothStep(0, -1, (2 * u - 1) * outward(side)),
   };
 };

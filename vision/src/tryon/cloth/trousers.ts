@@ -30,7 +30,7 @@ const FLAT_WIDTH = 1.42;
 /** In units: from waistband to crotch, low-rise to high-waisted; the room around a leg; the most around a wide one. */
 const RISE = [0.42, 0.58] as const;
 const EASE = 0.01;
-const WIDEST_GAP = 0.13;
+const WIDEST_GAP = 0.105;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
@@ -111,7 +111,7 @@ export const drapeTrousers = ({ facts, silhouette, size, textures }: Clothing, c
   // Full-length trousers have a known length too, which tells a wide leg from a short one.
   const scale =
     facts.hemLength === "ankle"
-      ? Math.max(byWidth, lerp(byWidth, (levels.ankle - crotch) / flatLength, 0.7))
+      ? clamp(lerp(byWidth, (levels.ankle - crotch) / flatLength, 0.7), byWidth, 1.28 * byWidth)
       : 1.06 * byWidth;
   const seatShare = (crotch - band) / (hem - band);
 

@@ -58,7 +58,7 @@ const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting
   const neckShare = clamp(shareOf(anatomy.neck) - 0.14, 0, 0.6);
   return {
     neck: along(neckShare),
-    tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 1.05)),
+    tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 0.95)),
   };
 };
 

@@ -125,5 +125,5 @@ export const putOnNecklace: PutOn = ({ mask, cutOut }, scene) => {
     exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 3, v * drop)),
     opacity: (_u, v) => smoothStep(0, 1.2, v * drop),
   };
-  return { placed: [{ depth: "inner", layer: paint(panel, cutOut, scene), shadow: { strength: 0.45, lift: 0.006 } }] };
+  return { placed: [{ depth: "outer", layer: paint(panel, cutOut, scene), shadow: { strength: 0.45, lift: 0.006 } }] };
 };

@@ -1,11 +1,11 @@
 import type { Kind } from "@penderie/core";
 import sharp from "sharp";
-import { type Box, scaleSize } from "../../geometry/box";
+import type { Box } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { boxBlur } from "../../image/blur";
 import { alphaOf, type Mask, sampleMask } from "../../image/mask";
-import { type Raster, resizeRaster, toRaster } from "../../image/raster";
+import { type Raster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { View } from "../../types";
 import type { Worn } from "../cloth/dress";
@@ -42,9 +42,8 @@ export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIME
 
 /** `length` is about how many centimetres its longer side will cover, so that its texture is as fine as the picture. */
 export const openProp = async ({ sticker, facts, view }: Extra, length: number, scene: Scene): Promise<Prop | null> => {
-  const whole = await toRaster(sharp(sticker));
-  const withSide = (side: number) => resizeRaster(whole, scaleSize(whole, side / Math.max(whole.width, whole.height)));
-  const side = length * centimetreOf(scene) * scene.zoom;
+  const withSide = (pixels: number) => toRaster(sharp(sticker).resize(pixels, pixels, { fit: "inside" }));
+  const side = Math.round(length * centimetreOf(scene) * scene.zoom);
   const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
   if (Math.min(sketch.width, sketch.height) < THINNEST) return null;
   const raster = spreadColour(fine, alphaOf(fine));

@@ -28,10 +28,13 @@ export const stackArm = (
   const layers = [skin, ...showing.flatMap(({ sleeves }) => (sleeves ? [drawCloth([sleeves[side]], scene)] : []))];
   const isRootInFront = worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
   const inFront = layers.map((whole): Stacked => {
-    const layer = arm.isBehind ? fadeAlong(whole, 0.45, 0.22) : whole;
-    const pastRoot = fadeAlong(layer, 0.04, 0.28);
+    const layer = arm.isBehind ? fadeAlong(whole, 0.22, 0.14) : whole;
+    const pastRoot = fadeAlong(layer, 0.1, 0.26);
     return { layer: isRootInFront ? layer : pastRoot, shadow: { ...SHADOW, caster: pastRoot } };
   });
-  const behind = isRootInFront && !arm.isBehind ? [] : layers.map((layer) => ({ layer, shadow: SHADOW }));
-  return { behind, inFront };
+  const behind =
+    isRootInFront && !arm.isBehind
+      ? []
+      : layers.map((layer) => ({ layer: arm.isBehind ? layer : fadeAlong(layer, 0.32, 0.26) }));
+  return { behind, inFront: arm.isBehind && !isRootInFront ? [] : inFront };
 };

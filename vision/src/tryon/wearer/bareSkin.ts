@@ -12,7 +12,7 @@ import {
 } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { patchOf, type Span, type Strip } from "../../geometry/strip";
+import { middleOf, patchOf, type Span, type Strip } from "../../geometry/strip";
 
 import { sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
@@ -41,11 +41,15 @@ const FRINGE = 0.011;
 /** In units, with room for a phone in it. */
 const HAND_LENGTH = 0.55;
 
-const paint = (shape: Strip, from: number, raster: Raster, scene: Scene): Layer => {
+/** The share of an arm over which it melts into the trunk. */
+const SHOULDER_BLEND = 0.05;
+
+const paint = (shape: Strip, from: number, raster: Raster, scene: Scene, rootBlend = 0): Layer => {
   const patch = patchOf(shape);
   const panel = {
     source: (u: number, v: number) => ({ x: u * raster.width, y: lerp(from, 1, v) * raster.height }),
     target: (u: number, v: number) => patch(u, lerp(from, 1, v)),
+    opacity: (_u: number, v: number) => (rootBlend ? smoothStep(0, rootBlend, lerp(from, 1, v)) : 1),
   };
   return addGrain(drawPanel(panel, { raster, density: 1 }, scene), scene);
 };
@@ -96,6 +100,7 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
       Math.max(0, armsFrom - 2 * UNDERLAP) / ARM_REACH,
       skin.arms[side],
       scene,
+      SHOULDER_BLEND,
     );
     const bare = fadeLayer(painted, (x, y) => Number(!isInSleeve(side, { x: x / zoom, y: y / zoom })));
     return mergeLayers([figure.arms[side].isBehind ? bare : withinPerson(bare), lift(realArms[side], scene)]);
@@ -118,8 +123,10 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
     y < levels.armpit + 0.08 * unit || (y > midriffFrom - UNDERLAP * unit && y < levels.hip - 0.15 * unit);
   const paintedTrunk = fadeLayer(paint(bareTrunk(figure), 0, skin.trunk, scene), (_x, y) => Number(isShown(y / zoom)));
   const realTrunk = where(otherSkin, (x, y, index) => {
-    const onNeck = y < Math.min(figure.neck.base.left.y, figure.neck.base.right.y);
-    return clearOfHem(index, 0.6 * HEM_SHADOW) * (onNeck ? 1 : opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }));
+    const onNeck = smoothStep(0.02 * unit, 0.06 * unit, middleOf(figure.neck.base).y - y);
+    return (
+      clearOfHem(index, 0.6 * HEM_SHADOW) * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
+    );
   });
   const trunk = mergeLayers([withinPerson(paintedTrunk), lift(realTrunk, scene)]);
   return { trunk, legs, arms, real: unionOf(realTrunk, realLegs, realArms.left, realArms.right) };

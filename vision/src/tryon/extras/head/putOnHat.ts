@@ -11,6 +11,8 @@ import { measureSkull, type Skull } from "./skull";
 const STEEP_ASPECT = 0.98;
 /** Below a hat, hair springs out by this much for each centimetre that it falls. */
 const HAIR_SPRING = 0.55;
+/** In centimetres: how far it bulges right under the band. */
+const HAIR_BULGE = 0.6;
 
 const shapeHat = (prop: Prop, skull: Skull): Hat | null => {
   const isSteep = prop.mask.height > STEEP_ASPECT * prop.mask.width;
@@ -21,11 +23,15 @@ const shapeHat = (prop: Prop, skull: Skull): Hat | null => {
 };
 
 /** The hair, or old hat, that would stick out above the band or just below it. */
-const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask =>
+const pressedHair = ({ figure, parts }: Scene, skull: Skull, band: number): Mask =>
   where(parts.whole, (x, y, index) => {
+    if (y > figure.neck.top.left.y || parts.arms.data[index] > 0.5) return 0;
     const { aside, up } = skull.fromPicture({ x, y });
-    if (up < band - 12 || parts.arms.data[index] > 0.5) return 0;
-    const beyond = Math.abs(aside) - skull.radius - HAIR_SPRING * Math.max(0, band - up) ** 1.25;
+    const beyond =
+      Math.abs(aside) -
+      skull.radius -
+      HAIR_BULGE * smoothStep(band + 1, band, up) -
+      HAIR_SPRING * Math.max(0, band - up) ** 1.25;
     const overCrown = up > band ? Math.hypot(aside, up - band) - skull.radius : -1;
     return smoothStep(-0.2, 0.2, Math.max(beyond, overCrown)) / parts.whole.data[index];
   });

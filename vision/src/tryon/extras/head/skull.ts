@@ -32,7 +32,7 @@ export type Skull = {
 const EAR_TO_EAR = 14.4;
 const EYES_TO_MOUTH = 6.8;
 const FOREHEAD = 4;
-const RADIUS = { shaved: 7.6, thickHair: 9.4 };
+const RADIUS = { shaved: 7.6, thickHair: 9.8 };
 
 export const measureSkull = (scene: Scene): Skull => {
   const { pose } = scene.figure;

@@ -29,6 +29,16 @@ describe.each([
   });
 });
 
+it("finds one shoe of a staggered pair that touches", () => {
+  const isSole = (x, y) => (x / 21) ** 2 + (y / 56) ** 2 < 1;
+  const { strip, slimness } = findShoe(
+    maskFrom(SIZE, (_, x, y) => Number(isSole(x - 62, y - 58) || isSole(x - 98, y - 102))),
+    "sandals",
+  );
+  expect(Math.abs(direction(middleOf(strip[0]), middleOf(strip.at(-1))).y)).toBeGreaterThan(0.98);
+  expect(slimness).toBeCloseTo(56 / 21, 0);
+});
+
 it("does not take the wide shaft of a boot for its toe", () => {
   const { strip } = findShoe(soles({ x: 0, y: -1 }, [-19, 19]), "boots");
   expect(strip.at(-1).left.y).toBeGreaterThan(strip[0].left.y);

@@ -2,7 +2,9 @@ import type { Kind } from "@penderie/core";
 import { across, bothSides, dot, type Point, scale, step, subtract } from "../../../geometry/point";
 import { evenly, lerp, mean } from "../../../geometry/scalar";
 import { smoothStrip, spanAt, type Strip, widthOf } from "../../../geometry/strip";
-import { isInside, type Mask } from "../../../image/mask";
+import { depthInside, distanceOutside } from "../../../image/distance";
+import { isInside, type Mask, maskFrom } from "../../../image/mask";
+import { findRegions } from "../../../image/regions";
 import { indexOfLargest, pointsOf, symmetryAbout } from "../silhouette";
 
 /** One shoe in its photo, from heel to toe. `slimness` is its length over its width. */
@@ -11,10 +13,14 @@ export type Shoe = { strip: Strip; slimness: number };
 const ROWS = 32;
 /** Less symmetric than this, one shoe hides part of the other, or they are seen from the side. */
 const LEAST_SYMMETRY = 0.8;
+/** More symmetric than this, they stand level with each other. */
+const NEAT_SYMMETRY = 0.93;
 /** No pair standing side by side is this slim. */
 const LONE_SHOE_SLIMNESS = 2.1;
 /** Most people point the toes at the camera, so the top must be this much wider to be taken for the toe. */
 const TOE_UP_WIDENING = 0.14;
+/** Two cores are two shoes when the smaller has this share of the larger's area. */
+const LEAST_LIKENESS = 0.5;
 
 const extentOf = (values: number[]): [number, number] =>
   values.reduce<[number, number]>(
@@ -35,14 +41,18 @@ const outline = (points: Point[], along: Point): Shoe => {
   return { strip: smoothStrip(spans, 1.5), slimness: (end - start) / Math.max(...spans.map(widthOf)) };
 };
 
-type Axis = { along: Point; symmetry: number; isLone: boolean };
+/** The pixels of one shoe, and the direction of its length. */
+type Found = { points: Point[]; along: Point; isLone: boolean; symmetry: number };
 
-/** A lone shoe's length, or the line that mirrors one of a pair onto the other and runs through the notches between them. */
-const findAxis = (mask: Mask, points: Point[], centre: Point): Axis => {
-  const some = points.filter((_, at) => at % 11 === 0);
+/** Looks for a lone shoe's length, or the line that mirrors a pair and runs through the notches between the two. */
+const findBySymmetry = (mask: Mask): Found | null => {
+  const points = pointsOf(mask);
+  if (points.length < ROWS ** 2) return null;
+  const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
+  const some = points.filter((_, at) => at % 17 === 0);
   const offsetsAlong = (heading: Point): number[] =>
     some.map((point) => Math.abs(dot(subtract(point, centre), heading)));
-  const lines = evenly(61, (t) => {
+  const lines = evenly(37, (t) => {
     const along = { x: Math.cos(t * Math.PI), y: Math.sin(t * Math.PI) };
     const offsets = offsetsAlong(across(along));
     const reach = Math.max(...offsets);
@@ -53,26 +63,46 @@ const findAxis = (mask: Mask, points: Point[], centre: Point): Axis => {
     const isLone = Math.max(...offsetsAlong(along)) > LONE_SHOE_SLIMNESS * reach && isInside(mask)(centre.x, centre.y);
     return { along, symmetry, isLone, score: symmetry + (isLone ? 1 : 0.6 * notch + 0.08 * along.y) };
   });
-  return lines[indexOfLargest(lines.map(({ score }) => score))];
+  const { along, symmetry, isLone } = lines[indexOfLargest(lines.map(({ score }) => score))];
+  if (symmetry < LEAST_SYMMETRY) return null;
+  return {
+    along,
+    isLone,
+    symmetry,
+    points: points.filter((point) => isLone || dot(subtract(point, centre), across(along)) > 0),
+  };
 };
 
-/** Picks one shoe out of a pair seen from the front or above, whichever way the pair points. */
-export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
-  const points = pointsOf(mask);
-  if (points.length < ROWS ** 2) return null;
-  const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
-  const { along, symmetry, isLone } = findAxis(mask, points, centre);
-  if (symmetry < LEAST_SYMMETRY) return null;
-
-  const shoe = outline(
-    isLone ? points : points.filter((point) => dot(subtract(point, centre), across(along)) > 0),
-    along,
-  );
+const heelFirst = (shoe: Shoe, along: Point): Shoe => {
   const widthAround = (v: number): number =>
     mean(evenly(5, (t) => widthOf(spanAt(shoe.strip, v + lerp(-0.08, 0.08, t)))));
-  // A boot's shaft is as wide as its toe.
-  const isToeUp = kind !== "boots" && widthAround(0.3) > widthAround(0.7) * (1 + TOE_UP_WIDENING * along.y);
-  return isToeUp
+  const isToeFirst = widthAround(0.3) > widthAround(0.7) * (1 + TOE_UP_WIDENING * along.y);
+  return isToeFirst
     ? { ...shoe, strip: shoe.strip.toReversed().map(({ left, right }) => ({ left: right, right: left })) }
     : shoe;
+};
+
+/** Peels the mask until it falls into two like cores, and gives each core the pixels that are nearer to it. */
+const pullApart = (mask: Mask): Mask[] => {
+  const depths = depthInside(mask).data;
+  for (let peeled = 0; ; peeled += 3) {
+    const { regions, labels } = findRegions(maskFrom(mask, (index) => Number(depths[index] > peeled)));
+    if (regions.length === 0) return [];
+    if (regions.length === 1 || regions[1].area < LEAST_LIKENESS * regions[0].area) continue;
+    const gaps = regions
+      .slice(0, 2)
+      .map(({ label }) => distanceOutside(maskFrom(mask, (index) => Number(labels[index] === label))).data);
+    return gaps.map((own, at) => maskFrom(mask, (index) => (own[index] < gaps[1 - at][index] ? mask.data[index] : 0)));
+  }
+};
+
+/** Picks one shoe out of a photo taken from the front or above, whichever way the pair points and however it is staggered. */
+export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
+  const together = findBySymmetry(mask);
+  const apart = together && together.symmetry > NEAT_SYMMETRY ? [] : pullApart(mask).map(findBySymmetry);
+  const found = apart.find((part) => part?.isLone) ?? together;
+  if (!found) return null;
+  const shoe = outline(found.points, found.along);
+  // A boot's shaft is as wide as its toe, and boots stand upright in their photos.
+  return kind === "boots" ? shoe : heelFirst(shoe, found.along);
 };

@@ -16,6 +16,7 @@ export type Foot = {
   bearingAt: (u: number) => number;
   /** `ease` moves the spot outward. */
   spotAt: (bearing: number, height: number, ease?: number) => Spot;
+  halfSoleAt: (forward: number) => number;
   project: (spot: Spot) => Point;
 };
 
@@ -30,23 +31,10 @@ export type Last = {
 };
 
 /** By height, in centimetres. From LEG_FROM up, the slices are the leg's own. */
-const FRONT: Profile = [
-  [0, 19.6],
-  [1, 20],
-  [2.8, 19.6],
-  [4, 18],
-  [4.9, 14.5],
-  [6.6, 10],
-  [9, 5.6],
-  [11, 4],
-];
-const HALF_WIDTH: Profile = [
-  [0, 4.9],
-  [2.6, 4.9],
-  [4.5, 4.4],
-  [7, 3.7],
-  [9, 3.4],
-];
+// prettier-ignore
+const FRONT: Profile = [[0, 19.6], [1, 20], [2.8, 19.6], [4, 18], [4.9, 14.5], [6.6, 10], [9, 5.6], [11, 4]];
+// prettier-ignore
+const HALF_WIDTH: Profile = [[0, 4.9], [2.6, 4.9], [4.5, 4.4], [7, 3.7], [9, 3.4]];
 const HEEL = -5.6;
 const LEG_FROM = 12;
 export const TOE = 20;
@@ -83,21 +71,24 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last
   const legShareAt = (height: number): number =>
     clamp(1 - (0.5 * (ankle.y - ground + (height + heel) * cm)) / (ankle.y - knee.y), 0, LEG_REACH);
 
+  const spotAt: Foot["spotAt"] = (bearing, height, ease = 0) => {
+    const legRadius = seriesAt(radii, legShareAt(height)) / cm;
+    const blend = (ofFoot: number, from: number): number =>
+      lerp(ofFoot, legRadius, smoothStep(from, LEG_FROM, height)) + ease;
+    const [front, back] = [blend(profileAt(FRONT, height), 9), -blend(-HEEL, 3)];
+    const forward = lerp(back, front, (1 + Math.cos(bearing)) / 2);
+    const spread = 1 + flare * Math.cos(bearing) * smoothStep(9, 3, height);
+    return {
+      forward,
+      aside: Math.sin(bearing) * spread * blend(Math.max(legRadius, girth * profileAt(HALF_WIDTH, height)), 6),
+      height,
+    };
+  };
+
   return {
     bearingAt: (u) => offCentre(u) * 0.5 * Math.PI * (1 + 0.25 * Math.abs(sin)) - Math.atan2(1.7 * sin, cos),
-    spotAt: (bearing, height, ease = 0) => {
-      const legRadius = seriesAt(radii, legShareAt(height)) / cm;
-      const blend = (ofFoot: number, from: number): number =>
-        lerp(ofFoot, legRadius, smoothStep(from, LEG_FROM, height)) + ease;
-      const [front, back] = [blend(profileAt(FRONT, height), 9), -blend(-HEEL, 3)];
-      const forward = lerp(back, front, (1 + Math.cos(bearing)) / 2);
-      const spread = 1 + flare * Math.cos(bearing) * smoothStep(9, 3, height);
-      return {
-        forward,
-        aside: Math.sin(bearing) * spread * blend(Math.max(legRadius, girth * profileAt(HALF_WIDTH, height)), 6),
-        height,
-      };
-    },
+    spotAt,
+    halfSoleAt: (forward) => spotAt(Math.acos(0.955 * offCentre(clamp((forward - HEEL) / (TOE - HEEL)))), 0).aside,
     project: ({ forward, aside, height }) => ({
       x: pathAt(axis, legShareAt(height)).x + (forward * sin + aside * cos) * cm,
       y: ground + (slope * (forward * cos - aside * sin) - height - heelRise(heel, forward)) * cm,

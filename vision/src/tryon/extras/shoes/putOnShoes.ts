@@ -6,7 +6,7 @@ import { addGrain } from "../../draw/develop";
 import type { Layer } from "../../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../../draw/panel";
 import type { Scene } from "../../scene";
-import { firm, nearnessTo, unionOf, where } from "../../wearer/masks";
+import { type Area, nearnessTo, where } from "../../wearer/masks";
 import { centimetreOf, offCentre, type Outcome, paint, type PutOn, softenOutline } from "../prop";
 import { findShoe } from "./findShoe";
 import { type Foot, type Spot, standFoot, TOE } from "./foot";
@@ -26,8 +26,8 @@ const floorShadow = (foot: Foot, heel: number, scene: Scene): Layer => {
   const panel: Panel = {
     source: () => ({ x: 1, y: 1 }),
     target: (u, v) =>
-      foot.project({ forward: lerp(-10, TOE + 6, v), aside: 8.5 * offCentre(u), height: -0.3 - heel * (1 - v) }),
-    opacity: (u, v) => 0.6 * smoothStep(1, 0.45, Math.hypot(offCentre(u), offCentre(v) ** 2)) ** 1.5,
+      foot.project({ forward: lerp(-10, TOE + 4.5, v), aside: 8.5 * offCentre(u), height: -0.3 - heel * (1 - v) }),
+    opacity: (u, v) => 0.55 * smoothStep(1, 0.4, Math.hypot(offCentre(u), offCentre(v) ** 2)) ** 1.5,
   };
   return drawPanel(panel, BLACK, scene);
 };
@@ -55,10 +55,20 @@ const heelPost = (foot: Foot, heel: number, upper: Panel): Panel => ({
   exposure: () => 0.7,
 });
 
+/** The old shoes, the skin beside them, and toes that showed in them. */
+const oldFeet = (scene: Scene): Area => {
+  const { figure, parts } = scene;
+  const ankles = figure.pose.ankle[nearerLeg(figure)].y;
+  const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene)).data;
+  return where(parts.whole, (_x, y, index) =>
+    y > ankles || nearShoes[index] ? 1 : parts.shoes.data[index] / parts.whole.data[index],
+  );
+};
+
 export const putOnShoes: PutOn = (prop, scene) => {
   const shoe = prop.view !== "side" && findShoe(prop.mask, prop.kind);
   if (!shoe) return null;
-  const { figure, parts } = scene;
+  const { figure } = scene;
   const last = cutOf(prop.kind);
   const { heel } = last;
   const upperOn = wrapUpper(prop, shoe);
@@ -75,8 +85,5 @@ export const putOnShoes: PutOn = (prop, scene) => {
       { depth: "feet", layer: softenOutline(paint(upper, prop.filled, scene)), shadow: { strength: 0.5, lift: 0.012 } },
     ];
   });
-  const ankles = Math.max(figure.pose.ankle.left.y, figure.pose.ankle.right.y);
-  const oldShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene));
-  const oldFeet = where(parts.skin, (_x, y, index) => Number(y > ankles || oldShoes.data[index] > 0));
-  return { placed, hides: [unionOf(parts.shoes, firm(parts.shoes), oldFeet)] };
+  return { placed, hides: [oldFeet(scene)] };
 };

@@ -1,6 +1,6 @@
 import type { Kind } from "@penderie/core";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../../geometry/scalar";
-import { profileAt } from "../../../geometry/series";
+import { type Profile, profileAt } from "../../../geometry/series";
 import { type Patch, patchOf } from "../../../geometry/strip";
 import type { Panel } from "../../draw/panel";
 import { colourGap, findEdge, meanColour } from "../colours";
@@ -16,7 +16,7 @@ type Cut = Last & { collar: [number, number, number]; throat: number };
 
 const TRAINER: Cut = { collar: [9.6, 7.6, 8.2], throat: 0.36, heel: 0, girth: 1, flare: 0.2 };
 const CUTS: Partial<Record<Kind, Cut>> = {
-  boots: { collar: [17, 17, 17], throat: 0.17, heel: 0, girth: 1, flare: 0.2 },
+  boots: { collar: [17, 17, 17], throat: 0.26, heel: 0, girth: 1, flare: 0.2 },
   dressShoes: { collar: [8.2, 6.2, 7.2], throat: 0.42, heel: 0, girth: 0.93, flare: 0.12 },
   flats: { collar: [5, 4.4, 6.4], throat: 0.64, heel: 0, girth: 0.88, flare: 0.1 },
   heels: { collar: [5, 4.2, 6.6], throat: 0.68, heel: 5.5, girth: 0.9, flare: -0.12 },
@@ -30,6 +30,12 @@ const SOLE_HEIGHT = 1.7;
 const TALLEST_SHAFT = 38;
 /** The rim of a cut-out shoe is shadow and floor, so this share of its width is left out on each side. */
 const RIM = 0.035;
+/** By height: darker at the floor and in the crease above the sole. */
+// prettier-ignore
+const EXPOSURE: Profile = [[0, 0.62], [0.6, 0.92], [SOLE_HEIGHT, 0.95], [SOLE_HEIGHT + 0.5, 0.84], [4, 1.03]];
+
+/** From -1 at the floor on one side, over the top of the foot, to 1. It spreads the photo's narrow sides over the real ones. */
+const roundInstep = ({ aside, height }: Spot): number => Math.atan2(aside, 0.6 * Math.min(height, 6)) / (Math.PI / 2);
 
 /** A sandal is whatever differs from its footbed. One of a single colour gets a plain band, as a slide has. */
 const strapsOf = ({ sketch }: Prop, photo: Patch): ((spot: Spot, u: number, v: number) => number) => {
@@ -67,12 +73,7 @@ export const wrapUpper = (prop: Prop, shoe: Shoe): ((foot: Foot) => Panel) => {
     };
     const opening = reachOf(foot.spotAt(0, front));
     const inPhoto = (spot: Spot): [u: number, v: number] => {
-      const sole = foot.spotAt(Math.acos(clamp((spot.forward - 7.2) / 13.4, -1, 1)), 0);
-      const across = lerp(
-        spot.aside / sole.aside,
-        Math.atan2(spot.aside, 0.6 * Math.min(spot.height, 6)) / (Math.PI / 2),
-        0.35,
-      );
+      const across = lerp(spot.aside / foot.halfSoleAt(spot.forward), roundInstep(spot), 0.35);
       const toToe = (reachOf(spot) - opening) / (TOE - opening);
       // Behind the throat the photo shows the inside, so the sides repeat what lies just in front of it.
       return [lerp(RIM, 1 - RIM, clamp((1 + across) / 2)), lerp(throat, 0.99, clamp(Math.max(toToe, -0.4 * toToe)))];
@@ -81,17 +82,7 @@ export const wrapUpper = (prop: Prop, shoe: Shoe): ((foot: Foot) => Panel) => {
       source: (u, v) => photo(...inPhoto(spotAt(u, v))),
       target: (u, v) => foot.project(spotAt(u, v)),
       turn: (u) => 0.7 * offCentre(u),
-      exposure: (u, v) =>
-        profileAt(
-          [
-            [0, 0.62],
-            [0.6, 0.92],
-            [SOLE_HEIGHT, 0.95],
-            [SOLE_HEIGHT + 0.5, 0.84],
-            [4, 1.03],
-          ],
-          spotAt(u, v).height,
-        ),
+      exposure: (u, v) => profileAt(EXPOSURE, spotAt(u, v).height),
       opacity: straps ? (u, v) => straps(spotAt(u, v), ...inPhoto(spotAt(u, v))) : undefined,
     };
   };
