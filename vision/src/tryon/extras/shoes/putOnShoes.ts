@@ -1,9 +1,11 @@
+import { nearestOnSegment, pathAt } from "../../../geometry/path";
 import { otherSide, type Side } from "../../../geometry/point";
 import { lerp, smoothStep } from "../../../geometry/scalar";
+import { seriesAt } from "../../../geometry/series";
 import { nearerLeg } from "../../body/figure";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
-import type { Layer } from "../../draw/layer";
+import { fadeLayer, type Layer } from "../../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { type Area, nearnessTo, where } from "../../wearer/masks";
@@ -55,6 +57,17 @@ const heelPost = (foot: Foot, heel: number, upper: Panel): Panel => ({
   exposure: () => 0.7,
 });
 
+/** Both shoes are drawn over both legs, so the further one gives way where the nearer shin crosses it. */
+const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scene): Layer => {
+  if (side === nearerLeg(figure)) return layer;
+  const { axis, radii } = figure.legs[nearerLeg(figure)];
+  const [calf, ankle] = [pathAt(axis, 0.75), pathAt(axis, 1)];
+  return fadeLayer(layer, (x, y) => {
+    const { t, gap } = nearestOnSegment({ x: x / zoom, y: y / zoom }, calf, ankle);
+    return smoothStep(-1.5, 0, gap - seriesAt(radii, lerp(0.75, 1, t)));
+  });
+};
+
 /** The old shoes, the skin beside them, and toes that showed in them. */
 const oldFeet = (scene: Scene): Area => {
   const { figure, parts } = scene;
@@ -75,14 +88,15 @@ export const putOnShoes: PutOn = (prop, scene) => {
   const placed = [otherSide(nearerLeg(figure)), nearerLeg(figure)].flatMap((side): Outcome["placed"] => {
     const foot = standFoot(scene, side, last);
     const upper = upperOn(foot);
+    const trim = (layer: Layer): Layer => behindNearerLeg(softenOutline(layer), side, scene);
     const under = [
       floorShadow(foot, heel, scene),
       ...(heel ? [paint(heelPost(foot, heel, upper), prop.filled, scene)] : []),
     ];
     return [
       ...under.map((layer) => ({ depth: "behind" as const, layer })),
-      { depth: "feet", layer: softenOutline(bareFoot(foot, side, scene)) },
-      { depth: "feet", layer: softenOutline(paint(upper, prop.filled, scene)), shadow: { strength: 0.5, lift: 0.012 } },
+      { depth: "feet", layer: trim(bareFoot(foot, side, scene)) },
+      { depth: "feet", layer: trim(paint(upper, prop.filled, scene)), shadow: { strength: 0.5, lift: 0.012 } },
     ];
   });
   return { placed, hides: [oldFeet(scene)] };
