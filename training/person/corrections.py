@@ -5,6 +5,7 @@ from functools import cache
 import cv2
 import numpy as np
 
+from common.splits import garment_photos
 from person.labels import ABOVE_BAG, ARM_SKIN, LABEL, LIFELESS, read_notes
 
 # Model-labelled: photos whose largest upper garment is not what its label says.
@@ -18,6 +19,14 @@ _UPPERS = "blazer blouse bodysuit cape cardigan coat jacket jumper shirt suit sw
 BUST_LEVEL = 0.3
 # Cells of 8 pixels, and the rows and columns of them around a hand or a bag in which a handle may hang.
 CELL, HANDLE_REACH = 8, (17, 7)
+# For each category of unworn garment: its label, and the shares of the photo's height between which it surely lies.
+_SURELY_CLOTH = {
+    "top": ("top", 0.36, 0.68),
+    "top|outer": ("vest", 0.36, 0.68),
+    "outer": ("coat", 0.36, 0.68),
+    "dress": ("dress", 0.36, 0.68),
+    "bottom": ("pants", 0.3, 0.4),
+}
 
 
 @cache
@@ -45,6 +54,22 @@ def _doubt_handles(labels: np.ndarray) -> np.ndarray:
     return np.where(is_between & (labels == 0), np.uint8(ABOVE_BAG), labels)
 
 
+@cache
+def _unworn_categories() -> dict[str, str]:
+    return {garment.path.stem: garment.category for garment in garment_photos("train")}
+
+
+def _mark_cloth(labels: np.ndarray, photo: str) -> np.ndarray:
+    """Names the middle of an unworn garment, or the head would be free to take any plain cloth for background."""
+    if (category := _unworn_categories()[photo]) in _SURELY_CLOTH:
+        name, top, bottom = _SURELY_CLOTH[category]
+        height, width = labels.shape
+        labels[int(top * height) : int(bottom * height), int(0.37 * width) : int(0.63 * width)] = LABEL[name]
+    return labels
+
+
 def correct(labels: np.ndarray, photo: str) -> np.ndarray:
     """Takes the labels of any view of the named photo."""
-    return labels if labels[0, 0] == LIFELESS else _doubt_handles(cv2.LUT(labels, _renaming(photo)))
+    if labels[0, 0] == LIFELESS:
+        return _mark_cloth(labels, photo)
+    return _doubt_handles(cv2.LUT(labels, _renaming(photo)))

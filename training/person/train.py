@@ -103,7 +103,7 @@ def tuning_overlaps(head: torch.nn.Module) -> str:
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--steps", type=int, default=8000)
+    parser.add_argument("--steps", type=int, default=4400)
     steps = parser.parse_args().steps
     torch.manual_seed(0)
     torch.set_flush_denormal(True)

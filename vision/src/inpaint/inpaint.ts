@@ -9,7 +9,7 @@ import { coarser, finestLevel, type Level } from "./pyramid";
 import { hideSeam } from "./seam";
 
 /** Pixels this close to the person are tinted by them, and are not copied. */
-const HALO = 2;
+const HALO = 1;
 /** The coarsest level has at most this many pixels. */
 const COARSEST_AREA = 14_000;
 /** From the finest level up: pixels between patches, rounds of searching and painting, and the search's reach. */

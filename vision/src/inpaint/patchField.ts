@@ -12,6 +12,8 @@ const KNOWN_WEIGHT = 3;
 const CLIMB_COST = 4;
 /** Each step deeper into the hole, a patch has this much of the say: the fill grows from the edge inward. */
 const FADE = 0.7;
+/** A copy is lightened or darkened by up to this many levels, so that a shadow or a wall fades without steps. */
+const MOST_RELIGHTING = 14;
 /** A patch paints most strongly at its centre, so that overlaps do not average the grain away. */
 const BRUSH = Float32Array.from({ length: SIDE * SIDE }, (_, at) => {
   const [x, y] = [(at % SIDE) - REACH, Math.floor(at / SIDE) - REACH];
@@ -109,14 +111,17 @@ export class PatchField {
       if (!this.sourceOf[target]) continue;
       const shift = 4 * (this.sourceOf[target] - target);
       const say = FADE ** Math.min(this.depth[target] / this.spacing, 100);
+      const red = this.relighting(target * 4, shift);
+      const green = this.relighting(target * 4 + 1, shift);
+      const blue = this.relighting(target * 4 + 2, shift);
       for (let row = 0, bristle = 0; row < SIDE; row++) {
         for (let index = target + (row - REACH) * width - REACH, end = index + SIDE; index < end; index++) {
           const weight = say * BRUSH[bristle++];
           const at = index * 4;
           weights[index] += weight;
-          sums[at] += weight * data[at + shift];
-          sums[at + 1] += weight * data[at + shift + 1];
-          sums[at + 2] += weight * data[at + shift + 2];
+          sums[at] += weight * (data[at + shift] + red);
+          sums[at + 1] += weight * (data[at + shift + 1] + green);
+          sums[at + 2] += weight * (data[at + shift + 2] + blue);
           sums[at + 3] += weight * data[at + shift + 3];
         }
       }
@@ -138,6 +143,19 @@ export class PatchField {
     return position >= last
       ? last
       : clamp(REACH + Math.round((position - REACH) / this.spacing) * this.spacing, REACH, last);
+  }
+
+  /** By how many levels one channel of a patch is lighter than its source, on average. */
+  private relighting(centre: number, shift: number): number {
+    const { width, data } = this.level;
+    let sum = 0;
+    for (let y = -REACH; y <= REACH; y += 2) {
+      for (let x = -REACH; x <= REACH; x += 2) {
+        const at = centre + 4 * (y * width + x);
+        sum += data[at] - data[at + shift];
+      }
+    }
+    return clamp(sum / (REACH + 1) ** 2, -MOST_RELIGHTING, MOST_RELIGHTING);
   }
 
   private cost(target: number, source: number, limit: number): number {
