@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { button, choosePhotos, expect, openTab, sample, test } from "./fixtures";
 import { addFromLibrary, changeFact, FAILED_REQUEST, signIn } from "./harness/steps";
 
@@ -78,4 +79,20 @@ test("a session that ends with a full queue loses nothing", async ({ page, accou
   await account.signIn(account.email);
   expect((await account.read()).quota.addsUsed).toBe(3);
   expect((await account.garment(shirt)).colour).toBe("red");
+});
+
+test("a 12-megapixel photo is shrunk before it is sent", async ({ page, openApp }) => {
+  const buffer = await sharp(sample("white-t-shirt")).resize(3000, 4000).jpeg().toBuffer();
+  await page.addInitScript(() => {
+    const { append } = FormData.prototype;
+    FormData.prototype.append = function (name, file) {
+      window.sentSize = createImageBitmap(file).then(({ width, height }) => [width, height]);
+      append.call(this, name, file);
+    };
+  });
+  await openApp();
+  await choosePhotos(button(page, "Take a photo"), { name: "large.jpg", mimeType: "image/jpeg", buffer });
+
+  await expect(button(page, /T-shirt/)).toBeVisible();
+  expect(await page.evaluate("sentSize")).toEqual([2449, 3265]);
 });

@@ -4,9 +4,7 @@ import { TextField } from "@penderie/app/src/components/common/TextField";
 import { showToast } from "@penderie/app/src/components/common/toast";
 import type { SheetControl } from "@penderie/app/src/components/common/useSheet";
 import { Wrap } from "@penderie/app/src/components/common/Wrap";
-import { usePhotoPicker } from "@penderie/app/src/services/usePhotoPicker";
 import { useState } from "react";
-import { sharedImages } from "../ports";
 import { askDevServer, type DevRequest } from "./devServer";
 
 const run = (request: DevRequest<unknown>, done: string) =>
@@ -16,12 +14,10 @@ const run = (request: DevRequest<unknown>, done: string) =>
   });
 
 export const AccountTools = ({ closeThen }: Pick<SheetControl, "closeThen">) => {
-  const { pickPhotos } = usePhotoPicker();
   const [folder, setFolder] = useState("");
 
   const endPeriod = (renews: boolean) => run((dev) => dev.endPeriod({ body: { renews } }), "The period has ended.");
   const runMorningJob = () => run((dev) => dev.runMorningJob(), "The morning job has run.");
-  const shareIn = () => closeThen(async () => (await pickPhotos(1)).forEach(sharedImages.send));
   const furnish = () =>
     closeThen(() =>
       run(
@@ -37,7 +33,6 @@ export const AccountTools = ({ closeThen }: Pick<SheetControl, "closeThen">) => 
           <Pill label="End the trial or plan" onPress={() => endPeriod(false)} />
           <Pill label="Renew the plan" onPress={() => endPeriod(true)} />
           <Pill label="Run the morning job" onPress={runMorningJob} />
-          <Pill label="Share an image in" onPress={shareIn} />
           <Pill label={folder ? "Furnish from the folder" : "Furnish with samples"} onPress={furnish} />
         </Wrap>
       </Section>

@@ -7,6 +7,7 @@ import { AccountTools } from "./AccountTools";
 import { Inbox } from "./Inbox";
 import { LockScreen } from "./LockScreen";
 import { Logins } from "./Logins";
+import { OtherApps } from "./OtherApps";
 import { Switches } from "./Switches";
 
 /** Folded, it is a tab inside the page's gutter, clear of every control. */
@@ -32,6 +33,7 @@ export const DevPanel = () => {
         ) : (
           <Inbox />
         )}
+        <OtherApps closeThen={sheet.closeThen} />
       </Sheet>
     </>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { selectUnsentCount, signOut, useAppDispatch, useAppSelector } from "../../store";
+import { leftToRight } from "../../utils/leftToRight";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { useSheet } from "../common/useSheet";
@@ -19,7 +20,7 @@ export const SignOutRow = ({ address }: Props) => {
       <ConfirmSheet
         {...sheet.state}
         title={t("settings.signOutTitle")}
-        message={t("settings.signOutMessage", { address })}
+        message={t("settings.signOutMessage", { address: address && leftToRight(address) })}
         confirm={{
           label: t("settings.signOut"),
           variant: count > 0 ? "danger" : "primary",

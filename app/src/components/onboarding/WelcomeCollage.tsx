@@ -9,9 +9,9 @@ import { Measured } from "../common/Measured";
 import { Pip } from "../common/Pip";
 
 const STICKERS = [
-  { source: jacket, rotate: "-6deg", frame: { left: "4%", top: "5%", width: "46%", height: "38%" } },
-  { source: top, rotate: "5deg", frame: { right: "5%", top: "7%", width: "42%", height: "33%" } },
-  { source: dress, rotate: "4deg", frame: { left: "3%", bottom: "5%", width: "36%", height: "44%" } },
+  { source: jacket, rotate: "-6deg", frame: { left: "5%", top: "5%", width: "42%", height: "34%" } },
+  { source: top, rotate: "5deg", frame: { right: "6%", top: "9%", width: "39%", height: "33%" } },
+  { source: dress, rotate: "4deg", frame: { left: "8%", bottom: "4%", width: "32%", height: "39%" } },
   { source: shoes, rotate: "-8deg", frame: { right: "8%", bottom: "7%", width: "32%", height: "26%" } },
 ] as const;
 

@@ -12,6 +12,7 @@ import { StepIntro } from "../../components/onboarding/StepIntro";
 import { whereabouts } from "../../services/whereabouts";
 import { requestCode, signIn, type FailureCode } from "../../store";
 import type { OnboardingScreenProps } from "../../types/onboarding";
+import { leftToRight } from "../../utils/leftToRight";
 
 export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">) => {
   const { address } = route.params;
@@ -41,7 +42,7 @@ export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">)
     showToast(t("signIn.resent"), { type: "success" });
   };
 
-  const isEmail = "email" in address;
+  const recipient = leftToRight("email" in address ? address.email : address.phone);
   return (
     <Screen
       header={<Header onBack={navigation.goBack} />}
@@ -52,10 +53,7 @@ export const CodeScreen = ({ navigation, route }: OnboardingScreenProps<"Code">)
         </>
       }
     >
-      <StepIntro
-        title={t("signIn.codeTitle")}
-        message={t("signIn.codeSent", { address: isEmail ? address.email : address.phone })}
-      />
+      <StepIntro title={t("signIn.codeTitle")} message={t("signIn.codeSent", { address: recipient })} />
       <TextField
         label={t("signIn.code")}
         value={typed}
