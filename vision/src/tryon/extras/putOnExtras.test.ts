@@ -10,7 +10,7 @@ import { loadModels } from "../../models/runtime";
 import { analyseBody } from "../body/analyseBody";
 import { unpackBody } from "../body/body";
 import { opacityAt } from "../draw/layer";
-import { without } from "../wearer/masks";
+import { firm, without } from "../wearer/masks";
 import { putOnExtras } from "./putOnExtras";
 
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];
@@ -56,7 +56,7 @@ describe("shoes", () => {
     const look = await wear(extra("trainers", PAIR, "above"));
     const { ankle, toe } = scene.figure.pose;
     for (const side of SIDES) expect(coverAt(look, between(ankle[side], toe[side], 0.7))).toBe(1);
-    expect(areaOf(look.hides.reduce(without, scene.parts.shoes))).toBeLessThan(1);
+    expect(areaOf(look.hides.reduce(without, firm(scene.parts.shoes)))).toBeLessThan(1);
   });
 
   it("from the side are set beside the figure, who keeps the old ones", async () => {

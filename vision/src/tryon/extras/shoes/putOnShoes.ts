@@ -73,8 +73,9 @@ const oldFeet = (scene: Scene): Area => {
   const { figure, parts } = scene;
   const ankles = figure.pose.ankle[nearerLeg(figure)].y;
   const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene)).data;
-  return where(parts.whole, (_x, y, index) =>
-    y > ankles || nearShoes[index] ? 1 : parts.shoes.data[index] / parts.whole.data[index],
+  return where(
+    parts.whole,
+    (_x, y, index) => (y > ankles || nearShoes[index] ? 1 : parts.shoes.data[index]) / parts.whole.data[index],
   );
 };
 
