@@ -16,7 +16,7 @@ import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
-import { type Area, firm, unionOf, where, without } from "./wearer/masks";
+import { type Area, firm, unionOf, where, without } from "../image/area";
 import { keepOwnLower, keepOwnUpper } from "./wearer/ownClothes";
 
 const SHADOWS = {

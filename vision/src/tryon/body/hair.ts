@@ -3,7 +3,7 @@ import { distanceOutside, shrink } from "../../image/distance";
 import type { Mask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { unionOf, where } from "../wearer/masks";
+import { unionOf, where } from "../../image/area";
 import type { BodyParts } from "./frame";
 
 /** In units: how far into long hair the old clothes can show between its strands. */

@@ -15,7 +15,7 @@ import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { fitReadings, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { isInside, type Mask } from "../../image/mask";
-import { unionOf, without } from "../wearer/masks";
+import { unionOf, without } from "../../image/area";
 import type { Arm, Limb } from "./figure";
 import type { Framed } from "./frame";
 

@@ -13,7 +13,7 @@ import {
 import { clamp, lerp } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { isInside, sampleMask } from "../../image/mask";
-import { without } from "../wearer/masks";
+import { without } from "../../image/area";
 import type { Pose } from "../../person/person";
 import type { Figure } from "./figure";
 import type { Framed } from "./frame";

@@ -6,7 +6,7 @@ import { distanceOutside, grow, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { createRaster, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { unionOf, without } from "../wearer/masks";
+import { unionOf, without } from "../../image/area";
 import type { Figure } from "./figure";
 import { type Flesh, limbFlesh, skinColour, trunkFlesh } from "./flesh";
 import type { BodyParts } from "./frame";

@@ -10,7 +10,7 @@ import { copyRaster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { Texture } from "../draw/panel";
 import type { Scene } from "../scene";
-import { where, without } from "../wearer/masks";
+import { where, without } from "../../image/area";
 import { hemRange } from "./hem";
 
 /** A piece that is draped on the body. Its geometry is in the sticker's pixels. */

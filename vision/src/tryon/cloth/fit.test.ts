@@ -8,15 +8,16 @@ const [dress, coat] = [
   { category: "outer", kind: "coat" },
 ];
 
-test("only a thin top over a skirt starts tucked in", () => {
+test("only a thin top with a skirt or a belt starts tucked in", () => {
   const outfits = [
     [shirt, skirt],
+    [shirt, jeans, { category: "accessory", kind: "belt" }],
     [sweater, skirt],
     [shirt, jeans],
     [shirt],
     [{ ...shirt, hemLength: "waist" }, skirt],
   ];
-  expect(outfits.map((outfit) => fitFor(outfit, null).isTucked)).toEqual([true, false, false, false, false]);
+  expect(outfits.map((outfit) => fitFor(outfit, null).isTucked)).toEqual([true, true, false, false, false, false]);
 });
 
 test("tucking and opening are offered only where there is something to tuck or open", () => {

@@ -14,17 +14,19 @@ export type Fit = {
 
 const THIN_TOPS: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "blouse"];
 
+const WORN_TUCKED_WITH: Kind[] = ["skirt", "belt", "tie"];
+
 const pieceOf = (outfit: GarmentFacts[], category: GarmentFacts["category"]): GarmentFacts | undefined =>
   outfit.find((facts) => facts.category === category);
 
 const canTuck = (outfit: GarmentFacts[]): boolean =>
   Boolean(pieceOf(outfit, "top") && pieceOf(outfit, "bottom") && !pieceOf(outfit, "dress"));
 
-/** A thin top goes into a skirt, and an outer hangs open so that every chosen piece is seen. */
+/** An outer hangs open so that every chosen piece is seen. */
 const usualFit = (outfit: GarmentFacts[]): Fit => {
   const top = pieceOf(outfit, "top");
   const isThin = top !== undefined && THIN_TOPS.includes(top.kind) && top.hemLength !== "waist";
-  const isTucked = canTuck(outfit) && isThin && pieceOf(outfit, "bottom")?.kind === "skirt";
+  const isTucked = canTuck(outfit) && isThin && outfit.some(({ kind }) => WORN_TUCKED_WITH.includes(kind));
   return {
     lengthen: 0,
     room: 1,

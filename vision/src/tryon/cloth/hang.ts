@@ -92,4 +92,4 @@ export const fullnessOf = (outline: Strip, flatHem: number): number =>
 
 /** How wide cloth of a flat width looks from the front. Past the width of hips, most of it goes into folds. */
 export const standingWidth = (flatWidth: number, unit: number): number =>
-  0.7 * Math.min(flatWidth, 1.1 * unit) + 0.42 * Math.max(0, flatWidth - 1.1 * unit);
+  0.67 * Math.min(flatWidth, 1.1 * unit) + 0.48 * Math.max(0, flatWidth - 1.1 * unit);

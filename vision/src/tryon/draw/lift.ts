@@ -3,7 +3,7 @@ import { clipBox, padBox } from "../../geometry/box";
 import { boundsOf, cropMask, type Mask, resizeMask } from "../../image/mask";
 import { cropRaster } from "../../image/raster";
 import type { Scene } from "../scene";
-import { type Area, boxOf } from "../wearer/masks";
+import { type Area, boxOf } from "../../image/area";
 import type { Layer } from "./layer";
 
 const MARGIN = 6;

@@ -10,7 +10,7 @@ import { limbSpanAt } from "../body/figure";
 import { fadeLayer } from "../draw/layer";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { where } from "../wearer/masks";
+import { where } from "../../image/area";
 import { meanColour } from "./colours";
 import { boxPatch, centimetreOf, offCentre, paint, type PutOn } from "./prop";
 import { findSwatch, pointsOf } from "./silhouette";

@@ -10,7 +10,7 @@ import { loadModels } from "../../models/runtime";
 import { analyseBody } from "../body/analyseBody";
 import { unpackBody } from "../body/body";
 import { opacityAt } from "../draw/layer";
-import { firm, without } from "../wearer/masks";
+import { firm, without } from "../../image/area";
 import { putOnExtras } from "./putOnExtras";
 
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];

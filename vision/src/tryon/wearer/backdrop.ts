@@ -6,7 +6,7 @@ import type { Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 
-import { type Area, nearnessTo, where } from "./masks";
+import { type Area, nearnessTo, where } from "../../image/area";
 
 const FEATHER = 3;
 

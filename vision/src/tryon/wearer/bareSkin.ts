@@ -25,7 +25,7 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import { drawPanel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { type Area, firm, nearnessTo, unionOf, where, without } from "./masks";
+import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 
 /** What the new clothes leave bare: arms past a share of their length, legs below a height, and a band of midriff. */
 export type Bared = { armsFrom: number; cuffs: Sides<Span> | null; legsFrom: number; midriffFrom: number };

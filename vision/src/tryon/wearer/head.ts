@@ -8,7 +8,7 @@ import { chinOf } from "../body/shoulders";
 import { fadeLayer, type Layer } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type Area, firm, nearnessTo, unionOf, where } from "./masks";
+import { type Area, firm, nearnessTo, unionOf, where } from "../../image/area";
 
 /** In units: how far hair thins out toward its ends. */
 const WISPS = 0.035;

@@ -14,7 +14,7 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import { drawPanel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { type Area, firm, unionOf, where, without } from "./masks";
+import { type Area, firm, unionOf, where, without } from "../../image/area";
 
 // What the person keeps on because the outfit has nothing in its place. `area` is the part that the photo shows.
 

@@ -2,7 +2,7 @@ import { smoothStep } from "../../../geometry/scalar";
 import type { Mask } from "../../../image/mask";
 import { mergeLayers } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { where } from "../../wearer/masks";
+import { where } from "../../../image/area";
 import { paint, type Prop, type PutOn, softenOutline } from "../prop";
 import { beanie, capFromAbove, type Hat, hatAsSeen } from "./hatShapes";
 import { measureSkull, type Skull } from "./skull";

@@ -8,7 +8,7 @@ import { addGrain } from "../../draw/develop";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../../draw/panel";
 import type { Scene } from "../../scene";
-import { type Area, nearnessTo, where } from "../../wearer/masks";
+import { type Area, nearnessTo, where } from "../../../image/area";
 import { centimetreOf, offCentre, type Outcome, paint, type PutOn, softenOutline } from "../prop";
 import { findShoe } from "./findShoe";
 import { type Foot, type Spot, standFoot, TOE } from "./foot";
