@@ -16,5 +16,6 @@ export type Extras = {
   placed: (Stacked & { depth: Depth })[];
   /** What they replace, to be painted out: old shoes, hair above a brim. In a standard look's pixels. */
   hides: Mask[];
+  /** Those beside the figure that a photo from another angle would let it wear. */
   besideIds: string[];
 };

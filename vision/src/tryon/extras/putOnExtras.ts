@@ -14,7 +14,7 @@ import { centimetreOf, openProp, type Outcome, type PutOn } from "./prop";
 import { putOnShoes } from "./shoes/putOnShoes";
 
 /** A place on the body, with room for so many pieces. `length` is a typical sticker's longer side in centimetres. */
-type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: number };
+type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: number; needsHand?: true };
 
 /** In the order of dressing: at one depth, a later piece lies over an earlier one. */
 const PLACES: Place[] = [
@@ -24,8 +24,8 @@ const PLACES: Place[] = [
   { kinds: ["scarf"], putOn: putOnScarf, room: 1, length: 65 },
   { kinds: ["necklace"], putOn: putOnNecklace, room: 1, length: 22 },
   { kinds: ["bag", "backpack"], putOn: carryBag, room: 2, length: 52 },
-  { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25 },
-  { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10 },
+  { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25, needsHand: true },
+  { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10, needsHand: true },
   { kinds: ["glasses"], putOn: putOnGlasses, room: 1, length: 17 },
   { kinds: KINDS_BY_CATEGORY.head, putOn: putOnHat, room: 1, length: 30 },
 ];
@@ -38,15 +38,18 @@ const shows = ({ placed }: Outcome, scene: Scene): boolean =>
 
 /** Every extra ends up in the picture: worn where its photo allows that, and otherwise beside the figure. */
 export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): Promise<Extras> => {
+  const besideIds: string[] = [];
   const outcomes = new Map<Extra, Outcome>();
-  for (const { kinds, putOn, room, length } of PLACES) {
+  for (const { kinds, putOn, room, length, needsHand } of PLACES) {
     let earlier = 0;
     for (const extra of extras.filter(({ facts }) => kinds.includes(facts.kind))) {
-      const prop = earlier < room && (await openProp(extra, length, scene));
+      if (earlier === room) break;
+      const prop = await openProp(extra, length, scene);
       const outcome = prop && putOn(prop, scene, { worn, earlier });
-      if (!outcome || !shows(outcome, scene)) continue;
-      outcomes.set(extra, outcome);
-      earlier++;
+      if (outcome && shows(outcome, scene)) {
+        outcomes.set(extra, outcome);
+        earlier++;
+      } else if (!needsHand) besideIds.push(extra.id);
     }
   }
   const beside = extras.filter((extra) => !outcomes.has(extra));
@@ -54,6 +57,6 @@ export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): 
   return {
     placed: [...[...outcomes.values()].flatMap(({ placed }) => placed), ...cards],
     hides: [...outcomes.values()].flatMap(({ hides = [] }) => hides),
-    besideIds: beside.map(({ id }) => id),
+    besideIds,
   };
 };
