@@ -1,4 +1,4 @@
-import { type Category, type GarmentFacts, isClothing } from "@penderie/core";
+import type { Category, GarmentFacts } from "@penderie/core";
 import { type Raster, toRaster, toSharp } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
@@ -24,13 +24,18 @@ const SURELY_UPRIGHT = 0.8;
 /** Turning an upright piece is far worse than leaving a sideways one, so a turn must add this much to those odds. */
 const LEAST_GAIN = 0.5;
 
+const hasAWayUp = (reading: Reading): boolean => {
+  const { category } = chooseFacts(reading);
+  return category !== "accessory" && (category !== "shoes" || likeliest(VIEWS, reading.view) !== "above");
+};
+
 const readUpright = async (models: Models, square: Raster): Promise<{ reading: Reading; quarterTurns: number }> => {
   const reading = await readSquare(models, square);
   const asItLies = { reading, quarterTurns: 0 };
   if (reading.turns[0] >= SURELY_UPRIGHT) return asItLies;
   const quarterTurns = likeliest(QUARTER_TURNS, reading.turns, QUARTER_TURNS.slice(1));
   const turned = await readSquare(models, await toRaster(toSharp(square).rotate(90 * quarterTurns)));
-  const isBetter = turned.turns[0] - reading.turns[0] > LEAST_GAIN && isClothing(chooseFacts(turned).category);
+  const isBetter = turned.turns[0] - reading.turns[0] > LEAST_GAIN && hasAWayUp(turned);
   return isBetter ? { reading: turned, quarterTurns } : asItLies;
 };
 

@@ -1,23 +1,27 @@
-import { COLOURS, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS } from "@penderie/core";
+import { COLOURS, DUPLICATE_ABOVE, type GarmentFacts, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS } from "@penderie/core";
 import { bell, clamp, lerp } from "../geometry/scalar";
 import { type Profile, profileAt } from "../geometry/series";
 import type { Likeness, SeenPiece } from "../types";
 import { kinship } from "./kinship";
 import { type Traits, unpackLikeness } from "./likeness";
 
+type Piece = GarmentFacts & { traits: Traits };
+
 /** From the cosine of two identities to sameness. The middle point is where copies and different garments part. */
 const SAMENESS: Profile = [
   [0, 0],
-  [0.6, 0.85],
+  [0.54, DUPLICATE_ABOVE],
   [1, 1],
 ];
-/** In CIELAB units: other light moves a garment's colour this far, and each further unit takes this off the cosine. */
-const RELIGHTING = { reach: 6, penalty: 0.08 };
+/** In CIELAB units: other light moves a middling colour this far, and each further unit takes this off the cosine. */
+const RELIGHTING = { reach: 6, penalty: 0.12 };
 
 /** A match scores 1 when kind, colour, pattern and cut all agree. Below this, calling it missing is more honest. */
-const LEAST_MATCH = 0.45;
+const LEAST_MATCH = 0.4;
 /** In CIELAB units: how far apart two colours can be and still be called a shade of each other. */
-const SHADE = 12;
+const SHADE = 15;
+/** The share of a match that is left when each of these differs. */
+const KEPT_DESPITE = { pattern: 0.25, hemStep: 0.92, sleeveStep: 0.96, style: 0.96, identity: 0.8 };
 
 const dot = (a: Float32Array, b: Float32Array): number => a.reduce((sum, value, index) => sum + value * b[index], 0);
 
@@ -25,9 +29,11 @@ const dot = (a: Float32Array, b: Float32Array): number => a.reduce((sum, value, 
 const agreement = (a: Float32Array, b: Float32Array): number =>
   a.reduce((sum, odds, index) => sum + Math.sqrt(odds * b[index]), 0);
 
+const averageOf = ({ tints }: Traits): Float32Array => tints.subarray(3, 6);
+
 /** Between two average colours. Light changes lightness most, then the strength of a colour, and its hue least. */
 const colourGap = (a: Traits, b: Traits): number => {
-  const [[lightnessA, ...tintA], [lightnessB, ...tintB]] = [a.tints.subarray(3, 6), b.tints.subarray(3, 6)];
+  const [[lightnessA, ...tintA], [lightnessB, ...tintB]] = [averageOf(a), averageOf(b)];
   const [chromaA, chromaB] = [Math.hypot(...tintA), Math.hypot(...tintB)];
   const hueGap = Math.sqrt(
     Math.max(0, (tintA[0] - tintB[0]) ** 2 + (tintA[1] - tintB[1]) ** 2 - (chromaA - chromaB) ** 2),
@@ -43,31 +49,42 @@ const colourGap = (a: Traits, b: Traits): number => {
 /** From 0 to 1: how surely two pictures show the very same garment in the same colour. */
 export const sameness = (a: Likeness, b: Likeness): number => {
   const [first, second] = [unpackLikeness(a), unpackLikeness(b)];
-  const recolouring = RELIGHTING.penalty * Math.max(0, colourGap(first, second) - RELIGHTING.reach);
+  // Light moves a pale colour about twice as far as a dark one.
+  const sway = lerp(0.5, 1.35, (averageOf(first)[0] + averageOf(second)[0]) / 200);
+  const recolouring = RELIGHTING.penalty * Math.max(0, colourGap(first, second) / sway - RELIGHTING.reach);
   return profileAt(SAMENESS, dot(first.identity, second.identity) - recolouring);
 };
 
 const stepsBetween = <T>(scale: readonly T[], a: T | null, b: T | null): number =>
   a && b ? Math.abs(scale.indexOf(a) - scale.indexOf(b)) : 0;
 
-/** The owned garment's kind and colour name count as true, because its owner may have corrected them. */
-const matchOf = (wanted: SeenPiece, owned: SeenPiece): number => {
-  const [seen, kept] = [unpackLikeness(wanted.likeness), unpackLikeness(owned.likeness)];
-  const rivalry = <T>(values: readonly T[], odds: Float32Array, chosen: T, other: T): number =>
-    Math.sqrt(clamp(odds[values.indexOf(other)] / odds[values.indexOf(chosen)]));
+/** From 0 to 1: how close another value came to being chosen. */
+const rivalry = <T>(values: readonly T[], odds: Float32Array, chosen: T, other: T): number =>
+  Math.sqrt(clamp(odds[values.indexOf(other)] / odds[values.indexOf(chosen)]));
 
-  const kind = Math.max(
-    kinship(wanted.facts.kind, owned.facts.kind),
-    0.9 * rivalry(KINDS, seen.kind, wanted.facts.kind, owned.facts.kind),
-  );
-  const name = rivalry(COLOURS, seen.colour, wanted.facts.colour, owned.facts.colour);
-  const shade = bell(colourGap(seen, kept), 0, SHADE);
-  const colour = wanted.facts.colour === "multicolour" ? shade * lerp(0.6, 1, name) : lerp(shade, name, 0.6);
-  const pattern = lerp(0.3, 1, agreement(seen.pattern, kept.pattern));
-  const hem = stepsBetween(HEM_LENGTHS, wanted.facts.hemLength, owned.facts.hemLength);
-  const sleeve = stepsBetween(SLEEVE_LENGTHS, wanted.facts.sleeveLength, owned.facts.sleeveLength);
-  const cut = 0.92 ** hem * 0.96 ** sleeve * (wanted.facts.style === owned.facts.style ? 1 : 0.96);
-  return kind * colour * pattern * cut * lerp(0.95, 1, dot(seen.identity, kept.identity));
+const kindMatch = (wanted: Piece, owned: Piece): number =>
+  Math.max(kinship(wanted.kind, owned.kind), 0.9 * rivalry(KINDS, wanted.traits.kind, wanted.kind, owned.kind));
+
+/** The name counts for more than the pixels, which carry the light of two places. "Multicolour" says too little. */
+const colourMatch = (wanted: Piece, owned: Piece): number => {
+  const name = rivalry(COLOURS, wanted.traits.colour, wanted.colour, owned.colour);
+  const shade = bell(colourGap(wanted.traits, owned.traits), 0, SHADE);
+  return wanted.colour === "multicolour" ? shade * lerp(0.6, 1, name) : Math.max(0.85 * shade, lerp(shade, name, 0.6));
+};
+
+const patternMatch = (wanted: Piece, owned: Piece): number =>
+  lerp(KEPT_DESPITE.pattern, 1, agreement(wanted.traits.pattern, owned.traits.pattern));
+
+const cutMatch = (wanted: Piece, owned: Piece): number =>
+  KEPT_DESPITE.hemStep ** stepsBetween(HEM_LENGTHS, wanted.hemLength, owned.hemLength) *
+  KEPT_DESPITE.sleeveStep ** stepsBetween(SLEEVE_LENGTHS, wanted.sleeveLength, owned.sleeveLength) *
+  KEPT_DESPITE.style ** Number(wanted.style !== owned.style) *
+  lerp(KEPT_DESPITE.identity, 1, dot(wanted.traits.identity, owned.traits.identity));
+
+/** The owned garment's facts count as true, whatever its odds say, because its owner may have corrected them. */
+const matchOf = (...pair: [wanted: SeenPiece, owned: SeenPiece]): number => {
+  const [wanted, owned] = pair.map(({ facts, likeness }) => ({ ...facts, traits: unpackLikeness(likeness) }));
+  return kindMatch(wanted, owned) * colourMatch(wanted, owned) * patternMatch(wanted, owned) * cutMatch(wanted, owned);
 };
 
 /** The garments that could stand in for the piece, best first. None means that it is missing. */

@@ -1,7 +1,7 @@
 import { CATEGORIES } from "@penderie/core";
-import { type Photo, viewOf } from "../cutout/photo";
-import { scaleSize, wholeOf } from "../geometry/box";
+import { scaleSize } from "../geometry/box";
 import { type Mask, maskFrom, resizeMask } from "../image/mask";
+import type { Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
 import { gridFor } from "../models/denseHead";
 import { extractFeatures, masksOf, type Models, PATCH } from "../models/runtime";
@@ -15,9 +15,9 @@ const LEAST_SHARE_OF_HEAP = 0.1;
 const MOST_PIECES = 8;
 
 /** For each pixel of the mask, the place in CATEGORIES of the one that it most likely belongs to. */
-const labelCategories = async (models: Models, photo: Photo, cloth: Mask): Promise<Uint8Array> => {
-  const view = await viewOf(photo, wholeOf(photo), scaleSize(gridFor(photo, PATCH_COUNT), PATCH));
-  const { categories } = await models.run("flatLay", await extractFeatures(models, view, view));
+const labelCategories = async (models: Models, photo: Raster, cloth: Mask): Promise<Uint8Array> => {
+  const features = await extractFeatures(models, photo, scaleSize(gridFor(photo, PATCH_COUNT), PATCH));
+  const { categories } = await models.run("flatLay", features);
   const odds = masksOf(categories).map((coarse) => resizeMask(coarse, cloth).data);
   return new Uint8Array(cloth.data.length).map((_, index) =>
     odds.reduce((leader, each, category) => (each[index] > odds[leader][index] ? category : leader), 0),
@@ -25,7 +25,7 @@ const labelCategories = async (models: Models, photo: Photo, cloth: Mask): Promi
 };
 
 /** Divides the cloth in a photo into pieces, largest first, even where they touch or overlap. Two shoes are one. */
-export const splitFlatLay = async (models: Models, photo: Photo, cloth: Mask): Promise<Mask[]> => {
+export const splitFlatLay = async (models: Models, photo: Raster, cloth: Mask): Promise<Mask[]> => {
   const categories = await labelCategories(models, photo, cloth);
   const heaps = findRegions(cloth);
   const heapAreas = Object.fromEntries(heaps.regions.map(({ label, area }) => [label, area]));
@@ -39,10 +39,11 @@ export const splitFlatLay = async (models: Models, photo: Photo, cloth: Mask): P
       ({ label, area }) =>
         area > LEAST_SHARE * clothArea && area > LEAST_SHARE_OF_HEAP * heapAreas[heaps.labels[labels.indexOf(label)]],
     );
-    return (category === "shoes" ? kept.slice(0, 1) : kept).map((region) => {
-      const own = new Set((category === "shoes" ? kept.slice(0, 2) : [region]).map(({ label }) => label));
-      return { area: region.area, mask: maskFrom(cloth, (index) => (own.has(labels[index]) ? cloth.data[index] : 0)) };
-    });
+    const groups = category === "shoes" && kept.length > 1 ? [kept.slice(0, 2)] : kept.map((region) => [region]);
+    return groups.slice(0, MOST_PIECES).map((group) => ({
+      area: group[0].area,
+      mask: maskFrom(cloth, (index) => (group.some(({ label }) => label === labels[index]) ? cloth.data[index] : 0)),
+    }));
   });
   return pieces
     .sort((a, b) => b.area - a.area)

@@ -1,7 +1,7 @@
 import { COLOURS, KINDS } from "@penderie/core";
 import type { Likeness } from "../types";
 
-export const IDENTITY_LENGTH = 128;
+export const IDENTITY_LENGTH = 256;
 
 /** The parts of a likeness in their order, and how many numbers each has. */
 const LENGTHS = {

@@ -1,0 +1,54 @@
+"""What becomes of a sticker when its garment is photographed again, or its picture is passed around."""
+
+import io
+
+import cv2
+import numpy as np
+from PIL import Image, ImageOps
+
+from facts.features import trim
+
+WORKING_SIDE = 300
+
+
+def _tilt(pixels: np.ndarray, random: np.random.Generator) -> np.ndarray:
+    height, width = pixels.shape[:2]
+    corners = np.array([[0, 0], [width, 0], [width, height], [0, height]], np.float32)
+    moved = corners + random.normal(0, random.uniform(0, 0.04), (4, 2)) * [width, height]
+    moved = moved @ cv2.getRotationMatrix2D((0, 0), random.normal(0, 8), 1)[:, :2]
+    moved = (moved - moved.min(0)).astype(np.float32)
+    return cv2.warpPerspective(pixels, cv2.getPerspectiveTransform(corners, moved), moved.max(0).astype(int) + 1)
+
+
+def _relight(rgb: np.ndarray, random: np.random.Generator) -> np.ndarray:
+    falloff = cv2.resize(random.normal(1, 0.05, (2, 2)), rgb.shape[1::-1])[..., None]
+    gain = random.lognormal(0, 0.12) * random.lognormal(0, 0.025, 3) * falloff
+    return (255 * gain * (rgb / 255) ** random.lognormal(0, 0.1)).clip(0, 255).astype(np.uint8)
+
+
+def _pass_around(rgb: np.ndarray, random: np.random.Generator) -> np.ndarray:
+    file = io.BytesIO()
+    ImageOps.scale(Image.fromarray(rgb), random.uniform(0.5, 1.2)).save(
+        file, "JPEG", quality=int(random.integers(55, 96))
+    )
+    return np.array(Image.open(file).resize((rgb.shape[1], rgb.shape[0])))
+
+
+def alter(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
+    pixels = np.array(trim(sticker))
+    factor = WORKING_SIDE / max(pixels.shape)
+    pixels = cv2.resize(
+        pixels, None, fx=factor, fy=factor, interpolation=cv2.INTER_AREA if factor < 1 else cv2.INTER_CUBIC
+    )
+    pixels[..., :3] = _pass_around(_relight(pixels[..., :3], random), random)
+    if random.random() < 0.4:
+        left, top, right, bottom = (random.uniform(-0.06, 0.09, 4).clip(0) * (pixels.shape[1::-1] * 2)).astype(int)
+        pixels = pixels[top : len(pixels) - bottom, left : pixels.shape[1] - right]
+    return Image.fromarray(_tilt(pixels, random))
+
+
+def recolour(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Another hue and depth, so that a rare kind is not known by the colours of its few photos."""
+    pixels = np.array(sticker)
+    pixels[..., :3] = 255 * (pixels[..., random.permutation(3)] / 255) ** random.lognormal(0, 0.35)
+    return Image.fromarray(pixels)

@@ -1,0 +1,187 @@
+"""Step 2: runs the backbone on every example: labelled stickers, altered copies, renderings and drawings."""
+
+import csv
+import zlib
+from collections import Counter
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass, replace
+from functools import cache, partial
+from pathlib import Path
+
+import numpy as np
+from PIL import Image, ImageOps
+
+from common.splits import garment_photos, street_photos
+from facts.alter import alter, recolour
+from facts.drawn import DRAWINGS, draw_accessory
+from facts.features import features_of
+from facts.scans import render_scan
+from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, street_sticker
+from facts.vocabulary import CATEGORY_OF_KIND
+
+# For each attribute the values that are right, the best first. An attribute that is left out is not known.
+Labels = dict[str, list[str]]
+Random = np.random.Generator
+
+NOT_WEARABLE: Labels = {"wearable": ["no"]}
+# A kind with fewer photos than this gets mirrored, recoloured copies to make up the number.
+ENOUGH_OF_A_KIND = 80
+MOST_COPIES = 3
+DRAWINGS_OF_A_KIND = 28
+BLANKS = 30
+# The share of each source's stickers that also appear altered, on their side, and as the whole photo.
+SHARES = {"home": (0.33, 0.22, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
+SHOP_SHARES = (0.5, 0.2, 0)
+
+
+@dataclass(frozen=True)
+class Example:
+    sticker: str
+    version: str
+    labels: Labels
+    make: Callable[[Random], Image.Image]
+
+    @property
+    def source(self) -> str:
+        return self.sticker.split("/")[0]
+
+    def random(self) -> Random:
+        return np.random.default_rng(zlib.crc32(f"{self.sticker}.{self.version}".encode()))
+
+    def features(self) -> tuple[np.ndarray, np.ndarray]:
+        return features_of(f"{self.sticker}.{self.version}", lambda: self.make(self.random()))
+
+
+@cache
+def read_labels() -> dict[str, Labels]:
+    with (Path(__file__).parent / "labels.csv").open() as table:
+        return {
+            row.pop("sticker"): NOT_WEARABLE
+            if row["kind"] == "none"
+            else {attribute: values.split() for attribute, values in row.items() if values} | {"wearable": ["yes"]}
+            for row in csv.DictReader(table)
+        }
+
+
+@cache
+def _kind_counts() -> Counter[str]:
+    return Counter(labels["kind"][0] for labels in read_labels().values() if "kind" in labels)
+
+
+@cache
+def _tuning_photos() -> set[str]:
+    home = {f"home/{photo.path.stem}" for photo in garment_photos("tune")}
+    return home | {f"street/{path.stem}" for path in street_photos("tune")}
+
+
+def is_for_tuning(example: Example) -> bool:
+    return example.sticker.split("-")[0] in _tuning_photos()
+
+
+def _has_a_way_up(labels: Labels) -> bool:
+    category = CATEGORY_OF_KIND[labels["kind"][0]]
+    return category != "accessory" and (category != "shoes" or "above" not in labels["view"])
+
+
+def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
+    angle = -90 * int(labels.get("turns", ["0"])[0])
+
+    def upright() -> Image.Image:
+        return sticker_named(name).rotate(angle, expand=True)
+
+    labels = labels | {"turns": ["0"]}
+    plain = Example(name, "plain", labels, lambda _: upright())
+    yield plain
+    chance = plain.random()
+    is_altered, is_turned, is_uncropped = chance.random(3) < SHARES.get(plain.source, SHOP_SHARES)
+    if is_uncropped:
+        whole = photo_path(name)
+        yield Example(
+            name,
+            "whole",
+            labels | {"colour": []},
+            lambda _: Image.open(whole).convert("RGBA").rotate(angle, expand=True),
+        )
+    if "kind" not in labels:
+        return
+    if is_altered:
+        yield replace(plain, version="altered", make=lambda random: alter(upright(), random))
+    if is_turned:
+        turns = chance.choice([1, 1, 2, 3, 3])
+        turned = labels | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}
+        yield Example(name, "turned", turned, lambda random: alter(upright(), random).rotate(90 * turns, expand=True))
+    for copy in range(min(MOST_COPIES, int(ENOUGH_OF_A_KIND / _kind_counts()[labels["kind"][0]] - chance.random()))):
+        yield Example(
+            name,
+            f"copy{copy}",
+            labels | {"colour": []},
+            lambda random: recolour(alter(ImageOps.mirror(upright()), random), random),
+        )
+
+
+def _scan_examples(name: str, labels: Labels) -> Iterator[Example]:
+    category = CATEGORY_OF_KIND[labels["kind"][0]] if "kind" in labels else None
+    for view in labels.get("view", ["front", "above"]):
+        # A scan does not say which side of a bag is its front.
+        seen = labels | {"turns": ["0"], "view": [view] if category in ("shoes", "head") else []}
+        for take in range(2 if category else 1):
+            as_pair = category == "shoes" and (take == 0 or view == "front")
+            yield Example(name, f"{view}{take}", seen, partial(render_scan, name.split("/")[1], view, as_pair))
+
+
+def _drawing(kind: str, cloth: str, random: Random) -> Image.Image:
+    drawing = alter(draw_accessory(kind, fabric_of(sticker_named(cloth)), random), random)
+    return (
+        drawing.rotate(random.normal(0, 25), Image.Resampling.BICUBIC, expand=True)
+        if random.random() < 0.3
+        else drawing
+    )
+
+
+def _room(name: str, random: Random) -> Image.Image:
+    photo = sticker_named(name)
+    return scenery_of(photo, np.array(photo.getchannel("A")) == 0, random)
+
+
+def _street(stem: str, random: Random) -> Image.Image:
+    photo = street_sticker(stem, "null")
+    return scenery_of(photo, np.array(photo.getchannel("A")) == 255, random)
+
+
+def _face(stem: str, _: Random) -> Image.Image:
+    sticker = street_sticker(stem, "hair", "skin")
+    return sticker.crop((0, 0, sticker.width, sticker.height // 4))
+
+
+def _blank(random: Random) -> Image.Image:
+    """What is cut from a picture of one flat colour."""
+    noise = random.integers(0, 256, random.integers(3, 12, 2), np.uint8)
+    stains = np.array(Image.fromarray(noise).resize((200, 260), Image.Resampling.BICUBIC))
+    blank = Image.new("RGB", (200, 260), tuple(random.integers(20, 235) + random.integers(-20, 20, 3)))
+    blank.putalpha(Image.fromarray(stains >= np.quantile(stains, max(0, random.uniform(-0.3, 0.9)))))
+    return blank
+
+
+def all_examples() -> Iterator[Example]:
+    for name, labels in read_labels().items():
+        yield from (_scan_examples if name.startswith("scan/") else _photo_examples)(name, labels)
+
+    home = garment_photos("train")
+    cloths = (f"home/{photo.path.stem}" for photo in home if photo.kind in ("Dress", "Skirt", "Longsleeve"))
+    for kind in DRAWINGS:
+        for number in range(DRAWINGS_OF_A_KIND):
+            labels = {"kind": [kind], "view": ["front"], "turns": ["0"], "wearable": ["yes"]}
+            yield Example(f"drawn/{kind}{number}", "plain", labels, partial(_drawing, kind, next(cloths)))
+    for stem in {photo.contributor: photo.path.stem for photo in home}.values():
+        yield Example(f"scenery/{stem}", "plain", NOT_WEARABLE, partial(_room, f"home/{stem}"))
+    for number, path in enumerate(street_photos("train")[::6]):
+        yield Example(
+            f"scenery/{path.stem}", "plain", NOT_WEARABLE, partial(_street if number % 4 else _face, path.stem)
+        )
+    for number in range(BLANKS):
+        yield Example(f"blank/{number}", "plain", NOT_WEARABLE, _blank)
+
+
+if __name__ == "__main__":
+    for example in all_examples():
+        example.features()

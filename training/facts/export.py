@@ -1,0 +1,60 @@
+"""Joins the pooling, the palette and the trained parts into the one graph that the server runs."""
+
+import numpy as np
+import onnx
+import torch
+from onnx import TensorProto, helper, numpy_helper
+from torch import Tensor, nn
+
+from common.backbone import TAPPED_LAYERS, WIDTH
+from common.paths import MODELS, WORK
+from facts.identity import Identity
+from facts.network import FactsHead
+from facts.palette import TINTS, palette
+from facts.pooling import GRID, SIDE, pool, swatch
+from facts.vocabulary import VALUES
+
+# A tensor of more bytes than this is a matrix of weights.
+LARGE = 100_000
+
+
+class ServedHead(nn.Module):
+    def __init__(self, head: FactsHead, identity: Identity) -> None:
+        super().__init__()
+        self.head, self.identity = head, identity
+
+    def forward(self, summary: Tensor, patches: Tensor, pixels: Tensor, alpha: Tensor) -> list[Tensor]:
+        pooled, colours = pool(summary, patches, alpha), palette(swatch(pixels, alpha))
+        logits = self.head(pooled, colours)
+        return [logits[name].softmax(1) for name in VALUES] + [self.identity(pooled), colours[:, TINTS]]
+
+
+def _halve(model: onnx.ModelProto) -> onnx.ModelProto:
+    """Stores the weights in 16 bits. They are widened once, when the graph is loaded."""
+    for tensor in model.graph.initializer:
+        if len(tensor.raw_data) > LARGE:
+            name = tensor.name
+            tensor.CopyFrom(numpy_helper.from_array(numpy_helper.to_array(tensor).astype(np.float16), f"{name}.half"))
+            model.graph.node.insert(0, helper.make_node("Cast", [tensor.name], [name], to=TensorProto.FLOAT))
+    return model
+
+
+def export(head: FactsHead, identity: Identity) -> None:
+    channels = WIDTH * len(TAPPED_LAYERS)
+    inputs = {
+        "summary": torch.zeros(1, channels),
+        "patches": torch.zeros(1, channels, GRID, GRID),
+        "pixels": torch.zeros(1, SIDE, SIDE, 3, dtype=torch.uint8),
+        "alpha": torch.ones(1, SIDE, SIDE),
+    }
+    exact = WORK / "facts" / "facts.onnx"
+    torch.onnx.export(
+        ServedHead(head, identity).eval(),
+        tuple(inputs.values()),
+        exact,
+        input_names=list(inputs),
+        output_names=[*VALUES, "identity", "tints"],
+        opset_version=17,
+        dynamo=False,
+    )
+    onnx.save(_halve(onnx.load(exact)), MODELS / "facts.onnx")

@@ -1,0 +1,77 @@
+import { readFile } from "node:fs/promises";
+import { COLOURS, DUPLICATE_ABOVE, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
+import sharp from "sharp";
+import { describe, expect, test } from "vitest";
+import { cutOut } from "../cutout/cutOut";
+import { toRaster } from "../image/raster";
+import { DEFAULT_MODELS_DIR } from "../models/download";
+import { loadModels } from "../models/runtime";
+import { sameness } from "../similarity/compare";
+import { IDENTITY_LENGTH } from "../similarity/likeness";
+import { measureLikeness } from "../similarity/measureLikeness";
+import { describeSticker } from "./describe";
+import { readSquare, toSquare } from "./readSticker";
+
+const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 2 });
+
+const cutSample = async (name) =>
+  cutOut(models, { photo: await readFile(`dev/samples/garments/${name}.jpg`), attempt: 0 });
+
+const shirt = await cutSample("red-shirt");
+const describeShirt = async (change) => describeSticker(models, await toRaster(change(sharp(shirt.thumbnail.bytes))));
+const patch = (width, height) => toRaster(sharp({ create: { width, height, channels: 3, background: "#d8d2c8" } }));
+
+test("the head was trained on today's vocabulary", async () => {
+  const reading = await readSquare(models, await toSquare(await patch(8, 8)));
+  const lists = { kind: KINDS, colour: COLOURS, style: STYLES, sleeve: SLEEVE_LENGTHS, hem: HEM_LENGTHS };
+  for (const [name, values] of Object.entries(lists)) expect(reading[name], name).toHaveLength(values.length);
+  expect(reading.identity).toHaveLength(IDENTITY_LENGTH);
+});
+
+test.each([
+  ["white-t-shirt", { category: "top", kind: "tShirt", colour: "white", warmth: 2, sleeveLength: "short" }],
+  ["blue-jeans", { category: "bottom", kind: "jeans", colour: "blue", sleeveLength: null, hemLength: "ankle" }],
+  ["camel-coat", { category: "outer", kind: "coat", style: "smart", sleeveLength: "long" }],
+  ["brown-loafers", { category: "shoes", colour: "brown", hemLength: null }],
+  ["mustard-beanie", { category: "head", kind: "beanie", warmth: 5 }],
+  ["green-scarf", { category: "accessory", kind: "scarf" }],
+])("files %s and leaves it upright", async (name, facts) => {
+  expect(await cutSample(name)).toMatchObject({ facts, quarterTurns: 0 });
+});
+
+test.each([1, 2, 3])("a shirt that needs %i quarter turns gets them, and is still the same shirt", async (needed) => {
+  const { quarterTurns, facts, likeness } = await describeShirt((image) => image.rotate(-90 * needed));
+  expect({ quarterTurns, kind: facts.kind }).toEqual({ quarterTurns: needed, kind: "shirt" });
+  expect(sameness(likeness, shirt.likeness)).toBeGreaterThan(DUPLICATE_ABOVE);
+});
+
+test("a patch of wall is not something to wear", async () => {
+  expect((await describeSticker(models, await patch(300, 400))).isGarment).toBeLessThan(0.5);
+  expect((await describeShirt((image) => image)).isGarment).toBeGreaterThan(0.9);
+});
+
+test.each([
+  [1, 1],
+  [900, 1],
+])("what Touch up leaves of %i by %i pixels still has a likeness", async (width, height) => {
+  const { likeness } = await describeSticker(models, await patch(width, height));
+  expect(sameness(likeness, likeness)).toBeCloseTo(1);
+});
+
+describe("likeness", () => {
+  test("survives being stored and measured again", async () => {
+    expect(sameness(await measureLikeness(models, shirt.picture.bytes), shirt.likeness)).toBeGreaterThan(0.95);
+  });
+
+  test("survives a tilt and dimmer light, but not another colour", async () => {
+    const copy = await describeShirt((image) => image.rotate(9, { background: "transparent" }).linear(0.85, 0));
+    const recoloured = await describeShirt((image) => image.modulate({ hue: 120 }));
+    expect(sameness(copy.likeness, shirt.likeness)).toBeGreaterThan(DUPLICATE_ABOVE);
+    expect(sameness(recoloured.likeness, shirt.likeness)).toBeLessThan(DUPLICATE_ABOVE);
+  });
+
+  test("tells two garments of one colour apart", async () => {
+    const [sweater, trousers] = [await cutSample("cream-sweater"), await cutSample("cream-trousers")];
+    expect(sameness(sweater.likeness, trousers.likeness)).toBeLessThan(DUPLICATE_ABOVE);
+  });
+});
