@@ -11,7 +11,7 @@ const { commands, result } = concurrently(
     {
       name: "app",
       command: `expo start --web --dev-client --max-workers 2 --port ${Number(appPort)} ${lan ? "--lan" : "--localhost"}`,
-      env: { BROWSER: "none", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      env: { BROWSER: "none", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
     },
   ],
   { cwd: fileURLToPath(new URL("..", import.meta.url)), prefixColors: ["gray"], killOthersOn: ["success", "failure"] },

@@ -73,15 +73,11 @@ export const createMediaCache = (api: Api, folder: Folder) => {
     prefetch: async (keys: string[], signal: AbortSignal) => {
       const present = await listNames();
       const failures: unknown[] = [];
-      for (const batch of chunks(
-        keys.filter((key) => !present.has(fileName(key))),
-        PREFETCH_PER_SIGNING,
-      )) {
+      const missing = keys.filter((key) => !present.has(fileName(key)));
+      for (const batch of chunks(missing, PREFETCH_PER_SIGNING)) {
         const signed = await sign(batch);
-        for (const few of chunks(
-          batch.filter((key) => key in signed),
-          PREFETCH_AT_ONCE,
-        )) {
+        const available = batch.filter((key) => key in signed);
+        for (const few of chunks(available, PREFETCH_AT_ONCE)) {
           if (signal.aborted) return;
           await Promise.all(few.map((key) => load(key, signed).catch((error) => failures.push(error))));
         }
