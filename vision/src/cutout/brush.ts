@@ -1,8 +1,7 @@
 import type { Stroke } from "@penderie/core";
 import { clipBox, padBox } from "../geometry/box";
 import { clamp, lerp } from "../geometry/scalar";
-import type { Levels } from "./storedMask";
-import { PAINTED } from "./storedMask";
+import { type Levels, PAINTED } from "./storedMask";
 
 /** Each row of pixels is sampled along this many lines, for a soft edge. */
 const LINES = 2;

@@ -1,10 +1,10 @@
 import type { Category } from "@penderie/core";
 import { describeSticker } from "../garment/describe";
-import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
+import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
 import { areaOf, maskFrom, resizeMask, unionOf } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { liftOut } from "./edge";
-import { boxAround, findItems, gapBetween, type Item, lengthOf, reframe } from "./findItems";
+import { findItems, gapBetween, type Item, lengthOf, reframe } from "./findItems";
 import { lookAtHanger } from "./hanger";
 import { type Photo, viewOf } from "./photo";
 import { type Cut, type Scrutiny, segment } from "./segment";
@@ -30,7 +30,7 @@ const join = (first: Item, second: Item): Item => {
   return { ...first, box, garment, cover: unionOf(a.cover, resizeMask(b.cover, a.cover)) };
 };
 
-const liesOn = (item: Item, other: Item): boolean => {
+const liesOn = (item: Cut, other: Cut): boolean => {
   const under = resizeMask(reframe(other, item.box).garment, item.garment);
   const shared = areaOf(maskFrom(under, (index) => under.data[index] * item.garment.data[index]));
   return shared > Math.min(areaOf(item.garment), areaOf(other.garment)) / 3;
@@ -63,7 +63,7 @@ export const findChoices = async (models: Models, photo: Photo, scrutiny: Scruti
 
   const outfit = items[0]?.isWorn ? await splitOutfit(models, photo, items[0]) : [];
   const choices = outfit.map((piece): Choice => ({ box: piece.box, category: piece.category, cut: async () => piece }));
-  for (const item of items.slice(outfit.length > 0 ? 1 : 0)) {
+  for (const item of items.filter((each) => !outfit.some((piece) => liesOn(piece, each)))) {
     choices.push(offer(item, items.length > 1 ? await categoryOf(models, photo, item) : undefined));
   }
   const isPair =

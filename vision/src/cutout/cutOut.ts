@@ -9,14 +9,15 @@ import { liftOut } from "./edge";
 import { hiddenCloth } from "./hanger";
 import { paintOver } from "./paintOver";
 import { openPhoto, viewOf } from "./photo";
-import type { Scrutiny } from "./segment";
+import { type Scrutiny, USUAL_SCRUTINY } from "./segment";
 import { finishSticker, trim } from "./sticker";
 import { levelsOf } from "./storedMask";
+import { tidy } from "./tidy";
 
 /** `leastGarment` is how likely the result must be to be something to wear. */
 type Attempt = Scrutiny & { leastGarment: number };
 
-const FIRST_ATTEMPT: Attempt = { patches: 768, generosity: 1, leastGarment: 0.5 };
+const FIRST_ATTEMPT: Attempt = { ...USUAL_SCRUTINY, leastGarment: 0.5 };
 /** Whoever retries says that a garment is there. We look closer for a fine one, then from afar for a faint one. */
 const RETRIES: Attempt[] = [
   { patches: 1300, generosity: 3, leastGarment: 0.1 },
@@ -30,7 +31,8 @@ export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cu
   const { pieceIndex = 0 } = request;
   if (pieceIndex >= choices.length) throw new Refusal("noGarment");
 
-  const cut = await choices[pieceIndex].cut();
+  const rough = await choices[pieceIndex].cut();
+  const cut = { ...rough, garment: tidy(rough.garment) };
   const picture = await viewOf(photo, cut.box);
   const hidden = hiddenCloth(cut);
   paintOver(picture, cut.garment, hidden);

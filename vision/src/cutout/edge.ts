@@ -1,7 +1,7 @@
 import { clamp, lerp, smoothStep } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { type Mask, maskFrom, sampleMask } from "../image/mask";
-import { createRaster, type Raster } from "../image/raster";
+import { copyRaster, createRaster, type Raster } from "../image/raster";
 import { spreadColour } from "../image/spread";
 
 /** Squared levels: colours closer than this say little about where an edge runs. */
@@ -52,7 +52,8 @@ export const liftOut = (picture: Raster, mask: Mask, alpha?: Mask): Raster => {
   ];
   const [stepX, stepY] = [mask.width / picture.width, mask.height / picture.height];
   const { data } = picture;
-  const lifted = createRaster(picture);
+  const lifted = copyRaster(picture);
+  const pixels = new Uint32Array(lifted.data.buffer);
 
   const liftEdge = (at: number, cell: number, x: number, y: number): void => {
     let [contrast, along, away] = [1, 0, 0];
@@ -67,7 +68,9 @@ export const liftOut = (picture: Raster, mask: Mask, alpha?: Mask): Raster => {
     const unexplained = away - 2 * mix * along + mix * mix * contrast;
     const near = sampleMask(nearby, x, y);
     const trust = (Math.min(1, 5 * near * (1 - near)) * contrast) / (contrast + FAINT_CONTRAST + 8 * unexplained);
-    const coverage = alpha ? alpha.data[at / 4] : smoothStep(0.25, 0.8, lerp(sampleMask(mask, x, y), mix, 0.6 * trust));
+    const coverage = alpha
+      ? alpha.data[at >> 2]
+      : smoothStep(0.25, 0.8, lerp(sampleMask(mask, x, y), mix, 0.6 * trust));
     for (let channel = 0; channel < 3; channel++) {
       const untinted = data[at + channel] + trust * (1 - mix) * (front[cell + channel] - back[cell + channel]);
       lifted.data[at + channel] = lerp(front[cell + channel], untinted, coverage * coverage);
@@ -80,9 +83,9 @@ export const liftOut = (picture: Raster, mask: Mask, alpha?: Mask): Raster => {
     for (let x = 0.5; x < picture.width; x++, at += 4) {
       const cell = row + Math.floor(x * stepX);
       const share = around.data[cell];
-      const exact = alpha ? alpha.data[at / 4] : share;
-      if (share > 0.999 && exact > 0.999) for (let each = at; each < at + 4; each++) lifted.data[each] = data[each];
-      else if (exact > 0.001) liftEdge(at, cell * 4, x * stepX, y * stepY);
+      const exact = alpha ? alpha.data[at >> 2] : share;
+      if (exact <= 0.001) pixels[at >> 2] = 0;
+      else if (share < 0.999 || exact < 0.999) liftEdge(at, cell * 4, x * stepX, y * stepY);
     }
   }
   return lifted;

@@ -1,4 +1,4 @@
-import { type Box, clipBox, padBox, type Size } from "../geometry/box";
+import { type Box, boxAround, clipBox, padBox, type Size } from "../geometry/box";
 import { grow } from "../image/distance";
 import { type Mask, maskFrom, resizeMask } from "../image/mask";
 import { findRegions, type Region } from "../image/regions";
@@ -19,16 +19,12 @@ const LEAST_AREA = 0.002;
 const LEAST_PROMINENCE = 0.2;
 /** In the mask's pixels: parts whose edges reach each other are one item, as the links of a chain are. */
 const EDGE = 2;
+/** The person's head has the last word on whether someone is there, so a suspicion is enough to ask it. */
+const MAY_BE_WORN = 0.2;
 /** Room around an item for its soft edge and its hanger, as a share of its length. */
 const MARGIN = 0.04;
 
 export const lengthOf = ({ width, height }: Size): number => Math.max(width, height);
-
-export const boxAround = (a: Box, b: Box): Box => {
-  const [left, top] = [Math.min(a.left, b.left), Math.min(a.top, b.top)];
-  const width = Math.max(a.left + a.width, b.left + b.width) - left;
-  return { left, top, width, height: Math.max(a.top + a.height, b.top + b.height) - top };
-};
 
 /** Negative where the boxes overlap. */
 export const gapBetween = (a: Box, b: Box): number => {
@@ -74,7 +70,7 @@ export const findItems = (seen: Segmentation): Item[] => {
     .map(({ label, box, prominence }) => {
       const alone = maskFrom(garment, (index) => (labels[index] === label ? garment.data[index] : 0));
       const padded = boxInPhoto(clipBox(padBox(box, MARGIN * lengthOf(box)), garment), garment, seen.box);
-      const isWorn = wornShare(alone, seen.worn) > 0.5;
+      const isWorn = wornShare(alone, seen.worn) > MAY_BE_WORN;
       return { ...reframe({ ...seen, garment: alone }, clipBox(padded, limits)), isWorn, prominence };
     });
 };

@@ -1,7 +1,8 @@
 import { type Box, clipBox, padBox } from "../geometry/box";
 import { lerp, smoothStep } from "../geometry/scalar";
-import { grow } from "../image/distance";
-import { areaOf, boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { blur } from "../image/blur";
+import { grow, shrink } from "../image/distance";
+import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { boxInMask, boxInPhoto } from "../person/frames";
 import { lengthOf } from "./findItems";
@@ -14,10 +15,19 @@ const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
 const LEAST_COVER = 8;
 /** A hanger's blurred edge and its shadow reach this many of the mask's pixels beyond it. */
 const SHADOW = 2;
+/** In the mask's pixels: about the thickness of a hanger's arm. */
+const SMOOTHING = 5;
 
 const coverOnGarment = ({ garment, cover }: Cut, likelihood: number, reach: number): Mask => {
   const near = grow(garment, reach);
   return maskFrom(cover, (index) => Number(cover.data[index] > likelihood) * near.data[index]);
+};
+
+/** A hanger or a hand comes from outside, unlike a zip or a cord; and on a chain there is no cloth to paint with. */
+const isCoverPlausible = ({ garment, cover }: Cut): boolean => {
+  const inland = shrink(garment, 4);
+  const outside = maskFrom(cover, (index) => Number(cover.data[index] > 0.3) * (1 - inland.data[index]));
+  return areaOf(outside) >= LEAST_COVER && areaOf(inland) > areaOf(garment) / 2;
 };
 
 /** From 0 outside the box to 1 well inside it. A side on the photo's own border does not fade. */
@@ -32,11 +42,20 @@ const fadeInto = (box: Box, cut: Cut, photo: Photo): Mask => {
   });
 };
 
+/** The outline behind a hanger is a guess, and a smooth guess looks right. A strap in plain sight is left alone. */
+const smoothBehind = (garment: Mask, cover: Mask): Mask => {
+  const [smooth, nearCover] = [blur(garment, SMOOTHING).data, blur(cover, SMOOTHING).data];
+  return maskFrom(garment, (index) => {
+    const inSight = smoothStep(0.7, 0.9, garment.data[index] - cover.data[index]);
+    return lerp(garment.data[index], smooth[index], smoothStep(0.03, 0.15, nearCover[index]) * (1 - inSight));
+  });
+};
+
 /** A hanger in a neckline is thinner than a patch of the whole photo, so the place where it shows gets a close-up. */
 export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Promise<Cut> => {
   const suspect = coverOnGarment(cut, 0.3, 8);
   const bounds = boundsOf(suspect);
-  if (!bounds || areaOf(suspect) < LEAST_COVER) return cut;
+  if (!bounds || !isCoverPlausible(cut)) return { ...cut, cover: createMask(cut.cover) };
   const box = clipBox(padBox(boxInPhoto(bounds, suspect, cut.box), CLOSE_UP.margin * lengthOf(cut.box)), photo);
   const closeUp = await segment(models, photo, box, { patches: CLOSE_UP.patches, generosity: 1 });
   const say = fadeInto(box, cut, photo);
@@ -44,8 +63,9 @@ export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Prom
     const placed = resizeMask(close, far, boxInMask(cut.box, close, box));
     return maskFrom(far, (index) => lerp(far.data[index], placed.data[index], 0.65 * say.data[index]));
   };
-  return { box: cut.box, garment: merge(cut.garment, closeUp.garment), cover: merge(cut.cover, closeUp.cover) };
+  const cover = merge(cut.cover, closeUp.cover);
+  return { box: cut.box, garment: smoothBehind(merge(cut.garment, closeUp.garment), cover), cover };
 };
 
 /** The part of the garment that must be painted anew. */
-export const hiddenCloth = (cut: Cut): Mask => grow(coverOnGarment(cut, 0.35, SHADOW), SHADOW);
+export const hiddenCloth = (cut: Cut): Mask => grow(coverOnGarment(cut, 0.28, SHADOW), SHADOW);

@@ -4,6 +4,7 @@ import type { Raster } from "../image/raster";
 import { CELL, gridFor, runDenseHead } from "../models/denseHead";
 import { masksOf, type Models } from "../models/runtime";
 import { type Photo, viewOf } from "./photo";
+import { oddsFromBackdrop } from "./plainBackdrop";
 
 /** A piece, or all the pieces, in a box of the photo. Both masks have one size and are stretched over the box. */
 export type Cut = {
@@ -19,6 +20,8 @@ export type Segmentation = Cut & { worn: Mask };
 
 /** `generosity` multiplies the odds that a pixel is garment. */
 export type Scrutiny = { patches: number; generosity: number };
+
+export const USUAL_SCRUTINY: Scrutiny = { patches: 768, generosity: 1 };
 
 /** A picture is already a cutout when the garment is at least this share of what is not transparent. */
 const PRECUT_SHARE = 0.6;
@@ -38,8 +41,9 @@ export const segment = async (models: Models, photo: Photo, box: Box, scrutiny: 
   const view = await viewOf(photo, box, scaleSize(grid, CELL));
   const outputs = await runDenseHead(models, "cutout", view, grid);
   const [likely, cover] = masksOf(outputs.masks);
+  const odds = oddsFromBackdrop(view, likely);
   const garment = maskFrom(likely, (index) => {
-    const favoured = likely.data[index] * scrutiny.generosity;
+    const favoured = likely.data[index] * scrutiny.generosity * (odds?.data[index] ?? 1);
     return favoured / (favoured + 1 - likely.data[index]);
   });
   const [worn] = masksOf(outputs.worn);

@@ -1,7 +1,6 @@
-import { Tensor } from "onnxruntime-node";
 import { scaleSize, type Size } from "../geometry/box";
-import { type Raster, toSharp } from "../image/raster";
-import { extractFeatures, type Models, PATCH, type Tensors } from "./runtime";
+import type { Raster } from "../image/raster";
+import { extractFeatures, type Models, PATCH, pixelsOf, type Tensors } from "./runtime";
 
 /** A head that labels pixels draws each of the backbone's patches as a square of this many. */
 export const CELL = 16;
@@ -14,11 +13,5 @@ export const gridFor = (size: Size, patchCount: number): Size => {
 
 export const runDenseHead = async (models: Models, name: string, view: Raster, grid: Size): Promise<Tensors> => {
   const { patches } = await extractFeatures(models, view, scaleSize(grid, PATCH));
-  const { width, height } = scaleSize(grid, CELL);
-  const rgb = await toSharp(view)
-    .flatten({ background: "white" })
-    .resize(width, height, { fit: "fill" })
-    .raw()
-    .toBuffer();
-  return models.run(name, { patches, detail: new Tensor("uint8", rgb, [1, height, width, 3]) });
+  return models.run(name, { patches, detail: await pixelsOf(view, scaleSize(grid, CELL)) });
 };

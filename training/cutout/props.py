@@ -1,0 +1,154 @@
+"""Random things to compose scenes from: garments, accessories, people, hands and backgrounds."""
+
+from collections.abc import Callable
+from dataclasses import replace
+from functools import cache
+from pathlib import Path
+from random import choice, randint, uniform
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from common.images import read_rgb
+from common.splits import street_photos
+from cutout.compose import any_colour, blur, chance, clouds, isolated, mirrored, mix, paste, placed, redyed
+from cutout.labelled import is_hung, is_usable, labelled_scene
+from cutout.masks import bounds, drop_specks, grow, shrink, trace
+from cutout.photos import Size, home_photos, resize, shop_photos
+from cutout.scene import Scene
+from facts.drawn import draw_accessory
+from person.labels import LABEL, read_labels
+
+ACCESSORIES = ["necklace"] * 4 + ["glasses"] * 3 + ["belt"] * 2 + ["scarf", "tie", "watch", "gloves"]
+BODY = ("skin", "hair", "glasses", "sunglasses", "bracelet", "earrings", "ring", "watch")
+
+
+@cache
+def flat_photos() -> list[Path]:
+    return [photo.path for photo in home_photos() if is_usable(photo.path) and not is_hung(photo.path)]
+
+
+def garment() -> Scene:
+    scene = labelled_scene(choice(flat_photos()))
+    if scene.unknown.mean() > 0.002:
+        return garment()
+    return isolated(redyed(scene) if chance(0.3) else scene)
+
+
+def _largest_square(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
+    depth = cv2.distanceTransform(np.pad(region, 1).astype(np.uint8), cv2.DIST_C, 3)[1:-1, 1:-1]
+    y, x = np.unravel_index(depth.argmax(), depth.shape)
+    reach = int(depth[y, x]) - 1
+    return rgb[y - reach : y + reach + 1, x - reach : x + reach + 1]
+
+
+def _texture(size: Size, is_cloth: bool) -> np.ndarray:
+    scene = labelled_scene(choice(flat_photos()))
+    swatch = _largest_square(scene.rgb, shrink((scene.garment > 0.5) == is_cloth, 4))
+    if len(swatch) < 100:
+        return _texture(size, is_cloth)
+    matrix = cv2.getRotationMatrix2D((0, 0), choice([0, 90, uniform(0, 360)]), uniform(1.1, 2.6))
+    return cv2.warpAffine(swatch, matrix, size, borderMode=cv2.BORDER_REFLECT)
+
+
+def room(size: Size) -> Scene:
+    """A floor or a bed from a real photo, a garment's cloth as a bedspread, or a wall with doors."""
+    if chance(0.75):
+        return Scene.of(_texture(size, is_cloth=chance(0.25)))
+    rgb = (1 + 0.04 * clouds(size, 4, 4))[..., None] * any_colour()
+    for _ in range(randint(0, 5)):
+        ends = np.array([[uniform(0, 1), -0.1], [0, 1.1]])
+        ends[1, 0] = ends[0, 0] + uniform(-0.05, 0.05)
+        edge = trace(rgb.shape, ends[:, :: choice([1, 1, -1])] * size, choice([2, 4, 12, 60]))
+        rgb = mix(rgb, any_colour(), edge * uniform(0.2, 1))
+    return Scene.of(rgb)
+
+
+def backdrop(size: Size) -> Scene:
+    colour = choice([np.full(3, 255), np.full(3, 255), np.random.uniform(-4, 4, 3) + uniform(215, 250), any_colour()])
+    return Scene.of((1 + choice([0, 0, 0.03]) * clouds(size, 2, 3))[..., None] * colour)
+
+
+def emptiness(size: Size) -> Scene:
+    return backdrop(size) if chance(0.3) else Scene.of(_texture(size, is_cloth=False))
+
+
+def _with_strap(piece: Scene, fill: float, width: float) -> Scene:
+    """A loop of leather or chain above the piece, with the background showing through it."""
+    piece = placed(piece, (400, 520), fill, (0.5, 0.68))
+    left, top, right, bottom = bounds(piece.solid)
+    angles = np.linspace(0, np.pi, 70)
+    foot, reach = (top + bottom) / 2, (right - left) * uniform(0.2, 0.42)
+    across = reach * np.cos(angles) + max(0, uniform(60, 150) - 2 * reach) * np.sin(2 * angles)
+    path = np.stack([200 + across, foot - (foot - top * uniform(0.05, 0.7)) * np.sin(angles)], 1)
+    loop = trace(piece.solid.shape, path, width)
+    paint = (1 + choice([0.05, 0.4]) * clouds(piece.size, 100, 130))[..., None] * any_colour() * 0.8
+    strap = Scene.of(paint, loop)
+    paste(strap, piece)
+    return strap
+
+
+def product() -> Scene:
+    if chance(0.3):
+        return garment()
+    if chance(0.55):
+        piece = mirrored(isolated(labelled_scene(choice([path for path in shop_photos() if is_usable(path)]))))
+        piece = redyed(piece) if chance(0.4) else piece
+        return _with_strap(piece, uniform(0.5, 0.62), uniform(3, 13)) if chance(0.25) else piece
+    cloth = Image.fromarray(resize(_texture((400, 400), is_cloth=True), (200, 200)).astype(np.uint8))
+    rgba = np.array(draw_accessory(choice(ACCESSORIES), cloth, np.random.default_rng(randint(0, 2**31))))
+    return Scene.of(rgba[..., :3], rgba[..., 3] / 255)
+
+
+def pendant() -> Scene:
+    """Anything small on a chain about a pixel thick, which often leaves the picture."""
+    necklace = _with_strap(product(), uniform(0.08, 0.22), uniform(1, 3))
+    return necklace.cropped(0, choice([0, 220]), *necklace.size)
+
+
+def _street() -> tuple[np.ndarray, np.ndarray]:
+    photo = choice(street_photos("train"))
+    labels = read_labels(photo)
+    return (read_rgb(photo), labels) if labels.any() else _street()
+
+
+def _smooth(mask: np.ndarray) -> np.ndarray:
+    return np.clip(3 * blur(mask.astype(np.float32), 1.5) - 1, 0, 1)
+
+
+def hand() -> Scene:
+    rgb, labels = _street()
+    skin = labels == LABEL["skin"]
+    skin[: len(skin) // 4] = skin[len(skin) * 3 // 5 :] = False
+    arm = drop_specks(skin, 1)
+    return isolated(Scene.of(rgb, _smooth(arm))) if arm.sum() > 2000 else hand()
+
+
+def model() -> Scene:
+    """Someone framed as shops do: whole, from the chin to the thighs, or from the waist down."""
+    rgb, labels = _street()
+    figure = labels > 0
+    clothes = figure & ~np.isin(labels, [LABEL[name] for name in BODY])
+    scene = replace(Scene.of(rgb, _smooth(clothes)), solid=_smooth(figure), is_worn=True)
+    if chance(0.75):
+        person, scene = isolated(scene), backdrop(scene.size)
+        paste(scene, person, choice([0, 0, 0.2]))
+    else:
+        scene.unknown = (grow(figure, 2) & ~shrink(figure, 2)).astype(np.float32)
+    left, top, right, bottom = bounds(figure)
+    framing = choice([(-0.05, 1.05), (-0.04, 0.62), (0.11, 0.62), (0.12, 0.55), (0.12, 1.04), (0.38, 1.04)])
+    upper, lower = top + (bottom - top) * (np.array(framing) + np.random.uniform(-0.03, 0.03, 2))
+    half = (lower - upper) * uniform(0.3, 0.5)
+    return mirrored(scene.cropped((left + right) / 2 - half, upper, (left + right) / 2 + half, lower))
+
+
+def studio(size: Size, pick: Callable[[], Scene] = product) -> Scene:
+    scene = backdrop(size)
+    piece = placed(pick(), size, uniform(0.65, 0.98), tilt=uniform(-30, 30) if chance(0.2) else 0)
+    if chance(0.35):
+        left, _, right, bottom = bounds(piece.solid)
+        pool = trace(piece.solid.shape, [(left + 15, bottom - 6), (right - 15, bottom - 6)], uniform(6, 25))
+        scene.rgb *= 1 - uniform(0.2, 0.7) * blur(pool, uniform(2, 8))[..., None]
+    paste(scene, piece, choice([0, 0, uniform(0.1, 0.4)]))
+    return scene
