@@ -46,8 +46,11 @@ export const drapeSleeve = (
     return lerp(snug, clamp(cut, snug + (t < 0.85 ? 0.5 * ease : 0), snug + WIDEST_GAP * unit), smoothStep(0, 0.5, t));
   };
   const bend = clamp(1 - dot(headingAt(arm.axis, 0.25), headingAt(arm.axis, 0.75)));
+  // A sleeve that hung half hidden is mirrored round the arm, which keeps its pattern at the body's scale.
+  const repeats = clamp((2 * radiusAt(reach / 2)) / (scale * flat.widthAt(0.5)), 1, 2.6);
+  const mirrored = (u: number): number => Math.acos(Math.cos(Math.PI * (0.5 + (u - 0.5) * repeats))) / Math.PI;
   return {
-    source: flat.patch,
+    source: (u, v) => flat.patch(mirrored(u), v),
     target: wrap(armShape(arm, side, armhole, reach, radiusAt), 0.08),
     turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, v * reach)),
     relief: (u, v) =>

@@ -160,10 +160,13 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       { source: yoke.source, target: yoke.target, exposure: () => 0.7, texture: textures.whole },
       ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
     ],
-    front: partFronts(closed, piece, chestShare, layer === "outer" && fit.isOpen).map((panel) => ({
-      ...panel,
-      texture: textures.front,
-    })),
+    front: [
+      ...yoke.straps.map((strap) => ({ ...strap, texture: textures.bolt })),
+      ...partFronts(closed, piece, chestShare, layer === "outer" && fit.isOpen).map((panel) => ({
+        ...panel,
+        texture: textures.front,
+      })),
+    ],
     sleeves,
     sleeveReach: reach,
     outline,

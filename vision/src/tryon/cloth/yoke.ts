@@ -18,8 +18,10 @@ import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
 
+import type { Panel } from "../draw/panel";
+
 /** The part of a top above the armpits. `throat` is where the front of its neckline lands. */
-export type Yoke = { source: Patch; target: Patch; height: number; tips: Sides<Point>; throat: Point };
+export type Yoke = { source: Patch; target: Patch; height: number; tips: Sides<Point>; throat: Point; straps: Panel[] };
 
 type YokeSetting = {
   anatomy: UpperAnatomy;
@@ -61,6 +63,17 @@ const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting
     tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 0.95)),
   };
 };
+
+/** A cutout may lose part of a thin strap, so one is drawn under what is left of it. */
+const thinStraps = ({ neck, shoulder, armpit }: UpperAnatomy, warp: (point: Point) => Point, unit: number): Panel[] =>
+  SIDES.filter((side) => distance(neck[side], shoulder[side]) < 0.07 * widthOf(armpit)).map((side) => {
+    const top = between(neck[side], shoulder[side]);
+    const foot = { x: top.x, y: armpit[side].y };
+    const spans = [top, foot]
+      .map(warp)
+      .map(({ x, y }) => bothSides((edge) => ({ x: x + outward(edge) * 0.011 * unit, y })));
+    return { source: () => between(top, foot, 0.2), target: patchOf(spans) };
+  });
 
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
@@ -108,5 +121,12 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const rise = dot(subtract(middleOf(shoulders), middleOf(flatChest)), flatUp);
   const crown = bothSides((side) => step(shoulders[side], flatUp, Math.max(flatHeight + flatCollar - rise, 1)));
   const source = patchOf([crown, shoulders, flatChest]);
-  return { source, target: tabulate((u, v) => warp(source(u, v)), 25), height: height + collar, tips, throat };
+  return {
+    source,
+    target: tabulate((u, v) => warp(source(u, v)), 25),
+    height: height + collar,
+    tips,
+    throat,
+    straps: hasSleeves || anatomy.isStrapless ? [] : thinStraps(anatomy, warp, figure.unit),
+  };
 };
