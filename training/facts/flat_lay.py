@@ -44,7 +44,8 @@ def _compose(stock: dict[str, list[Example]], random: Random) -> tuple[Image.Ima
         alpha = piece.getchannel("A")
         spots = (random.random((3, 2)) * np.subtract(size, piece.size)).astype(int).tolist()
         x, y = min(
-            spots, key=lambda at: np.count_nonzero(labels.crop((*at, at[0] + piece.width, at[1] + piece.height)))
+            spots,
+            key=lambda at: np.count_nonzero(np.array(labels.crop((*at, at[0] + piece.width, at[1] + piece.height)))),
         )
         scene.paste(0, (x + 1, y + 2), alpha.filter(ImageFilter.BoxBlur(2)).point(lambda level: level // 3))
         scene.paste(piece, (x, y), alpha)
