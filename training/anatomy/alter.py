@@ -9,6 +9,7 @@ from scipy.interpolate import RBFInterpolator
 
 from anatomy.labels import SIDES, SLEEVE, fill, run_of
 from anatomy.piece import ALPHA, LAYER, PARTS, Piece
+from cutout.masks import trace
 
 # Pixels of room round a piece for a limb to swing into.
 ROOM = 72
@@ -145,8 +146,7 @@ def _settle_straps(piece: Piece, random: Generator) -> Piece:
         if luck < 0.35:
             top = foot
         else:
-            strap = cv2.line(np.zeros(layers.shape[:2], np.uint8), foot.tolist(), top.astype(int).tolist(), (1,), 4) > 0
-            layers[strap] = (*layers[foot[1], foot[0], :ALPHA], 255, *(0 for _ in PARTS))
+            layers[trace(layers.shape, [foot, top], 4) > 0.5] = (*layers[foot[1], foot[0], :ALPHA], 255, *(0 for _ in PARTS))
         points[f"shoulder.{side}"] = points[f"neck.{side}"] = top
     return Piece(layers, points)
 

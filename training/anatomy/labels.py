@@ -13,11 +13,11 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 
-import cv2
 import numpy as np
 
 from common.paths import PHOTOS, WORK
 from common.splits import Split, garment_photos, street_photos
+from cutout.masks import trace
 
 FOLDER = WORK / "anatomy"
 SIDES = ("left", "right")
@@ -95,8 +95,4 @@ def panels(points: Points) -> dict[str, np.ndarray]:
 
 
 def fill(shape: tuple[int, ...], polygons: Iterable[np.ndarray]) -> np.ndarray:
-    canvas = np.zeros(shape, np.uint8)
-    for polygon in polygons:
-        if len(polygon):
-            cv2.fillPoly(canvas, [np.floor(polygon).astype(np.int32)], (1,))
-    return canvas > 0
+    return np.any([trace(shape, polygon - 0.5) > 0.5 for polygon in polygons], axis=0)

@@ -15,7 +15,7 @@ from common.splits import Split
 from cutout.features import STEPS as FEATURE_STEPS
 
 CHECKPOINT = FOLDER / "head.pt"
-STEPS, BATCH = 2200, 12
+STEPS, BATCH = 1800, 12
 # The inside is the smallest part, and the one whose faults show most.
 PART_WEIGHTS = torch.tensor([4 if part == "inside" else 0.5 for part in PARTS])
 

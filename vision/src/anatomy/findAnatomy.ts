@@ -10,7 +10,7 @@ import { findLower } from "./lower";
 import { findUpper } from "./upper";
 
 /** In pixels. Every sticker is read at this size, so a large one costs no more than a small one. */
-const LONGER_SIDE = 512;
+const LONGER_SIDE = 448;
 const SHORTEST_SIDE = 64;
 
 const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {

@@ -1,7 +1,7 @@
 import { between, bothSides, distance, otherSide, type Point, type Sides } from "../geometry/point";
 import { clamp, evenly, lerp, mean } from "../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
-import { type Mask, sampleMask } from "../image/mask";
+import { boundsOf, type Mask, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import type { LowerAnatomy, Rung } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
@@ -19,10 +19,14 @@ const DEEPEST_SAG = 0.2;
 const LONGEST_RISE = 1.5;
 /** The usual rise, against the width of a waist that is folded in half. */
 const FOLDED_RISE = 1.3;
+/** Length over width. Two legs side by side are never as slender as this. */
+const SLENDEREST_PAIR = 3.3;
 
 type Corners = { waist: Span; hem: Span };
 
-const isFolded = (legs: Sides<Mask>, { waist, hem }: Corners): boolean => {
+const isFolded = (cloth: Cloth, legs: Sides<Mask>, { waist, hem }: Corners): boolean => {
+  const { width, height } = boundsOf(cloth.mask) ?? cloth.mask;
+  if (height > SLENDEREST_PAIR * width) return true;
   const axis = evenly(9, (t) => between(middleOf(waist), middleOf(hem), lerp(0.1, 0.9, t)));
   return mean(axis.map(({ x, y }) => Math.min(sampleMask(legs.left, x, y), sampleMask(legs.right, x, y)))) > 0.7;
 };
@@ -69,7 +73,7 @@ export const findLower = async (models: Models, cloth: Cloth, hasLegs: boolean):
   if (!hasLegs) return { ...panel, legs: null, isFoldedInHalf: false };
 
   const masks = bothSides((side) => maskOf(`${side}Leg`));
-  const isFoldedInHalf = isFolded(masks, panel);
+  const isFoldedInHalf = isFolded(cloth, masks, panel);
   return {
     ...panel,
     legs: isFoldedInHalf ? foldedLegs(cloth, panel) : spreadLegs(cloth, panel, landmarks, masks),

@@ -3,6 +3,7 @@ import { march } from "../geometry/path";
 import { between, bothSides, direction, distance, type Point, step } from "../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { blur } from "../image/blur";
 import { type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import type { UpperAnatomy } from "./anatomy";
@@ -12,12 +13,15 @@ import { heldApart } from "./order";
 import { partMask } from "./partMask";
 import { type Reading, readParts } from "./readParts";
 
-/** How much the close-up counts against the view of the whole piece. */
+/** How much the close-up counts against the view of the whole piece, and one side of the neckline for the other. */
 const CLOSE_WEIGHT = 0.7;
+const TWIN_WEIGHT = 0.3;
+/** As a share of the chest's width: a wobble smaller than this comes from a label or a print, not from the cut. */
+const SMOOTHING = 0.012;
 /** As a share of the chest's width: the foot of a hood may lie this far from the outline and still be on it. */
 const NECK_REACH = 0.05;
-/** As a share of the chest's width squared: smaller patches of lining are more often a dark print or a zip. */
-const SMALLEST_LINING = 0.01;
+/** Against the largest patch of the inside: a smaller one is more often a dark print or a zip. */
+const SMALLEST_PATCH = 0.3;
 /** In heights of the yoke. An open front has no lowest point, so its throat is put here. */
 const DEEPEST_THROAT = 1.3;
 
@@ -28,6 +32,21 @@ const blendIn = (whole: Mask, close: Mask, { left, top, width, height }: Box): M
     const depth = Math.min(x - left, left + width - x, y - top, top + height - y);
     return lerp(whole.data[index], close.data[index], CLOSE_WEIGHT * smoothStep(0, 0.12 * width, depth));
   });
+
+/** Necklines are smooth and cut alike on both sides, so where one side is in doubt the other settles it. */
+const evenOut = (cloth: Cloth, likely: Mask, neck: Span, chest: number): Mask => {
+  const [middle, sideways] = [middleOf(neck), direction(neck.left, neck.right)];
+  const covered = cloth.mask.data;
+  const paired = maskFrom(likely, (index, x, y) => {
+    if (covered[index] === 0) return 0;
+    const apart = 2 * ((x - middle.x) * sideways.x + (y - middle.y) * sideways.y);
+    const [twinX, twinY] = [x - apart * sideways.x, y - apart * sideways.y];
+    const say = TWIN_WEIGHT * sampleMask(cloth.mask, twinX, twinY);
+    return covered[index] * lerp(likely.data[index], sampleMask(likely, twinX, twinY), say);
+  });
+  const [sums, weights] = [paired, cloth.mask].map((mask) => blur(mask, SMOOTHING * chest));
+  return maskFrom(likely, (index) => sums.data[index] / Math.max(weights.data[index], 0.01));
+};
 
 /** Sounds the opening along lines down the piece. Neighbouring lines must agree, so a slit does not count. */
 const findThroat = (cloth: Cloth, inside: Mask, neck: Span, { armpit, hem }: Body): Point => {
@@ -53,12 +72,6 @@ export const findNeckline = async (
   const frame = neckFrame(shoulder, armpit);
   const close = await readParts(models, cloth.raster, frame);
 
-  const likely = blendIn(whole.maskOf("inside"), close.maskOf("inside"), frame);
-  const { mask } = partMask(
-    cloth,
-    likely,
-    (region, largest) => region === largest || region.area > SMALLEST_LINING * chest ** 2,
-  );
   const seen = bothSides((side) => {
     const { x, y } = snap(
       cloth,
@@ -68,6 +81,12 @@ export const findNeckline = async (
     // On a thin strap the neck and the shoulder are all but one point.
     return { x: clamp(x, shoulder.left.x + 0.01 * chest, shoulder.right.x - 0.01 * chest), y };
   });
-  const neck = heldApart(seen, mask);
+  const neck = heldApart(seen, cloth.mask);
+  const { mask } = partMask(
+    cloth,
+    evenOut(cloth, blendIn(whole.maskOf("inside"), close.maskOf("inside"), frame), neck, chest),
+    // Lining that does not run up into the neckline would be a hole in the front.
+    ({ area, box }, largest) => box.top < middleOf(armpit).y && area > SMALLEST_PATCH * largest.area,
+  );
   return { neck, throat: findThroat(cloth, mask, neck, body), insideMask: mask };
 };

@@ -24,7 +24,7 @@ export const partMask = (
     OVERHANG,
   );
   const mask = maskFrom(likely, (index) => {
-    if (near.data[index] === 0) return 0;
+    if (near.data[index] < 0.01) return 0;
     return cloth.mask.data[index] > 0.5 ? smoothStep(0.4, 0.6, likely.data[index]) : 1;
   });
   return { mask, area: kept.reduce((sum, { area }) => sum + area, 0) };

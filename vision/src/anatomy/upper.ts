@@ -1,5 +1,6 @@
-import { bothSides, distance } from "../geometry/point";
-import { middleOf, widthOf } from "../geometry/strip";
+import { bothSides, direction, distance, SIDES, step } from "../geometry/point";
+import { mean } from "../geometry/scalar";
+import { middleOf, type Span, widthOf } from "../geometry/strip";
 import type { Models } from "../models/runtime";
 import type { UpperAnatomy } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
@@ -14,13 +15,23 @@ const REACH = { shoulder: 0.1, armpit: 0.03, hem: 0.05 };
 /** As a share of the chest's width: whatever hangs from the shoulders has an armhole at least this deep. */
 const SHALLOWEST_ARMHOLE = 0.3;
 
+/** An armpit under a sleeve can only be guessed, so it goes as far below its shoulder as the two are on average. */
+const levelled = (cloth: Cloth, shoulder: Span, armpit: Span): Span => {
+  const depth = mean(SIDES.map((side) => distance(shoulder[side], armpit[side])));
+  return bothSides((side) =>
+    cloth.outline.includes(armpit[side])
+      ? armpit[side]
+      : snap(cloth, step(shoulder[side], direction(shoulder[side], armpit[side]), depth), 0),
+  );
+};
+
 export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {
   const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
   const chest = widthOf(whole.landmarks.armpit);
-  const seen = (["shoulder", "armpit", "hem"] as const).map((name) =>
-    bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest)),
-  );
-  const [shoulder, armpit, hem] = stacked(seen, cloth.mask);
+  const seen = (name: keyof typeof REACH): Span =>
+    bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest));
+  const tips = seen("shoulder");
+  const [shoulder, armpit, hem] = stacked([tips, levelled(cloth, tips, seen("armpit")), seen("hem")], cloth.mask);
   const body = { shoulder, armpit, hem };
   return {
     shape: "upper",
