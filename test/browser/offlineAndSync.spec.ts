@@ -58,7 +58,7 @@ test("two devices edit one garment: each sees the other, and the later edit wins
   expect((await account.read()).garments).toMatchObject([{ style: "elegant", colour: "teal" }]);
 });
 
-test("a session that ends with a full queue loses nothing", async ({ page, account, openApp, consoleErrors }) => {
+test("a session that ends with a full queue loses nothing", async ({ page, account, openApp }) => {
   const [shirt] = await account.addSamples("white-t-shirt");
   await openApp();
   await button(page, /T-shirt/).click();
