@@ -6,7 +6,8 @@ import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from ".
 import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
 import type { Framed } from "./frame";
-import { measureArm, measureLeg } from "./limbs";
+import { measureArm } from "./measureArm";
+import { measureLeg } from "./measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
 import { measureTrunk } from "./trunk";
 

@@ -1,13 +1,16 @@
 import type { SleeveLength } from "@penderie/core";
+import type { UpperAnatomy } from "../../anatomy/anatomy";
+import type { Size } from "../../geometry/box";
 import { headingAt, pathLength } from "../../geometry/path";
-import { dot, outward, type Side } from "../../geometry/point";
+import { bothSides, dot, outward, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
+import type { Patch } from "../../geometry/strip";
 import { type Armhole, armShape } from "../body/armShape";
 import type { Panel } from "../draw/panel";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
-import type { Flat } from "./flat";
+import { type Flat, flatTube } from "./flat";
 import { sleeveFolds } from "./folds";
 import { limbTurn, wrap } from "./hang";
 
@@ -23,7 +26,26 @@ export const TUBE_RADIUS = 0.34;
 /** In units: the most that a sleeve stands off the arm. */
 const WIDEST_GAP = 0.05;
 
-type SleeveSetting = { flat: Flat; scale: number; ease: number; armhole: Armhole; reach: number };
+/** A sleeve that would have to be stretched more than this was mostly out of sight in its photo. */
+const MOST_STRETCH = 1.75;
+
+type SleeveSetting = { flat: Flat; body: Flat; scale: number; ease: number; armhole: Armhole; reach: number };
+
+/** Where only one sleeve shows, it serves for both. */
+export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
+  const either = sleeves.left ?? sleeves.right;
+  return either && bothSides((side) => flatTube(sleeves[side] ?? either, side));
+};
+
+/** Cloth for a sleeve of this size, in the sticker's pixels, that keeps its pattern at the scale of the body's. */
+const clothFor = ({ flat, body }: SleeveSetting, side: Side, { width, height }: Size): Patch => {
+  const sideOfBody: Patch = (u, v) =>
+    body.patch((side === "left" ? u : u + 3) / 4, v * Math.min(1, height / body.length));
+  const isSeen = height < MOST_STRETCH * flat.length;
+  const [patch, flatWidth] = isSeen ? [flat.patch, flat.widthAt(0.5)] : [sideOfBody, body.widthAt(0.3) / 4];
+  const repeats = clamp(width / flatWidth, 1, 3);
+  return (u, v) => patch(Math.acos(Math.cos(Math.PI * (0.5 + (u - 0.5) * repeats))) / Math.PI, v);
+};
 
 export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }: Form): number =>
   clamp(
@@ -31,11 +53,8 @@ export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }
     ...REACH[length],
   );
 
-export const drapeSleeve = (
-  { flat, scale, ease, armhole, reach }: SleeveSetting,
-  side: Side,
-  { figure, fit }: Form,
-): Panel => {
+export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }: Form): Panel => {
+  const { flat, scale, ease, armhole, reach } = setting;
   const { unit } = figure;
   const arm = figure.arms[side];
   const radii = smoothSeries(arm.radii, 4);
@@ -46,11 +65,11 @@ export const drapeSleeve = (
     return lerp(snug, clamp(cut, snug + (t < 0.85 ? 0.5 * ease : 0), snug + WIDEST_GAP * unit), smoothStep(0, 0.5, t));
   };
   const bend = clamp(1 - dot(headingAt(arm.axis, 0.25), headingAt(arm.axis, 0.75)));
-  // A sleeve that hung half hidden is mirrored round the arm, which keeps its pattern at the body's scale.
-  const repeats = clamp((2 * radiusAt(reach / 2)) / (scale * flat.widthAt(0.5)), 1, 2.6);
-  const mirrored = (u: number): number => Math.acos(Math.cos(Math.PI * (0.5 + (u - 0.5) * repeats))) / Math.PI;
   return {
-    source: (u, v) => flat.patch(mirrored(u), v),
+    source: clothFor(setting, side, {
+      width: (2 * radiusAt(reach / 2)) / scale,
+      height: (reach * pathLength(arm.axis)) / scale,
+    }),
     target: wrap(armShape(arm, side, armhole, reach, radiusAt), 0.08),
     turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, v * reach)),
     relief: (u, v) =>

@@ -6,11 +6,11 @@ import type { Field, Panel } from "../draw/panel";
 import { type Clothing, coveredBy } from "./clothing";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
-import { type Flat, flatPanel, flatTube } from "./flat";
+import { type Flat, flatPanel } from "./flat";
 import { bodiceFolds, skirtFolds, tuckFolds } from "./folds";
 import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
-import { drapeSleeve, sleeveReach } from "./sleeve";
+import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
 import { shapeYoke, type Yoke } from "./yoke";
 
 /** A garment's flat chest width against the width of the chest that it fits. */
@@ -106,9 +106,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const outline = gathered ? gatherIn(hanging, form, gathered.at) : hanging;
   const below = { source: (u: number, v: number) => flat.patch(u, v * flatShare), target: wrap(outline, 0.05) };
 
-  const rungs = bothSides((side) => anatomy.sleeves[side] ?? anatomy.sleeves.left ?? anatomy.sleeves.right);
-  const tubes = rungs.left &&
-    rungs.right && { left: flatTube(rungs.left, "left"), right: flatTube(rungs.right, "right") };
+  const tubes = flatSleeves(anatomy);
   const yoke = shapeYoke({ anatomy, figure, hasSleeves: Boolean(tubes), thickness: 0.55 * ease, scale, below });
 
   const chestShare = yoke.height / (yoke.height + hem - chest);
@@ -148,7 +146,10 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
         tip: between(yoke.tips[side], figure.neck.base[side], SEAM_OVERLAP),
         armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP),
       };
-      return { ...drapeSleeve({ flat: tubes[side], scale, ease, armhole, reach }, side, form), texture: textures.bolt };
+      return {
+        ...drapeSleeve({ flat: tubes[side], body: flat, scale, ease, armhole, reach }, side, form),
+        texture: textures.bolt,
+      };
     });
   const lining: Panel = {
     ...below,

@@ -1,0 +1,91 @@
+import { headingAt, march, type Path, pathAt, smoothPath } from "../../geometry/path";
+import {
+  across,
+  between,
+  direction,
+  distance,
+  otherSide,
+  outward,
+  type Point,
+  scale,
+  type Side,
+  step,
+} from "../../geometry/point";
+import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { fitReadings, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
+import { isInside, type Mask } from "../../image/mask";
+import type { Limb } from "./figure";
+
+export const SAMPLES = 41;
+
+type Section = { shift: number; ratio: number; isBare: boolean };
+
+/** Where the mask starts and ends across the limb, if it is about as wide as a limb there. */
+export const crossSection = (
+  mask: Mask,
+  centre: Point,
+  normal: Point,
+  radius: number,
+): Omit<Section, "isBare"> | null => {
+  const holds = isInside(mask);
+  const start = [0, 0.4, -0.4, 0.8, -0.8]
+    .map((share) => share * radius)
+    .find((shift) => holds(centre.x + normal.x * shift, centre.y + normal.y * shift));
+  if (start === undefined) return null;
+  const [back, forth] = [-1, 1].map((way) => march(step(centre, normal, start), scale(normal, way), 4 * radius, holds));
+  const ratio = (back + forth) / 2 / radius;
+  return ratio > 0.62 && ratio < 1.55 ? { shift: start + (forth - back) / 2, ratio } : null;
+};
+
+/** Bare skin gives the true width. Clothes only give the middle, and a width that the limb stays under. */
+export const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask): Limb => {
+  const normals = evenly(SAMPLES, (t) => across(headingAt(bones, t)));
+  const sections = evenly(SAMPLES, (t, at): Section | null => {
+    if (t < 0.18) return null;
+    const bare = crossSection(skin, bones[at], normals[at], expected[at]);
+    if (bare) return { ...bare, isBare: true };
+    const clothed = crossSection(whole, bones[at], normals[at], expected[at]);
+    return (
+      clothed && {
+        shift: clamp(clothed.shift, -0.5 * expected[at], 0.5 * expected[at]),
+        ratio: clamp(0.96 * clothed.ratio, 0.88, 1.08),
+        isBare: false,
+      }
+    );
+  });
+  const fit = (field: "shift" | "ratio", fallback: number): number[] =>
+    fitReadings(
+      sections.map((section) => section && { value: section[field], weight: section.isBare ? 1 : 0.03 }),
+      3,
+      fallback,
+    );
+  const bareRatios = sections.flatMap((section) => (section?.isBare ? [section.ratio] : []));
+  // Bones are straight: away from bare skin only the joints move, however the old clothes billowed.
+  const traced = fit("shift", 0);
+  const jointShifts = [0, seriesAt(traced, 0.5), seriesAt(traced, 1)];
+  const bareness = fitReadings(
+    sections.map((section) => ({ value: Number(section?.isBare ?? 0), weight: section?.isBare ? 6 : 1 })),
+    4,
+    0,
+  );
+  const shifts = evenly(SAMPLES, (t, at) => lerp(seriesAt(jointShifts, t), traced[at], bareness[at]));
+  const ratios = fit("ratio", bareRatios.length > 6 ? lerp(1, median(bareRatios), 0.7) : 1);
+  // The root stays where the trunk expects it.
+  const freedom = evenly(SAMPLES, (t) => smoothStep(0, 0.22, t));
+  return {
+    axis: bones.map((point, at) => step(point, normals[at], shifts[at] * freedom[at])),
+    radii: expected.map((radius, at) => radius * lerp(1, ratios[at], freedom[at])),
+  };
+};
+
+export const boneLine = (joints: Path): Point[] =>
+  smoothPath(
+    evenly(SAMPLES, (t) => pathAt(joints, t)),
+    2.2,
+  );
+
+export const radiiOf = (profile: Profile, size: (t: number) => number): number[] =>
+  smoothSeries(
+    evenly(SAMPLES, (t) => profileAt(profile, t) * size(t)),
+    1.6,
+  );

@@ -1,0 +1,78 @@
+import { smoothPath } from "../../geometry/path";
+import {
+  across,
+  between,
+  direction,
+  distance,
+  otherSide,
+  outward,
+  type Point,
+  scale,
+  type Side,
+  step,
+} from "../../geometry/point";
+import { evenly, lerp } from "../../geometry/scalar";
+import { type Profile, profileAt } from "../../geometry/series";
+import { middleOf, type Span, widthOf } from "../../geometry/strip";
+import { isInside } from "../../image/mask";
+import { unionOf, without } from "../../image/area";
+import type { Limb } from "./figure";
+import type { Framed } from "./frame";
+import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
+
+/** Radii in units along the limb of an adult of middling build. */
+const LEG_RADII: Profile = [
+  [0, 0.172],
+  [0.14, 0.165],
+  [0.3, 0.142],
+  [0.43, 0.11],
+  [0.5, 0.105],
+  [0.56, 0.097],
+  [0.67, 0.114],
+  [0.76, 0.098],
+  [0.88, 0.064],
+  [0.96, 0.054],
+  [1, 0.06],
+];
+/** In units, outward of the straight bones: the knee sits in, and the calf swells out. */
+const LEG_BOW: Profile = [
+  [0, 0],
+  [0.25, 0.004],
+  [0.5, -0.008],
+  [0.66, 0.012],
+  [0.9, 0.002],
+  [1, 0],
+];
+
+/** Under long trousers the pose puts the ankle too high. A leg has to go on until it meets its foot or shoe. */
+const settleAnkle = ({ pose, parts }: Framed, side: Side, unit: number): Point => {
+  const foot = unionOf(parts.shoes, parts.skin);
+  for (const down of evenly(14, (t) => 0.26 * unit * t)) {
+    const centre = { x: pose.ankle[side].x, y: pose.ankle[side].y + down };
+    const section = crossSection(foot, centre, { x: 1, y: 0 }, 0.085 * unit);
+    if (section) return { x: centre.x + section.shift, y: Math.max(pose.ankle[side].y, centre.y - 0.03 * unit) };
+    if (isInside(foot)(centre.x, centre.y - 0.03 * unit))
+      return { x: centre.x, y: Math.max(pose.ankle[side].y, centre.y - 0.06 * unit) };
+  }
+  return pose.ankle[side];
+};
+
+/** Under a skirt or a coat the pose only guesses at a knee, and a nearly straight leg is the safer guess. */
+const settleKnee = ({ pose, parts }: Framed, side: Side, unit: number, straight: Point): Point => {
+  const knee = pose.knee[side];
+  const isSeen = isInside(parts.skin)(knee.x, knee.y) || crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit);
+  return isSeen ? knee : { x: lerp(knee.x, straight.x, 0.7), y: knee.y };
+};
+
+export const measureLeg = (person: Framed, side: Side, unit: number, hips: Span): Limb => {
+  const { pose, parts } = person;
+  const root = between(middleOf(hips), hips[side]);
+  const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
+  const ankle = settleAnkle(person, side, unit);
+  const bones = boneLine([root, settleKnee(person, side, unit, between(root, ankle)), ankle]).map(({ x, y }, at) => ({
+    x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
+    y,
+  }));
+  const radii = radiiOf(LEG_RADII, (t) => lerp(thigh, unit, 0.7 * t));
+  return fitLimb(smoothPath(bones, 1.5), radii, without(parts.skin, parts.arms), without(parts.whole, parts.bag));
+};
