@@ -54,7 +54,7 @@ def placed(scene: Scene, size: Size, fill: float, centre: tuple[float, float] = 
         if smaller.solid.max() > 0.5:
             return placed(smaller, size, fill, centre, tilt)
     middle = ((left + right) / 2, (top + bottom) / 2)
-    matrix = cv2.getRotationMatrix2D(middle, tilt, scale)
+    matrix = np.asarray(cv2.getRotationMatrix2D(middle, tilt, scale), float)
     matrix[:, 2] += np.multiply(centre, size) - middle
     return scene.changed(lambda layer: cv2.warpAffine(layer, matrix, size))
 

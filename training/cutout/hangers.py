@@ -84,7 +84,7 @@ def _frame(hanger: Hanger, drop: float) -> None:
         ]
     )
     ring, strut = uniform(0.06, 0.1), uniform(0.3, 0.6)
-    extras = [
+    extras: list[npt.ArrayLike] = [
         _arc(0, ring, ring, ring),
         _arc(0, rise + 0.02, 0.2, 0.07, 0, 180),
         [(-strut, drop * strut), (strut, drop * strut)],

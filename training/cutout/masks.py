@@ -24,7 +24,7 @@ def drop_specks(mask: np.ndarray, least_share: float) -> np.ndarray:
     """Keeps the connected parts that have at least this share of the largest one's area."""
     count, labels, stats, _ = cv2.connectedComponentsWithStats(mask.astype(np.uint8))
     areas = stats[1:, cv2.CC_STAT_AREA]
-    return np.concatenate([[False], areas >= least_share * areas.max()])[labels] if count > 1 else mask
+    return np.concatenate([[False], areas >= least_share * areas.max()])[labels.astype(int)] if count > 1 else mask
 
 
 def _disc(radius: int) -> np.ndarray:
@@ -42,7 +42,7 @@ def shrink(mask: np.ndarray, radius: int) -> np.ndarray:
 def touching(mask: np.ndarray, seeds: np.ndarray) -> np.ndarray:
     """The connected parts of the mask that hold a seed."""
     count, labels = cv2.connectedComponents(mask.astype(np.uint8))
-    return (np.bincount(labels[seeds & mask], minlength=count) > 0)[labels]
+    return (np.bincount(labels[seeds & mask], minlength=count) > 0)[labels.astype(int)]
 
 
 def trace(shape: tuple[int, ...], points: npt.ArrayLike, width: float = 0) -> np.ndarray:

@@ -12,7 +12,7 @@ from PIL import Image
 
 from common.images import read_rgb
 from common.splits import street_photos
-from cutout.compose import any_colour, blur, chance, clouds, isolated, mirrored, mix, paste, placed, redyed
+from cutout.compose import any_colour, blur, chance, clouds, isolated, mean_colour, mirrored, mix, paste, placed, redyed
 from cutout.labelled import is_hung, is_usable, labelled_scene
 from cutout.masks import bounds, drop_specks, grow, shrink, trace
 from cutout.photos import Size, home_photos, resize, shop_photos
@@ -87,6 +87,34 @@ def _with_strap(piece: Scene, fill: float, width: float) -> Scene:
     strap = Scene.of(paint, loop)
     paste(strap, piece)
     return strap
+
+
+def camisole() -> Scene:
+    """The lower part of any garment, hung from two thin straps. The teacher loses most real ones."""
+    piece = placed(garment(), (400, 520), 0.92)
+    left, top, right, bottom = bounds(piece.solid)
+    middle, half, edge = (
+        (left + right) / 2,
+        (right - left) * uniform(0.13, 0.22),
+        top + (bottom - top) * uniform(0.15, 0.3),
+    )
+    dip = edge + uniform(0, 60)
+    neckline = [(0, edge + 260), (middle - 1.7 * half, edge + 45), (middle - half, edge), (middle, dip)]
+    neckline += [(2 * middle - x, y) for x, y in reversed(neckline)]
+    body = piece.solid * trace(piece.solid.shape, [*neckline, (400, 520), (0, 520)])
+    ink, width = np.zeros_like(body), uniform(2.5, 7)
+    for x in (middle - half, middle + half):
+        tip = (x + uniform(-18, 18), top + uniform(0, 15))
+        strap = [
+            (x, edge + 10),
+            (x + uniform(-7, 7), (top + edge) / 2),
+            tip,
+            (x + choice([0, uniform(-20, 20)]), edge + 30),
+        ]
+        ink = np.maximum(ink, trace(ink.shape, strap, width))
+    straps = Scene.of((1 + 0.08 * clouds(piece.size, 80, 60))[..., None] * mean_colour(piece.rgb, body), ink)
+    paste(straps, Scene.of(piece.rgb, body))
+    return straps
 
 
 def product() -> Scene:

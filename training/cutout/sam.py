@@ -20,10 +20,10 @@ MEAN, DEVIATION = np.array([0.485, 0.456, 0.406]), np.array([0.229, 0.224, 0.225
 
 @cache
 def _model() -> Sam2Model:
-    config = Sam2Config.from_pretrained(REPOSITORY)
-    config.prompt_encoder_config.image_size = SIDE
-    config.vision_config.backbone_feature_sizes = [[SIDE // stride] * 2 for stride in (4, 8, 16)]
-    return Sam2Model.from_pretrained(REPOSITORY, config=config).eval()
+    config = Sam2Config.from_pretrained(REPOSITORY).to_dict()
+    config["prompt_encoder_config"]["image_size"] = SIDE
+    config["vision_config"]["backbone_feature_sizes"] = [[SIDE // stride] * 2 for stride in (4, 8, 16)]
+    return Sam2Model.from_pretrained(REPOSITORY, config=Sam2Config.from_dict(config)).eval()
 
 
 class _Encoder(torch.nn.Module):

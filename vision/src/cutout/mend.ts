@@ -73,7 +73,8 @@ export const hiddenByWearer = (category: Category, piece: Mask, by: Record<"hair
   const withoutLegs = partsOf(by.other, ({ top, height }) => top + height < piece.height - band);
   if (category === "bottom") return clothBehind(piece, withoutLegs, UNDER_HAND);
   const withoutNeck = partsOf(by.other, ({ top }) => top > band);
-  const hidden = [UNDER_ARM, ACROSS_BODY].map((bridge) => clothBehind(piece, withoutNeck, bridge));
+  const inFront = maskFrom(piece, (index, x) => (Math.abs(x / piece.width - 0.5) < 0.3 ? withoutNeck.data[index] : 0));
+  const hidden = [clothBehind(piece, withoutNeck, UNDER_ARM), clothBehind(piece, inFront, ACROSS_BODY)];
   if (category === "outer") hidden.push(clothBehind(piece, unionOf(by.under, by.other), OPEN_FRONT));
   if (category === "dress") {
     const skirt = maskFrom(piece, (index, _, y) => (y > 0.55 * piece.height ? piece.data[index] : 0));
