@@ -1,6 +1,7 @@
 import { bothSides, otherSide, SIDES } from "../geometry/point";
 import { widthOf } from "../geometry/strip";
-import { createMask, sampleMask, unionOf } from "../image/mask";
+import { unionOf } from "../image/area";
+import { createMask, sampleMask } from "../image/mask";
 import type { UpperAnatomy } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
 import { partMask } from "./partMask";

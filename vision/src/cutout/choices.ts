@@ -1,7 +1,8 @@
 import type { Category } from "@penderie/core";
 import { describeSticker } from "../garment/describe";
 import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
-import { areaOf, maskFrom, resizeMask, unionOf } from "../image/mask";
+import { unionOf } from "../image/area";
+import { areaOf, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { liftOut } from "./edge";
 import { findItems, gapBetween, type Item, lengthOf, reframe } from "./findItems";

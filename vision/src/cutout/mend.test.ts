@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { areaOf, createMask, maskFrom, without } from "../image/mask";
+import { without } from "../image/area";
+import { areaOf, createMask, maskFrom } from "../image/mask";
 import { hiddenByWearer } from "./mend";
 
 const SIZE = { width: 100, height: 120 };

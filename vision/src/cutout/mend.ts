@@ -2,7 +2,8 @@ import { type Category, isClothing } from "@penderie/core";
 import type { Box } from "../geometry/box";
 import type { Point } from "../geometry/point";
 import { grow } from "../image/distance";
-import { createMask, type Mask, maskFrom, unionOf, without } from "../image/mask";
+import { unionOf, without } from "../image/area";
+import { createMask, type Mask, maskFrom } from "../image/mask";
 import { findRegions } from "../image/regions";
 
 /**

@@ -88,4 +88,3 @@ export const isInside =
   (mask: Mask) =>
   (x: number, y: number): boolean =>
     x >= 0 && y >= 0 && x < mask.width && y < mask.height && sampleMask(mask, x, y) > 0.5;
-export { unionOf, without } from "./area";

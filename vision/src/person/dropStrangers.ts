@@ -1,6 +1,7 @@
 import { scaleSize } from "../geometry/box";
 import { grow } from "../image/distance";
-import { areaOf, type Mask, maskFrom, resizeMask, unionOf, without } from "../image/mask";
+import { unionOf, without } from "../image/area";
+import { areaOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { findRegions } from "../image/regions";
 import { anyOf, FIGURE, reassign } from "./parseParts";
 import type { Part, Parts } from "./person";

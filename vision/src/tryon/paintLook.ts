@@ -16,8 +16,8 @@ import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
-import { type Area, firm, unionOf, where, without } from "../image/area";
-import { keepOwnLower, keepOwnUpper } from "./wearer/ownClothes";
+import { type Area, firm, unionOf, without } from "../image/area";
+import { keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
 
 const SHADOWS = {
   cloth: { strength: 0.5, lift: 0.02 },
@@ -40,7 +40,7 @@ const baredBy = (worn: Worn[]): Bared => {
 /** Takes the old clothes off the photo and stacks skin, new clothes and the person's own head on it. */
 export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Promise<Raster> => {
   const { figure, parts, zoom } = scene;
-  const { levels, unit } = figure;
+  const { levels } = figure;
   const has = (category: Worn["category"]): boolean =>
     worn.some((piece) => piece.category === category || piece.category === "dress");
   const unhidden = (area: Area): Area => extras.hides.reduce(without, area);
@@ -48,7 +48,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
 
   const clothes = unionOf(parts.top, parts.outer, parts.bottom, parts.dress, parts.neckwear, parts.bag);
   const head = unhidden(headMask(scene));
-  const shoes = unhidden(where(firm(parts.shoes), (_x, y) => Number(y > bared.legsFrom - 0.05 * unit)));
+  const shoes = unhidden(keepOwnShoes(bared.legsFrom, scene));
   const ownLower = has("bottom") ? null : keepOwnLower(scene);
   const ownUpper = has("top") ? null : keepOwnUpper(worn, scene);
   // Behind a bag lies more of the old clothes than could be made up, so while any of them stay, it stays.

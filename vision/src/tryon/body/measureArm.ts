@@ -30,22 +30,30 @@ const ARM_RADII: Profile = [
   [1, 0.046],
 ];
 
-const isHandSeen = ({ pose, parts }: Framed, side: Side, unit: number): boolean => {
+/** Fewer than this are a fingertip, or something mistaken for skin. */
+const PROBES_ON_A_HAND = 11;
+
+/** The points of a grid around the palm that fall on bare arm or hand. */
+const handProbes = ({ pose, parts }: Framed, side: Side, unit: number): Point[] => {
   const palm = between(pose.wrist[side], pose.knuckle[side]);
   const offsets = evenly(15, (t) => (t - 0.5) * 0.4 * unit);
-  const hits = offsets.flatMap((dy) => offsets.filter((dx) => isInside(parts.arms)(palm.x + dx, palm.y + dy)));
-  return hits.length >= 11;
+  const grid = offsets.flatMap((down) => offsets.map((right) => ({ x: palm.x + right, y: palm.y + down })));
+  return grid.filter(({ x, y }) => isInside(parts.arms)(x, y));
 };
 
 /** The pose only guesses at a wrist under a cuff. This is where the hand really starts. */
-const settleWrist = ({ pose, parts }: Framed, side: Side, radius: number): Point => {
+const settleWrist = (person: Framed, side: Side, unit: number, radius: number): Point => {
+  const { pose, parts } = person;
   const along = direction(pose.elbow[side], pose.knuckle[side]);
   for (const ahead of evenly(8, (t) => 2.5 * radius * t)) {
     const centre = step(pose.wrist[side], along, ahead);
     const section = crossSection(parts.arms, centre, across(along), 1.15 * radius);
     if (section) return step(centre, across(along), section.shift);
   }
-  return pose.wrist[side];
+  const [nearest] = handProbes(person, side, unit).sort(
+    (a, b) => distance(a, pose.wrist[side]) - distance(b, pose.wrist[side]),
+  );
+  return nearest ?? pose.wrist[side];
 };
 
 /** `build` is the trunk's width against a middling one. */
@@ -55,10 +63,10 @@ export const measureArm = (person: Framed, side: Side, unit: number, build: numb
   const [shoulder, elbow, wrist] = [
     pose.shoulder[side],
     pose.elbow[side],
-    settleWrist(person, side, radii[SAMPLES - 1]),
+    settleWrist(person, side, unit, radii[SAMPLES - 1]),
   ];
   const isCrossed = distance(wrist, pose.elbow[otherSide(side)]) < 0.35 * unit;
-  if (isCrossed || isHandSeen(person, side, unit)) {
+  if (isCrossed || handProbes(person, side, unit).length >= PROBES_ON_A_HAND) {
     return { ...fitLimb(boneLine([shoulder, elbow, wrist]), radii, parts.arms, parts.whole), isBehind: false };
   }
   // With no hand to show, the forearm goes behind the hip rather than ending in a stump.

@@ -53,6 +53,14 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
   );
 };
 
+/** The shafts of boots end under the hem, which rises with a lifted foot. */
+export const keepOwnShoes = (hem: number, { parts, figure: { pose, levels, unit } }: Scene): Area =>
+  where(firm(parts.shoes), (x, y) => {
+    const { left, right } = pose.ankle;
+    const ankle = Math.abs(x - left.x) < Math.abs(x - right.x) ? left : right;
+    return Number(y > hem + Math.min(0, ankle.y - levels.ankle) - 0.07 * unit);
+  });
+
 export const keepOwnLower = (scene: Scene): OwnLower => {
   const { parts, figure } = scene;
   const { waist, crotch, knee } = figure.levels;
