@@ -146,7 +146,11 @@ def _settle_straps(piece: Piece, random: Generator) -> Piece:
         if luck < 0.35:
             top = foot
         else:
-            layers[trace(layers.shape, [foot, top], 4) > 0.5] = (*layers[foot[1], foot[0], :ALPHA], 255, *(0 for _ in PARTS))
+            layers[trace(layers.shape, [foot, top], 4) > 0.5] = (
+                *layers[foot[1], foot[0], :ALPHA],
+                255,
+                *(0 for _ in PARTS),
+            )
         points[f"shoulder.{side}"] = points[f"neck.{side}"] = top
     return Piece(layers, points)
 

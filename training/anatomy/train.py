@@ -78,9 +78,7 @@ def main() -> None:
         for name, state in torch.load(CHECKPOINT).items():
             states[name].load_state_dict(state)
     for step in range(schedule.last_epoch + 1, STEPS + 1):
-        batch = default_collate(
-            [views[index] for index in np.random.default_rng(step).choice(len(views), BATCH)]
-        )
+        batch = default_collate([views[index] for index in np.random.default_rng(step).choice(len(views), BATCH)])
         scores, votes, logits = _run(head.train(), batch)
         loss = _landmark_loss(scores, votes, batch["landmarks"]) + _part_loss(logits, batch)
         optimiser.zero_grad()

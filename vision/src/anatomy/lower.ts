@@ -18,7 +18,7 @@ const DEEPEST_SAG = 0.2;
 /** From the waistband to the crotch, against the waist's width. Legs that part any lower were touching above. */
 const LONGEST_RISE = 1.5;
 /** The usual rise, against the width of a waist that is folded in half. */
-const FOLDED_RISE = 1.3;
+const FOLDED_RISE = 1.6;
 /** Length over width. Two legs side by side are never as slender as this. */
 const SLENDEREST_PAIR = 3.3;
 
