@@ -1,7 +1,7 @@
 import type { PaidPlan } from "@penderie/core";
 
 /** A picture on this device. A size of 0 means that its source did not say. */
-export type Photo = { uri: string; width: number; height: number };
+export type Photo = { uri: string; width: number; height: number; mimeType?: string };
 
 export type TokenStore = {
   read(): Promise<string | null>;

@@ -14,7 +14,7 @@ import { useFailureToast } from "./useFailureToast";
 type PhotoPicker = { takePhoto(): Promise<Photo[]>; pickPhotos(limit: number): Promise<Photo[]> };
 
 const photosOf = ({ assets }: ImagePickerResult): Photo[] =>
-  (assets ?? []).map(({ uri, width, height }) => ({ uri, width, height }));
+  (assets ?? []).map(({ uri, width, height, mimeType }) => ({ uri, width, height, mimeType: mimeType ?? undefined }));
 
 /** Null when the camera is denied or the device has none. */
 const capture = async (): Promise<Photo[] | null> => {

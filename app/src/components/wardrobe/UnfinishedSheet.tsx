@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 import {
   deleteGarments,
-  discardPhoto,
+  deletePhoto,
   keepUncropped,
   openSheet,
   retryGarment,
   retryPhoto,
+  selectGarment,
   useAppDispatch,
+  useAppSelector,
 } from "../../store";
 import { AppText } from "../common/AppText";
 import type { IconName } from "../common/Icon";
@@ -29,6 +31,8 @@ export const UnfinishedSheet = ({ sheet, item }: Props) => {
   const dispatch = useAppDispatch();
   const { attempt } = useAttempt();
   const uri = useItemPhotoUri(item);
+  // A waiting photo can be sent while its sheet is open.
+  const isGarment = useAppSelector((state) => Boolean(selectGarment(state, item.id)));
   const hitch = hitchOf(item);
   const failure = "state" in item ? item.refusal : item.failure;
 
@@ -60,10 +64,11 @@ export const UnfinishedSheet = ({ sheet, item }: Props) => {
     ],
   };
 
-  const remove = () => {
-    if ("state" in item) dispatch(discardPhoto(item.id));
-    else showUndoToast(t("wardrobe.deleted", { count: 1 }), dispatch(deleteGarments([item.id])));
-  };
+  const remove = () =>
+    showUndoToast(
+      t("wardrobe.deleted", { count: 1 }),
+      dispatch(isGarment ? deleteGarments([item.id]) : deletePhoto(item.id)),
+    );
 
   return (
     <Sheet {...sheet.state} title={t(`hitches.${hitch}`)}>

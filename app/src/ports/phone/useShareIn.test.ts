@@ -28,7 +28,9 @@ test("a shared image is reported once as a file, and the same image can be share
 
   act(() => ShareIntentModule.emit("onChange", { value }));
   rerender({});
-  expect(onShared.mock.calls).toEqual([[{ uri: "file:///shared/coat.png", width: 1170, height: 2532 }]]);
+  expect(onShared.mock.calls).toEqual([
+    [{ uri: "file:///shared/coat.png", width: 1170, height: 2532, mimeType: "image/png" }],
+  ]);
   expect(ShareIntentModule.clearShareIntent).toHaveBeenCalledTimes(1);
 
   act(() => ShareIntentModule.emit("onChange", { value }));

@@ -9,7 +9,12 @@ export const useShareIn: Ports["useShareIn"] = (onShared) => {
 
   useEffect(() => {
     if (!file) return;
-    onShared({ uri: file.path, width: file.width ?? 0, height: file.height ?? 0 });
+    onShared({
+      uri: file.path,
+      width: file.width ?? 0,
+      height: file.height ?? 0,
+      mimeType: file.mimeType ?? undefined,
+    });
     markTaken();
   }, [file, onShared]);
 };

@@ -1,5 +1,13 @@
 import { setImmediate } from "node:timers/promises";
-import { addPhotos, deleteGarments, editGarment, selectGarments, selectQueuedPhotos, selectUser } from "..";
+import {
+  addPhotos,
+  deleteGarments,
+  deletePhoto,
+  editGarment,
+  selectGarments,
+  selectQueuedPhotos,
+  selectUser,
+} from "..";
 import { createMemoryDevice } from "../../../test/memoryDevice";
 import { aGarment, feed } from "../../../test/records";
 import { startStore } from "../../../test/startStore";
@@ -38,6 +46,27 @@ test("a deletion that could still be undone goes ahead after a restart", async (
   const state = await restart();
   expect(selectGarments(state)).toEqual([]);
   expect(state.outbox.changes.map((change) => change.isUndoable)).toEqual([false, false]);
+});
+
+test("deleting a queued photo can be undone for a few seconds", async () => {
+  const { store } = await usedDevice();
+  const queued = selectQueuedPhotos(store.getState());
+  const undo = store.dispatch(deletePhoto(queued[0].id));
+  expect(selectQueuedPhotos(store.getState())).toEqual([]);
+  undo();
+  jest.runOnlyPendingTimers();
+  expect(selectQueuedPhotos(store.getState())).toMatchObject(queued);
+
+  store.dispatch(deletePhoto(queued[0].id));
+  jest.runOnlyPendingTimers();
+  expect(store.getState().outbox.photos).toEqual([]);
+});
+
+test("a queued photo that was deleted just before a restart stays deleted", async () => {
+  const { device, store, restart } = await usedDevice();
+  store.dispatch(deletePhoto(store.getState().outbox.photos[0].id));
+  expect((await restart()).outbox.photos).toEqual([]);
+  expect(await device.files.queue.list()).toEqual([]);
 });
 
 test("2,000 garments fit Android's rows many times over, and a change rewrites one of them", async () => {

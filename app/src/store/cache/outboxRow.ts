@@ -31,10 +31,11 @@ export const readOutbox = async (storage: Storage, queue: Folder, migrations = M
   const photos = readable(unsentPhotoSchema, entries.photos);
   const listed = new Set(photos.map(photoFileName));
   const strays = readable(unsentPhotoSchema, fileNames.filter((name) => !listed.has(name)).map(photoOfFile));
+  for (const photo of photos) if (photo.isDeleted) await queue.remove(photoFileName(photo));
   return {
     changes: readable(changeSchema, entries.changes).map((change) => ({ ...change, isUndoable: false })),
     // Strays go first, so that an older body photo cannot replace the listed one.
-    photos: [...strays, ...photos],
+    photos: [...strays, ...photos.filter(({ isDeleted }) => !isDeleted)],
   };
 };
 

@@ -27,4 +27,4 @@ export const selectAdditionsLeft = ({ synced: { quota } }: RootState): number =>
   quota ? Math.max(0, additionsLeft(quota)) : 0;
 
 export const selectUnsentCount = ({ outbox }: RootState): number =>
-  outbox.changes.length + outbox.photos.filter(({ refusal }) => !refusal).length;
+  outbox.changes.length + outbox.photos.filter(({ refusal, isDeleted }) => !refusal && !isDeleted).length;

@@ -8,7 +8,8 @@ export type QueuedPhoto = UnsentPhoto & { state: "sending" | "offline" | "needsC
 
 const selectQueue = createSelector(
   [(state: RootState) => state.outbox.photos, selectHasConsent, selectAdditionsLeft, selectIsOnline],
-  (photos, hasConsent, additionsLeft, isOnline): QueuedPhoto[] => {
+  (unsent, hasConsent, additionsLeft, isOnline): QueuedPhoto[] => {
+    const photos = unsent.filter(({ isDeleted }) => !isDeleted);
     const overQuota = new Set(
       photos.filter(({ purpose, refusal }) => purpose === "garment" && !refusal).slice(additionsLeft),
     );

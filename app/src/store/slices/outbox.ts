@@ -30,9 +30,12 @@ export const unsentPhotoSchema = z.object({
   purpose: z.enum(["garment", "body"]),
   width: z.number().default(0),
   height: z.number().default(0),
+  mimeType: z.string().optional(),
   /** Set once it is uploaded, so that a retry does not upload it again. */
   mediaKey: z.string().nullable().default(null),
   refusal: errorCodeSchema.nullable().default(null),
+  /** Deleted, but kept out of sight for as long as that can be undone. */
+  isDeleted: z.boolean().optional(),
 });
 export type UnsentPhoto = z.infer<typeof unsentPhotoSchema>;
 

@@ -9,17 +9,18 @@ import { openSheet } from "../slices/sheet";
 import type { AppThunk } from "../types";
 import { changeUser } from "./account";
 import { attempt, type Attempt } from "./attempt";
+import { HOLD_BACK_MS } from "./queue";
 
 type NewPhoto = Photo & { mediaKey?: string };
 
 const queuePhoto =
-  ({ uri, width, height, mediaKey }: NewPhoto, purpose: UnsentPhoto["purpose"], id: string): AppThunk<Promise<void>> =>
+  ({ uri, mediaKey, ...photo }: NewPhoto, purpose: UnsentPhoto["purpose"], id: string): AppThunk<Promise<void>> =>
   async (dispatch, _, { files }) => {
     // The picker's own file is temporary.
     await files.queue
       .copyIn(photoFileName({ id, purpose }), uri)
       .catch(() => Promise.reject(new Failure("deviceFull")));
-    dispatch(photoQueued({ id, purpose, width, height, mediaKey: mediaKey ?? null, refusal: null }));
+    dispatch(photoQueued({ ...photo, id, purpose, mediaKey: mediaKey ?? null, refusal: null }));
   };
 
 /** Queues them all, and tells how many of them fit the quota. The others wait on the device. */
@@ -52,5 +53,17 @@ export const removeBodyPhoto = (): AppThunk => (dispatch, getState) => {
 };
 
 export const discardPhoto = photoRemoved;
+
+/** Returns the undo, since a photo from the camera exists nowhere else. */
+export const deletePhoto =
+  (id: string): AppThunk<() => void> =>
+  (dispatch) => {
+    dispatch(photoUpdated({ id, isDeleted: true }));
+    const timer = setTimeout(() => dispatch(photoRemoved(id)), HOLD_BACK_MS);
+    return () => {
+      clearTimeout(timer);
+      dispatch(photoUpdated({ id, isDeleted: false }));
+    };
+  };
 
 export const retryPhoto = (id: string) => photoUpdated({ id, mediaKey: null, refusal: null });

@@ -4,8 +4,8 @@ import type { Table } from "../slices/synced";
 import type { AppThunk } from "../types";
 
 export const UNDO_MS = 6000;
-/** Undo is still on screen while its toast slides away. */
-const UNDO_GRACE_MS = 1000;
+/** A second longer, because Undo is still on screen while its toast slides away. */
+export const HOLD_BACK_MS = UNDO_MS + 1000;
 
 /** The time for an edit: the server's as best known, and always after the version being edited. */
 export const stamp =
@@ -27,7 +27,7 @@ export const queueUndoable =
   (dispatch, _, { newId }) => {
     const changes = edits.map((edit) => ({ ...edit, key: newId(), isUndoable: true }));
     dispatch(changesQueued(changes));
-    const timer = setTimeout(() => dispatch(changesConfirmed(changes)), UNDO_MS + UNDO_GRACE_MS);
+    const timer = setTimeout(() => dispatch(changesConfirmed(changes)), HOLD_BACK_MS);
     return () => {
       clearTimeout(timer);
       dispatch(changesRemoved(changes));
