@@ -45,10 +45,11 @@ export const BeforeAndAfter = ({ width, children }: Props) => {
       <Animated.View style={[StyleSheet.absoluteFill, styles.opening, opening]}>
         <Animated.View style={[StyleSheet.absoluteFill, picture]}>{children}</Animated.View>
       </Animated.View>
-      <Badge label={t("look.before")} style={styles.before} />
-      <Badge label={t("look.after")} style={styles.after} />
+
       <Animated.View style={[StyleSheet.absoluteFill, styles.divider, divider]}>
         <View style={styles.line} />
+        <Badge label={t("look.before")} style={styles.before} />
+        <Badge label={t("look.after")} style={styles.after} />
         <GestureDetector gesture={drag}>
           <Adjustable
             label={t("look.compare")}
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
   opening: { overflow: "hidden", pointerEvents: "none" },
   divider: { alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
   line: { position: "absolute", width: 2, height: "100%", backgroundColor: colours.page },
-  before: { position: "absolute", top: space.s, start: space.s },
-  after: { position: "absolute", top: space.s, end: space.s },
+  before: { position: "absolute", bottom: space.s, end: "50%", marginEnd: space.s },
+  after: { position: "absolute", bottom: space.s, start: "50%", marginStart: space.s },
   handle: { borderRadius: radii.round, boxShadow: shadows.floating },
 });

@@ -8,12 +8,14 @@ import { fixTryOn, offerAfterFirstLook, refineTryOn, useAppDispatch } from "../.
 import { sizes, space } from "../../styles/tokens";
 import type { Size } from "../../utils/geometry";
 import { Badge } from "../common/Badge";
+import { IconButton } from "../common/IconButton";
 import { IconCircle } from "../common/IconCircle";
 import { Measured } from "../common/Measured";
 import { Notice } from "../common/Notice";
 import { RoundAction } from "../common/RoundAction";
 import { Sweep } from "../common/Sweep";
 import { Tappable } from "../common/Tappable";
+import { showToast } from "../common/toast";
 import { useAttempt } from "../common/useAttempt";
 import { useSheet } from "../common/useSheet";
 import { useOutfitActions } from "../outfit/useOutfitActions";
@@ -53,6 +55,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
   const isComparing = wantsToCompare && picture.refinedKey !== null;
   const isWorking = isBusy || look.pending !== null;
   const beside = pieces.filter(({ id }) => look.besideGarmentIds.includes(id));
+  const besideTip = t("look.besideTip", { pieces: nameOutfit(beside) });
 
   const handleSwitchPicture = () => setIsEarlierShown(look.earlier !== null && !isEarlierShown);
 
@@ -87,6 +90,15 @@ export const LookDetail = ({ look, pieces }: Props) => {
                 {isEarlierShown && <Badge label={t("look.beforeFix")} style={null} />}
               </View>
             )}
+            {beside.length > 0 && (
+              <IconButton
+                icon="lightbulb-on-outline"
+                fill="accent"
+                label={besideTip}
+                onPress={() => showToast(besideTip)}
+                style={styles.tip}
+              />
+            )}
             {isWorking && <Sweep />}
           </LookPicture>
         )}
@@ -94,9 +106,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
       {look.failure && !isWorking && (
         <Notice icon="alert-circle-outline" fill="dangerSoft" message={t(`errors.${look.failure}`)} />
       )}
-      {beside.length > 0 && (
-        <Notice icon="lightbulb-outline" fill="tile" message={t("look.besideTip", { pieces: nameOutfit(beside) })} />
-      )}
+
       <View style={styles.actions}>
         {picture.refinedKey ? (
           <RoundAction
@@ -140,10 +150,11 @@ const styles = StyleSheet.create({
   earlier: {
     position: "absolute",
     start: space.s,
-    bottom: space.s,
+    top: space.s,
     flexDirection: "row",
     alignItems: "center",
     gap: space.s,
   },
+  tip: { position: "absolute", end: space.s, top: sizes.touchTarget + 2 * space.s },
   actions: { flexDirection: "row" },
 });

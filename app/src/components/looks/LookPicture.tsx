@@ -17,7 +17,7 @@ type Props = {
   frame: Size;
   isComparing: boolean;
   onSwipe: () => void;
-  /** Laid over the picture. */
+  /** Laid over the picture. Its lower corners must stay clear for the pieces that are shown beside the figure. */
   children: ReactNode;
 };
 
@@ -42,9 +42,9 @@ export const LookPicture = ({ picture: { imageKey, refinedKey }, frame, isCompar
         </BeforeAndAfter>
       )}
       <IconButton
-        icon="magnify-plus-outline"
+        icon={zoom.isZoomed ? "magnify-minus-outline" : "magnify-plus-outline"}
         fill="page"
-        label={t("common.zoomIn")}
+        label={t(zoom.isZoomed ? "common.zoomOut" : "common.zoomIn")}
         onPress={zoom.toggle}
         style={styles.zoom}
       />
@@ -55,5 +55,5 @@ export const LookPicture = ({ picture: { imageKey, refinedKey }, frame, isCompar
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden", borderRadius: radii.card, backgroundColor: colours.tile },
-  zoom: { position: "absolute", end: space.s, bottom: space.s },
+  zoom: { position: "absolute", end: space.s, top: space.s },
 });

@@ -6,6 +6,7 @@ import { useMediaUri } from "../../services/useMediaUri";
 import { selectUser, TRY_ON_ESTIMATE_MS, useAppSelector } from "../../store";
 import { colours, durations, radii, sizes, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
+import { OfflineNotice } from "../common/OfflineNotice";
 import { PhotoFrame } from "../common/PhotoFrame";
 import { ProgressBar } from "../common/ProgressBar";
 import { Sticker } from "../common/Sticker";
@@ -29,6 +30,7 @@ export const TryOnProgress = ({ pieces }: Props) => {
 
   return (
     <>
+      <OfflineNotice />
       <PhotoFrame isBusy uri={bodyPhotoUri} label={t("common.yourPicture")} />
       <Wrap style={styles.pieces}>
         {pieces.map((piece) => (

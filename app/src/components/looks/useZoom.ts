@@ -1,5 +1,6 @@
+import { useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { clamp, useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Point, Size } from "../../utils/geometry";
 
@@ -30,6 +31,13 @@ const zoomedAbout = (zoom: Zoom, focus: Point, wantedScale: number, frame: Size)
 /** Pinch, drag and double tap for a picture that fills its frame. A sideways drag of the whole picture is a swipe. */
 export const useZoom = (frame: Size, onSwipe: () => void) => {
   const zoom = useSharedValue(WHOLE);
+  const [isZoomed, setIsZoomed] = useState(false);
+  useAnimatedReaction(
+    () => zoom.get().scale > 1,
+    (isNow, was) => {
+      if (isNow !== was) scheduleOnRN(setIsZoomed, isNow);
+    },
+  );
 
   const toggleAbout = (focus: Point) => {
     "worklet";
@@ -66,6 +74,7 @@ export const useZoom = (frame: Size, onSwipe: () => void) => {
   return {
     gesture: Gesture.Simultaneous(pinch, drag, swipe, doubleTap),
     style,
+    isZoomed,
     /** Zooms to the chest, where most of an outfit's detail is, or back out. */
     toggle: () => toggleAbout({ x: frame.width / 2, y: frame.height / 5 }),
   };
