@@ -22,10 +22,10 @@ export const AccessoryRow = ({ category, garments, worn, isLocked }: FittingRow)
   const isByHand = useAppSelector((state) => state.fittingRoom.origin === "manual");
   const firstWorn = garments.indexOf(worn[0]);
 
-  // Brings what the dice picked into view.
+  // Brings what the dice picked into view, as the third tile.
   useEffect(() => {
     if (!isByHand && firstWorn >= 0)
-      list.current?.scrollToIndex({ index: firstWorn, viewPosition: 0.5, animated: false });
+      list.current?.scrollToIndex({ index: Math.max(0, firstWorn - 2), animated: false });
   }, [isByHand, firstWorn]);
 
   if (garments.length === 0) return null;

@@ -10,7 +10,7 @@ import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { Pip } from "../common/Pip";
-import { useOutfitActions } from "../outfit/useOutfitActions";
+import { keyOf, useOutfitActions } from "../outfit/useOutfitActions";
 import { useTryOn } from "../outfit/useTryOn";
 import { DiceButton } from "./DiceButton";
 import { RecentTries } from "./RecentTries";
@@ -21,7 +21,7 @@ export const FittingActions = () => {
   const origin = useAppSelector((state) => state.fittingRoom.origin);
   const quota = useAppSelector(selectQuota);
   const isOnline = useAppSelector(selectIsOnline);
-  const key = outfitKey(pieces.map(({ id }) => id));
+  const key = keyOf(pieces);
   const isSaved = useAppSelector(selectSavedOutfits).some(({ garmentIds }) => outfitKey(garmentIds) === key);
   const { save, unsave } = useOutfitActions(pieces, origin);
   const { tryOn, isStarting } = useTryOn(pieces, origin);

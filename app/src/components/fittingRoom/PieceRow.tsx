@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useNames } from "../../i18n/useNames";
 import { useAppDispatch } from "../../store";
+import type { FittingRow } from "../../store/selectors/fittingRoom";
 import { pieceChosen, pieceRemoved } from "../../store/slices/fittingRoom";
 import { space } from "../../styles/tokens";
 import { Adjustable } from "../common/Adjustable";
@@ -16,7 +17,7 @@ import { PieceCarousel } from "./PieceCarousel";
 import { PiecePicker } from "./PiecePicker";
 import { RowLock } from "./RowLock";
 
-type Props = { category: Category; garments: Garment[]; chosen: Garment | undefined; isLocked: boolean };
+type Props = Omit<FittingRow, "worn"> & { chosen: Garment | undefined };
 
 /** How the rows share the height, about as a body does. */
 const HEIGHT_SHARES: Partial<Record<Category, number>> = {
@@ -29,7 +30,8 @@ const HEIGHT_SHARES: Partial<Record<Category, number>> = {
 };
 const EMPTY_HEIGHT_SHARE = 3;
 
-export const PieceRow = memo(({ category, garments, chosen, isLocked }: Props) => {
+/** A hidden row only folds away, because building its carousel again would make the dice stutter. */
+export const PieceRow = memo(({ category, garments, chosen, isLocked, isHidden }: Props) => {
   const { t } = useTranslation();
   const { namePiece } = useNames();
   const dispatch = useAppDispatch();
@@ -44,10 +46,11 @@ export const PieceRow = memo(({ category, garments, chosen, isLocked }: Props) =
     dispatch(piece ? pieceChosen(piece) : pieceRemoved(chosen ?? garments[0]));
   };
 
+  const flex = garments.length > 0 ? HEIGHT_SHARES[category] : EMPTY_HEIGHT_SHARE;
   return (
-    <View style={[styles.row, { flex: garments.length > 0 ? HEIGHT_SHARES[category] : EMPTY_HEIGHT_SHARE }]}>
+    <View aria-hidden={isHidden} style={isHidden ? styles.folded : [styles.row, { flex }]}>
       {garments.length === 0 ? (
-        <EmptyRow title={title} />
+        !isHidden && <EmptyRow title={title} />
       ) : (
         <>
           <Adjustable
@@ -71,9 +74,7 @@ export const PieceRow = memo(({ category, garments, chosen, isLocked }: Props) =
               )}
             </Measured>
           </Adjustable>
-          <View style={styles.lock}>
-            <RowLock category={category} isLocked={isLocked} />
-          </View>
+          <View style={styles.lock}>{!isHidden && <RowLock category={category} isLocked={isLocked} />}</View>
           <PiecePicker
             {...picker.state}
             title={title}
@@ -93,6 +94,7 @@ PieceRow.displayName = "PieceRow";
 
 const styles = StyleSheet.create({
   row: { minHeight: 48 },
+  folded: { height: 0, overflow: "hidden" },
   rail: { flex: 1 },
   title: { position: "absolute", start: space.m, top: 2, pointerEvents: "none" },
   lock: { position: "absolute", end: -2, top: -space.s },

@@ -17,7 +17,7 @@ import { showToast, showUndoToast } from "../common/toast";
 import { useToday } from "../today/useToday";
 import { useOutfitDraft } from "./useOutfitDraft";
 
-const keyOf = (pieces: Garment[]) => outfitKey(pieces.map(({ id }) => id));
+export const keyOf = (pieces: Garment[]) => outfitKey(pieces.map(({ id }) => id));
 
 /** Several records may show as this one outfit: other devices' copies, and outfits that have lost a piece since. */
 const unsaveOutfit =

@@ -3,10 +3,16 @@ import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../types";
 import { selectReadyGarments } from "./records";
 
-export type FittingRow = { category: Category; garments: Garment[]; worn: Garment[]; isLocked: boolean };
+export type FittingRow = {
+  category: Category;
+  garments: Garment[];
+  worn: Garment[];
+  isLocked: boolean;
+  /** The dress switch has put it away, so nothing in it is worn or locked. */
+  isHidden: boolean;
+};
 
-const SEPARATES_ROWS: Category[] = ["head", "outer", "top", "bottom", "shoes", "accessory"];
-const DRESS_ROWS: Category[] = ["head", "outer", "dress", "shoes", "accessory"];
+const ROWS: Category[] = ["head", "outer", "dress", "top", "bottom", "shoes", "accessory"];
 const OPTIONAL_ROWS: Category[] = ["head", "outer", "accessory"];
 
 const selectRails = createSelector(
@@ -27,7 +33,7 @@ export const selectIsDress = (state: RootState): boolean => {
 export const selectFittingRows = createSelector(
   [selectRails, selectIsDress, (state: RootState) => state.fittingRoom],
   (rails, isDress, { choices, lockedRows }): FittingRow[] =>
-    (isDress ? DRESS_ROWS : SEPARATES_ROWS).map((category) => {
+    ROWS.map((category) => {
       const garments = rails[category];
       const chosen = garments.filter(({ id }) => choices[category]?.includes(id));
       const mayBeEmpty = OPTIONAL_ROWS.includes(category) || choices[category]?.length === 0;
@@ -37,8 +43,11 @@ export const selectFittingRows = createSelector(
         garments,
         worn: category === "accessory" ? shown : shown.slice(0, 1),
         isLocked: lockedRows.includes(category),
+        isHidden: (isDress ? ["top", "bottom"] : ["dress"]).includes(category),
       };
     }),
 );
 
-export const selectWornPieces = createSelector([selectFittingRows], (rows) => rows.flatMap(({ worn }) => worn));
+export const selectShownRows = createSelector([selectFittingRows], (rows) => rows.filter(({ isHidden }) => !isHidden));
+
+export const selectWornPieces = createSelector([selectShownRows], (rows) => rows.flatMap(({ worn }) => worn));

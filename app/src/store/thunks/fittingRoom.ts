@@ -1,5 +1,5 @@
 import { rollOutfit, type Climate, type Garment, type Roll } from "@penderie/core";
-import { selectFittingRows, selectWornPieces } from "../selectors/fittingRoom";
+import { selectShownRows, selectWornPieces } from "../selectors/fittingRoom";
 import { selectReadyGarments } from "../selectors/records";
 import { outfitLoaded, pieceChosen, pieceRemoved } from "../slices/fittingRoom";
 import type { AppThunk } from "../types";
@@ -16,7 +16,7 @@ export const rollDice =
   (climate: Climate): AppThunk<Roll> =>
   (dispatch, getState, { newId }) => {
     const garments = selectReadyGarments(getState());
-    const lockedRows = selectFittingRows(getState()).filter(({ isLocked }) => isLocked);
+    const lockedRows = selectShownRows(getState()).filter(({ isLocked }) => isLocked);
     const roll = rollOutfit({
       garments,
       climate,
