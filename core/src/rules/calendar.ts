@@ -1,3 +1,7 @@
+import { addDays } from "date-fns/addDays";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+
 /** A day is written YYYY-MM-DD, so days compare as text. */
 
 const dayFormats = new Map<string, Intl.DateTimeFormat>();
@@ -27,8 +31,4 @@ export const localDay = (moment: Date | number, timeZone: string): string => {
   return `${year}-${month}-${day}`;
 };
 
-export const shiftDay = (day: string, days: number): string => {
-  const date = new Date(day);
-  date.setUTCDate(date.getUTCDate() + days);
-  return date.toISOString().slice(0, 10);
-};
+export const shiftDay = (day: string, days: number): string => lightFormat(addDays(parseISO(day), days), "yyyy-MM-dd");
