@@ -2,6 +2,8 @@ import { useTranslation } from "react-i18next";
 import { BodyPhotoButtons } from "../components/account/BodyPhotoButtons";
 import { BodyPhotoView } from "../components/account/BodyPhotoView";
 import { ConfirmSheet } from "../components/account/ConfirmSheet";
+import { AppText } from "../components/common/AppText";
+import { Button } from "../components/common/Button";
 import { Header } from "../components/common/Header";
 import { IconButton } from "../components/common/IconButton";
 import { Screen } from "../components/common/Screen";
@@ -9,11 +11,12 @@ import { useSheet } from "../components/common/useSheet";
 import { removeBodyPhoto, selectBodyPhotoStatus, useAppDispatch, useAppSelector } from "../store";
 import type { RootScreenProps } from "../types/navigation";
 
-export const BodyPhotoScreen = ({ navigation }: RootScreenProps<"BodyPhoto">) => {
+export const BodyPhotoScreen = ({ navigation, route }: RootScreenProps<"BodyPhoto">) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const removal = useSheet();
   const status = useAppSelector(selectBodyPhotoStatus);
+  const isForTryOn = route.params?.isForTryOn;
 
   return (
     <Screen
@@ -24,8 +27,16 @@ export const BodyPhotoScreen = ({ navigation }: RootScreenProps<"BodyPhoto">) =>
           )}
         </Header>
       }
-      footer={<BodyPhotoButtons />}
+      footer={
+        <>
+          <BodyPhotoButtons />
+          {isForTryOn && status === "ready" && <Button label={t("common.continue")} onPress={navigation.goBack} />}
+        </>
+      }
     >
+      {status === "none" && (
+        <AppText colour="textSecondary">{t(isForTryOn ? "errors.bodyPhotoNeeded" : "bodyPhoto.why")}</AppText>
+      )}
       <BodyPhotoView />
       <ConfirmSheet
         {...removal.state}

@@ -20,7 +20,7 @@ export type RootRoutes = {
   Recap: undefined;
   Recreate: { photo: Photo } | undefined;
   PurchaseCheck: { photo: Photo } | undefined;
-  BodyPhoto: undefined;
+  BodyPhoto: { isForTryOn: true } | undefined;
   City: undefined;
   Privacy: undefined;
 };

@@ -27,6 +27,11 @@ export const OfferSheet = ({ offer, ...state }: Props) => {
   const { status, prices, reload } = usePrices();
   const shop = useShop(state.onClose);
 
+  const credit = prices.credit
+    ? { label: t("offer.buyOne", { price: prices.credit }), onPress: shop.buyCredit }
+    : undefined;
+  const isCurrent = chosen === currentPlan;
+
   return (
     <Sheet
       {...state}
@@ -44,18 +49,16 @@ export const OfferSheet = ({ offer, ...state }: Props) => {
           )}
           {(status === "loading" || status === "ready") && (
             <Button
-              label={
-                chosen === currentPlan ? t("offer.current") : t("offer.continueWith", { plan: t(`plans.${chosen}`) })
-              }
+              label={isCurrent ? t("offer.current") : t("offer.continueWith", { plan: t(`plans.${chosen}`) })}
               isBusy={status === "loading" || shop.isBusy}
-              isDisabled={chosen === currentPlan}
+              isDisabled={isCurrent && !credit}
               onPress={() => shop.buyPlan(chosen)}
+              // On top of one's own plan, a single try-on is all there is to buy.
+              {...(isCurrent && credit)}
             />
           )}
           <Wrap style={styles.links}>
-            {prices.credit && (
-              <QuietLink label={t("offer.buyOne", { price: prices.credit })} onPress={shop.buyCredit} />
-            )}
+            {credit && !isCurrent && <QuietLink {...credit} />}
             {status !== "unavailable" && <QuietLink label={t("offer.restore")} onPress={shop.restore} />}
             <QuietLink label={t("common.notNow")} onPress={state.onClose} />
           </Wrap>

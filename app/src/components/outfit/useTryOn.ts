@@ -23,7 +23,7 @@ export const useTryOn = (pieces: Garment[], origin: Outfit["origin"] = "manual")
 
     const uncropped = pieces.find((piece) => piece.uncropped);
     if (outcome.ok) navigation.navigate("Look", { tryOnId: outcome.value });
-    else if (outcome.code === "bodyPhotoNeeded") navigation.navigate("BodyPhoto");
+    else if (outcome.code === "bodyPhotoNeeded") navigation.navigate("BodyPhoto", { isForTryOn: true });
     else if (outcome.code === "touchUpNeeded" && uncropped) {
       const onPress = () => navigation.navigate("TouchUp", { garmentId: uncropped.id });
       showToast(t("errors.touchUpNeeded"), { action: { label: t("touchUp.title"), onPress } });
