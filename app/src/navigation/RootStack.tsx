@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { CrashGuard } from "../components/common/CrashGuard";
 import { BodyPhotoScreen } from "../screens/BodyPhotoScreen";
 import { CityScreen } from "../screens/CityScreen";
 import { GarmentScreen } from "../screens/GarmentScreen";
@@ -17,7 +18,12 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export const RootStack = () => (
-  <Stack.Navigator screenOptions={OPTIONS}>
+  <Stack.Navigator
+    screenOptions={OPTIONS}
+    screenLayout={({ children, route, navigation }) => (
+      <CrashGuard onBack={route.name === "Tabs" ? undefined : navigation.goBack}>{children}</CrashGuard>
+    )}
+  >
     <Stack.Screen name="Tabs" component={Tabs} />
     <Stack.Screen name="Garment" component={GarmentScreen} />
     <Stack.Screen name="TouchUp" component={TouchUpScreen} />

@@ -17,10 +17,12 @@ const TABS: [keyof TabRoutes, IconName][] = [
 
 export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
+  const current = state.routes[state.index];
+  const scrollToTop = () => navigation.emit({ type: "tabPress", target: current.key, canPreventDefault: true });
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, space.s) }]}>
       {TABS.map(([name, icon]) => {
-        const isCurrent = state.routes[state.index].name === name;
+        const isCurrent = current.name === name;
         const ink = isCurrent ? "text" : "textSecondary";
         return (
           <Tappable
@@ -28,7 +30,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
             role="tab"
             aria-selected={isCurrent}
             label={t(`tabs.${name}`)}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => (isCurrent ? scrollToTop() : navigation.navigate(name))}
             style={styles.tab}
           >
             <View style={[styles.icon, isCurrent && styles.lit]}>
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     justifyContent: "center",
     paddingTop: 6,
+    paddingHorizontal: space.xs,
     borderTopWidth: 1,
     borderColor: colours.line,
     backgroundColor: colours.page,
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 64,
+    minWidth: 58,
     maxWidth: sizes.wideScreen / TABS.length,
     alignItems: "center",
     gap: 2,

@@ -37,19 +37,19 @@ export const Button = ({ label, onPress, variant = "primary", icon, badge, isBus
       onPress={() => onPress()}
       style={[styles.button, variant === "plain" && styles.plain, { backgroundColor: fill }, style]}
     >
-      {isBusy ? <Spinner /> : icon && <Icon name={icon} size={20} colour={ink} />}
       <View style={styles.words}>
+        {isBusy ? <Spinner /> : icon && <Icon name={icon} size={20} colour={ink} />}
         <AppText weight="bold" colour={ink} isCentred style={styles.label}>
           {label}
         </AppText>
-        {badge ? (
-          <View style={styles.badge}>
-            <AppText variant="caption" weight="bold">
-              {badge}
-            </AppText>
-          </View>
-        ) : null}
       </View>
+      {badge ? (
+        <View style={styles.badge}>
+          <AppText variant="caption" weight="bold">
+            {badge}
+          </AppText>
+        </View>
+      ) : null}
     </Tappable>
   );
 };
@@ -60,21 +60,16 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: space.s,
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: space.s,
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderRadius: radii.card,
   },
   plain: { minHeight: sizes.touchTarget },
-  words: {
-    flexShrink: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: space.s,
-  },
-  label: { flexShrink: 1, maxWidth: "100%" },
+  words: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.s },
+  label: { flexShrink: 1 },
   badge: {
     paddingHorizontal: space.s,
     paddingVertical: 2,

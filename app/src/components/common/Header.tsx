@@ -14,14 +14,24 @@ type Props = {
   children?: ReactNode;
 };
 
-export const Header = ({ title, onBack, pill, children }: Props) => {
+/** Letters of a large title that fit beside a pill on a small phone. */
+const LONGEST_BESIDE_PILL = 12;
+
+export const Header = ({ title = "", onBack, pill, children }: Props) => {
   const { t } = useTranslation();
+  const isLarge = !onBack && (!pill || title.length <= LONGEST_BESIDE_PILL);
   return (
     <View style={[styles.bar, onBack && styles.startsWithIcon, (!pill || Boolean(children)) && styles.endsWithIcon]}>
       {onBack && <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />}
-      <View style={styles.title}>
+      <View style={pill ? styles.titleBesidePill : styles.title}>
         {title ? (
-          <AppText role="heading" variant={onBack ? "heading" : "title"} isCentred={Boolean(onBack)} numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={isLarge ? "title" : "heading"}
+            isCentred={Boolean(onBack)}
+            numberOfLines={pill ? 1 : 2}
+            adjustsFontSizeToFit={Boolean(pill)}
+          >
             {title}
           </AppText>
         ) : null}
@@ -44,7 +54,8 @@ const styles = StyleSheet.create({
   startsWithIcon: { paddingStart: space.xs },
   endsWithIcon: { paddingEnd: space.xs },
   title: { flex: 1 },
-  pill: { maxWidth: "62%", marginStart: space.s },
+  titleBesidePill: { maxWidth: "55%", marginEnd: "auto" },
+  pill: { flexShrink: 1, marginStart: space.s },
   actions: { flexDirection: "row" },
   counterweight: { minWidth: sizes.touchTarget },
 });

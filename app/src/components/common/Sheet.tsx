@@ -83,7 +83,7 @@ export const Sheet = ({ isOpen, onClose, onClosed, title, isTitleHidden, listHei
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colours.scrim },
+  backdrop: { flex: 1, outlineWidth: 0, outlineStyle: "solid", backgroundColor: colours.scrim },
   stage: { flex: 1, alignItems: "center", justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,

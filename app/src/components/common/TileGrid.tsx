@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, type ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { space } from "../../styles/tokens";
 import type { Size } from "../../utils/geometry";
@@ -24,32 +25,38 @@ export const TileGrid = <Item extends { id: string }>({
   columns: phoneColumns,
   aspect = 1,
   clearance = 0,
-}: Props<Item>) => (
-  <Measured>
-    {(room) => {
-      const columns = Math.max(phoneColumns, Math.round((phoneColumns * room.width) / WIDEST_PHONE));
-      const width = (room.width - 2 * space.gutter - (columns - 1) * GAP) / columns;
-      const height = width / aspect;
-      return (
-        <FlatList
-          key={columns}
-          data={items}
-          numColumns={columns}
-          renderItem={({ item }) => renderTile(item, { width, height })}
-          getItemLayout={(_, index) => ({ index, length: height + GAP, offset: index * (height + GAP) })}
-          initialNumToRender={Math.ceil(room.height / height)}
-          maxToRenderPerBatch={2}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          columnWrapperStyle={styles.row}
-          contentContainerStyle={{ paddingBottom: clearance }}
-          style={room}
-        />
-      );
-    }}
-  </Measured>
-);
+}: Props<Item>) => {
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
+
+  return (
+    <Measured>
+      {(room) => {
+        const columns = Math.max(phoneColumns, Math.round((phoneColumns * room.width) / WIDEST_PHONE));
+        const width = (room.width - 2 * space.gutter - (columns - 1) * GAP) / columns;
+        const height = width / aspect;
+        return (
+          <FlatList
+            ref={list}
+            key={columns}
+            data={items}
+            numColumns={columns}
+            renderItem={({ item }) => renderTile(item, { width, height })}
+            getItemLayout={(_, index) => ({ index, length: height + GAP, offset: index * (height + GAP) })}
+            initialNumToRender={Math.ceil(room.height / height)}
+            maxToRenderPerBatch={2}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            columnWrapperStyle={styles.row}
+            contentContainerStyle={{ paddingBottom: clearance }}
+            style={room}
+          />
+        );
+      }}
+    </Measured>
+  );
+};
 
 const styles = StyleSheet.create({
   row: { gap: GAP, paddingHorizontal: space.gutter, paddingBottom: GAP },

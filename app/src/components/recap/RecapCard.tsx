@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../i18n/locale";
 import { useNames } from "../../i18n/useNames";
 import { colours, radii, space } from "../../styles/tokens";
+import { APP_NAME } from "../../utils/appName";
 import { fitWithin, type Size } from "../../utils/geometry";
 import { AppText } from "../common/AppText";
 import { Measured } from "../common/Measured";
@@ -14,8 +15,6 @@ import { Swatch } from "../common/Swatch";
 import { RecapFact } from "./RecapFact";
 
 type Props = { recap: Recap; favourite: Garment; size: Size; ref: Ref<View> };
-
-const APP_NAME = "Penderie";
 
 /** Its only picture is one sticker. An uncropped piece is a whole photo, which may show the user, so it is left out. */
 export const RecapCard = ({ recap, favourite, size, ref }: Props) => {

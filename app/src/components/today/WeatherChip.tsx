@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useLocales } from "expo-localization";
 import { useTranslation } from "react-i18next";
 import { useLocale } from "../../i18n/locale";
+import { leftToRight } from "../../utils/leftToRight";
 import { Button } from "../common/Button";
 import type { IconName } from "../common/Icon";
 import { Pill } from "../common/Pill";
@@ -22,7 +23,7 @@ const ICONS: Record<WeatherSnapshot["conditions"], IconName> = {
 
 export const WeatherChip = ({ weather }: Props) => {
   const { t } = useTranslation();
-  const { formatNumber, formatPercent } = useLocale();
+  const { formatNumber, formatPercent, isRtl } = useLocale();
   const [{ temperatureUnit }] = useLocales();
   const navigation = useNavigation();
   const sheet = useSheet();
@@ -35,7 +36,8 @@ export const WeatherChip = ({ weather }: Props) => {
     const rain = formatPercent(precipProb);
     // A dash beside a minus sign cannot be read.
     const range = `${formatNumber(low)}${low < 0 ? "° / " : "–"}${formatNumber(high)}°`;
-    return { brief: [range, rain, city].join(" · "), full: t("today.weather", { city, low, high, rain }) };
+    const brief = [range, rain, city].map((part) => (isRtl ? leftToRight(part) : part)).join(" · ");
+    return { brief, full: t("today.weather", { city, low, high, rain }) };
   };
 
   const icon = weather ? ICONS[weather.conditions] : "weather-cloudy-alert";
@@ -49,7 +51,7 @@ export const WeatherChip = ({ weather }: Props) => {
         spokenLabel={words?.full}
         onPress={sheet.open}
       />
-      <Sheet {...sheet.state} title={t("today.weatherTitle")}>
+      <Sheet {...sheet.state} title={t(weather ? "today.weatherTitle" : "errors.weatherUnavailable")}>
         <SheetRow
           icon={icon}
           title={words?.full ?? t("advice.season")}

@@ -1,7 +1,7 @@
 import { piecesOf, type Garment } from "@penderie/core";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { space } from "../../styles/tokens";
 import { selectGarmentsById, useAppSelector } from "../../store";
 import type { Size } from "../../utils/geometry";
@@ -13,7 +13,7 @@ import { haptics } from "../common/haptics";
 import { OfflineNotice } from "../common/OfflineNotice";
 import { PillTabs } from "../common/PillTabs";
 import { Screen } from "../common/Screen";
-import { Strip } from "../common/Strip";
+import { STRIP } from "../common/strip";
 import { TileGrid } from "../common/TileGrid";
 import { useSheet } from "../common/useSheet";
 import { ADD_MENU_CLEARANCE, AddMenu } from "./AddMenu";
@@ -80,9 +80,9 @@ export const WardrobePane = ({ onPressGarment, worn }: Props) => {
   return (
     <Screen isList header={header}>
       <PillTabs tabs={tabs} selected={tab} onSelect={setTab} />
-      <Strip>
+      <ScrollView {...STRIP}>
         <TagChips selected={filter.tags} onChange={(tags) => setFilter({ ...filter, tags })} />
-      </Strip>
+      </ScrollView>
       <View style={styles.notices}>
         <ConsentBanner />
         <OfflineNotice />
@@ -92,9 +92,11 @@ export const WardrobePane = ({ onPressGarment, worn }: Props) => {
       {items.length > 0 ? (
         <TileGrid key={tab} items={items} columns={3} renderTile={renderTile} clearance={ADD_MENU_CLEARANCE} />
       ) : (
-        <EmptyState mood="thinking" title={t("wardrobe.noMatchTitle")} message={t("wardrobe.noMatchMessage")}>
-          <Button variant="secondary" label={t("wardrobe.showAll")} onPress={handleShowAll} />
-        </EmptyState>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.noMatch}>
+          <EmptyState mood="thinking" title={t("wardrobe.noMatchTitle")} message={t("wardrobe.noMatchMessage")}>
+            <Button variant="secondary" label={t("wardrobe.showAll")} onPress={handleShowAll} />
+          </EmptyState>
+        </ScrollView>
       )}
       {!isSelecting && <AddMenu />}
       {unfinishedSheet.subject && <UnfinishedSheet sheet={unfinishedSheet} item={unfinishedSheet.subject} />}
@@ -103,5 +105,6 @@ export const WardrobePane = ({ onPressGarment, worn }: Props) => {
 };
 
 const styles = StyleSheet.create({
+  noMatch: { flexGrow: 1 },
   notices: { gap: space.s, paddingHorizontal: space.gutter, paddingTop: space.xs, paddingBottom: space.s },
 });

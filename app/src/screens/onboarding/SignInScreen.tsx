@@ -11,8 +11,7 @@ import { WelcomeCollage } from "../../components/onboarding/WelcomeCollage";
 import { whereabouts } from "../../services/whereabouts";
 import { fetchSignInMethods, requestCode, selectUser, useAppDispatch, useAppSelector } from "../../store";
 import type { OnboardingScreenProps } from "../../types/onboarding";
-
-const APP_NAME = "Penderie";
+import { APP_NAME } from "../../utils/appName";
 
 export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) => {
   const { t } = useTranslation();
