@@ -1,7 +1,7 @@
 import { describeSticker, describeWornPiece } from "../garment/describe";
 import { wholeOf } from "../geometry/box";
 import type { Models } from "../models/runtime";
-import { boxInMask } from "../person/frames";
+import { boxInMask } from "../geometry/frames";
 import { Refusal } from "../refusal";
 import type { Cutout, CutoutRequest } from "../types";
 import { findChoices } from "./choices";

@@ -2,7 +2,7 @@ import { type Box, boxAround, clipBox, padBox, type Size } from "../geometry/box
 import { grow } from "../image/distance";
 import { type Mask, maskFrom, resizeMask } from "../image/mask";
 import { findRegions, type Region } from "../image/regions";
-import { boxInMask, boxInPhoto } from "../person/frames";
+import { boxInMask, boxInPhoto } from "../geometry/frames";
 import type { Cut, Segmentation } from "./segment";
 
 /** One thing in a photo: a garment, a shoe, a product in a grid, or all that one person wears. */

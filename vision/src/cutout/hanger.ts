@@ -4,7 +4,7 @@ import { blur } from "../image/blur";
 import { grow, shrink } from "../image/distance";
 import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
-import { boxInMask, boxInPhoto } from "../person/frames";
+import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { lengthOf } from "./findItems";
 import type { Photo } from "./photo";
 import { type Cut, segment } from "./segment";

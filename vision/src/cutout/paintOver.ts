@@ -2,7 +2,7 @@ import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { inpaint } from "../inpaint/inpaint";
-import { boxInMask, boxInPhoto } from "../person/frames";
+import { boxInMask, boxInPhoto } from "../geometry/frames";
 
 /** How far around the hidden part cloth is borrowed from, as a share of the picture's length. */
 const REACH = 0.06;

@@ -4,7 +4,7 @@ import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { grow } from "../image/distance";
 import { boundsOf, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
-import { boxInPhoto } from "../person/frames";
+import { boxInPhoto } from "../geometry/frames";
 import { Refusal } from "../refusal";
 import type { Sticker, TouchUpRequest } from "../types";
 import { applyStroke } from "./brush";

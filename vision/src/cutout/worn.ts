@@ -6,7 +6,7 @@ import { unionOf } from "../image/area";
 import { areaOf, createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import { boxInMask, boxInPhoto } from "../person/frames";
+import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { findWornPieces, type WornPiece } from "../person/wornPieces";
 import { type Item, lengthOf, reframe } from "./findItems";
 import { hiddenByWearer } from "./mend";

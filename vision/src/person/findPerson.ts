@@ -5,7 +5,7 @@ import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
 import { dropStrangers } from "./dropStrangers";
-import { boxInMask, boxInPhoto } from "./frames";
+import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { anyOf, FIGURE, parseParts } from "./parseParts";
 import type { Parts, Person } from "./person";
 import { revisitHead } from "./revisitHead";

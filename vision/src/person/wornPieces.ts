@@ -6,7 +6,7 @@ import { areaOf, boundsOf, cropMask, type Mask, maskFrom } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import { findRegions } from "../image/regions";
 import type { Models } from "../models/runtime";
-import { boxInPhoto } from "./frames";
+import { boxInPhoto } from "../geometry/frames";
 import { anyOf, FIGURE, parseParts, reassign } from "./parseParts";
 import type { Part, Parts } from "./person";
 import { settleOutfit } from "./settleOutfit";

@@ -9,7 +9,7 @@ import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
 import { boundsOf, type Mask, resizeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import { boxInPhoto } from "../person/frames";
+import { boxInPhoto } from "../geometry/frames";
 import { findWornPieces } from "../person/wornPieces";
 import { Refusal } from "../refusal";
 import type { SeenPiece } from "../types";

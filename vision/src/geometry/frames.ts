@@ -1,4 +1,4 @@
-import type { Box, Size } from "../geometry/box";
+import type { Box, Size } from "./box";
 
 /** Where a box in a mask's pixels lies in the photo, when the mask is stretched over `frame`. */
 export const boxInPhoto = (box: Box, mask: Size, frame: Box): Box => ({
