@@ -9,10 +9,12 @@ import { useImageSize } from "./useImageSize";
 type Props = { uri: string | undefined; label: string; isBusy?: boolean };
 
 const MAX_SIDE_TRIM = 0.25;
+/** Too little to reach a head or feet, and it spares the photo a sliver of blur down each side. */
+const MAX_HEIGHT_TRIM = 0.04;
 
 const canFill = (frame: Size, photo: Size) => {
   const trim = 1 - (frame.width * photo.height) / (frame.height * photo.width);
-  return trim >= 0 && trim <= MAX_SIDE_TRIM;
+  return trim >= -MAX_HEIGHT_TRIM && trim <= MAX_SIDE_TRIM;
 };
 
 /** Shows a photo of any shape from top to bottom. Where it cannot fill the frame, a blurred copy does. */
