@@ -110,6 +110,7 @@ RECIPES: dict[str, tuple[int, Callable[[], Scene]]] = {
     "cord-close": (100, lambda: _close_up(with_drawstring(choice(_hangable())))),
     "room": (400, lambda: _whole(photographed(_in_room(choice([props.garment, props.product])(), chance(0.5))))),
     "camisole": (130, lambda: photographed(_in_room(props.camisole(), is_cluttered=False))),
+    "print": (130, lambda: _whole(photographed(props.printed_shirt()))),
     "empty-room": (50, lambda: _whole(compressed(props.emptiness(choice(SIZES))))),
     "studio": (450, lambda: _whole(compressed(props.studio(choice(SIZES))))),
     "pendant": (50, lambda: _whole(compressed(props.studio(choice(SIZES), props.pendant)))),

@@ -153,6 +153,21 @@ def hand() -> Scene:
     return isolated(Scene.of(rgb, _smooth(arm))) if arm.sum() > 2000 else hand()
 
 
+def printed_shirt() -> Scene:
+    """A T-shirt with someone's portrait on it, whose skin is cloth and whose clothes are not worn."""
+    shirts = [photo.path for photo in home_photos() if photo.kind in ("T-Shirt", "Longsleeve", "Undershirt")]
+    scene, (rgb, labels) = labelled_scene(choice(sorted(set(shirts) & set(flat_photos())))), _street()
+    left, top, right, bottom = bounds(labels > 0)
+    ink = mix(rgb.astype(np.float32), rgb.mean(2, keepdims=True), np.full(labels.shape, choice([0, 0, 1]), np.float32))
+    portrait = Scene.of(ink, _smooth(labels > 0) if chance(0.5) else 1)
+    portrait = portrait.cropped(left, top - 10, right, top + (bottom - top) * choice([0.2, 0.25, 0.5, 1]))
+    left, top, right, bottom = bounds(scene.garment)
+    chest = ((left + right) / 2 / scene.size[0], (top + bottom) / 2 / scene.size[1])
+    portrait = placed(portrait, scene.size, uniform(0.35, 0.6) * (bottom - top) / scene.size[1], chest)
+    scene.rgb = mix(scene.rgb, portrait.rgb, uniform(0.75, 1) * portrait.solid * shrink(scene.garment > 0.5, 10))
+    return scene
+
+
 def model() -> Scene:
     """Someone framed as shops do: whole, from the chin to the thighs, or from the waist down."""
     rgb, labels = _street()

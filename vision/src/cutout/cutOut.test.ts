@@ -84,7 +84,9 @@ describe("cutOut", () => {
     const photo = await blank(750, 1000, "#ddd8d0").composite(layers).jpeg().toBuffer();
     const greenIn = async ({ picture }) => {
       const { data } = await pixels(picture);
-      return data.filter((alpha, at) => at % 4 === 3 && alpha > 127 && data[at - 2] > data[at - 1] + 50).length;
+      return data.filter(
+        (alpha, at) => at % 4 === 3 && alpha > 127 && data[at - 2] > Math.max(data[at - 3], data[at - 1]) + 30,
+      ).length;
     };
     const sticker = await cut(photo);
     expect(await greenIn(sticker)).toBeLessThan(20);
