@@ -9,7 +9,7 @@ test.describe("on a device set to Austrian German", () => {
   test("every tab is in German", async ({ page, account, openApp }) => {
     await stock(account, "dress", "trainers");
     await openApp();
-    await expect(button(page, /Kleid/)).toBeVisible();
+    await expect(button(page, /^Kleid\b/)).toBeVisible();
     await expect(page.getByRole("tab", { name: "Heute" })).toBeVisible();
 
     for (const tab of ["Today", "FittingRoom", "Looks", "Settings"] as const) {
