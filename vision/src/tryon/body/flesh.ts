@@ -13,8 +13,9 @@ import { chinOf } from "./shoulders";
 /** The skin at one place: which way it faces (x right, y down), how open to the light it is, and its own tint. */
 export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb };
 
-/** An average of many limbs is flatter than any one of them. */
-const LIMB_CONTRAST = 1.9;
+/** An average of many limbs has flatter shade than any one of them, and the sun of the street on its thighs. */
+const SHADE_CONTRAST = 1.9;
+const HIGHLIGHT_CONTRAST = 0.35;
 
 /** `x` runs from the limb's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: number) => Flesh) => {
@@ -22,7 +23,8 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
   const channels = learned[limb].map((perCent) => ({ width, height, data: Float32Array.from(perCent) }));
   return (x, t) => {
     const average = channels.map((channel) => sampleMask(channel, ((x + 1) / 2) * width, t * height) / 100) as Rgb;
-    const exposure = luminance(...average) ** (LIMB_CONTRAST - 1);
+    const level = luminance(...average);
+    const exposure = level ** (level < 1 ? SHADE_CONTRAST : HIGHLIGHT_CONTRAST) / level;
     return {
       faceX: outward(side) * x * lerp(0.6, 0.9, x * x) * smoothStep(-0.03, 0.16, t),
       faceY: 0,
@@ -67,12 +69,9 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const length = Math.hypot(faceX, faceY, faceZ);
   const mottle = noise(9 * place.x, 6 * place.y) + 0.6 * noise(31 * place.x, 24 * place.y);
   const light =
-    1.02 *
-    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) *
-    flesh.exposure *
-    (1 + 0.018 * mottle);
+    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.024 * mottle);
   const flush = 0.5 * noise(7 * place.x + 40, 7 * place.y);
-  const gloss = 7 * bell(faceX, 0.3 * lighting.side, 0.28) * bell(faceY, -0.12, 0.4) * flesh.exposure ** 4;
+  const gloss = 4 * bell(faceX, 0.3 * lighting.side, 0.28) * bell(faceY, -0.12, 0.4) * flesh.exposure ** 4;
   return tone.map(
     (value, channel) =>
       value * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss,

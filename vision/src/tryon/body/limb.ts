@@ -1,16 +1,5 @@
 import { headingAt, march, type Path, pathAt, smoothPath } from "../../geometry/path";
-import {
-  across,
-  between,
-  direction,
-  distance,
-  otherSide,
-  outward,
-  type Point,
-  scale,
-  type Side,
-  step,
-} from "../../geometry/point";
+import { across, type Point, scale, step } from "../../geometry/point";
 import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { fitReadings, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside, type Mask } from "../../image/mask";
@@ -72,9 +61,14 @@ export const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask
   const ratios = fit("ratio", bareRatios.length > 6 ? lerp(1, median(bareRatios), 0.7) : 1);
   // The root stays where the trunk expects it.
   const freedom = evenly(SAMPLES, (t) => smoothStep(0, 0.22, t));
+  // A slim calf or wrist says little of the thigh or upper arm above it.
+  const ratioAt = (at: number): number =>
+    at < SAMPLES / 2
+      ? lerp(Math.max(ratios[at], 0.97), ratios[at], Math.max(bareness[at], ((2 * at) / SAMPLES) ** 3))
+      : ratios[at];
   return {
     axis: bones.map((point, at) => step(point, normals[at], shifts[at] * freedom[at])),
-    radii: expected.map((radius, at) => radius * lerp(1, ratios[at], freedom[at])),
+    radii: expected.map((radius, at) => radius * lerp(1, ratioAt(at), freedom[at])),
   };
 };
 

@@ -6,7 +6,6 @@ import {
   otherSide,
   outward,
   type Point,
-  scale,
   type Side,
   step,
 } from "../../geometry/point";
@@ -70,6 +69,11 @@ export const measureArm = (person: Framed, side: Side, unit: number, build: numb
     return { ...fitLimb(boneLine([shoulder, elbow, wrist]), radii, parts.arms, parts.whole), isBehind: false };
   }
   // With no hand to show, the forearm goes behind the hip rather than ending in a stump.
+  const hanging = { x: shoulder.x + outward(side) * 0.1 * unit, y: shoulder.y + 0.55 * unit };
   const behindHip = between(middleOf(pose.hip), pose.hip[side], 0.9);
-  return { axis: boneLine([shoulder, elbow, behindHip]), radii, isBehind: true };
+  return {
+    axis: boneLine([shoulder, elbow.y > hanging.y - 0.15 * unit ? elbow : hanging, behindHip]),
+    radii,
+    isBehind: true,
+  };
 };

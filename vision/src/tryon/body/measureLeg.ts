@@ -1,16 +1,5 @@
 import { smoothPath } from "../../geometry/path";
-import {
-  across,
-  between,
-  direction,
-  distance,
-  otherSide,
-  outward,
-  type Point,
-  scale,
-  type Side,
-  step,
-} from "../../geometry/point";
+import { between, outward, type Point, type Side } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
@@ -65,7 +54,7 @@ const settleKnee = ({ pose, parts }: Framed, side: Side, unit: number, straight:
 };
 
 export const measureLeg = (person: Framed, side: Side, unit: number, hips: Span): Limb => {
-  const { pose, parts } = person;
+  const { parts } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
   const ankle = settleAnkle(person, side, unit);

@@ -29,12 +29,12 @@ const CARRY = 60;
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 
-const BRIGHTEST_TONE = 226;
+const BRIGHTEST_TONE = 222;
 
 const skinToneOf = (view: Raster, skin: Mask): Rgb => {
   const indices: number[] = [];
   skin.data.forEach((value, index) => value > 0.5 && indices.push(index));
-  const [red, green, blue] = indices.length ? colourBetween(view, indices, 0.45, 0.92) : UNSEEN_TONE;
+  const [red, green, blue] = indices.length ? colourBetween(view, indices, 0.38, 0.84) : UNSEEN_TONE;
   // Faces and hands are ruddier than the rest of the body, and a blown-out one would leave no room for shading.
   const sallowing = Math.max(0, lerp(blue, red, 0.38) - green) / 2;
   const dimming = Math.min(1, BRIGHTEST_TONE / red);

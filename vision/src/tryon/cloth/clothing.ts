@@ -1,16 +1,16 @@
 import type { GarmentFacts } from "@penderie/core";
 import sharp from "sharp";
 import type { Anatomy, UpperAnatomy } from "../../anatomy/anatomy";
-import { scaleSize, type Size } from "../../geometry/box";
-import { smoothStep } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
+import { scaleSize, type Size, wholeOf } from "../../geometry/box";
+import { clamp, smoothStep } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
 import { alphaOf, isInside, type Mask, resizeMask } from "../../image/mask";
 import { copyRaster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { Texture } from "../draw/panel";
 import type { Scene } from "../scene";
-import { where, without } from "../../image/area";
+
 import { hemRange } from "./hem";
 
 /** A piece that is draped on the body. Its geometry is in the sticker's pixels. */
@@ -21,12 +21,12 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   size: Size;
   /** Stretches over the sticker. */
   silhouette: Mask;
-  /** `whole` is the sticker, `front` leaves out the inside of its back, and `bolt` is opaque cloth without an edge. */
-  textures: Record<"whole" | "front" | "bolt", Texture>;
+  /** The sticker as opaque cloth, its colours carried on past its edge. */
+  bolt: Texture;
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print. */
-const OVERSAMPLING = 1.25;
+const OVERSAMPLING = 1.12;
 /** In the sticker's pixels: how deep its background's colour may have seeped into the edge. */
 const SEEPAGE = 1.5;
 
@@ -48,33 +48,49 @@ export const unfold = async (
 
   const silhouette = alphaOf(raster);
   const bolt = spreadColour(raster, shrink(silhouette, Math.max(1, SEEPAGE * density)));
-  const cutTo = (mask: Mask): Texture => {
-    const cut = copyRaster(bolt);
-    for (let index = 0; index < mask.data.length; index++) {
-      // A yoke reaches above the sticker, where the top row would repeat.
-      cut.data[index * 4 + 3] = index < mask.width ? 0 : 255 * smoothStep(0.25, 0.85, mask.data[index]);
-    }
-    return { raster: cut, density };
-  };
   for (let at = 3; at < bolt.data.length; at += 4) bolt.data[at] = 255;
-  const whole = cutTo(silhouette);
-  const cutFront = ({ insideMask, armpit }: UpperAnatomy): Texture => {
-    // Only an outer may stay open below the armpits: under a shirt there is nothing to show.
-    const lowest = piece.facts.category === "outer" ? Infinity : middleOf(armpit).y * density;
-    return cutTo(
-      without(
-        silhouette,
-        where(resizeMask(insideMask, raster), (_x, y) => Number(y < lowest)),
-      ),
-    );
-  };
-  const front = anatomy.shape === "upper" ? cutFront(anatomy) : whole;
   return {
     id: piece.id,
     facts: piece.facts,
     anatomy,
     size: { width, height },
     silhouette,
-    textures: { whole, front, bolt: { raster: bolt, density } },
+    bolt: { raster: bolt, density },
   };
+};
+
+/** The cloth cut to the sticker's outline: `whole`, and as its `front`, without the inside of its back. */
+export const cutUpper = ({
+  anatomy,
+  facts,
+  silhouette,
+  bolt,
+}: Clothing<UpperAnatomy>): Record<"whole" | "front", Texture> => {
+  const { density } = bolt;
+  const whole = copyRaster(bolt.raster);
+  for (let index = 0; index < silhouette.data.length; index++) {
+    // A yoke reaches above the sticker, where the top row would repeat.
+    const cover = index < whole.width ? 0 : silhouette.data[index];
+    if (cover < 1) whole.data[index * 4 + 3] = 255 * smoothStep(0.25, 0.85, cover);
+  }
+  // Only an outer may stay open below the throat: under a shirt there is nothing to show.
+  const rows =
+    facts.category === "outer"
+      ? whole.height
+      : clamp(
+          Math.round(Math.min(middleOf(anatomy.armpit).y, anatomy.throat.y + 0.03 * widthOf(anatomy.armpit)) * density),
+          1,
+          whole.height,
+        );
+  const { insideMask } = anatomy;
+  const inside = resizeMask(
+    insideMask,
+    { width: whole.width, height: rows },
+    { ...wholeOf(insideMask), height: (insideMask.height * rows) / whole.height },
+  );
+  const front = copyRaster(whole);
+  for (let index = 0; index < inside.data.length; index++) {
+    if (inside.data[index] > 0.15) front.data[index * 4 + 3] *= smoothStep(0.75, 0.15, inside.data[index]);
+  }
+  return { whole: { raster: whole, density }, front: { raster: front, density } };
 };

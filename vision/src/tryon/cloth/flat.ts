@@ -74,7 +74,10 @@ export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) 
 };
 
 /** A sleeve or trouser leg, to be worn on `side`. One taken from the other side comes out mirrored. */
-export const flatTube = (rungs: Rung[], side: Side): Flat => {
+export const flatTube = (traced: Rung[], side: Side): Flat => {
+  const [first, last] = [traced[0], traced[traced.length - 1]];
+  // On a stubby tube the rungs in between wander sideways more than they advance, which would smear the cloth.
+  const rungs = distance(first.inner, last.inner) < 0.6 * distance(first.outer, first.inner) ? [first, last] : traced;
   const strip = stripBetween(
     side,
     rungs.map(({ outer }) => outer),

@@ -16,18 +16,20 @@ const crumples = (x: number, y: number, seed: number): number =>
   Math.max(creases(9 * y + 0.75 * x + seed, 0.6 * x + seed), creases(9 * y - 0.75 * x + seed + 50, 0.6 * x - seed)) -
   0.2;
 
+const dragFromSide = (x: number, y: number, seed: number): number =>
+  smoothStep(-0.35, 0.7, x) * creases(2.3 * x + 3.1 * y + seed, 1.1 * y - 0.3 * x + seed);
+
 /** Below the armpits: the chest holds the cloth out, and it drags from there toward the middle of the hem. */
 export const bodiceFolds = (x: number, y: number, seed: number): number => {
-  const fromSide = (way: number): number =>
-    smoothStep(-0.35, 0.7, way * x) *
-    creases(2.3 * way * x + 3.1 * y + seed + 13 * way, 1.1 * y - 0.3 * way * x + seed);
   const pinches =
     0.006 *
     smoothStep(-0.1, 0.3, y) *
     smoothStep(0.3, 0.95, Math.abs(x)) *
     creases(8 * y + 2.6 * Math.abs(x) + seed, 1.3 * x);
   const chest = 0.05 * bell(y, 0, 0.24) * (1 - x ** 4);
-  return chest + 0.021 * smoothStep(-0.35, 0.25, y) * (fromSide(-1) + fromSide(1)) + pinches;
+  return (
+    chest + 0.018 * smoothStep(-0.35, 0.25, y) * (dragFromSide(-x, y, seed) + dragFromSide(x, y, seed + 26)) + pinches
+  );
 };
 
 /** Where a top is gathered into a waistband; `toBand` is the way left to it. */

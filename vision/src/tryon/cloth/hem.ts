@@ -1,4 +1,4 @@
-import type { GarmentFacts, HemLength } from "@penderie/core";
+import { type GarmentFacts, HEM_LENGTHS_BY_CATEGORY, type HemLength } from "@penderie/core";
 import { clamp, lerp } from "../../geometry/scalar";
 import type { Figure } from "../body/figure";
 import type { Fit } from "./fit";
@@ -9,13 +9,14 @@ export const hemRange = ({ levels, unit }: Figure, { category, hemLength }: Garm
   const coversHips = category === "bottom" || category === "dress";
   const ranges: Record<HemLength, [number, number]> = {
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
-    hip: [hip - 0.08 * unit, hip + 0.16 * unit],
+    hip: [hip - 0.08 * unit, hip + 0.11 * unit],
     thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
     knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
     ankle: [ankle + 0.02 * unit, ankle + 0.07 * unit],
   };
-  return ranges[hemLength ?? (coversHips ? "knee" : "hip")];
+  const fitting = HEM_LENGTHS_BY_CATEGORY[category].find((length) => length === hemLength);
+  return ranges[fitting ?? (coversHips ? "knee" : "hip")];
 };
 
 /** The photo's proportions place the hem, within the length that the garment is filed under. */

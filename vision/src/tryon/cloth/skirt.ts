@@ -15,7 +15,7 @@ const FLAT_WIDTH = 1.36;
 const EASE = 0.012;
 
 export const drapeSkirt = (
-  { anatomy, facts, silhouette, size, textures }: Clothing<LowerAnatomy>,
+  { anatomy, facts, silhouette, size, bolt }: Clothing<LowerAnatomy>,
   { figure, fit, bulk }: Form,
 ): Draped => {
   const { unit, levels } = figure;
@@ -27,7 +27,7 @@ export const drapeSkirt = (
   const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * unit, widthAt });
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
   const panel = {
-    texture: textures.bolt,
+    texture: bolt,
     source: (u: number, v: number) => flat.patch(u, lerp(0.015, 0.99, v)),
     target: wrap(outline, 0.06),
     turn: trunkTurn,

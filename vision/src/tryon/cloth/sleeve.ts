@@ -24,7 +24,7 @@ const REACH: Record<SleeveLength, [number, number]> = {
 /** A flat tube of width 1 has about this radius when something fills it. */
 export const TUBE_RADIUS = 0.34;
 /** In units: the most that a sleeve stands off the arm. */
-const WIDEST_GAP = 0.05;
+const WIDEST_GAP = 0.03;
 
 /** A sleeve that would have to be stretched more than this was mostly out of sight in its photo. */
 const MOST_STRETCH = 1.75;

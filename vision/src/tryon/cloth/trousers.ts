@@ -14,7 +14,16 @@ import {
 } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
-import { middleOf, type Patch, patchOf, smoothStrip, type Span, type Strip, widthOf } from "../../geometry/strip";
+import {
+  middleOf,
+  type Patch,
+  patchOf,
+  smoothStrip,
+  type Span,
+  spanAt,
+  type Strip,
+  widthOf,
+} from "../../geometry/strip";
 import { legShareAt, limbSpanAt, nearerLeg } from "../body/figure";
 import { type Clothing, coveredBy } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
@@ -97,7 +106,7 @@ const legOutline = (
 };
 
 /** Trousers, shorts or the legs of a jumpsuit. */
-export const drapeTrousers = ({ facts, silhouette, size, textures }: Clothing, cut: TrouserCut, form: Form): Draped => {
+export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: TrouserCut, form: Form): Draped => {
   const { waist, legs } = cut;
   const { figure, fit, bulk } = form;
   const { unit, levels } = figure;
@@ -111,11 +120,19 @@ export const drapeTrousers = ({ facts, silhouette, size, textures }: Clothing, c
   // Full-length trousers have a known length too, which tells a wide leg from a short one.
   const scale =
     facts.hemLength === "ankle"
-      ? clamp(lerp(byWidth, (levels.ankle - crotch) / flatLength, 0.7), byWidth, 1.28 * byWidth)
+      ? clamp(lerp(byWidth, (levels.ankle - crotch) / flatLength, 0.7), byWidth, 1.2 * byWidth)
       : 1.06 * byWidth;
   const seatShare = (crotch - band) / (hem - band);
+  // Very short legs are not stretched alone: the seat gives as much.
+  const flatSeatShare = Math.max(seatShare, Math.min(flatRise / (flatRise + 1.3 * flatLength), 0.95));
 
   const shapes = bothSides((side) => legOutline({ flat: flats[side], scale, band, crotch, hem }, side, form));
+  const nearer = nearerLeg(figure);
+  /** Without the nearer leg's shadow on the other, legs that overlap would read as a skirt. */
+  const lightBehind = ({ x }: Point, v: number): number => {
+    const clearance = (spanAt(shapes[nearer].outline, v)[otherSide(nearer)].x - x) * outward(nearer);
+    return 1 - 0.42 * smoothStep(seatShare, 1.25 * seatShare, v) * smoothStep(0.07 * unit, 0, Math.abs(clearance));
+  };
   const drapeLeg = (side: Side): ClothPanel => {
     const { outline, slack } = shapes[side];
     const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
@@ -124,10 +141,13 @@ export const drapeTrousers = ({ facts, silhouette, size, textures }: Clothing, c
     const seamless = (u: number, v: number): number =>
       lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(seatShare, 1.3 * seatShare, v));
     return {
-      texture: textures.bolt,
+      texture: bolt,
       source: (u, v) =>
-        v < seatShare ? seat(u, v / seatShare) : flats[side].patch(u, (0.99 * (v - seatShare)) / (1 - seatShare)),
+        v < flatSeatShare
+          ? seat(u, v / flatSeatShare)
+          : flats[side].patch(u, (0.99 * (v - flatSeatShare)) / (1 - flatSeatShare)),
       target: (u, v) => between(straight(u, v), round(u, v), asLeg(v)),
+      exposure: (u, v) => (side === nearer ? 1 : lightBehind(round(u, v), v)),
       turn: (u, v) => lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), asLeg(v)),
       relief: (u, v) =>
         unit *
@@ -140,7 +160,7 @@ export const drapeTrousers = ({ facts, silhouette, size, textures }: Clothing, c
         ),
     };
   };
-  const nearer = nearerLeg(figure);
+
   const outline = shapes.left.outline.map(({ left }, row) => ({ left, right: shapes.right.outline[row].right }));
   return {
     back: [],

@@ -1,9 +1,9 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, type Strip, widthOf } from "../../geometry/strip";
 import type { Field, Panel } from "../draw/panel";
-import { type Clothing, coveredBy } from "./clothing";
+import { type Clothing, coveredBy, cutUpper } from "./clothing";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatPanel } from "./flat";
@@ -87,7 +87,8 @@ const partFronts = (closed: Panel, piece: Clothing<UpperAnatomy>, chestShare: nu
 
 /** A top, an outer or a dress. */
 export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered = null): Draped => {
-  const { anatomy, facts, textures } = piece;
+  const { anatomy, facts } = piece;
+  const textures = { ...cutUpper(piece), bolt: piece.bolt };
   const { figure, fit, bulk } = form;
   const { unit, levels } = figure;
   const layer = facts.category === "outer" ? "outer" : "inner";

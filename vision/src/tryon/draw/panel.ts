@@ -1,6 +1,6 @@
 import { pathLength } from "../../geometry/path";
 import { direction, distance, type Point } from "../../geometry/point";
-import { clamp, evenly } from "../../geometry/scalar";
+import { evenly } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import type { Raster } from "../../image/raster";
 import type { Scene } from "../scene";
