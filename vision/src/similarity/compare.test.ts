@@ -10,11 +10,15 @@ const PATTERNS = ["plain", "stripes", "check", "print", "graphic"];
 const surely = (values, chosen) => values.map((value) => (value === chosen ? 0.98 : 0.02 / (values.length - 1)));
 
 /** Pieces with the same `angle` are the same garment, and those a quarter turn apart have nothing in common. */
-const piece = (kind, colour, { pattern = "plain", lab = LAB[colour], angle = 0, hemLength = null } = {}) => ({
-  facts: { category: CATEGORY_OF_KIND[kind], kind, colour, style: "casual", warmth: 3, sleeveLength: null, hemLength },
+const piece = (
+  kind,
+  colour,
+  { pattern = "plain", lab = LAB[colour], angle = 0, hemLength = null, style = "casual", deviation = [5, 1, 1] } = {},
+) => ({
+  facts: { category: CATEGORY_OF_KIND[kind], kind, colour, style, warmth: 3, sleeveLength: null, hemLength },
   likeness: packLikeness({
     identity: Object.assign(new Float32Array(IDENTITY_LENGTH), [Math.cos(angle), Math.sin(angle)]),
-    tints: [...lab, ...lab, 5, 1, 1],
+    tints: [...lab, ...lab, ...deviation],
     pattern: surely(PATTERNS, pattern),
     colour: surely(COLOURS, colour),
     kind: surely(KINDS, kind),
@@ -66,9 +70,30 @@ describe("rankMatches", () => {
     expect(rankMatches(piece("shirt", "navy"), wardrobe)).toEqual([]);
   });
 
-  test("the nearer hem wins", () => {
-    const wardrobe = ["thigh", "calf"].map((hemLength) => piece("skirt", "black", { hemLength }));
-    expect(rankMatches(piece("skirt", "black", { hemLength: "ankle" }), wardrobe)[0]).toBe(wardrobe[1]);
+  test("the nearer hem wins, and a mini never stands in for a maxi", () => {
+    const [mini, midi, maxi] = ["thigh", "calf", "ankle"].map((hemLength) => piece("skirt", "black", { hemLength }));
+    expect(rankMatches(maxi, [mini, midi, maxi])).toEqual([maxi, midi]);
+  });
+
+  test.each([
+    ["jacket", "coat"],
+    ["jacket", "blazer"],
+    ["boots", "heels"],
+    ["sandals", "heels"],
+    ["joggers", "trousers"],
+  ])("%s cannot stand in for %s", (owned, wanted) => {
+    expect(rankMatches(piece(wanted, "black"), [piece(owned, "black")])).toEqual([]);
+  });
+
+  test("a sporty piece does not stand in for a smart one", () => {
+    const [sporty, smart, elegant] = ["sporty", "smart", "elegant"].map((style) => piece("jacket", "black", { style }));
+    expect(rankMatches(smart, [sporty, elegant])).toEqual([elegant]);
+  });
+
+  test("two colours do not stand in for one, but shadows on a worn piece are forgiven", () => {
+    const [even, varied] = [piece("boots", "black"), piece("boots", "black", { deviation: [22, 4, 9] })];
+    expect(rankMatches(even, [varied])).toEqual([]);
+    expect(rankMatches(varied, [even])).toEqual([even]);
   });
 
   test("an owner's corrections count", () => {

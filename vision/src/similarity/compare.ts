@@ -1,4 +1,12 @@
-import { COLOURS, DUPLICATE_ABOVE, type GarmentFacts, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS } from "@penderie/core";
+import {
+  COLOURS,
+  DUPLICATE_ABOVE,
+  type GarmentFacts,
+  HEM_LENGTHS,
+  KINDS,
+  SLEEVE_LENGTHS,
+  type Style,
+} from "@penderie/core";
 import { bell, clamp, lerp } from "../geometry/scalar";
 import { type Profile, profileAt } from "../geometry/series";
 import type { Likeness, SeenPiece } from "../types";
@@ -17,11 +25,17 @@ const SAMENESS: Profile = [
 const RELIGHTING = { reach: 6, penalty: 0.12 };
 
 /** A match scores 1 when kind, colour, pattern and cut all agree. Below this, calling it missing is more honest. */
-const LEAST_MATCH = 0.4;
+const LEAST_MATCH = 0.62;
 /** In CIELAB units: how far apart two colours can be and still be called a shade of each other. */
 const SHADE = 15;
-/** The share of a match that is left when each of these differs. */
-const KEPT_DESPITE = { pattern: 0.25, hemStep: 0.92, sleeveStep: 0.96, style: 0.96, identity: 0.8 };
+/** In CIELAB units: how much more varied a garment's colours can be before it is plainly of two colours. */
+const VARIETY = 15;
+/** The share of a match that is left when each of these differs. A top's hem counts least, as it may be tucked in. */
+const KEPT_DESPITE = { pattern: 0.15, hemStep: 0.8, topHemStep: 0.97, sleeveStep: 0.92, identity: 0.8 };
+
+const FORMALITY: Record<Style, number> = { sporty: 0, outdoor: 0, casual: 1, smart: 2, elegant: 2 };
+/** The share of a match that is left at each gap in formality. An outer sets the tone of the whole look. */
+const KEPT_AT_FORMALITY_GAP = { outer: [1, 0.75, 0.5], other: [1, 0.96, 0.6] };
 
 const dot = (a: Float32Array, b: Float32Array): number => a.reduce((sum, value, index) => sum + value * b[index], 0);
 
@@ -30,6 +44,7 @@ const agreement = (a: Float32Array, b: Float32Array): number =>
   a.reduce((sum, odds, index) => sum + Math.sqrt(odds * b[index]), 0);
 
 const averageOf = ({ tints }: Traits): Float32Array => tints.subarray(3, 6);
+const deviationOf = ({ tints }: Traits): Float32Array => tints.subarray(6, 9);
 
 /** Between two average colours. Light changes lightness most, then the strength of a colour, and its hue least. */
 const colourGap = (a: Traits, b: Traits): number => {
@@ -63,7 +78,7 @@ const rivalry = <T>(values: readonly T[], odds: Float32Array, chosen: T, other: 
   Math.sqrt(clamp(odds[values.indexOf(other)] / odds[values.indexOf(chosen)]));
 
 const kindMatch = (wanted: Piece, owned: Piece): number =>
-  Math.max(kinship(wanted.kind, owned.kind), 0.9 * rivalry(KINDS, wanted.traits.kind, wanted.kind, owned.kind));
+  Math.max(kinship(wanted.kind, owned.kind), 0.85 * rivalry(KINDS, wanted.traits.kind, wanted.kind, owned.kind));
 
 /** The name counts for more than the pixels, which carry the light of two places. "Multicolour" says too little. */
 const colourMatch = (wanted: Piece, owned: Piece): number => {
@@ -72,13 +87,27 @@ const colourMatch = (wanted: Piece, owned: Piece): number => {
   return wanted.colour === "multicolour" ? shade * lerp(0.6, 1, name) : Math.max(0.85 * shade, lerp(shade, name, 0.6));
 };
 
+/** Only the garment's excess counts, because folds and shadows add variety to whatever is worn. */
+const excessVariety = (wanted: Traits, owned: Traits): number =>
+  Math.hypot(...deviationOf(owned).map((deviation, axis) => Math.max(0, deviation - deviationOf(wanted)[axis])));
+
 const patternMatch = (wanted: Piece, owned: Piece): number =>
-  lerp(KEPT_DESPITE.pattern, 1, agreement(wanted.traits.pattern, owned.traits.pattern));
+  lerp(KEPT_DESPITE.pattern, 1, agreement(wanted.traits.pattern, owned.traits.pattern)) *
+  bell(excessVariety(wanted.traits, owned.traits), 0, VARIETY);
+
+const styleMatch = (wanted: Piece, owned: Piece): number => {
+  const gap = Math.abs(FORMALITY[wanted.style] - FORMALITY[owned.style]);
+  return KEPT_AT_FORMALITY_GAP[wanted.category === "outer" ? "outer" : "other"][gap];
+};
+
+const hemMatch = (wanted: Piece, owned: Piece): number =>
+  KEPT_DESPITE[wanted.category === "top" ? "topHemStep" : "hemStep"] **
+  stepsBetween(HEM_LENGTHS, wanted.hemLength, owned.hemLength);
 
 const cutMatch = (wanted: Piece, owned: Piece): number =>
-  KEPT_DESPITE.hemStep ** stepsBetween(HEM_LENGTHS, wanted.hemLength, owned.hemLength) *
+  hemMatch(wanted, owned) *
+  styleMatch(wanted, owned) *
   KEPT_DESPITE.sleeveStep ** stepsBetween(SLEEVE_LENGTHS, wanted.sleeveLength, owned.sleeveLength) *
-  KEPT_DESPITE.style ** Number(wanted.style !== owned.style) *
   lerp(KEPT_DESPITE.identity, 1, dot(wanted.traits.identity, owned.traits.identity));
 
 /** The owned garment's facts count as true, whatever its odds say, because its owner may have corrected them. */

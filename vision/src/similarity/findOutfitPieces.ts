@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category, type GarmentFacts, type Kind } from "@penderie/core";
+import { CATEGORIES, type Category, type Kind, KINDS, KINDS_BY_CATEGORY } from "@penderie/core";
 import { liftOut } from "../cutout/edge";
 import { findItems } from "../cutout/findItems";
 import { fitWithin, openPhoto, viewOf } from "../cutout/photo";
@@ -15,6 +15,7 @@ import { findWornPieces } from "../person/wornPieces";
 import { Refusal } from "../refusal";
 import type { SeenPiece } from "../types";
 import { splitFlatLay } from "./flatLay";
+import { unpackLikeness } from "./likeness";
 
 /** The mask is stretched over a box of the view. A piece has a category and a part when it was found on a person. */
 type Outline = { box: Box; mask: Mask; category?: Category; part?: Part };
@@ -25,18 +26,20 @@ const VIEW_LENGTH = 1200;
 /** Room for a piece's soft edge, in the mask's pixels. */
 const FRINGE = 3;
 const LEAST_GARMENT = 0.5;
+const LEAST_ACCESSORY = 0.4;
 
-/** Accessories are too small to be read well, so where one is worn limits its kind. The first is the usual one. */
-const KINDS_OF_PART: Partial<Record<Part, Kind[]>> = {
+const KINDS_OF_PART: Partial<Record<Part, readonly Kind[]>> = {
+  head: KINDS_BY_CATEGORY.head,
   bag: ["bag", "backpack"],
   neckwear: ["scarf", "tie"],
   belt: ["belt"],
   glasses: ["glasses"],
 };
 
-const fitToPart = (facts: GarmentFacts, part?: Part): GarmentFacts => {
-  const kinds = part && facts.category === "accessory" ? KINDS_OF_PART[part] : undefined;
-  return kinds && !kinds.includes(facts.kind) ? { ...facts, kind: kinds[0] } : facts;
+/** Hair, a collar or a fold can pass for an accessory, so one counts only if it also looks like what is worn there. */
+const fitsItsPart = ({ facts: { kind }, likeness }: SeenPiece, part: Part): boolean => {
+  const kinds = KINDS_OF_PART[part];
+  return !kinds || (kinds.includes(kind) && unpackLikeness(likeness).kind[KINDS.indexOf(kind)] >= LEAST_ACCESSORY);
 };
 
 const findOutlines = async (models: Models, view: Raster, seen: Segmentation): Promise<Outline[]> => {
@@ -63,7 +66,8 @@ export const findOutfitPieces = async (models: Models, bytes: Uint8Array): Promi
     const { facts, likeness, isGarment } = category
       ? await describeWornPiece(models, sticker, category)
       : await describeSticker(models, sticker);
-    if (category || isGarment >= LEAST_GARMENT) pieces.push({ facts: fitToPart(facts, part), likeness });
+    const piece = { facts, likeness };
+    if (part ? fitsItsPart(piece, part) : isGarment >= LEAST_GARMENT) pieces.push(piece);
   }
   if (pieces.length === 0) throw new Refusal("noGarment");
   return pieces.sort((a, b) => CATEGORIES.indexOf(a.facts.category) - CATEGORIES.indexOf(b.facts.category));
