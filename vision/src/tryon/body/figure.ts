@@ -37,11 +37,13 @@ export const limbSpanAt = (limb: Limb, t: number, radius = seriesAt(limb.radii, 
   bothSides((side) => step(pathAt(limb.axis, t), across(headingAt(limb.axis, t)), outward(side) * radius));
 
 /** The nearest place on a limb: how far along it, and how far away. */
-export const placeOn = ({ axis }: Limb, point: Point): { t: number; gap: number } => {
+export const placeOn = ({ axis, radii }: Limb, point: Point): { t: number; gap: number } => {
   const middle = axis[axis.length >> 1];
   const upper = nearestOnSegment(point, axis[0], middle);
   const lower = nearestOnSegment(point, middle, axis[axis.length - 1]);
-  return upper.gap < lower.gap ? { t: upper.t / 2, gap: upper.gap } : { t: 0.5 + lower.t / 2, gap: lower.gap };
+  // Where a raised forearm crosses its upper arm, it is the one in front.
+  const isOnLower = lower.gap <= upper.gap || (lower.t > 0.2 && lower.gap < seriesAt(radii, 0.5 + lower.t / 2));
+  return isOnLower ? { t: 0.5 + lower.t / 2, gap: lower.gap } : { t: upper.t / 2, gap: upper.gap };
 };
 
 /** How far down a leg a height in the picture lies. */

@@ -1,3 +1,4 @@
+import { pathAt } from "../../geometry/path";
 import type { Side } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { placeOn } from "../body/figure";
@@ -32,6 +33,9 @@ export const stackArm = (
     const pastRoot = fadeAlong(layer, 0.1, 0.26);
     return { layer: isRootInFront ? layer : pastRoot, shadow: { ...SHADOW, caster: pastRoot } };
   });
+  const isRaised = pathAt(arm.axis, 1).y < pathAt(arm.axis, 0.5).y;
+  if (isRaised && worn.every(({ sleeveReach }) => sleeveReach < 0.5))
+    inFront.push({ layer: fadeAlong(skin, 0.5, 0.56) });
   const behind =
     isRootInFront && !arm.isBehind
       ? []
