@@ -97,9 +97,7 @@ def loafers(canvas: Canvas) -> None:
 def chelsea_boot(canvas: Canvas) -> None:
     hide, thread, sole = leather("#946440", 0.45, 0.09), "#d6b07c", leather("#33251d", 0.15)
     canvas.band(curve("-11.4,3 -12.3,-1.6"), 1.3, rib("#3a2a20", 0.15), 0.8)
-    upper = (
-        "-12,1.4 -6.6,1.5 -1.2,0.4 | -0.9,5 0.6,9 5,12.2 10.6,13.8 13.6,15.4 14.2,19 | 6,20.3 -4,19 -13.2,18.4 | "
-    )
+    upper = "-12,1.4 -6.6,1.5 -1.2,0.4 | -0.9,5 0.6,9 5,12.2 10.6,13.8 13.6,15.4 14.2,19 | 6,20.3 -4,19 -13.2,18.4 | "
     canvas.solid(curve(upper + "-13.8,14.4 -12.3,8 -12,1.4"), hide, 0.6, base=0.6)
     for burnish in (ellipse((13, 17), 3.6, 3.4), ellipse((-13.4, 16), 2.6, 4), ellipse((0, 19.4), 14, 1)):
         shade(canvas, burnish, 0.5, 1.3)
