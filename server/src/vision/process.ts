@@ -1,5 +1,6 @@
 import { type ChildProcess, fork } from "node:child_process";
 import { createRequire } from "node:module";
+import { constants, setPriority } from "node:os";
 import { pathToFileURL } from "node:url";
 import { Refusal } from "@penderie/vision/refusal";
 import type { VisionCall, VisionReport } from "./messages";
@@ -32,6 +33,8 @@ export class VisionProcess<Api extends object> {
       // With an arena for each thread, glibc never gives back what the image library frees.
       env: { ...process.env, MALLOC_ARENA_MAX: "2" },
     });
+    // On a small machine, requests must not wait for a core behind pictures.
+    if (this.#child.pid) setPriority(this.#child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     this.#child.on("message", (report: VisionReport) => this.#receive(report));
     this.#child.on("error", (error) => this.kill(error));
     this.#child.on("exit", (code, signal) => this.kill(new Error(`The vision process stopped (${signal ?? code})`)));
