@@ -1,9 +1,8 @@
-import { createInstance, type i18n, type ParseKeys, type TFunction } from "i18next";
+import { createInstance, type i18n, type TFunction } from "i18next";
 import { CATALOGUES, english } from "./catalogues";
 import { chooseLanguage } from "./languages";
 
 export type Translate = TFunction;
-export type MessageKey = ParseKeys;
 
 /** Speaks English until it is given another language. */
 export const createI18n = (): i18n => {
