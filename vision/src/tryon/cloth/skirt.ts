@@ -31,7 +31,7 @@ export const drapeSkirt = (
     source: (u: number, v: number) => flat.patch(u, lerp(0.015, 0.99, v)),
     target: wrap(outline, 0.06),
     turn: trunkTurn,
-    relief: (u: number, v: number) => unit * skirtFolds(2 * u - 1, v, fullness, fit.drape + (flat.length % 11)),
+    relief: (u: number, v: number) => unit * skirtFolds(2 * u - 1, v, fullness, fit.drape + (size.height % 11)),
   };
   return { back: [], front: [panel], sleeves: null, sleeveReach: 0, outline, hem };
 };

@@ -123,7 +123,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     turn: (u, v) => trunkTurn(u) * lerp(0.4, 1, smoothStep(0.55 * chestShare, 1.05 * chestShare, v)),
     relief: (u, v) => {
       const [x, y] = [2 * u - 1, levelAt(v)];
-      const seed = fit.drape + (flat.length % 11);
+      const seed = fit.drape + (piece.size.height % 11);
       const bodice = bodiceFolds(x, (y - chest) / unit, seed);
       if (gathered) return unit * (bodice + tuckFolds(x, (gathered.at - y) / unit, seed));
       const asSkirt = hem > levels.crotch ? smoothStep(levels.waist, levels.crotch, y) : 0;

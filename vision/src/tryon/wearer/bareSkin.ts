@@ -123,7 +123,7 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
     y < levels.armpit + 0.08 * unit || (y > midriffFrom - UNDERLAP * unit && y < levels.hip - 0.15 * unit);
   const paintedTrunk = fadeLayer(paint(bareTrunk(figure), 0, skin.trunk, scene), (_x, y) => Number(isShown(y / zoom)));
   const realTrunk = where(otherSkin, (x, y, index) => {
-    const onNeck = smoothStep(0.02 * unit, 0.06 * unit, middleOf(figure.neck.base).y - y);
+    const onNeck = smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
     return (
       clearOfHem(index, 0.6 * HEM_SHADOW) * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
