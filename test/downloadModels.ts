@@ -1,3 +1,3 @@
-import { DEFAULT_MODELS_DIR, downloadBackbone } from "@penderie/vision/models/download";
+import { MODELS_DIR, downloadBackbone } from "@penderie/vision/models/download";
 
-export default () => downloadBackbone(process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR);
+export default () => downloadBackbone(MODELS_DIR);

@@ -4,7 +4,7 @@ import { between } from "@penderie/vision/geometry/point";
 import { middleOf, widthOf } from "@penderie/vision/geometry/strip";
 import { shrink } from "@penderie/vision/image/distance";
 import { toRaster } from "@penderie/vision/image/raster";
-import { DEFAULT_MODELS_DIR } from "@penderie/vision/models/download";
+import { MODELS_DIR } from "@penderie/vision/models/download";
 import { unpackBody } from "@penderie/vision/tryon/body/body";
 import { outlineAt } from "@penderie/vision/tryon/body/figure";
 import { paintLook } from "@penderie/vision/tryon/paintLook";
@@ -18,7 +18,7 @@ let vision, wearer, figure;
 const wardrobe = {};
 
 beforeAll(async () => {
-  vision = await createVision({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 2 });
+  vision = await createVision({ modelsDir: MODELS_DIR, threads: 2 });
   const bodyPhoto = await sample("mannequin");
   wearer = { bodyPhoto, bodyAnalysis: await vision.analyseBody(bodyPhoto) };
   ({ figure } = unpackBody(wearer.bodyAnalysis));

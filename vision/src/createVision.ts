@@ -12,8 +12,6 @@ import { renderLook } from "./tryon/renderLook";
 import type { Vision } from "./types";
 
 export const createVision = async (settings: ModelSettings): Promise<Vision> => {
-  // No two jobs share a picture, so the cache would only hold people's photos in memory.
-  sharp.cache(false);
   sharp.concurrency(settings.threads);
   const models = await loadModels(settings);
   return {

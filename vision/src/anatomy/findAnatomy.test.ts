@@ -5,11 +5,11 @@ import { describe, expect, test } from "vitest";
 import { distance, SIDES } from "../geometry/point";
 import { areaOf, sampleMask } from "../image/mask";
 import { createRaster, toRaster } from "../image/raster";
-import { DEFAULT_MODELS_DIR } from "../models/download";
+import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { findAnatomy } from "./findAnatomy";
 
-const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 1 });
+const models = await loadModels({ modelsDir: MODELS_DIR, threads: 1 });
 
 const SIDE = 600;
 const cloth = (path, fill = "#4a78b0") => `<path d="${path}" fill="${fill}" stroke="#22395a" stroke-width="2"/>`;

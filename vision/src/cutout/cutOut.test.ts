@@ -3,13 +3,13 @@ import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 import { alphaOf, areaOf, boundsOf } from "../image/mask";
 import { toRaster } from "../image/raster";
-import { DEFAULT_MODELS_DIR } from "../models/download";
+import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { cutOut } from "./cutOut";
 import { keepUncropped } from "./keepUncropped";
 import { touchUp } from "./touchUp";
 
-const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 1 });
+const models = await loadModels({ modelsDir: MODELS_DIR, threads: 1 });
 
 const sample = (name) => readFile(new URL(`../../../dev/samples/${name}.jpg`, import.meta.url));
 const cut = (photo, request = {}) => cutOut(models, { photo, attempt: 0, ...request });

@@ -4,7 +4,7 @@ import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { cutOut } from "../cutout/cutOut";
 import { toRaster } from "../image/raster";
-import { DEFAULT_MODELS_DIR } from "../models/download";
+import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { sameness } from "../similarity/compare";
 import { IDENTITY_LENGTH } from "../similarity/likeness";
@@ -12,7 +12,7 @@ import { measureLikeness } from "../similarity/measureLikeness";
 import { describeSticker } from "./describe";
 import { readSquare, toSquare } from "./readSticker";
 
-const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 2 });
+const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
 
 const cutSample = async (name) =>
   cutOut(models, { photo: await readFile(`dev/samples/garments/${name}.jpg`), attempt: 0 });

@@ -55,3 +55,10 @@ export const spreadColour = (raster: Raster, known: Mask): Raster => {
   fillGaps(spread, known.data);
   return spread;
 };
+
+/** An opaque picture in which the colours under `known` go on past its edge. */
+export const spreadOpaque = (raster: Raster, known: Mask): Raster => {
+  const spread = spreadColour(raster, known);
+  for (let at = 3; at < spread.data.length; at += 4) spread.data[at] = 255;
+  return spread;
+};

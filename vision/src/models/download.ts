@@ -17,6 +17,8 @@ const BACKBONE: Weights = {
 
 export const DEFAULT_MODELS_DIR = join(homedir(), ".cache", "penderie");
 
+export const MODELS_DIR = process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR;
+
 const isIntact = async (path: string, weights: Weights): Promise<boolean> => {
   const hash = createHash("sha256");
   await pipeline(createReadStream(path), hash);

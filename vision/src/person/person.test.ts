@@ -4,7 +4,7 @@ import { describe, expect, test } from "vitest";
 import { between, distance, SIDES } from "../geometry/point";
 import { areaOf, sampleMask } from "../image/mask";
 import { cropRaster, toRaster, toSharp } from "../image/raster";
-import { DEFAULT_MODELS_DIR } from "../models/download";
+import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { checkBodyPhoto } from "./checkBodyPhoto";
 import { findPerson } from "./findPerson";
@@ -12,7 +12,7 @@ import { anyOf } from "./parseParts";
 import { PARTS } from "./person";
 import { findWornPieces } from "./wornPieces";
 
-const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 2 });
+const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
 
 const sample = (name) => toRaster(sharp(fileURLToPath(new URL(`../../../dev/samples/${name}.jpg`, import.meta.url))));
 const photo = await sample("mannequin");

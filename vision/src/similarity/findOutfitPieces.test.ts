@@ -2,12 +2,12 @@ import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { cutOut } from "../cutout/cutOut";
-import { DEFAULT_MODELS_DIR } from "../models/download";
+import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { rankMatches } from "./compare";
 import { findOutfitPieces } from "./findOutfitPieces";
 
-const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 2 });
+const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
 
 const sample = (name) => readFile(`dev/samples/${name}.jpg`);
 const floor = () => sharp({ create: { width: 800, height: 900, channels: 3, background: "#d8d2c8" } });

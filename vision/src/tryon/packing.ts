@@ -2,7 +2,6 @@ import { deserialize, serialize } from "node:v8";
 import { deflateSync, inflateSync } from "node:zlib";
 import type { Box, Size } from "../geometry/box";
 import { boundsOf, createMask, cropMask, type Mask } from "../image/mask";
-
 import type { Area } from "../image/area";
 
 /** Node documents this format as safe to store: later versions read it. */

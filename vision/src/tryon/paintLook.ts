@@ -1,15 +1,12 @@
 import { bothSides, SIDES } from "../geometry/point";
-
 import type { Raster } from "../image/raster";
 import { possibly } from "./body/emptyView";
 import { drawCloth } from "./cloth/draped";
 import type { Worn } from "./cloth/dress";
 import { checkCoverage } from "./coverage";
 import { compose, type Shadow, type Stacked } from "./draw/compose";
-
 import { fadeLayer, type Layer } from "./draw/layer";
 import { lift } from "./draw/lift";
-
 import type { Depth, Extras } from "./extras/extras";
 import type { Scene } from "./scene";
 import { stackArm } from "./wearer/arms";

@@ -2,7 +2,6 @@ import type { GarmentFacts } from "@penderie/core";
 import { encode, toSharp } from "../image/raster";
 import type { Look, LookPiece, LookRequest } from "../types";
 import { unpackGarment } from "./analyseGarment";
-
 import { type Clothing, unfold } from "./cloth/clothing";
 import { dress, type Worn } from "./cloth/dress";
 import { fitFor, fixReasonsFor } from "./cloth/fit";

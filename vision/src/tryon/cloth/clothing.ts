@@ -7,10 +7,9 @@ import { middleOf, widthOf } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
 import { alphaOf, isInside, type Mask, resizeMask } from "../../image/mask";
 import { copyRaster, toRaster } from "../../image/raster";
-import { spreadColour } from "../../image/spread";
+import { spreadOpaque } from "../../image/spread";
 import type { Texture } from "../draw/panel";
 import type { Scene } from "../scene";
-
 import { hemRange } from "./hem";
 
 /** A piece that is draped on the body. Its geometry is in the sticker's pixels. */
@@ -47,8 +46,7 @@ export const unfold = async (
   const raster = await toRaster(sharp(piece.sticker).resize({ ...scaleSize({ width, height }, density), fit: "fill" }));
 
   const silhouette = alphaOf(raster);
-  const bolt = spreadColour(raster, shrink(silhouette, Math.max(1, SEEPAGE * density)));
-  for (let at = 3; at < bolt.data.length; at += 4) bolt.data[at] = 255;
+  const bolt = spreadOpaque(raster, shrink(silhouette, Math.max(1, SEEPAGE * density)));
   return {
     id: piece.id,
     facts: piece.facts,

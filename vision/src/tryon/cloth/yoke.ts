@@ -17,7 +17,6 @@ import { bell, clamp, evenly } from "../../geometry/scalar";
 import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
-
 import type { Panel } from "../draw/panel";
 
 /** The part of a top above the armpits. `throat` is where the front of its neckline lands. */

@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, it } from "vitest";
 import { between, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { alphaOf, areaOf } from "../../image/mask";
-import { DEFAULT_MODELS_DIR } from "../../models/download";
+import { MODELS_DIR } from "../../models/download";
 import { loadModels } from "../../models/runtime";
 import { analyseBody } from "../body/analyseBody";
 import { unpackBody } from "../body/body";
@@ -34,7 +34,7 @@ const glasses = (lens) => [
 
 let scene;
 beforeAll(async () => {
-  const models = await loadModels({ modelsDir: process.env.MODELS_DIR ?? DEFAULT_MODELS_DIR, threads: 1 });
+  const models = await loadModels({ modelsDir: MODELS_DIR, threads: 1 });
   const photo = await readFile(new URL("../../../../dev/samples/mannequin.jpg", import.meta.url));
   const body = unpackBody(await analyseBody(models, photo));
   scene = { ...body, photo: body.emptyView, zoom: 1, softness: 1.4 };

@@ -13,7 +13,6 @@ import {
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, patchOf, type Span, type Strip } from "../../geometry/strip";
-
 import { sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { legShareAt, nearerLeg, placeOn } from "../body/figure";

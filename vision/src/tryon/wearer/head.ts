@@ -2,7 +2,6 @@ import { across, direction, distance, dot, subtract } from "../../geometry/point
 import { noise } from "../../geometry/noise";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-
 import { sampleMask } from "../../image/mask";
 import { chinOf } from "../body/shoulders";
 import { fadeLayer, type Layer } from "../draw/layer";

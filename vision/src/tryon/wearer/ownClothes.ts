@@ -4,7 +4,7 @@ import { seriesAt } from "../../geometry/series";
 import { middleOf, patchOf, type Strip } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
-import { spreadColour } from "../../image/spread";
+import { spreadOpaque } from "../../image/spread";
 import { outlineAt, placeOn } from "../body/figure";
 import { bareLeg, bareTrunk } from "../body/skinShapes";
 import type { Worn } from "../cloth/dress";
@@ -34,8 +34,7 @@ const isSeen = (area: Area, { figure }: Scene): boolean => areaOf(area) > ENOUGH
 const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Layer => {
   const { zoom } = scene;
   const seen = lift(garment, scene);
-  const raster = spreadColour(seen, shrink(alphaOf(seen), 6 * zoom));
-  for (let at = 3; at < raster.data.length; at += 4) raster.data[at] = 255;
+  const raster = spreadOpaque(seen, shrink(alphaOf(seen), 6 * zoom));
   const cloth = shapes.map(patchOf).map((target) => {
     const source = (u: number, v: number) => ({
       x: target(u, v).x - seen.left / zoom,
