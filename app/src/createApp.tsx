@@ -6,9 +6,7 @@ import { UiProvider } from "./components/common/UiProvider";
 import { AppNavigator } from "./navigation/AppNavigator";
 import { PortsContext, type Ports } from "./ports";
 import { shrink } from "./services/shrink";
-import { restore } from "./store";
-import { createStore } from "./store/createStore";
-import { startSync } from "./store/sync/startSync";
+import { createStore, restore, startSync } from "./store";
 
 /** The whole app as one component. Its children are drawn over it, with access to its store. */
 export const createApp = (ports: Ports) => {

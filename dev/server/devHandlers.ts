@@ -1,14 +1,15 @@
 import { randomUUID } from "node:crypto";
-import type { UserChanges } from "@penderie/core";
+import { localDay, type UserChanges } from "@penderie/core";
 import { openSession } from "@penderie/server/accounts/sessions";
 import { getUser, openAccount } from "@penderie/server/accounts/users";
 import type { Context } from "@penderie/server/context";
 import { ApiError } from "@penderie/server/http/apiError";
 import type { Handlers } from "@penderie/server/http/registerRoutes";
-import { greetNow } from "@penderie/server/morning/morningJob";
+import { noticeOf, prepareGreeting } from "@penderie/server/morning/greeting";
+import { notify } from "@penderie/server/push/notify";
 import { settlePeriod } from "@penderie/server/quotas/periods";
 import { getQuota, saveQuota } from "@penderie/server/quotas/quotas";
-import { now } from "@penderie/server/time";
+import { HOUR, now } from "@penderie/server/time";
 import { Client } from "./client";
 import { copyGarments } from "./copyGarments";
 import type { DEV_ROUTES } from "./devRoutes";
@@ -66,7 +67,11 @@ export const devHandlers = (
 
     copyGarments: (context, { userId, body }) => ({ ids: copyGarments(context, body.fromUserId, userId, body.count) }),
 
-    runMorningJob: (context, { userId }) => greetNow(context, userId),
+    runMorningJob: async (context, { userId }) => {
+      const user = getUser(context, userId);
+      const greetings = prepareGreeting(context, user, localDay(Date.now(), user.timeZone), HOUR);
+      await notify(context, await Promise.all(greetings.map(noticeOf)));
+    },
 
     buy: (_context, { userId, body }) => {
       const outcome = switches.nextPurchase;

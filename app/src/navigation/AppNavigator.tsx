@@ -1,8 +1,8 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { AccountSheets } from "../components/account/AccountSheets";
+import { useDeviceEffects } from "../hooks/device/useDeviceEffects";
 import { useLocale } from "../i18n/locale";
-import { useDeviceEffects } from "../services/useDeviceEffects";
 import { selectStage, useAppSelector } from "../store";
 import { navigationTheme } from "../styles/themes";
 import type { RootRoutes } from "../types/navigation";

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { BodyPhotoButtons } from "../components/account/BodyPhotoButtons";
-import { BodyPhotoView } from "../components/account/BodyPhotoView";
-import { ConfirmSheet } from "../components/account/ConfirmSheet";
+import { BodyPhotoButtons } from "../components/bodyPhoto/BodyPhotoButtons";
+import { BodyPhotoView } from "../components/bodyPhoto/BodyPhotoView";
 import { AppText } from "../components/common/AppText";
 import { Button } from "../components/common/Button";
+import { ConfirmSheet } from "../components/common/ConfirmSheet";
 import { Header } from "../components/common/Header";
 import { IconButton } from "../components/common/IconButton";
 import { Screen } from "../components/common/Screen";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { CityPicker } from "../components/account/CityPicker";
+import { CityPicker } from "../components/city/CityPicker";
 import { AppText } from "../components/common/AppText";
 import { Header } from "../components/common/Header";
 import { Screen } from "../components/common/Screen";

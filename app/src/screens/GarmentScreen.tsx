@@ -16,8 +16,7 @@ import { StickerStage } from "../components/garment/StickerStage";
 import { TagEditor } from "../components/garment/TagEditor";
 import { useNames } from "../i18n/useNames";
 import { useOpenTab } from "../navigation/useOpenTab";
-import { deleteGarments, selectGarment, useAppDispatch, useAppSelector } from "../store";
-import { pieceChosen } from "../store/slices/fittingRoom";
+import { deleteGarments, pieceChosen, selectGarment, useAppDispatch, useAppSelector } from "../store";
 import { space } from "../styles/tokens";
 import type { RootScreenProps } from "../types/navigation";
 

@@ -1,4 +1,4 @@
-import { localDay, piecesOf } from "@penderie/core";
+import { isUnderWay, localDay, piecesOf } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { Button } from "../components/common/Button";
 import { GoneScreen } from "../components/common/GoneScreen";
@@ -10,7 +10,7 @@ import { LookDetail } from "../components/looks/LookDetail";
 import { TryOnFailure } from "../components/looks/TryOnFailure";
 import { TryOnProgress } from "../components/looks/TryOnProgress";
 import { useOutfitActions } from "../components/outfit/useOutfitActions";
-import { useTimeZone } from "../components/today/useToday";
+import { useTimeZone } from "../hooks/useToday";
 import { useLocale } from "../i18n/locale";
 import { deleteTryOn, selectGarmentsById, selectTryOn, useAppDispatch, useAppSelector } from "../store";
 import type { RootScreenProps } from "../types/navigation";
@@ -26,7 +26,7 @@ export const LookScreen = ({ navigation, route }: RootScreenProps<"Look">) => {
   const { wear } = useOutfitActions(pieces);
 
   if (!tryOn) return <GoneScreen />;
-  if (tryOn.status === "queued" || tryOn.status === "generating") {
+  if (isUnderWay(tryOn)) {
     return (
       <Screen header={<Header onBack={navigation.goBack} />}>
         <TryOnProgress pieces={pieces} />

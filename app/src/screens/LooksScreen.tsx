@@ -10,8 +10,7 @@ import { Pip } from "../components/common/Pip";
 import { Screen } from "../components/common/Screen";
 import { OutfitGrid } from "../components/looks/OutfitGrid";
 import { TryOnGrid } from "../components/looks/TryOnGrid";
-import { selectTryOns, useAppSelector } from "../store";
-import { selectSavedOutfits, selectWears } from "../store/selectors/wardrobe";
+import { selectSavedOutfits, selectTryOns, selectWears, useAppSelector } from "../store";
 import { space } from "../styles/tokens";
 import type { TabScreenProps } from "../types/navigation";
 

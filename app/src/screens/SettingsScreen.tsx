@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DeleteEverythingRow } from "../components/account/DeleteEverythingRow";
 import { MorningRow } from "../components/account/MorningRow";
-import { PlanCard } from "../components/account/PlanCard";
 import { SignOutRow } from "../components/account/SignOutRow";
 import { Header } from "../components/common/Header";
 import { ListRow } from "../components/common/ListRow";
 import { Screen } from "../components/common/Screen";
 import { Spinner } from "../components/common/Spinner";
 import { showToast } from "../components/common/toast";
-import { useAttempt } from "../components/common/useAttempt";
+import { PlanCard } from "../components/plans/PlanCard";
+import { useAttempt } from "../hooks/useAttempt";
 import {
   changeUser,
   exportData,

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button } from "../components/common/Button";
-import { haptics } from "../components/common/haptics";
 import { Header } from "../components/common/Header";
 import { LoadingState } from "../components/common/LoadingState";
 import { Screen } from "../components/common/Screen";
@@ -15,6 +14,7 @@ import { DailyOutfit } from "../components/today/DailyOutfit";
 import { useOutfitOfTheDay } from "../components/today/useOutfitOfTheDay";
 import { WeatherChip } from "../components/today/WeatherChip";
 import { NeedsClothes } from "../components/wardrobe/NeedsClothes";
+import { haptics } from "../services/haptics";
 import { space } from "../styles/tokens";
 
 export const TodayScreen = () => {

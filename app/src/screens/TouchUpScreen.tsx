@@ -4,9 +4,9 @@ import { Header } from "../components/common/Header";
 import { LoadingState } from "../components/common/LoadingState";
 import { OfflineState } from "../components/common/OfflineState";
 import { Screen } from "../components/common/Screen";
-import { useImageSize } from "../components/common/useImageSize";
 import { TouchUpEditor } from "../components/touchUp/TouchUpEditor";
-import { useMediaUri } from "../services/useMediaUri";
+import { useImageSize } from "../hooks/useImageSize";
+import { useMediaUri } from "../hooks/useMediaUri";
 import { selectGarment, selectIsOnline, useAppSelector } from "../store";
 import type { RootScreenProps } from "../types/navigation";
 

@@ -30,6 +30,8 @@ const withAddress = <Shape extends z.ZodRawShape>(rest: z.ZodObject<Shape>) =>
 export const addressSchema = withAddress(z.object({}));
 export type Address = z.infer<typeof addressSchema>;
 
+export const DEFAULT_MORNING_TIME = "07:00";
+
 export const userSchema = z.object({
   id,
   email: z.string().nullable(),

@@ -30,3 +30,5 @@ export const tryOnSchema = z.object({
   completedAt: instant.nullable(),
 });
 export type TryOn = z.infer<typeof tryOnSchema>;
+
+export const isUnderWay = ({ status }: TryOn): boolean => status === "queued" || status === "generating";

@@ -2,7 +2,7 @@ import { Pill } from "@penderie/app/src/components/common/Pill";
 import { Section } from "@penderie/app/src/components/common/Section";
 import type { SheetControl } from "@penderie/app/src/components/common/useSheet";
 import { Wrap } from "@penderie/app/src/components/common/Wrap";
-import { usePhotoPicker } from "@penderie/app/src/services/usePhotoPicker";
+import { usePhotoPicker } from "@penderie/app/src/hooks/usePhotoPicker";
 import { sharedImages } from "../ports";
 
 export const OtherApps = ({ closeThen }: Pick<SheetControl, "closeThen">) => {

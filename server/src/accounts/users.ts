@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { type Address, type Device, isTimeZone, openTrial, type User } from "@penderie/core";
+import { type Address, DEFAULT_MORNING_TIME, type Device, isTimeZone, openTrial, type User } from "@penderie/core";
 import type { Context } from "../context";
 import { ApiError } from "../http/apiError";
 import { attachMedia } from "../media/attachments";
@@ -9,8 +9,6 @@ import { nextRevision, revise } from "../sync/records";
 import { now } from "../time";
 
 export type UserRow = User & { revision: number; nextMorningAt: string; lastMorningDate: string | null };
-
-const DEFAULT_MORNING_TIME = "07:00";
 
 /** A request can outlast its account, and then ends as if signed out. */
 export const getUser = ({ db }: Context, userId: string): UserRow => {

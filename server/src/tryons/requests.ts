@@ -1,4 +1,4 @@
-import type { FixReason } from "@penderie/core";
+import { isUnderWay, type FixReason } from "@penderie/core";
 import type { Context } from "../context";
 import { ApiError } from "../http/apiError";
 import { spendTryOn } from "../quotas/quotas";
@@ -68,6 +68,6 @@ export const deleteTryOn = (context: Context, userId: string, id: string): void 
   if (!tryOn) throw new ApiError("notFound");
   if (tryOn.deletedAt) return;
   context.jobs.dropFor("tryOn", id);
-  if (tryOn.status === "queued" || tryOn.status === "generating") refund(context, tryOn);
+  if (isUnderWay(tryOn)) refund(context, tryOn);
   changeTryOn(context, tryOn, { ...NO_PICTURES, pending: null, deletedAt: now() });
 };

@@ -18,7 +18,7 @@ export const distanceKm = (a: Position, b: Position): number => {
 export const nearestTo = <Place extends Position>(
   position: Position,
   places: Place[],
-  withinKm = Infinity,
+  withinKm: number,
 ): Place | undefined => {
   let nearest: Place | undefined;
   let least = withinKm;

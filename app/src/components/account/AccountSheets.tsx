@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { closeSheet, useAppDispatch, useAppSelector } from "../../store";
 import type { SheetState } from "../common/Sheet";
+import { OfferSheet } from "../plans/OfferSheet";
 import { CameraDeniedSheet } from "./CameraDeniedSheet";
 import { ConsentSheet } from "./ConsentSheet";
-import { OfferSheet } from "./OfferSheet";
 
 /** Shows the sheet that the store asks for, once the one before it has left the screen. */
 export const AccountSheets = () => {

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
-import { useAppDispatch } from "../../store";
-import { cameraSheetAnswered } from "../../store/slices/sheet";
+import { cameraSheetAnswered, useAppDispatch } from "../../store";
 import { AppText } from "../common/AppText";
 import { Sheet, type SheetState } from "../common/Sheet";
 import { SheetRow } from "../common/SheetRow";

@@ -1,15 +1,15 @@
 import type { Plan } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useAttempt } from "../../hooks/useAttempt";
 import { deleteEverything } from "../../store";
+import { ConfirmSheet } from "../common/ConfirmSheet";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { Spinner } from "../common/Spinner";
 import { TextField } from "../common/TextField";
 import { showToast } from "../common/toast";
-import { useAttempt } from "../common/useAttempt";
 import { useSheet } from "../common/useSheet";
-import { ConfirmSheet } from "./ConfirmSheet";
 
 type Props = { plan: Plan };
 

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { selectUnsentCount, signOut, useAppDispatch, useAppSelector } from "../../store";
 import { leftToRight } from "../../utils/leftToRight";
+import { ConfirmSheet } from "../common/ConfirmSheet";
 import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { useSheet } from "../common/useSheet";
-import { ConfirmSheet } from "./ConfirmSheet";
 
 type Props = { address: string | null };
 

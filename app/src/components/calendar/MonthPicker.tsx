@@ -1,11 +1,11 @@
 import { monthOf } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useToday } from "../../hooks/useToday";
 import { useLocale } from "../../i18n/locale";
 import { colours, radii, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { IconButton } from "../common/IconButton";
-import { useToday } from "../today/useToday";
 import { shiftMonth } from "./months";
 
 type Props = { month: string; onChange: (month: string) => void };

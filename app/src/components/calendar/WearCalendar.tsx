@@ -2,15 +2,14 @@ import { monthOf } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useToday } from "../../hooks/useToday";
 import { useLocale } from "../../i18n/locale";
-import { useAppSelector } from "../../store";
-import { selectWears, type Wear } from "../../store/selectors/wardrobe";
+import { selectWears, useAppSelector, type Wear } from "../../store";
 import { sizes, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Section } from "../common/Section";
 import { useSheet } from "../common/useSheet";
 import { OutfitShelf } from "../outfit/OutfitShelf";
-import { useToday } from "../today/useToday";
 import { MonthGrid } from "./MonthGrid";
 import { WearSheet } from "./WearSheet";
 

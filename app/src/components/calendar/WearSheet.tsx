@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useLocale } from "../../i18n/locale";
-import { logWear, moveWear, removeWear, useAppDispatch } from "../../store";
-import type { Wear } from "../../store/selectors/wardrobe";
+import { logWear, moveWear, removeWear, useAppDispatch, type Wear } from "../../store";
 import { Sheet } from "../common/Sheet";
 import { SheetRow } from "../common/SheetRow";
 import { showUndoToast } from "../common/toast";

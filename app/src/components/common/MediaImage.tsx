@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { useMediaUri } from "../../services/useMediaUri";
+import { useMediaUri } from "../../hooks/useMediaUri";
 import { durations } from "../../styles/tokens";
 
 type Props = Pick<ImageProps, "contentFit" | "allowDownscaling"> & {

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "../../store";
-import { woken } from "../../store/actions";
+import { useAppDispatch, woken } from "../../store";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 

@@ -1,10 +1,10 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
+import { useImageSize } from "../../hooks/useImageSize";
 import { colours, radii } from "../../styles/tokens";
 import type { Size } from "../../utils/geometry";
 import { Measured } from "./Measured";
 import { Sweep } from "./Sweep";
-import { useImageSize } from "./useImageSize";
 
 type Props = { uri: string | undefined; label: string; isBusy?: boolean };
 

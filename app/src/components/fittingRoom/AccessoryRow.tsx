@@ -1,8 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useAppSelector } from "../../store";
-import type { FittingRow } from "../../store/selectors/fittingRoom";
+import { useAppSelector, type FittingRow } from "../../store";
 import { space } from "../../styles/tokens";
 import { AccessoryTile, STRIDE } from "./AccessoryTile";
 import { RowLock } from "./RowLock";

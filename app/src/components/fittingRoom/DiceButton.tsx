@@ -2,15 +2,14 @@ import { climateOf } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { useDayAndWeather } from "../../hooks/useDayAndWeather";
 import { useOpenTab } from "../../navigation/useOpenTab";
-import { fetchWeather, useAppDispatch, useAppSelector } from "../../store";
-import { rollDice } from "../../store/thunks/fittingRoom";
-import { haptics } from "../common/haptics";
+import { haptics } from "../../services/haptics";
+import { fetchWeather, rollDice, useAppDispatch, useAppSelector } from "../../store";
 import { Icon } from "../common/Icon";
 import { Tappable } from "../common/Tappable";
 import { showToast } from "../common/toast";
 import { weatherAdvice } from "../today/advice";
-import { useDayAndWeather } from "../today/useDayAndWeather";
 import { describeMissing } from "./describeMissing";
 
 type Props = {

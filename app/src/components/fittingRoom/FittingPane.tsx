@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { selectReadyGarments, useAppDispatch, useAppSelector } from "../../store";
-import { selectIsDress } from "../../store/selectors/fittingRoom";
-import { dressSwitched } from "../../store/slices/fittingRoom";
+import { dressSwitched, selectIsDress, selectReadyGarments, useAppDispatch, useAppSelector } from "../../store";
 import { Header } from "../common/Header";
 import { IconButton } from "../common/IconButton";
 import { Pill } from "../common/Pill";

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useAppSelector } from "../../store";
-import { selectFittingRows } from "../../store/selectors/fittingRoom";
+import { selectFittingRows, useAppSelector } from "../../store";
 import { colours, radii, space } from "../../styles/tokens";
 import { AccessoryRow } from "./AccessoryRow";
 import { PieceRow } from "./PieceRow";

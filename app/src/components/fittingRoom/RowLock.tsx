@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useAppDispatch } from "../../store";
-import type { FittingRow } from "../../store/selectors/fittingRoom";
-import { lockToggled } from "../../store/slices/fittingRoom";
+import { haptics } from "../../services/haptics";
+import { lockToggled, useAppDispatch, type FittingRow } from "../../store";
 import { sizes } from "../../styles/tokens";
-import { haptics } from "../common/haptics";
 import { IconCircle } from "../common/IconCircle";
 import { Tappable } from "../common/Tappable";
 

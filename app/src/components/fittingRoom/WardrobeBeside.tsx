@@ -1,9 +1,7 @@
 import type { Garment } from "@penderie/core";
 import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
-import { useAppDispatch, useAppSelector } from "../../store";
-import { selectWornPieces } from "../../store/selectors/fittingRoom";
-import { togglePiece } from "../../store/thunks/fittingRoom";
+import { selectWornPieces, togglePiece, useAppDispatch, useAppSelector } from "../../store";
 import { colours } from "../../styles/tokens";
 import { WardrobePane } from "../wardrobe/WardrobePane";
 

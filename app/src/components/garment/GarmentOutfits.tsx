@@ -1,7 +1,6 @@
 import { timesWorn, type Garment } from "@penderie/core";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../store";
-import { selectSavedOutfits, selectWearHistory } from "../../store/selectors/wardrobe";
+import { selectSavedOutfits, selectWearHistory, useAppSelector } from "../../store";
 import { AppText } from "../common/AppText";
 import { Section } from "../common/Section";
 import { useSheet } from "../common/useSheet";

@@ -2,15 +2,15 @@ import type { Garment } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Image, Svg } from "react-native-svg";
-import { useMediaUri } from "../../services/useMediaUri";
+import { useAttempt } from "../../hooks/useAttempt";
+import { useImageSize } from "../../hooks/useImageSize";
+import { useMediaUri } from "../../hooks/useMediaUri";
 import { choosePiece } from "../../store";
 import { space } from "../../styles/tokens";
 import { scaleBox } from "../../utils/geometry";
 import { Badge } from "../common/Badge";
 import { Section } from "../common/Section";
 import { Tile } from "../common/Tile";
-import { useAttempt } from "../common/useAttempt";
-import { useImageSize } from "../common/useImageSize";
 import { Wrap } from "../common/Wrap";
 
 type Props = { garment: Garment };

@@ -2,9 +2,9 @@ import type { FixReason, Garment, TryOn } from "@penderie/core";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useAttempt } from "../../hooks/useAttempt";
 import { useNames } from "../../i18n/useNames";
-import { useShareMedia } from "../../services/useShareMedia";
-import { fixTryOn, offerAfterFirstLook, refineTryOn, useAppDispatch } from "../../store";
+import { fixTryOn, offerAfterFirstLook, refineTryOn, shareLook, useAppDispatch } from "../../store";
 import { sizes, space } from "../../styles/tokens";
 import type { Size } from "../../utils/geometry";
 import { Badge } from "../common/Badge";
@@ -16,7 +16,6 @@ import { RoundAction } from "../common/RoundAction";
 import { Sweep } from "../common/Sweep";
 import { Tappable } from "../common/Tappable";
 import { showToast } from "../common/toast";
-import { useAttempt } from "../common/useAttempt";
 import { useSheet } from "../common/useSheet";
 import { useOutfitActions } from "../outfit/useOutfitActions";
 import { FixSheet } from "./FixSheet";
@@ -38,7 +37,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
   const { t } = useTranslation();
   const { nameOutfit } = useNames();
   const dispatch = useAppDispatch();
-  const share = useShareMedia();
+  const sharing = useAttempt();
   const { openInFittingRoom } = useOutfitActions(pieces);
   const { attempt, isBusy } = useAttempt();
   const fixSheet = useSheet();
@@ -132,7 +131,12 @@ export const LookDetail = ({ look, pieces }: Props) => {
           isDisabled={isWorking || look.fixUsed}
           onPress={fixSheet.open}
         />
-        <RoundAction icon="export-variant" label={t("common.share")} onPress={() => bestKey && share(bestKey)} />
+        <RoundAction
+          icon="export-variant"
+          label={t("common.share")}
+          isBusy={sharing.isBusy}
+          onPress={() => bestKey && sharing.attempt(shareLook(bestKey))}
+        />
         <RoundAction
           icon="hanger"
           label={t("outfit.toFittingRoom")}

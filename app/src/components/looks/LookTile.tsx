@@ -1,7 +1,8 @@
-import { isComplete, localDay, piecesOf, type TryOn } from "@penderie/core";
+import { isComplete, isUnderWay, localDay, piecesOf, type TryOn } from "@penderie/core";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useTimeZone } from "../../hooks/useToday";
 import { useLocale } from "../../i18n/locale";
 import { useNames } from "../../i18n/useNames";
 import { selectGarmentsById, useAppSelector } from "../../store";
@@ -11,7 +12,6 @@ import { Badge } from "../common/Badge";
 import { Sweep } from "../common/Sweep";
 import { Tappable } from "../common/Tappable";
 import { FlatLay } from "../outfit/FlatLay";
-import { useTimeZone } from "../today/useToday";
 import { LookThumbnail } from "./LookThumbnail";
 
 type Props = { tryOn: TryOn; size: Size };
@@ -26,7 +26,6 @@ export const LookTile = ({ tryOn, size }: Props) => {
 
   // A look that was made from a top alone has lost nothing.
   const hasLostEssentials = pieces.length < tryOn.garmentIds.length && !isComplete(pieces);
-  const isRunning = tryOn.status === "queued" || tryOn.status === "generating";
   const remark = {
     queued: t("look.dressing"),
     generating: t("look.dressing"),
@@ -45,7 +44,7 @@ export const LookTile = ({ tryOn, size }: Props) => {
       ) : (
         <FlatLay pieces={pieces} size={{ width: size.width - space.xl, height: size.height - space.xl }} />
       )}
-      {isRunning && <Sweep />}
+      {isUnderWay(tryOn) && <Sweep />}
       {remark && <Badge label={remark} />}
     </Tappable>
   );

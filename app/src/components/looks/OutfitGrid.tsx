@@ -1,7 +1,6 @@
 import type { Garment } from "@penderie/core";
 import { useTranslation } from "react-i18next";
-import { useAppSelector } from "../../store";
-import { selectSavedOutfits } from "../../store/selectors/wardrobe";
+import { selectSavedOutfits, useAppSelector } from "../../store";
 import { TileGrid } from "../common/TileGrid";
 import { useSheet } from "../common/useSheet";
 import { OutfitSheet } from "../outfit/OutfitSheet";

@@ -2,7 +2,7 @@ import type { Garment } from "@penderie/core";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useMediaUri } from "../../services/useMediaUri";
+import { useMediaUri } from "../../hooks/useMediaUri";
 import { selectUser, TRY_ON_ESTIMATE_MS, useAppSelector } from "../../store";
 import { colours, durations, radii, sizes, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";

@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { usePhotoPicker } from "../../hooks/usePhotoPicker";
 import type { Photo } from "../../ports";
-import { usePhotoPicker } from "../../services/usePhotoPicker";
 import {
   selectHasConsent,
   selectIsOnline,
   useAppDispatch,
   useAppSelector,
-  type AppThunk,
+  type Attempt,
   type Outcome,
 } from "../../store";
 import { space } from "../../styles/tokens";
@@ -26,7 +26,7 @@ type Props<Result> = {
   /** The group of messages that names and explains it. */
   feature: "recreate" | "purchaseCheck";
   photo: Photo | undefined;
-  analyse: (photo: Photo) => AppThunk<Promise<Outcome<Result>>>;
+  analyse: (photo: Photo) => Attempt<Result>;
   onPick: (photo: Photo) => void;
   children: (result: Result, photo: Photo, header: ReactNode) => ReactElement;
 };

@@ -1,34 +1,11 @@
-import { outfitKey, piecesOf, type Garment, type Outfit } from "@penderie/core";
+import type { Garment, Outfit } from "@penderie/core";
 import { useTranslation } from "react-i18next";
+import { useToday } from "../../hooks/useToday";
 import { useOpenTab } from "../../navigation/useOpenTab";
-import {
-  logWear,
-  putOutfit,
-  removeWear,
-  saveOutfit,
-  selectGarmentsById,
-  selectOutfits,
-  useAppDispatch,
-  type AppThunk,
-} from "../../store";
-import { outfitLoaded } from "../../store/slices/fittingRoom";
-import { haptics } from "../common/haptics";
+import { haptics } from "../../services/haptics";
+import { logWear, outfitLoaded, removeWear, saveOutfit, unsaveOutfit, useAppDispatch } from "../../store";
 import { showToast, showUndoToast } from "../common/toast";
-import { useToday } from "../today/useToday";
 import { useOutfitDraft } from "./useOutfitDraft";
-
-export const keyOf = (pieces: Garment[]) => outfitKey(pieces.map(({ id }) => id));
-
-/** Several records may show as this one outfit: other devices' copies, and outfits that have lost a piece since. */
-const unsaveOutfit =
-  (pieces: Garment[]): AppThunk =>
-  (dispatch, getState) => {
-    const garments = selectGarmentsById(getState());
-    for (const outfit of selectOutfits(getState())) {
-      if (outfit.saved && keyOf(piecesOf(outfit.garmentIds, garments)) === keyOf(pieces))
-        dispatch(putOutfit({ ...outfit, saved: false }));
-    }
-  };
 
 export const useOutfitActions = (pieces: Garment[], origin: Outfit["origin"] = "manual") => {
   const { t } = useTranslation();
@@ -45,7 +22,7 @@ export const useOutfitActions = (pieces: Garment[], origin: Outfit["origin"] = "
       showToast(t("outfit.saved"), { type: "success" });
     },
     unsave: () => {
-      dispatch(unsaveOutfit(pieces));
+      dispatch(unsaveOutfit(draft));
       showUndoToast(t("outfit.unsaved"), keep);
     },
     wear: () => {

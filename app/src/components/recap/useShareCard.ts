@@ -1,8 +1,8 @@
 import { useState, type RefObject } from "react";
 import { PixelRatio, Platform, type View } from "react-native";
 import { captureRef } from "react-native-view-shot";
+import { useFailureToast } from "../../hooks/useFailureToast";
 import { usePorts } from "../../ports";
-import { useFailureToast } from "../../services/useFailureToast";
 
 /** Pixels of a full-screen story. */
 export const STORY = { width: 1080, height: 1920 };

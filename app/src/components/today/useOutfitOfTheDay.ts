@@ -4,6 +4,7 @@ import {
   isComplete,
   missingEssentials,
   nextPiece,
+  outfitKey,
   outfitOfTheDay,
   piecesOf,
   recentOutfits,
@@ -12,6 +13,7 @@ import {
 } from "@penderie/core";
 import { randomUUID } from "expo-crypto";
 import { useMemo } from "react";
+import { useDayAndWeather } from "../../hooks/useDayAndWeather";
 import {
   putOutfit,
   selectGarmentsById,
@@ -22,7 +24,6 @@ import {
   useAppDispatch,
   useAppSelector,
 } from "../../store";
-import { useDayAndWeather } from "./useDayAndWeather";
 
 /**
  * The morning job's outfit or, without one, the outfit that the job would have built. That one is stored only once
@@ -52,8 +53,7 @@ export const useOutfitOfTheDay = () => {
 
   /** False when the wardrobe had nothing else to offer. */
   const changeTo = (garmentIds: string[]): boolean => {
-    const isChanged =
-      garmentIds.length !== currentIds.length || garmentIds.some((garmentId) => !currentIds.includes(garmentId));
+    const isChanged = outfitKey(garmentIds) !== outfitKey(currentIds);
     if (isChanged)
       dispatch(
         putOutfit({ id, garmentIds, origin: "daily", saved: false, dailyDate: day, weatherSnapshotId: weather?.id }),

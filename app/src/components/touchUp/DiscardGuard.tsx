@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "../account/ConfirmSheet";
+import { ConfirmSheet } from "../common/ConfirmSheet";
 import { useSheet } from "../common/useSheet";
 
 type Props = { hasChanges: boolean };

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from "react-native-reanimated";
+import { useBackButton } from "../../hooks/useBackButton";
 import { colours, durations, radii, shadows, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon, type IconName } from "../common/Icon";
 import { IconCircle } from "../common/IconCircle";
 import { Tappable } from "../common/Tappable";
-import { useBackButton } from "../common/useBackButton";
 import { useAddGarments } from "./useAddGarments";
 
 const BUTTON_SIZE = 60;

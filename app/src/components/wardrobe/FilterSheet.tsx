@@ -1,8 +1,7 @@
 import { COLOURS } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { useNames } from "../../i18n/useNames";
-import { selectReadyGarments, useAppSelector } from "../../store";
-import { selectTags } from "../../store/selectors/wardrobe";
+import { selectReadyGarments, selectTags, useAppSelector } from "../../store";
 import { toggled } from "../../utils/toggled";
 import { Button } from "../common/Button";
 import { Pill } from "../common/Pill";

@@ -1,10 +1,10 @@
 import type { Garment } from "@penderie/core";
 import { useTranslation } from "react-i18next";
+import { useBackButton } from "../../hooks/useBackButton";
 import { deleteGarments, useAppDispatch } from "../../store";
 import { Header } from "../common/Header";
 import { IconButton } from "../common/IconButton";
 import { showUndoToast } from "../common/toast";
-import { useBackButton } from "../common/useBackButton";
 import { useOutfitActions } from "../outfit/useOutfitActions";
 
 type Props = { garments: Garment[]; onEnd: () => void };

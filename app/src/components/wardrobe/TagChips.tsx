@@ -1,5 +1,4 @@
-import { useAppSelector } from "../../store";
-import { selectTags } from "../../store/selectors/wardrobe";
+import { selectTags, useAppSelector } from "../../store";
 import { toggled } from "../../utils/toggled";
 import { Chip } from "../common/Chip";
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { useAttempt } from "../../hooks/useAttempt";
 import {
   deleteGarments,
   deletePhoto,
@@ -16,7 +17,6 @@ import { PhotoFrame } from "../common/PhotoFrame";
 import { Sheet } from "../common/Sheet";
 import { SheetRow } from "../common/SheetRow";
 import { showUndoToast } from "../common/toast";
-import { useAttempt } from "../common/useAttempt";
 import type { SheetControl } from "../common/useSheet";
 import { hitchOf, type Hitch, type WardrobeItem } from "./hitches";
 import { useItemPhotoUri } from "./useItemPhotoUri";
@@ -58,7 +58,7 @@ export const UnfinishedSheet = ({ sheet, item }: Props) => {
     needsQuota: [
       {
         icon: "creation",
-        title: t("wardrobe.seePlans"),
+        title: t("plans.see"),
         act: () => dispatch(openSheet({ name: "offer", reason: "additions" })),
       },
     ],

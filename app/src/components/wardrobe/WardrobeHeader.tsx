@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useBackButton } from "../../hooks/useBackButton";
 import { sizes, space } from "../../styles/tokens";
 import { Header } from "../common/Header";
 import { IconButton } from "../common/IconButton";
 import { TextField } from "../common/TextField";
-import { useBackButton } from "../common/useBackButton";
 import { useSheet } from "../common/useSheet";
 import type { Filter } from "./filterGarments";
 import { FilterSheet } from "./FilterSheet";

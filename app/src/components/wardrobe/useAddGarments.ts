@@ -1,10 +1,10 @@
 import { LIMITS } from "@penderie/core";
 import { useTranslation } from "react-i18next";
+import { useAttempt } from "../../hooks/useAttempt";
+import { usePhotoPicker } from "../../hooks/usePhotoPicker";
 import type { Photo } from "../../ports";
-import { usePhotoPicker } from "../../services/usePhotoPicker";
 import { addPhotos, openSheet, useAppDispatch } from "../../store";
 import { showToast } from "../common/toast";
-import { useAttempt } from "../common/useAttempt";
 
 export const useAddGarments = () => {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export const useAddGarments = () => {
 
     const onPress = () => dispatch(openSheet({ name: "offer", reason: "additions" }));
     showToast(t("wardrobe.partlyFits", { fitting, total: photos.length }), {
-      action: { label: t("wardrobe.seePlans"), onPress },
+      action: { label: t("plans.see"), onPress },
     });
   };
 

@@ -1,5 +1,5 @@
-import { useMediaUri } from "../../services/useMediaUri";
-import { useQueuedPhotoUri } from "../../services/useQueuedPhotoUri";
+import { useMediaUri } from "../../hooks/useMediaUri";
+import { useQueuedPhotoUri } from "../../hooks/useQueuedPhotoUri";
 import { hitchOf, type WardrobeItem } from "./hitches";
 
 /** The photo behind a piece that is stuck. One that is being cut is done too soon to be worth loading. */

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { BodyPhotoButtons } from "../../components/account/BodyPhotoButtons";
-import { BodyPhotoView } from "../../components/account/BodyPhotoView";
+import { BodyPhotoButtons } from "../../components/bodyPhoto/BodyPhotoButtons";
+import { BodyPhotoView } from "../../components/bodyPhoto/BodyPhotoView";
 import { Screen } from "../../components/common/Screen";
 import { NextButton } from "../../components/onboarding/NextButton";
 import { StepHeader } from "../../components/onboarding/StepHeader";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { CityPicker } from "../../components/account/CityPicker";
+import { CityPicker } from "../../components/city/CityPicker";
 import { Screen } from "../../components/common/Screen";
 import { NextButton } from "../../components/onboarding/NextButton";
 import { StepHeader } from "../../components/onboarding/StepHeader";

@@ -1,4 +1,4 @@
-import { additionsLeft, type Quota, type User, type WeatherSnapshot } from "@penderie/core";
+import { additionsLeft, DEFAULT_MORNING_TIME, type Quota, type User, type WeatherSnapshot } from "@penderie/core";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../types";
 import { unsentFieldsSelector } from "./records";
@@ -10,7 +10,7 @@ export const selectUser = createSelector(
 
 export const selectQuota = (state: RootState): Quota | null => state.synced.quota;
 export const selectHasConsent = (state: RootState): boolean => selectUser(state)?.aiConsent ?? false;
-export const selectMorningTime = (state: RootState): string => selectUser(state)?.morningTime ?? "07:00";
+export const selectMorningTime = (state: RootState): string => selectUser(state)?.morningTime ?? DEFAULT_MORNING_TIME;
 export const selectIsOnline = (state: RootState): boolean => state.session.isOnline;
 export const selectMayNotify = (state: RootState): boolean => state.session.mayNotify;
 export const selectWeather = (state: RootState): WeatherSnapshot | null | undefined => state.activity.weather;

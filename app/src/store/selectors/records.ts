@@ -1,4 +1,4 @@
-import type { Garment, TryOn } from "@penderie/core";
+import { isUnderWay, type Garment, type TryOn } from "@penderie/core";
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import type { Edit } from "../slices/outbox";
@@ -65,8 +65,6 @@ export const selectReadyGarments = createSelector(
   keepIfEqual,
 );
 
-export const selectRunningTryOns = createSelector([selectTryOns], (tryOns) =>
-  tryOns.filter(({ status }) => status === "queued" || status === "generating"),
-);
+export const selectRunningTryOns = createSelector([selectTryOns], (tryOns) => tryOns.filter(isUnderWay));
 
 export const selectIsFilling = (state: RootState): boolean => !state.synced.isFilled;

@@ -1,5 +1,5 @@
 import { outfitKey, type Outfit, type WearLog } from "@penderie/core";
-import { selectOutfits, selectOutfitsById, selectWearLogsById } from "../selectors/records";
+import { selectGarmentsById, selectOutfits, selectOutfitsById, selectWearLogsById } from "../selectors/records";
 import type { AppThunk } from "../types";
 import { queueEdit, stamp } from "./queue";
 
@@ -43,6 +43,18 @@ export const saveOutfit =
     return same?.saved
       ? same.id
       : dispatch(putOutfit({ id: same?.id, garmentIds, origin, weatherSnapshotId, saved: true }));
+  };
+
+/** Several records may show as this one outfit: other devices' copies, and outfits that have lost a piece since. */
+export const unsaveOutfit =
+  ({ garmentIds }: OutfitDraft): AppThunk =>
+  (dispatch, getState) => {
+    const garments = selectGarmentsById(getState());
+    for (const outfit of selectOutfits(getState())) {
+      const remaining = outfit.garmentIds.filter((id) => garments[id]);
+      if (outfit.saved && outfitKey(remaining) === outfitKey(garmentIds))
+        dispatch(putOutfit({ ...outfit, saved: false }));
+    }
   };
 
 /** Returns the wear's id. */

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useAttempt } from "../../hooks/useAttempt";
 import { locate } from "../../services/locate";
 import { changeUser, findNearestCity, selectUser, useAppDispatch, useAppSelector } from "../../store";
 import { Button } from "../common/Button";
@@ -10,7 +11,6 @@ import { ListRow } from "../common/ListRow";
 import { Notice } from "../common/Notice";
 import { Spinner } from "../common/Spinner";
 import { TextField } from "../common/TextField";
-import { useAttempt } from "../common/useAttempt";
 import { useCitySearch } from "./useCitySearch";
 import { WeatherScene } from "./WeatherScene";
 

@@ -2,7 +2,7 @@ import { renderHook, waitFor } from "@testing-library/react-native";
 import * as Picker from "expo-image-picker";
 import { Provider } from "react-redux";
 import { startStore } from "../../test/startStore";
-import { cameraSheetAnswered } from "../store/slices/sheet";
+import { cameraSheetAnswered } from "../store";
 import { usePhotoPicker } from "./usePhotoPicker";
 
 jest.mock("expo-image-picker");

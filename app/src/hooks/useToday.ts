@@ -1,7 +1,7 @@
 import { localDay } from "@penderie/core";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-import { selectUser, useAppSelector } from "../../store";
+import { selectUser, useAppSelector } from "../store";
 
 const CHECK_EVERY_MS = 60_000;
 

@@ -5,9 +5,7 @@ import {
   type ImagePickerResult,
 } from "expo-image-picker";
 import type { Photo } from "../ports";
-import { openSheet, useAppDispatch, type AppThunk } from "../store";
-import { listen } from "../store/listen";
-import { cameraSheetAnswered } from "../store/slices/sheet";
+import { cameraSheetAnswered, listen, openSheet, useAppDispatch, type AppThunk } from "../store";
 import { useFailureToast } from "./useFailureToast";
 
 /** Both resolve to an empty list when the user backs out. */

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { useFailureToast } from "../../services/useFailureToast";
-import { useAppDispatch, type AppThunk, type FailureCode, type Outcome } from "../../store";
+import { useAppDispatch, type Attempt, type FailureCode, type Outcome } from "../store";
+import { useFailureToast } from "./useFailureToast";
 
 /** Runs work that needs the server, and tells the user if it fails: in a toast, unless given another way. */
 export const useAttempt = (onFailure?: (code: FailureCode) => void) => {
@@ -8,7 +8,7 @@ export const useAttempt = (onFailure?: (code: FailureCode) => void) => {
   const reportFailure = useFailureToast();
   const [isBusy, setIsBusy] = useState(false);
 
-  const attempt = async <Value>(work: AppThunk<Promise<Outcome<Value>>>): Promise<Outcome<Value>> => {
+  const attempt = async <Value>(work: Attempt<Value>): Promise<Outcome<Value>> => {
     setIsBusy(true);
     const outcome = await dispatch(work);
     setIsBusy(false);

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "../common/AppText";
-import { Button } from "../common/Button";
-import { Sheet, type SheetState } from "../common/Sheet";
+import { AppText } from "./AppText";
+import { Button } from "./Button";
+import { Sheet, type SheetState } from "./Sheet";
 
 type Props = SheetState & {
   title: string;

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useAttempt } from "../../hooks/useAttempt";
+import { usePhotoPicker } from "../../hooks/usePhotoPicker";
 import type { Photo } from "../../ports";
-import { usePhotoPicker } from "../../services/usePhotoPicker";
 import { selectBodyPhotoStatus, setBodyPhoto, useAppSelector } from "../../store";
 import { space } from "../../styles/tokens";
 import { Button } from "../common/Button";
-import { useAttempt } from "../common/useAttempt";
 
 export const BodyPhotoButtons = () => {
   const { t } = useTranslation();

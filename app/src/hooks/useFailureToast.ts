@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { showToast } from "../components/common/toast";
-import { SHEET_FOR } from "../store/thunks/attempt";
-import type { FailureCode } from "./failure";
+import type { FailureCode } from "../services/failure";
+import { SHEET_FOR } from "../store";
 
 /** Tells the user of a failure, unless a sheet has already opened for it. */
 export const useFailureToast = (): ((code: FailureCode) => void) => {

@@ -1,7 +1,5 @@
 import { useEffect } from "react";
-import { useAppDispatch } from "../../store";
-import { saveFailed } from "../../store/actions";
-import { listen } from "../../store/listen";
+import { listen, saveFailed, useAppDispatch } from "../../store";
 import { useFailureToast } from "../useFailureToast";
 
 /** Saving happens behind the screens, so none of them is there to hear that it failed. */

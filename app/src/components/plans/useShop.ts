@@ -1,9 +1,8 @@
 import type { PaidPlan } from "@penderie/core";
 import { useTranslation } from "react-i18next";
-import { buy, restorePurchases } from "../../store";
-import type { Attempt } from "../../store/thunks/attempt";
+import { useAttempt } from "../../hooks/useAttempt";
+import { buy, restorePurchases, type Attempt } from "../../store";
 import { showToast } from "../common/toast";
-import { useAttempt } from "../common/useAttempt";
 
 /** Purchases, one at a time, each ending in a toast. */
 export const useShop = (onSuccess?: () => void) => {

@@ -5,8 +5,7 @@ import { aTrial, aTryOn, feed } from "../../../test/records";
 import { startStore } from "../../../test/startStore";
 import { i18n } from "../../i18n/i18n";
 import { PortsContext } from "../../ports";
-import { accountCleared } from "../../store";
-import { mayNotifyChanged, tokenChanged } from "../../store/slices/session";
+import { accountCleared, mayNotifyChanged, tokenChanged } from "../../store";
 import { useLiveActivity } from "./useLiveActivity";
 import { useTrialReminder } from "./useTrialReminder";
 

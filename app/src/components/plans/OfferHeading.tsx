@@ -1,8 +1,7 @@
 import { tryOnsLeft } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { selectQuota, selectTryOn, useAppSelector } from "../../store";
-import type { Offer } from "../../store/slices/sheet";
+import { selectQuota, selectTryOn, useAppSelector, type Offer } from "../../store";
 import { space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Pip } from "../common/Pip";

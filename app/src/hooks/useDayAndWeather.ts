@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { fetchWeather, selectIsOnline, selectUser, selectWeather, useAppDispatch, useAppSelector } from "../../store";
+import { fetchWeather, selectIsOnline, selectUser, selectWeather, useAppDispatch, useAppSelector } from "../store";
 import { useToday } from "./useToday";
 
 /** Asks for the weather whenever the screen comes into view. It is undefined at first and null when unavailable. */

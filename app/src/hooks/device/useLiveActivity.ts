@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { usePorts } from "../../ports";
+import { createTurns } from "../../services/turns";
 import { selectIsSignedIn, selectRunningTryOns, TRY_ON_ESTIMATE_MS, useAppSelector } from "../../store";
-import { createTurns } from "../turns";
 
 /** A try-on can finish before its activity has appeared. */
 const inTurn = createTurns();

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useMediaUri } from "../../services/useMediaUri";
-import { useQueuedPhotoUri } from "../../services/useQueuedPhotoUri";
+import { useMediaUri } from "../../hooks/useMediaUri";
+import { useQueuedPhotoUri } from "../../hooks/useQueuedPhotoUri";
 import { discardPhoto, selectQueuedBodyPhoto, selectUser, useAppDispatch, useAppSelector } from "../../store";
+import { ConsentBanner } from "../account/ConsentBanner";
 import { Notice } from "../common/Notice";
 import { PhotoFrame } from "../common/PhotoFrame";
-import { ConsentBanner } from "./ConsentBanner";
 import { PhotoTips } from "./PhotoTips";
 
 /** Tips until there is a photo, then the photo and how it stands. */

@@ -2,8 +2,7 @@ import { PAID_PLANS, type PaidPlan } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { selectQuota, useAppSelector } from "../../store";
-import type { Offer } from "../../store/slices/sheet";
+import { selectQuota, useAppSelector, type Offer } from "../../store";
 import { space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
@@ -13,8 +12,8 @@ import { Wrap } from "../common/Wrap";
 import { OfferHeading } from "./OfferHeading";
 import { PlanOption } from "./PlanOption";
 import { QuietLink } from "./QuietLink";
-import { useShop } from "./useShop";
 import { usePrices } from "./usePrices";
+import { useShop } from "./useShop";
 
 type Props = SheetState & { offer: Offer };
 

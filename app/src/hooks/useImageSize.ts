@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Image } from "react-native";
-import type { Size } from "../../utils/geometry";
+import type { Size } from "../utils/geometry";
 
 /** In pixels. Undefined until the picture has been read, and for one that cannot be. */
 export const useImageSize = (uri: string | undefined): Size | undefined => {

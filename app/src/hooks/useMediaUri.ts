@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
-import { selectIsOnline, useAppDispatch, useAppSelector } from "../store";
-import { loadMedia, peekMedia } from "../store/thunks/media";
+import { loadMedia, peekMedia, selectIsOnline, useAppDispatch, useAppSelector } from "../store";
 
 const RETRY_MS = 5000;
 

@@ -2,8 +2,8 @@ import { trialReminderAt } from "@penderie/core";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { usePorts } from "../../ports";
+import { createTurns } from "../../services/turns";
 import { selectMayNotify, selectQuota, useAppSelector, type RootState } from "../../store";
-import { createTurns } from "../turns";
 
 const REMINDER_ID = "trial-reminder";
 

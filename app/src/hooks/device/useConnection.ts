@@ -1,9 +1,7 @@
 import { addNetworkStateListener } from "expo-network";
 import { useEffect } from "react";
 import { AppState } from "react-native";
-import { useAppDispatch } from "../../store";
-import { woken } from "../../store/actions";
-import { onlineChanged } from "../../store/slices/session";
+import { onlineChanged, useAppDispatch, woken } from "../../store";
 
 /** The system can say that the network is gone, but only an answer from the server says that it is back. */
 export const useConnection = (): void => {

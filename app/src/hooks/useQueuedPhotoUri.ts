@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
-import { useAppDispatch } from "../store";
-import { findQueuedPhoto } from "../store/thunks/media";
+import { findQueuedPhoto, useAppDispatch } from "../store";
 
 /** The local file of a photo that waits in the outbox. */
 export const useQueuedPhotoUri = (id: string | undefined): string | undefined => {

@@ -4,6 +4,7 @@ import { useLocale } from "../../i18n/locale";
 import { usePorts } from "../../ports";
 import {
   followLocale,
+  mayNotifyChanged,
   registerForPush,
   selectIsOnline,
   selectIsSignedIn,
@@ -11,7 +12,6 @@ import {
   useAppDispatch,
   useAppSelector,
 } from "../../store";
-import { mayNotifyChanged } from "../../store/slices/session";
 
 /** Tells the server where to push, and in which language. */
 export const usePush = (): void => {
