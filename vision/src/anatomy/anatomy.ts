@@ -18,7 +18,7 @@ export type UpperAnatomy = {
   hem: Sides<Point>;
   /** It ends at the bust, so `neck` and `shoulder` are only the peaks of its top edge. */
   isStrapless: boolean;
-  /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one folded out of sight. */
+  /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one that its twin should replace. */
   sleeves: Sides<Rung[] | null>;
   /** Set where a jumpsuit's legs part. */
   crotch: Point | null;

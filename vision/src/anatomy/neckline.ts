@@ -21,7 +21,9 @@ const SMOOTHING = 0.012;
 /** As a share of the chest's width: the foot of a hood may lie this far from the outline and still be on it. */
 const NECK_REACH = 0.05;
 /** Against the largest patch of the inside: a smaller one is more often a dark print or a zip. */
-const SMALLEST_PATCH = 0.3;
+const SMALLEST_PATCH = 0.2;
+/** The share of the way from the armpits to the hem at which a back that is shorter than the fronts may end. */
+const NEAR_HEM = 0.75;
 /** In heights of the yoke. An open front has no lowest point, so its throat is put here. */
 const DEEPEST_THROAT = 1.3;
 
@@ -67,7 +69,7 @@ export const findNeckline = async (
   whole: Reading,
   body: Body,
 ): Promise<Pick<UpperAnatomy, "neck" | "throat" | "insideMask">> => {
-  const { shoulder, armpit } = body;
+  const { shoulder, armpit, hem } = body;
   const chest = widthOf(armpit);
   const frame = neckFrame(shoulder, armpit);
   const close = await readParts(models, cloth.raster, frame);
@@ -85,8 +87,10 @@ export const findNeckline = async (
   const { mask } = partMask(
     cloth,
     evenOut(cloth, blendIn(whole.maskOf("inside"), close.maskOf("inside"), frame), neck, chest),
-    // Lining that does not run up into the neckline would be a hole in the front.
-    ({ area, box }, largest) => box.top < middleOf(armpit).y && area > SMALLEST_PATCH * largest.area,
+    // Lining that runs neither up into the neckline nor down to the hem would be a hole in the front.
+    ({ area, box }, largest) =>
+      (box.top < middleOf(armpit).y || box.top + box.height > lerp(middleOf(armpit).y, middleOf(hem).y, NEAR_HEM)) &&
+      area > SMALLEST_PATCH * largest.area,
   );
   return { neck, throat: findThroat(cloth, mask, neck, body), insideMask: mask };
 };

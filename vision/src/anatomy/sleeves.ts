@@ -1,8 +1,10 @@
-import { bothSides, otherSide, SIDES } from "../geometry/point";
+import { headingAt, pathLength } from "../geometry/path";
+import { across, between, bothSides, dot, otherSide, SIDES, subtract } from "../geometry/point";
+import { median } from "../geometry/scalar";
 import { widthOf } from "../geometry/strip";
 import { unionOf } from "../image/area";
 import { createMask, sampleMask } from "../image/mask";
-import type { UpperAnatomy } from "./anatomy";
+import type { Rung, UpperAnatomy } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
 import { partMask } from "./partMask";
 import type { Reading } from "./readParts";
@@ -10,13 +12,30 @@ import { traceRungs } from "./rungs";
 
 /** As a share of the chest's width squared: anything smaller is a frill or a bound armhole. */
 const SMALLEST_SLEEVE = 0.012;
-/** A sleeve with less than this share of its twin's cloth is mostly behind the body or out of the photo. */
-const LEAST_IN_SIGHT = 0.35;
+/** A sleeve with less than these shares of its twin's cloth or length is folded, bunched, or partly out of sight. */
+const LEAST_OF_TWIN = { cloth: 0.66, length: 0.82 };
+/** A sleeve that is bent square has this share of its cloth spoilt by the creases and the turned weave. */
+const SPOILT_BY_BEND = 0.5;
 /** As a share of the chest's width: a cuff farther than this from the outline lies on the body. */
 const CUFF_REACH = 0.05;
 
 type Armholes = Pick<UpperAnatomy, "shoulder" | "armpit">;
 type Sleeves = Pick<UpperAnatomy, "sleeves" | "sleeveMask">;
+
+/** How long a traced sleeve is, and how much good cloth it offers. */
+const appraise = (rungs: Rung[]): typeof LEAST_OF_TWIN => {
+  const axis = rungs.map(({ outer, inner }) => between(outer, inner));
+  const widths = rungs.map(({ outer, inner }, at) =>
+    Math.abs(dot(subtract(outer, inner), across(headingAt(axis, at / (rungs.length - 1))))),
+  );
+  const bend = 1 - dot(headingAt(axis, 0.25), headingAt(axis, 0.8));
+  return { length: pathLength(axis), cloth: pathLength(axis) * median(widths) * (1 - SPOILT_BY_BEND * bend) };
+};
+
+const isPoorer = (rungs: Rung[], twinRungs: Rung[]): boolean => {
+  const [own, twin] = [rungs, twinRungs].map(appraise);
+  return own.cloth < (own.length < LEAST_OF_TWIN.length * twin.length ? 1 : LEAST_OF_TWIN.cloth) * twin.cloth;
+};
 
 export const noSleeves = ({ mask }: Cloth): Sleeves => ({
   sleeves: { left: null, right: null },
@@ -30,14 +49,18 @@ export const findSleeves = (cloth: Cloth, { landmarks, maskOf }: Reading, { shou
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
   const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
-  const sleeves = bothSides((side) => {
-    const { mask, area } = found[side];
-    if (!hasSleeve[side] || area < LEAST_IN_SIGHT * found[otherSide(side)].area) return null;
+  const traced = bothSides((side) => {
+    if (!hasSleeve[side]) return null;
+    const { mask } = found[side];
     const [outerElbow, outerCuff, innerElbow, innerCuff] = (
       ["outerElbow", "outerCuff", "innerElbow", "innerCuff"] as const
     ).map((name) => snap(cloth, landmarks[name][side], CUFF_REACH * chest));
     const isSleeve = (x: number, y: number): boolean => cloth.covers(x, y) && sampleMask(mask, x, y) > 0.5;
     return traceRungs([shoulder[side], outerElbow, outerCuff], [armpit[side], innerElbow, innerCuff], isSleeve);
+  });
+  const sleeves = bothSides((side) => {
+    const [own, twin] = [traced[side], traced[otherSide(side)]];
+    return own && twin && isPoorer(own, twin) ? null : own;
   });
   const masks = SIDES.filter((side) => hasSleeve[side]).map((side) => found[side].mask);
   return { sleeves, sleeveMask: unionOf(createMask(cloth.mask), ...masks) };

@@ -1,14 +1,14 @@
 import { type GarmentFacts, isClothing } from "@penderie/core";
 import sharp from "sharp";
-import type { Anatomy } from "../anatomy/anatomy";
 import { findAnatomy } from "../anatomy/findAnatomy";
 import { describeSticker } from "../garment/describe";
 import { toRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { View } from "../types";
 import { pack, unpack } from "./packing";
+import { press, type Pressed } from "./press/press";
 
-type GarmentAnalysis = { anatomy: Anatomy } | { view: View };
+type GarmentAnalysis = Pressed | { view: View };
 
 export const analyseGarment = async (
   models: Models,
@@ -16,7 +16,7 @@ export const analyseGarment = async (
 ): Promise<Uint8Array> => {
   const raster = await toRaster(sharp(sticker));
   const analysis: GarmentAnalysis = isClothing(facts.category)
-    ? { anatomy: await findAnatomy(models, raster, facts) }
+    ? await press(raster, await findAnatomy(models, raster, facts), facts)
     : { view: (await describeSticker(models, raster)).view };
   return pack(analysis);
 };

@@ -1,0 +1,109 @@
+import type { GarmentFacts, Kind } from "@penderie/core";
+import { scaleSize } from "../../geometry/box";
+import { bell, clamp, evenly, mean, quantile } from "../../geometry/scalar";
+import { blur } from "../../image/blur";
+import { shrink } from "../../image/distance";
+import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
+
+/** In pixels: light is read at this size, where a weave or a fine check is one colour. */
+const LONGER_SIDE = 160;
+/** In grey levels. Added before taking logarithms, so that noise in black cloth does not pass for light. */
+const FLARE = 14;
+/** In logarithms: how far cloth may differ from the ground in tint and in brightness, and still be the ground. */
+const TOLERANCE = { tint: 0.35, brightness: 0.4 };
+/** As shares of the longer side: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
+const SCALES = { any: [0.25, 0.25, 0.12, 0.06], denim: [0.25, 0.25], tint: 0.1 };
+const DENIM: Kind[] = ["jeans", "denimJacket"];
+/** In logarithms: creases up to about this deep are left, as cloth without any looks like paper. */
+const DEEPEST_CREASE = 0.13;
+/** Thin, matt cloth, whose shading is creases and not quilting, pleats, cables or gloss. */
+const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "trousers"];
+/** The share of a plain piece that is of the ground's colour. */
+const PLAIN = 0.7;
+/** The share of the cloth that is lit less well than all of it is to be. */
+const WELL_LIT = 0.55;
+/** In logarithms: nothing is made more than twice, or less than half, as bright. */
+const MOST_CHANGE = 0.7;
+/** Against the ground's brightness. Dark cloth shows haze as much as light, so a lighter print is moved no more than this. */
+const BRIGHTEST_GROUND = 1.6;
+
+/** Logarithms of a picture's brightness, and of each channel against that. */
+type Tones = { brightness: Float32Array; tints: Float32Array[] };
+
+const tonesOf = ({ data, ...size }: Raster): Tones => {
+  const brightness = maskFrom(size, (index) =>
+    Math.log(luminance(data[index * 4], data[index * 4 + 1], data[index * 4 + 2]) + FLARE),
+  ).data;
+  const tintOf = (channel: number): Float32Array =>
+    brightness.map((level, index) => Math.log(data[index * 4 + channel] + FLARE) - level);
+  return { brightness, tints: [0, 1, 2].map(tintOf) };
+};
+
+/** How far a pixel is of the same cloth as the pixel `ground`, if `light` more falls on it. */
+const likeness = ({ brightness, tints: [red, , blue] }: Tones, ground: number, index: number, light = 0): number =>
+  bell(Math.hypot(red[index] - red[ground], blue[index] - blue[ground]), 0, TOLERANCE.tint) *
+  bell(brightness[index] - light, brightness[ground], TOLERANCE.brightness);
+
+/** A pixel of the commonest colour. Light is read from that colour alone, so a print is never taken for a shadow. */
+const findGround = (tones: Tones, pixels: number[]): number => {
+  const some = evenly(200, (t) => pixels[Math.round(t * (pixels.length - 1))]);
+  const support = some.map((ground) => mean(some.map((index) => likeness(tones, ground, index))));
+  return some[support.indexOf(Math.max(...support))];
+};
+
+/** The weighted mean of the values round each pixel. It falls to 0 where nothing has weight. */
+const meanAround = (weights: Mask, valueAt: (index: number) => number, scale: number): Float32Array => {
+  const weighted = maskFrom(weights, (index) => weights.data[index] * valueAt(index));
+  const [sums, totals] = [weighted, weights].map((mask) => blur(mask, scale * LONGER_SIDE).data);
+  return sums.map((sum, index) => sum / (totals[index] + 0.03));
+};
+
+/** For each channel, by how much in logarithms a pixel is brighter than it would be lying flat in an even light. */
+type Shading = { channels: Mask[]; groundLevel: number };
+
+const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | null => {
+  const cloth = shrink(alphaOf(small), 1).data;
+  const pixels = [...cloth.keys()].filter((index) => cloth[index] > 0.5);
+  if (pixels.length === 0) return null;
+  const tones = tonesOf(small);
+  const ground = findGround(tones, pixels);
+  const light = createMask(small).data;
+  const unexplained = (index: number): number => tones.brightness[index] - tones.brightness[ground] - light[index];
+  const findWeights = (): Mask =>
+    maskFrom(small, (index) => cloth[index] * likeness(tones, ground, index, light[index]));
+  for (const scale of SCALES[DENIM.includes(kind) ? "denim" : "any"])
+    meanAround(findWeights(), unexplained, scale).forEach((more, index) => (light[index] += more));
+
+  const weights = findWeights();
+  const isPlain = colour !== "multicolour" && !DENIM.includes(kind) && areaOf(weights) > PLAIN * pixels.length;
+  const creaseAt = (index: number): number =>
+    weights.data[index] * (unexplained(index) - DEEPEST_CREASE * Math.tanh(unexplained(index) / DEEPEST_CREASE));
+  const onCloth = (values: Float32Array): number[] => pixels.map((index) => values[index]);
+  const wanted = quantile(onCloth(light), WELL_LIT);
+  const shade = light.map((level, index) => level - wanted + (isPlain && IRONED.includes(kind) ? creaseAt(index) : 0));
+  const channels = tones.tints.map((tint) => {
+    const usual = quantile(onCloth(tint), 0.5);
+    const cast = meanAround(weights, (index) => (isPlain ? tint[index] - usual : 0), SCALES.tint);
+    return maskFrom(small, (index) => clamp(shade[index] + cast[index], -MOST_CHANGE, MOST_CHANGE));
+  });
+  return { channels, groundLevel: Math.exp(tones.brightness[ground]) };
+};
+
+/** Takes the room's uneven light, soft shadows and the deepest creases out of a sticker. */
+export const evenLight = async (sticker: Raster, facts: GarmentFacts): Promise<Raster> => {
+  const size = scaleSize(sticker, LONGER_SIDE / Math.max(sticker.width, sticker.height));
+  const shading = readShading(await resizeRaster(sticker, size), facts);
+  const { data } = sticker;
+  const even = copyRaster(sticker);
+  shading?.channels.forEach((shade, channel) => {
+    const changes = maskFrom(shade, (index) => Math.expm1(-shade.data[index]));
+    resizeMask(changes, sticker).data.forEach((change, index) => {
+      const at = index * 4;
+      const level = luminance(data[at], data[at + 1], data[at + 2]) + FLARE;
+      const share = Math.min(1, (BRIGHTEST_GROUND * shading.groundLevel) / level);
+      even.data[at + channel] += share * change * (data[at + channel] + FLARE);
+    });
+  });
+  return even;
+};

@@ -1,0 +1,44 @@
+import type { Colour } from "@penderie/core";
+import { clamp, evenly, lerp, mean } from "../../geometry/scalar";
+import { copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
+
+/** The grey levels between which such cloth lies in a well exposed photo of a person. */
+const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = { black: [0, 36], white: [226, 255] };
+/** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
+const MOST_CHANGE = [0.55, 1.3] as const;
+/** The share of the room's colour cast that is taken out, and the largest share of the cloth's level that is a cast. */
+const CAST = { removed: 0.75, strongest: 0.15 };
+const SAMPLES = 4001;
+
+/** The mean of the pixels of middling brightness, which leaves out a print. */
+const usualColour = ({ data, width, height }: Raster): Rgb | null => {
+  const colours = evenly(SAMPLES, (t) => 4 * Math.round(t * (width * height - 1)))
+    .filter((at) => data[at + 3] === 255)
+    .map((at): Rgb => [data[at], data[at + 1], data[at + 2]])
+    .sort((a, b) => luminance(...a) - luminance(...b));
+  const middling = colours.slice(0.35 * colours.length, 0.65 * colours.length);
+  const channel = (at: number): number => clamp(mean(middling.map((colour) => colour[at])), 1, 254);
+  return middling.length > 0 ? [channel(0), channel(1), channel(2)] : null;
+};
+
+/**
+ * A camera that sees little but the piece makes black and white alike a grey, tinted by the room. This takes them back
+ * along a curve that holds both ends, so that a print keeps its own blacks and whites.
+ */
+export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
+  const levels = LEVELS[colour];
+  const usual = levels && usualColour(sticker);
+  if (!usual) return sticker;
+  const seen = luminance(...usual);
+  const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
+  const restored = copyRaster(sticker);
+  usual.forEach((level, channel) => {
+    const cast = clamp(level / seen, 1 - CAST.strongest, 1 + CAST.strongest);
+    const wanted = clamp((gain * level) / lerp(1, cast, CAST.removed), 1, 254);
+    const curve = evenly(256, (_, value) =>
+      value < level ? (value * wanted) / level : lerp(wanted, 255, (value - level) / (255 - level)),
+    );
+    for (let at = channel; at < restored.data.length; at += 4) restored.data[at] = curve[restored.data[at]];
+  });
+  return restored;
+};
