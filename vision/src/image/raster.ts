@@ -1,5 +1,7 @@
 import sharp, { type Sharp } from "sharp";
 import type { Box, Size } from "../geometry/box";
+import type { Point } from "../geometry/point";
+import { clamp } from "../geometry/scalar";
 import type { Encoded } from "../types";
 
 /** sRGB pixels row by row, four bytes each. Alpha is not premultiplied. */
@@ -15,6 +17,12 @@ export const createRaster = ({ width, height }: Size): Raster => ({
   height,
   data: new Uint8ClampedArray(width * height * 4),
 });
+
+/** The colour of the pixel at a point. The border continues outward. */
+export const colourAt = ({ width, height, data }: Raster, { x, y }: Point): Rgb => {
+  const at = (clamp(Math.floor(y), 0, height - 1) * width + clamp(Math.floor(x), 0, width - 1)) * 4;
+  return [data[at], data[at + 1], data[at + 2]];
+};
 
 export const copyRaster = (raster: Raster): Raster => ({ ...raster, data: raster.data.slice() });
 

@@ -1,7 +1,8 @@
 import { bothSides, SIDES } from "../geometry/point";
+import type { Span } from "../geometry/strip";
 import type { Raster } from "../image/raster";
 import { possibly } from "./body/emptyView";
-import { drawCloth } from "./cloth/draped";
+import { type ClothPanel, drawCloth } from "./cloth/draped";
 import type { Worn } from "./cloth/dress";
 import { checkCoverage } from "./coverage";
 import { compose, type Shadow, type Stacked } from "./draw/compose";
@@ -22,13 +23,18 @@ const SHADOWS = {
   head: { strength: 0.3, lift: 0.018 },
 } satisfies Record<string, Shadow>;
 
+const cuffOf = (sleeve: ClothPanel[]): Span => {
+  const { target } = sleeve[sleeve.length - 1];
+  return { left: target(0, 1), right: target(1, 1) };
+};
+
 const baredBy = (worn: Worn[]): Bared => {
   const hemOf = (...categories: Worn["category"][]): number =>
     Math.max(0, ...worn.filter(({ category }) => categories.includes(category)).map(({ hem }) => hem));
   const { sleeves, sleeveReach } = worn.toSorted((a, b) => b.sleeveReach - a.sleeveReach)[0];
   return {
     armsFrom: sleeveReach,
-    cuffs: sleeves && bothSides((side) => ({ left: sleeves[side].target(0, 1), right: sleeves[side].target(1, 1) })),
+    cuffs: sleeves && bothSides((side) => cuffOf(sleeves[side])),
     legsFrom: hemOf("bottom", "dress"),
     midriffFrom: hemOf("top", "dress"),
   };
@@ -59,7 +65,9 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   const underOuter = [ownLower?.layer ?? [], ownUpper?.top ?? [], inner, ownUpper?.outer ?? []].flat();
   checkCoverage([...underOuter, ...outer], worn, scene);
 
-  const arms = SIDES.map((side) => stackArm(side, (ownUpper?.arms ?? skin.arms)[side], worn, scene));
+  const arms = SIDES.map((side) =>
+    stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.drawArm(side), worn, scene),
+  );
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);
   const aboveShoulders = (layer: Layer): Layer =>
     fadeLayer(layer, (_x, y) => Number(y / zoom < levels.shoulder || y / zoom > levels.waist));

@@ -21,7 +21,7 @@ const sortPieces = (pieces: LookPiece[], scene: Scene): { clothing: Promise<Clot
   for (const piece of pieces) {
     const analysis = unpackGarment(piece.analysis);
     const isFirst = pieces.find(({ facts }) => facts.category === piece.facts.category) === piece;
-    if ("anatomy" in analysis && isFirst) clothing.push(unfold(piece, analysis.anatomy, scene));
+    if ("anatomy" in analysis && isFirst) clothing.push(unfold(piece, analysis, scene));
     else extras.push({ ...piece, view: "view" in analysis ? analysis.view : "front" });
   }
   return { clothing, extras };

@@ -12,6 +12,7 @@ import { combHair } from "./hair";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { paintSkin } from "./skinTextures";
+import { judgeHands } from "./wholeHands";
 
 /** In pixels: more would not sharpen the masks of a standard look. */
 const ANALYSIS_SIDE = 2048;
@@ -19,11 +20,11 @@ const ANALYSIS_SIDE = 2048;
 export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
   sharp(photo).flatten({ background: "#F2F0E8" });
 
-export const describeBody = async (photo: Raster, person: Person): Promise<Body> => {
+export const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
   const framed = framePerson(person, photo);
   const { crop, parts } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
-  const figure = measureFigure(framed);
+  const figure = measureFigure(framed, await judgeHands(models, view, framed));
   const lighting = readLighting(view, figure, parts);
   return {
     crop: {
@@ -46,5 +47,5 @@ export const analyseBody = async (models: Models, bytes: Uint8Array): Promise<Ui
   );
   const person = await findPerson(models, photo);
   checkBodyPhoto(person, photo);
-  return packBody(await describeBody(photo, person));
+  return packBody(await describeBody(models, photo, person));
 };

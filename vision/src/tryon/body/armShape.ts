@@ -1,5 +1,17 @@
-import { smoothPath } from "../../geometry/path";
-import { add, distance, otherSide, outward, type Point, scale, type Side, subtract } from "../../geometry/point";
+import { pathAt, smoothPath } from "../../geometry/path";
+import {
+  add,
+  between,
+  direction,
+  distance,
+  dot,
+  otherSide,
+  outward,
+  type Point,
+  scale,
+  type Side,
+  subtract,
+} from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Strip, stripBetween } from "../../geometry/strip";
 import { type Limb, limbSpanAt } from "./figure";
@@ -7,8 +19,15 @@ import { type Limb, limbSpanAt } from "./figure";
 const ROWS = 40;
 /** How far down the arm its inner edge parts from the body. */
 const ARMPIT_SHARE = 0.19;
+/** The cosine of the bend past which one strip cannot go round the elbow. */
+const FOLDED = 0.2;
 
 export type Armhole = { tip: Point; armpit: Point };
+
+/** A stretch of an arm or sleeve, between two shares of the arm's length. */
+export type ArmPart = { shape: Strip; from: number; to: number };
+
+type Girth = (t: number) => number;
 
 /** The curve over the shoulder joint, from the tip round to the outside of the arm. */
 const shoulderCap = (joint: Point, from: Point, to: Point, side: Side): Point[] => {
@@ -23,22 +42,45 @@ const shoulderCap = (joint: Point, from: Point, to: Point, side: Side): Point[] 
   }).slice(0, -1);
 };
 
-/** The shape of an arm or a sleeve from the armhole to `reach` along the arm. */
-export const armShape = (
-  arm: Limb,
-  side: Side,
-  armhole: Armhole,
-  reach: number,
-  radiusAt: (t: number) => number,
-): Strip => {
-  const edgeAt = (t: number, edge: Side): Point => limbSpanAt(arm, t, radiusAt(t))[edge];
-  const outer = evenly(ROWS, (t) => edgeAt(lerp(0.08, reach, t), side));
+/** An edge of the arm, less the loop that it would make inside a bent elbow. */
+const edgeOf = (arm: Limb, edge: Side, [from, to]: [number, number], radiusAt: Girth): (Point & { t: number })[] =>
+  evenly(ROWS, (share) => lerp(from, to, share))
+    .map((t) => ({ ...limbSpanAt(arm, t, radiusAt(t))[edge], t }))
+    .filter(
+      (point, at) =>
+        at % (ROWS - 1) === 0 || arm.axis.every((bone) => distance(bone, point) > 0.97 * radiusAt(point.t)),
+    );
+
+const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): Strip => {
+  const outer = edgeOf(arm, side, [0.08, reach], radiusAt);
   const innerStart = Math.min(ARMPIT_SHARE, reach - 0.03);
-  const toArmpit = subtract(armhole.armpit, edgeAt(innerStart, otherSide(side)));
-  const inner = evenly(ROWS, (share) => {
-    const t = lerp(innerStart, reach, share);
-    return add(edgeAt(t, otherSide(side)), scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, t)));
-  });
+  const free = edgeOf(arm, otherSide(side), [innerStart, reach], radiusAt);
+  const toArmpit = subtract(armhole.armpit, free[0]);
+  const inner = free.map((point) => add(point, scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, point.t))));
   const overShoulder = [...shoulderCap(arm.axis[0], armhole.tip, outer[0], side), ...outer];
   return stripBetween(side, smoothPath(overShoulder, 1.5), smoothPath(inner, 1.5), ROWS);
+};
+
+/** An arm or a sleeve from the armhole to `reach`. A sharply bent one is an upper arm and, in front of it, a forearm. */
+export const armParts = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): ArmPart[] => {
+  const [shoulder, elbow, wrist] = [0, 0.5, 1].map((t) => pathAt(arm.axis, t));
+  if (dot(direction(shoulder, elbow), direction(elbow, wrist)) > FOLDED)
+    return [{ shape: fromArmhole(arm, side, armhole, reach, radiusAt), from: 0, to: reach }];
+
+  // Each bone is drawn straight on through the elbow, and rounded off there.
+  const straightened = (end: Point, way: number) => {
+    const axis = evenly(arm.axis.length, (t) => between(elbow, end, way * (1 - 2 * t)));
+    const overhang = (0.45 * radiusAt(0.5)) / distance(elbow, end);
+    const rounded: Girth = (t) => {
+      const past = (way * (t - 0.5)) / overhang;
+      return past > 0 ? radiusAt(0.5) * Math.sqrt(Math.max(0.1, 1 - past * past)) : radiusAt(t);
+    };
+    return { bone: { ...arm, axis }, tip: 0.5 + way * overhang, rounded };
+  };
+  const [upper, fore] = [straightened(shoulder, 1), straightened(wrist, -1)];
+  const to = reach > 0.5 ? upper.tip : reach;
+  const upperArm = { shape: fromArmhole(upper.bone, side, armhole, to, upper.rounded), from: 0, to };
+  if (reach <= 0.5) return [upperArm];
+  const shape = evenly(ROWS, (v) => lerp(fore.tip, reach, v)).map((t) => limbSpanAt(fore.bone, t, fore.rounded(t)));
+  return [upperArm, { shape, from: fore.tip, to: reach }];
 };

@@ -21,7 +21,7 @@ export const possibly = (area: Area): Area => where(area, () => 3);
 /** Where an old collar or shoulder hid long hair, it is hair that is uncovered, not the wall. */
 const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figure, parts: BodyParts): void => {
   const votes = copyRaster(view);
-  parts.hair.data.forEach((hair, index) => (votes.data[index * 4] = hair * 255));
+  parts.hair.data.forEach((hair, index) => (votes.data[index * 4] = hair > 0.5 ? 255 : 0));
   const voters = maskFrom(view, (index) => (parts.hair.data[index] > 0.5 || parts.whole.data[index] < 0.5 ? 1 : 0));
   const nearHair = spreadColour(votes, voters).data;
   const { data } = spreadColour(view, shrink(parts.hair, 2));

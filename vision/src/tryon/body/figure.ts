@@ -8,8 +8,8 @@ import type { Pose } from "../../person/person";
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
 export type Limb = { axis: Path; radii: readonly number[] };
 
-/** An arm whose hand is out of sight passes behind the body. */
-export type Arm = Limb & { isBehind: boolean };
+/** A forearm may pass behind the body. A hand that the photo does not show whole is painted. */
+export type Arm = Limb & { isBehind: boolean; isHandPainted: boolean };
 
 /** Heights in the picture. */
 export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;

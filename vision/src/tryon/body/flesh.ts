@@ -17,12 +17,27 @@ export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb 
 const SHADE_CONTRAST = 1.9;
 const HIGHLIGHT_CONTRAST = 0.35;
 
+const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
+  const { width, height, channels } = learned[name];
+  const masks = channels.map((perCent) => ({ width, height, data: Float32Array.from(perCent) }));
+  return (u, v) => masks.map((mask) => sampleMask(mask, u * width, v * height) / 100);
+};
+
+/** `x` runs from the thumb's side (-1) to the little finger's (1). `cover` is 0 outside the hand. */
+export const handFlesh = (view: "handEdge" | "handBack"): ((x: number, v: number) => { tint: Rgb; cover: number }) => {
+  const swatch = learnedSwatch(view);
+  return (x, v) => {
+    const [red, green, blue, outline] = swatch((x + 1) / 2, v);
+    // The darkest place is the gap between thumb and finger, which is partly seen through.
+    return { tint: [red, green, blue], cover: smoothStep(0.3, 0.9, outline) * smoothStep(0.1, 0.5, red) };
+  };
+};
+
 /** `x` runs from the limb's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: number) => Flesh) => {
-  const { width, height } = learned;
-  const channels = learned[limb].map((perCent) => ({ width, height, data: Float32Array.from(perCent) }));
+  const swatch = learnedSwatch(limb);
   return (x, t) => {
-    const average = channels.map((channel) => sampleMask(channel, ((x + 1) / 2) * width, t * height) / 100) as Rgb;
+    const average = swatch((x + 1) / 2, t) as Rgb;
     const level = luminance(...average);
     const exposure = level ** (level < 1 ? SHADE_CONTRAST : HIGHLIGHT_CONTRAST) / level;
     return {

@@ -1,6 +1,8 @@
 import { type Box, clipBox, scaleSize, type Size } from "../../geometry/box";
-import { bothSides } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import { pathLength } from "../../geometry/path";
+import { bothSides, distance, SIDES } from "../../geometry/point";
+import { clamp, mean } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
 import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import { type Landmark, type Part, PARTS, type Person, type Pose } from "../../person/person";
 
@@ -9,12 +11,22 @@ const LOOK_ASPECT = 2 / 3;
 /** In figure heights: room for a hat above, and some floor below. */
 const HEADROOM = 0.085;
 const FOOTROOM = 0.055;
+/** In units, on an adult of middling build. */
+const LEG_LENGTH = 1.5;
+const SHOULDER_WIDTH = 0.64;
 
 /** `arms` is the skin of arms and hands, and `whole` all of the person. */
 export type BodyParts = Record<Exclude<Part, "background"> | "arms" | "whole", Mask>;
 
 /** A person in the pixels of a standard look, which shows the `crop` of their photo. */
-export type Framed = { crop: Box; size: Size; pose: Pose; parts: BodyParts };
+export type Framed = { crop: Box; size: Size; pose: Pose; unit: number; parts: BodyParts };
+
+/** Three measures, since a low camera lengthens the legs and a turn narrows the shoulders. */
+const unitOf = (pose: Pose): number => {
+  const legs = mean(SIDES.map((side) => pathLength([pose.hip[side], pose.knee[side], pose.ankle[side]])));
+  const torso = distance(middleOf(pose.shoulder), middleOf(pose.hip));
+  return 0.6 * torso + (0.2 * legs) / LEG_LENGTH + (0.2 * widthOf(pose.shoulder)) / SHOULDER_WIDTH;
+};
 
 const chooseCrop = (figure: Box, photo: Size): Box => {
   const wanted = figure.height * (1 + HEADROOM + FOOTROOM);
@@ -69,6 +81,7 @@ export const framePerson = ({ box, parts, arms, pose }: Person, photo: Size): Fr
     crop,
     size,
     pose: { ...Object.fromEntries(framedJoints), nose: frameLandmark(nose) },
+    unit: unitOf(pose) * zoom,
     parts: { ...Object.fromEntries(framedParts), arms: frameMask(arms), whole: frameMask(whole) },
   };
 };

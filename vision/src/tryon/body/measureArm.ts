@@ -11,7 +11,7 @@ import {
 } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import { type Profile } from "../../geometry/series";
-import { middleOf } from "../../geometry/strip";
+import { middleOf, type Span } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import type { Arm } from "./figure";
 import type { Framed } from "./frame";
@@ -28,12 +28,22 @@ const ARM_RADII: Profile = [
   [0.92, 0.047],
   [1, 0.046],
 ];
+/** In units. */
+const [UPPER_ARM, FOREARM] = [0.55, 0.47];
 
 /** Fewer than this are a fingertip, or something mistaken for skin. */
 const PROBES_ON_A_HAND = 11;
+/**
+ * How whole a hand must look to be kept. A bare forearm flatters it and a cuff does the opposite. A lifted hand is doing
+ * something that a painted one cannot, such as holding the phone.
+ */
+const WHOLE_ENOUGH = { bare: 0.65, cuffed: 0.2, lifted: 0.015, raised: 0 };
+
+/** What an arm hangs from. `build` is the trunk's width against a middling one. */
+export type Trunk = { build: number; spanAt: (y: number) => Span };
 
 /** The points of a grid around the palm that fall on bare arm or hand. */
-const handProbes = ({ pose, parts }: Framed, side: Side, unit: number): Point[] => {
+const handProbes = ({ pose, parts, unit }: Framed, side: Side): Point[] => {
   const palm = between(pose.wrist[side], pose.knuckle[side]);
   const offsets = evenly(15, (t) => (t - 0.5) * 0.4 * unit);
   const grid = offsets.flatMap((down) => offsets.map((right) => ({ x: palm.x + right, y: palm.y + down })));
@@ -41,7 +51,7 @@ const handProbes = ({ pose, parts }: Framed, side: Side, unit: number): Point[] 
 };
 
 /** The pose only guesses at a wrist under a cuff. This is where the hand really starts. */
-const settleWrist = (person: Framed, side: Side, unit: number, radius: number): Point => {
+const settleWrist = (person: Framed, side: Side, radius: number): Point => {
   const { pose, parts } = person;
   const along = direction(pose.elbow[side], pose.knuckle[side]);
   for (const ahead of evenly(8, (t) => 2.5 * radius * t)) {
@@ -49,31 +59,43 @@ const settleWrist = (person: Framed, side: Side, unit: number, radius: number): 
     const section = crossSection(parts.arms, centre, across(along), 1.15 * radius);
     if (section) return step(centre, across(along), section.shift);
   }
-  const [nearest] = handProbes(person, side, unit).sort(
-    (a, b) => distance(a, pose.wrist[side]) - distance(b, pose.wrist[side]),
-  );
-  return nearest ?? pose.wrist[side];
+  return handProbes(person, side).sort((a, b) => distance(a, pose.wrist[side]) - distance(b, pose.wrist[side]))[0];
 };
 
-/** `build` is the trunk's width against a middling one. */
-export const measureArm = (person: Framed, side: Side, unit: number, build: number): Arm => {
-  const { pose, parts } = person;
-  const radii = radiiOf(ARM_RADII, (t) => unit * lerp(build, 1, 0.6 * t));
-  const [shoulder, elbow, wrist] = [
-    pose.shoulder[side],
-    pose.elbow[side],
-    settleWrist(person, side, unit, radii[SAMPLES - 1]),
-  ];
-  const isCrossed = distance(wrist, pose.elbow[otherSide(side)]) < 0.35 * unit;
-  if (isCrossed || handProbes(person, side, unit).length >= PROBES_ON_A_HAND) {
-    return { ...fitLimb(boneLine([shoulder, elbow, wrist]), radii, parts.arms, parts.whole), isBehind: false };
-  }
-  // With no hand to show, the forearm goes behind the hip rather than ending in a stump.
-  const hanging = { x: shoulder.x + outward(side) * 0.1 * unit, y: shoulder.y + 0.55 * unit };
-  const behindHip = between(middleOf(pose.hip), pose.hip[side], 0.9);
-  return {
-    axis: boneLine([shoulder, elbow.y > hanging.y - 0.15 * unit ? elbow : hanging, behindHip]),
-    radii,
-    isBehind: true,
+/** The elbow and wrist of an arm that hangs at ease, just clear of the body. */
+const hangingJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): Point[] => {
+  const [shoulder, way] = [pose.shoulder[side], outward(side)];
+  const jointAt = (drop: number, clearance: number): Point => {
+    const y = shoulder.y + drop * unit;
+    return { x: way * Math.max(way * shoulder.x + 0.07 * unit, way * spanAt(y)[side].x + clearance * unit), y };
   };
+  return [jointAt(UPPER_ARM, 0.08), jointAt(UPPER_ARM + FOREARM, 0.075)];
+};
+
+/** `wholeness` is how likely its hand is to be all in sight. */
+export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: number): Arm => {
+  const { pose, parts, unit } = person;
+  const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
+  const radii = radiiOf(ARM_RADII, (t) => unit * lerp(trunk.build, 1, 0.6 * t));
+  const traced = (end: Point) => fitLimb(boneLine([shoulder, elbow, end]), radii, parts.arms, parts.whole);
+
+  const drop = (wrist.y - elbow.y) / (FOREARM * unit);
+  const isLowered = drop > 0.55;
+  const cuff = between(elbow, wrist, 0.8);
+  const whenHanging = isInside(parts.arms)(cuff.x, cuff.y) ? "bare" : "cuffed";
+  const bearing = isLowered && direction(elbow, wrist).y > 0.85 ? whenHanging : drop > 0 ? "lifted" : "raised";
+  const isSeen = handProbes(person, side).length >= PROBES_ON_A_HAND;
+  if (isSeen && wholeness > WHOLE_ENOUGH[bearing])
+    return { ...traced(settleWrist(person, side, radii[SAMPLES - 1])), isBehind: false, isHandPainted: false };
+  const isCrossed = distance(wrist, pose.elbow[otherSide(side)]) < 0.35 * unit;
+  if (isCrossed) return { ...traced(wrist), isBehind: false, isHandPainted: false };
+  if (isLowered && (isSeen || wrist.visibility > 0.5))
+    return { ...traced(wrist), isBehind: false, isHandPainted: true };
+
+  // A bare elbow shows that the forearm really goes behind the back. Under a cape or a bag it could be anywhere.
+  const isBehind = isInside(parts.arms)(elbow.x, elbow.y) && wrist.visibility <= 0.5;
+  const joints = isBehind
+    ? [elbow, between(middleOf(pose.hip), pose.hip[side], 0.9)]
+    : hangingJoints(person, side, trunk);
+  return { axis: boneLine([shoulder, ...joints]), radii, isBehind, isHandPainted: !isBehind };
 };

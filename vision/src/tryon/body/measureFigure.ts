@@ -1,6 +1,6 @@
-import { pathAt, pathLength } from "../../geometry/path";
-import { bothSides, distance, outward, SIDES, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { pathAt } from "../../geometry/path";
+import { bothSides, outward, SIDES, type Sides } from "../../geometry/point";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
@@ -13,16 +13,7 @@ import { measureTrunk } from "./trunk";
 
 const OUTLINE_ROWS = 96;
 /** In units, on an adult of middling build. */
-const LEG_LENGTH = 1.5;
-const SHOULDER_WIDTH = 0.64;
 const WAIST_WIDTH = 0.53;
-
-/** Three measures, since a low camera lengthens the legs and a turn narrows the shoulders. */
-const unitOf = (pose: Pose): number => {
-  const legs = mean(SIDES.map((side) => pathLength([pose.hip[side], pose.knee[side], pose.ankle[side]])));
-  const torso = distance(middleOf(pose.shoulder), middleOf(pose.hip));
-  return 0.6 * torso + (0.2 * legs) / LEG_LENGTH + (0.2 * widthOf(pose.shoulder)) / SHOULDER_WIDTH;
-};
 
 const levelsOf = (pose: Pose): Levels => {
   const [shoulder, hip, knee, ankle] = [pose.shoulder, pose.hip, pose.knee, pose.ankle].map((pair) => middleOf(pair).y);
@@ -59,21 +50,21 @@ const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, 
   return smoothStrip(rows, 1.5);
 };
 
-export const measureFigure = (framed: Framed): Figure => {
-  const unit = unitOf(framed.pose);
-  const pose = unpadShoulders(framed, unit);
+export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure => {
+  const { unit } = framed;
+  const pose = unpadShoulders(framed);
   const person = { ...framed, pose };
   const levels = levelsOf(pose);
-  const trunk = measureTrunk(person, levels, unit);
+  const trunk = measureTrunk(person, levels);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
   const build = clamp(lerp(1, widthOf(trunkAt(levels.waist)) / (WAIST_WIDTH * unit), 0.7), 0.92, 1.5);
-  const arms = bothSides((side) => measureArm(person, side, unit, build));
-  const legs = bothSides((side) => measureLeg(person, side, unit, trunkAt(levels.hip)));
+  const arms = bothSides((side) => measureArm(person, side, { build, spanAt: trunkAt }, wholeHands[side]));
+  const legs = bothSides((side) => measureLeg(person, side, trunkAt(levels.hip)));
   return {
     unit,
     pose,
     levels,
-    neck: measureNeck(person, unit, build),
+    neck: measureNeck(person, build),
     shoulderTip: bothSides((side) => measureShoulderTip(person, side, arms[side].radii[0])),
     outline: traceOutline(pose, levels, trunkAt, legs),
     arms,

@@ -34,7 +34,7 @@ const LEG_BOW: Profile = [
 ];
 
 /** Under long trousers the pose puts the ankle too high. A leg has to go on until it meets its foot or shoe. */
-const settleAnkle = ({ pose, parts }: Framed, side: Side, unit: number): Point => {
+const settleAnkle = ({ pose, parts, unit }: Framed, side: Side): Point => {
   const foot = unionOf(parts.shoes, parts.skin);
   for (const down of evenly(14, (t) => 0.26 * unit * t)) {
     const centre = { x: pose.ankle[side].x, y: pose.ankle[side].y + down };
@@ -47,18 +47,18 @@ const settleAnkle = ({ pose, parts }: Framed, side: Side, unit: number): Point =
 };
 
 /** Under a skirt or a coat the pose only guesses at a knee, and a nearly straight leg is the safer guess. */
-const settleKnee = ({ pose, parts }: Framed, side: Side, unit: number, straight: Point): Point => {
+const settleKnee = ({ pose, parts, unit }: Framed, side: Side, straight: Point): Point => {
   const knee = pose.knee[side];
   const isSeen = isInside(parts.skin)(knee.x, knee.y) || crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit);
   return isSeen ? knee : { x: lerp(knee.x, straight.x, 0.7), y: knee.y };
 };
 
-export const measureLeg = (person: Framed, side: Side, unit: number, hips: Span): Limb => {
-  const { parts } = person;
+export const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
+  const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
-  const ankle = settleAnkle(person, side, unit);
-  const bones = boneLine([root, settleKnee(person, side, unit, between(root, ankle)), ankle]).map(({ x, y }, at) => ({
+  const ankle = settleAnkle(person, side);
+  const bones = boneLine([root, settleKnee(person, side, between(root, ankle)), ankle]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
   }));

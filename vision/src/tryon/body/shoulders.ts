@@ -29,7 +29,7 @@ const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.s
 export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
 
 /** The pose finds the shoulders of a jacket, which are wider and squarer than the ones in it. */
-export const unpadShoulders = ({ pose, parts }: Framed, unit: number): Pose => {
+export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
   const shoulder = bothSides((side) => {
     const joint = pose.shoulder[side];
     const padding = PADDING * unit * sampleMask(parts.outer, joint.x, joint.y);
@@ -38,7 +38,7 @@ export const unpadShoulders = ({ pose, parts }: Framed, unit: number): Pose => {
   return { ...pose, shoulder };
 };
 
-export const measureNeck = ({ pose, parts }: Framed, unit: number, build: number): Figure["neck"] => {
+export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figure["neck"] => {
   const along = shoulderLine(pose);
   const foot = step(middleOf(pose.shoulder), across(along), NECK_BASE_ABOVE_SHOULDERS * unit);
   const head = {

@@ -1,23 +1,42 @@
-import { resamplePath, smoothPath } from "../../geometry/path";
-import { between, bothSides, outward, type Side } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
+import { across, between, bothSides, direction, outward, type Side, step } from "../../geometry/point";
+import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { joinEdges, middleOf, type Strip } from "../../geometry/strip";
-import { armShape } from "./armShape";
+import { type ArmPart, armParts } from "./armShape";
 import { type Figure, limbSpanAt, outlineAt } from "./figure";
 
 /** Limbs run on a little past wrist and ankle, to meet the real hand and the shoe. */
 export const ARM_REACH = 1.07;
 export const LEG_REACH = 1.09;
 
-export const bareArm = (figure: Figure, side: Side): Strip => {
+export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
   const arm = figure.arms[side];
   // It starts well inside the shoulder, to melt into the trunk there.
   const armhole = {
     tip: between(figure.shoulderTip[side], figure.neck.base[side], 0.3),
     armpit: between(figure.outline[0][side], middleOf(figure.outline[0]), 0.06),
   };
-  return armShape(arm, side, armhole, ARM_REACH, (t) => seriesAt(arm.radii, t));
+  return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, (t) => seriesAt(arm.radii, t));
+};
+
+/** In the learned hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
+const HAND = { width: 52, height: 104, wrist: { x: 34, y: 20 }, radius: 11, unit: 220 };
+
+export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
+  const { axis, radii } = arms[side];
+  // A hand at ease droops a little from the line of its forearm.
+  const forearm = headingAt(axis, 0.95);
+  const drooping = direction({ x: 0, y: -0.5 }, forearm);
+  return evenly(27, (v) => {
+    const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
+    const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));
+    const centre = step(pathAt(axis, 1), along, pastWrist * unit);
+    const pixel = lerp(seriesAt(radii, 1) / HAND.radius, unit / HAND.unit, 0.7 * smoothStep(0, 0.12, pastWrist));
+    return bothSides((edge) =>
+      step(centre, across(along), outward(edge) * pixel * (edge === side ? HAND.width - HAND.wrist.x : HAND.wrist.x)),
+    );
+  });
 };
 
 export const bareLeg = ({ legs }: Figure, side: Side): Strip =>

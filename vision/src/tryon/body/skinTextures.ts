@@ -1,22 +1,25 @@
 import type { Size } from "../../geometry/box";
+import { headingAt } from "../../geometry/path";
 import { bothSides, outward, type Point, type Side, type Sides } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { patchOf, type Strip } from "../../geometry/strip";
+import { lerp, smoothStep } from "../../geometry/scalar";
+import { type Patch, patchOf } from "../../geometry/strip";
 import { distanceOutside, grow, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
-import { createRaster, type Raster, type Rgb } from "../../image/raster";
+import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { unionOf, without } from "../../image/area";
-import type { Figure } from "./figure";
-import { type Flesh, limbFlesh, skinColour, trunkFlesh } from "./flesh";
+import { unionOf, where, without } from "../../image/area";
+import type { ArmPart } from "./armShape";
+import { type Arm, type Figure, placeOn } from "./figure";
+import { type Flesh, handFlesh, limbFlesh, skinColour, trunkFlesh } from "./flesh";
 import type { BodyParts } from "./frame";
 import { colourBetween, type Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "./skinShapes";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
-export type SkinTextures = { arms: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
+export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
 
 const LIMB_TEXELS: Size = { width: 32, height: 200 };
+const HAND_TEXELS: Size = { width: 52, height: 104 };
 const TRUNK_TEXELS: Size = { width: 72, height: 160 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
@@ -41,6 +44,32 @@ const skinToneOf = (view: Raster, skin: Mask): Rgb => {
   return [red * dimming, (green + sallowing) * dimming, (blue - sallowing) * dimming];
 };
 
+/** How much of the photo's own skin is used along an arm. It ends well short of a painted hand, and of a watch. */
+export const realShare = ({ isBehind, isHandPainted }: Arm, t: number): number =>
+  isBehind ? smoothStep(0.5, 0.4, t) : isHandPainted ? smoothStep(0.8, 0.68, t) : 1;
+
+const unrolled =
+  (parts: ArmPart[]): Patch =>
+  (u, v) => {
+    const t = v * ARM_REACH;
+    const { shape, from, to } = parts[t < 0.5 ? 0 : parts.length - 1];
+    return patchOf(shape)(u, (t - from) / (to - from));
+  };
+
+/** The learned hand, in the colour that its arm ends in. One that hangs shows its edge, and one that rests its back. */
+const paintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
+  const flesh = handFlesh(outward(side) * headingAt(axis, 0.9).x < -0.2 ? "handBack" : "handEdge");
+  const tone = colourAt(armSkin, { x: armSkin.width / 2, y: (0.95 / ARM_REACH) * armSkin.height });
+  const hand = createRaster(HAND_TEXELS);
+  for (let index = 0; index < hand.width * hand.height; index++) {
+    const x = (2 * ((index % hand.width) + 0.5)) / hand.width - 1;
+    const { tint, cover } = flesh(x * outward(side), (Math.floor(index / hand.width) + 0.5) / hand.height);
+    const light = 0.93 + 0.12 * lighting.side * x - 0.1 * x * x;
+    hand.data.set([...tone.map((level, channel) => level * tint[channel] * light), 255 * cover], index * 4);
+  }
+  return hand;
+};
+
 export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighting: Lighting): SkinTextures => {
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses));
   const surelySkin = shrink(parts.skin, 2);
@@ -48,18 +77,16 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
   const tone = skinToneOf(view, surelySkin);
 
   /** Paints a shape, then bends the colours to meet the real skin wherever the photo shows some. */
-  const paint = (shape: Strip, size: Size, real: Mask, fleshAt: (u: number, v: number, at: Point) => Flesh): Raster => {
-    const patch = patchOf(shape);
+  const paint = (patch: Patch, size: Size, real: Mask, fleshAt: (u: number, v: number, at: Point) => Flesh): Raster => {
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
       const colour = skinColour(tone, lighting, fleshAt(u, v, at), { x: at.x / figure.unit, y: at.y / figure.unit });
-      const pixel =
-        (clamp(Math.floor(at.y), 0, view.height - 1) * view.width + clamp(Math.floor(at.x), 0, view.width - 1)) * 4;
+      const seen = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
       ratios.data.set(
-        colour.map((value, channel) => (EVEN * view.data[pixel + channel]) / value),
+        colour.map((value, channel) => (EVEN * seen[channel]) / value),
         index * 4,
       );
       known.data[index] = sampleMask(real, at.x, at.y);
@@ -75,13 +102,19 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
 
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const paintLimb = (limb: "arm" | "leg", side: Side, shape: Strip, reach: number, real: Mask): Raster => {
+  const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);
     return paint(shape, LIMB_TEXELS, real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
   };
+  const arms = bothSides((side) => {
+    const arm = figure.arms[side];
+    const real = where(armSkin, (x, y) => realShare(arm, placeOn(arm, { x, y }).t));
+    return paintLimb("arm", side, unrolled(bareArm(figure, side)), ARM_REACH, real);
+  });
   return {
-    arms: bothSides((side) => paintLimb("arm", side, bareArm(figure, side), ARM_REACH, armSkin)),
-    legs: bothSides((side) => paintLimb("leg", side, bareLeg(figure, side), LEG_REACH, otherSkin)),
-    trunk: paint(bareTrunk(figure), TRUNK_TEXELS, otherSkin, (_u, _v, at) => trunkFlesh(figure, at)),
+    arms,
+    hands: bothSides((side) => paintHand(figure.arms[side], side, arms[side], lighting)),
+    legs: bothSides((side) => paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, otherSkin)),
+    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, otherSkin, (_u, _v, at) => trunkFlesh(figure, at)),
   };
 };

@@ -28,7 +28,7 @@ const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile =
 };
 
 /** The half width at one row as a multiple of `expected`, weighted by how plainly the photo shows it. */
-const readEdge = ({ parts, pose }: Framed, unit: number, centre: Point, side: Side, expected: number): Reading => {
+const readEdge = ({ parts, pose, unit }: Framed, centre: Point, side: Side, expected: number): Reading => {
   const joints = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
   const isArm = (x: number, y: number): boolean =>
     isInside(parts.arms)(x, y) ||
@@ -48,8 +48,8 @@ const readEdge = ({ parts, pose }: Framed, unit: number, centre: Point, side: Si
 };
 
 /** The body from armpits to crotch, read from the silhouette wherever no arm or bag hides it. */
-export const measureTrunk = (person: Framed, levels: Levels, unit: number): Strip => {
-  const { pose } = person;
+export const measureTrunk = (person: Framed, levels: Levels): Strip => {
+  const { pose, unit } = person;
   const skeleton = skeletonHalfWidths(pose, levels, unit);
   const centres = evenly(ROWS, (t) => {
     const share = (lerp(levels.armpit, levels.crotch, t) - levels.shoulder) / (levels.hip - levels.shoulder);
@@ -59,9 +59,7 @@ export const measureTrunk = (person: Framed, levels: Levels, unit: number): Stri
     centres.map(({ y }) => profileAt(skeleton, y)),
     4,
   );
-  const readings = bothSides((side) =>
-    centres.map((centre, row) => readEdge(person, unit, centre, side, expected[row])),
-  );
+  const readings = bothSides((side) => centres.map((centre, row) => readEdge(person, centre, side, expected[row])));
 
   // A flared skirt is not a wide hip: below the waist, the body is at most a little fuller than at it.
   const atWaist = SIDES.flatMap((side) =>

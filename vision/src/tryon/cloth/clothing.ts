@@ -9,6 +9,7 @@ import { alphaOf, isInside, type Mask, resizeMask } from "../../image/mask";
 import { copyRaster, toRaster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import type { Texture } from "../draw/panel";
+import type { Pressed } from "../press/press";
 import type { Scene } from "../scene";
 import { hemRange } from "./hem";
 
@@ -22,6 +23,8 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   silhouette: Mask;
   /** The sticker as opaque cloth, its colours carried on past its edge. */
   bolt: Texture;
+  /** The same, but with any sleeve that lay across the body still in it. */
+  sleeveBolt: Texture;
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print. */
@@ -35,26 +38,25 @@ export const coveredBy = (mask: Mask, size: Size): ((x: number, y: number) => bo
 };
 
 export const unfold = async (
-  piece: { id: string; facts: GarmentFacts; sticker: Uint8Array },
-  anatomy: Anatomy,
+  { id, facts }: { id: string; facts: GarmentFacts },
+  { anatomy, cloth, sleeveCloth }: Pressed,
   scene: Scene,
 ): Promise<Clothing> => {
   const { figure } = scene;
-  const { width, height } = await sharp(piece.sticker).metadata();
+  const { width, height } = await sharp(cloth).metadata();
   const top = anatomy.shape === "upper" ? figure.neck.base.left.y : figure.levels.waist;
-  const density = (OVERSAMPLING * scene.zoom * (hemRange(figure, piece.facts)[1] - top)) / Math.max(height, width / 2);
-  const raster = await toRaster(sharp(piece.sticker).resize({ ...scaleSize({ width, height }, density), fit: "fill" }));
-
-  const silhouette = alphaOf(raster);
-  const bolt = spreadOpaque(raster, shrink(silhouette, Math.max(1, SEEPAGE * density)));
-  return {
-    id: piece.id,
-    facts: piece.facts,
-    anatomy,
-    size: { width, height },
-    silhouette,
-    bolt: { raster: bolt, density },
+  const density = (OVERSAMPLING * scene.zoom * (hemRange(figure, facts)[1] - top)) / Math.max(height, width / 2);
+  const unroll = async (picture: Uint8Array): Promise<Pick<Clothing, "silhouette" | "bolt">> => {
+    const raster = await toRaster(sharp(picture).resize({ ...scaleSize({ width, height }, density), fit: "fill" }));
+    const silhouette = alphaOf(raster);
+    return {
+      silhouette,
+      bolt: { raster: spreadOpaque(raster, shrink(silhouette, Math.max(1, SEEPAGE * density))), density },
+    };
   };
+  const body = await unroll(cloth);
+  const sleeves = sleeveCloth ? await unroll(sleeveCloth) : body;
+  return { id, facts, anatomy, size: { width, height }, ...body, sleeveBolt: sleeves.bolt };
 };
 
 /** The cloth cut to the sticker's outline: `whole`, and as its `front`, without the inside of its back. */

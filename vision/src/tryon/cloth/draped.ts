@@ -1,3 +1,4 @@
+import type { Sides } from "../../geometry/point";
 import type { Strip } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import { develop } from "../draw/develop";
@@ -20,7 +21,8 @@ export type Draped = {
   /** Seen past the body: the inside of a collar, a hood, the lining of an open coat. */
   back: ClothPanel[];
   front: ClothPanel[];
-  sleeves: { left: ClothPanel; right: ClothPanel } | null;
+  /** One panel for each part of the arm that the sleeve reaches. */
+  sleeves: Sides<ClothPanel[]> | null;
   /** How far down the arm the sleeves go, from 0 at the shoulder to 1 at the wrist. */
   sleeveReach: number;
   outline: Strip;

@@ -6,7 +6,7 @@ import { bothSides, dot, outward, type Side, type Sides } from "../../geometry/p
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import type { Patch } from "../../geometry/strip";
-import { type Armhole, armShape } from "../body/armShape";
+import { type Armhole, armParts } from "../body/armShape";
 import type { Panel } from "../draw/panel";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -26,8 +26,10 @@ export const TUBE_RADIUS = 0.34;
 /** In units: the most that a sleeve stands off the arm. */
 const WIDEST_GAP = 0.03;
 
-/** A sleeve that would have to be stretched more than this was mostly out of sight in its photo. */
-const MOST_STRETCH = 1.75;
+/** A sleeve is stretched by at most this. For the rest of its length, its middle is used again. */
+const MOST_STRETCH = 1.4;
+/** A sleeve that is short by more than this factor was mostly out of sight in its photo. */
+const MOST_MISSING = 3.2;
 
 type SleeveSetting = { flat: Flat; body: Flat; scale: number; ease: number; armhole: Armhole; reach: number };
 
@@ -41,10 +43,13 @@ export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
 const clothFor = ({ flat, body }: SleeveSetting, side: Side, { width, height }: Size): Patch => {
   const sideOfBody: Patch = (u, v) =>
     body.patch((side === "left" ? u : u + 3) / 4, v * Math.min(1, height / body.length));
-  const isSeen = height < MOST_STRETCH * flat.length;
+  const isSeen = height < MOST_MISSING * flat.length;
   const [patch, flatWidth] = isSeen ? [flat.patch, flat.widthAt(0.5)] : [sideOfBody, body.widthAt(0.3) / 4];
   const repeats = clamp(width / flatWidth, 1, 3);
-  return (u, v) => patch(Math.acos(Math.cos(Math.PI * (0.5 + (u - 0.5) * repeats))) / Math.PI, v);
+  const spare = isSeen ? Math.max(0, height / (MOST_STRETCH * flat.length) - 1) : 0;
+  const doubledBack = (walked: number): number => walked - 2 * clamp(walked - 0.78, 0, spare / 2);
+  return (u, v) =>
+    patch(Math.acos(Math.cos(Math.PI * (0.5 + (u - 0.5) * repeats))) / Math.PI, doubledBack(v * (1 + spare)));
 };
 
 export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }: Form): number =>
@@ -53,7 +58,7 @@ export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }
     ...REACH[length],
   );
 
-export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }: Form): Panel => {
+export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }: Form): Panel[] => {
   const { flat, scale, ease, armhole, reach } = setting;
   const { unit } = figure;
   const arm = figure.arms[side];
@@ -65,18 +70,20 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
     return lerp(snug, clamp(cut, snug + (t < 0.85 ? 0.5 * ease : 0), snug + WIDEST_GAP * unit), smoothStep(0, 0.5, t));
   };
   const bend = clamp(1 - dot(headingAt(arm.axis, 0.25), headingAt(arm.axis, 0.75)));
-  return {
-    source: clothFor(setting, side, {
-      width: (2 * radiusAt(reach / 2)) / scale,
-      height: (reach * pathLength(arm.axis)) / scale,
-    }),
-    target: wrap(armShape(arm, side, armhole, reach, radiusAt), 0.08),
-    turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, v * reach)),
-    relief: (u, v) =>
-      unit *
-      smoothStep(0, 0.08, v * reach) *
-      sleeveFolds((2 * u - 1) * outward(side), v * reach, bend, fit.drape + 5 * outward(side)),
-    exposure: (u, v) =>
-      lerp(0.96, 1, smoothStep(0, 0.1, v * reach)) - 0.14 * smoothStep(0, -1, (2 * u - 1) * outward(side)),
-  };
+  const cloth = clothFor(setting, side, {
+    width: (2 * radiusAt(reach / 2)) / scale,
+    height: (reach * pathLength(arm.axis)) / scale,
+  });
+  const outwardAt = (u: number): number => (2 * u - 1) * outward(side);
+  return armParts(arm, side, armhole, reach, radiusAt).map(({ shape, from, to }): Panel => {
+    const along = (v: number): number => lerp(from, to, v);
+    return {
+      source: (u, v) => cloth(u, clamp(along(v) / reach)),
+      target: wrap(shape, 0.08),
+      turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, along(v))),
+      relief: (u, v) =>
+        unit * smoothStep(0, 0.08, along(v)) * sleeveFolds(outwardAt(u), along(v), bend, fit.drape + 5 * outward(side)),
+      exposure: (u, v) => lerp(0.96, 1, smoothStep(0, 0.1, along(v))) - 0.14 * smoothStep(0, -1, outwardAt(u)),
+    };
+  });
 };

@@ -147,10 +147,8 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
         tip: between(yoke.tips[side], figure.neck.base[side], SEAM_OVERLAP),
         armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP),
       };
-      return {
-        ...drapeSleeve({ flat: tubes[side], body: flat, scale, ease, armhole, reach }, side, form),
-        texture: textures.bolt,
-      };
+      const panels = drapeSleeve({ flat: tubes[side], body: flat, scale, ease, armhole, reach }, side, form);
+      return panels.map((panel) => ({ ...panel, texture: piece.sleeveBolt }));
     });
   const lining: Panel = {
     ...below,

@@ -1,5 +1,5 @@
 import { pathAt } from "../../geometry/path";
-import type { Side } from "../../geometry/point";
+import { direction, dot, scale, type Side, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { placeOn } from "../body/figure";
 import { drawCloth } from "../cloth/draped";
@@ -16,7 +16,7 @@ const SHADOW = { strength: 0.46, lift: 0.028 };
  */
 export const stackArm = (
   side: Side,
-  skin: Layer,
+  skin: Layer[],
   worn: Worn[],
   scene: Scene,
 ): Record<"behind" | "inFront", Stacked[]> => {
@@ -26,19 +26,28 @@ export const stackArm = (
     fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
 
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
-  const layers = [skin, ...showing.flatMap(({ sleeves }) => (sleeves ? [drawCloth([sleeves[side]], scene)] : []))];
+  const [upper, forearm] = [0, 1].map((part) => [
+    ...skin.slice(part, part + 1),
+    ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
+  ]);
   const isRootInFront = worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
-  const inFront = layers.map((whole): Stacked => {
+  const inFront = upper.map((whole): Stacked => {
     const layer = arm.isBehind ? fadeAlong(whole, 0.22, 0.14) : whole;
     const pastRoot = fadeAlong(layer, 0.1, 0.26);
     return { layer: isRootInFront ? layer : pastRoot, shadow: { ...SHADOW, caster: pastRoot } };
   });
-  const isRaised = pathAt(arm.axis, 1).y < pathAt(arm.axis, 0.5).y;
-  if (isRaised && worn.every(({ sleeveReach }) => sleeveReach < 0.5))
-    inFront.push({ layer: fadeAlong(skin, 0.5, 0.56) });
+  // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
+  const elbow = scale(pathAt(arm.axis, 0.5), zoom);
+  const toWrist = direction(pathAt(arm.axis, 0.5), pathAt(arm.axis, 1));
+  const pastElbow = (layer: Layer, from: number, to: number): Layer =>
+    fadeLayer(layer, (x, y) =>
+      smoothStep(from, to, dot(subtract({ x, y }, elbow), toWrist) / (zoom * scene.figure.unit)),
+    );
+  for (const layer of arm.isBehind ? [] : forearm)
+    inFront.push({ layer: pastElbow(layer, -0.08, -0.01), shadow: { ...SHADOW, caster: pastElbow(layer, 0, 0.14) } });
   const behind =
     isRootInFront && !arm.isBehind
       ? []
-      : layers.map((layer) => ({ layer: arm.isBehind ? layer : fadeAlong(layer, 0.32, 0.26) }));
+      : upper.map((layer) => ({ layer: arm.isBehind ? layer : fadeAlong(layer, 0.32, 0.26) }));
   return { behind, inFront: arm.isBehind && !isRootInFront ? [] : inFront };
 };

@@ -12,25 +12,26 @@ import {
 } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { middleOf, patchOf, type Span, type Strip } from "../../geometry/strip";
+import { middleOf, type Span } from "../../geometry/strip";
 import { sampleMask } from "../../image/mask";
-import type { Raster } from "../../image/raster";
+
 import { legShareAt, nearerLeg, placeOn } from "../body/figure";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "../body/skinShapes";
-import { HEM_SHADOW } from "../body/skinTextures";
+import { HEM_SHADOW, realShare } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
-import { addGrain } from "../draw/develop";
+
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
-import { drawPanel } from "../draw/panel";
+
 import type { Scene } from "../scene";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
+import { paintHand, paintSwatch } from "./swatch";
 
 /** What the new clothes leave bare: arms past a share of their length, legs below a height, and a band of midriff. */
 export type Bared = { armsFrom: number; cuffs: Sides<Span> | null; legsFrom: number; midriffFrom: number };
 
-/** `real` is the skin taken from the photo. */
-export type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<Layer>; real: Area };
+/** An arm has a layer for each of its parts. `real` is the skin taken from the photo. */
+export type Skin = { trunk: Layer; legs: Stacked[]; drawArm: (side: Side) => Layer[]; real: Area };
 
 /** In units: skin runs this far up under a hem, so that no gap opens where the hem waves. */
 const UNDERLAP = 0.07;
@@ -42,16 +43,6 @@ const HAND_LENGTH = 0.55;
 
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
-
-const paint = (shape: Strip, from: number, raster: Raster, scene: Scene, rootBlend = 0): Layer => {
-  const patch = patchOf(shape);
-  const panel = {
-    source: (u: number, v: number) => ({ x: u * raster.width, y: lerp(from, 1, v) * raster.height }),
-    target: (u: number, v: number) => patch(u, lerp(from, 1, v)),
-    opacity: (_u: number, v: number) => (rootBlend ? smoothStep(0, rootBlend, lerp(from, 1, v)) : 1),
-  };
-  return addGrain(drawPanel(panel, { raster, density: 1 }, scene), scene);
-};
 
 /** Real skin wherever the photo shows it, melting into painted skin where the old clothes began. */
 export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area, scene: Scene): Skin => {
@@ -81,7 +72,7 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
     where(armSkin, (x, y, index) => {
       const { t, gap } = placeOn(figure.arms[side], { x, y });
       if (gap > placeOn(figure.arms[otherSide(side)], { x, y }).gap || isInSleeve(side, { x, y }, t)) return 0;
-      if (figure.arms[side].isBehind) return clearOfHem(index, HEM_SHADOW) * smoothStep(0.5, 0.4, t);
+
       const pastWrist =
         t < 1
           ? 0
@@ -90,27 +81,44 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
       const isOverPaint =
         smoothStep(0.065, 0.04, pastWrist) *
         smoothStep(1.1, 0.8, gap / (seriesAt(figure.arms[side].radii, t) + pastWrist * unit));
-      return clearOfHem(index, lerp(FRINGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint));
+      return (
+        realShare(figure.arms[side], t) * clearOfHem(index, lerp(FRINGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint))
+      );
     }),
   );
-  const arms = bothSides((side) => {
-    const painted = paint(
-      bareArm(figure, side),
-      Math.max(0, armsFrom - 2 * UNDERLAP) / ARM_REACH,
-      skin.arms[side],
-      scene,
-      SHOULDER_BLEND,
-    );
-    const bare = fadeLayer(painted, (x, y) => Number(!isInSleeve(side, { x: x / zoom, y: y / zoom })));
-    return mergeLayers([figure.arms[side].isBehind ? bare : withinPerson(bare), lift(realArms[side], scene)]);
-  });
+  const drawArm = (side: Side): Layer[] => {
+    const arm = figure.arms[side];
+    return bareArm(figure, side).map(({ shape, from, to }, part, { length }) => {
+      const start = clamp((armsFrom - 2 * UNDERLAP - from) / (to - from));
+      const whole = paintSwatch(
+        { shape, raster: skin.arms[side], rows: [from / ARM_REACH, to / ARM_REACH], start, fadeIn: SHOULDER_BLEND },
+        scene,
+      );
+      const painted = fadeLayer(whole, (x, y) => Number(!isInSleeve(side, { x: x / zoom, y: y / zoom })));
+      const real =
+        length === 1
+          ? realArms[side]
+          : where(realArms[side], (x, y) => Number(placeOn(arm, { x, y }).t >= 0.5 === (part === 1)));
+      const hand = arm.isHandPainted && part === length - 1 ? [paintHand(side, scene)] : [];
+      return mergeLayers([
+        arm.isBehind || arm.isHandPainted ? painted : withinPerson(painted),
+        lift(real, scene),
+        ...hand,
+      ]);
+    });
+  };
 
   const legTop = Math.max(levels.hip, legsFrom - UNDERLAP * unit);
   const realLegs = where(otherSkin, (_x, y, index) =>
     y < legTop ? 0 : clearOfHem(index, y < levels.ankle ? HEM_SHADOW : FRINGE),
   );
   const paintLeg = (side: Side): Layer =>
-    withinPerson(paint(bareLeg(figure, side), clamp(legShareAt(levels, legTop)) / LEG_REACH, skin.legs[side], scene));
+    withinPerson(
+      paintSwatch(
+        { shape: bareLeg(figure, side), raster: skin.legs[side], start: clamp(legShareAt(levels, legTop)) / LEG_REACH },
+        scene,
+      ),
+    );
   const legs = [
     { layer: paintLeg(otherSide(nearerLeg(figure))) },
     { layer: paintLeg(nearerLeg(figure)), shadow: { strength: 0.4, lift: 0.03 } },
@@ -120,7 +128,9 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
   // Only the neck and a bare midriff are ever painted: chest and hips have no skin under the cloth.
   const isShown = (y: number): boolean =>
     y < levels.armpit + 0.08 * unit || (y > midriffFrom - UNDERLAP * unit && y < levels.hip - 0.15 * unit);
-  const paintedTrunk = fadeLayer(paint(bareTrunk(figure), 0, skin.trunk, scene), (_x, y) => Number(isShown(y / zoom)));
+  const paintedTrunk = fadeLayer(paintSwatch({ shape: bareTrunk(figure), raster: skin.trunk }, scene), (_x, y) =>
+    Number(isShown(y / zoom)),
+  );
   const realTrunk = where(otherSkin, (x, y, index) => {
     const onNeck = smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
     return (
@@ -128,5 +138,5 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
     );
   });
   const trunk = mergeLayers([withinPerson(paintedTrunk), lift(realTrunk, scene)]);
-  return { trunk, legs, arms, real: unionOf(realTrunk, realLegs, realArms.left, realArms.right) };
+  return { trunk, legs, drawArm, real: unionOf(realTrunk, realLegs, realArms.left, realArms.right) };
 };

@@ -1,15 +1,9 @@
-"""Writes vision/models/skin.json: how the colour of a bare arm and leg varies over it, averaged over street photos."""
-
-import json
-from pathlib import Path
+"""How the colour of a bare arm and leg varies over it."""
 
 import cv2
 import numpy as np
 
-from common.images import read_rgb
-from common.paths import MODELS, WORK
-from person.arms import find_landmarks, pose_session
-from person.labels import LABEL, labelled_photos, read_labels
+from skin.photos import Photo
 
 ROWS, COLUMNS = 80, 16
 # Each limb's three joints in BlazePose's numbering, the same for its twin, and its usual width in limb lengths.
@@ -20,15 +14,7 @@ TYPICAL = 30
 SLIDES = range(-3, 4)
 
 
-def landmarks_of(photo: Path, rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
-    path = WORK / "skin" / f"{photo.stem}.npy"
-    if not path.exists():
-        path.parent.mkdir(parents=True, exist_ok=True)
-        np.save(path, find_landmarks(pose_session(), rgb, labels))
-    return np.load(path)
-
-
-def unroll(rgb: np.ndarray, skin: np.ndarray, joints: np.ndarray, outward: float, usual_width: float) -> np.ndarray:
+def unroll(photo: Photo, joints: np.ndarray, outward: float, usual_width: float) -> np.ndarray:
     """The limb's log colour from its inner to its outer edge, row by row; NaN where it is not bare."""
     shares = np.linspace(0, 1, ROWS)
     axis = np.column_stack([np.interp(shares, [0, 0.5, 1], joints[:, part]) for part in (0, 1)])
@@ -39,18 +25,18 @@ def unroll(rgb: np.ndarray, skin: np.ndarray, joints: np.ndarray, outward: float
     swatch = np.full((ROWS, COLUMNS, 3), np.nan)
     for row, (centre, normal) in enumerate(zip(axis, outward * headings[:, ::-1] * [1, -1] / steps, strict=True)):
         line = (centre + offsets[:, None] * normal).astype(np.float32)
-        is_skin = np.pad(cv2.remap(skin, line[None, :, 0], line[None, :, 1], cv2.INTER_NEAREST)[0], 1)
+        is_skin = np.pad(cv2.remap(photo.skin, line[None, :, 0], line[None, :, 1], cv2.INTER_NEAREST)[0], 1)
         for start, end in np.flatnonzero(np.diff(is_skin)).reshape(-1, 2):
             inner, outer = offsets[start], offsets[end - 1]
             if 0.35 * width < outer - inner < 1.6 * width and abs(inner + outer) < width:
                 points = (centre + np.linspace(inner + 2, outer - 2, COLUMNS)[:, None] * normal).astype(np.float32)
-                swatch[row] = np.log(cv2.remap(rgb, points[None, :, 0], points[None, :, 1], cv2.INTER_LINEAR)[0] + 4.0)
+                swatch[row] = cv2.remap(photo.log_colour, points[None, :, 0], points[None, :, 1], cv2.INTER_LINEAR)[0]
     # Rows next to a hem lie in its shadow.
     swatch[np.convolve(np.isnan(swatch[:, 0, 0]), np.ones(9), "same") > 0] = np.nan
     return swatch
 
 
-def average(swatches: list[np.ndarray]) -> np.ndarray:
+def average_limb(swatches: list[np.ndarray]) -> np.ndarray:
     shapes = [swatch - np.nanmedian(swatch[:, 4:-4], axis=(0, 1)) for swatch in swatches]
     template = np.nan_to_num(np.nanmean(shapes, axis=0))
     for _ in range(4):
@@ -63,26 +49,11 @@ def average(swatches: list[np.ndarray]) -> np.ndarray:
     return template[np.clip(np.arange(ROWS), max(seen[0], SLIDES[-1]), min(seen[-1], ROWS - 1 - SLIDES[-1]))]
 
 
-def main() -> None:
-    swatches: dict[str, list[np.ndarray]] = {name: [] for name in LIMBS}
-    for photo in labelled_photos("train"):
-        labels = read_labels(photo)
-        skin = (labels == LABEL["skin"]).astype(np.uint8)
-        if skin.sum() < 0.17 * np.count_nonzero(labels):
-            continue
-        rgb = read_rgb(photo)
-        landmarks = landmarks_of(photo, rgb, labels)
-        for name, (one, other, usual_width) in LIMBS.items():
-            for limb, twin in ((one, other), (other, one)):
-                outward = np.sign(landmarks[limb[0], 0] - landmarks[twin[0], 0])
-                swatch = unroll(rgb, skin, landmarks[limb], outward, usual_width)
-                if np.isfinite(swatch[int(0.36 * ROWS) : int(0.8 * ROWS)]).all():
-                    swatches[name].append(swatch)
-    print({name: len(found) for name, found in swatches.items()})
-    per_cent = {name: np.rint(100 * np.exp(average(found))).astype(int) for name, found in swatches.items()}
-    channels = {name: values.reshape(-1, 3).T.tolist() for name, values in per_cent.items()}
-    (MODELS / "skin.json").write_text(json.dumps({"width": COLUMNS, "height": ROWS, **channels}, separators=(",", ":")))
-
-
-if __name__ == "__main__":
-    main()
+def bare_limbs(photo: Photo, name: str) -> list[np.ndarray]:
+    one, other, usual_width = LIMBS[name]
+    joints = photo.landmarks
+    swatches = [
+        unroll(photo, joints[limb], np.sign(joints[limb[0], 0] - joints[twin[0], 0]), usual_width)
+        for limb, twin in ((one, other), (other, one))
+    ]
+    return [swatch for swatch in swatches if np.isfinite(swatch[int(0.36 * ROWS) : int(0.8 * ROWS)]).all()]

@@ -1,0 +1,40 @@
+"""Writes vision/models/skin.json: the shading of a bare arm, leg and hand, each averaged over many people."""
+
+import json
+
+import numpy as np
+
+from common.paths import MODELS
+from skin.align import average
+from skin.hand import AT_EASE, AT_EASE_FRAME, TYPICAL, hand_swatch
+from skin.limbs import LIMBS, average_limb, bare_limbs
+from skin.photos import posed_photos
+
+HANDS_AVERAGED = 14
+
+
+def in_per_cent(values: np.ndarray) -> dict[str, object]:
+    height, width, count = values.shape
+    channels = np.rint(100 * values).astype(int).reshape(-1, count).T.tolist()
+    return {"width": width, "height": height, "channels": channels}
+
+
+def main() -> None:
+    limbs: dict[str, list[np.ndarray]] = {name: [] for name in LIMBS}
+    hands = {}
+    for photo in posed_photos():
+        for name, swatches in limbs.items():
+            swatches += bare_limbs(photo, name)
+        if photo.number in AT_EASE:
+            hands[photo.number] = hand_swatch(photo, "right", AT_EASE_FRAME)
+
+    learned = {name: in_per_cent(np.exp(average_limb(swatches))) for name, swatches in limbs.items()}
+    for view, typical in TYPICAL.items():
+        others = [swatch for number, swatch in hands.items() if number != typical]
+        hand = average([hands[typical], *others], HANDS_AVERAGED)
+        learned[view] = in_per_cent(np.dstack([np.exp(hand[..., :3]), hand[..., 3]]))
+    (MODELS / "skin.json").write_text(json.dumps(learned, separators=(",", ":")))
+
+
+if __name__ == "__main__":
+    main()

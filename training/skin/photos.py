@@ -1,0 +1,44 @@
+"""The street photos for training, each with its bare skin and its pose."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from common.images import read_rgb
+from common.paths import WORK
+from person.arms import find_landmarks, pose_session
+from person.labels import LABEL, labelled_photos, read_labels
+
+# BlazePose's landmarks on the person's own left and right.
+SHOULDERS, HIPS = [11, 12], [23, 24]
+
+
+@dataclass(frozen=True)
+class Photo:
+    number: int
+    log_colour: np.ndarray
+    skin: np.ndarray
+    landmarks: np.ndarray
+
+    @property
+    def unit(self) -> float:
+        """The distance from the shoulders to the hips."""
+        return float(np.linalg.norm(self.landmarks[SHOULDERS].mean(0) - self.landmarks[HIPS].mean(0)))
+
+    def swatch(self, corner: np.ndarray, across: np.ndarray, down: np.ndarray, size: tuple[int, int]) -> np.ndarray:
+        """Log colour and skin as four channels, for a grid with those steps."""
+        channels = np.dstack([self.log_colour, cv2.GaussianBlur(self.skin.astype(np.float32), (0, 0), 0.7)])
+        flags = cv2.WARP_INVERSE_MAP | cv2.INTER_CUBIC
+        return cv2.warpAffine(channels, np.column_stack([across, down, corner]), size, flags=flags)
+
+
+def posed_photos(as_skin: tuple[str, ...] = ("skin",)) -> Iterator[Photo]:
+    (WORK / "skin").mkdir(parents=True, exist_ok=True)
+    for path in labelled_photos("train"):
+        rgb, labels, stored = read_rgb(path), read_labels(path), WORK / "skin" / f"{path.stem}.npy"
+        if not stored.exists():
+            np.save(stored, find_landmarks(pose_session(), rgb, labels))
+        skin = np.isin(labels, [LABEL[name] for name in as_skin]).astype(np.uint8)
+        yield Photo(int(path.stem), np.log(rgb + np.float32(4)), skin, np.load(stored))

@@ -1,0 +1,62 @@
+"""Writes vision/models/wholeHand.onnx, which tells a whole hand from what a pocket, cuff or bag leaves of one."""
+
+import csv
+from pathlib import Path
+
+import numpy as np
+import torch
+from sklearn.linear_model import LogisticRegression
+from sklearn.model_selection import GroupKFold, cross_val_score
+
+from common.backbone import Backbone
+from common.paths import MODELS
+from skin.hand import Frame, hand_swatch
+from skin.photos import Photo, posed_photos
+
+# As in vision/src/tryon/body/wholeHands.ts.
+SIDE, WRIST_ROW, PIXELS_PER_UNIT, BACKDROP = 112, 32, 200, (40, 80, 160)
+VIEWS = 4
+
+
+def close_up(photo: Photo, side: str, rng: np.random.Generator) -> np.ndarray:
+    wrist = (SIDE / 2 + rng.normal(0, 3), WRIST_ROW + rng.normal(0, 4))
+    swatch = hand_swatch(photo, side, Frame((SIDE, SIDE), wrist, PIXELS_PER_UNIT * rng.uniform(0.9, 1.2)))
+    # Most of the street's hands are pale, and a dark one is no less whole.
+    colour = (np.exp(swatch[..., :3]) - 4) * rng.uniform(0.45, 1.05) ** np.array([0.85, 1, 1.1])
+    skin = swatch[..., 3:].clip(0, 1)
+    picture = (colour * skin + BACKDROP * (1 - skin)).clip(0, 255).astype(np.uint8)
+    return picture[:, :: rng.choice([-1, 1])]
+
+
+def main() -> None:
+    with Path(__file__).with_name("hands.csv").open() as table:
+        labels = {(int(row["photo"]), row["side"]): int(row["whole"]) for row in csv.DictReader(table)}
+    backbone, rng = Backbone(), np.random.default_rng(0)
+    examples = [
+        (backbone(close_up(photo, side, rng))[1], labels[photo.number, side], photo.number)
+        for photo in posed_photos(("skin", "gloves", "bracelet", "ring", "watch"))
+        for side in ("left", "right") * VIEWS
+        if (photo.number, side) in labels
+    ]
+    summaries, is_whole, photos = map(np.array, zip(*examples, strict=True))
+    mean, deviation = summaries.mean(0), summaries.std(0)
+    standard = (summaries - mean) / deviation
+    probe = LogisticRegression(C=0.003, max_iter=500)
+    print("Right on unseen photos:", cross_val_score(probe, standard, is_whole, groups=photos, cv=GroupKFold()).mean())
+    probe.fit(standard, is_whole)
+
+    layer = torch.nn.Linear(len(mean), 1)
+    weights = probe.coef_ / deviation
+    layer.load_state_dict({"weight": torch.tensor(weights), "bias": torch.tensor(probe.intercept_ - weights @ mean)})
+    torch.onnx.export(
+        torch.nn.Sequential(layer, torch.nn.Sigmoid()),
+        (torch.zeros(1, len(mean)),),
+        MODELS / "wholeHand.onnx",
+        input_names=["summary"],
+        output_names=["whole"],
+        dynamo=False,
+    )
+
+
+if __name__ == "__main__":
+    main()
