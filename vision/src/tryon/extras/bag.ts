@@ -1,24 +1,28 @@
 import { type Box, wholeOf } from "../../geometry/box";
 import { headingAt, pathAt } from "../../geometry/path";
-import { between, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { between, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import { middleOf, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
 import { boxPatch, centimetreOf, offCentre, type Outcome, paint, type Prop, type PutOn } from "./prop";
-import { findSwatch, rowAreas, rowSpans } from "./silhouette";
+import { rowAreas, rowSpans } from "./silhouette";
+import { findSwatch } from "./swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 25, shoulderBag: 22, clutch: 20, backpack: 34 };
 const LONGEST_DROP = 58;
 const STRAP_WIDTH = 1.5;
+const PALM_LENGTH = 9;
 const FOREARM_RADIUS = 3;
+/** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
+const TURNED = { width: 0.84, farEdge: 0.94 };
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
 const HANDLES = { long: 1.25, none: 0.12 };
 
-/** In the pixels of a standard look, from the sticker's top left corner. `grip` is the top of the handles. */
-type Bag = { width: number; height: number; bodyTop: number; grip: Point; style: keyof typeof SIDE };
+/** In the pixels of a standard look, but `grip` is how far across it the top of the handles is. */
+type Bag = { width: number; height: number; bodyTop: number; grip: number; style: keyof typeof SIDE };
 
 const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
   const areas = rowAreas(mask);
@@ -28,12 +32,26 @@ const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
   const byHandles = handles > HANDLES.long ? "shoulderBag" : handles < HANDLES.none ? "clutch" : "handbag";
   const style = kind === "backpack" ? kind : byHandles;
   const scale = cm * Math.min(SIDE[style] / Math.sqrt(mask.width * (mask.height - bodyTop)), LONGEST_DROP / bodyTop);
-  const grip = { x: middleOf(spanAt(rowSpans(mask), style === "clutch" ? 0.5 : 0.03)).x * scale, y: 0 };
-  return { width: mask.width * scale, height: mask.height * scale, bodyTop: bodyTop * scale, grip, style };
+  const grip = middleOf(spanAt(rowSpans(mask), style === "clutch" ? 0.5 : 0.03)).x / mask.width;
+  return {
+    width: TURNED.width * mask.width * scale,
+    height: mask.height * scale,
+    bodyTop: bodyTop * scale,
+    grip,
+    style,
+  };
 };
 
 const hangsFree = ({ figure }: Scene, side: Side): boolean =>
   !figure.arms[side].isBehind && headingAt(figure.arms[side].axis, 0.85).y > 0.85;
+
+/** Where the fingers close. A painted hand is not where the pose has it. */
+const gripOf = (scene: Scene, side: Side): Point => {
+  const { axis, isHandPainted } = scene.figure.arms[side];
+  return isHandPainted
+    ? step(pathAt(axis, 1), headingAt(axis, 0.95), PALM_LENGTH * centimetreOf(scene))
+    : scene.figure.pose.knuckle[side];
+};
 
 /** A free hand first, and then the side with more room. */
 const sidesByEase = (scene: Scene): Side[] => {
@@ -43,7 +61,14 @@ const sidesByEase = (scene: Scene): Side[] => {
   return SIDES.toSorted((a, b) => ease(b) - ease(a));
 };
 
-/** In a hand or on a bent arm. Otherwise from the shoulder, on a strap of its own material if its handles are short. */
+const turnedBag = ({ mask }: Prop, box: Box, side: Side): Panel => ({
+  source: boxPatch(wholeOf(mask)),
+  target: (u, v) => boxPatch(box)(u, v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u)),
+  turn: (u) => 0.25 * outward(side) + 0.4 * offCentre(u),
+  exposure: (_u, v) => lerp(1.04, 0.88, v ** 2),
+});
+
+/** By its handles, from a hand, a bent arm or the shoulder. Otherwise at the hip, on a strap of its own material. */
 export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
@@ -51,7 +76,7 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const bag = measureBag(prop, cm);
   const hungFrom = ({ x, y }: Point): Box => ({
     ...bag,
-    left: clamp(x - bag.grip.x, 0, emptyView.width - bag.width),
+    left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width),
     top: y,
   });
   const carried = (box: Box, straps: Panel[] = []): Outcome => ({
@@ -63,7 +88,7 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
       })),
       {
         depth: "outer",
-        layer: paint({ source: boxPatch(wholeOf(prop.mask)), target: boxPatch(box) }, prop.cutOut, scene),
+        layer: paint(turnedBag(prop, box, side), prop.cutOut, scene),
         shadow: { strength: 0.5, lift: 0.04 },
       },
     ],
@@ -72,15 +97,14 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const shoulder = between(figure.neck.base[side], figure.shoulderTip[side], 0.6);
   if (bag.style === "shoulderBag") return carried(hungFrom({ x: shoulder.x, y: shoulder.y - cm }));
   const { axis, isBehind } = figure.arms[side];
-  if (hangsFree(scene, side))
-    return carried(hungFrom(between(pathAt(axis, 1), figure.pose.knuckle[side], bag.style === "clutch" ? 0.4 : 1)));
+  if (hangsFree(scene, side) && bag.style !== "clutch") return carried(hungFrom(gripOf(scene, side)));
   if (bag.style === "handbag" && !isBehind) {
     const { x, y } = pathAt(axis, 0.68);
     return carried(hungFrom({ x, y: y - FOREARM_RADIUS * cm }));
   }
 
   const hip = outlineAt(figure, figure.levels.hip)[side];
-  const box = hungFrom({ x: hip.x + outward(side) * 2 * cm, y: hip.y - 8 * cm - bag.bodyTop });
+  const box = hungFrom({ x: hip.x + outward(side) * 2 * cm, y: hip.y - 12 * cm - bag.bodyTop });
   const material = boxPatch(findSwatch(prop.mask));
   const strapTo = (share: number): Panel => ({
     source: (u, v) => material(lerp(0.15, 0.2, u), lerp(0.5, 0.8, v)),

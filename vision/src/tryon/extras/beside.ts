@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import type { Box, Size } from "../../geometry/box";
+import { type Box, padBox, type Size } from "../../geometry/box";
 import { middleOf } from "../../geometry/strip";
 import { toRaster } from "../../image/raster";
 import type { Layer } from "../draw/layer";
@@ -28,16 +28,21 @@ export const layTiles = (count: number, picture: Size, startsLeft: boolean): Box
   }));
 };
 
-const drawTile = async ({ sticker }: Extra, box: Box): Promise<Layer> => {
-  const size = `width="${box.width}" height="${box.height}"`;
-  const card = `<svg ${size}><rect ${size} rx="${CORNER_RADIUS * box.width}" fill="${TILE_COLOUR}" fill-opacity="0.94"/></svg>`;
-  const side = Math.round(STICKER_SIDE * box.width);
+/** A white card with a soft shadow, which falls in the gap round it. */
+const drawTile = async ({ sticker }: Extra, tile: Box, gap: number): Promise<Layer> => {
+  const box = padBox(tile, gap >> 1);
+  const card = `rect x="${gap >> 1}" y="${gap >> 1}" width="${tile.width}" height="${tile.height}" rx="${CORNER_RADIUS * tile.width}"`;
+  const svg = `<svg width="${box.width}" height="${box.height}">
+    <filter id="shadow"><feGaussianBlur stdDeviation="${gap / 6}"/><feOffset dy="${gap / 12}"/></filter>
+    <${card} opacity="0.3" filter="url(#shadow)"/><${card} fill="${TILE_COLOUR}"/>
+  </svg>`;
+  const side = Math.round(STICKER_SIDE * tile.width);
   const input = await sharp(sticker).resize(side, side, { fit: "inside" }).png({ compressionLevel: 0 }).toBuffer();
-  return { ...box, ...(await toRaster(sharp(Buffer.from(card)).composite([{ input }]))) };
+  return { ...box, ...(await toRaster(sharp(Buffer.from(svg)).composite([{ input }]))) };
 };
 
 /** Shows the pieces that cannot be worn on cards, on the side where the figure leaves more room. */
 export const setBeside = (extras: Extra[], { figure, photo, zoom }: Scene): Promise<Layer[]> => {
   const tiles = layTiles(extras.length, photo, middleOf(figure.pose.ankle).x * zoom > photo.width / 2);
-  return Promise.all(extras.map((extra, at) => drawTile(extra, tiles[at])));
+  return Promise.all(extras.map((extra, at) => drawTile(extra, tiles[at], GAP * photo.width)));
 };

@@ -1,14 +1,12 @@
 import type { Point } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, mean } from "../../geometry/scalar";
+import { bell, evenly, lerp, mean } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
-import type { Raster, Rgb } from "../../image/raster";
+import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { indexOfLargest } from "./silhouette";
 
-export const meanColour = ({ data, width, height }: Raster, points: Point[]): Rgb => {
-  const starts = points.map(
-    ({ x, y }) => (clamp(Math.floor(y), 0, height - 1) * width + clamp(Math.floor(x), 0, width - 1)) * 4,
-  );
-  const channel = (offset: number): number => mean(starts.map((at) => data[at + offset]));
+export const meanColour = (picture: Raster, points: Point[]): Rgb => {
+  const colours = points.map((point) => colourAt(picture, point));
+  const channel = (at: number): number => mean(colours.map((colour) => colour[at]));
   return [channel(0), channel(1), channel(2)];
 };
 
@@ -18,8 +16,11 @@ export const colourGap = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
 /** In grey levels: where no edge is stronger than this, the expected place wins. */
 const FAINT_EDGE = 6;
 
-/** The `v`, within about `doubt` of `expected`, at which a patch of the picture changes colour from side to side. */
-export const findEdge = (picture: Raster, patch: Patch, expected: number, doubt: number): number => {
+/** `at` is a `v` of a patch, and `strength` is in grey levels. */
+type Edge = { at: number; strength: number };
+
+/** Where, within about `doubt` of `expected`, a patch of the picture changes colour from side to side. */
+export const findEdge = (picture: Raster, patch: Patch, expected: number, doubt: number): Edge => {
   const beside = (u: number, v: number, reach: number): Rgb =>
     meanColour(
       picture,
@@ -30,5 +31,5 @@ export const findEdge = (picture: Raster, patch: Patch, expected: number, doubt:
     const gaps = evenly(15, (u) => Math.sqrt(colourGap(beside(u, v, -0.06), beside(u, v, 0.06))));
     return (mean(gaps) ** 2 + FAINT_EDGE) * bell(v, expected, 1.5 * doubt);
   });
-  return candidates[indexOfLargest(scores)];
+  return { at: candidates[indexOfLargest(scores)], strength: Math.max(...scores) };
 };

@@ -13,19 +13,20 @@ import type { Scene } from "../scene";
 import { where } from "../../image/area";
 import { meanColour } from "./colours";
 import { boxPatch, centimetreOf, offCentre, paint, type PutOn } from "./prop";
-import { findSwatch, pointsOf } from "./silhouette";
+import { pointsOf } from "./silhouette";
+import { findSwatch } from "./swatch";
 
 /** In centimetres. */
 const WATCH_CASE = 3.8;
 const GLOVE_CUFF = 2;
 const HAND_LENGTH = 23;
 
-export const handsInSight = ({ figure }: Scene): Side[] => SIDES.filter((side) => !figure.arms[side].isBehind);
+const handsInSight = ({ figure }: Scene): Side[] => SIDES.filter((side) => !figure.arms[side].isBehind);
 
 /** The dial, with as much of the strap as reaches round the wrist. */
 export const putOnWatch: PutOn = ({ mask, cutOut }, scene, { worn }) => {
   const side = handsInSight(scene).at(-1);
-  if (!side) return null;
+  if (!side) return "noPlace";
   const arm = scene.figure.arms[side];
   const belowCuff = clamp(Math.max(...worn.map(({ sleeveReach }) => sleeveReach)) + 0.04, 0.96, 1.02);
   const wrist = limbSpanAt(arm, belowCuff);
@@ -73,5 +74,5 @@ export const putOnGloves: PutOn = ({ mask, filled }, scene) => {
       },
     ];
   });
-  return placed.length ? { placed } : null;
+  return placed.length ? { placed } : "noPlace";
 };

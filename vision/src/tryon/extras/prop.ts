@@ -4,7 +4,7 @@ import type { Box } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { boxBlur } from "../../image/blur";
-import { alphaOf, type Mask, sampleMask } from "../../image/mask";
+import { alphaOf, boundsOf, type Mask, sampleMask } from "../../image/mask";
 import { type Raster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { View } from "../../types";
@@ -29,8 +29,11 @@ export type Prop = {
 
 export type Outcome = Pick<Extras, "placed"> & Partial<Pick<Extras, "hides">>;
 
-/** Null when the piece's photo, or the pose, does not let it be worn. `earlier` counts the pieces in the same place. */
-export type PutOn = (prop: Prop, scene: Scene, outfit: { worn: Worn[]; earlier: number }) => Outcome | null;
+/** Why a piece goes beside the figure: its photo does not let it be worn, or the pose and outfit would hide it. */
+export type Unworn = "wrongAngle" | "noPlace";
+
+/** `earlier` counts the pieces in the same place. */
+export type PutOn = (prop: Prop, scene: Scene, outfit: { worn: Worn[]; earlier: number }) => Outcome | Unworn;
 
 const SKETCH_SIDE = 160;
 /** In the sketch's pixels: a thinner sliver has no shape to read. A belt laid out straight has five. */
@@ -45,7 +48,7 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
   const withSide = (pixels: number) => toRaster(sharp(sticker).resize(pixels, pixels, { fit: "inside" }));
   const side = Math.round(length * centimetreOf(scene) * scene.zoom);
   const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
-  if (Math.min(sketch.width, sketch.height) < THINNEST) return null;
+  if (Math.min(sketch.width, sketch.height) < THINNEST || !boundsOf(alphaOf(sketch))) return null;
   const raster = spreadColour(fine, alphaOf(fine));
   const opaque = { ...raster, data: raster.data.map((value, at) => (at % 4 === 3 ? 255 : value)) };
   const density = side / SKETCH_SIDE;

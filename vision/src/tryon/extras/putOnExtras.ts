@@ -1,4 +1,4 @@
-import { type Kind, KINDS_BY_CATEGORY } from "@penderie/core";
+import { CATEGORY_OF_KIND, type Kind, KINDS_BY_CATEGORY } from "@penderie/core";
 import { alphaOf, areaOf } from "../../image/mask";
 import type { Worn } from "../cloth/dress";
 import type { Scene } from "../scene";
@@ -9,12 +9,15 @@ import type { Extra, Extras } from "./extras";
 import { putOnGloves, putOnWatch } from "./hands";
 import { putOnGlasses } from "./head/putOnGlasses";
 import { putOnHat } from "./head/putOnHat";
-import { putOnNecklace, putOnScarf, putOnTie } from "./neckwear";
+import { putOnNecklace } from "./neck/necklace";
+import { putOnScarf } from "./neck/scarf";
+import { putOnTie } from "./neck/tie";
 import { centimetreOf, openProp, type Outcome, type PutOn } from "./prop";
+import { standHiddenFeet } from "./shoes/hiddenFeet";
 import { putOnShoes } from "./shoes/putOnShoes";
 
 /** A place on the body, with room for so many pieces. `length` is a typical sticker's longer side in centimetres. */
-type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: number; needsHand?: true };
+type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: number };
 
 /** In the order of dressing: at one depth, a later piece lies over an earlier one. */
 const PLACES: Place[] = [
@@ -24,8 +27,8 @@ const PLACES: Place[] = [
   { kinds: ["scarf"], putOn: putOnScarf, room: 1, length: 65 },
   { kinds: ["necklace"], putOn: putOnNecklace, room: 1, length: 22 },
   { kinds: ["bag", "backpack"], putOn: carryBag, room: 2, length: 52 },
-  { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25, needsHand: true },
-  { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10, needsHand: true },
+  { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25 },
+  { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10 },
   { kinds: ["glasses"], putOn: putOnGlasses, room: 1, length: 17 },
   { kinds: KINDS_BY_CATEGORY.head, putOn: putOnHat, room: 1, length: 30 },
 ];
@@ -40,23 +43,26 @@ const shows = ({ placed }: Outcome, scene: Scene): boolean =>
 export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): Promise<Extras> => {
   const besideIds: string[] = [];
   const outcomes = new Map<Extra, Outcome>();
-  for (const { kinds, putOn, room, length, needsHand } of PLACES) {
+  for (const { kinds, putOn, room, length } of PLACES) {
     let earlier = 0;
     for (const extra of extras.filter(({ facts }) => kinds.includes(facts.kind))) {
       if (earlier === room) break;
       const prop = await openProp(extra, length, scene);
-      const outcome = prop && putOn(prop, scene, { worn, earlier });
-      if (outcome && shows(outcome, scene)) {
+      const outcome = prop ? putOn(prop, scene, { worn, earlier }) : "wrongAngle";
+      if (typeof outcome === "object" && shows(outcome, scene)) {
         outcomes.set(extra, outcome);
         earlier++;
-      } else if (!needsHand) besideIds.push(extra.id);
+      } else if (outcome !== "noPlace") besideIds.push(extra.id);
     }
   }
   const beside = extras.filter((extra) => !outcomes.has(extra));
   const cards = (await setBeside(beside, scene)).map((layer) => ({ depth: "head" as const, layer }));
+  const isShod = [...outcomes.keys()].some(({ facts }) => CATEGORY_OF_KIND[facts.kind] === "shoes");
+  const keepsOwnHem = worn.every(({ category }) => category === "top" || category === "outer");
+  const all = [(isShod || keepsOwnHem ? null : standHiddenFeet(scene)) ?? [], ...outcomes.values()].flat();
   return {
-    placed: [...[...outcomes.values()].flatMap(({ placed }) => placed), ...cards],
-    hides: [...outcomes.values()].flatMap(({ hides = [] }) => hides),
+    placed: [...all.flatMap(({ placed }) => placed), ...cards],
+    hides: all.flatMap(({ hides = [] }) => hides),
     besideIds,
   };
 };

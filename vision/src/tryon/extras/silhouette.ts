@@ -1,10 +1,11 @@
-import type { Box } from "../../geometry/box";
 import { march } from "../../geometry/path";
-import { across, dot, type Point, step, subtract } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { across, bothSides, dot, type Point, scale, step, subtract } from "../../geometry/point";
+import { evenly, lerp, mean } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
-import type { Span } from "../../geometry/strip";
+import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
 import { isInside, type Mask } from "../../image/mask";
+
+const STRIP_ROWS = 32;
 
 export const pointsOf = ({ data, width }: Mask): Point[] => {
   const points: Point[] = [];
@@ -13,6 +14,11 @@ export const pointsOf = ({ data, width }: Mask): Point[] => {
   });
   return points;
 };
+
+export const centreOf = (points: Point[]): Point => ({
+  x: mean(points.map(({ x }) => x)),
+  y: mean(points.map(({ y }) => y)),
+});
 
 const rowOf = ({ data, width }: Mask, y: number): Float32Array => data.subarray(y * width, (y + 1) * width);
 
@@ -51,19 +57,27 @@ export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along
   return matched.length / Math.max(1, points.length);
 };
 
-/** The largest upright rectangle that is all material. */
-export const findSwatch = ({ data, width, height }: Mask): Box => {
-  const runs = new Int32Array(width);
-  let best = { left: width >> 1, top: height >> 1, width: 1, height: 1 };
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      runs[x] = data[y * width + x] > 0.5 ? runs[x] + 1 : 0;
-      for (let left = x, run = runs[x]; left >= 0 && runs[left] > 0; left--) {
-        run = Math.min(run, runs[left]);
-        if (run * (x - left + 1) > best.width * best.height)
-          best = { left, top: y - run + 1, width: x - left + 1, height: run };
-      }
-    }
-  }
-  return best;
+export const uprightSymmetry = (mask: Mask): number =>
+  symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, { x: 0, y: 1 });
+
+const extentOf = (values: number[]): [number, number] =>
+  values.reduce<[number, number]>(
+    ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
+    [Infinity, -Infinity],
+  );
+
+/** The outline of some points, as spans across a direction. */
+export const stripAlong = (points: Point[], along: Point): Strip => {
+  const [start, end] = extentOf(points.map((point) => dot(point, along)));
+  const rows = evenly(STRIP_ROWS, (): number[] => []);
+  for (const point of points)
+    rows[Math.round(((dot(point, along) - start) / (end - start || 1)) * (STRIP_ROWS - 1))].push(
+      dot(point, across(along)),
+    );
+  const spans = rows.flatMap((row, at) => {
+    const [left, right] = extentOf(row);
+    const onAxis = scale(along, lerp(start, end, at / (STRIP_ROWS - 1)));
+    return row.length ? [bothSides((side) => step(onAxis, across(along), { left, right }[side]))] : [];
+  });
+  return smoothStrip(spans, 1.5);
 };

@@ -6,7 +6,8 @@ import { copyRaster, luminance } from "../../../image/raster";
 import type { Panel, Texture } from "../../draw/panel";
 import { colourGap, meanColour } from "../colours";
 import { arch, boxPatch, offCentre, paint, type Prop, type PutOn } from "../prop";
-import { pointsOf, symmetryAbout } from "../silhouette";
+import { uprightSymmetry } from "../silhouette";
+import { findOwnGlasses } from "./ownGlasses";
 import { measureSkull } from "./skull";
 
 /** In centimetres. */
@@ -17,7 +18,8 @@ const TALLEST_ASPECT = 0.56;
 /** In grey levels: a lens lighter than this is clear, and shows the table that it lay on. */
 const CLEAR_LENS = 140;
 
-const withClearLenses = ({ sketch, cutOut }: Prop): Texture => {
+/** Eyes that the person's own dark glasses hid cannot be shown, so there clear lenses are `smoked`. */
+const withClearLenses = ({ sketch, cutOut }: Prop, smoked: boolean): Texture => {
   const lens = meanColour(
     sketch,
     [0.25, 0.75].flatMap((u) => evenly(5, (t) => boxPatch(wholeOf(sketch))(u, lerp(0.45, 0.7, t)))),
@@ -28,7 +30,7 @@ const withClearLenses = ({ sketch, cutOut }: Prop): Texture => {
     const isLens =
       smoothStep(70, 35, colourGap(raster.data.subarray(index * 4), lens)) *
       smoothStep(0.01, 0.025, depth / raster.width);
-    raster.data[index * 4 + 3] *= 1 - 0.92 * isLens;
+    for (const channel of smoked ? [0, 1, 2] : [3]) raster.data[index * 4 + channel] *= 1 - 0.9 * isLens;
   });
   return { ...cutOut, raster };
 };
@@ -36,8 +38,7 @@ const withClearLenses = ({ sketch, cutOut }: Prop): Texture => {
 export const putOnGlasses: PutOn = (prop, scene) => {
   const { mask } = prop;
   const aspect = mask.height / mask.width;
-  const symmetry = symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, { x: 0, y: 1 });
-  if (aspect > TALLEST_ASPECT || symmetry < LEAST_SYMMETRY) return null;
+  if (aspect > TALLEST_ASPECT || uprightSymmetry(mask) < LEAST_SYMMETRY) return "wrongAngle";
 
   const skull = measureSkull(scene);
   const turn = clamp(skull.face / skull.radius, -0.6, 0.6);
@@ -50,9 +51,12 @@ export const putOnGlasses: PutOn = (prop, scene) => {
         (0.42 - v) * 2 * HALF_WIDTH * aspect,
       ),
   };
+  const own = findOwnGlasses(scene);
+  const layer = paint(panel, withClearLenses(prop, own?.areDark ?? false), scene);
   return {
     placed: [
-      { depth: "head", layer: paint(panel, withClearLenses(prop), scene), shadow: { strength: 0.35, lift: 0.01 } },
+      ...(own ? [{ depth: "head" as const, layer: own.cover }] : []),
+      { depth: "head", layer, shadow: { strength: 0.4, lift: 0.012 } },
     ],
   };
 };

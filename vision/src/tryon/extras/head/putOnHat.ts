@@ -1,14 +1,17 @@
 import { smoothStep } from "../../../geometry/scalar";
+import { where } from "../../../image/area";
 import type { Mask } from "../../../image/mask";
 import { mergeLayers } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { where } from "../../../image/area";
 import { paint, type Prop, type PutOn, softenOutline } from "../prop";
-import { beanie, capFromAbove, type Hat, hatAsSeen } from "./hatShapes";
+import { uprightSymmetry } from "../silhouette";
+import { beanie, brimmedHat, capFromAbove, type Hat } from "./hatShapes";
 import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
 const STEEP_ASPECT = 0.98;
+/** A cap that is less symmetric than this was not seen from straight ahead. */
+const SQUARE_ON = 0.88;
 /** Below a hat, hair springs out by this much for each centimetre that it falls. */
 const HAIR_SPRING = 0.55;
 /** In centimetres: how far it bulges right under the band. */
@@ -17,9 +20,9 @@ const HAIR_BULGE = 0.6;
 const shapeHat = (prop: Prop, skull: Skull): Hat | null => {
   const isSteep = prop.mask.height > STEEP_ASPECT * prop.mask.width;
   if (prop.kind === "beanie") return beanie(prop, skull);
-  if (prop.kind !== "cap") return isSteep && prop.view === "above" ? null : hatAsSeen(prop, skull);
+  if (prop.kind !== "cap") return isSteep && prop.view === "above" ? null : brimmedHat(prop, skull);
   if (prop.view === "side") return null;
-  return isSteep ? capFromAbove(prop, skull) : hatAsSeen(prop, skull);
+  return isSteep || uprightSymmetry(prop.mask) < SQUARE_ON ? capFromAbove(prop, skull) : brimmedHat(prop, skull);
 };
 
 /** The hair, or old hat, that would stick out above the band or just below it. */
@@ -39,10 +42,13 @@ const pressedHair = ({ figure, parts }: Scene, skull: Skull, band: number): Mask
 export const putOnHat: PutOn = (prop, scene) => {
   const skull = measureSkull(scene);
   const hat = shapeHat(prop, skull);
-  if (!hat) return null;
+  if (!hat) return "wrongAngle";
   const layer = softenOutline(mergeLayers(hat.panels.map((panel) => paint(panel, hat.texture, scene))));
   return {
-    placed: [{ depth: "head", layer, shadow: { strength: 0.62, lift: hat.overhang } }],
+    placed: [
+      ...(hat.behind ? [{ depth: "behind" as const, layer: paint(hat.behind, prop.filled, scene) }] : []),
+      { depth: "head", layer, shadow: { strength: 0.75, lift: hat.overhang } },
+    ],
     hides: [pressedHair(scene, skull, hat.band)],
   };
 };

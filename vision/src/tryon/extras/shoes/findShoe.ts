@@ -1,45 +1,29 @@
 import type { Kind } from "@penderie/core";
-import { across, bothSides, dot, type Point, scale, step, subtract } from "../../../geometry/point";
+import { across, dot, type Point, subtract } from "../../../geometry/point";
 import { evenly, lerp, mean } from "../../../geometry/scalar";
-import { smoothStrip, spanAt, type Strip, widthOf } from "../../../geometry/strip";
+import { spanAt, type Strip, widthOf } from "../../../geometry/strip";
 import { depthInside, distanceOutside } from "../../../image/distance";
 import { isInside, type Mask, maskFrom } from "../../../image/mask";
 import { findRegions } from "../../../image/regions";
-import { indexOfLargest, pointsOf, symmetryAbout } from "../silhouette";
+import { centreOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
 
 /** One shoe in its photo, from heel to toe. `slimness` is its length over its width. */
 export type Shoe = { strip: Strip; slimness: number };
 
-const ROWS = 32;
+/** In the pixels of a sketch. */
+const LEAST_AREA = 1000;
 /** Less symmetric than this, one shoe hides part of the other, or they are seen from the side. */
 const LEAST_SYMMETRY = 0.8;
 /** More symmetric than this, they stand level with each other. */
 const NEAT_SYMMETRY = 0.93;
 /** No pair standing side by side is this slim. */
 const LONE_SHOE_SLIMNESS = 2.1;
+/** What is stubbier than this is not one shoe, but the halves of two. */
+const LEAST_SLIMNESS = 1.7;
 /** Most people point the toes at the camera, so the top must be this much wider to be taken for the toe. */
 const TOE_UP_WIDENING = 0.14;
 /** Two cores are two shoes when the smaller has this share of the larger's area. */
 const LEAST_LIKENESS = 0.5;
-
-const extentOf = (values: number[]): [number, number] =>
-  values.reduce<[number, number]>(
-    ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
-    [Infinity, -Infinity],
-  );
-
-const outline = (points: Point[], along: Point): Shoe => {
-  const [start, end] = extentOf(points.map((point) => dot(point, along)));
-  const rows = evenly(ROWS, (): number[] => []);
-  for (const point of points)
-    rows[Math.round(((dot(point, along) - start) / (end - start || 1)) * (ROWS - 1))].push(dot(point, across(along)));
-  const spans = rows.flatMap((row, at) => {
-    const [left, right] = extentOf(row);
-    const onAxis = scale(along, lerp(start, end, at / (ROWS - 1)));
-    return row.length ? [bothSides((side) => step(onAxis, across(along), { left, right }[side]))] : [];
-  });
-  return { strip: smoothStrip(spans, 1.5), slimness: (end - start) / Math.max(...spans.map(widthOf)) };
-};
 
 /** The pixels of one shoe, and the direction of its length. */
 type Found = { points: Point[]; along: Point; isLone: boolean; symmetry: number };
@@ -47,8 +31,8 @@ type Found = { points: Point[]; along: Point; isLone: boolean; symmetry: number 
 /** Looks for a lone shoe's length, or the line that mirrors a pair and runs through the notches between the two. */
 const findBySymmetry = (mask: Mask): Found | null => {
   const points = pointsOf(mask);
-  if (points.length < ROWS ** 2) return null;
-  const centre = { x: mean(points.map(({ x }) => x)), y: mean(points.map(({ y }) => y)) };
+  if (points.length < LEAST_AREA) return null;
+  const centre = centreOf(points);
   const some = points.filter((_, at) => at % 17 === 0);
   const offsetsAlong = (heading: Point): number[] =>
     some.map((point) => Math.abs(dot(subtract(point, centre), heading)));
@@ -76,7 +60,7 @@ const findBySymmetry = (mask: Mask): Found | null => {
 const heelFirst = (shoe: Shoe, along: Point): Shoe => {
   const widthAround = (v: number): number =>
     mean(evenly(5, (t) => widthOf(spanAt(shoe.strip, v + lerp(-0.08, 0.08, t)))));
-  const isToeFirst = widthAround(0.3) > widthAround(0.7) * (1 + TOE_UP_WIDENING * along.y);
+  const isToeFirst = widthAround(0.22) > widthAround(0.78) * (1 + TOE_UP_WIDENING * along.y);
   return isToeFirst
     ? { ...shoe, strip: shoe.strip.toReversed().map(({ left, right }) => ({ left: right, right: left })) }
     : shoe;
@@ -102,7 +86,10 @@ export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
   const apart = together && together.symmetry > NEAT_SYMMETRY ? [] : pullApart(mask).map(findBySymmetry);
   const found = apart.find((part) => part?.isLone) ?? together;
   if (!found) return null;
-  const shoe = outline(found.points, found.along);
+  const strip = stripAlong(found.points, found.along);
+  const length = dot(subtract(spanAt(strip, 1).left, strip[0].left), found.along);
+  const shoe = { strip, slimness: length / Math.max(...strip.map(widthOf)) };
+  if (shoe.slimness < LEAST_SLIMNESS) return null;
   // A boot's shaft is as wide as its toe, and boots stand upright in their photos.
   return kind === "boots" ? shoe : heelFirst(shoe, found.along);
 };

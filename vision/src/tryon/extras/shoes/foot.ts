@@ -1,23 +1,27 @@
 import { march, pathAt } from "../../../geometry/path";
-import type { Point, Side } from "../../../geometry/point";
+import type { Side } from "../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
 import { isInside } from "../../../image/mask";
 import { LEG_REACH } from "../../body/skinShapes";
 import type { Scene } from "../../scene";
 import { centimetreOf, offCentre } from "../prop";
+import type { Place } from "../solid";
 
 /** A place on a shod foot, in centimetres from the floor under the ankle. */
 export type Spot = { forward: number; aside: number; height: number };
 
 /** A foot as a stack of oval slices. A bearing goes round a slice: 0 at the toe, and positive to the picture's right. */
 export type Foot = {
+  /** In centimetres: the height of the photo's own ankle, which an old heel may have raised. */
+  ankleHeight: number;
   /** The bearing at `u` across the half of the foot that faces the camera. */
   bearingAt: (u: number) => number;
   /** `ease` moves the spot outward. */
   spotAt: (bearing: number, height: number, ease?: number) => Spot;
   halfSoleAt: (forward: number) => number;
-  project: (spot: Spot) => Point;
+  project: (spot: Spot) => Place;
+  onFloor: (forward: number, aside: number) => Place;
 };
 
 /** The form that a shoe holds a foot in. */
@@ -32,7 +36,7 @@ export type Last = {
 
 /** By height, in centimetres. From LEG_FROM up, the slices are the leg's own. */
 // prettier-ignore
-const FRONT: Profile = [[0, 19.6], [1, 20], [2.8, 19.6], [4, 18], [4.9, 14.5], [6.6, 10], [9, 5.6], [11, 4]];
+const FRONT: Profile = [[0, 19.5], [1, 20], [2.4, 19.9], [3.3, 19.4], [4, 18.3], [4.5, 16.6], [5, 14.5], [5.8, 12.2], [6.9, 9.8], [8.2, 7.3], [9.6, 5.3], [11, 4]];
 // prettier-ignore
 const HALF_WIDTH: Profile = [[0, 4.9], [2.6, 4.9], [4.5, 4.4], [7, 3.7], [9, 3.4]];
 const HEEL = -5.6;
@@ -42,13 +46,19 @@ export const TOE = 20;
 /** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
 const MOST_TURN = 0.9;
 /** How far down the picture the floor runs for each step toward the camera. */
-const FLOOR_SLOPE = { least: 0.3, most: 0.46 };
+const FLOOR_SLOPE = { least: 0.24, most: 0.38 };
 /** The profiles are those of a large trainer. */
-const SIZE = 0.93;
+const SIZE = 0.9;
+/** In centimetres. Any lower, and the painted leg would show under the sole. */
 const ANKLE_HEIGHT = 8.5;
+const LOWEST_ANKLE = 5.5;
 
-/** How far a spot is raised by a heel of that height. */
-const heelRise = (heel: number, forward: number): number => heel * smoothStep(14, 0, forward);
+/** In centimetres: how far a toe curves up from the floor. */
+const TOE_SPRING = 0.8;
+
+/** How far a spot is raised off the floor, by the toe's spring and by a heel of that height. */
+const riseAt = (heel: number, forward: number): number =>
+  heel * smoothStep(14, 0, forward) + TOE_SPRING * clamp((forward - 12) / (TOE - 12)) ** 2;
 
 /** Stands a foot where the photo's own foot meets the floor, turned the same way. */
 export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last): Foot => {
@@ -67,7 +77,7 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last
   const floor = aboveToe.y + Math.max(2 * cm, march(aboveToe, { x: 0, y: 1 }, 9 * cm, isInside(scene.parts.whole)));
   const drop = Math.max((floor - ankle.y) / cm, ANKLE_HEIGHT + 2);
   const slope = clamp((drop - ANKLE_HEIGHT - heel) / (TOE * cos), FLOOR_SLOPE.least, FLOOR_SLOPE.most);
-  const ground = ankle.y + (drop - slope * TOE * cos) * cm;
+  const ground = ankle.y + Math.max(drop - slope * TOE * cos, LOWEST_ANKLE + heel) * cm;
   const legShareAt = (height: number): number =>
     clamp(1 - (0.5 * (ankle.y - ground + (height + heel) * cm)) / (ankle.y - knee.y), 0, LEG_REACH);
 
@@ -85,13 +95,21 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last
     };
   };
 
+  const project: Foot["project"] = ({ forward, aside, height }) => {
+    const [nearness, above] = [forward * cos - aside * sin, height + riseAt(heel, forward)];
+    return {
+      x: pathAt(axis, legShareAt(height)).x + (forward * sin + aside * cos) * cm,
+      y: ground + (slope * nearness - above) * cm,
+      z: (nearness + slope * above) * cm,
+    };
+  };
+
   return {
+    ankleHeight: (ground - ankle.y) / cm - heel,
     bearingAt: (u) => offCentre(u) * 0.5 * Math.PI * (1 + 0.25 * Math.abs(sin)) - Math.atan2(1.7 * sin, cos),
     spotAt,
     halfSoleAt: (forward) => spotAt(Math.acos(0.955 * offCentre(clamp((forward - HEEL) / (TOE - HEEL)))), 0).aside,
-    project: ({ forward, aside, height }) => ({
-      x: pathAt(axis, legShareAt(height)).x + (forward * sin + aside * cos) * cm,
-      y: ground + (slope * (forward * cos - aside * sin) - height - heelRise(heel, forward)) * cm,
-    }),
+    project,
+    onFloor: (forward, aside) => project({ forward, aside, height: -riseAt(heel, forward) }),
   };
 };

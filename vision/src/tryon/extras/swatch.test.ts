@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { maskFrom } from "../../image/mask";
-import { findSwatch } from "./silhouette";
+import { findSwatch } from "./swatch";
 
 const span = fc.integer({ min: 1, max: 15 });
 const box = fc.record({ left: span, top: span, width: span, height: span });

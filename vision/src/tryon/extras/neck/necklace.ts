@@ -1,0 +1,79 @@
+import { outward, SIDES } from "../../../geometry/point";
+import { lerp, median, smoothStep } from "../../../geometry/scalar";
+import { middleOf, widthOf } from "../../../geometry/strip";
+import type { Mask } from "../../../image/mask";
+import { type Layer, mergeLayers } from "../../draw/layer";
+import type { Panel } from "../../draw/panel";
+import type { Scene } from "../../scene";
+import { meanColour } from "../colours";
+import { boxPatch, offCentre, paint, type Prop, type PutOn } from "../prop";
+import { indexOfLargest, pointsOf, rowAreas, rowSpans } from "../silhouette";
+import { plain } from "../solid";
+import { measureChest } from "./chest";
+
+/** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */
+const PENDANT = { drop: 12, size: 4.2, chain: 0.26 };
+/** A pendant has at least this many times as much in a row as its chain has. */
+const PENDANT_BULK = 3;
+
+/** The row at which a pendant hangs from its chain. Null for beads or a collar. */
+const findPendant = (mask: Mask): number | null => {
+  const areas = rowAreas(mask);
+  const [fullest, chain] = [indexOfLargest(areas), median(areas.slice(0, Math.ceil(mask.height / 3)))];
+  const top = areas.findLastIndex((area, row) => row < fullest && area < areas[fullest] / PENDANT_BULK);
+  return top > 0 && areas[fullest] > PENDANT_BULK * chain && areas[fullest] < 2 * (mask.height - top) ? top : null;
+};
+
+/** A pendant is photographed close up, with its chain cut off, so it is hung at its usual size on a chain drawn anew. */
+const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene): Layer => {
+  const { radius, at } = measureChest(scene);
+  const rows = rowSpans(mask).slice(top);
+  const widest = rows[indexOfLargest(rows.map(widthOf))];
+  const box = { left: widest.left.x - 2, top, width: widthOf(widest) + 4, height: rows.length };
+  const cmPerPixel = PENDANT.size / Math.max(box.width, box.height);
+  const pendant: Panel = {
+    source: boxPatch(box),
+    target: (u, v) => at((u - 0.5) * box.width * cmPerPixel, PENDANT.drop - 0.5 + v * box.height * cmPerPixel),
+  };
+  const metal = plain(
+    meanColour(
+      sketch,
+      pointsOf(mask).filter(({ y }) => y < top + 2),
+    ),
+  );
+  const chains = SIDES.map((side): Panel => ({
+    source: () => ({ x: 1, y: 1 }),
+    target: (u, v) =>
+      at(outward(side) * radius * (1 - v ** 1.7) + PENDANT.chain * offCentre(u), lerp(-0.5, PENDANT.drop, v)),
+    exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 0.25, v)),
+  }));
+  return mergeLayers([...chains.map((chain) => paint(chain, metal, scene)), paint(pendant, cutOut, scene)]);
+};
+
+/** What lies above a necklace's widest point goes behind the neck. */
+const layRound = ({ mask, cutOut }: Prop, scene: Scene): Layer => {
+  const { radius, at } = measureChest(scene);
+  const rows = rowSpans(mask).slice(0, Math.ceil(0.6 * mask.height));
+  const widest = rows[indexOfLargest(rows.map(widthOf))];
+  const top = widest.left.y;
+  const cmPerPixel = (2 * (radius + 1.2)) / Math.max(widthOf(widest), 0.45 * (mask.height - top));
+  const drop = Math.max((mask.height - top) * cmPerPixel, 12);
+  const panel: Panel = {
+    source: boxPatch({ left: 0, top, width: mask.width, height: mask.height - top }),
+    // The stretch is taken up near the neck, so that a pendant keeps its shape.
+    target: (u, v) =>
+      at(
+        (u * mask.width - middleOf(widest).x) * cmPerPixel,
+        lerp(drop - (1 - v) * (mask.height - top) * cmPerPixel, -0.5, (1 - v) ** 2.5),
+      ),
+    exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 3, v * drop)),
+    opacity: (_u, v) => smoothStep(0, 1.2, v * drop),
+  };
+  return paint(panel, cutOut, scene);
+};
+
+export const putOnNecklace: PutOn = (prop, scene) => {
+  const pendant = findPendant(prop.mask);
+  const layer = pendant === null ? layRound(prop, scene) : hangPendant(prop, pendant, scene);
+  return { placed: [{ depth: "outer", layer, shadow: { strength: 0.45, lift: 0.006 } }] };
+};

@@ -1,0 +1,54 @@
+import { outward, type Side } from "../../../geometry/point";
+import { bell, lerp, smoothStep } from "../../../geometry/scalar";
+import { colourAt } from "../../../image/raster";
+import { LEG_REACH } from "../../body/skinShapes";
+import { addGrain } from "../../draw/develop";
+import { type Layer, mergeLayers } from "../../draw/layer";
+import type { Scene } from "../../scene";
+import { offCentre } from "../prop";
+import { drawSolid, plain, type Solid } from "../solid";
+import type { Foot } from "./foot";
+
+/** In centimetres: the painted foot fades into the leg over this length, and rests on the footbed at this height. */
+const FADE = 8;
+const FOOTBED = 1.6;
+/** In centimetres, from the little toe to the big one: how far toward the other foot, its radius, and where it ends. */
+const TOES = [
+  { inward: -3.4, radius: 0.72, tip: 15.8 },
+  { inward: -2.15, radius: 0.76, tip: 17.2 },
+  { inward: -0.8, radius: 0.8, tip: 18.3 },
+  { inward: 0.6, radius: 0.84, tip: 19 },
+  { inward: 2.4, radius: 1.2, tip: 18.9 },
+];
+
+/** A foot in the colour of its leg. Only an open shoe needs the toes. */
+export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: Scene): Layer => {
+  const leg = scene.skin.legs[side];
+  const skin = { texture: plain(colourAt(leg, { x: leg.width / 2, y: (0.93 / LEG_REACH) * leg.height })), gloss: 6 };
+  const top = Math.max(foot.ankleHeight, FADE) + FADE;
+  const instep: Solid = {
+    ...skin,
+    surface: (u, v) => {
+      const spot = foot.spotAt(foot.bearingAt(u), lerp(top, FOOTBED, v), -0.4 * v ** 2);
+      const ball = 15.2 - 0.3 * outward(side) * spot.aside - 0.06 * spot.aside ** 2;
+      return foot.project({ ...spot, forward: Math.min(spot.forward, ball) });
+    },
+    exposure: () => 0.94,
+    opacity: (_u, v) => smoothStep(top, top - FADE, lerp(top, FOOTBED, v)),
+  };
+  const toes = TOES.map(({ inward, radius, tip }): Solid => ({
+    ...skin,
+    surface: (u, v) => {
+      const [girth, angle] = [radius * (1 - v ** 8) ** 0.5, offCentre(u) * 0.6 * Math.PI];
+      return foot.project({
+        forward: lerp(tip - 5.5, tip, Math.sin((v * Math.PI) / 2)),
+        aside: girth * Math.sin(angle) - outward(side) * inward,
+        height: FOOTBED + 0.6 * radius + (1 - v) * (1.7 - 0.3 * Math.abs(inward)) + girth * Math.cos(angle),
+      });
+    },
+    // The nail is a little lighter.
+    exposure: (u, v) => 0.93 + 0.16 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
+    opacity: (_u, v) => smoothStep(0, 0.25, v),
+  })).sort((a, b) => a.surface(0.5, 0).z - b.surface(0.5, 0).z);
+  return addGrain(mergeLayers([instep, ...(hasToes ? toes : [])].map((solid) => drawSolid(solid, scene))), scene);
+};

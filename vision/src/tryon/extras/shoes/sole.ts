@@ -1,0 +1,61 @@
+import { evenly, lerp, smoothStep } from "../../../geometry/scalar";
+import { patchOf } from "../../../geometry/strip";
+import type { Raster, Rgb } from "../../../image/raster";
+import { meanColour } from "../colours";
+import { offCentre } from "../prop";
+import { plain, type Solid } from "../solid";
+import type { Cut } from "./cut";
+import type { Shoe } from "./findShoe";
+import { type Foot, TOE } from "./foot";
+
+/** In centimetres: how far a sole stands out from the upper. */
+const WELT = 0.3;
+const SHADOW = plain([10, 10, 10]);
+
+/** A photo from the front or above shows a sliver of the sole under the toe. */
+export const soleColour = (sketch: Raster, { strip }: Shoe): Rgb =>
+  meanColour(
+    sketch,
+    evenly(9, (u) => patchOf(strip)(lerp(0.15, 0.85, u), 0.978)),
+  );
+
+/** Its top, which shows in a sandal, and its edge. */
+export const soleOf = (foot: Foot, { sole }: Cut, colour: Rgb): Solid[] => [
+  {
+    surface: (u, v) => {
+      const edge = foot.spotAt((1 - v) * Math.PI, sole, WELT);
+      return foot.project({ ...edge, aside: offCentre(u) * edge.aside });
+    },
+    texture: plain(colour),
+    exposure: () => 0.85,
+  },
+  {
+    surface: (u, v) => foot.project(foot.spotAt(foot.bearingAt(u), (1 - v) * sole, WELT)),
+    texture: plain(colour),
+    exposure: (_u, v) => lerp(1.2, 0.6, smoothStep(0.6, 1, v)),
+  },
+];
+
+export const heelPost = (foot: Foot, { heel }: Cut, upper: Solid): Solid => ({
+  ...upper,
+  surface: (u, v) => {
+    const [radius, angle] = [lerp(2.6, 0.8, Math.sqrt(v)), (offCentre(u) * Math.PI) / 2];
+    return foot.project({
+      forward: radius * Math.cos(angle) - 3.5,
+      aside: radius * Math.sin(angle),
+      height: lerp(1, -heel, v),
+    });
+  },
+  exposure: () => 0.8,
+});
+
+/** A wide, faint shadow, and a dark one where the sole meets the floor. */
+export const floorShadows = (foot: Foot, { heel }: Cut): Solid[] =>
+  [
+    { spread: 6, strength: 0.3 },
+    { spread: 2, strength: 0.75 },
+  ].map(({ spread, strength }) => ({
+    surface: (u, v) => foot.onFloor(lerp(heel - 6 - spread, TOE + 1.4 * spread, v), (4.8 + spread) * offCentre(u)),
+    texture: SHADOW,
+    opacity: (u, v) => strength * smoothStep(1, 0.5, Math.hypot(offCentre(u), offCentre(v) ** 2)),
+  }));

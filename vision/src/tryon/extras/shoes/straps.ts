@@ -1,0 +1,70 @@
+import { clamp, evenly, lerp, mean } from "../../../geometry/scalar";
+import { type Patch, patchOf } from "../../../geometry/strip";
+import { colourAt, type Raster } from "../../../image/raster";
+import { colourGap, findEdge, meanColour } from "../colours";
+import type { Prop } from "../prop";
+import { plain } from "../solid";
+import { cutOf } from "./cut";
+import type { Shoe } from "./findShoe";
+import type { Spot } from "./foot";
+import { acrossPhoto, type Upper } from "./upper";
+
+/** In grey levels: an edge this strong across the photo is a strap. */
+const STRAP_EDGE = 35;
+/** In centimetres forward of the ankle. */
+const BAND = { from: 7.8, to: 14 };
+/** Opacity gained for each centimetre into a strap. */
+const EDGE_STEEPNESS = 4;
+
+// Each gives how many centimetres inside the strap a spot is.
+const inBand = ({ forward }: Spot): number => Math.min(forward - BAND.from, BAND.to - forward) / 2;
+const inThong = ({ forward, aside }: Spot): number => 0.8 - Math.abs(forward + 2.3 * Math.abs(aside) - 14) / 2.5;
+const inAnkleStrap = ({ forward, height }: Spot): number =>
+  Math.max(0.8 - Math.abs(height - 9.2 - 0.1 * forward), Math.min(0.9 - Math.abs(forward - 0.5), 9 - height));
+
+const overForefoot = <T>(read: (u: number, v: number) => T): T[] =>
+  evenly(16, (v) => evenly(12, (u) => read(lerp(0.2, 0.8, u), lerp(0.48, 0.82, v)))).flat();
+
+/** A thong's straps run along the foot, so its photo changes more from side to side than from heel to toe. */
+const isThong = (sketch: Raster, photo: Patch, slimness: number): boolean => {
+  const changeOver = (right: number, down: number): number =>
+    mean(
+      overForefoot((u, v) => colourGap(colourAt(sketch, photo(u, v)), colourAt(sketch, photo(u + right, v + down)))),
+    );
+  return changeOver(0.05, 0) > changeOver(0, 0.05 / slimness);
+};
+
+/** A sandal's straps cannot be told from its footbed pixel by pixel, so they are cut to the nearest common pattern. */
+export const wrapStraps = ({ kind, sketch, filled }: Prop, { strip, slimness }: Shoe): Upper => {
+  const { collar, sole, gloss } = cutOf(kind);
+  const photo = patchOf(strip);
+  const middle: Patch = (u, v) => photo(lerp(0.25, 0.75, u), v);
+  const [ankle, back, front] = [0.26, 0.52, 0.78].map((expected) => findEdge(sketch, middle, expected, 0.07));
+  const footbed = meanColour(
+    sketch,
+    evenly(9, (u) => middle(u, 0.25)),
+  );
+  const unlikeFootbed = overForefoot(photo).sort(
+    (a, b) => colourGap(colourAt(sketch, b), footbed) - colourGap(colourAt(sketch, a), footbed),
+  );
+  const thong =
+    back.strength < STRAP_EDGE &&
+    isThong(sketch, photo, slimness) &&
+    plain(meanColour(sketch, unlikeFootbed.slice(0, 60)));
+  const straps = thong ? [inThong] : ankle.strength > STRAP_EDGE ? [inBand, inAnkleStrap] : [inBand];
+
+  return (foot) => {
+    const spotAt = (u: number, v: number): Spot => foot.spotAt(foot.bearingAt(u), lerp(collar[0], sole, v), 0.1);
+    return {
+      surface: (u, v) => foot.project(spotAt(u, v)),
+      texture: thong || filled,
+      source: (u, v) => {
+        const spot = spotAt(u, v);
+        const along = inBand(spot) > -0.5 ? clamp((spot.forward - BAND.from) / (BAND.to - BAND.from)) : 0.6;
+        return photo(acrossPhoto(foot, spot), lerp(back.at + 0.02, front.at - 0.02, along));
+      },
+      gloss,
+      opacity: (u, v) => 0.5 + EDGE_STEEPNESS * Math.max(...straps.map((depthIn) => depthIn(spotAt(u, v)))),
+    };
+  };
+};
