@@ -17,8 +17,8 @@ export type WornPiece = {
   part: Part;
   box: Box;
   mask: Mask;
-  /** What may lie in front of the piece: hair, and skin or accessories. */
-  occluders: { hair: Mask; other: Mask };
+  /** What may lie in front of the piece. `other` is all but the hair: skin and accessories. */
+  occluders: { hair: Mask; skin: Mask; other: Mask };
 };
 
 /** `leastShare` is of the whole figure's area. */
@@ -77,19 +77,18 @@ const cutPiece = (parts: Parts, frame: Box, part: Part, category: Category): Wor
     parts,
     inFront.filter((name) => name !== part),
   );
-  const occluders = { hair: crop(parts.hair), other: crop(other) };
+  const occluders = { hair: crop(parts.hair), skin: crop(parts.skin), other: crop(other) };
   return { category, part, box: boxInPhoto(bounds, whole, frame), mask: crop(whole), occluders };
 };
 
-/** What the main person wears, largest first; nothing if nobody is there. Any part of a body will do. */
-export const findWornPieces = async (models: Models, photo: Raster): Promise<WornPiece[]> => {
-  const { parts: glance } = await parseParts(models, photo, wholeOf(photo), GLANCE_PATCHES);
-  const glimpsed = findWearer(glance);
-  if (!glimpsed) return [];
-  const tight = boxInPhoto(glimpsed.bounds, glance.skin, wholeOf(photo));
-  const frame = clipBox(padBox(tight, CLOSE_LOOK.margin * tight.height), photo);
-
-  const { parts } = await parseParts(models, photo, frame, CLOSE_LOOK.patches);
+/** What the main person in a frame of the photo wears, largest first. Any part of a body will do. */
+export const wornPiecesIn = async (
+  models: Models,
+  photo: Raster,
+  frame: Box,
+  patchCount: number,
+): Promise<WornPiece[]> => {
+  const { parts } = await parseParts(models, photo, frame, patchCount);
   const wearer = findWearer(parts);
   if (!wearer) return [];
   // A bag may hang by a strap too thin to be seen.
@@ -107,4 +106,14 @@ export const findWornPieces = async (models: Models, photo: Raster): Promise<Wor
     const piece = isLargeEnough(parts[part]) && cutPiece(parts, frame, part, category);
     return piece && isLargeEnough(piece.mask) ? [piece] : [];
   }).sort((a, b) => areaOf(b.mask) - areaOf(a.mask));
+};
+
+/** Finds the wearer first. The masks say which pieces there are, but are too coarse for stickers. */
+export const findWornPieces = async (models: Models, photo: Raster): Promise<WornPiece[]> => {
+  const { parts } = await parseParts(models, photo, wholeOf(photo), GLANCE_PATCHES);
+  const glimpsed = findWearer(parts);
+  if (!glimpsed) return [];
+  const tight = boxInPhoto(glimpsed.bounds, parts.skin, wholeOf(photo));
+  const frame = clipBox(padBox(tight, CLOSE_LOOK.margin * tight.height), photo);
+  return wornPiecesIn(models, photo, frame, CLOSE_LOOK.patches);
 };
