@@ -6,8 +6,11 @@ import type { Parts, Person, Pose } from "./person";
 
 // Lengths here are shares of the trunk's, from the shoulders to the hips. Angles are in degrees.
 
-/** Shoulders span about 0.6 from the front, and 0.45 in a three-quarter stance. */
-const SIDE_ON = { shoulderSpan: 0.36, turn: 55, backTurn: 110 };
+/** Shoulders span about 0.65 from the front. A three-quarter stance is turned by 30 to 45, or else spans over 0.44. */
+const SIDE_ON = [
+  { turn: 48, shoulderSpan: 0.44 },
+  { turn: 65, shoulderSpan: Infinity },
+];
 /** Of someone who stands or walks, one knee is 0.6 or more below the hip, and its thigh is lifted by 15 at most. */
 const SEATED = [
   { kneeDrop: 0.35, thighLift: 0 },
@@ -38,7 +41,7 @@ const isSeated = ({ pose, stance }: Person): boolean => {
 
 const isSideOn = ({ pose, stance }: Person): boolean => {
   const shoulderSpan = distance(pose.shoulder.left, pose.shoulder.right) / trunkLength(pose);
-  return stance.turn > (shoulderSpan < SIDE_ON.shoulderSpan ? SIDE_ON.turn : SIDE_ON.backTurn);
+  return SIDE_ON.some((limit) => stance.turn > limit.turn && shoulderSpan < limit.shoulderSpan);
 };
 
 /** Refuses a photo of someone who cannot be dressed. */

@@ -79,7 +79,7 @@ describe("checkBodyPhoto", () => {
     expect(() => checkBodyPhoto(turnedBy(turn), photo)).not.toThrow();
   });
 
-  test.each([75, 180])("refuses someone turned by %i degrees", (turn) => {
+  test.each([55, 90, 180])("refuses someone turned by %i degrees", (turn) => {
     expect(() => checkBodyPhoto(turnedBy(turn), photo)).toThrow("personSideOn");
   });
 
