@@ -8,6 +8,7 @@ from torch.nn import functional
 # For each round: the blur in pixels, and the rows and columns of the grid that bends a swatch.
 ROUNDS = [(5, 2), (3, 3), (2, 5), (1.5, 9), (1, 15), (1, 15)]
 STIFFNESS = 0.006
+AVERAGED = 14
 # In pixels: how far the colour of what lies beside skin seeps into it, and the size of what counts as a feature.
 SEEPAGE, FEATURE = 2, 7
 
@@ -33,8 +34,8 @@ def bend(swatches: torch.Tensor, shifts: torch.Tensor) -> torch.Tensor:
     return functional.grid_sample(swatches, straight + shifts.permute(0, 2, 3, 1), "bilinear", "border", True)
 
 
-def average(swatches: list[np.ndarray], keep: int) -> np.ndarray:
-    """The log shading and outline of the `keep` swatches most like the first."""
+def average(swatches: list[np.ndarray]) -> np.ndarray:
+    """The log shading and outline of the swatches most like the first."""
     prepared = [prepare(swatch) for swatch in swatches]
     shifts = torch.zeros(len(swatches), 2, 2, 2)
     kept = torch.tensor([0])
@@ -50,7 +51,7 @@ def average(swatches: list[np.ndarray], keep: int) -> np.ndarray:
             optimiser.zero_grad()
             (errors.sum() + STIFFNESS * strain).backward()
             optimiser.step()
-        shifts, kept = shifts.detach(), errors.argsort()[:keep]
+        shifts, kept = shifts.detach(), errors.argsort()[:AVERAGED]
     mean = bend(torch.tensor(np.array(prepared)).permute(0, 3, 1, 2), shifts)[kept].mean(0).permute(1, 2, 0).numpy()
     # Where few swatches show skin, the shading is carried over from nearby.
     spread = mean[..., :4] * mean[..., 3:4] + 0.1 * blur(mean[..., :4], 1.5) + 1e-4 * blur(mean[..., :4], 8)

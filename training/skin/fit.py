@@ -7,10 +7,9 @@ import numpy as np
 from common.paths import MODELS
 from skin.align import average
 from skin.hand import AT_EASE, AT_EASE_FRAME, TYPICAL, hand_swatch
-from skin.limbs import LIMBS, average_limb, bare_limbs
+from skin.limbs import LIMBS, PLAIN_JOINT, average_limb, bare_limbs, sharpen_joint
 from skin.photos import posed_photos
 
-HANDS_AVERAGED = 14
 
 
 def in_per_cent(values: np.ndarray) -> dict[str, object]:
@@ -24,14 +23,15 @@ def main() -> None:
     hands = {}
     for photo in posed_photos():
         for name, swatches in limbs.items():
-            swatches += bare_limbs(photo, name)
+            for side, swatch in enumerate(bare_limbs(photo, name)):
+                swatches.insert(0 if (photo.number, side) == PLAIN_JOINT[name] else len(swatches), swatch)
         if photo.number in AT_EASE:
             hands[photo.number] = hand_swatch(photo, "right", AT_EASE_FRAME)
 
-    learned = {name: in_per_cent(np.exp(average_limb(swatches))) for name, swatches in limbs.items()}
+    learned = {name: in_per_cent(np.exp(sharpen_joint(average_limb(found), found))) for name, found in limbs.items()}
     for view, typical in TYPICAL.items():
         others = [swatch for number, swatch in hands.items() if number != typical]
-        hand = average([hands[typical], *others], HANDS_AVERAGED)
+        hand = average([hands[typical], *others])
         learned[view] = in_per_cent(np.dstack([np.exp(hand[..., :3]), hand[..., 3]]))
     (MODELS / "skin.json").write_text(json.dumps(learned, separators=(",", ":")))
 

@@ -3,15 +3,19 @@
 import cv2
 import numpy as np
 
+from skin.align import average
 from skin.photos import Photo
 
-ROWS, COLUMNS = 80, 16
+ROWS, COLUMNS = 160, 24
 # Each limb's three joints in BlazePose's numbering, the same for its twin, and its usual width in limb lengths.
 LIMBS = {"arm": ([11, 13, 15], [12, 14, 16], 0.14), "leg": ([23, 25, 27], [24, 26, 28], 0.14)}
 # The limbs that are most like the rest: those without tattoos, straps or the edge of a shadow.
 TYPICAL = 30
 # In rows: how far the pose may have misplaced a knee or elbow.
-SLIDES = range(-3, 4)
+SLIDES = range(-6, 7)
+# The rows around the knee or elbow, and a photo and side on which that joint is plain to see.
+JOINT = slice(52, 116)
+PLAIN_JOINT = {"arm": (131, 0), "leg": (294, 1)}
 
 
 def unroll(photo: Photo, joints: np.ndarray, outward: float, usual_width: float) -> np.ndarray:
@@ -32,7 +36,7 @@ def unroll(photo: Photo, joints: np.ndarray, outward: float, usual_width: float)
                 points = (centre + np.linspace(inner + 2, outer - 2, COLUMNS)[:, None] * normal).astype(np.float32)
                 swatch[row] = cv2.remap(photo.log_colour, points[None, :, 0], points[None, :, 1], cv2.INTER_LINEAR)[0]
     # Rows next to a hem lie in its shadow.
-    swatch[np.convolve(np.isnan(swatch[:, 0, 0]), np.ones(9), "same") > 0] = np.nan
+    swatch[np.convolve(np.isnan(swatch[:, 0, 0]), np.ones(13), "same") > 0] = np.nan
     return swatch
 
 
@@ -46,7 +50,18 @@ def average_limb(swatches: list[np.ndarray]) -> np.ndarray:
         template = np.nansum(typical, axis=0) / np.maximum(np.isfinite(typical).sum(axis=0), 1)
     # Shoulders, thighs and ankles are seldom bare, so they repeat the nearest row that often is.
     seen = np.flatnonzero(np.isfinite(typical[:, :, 0, 0]).sum(axis=0) >= TYPICAL * 0.6)
-    return template[np.clip(np.arange(ROWS), max(seen[0], SLIDES[-1]), min(seen[-1], ROWS - 1 - SLIDES[-1]))]
+    rows = np.clip(np.arange(ROWS), max(seen[0], SLIDES[-1]), min(seen[-1], ROWS - 1 - SLIDES[-1]))
+    # Each hem leaves a step where its limb joins the average.
+    return cv2.GaussianBlur(template[rows], (1, 0), sigmaX=0, sigmaY=5)
+
+
+def sharpen_joint(template: np.ndarray, swatches: list[np.ndarray]) -> np.ndarray:
+    """A plain average blurs the knee and elbow, so their finer shading comes from joints bent to meet the first."""
+    joints = [np.dstack([np.nan_to_num(each[JOINT]), np.isfinite(each[JOINT, :, :1])]) for each in swatches]
+    change = average([joint.astype(np.float32) for joint in joints])[..., :3] - template[JOINT]
+    sharpened = template.copy()
+    sharpened[JOINT] += np.minimum(1, 1.6 * np.hanning(len(change)))[:, None, None] * (change - change.mean(axis=0))
+    return sharpened
 
 
 def bare_limbs(photo: Photo, name: str) -> list[np.ndarray]:

@@ -20,7 +20,7 @@ import { keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
 const SHADOWS = {
   cloth: { strength: 0.5, lift: 0.02 },
   outer: { strength: 0.6, lift: 0.032 },
-  head: { strength: 0.3, lift: 0.018 },
+  head: { strength: 0.5, lift: 0.024 },
 } satisfies Record<string, Shadow>;
 
 const cuffOf = (sleeve: ClothPanel[]): Span => {

@@ -32,5 +32,10 @@ export const setScene = async ({ bodyPhoto, bodyAnalysis, quality }: LookRequest
       .extract(crop)
       .resize({ ...scaleSize(body.emptyView, zoom), fit: "fill" }),
   );
-  return { ...body, photo, zoom, softness: EDGE_WIDTH * clamp(body.emptyView.height / crop.height, 1 / zoom, 2) };
+  return {
+    ...body,
+    photo,
+    zoom,
+    softness: EDGE_WIDTH * clamp(body.emptyView.height / crop.height, 1 / zoom + body.lighting.blur, 2),
+  };
 };

@@ -11,6 +11,7 @@ import { framePerson } from "./frame";
 import { combHair } from "./hair";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
+import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
 import { judgeHands } from "./wholeHands";
 
@@ -22,9 +23,10 @@ export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
 
 export const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
   const framed = framePerson(person, photo);
-  const { crop, parts } = framed;
+  const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
-  const figure = measureFigure(framed, await judgeHands(models, view, framed));
+  const parts = sweepScraps(view, framed);
+  const figure = measureFigure({ ...framed, parts }, await judgeHands(models, view, framed));
   const lighting = readLighting(view, figure, parts);
   return {
     crop: {

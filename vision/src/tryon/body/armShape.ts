@@ -10,6 +10,7 @@ import {
   type Point,
   scale,
   type Side,
+  step,
   subtract,
 } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
@@ -21,6 +22,8 @@ const ROWS = 40;
 const ARMPIT_SHARE = 0.19;
 /** The cosine of the bend past which one strip cannot go round the elbow. */
 const FOLDED = 0.2;
+/** In radians below level. */
+const SHOULDER_SLOPE = 0.33;
 
 export type Armhole = { tip: Point; armpit: Point };
 
@@ -29,16 +32,17 @@ export type ArmPart = { shape: Strip; from: number; to: number };
 
 type Girth = (t: number) => number;
 
-/** The curve over the shoulder joint, from the tip round to the outside of the arm. */
-const shoulderCap = (joint: Point, from: Point, to: Point, side: Side): Point[] => {
-  const angleOf = ({ x, y }: Point): number => Math.atan2(outward(side) * (x - joint.x), joint.y - y);
-  if (angleOf(to) <= angleOf(from)) return [from];
-  const [start, end] = [distance(joint, from), distance(joint, to)];
-  return evenly(8, (t) => {
-    const angle = lerp(angleOf(from), angleOf(to), t);
-    // Keeping to the smaller radius for most of the way makes the shoulder slope rather than bulge.
-    const radius = lerp(start, end, start < end ? t ** 4 : 1 - (1 - t) ** 4);
-    return { x: joint.x + outward(side) * radius * Math.sin(angle), y: joint.y - radius * Math.cos(angle) };
+/** The curve over the shoulder joint: it leaves the tip along the shoulder's slope, and joins the outside of the arm. */
+const shoulderCap = (from: Point, [to, next]: Point[], side: Side): Point[] => {
+  const handle = 0.42 * distance(from, to);
+  const slope = { x: outward(side) * Math.cos(SHOULDER_SLOPE), y: Math.sin(SHOULDER_SLOPE) };
+  const [leaving, joining] = [
+    step(from, slope, Math.min(handle, 0.8 * Math.abs(to.x - from.x))),
+    step(to, direction(next, to), handle),
+  ];
+  return evenly(10, (t) => {
+    const middle = between(leaving, joining, t);
+    return between(between(between(from, leaving, t), middle, t), between(middle, between(joining, to, t), t), t);
   }).slice(0, -1);
 };
 
@@ -52,12 +56,12 @@ const edgeOf = (arm: Limb, edge: Side, [from, to]: [number, number], radiusAt: G
     );
 
 const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): Strip => {
-  const outer = edgeOf(arm, side, [0.08, reach], radiusAt);
+  const outer = edgeOf(arm, side, [0.11, reach], radiusAt);
   const innerStart = Math.min(ARMPIT_SHARE, reach - 0.03);
   const free = edgeOf(arm, otherSide(side), [innerStart, reach], radiusAt);
   const toArmpit = subtract(armhole.armpit, free[0]);
   const inner = free.map((point) => add(point, scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, point.t))));
-  const overShoulder = [...shoulderCap(arm.axis[0], armhole.tip, outer[0], side), ...outer];
+  const overShoulder = [...shoulderCap(armhole.tip, outer, side), ...outer];
   return stripBetween(side, smoothPath(overShoulder, 1.5), smoothPath(inner, 1.5), ROWS);
 };
 

@@ -1,6 +1,7 @@
 import { pathAt } from "../../geometry/path";
 import { between, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
+import { boxBlur } from "../../image/blur";
 import { isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { type Figure, limbSpanAt } from "./figure";
@@ -17,9 +18,13 @@ export type Lighting = {
   white: Rgb;
   /** The deviation of the sensor's noise, in grey levels. */
   grain: number;
+  /** From 0, as crisp as a standard look can show, to 1, plainly out of focus. */
+  blur: number;
 };
 
 const SAMPLE_STRIDE = 7;
+/** White cloth is at least this much brighter than the palest skin beside it. */
+const WHITE_OVER_SKIN = 1.2;
 
 /** The mean colour of the chosen pixels whose brightness ranks between two shares. */
 export const colourBetween = (photo: Raster, indices: number[], low: number, high: number): Rgb => {
@@ -59,6 +64,16 @@ const grainOf = ({ data, width }: Mask, indices: number[]): number => {
   return clamp(2 * 255 * quantile(residuals, 0.4), 0.4, 3);
 };
 
+/** Blurring a crisp edge flattens it far more than blurring a soft one. */
+const blurOf = (grey: Mask, onHead: number[]): number => {
+  const steepest = ({ data, width }: Mask): number =>
+    quantile(
+      onHead.map((at) => Math.hypot(data[at + 1] - data[at], data[at + width] - data[at]) || 0),
+      0.98,
+    );
+  return smoothStep(1.8, 1.15, steepest(grey) / steepest(boxBlur(grey, 2)) || 0);
+};
+
 const hardnessOf = ({ data }: Mask, onSkin: number[]): number => {
   const levels = onSkin.map((index) => data[index] + 0.02);
   return levels.length ? smoothStep(1.3, 1.9, quantile(levels, 0.9) / quantile(levels, 0.25)) : 0;
@@ -68,18 +83,24 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
   const grey = luminanceOf(photo);
   const indices = Array.from({ length: Math.floor(grey.data.length / SAMPLE_STRIDE) }, (_, at) => at * SAMPLE_STRIDE);
   const shadows = colourBetween(photo, indices, 0, 0.01);
-  const highlights = colourBetween(photo, indices, 0.9, 0.995);
+  const onPerson = indices.filter((index) => parts.whole.data[index] > 0.9);
+  const onSkin = onPerson.filter((index) => parts.skin.data[index] > 0.9);
+  const highlights = colourBetween(photo, indices, 0.92, 0.995);
   const brightest = luminance(...highlights);
-  const exposure = clamp(lerp(brightest, 255, 0.45), 190, 252);
+  const peakOf = (some: number[]): number => 255 * quantile([0, ...some.map((index) => grey.data[index])], 0.97);
+  // The person may stand in shade before a bright street, or be all that is lit in a dark room.
+  const nearby = Math.min(255, Math.max(peakOf(onPerson), WHITE_OVER_SKIN * peakOf(onSkin)));
+  const exposure = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), 150, 250);
   return {
     side: lightSide(grey, figure, parts),
-    hardness: hardnessOf(
-      grey,
-      indices.filter((index) => parts.skin.data[index] > 0.9),
-    ),
+    hardness: hardnessOf(grey, onSkin),
     black: shadows.map((value) => Math.min(0.6 * lerp(value, luminance(...shadows), 0.6), 14)) as Rgb,
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
-    white: highlights.map((value) => exposure * clamp(lerp(1, value / (brightest || 1), 0.5), 0.94, 1.04)) as Rgb,
+    white: highlights.map((value) => exposure * clamp(lerp(1, value / (brightest || 1), 0.5), 0.93, 1.04)) as Rgb,
     grain: grainOf(grey, indices),
+    blur: blurOf(
+      grey,
+      onPerson.filter((index) => index < figure.neck.base.left.y * grey.width),
+    ),
   };
 };

@@ -7,6 +7,7 @@ import {
   outward,
   type Point,
   type Side,
+  SIDES,
   step,
 } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
@@ -37,7 +38,7 @@ const PROBES_ON_A_HAND = 11;
  * How whole a hand must look to be kept. A bare forearm flatters it and a cuff does the opposite. A lifted hand is doing
  * something that a painted one cannot, such as holding the phone.
  */
-const WHOLE_ENOUGH = { bare: 0.65, cuffed: 0.2, lifted: 0.015, raised: 0 };
+const WHOLE_ENOUGH = { bare: 0.65, cuffed: 0.2, lifted: 0.03, raised: 0 };
 
 /** What an arm hangs from. `build` is the trunk's width against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -83,14 +84,22 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
   const isLowered = drop > 0.55;
   const cuff = between(elbow, wrist, 0.8);
   const whenHanging = isInside(parts.arms)(cuff.x, cuff.y) ? "bare" : "cuffed";
-  const bearing = isLowered && direction(elbow, wrist).y > 0.85 ? whenHanging : drop > 0 ? "lifted" : "raised";
+  const bearing = isLowered && direction(elbow, wrist).y > 0.85 ? whenHanging : drop > -0.3 ? "lifted" : "raised";
   const isSeen = handProbes(person, side).length >= PROBES_ON_A_HAND;
   if (isSeen && wholeness > WHOLE_ENOUGH[bearing])
     return { ...traced(settleWrist(person, side, radii[SAMPLES - 1])), isBehind: false, isHandPainted: false };
-  const isCrossed = distance(wrist, pose.elbow[otherSide(side)]) < 0.35 * unit;
+  const isCrossed = SIDES.every((each) => distance(pose.wrist[each], pose.elbow[otherSide(each)]) < 0.45 * unit);
   if (isCrossed) return { ...traced(wrist), isBehind: false, isHandPainted: false };
-  if (isLowered && (isSeen || wrist.visibility > 0.5))
-    return { ...traced(wrist), isBehind: false, isHandPainted: true };
+  if (isLowered && (isSeen || wrist.visibility > 0.5)) {
+    // Out of a jacket's pocket, a hand drops beside the hip rather than hovering over the belly.
+    const x =
+      outward(side) * Math.max(outward(side) * wrist.x, outward(side) * trunk.spanAt(wrist.y)[side].x - 0.02 * unit);
+    const end =
+      whenHanging === "bare"
+        ? wrist
+        : step(elbow, direction(elbow, { x, y: wrist.y }), Math.max(distance(elbow, wrist), 0.92 * FOREARM * unit));
+    return { ...traced(end), isBehind: false, isHandPainted: true };
+  }
 
   // A bare elbow shows that the forearm really goes behind the back. Under a cape or a bag it could be anywhere.
   const isBehind = isInside(parts.arms)(elbow.x, elbow.y) && wrist.visibility <= 0.5;

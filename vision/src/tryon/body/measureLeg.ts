@@ -1,10 +1,10 @@
 import { smoothPath } from "../../geometry/path";
-import { between, outward, type Point, type Side } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { between, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { bell, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { isInside } from "../../image/mask";
 import { unionOf, without } from "../../image/area";
+import { isInside, type Mask } from "../../image/mask";
 import type { Limb } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
@@ -33,10 +33,13 @@ const LEG_BOW: Profile = [
   [1, 0],
 ];
 
+/** Wide trousers or a long skirt may hide any calves, and it is worse to slim someone than the reverse. */
+const UNSEEN_CALVES = 1.15;
+
 /** Under long trousers the pose puts the ankle too high. A leg has to go on until it meets its foot or shoe. */
 const settleAnkle = ({ pose, parts, unit }: Framed, side: Side): Point => {
   const foot = unionOf(parts.shoes, parts.skin);
-  for (const down of evenly(14, (t) => 0.26 * unit * t)) {
+  for (const down of evenly(22, (t) => 0.42 * unit * t)) {
     const centre = { x: pose.ankle[side].x, y: pose.ankle[side].y + down };
     const section = crossSection(foot, centre, { x: 1, y: 0 }, 0.085 * unit);
     if (section) return { x: centre.x + section.shift, y: Math.max(pose.ankle[side].y, centre.y - 0.03 * unit) };
@@ -53,6 +56,21 @@ const settleKnee = ({ pose, parts, unit }: Framed, side: Side, straight: Point):
   return isSeen ? knee : { x: lerp(knee.x, straight.x, 0.7), y: knee.y };
 };
 
+/** How full the calves are against middling ones, as far as the clothes let that be seen. */
+export const calfFullness = ({ pose, parts, unit }: Framed): number => {
+  const ratiosIn = (mask: Mask): number[] =>
+    SIDES.flatMap((side) =>
+      [0.2, 0.35, 0.5, 0.65].flatMap((share) => {
+        const radius = unit * profileAt(LEG_RADII, (1 + share) / 2);
+        return (
+          crossSection(mask, between(pose.knee[side], pose.ankle[side], share), { x: 1, y: 0 }, radius)?.ratio ?? []
+        );
+      }),
+    );
+  const [bare, clothed] = [ratiosIn(parts.skin), ratiosIn(parts.whole)];
+  return bare.length > 2 ? median(bare) : Math.min(...clothed, UNSEEN_CALVES);
+};
+
 export const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
@@ -62,6 +80,10 @@ export const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
   }));
-  const radii = radiiOf(LEG_RADII, (t) => lerp(thigh, unit, 0.7 * t));
+  // A full thigh stays full nearly to the knee.
+  const radii = radiiOf(
+    LEG_RADII,
+    (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
+  );
   return fitLimb(smoothPath(bones, 1.5), radii, without(parts.skin, parts.arms), without(parts.whole, parts.bag));
 };

@@ -1,49 +1,39 @@
 import type { Size } from "../../geometry/box";
 import { headingAt } from "../../geometry/path";
 import { bothSides, outward, type Point, type Side, type Sides } from "../../geometry/point";
-import { lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
+import { blur } from "../../image/blur";
 import { distanceOutside, grow, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
-import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
+import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import { unionOf, where, without } from "../../image/area";
 import type { ArmPart } from "./armShape";
+import { trunkFlesh } from "./chest";
 import { type Arm, type Figure, placeOn } from "./figure";
-import { type Flesh, handFlesh, limbFlesh, skinColour, trunkFlesh } from "./flesh";
+import { type Flesh, handFlesh, limbFlesh, skinColour } from "./flesh";
 import type { BodyParts } from "./frame";
-import { colourBetween, type Lighting } from "./lighting";
+import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "./skinShapes";
+import { bodyTone, passesFor, seenTone } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
 
-const LIMB_TEXELS: Size = { width: 32, height: 200 };
+const LIMB_TEXELS: Size = { width: 44, height: 260 };
 const HAND_TEXELS: Size = { width: 52, height: 104 };
 const TRUNK_TEXELS: Size = { width: 72, height: 160 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
-/** Real skin much darker than this share is a deep shadow or sheer tights, and should not spread. */
-const DARKEST = 0.55;
+/** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
+const SPREADS = [0.72, 1.08] as const;
 /** In texels: how far the look of real skin carries into painted skin. */
-const CARRY = 60;
-/** For a face wholly covered and gloved hands. */
-const UNSEEN_TONE: Rgb = [190, 145, 120];
-
-const BRIGHTEST_TONE = 222;
-
-const skinToneOf = (view: Raster, skin: Mask): Rgb => {
-  const indices: number[] = [];
-  skin.data.forEach((value, index) => value > 0.5 && indices.push(index));
-  const [red, green, blue] = indices.length ? colourBetween(view, indices, 0.38, 0.84) : UNSEEN_TONE;
-  // Faces and hands are ruddier than the rest of the body, and a blown-out one would leave no room for shading.
-  const sallowing = Math.max(0, lerp(blue, red, 0.38) - green) / 2;
-  const dimming = Math.min(1, BRIGHTEST_TONE / red);
-  return [red * dimming, (green + sallowing) * dimming, (blue - sallowing) * dimming];
-};
-
+const CARRY = 70;
+/** Skin under hair loses this share of its light, within this many units of it. */
+const HAIR_SHADE = { loss: 0.5, reach: 0.04 };
 /** How much of the photo's own skin is used along an arm. It ends well short of a painted hand, and of a watch. */
 export const realShare = ({ isBehind, isHandPainted }: Arm, t: number): number =>
   isBehind ? smoothStep(0.5, 0.4, t) : isHandPainted ? smoothStep(0.8, 0.68, t) : 1;
@@ -71,10 +61,12 @@ const paintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lightin
 };
 
 export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighting: Lighting): SkinTextures => {
-  const covered = without(parts.whole, unionOf(parts.skin, parts.glasses));
+  const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const surelySkin = shrink(parts.skin, 2);
   const litSkin = without(surelySkin, grow(covered, 0.5 * HEM_SHADOW * figure.unit));
-  const tone = skinToneOf(view, surelySkin);
+  const seen = seenTone(view, surelySkin);
+  const [tone, isSkin] = [bodyTone(seen), passesFor(seen)];
+  const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * figure.unit);
 
   /** Paints a shape, then bends the colours to meet the real skin wherever the photo shows some. */
   const paint = (patch: Patch, size: Size, real: Mask, fleshAt: (u: number, v: number, at: Point) => Flesh): Raster => {
@@ -83,19 +75,29 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
       const colour = skinColour(tone, lighting, fleshAt(u, v, at), { x: at.x / figure.unit, y: at.y / figure.unit });
-      const seen = colourAt(view, at);
+      const shown = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
       ratios.data.set(
-        colour.map((value, channel) => (EVEN * seen[channel]) / value),
+        colour.map((value, channel) => (EVEN * shown[channel]) / value),
         index * 4,
       );
-      known.data[index] = sampleMask(real, at.x, at.y);
+      known.data[index] = isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
     const nearby = spreadColour(ratios, known).data;
     distanceOutside(known).data.forEach((gap, index) => {
       const trust = smoothStep(CARRY, 0, gap) ** 2;
-      for (let at = index * 4; at < index * 4 + 3; at++)
-        painted.data[at] *= lerp(1, Math.max(DARKEST, nearby[at] / EVEN), trust);
+      const ratio = [0, 1, 2].map((channel) => nearby[index * 4 + channel] / EVEN) as Rgb;
+      const light = luminance(...ratio) || 1;
+      // Light carries further than a tint, and deep shade or glare hardly at all.
+      const carried = lerp(1, lerp(clamp(light, ...SPREADS), light, trust ** 6), trust);
+      const colour = ratio.map(
+        (share, channel) => painted.data[index * 4 + channel] * carried * lerp(1, share / light, trust ** 1.5),
+      );
+      // Red clipping first would turn a highlight yellow.
+      painted.data.set(
+        colour.map((level) => level * Math.min(1, 255 / colour[0])),
+        index * 4,
+      );
     });
     return painted;
   };
@@ -115,6 +117,9 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
     arms,
     hands: bothSides((side) => paintHand(figure.arms[side], side, arms[side], lighting)),
     legs: bothSides((side) => paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, otherSkin)),
-    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, otherSkin, (_u, _v, at) => trunkFlesh(figure, at)),
+    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, otherSkin, (_u, _v, at) => {
+      const flesh = trunkFlesh(figure, at);
+      return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
+    }),
   };
 };

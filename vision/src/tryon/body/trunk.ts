@@ -7,14 +7,17 @@ import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Levels } from "./figure";
 import type { Framed } from "./frame";
+import { calfFullness } from "./measureLeg";
 
 const ROWS = 40;
 /** In units: how far the old clothes are taken to stand off the body. */
 const EASE = { clothes: 0.012, outer: 0.05 };
 /** In units: the radius of a clothed upper arm and forearm. */
 const SLEEVE_RADII = [0.105, 0.085];
-/** Times the skeleton's estimate. A coat says little of the body in it; a top or trousers say nearly all. */
-const WIDEST = { clothes: 1.75, outer: 1.2, hidden: 1.45 };
+/** Times the skeleton's estimate. */
+const WIDEST = { seen: 1.75, hidden: 1.45 };
+
+type Row = { centre: Point; expected: number; calves: number };
 
 const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile => {
   const chest = 0.33 * widthOf(pose.shoulder) + 0.08 * unit;
@@ -28,7 +31,7 @@ const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile =
 };
 
 /** The half width at one row as a multiple of `expected`, weighted by how plainly the photo shows it. */
-const readEdge = ({ parts, pose, unit }: Framed, centre: Point, side: Side, expected: number): Reading => {
+const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected, calves }: Row): Reading => {
   const joints = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
   const isArm = (x: number, y: number): boolean =>
     isInside(parts.arms)(x, y) ||
@@ -42,7 +45,9 @@ const readEdge = ({ parts, pose, unit }: Framed, centre: Point, side: Side, expe
   const isHidden = [0.02, 0.08].some((back) => isCover(xAt(toBackground - back * unit), centre.y));
   const seen = isHidden ? toCover : toBackground;
   const wrap = isInside(parts.outer)(xAt(seen - 0.04 * unit), centre.y) ? "outer" : "clothes";
-  const measured = clamp((seen - EASE[wrap] * unit) / expected, 0.65, WIDEST[wrap]);
+  // A coat says little of the body in it, so the calves speak for it.
+  const widest = wrap === "outer" ? clamp(1.08 * calves, 1.02, WIDEST.hidden) : WIDEST.seen;
+  const measured = clamp((seen - EASE[wrap] * unit) / expected, 0.65, widest);
   if (!isHidden) return { value: measured, weight: wrap === "outer" ? 0.3 : 1 };
   return { value: Math.min(clamp(measured, 1, WIDEST.hidden), Math.max(0.65, toBackground / expected)), weight: 0.15 };
 };
@@ -50,6 +55,7 @@ const readEdge = ({ parts, pose, unit }: Framed, centre: Point, side: Side, expe
 /** The body from armpits to crotch, read from the silhouette wherever no arm or bag hides it. */
 export const measureTrunk = (person: Framed, levels: Levels): Strip => {
   const { pose, unit } = person;
+  const calves = calfFullness(person);
   const skeleton = skeletonHalfWidths(pose, levels, unit);
   const centres = evenly(ROWS, (t) => {
     const share = (lerp(levels.armpit, levels.crotch, t) - levels.shoulder) / (levels.hip - levels.shoulder);
@@ -59,13 +65,15 @@ export const measureTrunk = (person: Framed, levels: Levels): Strip => {
     centres.map(({ y }) => profileAt(skeleton, y)),
     4,
   );
-  const readings = bothSides((side) => centres.map((centre, row) => readEdge(person, centre, side, expected[row])));
+  const readings = bothSides((side) =>
+    centres.map((centre, row) => readEdge(person, side, { centre, expected: expected[row], calves })),
+  );
 
   // A flared skirt is not a wide hip: below the waist, the body is at most a little fuller than at it.
   const atWaist = SIDES.flatMap((side) =>
     readings[side].filter((_, row) => Math.abs(centres[row].y - levels.waist) < 0.15 * unit),
   );
-  const fullest = 1.16 * Math.max(1, median(atWaist.map(({ value }) => value)));
+  const fullest = 1.16 * Math.max(1, calves, median(atWaist.map(({ value }) => value)));
   const edges = bothSides((side) => {
     const bounded = readings[side].map((reading) => ({ ...reading, value: Math.min(reading.value, fullest) }));
     return fitReadings(bounded, 6, 1).map((ratio, row) => ({

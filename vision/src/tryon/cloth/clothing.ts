@@ -2,7 +2,7 @@ import type { GarmentFacts } from "@penderie/core";
 import sharp from "sharp";
 import type { Anatomy, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size, wholeOf } from "../../geometry/box";
-import { clamp, smoothStep } from "../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
 import { alphaOf, isInside, type Mask, resizeMask } from "../../image/mask";
@@ -27,8 +27,8 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   sleeveBolt: Texture;
 };
 
-/** Texture pixels to each picture pixel: enough that resampling twice does not blur a print. */
-const OVERSAMPLING = 1.12;
+/** Texture pixels to each picture pixel: enough that resampling twice does not blur a print, unless the photo is blurred too. */
+const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
 /** In the sticker's pixels: how deep its background's colour may have seeped into the edge. */
 const SEEPAGE = 1.5;
 
@@ -45,7 +45,11 @@ export const unfold = async (
   const { figure } = scene;
   const { width, height } = await sharp(cloth).metadata();
   const top = anatomy.shape === "upper" ? figure.neck.base.left.y : figure.levels.waist;
-  const density = (OVERSAMPLING * scene.zoom * (hemRange(figure, facts)[1] - top)) / Math.max(height, width / 2);
+  const density =
+    (lerp(OVERSAMPLING.crisp, OVERSAMPLING.blurred, scene.lighting.blur) *
+      scene.zoom *
+      (hemRange(figure, facts)[1] - top)) /
+    Math.max(height, width / 2);
   const unroll = async (picture: Uint8Array): Promise<Pick<Clothing, "silhouette" | "bolt">> => {
     const raster = await toRaster(sharp(picture).resize({ ...scaleSize({ width, height }, density), fit: "fill" }));
     const silhouette = alphaOf(raster);

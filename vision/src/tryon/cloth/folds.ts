@@ -1,63 +1,97 @@
 import { noise } from "../../geometry/noise";
+import { seededRandom } from "../../geometry/random";
 import { bell, lerp, smoothStep } from "../../geometry/scalar";
+import { type Crease, type Relief, reliefOf } from "./creases";
 
 // Heights and places along the cloth are in units. `x` runs across it, from -1 to 1.
 
-const softAbs = (value: number, rounding: number): number => Math.sqrt(value * value + rounding * rounding);
+type Place = [x: number, y: number];
 
-/** Long crests with broad troughs that come and go, as creases in cloth do. They run along `along`. */
-const creases = (across: number, along: number): number => {
-  const crest = 0.5 - softAbs(noise(across + 0.25 * noise(0.7 * across + 9, 1.7 * along), along), 0.16);
-  return 1.7 * crest * smoothStep(-0.55, 0.45, noise(0.55 * across + 31, 1.1 * along + 17));
-};
+/** Creases that fan out between two lines. Each is moved, and made deeper or fainter, by chance. */
+type Fan = { count: number; first: [Place, Place]; last: [Place, Place]; width: number; height: number };
 
-/** Two sets of creases that cross at a slant, the diamonds of a tube pushed together. */
-const crumples = (x: number, y: number, seed: number): number =>
-  Math.max(creases(9 * y + 0.75 * x + seed, 0.6 * x + seed), creases(9 * y - 0.75 * x + seed + 50, 0.6 * x - seed)) -
-  0.2;
+/** In units: half of the way round the front of each, and the length of a limb. */
+const HALF_GIRTH = { trunk: 0.38, arm: 0.13, leg: 0.17 };
+const LENGTH = { arm: 1.05, leg: 1.55 };
 
-const dragFromSide = (x: number, y: number, seed: number): number =>
-  smoothStep(-0.35, 0.7, x) * creases(2.3 * x + 3.1 * y + seed, 1.1 * y - 0.3 * x + seed);
-
-/** Below the armpits: the chest holds the cloth out, and it drags from there toward the middle of the hem. */
-export const bodiceFolds = (x: number, y: number, seed: number): number => {
-  const pinches =
-    0.006 *
-    smoothStep(-0.1, 0.3, y) *
-    smoothStep(0.3, 0.95, Math.abs(x)) *
-    creases(8 * y + 2.6 * Math.abs(x) + seed, 1.3 * x);
-  const chest = 0.05 * bell(y, 0, 0.24) * (1 - x ** 4);
-  return (
-    chest + 0.018 * smoothStep(-0.35, 0.25, y) * (dragFromSide(-x, y, seed) + dragFromSide(x, y, seed + 26)) + pinches
+const spread = (fans: Fan[], halfGirth: number, seed: number): Relief => {
+  const random = seededRandom(seed + 1000);
+  const astray = (): number => 2 * random() - 1;
+  const creases = fans.flatMap(({ count, first, last, width, height }) =>
+    Array.from({ length: count }, (_, at): Crease => {
+      const share = (at + 0.5 + 0.4 * astray()) / count;
+      const [from, to] = [0, 1].map((end) => ({
+        x: halfGirth * (lerp(first[end][0], last[end][0], share) + 0.22 * end * astray()),
+        y: lerp(first[end][1], last[end][1], share) + 0.035 * end * astray(),
+      }));
+      return {
+        from,
+        to,
+        width: width * (1 + 0.25 * astray()),
+        height: height * (1 + 0.5 * astray()),
+        sag: 0.02 * random(),
+      };
+    }),
   );
+  const relief = reliefOf(creases);
+  return (x, y) => relief(x * halfGirth, y) + 0.003 * noise(7 * halfGirth * x + seed, 5 * y);
 };
 
-/** Where a top is gathered into a waistband; `toBand` is the way left to it. */
-export const tuckFolds = (x: number, toBand: number, seed: number): number =>
-  0.018 * bell(toBand, 0.07, 0.06) + 0.014 * smoothStep(0.32, 0, toBand) * creases(4.5 * x + seed, 1.5 * toBand);
+const onBothSides = (fan: Fan): Fan[] => {
+  const mirror = (line: [Place, Place]) => line.map(([x, y]) => [-x, y]) as [Place, Place];
+  return [fan, { ...fan, first: mirror(fan.first), last: mirror(fan.last) }];
+};
+
+/** `y` is 0 at the armpits. The chest holds the cloth out; it drags from there to the sides and bunches over `hips`. */
+export const bodiceFolds = (hips: number, softness: number, seed: number): Relief => {
+  // prettier-ignore
+  const fans: Fan[] = [
+    { count: 2, first: [[1.1, 0.02], [0.55, -0.24]], last: [[1.1, 0.08], [0.45, -0.04]], width: 0.018, height: 0.0045 },
+    { count: 2, first: [[1.15, 0.36], [0.4, 0.04]], last: [[1.1, hips], [0.42, 0.06]], width: 0.027, height: 0.01 },
+    { count: 1, first: [[0.6, hips + 0.4], [0.35, 0]], last: [[-0.2, hips + 0.4], [0.35, 0]], width: 0.038, height: 0.012 },
+    { count: 2, first: [[1.25, hips - 0.34], [0.1, hips - 0.2]], last: [[1.25, hips - 0.1], [0.2, hips - 0.06]], width: 0.021, height: 0.0042 },
+  ];
+  const folds = spread(fans.flatMap(onBothSides), HALF_GIRTH.trunk, seed);
+  return (x, y) => 0.05 * bell(y, 0.04, 0.22) * (1 - x ** 4) + softness * smoothStep(-0.3, -0.1, y) * folds(x, y);
+};
+
+/** Where a top is gathered into a waistband; `y` is the way left to it. */
+export const tuckFolds = (seed: number): Relief => {
+  // prettier-ignore
+  const gathers: Fan = { count: 8, first: [[-0.9, -0.05], [-1, 0.26]], last: [[0.9, -0.05], [1, 0.26]], width: 0.016, height: 0.007 };
+  const folds = spread([gathers], HALF_GIRTH.trunk, seed);
+  return (x, y) => 0.018 * bell(y, 0.065, 0.055) + folds(x, y);
+};
 
 /** Upright flutes that deepen toward the hem; `v` is the share of the way there. */
 export const skirtFolds = (x: number, v: number, fullness: number, seed: number): number => {
-  const flutes =
-    0.5 - softAbs(noise(lerp(1.5, 2.6, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed), 0.22);
-  return -lerp(0.022, 0.062, fullness) * smoothStep(-0.1, 0.9, v) * flutes * (1 - x ** 6);
+  const wave = noise(lerp(1.5, 2.6, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed);
+  return lerp(0.022, 0.062, fullness) * smoothStep(-0.1, 0.9, v) * (Math.hypot(wave, 0.22) - 0.5) * (1 - x ** 6);
 };
 
-/** `t` is the share of the way from shoulder to wrist; `bend` runs from 0, a straight arm, to 1. */
-export const sleeveFolds = (x: number, t: number, bend: number, seed: number): number => {
-  const bunching = lerp(0.015, 0.024, bend) * bell(t, 0.52, 0.14) + 0.012 * bell(t, 0.86, 0.09);
-  return (
-    bunching * crumples(x, 1.1 * t, seed) +
-    0.012 * smoothStep(0, 0.15, t) * creases(1.3 * x - 4 * t + seed, 1.6 * t + 0.3 * x)
-  );
+/** `x` grows outward and `y` is the share of the way to the wrist. `bend` runs from 0, a straight arm, to 1. */
+export const sleeveFolds = (bend: number, seed: number): Relief => {
+  // prettier-ignore
+  const fans: Fan[] = [
+    { count: 2, first: [[-1.2, 0.3], [0.5, 0.02]], last: [[-0.9, 0.55], [0.8, 0.1]], width: 0.025, height: 0.006 },
+    { count: 4, first: [[-1.6, 0.46], [1.4, 0.32]], last: [[-1.6, 0.6], [1.4, 0.72]], width: 0.019, height: lerp(0.0055, 0.01, bend) },
+    { count: 2, first: [[1.7, 0.5], [-0.6, 0.42]], last: [[1.7, 0.74], [-0.8, 0.6]], width: 0.02, height: 0.006 },
+    ...onBothSides({ count: 2, first: [[1.7, 0.72], [-1, 0.84]], last: [[1.7, 0.93], [-1, 0.96]], width: 0.018, height: 0.004 }),
+  ];
+  const folds = spread(fans, HALF_GIRTH.arm, seed);
+  return (x, t) => folds(x, t * LENGTH.arm);
 };
 
-/** `x` grows outward from the inner seam, `t` is the share of the way from hip to ankle, `slack` runs from 0 to 1. */
-export const trouserFolds = (x: number, t: number, slack: number, seed: number): number => {
-  const whiskers = 0.008 * bell(t, 0.1, 0.09) * smoothStep(0.9, -0.6, x) * creases(19 * t + 1.2 * x + seed, 0.5 * x);
-  const bunching = lerp(0.009, 0.005, slack) * bell(t, 0.55, 0.09) + lerp(0.012, 0.008, slack) * bell(t, 0.92, 0.09);
-  const falling =
-    lerp(0.003, 0.02, slack) * smoothStep(0.05, 0.35, t) * creases(1.2 * x + 1.6 * t + seed, 1.5 * t + seed);
-  const knee = 0.016 * (1 - 0.6 * slack) * bell(t, 0.48, 0.07) * (1 - x * x);
-  return whiskers + bunching * crumples(x, 1.4 * t, seed) + falling + knee;
+/** `x` grows outward and `y` is the share of the way from hip to ankle. `slack` runs from 0, skin-tight, to 1. */
+export const trouserFolds = (slack: number, seed: number): Relief => {
+  // prettier-ignore
+  const fans: Fan[] = [
+    { count: 3, first: [[-1.2, 0.14], [0.9, -0.08]], last: [[-1.2, 0.3], [0.7, 0.24]], width: 0.019, height: 0.003 },
+    { count: 2, first: [[-0.9, 0.95], [0.4, 0.1]], last: [[0.9, 1.7], [-0.1, 0.7]], width: 0.032, height: lerp(0.002, 0.013, slack) },
+    ...onBothSides({ count: 2, first: [[1.5, 0.8], [-0.1, 0.58]], last: [[1.5, 0.94], [0, 1.02]], width: lerp(0.019, 0.027, slack), height: 0.0045 }),
+    { count: 2, first: [[1.6, 1.2], [-0.8, 1.36]], last: [[1.6, 1.46], [-1, 1.6]], width: lerp(0.02, 0.03, slack), height: lerp(0.005, 0.007, slack) },
+    { count: 1, first: [[-1.6, 1.3], [0.6, 1.46]], last: [[-1.6, 1.42], [0.6, 1.56]], width: lerp(0.02, 0.03, slack), height: lerp(0.005, 0.007, slack) },
+  ];
+  const folds = spread(fans, HALF_GIRTH.leg, seed);
+  return (x, t) => folds(x, t * LENGTH.leg) + 0.016 * (1 - 0.6 * slack) * bell(t, 0.48, 0.07) * (1 - x * x);
 };

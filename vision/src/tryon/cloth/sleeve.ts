@@ -12,14 +12,14 @@ import type { Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatTube } from "./flat";
 import { sleeveFolds } from "./folds";
-import { limbTurn, wrap } from "./hang";
+import { limbTurn, skyLight, wrap } from "./hang";
 
 /** How far down the arm a sleeve of each length may end. */
 const REACH: Record<SleeveLength, [number, number]> = {
   sleeveless: [0, 0],
   short: [0.21, 0.42],
   threeQuarter: [0.56, 0.78],
-  long: [0.99, 0.99],
+  long: [1, 1],
 };
 /** A flat tube of width 1 has about this radius when something fills it. */
 export const TUBE_RADIUS = 0.34;
@@ -54,7 +54,7 @@ const clothFor = ({ flat, body }: SleeveSetting, side: Side, { width, height }: 
 
 export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }: Form): number =>
   clamp(
-    0.04 + flatLength / Math.max(pathLength(figure.arms.left.axis), pathLength(figure.arms.right.axis)),
+    0.07 + flatLength / Math.max(pathLength(figure.arms.left.axis), pathLength(figure.arms.right.axis)),
     ...REACH[length],
   );
 
@@ -64,16 +64,21 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
   const arm = figure.arms[side];
   const radii = smoothSeries(arm.radii, 4);
   const radiusAt = (t: number): number => {
-    const snug = seriesAt(radii, t) + ease * lerp(0.6, 1, smoothStep(0, 0.25, t));
+    const snug = seriesAt(radii, t) + ease * lerp(0.5, 1, smoothStep(0, 0.25, t) * smoothStep(1, 0.88, t));
     const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp(t / reach));
     // The top of a sleeve rests on the shoulder, however wide it is cut.
-    return lerp(snug, clamp(cut, snug + (t < 0.85 ? 0.5 * ease : 0), snug + WIDEST_GAP * unit), smoothStep(0, 0.5, t));
+    return lerp(
+      snug,
+      clamp(cut, snug + (t < 0.85 ? 0.5 * ease : 0), snug + WIDEST_GAP * unit),
+      smoothStep(0.04, Math.min(0.5, reach + 0.06), t),
+    );
   };
   const bend = clamp(1 - dot(headingAt(arm.axis, 0.25), headingAt(arm.axis, 0.75)));
   const cloth = clothFor(setting, side, {
     width: (2 * radiusAt(reach / 2)) / scale,
     height: (reach * pathLength(arm.axis)) / scale,
   });
+  const folds = sleeveFolds(bend, fit.drape + 5 * outward(side));
   const outwardAt = (u: number): number => (2 * u - 1) * outward(side);
   return armParts(arm, side, armhole, reach, radiusAt).map(({ shape, from, to }): Panel => {
     const along = (v: number): number => lerp(from, to, v);
@@ -81,9 +86,9 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
       source: (u, v) => cloth(u, clamp(along(v) / reach)),
       target: wrap(shape, 0.08),
       turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, along(v))),
-      relief: (u, v) =>
-        unit * smoothStep(0, 0.08, along(v)) * sleeveFolds(outwardAt(u), along(v), bend, fit.drape + 5 * outward(side)),
-      exposure: (u, v) => lerp(0.96, 1, smoothStep(0, 0.1, along(v))) - 0.14 * smoothStep(0, -1, outwardAt(u)),
+      relief: (u, v) => unit * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
+      exposure: (u, v) =>
+        skyLight(1.2 * along(v) - 0.04) - 0.22 * smoothStep(0, 0.15, along(v)) * smoothStep(-0.2, -1.1, outwardAt(u)),
     };
   });
 };

@@ -40,6 +40,8 @@ const FLAT_WIDTH = 1.42;
 const RISE = [0.42, 0.58] as const;
 const EASE = 0.01;
 const WIDEST_GAP = 0.105;
+/** In units: the least radius of a hem. */
+const OVER_A_SHOE = 0.064;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
@@ -73,7 +75,10 @@ const legOutline = (
 ): { outline: Strip; slack: number } => {
   const { unit, levels } = figure;
   const leg = figure.legs[side];
-  const radii = smoothSeries(leg.radii, 2.5);
+  const radii = smoothSeries(
+    leg.radii.map((radius) => Math.max(radius, OVER_A_SHOE * unit)),
+    2.5,
+  );
   const gapAt = (y: number): number => {
     const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp((y - crotch) / (hem - crotch)));
     return clamp(cut - seriesAt(radii, legShareAt(levels, y)), EASE * unit * Math.max(1, fit.room), WIDEST_GAP * unit);
@@ -137,6 +142,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
     const { outline, slack } = shapes[side];
     const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
     const [straight, round] = [patchOf(outline), wrap(outline, 0.09)];
+    const folds = trouserFolds(slack, fit.drape + 7 * outward(side) + (size.height % 11));
     const asLeg = (v: number): number => smoothStep(0.45 * seatShare, 1.15 * seatShare, v);
     const seamless = (u: number, v: number): number =>
       lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(seatShare, 1.3 * seatShare, v));
@@ -150,14 +156,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       exposure: (u, v) => (side === nearer ? 1 : lightBehind(round(u, v), v)),
       turn: (u, v) => lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), asLeg(v)),
       relief: (u, v) =>
-        unit *
-        seamless(u, v) *
-        trouserFolds(
-          (2 * u - 1) * outward(side),
-          legShareAt(levels, lerp(band, hem, v)),
-          slack,
-          fit.drape + 7 * outward(side),
-        ),
+        unit * seamless(u, v) * folds((2 * u - 1) * outward(side), legShareAt(levels, lerp(band, hem, v))),
     };
   };
 

@@ -1,3 +1,4 @@
+import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
 import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
@@ -8,7 +9,7 @@ import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatPanel } from "./flat";
 import { bodiceFolds, skirtFolds, tuckFolds } from "./folds";
-import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
+import { fullnessOf, hang, skyLight, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
 import { shapeYoke, type Yoke } from "./yoke";
@@ -24,6 +25,9 @@ const UNTUCKED_SHARE = 0.68;
 /** The share of the way to the middle by which a sleeve overlaps the body, so that folds cannot open the seam. */
 const SEAM_OVERLAP = 0.08;
 const LINING_LIGHT = 0.45;
+/** How readily the cloth creases. */
+const SOFTNESS = { inner: 1, outer: 0.7 };
+const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
 
 /** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
 export type Gathered = { at: number; isCutThere: boolean } | null;
@@ -68,8 +72,12 @@ const partFronts = (closed: Panel, piece: Clothing<UpperAnatomy>, chestShare: nu
     const flatU = (u: number): number => (side === "left" ? u : u + 1) / 2;
     const wornU = (u: number, v: number): number => {
       const toFront = 1 - Math.abs(2 * flatU(u) - 1);
-      const parted = smoothStep(0.25 * chestShare, 0.75 * chestShare, v) * lerp(0.72, 1.2, v);
-      return flatU(u) + outward(side) * opening * parted * toFront ** 1.5;
+      const belowCollar = smoothStep(0.25 * chestShare, 0.75 * chestShare, v);
+      // A collar parts too, but its sides stay against the neck.
+      return (
+        flatU(u) +
+        outward(side) * opening * (isOpen ? 1 : belowCollar) * lerp(0.75, 1.2, v) * toFront ** lerp(3, 1.5, belowCollar)
+      );
     };
     const follow =
       <T>(field: (u: number, v: number) => T) =>
@@ -104,8 +112,12 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
 
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v * flatShare) * scale * cutFactor(fit), unit);
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt });
-  const outline = gathered ? gatherIn(hanging, form, gathered.at) : hanging;
-  const below = { source: (u: number, v: number) => flat.patch(u, v * flatShare), target: wrap(outline, 0.05) };
+  const outline = gathered
+    ? gatherIn(hanging, form, gathered.at)
+    : RIBBED_AT_HEM.includes(facts.kind)
+      ? gatherIn(hanging, form, hem)
+      : hanging;
+  const below = { source: (u: number, v: number) => flat.patch(u, v * flatShare), target: wrap(outline, 0.07) };
 
   const tubes = flatSleeves(anatomy);
   const yoke = shapeYoke({ anatomy, figure, hasSleeves: Boolean(tubes), thickness: 0.55 * ease, scale, below });
@@ -117,15 +129,19 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       v < chestShare ? yoke[part](u, v / chestShare) : below[part](u, (v - chestShare) / (1 - chestShare));
   const levelAt = (v: number): number => lerp(chest - yoke.height, hem, v);
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
+  const seed = fit.drape + (piece.size.height % 11);
+  const [folds, gathers] = [
+    bodiceFolds((Math.min(hem, levels.hip) - chest) / unit, SOFTNESS[layer], seed),
+    tuckFolds(seed),
+  ];
   const closed: Panel = {
     source: joined("source"),
     target: joined("target"),
     turn: (u, v) => trunkTurn(u) * lerp(0.4, 1, smoothStep(0.55 * chestShare, 1.05 * chestShare, v)),
     relief: (u, v) => {
       const [x, y] = [2 * u - 1, levelAt(v)];
-      const seed = fit.drape + (piece.size.height % 11);
-      const bodice = bodiceFolds(x, (y - chest) / unit, seed);
-      if (gathered) return unit * (bodice + tuckFolds(x, (gathered.at - y) / unit, seed));
+      const bodice = folds(x, (y - chest) / unit);
+      if (gathered) return unit * (bodice + gathers(x, (gathered.at - y) / unit));
       const asSkirt = hem > levels.crotch ? smoothStep(levels.waist, levels.crotch, y) : 0;
       return (
         unit *
@@ -134,6 +150,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
           : bodice)
       );
     },
+    exposure: (_u, v) => skyLight((levelAt(v) - levels.shoulder) / unit),
     opacity: clearOfNeck(joined("target"), yoke, form),
   };
 
@@ -157,7 +174,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   };
   return {
     back: [
-      { source: yoke.source, target: yoke.target, exposure: () => 0.7, texture: textures.whole },
+      { source: yoke.source, target: yoke.target, exposure: () => 0.85, texture: textures.whole },
       ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
     ],
     front: [

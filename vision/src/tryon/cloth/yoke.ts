@@ -44,6 +44,9 @@ const NECK_PUSH = 0.03;
 
 const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
 
+const onNeckline = (neck: Span, throat: Point, aside: number): Point =>
+  step(between(neck.left, neck.right, (1 + aside) / 2), subtract(throat, middleOf(neck)), Math.sqrt(1 - aside * aside));
+
 /** Neck and shoulder seams keep their share of the garment's width, so a boat neck stays wide and a strap narrow. */
 const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting): Record<"neck" | "tips", Span> => {
   const { base } = figure.neck;
@@ -56,7 +59,7 @@ const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting
     (widthOf(figure.shoulderTip) - widthOf(base));
   const along = (share: number): Span =>
     bothSides((side) => step(between(base[side], figure.shoulderTip[side], share), up, thickness));
-  const neckShare = clamp(shareOf(anatomy.neck) - 0.14, 0, 0.6);
+  const neckShare = clamp(shareOf(anatomy.neck) - 0.14, 0.04, 0.6);
   return {
     neck: along(neckShare),
     tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 0.95)),
@@ -99,8 +102,13 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
     from: step(below.source(u, 0), flatUp, flatHeight),
     to: step(below.target(u, 0), up, flatHeight * scale),
   }));
+  const flatThroat = between(middleOf(anatomy.neck), middleOf(flatChest), Math.min(flatDepth / flatHeight, 0.92));
   const onShoulders: Pin[] = [
-    { from: between(middleOf(anatomy.neck), middleOf(flatChest), Math.min(flatDepth / flatHeight, 0.92)), to: throat },
+    // Pinned at the throat alone, a round neckline would be pulled into a point.
+    ...[-0.6, 0, 0.6].map((aside) => ({
+      from: onNeckline(anatomy.neck, flatThroat, aside),
+      to: onNeckline(neck, throat, aside),
+    })),
     ...SIDES.flatMap((side) => [
       { from: anatomy.neck[side], to: neck[side] },
       { from: anatomy.shoulder[side], to: tips[side] },

@@ -1,6 +1,7 @@
 import { clipBox, padBox, wholeOf } from "../../geometry/box";
-import { blur } from "../../image/blur";
-import { createMask, type Mask, sampleMask } from "../../image/mask";
+import { lerp, smoothStep } from "../../geometry/scalar";
+import { blur, boxBlur } from "../../image/blur";
+import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import { copyRaster, type Raster } from "../../image/raster";
 import type { Scene } from "../scene";
 import { createLayer, type Layer, paintOver } from "./layer";
@@ -12,6 +13,8 @@ export type Stacked = { layer: Layer; shadow?: Shadow };
 
 /** In a standard look's pixels: shadows are soft, so they are worked out coarsely. */
 const SHADOW_CELL = 2;
+/** How much darker a shadow is in the crevice where two layers meet. */
+const CREVICE = 0.7;
 
 const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
   const mask = createMask({
@@ -30,16 +33,21 @@ const castShadow = ({ data, width }: Layer, caster: Layer, { strength, lift }: S
   const cell = SHADOW_CELL * scene.zoom;
   const spread = lift * scene.figure.unit * scene.zoom;
   const margin = Math.ceil((3 * spread) / cell) + 2;
-  const shadow = blur(coarseOpacity(caster, cell, margin), spread / cell);
-  const fallen = padBox(
-    { ...caster, left: caster.left - 0.7 * scene.lighting.side * spread, top: caster.top + 0.8 * spread },
-    margin * cell,
+  const opacity = coarseOpacity(caster, cell, margin);
+  const [soft, crevice] = [blur(opacity, spread / cell), boxBlur(opacity, 1)];
+  const [toLightX, toLightY] = [0.7 * scene.lighting.side, -0.8].map((share) => 0.5 + (share * spread) / cell);
+  const shadow = maskFrom(opacity, (index, x, y) =>
+    Math.min(1.1, 0.9 * sampleMask(soft, x + toLightX, y + toLightY) + CREVICE * crevice.data[index]),
   );
+  const fallen = padBox(caster, margin * cell);
+  const { levels } = scene.figure;
   const box = clipBox(fallen, scene.photo);
   for (let y = box.top; y < box.top + box.height; y++) {
+    // Neck and shoulders are open to the light from above.
+    const rowStrength = strength * lerp(0.55, 1, smoothStep(levels.shoulder, levels.armpit, y / scene.zoom));
     for (let x = box.left, at = (y * width + x) * 4; x < box.left + box.width; x++, at += 4) {
       if (!data[at + 3]) continue;
-      const dark = strength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
+      const dark = rowStrength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
       // Light that has bounced between skin and cloth is warm, so red is lost last.
       data[at] *= 1 - 0.92 * dark;
       data[at + 1] *= 1 - dark;

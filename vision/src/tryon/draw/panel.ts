@@ -1,5 +1,5 @@
 import { pathLength } from "../../geometry/path";
-import { direction, distance, type Point } from "../../geometry/point";
+import { across, direction, distance, dot, type Point } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import type { Raster } from "../../image/raster";
@@ -71,10 +71,14 @@ export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Sce
       const [left, right] = [row[column - 1] ?? node, row[column + 1] ?? node];
       const [above, below] = [nodes[rowIndex - 1]?.[column] ?? node, nodes[rowIndex + 1]?.[column] ?? node];
       const { light, sheen } = panel.turn ? shade(node, left, right, above, below) : { light: 1, sheen: 0 };
-      const toEdge = Math.min(
-        distance(node, row[u < 0.5 ? 0 : row.length - 1]),
-        distance(node, (v < 0.5 ? firstRow : lastRow)[column]),
-      );
+      // Where rows meet an edge at a slant, it is nearer than the way along them.
+      const squareness = Math.abs(dot(direction(left, right), across(direction(above, below))));
+      const toEdge =
+        Math.max(0.4, squareness) *
+        Math.min(
+          distance(node, row[u < 0.5 ? 0 : row.length - 1]),
+          distance(node, (v < 0.5 ? firstRow : lastRow)[column]),
+        );
       const opacity = panel.opacity?.(u, v) ?? 1;
       const source = panel.source(u, v);
       return {

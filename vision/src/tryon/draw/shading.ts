@@ -1,17 +1,19 @@
-import { direction, type Point } from "../../geometry/point";
+import { direction, distance, type Point } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import type { Lighting } from "../body/lighting";
 
 /** The share of the light that comes from all around, under a clouded sky and in hard light. */
 const AMBIENT = { soft: 0.48, hard: 0.34 };
 /** In grey levels: what cloth reflects of the light whatever its colour. */
-const SHEEN = 26;
-/** For each pixel of depth, the share of the light that the floor of a fold loses. */
-const HOLLOW_DARKENING = 0.022;
+const SHEEN = 34;
+/** Cloth that hangs gets less light than it did lying flat for its photo. */
+const HANGING_LIGHT = 0.98;
+/** The share of the light that a furrow loses, for each unit of its curvature in pixels. */
+const FURROW_DARKENING = 0.9;
 
 /** How bright a surface is for its unit normal (x right, y down, z to the camera): 1 when it faces the camera. */
 export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: number, z: number) => number) => {
-  const toLight = { x: 0.55 * Math.sign(side || 1) * lerp(0.3, 1, Math.abs(side)), y: -0.55 };
+  const toLight = { x: 0.55 * Math.sign(side || 1) * lerp(0.5, 1, Math.abs(side)), y: -0.55 };
   const ambient = lerp(AMBIENT.soft, AMBIENT.hard, hardness);
   return (x, y, z) => ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
 };
@@ -25,10 +27,16 @@ type Shade = (
   below: Raised,
 ) => { light: number; sheen: number };
 
+const bending = (before: Raised, at: Raised, after: Raised): number =>
+  before === at || after === at
+    ? 0
+    : (4 * (before.height + after.height - 2 * at.height)) / Math.max(16, distance(before, after) ** 2);
+
 /** Lights a point of cloth by the way it turns round the body and by the slope of the folds between its neighbours. */
 export const shadingUnder = (lighting: Lighting): Shade => {
   const brightness = brightnessUnder(lighting);
-  return ({ turn, height }, left, right, above, below) => {
+  return (at, left, right, above, below) => {
+    const { turn } = at;
     const area = (right.x - left.x) * (below.y - above.y) - (right.y - left.y) * (below.x - above.x) || 1;
     const riseAcross = right.height - left.height;
     const riseDown = below.height - above.height;
@@ -39,7 +47,11 @@ export const shadingUnder = (lighting: Lighting): Shade => {
     const y = turn * sideways.y - slopeY;
     const z = Math.sqrt(Math.max(0.04, 1 - turn * turn));
     const length = Math.sqrt(x * x + y * y + z * z);
-    const light = brightness(x / length, y / length, z / length) * clamp(1.06 + HOLLOW_DARKENING * height, 0.7, 1.09);
-    return { light, sheen: SHEEN * (light - 0.9) };
+    const curvature = bending(left, at, right) + bending(above, at, below);
+    const light =
+      HANGING_LIGHT *
+      brightness(x / length, y / length, z / length) *
+      clamp(1 - FURROW_DARKENING * curvature, 0.8, 1.04);
+    return { light, sheen: SHEEN * (light - 0.82) };
   };
 };

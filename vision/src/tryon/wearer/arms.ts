@@ -1,7 +1,7 @@
-import { pathAt } from "../../geometry/path";
-import { direction, dot, scale, type Side, subtract } from "../../geometry/point";
+import { headingAt, pathAt } from "../../geometry/path";
+import { across, direction, dot, otherSide, outward, scale, type Side, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
-import { placeOn } from "../body/figure";
+import { limbSpanAt, placeOn } from "../body/figure";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
 import type { Stacked } from "../draw/compose";
@@ -25,6 +25,17 @@ export const stackArm = (
   const fadeAlong = (layer: Layer, from: number, to: number): Layer =>
     fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
 
+  // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
+  const armpit = limbSpanAt(arm, 0.17)[otherSide(side)];
+  const down = headingAt(arm.axis, 0.17);
+  const outOfArmhole = direction(scale(across(down), -0.6 * outward(side)), down);
+  const belowArmhole = (layer: Layer): Layer =>
+    fadeLayer(layer, (x, y) => {
+      const point = { x: x / zoom, y: y / zoom };
+      const past = smoothStep(-0.8, 0.8, dot(subtract(point, armpit), outOfArmhole));
+      return past < 1 && placeOn(arm, point).t > 0.4 ? 1 : past;
+    });
+
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
   const [upper, forearm] = [0, 1].map((part) => [
     ...skin.slice(part, part + 1),
@@ -34,7 +45,7 @@ export const stackArm = (
   const inFront = upper.map((whole): Stacked => {
     const layer = arm.isBehind ? fadeAlong(whole, 0.22, 0.14) : whole;
     const pastRoot = fadeAlong(layer, 0.1, 0.26);
-    return { layer: isRootInFront ? layer : pastRoot, shadow: { ...SHADOW, caster: pastRoot } };
+    return { layer: isRootInFront ? layer : belowArmhole(layer), shadow: { ...SHADOW, caster: pastRoot } };
   });
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
   const elbow = scale(pathAt(arm.axis, 0.5), zoom);

@@ -71,7 +71,10 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
   const realArms = bothSides((side) =>
     where(armSkin, (x, y, index) => {
       const { t, gap } = placeOn(figure.arms[side], { x, y });
-      if (gap > placeOn(figure.arms[otherSide(side)], { x, y }).gap || isInSleeve(side, { x, y }, t)) return 0;
+      const other = placeOn(figure.arms[otherSide(side)], { x, y });
+      // Clasped hands go with both arms, or one would throw a shadow across the middle of them.
+      const isClasped = t >= 1 && other.t >= 1 && !figure.arms[otherSide(side)].isHandPainted;
+      if ((gap > other.gap && !isClasped) || isInSleeve(side, { x, y }, t)) return 0;
 
       const pastWrist =
         t < 1
@@ -95,10 +98,11 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
         scene,
       );
       const painted = fadeLayer(whole, (x, y) => Number(!isInSleeve(side, { x: x / zoom, y: y / zoom })));
-      const real =
-        length === 1
-          ? realArms[side]
-          : where(realArms[side], (x, y) => Number(placeOn(arm, { x, y }).t >= 0.5 === (part === 1)));
+      const real = part
+        ? where(realArms[side], (x, y) =>
+            placeOn(arm, { x, y }).t >= 0.5 ? 1 : Math.ceil(opacityAt(whole, { x: x * zoom, y: y * zoom })),
+          )
+        : realArms[side];
       const hand = arm.isHandPainted && part === length - 1 ? [paintHand(side, scene)] : [];
       return mergeLayers([
         arm.isBehind || arm.isHandPainted ? painted : withinPerson(painted),

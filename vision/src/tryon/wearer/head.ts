@@ -10,7 +10,7 @@ import type { Scene } from "../scene";
 import { type Area, firm, nearnessTo, unionOf, where } from "../../image/area";
 
 /** In units: how far hair thins out toward its ends. */
-const WISPS = 0.035;
+const WISPS = 0.03;
 /** In the picture's pixels, so that Refine has finer strands. */
 const STRAND = { width: 1.7, length: 30 };
 
@@ -37,7 +37,8 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   return fadeLayer(liftFinely(head, scene), (x, y) => {
     if (y / zoom < chin) return 1;
     const toEnd = 1 - sampleMask(near, x / zoom, y / zoom + 0.25 * reach) / reach;
-    const thinning = 1 - smoothStep(0, 0.6, toEnd + 0.4 * (1 - toEnd) * noise(x / STRAND.width, y / STRAND.length));
+    const strands = noise(x / STRAND.width + noise(x / 14, y / 11), y / STRAND.length);
+    const thinning = 1 - smoothStep(-0.1, 0.75, toEnd + 0.22 * (1 - toEnd) * strands);
     return 1 - thinning * (1 - sampleMask(parts.skin, x / zoom, y / zoom) - sampleMask(parts.head, x / zoom, y / zoom));
   });
 };
