@@ -13,10 +13,18 @@ const memoryFolder = () => {
   };
 };
 
+const memoryTokenStore = () => {
+  let token: string | null = null;
+  return {
+    read: async () => token,
+    write: async (written: string) => void (token = written),
+    clear: async () => void (token = null),
+  };
+};
+
 /** A phone without the phone. Give the same one to a second store to restart the app. */
 export const createMemoryDevice = (apiUrl = "") => {
   const rows = new Map<string, string>();
-  let token: string | null = null;
   return {
     apiUrl,
     rows,
@@ -24,11 +32,8 @@ export const createMemoryDevice = (apiUrl = "") => {
       multiGet: async (keys: string[]) => keys.map((key) => [key, rows.get(key) ?? null] as const),
       multiSet: async (written: [string, string][]) => written.forEach(([key, text]) => rows.set(key, text)),
     },
-    tokenStore: {
-      read: async () => token,
-      write: async (written: string) => void (token = written),
-      clear: async () => void (token = null),
-    },
+    tokenStore: memoryTokenStore(),
+    retiredTokenStore: memoryTokenStore(),
     files: {
       queue: memoryFolder(),
       media: memoryFolder(),

@@ -1,5 +1,5 @@
-import { openTrial, type FeedPage, type Garment, type TryOn, type User } from "@penderie/core";
 import { randomUUID } from "node:crypto";
+import { openTrial, type FeedPage, type Garment, type TryOn, type User } from "@penderie/core";
 import { feedReceived } from "../src/store/actions";
 
 const NOW = new Date().toISOString();
@@ -35,6 +35,6 @@ export const aTrial = () => openTrial(USER_ID, new Date(NOW));
 // prettier-ignore
 export const feed = (fields: Partial<FeedPage> = {}) => feedReceived({
   page: { user: aUser(), quota: aTrial(), garments: [], outfits: [], tryOns: [], wearLogs: [],
-    cursor: "1", more: false, serverTime: NOW, ...fields },
+    cursor: "1", more: false, startsOver: false, serverTime: NOW, ...fields },
   receivedAt: Date.parse(NOW),
 });

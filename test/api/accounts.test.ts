@@ -28,7 +28,7 @@ describe("signing in", () => {
 
   it("takes an address and a code as people type them", async () => {
     const { email, id } = await signUp(server);
-    const code = await requestCode({ email: ` ${email.toUpperCase()} ` });
+    const code = await requestCode({ email: ` \u200e${email.toUpperCase().replace("@", "＠")} ` });
     expect((await signIn({ email, code: ` ${code.slice(0, 3)} ${code.slice(3)}\n` })).user.id).toBe(id);
   });
 

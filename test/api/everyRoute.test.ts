@@ -18,8 +18,15 @@ const inputSchemaOf = (route: Route) => {
   return z.toJSONSchema(z.object(Object.fromEntries(parts)), { io: "input" });
 };
 
-it("only signing in, the health check and signed links are public", () => {
-  expect(namesOf(({ isPublic }) => isPublic)).toEqual(["health", "signInMethods", "requestCode", "signIn", "download"]);
+it("only signing in, the health check, word of a deletion and signed links are public", () => {
+  expect(namesOf(({ isPublic }) => isPublic)).toEqual([
+    "health",
+    "signInMethods",
+    "requestCode",
+    "signIn",
+    "checkDeletion",
+    "download",
+  ]);
 });
 
 it.each(namesOf(({ isPublic }) => !isPublic))("%s needs a session", async (name) => {
@@ -81,14 +88,17 @@ describe("another account's ids and keys", () => {
 
   const takesIdOrKey = (route: Route) => /"(id|keys?|\w+(Ids?|Key))":/.test(JSON.stringify(inputSchemaOf(route)));
 
-  it.each(namesOf(takesIdOrKey))("are not found by %s", async (name) => {
-    const stranger = await signUp(server);
-    const { cursor } = await owner.call("readFeed");
-    expect(attempts[name]).toBeDefined();
-    for (const input of attempts[name]) await expectRefusal(stranger.call(name, input), 404, "notFound");
-    expect((await owner.call("readFeed")).cursor).toBe(cursor);
-    expect(await stranger.call("readFeed")).toMatchObject({ garments: [], outfits: [], tryOns: [], wearLogs: [] });
-  });
+  it.each(namesOf((route) => takesIdOrKey(route) && route !== ROUTES.checkDeletion))(
+    "are not found by %s",
+    async (name) => {
+      const stranger = await signUp(server);
+      const { cursor } = await owner.call("readFeed");
+      expect(attempts[name]).toBeDefined();
+      for (const input of attempts[name]) await expectRefusal(stranger.call(name, input), 404, "notFound");
+      expect((await owner.call("readFeed")).cursor).toBe(cursor);
+      expect(await stranger.call("readFeed")).toMatchObject({ garments: [], outfits: [], tryOns: [], wearLogs: [] });
+    },
+  );
 });
 
 describe("malformed and oversized input", () => {

@@ -78,11 +78,15 @@ describe("a signed link", () => {
     return { keys, url: urls[keys[0]] };
   };
 
-  it("works without a token for at least an hour, and not for two", async () => {
+  it("works without a token for an hour, and its picture stays out of HTTP caches", async () => {
+    travel(0);
     const { url } = await signTwo();
     travel(HOUR - 1000);
-    expect((await fetch(url)).headers.get("content-type")).toBe("image/jpeg");
-    travel(HOUR + 1000);
+    expect(Object.fromEntries((await fetch(url)).headers)).toMatchObject({
+      "content-type": "image/jpeg",
+      "cache-control": "no-store",
+    });
+    travel(2000);
     expect((await fetch(url)).status).toBe(404);
   });
 

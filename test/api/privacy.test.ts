@@ -1,12 +1,15 @@
 import { renameSync } from "node:fs";
 import { buffer } from "node:stream/consumers";
+import { forgetOldCodes } from "@penderie/server/accounts/codes";
 import { beginErasure } from "@penderie/server/accounts/erase";
+import { hashAddress } from "@penderie/server/accounts/users";
+import { HOUR } from "@penderie/server/time";
 import { describe, expect, it } from "vitest";
 import { fromBufferPromise } from "yauzl";
 import { Client } from "../../dev/server/client";
 import { filesHolding, filesOf } from "./support/dataFolder";
 import { addReady, JEANS, T_SHIRT } from "./support/photos";
-import { expectRefusal, holdVision, signUp, useServer } from "./support/server";
+import { expectRefusal, holdVision, signUp, travel, useServer } from "./support/server";
 
 const server = useServer();
 
@@ -67,6 +70,34 @@ describe("Delete everything", () => {
     expect(await again.call("readFeed")).toMatchObject({ garments: [], outfits: [], user: { aiConsent: false } });
   });
 
+  it("forgets the address so wholly that it signs up again as a stranger would, trial included", async () => {
+    const account = await signUp(server);
+    const addressHash = hashAddress(server.context, account);
+    await account.call("endPeriod");
+    await account.call("deleteAccount");
+    travel(HOUR);
+    forgetOldCodes(server.context);
+    await server.close();
+    expect(filesHolding(server.dataDir, addressHash)).toEqual([]);
+
+    await server.start();
+    const again = new Client(server.url);
+    await again.signIn(account.email);
+    expect((await again.call("getAccount")).quota.plan).toBe("trial");
+  });
+
+  it("works on a database from the first release", async () => {
+    const params = await signUp(server);
+    server.context.db.sqlite.exec("DROP TABLE deletedAccounts; PRAGMA user_version = 4");
+    await server.close();
+    await server.start();
+
+    const upgraded = new Client(server.url, params.token);
+    expect(await upgraded.call("checkDeletion", { params })).toEqual({ isDeleted: false });
+    await upgraded.call("deleteAccount");
+    expect(await upgraded.call("checkDeletion", { params })).toEqual({ isDeleted: true });
+  });
+
   it("is finished at the next start if the server dies halfway", async () => {
     const account = await moveIn();
     beginErasure(server.context, account.id);
@@ -76,11 +107,12 @@ describe("Delete everything", () => {
   });
 });
 
-it("deletes no photo when it is started without its database", async () => {
+it("deletes no photo, here or on a device, when it is started without its database", async () => {
   const account = await signUp(server);
   const key = await account.upload(T_SHIRT);
   await server.close();
   renameSync(server.context.folder.database, `${server.context.folder.database}.misplaced`);
   await server.start();
   expect(filesOf(server.dataDir, account.id)).toEqual([key]);
+  expect(await new Client(server.url).call("checkDeletion", { params: account })).toEqual({ isDeleted: false });
 });

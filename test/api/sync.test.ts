@@ -116,7 +116,10 @@ describe("the feed", () => {
     await account.saveOutfit([]);
     const { cursor } = await account.call("readFeed");
     for (const since of [stamp(), `${cursor}9`, `other${cursor}`]) {
-      expect((await account.call("readFeed", { query: { since, wait: 50 } })).outfits).toHaveLength(1);
+      expect(await account.call("readFeed", { query: { since, wait: 50 } })).toMatchObject({
+        outfits: [{}],
+        startsOver: true,
+      });
     }
   });
 });

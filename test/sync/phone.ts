@@ -1,21 +1,23 @@
 import { setImmediate } from "node:timers/promises";
 import { expect, onTestFinished } from "vitest";
 import {
+  createStore,
   openSession,
   restore,
   selectGarments,
   selectOutfits,
   selectUnsentCount,
   selectWearLogs,
+  startSync,
+  woken,
 } from "../../app/src/store";
-import { woken } from "../../app/src/store/actions";
-import { createStore } from "../../app/src/store/createStore";
-import { startSync } from "../../app/src/store/sync/startSync";
 import { createMemoryDevice } from "../../app/test/memoryDevice";
 import { Client } from "../../dev/server/client";
 import { openLink } from "./flakyLink";
 
 export const until = (read) => expect.poll(read, { timeout: 100_000, interval: 20 });
+
+export const photo = (bytes) => ({ uri: `data:;base64,${bytes.toString("base64")}`, width: 0, height: 0 });
 
 export const selectRecords = (state) => ({
   garments: selectGarments(state),

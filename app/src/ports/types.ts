@@ -77,6 +77,8 @@ export type Ports = {
   /** Without a trailing slash. */
   apiUrl: string;
   tokenStore: TokenStore;
+  /** The tokens of sessions that were signed out of and that the server has not yet been told to end. */
+  retiredTokenStore: TokenStore;
   files: Files;
   notifications: Notifications;
   liveActivity: LiveActivity;

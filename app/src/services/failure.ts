@@ -23,7 +23,6 @@ const PASSING: FailureCode[] = [
   "offline",
   "unauthorised",
   "busy",
-  "timedOut",
   "storageFull",
   "tooManyRequests",
   "tooManyUploads",
@@ -31,7 +30,7 @@ const PASSING: FailureCode[] = [
   "noAdditionsLeft",
 ];
 
-/** Whether the same request may well succeed later. */
+/** Whether the same request may well succeed later. A photo that timed out may always do so, and would hold up the rest. */
 export const isPassing = (code: FailureCode): boolean => PASSING.includes(code);
 
 export type Outcome<T = void> = { ok: true; value: T } | { ok: false; code: FailureCode };

@@ -2,6 +2,7 @@ import { ROUTES } from "@penderie/core";
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 import { createClient } from "../services/client";
 import { createMediaCache } from "../services/mediaCache";
+import { createRetiredTokens } from "../services/retiredTokens";
 import { createTurns } from "../services/turns";
 import { saveFailed } from "./actions";
 import { createDeviceCache } from "./cache/deviceCache";
@@ -21,7 +22,8 @@ export const createStore = (device: Device): AppStore => {
   });
   const cache = createDeviceCache(device, () => store.dispatch(saveFailed("deviceFull")));
   const media = createMediaCache(api, device.files.media);
-  const services: Services = { ...device, api, cache, media, sendInTurn: createTurns() };
+  const retiredTokens = createRetiredTokens(device.apiUrl, device.retiredTokenStore);
+  const services: Services = { ...device, api, cache, media, retiredTokens, sendInTurn: createTurns() };
 
   const store: AppStore = configureStore({
     reducer,

@@ -20,7 +20,15 @@ const typedNumber = z
       .replace(/\p{Nd}/gu, toAsciiDigit),
   );
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+/** East Asian keyboards type full-width letters, and right-to-left apps copy invisible marks with an address. */
+export const emailSchema = z
+  .string()
+  .normalize("NFKC")
+  .overwrite((typed) => typed.replace(/\p{Cf}/gu, ""))
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email());
 export const phoneSchema = typedNumber.overwrite((number) => number.replace(/^00/, "+")).pipe(z.e164());
 export const signInCodeSchema = typedNumber.regex(/^\d{6}$/);
 

@@ -39,6 +39,8 @@ export const ROUTES = {
     method: "PATCH", url: "/me", body: userChangesSchema, reply: accountSchema },
   deleteAccount: { summary: "Delete everything",
     method: "DELETE", url: "/me" },
+  checkDeletion: { summary: "Whether an account has been deleted, for a device that is left with its data and no session",
+    method: "GET", url: "/deletions/:id", isPublic: true, params: byId, reply: z.object({ isDeleted: z.boolean() }) },
   exportAccount: { summary: "Every picture and record",
     method: "GET", url: "/me/export", replyType: "application/zip" },
   applyPurchase: { summary: "Apply a store receipt",

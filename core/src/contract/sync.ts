@@ -26,6 +26,8 @@ export const feedPageSchema = z.object({
   tryOns: z.array(tryOnSchema),
   cursor: z.string(),
   more: z.boolean(),
+  /** The cursor was unknown, as after a restore from a backup, so the device drops the records that it holds. */
+  startsOver: z.boolean(),
   /** Lets a device with a wrong clock stamp its edits rightly. */
   serverTime: instant,
 });

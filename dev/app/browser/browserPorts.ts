@@ -1,19 +1,20 @@
-import type { Message, Ports } from "@penderie/app/src/ports";
+import type { Message, Ports, TokenStore } from "@penderie/app/src/ports";
 import { createChannel } from "../channel";
 import { createBrowserFolder, fetchBlob } from "./browserFolder";
 
-const TOKEN_KEY = "session-token";
+const createTokenStore = (key: string): TokenStore => ({
+  read: async () => localStorage.getItem(key),
+  write: async (token) => localStorage.setItem(key, token),
+  clear: async () => localStorage.removeItem(key),
+});
 
 /** A browser has no lock screen, so the panel shows what a phone would. */
 export const reminders = createChannel<Record<string, Message & { at: Date; data: unknown }>>();
 export const liveActivities = createChannel<Message | undefined>();
 
 export const browserPorts: Omit<Ports, "apiUrl"> = {
-  tokenStore: {
-    read: async () => localStorage.getItem(TOKEN_KEY),
-    write: async (token) => localStorage.setItem(TOKEN_KEY, token),
-    clear: async () => localStorage.removeItem(TOKEN_KEY),
-  },
+  tokenStore: createTokenStore("session-token"),
+  retiredTokenStore: createTokenStore("retired-tokens"),
   files: {
     queue: createBrowserFolder("queue"),
     media: createBrowserFolder("media"),

@@ -12,8 +12,18 @@ export const finishErasures = async (context: Context): Promise<void> => {
   db.sqlite.pragma("wal_checkpoint(TRUNCATE)");
 };
 
-export const beginErasure = ({ db, news }: Context, userId: string): void =>
+const hashId = ({ sign }: Context, userId: string): string => sign(`deleted ${userId}`);
+
+export const beginErasure = (context: Context, userId: string): void => {
+  const { db, news } = context;
   db.transaction(() => {
-    if (db.run("DELETE FROM users WHERE id = ?", userId)) db.put("erasures", { userId });
+    if (!db.run("DELETE FROM users WHERE id = ?", userId)) return;
+    db.put("erasures", { userId });
+    db.put("deletedAccounts", { idHash: hashId(context, userId) });
     news.announce(userId);
   });
+};
+
+/** Not the same as unknown: a server that has lost its database must not make devices drop their unsent photos. */
+export const isDeleted = (context: Context, userId: string): boolean =>
+  context.db.get("SELECT 1 FROM deletedAccounts WHERE idHash = ?", hashId(context, userId)) !== undefined;

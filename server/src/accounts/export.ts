@@ -11,7 +11,7 @@ import { getUser } from "./users";
 const FORMAT_VERSION = 1;
 
 /** The records as the feed shows them, without the server's own columns. */
-const recordsSchema = feedPageSchema.omit({ cursor: true, more: true, serverTime: true });
+const recordsSchema = feedPageSchema.omit({ cursor: true, more: true, startsOver: true, serverTime: true });
 
 const recordsOf = (context: Context, userId: string) =>
   recordsSchema.parse({

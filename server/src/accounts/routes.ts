@@ -6,7 +6,7 @@ import { settlePeriod } from "../quotas/periods";
 import { getQuota } from "../quotas/quotas";
 import { changeUser } from "./changeUser";
 import { redeemCode, sendCode } from "./codes";
-import { beginErasure, finishErasures } from "./erase";
+import { beginErasure, finishErasures, isDeleted } from "./erase";
 import { exportAccount } from "./export";
 import { closeSession, openSession, setPushToken } from "./sessions";
 import { getUser, openAccount } from "./users";
@@ -45,6 +45,8 @@ export const accountRoutes = {
     beginErasure(context, userId);
     return finishErasures(context);
   },
+
+  checkDeletion: (context, { params }) => ({ isDeleted: isDeleted(context, params.id) }),
 
   exportAccount: (context, { userId, reply }) => {
     reply.type("application/zip").header("content-disposition", 'attachment; filename="penderie.zip"');

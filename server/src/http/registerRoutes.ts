@@ -78,7 +78,7 @@ export const registerRoutes = <Routes extends Record<string, Route>>(
       config: configs[name],
       bodyLimit: route.isPublic ? PUBLIC_BODY_BYTES : BODY_BYTES,
       onRequest: async (request, reply) => {
-        // A phone's HTTP cache would keep an account's records after sign-out.
+        // A phone's HTTP cache would keep an account's records and pictures after sign-out.
         reply.header("cache-control", "no-store");
         if (route.isPublic) return;
         const session = authenticate(context, request.headers.authorization);

@@ -4,11 +4,12 @@ import { HOUR, SECOND } from "../time";
 
 type Grant = { expires: string; signature: string };
 
+const LIFETIME = HOUR;
+
 const signatureOf = ({ sign }: Context, key: string, expires: string): string => sign(`link ${key} ${expires}`);
 
-/** A link lives one to two hours. It stays the same for an hour, so that caches recognise it. */
 export const signedPath = (context: Context, key: string): string => {
-  const expires = String(((Math.floor(Date.now() / HOUR) + 2) * HOUR) / SECOND);
+  const expires = String(Math.ceil((Date.now() + LIFETIME) / SECOND));
   return `/media/${key}?${new URLSearchParams({ expires, signature: signatureOf(context, key, expires) })}`;
 };
 

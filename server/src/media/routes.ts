@@ -20,7 +20,7 @@ export const mediaRoutes = {
     const file = isGranted(context, key, query) && findPicture(context, key);
     if (!file) throw new ApiError("notFound", "The link has expired or is not valid.");
     const bytes = await readMedia(context, file);
-    reply.type(`image/${formatOf(key)}`).header("cache-control", "private, max-age=3600, immutable");
+    reply.type(`image/${formatOf(key)}`);
     return bytes;
   },
 } satisfies FeatureRoutes;

@@ -49,6 +49,7 @@ it("sends a message with its time to live, and tells which devices are gone", as
     body: "There",
     data: { screen: "today" },
     ttl: 60,
+    channelId: "today",
   });
   expect(results).toEqual([
     { to: "malformed", ticketId: null, isDeviceGone: true },

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from "expo-server-sdk";
-import type { Push, PushResult } from "../ports";
+import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from "expo-server-sdk";
+import type { Push, PushMessage, PushResult } from "../ports";
 import { SECOND } from "../time";
 
 /** Expo allows a project 600. */
@@ -11,6 +11,12 @@ type ExpoSettings = { accessToken?: string; firstBackoff?: number };
 
 const isDeviceGone = (answer: ExpoPushTicket | ExpoPushReceipt): boolean =>
   answer.status === "error" && answer.details?.error === "DeviceNotRegistered";
+
+const toExpoMessage = ({ ttlSeconds, ...message }: PushMessage): ExpoPushMessage => ({
+  ...message,
+  ttl: ttlSeconds,
+  channelId: message.data.screen,
+});
 
 export const createExpoPush = ({ accessToken, firstBackoff = 2 * SECOND }: ExpoSettings): Push => {
   const expo = new Expo({ accessToken, retryMinTimeout: firstBackoff });
@@ -41,9 +47,7 @@ export const createExpoPush = ({ accessToken, firstBackoff = 2 * SECOND }: ExpoS
       const sendable = messages.filter(({ to }) => Expo.isExpoPushToken(to));
       const malformed = messages.filter(({ to }) => !Expo.isExpoPushToken(to));
       const results = malformed.map(({ to }): PushResult => ({ to, ticketId: null, isDeviceGone: true }));
-      for (const chunk of expo.chunkPushNotifications(
-        sendable.map(({ ttlSeconds, ...rest }) => ({ ...rest, ttl: ttlSeconds })),
-      )) {
+      for (const chunk of expo.chunkPushNotifications(sendable.map(toExpoMessage))) {
         const tickets = await withBackoff(() =>
           waitForSlot(chunk.length).then(() => expo.sendPushNotificationsAsync(chunk)),
         );

@@ -12,10 +12,10 @@ const LONGEST_WAIT = 50 * SECOND;
 const cursorAt = ({ db }: Context, revision: number): string =>
   `${db.column("SELECT epoch FROM installation")}-${revision}`;
 
-/** A cursor that this database cannot have issued starts the feed again. */
-const revisionOf = (context: Context, cursor: string, latest: number): number => {
+/** Undefined for a cursor that this database cannot have issued. */
+const revisionOf = (context: Context, cursor: string, latest: number): number | undefined => {
   const revision = Number(cursor.split("-")[1]);
-  return revision <= latest && cursor === cursorAt(context, revision) ? revision : 0;
+  return revision <= latest && cursor === cursorAt(context, revision) ? revision : undefined;
 };
 
 const firstOfNextPage = ({ db }: Context, userId: string, after: number): number | undefined => {
@@ -30,7 +30,8 @@ const changesOf = <T extends Table>({ db }: Context, table: T, userId: string, s
 
 const readPage = (context: Context, userId: string, since = ""): FeedPage => {
   const user = getUser(context, userId);
-  const after = revisionOf(context, since, user.revision);
+  const known = since ? revisionOf(context, since, user.revision) : 0;
+  const after = known ?? 0;
   const hasNews = after < user.revision;
   const next = hasNews ? firstOfNextPage(context, userId, after) : undefined;
   const last = next ? next - 1 : user.revision;
@@ -38,6 +39,7 @@ const readPage = (context: Context, userId: string, since = ""): FeedPage => {
   return {
     cursor: cursorAt(context, last),
     more: next !== undefined,
+    startsOver: known === undefined,
     serverTime: now(),
     user,
     quota: getQuota(context, userId),

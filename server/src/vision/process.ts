@@ -1,6 +1,6 @@
 import { type ChildProcess, fork } from "node:child_process";
 import { createRequire } from "node:module";
-import { constants, setPriority } from "node:os";
+import { constants, getPriority, setPriority } from "node:os";
 import { pathToFileURL } from "node:url";
 import { Refusal } from "@penderie/vision/refusal";
 import type { VisionCall, VisionReport } from "./messages";
@@ -10,6 +10,9 @@ const TYPESCRIPT_LOADER = pathToFileURL(createRequire(import.meta.url).resolve("
 
 /** Native allocators keep their peak. A child that has grown past this is replaced, so two fit in 2 GB. */
 const MAX_MEMORY_BYTES = 800 * 2 ** 20;
+
+/** Requests must not wait for a core behind pictures. Only root may give a child more priority than its parent has. */
+const PRIORITY = Math.max(constants.priority.PRIORITY_BELOW_NORMAL, getPriority());
 
 type Pending = { resolve: (result: unknown) => void; reject: (reason: unknown) => void };
 
@@ -33,8 +36,7 @@ export class VisionProcess<Api extends object> {
       // With an arena for each thread, glibc never gives back what the image library frees.
       env: { ...process.env, MALLOC_ARENA_MAX: "2" },
     });
-    // On a small machine, requests must not wait for a core behind pictures.
-    if (this.#child.pid) setPriority(this.#child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    if (this.#child.pid) setPriority(this.#child.pid, PRIORITY);
     this.#child.on("message", (report: VisionReport) => this.#receive(report));
     this.#child.on("error", (error) => this.kill(error));
     this.#child.on("exit", (code, signal) => this.kill(new Error(`The vision process stopped (${signal ?? code})`)));

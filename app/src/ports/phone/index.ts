@@ -3,11 +3,12 @@ import type { Ports } from "../types";
 import { files } from "./files";
 import { liveActivity } from "./liveActivity";
 import { notifications } from "./notifications";
-import { tokenStore } from "./tokenStore";
+import { createTokenStore } from "./tokenStore";
 import { useShareIn } from "./useShareIn";
 
 export const phonePorts: Omit<Ports, "apiUrl"> = {
-  tokenStore,
+  tokenStore: createTokenStore("session-token"),
+  retiredTokenStore: createTokenStore("retired-tokens"),
   files,
   notifications,
   liveActivity,

@@ -1,5 +1,6 @@
 import * as Expo from "expo-notifications";
 import NativeScheduler from "expo-notifications/build/NotificationScheduler";
+import { Platform } from "react-native";
 import { notifications } from "./notifications";
 
 jest.mock("expo-notifications/build/NotificationScheduler", () => ({
@@ -8,6 +9,8 @@ jest.mock("expo-notifications/build/NotificationScheduler", () => ({
 }));
 jest.mock("expo-notifications/build/NotificationsEmitter");
 jest.mock("expo-notifications/build/NotificationsHandler");
+jest.mock("expo-notifications/build/getExpoPushTokenAsync");
+jest.mock("expo-notifications/build/setNotificationChannelAsync");
 
 const [[handler]] = Expo.setNotificationHandler.mock.calls;
 const notificationWith = (data) => ({ request: { content: { data } } });
@@ -23,6 +26,13 @@ test("a reminder reaches the native scheduler with its date, under the id that c
     timestamp: at.getTime(),
   });
   expect(NativeScheduler.cancelScheduledNotificationAsync).toHaveBeenCalledWith("reminder");
+});
+
+test("on Android each kind of push has a named channel by the time there is a token", async () => {
+  Expo.getExpoPushTokenAsync.mockResolvedValue({ data: "token" });
+  expect(await notifications.getPushToken()).toBe("token");
+  const channels = Expo.setNotificationChannelAsync.mock.calls.map(([id, { name }]) => `${id}: ${name}`);
+  expect(channels).toEqual(Platform.select({ android: ["today: Morning outfit", "look: Try-ons"], ios: [] }));
 });
 
 test("the tap that launched the app is reported and used up, and so are later ones", () => {

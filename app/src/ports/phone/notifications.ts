@@ -1,4 +1,7 @@
+import type { PushTarget } from "@penderie/core";
 import * as Expo from "expo-notifications";
+import { Platform } from "react-native";
+import { i18n } from "../../i18n/i18n";
 import type { Notifications } from "../types";
 
 // While the app is open it shows a look's progress and its end by itself.
@@ -11,10 +14,24 @@ Expo.setNotificationHandler({
   }),
 });
 
+/** Android lets each be silenced by itself. A push names its channel by the screen that it opens. */
+const createChannels = async () => {
+  if (Platform.OS !== "android") return;
+  const names: Record<PushTarget["screen"], string> = {
+    today: i18n.t("morningTime.title"),
+    look: i18n.t("looks.tryOns"),
+  };
+  for (const [screen, name] of Object.entries(names))
+    await Expo.setNotificationChannelAsync(screen, { name, importance: Expo.AndroidImportance.HIGH });
+};
+
 export const notifications: Notifications = {
   requestPermission: async () => (await Expo.requestPermissionsAsync()).granted,
   isPermitted: async () => (await Expo.getPermissionsAsync()).granted,
-  getPushToken: async () => (await Expo.getExpoPushTokenAsync()).data,
+  getPushToken: async () => {
+    await createChannels();
+    return (await Expo.getExpoPushTokenAsync()).data;
+  },
 
   schedule: async (identifier, date, message, data) => {
     const trigger = { type: Expo.SchedulableTriggerInputTypes.DATE, date } as const;

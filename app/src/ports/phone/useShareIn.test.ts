@@ -8,17 +8,20 @@ jest.mock("expo-share-intent/build/ExpoShareIntentModule", () =>
   Object.assign(new globalThis.expo.EventEmitter(), { getShareIntent: jest.fn(), clearShareIntent: jest.fn() }),
 );
 
-const IMAGE = { fileName: "coat.png", mimeType: "image/png" };
+const URI = "file:///shared/50%25%20off%20%232.png";
+const IMAGE = { fileName: "50% off #2.png", mimeType: "image/png" };
 
 /** As each platform's half of the library sends it. */
 const value = Platform.select({
   ios: JSON.stringify({
     type: "media",
-    files: [{ ...IMAGE, path: "file:///shared/coat.png", width: 1170, height: 2532 }],
+    files: [{ ...IMAGE, path: URI, width: 1170, height: 2532 }],
   }),
   android: {
     type: "file",
-    files: [{ ...IMAGE, filePath: "/shared/coat.png", contentUri: "content://shop/1", width: "1170", height: "2532" }],
+    files: [
+      { ...IMAGE, filePath: "/shared/50% off #2.png", contentUri: "content://shop/1", width: "1170", height: "2532" },
+    ],
   },
 });
 
@@ -28,9 +31,7 @@ test("a shared image is reported once as a file, and the same image can be share
 
   act(() => ShareIntentModule.emit("onChange", { value }));
   rerender({});
-  expect(onShared.mock.calls).toEqual([
-    [{ uri: "file:///shared/coat.png", width: 1170, height: 2532, mimeType: "image/png" }],
-  ]);
+  expect(onShared.mock.calls).toEqual([[{ uri: URI, width: 1170, height: 2532, mimeType: "image/png" }]]);
   expect(ShareIntentModule.clearShareIntent).toHaveBeenCalledTimes(1);
 
   act(() => ShareIntentModule.emit("onChange", { value }));

@@ -19,7 +19,8 @@ export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) =>
   // Only an expired session leaves its user behind.
   const returning = useAppSelector(selectUser);
   const [method, setMethod] = useState<"email" | "phone">(returning?.phone ? "phone" : "email");
-  const [typed, setTyped] = useState({ email: returning?.email ?? "", phone: returning?.phone ?? "" });
+  const [typed, setTyped] = useState<{ email?: string; phone?: string }>({});
+  const value = typed[method] ?? returning?.[method] ?? "";
   const [error, setError] = useState<string>();
   const [offersPhone, setOffersPhone] = useState(false);
   const { attempt, isBusy } = useAttempt((code) => setError(t(`errors.${code}`)));
@@ -29,7 +30,7 @@ export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) =>
   }, [dispatch]);
 
   const handleSend = async () => {
-    const address = addressSchema.safeParse({ [method]: typed[method] }).data;
+    const address = addressSchema.safeParse({ [method]: value }).data;
     if (!address) return setError(t(`signIn.${method}Invalid`));
     if (isBusy) return;
     setError(undefined);
@@ -56,7 +57,7 @@ export const SignInScreen = ({ navigation }: OnboardingScreenProps<"SignIn">) =>
             key={method}
             label={t(`signIn.${method}`)}
             isLabelHidden
-            value={typed[method]}
+            value={value}
             error={error}
             inputMode={isEmail ? "email" : "tel"}
             autoComplete={isEmail ? "email" : "tel"}

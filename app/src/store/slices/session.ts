@@ -4,13 +4,11 @@ import { accountCleared, restored } from "../actions";
 type Session = {
   isRestored: boolean;
   token: string | null;
-  /** The user has asked to sign out or to delete the account. */
-  isLeaving: boolean;
   isOnline: boolean;
   mayNotify: boolean;
 };
 
-const initialState: Session = { isRestored: false, token: null, isLeaving: false, isOnline: true, mayNotify: false };
+const initialState: Session = { isRestored: false, token: null, isOnline: true, mayNotify: false };
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -18,9 +16,6 @@ export const sessionSlice = createSlice({
   reducers: {
     tokenChanged: (state, { payload }: PayloadAction<string | null>) => {
       state.token = payload;
-    },
-    leavingBegan: (state) => {
-      state.isLeaving = true;
     },
     onlineChanged: (state, { payload }: PayloadAction<boolean>) => {
       state.isOnline = payload;
@@ -32,7 +27,7 @@ export const sessionSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(restored, (state, { payload }) => ({ ...state, isRestored: true, token: payload.token }))
-      .addCase(accountCleared, (state) => ({ ...state, token: null, isLeaving: false })),
+      .addCase(accountCleared, (state) => ({ ...state, token: null })),
 });
 
-export const { tokenChanged, leavingBegan, onlineChanged, mayNotifyChanged } = sessionSlice.actions;
+export const { tokenChanged, onlineChanged, mayNotifyChanged } = sessionSlice.actions;

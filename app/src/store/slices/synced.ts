@@ -32,6 +32,11 @@ export const NOTHING_SYNCED: Synced = {
   clockOffset: 0,
 };
 
+const dropRecords = (state: Synced) => {
+  for (const table of TABLES) state[table] = {};
+  state.isFilled = false;
+};
+
 const putRecords = (state: Synced, records: Records) => {
   for (const table of TABLES) for (const record of records[table] ?? []) state[table][record.id] = record;
 };
@@ -58,6 +63,7 @@ export const syncedSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(feedReceived, (state, { payload: { page, receivedAt } }) => {
+        if (page.startsOver) dropRecords(state);
         putRecords(state, page);
         putAccount(state, page);
         state.cursor = page.cursor;

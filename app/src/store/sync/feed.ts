@@ -25,7 +25,7 @@ export const takeRecords =
     const answer = await request();
     const after = getState().synced;
     const isNews = (table: Table, { id, updatedAt }: RecordOf<Table>) =>
-      after[table][id] === before[table][id] || Date.parse(updatedAt) > Date.parse(after[table][id].updatedAt);
+      after[table][id] === before[table][id] || Date.parse(updatedAt) > Date.parse(after[table][id]?.updatedAt);
     const news = TABLES.map((table) => [table, answer[table]?.filter((record) => isNews(table, record))]);
     dispatch(recordsReceived(Object.fromEntries(news)));
   };

@@ -3,8 +3,10 @@ import type { Photo } from "../../ports/types";
 import { codeOf, Failure, isPassing } from "../../services/failure";
 import { photoFileName } from "../cache/outboxRow";
 import { selectHasConsent } from "../selectors/account";
+import { selectQueuedBodyPhoto } from "../selectors/photos";
 import { photoRemoved, photoUpdated, type UnsentPhoto } from "../slices/outbox";
 import { accountReceived, garmentAccepted } from "../slices/synced";
+import { changeUser } from "../thunks/account";
 import type { AppThunk } from "../types";
 
 /** Enough for a full-size photo on a poor mobile connection. */
@@ -36,13 +38,23 @@ const uploadQueued =
     return dispatch(upload({ ...photo, uri }));
   };
 
+const submitBodyPhoto =
+  (id: string, bodyPhotoKey: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { api }) => {
+    const account = await api.changeUser({ body: { bodyPhotoKey } });
+    // The check takes seconds, and a removal made meanwhile has reached the server first.
+    if (!selectQueuedBodyPhoto(getState())) dispatch(changeUser({ bodyPhotoKey: null }));
+    dispatch(accountReceived(account));
+    dispatch(photoRemoved(id));
+  };
+
 /**
  * Takes a queued photo one step further: first its upload, then the record that uses it. A refusal is written on the
- * photo, so that the next one can go; only a passing failure rejects.
+ * photo, so that the next one can go; only a passing failure rejects, or one that comes after the session has ended.
  */
 export const advancePhoto =
   (photo: UnsentPhoto): AppThunk<Promise<void>> =>
-  async (dispatch, _, { api }) => {
+  async (dispatch, getState, { api }) => {
     const { id, mediaKey } = photo;
     try {
       if (!mediaKey) {
@@ -50,14 +62,13 @@ export const advancePhoto =
       } else if (photo.purpose === "garment") {
         dispatch(garmentAccepted(await api.addGarment({ body: { id, sourceKey: mediaKey, skipRepeats: true } })));
       } else {
-        dispatch(accountReceived(await api.changeUser({ body: { bodyPhotoKey: mediaKey } })));
-        dispatch(photoRemoved(id));
+        await dispatch(submitBodyPhoto(id, mediaKey));
       }
     } catch (error) {
       const code = codeOf(error);
       // The server drops an upload that no record has used for a day.
       if (code === "notFound") dispatch(photoUpdated({ id, mediaKey: null }));
-      if (code === "notFound" || isPassing(code)) throw error;
+      if (code === "notFound" || isPassing(code) || !getState().session.token) throw error;
       dispatch(photoUpdated({ id, refusal: errorCodeSchema.parse(code) }));
     }
   };

@@ -1,50 +1,19 @@
-import { accountCleared, woken } from "../actions";
+import { accountCleared } from "../actions";
 import { photoFileName } from "../cache/outboxRow";
-import { listen, type Listener, type Trigger } from "../listen";
+import { listen, type Listener } from "../listen";
 import { selectIsOnline } from "../selectors/account";
 import { selectLiveKeys, selectOfflineKeys } from "../selectors/media";
 import { selectNextPhoto } from "../selectors/photos";
 import { applyOwedPurchases } from "../thunks/purchases";
-import type { AppThunk, RootState } from "../types";
+import { leaveIfDeleted } from "../thunks/session";
+import type { AppThunk } from "../types";
 import { readFeed } from "./feed";
+import { keepTrying, onAnyDoubt, onNewSessionOrWaking, until, whileSignedIn } from "./jobs";
 import { selectNextChanges, sendChanges } from "./sendChanges";
 import { advancePhoto } from "./sendPhoto";
 
 /** Under the half minute after which proxies close a silent request. */
 const FEED_WAIT_SECONDS = 25;
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 20_000;
-
-const onNewSession: Trigger = (_, state, before) => state.session.token !== before.session.token;
-const onNewSessionOrWaking: Trigger = (action, ...states) => woken.match(action) || onNewSession(action, ...states);
-/** When any request finds no server, the feed goes to look. The other jobs wait for it to say that the server is back. */
-const onAnyDoubt: Trigger = (action, state, before) =>
-  onNewSessionOrWaking(action, state, before) || (selectIsOnline(before) && !selectIsOnline(state));
-
-/** Runs a job for as long as the session lasts, starting it again after a failure with a growing pause. */
-const whileSignedIn = (job: (listener: Listener) => Promise<void>, restartOn = onNewSession) =>
-  listen(restartOn, async (_, listener) => {
-    listener.cancelActiveListeners();
-    if (!listener.getState().session.token) return;
-    for (let pause = FIRST_RETRY_MS; ; pause = Math.min(pause * 2, LONGEST_RETRY_MS)) {
-      const startedAt = Date.now();
-      try {
-        return await job(listener);
-      } catch {
-        if (Date.now() - startedAt > LONGEST_RETRY_MS) pause = FIRST_RETRY_MS;
-        await listener.condition(woken.match, pause);
-      }
-    }
-  });
-
-/** Waits until the selector finds something, and throws when the session ends first. */
-const until = async <T>(listener: Listener, select: (state: RootState) => T | undefined | false): Promise<T> => {
-  for (;;) {
-    const found = select(listener.getState());
-    if (found && !listener.signal.aborted) return found;
-    await listener.condition((_, state) => Boolean(select(state)));
-  }
-};
 
 const followFeed = async ({ dispatch, signal }: Listener) => {
   // The first read does not wait, so that it also tells at once whether the server is there.
@@ -75,6 +44,11 @@ const mirrorMedia = async (listener: Listener) => {
   }
 };
 
+/** With a session, its refusal prompts the question. */
+const watchForDeletion = async ({ dispatch, getState }: Listener) => {
+  if (!getState().session.token) await dispatch(leaveIfDeleted());
+};
+
 const removeSentFiles = listen(
   (action, state, before) => state.outbox.photos !== before.outbox.photos && !accountCleared.match(action),
   async (_, { getState, getOriginalState, extra }) => {
@@ -92,6 +66,8 @@ export const startSync = (): AppThunk<() => void> => (dispatch) => {
     whileSignedIn(drainPhotos),
     whileSignedIn(mirrorMedia),
     whileSignedIn(() => dispatch(applyOwedPurchases()), onNewSessionOrWaking),
+    keepTrying(({ extra }) => extra.retiredTokens.revokeAll()),
+    keepTrying(watchForDeletion, onNewSessionOrWaking),
     removeSentFiles,
   ].map((job) => dispatch(job));
   return () => stops.forEach((stop) => stop());

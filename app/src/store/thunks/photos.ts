@@ -49,7 +49,7 @@ export const setBodyPhoto = (photo: Photo): Attempt =>
 export const removeBodyPhoto = (): AppThunk => (dispatch, getState) => {
   const queued = selectQueuedBodyPhoto(getState());
   if (queued) dispatch(photoRemoved(queued.id));
-  else dispatch(changeUser({ bodyPhotoKey: null }));
+  dispatch(changeUser({ bodyPhotoKey: null }));
 };
 
 export const discardPhoto = photoRemoved;

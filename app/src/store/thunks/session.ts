@@ -1,7 +1,7 @@
 import type { Address, User } from "@penderie/core";
 import { accountCleared, restored } from "../actions";
 import { selectLiveKeys } from "../selectors/media";
-import { leavingBegan, tokenChanged } from "../slices/session";
+import { tokenChanged } from "../slices/session";
 import { accountReceived } from "../slices/synced";
 import type { AppThunk } from "../types";
 import { askToNotify } from "./account";
@@ -9,14 +9,13 @@ import { attempt, type Attempt } from "./attempt";
 
 type Whereabouts = Partial<Pick<User, "locale" | "timeZone">>;
 
-/** Signing out must not hang on a bad connection; an unused session expires by itself. */
-const SIGN_OUT_TIMEOUT_MS = 3000;
+/** The sign-in screen waits for this answer. */
+const DELETION_CHECK_TIMEOUT_MS = 5000;
 
 export const restore =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { cache, media, tokenStore }) => {
-    // Android cannot decrypt a token that came from another phone's backup.
-    const [cached, token] = await Promise.all([cache.load(), tokenStore.read().catch(() => null)]);
+    const [cached, token] = await Promise.all([cache.load(), tokenStore.read()]);
     dispatch(restored({ ...cached, token }));
     if (cached.synced.isFilled) await media.keepOnly(selectLiveKeys(getState()));
   };
@@ -39,16 +38,25 @@ const leaveDevice =
     await files.clearTemporary();
   };
 
-/**
- * Keeps the cache and the outbox for when the same person signs in again. After a request to leave, though, a refused
- * token means that the request went through, even if its answer is late or lost.
- */
+/** Covers a deletion made on another device, and one made here whose answer was lost. */
+export const leaveIfDeleted =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { api }) => {
+    const id = getState().synced.user?.id;
+    if (!id) return;
+    const { isDeleted } = await api.checkDeletion({ params: { id }, timeout: DELETION_CHECK_TIMEOUT_MS });
+    if (isDeleted && getState().synced.user?.id === id) await dispatch(leaveDevice());
+  };
+
+/** Keeps the cache and the outbox for when the same person signs in again. */
 export const expireSession =
   (): AppThunk<Promise<void>> =>
-  (dispatch, getState, { tokenStore }) => {
-    if (getState().session.isLeaving) return dispatch(leaveDevice());
+  async (dispatch, getState, { tokenStore }) => {
+    const { token } = getState().session;
+    await dispatch(attempt(leaveIfDeleted()));
+    if (getState().session.token !== token) return;
     dispatch(tokenChanged(null));
-    return tokenStore.clear();
+    await tokenStore.clear();
   };
 
 export const fetchSignInMethods = (): Attempt<{ email: boolean; phone: boolean }> =>
@@ -77,15 +85,15 @@ export const signIn = (body: Address & Whereabouts & { code: string }): Attempt 
 
 export const signOut =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _, { api }) => {
-    dispatch(leavingBegan());
-    await api.signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+  async (dispatch, getState, { retiredTokens }) => {
+    const { token } = getState().session;
+    // A device too full to keep the token must still sign out.
+    if (token) await retiredTokens.add(token).catch(() => undefined);
     await dispatch(leaveDevice());
   };
 
 export const deleteEverything = (): Attempt =>
   attempt(async (dispatch, _, { api }) => {
-    dispatch(leavingBegan());
     await api.deleteAccount();
     await dispatch(leaveDevice());
   });
