@@ -79,7 +79,12 @@ describe("recreating a look", () => {
       body: { imageKey: await newcomer.upload(MANNEQUIN) },
     });
     expect(matches).toEqual([]);
-    expect(missing).toContainEqual({ category: "bottom", kind: expect.any(String), colour: expect.any(String) });
+    expect(missing).toContainEqual({
+      category: "bottom",
+      kind: expect.any(String),
+      kindName: expect.any(String),
+      colour: expect.any(String),
+    });
   });
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { button, expect, expectAccessible, openTab, test } from "./fixtures";
 import { expectRows, row } from "./harness/rows";
-import { swipe } from "./harness/steps";
+import { swipe } from "./harness/touch";
 import { idsOf, stock } from "./harness/wardrobe";
 
 const toggle = (page: Page, name: string) => page.getByRole("switch", { name, exact: true }).click();

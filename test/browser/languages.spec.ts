@@ -1,6 +1,8 @@
 import arabic from "@penderie/core/locales/ar.json" with { type: "json" };
 import german from "@penderie/core/locales/de.json" with { type: "json" };
 import { button, expect, expectAccessible, openTab, test } from "./fixtures";
+import { row } from "./harness/rows";
+import { swipe } from "./harness/touch";
 import { stock } from "./harness/wardrobe";
 
 test.describe("on a device set to Austrian German", () => {
@@ -28,5 +30,17 @@ test.describe("on a device set to Arabic", () => {
     await openApp();
     expect(await leftOf(arabic.tabs.Today)).toBeGreaterThan(await leftOf(arabic.tabs.Settings));
     await expectAccessible(page);
+  });
+
+  test("a row of the fitting room runs from right to left", async ({ page, account, openApp }) => {
+    await stock(account, "tee", "sweater");
+    await openApp();
+    await openTab(page, arabic.tabs.FittingRoom);
+    const tops = row(page, arabic.categories.top);
+
+    await tops.tap({ position: { x: 60, y: 70 } });
+    await expect(tops).toHaveAttribute("aria-valuenow", "2");
+    await swipe(tops);
+    await expect(tops).toHaveAttribute("aria-valuenow", "1");
   });
 });

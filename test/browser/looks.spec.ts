@@ -1,7 +1,7 @@
 import { button, expect, expectAccessible, openTab, test } from "./fixtures";
 import { expectOnlyPicture, share } from "./harness/pictures";
 import { expectRows } from "./harness/rows";
-import { swipe } from "./harness/steps";
+import { swipe } from "./harness/touch";
 import { idsOf, stock } from "./harness/wardrobe";
 
 test("a look is fixed once and refined for free, shared, sent to the fitting room and deleted", async ({

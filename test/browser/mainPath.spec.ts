@@ -1,6 +1,7 @@
 import { button, choosePhotos, expect, expectAccessible, MANNEQUIN, openTab, sample, test } from "./fixtures";
 import { expectOnlyPicture } from "./harness/pictures";
-import { addFromLibrary, signIn, swipe } from "./harness/steps";
+import { addFromLibrary, signIn } from "./harness/steps";
+import { swipe } from "./harness/touch";
 
 test("a new user goes from signing in to a first look, which the offer then shows", async ({
   page,

@@ -1,7 +1,8 @@
 import sharp from "sharp";
 import { button, choosePhotos, expect, expectAccessible, openTab, sample, test } from "./fixtures";
 import { blankPhoto } from "./harness/pictures";
-import { changeFact, FAILED_REQUEST, swipe } from "./harness/steps";
+import { changeFact, FAILED_REQUEST } from "./harness/steps";
+import { swipe } from "./harness/touch";
 import { stock } from "./harness/wardrobe";
 
 const PIECE_NAME = /T-shirt|jeans|dress/;

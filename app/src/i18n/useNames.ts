@@ -1,8 +1,8 @@
-import { pieceName, type Colour, type Kind } from "@penderie/core";
+import { pieceName, type Colour, type Kind, type KindName } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { useLocale } from "./locale";
 
-type Named = { colour: Colour; kind: Kind };
+type Named = { colour: Colour; kind: KindName };
 
 const WARMTHS = ["veryLight", "light", "medium", "warm", "veryWarm"] as const;
 

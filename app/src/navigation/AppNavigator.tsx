@@ -1,7 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { AccountSheets } from "../components/account/AccountSheets";
-import { useDeviceEffects } from "../hooks/device/useDeviceEffects";
+import { useAppEffects } from "../hooks/effects/useAppEffects";
 import { useLocale } from "../i18n/locale";
 import { selectStage, useAppSelector } from "../store";
 import { navigationTheme } from "../styles/themes";
@@ -16,7 +16,7 @@ export const AppNavigator = () => {
   const navigation = useNavigationContainerRef<RootRoutes>();
   const direction = useLocale().isRtl ? "rtl" : "ltr";
   const stage = useAppSelector(selectStage);
-  useDeviceEffects(navigation);
+  useAppEffects(navigation);
   if (stage === "loading") return null;
 
   return (

@@ -69,3 +69,9 @@ test("a failed try-on names the piece at fault, says that it was free and offers
   expect(screen.getByText(/couldn’t be fitted.*didn’t use up a try-on/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Retry" })).toBeEnabled();
 });
+
+test("coming back to a try-on finds its progress where the time since the request has brought it", async () => {
+  const tryOn = aTryOn({ garmentIds, createdAt: new Date(Date.now() - 15_000).toISOString() });
+  await open("Look", { tryOnId: tryOn.id }, [tryOn]);
+  expect(screen.getByLabelText("Dressing you…").props["aria-valuenow"]).toBeGreaterThanOrEqual(95);
+});

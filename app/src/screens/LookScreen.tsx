@@ -29,7 +29,7 @@ export const LookScreen = ({ navigation, route }: RootScreenProps<"Look">) => {
   if (isUnderWay(tryOn)) {
     return (
       <Screen header={<Header onBack={navigation.goBack} />}>
-        <TryOnProgress pieces={pieces} />
+        <TryOnProgress pieces={pieces} requestedAt={tryOn.createdAt} />
       </Screen>
     );
   }

@@ -10,6 +10,6 @@ export const PurchaseCheckScreen = ({ navigation, route }: RootScreenProps<"Purc
     analyse={checkPurchase}
     onPick={(photo) => navigation.setParams({ photo })}
   >
-    {(check, photo, header) => <PurchaseResult check={check} photo={photo} header={header} />}
+    {(check, props) => <PurchaseResult check={check} {...props} />}
   </PhotoAnalysis>
 );

@@ -10,6 +10,6 @@ export const RecreateScreen = ({ navigation, route }: RootScreenProps<"Recreate"
     analyse={recreateLook}
     onPick={(photo) => navigation.setParams({ photo })}
   >
-    {(recreation, photo, header) => <RecreationResult recreation={recreation} photo={photo} header={header} />}
+    {(recreation, props) => <RecreationResult recreation={recreation} {...props} />}
   </PhotoAnalysis>
 );

@@ -1,5 +1,9 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
-import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type {
+  CompositeScreenProps,
+  NavigationContainerRefWithCurrent,
+  NavigatorScreenParams,
+} from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { Photo } from "../ports";
 
@@ -24,6 +28,8 @@ export type RootRoutes = {
   City: undefined;
   Privacy: undefined;
 };
+
+export type RootNavigation = NavigationContainerRefWithCurrent<RootRoutes>;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

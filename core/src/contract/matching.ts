@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { KIND_NAMES } from "../vocabulary";
 import { id, mediaKey } from "./fields";
 import { garmentFactsSchema } from "./garment";
 
@@ -7,7 +8,8 @@ const seenPieceSchema = garmentFactsSchema.pick({ category: true, kind: true, co
 export const recreationSchema = z.object({
   /** `alternativeIds` are the next best garments, best first. */
   matches: z.array(seenPieceSchema.extend({ garmentId: id, alternativeIds: z.array(id) })),
-  missing: z.array(seenPieceSchema),
+  /** `kindName` is the word to show, which is more general than `kind` when that is in doubt. */
+  missing: z.array(seenPieceSchema.extend({ kindName: z.enum(KIND_NAMES) })),
 });
 export type Recreation = z.infer<typeof recreationSchema>;
 

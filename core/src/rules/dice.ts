@@ -1,7 +1,7 @@
 import type { Garment } from "../contract";
 import type { Category } from "../vocabulary";
 import type { Climate } from "./climate";
-import { missingEssentials, outfitKey, type Essential } from "./outfit";
+import { keyOfPieces, missingEssentials, outfitKey, type Essential } from "./outfit";
 
 export type DicePiece = Pick<Garment, "id" | "category" | "warmth">;
 
@@ -101,8 +101,6 @@ const assemble = (dice: Throw, shunnedId?: string): DicePiece[] => {
   ];
 };
 
-const idsOf = (pieces: readonly DicePiece[]) => pieces.map(({ id }) => id);
-
 export const rollOutfit = (dice: Throw): Roll => {
   const { garments, climate, locked = {}, avoid = [] } = dice;
   const rulesOutDress = Boolean(locked.top?.length || locked.bottom?.length);
@@ -110,13 +108,13 @@ export const rollOutfit = (dice: Throw): Roll => {
   if (missing.length > 0) return { isPossible: false, missing };
 
   const avoided = new Set(avoid.map(outfitKey));
-  const isNew = (pieces: DicePiece[]) => !avoided.has(outfitKey(idsOf(pieces)));
+  const isNew = (pieces: DicePiece[]) => !avoided.has(keyOfPieces(pieces));
   const first = assemble(dice);
   const pieces = isNew(first) ? first : (first.map(({ id }) => assemble(dice, id)).find(isNew) ?? first);
 
   return {
     isPossible: true,
-    garmentIds: idsOf(pieces),
+    garmentIds: pieces.map(({ id }) => id),
     stretched: pieces
       .filter((piece) => !locked[piece.category]?.length && !suitsClimate(piece, climate))
       .map(({ category }) => category),

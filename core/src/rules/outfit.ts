@@ -23,6 +23,8 @@ export const piecesOf = <Piece>(garmentIds: readonly string[], garments: ById<Pi
 /** Equal for outfits with the same set of garments. */
 export const outfitKey = (garmentIds: readonly string[]): string => [...new Set(garmentIds)].sort().join();
 
+export const keyOfPieces = (pieces: readonly { id: string }[]): string => outfitKey(pieces.map(({ id }) => id));
+
 /** Keeps the first of each set of garments, since two devices may have saved the same one. */
 export const distinctOutfits = <Kept extends Pick<Outfit, "garmentIds">>(outfits: readonly Kept[]): Kept[] => {
   const firsts = new Map<string, Kept>();

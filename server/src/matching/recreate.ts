@@ -1,5 +1,6 @@
 import type { Recreation } from "@penderie/core";
 import { rankMatches } from "@penderie/vision/similarity/compare";
+import { nameKind } from "@penderie/vision/similarity/naming";
 import type { Vision } from "@penderie/vision/types";
 import type { Context } from "../context";
 import { ApiError } from "../http/apiError";
@@ -17,7 +18,7 @@ export const recreateLook = async (context: Context, vision: Vision, image: Medi
     const [garmentId, ...others] = rankMatches(piece, unused).map(({ id }) => id);
     if (garmentId)
       recreation.matches.push({ ...piece.facts, garmentId, alternativeIds: others.slice(0, ALTERNATIVES) });
-    else recreation.missing.push(piece.facts);
+    else recreation.missing.push({ ...piece.facts, kindName: nameKind(piece) });
     unused = unused.filter(({ id }) => id !== garmentId);
   }
   return recreation;

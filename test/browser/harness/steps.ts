@@ -2,8 +2,6 @@ import type { Page } from "@playwright/test";
 import { button, choosePhotos, expect } from "../fixtures";
 import type { Account } from "./account";
 
-export { swipe } from "./touch";
-
 /** Chromium logs every request that fails or is refused. */
 export const FAILED_REQUEST = /Failed to load resource/;
 

@@ -50,7 +50,8 @@ export const DayCell = ({ day, pieces, isSelected, isDisabled, onPress }: Props)
 
 const styles = StyleSheet.create({
   cell: {
-    height: 68,
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
     padding: 2,
     borderWidth: sizes.selectedBorder,
     borderColor: colours.page,
@@ -58,6 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.tile,
   },
   future: { backgroundColor: `${colours.tile}66` },
-  worn: { backgroundColor: colours.accentSoft },
+  worn: { minHeight: 76, backgroundColor: colours.accentSoft },
   selected: { borderColor: colours.text },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { sizes, space } from "../../styles/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -14,12 +14,13 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Letters of a large title that fit beside a pill on a small phone. */
-const LONGEST_BESIDE_PILL = 12;
+/** The width of screen that each letter of a large title needs, if a pill is to fit beside it. */
+const POINTS_A_LETTER = 30;
 
 export const Header = ({ title = "", onBack, pill, children }: Props) => {
   const { t } = useTranslation();
-  const isLarge = !onBack && (!pill || title.length <= LONGEST_BESIDE_PILL);
+  const { width } = useWindowDimensions();
+  const isLarge = !onBack && (!pill || title.length * POINTS_A_LETTER <= width);
   return (
     <View style={[styles.bar, onBack && styles.startsWithIcon, (!pill || Boolean(children)) && styles.endsWithIcon]}>
       {onBack && <IconButton icon="arrow-left" label={t("common.back")} onPress={onBack} />}

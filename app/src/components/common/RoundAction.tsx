@@ -15,7 +15,7 @@ type Props = {
   isDisabled?: boolean;
 };
 
-/** An icon circle with its name under it. Several share a row. */
+/** An icon circle with its name under it. Four share a row. */
 export const RoundAction = ({ icon, label, onPress, role, isOn, isBusy, isDisabled }: Props) => {
   const ink = isDisabled && !isBusy ? "disabled" : "text";
   return (
@@ -39,7 +39,8 @@ export const RoundAction = ({ icon, label, onPress, role, isOn, isBusy, isDisabl
 };
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, flexBasis: 0, alignItems: "center", gap: space.xs },
+  // Equal shares, unless a long name needs to borrow from its neighbours.
+  action: { flexGrow: 1, flexShrink: 1, minWidth: "23%", alignItems: "center", gap: space.xs },
   circle: {
     width: sizes.iconCircle,
     height: sizes.iconCircle,

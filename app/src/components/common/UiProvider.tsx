@@ -22,7 +22,8 @@ export const UiProvider = ({ children }: Props) => {
   if (!locale || !(hasFonts || fontError)) return null;
 
   return (
-    <GestureHandlerRootView>
+    // A phone mirrors by its first language, which may not be the one that we speak, and only when the app starts.
+    <GestureHandlerRootView style={{ flex: 1, direction: locale.isRtl ? "rtl" : "ltr" }}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <LocaleContext value={locale}>

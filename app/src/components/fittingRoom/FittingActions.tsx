@@ -1,4 +1,4 @@
-import { outfitKey, tryOnsLeft } from "@penderie/core";
+import { keyOfPieces, outfitKey, tryOnsLeft } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -19,7 +19,7 @@ export const FittingActions = () => {
   const origin = useAppSelector((state) => state.fittingRoom.origin);
   const quota = useAppSelector(selectQuota);
   const isOnline = useAppSelector(selectIsOnline);
-  const key = outfitKey(pieces.map(({ id }) => id));
+  const key = keyOfPieces(pieces);
   const isSaved = useAppSelector(selectSavedOutfits).some(({ garmentIds }) => outfitKey(garmentIds) === key);
   const { save, unsave } = useOutfitActions(pieces, origin);
   const { tryOn, isStarting } = useTryOn(pieces, origin);

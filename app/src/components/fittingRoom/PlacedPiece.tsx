@@ -9,10 +9,10 @@ import { SWIPE_SLOP } from "./Turntable";
 type Props = { place: number };
 
 /** What lies on each place of a turntable. A null garment is the "none" slot. */
-export const PlacedPieces = createContext<{ garment: Garment | null; onPress: () => void }[]>([]);
+export const PlacedPieces = createContext<{ garment: Garment | null; isLarge: boolean; onPress: () => void }[]>([]);
 
 export const PlacedPiece = ({ place }: Props) => {
-  const { garment, onPress } = use(PlacedPieces)[place];
+  const { garment, isLarge, onPress } = use(PlacedPieces)[place];
   const startX = useRef(0);
 
   // A swipe with a mouse ends in a click.
@@ -29,7 +29,7 @@ export const PlacedPiece = ({ place }: Props) => {
       style={styles.place}
     >
       {garment ? (
-        <Sticker garment={garment} style={styles.sticker} />
+        <Sticker garment={garment} isLarge={isLarge} style={styles.sticker} />
       ) : (
         <View style={styles.none}>
           <Icon name="minus" size={18} colour="textSecondary" />

@@ -14,8 +14,8 @@ type Props = {
 /** Three in view, and one waiting on either side. */
 export const PLACES = [0, 1, 2, 3, 4];
 export const PLACES_IN_VIEW = 3;
-/** The carousel mirrors its swipes for right-to-left, and leaves mirroring a custom layout to us. */
-const READING_SIGN = I18nManager.isRTL ? -1 : 1;
+/** The carousel mirrors its swipes where the system is right-to-left, and leaves mirroring a custom layout to us. */
+export const SYSTEM_SIGN = I18nManager.isRTL ? -1 : 1;
 export const SETTLE = { duration: 280, dampingRatio: 1 };
 
 /** Neighbours sink a few points, which clears the row's name and its lock. */
@@ -40,7 +40,7 @@ export const Turntable = memo(({ size, offset, Content }: Props) => {
       return {
         opacity: interpolate(distance, [0, 1], [1, NEIGHBOUR.opacity]),
         transform: [
-          { translateX: fromMiddle * placeWidth * READING_SIGN },
+          { translateX: fromMiddle * placeWidth * SYSTEM_SIGN },
           { translateY: distance * NEIGHBOUR.sink },
           { scale: interpolate(distance, [0, 1], [1, NEIGHBOUR.scale]) },
         ],

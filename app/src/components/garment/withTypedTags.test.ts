@@ -4,6 +4,7 @@ import { withTypedTags } from "./withTypedTags";
 test.each([
   [" wool , ,gift，冬 ", ["work", "wool", "gift", "冬"]],
   ["WORK", ["work"]],
+  ["Gift, gift", ["work", "Gift"]],
   ["e\u0301te\u0301", ["work", "Été"]],
 ])("typing %j leaves the tags %j", (typed, tags) => {
   expect(withTypedTags(["work"], typed, ["work", "Été"])).toEqual(tags);

@@ -5,11 +5,12 @@ import { LIMITS, tagSchema } from "@penderie/core";
  * wardrobe already knows. Null when that would pass a limit.
  */
 export const withTypedTags = (tags: string[], typed: string, known: string[]): string[] | null => {
-  const added = typed
+  const typedTags = typed
     .split(/[,，、،]/)
     .map((tag) => tag.normalize().trim())
-    .filter(Boolean)
-    .map((tag) => known.find((other) => other.toLowerCase() === tag.toLowerCase()) ?? tag);
+    .filter(Boolean);
+  const spellings = [...known, ...typedTags];
+  const added = typedTags.map((tag) => spellings.find((other) => other.toLowerCase() === tag.toLowerCase()));
   return (
     tagSchema
       .array()

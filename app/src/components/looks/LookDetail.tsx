@@ -6,7 +6,7 @@ import { useAttempt } from "../../hooks/useAttempt";
 import { useNames } from "../../i18n/useNames";
 import { fixTryOn, offerAfterFirstLook, refineTryOn, shareLook, useAppDispatch } from "../../store";
 import { sizes, space } from "../../styles/tokens";
-import type { Size } from "../../utils/geometry";
+import { frameWithin } from "../../utils/geometry";
 import { Badge } from "../common/Badge";
 import { IconButton } from "../common/IconButton";
 import { IconCircle } from "../common/IconCircle";
@@ -25,13 +25,6 @@ type Props = { look: TryOn; pieces: Garment[] };
 
 /** A first look gets a moment to itself before the plans slide over it. */
 const OFFER_DELAY_MS = 1500;
-/** The figure is centred, so this much of the picture's width can go to let it stand taller. */
-const MAX_SIDE_TRIM = 0.12;
-
-const frameIn = (room: Size, aspect: number): Size => {
-  const height = Math.min(room.height, room.width / (aspect * (1 - MAX_SIDE_TRIM)));
-  return { width: Math.min(room.width, height * aspect), height };
-};
 
 export const LookDetail = ({ look, pieces }: Props) => {
   const { t } = useTranslation();
@@ -72,7 +65,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
           <LookPicture
             picture={picture}
 
-            frame={frameIn(room, look.aspect)}
+            frame={frameWithin(look.aspect, room)}
             isComparing={isComparing}
             onSwipe={handleSwitchPicture}
           >

@@ -12,19 +12,19 @@ import { ProgressBar } from "../common/ProgressBar";
 import { Sticker } from "../common/Sticker";
 import { Wrap } from "../common/Wrap";
 
-type Props = { pieces: Garment[] };
+type Props = { pieces: Garment[]; requestedAt: string };
 
 /** Quick at first, since most looks come early; 95% at the estimate; never full. */
 const progressAfter = (elapsedMs: number) => 1 - 0.05 ** (elapsedMs / TRY_ON_ESTIMATE_MS);
 
-export const TryOnProgress = ({ pieces }: Props) => {
+export const TryOnProgress = ({ pieces, requestedAt }: Props) => {
   const { t } = useTranslation();
   const bodyPhotoUri = useMediaUri(useAppSelector(selectUser)?.bodyPhotoKey);
-  const [elapsedMs, setElapsedMs] = useState(0);
+  const start = Date.parse(requestedAt) - useAppSelector((state) => state.synced.clockOffset);
+  const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const start = Date.now();
-    const timer = setInterval(() => setElapsedMs(Date.now() - start), durations.quick);
+    const timer = setInterval(() => setNow(Date.now()), durations.quick);
     return () => clearInterval(timer);
   }, []);
 
@@ -42,7 +42,7 @@ export const TryOnProgress = ({ pieces }: Props) => {
       <AppText role="heading" variant="heading" isCentred>
         {t("look.dressing")}
       </AppText>
-      <ProgressBar label={t("look.dressing")} fraction={progressAfter(elapsedMs)} />
+      <ProgressBar label={t("look.dressing")} fraction={progressAfter(now - start)} />
       <AppText colour="textSecondary" isCentred style={styles.estimate}>
         {`${t("look.estimate")}\n${t("look.followAlong")}`}
       </AppText>

@@ -22,13 +22,16 @@ import { PhotoFrame } from "../common/PhotoFrame";
 import { Screen } from "../common/Screen";
 import { AnalysisFailure } from "./AnalysisFailure";
 
+/** What a screen needs around its result. */
+export type ResultProps = { photo: Photo; header: ReactNode; onPickAnother: () => void };
+
 type Props<Result> = {
   /** The group of messages that names and explains it. */
   feature: "recreate" | "purchaseCheck";
   photo: Photo | undefined;
   analyse: (photo: Photo) => Attempt<Result>;
   onPick: (photo: Photo) => void;
-  children: (result: Result, photo: Photo, header: ReactNode) => ReactElement;
+  children: (result: Result, props: ResultProps) => ReactElement;
 };
 
 /** Everything before a result: asking for a picture, the wait, and each way of failing. */
@@ -73,7 +76,7 @@ export const PhotoAnalysis = <Result,>({ feature, photo, analyse, onPick, childr
     );
   }
 
-  if (outcome?.ok) return children(outcome.value, photo, header);
+  if (outcome?.ok) return children(outcome.value, { photo, header, onPickAnother: handlePick });
 
   return (
     <Screen header={header}>

@@ -1,10 +1,8 @@
 import { piecesOf, type PurchaseCheck } from "@penderie/core";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAttempt } from "../../hooks/useAttempt";
 import { useOpenTab } from "../../navigation/useOpenTab";
-import type { Photo } from "../../ports";
 import { addCheckedPhoto, selectGarmentsById, selectOutfitsById, useAppSelector } from "../../store";
 import { Button } from "../common/Button";
 import { Screen } from "../common/Screen";
@@ -12,9 +10,10 @@ import { Section } from "../common/Section";
 import { StickerStage } from "../garment/StickerStage";
 import { OutfitShelf } from "../outfit/OutfitShelf";
 import { OwnedTwin } from "./OwnedTwin";
+import type { ResultProps } from "./PhotoAnalysis";
 import { VerdictCard } from "./VerdictCard";
 
-type Props = { check: PurchaseCheck & { imageKey: string }; photo: Photo; header: ReactNode };
+type Props = ResultProps & { check: PurchaseCheck & { imageKey: string } };
 
 export const PurchaseResult = ({ check, photo, header }: Props) => {
   const { t } = useTranslation();

@@ -1,9 +1,8 @@
 import { piecesOf, type Recreation } from "@penderie/core";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useNames } from "../../i18n/useNames";
-import type { Photo } from "../../ports";
 import { selectGarmentsById, useAppSelector } from "../../store";
 import { surfaces } from "../../styles/surfaces";
 import { sizes, space } from "../../styles/tokens";
@@ -17,10 +16,11 @@ import { Swatch } from "../common/Swatch";
 import { Wrap } from "../common/Wrap";
 import { useOutfitActions } from "../outfit/useOutfitActions";
 import { MatchTile } from "./MatchTile";
+import type { ResultProps } from "./PhotoAnalysis";
 
-type Props = { recreation: Recreation; photo: Photo; header: ReactNode };
+type Props = ResultProps & { recreation: Recreation };
 
-export const RecreationResult = ({ recreation, photo, header }: Props) => {
+export const RecreationResult = ({ recreation, photo, header, onPickAnother }: Props) => {
   const { t } = useTranslation();
   const { namePiece } = useNames();
   const garments = useAppSelector(selectGarmentsById);
@@ -45,12 +45,11 @@ export const RecreationResult = ({ recreation, photo, header }: Props) => {
     <Screen
       header={header}
       footer={
-        <Button
-          icon="hanger"
-          label={t("recreate.open")}
-          isDisabled={matches.length === 0}
-          onPress={openInFittingRoom}
-        />
+        matches.length > 0 ? (
+          <Button icon="hanger" label={t("recreate.open")} onPress={openInFittingRoom} />
+        ) : (
+          <Button icon="image-multiple" label={t("common.anotherPicture")} onPress={onPickAnother} />
+        )
       }
     >
       <PhotoFrame uri={photo.uri} label={t("common.yourPicture")} />
@@ -79,11 +78,11 @@ export const RecreationResult = ({ recreation, photo, header }: Props) => {
         <Notice icon="check" fill="successSoft" ink="success" message={t("recreate.nothingMissing")} />
       ) : (
         <Section title={t("recreate.missing")}>
-          {recreation.missing.map((piece, index) => (
+          {recreation.missing.map(({ colour, kindName }, index) => (
             <View key={index} style={surfaces.row}>
-              <Swatch colour={piece.colour} size={36} />
+              <Swatch colour={colour} size={36} />
               <AppText weight="semiBold" style={styles.name}>
-                {namePiece(piece)}
+                {namePiece({ colour, kind: kindName })}
               </AppText>
             </View>
           ))}

@@ -1,8 +1,11 @@
-import { pieceName, type Garment } from "@penderie/core";
+import { keyOfPieces, pieceName, type Garment } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useToday } from "../../hooks/useToday";
+import { selectWears, useAppSelector } from "../../store";
 import { colours, radii, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
+import { Badge } from "../common/Badge";
 import { Measured } from "../common/Measured";
 import { Pip } from "../common/Pip";
 import { Sticker } from "../common/Sticker";
@@ -14,6 +17,11 @@ type Props = { pieces: Garment[]; advice: string; onSwap: (piece: Garment) => vo
 
 export const DailyOutfit = ({ pieces, advice, onSwap }: Props) => {
   const { t } = useTranslation();
+
+  const today = useToday();
+  const isWorn = useAppSelector(selectWears).some(
+    (wear) => wear.date === today && keyOfPieces(wear.pieces) === keyOfPieces(pieces),
+  );
 
   const renderPiece = (piece: Garment) => (
     <DropIn>
@@ -38,9 +46,13 @@ export const DailyOutfit = ({ pieces, advice, onSwap }: Props) => {
       </View>
       <View style={styles.card}>
         <Measured>{(size) => <FlatLay pieces={pieces} size={size} renderPiece={renderPiece} />}</Measured>
-        <AppText variant="caption" colour="textSecondary" isCentred>
-          {t("today.swapHint")}
-        </AppText>
+        {isWorn ? (
+          <Badge icon="check" label={t("outfit.worn")} style={styles.worn} />
+        ) : (
+          <AppText variant="caption" colour="textSecondary" isCentred>
+            {t("today.swapHint")}
+          </AppText>
+        )}
       </View>
     </>
   );
@@ -49,6 +61,8 @@ export const DailyOutfit = ({ pieces, advice, onSwap }: Props) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   advice: { flexDirection: "row", alignItems: "center", gap: space.m },
+  // As tall as the hint that it replaces, so that the pieces stay put.
+  worn: { alignSelf: "center", marginVertical: -space.xs, backgroundColor: colours.successSoft },
   card: {
     flex: 1,
     minHeight: 300,

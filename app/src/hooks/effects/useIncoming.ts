@@ -1,12 +1,9 @@
 import { pushTargetSchema } from "@penderie/core";
-import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 import { z } from "zod";
 import { usePorts, type Photo } from "../../ports";
 import { selectStage, useAppSelector } from "../../store";
-import type { RootRoutes } from "../../types/navigation";
-
-export type RootNavigation = NavigationContainerRefWithCurrent<RootRoutes>;
+import type { RootNavigation } from "../../types/navigation";
 
 const tappedSchema = pushTargetSchema.or(z.object({ screen: z.literal("settings") }));
 

@@ -1,13 +1,16 @@
+import type { RootNavigation } from "../../types/navigation";
 import { useConnection } from "./useConnection";
-import { useIncoming, type RootNavigation } from "./useIncoming";
+import { useFinishedLooks } from "./useFinishedLooks";
+import { useIncoming } from "./useIncoming";
 import { useLiveActivity } from "./useLiveActivity";
 import { usePush } from "./usePush";
 import { useSaveFailures } from "./useSaveFailures";
 import { useTrialReminder } from "./useTrialReminder";
 
-/** Keeps the store and the operating system in step, whichever screen is showing. */
-export const useDeviceEffects = (navigation: RootNavigation): void => {
+/** What goes on whichever screen is showing. */
+export const useAppEffects = (navigation: RootNavigation): void => {
   useConnection();
+  useFinishedLooks(navigation);
   useIncoming(navigation);
   useLiveActivity();
   usePush();
