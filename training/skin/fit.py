@@ -5,11 +5,14 @@ import json
 import numpy as np
 
 from common.paths import MODELS
-from skin.align import average
+from skin.align import average, blur
 from skin.hand import AT_EASE, AT_EASE_FRAME, TYPICAL, hand_swatch
 from skin.limbs import LIMBS, PLAIN_JOINT, average_limb, bare_limbs, sharpen_joint
 from skin.photos import posed_photos
 
+
+# Gives back the crispness that averaging takes from fingers.
+SHARPENING = 1.6
 
 
 def in_per_cent(values: np.ndarray) -> dict[str, object]:
@@ -32,7 +35,8 @@ def main() -> None:
     for view, typical in TYPICAL.items():
         others = [swatch for number, swatch in hands.items() if number != typical]
         hand = average([hands[typical], *others])
-        learned[view] = in_per_cent(np.dstack([np.exp(hand[..., :3]), hand[..., 3]]))
+        shade = hand[..., :3] + SHARPENING * (hand[..., :3] - blur(hand[..., :3], 1.5)).clip(-0.12, 0.06)
+        learned[view] = in_per_cent(np.dstack([np.exp(shade), hand[..., 3]]))
     (MODELS / "skin.json").write_text(json.dumps(learned, separators=(",", ":")))
 
 

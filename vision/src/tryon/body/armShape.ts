@@ -23,9 +23,10 @@ const ARMPIT_SHARE = 0.19;
 /** The cosine of the bend past which one strip cannot go round the elbow. */
 const FOLDED = 0.2;
 /** In radians below level. */
-const SHOULDER_SLOPE = 0.33;
+const SHOULDER_SLOPE = 0.5;
 
-export type Armhole = { tip: Point; armpit: Point };
+/** An arm starts at `top`, on the shoulder line, and rounds off from the shoulder's `tip`. */
+export type Armhole = { top: Point; tip: Point; armpit: Point };
 
 /** A stretch of an arm or sleeve, between two shares of the arm's length. */
 export type ArmPart = { shape: Strip; from: number; to: number };
@@ -61,7 +62,7 @@ const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, rad
   const free = edgeOf(arm, otherSide(side), [innerStart, reach], radiusAt);
   const toArmpit = subtract(armhole.armpit, free[0]);
   const inner = free.map((point) => add(point, scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, point.t))));
-  const overShoulder = [...shoulderCap(armhole.tip, outer, side), ...outer];
+  const overShoulder = [armhole.top, ...shoulderCap(armhole.tip, outer, side), ...outer];
   return stripBetween(side, smoothPath(overShoulder, 1.5), smoothPath(inner, 1.5), ROWS);
 };
 

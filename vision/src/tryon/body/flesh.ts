@@ -28,7 +28,7 @@ export const handFlesh = (view: "handEdge" | "handBack"): ((x: number, v: number
   return (x, v) => {
     const [red, green, blue, outline] = swatch((x + 1) / 2, v);
     // The darkest place is the gap between thumb and finger, which is partly seen through.
-    return { tint: [red, green, blue], cover: smoothStep(0.3, 0.9, outline) * smoothStep(0.1, 0.5, red) };
+    return { tint: [red, green, blue], cover: smoothStep(0.4, 0.85, outline) * smoothStep(0.1, 0.5, red) };
   };
 };
 
@@ -53,7 +53,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
 /** In colour levels, on the darkest skin. */
-const GLOSS = 30;
+const GLOSS = 24;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** `place` is in units, and only sets the faint mottling. */

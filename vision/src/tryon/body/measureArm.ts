@@ -30,7 +30,7 @@ const ARM_RADII: Profile = [
   [1, 0.046],
 ];
 /** In units. */
-const [UPPER_ARM, FOREARM] = [0.55, 0.47];
+const [UPPER_ARM, FOREARM] = [0.53, 0.46];
 
 /** Fewer than this are a fingertip, or something mistaken for skin. */
 const PROBES_ON_A_HAND = 11;
@@ -55,11 +55,15 @@ const handProbes = ({ pose, parts, unit }: Framed, side: Side): Point[] => {
 const settleWrist = (person: Framed, side: Side, radius: number): Point => {
   const { pose, parts } = person;
   const along = direction(pose.elbow[side], pose.knuckle[side]);
-  for (const ahead of evenly(8, (t) => 2.5 * radius * t)) {
+  const isBare = [0, -radius]
+    .map((back) => step(pose.wrist[side], along, back))
+    .every(({ x, y }) => isInside(parts.arms)(x, y));
+  for (const ahead of isBare ? [0] : evenly(8, (t) => 2.5 * radius * t)) {
     const centre = step(pose.wrist[side], along, ahead);
     const section = crossSection(parts.arms, centre, across(along), 1.15 * radius);
     if (section) return step(centre, across(along), section.shift);
   }
+  if (isBare) return pose.wrist[side];
   return handProbes(person, side).sort((a, b) => distance(a, pose.wrist[side]) - distance(b, pose.wrist[side]))[0];
 };
 
@@ -84,7 +88,8 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
   const isLowered = drop > 0.55;
   const cuff = between(elbow, wrist, 0.8);
   const whenHanging = isInside(parts.arms)(cuff.x, cuff.y) ? "bare" : "cuffed";
-  const bearing = isLowered && direction(elbow, wrist).y > 0.85 ? whenHanging : drop > -0.3 ? "lifted" : "raised";
+  const bearing =
+    isLowered && direction(elbow, pose.knuckle[side]).y > 0.85 ? whenHanging : drop > -0.3 ? "lifted" : "raised";
   const isSeen = handProbes(person, side).length >= PROBES_ON_A_HAND;
   if (isSeen && wholeness > WHOLE_ENOUGH[bearing])
     return { ...traced(settleWrist(person, side, radii[SAMPLES - 1])), isBehind: false, isHandPainted: false };

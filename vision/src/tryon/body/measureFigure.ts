@@ -7,7 +7,7 @@ import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
 import type { Framed } from "./frame";
 import { measureArm } from "./measureArm";
-import { measureLeg } from "./measureLeg";
+import { measureLegs } from "./measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
 import { measureTrunk } from "./trunk";
 
@@ -59,7 +59,7 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
   const build = clamp(lerp(1, widthOf(trunkAt(levels.waist)) / (WAIST_WIDTH * unit), 0.7), 0.92, 1.5);
   const arms = bothSides((side) => measureArm(person, side, { build, spanAt: trunkAt }, wholeHands[side]));
-  const legs = bothSides((side) => measureLeg(person, side, trunkAt(levels.hip)));
+  const legs = measureLegs(person, trunkAt(levels.hip));
   return {
     unit,
     pose,

@@ -1,11 +1,11 @@
-import { smoothPath } from "../../geometry/path";
-import { between, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { pathAt, smoothPath } from "../../geometry/path";
+import { between, bothSides, otherSide, outward, type Point, type Side, SIDES, type Sides } from "../../geometry/point";
 import { bell, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { unionOf, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
-import type { Limb } from "./figure";
+import { type Limb, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 
@@ -49,11 +49,27 @@ const settleAnkle = ({ pose, parts, unit }: Framed, side: Side): Point => {
   return pose.ankle[side];
 };
 
-/** Under a skirt or a coat the pose only guesses at a knee, and a nearly straight leg is the safer guess. */
-const settleKnee = ({ pose, parts, unit }: Framed, side: Side, straight: Point): Point => {
+/** The middle of a bare shin, from the ankle up for as far as it shows. */
+const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[] => {
+  const traced: Point[] = [];
+  for (const share of evenly(18, (t) => lerp(0.1, 0.95, t))) {
+    const centre = { x: (traced.at(-1) ?? ankle).x, y: lerp(ankle.y, kneeY, share) };
+    const section = crossSection(parts.skin, centre, { x: 1, y: 0 }, unit * profileAt(LEG_RADII, 1 - share / 2));
+    if (section) traced.push({ x: centre.x + section.shift, y: centre.y });
+    else if (traced.length) break;
+  }
+  return traced;
+};
+
+/** Under a skirt or a coat the pose only guesses at a knee. A bare shin points to it; else a straight leg is safest. */
+const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Point => {
+  const { pose, parts, unit } = person;
   const knee = pose.knee[side];
-  const isSeen = isInside(parts.skin)(knee.x, knee.y) || crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit);
-  return isSeen ? knee : { x: lerp(knee.x, straight.x, 0.7), y: knee.y };
+  if (isInside(parts.skin)(knee.x, knee.y) || crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit)) return knee;
+  const shin = traceShin(person, ankle, knee.y);
+  const [low, high] = [shin[0], shin[shin.length - 1]];
+  if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
+  return { x: lerp(knee.x, between(root, ankle).x, 0.7), y: knee.y };
 };
 
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */
@@ -71,12 +87,12 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return bare.length > 2 ? median(bare) : Math.min(...clothed, UNSEEN_CALVES);
 };
 
-export const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
+const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
   const ankle = settleAnkle(person, side);
-  const bones = boneLine([root, settleKnee(person, side, between(root, ankle)), ankle]).map(({ x, y }, at) => ({
+  const bones = boneLine([root, settleKnee(person, side, root, ankle), ankle]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
   }));
@@ -86,4 +102,22 @@ export const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
   return fitLimb(smoothPath(bones, 1.5), radii, without(parts.skin, parts.arms), without(parts.whole, parts.bag));
+};
+
+/** In units. Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee. */
+const KNEES_APART = 0.11;
+
+export const measureLegs = (person: Framed, hips: Span): Sides<Limb> => {
+  const legs = bothSides((side) => measureLeg(person, side, hips));
+  const apart = pathAt(legs.right.axis, 0.5).x - pathAt(legs.left.axis, 0.5).x;
+  const further = otherSide(nearerLeg(person));
+  const shift = outward(further) * (KNEES_APART * person.unit - apart);
+  const moved = legs[further].axis.map(({ x, y }, at) => ({
+    x: x + shift * Math.sin((Math.PI * at) / (SAMPLES - 1)),
+    y,
+  }));
+  const { x, y } = limbSpanAt({ ...legs[further], axis: moved }, 0.5)[further];
+  const couldBeThere = isInside(person.parts.whole)(x, y) && !isInside(person.parts.skin)(x, y);
+  const isHidden = Math.abs(apart) < KNEES_APART * person.unit;
+  return isHidden && couldBeThere ? { ...legs, [further]: { ...legs[further], axis: moved } } : legs;
 };

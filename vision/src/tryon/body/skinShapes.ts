@@ -14,14 +14,15 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
   const arm = figure.arms[side];
   // It starts well inside the shoulder, to melt into the trunk there.
   const armhole = {
-    tip: between(figure.shoulderTip[side], figure.neck.base[side], 0.3),
+    top: between(figure.shoulderTip[side], figure.neck.base[side], 0.3),
+    tip: figure.shoulderTip[side],
     armpit: between(figure.outline[0][side], middleOf(figure.outline[0]), 0.06),
   };
   return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, (t) => seriesAt(arm.radii, t));
 };
 
 /** In the learned hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-const HAND = { width: 52, height: 104, wrist: { x: 34, y: 20 }, radius: 11, unit: 220 };
+const HAND = { width: 52, height: 104, wrist: { x: 34, y: 20 }, radius: 11, unit: 232 };
 
 export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];

@@ -21,7 +21,7 @@ const chromaOf = (colour: Rgb): { warmth: number; sallowness: number } => {
 export const seenTone = (view: Raster, skin: Mask): Rgb => {
   const indices: number[] = [];
   skin.data.forEach((value, index) => value > 0.5 && indices.push(index));
-  return indices.length ? colourBetween(view, indices, 0.5, 0.92) : UNSEEN_TONE;
+  return indices.length ? colourBetween(view, indices, 0.46, 0.9) : UNSEEN_TONE;
 };
 
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */

@@ -1,7 +1,9 @@
+import type { Size } from "../../geometry/box";
 import { noise } from "../../geometry/noise";
 import { seededRandom } from "../../geometry/random";
 import { bell, lerp, smoothStep } from "../../geometry/scalar";
 import { type Crease, type Relief, reliefOf } from "./creases";
+import type { Fit } from "./fit";
 
 // Heights and places along the cloth are in units. `x` runs across it, from -1 to 1.
 
@@ -13,6 +15,9 @@ type Fan = { count: number; first: [Place, Place]; last: [Place, Place]; width: 
 /** In units: half of the way round the front of each, and the length of a limb. */
 const HALF_GIRTH = { trunk: 0.38, arm: 0.13, leg: 0.17 };
 const LENGTH = { arm: 1.05, leg: 1.55 };
+
+/** Each garment falls its own way, and the same way every time. */
+export const foldSeed = ({ size }: { size: Size }, fit: Fit): number => fit.drape + ((size.width + size.height) % 97);
 
 const spread = (fans: Fan[], halfGirth: number, seed: number): Relief => {
   const random = seededRandom(seed + 1000);
@@ -46,7 +51,7 @@ const onBothSides = (fan: Fan): Fan[] => {
 export const bodiceFolds = (hips: number, softness: number, seed: number): Relief => {
   // prettier-ignore
   const fans: Fan[] = [
-    { count: 2, first: [[1.1, 0.02], [0.55, -0.24]], last: [[1.1, 0.08], [0.45, -0.04]], width: 0.018, height: 0.0045 },
+    { count: 2, first: [[1.1, 0.02], [0.55, -0.24]], last: [[1.1, 0.08], [0.45, -0.04]], width: 0.02, height: 0.004 },
     { count: 2, first: [[1.15, 0.36], [0.4, 0.04]], last: [[1.1, hips], [0.42, 0.06]], width: 0.027, height: 0.01 },
     { count: 1, first: [[0.6, hips + 0.4], [0.35, 0]], last: [[-0.2, hips + 0.4], [0.35, 0]], width: 0.038, height: 0.012 },
     { count: 2, first: [[1.25, hips - 0.34], [0.1, hips - 0.2]], last: [[1.25, hips - 0.1], [0.2, hips - 0.06]], width: 0.021, height: 0.0042 },
@@ -63,19 +68,29 @@ export const tuckFolds = (seed: number): Relief => {
   return (x, y) => 0.018 * bell(y, 0.065, 0.055) + folds(x, y);
 };
 
-/** Upright flutes that deepen toward the hem; `v` is the share of the way there. */
-export const skirtFolds = (x: number, v: number, fullness: number, seed: number): number => {
-  const wave = noise(lerp(1.5, 2.6, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed);
-  return lerp(0.022, 0.062, fullness) * smoothStep(-0.1, 0.9, v) * (Math.hypot(wave, 0.22) - 0.5) * (1 - x ** 6);
+/** `y` is 0 at the waist. A full skirt falls in flutes that deepen toward the hem; a narrow one strains across the hips. */
+export const skirtFolds = (length: number, fullness: number, seed: number): Relief => {
+  // prettier-ignore
+  const fans: Fan[] = [
+    ...onBothSides({ count: 2, first: [[1.3, 0.24], [-0.2, 0.36]], last: [[1.3, 0.5], [-0.1, 0.7]], width: 0.026, height: 0.005 }),
+    { count: 1, first: [[-0.3, length + 0.3], [0.8, 0.4]], last: [[0.4, length + 0.3], [-0.8, 0.4]], width: 0.05, height: 0.014 },
+  ];
+  const strain = spread(fans, HALF_GIRTH.trunk, seed);
+  return (x, y) => {
+    const v = y / length;
+    const wave = noise(lerp(1.5, 2.6, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed);
+    const flutes = lerp(0.022, 0.062, fullness) * smoothStep(-0.1, 0.9, v) * (Math.sqrt(wave * wave + 0.05) - 0.5);
+    return flutes * (1 - x ** 6) + smoothStep(0.5, 0.1, fullness) * strain(x, y);
+  };
 };
 
 /** `x` grows outward and `y` is the share of the way to the wrist. `bend` runs from 0, a straight arm, to 1. */
 export const sleeveFolds = (bend: number, seed: number): Relief => {
   // prettier-ignore
   const fans: Fan[] = [
-    { count: 2, first: [[-1.2, 0.3], [0.5, 0.02]], last: [[-0.9, 0.55], [0.8, 0.1]], width: 0.025, height: 0.006 },
-    { count: 4, first: [[-1.6, 0.46], [1.4, 0.32]], last: [[-1.6, 0.6], [1.4, 0.72]], width: 0.019, height: lerp(0.0055, 0.01, bend) },
-    { count: 2, first: [[1.7, 0.5], [-0.6, 0.42]], last: [[1.7, 0.74], [-0.8, 0.6]], width: 0.02, height: 0.006 },
+    { count: 2, first: [[-1.2, 0.3], [0.5, 0.02]], last: [[-0.9, 0.55], [0.8, 0.1]], width: 0.028, height: 0.005 },
+    { count: 3, first: [[-1.6, 0.44], [0.9, 0.36]], last: [[-1.6, 0.62], [0.8, 0.66]], width: 0.019, height: lerp(0.004, 0.009, bend) },
+    { count: 2, first: [[1.7, 0.5], [0, 0.4]], last: [[1.7, 0.74], [-0.3, 0.6]], width: 0.024, height: 0.005 },
     ...onBothSides({ count: 2, first: [[1.7, 0.72], [-1, 0.84]], last: [[1.7, 0.93], [-1, 0.96]], width: 0.018, height: 0.004 }),
   ];
   const folds = spread(fans, HALF_GIRTH.arm, seed);

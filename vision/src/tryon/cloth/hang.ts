@@ -85,7 +85,7 @@ export const wrap =
     const span = spanAt(outline, v);
     const seen = seenAt(u);
     const { x, y } = between(span.left, span.right, seen);
-    const dip = sag * smoothStep(-0.2, 1, v) * (4 * seen * (1 - seen) - 0.7);
+    const dip = sag * smoothStep(-0.5, 1, v) * (4 * seen * (1 - seen) - 0.7);
     return { x: x - dip * (span.right.y - span.left.y), y: y + dip * (span.right.x - span.left.x) };
   };
 

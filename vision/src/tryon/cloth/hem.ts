@@ -13,7 +13,7 @@ export const hemRange = ({ levels, unit }: Figure, { category, hemLength }: Garm
     thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
     knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
-    ankle: [ankle + 0.05 * unit, ankle + 0.09 * unit],
+    ankle: [ankle + 0.07 * unit, ankle + 0.1 * unit],
   };
   const fitting = HEM_LENGTHS_BY_CATEGORY[category].find((length) => length === hemLength);
   return ranges[fitting ?? (coversHips ? "knee" : "hip")];

@@ -1,11 +1,11 @@
 import type { LowerAnatomy } from "../../anatomy/anatomy";
-import { lerp } from "../../geometry/scalar";
-import { widthOf } from "../../geometry/strip";
+import { clamp, lerp } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
 import { type Clothing, coveredBy } from "./clothing";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { flatPanel } from "./flat";
-import { skirtFolds } from "./folds";
+import { foldSeed, skirtFolds } from "./folds";
 import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 
@@ -26,12 +26,16 @@ export const drapeSkirt = (
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v) * scale * cutFactor(fit), unit);
   const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * unit, widthAt });
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
+  const length = (hem - band) / unit;
+  const folds = skirtFolds(length, fullness, foldSeed({ size }, fit));
+  // Above the front of the waistband lies the inside of its back.
+  const dip = clamp((anatomy.waistFront.y - middleOf(anatomy.waist).y) / flat.length, 0, 0.2);
   const panel = {
     texture: bolt,
-    source: (u: number, v: number) => flat.patch(u, lerp(0.015, 0.99, v)),
-    target: wrap(outline, 0.06),
+    source: (u: number, v: number) => flat.patch(u, lerp(0.015 + 4 * u * (1 - u) * dip, 0.99, v)),
+    target: wrap(outline, 0.08),
     turn: trunkTurn,
-    relief: (u: number, v: number) => unit * skirtFolds(2 * u - 1, v, fullness, fit.drape + (size.height % 11)),
+    relief: (u: number, v: number) => unit * folds(2 * u - 1, v * length),
   };
   return { back: [], front: [panel], sleeves: null, sleeveReach: 0, outline, hem };
 };

@@ -31,7 +31,16 @@ const MOST_STRETCH = 1.4;
 /** A sleeve that is short by more than this factor was mostly out of sight in its photo. */
 const MOST_MISSING = 3.2;
 
-type SleeveSetting = { flat: Flat; body: Flat; scale: number; ease: number; armhole: Armhole; reach: number };
+type SleeveSetting = {
+  flat: Flat;
+  body: Flat;
+  scale: number;
+  ease: number;
+  armhole: Armhole;
+  reach: number;
+  softness: number;
+  seed: number;
+};
 
 /** Where only one sleeve shows, it serves for both. */
 export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
@@ -40,12 +49,14 @@ export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
 };
 
 /** Cloth for a sleeve of this size, in the sticker's pixels, that keeps its pattern at the scale of the body's. */
-const clothFor = ({ flat, body }: SleeveSetting, side: Side, { width, height }: Size): Patch => {
+const clothFor = ({ flat, body, reach }: SleeveSetting, side: Side, { width, height }: Size): Patch => {
   const sideOfBody: Patch = (u, v) =>
     body.patch((side === "left" ? u : u + 3) / 4, v * Math.min(1, height / body.length));
-  const isSeen = height < MOST_MISSING * flat.length;
+  // A short sleeve that hung limp shows only folds.
+  const isLimp = reach < 0.5 && (width > 1.5 * flat.widthAt(0.7) || height > 1.8 * flat.length);
+  const isSeen = !isLimp && height < MOST_MISSING * flat.length;
   const [patch, flatWidth] = isSeen ? [flat.patch, flat.widthAt(0.5)] : [sideOfBody, body.widthAt(0.3) / 4];
-  const repeats = clamp(width / flatWidth, 1, 3);
+  const repeats = clamp(width / (1.25 * flatWidth), 1, 3);
   const spare = isSeen ? Math.max(0, height / (MOST_STRETCH * flat.length) - 1) : 0;
   const doubledBack = (walked: number): number => walked - 2 * clamp(walked - 0.78, 0, spare / 2);
   return (u, v) =>
@@ -59,7 +70,7 @@ export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }
   );
 
 export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }: Form): Panel[] => {
-  const { flat, scale, ease, armhole, reach } = setting;
+  const { flat, scale, ease, armhole, reach, softness, seed } = setting;
   const { unit } = figure;
   const arm = figure.arms[side];
   const radii = smoothSeries(arm.radii, 4);
@@ -78,7 +89,7 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
     width: (2 * radiusAt(reach / 2)) / scale,
     height: (reach * pathLength(arm.axis)) / scale,
   });
-  const folds = sleeveFolds(bend, fit.drape + 5 * outward(side));
+  const folds = sleeveFolds(bend, seed + 5 * outward(side));
   const outwardAt = (u: number): number => (2 * u - 1) * outward(side);
   return armParts(arm, side, armhole, reach, radiusAt).map(({ shape, from, to }): Panel => {
     const along = (v: number): number => lerp(from, to, v);
@@ -86,7 +97,7 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
       source: (u, v) => cloth(u, clamp(along(v) / reach)),
       target: wrap(shape, 0.08),
       turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, along(v))),
-      relief: (u, v) => unit * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
+      relief: (u, v) => unit * softness * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
       exposure: (u, v) =>
         skyLight(1.2 * along(v) - 0.04) - 0.22 * smoothStep(0, 0.15, along(v)) * smoothStep(-0.2, -1.1, outwardAt(u)),
     };

@@ -29,7 +29,7 @@ import { type Clothing, coveredBy } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatTube } from "./flat";
-import { trouserFolds } from "./folds";
+import { foldSeed, trouserFolds } from "./folds";
 import { limbTurn, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { TUBE_RADIUS } from "./sleeve";
@@ -142,7 +142,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
     const { outline, slack } = shapes[side];
     const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
     const [straight, round] = [patchOf(outline), wrap(outline, 0.09)];
-    const folds = trouserFolds(slack, fit.drape + 7 * outward(side) + (size.height % 11));
+    const folds = trouserFolds(slack, foldSeed({ size }, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(0.45 * seatShare, 1.15 * seatShare, v);
     const seamless = (u: number, v: number): number =>
       lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(seatShare, 1.3 * seatShare, v));

@@ -8,7 +8,7 @@ import { type Clothing, coveredBy, cutUpper } from "./clothing";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatPanel } from "./flat";
-import { bodiceFolds, skirtFolds, tuckFolds } from "./folds";
+import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
 import { fullnessOf, hang, skyLight, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
@@ -48,8 +48,8 @@ const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =
     );
   });
 
-/** The neck itself is always in front of the collar's back, whatever the sticker's inside mask missed. */
-const clearOfNeck = (target: Patch, yoke: Yoke, { figure }: Form): Field => {
+/** Keeps cloth off the neck, whatever the sticker's inside mask missed, and from standing up above a sleeve. */
+const trimYoke = (target: Patch, yoke: Yoke, hasSleeves: boolean, { figure }: Form): Field => {
   const base = middleOf(figure.neck.base);
   const radius = widthOf(figure.neck.top) / 2;
   const lowest = Math.min(yoke.throat.y, base.y + 0.05 * figure.unit);
@@ -57,7 +57,13 @@ const clearOfNeck = (target: Patch, yoke: Yoke, { figure }: Form): Field => {
     if (v > 0.5) return 1;
     const { x, y } = target(u, v);
     const offCentre = Math.abs(x - base.x);
-    return 0.5 + Math.max(offCentre - radius, y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2) / 2;
+    const offNeck = Math.max(offCentre - radius, y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2);
+    const tip = yoke.tips[x < base.x ? "left" : "right"];
+    const inward = Math.abs(tip.x - base.x) - offCentre;
+    const belowShoulder = hasSleeves
+      ? y - tip.y + inward * (inward > 0 ? 0.4 + (2 * inward) / figure.unit : 1.2)
+      : Infinity;
+    return 0.5 + Math.min(offNeck, belowShoulder) / 2;
   };
 };
 
@@ -129,11 +135,12 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       v < chestShare ? yoke[part](u, v / chestShare) : below[part](u, (v - chestShare) / (1 - chestShare));
   const levelAt = (v: number): number => lerp(chest - yoke.height, hem, v);
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
-  const seed = fit.drape + (piece.size.height % 11);
+  const seed = foldSeed(piece, fit);
   const [folds, gathers] = [
     bodiceFolds((Math.min(hem, levels.hip) - chest) / unit, SOFTNESS[layer], seed),
     tuckFolds(seed),
   ];
+  const flutes = skirtFolds((hem - levels.waist) / unit, fullness, seed);
   const closed: Panel = {
     source: joined("source"),
     target: joined("target"),
@@ -143,15 +150,10 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       const bodice = folds(x, (y - chest) / unit);
       if (gathered) return unit * (bodice + gathers(x, (gathered.at - y) / unit));
       const asSkirt = hem > levels.crotch ? smoothStep(levels.waist, levels.crotch, y) : 0;
-      return (
-        unit *
-        (asSkirt
-          ? lerp(bodice, skirtFolds(x, (y - levels.waist) / (hem - levels.waist), fullness, seed), asSkirt)
-          : bodice)
-      );
+      return unit * (asSkirt ? lerp(bodice, flutes(x, (y - levels.waist) / unit), asSkirt) : bodice);
     },
     exposure: (_u, v) => skyLight((levelAt(v) - levels.shoulder) / unit),
-    opacity: clearOfNeck(joined("target"), yoke, form),
+    opacity: trimYoke(joined("target"), yoke, Boolean(tubes), form),
   };
 
   const reach = tubes
@@ -161,10 +163,15 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     tubes &&
     bothSides((side) => {
       const armhole = {
-        tip: between(yoke.tips[side], figure.neck.base[side], SEAM_OVERLAP),
+        top: between(yoke.tips[side], figure.neck.base[side], 2 * SEAM_OVERLAP),
+        tip: yoke.tips[side],
         armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP),
       };
-      const panels = drapeSleeve({ flat: tubes[side], body: flat, scale, ease, armhole, reach }, side, form);
+      const panels = drapeSleeve(
+        { flat: tubes[side], body: flat, scale, ease, armhole, reach, softness: SOFTNESS[layer], seed },
+        side,
+        form,
+      );
       return panels.map((panel) => ({ ...panel, texture: piece.sleeveBolt }));
     });
   const lining: Panel = {

@@ -26,9 +26,9 @@ export const stackArm = (
     fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
 
   // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
-  const armpit = limbSpanAt(arm, 0.17)[otherSide(side)];
+  const armpit = limbSpanAt(arm, 0.2)[otherSide(side)];
   const down = headingAt(arm.axis, 0.17);
-  const outOfArmhole = direction(scale(across(down), -0.6 * outward(side)), down);
+  const outOfArmhole = direction(scale(across(down), -1.3 * outward(side)), down);
   const belowArmhole = (layer: Layer): Layer =>
     fadeLayer(layer, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };

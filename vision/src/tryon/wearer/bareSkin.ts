@@ -12,19 +12,16 @@ import {
 } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { middleOf, type Span } from "../../geometry/strip";
-import { sampleMask } from "../../image/mask";
-
+import { middleOf, type Span, widthOf } from "../../geometry/strip";
+import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
+import { isInside, sampleMask } from "../../image/mask";
 import { legShareAt, nearerLeg, placeOn } from "../body/figure";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW, realShare } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
-
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
-
 import type { Scene } from "../scene";
-import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { paintHand, paintSwatch } from "./swatch";
 
 /** What the new clothes leave bare: arms past a share of their length, legs below a height, and a band of midriff. */
@@ -66,7 +63,10 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
   const isInSleeve = (side: Side, point: Point, t = placeOn(figure.arms[side], point).t): boolean => {
     if (!cuffs || t > armsFrom + 0.15) return false;
     const { left, right } = cuffs[side];
-    return t < armsFrom - 0.15 || dot(subtract(point, left), across(direction(left, right))) > 0.012 * unit;
+    const [offset, sideways] = [subtract(point, middleOf(cuffs[side])), direction(left, right)];
+    // A hand bent back at the wrist lies behind the cuff's line, but beside the sleeve.
+    const isBeside = t > 0.85 && Math.abs(dot(offset, sideways)) > 0.6 * widthOf(cuffs[side]);
+    return t < armsFrom - 0.15 || (!isBeside && dot(offset, across(sideways)) > 0.012 * unit);
   };
   const realArms = bothSides((side) =>
     where(armSkin, (x, y, index) => {
@@ -80,7 +80,12 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
         t < 1
           ? 0
           : dot(subtract({ x, y }, pathAt(figure.arms[side].axis, 1)), headingAt(figure.arms[side].axis, 0.95)) / unit;
-      if (gap > lerp(1.9 * seriesAt(figure.arms[side].radii, t), HAND_LENGTH * unit, smoothStep(0.8, 1, t))) return 0;
+      // Toward a painted shoulder the real arm narrows to meet it, rather than ending in a step.
+      const { x: rootX, y: rootY } = pathAt(figure.arms[side].axis, 0.05);
+      const leeway = isInside(parts.skin)(rootX, rootY) ? 1.9 : lerp(0.98, 1.9, smoothStep(0.15, 0.6, t));
+      const within = clamp(
+        lerp(leeway * seriesAt(figure.arms[side].radii, t), HAND_LENGTH * unit, smoothStep(0.8, 1, t)) - gap,
+      );
       const isOverPaint =
         smoothStep(0.065, 0.04, pastWrist) *
         smoothStep(1.1, 0.8, gap / (seriesAt(figure.arms[side].radii, t) + pastWrist * unit));
@@ -130,10 +135,12 @@ export const bareSkin = ({ armsFrom, cuffs, legsFrom, midriffFrom }: Bared, take
   ];
 
   // Only the neck and a bare midriff are ever painted: chest and hips have no skin under the cloth.
-  const isShown = (y: number): boolean =>
-    y < levels.armpit + 0.08 * unit || (y > midriffFrom - UNDERLAP * unit && y < levels.hip - 0.15 * unit);
-  const paintedTrunk = fadeLayer(paintSwatch({ shape: bareTrunk(figure), raster: skin.trunk }, scene), (_x, y) =>
-    Number(isShown(y / zoom)),
+  const breastbone = middleOf(figure.outline[0]).x;
+  const isShown = (x: number, y: number): boolean =>
+    y < levels.armpit + Math.max(0.08 * unit, 0.3 * unit - 3 * Math.abs(x - breastbone)) ||
+    (y > midriffFrom - UNDERLAP * unit && y < levels.hip - 0.15 * unit);
+  const paintedTrunk = fadeLayer(paintSwatch({ shape: bareTrunk(figure), raster: skin.trunk }, scene), (x, y) =>
+    Number(isShown(x / zoom, y / zoom)),
   );
   const realTrunk = where(otherSkin, (x, y, index) => {
     const onNeck = smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);

@@ -1,30 +1,37 @@
-import { across, direction, distance, dot, subtract } from "../../geometry/point";
 import { noise } from "../../geometry/noise";
+import { across, direction, distance, dot, type Point, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
+import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { sampleMask } from "../../image/mask";
+import type { Figure } from "../body/figure";
 import { chinOf } from "../body/shoulders";
 import { fadeLayer, type Layer } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type Area, firm, nearnessTo, unionOf, where } from "../../image/area";
 
 /** In units: how far hair thins out toward its ends. */
 const WISPS = 0.03;
 /** In the picture's pixels, so that Refine has finer strands. */
 const STRAND = { width: 1.7, length: 30 };
 
-/** Face, hair, glasses and head covering: what stays in front of every garment, pixel for pixel. */
-export const headMask = ({ figure: { pose, unit }, parts }: Scene): Area => {
+/** How many units a point lies below the line of the jaw. */
+const belowJawOf = ({ pose, unit }: Figure): ((point: Point) => number) => {
   const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
   const down = direction(eyes, chin);
   const halfWidth = Math.max(0.6 * widthOf(pose.ear), 0.15 * unit);
   const length = distance(eyes, chin);
-  const face = where(parts.skin, (x, y) => {
-    const offset = subtract({ x, y }, chin);
-    const jaw = -0.55 * length * (dot(offset, across(down)) / halfWidth) ** 2;
-    return smoothStep(0.05 * unit, 0.015 * unit, dot(offset, down) - Math.max(jaw, -0.5 * length));
-  });
+  return (point) => {
+    const offset = subtract(point, chin);
+    const rise = Math.min(0.5, 0.55 * (dot(offset, across(down)) / halfWidth) ** 2);
+    return (dot(offset, down) + rise * length) / unit;
+  };
+};
+
+/** Face, hair, glasses and head covering: what stays in front of every garment, pixel for pixel. */
+export const headMask = ({ figure, parts }: Scene): Area => {
+  const belowJaw = belowJawOf(figure);
+  const face = where(without(parts.skin, parts.arms), (x, y) => smoothStep(0.05, 0.015, belowJaw({ x, y })));
   return firm(unionOf(face, parts.hair, parts.glasses, parts.head));
 };
 
@@ -33,12 +40,19 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const { parts, figure, zoom } = scene;
   const reach = WISPS * figure.unit;
   const near = nearnessTo({ ...oldClothes, box: head.box }, reach);
-  const chin = chinOf(figure.pose).y;
+  const [chin, belowJaw] = [chinOf(figure.pose).y, belowJawOf(figure)];
   return fadeLayer(liftFinely(head, scene), (x, y) => {
-    if (y / zoom < chin) return 1;
-    const toEnd = 1 - sampleMask(near, x / zoom, y / zoom + 0.25 * reach) / reach;
+    const point = { x: x / zoom, y: y / zoom };
+    const isSkin = sampleMask(parts.skin, point.x, point.y);
+    // Under the jaw, skin that met the old collar melts into the painted neck.
+    if (isSkin > 0.4)
+      return (
+        1 - smoothStep(-0.005, 0.015, belowJaw(point)) * smoothStep(0, 0.8 * reach, sampleMask(near, point.x, point.y))
+      );
+    if (point.y < chin) return 1;
+    const toEnd = 1 - sampleMask(near, point.x, point.y + 0.25 * reach) / reach;
     const strands = noise(x / STRAND.width + noise(x / 14, y / 11), y / STRAND.length);
     const thinning = 1 - smoothStep(-0.1, 0.75, toEnd + 0.22 * (1 - toEnd) * strands);
-    return 1 - thinning * (1 - sampleMask(parts.skin, x / zoom, y / zoom) - sampleMask(parts.head, x / zoom, y / zoom));
+    return 1 - thinning * (1 - isSkin - sampleMask(parts.head, point.x, point.y));
   });
 };
