@@ -1,20 +1,19 @@
 import { bothSides, SIDES } from "../geometry/point";
-import type { Span } from "../geometry/strip";
+import { type Area, firm, unionOf, without } from "../image/area";
 import type { Raster } from "../image/raster";
 import { possibly } from "./body/emptyView";
 import { type ClothPanel, drawCloth } from "./cloth/draped";
 import type { Worn } from "./cloth/dress";
 import { checkCoverage } from "./coverage";
 import { compose, type Shadow, type Stacked } from "./draw/compose";
-import { fadeLayer, type Layer } from "./draw/layer";
 import { lift } from "./draw/lift";
 import type { Depth, Extras } from "./extras/extras";
 import type { Scene } from "./scene";
+import type { Cuff } from "./wearer/armSkin";
 import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
-import { type Area, firm, unionOf, without } from "../image/area";
 import { keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
 
 const SHADOWS = {
@@ -23,9 +22,9 @@ const SHADOWS = {
   head: { strength: 0.5, lift: 0.024 },
 } satisfies Record<string, Shadow>;
 
-const cuffOf = (sleeve: ClothPanel[]): Span => {
+const cuffOf = (sleeve: ClothPanel[], reach: number): Cuff => {
   const { target } = sleeve[sleeve.length - 1];
-  return { left: target(0, 1), right: target(1, 1) };
+  return { reach, edge: { left: target(0, 1), right: target(1, 1) } };
 };
 
 const baredBy = (worn: Worn[]): Bared => {
@@ -33,8 +32,7 @@ const baredBy = (worn: Worn[]): Bared => {
     Math.max(0, ...worn.filter(({ category }) => categories.includes(category)).map(({ hem }) => hem));
   const { sleeves, sleeveReach } = worn.toSorted((a, b) => b.sleeveReach - a.sleeveReach)[0];
   return {
-    armsFrom: sleeveReach,
-    cuffs: sleeves && bothSides((side) => cuffOf(sleeves[side])),
+    cuffs: sleeves && bothSides((side) => cuffOf(sleeves[side], sleeveReach)),
     legsFrom: hemOf("bottom", "dress"),
     midriffFrom: hemOf("top", "dress"),
   };
@@ -66,17 +64,13 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   checkCoverage([...underOuter, ...outer], worn, scene);
 
   const arms = SIDES.map((side) =>
-    stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.drawArm(side), worn, scene),
+    stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(), worn, scene),
   );
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);
-  const aboveShoulders = (layer: Layer): Layer =>
-    fadeLayer(layer, (_x, y) => Number(y / zoom < levels.shoulder || y / zoom > levels.waist));
 
   const stack: Stacked[] = [
     ...extrasAt("behind"),
-    ...worn
-      .toReversed()
-      .flatMap(({ back }) => (back.length ? [{ layer: aboveShoulders(drawCloth(back, scene)) }] : [])),
+    ...worn.toReversed().flatMap(({ back }) => back.map((panel) => ({ layer: drawCloth([panel], scene) }))),
     { layer: skin.trunk },
     ...arms.flatMap(({ behind }) => behind),
     ...skin.legs,

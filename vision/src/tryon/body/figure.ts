@@ -51,4 +51,5 @@ export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
   y < knee ? (0.5 * (y - hip)) / (knee - hip) : 0.5 + (0.5 * (y - knee)) / (ankle - knee);
 
 /** The nearer foot stands lower in the picture. */
-export const nearerLeg = ({ pose }: Figure): Side => (pose.ankle.left.y > pose.ankle.right.y ? "left" : "right");
+export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
+  pose.ankle.left.y > pose.ankle.right.y ? "left" : "right";

@@ -47,7 +47,7 @@ const unrolled =
   };
 
 /** The learned hand, in the colour that its arm ends in. One that hangs shows its edge, and one that rests its back. */
-const paintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
+const tintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
   const flesh = handFlesh(outward(side) * headingAt(axis, 0.9).x < -0.2 ? "handBack" : "handEdge");
   const tone = colourAt(armSkin, { x: armSkin.width / 2, y: (0.95 / ARM_REACH) * armSkin.height });
   const hand = createRaster(HAND_TEXELS);
@@ -115,7 +115,7 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
   });
   return {
     arms,
-    hands: bothSides((side) => paintHand(figure.arms[side], side, arms[side], lighting)),
+    hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),
     legs: bothSides((side) => paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, otherSkin)),
     trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, otherSkin, (_u, _v, at) => {
       const flesh = trunkFlesh(figure, at);

@@ -1,7 +1,7 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
-import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, type Strip, widthOf } from "../../geometry/strip";
 import type { Field, Panel } from "../draw/panel";
 import { type Clothing, coveredBy, cutUpper } from "./clothing";
@@ -174,14 +174,22 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       );
       return panels.map((panel) => ({ ...panel, texture: piece.sleeveBolt }));
     });
+  // Between shoulders and waist the body hides all of the back.
+  const belowWaist = (v: number): number => lerp(clamp((levels.waist - chest) / (hem - chest), 0, 0.9), 0.96, v);
   const lining: Panel = {
-    ...below,
-    target: (u, v) => below.target(lerp(0.1, 0.9, u), 0.96 * v),
+    source: (u, v) => below.source(u, belowWaist(v)),
+    target: (u, v) => below.target(lerp(0.1, 0.9, u), belowWaist(v)),
     exposure: () => LINING_LIGHT,
+  };
+  const collar: Panel = {
+    source: yoke.source,
+    target: yoke.target,
+    exposure: () => 0.85,
+    opacity: (u, v) => levels.shoulder - yoke.target(u, v).y,
   };
   return {
     back: [
-      { source: yoke.source, target: yoke.target, exposure: () => 0.85, texture: textures.whole },
+      { ...collar, texture: textures.whole },
       ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
     ],
     front: [

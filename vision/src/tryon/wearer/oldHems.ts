@@ -1,0 +1,32 @@
+import { smoothStep } from "../../geometry/scalar";
+import { type Area, nearnessTo } from "../../image/area";
+import { sampleMask } from "../../image/mask";
+import { HEM_SHADOW } from "../body/skinTextures";
+import { fadeLayer, type Layer } from "../draw/layer";
+import type { Scene } from "../scene";
+
+/** In units: the edge of skin that lay against the old clothes is tinted by them. */
+export const TINTED_EDGE = 0.011;
+/** In units: skin runs this far up under a new hem, so that no gap opens where the hem waves. */
+export const UNDERLAP = 0.07;
+
+/** Where real skin gives way to painted skin. */
+export type OldHems = {
+  /** From 0 beside the old clothes to 1 at `reach` units from them. */
+  clearance: (index: number, reach: number) => number;
+  /** Beside real skin or a shoe, the photo's outline is the truth. Beside the old clothes it says nothing. */
+  keepWithin: (painted: Layer) => Layer;
+};
+
+export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: Scene): OldHems => {
+  const farthest = HEM_SHADOW * unit;
+  const near = nearnessTo(takenOff, farthest);
+  return {
+    clearance: (index, reach) => smoothStep(0.3 * reach * unit, reach * unit, farthest - near.data[index]),
+    keepWithin: (painted) =>
+      fadeLayer(painted, (x, y) => {
+        const inside = smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom));
+        return inside < 1 ? Math.max(inside, smoothStep(0, 0.25 * farthest, sampleMask(near, x / zoom, y / zoom))) : 1;
+      }),
+  };
+};
