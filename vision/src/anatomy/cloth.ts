@@ -1,6 +1,6 @@
 import { distance, type Point } from "../geometry/point";
 import { clamp } from "../geometry/scalar";
-import { alphaOf, isInside, type Mask } from "../image/mask";
+import { alphaOf, isInside, type Mask, sampleMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 
 /** A sticker and its shape. */
@@ -20,6 +20,12 @@ export const clothOf = (raster: Raster): Cloth => {
   }
   return { raster, mask, covers: isInside(mask), outline };
 };
+
+/** Whether a point is off the cloth or on its inside. */
+export const openingOf =
+  ({ covers }: Cloth, inside: Mask): Cloth["covers"] =>
+  (x, y) =>
+    !covers(x, y) || sampleMask(inside, x, y) > 0.5;
 
 /** The nearest point of the outline, unless the point lies on the cloth and more than `reach` pixels from it. */
 export const snap = ({ mask, covers, outline }: Cloth, point: Point, reach: number): Point => {

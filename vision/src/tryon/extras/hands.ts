@@ -1,17 +1,18 @@
-import { padBox } from "../../geometry/box";
+import { wholeOf } from "../../geometry/box";
 import { headingAt, pathAt } from "../../geometry/path";
-import { between, distance, dot, type Point, type Side, SIDES, step, subtract } from "../../geometry/point";
+import { between, distance, dot, type Point, scale, type Side, SIDES, step, subtract } from "../../geometry/point";
 import { clamp, lerp, median, smoothStep } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
+import { where } from "../../image/area";
 import { grow } from "../../image/distance";
-import { boundsOf, sampleMask } from "../../image/mask";
-import { luminance } from "../../image/raster";
+import { alphaOf } from "../../image/mask";
+import { colourAt, luminance } from "../../image/raster";
 import { limbSpanAt } from "../body/figure";
-import { fadeLayer } from "../draw/layer";
+import { fadeLayer, type Layer, opacityAt } from "../draw/layer";
+import { lift } from "../draw/lift";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { where } from "../../image/area";
-import { meanColour } from "./colours";
+import { paintHand } from "../wearer/swatch";
 import { boxPatch, centimetreOf, offCentre, paint, type PutOn } from "./prop";
 import { pointsOf } from "./silhouette";
 import { findSwatch } from "./swatch";
@@ -45,34 +46,32 @@ export const putOnWatch: PutOn = ({ mask, cutOut }, scene, { worn }) => {
   return { placed: [{ depth: "arms", layer: paint(panel, cutOut, scene), shadow: { strength: 0.4, lift: 0.008 } }] };
 };
 
+/** A hand as the look shows it. */
+const handOf = (side: Side, scene: Scene): Layer => {
+  const { axis, isHandPainted } = scene.figure.arms[side];
+  if (isHandPainted) return paintHand(side, scene);
+  const [wrist, heading, cm] = [pathAt(axis, 1), headingAt(axis, 0.97), centimetreOf(scene)];
+  const hand = where(grow(scene.parts.arms, 0.4 * cm), (x, y) =>
+    distance({ x, y }, wrist) < HAND_LENGTH * cm
+      ? smoothStep(-1, 1, dot(subtract({ x, y }, wrist), heading) + GLOVE_CUFF * cm)
+      : 0,
+  );
+  return lift(hand, scene);
+};
+
 /** The hands keep their outline and their light, and take the gloves' material. */
 export const putOnGloves: PutOn = ({ mask, filled }, scene) => {
-  const { figure, parts, photo, zoom } = scene;
-  const cm = centimetreOf(scene);
-  const padded = grow(parts.arms, 0.4 * cm);
-  const lightAt = ({ x, y }: Point): number => luminance(...meanColour(photo, [{ x: x * zoom, y: y * zoom }]));
-  const placed = handsInSight(scene).flatMap((side) => {
-    const [wrist, heading] = [pathAt(figure.arms[side].axis, 1), headingAt(figure.arms[side].axis, 0.97)];
-    const hand = where(padded, (x, y) =>
-      distance({ x, y }, wrist) < HAND_LENGTH * cm
-        ? smoothStep(-1, 1, dot(subtract({ x, y }, wrist), heading) + GLOVE_CUFF * cm)
-        : 0,
-    );
-    const bounds = boundsOf(hand);
-    if (!bounds) return [];
-    const target = boxPatch(padBox(bounds, 3));
-    const usualLight = Math.max(1, median(pointsOf(hand).map(lightAt)));
+  const placed = handsInSight(scene).map((side) => {
+    const hand = handOf(side, scene);
+    const lightAt = (point: Point): number => luminance(...colourAt(hand, point));
+    const usualLight = median([1, ...pointsOf(alphaOf(hand)).map(lightAt)]);
     const panel: Panel = {
       source: boxPatch(findSwatch(mask)),
-      target,
-      exposure: (u, v) => clamp(lightAt(target(u, v)) / usualLight, 0.5, 1.2),
+      target: (u, v) => scale(boxPatch(hand)(u, v), 1 / scene.zoom),
+      exposure: (u, v) => clamp(lightAt(boxPatch(wholeOf(hand))(u, v)) / (usualLight + 1), 0.5, 1.2),
     };
-    return [
-      {
-        depth: "arms" as const,
-        layer: fadeLayer(paint(panel, filled, scene), (x, y) => sampleMask(hand, x / zoom, y / zoom)),
-      },
-    ];
+    const layer = fadeLayer(paint(panel, filled, scene), (x, y) => smoothStep(0, 0.3, opacityAt(hand, { x, y })));
+    return { depth: "arms" as const, layer };
   });
   return placed.length ? { placed } : "noPlace";
 };

@@ -12,6 +12,7 @@ import type { Worn } from "../cloth/dress";
 import { develop } from "../draw/develop";
 import { fadeLayer, type Layer } from "../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../draw/panel";
+import { restoreColour } from "../press/trueColour";
 import type { Scene } from "../scene";
 import type { Extra, Extras } from "./extras";
 
@@ -45,7 +46,11 @@ export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIME
 
 /** `length` is about how many centimetres its longer side will cover, so that its texture is as fine as the picture. */
 export const openProp = async ({ sticker, facts, view }: Extra, length: number, scene: Scene): Promise<Prop | null> => {
-  const withSide = (pixels: number) => toRaster(sharp(sticker).resize(pixels, pixels, { fit: "inside" }));
+  const withSide = async (pixels: number): Promise<Raster> => {
+    const raster = await toRaster(sharp(sticker).resize(pixels, pixels, { fit: "inside" }));
+    // An accessory is often named for a small part of it, such as a frame.
+    return facts.category === "accessory" ? raster : restoreColour(raster, facts.colour);
+  };
   const side = Math.round(length * centimetreOf(scene) * scene.zoom);
   const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
   if (Math.min(sketch.width, sketch.height) < THINNEST || !boundsOf(alphaOf(sketch))) return null;

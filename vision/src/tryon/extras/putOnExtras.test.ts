@@ -2,16 +2,18 @@ import { readFile } from "node:fs/promises";
 import { CATEGORY_OF_KIND, isClothing, KINDS } from "@penderie/core";
 import sharp from "sharp";
 import { beforeAll, describe, expect, it } from "vitest";
-import { between, SIDES } from "../../geometry/point";
+import { between, distance, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { alphaOf, areaOf } from "../../image/mask";
+import { firm, where, without } from "../../image/area";
+import { alphaOf, areaOf, boundsOf, maskFrom } from "../../image/mask";
+import { colourAt } from "../../image/raster";
 import { MODELS_DIR } from "../../models/download";
 import { loadModels } from "../../models/runtime";
 import { analyseBody } from "../body/analyseBody";
 import { unpackBody } from "../body/body";
-import { opacityAt } from "../draw/layer";
-import { firm, without } from "../../image/area";
+import { mergeLayers, opacityAt } from "../draw/layer";
 import { putOnExtras } from "./putOnExtras";
+import { plain } from "./solid";
 
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];
 const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
@@ -49,7 +51,29 @@ const extra = async (kind, [width, height, shapes], view = "front", id = kind) =
     .toBuffer(),
 });
 const wear = async (...extras) => putOnExtras(await Promise.all(extras), [], scene);
-const coverAt = ({ placed }, point) => Math.max(...placed.map(({ layer }) => opacityAt(layer, point)));
+const coverAt = ({ placed }, point) =>
+  Math.max(...placed.map(({ depth, layer }) => (depth === "behind" ? 0 : opacityAt(layer, point))));
+
+const pictureOf = ({ placed }) => mergeLayers(placed.map(({ layer }) => layer));
+const pixelsOf = (look, isWanted) => {
+  const picture = pictureOf(look);
+  return maskFrom(picture, (at, x, y) =>
+    Number(picture.data[at * 4 + 3] > 200 && isWanted(colourAt(picture, { x, y }))),
+  );
+};
+const inCentimetres = (pixels) => (50 * pixels) / scene.figure.unit;
+/** A garment that covers the whole picture. */
+const garment = (category) => ({
+  category,
+  outline: scene.figure.outline,
+  front: [
+    {
+      texture: plain([0, 0, 0]),
+      source: () => ({ x: 1, y: 1 }),
+      target: (u, v) => ({ x: u * scene.photo.width, y: v * scene.photo.height }),
+    },
+  ],
+});
 
 describe("shoes", () => {
   it("go on both feet and replace the old ones", async () => {
@@ -59,8 +83,27 @@ describe("shoes", () => {
     expect(areaOf(look.hides.reduce(without, firm(scene.parts.shoes)))).toBeLessThan(1);
   });
 
-  it("from the side are set beside the figure, who keeps the old ones", async () => {
-    expect(await wear(extra("boots", PAIR, "side"))).toMatchObject({ besideIds: ["boots"], hides: [] });
+  it("keep the pale sole that shows under the toe", async () => {
+    const soled = [200, 260, `<g fill="white">${PAIR[2]}</g><g transform="scale(1 0.93)">${PAIR[2]}</g>`];
+    const paleArea = async (shape) =>
+      areaOf(pixelsOf(await wear(extra("boots", shape)), ([red, , blue]) => blue > 110 && red - blue < 20));
+    expect(await paleArea(soled)).toBeGreaterThan((await paleArea(PAIR)) + 200);
+  });
+
+  it.each([[["left"]], [SIDES]])("are made up where a long hem hid %j", async (hidden) => {
+    const { ankle, toe } = scene.figure.pose;
+    const inSight = (x, y) =>
+      Number(y < scene.figure.levels.knee || !hidden.includes(x < middleOf(ankle).x ? "left" : "right"));
+    const parts = { ...scene.parts, shoes: where(scene.parts.shoes, inSight), skin: where(scene.parts.skin, inSight) };
+    const look = await putOnExtras([], [garment("dress")], { ...scene, parts });
+    for (const side of SIDES) expect(coverAt(look, between(ankle[side], toe[side])) > 0.9).toBe(hidden.includes(side));
+    expect((await putOnExtras([], [garment("dress")], scene)).placed).toEqual([]);
+  });
+
+  it("from the side are worn too, but sandals are set beside the figure, who keeps the old ones", async () => {
+    const profile = [260, 200, '<path d="M0 0h100v110l160 50v40H0z"/>'];
+    expect((await wear(extra("boots", profile, "side"))).besideIds).toEqual([]);
+    expect(await wear(extra("sandals", profile, "side"))).toMatchObject({ besideIds: ["sandals"], hides: [] });
   });
 });
 
@@ -81,6 +124,48 @@ it("dark lenses hide the eyes and clear ones show them", async () => {
     expect(coverAt(dark, scene.figure.pose.eye[side])).toBe(1);
     expect(coverAt(clear, scene.figure.pose.eye[side])).toBeCloseTo(0.1, 1);
   }
+});
+
+it("new glasses cover the person's own larger ones", async () => {
+  const { pose, unit } = scene.figure;
+  const own = maskFrom(scene.photo, (_, x, y) =>
+    Number(SIDES.some((side) => distance({ x, y }, pose.eye[side]) < 0.1 * unit)),
+  );
+  const pair = await extra("glasses", glasses("#222"));
+  const oldRim = { x: pose.eye.left.x, y: pose.eye.left.y + 0.09 * unit };
+  expect(coverAt(await putOnExtras([pair], [], { ...scene, parts: { ...scene.parts, glasses: own } }), oldRim)).toBe(1);
+  expect(coverAt(await wear(pair), oldRim)).toBe(0);
+});
+
+it("a belt coiled at an angle is worn as one even strap, without its lining", async () => {
+  const coil = [
+    200,
+    150,
+    '<ellipse cx="100" cy="75" rx="100" ry="75"/><ellipse cx="100" cy="50" rx="80" ry="35" fill="#0f0"/>',
+  ];
+  const look = await wear(extra("belt", coil));
+  const strap = boundsOf(pixelsOf(look, ([red, green]) => red > 2 * green));
+  expect(inCentimetres(strap.width)).toBeGreaterThan(20);
+  expect(inCentimetres(strap.height)).toBeLessThan(6);
+  expect(areaOf(pixelsOf(look, ([red, green]) => green > 2 * red))).toBe(0);
+});
+
+it("over a closed outer a belt is worn outside, and a tie is set beside the figure with no tip to retake it", async () => {
+  const [belt, tie] = await Promise.all(
+    ["belt", "tie"].map(async (kind) => putOnExtras([await extra(kind, CAP)], [garment("outer")], scene)),
+  );
+  expect(belt.placed.map(({ depth }) => depth)).toEqual(["outer", "outer"]);
+  expect(tie).toMatchObject({ placed: [{ depth: "head" }], besideIds: [] });
+});
+
+it("a pendant photographed close up is worn at a pendant's size", async () => {
+  const closeUp = [
+    120,
+    300,
+    '<path d="M20 0L60 180L100 0" fill="none" stroke="grey" stroke-width="4"/><circle cx="60" cy="240" r="60"/>',
+  ];
+  const pendant = boundsOf(pixelsOf(await wear(extra("necklace", closeUp)), ([red, green]) => red > 3 * green));
+  expect(inCentimetres(pendant.width)).toBeCloseTo(4, 0);
 });
 
 it("each hand carries one bag, and a third is set beside the figure", async () => {
@@ -108,8 +193,11 @@ const ODD_STICKERS = {
 it.each(KINDS.filter((kind) => !isClothing(CATEGORY_OF_KIND[kind])))(
   "a sticker filed as %s shows, whatever its shape",
   async (kind) => {
-    for (const [name, shape] of Object.entries(ODD_STICKERS)) {
-      const { placed } = await wear(extra(kind, shape));
+    const views = CATEGORY_OF_KIND[kind] === "shoes" ? ["front", "side"] : ["front"];
+    for (const [name, shape, view] of Object.entries(ODD_STICKERS).flatMap((odd) =>
+      views.map((view) => [...odd, view]),
+    )) {
+      const { placed } = await wear(extra(kind, shape, view));
       expect.soft(Math.max(...placed.map(({ layer }) => areaOf(alphaOf(layer)))), name).toBeGreaterThan(20);
     }
   },

@@ -19,6 +19,8 @@ export type Solid = {
   source?: Patch;
   /** In grey levels: its highlight, from none on felt to about 70 on polished leather. */
   gloss?: number;
+  /** How far the form's own turning shades it: less than 1 where its texture is shaded already. */
+  modelling?: Field;
   exposure?: Field;
   opacity?: Field;
 };
@@ -51,7 +53,8 @@ const normalOf = (left: Place, right: Place, above: Place, below: Place): Place 
   return unitOf(ay * dz - az * dy, az * dx - ax * dz, ax * dy - ay * dx);
 };
 
-export const drawSolid = ({ surface, texture, source, gloss = 0, exposure, opacity }: Solid, scene: Scene): Layer => {
+export const drawSolid = (solid: Solid, scene: Scene): Layer => {
+  const { surface, texture, source, gloss = 0, modelling, exposure, opacity } = solid;
   const { zoom, lighting } = scene;
   const countAlong = (line: (t: number, other: number) => Point): number =>
     2 +
@@ -68,13 +71,14 @@ export const drawSolid = ({ surface, texture, source, gloss = 0, exposure, opaci
       const place = places[row][column];
       const beside = (right: number, down: number): Place => places[row + down]?.[column + right] ?? place;
       const normal = normalOf(beside(-1, 0), beside(1, 0), beside(0, -1), beside(0, 1));
+      const light = lerp(ambient, FULL_LIGHT, facing(normal, toLight));
       const { x, y } = source?.(u, v) ?? { x: 1, y: 1 };
       return {
         x: place.x * zoom,
         y: place.y * zoom,
         textureX: x * texture.density,
         textureY: y * texture.density,
-        light: lerp(ambient, FULL_LIGHT, facing(normal, toLight)) * (exposure?.(u, v) ?? 1),
+        light: lerp(1, light, modelling?.(u, v) ?? 1) * (exposure?.(u, v) ?? 1),
         sheen: gloss * facing(normal, halfway) ** POLISH,
         opacity: opacity?.(u, v) ?? 1,
       };

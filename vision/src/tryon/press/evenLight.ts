@@ -1,6 +1,6 @@
-import type { GarmentFacts, Kind } from "@penderie/core";
+import type { Colour, GarmentFacts, Kind } from "@penderie/core";
 import { scaleSize } from "../../geometry/box";
-import { bell, clamp, evenly, mean, quantile } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
@@ -19,6 +19,9 @@ const DENIM: Kind[] = ["jeans", "denimJacket"];
 const DEEPEST_CREASE = 0.13;
 /** Thin, matt cloth, whose shading is creases and not quilting, pleats, cables or gloss. */
 const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "trousers"];
+const PALE: Colour[] = ["white", "lightGrey", "cream"];
+/** In logarithms, against the ground: where a stain begins, and where it is whole. A pastel print is not as dark. */
+const STAIN = { darker: [0.1, 0.35], yellower: [0, 0.04] } as const;
 /** The share of a plain piece that is of the ground's colour. */
 const PLAIN = 0.7;
 /** The share of the cloth that is lit less well than all of it is to be. */
@@ -44,6 +47,16 @@ const tonesOf = ({ data, ...size }: Raster): Tones => {
 const likeness = ({ brightness, tints: [red, , blue] }: Tones, ground: number, index: number, light = 0): number =>
   bell(Math.hypot(red[index] - red[ground], blue[index] - blue[ground]), 0, TOLERANCE.tint) *
   bell(brightness[index] - light, brightness[ground], TOLERANCE.brightness);
+
+/** How far a pixel is a shadow on pale cloth that the room has turned olive or brown. */
+const stainAt = (tones: Tones, ground: number, index: number): number => {
+  const [darker, yellower] = [tones.brightness, tones.tints[2]].map((tone) => tone[ground] - tone[index]);
+  return (
+    smoothStep(...STAIN.darker, darker) *
+    smoothStep(...STAIN.yellower, yellower) *
+    likeness(tones, ground, index, -darker)
+  );
+};
 
 /** A pixel of the commonest colour. Light is read from that colour alone, so a print is never taken for a shadow. */
 const findGround = (tones: Tones, pixels: number[]): number => {
@@ -82,10 +95,13 @@ const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | n
   const onCloth = (values: Float32Array): number[] => pixels.map((index) => values[index]);
   const wanted = quantile(onCloth(light), WELL_LIT);
   const shade = light.map((level, index) => level - wanted + (isPlain && IRONED.includes(kind) ? creaseAt(index) : 0));
+  const stains = cloth.map((_, index) => (isPlain && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
   const channels = tones.tints.map((tint) => {
     const usual = quantile(onCloth(tint), 0.5);
     const cast = meanAround(weights, (index) => (isPlain ? tint[index] - usual : 0), SCALES.tint);
-    return maskFrom(small, (index) => clamp(shade[index] + cast[index], -MOST_CHANGE, MOST_CHANGE));
+    return maskFrom(small, (index) =>
+      clamp(shade[index] + lerp(cast[index], tint[index] - usual, stains[index]), -MOST_CHANGE, MOST_CHANGE),
+    );
   });
   return { channels, groundLevel: Math.exp(tones.brightness[ground]) };
 };

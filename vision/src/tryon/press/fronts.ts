@@ -14,6 +14,8 @@ const NARROWEST_GAP = 0.012;
 const OVERLAP = 0.012;
 /** The share of the way from the neck to the armpits at which fronts that are drawn together meet. */
 const TOP_BUTTON = 0.75;
+/** The share of the way from the armpits to the hem below which a gap is no plunging neckline. */
+const DEEPEST_NECKLINE = 0.2;
 
 /** Where the fronts stand apart in a row: how far its middle is from the garment's, and its width. */
 const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset: number; width: number } | null => {
@@ -45,8 +47,8 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, isFastened: b
     ),
     1.5,
   );
-  if (mean(widths.filter((_, row) => heights[row] > lerp(underArms, bottom, 0.15))) < NARROWEST_GAP * chest)
-    return torso;
+  const belowNeckline = widths.filter((_, row) => heights[row] > lerp(underArms, bottom, DEEPEST_NECKLINE));
+  if (isFastened && mean(belowNeckline) < NARROWEST_GAP * chest) return torso;
 
   const offsets = fitReadings(
     gaps.map((gap) => gap && { value: gap.offset, weight: 1 }),

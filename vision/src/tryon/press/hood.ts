@@ -1,49 +1,67 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { wholeOf } from "../../geometry/box";
 import { march } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
 import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { hasCloth, isFront, slideTorso, type Torso } from "./torso";
+import { maskFrom } from "../../image/mask";
+import { cropRaster, type Raster, resizeRaster } from "../../image/raster";
+import { fadeLayer, mergeLayers } from "../draw/layer";
+import { slideRaster } from "./slide";
+import { hasCloth, isFront, type Torso } from "./torso";
 
-/** As shares of the chest's width: what stands lower above the neck is a collar, and a hood at rest is this wide. */
+/** As a share of the chest's width: what stands lower above the neck is a collar. */
 const LOWEST_HOOD = 0.24;
-const RESTING_WIDTH = 0.62;
+/** The share of the way from the neck to each shoulder that a hood at rest covers. */
+const SPREAD = 0.65;
 /** A tall roll neck is all front, where at least this share of a hood's middle is out of sight on its wearer. */
 const LEAST_HIDDEN = 0.5;
-/** The share of its height over which a hood swells from its seam to its full width. */
-const SWELL = 0.3;
+/** As a share of the chest's width: the height above the neck over which the hood's own foot fades into the dome. */
+const FOOT = 0.12;
 const ROWS = 32;
 
-/** A hood lies in its photo as it fell: pointed, askew or spread over the shoulders. This makes an even dome of it. */
-export const roundHood = (torso: Torso, { neck, armpit }: UpperAnatomy): Torso => {
-  const { raster } = torso;
-  const [middle, seam, chest] = [middleOf(neck).x, Math.min(neck.left.y, neck.right.y), widthOf(armpit)];
-  const hidden = evenly(ROWS, (t) => Number(hasCloth(raster, middle, t * seam) && !isFront(torso, middle, t * seam)));
-  if (seam < LOWEST_HOOD * chest || mean(hidden) < LEAST_HIDDEN) return torso;
-
+/** Stretches each row of a picture so that its outline becomes a dome. */
+const domed = (hood: Raster, middle: number, radius: number): Raster => {
+  const { width, height } = hood;
   const edges = bothSides((side) => {
-    const from = side === "left" ? 0 : raster.width;
+    const from = side === "left" ? 0 : width;
     const gapAt = (y: number): number =>
-      march({ x: from, y }, { x: -outward(side), y: 0 }, raster.width, (x) => !hasCloth(raster, x, y));
+      march({ x: from, y }, { x: -outward(side), y: 0 }, width, (x) => !hasCloth(hood, x, y));
     return smoothSeries(
-      evenly(ROWS, (t) => from - outward(side) * gapAt(lerp(0.02, 1, t) * seam)),
+      evenly(ROWS, (t) => from - outward(side) * gapAt(lerp(0.02, 0.98, t) * height)),
       1,
     );
   });
-  const radius = Math.max(RESTING_WIDTH * chest, widthOf(neck)) / 2;
-  return slideTorso(torso, (y) => {
-    if (y >= seam) return null;
-    const rise = 1 - y / seam;
-    const seen = bothSides((side) => seriesAt(edges[side], y / seam));
-    const { left, right } = bothSides((side) =>
-      lerp(seen[side], middle + outward(side) * radius * Math.sqrt(1 - rise ** 3), smoothStep(0, SWELL, rise)),
-    );
-    return [
-      [left - raster.width, seen.left - 4 * raster.width],
-      [left, seen.left],
-      [right, seen.right],
-      [right + raster.width, seen.right + 4 * raster.width],
-    ];
+  return slideRaster(hood, (y) => {
+    const { left, right } = bothSides((side) => seriesAt(edges[side], y / height));
+    const half = radius * Math.sqrt(1 - (1 - y / height) ** 2.5);
+    return [0, width].map((x) => [x, lerp(left, right, 0.5 + (x - middle) / (2 * half))]);
   });
+};
+
+/** A hood lies in its photo as it fell: pointed, askew or spread out. This sets it on the shoulders as an even dome. */
+export const settleHood = async (torso: Torso, { neck, shoulder, armpit }: UpperAnatomy): Promise<Torso> => {
+  const { raster, inside } = torso;
+  const [middle, seam, chest] = [middleOf(neck).x, Math.floor(Math.min(neck.left.y, neck.right.y)), widthOf(armpit)];
+  const hidden = evenly(ROWS, (t) => Number(hasCloth(raster, middle, t * seam) && !isFront(torso, middle, t * seam)));
+  if (seam < LOWEST_HOOD * chest || mean(hidden) < LEAST_HIDDEN) return torso;
+
+  const toShoulders = {
+    ...wholeOf(raster),
+    height: Math.floor(Math.max(seam, Math.min(shoulder.left.y, shoulder.right.y))),
+  };
+  const hood = await resizeRaster(cropRaster(raster, { ...toShoulders, height: Math.ceil(0.9 * seam) }), toShoulders);
+  const dome = { ...toShoulders, ...domed(hood, middle, lerp(widthOf(neck), widthOf(shoulder), SPREAD) / 2) };
+  const body = fadeLayer({ ...wholeOf(raster), ...raster }, (x, y) =>
+    y > seam ? 1 : smoothStep(FOOT * chest, 0, seam - y) * Number(hasCloth(dome, x, y)),
+  );
+  const zoom = raster.width / inside.width;
+  return {
+    raster: mergeLayers([dome, body]),
+    inside: maskFrom(inside, (index, column, row) => {
+      const [x, y] = [(column + 0.5) * zoom, (row + 0.5) * zoom];
+      return y < dome.height && !hasCloth(body, x, y) ? 1 : inside.data[index];
+    }),
+  };
 };

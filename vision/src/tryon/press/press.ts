@@ -3,7 +3,7 @@ import type { Anatomy } from "../../anatomy/anatomy";
 import { type Raster, toSharp } from "../../image/raster";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
-import { roundHood } from "./hood";
+import { settleHood } from "./hood";
 import { liftSleeves } from "./liftSleeves";
 import { restoreColour } from "./trueColour";
 
@@ -24,7 +24,7 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeveCloth: null };
 
   const lifted = await liftSleeves(lit, anatomy);
-  const torso = roundHood({ raster: lifted?.raster ?? lit, inside: anatomy.insideMask }, anatomy);
+  const torso = await settleHood({ raster: lifted?.raster ?? lit, inside: anatomy.insideMask }, anatomy);
   const { raster, inside } = anatomy.trousers ? torso : arrangeFronts(torso, anatomy, facts.category !== "outer");
   return {
     anatomy: { ...anatomy, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask },

@@ -3,11 +3,17 @@ import { clamp, evenly, lerp, mean } from "../../geometry/scalar";
 import { copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 
 /** The grey levels between which such cloth lies in a well exposed photo of a person. */
-const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = { black: [0, 36], white: [226, 255] };
+const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = {
+  black: [0, 36],
+  lightGrey: [172, 255],
+  white: [226, 255],
+};
 /** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
 const MOST_CHANGE = [0.55, 1.3] as const;
 /** The share of the room's colour cast that is taken out, and the largest share of the cloth's level that is a cast. */
 const CAST = { removed: 0.75, strongest: 0.15 };
+/** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
+const SHADOW_LIFT = 0.6;
 const SAMPLES = 4001;
 
 /** The mean of the pixels of middling brightness, which leaves out a print. */
@@ -31,12 +37,14 @@ export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
   if (!usual) return sticker;
   const seen = luminance(...usual);
   const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
+  const lift = colour === "black" ? 0 : SHADOW_LIFT;
   const restored = copyRaster(sticker);
   usual.forEach((level, channel) => {
     const cast = clamp(level / seen, 1 - CAST.strongest, 1 + CAST.strongest);
     const wanted = clamp((gain * level) / lerp(1, cast, CAST.removed), 1, 254);
+    const darker = (share: number): number => wanted * (share + lift * share ** 2 * (1 - share));
     const curve = evenly(256, (_, value) =>
-      value < level ? (value * wanted) / level : lerp(wanted, 255, (value - level) / (255 - level)),
+      value < level ? darker(value / level) : lerp(wanted, 255, (value - level) / (255 - level)),
     );
     for (let at = channel; at < restored.data.length; at += 4) restored.data[at] = curve[restored.data[at]];
   });

@@ -22,7 +22,7 @@ export type Hat = {
 /** In radians: the most that a cap lies askew in its photo. */
 const MOST_SLANT = 0.8;
 /** How far down a hat's photo the tips of its brim are, when it droops and when it stands out stiffly. */
-const BRIM_TIPS = { drooping: 0.8, stiff: 0.55 };
+const BRIM_TIPS = { drooping: 0.84, stiff: 0.66 };
 /** Against its crown's width: a brim this wide is stiff, wherever its tips are. */
 const WIDE_BRIM = 1.9;
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
@@ -136,7 +136,8 @@ export const brimmedHat = ({ kind, mask, cutOut }: Prop, skull: Skull): Hat => {
   const crown = spanAt(rowSpans(mask), 0.42);
   const crownWidth = clamp(widthOf(crown), 0.4 * mask.width, (kind === "cap" ? 0.85 : 0.72) * mask.width);
   const cmPerPixel = (1.9 * skull.radius) / crownWidth;
-  const edge = lowerEdge(mask, 0.02 * mask.width, 0.98 * mask.width);
+  const lowest = lowerEdge(mask, 0.02 * mask.width, 0.98 * mask.width);
+  const edge = (u: number): number => Math.max(lowest(u), crown.left.y);
   const stiffness = Math.max(
     smoothStep(BRIM_TIPS.drooping, BRIM_TIPS.stiff, Math.max(edge(0), edge(1)) / mask.height),
     0.7 * smoothStep(0.8 * WIDE_BRIM, WIDE_BRIM, mask.width / crownWidth),

@@ -1,11 +1,13 @@
 import { smoothStep } from "../../../geometry/scalar";
+import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
-import type { Mask } from "../../../image/mask";
-import { mergeLayers } from "../../draw/layer";
+import { areaOf, isInside, type Mask } from "../../../image/mask";
+import { fadeLayer, mergeLayers } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { paint, type Prop, type PutOn, softenOutline } from "../prop";
+import { type Outcome, paint, type Prop, type PutOn, softenOutline } from "../prop";
 import { uprightSymmetry } from "../silhouette";
 import { beanie, brimmedHat, capFromAbove, type Hat } from "./hatShapes";
+import { paintOut } from "./paintOut";
 import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
@@ -16,6 +18,10 @@ const SQUARE_ON = 0.88;
 const HAIR_SPRING = 0.55;
 /** In centimetres: how far it bulges right under the band. */
 const HAIR_BULGE = 0.6;
+/** In centimetres: how much wider a head was measured for wearing a hat. */
+const OWN_HAT_THICKNESS = 1;
+/** A head covering with more than this share of it below the mouth is a scarf. */
+const SCARF_SHARE = 0.05;
 
 const shapeHat = (prop: Prop, skull: Skull): Hat | null => {
   const isSteep = prop.mask.height > STEEP_ASPECT * prop.mask.width;
@@ -39,16 +45,37 @@ const pressedHair = ({ figure, parts }: Scene, skull: Skull, band: number): Mask
     return smoothStep(-0.2, 0.2, Math.max(beyond, overCrown)) / parts.whole.data[index];
   });
 
+/** Paints hair or skin over what is left of the person's own hat. A headscarf, which reaches the jaw, stays. */
+const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome | null => {
+  const { parts, figure, zoom } = scene;
+  const [isHair, isSkin] = [parts.hair, parts.skin].map(isInside);
+  const cover = paintOut(parts.head, (x, y) => isHair(x, y) || isSkin(x, y), scene);
+  const belowMouth = where(parts.head, (_x, y) => Number(y > middleOf(figure.pose.mouth).y));
+  if (!cover || areaOf(belowMouth) > SCARF_SHARE * areaOf(parts.head)) return null;
+  const onHead = (x: number, y: number): number => {
+    const { aside, up } = skull.fromPicture({ x, y });
+    return smoothStep(0.2, -0.2, Math.hypot(aside, Math.max(0, up - band)) - skull.radius + OWN_HAT_THICKNESS);
+  };
+  return {
+    placed: [{ depth: "head", layer: fadeLayer(cover, (x, y) => onHead(x / zoom, y / zoom)) }],
+    hides: [
+      where(parts.head, (_x, _y, index) => smoothStep(0.05, 0.3, parts.head.data[index]) / parts.head.data[index]),
+    ],
+  };
+};
+
 export const putOnHat: PutOn = (prop, scene) => {
   const skull = measureSkull(scene);
   const hat = shapeHat(prop, skull);
   if (!hat) return "wrongAngle";
   const layer = softenOutline(mergeLayers(hat.panels.map((panel) => paint(panel, hat.texture, scene))));
+  const { placed = [], hides = [] } = takeOffOwnHat(skull, hat.band, scene) ?? {};
   return {
     placed: [
       ...(hat.behind ? [{ depth: "behind" as const, layer: paint(hat.behind, prop.filled, scene) }] : []),
+      ...placed,
       { depth: "head", layer, shadow: { strength: 0.75, lift: hat.overhang } },
     ],
-    hides: [pressedHair(scene, skull, hat.band)],
+    hides: [pressedHair(scene, skull, hat.band), ...hides],
   };
 };

@@ -1,17 +1,18 @@
-import { outward, type Side } from "../../../geometry/point";
+import { outward, type Point, type Side } from "../../../geometry/point";
 import { bell, lerp, smoothStep } from "../../../geometry/scalar";
-import { colourAt } from "../../../image/raster";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
 import { type Layer, mergeLayers } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import { offCentre } from "../prop";
-import { drawSolid, plain, type Solid } from "../solid";
+import { drawSolid, type Solid } from "../solid";
 import type { Foot } from "./foot";
 
 /** In centimetres: the painted foot fades into the leg over this length, and rests on the footbed at this height. */
-const FADE = 8;
+const FADE = 7;
 const FOOTBED = 1.6;
+/** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
+const SHIN = 0.93;
 /** In centimetres, from the little toe to the big one: how far toward the other foot, its radius, and where it ends. */
 const TOES = [
   { inward: -3.4, radius: 0.72, tip: 15.8 },
@@ -24,20 +25,24 @@ const TOES = [
 /** A foot in the colour of its leg. Only an open shoe needs the toes. */
 export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: Scene): Layer => {
   const leg = scene.skin.legs[side];
-  const skin = { texture: plain(colourAt(leg, { x: leg.width / 2, y: (0.93 / LEG_REACH) * leg.height })), gloss: 6 };
+  const onLeg = (u: number, share: number): Point => ({ x: u * leg.width, y: (share / LEG_REACH) * leg.height });
+  const texture = { raster: leg, density: 1 };
   const top = Math.max(foot.ankleHeight, FADE) + FADE;
   const instep: Solid = {
-    ...skin,
+    texture,
+    source: (u, v) => onLeg(lerp(u, 0.5, lerp(0.05, 0.8, v)), Math.min(foot.legShareAt(lerp(top, FOOTBED, v)), SHIN)),
+    modelling: (_u, v) => smoothStep(0.2, 0.8, v),
     surface: (u, v) => {
       const spot = foot.spotAt(foot.bearingAt(u), lerp(top, FOOTBED, v), -0.4 * v ** 2);
       const ball = 15.2 - 0.3 * outward(side) * spot.aside - 0.06 * spot.aside ** 2;
       return foot.project({ ...spot, forward: Math.min(spot.forward, ball) });
     },
-    exposure: () => 0.94,
+    exposure: (_u, v) => lerp(1, 0.93, v),
     opacity: (_u, v) => smoothStep(top, top - FADE, lerp(top, FOOTBED, v)),
   };
   const toes = TOES.map(({ inward, radius, tip }): Solid => ({
-    ...skin,
+    texture,
+    source: () => onLeg(0.5, SHIN),
     surface: (u, v) => {
       const [girth, angle] = [radius * (1 - v ** 8) ** 0.5, offCentre(u) * 0.6 * Math.PI];
       return foot.project({

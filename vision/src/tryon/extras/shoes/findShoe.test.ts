@@ -1,8 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { direction, dot } from "../../../geometry/point";
-import { middleOf } from "../../../geometry/strip";
 import { maskFrom } from "../../../image/mask";
-import { findShoe } from "./findShoe";
+import { findShoe, slimnessOf } from "./findShoe";
 
 const SIZE = { width: 160, height: 160 };
 
@@ -22,26 +21,26 @@ describe.each([
 ])("in %s", (_, places) => {
   it.each([90, 60, 135, 0, 180, 270])("finds one shoe, heel first, when the toes point at %i degrees", (degrees) => {
     const toToe = { x: Math.cos((degrees * Math.PI) / 180), y: Math.sin((degrees * Math.PI) / 180) };
-    const { strip, slimness } = findShoe(soles(toToe, places), "trainers");
-    expect(dot(direction(middleOf(strip[0]), middleOf(strip.at(-1))), toToe)).toBeGreaterThan(0.98);
-    expect(slimness).toBeGreaterThan(2.4);
-    expect(slimness).toBeLessThan(3.1);
+    const { photo } = findShoe(soles(toToe, places), "trainers");
+    expect(dot(direction(photo(0.5, 0), photo(0.5, 1)), toToe)).toBeGreaterThan(0.98);
+    expect(slimnessOf(photo)).toBeGreaterThan(2.4);
+    expect(slimnessOf(photo)).toBeLessThan(3.1);
   });
 });
 
 it("finds one shoe of a staggered pair that touches", () => {
   const isSole = (x, y) => (x / 21) ** 2 + (y / 56) ** 2 < 1;
-  const { strip, slimness } = findShoe(
+  const { photo } = findShoe(
     maskFrom(SIZE, (_, x, y) => Number(isSole(x - 62, y - 58) || isSole(x - 98, y - 102))),
     "sandals",
   );
-  expect(Math.abs(direction(middleOf(strip[0]), middleOf(strip.at(-1))).y)).toBeGreaterThan(0.98);
-  expect(slimness).toBeCloseTo(56 / 21, 0);
+  expect(Math.abs(direction(photo(0.5, 0), photo(0.5, 1)).y)).toBeGreaterThan(0.98);
+  expect(slimnessOf(photo)).toBeCloseTo(56 / 21, 0);
 });
 
 it("does not take the wide shaft of a boot for its toe", () => {
-  const { strip } = findShoe(soles({ x: 0, y: -1 }, [-19, 19]), "boots");
-  expect(strip.at(-1).left.y).toBeGreaterThan(strip[0].left.y);
+  const { photo } = findShoe(soles({ x: 0, y: -1 }, [-19, 19]), "boots");
+  expect(photo(0.5, 1).y).toBeGreaterThan(photo(0.5, 0).y);
 });
 
 it("finds none in the outline of a boot from the side", () => {

@@ -1,15 +1,24 @@
 import type { Kind } from "@penderie/core";
-import { across, dot, type Point, subtract } from "../../../geometry/point";
+import { across, distance, dot, type Point, subtract } from "../../../geometry/point";
 import { evenly, lerp, mean } from "../../../geometry/scalar";
-import { spanAt, type Strip, widthOf } from "../../../geometry/strip";
+import { type Patch, patchOf, spanAt, type Strip, widthOf } from "../../../geometry/strip";
 import { depthInside, distanceOutside } from "../../../image/distance";
 import { isInside, type Mask, maskFrom } from "../../../image/mask";
 import { findRegions } from "../../../image/regions";
 import { centreOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
 
-/** One shoe in its photo, from heel to toe. `slimness` is its length over its width. */
-export type Shoe = { strip: Strip; slimness: number };
+/** One shoe in its photo. */
+export type Shoe = {
+  /** As seen from above, from heel to toe. */
+  photo: Patch;
+  /** Where the edge of its sole may show. */
+  sole: Patch;
+  /** If it is a boot, its height over the length of its sole. */
+  shaft: number;
+};
 
+/** From the front, the slimness of a boot that has no shaft, and what a shaft as tall as the sole is long adds. */
+const BOOT_SLIMNESS = { foot: 1.55, shaft: 2.9 };
 /** In the pixels of a sketch. */
 const LEAST_AREA = 1000;
 /** Less symmetric than this, one shoe hides part of the other, or they are seen from the side. */
@@ -24,6 +33,10 @@ const LEAST_SLIMNESS = 1.7;
 const TOE_UP_WIDENING = 0.14;
 /** Two cores are two shoes when the smaller has this share of the larger's area. */
 const LEAST_LIKENESS = 0.5;
+
+/** A shoe's length over the width of its ball. */
+export const slimnessOf = (photo: Patch): number =>
+  distance(photo(0.5, 0), photo(0.5, 1)) / Math.max(...evenly(17, (v) => distance(photo(0, v), photo(1, v))));
 
 /** The pixels of one shoe, and the direction of its length. */
 type Found = { points: Point[]; along: Point; isLone: boolean; symmetry: number };
@@ -57,13 +70,10 @@ const findBySymmetry = (mask: Mask): Found | null => {
   };
 };
 
-const heelFirst = (shoe: Shoe, along: Point): Shoe => {
-  const widthAround = (v: number): number =>
-    mean(evenly(5, (t) => widthOf(spanAt(shoe.strip, v + lerp(-0.08, 0.08, t)))));
+const heelFirst = (strip: Strip, along: Point): Strip => {
+  const widthAround = (v: number): number => mean(evenly(5, (t) => widthOf(spanAt(strip, v + lerp(-0.08, 0.08, t)))));
   const isToeFirst = widthAround(0.22) > widthAround(0.78) * (1 + TOE_UP_WIDENING * along.y);
-  return isToeFirst
-    ? { ...shoe, strip: shoe.strip.toReversed().map(({ left, right }) => ({ left: right, right: left })) }
-    : shoe;
+  return isToeFirst ? strip.toReversed().map(({ left, right }) => ({ left: right, right: left })) : strip;
 };
 
 /** Peels the mask until it falls into two like cores, and gives each core the pixels that are nearer to it. */
@@ -87,9 +97,13 @@ export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
   const found = apart.find((part) => part?.isLone) ?? together;
   if (!found) return null;
   const strip = stripAlong(found.points, found.along);
-  const length = dot(subtract(spanAt(strip, 1).left, strip[0].left), found.along);
-  const shoe = { strip, slimness: length / Math.max(...strip.map(widthOf)) };
-  if (shoe.slimness < LEAST_SLIMNESS) return null;
   // A boot's shaft is as wide as its toe, and boots stand upright in their photos.
-  return kind === "boots" ? shoe : heelFirst(shoe, found.along);
+  const photo = patchOf(kind === "boots" ? strip : heelFirst(strip, found.along));
+  const slimness = slimnessOf(photo);
+  if (slimness < LEAST_SLIMNESS) return null;
+  return {
+    photo,
+    sole: (u, v) => photo(lerp(0.15, 0.85, u), lerp(0.95, 0.98, v)),
+    shaft: (slimness - BOOT_SLIMNESS.foot) / BOOT_SLIMNESS.shaft,
+  };
 };

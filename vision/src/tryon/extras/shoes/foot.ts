@@ -15,6 +15,8 @@ export type Spot = { forward: number; aside: number; height: number };
 export type Foot = {
   /** In centimetres: the height of the photo's own ankle, which an old heel may have raised. */
   ankleHeight: number;
+  /** How far down the leg a height is. */
+  legShareAt: (height: number) => number;
   /** The bearing at `u` across the half of the foot that faces the camera. */
   bearingAt: (u: number) => number;
   /** `ease` moves the spot outward. */
@@ -39,7 +41,7 @@ export type Last = {
 const FRONT: Profile = [[0, 19.5], [1, 20], [2.4, 19.9], [3.3, 19.4], [4, 18.3], [4.5, 16.6], [5, 14.5], [5.8, 12.2], [6.9, 9.8], [8.2, 7.3], [9.6, 5.3], [11, 4]];
 // prettier-ignore
 const HALF_WIDTH: Profile = [[0, 4.9], [2.6, 4.9], [4.5, 4.4], [7, 3.7], [9, 3.4]];
-const HEEL = -5.6;
+export const HEEL = -5.6;
 const LEG_FROM = 12;
 export const TOE = 20;
 
@@ -107,6 +109,7 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last
   return {
     ankleHeight: (ground - ankle.y) / cm - heel,
     bearingAt: (u) => offCentre(u) * 0.5 * Math.PI * (1 + 0.25 * Math.abs(sin)) - Math.atan2(1.7 * sin, cos),
+    legShareAt,
     spotAt,
     halfSoleAt: (forward) => spotAt(Math.acos(0.955 * offCentre(clamp((forward - HEEL) / (TOE - HEEL)))), 0).aside,
     project,

@@ -1,8 +1,9 @@
 import { evenly, lerp, smoothStep } from "../../../geometry/scalar";
-import { patchOf } from "../../../geometry/strip";
+import type { Patch } from "../../../geometry/strip";
 import type { Raster, Rgb } from "../../../image/raster";
 import { meanColour } from "../colours";
 import { offCentre } from "../prop";
+import { indexOfLargest } from "../silhouette";
 import { plain, type Solid } from "../solid";
 import type { Cut } from "./cut";
 import type { Shoe } from "./findShoe";
@@ -10,14 +11,22 @@ import { type Foot, TOE } from "./foot";
 
 /** In centimetres: how far a sole stands out from the upper. */
 const WELT = 0.3;
+/** In grey levels. */
+const PALE_SOLE = 25;
 const SHADOW = plain([10, 10, 10]);
 
-/** A photo from the front or above shows a sliver of the sole under the toe. */
-export const soleColour = (sketch: Raster, { strip }: Shoe): Rgb =>
-  meanColour(
-    sketch,
-    evenly(9, (u) => patchOf(strip)(lerp(0.15, 0.85, u), 0.978)),
-  );
+/** Little of a sole shows in a photo, and only a pale one can be told from the shadow. Any other is given the toe's colour. */
+export const soleColour = (sketch: Raster, { photo, sole }: Shoe): Rgb => {
+  const colourAcross = (patch: Patch, v: number): Rgb =>
+    meanColour(
+      sketch,
+      evenly(9, (u) => patch(lerp(0.1, 0.9, u), v)),
+    );
+  const [toe, rims] = [colourAcross(photo, 0.9), evenly(3, (v) => colourAcross(sole, v))];
+  // The weakest channel counts, so that a rim of coloured floor is not taken for one.
+  const paleness = rims.map((rim) => Math.min(...rim) - Math.min(...toe));
+  return Math.max(...paleness) > PALE_SOLE ? rims[indexOfLargest(paleness)] : toe;
+};
 
 /** Its top, which shows in a sandal, and its edge. */
 export const soleOf = (foot: Foot, { sole }: Cut, colour: Rgb): Solid[] => [

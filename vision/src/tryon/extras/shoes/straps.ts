@@ -1,11 +1,11 @@
 import { clamp, evenly, lerp, mean } from "../../../geometry/scalar";
-import { type Patch, patchOf } from "../../../geometry/strip";
+import type { Patch } from "../../../geometry/strip";
 import { colourAt, type Raster } from "../../../image/raster";
 import { colourGap, findEdge, meanColour } from "../colours";
 import type { Prop } from "../prop";
 import { plain } from "../solid";
 import { cutOf } from "./cut";
-import type { Shoe } from "./findShoe";
+import { type Shoe, slimnessOf } from "./findShoe";
 import type { Spot } from "./foot";
 import { acrossPhoto, type Upper } from "./upper";
 
@@ -26,18 +26,17 @@ const overForefoot = <T>(read: (u: number, v: number) => T): T[] =>
   evenly(16, (v) => evenly(12, (u) => read(lerp(0.2, 0.8, u), lerp(0.48, 0.82, v)))).flat();
 
 /** A thong's straps run along the foot, so its photo changes more from side to side than from heel to toe. */
-const isThong = (sketch: Raster, photo: Patch, slimness: number): boolean => {
+const isThong = (sketch: Raster, photo: Patch): boolean => {
   const changeOver = (right: number, down: number): number =>
     mean(
       overForefoot((u, v) => colourGap(colourAt(sketch, photo(u, v)), colourAt(sketch, photo(u + right, v + down)))),
     );
-  return changeOver(0.05, 0) > changeOver(0, 0.05 / slimness);
+  return changeOver(0.05, 0) > changeOver(0, 0.05 / slimnessOf(photo));
 };
 
 /** A sandal's straps cannot be told from its footbed pixel by pixel, so they are cut to the nearest common pattern. */
-export const wrapStraps = ({ kind, sketch, filled }: Prop, { strip, slimness }: Shoe): Upper => {
+export const wrapStraps = ({ kind, sketch, filled }: Prop, { photo }: Shoe): Upper => {
   const { collar, sole, gloss } = cutOf(kind);
-  const photo = patchOf(strip);
   const middle: Patch = (u, v) => photo(lerp(0.25, 0.75, u), v);
   const [ankle, back, front] = [0.26, 0.52, 0.78].map((expected) => findEdge(sketch, middle, expected, 0.07));
   const footbed = meanColour(
@@ -48,9 +47,7 @@ export const wrapStraps = ({ kind, sketch, filled }: Prop, { strip, slimness }: 
     (a, b) => colourGap(colourAt(sketch, b), footbed) - colourGap(colourAt(sketch, a), footbed),
   );
   const thong =
-    back.strength < STRAP_EDGE &&
-    isThong(sketch, photo, slimness) &&
-    plain(meanColour(sketch, unlikeFootbed.slice(0, 60)));
+    back.strength < STRAP_EDGE && isThong(sketch, photo) && plain(meanColour(sketch, unlikeFootbed.slice(0, 60)));
   const straps = thong ? [inThong] : ankle.strength > STRAP_EDGE ? [inBand, inAnkleStrap] : [inBand];
 
   return (foot) => {

@@ -1,12 +1,11 @@
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
-import { patchOf } from "../../../geometry/strip";
 import type { Texture } from "../../draw/panel";
 import { findEdge } from "../colours";
 import type { Prop } from "../prop";
 import type { Solid } from "../solid";
 import { type Cut, cutOf } from "./cut";
 import type { Shoe } from "./findShoe";
-import { type Foot, type Spot, TOE } from "./foot";
+import { type Foot, HEEL, type Spot, TOE } from "./foot";
 
 /** What a shoe has above its sole. */
 export type Upper = (foot: Foot) => Solid;
@@ -43,12 +42,11 @@ export const shell = (foot: Foot, cut: Cut, texture: Texture): Solid => ({
 });
 
 /** Wraps the part of a shoe's photo that lies in front of its opening round a foot. */
-export const wrapUpper = ({ kind, sketch, filled }: Prop, { strip, slimness }: Shoe): Upper => {
+export const wrapUpper = ({ kind, sketch, filled }: Prop, { photo, shaft }: Shoe): Upper => {
   const usual = cutOf(kind);
-  const shaft = clamp(9 * slimness - 14, usual.collar[0], TALLEST_SHAFT);
-  const cut: Cut = kind === "boots" ? { ...usual, collar: [shaft, shaft, shaft] } : usual;
-  const photo = patchOf(strip);
-  const throat = findEdge(sketch, (u, v) => photo(lerp(0.3, 0.7, u), v), cut.throat, 0.07).at + 0.01;
+  const top = clamp(shaft * (TOE - HEEL), usual.collar[0], TALLEST_SHAFT);
+  const cut: Cut = kind === "boots" ? { ...usual, collar: [top, top, top] } : usual;
+  const throat = findEdge(sketch, (u, v) => photo(lerp(0.3, 0.7, u), v), cut.throat, 0.07).at + 0.025;
   // The camera that took the shoe's photo saw a higher spot further from the toe.
   const reachOf = ({ forward, height }: Spot): number => forward - (kind === "boots" ? 1.6 : 1) * height;
 

@@ -1,0 +1,33 @@
+import { clipBox, padBox } from "../../../geometry/box";
+import { smoothStep } from "../../../geometry/scalar";
+import { type Area, nearnessTo } from "../../../image/area";
+import { areaOf, boundsOf, maskFrom, sampleMask } from "../../../image/mask";
+import { cropRaster } from "../../../image/raster";
+import { spreadColour } from "../../../image/spread";
+import { addGrain } from "../../draw/develop";
+import { fadeLayer, type Layer } from "../../draw/layer";
+import type { Scene } from "../../scene";
+import { centimetreOf } from "../prop";
+
+/** In square centimetres: less is a brow or a shadow that was taken for something worn. */
+const LEAST_AREA = 12;
+/** In centimetres: how far past what was found of it its edge and its shadow may lie. */
+const RIM = 0.9;
+
+/** Covers what the person wears in the photo with the nearby colours that `isFit` accepts. Null if they wear none. */
+export const paintOut = (worn: Area, isFit: (x: number, y: number) => boolean, scene: Scene): Layer | null => {
+  const { photo, zoom } = scene;
+  const cm = centimetreOf(scene);
+  const bounds = boundsOf(worn);
+  if (!bounds || areaOf(worn) < LEAST_AREA * cm ** 2) return null;
+
+  const { left, top, width, height } = padBox(bounds, 3 * RIM * cm);
+  const box = clipBox({ left: left * zoom, top: top * zoom, width: width * zoom, height: height * zoom }, photo);
+  const near = nearnessTo(worn, RIM * cm);
+  const known = maskFrom(box, (_, column, row) => {
+    const [x, y] = [(box.left + column) / zoom, (box.top + row) / zoom];
+    return Number(isFit(x, y) && sampleMask(near, x, y) === 0);
+  });
+  const bare = addGrain({ ...box, ...spreadColour(cropRaster(photo, box), known) }, scene);
+  return fadeLayer(bare, (x, y) => smoothStep(0, 0.5 * RIM * cm, sampleMask(near, x / zoom, y / zoom)));
+};

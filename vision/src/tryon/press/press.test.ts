@@ -1,0 +1,91 @@
+import sharp from "sharp";
+import { expect, it } from "vitest";
+import { alphaOf, sampleMask } from "../../image/mask";
+import { colourAt, luminance, toRaster } from "../../image/raster";
+import { press } from "./press";
+
+const draw = (shapes) => toRaster(sharp(Buffer.from(`<svg width="300" height="400">${shapes}</svg>`)));
+const span = (half, y) => ({ left: { x: 150 - half, y }, right: { x: 150 + half, y } });
+const body = (fill) => `<path d="M50 120L110 100H190L250 120V400H50z" fill="${fill}"/>`;
+
+const pressed = async (shapes, { sleeve = "", inside = "", ...facts } = {}) => {
+  const anatomy = {
+    shape: "upper",
+    neck: span(40, 100),
+    shoulder: span(100, 120),
+    armpit: span(100, 200),
+    hem: span(100, 400),
+    sleeveMask: alphaOf(await draw(sleeve)),
+    insideMask: alphaOf(await draw(inside)),
+  };
+  const sticker = await draw(shapes + inside + sleeve);
+  const result = await press(sticker, anatomy, { category: "top", kind: "tShirt", colour: "blue", ...facts });
+  return { ...result, sticker, cloth: await toRaster(sharp(result.cloth)) };
+};
+const lightAt = (raster, x, y) => luminance(...colourAt(raster, { x, y }));
+
+it("evens out light that falls from one side, and keeps the print", async () => {
+  const dusk = `<linearGradient id="dusk"><stop stop-opacity="0"/><stop offset="1" stop-opacity="0.45"/></linearGradient>`;
+  const print = '<circle cx="150" cy="220" r="45" fill="#123"/>';
+  const { cloth, sticker } = await pressed(dusk + body("#69c") + print + body("url(#dusk)"));
+  const [fall, contrast] = [
+    (of) => lightAt(of, 230, 330) / lightAt(of, 70, 330),
+    (of) => lightAt(of, 150, 220) / lightAt(of, 150, 330),
+  ];
+  expect(fall(sticker)).toBeLessThan(0.65);
+  expect(fall(cloth)).toBeGreaterThan(0.9);
+  expect(contrast(cloth)).toBeCloseTo(contrast(sticker), 1);
+});
+
+it("leaves the fading of denim", async () => {
+  const fading =
+    '<filter id="soft" x="-1" width="3"><feGaussianBlur stdDeviation="10"/></filter><ellipse cx="150" cy="280" rx="25" ry="70" fill="#57a" filter="url(#soft)"/>';
+  const { cloth, sticker } = await pressed(body("#3f5a85") + fading, { kind: "denimJacket" });
+  const fade = (of) => lightAt(of, 150, 280) - lightAt(of, 80, 280);
+  expect(fade(cloth)).toBeGreaterThan(0.85 * fade(sticker));
+});
+
+it.each([
+  ["black", "#3c3c3c", 36],
+  ["white", "#c4beb4", 226],
+  ["grey", "#3c3c3c", 60],
+])("brings %s cloth that was photographed as %s to level %i", async (colour, seen, level) => {
+  const { cloth } = await pressed(body(seen), { colour });
+  for (const channel of colourAt(cloth, { x: 150, y: 300 })) expect(Math.abs(channel - level)).toBeLessThan(5);
+});
+
+it("recovers the stripe under a folded sleeve, and keeps the sleeve for the arm", async () => {
+  const { cloth, sleeveCloth, anatomy } = await pressed(`${body("#00c")}<path d="M50 270h200v30H50z" fill="#fff"/>`, {
+    sleeve: '<path d="M20 130h40L135 330H85z" fill="#c00"/>',
+  });
+  expect(lightAt(cloth, 100, 285)).toBeGreaterThan(230);
+  expect(colourAt(cloth, { x: 105, y: 320 })[0]).toBeLessThan(20);
+  expect(sampleMask(anatomy.sleeveMask, 100, 285)).toBe(0);
+  expect(colourAt(await toRaster(sharp(sleeveCloth)), { x: 105, y: 320 })[0]).toBeGreaterThan(180);
+});
+
+it("closes the gaping front of a top, and moves an outer's to the middle", async () => {
+  const inside = '<path d="M155 100h30v300h-30z" fill="#fff"/>';
+  const [top, outer] = await Promise.all(
+    ["top", "outer"].map((category) => pressed(body("#00c"), { inside, category })),
+  );
+  for (let x = 60; x < 240; x++) expect(lightAt(top.cloth, x, 300)).toBeLessThan(60);
+  expect([125, 140, 160, 175].map((x) => Math.round(sampleMask(outer.anatomy.insideMask, x, 300)))).toEqual([
+    0, 1, 1, 0,
+  ]);
+  expect(lightAt(outer.cloth, 140, 300)).toBeGreaterThan(230);
+});
+
+it("sets a hood that fell to one side evenly behind the neck", async () => {
+  const { cloth, anatomy } = await pressed(body("#00c"), {
+    inside: '<path d="M110 101L155 0H270L190 101z" fill="#00c"/>',
+  });
+  expect([60, 100, 200, 240].map((x) => sampleMask(alphaOf(cloth), x, 40))).toEqual([0, 1, 1, 0]);
+  expect(sampleMask(anatomy.insideMask, 100, 40)).toBe(1);
+});
+
+it("leaves an empty sticker empty", async () => {
+  const { cloth, sleeveCloth } = await pressed("", { category: "outer", colour: "black" });
+  expect(alphaOf(cloth).data.some(Boolean)).toBe(false);
+  expect(sleeveCloth).toBeNull();
+});
