@@ -50,6 +50,12 @@ describe("a purchase check", () => {
     expect(await account.quota()).toEqual(before);
   });
 
+  it("lets a Duplicate be added all the same", async () => {
+    const { imageKey: sourceKey, verdict, stickerKey } = await examine("checkPurchase", JEANS);
+    const garment = await account.call("addGarment", { body: { id: randomUUID(), sourceKey, skipRepeats: true } });
+    expect([verdict, garment.stickerKey]).toEqual(["duplicate", stickerKey]);
+  });
+
   it("hands its cutout to the wardrobe, and is otherwise gone after a day", async () => {
     const [kept, dropped] = [await examine("checkPurchase", COAT), await examine("checkPurchase", T_SHIRT)];
     expect(dropped).toMatchObject({ verdict: "duplicate", duplicateOfId: shirt });

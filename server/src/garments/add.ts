@@ -24,7 +24,9 @@ export const addGarment = (context: Context, userId: string, request: NewGarment
   if (known) return known;
   const { sourceKey } = request;
   const photo = getPicture(context, userId, sourceKey);
-  const pieceIndex = request.skipRepeats ? pieceNotYetAdded(context, photo) : undefined;
+  // After a purchase check the user has seen the piece and the verdict, and wants that piece even if it is a repeat.
+  const sticker = findCheckedSticker(context, sourceKey);
+  const pieceIndex = request.skipRepeats && !sticker ? pieceNotYetAdded(context, photo) : undefined;
   const garment: GarmentRow = {
     ...newRecord(userId, request.id, request.createdAt && clampStamp(request.createdAt)),
     ...UNFILED,
@@ -44,7 +46,7 @@ export const addGarment = (context: Context, userId: string, request: NewGarment
     attempt: 0,
     charge: spendAddition(context, userId),
   };
-  const sticker = pieceIndex === undefined && findCheckedSticker(context, sourceKey);
+
   return sticker
     ? applySticker(context, garment, sticker)
     : requestCut(context, garment, { way: "cutOut", pieceIndex });
