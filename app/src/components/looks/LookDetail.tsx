@@ -6,7 +6,7 @@ import { useAttempt } from "../../hooks/useAttempt";
 import { useNames } from "../../i18n/useNames";
 import { fixTryOn, offerAfterFirstLook, refineTryOn, shareLook, useAppDispatch } from "../../store";
 import { sizes, space } from "../../styles/tokens";
-import { frameWithin } from "../../utils/geometry";
+import { fitWithin, frameWithin } from "../../utils/geometry";
 import { Badge } from "../common/Badge";
 import { IconButton } from "../common/IconButton";
 import { IconCircle } from "../common/IconCircle";
@@ -49,6 +49,9 @@ export const LookDetail = ({ look, pieces }: Props) => {
   const beside = pieces.filter(({ id }) => look.besideGarmentIds.includes(id));
   const besideTip = t("look.besideTip", { pieces: nameOutfit(beside) });
 
+  // Pieces beside the figure lie at the picture's edge, which must then stay whole.
+  const fit = look.besideGarmentIds.length > 0 ? fitWithin : frameWithin;
+
   const handleSwitchPicture = () => setIsEarlierShown(look.earlier !== null && !isEarlierShown);
 
   const handleRefine = () => {
@@ -65,7 +68,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
           <LookPicture
             picture={picture}
 
-            frame={frameWithin(look.aspect, room)}
+            frame={fit(look.aspect, room)}
             isComparing={isComparing}
             onSwipe={handleSwitchPicture}
           >
