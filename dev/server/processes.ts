@@ -50,7 +50,7 @@ export const spawnServer = async (entry: string, options: RunOptions) => {
 const numbersFrom = (program: string, ...args: string[]): number[] =>
   spawnSync(program, args, { encoding: "utf8" }).stdout.match(/\d+/g)?.map(Number) ?? [];
 
-export const visionPidsOf = (serverPid: number): number[] =>
+const visionPidsOf = (serverPid: number): number[] =>
   numbersFrom("pgrep", "-P", String(serverPid), "-f", "vision/child.ts");
 
 export const killVision = (serverPid: number): void =>

@@ -21,7 +21,7 @@ const typedNumber = z
   );
 
 /** East Asian keyboards type full-width letters, and right-to-left apps copy invisible marks with an address. */
-export const emailSchema = z
+const emailSchema = z
   .string()
   .normalize("NFKC")
   .overwrite((typed) => typed.replace(/\p{Cf}/gu, ""))

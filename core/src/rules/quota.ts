@@ -7,7 +7,7 @@ export const PLANS = {
   max: { tryOns: 150, additions: 100 },
 } as const satisfies Record<Exclude<Plan, "none">, { tryOns: number; additions: number }>;
 
-export const TRIAL_DAYS = 3;
+const TRIAL_DAYS = 3;
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

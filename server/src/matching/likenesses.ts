@@ -8,7 +8,7 @@ export const saveLikeness = ({ db }: Context, stickerKey: string, likeness: Like
   db.put("likenesses", { stickerKey, version: ANALYSIS_VERSION, vector }, "stickerKey");
 };
 
-export const findLikeness = ({ db }: Context, stickerKey: string): Likeness | undefined => {
+const findLikeness = ({ db }: Context, stickerKey: string): Likeness | undefined => {
   const [vector] = db.column<Buffer>(
     "SELECT vector FROM likenesses WHERE stickerKey = ? AND version = ?",
     stickerKey,
