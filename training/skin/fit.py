@@ -11,8 +11,8 @@ from skin.limbs import LIMBS, PLAIN_JOINT, average_limb, bare_limbs, sharpen_joi
 from skin.photos import posed_photos
 
 
-# Gives back the crispness that averaging takes from fingers.
-SHARPENING = 1.6
+# By row: gives back the crispness that averaging takes from fingers, and smooths the wrist, where old cuffs left lines.
+SHARPENING = np.interp(np.arange(AT_EASE_FRAME.size[1]), [34, 50], [-1, 1.6])[:, None, None]
 
 
 def in_per_cent(values: np.ndarray) -> dict[str, object]:
@@ -35,7 +35,7 @@ def main() -> None:
     for view, typical in TYPICAL.items():
         others = [swatch for number, swatch in hands.items() if number != typical]
         hand = average([hands[typical], *others])
-        shade = hand[..., :3] + SHARPENING * (hand[..., :3] - blur(hand[..., :3], 1.5)).clip(-0.12, 0.06)
+        shade = hand[..., :3] + SHARPENING * (hand[..., :3] - blur(hand[..., :3], 2)).clip(-0.12, 0.06)
         learned[view] = in_per_cent(np.dstack([np.exp(shade), hand[..., 3]]))
     (MODELS / "skin.json").write_text(json.dumps(learned, separators=(",", ":")))
 

@@ -17,8 +17,8 @@ import { headMask, liftHead } from "./wearer/head";
 import { keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
 
 const SHADOWS = {
-  cloth: { strength: 0.5, lift: 0.02 },
-  outer: { strength: 0.6, lift: 0.032 },
+  cloth: { strength: 0.55, lift: 0.028 },
+  outer: { strength: 0.68, lift: 0.04 },
   head: { strength: 0.5, lift: 0.024 },
 } satisfies Record<string, Shadow>;
 
@@ -83,7 +83,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...extrasAt("outer"),
     ...arms.flatMap(({ inFront }) => inFront),
     ...extrasAt("arms"),
-    { layer: liftHead(head, clothes, scene), shadow: SHADOWS.head },
+    { layer: liftHead(head, ownUpper ? without(clothes, kept) : clothes, scene), shadow: SHADOWS.head },
     ...extrasAt("head"),
   ];
 

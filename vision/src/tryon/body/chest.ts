@@ -16,7 +16,7 @@ const reliefAt = (x: number, y: number): number => {
   const hollows =
     bell(belowCollarbone, -0.04, 0.025) * bell(aside, 0.13, 0.06) + bell(x, 0, 0.026) * bell(y, 0.1, 0.035);
   const tendon = bell(aside, 0.06 - 0.3 * y, 0.022) * smoothStep(0.14, 0.06, y);
-  return 0.008 * collarbone - 0.006 * hollows + 0.004 * tendon;
+  return 0.012 * collarbone - 0.008 * hollows + 0.006 * tendon - 0.004 * bell(x, 0, 0.05) * smoothStep(0.22, 0.4, y);
 };
 
 const SLOPE_STEP = 0.004;
@@ -39,7 +39,7 @@ export const trunkFlesh = (figure: Figure, point: Point): Flesh => {
       lerp(trunkTurn * lerp(0.3, 0.85, smoothStep(0.25, 0.5, y)), 0.85 * neckTurn, onNeck) -
       (reliefAt(x + SLOPE_STEP, y) - height) / SLOPE_STEP,
     faceY: -0.12 * (1 - onNeck) * smoothStep(0.55, 0.2, y) - (reliefAt(x, y + SLOPE_STEP) - height) / SLOPE_STEP,
-    exposure: 1 - 0.33 * underChin - 0.08 * onNeck + 14 * Math.min(0, height) - 0.4 * navel,
+    exposure: 1 - 0.33 * underChin - 0.05 * onNeck + 14 * Math.min(0, height) - 0.4 * navel,
     tint: [1, 0.99, 0.99],
   };
 };

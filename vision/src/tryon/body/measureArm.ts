@@ -11,10 +11,11 @@ import {
   step,
 } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
-import { type Profile } from "../../geometry/series";
+import type { Profile } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
+import { grow } from "../../image/distance";
 import { isInside } from "../../image/mask";
-import type { Arm } from "./figure";
+import type { Arm, Limb } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 
@@ -38,17 +39,17 @@ const PROBES_ON_A_HAND = 11;
  * How whole a hand must look to be kept. A bare forearm flatters it and a cuff does the opposite. A lifted hand is doing
  * something that a painted one cannot, such as holding the phone.
  */
-const WHOLE_ENOUGH = { bare: 0.65, cuffed: 0.2, lifted: 0.03, raised: 0 };
+const WHOLE_ENOUGH = { gripping: 0.97, bare: 0.65, cuffed: 0.2, lifted: 0.03, raised: 0 };
 
 /** What an arm hangs from. `build` is the trunk's width against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
 
-/** The points of a grid around the palm that fall on bare arm or hand. */
-const handProbes = ({ pose, parts, unit }: Framed, side: Side): Point[] => {
+/** The points of a grid around the palm that fall on a part, as a rule the hand itself. */
+const handProbes = ({ pose, parts, unit }: Framed, side: Side, part = parts.arms): Point[] => {
   const palm = between(pose.wrist[side], pose.knuckle[side]);
   const offsets = evenly(15, (t) => (t - 0.5) * 0.4 * unit);
   const grid = offsets.flatMap((down) => offsets.map((right) => ({ x: palm.x + right, y: palm.y + down })));
-  return grid.filter(({ x, y }) => isInside(parts.arms)(x, y));
+  return grid.filter(({ x, y }) => isInside(part)(x, y));
 };
 
 /** The pose only guesses at a wrist under a cuff. This is where the hand really starts. */
@@ -82,7 +83,13 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
   const { pose, parts, unit } = person;
   const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const radii = radiiOf(ARM_RADII, (t) => unit * lerp(trunk.build, 1, 0.6 * t));
-  const traced = (end: Point) => fitLimb(boneLine([shoulder, elbow, end]), radii, parts.arms, parts.whole);
+  const traced = (end: Point): Limb => {
+    const axis = boneLine([shoulder, elbow, end]);
+    // A forearm that points at the camera has no sides to trace.
+    return distance(elbow, end) < 0.6 * FOREARM * unit
+      ? { axis, radii }
+      : fitLimb(axis, radii, parts.arms, parts.whole);
+  };
 
   const drop = (wrist.y - elbow.y) / (FOREARM * unit);
   const isLowered = drop > 0.55;
@@ -91,7 +98,8 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
   const bearing =
     isLowered && direction(elbow, pose.knuckle[side]).y > 0.85 ? whenHanging : drop > -0.3 ? "lifted" : "raised";
   const isSeen = handProbes(person, side).length >= PROBES_ON_A_HAND;
-  if (isSeen && wholeness > WHOLE_ENOUGH[bearing])
+  const isGripping = bearing === whenHanging && handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= 6;
+  if (isSeen && wholeness > WHOLE_ENOUGH[isGripping ? "gripping" : bearing])
     return { ...traced(settleWrist(person, side, radii[SAMPLES - 1])), isBehind: false, isHandPainted: false };
   const isCrossed = SIDES.every((each) => distance(pose.wrist[each], pose.elbow[otherSide(each)]) < 0.45 * unit);
   if (isCrossed) return { ...traced(wrist), isBehind: false, isHandPainted: false };

@@ -3,8 +3,9 @@ import { between, bothSides, otherSide, outward, type Point, type Side, SIDES, t
 import { bell, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { unionOf, without } from "../../image/area";
+import { without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
+import { settleAnkles } from "./ankles";
 import { type Limb, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
@@ -35,19 +36,6 @@ const LEG_BOW: Profile = [
 
 /** Wide trousers or a long skirt may hide any calves, and it is worse to slim someone than the reverse. */
 const UNSEEN_CALVES = 1.15;
-
-/** Under long trousers the pose puts the ankle too high. A leg has to go on until it meets its foot or shoe. */
-const settleAnkle = ({ pose, parts, unit }: Framed, side: Side): Point => {
-  const foot = unionOf(parts.shoes, parts.skin);
-  for (const down of evenly(22, (t) => 0.42 * unit * t)) {
-    const centre = { x: pose.ankle[side].x, y: pose.ankle[side].y + down };
-    const section = crossSection(foot, centre, { x: 1, y: 0 }, 0.085 * unit);
-    if (section) return { x: centre.x + section.shift, y: Math.max(pose.ankle[side].y, centre.y - 0.03 * unit) };
-    if (isInside(foot)(centre.x, centre.y - 0.03 * unit))
-      return { x: centre.x, y: Math.max(pose.ankle[side].y, centre.y - 0.06 * unit) };
-  }
-  return pose.ankle[side];
-};
 
 /** The middle of a bare shin, from the ankle up for as far as it shows. */
 const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[] => {
@@ -87,11 +75,11 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return bare.length > 2 ? median(bare) : Math.min(...clothed, UNSEEN_CALVES);
 };
 
-const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
+const measureLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Limb => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
-  const ankle = settleAnkle(person, side);
+
   const bones = boneLine([root, settleKnee(person, side, root, ankle), ankle]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
@@ -108,7 +96,8 @@ const measureLeg = (person: Framed, side: Side, hips: Span): Limb => {
 const KNEES_APART = 0.11;
 
 export const measureLegs = (person: Framed, hips: Span): Sides<Limb> => {
-  const legs = bothSides((side) => measureLeg(person, side, hips));
+  const ankles = settleAnkles(person);
+  const legs = bothSides((side) => measureLeg(person, side, hips, ankles[side]));
   const apart = pathAt(legs.right.axis, 0.5).x - pathAt(legs.left.axis, 0.5).x;
   const further = otherSide(nearerLeg(person));
   const shift = outward(further) * (KNEES_APART * person.unit - apart);

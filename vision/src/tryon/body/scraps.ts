@@ -1,3 +1,4 @@
+import { distance, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where, without } from "../../image/area";
 import { distanceOutside, grow, shrink } from "../../image/distance";
@@ -60,13 +61,19 @@ export const sweepScraps = (view: Raster, { parts, pose, unit }: Framed): BodyPa
   const ankles = Math.max(pose.ankle.left.y, pose.ankle.right.y);
   const tights = where(tightsIn(parts.skin, odd, middleOf(pose.hip).y), (_x, y) => Number(y < ankles));
   const onPerson = (area: Area): Area => where(area, (_x, _y, index) => parts.whole.data[index]);
+  // Whatever sits on top of the head is a hat, or the skull would go with it.
+  const eyes = middleOf(pose.eye);
+  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin);
+  const hat = where(unionOf(clothes, parts.bag), (x, y) =>
+    Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < 0.5 * unit),
+  );
   const swept = (part: Mask): Area => without(part, scraps);
   return {
     ...parts,
     skin: without(swept(parts.skin), tights),
     bottom: unionOf(parts.bottom, onPerson(tights)),
     hair: swept(parts.hair),
-    head: swept(parts.head),
+    head: unionOf(swept(parts.head), hat),
     glasses: swept(parts.glasses),
     neckwear: unionOf(parts.neckwear, onPerson(scraps)),
   };

@@ -8,12 +8,13 @@ import {
   type Point,
   scale,
   type Side,
+  SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, lerp } from "../../geometry/scalar";
+import { clamp, lerp, mean } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { isInside, sampleMask } from "../../image/mask";
 import { without } from "../../image/area";
+import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Figure } from "./figure";
 import type { Framed } from "./frame";
@@ -52,14 +53,20 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
   const bare = bothSides((side) =>
     step(underChin, along, outward(side) * march(underChin, scale(along, outward(side)), 2 * radius, isNeck)),
   );
-  if (Math.abs(widthOf(bare) / 2 / radius - 1.05) < 0.3) {
+  if (Math.abs(widthOf(bare) / 2 / radius - 1.02) < 0.36) {
     radius = lerp(radius, widthOf(bare) / 2, 0.8);
     head.x = middleOf(bare).x;
     foot.x = lerp(foot.x, head.x, 0.75);
   }
+  // A long neck goes on down to where the silhouette widens into the shoulders.
+  const isClear = (x: number, y: number): boolean => !isInside(parts.whole)(x, y);
+  const drops = SIDES.map((side) =>
+    march(step(foot, along, outward(side) * (radius + 0.03 * unit)), { x: 0, y: 1 }, 0.06 * unit, isClear),
+  );
+  foot.y += mean(drops);
   const spanAround = (centre: Point, reach: number): Span =>
     bothSides((side) => step(centre, along, outward(side) * reach));
-  return { top: spanAround(head, radius), base: spanAround(foot, 1.12 * radius) };
+  return { top: spanAround(head, 0.96 * radius), base: spanAround(foot, 1.08 * radius) };
 };
 
 /** `radius` is that of the top of the arm. The old silhouette corrects it, within what padding could explain. */

@@ -8,7 +8,7 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** A blown-out face would leave no room for shading. */
 const BRIGHTEST_RED = 230;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
-const LIMB = { warmth: [0.3, 0.75], sallowness: -0.04 } as const;
+const LIMB = { warmth: [0.26, 0.75], sallowness: -0.04 } as const;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -28,7 +28,7 @@ export const seenTone = (view: Raster, skin: Mask): Rgb => {
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
   const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.6);
-  const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.5);
+  const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.25);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min(
     (luminance(...seen) + NOISE_FLOOR) / luminance(...hue),

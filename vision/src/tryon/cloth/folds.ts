@@ -33,7 +33,7 @@ const spread = (fans: Fan[], halfGirth: number, seed: number): Relief => {
         from,
         to,
         width: width * (1 + 0.25 * astray()),
-        height: height * (1 + 0.5 * astray()),
+        height: height * (0.95 + 0.65 * astray()),
         sag: 0.02 * random(),
       };
     }),
@@ -103,9 +103,9 @@ export const trouserFolds = (slack: number, seed: number): Relief => {
   const fans: Fan[] = [
     { count: 3, first: [[-1.2, 0.14], [0.9, -0.08]], last: [[-1.2, 0.3], [0.7, 0.24]], width: 0.019, height: 0.003 },
     { count: 2, first: [[-0.9, 0.95], [0.4, 0.1]], last: [[0.9, 1.7], [-0.1, 0.7]], width: 0.032, height: lerp(0.002, 0.013, slack) },
-    ...onBothSides({ count: 2, first: [[1.5, 0.8], [-0.1, 0.58]], last: [[1.5, 0.94], [0, 1.02]], width: lerp(0.019, 0.027, slack), height: 0.0045 }),
-    { count: 2, first: [[1.6, 1.2], [-0.8, 1.36]], last: [[1.6, 1.46], [-1, 1.6]], width: lerp(0.02, 0.03, slack), height: lerp(0.005, 0.007, slack) },
-    { count: 1, first: [[-1.6, 1.3], [0.6, 1.46]], last: [[-1.6, 1.42], [0.6, 1.56]], width: lerp(0.02, 0.03, slack), height: lerp(0.005, 0.007, slack) },
+    ...onBothSides({ count: 2, first: [[1.5, 0.8], [-0.1, 0.58]], last: [[1.5, 0.94], [0, 1.02]], width: lerp(0.019, 0.027, slack), height: 0.0037 }),
+    { count: 2, first: [[1.6, 1.2], [-0.8, 1.36]], last: [[1.6, 1.46], [-1, 1.6]], width: lerp(0.02, 0.03, slack), height: lerp(0.0035, 0.005, slack) },
+    { count: 1, first: [[-1.6, 1.3], [0.6, 1.46]], last: [[-1.6, 1.42], [0.6, 1.56]], width: lerp(0.02, 0.03, slack), height: lerp(0.0035, 0.005, slack) },
   ];
   const folds = spread(fans, HALF_GIRTH.leg, seed);
   return (x, t) => folds(x, t * LENGTH.leg) + 0.016 * (1 - 0.6 * slack) * bell(t, 0.48, 0.07) * (1 - x * x);

@@ -85,7 +85,9 @@ export const wrap =
     const span = spanAt(outline, v);
     const seen = seenAt(u);
     const { x, y } = between(span.left, span.right, seen);
-    const dip = sag * smoothStep(-0.5, 1, v) * (4 * seen * (1 - seen) - 0.7);
+    // No hem hangs quite level.
+    const waver = 0.13 * v ** 3 * Math.sin(8 * u + outline[0].left.x);
+    const dip = sag * (smoothStep(-0.5, 1, v) * (4 * seen * (1 - seen) - 0.7) + waver);
     return { x: x - dip * (span.right.y - span.left.y), y: y + dip * (span.right.x - span.left.x) };
   };
 

@@ -53,7 +53,7 @@ const clothFor = ({ flat, body, reach }: SleeveSetting, side: Side, { width, hei
   const sideOfBody: Patch = (u, v) =>
     body.patch((side === "left" ? u : u + 3) / 4, v * Math.min(1, height / body.length));
   // A short sleeve that hung limp shows only folds.
-  const isLimp = reach < 0.5 && (width > 1.5 * flat.widthAt(0.7) || height > 1.8 * flat.length);
+  const isLimp = reach < 0.5 && (width > 1.35 * flat.widthAt(0.7) || height > 1.6 * flat.length);
   const isSeen = !isLimp && height < MOST_MISSING * flat.length;
   const [patch, flatWidth] = isSeen ? [flat.patch, flat.widthAt(0.5)] : [sideOfBody, body.widthAt(0.3) / 4];
   const repeats = clamp(width / (1.25 * flatWidth), 1, 3);
@@ -96,7 +96,8 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
     return {
       source: (u, v) => cloth(u, clamp(along(v) / reach)),
       target: wrap(shape, 0.08),
-      turn: (u, v) => limbTurn(u) * lerp(0.35, 1, smoothStep(0, 0.16, along(v))),
+      // At the seam it goes on round the shoulder, and only below the armpit becomes a tube of its own.
+      turn: (u, v) => lerp(outward(side) * (0.58 + 0.22 * outwardAt(u)), limbTurn(u), smoothStep(0, 0.16, along(v))),
       relief: (u, v) => unit * softness * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
       exposure: (u, v) =>
         skyLight(1.2 * along(v) - 0.04) - 0.22 * smoothStep(0, 0.15, along(v)) * smoothStep(-0.2, -1.1, outwardAt(u)),

@@ -118,10 +118,13 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   const flats = bothSides((side) => flatTube(legs[side], side));
   const flatLength = Math.max(flats.left.length, flats.right.length);
   const flatRise = distance(middleOf(waist), between(legs.left[0].inner, legs.right[0].inner));
-  const byWidth = (FLAT_WIDTH * widthOf(bulk(levels.hip))) / (flats.left.widthAt(0) + flats.right.widthAt(0));
+  const byThighs = (FLAT_WIDTH * widthOf(bulk(levels.hip))) / (flats.left.widthAt(0) + flats.right.widthAt(0));
+  // Loose shorts are far wider than the thighs in them, so their waistband has a say too.
+  const byWaist = (FLAT_WIDTH * widthOf(bulk(levels.waist))) / widthOf(waist);
+  const byWidth = facts.hemLength === "ankle" ? byThighs : clamp((byThighs + byWaist) / 2, byThighs, 1.25 * byThighs);
   const crotch = levels.crotch + 0.02 * unit;
   const band = crotch - clamp(flatRise * byWidth, RISE[0] * unit, RISE[1] * unit);
-  const hem = hemLevel(figure, facts, fit, crotch + flatLength * byWidth);
+  const hem = hemLevel(figure, facts, fit, Math.max(crotch, band + flatRise * byWidth) + flatLength * byWidth);
   // Full-length trousers have a known length too, which tells a wide leg from a short one.
   const scale =
     facts.hemLength === "ankle"

@@ -1,5 +1,6 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { noise } from "../../geometry/noise";
 import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, type Strip, widthOf } from "../../geometry/strip";
@@ -82,7 +83,11 @@ const partFronts = (closed: Panel, piece: Clothing<UpperAnatomy>, chestShare: nu
       // A collar parts too, but its sides stay against the neck.
       return (
         flatU(u) +
-        outward(side) * opening * (isOpen ? 1 : belowCollar) * lerp(0.75, 1.2, v) * toFront ** lerp(3, 1.5, belowCollar)
+        outward(side) *
+          opening *
+          (isOpen ? 1 : belowCollar) *
+          (lerp(0.75, 1.2, v) + 0.2 * noise(3.1 * v, 3.7 + 2 * outward(side) + piece.size.width)) *
+          toFront ** lerp(3, 1.5, belowCollar)
       );
     };
     const follow =
@@ -126,7 +131,15 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const below = { source: (u: number, v: number) => flat.patch(u, v * flatShare), target: wrap(outline, 0.07) };
 
   const tubes = flatSleeves(anatomy);
-  const yoke = shapeYoke({ anatomy, figure, hasSleeves: Boolean(tubes), thickness: 0.55 * ease, scale, below });
+  const yoke = shapeYoke({
+    anatomy,
+    isCloth: coveredBy(piece.silhouette, piece.size),
+    figure,
+    hasSleeves: Boolean(tubes),
+    thickness: 0.55 * ease,
+    scale,
+    below,
+  });
 
   const chestShare = yoke.height / (yoke.height + hem - chest);
   const joined =
@@ -185,7 +198,13 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     source: yoke.source,
     target: yoke.target,
     exposure: () => 0.85,
-    opacity: (u, v) => levels.shoulder - yoke.target(u, v).y,
+    opacity: (u, v) => {
+      const { x, y } = yoke.target(u, v);
+      return Math.min(
+        levels.shoulder - y,
+        y - nape + 2 * (0.36 * widthOf(yoke.tips) - Math.abs(x - middleOf(yoke.tips).x)),
+      );
+    },
   };
   return {
     back: [

@@ -8,12 +8,13 @@ import {
   dot,
   outward,
   type Point,
+  type Side,
   SIDES,
   type Sides,
   step,
   subtract,
 } from "../../geometry/point";
-import { bell, clamp, evenly } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp } from "../../geometry/scalar";
 import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
@@ -24,6 +25,7 @@ export type Yoke = { source: Patch; target: Patch; height: number; tips: Sides<P
 
 type YokeSetting = {
   anatomy: UpperAnatomy;
+  isCloth: (x: number, y: number) => boolean;
   figure: Figure;
   hasSleeves: boolean;
   /** How far the cloth lies above the shoulders. */
@@ -67,15 +69,24 @@ const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting
 };
 
 /** A cutout may lose part of a thin strap, so one is drawn under what is left of it. */
-const thinStraps = ({ neck, shoulder, armpit }: UpperAnatomy, warp: (point: Point) => Point, unit: number): Panel[] =>
-  SIDES.filter((side) => distance(neck[side], shoulder[side]) < 0.07 * widthOf(armpit)).map((side) => {
-    const top = between(neck[side], shoulder[side]);
-    const foot = { x: top.x, y: armpit[side].y };
-    const spans = [top, foot]
-      .map(warp)
-      .map(({ x, y }) => bothSides((edge) => ({ x: x + outward(edge) * 0.011 * unit, y })));
-    return { source: () => between(top, foot, 0.2), target: patchOf(spans) };
-  });
+const thinStraps = ({ anatomy, isCloth, figure: { unit } }: YokeSetting, warp: (point: Point) => Point): Panel[] => {
+  const { neck, shoulder, armpit } = anatomy;
+  const isThin = (side: Side): boolean => distance(neck[side], shoulder[side]) < 0.07 * widthOf(armpit);
+  const isBroken = (side: Side): boolean =>
+    evenly(16, (t) => lerp(neck[side].y, armpit[side].y, lerp(0.1, 1, t))).some((y) =>
+      evenly(80, (t) => lerp(middleOf(armpit).x, armpit[side].x, t)).every((x) => !isCloth(x, y)),
+    );
+  return SIDES.filter(isThin)
+    .filter(isBroken)
+    .map((side) => {
+      const top = between(neck[side], shoulder[side]);
+      const foot = { x: top.x, y: armpit[side].y };
+      const spans = [top, foot]
+        .map(warp)
+        .map(({ x, y }) => bothSides((edge) => ({ x: x + outward(edge) * 0.011 * unit, y })));
+      return { source: () => between(top, foot, 0.2), target: patchOf(spans) };
+    });
+};
 
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
@@ -134,6 +145,6 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
     height: height + collar,
     tips,
     throat,
-    straps: hasSleeves || anatomy.isStrapless ? [] : thinStraps(anatomy, warp, figure.unit),
+    straps: hasSleeves || anatomy.isStrapless ? [] : thinStraps(setting, warp),
   };
 };

@@ -15,6 +15,8 @@ export type Stacked = { layer: Layer; shadow?: Shadow };
 const SHADOW_CELL = 2;
 /** How much darker a shadow is in the crevice where two layers meet. */
 const CREVICE = 0.7;
+/** At the very edge, and how many pixels in. */
+const LIGHT_WRAP = { share: 0.17, reach: 7 };
 
 const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
   const mask = createMask({
@@ -56,6 +58,24 @@ const castShadow = ({ data, width }: Layer, caster: Layer, { strength, lift }: S
   }
 };
 
+/** A bright background spills a little light over the sides of whoever stands before it. The head has its own already. */
+const wrapLight = ({ data, width, height }: Layer, behind: Raster, { figure, zoom }: Scene): void => {
+  const reach = Math.round(LIGHT_WRAP.reach * zoom);
+  for (let y = Math.max(0, Math.round(figure.levels.shoulder * zoom)); y < height; y++) {
+    for (let x = reach, at = (y * width + x) * 4; x < width - reach - 1; x++, at += 4) {
+      const inward = Number(data[at + 7] > 127) - Number(data[at + 3] > 127);
+      if (!inward) continue;
+      const edge = inward > 0 ? at + 4 : at;
+      const outside = edge - 12 * inward;
+      for (let depth = 0; depth < reach; depth++) {
+        const [pixel, share] = [edge + 4 * inward * depth, LIGHT_WRAP.share * (1 - depth / reach) ** 2];
+        for (let channel = 0; channel < 3; channel++)
+          data[pixel + channel] += share * Math.max(0, behind.data[outside + channel] - data[pixel + channel]);
+      }
+    }
+  }
+};
+
 /** Stacks the layers from back to front. Their shadows fall on each other, not on the backdrop far behind. */
 export const compose = (backdrop: Layer, stack: Stacked[], scene: Scene): Raster => {
   const { photo } = scene;
@@ -65,6 +85,8 @@ export const compose = (backdrop: Layer, stack: Stacked[], scene: Scene): Raster
     paintOver(figure, layer);
   }
   const picture = { ...wholeOf(photo), ...copyRaster(photo) };
-  for (const layer of [backdrop, figure]) paintOver(picture, layer);
+  paintOver(picture, backdrop);
+  wrapLight(figure, picture, scene);
+  paintOver(picture, figure);
   return picture;
 };

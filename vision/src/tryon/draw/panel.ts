@@ -88,7 +88,7 @@ export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Sce
         textureY: source.y * density,
         light: light * (panel.exposure?.(u, v) ?? 1),
         sheen,
-        opacity: opacity < 1 ? Math.min(opacity, toEdge / softness) : toEdge / softness,
+        opacity: opacity === 1 ? toEdge / softness : Math.min(opacity, toEdge / softness),
       };
     }),
   );

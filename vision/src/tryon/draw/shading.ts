@@ -13,7 +13,7 @@ const FURROW_DARKENING = 0.9;
 
 /** How bright a surface is for its unit normal (x right, y down, z to the camera): 1 when it faces the camera. */
 export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: number, z: number) => number) => {
-  const toLight = { x: 0.55 * Math.sign(side || 1) * lerp(0.5, 1, Math.abs(side)), y: -0.55 };
+  const toLight = { x: lerp(0.5, 0.72, hardness) * Math.sign(side || 1) * lerp(0.5, 1, Math.abs(side)), y: -0.55 };
   const ambient = lerp(AMBIENT.soft, AMBIENT.hard, hardness);
   return (x, y, z) => ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
 };
@@ -52,6 +52,8 @@ export const shadingUnder = (lighting: Lighting): Shade => {
       HANGING_LIGHT *
       brightness(x / length, y / length, z / length) *
       clamp(1 - FURROW_DARKENING * curvature, 0.8, 1.04);
-    return { light, sheen: SHEEN * (light - 0.82) };
+    // Pale cloth shows its folds without any, and would look like plastic.
+    const sheen = SHEEN * (light - 0.82);
+    return { light: light - sheen / 255, sheen };
   };
 };

@@ -53,7 +53,8 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
     Number(isShown(x / zoom, y / zoom)),
   );
   const realTrunk = where(otherSkin, (x, y, index) => {
-    const onNeck = smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
+    const onNeck =
+      smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y) * hems.clearance(index, HEM_SHADOW);
     return (
       hems.clearance(index, 0.6 * HEM_SHADOW) * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );

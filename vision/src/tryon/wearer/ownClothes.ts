@@ -113,7 +113,7 @@ export const keepOwnUpper = (worn: Worn[], scene: Scene): OwnUpper => {
       return Math.max(t < 1 ? smoothStep(room + 1, room - 1, gap) : 0, smoothStep(0.3, 0.75, parts.arms.data[index]));
     }),
   );
-  const dressed = aboveHem(firm(unionOf(upper, parts.skin)));
+  const dressed = aboveHem(firm(unionOf(upper, parts.skin, parts.hair)));
   return {
     area: unionOf(dressed, outer, arms.left, arms.right),
     top: mergeLayers([trunk, lift(dressed, scene)]),
