@@ -175,3 +175,22 @@ test("a fuller body is not slimmed", async () => {
     expect(after / before).toBeGreaterThan(1.3);
   }
 });
+
+test("a hand in sight is kept, and one behind a bag is painted", async () => {
+  const { crop, emptyView } = unpackBody(wearer.bodyAnalysis);
+  const { width, height } = await sharp(wearer.bodyPhoto).metadata();
+  const zoom = (crop.height * height) / emptyView.height;
+  const { x, y } = figure.pose.knuckle.left;
+  const bag = `<svg width="${width}" height="${height}"><circle fill="#234" r="${0.25 * figure.unit * zoom}"
+    cx="${crop.left * width + x * zoom}" cy="${crop.top * height + y * zoom}"/></svg>`;
+  const bodyPhoto = await sharp(wearer.bodyPhoto)
+    .composite([{ input: Buffer.from(bag) }])
+    .toBuffer();
+  const bodyAnalysis = await vision.analyseBody(bodyPhoto);
+  const { left, right } = unpackBody(bodyAnalysis).figure.arms;
+  expect([left.isHandPainted, right.isHandPainted]).toEqual([true, false]);
+
+  const look = await render(["red-shirt", "blue-jeans"], { bodyPhoto, bodyAnalysis });
+  const [red, , blue] = colourAt(look, between(onLimb(left, 0.5), onLimb(left, 1), 1.25));
+  expect(red / blue).toBeGreaterThan(1.3);
+});

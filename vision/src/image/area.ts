@@ -25,24 +25,42 @@ export const where = (area: Area, share: (x: number, y: number, index: number) =
   return part;
 };
 
-/** Turns a likelihood into an opacity: what is likely becomes solid and what is unlikely goes. */
-export const firm = (area: Area): Area =>
-  where(area, (_x, _y, index) => smoothStep(0.3, 0.75, area.data[index]) / area.data[index]);
+/** Calls `visit` with the first index of each row of the area's box, and the index past its last. */
+const eachRow = (area: Area, visit: (start: number, end: number) => void): void => {
+  const { left, top, width, height } = boxOf(area);
+  for (let y = top; y < top + height; y++) visit(y * area.width + left, y * area.width + left + width);
+};
 
-export const without = (area: Area, removed: Mask): Area =>
-  where(area, (_x, _y, index) => Math.max(0, 1 - removed.data[index] / area.data[index]));
+/** Turns a likelihood into an opacity: what is likely becomes solid and what is unlikely goes. */
+export const firm = (area: Area): Area => {
+  const solid = createArea(area, boxOf(area));
+  const [from, to] = [area.data, solid.data];
+  eachRow(area, (start, end) => {
+    for (let index = start; index < end; index++)
+      if (from[index] > FAINT) to[index] = smoothStep(0.3, 0.75, from[index]);
+  });
+  return solid;
+};
+
+export const without = (area: Area, { data: removed }: Mask): Area => {
+  const rest = createArea(area, boxOf(area));
+  const [from, to] = [area.data, rest.data];
+  eachRow(area, (start, end) => {
+    for (let index = start; index < end; index++)
+      if (from[index] > removed[index]) to[index] = from[index] - removed[index];
+  });
+  return rest;
+};
 
 export const unionOf = (...areas: Area[]): Area => {
   const boxes = areas.map(boxOf).filter(({ width }) => width > 0);
   const union = createArea(areas[0], boxes.reduce(boxAround, boxes[0] ?? boxOf(areas[0])));
   const to = union.data;
   for (const area of areas) {
-    const { left, top, width, height } = boxOf(area);
     const from = area.data;
-    for (let y = top; y < top + height; y++) {
-      const start = y * area.width + left;
-      for (let index = start; index < start + width; index++) to[index] = Math.min(1, to[index] + from[index]);
-    }
+    eachRow(area, (start, end) => {
+      for (let index = start; index < end; index++) if (from[index]) to[index] = Math.min(1, to[index] + from[index]);
+    });
   }
   return union;
 };

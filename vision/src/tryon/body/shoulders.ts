@@ -77,6 +77,6 @@ export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: 
   return step(
     joint,
     upAndOut,
-    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.72 * radius, 0.92 * radius),
+    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.62 * radius, 0.85 * radius),
   );
 };

@@ -76,7 +76,7 @@ export const limbTurn = (u: number): number => 0.95 * (2 * seenAt(u) - 1);
 export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.7, 1, limbTurn(u) ** 2);
 
 /** Shoulders face the sky or the ceiling, and are lighter than what hangs this many units below them. */
-export const skyLight = (belowShoulders: number): number => lerp(1.07, 0.96, smoothStep(-0.12, 0.4, belowShoulders));
+export const skyLight = (belowShoulders: number): number => lerp(1.13, 0.97, smoothStep(-0.2, 0.35, belowShoulders));
 
 /** Fills an outline with cloth. A line round it sags in the middle, by `sag` times its width at the hem. */
 export const wrap =

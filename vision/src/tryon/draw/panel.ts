@@ -32,19 +32,30 @@ const VERTEX_SPACING = 3;
 /** The camera looks slightly down on folds, so what stands out also sits lower, and stripes bend with it. */
 const RELIEF_DROP = 0.45;
 
-type Node = Point & { u: number; v: number; height: number; turn: number };
+type Node = Point & { u: number; v: number; height: number; turn: number; exposure: number };
 
 const vertexCount = (line: (t: number) => Point, zoom: number): number =>
   Math.ceil((pathLength(evenly(9, line)) * Math.sqrt(zoom)) / VERTEX_SPACING) + 2;
 
-const nodesAcross = ({ target, relief, turn: turnAt }: Panel, v: number): ((u: number) => Node) => {
+const nodesAcross = (
+  { target, relief, turn: turnAt, exposure: exposureAt }: Panel,
+  v: number,
+): ((u: number) => Node) => {
   const sideways = direction(target(0, v), target(1, v));
   return (u) => {
     const { x, y } = target(u, v);
     const height = relief?.(u, v) ?? 0;
     const turn = turnAt?.(u, v) ?? 0;
     // At the edges a fold stands out sideways, which is what breaks up the outline.
-    return { x: x + sideways.x * turn * height, y: y + (sideways.y * turn + RELIEF_DROP) * height, u, v, height, turn };
+    return {
+      x: x + sideways.x * turn * height,
+      y: y + (sideways.y * turn + RELIEF_DROP) * height,
+      u,
+      v,
+      height,
+      turn,
+      exposure: exposureAt?.(u, v) ?? 1,
+    };
   };
 };
 
@@ -70,7 +81,7 @@ export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Sce
       const { u, v } = node;
       const [left, right] = [row[column - 1] ?? node, row[column + 1] ?? node];
       const [above, below] = [nodes[rowIndex - 1]?.[column] ?? node, nodes[rowIndex + 1]?.[column] ?? node];
-      const { light, sheen } = panel.turn ? shade(node, left, right, above, below) : { light: 1, sheen: 0 };
+      const { light, sheen } = panel.turn ? shade(node, left, right, above, below) : { light: node.exposure, sheen: 0 };
       // Where rows meet an edge at a slant, it is nearer than the way along them.
       const squareness = Math.abs(dot(direction(left, right), across(direction(above, below))));
       const toEdge =
@@ -86,7 +97,7 @@ export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Sce
         y: node.y * zoom,
         textureX: source.x * density,
         textureY: source.y * density,
-        light: light * (panel.exposure?.(u, v) ?? 1),
+        light,
         sheen,
         opacity: opacity === 1 ? toEdge / softness : Math.min(opacity, toEdge / softness),
       };

@@ -20,7 +20,7 @@ export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: n
 
 type Raised = Point & { height: number };
 type Shade = (
-  at: Raised & { turn: number },
+  at: Raised & { turn: number; exposure: number },
   left: Raised,
   right: Raised,
   above: Raised,
@@ -36,7 +36,7 @@ const bending = (before: Raised, at: Raised, after: Raised): number =>
 export const shadingUnder = (lighting: Lighting): Shade => {
   const brightness = brightnessUnder(lighting);
   return (at, left, right, above, below) => {
-    const { turn } = at;
+    const { turn, exposure } = at;
     const area = (right.x - left.x) * (below.y - above.y) - (right.y - left.y) * (below.x - above.x) || 1;
     const riseAcross = right.height - left.height;
     const riseDown = below.height - above.height;
@@ -50,10 +50,11 @@ export const shadingUnder = (lighting: Lighting): Shade => {
     const curvature = bending(left, at, right) + bending(above, at, below);
     const light =
       HANGING_LIGHT *
+      exposure *
       brightness(x / length, y / length, z / length) *
       clamp(1 - FURROW_DARKENING * curvature, 0.8, 1.04);
     // Pale cloth shows its folds without any, and would look like plastic.
-    const sheen = SHEEN * (light - 0.82);
+    const sheen = SHEEN * Math.max(-0.2, light - 0.82);
     return { light: light - sheen / 255, sheen };
   };
 };

@@ -12,13 +12,15 @@ import { HEM_SHADOW, realShare } from "../body/skinTextures";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type OldHems, TINTED_EDGE, UNDERLAP } from "./oldHems";
+import { type OldHems, UNDERLAP } from "./oldHems";
 import { paintHand, paintSwatch } from "./swatch";
 
 /** In units, with room for a phone in it. */
 const HAND_LENGTH = 0.55;
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
+/** In units: trimming more off what lay against the old clothes would thin the fingers. */
+const FINGER_EDGE = 0.006;
 
 /** Where the longest new sleeve ends: as a share of the arm's length, and as a line across it. */
 export type Cuff = { reach: number; edge: Span };
@@ -52,7 +54,7 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, { figure, par
     const isOnArm = clamp(lerp(leeway * radius, HAND_LENGTH * unit, smoothStep(0.8, 1, t)) - gap);
     const pastWrist = t < 1 ? 0 : dot(subtract({ x, y }, wrist), pointing) / unit;
     const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.1, 0.8, gap / (radius + pastWrist * unit));
-    const fade = lerp(TINTED_EDGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint);
+    const fade = lerp(FINGER_EDGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint);
     return isOnArm * realShare(arm, t) * hems.clearance(index, fade);
   });
 };

@@ -10,8 +10,11 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { type ArmSkin, armSkin, type Cuff } from "./armSkin";
-import { findOldHems, TINTED_EDGE, UNDERLAP } from "./oldHems";
+import { findOldHems, UNDERLAP } from "./oldHems";
 import { paintSwatch } from "./swatch";
+
+/** In units: the edge of a foot that lay against the old clothes is tinted by them. */
+const FOOT_EDGE = 0.011;
 
 /** What the new clothes leave bare: arms past their cuffs, legs below a height, and a band of midriff. */
 export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: number };
@@ -29,7 +32,7 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
 
   const legTop = Math.max(levels.hip, legsFrom - UNDERLAP * unit);
   const realLegs = where(otherSkin, (_x, y, index) =>
-    y < legTop ? 0 : hems.clearance(index, y < levels.ankle ? HEM_SHADOW : TINTED_EDGE),
+    y < legTop ? 0 : hems.clearance(index, y < levels.ankle ? HEM_SHADOW : FOOT_EDGE),
   );
   const paintLeg = (side: Side): Layer =>
     hems.keepWithin(

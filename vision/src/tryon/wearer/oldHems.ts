@@ -5,8 +5,6 @@ import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 
-/** In units: the edge of skin that lay against the old clothes is tinted by them. */
-export const TINTED_EDGE = 0.011;
 /** In units: skin runs this far up under a new hem, so that no gap opens where the hem waves. */
 export const UNDERLAP = 0.07;
 

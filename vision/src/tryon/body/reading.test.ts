@@ -1,0 +1,64 @@
+import { expect, test } from "vitest";
+import { areaOf, maskFrom, sampleMask } from "../../image/mask";
+import { createRaster } from "../../image/raster";
+import { PARTS } from "../../person/person";
+import { settleAnkles } from "./ankles";
+import { sweepScraps } from "./scraps";
+
+const SIZE = { width: 200, height: 400 };
+const holds = ([left, top, right, bottom], x, y) => x >= left && x < right && y >= top && y < bottom;
+const pair = (leftX, rightX, y) => ({ left: { x: leftX, y }, right: { x: rightX, y } });
+
+/** A person made of boxes, with a unit of 100 pixels and the chin at a height of 57. */
+const personOf = (boxes, ankle = pair(85, 115, 360)) => {
+  const maskOf = (some = []) => maskFrom(SIZE, (_, x, y) => Number(some.some((box) => holds(box, x, y))));
+  const parts = Object.fromEntries([...PARTS, "arms"].map((part) => [part, maskOf(boxes[part])]));
+  const pose = {
+    eye: pair(93, 107, 40),
+    mouth: pair(96, 104, 50),
+    hip: pair(85, 115, 190),
+    wrist: pair(60, 140, 190),
+    ankle,
+  };
+  return { unit: 100, pose, parts: { ...parts, whole: maskOf(Object.values(boxes).flat()) } };
+};
+
+const skinWith = (darkBoxes) => {
+  const view = createRaster(SIZE);
+  for (let index = 0; index < SIZE.width * SIZE.height; index++) {
+    const isDark = darkBoxes.some((box) => holds(box, index % SIZE.width, Math.floor(index / SIZE.width)));
+    view.data.set(isDark ? [30, 30, 40, 255] : [200, 150, 125, 255], index * 4);
+  }
+  return view;
+};
+
+const DRESSED = { skin: [[82, 25, 118, 100]], top: [[60, 100, 140, 190]] };
+
+test("the rim of a collar is swept off the neck, and a beard is not", () => {
+  const [beard, rim] = [
+    [92, 50, 108, 66],
+    [82, 95, 118, 100],
+  ];
+  const { skin, neckwear } = sweepScraps(skinWith([beard, rim]), personOf(DRESSED));
+  expect([sampleMask(skin, 100, 62), sampleMask(skin, 100, 97), sampleMask(neckwear, 100, 97)]).toEqual([1, 0, 1]);
+});
+
+test("sunglasses on the chest go with the old top, and cloth on the head stays as a hat", () => {
+  const person = personOf({ ...DRESSED, glasses: [[90, 110, 110, 120]], outer: [[82, 8, 118, 25]] });
+  const { glasses, head } = sweepScraps(skinWith([]), person);
+  expect(areaOf(glasses)).toBe(0);
+  expect(sampleMask(head, 100, 15)).toBe(1);
+});
+
+test("two ankles that the pose put in one shoe get a shoe each", () => {
+  const bottom = [
+    [84, 200, 96, 360],
+    [102, 200, 114, 360],
+  ];
+  const shoes = [
+    [84, 360, 96, 390],
+    [102, 360, 114, 390],
+  ];
+  const { left, right } = settleAnkles(personOf({ bottom, shoes }, pair(105, 109, 358)));
+  expect([left.x, right.x]).toEqual([90, 108]);
+});
