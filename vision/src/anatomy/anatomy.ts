@@ -20,8 +20,6 @@ export type UpperAnatomy = {
   isStrapless: boolean;
   /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one that its twin should replace. */
   sleeves: Sides<Rung[] | null>;
-  /** Set where a jumpsuit's legs part. */
-  crotch: Point | null;
   /** A jumpsuit from its waist down; null for anything else. */
   trousers: { waist: Sides<Point>; legs: Sides<Rung[]> } | null;
   /** Which cloth is sleeve rather than body. */
@@ -40,7 +38,6 @@ export type LowerAnatomy = {
   hem: Sides<Point>;
   /** Rungs from the crotch to each hem; null for a skirt. Trousers folded in half have the same rungs for both. */
   legs: Sides<Rung[]> | null;
-  isFoldedInHalf: boolean;
 };
 
 /** How a piece of clothing is built. Points are in the sticker's pixels; masks are smaller and stretch over all of it. */

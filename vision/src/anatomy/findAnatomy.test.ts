@@ -33,7 +33,7 @@ const bodyWith = (neckline) =>
 const CREW_NECK = bodyWith("C245 135 355 135 360 60");
 const V_NECK = bodyWith("L300 200 L360 60");
 const SHORT_SLEEVES = pair(cloth("M160 90 L50 190 L110 265 L155 230Z"));
-const HANGING_SLEEVES = pair(cloth("M160 90 Q110 130 100 330 L100 560 H150 L157 350 L155 230Z"));
+const HANGING_SLEEVE = cloth("M160 90 Q110 130 100 330 L100 560 H150 L157 350 L155 230Z");
 const WAISTBAND = cloth("M215 20 H385 V42 H215Z");
 const TROUSERS = pair(cloth("M300 40 H215 L195 170 L165 580 H250 L300 190Z")) + WAISTBAND;
 
@@ -73,11 +73,17 @@ describe("a top", () => {
   });
 
   test("keeps sleeves that hang against its body", async () => {
-    const { sleeves, sleeveMask } = await read(CREW_NECK + HANGING_SLEEVES, "sweater", "long");
+    const { sleeves, sleeveMask } = await read(CREW_NECK + pair(HANGING_SLEEVE), "sweater", "long");
     expectNear(sleeves.left.at(-1).outer, 100, 560);
     expectNear(sleeves.right.at(-1).inner, 450, 560);
     expect(coverage(sleeveMask, 125, 400)).toBeGreaterThan(0.9);
     expect(coverage(sleeveMask, 190, 400)).toBe(0);
+  });
+
+  test("gives up a sleeve that is folded under, so that its twin is worn on both arms", async () => {
+    const foldedUnder = cloth("M440 90 Q490 130 500 330 H447 L445 230Z");
+    const { sleeves } = await read(CREW_NECK + HANGING_SLEEVE + foldedUnder, "sweater", "long");
+    expect(sleeves).toEqual({ left: expect.any(Array), right: null });
   });
 
   test("grows no sleeves that are not in the picture", async () => {
@@ -101,16 +107,15 @@ test("a strapless dress has its armpits at its top corners", async () => {
 
 test("a jumpsuit has a bodice and two legs", async () => {
   const half = cloth("M300 70 Q275 65 272 15 L250 20 Q252 80 235 100 L245 180 L228 280 L205 590 H275 L300 310Z");
-  const { crotch, trousers, hem } = await read(pair(half), "jumpsuit", "sleeveless");
-  expectNear(crotch, 300, 310);
+  const { trousers, hem } = await read(pair(half), "jumpsuit", "sleeveless");
+  expectNear(trousers.legs.left[0].inner, 300, 310);
   expectNear(trousers.waist.left, 245, 170, 35);
   expectNear(hem.right, 395, 590);
 });
 
 describe("a bottom", () => {
   test("has rungs from its crotch to each hem", async () => {
-    const { waist, legs, isFoldedInHalf } = await read(TROUSERS, "jeans");
-    expect(isFoldedInHalf).toBe(false);
+    const { waist, legs } = await read(TROUSERS, "jeans");
     expectNear(waist.left, 215, 20);
     expectNear(legs.left[0].inner, 300, 190);
     expectNear(legs.left.at(-1).outer, 165, 580);
@@ -119,8 +124,7 @@ describe("a bottom", () => {
 
   test("that is folded in half has one leg for both", async () => {
     const folded = cloth("M255 20 H345 V42 H255Z") + cloth("M255 42 H345 Q345 160 370 185 L335 580 H260 L245 160Z");
-    const { legs, isFoldedInHalf } = await read(folded, "trousers");
-    expect(isFoldedInHalf).toBe(true);
+    const { legs } = await read(folded, "trousers");
     expect(legs.left).toEqual(legs.right);
     expectNear(legs.left.at(-1).inner, 335, 580);
   });

@@ -32,7 +32,7 @@ const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => 
       legs: legs && bothSides((side) => limb(legs[side])),
     };
   }
-  const { neck, throat, shoulder, armpit, hem, sleeves, crotch, trousers } = anatomy;
+  const { neck, throat, shoulder, armpit, hem, sleeves, trousers } = anatomy;
   return {
     ...anatomy,
     neck: span(neck),
@@ -41,7 +41,6 @@ const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => 
     armpit: span(armpit),
     hem: span(hem),
     sleeves: bothSides((side) => sleeves[side] && limb(sleeves[side])),
-    crotch: crotch && move(crotch),
     trousers: trousers && { waist: span(trousers.waist), legs: bothSides((side) => limb(trousers.legs[side])) },
   };
 };

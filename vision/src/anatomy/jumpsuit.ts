@@ -24,7 +24,6 @@ export const withLegs = async (models: Models, cloth: Cloth, upper: UpperAnatomy
   return {
     ...upper,
     hem: stacked([armpit, hem], below)[1],
-    crotch: legs && legs.left[0].inner,
     trousers: legs && { waist, legs },
   };
 };

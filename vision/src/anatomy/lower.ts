@@ -70,13 +70,9 @@ export const findLower = async (models: Models, cloth: Cloth, hasLegs: boolean):
   const seen = [landmarks.waist, landmarks.outerHem].map((span) => bothSides((side) => snap(cloth, span[side], reach)));
   const [waist, hem] = stacked(seen, cloth.mask);
   const panel = { shape: "lower", waist, waistFront: frontOf(cloth, waist, landmarks.waistFront), hem } as const;
-  if (!hasLegs) return { ...panel, legs: null, isFoldedInHalf: false };
+  if (!hasLegs) return { ...panel, legs: null };
 
   const masks = bothSides((side) => maskOf(`${side}Leg`));
-  const isFoldedInHalf = isFolded(cloth, masks, panel);
-  return {
-    ...panel,
-    legs: isFoldedInHalf ? foldedLegs(cloth, panel) : spreadLegs(cloth, panel, landmarks, masks),
-    isFoldedInHalf,
-  };
+  const legs = isFolded(cloth, masks, panel) ? foldedLegs(cloth, panel) : spreadLegs(cloth, panel, landmarks, masks);
+  return { ...panel, legs };
 };

@@ -81,7 +81,7 @@ export const findNeckline = async (
   whole: Reading,
   body: Body,
 ): Promise<Pick<UpperAnatomy, "neck" | "throat" | "insideMask">> => {
-  const { shoulder, armpit, hem } = body;
+  const { shoulder, armpit } = body;
   const chest = widthOf(armpit);
   const frame = neckFrame(shoulder, armpit);
   const close = await readParts(models, cloth.raster, frame);

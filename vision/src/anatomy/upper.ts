@@ -1,4 +1,5 @@
-import { bothSides, direction, distance, SIDES, step } from "../geometry/point";
+import { march } from "../geometry/path";
+import { bothSides, direction, distance, otherSide, SIDES, step } from "../geometry/point";
 import { mean } from "../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
 import type { Models } from "../models/runtime";
@@ -14,15 +15,29 @@ import { findSleeves, noSleeves } from "./sleeves";
 const REACH = { shoulder: 0.1, armpit: 0.03, hem: 0.05 };
 /** As a share of the chest's width: whatever hangs from the shoulders has an armhole at least this deep. */
 const SHALLOWEST_ARMHOLE = 0.3;
+/** Against the other: an armhole that is read as shallower than this was misread. */
+const LEAST_OF_TWIN = 0.55;
+/** As shares of the chest's width: how far a low back may open below the armpits, and the cloth that is left under it. */
+const LOW_BACK = { deepest: 0.6, margin: 0.08 };
 
-/** An armpit under a sleeve can only be guessed, so it goes as far below its shoulder as the two are on average. */
+/** An armpit that is under a sleeve, or misread, can only be guessed, so it goes about as far below its shoulder as the other. */
 const levelled = (cloth: Cloth, shoulder: Span, armpit: Span): Span => {
-  const depth = mean(SIDES.map((side) => distance(shoulder[side], armpit[side])));
+  const depths = bothSides((side) => distance(shoulder[side], armpit[side]));
+  const believed = SIDES.filter((side) => depths[side] >= LEAST_OF_TWIN * depths[otherSide(side)]);
+  const depth = mean(believed.map((side) => depths[side]));
   return bothSides((side) =>
-    cloth.outline.includes(armpit[side])
+    believed.includes(side) && cloth.outline.includes(armpit[side])
       ? armpit[side]
       : snap(cloth, step(shoulder[side], direction(shoulder[side], armpit[side]), depth), 0),
   );
+};
+
+/** The line between the armpits is worn across the chest, so it moves down until it lies on cloth. */
+const onCloth = (cloth: Cloth, armpit: Span): Span => {
+  const [down, chest] = [{ x: 0, y: 1 }, widthOf(armpit)];
+  const gap = march(middleOf(armpit), down, chest, (x, y) => !cloth.covers(x, y));
+  if (gap < (LOW_BACK.margin * chest) / 2 || gap > LOW_BACK.deepest * chest) return armpit;
+  return bothSides((side) => snap(cloth, step(armpit[side], down, gap + LOW_BACK.margin * chest), 0));
 };
 
 export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {
@@ -31,7 +46,10 @@ export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolea
   const seen = (name: keyof typeof REACH): Span =>
     bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest));
   const tips = seen("shoulder");
-  const [shoulder, armpit, hem] = stacked([tips, levelled(cloth, tips, seen("armpit")), seen("hem")], cloth.mask);
+  const [shoulder, armpit, hem] = stacked(
+    [tips, onCloth(cloth, levelled(cloth, tips, seen("armpit"))), seen("hem")],
+    cloth.mask,
+  );
   const body = { shoulder, armpit, hem };
   return {
     shape: "upper",
@@ -39,7 +57,6 @@ export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolea
     ...(await findNeckline(models, cloth, whole, body)),
     ...(hasSleeves ? findSleeves(cloth, whole, body) : noSleeves(cloth)),
     isStrapless: !hasSleeves && distance(middleOf(shoulder), middleOf(armpit)) < SHALLOWEST_ARMHOLE * chest,
-    crotch: null,
     trousers: null,
   };
 };

@@ -1,6 +1,6 @@
 import type { Colour, GarmentFacts, Kind } from "@penderie/core";
 import { scaleSize } from "../../geometry/box";
-import { bell, clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
@@ -21,9 +21,11 @@ const DEEPEST_CREASE = 0.13;
 const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "trousers"];
 const PALE: Colour[] = ["white", "lightGrey", "cream"];
 /** In logarithms, against the ground: where a stain begins, and where it is whole. A pastel print is not as dark. */
-const STAIN = { darker: [0.1, 0.35], yellower: [0, 0.04] } as const;
+const STAIN = { darker: [0.1, 0.35], yellower: [0, 0.04], pinker: [0.04, 0.02], removed: 0.8 } as const;
 /** The share of a plain piece that is of the ground's colour. */
 const PLAIN = 0.7;
+/** In logarithms. Creases are here and there, so cloth that is mostly this far from its ground has a check or a stripe. */
+const FAINTEST_PATTERN = 0.065;
 /** The share of the cloth that is lit less well than all of it is to be. */
 const WELL_LIT = 0.55;
 /** In logarithms: nothing is made more than twice, or less than half, as bright. */
@@ -50,12 +52,12 @@ const likeness = ({ brightness, tints: [red, , blue] }: Tones, ground: number, i
 
 /** How far a pixel is a shadow on pale cloth that the room has turned olive or brown. */
 const stainAt = (tones: Tones, ground: number, index: number): number => {
-  const [darker, yellower] = [tones.brightness, tones.tints[2]].map((tone) => tone[ground] - tone[index]);
-  return (
-    smoothStep(...STAIN.darker, darker) *
-    smoothStep(...STAIN.yellower, yellower) *
-    likeness(tones, ground, index, -darker)
+  const [darker, pinker, yellower] = [tones.brightness, ...tones.tints.slice(1)].map(
+    (tone) => tone[ground] - tone[index],
   );
+  const stain =
+    smoothStep(...STAIN.darker, darker) * smoothStep(...STAIN.yellower, yellower) * smoothStep(...STAIN.pinker, pinker);
+  return STAIN.removed * stain * likeness(tones, ground, index, -darker);
 };
 
 /** A pixel of the commonest colour. Light is read from that colour alone, so a print is never taken for a shadow. */
@@ -90,14 +92,15 @@ const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | n
 
   const weights = findWeights();
   const isPlain = colour !== "multicolour" && !DENIM.includes(kind) && areaOf(weights) > PLAIN * pixels.length;
+  const isSmooth = isPlain && median(pixels.map((index) => Math.abs(unexplained(index)))) < FAINTEST_PATTERN;
   const creaseAt = (index: number): number =>
     weights.data[index] * (unexplained(index) - DEEPEST_CREASE * Math.tanh(unexplained(index) / DEEPEST_CREASE));
   const onCloth = (values: Float32Array): number[] => pixels.map((index) => values[index]);
   const wanted = quantile(onCloth(light), WELL_LIT);
-  const shade = light.map((level, index) => level - wanted + (isPlain && IRONED.includes(kind) ? creaseAt(index) : 0));
-  const stains = cloth.map((_, index) => (isPlain && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
+  const shade = light.map((level, index) => level - wanted + (isSmooth && IRONED.includes(kind) ? creaseAt(index) : 0));
+  const stains = cloth.map((_, index) => (isSmooth && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
   const channels = tones.tints.map((tint) => {
-    const usual = quantile(onCloth(tint), 0.5);
+    const usual = median(onCloth(tint));
     const cast = meanAround(weights, (index) => (isPlain ? tint[index] - usual : 0), SCALES.tint);
     return maskFrom(small, (index) =>
       clamp(shade[index] + lerp(cast[index], tint[index] - usual, stains[index]), -MOST_CHANGE, MOST_CHANGE),

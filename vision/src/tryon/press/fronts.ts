@@ -1,21 +1,21 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
-import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, fitReadings, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { isFront, sidesAt, slideTorso, type Torso } from "./torso";
 
 const ROWS = 48;
-/** As shares of the chest's width: how far from the middle a gap is looked for, and the least, on average, that counts. */
+/** As shares of the chest's width: how far from the middle a gap is looked for, and the least that counts. */
 const FARTHEST_GAP = 0.16;
-const NARROWEST_GAP = 0.012;
+const NARROWEST_GAP = 0.025;
 /** As a share of the chest's width: closed fronts overlap by this, so that no thread of lining is left between them. */
 const OVERLAP = 0.012;
 /** The share of the way from the neck to the armpits at which fronts that are drawn together meet. */
 const TOP_BUTTON = 0.75;
-/** The share of the way from the armpits to the hem below which a gap is no plunging neckline. */
-const DEEPEST_NECKLINE = 0.2;
+/** The share of the way from the armpits to the hem below which a gap is no neckline. */
+const DEEPEST_NECKLINE = 0.04;
 
 /** Where the fronts stand apart in a row: how far its middle is from the garment's, and its width. */
 const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset: number; width: number } | null => {
@@ -48,7 +48,7 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, isFastened: b
     1.5,
   );
   const belowNeckline = widths.filter((_, row) => heights[row] > lerp(underArms, bottom, DEEPEST_NECKLINE));
-  if (isFastened && mean(belowNeckline) < NARROWEST_GAP * chest) return torso;
+  if (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest) return torso;
 
   const offsets = fitReadings(
     gaps.map((gap) => gap && { value: gap.offset, weight: 1 }),

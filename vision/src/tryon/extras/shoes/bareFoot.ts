@@ -2,17 +2,17 @@ import { outward, type Point, type Side } from "../../../geometry/point";
 import { bell, lerp, smoothStep } from "../../../geometry/scalar";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
-import { type Layer, mergeLayers } from "../../draw/layer";
+import { fadeLayer, type Layer, mergeLayers } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { offCentre } from "../prop";
+import { centimetreOf, offCentre, softenOutline } from "../prop";
 import { drawSolid, type Solid } from "../solid";
-import type { Foot } from "./foot";
+import { type Foot, LEG_FROM } from "./foot";
 
 /** In centimetres: the painted foot fades into the leg over this length, and rests on the footbed at this height. */
-const FADE = 7;
+const FADE = 5;
 const FOOTBED = 1.6;
 /** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
-const SHIN = 0.93;
+const SHIN = 1;
 /** In centimetres, from the little toe to the big one: how far toward the other foot, its radius, and where it ends. */
 const TOES = [
   { inward: -3.4, radius: 0.72, tip: 15.8 },
@@ -27,22 +27,26 @@ export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: S
   const leg = scene.skin.legs[side];
   const onLeg = (u: number, share: number): Point => ({ x: u * leg.width, y: (share / LEG_REACH) * leg.height });
   const texture = { raster: leg, density: 1 };
-  const top = Math.max(foot.ankleHeight, FADE) + FADE;
+  const top = Math.max(foot.ankleHeight + FADE / 2, LEG_FROM + 1);
   const instep: Solid = {
     texture,
-    source: (u, v) => onLeg(lerp(u, 0.5, lerp(0.05, 0.8, v)), Math.min(foot.legShareAt(lerp(top, FOOTBED, v)), SHIN)),
-    modelling: (_u, v) => smoothStep(0.2, 0.8, v),
+    // At the top each place has the very texel of the leg under it.
+    source: (u, v) =>
+      onLeg(
+        0.5 + 0.5 * Math.sin((offCentre(u) * Math.PI) / 2) * lerp(1, 0.5, v ** 2),
+        Math.min(foot.legShareAt(lerp(top, FOOTBED, v)), SHIN),
+      ),
+    modelling: (_u, v) => 0.7 * smoothStep(0.3, 0.9, v),
     surface: (u, v) => {
       const spot = foot.spotAt(foot.bearingAt(u), lerp(top, FOOTBED, v), -0.4 * v ** 2);
       const ball = 15.2 - 0.3 * outward(side) * spot.aside - 0.06 * spot.aside ** 2;
       return foot.project({ ...spot, forward: Math.min(spot.forward, ball) });
     },
-    exposure: (_u, v) => lerp(1, 0.93, v),
-    opacity: (_u, v) => smoothStep(top, top - FADE, lerp(top, FOOTBED, v)),
   };
   const toes = TOES.map(({ inward, radius, tip }): Solid => ({
     texture,
     source: () => onLeg(0.5, SHIN),
+    modelling: () => 0.75,
     surface: (u, v) => {
       const [girth, angle] = [radius * (1 - v ** 8) ** 0.5, offCentre(u) * 0.6 * Math.PI];
       return foot.project({
@@ -52,8 +56,13 @@ export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: S
       });
     },
     // The nail is a little lighter.
-    exposure: (u, v) => 0.93 + 0.16 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
+    exposure: (u, v) => 0.96 + 0.12 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
     opacity: (_u, v) => smoothStep(0, 0.25, v),
   })).sort((a, b) => a.surface(0.5, 0).z - b.surface(0.5, 0).z);
-  return addGrain(mergeLayers([instep, ...(hasToes ? toes : [])].map((solid) => drawSolid(solid, scene))), scene);
+  const whole = softenOutline(mergeLayers([instep, ...(hasToes ? toes : [])].map((solid) => drawSolid(solid, scene))));
+  const [start, cm] = [instep.surface(0.5, 0).y, centimetreOf(scene)];
+  return addGrain(
+    fadeLayer(whole, (_x, y) => smoothStep(0, FADE * cm, y / scene.zoom - start)),
+    scene,
+  );
 };

@@ -21,8 +21,8 @@ const SHORTEST_SOLE = 0.5;
 const TALLEST: Profile = [[0, 0.3], [0.4, 0.36], [0.7, 0.25], [0.9, 0.18], [1, 0.12]];
 /** As a share of a shoe's length. */
 const SOLE = 0.07;
-/** A boot seen at an angle and from above looks taller for its length than it is. */
-const TRUE_SHAFT = 0.6;
+/** As a share of the picture's width: looking down on boots adds about this to their height. */
+const SEEN_FROM_ABOVE = 0.3;
 const COLUMNS = 24;
 
 /** The floor's height, and how far along it the points within `reach` of it go. */
@@ -80,13 +80,14 @@ export const findFlank = (mask: Mask, kind: Kind): Shoe | null => {
     const top = Math.min(0.92 * seriesAt(heights, v), profileAt(TALLEST, v) * length);
     return above(v, lerp(top, Math.min(SOLE * length, top / 2), Math.abs(offCentre(u))));
   };
+  // Down the side of the shaft, and then along a narrow line to the toe, which a wide one would shear.
   const downShaft: Patch = (u, v) => {
-    const toToe = lerp(0.3, 0.85, smoothStep(0.6, 1, v)) + 0.13 * offCentre(u);
+    const toToe = lerp(0.3, 0.85, smoothStep(0.6, 1, v)) + lerp(0.13, 0.015, smoothStep(0.5, 0.7, v)) * offCentre(u);
     return above(toToe, lerp(seriesAt(heights, 0.3), SOLE * length, v));
   };
   return {
     photo: kind === "boots" ? downShaft : mirrored,
     sole: (u, v) => above(lerp(0.6, 0.9, u), v * 0.6 * SOLE * length),
-    shaft: (TRUE_SHAFT * Math.max(...heights)) / length,
+    shaft: mask.height / mask.width - SEEN_FROM_ABOVE,
   };
 };

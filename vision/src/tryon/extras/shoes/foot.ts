@@ -3,6 +3,7 @@ import type { Side } from "../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
 import { isInside } from "../../../image/mask";
+import { nearerLeg } from "../../body/figure";
 import { LEG_REACH } from "../../body/skinShapes";
 import type { Scene } from "../../scene";
 import { centimetreOf, offCentre } from "../prop";
@@ -42,15 +43,15 @@ const FRONT: Profile = [[0, 19.5], [1, 20], [2.4, 19.9], [3.3, 19.4], [4, 18.3],
 // prettier-ignore
 const HALF_WIDTH: Profile = [[0, 4.9], [2.6, 4.9], [4.5, 4.4], [7, 3.7], [9, 3.4]];
 export const HEEL = -5.6;
-const LEG_FROM = 12;
+export const LEG_FROM = 12;
 export const TOE = 20;
 
 /** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
 const MOST_TURN = 0.9;
 /** How far down the picture the floor runs for each step toward the camera. */
 const FLOOR_SLOPE = { least: 0.24, most: 0.38 };
-/** The profiles are those of a large trainer. */
-const SIZE = 0.9;
+/** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
+const BEHIND = { reach: 10, turn: 0.7 };
 /** In centimetres. Any lower, and the painted leg would show under the sole. */
 const ANKLE_HEIGHT = 8.5;
 const LOWEST_ANKLE = 5.5;
@@ -65,14 +66,13 @@ const riseAt = (heel: number, forward: number): number =>
 /** Stands a foot where the photo's own foot meets the floor, turned the same way. */
 export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last): Foot => {
   const { pose, legs } = scene.figure;
-  const cm = SIZE * centimetreOf(scene);
+  const cm = centimetreOf(scene);
   const { axis, radii } = legs[side];
   const [knee, ankle, toe] = [pathAt(axis, 0.5), pathAt(axis, 1), pose.toe[side]];
-  const turn = clamp(
-    Math.asin(clamp((toe.x - pathAt(axis, LEG_REACH).x) / (0.8 * TOE * cm), -1, 1)),
-    -MOST_TURN,
-    MOST_TURN,
-  );
+  const seen = Math.asin(clamp((toe.x - pathAt(axis, LEG_REACH).x) / (0.8 * TOE * cm), -1, 1));
+  const apart = (ankle.x - pathAt(legs[nearerLeg(scene.figure)].axis, 1).x) / cm;
+  const hidden = apart && smoothStep(BEHIND.reach, BEHIND.reach / 2, Math.abs(apart));
+  const turn = clamp(lerp(seen, Math.sign(apart) * BEHIND.turn, hidden), -MOST_TURN, MOST_TURN);
   const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
 
   const aboveToe = { x: lerp(toe.x, ankle.x, 0.15), y: toe.y - 3 * cm };

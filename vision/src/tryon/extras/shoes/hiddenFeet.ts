@@ -16,7 +16,7 @@ import { shell } from "./upper";
 
 /** In square centimetres: with less in sight a leg would end in a stump, and with more a foot is whole. */
 const IN_SIGHT = { least: 35, whole: 110 };
-const DARK_LEATHER: Rgb = [34, 30, 29];
+const BLACK_LEATHER: Rgb = [22, 21, 22];
 
 const anklesOf = (side: Side, { figure }: Scene): Point[] =>
   [side, otherSide(side)].map((each) => pathAt(figure.legs[each].axis, 1));
@@ -48,19 +48,14 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
   return fadeLayer(mirrored, (x, y) => 1 - opacityAt(raster, { x, y }));
 };
 
-/** Stands a foot where a long hem hid one: its twin mirrored, or else plain dark shoes on both. Null when both show. */
+/** Stands a foot where a long hem hid one: its twin mirrored, or else plain black flats on both. Null when both show. */
 export const standHiddenFeet = (scene: Scene): Outcome | null => {
   const feet = bothSides((side) => footOf(side, scene));
   const shown = bothSides((side) => areaOf(feet[side]) / centimetreOf(scene) ** 2);
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
   if (!hidden) return null;
   if (shown[otherSide(hidden)] < IN_SIGHT.whole) {
-    return shoeBothFeet(
-      "dressShoes",
-      (foot) => shell(foot, cutOf("dressShoes"), plain(DARK_LEATHER)),
-      DARK_LEATHER,
-      scene,
-    );
+    return shoeBothFeet("flats", (foot) => shell(foot, cutOf("flats"), plain(BLACK_LEATHER)), BLACK_LEATHER, scene);
   }
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
   return { placed: [{ depth: "feet", layer }] };

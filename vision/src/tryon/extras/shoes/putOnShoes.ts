@@ -21,8 +21,8 @@ import { wrapStraps } from "./straps";
 import { type Upper, wrapUpper } from "./upper";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
-const OLD_SHOE_SHADOW = 1.5;
-const SHADOW = { strength: 0.35, lift: 0.005 };
+const OLD_SHOE_SHADOW = 2.5;
+const SHADOW = { strength: 0.4, lift: 0.008 };
 
 /** Both shoes are drawn over both legs, so the further one gives way where the nearer shin crosses it. */
 export const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scene): Layer => {
@@ -52,17 +52,14 @@ export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene
   const placed = [otherSide(nearer), nearer].flatMap((side): Outcome["placed"] => {
     const foot = standFoot(scene, side, cut);
     const upper = upperOn(foot);
-    const trim = (layer: Layer): Layer => behindNearerLeg(softenOutline(layer), side, scene);
+    const finish = (solids: Solid[]): Layer =>
+      behindNearerLeg(softenOutline(develop(draw(solids), scene)), side, scene);
     const under = [...(cut.heel ? [heelPost(foot, cut, upper)] : []), ...soleOf(foot, cut, sole)];
     return [
       { depth: "behind", layer: draw(floorShadows(foot, cut)) },
-      { depth: "feet", layer: trim(develop(draw(under), scene)) },
-      {
-        depth: "feet",
-        layer: trim(paintBareFoot(foot, side, kind === "sandals", scene)),
-        shadow: kind === "sandals" ? SHADOW : undefined,
-      },
-      { depth: "feet", layer: trim(develop(draw([upper]), scene)), shadow: SHADOW },
+      { depth: "feet", layer: finish(under) },
+      { depth: "feet", layer: behindNearerLeg(paintBareFoot(foot, side, kind === "sandals", scene), side, scene) },
+      { depth: "feet", layer: finish([upper]), shadow: SHADOW },
     ];
   });
   return { placed, hides: [oldFeet(scene)] };
@@ -71,7 +68,7 @@ export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene
 export const putOnShoes: PutOn = (prop, scene) => {
   const { kind, view, mask, sketch } = prop;
   // From the side, a sandal is mostly gaps through which the other one shows.
-  const shoe = view !== "side" ? findShoe(mask, kind) : kind !== "sandals" && findFlank(mask);
+  const shoe = view !== "side" ? findShoe(mask, kind) : kind !== "sandals" && findFlank(mask, kind);
   const wrap = kind === "sandals" ? wrapStraps : wrapUpper;
   return shoe ? shoeBothFeet(kind, wrap(prop, shoe), soleColour(sketch, shoe), scene) : "wrongAngle";
 };

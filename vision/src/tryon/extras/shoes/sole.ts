@@ -61,8 +61,8 @@ export const heelPost = (foot: Foot, { heel }: Cut, upper: Solid): Solid => ({
 /** A wide, faint shadow, and a dark one where the sole meets the floor. */
 export const floorShadows = (foot: Foot, { heel }: Cut): Solid[] =>
   [
-    { spread: 6, strength: 0.3 },
-    { spread: 2, strength: 0.75 },
+    { spread: 7, strength: 0.12 },
+    { spread: 1.3, strength: 0.6 },
   ].map(({ spread, strength }) => ({
     surface: (u, v) => foot.onFloor(lerp(heel - 6 - spread, TOE + 1.4 * spread, v), (4.8 + spread) * offCentre(u)),
     texture: SHADOW,

@@ -12,6 +12,8 @@ export type Upper = (foot: Foot) => Solid;
 
 /** In centimetres. */
 const TALLEST_SHAFT = 38;
+/** An opening ends in a curve, so it reaches this much further than where most of it does. */
+const PAST_LINING = 1.07;
 /** The rim of a cut-out shoe is its sole and the floor, so this share of its width, and of its length, is left out. */
 const RIM = { side: 0.06, toe: 0.035 };
 
@@ -46,7 +48,7 @@ export const wrapUpper = ({ kind, sketch, filled }: Prop, { photo, shaft }: Shoe
   const usual = cutOf(kind);
   const top = clamp(shaft * (TOE - HEEL), usual.collar[0], TALLEST_SHAFT);
   const cut: Cut = kind === "boots" ? { ...usual, collar: [top, top, top] } : usual;
-  const throat = findEdge(sketch, (u, v) => photo(lerp(0.3, 0.7, u), v), cut.throat, 0.07).at + 0.025;
+  const throat = PAST_LINING * findEdge(sketch, (u, v) => photo(lerp(0.3, 0.7, u), v), cut.throat, 0.07).at;
   // The camera that took the shoe's photo saw a higher spot further from the toe.
   const reachOf = ({ forward, height }: Spot): number => forward - (kind === "boots" ? 1.6 : 1) * height;
 
