@@ -3,6 +3,9 @@ import { createMask, type Mask } from "./mask";
 
 const FAR = 1e6;
 
+/** Faster than Math.min, which has to mind NaN and -0. */
+const least = (a: number, b: number): number => (a < b ? a : b);
+
 /** Two sweeps with straight and diagonal steps: at most 8% above the true distance. */
 const distanceTo = (mask: Mask, wanted: boolean): Mask => {
   const { width, height } = mask;
@@ -15,11 +18,11 @@ const distanceTo = (mask: Mask, wanted: boolean): Mask => {
         let nearest = data[index];
         if (nearest === 0) continue;
         const behind = index - way * width;
-        if (column > 0) nearest = Math.min(nearest, data[index - way] + 1);
+        if (column > 0) nearest = least(nearest, data[index - way] + 1);
         if (row > 0) {
-          nearest = Math.min(nearest, data[behind] + 1);
-          if (column > 0) nearest = Math.min(nearest, data[behind - way] + Math.SQRT2);
-          if (column < width - 1) nearest = Math.min(nearest, data[behind + way] + Math.SQRT2);
+          nearest = least(nearest, data[behind] + 1);
+          if (column > 0) nearest = least(nearest, data[behind - way] + Math.SQRT2);
+          if (column < width - 1) nearest = least(nearest, data[behind + way] + Math.SQRT2);
         }
         data[index] = nearest;
       }

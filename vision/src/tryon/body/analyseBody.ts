@@ -1,6 +1,5 @@
 import sharp from "sharp";
-import { cropRaster, resizeRaster, toRaster } from "../../image/raster";
-import type { Raster } from "../../image/raster";
+import { cropRaster, type Raster, resizeRaster, toRaster } from "../../image/raster";
 import type { Models } from "../../models/runtime";
 import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
@@ -13,6 +12,7 @@ import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
+import { withStraps } from "./straps";
 import { judgeHands } from "./wholeHands";
 
 /** In pixels: more would not sharpen the masks of a standard look. */
@@ -25,7 +25,7 @@ export const describeBody = async (models: Models, photo: Raster, person: Person
   const framed = framePerson(person, photo);
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
-  const parts = sweepScraps(view, framed);
+  const parts = withStraps(view, sweepScraps(view, framed), framed.unit);
   const figure = measureFigure({ ...framed, parts }, await judgeHands(models, view, framed));
   const lighting = readLighting(view, figure, parts);
   return {

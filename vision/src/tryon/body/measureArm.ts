@@ -33,13 +33,13 @@ const ARM_RADII: Profile = [
 /** In units. */
 const [UPPER_ARM, FOREARM] = [0.53, 0.46];
 
-/** Fewer than this are a fingertip, or something mistaken for skin. */
-const PROBES_ON_A_HAND = 11;
+/** Fewer than these are fingertips, or something mistaken for skin. */
+const PROBES = { onAHand: 11, onHandAndPhone: 20 };
 /**
  * How whole a hand must look to be kept. A bare forearm flatters it and a cuff does the opposite. A lifted hand is doing
- * something that a painted one cannot, such as holding the phone.
+ * something that a painted one cannot.
  */
-const WHOLE_ENOUGH = { gripping: 0.97, bare: 0.65, cuffed: 0.2, lifted: 0.03, raised: 0 };
+const WHOLE_ENOUGH = { gripping: 0.97, bare: 0.65, cuffed: 0.2, lifted: 0.03 };
 
 /** What an arm hangs from. `build` is the trunk's width against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -95,11 +95,12 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
   const isLowered = drop > 0.55;
   const cuff = between(elbow, wrist, 0.8);
   const whenHanging = isInside(parts.arms)(cuff.x, cuff.y) ? "bare" : "cuffed";
-  const bearing =
-    isLowered && direction(elbow, pose.knuckle[side]).y > 0.85 ? whenHanging : drop > -0.3 ? "lifted" : "raised";
-  const isSeen = handProbes(person, side).length >= PROBES_ON_A_HAND;
+  const bearing = isLowered && direction(elbow, pose.knuckle[side]).y > 0.85 ? whenHanging : "lifted";
+  const probes = handProbes(person, side).length;
+  const isSeen = probes >= PROBES.onAHand;
+  const mayHoldPhone = drop < -0.3 && probes >= PROBES.onHandAndPhone;
   const isGripping = bearing === whenHanging && handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= 6;
-  if (isSeen && wholeness > WHOLE_ENOUGH[isGripping ? "gripping" : bearing])
+  if (mayHoldPhone || (isSeen && wholeness > WHOLE_ENOUGH[isGripping ? "gripping" : bearing]))
     return { ...traced(settleWrist(person, side, radii[SAMPLES - 1])), isBehind: false, isHandPainted: false };
   const isCrossed = SIDES.every((each) => distance(pose.wrist[each], pose.elbow[otherSide(each)]) < 0.45 * unit);
   if (isCrossed) return { ...traced(wrist), isBehind: false, isHandPainted: false };

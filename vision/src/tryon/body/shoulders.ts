@@ -24,6 +24,7 @@ const NECK_RADIUS = 0.1;
 const NECK_BASE_ABOVE_SHOULDERS = 0.17;
 
 const PADDING = 0.016;
+const BROAD_SHOULDERS = 0.66;
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
@@ -33,8 +34,13 @@ export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleO
 export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
   const shoulder = bothSides((side) => {
     const joint = pose.shoulder[side];
-    const padding = PADDING * unit * sampleMask(parts.outer, joint.x, joint.y);
-    return { ...joint, x: joint.x - outward(side) * padding, y: joint.y + padding };
+    const inJacket = sampleMask(parts.outer, joint.x, joint.y);
+    const bulk = clamp(0.25 * (widthOf(pose.shoulder) - BROAD_SHOULDERS * unit), 0, 0.03 * unit);
+    return {
+      ...joint,
+      x: joint.x - outward(side) * inJacket * (PADDING * unit + bulk),
+      y: joint.y + inJacket * PADDING * unit,
+    };
   });
   return { ...pose, shoulder };
 };

@@ -63,6 +63,7 @@ export const paintOver = (under: Layer, over: Layer): void => {
 
 /** One layer out of several, given from back to front. */
 export const mergeLayers = (layers: Layer[]): Layer => {
+  if (layers.length === 1) return layers[0];
   const box = layers.reduce<Box>(boxAround, layers[0]);
   const merged = { ...box, ...createRaster(box) };
   for (const layer of layers) paintOver(merged, layer);

@@ -28,14 +28,14 @@ export type Panel = {
 };
 
 /** In a standard look's pixels: close enough that a fold's shading shows no facets. */
-const VERTEX_SPACING = 3;
+const VERTEX_SPACING = { shaded: 3, plain: 4.5 };
 /** The camera looks slightly down on folds, so what stands out also sits lower, and stripes bend with it. */
 const RELIEF_DROP = 0.45;
 
 type Node = Point & { u: number; v: number; height: number; turn: number; exposure: number };
 
-const vertexCount = (line: (t: number) => Point, zoom: number): number =>
-  Math.ceil((pathLength(evenly(9, line)) * Math.sqrt(zoom)) / VERTEX_SPACING) + 2;
+const vertexCount = (line: (t: number) => Point, spacing: number): number =>
+  Math.ceil(pathLength(evenly(9, line)) / spacing) + 2;
 
 const nodesAcross = (
   { target, relief, turn: turnAt, exposure: exposureAt }: Panel,
@@ -66,8 +66,9 @@ export const foldedTarget =
     nodesAcross(panel, v)(u);
 
 const layNodes = (panel: Panel, zoom: number): Node[][] => {
-  const columns = Math.max(...evenly(4, (v) => vertexCount((u) => panel.target(u, v), zoom)));
-  const rows = Math.max(...evenly(2, (u) => vertexCount((v) => panel.target(u, v), zoom)));
+  const spacing = VERTEX_SPACING[panel.turn || panel.exposure ? "shaded" : "plain"] / Math.sqrt(zoom);
+  const columns = Math.max(...evenly(4, (v) => vertexCount((u) => panel.target(u, v), spacing)));
+  const rows = Math.max(...evenly(2, (u) => vertexCount((v) => panel.target(u, v), spacing)));
   return evenly(rows, (v) => evenly(columns, nodesAcross(panel, v)));
 };
 

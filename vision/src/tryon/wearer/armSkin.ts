@@ -50,7 +50,7 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, { figure, par
 
     const radius = seriesAt(arm.radii, t);
     // Toward a painted shoulder the real arm narrows to meet it, rather than ending in a step.
-    const leeway = lerp(0.98, 1.9, isShoulderBare ? 1 : smoothStep(0.15, 0.6, t));
+    const leeway = lerp(isShoulderBare ? 1.5 : 0.98, 1.6, smoothStep(0.15, 0.6, t));
     const isOnArm = clamp(lerp(leeway * radius, HAND_LENGTH * unit, smoothStep(0.8, 1, t)) - gap);
     const pastWrist = t < 1 ? 0 : dot(subtract({ x, y }, wrist), pointing) / unit;
     const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.1, 0.8, gap / (radius + pastWrist * unit));
