@@ -10,33 +10,46 @@ from sklearn.model_selection import GroupKFold, cross_val_score
 
 from common.backbone import Backbone
 from common.paths import MODELS
+from skin.align import blur
 from skin.hand import Frame, hand_swatch
 from skin.photos import Photo, posed_photos
 
 # As in vision/src/tryon/body/wholeHands.ts.
 SIDE, WRIST_ROW, PIXELS_PER_UNIT, BACKDROP = 112, 32, 200, (40, 80, 160)
-VIEWS = 4
+# Each view, by whether the hand is whole. A bare forearm is no sign of that, so whole hands also get cuffs and pockets.
+VIEWS = {True: ["", "", "cuff", "cuff", "pocket", "pocket"], False: ["", "", ""]}
 
 
-def close_up(photo: Photo, side: str, rng: np.random.Generator) -> np.ndarray:
+def uncovered(cover: str, wrist: tuple[float, float], rng: np.random.Generator) -> np.ndarray:
+    rows, columns = np.mgrid[:SIDE, :SIDE]
+    down, aside = rows - wrist[1], columns - wrist[0]
+    if cover == "cuff":
+        return down > rng.uniform(-10, 3) + rng.normal(0, 0.15) * aside
+    if cover == "pocket":
+        return down < rng.uniform(6, 24) + rng.normal(0, 0.6) * aside + rng.uniform(0, 0.02) * aside**2
+    return np.ones((SIDE, SIDE), bool)
+
+
+def close_up(photo: Photo, side: str, cover: str, rng: np.random.Generator) -> np.ndarray:
     wrist = (SIDE / 2 + rng.normal(0, 3), WRIST_ROW + rng.normal(0, 4))
     swatch = hand_swatch(photo, side, Frame((SIDE, SIDE), wrist, PIXELS_PER_UNIT * rng.uniform(0.9, 1.2)))
     # Most of the street's hands are pale, and a dark one is no less whole.
     colour = (np.exp(swatch[..., :3]) - 4) * rng.uniform(0.45, 1.05) ** np.array([0.85, 1, 1.1])
-    skin = swatch[..., 3:].clip(0, 1)
+    skin = swatch[..., 3:].clip(0, 1) * blur(uncovered(cover, wrist, rng).astype(np.float32), 0.8)[..., None]
     picture = (colour * skin + BACKDROP * (1 - skin)).clip(0, 255).astype(np.uint8)
     return picture[:, :: rng.choice([-1, 1])]
 
 
 def main() -> None:
     with Path(__file__).with_name("hands.csv").open() as table:
-        labels = {(int(row["photo"]), row["side"]): int(row["whole"]) for row in csv.DictReader(table)}
+        labels = {(int(row["photo"]), row["side"]): row["whole"] == "1" for row in csv.DictReader(table)}
     backbone, rng = Backbone(), np.random.default_rng(0)
     examples = [
-        (backbone(close_up(photo, side, rng))[1], labels[photo.number, side], photo.number)
+        (backbone(close_up(photo, side, cover, rng))[1], labels[photo.number, side] and cover != "pocket", photo.number)
         for photo in posed_photos(("skin", "gloves", "bracelet", "ring", "watch"))
-        for side in ("left", "right") * VIEWS
+        for side in ("left", "right")
         if (photo.number, side) in labels
+        for cover in VIEWS[labels[photo.number, side]]
     ]
     summaries, is_whole, photos = map(np.array, zip(*examples, strict=True))
     mean, deviation = summaries.mean(0), summaries.std(0)

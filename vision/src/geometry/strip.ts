@@ -15,6 +15,9 @@ export type Patch = (u: number, v: number) => Point;
 export const middleOf = ({ left, right }: Span): Point => between(left, right);
 export const widthOf = ({ left, right }: Span): number => distance(left, right);
 
+export const spanOf = (side: Side, outer: Point, inner: Point): Span =>
+  side === "left" ? { left: outer, right: inner } : { left: inner, right: outer };
+
 export const spanAt = (strip: Strip, v: number): Span => {
   const [above, below, t] = neighbours(strip, v);
   return { left: between(above.left, below.left, t), right: between(above.right, below.right, t) };

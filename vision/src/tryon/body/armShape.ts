@@ -14,12 +14,15 @@ import {
   subtract,
 } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { type Strip, stripBetween } from "../../geometry/strip";
+import { profileAt } from "../../geometry/series";
+import { spanAt, spanOf, type Strip, stripBetween } from "../../geometry/strip";
 import { type Limb, limbSpanAt } from "./figure";
 
 const ROWS = 40;
 /** How far down the arm its inner edge parts from the body. */
 const ARMPIT_SHARE = 0.19;
+/** Rows fan out from the armhole, and from this far down the arm lie square across it. */
+export const SQUARE_FROM = 0.36;
 /** The cosine of the bend past which one strip cannot go round the elbow. */
 const FOLDED = 0.2;
 /** In radians below level. */
@@ -31,6 +34,7 @@ export type Armhole = { top: Point; tip: Point; armpit: Point };
 /** A stretch of an arm or sleeve, between two shares of the arm's length. */
 export type ArmPart = { shape: Strip; from: number; to: number };
 
+type Edge = (Point & { t: number })[];
 type Girth = (t: number) => number;
 
 /** The curve over the shoulder joint: it leaves the tip along the shoulder's slope, and joins the outside of the arm. */
@@ -48,7 +52,7 @@ const shoulderCap = (from: Point, [to, next]: Point[], side: Side): Point[] => {
 };
 
 /** An edge of the arm, less the loop that it would make inside a bent elbow. */
-const edgeOf = (arm: Limb, edge: Side, [from, to]: [number, number], radiusAt: Girth): (Point & { t: number })[] =>
+const edgeOf = (arm: Limb, edge: Side, [from, to]: [number, number], radiusAt: Girth): Edge =>
   evenly(ROWS, (share) => lerp(from, to, share))
     .map((t) => ({ ...limbSpanAt(arm, t, radiusAt(t))[edge], t }))
     .filter(
@@ -56,14 +60,37 @@ const edgeOf = (arm: Limb, edge: Side, [from, to]: [number, number], radiusAt: G
         at % (ROWS - 1) === 0 || arm.axis.every((bone) => distance(bone, point) > 0.97 * radiusAt(point.t)),
     );
 
+const pointAt = (edge: Edge, t: number): Point =>
+  pathAt(
+    edge,
+    profileAt(
+      edge.map((point, at) => [point.t, at / (edge.length - 1)]),
+      t,
+    ),
+  );
+
 const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): Strip => {
   const outer = edgeOf(arm, side, [0.11, reach], radiusAt);
   const innerStart = Math.min(ARMPIT_SHARE, reach - 0.03);
   const free = edgeOf(arm, otherSide(side), [innerStart, reach], radiusAt);
   const toArmpit = subtract(armhole.armpit, free[0]);
-  const inner = free.map((point) => add(point, scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, point.t))));
-  const overShoulder = [armhole.top, ...shoulderCap(armhole.tip, outer, side), ...outer];
-  return stripBetween(side, smoothPath(overShoulder, 1.5), smoothPath(inner, 1.5), ROWS);
+  const inner = free.map(({ t, ...point }) => ({
+    ...add(point, scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, t))),
+    t,
+  }));
+  const overShoulder = [armhole.top, ...shoulderCap(armhole.tip, outer, side)];
+  if (reach < SQUARE_FROM + 0.15)
+    return stripBetween(side, smoothPath([...overShoulder, ...outer], 1.5), smoothPath(inner, 1.5), ROWS);
+
+  const [outerRoot, innerRoot] = [outer, inner].map((edge) => [
+    ...edge.filter(({ t }) => t < SQUARE_FROM),
+    pointAt(edge, SQUARE_FROM),
+  ]);
+  const root = stripBetween(side, smoothPath([...overShoulder, ...outerRoot], 1.5), innerRoot, ROWS);
+  return evenly(2 * ROWS, (v) => {
+    const t = v * reach;
+    return t < SQUARE_FROM ? spanAt(root, t / SQUARE_FROM) : spanOf(side, pointAt(outer, t), pointAt(inner, t));
+  });
 };
 
 /** An arm or a sleeve from the armhole to `reach`. A sharply bent one is an upper arm and, in front of it, a forearm. */

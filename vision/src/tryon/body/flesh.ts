@@ -40,7 +40,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
     const level = luminance(...average);
     const exposure = level ** (level < 1 ? SHADE_CONTRAST : HIGHLIGHT_CONTRAST) / level;
     // Too few shoulders are bare to learn from: their cap faces the sky, and turns under where its muscle ends.
-    const shoulder = limb === "arm" ? 0.3 * bell(t - 0.05 * x, 0.23, 0.06) - 0.6 * smoothStep(0.17, 0.03, t) : 0;
+    const shoulder = limb === "arm" ? 0.22 * bell(t - 0.02 * x, 0.27, 0.05) - 0.5 * smoothStep(0.2, 0.05, t) : 0;
     return {
       faceX: outward(side) * x * lerp(0.68, 0.93, x * x) * smoothStep(-0.03, 0.16, t),
       faceY: shoulder * smoothStep(-1.3, 0.2, x),
@@ -62,7 +62,9 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const faceZ = Math.sqrt(Math.max(0.08, 1 - faceX * faceX));
   const length = Math.hypot(faceX, faceY, faceZ);
   const mottle =
-    noise(9 * place.x, 6 * place.y) + 0.6 * noise(31 * place.x, 24 * place.y) + 0.5 * noise(83 * place.x, 71 * place.y);
+    noise(9 * place.x, 6 * place.y) +
+    0.75 * noise(31 * place.x, 24 * place.y) +
+    0.9 * noise(83 * place.x, 71 * place.y);
   const light =
     brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.024 * mottle);
   const flush = 0.5 * noise(7 * place.x + 40, 7 * place.y);

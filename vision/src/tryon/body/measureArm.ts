@@ -15,7 +15,7 @@ import type { Profile } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
 import { grow } from "../../image/distance";
 import { isInside } from "../../image/mask";
-import type { Arm, Limb } from "./figure";
+import type { Arm } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 
@@ -24,9 +24,9 @@ const ARM_RADII: Profile = [
   [0, 0.092],
   [0.13, 0.1],
   [0.3, 0.086],
-  [0.48, 0.071],
-  [0.6, 0.078],
-  [0.75, 0.063],
+  [0.47, 0.07],
+  [0.59, 0.081],
+  [0.75, 0.065],
   [0.92, 0.047],
   [1, 0.046],
 ];
@@ -35,11 +35,8 @@ const [UPPER_ARM, FOREARM] = [0.53, 0.46];
 
 /** Fewer than these are fingertips, or something mistaken for skin. */
 const PROBES = { onAHand: 11, onHandAndPhone: 20 };
-/**
- * How whole a hand must look to be kept. A bare forearm flatters it and a cuff does the opposite. A lifted hand is doing
- * something that a painted one cannot.
- */
-const WHOLE_ENOUGH = { gripping: 0.97, bare: 0.65, cuffed: 0.2, lifted: 0.03 };
+/** How whole a hand must look to be kept. A lifted one is doing something that a painted one cannot. */
+const WHOLE_ENOUGH = { holdingBag: 0.97, lowered: 0.42, lifted: 0.03 };
 
 /** What an arm hangs from. `build` is the trunk's width against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -78,42 +75,47 @@ const hangingJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): P
   return [jointAt(UPPER_ARM, 0.08), jointAt(UPPER_ARM + FOREARM, 0.075)];
 };
 
+/** How far the wrist is below the elbow, in forearms. */
+const dropOf = ({ pose, unit }: Framed, side: Side): number =>
+  (pose.wrist[side].y - pose.elbow[side].y) / (FOREARM * unit);
+const isLowered = (person: Framed, side: Side): boolean => dropOf(person, side) > 0.55;
+
+const canKeepHand = (person: Framed, side: Side, wholeness: number): boolean => {
+  const probes = handProbes(person, side).length;
+  if (probes < PROBES.onAHand) return false;
+  if (dropOf(person, side) < -0.3 && probes >= PROBES.onHandAndPhone) return true;
+  if (!isLowered(person, side)) return wholeness > WHOLE_ENOUGH.lifted;
+  const holdsBag = handProbes(person, side, grow(person.parts.bag, 0.08 * person.unit)).length >= PROBES.onAHandle;
+  return wholeness > WHOLE_ENOUGH[holdsBag ? "holdingBag" : "lowered"];
+};
+
+/** Out of a jacket's pocket, a hand drops beside the hip rather than hovering over the belly. */
+const freedWrist = ({ pose, parts, unit }: Framed, side: Side, { spanAt }: Trunk): Point => {
+  const [elbow, wrist, way] = [pose.elbow[side], pose.wrist[side], outward(side)];
+  const cuff = between(elbow, wrist, 0.8);
+  if (isInside(parts.arms)(cuff.x, cuff.y)) return wrist;
+  const x = way * Math.max(way * wrist.x, way * spanAt(wrist.y)[side].x - 0.02 * unit);
+  return step(elbow, direction(elbow, { x, y: wrist.y }), Math.max(distance(elbow, wrist), 0.92 * FOREARM * unit));
+};
+
 /** `wholeness` is how likely its hand is to be all in sight. */
 export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: number): Arm => {
   const { pose, parts, unit } = person;
   const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const radii = radiiOf(ARM_RADII, (t) => unit * lerp(trunk.build, 1, 0.6 * t));
-  const traced = (end: Point): Limb => {
+  const tracedTo = (end: Point, isHandPainted = false): Arm => {
     const axis = boneLine([shoulder, elbow, end]);
     // A forearm that points at the camera has no sides to trace.
-    return distance(elbow, end) < 0.6 * FOREARM * unit
-      ? { axis, radii }
-      : fitLimb(axis, radii, parts.arms, parts.whole);
+    const limb =
+      distance(elbow, end) < 0.6 * FOREARM * unit ? { axis, radii } : fitLimb(axis, radii, parts.arms, parts.whole);
+    return { ...limb, isBehind: false, isHandPainted };
   };
 
-  const drop = (wrist.y - elbow.y) / (FOREARM * unit);
-  const isLowered = drop > 0.55;
-  const cuff = between(elbow, wrist, 0.8);
-  const whenHanging = isInside(parts.arms)(cuff.x, cuff.y) ? "bare" : "cuffed";
-  const bearing = isLowered && direction(elbow, pose.knuckle[side]).y > 0.85 ? whenHanging : "lifted";
-  const probes = handProbes(person, side).length;
-  const isSeen = probes >= PROBES.onAHand;
-  const mayHoldPhone = drop < -0.3 && probes >= PROBES.onHandAndPhone;
-  const isGripping = bearing === whenHanging && handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= 6;
-  if (mayHoldPhone || (isSeen && wholeness > WHOLE_ENOUGH[isGripping ? "gripping" : bearing]))
-    return { ...traced(settleWrist(person, side, radii[SAMPLES - 1])), isBehind: false, isHandPainted: false };
+  if (canKeepHand(person, side, wholeness)) return tracedTo(settleWrist(person, side, radii[SAMPLES - 1]));
   const isCrossed = SIDES.every((each) => distance(pose.wrist[each], pose.elbow[otherSide(each)]) < 0.45 * unit);
-  if (isCrossed) return { ...traced(wrist), isBehind: false, isHandPainted: false };
-  if (isLowered && (isSeen || wrist.visibility > 0.5)) {
-    // Out of a jacket's pocket, a hand drops beside the hip rather than hovering over the belly.
-    const x =
-      outward(side) * Math.max(outward(side) * wrist.x, outward(side) * trunk.spanAt(wrist.y)[side].x - 0.02 * unit);
-    const end =
-      whenHanging === "bare"
-        ? wrist
-        : step(elbow, direction(elbow, { x, y: wrist.y }), Math.max(distance(elbow, wrist), 0.92 * FOREARM * unit));
-    return { ...traced(end), isBehind: false, isHandPainted: true };
-  }
+  if (isCrossed) return tracedTo(wrist);
+  const isPlaced = wrist.visibility > 0.5 || handProbes(person, side).length >= PROBES.onAHand;
+  if (isPlaced && isLowered(person, side)) return tracedTo(freedWrist(person, side, trunk), true);
 
   // A bare elbow shows that the forearm really goes behind the back. Under a cape or a bag it could be anywhere.
   const isBehind = isInside(parts.arms)(elbow.x, elbow.y) && wrist.visibility <= 0.5;

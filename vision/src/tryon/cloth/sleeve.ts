@@ -3,10 +3,10 @@ import type { UpperAnatomy } from "../../anatomy/anatomy";
 import type { Size } from "../../geometry/box";
 import { headingAt, pathLength } from "../../geometry/path";
 import { bothSides, dot, outward, type Side, type Sides } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import type { Patch } from "../../geometry/strip";
-import { type Armhole, armParts } from "../body/armShape";
+import { type Armhole, armParts, SQUARE_FROM } from "../body/armShape";
 import type { Panel } from "../draw/panel";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -42,10 +42,22 @@ type SleeveSetting = {
   seed: number;
 };
 
+/** Takes up the slant of the armhole near the top, as the arm does, so that stripes lie square across the rest. */
+const squared = (flat: Flat, side: Side): Flat => {
+  const innerU = side === "left" ? 1 : 0;
+  const [inner, outer] = [innerU, 1 - innerU].map((u) => pathLength(evenly(9, (v) => flat.patch(u, v))));
+  const innerShare = clamp(1 - ((1 - SQUARE_FROM) * outer) / inner, 0.5 * SQUARE_FROM, SQUARE_FROM);
+  const patch: Patch = (u, v) => {
+    const share = lerp(innerShare, SQUARE_FROM, Math.abs(u - innerU));
+    return flat.patch(u, v < SQUARE_FROM ? (share * v) / SQUARE_FROM : lerp(1, share, (1 - v) / (1 - SQUARE_FROM)));
+  };
+  return inner > 1.5 * flat.widthAt(0.5) ? { ...flat, patch } : flat;
+};
+
 /** Where only one sleeve shows, it serves for both. */
 export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
   const either = sleeves.left ?? sleeves.right;
-  return either && bothSides((side) => flatTube(sleeves[side] ?? either, side));
+  return either && bothSides((side) => squared(flatTube(sleeves[side] ?? either, side), side));
 };
 
 /** Cloth for a sleeve of this size, in the sticker's pixels, that keeps its pattern at the scale of the body's. */

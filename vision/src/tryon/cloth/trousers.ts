@@ -21,6 +21,7 @@ import {
   smoothStrip,
   type Span,
   spanAt,
+  spanOf,
   type Strip,
   widthOf,
 } from "../../geometry/strip";
@@ -44,9 +45,6 @@ const WIDEST_GAP = 0.105;
 const OVER_A_SHOE = 0.064;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
-
-const spanOf = (side: Side, outer: Point, inner: Point): Span =>
-  side === "left" ? { left: outer, right: inner } : { left: inner, right: outer };
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
 const flatSeat = (
