@@ -10,7 +10,6 @@ from skin.hand import AT_EASE, AT_EASE_FRAME, TYPICAL, hand_swatch
 from skin.limbs import LIMBS, PLAIN_JOINT, average_limb, bare_limbs, sharpen_joint
 from skin.photos import posed_photos
 
-
 # By row: gives back the crispness that averaging takes from fingers, and smooths the wrist, where old cuffs left lines.
 SHARPENING = np.interp(np.arange(AT_EASE_FRAME.size[1]), [34, 50], [-1, 1.6])[:, None, None]
 

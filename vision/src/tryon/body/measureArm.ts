@@ -33,8 +33,8 @@ const ARM_RADII: Profile = [
 /** In units. */
 const [UPPER_ARM, FOREARM] = [0.53, 0.46];
 
-/** Fewer than these are fingertips, or something mistaken for skin. */
-const PROBES = { onAHand: 11, onHandAndPhone: 20 };
+/** How many probes it takes. Fewer are a fingertip, or a mistake. */
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 20 };
 /** How whole a hand must look to be kept. A lifted one is doing something that a painted one cannot. */
 const WHOLE_ENOUGH = { holdingBag: 0.97, lowered: 0.42, lifted: 0.03 };
 

@@ -1,80 +1,67 @@
 import { distance, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where, without } from "../../image/area";
-import { distanceOutside, grow, shrink } from "../../image/distance";
+import { grow, shrink } from "../../image/distance";
 import type { Mask } from "../../image/mask";
 import { colourAt, type Raster } from "../../image/raster";
-import { findRegions } from "../../image/regions";
+import { findRegions, type Region } from "../../image/regions";
+import { nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { chinOf } from "./shoulders";
 import { passesFor, seenTone } from "./skinTone";
 
-/** In pixels. */
-const TOUCHING = 4;
+/** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */
+const [RIM, TOUCHING] = [2, 4];
+/** In square units: more than this, apart from the head, is a braid that passes behind a hand or a collar. */
+const STRAY_LOCK = 0.012;
 
-/** The connected pieces of a mask that start below a height and, if `fromClothes` is given, touch the clothes. */
-const piecesBelow = (mask: Mask, top: number, fromClothes?: Mask): Area => {
+/** `marked` is how much of a piece lies under `marks`. */
+const piecesOf = (mask: Mask, isChosen: (piece: Region, marked: number) => boolean, marks = mask): Area => {
   const { regions, labels } = findRegions(mask);
-  const touching = new Set(labels.filter((label, index) => label && (fromClothes?.data[index] ?? 0) < TOUCHING));
-  const chosen = new Set(
-    regions.filter(({ label, box }) => box.top > top && touching.has(label)).map(({ label }) => label),
-  );
-  return grow(
-    where(mask, (_x, _y, index) => Number(chosen.has(labels[index]))),
-    2,
-  );
+  const marked = new Float32Array(regions.length + 1);
+  labels.forEach((label, index) => (marked[label] += marks.data[index]));
+  const chosen = new Set(regions.filter((piece) => isChosen(piece, marked[piece.label])).map(({ label }) => label));
+  const pieces = where(mask, (_x, _y, index) => Number(chosen.has(labels[index])));
+  return chosen.size ? grow(pieces, RIM) : pieces;
 };
 
-/** The connected pieces of skin below a height that are mostly not the colour of skin. */
-const tightsIn = (skin: Mask, odd: Mask, top: number): Area => {
-  const { regions, labels } = findRegions(skin);
-  const oddArea = new Float32Array(regions.length + 1);
-  labels.forEach((label, index) => (oddArea[label] += odd.data[index]));
-  const chosen = new Set(
-    regions.filter(({ label, area, box }) => box.top > top && oddArea[label] > 0.7 * area).map(({ label }) => label),
-  );
-  return grow(
-    where(skin, (_x, _y, index) => Number(chosen.has(labels[index]))),
-    2,
-  );
+/** Whatever sits on top of the head is a hat, or the skull would go with it. */
+const hatIn = (cloth: Area, { pose, unit }: Framed): Area => {
+  const eyes = middleOf(pose.eye);
+  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chinOf(pose).y);
+  return where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < 0.5 * unit));
 };
 
-/**
- * Counts as old clothes what only makes sense with them: tights, the rim of a collar or half a necklace read as skin, and
- * sunglasses or a lock of hair that lie on the chest apart from the head.
- */
-export const sweepScraps = (view: Raster, { parts, pose, unit }: Framed): BodyParts => {
-  const chin = chinOf(pose).y;
+/** Counts as old clothes what only makes sense with them, whatever it was read as. */
+export const sweepScraps = (view: Raster, person: Framed): BodyParts => {
+  const { parts, pose, unit } = person;
+  const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
+  const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
   const isSkin = passesFor(seenTone(view, shrink(parts.skin, 2)));
   const odd = where(without(parts.skin, parts.arms), (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
-  const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
-  const scraps = unionOf(
-    // A beard starts above the chin, so it stays.
-    piecesBelow(
-      where(odd, (_x, y) => Number(y < chin + unit)),
-      chin,
-      distanceOutside(clothes),
-    ),
-    piecesBelow(parts.glasses, chin),
-    piecesBelow(grow(unionOf(parts.hair, parts.head), 2), chin),
+
+  // A beard starts above the chin, so it stays.
+  const collarRims = piecesOf(
+    odd,
+    ({ box }, touching) => box.top > chin && box.top < hips && touching > 0,
+    grow(clothes, TOUCHING),
   );
-  const ankles = Math.max(pose.ankle.left.y, pose.ankle.right.y);
-  const tights = where(tightsIn(parts.skin, odd, middleOf(pose.hip).y), (_x, y) => Number(y < ankles));
-  const onPerson = (area: Area): Area => where(area, (_x, _y, index) => parts.whole.data[index]);
-  // Whatever sits on top of the head is a hat, or the skull would go with it.
-  const eyes = middleOf(pose.eye);
-  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin);
-  const hat = where(unionOf(clothes, parts.bag), (x, y) =>
-    Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < 0.5 * unit),
+  const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
+  const strayLocks = piecesOf(
+    grow(unionOf(parts.hair, parts.head), RIM),
+    ({ box, area }) => box.top > chin && area < STRAY_LOCK * unit ** 2,
   );
-  const swept = (part: Mask): Area => without(part, scraps);
+  const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
+
+  const scraps = where(unionOf(collarRims, hungGlasses, strayLocks), (_x, _y, index) => parts.whole.data[index]);
+  const tights = where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0));
   return {
     ...parts,
-    skin: without(swept(parts.skin), tights),
-    bottom: unionOf(parts.bottom, onPerson(tights)),
-    hair: swept(parts.hair),
-    head: unionOf(swept(parts.head), hat),
-    glasses: swept(parts.glasses),
-    neckwear: unionOf(parts.neckwear, onPerson(scraps)),
+    skin: without(parts.skin, unionOf(scraps, tights)),
+    hair: without(parts.hair, scraps),
+    glasses: without(parts.glasses, scraps),
+    head: unionOf(without(parts.head, scraps), hatIn(unionOf(clothes, parts.bag), person)),
+    neckwear: unionOf(parts.neckwear, scraps),
+    bottom: unionOf(parts.bottom, tights),
   };
 };

@@ -34,6 +34,7 @@ const SPREADS = [0.72, 1.08] as const;
 const CARRY = 70;
 /** Skin under hair loses this share of its light, within this many units of it. */
 const HAIR_SHADE = { loss: 0.5, reach: 0.04 };
+
 /** How much of the photo's own skin is used along an arm. It ends well short of a painted hand, and of a watch. */
 export const realShare = ({ isBehind, isHandPainted }: Arm, t: number): number =>
   isBehind ? smoothStep(0.5, 0.4, t) : isHandPainted ? smoothStep(0.8, 0.68, t) : 1;
@@ -60,6 +61,26 @@ const tintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting
   return hand;
 };
 
+/** Bends painted colours, in place, toward the real skin that is `known`. `ratios` holds real over painted there. */
+const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask): void => {
+  const nearby = spreadColour(ratios, known).data;
+  distanceOutside(known).data.forEach((gap, index) => {
+    const trust = smoothStep(CARRY, 0, gap) ** 2;
+    const ratio = [0, 1, 2].map((channel) => nearby[index * 4 + channel] / EVEN) as Rgb;
+    const light = luminance(...ratio) || 1;
+    // Light carries further than a tint, and deep shade or glare hardly at all.
+    const carried = lerp(1, lerp(clamp(light, ...SPREADS), light, trust ** 6), trust);
+    const colour = ratio.map(
+      (share, channel) => painted.data[index * 4 + channel] * carried * lerp(1, share / light, trust ** 1.5),
+    );
+    // Red clipping first would turn a highlight yellow.
+    painted.data.set(
+      colour.map((level) => level * Math.min(1, 255 / colour[0])),
+      index * 4,
+    );
+  });
+};
+
 export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighting: Lighting): SkinTextures => {
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const surelySkin = shrink(parts.skin, 2);
@@ -68,7 +89,6 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
   const [tone, isSkin] = [bodyTone(seen), passesFor(seen)];
   const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * figure.unit);
 
-  /** Paints a shape, then bends the colours to meet the real skin wherever the photo shows some. */
   const paint = (patch: Patch, size: Size, real: Mask, fleshAt: (u: number, v: number, at: Point) => Flesh): Raster => {
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
@@ -83,22 +103,7 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
       );
       known.data[index] = isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
-    const nearby = spreadColour(ratios, known).data;
-    distanceOutside(known).data.forEach((gap, index) => {
-      const trust = smoothStep(CARRY, 0, gap) ** 2;
-      const ratio = [0, 1, 2].map((channel) => nearby[index * 4 + channel] / EVEN) as Rgb;
-      const light = luminance(...ratio) || 1;
-      // Light carries further than a tint, and deep shade or glare hardly at all.
-      const carried = lerp(1, lerp(clamp(light, ...SPREADS), light, trust ** 6), trust);
-      const colour = ratio.map(
-        (share, channel) => painted.data[index * 4 + channel] * carried * lerp(1, share / light, trust ** 1.5),
-      );
-      // Red clipping first would turn a highlight yellow.
-      painted.data.set(
-        colour.map((level) => level * Math.min(1, 255 / colour[0])),
-        index * 4,
-      );
-    });
+    meetRealSkin(painted, ratios, known);
     return painted;
   };
 

@@ -1,26 +1,25 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { noise } from "../../geometry/noise";
-import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { between, bothSides, distance } from "../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, type Strip, widthOf } from "../../geometry/strip";
-import type { Field, Panel } from "../draw/panel";
+import type { Panel } from "../draw/panel";
 import { type Clothing, coveredBy, cutUpper } from "./clothing";
+import { backOfCollar, trimYoke } from "./collar";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatPanel } from "./flat";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
+import { partFronts } from "./fronts";
 import { fullnessOf, hang, skyLight, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
-import { shapeYoke, type Yoke } from "./yoke";
+import { shapeYoke } from "./yoke";
 
 /** A garment's flat chest width against the width of the chest that it fits. */
 const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
 /** In units: how far the cloth stands off what is under it. */
 const EASE = { inner: 0.014, outer: 0.024, padded: 0.038 };
-/** The share of the flat width by which each front of an open outer falls back. */
-const OPENING = 0.125;
 /** The share of a top's body that still shows when it is tucked in. */
 const UNTUCKED_SHARE = 0.68;
 /** The share of the way to the middle by which a sleeve overlaps the body, so that folds cannot open the seam. */
@@ -49,61 +48,6 @@ const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =
     );
   });
 
-/** Keeps cloth off the neck, whatever the sticker's inside mask missed, and from standing up above a sleeve. */
-const trimYoke = (target: Patch, yoke: Yoke, hasSleeves: boolean, { figure }: Form): Field => {
-  const base = middleOf(figure.neck.base);
-  const radius = widthOf(figure.neck.top) / 2;
-  const lowest = Math.min(yoke.throat.y, base.y + 0.05 * figure.unit);
-  return (u, v) => {
-    if (v > 0.5) return 1;
-    const { x, y } = target(u, v);
-    const offCentre = Math.abs(x - base.x);
-    const offNeck = Math.max(offCentre - radius, y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2);
-    const tip = yoke.tips[x < base.x ? "left" : "right"];
-    const inward = Math.abs(tip.x - base.x) - offCentre;
-    const belowShoulder = hasSleeves
-      ? y - tip.y + inward * (inward > 0 ? 0.4 + (2 * inward) / figure.unit : 1.2)
-      : Infinity;
-    return 0.5 + Math.min(offNeck, belowShoulder) / 2;
-  };
-};
-
-/** Parts the two fronts of an outer, less whatever they already stand apart in its photo; or draws them together. */
-const partFronts = (closed: Panel, piece: Clothing<UpperAnatomy>, chestShare: number, isOpen: boolean): Panel[] => {
-  const isLining = coveredBy(piece.anatomy.insideMask, piece.size);
-  const probes = evenly(5, (v) => evenly(41, (u) => closed.source(u, lerp(chestShare, 0.9, v)))).flat();
-  const alreadyOpen = mean(probes.map(({ x, y }) => Number(isLining(x, y)))) / 2;
-  const opening = isOpen ? Math.max(0, OPENING - alreadyOpen) : -1.5 * alreadyOpen;
-  if (Math.abs(opening) < 0.01) return [closed];
-  return SIDES.map((side) => {
-    const flatU = (u: number): number => (side === "left" ? u : u + 1) / 2;
-    const wornU = (u: number, v: number): number => {
-      const toFront = 1 - Math.abs(2 * flatU(u) - 1);
-      const belowCollar = smoothStep(0.25 * chestShare, 0.75 * chestShare, v);
-      // A collar parts too, but its sides stay against the neck.
-      return (
-        flatU(u) +
-        outward(side) *
-          opening *
-          (isOpen ? 1 : belowCollar) *
-          (lerp(0.75, 1.2, v) + 0.2 * noise(3.1 * v, 3.7 + 2 * outward(side) + piece.size.width)) *
-          toFront ** lerp(3, 1.5, belowCollar)
-      );
-    };
-    const follow =
-      <T>(field: (u: number, v: number) => T) =>
-      (u: number, v: number): T =>
-        field(wornU(u, v), v);
-    return {
-      source: (u, v) => closed.source(flatU(u), v),
-      target: follow(closed.target),
-      turn: closed.turn && follow(closed.turn),
-      relief: closed.relief && follow(closed.relief),
-      opacity: closed.opacity && follow(closed.opacity),
-    };
-  });
-};
-
 /** A top, an outer or a dress. */
 export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered = null): Draped => {
   const { anatomy, facts } = piece;
@@ -123,11 +67,8 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
 
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v * flatShare) * scale * cutFactor(fit), unit);
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt });
-  const outline = gathered
-    ? gatherIn(hanging, form, gathered.at)
-    : RIBBED_AT_HEM.includes(facts.kind)
-      ? gatherIn(hanging, form, hem)
-      : hanging;
+  const band = gathered?.at ?? (RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
+  const outline = band === null ? hanging : gatherIn(hanging, form, band);
   const below = { source: (u: number, v: number) => flat.patch(u, v * flatShare), target: wrap(outline, 0.07) };
 
   const tubes = flatSleeves(anatomy);
@@ -149,10 +90,8 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const levelAt = (v: number): number => lerp(chest - yoke.height, hem, v);
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
   const seed = foldSeed(piece, fit);
-  const [folds, gathers] = [
-    bodiceFolds((Math.min(hem, levels.hip) - chest) / unit, SOFTNESS[layer], seed),
-    tuckFolds(seed),
-  ];
+  const folds = bodiceFolds((Math.min(hem, levels.hip) - chest) / unit, SOFTNESS[layer], seed);
+  const gathers = tuckFolds(seed);
   const flutes = skirtFolds((hem - levels.waist) / unit, fullness, seed);
   const closed: Panel = {
     source: joined("source"),
@@ -194,21 +133,9 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     target: (u, v) => below.target(lerp(0.1, 0.9, u), belowWaist(v)),
     exposure: () => LINING_LIGHT,
   };
-  const collar: Panel = {
-    source: yoke.source,
-    target: yoke.target,
-    exposure: () => 0.85,
-    opacity: (u, v) => {
-      const { x, y } = yoke.target(u, v);
-      return Math.min(
-        levels.shoulder - y,
-        y - nape + 2 * (0.36 * widthOf(yoke.tips) - Math.abs(x - middleOf(yoke.tips).x)),
-      );
-    },
-  };
   return {
     back: [
-      { ...collar, texture: textures.whole },
+      { ...backOfCollar(yoke, form), texture: textures.whole },
       ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
     ],
     front: [
