@@ -158,7 +158,10 @@ test("a top with its chest erased is refused by name", async () => {
     .composite([{ input: Buffer.from(hole), blend: "dest-out" }])
     .png()
     .toBuffer();
-  await expect(render([{ ...shirt, sticker }, "blue-jeans"])).rejects.toMatchObject({
+  const analysis = await vision.analyseGarment({ ...shirt, sticker });
+  await expect(
+    vision.renderLook(request([{ ...shirt, sticker, analysis }, "blue-jeans"])).then(() => "drawn"),
+  ).rejects.toMatchObject({
     fault: "cannotCover",
     pieceId: "red-shirt",
   });
