@@ -76,8 +76,8 @@ def swing_sleeves(piece: Piece, random: Generator) -> Piece:
     """Lays the sleeves down along the body or over it, or now and then straight out."""
     points = {name: point + ROOM for name, point in piece.points.items()}
     piece = Piece(np.pad(piece.layers, ((ROOM, ROOM), (ROOM, ROOM), (0, 0))), points)
-    spread = random.uniform(0.7, 1.3) if random.random() < 0.15 else random.uniform(0.05, 0.3)
-    bend = random.uniform(0.3, 0.9) if random.random() < 0.2 else random.uniform(0, 0.25)
+    spread = random.uniform(0.7, 1.3) if random.random() < 0.15 else random.uniform(0, 0.3)
+    bend = random.uniform(0.3, 1.4) if random.random() < 0.45 else random.uniform(0, 0.25)
     for side, outward in zip(SIDES, (-1, 1), strict=True):
         old = run_of(points, SLEEVE, side)
         new, root = old.copy(), old[[0, 5]].mean(0)
@@ -157,6 +157,8 @@ def _settle_straps(piece: Piece, random: Generator) -> Piece:
 
 def _has_free_sleeves(piece: Piece) -> bool:
     """Whether both sleeves lie clear of the body, so that moving them leaves no hole in it."""
+    if any(f"innerCuff.{side}" not in piece.points for side in SIDES):
+        return False
     runs = [run_of(piece.points, ("armpit", "hem", "innerCuff"), side) for side in SIDES]
     return all(
         outward * (np.arctan2(*(cuff - armpit)) - np.arctan2(*(hem - armpit))) > 0.08
@@ -183,11 +185,11 @@ def alter(piece: Piece, random: Generator) -> Piece:
         return cut_strapless(piece, random)
     if random.random() < 0.05:
         piece = _without(piece, "inside")
-    if "innerCuff.left" not in piece.points:
+    if all(f"innerCuff.{side}" not in piece.points for side in SIDES):
         return _settle_straps(piece, random)
     if not _has_free_sleeves(piece):
         return piece
     if luck < 0.06:
         return _without(piece, *(f"sleeve.{side}" for side in SIDES[: 1 if luck < 0.03 else 2]))
     is_long = _length(piece, "armpit.left", "innerCuff.left") > _length(piece, "armpit.left", "shoulder.left")
-    return swing_sleeves(piece, random) if is_long and luck < 0.45 else piece
+    return swing_sleeves(piece, random) if is_long and luck < 0.55 else piece

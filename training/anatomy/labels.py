@@ -4,7 +4,7 @@ A photo is home/<name> or street/<name>-<pixel label>. Every other cell is a run
   left, right  shoulder, [outer elbow,] outer cuff, inner cuff, [inner elbow,] armpit, hem; no cuffs if sleeveless
   neckline     the top edge of the garment's front, from left to right
   collar       the two feet of a collar or hood, if there is one
-  lining       a polygon round what an open front shows
+  lining       a polygon round the inside that shows through an open front or below the hem
   bottom       left waist, left hem, [inner hem, crotch, inner hem,] right hem, right waist, middle of the front waist
 """
 

@@ -15,7 +15,7 @@ from common.splits import Split
 from cutout.features import STEPS as FEATURE_STEPS
 
 CHECKPOINT = FOLDER / "head.pt"
-STEPS, BATCH = 1800, 12
+STEPS, BATCH = 4600, 12
 # The inside is the smallest part, and the one whose faults show most.
 PART_WEIGHTS = torch.tensor([4 if part == "inside" else 0.5 for part in PARTS])
 
@@ -56,9 +56,11 @@ def _part_loss(logits: Tensor, views: Views) -> Tensor:
 
 
 @torch.inference_mode()
-def report(head: AnatomyHead, views: Views) -> str:
+def report(head: AnatomyHead, tuning: list[Views]) -> str:
     """Each landmark's mean miss in hundredths of the view, and each part's overlap."""
-    scores, votes, logits = _run(head.eval(), views)
+    answers = [_run(head.eval(), default_collate(tuning[at : at + BATCH])) for at in range(0, len(tuning), BATCH)]
+    scores, votes, logits = (torch.cat(each) for each in zip(*answers, strict=True))
+    views = default_collate(tuning)
     misses = 100 * (elect(scores, votes) - views["landmarks"]).norm(dim=2).nanmean(0)
     found, truth = (logits > 0) & (views["cloth"] > 127), (views["parts"] > 127) & (views["cloth"] > 127)
     overlaps = (found & truth).sum((0, 2, 3)) / (found | truth).sum((0, 2, 3))
@@ -69,7 +71,7 @@ def report(head: AnatomyHead, views: Views) -> str:
 def main() -> None:
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
-    views, tuning = load_views("train"), default_collate(load_views("tune"))
+    views, tuning = load_views("train"), load_views("tune")
     head = AnatomyHead().to(memory_format=torch.channels_last)  # type: ignore[call-overload]
     optimiser = torch.optim.AdamW(head.parameters(), 2.5e-3, weight_decay=0.2, fused=True)
     schedule = torch.optim.lr_scheduler.LambdaLR(optimiser, lambda step: min((step + 1) / 60, 1, 2 - 2 * step / STEPS))

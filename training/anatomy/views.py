@@ -16,6 +16,8 @@ from cutout.features import CHANNELS, squeezed_features
 
 # These and the two frames below match vision/src/anatomy/frames.ts.
 SIDE, DETAIL = 224, 128
+# How many sets of views a training piece gets. Few show their lining, so those count for more.
+ROUNDS, LINED_ROUNDS = 2, 4
 VIEW = np.dtype(
     [
         ("features", np.int8, (SIDE // PATCH, SIDE // PATCH, CHANNELS)),
@@ -86,8 +88,7 @@ def draw(piece: Piece, is_close: bool, random: Generator, is_varied: bool) -> tu
     return layers, shares - ripple(shares - ripple(shares))
 
 
-def pictures(label: Label, is_varied: bool) -> Iterator[tuple[np.ndarray, np.ndarray]]:
-    random = np.random.default_rng(zlib.crc32(label.photo.encode()))
+def pictures(label: Label, random: Generator, is_varied: bool) -> Iterator[tuple[np.ndarray, np.ndarray]]:
     piece = load_piece(label)
     twins = piece, mirror(piece)
     for is_close in (False, True) if len(label.neckline) else (False,):
@@ -102,14 +103,17 @@ def _record(layers: np.ndarray, landmarks: np.ndarray) -> tuple[np.ndarray, ...]
     return squeezed_features(layers[..., :ALPHA]), small[..., : ALPHA + 1], small[..., ALPHA + 1 :], landmarks
 
 
-def write_views(split: Split) -> None:
-    for label in read_labels(split):
-        path = FOLDER / "views" / split / f"{label.mask_path.stem}.npy"
+def write_views(label: Label, split: Split, rounds: int) -> None:
+    for number in range(rounds):
+        path = FOLDER / "views" / split / f"{label.mask_path.stem}.{number}.npy"
         if not path.exists():
             path.parent.mkdir(parents=True, exist_ok=True)
-            np.save(path, np.array([_record(*each) for each in pictures(label, split == "train")], VIEW))
+            random = np.random.default_rng(zlib.crc32(path.name.encode()))
+            np.save(path, np.array([_record(*each) for each in pictures(label, random, split == "train")], VIEW))
 
 
 if __name__ == "__main__":
-    write_views("tune")
-    write_views("train")
+    for label in read_labels("tune"):
+        write_views(label, "tune", 1)
+    for label in read_labels("train"):
+        write_views(label, "train", LINED_ROUNDS if len(label.lining) else ROUNDS)

@@ -1,5 +1,5 @@
-import { headingAt, pathLength } from "../geometry/path";
-import { across, between, bothSides, dot, otherSide, SIDES, subtract } from "../geometry/point";
+import { headingAt, pathAt, pathLength } from "../geometry/path";
+import { across, between, bothSides, dot, otherSide, outward, type Side, SIDES, subtract } from "../geometry/point";
 import { median } from "../geometry/scalar";
 import { widthOf } from "../geometry/strip";
 import { unionOf } from "../image/area";
@@ -22,18 +22,20 @@ const CUFF_REACH = 0.05;
 type Armholes = Pick<UpperAnatomy, "shoulder" | "armpit">;
 type Sleeves = Pick<UpperAnatomy, "sleeves" | "sleeveMask">;
 
-/** How long a traced sleeve is, and how much good cloth it offers. */
-const appraise = (rungs: Rung[]): typeof LEAST_OF_TWIN => {
+/** How long a traced sleeve is, and how much good cloth it offers. One that crosses the body is twisted at its top. */
+const appraise = (rungs: Rung[], side: Side): typeof LEAST_OF_TWIN => {
   const axis = rungs.map(({ outer, inner }) => between(outer, inner));
   const widths = rungs.map(({ outer, inner }, at) =>
     Math.abs(dot(subtract(outer, inner), across(headingAt(axis, at / (rungs.length - 1))))),
   );
   const bend = 1 - dot(headingAt(axis, 0.25), headingAt(axis, 0.8));
-  return { length: pathLength(axis), cloth: pathLength(axis) * median(widths) * (1 - SPOILT_BY_BEND * bend) };
+  const length = pathLength(axis);
+  const crossing = (outward(side) * (rungs[0].inner.x - pathAt(axis, 1).x)) / length;
+  return { length, cloth: length * median(widths) * (1 - Math.max(SPOILT_BY_BEND * bend, crossing)) };
 };
 
-const isPoorer = (rungs: Rung[], twinRungs: Rung[]): boolean => {
-  const [own, twin] = [rungs, twinRungs].map(appraise);
+const isPoorer = (rungs: Rung[], twinRungs: Rung[], side: Side): boolean => {
+  const [own, twin] = [appraise(rungs, side), appraise(twinRungs, otherSide(side))];
   return own.cloth < (own.length < LEAST_OF_TWIN.length * twin.length ? 1 : LEAST_OF_TWIN.cloth) * twin.cloth;
 };
 
@@ -60,7 +62,7 @@ export const findSleeves = (cloth: Cloth, { landmarks, maskOf }: Reading, { shou
   });
   const sleeves = bothSides((side) => {
     const [own, twin] = [traced[side], traced[otherSide(side)]];
-    return own && twin && isPoorer(own, twin) ? null : own;
+    return own && twin && isPoorer(own, twin, side) ? null : own;
   });
   const masks = SIDES.filter((side) => hasSleeve[side]).map((side) => found[side].mask);
   return { sleeves, sleeveMask: unionOf(createMask(cloth.mask), ...masks) };
