@@ -153,7 +153,7 @@ describe("Fix", () => {
 test("a top with its chest erased is refused by name", async () => {
   const shirt = wardrobe["red-shirt"];
   const { width, height } = await sharp(shirt.sticker).metadata();
-  const hole = `<svg width="${width}" height="${height}"><rect x="33%" y="25%" width="34%" height="45%"/></svg>`;
+  const hole = `<svg width="${width}" height="${height}"><rect x="28%" y="8%" width="44%" height="80%"/></svg>`;
   const sticker = await sharp(shirt.sticker)
     .composite([{ input: Buffer.from(hole), blend: "dest-out" }])
     .png()
