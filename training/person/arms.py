@@ -1,4 +1,4 @@
-"""Step 1: splits the street photos' skin label into arms and the rest, by the nearest of BlazePose's bones."""
+"""Splits the street photos' skin label into arms and the rest, by the nearest of BlazePose's bones."""
 
 from functools import cache
 
@@ -14,7 +14,7 @@ from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, LABEL, labelled_photos, r
 Bones = list[tuple[int, int, float]]
 ARM_BONES = [(11, 13, 0.02), (12, 14, 0.02), (13, 15, 0.02), (14, 16, 0.02), (15, 19, 0.025), (16, 20, 0.025)]
 BODY_BONES = [(23, 25, 0.03), (24, 26, 0.03), (25, 31, 0.03), (26, 32, 0.03), (7, 8, 0.04), (0, 33, 0.045)]
-KNUCKLES = [19, 20]
+WRISTS, KNUCKLES = [15, 16], [19, 20]
 # Where a hand lies on other skin, a band this wide between the two keeps the plain skin label.
 DOUBT = 0.02
 

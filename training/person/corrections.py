@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from common.splits import garment_photos
-from person.labels import ABOVE_BAG, ARM_SKIN, LABEL, LIFELESS, read_notes
+from person.labels import ABOVE_BAG, ARM_SKIN, LABEL, read_notes
 
 # Model-labelled: photos whose largest upper garment is not what its label says.
 _LARGEST_UPPER_IS = {
@@ -70,6 +70,6 @@ def _mark_cloth(labels: np.ndarray, photo: str) -> np.ndarray:
 
 def correct(labels: np.ndarray, photo: str) -> np.ndarray:
     """Takes the labels of any view of the named photo."""
-    if labels[0, 0] == LIFELESS:
+    if photo in _unworn_categories():
         return _mark_cloth(labels, photo)
     return _doubt_handles(cv2.LUT(labels, _renaming(photo)))

@@ -1,10 +1,14 @@
-"""Step 4: writes the trained head to vision/models/person.onnx."""
+"""Writes a trained head to vision/models."""
+
+import argparse
+from pathlib import Path
 
 import numpy as np
 import torch
 from torch import Tensor, nn
 
 from common.paths import MODELS
+from person.labels import HEAD_FOLDERS
 from person.network import PersonHead
 from person.train import CHECKPOINT
 from person.views import CELL, STATISTICS
@@ -13,10 +17,10 @@ from person.views import CELL, STATISTICS
 class ServedHead(nn.Module):
     """The head as the server calls it, on the backbone's raw output."""
 
-    def __init__(self) -> None:
+    def __init__(self, checkpoint: Path) -> None:
         super().__init__()
         self.head = PersonHead()
-        self.head.load_state_dict(torch.load(CHECKPOINT)["head"])
+        self.head.load_state_dict(torch.load(checkpoint)["head"])
         self.mean, self.deviation = torch.from_numpy(np.load(STATISTICS))
 
     def forward(self, patches: Tensor, detail: Tensor) -> tuple[Tensor, Tensor]:
@@ -24,7 +28,10 @@ class ServedHead(nn.Module):
 
 
 def main() -> None:
-    head = ServedHead().eval()
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("head", choices=HEAD_FOLDERS)
+    name = parser.parse_args().head
+    head = ServedHead(HEAD_FOLDERS[name] / CHECKPOINT).eval()
     rows, columns = 12, 10
     torch.onnx.export(
         head,
@@ -32,7 +39,7 @@ def main() -> None:
             torch.zeros(1, len(head.mean), rows, columns),
             torch.zeros(1, rows * CELL, columns * CELL, 3, dtype=torch.uint8),
         ),
-        MODELS / "person.onnx",
+        MODELS / f"{name}.onnx",
         input_names=["patches", "detail"],
         output_names=["parts", "armShare"],
         dynamic_axes={

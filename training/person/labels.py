@@ -9,7 +9,8 @@ from PIL import Image
 from common.paths import PHOTOS, WORK
 from common.splits import Split, street_photos
 
-FOLDER = WORK / "person"
+FOLDER, HAND_FOLDER = WORK / "person", WORK / "hand"
+HEAD_FOLDERS = {"person": FOLDER, "hand": HAND_FOLDER}
 
 # In the order of PARTS in vision/src/person/person.ts. A label that stands under several parts is right as any of them.
 _LABELS_OF_PART = {
@@ -42,7 +43,7 @@ GROUPS = {
 with (PHOTOS / "street-labels.csv").open() as _table:
     LABEL = {row["label"]: int(row["value"]) for row in csv.DictReader(_table)}
 
-# Labels of our own. LIFELESS covers a photo of a garment that nobody wears: any part but the body's own is right.
+# Labels of our own. LIFELESS covers cloth and floor in a photo of an unworn garment: all but hair or skin is right.
 # ABOVE_BAG is background between a hand and a bag, where the street labels often leave out the handles.
 LIFELESS, ARM_SKIN, BODY_SKIN, ABOVE_BAG = range(len(LABEL), len(LABEL) + 4)
 SKIN = [LABEL["skin"], ARM_SKIN, BODY_SKIN]
@@ -68,6 +69,6 @@ def labelled_photos(split: Split) -> list[Path]:
 
 
 def read_notes(photo: str) -> dict[str, np.ndarray]:
-    """What the first step stored of a photo: its `labels` with the skin split, and where its `hands` are."""
+    """What arms.py stored of a photo: its `labels` with the skin split, and where its `hands` are."""
     with np.load(FOLDER / "labels" / f"{photo}.npz") as notes:
         return dict(notes)

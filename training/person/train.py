@@ -1,4 +1,4 @@
-"""Step 3: trains the person head on the stored views. Resumable."""
+"""Trains a head on its stored views. The hand head starts as a copy of the person head. Resumable."""
 
 import argparse
 import time
@@ -11,11 +11,11 @@ from torch import Tensor
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
 from person.corrections import correct
-from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, GROUPS, PARTS_OF_LABEL
+from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, GROUPS, HEAD_FOLDERS, PARTS_OF_LABEL
 from person.network import COARSE_STRIDE, GROUPING, LOGITS, PersonHead
 from person.views import STEPS_PER_DEVIATION
 
-CHECKPOINT = FOLDER / "head.pt"
+CHECKPOINT = "head.pt"
 VIEWS_PER_STEP = 3
 # The trunk sees whole views. The decoder, which costs more a pixel, learns from small windows on the edges.
 WINDOWS_PER_VIEW, WINDOW = 5, 96
@@ -89,37 +89,42 @@ def batch_loss(head: PersonHead, paths: list[Path], rng: Generator) -> Tensor:
 
 
 @torch.no_grad()
-def tuning_overlaps(head: torch.nn.Module) -> str:
+def tuning_overlaps(head: torch.nn.Module, folder: Path) -> str:
     confusion = np.zeros(len(GROUPS) ** 2)
-    for path in (FOLDER / "tune").glob("*.npz"):
+    for path in (folder / "tune").glob("*.npz"):
         features, pixels, labels = read_view(path)
         found = (head(features, pixels)[0][0, :, ::2, ::2].permute(1, 2, 0) @ GROUPING).argmax(2).numpy()
         pairs = GROUP_OF_LABEL[labels[::2, ::2]] * len(GROUPS) + found
         confusion += np.bincount(pairs.ravel(), minlength=confusion.size)
     table = confusion.reshape(len(GROUPS), -1)
-    overlaps = table.diagonal() / (table.sum(0) + table.sum(1) - table.diagonal())
+    overlaps = table.diagonal() / np.maximum(table.sum(0) + table.sum(1) - table.diagonal(), 1)
     return ", ".join(f"{group} {overlap:.3f}" for group, overlap in zip(GROUPS, overlaps, strict=True))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("--steps", type=int, default=4400)
-    steps = parser.parse_args().steps
+    parser.add_argument("head", choices=HEAD_FOLDERS)
+    parser.add_argument("steps", type=int)
+    arguments = parser.parse_args()
+    folder, steps = HEAD_FOLDERS[arguments.head], arguments.steps
+    checkpoint = folder / CHECKPOINT
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
     head = PersonHead()
     average = AveragedModel(head, multi_avg_fn=get_ema_multi_avg_fn(0.99), use_buffers=True).eval()
     optimiser = torch.optim.AdamW(head.parameters(), betas=(0.9, 0.98), weight_decay=0.08, fused=True)
     done = 0
-    if CHECKPOINT.exists():
-        saved = torch.load(CHECKPOINT)
+    if checkpoint.exists():
+        saved = torch.load(checkpoint)
         head.load_state_dict(saved["head"])
         optimiser.load_state_dict(saved["optimiser"])
         done = saved["step"]
+    elif arguments.head == "hand":
+        head.load_state_dict(torch.load(FOLDER / CHECKPOINT)["head"])
 
     rng = np.random.default_rng(done)
     for start in range(done, steps, REPORT_EVERY):
-        paths = sorted((FOLDER / "train").glob("*.npz"))
+        paths = sorted((folder / "train").glob("*.npz"))
         for step in range(start, start + REPORT_EVERY):
             optimiser.param_groups[0]["lr"] = PEAK_RATE * min((step + 1) / WARM_UP_STEPS, max(0, 1 - step / steps))
             optimiser.zero_grad()
@@ -128,8 +133,8 @@ def main() -> None:
             optimiser.step()
             average.update_parameters(head)
         done = start + REPORT_EVERY
-        torch.save({"head": average.module.state_dict(), "optimiser": optimiser.state_dict(), "step": done}, CHECKPOINT)
-        print(f"step {done}, {time.process_time() / 60:.1f} min: {tuning_overlaps(average)}", flush=True)
+        torch.save({"head": average.module.state_dict(), "optimiser": optimiser.state_dict(), "step": done}, checkpoint)
+        print(f"step {done}, {time.process_time() / 60:.1f} min: {tuning_overlaps(average, folder)}", flush=True)
 
 
 if __name__ == "__main__":

@@ -1,4 +1,4 @@
-"""Step 2: frames each street photo in several ways and stores the backbone's features of each view. Resumable."""
+"""Frames each street photo in several ways and stores the backbone's features of each view. Resumable."""
 
 import argparse
 from pathlib import Path
@@ -10,9 +10,9 @@ from numpy.random import Generator
 from common.backbone import PATCH, Backbone
 from common.images import read_rgb
 from common.splits import garment_photos
-from person import restyle
+from person import backdrops, restyle
 from person.labels import FOLDER, LIFELESS, labelled_photos, read_notes
-from person.restyle import Scene
+from person.scene import Scene
 
 STATISTICS = FOLDER / "statistics.npy"
 # The head sees each of the backbone's patches as a square of this many pixels.
@@ -21,7 +21,7 @@ CELL = 16
 STEPS_PER_DEVIATION = 24
 # Shares of the figure's height that shops show: half-length, headless top, headless whole, waist-down, hips, whole.
 SHOP_SPANS = [(-0.03, 0.58), (0.11, 0.58), (0.12, 0.9), (0.36, 1.03), (0.33, 0.75), (-0.04, 1.04)]
-GLANCE_VIEW, UNWORN_VIEW = 4, 5
+CLUTTER_VIEW, GLANCE_VIEW, UNWORN_VIEW = 3, 4, 5
 
 Frame = tuple[float, float, float, float]
 
@@ -65,7 +65,7 @@ def glance(scene: Scene, rng: Generator) -> Scene:
     """The whole photo seen small, at times as part of a page."""
     height, width = scene.labels.shape
     if rng.random() < 0.3:
-        scene = (restyle.move_indoors if rng.random() < 0.5 else restyle.move_to_studio)(scene, rng)
+        scene = (backdrops.move_indoors if rng.random() < 0.5 else backdrops.move_to_studio)(scene, rng)
     if rng.random() < 0.4:
         margins = (rng.uniform(0, 0.8, (2, 2)) ** 2 * [[height], [width]]).astype(int).tolist()
         page = np.pad(scene.rgb, [*margins, (0, 0)], constant_values=rng.choice([15, 245, 255]))
@@ -77,7 +77,7 @@ def glance(scene: Scene, rng: Generator) -> Scene:
 
 
 def make_view(photo: Path, number: int, others: list[Path]) -> Scene:
-    """View 0 is the photo as the server would frame it. Views 1 to 3 take turns at shops, rooms and streets."""
+    """View 0 is the photo as the server would frame it. Views 1 and 2 take turns at shops, rooms and streets."""
     if number == UNWORN_VIEW:
         rgb = cv2.resize(read_rgb(photo), (18 * CELL, 24 * CELL), interpolation=cv2.INTER_AREA)
         return Scene(rgb, np.full(rgb.shape[:2], LIFELESS, np.uint8))
@@ -94,14 +94,19 @@ def make_view(photo: Path, number: int, others: list[Path]) -> Scene:
     scene = restyle.maybe_hold_phone(scene, read_notes(photo.stem)["hands"], rng.spawn(1)[0])
     stretch, tilt = 1 + 0.55 * rng.random() ** 2, rng.normal(0, 2.5)
     setting = ("shop", "room", "street")[(int(photo.stem) + number) % 3]
-    if setting == "shop":
-        scene = restyle.move_to_studio(scene, rng) if rng.random() < 0.7 else scene
+    if number == CLUTTER_VIEW:
+        scene = backdrops.move_into_clutter(scene, read_scene(others[rng.integers(len(others))]), rng)
+        margins = rng.uniform(0.02, [0.13, 0.06, 0.13, 0.06])
+        scene = cut(scene, full_length(scene, margins), int(rng.integers(26, 44)), stretch, tilt)
+        scene = Scene(shoot_badly(scene.rgb * min(1, rng.uniform(0.5, 1.5)), rng), scene.labels)
+    elif setting == "shop":
+        scene = backdrops.move_to_studio(scene, rng) if rng.random() < 0.7 else scene
         frame = shop_crop(scene, rng)
         scene = cut(scene, frame, round(np.sqrt(rng.uniform(550, 850) * frame[3] / frame[2] / stretch)), stretch, tilt)
     else:
-        scene = restyle.move_indoors(scene, rng) if setting == "room" else scene
+        scene = backdrops.move_indoors(scene, rng) if setting == "room" else scene
         if rng.random() < 0.2:
-            scene = restyle.add_bystander(scene, read_scene(others[rng.integers(len(others))]), rng)
+            scene = backdrops.add_bystander(scene, read_scene(others[rng.integers(len(others))]), rng)
         scene = cut(scene, full_length(scene, rng.uniform(0, 0.07, 4)), int(rng.integers(38, 53)), stretch, tilt)
         scene = Scene(shoot_badly(scene.rgb, rng), scene.labels)
     return Scene(scene.rgb[:, ::-1], scene.labels[:, ::-1]) if rng.random() < 0.67 else scene
@@ -116,12 +121,19 @@ def as_bytes(rgb: np.ndarray) -> np.ndarray:
     return np.clip(rgb + 0.5, 0, 255).astype(np.uint8)
 
 
-def feature_statistics(backbone: Backbone, photos: list[Path]) -> np.ndarray:
-    if not STATISTICS.exists():
-        sample = [features_of(backbone, as_bytes(make_view(photo, 1, photos).rgb)) for photo in photos[:9]]
-        tokens = np.concatenate([features.reshape(-1, features.shape[2]) for features in sample])
-        np.save(STATISTICS, np.stack([tokens.mean(axis=0), tokens.std(axis=0)]))
-    return np.load(STATISTICS)
+def store_statistics(photos: list[Path], backbone: Backbone) -> None:
+    sample = [features_of(backbone, as_bytes(make_view(photo, 1, photos).rgb)) for photo in photos[:9]]
+    tokens = np.concatenate([features.reshape(-1, features.shape[2]) for features in sample])
+    np.save(STATISTICS, np.stack([tokens.mean(axis=0), tokens.std(axis=0)]))
+
+
+def store_view(view: Scene, path: Path, backbone: Backbone) -> None:
+    rgb, (mean, deviation) = as_bytes(view.rgb), np.load(STATISTICS)
+    steps = np.rint((features_of(backbone, rgb) - mean) / deviation * STEPS_PER_DEVIATION)
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.with_suffix(".partial").open("wb") as file:
+        np.savez(file, features=np.clip(steps, -127, 127).astype(np.int8, order="C"), rgb=rgb, labels=view.labels)
+    path.with_suffix(".partial").rename(path)
 
 
 def main() -> None:
@@ -129,22 +141,17 @@ def main() -> None:
     parser.add_argument("views", type=int, nargs="*", default=range(6), help="which views of each photo to make")
     numbers = parser.parse_args().views
     backbone, photos = Backbone(), labelled_photos("train")
-    mean, deviation = feature_statistics(backbone, photos)
+    if not STATISTICS.exists():
+        store_statistics(photos, backbone)
 
     jobs = [("tune", photo, 0) for photo in labelled_photos("tune") if 0 in numbers]
-    sources = {GLANCE_VIEW: photos[::2], UNWORN_VIEW: [garment.path for garment in garment_photos("train")[::12]]}
+    unworn = [garment.path for garment in garment_photos("train")[::12]]
+    sources = {CLUTTER_VIEW: photos[:450], GLANCE_VIEW: photos[::2], UNWORN_VIEW: unworn}
     jobs += [("train", photo, number) for number in numbers for photo in sources.get(number, photos)]
     for split, photo, number in jobs:
         path = FOLDER / split / f"{photo.stem}-{number}.npz"
-        if path.exists():
-            continue
-        view = make_view(photo, number, photos)
-        rgb = as_bytes(view.rgb)
-        steps = np.rint((features_of(backbone, rgb) - mean) / deviation * STEPS_PER_DEVIATION)
-        path.parent.mkdir(exist_ok=True)
-        with path.with_suffix(".partial").open("wb") as file:
-            np.savez(file, features=np.clip(steps, -127, 127).astype(np.int8, order="C"), rgb=rgb, labels=view.labels)
-        path.with_suffix(".partial").rename(path)
+        if not path.exists():
+            store_view(make_view(photo, number, photos), path, backbone)
 
 
 if __name__ == "__main__":

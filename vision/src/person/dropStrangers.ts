@@ -3,7 +3,7 @@ import { grow } from "../image/distance";
 import { unionOf, without } from "../image/area";
 import { areaOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { findRegions } from "../image/regions";
-import { anyOf, FIGURE, reassign } from "./parseParts";
+import { anyOf, FIGURE, figureOf } from "./parseParts";
 import type { Part, Parts } from "./person";
 
 /** A patch of skin, hair or cloth is the person's own if this share of it lies in their silhouette. */
@@ -29,12 +29,22 @@ const strayFrom = (silhouette: Mask, mask: Mask): Mask => {
   return maskFrom(mask, (index) => isStray[labels[index]]);
 };
 
+const toBackground = (parts: Parts, share: Mask): void => {
+  for (const { data } of FIGURE.map((part) => parts[part])) {
+    for (let index = 0; index < data.length; index++) {
+      const amount = data[index] * share.data[index];
+      data[index] -= amount;
+      parts.background.data[index] += amount;
+    }
+  }
+};
+
 /** Turns other people, and things mistaken for clothes, into background. The silhouette covers the masks' view. */
 export const dropStrangers = (parts: Parts, silhouette: Mask): void => {
   const size = scaleSize(parts.background, HEIGHT / parts.background.height);
   const own = grow(resizeMask(silhouette, size), SLACK);
   const strays = unionOf(...LAYERS.map((names) => strayFrom(own, resizeMask(anyOf(parts, names), size))));
   if (areaOf(strays) === 0) return;
-  const rest = without(resizeMask(anyOf(parts, FIGURE), size), strays);
-  reassign(parts, FIGURE, "background", resizeMask(without(grow(strays, 2), grow(rest, 1)), parts.background));
+  const rest = without(resizeMask(figureOf(parts), size), strays);
+  toBackground(parts, resizeMask(without(grow(strays, 2), grow(rest, 1)), parts.background));
 };

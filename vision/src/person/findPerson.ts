@@ -1,13 +1,15 @@
 import { type Box, clipBox, padBox, scaleSize, wholeOf } from "../geometry/box";
-import { scale } from "../geometry/point";
-import { areaOf, boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { boxInMask, boxInPhoto } from "../geometry/frames";
+import { scale, SIDES } from "../geometry/point";
+import { firm } from "../image/area";
+import { areaOf, boundsOf, type Mask, resizeMask } from "../image/mask";
 import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
 import { dropStrangers } from "./dropStrangers";
-import { boxInMask, boxInPhoto } from "../geometry/frames";
-import { anyOf, FIGURE, parseParts } from "./parseParts";
+import { armsOf, figureOf, parseParts } from "./parseParts";
 import type { Parts, Person } from "./person";
+import { revisitHand } from "./revisitHand";
 import { revisitHead } from "./revisitHead";
 import { sightMainPerson } from "./sightMainPerson";
 import { toPose, toStance } from "./toPose";
@@ -42,12 +44,13 @@ export const findPerson = async (models: Models, photo: Raster): Promise<Person>
   const { parts: roughParts } = await parseParts(models, photo, wide, FIRST_LOOK.patches);
   keepMainPerson(roughParts, wide);
 
-  const box = frame(anyOf(roughParts, FIGURE), wide, CLOSE_LOOK.margin);
+  const box = frame(figureOf(roughParts), wide, CLOSE_LOOK.margin);
   const patchCount = Math.min((CLOSE_LOOK.rows ** 2 * box.width) / box.height, CLOSE_LOOK.mostPatches);
   const { parts, armShare } = await parseParts(models, photo, box, patchCount);
   await revisitHead(models, photo, box, parts);
   keepMainPerson(parts, box);
-  if (areaOf(parts.skin) <= LEAST_SKIN_SHARE * areaOf(anyOf(parts, FIGURE))) throw new Refusal("noPerson");
-  const arms = maskFrom(armShare, (index) => armShare.data[index] * parts.skin.data[index]);
-  return { pose, box, parts, arms, stance: toStance(sighting.skeleton) };
+  if (areaOf(firm(parts.skin)) <= LEAST_SKIN_SHARE * areaOf(figureOf(parts))) throw new Refusal("noPerson");
+  const person = { pose, box, parts, arms: armsOf({ parts, armShare }), stance: toStance(sighting.skeleton) };
+  for (const side of SIDES) await revisitHand(models, photo, person, side);
+  return person;
 };

@@ -1,5 +1,5 @@
 import type { Box } from "../geometry/box";
-import { createMask, type Mask } from "../image/mask";
+import { createMask, type Mask, maskFrom } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { gridFor, runDenseHead } from "../models/denseHead";
 import { masksOf, type Models } from "../models/runtime";
@@ -9,11 +9,20 @@ import { type Part, PARTS, type Parts } from "./person";
 type Parse = { parts: Parts; armShare: Mask };
 
 /** The parts in a box of the photo, seen as about that many patches. */
-export const parseParts = async (models: Models, photo: Raster, box: Box, patchCount: number): Promise<Parse> => {
-  const outputs = await runDenseHead(models, "person", cropRaster(photo, box), gridFor(box, patchCount));
+export const parseParts = async (
+  models: Models,
+  photo: Raster,
+  box: Box,
+  patchCount: number,
+  head: "person" | "hand" = "person",
+): Promise<Parse> => {
+  const outputs = await runDenseHead(models, head, cropRaster(photo, box), gridFor(box, patchCount));
   const parts = Object.fromEntries(masksOf(outputs.parts).map((mask, at) => [PARTS[at], mask])) as Parts;
   return { parts, armShare: masksOf(outputs.armShare)[0] };
 };
+
+export const armsOf = ({ parts, armShare }: Parse): Mask =>
+  maskFrom(armShare, (index) => armShare.data[index] * parts.skin.data[index]);
 
 /** How likely each pixel is to be any of the named parts. */
 export const anyOf = (parts: Parts, names: readonly Part[]): Mask => {
@@ -27,16 +36,5 @@ export const anyOf = (parts: Parts, names: readonly Part[]): Mask => {
 
 export const FIGURE = PARTS.filter((part) => part !== "background");
 
-/** Hands a share, from 0 to 1 at each pixel, of some parts over to another. */
-export const reassign = (parts: Parts, from: readonly Part[], to: Part, share: Mask): void => {
-  const taker = parts[to].data;
-  for (const name of from) {
-    if (name === to) continue;
-    const giver = parts[name].data;
-    for (let index = 0; index < giver.length; index++) {
-      const amount = giver[index] * share.data[index];
-      giver[index] -= amount;
-      taker[index] += amount;
-    }
-  }
-};
+/** How likely each pixel is to be any part of a person. */
+export const figureOf = ({ background }: Parts): Mask => maskFrom(background, (index) => 1 - background.data[index]);

@@ -1,10 +1,12 @@
 import { describe, expect, test } from "vitest";
 import { smoothStep } from "../geometry/scalar";
-import { areaOf, maskFrom } from "../image/mask";
+import { areaOf, cropMask, maskFrom } from "../image/mask";
 import { createRaster } from "../image/raster";
 import { dropStrangers } from "./dropStrangers";
 import { PARTS } from "./person";
+import { redrawArms } from "./revisitHand";
 import { settleOutfit } from "./settleOutfit";
+import { trimByColour } from "./trimByColour";
 
 const SIZE = { width: 100, height: 200 };
 
@@ -59,4 +61,24 @@ test("dropStrangers clears a bystander, and keeps a bag that the silhouette leav
     maskFrom(SIZE, (_, x) => Number(x < 40)),
   );
   expect(shares(parts)).toEqual({ background: 40, dress: 40, bag: 20 });
+});
+
+test("redrawArms gives the gap between two fingers to the cloth that they lie on", () => {
+  const window = { left: 10, top: 20, width: 80, height: 160 };
+  const parts = partsFrom((x, y) => (x >= 40 && x < 60 && y >= 50 && y < 150 ? { skin: 1 } : { dress: 1 }));
+  const arms = maskFrom(SIZE, (index) => parts.skin.data[index]);
+  const parted = maskFrom(SIZE, (index, x) => (x >= 46 && x < 54 ? 0 : arms.data[index]));
+  redrawArms({ parts, arms }, window, cropMask(parted, window));
+  expect(shares(parts)).toEqual({ skin: 6, dress: 94 });
+  expect(arms.data).toEqual(parted.data);
+});
+
+test.each([
+  ["takes a rim of white cloth off a hand", 255, 20],
+  ["leaves a hand on cloth of its own colour alone", 135, 24],
+])("trimByColour %s", (_, cloth, width) => {
+  const band = (reach) => maskFrom(SIZE, (_index, x) => Number(Math.abs(x - 49.5) < reach));
+  const view = createRaster(SIZE);
+  band(10).data.forEach((isHand, index) => view.data.fill(isHand ? 130 : cloth, index * 4, index * 4 + 3));
+  expect(areaOf(trimByColour(band(12), view)) / SIZE.height).toBeCloseTo(width, 1);
 });

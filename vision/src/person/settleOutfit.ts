@@ -12,13 +12,13 @@ const OUTFITS: [worn: Garment[], cost: number][] = [
   [["top"], 0],
   [["outer"], 0],
   [["bottom"], 0],
-  [["dress"], 0.5],
+  [["dress"], 0.9],
   [["top", "bottom"], 1],
   [["outer", "bottom"], 1],
   [["outer", "top"], 1],
   [["dress", "bottom"], 3],
   [["outer", "dress"], 2],
-  [["outer", "top", "bottom"], 2],
+  [["outer", "top", "bottom"], 1.3],
   [["outer", "dress", "bottom"], 4],
 ];
 /** Per pixel of cloth, in the units of `regret`. */
