@@ -1,3 +1,4 @@
+import { pathAt } from "../geometry/path";
 import { bothSides, SIDES } from "../geometry/point";
 import { type Area, firm, unionOf, without } from "../image/area";
 import type { Raster } from "../image/raster";
@@ -63,7 +64,9 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   const underOuter = [ownLower?.layer ?? [], ownUpper?.top ?? [], inner, ownUpper?.outer ?? []].flat();
   checkCoverage([...underOuter, ...outer], worn, scene);
 
-  const arms = SIDES.map((side) =>
+  // A hand that is lifted across the body lies on the other arm.
+  const lowerHandFirst = SIDES.toSorted((a, b) => pathAt(figure.arms[b].axis, 1).y - pathAt(figure.arms[a].axis, 1).y);
+  const arms = lowerHandFirst.map((side) =>
     stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(), worn, scene),
   );
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);

@@ -32,7 +32,8 @@ export const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask
   const sections = evenly(SAMPLES, (t, at): Section | null => {
     if (t < 0.18) return null;
     const bare = crossSection(skin, bones[at], normals[at], expected[at]);
-    if (bare) return { ...bare, isBare: true };
+    // Skin that lies well off the bone belongs to the other limb, or is a tan bag.
+    if (bare && Math.abs(bare.shift) < expected[at]) return { ...bare, isBare: true };
     const clothed = crossSection(whole, bones[at], normals[at], expected[at]);
     return (
       clothed && {

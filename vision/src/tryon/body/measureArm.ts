@@ -36,7 +36,7 @@ const [UPPER_ARM, FOREARM] = [0.53, 0.46];
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
 const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 20 };
 /** How whole a hand must look to be kept. A lifted one is doing something that a painted one cannot. */
-const WHOLE_ENOUGH = { holdingBag: 0.97, lowered: 0.42, lifted: 0.03 };
+const WHOLE_ENOUGH = { holdingBag: 0.8, lowered: 0.43, lifted: 0.03 };
 
 /** What an arm hangs from. `build` is the trunk's width against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };

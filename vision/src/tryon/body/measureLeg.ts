@@ -53,11 +53,12 @@ const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[
 const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Point => {
   const { pose, parts, unit } = person;
   const knee = pose.knee[side];
-  if (isInside(parts.skin)(knee.x, knee.y) || crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit)) return knee;
+  if (isInside(parts.skin)(knee.x, knee.y)) return knee;
   const shin = traceShin(person, ankle, knee.y);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
-  return { x: lerp(knee.x, between(root, ankle).x, 0.7), y: knee.y };
+  const isInTrousers = crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit);
+  return isInTrousers ? knee : { x: lerp(knee.x, between(root, ankle).x, 0.7), y: knee.y };
 };
 
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */

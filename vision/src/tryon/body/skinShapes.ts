@@ -1,5 +1,5 @@
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
-import { across, between, bothSides, direction, outward, type Side, step } from "../../geometry/point";
+import { across, between, bothSides, direction, otherSide, outward, type Side, step } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { joinEdges, middleOf, type Strip } from "../../geometry/strip";
@@ -12,11 +12,14 @@ export const LEG_REACH = 1.09;
 
 export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
   const arm = figure.arms[side];
+  const onChest = between(figure.outline[0][side], middleOf(figure.outline[0]), 0.06);
+  // An arm held away from the body lifts its armpit.
+  const isRaised = smoothStep(0.2, 0.6, outward(side) * headingAt(arm.axis, 0.25).x);
   // It starts well inside the shoulder, to melt into the trunk there.
   const armhole = {
     top: between(figure.shoulderTip[side], figure.neck.base[side], 0.3),
     tip: figure.shoulderTip[side],
-    armpit: between(figure.outline[0][side], middleOf(figure.outline[0]), 0.06),
+    armpit: between(onChest, limbSpanAt(arm, 0.1)[otherSide(side)], 0.7 * isRaised),
   };
   return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, (t) => seriesAt(arm.radii, t));
 };

@@ -1,5 +1,6 @@
 import { across, direction, type Side, type Sides, step } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
+import { boxBlur } from "../../image/blur";
 import { sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { extractFeatures, type Models } from "../../models/runtime";
@@ -13,11 +14,13 @@ const BACKDROP: Rgb = [40, 80, 160];
 const closeUp = (view: Raster, { pose, parts, unit }: Framed, side: Side): Raster => {
   const down = direction(pose.elbow[side], pose.knuckle[side]);
   const pixel = unit / PIXELS_PER_UNIT;
+  // The labels that it learnt from do not part the fingers.
+  const mitten = boxBlur(parts.arms, 2);
   const picture = createRaster({ width: SIDE, height: SIDE });
   for (let index = 0; index < SIDE * SIDE; index++) {
     const onAxis = step(pose.wrist[side], down, (Math.floor(index / SIDE) - WRIST_ROW) * pixel);
     const at = step(onAxis, across(down), ((index % SIDE) - SIDE / 2) * pixel);
-    const isHand = smoothStep(0.3, 0.75, sampleMask(parts.arms, at.x, at.y));
+    const isHand = smoothStep(0.3, 0.5, sampleMask(mitten, at.x, at.y));
     const colour = colourAt(view, at).map((level, channel) => lerp(BACKDROP[channel], level, isHand));
     picture.data.set([...colour, 255], index * 4);
   }

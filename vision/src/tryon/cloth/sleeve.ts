@@ -31,6 +31,9 @@ const MOST_STRETCH = 1.4;
 /** A sleeve that is short by more than this factor was mostly out of sight in its photo. */
 const MOST_MISSING = 3.2;
 
+/** The share of the arm over which a sleeve melts into the cloth that it overlaps. */
+const SEAM_BLEND = 0.02;
+
 type SleeveSetting = {
   flat: Flat;
   body: Flat;
@@ -62,12 +65,14 @@ export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
 
 /** Cloth for a sleeve of this size, in the sticker's pixels, that keeps its pattern at the scale of the body's. */
 const clothFor = ({ flat, body, reach }: SleeveSetting, side: Side, { width, height }: Size): Patch => {
+  // A short sleeve is cut from low on the body's side, clear of a print on the chest.
+  const [start, share] = [reach < 0.5 ? 0.4 : 0, height / body.length];
   const sideOfBody: Patch = (u, v) =>
-    body.patch((side === "left" ? u : u + 3) / 4, v * Math.min(1, height / body.length));
+    body.patch((side === "left" ? u : u + 4) / 5, lerp(start, Math.min(0.95, start + share), v));
   // A short sleeve that hung limp shows only folds.
   const isLimp = reach < 0.5 && (width > 1.35 * flat.widthAt(0.7) || height > 1.6 * flat.length);
   const isSeen = !isLimp && height < MOST_MISSING * flat.length;
-  const [patch, flatWidth] = isSeen ? [flat.patch, flat.widthAt(0.5)] : [sideOfBody, body.widthAt(0.3) / 4];
+  const [patch, flatWidth] = isSeen ? [flat.patch, flat.widthAt(0.5)] : [sideOfBody, body.widthAt(0.3) / 5];
   const repeats = clamp(width / (1.25 * flatWidth), 1, 3);
   const spare = isSeen ? Math.max(0, height / (MOST_STRETCH * flat.length) - 1) : 0;
   const doubledBack = (walked: number): number => walked - 2 * clamp(walked - 0.78, 0, spare / 2);
@@ -105,14 +110,17 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, { figure, fit }:
   const outwardAt = (u: number): number => (2 * u - 1) * outward(side);
   return armParts(arm, side, armhole, reach, radiusAt).map(({ shape, from, to }): Panel => {
     const along = (v: number): number => lerp(from, to, v);
+    const target = wrap(shape, 0.08);
     return {
       source: (u, v) => cloth(u, clamp(along(v) / reach)),
-      target: wrap(shape, 0.08),
+      target,
       // At the seam it goes on round the shoulder, and only below the armpit becomes a tube of its own.
       turn: (u, v) => lerp(outward(side) * (0.58 + 0.22 * outwardAt(u)), limbTurn(u), smoothStep(0, 0.16, along(v))),
       relief: (u, v) => unit * softness * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
+      opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: (u, v) =>
-        skyLight(1.2 * along(v) - 0.04) - 0.22 * smoothStep(0, 0.15, along(v)) * smoothStep(-0.2, -1.1, outwardAt(u)),
+        skyLight((target(u, v).y - figure.levels.shoulder) / unit) -
+        0.22 * smoothStep(0, 0.15, along(v)) * smoothStep(-0.2, -1.1, outwardAt(u)),
     };
   });
 };

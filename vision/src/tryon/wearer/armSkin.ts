@@ -1,5 +1,5 @@
-import { headingAt, pathAt } from "../../geometry/path";
-import { across, direction, dot, otherSide, type Point, type Side, subtract } from "../../geometry/point";
+import { headingAt, nearestOnSegment, pathAt } from "../../geometry/path";
+import { across, direction, dot, otherSide, type Point, type Side, step, subtract } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
@@ -41,12 +41,14 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, { figure, par
   const { unit } = figure;
   const [arm, otherArm] = [figure.arms[side], figure.arms[otherSide(side)]];
   const [root, wrist, pointing] = [pathAt(arm.axis, 0.05), pathAt(arm.axis, 1), headingAt(arm.axis, 0.95)];
+  const fingertips = step(wrist, pointing, 0.26 * unit);
   const isShoulderBare = isInside(parts.skin)(root.x, root.y);
   return where(firm(parts.arms), (x, y, index) => {
     const [{ t, gap }, other] = [placeOn(arm, { x, y }), placeOn(otherArm, { x, y })];
     // Clasped hands go with both arms, or one would throw a shadow across the middle of them.
     const isClasped = t >= 1 && other.t >= 1 && !otherArm.isHandPainted;
-    if ((gap > other.gap && !isClasped) || isInSleeve(cuff, { x, y }, t, unit)) return 0;
+    const isNearer = Math.min(gap, nearestOnSegment({ x, y }, wrist, fingertips).gap) <= other.gap;
+    if (!(isNearer || isClasped) || isInSleeve(cuff, { x, y }, t, unit)) return 0;
 
     const radius = seriesAt(arm.radii, t);
     // Toward a painted shoulder the real arm narrows to meet it, rather than ending in a step.
@@ -64,6 +66,9 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
   const arm = figure.arms[side];
   const real = findRealArm(side, cuff, hems, scene);
 
+  const elbow = pathAt(arm.axis, 0.5);
+  const isElbowBare = isInside(scene.parts.arms)(elbow.x, elbow.y);
+
   const drawPart = ({ shape, from, to }: ArmPart): Layer => {
     const start = clamp(((cuff?.reach ?? 0) - 2 * UNDERLAP - from) / (to - from));
     const rows: [number, number] = [from / ARM_REACH, to / ARM_REACH];
@@ -75,7 +80,9 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
     const isOnForearm = (x: number, y: number): number =>
       Number(placeOn(arm, { x, y }).t >= 0.5 || opacityAt(whole, { x: x * zoom, y: y * zoom }) > 0);
     return mergeLayers([
-      arm.isBehind || arm.isHandPainted ? painted : hems.keepWithin(painted),
+      hems.keepWithin(painted, (point) =>
+        arm.isHandPainted && !isElbowBare ? 0 : realShare(arm, placeOn(arm, point).t),
+      ),
       lift(from > 0 ? where(real, isOnForearm) : real, scene),
       ...(arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : []),
     ]);

@@ -1,4 +1,5 @@
-import { smoothStep } from "../../geometry/scalar";
+import type { Point } from "../../geometry/point";
+import { lerp, smoothStep } from "../../geometry/scalar";
 import { type Area, nearnessTo } from "../../image/area";
 import { sampleMask } from "../../image/mask";
 import { HEM_SHADOW } from "../body/skinTextures";
@@ -12,8 +13,8 @@ export const UNDERLAP = 0.07;
 export type OldHems = {
   /** From 0 beside the old clothes to 1 at `reach` units from them. */
   clearance: (index: number, reach: number) => number;
-  /** Beside real skin or a shoe, the photo's outline is the truth. Beside the old clothes it says nothing. */
-  keepWithin: (painted: Layer) => Layer;
+  /** Beside real skin or a shoe, the photo's outline is the truth. Beside the old clothes it says nothing. `trust` lessens that where a limb was moved. */
+  keepWithin: (painted: Layer, trust?: (point: Point) => number) => Layer;
 };
 
 export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: Scene): OldHems => {
@@ -21,10 +22,12 @@ export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: S
   const near = nearnessTo(takenOff, farthest);
   return {
     clearance: (index, reach) => smoothStep(0.3 * reach * unit, reach * unit, farthest - near.data[index]),
-    keepWithin: (painted) =>
+    keepWithin: (painted, trust = () => 1) =>
       fadeLayer(painted, (x, y) => {
         const inside = smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom));
-        return inside < 1 ? Math.max(inside, smoothStep(0, 0.25 * farthest, sampleMask(near, x / zoom, y / zoom))) : 1;
+        if (inside === 1) return 1;
+        const kept = Math.max(inside, smoothStep(0, 0.25 * farthest, sampleMask(near, x / zoom, y / zoom)));
+        return lerp(1, kept, trust({ x: x / zoom, y: y / zoom }));
       }),
   };
 };
