@@ -60,7 +60,7 @@ export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along
 export const uprightSymmetry = (mask: Mask): number =>
   symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, { x: 0, y: 1 });
 
-export const extentOf = (values: number[]): [number, number] =>
+const extentOf = (values: number[]): [number, number] =>
   values.reduce<[number, number]>(
     ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
     [Infinity, -Infinity],

@@ -9,10 +9,8 @@ import { centreOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from ".
 
 /** One shoe in its photo. */
 export type Shoe = {
-  /** As seen from above, from heel to toe. */
+  /** From heel to toe. */
   photo: Patch;
-  /** Where the edge of its sole may show. */
-  sole: Patch;
   /** If it is a boot, its height over the length of its sole. */
   shaft: number;
 };
@@ -101,9 +99,5 @@ export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
   const photo = patchOf(kind === "boots" ? strip : heelFirst(strip, found.along));
   const slimness = slimnessOf(photo);
   if (slimness < LEAST_SLIMNESS) return null;
-  return {
-    photo,
-    sole: (u, v) => photo(lerp(0.15, 0.85, u), lerp(0.95, 0.98, v)),
-    shaft: (slimness - BOOT_SLIMNESS.foot) / BOOT_SLIMNESS.shaft,
-  };
+  return { photo, shaft: (slimness - BOOT_SLIMNESS.foot) / BOOT_SLIMNESS.shaft };
 };

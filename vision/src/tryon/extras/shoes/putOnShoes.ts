@@ -13,7 +13,6 @@ import { centimetreOf, type Outcome, type PutOn, softenOutline } from "../prop";
 import { drawSolid, type Solid } from "../solid";
 import { paintBareFoot } from "./bareFoot";
 import { cutOf } from "./cut";
-import { findFlank } from "./findFlank";
 import { findShoe } from "./findShoe";
 import { standFoot } from "./foot";
 import { floorShadows, heelPost, soleColour, soleOf } from "./sole";
@@ -67,8 +66,7 @@ export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene
 
 export const putOnShoes: PutOn = (prop, scene) => {
   const { kind, view, mask, sketch } = prop;
-  // From the side, a sandal is mostly gaps through which the other one shows.
-  const shoe = view !== "side" ? findShoe(mask, kind) : kind !== "sandals" && findFlank(mask, kind);
+  const shoe = view === "side" ? null : findShoe(mask, kind);
   const wrap = kind === "sandals" ? wrapStraps : wrapUpper;
   return shoe ? shoeBothFeet(kind, wrap(prop, shoe), soleColour(sketch, shoe), scene) : "wrongAngle";
 };

@@ -1,5 +1,4 @@
 import { evenly, lerp, smoothStep } from "../../../geometry/scalar";
-import type { Patch } from "../../../geometry/strip";
 import type { Raster, Rgb } from "../../../image/raster";
 import { meanColour } from "../colours";
 import { offCentre } from "../prop";
@@ -16,13 +15,13 @@ const PALE_SOLE = 25;
 const SHADOW = plain([10, 10, 10]);
 
 /** Little of a sole shows in a photo, and only a pale one can be told from the shadow. Any other is given the toe's colour. */
-export const soleColour = (sketch: Raster, { photo, sole }: Shoe): Rgb => {
-  const colourAcross = (patch: Patch, v: number): Rgb =>
+export const soleColour = (sketch: Raster, { photo }: Shoe): Rgb => {
+  const [toe, ...rims] = [0.9, 0.95, 0.965, 0.98].map((v) =>
     meanColour(
       sketch,
-      evenly(9, (u) => patch(lerp(0.1, 0.9, u), v)),
-    );
-  const [toe, rims] = [colourAcross(photo, 0.9), evenly(3, (v) => colourAcross(sole, v))];
+      evenly(9, (u) => photo(lerp(0.2, 0.8, u), v)),
+    ),
+  );
   // The weakest channel counts, so that a rim of coloured floor is not taken for one.
   const paleness = rims.map((rim) => Math.min(...rim) - Math.min(...toe));
   return Math.max(...paleness) > PALE_SOLE ? rims[indexOfLargest(paleness)] : toe;

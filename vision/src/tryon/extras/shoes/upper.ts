@@ -12,6 +12,8 @@ export type Upper = (foot: Foot) => Solid;
 
 /** In centimetres. */
 const TALLEST_SHAFT = 38;
+/** In centimetres: a boot that stood any less off the leg would look like a sock. */
+const SHAFT_EASE = 1.1;
 /** An opening ends in a curve, so it reaches this much further than where most of it does. */
 const PAST_LINING = 1.07;
 /** The rim of a cut-out shoe is its sole and the floor, so this share of its width, and of its length, is left out. */
@@ -32,7 +34,7 @@ export const acrossPhoto = (foot: Foot, spot: Spot): number =>
 const shellSpot = (foot: Foot, { collar: [front, side, back], sole }: Cut, u: number, v: number): Spot => {
   const bearing = foot.bearingAt(u);
   const height = lerp(lerp(side, Math.cos(bearing) > 0 ? front : back, Math.cos(bearing) ** 2), sole, v);
-  return foot.spotAt(bearing, height, 0.5 * smoothStep(5, 11, height));
+  return foot.spotAt(bearing, height, SHAFT_EASE * smoothStep(5, 15, height));
 };
 
 /** A closed shoe. It is darker in the crease above its sole. */
