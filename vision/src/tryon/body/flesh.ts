@@ -53,7 +53,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
 /** In colour levels, on the darkest skin. */
-const GLOSS = 24;
+const GLOSS = 20;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** `place` is in units, and only sets the faint mottling. */

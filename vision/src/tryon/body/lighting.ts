@@ -85,7 +85,12 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
   const shadows = colourBetween(photo, indices, 0, 0.01);
   const onPerson = indices.filter((index) => parts.whole.data[index] > 0.9);
   const onSkin = onPerson.filter((index) => parts.skin.data[index] > 0.9);
-  const highlights = colourBetween(photo, indices, 0.92, 0.995);
+  const nearlyGrey = indices.filter((index) => {
+    const colour = photo.data.subarray(index * 4, index * 4 + 3);
+    return Math.min(...colour) >= 0.7 * Math.max(...colour);
+  });
+  // A yellow wall is no sign of yellow light.
+  const highlights = colourBetween(photo, nearlyGrey.length ? nearlyGrey : indices, 0.92, 0.995);
   const brightest = luminance(...highlights);
   const peakOf = (some: number[]): number => 255 * quantile([0, ...some.map((index) => grey.data[index])], 0.97);
   // The person may stand in shade before a bright street, or be all that is lit in a dark room.

@@ -1,7 +1,7 @@
 import { distance, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where, without } from "../../image/area";
-import { grow, shrink } from "../../image/distance";
+import { grow } from "../../image/distance";
 import type { Mask } from "../../image/mask";
 import { colourAt, type Raster } from "../../image/raster";
 import { findRegions, type Region } from "../../image/regions";
@@ -37,7 +37,7 @@ export const sweepScraps = (view: Raster, person: Framed): BodyParts => {
   const { parts, pose, unit } = person;
   const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
-  const isSkin = passesFor(seenTone(view, shrink(parts.skin, 2)));
+  const isSkin = passesFor(seenTone(view, parts.skin, unit));
   const odd = where(without(parts.skin, parts.arms), (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
 
   // A beard starts above the chin, so it stays.

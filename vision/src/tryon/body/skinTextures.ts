@@ -83,9 +83,8 @@ const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask): void => {
 
 export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighting: Lighting): SkinTextures => {
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
-  const surelySkin = shrink(parts.skin, 2);
-  const litSkin = without(surelySkin, grow(covered, 0.5 * HEM_SHADOW * figure.unit));
-  const seen = seenTone(view, surelySkin);
+  const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * figure.unit));
+  const seen = seenTone(view, parts.skin, figure.unit);
   const [tone, isSkin] = [bodyTone(seen), passesFor(seen)];
   const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * figure.unit);
 

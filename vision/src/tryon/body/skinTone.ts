@@ -1,4 +1,5 @@
-import { clamp, lerp } from "../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { shrink } from "../../image/distance";
 import type { Mask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { colourBetween } from "./lighting";
@@ -18,10 +19,15 @@ const chromaOf = (colour: Rgb): { warmth: number; sallowness: number } => {
   return { warmth: red - blue, sallowness: green - (red + blue) / 2 };
 };
 
-export const seenTone = (view: Raster, skin: Mask): Rgb => {
+/** In square units: with this much skin in sight, most of it is not the face. */
+const BARE_LIMBS = 0.35;
+
+export const seenTone = (view: Raster, skin: Mask, unit: number): Rgb => {
   const indices: number[] = [];
-  skin.data.forEach((value, index) => value > 0.5 && indices.push(index));
-  return indices.length ? colourBetween(view, indices, 0.46, 0.9) : UNSEEN_TONE;
+  shrink(skin, 2).data.forEach((value, index) => value > 0.5 && indices.push(index));
+  // The darker half of a face is eyes, lips and the shade of hair. The lighter part of a limb is only its shine.
+  const darkest = lerp(0.46, 0.28, smoothStep(0.4 * BARE_LIMBS, BARE_LIMBS, indices.length / unit ** 2));
+  return indices.length ? colourBetween(view, indices, darkest, darkest + 0.42) : UNSEEN_TONE;
 };
 
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
