@@ -1,7 +1,7 @@
 import type { Category } from "@penderie/core";
 import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
-import { areaOf, maskFrom } from "../image/mask";
+import { areaOf } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import { findRegions, type Region } from "../image/regions";
 import type { Models } from "../models/runtime";
