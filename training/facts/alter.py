@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 from PIL import Image, ImageOps
 
-from facts.features import trim
+from facts.squares import SURROUNDINGS, in_place, trim
 
 WORKING_SIDE = 300
 
@@ -51,4 +51,14 @@ def recolour(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
     """Another hue and depth, so that a rare kind is not known by the colours of its few photos."""
     pixels = np.array(sticker)
     pixels[..., :3] = 255 * (pixels[..., random.permutation(3)] / 255) ** random.lognormal(0, 0.35)
+    return Image.fromarray(pixels)
+
+
+def roughly_in_place(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Mirrored, framed and lit otherwise, and with an outline as unsure as the person head's can be."""
+    pixels = np.array(ImageOps.mirror(in_place(sticker, random.uniform(0.4, 1.6, 4) * SURROUNDINGS)))
+    doubt = cv2.resize(random.normal(0, 0.18, (7, 7)), pixels.shape[:2], interpolation=cv2.INTER_CUBIC)
+    soft = cv2.GaussianBlur(pixels[..., 3] / 255, (0, 0), 3)
+    pixels[..., 3] = 255 * (4 * (soft / soft.max() - 0.5 + doubt.clip(-0.35, 0.35)) + 0.5).clip(0, 1)
+    pixels[..., :3] = _relight(pixels[..., :3], random)
     return Image.fromarray(pixels)

@@ -1,12 +1,8 @@
 """Step 2: runs the backbone on every example: labelled stickers, altered copies, renderings and drawings."""
 
-import csv
-import zlib
 from collections import Counter
-from collections.abc import Callable, Iterator
-from dataclasses import dataclass, replace
+from collections.abc import Iterator
 from functools import cache, partial
-from pathlib import Path
 
 import numpy as np
 from PIL import Image, ImageOps
@@ -14,58 +10,30 @@ from PIL import Image, ImageOps
 from common.splits import garment_photos, street_photos
 from facts.alter import alter, recolour
 from facts.drawn import DRAWINGS, draw_accessory
-from facts.features import features_of
+from facts.example import Example, Random
+from facts.hems import other_hems, rehem
+from facts.labels import NOT_WEARABLE, Labels, best, category_of, read_labels
 from facts.scans import render_scan
 from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, street_sticker
-from facts.vocabulary import CATEGORY_OF_KIND
+from facts.worn import worn_examples
 
-# For each attribute the values that are right, the best first. An attribute that is left out is not known.
-Labels = dict[str, list[str]]
-Random = np.random.Generator
-
-NOT_WEARABLE: Labels = {"wearable": ["no"]}
-# A kind with fewer photos than this gets mirrored, recoloured copies to make up the number.
-ENOUGH_OF_A_KIND = 80
+# A kind with fewer photos than this in one sleeve length gets mirrored, recoloured copies to make up the number.
+ENOUGH_OF_A_CUT = 80
 MOST_COPIES = 3
 DRAWINGS_OF_A_KIND = 28
 BLANKS = 30
 # The share of each source's stickers that also appear altered, on their side, and as the whole photo.
-SHARES = {"home": (0.33, 0.22, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
+SHARES = {"home": (0.33, 0.45, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
 SHOP_SHARES = (0.5, 0.2, 0)
 
 
-@dataclass(frozen=True)
-class Example:
-    sticker: str
-    version: str
-    labels: Labels
-    make: Callable[[Random], Image.Image]
-
-    @property
-    def source(self) -> str:
-        return self.sticker.split("/")[0]
-
-    def random(self) -> Random:
-        return np.random.default_rng(zlib.crc32(f"{self.sticker}.{self.version}".encode()))
-
-    def features(self) -> tuple[np.ndarray, np.ndarray]:
-        return features_of(f"{self.sticker}.{self.version}", lambda: self.make(self.random()))
+def _cut_of(labels: Labels) -> tuple[str, str]:
+    return best(labels, "kind"), best(labels, "sleeve")
 
 
 @cache
-def read_labels() -> dict[str, Labels]:
-    with (Path(__file__).parent / "labels.csv").open() as table:
-        return {
-            row.pop("sticker"): NOT_WEARABLE
-            if row["kind"] == "none"
-            else {attribute: values.split() for attribute, values in row.items() if values} | {"wearable": ["yes"]}
-            for row in csv.DictReader(table)
-        }
-
-
-@cache
-def _kind_counts() -> Counter[str]:
-    return Counter(labels["kind"][0] for labels in read_labels().values() if "kind" in labels)
+def _cut_counts() -> Counter[tuple[str, str]]:
+    return Counter(map(_cut_of, read_labels().values()))
 
 
 @cache
@@ -75,52 +43,61 @@ def _tuning_photos() -> set[str]:
 
 
 def is_for_tuning(example: Example) -> bool:
-    return example.sticker.split("-")[0] in _tuning_photos()
+    return example.photo in _tuning_photos()
 
 
 def _has_a_way_up(labels: Labels) -> bool:
-    category = CATEGORY_OF_KIND[labels["kind"][0]]
-    return category != "accessory" and (category != "shoes" or "above" not in labels["view"])
+    category = category_of(labels)
+    return category != "accessory" and (category != "shoes" or "above" not in labels.get("view", []))
+
+
+def _upright(name: str, picture: Image.Image | None = None) -> Image.Image:
+    turns = int(best(read_labels()[name], "turns") or 0)
+    return (picture or sticker_named(name)).rotate(-90 * turns, expand=True)
+
+
+def _uncut(name: str, _: Random) -> Image.Image:
+    return _upright(name, Image.open(photo_path(name)).convert("RGBA"))
+
+
+def _turned(name: str, turns: int, random: Random) -> Image.Image:
+    return alter(_upright(name), random).rotate(90 * turns, expand=True)
+
+
+def _recoloured(name: str, random: Random) -> Image.Image:
+    return recolour(alter(ImageOps.mirror(_upright(name)), random), random)
+
+
+def _rehemmed(name: str, hem: str, random: Random) -> Image.Image:
+    return recolour(rehem(ImageOps.mirror(_upright(name)), read_labels()[name], hem), random)
 
 
 def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
-    angle = -90 * int(labels.get("turns", ["0"])[0])
-
-    def upright() -> Image.Image:
-        return sticker_named(name).rotate(angle, expand=True)
-
     labels = labels | {"turns": ["0"]}
-    plain = Example(name, "plain", labels, lambda _: upright())
+    in_any_colour = labels | {"colour": []}
+    plain = Example(name, "plain", labels, lambda _: _upright(name))
     yield plain
     chance = plain.random()
-    is_altered, is_turned, is_uncropped = chance.random(3) < SHARES.get(plain.source, SHOP_SHARES)
-    if is_uncropped:
-        whole = photo_path(name)
-        yield Example(
-            name,
-            "whole",
-            labels | {"colour": []},
-            lambda _: Image.open(whole).convert("RGBA").rotate(angle, expand=True),
-        )
+    is_altered, is_turned, is_uncut = chance.random(3) < SHARES.get(plain.source, SHOP_SHARES)
+    if is_uncut:
+        yield Example(name, "whole", in_any_colour, partial(_uncut, name))
     if "kind" not in labels:
         return
     if is_altered:
-        yield replace(plain, version="altered", make=lambda random: alter(upright(), random))
+        yield Example(name, "altered", labels, partial(_turned, name, 0))
     if is_turned:
         turns = chance.choice([1, 1, 2, 3, 3])
         turned = labels | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}
-        yield Example(name, "turned", turned, lambda random: alter(upright(), random).rotate(90 * turns, expand=True))
-    for copy in range(min(MOST_COPIES, int(ENOUGH_OF_A_KIND / _kind_counts()[labels["kind"][0]] - chance.random()))):
-        yield Example(
-            name,
-            f"copy{copy}",
-            labels | {"colour": []},
-            lambda random: recolour(alter(ImageOps.mirror(upright()), random), random),
-        )
+        yield Example(name, "turned", turned, partial(_turned, name, turns))
+    for copy in range(min(MOST_COPIES, int(ENOUGH_OF_A_CUT / _cut_counts()[_cut_of(labels)] - chance.random()))):
+        yield Example(name, f"copy{copy}", in_any_colour, partial(_recoloured, name))
+    if plain.source == "home":
+        for hem in other_hems(labels):
+            yield Example(name, hem, in_any_colour | {"hem": [hem]}, partial(_rehemmed, name, hem))
 
 
 def _scan_examples(name: str, labels: Labels) -> Iterator[Example]:
-    category = CATEGORY_OF_KIND[labels["kind"][0]] if "kind" in labels else None
+    category = category_of(labels)
     for view in labels.get("view", ["front", "above"]):
         # A scan does not say which side of a bag is its front.
         seen = labels | {"turns": ["0"], "view": [view] if category in ("shoes", "head") else []}
@@ -165,6 +142,7 @@ def _blank(random: Random) -> Image.Image:
 def all_examples() -> Iterator[Example]:
     for name, labels in read_labels().items():
         yield from (_scan_examples if name.startswith("scan/") else _photo_examples)(name, labels)
+    yield from worn_examples()
 
     home = garment_photos("train")
     cloths = (f"home/{photo.path.stem}" for photo in home if photo.kind in ("Dress", "Skirt", "Longsleeve"))

@@ -9,8 +9,8 @@ from torch import Tensor, nn
 from common.backbone import TAPPED_LAYERS, WIDTH
 from common.paths import MODELS, WORK
 from facts.identity import Identity
-from facts.network import FactsHead
-from facts.palette import TINTS, palette
+from facts.network import FactsHead, Sight
+from facts.palette import TINTS
 from facts.pooling import GRID, SIDE, pool, swatch
 from facts.vocabulary import VALUES
 
@@ -24,9 +24,9 @@ class ServedHead(nn.Module):
         self.head, self.identity = head, identity
 
     def forward(self, summary: Tensor, patches: Tensor, pixels: Tensor, alpha: Tensor) -> list[Tensor]:
-        pooled, colours = pool(summary, patches, alpha), palette(swatch(pixels, alpha))
-        logits = self.head(pooled, colours)
-        return [logits[name].softmax(1) for name in VALUES] + [self.identity(pooled), colours[:, TINTS]]
+        sight = Sight.of(pool(summary, patches, alpha), swatch(pixels, alpha))
+        logits = self.head(sight)
+        return [logits[name].softmax(1) for name in VALUES] + [self.identity(sight.pooled), sight.palettes[:, TINTS]]
 
 
 def _halve(model: onnx.ModelProto) -> onnx.ModelProto:

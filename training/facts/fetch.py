@@ -7,7 +7,7 @@ from pathlib import Path
 from urllib.parse import quote
 from urllib.request import urlretrieve
 
-from facts.examples import read_labels
+from facts.labels import read_labels
 from facts.scans import FOLDER as SCANS
 from facts.stickers import PICTURES
 

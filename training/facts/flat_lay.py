@@ -1,4 +1,4 @@
-"""Step 4: trains vision/models/flatLay.onnx, which says for each patch of a flat lay what category lies there."""
+"""Step 5: trains vision/models/flatLay.onnx, which says for each patch of a flat lay what category lies there."""
 
 from collections import defaultdict
 
@@ -11,11 +11,13 @@ from torch.nn import functional
 from common.backbone import PATCH
 from common.paths import MODELS
 from cutout.photos import view_size
-from facts.examples import Example, Random, all_examples, is_for_tuning
-from facts.features import backbone, trim
-from facts.vocabulary import CATEGORY_OF_KIND, KINDS_BY_CATEGORY
+from facts.example import Example, Random
+from facts.examples import all_examples, is_for_tuning
+from facts.features import backbone
+from facts.labels import category_of
+from facts.squares import trim
+from facts.vocabulary import CATEGORIES
 
-CATEGORIES = list(KINDS_BY_CATEGORY)
 # The same as in vision/src/similarity/flatLay.ts.
 PATCH_COUNT = 400
 SCENES, PATCHES_OF_A_PIECE, STEPS, HIDDEN = 260, 24, 1000, 96
@@ -56,9 +58,8 @@ def _compose(stock: dict[str, list[Example]], random: Random) -> tuple[Image.Ima
 def _labelled_patches() -> tuple[Tensor, Tensor]:
     stock = defaultdict(list)
     for example in all_examples():
-        group = CATEGORY_OF_KIND[example.labels["kind"][0]] if "kind" in example.labels else example.source
         if example.version == "plain" and example.source != "street" and not is_for_tuning(example):
-            stock[group].append(example)
+            stock[category_of(example.labels) or example.source].append(example)
     random = np.random.default_rng(0)
     features, categories = [], []
     for _ in range(SCENES):

@@ -1,11 +1,11 @@
 """Projects a sticker on the directions in which garments differ most and pictures of one garment differ least."""
 
 import torch
-from torch import Tensor, nn
+from torch import Tensor
 from torch.nn import functional
 
-from facts.network import Blocks, Selection
 from facts.pooling import MEAN, SPREAD, SUMMARY
+from facts.selection import Blocks, Components
 
 APPEARANCE: Blocks = {SUMMARY: (9, 12), MEAN: (3, 6, 9, 12), SPREAD: (6, 9)}
 COMPONENTS = 384
@@ -15,16 +15,13 @@ LENGTH = 256
 CAUTION = 0.4
 
 
-class Identity(nn.Module):
+class Identity(Components):
     def __init__(self, garments: Tensor, originals: Tensor, copies: Tensor) -> None:
-        super().__init__()
-        self.selection = Selection(APPEARANCE, garments)
-        _, strengths, directions = torch.pca_lowrank(self.selection(garments), COMPONENTS)
-        whitening = directions / strengths * len(garments) ** 0.5
-        changes = (self.selection(originals) - self.selection(copies)) @ whitening
+        super().__init__(APPEARANCE, garments, COMPONENTS)
+        changes = super().forward(originals) - super().forward(copies)
         scatter = changes.T @ changes
         _, steadiest_first = torch.linalg.eigh(scatter + CAUTION * scatter.diag().diag())
-        self.projection = nn.Buffer(whitening @ steadiest_first[:, :LENGTH])
+        self.projection = self.projection @ steadiest_first[:, :LENGTH]
 
     def forward(self, pooled: Tensor) -> Tensor:
-        return functional.normalize(self.selection(pooled) @ self.projection)
+        return functional.normalize(super().forward(pooled))

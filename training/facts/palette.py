@@ -12,7 +12,6 @@ _MAIN_COLOUR_REACHES = (30, 20, 14, 12)
 
 # The main colour, the average colour and the deviation from it, which go into a likeness.
 TINTS = slice(0, 9)
-PALETTE_WIDTH = 24
 
 
 def to_lab(rgb: Tensor) -> Tensor:
@@ -27,7 +26,7 @@ def _chroma(lab: Tensor) -> Tensor:
 
 
 def palette(swatches: Tensor) -> Tensor:
-    """RGBA swatches (n, height, width, 4) to (n, PALETTE_WIDTH)."""
+    """RGBA swatches (n, height, width, 4) to (n, 24)."""
     pixels = swatches.flatten(1, 2)
     # The soft edge is mixed with the white behind it, so it barely counts.
     lab, cover = to_lab(pixels[..., :3]), pixels[..., 3:] ** 8 + 1e-9

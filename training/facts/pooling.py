@@ -1,4 +1,4 @@
-"""Sums the backbone's patches over a sticker into a few vectors. It has no weights, so its results can be cached."""
+"""Sums the backbone's patches over a piece into a few vectors. It has no weights, so its results can be cached."""
 
 import torch
 from torch import Tensor

@@ -20,9 +20,19 @@ def _street_values() -> dict[str, int]:
         return {row["label"]: int(row["value"]) for row in csv.DictReader(table)}
 
 
+def _street_pixels(stem: str) -> Image.Image:
+    return Image.open(PHOTOS / "street-labels" / f"{stem}.png")
+
+
+def street_areas(stem: str) -> dict[str, int]:
+    """How many pixels of a street photo have each of its makers' labels."""
+    counts = _street_pixels(stem).histogram()
+    return {label: counts[value] for label, value in _street_values().items() if counts[value]}
+
+
 def street_sticker(stem: str, *labels: str) -> Image.Image:
     """What has one of these of the makers' labels in a street photo."""
-    values = np.array(Image.open(PHOTOS / "street-labels" / f"{stem}.png"))
+    values = np.array(_street_pixels(stem))
     mask = Image.fromarray(np.isin(values, [_street_values()[label] for label in labels])).convert("L")
     sticker = Image.open(PHOTOS / "street" / f"{stem}.jpg").convert("RGB")
     sticker.putalpha(mask.filter(ImageFilter.BoxBlur(1)))

@@ -18,6 +18,7 @@ def _words(text: str) -> list[str]:
 KINDS_BY_CATEGORY = {
     category: _words(kinds) for category, kinds in re.findall(r"(\w+): \[([^]]*)]", _declaration("KINDS_BY_CATEGORY"))
 }
+CATEGORIES = list(KINDS_BY_CATEGORY)
 CATEGORY_OF_KIND = {kind: category for category, kinds in KINDS_BY_CATEGORY.items() for kind in kinds}
 
 VALUES = {

@@ -1,5 +1,5 @@
 import { judgePurchase, type PurchaseCheck } from "@penderie/core";
-import { sameness } from "@penderie/vision/similarity/compare";
+import { sameness } from "@penderie/vision/similarity/sameness";
 import type { Vision } from "@penderie/vision/types";
 import type { Context } from "../context";
 import { garmentsOfPhoto } from "../garments/garments";

@@ -1,5 +1,5 @@
 import type { Recreation } from "@penderie/core";
-import { rankMatches } from "@penderie/vision/similarity/compare";
+import { rankMatches } from "@penderie/vision/similarity/rankMatches";
 import { nameKind } from "@penderie/vision/similarity/naming";
 import type { Vision } from "@penderie/vision/types";
 import type { Context } from "../context";

@@ -15,7 +15,7 @@ import {
   STYLES,
 } from "@penderie/core";
 import { clamp } from "../geometry/scalar";
-import type { Reading } from "./readSticker";
+import type { Reading } from "./readSquare";
 
 type Limits = { warmth: [least: number, most: number]; sleeves?: SleeveLength[]; hems?: HemLength[] };
 

@@ -6,11 +6,12 @@ import { cutOut } from "../cutout/cutOut";
 import { toRaster } from "../image/raster";
 import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
-import { sameness } from "../similarity/compare";
+import { sameness } from "../similarity/sameness";
 import { IDENTITY_LENGTH } from "../similarity/likeness";
 import { measureLikeness } from "../similarity/measureLikeness";
 import { describeSticker } from "./describe";
-import { readSquare, toSquare } from "./readSticker";
+import { readSquare } from "./readSquare";
+import { onWhite } from "./squares";
 
 const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
 
@@ -22,7 +23,7 @@ const describeShirt = async (change) => describeSticker(models, await toRaster(c
 const patch = (width, height) => toRaster(sharp({ create: { width, height, channels: 3, background: "#d8d2c8" } }));
 
 test("the head was trained on today's vocabulary", async () => {
-  const reading = await readSquare(models, await toSquare(await patch(8, 8)));
+  const reading = await readSquare(models, await onWhite(await patch(8, 8)));
   const lists = { kind: KINDS, colour: COLOURS, style: STYLES, sleeve: SLEEVE_LENGTHS, hem: HEM_LENGTHS };
   for (const [name, values] of Object.entries(lists)) expect(reading[name], name).toHaveLength(values.length);
   expect(reading.identity).toHaveLength(IDENTITY_LENGTH);

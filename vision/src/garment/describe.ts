@@ -1,10 +1,11 @@
 import type { Category, GarmentFacts } from "@penderie/core";
-import { type Raster, toRaster, toSharp } from "../image/raster";
+import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest } from "./chooseFacts";
-import { type Reading, readSquare, toSquare } from "./readSticker";
+import { type Reading, readSquare } from "./readSquare";
+import { inPlace, onWhite, type Outline } from "./squares";
 
 export type Description = {
   facts: GarmentFacts;
@@ -17,10 +18,11 @@ export type Description = {
 };
 
 const VIEWS: View[] = ["front", "above", "side"];
-const QUARTER_TURNS = [0, 1, 2, 3];
+const QUARTER_TURNS = [1, 2, 3];
 
-/** A piece at least this likely to be upright is read only once. */
-const SURELY_UPRIGHT = 0.8;
+/** Each turn that is tried costs a reading, so none follows one that is this likely to be upright. */
+const SURELY_UPRIGHT = 0.9;
+const MOST_TRIES = 2;
 /** Turning an upright piece is far worse than leaving a sideways one, so a turn must add this much to those odds. */
 const LEAST_GAIN = 0.5;
 
@@ -29,14 +31,21 @@ const hasAWayUp = (reading: Reading): boolean => {
   return category !== "accessory" && (category !== "shoes" || likeliest(VIEWS, reading.view) !== "above");
 };
 
-const readUpright = async (models: Models, square: Raster): Promise<{ reading: Reading; quarterTurns: number }> => {
-  const reading = await readSquare(models, square);
-  const asItLies = { reading, quarterTurns: 0 };
-  if (reading.turns[0] >= SURELY_UPRIGHT) return asItLies;
-  const quarterTurns = likeliest(QUARTER_TURNS, reading.turns, QUARTER_TURNS.slice(1));
-  const turned = await readSquare(models, await toRaster(toSharp(square).rotate(90 * quarterTurns)));
-  const isBetter = turned.turns[0] - reading.turns[0] > LEAST_GAIN && hasAWayUp(turned);
-  return isBetter ? { reading: turned, quarterTurns } : asItLies;
+const readUpright = async (models: Models, sticker: Raster): Promise<{ reading: Reading; quarterTurns: number }> => {
+  const readTurned = async (quarterTurns: number) => ({
+    reading: await readSquare(models, await onWhite(sticker, quarterTurns)),
+    quarterTurns,
+  });
+  const asItLies = await readTurned(0);
+  const odds = asItLies.reading.turns;
+  let best = asItLies;
+  for (const quarterTurns of QUARTER_TURNS.toSorted((a, b) => odds[b] - odds[a]).slice(0, MOST_TRIES)) {
+    if (best.reading.turns[0] >= SURELY_UPRIGHT || odds[0] + LEAST_GAIN >= 1) break;
+    const turned = await readTurned(quarterTurns);
+    const toBeat = Math.max(odds[0] + LEAST_GAIN, best.reading.turns[0]);
+    if (turned.reading.turns[0] > toBeat && hasAWayUp(turned.reading)) best = turned;
+  }
+  return best;
 };
 
 const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): Description => ({
@@ -49,10 +58,18 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
 
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
-  const { reading, quarterTurns } = await readUpright(models, await toSquare(sticker));
+  const { reading, quarterTurns } = await readUpright(models, sticker);
   return describe(reading, quarterTurns);
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */
 export const describeWornPiece = async (models: Models, sticker: Raster, wornAs: Category): Promise<Description> =>
-  describe(await readSquare(models, await toSquare(sticker)), 0, wornAs);
+  describe(await readSquare(models, await onWhite(sticker)), 0, wornAs);
+
+/** Files a piece of an outfit without cutting it off its wearer. */
+export const describeInPlace = async (
+  models: Models,
+  photo: Raster,
+  piece: Outline,
+  wornAs: Category,
+): Promise<Description> => describe(await readSquare(models, inPlace(photo, piece)), 0, wornAs);

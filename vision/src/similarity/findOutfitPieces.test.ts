@@ -4,8 +4,8 @@ import { expect, test } from "vitest";
 import { cutOut } from "../cutout/cutOut";
 import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
-import { rankMatches } from "./compare";
 import { findOutfitPieces } from "./findOutfitPieces";
+import { rankMatches } from "./rankMatches";
 
 const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
 

@@ -1,15 +1,15 @@
-import { CATEGORIES, type Category, type Kind, KINDS, KINDS_BY_CATEGORY } from "@penderie/core";
+import { CATEGORIES, type Kind, KINDS, KINDS_BY_CATEGORY } from "@penderie/core";
 import { liftOut } from "../cutout/edge";
 import { findItems } from "../cutout/findItems";
-import { fitWithin, openPhoto, viewOf } from "../cutout/photo";
-import { segment, type Segmentation } from "../cutout/segment";
+import { fitWithin, openPhoto, type Photo, viewOf } from "../cutout/photo";
+import { segment } from "../cutout/segment";
 import { trim } from "../cutout/sticker";
-import { describeSticker, describeWornPiece } from "../garment/describe";
-import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
-import { boundsOf, type Mask, resizeMask } from "../image/mask";
+import { describeInPlace, describeSticker } from "../garment/describe";
+import { clipBox, padBox, wholeOf } from "../geometry/box";
+import { boxInPhoto } from "../geometry/frames";
+import { boundsOf, cropMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import { boxInPhoto } from "../geometry/frames";
 import type { Part } from "../person/person";
 import { findWornPieces } from "../person/wornPieces";
 import { Refusal } from "../refusal";
@@ -17,10 +17,9 @@ import type { SeenPiece } from "../types";
 import { splitFlatLay } from "./flatLay";
 import { unpackLikeness } from "./likeness";
 
-/** The mask is stretched over a box of the view. A piece has a category and a part when it was found on a person. */
-type Outline = { box: Box; mask: Mask; category?: Category; part?: Part };
-
-const SCRUTINY = { patches: 500, generosity: 1 };
+/** A glance tells whether the clothes are worn. Only a flat lay needs their outlines. */
+const GLANCE = { patches: 160, generosity: 1 };
+const CLOSE_LOOK = { patches: 500, generosity: 1 };
 /** In pixels: enough for the shoes in a full-length photo to fill the square that they are read in. */
 const VIEW_LENGTH = 1200;
 /** Room for a piece's soft edge, in the mask's pixels. */
@@ -42,33 +41,40 @@ const fitsItsPart = ({ facts: { kind }, likeness }: SeenPiece, part: Part): bool
   return !kinds || (kinds.includes(kind) && unpackLikeness(likeness).kind[KINDS.indexOf(kind)] >= LEAST_ACCESSORY);
 };
 
-const findOutlines = async (models: Models, view: Raster, seen: Segmentation): Promise<Outline[]> => {
-  const items = findItems(seen);
-  const worn = items[0]?.isWorn ? await findWornPieces(models, view) : [];
-  if (worn.length > 0 || items.length === 0) return worn;
-  return (await splitFlatLay(models, view, seen.garment)).map((mask) => {
+const piecesWorn = async (models: Models, view: Raster): Promise<SeenPiece[]> => {
+  const pieces: SeenPiece[] = [];
+  for (const worn of await findWornPieces(models, view)) {
+    const { facts, likeness, isGarment } = await describeInPlace(models, view, worn, worn.category);
+    const isTights = worn.part === "bottom" && isGarment < LEAST_GARMENT;
+    if (!isTights && fitsItsPart({ facts, likeness }, worn.part)) pieces.push({ facts, likeness });
+  }
+  return pieces;
+};
+
+const piecesLaidOut = async (models: Models, photo: Photo, view: Raster): Promise<SeenPiece[]> => {
+  const seen = await segment(models, photo, wholeOf(photo), CLOSE_LOOK);
+  if (findItems(seen).length === 0) return [];
+  const pieces: SeenPiece[] = [];
+  for (const mask of await splitFlatLay(models, view, seen.garment)) {
     const bounds = clipBox(padBox(boundsOf(mask) ?? wholeOf(mask), FRINGE), mask);
-    return { box: boxInPhoto(bounds, mask, wholeOf(view)), mask: resizeMask(mask, bounds, bounds) };
-  });
+    const picture = cropRaster(view, clipBox(boxInPhoto(bounds, mask, wholeOf(view)), view));
+    const sticker = trim(liftOut(picture, cropMask(mask, bounds)));
+    if (!sticker) continue;
+    const { facts, likeness, isGarment } = await describeSticker(models, sticker);
+    if (isGarment >= LEAST_GARMENT) pieces.push({ facts, likeness });
+  }
+  return pieces;
 };
 
 /** Each piece in a photo of a person or a flat lay, from head to foot. */
 export const findOutfitPieces = async (models: Models, bytes: Uint8Array): Promise<SeenPiece[]> => {
   const photo = await openPhoto(bytes);
-  const [view, seen] = await Promise.all([
+  const [view, glimpse] = await Promise.all([
     viewOf(photo, wholeOf(photo), fitWithin(photo, VIEW_LENGTH)),
-    segment(models, photo, wholeOf(photo), SCRUTINY),
+    segment(models, photo, wholeOf(photo), GLANCE),
   ]);
-  const pieces: SeenPiece[] = [];
-  for (const { box, mask, category, part } of await findOutlines(models, view, seen)) {
-    const sticker = trim(liftOut(cropRaster(view, clipBox(box, view)), mask));
-    if (!sticker) continue;
-    const { facts, likeness, isGarment } = category
-      ? await describeWornPiece(models, sticker, category)
-      : await describeSticker(models, sticker);
-    const piece = { facts, likeness };
-    if (part ? fitsItsPart(piece, part) : isGarment >= LEAST_GARMENT) pieces.push(piece);
-  }
+  const worn = findItems(glimpse)[0]?.isWorn === false ? [] : await piecesWorn(models, view);
+  const pieces = worn.length > 0 ? worn : await piecesLaidOut(models, photo, view);
   if (pieces.length === 0) throw new Refusal("noGarment");
   return pieces.sort((a, b) => CATEGORIES.indexOf(a.facts.category) - CATEGORIES.indexOf(b.facts.category));
 };

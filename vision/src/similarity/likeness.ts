@@ -1,4 +1,4 @@
-import { COLOURS, KINDS } from "@penderie/core";
+import { COLOURS, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
 import type { Likeness } from "../types";
 
 export const IDENTITY_LENGTH = 256;
@@ -13,11 +13,20 @@ const LENGTHS = {
   pattern: 5,
   colour: COLOURS.length,
   kind: KINDS.length,
+  style: STYLES.length,
+  sleeve: SLEEVE_LENGTHS.length,
+  hem: HEM_LENGTHS.length,
 };
 
 export type Traits = Record<keyof typeof LENGTHS, Float32Array>;
 
 const NAMES = Object.keys(LENGTHS) as (keyof Traits)[];
+
+export const dot = (a: Float32Array, b: Float32Array): number => {
+  let sum = 0;
+  for (let index = 0; index < a.length; index++) sum += a[index] * b[index];
+  return sum;
+};
 
 export const packLikeness = (traits: Traits): Likeness => Float32Array.from(NAMES.flatMap((name) => [...traits[name]]));
 

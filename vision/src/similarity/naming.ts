@@ -1,12 +1,9 @@
-import { type Kind, KINDS } from "@penderie/core";
+import { type Kind, type KindName, KINDS } from "@penderie/core";
 import type { SeenPiece } from "../types";
 import { unpackLikeness } from "./likeness";
 
-/** Two categories have no kind that covers the rest, so the category's own name is the general one. */
-export type KindName = Kind | "top" | "shoes";
-
-/** Below these odds a kind is wrong about one time in three. */
-const SURE_ENOUGH = 0.6;
+/** Below these odds the kind of a worn piece is wrong one time in four, and above them one in twenty-five. */
+const SURE_ENOUGH = 0.7;
 
 const MORE_GENERAL: Partial<Record<Kind, Kind>> = {
   denimJacket: "jacket",
