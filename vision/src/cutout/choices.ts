@@ -1,11 +1,12 @@
 import type { Category } from "@penderie/core";
 import { describeSticker } from "../garment/describe";
-import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
+import { type Box, boxAround, padBox, wholeOf } from "../geometry/box";
 import { unionOf } from "../image/area";
 import { areaOf, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { liftOut } from "./edge";
 import { findItems, gapBetween, type Item, lengthOf, reframe } from "./findItems";
+import { frameAround } from "./frame";
 import { lookAtHanger } from "./hanger";
 import { type Photo, viewOf } from "./photo";
 import { type Cut, type Scrutiny, segment } from "./segment";
@@ -24,6 +25,13 @@ export type Choice = {
 /** An item whose box is under this share of the photo gets a second look, with this margin of its length. */
 const CLOSER_LOOK = { share: 0.33, margin: 0.08 };
 
+/** A chain fills less than `share` of its box and is faint, so the second look is this much readier to believe in it. */
+const CHAIN = { share: 0.12, generosity: 4 };
+/** The farther shoe of a pair is at least this large beside the nearer one. */
+const TWIN_SHARE = 0.5;
+
+const comesInPairs = (category?: Category): boolean => category === "shoes" || category === "accessory";
+
 const join = (first: Item, second: Item): Item => {
   const box = boxAround(first.box, second.box);
   const [a, b] = [reframe(first, box), reframe(second, box)];
@@ -39,8 +47,12 @@ const liesOn = (item: Cut, other: Cut): boolean => {
 
 const lookCloser = async (models: Models, photo: Photo, item: Item, scrutiny: Scrutiny): Promise<Item> => {
   if (item.box.width * item.box.height > CLOSER_LOOK.share * photo.width * photo.height) return item;
-  const frame = clipBox(padBox(item.box, CLOSER_LOOK.margin * lengthOf(item.box)), photo);
-  const same = findItems(await segment(models, photo, frame, scrutiny)).filter((found) => liesOn(found, item));
+  const frame = await frameAround(photo, item, padBox(item.box, CLOSER_LOOK.margin * lengthOf(item.box)));
+  const isChain = areaOf(item.garment) < CHAIN.share * item.garment.data.length;
+  const generosity = scrutiny.generosity * (isChain ? CHAIN.generosity : 1);
+  const same = findItems(await segment(models, photo, frame, { ...scrutiny, generosity })).filter((found) =>
+    liesOn(found, item),
+  );
   return same.length > 0 ? same.reduce(join) : item;
 };
 
@@ -58,18 +70,25 @@ export const findChoices = async (models: Models, photo: Photo, scrutiny: Scruti
     cut: async () => {
       const close = await lookCloser(models, photo, item, scrutiny);
       const [worn] = close.isWorn ? await splitOutfit(models, photo, close) : [];
-      return worn ?? lookAtHanger(models, photo, close);
+      return worn?.finish() ?? lookAtHanger(models, photo, close);
     },
   });
 
+  const areClose = items.length === 2 && gapBetween(items[0].box, items[1].box) < lengthOf(items[0].box) / 2;
+  // A pair is easier to recognise than either shoe, and takes one look instead of two.
+  if (areClose && !items[0].isWorn && items[1].prominence > TWIN_SHARE * items[0].prominence) {
+    const pair = items.reduce(join);
+    if ((await categoryOf(models, photo, pair)) === "shoes") return [offer(pair)];
+  }
+
   const outfit = items[0]?.isWorn ? await splitOutfit(models, photo, items[0]) : [];
-  const choices = outfit.map((piece): Choice => ({ box: piece.box, category: piece.category, cut: async () => piece }));
+  const choices = outfit.map((piece): Choice => ({
+    box: piece.box,
+    category: piece.category,
+    cut: async () => piece.finish(),
+  }));
   for (const item of items.filter((each) => !outfit.some((piece) => liesOn(piece, each)))) {
     choices.push(offer(item, items.length > 1 ? await categoryOf(models, photo, item) : undefined));
   }
-  const isPair =
-    items.length === 2 &&
-    choices.every(({ category }) => category === "shoes" || category === "accessory") &&
-    gapBetween(items[0].box, items[1].box) < lengthOf(items[0].box) / 2;
-  return isPair ? [offer(join(items[0], items[1]))] : choices;
+  return areClose && choices.every(({ category }) => comesInPairs(category)) ? [offer(items.reduce(join))] : choices;
 };

@@ -1,10 +1,10 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
-import { alphaOf, areaOf, boundsOf } from "../image/mask";
+import { alphaOf, areaOf, boundsOf, maskFrom, resizeMask } from "../image/mask";
 import { toRaster } from "../image/raster";
 import { MODELS_DIR } from "../models/download";
-import { loadModels } from "../models/runtime";
+import { loadModels, masksOf } from "../models/runtime";
 import { cutOut } from "./cutOut";
 import { keepUncropped } from "./keepUncropped";
 import { touchUp } from "./touchUp";
@@ -40,6 +40,21 @@ describe("cutOut", () => {
     expect((await areaIn(sideways)) / (await areaIn(shirt))).toBeCloseTo(1, 1);
   });
 
+  it("straightens a piece that lies at a slant, and Touch up keeps it so", async () => {
+    const leaning = await sharp(await sized(jeans, 700))
+      .rotate(25, { background: "transparent" })
+      .toBuffer();
+    const photo = await blank(800, 900, "#ddd8d0")
+      .composite([{ input: leaning }])
+      .jpeg()
+      .toBuffer();
+    const sticker = await cut(photo);
+    const touched = await touchUp(models, { photo, mask: sticker.mask.bytes, strokes: [], quarterTurns: 0 });
+    const shapeOf = ({ picture }) => picture.width / picture.height;
+    expect(shapeOf(sticker)).toBeCloseTo(shapeOf(jeans), 1);
+    expect(shapeOf(touched)).toBeCloseTo(shapeOf(sticker), 1);
+  });
+
   it("cuts another way on a retry", async () => {
     const retried = await cut(shirtPhoto, { attempt: 1 });
     expect(Buffer.compare(retried.mask.bytes, shirt.mask.bytes)).not.toBe(0);
@@ -72,6 +87,21 @@ describe("cutOut", () => {
     const chosen = await cut(page, { pieceIndex: 1 });
     expect(chosen.facts.category).toBe("bottom");
     expect(Math.abs(chosen.picture.height - 480)).toBeLessThan(8);
+  });
+
+  it("refuses clothes that come out as scraps, until the user retries", async () => {
+    const rags = maskFrom({ width: 384, height: 512 }, (_, x, y) => Number(x % 24 > 5 || y % 64 < 8));
+    const tearing = {
+      run: async (name, inputs) => {
+        const outputs = await models.run(name, inputs);
+        if (name !== "cutout") return outputs;
+        const [garment] = masksOf(outputs.masks);
+        resizeMask(rags, garment).data.forEach((kept, index) => (garment.data[index] *= kept));
+        return outputs;
+      },
+    };
+    await expect(cutOut(tearing, { photo: shirtPhoto, attempt: 0 })).rejects.toMatchObject({ fault: "noGarment" });
+    expect((await cutOut(tearing, { photo: shirtPhoto, attempt: 2 })).facts.category).toBe("top");
   });
 
   it("removes clips and paints the cloth under them, and Touch up keeps it so", async () => {

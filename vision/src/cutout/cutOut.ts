@@ -1,5 +1,7 @@
+import { isClothing } from "@penderie/core";
 import { describeSticker, describeWornPiece } from "../garment/describe";
 import { wholeOf } from "../geometry/box";
+import { alphaOf } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { boxInMask } from "../geometry/frames";
 import { Refusal } from "../refusal";
@@ -12,16 +14,16 @@ import { openPhoto, viewOf } from "./photo";
 import { type Scrutiny, USUAL_SCRUTINY } from "./segment";
 import { finishSticker, trim } from "./sticker";
 import { levelsOf } from "./storedMask";
-import { tidy } from "./tidy";
+import { raggedness, tidy } from "./tidy";
 
-/** `leastGarment` is how likely the result must be to be something to wear. */
-type Attempt = Scrutiny & { leastGarment: number };
+/** `leastGarment` is how likely the result must be to be something to wear; clothes over `mostRagged` are scraps. */
+type Attempt = Scrutiny & { leastGarment: number; mostRagged: number };
 
-const FIRST_ATTEMPT: Attempt = { ...USUAL_SCRUTINY, leastGarment: 0.5 };
+const FIRST_ATTEMPT: Attempt = { ...USUAL_SCRUTINY, leastGarment: 0.5, mostRagged: 0.05 };
 /** Whoever retries says that a garment is there. We look closer for a fine one, then from afar for a faint one. */
 const RETRIES: Attempt[] = [
-  { patches: 1300, generosity: 3, leastGarment: 0.1 },
-  { patches: 360, generosity: 8, leastGarment: 0.02 },
+  { patches: 1300, generosity: 3, leastGarment: 0.1, mostRagged: 1 },
+  { patches: 360, generosity: 8, leastGarment: 0.02, mostRagged: 1 },
 ];
 
 export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cutout> => {
@@ -41,9 +43,12 @@ export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cu
   if (!piece) throw new Refusal("noGarment");
 
   const sticker = await finishSticker(piece, levelsOf(lifted, hidden, cut.box, photo), async (small) => {
-    if (cut.category) return describeWornPiece(models, small, cut.category);
-    const description = await describeSticker(models, small);
-    if (description.isGarment < attempt.leastGarment) throw new Refusal("noGarment");
+    const description = await (cut.category
+      ? describeWornPiece(models, small, cut.category)
+      : describeSticker(models, small));
+    const isWearable = cut.category !== undefined || description.isGarment >= attempt.leastGarment;
+    const isScraps = isClothing(description.facts.category) && raggedness(alphaOf(small)) > attempt.mostRagged;
+    if (!isWearable || isScraps) throw new Refusal("noGarment");
     return description;
   });
   const pieces = choices.map(({ box, category }, index) => ({

@@ -1,11 +1,13 @@
 import { clamp, lerp, smoothStep } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
-import { type Mask, maskFrom, sampleMask } from "../image/mask";
+import { luminanceOf, type Mask, maskFrom, sampleMask } from "../image/mask";
 import { copyRaster, createRaster, type Raster } from "../image/raster";
 import { spreadColour } from "../image/spread";
 
 /** Squared levels: colours closer than this say little about where an edge runs. */
 const FAINT_CONTRAST = 900;
+/** How heavily a colour that is no mix of the two sides, and a patterned background, count against their contrast. */
+const DISTRUST = { unexplained: 8, busy: 60 };
 
 const pickPixels = (picture: Raster, size: Mask): Raster => {
   const picked = createRaster(size);
@@ -31,6 +33,16 @@ const sideColours = (small: Raster, side: Mask): Raster => {
   return spreadColour(small, known);
 };
 
+/** In squared levels: how much the background changes from pixel to pixel around each place. */
+const busynessAround = (small: Raster, nearby: Mask): Mask => {
+  const light = luminanceOf(small).data;
+  const change = maskFrom(nearby, (index) => {
+    const next = Math.min(index + nearby.width + 1, light.length - 1);
+    return nearby.data[index] + nearby.data[next] < 0.02 ? (light[index] - light[next]) ** 2 : 0;
+  });
+  return boxBlur(change, 8);
+};
+
 /**
  * The picture with everything outside the mask made clear. Along the edge each pixel is read as a mix of the colours on
  * either side, which takes the background's tint out of it and, unless `alpha` dictates the edge, places the edge more
@@ -50,6 +62,7 @@ export const liftOut = (picture: Raster, mask: Mask, alpha?: Mask): Raster => {
       2,
     ),
   ];
+  const busyness = busynessAround(small, nearby).data;
   const [stepX, stepY] = [mask.width / picture.width, mask.height / picture.height];
   const { data } = picture;
   const lifted = copyRaster(picture);
@@ -67,10 +80,10 @@ export const liftOut = (picture: Raster, mask: Mask, alpha?: Mask): Raster => {
     const mix = clamp(along / contrast);
     const unexplained = away - 2 * mix * along + mix * mix * contrast;
     const near = sampleMask(nearby, x, y);
-    const trust = (Math.min(1, 5 * near * (1 - near)) * contrast) / (contrast + FAINT_CONTRAST + 8 * unexplained);
-    const coverage = alpha
-      ? alpha.data[at >> 2]
-      : smoothStep(0.25, 0.8, lerp(sampleMask(mask, x, y), mix, 0.6 * trust));
+    const signal = contrast + FAINT_CONTRAST + DISTRUST.unexplained * unexplained;
+    const trust = (Math.min(1, 5 * near * (1 - near)) * contrast) / signal;
+    const sway = (0.6 * trust * signal) / (signal + DISTRUST.busy * busyness[cell >> 2]);
+    const coverage = alpha ? alpha.data[at >> 2] : smoothStep(0.25, 0.8, lerp(sampleMask(mask, x, y), mix, sway));
     for (let channel = 0; channel < 3; channel++) {
       const untinted = data[at + channel] + trust * (1 - mix) * (front[cell + channel] - back[cell + channel]);
       lifted.data[at + channel] = lerp(front[cell + channel], untinted, coverage * coverage);

@@ -14,11 +14,12 @@ const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
 /** In the mask's pixels: less cover than this is noise. */
 const LEAST_COVER = 8;
 /** A hanger's blurred edge and its shadow reach this many of the mask's pixels beyond it. */
-const SHADOW = 2;
+const SHADOW = 3;
 /** In the mask's pixels: about the thickness of a hanger's arm. */
 const SMOOTHING = 5;
 
 const coverOnGarment = ({ garment, cover }: Cut, likelihood: number, reach: number): Mask => {
+  if (!boundsOf(cover, likelihood)) return createMask(cover);
   const near = grow(garment, reach);
   return maskFrom(cover, (index) => Number(cover.data[index] > likelihood) * near.data[index]);
 };
@@ -43,7 +44,7 @@ const fadeInto = (box: Box, cut: Cut, photo: Photo): Mask => {
 };
 
 /** The outline behind a hanger is a guess, and a smooth guess looks right. A strap in plain sight is left alone. */
-const smoothBehind = (garment: Mask, cover: Mask): Mask => {
+export const smoothBehind = (garment: Mask, cover: Mask): Mask => {
   const [smooth, nearCover] = [blur(garment, SMOOTHING).data, blur(cover, SMOOTHING).data];
   return maskFrom(garment, (index) => {
     const inSight = smoothStep(0.7, 0.9, garment.data[index] - cover.data[index]);

@@ -23,7 +23,7 @@ const ACROSS_BODY: Bridge = { reach: 0.45, enclosed: 0.55, slopes: UPRIGHT };
 /** Trousers and skirts have no cuffs, so a hand on their edge is always in front. */
 const UNDER_HAND: Bridge = { reach: 1, enclosed: 0.35, slopes: ANY_WAY };
 /** Without its back, an open jacket would fall into two halves. */
-const OPEN_FRONT: Bridge = { reach: 1, enclosed: 0.45, slopes: ANY_WAY };
+const OPEN_FRONT: Bridge = { reach: 1, enclosed: 0.4, slopes: ANY_WAY };
 
 const meetsCloth = ({ width, height, data }: Mask, from: Point, degrees: number, reach: number): boolean => {
   const across = Math.sin((degrees * Math.PI) / 180);
@@ -66,6 +66,17 @@ const partsOf = (skin: Mask, isWanted: (box: Box) => boolean): Mask => {
   );
 };
 
+/** The lower part of a dress. What hangs right above a hand is a sleeve, and would be continued as a mitten. */
+const skirtOf = (dress: Mask, skin: Mask): Mask => {
+  const hands = partsOf(skin, ({ top }) => top > 0.45 * dress.height);
+  const lowestHand = new Float32Array(dress.width).fill(0.55 * dress.height);
+  hands.data.forEach((share, index) => {
+    const x = index % dress.width;
+    if (share - dress.data[index] > 0.5) lowestHand[x] = Math.max(lowestHand[x], index / dress.width);
+  });
+  return maskFrom(dress, (index, x, y) => (y > lowestHand[x] ? dress.data[index] : 0));
+};
+
 /** The part of a worn piece that its wearer hides: with hair, with a hand or a bag, or with the clothes under it. */
 export const hiddenByWearer = (category: Category, piece: Mask, by: Record<"hair" | "other" | "under", Mask>): Mask => {
   if (!isClothing(category)) return createMask(piece);
@@ -77,9 +88,7 @@ export const hiddenByWearer = (category: Category, piece: Mask, by: Record<"hair
   const inFront = maskFrom(piece, (index, x) => (Math.abs(x / piece.width - 0.5) < 0.3 ? withoutNeck.data[index] : 0));
   const hidden = [clothBehind(piece, withoutNeck, UNDER_ARM), clothBehind(piece, inFront, ACROSS_BODY)];
   if (category === "outer") hidden.push(clothBehind(piece, unionOf(by.under, by.other), OPEN_FRONT));
-  if (category === "dress") {
-    const skirt = maskFrom(piece, (index, _, y) => (y > 0.55 * piece.height ? piece.data[index] : 0));
-    hidden.push(clothBehind(skirt, without(withoutLegs, piece), UNDER_HAND));
-  }
+  if (category === "dress")
+    hidden.push(clothBehind(skirtOf(piece, withoutLegs), without(withoutLegs, piece), UNDER_HAND));
   return unionOf(clothBehind(piece, by.hair, UNDER_HAIR), ...hidden);
 };

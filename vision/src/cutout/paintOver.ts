@@ -1,21 +1,25 @@
-import { clipBox, padBox, wholeOf } from "../geometry/box";
+import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
+import { without } from "../image/area";
 import { boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
+import { findRegions } from "../image/regions";
 import { inpaint } from "../inpaint/inpaint";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
+import { gapBetween, lengthOf } from "./findItems";
+import { openFrontIn, paintLining } from "./lining";
 
 /** How far around the hidden part cloth is borrowed from, as a share of the picture's length. */
 const REACH = 0.06;
 
-/** Paints nearby cloth over the `hidden` part of the picture. The masks are stretched over it. */
-export const paintOver = (picture: Raster, garment: Mask, hidden: Mask): void => {
-  const bounds = boundsOf(hidden);
-  if (!bounds) return;
+/** The boxes, with those that overlap joined. */
+const joined = (boxes: Box[]): Box[] =>
+  boxes.reduce<Box[]>((apart, box) => {
+    const met = apart.filter((other) => gapBetween(box, other) < 0);
+    return [...apart.filter((other) => !met.includes(other)), met.reduce(boxAround, box)];
+  }, []);
+
+const copyClothIn = (box: Box, picture: Raster, garment: Mask, hidden: Mask): void => {
   const whole = wholeOf(picture);
-  const box = clipBox(
-    padBox(boxInPhoto(bounds, hidden, whole), REACH * Math.max(picture.width, picture.height)),
-    picture,
-  );
   const [hole, cloth] = [hidden, garment].map((mask) => resizeMask(mask, box, boxInMask(box, mask, whole)));
   const painted = inpaint(
     cropRaster(picture, box),
@@ -28,4 +32,21 @@ export const paintOver = (picture: Raster, garment: Mask, hidden: Mask): void =>
       ((box.top + y) * picture.width + box.left) * 4,
     );
   }
+};
+
+/** Two clips or two hands are painted one by one, which spares searching all the cloth between them. */
+const copyCloth = (picture: Raster, garment: Mask, hidden: Mask): void => {
+  const surroundings = findRegions(hidden).regions.map(({ box }) =>
+    padBox(boxInPhoto(box, hidden, wholeOf(picture)), REACH * lengthOf(picture)),
+  );
+  for (const box of joined(surroundings)) copyClothIn(clipBox(box, picture), picture, garment, hidden);
+};
+
+/** Paints the `hidden` part of the picture with nearby cloth, or with a lining. The masks are stretched over it. */
+export const paintOver = (picture: Raster, garment: Mask, hidden: Mask): void => {
+  if (!boundsOf(hidden)) return;
+  const front = openFrontIn(garment, hidden);
+  if (!front) return copyCloth(picture, garment, hidden);
+  copyCloth(picture, without(garment, front), without(hidden, front));
+  paintLining(picture, garment, front);
 };

@@ -4,7 +4,7 @@ import { areaOf, type Mask, maskFrom } from "../image/mask";
 import type { Raster } from "../image/raster";
 
 /** In levels: a JPEG's ripples stay within `same` of a flat colour, and a soft shadow rarely gets past `other`. */
-const DIFFERENCE = { same: 6, other: 40 };
+export const DIFFERENCE = { same: 6, other: 40 };
 /** A backdrop is plain when this share of the garment's surroundings has one colour. No wall or sheet comes close. */
 const PLAIN_SHARE = 0.7;
 /** Colour says nothing about a garment when more than this share of it matches the backdrop. */

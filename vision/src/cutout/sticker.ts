@@ -1,9 +1,13 @@
+import { isClothing } from "@penderie/core";
 import type { Description } from "../garment/describe";
 import { alphaOf, boundsOf } from "../image/mask";
-import { cropRaster, encode, type Raster, resizeRaster, toSharp } from "../image/raster";
+import { cropRaster, encode, type Raster, resizeRaster, toRaster, toSharp } from "../image/raster";
 import type { Encoded, Sticker } from "../types";
 import { fitWithin } from "./photo";
+import { slantOf } from "./slant";
 import { encodeLevels, type Levels } from "./storedMask";
+
+type Describer = (small: Raster) => Promise<Description>;
 
 /** In pixels: a third of a phone's width. */
 const THUMBNAIL_LENGTH = 360;
@@ -22,20 +26,30 @@ export const trim = (lifted: Raster): Raster | null => {
   return bounds && cropRaster(lifted, bounds);
 };
 
-/** Files and encodes a trimmed piece, turned as its description says. */
-export const finishSticker = async (
-  piece: Raster,
-  levels: Levels,
-  describe: (small: Raster) => Promise<Description>,
-): Promise<Sticker> => {
+const rotated = async (piece: Raster, degrees: number): Promise<Raster> => {
+  const loose = await toRaster(toSharp(piece).rotate(degrees, { background: "transparent" }));
+  const tight = trim(loose) ?? loose;
+  return resizeRaster(tight, fitWithin(tight));
+};
+
+/** A shoe from the side, a cap or a bag has no axis to stand on. */
+const isSymmetrical = ({ facts: { category }, view }: Description): boolean =>
+  isClothing(category) || (category === "shoes" && view === "above");
+
+const draftOf = async (piece: Raster, describe: Describer) => {
   const shrinking = resizeRaster(piece, fitWithin(piece, THUMBNAIL_LENGTH));
   // Most pieces are upright, so the picture is encoded while that is still being decided.
-  const [small, { facts, likeness, quarterTurns }, unturned, mask] = await Promise.all([
-    shrinking,
-    shrinking.then(describe),
-    toWebp(piece, 0),
-    encodeLevels(levels),
-  ]);
+  const [small, description, unturned] = await Promise.all([shrinking, shrinking.then(describe), toWebp(piece, 0)]);
+  return { piece, small, description, unturned };
+};
+
+/** Files and encodes a trimmed piece, straightened and turned as its description says. */
+export const finishSticker = async (trimmed: Raster, levels: Levels, describe: Describer): Promise<Sticker> => {
+  const [asItLies, mask] = await Promise.all([draftOf(trimmed, describe), encodeLevels(levels)]);
+  const slant = isSymmetrical(asItLies.description) ? slantOf(asItLies.small) : 0;
+  const { piece, small, description, unturned } =
+    slant === 0 ? asItLies : await draftOf(await rotated(trimmed, -slant), describe);
+  const { facts, likeness, quarterTurns } = description;
   const picture = quarterTurns === 0 ? unturned : await toWebp(piece, quarterTurns);
   return { picture, thumbnail: await toWebp(small, quarterTurns), mask, quarterTurns, facts, likeness };
 };

@@ -1,0 +1,62 @@
+import { clipBox, padBox, wholeOf } from "../geometry/box";
+import { boxInPhoto } from "../geometry/frames";
+import { lerp, median, smoothStep } from "../geometry/scalar";
+import { blur, boxBlur } from "../image/blur";
+import { boundsOf, type Mask, maskFrom, sampleMask } from "../image/mask";
+import type { Raster } from "../image/raster";
+import { findRegions } from "../image/regions";
+
+/** As shares of the piece's height and width: an open front is at least this long, and this wide on average. */
+const OPENING = { length: 0.25, width: 0.06 };
+/** The lining's brightness against the cloth's, out in the open and right under the front's edge. */
+const LIGHT = { open: 0.8, shaded: 0.5 };
+/** As a share of the piece's width: how far the front's shadow falls. */
+const SHADOW = 0.03;
+/** In the mask's pixels: how far the front's edge is evened out. */
+const EVENING = 4;
+/** The cloth's colour is read from every so many pixels of the mask. */
+const SAMPLE_STRIDE = 37;
+
+/** The hidden part that runs down the middle, where an open jacket would show its lining; null when there is none. */
+export const openFrontIn = (garment: Mask, hidden: Mask): Mask | null => {
+  const piece = boundsOf(garment) ?? wholeOf(garment);
+  const middle = piece.left + piece.width / 2;
+  const { regions, labels } = findRegions(hidden);
+  const front = regions.find(
+    ({ box, area }) =>
+      Math.abs(box.left + box.width / 2 - middle) < box.width / 2 &&
+      box.top - piece.top < OPENING.length * piece.height &&
+      box.height > Math.max(OPENING.length * piece.height, box.width) &&
+      area / box.height > OPENING.width * piece.width,
+  );
+  return front ? maskFrom(hidden, (index) => Number(labels[index] === front.label)) : null;
+};
+
+const usualColour = (picture: Raster, cloth: Mask): number[] => {
+  const places: number[] = [];
+  for (let index = 0; index < cloth.data.length; index += SAMPLE_STRIDE) {
+    const x = Math.floor(((index % cloth.width) * picture.width) / cloth.width);
+    const y = Math.floor((Math.floor(index / cloth.width) * picture.height) / cloth.height);
+    if (cloth.data[index] > 0.9) places.push((y * picture.width + x) * 4);
+  }
+  return [0, 1, 2].map((channel) => median(places.map((at) => picture.data[at + channel])));
+};
+
+/** Paints a plain, shaded lining. Cloth copied into so wide a gap would repeat the pockets and buttons. */
+export const paintLining = (picture: Raster, garment: Mask, front: Mask): void => {
+  const cloth = maskFrom(garment, (index) => garment.data[index] * (1 - front.data[index]));
+  const colour = usualColour(picture, cloth);
+  const [shadow, coverage] = [blur(cloth, SHADOW * cloth.width), boxBlur(front, EVENING)];
+  const box = clipBox(boxInPhoto(padBox(boundsOf(front) ?? wholeOf(front), EVENING), front, wholeOf(picture)), picture);
+  const [stepX, stepY] = [front.width / picture.width, front.height / picture.height];
+  for (let y = box.top; y < box.top + box.height; y++) {
+    for (let x = box.left, at = (y * picture.width + x) * 4; x < box.left + box.width; x++, at += 4) {
+      const [across, down] = [(x + 0.5) * stepX, (y + 0.5) * stepY];
+      const share = smoothStep(0.38, 0.5, sampleMask(coverage, across, down));
+      const light = lerp(LIGHT.open, LIGHT.shaded, Math.min(1, 2 * sampleMask(shadow, across, down)));
+      for (let channel = 0; channel < 3; channel++) {
+        picture.data[at + channel] = lerp(picture.data[at + channel], light * colour[channel], share);
+      }
+    }
+  }
+};
