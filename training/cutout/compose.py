@@ -80,12 +80,17 @@ def as_cover(piece: Scene) -> Scene:
     return replace(as_clutter(piece), cover=piece.solid)
 
 
+def dyed(scene: Scene, cloth: np.ndarray, colour: np.ndarray) -> Scene:
+    """That part of the picture in another colour with the same folds."""
+    old = mean_colour(scene.rgb, cloth)
+    contrast = np.float32(np.clip((colour.mean() + 20) / (old.mean() + 20), 0.3, 1))
+    # A pixel on the edge is partly room, and keeps that part.
+    folds = mix(scene.rgb, (scene.rgb - old) * contrast + old, cloth**4)
+    return replace(scene, rgb=np.clip(folds + cloth[..., None] * (colour - old).astype(np.float32), 0, 255))
+
+
 def redyed(scene: Scene) -> Scene:
-    """The cloth in another colour with the same folds."""
-    cloth = scene.garment * (1 - scene.cover)
-    old, new = mean_colour(scene.rgb, cloth), any_colour()
-    contrast = np.float32(np.clip((new.mean() + 20) / (old.mean() + 20), 0.3, 1))
-    return replace(scene, rgb=mix(scene.rgb, np.clip((scene.rgb - old) * contrast + new, 0, 255), cloth))
+    return dyed(scene, scene.garment * (1 - scene.cover), any_colour())
 
 
 def mirrored(scene: Scene) -> Scene:
@@ -95,7 +100,7 @@ def mirrored(scene: Scene) -> Scene:
 def photographed(scene: Scene) -> Scene:
     """As a careless phone would take it: tilted, at times sideways, unevenly lit, soft and compressed."""
     width, height = size = scene.size
-    matrix = cv2.getRotationMatrix2D((width / 2, height / 2), uniform(-8, 8), 1)
+    matrix = cv2.getRotationMatrix2D((width / 2, height / 2), choice([8, 8, 8, 35]) * uniform(-1, 1), 1)
     scene = scene.changed(lambda layer: cv2.warpAffine(layer, matrix, size, borderMode=cv2.BORDER_REPLICATE))
     hues = np.eye(3)[np.random.permutation(3) if chance(0.25) else slice(None)]
     lit = cv2.transform(scene.rgb, hues * np.random.uniform(0.92, 1.08, 3) * uniform(0.7, 1.15))

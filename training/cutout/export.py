@@ -2,13 +2,11 @@
 
 import torch
 from torch import Tensor, nn
-from torch.nn import functional
 
 from common.paths import MODELS
 from cutout.features import STEPS, feature_scale, projection
-from cutout.network import CutoutHead
+from cutout.network import trained_head
 from cutout.photos import CELL
-from cutout.train import CHECKPOINT
 
 
 class ServedHead(nn.Module):
@@ -16,17 +14,13 @@ class ServedHead(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.head = CutoutHead()
-        self.head.load_state_dict(torch.load(CHECKPOINT))
+        self.head = trained_head()
         self.mean, self.scale = torch.tensor(projection()[0]), torch.tensor(feature_scale())
         self.register_buffer("matrix", torch.tensor(projection()[1]).half())
 
     def forward(self, patches: Tensor, detail: Tensor) -> tuple[Tensor, Tensor]:
         components = (patches.permute(0, 2, 3, 1) - self.mean) @ self.get_buffer("matrix").float()
-        features = (components * STEPS).clamp(-127, 127) * self.scale
-        pixels = detail.permute(0, 3, 1, 2).float() / 255
-        notes, _, worn = self.head.read(features, functional.avg_pool2d(pixels, CELL))
-        return self.head.draw(notes, pixels).sigmoid(), worn.sigmoid()
+        return self.head((components * STEPS).clamp(-127, 127) * self.scale, detail)
 
 
 if __name__ == "__main__":

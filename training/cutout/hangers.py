@@ -29,7 +29,7 @@ class Hanger:
         self.scene = Scene.of(0 * scene.rgb)
         self.origin, self.axes = origin, np.array([to_tip * choice([1, -1]), [-to_tip[1], to_tip[0]]])
         self.metal = np.full(3, uniform(90, 210))
-        self.colour = np.random.uniform(10, 250, 3) if chance(0.3) else any_colour()
+        self.colour = choice([np.random.uniform(10, 250, 3), np.full(3, uniform(200, 255)), any_colour(), any_colour()])
 
     def draw(self, colour: np.ndarray, width: float, *shapes: npt.ArrayLike) -> None:
         pixels, shape = width * float(np.linalg.norm(self.axes[0])), self.scene.solid.shape
@@ -39,7 +39,7 @@ class Hanger:
         ink, relief = ink[box], blur(ink[box], uniform(1, 2.2))
         grain = clouds((ink.shape[1], ink.shape[0]), 8, choice([3, 30]))
         shine = cv2.Sobel(relief, -1, 0, 1) * uniform(5, 45) + 10 * grain
-        paint = colour * (0.65 + 0.35 * relief)[..., None] + shine[..., None]
+        paint = colour * (1 - uniform(0.1, 0.4) * (1 - relief))[..., None] + shine[..., None]
         self.scene.solid[box] += ink * (1 - self.scene.solid[box])
         self.scene.rgb[box] = mix(self.scene.rgb[box], paint, ink / (self.scene.solid[box] + 1e-6))
 

@@ -12,16 +12,20 @@ import numpy as np
 
 from anatomy.labels import Label, read_labels
 from cutout import props
+from cutout.alterations import with_slits, with_stamp, with_trims
 from cutout.compose import as_clutter, as_cover, chance, compressed, mean_colour, paste, photographed, placed, redyed
 from cutout.features import features_of
 from cutout.hangers import hang, with_drawstring
-from cutout.labelled import is_hung, is_usable, labelled_scene
+from cutout.labelled import flat_photos, is_hung, is_marked, is_usable, labelled_scene
 from cutout.masks import bounds, grow
 from cutout.pages import shop_page
 from cutout.photos import home_photos, shop_photos
+from cutout.rooms import emptiness, room
 from cutout.scene import EXAMPLES, Scene, save_example
 
 SIZES = [(384, 512), (384, 512), (512, 384), (440, 440), (330, 580)]
+SLEEVED = ("Longsleeve", "Shirt", "Outwear", "Blazer", "Hoodie", "Dress")
+TRIMMED = (*SLEEVED, "T-Shirt", "Polo", "Pants", "Shorts")
 # The same as in vision/src/cutout/hanger.ts.
 CLOSE_UP_PATCHES = 240
 
@@ -36,7 +40,7 @@ def _hung_photos() -> list[Path]:
 
 @cache
 def _hangable() -> list[Label]:
-    flat = set(props.flat_photos())
+    flat = set(flat_photos())
     return [label for label in read_labels("train") if label.photo_path in flat]
 
 
@@ -47,20 +51,37 @@ def _at_edge() -> tuple[float, float]:
 
 def _in_room(piece: Scene, is_cluttered: bool) -> Scene:
     size = choice(SIZES)
-    scene = props.room(size)
+    scene = room(size)
     fill = uniform(0.6, 0.85) if is_cluttered else uniform(0.7, 1.1)
     piece = placed(piece, size, fill, (uniform(0.45, 0.55), uniform(0.47, 0.55)))
     if chance(0.35):
         tone = mean_colour(piece.rgb, piece.garment) * uniform(0.85, 1.1)
-        scene.rgb = (scene.rgb - mean_colour(scene.rgb, 1 - scene.solid)) * uniform(0.2, 0.7) + tone
+        scene.rgb = (scene.rgb - mean_colour(scene.rgb, 1 - scene.solid)) * uniform(0.2, 1) + tone
     if is_cluttered and chance(0.7):
         paste(scene, as_clutter(placed(props.garment(), size, uniform(0.5, 0.8), _at_edge(), uniform(-40, 40))), 0.3)
-    paste(scene, piece, uniform(0.15, 0.7))
+    paste(scene, piece, uniform(0.15, 0.9))
     if is_cluttered and chance(0.5):
         x, y = choice([(uniform(0.2, 0.8), 0.1), (uniform(0.2, 0.8), 0.9), (0.1, uniform(0.2, 0.8))])
         inward = float(np.degrees(np.arctan2(0.5 - x, 0.5 - y)))
         paste(scene, as_cover(placed(props.hand(), size, uniform(0.3, 0.42), (x, y), inward)), 0.3)
     return scene
+
+
+def _flat(*kinds: str) -> Scene:
+    return labelled_scene(choice(flat_photos(*kinds)))
+
+
+def _once_disputed() -> Scene:
+    """A real photo that an earlier head got wrong, framed anew. Those that fooled the teacher too count double."""
+    paths = [path for path in flat_photos() if is_marked(path, "checked")]
+    scene = labelled_scene(choices(paths, [1 + is_marked(path, "cloth", "room") for path in paths])[0])
+    return scene.cropped(*np.add(bounds(scene.garment), np.random.uniform(-5, 70, 4) * [-1, -1, 1, 1]))
+
+
+def _moved() -> Scene:
+    piece = with_slits(props.garment(*SLEEVED)) if chance(0.3) else props.garment()
+    scene = _in_room(piece, is_cluttered=False)
+    return with_trims(scene) if chance(0.3) else scene
 
 
 def _real_hanger() -> Scene:
@@ -101,22 +122,29 @@ def _page_close_up() -> Scene:
 
 # How many of each kind of composed example are made, and how.
 RECIPES: dict[str, tuple[int, Callable[[], Scene]]] = {
-    "real-hanger": (300, lambda: _whole(photographed(_real_hanger()))),
-    "real-hanger-close": (1200, lambda: _close_up(_real_hanger())),
-    "drawn-hanger": (400, lambda: _whole(photographed(_drawn_hanger()))),
-    "drawn-hanger-close": (900, lambda: _close_up(_drawn_hanger())),
-    "bare-neck-close": (250, lambda: _close_up(labelled_scene(choice(props.flat_photos())))),
-    "cord": (60, lambda: _whole(photographed(with_drawstring(choice(_hangable()))))),
-    "cord-close": (100, lambda: _close_up(with_drawstring(choice(_hangable())))),
-    "room": (400, lambda: _whole(photographed(_in_room(choice([props.garment, props.product])(), chance(0.5))))),
-    "camisole": (130, lambda: photographed(_in_room(props.camisole(), is_cluttered=False))),
-    "print": (130, lambda: _whole(photographed(props.printed_shirt()))),
-    "empty-room": (50, lambda: _whole(compressed(props.emptiness(choice(SIZES))))),
-    "studio": (450, lambda: _whole(compressed(props.studio(choice(SIZES))))),
+    "real-hanger": (200, lambda: _whole(photographed(_real_hanger()))),
+    "real-hanger-close": (800, lambda: _close_up(_real_hanger())),
+    "drawn-hanger": (260, lambda: _whole(photographed(_drawn_hanger()))),
+    "drawn-hanger-close": (800, lambda: _close_up(_drawn_hanger())),
+    "bare-neck-close": (200, lambda: _close_up(with_trims(_flat(*TRIMMED)) if chance(0.3) else _flat())),
+    "cord": (30, lambda: _whole(photographed(with_drawstring(choice(_hangable()))))),
+    "cord-close": (60, lambda: _close_up(with_drawstring(choice(_hangable())))),
+    "room": (376, lambda: _whole(photographed(_in_room(choice([props.garment, props.product])(), chance(0.5))))),
+    "moved": (260, lambda: _whole(photographed(_moved()))),
+    "shoes": (100, lambda: _whole(photographed(_in_room(props.garment("Shoes"), is_cluttered=False)))),
+    "disputed": (420, lambda: _whole(photographed(_once_disputed()))),
+    "trim": (160, lambda: _whole(photographed(with_trims(_flat(*TRIMMED))))),
+    "stamp": (50, lambda: _whole(compressed(with_stamp(_flat(*TRIMMED))))),
+    "stamp-close": (50, lambda: _close_up(with_stamp(_flat(*TRIMMED)))),
+    "camisole": (170, lambda: photographed(_in_room(props.camisole(), is_cluttered=False))),
+    "print": (110, lambda: _whole(photographed(props.printed_shirt()))),
+    "empty-room": (60, lambda: _whole(compressed(emptiness(choice(SIZES))))),
+    "studio": (312, lambda: _whole(compressed(props.studio(choice(SIZES))))),
     "pendant": (50, lambda: _whole(compressed(props.studio(choice(SIZES), props.pendant)))),
-    "worn": (350, lambda: _whole(compressed(props.model()))),
-    "page": (200, lambda: shop_page().scene()),
-    "page-close": (150, _page_close_up),
+    "collar": (50, lambda: _whole(compressed(props.collar_shot(choice(SIZES))))),
+    "worn": (210, lambda: _whole(compressed(props.model()))),
+    "page": (170, lambda: shop_page().scene()),
+    "page-close": (135, _page_close_up),
 }
 
 

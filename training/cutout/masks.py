@@ -1,5 +1,6 @@
 """Small tools for masks, which are booleans or coverages from 0 to 1."""
 
+import os
 from pathlib import Path
 
 import cv2
@@ -13,7 +14,10 @@ def read_mask(path: Path) -> np.ndarray:
 
 def write_mask(path: Path, mask: np.ndarray) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
-    cv2.imwrite(str(path), np.rint(mask * 255.0).astype(np.uint8))
+    # Another process may be reading it.
+    draft = path.with_suffix(f".{os.getpid()}.png")
+    cv2.imwrite(str(draft), np.rint(mask * 255.0).astype(np.uint8))
+    draft.rename(path)
 
 
 def overlap(first: np.ndarray, second: np.ndarray) -> float:

@@ -5,8 +5,9 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from cutout.features import CHANNELS
-from cutout.photos import CELL
+from cutout.photos import CELL, FOLDER
 
+CHECKPOINT = FOLDER / "head.pt"
 WIDTH = 96
 # The garment's outline, as if nothing lay on it, and whatever does: a hanger, clips, a hand or a shop's badge.
 MASKS = 2
@@ -61,6 +62,12 @@ def nearby_colour(colours: Tensor, share: Tensor) -> Tensor:
     return sums[:, :3] / sums[:, 3:]
 
 
+def typical_colour(colours: Tensor, share: Tensor) -> Tensor:
+    """The mean colour of the places that `share` nearly fills, wherever they are."""
+    weight = share**6 + 1e-9
+    return (colours * weight).sum((2, 3), keepdim=True) / weight.sum((2, 3), keepdim=True)
+
+
 class CutoutHead(nn.Module):
     def __init__(self) -> None:
         super().__init__()
@@ -70,27 +77,51 @@ class CutoutHead(nn.Module):
         self.worn = nn.Linear(WIDTH, 1)
 
         self.hint = nn.Sequential(nn.Conv2d(WIDTH, 16 * GUESS**2, 1), nn.PixelShuffle(GUESS))
-        self.to_half = convolution(6 + MASKS, 16, 4, 2)
+        self.to_half = convolution(7 + MASKS, 16, 4, 2)
         self.to_quarter = convolution(16, 32, 3, 2)
-        self.middle = nn.Sequential(
-            convolution(48, 32), convolution(32, 32, dilation=2), nn.Conv2d(32, 64, 1), nn.PixelShuffle(2)
-        )
+        self.join = convolution(48, 32)
+        # Seeing a long stretch of the edge keeps it from following a rug's pattern.
+        self.to_eighth = convolution(32, 48, 3, 2)
+        self.wide_hint = nn.Sequential(nn.Conv2d(WIDTH, 48 * 4, 1), nn.PixelShuffle(2))
+        self.wide = nn.Sequential(convolution(48, 48), nn.Conv2d(48, 32 * 4, 1), nn.PixelShuffle(2))
+        self.middle = nn.Sequential(convolution(32, 32, dilation=2), nn.Conv2d(32, 16 * 4, 1), nn.PixelShuffle(2))
         self.finish = nn.Sequential(convolution(16, 16), nn.Conv2d(16, 4 * MASKS, 3, padding=1), nn.PixelShuffle(2))
 
     def read(self, features: Tensor, colours: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        """From (1, rows, columns, CHANNELS) and the patches' colours: notes for `draw`, the guess, and what is worn."""
+        """From (1, rows, columns, CHANNELS) and colours at the guess's size: notes for `draw`, the guess and `worn`."""
         tokens = self.late(self.context(self.early(self.enter(features)), features[..., :WIDTH]))
-        guess = self.guess(tokens).permute(0, 3, 1, 2)
-        share = guess[:, : GUESS**2].detach().sigmoid().mean(1, keepdim=True)
-        notes = [tokens.permute(0, 3, 1, 2), guess, nearby_colour(colours, share), nearby_colour(colours, 1 - share)]
-        return torch.cat(notes, 1), functional.pixel_shuffle(guess, GUESS), self.worn(tokens).permute(0, 3, 1, 2)
+        packed = self.guess(tokens).permute(0, 3, 1, 2)
+        guess = functional.pixel_shuffle(packed, GUESS)
+        garment, cover = guess.detach().sigmoid().split(1, 1)
+        patch_colours, share = functional.avg_pool2d(colours, GUESS), functional.avg_pool2d(garment, GUESS)
+        front, back = nearby_colour(patch_colours, share), nearby_colour(patch_colours, 1 - share)
+        # What shows of a hanger above the collar gives away the rest of it.
+        notes = [tokens.permute(0, 3, 1, 2), packed, front, back, typical_colour(colours, cover).expand_as(front)]
+        return torch.cat(notes, 1), guess, self.worn(tokens).permute(0, 3, 1, 2)
 
     def draw(self, notes: Tensor, pixels: Tensor) -> Tensor:
         """The masks' logits for any block of patches; training draws only a few small ones."""
-        tokens, guess, sides = notes.split([WIDTH, MASKS * GUESS**2, 6], 1)
+        tokens, guess, colours = notes.split([WIDTH, MASKS * GUESS**2, 9], 1)
         guess = enlarge(functional.pixel_shuffle(guess, GUESS), CELL // GUESS)
-        front, back = ((pixels - side).abs().sum(1, keepdim=True) for side in enlarge(sides.detach(), CELL).chunk(2, 1))
+        colours = enlarge(colours.detach(), CELL)
+        front, back, cover = ((pixels - colour).abs().sum(1, keepdim=True) for colour in colours.split(3, 1))
         # The ratio is as strong for white on white as for red on green.
-        clues = [4 * pixels - 2, front, back, 2 * (back - front) / (back + front + 0.03), (guess.detach() / 3).tanh()]
+        ratio = 2 * (back - front) / (back + front + 0.03)
+        clues = [4 * pixels - 2, front, back, ratio, (guess.detach() / 3).tanh(), 2 * (-3 * cover).exp()]
         half = self.to_half(torch.cat(clues, 1).contiguous(memory_format=torch.channels_last))
-        return guess + self.finish(half + self.middle(torch.cat([self.to_quarter(half), self.hint(tokens)], 1)))
+        tokens = tokens.contiguous(memory_format=torch.channels_last)
+        quarter = self.join(torch.cat([self.to_quarter(half), self.hint(tokens)], 1))
+        quarter = quarter + self.wide(self.to_eighth(quarter) + self.wide_hint(tokens))
+        return guess + self.finish(half + self.middle(quarter))
+
+    def forward(self, features: Tensor, detail: Tensor) -> tuple[Tensor, Tensor]:
+        """The likelihoods for a whole picture, given as bytes shaped (1, CELL x rows, CELL x columns, 3)."""
+        pixels = detail.permute(0, 3, 1, 2).float() / 255
+        notes, _, worn = self.read(features, functional.avg_pool2d(pixels, CELL // GUESS))
+        return self.draw(notes, pixels).sigmoid(), worn.sigmoid()
+
+
+def trained_head() -> CutoutHead:
+    head = CutoutHead()
+    head.load_state_dict(torch.load(CHECKPOINT))
+    return head

@@ -8,7 +8,7 @@ from PIL import Image, ImageDraw, ImageFont
 
 from cutout.compose import any_colour, chance
 from cutout.photos import resize
-from cutout.props import model, studio
+from cutout.props import collar_shot, model, studio
 from cutout.scene import Scene
 
 WORDS = (
@@ -52,7 +52,8 @@ class Page:
     def photo(self, x: int, y: int, width: int, height: int) -> None:
         # Pictures repeat, which is quicker and just as hard.
         if len(self.shots) < 3:
-            self.shots.append(model() if self.is_worn else studio((360, 360 * height // width)))
+            shoot = collar_shot if chance(0.3) else studio
+            self.shots.append(model() if self.is_worn else shoot((360, 360 * height // width)))
         shot = self.shots[len(self.boxes) % 3]
         scale = min(width / shot.size[0], height / shot.size[1]) * uniform(1, 1.1)
         size = min(width, round(shot.size[0] * scale)), min(height, round(shot.size[1] * scale))

@@ -1,7 +1,6 @@
 """The photos that the cutout head learns from, and the size at which it sees them."""
 
 import json
-from collections import Counter
 from functools import cache
 from pathlib import Path
 from urllib.request import urlretrieve
@@ -10,6 +9,7 @@ import cv2
 import numpy as np
 
 from common.backbone import PATCH
+from common.images import read_rgb
 from common.paths import WORK
 from common.splits import GarmentPhoto, garment_photos
 
@@ -21,20 +21,13 @@ FOLDER = WORK / "cutout"
 PATCH_COUNT = 768
 # The head draws each patch as a square of this many pixels.
 CELL = 16
-# A few contributors took hundreds of photos on one background, which would crowd out the other rooms.
-MOST_PER_CONTRIBUTOR = 45
-SCARCE_KINDS = {"Shoes", "Hat", "Undershirt", "Top"}
+# In pixels: larger photos are shrunk to this.
+LONGEST_SIDE = 900
 
 
 @cache
 def home_photos() -> list[GarmentPhoto]:
-    taken: Counter[int] = Counter()
-    photos = []
-    for photo in garment_photos("train"):
-        taken[photo.contributor] += photo.kind not in SCARCE_KINDS
-        if photo.kind in SCARCE_KINDS or taken[photo.contributor] <= MOST_PER_CONTRIBUTOR:
-            photos.append(photo)
-    return photos
+    return garment_photos("train")
 
 
 @cache
@@ -64,3 +57,9 @@ def resize(image: np.ndarray, size: Size) -> np.ndarray:
 
 def to_view(image: np.ndarray) -> np.ndarray:
     return resize(image, view_size(image.shape[1] / image.shape[0]))
+
+
+def read_small(photo: Path) -> np.ndarray:
+    rgb = read_rgb(photo)
+    factor = min(1, LONGEST_SIDE / max(rgb.shape))
+    return cv2.resize(rgb, None, fx=factor, fy=factor, interpolation=cv2.INTER_AREA)

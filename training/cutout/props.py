@@ -2,20 +2,18 @@
 
 from collections.abc import Callable
 from dataclasses import replace
-from functools import cache
-from pathlib import Path
 from random import choice, randint, uniform
 
-import cv2
 import numpy as np
 from PIL import Image
 
 from common.images import read_rgb
 from common.splits import street_photos
 from cutout.compose import any_colour, blur, chance, clouds, isolated, mean_colour, mirrored, mix, paste, placed, redyed
-from cutout.labelled import is_hung, is_usable, labelled_scene
+from cutout.labelled import flat_photos, is_usable, labelled_scene
 from cutout.masks import bounds, drop_specks, grow, shrink, trace
-from cutout.photos import Size, home_photos, resize, shop_photos
+from cutout.photos import Size, resize, shop_photos
+from cutout.rooms import backdrop, texture
 from cutout.scene import Scene
 from facts.drawn import draw_accessory
 from person.labels import LABEL, read_labels
@@ -24,54 +22,11 @@ ACCESSORIES = ["necklace"] * 4 + ["glasses"] * 3 + ["belt"] * 2 + ["scarf", "tie
 BODY = ("skin", "hair", "glasses", "sunglasses", "bracelet", "earrings", "ring", "watch")
 
 
-@cache
-def flat_photos() -> list[Path]:
-    return [photo.path for photo in home_photos() if is_usable(photo.path) and not is_hung(photo.path)]
-
-
-def garment() -> Scene:
-    scene = labelled_scene(choice(flat_photos()))
+def garment(*kinds: str) -> Scene:
+    scene = labelled_scene(choice(flat_photos(*kinds)))
     if scene.unknown.mean() > 0.002:
-        return garment()
+        return garment(*kinds)
     return isolated(redyed(scene) if chance(0.3) else scene)
-
-
-def _largest_square(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
-    depth = cv2.distanceTransform(np.pad(region, 1).astype(np.uint8), cv2.DIST_C, 3)[1:-1, 1:-1]
-    y, x = np.unravel_index(depth.argmax(), depth.shape)
-    reach = int(depth[y, x]) - 1
-    return rgb[y - reach : y + reach + 1, x - reach : x + reach + 1]
-
-
-def _texture(size: Size, is_cloth: bool) -> np.ndarray:
-    scene = labelled_scene(choice(flat_photos()))
-    swatch = _largest_square(scene.rgb, shrink((scene.garment > 0.5) == is_cloth, 4))
-    if len(swatch) < 100:
-        return _texture(size, is_cloth)
-    matrix = cv2.getRotationMatrix2D((0, 0), choice([0, 90, uniform(0, 360)]), uniform(1.1, 2.6))
-    return cv2.warpAffine(swatch, matrix, size, borderMode=cv2.BORDER_REFLECT)
-
-
-def room(size: Size) -> Scene:
-    """A floor or a bed from a real photo, a garment's cloth as a bedspread, or a wall with doors."""
-    if chance(0.75):
-        return Scene.of(_texture(size, is_cloth=chance(0.25)))
-    rgb = (1 + 0.04 * clouds(size, 4, 4))[..., None] * any_colour()
-    for _ in range(randint(0, 5)):
-        ends = np.array([[uniform(0, 1), -0.1], [0, 1.1]])
-        ends[1, 0] = ends[0, 0] + uniform(-0.05, 0.05)
-        edge = trace(rgb.shape, ends[:, :: choice([1, 1, -1])] * size, choice([2, 4, 12, 60]))
-        rgb = mix(rgb, any_colour(), edge * uniform(0.2, 1))
-    return Scene.of(rgb)
-
-
-def backdrop(size: Size) -> Scene:
-    colour = choice([np.full(3, 255), np.full(3, 255), np.random.uniform(-4, 4, 3) + uniform(215, 250), any_colour()])
-    return Scene.of((1 + choice([0, 0, 0.03]) * clouds(size, 2, 3))[..., None] * colour)
-
-
-def emptiness(size: Size) -> Scene:
-    return backdrop(size) if chance(0.3) else Scene.of(_texture(size, is_cloth=False))
 
 
 def _with_strap(piece: Scene, fill: float, width: float) -> Scene:
@@ -124,7 +79,7 @@ def product() -> Scene:
         piece = mirrored(isolated(labelled_scene(choice([path for path in shop_photos() if is_usable(path)]))))
         piece = redyed(piece) if chance(0.4) else piece
         return _with_strap(piece, uniform(0.5, 0.62), uniform(3, 13)) if chance(0.25) else piece
-    cloth = Image.fromarray(resize(_texture((400, 400), is_cloth=True), (200, 200)).astype(np.uint8))
+    cloth = Image.fromarray(resize(texture((400, 400), is_cloth=True), (200, 200)).astype(np.uint8))
     rgba = np.array(draw_accessory(choice(ACCESSORIES), cloth, np.random.default_rng(randint(0, 2**31))))
     return Scene.of(rgba[..., :3], rgba[..., 3] / 255)
 
@@ -155,8 +110,7 @@ def hand() -> Scene:
 
 def printed_shirt() -> Scene:
     """A T-shirt with someone's portrait on it, whose skin is cloth and whose clothes are not worn."""
-    shirts = [photo.path for photo in home_photos() if photo.kind in ("T-Shirt", "Longsleeve", "Undershirt")]
-    scene, (rgb, labels) = labelled_scene(choice(sorted(set(shirts) & set(flat_photos())))), _street()
+    scene, (rgb, labels) = labelled_scene(choice(flat_photos("T-Shirt", "Longsleeve", "Undershirt"))), _street()
     left, top, right, bottom = bounds(labels > 0)
     ink = mix(rgb.astype(np.float32), rgb.mean(2, keepdims=True), np.full(labels.shape, choice([0, 0, 1]), np.float32))
     portrait = Scene.of(ink, _smooth(labels > 0) if chance(0.5) else 1)
@@ -164,12 +118,14 @@ def printed_shirt() -> Scene:
     left, top, right, bottom = bounds(scene.garment)
     chest = ((left + right) / 2 / scene.size[0], (top + bottom) / 2 / scene.size[1])
     portrait = placed(portrait, scene.size, uniform(0.35, 0.6) * (bottom - top) / scene.size[1], chest)
+    if chance(0.3):
+        portrait.rgb += mean_colour(scene.rgb, 1 - scene.garment) - mean_colour(portrait.rgb, portrait.solid)
     scene.rgb = mix(scene.rgb, portrait.rgb, uniform(0.75, 1) * portrait.solid * shrink(scene.garment > 0.5, 10))
     return scene
 
 
 def model() -> Scene:
-    """Someone framed as shops do: whole, from the chin to the thighs, or from the waist down."""
+    """Someone framed as shops do: whole, from the chin to the thighs or the chest, or from the waist down."""
     rgb, labels = _street()
     figure = labels > 0
     clothes = figure & ~np.isin(labels, [LABEL[name] for name in BODY])
@@ -180,7 +136,9 @@ def model() -> Scene:
     else:
         scene.unknown = (grow(figure, 2) & ~shrink(figure, 2)).astype(np.float32)
     left, top, right, bottom = bounds(figure)
-    framing = choice([(-0.05, 1.05), (-0.04, 0.62), (0.11, 0.62), (0.12, 0.55), (0.12, 1.04), (0.38, 1.04)])
+    framing = choice(
+        [(-0.05, 1.05), (-0.04, 0.62), (0.11, 0.62), (0.12, 0.55), (0.12, 1.04), (0.38, 1.04), (0.1, 0.34)]
+    )
     upper, lower = top + (bottom - top) * (np.array(framing) + np.random.uniform(-0.03, 0.03, 2))
     half = (lower - upper) * uniform(0.3, 0.5)
     return mirrored(scene.cropped((left + right) / 2 - half, upper, (left + right) / 2 + half, lower))
@@ -194,4 +152,12 @@ def studio(size: Size, pick: Callable[[], Scene] = product) -> Scene:
         pool = trace(piece.solid.shape, [(left + 15, bottom - 6), (right - 15, bottom - 6)], uniform(6, 25))
         scene.rgb *= 1 - uniform(0.2, 0.7) * blur(pool, uniform(2, 8))[..., None]
     paste(scene, piece, choice([0, 0, uniform(0.1, 0.4)]))
+    return scene
+
+
+def collar_shot(size: Size) -> Scene:
+    """A shop's close-up, in which the garment runs off three sides of the picture."""
+    scene, fill = backdrop(size), uniform(1.7, 3.2)
+    piece = garment("Shirt", "Polo", "Blazer", "Outwear", "Hoodie")
+    paste(scene, placed(piece, size, fill, (uniform(0.3, 0.7), fill * uniform(0.4, 0.5))))
     return scene

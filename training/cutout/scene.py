@@ -6,7 +6,7 @@ from pathlib import Path
 
 import numpy as np
 
-from cutout.features import squeezed_features
+from cutout.features import CHANNELS, squeezed_features
 from cutout.photos import CELL, FOLDER, PATCH_COUNT, Size, resize, view_size
 
 EXAMPLES = FOLDER / "examples"
@@ -58,16 +58,15 @@ def save_example(name: str, scene: Scene, features: np.ndarray | None = None) ->
     answers[resize(scene.unknown, size) > 0.5] = UNKNOWN
     if not scene.is_cover_whole:
         answers[answers.max(2) < FULL // 2, 1] = UNKNOWN
-    colours = (resize(rgb, (columns, rows)) // 2).astype(np.int8)
     EXAMPLES.mkdir(exist_ok=True)
     np.save(EXAMPLES / f"{name}.pixels.npy", np.dstack([resize(rgb, size), answers]))
-    np.save(EXAMPLES / f"{name}.npy", np.dstack([features, colours, np.full((rows, columns), scene.is_worn, np.int8)]))
+    np.save(EXAMPLES / f"{name}.npy", np.dstack([features, np.full((rows, columns), scene.is_worn, np.int8)]))
     # Training may already be running, and must never see half a file.
     (EXAMPLES / f"{name}.npy").rename(EXAMPLES / f"{name}.patches.npy")
 
 
-def load_example(path: Path) -> tuple[np.ndarray, np.ndarray, bool, np.ndarray]:
-    """The features, each patch's colour from 0 to 1, whether it is worn, and the pixels with their two answers."""
+def load_example(path: Path) -> tuple[np.ndarray, bool, np.ndarray]:
+    """The features, whether it is worn, and the pixels with their two answers."""
     patches = np.load(path)
     pixels = np.load(str(path).replace(".patches.", ".pixels."), mmap_mode="r")
-    return patches[..., :-4], patches[..., -4:-1] / np.float32(127), bool(patches[0, 0, -1]), pixels
+    return patches[..., :CHANNELS], bool(patches[0, 0, -1]), pixels
