@@ -1,4 +1,4 @@
-"""Step 2: runs the backbone on every example: labelled stickers, altered copies, renderings and drawings."""
+"""Step 2: runs the backbone on every example: stickers, altered copies, worn pieces, renderings and drawings."""
 
 from collections import Counter
 from collections.abc import Iterator
@@ -74,7 +74,7 @@ def _rehemmed(name: str, hem: str, random: Random) -> Image.Image:
 
 def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
     labels = labels | {"turns": ["0"]}
-    in_any_colour = labels | {"colour": []}
+    in_any_colour: Labels = labels | {"colour": []}
     plain = Example(name, "plain", labels, lambda _: _upright(name))
     yield plain
     chance = plain.random()

@@ -10,15 +10,15 @@ SIDE = 224
 GRID = SIDE // PATCH
 
 # The rows of a pooled sticker. ACROSS and DOWN say how the patches change to the right and downward,
-# FLANKS and ENDS how the outer columns and rows differ from the middle.
-SUMMARY, MEAN, SPREAD, ACROSS, DOWN, FLANKS, ENDS = range(7)
+# FLANKS how the outer columns differ from the middle.
+SUMMARY, MEAN, SPREAD, ACROSS, DOWN, FLANKS = range(6)
 
 # Colours are read from every fourth pixel of every fourth row.
 SWATCH_STEP = 4
 
 
 def pool(summary: Tensor, patches: Tensor, alpha: Tensor) -> Tensor:
-    """(1, 1536), (1, 1536, GRID, GRID) and (1, SIDE, SIDE) to (1, 7, 1536)."""
+    """(1, 1536), (1, 1536, GRID, GRID) and (1, SIDE, SIDE) to (1, 6, 1536)."""
     cover = functional.avg_pool2d(alpha[None], PATCH).flatten() + 1e-6
     weights = cover / cover.sum()
 
@@ -31,7 +31,7 @@ def pool(summary: Tensor, patches: Tensor, alpha: Tensor) -> Tensor:
     tokens = patches[0].flatten(1).T
     mean = weights[None] @ tokens
     spread = (weights[None] @ (tokens - mean) ** 2).sqrt()
-    moments = (torch.stack([x, y, standardise(x**2), standardise(y**2)]) * weights) @ tokens
+    moments = (torch.stack([x, y, standardise(x**2)]) * weights) @ tokens
     return torch.cat([summary, mean, spread, moments])[None]
 
 
