@@ -5,7 +5,7 @@ export type Encoded = { bytes: Uint8Array; format: "jpeg" | "png" | "webp"; widt
 /** Where the camera stood. It decides whether shoes, a hat or an accessory can be worn. */
 export type View = "front" | "above" | "side";
 
-/** What a piece looks like, for similarity/compare.ts. */
+/** What a piece looks like, for the comparisons in similarity/. */
 export type Likeness = Float32Array;
 
 export type Sticker = {
