@@ -19,7 +19,7 @@ import { raggedness, tidy } from "./tidy";
 /** `leastGarment` is how likely the result must be to be something to wear; clothes over `mostRagged` are scraps. */
 type Attempt = Scrutiny & { leastGarment: number; mostRagged: number };
 
-const FIRST_ATTEMPT: Attempt = { ...USUAL_SCRUTINY, leastGarment: 0.5, mostRagged: 0.05 };
+const FIRST_ATTEMPT: Attempt = { ...USUAL_SCRUTINY, leastGarment: 0.3, mostRagged: 0.05 };
 /** Whoever retries says that a garment is there. We look closer for a fine one, then from afar for a faint one. */
 const RETRIES: Attempt[] = [
   { patches: 1300, generosity: 3, leastGarment: 0.1, mostRagged: 1 },
