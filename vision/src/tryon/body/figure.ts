@@ -1,6 +1,6 @@
 import { headingAt, nearestOnSegment, type Path, pathAt } from "../../geometry/path";
 import { across, bothSides, outward, type Point, type Side, type Sides, step } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
@@ -8,8 +8,17 @@ import type { Pose } from "../../person/person";
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
 export type Limb = { axis: Path; radii: readonly number[] };
 
-/** A forearm may pass behind the body. A hand that the photo does not show whole is painted. */
-export type Arm = Limb & { isBehind: boolean; isHandPainted: boolean };
+export type Arm = Limb & {
+  /** The forearm passes behind the body. */
+  isBehind: boolean;
+  /** The photo does not show the hand whole. */
+  isHandPainted: boolean;
+  /** How far along the arm the photo's own skin is used. */
+  realUntil: number;
+};
+
+/** `realFrom` is how far along the leg its skin first shows in the photo. */
+export type Leg = Limb & { realFrom: number };
 
 /** Heights in the picture. */
 export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;
@@ -27,7 +36,7 @@ export type Figure = {
   /** Without the arms, from the armpits to the ankles; below the crotch, around both legs. */
   outline: Strip;
   arms: Sides<Arm>;
-  legs: Sides<Limb>;
+  legs: Sides<Leg>;
 };
 
 export const outlineAt = ({ outline, levels }: Pick<Figure, "outline" | "levels">, y: number): Span =>
@@ -53,3 +62,10 @@ export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
 /** The nearer foot stands lower in the picture. */
 export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
   pose.ankle.left.y > pose.ankle.right.y ? "left" : "right";
+
+/** How much of the photo's own skin is used at a place along an arm. */
+export const realArmShare = ({ realUntil }: Arm, t: number): number => smoothStep(0, 0.12, realUntil - t);
+
+/** The same for a leg, whose skin lies in shadow for some way below the old hem. A foot is always its own. */
+export const realLegShare = ({ realFrom }: Leg, t: number): number =>
+  Math.max(smoothStep(0, 0.1, t - realFrom), smoothStep(0.86, 0.94, t));

@@ -1,15 +1,4 @@
-import {
-  across,
-  between,
-  direction,
-  distance,
-  otherSide,
-  outward,
-  type Point,
-  type Side,
-  SIDES,
-  step,
-} from "../../geometry/point";
+import { across, between, direction, distance, outward, type Point, type Side, step } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import type { Profile } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
@@ -34,9 +23,11 @@ const ARM_RADII: Profile = [
 const [UPPER_ARM, FOREARM] = [0.53, 0.46];
 
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
-const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 20 };
-/** How whole a hand must look to be kept. A lifted one is doing something that a painted one cannot. */
-const WHOLE_ENOUGH = { holdingBag: 0.8, lowered: 0.43, lifted: 0.03 };
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 28 };
+/** How whole a hand must look to be kept. */
+const WHOLE_ENOUGH = { holdingBag: 0.8, towardCamera: 0.7, lowered: 0.43, lifted: 0.35 };
+/** A real arm ends well short of a painted hand, and of a watch. One that is moved keeps only its shoulder. */
+const REAL_UNTIL = { ownHand: Infinity, paintedHand: 0.8, behind: 0.5, moved: 0.15 };
 
 /** What an arm hangs from. `build` is the trunk's width against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -80,10 +71,18 @@ const dropOf = ({ pose, unit }: Framed, side: Side): number =>
   (pose.wrist[side].y - pose.elbow[side].y) / (FOREARM * unit);
 const isLowered = (person: Framed, side: Side): boolean => dropOf(person, side) > 0.55;
 
+const isForeshortened = ({ pose, unit }: Framed, side: Side): boolean =>
+  distance(pose.elbow[side], pose.wrist[side]) < 0.6 * FOREARM * unit;
+const mayHoldPhone = ({ pose, unit }: Framed, side: Side): boolean =>
+  pose.wrist[side].y < pose.elbow[side].y && distance(pose.knuckle[side], middleOf(pose.shoulder)) < 0.45 * unit;
+
 const canKeepHand = (person: Framed, side: Side, wholeness: number): boolean => {
   const probes = handProbes(person, side).length;
+  // Nothing could be put in place of a hand that covers part of the face.
+  if (distance(person.pose.knuckle[side], person.pose.nose) < 0.35 * person.unit) return probes > 0;
   if (probes < PROBES.onAHand) return false;
-  if (dropOf(person, side) < -0.3 && probes >= PROBES.onHandAndPhone) return true;
+  if (mayHoldPhone(person, side) && probes >= PROBES.onHandAndPhone) return true;
+  if (isForeshortened(person, side)) return wholeness > WHOLE_ENOUGH.towardCamera;
   if (!isLowered(person, side)) return wholeness > WHOLE_ENOUGH.lifted;
   const holdsBag = handProbes(person, side, grow(person.parts.bag, 0.08 * person.unit)).length >= PROBES.onAHandle;
   return wholeness > WHOLE_ENOUGH[holdsBag ? "holdingBag" : "lowered"];
@@ -106,21 +105,29 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
   const tracedTo = (end: Point, isHandPainted = false): Arm => {
     const axis = boneLine([shoulder, elbow, end]);
     // A forearm that points at the camera has no sides to trace.
-    const limb =
-      distance(elbow, end) < 0.6 * FOREARM * unit ? { axis, radii } : fitLimb(axis, radii, parts.arms, parts.whole);
-    return { ...limb, isBehind: false, isHandPainted };
+    const limb = isForeshortened(person, side) ? { axis, radii } : fitLimb(axis, radii, parts.arms, parts.whole);
+    return {
+      ...limb,
+      isBehind: false,
+      isHandPainted,
+      realUntil: REAL_UNTIL[isHandPainted ? "paintedHand" : "ownHand"],
+    };
   };
 
   if (canKeepHand(person, side, wholeness)) return tracedTo(settleWrist(person, side, radii[SAMPLES - 1]));
-  const isCrossed = SIDES.every((each) => distance(pose.wrist[each], pose.elbow[otherSide(each)]) < 0.45 * unit);
-  if (isCrossed) return tracedTo(wrist);
   const isPlaced = wrist.visibility > 0.5 || handProbes(person, side).length >= PROBES.onAHand;
   if (isPlaced && isLowered(person, side)) return tracedTo(freedWrist(person, side, trunk), true);
 
   // A bare elbow shows that the forearm really goes behind the back. Under a cape or a bag it could be anywhere.
-  const isBehind = isInside(parts.arms)(elbow.x, elbow.y) && wrist.visibility <= 0.5;
+  const isBehind = isInside(parts.arms)(elbow.x, elbow.y) && wrist.visibility <= 0.5 && dropOf(person, side) > 0.2;
   const joints = isBehind
     ? [elbow, between(middleOf(pose.hip), pose.hip[side], 0.9)]
     : hangingJoints(person, side, trunk);
-  return { axis: boneLine([shoulder, ...joints]), radii, isBehind, isHandPainted: !isBehind };
+  return {
+    axis: boneLine([shoulder, ...joints]),
+    radii,
+    isBehind,
+    isHandPainted: !isBehind,
+    realUntil: REAL_UNTIL[isBehind ? "behind" : "moved"],
+  };
 };

@@ -6,7 +6,7 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
 import { settleAnkles } from "./ankles";
-import { type Limb, limbSpanAt, nearerLeg } from "./figure";
+import { type Leg, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 
@@ -76,7 +76,7 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return bare.length > 2 ? median(bare) : Math.min(...clothed, UNSEEN_CALVES);
 };
 
-const measureLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Limb => {
+const measureLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Leg => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
@@ -90,13 +90,16 @@ const measureLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Limb 
     LEG_RADII,
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
-  return fitLimb(smoothPath(bones, 1.5), radii, without(parts.skin, parts.arms), without(parts.whole, parts.bag));
+  const skin = without(parts.skin, parts.arms);
+  const limb = fitLimb(smoothPath(bones, 1.5), radii, skin, without(parts.whole, parts.bag));
+  const firstBare = limb.axis.findIndex(({ x, y }) => isInside(skin)(x, y));
+  return { ...limb, realFrom: firstBare < 0 ? 1 : firstBare / (SAMPLES - 1) };
 };
 
 /** In units. Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee. */
 const KNEES_APART = 0.11;
 
-export const measureLegs = (person: Framed, hips: Span): Sides<Limb> => {
+export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {
   const ankles = settleAnkles(person);
   const legs = bothSides((side) => measureLeg(person, side, hips, ankles[side]));
   const apart = pathAt(legs.right.axis, 0.5).x - pathAt(legs.left.axis, 0.5).x;

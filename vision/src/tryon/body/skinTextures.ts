@@ -3,15 +3,15 @@ import { headingAt } from "../../geometry/path";
 import { bothSides, outward, type Point, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
+import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { distanceOutside, grow, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { unionOf, where, without } from "../../image/area";
 import type { ArmPart } from "./armShape";
 import { trunkFlesh } from "./chest";
-import { type Arm, type Figure, placeOn } from "./figure";
+import { type Arm, type Figure, placeOn, realArmShare, realLegShare } from "./figure";
 import { type Flesh, handFlesh, limbFlesh, skinColour } from "./flesh";
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
@@ -34,10 +34,6 @@ const SPREADS = [0.72, 1.08] as const;
 const CARRY = 70;
 /** Skin under hair loses this share of its light, within this many units of it. */
 const HAIR_SHADE = { loss: 0.5, reach: 0.04 };
-
-/** How much of the photo's own skin is used along an arm. It ends well short of a painted hand, and of a watch. */
-export const realShare = ({ isBehind, isHandPainted }: Arm, t: number): number =>
-  isBehind ? smoothStep(0.5, 0.4, t) : isHandPainted ? smoothStep(0.8, 0.68, t) : 1;
 
 const unrolled =
   (parts: ArmPart[]): Patch =>
@@ -114,13 +110,17 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
-    const real = where(armSkin, (x, y) => realShare(arm, placeOn(arm, { x, y }).t));
+    const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
     return paintLimb("arm", side, unrolled(bareArm(figure, side)), ARM_REACH, real);
   });
   return {
     arms,
     hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),
-    legs: bothSides((side) => paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, otherSkin)),
+    legs: bothSides((side) => {
+      const leg = figure.legs[side];
+      const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
+      return paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, real);
+    }),
     trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, otherSkin, (_u, _v, at) => {
       const flesh = trunkFlesh(figure, at);
       return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };

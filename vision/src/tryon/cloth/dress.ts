@@ -13,6 +13,9 @@ export type Worn = Draped & { id: string; category: Category };
 
 const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
 
+/** In units: how much of a short skirt or shorts shows under a long top. */
+const LEAST_SHOWN = 0.2;
+
 const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
   const { anatomy } = piece;
   if (anatomy.shape === "lower") {
@@ -43,7 +46,8 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
       const band = middleOf(worn[0].outline[0]).y;
       worn.unshift({ ...drape(piece, bare, { at: band, isCutThere: false }), id: piece.id, category });
     } else {
-      worn.push({ ...drape(piece, form, null), id: piece.id, category });
+      const lowestHem = category === "top" && worn.length ? worn[0].hem - LEAST_SHOWN * figure.unit : Infinity;
+      worn.push({ ...drape(piece, { ...form, lowestHem }, null), id: piece.id, category });
     }
     form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };
   }

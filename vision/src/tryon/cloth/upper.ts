@@ -52,7 +52,7 @@ const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =
 export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered = null): Draped => {
   const { anatomy, facts } = piece;
   const textures = { ...cutUpper(piece), bolt: piece.bolt };
-  const { figure, fit, bulk } = form;
+  const { figure, fit, bulk, lowestHem = Infinity } = form;
   const { unit, levels } = figure;
   const layer = facts.category === "outer" ? "outer" : "inner";
   const ease = EASE[facts.kind === "puffer" ? "padded" : layer] * unit * lerp(1, fit.room, 0.6);
@@ -62,7 +62,9 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const nape = middleOf(figure.neck.base).y;
   const flatLength = flat.length + middleOf(anatomy.armpit).y - middleOf(anatomy.neck).y;
   const scale = (FLAT_WIDTH[layer] * widthOf(figure.outline[0])) / flat.widthAt(0.05);
-  const hem = gathered ? gathered.at + 0.07 * unit : hemLevel(figure, facts, fit, nape + flatLength * scale);
+  const hem = gathered
+    ? gathered.at + 0.07 * unit
+    : Math.min(lowestHem, hemLevel(figure, facts, fit, nape + flatLength * scale));
   const flatShare = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v * flatShare) * scale * cutFactor(fit), unit);
@@ -139,7 +141,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       ...(layer === "outer" ? [{ ...lining, texture: textures.bolt }] : []),
     ],
     front: [
-      ...yoke.straps.map((strap) => ({ ...strap, texture: textures.bolt })),
+      ...yoke.underlay.map((panel) => ({ ...panel, texture: textures.bolt })),
       ...partFronts(closed, piece, chestShare, layer === "outer" && fit.isOpen).map((panel) => ({
         ...panel,
         texture: textures.front,

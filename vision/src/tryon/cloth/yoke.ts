@@ -15,13 +15,20 @@ import {
   subtract,
 } from "../../geometry/point";
 import { bell, clamp, evenly, lerp } from "../../geometry/scalar";
-import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../../geometry/strip";
+import { middleOf, type Patch, patchOf, type Span, spanOf, tabulate, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
 import type { Panel } from "../draw/panel";
 
-/** The part of a top above the armpits. `throat` is where the front of its neckline lands. */
-export type Yoke = { source: Patch; target: Patch; height: number; tips: Sides<Point>; throat: Point; straps: Panel[] };
+/** The part of a top above the armpits. `throat` is where the front of its neckline lands; `underlay` fills gaps. */
+export type Yoke = {
+  source: Patch;
+  target: Patch;
+  height: number;
+  tips: Sides<Point>;
+  throat: Point;
+  underlay: Panel[];
+};
 
 type YokeSetting = {
   anatomy: UpperAnatomy;
@@ -88,6 +95,19 @@ const thinStraps = ({ anatomy, isCloth, figure: { unit } }: YokeSetting, warp: (
     });
 };
 
+/** Cloth under the shoulder and the armhole, so that no skin shows where a sleeve blends in or the sticker's outline dips. */
+const underShoulder = (
+  { anatomy }: YokeSetting,
+  { neck, tips, chest }: Record<"neck" | "tips" | "chest", Span>,
+  side: Side,
+): Panel => ({
+  source: () => between(anatomy.shoulder[side], middleOf(anatomy.armpit), 0.15),
+  target: patchOf([
+    spanOf(side, tips[side], between(neck[side], tips[side], 0.35)),
+    spanOf(side, chest[side], between(chest[side], middleOf(chest), 0.12)),
+  ]),
+});
+
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
   const { neck, tips } = restOnShoulders(setting);
@@ -145,6 +165,10 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
     height: height + collar,
     tips,
     throat,
-    straps: hasSleeves || anatomy.isStrapless ? [] : thinStraps(setting, warp),
+    underlay: hasSleeves
+      ? SIDES.map((side) => underShoulder(setting, { neck, tips, chest }, side))
+      : anatomy.isStrapless
+        ? []
+        : thinStraps(setting, warp),
   };
 };

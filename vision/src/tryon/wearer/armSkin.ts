@@ -6,9 +6,9 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Area, firm, where } from "../../image/area";
 import { isInside } from "../../image/mask";
 import type { ArmPart } from "../body/armShape";
-import { placeOn } from "../body/figure";
+import { placeOn, realArmShare } from "../body/figure";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
-import { HEM_SHADOW, realShare } from "../body/skinTextures";
+import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
@@ -57,7 +57,7 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, { figure, par
     const pastWrist = t < 1 ? 0 : dot(subtract({ x, y }, wrist), pointing) / unit;
     const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.1, 0.8, gap / (radius + pastWrist * unit));
     const fade = lerp(FINGER_EDGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint);
-    return isOnArm * realShare(arm, t) * hems.clearance(index, fade);
+    return isOnArm * realArmShare(arm, t) * hems.clearance(index, fade);
   });
 };
 
@@ -81,7 +81,7 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
       Number(placeOn(arm, { x, y }).t >= 0.5 || opacityAt(whole, { x: x * zoom, y: y * zoom }) > 0);
     return mergeLayers([
       hems.keepWithin(painted, (point) =>
-        arm.isHandPainted && !isElbowBare ? 0 : realShare(arm, placeOn(arm, point).t),
+        arm.isHandPainted && !isElbowBare ? 0 : realArmShare(arm, placeOn(arm, point).t),
       ),
       lift(from > 0 ? where(real, isOnForearm) : real, scene),
       ...(arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : []),

@@ -1,8 +1,9 @@
-import { bothSides, otherSide, type Side, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, type Point, type Side, type Sides } from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, unionOf, where, without } from "../../image/area";
-import { legShareAt, nearerLeg } from "../body/figure";
+import { type Leg, legShareAt, nearerLeg, placeOn, realLegShare } from "../body/figure";
 import { bareLeg, bareTrunk, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -15,6 +16,8 @@ import { paintSwatch } from "./swatch";
 
 /** In units: the edge of a foot that lay against the old clothes is tinted by them. */
 const FOOT_EDGE = 0.011;
+/** In units for the whole length of a leg: how fast a real one may widen past the painted one. */
+const TAPER = 0.42;
 
 /** What the new clothes leave bare: arms past their cuffs, legs below a height, and a band of midriff. */
 export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: number };
@@ -31,9 +34,17 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   const arms = bothSides((side) => armSkin(side, cuffs && cuffs[side], hems, scene));
 
   const legTop = Math.max(levels.hip, legsFrom - UNDERLAP * unit);
-  const realLegs = where(otherSkin, (_x, y, index) =>
-    y < legTop ? 0 : hems.clearance(index, y < levels.ankle ? HEM_SHADOW : FOOT_EDGE),
-  );
+  // Toward the old hem a real leg narrows to meet the painted one, rather than ending in a step.
+  const shareOnLeg = (leg: Leg, point: Point): number => {
+    const { t, gap } = placeOn(leg, point);
+    const leeway = t > 0.9 ? Infinity : TAPER * unit * Math.max(0, t - leg.realFrom - 0.03);
+    return realLegShare(leg, t) * clamp(seriesAt(leg.radii, t) + leeway - gap);
+  };
+  const realLegs = where(otherSkin, (x, y, index) => {
+    if (y < legTop) return 0;
+    const share = Math.max(shareOnLeg(figure.legs.left, { x, y }), shareOnLeg(figure.legs.right, { x, y }));
+    return share * hems.clearance(index, y < levels.ankle ? HEM_SHADOW : FOOT_EDGE);
+  });
   const paintLeg = (side: Side): Layer =>
     hems.keepWithin(
       paintSwatch(
