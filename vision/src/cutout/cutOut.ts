@@ -34,9 +34,11 @@ export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cu
   if (pieceIndex >= choices.length) throw new Refusal("noGarment");
 
   const rough = await choices[pieceIndex].cut();
+  // The photo is decoded on another core meanwhile.
+  const decoding = viewOf(photo, rough.box);
   const cut = { ...rough, garment: tidy(rough.garment) };
-  const picture = await viewOf(photo, cut.box);
   const hidden = hiddenCloth(cut);
+  const picture = await decoding;
   paintOver(picture, cut.garment, hidden);
   const lifted = liftOut(picture, cut.garment);
   const piece = trim(lifted);
