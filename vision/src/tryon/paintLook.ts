@@ -41,8 +41,7 @@ const baredBy = (worn: Worn[]): Bared => {
 
 /** Takes the old clothes off the photo and stacks skin, new clothes and the person's own head on it. */
 export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Promise<Raster> => {
-  const { figure, parts, zoom } = scene;
-  const { levels } = figure;
+  const { figure, parts } = scene;
   const has = (category: Worn["category"]): boolean =>
     worn.some((piece) => piece.category === category || piece.category === "dress");
   const unhidden = (area: Area): Area => extras.hides.reduce(without, area);
