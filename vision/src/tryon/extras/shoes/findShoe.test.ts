@@ -51,3 +51,15 @@ it("finds none in the outline of a boot from the side", () => {
     ),
   ).toBeNull();
 });
+
+it.each([
+  [160, 160],
+  [120, 160],
+  [160, 9],
+])("comes to an end on an uncropped photo of %i by %i", (width, height) => {
+  const found = findShoe(
+    maskFrom({ width, height }, () => 1),
+    "trainers",
+  );
+  expect(found === null || Number.isFinite(found.photo(0.5, 0.5).x)).toBe(true);
+});

@@ -77,7 +77,7 @@ const heelFirst = (strip: Strip, along: Point): Strip => {
 /** Peels the mask until it falls into two like cores, and gives each core the pixels that are nearer to it. */
 const pullApart = (mask: Mask): Mask[] => {
   const depths = depthInside(mask).data;
-  for (let peeled = 0; ; peeled += 3) {
+  for (let peeled = 0; peeled < mask.width; peeled += 3) {
     const { regions, labels } = findRegions(maskFrom(mask, (index) => Number(depths[index] > peeled)));
     if (regions.length === 0) return [];
     if (regions.length === 1 || regions[1].area < LEAST_LIKENESS * regions[0].area) continue;
@@ -86,6 +86,7 @@ const pullApart = (mask: Mask): Mask[] => {
       .map(({ label }) => distanceOutside(maskFrom(mask, (index) => Number(labels[index] === label))).data);
     return gaps.map((own, at) => maskFrom(mask, (index) => (own[index] < gaps[1 - at][index] ? mask.data[index] : 0)));
   }
+  return [];
 };
 
 /** Picks one shoe out of a photo taken from the front or above, whichever way the pair points and however it is staggered. */
