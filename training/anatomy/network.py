@@ -7,6 +7,7 @@ from torch.nn import functional
 from anatomy.labels import LANDMARKS
 from anatomy.piece import PARTS
 from anatomy.views import DETAIL
+from common.layers import convolve
 from cutout.features import CHANNELS
 
 WIDTH = 128
@@ -20,17 +21,12 @@ def cell_centres(cells: int = CELLS) -> Tensor:
     return torch.stack(torch.meshgrid(steps, steps, indexing="xy")).flatten(1)
 
 
-def _convolve(inputs: int, outputs: int, kernel: int = 3, stride: int = 1) -> nn.Sequential:
-    convolution = nn.Conv2d(inputs, outputs, kernel, stride, (kernel - 1) // 2, bias=False)
-    return nn.Sequential(convolution, nn.BatchNorm2d(outputs), nn.ReLU(inplace=True))
-
-
 class _Mix(nn.Module):
     """Mixes each patch with its neighbours and with a summary of the whole garment."""
 
     def __init__(self) -> None:
         super().__init__()
-        self.near = nn.Sequential(_convolve(WIDTH, 64, 1), _convolve(64, 64), nn.Conv2d(64, WIDTH, 1))
+        self.near = nn.Sequential(convolve(WIDTH, 64, 1), convolve(64, 64), nn.Conv2d(64, WIDTH, 1))
         self.far = nn.TransformerEncoderLayer(WIDTH, 4, WIDTH, 0, batch_first=True, norm_first=True)
 
     def forward(self, patches: Tensor) -> Tensor:
@@ -43,12 +39,12 @@ class _Mix(nn.Module):
 class AnatomyHead(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        self.see = nn.ModuleList([_convolve(4, 16, 4, 2), _convolve(16, 48, 3, 2), _convolve(48, WIDTH, 2, 2)])
+        self.see = nn.ModuleList([convolve(4, 16, 4, 2), convolve(16, 48, 3, 2), convolve(48, WIDTH, 2, 2)])
         self.read = nn.Sequential(nn.Dropout2d(0.2), nn.Conv2d(CHANNELS, WIDTH, 1))
         self.place = nn.Conv2d(2, WIDTH, 1)
         self.mix = nn.Sequential(_Mix(), _Mix(), _Mix(), nn.BatchNorm2d(WIDTH))
         self.enlarge = nn.ModuleList([nn.ConvTranspose2d(WIDTH, 48, 2, 2), nn.ConvTranspose2d(48, 16, 2, 2)])
-        self.blend = nn.ModuleList([_convolve(48, 48), _convolve(16, 16)])
+        self.blend = nn.ModuleList([convolve(48, 48), convolve(16, 16)])
         self.votes = nn.Conv2d(48, 3 * len(LANDMARKS), 1)
         self.rough_parts = nn.Conv2d(48, len(PARTS), 1)
         self.fine_parts = nn.Conv2d(16, len(PARTS), 3, padding=1)

@@ -4,6 +4,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
+from common.layers import enlarge
 from cutout.features import CHANNELS
 from cutout.photos import CELL, FOLDER
 
@@ -47,10 +48,6 @@ class Context(nn.Module):
 def convolution(inputs: int, outputs: int, size: int = 3, stride: int = 1, dilation: int = 1) -> nn.Sequential:
     layer = nn.Conv2d(inputs, outputs, size, stride, dilation, dilation, bias=False)
     return nn.Sequential(layer, nn.BatchNorm2d(outputs, momentum=0.04), nn.ReLU(inplace=True))
-
-
-def enlarge(image: Tensor, factor: int) -> Tensor:
-    return functional.interpolate(image, scale_factor=factor, mode="bilinear")
 
 
 def nearby_colour(colours: Tensor, share: Tensor) -> Tensor:

@@ -12,7 +12,7 @@ PACKAGE = MODELS.parents[1] / "node_modules" / "@mediapipe" / "pose"
 OUTPUTS = ["landmarks", "presence", "silhouette", "heatmaps", "skeleton"]
 DATA_TYPES = {tflite.TensorType.FLOAT16: TensorProto.FLOAT16, tflite.TensorType.FLOAT32: TensorProto.FLOAT}
 # TFLite keeps channels last and ONNX keeps them first.
-CHANNELS_FIRST, CHANNELS_LAST = [0, 3, 1, 2], [0, 2, 3, 1]
+CHANNELS_FIRST = [0, 3, 1, 2]
 
 
 class Converter:

@@ -11,6 +11,7 @@ from PIL import Image
 
 from common.images import read_rgb
 from common.sam import Teacher
+from cutout.masks import overlap
 from person.arms import KNUCKLES, WRISTS, find_landmarks, pose_session
 from person.labels import ARM_SKIN, HAND_FOLDER, LABEL, labelled_photos, read_notes
 
@@ -30,10 +31,6 @@ def _depth(mask: np.ndarray) -> np.ndarray:
     return cv2.distanceTransform(mask.astype(np.uint8), cv2.DIST_L2, 3)
 
 
-def _overlap(a: np.ndarray, b: np.ndarray) -> float:
-    return (a & b).sum() / (a | b).sum()
-
-
 def _deepest_points(mask: np.ndarray) -> np.ndarray:
     depth, points = _depth(np.pad(mask, 1))[1:-1, 1:-1].copy(), list[tuple[int, int]]()
     while len(points) < 3 and depth.max() > SLACK:
@@ -49,7 +46,7 @@ def outline(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
     candidates = Teacher(rgb, SIDE).in_box([left, top, left + width, top + height], _deepest_points(rough))
     allowed = (_depth(~rough) < 2 * SLACK) | (labels == LABEL["skin"])
     masks = [cv2.GaussianBlur(logits, (0, 0), 1.5) > 0 for logits in candidates]
-    return allowed & max(masks, key=lambda mask: _overlap(mask, rough))
+    return allowed & max(masks, key=lambda mask: overlap(mask, rough))
 
 
 def relabel(labels: np.ndarray, arm: np.ndarray, toward_wrist: np.ndarray) -> np.ndarray:
@@ -76,7 +73,7 @@ def store_hands(photo: Path, folder: Path) -> None:
         close = cv2.warpAffine(rgb, move, (SIDE, SIDE), flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
         Image.fromarray(close).save(picture, quality=97)
         arm = outline(read_rgb(picture), rough)
-        if _overlap(arm, rough == ARM_SKIN) > LEAST_OVERLAP:
+        if overlap(arm, rough == ARM_SKIN) > LEAST_OVERLAP:
             Image.fromarray(relabel(rough, arm, zoom * (wrist - knuckle))).save(picture.with_suffix(".png"))
 
 

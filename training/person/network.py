@@ -5,6 +5,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from common.backbone import TAPPED_LAYERS, WIDTH
+from common.layers import convolve, enlarge
 from person.labels import GROUP_OF_PART, GROUPS, PARTS
 
 GROUPING = torch.from_numpy(GROUP_OF_PART)
@@ -13,10 +14,6 @@ TRUNK_WIDTH = 128
 LOGITS = len(PARTS) + 1
 # The trunk answers every 8 pixels, with the logits followed by free channels for the decoder.
 COARSE_STRIDE, COARSE_WIDTH = 8, 40
-
-
-def enlarge(x: Tensor, factor: int) -> Tensor:
-    return functional.interpolate(x, scale_factor=float(factor), mode="bilinear")
 
 
 class LocalBlock(nn.Module):
@@ -45,11 +42,6 @@ class GlobalBlock(nn.Module):
     def forward(self, x: Tensor) -> Tensor:
         query, key, value = self.project(x).flatten(1, 2)[:, None].split(48, dim=3)
         return x + self.merge(functional.scaled_dot_product_attention(query, key, value)).reshape(x.shape)
-
-
-def convolve(inputs: int, outputs: int, size: int = 3, stride: int = 1) -> nn.Sequential:
-    convolution = nn.Conv2d(inputs, outputs, size, stride, (size - 1) // 2, bias=False)
-    return nn.Sequential(convolution, nn.BatchNorm2d(outputs), nn.ReLU(inplace=True))
 
 
 class Decoder(nn.Module):

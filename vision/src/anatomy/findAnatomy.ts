@@ -1,4 +1,5 @@
 import type { GarmentFacts } from "@penderie/core";
+import { lengthOf } from "../geometry/box";
 import { bothSides, type Point } from "../geometry/point";
 import type { Span } from "../geometry/strip";
 import { type Raster, resizeRaster } from "../image/raster";
@@ -47,7 +48,7 @@ const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => 
 
 /** How the piece on an upright sticker is built. Where the facts and the picture disagree, the facts win. */
 export const findAnatomy = async (models: Models, sticker: Raster, facts: GarmentFacts): Promise<Anatomy> => {
-  const zoom = LONGER_SIDE / Math.max(sticker.width, sticker.height);
+  const zoom = LONGER_SIDE / lengthOf(sticker);
   const [width, height] = [sticker.width, sticker.height].map((side) =>
     Math.max(SHORTEST_SIDE, Math.round(side * zoom)),
   );

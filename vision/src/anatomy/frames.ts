@@ -1,4 +1,4 @@
-import { type Box, clipBox, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf, wholeOf } from "../geometry/box";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
 import { boundsOf, type Mask } from "../image/mask";
 import { createRaster, cropRaster, type Raster, resizeRaster } from "../image/raster";
@@ -8,7 +8,7 @@ import { createRaster, cropRaster, type Raster, resizeRaster } from "../image/ra
 /** All of the cloth. A long piece is half stretched and half padded to a square. */
 export const wholeFrame = (cloth: Mask): Box => {
   const bounds = boundsOf(cloth) ?? wholeOf(cloth);
-  const longest = Math.max(bounds.width, bounds.height);
+  const longest = lengthOf(bounds);
   const [width, height] = [bounds.width, bounds.height].map((side) => Math.ceil(1.08 * Math.sqrt(side * longest)));
   return {
     left: Math.round(bounds.left + (bounds.width - width) / 2),

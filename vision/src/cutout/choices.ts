@@ -1,11 +1,11 @@
 import type { Category } from "@penderie/core";
 import { describeSticker } from "../garment/describe";
-import { type Box, boxAround, padBox, wholeOf } from "../geometry/box";
+import { type Box, boxAround, lengthOf, padBox, wholeOf } from "../geometry/box";
 import { unionOf } from "../image/area";
 import { areaOf, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { liftOut } from "./edge";
-import { findItems, gapBetween, type Item, lengthOf, reframe } from "./findItems";
+import { findItems, gapBetween, type Item, reframe } from "./findItems";
 import { frameAround } from "./frame";
 import { lookAtHanger } from "./hanger";
 import { type Photo, viewOf } from "./photo";

@@ -1,4 +1,4 @@
-import { type Box, boxAround, clipBox, padBox, type Size } from "../geometry/box";
+import { type Box, boxAround, clipBox, lengthOf, padBox, type Size } from "../geometry/box";
 import { grow } from "../image/distance";
 import { type Mask, maskFrom, resizeMask } from "../image/mask";
 import { findRegions, type Region } from "../image/regions";
@@ -23,8 +23,6 @@ const EDGE = 2;
 const MAY_BE_WORN = 0.2;
 /** Room around an item for its soft edge and its hanger, as a share of its length. */
 const MARGIN = 0.04;
-
-export const lengthOf = ({ width, height }: Size): number => Math.max(width, height);
 
 /** Negative where the boxes overlap. */
 export const gapBetween = (a: Box, b: Box): number => {

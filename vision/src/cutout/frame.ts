@@ -1,8 +1,7 @@
-import { type Box, clipBox, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf, wholeOf } from "../geometry/box";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { boundsOf } from "../image/mask";
 import type { Raster } from "../image/raster";
-import { lengthOf } from "./findItems";
 import { fitWithin, type Photo, viewOf } from "./photo";
 import { DIFFERENCE } from "./plainBackdrop";
 import type { Cut } from "./segment";

@@ -1,11 +1,10 @@
-import { type Box, clipBox, padBox } from "../geometry/box";
+import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
 import { lerp, smoothStep } from "../geometry/scalar";
 import { blur } from "../image/blur";
 import { grow, shrink } from "../image/distance";
 import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
-import { lengthOf } from "./findItems";
 import type { Photo } from "./photo";
 import { type Cut, segment } from "./segment";
 

@@ -32,6 +32,9 @@ export const openFrontIn = (garment: Mask, hidden: Mask): Mask | null => {
   return front ? maskFrom(hidden, (index) => Number(labels[index] === front.label)) : null;
 };
 
+/** The lining of a piece that is nowhere surely cloth. */
+const MID_GREY = 128;
+
 const usualColour = (picture: Raster, cloth: Mask): number[] => {
   const places: number[] = [];
   for (let index = 0; index < cloth.data.length; index += SAMPLE_STRIDE) {
@@ -39,7 +42,7 @@ const usualColour = (picture: Raster, cloth: Mask): number[] => {
     const y = Math.floor((Math.floor(index / cloth.width) * picture.height) / cloth.height);
     if (cloth.data[index] > 0.9) places.push((y * picture.width + x) * 4);
   }
-  return [0, 1, 2].map((channel) => median(places.map((at) => picture.data[at + channel])));
+  return [0, 1, 2].map((channel) => median([MID_GREY, ...places.map((at) => picture.data[at + channel])]));
 };
 
 /** Paints a plain, shaded lining. Cloth copied into so wide a gap would repeat the pockets and buttons. */

@@ -1,11 +1,11 @@
-import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
+import { type Box, boxAround, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
 import { without } from "../image/area";
 import { boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
 import { inpaint } from "../inpaint/inpaint";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
-import { gapBetween, lengthOf } from "./findItems";
+import { gapBetween } from "./findItems";
 import { openFrontIn, paintLining } from "./lining";
 
 /** How far around the hidden part cloth is borrowed from, as a share of the picture's length. */

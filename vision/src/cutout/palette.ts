@@ -1,10 +1,10 @@
+import { lengthOf } from "../geometry/box";
 import { smoothStep } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { depthInside, distanceOutside } from "../image/distance";
 import { areaOf, type Mask, maskFrom } from "../image/mask";
 import type { Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
-import { lengthOf } from "./findItems";
 
 /** A colour is counted in a cube with this many steps along each of red, green and blue. */
 const STEPS = 32;
@@ -14,7 +14,7 @@ const ODDS = 6;
 const SHARE = { least: 0.0012, pattern: 0.04 };
 /** As shares of the piece's length: how far its edge may be out, and how far inside it is surely cloth. */
 const DEPTH = { doubtful: 0.012, sure: 0.02 };
-/** As a share of the piece's area: a larger patch of foreign colour is a collar or a cuff. */
+/** As a share of the piece's box: a larger patch of foreign colour is a collar or a cuff. */
 const LARGEST_SCRAP = 0.006;
 
 const binAt = ({ data }: Raster, index: number): number =>

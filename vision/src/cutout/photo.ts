@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { type Box, clipBox, scaleSize, type Size, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf, scaleSize, type Size, wholeOf } from "../geometry/box";
 import { type Raster, toRaster } from "../image/raster";
 
 /** A stored photo. It stays encoded, because decoding only the part and size in need is several times quicker. */
@@ -15,7 +15,7 @@ export const openPhoto = async (bytes: Uint8Array): Promise<Photo> => {
 
 /** The size, shrunk if either side is longer than `length`. */
 export const fitWithin = (size: Size, length = STICKER_LENGTH): Size =>
-  scaleSize(size, Math.min(1, length / Math.max(size.width, size.height)));
+  scaleSize(size, Math.min(1, length / lengthOf(size)));
 
 /** A box of the photo stretched to `size`, which by default is that of a sticker. */
 export const viewOf = (photo: Photo, box: Box = wholeOf(photo), size: Size = fitWithin(box)): Promise<Raster> => {

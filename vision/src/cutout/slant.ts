@@ -1,6 +1,7 @@
+import { lengthOf } from "../geometry/box";
 import type { Point } from "../geometry/point";
 import { mean } from "../geometry/scalar";
-import type { Raster } from "../image/raster";
+import { isOpaqueAt, type Raster } from "../image/raster";
 
 /** The outline is sampled this many times along its length. */
 const SAMPLES = 56;
@@ -16,14 +17,11 @@ const MOST_GROWTH = 1.06;
 /** `lopsided` is the share of the piece without a mirror image, and `room` the area of the box around it. */
 type Pose = { degrees: number; lopsided: number; room: number };
 
-const isCloth = ({ width, height, data }: Raster, x: number, y: number): boolean =>
-  x >= 0 && y >= 0 && x < width && y < height && data[(Math.floor(y) * width + Math.floor(x)) * 4 + 3] > 127;
-
 const clothPoints = (piece: Raster): Point[] => {
-  const step = Math.max(piece.width, piece.height) / SAMPLES;
+  const step = lengthOf(piece) / SAMPLES;
   const points = [];
   for (let y = step / 2; y < piece.height; y += step) {
-    for (let x = step / 2; x < piece.width; x += step) if (isCloth(piece, x, y)) points.push({ x, y });
+    for (let x = step / 2; x < piece.width; x += step) if (isOpaqueAt(piece, x, y)) points.push({ x, y });
   }
   return points;
 };
@@ -35,8 +33,8 @@ const poseAt = (piece: Raster, points: Point[], centre: Point, degrees: number):
   for (const { x, y } of points) {
     const across = (x - centre.x) * cos + (y - centre.y) * sin;
     const down = (y - centre.y) * cos - (x - centre.x) * sin;
-    if (isCloth(piece, x - 2 * across * cos, y - 2 * across * sin)) mirroredAcross++;
-    if (isCloth(piece, x + 2 * down * sin, y - 2 * down * cos)) mirroredDown++;
+    if (isOpaqueAt(piece, x - 2 * across * cos, y - 2 * across * sin)) mirroredAcross++;
+    if (isOpaqueAt(piece, x + 2 * down * sin, y - 2 * down * cos)) mirroredDown++;
     left = Math.min(left, across);
     right = Math.max(right, across);
     top = Math.min(top, down);

@@ -1,5 +1,5 @@
 import { type Category, isClothing } from "@penderie/core";
-import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { firm, unionOf, without } from "../image/area";
 import { boxBlur } from "../image/blur";
@@ -8,7 +8,7 @@ import { areaOf, createMask, cropMask, type Mask, maskFrom, resizeMask } from ".
 import { cropRaster, type Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { type WornPiece, wornPiecesIn } from "../person/wornPieces";
-import { type Item, lengthOf } from "./findItems";
+import { type Item } from "./findItems";
 import { frameAround } from "./frame";
 import { smoothBehind } from "./hanger";
 import { hiddenByWearer } from "./mend";

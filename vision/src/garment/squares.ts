@@ -1,4 +1,4 @@
-import { type Box, clipBox, padBox } from "../geometry/box";
+import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
 import { boxInMask } from "../geometry/frames";
 import { alphaOf, type Mask, resizeMask } from "../image/mask";
 import { cropRaster, type Raster, toRaster, toSharp } from "../image/raster";
@@ -27,7 +27,7 @@ export const onWhite = async (sticker: Raster, quarterTurns = 0): Promise<Square
 
 /** A piece where it is worn: legs, arms and the other clothes say much about what it is. */
 export const inPlace = (photo: Raster, { box, mask }: Outline): Square => {
-  const frame = clipBox(padBox(box, SURROUNDINGS * Math.max(box.width, box.height)), photo);
+  const frame = clipBox(padBox(box, SURROUNDINGS * lengthOf(box)), photo);
   return {
     picture: cropRaster(photo, frame),
     piece: resizeMask(mask, { width: SIDE, height: SIDE }, boxInMask(frame, mask, box)),

@@ -5,6 +5,8 @@ export type Box = Size & { left: number; top: number };
 
 export const wholeOf = ({ width, height }: Size): Box => ({ left: 0, top: 0, width, height });
 
+export const lengthOf = ({ width, height }: Size): number => Math.max(width, height);
+
 export const padBox = (box: Box, margin: number): Box => ({
   left: box.left - margin,
   top: box.top - margin,

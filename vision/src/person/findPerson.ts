@@ -1,4 +1,4 @@
-import { type Box, clipBox, padBox, scaleSize, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf, padBox, scaleSize, wholeOf } from "../geometry/box";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { scale, SIDES } from "../geometry/point";
 import { firm } from "../image/area";
@@ -24,7 +24,7 @@ const LEAST_SKIN_SHARE = 0.004;
 
 /** Finds the main person's pose and parts, or refuses the photo. */
 export const findPerson = async (models: Models, photo: Raster): Promise<Person> => {
-  const small = await resizeRaster(photo, scaleSize(photo, SEARCH_LENGTH / Math.max(photo.width, photo.height)));
+  const small = await resizeRaster(photo, scaleSize(photo, SEARCH_LENGTH / lengthOf(photo)));
   const sighting = await sightMainPerson(models, small);
   if (!sighting) throw new Refusal("noPerson");
   const square = boxInPhoto(sighting.square, small, wholeOf(photo));

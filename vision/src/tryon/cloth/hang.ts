@@ -68,7 +68,7 @@ export const addBulk = (under: Bulk, outline: Strip): Bulk => {
 };
 
 /** Where a place across the flat cloth is seen once it goes round the body. */
-export const seenAt = (u: number): number => lerp(u, 0.5 - 0.5 * Math.cos(u * Math.PI), ROUNDNESS);
+const seenAt = (u: number): number => lerp(u, 0.5 - 0.5 * Math.cos(u * Math.PI), ROUNDNESS);
 
 export const limbTurn = (u: number): number => 0.95 * (2 * seenAt(u) - 1);
 

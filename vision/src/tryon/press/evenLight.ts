@@ -1,5 +1,5 @@
 import type { Colour, GarmentFacts, Kind } from "@penderie/core";
-import { scaleSize } from "../../geometry/box";
+import { lengthOf, scaleSize } from "../../geometry/box";
 import { bell, clamp, evenly, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
@@ -111,7 +111,7 @@ const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | n
 
 /** Takes the room's uneven light, soft shadows and the deepest creases out of a sticker. */
 export const evenLight = async (sticker: Raster, facts: GarmentFacts): Promise<Raster> => {
-  const size = scaleSize(sticker, LONGER_SIDE / Math.max(sticker.width, sticker.height));
+  const size = scaleSize(sticker, LONGER_SIDE / lengthOf(sticker));
   const shading = readShading(await resizeRaster(sticker, size), facts);
   const { data } = sticker;
   const even = copyRaster(sticker);

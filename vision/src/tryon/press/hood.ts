@@ -6,10 +6,10 @@ import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { maskFrom } from "../../image/mask";
-import { cropRaster, type Raster, resizeRaster } from "../../image/raster";
+import { cropRaster, isOpaqueAt, type Raster, resizeRaster } from "../../image/raster";
 import { fadeLayer, mergeLayers } from "../draw/layer";
 import { slideRaster } from "./slide";
-import { hasCloth, isFront, type Torso } from "./torso";
+import { isFront, type Torso } from "./torso";
 
 /** As a share of the chest's width: what stands lower above the neck is a collar. */
 const LOWEST_HOOD = 0.24;
@@ -27,7 +27,7 @@ const domed = (hood: Raster, middle: number, radius: number): Raster => {
   const edges = bothSides((side) => {
     const from = side === "left" ? 0 : width;
     const gapAt = (y: number): number =>
-      march({ x: from, y }, { x: -outward(side), y: 0 }, width, (x) => !hasCloth(hood, x, y));
+      march({ x: from, y }, { x: -outward(side), y: 0 }, width, (x) => !isOpaqueAt(hood, x, y));
     return smoothSeries(
       evenly(ROWS, (t) => from - outward(side) * gapAt(lerp(0.02, 0.98, t) * height)),
       1,
@@ -44,7 +44,7 @@ const domed = (hood: Raster, middle: number, radius: number): Raster => {
 export const settleHood = async (torso: Torso, { neck, shoulder, armpit }: UpperAnatomy): Promise<Torso> => {
   const { raster, inside } = torso;
   const [middle, seam, chest] = [middleOf(neck).x, Math.floor(Math.min(neck.left.y, neck.right.y)), widthOf(armpit)];
-  const hidden = evenly(ROWS, (t) => Number(hasCloth(raster, middle, t * seam) && !isFront(torso, middle, t * seam)));
+  const hidden = evenly(ROWS, (t) => Number(isOpaqueAt(raster, middle, t * seam) && !isFront(torso, middle, t * seam)));
   if (seam < LOWEST_HOOD * chest || mean(hidden) < LEAST_HIDDEN) return torso;
 
   const toShoulders = {
@@ -54,14 +54,14 @@ export const settleHood = async (torso: Torso, { neck, shoulder, armpit }: Upper
   const hood = await resizeRaster(cropRaster(raster, { ...toShoulders, height: Math.ceil(0.9 * seam) }), toShoulders);
   const dome = { ...toShoulders, ...domed(hood, middle, lerp(widthOf(neck), widthOf(shoulder), SPREAD) / 2) };
   const body = fadeLayer({ ...wholeOf(raster), ...raster }, (x, y) =>
-    y > seam ? 1 : smoothStep(FOOT * chest, 0, seam - y) * Number(hasCloth(dome, x, y)),
+    y > seam ? 1 : smoothStep(FOOT * chest, 0, seam - y) * Number(isOpaqueAt(dome, x, y)),
   );
   const zoom = raster.width / inside.width;
   return {
     raster: mergeLayers([dome, body]),
     inside: maskFrom(inside, (index, column, row) => {
       const [x, y] = [(column + 0.5) * zoom, (row + 0.5) * zoom];
-      return y < dome.height && !hasCloth(body, x, y) ? 1 : inside.data[index];
+      return y < dome.height && !isOpaqueAt(body, x, y) ? 1 : inside.data[index];
     }),
   };
 };

@@ -1,3 +1,4 @@
+import { lengthOf } from "../../../geometry/box";
 import { outward, SIDES } from "../../../geometry/point";
 import { lerp, median, smoothStep } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
@@ -30,7 +31,7 @@ const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene):
   const rows = rowSpans(mask).slice(top);
   const widest = rows[indexOfLargest(rows.map(widthOf))];
   const box = { left: widest.left.x - 2, top, width: widthOf(widest) + 4, height: rows.length };
-  const cmPerPixel = PENDANT.size / Math.max(box.width, box.height);
+  const cmPerPixel = PENDANT.size / lengthOf(box);
   const pendant: Panel = {
     source: boxPatch(box),
     target: (u, v) => at((u - 0.5) * box.width * cmPerPixel, PENDANT.drop - 0.5 + v * box.height * cmPerPixel),
