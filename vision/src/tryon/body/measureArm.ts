@@ -1,7 +1,19 @@
-import { across, between, direction, distance, outward, type Point, type Side, step } from "../../geometry/point";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  distance,
+  outward,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+  step,
+} from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import type { Profile } from "../../geometry/series";
-import { middleOf, type Span } from "../../geometry/strip";
+import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { grow } from "../../image/distance";
 import { isInside } from "../../image/mask";
 import type { Arm } from "./figure";
@@ -78,14 +90,24 @@ const mayHoldPhone = ({ pose, unit }: Framed, side: Side): boolean =>
 
 const canKeepHand = (person: Framed, side: Side, wholeness: number): boolean => {
   const probes = handProbes(person, side).length;
-  // Nothing could be put in place of a hand that covers part of the face.
-  if (distance(person.pose.knuckle[side], person.pose.nose) < 0.35 * person.unit) return probes > 0;
   if (probes < PROBES.onAHand) return false;
+  // Nothing could be put in place of a hand that covers part of the face.
+  if (distance(person.pose.knuckle[side], person.pose.nose) < 0.25 * person.unit) return true;
   if (mayHoldPhone(person, side) && probes >= PROBES.onHandAndPhone) return true;
   if (isForeshortened(person, side)) return wholeness > WHOLE_ENOUGH.towardCamera;
   if (!isLowered(person, side)) return wholeness > WHOLE_ENOUGH.lifted;
   const holdsBag = handProbes(person, side, grow(person.parts.bag, 0.08 * person.unit)).length >= PROBES.onAHandle;
   return wholeness > WHOLE_ENOUGH[holdsBag ? "holdingBag" : "lowered"];
+};
+
+/** `wholeness` is how likely each hand is to be all in sight. */
+export const chooseHands = (person: Framed, wholeness: Sides<number>): Sides<boolean> => {
+  const isKept = bothSides((side) => canKeepHand(person, side, wholeness[side]));
+  // Hands that touch are lifted from the photo as one, so painting either of them would make three.
+  const areTogether =
+    widthOf(person.pose.knuckle) < 0.4 * person.unit &&
+    SIDES.every((side) => handProbes(person, side).length >= PROBES.onAHand);
+  return areTogether ? bothSides(() => isKept.left || isKept.right) : isKept;
 };
 
 /** Out of a jacket's pocket, a hand drops beside the hip rather than hovering over the belly. */
@@ -97,8 +119,7 @@ const freedWrist = ({ pose, parts, unit }: Framed, side: Side, { spanAt }: Trunk
   return step(elbow, direction(elbow, { x, y: wrist.y }), Math.max(distance(elbow, wrist), 0.92 * FOREARM * unit));
 };
 
-/** `wholeness` is how likely its hand is to be all in sight. */
-export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: number): Arm => {
+export const measureArm = (person: Framed, side: Side, trunk: Trunk, isHandKept: boolean): Arm => {
   const { pose, parts, unit } = person;
   const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const radii = radiiOf(ARM_RADII, (t) => unit * lerp(trunk.build, 1, 0.6 * t));
@@ -114,7 +135,7 @@ export const measureArm = (person: Framed, side: Side, trunk: Trunk, wholeness: 
     };
   };
 
-  if (canKeepHand(person, side, wholeness)) return tracedTo(settleWrist(person, side, radii[SAMPLES - 1]));
+  if (isHandKept) return tracedTo(settleWrist(person, side, radii[SAMPLES - 1]));
   const isPlaced = wrist.visibility > 0.5 || handProbes(person, side).length >= PROBES.onAHand;
   if (isPlaced && isLowered(person, side)) return tracedTo(freedWrist(person, side, trunk), true);
 

@@ -6,7 +6,7 @@ import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from ".
 import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
 import type { Framed } from "./frame";
-import { measureArm } from "./measureArm";
+import { chooseHands, measureArm } from "./measureArm";
 import { measureLegs } from "./measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
 import { measureTrunk } from "./trunk";
@@ -58,7 +58,8 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const trunk = measureTrunk(person, levels);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
   const build = clamp(lerp(1, widthOf(trunkAt(levels.waist)) / (WAIST_WIDTH * unit), 0.7), 0.92, 1.5);
-  const arms = bothSides((side) => measureArm(person, side, { build, spanAt: trunkAt }, wholeHands[side]));
+  const isHandKept = chooseHands(person, wholeHands);
+  const arms = bothSides((side) => measureArm(person, side, { build, spanAt: trunkAt }, isHandKept[side]));
   const legs = measureLegs(person, trunkAt(levels.hip));
   return {
     unit,

@@ -3,6 +3,7 @@ import { areaOf, maskFrom, sampleMask } from "../../image/mask";
 import { createRaster } from "../../image/raster";
 import { PARTS } from "../../person/person";
 import { settleAnkles } from "./ankles";
+import { chooseHands } from "./measureArm";
 import { sweepScraps } from "./scraps";
 
 const SIZE = { width: 200, height: 400 };
@@ -61,4 +62,22 @@ test("two ankles that the pose put in one shoe get a shoe each", () => {
   ];
   const { left, right } = settleAnkles(personOf({ bottom, shoes }, pair(105, 109, 358)));
   expect([left.x, right.x]).toEqual([90, 108]);
+});
+
+test("a doubtful hand is painted, unless it touches a hand that is kept", () => {
+  const handsAt = (left, right) => {
+    const person = personOf({ arms: [left, right].map((x) => [x - 10, 140, x + 10, 165]) });
+    const arms = {
+      shoulder: pair(68, 132, 90),
+      elbow: pair(50, 150, 150),
+      wrist: pair(left, right, 150),
+      knuckle: pair(left, right, 155),
+    };
+    return chooseHands(
+      { ...person, pose: { ...person.pose, ...arms, nose: { x: 100, y: 45 } } },
+      { left: 0.99, right: 0.01 },
+    );
+  };
+  expect(handsAt(15, 185)).toEqual({ left: true, right: false });
+  expect(handsAt(92, 108)).toEqual({ left: true, right: true });
 });

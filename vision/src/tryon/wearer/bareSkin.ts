@@ -16,7 +16,7 @@ import { paintSwatch } from "./swatch";
 
 /** In units: the edge of a foot that lay against the old clothes is tinted by them. */
 const FOOT_EDGE = 0.011;
-/** In units for the whole length of a leg: how fast a real one may widen past the painted one. */
+/** In units for the whole length of a leg: how fast its outline may leave the painted one. */
 const TAPER = 0.42;
 
 /** What the new clothes leave bare: arms past their cuffs, legs below a height, and a band of midriff. */
@@ -24,6 +24,13 @@ export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: 
 
 /** `real` is the skin taken from the photo. */
 export type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
+
+/** Below the old hem a leg's outline eases from the painted one to the real one, by `leeway`, rather than in a step. */
+const placeBelowHem = (leg: Leg, point: Point, unit: number): Record<"t" | "outside" | "leeway", number> => {
+  const { t, gap } = placeOn(leg, point);
+  const leeway = t > 0.9 ? Infinity : TAPER * unit * Math.max(0, t - leg.realFrom - 0.03);
+  return { t, outside: gap - seriesAt(leg.radii, t), leeway };
+};
 
 /** Real skin wherever the photo shows it, melting into painted skin where the old clothes began. */
 export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area, scene: Scene): Skin => {
@@ -34,24 +41,23 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   const arms = bothSides((side) => armSkin(side, cuffs && cuffs[side], hems, scene));
 
   const legTop = Math.max(levels.hip, legsFrom - UNDERLAP * unit);
-  // Toward the old hem a real leg narrows to meet the painted one, rather than ending in a step.
   const shareOnLeg = (leg: Leg, point: Point): number => {
-    const { t, gap } = placeOn(leg, point);
-    const leeway = t > 0.9 ? Infinity : TAPER * unit * Math.max(0, t - leg.realFrom - 0.03);
-    return realLegShare(leg, t) * clamp(seriesAt(leg.radii, t) + leeway - gap);
+    const { t, outside, leeway } = placeBelowHem(leg, point, unit);
+    return realLegShare(leg, t) * clamp(leeway - outside);
   };
   const realLegs = where(otherSkin, (x, y, index) => {
     if (y < legTop) return 0;
     const share = Math.max(shareOnLeg(figure.legs.left, { x, y }), shareOnLeg(figure.legs.right, { x, y }));
     return share * hems.clearance(index, y < levels.ankle ? HEM_SHADOW : FOOT_EDGE);
   });
-  const paintLeg = (side: Side): Layer =>
-    hems.keepWithin(
-      paintSwatch(
-        { shape: bareLeg(figure, side), raster: skin.legs[side], start: clamp(legShareAt(levels, legTop)) / LEG_REACH },
-        scene,
-      ),
-    );
+  const paintLeg = (side: Side): Layer => {
+    const start = clamp(legShareAt(levels, legTop)) / LEG_REACH;
+    const painted = paintSwatch({ shape: bareLeg(figure, side), raster: skin.legs[side], start }, scene);
+    return hems.keepWithin(painted, (point) => {
+      const { outside, leeway } = placeBelowHem(figure.legs[side], point, unit);
+      return clamp(outside + leeway);
+    });
+  };
   const legs = [
     { layer: paintLeg(otherSide(nearerLeg(figure))) },
     { layer: paintLeg(nearerLeg(figure)), shadow: { strength: 0.4, lift: 0.03 } },
