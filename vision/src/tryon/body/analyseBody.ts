@@ -21,7 +21,7 @@ const ANALYSIS_SIDE = 2048;
 export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
   sharp(photo).flatten({ background: "#F2F0E8" });
 
-export const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
+const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
   const framed = framePerson(person, photo);
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
