@@ -8,7 +8,7 @@ import {
   SLEEVE_LENGTHS,
   STYLES,
 } from "@penderie/core";
-import learned from "../../models/match.json";
+import learned from "../../models/match.json" with { type: "json" };
 import type { SeenPiece } from "../types";
 import { dot, type Traits, unpackLikeness } from "./likeness";
 import { sameness } from "./sameness";

@@ -1,4 +1,4 @@
-import learned from "../../../models/skin.json";
+import learned from "../../../models/skin.json" with { type: "json" };
 import { noise } from "../../geometry/noise";
 import { outward, type Point, type Side } from "../../geometry/point";
 import { bell, lerp, smoothStep } from "../../geometry/scalar";
