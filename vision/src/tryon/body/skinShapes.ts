@@ -25,7 +25,7 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
 };
 
 /** In the learned hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-const HAND = { width: 52, height: 104, wrist: { x: 34, y: 20 }, radius: 11, unit: 232 };
+export const HAND = { width: 52, height: 104, wrist: { x: 34, y: 20 }, radius: 11, unit: 232 };
 
 export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];

@@ -15,14 +15,13 @@ import { type Arm, type Figure, placeOn, realArmShare, realLegShare } from "./fi
 import { type Flesh, handFlesh, limbFlesh, skinColour } from "./flesh";
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
-import { ARM_REACH, bareArm, bareLeg, bareTrunk, LEG_REACH } from "./skinShapes";
+import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
 import { bodyTone, passesFor, seenTone } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
 
 const LIMB_TEXELS: Size = { width: 44, height: 260 };
-const HAND_TEXELS: Size = { width: 52, height: 104 };
 const TRUNK_TEXELS: Size = { width: 72, height: 160 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
@@ -47,7 +46,7 @@ const unrolled =
 const tintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
   const flesh = handFlesh(outward(side) * headingAt(axis, 0.9).x < -0.2 ? "handBack" : "handEdge");
   const tone = colourAt(armSkin, { x: armSkin.width / 2, y: (0.95 / ARM_REACH) * armSkin.height });
-  const hand = createRaster(HAND_TEXELS);
+  const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {
     const x = (2 * ((index % hand.width) + 0.5)) / hand.width - 1;
     const { tint, cover } = flesh(x * outward(side), (Math.floor(index / hand.width) + 0.5) / hand.height);

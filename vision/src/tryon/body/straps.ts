@@ -1,6 +1,6 @@
 import { unionOf, where } from "../../image/area";
 import { distanceOutside, grow } from "../../image/distance";
-import { areaOf, luminanceOf, type Mask, maskFrom, sampleMask } from "../../image/mask";
+import { areaOf, boundsOf, luminanceOf, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { findRegions } from "../../image/regions";
 import type { BodyParts } from "./frame";
@@ -27,6 +27,7 @@ const isOnLine = (grey: Mask, x: number, y: number): boolean =>
 
 /** Adds to a bag the straps and chains that were too thin to be read, or they would hang in the air without it. */
 export const withStraps = (view: Raster, parts: BodyParts, unit: number): BodyParts => {
+  if (!boundsOf(parts.bag)) return parts;
   const fromBag = distanceOutside(parts.bag).data;
   const around = maskFrom(view, (index) => Number(fromBag[index] < REACH * unit && parts.whole.data[index] < 0.5));
   const grey = luminanceOf(view);
