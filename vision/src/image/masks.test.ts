@@ -4,7 +4,7 @@ import { blur } from "./blur";
 import { grow, shrink } from "./distance";
 import { areaOf, boundsOf, maskFrom, sampleMask } from "./mask";
 import { createRaster } from "./raster";
-import { findRegions } from "./regions";
+import { findRegions, keepRegions } from "./regions";
 import { spreadColour } from "./spread";
 
 const SIZE = { width: 60, height: 40 };
@@ -37,6 +37,22 @@ test("regions come largest first", () => {
     { area: 50, box: large.box },
     { area: 9, box: small.box },
   ]);
+});
+
+test("a region follows its bends, but neither a corner nor the end of a row joins two", () => {
+  const cup = unionOf(block(10, 5, 2, 10), block(10, 15, 10, 2), block(18, 8, 2, 7));
+  const others = [block(20, 17, 3, 3), block(58, 30, 2, 2), block(0, 31, 1, 2)];
+  expect(findRegions(unionOf(cup, ...others)).regions).toMatchObject([
+    { area: 54, box: { left: 10, top: 5, width: 10, height: 12 } },
+    ...others.map(({ box }) => ({ box })),
+  ]);
+});
+
+test("regions are kept by their shape, or by what marks them", () => {
+  const [small, large] = [block(1, 1, 3, 3), block(30, 20, 10, 5)];
+  const both = unionOf(small, large);
+  expect(keepRegions(both, ({ area }) => area > 9).data).toEqual(large.data);
+  expect(keepRegions(both, (_, marked) => marked === 4, block(2, 2, 9, 9)).data).toEqual(small.data);
 });
 
 test("spreading keeps known colours and shades between them", () => {
