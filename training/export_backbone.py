@@ -16,14 +16,24 @@ from onnx import TensorProto, helper, numpy_helper
 from safetensors.numpy import load_file
 from transformers import Dinov2Model
 
-from common.backbone import PATCH, REPOSITORY, REVISION, TAPPED_LAYERS, WEIGHTS_FILE, WIDTH, weights_path
+from common.backbone import (
+    DEVIATION,
+    HEADS,
+    LAYERS,
+    MEAN,
+    PATCH,
+    POSITION_GRID,
+    REPOSITORY,
+    REVISION,
+    TAPPED_LAYERS,
+    WEIGHTS_FILE,
+    WIDTH,
+    weights_path,
+)
 from common.images import read_rgb
 from common.paths import MODELS
 from common.splits import garment_photos, street_photos
 
-LAYERS, HEADS, POSITION_GRID = 12, 6, 37
-MEAN = np.array([0.485, 0.456, 0.406], np.float32) * 255
-DEVIATION = np.array([0.229, 0.224, 0.225], np.float32) * 255
 # Seven bits: on processors without VNNI, sums of full-range 8-bit products saturate.
 WEIGHT_PEAK = 64.0
 
@@ -65,20 +75,21 @@ class Graph:
         self.tensors[name] = tensor
         return name
 
-    def normalise(self, x: str, name: str) -> str:
-        return self.op(
-            "LayerNormalization", x, self.weight(f"{name}.weight"), self.weight(f"{name}.bias"), epsilon=1e-6
-        )
+    def scaled(self, name: str, gain: str) -> str:
+        return self.op("Mul", self.weight(name), gain)
 
-    def linear(self, x: str, name: str, input_peaks: np.ndarray) -> str:
-        """A linear layer in 8 bits. Loud input channels hand part of their range to the weights."""
-        smoothing = np.sqrt(np.maximum(input_peaks, 0.05))
+    def normalise(self, x: str, name: str, gain: str) -> str:
+        parts = [self.scaled(f"{name}.{part}", gain) for part in ("weight", "bias")]
+        return self.op("LayerNormalization", x, *parts, epsilon=1e-6)
+
+    def linear(self, x: str, name: str, smoothing: np.ndarray, gain: str) -> str:
+        """A linear layer in 8 bits, times `gain`. It takes an input that is already divided by `smoothing`."""
         step = self.constant(np.abs(self.values[f"{name}.weight"] * smoothing).max(axis=1) / WEIGHT_PEAK)
-        weight = self.op("Mul", self.weight(f"{name}.weight"), self.constant(smoothing))
+        weight = self.scaled(f"{name}.weight", self.constant(smoothing))
         zero = self.constant(np.zeros(self.index[f"{name}.bias"]["shape"]), np.int8)
         rounded = self.op("Transpose", self.op("QuantizeLinear", weight, step, zero, axis=0))
-        smoothed = self.op("Mul", x, self.constant(1 / smoothing))
-        return self.op("com.microsoft.DynamicQuantizeMatMul", smoothed, rounded, step, "", self.weight(f"{name}.bias"))
+        scale, bias = self.op("Mul", step, gain), self.scaled(f"{name}.bias", gain)
+        return self.op("com.microsoft.DynamicQuantizeMatMul", x, rounded, scale, "", bias)
 
 
 def measure_input_peaks() -> list[list[np.ndarray]]:
@@ -101,39 +112,53 @@ def measure_input_peaks() -> list[list[np.ndarray]]:
     return [in_call_order[start : start + per_layer] for start in range(0, len(in_call_order), per_layer)]
 
 
+def stretch_positions(graph: Graph, table: str, patches: str) -> str:
+    """The patches' positions, resized to their grid by a matrix for each axis. Resize takes fifty times as long."""
+    op = graph.op
+    identity, side = graph.constant(np.eye(POSITION_GRID)), graph.integers(POSITION_GRID)
+    sizes = [op("Concat", op("Shape", patches, start=axis, end=axis + 1), side, axis=0) for axis in (2, 3)]
+    to_rows, to_columns = (op("Resize", identity, "", "", size, mode="cubic") for size in sizes)
+    square = op("Slice", table, graph.integers(1), graph.integers(1 + POSITION_GRID**2), graph.integers(1))
+    rows = op("MatMul", to_rows, op("Reshape", square, graph.integers(POSITION_GRID, -1)))
+    grid = op("MatMul", to_columns, op("Reshape", rows, graph.integers(-1, POSITION_GRID, WIDTH)))
+    return op("Reshape", grid, graph.integers(1, -1, WIDTH))
+
+
 def embed(graph: Graph) -> tuple[str, str]:
     """The class token followed by the patch tokens, and the size of the patch grid."""
     op = graph.op
-    pixels = op("Sub", op("Cast", "pixels", to=TensorProto.FLOAT), graph.constant(MEAN))
-    pixels = op("Transpose", op("Div", pixels, graph.constant(DEVIATION)), perm=[0, 3, 1, 2])
-    projection = [graph.weight(f"embeddings.patch_embeddings.projection.{part}") for part in ("weight", "bias")]
-    patches = op("Conv", pixels, *projection, strides=[PATCH, PATCH])
+    pixels = op("Transpose", op("Cast", "pixels", to=TensorProto.FLOAT), perm=[0, 3, 1, 2])
+    centred = op("Sub", pixels, graph.constant(MEAN[:, None, None]))
+    name = "embeddings.patch_embeddings.projection"
+    weight = graph.scaled(f"{name}.weight", graph.constant(1 / DEVIATION[:, None, None]))
+    patches = op("Conv", centred, weight, graph.weight(f"{name}.bias"), strides=[PATCH, PATCH])
 
-    table, axis = graph.weight("embeddings.position_embeddings"), graph.integers(1)
-    class_position = op("Slice", table, graph.integers(0), graph.integers(1), axis)
-    positions = op("Slice", table, graph.integers(1), graph.integers(1 + POSITION_GRID**2), axis)
-    positions = op("Reshape", positions, graph.integers(1, POSITION_GRID, POSITION_GRID, WIDTH))
-    positions = op("Resize", op("Transpose", positions, perm=[0, 3, 1, 2]), "", "", op("Shape", patches), mode="cubic")
-
-    tokens = op("Transpose", op("Reshape", op("Add", patches, positions), graph.integers(1, WIDTH, -1)), perm=[0, 2, 1])
+    table = graph.weight("embeddings.position_embeddings")
+    tokens = op("Transpose", op("Reshape", patches, graph.integers(1, WIDTH, -1)), perm=[0, 2, 1])
+    tokens = op("Add", tokens, stretch_positions(graph, table, patches))
+    class_position = op("Slice", table, graph.integers(0), graph.integers(1), graph.integers(1))
     class_token = op("Add", graph.weight("embeddings.cls_token"), class_position)
     return op("Concat", class_token, tokens, axis=1), op("Shape", patches, start=2)
 
 
 def transformer_layer(graph: Graph, x: str, name: str, peaks: list[np.ndarray]) -> str:
-    op = graph.op
-    into_attention, _, _, into_projection, into_hidden, into_output = peaks
-    normalised = graph.normalise(x, f"{name}.norm1")
+    """Loud input channels hand part of their range to the weights. Where it can, the step before divides them."""
+    op, one = graph.op, graph.constant(1)
+    attention, _, _, projection, hidden, output = (np.sqrt(np.maximum(peak, 0.05)) for peak in peaks)
+    attention_gain, output_gain = (graph.weight(f"{name}.layer_scale{half}.lambda1") for half in (1, 2))
+
+    normalised = graph.normalise(x, f"{name}.norm1", graph.constant(1 / attention))
     query, key, value = (
-        graph.linear(normalised, f"{name}.attention.attention.{part}", into_attention)
-        for part in ("query", "key", "value")
+        graph.linear(normalised, f"{name}.attention.attention.{part}", attention, gain)
+        for part, gain in {"query": one, "key": one, "value": graph.constant(1 / projection)}.items()
     )
     attended = op("com.microsoft.MultiHeadAttention", query, key, value, num_heads=HEADS)
-    attended = graph.linear(attended, f"{name}.attention.output.dense", into_projection)
-    x = op("Add", x, op("Mul", attended, graph.weight(f"{name}.layer_scale1.lambda1")))
-    hidden = graph.linear(graph.normalise(x, f"{name}.norm2"), f"{name}.mlp.fc1", into_hidden)
-    output = graph.linear(op("com.microsoft.Gelu", hidden), f"{name}.mlp.fc2", into_output)
-    return op("Add", x, op("Mul", output, graph.weight(f"{name}.layer_scale2.lambda1")))
+    x = op("Add", x, graph.linear(attended, f"{name}.attention.output.dense", projection, attention_gain))
+
+    normalised = graph.normalise(x, f"{name}.norm2", graph.constant(1 / hidden))
+    widened = op("com.microsoft.Gelu", graph.linear(normalised, f"{name}.mlp.fc1", hidden, one))
+    smoothed = op("Mul", widened, graph.constant(1 / output))
+    return op("Add", x, graph.linear(smoothed, f"{name}.mlp.fc2", output, output_gain))
 
 
 def main() -> None:
@@ -144,7 +169,7 @@ def main() -> None:
     for layer, peaks in enumerate(measure_input_peaks()):
         x = transformer_layer(graph, x, f"encoder.layer.{layer}", peaks)
         if layer + 1 in TAPPED_LAYERS:
-            taps.append(graph.normalise(x, "layernorm"))
+            taps.append(graph.normalise(x, "layernorm", graph.constant(1)))
 
     channels = WIDTH * len(TAPPED_LAYERS)
     tokens = op("Concat", *taps, axis=2)
