@@ -29,9 +29,9 @@ def fit(network: nn.Module, next_loss: Callable[[], Tensor], checkpoint: Path, m
 
     `next_loss` may give several terms, which are added up but reported apart.
     """
-    network.to(DEVICE).train()
+    nn.utils.convert_conv2d_weight_memory_format(network.to(DEVICE).train(), torch.channels_last)
     average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(AVERAGE_DECAY), use_buffers=True)
-    optimiser = torch.optim.AdamW(network.parameters(), betas=(0.9, 0.99), weight_decay=0.05, fused=True)
+    optimiser = torch.optim.AdamW(network.parameters(), betas=(0.9, 0.99), weight_decay=0.05)
     checkpoint.parent.mkdir(parents=True, exist_ok=True)
     start, step, progress = time.monotonic(), 0, 0.0
     losses: list[Tensor] = []
