@@ -46,6 +46,14 @@ export const COLOURS = [
 ] as const;
 export type Colour = (typeof COLOURS)[number];
 
+/** What a piece's colour can be called. The last two stand in when only its lightness is sure. */
+export const COLOUR_NAMES = [...COLOURS, "dark", "pale"] as const;
+export type ColourName = (typeof COLOUR_NAMES)[number];
+
+/** A print covers the cloth, and a graphic is one picture or slogan on it. */
+export const PATTERNS = ["plain", "stripes", "check", "print", "graphic"] as const;
+export type Pattern = (typeof PATTERNS)[number];
+
 export const STYLES = ["casual", "smart", "elegant", "sporty", "outdoor"] as const;
 export type Style = (typeof STYLES)[number];
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { COLOUR_NAMES, PATTERNS } from "@penderie/core";
 import { sweepAllMedia } from "@penderie/server/media/files";
 import { DAY } from "@penderie/server/time";
 import sharp from "sharp";
@@ -90,6 +91,8 @@ describe("recreating a look", () => {
       kind: expect.any(String),
       kindName: expect.any(String),
       colour: expect.any(String),
+      colourName: expect.toBeOneOf([...COLOUR_NAMES, null]),
+      pattern: expect.toBeOneOf([...PATTERNS]),
     });
   });
 });

@@ -1,8 +1,6 @@
-import { pieceName, type Colour, type Kind, type KindName } from "@penderie/core";
+import { pieceName, type Colour, type Kind, type PieceName } from "@penderie/core";
 import { useTranslation } from "react-i18next";
 import { useLocale } from "./locale";
-
-type Named = { colour: Colour; kind: KindName };
 
 const WARMTHS = ["veryLight", "light", "medium", "warm", "veryWarm"] as const;
 
@@ -14,7 +12,7 @@ export const useNames = () => {
     nameKind: (kind: Kind) => capitalise(t(`kinds.${kind}`)),
     nameColour: (colour: Colour) => capitalise(t(`colours.${colour}`)),
     nameWarmth: (warmth: number) => t(`warmths.${WARMTHS[warmth - 1]}`),
-    namePiece: (piece: Named) => capitalise(pieceName(t, piece)),
-    nameOutfit: (pieces: readonly Named[]) => capitalise(pieces.map((piece) => pieceName(t, piece)).join(", ")),
+    namePiece: (piece: PieceName) => capitalise(pieceName(t, piece)),
+    nameOutfit: (pieces: readonly PieceName[]) => capitalise(pieces.map((piece) => pieceName(t, piece)).join(", ")),
   };
 };

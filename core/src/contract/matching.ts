@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { KIND_NAMES } from "../vocabulary";
+import { COLOUR_NAMES, KIND_NAMES, PATTERNS } from "../vocabulary";
 import { id, mediaKey } from "./fields";
 import { garmentFactsSchema } from "./garment";
 
@@ -8,8 +8,14 @@ const seenPieceSchema = garmentFactsSchema.pick({ category: true, kind: true, co
 export const recreationSchema = z.object({
   /** `alternativeIds` are the next best garments, best first. */
   matches: z.array(seenPieceSchema.extend({ garmentId: id, alternativeIds: z.array(id) })),
-  /** `kindName` is the word to show, which is more general than `kind` when that is in doubt. */
-  missing: z.array(seenPieceSchema.extend({ kindName: z.enum(KIND_NAMES) })),
+  /** `kindName` and `colourName` are the words to show, which are more general where `kind` or `colour` is in doubt. */
+  missing: z.array(
+    seenPieceSchema.extend({
+      kindName: z.enum(KIND_NAMES),
+      colourName: z.enum(COLOUR_NAMES).nullable(),
+      pattern: z.enum(PATTERNS),
+    }),
+  ),
 });
 export type Recreation = z.infer<typeof recreationSchema>;
 

@@ -27,6 +27,12 @@ test("a translator follows the user's locale, and falls back to English", async 
   expect(pieceName(await translatorFor("de-AT"), coat)).toContain("Trenchcoat");
 });
 
+test("a piece's name takes its pattern, and leaves out a colour that is in doubt", async () => {
+  const [en, fr] = [await translatorFor("en"), await translatorFor("fr")];
+  expect(pieceName(en, { kind: "shirt", colour: "dark", pattern: "check" })).toBe("checked dark shirt");
+  expect(pieceName(fr, { kind: "skirt", colour: null, pattern: "stripes" })).toBe("jupe à rayures");
+});
+
 describe.each(LANGUAGES.filter((language) => language !== "en"))("%s", async (language) => {
   const messages = flatten((await CATALOGUES[language]()).default);
   const plurals = new Intl.PluralRules(language);

@@ -1,13 +1,18 @@
 import type { Recreation } from "@penderie/core";
 import { rankMatches } from "@penderie/vision/similarity/rankMatches";
-import { nameKind } from "@penderie/vision/similarity/naming";
-import type { Vision } from "@penderie/vision/types";
+import { namePiece } from "@penderie/vision/similarity/naming";
+import type { SeenPiece, Vision } from "@penderie/vision/types";
 import type { Context } from "../context";
 import { ApiError } from "../http/apiError";
 import { type MediaFile, readMedia } from "../media/files";
 import { describeWardrobe } from "./wardrobe";
 
 const ALTERNATIVES = 5;
+
+const asMissing = (piece: SeenPiece): Recreation["missing"][number] => {
+  const { kind, colour, pattern = "plain" } = namePiece(piece);
+  return { ...piece.facts, kindName: kind, colourName: colour, pattern };
+};
 
 export const recreateLook = async (context: Context, vision: Vision, image: MediaFile): Promise<Recreation> => {
   const pieces = await vision.findOutfitPieces(await readMedia(context, image));
@@ -18,7 +23,7 @@ export const recreateLook = async (context: Context, vision: Vision, image: Medi
     const [garmentId, ...others] = rankMatches(piece, unused).map(({ id }) => id);
     if (garmentId)
       recreation.matches.push({ ...piece.facts, garmentId, alternativeIds: others.slice(0, ALTERNATIVES) });
-    else recreation.missing.push({ ...piece.facts, kindName: nameKind(piece) });
+    else recreation.missing.push(asMissing(piece));
     unused = unused.filter(({ id }) => id !== garmentId);
   }
   return recreation;

@@ -78,11 +78,11 @@ export const RecreationResult = ({ recreation, photo, header, onPickAnother }: P
         <Notice icon="check" fill="successSoft" ink="success" message={t("recreate.nothingMissing")} />
       ) : (
         <Section title={t("recreate.missing")}>
-          {recreation.missing.map(({ colour, kindName }, index) => (
+          {recreation.missing.map(({ colour, kindName, colourName, pattern }, index) => (
             <View key={index} style={surfaces.row}>
               <Swatch colour={colour} size={36} />
               <AppText weight="semiBold" style={styles.name}>
-                {namePiece({ colour, kind: kindName })}
+                {namePiece({ kind: kindName, colour: colourName, pattern })}
               </AppText>
             </View>
           ))}
