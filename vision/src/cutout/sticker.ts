@@ -1,6 +1,6 @@
 import { isClothing } from "@penderie/core";
 import type { Description } from "../garment/describe";
-import { alphaOf, boundsOf } from "../image/mask";
+import { boundsOf } from "../image/mask";
 import { cropRaster, encode, type Raster, resizeRaster, toRaster, toSharp } from "../image/raster";
 import type { Encoded, Sticker } from "../types";
 import { fitWithin } from "./photo";
@@ -22,7 +22,7 @@ const toWebp = (raster: Raster, quarterTurns: number): Promise<Encoded> =>
 
 /** Null when nothing is left. */
 export const trim = (lifted: Raster): Raster | null => {
-  const bounds = boundsOf(alphaOf(lifted), 0.05);
+  const bounds = boundsOf(lifted, 0.05 * 255);
   return bounds && cropRaster(lifted, bounds);
 };
 
@@ -38,18 +38,20 @@ const isSymmetrical = ({ facts: { category }, view }: Description): boolean =>
 
 const draftOf = async (piece: Raster, describe: Describer) => {
   const shrinking = resizeRaster(piece, fitWithin(piece, THUMBNAIL_LENGTH));
-  // Most pieces are upright, so the picture is encoded while that is still being decided.
-  const [small, description, unturned] = await Promise.all([shrinking, shrinking.then(describe), toWebp(piece, 0)]);
-  return { piece, small, description, unturned };
+  const encodeTurned = (quarterTurns: number) =>
+    Promise.all([toWebp(piece, quarterTurns), shrinking.then((small) => toWebp(small, quarterTurns))]);
+  // Most pieces are upright, so the pictures are encoded while that is still being decided.
+  const [small, description, unturned] = await Promise.all([shrinking, shrinking.then(describe), encodeTurned(0)]);
+  return { small, description, unturned, encodeTurned };
 };
 
 /** Files and encodes a trimmed piece, straightened and turned as its description says. */
 export const finishSticker = async (trimmed: Raster, levels: Levels, describe: Describer): Promise<Sticker> => {
   const [asItLies, mask] = await Promise.all([draftOf(trimmed, describe), encodeLevels(levels)]);
   const slant = isSymmetrical(asItLies.description) ? slantOf(asItLies.small) : 0;
-  const { piece, small, description, unturned } =
+  const { description, unturned, encodeTurned } =
     slant === 0 ? asItLies : await draftOf(await rotated(trimmed, -slant), describe);
   const { facts, likeness, quarterTurns } = description;
-  const picture = quarterTurns === 0 ? unturned : await toWebp(piece, quarterTurns);
-  return { picture, thumbnail: await toWebp(small, quarterTurns), mask, quarterTurns, facts, likeness };
+  const [picture, thumbnail] = quarterTurns === 0 ? unturned : await encodeTurned(quarterTurns);
+  return { picture, thumbnail, mask, quarterTurns, facts, likeness };
 };

@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { type Box, scaleSize, type Size } from "../geometry/box";
 import { clamp } from "../geometry/scalar";
-import type { Mask } from "../image/mask";
+import { boundsOf, type Mask, rowOf } from "../image/mask";
 import { encode, type Raster } from "../image/raster";
 import type { Encoded } from "../types";
 
@@ -18,6 +18,10 @@ export const encodeLevels = ({ width, height, data }: Levels): Promise<Encoded> 
       .png({ compressionLevel: 3 }),
   );
 
+const copyOpacity = (pixels: Raster["data"], row: Uint8Array): void => {
+  for (let x = 0, at = 3; x < row.length; x++, at += 4) row[x] = pixels[at] < PAINTED ? pixels[at] : 255;
+};
+
 /** Places a piece lifted from `box` in the photo's frame, at the piece's own scale. */
 export const levelsOf = (lifted: Raster, hidden: Mask, box: Box, photo: Size): Levels => {
   const scale = Math.max(lifted.width / box.width, lifted.height / box.height);
@@ -26,12 +30,15 @@ export const levelsOf = (lifted: Raster, hidden: Mask, box: Box, photo: Size): L
   const top = clamp(Math.round(box.top * scale), 0, height - lifted.height);
   const data = new Uint8Array(width * height);
   const stepX = hidden.width / lifted.width;
-  for (let y = 0, at = 3; y < lifted.height; y++) {
-    const hiddenRow = Math.floor(((y + 0.5) * hidden.height) / lifted.height) * hidden.width;
-    for (let x = 0, to = (top + y) * width + left; x < lifted.width; x++, at += 4, to++) {
-      const level = lifted.data[at];
-      if (level < PAINTED) data[to] = level;
-      else data[to] = hidden.data[hiddenRow + Math.floor((x + 0.5) * stepX)] > 0.5 ? PAINTED : 255;
+  const painted = boundsOf(hidden);
+  for (let y = 0; y < lifted.height; y++) {
+    const row = data.subarray((top + y) * width + left).subarray(0, lifted.width);
+    copyOpacity(lifted.data.subarray(y * lifted.width * 4), row);
+    const hiddenY = Math.floor(((y + 0.5) * hidden.height) / lifted.height);
+    if (!painted || hiddenY < painted.top || hiddenY >= painted.top + painted.height) continue;
+    const marks = rowOf(hidden, hiddenY);
+    for (let x = 0; x < row.length; x++) {
+      if (row[x] > PAINTED && marks[Math.floor((x + 0.5) * stepX)] > 0.5) row[x] = PAINTED;
     }
   }
   return { width, height, data };

@@ -1,5 +1,6 @@
+import { clipBox, padBox } from "../geometry/box";
 import { clamp } from "../geometry/scalar";
-import { createMask, type Mask } from "./mask";
+import { boundsOf, createMask, cropMask, type Mask, placeMask } from "./mask";
 
 const FAR = 1e6;
 
@@ -37,14 +38,23 @@ export const distanceOutside = (mask: Mask): Mask => distanceTo(mask, true);
 /** For each pixel, how many pixels deep in the mask it lies. */
 export const depthInside = (mask: Mask): Mask => distanceTo(mask, false);
 
-export const grow = (mask: Mask, pixels: number): Mask => {
-  const grown = distanceOutside(mask);
-  for (let index = 0; index < grown.data.length; index++) grown.data[index] = clamp(pixels + 1 - grown.data[index]);
-  return grown;
+/** Turns distances into a coverage, in place, that rises from 0 at `start` to 1 a pixel further `way`. */
+const ramp = (distances: Mask, start: number, way: 1 | -1): Mask => {
+  const { data } = distances;
+  for (let index = 0; index < data.length; index++) data[index] = clamp(way * data[index] - way * start);
+  return distances;
 };
 
-export const shrink = (mask: Mask, pixels: number): Mask => {
-  const shrunk = depthInside(mask);
-  for (let index = 0; index < shrunk.data.length; index++) shrunk.data[index] = clamp(shrunk.data[index] - pixels);
-  return shrunk;
+/** Most masks hold little, so only what lies within `margin` pixels of their content is redrawn. The rest is empty. */
+const redrawn = (mask: Mask, margin: number, redraw: (part: Mask) => Mask): Mask => {
+  const bounds = boundsOf(mask);
+  if (!bounds) return createMask(mask);
+  const box = clipBox(padBox(bounds, margin), mask);
+  return placeMask(redraw(cropMask(mask, box)), box, mask);
 };
+
+export const grow = (mask: Mask, pixels: number): Mask =>
+  redrawn(mask, Math.ceil(pixels) + 1, (part) => ramp(distanceOutside(part), pixels + 1, -1));
+
+export const shrink = (mask: Mask, pixels: number): Mask =>
+  redrawn(mask, 1, (part) => ramp(depthInside(part), pixels, 1));

@@ -1,5 +1,5 @@
 import { type Box, type Size, wholeOf } from "../geometry/box";
-import { clamp } from "../geometry/scalar";
+import { clamp, lerp } from "../geometry/scalar";
 import { luminance, type Raster } from "./raster";
 
 /** One number a pixel, row by row: as a rule a coverage from 0 to 1. */
@@ -11,22 +11,32 @@ export const createMask = ({ width, height }: Size): Mask => ({
   data: new Float32Array(width * height),
 });
 
+/** A view of one row, not a copy. */
+export const rowOf = ({ width, data }: Mask, y: number): Float32Array => data.subarray(y * width, (y + 1) * width);
+
 export const maskFrom = (size: Size, valueAt: (index: number, x: number, y: number) => number): Mask => {
   const mask = createMask(size);
-  for (let y = 0, index = 0; y < size.height; y++) {
-    for (let x = 0; x < size.width; x++, index++) mask.data[index] = valueAt(index, x, y);
+  const { width, height, data } = mask;
+  for (let y = 0, index = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, index++) data[index] = valueAt(index, x, y);
   }
   return mask;
 };
 
 export const alphaOf = (raster: Raster): Mask => {
   const mask = createMask(raster);
-  for (let index = 0; index < mask.data.length; index++) mask.data[index] = raster.data[index * 4 + 3] / 255;
+  const [from, to] = [raster.data, mask.data];
+  for (let index = 0; index < to.length; index++) to[index] = from[index * 4 + 3] / 255;
   return mask;
 };
 
-export const luminanceOf = ({ width, height, data }: Raster): Mask =>
-  maskFrom({ width, height }, (index) => luminance(data[index * 4], data[index * 4 + 1], data[index * 4 + 2]) / 255);
+export const luminanceOf = (raster: Raster): Mask => {
+  const mask = createMask(raster);
+  const [from, to] = [raster.data, mask.data];
+  for (let index = 0, at = 0; index < to.length; index++, at += 4)
+    to[index] = luminance(from[at], from[at + 1], from[at + 2]) / 255;
+  return mask;
+};
 
 export const areaOf = ({ data }: Mask): number => {
   let area = 0;
@@ -48,15 +58,30 @@ export const sampleMask = ({ width, height, data }: Mask, x: number, y: number):
   return upper + (lower - upper) * (row - top);
 };
 
+const blendRows = (
+  upper: Float32Array,
+  lower: Float32Array,
+  down: number,
+  columns: Float64Array,
+  row: Float32Array,
+): void => {
+  for (let x = 0; x < row.length; x++) {
+    const left = columns[x] | 0;
+    const across = columns[x] - left;
+    const right = across > 0 ? left + 1 : left;
+    row[x] = lerp(lerp(upper[left], upper[right], across), lerp(lower[left], lower[right], across), down);
+  }
+};
+
 /** Stretches a box of the mask to `size`. It does not average, so blur first when shrinking detail by over half. */
 export const resizeMask = (mask: Mask, size: Size, box: Box = wholeOf(mask)): Mask => {
   const resized = createMask(size);
-  const stepX = box.width / size.width;
-  for (let y = 0, index = 0; y < size.height; y++) {
-    const sourceY = box.top + ((y + 0.5) * box.height) / size.height;
-    for (let x = 0; x < size.width; x++)
-      resized.data[index++] = sampleMask(mask, box.left + (x + 0.5) * stepX, sourceY);
-  }
+  const centres = (count: number, start: number, length: number, limit: number): Float64Array =>
+    new Float64Array(count).map((_, at) => clamp(start + ((at + 0.5) * length) / count - 0.5, 0, limit - 1));
+  const columns = centres(size.width, box.left, box.width, mask.width);
+  centres(size.height, box.top, box.height, mask.height).forEach((row, y) =>
+    blendRows(rowOf(mask, Math.floor(row)), rowOf(mask, Math.ceil(row)), row % 1, columns, rowOf(resized, y)),
+  );
   return resized;
 };
 
@@ -70,18 +95,37 @@ export const cropMask = (mask: Mask, box: Box): Mask => {
   return cropped;
 };
 
-export const boundsOf = ({ width, height, data }: Mask, threshold = 0.5): Box | null => {
-  let [left, top, right, bottom] = [width, height, -1, -1];
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, index++) {
-      if (data[index] <= threshold) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
-  }
-  return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
+/** Undoes `cropMask`: an empty mask of that size, with `part` in the box. */
+export const placeMask = (part: Mask, box: Box, size: Size): Mask => {
+  const whole = createMask(size);
+  for (let y = 0; y < box.height; y++) whole.data.set(rowOf(part, y), (box.top + y) * size.width + box.left);
+  return whole;
+};
+
+const anyAbove = (
+  threshold: number,
+  values: ArrayLike<number>,
+  start: number,
+  step: number,
+  count: number,
+): boolean => {
+  const [stride, end] = [step | 0, (start + step * count) | 0];
+  for (let at = start | 0; at < end; at += stride) if (values[at] > threshold) return true;
+  return false;
+};
+
+/** The box around the pixels whose last channel is above the threshold. */
+export const boundsOf = ({ width, height, data }: Mask | Raster, threshold = 0.5): Box | null => {
+  const channels = data.length / (width * height);
+  const isEmpty = (pixel: number, step: number, count: number): boolean =>
+    !anyAbove(threshold, data, (pixel + 1) * channels - 1, step * channels, count);
+  let [left, top, right, bottom] = [0, 0, width, height];
+  while (top < bottom && isEmpty(top * width, 1, width)) top++;
+  if (top === bottom) return null;
+  while (isEmpty((bottom - 1) * width, 1, width)) bottom--;
+  while (isEmpty(top * width + left, width, bottom - top)) left++;
+  while (isEmpty(top * width + right - 1, width, bottom - top)) right--;
+  return { left, top, width: right - left, height: bottom - top };
 };
 
 export const isInside =

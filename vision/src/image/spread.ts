@@ -1,49 +1,73 @@
-import type { Mask } from "./mask";
-import { copyRaster, type Raster } from "./raster";
+import { clamp, lerp } from "../geometry/scalar";
+import { createMask, type Mask } from "./mask";
+import { copyRaster, createRaster, type Raster } from "./raster";
 
-const halve = (fine: Raster, known: Float32Array): { coarse: Raster; known: Float32Array } => {
-  const width = Math.ceil(fine.width / 2);
-  const height = Math.ceil(fine.height / 2);
-  const data = new Uint8ClampedArray(width * height * 4);
-  const weights = new Float32Array(width * height);
-  for (let y = 0, index = 0; y < fine.height; y += 2) {
-    for (let x = 0; x < fine.width; x += 2, index++) {
-      const a = y * fine.width + x;
-      const b = x + 1 < fine.width ? a + 1 : a;
-      const c = y + 1 < fine.height ? a + fine.width : a;
-      const d = c + b - a;
+/** A level of the pyramid. Each pixel is one word, so that its channels can be summed two at a time. */
+type Level = Raster & { words: Int32Array; known: Float32Array };
+
+const [RED_AND_BLUE, GREEN, ALPHA] = [0xff00ff, 0xff00, 0xff << 24];
+
+const toLevel = ({ width, height, data }: Raster, known: Float32Array): Level => ({
+  width,
+  height,
+  data,
+  words: new Int32Array(data.buffer),
+  known,
+});
+
+const halve = ({ width, height, data, known }: Level): Level => {
+  const size = { width: Math.ceil(width / 2), height: Math.ceil(height / 2) };
+  const coarse = toLevel(createRaster(size), createMask(size).data);
+  const { data: means, known: weights } = coarse;
+  for (let y = 0, index = 0; y < height; y += 2) {
+    const below = y + 1 < height ? width | 0 : 0;
+    for (let x = 0, a = (y * width) | 0; x < width; x += 2, a += 2, index++) {
+      const b = x + 1 < width ? a + 1 : a;
+      const c = a + below;
+      const d = b + below;
       const weight = known[a] + known[b] + known[c] + known[d];
       if (weight <= 0) continue;
-      weights[index] = Math.min(1, weight);
+      weights[index] = weight < 1 ? weight : 1;
       for (let channel = 0; channel < 3; channel++) {
-        const upper = known[a] * fine.data[a * 4 + channel] + known[b] * fine.data[b * 4 + channel];
-        const lower = known[c] * fine.data[c * 4 + channel] + known[d] * fine.data[d * 4 + channel];
-        data[index * 4 + channel] = (upper + lower) / weight;
+        const upper = known[a] * data[a * 4 + channel] + known[b] * data[b * 4 + channel];
+        const lower = known[c] * data[c * 4 + channel] + known[d] * data[d * 4 + channel];
+        means[index * 4 + channel] = (upper + lower) / weight;
       }
     }
   }
-  return { coarse: { width, height, data }, known: weights };
+  return coarse;
 };
 
-const fillGaps = (fine: Raster, known: Float32Array): void => {
-  if (fine.width * fine.height === 1) return;
-  const halved = halve(fine, known);
-  fillGaps(halved.coarse, halved.known);
-  const { data, width, height } = halved.coarse;
-  for (let y = 0, index = 0; y < fine.height; y++) {
-    const nearRow = (y >> 1) * width;
-    const farRow = Math.min(Math.max((y >> 1) + (y & 1 ? 1 : -1), 0), height - 1) * width;
-    for (let x = 0; x < fine.width; x++, index++) {
-      const missing = 1 - known[index];
-      if (missing <= 0) continue;
+/** The chosen channels of four pixels, weighed 9:3:3:1. A half rounds to even, or each level would add to the light. */
+const blend = (channels: number, near: number, beside: number, across: number, far: number): number => {
+  const ones = channels & 0x10101;
+  const sum = 9 * (near & channels) + 3 * ((beside & channels) + (across & channels)) + (far & channels);
+  return ((sum + 7 * ones + ((sum >> 4) & ones)) >> 4) & channels;
+};
+
+const fillGaps = (fine: Level): void => {
+  const { width, height, data, words, known } = fine;
+  if (width * height === 1) return;
+  const coarse = halve(fine);
+  fillGaps(coarse);
+  const [from, lastColumn] = [coarse.words, (coarse.width - 1) | 0];
+  for (let y = 0, index = 0; y < height; y++) {
+    const nearRow = ((y >> 1) * coarse.width) | 0;
+    const farRow = (clamp((y >> 1) + (y & 1 ? 1 : -1), 0, coarse.height - 1) * coarse.width) | 0;
+    for (let x = 0; x < width; x++, index++) {
+      const share = known[index];
+      if (share >= 1) continue;
       const near = x >> 1;
-      const far = Math.min(Math.max(near + (x & 1 ? 1 : -1), 0), width - 1);
-      for (let channel = 0, at = index * 4; channel < 3; channel++, at++) {
-        const blended =
-          9 * data[(nearRow + near) * 4 + channel] +
-          3 * (data[(nearRow + far) * 4 + channel] + data[(farRow + near) * 4 + channel]) +
-          data[(farRow + far) * 4 + channel];
-        fine.data[at] += missing * (blended / 16 - fine.data[at]);
+      const far = x & 1 ? Math.min(near + 1, lastColumn) : Math.max(near - 1, 0);
+      const a = from[nearRow + near];
+      const b = from[nearRow + far];
+      const c = from[farRow + near];
+      const d = from[farRow + far];
+      const colour = blend(RED_AND_BLUE, a, b, c, d) | blend(GREEN, a, b, c, d);
+      if (share === 0) words[index] = (words[index] & ALPHA) | colour;
+      else {
+        for (let shift = 0, at = index * 4; shift < 24; shift += 8, at++)
+          data[at] = lerp((colour >> shift) & 0xff, data[at], share);
       }
     }
   }
@@ -52,7 +76,7 @@ const fillGaps = (fine: Raster, known: Float32Array): void => {
 /** Spreads the colours under `known` smoothly over the rest (a push-pull pyramid). Alpha is kept. */
 export const spreadColour = (raster: Raster, known: Mask): Raster => {
   const spread = copyRaster(raster);
-  fillGaps(spread, known.data);
+  fillGaps(toLevel(spread, known.data));
   return spread;
 };
 
