@@ -6,6 +6,9 @@ import type { Size } from "../geometry/box";
 import type { Mask } from "../image/mask";
 import { type Raster, toSharp } from "../image/raster";
 
+// Unless this is set before its first session, onnxruntime reports each machine and its use to Microsoft.
+process.env.ORT_DISABLE_TELEMETRY = "1";
+
 const GRAPHS = new URL("../../models/", import.meta.url);
 /** The pose graphs take their weights from Google's package, as the backbone takes its own from `modelsDir`. */
 const POSE_WEIGHTS_DIR = dirname(createRequire(import.meta.url).resolve("@mediapipe/pose"));
@@ -23,6 +26,9 @@ export type ModelSettings = { modelsDir: string; threads: number };
 export const loadModels = async ({ modelsDir, threads }: ModelSettings): Promise<Models> => {
   const optionsFor = (weightsDir: string): InferenceSession.SessionOptions => ({
     intraOpNumThreads: threads,
+    // Each graph would keep its own peak of memory for good, where they can share one.
+    enableCpuMemArena: false,
+    enableMemPattern: false,
     // Idle threads would spin on the cores that the image code needs next.
     extra: { session: { model_external_initializers_file_folder_path: weightsDir, intra_op: { allow_spinning: "0" } } },
   });
