@@ -73,7 +73,7 @@ export const buildServer = async (ports: Ports, settings: ServerSettings): Promi
     requestCode: perCaller(settings.CODES_PER_CALLER),
     signIn: perCaller(settings.CODES_PER_CALLER * 3),
   });
-  await Promise.all([context.vision.start(), context.intake.start()]);
+  await Promise.all([context.vision.start((vision) => vision.warmUp()), context.intake.start()]);
   await startWorking({ http, context });
   return { http, context };
 };

@@ -1,4 +1,5 @@
 import { createHmac } from "node:crypto";
+import type { WarmableVision } from "@penderie/vision/createVision";
 import type { Vision } from "@penderie/vision/types";
 import type { FastifyBaseLogger } from "fastify";
 import { Database } from "./database/database";
@@ -20,7 +21,7 @@ export type Context = {
   sign: (text: string) => string;
   news: News;
   jobs: JobQueue;
-  vision: VisionPool<Vision>;
+  vision: VisionPool<WarmableVision>;
   /** A process without models, so that an upload never waits behind a render. */
   intake: VisionPool<Pick<Vision, "preparePhoto">>;
 };

@@ -10,11 +10,15 @@ import { analyseGarment } from "./tryon/analyseGarment";
 import { analyseBody } from "./tryon/body/analyseBody";
 import { renderLook } from "./tryon/renderLook";
 import type { Vision } from "./types";
+import { warmUp } from "./warmUp";
 
-export const createVision = async (settings: ModelSettings): Promise<Vision> => {
+export type WarmableVision = Vision & { warmUp(): Promise<void> };
+
+export const createVision = async (settings: ModelSettings): Promise<WarmableVision> => {
   sharp.concurrency(settings.threads);
   const models = await loadModels(settings);
   return {
+    warmUp: () => warmUp(models),
     preparePhoto,
     cutOut: (request) => cutOut(models, request),
     keepUncropped: (photo) => keepUncropped(models, photo),

@@ -25,8 +25,8 @@ export class VisionPool<Api extends object> {
 
   constructor(private readonly settings: PoolSettings) {}
 
-  async start(): Promise<void> {
-    await this.serve("start-up", async () => undefined).catch((cause: Error) => {
+  async start(prepare: (vision: Api) => Promise<void> = async () => undefined): Promise<void> {
+    await this.serve("start-up", prepare).catch((cause: Error) => {
       throw new Error(`Could not start vision: ${cause.message}`, { cause });
     });
   }
