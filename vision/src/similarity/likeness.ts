@@ -1,4 +1,4 @@
-import { COLOURS, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
+import { COLOURS, HEM_LENGTHS, KINDS, PATTERNS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
 import type { Likeness } from "../types";
 
 export const IDENTITY_LENGTH = 256;
@@ -9,8 +9,7 @@ const LENGTHS = {
   identity: IDENTITY_LENGTH,
   /** The main colour, the average colour and the deviation from it, each in CIELAB. */
   tints: 9,
-  /** The odds of plain, stripes, check, all-over print and one graphic. */
-  pattern: 5,
+  pattern: PATTERNS.length,
   colour: COLOURS.length,
   kind: KINDS.length,
   style: STYLES.length,

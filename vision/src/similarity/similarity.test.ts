@@ -1,15 +1,24 @@
-import { CATEGORY_OF_KIND, COLOURS, DUPLICATE_ABOVE, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
+import {
+  CATEGORY_OF_KIND,
+  COLOURS,
+  DUPLICATE_ABOVE,
+  HEM_LENGTHS,
+  KINDS,
+  PATTERNS,
+  SLEEVE_LENGTHS,
+  STYLES,
+} from "@penderie/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { IDENTITY_LENGTH, packLikeness } from "./likeness";
-import { nameKind } from "./naming";
+import { namePiece } from "./naming";
 import { rankMatches } from "./rankMatches";
 import { sameness } from "./sameness";
 
 const LAB = { navy: [20, 5, -22], black: [12, 0, 0], red: [45, 62, 40], beige: [74, 4, 18], white: [94, 0, 1] };
-const PATTERNS = ["plain", "stripes", "check", "print", "graphic"];
 
-const surely = (values, chosen) => values.map((value) => (value === chosen ? 0.98 : 0.02 / (values.length - 1)));
+const surely = (values, chosen, doubts) =>
+  values.map((value) => doubts?.[value] ?? (value === chosen ? 0.98 : 0.02 / (values.length - 1)));
 
 /** Pieces with the same `angle` are the same garment. Those without one have nothing in common. */
 const piece = (
@@ -17,6 +26,8 @@ const piece = (
   colour,
   {
     kinds,
+    colours,
+    patterns,
     pattern = "plain",
     lab = LAB[colour],
     angle,
@@ -32,9 +43,9 @@ const piece = (
       angle === undefined ? [] : [Math.cos(angle), Math.sin(angle)],
     ),
     tints: [...lab, ...lab, ...deviation],
-    pattern: surely(PATTERNS, pattern),
-    colour: surely(COLOURS, colour),
-    kind: KINDS.map((each, place) => kinds?.[each] ?? surely(KINDS, kind)[place]),
+    pattern: surely(PATTERNS, pattern, patterns),
+    colour: surely(COLOURS, colour, colours),
+    kind: surely(KINDS, kind, kinds),
     style: surely(STYLES, style),
     sleeve: surely(SLEEVE_LENGTHS, "long"),
     hem: surely(HEM_LENGTHS, hemLength),
@@ -139,5 +150,19 @@ test.each([
   ["blazer", { blazer: 0.5, leatherJacket: 0.4 }, "jacket"],
   ["skirt", { skirt: 0.6, shorts: 0.4 }, "skirt"],
 ])("%s with the odds %o is named %s", (kind, kinds, name) => {
-  expect(nameKind(piece(kind, "black", { kinds }))).toBe(name);
+  expect(namePiece(piece(kind, "black", { kinds })).kind).toBe(name);
+});
+
+test.each([
+  ["navy", {}, "navy", "plain"],
+  ["navy", { colours: { navy: 0.5, black: 0.45 } }, "dark", "plain"],
+  ["white", { colours: { white: 0.4, lightBlue: 0.3 } }, "pale", "plain"],
+  ["red", { colours: { red: 0.5, orange: 0.45 } }, "red", "plain"],
+  ["red", { pattern: "check" }, "red", "check"],
+  ["white", { pattern: "stripes", colours: { white: 0.4, navy: 0.3 } }, null, "stripes"],
+  ["multicolour", { pattern: "stripes", lab: LAB.beige }, null, "stripes"],
+  ["red", { pattern: "check", patterns: { check: 0.45, stripes: 0.4 } }, "red", "print"],
+  ["red", { pattern: "check", patterns: { check: 0.5, plain: 0.45 } }, "red", "plain"],
+])("%s with %o is named %s and %s", (filed, doubts, colour, pattern) => {
+  expect(namePiece(piece("shirt", filed, doubts))).toEqual({ kind: "shirt", colour, pattern });
 });
