@@ -17,16 +17,18 @@ ROOM = 72
 LOST_STRAP = 12
 
 
-def _mirrored_name(name: str) -> str:
+def mirrored_name(name: str) -> str:
     part, _, side = name.partition(".")
     return f"{part}.{SIDES[side == 'left']}" if side else name
 
 
+MIRRORED_LAYERS = [*range(ALPHA + 1), *(LAYER[mirrored_name(part)] for part in PARTS)]
+
+
 def mirror(piece: Piece) -> Piece:
-    order = [*range(ALPHA + 1), *(LAYER[_mirrored_name(part)] for part in PARTS)]
     width = piece.layers.shape[1]
-    points = {_mirrored_name(name): np.array([width - x, y]) for name, (x, y) in piece.points.items()}
-    return Piece(np.ascontiguousarray(piece.layers[:, ::-1][..., order]), points)
+    points = {mirrored_name(name): np.array([width - x, y]) for name, (x, y) in piece.points.items()}
+    return Piece(np.ascontiguousarray(piece.layers[:, ::-1][..., MIRRORED_LAYERS]), points)
 
 
 def resample(layers: np.ndarray, source_of: Callable[[np.ndarray], np.ndarray], size: tuple[int, int]) -> np.ndarray:
@@ -34,8 +36,8 @@ def resample(layers: np.ndarray, source_of: Callable[[np.ndarray], np.ndarray], 
     cells = 32
     grid = np.stack(np.meshgrid(*((np.arange(cells) + 0.5) * side / cells for side in size)), -1)
     sources = cv2.resize(source_of(grid.reshape(-1, 2)).reshape(grid.shape).astype(np.float32), size) - 0.5
-    groups = (np.ascontiguousarray(group) for group in np.split(layers, 3, 2))
-    return np.dstack([cv2.remap(group, sources[..., 0], sources[..., 1], cv2.INTER_LINEAR) for group in groups])
+    across, down = cv2.split(sources)
+    return cv2.merge([cv2.remap(layer, across, down, cv2.INTER_LINEAR) for layer in cv2.split(layers)])
 
 
 def _without(piece: Piece, *parts: str) -> Piece:
@@ -51,7 +53,7 @@ def _lay_over(under: np.ndarray, over: np.ndarray, shadow: np.ndarray) -> np.nda
     shaded = under.copy()
     shaded[..., :ALPHA] = under[..., :ALPHA] * (1 - shadow * cv2.blur(over[..., ALPHA], (9, 9)) / 255)[..., None]
     is_over = (over[..., ALPHA] > 200) | (over[..., ALPHA] > under[..., ALPHA])
-    laid = np.where(is_over[..., None], over, shaded)
+    laid = cv2.copyTo(over, is_over.astype(np.uint8), shaded)
     laid[..., ALPHA] = cv2.add(over[..., ALPHA], under[..., ALPHA])
     return laid
 
