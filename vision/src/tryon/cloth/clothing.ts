@@ -2,11 +2,12 @@ import type { GarmentFacts } from "@penderie/core";
 import sharp from "sharp";
 import type { Anatomy, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size, wholeOf } from "../../geometry/box";
+import { bothSides, type Sides, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
-import { alphaOf, isInside, type Mask, resizeMask } from "../../image/mask";
-import { copyRaster, toRaster } from "../../image/raster";
+import { alphaOf, type Mask, resizeMask } from "../../image/mask";
+import { copyRaster, type Raster, toRaster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import type { Texture } from "../draw/panel";
 import type { Pressed } from "../press/press";
@@ -23,8 +24,7 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   silhouette: Mask;
   /** The sticker as opaque cloth, its colours carried on past its edge. */
   bolt: Texture;
-  /** The same, but with any sleeve that lay across the body still in it. */
-  sleeveBolt: Texture;
+  sleeves: Sides<Texture> | null;
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print, unless the photo is blurred too. */
@@ -32,14 +32,9 @@ const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
 /** In the sticker's pixels: how deep its background's colour may have seeped into the edge. */
 const SEEPAGE = 1.5;
 
-export const coveredBy = (mask: Mask, size: Size): ((x: number, y: number) => boolean) => {
-  const holds = isInside(mask);
-  return (x, y) => holds((x * mask.width) / size.width, (y * mask.height) / size.height);
-};
-
 export const unfold = async (
   { id, facts }: { id: string; facts: GarmentFacts },
-  { anatomy, cloth, sleeveCloth }: Pressed,
+  { anatomy, cloth, sleeves }: Pressed,
   scene: Scene,
 ): Promise<Clothing> => {
   const { figure } = scene;
@@ -50,17 +45,33 @@ export const unfold = async (
       scene.zoom *
       (hemRange(figure, facts)[1] - top)) /
     Math.max(height, width / 2);
-  const unroll = async (picture: Uint8Array): Promise<Pick<Clothing, "silhouette" | "bolt">> => {
-    const raster = await toRaster(sharp(picture).resize({ ...scaleSize({ width, height }, density), fit: "fill" }));
-    const silhouette = alphaOf(raster);
-    return {
-      silhouette,
-      bolt: { raster: spreadOpaque(raster, shrink(silhouette, Math.max(1, SEEPAGE * density))), density },
-    };
+  const unroll = async (picture: Uint8Array): Promise<Raster> =>
+    toRaster(sharp(picture).resize({ ...scaleSize(await sharp(picture).metadata(), density), fit: "fill" }));
+  const [raster, ...spread] = await Promise.all([cloth, ...(sleeves ? [sleeves.left, sleeves.right] : [])].map(unroll));
+  const silhouette = alphaOf(raster);
+  return {
+    id,
+    facts,
+    anatomy,
+    size: { width, height },
+    silhouette,
+    bolt: { raster: spreadOpaque(raster, shrink(silhouette, Math.max(1, SEEPAGE * density))), density },
+    sleeves: sleeves && bothSides((side) => ({ raster: spread[SIDES.indexOf(side)], density: 1 })),
   };
-  const body = await unroll(cloth);
-  const sleeves = sleeveCloth ? await unroll(sleeveCloth) : body;
-  return { id, facts, anatomy, size: { width, height }, ...body, sleeveBolt: sleeves.bolt };
+};
+
+/** Between collar and sleeve the wearer gives the outline, so no dip or hole of the sticker's may show there. In place. */
+const fillShoulders = (
+  { data, width, height }: Raster,
+  { neck, shoulder, armpit }: UpperAnatomy,
+  density: number,
+): void => {
+  const { left, right } = bothSides((side) => density * lerp(neck[side].x, shoulder[side].x, 0.3));
+  const rows = Math.min(height, density * (middleOf(armpit).y + 0.1 * widthOf(armpit)));
+  for (let y = 0; y < rows; y++)
+    for (let x = 0; x < width; x++)
+      if ((x < left && y > density * neck.left.y) || (x > right && y > density * neck.right.y))
+        data[(y * width + x) * 4 + 3] = 255;
 };
 
 /** The cloth cut to the sticker's outline: `whole`, and as its `front`, without the inside of its back. */
@@ -69,6 +80,7 @@ export const cutUpper = ({
   facts,
   silhouette,
   bolt,
+  sleeves,
 }: Clothing<UpperAnatomy>): Record<"whole" | "front", Texture> => {
   const { density } = bolt;
   const whole = copyRaster(bolt.raster);
@@ -96,5 +108,6 @@ export const cutUpper = ({
   for (let index = 0; index < inside.data.length; index++) {
     if (inside.data[index] > 0.15) front.data[index * 4 + 3] *= smoothStep(0.75, 0.15, inside.data[index]);
   }
+  if (sleeves) fillShoulders(front, anatomy, density);
   return { whole: { raster: whole, density }, front: { raster: front, density } };
 };

@@ -1,35 +1,59 @@
+import { across, between, direction, outward, type Point, step } from "../../geometry/point";
+import { lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, widthOf } from "../../geometry/strip";
-import type { Field, Panel } from "../draw/panel";
-import type { Form } from "./draped";
+import type { Figure } from "../body/figure";
+import type { Panel } from "../draw/panel";
 import type { Yoke } from "./yoke";
 
-/** Keeps cloth off the neck, whatever the sticker's inside mask missed, and from standing up above a sleeve. */
-export const trimYoke = (target: Patch, yoke: Yoke, hasSleeves: boolean, { figure }: Form): Field => {
-  const base = middleOf(figure.neck.base);
-  const radius = widthOf(figure.neck.top) / 2;
-  const lowest = Math.min(yoke.throat.y, base.y + 0.05 * figure.unit);
-  return (u, v) => {
-    if (v > 0.5) return 1;
-    const { x, y } = target(u, v);
-    const offCentre = Math.abs(x - base.x);
-    const offNeck = Math.max(offCentre - radius, y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2);
-    const tip = yoke.tips[x < base.x ? "left" : "right"];
-    const inward = Math.abs(tip.x - base.x) - offCentre;
-    const belowShoulder = hasSleeves
-      ? y - tip.y + inward * (inward > 0 ? 0.4 + (2 * inward) / figure.unit : 1.2)
-      : Infinity;
-    return 0.5 + Math.min(offNeck, belowShoulder) / 2;
+/** In units from the side of the neck: where a collar's foot meets the shoulder at the farthest. */
+const COLLAR_REACH = 0.085;
+/** How steeply the side of a collar may rise from there. */
+const COLLAR_RISE = 1.7;
+/** In units: the radius with which cloth without a sleeve rounds off past the tip of the shoulder. */
+const SHOULDER_ROUNDING = 0.06;
+
+/** The point so far to the right of the neck's base and below it. Above the base it leans with the neck. */
+export const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
+  const [base, sideways] = [middleOf(neck.base), direction(neck.base.left, neck.base.right)];
+  const up = down < 0 ? between(across(sideways), direction(base, middleOf(neck.top))) : across(sideways);
+  return step(step(base, sideways, aside), up, -down);
+};
+
+/** How far a point lies under one clean line from the collar to the tips of the shoulders. */
+const belowShoulders = ({ neck, unit }: Figure, { ridge, hasCollar }: Yoke): ((point: Point) => number) => {
+  const middle = middleOf(neck.base).x;
+  return ({ x, y }) => {
+    const side = x < middle ? "left" : "right";
+    const [from, to] = [ridge[0][side], ridge[1][side]];
+    const toCollar = hasCollar ? Math.max(0, COLLAR_REACH * unit - outward(side) * (x - from.x)) : 0;
+    const pastTip = Math.max(0, outward(side) * (x - to.x));
+    const line = lerp(from.y, to.y, (x - from.x) / (to.x - from.x));
+    const collar = COLLAR_RISE * toCollar * smoothStep(-0.02 * unit, 0.04 * unit, toCollar);
+    return y - line + collar - pastTip ** 2 / (2 * SHOULDER_ROUNDING * unit);
   };
 };
 
-/** The back of a collar or a hood, which shows behind the neck but not past the shoulders. */
-export const backOfCollar = ({ source, target, tips }: Yoke, { figure }: Form): Panel => ({
-  source,
-  target,
-  exposure: () => 0.85,
-  opacity: (u, v) => {
-    const { x, y } = target(u, v);
-    const inward = 0.36 * widthOf(tips) - Math.abs(x - middleOf(tips).x);
-    return Math.min(figure.levels.shoulder - y, y - middleOf(figure.neck.base).y + 2 * inward);
-  },
-});
+/** Keeps cloth off the neck, whatever the sticker's inside mask missed, and from standing up above the shoulders. */
+export const trimYoke = (yoke: Yoke, figure: Figure): ((point: Point) => number) => {
+  const base = middleOf(figure.neck.base);
+  const radius = widthOf(figure.neck.top) / 2;
+  const lowest = Math.min(yoke.throat.y, base.y + 0.07 * figure.unit);
+  const depthAt = belowShoulders(figure, yoke);
+  return (point) => {
+    if (point.y > figure.levels.armpit) return 1;
+    const offCentre = Math.abs(point.x - base.x);
+    const offNeck = Math.max(offCentre - radius, point.y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2);
+    return 0.5 + Math.min(offNeck, depthAt(point)) / 1.6;
+  };
+};
+
+/** The back of a collar, which shows behind the neck but not past the shoulders. */
+export const backOfCollar = (yoke: Yoke, figure: Figure): Panel => {
+  const depthAt = belowShoulders(figure, yoke);
+  const [source, target] = [yoke.source, yoke.target].map(
+    (patch): Patch =>
+      (u, v) =>
+        patch(lerp(0.15, 0.85, u), 0.6 * v),
+  );
+  return { source, target, exposure: () => 0.8, opacity: (u, v) => depthAt(target(u, v)) / 1.6 };
+};

@@ -21,6 +21,8 @@ export type Draped = {
   /** Seen past the body: the inside of a collar, a hood, the lining of an open coat. */
   back: ClothPanel[];
   front: ClothPanel[];
+  /** Those panels of `front` that make a hood. */
+  hood: ClothPanel[];
   /** One panel for each part of the arm that the sleeve reaches. */
   sleeves: Sides<ClothPanel[]> | null;
   /** How far down the arm the sleeves go, from 0 at the shoulder to 1 at the wrist. */

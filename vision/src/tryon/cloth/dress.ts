@@ -1,13 +1,14 @@
 import type { Category } from "@penderie/core";
 import { middleOf } from "../../geometry/strip";
 import { type Figure, outlineAt } from "../body/figure";
+import type { Gathered } from "./bodice";
 import type { Clothing } from "./clothing";
 import type { Draped, Form } from "./draped";
 import type { Fit } from "./fit";
 import { addBulk } from "./hang";
 import { drapeSkirt } from "./skirt";
 import { drapeTrousers } from "./trousers";
-import { drapeUpper, type Gathered } from "./upper";
+import { drapeUpper } from "./upper";
 
 export type Worn = Draped & { id: string; category: Category };
 
@@ -34,6 +35,16 @@ const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
   return { ...top, front: [...top.front, ...legs.front], hem: legs.hem };
 };
 
+/** A hood is pulled out over an outer that has none of its own. */
+const withHoodOut = (worn: Worn[]): Worn[] => {
+  if (worn.at(-1)?.category !== "outer") return worn;
+  const hood = worn.findLast((piece) => piece.hood.length > 0)?.hood ?? [];
+  return worn.map((piece, at) => ({
+    ...piece,
+    front: [...piece.front.filter((panel) => !hood.includes(panel)), ...(at === worn.length - 1 ? hood : [])],
+  }));
+};
+
 /** Puts each piece on over the ones before it, and returns them from back to front. */
 export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
   const bare: Form = { figure, fit, bulk: (y) => outlineAt(figure, y) };
@@ -51,5 +62,5 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
     }
     form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };
   }
-  return worn;
+  return withHoodOut(worn);
 };

@@ -1,4 +1,5 @@
-import type { Rung } from "../../anatomy/anatomy";
+import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
+import type { Size } from "../../geometry/box";
 import { march, pathLength } from "../../geometry/path";
 import { between, bothSides, direction, distance, type Side, step } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
@@ -15,6 +16,7 @@ import {
   stripBetween,
   widthOf,
 } from "../../geometry/strip";
+import { isInside, type Mask } from "../../image/mask";
 
 /** Part of a garment as it lies in its photo. */
 export type Flat = { patch: Patch; length: number; widthAt: (v: number) => number };
@@ -24,6 +26,12 @@ const HEM_COLUMNS = 25;
 /** Shares of the width left out on each side, where the photo shows the cloth's shadow or turned edge. */
 const PANEL_MARGIN = 0.02;
 const TUBE_MARGIN = 0.05;
+
+/** Whether a mask that stretches over a picture holds a point of that picture. */
+export const coveredBy = (mask: Mask, size: Size): ((x: number, y: number) => boolean) => {
+  const holds = isInside(mask);
+  return (x, y) => holds((x * mask.width) / size.width, (y * mask.height) / size.height);
+};
 
 const measured = (whole: Patch, margin: number): Flat => ({
   patch: (u, v) => whole(lerp(margin, 1 - margin, u), v),
@@ -67,10 +75,19 @@ export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) 
   const curve = smoothSeries(dropSpikes(overhangs, 2), 2);
   const downs = evenly(HEM_COLUMNS, downAt);
   const [shiftsX, shiftsY] = (["x", "y"] as const).map((axis) => downs.map((down, at) => down[axis] * curve[at]));
+  const offCentre = evenly(ROWS, (v) => lerp(middleOf(top).x, middleOf(hem).x, v) - straight(0.5, v).x);
   return measured((u, v) => {
     const { x, y } = straight(u, v);
-    return { x: x + v * seriesAt(shiftsX, u), y: y + v * seriesAt(shiftsY, u) };
+    // A wavy side must not bend a print or a placket in the middle.
+    const toMiddle = seriesAt(offCentre, v) * (1 - (2 * u - 1) ** 2);
+    return { x: x + toMiddle + v * seriesAt(shiftsX, u), y: y + v * seriesAt(shiftsY, u) };
   }, PANEL_MARGIN);
+};
+
+/** A top from its armpits down, without its sleeves. */
+export const flatBody = ({ armpit, hem, sleeveMask }: UpperAnatomy, silhouette: Mask, size: Size): Flat => {
+  const [isCloth, isSleeve] = [coveredBy(silhouette, size), coveredBy(sleeveMask, size)];
+  return flatPanel(armpit, hem, (x, y) => isCloth(x, y) && !isSleeve(x, y));
 };
 
 /** A sleeve or trouser leg, to be worn on `side`. One taken from the other side comes out mirrored. */

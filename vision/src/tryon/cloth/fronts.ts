@@ -1,45 +1,98 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
-import { outward, SIDES } from "../../geometry/point";
-import { evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
+import { middleOf } from "../../geometry/strip";
 import type { Panel } from "../draw/panel";
-import { type Clothing, coveredBy } from "./clothing";
+import type { Clothing } from "./clothing";
+import type { Form } from "./draped";
+import { coveredBy } from "./flat";
+import { foldSeed } from "./folds";
 
-/** The share of the flat width by which each front of an open outer falls back. */
-const OPENING = 0.125;
+/** In units: how far each front of an open outer hangs from the middle, at each depth below the neck. */
+export const OPENING: Profile = [
+  [0, 0.11],
+  [0.35, 0.1],
+  [1.1, 0.135],
+  [2, 0.16],
+];
+const ROWS = 48;
+/** As shares of the flat width: how far a gap is followed, and the most that a front is drawn in to narrow it. */
+const WIDEST_GAP = 0.3;
+const MOST_DRAWN_IN = 0.08;
+/** Pixels sideways for each pixel up: a front that is pushed aside takes the cloth above with it. */
+const STIFFNESS = 0.17;
+/** In units: the width of the rolled edge of a front, how far it wavers, and how far its loose corner drops. */
+const EDGE = { roll: 0.016, waver: 0.009, drop: 0.035 };
+
+/** For each row, the share of the flat width by which a front stands off the middle in its photo. */
+const gapsOf = ({ source }: Panel, { anatomy, silhouette, size }: Clothing<UpperAnatomy>, side: Side): number[] => {
+  const [isCloth, isLining] = [silhouette, anatomy.insideMask].map((mask) => coveredBy(mask, size));
+  const isFrontAt = ({ x, y }: Point): boolean => isCloth(x, y) && !isLining(x, y);
+  const offsets = evenly(40, (t) => t * WIDEST_GAP);
+  const gaps = evenly(
+    ROWS,
+    (v) => offsets.find((offset) => isFrontAt(source(0.5 + outward(side) * offset, Math.min(v, 0.9)))) ?? WIDEST_GAP,
+  );
+  return smoothSeries(dropSpikes(gaps, 2), 1);
+};
+
+const shiftsToClose = (gaps: number[], belowNeck: number[]): number[] => {
+  const usual = median(gaps.filter((_, row) => belowNeck[row] > 0.4));
+  return gaps.map((gap, row) => -1.15 * Math.min(gap, 1.5 * usual) * smoothStep(0, 0.3, belowNeck[row]));
+};
+
+const shiftsToOpen = (gaps: number[], belowNeck: number[], widths: number[], seed: number): number[] => {
+  const shifts = gaps.map((gap, row) => {
+    const wanted = profileAt(OPENING, belowNeck[row]) + EDGE.waver * noise(2.6 * belowNeck[row], seed);
+    return Math.max(wanted / widths[row] - gap, -MOST_DRAWN_IN * smoothStep(0, 0.4, belowNeck[row]));
+  });
+  for (let row = ROWS - 2; row >= 0; row--) {
+    const give = (STIFFNESS * (belowNeck[row + 1] - belowNeck[row])) / widths[row];
+    shifts[row] = Math.max(shifts[row], shifts[row + 1] - give);
+  }
+  return shifts;
+};
 
 /** Parts the two fronts of an outer, less whatever they already stand apart in its photo; or draws them together. */
-export const partFronts = (
-  closed: Panel,
-  piece: Clothing<UpperAnatomy>,
-  chestShare: number,
-  isOpen: boolean,
-): Panel[] => {
-  const isLining = coveredBy(piece.anatomy.insideMask, piece.size);
-  const probes = evenly(5, (v) => evenly(41, (u) => closed.source(u, lerp(chestShare, 0.9, v)))).flat();
-  const alreadyOpen = mean(probes.map(({ x, y }) => Number(isLining(x, y)))) / 2;
-  const opening = isOpen ? Math.max(0, OPENING - alreadyOpen) : -1.5 * alreadyOpen;
-  if (Math.abs(opening) < 0.01) return [closed];
+export const partFronts = (closed: Required<Panel>, piece: Clothing<UpperAnatomy>, { figure, fit }: Form): Panel[] => {
+  const { unit } = figure;
+  const belowNeck = evenly(ROWS, (v) => (closed.target(0.5, v).y - middleOf(figure.neck.base).y) / unit);
+  // In units: how wide the flat cloth would be at the scale of its middle.
+  const widths = evenly(ROWS, (v) => distance(closed.target(0.35, v), closed.target(0.65, v)) / (0.3 * unit));
+  const gaps = bothSides((side) => gapsOf(closed, piece, side));
+  const shifts = bothSides((side) =>
+    smoothSeries(
+      fit.isOpen
+        ? shiftsToOpen(gaps[side], belowNeck, widths, foldSeed(piece, fit) + 2.4 * outward(side))
+        : shiftsToClose(gaps[side], belowNeck),
+      2,
+    ),
+  );
+  if ([...shifts.left, ...shifts.right].every((shift) => Math.abs(shift) < 0.01)) return [closed];
+
+  const looseness = Number(fit.isOpen);
   return SIDES.map((side) => {
     const flatU = (u: number): number => (side === "left" ? u : u + 1) / 2;
+    const aside = (u: number): number => Math.abs(2 * flatU(u) - 1);
+    // On the shoulders the cloth bunches by the collar. Lower down it slides round to the sides, and lapels keep their width.
     const wornU = (u: number, v: number): number => {
-      const toFront = 1 - Math.abs(2 * flatU(u) - 1);
-      const belowCollar = smoothStep(0.25 * chestShare, 0.75 * chestShare, v);
-      const waver = 0.2 * noise(3.1 * v, 3.7 + 2 * outward(side) + piece.size.width);
-      const parted = opening * (isOpen ? 1 : belowCollar) * (lerp(0.75, 1.2, v) + waver);
-      // A collar parts too, but its sides stay against the neck.
-      return flatU(u) + outward(side) * parted * toFront ** lerp(3, 1.5, belowCollar);
+      const falloff = lerp(1 - aside(u), 1 + aside(u), smoothStep(-0.1, 0.5, seriesAt(belowNeck, v)));
+      return flatU(u) + outward(side) * seriesAt(shifts[side], v) * (1 - aside(u)) * falloff;
     };
-    const follow =
-      <T>(field: (u: number, v: number) => T) =>
-      (u: number, v: number): T =>
-        field(wornU(u, v), v);
+    const onEdge = (u: number, v: number): number =>
+      looseness * smoothStep(EDGE.roll, 0, (aside(u) / 2 - seriesAt(gaps[side], v)) * seriesAt(widths, v));
     return {
       source: (u, v) => closed.source(flatU(u), v),
-      target: follow(closed.target),
-      turn: closed.turn && follow(closed.turn),
-      relief: closed.relief && follow(closed.relief),
-      opacity: closed.opacity && follow(closed.opacity),
+      target: (u, v) => {
+        const { x, y } = closed.target(wornU(u, v), v);
+        return { x, y: y + looseness * EDGE.drop * unit * v * v * (1 - aside(u)) };
+      },
+      turn: (u, v) => lerp(closed.turn(wornU(u, v), v), -0.5 * outward(side), onEdge(u, v)),
+      relief: (u, v) => closed.relief(wornU(u, v), v),
+      exposure: (u, v) => closed.exposure(u, v) * (1 - 0.12 * onEdge(u, v)),
+      opacity: (u, v) => closed.opacity(wornU(u, v), v),
     };
   });
 };

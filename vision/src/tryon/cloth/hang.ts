@@ -2,6 +2,7 @@ import { between, bothSides, outward } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, type Patch, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
+import type { Figure } from "../body/figure";
 
 /** What lies under a garment at each height: the body and whatever is already on it. */
 export type Bulk = (y: number) => Span;
@@ -70,6 +71,15 @@ export const addBulk = (under: Bulk, outline: Strip): Bulk => {
 /** Where a place across the flat cloth is seen once it goes round the body. */
 const seenAt = (u: number): number => lerp(u, 0.5 - 0.5 * Math.cos(u * Math.PI), ROUNDNESS);
 
+/**
+ * The place across the flat cloth to show at `u`, where there is `surplus` times as much cloth as outline. The middle
+ * keeps its scale, and with it a print its shape, while the sides take up the rest.
+ */
+export const roundTrunk = (u: number, surplus: number): number => {
+  const [seen, cubed] = [2 * seenAt(u) - 1, surplus ** 3];
+  return 0.5 + seen / (2 * Math.cbrt(cubed - (cubed - 1) * Math.abs(seen) ** 3));
+};
+
 export const limbTurn = (u: number): number => 0.95 * (2 * seenAt(u) - 1);
 
 /** A trunk is flatter in front than a limb. */
@@ -78,16 +88,21 @@ export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.7, 1, limbT
 /** Shoulders face the sky or the ceiling, and are lighter than what hangs this many units below them. */
 export const skyLight = (belowShoulders: number): number => lerp(1.13, 0.97, smoothStep(-0.2, 0.35, belowShoulders));
 
-/** Fills an outline with cloth. A line round it sags in the middle, by `sag` times its width at the hem. */
+/** The camera is at about shoulder height, so the lower a hem is, the more it is seen from above and the rounder it looks. */
+export const sagAt = ({ levels }: Figure, y: number): number =>
+  lerp(0.04, 0.2, (y - levels.shoulder) / (levels.ankle - levels.shoulder));
+
+/** Fills an outline with cloth. A line round it sags in the middle, by these shares of its width at the top and the hem. */
 export const wrap =
-  (outline: Strip, sag: number): Patch =>
+  (outline: Strip, [topSag, hemSag]: [number, number]): Patch =>
   (u, v) => {
     const span = spanAt(outline, v);
     const seen = seenAt(u);
     const { x, y } = between(span.left, span.right, seen);
     // No hem hangs quite level.
     const waver = 0.13 * v ** 3 * Math.sin(8 * u + outline[0].left.x);
-    const dip = sag * (smoothStep(-0.5, 1, v) * (4 * seen * (1 - seen) - 0.7) + waver);
+    const arc = 1.4 * Math.sqrt(Math.max(0, 4 * seen * (1 - seen)) + 0.12) - 1.2;
+    const dip = lerp(topSag, hemSag, v * v) * (arc + waver);
     return { x: x - dip * (span.right.y - span.left.y), y: y + dip * (span.right.x - span.left.x) };
   };
 

@@ -9,7 +9,8 @@ export const hemRange = ({ levels, unit }: Figure, { category, hemLength }: Garm
   const coversHips = category === "bottom" || category === "dress";
   const ranges: Record<HemLength, [number, number]> = {
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
-    hip: [hip - 0.08 * unit, hip + 0.11 * unit],
+    // An outer ends below the top under it, so that the two hems do not make one line.
+    hip: category === "outer" ? [hip - 0.08 * unit, hip + 0.12 * unit] : [hip - 0.12 * unit, hip + 0.05 * unit],
     thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
     knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],

@@ -1,12 +1,12 @@
 import type { LowerAnatomy } from "../../anatomy/anatomy";
 import { clamp, lerp } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { type Clothing, coveredBy } from "./clothing";
+import type { Clothing } from "./clothing";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
-import { flatPanel } from "./flat";
+import { coveredBy, flatPanel } from "./flat";
 import { foldSeed, skirtFolds } from "./folds";
-import { fullnessOf, hang, standingWidth, trunkTurn, wrap } from "./hang";
+import { fullnessOf, hang, sagAt, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 
 /** A waistband's flat width against the width of the waist that it fits. */
@@ -33,9 +33,9 @@ export const drapeSkirt = (
   const panel = {
     texture: bolt,
     source: (u: number, v: number) => flat.patch(u, lerp(0.015 + 4 * u * (1 - u) * dip, 0.99, v)),
-    target: wrap(outline, 0.08),
+    target: wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
     turn: trunkTurn,
     relief: (u: number, v: number) => unit * folds(2 * u - 1, v * length),
   };
-  return { back: [], front: [panel], sleeves: null, sleeveReach: 0, outline, hem };
+  return { back: [], front: [panel], hood: [], sleeves: null, sleeveReach: 0, outline, hem };
 };

@@ -1,4 +1,5 @@
 import type { Rung } from "../../anatomy/anatomy";
+import { noise } from "../../geometry/noise";
 import { march, smoothPath } from "../../geometry/path";
 import {
   between,
@@ -12,7 +13,7 @@ import {
   type Sides,
   step,
 } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import {
   middleOf,
@@ -26,12 +27,12 @@ import {
   widthOf,
 } from "../../geometry/strip";
 import { legShareAt, limbSpanAt, nearerLeg } from "../body/figure";
-import { type Clothing, coveredBy } from "./clothing";
+import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
-import { type Flat, flatTube } from "./flat";
+import { coveredBy, type Flat, flatTube } from "./flat";
 import { foldSeed, trouserFolds } from "./folds";
-import { limbTurn, trunkTurn, wrap } from "./hang";
+import { limbTurn, sagAt, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { TUBE_RADIUS } from "./sleeve";
 
@@ -43,6 +44,12 @@ const EASE = 0.01;
 const WIDEST_GAP = 0.105;
 /** In units: the least radius of a hem. */
 const OVER_A_SHOE = 0.064;
+/** In units: how far cloth bunches out at the knee and above the hem. */
+const BUNCHING = 0.009;
+/** In units: how much higher the shortest shorts end outside the thigh than inside. */
+const HEM_SLANT = 0.05;
+/** In units: each half goes this far past the middle, so that no light shows along the fly. */
+const FLY_OVERLAP = 0.009;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
@@ -84,6 +91,7 @@ const legOutline = (
   const slack = smoothStep(0.01, 0.06, gapAt(lerp(crotch, hem, 0.65)) / unit);
   // A wide leg falls past the knee rather than following it.
   const hanging = { ...leg, axis: smoothPath(leg.axis, lerp(2, 7, slack)) };
+  const slant = HEM_SLANT * unit * smoothStep(levels.knee, crotch, hem);
   const fork = middleOf(bulk(crotch));
   const rows = evenly(64, (v) => {
     const y = lerp(band, hem, v);
@@ -91,19 +99,28 @@ const legOutline = (
     const body = bulk(y);
     const seat = {
       outer: { x: body[side].x + outward(side) * EASE * unit, y: body[side].y },
-      inner: { x: middleOf(body).x - outward(side), y },
+      inner: { x: middleOf(body).x - outward(side) * FLY_OVERLAP * unit, y },
     };
     if (t < 0) return spanOf(side, seat.outer, seat.inner);
-    const tube = limbSpanAt(hanging, t, seriesAt(radii, t) + gapAt(y));
+    const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.7 * bell(t, 0.5, 0.1) + bell(t, 0.92, 0.11));
+    const tube = bothSides(
+      (edge) =>
+        limbSpanAt(
+          hanging,
+          t,
+          seriesAt(radii, t) + gapAt(y) + bunching * noise(13 * t, flat.length + 1.7 * outward(edge)),
+        )[edge],
+    );
     const inner =
       y < crotch
         ? seat.inner
         : between(
-            { x: fork.x - outward(side), y },
+            { x: fork.x - outward(side) * FLY_OVERLAP * unit, y },
             tube[otherSide(side)],
-            smoothStep(crotch - 0.02 * unit, crotch + 0.2 * unit, y),
+            smoothStep(crotch - 0.02 * unit, Math.min(hem, crotch + 0.2 * unit), y),
           );
-    return spanOf(side, between(seat.outer, tube[side], smoothStep(0, 0.25, t)), inner);
+    const outer = between(seat.outer, tube[side], smoothStep(0, 0.25, t));
+    return spanOf(side, { x: outer.x, y: outer.y - slant * v * v }, inner);
   });
   return { outline: smoothStrip(rows, 1.5), slack };
 };
@@ -129,6 +146,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       ? clamp(lerp(byWidth, (levels.ankle - crotch) / flatLength, 0.7), byWidth, 1.2 * byWidth)
       : 1.06 * byWidth;
   const seatShare = (crotch - band) / (hem - band);
+  const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   // Very short legs are not stretched alone: the seat gives as much.
   const flatSeatShare = Math.max(seatShare, Math.min(flatRise / (flatRise + 1.3 * flatLength), 0.95));
 
@@ -137,16 +155,16 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   /** Without the nearer leg's shadow on the other, legs that overlap would read as a skirt. */
   const lightBehind = ({ x }: Point, v: number): number => {
     const clearance = (spanAt(shapes[nearer].outline, v)[otherSide(nearer)].x - x) * outward(nearer);
-    return 1 - 0.42 * smoothStep(seatShare, 1.25 * seatShare, v) * smoothStep(0.07 * unit, 0, Math.abs(clearance));
+    return 1 - 0.42 * smoothStep(-0.05, 0.07, belowCrotch(v)) * smoothStep(0.07 * unit, 0, Math.abs(clearance));
   };
   const drapeLeg = (side: Side): ClothPanel => {
     const { outline, slack } = shapes[side];
     const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
-    const [straight, round] = [patchOf(outline), wrap(outline, 0.09)];
+    const [straight, round] = [patchOf(outline), wrap(outline, [0.03, Math.max(0.15, sagAt(figure, hem))])];
     const folds = trouserFolds(slack, foldSeed({ size }, fit) + 7 * outward(side));
-    const asLeg = (v: number): number => smoothStep(0.45 * seatShare, 1.15 * seatShare, v);
+    const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
     const seamless = (u: number, v: number): number =>
-      lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(seatShare, 1.3 * seatShare, v));
+      lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(0, 0.15, belowCrotch(v)));
     return {
       texture: bolt,
       source: (u, v) =>
@@ -165,6 +183,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   return {
     back: [],
     front: [drapeLeg(otherSide(nearer)), drapeLeg(nearer)],
+    hood: [],
     sleeves: null,
     sleeveReach: 0,
     outline,

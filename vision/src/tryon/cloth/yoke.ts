@@ -1,4 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { march } from "../../geometry/path";
 import {
   across,
   between,
@@ -9,25 +10,28 @@ import {
   outward,
   type Point,
   type Side,
-  SIDES,
   type Sides,
+  SIDES,
   step,
   subtract,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp } from "../../geometry/scalar";
-import { middleOf, type Patch, patchOf, type Span, spanOf, tabulate, widthOf } from "../../geometry/strip";
+import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
 import type { Panel } from "../draw/panel";
 
-/** The part of a top above the armpits. `throat` is where the front of its neckline lands; `underlay` fills gaps. */
+/** The part of a top above the armpits. `throat` is where the front of its neckline lands; `straps` go under it. */
 export type Yoke = {
   source: Patch;
   target: Patch;
   height: number;
   tips: Sides<Point>;
   throat: Point;
-  underlay: Panel[];
+  /** The line of the shoulders with the cloth on them: at the neck, and at their tips. */
+  ridge: [Span, Span];
+  hasCollar: boolean;
+  straps: Panel[];
 };
 
 type YokeSetting = {
@@ -35,6 +39,7 @@ type YokeSetting = {
   isCloth: (x: number, y: number) => boolean;
   figure: Figure;
   hasSleeves: boolean;
+  hasHood: boolean;
   /** How far the cloth lies above the shoulders. */
   thickness: number;
   /** The figure's pixels to each of the sticker's. */
@@ -43,35 +48,58 @@ type YokeSetting = {
   below: { source: Patch; target: Patch };
 };
 
-/** In units: a hood or collar lies down behind the neck rather than standing as tall as it lay flat. */
+/** In units: a collar lies down behind the neck rather than standing as tall as it lay flat. */
 const TALLEST_COLLAR = 0.17;
+/** As a share of the chest's width: cloth that stands lower above the neck is no collar. */
+const LOWEST_COLLAR = 0.035;
+/** The share of the way from the neck to the shoulder's tip at which cloth starts to round off. */
+const ROUNDS_OFF_AT = 0.88;
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
 const LOWEST_NECKLINE = 0.05;
 
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
+/** In units: a hood opens at least this far down. */
+const HOOD_PULL = 0.07;
 
 const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
 
 const onNeckline = (neck: Span, throat: Point, aside: number): Point =>
   step(between(neck.left, neck.right, (1 + aside) / 2), subtract(throat, middleOf(neck)), Math.sqrt(1 - aside * aside));
 
+const hasCollar = ({ anatomy: { neck, armpit }, hasHood }: YokeSetting): boolean =>
+  !hasHood && Math.min(neck.left.y, neck.right.y) > LOWEST_COLLAR * widthOf(armpit);
+
+/** The width of a standing collar near its top, against that of its foot. It is 1 without a collar. */
+const taperOf = (setting: YokeSetting): number => {
+  if (!hasCollar(setting)) return 1;
+  const {
+    anatomy: { neck },
+    isCloth,
+  } = setting;
+  const foot = Math.min(neck.left.y, neck.right.y);
+  const onCloth = evenly(41, (t) => t).filter((t) => isCloth(lerp(neck.left.x, neck.right.x, t), 0.4 * foot));
+  return clamp(Math.max(...onCloth) - Math.min(...onCloth), 0.72, 1);
+};
+
 /** Neck and shoulder seams keep their share of the garment's width, so a boat neck stays wide and a strap narrow. */
-const restOnShoulders = ({ anatomy, figure, hasSleeves, thickness }: YokeSetting): Record<"neck" | "tips", Span> => {
+const restOnShoulders = (setting: YokeSetting): Record<"neck" | "tips", Span> & Pick<Yoke, "ridge"> => {
+  const { anatomy, figure, hasSleeves, hasHood, thickness } = setting;
   const { base } = figure.neck;
   const up = upFrom(figure.shoulderTip);
   const garmentWidth = hasSleeves
     ? Math.min(widthOf(anatomy.shoulder), widthOf(anatomy.armpit))
     : 0.95 * widthOf(anatomy.armpit);
-  const shareOf = (seam: Span): number =>
-    ((widthOf(seam) / garmentWidth) * widthOf(figure.shoulderTip) - widthOf(base)) /
-    (widthOf(figure.shoulderTip) - widthOf(base));
+  const shareAt = (width: number): number => (width - widthOf(base)) / (widthOf(figure.shoulderTip) - widthOf(base));
+  const shareOf = (seam: Span): number => shareAt((widthOf(seam) / garmentWidth) * widthOf(figure.shoulderTip));
   const along = (share: number): Span =>
     bothSides((side) => step(between(base[side], figure.shoulderTip[side], share), up, thickness));
-  const neckShare = clamp(shareOf(anatomy.neck) - 0.14, 0.04, 0.6);
+  const roundNeck = shareAt((widthOf(base) + 2 * thickness) / taperOf(setting));
+  const neckShare = clamp(Math.max(shareOf(anatomy.neck) - 0.14, roundNeck), 0.04, hasHood ? 0.25 : 0.55);
   return {
+    ridge: [along(0), along(ROUNDS_OFF_AT)],
     neck: along(neckShare),
-    tips: along(hasSleeves ? 1 : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, 0.95)),
+    tips: along(hasSleeves ? ROUNDS_OFF_AT : clamp(shareOf(anatomy.shoulder) - 0.04, neckShare + 0.06, ROUNDS_OFF_AT)),
   };
 };
 
@@ -95,22 +123,16 @@ const thinStraps = ({ anatomy, isCloth, figure: { unit } }: YokeSetting, warp: (
     });
 };
 
-/** Cloth under the shoulder and the armhole, so that no skin shows where a sleeve blends in or the sticker's outline dips. */
-const underShoulder = (
-  { anatomy }: YokeSetting,
-  { neck, tips, chest }: Record<"neck" | "tips" | "chest", Span>,
-  side: Side,
-): Panel => ({
-  source: () => between(anatomy.shoulder[side], middleOf(anatomy.armpit), 0.15),
-  target: patchOf([
-    spanOf(side, tips[side], between(neck[side], tips[side], 0.35)),
-    spanOf(side, chest[side], between(chest[side], middleOf(chest), 0.12)),
-  ]),
-});
+/** A point just inside the top edge of a shoulder as it lies, which may sag or hump between its two ends. */
+const onFlatShoulder = ({ anatomy, isCloth }: YokeSetting, side: Side, t: number): Point => {
+  const [chest, up] = [widthOf(anatomy.armpit), upFrom(anatomy.armpit)];
+  const above = step(between(anatomy.neck[side], anatomy.shoulder[side], t), up, 0.015 * chest);
+  return step(above, up, -0.012 * chest - march(above, { x: -up.x, y: -up.y }, 0.06 * chest, (x, y) => !isCloth(x, y)));
+};
 
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
-  const { neck, tips } = restOnShoulders(setting);
+  const { neck, tips, ridge } = restOnShoulders(setting);
   const [flatUp, up] = [upFrom(anatomy.armpit), upFrom(neck)];
   const [flatChest, chest] = [below.source, below.target].map((patch) => ({ left: patch(0, 0), right: patch(1, 0) }));
   const flatHeight = Math.max(1, dot(subtract(middleOf(anatomy.neck), middleOf(flatChest)), flatUp));
@@ -121,7 +143,10 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const flatDepth = dot(subtract(middleOf(anatomy.neck), anatomy.throat), flatUp);
   const asCut = (flatDepth / flatHeight) * height;
   const depth = Math.min(
-    asCut + NECK_PUSH * figure.unit * bell(asCut / figure.unit, 0.06, 0.06),
+    Math.max(
+      asCut + NECK_PUSH * figure.unit * bell(asCut / figure.unit, 0.06, 0.06),
+      setting.hasHood ? HOOD_PULL * figure.unit : -Infinity,
+    ),
     height - LOWEST_NECKLINE * figure.unit,
   );
   const throat = between(middleOf(neck), middleOf(chest), depth / height);
@@ -144,31 +169,40 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
       { from: anatomy.neck[side], to: neck[side] },
       { from: anatomy.shoulder[side], to: tips[side] },
       { from: step(anatomy.neck[side], flatUp, flatCollar), to: step(neck[side], up, collar) },
-      ...(hasSleeves ? [1 / 3, 2 / 3] : []).map((t) => ({
-        from: between(anatomy.shoulder[side], flatChest[side], t),
-        to: between(tips[side], chest[side], t),
-      })),
+      ...(hasSleeves ? [1 / 3, 2 / 3] : []).flatMap((t) => [
+        { from: between(anatomy.shoulder[side], flatChest[side], t), to: between(tips[side], chest[side], t) },
+        { from: onFlatShoulder(setting, side, t), to: between(neck[side], tips[side], t) },
+      ]),
     ]),
   ];
-  const warp = warpThrough([...onChest, ...(anatomy.isStrapless ? standingFree : onShoulders)]);
+  // A print goes on up from the chest at the same width, rather than fanning out to the shoulders.
+  const onPrint = (hasSleeves && flatDepth < 0.5 * flatHeight ? [0.28, 0.72] : []).map((u): Pin => ({
+    from: step(below.source(u, 0), subtract(middleOf(anatomy.neck), middleOf(flatChest)), 0.4),
+    to: step(below.target(u, 0), subtract(middleOf(neck), middleOf(chest)), 0.4),
+  }));
+  const warp = warpThrough([...onChest, ...onPrint, ...(anatomy.isStrapless ? standingFree : onShoulders)]);
 
   // With sleeves the yoke stops at the armhole seam. Without, it takes in the whole armhole, whose edge is its own.
-  const margin = (hasSleeves ? 0.012 : 0.25) * widthOf(flatChest);
+  const margin = (hasSleeves ? 0.03 : 0.25) * widthOf(flatChest);
   const sideways = direction(flatChest.left, flatChest.right);
   const shoulders = bothSides((side) => step(anatomy.shoulder[side], sideways, outward(side) * margin));
   const rise = dot(subtract(middleOf(shoulders), middleOf(flatChest)), flatUp);
   const crown = bothSides((side) => step(shoulders[side], flatUp, Math.max(flatHeight + flatCollar - rise, 1)));
-  const source = patchOf([crown, shoulders, flatChest]);
+  const frame = patchOf([crown, shoulders, flatChest]);
+  const toThroat = clamp(anatomy.throat.x - middleOf(shoulders).x, -0.1 * widthOf(flatChest), 0.1 * widthOf(flatChest));
+  // Its middle runs through the throat, where an outer parts, and its columns go on into those of the part below.
+  const source = tabulate((u, v) => {
+    const { x, y } = step(frame(u, v), subtract(below.source(u, 0), frame(u, 1)), smoothStep(0.4, 1, v));
+    return { x: x + toThroat * 4 * u * (1 - u) * smoothStep(1, 0.5, v), y };
+  }, 25);
   return {
     source,
     target: tabulate((u, v) => warp(source(u, v)), 25),
     height: height + collar,
     tips,
     throat,
-    underlay: hasSleeves
-      ? SIDES.map((side) => underShoulder(setting, { neck, tips, chest }, side))
-      : anatomy.isStrapless
-        ? []
-        : thinStraps(setting, warp),
+    ridge,
+    hasCollar: hasCollar(setting),
+    straps: hasSleeves || anatomy.isStrapless ? [] : thinStraps(setting, warp),
   };
 };

@@ -9,7 +9,7 @@ import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/ra
 /** In pixels: light is read at this size, where a weave or a fine check is one colour. */
 const LONGER_SIDE = 160;
 /** In grey levels. Added before taking logarithms, so that noise in black cloth does not pass for light. */
-const FLARE = 14;
+export const FLARE = 14;
 /** In logarithms: how far cloth may differ from the ground in tint and in brightness, and still be the ground. */
 const TOLERANCE = { tint: 0.35, brightness: 0.4 };
 /** As shares of the longer side: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
@@ -98,7 +98,7 @@ const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | n
   const onCloth = (values: Float32Array): number[] => pixels.map((index) => values[index]);
   const wanted = quantile(onCloth(light), WELL_LIT);
   const shade = light.map((level, index) => level - wanted + (isSmooth && IRONED.includes(kind) ? creaseAt(index) : 0));
-  const stains = cloth.map((_, index) => (isSmooth && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
+  const stains = cloth.map((_, index) => (isPlain && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
   const channels = tones.tints.map((tint) => {
     const usual = median(onCloth(tint));
     const cast = meanAround(weights, (index) => (isPlain ? tint[index] - usual : 0), SCALES.tint);

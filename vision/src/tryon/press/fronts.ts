@@ -1,9 +1,12 @@
+import type { GarmentFacts, Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
-import { bothSides, outward } from "../../geometry/point";
-import { evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { bothSides, outward, type Point } from "../../geometry/point";
+import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, fitReadings, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
+import { colourAt, luminance, type Raster } from "../../image/raster";
+import { FLARE } from "./evenLight";
 import { isFront, sidesAt, slideTorso, type Torso } from "./torso";
 
 const ROWS = 48;
@@ -12,10 +15,14 @@ const FARTHEST_GAP = 0.16;
 const NARROWEST_GAP = 0.025;
 /** As a share of the chest's width: closed fronts overlap by this, so that no thread of lining is left between them. */
 const OVERLAP = 0.012;
-/** The share of the way from the neck to the armpits at which fronts that are drawn together meet. */
-const TOP_BUTTON = 0.75;
-/** The share of the way from the armpits to the hem below which a gap is no neckline. */
-const DEEPEST_NECKLINE = 0.04;
+/** As a share of the chest's width: how wide a zip is. */
+const ZIP = 0.014;
+/**
+ * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
+ * are drawn together meet at `topButton`.
+ */
+const NECKLINE = { any: { deepest: 1.07, topButton: 0.7 }, high: { deepest: 0.62, topButton: 0.42 } };
+const HIGH_NECKED: Kind[] = ["shirt", "polo", "hoodie", "sweatshirt"];
 
 /** Where the fronts stand apart in a row: how far its middle is from the garment's, and its width. */
 const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset: number; width: number } | null => {
@@ -30,12 +37,48 @@ const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset
   return left + right < chest / 2 ? { offset: nearest + (right - left) / 2, width: left + right } : null;
 };
 
+/** At each height, how far from the middle a zip or the edge of a front runs: the plainest line down from the throat. */
+const findFastening = (raster: Raster, anatomy: UpperAnatomy): ((y: number) => number) => {
+  const { throat, armpit, hem } = anatomy;
+  const [chest, bottom] = [widthOf(armpit), middleOf(hem).y];
+  const rows = evenly(ROWS, (t) => lerp(throat.y, bottom, lerp(0.03, 0.95, t))).map((y) => ({
+    x: middleOf(sidesAt(anatomy, y)).x,
+    y,
+  }));
+  const levelAt = (x: number, y: number): number => Math.log(luminance(...colourAt(raster, { x, y })) + FLARE);
+  const contrasts = rows
+    .map(({ x, y }) =>
+      evenly(81, (t) => x + lerp(-1, 1, t) * FARTHEST_GAP * chest).map((at) =>
+        Math.sqrt(Math.abs(2 * levelAt(at, y) - levelAt(at - ZIP * chest, y) - levelAt(at + ZIP * chest, y))),
+      ),
+    )
+    .map((row) => smoothSeries(row, 1.5));
+  const around = (count: number, reach: number): number[] => evenly(count, (t) => lerp(-1, 1, t) * reach * chest);
+  const lines = around(7, 0.04).flatMap((first) =>
+    around(17, 0.12).flatMap((last) =>
+      around(7, 0.045).map((bow) => (y: number) => {
+        const t = clamp((y - throat.y) / (bottom - throat.y));
+        return lerp(throat.x - middleOf(armpit).x + first, last, t) + 4 * bow * t * (1 - t);
+      }),
+    ),
+  );
+  const plainness = lines.map((line) =>
+    mean(rows.map(({ y }, row) => seriesAt(contrasts[row], 0.5 + line(y) / (2 * FARTHEST_GAP * chest)))),
+  );
+  return lines[Math.max(0, plainness.indexOf(Math.max(...plainness)))];
+};
+
 /**
  * An unfastened piece hangs open off centre, and shows its lining. This moves the gap to the middle, where the try-on
  * parts an outer, and closes it on a piece that is worn fastened.
  */
-export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, isFastened: boolean): Torso => {
-  const { neck, armpit, hem } = anatomy;
+export const arrangeFronts = (
+  torso: Torso,
+  anatomy: UpperAnatomy,
+  { category, kind }: GarmentFacts,
+): Torso & { throat: Point } => {
+  const { neck, throat, armpit, hem } = anatomy;
+  const isFastened = category !== "outer";
   const chest = widthOf(armpit);
   const [top, underArms, bottom] = [neck, armpit, hem].map((span) => middleOf(span).y);
   const heights = evenly(ROWS, (t) => lerp(top, bottom, t));
@@ -47,19 +90,25 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, isFastened: b
     ),
     1.5,
   );
-  const belowNeckline = widths.filter((_, row) => heights[row] > lerp(underArms, bottom, DEEPEST_NECKLINE));
-  if (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest) return torso;
+  const { deepest, topButton } = NECKLINE[HIGH_NECKED.includes(kind) ? "high" : "any"];
+  const belowNeckline = widths.filter((_, row) => heights[row] > lerp(top, underArms, deepest));
+  if (anatomy.trousers || (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest))
+    return { ...torso, throat };
 
+  const fastening = isFastened ? () => 0 : findFastening(torso.raster, anatomy);
   const offsets = fitReadings(
-    gaps.map((gap) => gap && { value: gap.offset, weight: 1 }),
-    3,
+    gaps.map((gap, row) =>
+      gap ? { value: gap.offset, weight: 1 } : { value: fastening(heights[row]), weight: isFastened ? 0.01 : 1 },
+    ),
+    1.5,
     0,
   );
-  return slideTorso(torso, (y) => {
+  const meeting = lerp(top, underArms, topButton);
+  const slid = slideTorso(torso, (y) => {
     if (y < top) return null;
     const { left, right } = sidesAt(anatomy, y);
     const [offset, width] = [offsets, widths].map((series) => seriesAt(series, (y - top) / (bottom - top)));
-    const arranged = smoothStep(top, lerp(top, underArms, TOP_BUTTON), y);
+    const arranged = smoothStep(top, meeting, y);
     const [seen, wanted] = [offset, (1 - arranged) * offset].map((each) => (left.x + right.x) / 2 + each);
     const closed = isFastened ? arranged : 0;
     const [seenHalf, wantedHalf] = [width / 2 + closed * Math.min(width, OVERLAP * chest), ((1 - closed) * width) / 2];
@@ -72,4 +121,5 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, isFastened: b
       [torso.raster.width + 1, torso.raster.width + 1],
     ];
   });
+  return { ...slid, throat: isFastened && throat.y > meeting ? { x: middleOf(armpit).x, y: meeting } : throat };
 };

@@ -1,19 +1,21 @@
 import type { GarmentFacts } from "@penderie/core";
 import type { Anatomy } from "../../anatomy/anatomy";
+import type { Sides } from "../../geometry/point";
 import { type Raster, toSharp } from "../../image/raster";
+import { showsCrotch } from "./crotch";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
-import { settleHood } from "./hood";
 import { liftSleeves } from "./liftSleeves";
+import { spreadSleeves } from "./spreadSleeves";
 import { restoreColour } from "./trueColour";
 
-/** A garment made ready to be draped. Its pictures are encoded, and have the sticker's size. */
+/** A garment made ready to be draped. Its pictures are encoded, and have the sticker's scale. */
 export type Pressed = {
   anatomy: Anatomy;
   /** What is draped in place of the sticker. */
   cloth: Uint8Array;
-  /** The picture to cut the sleeves from, where one lay across the body and is painted out of `cloth`. */
-  sleeveCloth: Uint8Array | null;
+  /** Each sleeve spread into a rectangle: its outer edge on the left, its cuff at the bottom. */
+  sleeves: Sides<Uint8Array> | null;
 };
 
 const store = (raster: Raster): Promise<Uint8Array> => toSharp(raster).webp({ quality: 95, effort: 0 }).toBuffer();
@@ -21,14 +23,19 @@ const store = (raster: Raster): Promise<Uint8Array> => toSharp(raster).webp({ qu
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
   const lit = restoreColour(await evenLight(sticker, facts), facts.colour);
-  if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeveCloth: null };
+  if (anatomy.shape === "lower") {
+    const legs = facts.kind === "shorts" && !showsCrotch(sticker) ? null : anatomy.legs;
+    return { anatomy: { ...anatomy, legs }, cloth: await store(lit), sleeves: null };
+  }
 
   const lifted = await liftSleeves(lit, anatomy);
-  const torso = await settleHood({ raster: lifted?.raster ?? lit, inside: anatomy.insideMask }, anatomy);
-  const { raster, inside } = anatomy.trousers ? torso : arrangeFronts(torso, anatomy, facts.category !== "outer");
+  const torso = { raster: lifted?.raster ?? lit, inside: anatomy.insideMask };
+  const { raster, inside, throat } = arrangeFronts(torso, anatomy, facts);
+  const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
+  const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts.sleeveLength ?? "long");
   return {
-    anatomy: { ...anatomy, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask },
+    anatomy: arranged,
     cloth: await store(raster),
-    sleeveCloth: lifted && (await store(lit)),
+    sleeves: sleeves && { left: await store(sleeves.left), right: await store(sleeves.right) },
   };
 };

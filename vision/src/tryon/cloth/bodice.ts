@@ -1,0 +1,94 @@
+import type { Kind } from "@penderie/core";
+import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { between, bothSides, distance } from "../../geometry/point";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
+import { middleOf, type Patch, spanAt, type Strip, tabulate, widthOf } from "../../geometry/strip";
+import type { Clothing } from "./clothing";
+import type { Form } from "./draped";
+import { cutFactor } from "./fit";
+import { type Flat, flatBody } from "./flat";
+import { fullnessOf, hang, roundTrunk, sagAt, standingWidth, wrap } from "./hang";
+import { hemLevel } from "./hem";
+
+/** A garment's flat chest width against the width of the chest that it fits. */
+const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
+/** The share of a top's body that still shows when it is tucked in. */
+const UNTUCKED_SHARE = 0.68;
+/** How many times wider the cloth is than it looks once it goes round the body: at the chest, and anywhere. */
+const SURPLUS = { chest: [1.15, 1.35], anywhere: [1.05, 1.5] } as const;
+/** The largest share of the body's length that goes to a shallow yoke. */
+const MOST_LENT = 0.2;
+const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
+
+/** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
+export type Gathered = { at: number; isCutThere: boolean } | null;
+
+/** A top, an outer or a dress from the height of its `chest` to that of its `hem`. */
+export type Bodice = {
+  source: Patch;
+  target: Patch;
+  outline: Strip;
+  chest: number;
+  hem: number;
+  /** The figure's pixels to each of the sticker's. */
+  scale: number;
+  fullness: number;
+};
+
+const shownShare = ({ isCutThere }: NonNullable<Gathered>, { armpit, hem }: UpperAnatomy, flat: Flat): number =>
+  isCutThere ? distance(middleOf(armpit), middleOf(hem)) / flat.length : UNTUCKED_SHARE;
+
+const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =>
+  outline.map((span) => {
+    const { y } = middleOf(span);
+    return bothSides((side) =>
+      between(span[side], bulk(y)[side], smoothStep(band - 0.12 * figure.unit, band + 0.02 * figure.unit, y)),
+    );
+  });
+
+/** Spreads the rows of flat cloth between two shares of its length over an outline, as nearly at one scale as it goes. */
+const layOver = (outline: Strip, flat: Flat, [from, to]: [number, number], lengthwise: number): Patch => {
+  const clothOver = evenly(12, (v) => flat.widthAt(lerp(from, to, v)) / widthOf(spanAt(outline, v)));
+  const crosswise = clamp(lengthwise * clothOver[1], ...SURPLUS.chest) / clothOver[1];
+  const surplus = clothOver.map((ratio) => clamp(ratio * crosswise, ...SURPLUS.anywhere));
+  return tabulate((u, v) => flat.patch(roundTrunk(u, seriesAt(surplus, v)), lerp(from, to, v)), 25);
+};
+
+export const hangBodice = (
+  { anatomy, facts, silhouette, size, sleeves }: Clothing<UpperAnatomy>,
+  form: Form,
+  ease: number,
+  gathered: Gathered,
+): Bodice => {
+  const { figure, fit, bulk, lowestHem = Infinity } = form;
+  const { unit, levels } = figure;
+  const flat = flatBody(anatomy, silhouette, size);
+  const chest = levels.armpit + (anatomy.isStrapless ? -0.03 * unit : 2 * ease);
+  const nape = middleOf(figure.neck.base).y;
+  const flatYoke = middleOf(anatomy.armpit).y - middleOf(anatomy.neck).y;
+  const scale =
+    (FLAT_WIDTH[facts.category === "outer" ? "outer" : "inner"] * widthOf(figure.outline[0])) / flat.widthAt(0.05);
+  const hem = gathered
+    ? gathered.at + 0.07 * unit
+    : Math.min(lowestHem, hemLevel(figure, facts, fit, nape + (flatYoke + flat.length) * scale));
+  const shown = gathered ? shownShare(gathered, anatomy, flat) : 1;
+
+  const widthAt = (v: number): number => standingWidth(flat.widthAt(v * shown) * scale * cutFactor(fit), unit);
+  const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt });
+  const band = gathered?.at ?? (RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
+  const outline = band === null ? hanging : gatherIn(hanging, form, band);
+
+  const lengthwise = (hem - nape) / (flatYoke + shown * flat.length);
+  // A shallow yoke takes cloth from below the armpits, so that a print is as much stretched above them as below.
+  const lent = sleeves ? clamp(((chest - nape) / lengthwise - flatYoke) / flat.length, 0, MOST_LENT * shown) : 0;
+  return {
+    source: layOver(outline, flat, [lent, shown], lengthwise),
+    target: wrap(outline, [0.02, sagAt(figure, hem)]),
+    outline,
+    chest,
+    hem,
+    scale,
+    fullness: fullnessOf(outline, flat.widthAt(1) * scale),
+  };
+};

@@ -1,0 +1,86 @@
+import { evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
+import type { Patch } from "../../geometry/strip";
+import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
+import type { Flat } from "../cloth/flat";
+import { FLARE } from "./evenLight";
+
+/** Part of a garment's body that is of the same cloth as its sleeves. */
+export type Spare = {
+  patch: Patch;
+  length: number;
+  isPlain: boolean;
+  /** The share of the sleeves whose colours it lacks. */
+  lost: number;
+  /** In logarithms: how much less its brightness varies than theirs. */
+  calmer: number;
+};
+
+/** Shares of the body, across and down. They keep off its middle, which may have a placket, and off its hem. */
+// prettier-ignore
+const PLACES = {
+  across: [[0.09, 0.42], [0.91, 0.58], [0.03, 0.27], [0.97, 0.73]],
+  down: [[0, 0.86], [0, 0.45], [0.2, 0.65], [0.41, 0.86]],
+};
+/** In logarithms of brightness and two tints: how far below and above a cloth's own range a colour still belongs to it. */
+// prettier-ignore
+const LEEWAY = {
+  onBody: [[0.12, 0.25], [0.06, 0.06], [0.06, 0.06]],
+  inSleeveShadow: [[0.75, 0.2], [0.1, 0.1], [0.12, 0.1]],
+};
+/** More of other colours than this share is a print or lettering, which must not reach the sleeve. */
+const MOST_FOREIGN = { plain: 0.008, patterned: 0.04 };
+/** In logarithms: patterned cloth has a wider range than this, or mostly a larger step from one sample to the next. */
+const PATTERNED = { range: 0.4, step: 0.06 };
+
+/** For brightness and each tint, its values all over a patch. */
+type Palette = number[][];
+
+const coloursOf = (raster: Raster, patch: Patch): Rgb[] =>
+  evenly(19, (u) => evenly(37, (v) => patch(u, v)))
+    .flat()
+    .filter(({ x, y }) => isOpaqueAt(raster, x, y))
+    .map((point) => colourAt(raster, point));
+
+const paletteOf = (seen: Rgb[]): Palette => {
+  const colours = seen.map((colour) => colour.map((level) => Math.log(level + FLARE)));
+  return [
+    colours.map(([red, green, blue]) => luminance(red, green, blue)),
+    colours.map(([red, green]) => red - green),
+    colours.map(([, green, blue]) => blue - green),
+  ];
+};
+
+const shareOutside = (palette: Palette, other: Palette, leeway: number[][]): number => {
+  const ranges = other.map((tone, at) => [quantile(tone, 0.02) - leeway[at][0], quantile(tone, 0.98) + leeway[at][1]]);
+  const isOutside = (index: number): boolean =>
+    ranges.some(([low, high], at) => !(palette[at][index] >= low && palette[at][index] <= high));
+  return mean(palette[0].map((_, index) => Number(isOutside(index))));
+};
+
+const contrastOf = ([brightness]: Palette): number => quantile(brightness, 0.98) - quantile(brightness, 0.02);
+
+const isPatterned = ([brightness]: Palette): boolean =>
+  quantile(brightness, 0.92) - quantile(brightness, 0.08) > PATTERNED.range ||
+  median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before]))) > PATTERNED.step;
+
+/** The calmest part of the body that could stand in for the sleeves, if there is one. */
+export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare | null => {
+  const own = paletteOf(
+    sleeves.flatMap((sleeve) =>
+      coloursOf(sleeve, (u, v) => ({ x: u * sleeve.width, y: lerp(0.05, 0.82, v) * sleeve.height })),
+    ),
+  );
+  const candidates = PLACES.across.flatMap(([outer, inner]) =>
+    PLACES.down.flatMap(([top, bottom]) => {
+      const patch: Patch = (u, v) => body.patch(lerp(outer, inner, u), lerp(top, bottom, v));
+      const palette = paletteOf(coloursOf(picture, patch));
+      const isPlain = !isPatterned(palette);
+      if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[isPlain ? "plain" : "patterned"])) return [];
+      const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow);
+      const calmer = contrastOf(own) - contrastOf(palette);
+      const merit = calmer + Math.abs(inner - outer) * (bottom - top) - 2.5 * lost;
+      return { patch, length: (bottom - top) * body.length, isPlain, lost, calmer, merit };
+    }),
+  );
+  return candidates.sort((a, b) => b.merit - a.merit)[0] ?? null;
+};
