@@ -46,38 +46,55 @@ const carryEdges = ({ data, unknown }: Level, { count, length, along, toNeighbou
   return { toNeighbour, change, flow };
 };
 
+/** For each pixel of a gap: its four neighbours, each one's share of the pull, and what the carried edges add to that. */
+type Pulls = { neighbours: Int32Array; shares: Float32Array; offsets: Float32Array };
+
+const pullsOn = (gaps: Int32Array, level: Level): Pulls => {
+  const { width, height } = level;
+  const upright = carryEdges(level, { count: width, length: height, along: width, toNeighbour: 1 });
+  const flat = carryEdges(level, { count: height, length: width, along: 1, toNeighbour: width });
+  const neighbours = new Int32Array(4 * gaps.length);
+  const [shares, offsets] = [new Float32Array(neighbours.length), new Float32Array(neighbours.length)];
+  gaps.forEach((index, gap) => {
+    const isOpen = [index % width > 0, index % width < width - 1, index >= width, index < (height - 1) * width];
+    let total = 0;
+    for (let side = 0; side < 4; side++) {
+      if (!isOpen[side]) continue;
+      const { toNeighbour, change, flow } = side < 2 ? upright : flat;
+      const way = side % 2 ? 1 : -1;
+      neighbours[gap * 4 + side] = index + way * toNeighbour;
+      const edge = Math.min(index, index + way * toNeighbour);
+      shares[gap * 4 + side] = flow[edge];
+      total += flow[edge];
+      for (let channel = 0; channel < 4; channel++) {
+        offsets[gap * 4 + channel] -= way * flow[edge] * change[edge * 4 + channel];
+      }
+    }
+    for (let at = gap * 4; at < gap * 4 + 4; at++) {
+      shares[at] /= total;
+      offsets[at] /= total;
+    }
+  });
+  return { neighbours, shares, offsets };
+};
+
 /**
  * A first guess for a small level. Level and upright edges, such as a kerb or a door frame, are continued behind the
  * person, and colour then seeps in from all sides without crossing them.
  */
 export const bridgeGaps = (level: Level): void => {
-  const { width, height, unknown } = level;
-  const upright = carryEdges(level, { count: width, length: height, along: width, toNeighbour: 1 });
-  const flat = carryEdges(level, { count: height, length: width, along: 1, toNeighbour: width });
-  const colours = Float32Array.from(level.data, (value, at) => (unknown[at >> 2] ? 128 : value));
-  const wanted = new Float32Array(4);
-  const pull = ({ toNeighbour, change, flow }: Edges, index: number, way: number): number => {
-    const neighbour = index + way * toNeighbour;
-    const edge = Math.min(index, neighbour);
-    for (let channel = 0; channel < 4; channel++) {
-      wanted[channel] += flow[edge] * (colours[neighbour * 4 + channel] - way * change[edge * 4 + channel]);
-    }
-    return flow[edge];
-  };
-
-  for (let sweep = 0; sweep < SWEEPS; sweep++) {
-    for (let index = 0; index < unknown.length; index++) {
-      if (!unknown[index]) continue;
-      let total = 0;
-      if (index % width > 0) total += pull(upright, index, -1);
-      if (index % width < width - 1) total += pull(upright, index, 1);
-      if (index >= width) total += pull(flat, index, -1);
-      if (index < unknown.length - width) total += pull(flat, index, 1);
-      for (let channel = 0, at = index * 4; channel < 4; channel++, at++) {
-        colours[at] += OVER_RELAXATION * (wanted[channel] / total - colours[at]);
-        wanted[channel] = 0;
+  const { data, unknown } = level;
+  const gaps = Int32Array.from(unknown.keys()).filter((index) => unknown[index]);
+  const { neighbours, shares, offsets } = pullsOn(gaps, level);
+  for (let channel = 0; channel < 4; channel++) {
+    const levels = new Float32Array(unknown).map((isGap, index) => (isGap ? 128 : data[index * 4 + channel]));
+    for (let sweep = 0; sweep < SWEEPS; sweep++) {
+      for (let gap = 0; gap < gaps.length; gap++) {
+        let wanted = offsets[gap * 4 + channel];
+        for (let at = gap * 4; at < gap * 4 + 4; at++) wanted += shares[at] * levels[neighbours[at]];
+        levels[gaps[gap]] += OVER_RELAXATION * (wanted - levels[gaps[gap]]);
       }
     }
+    for (const index of gaps) data[index * 4 + channel] = levels[index];
   }
-  level.data.set(colours);
 };

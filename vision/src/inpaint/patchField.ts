@@ -10,6 +10,8 @@ const SIDE = 2 * REACH + 1;
 const KNOWN_WEIGHT = 3;
 /** Scale and focus change with height in a photo, so a source's cost grows by this much per photo height up or down. */
 const CLIMB_COST = 4;
+/** And by this much to the side, so that something from across the photo is not seen twice. */
+const DRIFT_COST = 3;
 /** Each step deeper into the hole, a patch has this much of the say: the fill grows from the edge inward. */
 const FADE = 0.7;
 /** A copy is lightened or darkened by up to this many levels, so that a shadow or a wall fades without steps. */
@@ -161,7 +163,9 @@ export class PatchField {
   private cost(target: number, source: number, limit: number): number {
     const { width, height, data, unknown } = this.level;
     const shift = 4 * (source - target);
-    const factor = 1 + (CLIMB_COST * Math.abs(Math.floor(source / width) - Math.floor(target / width))) / height;
+    const drift = (source % width) - (target % width);
+    const climb = (source - target - drift) / width;
+    const factor = 1 + (CLIMB_COST * Math.abs(climb) + DRIFT_COST * Math.abs(drift)) / height;
     let sum = SIDE * SIDE;
     for (let row = -REACH; row <= REACH && sum * factor < limit; row++) {
       for (let index = target + row * width - REACH, end = index + SIDE; index < end; index++) {

@@ -1,9 +1,10 @@
+import { clipBox, wholeOf } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
-import { maskFrom } from "../../image/mask";
-import { copyRaster, type Raster } from "../../image/raster";
+import { cropMask, maskFrom } from "../../image/mask";
+import { createRaster, cropRaster, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import { inpaint } from "../../inpaint/inpaint";
 import { blendPixel } from "../draw/layer";
@@ -20,12 +21,13 @@ export const possibly = (area: Area): Area => where(area, () => 3);
 
 /** Where an old collar or shoulder hid long hair, it is hair that is uncovered, not the wall. */
 const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figure, parts: BodyParts): void => {
-  const votes = copyRaster(view);
-  parts.hair.data.forEach((hair, index) => (votes.data[index * 4] = hair > 0.5 ? 255 : 0));
-  const voters = maskFrom(view, (index) => (parts.hair.data[index] > 0.5 || parts.whole.data[index] < 0.5 ? 1 : 0));
+  const band = clipBox({ ...wholeOf(view), height: levels.shoulder + 0.3 * unit }, view);
+  const [bust, votes, hair] = [cropRaster(view, band), createRaster(band), cropMask(parts.hair, band)];
+  hair.data.forEach((share, index) => (votes.data[index * 4] = share > 0.5 ? 255 : 0));
+  const voters = maskFrom(band, (index) => (hair.data[index] > 0.5 || parts.whole.data[index] < 0.5 ? 1 : 0));
   const nearHair = spreadColour(votes, voters).data;
-  const { data } = spreadColour(view, shrink(parts.hair, 2));
-  const first = Math.max(0, Math.floor(middleOf(pose.ear).y)) * view.width;
+  const { data } = spreadColour(bust, shrink(hair, 2));
+  const first = Math.max(0, Math.floor(middleOf(pose.mouth).y)) * view.width;
   for (let index = first, at = first * 4; index < (levels.shoulder + 0.1 * unit) * view.width; index++, at += 4) {
     const opacity = smoothStep(150, 200, nearHair[at]) * parts.whole.data[index];
     const light = 1 - (1 - NAPE_LIGHT) * (1 - parts.hair.data[index]);
@@ -35,7 +37,7 @@ const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figur
 
 export const paintOutPerson = async (view: Raster, figure: Figure, parts: BodyParts): Promise<Raster> => {
   const hole = grow(possibly(parts.whole), FRINGE);
-  const empty = await inpaint(view, hole, hole);
+  const empty = inpaint(view, hole, hole);
   continueHair(empty, view, figure, parts);
   return empty;
 };
