@@ -1,31 +1,101 @@
-"""Cuts hands out of the street photos."""
+"""A hand at ease, modelled in centimetres from the wrist: x toward the little finger, y down it and z out of its back."""
 
+from dataclasses import dataclass
+from itertools import pairwise
 from typing import NamedTuple
 
 import numpy as np
 
-from skin.photos import Photo
+from skin.align import blur
+from skin.sculpt import cone, melt, normals_at, openness_at, trace
+
+# As HAND in vision/src/tryon/body/skinShapes.ts.
+WIDTH, HEIGHT, WRIST, PIXELS_PER_CM = 68, 132, (38, 24), 6.4
 
 
-class Frame(NamedTuple):
-    size: tuple[int, int]
-    wrist: tuple[float, float]
-    pixels_per_unit: float
+class Digit(NamedTuple):
+    joints: np.ndarray
+    radii: np.ndarray
+    # The way that its nail faces.
+    back: np.ndarray
 
 
-AT_EASE_FRAME = Frame((52, 104), (28, 24), 220)
-# Model-labelled: the photos in which the person's own right hand hangs empty, and one that is typical of each view.
-AT_EASE = [7, 82, 96, 121, 131, 154, 213, 223, 279, 283, 284, 314, 323, 363, 408, 427, 462, 477]
-AT_EASE += [487, 494, 594, 606, 616, 642, 659, 701, 716, 722, 731, 838, 929, 948, 967, 993]
-TYPICAL = {"handEdge": 427, "handBack": 929}
-# BlazePose's elbow, wrist and knuckles, on the person's own left and right.
-JOINTS = {"left": (13, 15, [17, 19]), "right": (14, 16, [18, 20])}
+def finger(knuckle: tuple[float, float, float], length: float, splay: float, bends: np.ndarray) -> Digit:
+    """Angles are in degrees, with a bend for each of the three joints."""
+    curl, aside = np.radians(np.cumsum(bends)), np.radians(splay)
+    bones = np.column_stack([np.full(3, np.sin(aside)), np.cos(curl), -np.sin(curl)]) * [[0.49], [0.3], [0.21]]
+    joints = knuckle + length * np.vstack([np.zeros(3), bones.cumsum(axis=0)])
+    radii = np.array([1.06, 0.9, 0.76, 0.62]) * (length / 8.8) ** 0.5
+    return Digit(joints, radii, np.array([0, np.sin(curl[-1]), np.cos(curl[-1])]))
 
 
-def hand_swatch(photo: Photo, side: str, frame: Frame) -> np.ndarray:
-    """The hand mirrored, with its forearm pointing down."""
-    elbow, wrist, knuckles = (photo.landmarks[joint] for joint in JOINTS[side])
-    down = knuckles.mean(0) - elbow
-    down *= photo.unit / frame.pixels_per_unit / np.linalg.norm(down)
-    across = np.array([-down[1], down[0]])
-    return photo.swatch(wrist - frame.wrist[0] * across - frame.wrist[1] * down, across, down, frame.size)
+def nearness(points: np.ndarray, spots: list[np.ndarray], reach: float) -> np.ndarray:
+    shares: np.ndarray = np.exp(-((points[:, None] - spots) ** 2).sum(axis=2).min(axis=1) / reach**2)
+    return shares
+
+
+@dataclass(frozen=True)
+class Hand:
+    fingers: list[Digit]
+    thumb: Digit
+
+    def distance(self, points: np.ndarray) -> np.ndarray:
+        def flesh(digit: Digit) -> np.ndarray:
+            bones = zip(pairwise(digit.joints), pairwise(digit.radii), strict=True)
+            return melt([cone(points, *ends, radii) for ends, radii in bones], 0.03)
+
+        def rod(start: list[float], end: np.ndarray, radii: tuple[float, float]) -> np.ndarray:
+            return cone(points, np.array(start), end, radii)
+
+        knuckles = [each.joints[0] for each in self.fingers]
+        forearm = melt([rod([x, -9, 0], np.array([x, 5, 0]), (1.95, 1.15)) for x in (-0.75, 0.75)], 1.2)
+        palm = melt([rod([0.4 * end[0], 2.8, -0.1], end, (1.05, 0.9)) for end in knuckles], 1.0)
+        heel = rod([1.2, 2.8, -0.8], knuckles[-1] - (0.2, 1, 0.4), (1.2, 0.9))
+        web = cone(points, self.thumb.joints[1] + (0.3, 0.5, 0.6), knuckles[0] - (0, 1.4, 0.4), (0.5, 0.6))
+        body = melt([forearm, palm, heel, web, flesh(self.thumb)], 0.9)
+        return melt([body, melt([flesh(each) for each in self.fingers], 0.1)], 0.5)
+
+    def markings(self, points: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
+        """How light and how red the skin is: nails and tendons are paler, and joints and fingertips redder."""
+        digits = [*self.fingers, self.thumb]
+        nails = [each.joints[3] + 0.1 * (each.joints[2] - each.joints[3]) + 0.66 * each.back for each in digits]
+        on_nail = (3 * nearness(points, nails, 0.6) - 0.9).clip(0, 1)
+        joints = [each.joints[at] + (0, 0.3, 0.9) for each in self.fingers for at in (0, 1)]
+        on_joint = nearness(points, [*joints, self.thumb.joints[2] + self.thumb.back], 0.8)
+        tendons = [cone(points, np.array([0, 0.5, 1.6]), each.joints[0] + (0, 0, 1.2), (0, 0)) for each in self.fingers]
+        on_tendon = np.exp(-((np.min(tendons, axis=0) / 0.4) ** 2)) * (points[:, 1] / 7).clip(0, 1)
+        light = 1 + 0.13 * on_nail - 0.06 * on_joint + 0.05 * on_tendon
+        return light, 0.7 * on_joint + np.interp(points[:, 1], (3, 15), (0, 0.9))
+
+    def seen_from(self, degrees: float) -> np.ndarray:
+        """Turned from its back toward its thumb, five maps: the normal's x and y, the light, the redness and the cover."""
+        cos, sin = np.cos(np.radians(degrees)), np.sin(np.radians(degrees))
+        right, down, to_camera = np.array([[cos, 0, sin], [0, 1, 0], [-sin, 0, cos]])
+        rows, columns = np.indices((HEIGHT, WIDTH)).reshape(2, -1, 1) + 0.5
+        plane = ((columns - WRIST[0]) * right + (rows - WRIST[1]) * down) / PIXELS_PER_CM
+        points, missed = trace(self.distance, plane, to_camera)
+        normals = normals_at(self.distance, points)
+        light, redness = self.markings(points)
+        light *= np.interp(openness_at(self.distance, points, normals), (0, 0.95), (0.5, 1))
+        cover = (1 - 2 * missed * PIXELS_PER_CM).clip(0, 1)
+        maps = np.column_stack([normals @ right, normals @ down, light, redness, cover])
+        # The maps run on just past the outline, so that its pixels blend with their like.
+        is_near = (missed * PIXELS_PER_CM < 3).reshape(HEIGHT, WIDTH, 1)
+        return np.where(is_near, blur(maps.reshape(HEIGHT, WIDTH, -1), 0.6), 0)
+
+
+def hand_at_ease(curl: float) -> Hand:
+    """`curl` is 1 for a hand that hangs, and 0 for one that lies flat."""
+    fingers = [
+        finger((-2.35, 8.2, 0), 7.7, 4, curl * np.array([12, 27, 15])),
+        finger((-0.4, 8.4, 0.3), 8.4, 1, curl * np.array([14, 33, 18])),
+        finger((1.35, 7.9, 0.1), 7.9, -1, curl * np.array([15, 39, 20])),
+        finger((2.85, 7.1, -0.35), 6.4, 0, curl * np.array([12, 40, 24])),
+    ]
+    joints = np.array([[-1.1, 2.0, -0.6], [-2.4, 5.2, -1.9], [-2.8, 8.0, -2.45], [-3.0, 10.0, -2.7]])
+    joints += (1 - curl) * joints[:, 2:] * (0.6, 0, -0.7)
+    return Hand(fingers, Digit(joints, np.array([1.3, 0.95, 0.88, 0.68]), np.array([-0.95, 0.1, 0.3])))
+
+
+def draw_hands() -> dict[str, np.ndarray]:
+    return {"handEdge": hand_at_ease(1).seen_from(46), "handBack": hand_at_ease(0.75).seen_from(24)}

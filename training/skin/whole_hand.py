@@ -11,13 +11,23 @@ from sklearn.model_selection import GroupKFold, cross_val_score
 from common.backbone import Backbone
 from common.paths import MODELS
 from skin.align import blur
-from skin.hand import Frame, hand_swatch
 from skin.photos import Photo, posed_photos
 
 # As in vision/src/tryon/body/wholeHands.ts.
 SIDE, WRIST_ROW, PIXELS_PER_UNIT, BACKDROP = 112, 32, 200, (40, 80, 160)
 # Each view, by whether the hand is whole. A bare forearm is no sign of that, so whole hands also get cuffs and pockets.
 VIEWS = {True: ["", "", "cuff", "cuff", "pocket", "pocket"], False: ["", "", ""]}
+# BlazePose's elbow, wrist and knuckles, on the person's own left and right.
+JOINTS = {"left": (13, 15, [17, 19]), "right": (14, 16, [18, 20])}
+
+
+def hand_swatch(photo: Photo, side: str, wrist_at: tuple[float, float], pixels_per_unit: float) -> np.ndarray:
+    """The hand mirrored, with its forearm pointing down."""
+    elbow, wrist, knuckles = (photo.landmarks[joint] for joint in JOINTS[side])
+    down = knuckles.mean(0) - elbow
+    down *= photo.unit / pixels_per_unit / np.linalg.norm(down)
+    across = np.array([-down[1], down[0]])
+    return photo.swatch(wrist - wrist_at[0] * across - wrist_at[1] * down, across, down, (SIDE, SIDE))
 
 
 def uncovered(cover: str, wrist: tuple[float, float], rng: np.random.Generator) -> np.ndarray:
@@ -32,7 +42,7 @@ def uncovered(cover: str, wrist: tuple[float, float], rng: np.random.Generator) 
 
 def close_up(photo: Photo, side: str, cover: str, rng: np.random.Generator) -> np.ndarray:
     wrist = (SIDE / 2 + rng.normal(0, 3), WRIST_ROW + rng.normal(0, 4))
-    swatch = hand_swatch(photo, side, Frame((SIDE, SIDE), wrist, PIXELS_PER_UNIT * rng.uniform(0.9, 1.2)))
+    swatch = hand_swatch(photo, side, wrist, PIXELS_PER_UNIT * rng.uniform(0.9, 1.2))
     # Most of the street's hands are pale, and a dark one is no less whole.
     colour = (np.exp(swatch[..., :3]) - 4) * rng.uniform(0.45, 1.05) ** np.array([0.85, 1, 1.1])
     skin = swatch[..., 3:].clip(0, 1) * blur(uncovered(cover, wrist, rng).astype(np.float32), 0.8)[..., None]

@@ -1,17 +1,20 @@
 import sharp from "sharp";
+import type { Sides } from "../../geometry/point";
 import { cropRaster, type Raster, resizeRaster, toRaster } from "../../image/raster";
 import type { Models } from "../../models/runtime";
 import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
 import type { Person } from "../../person/person";
 import { type Body, packBody } from "./body";
+import { withClingingShadow } from "./clinging";
 import { paintOutPerson } from "./emptyView";
-import { framePerson } from "./frame";
+import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
+import { seenTone } from "./skinTone";
 import { withStraps } from "./straps";
 import { judgeHands } from "./wholeHands";
 
@@ -21,13 +24,26 @@ const ANALYSIS_SIDE = 2048;
 export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
   sharp(photo).flatten({ background: "#F2F0E8" });
 
+/** All of a body that needs no model. `view` is the look's crop of the photo. */
+export const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Omit<Body, "crop" | "emptyView"> => {
+  const tone = seenTone(view, framed);
+  const parts = withStraps(view, sweepScraps(view, framed, tone), framed.unit);
+  const figure = measureFigure({ ...framed, parts }, wholeHands);
+  const lighting = readLighting(view, figure, parts);
+  return {
+    figure,
+    parts: { ...parts, hair: combHair(view, parts, figure.unit) },
+    lighting,
+    skin: paintSkin(view, { figure, parts, lighting }, tone),
+  };
+};
+
 const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
   const framed = framePerson(person, photo);
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
-  const parts = withStraps(view, sweepScraps(view, framed), framed.unit);
-  const figure = measureFigure({ ...framed, parts }, await judgeHands(models, view, framed));
-  const lighting = readLighting(view, figure, parts);
+  const body = readBody(view, framed, await judgeHands(models, view, framed));
+  const parts = await withClingingShadow(view, body.parts);
   return {
     crop: {
       left: crop.left / photo.width,
@@ -35,11 +51,9 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
       width: crop.width / photo.width,
       height: crop.height / photo.height,
     },
-    figure,
-    parts: { ...parts, hair: combHair(view, parts, figure.unit) },
-    lighting,
-    skin: paintSkin(view, figure, parts, lighting),
-    emptyView: await paintOutPerson(view, figure, parts),
+    ...body,
+    parts,
+    emptyView: await paintOutPerson(view, body.figure, parts),
   };
 };
 

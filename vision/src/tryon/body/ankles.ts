@@ -1,55 +1,73 @@
-import { bothSides, distance, type Point, type Sides, SIDES } from "../../geometry/point";
-import { evenly } from "../../geometry/scalar";
-import { unionOf, where } from "../../image/area";
-import { isInside } from "../../image/mask";
-import { findRegions } from "../../image/regions";
+import { march } from "../../geometry/path";
+import { bothSides, otherSide, outward, type Point, type Sides } from "../../geometry/point";
+import { clamp, evenly, mean } from "../../geometry/scalar";
+import type { Span } from "../../geometry/strip";
+import { isInside, sampleMask } from "../../image/mask";
 import type { Framed } from "./frame";
-import { crossSection } from "./limb";
 
-/** In units: how wide the opening of a shoe is, and how far the pose may have put an ankle from it. */
-const OPENING = [0.05, 0.2];
-const ASTRAY = 0.2;
+/** `instep` is a line inside the foot or shoe, where a painted leg can end unseen. A hidden foot has none. */
+export type Footing = { ankle: Point; instep: Span | null };
 
-/** The middle of each place where a trouser leg or tights go into a shoe, widest first. */
-const shoeOpenings = ({ parts, unit }: Framed): Point[] => {
-  const isLegwear = isInside(parts.bottom);
-  const { regions } = findRegions(where(parts.shoes, (x, y) => Number(isLegwear(x, y - 5))));
-  return regions
-    .filter(({ box }) => box.width > OPENING[0] * unit && box.width < OPENING[1] * unit)
-    .map(({ box }) => ({ x: box.left + box.width / 2, y: box.top + box.height / 2 }));
+/** In units: an ankle's radius, its height over the toe, and how far beside and below the pose's a foot is looked for. */
+const [RADIUS, HEIGHT, ASTRAY, DEEPEST] = [0.058, 0.3, 0.22, 0.45];
+/** In units: how far a painted leg runs on into its foot, and the most that it widens to. */
+const INSTEP = { overlap: 0.08, radius: 0.095 };
+/** What each unit of straying from the pose, and of overlap between two ankles, costs against a unit of depth. */
+const COST = { straying: 0.7, overlap: 2.5 };
+/** In units, between the ankles of someone who stands at ease. */
+const STANCE = 0.22;
+const DOWN = { x: 0, y: 1 };
+
+type IsFoot = (x: number, y: number) => boolean;
+type Place = Point & { cost: number };
+
+/** Places for an ankle, beside the pose's. A good one has a foot close below all of its width, and a leg above. */
+const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place[] =>
+  evenly(45, (t) => {
+    const x = ankle.x + (2 * t - 1) * ASTRAY * unit;
+    const depths = evenly(7, (u) => {
+      const from = { x: x + (2 * u - 1) * RADIUS * unit, y: ankle.y - RADIUS * unit };
+      const depth = march(from, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
+      return isInside(parts.whole)(from.x, from.y + depth - 0.03 * unit) ? depth : DEEPEST * unit;
+    });
+    return { x, y: ankle.y, cost: mean(depths) + COST.straying * Math.abs(x - ankle.x) };
+  });
+
+/** Under a long hem the pose puts an ankle too high. */
+const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
+  const { x, y } = ankle;
+  const depth = march(ankle, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
+  if (depth >= DEEPEST * unit) return { ankle: { x, y }, instep: null };
+  const shown = march({ x, y: y + depth + 1 }, DOWN, HEIGHT * unit, isFoot);
+  const inFoot = { x, y: y + depth + Math.min(INSTEP.overlap * unit, shown / 2) };
+  // A foot that is turned aside is lower at the ankle, and shows that by its length.
+  const reaches = bothSides((side) => march(inFoot, { x: outward(side), y: 0 }, HEIGHT * unit, isFoot));
+  const hidden = HEIGHT * unit - Math.max(shown, reaches.left, reaches.right);
+  return {
+    ankle: { x, y: y + Math.max(0, depth - Math.max(0.02 * unit, hidden)) },
+    instep: bothSides((side) => ({
+      x: x + outward(side) * clamp(reaches[side] - 2, 0.9 * RADIUS * unit, INSTEP.radius * unit),
+      y: inFoot.y,
+    })),
+  };
 };
 
-/** Under long trousers the pose puts the ankle too high. A leg has to go on until it meets its foot or shoe. */
-const lowerOntoFoot = ({ parts, unit }: Framed, ankle: Point): Point => {
-  const foot = unionOf(parts.shoes, parts.skin);
-  for (const down of evenly(22, (t) => 0.42 * unit * t)) {
-    const centre = { x: ankle.x, y: ankle.y + down };
-    const section = crossSection(foot, centre, { x: 1, y: 0 }, 0.085 * unit);
-    if (section) return { x: centre.x + section.shift, y: Math.max(ankle.y, centre.y - 0.03 * unit) };
-    if (isInside(foot)(centre.x, centre.y - 0.03 * unit))
-      return { x: centre.x, y: Math.max(ankle.y, centre.y - 0.06 * unit) };
-  }
-  return ankle;
-};
-
-/** Where feet overlap, the pose can put both ankles in one shoe. Each leg is given a shoe of its own. */
-export const settleAnkles = (person: Framed): Sides<Point> => {
-  const { pose, unit } = person;
-  const lowered = bothSides((side) => lowerOntoFoot(person, pose.ankle[side]));
-  const [one, other] = shoeOpenings(person);
-  if (!other) return lowered;
-  const gapTo = (shoes: Sides<Point>): number =>
-    Math.hypot(...SIDES.map((side) => distance(shoes[side], pose.ankle[side])));
-  const [shoes] = [
-    { left: one, right: other },
-    { left: other, right: one },
-  ].sort((a, b) => gapTo(a) - gapTo(b));
-  return bothSides((side) =>
-    distance(shoes[side], lowered[side]) < ASTRAY * unit
-      ? {
-          x: shoes[side].x,
-          y: Math.max(shoes[side].y - 0.02 * unit, Math.min(lowered[side].y, shoes[side].y + 0.08 * unit)),
-        }
-      : lowered[side],
-  );
+/** Stands each leg in a foot of its own, since the pose can put an ankle beside its shoe, or both in one. */
+export const settleAnkles = (person: Framed): Sides<Footing> => {
+  const { pose, parts, unit } = person;
+  const isFoot: IsFoot = (x, y) =>
+    y < parts.shoes.height && sampleMask(parts.shoes, x, y) + sampleMask(parts.skin, x, y) > 0.5;
+  const places = bothSides((side) => placesFor(pose.ankle[side], isFoot, person));
+  const costOf = ({ left, right }: Sides<Place>): number =>
+    left.cost + right.cost + COST.overlap * Math.max(0, 1.7 * RADIUS * unit - Math.abs(left.x - right.x));
+  const best = places.left
+    .flatMap((left) => places.right.map((right) => ({ left, right })))
+    .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
+  const feet = bothSides((side) => lowerOntoFoot(best[side], isFoot, unit));
+  // The pose only guesses at a hidden foot, which is safest beside its twin.
+  return bothSides((side) => {
+    const { ankle, instep } = feet[otherSide(side)];
+    const beside = { x: ankle.x + outward(side) * STANCE * unit, y: ankle.y - 0.02 * unit };
+    return instep && !feet[side].instep ? { ankle: beside, instep: null } : feet[side];
+  });
 };

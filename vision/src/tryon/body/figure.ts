@@ -6,19 +6,22 @@ import { type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
-export type Limb = { axis: Path; radii: readonly number[] };
+export type Limb = {
+  axis: Path;
+  radii: readonly number[];
+  /** How far along it its skin first shows in the photo. */
+  realFrom: number;
+};
 
 export type Arm = Limb & {
-  /** The forearm passes behind the body. */
-  isBehind: boolean;
   /** The photo does not show the hand whole. */
   isHandPainted: boolean;
   /** How far along the arm the photo's own skin is used. */
   realUntil: number;
 };
 
-/** `realFrom` is how far along the leg its skin first shows in the photo. */
-export type Leg = Limb & { realFrom: number };
+/** `instep` is a line across the photo's own foot, where a painted leg ends if that foot is kept. */
+export type Leg = Limb & { instep: Span | null };
 
 /** Heights in the picture. */
 export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;

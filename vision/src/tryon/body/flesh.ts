@@ -16,19 +16,29 @@ export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb 
 const SHADE_CONTRAST = 1.6;
 const HIGHLIGHT_CONTRAST = 0.6;
 
+/** Against the face. In the training photos arms catch more of the light than it does, and legs less. */
+const LIMB_LIGHT = { arm: 1.06, leg: 0.96 };
+
 const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
   const { width, height, channels } = learned[name];
   const masks = channels.map((perCent) => ({ width, height, data: Float32Array.from(perCent) }));
   return (u, v) => masks.map((mask) => sampleMask(mask, u * width, v * height) / 100);
 };
 
+/** What the reddest skin of a hand, at its knuckles and fingertips, loses of each colour. */
+const REDDENING: Rgb = [0, 0.055, 0.05];
+
 /** `x` runs from the thumb's side (-1) to the little finger's (1). `cover` is 0 outside the hand. */
-export const handFlesh = (view: "handEdge" | "handBack"): ((x: number, v: number) => { tint: Rgb; cover: number }) => {
+export const handFlesh = (
+  view: "handEdge" | "handBack",
+  side: Side,
+): ((x: number, v: number) => Flesh & { cover: number }) => {
   const swatch = learnedSwatch(view);
   return (x, v) => {
-    const [red, green, blue, outline] = swatch((x + 1) / 2, v);
-    // The darkest place is the gap between thumb and finger, which is partly seen through.
-    return { tint: [red, green, blue], cover: smoothStep(0.4, 0.85, outline) * smoothStep(0.1, 0.5, red) };
+    const [faceOut, faceY, exposure, redness, cover] = swatch((x + 1) / 2, v);
+    const tint = REDDENING.map((loss) => 1 - loss * redness) as Rgb;
+    // Light passes through fingers, so they shade less than their shape would have it.
+    return { faceX: 0.85 * outward(side) * faceOut, faceY: 0.6 * faceY, exposure, tint, cover };
   };
 };
 
@@ -38,12 +48,13 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
   return (x, t) => {
     const average = swatch((x + 1) / 2, t) as Rgb;
     const level = luminance(...average);
-    const exposure = level ** (level < 1 ? SHADE_CONTRAST : HIGHLIGHT_CONTRAST) / level;
+    const exposure = (LIMB_LIGHT[limb] * level ** (level < 1 ? SHADE_CONTRAST : HIGHLIGHT_CONTRAST)) / level;
     // Too few shoulders are bare to learn from: their cap faces the sky, and turns under where its muscle ends.
-    const shoulder = limb === "arm" ? 0.22 * bell(t - 0.02 * x, 0.27, 0.05) - 0.5 * smoothStep(0.2, 0.05, t) : 0;
+    const shoulder = 0.22 * bell(t - 0.02 * x, 0.27, 0.05) - 0.5 * smoothStep(0.2, 0.05, t);
+    const instep = 0.2 * bell(t - 0.02 * x * x, 0.985, 0.02) - 0.25 * smoothStep(1, 1.05, t);
     return {
       faceX: outward(side) * x * lerp(0.68, 0.93, x * x) * smoothStep(-0.03, 0.16, t),
-      faceY: shoulder * smoothStep(-1.3, 0.2, x),
+      faceY: limb === "arm" ? shoulder * smoothStep(-1.3, 0.2, x) : instep,
       exposure,
       tint: average,
     };
@@ -55,6 +66,14 @@ const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
 /** In colour levels, on the darkest skin. */
 const GLOSS = 20;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
+
+/** What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form. */
+const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): number =>
+  GLOSS * bell(faceX, 0.3 * side, 0.3) * bell(faceY, -0.3, 0.45) * (1 - luminance(...tone) / 255);
+
+/** The tone of skin that has this colour where it faces the camera. */
+export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>
+  colour.map((level) => level - glossOn(colour, lighting, 0, 0)) as Rgb;
 
 /** `place` is in units, and only sets the faint mottling. */
 export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: Point): Rgb => {
@@ -68,14 +87,7 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const light =
     brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.024 * mottle);
   const flush = 0.5 * noise(7 * place.x + 40, 7 * place.y);
-  // What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form.
-  const gloss =
-    GLOSS *
-    bell(faceX, 0.3 * lighting.side, 0.3) *
-    bell(faceY, -0.3, 0.45) *
-    (flesh.exposure * flesh.tint[1]) ** 3 *
-    (1 + 0.2 * mottle) *
-    (1 - luminance(...tone) / 255);
+  const gloss = glossOn(tone, lighting, faceX, faceY) * (flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
   return tone.map(
     (value, channel) =>
       value * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss,

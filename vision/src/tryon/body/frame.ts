@@ -1,8 +1,10 @@
-import { type Box, clipBox, scaleSize, type Size } from "../../geometry/box";
+import { type Box, clipBox, padBox, scaleSize, type Size } from "../../geometry/box";
+import { boxInMask, boxInPhoto } from "../../geometry/frames";
 import { pathLength } from "../../geometry/path";
 import { bothSides, distance, SIDES } from "../../geometry/point";
 import { clamp, mean } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
+import type { Area } from "../../image/area";
 import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import { type Landmark, type Part, PARTS, type Person, type Pose } from "../../person/person";
 
@@ -16,7 +18,7 @@ const LEG_LENGTH = 1.5;
 const SHOULDER_WIDTH = 0.64;
 
 /** `arms` is the skin of arms and hands, and `whole` all of the person. */
-export type BodyParts = Record<Exclude<Part, "background"> | "arms" | "whole", Mask>;
+export type BodyParts = Record<Exclude<Part, "background"> | "arms" | "whole", Area>;
 
 /** A person in the pixels of a standard look, which shows the `crop` of their photo. */
 export type Framed = { crop: Box; size: Size; pose: Pose; unit: number; parts: BodyParts };
@@ -41,29 +43,21 @@ export const framePerson = ({ box, parts, arms, pose }: Person, photo: Size): Fr
   const whole = maskFrom(parts.background, (index) => 1 - parts.background.data[index]);
   const [stepX, stepY] = [box.width / whole.width, box.height / whole.height];
   const bounds = boundsOf(whole);
-  const figure = bounds
-    ? {
-        left: box.left + bounds.left * stepX,
-        top: box.top + bounds.top * stepY,
-        width: bounds.width * stepX,
-        height: bounds.height * stepY,
-      }
-    : box;
-  const crop = chooseCrop(figure, photo);
+  const crop = chooseCrop(bounds ? boxInPhoto(bounds, whole, box) : box, photo);
   const zoom = LOOK_HEIGHT / crop.height;
   const size = scaleSize(crop, zoom);
 
-  const frameMask = (mask: Mask): Mask => {
+  const frameMask = (mask: Mask): Area => {
+    const held = boundsOf(mask, 0.02);
     const framed = createMask(size);
-    for (let y = 0; y < size.height; y++) {
+    if (!held) return { ...framed, box: { left: 0, top: 0, width: 0, height: 0 } };
+    const within = clipBox(boxInMask(boxInPhoto(clipBox(padBox(held, 1), mask), mask, box), size, crop), size);
+    for (let y = within.top; y < within.top + within.height; y++) {
       const row = (crop.top + (y + 0.5) / zoom - box.top) / stepY;
-      if (row < 0 || row > mask.height) continue;
-      for (let x = 0; x < size.width; x++) {
-        const column = (crop.left + (x + 0.5) / zoom - box.left) / stepX;
-        if (column >= 0 && column <= mask.width) framed.data[y * size.width + x] = sampleMask(mask, column, row);
-      }
+      for (let x = within.left; x < within.left + within.width; x++)
+        framed.data[y * size.width + x] = sampleMask(mask, (crop.left + (x + 0.5) / zoom - box.left) / stepX, row);
     }
-    return framed;
+    return { ...framed, box: within };
   };
   const frameLandmark = ({ x, y, visibility }: Landmark): Landmark => ({
     x: (x - crop.left) * zoom,

@@ -87,9 +87,9 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
   const onSkin = onPerson.filter((index) => parts.skin.data[index] > 0.9);
   const nearlyGrey = indices.filter((index) => {
     const colour = photo.data.subarray(index * 4, index * 4 + 3);
-    return Math.min(...colour) >= 0.7 * Math.max(...colour);
+    return Math.min(...colour) >= (parts.whole.data[index] > 0.5 ? 0.88 : 0.7) * Math.max(...colour);
   });
-  // A yellow wall is no sign of yellow light.
+  // A yellow wall is no sign of yellow light, nor a mint cardigan of green.
   const highlights = colourBetween(photo, nearlyGrey.length ? nearlyGrey : indices, 0.92, 0.995);
   const brightest = luminance(...highlights);
   const peakOf = (some: number[]): number => 255 * quantile([0, ...some.map((index) => grey.data[index])], 0.97);

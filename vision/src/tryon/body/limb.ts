@@ -6,6 +6,8 @@ import { isInside, type Mask } from "../../image/mask";
 import type { Limb } from "./figure";
 
 export const SAMPLES = 41;
+/** Against the rest of its limb, no stretch of skin is fuller than this. */
+const MERGED = 1.22;
 
 type Section = { shift: number; ratio: number; isBare: boolean };
 
@@ -29,7 +31,7 @@ export const crossSection = (
 /** Bare skin gives the true width. Clothes only give the middle, and a width that the limb stays under. */
 export const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask): Limb => {
   const normals = evenly(SAMPLES, (t) => across(headingAt(bones, t)));
-  const sections = evenly(SAMPLES, (t, at): Section | null => {
+  const found = evenly(SAMPLES, (t, at): Section | null => {
     if (t < 0.18) return null;
     const bare = crossSection(skin, bones[at], normals[at], expected[at]);
     // Skin that lies well off the bone belongs to the other limb, or is a tan bag.
@@ -43,16 +45,20 @@ export const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask
       }
     );
   });
+  // Where two bare limbs cross, they read as one thick one.
+  const bareRatios = found.flatMap((section) => (section?.isBare ? [section.ratio] : []));
+  const sections = found.map((section) =>
+    section?.isBare && section.ratio > MERGED * median(bareRatios) ? null : section,
+  );
   const fit = (field: "shift" | "ratio", fallback: number): number[] =>
     fitReadings(
       sections.map((section) => section && { value: section[field], weight: section.isBare ? 1 : 0.03 }),
       3,
       fallback,
     );
-  const bareRatios = sections.flatMap((section) => (section?.isBare ? [section.ratio] : []));
-  // Bones are straight: away from bare skin only the joints move, however the old clothes billowed.
+  // Bones are straight: away from bare skin only the middle joint moves, however the old clothes billowed.
   const traced = fit("shift", 0);
-  const jointShifts = [0, seriesAt(traced, 0.5), seriesAt(traced, 1)];
+  const jointShifts = [0, seriesAt(traced, 0.5), 0];
   const bareness = fitReadings(
     sections.map((section) => ({ value: Number(section?.isBare ?? 0), weight: section?.isBare ? 6 : 1 })),
     4,
@@ -67,8 +73,11 @@ export const fitLimb = (bones: Path, expected: number[], skin: Mask, whole: Mask
     at < SAMPLES / 2
       ? lerp(Math.max(ratios[at], 0.97), ratios[at], Math.max(bareness[at], ((2 * at) / SAMPLES) ** 3))
       : ratios[at];
+  const axis = bones.map((point, at) => step(point, normals[at], shifts[at] * freedom[at]));
+  const firstBare = axis.findIndex(({ x, y }) => isInside(skin)(x, y));
   return {
-    axis: bones.map((point, at) => step(point, normals[at], shifts[at] * freedom[at])),
+    axis,
+    realFrom: firstBare < 0 ? 1 : firstBare / (SAMPLES - 1),
     radii: expected.map((radius, at) => radius * lerp(1, ratioAt(at), freedom[at])),
   };
 };

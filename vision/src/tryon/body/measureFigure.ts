@@ -6,14 +6,14 @@ import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from ".
 import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
 import type { Framed } from "./frame";
-import { chooseHands, measureArm } from "./measureArm";
+import { measureArms } from "./measureArm";
 import { measureLegs } from "./measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
 import { measureTrunk } from "./trunk";
 
 const OUTLINE_ROWS = 96;
 /** In units, on an adult of middling build. */
-const WAIST_WIDTH = 0.53;
+const WAIST_WIDTH = 0.54;
 
 const levelsOf = (pose: Pose): Levels => {
   const [shoulder, hip, knee, ankle] = [pose.shoulder, pose.hip, pose.knee, pose.ankle].map((pair) => middleOf(pair).y);
@@ -58,8 +58,7 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const trunk = measureTrunk(person, levels);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
   const build = clamp(lerp(1, widthOf(trunkAt(levels.waist)) / (WAIST_WIDTH * unit), 0.7), 0.92, 1.5);
-  const isHandKept = chooseHands(person, wholeHands);
-  const arms = bothSides((side) => measureArm(person, side, { build, spanAt: trunkAt }, isHandKept[side]));
+  const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
   const legs = measureLegs(person, trunkAt(levels.hip));
   return {
     unit,

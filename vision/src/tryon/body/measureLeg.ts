@@ -3,9 +3,9 @@ import { between, bothSides, otherSide, outward, type Point, type Side, SIDES, t
 import { bell, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { without } from "../../image/area";
+import { unionOf, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
-import { settleAnkles } from "./ankles";
+import { type Footing, settleAnkles } from "./ankles";
 import { type Leg, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
@@ -15,11 +15,11 @@ const LEG_RADII: Profile = [
   [0, 0.172],
   [0.14, 0.165],
   [0.3, 0.142],
-  [0.43, 0.11],
+  [0.43, 0.113],
   [0.5, 0.105],
-  [0.56, 0.097],
-  [0.67, 0.114],
-  [0.76, 0.098],
+  [0.56, 0.1],
+  [0.66, 0.112],
+  [0.76, 0.095],
   [0.88, 0.064],
   [0.96, 0.054],
   [1, 0.06],
@@ -34,15 +34,16 @@ const LEG_BOW: Profile = [
   [1, 0],
 ];
 
-/** Wide trousers or a long skirt may hide any calves, and it is worse to slim someone than the reverse. */
-const UNSEEN_CALVES = 1.15;
+/** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
+const CALVES = { inWideTrousers: 1.12, unseen: 1.02 };
 
-/** The middle of a bare shin, from the ankle up for as far as it shows. */
+/** The middle of a bare shin or a boot's shaft, from the ankle up for as far as it shows. */
 const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[] => {
+  const shin = unionOf(parts.skin, parts.shoes);
   const traced: Point[] = [];
   for (const share of evenly(18, (t) => lerp(0.1, 0.95, t))) {
     const centre = { x: (traced.at(-1) ?? ankle).x, y: lerp(ankle.y, kneeY, share) };
-    const section = crossSection(parts.skin, centre, { x: 1, y: 0 }, unit * profileAt(LEG_RADII, 1 - share / 2));
+    const section = crossSection(shin, centre, { x: 1, y: 0 }, unit * profileAt(LEG_RADII, 1 - share / 2));
     if (section) traced.push({ x: centre.x + section.shift, y: centre.y });
     else if (traced.length) break;
   }
@@ -53,12 +54,12 @@ const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[
 const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Point => {
   const { pose, parts, unit } = person;
   const knee = pose.knee[side];
-  if (isInside(parts.skin)(knee.x, knee.y)) return knee;
+  const isInTrousers = crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.14 * unit);
+  if (isInTrousers || isInside(parts.skin)(knee.x, knee.y)) return knee;
   const shin = traceShin(person, ankle, knee.y);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
-  const isInTrousers = crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.15 * unit);
-  return isInTrousers ? knee : { x: lerp(knee.x, between(root, ankle).x, 0.7), y: knee.y };
+  return { x: lerp(knee.x, between(root, ankle).x, 0.7), y: knee.y };
 };
 
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */
@@ -73,10 +74,11 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
       }),
     );
   const [bare, clothed] = [ratiosIn(parts.skin), ratiosIn(parts.whole)];
-  return bare.length > 2 ? median(bare) : Math.min(...clothed, UNSEEN_CALVES);
+  if (bare.length > 2) return median(bare);
+  return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
 };
 
-const measureLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Leg => {
+const measureLeg = (person: Framed, side: Side, hips: Span, { ankle, instep }: Footing): Leg => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
@@ -91,9 +93,7 @@ const measureLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Leg =
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
   const skin = without(parts.skin, parts.arms);
-  const limb = fitLimb(smoothPath(bones, 1.5), radii, skin, without(parts.whole, parts.bag));
-  const firstBare = limb.axis.findIndex(({ x, y }) => isInside(skin)(x, y));
-  return { ...limb, realFrom: firstBare < 0 ? 1 : firstBare / (SAMPLES - 1) };
+  return { ...fitLimb(smoothPath(bones, 1.5), radii, skin, without(parts.whole, parts.bag)), instep };
 };
 
 /** In units. Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee. */

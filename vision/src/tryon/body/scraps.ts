@@ -2,28 +2,20 @@ import { distance, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where, without } from "../../image/area";
 import { grow } from "../../image/distance";
-import type { Mask } from "../../image/mask";
-import { colourAt, type Raster } from "../../image/raster";
-import { findRegions, type Region } from "../../image/regions";
+import { colourAt, type Raster, type Rgb } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
 import { nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { chinOf } from "./shoulders";
-import { passesFor, seenTone } from "./skinTone";
+import { passesFor } from "./skinTone";
 
 /** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */
 const [RIM, TOUCHING] = [2, 4];
 /** In square units: more than this, apart from the head, is a braid that passes behind a hand or a collar. */
 const STRAY_LOCK = 0.012;
 
-/** `marked` is how much of a piece lies under `marks`. */
-const piecesOf = (mask: Mask, isChosen: (piece: Region, marked: number) => boolean, marks = mask): Area => {
-  const { regions, labels } = findRegions(mask);
-  const marked = new Float32Array(regions.length + 1);
-  labels.forEach((label, index) => (marked[label] += marks.data[index]));
-  const chosen = new Set(regions.filter((piece) => isChosen(piece, marked[piece.label])).map(({ label }) => label));
-  const pieces = where(mask, (_x, _y, index) => Number(chosen.has(labels[index])));
-  return chosen.size ? grow(pieces, RIM) : pieces;
-};
+/** The chosen regions with their soft rims. */
+const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
 
 /** Whatever sits on top of the head is a hat, or the skull would go with it. */
 const hatIn = (cloth: Area, { pose, unit }: Framed): Area => {
@@ -33,11 +25,11 @@ const hatIn = (cloth: Area, { pose, unit }: Framed): Area => {
 };
 
 /** Counts as old clothes what only makes sense with them, whatever it was read as. */
-export const sweepScraps = (view: Raster, person: Framed): BodyParts => {
+export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyParts => {
   const { parts, pose, unit } = person;
   const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
-  const isSkin = passesFor(seenTone(view, parts.skin, unit));
+  const isSkin = passesFor(skinTone);
   const odd = where(without(parts.skin, parts.arms), (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
 
   // A beard starts above the chin, so it stays.

@@ -21,6 +21,7 @@ import type { Framed } from "./frame";
 
 /** In units. */
 const NECK_RADIUS = 0.1;
+const NECK_LEAN = 0.05;
 const NECK_BASE_ABOVE_SHOULDERS = 0.17;
 
 const PADDING = 0.016;
@@ -49,10 +50,10 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
   const along = shoulderLine(pose);
   const foot = step(middleOf(pose.shoulder), across(along), NECK_BASE_ABOVE_SHOULDERS * unit);
   const head = {
-    x: lerp(middleOf(pose.ear).x, foot.x, 0.3),
+    x: foot.x + clamp(0.7 * (middleOf(pose.ear).x - foot.x), -NECK_LEAN * unit, NECK_LEAN * unit),
     y: Math.min(middleOf(pose.mouth).y, foot.y - 0.05 * unit),
   };
-  let radius = NECK_RADIUS * unit * lerp(1, build, 0.6);
+  let radius = Math.max(NECK_RADIUS * unit * lerp(1, build, 0.6), 0.42 * widthOf(pose.ear));
 
   const underChin = { x: (head.x + foot.x) / 2, y: chinOf(pose).y };
   const isNeck = isInside(without(parts.skin, parts.arms));

@@ -2,7 +2,7 @@ import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path
 import { across, between, bothSides, direction, otherSide, outward, type Side, step } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { joinEdges, middleOf, type Strip } from "../../geometry/strip";
+import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
 import { type ArmPart, armParts } from "./armShape";
 import { type Figure, limbSpanAt, outlineAt } from "./figure";
 
@@ -24,8 +24,8 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
   return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, (t) => seriesAt(arm.radii, t));
 };
 
-/** In the learned hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-export const HAND = { width: 52, height: 104, wrist: { x: 34, y: 20 }, radius: 11, unit: 232 };
+/** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
+export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 22 }, radius: 14.2, unit: 318 };
 
 export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
@@ -43,8 +43,14 @@ export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   });
 };
 
-export const bareLeg = ({ legs }: Figure, side: Side): Strip =>
-  evenly(60, (v) => limbSpanAt(legs[side], v * LEG_REACH));
+/** Past the ankle it widens to the `instep`, or without one runs straight on. */
+export const bareLeg = ({ legs }: Figure, side: Side, instep = legs[side].instep): Strip => {
+  const ankle = limbSpanAt(legs[side], 1);
+  return evenly(60, (v) => {
+    const t = v * LEG_REACH;
+    return t > 1 && instep ? spanAt([ankle, instep], (t - 1) / (LEG_REACH - 1)) : limbSpanAt(legs[side], t);
+  });
+};
 
 /** Neck, shoulders and trunk, down to the crotch. */
 export const bareTrunk = (figure: Figure): Strip => {

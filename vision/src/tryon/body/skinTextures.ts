@@ -1,6 +1,6 @@
 import type { Size } from "../../geometry/box";
 import { headingAt } from "../../geometry/path";
-import { bothSides, outward, type Point, type Side, type Sides } from "../../geometry/point";
+import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
@@ -12,11 +12,11 @@ import { spreadColour } from "../../image/spread";
 import type { ArmPart } from "./armShape";
 import { trunkFlesh } from "./chest";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare } from "./figure";
-import { type Flesh, handFlesh, limbFlesh, skinColour } from "./flesh";
+import { type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./flesh";
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { bodyTone, passesFor, seenTone } from "./skinTone";
+import { bodyTone, passesFor } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -42,16 +42,16 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-/** The learned hand, in the colour that its arm ends in. One that hangs shows its edge, and one that rests its back. */
+/** The modelled hand, in the colour that its arm ends in. One that hangs shows its edge, and one that rests its back. */
 const tintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
-  const flesh = handFlesh(outward(side) * headingAt(axis, 0.9).x < -0.2 ? "handBack" : "handEdge");
-  const tone = colourAt(armSkin, { x: armSkin.width / 2, y: (0.95 / ARM_REACH) * armSkin.height });
+  const fleshAt = handFlesh(outward(side) * headingAt(axis, 0.9).x < -0.2 ? "handBack" : "handEdge", side);
+  const atWrist = colourAt(armSkin, { x: armSkin.width / 2, y: (0.96 / ARM_REACH) * armSkin.height });
+  const tone = withoutGloss(atWrist, lighting);
   const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {
-    const x = (2 * ((index % hand.width) + 0.5)) / hand.width - 1;
-    const { tint, cover } = flesh(x * outward(side), (Math.floor(index / hand.width) + 0.5) / hand.height);
-    const light = 0.93 + 0.12 * lighting.side * x - 0.1 * x * x;
-    hand.data.set([...tone.map((level, channel) => level * tint[channel] * light), 255 * cover], index * 4);
+    const at = { x: (index % hand.width) + 0.5, y: Math.floor(index / hand.width) + 0.5 };
+    const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
+    hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
   }
   return hand;
 };
@@ -76,10 +76,13 @@ const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask): void => {
   });
 };
 
-export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighting: Lighting): SkinTextures => {
+export const paintSkin = (
+  view: Raster,
+  { figure, parts, lighting }: { figure: Figure; parts: BodyParts; lighting: Lighting },
+  seen: Rgb,
+): SkinTextures => {
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * figure.unit));
-  const seen = seenTone(view, parts.skin, figure.unit);
   const [tone, isSkin] = [bodyTone(seen), passesFor(seen)];
   const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * figure.unit);
 
@@ -95,7 +98,8 @@ export const paintSkin = (view: Raster, figure: Figure, parts: BodyParts, lighti
         colour.map((value, channel) => (EVEN * shown[channel]) / value),
         index * 4,
       );
-      known.data[index] = isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
+      // A watch or a necklace counts as skin but should not tint it. A foot can lie in any shade.
+      known.data[index] = at.y > figure.levels.knee || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
     meetRealSkin(painted, ratios, known);
     return painted;

@@ -1,7 +1,8 @@
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { shrink } from "../../image/distance";
-import type { Mask } from "../../image/mask";
+import { areaOf } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
+import type { Framed } from "./frame";
 import { colourBetween } from "./lighting";
 
 /** For a face wholly covered and gloved hands. */
@@ -9,7 +10,7 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** A blown-out face would leave no room for shading. */
 const BRIGHTEST_RED = 230;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
-const LIMB = { warmth: [0.26, 0.75], sallowness: -0.04 } as const;
+const LIMB = { warmth: [0.26, 0.55], sallowness: -0.04 } as const;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -21,13 +22,20 @@ const chromaOf = (colour: Rgb): { warmth: number; sallowness: number } => {
 
 /** In square units: with this much skin in sight, most of it is not the face. */
 const BARE_LIMBS = 0.35;
+/** A hat this many square units large has a brim, and limbs are up to this much lighter than the face under it. */
+const BRIM = { area: [0.06, 0.13], gain: 1.35 } as const;
 
-export const seenTone = (view: Raster, skin: Mask, unit: number): Rgb => {
+export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
   const indices: number[] = [];
-  shrink(skin, 2).data.forEach((value, index) => value > 0.5 && indices.push(index));
+  shrink(parts.skin, 2).data.forEach((value, index) => value > 0.5 && indices.push(index));
+  if (!indices.length) return UNSEEN_TONE;
+  const isMostlyFace = smoothStep(BARE_LIMBS, 0.4 * BARE_LIMBS, indices.length / unit ** 2);
   // The darker half of a face is eyes, lips and the shade of hair. The lighter part of a limb is only its shine.
-  const darkest = lerp(0.46, 0.28, smoothStep(0.4 * BARE_LIMBS, BARE_LIMBS, indices.length / unit ** 2));
-  return indices.length ? colourBetween(view, indices, darkest, darkest + 0.42) : UNSEEN_TONE;
+  const darkest = lerp(0.28, 0.46, isMostlyFace);
+  const [usual, lightest] = [darkest, 0.93].map((low) => colourBetween(view, indices, low, Math.min(low + 0.42, 0.99)));
+  const inShade = isMostlyFace * smoothStep(...BRIM.area, areaOf(parts.head) / unit ** 2);
+  const gain = lerp(1, clamp(luminance(...lightest) / (luminance(...usual) + 1), 1, BRIM.gain), inShade);
+  return usual.map((level) => level * gain) as Rgb;
 };
 
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */

@@ -2,7 +2,7 @@ import { unionOf, where } from "../../image/area";
 import { distanceOutside, grow } from "../../image/distance";
 import { areaOf, boundsOf, luminanceOf, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
-import { findRegions } from "../../image/regions";
+import { keepRegions } from "../../image/regions";
 import type { BodyParts } from "./frame";
 
 /** In units: how far from its bag a strap may dangle. */
@@ -35,9 +35,8 @@ export const withStraps = (view: Raster, parts: BodyParts, unit: number): BodyPa
     where(around, (x, y) => Number(isOnLine(grey, x, y))),
     JOIN,
   );
-  const { labels } = findRegions(lines);
-  const attached = new Set(labels.filter((label, index) => label && fromBag[index] < JOIN));
-  const straps = where(around, (_x, _y, index) => Number(attached.has(labels[index])));
+  const attached = keepRegions(lines, (_line, onBag) => onBag > 0, grow(parts.bag, JOIN)).data;
+  const straps = where(around, (_x, _y, index) => attached[index]);
   if (areaOf(straps) > MOST_SHARE * areaOf(around)) return parts;
   return { ...parts, bag: unionOf(parts.bag, straps), whole: unionOf(parts.whole, straps) };
 };

@@ -73,7 +73,7 @@ export const measureTrunk = (person: Framed, levels: Levels): Strip => {
   const atWaist = SIDES.flatMap((side) =>
     readings[side].filter((_, row) => Math.abs(centres[row].y - levels.waist) < 0.15 * unit),
   );
-  const fullest = 1.16 * Math.max(1, calves, median(atWaist.map(({ value }) => value)));
+  const fullest = Math.max(1.12, 1.16 * calves, 1.05 * median(atWaist.map(({ value }) => value)));
   const edges = bothSides((side) => {
     const bounded = readings[side].map((reading) => ({ ...reading, value: Math.min(reading.value, fullest) }));
     return fitReadings(bounded, 6, 1).map((ratio, row) => ({

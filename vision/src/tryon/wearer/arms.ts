@@ -12,7 +12,7 @@ const SHADOW = { strength: 0.46, lift: 0.028 };
 
 /**
  * An arm with every sleeve that shows on it, in the part behind the trunk's clothes and the part in front. Its root goes
- * behind a sleeveless piece, and a forearm without a hand behind the hip.
+ * behind a sleeveless piece.
  */
 export const stackArm = (
   side: Side,
@@ -42,11 +42,10 @@ export const stackArm = (
     ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
   ]);
   const isRootInFront = worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
-  const inFront = upper.map((whole): Stacked => {
-    const layer = arm.isBehind ? fadeAlong(whole, 0.22, 0.14) : whole;
-    const pastRoot = fadeAlong(layer, 0.1, 0.26);
-    return { layer: isRootInFront ? layer : belowArmhole(layer), shadow: { ...SHADOW, caster: pastRoot } };
-  });
+  const inFront = upper.map((layer): Stacked => ({
+    layer: isRootInFront ? layer : belowArmhole(layer),
+    shadow: { ...SHADOW, caster: fadeAlong(layer, 0.1, 0.26) },
+  }));
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
   const elbow = scale(pathAt(arm.axis, 0.5), zoom);
   const toWrist = direction(pathAt(arm.axis, 0.5), pathAt(arm.axis, 1));
@@ -54,11 +53,7 @@ export const stackArm = (
     fadeLayer(layer, (x, y) =>
       smoothStep(from, to, dot(subtract({ x, y }, elbow), toWrist) / (zoom * scene.figure.unit)),
     );
-  for (const layer of arm.isBehind ? [] : forearm)
+  for (const layer of forearm)
     inFront.push({ layer: pastElbow(layer, -0.08, -0.01), shadow: { ...SHADOW, caster: pastElbow(layer, 0, 0.14) } });
-  const behind =
-    isRootInFront && !arm.isBehind
-      ? []
-      : upper.map((layer) => ({ layer: arm.isBehind ? layer : fadeAlong(layer, 0.32, 0.26) }));
-  return { behind, inFront: arm.isBehind && !isRootInFront ? [] : inFront };
+  return { behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.32, 0.26) })), inFront };
 };

@@ -1,13 +1,28 @@
 import type { Point } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
 import { type Area, nearnessTo } from "../../image/area";
 import { sampleMask } from "../../image/mask";
+import { type Limb, placeOn } from "../body/figure";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 
 /** In units: skin runs this far up under a new hem, so that no gap opens where the hem waves. */
 export const UNDERLAP = 0.07;
+
+/** In units for the whole length of a limb: how fast its outline may leave the painted one. */
+const TAPER = 0.3;
+
+/**
+ * Past an old hem a limb's outline eases from the painted one to the real one rather than in a step. Gives how far along
+ * the limb a point is, by how many pixels it is `outside` the painted outline, and by how many that may be left there.
+ */
+export const placePastHem = (limb: Limb, point: Point, unit: number): Record<"t" | "outside" | "leeway", number> => {
+  const { t, gap } = placeOn(limb, point);
+  const leeway = t > 0.93 ? Infinity : TAPER * unit * Math.max(0, t - limb.realFrom - 0.05);
+  return { t, outside: gap - seriesAt(limb.radii, t), leeway };
+};
 
 /** Where real skin gives way to painted skin. */
 export type OldHems = {

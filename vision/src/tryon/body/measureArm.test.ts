@@ -1,0 +1,72 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { pathLength } from "../../geometry/path";
+import { bothSides, direction, distance, step } from "../../geometry/point";
+import { maskFrom } from "../../image/mask";
+import { measureArms } from "./measureArm";
+
+const SIZE = { width: 240, height: 260 };
+const point = ([x, y]) => ({ x, y, visibility: 1 });
+const pair = (left, right, y) => ({ left: point([left, y]), right: point([right, y]) });
+const TRUNK = { build: 1, spanAt: (y) => pair(90, 150, y) };
+
+// An elbow and a wrist on the picture's left. They are mirrored for the right.
+const joints = (elbowX, elbowY, wristX, wristY) => ({ elbow: [elbowX, elbowY], wrist: [wristX, wristY] });
+const HANGING = joints(82, 140, 80, 195);
+const SELFIE = joints(78, 130, 100, 92);
+const ON_HIP = joints(55, 125, 86, 152);
+const AT_BELLY = joints(84, 138, 112, 172);
+const AT_CAMERA = joints(82, 138, 78, 145);
+
+/** Arms with a unit of 100 pixels. A hand's wholeness is null where it is out of sight. */
+const armsOf = (held, wholeness, bag = () => 0) => {
+  const [elbow, wrist] = ["elbow", "wrist"].map((joint) =>
+    bothSides((side) =>
+      point([side === "left" ? held[side][joint][0] : 240 - held[side][joint][0], held[side][joint][1]]),
+    ),
+  );
+  const knuckle = bothSides((side) => step(wrist[side], direction(elbow[side], wrist[side]), 12));
+  const arms = maskFrom(SIZE, (_, x, y) =>
+    Number(Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11)),
+  );
+  const pose = { nose: point([120, 35]), shoulder: pair(90, 150, 80), hip: pair(103, 137, 180), elbow, wrist, knuckle };
+  const parts = { arms, whole: arms, bag: maskFrom(SIZE, bag) };
+  return measureArms({ unit: 100, pose, parts }, TRUNK, wholeness);
+};
+const wristOf = ({ axis }) => axis.at(-1);
+
+test("a hand that holds up a phone is kept, and one that held a bag's strap is let hang", () => {
+  const [held, wholeness] = [
+    { left: SELFIE, right: HANGING },
+    { left: 0.01, right: 0.9 },
+  ];
+  expect(armsOf(held, wholeness).left.isHandPainted).toBe(false);
+  const { left } = armsOf(held, wholeness, (_, x, y) => Number(x < 85 && y > 140));
+  expect(wristOf(left).y).toBeGreaterThan(180);
+});
+
+test("a hand on the hip stays there even when it has to be painted", () => {
+  const { left } = armsOf({ left: ON_HIP, right: HANGING }, { left: 0.1, right: 0.9 });
+  expect(left.isHandPainted).toBe(true);
+  expect(distance(wristOf(left), point(ON_HIP.wrist))).toBeLessThan(8);
+});
+
+test("a forearm that points at the camera is let hang, as long as its twin", () => {
+  const { left, right } = armsOf({ left: AT_CAMERA, right: HANGING }, { left: 0.99, right: 0.99 });
+  expect(pathLength(left.axis) / pathLength(right.axis)).toBeCloseTo(1, 1);
+});
+
+test("clasped hands are kept together, and painted together if the pose lost one in an empty sleeve", () => {
+  const painted = (arms) => [arms.left.isHandPainted, arms.right.isHandPainted];
+  expect(painted(armsOf({ left: AT_BELLY, right: AT_BELLY }, { left: 0.99, right: 0.01 }))).toEqual([false, false]);
+  expect(painted(armsOf({ left: AT_BELLY, right: HANGING }, { left: 0.99, right: null }))).toEqual([true, true]);
+});
+
+test("wherever the pose puts a hidden arm, it hangs by the hip", () => {
+  const place = fc.integer({ min: 10, max: 230 });
+  const hangs = (...places) => {
+    const { left } = armsOf({ left: joints(...places), right: HANGING }, { left: null, right: null });
+    expect(distance(wristOf(left), point([84, 186]))).toBeLessThan(5);
+  };
+  fc.assert(fc.property(place, place, place, place, hangs), { seed: 5, numRuns: 20 });
+});

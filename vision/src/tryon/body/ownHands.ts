@@ -1,0 +1,94 @@
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  distance,
+  otherSide,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+  step,
+} from "../../geometry/point";
+import { evenly } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
+import { grow } from "../../image/distance";
+import { isInside } from "../../image/mask";
+import type { Carriage } from "./armPose";
+import type { Framed } from "./frame";
+import { crossSection } from "./limb";
+
+/** How many probes it takes. Fewer are a fingertip, or a mistake. */
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 28 };
+/** In units: hands nearer than this touch. */
+const TOGETHER = 0.4;
+/** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
+const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
+  hanging: { empty: 0.43, onBag: 0.8 },
+  lowered: { empty: 0.65, onBag: 0.9 },
+  onHip: { empty: 0.5, onBag: 0.8 },
+  lifted: { empty: 0.6, onBag: 0.95 },
+  raised: { empty: 0.35, onBag: Infinity },
+  endOn: { empty: Infinity, onBag: Infinity },
+};
+
+/** The points of a grid around the palm that fall on a part, as a rule the hand itself. */
+const handProbes = ({ pose, parts, unit }: Framed, side: Side, part = parts.arms): Point[] => {
+  const palm = between(pose.wrist[side], pose.knuckle[side]);
+  const offsets = evenly(15, (t) => (t - 0.5) * 0.4 * unit);
+  const grid = offsets.flatMap((down) => offsets.map((right) => ({ x: palm.x + right, y: palm.y + down })));
+  return grid.filter(({ x, y }) => isInside(part)(x, y));
+};
+
+/** The pose only guesses at a wrist under a cuff. This is where the hand really starts. */
+export const settleWrist = (person: Framed, side: Side, radius: number): Point => {
+  const { pose, parts } = person;
+  const along = direction(pose.elbow[side], pose.knuckle[side]);
+  const isBare = [0, -radius]
+    .map((back) => step(pose.wrist[side], along, back))
+    .every(({ x, y }) => isInside(parts.arms)(x, y));
+  for (const ahead of isBare ? [0] : evenly(8, (t) => 2.5 * radius * t)) {
+    const centre = step(pose.wrist[side], along, ahead);
+    const section = crossSection(parts.arms, centre, across(along), 1.15 * radius);
+    if (section) return step(centre, across(along), section.shift);
+  }
+  if (isBare) return pose.wrist[side];
+  return handProbes(person, side).sort((a, b) => distance(a, pose.wrist[side]) - distance(b, pose.wrist[side]))[0];
+};
+
+export const showsHand = (person: Framed, side: Side): boolean => handProbes(person, side).length >= PROBES.onAHand;
+
+/** A raised hand may instead hold the strap of a bag that hangs below it, and two that are apart hold lapels. */
+const holdsPhone = (person: Framed, side: Side): boolean => {
+  const { pose, parts, unit } = person;
+  const elbow = pose.elbow[side];
+  const hasBagAtElbow = evenly(9, (t) => elbow.x + (t - 0.5) * 0.5 * unit).some((x) =>
+    isInside(parts.bag)(x, elbow.y + 0.3 * unit),
+  );
+  const isOneOfTwo =
+    widthOf(pose.knuckle) > TOGETHER * unit && SIDES.every((each) => pose.wrist[each].y < pose.elbow[each].y);
+  return !hasBagAtElbow && !isOneOfTwo && handProbes(person, side).length >= PROBES.onHandAndPhone;
+};
+
+const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
+  const { pose, parts, unit } = person;
+  if (!showsHand(person, side)) return false;
+  // Nothing could be put in place of a hand that covers part of the face.
+  if (distance(pose.knuckle[side], pose.nose) < (carriage === "endOn" ? 0.15 : 0.25) * unit) return true;
+  if (carriage === "raised" && holdsPhone(person, side)) return true;
+  // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
+  const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
+  if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
+  const holdsBag = handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
+  return wholeness > WHOLE_ENOUGH[carriage][holdsBag ? "onBag" : "empty"];
+};
+
+/** Which hands are taken from the photo. `wholeness` is how likely each is to be all in sight. */
+export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholeness: Sides<number>): Sides<boolean> => {
+  const isKept = bothSides((side) => canKeepHand(person, side, carriages[side], wholeness[side]));
+  // Hands that touch are lifted from the photo as one, so painting either of them would make three.
+  const areTogether =
+    widthOf(person.pose.knuckle) < TOGETHER * person.unit && SIDES.every((side) => showsHand(person, side));
+  return areTogether ? bothSides(() => isKept.left || isKept.right) : isKept;
+};
