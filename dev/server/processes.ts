@@ -5,21 +5,17 @@ import type { Environment } from "@penderie/server/settings";
 
 const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 
-/** `cores` is a list for Linux's taskset, such as "0,1". */
-type RunOptions = { settings: Environment; args?: string[]; cores?: string };
+/** `cores` is a list for Linux's taskset, such as "0,1". `root` names another copy of the project. */
+type RunOptions = { settings: Environment; cores?: string; root?: string };
 
-/** Runs one of the project's entry points as its npm script would, with no settings but these. */
-export const runEntry = (entry: string, { settings, args = [], cores }: RunOptions) => {
+/** The dev server without npm around it, so that its own process can be watched and killed. */
+export const DEV_SERVER = [process.execPath, "--import", "tsx", "dev/server/main.ts"];
+
+/** Runs a command in the project's folder, with no settings but these. */
+export const runInProject = (command: string[], { settings, cores, root = ROOT }: RunOptions) => {
   const { PATH, HOME, MODELS_DIR } = process.env;
-  const [program, ...words] = [
-    ...(cores ? ["taskset", "-c", cores] : []),
-    process.execPath,
-    "--import",
-    "tsx",
-    entry,
-    ...args,
-  ];
-  const child = spawn(program, words, { cwd: ROOT, env: { PATH, HOME, MODELS_DIR, ...settings } });
+  const [program, ...words] = [...(cores ? ["taskset", "-c", cores] : []), ...command];
+  const child = spawn(program, words, { cwd: root, env: { PATH, HOME, MODELS_DIR, ...settings } });
   if (!child.pid) throw new Error(`Could not run ${program}`);
   const chunks: Buffer[] = [];
   for (const stream of [child.stdout, child.stderr]) stream.on("data", (chunk: Buffer) => chunks.push(chunk));
@@ -37,8 +33,8 @@ export const runEntry = (entry: string, { settings, args = [], cores }: RunOptio
 };
 
 /** A server in a process of its own, on a free port. Resolves once it listens. */
-export const spawnServer = async (entry: string, options: RunOptions) => {
-  const run = runEntry(entry, { ...options, settings: { PORT: "0", ...options.settings } });
+export const spawnServer = async (command: string[], options: RunOptions) => {
+  const run = runInProject(command, { ...options, settings: { PORT: "0", ...options.settings } });
   for (;;) {
     const hasExited = await Promise.race([once(run.stdout, "data").then(() => false), run.exitCode.then(() => true)]);
     if (hasExited) throw new Error(run.output());

@@ -3,14 +3,14 @@ import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
 import { expect, it, onTestFinished } from "vitest";
 import { Client } from "../../dev/server/client";
-import { killVision, spawnServer } from "../../dev/server/processes";
+import { DEV_SERVER, killVision, spawnServer } from "../../dev/server/processes";
 import { expectTidy } from "./support/dataFolder";
 import { addReady, setBodyPhoto, T_SHIRT, TRAINERS } from "./support/photos";
 import { eventually, signUp, useFolder } from "./support/server";
 
 const DATA_DIR = useFolder();
 
-const start = () => spawnServer("dev/server/main.ts", { settings: { DATA_DIR, VISION_PROCESSES: "1" } });
+const start = () => spawnServer(DEV_SERVER, { settings: { DATA_DIR, VISION_PROCESSES: "1" } });
 
 /** Milliseconds between asking for work and the kill: from before the requests arrive to while the jobs run. */
 const MOMENTS = fc.sample(fc.noBias(fc.nat(100)), { seed: 11, numRuns: 4 }).map((draw, round) => draw * round ** 2);

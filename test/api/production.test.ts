@@ -1,20 +1,28 @@
+import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
+import { MODELS_DIR } from "@penderie/vision/models/download";
 import { SMTPServer } from "smtp-server";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { Client } from "../../dev/server/client";
 import { writeMosmix } from "../../dev/server/mosmixSample";
-import { runEntry, spawnServer } from "../../dev/server/processes";
+import { runInProject, spawnServer } from "../../dev/server/processes";
 import { expectTidy } from "./support/dataFolder";
 import { addReady, setBodyPhoto, T_SHIRT } from "./support/photos";
 import { eventually, expectRefusal, useFolder } from "./support/server";
 
-const MAIN = "server/src/main.ts";
 const EMAIL = "camille@example.fr";
 
 const folder = useFolder();
 const DATA_DIR = join(folder, "data");
+const HOME = useFolder();
+
+/** CI names a clone that holds only the production dependencies. */
+const root = process.env.RELEASE_DIR;
+const npm = (...words: string[]) => ["npm", "--silent", "--no-update-notifier", ...words];
+const runScript = (name: string, argument: string) =>
+  runInProject(npm("run", name, "--", argument), { root, settings: { DATA_DIR } }).exitCode;
 
 const mails: string[] = [];
 const smtp = new SMTPServer({
@@ -26,8 +34,15 @@ const smtp = new SMTPServer({
 });
 
 const startOn = (DATA_DIR: string) =>
-  spawnServer(MAIN, {
-    settings: { DATA_DIR, SMTP_URL: `smtp://127.0.0.1:${smtpPort}`, MAIL_FROM: "Penderie <hello@example.fr>" },
+  spawnServer(npm("start"), {
+    root,
+    settings: {
+      HOME,
+      MODELS_DIR,
+      DATA_DIR,
+      SMTP_URL: `smtp://127.0.0.1:${smtpPort}`,
+      MAIL_FROM: "Penderie <hello@example.fr>",
+    },
   });
 
 let smtpPort: number;
@@ -41,10 +56,10 @@ beforeAll(async () => {
   client = new Client(server.url);
 });
 
-afterAll(() => server.stop("SIGKILL"));
+afterAll(() => server.stop());
 
 it("names every missing or wrong setting, and stops", async () => {
-  const run = runEntry(MAIN, { settings: { MAIL_FROM: " ", PORT: "eighty" } });
+  const run = runInProject(npm("start"), { root, settings: { MAIL_FROM: " ", PORT: "eighty" } });
   expect(await run.exitCode).toBe(1);
   expect(run.output()).toMatch(/^DATA_DIR is missing.*\nPORT must be.*\nSMTP_URL is missing.*\nMAIL_FROM is missing/);
 });
@@ -84,6 +99,9 @@ describe("the production server, from start to restore", () => {
     picture = await client.download(look.imageKey);
   });
 
+  it("has not let onnxruntime give the machine an id to report under", () =>
+    expect(existsSync(join(HOME, ".cache"))).toBe(false));
+
   const query = { lat: 48.85, lon: 2.35, city: "Paris" };
 
   it("serves a forecast as soon as one is imported", async () => {
@@ -95,16 +113,12 @@ describe("the production server, from start to restore", () => {
       stations: [query],
       elements: { TTT: () => 285.15 },
     });
-    expect(
-      await runEntry("server/src/commands/importForecast.ts", { settings: { DATA_DIR }, args: [file] }).exitCode,
-    ).toBe(0);
+    expect(await runScript("forecast:import", file)).toBe(0);
     expect(await client.call("getWeather", { query })).toMatchObject({ tMax: 12, city: "Paris" });
   });
 
   it("is backed up while it runs, but never over other files", async () => {
-    const backUpTo = (target: string) =>
-      runEntry("server/src/commands/backup.ts", { settings: { DATA_DIR }, args: [target] }).exitCode;
-    expect([await backUpTo(join(folder, "backup")), await backUpTo(DATA_DIR)]).toEqual([0, 1]);
+    expect([await runScript("backup", join(folder, "backup")), await runScript("backup", DATA_DIR)]).toEqual([0, 1]);
   });
 
   let cursor: string;
