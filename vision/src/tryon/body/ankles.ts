@@ -33,7 +33,7 @@ const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place
     return { x, y: ankle.y, cost: mean(depths) + COST.straying * Math.abs(x - ankle.x) };
   });
 
-/** Under a long hem the pose puts an ankle too high. */
+/** Under a long hem or tights, the pose only guesses how high an ankle is. */
 const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
   const { x, y } = ankle;
   const depth = march(ankle, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
@@ -44,7 +44,7 @@ const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
   const reaches = bothSides((side) => march(inFoot, { x: outward(side), y: 0 }, HEIGHT * unit, isFoot));
   const hidden = HEIGHT * unit - Math.max(shown, reaches.left, reaches.right);
   return {
-    ankle: { x, y: y + Math.max(0, depth - Math.max(0.02 * unit, hidden)) },
+    ankle: { x, y: depth ? y + Math.max(-0.05 * unit, depth - Math.max(0.02 * unit, hidden)) : y },
     instep: bothSides((side) => ({
       x: x + outward(side) * clamp(reaches[side] - 2, 0.9 * RADIUS * unit, INSTEP.radius * unit),
       y: inFoot.y,

@@ -56,9 +56,9 @@ export const hangingJoints = (
   const toward = (from: Point, out: number, bone: number): Point =>
     step(from, direction(from, { x: shoulder.x + way * out * unit, y: from.y + bone }), bone);
 
-  const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + 0.09, 0.07, 0.17 * build ** 2);
+  const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + 0.09, 0.06, 0.17 * build ** 2);
   const flare = FLARE_KEPT * clamp(outOf(pose.elbow[side]) - besideWaist, 0, 0.12);
   const elbow = toward(shoulder, besideWaist + flare, upper);
   const besideHip = outOf(spanAt(shoulder.y + length)[side]) + 0.06;
-  return [elbow, toward(elbow, clamp(besideHip, besideWaist - 0.03, besideWaist + 0.1), fore)];
+  return [elbow, toward(elbow, clamp(besideHip, besideWaist - 0.06, besideWaist + 0.1), fore)];
 };

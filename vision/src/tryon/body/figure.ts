@@ -20,8 +20,12 @@ export type Arm = Limb & {
   realUntil: number;
 };
 
-/** `instep` is a line across the photo's own foot, where a painted leg ends if that foot is kept. */
-export type Leg = Limb & { instep: Span | null };
+export type Leg = Limb & {
+  /** How far along it a boot starts to go all round it. */
+  shodFrom: number;
+  /** A line across the photo's own foot, where a painted leg ends if that foot is kept. A hidden foot has none. */
+  instep: Span | null;
+};
 
 /** Heights in the picture. */
 export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;

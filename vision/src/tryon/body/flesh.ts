@@ -1,7 +1,7 @@
 import learned from "../../../models/skin.json" with { type: "json" };
 import { noise } from "../../geometry/noise";
 import { outward, type Point, type Side } from "../../geometry/point";
-import { bell, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 
 import { sampleMask } from "../../image/mask";
 import { luminance, type Rgb } from "../../image/raster";
@@ -42,20 +42,46 @@ export const handFlesh = (
   };
 };
 
+/** A muscle or bone on a limb: its middle and its reach across and along it, and by how many radii it stands out. */
+type Swell = [x: number, t: number, width: number, length: number, height: number];
+
+const SWELLS: Record<"arm" | "leg", Record<string, Swell>> = {
+  arm: {
+    deltoid: [0.35, 0.13, 0.8, 0.12, 0.16],
+    biceps: [-0.15, 0.35, 0.55, 0.11, 0.1],
+    elbowPit: [-0.2, 0.51, 0.35, 0.03, -0.05],
+    forearm: [0.35, 0.6, 0.5, 0.12, 0.12],
+  },
+  leg: {
+    thigh: [0.1, 0.26, 0.55, 0.13, 0.1],
+    innerThigh: [-0.45, 0.4, 0.4, 0.05, 0.05],
+    shinBone: [-0.05, 0.74, 0.3, 0.17, 0.09],
+    calf: [-0.7, 0.67, 0.35, 0.07, 0.1],
+    overInstep: [0, 0.995, 0.9, 0.03, -0.1],
+  },
+};
+/** A limb's length in its radii. */
+const SLENDERNESS = 14;
+
 /** `x` runs from the limb's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: number) => Flesh) => {
-  const swatch = learnedSwatch(limb);
+  const [swatch, swells] = [learnedSwatch(limb), Object.values(SWELLS[limb])];
   return (x, t) => {
     const average = swatch((x + 1) / 2, t) as Rgb;
     const level = luminance(...average);
-    const exposure = (LIMB_LIGHT[limb] * level ** (level < 1 ? SHADE_CONTRAST : HIGHLIGHT_CONTRAST)) / level;
-    // Too few shoulders are bare to learn from: their cap faces the sky, and turns under where its muscle ends.
-    const shoulder = 0.22 * bell(t - 0.02 * x, 0.27, 0.05) - 0.5 * smoothStep(0.2, 0.05, t);
-    const instep = 0.2 * bell(t - 0.02 * x * x, 0.985, 0.02) - 0.25 * smoothStep(1, 1.05, t);
+    // Deepening the creases of a knee as well would bruise it.
+    const contrast = level < 1 ? lerp(SHADE_CONTRAST, 0.9, bell(t, 0.52, 0.07) * (1 - x ** 4)) : HIGHLIGHT_CONTRAST;
+    // The cap of a shoulder faces the sky.
+    let [faceOut, faceY] = [x * lerp(0.68, 0.93, x * x) * smoothStep(-0.03, 0.16, t), -0.3 * smoothStep(0.15, 0.03, t)];
+    for (const [atX, atT, width, length, height] of swells) {
+      const slope = 2 * height * bell(x, atX, width) * bell(t, atT, length);
+      faceOut += (slope * (x - atX)) / width ** 2;
+      faceY += (slope * (t - atT)) / length ** 2 / SLENDERNESS;
+    }
     return {
-      faceX: outward(side) * x * lerp(0.68, 0.93, x * x) * smoothStep(-0.03, 0.16, t),
-      faceY: limb === "arm" ? shoulder * smoothStep(-1.3, 0.2, x) : instep,
-      exposure,
+      faceX: outward(side) * clamp(faceOut, -0.95, 0.95),
+      faceY,
+      exposure: LIMB_LIGHT[limb] * level ** (contrast - 1),
       tint: average,
     };
   };
@@ -64,12 +90,12 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
 /** In colour levels, on the darkest skin. */
-const GLOSS = 20;
+const GLOSS = 26;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form. */
 const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): number =>
-  GLOSS * bell(faceX, 0.3 * side, 0.3) * bell(faceY, -0.3, 0.45) * (1 - luminance(...tone) / 255);
+  GLOSS * bell(faceX, 0.3 * side, 0.3) * bell(faceY, -0.3, 0.45) * (1 - luminance(...tone) / 300);
 
 /** The tone of skin that has this colour where it faces the camera. */
 export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>

@@ -23,13 +23,17 @@ const ARM_RADII: Profile = [
 /** A real arm ends well short of a painted hand, and of a watch. One that is moved is painted whole. */
 const REAL_UNTIL = { ownHand: Infinity, paintedHand: 0.8, moved: 0 };
 
+const isForearmBare = ({ pose, parts }: Framed, side: Side): boolean => {
+  const { x, y } = between(pose.elbow[side], pose.wrist[side], 0.3);
+  return isInside(parts.arms)(x, y);
+};
+/** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
+const isSeen = (person: Framed, side: Side): boolean => isForearmBare(person, side) || showsHand(person, side);
+
 /** Whether an arm looks natural where it is with a painted hand, and without the pocket or bag that the real one had. */
 const canStay = (person: Framed, side: Side, carriage: Carriage): boolean => {
-  const { pose, parts } = person;
-  const forearm = between(pose.elbow[side], pose.wrist[side], 0.3);
-  const isBare = isInside(parts.arms)(forearm.x, forearm.y);
-  if (carriage === "hanging") return isBare || showsHand(person, side);
-  return carriage === "lowered" && isBare && pose.wrist[side].visibility > 0.5;
+  if (carriage === "hanging") return isSeen(person, side);
+  return carriage === "lowered" && isForearmBare(person, side) && person.pose.wrist[side].visibility > 0.5;
 };
 
 /** Each arm as the photo has it, or else posed anew. `wholeness` is how likely each hand is to be all in sight. */
@@ -40,7 +44,10 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const isHandKept = chooseHands(person, carriages, wholeness);
 
   const traceTo = (wrist: Point, side: Side): Arm => ({
-    ...fitLimb(boneLine([pose.shoulder[side], pose.elbow[side], wrist]), radii, parts.arms, parts.whole),
+    ...fitLimb(boneLine([pose.shoulder[side], pose.elbow[side], wrist]), radii, {
+      skin: parts.arms,
+      whole: parts.whole,
+    }),
     isHandPainted: !isHandKept[side],
     realUntil: REAL_UNTIL[isHandKept[side] ? "ownHand" : "paintedHand"],
   });
@@ -50,7 +57,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   });
 
   const jointsOf = (side: Side): Point[] => {
-    if (carriages[side] === "onHip" && showsHand(person, side)) return akimboJoints(person, side, trunk);
+    if (carriages[side] === "onHip" && isSeen(person, side)) return akimboJoints(person, side, trunk);
     const twin = carriages[otherSide(side)] === "hanging" && traced[otherSide(side)];
     const usual = ARM_LENGTH * unit;
     return hangingJoints(person, side, trunk, twin ? clamp(pathLength(twin.axis), 0.9 * usual, 1.12 * usual) : usual);
@@ -59,7 +66,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
     (side) =>
       traced[side] ?? {
         axis: boneLine([pose.shoulder[side], ...jointsOf(side)]),
-        radii,
+        radii: traced[otherSide(side)]?.radii ?? radii,
         realFrom: 1,
         realUntil: REAL_UNTIL.moved,
         isHandPainted: true,

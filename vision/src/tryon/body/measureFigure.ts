@@ -1,6 +1,6 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, outward, SIDES, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
@@ -13,7 +13,7 @@ import { measureTrunk } from "./trunk";
 
 const OUTLINE_ROWS = 96;
 /** In units, on an adult of middling build. */
-const WAIST_WIDTH = 0.54;
+const WIDTHS = { waist: 0.54, hip: 0.67 };
 
 const levelsOf = (pose: Pose): Levels => {
   const [shoulder, hip, knee, ankle] = [pose.shoulder, pose.hip, pose.knee, pose.ankle].map((pair) => middleOf(pair).y);
@@ -57,7 +57,8 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const levels = levelsOf(pose);
   const trunk = measureTrunk(person, levels);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
-  const build = clamp(lerp(1, widthOf(trunkAt(levels.waist)) / (WAIST_WIDTH * unit), 0.7), 0.92, 1.5);
+  const fullness = mean((["waist", "hip"] as const).map((level) => widthOf(trunkAt(levels[level])) / WIDTHS[level]));
+  const build = clamp(lerp(1, fullness / unit, 0.9), 0.94, 1.5);
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
   const legs = measureLegs(person, trunkAt(levels.hip));
   return {

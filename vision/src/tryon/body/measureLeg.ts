@@ -1,8 +1,8 @@
 import { pathAt, smoothPath } from "../../geometry/path";
 import { between, bothSides, otherSide, outward, type Point, type Side, SIDES, type Sides } from "../../geometry/point";
 import { bell, evenly, lerp, median } from "../../geometry/scalar";
-import { type Profile, profileAt } from "../../geometry/series";
-import { middleOf, type Span, widthOf } from "../../geometry/strip";
+import { type Profile, profileAt, seriesAt } from "../../geometry/series";
+import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { unionOf, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
 import { type Footing, settleAnkles } from "./ankles";
@@ -65,14 +65,13 @@ const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Poin
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */
 export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   const ratiosIn = (mask: Mask): number[] =>
-    SIDES.flatMap((side) =>
-      [0.2, 0.35, 0.5, 0.65].flatMap((share) => {
-        const radius = unit * profileAt(LEG_RADII, (1 + share) / 2);
-        return (
-          crossSection(mask, between(pose.knee[side], pose.ankle[side], share), { x: 1, y: 0 }, radius)?.ratio ?? []
-        );
-      }),
-    );
+    [0.2, 0.35, 0.5, 0.65].flatMap((share) => {
+      const calves = spanAt([pose.knee, pose.ankle], share);
+      const radius = unit * profileAt(LEG_RADII, (1 + share) / 2);
+      // Calves that overlap would read as one full one.
+      if (widthOf(calves) < 1.2 * radius) return [];
+      return SIDES.flatMap((side) => crossSection(mask, calves[side], { x: 1, y: 0 }, radius)?.ratio ?? []);
+    });
   const [bare, clothed] = [ratiosIn(parts.skin), ratiosIn(parts.whole)];
   if (bare.length > 2) return median(bare);
   return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
@@ -93,7 +92,14 @@ const measureLeg = (person: Framed, side: Side, hips: Span, { ankle, instep }: F
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
   const skin = without(parts.skin, parts.arms);
-  return { ...fitLimb(smoothPath(bones, 1.5), radii, skin, without(parts.whole, parts.bag)), instep };
+  const limb = fitLimb(smoothPath(bones, 1.5), radii, {
+    skin,
+    boots: parts.shoes,
+    whole: without(parts.whole, parts.bag),
+  });
+  const isShod = (t: number): boolean =>
+    Object.values(limbSpanAt(limb, t, 0.7 * seriesAt(limb.radii, t))).every(({ x, y }) => isInside(parts.shoes)(x, y));
+  return { ...limb, shodFrom: evenly(2 * SAMPLES, (t) => t).find(isShod) ?? 1, instep };
 };
 
 /** In units. Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee. */

@@ -20,7 +20,7 @@ import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
-const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 28 };
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24 };
 /** In units: hands nearer than this touch. */
 const TOGETHER = 0.4;
 /** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
@@ -68,7 +68,10 @@ const holdsPhone = (person: Framed, side: Side): boolean => {
   );
   const isOneOfTwo =
     widthOf(pose.knuckle) > TOGETHER * unit && SIDES.every((each) => pose.wrist[each].y < pose.elbow[each].y);
-  return !hasBagAtElbow && !isOneOfTwo && handProbes(person, side).length >= PROBES.onHandAndPhone;
+  const pastWrist = handProbes(person, side).filter(
+    (probe) => distance(probe, elbow) > distance(pose.wrist[side], elbow),
+  );
+  return !hasBagAtElbow && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {

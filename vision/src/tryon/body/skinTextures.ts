@@ -16,7 +16,7 @@ import { type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./fl
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { bodyTone, passesFor } from "./skinTone";
+import { bodyTone, limbTone, passesFor } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -28,7 +28,7 @@ export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
-const SPREADS = [0.72, 1.08] as const;
+const SPREADS = [0.75, 1.18] as const;
 /** In texels: how far the look of real skin carries into painted skin. */
 const CARRY = 70;
 /** Skin under hair loses this share of its light, within this many units of it. */
@@ -83,10 +83,16 @@ export const paintSkin = (
 ): SkinTextures => {
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * figure.unit));
-  const [tone, isSkin] = [bodyTone(seen), passesFor(seen)];
+  const isSkin = passesFor(seen);
   const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * figure.unit);
 
-  const paint = (patch: Patch, size: Size, real: Mask, fleshAt: (u: number, v: number, at: Point) => Flesh): Raster => {
+  const paint = (
+    patch: Patch,
+    size: Size,
+    tone: Rgb,
+    real: Mask,
+    fleshAt: (u: number, v: number, at: Point) => Flesh,
+  ): Raster => {
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
@@ -107,9 +113,18 @@ export const paintSkin = (
 
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
+  const tones = {
+    arm: limbTone(view, shrink(parts.arms, 2), seen, figure.unit),
+    leg: limbTone(
+      view,
+      where(otherSkin, (_x, y) => Number(y > figure.levels.crotch)),
+      seen,
+      figure.unit,
+    ),
+  };
   const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);
-    return paint(shape, LIMB_TEXELS, real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
+    return paint(shape, LIMB_TEXELS, tones[limb], real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
@@ -124,7 +139,7 @@ export const paintSkin = (
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
       return paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, real);
     }),
-    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, otherSkin, (_u, _v, at) => {
+    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, bodyTone(seen), otherSkin, (_u, _v, at) => {
       const flesh = trunkFlesh(figure, at);
       return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
     }),

@@ -1,6 +1,6 @@
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { shrink } from "../../image/distance";
-import { areaOf } from "../../image/mask";
+import { areaOf, type Mask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import type { Framed } from "./frame";
 import { colourBetween } from "./lighting";
@@ -25,9 +25,14 @@ const BARE_LIMBS = 0.35;
 /** A hat this many square units large has a brim, and limbs are up to this much lighter than the face under it. */
 const BRIM = { area: [0.06, 0.13], gain: 1.35 } as const;
 
-export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
+const pixelsOf = ({ data }: Mask): number[] => {
   const indices: number[] = [];
-  shrink(parts.skin, 2).data.forEach((value, index) => value > 0.5 && indices.push(index));
+  for (let index = 0; index < data.length; index++) if (data[index] > 0.5) indices.push(index);
+  return indices;
+};
+
+export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
+  const indices = pixelsOf(shrink(parts.skin, 2));
   if (!indices.length) return UNSEEN_TONE;
   const isMostlyFace = smoothStep(BARE_LIMBS, 0.4 * BARE_LIMBS, indices.length / unit ** 2);
   // The darker half of a face is eyes, lips and the shade of hair. The lighter part of a limb is only its shine.
@@ -49,6 +54,19 @@ export const bodyTone = (seen: Rgb): Rgb => {
     (BRIGHTEST_RED + NOISE_FLOOR) / hue[0],
   );
   return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;
+};
+
+/** In square units: about two hands or two feet. */
+const TELLING = 0.04;
+
+/** Arms and legs stand in a light of their own, so whatever is `bare` of them has a say in their tone. */
+export const limbTone = (view: Raster, bare: Mask, tone: Rgb, unit: number): Rgb => {
+  const indices = pixelsOf(bare);
+  const own = indices.length ? colourBetween(view, indices, 0.35, 0.8) : tone;
+  // Much darker skin lay in the shade of the old clothes.
+  const isLit = smoothStep(0.6, 0.95, luminance(...own) / luminance(...tone));
+  const say = passesFor(tone)(own) ? 0.6 * isLit * smoothStep(0, TELLING, indices.length / unit ** 2) : 0;
+  return bodyTone(tone.map((level, channel) => lerp(level, own[channel], say)) as Rgb);
 };
 
 /** Whether light and shade could make a colour out of this tone. */

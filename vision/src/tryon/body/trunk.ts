@@ -11,7 +11,7 @@ import { calfFullness } from "./measureLeg";
 
 const ROWS = 40;
 /** In units: how far the old clothes are taken to stand off the body. */
-const EASE = { clothes: 0.012, outer: 0.05 };
+const EASE = { clothes: 0.018, outer: 0.05 };
 /** In units: the radius of a clothed upper arm and forearm. */
 const SLEEVE_RADII = [0.105, 0.085];
 /** Times the skeleton's estimate. */

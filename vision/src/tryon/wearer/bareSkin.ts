@@ -1,21 +1,17 @@
-import { bothSides, otherSide, type Point, type Side, type Sides } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { bothSides, type Sides } from "../../geometry/point";
+import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, unionOf, where, without } from "../../image/area";
-import { isInside } from "../../image/mask";
-import { type Leg, legShareAt, nearerLeg, realLegShare } from "../body/figure";
-import { bareLeg, bareTrunk, LEG_REACH } from "../body/skinShapes";
+import { bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { type ArmSkin, armSkin, type Cuff } from "./armSkin";
-import { findOldHems, placePastHem, UNDERLAP } from "./oldHems";
+import { legSkin } from "./legSkin";
+import { findOldHems, UNDERLAP } from "./oldHems";
 import { paintSwatch } from "./swatch";
-
-/** In units: the edge of a foot that lay against the old clothes is tinted by them. */
-const FOOT_EDGE = 0.011;
 
 /** What the new clothes leave bare: arms past their cuffs, legs below a height, and a band of midriff. */
 export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: number };
@@ -30,36 +26,7 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   const hems = findOldHems(takenOff, scene);
   const otherSkin = firm(without(parts.skin, parts.arms));
   const arms = bothSides((side) => armSkin(side, cuffs && cuffs[side], hems, scene));
-
-  const legTop = Math.max(levels.hip, legsFrom - UNDERLAP * unit);
-  const shareOnLeg = (leg: Leg, point: Point): number => {
-    const { t, outside, leeway } = placePastHem(leg, point, unit);
-    return realLegShare(leg, t) * clamp(leeway - outside);
-  };
-  const paintLeg = (side: Side): Layer => {
-    const start = clamp(legShareAt(levels, legTop)) / LEG_REACH;
-    const { instep } = figure.legs[side];
-    const isFootKept = instep && !isInside(takenOff)(middleOf(instep).x, middleOf(instep).y);
-    const shape = bareLeg(figure, side, isFootKept ? instep : null);
-    const painted = paintSwatch({ shape, raster: skin.legs[side], start }, scene);
-    return hems.keepWithin(painted, (point) => {
-      const { outside, leeway } = placePastHem(figure.legs[side], point, unit);
-      return clamp(outside + leeway);
-    });
-  };
-  const [further, nearer] = [otherSide(nearerLeg(figure)), nearerLeg(figure)].map(paintLeg);
-  const realLegs = where(otherSkin, (x, y, index) => {
-    if (y < legTop) return 0;
-    const share = Math.max(shareOnLeg(figure.legs.left, { x, y }), shareOnLeg(figure.legs.right, { x, y }));
-    const pixel = { x: x * zoom, y: y * zoom };
-    const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
-    return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
-  });
-  const legs = [
-    { layer: further },
-    { layer: nearer, shadow: { strength: 0.4, lift: 0.03 } },
-    { layer: lift(realLegs, scene) },
-  ];
+  const legs = legSkin(legsFrom, otherSkin, hems, scene);
 
   // Only the neck, the breastbone and a bare midriff are ever painted: chest and hips have no skin under the cloth.
   const breastbone = middleOf(figure.outline[0]).x;
@@ -77,5 +44,5 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
     );
   });
   const trunk = mergeLayers([hems.keepWithin(paintedTrunk), lift(realTrunk, scene)]);
-  return { trunk, legs, arms, real: unionOf(realTrunk, realLegs, arms.left.real, arms.right.real) };
+  return { trunk, legs: legs.stack, arms, real: unionOf(realTrunk, legs.real, arms.left.real, arms.right.real) };
 };

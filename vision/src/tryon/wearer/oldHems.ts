@@ -2,7 +2,7 @@ import type { Point } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, nearnessTo } from "../../image/area";
-import { sampleMask } from "../../image/mask";
+import { isInside, sampleMask } from "../../image/mask";
 import { type Limb, placeOn } from "../body/figure";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer } from "../draw/layer";
@@ -26,6 +26,7 @@ export const placePastHem = (limb: Limb, point: Point, unit: number): Record<"t"
 
 /** Where real skin gives way to painted skin. */
 export type OldHems = {
+  isTakenOff: (point: Point) => boolean;
   /** From 0 beside the old clothes to 1 at `reach` units from them. */
   clearance: (index: number, reach: number) => number;
   /** Beside real skin or a shoe, the photo's outline is the truth. Beside the old clothes it says nothing. `trust` lessens that where a limb was moved. */
@@ -36,6 +37,7 @@ export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: S
   const farthest = HEM_SHADOW * unit;
   const near = nearnessTo(takenOff, farthest);
   return {
+    isTakenOff: ({ x, y }) => isInside(takenOff)(x, y),
     clearance: (index, reach) => smoothStep(0.3 * reach * unit, reach * unit, farthest - near.data[index]),
     keepWithin: (painted, trust = () => 1) =>
       fadeLayer(painted, (x, y) => {

@@ -1,7 +1,9 @@
+import { pathAt } from "../../geometry/path";
 import { bothSides, type Sides } from "../../geometry/point";
-import { evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, patchOf, type Strip } from "../../geometry/strip";
+import { type Area, firm, unionOf, where, without } from "../../image/area";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
 import { spreadOpaque } from "../../image/spread";
@@ -14,7 +16,7 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import { drawPanel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { UNDERLAP } from "./oldHems";
 
 // What the person keeps on because the outfit has nothing in its place. `area` is the part that the photo shows.
 
@@ -27,6 +29,9 @@ export type OwnUpper = { area: Area; top: Layer; outer: Layer[]; arms: Sides<Lay
 const ENOUGH_SEEN = 0.04;
 /** In units: how far an old sleeve may stand off the arm. */
 const SLEEVE_ROOM = 0.05;
+
+/** A share of the leg's length: a shoe that starts above it is a tall boot. */
+const TALL_BOOT = 0.88;
 
 const isSeen = (area: Area, { figure }: Scene): boolean => areaOf(area) > ENOUGH_SEEN * figure.unit ** 2;
 
@@ -52,13 +57,18 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
   );
 };
 
-/** The shafts of boots end under the hem, which rises with a lifted foot. */
-export const keepOwnShoes = (hem: number, { parts, figure: { pose, levels, unit } }: Scene): Area =>
-  where(firm(parts.shoes), (x, y) => {
-    const { left, right } = pose.ankle;
-    const ankle = Math.abs(x - left.x) < Math.abs(x - right.x) ? left : right;
-    return Number(y > hem + Math.min(0, ankle.y - levels.ankle) - 0.07 * unit);
+/** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
+export const keepOwnShoes = (hem: number, { parts, figure: { legs, levels, unit } }: Scene): Area => {
+  const cut = Math.max(legs.left.shodFrom, legs.right.shodFrom);
+  const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
+  return where(firm(parts.shoes), (x, y) => {
+    const places = bothSides((side) => placeOn(legs[side], { x, y }));
+    const side = places.left.gap < places.right.gap ? "left" : "right";
+    if (y < hem + Math.min(0, pathAt(legs[side].axis, 1).y - levels.ankle) - UNDERLAP * unit) return 0;
+    const { t, gap } = places[side];
+    return isCut ? clamp((t - cut - 0.008 + 0.8 * (gap / unit) ** 2) * unit) : 1;
   });
+};
 
 export const keepOwnLower = (scene: Scene): OwnLower => {
   const { parts, figure } = scene;

@@ -1,0 +1,77 @@
+import { pathAt } from "../../geometry/path";
+import { bothSides, otherSide, type Point, type Side } from "../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf, type Span } from "../../geometry/strip";
+import { type Area, where } from "../../image/area";
+import { sampleMask } from "../../image/mask";
+import { type Figure, type Leg, legShareAt, nearerLeg, realLegShare } from "../body/figure";
+import { bareLeg, LEG_REACH } from "../body/skinShapes";
+import { HEM_SHADOW } from "../body/skinTextures";
+import type { Stacked } from "../draw/compose";
+import { fadeLayer, type Layer, opacityAt } from "../draw/layer";
+import { lift } from "../draw/lift";
+import type { Scene } from "../scene";
+import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
+import { paintSwatch } from "./swatch";
+
+/** In units: the edge of a foot that lay against the old clothes is tinted by them. */
+const FOOT_EDGE = 0.011;
+const NEARER_SHADOW = { strength: 0.4, lift: 0.03 };
+
+/** Where a leg goes into the photo's own foot, unless that is taken off. A hidden foot is its twin, mirrored. */
+const keptInstep = (side: Side, hems: OldHems, { legs }: Figure): Span | null => {
+  const [leg, twin] = [legs[side], legs[otherSide(side)]];
+  const instep = leg.instep ?? twin.instep;
+  if (!instep || hems.isTakenOff(middleOf(instep))) return null;
+  const [to, from] = [leg, twin].map(({ axis }) => pathAt(axis, 1));
+  return (
+    leg.instep ??
+    bothSides((edge) => ({ x: to.x + from.x - instep[otherSide(edge)].x, y: to.y - from.y + instep[edge].y }))
+  );
+};
+
+const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer => {
+  const { figure, parts, skin, zoom } = scene;
+  const leg = figure.legs[side];
+  const instep = keptInstep(side, hems, figure);
+  const start = clamp(legShareAt(figure.levels, top)) / LEG_REACH;
+  const swatch = paintSwatch({ shape: bareLeg(figure, side, instep), raster: skin.legs[side], start }, scene);
+  const painted = hems.keepWithin(swatch, (point) => {
+    const { outside, leeway } = placePastHem(leg, point, figure.unit);
+    return leg.instep ? clamp(outside + leeway) : 0;
+  });
+  if (!instep || leg.shodFrom === 1) return painted;
+  const inBoot = pathAt(leg.axis, leg.shodFrom + 0.02).y * zoom;
+  return fadeLayer(painted, (x, y) =>
+    y < inBoot
+      ? 1
+      : smoothStep(0.5, 0.9, sampleMask(parts.shoes, x / zoom, y / zoom) + sampleMask(parts.skin, x / zoom, y / zoom)),
+  );
+};
+
+/** Both legs from under a `hem` down. `real` is the skin taken from `photoSkin`. */
+export const legSkin = (
+  hem: number,
+  photoSkin: Area,
+  hems: OldHems,
+  scene: Scene,
+): { stack: Stacked[]; real: Area } => {
+  const { figure, zoom } = scene;
+  const { unit, levels, legs } = figure;
+  const top = Math.max(levels.hip, hem - UNDERLAP * unit);
+  const [further, nearer] = [otherSide(nearerLeg(figure)), nearerLeg(figure)].map((side) =>
+    paintLeg(side, top, hems, scene),
+  );
+  const shareOnLeg = (leg: Leg, point: Point): number => {
+    const { t, outside, leeway } = placePastHem(leg, point, unit);
+    return realLegShare(leg, t) * clamp(leeway - outside);
+  };
+  const real = where(photoSkin, (x, y, index) => {
+    if (y < top) return 0;
+    const share = Math.max(shareOnLeg(legs.left, { x, y }), shareOnLeg(legs.right, { x, y }));
+    const pixel = { x: x * zoom, y: y * zoom };
+    const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
+    return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
+  });
+  return { stack: [{ layer: further }, { layer: nearer, shadow: NEARER_SHADOW }, { layer: lift(real, scene) }], real };
+};
