@@ -5,9 +5,13 @@ import { blur, boxBlur } from "../image/blur";
 import { boundsOf, type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
+import { rowsOf } from "./hull";
 
-/** As shares of the piece's height and width: an open front is at least this long, and this wide on average. */
-const OPENING = { length: 0.25, width: 0.06 };
+/**
+ * As shares of the piece's height and width, an open front is at least this long and this wide on average. It is longer
+ * than wide, unlike hair, and fills the room between its sides, unlike a necklace.
+ */
+const OPENING = { length: 0.25, width: 0.06, slimness: 1.2, filled: 0.7 };
 /** The lining's brightness against the cloth's, out in the open and right under the front's edge. */
 const LIGHT = { open: 0.8, shaded: 0.5 };
 /** As a share of the piece's width: how far the front's shadow falls. */
@@ -22,13 +26,16 @@ export const openFrontIn = (garment: Mask, hidden: Mask): Mask | null => {
   const piece = boundsOf(garment) ?? wholeOf(garment);
   const middle = piece.left + piece.width / 2;
   const { regions, labels } = findRegions(hidden);
-  const front = regions.find(
-    ({ box, area }) =>
+  const front = regions.find((region) => {
+    const { box, area } = region;
+    return (
       Math.abs(box.left + box.width / 2 - middle) < box.width / 2 &&
       box.top - piece.top < OPENING.length * piece.height &&
-      box.height > Math.max(OPENING.length * piece.height, box.width) &&
-      area / box.height > OPENING.width * piece.width,
-  );
+      box.height > Math.max(OPENING.length * piece.height, OPENING.slimness * box.width) &&
+      area / box.height > OPENING.width * piece.width &&
+      area > OPENING.filled * rowsOf(labels, hidden.width, region).reduce((sum, row) => sum + row.end - row.start, 0)
+    );
+  });
   return front ? maskFrom(hidden, (index) => Number(labels[index] === front.label)) : null;
 };
 

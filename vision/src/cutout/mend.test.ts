@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { without } from "../image/area";
+import { unionOf, without } from "../image/area";
 import { areaOf, createMask, maskFrom } from "../image/mask";
 import { hiddenByWearer } from "./mend";
 
@@ -23,8 +23,30 @@ describe("hiddenByWearer", () => {
     expect(mendedShare("dress", "other", block(0, 70, 60, 84))).toBeGreaterThan(0.9);
   });
 
-  it("finds the cloth under a hand on a hip", () => {
-    expect(mendedShare("bottom", "other", block(0, 30, 18, 55))).toBeGreaterThan(0.8);
+  it("copies the other shoulder where hair hides a whole one", () => {
+    expect(mendedShare("top", "hair", block(0, 0, 30, 40))).toBeCloseTo(1, 1);
+  });
+
+  it("adds nothing for hair that hangs behind a shoulder", () => {
+    const none = createMask(SIZE);
+    const by = { hair: block(20, 0, 40, 10), other: none, under: none };
+    expect(areaOf(hiddenByWearer("top", unionOf(block(4, 10, 96, 116), block(50, 2, 96, 10)), by))).toBe(0);
+  });
+
+  it.each(["top", "dress", "bottom"])("finds the edge of a %s under a hand on the hip", (category) => {
+    expect(mendedShare(category, "other", block(0, 50, 18, 75))).toBeCloseTo(1, 1);
+  });
+
+  it("joins the halves of a dress under a belt that touches a bare arm", () => {
+    expect(mendedShare("dress", "other", unionOf(block(0, 50, 100, 58), block(0, 0, 4, 70)))).toBeCloseTo(1, 1);
+  });
+
+  it("does not lengthen a short sleeve over the arm", () => {
+    expect(mendedShare("top", "other", block(0, 35, 18, 120))).toBe(0);
+  });
+
+  it("leaves the slit of a skirt open", () => {
+    expect(mendedShare("bottom", "other", block(55, 70, 70, 120))).toBe(0);
   });
 
   it("finds the back of an open jacket", () => {

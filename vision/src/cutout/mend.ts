@@ -1,10 +1,11 @@
 import { type Category, isClothing } from "@penderie/core";
-import type { Box } from "../geometry/box";
+import { type Box, lengthOf, wholeOf } from "../geometry/box";
 import type { Point } from "../geometry/point";
+import { firm, unionOf, where, without } from "../image/area";
 import { grow } from "../image/distance";
-import { unionOf, without } from "../image/area";
-import { createMask, type Mask, maskFrom } from "../image/mask";
-import { findRegions } from "../image/regions";
+import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../image/mask";
+import { findRegions, keepRegions, type Region } from "../image/regions";
+import { hullsOf } from "./hull";
 
 /**
  * `reach` is how far from the cloth a gap is bridged, as a share of the piece's width. `enclosed` is how much of a patch's
@@ -12,18 +13,31 @@ import { findRegions } from "../image/regions";
  */
 type Bridge = { reach: number; enclosed: number; slopes: number[] };
 
+type Occluders = Record<"hair" | "other" | "under", Mask>;
+
 /** The straight lines along which cloth is joined to cloth, in degrees from the vertical. */
 const UPRIGHT = [0, 5, -5, 10, -10];
 const ANY_WAY = [...UPRIGHT, 17, -17, 30, -30, 70, -70, 90];
 
-const UNDER_HAIR: Bridge = { reach: 0.4, enclosed: 0.5, slopes: ANY_WAY };
 const UNDER_ARM: Bridge = { reach: 0.25, enclosed: 0.76, slopes: ANY_WAY };
+const UNDER_BELT: Bridge = { reach: 0.14, enclosed: 0.7, slopes: UPRIGHT };
 /** Arms folded in front have cloth above and below them, but none at their sides. */
 const ACROSS_BODY: Bridge = { reach: 0.45, enclosed: 0.55, slopes: UPRIGHT };
-/** Trousers and skirts have no cuffs, so a hand on their edge is always in front. */
-const UNDER_HAND: Bridge = { reach: 1, enclosed: 0.35, slopes: ANY_WAY };
 /** Without its back, an open jacket would fall into two halves. */
 const OPEN_FRONT: Bridge = { reach: 1, enclosed: 0.4, slopes: ANY_WAY };
+
+/** In pixels: cloth this near to an occluder touches it. */
+const TOUCH = 5;
+/** In pixels: a shallower bite is only an uneven edge. */
+const DENT = 2;
+/** As a share of the piece's width: skin that touches more of a top's edge is an arm beside it, not a hand on it. */
+const HAND = 0.5;
+/** As a share of the piece's height: skin this near to its top or bottom is a neck, a shoulder or a leg. */
+const OPENING = 0.08;
+/** As a share of the piece's width: its middle, which no hanging arm reaches. */
+const MIDDLE = 0.4;
+/** As a share of the piece's height: lower down an arm has no cuff above it, so it is in front however long it is. */
+const SLEEVES_END: Partial<Record<Category, number>> = { bottom: 0, dress: 0.4 };
 
 const meetsCloth = ({ width, height, data }: Mask, from: Point, degrees: number, reach: number): boolean => {
   const across = Math.sin((degrees * Math.PI) / 180);
@@ -57,38 +71,58 @@ const clothBehind = (piece: Mask, occluder: Mask, bridge: Bridge): Mask => {
   return maskFrom(piece, (index) => Number(clothRim[labels[index]] > bridge.enclosed * rim[labels[index]]));
 };
 
-const partsOf = (skin: Mask, isWanted: (box: Box) => boolean): Mask => {
-  const { regions, labels } = findRegions(skin);
-  const wanted = new Set(regions.filter(({ box }) => isWanted(box)).map(({ label }) => label));
-  return grow(
-    maskFrom(skin, (index) => Number(wanted.has(labels[index]))),
-    1,
-  );
+const contactOf = (piece: Mask, occluder: Mask): Mask =>
+  where(grow(without(occluder, piece), TOUCH), (_x, _y, index) => piece.data[index]);
+
+/** Hair takes a bite out of one shoulder, and the other shoulder shows what is missing. */
+const underHair = (piece: Mask, hair: Mask): Mask => {
+  const waist = boundsOf(where(piece, (_, y) => Number(Math.abs(y / piece.height - 0.5) < 0.1))) ?? wholeOf(piece);
+  const contact = contactOf(piece, hair);
+  // Shoulders are seldom level, so nothing is added above a bite or far beside it.
+  const bites = findRegions(contact).regions.map(({ box }) => box);
+  const isInBite = (x: number, y: number): boolean =>
+    bites.some(({ left, top, width }) => y > top + Math.max(0, left - x, x - left - width) / 2);
+  const mirrored = where(hair, (x, y) => (isInBite(x, y) ? sampleMask(piece, 2 * waist.left + waist.width - x, y) : 0));
+  return hullsOf(keepRegions(unionOf(contact, mirrored), (_, touching) => touching > 0, contact));
 };
 
-/** The lower part of a dress. What hangs right above a hand is a sleeve, and would be continued as a mitten. */
-const skirtOf = (dress: Mask, skin: Mask): Mask => {
-  const hands = partsOf(skin, ({ top }) => top > 0.45 * dress.height);
-  const lowestHand = new Float32Array(dress.width).fill(0.55 * dress.height);
-  hands.data.forEach((share, index) => {
-    const x = index % dress.width;
-    if (share - dress.data[index] > 0.5) lowestHand[x] = Math.max(lowestHand[x], index / dress.width);
-  });
-  return maskFrom(dress, (index, x, y) => (y > lowestHand[x] ? dress.data[index] : 0));
+const isCentral = (x: number, extent: Box): boolean => Math.abs((x - extent.left) / extent.width - 0.5) < MIDDLE / 2;
+
+/** Gaps with cloth on both sides: under a strap, a belt, a forearm or an open front. */
+const gapsIn = (category: Category, piece: Mask, extent: Box, by: Occluders): Mask[] => {
+  if (category === "bottom") return [];
+  const belowNeck = where(by.other, (_, y) => Number(y > extent.top + extent.height / 4));
+  const bridges: [Mask, Bridge][] = [
+    [keepRegions(by.other, ({ box }) => box.top > extent.top + OPENING * extent.height), UNDER_ARM],
+    [belowNeck, UNDER_BELT],
+    [where(belowNeck, (x) => Number(isCentral(x, extent))), ACROSS_BODY],
+  ];
+  if (category === "outer") bridges.push([unionOf(by.under, by.other), OPEN_FRONT]);
+  return bridges.map(([occluder, bridge]) => clothBehind(piece, grow(occluder, 1), bridge));
+};
+
+/** The edge runs straight on from where it goes under a hand to where it comes out again. */
+const underHands = (category: Category, piece: Mask, extent: Box, skin: Mask): Mask => {
+  const down = (y: number): number => (y - extent.top) / extent.height;
+  const legs = keepRegions(
+    skin,
+    ({ box }) => down(box.top + box.height) > 1 - OPENING && isCentral(box.left + box.width / 2, extent),
+  );
+  const contact = contactOf(
+    piece,
+    where(skin, (_, y, index) => Number(down(y) < 0.5 || !legs.data[index])),
+  );
+  const isHand = ({ box }: Region): boolean => down(box.top) > OPENING && lengthOf(box) < HAND * extent.width;
+  const belowSleeves = where(contact, (_, y) => Number(down(y) > (SLEEVES_END[category] ?? 1)));
+  return unionOf(hullsOf(contact, isHand), hullsOf(belowSleeves));
 };
 
 /** The part of a worn piece that its wearer hides: with hair, with a hand or a bag, or with the clothes under it. */
-export const hiddenByWearer = (category: Category, piece: Mask, by: Record<"hair" | "other" | "under", Mask>): Mask => {
-  if (!isClothing(category)) return createMask(piece);
-  // Skin at the very top or bottom is a neck, a bare shoulder or a leg, and shows through an opening.
-  const band = piece.height / 12;
-  const withoutLegs = partsOf(by.other, ({ top, height }) => top + height < piece.height - band);
-  if (category === "bottom") return clothBehind(piece, withoutLegs, UNDER_HAND);
-  const withoutNeck = partsOf(by.other, ({ top }) => top > band);
-  const inFront = maskFrom(piece, (index, x) => (Math.abs(x / piece.width - 0.5) < 0.3 ? withoutNeck.data[index] : 0));
-  const hidden = [clothBehind(piece, withoutNeck, UNDER_ARM), clothBehind(piece, inFront, ACROSS_BODY)];
-  if (category === "outer") hidden.push(clothBehind(piece, unionOf(by.under, by.other), OPEN_FRONT));
-  if (category === "dress")
-    hidden.push(clothBehind(skirtOf(piece, withoutLegs), without(withoutLegs, piece), UNDER_HAND));
-  return unionOf(clothBehind(piece, by.hair, UNDER_HAIR), ...hidden);
+export const hiddenByWearer = (category: Category, piece: Mask, by: Occluders): Mask => {
+  const extent = boundsOf(piece);
+  if (!extent || !isClothing(category)) return createMask(piece);
+  const joined = unionOf(piece, ...gapsIn(category, piece, extent, by));
+  const whole = unionOf(joined, underHands(category, joined, extent, by.other), underHair(piece, by.hair));
+  const hidden = without(whole, firm(piece));
+  return keepRegions(hidden, (_, deep) => deep > 0, without(hidden, grow(piece, DENT)));
 };

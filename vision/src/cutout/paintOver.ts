@@ -1,5 +1,6 @@
 import { type Box, boxAround, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
-import { without } from "../image/area";
+import { unionOf, without } from "../image/area";
+import { grow, shrink } from "../image/distance";
 import { boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
@@ -10,6 +11,8 @@ import { openFrontIn, paintLining } from "./lining";
 
 /** How far around the hidden part cloth is borrowed from, as a share of the picture's length. */
 const REACH = 0.06;
+/** In the mask's pixels: the garment's rim is tinted by what lies beside it, and is not copied. */
+const RIM = 2;
 
 /** The boxes, with those that overlap joined. */
 const joined = (boxes: Box[]): Box[] =>
@@ -39,7 +42,10 @@ const copyCloth = (picture: Raster, garment: Mask, hidden: Mask): void => {
   const surroundings = findRegions(hidden).regions.map(({ box }) =>
     padBox(boxInPhoto(box, hidden, wholeOf(picture)), REACH * lengthOf(picture)),
   );
-  for (const box of joined(surroundings)) copyClothIn(clipBox(box, picture), picture, garment, hidden);
+  const inland = shrink(garment, RIM);
+  const straps = without(garment, grow(inland, 2 * RIM));
+  const cloth = unionOf(inland, straps);
+  for (const box of joined(surroundings)) copyClothIn(clipBox(box, picture), picture, cloth, hidden);
 };
 
 /** Paints the `hidden` part of the picture with nearby cloth, or with a lining. The masks are stretched over it. */

@@ -63,6 +63,11 @@ describe("paintOver", () => {
     expect((await paintedAt(front, 163, 200))[0]).toBeLessThan(130);
   });
 
+  it("paints the cloth itself under a long necklace", async () => {
+    const necklace = `<path d="M160 50L200 240L240 50" fill="none" stroke="black" stroke-width="14"/>`;
+    expect(await paintedAt(necklace, 180, 145)).toEqual([200, 0, 0]);
+  });
+
   it("paints the cloth itself under a forearm", async () => {
     expect(await paintedAt(rect(50, 180, 220, 40), 200, 200)).toEqual([200, 0, 0]);
   });

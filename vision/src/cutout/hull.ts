@@ -1,0 +1,35 @@
+import { profileAt } from "../geometry/series";
+import { createMask, type Mask, rowOf } from "../image/mask";
+import { findRegions, type Region } from "../image/regions";
+
+/** For each row of the region's box, its first column and the one past its last. */
+export const rowsOf = (labels: Int32Array, width: number, { label, box }: Region): { start: number; end: number }[] =>
+  Array.from({ length: box.height }, (_, y) => {
+    const row = labels.subarray((box.top + y) * width, (box.top + y + 1) * width);
+    return { start: row.indexOf(label), end: row.lastIndexOf(label) + 1 };
+  });
+
+/** The series as a string pulled taut over it. */
+const tautOver = (values: number[]): number[] => {
+  const pegs: [number, number][] = [];
+  values.forEach((value, at) => {
+    const slopeFrom = ([position, height]: [number, number]): number => (value - height) / (at - position);
+    while (pegs.length > 1 && slopeFrom(pegs[pegs.length - 1]) >= slopeFrom(pegs[pegs.length - 2])) pegs.pop();
+    pegs.push([at, value]);
+  });
+  return values.map((_, at) => profileAt(pegs, at));
+};
+
+/** The convex hull of each chosen connected part. */
+export const hullsOf = (mask: Mask, isChosen: (region: Region) => boolean = () => true): Mask => {
+  const { regions, labels } = findRegions(mask);
+  const hulls = createMask(mask);
+  for (const region of regions.filter(isChosen)) {
+    const rows = rowsOf(labels, mask.width, region);
+    const ends = tautOver(rows.map(({ end }) => end));
+    tautOver(rows.map(({ start }) => -start)).forEach((start, y) =>
+      rowOf(hulls, region.box.top + y).fill(1, Math.round(-start), Math.round(ends[y])),
+    );
+  }
+  return hulls;
+};
