@@ -1,5 +1,6 @@
 """Changes to a real garment or its photo that make it harder to cut out, while its answer stays exact."""
 
+import math
 from dataclasses import replace
 from random import choice, randint, uniform
 
@@ -7,8 +8,8 @@ import cv2
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
-from cutout.compose import any_colour, as_cover, blur, chance, dyed, mean_colour, paste
-from cutout.masks import bounds, grow, trace
+from cutout.compose import any_colour, as_cover, blur, chance, dyed, lit, mean_colour, paste
+from cutout.masks import bounds, trace
 from cutout.scene import Scene
 
 STAMPS = ["2021/03/14  18:52", "14.03.2019 09:07", "'98 7 23", "SHOT ON MY PHONE\nAI DUAL CAMERA"]
@@ -17,9 +18,10 @@ STAMP_INKS = [(255, 255, 255), (255, 255, 255), (250, 225, 40), (255, 140, 20)]
 
 def _end_of(garment: np.ndarray, heading: float, depth: float) -> tuple[np.ndarray, np.ndarray]:
     """How far each pixel lies short of the garment's farthest reach that way, in `depth`s, and what is near it."""
-    along = np.tensordot([-np.cos(heading), np.sin(heading)], np.indices(garment.shape), 1)
+    rows, columns = (np.arange(count, dtype=np.float32) for count in garment.shape)
+    along = columns * math.sin(heading) - rows[:, None] * math.cos(heading)
     short = (along[garment > 0.5].max() - along) / depth
-    return short, grow((short < 1) & (garment > 0.5), 12)
+    return short, cv2.blur((short < 1) * garment, (25, 25)) > 0.01
 
 
 def with_trims(scene: Scene) -> Scene:
@@ -32,7 +34,7 @@ def with_trims(scene: Scene) -> Scene:
         short, around = _end_of(scene.garment, np.radians(degrees + uniform(-8, 8)), depth)
         if is_camouflaged:
             colour = mean_colour(scene.rgb, around * (1 - scene.solid)) * uniform(0.8, 1.2) + np.random.randn(3) * 7
-        band = blur(((short < 1) & (short * stripes % 2 < 1)).astype(np.float32), 0.6)
+        band = blur(((short < 1) & ((short * stripes).astype(np.int32) & 1 == 0)).astype(np.float32), 0.6)
         cloth = band * scene.garment * (1 - scene.cover)
         scene = dyed(scene, cloth, colour) if cloth.max() > 0.5 else scene
     return scene
@@ -49,7 +51,7 @@ def with_slits(piece: Scene) -> Scene:
         half = np.sin(np.linspace(0, np.pi, 24)) ** uniform(0.7, 1.5) * uniform(1, 6)
         slit = trace(cut.shape, [*np.stack([middle - half, rows], 1), *np.stack([middle + half, rows], 1)[::-1]])
         cut = np.maximum(cut, slit[:, ::side])
-    rgb = piece.rgb * (1 - uniform(0.2, 0.8) * blur(cut, 3))[..., None]
+    rgb = lit(piece.rgb, 1 - uniform(0.2, 0.8) * blur(cut, 3))
     return replace(piece, rgb=rgb, solid=piece.solid * (1 - cut), garment=piece.garment * (1 - cut))
 
 

@@ -1,7 +1,7 @@
-"""Pasting one scene onto another, with the shadows and the camera's flaws that make it pass for a photo."""
+"""Pasting one scene onto another, with the shadows that make it pass for a photo."""
 
 from dataclasses import replace
-from random import choice, randint, random, uniform
+from random import choice, random, uniform
 
 import cv2
 import numpy as np
@@ -16,6 +16,8 @@ def chance(probability: float) -> bool:
 
 
 def blur(image: np.ndarray, sigma: float) -> np.ndarray:
+    if sigma > 3:
+        return cv2.resize(blur(cv2.pyrDown(image), sigma / 2), image.shape[1::-1])
     return cv2.GaussianBlur(image, (0, 0), sigma)
 
 
@@ -29,8 +31,19 @@ def any_colour() -> np.ndarray:
     return np.clip(grey + np.random.randn(3) * choice([4, 15, 60]), 0, 255).astype(np.float32)
 
 
+def coloured(light: np.ndarray, colour: np.ndarray) -> np.ndarray:
+    """A picture of one colour in that light. Here and below, OpenCV is several times quicker than broadcasting."""
+    return cv2.merge([light * np.float32(level) for level in colour])
+
+
+def lit(rgb: np.ndarray, light: np.ndarray) -> np.ndarray:
+    return rgb * cv2.cvtColor(light, cv2.COLOR_GRAY2RGB)
+
+
 def mix(under: np.ndarray, over: np.ndarray, coverage: np.ndarray) -> np.ndarray:
-    return cv2.blendLinear(under, np.broadcast_to(over, under.shape).astype(np.float32), 1 - coverage, coverage)
+    """`over` is a picture or a colour."""
+    picture = coloured(np.ones_like(coverage), over) if over.ndim == 1 else over
+    return cv2.blendLinear(under, picture, 1 - coverage, coverage)
 
 
 def mean_colour(rgb: np.ndarray, mask: np.ndarray) -> np.ndarray:
@@ -40,8 +53,8 @@ def mean_colour(rgb: np.ndarray, mask: np.ndarray) -> np.ndarray:
 def isolated(scene: Scene) -> Scene:
     """With the tint of the old background taken out of the edge."""
     core = shrink(scene.solid > 0.5, 2).astype(np.float32)
-    weight = blur(core, 1.5)
-    spread = blur(scene.rgb * core[..., None], 1.5) / (weight[..., None] + 1e-5)
+    weight = cv2.blur(core, (7, 7))
+    spread = lit(cv2.blur(lit(scene.rgb, core), (7, 7)), 1 / (weight + 1e-5))
     return replace(scene, rgb=mix(scene.rgb, spread, (1 - core) * np.clip(weight * 100, 0, 1)), unknown=0 * core)
 
 
@@ -61,9 +74,11 @@ def placed(scene: Scene, size: Size, fill: float, centre: tuple[float, float] = 
 
 def paste(scene: Scene, piece: Scene, shadow: float = 0) -> None:
     if shadow:
-        shift = np.array([[1, 0, uniform(-9, 9)], [0, 1, uniform(-3, 10)]])
+        reach = choice([6, 10, 24])
+        shift = np.array([[1, 0, reach * uniform(-1, 1)], [0, 1, reach * uniform(-0.4, 1)]])
         cast = blur(cv2.warpAffine(piece.solid, shift, piece.size), uniform(1, 7))
-        scene.rgb = scene.rgb * (1 - shadow * (0.6 * cast + 0.5 * blur(piece.solid, 1.5)))[..., None]
+        depth = uniform(0.4, 0.95)
+        scene.rgb = lit(scene.rgb, (1 - shadow * depth * cast) * (1 - shadow * 0.6 * blur(piece.solid, uniform(1, 4))))
     scene.rgb = mix(scene.rgb, piece.rgb, piece.solid)
     scene.garment = scene.garment * np.clip(1 - piece.solid + piece.cover, 0, 1) + piece.garment
     scene.cover = scene.cover * (1 - piece.solid) + piece.cover
@@ -85,8 +100,8 @@ def dyed(scene: Scene, cloth: np.ndarray, colour: np.ndarray) -> Scene:
     old = mean_colour(scene.rgb, cloth)
     contrast = np.float32(np.clip((colour.mean() + 20) / (old.mean() + 20), 0.3, 1))
     # A pixel on the edge is partly room, and keeps that part.
-    folds = mix(scene.rgb, (scene.rgb - old) * contrast + old, cloth**4)
-    return replace(scene, rgb=np.clip(folds + cloth[..., None] * (colour - old).astype(np.float32), 0, 255))
+    folds = mix(scene.rgb, old, np.square(np.square(cloth)) * (1 - contrast))
+    return replace(scene, rgb=np.clip(folds + coloured(cloth, colour - old), 0, 255))
 
 
 def redyed(scene: Scene) -> Scene:
@@ -95,22 +110,3 @@ def redyed(scene: Scene) -> Scene:
 
 def mirrored(scene: Scene) -> Scene:
     return scene.changed(lambda layer: cv2.flip(layer, 1)) if chance(0.5) else scene
-
-
-def photographed(scene: Scene) -> Scene:
-    """As a careless phone would take it: tilted, at times sideways, unevenly lit, soft and compressed."""
-    width, height = size = scene.size
-    matrix = cv2.getRotationMatrix2D((width / 2, height / 2), choice([8, 8, 8, 35]) * uniform(-1, 1), 1)
-    scene = scene.changed(lambda layer: cv2.warpAffine(layer, matrix, size, borderMode=cv2.BORDER_REPLICATE))
-    hues = np.eye(3)[np.random.permutation(3) if chance(0.25) else slice(None)]
-    lit = cv2.transform(scene.rgb, hues * np.random.uniform(0.92, 1.08, 3) * uniform(0.7, 1.15))
-    lit *= (1 + 0.07 * clouds(size, 3, 3) + uniform(0, 0.025) * clouds(size, width // 2, height // 2))[..., None]
-    sharpness = uniform(-0.7, 1.2)
-    scene = mirrored(compressed(replace(scene, rgb=cv2.addWeighted(lit, 1 + sharpness, blur(lit, 1), -sharpness, 0))))
-    turns = choice([1, 1, 2, 3, 3])
-    return scene.changed(lambda layer: np.rot90(layer, turns)) if chance(0.13) else scene
-
-
-def compressed(scene: Scene) -> Scene:
-    _, jpeg = cv2.imencode(".jpg", scene.rgb.clip(0, 255).astype(np.uint8), [cv2.IMWRITE_JPEG_QUALITY, randint(70, 98)])
-    return replace(scene, rgb=np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_COLOR), np.float32))

@@ -1,164 +1,161 @@
-"""Hangs a flat garment on a drawn hanger, which shows through its real neckline, or on clips."""
+"""Puts a flat garment on a drawn hanger, which shows through its neckline and any sheer cloth, or on a dummy."""
 
+from dataclasses import replace
 from random import choice, uniform
 
 import cv2
 import numpy as np
-import numpy.typing as npt
 
 from anatomy.labels import Label
-from cutout.compose import any_colour, as_cover, blur, chance, clouds, isolated, mix, paste, redyed
+from cutout.compose import (
+    any_colour,
+    as_clutter,
+    as_cover,
+    blur,
+    chance,
+    clouds,
+    coloured,
+    isolated,
+    mean_colour,
+    mix,
+    paste,
+    redyed,
+)
+from cutout.hanger_shapes import Hanger, arc, both_sides, draw_arms, draw_clips
 from cutout.labelled import labelled_scene
-from cutout.masks import bounds, trace
+from cutout.masks import shrink
+from cutout.necklines import Top, labelled_top, pair, with_deeper_neck, with_straps
+from cutout.rooms import backdrop, room_around
 from cutout.scene import Scene
 
-# In pixels: room for the hook above the photo.
-HEADROOM = 130
-WOODS = [(205, 160, 105), (225, 195, 150), (140, 80, 45), (80, 45, 30)]
+# In pixels: room for the hook above a garment that is moved to another room.
+HEADROOM = 50
+# In levels: a hanger that changes sheer cloth by less than this is not worth painting over.
+SHOWING = 14
 
 
-def _arc(x: float, y: float, across: float, down: float, start: float = 0, end: float = 360) -> np.ndarray:
-    angles = np.radians(np.linspace(start, end, 24))
-    return np.stack([x + across * np.cos(angles), y + down * np.sin(angles)], 1)
-
-
-class Hanger:
-    """Its own x runs from -1 to 1 between the tips, and its y down from the foot of the hook."""
-
-    def __init__(self, scene: Scene, origin: np.ndarray, to_tip: np.ndarray) -> None:
-        self.scene = Scene.of(0 * scene.rgb)
-        self.origin, self.axes = origin, np.array([to_tip * choice([1, -1]), [-to_tip[1], to_tip[0]]])
-        self.metal = np.full(3, uniform(90, 210))
-        self.colour = choice([np.random.uniform(10, 250, 3), np.full(3, uniform(200, 255)), any_colour(), any_colour()])
-
-    def draw(self, colour: np.ndarray, width: float, *shapes: npt.ArrayLike) -> None:
-        pixels, shape = width * float(np.linalg.norm(self.axes[0])), self.scene.solid.shape
-        ink = np.max([trace(shape, self.origin + np.asarray(points) @ self.axes, pixels) for points in shapes], 0)
-        left, top, right, bottom = bounds(ink)
-        box = np.s_[max(0, top - 4) : bottom + 4, max(0, left - 4) : right + 4]
-        ink, relief = ink[box], blur(ink[box], uniform(1, 2.2))
-        grain = clouds((ink.shape[1], ink.shape[0]), 8, choice([3, 30]))
-        shine = cv2.Sobel(relief, -1, 0, 1) * uniform(5, 45) + 10 * grain
-        paint = colour * (1 - uniform(0.1, 0.4) * (1 - relief))[..., None] + shine[..., None]
-        self.scene.solid[box] += ink * (1 - self.scene.solid[box])
-        self.scene.rgb[box] = mix(self.scene.rgb[box], paint, ink / (self.scene.solid[box] + 1e-6))
-
-    def hook(self, colour: np.ndarray, width: float) -> None:
-        radius, neck = uniform(0.1, 0.15), uniform(0.06, 0.2)
-        curl = _arc(0, -neck - 1.2 * radius, radius, radius, 60, uniform(-210, -150))
-        self.draw(colour, width, [(0, 0.02), (0, -neck), *curl])
-
-
-def _solid(hanger: Hanger, drop: float) -> None:
-    colour = np.array(choice(WOODS)) * uniform(0.8, 1.1) if chance(0.45) else hanger.colour
-    hanger.hook(*((hanger.metal, 0.02) if chance(0.7) else (colour, 0.05)))
-    x = np.linspace(-1, 1, 61)
-    bump = uniform(0.02, 0.16)
-    top = (drop - bump) * np.abs(x) ** uniform(1, 1.5) + bump * (
-        1 - np.exp(-(np.abs(x / uniform(0.15, 0.3)) ** choice([2, 6])))
+def _with_headroom(label: Label) -> tuple[Scene, Label]:
+    scene, shift = labelled_scene(label.photo_path), np.array([0, HEADROOM])
+    piece = isolated(redyed(scene) if chance(0.3) else scene)
+    points = {name: point + shift for name, point in label.points.items()}
+    return (
+        piece.changed(lambda layer: cv2.copyMakeBorder(layer, HEADROOM, 0, 0, 0, cv2.BORDER_CONSTANT)),
+        replace(label, points=points, neckline=label.neckline + shift, lining=label.lining + shift),
     )
-    depth, arm = bump + uniform(0.08, 0.17), uniform(0.06, 0.12)
-    bottom = np.maximum(depth + (drop + arm - depth) * np.abs(x) ** uniform(0.9, 1.6), top + 0.05)
-    hanger.draw(colour, 0, np.concatenate([np.stack([x, top], 1), np.stack([x, bottom], 1)[::-1]]))
-    if chance(0.3):
-        letters = np.stack([np.linspace(-0.09, 0.09, 14), depth / 2 + np.random.uniform(-0.025, 0.025, 14)], 1)
-        hanger.draw(255 - colour, 0.005, letters)
-    if chance(0.6):
-        hanger.draw(colour, uniform(0.03, 0.06), [(-0.95, drop + 0.07), (0.95, drop + 0.07)])
 
 
-def _frame(hanger: Hanger, drop: float) -> None:
-    is_wire = chance(0.25)
-    width = uniform(0.015, 0.025) if is_wire else uniform(0.035, 0.075)
-    colour = hanger.metal if is_wire and chance(0.6) else hanger.colour
-    neck, rise = (uniform(0.12, 0.2), uniform(0.08, 0.14)) if chance(0.4) else (0, 0)
-    half = np.array(
-        [
-            (0, 0),
-            (neck * 0.8, 0),
-            (neck * 1.2, rise),
-            (0.95, drop),
-            (1, drop + 0.05),
-            (0.95, drop + 0.09),
-            (0, drop + 0.09),
-        ]
-    )
-    ring, strut = uniform(0.06, 0.1), uniform(0.3, 0.6)
-    extras: list[npt.ArrayLike] = [
-        _arc(0, ring, ring, ring),
-        _arc(0, rise + 0.02, 0.2, 0.07, 0, 180),
-        [(-strut, drop * strut), (strut, drop * strut)],
-    ]
-    hanger.hook(colour, width)
-    hanger.draw(colour, width, half, half * [-1, 1], *(extra for extra in extras if chance(0.25)))
-    if not is_wire and chance(0.35):
-        hanger.draw(colour, 0, [(0, -0.1), (0.1, 0), (0.3, 0.3 * drop + 0.03), (-0.3, 0.3 * drop + 0.03), (-0.1, 0)])
+def _moved(piece: Scene) -> Scene:
+    scene = backdrop(piece.size) if chance(0.15) else room_around(piece)
+    paste(scene, piece, uniform(0.1, 0.7))
+    return scene
 
 
-def _through_neckline(scene: Scene, label: Label, shift: np.ndarray) -> Scene:
-    left, right = label.points["shoulder.left"] + shift, label.points["shoulder.right"] + shift
-    neckline = label.neckline + shift
-    to_tip = (right - left) / 2 * (uniform(0.9, 1) if "outerCuff.left" in label.points else uniform(1, 1.45))
-    half = np.linalg.norm(to_tip)
-    origin = (neckline[0] + neckline[-1]) / 2 - np.array([0, half * (uniform(0, 0.22) - 0.13 * label.has_collar)])
-    hanger = Hanger(scene, origin, to_tip)
-    choice([_solid, _frame])(hanger, max(0.2, ((left + right) / 2 - origin)[1] / half + uniform(0.02, 0.12)))
+def any_top(label: Label) -> Top:
+    """The labelled top, often recut, in its own room or another."""
+    is_recut = not label.has_collar and chance(0.55)
+    if chance(0.4):
+        top = labelled_top(labelled_scene(label.photo_path), label)
+        return with_deeper_neck(top, has_low_back=False) if is_recut else top
+    piece, label = _with_headroom(label)
+    top = labelled_top(piece, label)
+    if is_recut:
+        is_strappy = chance(0.35)
+        top = with_deeper_neck(top, has_low_back=is_strappy or chance(0.6))
+        top = with_straps(top, label) if is_strappy else top
+    return replace(top, scene=_moved(top.scene))
 
-    shape = scene.solid.shape
-    opening = trace(shape, [*neckline, (neckline[-1, 0], 0), (neckline[0, 0], 0)]) + trace(shape, label.lining + shift)
+
+def _hanger_under(top: Top) -> Scene:
+    """A whole hanger, at the height where the sides of the neck rest on its arms."""
+    to_tip = (top.shoulders[1] - top.shoulders[0]) / 2 * (uniform(0.88, 1) if top.has_sleeves else uniform(1, 1.6))
+    half, middle = float(np.linalg.norm(to_tip)), top.neck.mean(0)
+    # It is drawn halfway down the picture, where none of it is cut off.
+    hanger = Hanger(top.scene.size, np.array([middle[0] + half * uniform(-0.06, 0.06), top.scene.size[1] / 2]), to_tip)
+    if chance(0.12):
+        hanger.colour = mean_colour(top.scene.rgb, top.scene.garment) * uniform(0.6, 1.3) + np.random.randn(3) * 8
+    draw_arms(hanger, max(0.2, (top.shoulders.mean(0) - middle)[1] / half + uniform(0.05, 0.22)))
+    arms = (hanger.scene.solid[:, top.neck[:, 0].astype(int).clip(0, top.scene.size[0] - 1)] > 0.2).argmax(0)
+    rise = round(np.mean(top.neck[:, 1] - arms) + half * uniform(-0.04, 0.07))
+    matrix = np.array([[1.0, 0, 0], [0, 1, rise]])
+    return hanger.scene.changed(lambda layer: cv2.warpAffine(layer, matrix, top.scene.size, flags=cv2.INTER_NEAREST))
+
+
+def _sheerness(top: Top) -> np.ndarray:
+    """How much shows through a yoke of net or lace. Its hems are double, and hide more."""
+    (width, height), span = top.scene.size, float(np.linalg.norm(top.shoulders[1] - top.shoulders[0]))
+    sweetheart = choice([0, 0.1]) * np.abs(np.sin((np.arange(width) - top.neck[:, 0].mean()) * 6 / span))
+    seam = top.shoulders[:, 1].mean() + span * (choice([uniform(0.2, 0.55)] * 3 + [9]) - sweetheart)
+    yoke = (np.arange(height)[:, None] < seam) & shrink(top.scene.garment > 0.5, choice([1, 2, 3, 5]))
+    sheerness = blur(yoke.astype(np.float32), 0.7) * uniform(0.25, 0.75)
+    if chance(0.5):
+        return sheerness * (1 + 0.12 * clouds((width, height), 40, 6))
+    motif = choice([2, 3, 5, 8])
+    holes = np.abs(clouds((width, height), width // motif, height // motif)) - uniform(0.2, 0.7)
+    return np.minimum(1.4 * sheerness, 0.9) * np.clip(0.5 + motif * holes, 0.1, 1)
+
+
+def _show_through(top: Top, hanger: Scene) -> None:
+    scene, sheerness = top.scene, _sheerness(top)
+    wall = mean_colour(scene.rgb, (blur(sheerness, 16) > 0.01) * (1 - scene.garment)) * uniform(0.7, 1)
+    behind = mix(coloured(1 + 0.06 * clouds(scene.size, 12, 12), wall), hanger.rgb, hanger.solid)
+    scene.rgb = mix(scene.rgb, behind, sheerness)
+    contrast = np.abs(mean_colour(hanger.rgb, hanger.solid) - wall).max()
+    scene.cover = hanger.solid * scene.garment * (contrast * blur(sheerness, 3) > SHOWING)
+
+
+def on_hanger(label: Label) -> Scene:
+    top = any_top(label)
+    scene, hanger = top.scene, _hanger_under(top)
+    if not label.has_collar and chance(0.25):
+        _show_through(top, hanger)
     # Cloth rests on the arms, so nothing of them may show above the shoulders.
-    above_shoulders = (np.cumsum(scene.garment, 0) < 0.5) * (
-        np.abs(np.arange(shape[1]) - origin[0]) < (right - left)[0] / 2
-    )
-    hanger.scene.solid *= np.clip(opening + (1 - scene.garment) * ~above_shoulders, 0, 1)
-    return hanger.scene
+    columns = np.arange(scene.size[0])
+    is_beside = ((columns < top.shoulders[0, 0]) | (columns > top.shoulders[1, 0])) & (not top.has_sleeves)
+    is_free = np.maximum.accumulate(scene.garment > 0.5) | is_beside
+    hanger.solid *= np.maximum(top.opening, (1 - scene.garment) * is_free)
+    # Clear plastic is to be painted over as wholly as wood.
+    paste(scene, replace(as_cover(hanger), cover=np.minimum(2.5 * hanger.solid, 1)), uniform(0.05, 0.5))
+    return scene
 
 
-def _on_clips(scene: Scene, label: Label, shift: np.ndarray) -> Scene:
-    left, right = label.points["waist.left"] + shift, label.points["waist.right"] + shift
-    to_tip, lift = (right - left) / 2 * 1.15, uniform(0.03, 0.16)
-    hanger = Hanger(scene, (left + right) / 2 - np.array([0, lift * np.linalg.norm(to_tip)]), to_tip)
-    is_metal = chance(0.4)
-    colour = hanger.metal if is_metal else hanger.colour
-    hanger.hook(hanger.metal, 0.02)
-    hanger.draw(colour, 0.02 if is_metal else uniform(0.05, 0.1), [(-1, 0), (1, 0)])
-    if not is_metal:
-        hanger.draw(colour, 0, _arc(0, -0.04, uniform(0.1, 0.25), uniform(0.05, 0.1)))
-    elif chance(0.5):
-        hanger.draw(np.array(choice(WOODS)), 0.12, [(-0.95, -0.14), (0.95, -0.14)])
-    hanger.scene.solid *= 1 - scene.garment
-    half, flare, bite = uniform(0.04, 0.075), uniform(1, 1.7), lift + uniform(0.08, 0.2)
-    for x in (-uniform(0.55, 0.8), uniform(0.55, 0.8)):
-        side = np.array(
-            [(half * 0.7, -0.13), (half, -0.09), (half, bite - 0.09), (half * flare, bite - 0.07), (half * flare, bite)]
-        )
-        hanger.draw(colour, 0, np.concatenate([side, side[::-1] * [-1, 1]]) + np.array([x, 0]))
-        hanger.draw(any_colour() if is_metal else hanger.metal, half * 0.7, [(x, -0.05), (x, bite - 0.08)])
-    return hanger.scene
-
-
-def hang(label: Label, is_moved: bool) -> Scene:
-    """The garment on a hanger, in its own room unless it is to be moved to another."""
+def on_clips(label: Label) -> Scene:
     scene = labelled_scene(label.photo_path)
-    if is_moved:
-        scene = isolated(redyed(scene) if chance(0.3) else scene)
-    border = cv2.BORDER_CONSTANT if is_moved else cv2.BORDER_REPLICATE
-    scene = scene.changed(lambda layer: cv2.copyMakeBorder(layer, HEADROOM, 0, 0, 0, border))
-    hanger = (_on_clips if "waist.left" in label.points else _through_neckline)(scene, label, np.array([0, HEADROOM]))
-    paste(scene, as_cover(hanger), uniform(0.1, 0.55))
-    return scene if is_moved else scene.cropped(0, HEADROOM - 15, *scene.size)
+    if chance(0.5):
+        piece, label = _with_headroom(label)
+        scene = _moved(piece)
+    left, right = pair(label, "waist")
+    to_tip, lift = (right - left) / 2 * 1.15, uniform(0.03, 0.16)
+    hanger = Hanger(scene.size, (left + right) / 2 - np.array([0, lift * np.linalg.norm(to_tip)]), to_tip)
+    draw_clips(hanger, lift, scene.garment)
+    paste(scene, as_cover(hanger.scene), uniform(0.1, 0.5))
+    return scene
+
+
+def on_dummy(label: Label) -> Scene:
+    """A shop dummy's neck fills the neckline, and its pole shows below the hem."""
+    top = any_top(label)
+    dummy = Hanger(top.scene.size, top.neck.mean(0), (top.shoulders[1] - top.shoulders[0]) / 2)
+    colour = choice([dummy.colour, np.array([228, 212, 188]) * uniform(0.75, 1.1)])
+    neck, height, stand = uniform(0.24, 0.32), uniform(0.3, 0.55), choice([dummy.metal, any_colour()])
+    dummy.draw(stand, uniform(0.08, 0.16), [(0, -height - choice([0, 0.2])), (0, 9)])
+    side = [(neck * 0.9, -height), (neck, -0.12), (neck + 0.12, 0), (0.9, 0.3), (0.7, 1), (0.6, 2)]
+    dummy.draw(colour, 0, both_sides(side))
+    dummy.draw(choice([colour, stand]), 0, arc(0, -height, neck * 0.92, 0.06))
+    dummy.scene.solid *= np.maximum(top.opening, 1 - top.scene.garment)
+    paste(top.scene, as_clutter(dummy.scene))
+    return top.scene
 
 
 def with_drawstring(label: Label) -> Scene:
     """A cord at the waist or the neck looks much like a hanger, and must stay."""
     scene = labelled_scene(label.photo_path)
     knot = label.points["waistFront"] if "waistFront" in label.points else label.neckline[len(label.neckline) // 2]
-    cord = Hanger(scene, knot + np.array([0, 8]), np.array([100, 0]))
+    cord = Hanger(scene.size, knot + np.array([0, 8]), np.array([100, 0]))
     colour, width = np.full(3, uniform(190, 250)) if chance(0.6) else any_colour(), uniform(0.03, 0.06)
     for side in (-1, 1):
         headings = side * uniform(0, 1) + np.cumsum(np.random.randn(14) * 0.25 - side * 0.04)
         cord.draw(colour, width, np.cumsum(np.stack([np.sin(headings), np.cos(headings)], 1), 0) * uniform(0.03, 0.08))
         if chance(0.4):
-            cord.draw(colour, width, _arc(side * 0.1, 0.05, 0.1, uniform(0.03, 0.09)))
+            cord.draw(colour, width, arc(side * 0.1, 0.05, 0.1, uniform(0.03, 0.09)))
     paste(scene, Scene.of(cord.scene.rgb, cord.scene.solid * scene.garment), uniform(0.1, 0.4))
     return scene

@@ -6,8 +6,9 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
+from cutout.answers import answer_of, guess_path, mask_path
 from cutout.guess import guess
-from cutout.labelled import guess_path, is_hung, mask_path
+from cutout.labelled import answer_path, marks_of
 from cutout.masks import drop_specks, write_mask
 from cutout.outline import outline
 from cutout.photos import home_photos, read_small, shop_photos
@@ -17,7 +18,7 @@ MOST_PER_CONTRIBUTOR = 45
 SCARCE_KINDS = {"Shoes", "Hat", "Undershirt", "Top"}
 
 
-def label(photo: Path, is_footwear: bool) -> None:
+def _ask_teacher(photo: Path, is_footwear: bool) -> None:
     alpha = np.array(Image.open(photo).convert("RGBA"))[..., 3] / 255
     if alpha.min() == 0:
         # A shop's own cutout needs only its faint drop shadow taken away.
@@ -29,11 +30,18 @@ def label(photo: Path, is_footwear: bool) -> None:
         write_mask(mask_path(photo), outline(read_small(photo), drop_specks(garment > 0.5, 0.1), is_footwear))
 
 
+def label(photo: Path, is_footwear: bool) -> None:
+    if not mask_path(photo).exists():
+        _ask_teacher(photo, is_footwear)
+    if mask_path(photo).exists():
+        write_mask(answer_path(photo), answer_of(photo))
+
+
 if __name__ == "__main__":
     taken: Counter[int] = Counter()
     for each in home_photos():
         taken[each.contributor] += each.kind not in SCARCE_KINDS
-        if each.kind in SCARCE_KINDS or taken[each.contributor] <= MOST_PER_CONTRIBUTOR or is_hung(each.path):
+        if each.kind in SCARCE_KINDS or taken[each.contributor] <= MOST_PER_CONTRIBUTOR or marks_of(each.path):
             label(each.path, each.kind == "Shoes")
     for path in shop_photos():
         label(path, is_footwear=False)

@@ -12,6 +12,10 @@ def read_mask(path: Path) -> np.ndarray:
     return np.asarray(cv2.imread(str(path), cv2.IMREAD_GRAYSCALE), np.float32) / 255
 
 
+def read_layers(path: Path) -> list[np.ndarray]:
+    return [layer * np.float32(1 / 255) for layer in cv2.split(np.asarray(cv2.imread(str(path))))]
+
+
 def write_mask(path: Path, mask: np.ndarray) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
     # Another process may be reading it.

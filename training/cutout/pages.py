@@ -1,19 +1,23 @@
 """Screenshots of made-up shops: phone and desktop, light and dark, one product or a grid, short or long."""
 
 from dataclasses import replace
+from functools import cache
 from random import choice, choices, randint, uniform
 
 import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
 from cutout.compose import any_colour, chance
+from cutout.people import model
 from cutout.photos import resize
-from cutout.props import collar_shot, model, studio
+from cutout.props import collar_shot, studio
 from cutout.scene import Scene
 
 WORDS = (
     "Cotton relaxed fit shirt Add to bag Size XS M L Colour New Sale -30% €49.99 $120 Free delivery Reviews Women Men"
 )
+
+_font = cache(ImageFont.load_default)
 
 
 class Page:
@@ -31,7 +35,7 @@ class Page:
 
     def text(self, x: int, y: int, width: int, size: int, colour: tuple[int, ...] | None = None) -> None:
         words = " ".join(choices(WORDS.split(), k=20))[: max(1, int(uniform(0.8, 1.8) * width / size))]
-        self.pen.text((x, y), words, colour or self.ink, ImageFont.load_default(size), stroke_width=choice([0, 0, 0.4]))
+        self.pen.text((x, y), words, colour or self.ink, _font(size), stroke_width=choice([0, 0, 0, 0.4]))
 
     def details(self, x: int, y: int, width: int, bottom: int) -> None:
         """Rows of text, size chips, colour swatches and buttons."""
@@ -51,10 +55,10 @@ class Page:
 
     def photo(self, x: int, y: int, width: int, height: int) -> None:
         # Pictures repeat, which is quicker and just as hard.
-        if len(self.shots) < 3:
+        if len(self.shots) < 2:
             shoot = collar_shot if chance(0.3) else studio
             self.shots.append(model() if self.is_worn else shoot((360, 360 * height // width)))
-        shot = self.shots[len(self.boxes) % 3]
+        shot = self.shots[len(self.boxes) % 2]
         scale = min(width / shot.size[0], height / shot.size[1]) * uniform(1, 1.1)
         size = min(width, round(shot.size[0] * scale)), min(height, round(shot.size[1] * scale))
         corner = (x + (width - size[0]) // 2, y)
@@ -87,7 +91,7 @@ class Page:
 
 def shop_page() -> Page:
     is_phone = chance(0.65)
-    width, height = (390, choice([700, 844, 844, 844, 1500, 2600])) if is_phone else (1100, randint(560, 800))
+    width, height = (390, choice([700, 844, 844, 844, 844, 1700])) if is_phone else (1100, randint(560, 800))
     page, top = Page(width, height), randint(50, 150)
     if chance(0.4):
         page.pen.rectangle((0, 0, width, top - 12), page.accent)

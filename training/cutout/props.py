@@ -1,25 +1,36 @@
-"""Random things to compose scenes from: garments, accessories, people, hands and backgrounds."""
+"""Random things to compose scenes from: garments, accessories and their studio shots."""
 
 from collections.abc import Callable
 from dataclasses import replace
 from random import choice, randint, uniform
 
+import cv2
 import numpy as np
 from PIL import Image
 
-from common.images import read_rgb
-from common.splits import street_photos
-from cutout.compose import any_colour, blur, chance, clouds, isolated, mean_colour, mirrored, mix, paste, placed, redyed
-from cutout.labelled import flat_photos, is_usable, labelled_scene
-from cutout.masks import bounds, drop_specks, grow, shrink, trace
-from cutout.photos import Size, resize, shop_photos
+from cutout.compose import (
+    any_colour,
+    as_clutter,
+    blur,
+    chance,
+    clouds,
+    coloured,
+    isolated,
+    lit,
+    mean_colour,
+    mirrored,
+    paste,
+    placed,
+    redyed,
+)
+from cutout.labelled import flat_photos, labelled_scene, product_photos
+from cutout.masks import bounds, trace
+from cutout.photos import Size, resize
 from cutout.rooms import backdrop, texture
 from cutout.scene import Scene
 from facts.drawn import draw_accessory
-from person.labels import LABEL, read_labels
 
 ACCESSORIES = ["necklace"] * 4 + ["glasses"] * 3 + ["belt"] * 2 + ["scarf", "tie", "watch", "gloves"]
-BODY = ("skin", "hair", "glasses", "sunglasses", "bracelet", "earrings", "ring", "watch")
 
 
 def garment(*kinds: str) -> Scene:
@@ -38,7 +49,7 @@ def _with_strap(piece: Scene, fill: float, width: float) -> Scene:
     across = reach * np.cos(angles) + max(0, uniform(60, 150) - 2 * reach) * np.sin(2 * angles)
     path = np.stack([200 + across, foot - (foot - top * uniform(0.05, 0.7)) * np.sin(angles)], 1)
     loop = trace(piece.solid.shape, path, width)
-    paint = (1 + choice([0.05, 0.4]) * clouds(piece.size, 100, 130))[..., None] * any_colour() * 0.8
+    paint = coloured(1 + choice([0.05, 0.4]) * clouds(piece.size, 100, 130), any_colour() * 0.8)
     strap = Scene.of(paint, loop)
     paste(strap, piece)
     return strap
@@ -67,7 +78,7 @@ def camisole() -> Scene:
             (x + choice([0, uniform(-20, 20)]), edge + 30),
         ]
         ink = np.maximum(ink, trace(ink.shape, strap, width))
-    straps = Scene.of((1 + 0.08 * clouds(piece.size, 80, 60))[..., None] * mean_colour(piece.rgb, body), ink)
+    straps = Scene.of(coloured(1 + 0.08 * clouds(piece.size, 80, 60), mean_colour(piece.rgb, body)), ink)
     paste(straps, Scene.of(piece.rgb, body))
     return straps
 
@@ -76,7 +87,7 @@ def product() -> Scene:
     if chance(0.3):
         return garment()
     if chance(0.55):
-        piece = mirrored(isolated(labelled_scene(choice([path for path in shop_photos() if is_usable(path)]))))
+        piece = mirrored(isolated(labelled_scene(choice(product_photos()))))
         piece = redyed(piece) if chance(0.4) else piece
         return _with_strap(piece, uniform(0.5, 0.62), uniform(3, 13)) if chance(0.25) else piece
     cloth = Image.fromarray(resize(texture((400, 400), is_cloth=True), (200, 200)).astype(np.uint8))
@@ -90,58 +101,13 @@ def pendant() -> Scene:
     return necklace.cropped(0, choice([0, 220]), *necklace.size)
 
 
-def _street() -> tuple[np.ndarray, np.ndarray]:
-    photo = choice(street_photos("train"))
-    labels = read_labels(photo)
-    return (read_rgb(photo), labels) if labels.any() else _street()
-
-
-def _smooth(mask: np.ndarray) -> np.ndarray:
-    return np.clip(3 * blur(mask.astype(np.float32), 1.5) - 1, 0, 1)
-
-
-def hand() -> Scene:
-    rgb, labels = _street()
-    skin = labels == LABEL["skin"]
-    skin[: len(skin) // 4] = skin[len(skin) * 3 // 5 :] = False
-    arm = drop_specks(skin, 1)
-    return isolated(Scene.of(rgb, _smooth(arm))) if arm.sum() > 2000 else hand()
-
-
-def printed_shirt() -> Scene:
-    """A T-shirt with someone's portrait on it, whose skin is cloth and whose clothes are not worn."""
-    scene, (rgb, labels) = labelled_scene(choice(flat_photos("T-Shirt", "Longsleeve", "Undershirt"))), _street()
-    left, top, right, bottom = bounds(labels > 0)
-    ink = mix(rgb.astype(np.float32), rgb.mean(2, keepdims=True), np.full(labels.shape, choice([0, 0, 1]), np.float32))
-    portrait = Scene.of(ink, _smooth(labels > 0) if chance(0.5) else 1)
-    portrait = portrait.cropped(left, top - 10, right, top + (bottom - top) * choice([0.2, 0.25, 0.5, 1]))
-    left, top, right, bottom = bounds(scene.garment)
-    chest = ((left + right) / 2 / scene.size[0], (top + bottom) / 2 / scene.size[1])
-    portrait = placed(portrait, scene.size, uniform(0.35, 0.6) * (bottom - top) / scene.size[1], chest)
-    if chance(0.3):
-        portrait.rgb += mean_colour(scene.rgb, 1 - scene.garment) - mean_colour(portrait.rgb, portrait.solid)
-    scene.rgb = mix(scene.rgb, portrait.rgb, uniform(0.75, 1) * portrait.solid * shrink(scene.garment > 0.5, 10))
-    return scene
-
-
-def model() -> Scene:
-    """Someone framed as shops do: whole, from the chin to the thighs or the chest, or from the waist down."""
-    rgb, labels = _street()
-    figure = labels > 0
-    clothes = figure & ~np.isin(labels, [LABEL[name] for name in BODY])
-    scene = replace(Scene.of(rgb, _smooth(clothes)), solid=_smooth(figure), is_worn=True)
-    if chance(0.75):
-        person, scene = isolated(scene), backdrop(scene.size)
-        paste(scene, person, choice([0, 0, 0.2]))
-    else:
-        scene.unknown = (grow(figure, 2) & ~shrink(figure, 2)).astype(np.float32)
-    left, top, right, bottom = bounds(figure)
-    framing = choice(
-        [(-0.05, 1.05), (-0.04, 0.62), (0.11, 0.62), (0.12, 0.55), (0.12, 1.04), (0.38, 1.04), (0.1, 0.34)]
-    )
-    upper, lower = top + (bottom - top) * (np.array(framing) + np.random.uniform(-0.03, 0.03, 2))
-    half = (lower - upper) * uniform(0.3, 0.5)
-    return mirrored(scene.cropped((left + right) / 2 - half, upper, (left + right) / 2 + half, lower))
+def _reflection(piece: Scene) -> Scene:
+    """In a glossy table."""
+    bottom = bounds(piece.solid)[3]
+    matrix = np.array([[1.0, 0, 0], [0, -1, 2 * bottom - 2]])
+    image = as_clutter(piece.changed(lambda layer: cv2.warpAffine(layer, matrix, piece.size)))
+    below = np.arange(piece.size[1], dtype=np.float32)[:, None] - bottom
+    return replace(image, solid=image.solid * uniform(0.15, 0.5) * np.clip(1 - below / uniform(30, 120), 0, 1))
 
 
 def studio(size: Size, pick: Callable[[], Scene] = product) -> Scene:
@@ -150,7 +116,9 @@ def studio(size: Size, pick: Callable[[], Scene] = product) -> Scene:
     if chance(0.35):
         left, _, right, bottom = bounds(piece.solid)
         pool = trace(piece.solid.shape, [(left + 15, bottom - 6), (right - 15, bottom - 6)], uniform(6, 25))
-        scene.rgb *= 1 - uniform(0.2, 0.7) * blur(pool, uniform(2, 8))[..., None]
+        scene.rgb = lit(scene.rgb, 1 - uniform(0.2, 0.7) * blur(pool, uniform(2, 8)))
+    elif chance(0.15):
+        paste(scene, _reflection(piece))
     paste(scene, piece, choice([0, 0, uniform(0.1, 0.4)]))
     return scene
 

@@ -1,12 +1,13 @@
 """Backgrounds: floors, beds, rugs, walls and studio backdrops."""
 
 from functools import cache
-from random import choice, choices, randint, uniform
+from pathlib import Path
+from random import choice, randint, uniform
 
 import cv2
 import numpy as np
 
-from cutout.compose import any_colour, blur, chance, clouds, mix
+from cutout.compose import any_colour, blur, chance, clouds, coloured, mean_colour, mix
 from cutout.labelled import flat_photos, labelled_scene
 from cutout.masks import grow, shrink, trace
 from cutout.photos import Size
@@ -14,6 +15,8 @@ from cutout.scene import Scene
 
 # In pixels: a smaller swatch would repeat too plainly.
 LEAST_SWATCH = 80
+# In levels: a plain floor is soon learnt, so a swatch is passed over as often as it is less busy than this.
+BUSY = 12
 
 
 def _largest_square(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
@@ -24,29 +27,29 @@ def _largest_square(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
 
 
 @cache
-def _swatches(is_cloth: bool) -> tuple[list[np.ndarray], list[float]]:
-    """Squares of real garments or of real rooms, and how busy each is. A plain floor is soon learnt."""
-    scenes = map(labelled_scene, flat_photos())
-    squares = [_largest_square(scene.rgb, (scene.garment > 0.5) == is_cloth) for scene in scenes]
-    squares = [square for square in squares if len(square) >= LEAST_SWATCH]
-    return squares, [float(cv2.absdiff(square, cv2.blur(square, (21, 21))).mean()) + 1 for square in squares]
+def _swatch(photo: Path, is_cloth: bool) -> tuple[np.ndarray, float]:
+    """A square of a real garment or of a real room, and how busy it is."""
+    scene = labelled_scene(photo)
+    square = _largest_square(scene.rgb, (scene.garment + scene.unknown > 0.5) == is_cloth)
+    return square, float(cv2.absdiff(square, cv2.blur(square, (21, 21))).mean())
 
 
 def _tiled(swatch: np.ndarray, size: Size, degrees: float = 0, zoom: float = 1) -> np.ndarray:
-    reach = int(np.hypot(*size) / zoom / 2)
-    sheet = np.pad(swatch, [(reach, reach), (reach, reach), (0, 0)], "symmetric")
-    middle = reach + len(swatch) / 2
+    middle = len(swatch) / 2
     matrix = np.asarray(cv2.getRotationMatrix2D((middle, middle), degrees, zoom), float)
-    matrix[:, 2] += np.divide(size, 2) - middle
-    return cv2.warpAffine(sheet, matrix, size, flags=cv2.INTER_CUBIC).astype(np.float32)
+    matrix[:, 2] += np.multiply(size, np.random.uniform(0, 1, 2)) - middle
+    return cv2.warpAffine(swatch, matrix, size, borderMode=cv2.BORDER_REFLECT).astype(np.float32)
 
 
 def texture(size: Size, is_cloth: bool) -> np.ndarray:
-    return _tiled(choices(*_swatches(is_cloth))[0], size, choice([0, 90, uniform(0, 360)]), uniform(0.8, 1.9))
+    swatch, busyness = _swatch(choice(flat_photos()), is_cloth)
+    if len(swatch) < LEAST_SWATCH or not chance((busyness + 1) / BUSY):
+        return texture(size, is_cloth)
+    return _tiled(swatch, size, choice([0, 90, uniform(0, 360)]), uniform(0.8, 1.9))
 
 
 def _wall(size: Size) -> np.ndarray:
-    rgb = (1 + 0.04 * clouds(size, 4, 4))[..., None] * any_colour()
+    rgb = coloured(1 + 0.04 * clouds(size, 4, 4), any_colour())
     for _ in range(randint(0, 5)):
         ends = np.array([[uniform(0, 1), -0.1], [0, 1.1]])
         ends[1, 0] = ends[0, 0] + uniform(-0.05, 0.05)
@@ -77,9 +80,19 @@ def room(size: Size) -> Scene:
     return Scene.of(rgb)
 
 
+def room_around(piece: Scene) -> Scene:
+    """A room as large as the piece's picture, and often of its colour."""
+    scene = room(piece.size)
+    if chance(0.35):
+        tone, contrast = mean_colour(piece.rgb, piece.garment) * uniform(0.85, 1.1), uniform(0.2, 1)
+        shift = tone - contrast * mean_colour(scene.rgb, 1 - scene.solid)
+        scene.rgb = cv2.transform(scene.rgb, np.column_stack([contrast * np.eye(3), shift]))
+    return scene
+
+
 def backdrop(size: Size) -> Scene:
     colour = choice([np.full(3, 255), np.full(3, 255), np.random.uniform(-4, 4, 3) + uniform(215, 250), any_colour()])
-    return Scene.of((1 + choice([0, 0, 0.03]) * clouds(size, 2, 3))[..., None] * colour)
+    return Scene.of(coloured(1 + choice([0, 0, 0.03]) * clouds(size, 2, 3), colour))
 
 
 def emptiness(size: Size) -> Scene:
