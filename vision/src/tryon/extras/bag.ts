@@ -1,6 +1,16 @@
 import { type Box, wholeOf } from "../../geometry/box";
 import { headingAt, pathAt } from "../../geometry/path";
-import { between, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
+import {
+  across,
+  between,
+  direction,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  SIDES,
+  step,
+} from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import { middleOf, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
@@ -13,7 +23,7 @@ import { findSwatch } from "./swatch";
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 25, shoulderBag: 22, clutch: 20, backpack: 34 };
 const LONGEST_DROP = 58;
-const STRAP_WIDTH = 1.5;
+const STRAP_WIDTH = 1.8;
 const PALM_LENGTH = 9;
 const FOREARM_RADIUS = 3;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
@@ -42,8 +52,7 @@ const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
   };
 };
 
-const hangsFree = ({ figure }: Scene, side: Side): boolean =>
-  !figure.arms[side].isBehind && headingAt(figure.arms[side].axis, 0.85).y > 0.85;
+const hangsFree = ({ figure }: Scene, side: Side): boolean => headingAt(figure.arms[side].axis, 0.85).y > 0.85;
 
 /** Where the fingers close. A painted hand is not where the pose has it. */
 const gripOf = (scene: Scene, side: Side): Point => {
@@ -61,6 +70,12 @@ const sidesByEase = (scene: Scene): Side[] => {
   return SIDES.toSorted((a, b) => ease(b) - ease(a));
 };
 
+/** Where a strap crosses the shoulder, a share of the way from the neck to its tip. */
+const onShoulder = (scene: Scene, side: Side, share: number): Point => {
+  const { x, y } = between(scene.figure.neck.base[side], scene.figure.shoulderTip[side], share);
+  return { x, y: y - centimetreOf(scene) };
+};
+
 const turnedBag = ({ mask }: Prop, box: Box, side: Side): Panel => ({
   source: boxPatch(wholeOf(mask)),
   target: (u, v) => boxPatch(box)(u, v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u)),
@@ -68,7 +83,7 @@ const turnedBag = ({ mask }: Prop, box: Box, side: Side): Panel => ({
   exposure: (_u, v) => lerp(1.04, 0.88, v ** 2),
 });
 
-/** By its handles, from a hand, a bent arm or the shoulder. Otherwise at the hip, on a strap of its own material. */
+/** By its handles, from a hand, a bent arm or the shoulder. Otherwise across the body, on a strap of its own material. */
 export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
@@ -94,29 +109,34 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
     ],
   });
 
-  const shoulder = between(figure.neck.base[side], figure.shoulderTip[side], 0.6);
-  if (bag.style === "shoulderBag") return carried(hungFrom({ x: shoulder.x, y: shoulder.y - cm }));
-  const { axis, isBehind } = figure.arms[side];
+  if (bag.style === "shoulderBag") return carried(hungFrom(onShoulder(scene, side, 0.6)));
+  const { axis } = figure.arms[side];
   if (hangsFree(scene, side) && bag.style !== "clutch") return carried(hungFrom(gripOf(scene, side)));
-  if (bag.style === "handbag" && !isBehind) {
+  if (bag.style === "handbag") {
     const { x, y } = pathAt(axis, 0.68);
     return carried(hungFrom({ x, y: y - FOREARM_RADIUS * cm }));
   }
 
   const hip = outlineAt(figure, figure.levels.hip)[side];
-  const box = hungFrom({ x: hip.x + outward(side) * 2 * cm, y: hip.y - 12 * cm - bag.bodyTop });
+  const box = hungFrom({ x: hip.x - outward(side) * 0.3 * bag.width, y: hip.y - 9 * cm - bag.bodyTop });
   const material = boxPatch(findSwatch(prop.mask));
-  const strapTo = (share: number): Panel => ({
+  const strap = (from: Point, share: number, firstWidth: number): Panel => ({
     source: (u, v) => material(lerp(0.15, 0.2, u), lerp(0.5, 0.8, v)),
     target: (u, v) => {
-      const { x, y } = between(
-        { x: shoulder.x, y: shoulder.y - cm },
-        { x: box.left + share * box.width, y: box.top + bag.bodyTop + 4 * cm },
-        v,
+      const end = { x: box.left + share * box.width, y: box.top + bag.bodyTop + 4 * cm };
+      return step(
+        between(from, end, v),
+        across(direction(from, end)),
+        (u - 0.5) * lerp(firstWidth, STRAP_WIDTH, Math.sqrt(v)) * cm,
       );
-      return { x: x + (u - 0.5) * STRAP_WIDTH * cm, y };
     },
     turn: (u) => 0.7 * offCentre(u),
   });
-  return carried(box, [strapTo(0.16), strapTo(0.84)]);
+  // The strap's other end turns edge on as it goes round the back.
+  const flank = outlineAt(figure, lerp(figure.levels.waist, figure.levels.armpit, 0.1))[side];
+  const outerEnd = 0.5 + 0.38 * outward(side);
+  return carried(box, [
+    strap(flank, outerEnd, 0),
+    strap(onShoulder(scene, otherSide(side), 0.4), 1 - outerEnd, STRAP_WIDTH),
+  ]);
 };

@@ -27,9 +27,9 @@ export const findEdge = (picture: Raster, patch: Patch, expected: number, doubt:
       evenly(6, (t) => patch(u, v + t * reach)),
     );
   const candidates = evenly(31, (t) => expected + lerp(-1.5, 1.5, t) * doubt);
-  const scores = candidates.map((v) => {
-    const gaps = evenly(15, (u) => Math.sqrt(colourGap(beside(u, v, -0.06), beside(u, v, 0.06))));
-    return (mean(gaps) ** 2 + FAINT_EDGE) * bell(v, expected, 1.5 * doubt);
-  });
-  return { at: candidates[indexOfLargest(scores)], strength: Math.max(...scores) };
+  const strengths = candidates.map(
+    (v) => mean(evenly(15, (u) => Math.sqrt(colourGap(beside(u, v, -0.06), beside(u, v, 0.06))))) ** 2,
+  );
+  const best = indexOfLargest(candidates.map((v, at) => (strengths[at] + FAINT_EDGE) * bell(v, expected, 1.5 * doubt)));
+  return { at: candidates[best], strength: strengths[best] };
 };

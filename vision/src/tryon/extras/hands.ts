@@ -1,11 +1,22 @@
 import { wholeOf } from "../../geometry/box";
 import { headingAt, pathAt } from "../../geometry/path";
-import { between, distance, dot, type Point, scale, type Side, SIDES, step, subtract } from "../../geometry/point";
+import {
+  across,
+  between,
+  distance,
+  dot,
+  type Point,
+  scale,
+  type Side,
+  SIDES,
+  step,
+  subtract,
+} from "../../geometry/point";
 import { clamp, lerp, median, smoothStep } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
 import { where } from "../../image/area";
-import { grow } from "../../image/distance";
-import { alphaOf } from "../../image/mask";
+import { depthInside, grow } from "../../image/distance";
+import { alphaOf, maskFrom } from "../../image/mask";
 import { colourAt, luminance } from "../../image/raster";
 import { limbSpanAt } from "../body/figure";
 import { fadeLayer, type Layer, opacityAt } from "../draw/layer";
@@ -14,7 +25,7 @@ import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
 import { paintHand } from "../wearer/swatch";
 import { boxPatch, centimetreOf, offCentre, paint, type PutOn } from "./prop";
-import { pointsOf } from "./silhouette";
+import { centreOf, lengthwise, pointsOf } from "./silhouette";
 import { findSwatch } from "./swatch";
 
 /** In centimetres. */
@@ -22,23 +33,21 @@ const WATCH_CASE = 3.8;
 const GLOVE_CUFF = 2;
 const HAND_LENGTH = 23;
 
-const handsInSight = ({ figure }: Scene): Side[] => SIDES.filter((side) => !figure.arms[side].isBehind);
-
-/** The dial, with as much of the strap as reaches round the wrist. */
+/** The dial, which is its thickest part, with as much of the strap as reaches round the wrist. */
 export const putOnWatch: PutOn = ({ mask, cutOut }, scene, { worn }) => {
-  const side = handsInSight(scene).at(-1);
-  if (!side) return "noPlace";
-  const arm = scene.figure.arms[side];
+  const arm = scene.figure.arms.right;
   const belowCuff = clamp(Math.max(...worn.map(({ sleeveReach }) => sleeveReach)) + 0.04, 0.96, 1.02);
   const wrist = limbSpanAt(arm, belowCuff);
   const size = WATCH_CASE * centimetreOf(scene);
-  const [short, long] = [Math.min(mask.width, mask.height), Math.max(mask.width, mask.height)];
-  const shown = Math.min(long, (short * widthOf(wrist)) / size);
+  const points = pointsOf(mask);
+  const along = lengthwise(points);
+  const depths = depthInside(mask).data;
+  const deepest = depths.reduce((most, depth) => Math.max(most, depth));
+  const dial = centreOf(pointsOf(maskFrom(mask, (index) => Number(depths[index] >= 0.9 * deepest))));
+  const caseWidth = 2.2 * deepest;
   const panel: Panel = {
-    source: (u, v) => {
-      const along = (long + offCentre(u) * shown) / 2;
-      return mask.height === long ? { x: (1 - v) * short, y: along } : { x: along, y: v * short };
-    },
+    source: (u, v) =>
+      step(step(dial, along, ((u - 0.5) * caseWidth * widthOf(wrist)) / size), across(along), (0.5 - v) * caseWidth),
     target: (u, v) =>
       step(between(wrist.left, wrist.right, lerp(-0.08, 1.08, u)), headingAt(arm.axis, 0.97), (v - 0.5) * size),
     turn: (u) => 0.7 * offCentre(u),
@@ -61,7 +70,7 @@ const handOf = (side: Side, scene: Scene): Layer => {
 
 /** The hands keep their outline and their light, and take the gloves' material. */
 export const putOnGloves: PutOn = ({ mask, filled }, scene) => {
-  const placed = handsInSight(scene).map((side) => {
+  const placed = SIDES.map((side) => {
     const hand = handOf(side, scene);
     const lightAt = (point: Point): number => luminance(...colourAt(hand, point));
     const usualLight = median([1, ...pointsOf(alphaOf(hand)).map(lightAt)]);
@@ -73,5 +82,5 @@ export const putOnGloves: PutOn = ({ mask, filled }, scene) => {
     const layer = fadeLayer(paint(panel, filled, scene), (x, y) => smoothStep(0, 0.3, opacityAt(hand, { x, y })));
     return { depth: "arms" as const, layer };
   });
-  return placed.length ? { placed } : "noPlace";
+  return { placed };
 };

@@ -1,16 +1,14 @@
 import type { Kind } from "@penderie/core";
 import sharp from "sharp";
 import type { Box } from "../../geometry/box";
-import { smoothStep } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
-import { boxBlur } from "../../image/blur";
-import { alphaOf, boundsOf, type Mask, sampleMask } from "../../image/mask";
+import { alphaOf, boundsOf, type Mask } from "../../image/mask";
 import { type Raster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { View } from "../../types";
 import type { Worn } from "../cloth/dress";
 import { develop } from "../draw/develop";
-import { fadeLayer, type Layer } from "../draw/layer";
+import type { Layer } from "../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../draw/panel";
 import { restoreColour } from "../press/trueColour";
 import type { Scene } from "../scene";
@@ -69,12 +67,6 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
 
 export const paint = (panel: Panel, texture: Texture, scene: Scene): Layer =>
   develop(drawPanel(panel, texture, scene), scene);
-
-/** A rounded form's outline is where its surface turns away, not the edge of its panel, so it is softened afterwards. */
-export const softenOutline = (layer: Layer): Layer => {
-  const cover = boxBlur(alphaOf(layer), 1);
-  return fadeLayer(layer, (x, y) => smoothStep(0.3, 0.95, sampleMask(cover, x - layer.left, y - layer.top)));
-};
 
 export const boxPatch =
   ({ left, top, width, height }: Box): Patch =>

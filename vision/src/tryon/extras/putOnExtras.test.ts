@@ -18,6 +18,12 @@ import { plain } from "./solid";
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];
 const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
 const CAP = [200, 290, '<rect width="200" height="290" rx="90"/>'];
+const SIDE_ON_CAP = [
+  280,
+  150,
+  '<path d="M0 140C0 -40 200 -30 200 90z"/><path d="M110 112L200 88L280 125L235 150z" fill="blue"/>',
+];
+const BUCKET = [300, 190, '<path d="M70 0h160L300 175Q150 205 0 175z"/>'];
 const BRIMMED = [
   300,
   140,
@@ -100,6 +106,16 @@ describe("shoes", () => {
     expect((await putOnExtras([], [garment("dress")], scene)).placed).toEqual([]);
   });
 
+  it.each([
+    ["a thong", '<path d="M8 110L48 200L88 110M112 110L152 200L192 110" stroke-width="12"', [0, 0.5]],
+    ["a slide", '<path d="M4 165h88M108 165h88" stroke-width="70"', [0.5, 1]],
+  ])("keep the straps of %s", async (_, straps, [least, most]) => {
+    const look = await wear(extra("sandals", [200, 260, `${PAIR[2]}${straps} fill="none" stroke="blue"/>`], "above"));
+    const { layer } = look.placed.at(-1);
+    const { width, height } = boundsOf(alphaOf(layer));
+    expect(areaOf(alphaOf(layer)) / (width * height)).toSatisfy((share) => share > least && share < most);
+  });
+
   it("from the side are set beside the figure, who keeps the old ones", async () => {
     expect(await wear(extra("boots", PAIR, "side"))).toMatchObject({ besideIds: ["boots"], hides: [] });
   });
@@ -108,12 +124,30 @@ describe("shoes", () => {
 it.each([
   ["beanie", DOME],
   ["cap", CAP],
+  ["cap", SIDE_ON_CAP],
   ["hat", BRIMMED],
+  ["hat", BUCKET],
 ])("a %s covers the top of the head but not the eyes", async (kind, shape) => {
   const look = await wear(extra(kind, shape));
   const { eye, mouth } = scene.figure.pose;
   expect(coverAt(look, between(middleOf(mouth), middleOf(eye), 2.2))).toBe(1);
   for (const side of SIDES) expect(coverAt(look, eye[side])).toBe(0);
+});
+
+it("a cap photographed from the side is worn with its visor to the front", async () => {
+  const look = await wear(extra("cap", SIDE_ON_CAP, "side"));
+  const [crown, visor] = [0, 2].map((channel) =>
+    boundsOf(pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel])),
+  );
+  expect(Math.abs(inCentimetres(visor.left + visor.width / 2 - crown.left - crown.width / 2))).toBeLessThan(2);
+  expect(inCentimetres(visor.top - crown.top)).toBeGreaterThan(6);
+});
+
+it("a bucket hat's brim slopes down, where a stiff one stands out", async () => {
+  const [soft, stiff] = await Promise.all([BUCKET, BRIMMED].map((shape) => wear(extra("hat", shape))));
+  const [sloping, level] = [soft, stiff].map(({ placed }) => boundsOf(alphaOf(placed.at(-1).layer)));
+  expect(inCentimetres(sloping.top + sloping.height - level.top - level.height)).toBeGreaterThan(1);
+  expect(sloping.width).toBeLessThan(level.width);
 });
 
 it("dark lenses hide the eyes and clear ones show them", async () => {
@@ -135,17 +169,32 @@ it("new glasses cover the person's own larger ones", async () => {
   expect(coverAt(await wear(pair), oldRim)).toBe(0);
 });
 
-it("a belt coiled at an angle is worn as one even strap, without its lining", async () => {
-  const coil = [
-    200,
-    150,
-    '<ellipse cx="100" cy="75" rx="100" ry="75"/><ellipse cx="100" cy="50" rx="80" ry="35" fill="#0f0"/>',
-  ];
-  const look = await wear(extra("belt", coil));
-  const strap = boundsOf(pixelsOf(look, ([red, green]) => red > 2 * green));
-  expect(inCentimetres(strap.width)).toBeGreaterThan(20);
-  expect(inCentimetres(strap.height)).toBeLessThan(6);
-  expect(areaOf(pixelsOf(look, ([red, green]) => green > 2 * red))).toBe(0);
+describe("a belt", () => {
+  const STRIPES = ["red", "blue", "red"];
+  const nearSide = (colour, at) =>
+    `<path d="M0 ${50 + 16 * at}a100 50 0 0 0 200 0v16a100 50 0 0 1 -200 0z" fill="${colour}" stroke="${colour}"/>`;
+  const lining = '<path d="M0 50a100 50 0 0 1 200 0a100 50 0 0 1 -200 0" fill="#0f0"/>';
+  const slanting = (colour, at) => `<path d="M20 20L580 300" stroke="${colour}" stroke-width="${45 - 30 * at}"/>`;
+
+  it.each([
+    ["coiled at an angle", [200, 148, lining + STRIPES.map(nearSide).join("")]],
+    ["laid out at a slant", [600, 320, STRIPES.slice(0, 2).map(slanting).join("")]],
+  ])("%s is worn as one even strap, with its stripe and without its lining", async (_, shape) => {
+    const look = await wear(extra("belt", shape));
+    const strap = boundsOf(pixelsOf(look, ([red, green]) => red > 2 * green));
+    expect(inCentimetres(strap.width)).toBeGreaterThan(20);
+    expect(inCentimetres(strap.height)).toBeLessThan(6);
+    expect(boundsOf(pixelsOf(look, ([red, , blue]) => blue > 2 * red)).width).toBeGreaterThan(0.9 * strap.width);
+    expect(areaOf(pixelsOf(look, ([red, green, blue]) => green > red + blue))).toBe(0);
+  });
+
+  it("has its own buckle in the middle, wherever that lay", async () => {
+    const shape = [600, 40, '<rect width="600" height="40"/><rect x="540" width="60" height="40" fill="#0f0"/>'];
+    const look = await wear(extra("belt", shape));
+    const buckle = boundsOf(pixelsOf(look, ([red, green]) => green > 2 * red));
+    expect(inCentimetres(buckle.width)).toBeLessThan(8);
+    expect(Math.abs(inCentimetres(buckle.left + buckle.width / 2 - pictureOf(look).width / 2))).toBeLessThan(2);
+  });
 });
 
 it("over a closed outer a belt is worn outside, and a tie is set beside the figure with no tip to retake it", async () => {

@@ -20,6 +20,15 @@ export const centreOf = (points: Point[]): Point => ({
   y: mean(points.map(({ y }) => y)),
 });
 
+/** The direction in which some points spread most. */
+export const lengthwise = (points: Point[]): Point => {
+  const centre = centreOf(points);
+  const offsets = points.map((point) => subtract(point, centre));
+  const angle =
+    Math.atan2(mean(offsets.map(({ x, y }) => 2 * x * y)), mean(offsets.map(({ x, y }) => x * x - y * y))) / 2;
+  return { x: Math.cos(angle), y: Math.sin(angle) };
+};
+
 const rowOf = ({ data, width }: Mask, y: number): Float32Array => data.subarray(y * width, (y + 1) * width);
 
 /** Each row from its first pixel to its last. An empty row is a point in the middle. */
@@ -60,7 +69,7 @@ export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along
 export const uprightSymmetry = (mask: Mask): number =>
   symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, { x: 0, y: 1 });
 
-const extentOf = (values: number[]): [number, number] =>
+export const extentOf = (values: number[]): [number, number] =>
   values.reduce<[number, number]>(
     ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
     [Infinity, -Infinity],

@@ -1,10 +1,12 @@
+import { scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import type { Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import type { Rgb } from "../../image/raster";
-import type { Layer } from "../draw/layer";
-import { drawMesh } from "../draw/mesh";
+import { develop } from "../draw/develop";
+import { createLayer, type Layer, mergeLayers } from "../draw/layer";
+import { drawMesh, type Mesh } from "../draw/mesh";
 import type { Field, Texture } from "../draw/panel";
 import type { Scene } from "../scene";
 
@@ -25,8 +27,8 @@ export type Solid = {
   opacity?: Field;
 };
 
-/** In the picture's pixels: close enough for the edge of a strap. */
-const VERTEX_SPACING = 2;
+/** In a standard look's pixels: close enough for the edge of a strap. */
+const VERTEX_SPACING = 3;
 /** The share of the light that reaches a surface turned away from it, in soft light and in hard. */
 const AMBIENT = { soft: 0.52, hard: 0.4 };
 /** A surface that faces the light is this much brighter than its photo. */
@@ -53,29 +55,34 @@ const normalOf = (left: Place, right: Place, above: Place, below: Place): Place 
   return unitOf(ay * dz - az * dy, az * dx - ax * dz, ax * dy - ay * dx);
 };
 
-export const drawSolid = (solid: Solid, scene: Scene): Layer => {
+/** At twice the size of the picture. */
+const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
   const { surface, texture, source, gloss = 0, modelling, exposure, opacity } = solid;
-  const { zoom, lighting } = scene;
   const countAlong = (line: (t: number, other: number) => Point): number =>
     2 +
     Math.ceil(
-      (zoom * Math.max(...evenly(3, (other) => pathLength(evenly(9, (t) => line(t, other)))))) / VERTEX_SPACING,
+      (Math.sqrt(zoom) * Math.max(...evenly(3, (other) => pathLength(evenly(9, (t) => line(t, other)))))) /
+        VERTEX_SPACING,
     );
   const [columns, rows] = [countAlong(surface), countAlong((v, u) => surface(u, v))];
   const places = evenly(rows, (v) => evenly(columns, (u) => surface(u, v)));
   const toLight = unitOf(0.6 * lighting.side, -0.6, 0.8);
   const halfway = unitOf(toLight.x, toLight.y, toLight.z + 0.6);
   const ambient = lerp(AMBIENT.soft, AMBIENT.hard, lighting.hardness);
-  const mesh = evenly(rows, (v, row) =>
+  return evenly(rows, (v, row) =>
     evenly(columns, (u, column) => {
       const place = places[row][column];
-      const beside = (right: number, down: number): Place => places[row + down]?.[column + right] ?? place;
-      const normal = normalOf(beside(-1, 0), beside(1, 0), beside(0, -1), beside(0, 1));
+      const normal = normalOf(
+        places[row][column - 1] ?? place,
+        places[row][column + 1] ?? place,
+        places[row - 1]?.[column] ?? place,
+        places[row + 1]?.[column] ?? place,
+      );
       const light = lerp(ambient, FULL_LIGHT, facing(normal, toLight));
       const { x, y } = source?.(u, v) ?? { x: 1, y: 1 };
       return {
-        x: place.x * zoom,
-        y: place.y * zoom,
+        x: place.x * zoom * 2,
+        y: place.y * zoom * 2,
         textureX: x * texture.density,
         textureY: y * texture.density,
         light: lerp(1, light, modelling?.(u, v) ?? 1) * (exposure?.(u, v) ?? 1),
@@ -84,5 +91,27 @@ export const drawSolid = (solid: Solid, scene: Scene): Layer => {
       };
     }),
   );
-  return drawMesh(mesh, texture.raster, scene.photo);
 };
+
+const halve = ({ left, top, width, height, data }: Layer, picture: Size): Layer => {
+  const half = createLayer({ left: left / 2, top: top / 2, width: width / 2, height: height / 2 }, picture);
+  const sums = new Float32Array(half.data.length);
+  for (let y = 0, from = 0; y < height; y++) {
+    const row = (((top + y) >> 1) - half.top) * half.width - half.left;
+    for (let x = 0; x < width; x++, from += 4) {
+      const [to, alpha] = [(row + ((left + x) >> 1)) * 4, data[from + 3]];
+      for (let channel = 0; alpha && channel < 3; channel++) sums[to + channel] += data[from + channel] * alpha;
+      sums[to + 3] += alpha;
+    }
+  }
+  for (let at = 0; at < sums.length; at++) half.data[at] = sums[at] / (at % 4 === 3 ? 4 : sums[at | 3]);
+  return half;
+};
+
+/** From back to front. An outline lies where a form turns away, not at its mesh's edge, so it is drawn large to be smooth. */
+export const drawSolids = (solids: Solid[], scene: Scene): Layer => {
+  const large = solids.map((solid) => drawMesh(meshOf(solid, scene), solid.texture.raster, scaleSize(scene.photo, 2)));
+  return halve(mergeLayers(large), scene.photo);
+};
+
+export const paintSolids = (solids: Solid[], scene: Scene): Layer => develop(drawSolids(solids, scene), scene);

@@ -2,18 +2,20 @@ import { smoothStep } from "../../../geometry/scalar";
 import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
 import { areaOf, isInside, type Mask } from "../../../image/mask";
-import { fadeLayer, mergeLayers } from "../../draw/layer";
+import { fadeLayer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { type Outcome, paint, type Prop, type PutOn, softenOutline } from "../prop";
-import { uprightSymmetry } from "../silhouette";
-import { beanie, brimmedHat, capFromAbove, type Hat } from "./hatShapes";
+import { type Outcome, type Prop, type PutOn } from "../prop";
+import { beanie } from "./beanie";
+import { brimmedHat, hasSoftBrim } from "./brimmedHat";
+import { bucketHat } from "./bucketHat";
+import { cap } from "./cap";
+import { findCapByOutline, findCapFromAbove } from "./findCap";
+import type { ShapeHat } from "./hat";
 import { paintOut } from "./paintOut";
 import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
 const STEEP_ASPECT = 0.98;
-/** A cap that is less symmetric than this was not seen from straight ahead. */
-const SQUARE_ON = 0.88;
 /** Below a hat, hair springs out by this much for each centimetre that it falls. */
 const HAIR_SPRING = 0.55;
 /** In centimetres: how far it bulges right under the band. */
@@ -23,24 +25,25 @@ const OWN_HAT_THICKNESS = 1;
 /** A head covering with more than this share of it below the mouth is a scarf. */
 const SCARF_SHARE = 0.05;
 
-const shapeHat = (prop: Prop, skull: Skull): Hat | null => {
-  const isSteep = prop.mask.height > STEEP_ASPECT * prop.mask.width;
-  if (prop.kind === "beanie") return beanie(prop, skull);
-  if (prop.kind !== "cap") return isSteep && prop.view === "above" ? null : brimmedHat(prop, skull);
-  if (prop.view === "side") return null;
-  return isSteep || uprightSymmetry(prop.mask) < SQUARE_ON ? capFromAbove(prop, skull) : brimmedHat(prop, skull);
+const shapeOf = (prop: Prop): ShapeHat | null => {
+  const { kind, view, mask } = prop;
+  const isSteep = mask.height > STEEP_ASPECT * mask.width;
+  if (kind === "beanie") return beanie;
+  if (kind === "cap") return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(mask));
+  if (isSteep && view === "above") return null;
+  return hasSoftBrim(mask) ? bucketHat : brimmedHat;
 };
 
 /** The hair, or old hat, that would stick out above the band or just below it. */
 const pressedHair = ({ figure, parts }: Scene, skull: Skull, band: number): Mask =>
   where(parts.whole, (x, y, index) => {
-    if (y > figure.neck.top.left.y || parts.arms.data[index] > 0.5) return 0;
+    if (y > figure.levels.shoulder || parts.arms.data[index] > 0.5) return 0;
     const { aside, up } = skull.fromPicture({ x, y });
     const beyond =
       Math.abs(aside) -
       skull.radius -
       HAIR_BULGE * smoothStep(band + 1, band, up) -
-      HAIR_SPRING * Math.max(0, band - up) ** 1.25;
+      HAIR_SPRING * Math.max(0, band - up) ** 1.35;
     const overCrown = up > band ? Math.hypot(aside, up - band) - skull.radius : -1;
     return smoothStep(-0.2, 0.2, Math.max(beyond, overCrown)) / parts.whole.data[index];
   });
@@ -65,16 +68,16 @@ const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome | null
 };
 
 export const putOnHat: PutOn = (prop, scene) => {
+  const shape = shapeOf(prop);
+  if (!shape) return "wrongAngle";
   const skull = measureSkull(scene);
-  const hat = shapeHat(prop, skull);
-  if (!hat) return "wrongAngle";
-  const layer = softenOutline(mergeLayers(hat.panels.map((panel) => paint(panel, hat.texture, scene))));
+  const hat = shape(prop, skull, scene);
   const { placed = [], hides = [] } = takeOffOwnHat(skull, hat.band, scene) ?? {};
   return {
     placed: [
-      ...(hat.behind ? [{ depth: "behind" as const, layer: paint(hat.behind, prop.filled, scene) }] : []),
+      ...(hat.behind ? [{ depth: "behind" as const, layer: hat.behind }] : []),
       ...placed,
-      { depth: "head", layer, shadow: { strength: 0.75, lift: hat.overhang } },
+      { depth: "head", layer: hat.layer, shadow: { strength: 1.15, lift: hat.overhang } },
     ],
     hides: [pressedHair(scene, skull, hat.band), ...hides],
   };

@@ -16,14 +16,22 @@ import { clamp, median } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
 import type { Scene } from "../../scene";
-import { centimetreOf } from "../prop";
+import { centimetreOf, offCentre } from "../prop";
+import type { Place } from "../solid";
 
-/** The head's own frame, in centimetres: `aside` from its middle and `up` from the eyes. */
+/** In centimetres from the middle of the head, level with the eyes. */
+export type HeadSpot = { aside: number; up: number; forward: number };
+
+/** The head's own frame, in centimetres. */
 export type Skull = {
   /** Half its width at the forehead, with the hair pressed down. */
   radius: number;
   /** How far aside the middle of the face is, when the head is turned. */
   face: number;
+  /** In radians from the face: the bearing at `u` across the half of the head that the camera sees. */
+  bearingAt: (u: number) => number;
+  /** Places a form that turns with the head, and is tipped forward by so many radians. */
+  tiltedBy: (tilt: number) => (spot: HeadSpot) => Place;
   toPicture: (aside: number, up: number) => Point;
   fromPicture: (point: Point) => { aside: number; up: number };
 };
@@ -32,7 +40,21 @@ export type Skull = {
 const EAR_TO_EAR = 14.4;
 const EYES_TO_MOUTH = 6.8;
 const FOREHEAD = 4;
-const RADIUS = { shaved: 7.6, thickHair: 9.8 };
+const EARS_TO_EYES = 8.5;
+const RADIUS = { shaved: 7.6, thickHair: 9.3 };
+
+/** Turns to the picture's right and then tips forward, in radians. */
+export const turnedBy = (turn: number, tilt: number): ((spot: HeadSpot) => HeadSpot) => {
+  const [sinTurn, cosTurn, sinTilt, cosTilt] = [turn, tilt].flatMap((angle) => [Math.sin(angle), Math.cos(angle)]);
+  return ({ aside, up, forward }) => {
+    const near = forward * cosTurn - aside * sinTurn;
+    return {
+      aside: aside * cosTurn + forward * sinTurn,
+      up: up * cosTilt - near * sinTilt,
+      forward: near * cosTilt + up * sinTilt,
+    };
+  };
+};
 
 export const measureSkull = (scene: Scene): Skull => {
   const { pose } = scene.figure;
@@ -56,10 +78,21 @@ export const measureSkull = (scene: Scene): Skull => {
     aside: dot(subtract(point, centre), right) / cm,
     up: dot(subtract(point, centre), up) / cm,
   });
+  const toPicture: Skull["toPicture"] = (aside, height) => step(step(centre, right, aside * cm), up, height * cm);
+  const face = fromPicture(eyes).aside;
+  const turn = Math.asin(clamp(face / EARS_TO_EYES, -0.7, 0.7));
   return {
     radius: clamp((reach.left + reach.right) / 2, RADIUS.shaved, RADIUS.thickHair),
-    face: fromPicture(eyes).aside,
-    toPicture: (aside, height) => step(step(centre, right, aside * cm), up, height * cm),
+    face,
+    bearingAt: (u) => (offCentre(u) * Math.PI) / 2 - turn,
+    tiltedBy: (tilt) => {
+      const turned = turnedBy(turn, tilt);
+      return (spot) => {
+        const seen = turned(spot);
+        return { ...toPicture(seen.aside, seen.up), z: seen.forward * cm };
+      };
+    },
+    toPicture,
     fromPicture,
   };
 };

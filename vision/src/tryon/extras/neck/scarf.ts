@@ -1,11 +1,24 @@
+import { lengthOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
-import { lerp } from "../../../geometry/scalar";
+import { march } from "../../../geometry/path";
+import { evenly, lerp } from "../../../geometry/scalar";
+import { isInside, type Mask } from "../../../image/mask";
 import type { Panel } from "../../draw/panel";
 import { arch, centimetreOf, offCentre, paint, type PutOn } from "../prop";
 import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 
-/** Wound once round the neck, with both ends hanging in front. */
+/** Sewn into a ring, it has a hole in the middle of its photo and cloth all round that. */
+const isLoop = (mask: Mask): boolean => {
+  const centre = { x: mask.width / 2, y: mask.height / 2 };
+  const gaps = evenly(13, (t) => {
+    const heading = { x: Math.sin(2 * Math.PI * t), y: Math.cos(2 * Math.PI * t) };
+    return march(centre, heading, lengthOf(mask), (x, y) => !isInside(mask)(x, y));
+  });
+  return gaps.every((gap) => gap > 1 && gap < lengthOf(mask) / 2);
+};
+
+/** Wound once round the neck, with both ends hanging in front. A loop hangs in one more coil instead. */
 export const putOnScarf: PutOn = ({ mask, filled }, scene) => {
   const { radius, at } = measureChest(scene);
   const cm = centimetreOf(scene);
@@ -32,7 +45,8 @@ export const putOnScarf: PutOn = ({ mask, filled }, scene) => {
     turn: (u) => 0.75 * offCentre(u),
     relief: (u, v) => cm * (1.2 * arch(v) + 0.5 * noise(1.6 * u + sag, 3 * v + u)) * Math.sqrt(arch(u)),
   });
-  const panels = [end(1, 46), end(-1, 54), coil(-4.4, -0.4, 3.4), coil(-2.2, 1.8, 6.4)];
+  const hanging = isLoop(mask) ? [coil(0, 3.4, 17), coil(-0.8, 2.8, 11.5)] : [end(1, 46), end(-1, 54)];
+  const panels = [...hanging, coil(-4.4, -0.4, 3.4), coil(-2.2, 1.8, 6.4)];
   return {
     placed: panels.map((panel) => ({
       depth: "outer",

@@ -2,10 +2,10 @@ import { outward, type Point, type Side } from "../../../geometry/point";
 import { bell, lerp, smoothStep } from "../../../geometry/scalar";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
-import { fadeLayer, type Layer, mergeLayers } from "../../draw/layer";
+import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { centimetreOf, offCentre, softenOutline } from "../prop";
-import { drawSolid, type Solid } from "../solid";
+import { centimetreOf, offCentre } from "../prop";
+import { drawSolids, type Solid } from "../solid";
 import { type Foot, LEG_FROM } from "./foot";
 
 /** In centimetres: the painted foot fades into the leg over this length, and rests on the footbed at this height. */
@@ -59,7 +59,7 @@ export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: S
     exposure: (u, v) => 0.96 + 0.12 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
     opacity: (_u, v) => smoothStep(0, 0.25, v),
   })).sort((a, b) => a.surface(0.5, 0).z - b.surface(0.5, 0).z);
-  const whole = softenOutline(mergeLayers([instep, ...(hasToes ? toes : [])].map((solid) => drawSolid(solid, scene))));
+  const whole = drawSolids([instep, ...(hasToes ? toes : [])], scene);
   const [start, cm] = [instep.surface(0.5, 0).y, centimetreOf(scene)];
   return addGrain(
     fadeLayer(whole, (_x, y) => smoothStep(0, FADE * cm, y / scene.zoom - start)),

@@ -1,5 +1,5 @@
 import { march, pathAt } from "../../../geometry/path";
-import type { Side } from "../../../geometry/point";
+import { distance, otherSide, type Side, SIDES } from "../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
 import { isInside } from "../../../image/mask";
@@ -49,9 +49,13 @@ export const TOE = 20;
 /** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
 const MOST_TURN = 0.9;
 /** How far down the picture the floor runs for each step toward the camera. */
-const FLOOR_SLOPE = { least: 0.24, most: 0.38 };
+const FLOOR_SLOPE = { least: 0.27, most: 0.42 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
+/** In centimetres: toes that were turned any nearer to each other would stand in the same place. */
+const TOES_APART = 11;
+/** In centimetres, from knee to ankle. */
+const SHIN_LENGTH = 39;
 /** In centimetres. Any lower, and the painted leg would show under the sole. */
 const ANKLE_HEIGHT = 8.5;
 const LOWEST_ANKLE = 5.5;
@@ -63,16 +67,27 @@ const TOE_SPRING = 0.8;
 const riseAt = (heel: number, forward: number): number =>
   heel * smoothStep(14, 0, forward) + TOE_SPRING * clamp((forward - 12) / (TOE - 12)) ** 2;
 
+/** Feet look smaller than the trunk from a camera that is held high, as the shins show. */
+const footCentimetreOf = (scene: Scene): number => {
+  const shins = SIDES.map((side) => scene.figure.legs[side].axis).map((axis) =>
+    distance(pathAt(axis, 0.5), pathAt(axis, 1)),
+  );
+  return clamp(Math.max(...shins) / SHIN_LENGTH, 0.85 * centimetreOf(scene), centimetreOf(scene));
+};
+
 /** Stands a foot where the photo's own foot meets the floor, turned the same way. */
 export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last): Foot => {
   const { pose, legs } = scene.figure;
-  const cm = centimetreOf(scene);
   const { axis, radii } = legs[side];
   const [knee, ankle, toe] = [pathAt(axis, 0.5), pathAt(axis, 1), pose.toe[side]];
+  const cm = footCentimetreOf(scene);
   const seen = Math.asin(clamp((toe.x - pathAt(axis, LEG_REACH).x) / (0.8 * TOE * cm), -1, 1));
   const apart = (ankle.x - pathAt(legs[nearerLeg(scene.figure)].axis, 1).x) / cm;
   const hidden = apart && smoothStep(BEHIND.reach, BEHIND.reach / 2, Math.abs(apart));
-  const turn = clamp(lerp(seen, Math.sign(apart) * BEHIND.turn, hidden), -MOST_TURN, MOST_TURN);
+  const toTwin = (pathAt(legs[otherSide(side)].axis, 1).x - ankle.x) / cm;
+  const inward = Math.asin(clamp((Math.abs(toTwin) - TOES_APART) / (2 * TOE), -0.15, Math.sin(MOST_TURN)));
+  const [least, most] = toTwin > 0 ? [-MOST_TURN, inward] : [-inward, MOST_TURN];
+  const turn = clamp(lerp(seen, Math.sign(apart) * BEHIND.turn, hidden), least, most);
   const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
 
   const aboveToe = { x: lerp(toe.x, ankle.x, 0.15), y: toe.y - 3 * cm };

@@ -6,11 +6,10 @@ import { seriesAt } from "../../../geometry/series";
 import { type Area, nearnessTo, where } from "../../../image/area";
 import type { Rgb } from "../../../image/raster";
 import { nearerLeg } from "../../body/figure";
-import { develop } from "../../draw/develop";
-import { fadeLayer, type Layer, mergeLayers } from "../../draw/layer";
+import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { centimetreOf, type Outcome, type PutOn, softenOutline } from "../prop";
-import { drawSolid, type Solid } from "../solid";
+import { centimetreOf, type Outcome, type PutOn } from "../prop";
+import { drawSolids, paintSolids, type Solid } from "../solid";
 import { paintBareFoot } from "./bareFoot";
 import { cutOf } from "./cut";
 import { findShoe } from "./findShoe";
@@ -47,15 +46,13 @@ const oldFeet = (scene: Scene): Area => {
 
 export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene): Outcome => {
   const [cut, nearer] = [cutOf(kind), nearerLeg(scene.figure)];
-  const draw = (solids: Solid[]): Layer => mergeLayers(solids.map((solid) => drawSolid(solid, scene)));
   const placed = [otherSide(nearer), nearer].flatMap((side): Outcome["placed"] => {
     const foot = standFoot(scene, side, cut);
     const upper = upperOn(foot);
-    const finish = (solids: Solid[]): Layer =>
-      behindNearerLeg(softenOutline(develop(draw(solids), scene)), side, scene);
+    const finish = (solids: Solid[]): Layer => behindNearerLeg(paintSolids(solids, scene), side, scene);
     const under = [...(cut.heel ? [heelPost(foot, cut, upper)] : []), ...soleOf(foot, cut, sole)];
     return [
-      { depth: "behind", layer: draw(floorShadows(foot, cut)) },
+      { depth: "behind", layer: drawSolids(floorShadows(foot, cut), scene) },
       { depth: "feet", layer: finish(under) },
       { depth: "feet", layer: behindNearerLeg(paintBareFoot(foot, side, kind === "sandals", scene), side, scene) },
       { depth: "feet", layer: finish([upper]), shadow: SHADOW },

@@ -1,16 +1,18 @@
-import { clamp, evenly, lerp, mean } from "../../../geometry/scalar";
+import { clamp, evenly, lerp } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
 import { colourAt, type Raster } from "../../../image/raster";
 import { colourGap, findEdge, meanColour } from "../colours";
 import type { Prop } from "../prop";
 import { plain } from "../solid";
 import { cutOf } from "./cut";
-import { type Shoe, slimnessOf } from "./findShoe";
+import type { Shoe } from "./findShoe";
 import type { Spot } from "./foot";
 import { acrossPhoto, type Upper } from "./upper";
 
 /** In grey levels: an edge this strong across the photo is a strap. */
 const STRAP_EDGE = 35;
+/** Against the edge near the toes: one over the instep that is fainter than this is only a mark on the footbed. */
+const BARE_INSTEP = 0.45;
 /** In centimetres forward of the ankle. */
 const BAND = { from: 7.8, to: 14 };
 /** Opacity gained for each centimetre into a strap. */
@@ -25,20 +27,19 @@ const inAnkleStrap = ({ forward, height }: Spot): number =>
 const overForefoot = <T>(read: (u: number, v: number) => T): T[] =>
   evenly(16, (v) => evenly(12, (u) => read(lerp(0.2, 0.8, u), lerp(0.48, 0.82, v)))).flat();
 
-/** A thong's straps run along the foot, so its photo changes more from side to side than from heel to toe. */
+/** Down the middle of a thong nothing crosses the footbed until its straps meet, near the toes. */
 const isThong = (sketch: Raster, photo: Patch): boolean => {
-  const changeOver = (right: number, down: number): number =>
-    mean(
-      overForefoot((u, v) => colourGap(colourAt(sketch, photo(u, v)), colourAt(sketch, photo(u + right, v + down)))),
-    );
-  return changeOver(0.05, 0) > changeOver(0, 0.05 / slimnessOf(photo));
+  const [instep, toes] = [0.45, 0.73].map(
+    (expected) => findEdge(sketch, (u, v) => photo(lerp(0.36, 0.64, u), v), expected, 0.07).strength,
+  );
+  return instep < BARE_INSTEP * toes;
 };
 
 /** A sandal's straps cannot be told from its footbed pixel by pixel, so they are cut to the nearest common pattern. */
 export const wrapStraps = ({ kind, sketch, filled }: Prop, { photo }: Shoe): Upper => {
   const { collar, sole, gloss } = cutOf(kind);
   const middle: Patch = (u, v) => photo(lerp(0.25, 0.75, u), v);
-  const [ankle, back, front] = [0.26, 0.52, 0.78].map((expected) => findEdge(sketch, middle, expected, 0.07));
+  const [ankle, back, front] = [0.18, 0.5, 0.78].map((expected) => findEdge(sketch, middle, expected, 0.07));
   const footbed = meanColour(
     sketch,
     evenly(9, (u) => middle(u, 0.25)),
@@ -46,8 +47,7 @@ export const wrapStraps = ({ kind, sketch, filled }: Prop, { photo }: Shoe): Upp
   const unlikeFootbed = overForefoot(photo).sort(
     (a, b) => colourGap(colourAt(sketch, b), footbed) - colourGap(colourAt(sketch, a), footbed),
   );
-  const thong =
-    back.strength < STRAP_EDGE && isThong(sketch, photo) && plain(meanColour(sketch, unlikeFootbed.slice(0, 60)));
+  const thong = isThong(sketch, photo) && plain(meanColour(sketch, unlikeFootbed.slice(0, 60)));
   const straps = thong ? [inThong] : ankle.strength > STRAP_EDGE ? [inBand, inAnkleStrap] : [inBand];
 
   return (foot) => {

@@ -1,0 +1,100 @@
+import { between } from "../../../geometry/point";
+import { lerp } from "../../../geometry/scalar";
+import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
+import { colourAt, luminance, type Rgb } from "../../../image/raster";
+import { outlineAt } from "../../body/figure";
+import type { Worn } from "../../cloth/dress";
+import type { Layer } from "../../draw/layer";
+import type { Panel } from "../../draw/panel";
+import type { Scene } from "../../scene";
+import { meanColour } from "../colours";
+import { isUnderOuter } from "../outer";
+import { arch, centimetreOf, offCentre, paint, type Prop, type PutOn } from "../prop";
+import { pointsOf } from "../silhouette";
+import { paintSolids, plain, type Solid } from "../solid";
+import { findBuckle, findStrap, type Strap } from "./findStrap";
+
+/** In centimetres. */
+const STRAP_WIDTH = 3.8;
+const SAG = 1.2;
+/** As a share of the strap in the photo: the stretch, clear of the buckle, that is repeated where the waist needs more. */
+const REPEATED = 0.2;
+const METALS = { brass: [208, 172, 98], steel: [196, 198, 202] } satisfies Record<string, Rgb>;
+/** In grey levels: the glints on brass have this much more red than blue. */
+const BRASS_WARMTH = 45;
+
+/** On the waistband if that is outermost, and otherwise round the waist. */
+const beltLine = (over: Worn | undefined, scene: Scene): Span => {
+  const { figure } = scene;
+  const height = over?.category === "bottom" ? middleOf(over.outline[0]).y + centimetreOf(scene) : figure.levels.waist;
+  return over?.outline.find((span) => middleOf(span).y >= height) ?? outlineAt(figure, height);
+};
+
+/** The strap round a waist that is `slimness` times its width, with `buckle` in the middle. */
+const roundWaist =
+  ({ photo, slimness: shown }: Strap, buckle: number, slimness: number): Patch =>
+  (u, v) => {
+    const along = buckle + ((u - 0.5) * slimness) / shown;
+    if (along >= 0 && along <= 1) return photo(along, v);
+    const fromBuckle = 0.5 - REPEATED * Math.abs((Math.abs(along / REPEATED) % 2) - 1);
+    return photo(buckle + (buckle > 0.5 ? -fromBuckle : fromBuckle), v);
+  };
+
+/** The mean colour of the belt between two shares of the way from its darkest pixel to its lightest. */
+const toneOf = ({ mask, sketch }: Prop, from: number, to: number): Rgb => {
+  const points = pointsOf(mask).sort((a, b) => luminance(...colourAt(sketch, a)) - luminance(...colourAt(sketch, b)));
+  return meanColour(sketch, points.slice(from * points.length, Math.ceil(to * points.length)));
+};
+
+/** A frame and its prong, for a belt whose own buckle is out of sight. */
+const plainBuckle = (prop: Prop, line: Span, scene: Scene): Layer => {
+  const [red, , blue] = toneOf(prop, 0.98, 1);
+  const [cm, { x, y }] = [centimetreOf(scene), middleOf(line)];
+  const loop = (middle: number, halfWidth: number, halfHeight: number): Solid => ({
+    surface: (u, v) => {
+      const [cos, sin] = [Math.cos(2 * Math.PI * v), Math.sin(2 * Math.PI * v)];
+      const [squared, wire] = [(cos ** 6 + sin ** 6) ** (-1 / 6), 0.3 * offCentre(u)];
+      return {
+        x: x + (middle + squared * cos * (halfWidth + wire)) * cm,
+        y: y + (SAG + squared * sin * (halfHeight + wire)) * cm,
+        z: 0.3 * arch(u) * cm,
+      };
+    },
+    texture: plain(METALS[red - blue > BRASS_WARMTH ? "brass" : "steel"]),
+    gloss: 70,
+  });
+  return paintSolids([loop(0, 2.2, 1.9), loop(1, 1.1, 0)], scene);
+};
+
+/** However it was coiled for its photo, the strap is straightened and run round the waist. Over a closed outer it goes outside. */
+export const putOnBelt: PutOn = (prop, scene, { worn }) => {
+  const cm = centimetreOf(scene);
+  const inner = beltLine(
+    worn.findLast(({ category }) => category !== "outer"),
+    scene,
+  );
+  const isOutside = isUnderOuter(middleOf(inner), worn, scene);
+  const line = isOutside ? beltLine(worn.at(-1), scene) : inner;
+  const strap = findStrap(prop.mask);
+  const buckle = strap && findBuckle(prop.filled, strap);
+  const panel: Panel = {
+    source: strap ? roundWaist(strap, buckle ?? 0.5, widthOf(line) / (STRAP_WIDTH * cm)) : () => ({ x: 1, y: 1 }),
+    target: (u, v) => {
+      const { x, y } = between(line.left, line.right, u);
+      return { x, y: y + ((v - 0.5) * STRAP_WIDTH + SAG * arch(u)) * cm };
+    },
+    turn: (u) => 0.8 * offCentre(u),
+    exposure: (_u, v) => lerp(1.12, 0.85, v),
+  };
+  const layers = [
+    paint(panel, strap ? prop.filled : plain(toneOf(prop, 0.3, 0.55)), scene),
+    ...(buckle === null ? [plainBuckle(prop, line, scene)] : []),
+  ];
+  return {
+    placed: layers.map((layer) => ({
+      depth: isOutside ? "outer" : "inner",
+      layer,
+      shadow: { strength: 0.35, lift: 0.01 },
+    })),
+  };
+};

@@ -1,0 +1,67 @@
+import { march } from "../../../geometry/path";
+import { clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
+import { patchOf, smoothStrip, widthOf } from "../../../geometry/strip";
+import { isInside, type Mask } from "../../../image/mask";
+import type { Panel } from "../../draw/panel";
+import { arch, offCentre, paint } from "../prop";
+import { lowerEdge, rowSpans } from "../silhouette";
+import type { ShapeHat } from "./hat";
+import type { Skull } from "./skull";
+
+/** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
+const SMALLEST_BOBBLE = 0.12;
+
+/** From -1 to 1 across the head, with the middle of the hat over the middle of the face. */
+const roundHead = (u: number, { face, radius }: Skull): number =>
+  offCentre(u) + clamp(face / radius, -0.25, 0.25) * arch(u);
+
+/** The width of a dome at `v` of the way down it. */
+const dome = (v: number): number => (1 - (1 - clamp(v)) ** 2.3) ** 0.48;
+
+/** The rows of a dome crowd toward its top, where its outline turns fastest. */
+const crowded = (v: number): number => lerp(0.004, 1, v ** 1.6);
+
+/** Ear flaps and their cords would not fit this head, so the hat ends where its middle does. */
+const withoutFlaps = (mask: Mask): Mask => {
+  const from = 0.25 * mask.height;
+  const depths = evenly(5, (t) =>
+    march({ x: lerp(0.4, 0.6, t) * mask.width, y: from }, { x: 0, y: 1 }, mask.height, isInside(mask)),
+  );
+  const height = Math.min(Math.ceil(from + Math.max(median(depths), from)), mask.height);
+  return { ...mask, height, data: mask.data.subarray(0, height * mask.width) };
+};
+
+export const beanie: ShapeHat = (prop, skull, scene) => {
+  const mask = withoutFlaps(prop.mask);
+  const rows = smoothStrip(rowSpans(mask), 3);
+  const widest = Math.max(...rows.map(widthOf));
+  const cuff = rows.findLastIndex((row) => widthOf(row) > 0.88 * widest);
+  const body = patchOf(rows.slice(0, Math.max(2, cuff)));
+  const hem = lowerEdge(mask, body(0.04, 1).x, body(0.96, 1).x);
+  const band = 0.2;
+  const narrowTop = rows.findIndex((row) => widthOf(row) > 0.5 * widest) / rows.length - 0.1;
+  const bobble = narrowTop < SMALLEST_BOBBLE ? 0 : Math.min(narrowTop, 0.3);
+  const height = clamp((15 * mask.height) / widest, 14.2, 15.8) / (1 - bobble);
+  const panel: Panel = {
+    source: (u, v) => {
+      const { x, y } = body(lerp(0.02, 0.98, u), crowded(v));
+      return { x, y: y + crowded(v) * (hem(u) - body(u, 1).y) };
+    },
+    target: (u, v) => {
+      const flatWidth = (body(1, crowded(v)).x - body(0, crowded(v)).x) / widest;
+      // The head fills out the body of the hat, but not a bobble, and the knit pulls in at its edge.
+      const width = lerp(
+        flatWidth,
+        dome((crowded(v) - bobble) / (1 - bobble)),
+        bobble ? 0.9 * smoothStep(0.25, 0.6, flatWidth) : 0.85,
+      );
+      return skull.toPicture(
+        roundHead(lerp(u, smoothStep(0, 1, u), 0.35), skull) * width * (skull.radius + 1.3 - 0.7 * v ** 16),
+        band + lerp(height, 3.3 * arch(u) ** 0.8, crowded(v)),
+      );
+    },
+    turn: (u) => 0.85 * offCentre(u),
+    exposure: (_u, v) => lerp(1.1, 0.98, v) - 0.3 * v ** 30,
+  };
+  return { layer: paint(panel, prop.filled, scene), band, overhang: 0.014 };
+};

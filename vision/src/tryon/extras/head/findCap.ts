@@ -1,0 +1,87 @@
+import type { Point } from "../../../geometry/point";
+import { clamp, evenly, lerp } from "../../../geometry/scalar";
+import { type Patch, patchOf } from "../../../geometry/strip";
+import type { Mask } from "../../../image/mask";
+import { findEdge } from "../colours";
+import { arch, offCentre, type Prop } from "../prop";
+import { centreOf, extentOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
+import { crownSpot, visorSpot } from "./capForm";
+import { type HeadSpot, turnedBy } from "./skull";
+
+/** Where in its photo each place on a cap is, by the same measures as in capForm.ts. */
+export type CapPhoto = { crown: (bearing: number, v: number) => Point; visor: Patch };
+
+/** In radians: the most that a cap lies askew in a photo from above. */
+const MOST_SLANT = 0.8;
+/** In radians: the ways that a cap may be turned, and the camera tilted down, in any other photo. */
+const ANGLES = [0, -0.6, 0.6, -0.9, 0.9, -1.2, 1.2, -1.5, 1.5].flatMap((turn) =>
+  [0, 0.2, 0.4, 0.6].map((tilt) => ({ turn, tilt })),
+);
+/** In radians from the camera: further round, the crown is too foreshortened to use. */
+const IN_SIGHT = 1.35;
+/** In radians: the front panel is read as if turned no further than this, so that its badge stays whole. */
+const FRONT_PANEL = 0.8;
+const SOUNDINGS = 16;
+/** As a share of the photo: its rim has some of the table's colour. */
+const RIM = 0.03;
+
+/** From above, its length is the line that mirrors it best, and the visor begins where the colour changes. */
+export const findCapFromAbove = ({ mask, sketch }: Prop): CapPhoto => {
+  const points = pointsOf(mask);
+  const some = points.filter((_, at) => at % 13 === 0);
+  const headings = evenly(17, (t) => ({
+    x: Math.sin(MOST_SLANT * offCentre(t)),
+    y: Math.cos(MOST_SLANT * offCentre(t)),
+  }));
+  const scores = headings.map((along) => symmetryAbout(mask, some, centreOf(some), along) + 0.15 * along.y);
+  const outline = patchOf(stripAlong(points, headings[indexOfLargest(scores)]));
+  const bowed: Patch = (u, v) => outline(lerp(0.05, 0.95, u), Math.min(v * (1 + 0.15 * arch(u)), 0.98));
+  const seam = findEdge(sketch, bowed, 0.6, 0.07).at;
+  return {
+    crown: (bearing, v) => bowed(0.5 + 0.5 * Math.sin(bearing), lerp(0.12, seam, v ** 1.3)),
+    visor: (u, v) => bowed(lerp(u, lerp(0.1, 0.9, u), v), lerp(seam, 0.86, v)),
+  };
+};
+
+/** How high and how low some points reach, in each of a few columns. */
+const soundOutline = (points: Point[], { width }: Mask): number[] => {
+  const columns = evenly(SOUNDINGS, (): number[] => []);
+  for (const { x, y } of points) columns[Math.floor(clamp(x / width, 0, 0.999) * SOUNDINGS)].push(y);
+  return columns.flatMap((heights) => (heights.length ? extentOf(heights) : [0, 0]));
+};
+
+const FORM = evenly(25, (u) => evenly(7, (v) => [crownSpot(2 * Math.PI * u, v ** 2), visorSpot(u, v)])).flat(2);
+
+/** Shows the cap's form from an angle, stretched to fill the photo. */
+const cameraAt = ({ turn, tilt }: (typeof ANGLES)[number], { width, height }: Mask): ((spot: HeadSpot) => Point) => {
+  const turned = turnedBy(turn, tilt);
+  const seen = FORM.map(turned);
+  const [[left, right], [bottom, top]] = [extentOf(seen.map(({ aside }) => aside)), extentOf(seen.map(({ up }) => up))];
+  return (spot) => {
+    const { aside, up } = turned(spot);
+    return {
+      x: width * lerp(RIM, 1 - RIM, (aside - left) / (right - left)),
+      y: height * lerp(RIM, 1 - RIM, (top - up) / (top - bottom)),
+    };
+  };
+};
+
+/** From the front or a side, its angle is the one that best explains its outline. */
+export const findCapByOutline = (mask: Mask): CapPhoto => {
+  const outline = soundOutline(pointsOf(mask), mask);
+  const fits = ANGLES.map((angle) =>
+    soundOutline(FORM.map(cameraAt(angle, mask)), mask).reduce((sum, y, at) => sum - Math.abs(y - outline[at]), 0),
+  );
+  const angle = ANGLES[indexOfLargest(fits)];
+  const camera = cameraAt(angle, mask);
+  return {
+    crown: (bearing, v) => {
+      const fromCamera = clamp(bearing + clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL), -IN_SIGHT, IN_SIGHT);
+      return camera(crownSpot(fromCamera - angle.turn, lerp(0.1, 0.97, v)));
+    },
+    visor: (u, v) =>
+      camera(
+        visorSpot(0.5 - 0.16 * angle.turn + lerp(0.4, 0.2, Math.abs(angle.turn)) * offCentre(u), lerp(0.2, 0.85, v)),
+      ),
+  };
+};
