@@ -19,6 +19,8 @@ const UNTUCKED_SHARE = 0.68;
 const SURPLUS = { chest: [1.15, 1.35], anywhere: [1.05, 1.5] } as const;
 /** The largest share of the body's length that goes to a shallow yoke. */
 const MOST_LENT = 0.2;
+/** As a share of the yoke's height. */
+const LOW_NECKLINE = 0.7;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
 
 /** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
@@ -61,7 +63,7 @@ export const hangBodice = (
   ease: number,
   gathered: Gathered,
 ): Bodice => {
-  const { figure, fit, bulk, lowestHem = Infinity } = form;
+  const { figure, fit, bulk, lowestHem, heldTo } = form;
   const { unit, levels } = figure;
   const flat = flatBody(anatomy, silhouette, size);
   const chest = levels.armpit + (anatomy.isStrapless ? -0.03 * unit : 2 * ease);
@@ -75,13 +77,19 @@ export const hangBodice = (
   const shown = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v * shown) * scale * cutFactor(fit), unit);
-  const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt });
+  const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo });
   const band = gathered?.at ?? (RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
   const outline = band === null ? hanging : gatherIn(hanging, form, band);
 
   const lengthwise = (hem - nape) / (flatYoke + shown * flat.length);
   // A shallow yoke takes cloth from below the armpits, so that a print is as much stretched above them as below.
-  const lent = sleeves ? clamp(((chest - nape) / lengthwise - flatYoke) / flat.length, 0, MOST_LENT * shown) : 0;
+  const forPrint = sleeves ? (chest - nape) / lengthwise : 0;
+  // So does one with a low neckline, which would otherwise be squashed to keep the chest covered.
+  const forNeckline =
+    facts.category === "outer" || anatomy.isStrapless
+      ? 0
+      : (anatomy.throat.y - middleOf(anatomy.neck).y) / LOW_NECKLINE;
+  const lent = clamp((Math.max(forPrint, forNeckline) - flatYoke) / flat.length, 0, MOST_LENT * shown);
   return {
     source: layOver(outline, flat, [lent, shown], lengthwise),
     target: wrap(outline, [0.02, sagAt(figure, hem)]),

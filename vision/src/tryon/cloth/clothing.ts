@@ -5,8 +5,8 @@ import { scaleSize, type Size, wholeOf } from "../../geometry/box";
 import { bothSides, type Sides, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { shrink } from "../../image/distance";
-import { alphaOf, type Mask, resizeMask } from "../../image/mask";
+import { boxBlur } from "../../image/blur";
+import { alphaOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { copyRaster, type Raster, toRaster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import type { Texture } from "../draw/panel";
@@ -29,8 +29,6 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print, unless the photo is blurred too. */
 const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
-/** In the sticker's pixels: how deep its background's colour may have seeped into the edge. */
-const SEEPAGE = 1.5;
 
 export const unfold = async (
   { id, facts }: { id: string; facts: GarmentFacts },
@@ -48,14 +46,16 @@ export const unfold = async (
   const unroll = async (picture: Uint8Array): Promise<Raster> =>
     toRaster(sharp(picture).resize({ ...scaleSize(await sharp(picture).metadata(), density), fit: "fill" }));
   const [raster, ...spread] = await Promise.all([cloth, ...(sleeves ? [sleeves.left, sleeves.right] : [])].map(unroll));
-  const silhouette = alphaOf(raster);
+  const silhouette = boxBlur(alphaOf(raster), 1);
+  // The background's colour has seeped into the very edge.
+  const sound = maskFrom(silhouette, (index) => Number(silhouette.data[index] > 0.97));
   return {
     id,
     facts,
     anatomy,
     size: { width, height },
     silhouette,
-    bolt: { raster: spreadOpaque(raster, shrink(silhouette, Math.max(1, SEEPAGE * density))), density },
+    bolt: { raster: spreadOpaque(raster, sound), density },
     sleeves: sleeves && bothSides((side) => ({ raster: spread[SIDES.indexOf(side)], density: 1 })),
   };
 };
@@ -87,7 +87,7 @@ export const cutUpper = ({
   for (let index = 0; index < silhouette.data.length; index++) {
     // A yoke reaches above the sticker, where the top row would repeat.
     const cover = index < whole.width ? 0 : silhouette.data[index];
-    if (cover < 1) whole.data[index * 4 + 3] = 255 * smoothStep(0.25, 0.85, cover);
+    if (cover < 1) whole.data[index * 4 + 3] = 255 * smoothStep(0.2, 0.9, cover);
   }
   // Only an outer may stay open below the throat: under a shirt there is nothing to show.
   const rows =

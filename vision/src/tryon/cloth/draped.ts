@@ -8,8 +8,16 @@ import type { Scene } from "../scene";
 import type { Fit } from "./fit";
 import type { Bulk } from "./hang";
 
-/** What a garment is put on. Below `lowestHem` it would hide all of the piece under it. */
-export type Form = { figure: Figure; fit: Fit; bulk: Bulk; lowestHem?: number };
+/** What a garment is put on. */
+export type Form = {
+  figure: Figure;
+  fit: Fit;
+  bulk: Bulk;
+  /** Below this it would hide all of the piece under it. */
+  lowestHem: number;
+  /** The least height down to which other pieces lie over it. */
+  heldTo: number;
+};
 
 export type ClothPanel = Panel & { texture: Texture };
 

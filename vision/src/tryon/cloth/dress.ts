@@ -6,6 +6,7 @@ import type { Clothing } from "./clothing";
 import type { Draped, Form } from "./draped";
 import type { Fit } from "./fit";
 import { addBulk } from "./hang";
+import { hemRange } from "./hem";
 import { drapeSkirt } from "./skirt";
 import { drapeTrousers } from "./trousers";
 import { drapeUpper } from "./upper";
@@ -47,18 +48,20 @@ const withHoodOut = (worn: Worn[]): Worn[] => {
 
 /** Puts each piece on over the ones before it, and returns them from back to front. */
 export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
-  const bare: Form = { figure, fit, bulk: (y) => outlineAt(figure, y) };
+  const bare: Form = { figure, fit, bulk: (y) => outlineAt(figure, y), lowestHem: Infinity, heldTo: 0 };
   const worn: Worn[] = [];
   let form = bare;
-  for (const category of INNERMOST_FIRST) {
-    const piece = pieces.find(({ facts }) => facts.category === category);
-    if (!piece) continue;
+  const inOrder = INNERMOST_FIRST.flatMap((category) => pieces.find(({ facts }) => facts.category === category) ?? []);
+  for (const [at, piece] of inOrder.entries()) {
+    const { category } = piece.facts;
     if (category === "top" && fit.isTucked) {
       const band = middleOf(worn[0].outline[0]).y;
       worn.unshift({ ...drape(piece, bare, { at: band, isCutThere: false }), id: piece.id, category });
     } else {
       const lowestHem = category === "top" && worn.length ? worn[0].hem - LEAST_SHOWN * figure.unit : Infinity;
-      worn.push({ ...drape(piece, { ...form, lowestHem }, null), id: piece.id, category });
+      const over = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
+      const heldTo = Math.max(0, ...over.map(({ facts }) => hemRange(figure, facts)[0]));
+      worn.push({ ...drape(piece, { ...form, lowestHem, heldTo }, null), id: piece.id, category });
     }
     form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };
   }

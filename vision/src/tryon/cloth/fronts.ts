@@ -4,8 +4,10 @@ import { bothSides, distance, outward, type Point, type Side, SIDES } from "../.
 import { evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
-import type { Panel } from "../draw/panel";
+import type { Field, Panel } from "../draw/panel";
+import { byRow } from "./byRow";
 import type { Clothing } from "./clothing";
+import { EDGE_WIDTH } from "./collar";
 import type { Form } from "./draped";
 import { coveredBy } from "./flat";
 import { foldSeed } from "./folds";
@@ -23,6 +25,9 @@ const WIDEST_GAP = 0.3;
 const MOST_DRAWN_IN = 0.08;
 /** Pixels sideways for each pixel up: a front that is pushed aside takes the cloth above with it. */
 const STIFFNESS = 0.17;
+/** In units below the neck: where a collar ends. From there a gap narrows by at most `TAPER` of the flat width in a unit. */
+const COLLAR_DEPTH = 0.14;
+const TAPER = 0.35;
 /** In units: the width of the rolled edge of a front, how far it wavers, and how far its loose corner drops. */
 const EDGE = { roll: 0.016, waver: 0.009, drop: 0.035 };
 
@@ -37,6 +42,17 @@ const gapsOf = ({ source }: Panel, { anatomy, silhouette, size }: Clothing<Upper
   );
   return smoothSeries(dropSpikes(gaps, 2), 1);
 };
+
+/** Where a gap stops short on the chest, the rest of its lining was missed. This runs it on to a point. */
+const tapered = (gaps: number[], belowNeck: number[]): number[] =>
+  gaps.map((gap, row) =>
+    Math.max(
+      gap,
+      ...gaps
+        .slice(0, row)
+        .map((above, at) => (belowNeck[at] > COLLAR_DEPTH ? above - TAPER * (belowNeck[row] - belowNeck[at]) : 0)),
+    ),
+  );
 
 const shiftsToClose = (gaps: number[], belowNeck: number[]): number[] => {
   const usual = median(gaps.filter((_, row) => belowNeck[row] > 0.4));
@@ -61,7 +77,7 @@ export const partFronts = (closed: Required<Panel>, piece: Clothing<UpperAnatomy
   const belowNeck = evenly(ROWS, (v) => (closed.target(0.5, v).y - middleOf(figure.neck.base).y) / unit);
   // In units: how wide the flat cloth would be at the scale of its middle.
   const widths = evenly(ROWS, (v) => distance(closed.target(0.35, v), closed.target(0.65, v)) / (0.3 * unit));
-  const gaps = bothSides((side) => gapsOf(closed, piece, side));
+  const gaps = bothSides((side) => tapered(gapsOf(closed, piece, side), belowNeck));
   const shifts = bothSides((side) =>
     smoothSeries(
       fit.isOpen
@@ -72,27 +88,34 @@ export const partFronts = (closed: Required<Panel>, piece: Clothing<UpperAnatomy
   );
   if ([...shifts.left, ...shifts.right].every((shift) => Math.abs(shift) < 0.01)) return [closed];
 
-  const looseness = Number(fit.isOpen);
   return SIDES.map((side) => {
     const flatU = (u: number): number => (side === "left" ? u : u + 1) / 2;
     const aside = (u: number): number => Math.abs(2 * flatU(u) - 1);
     // On the shoulders the cloth bunches by the collar. Lower down it slides round to the sides, and lapels keep their width.
-    const wornU = (u: number, v: number): number => {
-      const falloff = lerp(1 - aside(u), 1 + aside(u), smoothStep(-0.1, 0.5, seriesAt(belowNeck, v)));
-      return flatU(u) + outward(side) * seriesAt(shifts[side], v) * (1 - aside(u)) * falloff;
-    };
-    const onEdge = (u: number, v: number): number =>
-      looseness * smoothStep(EDGE.roll, 0, (aside(u) / 2 - seriesAt(gaps[side], v)) * seriesAt(widths, v));
+    const wornU = byRow((v) => {
+      const [shift, sliding] = [
+        outward(side) * seriesAt(shifts[side], v),
+        smoothStep(-0.1, 0.5, seriesAt(belowNeck, v)),
+      ];
+      return (u) => flatU(u) + shift * (1 - aside(u)) * lerp(1 - aside(u), 1 + aside(u), sliding);
+    });
+    const unitsFromEdge = byRow((v) => {
+      const [gap, width] = [seriesAt(gaps[side], v), seriesAt(widths, v)];
+      const onCollar = WIDEST_GAP * smoothStep(COLLAR_DEPTH, -COLLAR_DEPTH, seriesAt(belowNeck, v));
+      return (u) => (fit.isOpen ? (aside(u) / 2 - gap + onCollar) * width : 1);
+    });
+    const onEdge: Field = (u, v) => (fit.isOpen ? smoothStep(EDGE.roll, 0, (aside(u) / 2) * seriesAt(widths, v)) : 0);
+    const drop = fit.isOpen ? EDGE.drop * unit : 0;
     return {
       source: (u, v) => closed.source(flatU(u), v),
       target: (u, v) => {
         const { x, y } = closed.target(wornU(u, v), v);
-        return { x, y: y + looseness * EDGE.drop * unit * v * v * (1 - aside(u)) };
+        return { x, y: y + drop * v * v * (1 - aside(u)) };
       },
       turn: (u, v) => lerp(closed.turn(wornU(u, v), v), -0.5 * outward(side), onEdge(u, v)),
       relief: (u, v) => closed.relief(wornU(u, v), v),
       exposure: (u, v) => closed.exposure(u, v) * (1 - 0.12 * onEdge(u, v)),
-      opacity: (u, v) => closed.opacity(wornU(u, v), v),
+      opacity: (u, v) => Math.min(closed.opacity(wornU(u, v), v), 0.5 + (unitsFromEdge(u, v) * unit) / EDGE_WIDTH),
     };
   });
 };

@@ -1,16 +1,20 @@
-import { type GarmentFacts, HEM_LENGTHS_BY_CATEGORY, type HemLength } from "@penderie/core";
+import { type GarmentFacts, HEM_LENGTHS_BY_CATEGORY, type HemLength, type Kind } from "@penderie/core";
 import { clamp, lerp } from "../../geometry/scalar";
 import type { Figure } from "../body/figure";
 import type { Fit } from "./fit";
 
+/** In units: the lowest that a piece of hip length ends. They differ, so that two hems do not make one line. */
+const BELOW_HIP = { shortJacket: -0.03, top: 0.05, outer: 0.11 };
+const SHORT_JACKETS: Kind[] = ["denimJacket", "leatherJacket"];
+
 /** The highest and the lowest that a hem of each length may fall. */
-export const hemRange = ({ levels, unit }: Figure, { category, hemLength }: GarmentFacts): [number, number] => {
+export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }: GarmentFacts): [number, number] => {
   const { waist, hip, crotch, knee, ankle } = levels;
   const coversHips = category === "bottom" || category === "dress";
+  const belowHip = BELOW_HIP[category !== "outer" ? "top" : SHORT_JACKETS.includes(kind) ? "shortJacket" : "outer"];
   const ranges: Record<HemLength, [number, number]> = {
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
-    // An outer ends below the top under it, so that the two hems do not make one line.
-    hip: category === "outer" ? [hip - 0.08 * unit, hip + 0.12 * unit] : [hip - 0.12 * unit, hip + 0.05 * unit],
+    hip: [hip + (belowHip - 0.18) * unit, hip + belowHip * unit],
     thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
     knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],

@@ -6,7 +6,7 @@ import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { coveredBy, flatPanel } from "./flat";
 import { foldSeed, skirtFolds } from "./folds";
-import { fullnessOf, hang, sagAt, standingWidth, trunkTurn, wrap } from "./hang";
+import { fullnessOf, hang, sagAt, scalloped, standingWidth, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 
 /** A waistband's flat width against the width of the waist that it fits. */
@@ -16,7 +16,7 @@ const EASE = 0.012;
 
 export const drapeSkirt = (
   { anatomy, facts, silhouette, size, bolt }: Clothing<LowerAnatomy>,
-  { figure, fit, bulk }: Form,
+  { figure, fit, bulk, heldTo }: Form,
 ): Draped => {
   const { unit, levels } = figure;
   const flat = flatPanel(anatomy.waist, anatomy.hem, coveredBy(silhouette, size));
@@ -24,7 +24,7 @@ export const drapeSkirt = (
   const scale = (FLAT_WIDTH * widthOf(bulk(band))) / flat.widthAt(0.03);
   const hem = hemLevel(figure, facts, fit, band + flat.length * scale);
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v) * scale * cutFactor(fit), unit);
-  const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * unit, widthAt });
+  const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * unit, widthAt, heldTo });
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
   const length = (hem - band) / unit;
   const folds = skirtFolds(length, fullness, foldSeed({ size }, fit));
@@ -33,7 +33,7 @@ export const drapeSkirt = (
   const panel = {
     texture: bolt,
     source: (u: number, v: number) => flat.patch(u, lerp(0.015 + 4 * u * (1 - u) * dip, 0.99, v)),
-    target: wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
+    target: scalloped(wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]), (u) => unit * folds(2 * u - 1, length)),
     turn: trunkTurn,
     relief: (u: number, v: number) => unit * folds(2 * u - 1, v * length),
   };

@@ -37,8 +37,9 @@ export const TUBE_RADIUS = 0.34;
 /** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
 const WIDEST_CUFF = 0.018;
 const FLARE = 0.022;
-/** In units: how much of a sleeve is hidden between the arm and the body that it hangs against. */
+/** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
 const MOST_HIDDEN = 0.04;
+const SLIT = 0.014;
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
 const BUNCHING = 0.008;
 /** In units: how much higher a short sleeve ends outside the arm than inside. */
@@ -99,11 +100,16 @@ const hangSleeve = (
       ];
     });
     const overlap = outward(side) * (trunk(inner.y)[side].x - inner.x);
+    // A sleeve that all but touches the body clings to it, as a sliver of background between them looks like a tear.
+    const slit = SLIT * unit;
     const hidden =
-      clamp(0.7 * overlap, 0, MOST_HIDDEN * unit) * smoothStep(0.1, 0.25, t) * smoothStep(0.05, 0.5, reach - t);
+      (Math.min(0.7 * overlap, MOST_HIDDEN * unit + slit) - slit) *
+      smoothStep(-3 * slit, -slit, overlap) *
+      smoothStep(0.1, 0.25, t) *
+      smoothStep(0.05, 0.5, reach - t);
     return spanOf(side, outer, step(inner, direction(inner, outer), hidden));
   });
-  return { axis: smoothPath(spans.map(middleOf), 1.5), radii: spans.map((span) => widthOf(span) / 2) };
+  return { ...arm, axis: smoothPath(spans.map(middleOf), 1.5), radii: spans.map((span) => widthOf(span) / 2) };
 };
 
 /** An arm's rows fan out from the armhole. This lays the cloth's grain square across them, so a pattern is not sheared. */
@@ -149,7 +155,7 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
       source: (u, v) => grain(u, along(v)),
       target,
       // At the seam it goes on round the shoulder, and only below the armpit becomes a tube of its own.
-      turn: (u, v) => lerp(outward(side) * 0.5, limbTurn(u), smoothStep(0, 0.2, along(v))),
+      turn: (u, v) => lerp(outward(side) * (0.58 - 0.2 * outwardAt(u)), limbTurn(u), smoothStep(0, 0.2, along(v))),
       relief: (u, v) => unit * softness * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: (u, v) =>

@@ -1,19 +1,20 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, type Side } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
 import { middleOf, type Patch } from "../../geometry/strip";
 import type { Armhole } from "../body/armShape";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import { type Bodice, type Gathered, hangBodice } from "./bodice";
 import { type Clothing, cutUpper } from "./clothing";
-import { backOfCollar, trimYoke } from "./collar";
+import { backOfCollar, trimYoke, UNTRIMMED } from "./collar";
 import type { Relief } from "./creases";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { coveredBy } from "./flat";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
-import { addBulk, skyLight, trunkTurn } from "./hang";
+import { addBulk, scalloped, skyLight, trunkTurn } from "./hang";
 import { drapeHood } from "./hood";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
 import { shapeYoke, type Yoke } from "./yoke";
@@ -55,14 +56,21 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
     (u, v) =>
       v < chestShare ? above(u, v / chestShare) : below(u, (v - chestShare) / (1 - chestShare));
   const levelAt = (v: number): number => lerp(bodice.chest - yoke.height, bodice.hem, v);
-  const [target, trim] = [joined(yoke.target, bodice.target), trimYoke(yoke, figure)];
+  const target = joined(
+    yoke.target,
+    scalloped(bodice.target, (u) => folds(2 * u - 1, bodice.hem)),
+  );
+  const trim = trimYoke(yoke, figure);
+  const light = evenly(40, (v) =>
+    skyLight(((target(0, v).y + target(1, v).y) / 2 - figure.levels.shoulder) / figure.unit),
+  );
   return {
     source: joined(yoke.source, bodice.source),
     target,
     turn: (u, v) => trunkTurn(u) * lerp(0.4, 1, smoothStep(0.65 * chestShare, 1.1 * chestShare, v)),
     relief: (u, v) => folds(2 * u - 1, levelAt(v)),
-    exposure: (_u, v) => skyLight((levelAt(v) - figure.levels.shoulder) / figure.unit),
-    opacity: (u, v) => (v < chestShare ? trim(target(u, v)) : 1),
+    exposure: (_u, v) => seriesAt(light, v),
+    opacity: (u, v) => (v < chestShare ? trim(target(u, v)) : UNTRIMMED),
   };
 };
 

@@ -31,6 +31,7 @@ export type Yoke = {
   /** The line of the shoulders with the cloth on them: at the neck, and at their tips. */
   ridge: [Span, Span];
   hasCollar: boolean;
+  hasSleeves: boolean;
   straps: Panel[];
 };
 
@@ -95,7 +96,11 @@ const restOnShoulders = (setting: YokeSetting): Record<"neck" | "tips", Span> & 
   const along = (share: number): Span =>
     bothSides((side) => step(between(base[side], figure.shoulderTip[side], share), up, thickness));
   const roundNeck = shareAt((widthOf(base) + 2 * thickness) / taperOf(setting));
-  const neckShare = clamp(Math.max(shareOf(anatomy.neck) - 0.14, roundNeck), 0.04, hasHood ? 0.25 : 0.55);
+  const neckShare = clamp(
+    Math.max(shareOf(anatomy.neck) - (hasSleeves ? 0.14 : 0.06), roundNeck),
+    0.04,
+    hasHood ? 0.25 : 0.55,
+  );
   return {
     ridge: [along(0), along(ROUNDS_OFF_AT)],
     neck: along(neckShare),
@@ -141,7 +146,8 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const flatCollar = Math.max(middleOf(anatomy.neck).y, 0) + 0.15 * flatHeight;
   const collar = Math.min(flatCollar * scale, TALLEST_COLLAR * figure.unit);
   const flatDepth = dot(subtract(middleOf(anatomy.neck), anatomy.throat), flatUp);
-  const asCut = (flatDepth / flatHeight) * height;
+  // A neckline is stretched only half as much as the yoke round it.
+  const asCut = flatDepth * Math.min(height / flatHeight, (height / flatHeight + scale) / 2);
   const depth = Math.min(
     Math.max(
       asCut + NECK_PUSH * figure.unit * bell(asCut / figure.unit, 0.06, 0.06),
@@ -202,6 +208,7 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
     tips,
     throat,
     ridge,
+    hasSleeves,
     hasCollar: hasCollar(setting),
     straps: hasSleeves || anatomy.isStrapless ? [] : thinStraps(setting, warp),
   };

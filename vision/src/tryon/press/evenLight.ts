@@ -5,6 +5,7 @@ import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
+import { hangingFolds } from "./hangingFolds";
 
 /** In pixels: light is read at this size, where a weave or a fine check is one colour. */
 const LONGER_SIDE = 160;
@@ -15,10 +16,10 @@ const TOLERANCE = { tint: 0.35, brightness: 0.4 };
 /** As shares of the longer side: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
 const SCALES = { any: [0.25, 0.25, 0.12, 0.06], denim: [0.25, 0.25], tint: 0.1 };
 const DENIM: Kind[] = ["jeans", "denimJacket"];
-/** In logarithms: creases up to about this deep are left, as cloth without any looks like paper. */
-const DEEPEST_CREASE = 0.13;
+/** Cloth without creases looks like paper: the depth in logarithms that is left, and the share of the rest that is removed. */
+const CREASE = { left: 0.11, removed: 0.75 };
 /** Thin, matt cloth, whose shading is creases and not quilting, pleats, cables or gloss. */
-const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "trousers"];
+const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "hoodie", "trousers"];
 const PALE: Colour[] = ["white", "lightGrey", "cream"];
 /** In logarithms, against the ground: where a stain begins, and where it is whole. A pastel print is not as dark. */
 const STAIN = { darker: [0.1, 0.35], yellower: [0, 0.04], pinker: [0.04, 0.02], removed: 0.8 } as const;
@@ -78,7 +79,8 @@ const meanAround = (weights: Mask, valueAt: (index: number) => number, scale: nu
 type Shading = { channels: Mask[]; groundLevel: number };
 
 const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | null => {
-  const cloth = shrink(alphaOf(small), 1).data;
+  const alpha = alphaOf(small);
+  const cloth = shrink(alpha, 1).data;
   const pixels = [...cloth.keys()].filter((index) => cloth[index] > 0.5);
   if (pixels.length === 0) return null;
   const tones = tonesOf(small);
@@ -94,10 +96,18 @@ const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | n
   const isPlain = colour !== "multicolour" && !DENIM.includes(kind) && areaOf(weights) > PLAIN * pixels.length;
   const isSmooth = isPlain && median(pixels.map((index) => Math.abs(unexplained(index)))) < FAINTEST_PATTERN;
   const creaseAt = (index: number): number =>
-    weights.data[index] * (unexplained(index) - DEEPEST_CREASE * Math.tanh(unexplained(index) / DEEPEST_CREASE));
+    CREASE.removed *
+    weights.data[index] *
+    (unexplained(index) - CREASE.left * Math.tanh(unexplained(index) / CREASE.left));
   const onCloth = (values: Float32Array): number[] => pixels.map((index) => values[index]);
   const wanted = quantile(onCloth(light), WELL_LIT);
-  const shade = light.map((level, index) => level - wanted + (isSmooth && IRONED.includes(kind) ? creaseAt(index) : 0));
+  const isIroned = IRONED.includes(kind) && colour !== "multicolour";
+  const ofGround = (index: number): number =>
+    alpha.data[index] > 0.5 && likeness(tones, ground, index, light[index] + unexplained(index)) > 0.6
+      ? unexplained(index)
+      : NaN;
+  const folds = isIroned && !isSmooth ? hangingFolds(maskFrom(small, ofGround)) : null;
+  const shade = light.map((level, index) => level - wanted + (isIroned ? (folds?.[index] ?? creaseAt(index)) : 0));
   const stains = cloth.map((_, index) => (isPlain && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
   const channels = tones.tints.map((tint) => {
     const usual = median(onCloth(tint));
