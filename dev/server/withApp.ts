@@ -7,10 +7,10 @@ const { PORT: serverPort, APP_PORT: appPort = "8081" } = process.env;
 
 const { commands, result } = concurrently(
   [
-    { name: "server", command: "tsx server/main.ts", env: lan ? { HOST: "0.0.0.0" } : {} },
+    { name: "server", command: "exec node --import tsx server/main.ts", env: lan ? { HOST: "0.0.0.0" } : {} },
     {
       name: "app",
-      command: `expo start --web --dev-client --max-workers 2 --port ${Number(appPort)} ${lan ? "--lan" : "--localhost"}`,
+      command: `exec expo start --web --dev-client --max-workers 2 --port ${Number(appPort)} ${lan ? "--lan" : "--localhost"}`,
       env: { BROWSER: "none", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1" },
     },
   ],
