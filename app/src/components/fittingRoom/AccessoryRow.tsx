@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppSelector, type FittingRow } from "../../store";
@@ -7,7 +7,7 @@ import { AccessoryTile, STRIDE } from "./AccessoryTile";
 import { RowLock } from "./RowLock";
 
 /** Unlike the other rows, this one takes any number of pieces. */
-export const AccessoryRow = ({ category, garments, worn, isLocked }: FittingRow) => {
+export const AccessoryRow = memo(({ category, garments, worn, isLocked }: FittingRow) => {
   const { t } = useTranslation();
   const list = useRef<FlatList>(null);
   const isByHand = useAppSelector((state) => state.fittingRoom.origin === "manual");
@@ -37,7 +37,8 @@ export const AccessoryRow = ({ category, garments, worn, isLocked }: FittingRow)
       <RowLock category={category} isLocked={isLocked} />
     </View>
   );
-};
+});
+AccessoryRow.displayName = "AccessoryRow";
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", marginEnd: -2, paddingTop: space.xs },

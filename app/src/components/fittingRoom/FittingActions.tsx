@@ -1,8 +1,8 @@
-import { keyOfPieces, outfitKey, tryOnsLeft } from "@penderie/core";
+import { keyOfPieces, tryOnsLeft } from "@penderie/core";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { selectIsOnline, selectQuota, selectSavedOutfits, selectWornPieces, useAppSelector } from "../../store";
+import { selectIsOnline, selectQuota, selectSavedOutfitKeys, selectWornPieces, useAppSelector } from "../../store";
 import { colours, radii, sizes, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
@@ -19,8 +19,7 @@ export const FittingActions = () => {
   const origin = useAppSelector((state) => state.fittingRoom.origin);
   const quota = useAppSelector(selectQuota);
   const isOnline = useAppSelector(selectIsOnline);
-  const key = keyOfPieces(pieces);
-  const isSaved = useAppSelector(selectSavedOutfits).some(({ garmentIds }) => outfitKey(garmentIds) === key);
+  const isSaved = useAppSelector(selectSavedOutfitKeys).has(keyOfPieces(pieces));
   const { save, unsave } = useOutfitActions(pieces, origin);
   const { tryOn, isStarting } = useTryOn(pieces, origin);
   const [remark, setRemark] = useState<string>();

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { selectFittingRows, useAppSelector } from "../../store";
 import { colours, radii, space } from "../../styles/tokens";
@@ -5,7 +6,10 @@ import { AccessoryRow } from "./AccessoryRow";
 import { PieceRow } from "./PieceRow";
 
 export const FittingRows = () => {
-  const rows = useAppSelector(selectFittingRows);
+  const latest = useAppSelector(selectFittingRows);
+  const deferred = useDeferredValue(latest);
+  // The dice changes every row, which is too much for one frame. A swipe changes one, and must not lag behind the finger.
+  const rows = useAppSelector((state) => state.fittingRoom.origin === "dice") ? deferred : latest;
   return (
     <View style={styles.rows}>
       {rows.map(({ worn, ...row }) =>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { haptics } from "../../services/haptics";
@@ -8,7 +9,7 @@ import { Tappable } from "../common/Tappable";
 
 type Props = Pick<FittingRow, "category" | "isLocked">;
 
-export const RowLock = ({ category, isLocked }: Props) => {
+export const RowLock = memo(({ category, isLocked }: Props) => {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
 
@@ -32,7 +33,8 @@ export const RowLock = ({ category, isLocked }: Props) => {
       )}
     </Tappable>
   );
-};
+});
+RowLock.displayName = "RowLock";
 
 const styles = StyleSheet.create({
   lock: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },

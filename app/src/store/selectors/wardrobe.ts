@@ -1,4 +1,4 @@
-import { distinctOutfits, piecesOf, type Garment, type Outfit, type WearLog } from "@penderie/core";
+import { distinctOutfits, outfitKey, piecesOf, type Garment, type Outfit, type WearLog } from "@penderie/core";
 import { createSelector } from "@reduxjs/toolkit";
 import { selectGarmentsById, selectOutfits, selectOutfitsById, selectReadyGarments, selectWearLogs } from "./records";
 
@@ -17,6 +17,11 @@ export const selectSavedOutfits = createSelector(
       });
     return distinctOutfits(remaining.filter(({ pieces }) => pieces.length > 0));
   },
+);
+
+export const selectSavedOutfitKeys = createSelector(
+  [selectSavedOutfits],
+  (outfits) => new Set(outfits.map(({ garmentIds }) => outfitKey(garmentIds))),
 );
 
 export const selectWearHistory = createSelector(
