@@ -2,6 +2,7 @@ import { nearestOnSegment } from "../../geometry/path";
 import { across, between, direction, distance, outward, type Point, type Side, step } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
+import { isInside } from "../../image/mask";
 import type { Framed } from "./frame";
 
 /** In units: the median of 184 bare arms that hang straight. */
@@ -14,22 +15,25 @@ const FLARE_KEPT = 0.3;
 export type Trunk = { build: number; spanAt: (y: number) => Span };
 
 /**
- * How an arm is held. One that is `lowered` is bent, as into a pocket. One that is `endOn` points a bone at the camera,
- * which no flat sleeve can show.
+ * How an arm is held. One that is `lowered` is bent, as into a pocket. One that is `awkward` points a bone at the
+ * camera, which no flat sleeve can show, or is held out by a bag that will be gone.
  */
-export type Carriage = "hanging" | "lowered" | "onHip" | "lifted" | "raised" | "endOn";
+export type Carriage = "hanging" | "lowered" | "onHip" | "lifted" | "raised" | "awkward";
 
-export const carriageOf = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): Carriage => {
+export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }: Trunk): Carriage => {
   const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const [upper, fore] = [distance(shoulder, elbow) / (UPPER_ARM * unit), distance(elbow, wrist) / (FOREARM * unit)];
-  if (upper < 0.62) return "endOn";
+  if (upper < 0.62) return "awkward";
   if (wrist.y < elbow.y && distance(pose.knuckle[side], middleOf(pose.shoulder)) < 0.6 * unit) return "raised";
-  if (fore < 0.62) return "endOn";
 
   const outside = (joint: Point): number => (outward(side) * (joint.x - spanAt(joint.y)[side].x)) / unit;
   const aboveHip = (pose.hip[side].y - wrist.y) / unit;
-  const isAkimbo = outside(elbow) > 0.17 && outward(side) * (elbow.x - wrist.x) > 0.14 * unit;
+  const isAkimbo = outside(elbow) > 0.16 && outward(side) * (elbow.x - wrist.x) > 0.11 * unit;
   if (isAkimbo && Math.abs(outside(wrist)) < 0.16 && aboveHip > 0.17 && wrist.y > elbow.y) return "onHip";
+  if (fore < 0.62) return "awkward";
+  const forearm = between(elbow, wrist, 0.7);
+  const underArm = between(forearm, spanAt(forearm.y)[side], 0.6);
+  if (outside(forearm) > 0.17 && isInside(parts.bag)(underArm.x, underArm.y)) return "awkward";
   if (wrist.y - elbow.y < 0.55 * FOREARM * unit) return "lifted";
   const isStraight = nearestOnSegment(elbow, shoulder, wrist).gap < 0.085 * unit;
   return isStraight && distance(shoulder, wrist) > 0.88 * ARM_LENGTH * unit ? "hanging" : "lowered";

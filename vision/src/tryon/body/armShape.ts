@@ -1,4 +1,4 @@
-import { pathAt, smoothPath } from "../../geometry/path";
+import { headingAt, pathAt, smoothPath } from "../../geometry/path";
 import {
   add,
   between,
@@ -69,11 +69,15 @@ const pointAt = (edge: Edge, t: number): Point =>
     ),
   );
 
+/** From 0 to 1: how far the upper arm is brought in front of the chest, where it hides its own armpit. */
+export const acrossChest = ({ axis }: Limb, side: Side): number =>
+  smoothStep(-0.05, -0.35, outward(side) * headingAt(axis, 0.25).x);
+
 const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): Strip => {
   const outer = edgeOf(arm, side, [0.11, reach], radiusAt);
   const innerStart = Math.min(ARMPIT_SHARE, reach - 0.03);
   const free = edgeOf(arm, otherSide(side), [innerStart, reach], radiusAt);
-  const toArmpit = subtract(armhole.armpit, free[0]);
+  const toArmpit = scale(subtract(armhole.armpit, free[0]), 1 - acrossChest(arm, side));
   const inner = free.map(({ t, ...point }) => ({
     ...add(point, scale(toArmpit, smoothStep(innerStart + 0.25, innerStart, t))),
     t,

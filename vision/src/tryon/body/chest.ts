@@ -16,7 +16,7 @@ const reliefAt = (x: number, y: number): number => {
   const hollows =
     bell(belowCollarbone, -0.04, 0.025) * bell(aside, 0.13, 0.06) + bell(x, 0, 0.026) * bell(y, 0.1, 0.035);
   const tendon = bell(aside, 0.06 - 0.3 * y, 0.022) * smoothStep(0.14, 0.06, y);
-  return 0.01 * collarbone - 0.006 * hollows + 0.005 * tendon - 0.004 * bell(x, 0, 0.05) * smoothStep(0.22, 0.4, y);
+  return 0.008 * collarbone - 0.005 * hollows + 0.004 * tendon - 0.004 * bell(x, 0, 0.05) * smoothStep(0.22, 0.4, y);
 };
 
 const SLOPE_STEP = 0.004;

@@ -70,6 +70,9 @@ export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
 export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
   pose.ankle.left.y > pose.ankle.right.y ? "left" : "right";
 
+/** How far down the legs both are in their boots, or 1 in low shoes. */
+export const bootTop = ({ legs }: Figure): number => Math.max(legs.left.shodFrom, legs.right.shodFrom);
+
 /** How much of the photo's own skin is used at a place along an arm. */
 export const realArmShare = ({ realUntil }: Arm, t: number): number => smoothStep(0, 0.12, realUntil - t);
 

@@ -90,12 +90,12 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
 /** In colour levels, on the darkest skin. */
-const GLOSS = 26;
+const GLOSS = 21;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form. */
 const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): number =>
-  GLOSS * bell(faceX, 0.3 * side, 0.3) * bell(faceY, -0.3, 0.45) * (1 - luminance(...tone) / 300);
+  GLOSS * bell(faceX, 0.3 * side, 0.3) * bell(faceY, -0.3, 0.45) * (1 - luminance(...tone) / 255);
 
 /** The tone of skin that has this colour where it faces the camera. */
 export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>

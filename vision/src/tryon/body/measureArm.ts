@@ -1,5 +1,5 @@
 import { pathLength } from "../../geometry/path";
-import { between, bothSides, otherSide, type Point, type Side, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, type Point, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import type { Profile } from "../../geometry/series";
 import { isInside } from "../../image/mask";
@@ -11,29 +11,27 @@ import { chooseHands, settleWrist, showsHand } from "./ownHands";
 
 /** Radii in units along the limb of an adult of middling build. */
 const ARM_RADII: Profile = [
-  [0, 0.087],
-  [0.13, 0.09],
+  [0, 0.086],
+  [0.13, 0.086],
   [0.3, 0.079],
-  [0.47, 0.066],
+  [0.47, 0.068],
   [0.59, 0.074],
   [0.75, 0.06],
   [0.92, 0.045],
   [1, 0.044],
 ];
-/** A real arm ends well short of a painted hand, and of a watch. One that is moved is painted whole. */
-const REAL_UNTIL = { ownHand: Infinity, paintedHand: 0.8, moved: 0 };
+/** A real arm ends well short of a painted hand, and of a watch. One that is moved or in a sleeve is painted whole. */
+const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 
-const isForearmBare = ({ pose, parts }: Framed, side: Side): boolean => {
-  const { x, y } = between(pose.elbow[side], pose.wrist[side], 0.3);
-  return isInside(parts.arms)(x, y);
-};
+const isElbowBare = ({ pose: { elbow }, parts }: Framed, side: Side): boolean =>
+  isInside(parts.arms)(elbow[side].x, elbow[side].y);
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
-const isSeen = (person: Framed, side: Side): boolean => isForearmBare(person, side) || showsHand(person, side);
+const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
 
 /** Whether an arm looks natural where it is with a painted hand, and without the pocket or bag that the real one had. */
 const canStay = (person: Framed, side: Side, carriage: Carriage): boolean => {
   if (carriage === "hanging") return isSeen(person, side);
-  return carriage === "lowered" && isForearmBare(person, side) && person.pose.wrist[side].visibility > 0.5;
+  return carriage === "lowered" && isElbowBare(person, side) && person.pose.wrist[side].visibility > 0.5;
 };
 
 /** Each arm as the photo has it, or else posed anew. `wholeness` is how likely each hand is to be all in sight. */
@@ -49,7 +47,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
       whole: parts.whole,
     }),
     isHandPainted: !isHandKept[side],
-    realUntil: REAL_UNTIL[isHandKept[side] ? "ownHand" : "paintedHand"],
+    realUntil: REAL_UNTIL[isHandKept[side] ? "ownHand" : isElbowBare(person, side) ? "bareArm" : "painted"],
   });
   const traced = bothSides((side) => {
     if (isHandKept[side]) return traceTo(settleWrist(person, side, radii[SAMPLES - 1]), side);
@@ -68,7 +66,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
         axis: boneLine([pose.shoulder[side], ...jointsOf(side)]),
         radii: traced[otherSide(side)]?.radii ?? radii,
         realFrom: 1,
-        realUntil: REAL_UNTIL.moved,
+        realUntil: REAL_UNTIL.painted,
         isHandPainted: true,
       },
   );

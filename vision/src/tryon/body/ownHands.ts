@@ -5,6 +5,7 @@ import {
   direction,
   distance,
   otherSide,
+  outward,
   type Point,
   type Side,
   type Sides,
@@ -22,7 +23,7 @@ import { crossSection } from "./limb";
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
 const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24 };
 /** In units: hands nearer than this touch. */
-const TOGETHER = 0.4;
+const TOGETHER = 0.42;
 /** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
 const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
   hanging: { empty: 0.43, onBag: 0.8 },
@@ -30,7 +31,7 @@ const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
   onHip: { empty: 0.5, onBag: 0.8 },
   lifted: { empty: 0.6, onBag: 0.95 },
   raised: { empty: 0.35, onBag: Infinity },
-  endOn: { empty: Infinity, onBag: Infinity },
+  awkward: { empty: Infinity, onBag: Infinity },
 };
 
 /** The points of a grid around the palm that fall on a part, as a rule the hand itself. */
@@ -59,26 +60,29 @@ export const settleWrist = (person: Framed, side: Side, radius: number): Point =
 
 export const showsHand = (person: Framed, side: Side): boolean => handProbes(person, side).length >= PROBES.onAHand;
 
+const gapBetweenHands = ({ pose, unit }: Framed): number => Math.min(widthOf(pose.knuckle), widthOf(pose.wrist)) / unit;
+
 /** A raised hand may instead hold the strap of a bag that hangs below it, and two that are apart hold lapels. */
 const holdsPhone = (person: Framed, side: Side): boolean => {
   const { pose, parts, unit } = person;
-  const elbow = pose.elbow[side];
+  const [shoulder, elbow, knuckle] = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
   const hasBagAtElbow = evenly(9, (t) => elbow.x + (t - 0.5) * 0.5 * unit).some((x) =>
     isInside(parts.bag)(x, elbow.y + 0.3 * unit),
   );
   const isOneOfTwo =
-    widthOf(pose.knuckle) > TOGETHER * unit && SIDES.every((each) => pose.wrist[each].y < pose.elbow[each].y);
+    gapBetweenHands(person) > TOGETHER && SIDES.every((each) => pose.wrist[each].y < pose.elbow[each].y);
   const pastWrist = handProbes(person, side).filter(
     (probe) => distance(probe, elbow) > distance(pose.wrist[side], elbow),
   );
-  return !hasBagAtElbow && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
+  const isBesideArm = knuckle.y > shoulder.y && outward(side) * (knuckle.x - shoulder.x) > 0.05 * unit;
+  return !hasBagAtElbow && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
   // Nothing could be put in place of a hand that covers part of the face.
-  if (distance(pose.knuckle[side], pose.nose) < (carriage === "endOn" ? 0.15 : 0.25) * unit) return true;
+  if (distance(pose.knuckle[side], pose.nose) < (carriage === "awkward" ? 0.15 : 0.25) * unit) return true;
   if (carriage === "raised" && holdsPhone(person, side)) return true;
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
   const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
@@ -91,7 +95,8 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
 export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholeness: Sides<number>): Sides<boolean> => {
   const isKept = bothSides((side) => canKeepHand(person, side, carriages[side], wholeness[side]));
   // Hands that touch are lifted from the photo as one, so painting either of them would make three.
-  const areTogether =
-    widthOf(person.pose.knuckle) < TOGETHER * person.unit && SIDES.every((side) => showsHand(person, side));
-  return areTogether ? bothSides(() => isKept.left || isKept.right) : isKept;
+  const areTogether = gapBetweenHands(person) < TOGETHER && SIDES.every((side) => showsHand(person, side));
+  const isPosable =
+    SIDES.some((side) => carriages[side] === "raised") || SIDES.every((side) => carriages[side] !== "awkward");
+  return areTogether ? bothSides(() => isPosable && (isKept.left || isKept.right)) : isKept;
 };

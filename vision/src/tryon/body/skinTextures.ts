@@ -16,7 +16,7 @@ import { type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./fl
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { bodyTone, limbTone, passesFor } from "./skinTone";
+import { localTone, passesFor } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -113,14 +113,11 @@ export const paintSkin = (
 
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
+  const toneOf = (bare: Mask): Rgb => localTone(view, bare, seen, figure.unit);
   const tones = {
-    arm: limbTone(view, shrink(parts.arms, 2), seen, figure.unit),
-    leg: limbTone(
-      view,
-      where(otherSkin, (_x, y) => Number(y > figure.levels.crotch)),
-      seen,
-      figure.unit,
-    ),
+    trunk: toneOf(where(otherSkin, (_x, y) => Number(y < figure.levels.waist))),
+    arm: toneOf(shrink(parts.arms, 2)),
+    leg: toneOf(where(otherSkin, (_x, y) => Number(y > figure.levels.crotch))),
   };
   const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);
@@ -139,7 +136,7 @@ export const paintSkin = (
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
       return paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, real);
     }),
-    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, bodyTone(seen), otherSkin, (_u, _v, at) => {
+    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, tones.trunk, otherSkin, (_u, _v, at) => {
       const flesh = trunkFlesh(figure, at);
       return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
     }),

@@ -56,17 +56,23 @@ export const bodyTone = (seen: Rgb): Rgb => {
   return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;
 };
 
-/** In square units: about two hands or two feet. */
-const TELLING = 0.04;
+/** In square units. More than twice this is no pair of gloves. */
+const TWO_HANDS = 0.04;
 
-/** Arms and legs stand in a light of their own, so whatever is `bare` of them has a say in their tone. */
-export const limbTone = (view: Raster, bare: Mask, tone: Rgb, unit: number): Rgb => {
+/** Neck, arms and legs each have a light and a tan of their own, so whatever is `bare` of them has a say in their tone. */
+export const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   const indices = pixelsOf(bare);
-  const own = indices.length ? colourBetween(view, indices, 0.35, 0.8) : tone;
+  const [own, amount] = [
+    indices.length ? colourBetween(view, indices, 0.38, 0.82) : seen,
+    indices.length / unit ** 2 / TWO_HANDS,
+  ];
+  const trust = Math.max(
+    passesFor(seen)(own) ? 0.6 * smoothStep(0, 1, amount) : 0,
+    0.85 * smoothStep(1.5, 2.5, amount),
+  );
   // Much darker skin lay in the shade of the old clothes.
-  const isLit = smoothStep(0.6, 0.95, luminance(...own) / luminance(...tone));
-  const say = passesFor(tone)(own) ? 0.6 * isLit * smoothStep(0, TELLING, indices.length / unit ** 2) : 0;
-  return bodyTone(tone.map((level, channel) => lerp(level, own[channel], say)) as Rgb);
+  const say = trust * smoothStep(0.6, 0.95, luminance(...own) / (luminance(...seen) + 1));
+  return bodyTone(seen.map((level, channel) => lerp(level, own[channel], say)) as Rgb);
 };
 
 /** Whether light and shade could make a colour out of this tone. */

@@ -1,5 +1,5 @@
 import { headingAt, nearestOnSegment, pathAt } from "../../geometry/path";
-import { across, direction, dot, otherSide, type Point, type Side, subtract } from "../../geometry/point";
+import { across, direction, dot, otherSide, type Point, type Side, SIDES, step, subtract } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
@@ -7,7 +7,7 @@ import { type Area, firm, where } from "../../image/area";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { ArmPart } from "../body/armShape";
-import { placeOn, realArmShare } from "../body/figure";
+import { type Arm, placeOn, realArmShare } from "../body/figure";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
@@ -16,12 +16,12 @@ import type { Scene } from "../scene";
 import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
 import { paintHand, paintSwatch } from "./swatch";
 
-/** In units, with room for a phone in it. */
-const HAND_LENGTH = 0.5;
+/** In units: a hand's length, and how far to its sides it reaches, by itself and with room for a phone or a bent wrist. */
+const HAND = { length: 0.32, radius: 0.11, room: 0.3 };
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
 /** In units: trimming more off what lay against the old clothes would thin the fingers. */
-const FINGER_EDGE = 0.006;
+const FINGER_EDGE = 0.005;
 
 /** Where the longest new sleeve ends: as a share of the arm's length, and as a line across it. */
 export type Cuff = { reach: number; edge: Span };
@@ -45,53 +45,77 @@ const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }: Pose)
     nearestOnSegment(point, elbow[side], knuckle[side]).gap,
   );
 
-const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, { figure, parts }: Scene): Area => {
-  const { unit, pose } = figure;
-  const [arm, otherArm] = [figure.arms[side], figure.arms[otherSide(side)]];
-  const [root, wrist, pointing] = [pathAt(arm.axis, 0.05), pathAt(arm.axis, 1), headingAt(arm.axis, 0.95)];
-  const isShoulderBare = isInside(parts.skin)(root.x, root.y);
-  return where(firm(parts.arms), (x, y, index) => {
-    const { t, outside, leeway } = placePastHem(arm, { x, y }, unit);
-    const radius = seriesAt(arm.radii, t);
-    const gap = radius + outside;
-    // Clasped hands go with both arms, or one would throw a shadow across the middle of them.
-    const isClasped = t >= 1 && !otherArm.isHandPainted && placeOn(otherArm, { x, y }).t >= 1;
-    const isNearer = Math.min(gap, gapToPose({ x, y }, side, pose)) <= gapToPose({ x, y }, otherSide(side), pose);
-    if (!(isNearer || isClasped) || isInSleeve(cuff, { x, y }, t, unit)) return 0;
+const areShouldersBare = ({ figure, parts }: Scene): boolean =>
+  SIDES.map((side) => pathAt(figure.arms[side].axis, 0.1)).every(({ x, y }) => isInside(parts.skin)(x, y));
 
-    const room = lerp(0.6 * radius, HAND_LENGTH * unit, smoothStep(0.8, 1, t));
-    const isOnArm = clamp(Math.min(room, isShoulderBare ? room : leeway) - outside);
-    const pastWrist = t < 1 ? 0 : dot(subtract({ x, y }, wrist), pointing) / unit;
-    const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.1, 0.8, gap / (radius + pastWrist * unit));
-    const fade = lerp(FINGER_EDGE, HEM_SHADOW * lerp(1, 0.6, t), isOverPaint);
+/** A raised hand lies in front of its own shoulder. Where that is bare too, only nearness tells them apart. */
+const isOnHandOf = ({ axis, isHandPainted }: Arm, scene: Scene): ((point: Point) => boolean) => {
+  const { unit } = scene.figure;
+  const [wrist, pointing] = [pathAt(axis, 1), headingAt(axis, 0.95)];
+  const fingertips = step(wrist, pointing, HAND.length * unit);
+  const reach = unit * (pointing.y < 0 && areShouldersBare(scene) ? HAND.radius : HAND.room);
+  return (point) =>
+    !isHandPainted &&
+    dot(subtract(point, wrist), pointing) > -0.05 * unit &&
+    nearestOnSegment(point, wrist, fingertips).gap < reach;
+};
+
+const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene): Area => {
+  const { unit, pose, arms } = scene.figure;
+  const [arm, otherArm] = [arms[side], arms[otherSide(side)]];
+  const [wrist, pointing] = [pathAt(arm.axis, 1), headingAt(arm.axis, 0.95)];
+  const fingertips = step(wrist, pointing, HAND.length * unit);
+  const [isOnHand, isOnOtherHand] = [arm, otherArm].map((each) => isOnHandOf(each, scene));
+  const isAllBare = areShouldersBare(scene);
+
+  const shareOfHand = (point: Point, index: number): number => {
+    const { gap } = nearestOnSegment(point, wrist, fingertips);
+    // Clasped hands go with both arms, or one would throw a shadow across the middle of them.
+    const isOwn = gap < Math.max(HAND.radius * unit, gapToPose(point, otherSide(side), pose)) || isOnOtherHand(point);
+    if (!isOwn || isInSleeve(cuff, point, 1, unit)) return 0;
+    const pastWrist = dot(subtract(point, wrist), pointing) / unit;
+    const aside = Math.abs(dot(subtract(point, wrist), across(pointing))) / seriesAt(arm.radii, 1);
+    const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.2, 0.9, aside);
+    return hems.clearance(index, lerp(FINGER_EDGE, 0.6 * HEM_SHADOW, isOverPaint));
+  };
+  const shareOfArm = (point: Point, index: number): number => {
+    const { t, outside, leeway } = placePastHem(arm, point, unit);
+    const radius = seriesAt(arm.radii, t);
+    if (radius + outside > gapToPose(point, otherSide(side), pose) || isInSleeve(cuff, point, t, unit)) return 0;
+    const room = lerp(0.6 * radius, HAND.room * unit, smoothStep(0.8, 1, t));
+    const isOnArm = clamp((isAllBare ? room : Math.min(room, leeway)) - outside);
+    const fade = lerp(FINGER_EDGE, HEM_SHADOW * lerp(1, 0.6, t), smoothStep(0.1, -0.2, outside / radius));
     return isOnArm * realArmShare(arm, t) * hems.clearance(index, fade);
-  });
+  };
+  return where(firm(scene.parts.arms), (x, y, index) =>
+    (isOnHand({ x, y }) ? shareOfHand : shareOfArm)({ x, y }, index),
+  );
 };
 
 export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene): ArmSkin => {
   const { figure, skin, zoom } = scene;
   const arm = figure.arms[side];
-  const real = findRealArm(side, cuff, hems, scene);
-
-  const elbow = pathAt(arm.axis, 0.5);
-  const isElbowBare = isInside(scene.parts.arms)(elbow.x, elbow.y);
+  const [real, isOnHand] = [findRealArm(side, cuff, hems, scene), isOnHandOf(arm, scene)];
 
   const drawPart = ({ shape, from, to }: ArmPart): Layer => {
     const start = clamp(((cuff?.reach ?? 0) - 2 * UNDERLAP - from) / (to - from));
     const rows: [number, number] = [from / ARM_REACH, to / ARM_REACH];
     const whole = paintSwatch({ shape, raster: skin.arms[side], rows, start, fadeIn: SHOULDER_BLEND }, scene);
+    const isForearm = from > 0;
     const painted = fadeLayer(whole, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      return Number(!isInSleeve(cuff, point, placeOn(arm, point).t, figure.unit));
+      return Number(!isInSleeve(cuff, point, isForearm && isOnHand(point) ? 1 : placeOn(arm, point).t, figure.unit));
     });
     const isOnForearm = (x: number, y: number): number =>
-      Number(placeOn(arm, { x, y }).t >= 0.5 || opacityAt(whole, { x: x * zoom, y: y * zoom }) > 0);
+      Number(
+        isOnHand({ x, y }) || placeOn(arm, { x, y }).t >= 0.5 || opacityAt(whole, { x: x * zoom, y: y * zoom }) > 0,
+      );
     return mergeLayers([
       hems.keepWithin(painted, (point) => {
         const { t, outside, leeway } = placePastHem(arm, point, figure.unit);
-        return arm.isHandPainted && !isElbowBare ? 0 : realArmShare(arm, t) * clamp(outside + leeway);
+        return realArmShare(arm, t) * clamp(outside + leeway);
       }),
-      lift(from > 0 ? where(real, isOnForearm) : real, scene),
+      lift(isForearm ? where(real, isOnForearm) : real, scene),
       ...(arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : []),
     ]);
   };

@@ -1,6 +1,7 @@
 import { headingAt, pathAt } from "../../geometry/path";
 import { across, direction, dot, otherSide, outward, scale, type Side, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
+import { acrossChest } from "../body/armShape";
 import { limbSpanAt, placeOn } from "../body/figure";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
@@ -26,9 +27,9 @@ export const stackArm = (
     fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
 
   // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
-  const armpit = limbSpanAt(arm, 0.2)[otherSide(side)];
+  const armpit = limbSpanAt(arm, 0.3)[otherSide(side)];
   const down = headingAt(arm.axis, 0.17);
-  const outOfArmhole = direction(scale(across(down), -1.3 * outward(side)), down);
+  const outOfArmhole = direction(scale(across(down), -5 * outward(side)), down);
   const belowArmhole = (layer: Layer): Layer =>
     fadeLayer(layer, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
@@ -41,7 +42,8 @@ export const stackArm = (
     ...skin.slice(part, part + 1),
     ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
   ]);
-  const isRootInFront = worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
+  const isRootInFront =
+    acrossChest(arm, side) > 0.5 || worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
   const inFront = upper.map((layer): Stacked => ({
     layer: isRootInFront ? layer : belowArmhole(layer),
     shadow: { ...SHADOW, caster: fadeAlong(layer, 0.1, 0.26) },

@@ -4,7 +4,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { sampleMask } from "../../image/mask";
-import { type Figure, type Leg, legShareAt, nearerLeg, realLegShare } from "../body/figure";
+import { bootTop, type Figure, type Leg, legShareAt, nearerLeg, realLegShare } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -40,8 +40,8 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
     const { outside, leeway } = placePastHem(leg, point, figure.unit);
     return leg.instep ? clamp(outside + leeway) : 0;
   });
-  if (!instep || leg.shodFrom === 1) return painted;
-  const inBoot = pathAt(leg.axis, leg.shodFrom + 0.02).y * zoom;
+  if (!instep || bootTop(figure) === 1) return painted;
+  const inBoot = pathAt(leg.axis, bootTop(figure) + 0.02).y * zoom;
   return fadeLayer(painted, (x, y) =>
     y < inBoot
       ? 1

@@ -1,4 +1,5 @@
-import type { Point } from "../../geometry/point";
+import { pathAt } from "../../geometry/path";
+import { distance, type Point } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, nearnessTo } from "../../image/area";
@@ -19,9 +20,9 @@ const TAPER = 0.3;
  * the limb a point is, by how many pixels it is `outside` the painted outline, and by how many that may be left there.
  */
 export const placePastHem = (limb: Limb, point: Point, unit: number): Record<"t" | "outside" | "leeway", number> => {
-  const { t, gap } = placeOn(limb, point);
+  const { t } = placeOn(limb, point);
   const leeway = t > 0.93 ? Infinity : TAPER * unit * Math.max(0, t - limb.realFrom - 0.05);
-  return { t, outside: gap - seriesAt(limb.radii, t), leeway };
+  return { t, outside: distance(point, pathAt(limb.axis, t)) - seriesAt(limb.radii, t), leeway };
 };
 
 /** Where real skin gives way to painted skin. */

@@ -7,7 +7,7 @@ import { type Area, firm, unionOf, where, without } from "../../image/area";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
 import { spreadOpaque } from "../../image/spread";
-import { outlineAt, placeOn } from "../body/figure";
+import { bootTop, outlineAt, placeOn } from "../body/figure";
 import { bareLeg, bareTrunk } from "../body/skinShapes";
 import type { Worn } from "../cloth/dress";
 import { trunkTurn } from "../cloth/hang";
@@ -58,8 +58,9 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
 };
 
 /** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
-export const keepOwnShoes = (hem: number, { parts, figure: { legs, levels, unit } }: Scene): Area => {
-  const cut = Math.max(legs.left.shodFrom, legs.right.shodFrom);
+export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
+  const { legs, levels, unit } = figure;
+  const cut = bootTop(figure);
   const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
   return where(firm(parts.shoes), (x, y) => {
     const places = bothSides((side) => placeOn(legs[side], { x, y }));

@@ -1,0 +1,39 @@
+import { march } from "../../geometry/path";
+import { distance, outward, SIDES } from "../../geometry/point";
+import { smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
+import { type Area, unionOf, where } from "../../image/area";
+import { areaOf, isInside } from "../../image/mask";
+import type { Framed } from "./frame";
+import { chinOf } from "./shoulders";
+
+/** In square units: less cloth above the eyes is the tip of a collar. */
+const LEAST = 0.003;
+/** In units from the eyes: how far headwear reaches, and how high and wide hair does on a head that is all in sight. */
+const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
+/** In units: the depth of what stays of a wrap under the chin. */
+const UNDER_CHIN = 0.13;
+
+/**
+ * Settles cloth that was read as clothes but lies on the head. A hat stays. A hood is taken off where it leaves a
+ * whole head of hair; else it stays all round the face, as a scarf always does.
+ */
+export const settleHeadwear = (cloth: Area, { parts, pose, unit }: Framed): Record<"head" | "hair", Area> => {
+  const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
+  const keeping = (kept: Area) => ({ head: unionOf(parts.head, kept), hair: parts.hair });
+  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin.y);
+  const onTop = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
+  const framesFace = SIDES.every((side) => {
+    const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
+    return march(mouth, { x: outward(side), y: 0 }, reach, (x, y) => !isInside(cloth)(x, y)) < reach;
+  });
+  if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(onTop);
+
+  const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
+  const comesOff = !isScarf && isInside(unionOf(parts.hair, parts.head))(eyes.x, eyes.y - CROWN * unit);
+  // The dark inside of a hood passes for hair.
+  const onSkull = (x: number): number => smoothStep(1.1 * SKULL, SKULL, Math.abs(x - middleOf(pose.ear).x) / unit);
+  if (comesOff) return { head: parts.head, hair: where(parts.hair, onSkull) };
+  const hemAt = (x: number): number => chin.y + UNDER_CHIN * unit - (1.3 * (x - chin.x) ** 2) / unit;
+  return keeping(where(cloth, (x, y) => smoothStep(1, -1, y - hemAt(x))));
+};
