@@ -14,7 +14,8 @@ from common.device import DEVICE, half_precision
 
 WARM_UP_STEPS = 100
 STEPS_PER_REPORT = 200
-AVERAGE_DECAY = 0.998
+# The weights are averaged over about this share of the steps so far.
+AVERAGED_SHARE = 0.05
 
 
 def training_arguments(description: str | None) -> argparse.ArgumentParser:
@@ -30,7 +31,7 @@ def fit(network: nn.Module, next_loss: Callable[[], Tensor], checkpoint: Path, m
     `next_loss` may give several terms, which are added up but reported apart.
     """
     nn.utils.convert_conv2d_weight_memory_format(network.to(DEVICE).train(), torch.channels_last)
-    average = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(AVERAGE_DECAY), use_buffers=True)
+    average = AveragedModel(network, use_buffers=True)
     optimiser = torch.optim.AdamW(network.parameters(), betas=(0.9, 0.99), weight_decay=0.05)
     checkpoint.parent.mkdir(parents=True, exist_ok=True)
     start, step, progress = time.monotonic(), 0, 0.0
@@ -44,6 +45,7 @@ def fit(network: nn.Module, next_loss: Callable[[], Tensor], checkpoint: Path, m
         loss.sum().backward()
         nn.utils.clip_grad_norm_(network.parameters(), 1)
         optimiser.step()
+        average.multi_avg_fn = get_ema_multi_avg_fn(1 - 1 / (1 + AVERAGED_SHARE * step))
         average.update_parameters(network)
         losses.append(loss.detach().float())
         progress = (time.monotonic() - start) / (60 * minutes)
