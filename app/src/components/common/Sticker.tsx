@@ -11,7 +11,13 @@ type Props = {
 
 export const Sticker = ({ garment, isLarge, style = styles.fill }: Props) => (
   <View shouldRasterizeIOS style={[styles.shadow, style]}>
-    <MediaImage mediaKey={isLarge ? garment.stickerKey : null} previewKey={garment.thumbnailKey} contentFit="contain" />
+    {/* A new picture for each piece: in a quick run of changes, a cross-fade can end on an earlier one. */}
+    <MediaImage
+      key={garment.thumbnailKey}
+      mediaKey={isLarge ? garment.stickerKey : null}
+      previewKey={garment.thumbnailKey}
+      contentFit="contain"
+    />
   </View>
 );
 
