@@ -1,7 +1,7 @@
-import type { Colour } from "@penderie/core";
+import type { ColourName } from "@penderie/core";
 
 /** How each colour name is drawn, as stripes where there are several. */
-export const SWATCHES: Record<Colour, string[]> = {
+export const SWATCHES: Record<ColourName, string[]> = {
   black: ["#1E1E1E"],
   grey: ["#7D7F83"],
   lightGrey: ["#CBCCCE"],
@@ -23,4 +23,6 @@ export const SWATCHES: Record<Colour, string[]> = {
   orange: ["#EB8130"],
   yellow: ["#F2D13F"],
   multicolour: ["#D03232", "#F2D13F", "#3D8B4F", "#3F73C8"],
+  dark: ["#3A3B40"],
+  pale: ["#ECE9E2"],
 };

@@ -1,9 +1,9 @@
-import type { Colour } from "@penderie/core";
+import type { ColourName } from "@penderie/core";
 import { StyleSheet, View } from "react-native";
 import { SWATCHES } from "../../styles/swatches";
 import { colours, radii } from "../../styles/tokens";
 
-type Props = { colour: Colour; size?: number };
+type Props = { colour: ColourName; size?: number };
 
 export const Swatch = ({ colour, size = 20 }: Props) => (
   <View style={[styles.swatch, { width: size, height: size }]}>

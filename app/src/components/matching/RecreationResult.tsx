@@ -8,6 +8,7 @@ import { surfaces } from "../../styles/surfaces";
 import { sizes, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Button } from "../common/Button";
+import { IconCircle } from "../common/IconCircle";
 import { Notice } from "../common/Notice";
 import { PhotoFrame } from "../common/PhotoFrame";
 import { Screen } from "../common/Screen";
@@ -19,6 +20,8 @@ import { MatchTile } from "./MatchTile";
 import type { ResultProps } from "./PhotoAnalysis";
 
 type Props = ResultProps & { recreation: Recreation };
+
+const MARK_SIZE = 36;
 
 export const RecreationResult = ({ recreation, photo, header, onPickAnother }: Props) => {
   const { t } = useTranslation();
@@ -78,9 +81,13 @@ export const RecreationResult = ({ recreation, photo, header, onPickAnother }: P
         <Notice icon="check" fill="successSoft" ink="success" message={t("recreate.nothingMissing")} />
       ) : (
         <Section title={t("recreate.missing")}>
-          {recreation.missing.map(({ colour, kindName, colourName, pattern }, index) => (
+          {recreation.missing.map(({ kindName, colourName, pattern }, index) => (
             <View key={index} style={surfaces.row}>
-              <Swatch colour={colour} size={36} />
+              {colourName ? (
+                <Swatch colour={colourName} size={MARK_SIZE} />
+              ) : (
+                <IconCircle name="hanger" size={MARK_SIZE} />
+              )}
               <AppText weight="semiBold" style={styles.name}>
                 {namePiece({ kind: kindName, colour: colourName, pattern })}
               </AppText>
