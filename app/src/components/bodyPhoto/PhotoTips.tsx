@@ -31,7 +31,7 @@ export const PhotoTips = () => {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: space.s, padding: space.l, borderRadius: radii.card, backgroundColor: colours.tile },
-  guide: { minHeight: 160, marginBottom: space.s },
+  guide: { minHeight: 110, marginBottom: space.s },
   tip: { flexDirection: "row", alignItems: "center", gap: space.m },
   words: { flex: 1 },
 });

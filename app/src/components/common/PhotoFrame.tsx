@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useImageSize } from "../../hooks/useImageSize";
 import { colours, radii } from "../../styles/tokens";
 import { frameWithin } from "../../utils/geometry";
@@ -8,11 +8,14 @@ import { Sweep } from "./Sweep";
 
 type Props = { uri: string | undefined; label: string; isBusy?: boolean };
 
+const LEAST_SCREEN_SHARE = 0.28;
+
 /** Shows a photo in its own shape. It is not cached, because two pictures shared into the app may have one URI. */
 export const PhotoFrame = ({ uri, label, isBusy }: Props) => {
   const photo = useImageSize(uri);
+  const { height } = useWindowDimensions();
   return (
-    <Measured style={styles.room}>
+    <Measured style={{ minHeight: LEAST_SCREEN_SHARE * height }}>
       {(room) => (
         <View style={[styles.frame, photo ? frameWithin(photo.width / photo.height, room) : room]}>
           {photo && (
@@ -32,6 +35,5 @@ export const PhotoFrame = ({ uri, label, isBusy }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  room: { minHeight: 240 },
   frame: { overflow: "hidden", borderRadius: radii.card, backgroundColor: colours.tile },
 });

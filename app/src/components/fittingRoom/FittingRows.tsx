@@ -25,5 +25,5 @@ export const FittingRows = () => {
 
 const styles = StyleSheet.create({
   // Below this height the pieces would be too small to tell apart, and the screen scrolls instead.
-  rows: { flex: 1, minHeight: 420, paddingVertical: space.s, borderRadius: radii.card, backgroundColor: colours.tile },
+  rows: { flex: 1, minHeight: 390, paddingVertical: space.s, borderRadius: radii.card, backgroundColor: colours.tile },
 });

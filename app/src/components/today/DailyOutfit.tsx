@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   worn: { alignSelf: "center", marginVertical: -space.xs, backgroundColor: colours.successSoft },
   card: {
     flex: 1,
-    minHeight: 300,
+    minHeight: 240,
     gap: space.m,
     padding: space.l,
     paddingBottom: space.m,
