@@ -82,7 +82,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
       faceX: outward(side) * clamp(faceOut, -0.95, 0.95),
       faceY,
       exposure: LIMB_LIGHT[limb] * level ** (contrast - 1),
-      tint: average,
+      tint: average.map((share) => lerp(level, share, 0.6)) as Rgb,
     };
   };
 };

@@ -2,7 +2,7 @@ import type { Size } from "../../geometry/box";
 import { headingAt } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { type Patch, patchOf } from "../../geometry/strip";
+import { middleOf, type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { distanceOutside, grow, shrink } from "../../image/distance";
@@ -89,7 +89,7 @@ export const paintSkin = (
   const paint = (
     patch: Patch,
     size: Size,
-    tone: Rgb,
+    toneAt: (at: Point) => Rgb,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
   ): Raster => {
@@ -97,7 +97,10 @@ export const paintSkin = (
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
-      const colour = skinColour(tone, lighting, fleshAt(u, v, at), { x: at.x / figure.unit, y: at.y / figure.unit });
+      const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), {
+        x: at.x / figure.unit,
+        y: at.y / figure.unit,
+      });
       const shown = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
       ratios.data.set(
@@ -115,13 +118,24 @@ export const paintSkin = (
   const armSkin = without(litSkin, otherSkin);
   const toneOf = (bare: Mask): Rgb => localTone(view, bare, seen, figure.unit);
   const tones = {
-    trunk: toneOf(where(otherSkin, (_x, y) => Number(y < figure.levels.waist))),
+    neck: toneOf(where(otherSkin, (_x, y) => Number(y < figure.levels.waist))),
     arm: toneOf(shrink(parts.arms, 2)),
     leg: toneOf(where(otherSkin, (_x, y) => Number(y > figure.levels.crotch))),
   };
+  const breastbone = middleOf(figure.neck.base).x;
+  const trunkTone = ({ x }: Point): Rgb => {
+    const onShoulder = smoothStep(0.05, 0.25, Math.abs(x - breastbone) / figure.unit);
+    return tones.neck.map((level, channel) => lerp(level, tones.arm[channel], onShoulder)) as Rgb;
+  };
   const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);
-    return paint(shape, LIMB_TEXELS, tones[limb], real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
+    return paint(
+      shape,
+      LIMB_TEXELS,
+      () => tones[limb],
+      real,
+      (u, v) => flesh((2 * u - 1) * outward(side), v * reach),
+    );
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
@@ -136,7 +150,7 @@ export const paintSkin = (
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
       return paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, real);
     }),
-    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, tones.trunk, otherSkin, (_u, _v, at) => {
+    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, trunkTone, otherSkin, (_u, _v, at) => {
       const flesh = trunkFlesh(figure, at);
       return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
     }),

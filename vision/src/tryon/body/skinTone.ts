@@ -70,8 +70,9 @@ export const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rg
     passesFor(seen)(own) ? 0.6 * smoothStep(0, 1, amount) : 0,
     0.85 * smoothStep(1.5, 2.5, amount),
   );
-  // Much darker skin lay in the shade of the old clothes.
-  const say = trust * smoothStep(0.6, 0.95, luminance(...own) / (luminance(...seen) + 1));
+  // Much darker skin lay in the shade of the old clothes, and much lighter skin in a patch of sun.
+  const light = luminance(...own) / (luminance(...seen) + 1);
+  const say = Math.min(trust * smoothStep(0.6, 0.95, light), 0.25 / Math.abs(light - 1));
   return bodyTone(seen.map((level, channel) => lerp(level, own[channel], say)) as Rgb);
 };
 
