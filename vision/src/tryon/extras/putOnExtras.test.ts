@@ -116,6 +116,12 @@ describe("shoes", () => {
     expect(areaOf(alphaOf(layer)) / (width * height)).toSatisfy((share) => share > least && share < most);
   });
 
+  it("keep the closed toe of a clog that is filed as a sandal", async () => {
+    const clogs = [200, 260, `${PAIR[2]}<path d="M48 15v90M152 15v90" stroke="blue" stroke-width="40"/>`];
+    const [clog, shoe] = await Promise.all(["sandals", "dressShoes"].map((kind) => wear(extra(kind, clogs, "above"))));
+    expect(areaOf(alphaOf(clog.placed.at(-1).layer))).toBe(areaOf(alphaOf(shoe.placed.at(-1).layer)));
+  });
+
   it("from the side are set beside the figure, who keeps the old ones", async () => {
     expect(await wear(extra("boots", PAIR, "side"))).toMatchObject({ besideIds: ["boots"], hides: [] });
   });

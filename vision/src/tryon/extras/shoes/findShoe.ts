@@ -1,11 +1,12 @@
-import type { Kind } from "@penderie/core";
 import { across, distance, dot, type Point, subtract } from "../../../geometry/point";
-import { evenly, lerp, mean } from "../../../geometry/scalar";
-import { type Patch, patchOf, spanAt, type Strip, widthOf } from "../../../geometry/strip";
+import { evenly } from "../../../geometry/scalar";
+import { type Patch, patchOf } from "../../../geometry/strip";
 import { depthInside, distanceOutside } from "../../../image/distance";
 import { isInside, type Mask, maskFrom } from "../../../image/mask";
 import { findRegions } from "../../../image/regions";
+import type { Prop } from "../prop";
 import { centreOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
+import { heelFirst } from "./heelFirst";
 
 /** One shoe in its photo. */
 export type Shoe = {
@@ -27,8 +28,6 @@ const NEAT_SYMMETRY = 0.93;
 const LONE_SHOE_SLIMNESS = 2.1;
 /** What is stubbier than this is not one shoe, but the halves of two. */
 const LEAST_SLIMNESS = 1.7;
-/** Most people point the toes at the camera, so the top must be this much wider to be taken for the toe. */
-const TOE_UP_WIDENING = 0.14;
 /** Two cores are two shoes when the smaller has this share of the larger's area. */
 const LEAST_LIKENESS = 0.5;
 
@@ -68,12 +67,6 @@ const findBySymmetry = (mask: Mask): Found | null => {
   };
 };
 
-const heelFirst = (strip: Strip, along: Point): Strip => {
-  const widthAround = (v: number): number => mean(evenly(5, (t) => widthOf(spanAt(strip, v + lerp(-0.08, 0.08, t)))));
-  const isToeFirst = widthAround(0.22) > widthAround(0.78) * (1 + TOE_UP_WIDENING * along.y);
-  return isToeFirst ? strip.toReversed().map(({ left, right }) => ({ left: right, right: left })) : strip;
-};
-
 /** Peels the mask until it falls into two like cores, and gives each core the pixels that are nearer to it. */
 const pullApart = (mask: Mask): Mask[] => {
   const depths = depthInside(mask).data;
@@ -90,14 +83,13 @@ const pullApart = (mask: Mask): Mask[] => {
 };
 
 /** Picks one shoe out of a photo taken from the front or above, whichever way the pair points and however it is staggered. */
-export const findShoe = (mask: Mask, kind: Kind): Shoe | null => {
+export const findShoe = (prop: Pick<Prop, "kind" | "mask" | "sketch">): Shoe | null => {
+  const { mask } = prop;
   const together = findBySymmetry(mask);
   const apart = together && together.symmetry > NEAT_SYMMETRY ? [] : pullApart(mask).map(findBySymmetry);
   const found = apart.find((part) => part?.isLone) ?? together;
   if (!found) return null;
-  const strip = stripAlong(found.points, found.along);
-  // A boot's shaft is as wide as its toe, and boots stand upright in their photos.
-  const photo = patchOf(kind === "boots" ? strip : heelFirst(strip, found.along));
+  const photo = heelFirst(patchOf(stripAlong(found.points, found.along)), prop);
   const slimness = slimnessOf(photo);
   if (slimness < LEAST_SLIMNESS) return null;
   return { photo, shaft: (slimness - BOOT_SLIMNESS.foot) / BOOT_SLIMNESS.shaft };

@@ -42,6 +42,8 @@ export type Last = {
 const FRONT: Profile = [[0, 19.5], [1, 20], [2.4, 19.9], [3.3, 19.4], [4, 18.3], [4.5, 16.6], [5, 14.5], [5.8, 12.2], [6.9, 9.8], [8.2, 7.3], [9.6, 5.3], [11, 4]];
 // prettier-ignore
 const HALF_WIDTH: Profile = [[0, 4.9], [2.6, 4.9], [4.5, 4.4], [7, 3.7], [9, 3.4]];
+/** How much narrower a foot is toward the heel than in the middle. */
+const HEEL_TAPER = 0.24;
 export const HEEL = -5.6;
 export const LEG_FROM = 12;
 export const TOE = 20;
@@ -104,7 +106,7 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last
       lerp(ofFoot, legRadius, smoothStep(from, LEG_FROM, height)) + ease;
     const [front, back] = [blend(profileAt(FRONT, height), 9), -blend(-HEEL, 3)];
     const forward = lerp(back, front, (1 + Math.cos(bearing)) / 2);
-    const spread = 1 + flare * Math.cos(bearing) * smoothStep(9, 3, height);
+    const spread = 1 + (Math.cos(bearing) > 0 ? flare : HEEL_TAPER) * Math.cos(bearing) * smoothStep(9, 3, height);
     return {
       forward,
       aside: Math.sin(bearing) * spread * blend(Math.max(legRadius, girth * profileAt(HALF_WIDTH, height)), 6),

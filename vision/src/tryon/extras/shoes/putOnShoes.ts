@@ -15,7 +15,7 @@ import { cutOf } from "./cut";
 import { findShoe } from "./findShoe";
 import { standFoot } from "./foot";
 import { floorShadows, heelPost, soleColour, soleOf } from "./sole";
-import { wrapStraps } from "./straps";
+import { hasClosedToe, wrapStraps } from "./straps";
 import { type Upper, wrapUpper } from "./upper";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
@@ -62,8 +62,9 @@ export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene
 };
 
 export const putOnShoes: PutOn = (prop, scene) => {
-  const { kind, view, mask, sketch } = prop;
-  const shoe = view === "side" ? null : findShoe(mask, kind);
+  const shoe = prop.view === "side" ? null : findShoe(prop);
+  if (!shoe) return "wrongAngle";
+  const kind = prop.kind === "sandals" && hasClosedToe(prop.sketch, shoe) ? "dressShoes" : prop.kind;
   const wrap = kind === "sandals" ? wrapStraps : wrapUpper;
-  return shoe ? shoeBothFeet(kind, wrap(prop, shoe), soleColour(sketch, shoe), scene) : "wrongAngle";
+  return shoeBothFeet(kind, wrap({ ...prop, kind }, shoe), soleColour(prop.sketch, shoe), scene);
 };

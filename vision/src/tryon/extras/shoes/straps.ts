@@ -1,6 +1,6 @@
 import { clamp, evenly, lerp } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
-import { colourAt, type Raster } from "../../../image/raster";
+import { colourAt, type Raster, type Rgb } from "../../../image/raster";
 import { colourGap, findEdge, meanColour } from "../colours";
 import type { Prop } from "../prop";
 import { plain } from "../solid";
@@ -11,6 +11,8 @@ import { acrossPhoto, type Upper } from "./upper";
 
 /** In grey levels: an edge this strong across the photo is a strap. */
 const STRAP_EDGE = 35;
+/** In grey levels: more than uneven light makes one end of a footbed differ from the other. */
+const OTHER_MATERIAL = 75;
 /** Against the edge near the toes: one over the instep that is fainter than this is only a mark on the footbed. */
 const BARE_INSTEP = 0.45;
 /** In centimetres forward of the ankle. */
@@ -35,15 +37,21 @@ const isThong = (sketch: Raster, photo: Patch): boolean => {
   return instep < BARE_INSTEP * toes;
 };
 
+const colourAcross = (sketch: Raster, photo: Patch, middle: number): Rgb =>
+  meanColour(sketch, evenly(7, (v) => evenly(9, (u) => photo(lerp(0.3, 0.7, u), middle + 0.1 * (v - 0.5)))).flat());
+
+/** A clog or a mule is filed with the sandals, but its footbed does not show again at the toes. */
+export const hasClosedToe = (sketch: Raster, { photo }: Shoe): boolean => {
+  const [footbed, vamp, toe] = [0.2, 0.64, 0.86].map((v) => colourAcross(sketch, photo, v));
+  return colourGap(toe, footbed) > OTHER_MATERIAL + 2 * colourGap(toe, vamp);
+};
+
 /** A sandal's straps cannot be told from its footbed pixel by pixel, so they are cut to the nearest common pattern. */
 export const wrapStraps = ({ kind, sketch, filled }: Prop, { photo }: Shoe): Upper => {
   const { collar, sole, gloss } = cutOf(kind);
   const middle: Patch = (u, v) => photo(lerp(0.25, 0.75, u), v);
   const [ankle, back, front] = [0.18, 0.5, 0.78].map((expected) => findEdge(sketch, middle, expected, 0.07));
-  const footbed = meanColour(
-    sketch,
-    evenly(9, (u) => middle(u, 0.25)),
-  );
+  const footbed = colourAcross(sketch, photo, 0.25);
   const unlikeFootbed = overForefoot(photo).sort(
     (a, b) => colourGap(colourAt(sketch, b), footbed) - colourGap(colourAt(sketch, a), footbed),
   );

@@ -16,6 +16,8 @@ const TALLEST_SHAFT = 38;
 const SHAFT_EASE = 1.1;
 /** An opening ends in a curve, so it reaches this much further than where most of it does. */
 const PAST_LINING = 1.07;
+/** From the front, the opening takes up this share of what it does from above. */
+const FORESHORTENED = 0.75;
 /** The rim of a cut-out shoe is its sole and the floor, so this share of its width, and of its length, is left out. */
 const RIM = { side: 0.06, toe: 0.035 };
 
@@ -45,12 +47,23 @@ export const shell = (foot: Foot, cut: Cut, texture: Texture): Solid => ({
   exposure: (u, v) => lerp(0.72, 1, smoothStep(0, 0.6, shellSpot(foot, cut, u, v).height - cut.sole)),
 });
 
-/** Wraps the part of a shoe's photo that lies in front of its opening round a foot. */
-export const wrapUpper = ({ kind, sketch, filled }: Prop, { photo, shaft }: Shoe): Upper => {
+/** A boot is as tall as in its photo, and a flat shoe with a short opening covers the instep like a loafer. */
+const cutInPhoto = ({ kind, view, sketch }: Prop, { photo, shaft }: Shoe): Cut => {
   const usual = cutOf(kind);
+  const expected = usual.throat * (view === "front" && kind !== "boots" ? FORESHORTENED : 1);
+  const throat = findEdge(sketch, (u, v) => photo(lerp(0.3, 0.7, u), v), expected, kind === "flats" ? 0.14 : 0.07).at;
   const top = clamp(shaft * (TOE - HEEL), usual.collar[0], TALLEST_SHAFT);
-  const cut: Cut = kind === "boots" ? { ...usual, collar: [top, top, top] } : usual;
-  const throat = PAST_LINING * findEdge(sketch, (u, v) => photo(lerp(0.3, 0.7, u), v), cut.throat, 0.07).at;
+  const closed = kind === "flats" ? smoothStep(usual.throat, cutOf("dressShoes").throat, throat) : 0;
+  const heightAt = (place: number): number =>
+    kind === "boots" ? top : lerp(usual.collar[place], cutOf("dressShoes").collar[place], closed);
+  return { ...usual, throat, collar: [heightAt(0), heightAt(1), heightAt(2)] };
+};
+
+/** Wraps the part of a shoe's photo that lies in front of its opening round a foot. */
+export const wrapUpper = (prop: Prop, shoe: Shoe): Upper => {
+  const { kind, filled } = prop;
+  const cut = cutInPhoto(prop, shoe);
+  const throat = PAST_LINING * cut.throat;
   // The camera that took the shoe's photo saw a higher spot further from the toe.
   const reachOf = ({ forward, height }: Spot): number => forward - (kind === "boots" ? 1.6 : 1) * height;
 
@@ -62,7 +75,7 @@ export const wrapUpper = ({ kind, sketch, filled }: Prop, { photo, shaft }: Shoe
         const spot = shellSpot(foot, cut, u, v);
         const toToe = (reachOf(spot) - opening) / (TOE - cut.sole - opening);
         // Behind the throat the photo shows the inside, so the sides repeat what lies just in front of it.
-        return photo(acrossPhoto(foot, spot), lerp(throat, 1 - RIM.toe, clamp(Math.max(toToe, -0.4 * toToe))));
+        return shoe.photo(acrossPhoto(foot, spot), lerp(throat, 1 - RIM.toe, clamp(Math.max(toToe, -0.4 * toToe))));
       },
     };
   };
