@@ -2,6 +2,7 @@
 
 import torch
 from torch import Tensor, nn
+from torch.nn import functional
 
 from anatomy.labels import FOLDER, LANDMARKS
 from anatomy.piece import PARTS
@@ -23,7 +24,7 @@ def cell_centres(device: torch.device, cells: int = CELLS) -> Tensor:
 
 
 class _Mix(nn.Module):
-    """Mixes each patch with the whole garment and then with its neighbours."""
+    """Mixes each patch with its neighbours and with a summary of the whole garment."""
 
     def __init__(self) -> None:
         super().__init__()
@@ -31,7 +32,9 @@ class _Mix(nn.Module):
         self.far = nn.TransformerEncoderLayer(WIDTH, 4, WIDTH, 0, batch_first=True, norm_first=True)
 
     def forward(self, patches: Tensor) -> Tensor:
-        patches = self.far(patches.flatten(2).transpose(1, 2)).transpose(1, 2).reshape(patches.shape)
+        pooled = functional.avg_pool2d(patches, 2)
+        mixed = self.far(pooled.flatten(2).transpose(1, 2)).transpose(1, 2).reshape(pooled.shape)
+        patches = patches + functional.interpolate(mixed - pooled, scale_factor=2.0)
         return patches + self.near(patches)
 
 
@@ -43,7 +46,7 @@ class AnatomyHead(nn.Module):
             nn.BatchNorm2d(FEATURES, affine=False), nn.Dropout2d(0.15), nn.Conv2d(FEATURES, WIDTH, 1)
         )
         self.place = nn.Conv2d(2, WIDTH, 1)
-        self.mix = nn.Sequential(*(_Mix() for _ in range(4)), nn.BatchNorm2d(WIDTH))
+        self.mix = nn.Sequential(_Mix(), _Mix(), _Mix(), nn.BatchNorm2d(WIDTH))
         self.enlarge = nn.ModuleList([nn.ConvTranspose2d(WIDTH, 48, 2, 2), nn.ConvTranspose2d(48, 16, 2, 2)])
         self.blend = nn.ModuleList([convolve(48, 48), convolve(16, 16)])
         self.votes = nn.Conv2d(48, 3 * len(LANDMARKS), 1)

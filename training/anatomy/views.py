@@ -1,5 +1,7 @@
 """Varied views of the labelled pieces, whole and close to the neck."""
 
+import pickle
+import zlib
 from collections.abc import Iterator
 from functools import cache
 
@@ -81,20 +83,28 @@ def _training_labels() -> list[Label]:
 
 
 @cache
-def _training_piece(index: int) -> Piece:
-    return load_piece(_training_labels()[index])
+def _packed_piece(index: int) -> bytes:
+    """As they are, the pieces would fill 2 GB in each worker."""
+    return zlib.compress(pickle.dumps(load_piece(_training_labels()[index])), 1)
+
+
+def _piece(index: int) -> Piece:
+    return pickle.loads(zlib.decompress(_packed_piece(index)))
+
+
+@cache
+def _swatch(index: int) -> np.ndarray:
+    return swatch_of(_piece(index)).copy()
 
 
 def training_view(random: Generator) -> Example:
-    def pick() -> Piece:
-        return _training_piece(random.integers(len(_training_labels())))
-
-    piece = pick()
+    index, *others = random.integers(len(_training_labels()), size=1 + SWATCHES)
+    piece = _piece(index)
     is_close = "neck.left" in piece.points and random.random() < 0.42
     layers, landmarks = draw(alter(piece, random), is_close, random, True)
     rgb = layers[..., :ALPHA]
-    if random.random() < REPRINTED and busyness(swatch_of(piece)) < PLAIN:
-        rgb = reprint(layers, max((swatch_of(pick()) for _ in range(SWATCHES)), key=busyness), random)
+    if random.random() < REPRINTED and busyness(_swatch(index)) < PLAIN:
+        rgb = reprint(layers, max(map(_swatch, others), key=busyness), random)
     layers[..., :ALPHA] = relight(rgb, random)
     return _example(layers, landmarks)
 
