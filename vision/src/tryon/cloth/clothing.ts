@@ -33,7 +33,7 @@ const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
 export const unfold = async (
   { id, facts }: { id: string; facts: GarmentFacts },
   { anatomy, cloth, sleeves }: Pressed,
-  scene: Scene,
+  scene: Pick<Scene, "figure" | "lighting" | "zoom">,
 ): Promise<Clothing> => {
   const { figure } = scene;
   const { width, height } = await sharp(cloth).metadata();

@@ -10,9 +10,9 @@ export const EDGE_WIDTH = 1.6;
 /** An opacity far from any edge. Being above 1, it keeps the ramp toward one steep. */
 export const UNTRIMMED = 4;
 /** In units from the side of the neck: where a collar's foot meets the shoulder at the farthest. */
-const COLLAR_REACH = 0.085;
+const COLLAR_REACH = 0.1;
 /** How steeply the side of a collar may rise from there. */
-const COLLAR_RISE = 1.7;
+const COLLAR_RISE = 2;
 /** In units: the radius with which cloth without a sleeve rounds off past the tip of the shoulder. */
 const SHOULDER_ROUNDING = 0.06;
 /** In units: the most that an arm covers of the side of the chest. */

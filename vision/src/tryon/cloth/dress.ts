@@ -60,7 +60,10 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
     } else {
       const lowestHem = category === "top" && worn.length ? worn[0].hem - LEAST_SHOWN * figure.unit : Infinity;
       const over = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
-      const heldTo = Math.max(0, ...over.map(({ facts }) => hemRange(figure, facts)[0]));
+      const heldTo = Math.max(
+        0,
+        ...over.map(({ facts }) => (category === "top" ? Infinity : hemRange(figure, facts)[0])),
+      );
       worn.push({ ...drape(piece, { ...form, lowestHem, heldTo }, null), id: piece.id, category });
     }
     form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };

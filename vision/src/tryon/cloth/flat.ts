@@ -1,8 +1,8 @@
 import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import type { Size } from "../../geometry/box";
 import { march, pathLength } from "../../geometry/path";
-import { between, bothSides, direction, distance, type Side, step } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { between, bothSides, direction, distance, outward, type Side, step } from "../../geometry/point";
+import { evenly, lerp, median } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
 import {
   joinEdges,
@@ -26,6 +26,13 @@ const HEM_COLUMNS = 25;
 /** Shares of the width left out on each side, where the photo shows the cloth's shadow or turned edge. */
 const PANEL_MARGIN = 0.02;
 const TUBE_MARGIN = 0.05;
+
+/** As a share of the chest's width. */
+const LOWEST_COLLAR = 0.035;
+
+/** Whether a top has a collar or a hood. */
+export const standsAboveNeck = ({ neck, armpit }: UpperAnatomy): boolean =>
+  Math.min(neck.left.y, neck.right.y) > LOWEST_COLLAR * widthOf(armpit);
 
 /** Whether a mask that stretches over a picture holds a point of that picture. */
 export const coveredBy = (mask: Mask, size: Size): ((x: number, y: number) => boolean) => {
@@ -85,9 +92,15 @@ export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) 
 };
 
 /** A top from its armpits down, without its sleeves. */
-export const flatBody = ({ armpit, hem, sleeveMask }: UpperAnatomy, silhouette: Mask, size: Size): Flat => {
+export const flatBody = ({ neck, armpit, hem, sleeveMask }: UpperAnatomy, silhouette: Mask, size: Size): Flat => {
   const [isCloth, isSleeve] = [coveredBy(silhouette, size), coveredBy(sleeveMask, size)];
-  return flatPanel(armpit, hem, (x, y) => isCloth(x, y) && !isSleeve(x, y));
+  // An armpit under a sleeve is a guess, and one that is too low would tilt every stripe.
+  const slope = median([neck, armpit, hem].map(({ left, right }) => direction(left, right).y));
+  const chest = bothSides((side) => ({
+    x: armpit[side].x,
+    y: middleOf(armpit).y + (outward(side) * slope * widthOf(armpit)) / 2,
+  }));
+  return flatPanel(chest, hem, (x, y) => isCloth(x, y) && !isSleeve(x, y));
 };
 
 /** A sleeve or trouser leg, to be worn on `side`. One taken from the other side comes out mirrored. */

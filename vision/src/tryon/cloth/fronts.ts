@@ -14,20 +14,22 @@ import { foldSeed } from "./folds";
 
 /** In units: how far each front of an open outer hangs from the middle, at each depth below the neck. */
 export const OPENING: Profile = [
-  [0, 0.11],
+  [0, 0.115],
   [0.35, 0.1],
   [1.1, 0.135],
   [2, 0.16],
 ];
 const ROWS = 48;
-/** As shares of the flat width: how far a gap is followed, and the most that a front is drawn in to narrow it. */
+/** As a share of the flat width: how far a gap is followed. */
 const WIDEST_GAP = 0.3;
-const MOST_DRAWN_IN = 0.08;
+/** In units: the most that a front is drawn in to narrow a gap, and pushed out by the cloth below. */
+const MOST_DRAWN_IN = 0.07;
+const MOST_PUSHED = 0.015;
 /** Pixels sideways for each pixel up: a front that is pushed aside takes the cloth above with it. */
 const STIFFNESS = 0.17;
 /** In units below the neck: where a collar ends. From there a gap narrows by at most `TAPER` of the flat width in a unit. */
 const COLLAR_DEPTH = 0.14;
-const TAPER = 0.35;
+const TAPER = 0.4;
 /** In units: the width of the rolled edge of a front, how far it wavers, and how far its loose corner drops. */
 const EDGE = { roll: 0.016, waver: 0.009, drop: 0.035 };
 
@@ -40,7 +42,7 @@ const gapsOf = ({ source }: Panel, { anatomy, silhouette, size }: Clothing<Upper
     ROWS,
     (v) => offsets.find((offset) => isFrontAt(source(0.5 + outward(side) * offset, Math.min(v, 0.9)))) ?? WIDEST_GAP,
   );
-  return smoothSeries(dropSpikes(gaps, 2), 1);
+  return dropSpikes(gaps, 2);
 };
 
 /** Where a gap stops short on the chest, the rest of its lining was missed. This runs it on to a point. */
@@ -60,15 +62,21 @@ const shiftsToClose = (gaps: number[], belowNeck: number[]): number[] => {
 };
 
 const shiftsToOpen = (gaps: number[], belowNeck: number[], widths: number[], seed: number): number[] => {
-  const shifts = gaps.map((gap, row) => {
-    const wanted = profileAt(OPENING, belowNeck[row]) + EDGE.waver * noise(2.6 * belowNeck[row], seed);
-    return Math.max(wanted / widths[row] - gap, -MOST_DRAWN_IN * smoothStep(0, 0.4, belowNeck[row]));
-  });
+  const lying = gaps.map((gap, row) => gap * widths[row]);
+  const edges = belowNeck.map((depth, row) =>
+    Math.max(
+      profileAt(OPENING, depth) + EDGE.waver * noise(2.6 * depth, seed),
+      lying[row] - MOST_DRAWN_IN * smoothStep(0, 0.4, depth),
+    ),
+  );
   for (let row = ROWS - 2; row >= 0; row--) {
-    const give = (STIFFNESS * (belowNeck[row + 1] - belowNeck[row])) / widths[row];
-    shifts[row] = Math.max(shifts[row], shifts[row + 1] - give);
+    const pushed = edges[row + 1] - lying[row + 1] - STIFFNESS * (belowNeck[row + 1] - belowNeck[row]);
+    edges[row] = Math.max(edges[row], Math.min(lying[row] + pushed, edges[row] + MOST_PUSHED));
   }
-  return shifts;
+  // The top of a collar stays against the neck.
+  return smoothSeries(edges, 3.5).map(
+    (edge, row) => ((edge - lying[row]) / widths[row]) * smoothStep(-0.16, 0.1, belowNeck[row]),
+  );
 };
 
 /** Parts the two fronts of an outer, less whatever they already stand apart in its photo; or draws them together. */
@@ -77,14 +85,11 @@ export const partFronts = (closed: Required<Panel>, piece: Clothing<UpperAnatomy
   const belowNeck = evenly(ROWS, (v) => (closed.target(0.5, v).y - middleOf(figure.neck.base).y) / unit);
   // In units: how wide the flat cloth would be at the scale of its middle.
   const widths = evenly(ROWS, (v) => distance(closed.target(0.35, v), closed.target(0.65, v)) / (0.3 * unit));
-  const gaps = bothSides((side) => tapered(gapsOf(closed, piece, side), belowNeck));
+  const gaps = bothSides((side) => smoothSeries(tapered(gapsOf(closed, piece, side), belowNeck), 1.6));
   const shifts = bothSides((side) =>
-    smoothSeries(
-      fit.isOpen
-        ? shiftsToOpen(gaps[side], belowNeck, widths, foldSeed(piece, fit) + 2.4 * outward(side))
-        : shiftsToClose(gaps[side], belowNeck),
-      2,
-    ),
+    fit.isOpen
+      ? shiftsToOpen(gaps[side], belowNeck, widths, foldSeed(piece, fit) + 2.4 * outward(side))
+      : shiftsToClose(gaps[side], belowNeck),
   );
   if ([...shifts.left, ...shifts.right].every((shift) => Math.abs(shift) < 0.01)) return [closed];
 

@@ -1,8 +1,8 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
 import { pathAt, smoothPath } from "../../geometry/path";
-import { bothSides, outward, type Side, type Sides, SIDES } from "../../geometry/point";
-import { evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
+import { bothSides, outward, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
+import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
@@ -33,7 +33,7 @@ const SHADOW = { strength: 0.45, reach: 0.45 };
 const INSIDE_LIGHT = 0.5;
 
 /** Each half of a hood as it lies in its photo, from its crown to its foot. Null for a piece without one. */
-const flatHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<Patch> | null => {
+export const flatHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<Patch> | null => {
   const { neck, armpit, insideMask } = anatomy;
   const [isCloth, isHidden] = [silhouette, insideMask].map((mask) => coveredBy(mask, size));
   const seam = Math.min(neck.left.y, neck.right.y);
@@ -53,22 +53,22 @@ const flatHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<
 
 /** A hood lies in its photo as it fell. Worn, it is a thick roll round the neck. */
 export const drapeHood = (
-  piece: Clothing<UpperAnatomy>,
+  flat: Sides<Patch>,
   figure: Figure,
+  throat: Point,
   isOpen: boolean,
-): Record<"back" | "front", Panel[]> | null => {
-  const flat = flatHood(piece);
-  if (!flat) return null;
+): Record<"back" | "front", Panel[]> => {
   const { unit } = figure;
   const apart = isOpen ? profileAt(OPENING, CROSSING.outer) * unit : 0;
   const radius = widthOf(figure.neck.base) / 2;
+  const lowered = clamp((throat.y - middleOf(figure.neck.base).y) / unit - CROSSING.inner + 0.02, 0, 0.1);
   const rolls = bothSides((side) => {
     const [outer, inner] = (["outer", "inner"] as const).map((edge) => {
       const corners = [
         ...ROLL[edge].map(([aside, down]) =>
           byNeck(figure, outward(side) * Math.max(apart, radius + aside * unit), down * unit),
         ),
-        byNeck(figure, outward(side) * apart, CROSSING[edge] * unit),
+        byNeck(figure, outward(side) * apart, (CROSSING[edge] + lowered) * unit),
       ];
       return smoothPath(
         evenly(41, (t) => pathAt(corners, t)),

@@ -1,6 +1,6 @@
 import type { Rung } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
-import { march, smoothPath } from "../../geometry/path";
+import { march, pathAt, smoothPath } from "../../geometry/path";
 import {
   between,
   bothSides,
@@ -11,6 +11,7 @@ import {
   type Point,
   type Side,
   type Sides,
+  SIDES,
   step,
 } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
@@ -27,6 +28,8 @@ import {
   widthOf,
 } from "../../geometry/strip";
 import { legShareAt, limbSpanAt, nearerLeg } from "../body/figure";
+import type { Field } from "../draw/panel";
+import { byRow } from "./byRow";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -47,7 +50,7 @@ const OVER_A_SHOE = 0.064;
 /** In units: how far cloth bunches out at the knee and above the hem. */
 const BUNCHING = 0.009;
 /** In units: how much higher the shortest shorts end outside the thigh than inside. */
-const HEM_SLANT = 0.05;
+const HEM_SLANT = 0.04;
 /** In units: each half goes this far past the middle, so that no light shows along the fly. */
 const FLY_OVERLAP = 0.009;
 
@@ -103,14 +106,18 @@ const legOutline = (
     };
     if (t < 0) return spanOf(side, seat.outer, seat.inner);
     const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.7 * bell(t, 0.5, 0.1) + bell(t, 0.92, 0.11));
-    const tube = bothSides(
-      (edge) =>
-        limbSpanAt(
-          hanging,
-          t,
-          seriesAt(radii, t) + gapAt(y) + bunching * noise(13 * t, flat.length + 1.7 * outward(edge)),
-        )[edge],
-    );
+    // Two legs of cloth press against each other, rather than one hiding the other.
+    const toOther = pathAt(figure.legs[otherSide(side)].axis, t).x - pathAt(hanging.axis, t).x;
+    const [radius, gap] = [seriesAt(radii, t), lerp(EASE * unit, gapAt(y), smoothStep(-0.1, 0.4, t))];
+    const tube = bothSides((edge) => {
+      const halfWay = (outward(edge) * toOther) / 2;
+      const room = lerp(
+        gap,
+        clamp(halfWay - radius + 0.2 * gap, EASE * unit, gap),
+        smoothStep(0, 0.04 * unit, halfWay),
+      );
+      return limbSpanAt(hanging, t, radius + room + bunching * noise(13 * t, flat.length + 1.7 * outward(edge)))[edge];
+    });
     const inner =
       y < crotch
         ? seat.inner
@@ -152,15 +159,30 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
 
   const shapes = bothSides((side) => legOutline({ flat: flats[side], scale, band, crotch, hem }, side, form));
   const nearer = nearerLeg(figure);
-  /** Without the nearer leg's shadow on the other, legs that overlap would read as a skirt. */
-  const lightBehind = ({ x }: Point, v: number): number => {
-    const clearance = (spanAt(shapes[nearer].outline, v)[otherSide(nearer)].x - x) * outward(nearer);
-    return 1 - 0.42 * smoothStep(-0.05, 0.07, belowCrotch(v)) * smoothStep(0.07 * unit, 0, Math.abs(clearance));
-  };
+  /** Without the shadow where they meet, legs that touch would read as a skirt. Most of it is on the farther one. */
+  const lightOn = (side: Side, target: Patch): Field =>
+    byRow((v) => {
+      const [near, far] = [nearer, otherSide(nearer)].map((leg) => spanAt(shapes[leg].outline, v));
+      const [strength, reach] = side === nearer ? [0.25, 0.04 * unit] : [0.52, 0.085 * unit];
+      const meetings = SIDES.map((edge) => near[edge].x).map((x) => ({
+        x,
+        dark:
+          strength *
+          smoothStep(-0.05, 0.07, belowCrotch(v)) *
+          smoothStep(-0.05 * unit, 0, Math.min(x - far.left.x, far.right.x - x)),
+      }));
+      return (u) => {
+        const { x } = target(u, v);
+        return meetings.reduce(
+          (light, meeting) => light - meeting.dark * smoothStep(reach, 0, Math.abs(meeting.x - x)),
+          1,
+        );
+      };
+    });
   const drapeLeg = (side: Side): ClothPanel => {
     const { outline, slack } = shapes[side];
     const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
-    const [straight, round] = [patchOf(outline), wrap(outline, [0.03, Math.max(0.15, sagAt(figure, hem))])];
+    const [straight, round] = [patchOf(outline), wrap(outline, [0.03, sagAt(figure, hem)])];
     const folds = trouserFolds(slack, foldSeed({ size }, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
     const seamless = (u: number, v: number): number =>
@@ -172,7 +194,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
           ? seat(u, v / flatSeatShare)
           : flats[side].patch(u, (0.99 * (v - flatSeatShare)) / (1 - flatSeatShare)),
       target: (u, v) => between(straight(u, v), round(u, v), asLeg(v)),
-      exposure: (u, v) => (side === nearer ? 1 : lightBehind(round(u, v), v)),
+      exposure: lightOn(side, round),
       turn: (u, v) => lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), asLeg(v)),
       relief: (u, v) =>
         unit * seamless(u, v) * folds((2 * u - 1) * outward(side), legShareAt(levels, lerp(band, hem, v))),

@@ -15,7 +15,7 @@ import { coveredBy } from "./flat";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
 import { addBulk, scalloped, skyLight, trunkTurn } from "./hang";
-import { drapeHood } from "./hood";
+import { drapeHood, flatHood } from "./hood";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
 import { shapeYoke, type Yoke } from "./yoke";
 
@@ -94,13 +94,13 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
 
   const bodice = hangBodice(piece, form, ease, gathered);
   const { outline, scale, hem } = bodice;
-  const hood = drapeHood(piece, figure, layer === "outer" && fit.isOpen);
+  const hoodCloth = flatHood(piece);
   const yoke = shapeYoke({
     anatomy,
     isCloth: coveredBy(piece.silhouette, piece.size),
     figure,
     hasSleeves: Boolean(sleeveCloth),
-    hasHood: Boolean(hood),
+    hasHood: Boolean(hoodCloth),
     thickness: 0.55 * ease,
     scale,
     below: bodice,
@@ -125,6 +125,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     );
 
   const { whole, front } = cutUpper(piece);
+  const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, layer === "outer" && fit.isOpen);
   const rolls = cutFrom(bolt, hood?.front ?? []);
   return {
     back: [

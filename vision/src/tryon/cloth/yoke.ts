@@ -20,6 +20,7 @@ import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
 import type { Panel } from "../draw/panel";
+import { standsAboveNeck } from "./flat";
 
 /** The part of a top above the armpits. `throat` is where the front of its neckline lands; `straps` go under it. */
 export type Yoke = {
@@ -51,8 +52,6 @@ type YokeSetting = {
 
 /** In units: a collar lies down behind the neck rather than standing as tall as it lay flat. */
 const TALLEST_COLLAR = 0.17;
-/** As a share of the chest's width: cloth that stands lower above the neck is no collar. */
-const LOWEST_COLLAR = 0.035;
 /** The share of the way from the neck to the shoulder's tip at which cloth starts to round off. */
 const ROUNDS_OFF_AT = 0.88;
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
@@ -60,16 +59,15 @@ const LOWEST_NECKLINE = 0.05;
 
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
-/** In units: a hood opens at least this far down. */
-const HOOD_PULL = 0.07;
+/** In units: how far down a hood opens. */
+const HOOD_OPENING = [0.07, 0.17] as const;
 
 const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
 
 const onNeckline = (neck: Span, throat: Point, aside: number): Point =>
   step(between(neck.left, neck.right, (1 + aside) / 2), subtract(throat, middleOf(neck)), Math.sqrt(1 - aside * aside));
 
-const hasCollar = ({ anatomy: { neck, armpit }, hasHood }: YokeSetting): boolean =>
-  !hasHood && Math.min(neck.left.y, neck.right.y) > LOWEST_COLLAR * widthOf(armpit);
+const hasCollar = ({ anatomy, hasHood }: YokeSetting): boolean => !hasHood && standsAboveNeck(anatomy);
 
 /** The width of a standing collar near its top, against that of its foot. It is 1 without a collar. */
 const taperOf = (setting: YokeSetting): number => {
@@ -148,11 +146,9 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const flatDepth = dot(subtract(middleOf(anatomy.neck), anatomy.throat), flatUp);
   // A neckline is stretched only half as much as the yoke round it.
   const asCut = flatDepth * Math.min(height / flatHeight, (height / flatHeight + scale) / 2);
+  const pushed = asCut / figure.unit + NECK_PUSH * bell(asCut / figure.unit, 0.06, 0.06);
   const depth = Math.min(
-    Math.max(
-      asCut + NECK_PUSH * figure.unit * bell(asCut / figure.unit, 0.06, 0.06),
-      setting.hasHood ? HOOD_PULL * figure.unit : -Infinity,
-    ),
+    figure.unit * (setting.hasHood && flatDepth < flatHeight / 2 ? clamp(pushed, ...HOOD_OPENING) : pushed),
     height - LOWEST_NECKLINE * figure.unit,
   );
   const throat = between(middleOf(neck), middleOf(chest), depth / height);
@@ -164,7 +160,9 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
     from: step(below.source(u, 0), flatUp, flatHeight),
     to: step(below.target(u, 0), up, flatHeight * scale),
   }));
-  const flatThroat = between(middleOf(anatomy.neck), middleOf(flatChest), Math.min(flatDepth / flatHeight, 0.92));
+  const onAxis = between(middleOf(anatomy.neck), middleOf(flatChest), Math.min(flatDepth / flatHeight, 0.92));
+  const askew = (standsAboveNeck(anatomy) ? 0.16 : 0.05) * widthOf(anatomy.neck);
+  const flatThroat = { x: clamp(anatomy.throat.x, onAxis.x - askew, onAxis.x + askew), y: onAxis.y };
   const onShoulders: Pin[] = [
     // Pinned at the throat alone, a round neckline would be pulled into a point.
     ...[-0.6, 0, 0.6].map((aside) => ({
@@ -195,7 +193,7 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const rise = dot(subtract(middleOf(shoulders), middleOf(flatChest)), flatUp);
   const crown = bothSides((side) => step(shoulders[side], flatUp, Math.max(flatHeight + flatCollar - rise, 1)));
   const frame = patchOf([crown, shoulders, flatChest]);
-  const toThroat = clamp(anatomy.throat.x - middleOf(shoulders).x, -0.1 * widthOf(flatChest), 0.1 * widthOf(flatChest));
+  const toThroat = flatThroat.x - middleOf(shoulders).x;
   // Its middle runs through the throat, where an outer parts, and its columns go on into those of the part below.
   const source = tabulate((u, v) => {
     const { x, y } = step(frame(u, v), subtract(below.source(u, 0), frame(u, 1)), smoothStep(0.4, 1, v));

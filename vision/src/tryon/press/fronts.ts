@@ -1,7 +1,7 @@
 import type { GarmentFacts, Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
-import { bothSides, outward, type Point } from "../../geometry/point";
+import { bothSides, outward } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, fitReadings, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
@@ -72,12 +72,8 @@ const findFastening = (raster: Raster, anatomy: UpperAnatomy): ((y: number) => n
  * An unfastened piece hangs open off centre, and shows its lining. This moves the gap to the middle, where the try-on
  * parts an outer, and closes it on a piece that is worn fastened.
  */
-export const arrangeFronts = (
-  torso: Torso,
-  anatomy: UpperAnatomy,
-  { category, kind }: GarmentFacts,
-): Torso & { throat: Point } => {
-  const { neck, throat, armpit, hem } = anatomy;
+export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category, kind }: GarmentFacts): Torso => {
+  const { neck, armpit, hem } = anatomy;
   const isFastened = category !== "outer";
   const chest = widthOf(armpit);
   const [top, underArms, bottom] = [neck, armpit, hem].map((span) => middleOf(span).y);
@@ -92,8 +88,7 @@ export const arrangeFronts = (
   );
   const { deepest, topButton } = NECKLINE[HIGH_NECKED.includes(kind) ? "high" : "any"];
   const belowNeckline = widths.filter((_, row) => heights[row] > lerp(top, underArms, deepest));
-  if (anatomy.trousers || (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest))
-    return { ...torso, throat };
+  if (anatomy.trousers || (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest)) return torso;
 
   const fastening = isFastened ? () => 0 : findFastening(torso.raster, anatomy);
   const offsets = fitReadings(
@@ -121,5 +116,5 @@ export const arrangeFronts = (
       [torso.raster.width + 1, torso.raster.width + 1],
     ];
   });
-  return { ...slid, throat: isFastened && throat.y > meeting ? { x: middleOf(armpit).x, y: meeting } : throat };
+  return isFastened && slid.throat.y > meeting ? { ...slid, throat: { x: middleOf(armpit).x, y: meeting } } : slid;
 };

@@ -103,9 +103,12 @@ it("gives a sleeve that hung limp the body's stripes at their own width", async 
   expect(sleeve.width / edges.length).toBeCloseTo(4, 0);
 });
 
-it("copies no lettering from the body to a sleeve", async () => {
+it("copies no lettering or buttons from the body to a sleeve", async () => {
+  const buttons = [85, 215]
+    .flatMap((x) => [230, 340].map((y) => `<circle cx="${x}" cy="${y}" r="3" fill="#fff"/>`))
+    .join("");
   const lettering = '<path d="M50 280h200" stroke="#fff" stroke-width="14" stroke-dasharray="4"/>';
-  const { sleeve } = await pressed(body("#226") + lettering, limpSleeve("#226"));
+  const { sleeve } = await pressed(body("#226") + lettering + buttons, limpSleeve("#226"));
   expect(Math.max(...luminanceOf(sleeve).data)).toBeLessThan(60);
 });
 
@@ -113,6 +116,29 @@ it("moves an outer's zip to the middle, where it is parted", async () => {
   const zip = '<path d="M150 110L170 400" stroke="#fff" stroke-width="3"/>';
   const { cloth } = await pressed(body("#226") + zip, { category: "outer", kind: "jacket" });
   expect(Math.max(...[148, 150, 152].map((x) => lightAt(cloth, x, 340)))).toBeGreaterThan(180);
+});
+
+it("clears a racer's strap out of the neckline", async () => {
+  const sticker = await draw(`<path fill="#c22" fill-rule="evenodd"
+    d="M80 0H220L250 200V400H50V200zM105 30h25v90h-25zM170 30h25v90h-25z"/>`);
+  const insideMask = alphaOf(await draw('<path d="M100 0h100v60H100z"/>'));
+  const { anatomy } = await press(
+    sticker,
+    { ...(await pressed("")).anatomy, neck: span(50, 0), insideMask },
+    { category: "top", kind: "tankTop" },
+  );
+  expect([100, 130].map((y) => Math.round(sampleMask(anatomy.insideMask, 150, y)))).toEqual([1, 0]);
+});
+
+it("softens the long folds of a piece on a hanger, and keeps a band of a darker shade", async () => {
+  const folds = `<linearGradient id="folds" x2="0.12" spreadMethod="reflect">
+    <stop stop-color="#aaa"/><stop offset="1" stop-color="#555"/></linearGradient>`;
+  const { cloth, sticker } = await pressed(
+    `${folds + body("url(#folds)")}<path d="M50 300h200v16H50z" opacity="0.4"/>`,
+  );
+  const depth = (of, x, y) => Math.log(lightAt(of, 146, 260) / lightAt(of, x, y));
+  expect(depth(cloth, 170, 260)).toBeLessThan(0.6 * depth(sticker, 170, 260));
+  expect(depth(cloth, 146, 308)).toBeGreaterThan(0.8 * depth(sticker, 146, 308));
 });
 
 it("zips up a hoodie that lay open to the chest", async () => {

@@ -6,6 +6,7 @@ import { showsCrotch } from "./crotch";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { liftSleeves } from "./liftSleeves";
+import { clearNeckline } from "./neckline";
 import { spreadSleeves } from "./spreadSleeves";
 import { restoreColour } from "./trueColour";
 
@@ -29,8 +30,8 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   }
 
   const lifted = await liftSleeves(lit, anatomy);
-  const torso = { raster: lifted?.raster ?? lit, inside: anatomy.insideMask };
-  const { raster, inside, throat } = arrangeFronts(torso, anatomy, facts);
+  const torso = { raster: lifted?.raster ?? lit, inside: anatomy.insideMask, throat: anatomy.throat };
+  const { raster, inside, throat } = clearNeckline(arrangeFronts(torso, anatomy, facts), anatomy);
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
   const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts.sleeveLength ?? "long");
   return {

@@ -1,14 +1,19 @@
+import { between } from "../../geometry/point";
 import { evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
+import { byRow } from "../cloth/byRow";
 import type { Flat } from "../cloth/flat";
 import { FLARE } from "./evenLight";
+
+/** Busy cloth has a fine pattern all over. Varied cloth has broad stripes, gloss or folds. */
+type Look = "plain" | "varied" | "busy";
 
 /** Part of a garment's body that is of the same cloth as its sleeves. */
 export type Spare = {
   patch: Patch;
   length: number;
-  isPlain: boolean;
+  look: Look;
   /** The share of the sleeves whose colours it lacks. */
   lost: number;
   /** In logarithms: how much less its brightness varies than theirs. */
@@ -18,7 +23,7 @@ export type Spare = {
 /** Shares of the body, across and down. They keep off its middle, which may have a placket, and off its hem. */
 // prettier-ignore
 const PLACES = {
-  across: [[0.09, 0.42], [0.91, 0.58], [0.03, 0.27], [0.97, 0.73]],
+  across: [[0.07, 0.39], [0.93, 0.61], [0.03, 0.27], [0.97, 0.73]],
   down: [[0, 0.86], [0, 0.45], [0.2, 0.65], [0.41, 0.86]],
 };
 /** In logarithms of brightness and two tints: how far below and above a cloth's own range a colour still belongs to it. */
@@ -28,9 +33,9 @@ const LEEWAY = {
   inSleeveShadow: [[0.75, 0.2], [0.1, 0.1], [0.12, 0.1]],
 };
 /** More of other colours than this share is a print or lettering, which must not reach the sleeve. */
-const MOST_FOREIGN = { plain: 0.008, patterned: 0.04 };
-/** In logarithms: patterned cloth has a wider range than this, or mostly a larger step from one sample to the next. */
-const PATTERNED = { range: 0.4, step: 0.06 };
+const MOST_FOREIGN: Record<Look, number> = { plain: 0.012, varied: 0.025, busy: 0.1 };
+/** In logarithms: the least range of varied cloth, and the least usual step between samples of busy cloth. */
+const LEAST = { range: 0.4, step: 0.09 };
 
 /** For brightness and each tint, its values all over a patch. */
 type Palette = number[][];
@@ -57,11 +62,14 @@ const shareOutside = (palette: Palette, other: Palette, leeway: number[][]): num
   return mean(palette[0].map((_, index) => Number(isOutside(index))));
 };
 
-const contrastOf = ([brightness]: Palette): number => quantile(brightness, 0.98) - quantile(brightness, 0.02);
+const contrastOf = ([brightness]: Palette): number => quantile(brightness, 0.99) - quantile(brightness, 0.01);
 
-const isPatterned = ([brightness]: Palette): boolean =>
-  quantile(brightness, 0.92) - quantile(brightness, 0.08) > PATTERNED.range ||
-  median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before]))) > PATTERNED.step;
+const lookOf = ([brightness]: Palette): Look => {
+  const range = quantile(brightness, 0.92) - quantile(brightness, 0.08);
+  const stride = median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before])));
+  if (stride > LEAST.step && contrastOf([brightness]) < 1.9 * range) return "busy";
+  return range > LEAST.range || stride > LEAST.step / 2 ? "varied" : "plain";
+};
 
 /** The calmest part of the body that could stand in for the sleeves, if there is one. */
 export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare | null => {
@@ -72,14 +80,20 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
   );
   const candidates = PLACES.across.flatMap(([outer, inner]) =>
     PLACES.down.flatMap(([top, bottom]) => {
-      const patch: Patch = (u, v) => body.patch(lerp(outer, inner, u), lerp(top, bottom, v));
+      const patch: Patch = byRow((v) => {
+        const row = lerp(top, bottom, v);
+        // Where the piece flares, the same width of cloth is a smaller share of it.
+        const reach = Math.min(1, body.widthAt(0.05) / (body.widthAt(row) || 1));
+        const [from, to] = [outer, lerp(outer, inner, reach)].map((u) => body.patch(u, row));
+        return (u) => between(from, to, u);
+      });
       const palette = paletteOf(coloursOf(picture, patch));
-      const isPlain = !isPatterned(palette);
-      if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[isPlain ? "plain" : "patterned"])) return [];
+      const look = lookOf(palette);
+      if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[look])) return [];
       const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow);
       const calmer = contrastOf(own) - contrastOf(palette);
       const merit = calmer + Math.abs(inner - outer) * (bottom - top) - 2.5 * lost;
-      return { patch, length: (bottom - top) * body.length, isPlain, lost, calmer, merit };
+      return { patch, length: (bottom - top) * body.length, look, lost, calmer, merit };
     }),
   );
   return candidates.sort((a, b) => b.merit - a.merit)[0] ?? null;

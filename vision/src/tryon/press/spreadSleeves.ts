@@ -3,17 +3,15 @@ import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
 import { march, pathLength } from "../../geometry/path";
 import { across, direction, dot, type Sides, SIDES, step, subtract } from "../../geometry/point";
-import { clamp, evenly, lerp, quantile, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { type Patch, widthOf } from "../../geometry/strip";
-import { blur } from "../../image/blur";
-import { shrink } from "../../image/distance";
-import { alphaOf, luminanceOf } from "../../image/mask";
-import { copyRaster, createRaster, isOpaqueAt, type Raster } from "../../image/raster";
-import { spreadOpaque } from "../../image/spread";
+import { alphaOf } from "../../image/mask";
+import { isOpaqueAt, type Raster } from "../../image/raster";
 import { type Flat, flatBody, flatTube } from "../cloth/flat";
-import { FLARE } from "./evenLight";
-import { findSpare, type Spare } from "./spareCloth";
+import { cutAnew, cutSpare, matchTone } from "./recut";
+import { findSpare } from "./spareCloth";
+import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */
 const WIDTH = 0.32;
@@ -24,39 +22,12 @@ const HIGHEST_CAP = 0.55;
 /** A pattern that is stretched by the first factor is seen to be larger than on the body, and by the second is a smear. */
 const STRETCH = [1.25, 1.9] as const;
 /** In logarithms: from a sleeve with a little more shading than the body to one that is all folds. */
-const CRUMPLED = [0.25, 0.6] as const;
-/** The share of a length of spare cloth over which it fades into the next. */
-const JOIN = 0.12;
+const CRUMPLED = [0.3, 0.7] as const;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = 0.14;
-/** As a share of a sleeve's width: shading that is wider than this comes from how it lay. */
-const BLOTCH = 0.1;
-/** In logarithms: what would need more lightening or darkening than this is a trim of another colour. */
-const SHADING = { deepest: 0.55, brightest: -0.3 };
-/** In logarithms: the most that a mark in spare cloth stands out. */
-const FAINT = 0.06;
 
 /** Runs from 0 to 1 and back, again and again. */
 const toAndFro = (t: number): number => Math.abs(t - 2 * Math.round(t / 2));
-
-const unwarp = (raster: Raster, patch: Patch, size: Size): Raster => {
-  const { width, height, data } = raster;
-  const flat = createRaster(size);
-  for (let row = 0, to = 0; row < size.height; row++) {
-    for (let column = 0; column < size.width; column++) {
-      const point = patch((column + 0.5) / size.width, (row + 0.5) / size.height);
-      const [x, y] = [clamp(point.x - 0.5, 0, width - 1.001), clamp(point.y - 0.5, 0, height - 1.001)];
-      const first = (Math.floor(y) * width + Math.floor(x)) * 4;
-      for (let above = first, below = first + 4 * width; above < first + 4; above++, below++)
-        flat.data[to++] = lerp(
-          lerp(data[above], data[above + 4], x % 1),
-          lerp(data[below], data[below + 4], x % 1),
-          y % 1,
-        );
-    }
-  }
-  return spreadOpaque(flat, shrink(alphaOf(flat), 2));
-};
 
 /** The last rung is a straight line, which can cut off a cuff's trim. This carries a sleeve on to where its cloth ends. */
 const toItsEnd = (picture: Raster, { patch }: Flat, chest: number): Patch => {
@@ -97,61 +68,6 @@ const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { 
   };
 };
 
-/** Moves each pixel's `levels` toward the range of `usual`, in place, by as much of that change in logarithms as is `allowed`. */
-const relight = (
-  { data }: Raster,
-  levels: Float32Array,
-  usual: Float32Array,
-  allowed: (change: number) => number,
-): void => {
-  const some = evenly(501, (t) => usual[Math.round(t * (usual.length - 1))]);
-  const [darkest, lightest] = [quantile(some, 0.1), quantile(some, 0.9)];
-  levels.forEach((level, index) => {
-    if (level >= darkest && level <= lightest) return;
-    const gain = Math.exp(allowed(Math.log((clamp(level, darkest, lightest) + FLARE) / (level + FLARE))));
-    for (let at = index * 4; at < index * 4 + 3; at++) data[at] = (data[at] + FLARE) * gain - FLARE;
-  });
-};
-
-/** Brings broad shadows and glare within the range that the same cloth has on the body, in place. */
-const matchTone = (sleeve: Raster, spare: Raster): void => {
-  const [levels, usual] = [sleeve, spare].map((raster) => blur(luminanceOf(raster), BLOTCH * raster.width).data);
-  relight(
-    sleeve,
-    levels,
-    usual,
-    (change) => change * smoothStep(1.6, 1, change / SHADING[change > 0 ? "deepest" : "brightest"]),
-  );
-};
-
-/** A pattern keeps its scale. Plain cloth is drawn out to the sleeve's length, and any seam or zip in it is faded. */
-const cutSpare = (picture: Raster, { patch, length, isPlain }: Spare, { width, height }: Size): Raster => {
-  const cloth = unwarp(picture, patch, {
-    width,
-    height: 1 + Math.ceil(clamp(height, length, (isPlain ? 2 : 1.1) * length)),
-  });
-  const levels = luminanceOf(cloth).data;
-  if (isPlain) relight(cloth, levels, levels, (change) => change - FAINT * Math.tanh(change / FAINT));
-  return cloth;
-};
-
-/** Spare cloth, used again as often as it takes, down to the last `cuff` rows of the sleeve's own. */
-const cutAnew = (own: Raster, spare: Raster, cuff: number): Raster => {
-  const sleeve = copyRaster(own);
-  const [stride, join] = [4 * own.width, Math.floor(JOIN * spare.height)];
-  const period = spare.height - join;
-  for (let row = 0; row < own.height - cuff; row++) {
-    const from = row % period;
-    const earlier = row >= period && from < join ? from + period : from;
-    const [fresh, share] = [smoothStep(-1, join, from), smoothStep(cuff, 1.7 * cuff, own.height - row)];
-    for (let at = 0; at < stride; at++) {
-      const level = lerp(spare.data[earlier * stride + at], spare.data[from * stride + at], fresh);
-      sleeve.data[row * stride + at] = lerp(own.data[row * stride + at], level, share);
-    }
-  }
-  return sleeve;
-};
-
 /**
  * Each sleeve as a rectangle, with its outer edge on the left and its cuff at the bottom. Sleeves that lay crumpled
  * or half hidden are cut anew from the body, if that has the same cloth, and keep their own cuffs.
@@ -178,7 +94,13 @@ export const spreadSleeves = (
   if (spare && spare.lost < MOST_LOST) {
     const cloth = cutSpare(pictures.body, spare, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
-    if (spare.lost < MOST_LOST * Math.max(smoothStep(...STRETCH, stretch), smoothStep(...CRUMPLED, spare.calmer)))
+    // A fine pattern shows every twist of a sleeve, however well it lay.
+    const need = Math.max(
+      smoothStep(...STRETCH, stretch),
+      smoothStep(...CRUMPLED, spare.calmer),
+      spare.look === "busy" ? 0.6 : 0,
+    );
+    if (spare.lost < need * MOST_LOST)
       sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, CUFF[length === "short" ? "short" : "long"] * chest));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };

@@ -1,16 +1,18 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import type { Point } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
 import { middleOf, type Span, spanAt } from "../../geometry/strip";
 import { type Mask, sampleMask } from "../../image/mask";
 import { isOpaqueAt, type Raster } from "../../image/raster";
 import { type Slide, slideMask, slideRaster } from "./slide";
 
-/** A top's picture, and the mask of its inside, which stretches over the picture and has to move with it. */
-export type Torso = { raster: Raster; inside: Mask };
+/** A top's picture, and what has to move with it: the mask of its inside, which stretches over it, and its throat. */
+export type Torso = { raster: Raster; inside: Mask; throat: Point };
 
-export const slideTorso = ({ raster, inside }: Torso, slide: Slide): Torso => ({
+export const slideTorso = ({ raster, inside, throat }: Torso, slide: Slide): Torso => ({
   raster: slideRaster(raster, slide),
   inside: slideMask(inside, slide, raster),
+  throat,
 });
 
 /** The side seams at a height, as straight lines from the armpits to the hem. */

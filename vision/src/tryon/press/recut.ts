@@ -1,0 +1,73 @@
+import type { Size } from "../../geometry/box";
+import { clamp, evenly, lerp, quantile, smoothStep } from "../../geometry/scalar";
+import { blur } from "../../image/blur";
+import { shrink } from "../../image/distance";
+import { areaOf, luminanceOf, maskFrom } from "../../image/mask";
+import { copyRaster, type Raster } from "../../image/raster";
+import { spreadOpaque } from "../../image/spread";
+import { FLARE } from "./evenLight";
+import type { Spare } from "./spareCloth";
+import { unwarp } from "./unwarp";
+
+/** The share of a length of spare cloth over which it fades into the next. */
+const JOIN = 0.12;
+/** As a share of a sleeve's width: shading that is wider than this comes from how it lay. */
+const BLOTCH = 0.1;
+/** In logarithms: what would need more lightening or darkening than this is a trim of another colour. */
+const SHADING = { deepest: 0.55, brightest: -0.3 };
+/** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
+const MARK = { plain: 0.09, varied: 0.16 };
+/** Marks on more than this share of the cloth are a scattered print. */
+const MOST_MARKED = 0.035;
+
+const usualRange = (levels: Float32Array): [number, number] => {
+  const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
+  return [quantile(some, 0.07), quantile(some, 0.93)];
+};
+
+/** Brings broad shadows and glare within the range that the same cloth has on the body, in place. */
+export const matchTone = (sleeve: Raster, spare: Raster): void => {
+  const [levels, usual] = [sleeve, spare].map((raster) => blur(luminanceOf(raster), BLOTCH * raster.width).data);
+  const [darkest, lightest] = usualRange(usual);
+  levels.forEach((level, index) => {
+    if (level >= darkest && level <= lightest) return;
+    const change = Math.log((clamp(level, darkest, lightest) + FLARE) / (level + FLARE));
+    const gain = Math.exp(change * smoothStep(1.6, 1, change / SHADING[change > 0 ? "deepest" : "brightest"]));
+    for (let at = index * 4; at < index * 4 + 3; at++) sleeve.data[at] = (sleeve.data[at] + FLARE) * gain - FLARE;
+  });
+};
+
+const withoutMarks = (cloth: Raster, leeway: number): Raster => {
+  const clean = maskFrom(cloth, () => 1);
+  for (const channel of [0, 1, 2]) {
+    const levels = maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
+    const [darkest, lightest] = usualRange(levels).map((level, end) => level * Math.exp(end ? leeway : -leeway));
+    levels.forEach((level, index) => (clean.data[index] *= Number(level > darkest && level < lightest)));
+  }
+  if (areaOf(clean) < (1 - MOST_MARKED) * clean.data.length) return cloth;
+  return spreadOpaque(cloth, shrink(clean, 0.012 * cloth.width));
+};
+
+/** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */
+export const cutSpare = (picture: Raster, { patch, length, look }: Spare, { width, height }: Size): Raster => {
+  const longest = (look === "plain" ? 2 : 1.1) * length;
+  const cloth = unwarp(picture, patch, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });
+  return look === "busy" ? cloth : withoutMarks(cloth, MARK[look]);
+};
+
+/** Spare cloth, used again as often as it takes, down to the last `cuff` rows of the sleeve's own. */
+export const cutAnew = (own: Raster, spare: Raster, cuff: number): Raster => {
+  const sleeve = copyRaster(own);
+  const [stride, join] = [4 * own.width, Math.floor(JOIN * spare.height)];
+  const period = spare.height - join;
+  for (let row = 0; row < own.height - cuff; row++) {
+    const from = row % period;
+    const earlier = row >= period && from < join ? from + period : from;
+    const [fresh, share] = [smoothStep(-1, join, from), smoothStep(cuff, 1.7 * cuff, own.height - row)];
+    for (let at = 0; at < stride; at++) {
+      const level = lerp(spare.data[earlier * stride + at], spare.data[from * stride + at], fresh);
+      sleeve.data[row * stride + at] = lerp(own.data[row * stride + at], level, share);
+    }
+  }
+  return sleeve;
+};
