@@ -8,20 +8,20 @@ import { fitFor, fixReasonsFor } from "./cloth/fit";
 import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
 import { paintLook } from "./paintLook";
-import { type Scene, setScene } from "./scene";
+import { type Scene, setStage, type Stage } from "./scene";
 
 const THUMBNAIL_HEIGHT = 600;
 
 const outfitOf = ({ pieces }: LookRequest): GarmentFacts[] => pieces.map(({ facts }) => facts);
 
 /** One garment of each category is draped. All else, a second top included, is put on or set beside the figure. */
-const sortPieces = (pieces: LookPiece[], scene: Scene): { clothing: Promise<Clothing>[]; extras: Extra[] } => {
+const sortPieces = (pieces: LookPiece[], stage: Stage): { clothing: Promise<Clothing>[]; extras: Extra[] } => {
   const clothing: Promise<Clothing>[] = [];
   const extras: Extra[] = [];
   for (const piece of pieces) {
     const analysis = unpackGarment(piece.analysis);
     const isFirst = pieces.find(({ facts }) => facts.category === piece.facts.category) === piece;
-    if ("anatomy" in analysis && isFirst) clothing.push(unfold(piece, analysis, scene));
+    if ("anatomy" in analysis && isFirst) clothing.push(unfold(piece, analysis, stage));
     else extras.push({ ...piece, view: "view" in analysis ? analysis.view : "front" });
   }
   return { clothing, extras };
@@ -29,9 +29,13 @@ const sortPieces = (pieces: LookPiece[], scene: Scene): { clothing: Promise<Clot
 
 /** Lays the outfit on the figure without drawing it. */
 export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; worn: Worn[]; extras: Extras }> => {
-  const scene = await setScene(request);
-  const { clothing, extras } = sortPieces(request.pieces, scene);
-  const worn = dress(scene.figure, await Promise.all(clothing), fitFor(outfitOf(request), request.fix));
+  const stage = await setStage(request);
+  const { clothing, extras } = sortPieces(request.pieces, stage);
+  const [photo, worn] = await Promise.all([
+    stage.photo,
+    Promise.all(clothing).then((unfolded) => dress(stage.figure, unfolded, fitFor(outfitOf(request), request.fix))),
+  ]);
+  const scene = { ...stage, photo };
   return { scene, worn, extras: await putOnExtras(extras, worn, scene) };
 };
 

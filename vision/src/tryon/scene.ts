@@ -16,18 +16,21 @@ export type Scene = Body & {
   softness: number;
 };
 
+/** A scene whose photo is still being decoded. */
+export type Stage = Omit<Scene, "photo"> & { photo: Promise<Raster> };
+
 const ZOOM = { standard: 1, refined: 2 };
 /** In its own pixels, the width of a sharp edge in a photo. */
 const EDGE_WIDTH = 1.4;
 
-export const setScene = async ({ bodyPhoto, bodyAnalysis, quality }: LookRequest): Promise<Scene> => {
+export const setStage = async ({ bodyPhoto, bodyAnalysis, quality }: LookRequest): Promise<Stage> => {
   const body = unpackBody(bodyAnalysis);
   const { width, height } = await sharp(bodyPhoto).metadata();
   const [left, cropWidth] = [body.crop.left, body.crop.width].map((share) => Math.round(share * width));
   const [top, cropHeight] = [body.crop.top, body.crop.height].map((share) => Math.round(share * height));
   const crop = clipBox({ left, top, width: cropWidth, height: cropHeight }, { width, height });
   const zoom = ZOOM[quality];
-  const photo = await toRaster(
+  const photo = toRaster(
     openBodyPhoto(bodyPhoto)
       .extract(crop)
       .resize({ ...scaleSize(body.emptyView, zoom), fit: "fill" }),
