@@ -8,8 +8,16 @@ const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 /** `cores` is a list for Linux's taskset, such as "0,1". `root` names another copy of the project. */
 type RunOptions = { settings: Environment; cores?: string; root?: string };
 
-/** The dev server without npm around it, so that its own process can be watched and killed. */
-export const DEV_SERVER = [process.execPath, "--import", "tsx", "dev/server/main.ts"];
+/** The command for an entry point without npm around it, so that its own process can be watched and killed. */
+export const commandFor = (entry: string, ...args: string[]): string[] => [
+  process.execPath,
+  "--import",
+  "tsx",
+  entry,
+  ...args,
+];
+
+export const DEV_SERVER = commandFor("dev/server/main.ts");
 
 /** Runs a command in the project's folder, with no settings but these. */
 export const runInProject = (command: string[], { settings, cores, root = ROOT }: RunOptions) => {
