@@ -1,5 +1,5 @@
 import { march } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Point, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, outward, type Point, type Sides, step } from "../../geometry/point";
 import { clamp, evenly, mean } from "../../geometry/scalar";
 import type { Span } from "../../geometry/strip";
 import { isInside, sampleMask } from "../../image/mask";
@@ -21,22 +21,34 @@ const DOWN = { x: 0, y: 1 };
 type IsFoot = (x: number, y: number) => boolean;
 type Place = Point & { cost: number };
 
+const depthOfFoot = (from: Point, isFoot: IsFoot, unit: number): number =>
+  march(from, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
+
 /** Places for an ankle, beside the pose's. A good one has a foot close below all of its width, and a leg above. */
 const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place[] =>
   evenly(45, (t) => {
     const x = ankle.x + (2 * t - 1) * ASTRAY * unit;
     const depths = evenly(7, (u) => {
       const from = { x: x + (2 * u - 1) * RADIUS * unit, y: ankle.y - RADIUS * unit };
-      const depth = march(from, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
+      const depth = depthOfFoot(from, isFoot, unit);
       return isInside(parts.whole)(from.x, from.y + depth - 0.03 * unit) ? depth : DEEPEST * unit;
     });
     return { x, y: ankle.y, cost: mean(depths) + COST.straying * Math.abs(x - ankle.x) };
   });
 
+/** The highest part of a shoe that is turned aside is its tongue, but the leg stands over its heel. */
+const overHeel = (place: Point, toe: Point, isFoot: IsFoot, unit: number): Point => {
+  const depth = depthOfFoot(place, isFoot, unit);
+  if (!depth || Math.abs(place.x - toe.x) < 1.5 * RADIUS * unit) return place;
+  const back = { x: Math.sign(place.x - toe.x), y: 0 };
+  const heel = Math.max(...evenly(5, (t) => march(step(place, DOWN, depth + 0.12 * t * unit), back, unit, isFoot)));
+  return step(place, back, clamp(heel - 1.3 * RADIUS * unit, 0, 0.8 * RADIUS * unit));
+};
+
 /** Under a long hem or tights, the pose only guesses how high an ankle is. */
 const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
   const { x, y } = ankle;
-  const depth = march(ankle, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
+  const depth = depthOfFoot(ankle, isFoot, unit);
   if (depth >= DEEPEST * unit) return { ankle: { x, y }, instep: null };
   const shown = march({ x, y: y + depth + 1 }, DOWN, HEIGHT * unit, isFoot);
   const inFoot = { x, y: y + depth + Math.min(INSTEP.overlap * unit, shown / 2) };
@@ -63,7 +75,7 @@ export const settleAnkles = (person: Framed): Sides<Footing> => {
   const best = places.left
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
-  const feet = bothSides((side) => lowerOntoFoot(best[side], isFoot, unit));
+  const feet = bothSides((side) => lowerOntoFoot(overHeel(best[side], pose.toe[side], isFoot, unit), isFoot, unit));
   // The pose only guesses at a hidden foot, which is safest beside its twin.
   return bothSides((side) => {
     const { ankle, instep } = feet[otherSide(side)];

@@ -11,7 +11,7 @@ export const ARM_LENGTH = UPPER_ARM + FOREARM;
 /** The share of an elbow's flare that stays when its arm is let hang. */
 const FLARE_KEPT = 0.3;
 
-/** What an arm hangs from. `build` is the trunk's width against a middling one. */
+/** What an arm hangs from. `build` is the arm's girth against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
 
 /**
@@ -60,7 +60,7 @@ export const hangingJoints = (
   const toward = (from: Point, out: number, bone: number): Point =>
     step(from, direction(from, { x: shoulder.x + way * out * unit, y: from.y + bone }), bone);
 
-  const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + 0.09, 0.06, 0.17 * build ** 2);
+  const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + 0.09, 0.06, 0.17 * build);
   const flare = FLARE_KEPT * clamp(outOf(pose.elbow[side]) - besideWaist, 0, 0.12);
   const elbow = toward(shoulder, besideWaist + flare, upper);
   const besideHip = outOf(spanAt(shoulder.y + length)[side]) + 0.06;

@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { pathLength } from "../../geometry/path";
 import { bothSides, direction, distance, step } from "../../geometry/point";
-import { maskFrom } from "../../image/mask";
+import { createMask, maskFrom } from "../../image/mask";
 import { measureArms } from "./measureArm";
 
 const SIZE = { width: 240, height: 260 };
@@ -30,7 +30,7 @@ const armsOf = (held, wholeness, bag = () => 0) => {
     Number(Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11)),
   );
   const pose = { nose: point([120, 35]), shoulder: pair(90, 150, 80), hip: pair(103, 137, 180), elbow, wrist, knuckle };
-  const parts = { arms, whole: arms, bag: maskFrom(SIZE, bag) };
+  const parts = { arms, whole: arms, bag: maskFrom(SIZE, bag), outer: createMask(SIZE) };
   return measureArms({ unit: 100, pose, parts }, TRUNK, wholeness);
 };
 const wristOf = ({ axis }) => axis.at(-1);

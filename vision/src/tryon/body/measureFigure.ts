@@ -50,6 +50,14 @@ const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, 
   return smoothStrip(rows, 1.5);
 };
 
+/** The girth of arms and neck against middling ones. It grows with the trunk, a broad chest and a stocky frame. */
+const buildOf = (levels: Levels, trunkAt: (y: number) => Span, unit: number): number => {
+  const [chest, waist, hip] = [levels.armpit, levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
+  const legginess = (levels.ankle - levels.hip) / (levels.hip - levels.shoulder);
+  const muscle = 0.1 * smoothStep(0.86, 0.95, chest / hip) + 0.12 * smoothStep(1.5, 1.25, legginess);
+  return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.85)) + muscle, 1.5);
+};
+
 export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure => {
   const { unit } = framed;
   const pose = unpadShoulders(framed);
@@ -57,8 +65,7 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const levels = levelsOf(pose);
   const trunk = measureTrunk(person, levels);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
-  const fullness = mean((["waist", "hip"] as const).map((level) => widthOf(trunkAt(levels[level])) / WIDTHS[level]));
-  const build = clamp(lerp(1, fullness / unit, 0.9), 0.94, 1.5);
+  const build = buildOf(levels, trunkAt, unit);
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
   const legs = measureLegs(person, trunkAt(levels.hip));
   return {

@@ -34,6 +34,8 @@ const LEG_BOW: Profile = [
   [1, 0],
 ];
 
+/** Of a leg's length. */
+const THIGH_SHARE = 0.53;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
 const CALVES = { inWideTrousers: 1.12, unseen: 1.02 };
 
@@ -59,7 +61,7 @@ const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Poin
   const shin = traceShin(person, ankle, knee.y);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
-  return { x: lerp(knee.x, between(root, ankle).x, 0.7), y: knee.y };
+  return between(knee, between(root, ankle, THIGH_SHARE), 0.7);
 };
 
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */

@@ -26,13 +26,15 @@ const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24 };
 const TOGETHER = 0.42;
 /** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
 const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
-  hanging: { empty: 0.43, onBag: 0.8 },
-  lowered: { empty: 0.65, onBag: 0.9 },
-  onHip: { empty: 0.5, onBag: 0.8 },
-  lifted: { empty: 0.6, onBag: 0.95 },
-  raised: { empty: 0.35, onBag: Infinity },
+  hanging: { empty: 0.78, onBag: 0.9 },
+  lowered: { empty: 0.9, onBag: 0.95 },
+  onHip: { empty: 0.75, onBag: Infinity },
+  lifted: { empty: 0.75, onBag: Infinity },
+  raised: { empty: 0.6, onBag: Infinity },
   awkward: { empty: Infinity, onBag: Infinity },
 };
+/** A bare arm has no cuff to hide a part of its hand in, nor the join of a painted one. */
+const BARE_BENEFIT = 0.25;
 
 /** The points of a grid around the palm that fall on a part, as a rule the hand itself. */
 const handProbes = ({ pose, parts, unit }: Framed, side: Side, part = parts.arms): Point[] => {
@@ -60,22 +62,27 @@ export const settleWrist = (person: Framed, side: Side, radius: number): Point =
 
 export const showsHand = (person: Framed, side: Side): boolean => handProbes(person, side).length >= PROBES.onAHand;
 
+export const isElbowBare = ({ pose: { elbow }, parts }: Framed, side: Side): boolean =>
+  isInside(parts.arms)(elbow[side].x, elbow[side].y);
+
+const hasBagUnderElbow = ({ pose: { elbow }, parts, unit }: Framed, side: Side): boolean =>
+  evenly(9, (t) => elbow[side].x + (t - 0.5) * 0.5 * unit).some((x) =>
+    isInside(parts.bag)(x, elbow[side].y + 0.35 * unit),
+  );
+
 const gapBetweenHands = ({ pose, unit }: Framed): number => Math.min(widthOf(pose.knuckle), widthOf(pose.wrist)) / unit;
 
 /** A raised hand may instead hold the strap of a bag that hangs below it, and two that are apart hold lapels. */
 const holdsPhone = (person: Framed, side: Side): boolean => {
-  const { pose, parts, unit } = person;
+  const { pose, unit } = person;
   const [shoulder, elbow, knuckle] = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
-  const hasBagAtElbow = evenly(9, (t) => elbow.x + (t - 0.5) * 0.5 * unit).some((x) =>
-    isInside(parts.bag)(x, elbow.y + 0.3 * unit),
-  );
   const isOneOfTwo =
     gapBetweenHands(person) > TOGETHER && SIDES.every((each) => pose.wrist[each].y < pose.elbow[each].y);
   const pastWrist = handProbes(person, side).filter(
     (probe) => distance(probe, elbow) > distance(pose.wrist[side], elbow),
   );
   const isBesideArm = knuckle.y > shoulder.y && outward(side) * (knuckle.x - shoulder.x) > 0.05 * unit;
-  return !hasBagAtElbow && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
+  return !hasBagUnderElbow(person, side) && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
@@ -87,8 +94,11 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
   const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
   if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
-  const holdsBag = handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
-  return wholeness > WHOLE_ENOUGH[carriage][holdsBag ? "onBag" : "empty"];
+  const holdsBag =
+    (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
+    handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
+  const { empty, onBag } = WHOLE_ENOUGH[carriage];
+  return wholeness > (holdsBag ? onBag : empty - BARE_BENEFIT * Number(isElbowBare(person, side)));
 };
 
 /** Which hands are taken from the photo. `wholeness` is how likely each is to be all in sight. */

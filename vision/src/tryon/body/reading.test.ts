@@ -20,6 +20,7 @@ const personOf = (boxes, ankle = pair(85, 115, 360)) => {
     hip: pair(85, 115, 190),
     wrist: pair(60, 140, 190),
     ankle,
+    toe: ankle,
   };
   return { unit: 100, pose, parts: { ...parts, whole: maskOf(Object.values(boxes).flat()) } };
 };

@@ -21,11 +21,13 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
     tip: figure.shoulderTip[side],
     armpit: between(onChest, limbSpanAt(arm, 0.1)[otherSide(side)], 0.7 * isRaised),
   };
-  return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, (t) => seriesAt(arm.radii, t));
+  // Past the wrist it widens into the real hand, whose heel the old cuff may have hidden.
+  const radiusAt = (t: number): number => seriesAt(arm.radii, t) * (1 + 3 * Math.max(0, t - 1));
+  return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, radiusAt);
 };
 
 /** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 22 }, radius: 14.2, unit: 318 };
+export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 22 }, radius: 14, unit: 304 };
 
 export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
@@ -36,7 +38,7 @@ export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
     const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
     const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));
     const centre = step(pathAt(axis, 1), along, pastWrist * unit);
-    const pixel = lerp(seriesAt(radii, 1) / HAND.radius, unit / HAND.unit, 0.7 * smoothStep(0, 0.12, pastWrist));
+    const pixel = lerp(seriesAt(radii, 1) / HAND.radius, unit / HAND.unit, 0.6 * smoothStep(0, 0.12, pastWrist));
     return bothSides((edge) =>
       step(centre, across(along), outward(edge) * pixel * (edge === side ? HAND.width - HAND.wrist.x : HAND.wrist.x)),
     );

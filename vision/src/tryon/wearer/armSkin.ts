@@ -3,7 +3,7 @@ import { across, direction, dot, otherSide, type Point, type Side, SIDES, step, 
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import { type Area, firm, where } from "../../image/area";
+import { type Area, where } from "../../image/area";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { ArmPart } from "../body/armShape";
@@ -13,15 +13,13 @@ import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
+import { type OldHems, placePastHem, UNDERLAP, withoutRim } from "./oldHems";
 import { paintHand, paintSwatch } from "./swatch";
 
 /** In units: a hand's length, and how far to its sides it reaches, by itself and with room for a phone or a bent wrist. */
 const HAND = { length: 0.32, radius: 0.11, room: 0.3 };
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
-/** In units: trimming more off what lay against the old clothes would thin the fingers. */
-const FINGER_EDGE = 0.005;
 
 /** Where the longest new sleeve ends: as a share of the arm's length, and as a line across it. */
 export type Cuff = { reach: number; edge: Span };
@@ -70,13 +68,18 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
 
   const shareOfHand = (point: Point, index: number): number => {
     const { gap } = nearestOnSegment(point, wrist, fingertips);
-    // Clasped hands go with both arms, or one would throw a shadow across the middle of them.
-    const isOwn = gap < Math.max(HAND.radius * unit, gapToPose(point, otherSide(side), pose)) || isOnOtherHand(point);
-    if (!isOwn || isInSleeve(cuff, point, 1, unit)) return 0;
+    // Clasped hands fade into each other, or one would throw a shadow across the middle of them.
+    const isOwn = gap < gapToPose(point, otherSide(side), pose);
+    const share = isOwn ? 1 : smoothStep(isOnOtherHand(point) ? 2 : 1.05, 1, gap / (HAND.radius * unit));
+    if (isInSleeve(cuff, point, 1, unit)) return 0;
     const pastWrist = dot(subtract(point, wrist), pointing) / unit;
     const aside = Math.abs(dot(subtract(point, wrist), across(pointing))) / seriesAt(arm.radii, 1);
-    const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.2, 0.9, aside);
-    return hems.clearance(index, lerp(FINGER_EDGE, 0.6 * HEM_SHADOW, isOverPaint));
+    const isOverPaint = smoothStep(0.065, 0.04, pastWrist) * smoothStep(1.3, 1, aside);
+    const clearance = hems.clearance(index, 0.6 * HEM_SHADOW);
+    // The corners that an old cuff cut on the hand are rounded off.
+    const isCorner =
+      Number(arm.realFrom > 0.9) * smoothStep(0, 0.2, aside - 1 - 11 * pastWrist) * smoothStep(2.3, 2, aside);
+    return share * lerp(1, clearance, Math.max(isOverPaint, isCorner));
   };
   const shareOfArm = (point: Point, index: number): number => {
     const { t, outside, leeway } = placePastHem(arm, point, unit);
@@ -84,10 +87,10 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
     if (radius + outside > gapToPose(point, otherSide(side), pose) || isInSleeve(cuff, point, t, unit)) return 0;
     const room = lerp(0.6 * radius, HAND.room * unit, smoothStep(0.8, 1, t));
     const isOnArm = clamp((isAllBare ? room : Math.min(room, leeway)) - outside);
-    const fade = lerp(FINGER_EDGE, HEM_SHADOW * lerp(1, 0.6, t), smoothStep(0.1, -0.2, outside / radius));
-    return isOnArm * realArmShare(arm, t) * hems.clearance(index, fade);
+    const clearance = hems.clearance(index, HEM_SHADOW * lerp(1, 0.6, t));
+    return isOnArm * realArmShare(arm, t) * lerp(1, clearance, smoothStep(0.1, -0.2, outside / radius));
   };
-  return where(firm(scene.parts.arms), (x, y, index) =>
+  return where(withoutRim(scene.parts.arms), (x, y, index) =>
     (isOnHand({ x, y }) ? shareOfHand : shareOfArm)({ x, y }, index),
   );
 };

@@ -2,7 +2,7 @@ import { pathAt } from "../../geometry/path";
 import { distance, type Point } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { type Area, nearnessTo } from "../../image/area";
+import { type Area, nearnessTo, where } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import { type Limb, placeOn } from "../body/figure";
 import { HEM_SHADOW } from "../body/skinTextures";
@@ -23,6 +23,15 @@ export const placePastHem = (limb: Limb, point: Point, unit: number): Record<"t"
   const { t } = placeOn(limb, point);
   const leeway = t > 0.93 ? Infinity : TAPER * unit * Math.max(0, t - limb.realFrom - 0.05);
   return { t, outside: distance(point, pathAt(limb.axis, t)) - seriesAt(limb.radii, t), leeway };
+};
+
+/** Skin less its outermost pixel, which is tinted by what lay beside it. Averaging keeps the new edge from being jagged. */
+export const withoutRim = (skin: Area): Area => {
+  const { data, width } = skin;
+  return where(skin, (_x, _y, at) => {
+    const around = (data[at] + data[at - 1] + data[at + 1] + data[at - width] + data[at + width]) / 5 || 0;
+    return smoothStep(0.25, 0.88, around) / data[at];
+  });
 };
 
 /** Where real skin gives way to painted skin. */
