@@ -3,6 +3,7 @@ import { across, between, direction, distance, outward, type Point, type Side, s
 import { clamp } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
+import type { Pose } from "../../person/person";
 import type { Framed } from "./frame";
 
 /** In units: the median of 184 bare arms that hang straight. */
@@ -38,6 +39,13 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
   const isStraight = nearestOnSegment(elbow, shoulder, wrist).gap < 0.085 * unit;
   return isStraight && distance(shoulder, wrist) > 0.88 * ARM_LENGTH * unit ? "hanging" : "lowered";
 };
+
+/** How far a point is from an arm as the photo has it, wherever the look may hang it. */
+export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }: Pose): number =>
+  Math.min(
+    nearestOnSegment(point, shoulder[side], elbow[side]).gap,
+    nearestOnSegment(point, elbow[side], knuckle[side]).gap,
+  );
 
 /** The elbow and wrist of an arm whose painted hand rests on the crest of the hip. */
 export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): Point[] => {

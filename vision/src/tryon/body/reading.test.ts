@@ -17,6 +17,7 @@ const personOf = (boxes, ankle = pair(85, 115, 360)) => {
   const pose = {
     eye: pair(93, 107, 40),
     mouth: pair(96, 104, 50),
+    ear: pair(88, 112, 42),
     hip: pair(85, 115, 190),
     wrist: pair(60, 140, 190),
     ankle,
@@ -50,6 +51,22 @@ test("sunglasses on the chest go with the old top, and cloth on the head stays a
   const { glasses, head } = sweepScraps(skinWith([]), person, TONE);
   expect(areaOf(glasses)).toBe(0);
   expect(sampleMask(head, 100, 15)).toBe(1);
+});
+
+test("a hood comes off a head of hair, while a scarf stays all round the face", () => {
+  const around = [
+    [78, 10, 122, 18],
+    [78, 18, 86, 70],
+    [114, 18, 122, 70],
+  ];
+  const headIn = (part, more) => {
+    const { head } = sweepScraps(skinWith([]), personOf({ skin: [[86, 32, 114, 60]], [part]: around, ...more }), TONE);
+    return [sampleMask(head, 100, 14), sampleMask(head, 82, 55)];
+  };
+  const hair = [[86, 18, 114, 32]];
+  expect(headIn("outer", { hair })).toEqual([0, 0]);
+  expect(headIn("outer")).toEqual([1, 1]);
+  expect(headIn("neckwear", { hair })).toEqual([1, 1]);
 });
 
 test("two ankles that the pose put in one shoe get a shoe each", () => {

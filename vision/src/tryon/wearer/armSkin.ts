@@ -5,7 +5,7 @@ import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { isInside } from "../../image/mask";
-import type { Pose } from "../../person/person";
+import { gapToPose } from "../body/armPose";
 import type { ArmPart } from "../body/armShape";
 import { type Arm, placeOn, realArmShare } from "../body/figure";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
@@ -35,13 +35,6 @@ const isInSleeve = (cuff: Cuff | null, point: Point, t: number, unit: number): b
   const isBeside = t > 0.85 && Math.abs(dot(offset, sideways)) > 0.6 * widthOf(edge);
   return t < reach - 0.15 || (!isBeside && dot(offset, across(sideways)) > 0.012 * unit);
 };
-
-/** How far a point is from an arm as the photo has it, wherever the look may hang it. */
-const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }: Pose): number =>
-  Math.min(
-    nearestOnSegment(point, shoulder[side], elbow[side]).gap,
-    nearestOnSegment(point, elbow[side], knuckle[side]).gap,
-  );
 
 const areShouldersBare = ({ figure, parts }: Scene): boolean =>
   SIDES.map((side) => pathAt(figure.arms[side].axis, 0.1)).every(({ x, y }) => isInside(parts.skin)(x, y));

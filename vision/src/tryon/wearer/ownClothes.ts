@@ -1,14 +1,16 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { seriesAt } from "../../geometry/series";
 import { middleOf, patchOf, type Strip } from "../../geometry/strip";
-import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
+import { gapToPose } from "../body/armPose";
 import { bootTop, outlineAt, placeOn } from "../body/figure";
 import { bareLeg, bareTrunk } from "../body/skinShapes";
+import { HEM_SHADOW } from "../body/skinTextures";
 import type { Worn } from "../cloth/dress";
 import { trunkTurn } from "../cloth/hang";
 import { addGrain } from "../draw/develop";
@@ -27,8 +29,8 @@ export type OwnUpper = { area: Area; top: Layer; outer: Layer[]; arms: Sides<Lay
 
 /** In square units: less of a garment than this tells too little of its cloth. */
 const ENOUGH_SEEN = 0.04;
-/** In units: how far an old sleeve may stand off the arm. */
-const SLEEVE_ROOM = 0.05;
+/** In units: how far an old sleeve may reach from the bone. */
+const SLEEVE_RADIUS = 0.12;
 
 /** A share of the leg's length: a shoe that starts above it is a tall boot. */
 const TALL_BOOT = 0.88;
@@ -71,6 +73,10 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   });
 };
 
+/** Beside new sleeves only a bag in a hanging hand can stay: any other has lost its strap or its arm. */
+export const keepCarriedBags = ({ parts, figure: { levels, unit } }: Scene): Area =>
+  keepRegions(firm(parts.bag), ({ box }) => box.top > levels.hip - 0.1 * unit);
+
 export const keepOwnLower = (scene: Scene): OwnLower => {
   const { parts, figure } = scene;
   const { waist, crotch, knee } = figure.levels;
@@ -84,8 +90,18 @@ export const keepOwnLower = (scene: Scene): OwnLower => {
   const hem = Math.max(crotch + 0.1 * figure.unit, bounds ? bounds.top + bounds.height : 0);
   const hasLegs = hem > knee + 0.4 * figure.unit && !isSeen(parts.dress, scene);
   const seat = evenly(30, (t) => outlineAt(figure, lerp(waist, hasLegs ? crotch : hem, t)));
-  const shapes = hasLegs ? [bareLeg(figure, "left"), bareLeg(figure, "right"), seat] : [seat];
-  return { area, layer: mergeLayers([extend(area, shapes, unionOf(over, parts.bag), scene), lift(area, scene)]) };
+  const shapes = hasLegs ? [seat, bareLeg(figure, "left"), bareLeg(figure, "right")] : [seat];
+  // The shadow of an old hem goes with it.
+  const near = nearnessTo(without(over, area), HEM_SHADOW * figure.unit).data;
+  const shaded = where(area, (_x, _y, index) => smoothStep(0, HEM_SHADOW * figure.unit, near[index]) / 3);
+  const lit = where(area, (_x, _y, index) => Number(!near[index]));
+  return {
+    area,
+    layer: mergeLayers([
+      lift(area, scene),
+      extend(lit, shapes, unionOf(without(over, area), parts.bag, shaded), scene),
+    ]),
+  };
 };
 
 export const keepOwnUpper = (worn: Worn[], scene: Scene): OwnUpper => {
@@ -119,9 +135,8 @@ export const keepOwnUpper = (worn: Worn[], scene: Scene): OwnUpper => {
   const upper = firm(unionOf(parts.top, parts.outer, parts.dress, parts.neckwear, parts.arms));
   const arms = bothSides((side) =>
     where(upper, (x, y, index) => {
-      const { t, gap } = placeOn(figure.arms[side], { x, y });
-      const room = seriesAt(figure.arms[side].radii, t) + SLEEVE_ROOM * figure.unit;
-      return Math.max(t < 1 ? smoothStep(room + 1, room - 1, gap) : 0, smoothStep(0.3, 0.75, parts.arms.data[index]));
+      const inSleeve = smoothStep(1, -1, gapToPose({ x, y }, side, figure.pose) - SLEEVE_RADIUS * figure.unit);
+      return Math.max(inSleeve, smoothStep(0.3, 0.75, parts.arms.data[index]));
     }),
   );
   const dressed = aboveHem(firm(unionOf(upper, parts.skin, parts.hair)));
