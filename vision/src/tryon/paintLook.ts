@@ -15,7 +15,7 @@ import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
-import { keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
+import { keepCarriedBags, keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
 
 const SHADOWS = {
   cloth: { strength: 0.55, lift: 0.028 },
@@ -53,7 +53,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   const ownLower = has("bottom") ? null : keepOwnLower(scene);
   const ownUpper = has("top") ? null : keepOwnUpper(worn, scene);
   // Behind a bag lies more of the old clothes than could be made up, so while any of them stay, it stays.
-  const bags = ownLower || ownUpper?.arms ? [firm(parts.bag)] : [];
+  const bags = ownUpper?.arms ? [firm(parts.bag)] : ownLower ? [keepCarriedBags(scene)] : [];
   const kept = unionOf(head, shoes, ...bags, ...[ownLower, ownUpper].flatMap((own) => own?.area ?? []));
   const skin = bareSkin(bared, without(without(parts.whole, unhidden(parts.skin)), kept), scene);
 
