@@ -55,7 +55,8 @@ export const standHiddenFeet = (scene: Scene): Outcome | null => {
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
   if (!hidden) return null;
   if (shown[otherSide(hidden)] < IN_SIGHT.whole) {
-    return shoeBothFeet("flats", (foot) => shell(foot, cutOf("flats"), plain(BLACK_LEATHER)), BLACK_LEATHER, scene);
+    const flats = cutOf("flats");
+    return shoeBothFeet(flats, (foot) => [shell(foot, flats, plain(BLACK_LEATHER))], BLACK_LEATHER, scene);
   }
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
   return { placed: [{ depth: "feet", layer }] };

@@ -1,4 +1,3 @@
-import type { Kind } from "@penderie/core";
 import { nearestOnSegment, pathAt } from "../../../geometry/path";
 import { otherSide, type Side } from "../../../geometry/point";
 import { lerp, smoothStep } from "../../../geometry/scalar";
@@ -11,15 +10,19 @@ import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome, type PutOn } from "../prop";
 import { drawSolids, paintSolids, type Solid } from "../solid";
 import { paintBareFoot } from "./bareFoot";
-import { cutOf } from "./cut";
+import { type Cut, cutOf } from "./cut";
 import { findShoe } from "./findShoe";
 import { standFoot } from "./foot";
+import { findLeather } from "./leather";
+import { remake } from "./remake";
 import { floorShadows, heelPost, soleColour, soleOf } from "./sole";
 import { hasClosedToe, wrapStraps } from "./straps";
 import { type Upper, wrapUpper } from "./upper";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
 const OLD_SHOE_SHADOW = 2.5;
+/** With less than this share of it in one leather, a shoe would not be known again without its pattern. */
+const ONE_LEATHER = 0.75;
 const SHADOW = { strength: 0.4, lift: 0.008 };
 
 /** Both shoes are drawn over both legs, so the further one gives way where the nearer shin crosses it. */
@@ -44,18 +47,18 @@ const oldFeet = (scene: Scene): Area => {
   );
 };
 
-export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene): Outcome => {
-  const [cut, nearer] = [cutOf(kind), nearerLeg(scene.figure)];
+export const shoeBothFeet = (cut: Cut, upperOn: Upper, sole: Rgb, scene: Scene): Outcome => {
+  const nearer = nearerLeg(scene.figure);
   const placed = [otherSide(nearer), nearer].flatMap((side): Outcome["placed"] => {
     const foot = standFoot(scene, side, cut);
     const upper = upperOn(foot);
     const finish = (solids: Solid[]): Layer => behindNearerLeg(paintSolids(solids, scene), side, scene);
-    const under = [...(cut.heel ? [heelPost(foot, cut, upper)] : []), ...soleOf(foot, cut, sole)];
+    const under = [...(cut.heel ? [heelPost(foot, cut, upper[0])] : []), ...soleOf(foot, cut, sole)];
     return [
       { depth: "behind", layer: drawSolids(floorShadows(foot, cut), scene) },
       { depth: "feet", layer: finish(under) },
-      { depth: "feet", layer: behindNearerLeg(paintBareFoot(foot, side, kind === "sandals", scene), side, scene) },
-      { depth: "feet", layer: finish([upper]), shadow: SHADOW },
+      { depth: "feet", layer: behindNearerLeg(paintBareFoot(foot, side, cut.showsToes ?? false, scene), side, scene) },
+      { depth: "feet", layer: finish(upper), shadow: SHADOW },
     ];
   });
   return { placed, hides: [oldFeet(scene)] };
@@ -63,8 +66,13 @@ export const shoeBothFeet = (kind: Kind, upperOn: Upper, sole: Rgb, scene: Scene
 
 export const putOnShoes: PutOn = (prop, scene) => {
   const shoe = prop.view === "side" ? null : findShoe(prop);
-  if (!shoe) return "wrongAngle";
+  if (!shoe) {
+    const leather = findLeather(prop);
+    if (prop.view === "side" && leather.share < ONE_LEATHER) return "wrongAngle";
+    const { cut, upper } = remake(prop, leather);
+    return shoeBothFeet(cut, upper, leather.sole, scene);
+  }
   const kind = prop.kind === "sandals" && hasClosedToe(prop.sketch, shoe) ? "dressShoes" : prop.kind;
   const wrap = kind === "sandals" ? wrapStraps : wrapUpper;
-  return shoeBothFeet(kind, wrap({ ...prop, kind }, shoe), soleColour(prop.sketch, shoe), scene);
+  return shoeBothFeet(cutOf(kind), wrap({ ...prop, kind }, shoe), soleColour(prop.sketch, shoe), scene);
 };

@@ -7,11 +7,11 @@ import { type Cut, cutOf } from "./cut";
 import type { Shoe } from "./findShoe";
 import { type Foot, HEEL, type Spot, TOE } from "./foot";
 
-/** What a shoe has above its sole. */
-export type Upper = (foot: Foot) => Solid;
+/** What a shoe has above its sole, the main part first. */
+export type Upper = (foot: Foot) => Solid[];
 
 /** In centimetres. */
-const TALLEST_SHAFT = 38;
+export const TALLEST_SHAFT = 38;
 /** In centimetres: a boot that stood any less off the leg would look like a sock. */
 const SHAFT_EASE = 1.1;
 /** An opening ends in a curve, so it reaches this much further than where most of it does. */
@@ -69,7 +69,7 @@ export const wrapUpper = (prop: Prop, shoe: Shoe): Upper => {
 
   return (foot) => {
     const opening = reachOf(foot.spotAt(0, cut.collar[0]));
-    return {
+    const wrapped: Solid = {
       ...shell(foot, cut, filled),
       source: (u, v) => {
         const spot = shellSpot(foot, cut, u, v);
@@ -78,5 +78,6 @@ export const wrapUpper = (prop: Prop, shoe: Shoe): Upper => {
         return shoe.photo(acrossPhoto(foot, spot), lerp(throat, 1 - RIM.toe, clamp(Math.max(toToe, -0.4 * toToe))));
       },
     };
+    return [wrapped];
   };
 };
