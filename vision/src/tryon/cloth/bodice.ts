@@ -16,7 +16,7 @@ const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };
 /** The share of a top's body that still shows when it is tucked in. */
 const UNTUCKED_SHARE = 0.68;
 /** How many times wider the cloth is than it looks once it goes round the body: at the chest, and anywhere. */
-const SURPLUS = { chest: [1.15, 1.35], anywhere: [1.05, 1.5] } as const;
+const SURPLUS = { chest: [1.15, 1.3], anywhere: [1.05, 1.5] } as const;
 /** The largest share of the body's length that goes to a shallow yoke. */
 const MOST_LENT = 0.2;
 /** As a share of the yoke's height. */

@@ -2,7 +2,7 @@ import type { GarmentFacts } from "@penderie/core";
 import sharp from "sharp";
 import type { Anatomy, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size, wholeOf } from "../../geometry/box";
-import { bothSides, type Sides, SIDES } from "../../geometry/point";
+import { between, bothSides, type Sides, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { boxBlur } from "../../image/blur";
@@ -60,18 +60,29 @@ export const unfold = async (
   };
 };
 
-/** Between collar and sleeve the wearer gives the outline, so no dip or hole of the sticker's may show there. In place. */
-const fillShoulders = (
+/** Along the shoulders and sides the wearer gives the outline, so no dip or hole of the sticker's may show there. In place. */
+const fillEdges = (
   { data, width, height }: Raster,
-  { neck, shoulder, armpit }: UpperAnatomy,
+  { neck, shoulder, armpit, hem }: UpperAnatomy,
   density: number,
 ): void => {
-  const { left, right } = bothSides((side) => density * lerp(neck[side].x, shoulder[side].x, 0.3));
-  const rows = Math.min(height, density * (middleOf(armpit).y + 0.1 * widthOf(armpit)));
-  for (let y = 0; y < rows; y++)
-    for (let x = 0; x < width; x++)
-      if ((x < left && y > density * neck.left.y) || (x > right && y > density * neck.right.y))
-        data[(y * width + x) * 4 + 3] = 255;
+  const [top, chest] = [middleOf(shoulder).y, middleOf(armpit).y];
+  const rows = Math.min(height, density * lerp(chest, middleOf(hem).y, 0.6));
+  for (const side of SIDES) {
+    const [onShoulder, onChest] = [
+      between(neck[side], shoulder[side], 0.3),
+      between(armpit[side], middleOf(armpit), 0.2),
+    ];
+    for (let y = Math.max(1, Math.ceil(density * neck[side].y)); y < rows; y++) {
+      const edge = clamp(
+        Math.round(density * lerp(onShoulder.x, onChest.x, smoothStep(top, chest, y / density))),
+        0,
+        width,
+      );
+      const [from, to] = side === "left" ? [0, edge] : [edge, width];
+      for (let x = from; x < to; x++) data[(y * width + x) * 4 + 3] = 255;
+    }
+  }
 };
 
 /** The cloth cut to the sticker's outline: `whole`, and as its `front`, without the inside of its back. */
@@ -108,6 +119,6 @@ export const cutUpper = ({
   for (let index = 0; index < inside.data.length; index++) {
     if (inside.data[index] > 0.15) front.data[index * 4 + 3] *= smoothStep(0.75, 0.15, inside.data[index]);
   }
-  if (sleeves) fillShoulders(front, anatomy, density);
+  if (sleeves) fillEdges(front, anatomy, density);
   return { whole: { raster: whole, density }, front: { raster: front, density } };
 };

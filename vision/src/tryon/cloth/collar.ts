@@ -63,7 +63,7 @@ export const trimYoke = (yoke: Yoke, figure: Figure): ((point: Point) => number)
   const insetAt = yoke.hasSleeves ? () => UNTRIMMED : withinArmholes(figure, yoke);
   return (point) => {
     const offCentre = Math.abs(point.x - base.x);
-    const offNeck = Math.max(offCentre - radius, point.y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2);
+    const offNeck = Math.max(offCentre - radius, point.y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2.6);
     return 0.5 + Math.min(offNeck, depthAt(point), insetAt(point)) / EDGE_WIDTH;
   };
 };

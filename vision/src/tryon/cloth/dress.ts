@@ -62,7 +62,7 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
       const over = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
       const heldTo = Math.max(
         0,
-        ...over.map(({ facts }) => (category === "top" ? Infinity : hemRange(figure, facts)[0])),
+        ...over.map(({ facts }) => (category === "top" ? Infinity : hemRange(figure, facts)[1])),
       );
       worn.push({ ...drape(piece, { ...form, lowestHem, heldTo }, null), id: piece.id, category });
     }

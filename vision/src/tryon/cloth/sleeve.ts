@@ -39,13 +39,15 @@ const WIDEST_CUFF = 0.018;
 const FLARE = 0.022;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
 const MOST_HIDDEN = 0.04;
-const SLIT = 0.014;
+const SLIT = 0.02;
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
 const BUNCHING = 0.008;
 /** In units: how much higher a short sleeve ends outside the arm than inside. */
 const HEM_SLANT = 0.03;
 /** The share of the arm over which a sleeve melts into the cloth that it overlaps. */
 const SEAM_BLEND = 0.02;
+/** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
+const OVER_SHOULDER = 0.17;
 
 type SleeveSetting = {
   flat: Flat;
@@ -122,7 +124,7 @@ const grainOf = (
   const [outer, inner] = [side, otherSide(side)].map((edge) =>
     pathLength(evenly(12, (v) => spanAt(shape, (v * fanned) / to)[edge])),
   );
-  const rootShare = clamp((1.25 * fanned) / (reach + 0.25 * fanned));
+  const rootShare = (fanned + OVER_SHOULDER) / (reach + OVER_SHOULDER);
   return (u, t) => {
     const inward = side === "left" ? u : 1 - u;
     const down =

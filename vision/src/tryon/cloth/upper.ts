@@ -58,7 +58,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
   const levelAt = (v: number): number => lerp(bodice.chest - yoke.height, bodice.hem, v);
   const target = joined(
     yoke.target,
-    scalloped(bodice.target, (u) => folds(2 * u - 1, bodice.hem)),
+    bodice.hem > figure.levels.crotch ? scalloped(bodice.target, (u) => folds(2 * u - 1, bodice.hem)) : bodice.target,
   );
   const trim = trimYoke(yoke, figure);
   const light = evenly(40, (v) =>
@@ -116,7 +116,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     tip: yoke.tips[side],
     armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP.armpit),
   });
-  const setting = { scale, thickness: 0.6 * ease, trunk: addBulk(form.bulk, outline), reach, softness, seed };
+  const setting = { scale, thickness: 0.7 * ease, trunk: addBulk(form.bulk, outline), reach, softness, seed };
   const sleeves =
     tubes &&
     sleeveCloth &&

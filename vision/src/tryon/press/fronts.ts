@@ -21,7 +21,7 @@ const ZIP = 0.014;
  * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
  * are drawn together meet at `topButton`.
  */
-const NECKLINE = { any: { deepest: 1.07, topButton: 0.7 }, high: { deepest: 0.62, topButton: 0.42 } };
+const NECKLINE = { any: { deepest: 1.2, topButton: 0.85 }, high: { deepest: 0.62, topButton: 0.42 } };
 const HIGH_NECKED: Kind[] = ["shirt", "polo", "hoodie", "sweatshirt"];
 
 /** Where the fronts stand apart in a row: how far its middle is from the garment's, and its width. */
@@ -105,8 +105,13 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category, k
     const [offset, width] = [offsets, widths].map((series) => seriesAt(series, (y - top) / (bottom - top)));
     const arranged = smoothStep(top, meeting, y);
     const [seen, wanted] = [offset, (1 - arranged) * offset].map((each) => (left.x + right.x) / 2 + each);
+    // What stays open of fastened fronts is a V with straight sides.
+    const neckline = isFastened ? widthOf(neck) * clamp((meeting - y) / (meeting - top)) : Infinity;
     const closed = isFastened ? arranged : 0;
-    const [seenHalf, wantedHalf] = [width / 2 + closed * Math.min(width, OVERLAP * chest), ((1 - closed) * width) / 2];
+    const [seenHalf, wantedHalf] = [
+      width / 2 + closed * Math.min(width, OVERLAP * chest),
+      Math.min(width, neckline) / 2,
+    ];
     return [
       [-1, -1],
       [left.x, left.x],

@@ -55,11 +55,22 @@ export const cutSpare = (picture: Raster, { patch, length, look }: Spare, { widt
   return look === "busy" ? cloth : withoutMarks(cloth, MARK[look]);
 };
 
+/** The row near the end of some cloth from which `join` rows are most like its first ones, so that stripes go on in step. */
+const periodOf = ({ data, width, height }: Raster, join: number): number => {
+  const periods = evenly(2 * join + 1, (_, back) => height - join - back);
+  const misfits = periods.map((period) => {
+    let sum = 0;
+    for (let at = 0; at < 4 * width * join; at += 13) sum += Math.abs(data[at] - data[at + 4 * width * period]);
+    return sum;
+  });
+  return periods[misfits.indexOf(Math.min(...misfits))];
+};
+
 /** Spare cloth, used again as often as it takes, down to the last `cuff` rows of the sleeve's own. */
 export const cutAnew = (own: Raster, spare: Raster, cuff: number): Raster => {
   const sleeve = copyRaster(own);
   const [stride, join] = [4 * own.width, Math.floor(JOIN * spare.height)];
-  const period = spare.height - join;
+  const period = periodOf(spare, join);
   for (let row = 0; row < own.height - cuff; row++) {
     const from = row % period;
     const earlier = row >= period && from < join ? from + period : from;

@@ -15,7 +15,7 @@ import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */
 const WIDTH = 0.32;
-const LENGTH: Record<SleeveLength, number> = { sleeveless: 0.55, short: 0.55, threeQuarter: 0.9, long: 1.25 };
+const LENGTH: Record<SleeveLength, number> = { sleeveless: 0.55, short: 0.55, threeQuarter: 0.95, long: 1.32 };
 const CUFF = { short: 0.07, long: 0.15 };
 /** As a share of the chest's width: the farthest that the armpit is taken to lie down the sleeve. */
 const HIGHEST_CAP = 0.55;
@@ -24,7 +24,7 @@ const STRETCH = [1.25, 1.9] as const;
 /** In logarithms: from a sleeve with a little more shading than the body to one that is all folds. */
 const CRUMPLED = [0.3, 0.7] as const;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
-const MOST_LOST = 0.14;
+const MOST_LOST = { plain: 0.14, varied: 0.14, busy: 0.25 };
 
 /** Runs from 0 to 1 and back, again and again. */
 const toAndFro = (t: number): number => Math.abs(t - 2 * Math.round(t / 2));
@@ -91,7 +91,7 @@ export const spreadSleeves = (
     .map(({ raster }) => raster);
 
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), sleeves);
-  if (spare && spare.lost < MOST_LOST) {
+  if (spare && spare.lost < MOST_LOST[spare.look]) {
     const cloth = cutSpare(pictures.body, spare, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
     // A fine pattern shows every twist of a sleeve, however well it lay.
@@ -100,7 +100,7 @@ export const spreadSleeves = (
       smoothStep(...CRUMPLED, spare.calmer),
       spare.look === "busy" ? 0.6 : 0,
     );
-    if (spare.lost < need * MOST_LOST)
+    if (spare.lost < need * MOST_LOST[spare.look])
       sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, CUFF[length === "short" ? "short" : "long"] * chest));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };

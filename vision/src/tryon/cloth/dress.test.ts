@@ -1,0 +1,107 @@
+import sharp from "sharp";
+import { expect, it } from "vitest";
+import { evenly, lerp } from "../../geometry/scalar";
+import { profileAt } from "../../geometry/series";
+import { widthOf } from "../../geometry/strip";
+import { alphaOf, boundsOf, maskFrom } from "../../image/mask";
+import { toRaster } from "../../image/raster";
+import { opacityAt } from "../draw/layer";
+import { press } from "../press/press";
+import { unfold } from "./clothing";
+import { drawCloth } from "./draped";
+import { dress } from "./dress";
+import { fitFor } from "./fit";
+
+const span = (half, y) => ({ left: { x: 300 - half, y }, right: { x: 300 + half, y } });
+const arm = (way) => ({
+  axis: evenly(41, (t) => ({ x: 300 + way * lerp(80, 110, t), y: lerp(200, 450, t) })),
+  radii: evenly(41, (t) => lerp(24, 12, t)),
+});
+// prettier-ignore
+const HOURGLASS = [[255, 75], [355, 60], [450, 82], [850, 50]];
+const figure = {
+  unit: 250,
+  levels: { shoulder: 200, armpit: 255, waist: 355, hip: 450, crotch: 495, knee: 650, ankle: 850 },
+  neck: { top: span(24, 125), base: span(27, 158) },
+  shoulderTip: span(88, 182),
+  outline: evenly(96, (t) => span(profileAt(HOURGLASS, lerp(255, 850, t)), lerp(255, 850, t))),
+  arms: { left: arm(-1), right: arm(1) },
+};
+const lighting = { side: 0, hardness: 0, blur: 0, grain: 0, black: [0, 0, 0], white: [255, 255, 255] };
+const scene = { figure, lighting, zoom: 1, softness: 1.4, photo: { width: 600, height: 900 } };
+
+const draw = (shapes) => toRaster(sharp(Buffer.from(`<svg width="600" height="500">${shapes}</svg>`)));
+const sleeve = (way) => [
+  { outer: { x: 300 + way * 130, y: 125 }, inner: { x: 300 + way * 140, y: 230 } },
+  { outer: { x: 300 + way * 290, y: 420 }, inner: { x: 300 + way * 235, y: 450 } },
+];
+
+const garment = async (facts, { over = "", inside = "", hem = 140 } = {}) => {
+  const outline = `M250 100L170 125L10 420L65 450L160 230L${300 - hem} 500H${300 + hem}L440 230L535 450L590 420L430 125L350 100Q300 160 250 100z`;
+  const anatomy = {
+    shape: "upper",
+    neck: span(50, 100),
+    throat: { x: 300, y: 130 },
+    shoulder: span(130, 125),
+    armpit: span(140, 230),
+    hem: span(hem, 500),
+    sleeves: { left: sleeve(-1), right: sleeve(1) },
+    sleeveMask: alphaOf(await draw("")),
+    insideMask: alphaOf(await draw(inside)),
+  };
+  const filed = { category: "top", kind: "sweater", hemLength: "hip", sleeveLength: "long", ...facts };
+  const sticker = await draw(`<g fill="#248"><path d="${outline}"/>${inside}${over}</g>`);
+  return unfold({ id: filed.category, facts: filed }, await press(sticker, anatomy, filed), scene);
+};
+const wear = (...pieces) =>
+  dress(
+    figure,
+    pieces,
+    fitFor(
+      pieces.map(({ facts }) => facts),
+      null,
+    ),
+  );
+const JACKET = { category: "outer", kind: "jacket" };
+
+it("keeps a square print square where the body narrows", async () => {
+  const [top] = wear(await garment({}, { over: '<path d="M240 200h120v120H240z" fill="#fff"/>' }));
+  const layer = drawCloth(top.front, scene);
+  const printIn = (from, to) =>
+    boundsOf(maskFrom(layer, (index, _, y) => Number(y >= from && y < to && layer.data[index * 4] > 128)));
+  const { top: first, width, height } = printIn(0, Infinity);
+  expect(width / height).toSatisfy((ratio) => ratio > 0.8 && ratio < 1.15);
+  expect(printIn(first + height - 12, Infinity).width / printIn(0, first + 12).width).toSatisfy(
+    (ratio) => Math.abs(ratio - 1) < 0.08,
+  );
+});
+
+it("trims what stands up from a shoulder", async () => {
+  const [top] = wear(await garment({}, { over: '<path d="M172 130L180 60L205 120z"/>' }));
+  const layer = drawCloth(top.front, scene);
+  expect(Math.max(...evenly(30, (t) => opacityAt(layer, { x: lerp(200, 240, t), y: 163 })))).toBe(0);
+  expect(opacityAt(layer, { x: 235, y: 177 })).toBe(1);
+});
+
+it("hangs the fronts of an open jacket evenly apart", async () => {
+  const [, jacket] = wear(await garment(), await garment(JACKET));
+  const layer = drawCloth(jacket.front, scene);
+  for (const y of [220, 300, 380])
+    expect([255, 282, 318, 345].map((x) => opacityAt(layer, { x, y }))).toEqual([1, 0, 0, 1]);
+});
+
+it("rolls a hood that fell to one side evenly round the neck, and over a jacket", async () => {
+  const hoodie = await garment({ kind: "hoodie" }, { inside: '<path d="M250 101L300 0H420L350 101z"/>' });
+  const [top, jacket] = wear(hoodie, await garment(JACKET));
+  const layer = drawCloth(top.hood, scene);
+  expect([262, 300, 338].map((x) => opacityAt(layer, { x, y: 152 }))).toEqual([1, 0, 1]);
+  expect(jacket.front.at(-1)).toBe(top.hood.at(-1));
+});
+
+it("keeps a full dress from flaring under a jacket", async () => {
+  const frock = await garment({ category: "dress", kind: "dress", hemLength: "knee" }, { hem: 230 });
+  const atHip = ([{ outline }]) => widthOf(outline.find(({ left }) => left.y > figure.levels.hip));
+  const coat = await garment({ ...JACKET, hemLength: "knee" });
+  expect(widthOf(wear(frock, coat)[0].outline.at(-1))).toBeLessThan(0.9 * widthOf(wear(frock)[0].outline.at(-1)));
+  expect(atHip(wear(frock, coat))).toBeGreaterThan(2 * 82);
+});
