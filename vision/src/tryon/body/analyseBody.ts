@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import type { Sides } from "../../geometry/point";
+import { bothSides, type Sides } from "../../geometry/point";
 import { cropRaster, type Raster, resizeRaster, toRaster } from "../../image/raster";
 import type { Models } from "../../models/runtime";
 import { checkBodyPhoto } from "../../person/checkBodyPhoto";
@@ -10,6 +10,7 @@ import { withClingingShadow } from "./clinging";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
+import { belowHemShade } from "./hemShade";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { sweepScraps } from "./scraps";
@@ -28,7 +29,8 @@ export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
 export const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Omit<Body, "crop" | "emptyView"> => {
   const tone = seenTone(view, framed);
   const parts = withStraps(view, sweepScraps(view, framed, tone), framed.unit);
-  const figure = measureFigure({ ...framed, parts }, wholeHands);
+  const measured = measureFigure({ ...framed, parts }, wholeHands);
+  const figure = { ...measured, legs: bothSides((side) => belowHemShade(view, measured.legs[side])) };
   const lighting = readLighting(view, figure, parts);
   return {
     figure,

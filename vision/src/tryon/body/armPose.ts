@@ -24,7 +24,7 @@ export type Carriage = "hanging" | "lowered" | "onHip" | "lifted" | "raised" | "
 export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }: Trunk): Carriage => {
   const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const [upper, fore] = [distance(shoulder, elbow) / (UPPER_ARM * unit), distance(elbow, wrist) / (FOREARM * unit)];
-  if (upper < 0.62) return "awkward";
+  if (upper < 0.62 || fore < 0.45) return "awkward";
   if (wrist.y < elbow.y && distance(pose.knuckle[side], middleOf(pose.shoulder)) < 0.6 * unit) return "raised";
 
   const outside = (joint: Point): number => (outward(side) * (joint.x - spanAt(joint.y)[side].x)) / unit;

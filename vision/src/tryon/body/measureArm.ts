@@ -7,7 +7,7 @@ import { akimboJoints, ARM_LENGTH, type Carriage, carriageOf, hangingJoints, typ
 import type { Arm } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, fitLimb, radiiOf } from "./limb";
-import { chooseHands, isElbowBare, settleWrist, showsHand } from "./ownHands";
+import { areTouching, chooseHands, isElbowBare, settleWrist, showsHand } from "./ownHands";
 
 /** Radii in units along the limb of an adult of middling build. */
 const ARM_RADII: Profile = [
@@ -32,11 +32,12 @@ type Traced = { arm: Arm; carriage: Carriage; stays: boolean };
 const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): Arm => {
   const { pose, parts } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
+  const isBare = isElbowBare(person, side) && !areTouching(person);
   const bones = boneLine([pose.shoulder[side], pose.elbow[side], wrist]);
   return {
     ...fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole }),
     isHandPainted: !isHandKept,
-    realUntil: REAL_UNTIL[isHandKept ? "ownHand" : isElbowBare(person, side) ? "bareArm" : "painted"],
+    realUntil: REAL_UNTIL[isHandKept ? "ownHand" : isBare ? "bareArm" : "painted"],
   };
 };
 

@@ -54,7 +54,7 @@ const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, 
 const buildOf = (levels: Levels, trunkAt: (y: number) => Span, unit: number): number => {
   const [chest, waist, hip] = [levels.armpit, levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
   const legginess = (levels.ankle - levels.hip) / (levels.hip - levels.shoulder);
-  const muscle = 0.1 * smoothStep(0.86, 0.95, chest / hip) + 0.12 * smoothStep(1.5, 1.25, legginess);
+  const muscle = 0.22 * mean([smoothStep(0.86, 0.95, chest / hip), smoothStep(1.5, 1.25, legginess)]) ** 1.7;
   return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.85)) + muscle, 1.5);
 };
 

@@ -16,7 +16,7 @@ import { evenly } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { grow } from "../../image/distance";
 import { isInside } from "../../image/mask";
-import type { Carriage } from "./armPose";
+import { type Carriage, gapToPose } from "./armPose";
 import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
@@ -72,6 +72,15 @@ const hasBagUnderElbow = ({ pose: { elbow }, parts, unit }: Framed, side: Side):
 
 const gapBetweenHands = ({ pose, unit }: Framed): number => Math.min(widthOf(pose.knuckle), widthOf(pose.wrist)) / unit;
 
+/** Whether one hand lies on the other, or on its arm. */
+export const areTouching = (person: Framed): boolean => {
+  const { pose, unit } = person;
+  const isOnArm = SIDES.some(
+    (side) => gapToPose(pose.knuckle[side], otherSide(side), pose) < 0.1 * unit && isElbowBare(person, otherSide(side)),
+  );
+  return (isOnArm || gapBetweenHands(person) < TOGETHER) && SIDES.every((side) => showsHand(person, side));
+};
+
 /** A raised hand may instead hold the strap of a bag that hangs below it, and two that are apart hold lapels. */
 const holdsPhone = (person: Framed, side: Side): boolean => {
   const { pose, unit } = person;
@@ -105,8 +114,6 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
 export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholeness: Sides<number>): Sides<boolean> => {
   const isKept = bothSides((side) => canKeepHand(person, side, carriages[side], wholeness[side]));
   // Hands that touch are lifted from the photo as one, so painting either of them would make three.
-  const areTogether = gapBetweenHands(person) < TOGETHER && SIDES.every((side) => showsHand(person, side));
-  const isPosable =
-    SIDES.some((side) => carriages[side] === "raised") || SIDES.every((side) => carriages[side] !== "awkward");
-  return areTogether ? bothSides(() => isPosable && (isKept.left || isKept.right)) : isKept;
+  const isPosable = SIDES.every((side) => carriages[side] !== "awkward" || isKept[side]);
+  return areTouching(person) ? bothSides(() => isPosable && (isKept.left || isKept.right)) : isKept;
 };

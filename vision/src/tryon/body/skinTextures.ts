@@ -1,6 +1,6 @@
 import type { Size } from "../../geometry/box";
 import { headingAt } from "../../geometry/path";
-import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
+import { bothSides, outward, type Point, scale, type Side, type Sides, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
@@ -9,6 +9,7 @@ import { distanceOutside, grow, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
+import { gapToPose } from "./armPose";
 import type { ArmPart } from "./armShape";
 import { trunkFlesh } from "./chest";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare } from "./figure";
@@ -81,10 +82,11 @@ export const paintSkin = (
   { figure, parts, lighting }: { figure: Figure; parts: BodyParts; lighting: Lighting },
   seen: Rgb,
 ): SkinTextures => {
+  const { unit, levels } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
-  const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * figure.unit));
+  const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * unit));
   const isSkin = passesFor(seen);
-  const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * figure.unit);
+  const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * unit);
 
   const paint = (
     patch: Patch,
@@ -98,8 +100,8 @@ export const paintSkin = (
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
       const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), {
-        x: at.x / figure.unit,
-        y: at.y / figure.unit,
+        x: at.x / unit,
+        y: at.y / unit,
       });
       const shown = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
@@ -116,16 +118,31 @@ export const paintSkin = (
 
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const toneOf = (bare: Mask): Rgb => localTone(view, bare, seen, figure.unit);
+  const isOnArm = (point: Point): boolean => SIDES.some((side) => gapToPose(point, side, figure.pose) < 0.15 * unit);
+  const neckTone = localTone(
+    view,
+    where(otherSkin, (_x, y) => Number(y < levels.waist)),
+    seen,
+    unit,
+  );
   const tones = {
-    neck: toneOf(where(otherSkin, (_x, y) => Number(y < figure.levels.waist))),
-    arm: toneOf(shrink(parts.arms, 2)),
-    leg: toneOf(where(otherSkin, (_x, y) => Number(y > figure.levels.crotch))),
+    arm: localTone(
+      view,
+      where(shrink(parts.arms, 2), (x, y) => Number(isOnArm({ x, y }))),
+      neckTone,
+      unit,
+    ),
+    leg: localTone(
+      view,
+      where(otherSkin, (_x, y) => Number(y > levels.crotch)),
+      seen,
+      unit,
+    ),
   };
   const breastbone = middleOf(figure.neck.base).x;
   const trunkTone = ({ x }: Point): Rgb => {
-    const onShoulder = smoothStep(0.05, 0.25, Math.abs(x - breastbone) / figure.unit);
-    return tones.neck.map((level, channel) => lerp(level, tones.arm[channel], onShoulder)) as Rgb;
+    const onShoulder = smoothStep(0.05, 0.25, Math.abs(x - breastbone) / unit);
+    return neckTone.map((level, channel) => lerp(level, tones.arm[channel], onShoulder)) as Rgb;
   };
   const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);

@@ -72,7 +72,7 @@ export const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rg
   );
   // Much darker skin lay in the shade of the old clothes, and much lighter skin in a patch of sun.
   const light = luminance(...own) / (luminance(...seen) + 1);
-  const say = Math.min(trust * smoothStep(0.6, 0.95, light), 0.25 / Math.abs(light - 1));
+  const say = Math.min(trust * smoothStep(0.72, 1, light), 0.25 / Math.abs(light - 1));
   return bodyTone(seen.map((level, channel) => lerp(level, own[channel], say)) as Rgb);
 };
 

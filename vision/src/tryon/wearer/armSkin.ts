@@ -59,6 +59,8 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
   const [isOnHand, isOnOtherHand] = [arm, otherArm].map((each) => isOnHandOf(each, scene));
   const isAllBare = areShouldersBare(scene);
 
+  if (!arm.realUntil) return where(scene.parts.arms, () => 0);
+
   const shareOfHand = (point: Point, index: number): number => {
     const { gap } = nearestOnSegment(point, wrist, fingertips);
     // Clasped hands fade into each other, or one would throw a shadow across the middle of them.
