@@ -1,4 +1,4 @@
-"""Writes vision/models/skin.json: the shading of a bare arm and leg, averaged over many people, and of a modelled hand."""
+"""Writes vision/models/skin.json: the shading of an average arm and leg, and of a modelled hand."""
 
 import json
 

@@ -1,4 +1,4 @@
-"""A hand at ease, modelled in centimetres from the wrist: x toward the little finger, y down it and z out of its back."""
+"""A hand at ease, in centimetres from the wrist: x toward the little finger, y down it and z out of its back."""
 
 from dataclasses import dataclass
 from itertools import pairwise
@@ -68,7 +68,7 @@ class Hand:
         return light, 0.7 * on_joint + np.interp(points[:, 1], (3, 15), (0, 0.9))
 
     def seen_from(self, degrees: float) -> np.ndarray:
-        """Turned from its back toward its thumb, five maps: the normal's x and y, the light, the redness and the cover."""
+        """Turned from its back toward its thumb, five maps: the normal's x and y, light, redness and cover."""
         cos, sin = np.cos(np.radians(degrees)), np.sin(np.radians(degrees))
         right, down, to_camera = np.array([[cos, 0, sin], [0, 1, 0], [-sin, 0, cos]])
         rows, columns = np.indices((HEIGHT, WIDTH)).reshape(2, -1, 1) + 0.5

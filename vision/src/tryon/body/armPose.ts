@@ -11,6 +11,18 @@ const [UPPER_ARM, FOREARM] = [0.575, 0.495];
 export const ARM_LENGTH = UPPER_ARM + FOREARM;
 /** The share of an elbow's flare that stays when its arm is let hang. */
 const FLARE_KEPT = 0.3;
+/** Shares of a bone's length: with less in sight it points at the camera. A hand that rests or is raised allows less. */
+const IN_SIGHT = { usual: 0.62, least: 0.45 };
+
+// In units.
+/** How far from the breastbone a raised hand can be, and an elbow off the line of a straight arm. */
+const [RAISED_REACH, STRAIGHT] = [0.65, 0.085];
+/** A joint further than this from the trunk stands clear of it. */
+const CLEAR = 0.16;
+/** A hand on the hip: its wrist's height over the joint and gap from the trunk, and how far its elbow bends out. */
+const AKIMBO = { height: 0.3, gap: 0.05, bend: 0.28 };
+/** An arm at ease: its joints' gaps from the trunk, and how far each lies outside the joint above it. */
+const AT_EASE = { elbow: { gap: 0.09, least: 0.06, most: 0.17 }, wrist: { gap: 0.06, least: -0.06, most: 0.1 } };
 
 /** What an arm hangs from. `build` is the arm's girth against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -24,19 +36,20 @@ export type Carriage = "hanging" | "lowered" | "onHip" | "lifted" | "raised" | "
 export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }: Trunk): Carriage => {
   const [shoulder, elbow, wrist] = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const [upper, fore] = [distance(shoulder, elbow) / (UPPER_ARM * unit), distance(elbow, wrist) / (FOREARM * unit)];
-  if (upper < 0.62 || fore < 0.45) return "awkward";
-  if (wrist.y < elbow.y && distance(pose.knuckle[side], middleOf(pose.shoulder)) < 0.6 * unit) return "raised";
+  if (upper < IN_SIGHT.usual || fore < IN_SIGHT.least) return "awkward";
+  if (wrist.y < elbow.y && distance(pose.knuckle[side], middleOf(pose.shoulder)) < RAISED_REACH * unit) return "raised";
 
   const outside = (joint: Point): number => (outward(side) * (joint.x - spanAt(joint.y)[side].x)) / unit;
   const aboveHip = (pose.hip[side].y - wrist.y) / unit;
-  const isAkimbo = outside(elbow) > 0.16 && outward(side) * (elbow.x - wrist.x) > 0.11 * unit;
-  if (isAkimbo && Math.abs(outside(wrist)) < 0.16 && aboveHip > 0.17 && wrist.y > elbow.y) return "onHip";
-  if (fore < 0.62) return "awkward";
+  const isAkimbo = outside(elbow) > CLEAR && outward(side) * (elbow.x - wrist.x) > 0.4 * AKIMBO.bend * unit;
+  if (isAkimbo && Math.abs(outside(wrist)) < CLEAR && aboveHip > 0.55 * AKIMBO.height && wrist.y > elbow.y)
+    return "onHip";
+  if (fore < IN_SIGHT.usual) return "awkward";
   const forearm = between(elbow, wrist, 0.7);
   const underArm = between(forearm, spanAt(forearm.y)[side], 0.6);
-  if (outside(forearm) > 0.17 && isInside(parts.bag)(underArm.x, underArm.y)) return "awkward";
+  if (outside(forearm) > CLEAR && isInside(parts.bag)(underArm.x, underArm.y)) return "awkward";
   if (wrist.y - elbow.y < 0.55 * FOREARM * unit) return "lifted";
-  const isStraight = nearestOnSegment(elbow, shoulder, wrist).gap < 0.085 * unit;
+  const isStraight = nearestOnSegment(elbow, shoulder, wrist).gap < STRAIGHT * unit;
   return isStraight && distance(shoulder, wrist) > 0.88 * ARM_LENGTH * unit ? "hanging" : "lowered";
 };
 
@@ -49,10 +62,10 @@ export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }
 
 /** The elbow and wrist of an arm whose painted hand rests on the crest of the hip. */
 export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): Point[] => {
-  const y = pose.hip[side].y - 0.3 * unit;
-  const [shoulder, wrist] = [pose.shoulder[side], { x: spanAt(y)[side].x + outward(side) * 0.05 * unit, y }];
+  const y = pose.hip[side].y - AKIMBO.height * unit;
+  const [shoulder, wrist] = [pose.shoulder[side], { x: spanAt(y)[side].x + outward(side) * AKIMBO.gap * unit, y }];
   const bend = across(direction(shoulder, wrist));
-  return [step(between(shoulder, wrist, 0.56), bend, outward(side) * 0.28 * unit), wrist];
+  return [step(between(shoulder, wrist, 0.56), bend, outward(side) * AKIMBO.bend * unit), wrist];
 };
 
 /** The elbow and wrist of an arm `length` pixels long that hangs at ease: beside the body, or before a hip that juts. */
@@ -68,9 +81,10 @@ export const hangingJoints = (
   const toward = (from: Point, out: number, bone: number): Point =>
     step(from, direction(from, { x: shoulder.x + way * out * unit, y: from.y + bone }), bone);
 
-  const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + 0.09, 0.06, 0.17 * build);
-  const flare = FLARE_KEPT * clamp(outOf(pose.elbow[side]) - besideWaist, 0, 0.12);
-  const elbow = toward(shoulder, besideWaist + flare, upper);
-  const besideHip = outOf(spanAt(shoulder.y + length)[side]) + 0.06;
-  return [elbow, toward(elbow, clamp(besideHip, besideWaist - 0.06, besideWaist + 0.1), fore)];
+  const { elbow, wrist } = AT_EASE;
+  const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + elbow.gap, elbow.least, elbow.most * build);
+  const besideHip = outOf(spanAt(shoulder.y + length)[side]) + wrist.gap;
+  const flare = FLARE_KEPT * clamp(outOf(pose.elbow[side]) - besideWaist, 0, 0.4 * AKIMBO.bend);
+  const bend = toward(shoulder, besideWaist + flare, upper);
+  return [bend, toward(bend, besideWaist + clamp(besideHip - besideWaist, wrist.least, wrist.most), fore)];
 };

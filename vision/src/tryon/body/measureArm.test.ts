@@ -45,6 +45,11 @@ test("a hand that holds up a phone is kept, and one that held a bag's strap is l
   expect(wristOf(left).y).toBeGreaterThan(180);
 });
 
+test("a hand that covers the face is kept, even with its elbow toward the camera", () => {
+  const { left } = armsOf({ left: joints(92, 100, 114, 52), right: HANGING }, { left: 0.01, right: 0.9 });
+  expect(left.isHandPainted).toBe(false);
+});
+
 test("a hand on the hip stays there even when it has to be painted", () => {
   const { left } = armsOf({ left: ON_HIP, right: HANGING }, { left: 0.1, right: 0.9 });
   expect(left.isHandPainted).toBe(true);

@@ -15,15 +15,17 @@ import {
 import { evenly } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { grow } from "../../image/distance";
-import { isInside } from "../../image/mask";
+import { isInside, type Mask } from "../../image/mask";
 import { type Carriage, gapToPose } from "./armPose";
 import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
-const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24 };
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18 };
 /** In units: hands nearer than this touch. */
 const TOGETHER = 0.42;
+/** In units. */
+const FACE_WIDTH = 0.22;
 /** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
 const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
   hanging: { empty: 0.78, onBag: 0.9 },
@@ -36,13 +38,15 @@ const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
 /** A bare arm has no cuff to hide a part of its hand in, nor the join of a painted one. */
 const BARE_BENEFIT = 0.25;
 
-/** The points of a grid around the palm that fall on a part, as a rule the hand itself. */
-const handProbes = ({ pose, parts, unit }: Framed, side: Side, part = parts.arms): Point[] => {
-  const palm = between(pose.wrist[side], pose.knuckle[side]);
-  const offsets = evenly(15, (t) => (t - 0.5) * 0.4 * unit);
-  const grid = offsets.flatMap((down) => offsets.map((right) => ({ x: palm.x + right, y: palm.y + down })));
+/** The points of a square grid, `width` pixels wide, that fall on a part. */
+const probesOn = (part: Mask, centre: Point, width: number): Point[] => {
+  const offsets = evenly(15, (t) => (t - 0.5) * width);
+  const grid = offsets.flatMap((down) => offsets.map((right) => ({ x: centre.x + right, y: centre.y + down })));
   return grid.filter(({ x, y }) => isInside(part)(x, y));
 };
+
+const handProbes = ({ pose, parts, unit }: Framed, side: Side, part = parts.arms): Point[] =>
+  probesOn(part, between(pose.wrist[side], pose.knuckle[side]), 0.4 * unit);
 
 /** The pose only guesses at a wrist under a cuff. This is where the hand really starts. */
 export const settleWrist = (person: Framed, side: Side, radius: number): Point => {
@@ -94,11 +98,16 @@ const holdsPhone = (person: Framed, side: Side): boolean => {
   return !hasBagUnderElbow(person, side) && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
+/** Nothing could be put in place of a hand or a phone that covers part of the face. */
+const coversFace = ({ pose, parts, unit }: Framed, side: Side): boolean =>
+  distance(pose.knuckle[side], pose.nose) < 2.2 * FACE_WIDTH * unit &&
+  probesOn(parts.arms, pose.nose, FACE_WIDTH * unit).length >= PROBES.overAFace;
+
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
-  // Nothing could be put in place of a hand that covers part of the face.
-  if (distance(pose.knuckle[side], pose.nose) < (carriage === "awkward" ? 0.15 : 0.25) * unit) return true;
+  if (coversFace(person, side)) return true;
+  if (carriage !== "awkward" && distance(pose.knuckle[side], pose.nose) < 1.15 * FACE_WIDTH * unit) return true;
   if (carriage === "raised" && holdsPhone(person, side)) return true;
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
   const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
@@ -113,7 +122,8 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
 /** Which hands are taken from the photo. `wholeness` is how likely each is to be all in sight. */
 export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholeness: Sides<number>): Sides<boolean> => {
   const isKept = bothSides((side) => canKeepHand(person, side, carriages[side], wholeness[side]));
+  const isPosable =
+    SIDES.every((side) => carriages[side] !== "awkward") || SIDES.some((side) => coversFace(person, side));
   // Hands that touch are lifted from the photo as one, so painting either of them would make three.
-  const isPosable = SIDES.every((side) => carriages[side] !== "awkward" || isKept[side]);
   return areTouching(person) ? bothSides(() => isPosable && (isKept.left || isKept.right)) : isKept;
 };

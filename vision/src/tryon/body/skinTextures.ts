@@ -1,15 +1,14 @@
 import type { Size } from "../../geometry/box";
 import { headingAt } from "../../geometry/path";
-import { bothSides, outward, type Point, scale, type Side, type Sides, SIDES } from "../../geometry/point";
+import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { middleOf, type Patch, patchOf } from "../../geometry/strip";
+import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { distanceOutside, grow, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { gapToPose } from "./armPose";
 import type { ArmPart } from "./armShape";
 import { trunkFlesh } from "./chest";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare } from "./figure";
@@ -17,7 +16,7 @@ import { type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./fl
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { localTone, passesFor } from "./skinTone";
+import { passesFor, tonesOf } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -99,10 +98,7 @@ export const paintSkin = (
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
-      const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), {
-        x: at.x / unit,
-        y: at.y / unit,
-      });
+      const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
       const shown = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
       ratios.data.set(
@@ -110,7 +106,7 @@ export const paintSkin = (
         index * 4,
       );
       // A watch or a necklace counts as skin but should not tint it. A foot can lie in any shade.
-      known.data[index] = at.y > figure.levels.knee || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
+      known.data[index] = at.y > levels.knee || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
     meetRealSkin(painted, ratios, known);
     return painted;
@@ -118,41 +114,10 @@ export const paintSkin = (
 
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const isOnArm = (point: Point): boolean => SIDES.some((side) => gapToPose(point, side, figure.pose) < 0.15 * unit);
-  const neckTone = localTone(
-    view,
-    where(otherSkin, (_x, y) => Number(y < levels.waist)),
-    seen,
-    unit,
-  );
-  const tones = {
-    arm: localTone(
-      view,
-      where(shrink(parts.arms, 2), (x, y) => Number(isOnArm({ x, y }))),
-      neckTone,
-      unit,
-    ),
-    leg: localTone(
-      view,
-      where(otherSkin, (_x, y) => Number(y > levels.crotch)),
-      seen,
-      unit,
-    ),
-  };
-  const breastbone = middleOf(figure.neck.base).x;
-  const trunkTone = ({ x }: Point): Rgb => {
-    const onShoulder = smoothStep(0.05, 0.25, Math.abs(x - breastbone) / unit);
-    return neckTone.map((level, channel) => lerp(level, tones.arm[channel], onShoulder)) as Rgb;
-  };
+  const tones = tonesOf(view, figure, { arms: shrink(parts.arms, 2), rest: otherSkin }, seen);
   const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);
-    return paint(
-      shape,
-      LIMB_TEXELS,
-      () => tones[limb],
-      real,
-      (u, v) => flesh((2 * u - 1) * outward(side), v * reach),
-    );
+    return paint(shape, LIMB_TEXELS, tones[limb], real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
@@ -167,7 +132,7 @@ export const paintSkin = (
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
       return paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, real);
     }),
-    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, trunkTone, otherSkin, (_u, _v, at) => {
+    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, tones.trunk, otherSkin, (_u, _v, at) => {
       const flesh = trunkFlesh(figure, at);
       return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
     }),

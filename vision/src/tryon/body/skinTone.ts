@@ -1,7 +1,12 @@
+import { type Point, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
+import { type Area, where } from "../../image/area";
 import { shrink } from "../../image/distance";
 import { areaOf, type Mask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
+import { gapToPose } from "./armPose";
+import type { Figure } from "./figure";
 import type { Framed } from "./frame";
 import { colourBetween } from "./lighting";
 
@@ -59,8 +64,11 @@ export const bodyTone = (seen: Rgb): Rgb => {
 /** In square units. More than twice this is no pair of gloves. */
 const TWO_HANDS = 0.04;
 
-/** Neck, arms and legs each have a light and a tan of their own, so whatever is `bare` of them has a say in their tone. */
-export const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
+const blend = (from: Rgb, to: Rgb, share: number): Rgb =>
+  from.map((level, channel) => lerp(level, to[channel], share)) as Rgb;
+
+/** The `seen` tone, bent toward what is `bare` of one part. */
+const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   const indices = pixelsOf(bare);
   const [own, amount] = [
     indices.length ? colourBetween(view, indices, 0.38, 0.82) : seen,
@@ -73,7 +81,29 @@ export const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rg
   // Much darker skin lay in the shade of the old clothes, and much lighter skin in a patch of sun.
   const light = luminance(...own) / (luminance(...seen) + 1);
   const say = Math.min(trust * smoothStep(0.72, 1, light), 0.25 / Math.abs(light - 1));
-  return bodyTone(seen.map((level, channel) => lerp(level, own[channel], say)) as Rgb);
+  return bodyTone(blend(seen, own, say));
+};
+
+/** Neck, arms and legs each have a light and a tan of their own. The shoulders lead from one to the other. */
+export const tonesOf = (
+  view: Raster,
+  { unit, levels, pose, neck }: Figure,
+  skin: Record<"arms" | "rest", Area>,
+  seen: Rgb,
+): Record<"trunk" | "arm" | "leg", (at: Point) => Rgb> => {
+  const bareNeck = where(skin.rest, (_x, y) => Number(y < levels.waist));
+  const bareLegs = where(skin.rest, (_x, y) => Number(y > levels.crotch));
+  // A bystander's arm can be read as theirs.
+  const bareArms = where(skin.arms, (x, y) =>
+    Number(SIDES.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit)),
+  );
+  const throat = localTone(view, bareNeck, seen, unit);
+  const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, seen, unit)];
+  return {
+    trunk: ({ x }) => blend(throat, arm, smoothStep(0.05, 0.25, Math.abs(x - middleOf(neck.base).x) / unit)),
+    arm: () => arm,
+    leg: () => leg,
+  };
 };
 
 /** Whether light and shade could make a colour out of this tone. */
