@@ -16,6 +16,8 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 const BRIGHTEST_RED = 230;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
 const LIMB = { warmth: [0.26, 0.55], sallowness: -0.04 } as const;
+/** The warmth that the white gloss on painted skin takes away again. */
+const LOST_TO_GLOSS = 0.035;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -51,7 +53,7 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
-  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.6);
+  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.6) + LOST_TO_GLOSS;
   const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.25);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min(

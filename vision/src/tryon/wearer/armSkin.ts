@@ -104,6 +104,8 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
       const point = { x: x / zoom, y: y / zoom };
       return Number(!isInSleeve(cuff, point, isForearm && isOnHand(point) ? 1 : placeOn(arm, point).t, figure.unit));
     });
+    const hand = arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : [];
+    if (!arm.realUntil) return mergeLayers([painted, ...hand]);
     const isOnForearm = (x: number, y: number): number =>
       Number(
         isOnHand({ x, y }) || placeOn(arm, { x, y }).t >= 0.5 || opacityAt(whole, { x: x * zoom, y: y * zoom }) > 0,
@@ -114,7 +116,7 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
         return realArmShare(arm, t) * clamp(outside + leeway);
       }),
       lift(isForearm ? where(real, isOnForearm) : real, scene),
-      ...(arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : []),
+      ...hand,
     ]);
   };
   return { real, draw: () => bareArm(figure, side).map(drawPart) };

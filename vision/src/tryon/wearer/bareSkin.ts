@@ -1,4 +1,4 @@
-import { bothSides, type Sides } from "../../geometry/point";
+import { bothSides, type Point, type Sides } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, unionOf, where, without } from "../../image/area";
@@ -43,6 +43,9 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
       hems.clearance(index, 0.6 * HEM_SHADOW) * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
   });
-  const trunk = mergeLayers([hems.keepWithin(paintedTrunk), lift(realTrunk, scene)]);
+  // Background in the middle of the chest is a misread patch of the old clothes.
+  const isAtEdge = ({ x, y }: Point): number =>
+    Number(y < middleOf(figure.neck.base).y + 0.5 * Math.abs(x - breastbone) || y > levels.armpit);
+  const trunk = mergeLayers([hems.keepWithin(paintedTrunk, isAtEdge), lift(realTrunk, scene)]);
   return { trunk, legs: legs.stack, arms, real: unionOf(realTrunk, legs.real, arms.left.real, arms.right.real) };
 };

@@ -1,6 +1,6 @@
 import { noise } from "../../geometry/noise";
 import { across, direction, distance, dot, type Point, subtract } from "../../geometry/point";
-import { smoothStep } from "../../geometry/scalar";
+import { lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { sampleMask } from "../../image/mask";
@@ -44,11 +44,11 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   return fadeLayer(liftFinely(head, scene), (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
     const isSkin = sampleMask(parts.skin, point.x, point.y);
-    // Under the jaw, skin that met the old collar melts into the painted neck.
-    if (isSkin > 0.4)
-      return (
-        1 - smoothStep(-0.005, 0.015, belowJaw(point)) * smoothStep(0, 0.8 * reach, sampleMask(near, point.x, point.y))
-      );
+    // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
+    if (isSkin > 0.4) {
+      const byCollar = smoothStep(0, 0.8 * reach, sampleMask(near, point.x, point.y));
+      return smoothStep(lerp(0.04, 0.015, byCollar), lerp(0.005, -0.005, byCollar), belowJaw(point));
+    }
     if (point.y < chin) return 1;
     const toEnd = 1 - sampleMask(near, point.x, point.y + 0.25 * reach) / reach;
     const strands = noise(x / STRAND.width + noise(x / 14, y / 11), y / STRAND.length);

@@ -66,9 +66,12 @@ export const legSkin = (
     const { t, outside, leeway } = placePastHem(leg, point, unit);
     return realLegShare(leg, t) * clamp(leeway - outside);
   };
+  const middle = middleOf(figure.pose.knee).x;
   const real = where(photoSkin, (x, y, index) => {
     if (y < top) return 0;
-    const share = Math.max(shareOnLeg(legs.left, { x, y }), shareOnLeg(legs.right, { x, y }));
+    const [likely, other] = x < middle ? [legs.left, legs.right] : [legs.right, legs.left];
+    const onLikely = shareOnLeg(likely, { x, y });
+    const share = onLikely < 1 ? Math.max(onLikely, shareOnLeg(other, { x, y })) : 1;
     const pixel = { x: x * zoom, y: y * zoom };
     const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
     return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
