@@ -2,6 +2,7 @@ import type { Size } from "../../geometry/box";
 import { noise } from "../../geometry/noise";
 import { seededRandom } from "../../geometry/random";
 import { bell, lerp, smoothStep } from "../../geometry/scalar";
+import { byRow } from "./byRow";
 import { type Crease, type Relief, reliefOf } from "./creases";
 import type { Fit } from "./fit";
 
@@ -57,8 +58,10 @@ export const bodiceFolds = (hips: number, softness: number, seed: number): Relie
     { count: 2, first: [[1.25, hips - 0.34], [0.1, hips - 0.2]], last: [[1.25, hips - 0.1], [0.2, hips - 0.06]], width: 0.021, height: 0.0042 },
   ];
   const folds = spread(fans.flatMap(onBothSides), HALF_GIRTH.trunk, seed);
-  return (x, y) =>
-    0.05 * bell(y, 0.04, 0.22) * (1 - x * x * x * x) + softness * smoothStep(-0.3, -0.1, y) * folds(x, y);
+  return byRow((y) => {
+    const [swell, creasing] = [0.05 * bell(y, 0.04, 0.22), softness * smoothStep(-0.3, -0.1, y)];
+    return (x) => swell * (1 - x * x * x * x) + (creasing && creasing * folds(x, y));
+  });
 };
 
 /** Where a top is gathered into a waistband; `y` is the way left to it. */
@@ -76,12 +79,13 @@ export const skirtFolds = (length: number, fullness: number, seed: number): Reli
     ...onBothSides({ count: 2, first: [[1.3, 0.24], [-0.2, 0.36]], last: [[1.3, 0.5], [-0.1, 0.7]], width: 0.026, height: 0.005 }),
     { count: 1, first: [[-0.3, length + 0.3], [0.8, 0.4]], last: [[0.4, length + 0.3], [-0.8, 0.4]], width: 0.05, height: 0.014 },
   ];
+  const tightness = smoothStep(0.5, 0.1, fullness);
   const strain = spread(fans, HALF_GIRTH.trunk, seed);
   return (x, y) => {
     const v = y / length;
     const wave = noise(lerp(1.7, 2.8, fullness) * x + seed + 0.2 * noise(x, 2 * v), 0.45 * v + seed);
     const flutes = lerp(0.022, 0.062, fullness) * smoothStep(-0.1, 0.9, v) * (Math.sqrt(wave * wave + 0.05) - 0.5);
-    return flutes * (1 - x ** 6) + smoothStep(0.5, 0.1, fullness) * strain(x, y);
+    return flutes * (1 - (x * x * x) ** 2) + (tightness && tightness * strain(x, y));
   };
 };
 

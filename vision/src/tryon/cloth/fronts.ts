@@ -1,7 +1,7 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
 import { bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
-import { evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import type { Field, Panel } from "../draw/panel";
@@ -71,7 +71,7 @@ const shiftsToOpen = (gaps: number[], belowNeck: number[], widths: number[], see
   );
   for (let row = ROWS - 2; row >= 0; row--) {
     const pushed = edges[row + 1] - lying[row + 1] - STIFFNESS * (belowNeck[row + 1] - belowNeck[row]);
-    edges[row] = Math.max(edges[row], Math.min(lying[row] + pushed, edges[row] + MOST_PUSHED));
+    edges[row] = clamp(lying[row] + pushed, edges[row], edges[row] + MOST_PUSHED);
   }
   // The top of a collar stays against the neck.
   return smoothSeries(edges, 3.5).map(

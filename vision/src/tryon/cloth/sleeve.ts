@@ -19,6 +19,7 @@ import { middleOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/st
 import { type Armhole, type ArmPart, armParts, SQUARE_FROM } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
+import { byRow } from "./byRow";
 import type { ClothPanel, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatTube } from "./flat";
@@ -160,9 +161,11 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
       turn: (u, v) => lerp(outward(side) * (0.58 - 0.2 * outwardAt(u)), limbTurn(u), smoothStep(0, 0.2, along(v))),
       relief: (u, v) => unit * softness * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
-      exposure: (u, v) =>
-        skyLight((target(u, v).y - levels.shoulder) / unit) -
-        0.22 * smoothStep(0, 0.15, along(v)) * smoothStep(-0.2, -1.1, outwardAt(u)),
+      exposure: byRow((v) => {
+        const [left, right] = [0, 1].map((u) => skyLight((target(u, v).y - levels.shoulder) / unit));
+        const shadow = 0.22 * smoothStep(0, 0.15, along(v));
+        return (u) => lerp(left, right, u) - shadow * smoothStep(-0.2, -1.1, outwardAt(u));
+      }),
     };
   });
 };

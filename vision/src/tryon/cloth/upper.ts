@@ -41,6 +41,7 @@ const trunkFolds = (
   const gathers = tuckFolds(seed);
   const flutes = skirtFolds((hem - levels.waist) / unit, fullness, seed);
   return (x, y) => {
+    if (hem > levels.crotch && y > levels.crotch) return unit * flutes(x, (y - levels.waist) / unit);
     const bodice = folds(x, (y - chest) / unit);
     if (gathered) return unit * (bodice + gathers(x, (gathered.at - y) / unit));
     const asSkirt = hem > levels.crotch ? smoothStep(levels.waist, levels.crotch, y) : 0;

@@ -59,8 +59,10 @@ const LOWEST_NECKLINE = 0.05;
 
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
-/** In units: how far down a hood opens. */
+/** In units: the least depth of a neckline without a collar, and how far down a hood opens. */
+const CREW_NECK = 0.055;
 const HOOD_OPENING = [0.07, 0.17] as const;
+const GRID = 21;
 
 const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
 
@@ -133,6 +135,34 @@ const onFlatShoulder = ({ anatomy, isCloth }: YokeSetting, side: Side, t: number
   return step(above, up, -0.012 * chest - march(above, { x: -up.x, y: -up.y }, 0.06 * chest, (x, y) => !isCloth(x, y)));
 };
 
+const necklineDepth = (setting: YokeSetting, flatDepth: number, flatHeight: number, height: number): number => {
+  const { unit } = setting.figure;
+  // A neckline is stretched only half as much as the yoke round it.
+  const stretch = height / flatHeight;
+  const asCut = (flatDepth * Math.min(stretch, (stretch + setting.scale) / 2)) / unit;
+  const pushed = asCut + NECK_PUSH * bell(asCut, 0.06, 0.06);
+  const lowest = height / unit - LOWEST_NECKLINE;
+  if (setting.hasHood && flatDepth < flatHeight / 2) return unit * clamp(pushed, ...HOOD_OPENING);
+  return unit * clamp(pushed, hasCollar(setting) ? -Infinity : CREW_NECK, lowest);
+};
+
+/** The cloth of a yoke in its photo, up to `height` above the chest. */
+const flatYoke = ({ anatomy, hasSleeves, below }: YokeSetting, throat: Point, height: number): Patch => {
+  const chest = { left: below.source(0, 0), right: below.source(1, 0) };
+  const [up, sideways] = [upFrom(anatomy.armpit), direction(chest.left, chest.right)];
+  // With sleeves the yoke stops at the armhole seam. Without, it takes in the whole armhole, whose edge is its own.
+  const margin = (hasSleeves ? 0.03 : 0.25) * widthOf(chest);
+  const shoulders = bothSides((side) => step(anatomy.shoulder[side], sideways, outward(side) * margin));
+  const rise = dot(subtract(middleOf(shoulders), middleOf(chest)), up);
+  const frame = patchOf([bothSides((side) => step(shoulders[side], up, Math.max(height - rise, 1))), shoulders, chest]);
+  const toThroat = throat.x - middleOf(shoulders).x;
+  // Its middle runs through the throat, where an outer parts, and its columns go on into those of the part below.
+  return tabulate((u, v) => {
+    const { x, y } = step(frame(u, v), subtract(below.source(u, 0), frame(u, 1)), smoothStep(0.4, 1, v));
+    return { x: x + toThroat * 4 * u * (1 - u) * smoothStep(1, 0.5, v), y };
+  }, GRID);
+};
+
 export const shapeYoke = (setting: YokeSetting): Yoke => {
   const { anatomy, figure, hasSleeves, scale, below } = setting;
   const { neck, tips, ridge } = restOnShoulders(setting);
@@ -144,14 +174,11 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   const flatCollar = Math.max(middleOf(anatomy.neck).y, 0) + 0.15 * flatHeight;
   const collar = Math.min(flatCollar * scale, TALLEST_COLLAR * figure.unit);
   const flatDepth = dot(subtract(middleOf(anatomy.neck), anatomy.throat), flatUp);
-  // A neckline is stretched only half as much as the yoke round it.
-  const asCut = flatDepth * Math.min(height / flatHeight, (height / flatHeight + scale) / 2);
-  const pushed = asCut / figure.unit + NECK_PUSH * bell(asCut / figure.unit, 0.06, 0.06);
-  const depth = Math.min(
-    figure.unit * (setting.hasHood && flatDepth < flatHeight / 2 ? clamp(pushed, ...HOOD_OPENING) : pushed),
-    height - LOWEST_NECKLINE * figure.unit,
+  const throat = between(
+    middleOf(neck),
+    middleOf(chest),
+    necklineDepth(setting, flatDepth, flatHeight, height) / height,
   );
-  const throat = between(middleOf(neck), middleOf(chest), depth / height);
 
   const onChest = [0, 0.1].flatMap((v) =>
     evenly(9, (u): Pin => ({ from: below.source(u, v), to: below.target(u, v) })),
@@ -186,22 +213,10 @@ export const shapeYoke = (setting: YokeSetting): Yoke => {
   }));
   const warp = warpThrough([...onChest, ...onPrint, ...(anatomy.isStrapless ? standingFree : onShoulders)]);
 
-  // With sleeves the yoke stops at the armhole seam. Without, it takes in the whole armhole, whose edge is its own.
-  const margin = (hasSleeves ? 0.03 : 0.25) * widthOf(flatChest);
-  const sideways = direction(flatChest.left, flatChest.right);
-  const shoulders = bothSides((side) => step(anatomy.shoulder[side], sideways, outward(side) * margin));
-  const rise = dot(subtract(middleOf(shoulders), middleOf(flatChest)), flatUp);
-  const crown = bothSides((side) => step(shoulders[side], flatUp, Math.max(flatHeight + flatCollar - rise, 1)));
-  const frame = patchOf([crown, shoulders, flatChest]);
-  const toThroat = flatThroat.x - middleOf(shoulders).x;
-  // Its middle runs through the throat, where an outer parts, and its columns go on into those of the part below.
-  const source = tabulate((u, v) => {
-    const { x, y } = step(frame(u, v), subtract(below.source(u, 0), frame(u, 1)), smoothStep(0.4, 1, v));
-    return { x: x + toThroat * 4 * u * (1 - u) * smoothStep(1, 0.5, v), y };
-  }, 25);
+  const source = flatYoke(setting, flatThroat, flatHeight + flatCollar);
   return {
     source,
-    target: tabulate((u, v) => warp(source(u, v)), 25),
+    target: tabulate((u, v) => warp(source(u, v)), GRID),
     height: height + collar,
     tips,
     throat,

@@ -2,11 +2,10 @@ import type { GarmentFacts, Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, fitReadings, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { colourAt, luminance, type Raster } from "../../image/raster";
-import { FLARE } from "./evenLight";
+import { findFastening } from "./fastening";
 import { isFront, sidesAt, slideTorso, type Torso } from "./torso";
 
 const ROWS = 48;
@@ -15,8 +14,6 @@ const FARTHEST_GAP = 0.16;
 const NARROWEST_GAP = 0.025;
 /** As a share of the chest's width: closed fronts overlap by this, so that no thread of lining is left between them. */
 const OVERLAP = 0.012;
-/** As a share of the chest's width: how wide a zip is. */
-const ZIP = 0.014;
 /**
  * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
  * are drawn together meet at `topButton`.
@@ -35,37 +32,6 @@ const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset
     march({ x: middle + nearest, y }, { x: outward(side), y: 0 }, chest / 2, isGap),
   );
   return left + right < chest / 2 ? { offset: nearest + (right - left) / 2, width: left + right } : null;
-};
-
-/** At each height, how far from the middle a zip or the edge of a front runs: the plainest line down from the throat. */
-const findFastening = (raster: Raster, anatomy: UpperAnatomy): ((y: number) => number) => {
-  const { throat, armpit, hem } = anatomy;
-  const [chest, bottom] = [widthOf(armpit), middleOf(hem).y];
-  const rows = evenly(ROWS, (t) => lerp(throat.y, bottom, lerp(0.03, 0.95, t))).map((y) => ({
-    x: middleOf(sidesAt(anatomy, y)).x,
-    y,
-  }));
-  const levelAt = (x: number, y: number): number => Math.log(luminance(...colourAt(raster, { x, y })) + FLARE);
-  const contrasts = rows
-    .map(({ x, y }) =>
-      evenly(81, (t) => x + lerp(-1, 1, t) * FARTHEST_GAP * chest).map((at) =>
-        Math.sqrt(Math.abs(2 * levelAt(at, y) - levelAt(at - ZIP * chest, y) - levelAt(at + ZIP * chest, y))),
-      ),
-    )
-    .map((row) => smoothSeries(row, 1.5));
-  const around = (count: number, reach: number): number[] => evenly(count, (t) => lerp(-1, 1, t) * reach * chest);
-  const lines = around(7, 0.04).flatMap((first) =>
-    around(17, 0.12).flatMap((last) =>
-      around(7, 0.045).map((bow) => (y: number) => {
-        const t = clamp((y - throat.y) / (bottom - throat.y));
-        return lerp(throat.x - middleOf(armpit).x + first, last, t) + 4 * bow * t * (1 - t);
-      }),
-    ),
-  );
-  const plainness = lines.map((line) =>
-    mean(rows.map(({ y }, row) => seriesAt(contrasts[row], 0.5 + line(y) / (2 * FARTHEST_GAP * chest)))),
-  );
-  return lines[Math.max(0, plainness.indexOf(Math.max(...plainness)))];
 };
 
 /**
