@@ -62,12 +62,14 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const { unit } = framed;
   const pose = unpadShoulders(framed);
   const person = { ...framed, pose };
-  const levels = levelsOf(pose);
-  const trunk = measureTrunk(person, levels);
-  const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - levels.armpit) / (levels.crotch - levels.armpit)));
-  const build = buildOf(levels, trunkAt, unit);
+  const posed = levelsOf(pose);
+  const trunk = measureTrunk(person, posed);
+  const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - posed.armpit) / (posed.crotch - posed.armpit)));
+  const build = buildOf(posed, trunkAt, unit);
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
-  const legs = measureLegs(person, trunkAt(levels.hip));
+  const legs = measureLegs(person, trunkAt(posed.hip));
+  const [knee, ankle] = [0.5, 1].map((t) => mean(SIDES.map((side) => pathAt(legs[side].axis, t).y)));
+  const levels = { ...posed, knee, ankle };
   return {
     unit,
     pose,

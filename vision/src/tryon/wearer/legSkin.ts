@@ -1,6 +1,7 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, otherSide, type Point, type Side } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { profileAt } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { sampleMask } from "../../image/mask";
@@ -34,7 +35,12 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
   const { figure, parts, skin, zoom } = scene;
   const leg = figure.legs[side];
   const instep = keptInstep(side, hems, figure);
-  const start = clamp(legShareAt(figure.levels, top)) / LEG_REACH;
+  // A trouser's hem rises with a lifted foot, and a skirt's stays level.
+  const level = profileAt(
+    leg.axis.map(({ y }, at) => [y, at / (leg.axis.length - 1)]),
+    top,
+  );
+  const start = clamp(Math.min(level, legShareAt(figure.levels, top))) / LEG_REACH;
   const swatch = paintSwatch({ shape: bareLeg(figure, side, instep), raster: skin.legs[side], start }, scene);
   const painted = hems.keepWithin(swatch, (point) => {
     const { outside, leeway } = placePastHem(leg, point, figure.unit);
@@ -58,7 +64,7 @@ export const legSkin = (
 ): { stack: Stacked[]; real: Area } => {
   const { figure, zoom } = scene;
   const { unit, levels, legs } = figure;
-  const top = Math.max(levels.hip, hem - UNDERLAP * unit);
+  const top = Math.max(levels.hip, hem - 2 * UNDERLAP * unit);
   const [further, nearer] = [otherSide(nearerLeg(figure)), nearerLeg(figure)].map((side) =>
     paintLeg(side, top, hems, scene),
   );

@@ -1,0 +1,38 @@
+import { expect, test } from "vitest";
+import { createMask, maskFrom } from "../../image/mask";
+import { createRaster } from "../../image/raster";
+import { boneLine } from "../body/limb";
+import { opacityAt } from "../draw/layer";
+import { legSkin } from "./legSkin";
+import { findOldHems } from "./oldHems";
+
+const SIZE = { width: 100, height: 300 };
+const legTo = (x, ankle) => ({
+  axis: boneLine([
+    { x, y: 0 },
+    { x, y: ankle },
+  ]),
+  radii: [10, 10],
+  realFrom: 1,
+  shodFrom: 1,
+  instep: null,
+});
+
+test("both legs of someone in mid-stride reach up under a skirt's hem", () => {
+  const legs = { left: legTo(30, 180), right: legTo(70, 260) };
+  const ankle = { left: legs.left.axis.at(-1), right: legs.right.axis.at(-1) };
+  const swatch = createRaster({ width: 4, height: 4 });
+  swatch.data.fill(255);
+  const whole = maskFrom(SIZE, () => 1);
+  const scene = {
+    figure: { unit: 100, legs, levels: { hip: 0, knee: 110, ankle: 220 }, pose: { knee: ankle, ankle } },
+    parts: { whole },
+    skin: { legs: { left: swatch, right: swatch } },
+    lighting: { side: 0, hardness: 0, grain: 0 },
+    photo: createRaster(SIZE),
+    zoom: 1,
+    softness: 1,
+  };
+  const [further, nearer] = legSkin(150, createMask(SIZE), findOldHems(whole, scene), scene).stack;
+  expect([opacityAt(further.layer, { x: 30, y: 148 }), opacityAt(nearer.layer, { x: 70, y: 148 })]).toEqual([1, 1]);
+});
