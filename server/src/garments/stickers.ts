@@ -19,12 +19,12 @@ export const storeSticker = async (
   save: SaveDraft,
 ): Promise<StoredSticker> => {
   const { picture, thumbnail, mask, likeness, facts, quarterTurns } = sticker;
-  const stickerKey = await save(picture);
+  const [stickerKey, thumbnailKey, maskKey] = await Promise.all([picture, thumbnail, mask].map(save));
   saveLikeness(context, stickerKey, likeness);
   return {
     stickerKey,
-    thumbnailKey: await save(thumbnail),
-    maskKey: await save(mask),
+    thumbnailKey,
+    maskKey,
     aspect: picture.width / picture.height,
     quarterTurns,
     facts,

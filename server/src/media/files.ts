@@ -98,14 +98,16 @@ export const withDrafts = async <T>(
   userId: string,
   work: (saveDraft: SaveDraft) => Promise<T>,
 ): Promise<T> => {
-  const keys: string[] = [];
+  const saves: Promise<string>[] = [];
   try {
-    return await work(async (content) => {
-      const key = await saveMedia(context, userId, content);
-      keys.push(key);
-      return key;
+    return await work((content) => {
+      const saving = saveMedia(context, userId, content);
+      saves.push(saving);
+      return saving;
     });
   } finally {
+    // When one save fails, others may still be under way.
+    const keys = (await Promise.allSettled(saves)).flatMap((save) => (save.status === "fulfilled" ? save.value : []));
     await discardUnused(context, userId, keys);
   }
 };

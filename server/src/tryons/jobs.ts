@@ -16,14 +16,11 @@ const tryOnOf = (context: Context, { userId, recordId }: Job): TryOnRow =>
 const storeLook = async (
   { picture, thumbnail, besideIds, fixReasons }: Look,
   saveDraft: SaveDraft,
-): Promise<Partial<TryOnRow>> => ({
-  imageKey: await saveDraft(picture),
-  thumbnailKey: await saveDraft(thumbnail),
-  refinedKey: null,
-  aspect: picture.width / picture.height,
-  besideGarmentIds: besideIds,
-  fixReasons,
-});
+): Promise<Partial<TryOnRow>> => {
+  const [imageKey, thumbnailKey] = await Promise.all([picture, thumbnail].map(saveDraft));
+  const aspect = picture.width / picture.height;
+  return { imageKey, thumbnailKey, refinedKey: null, aspect, besideGarmentIds: besideIds, fixReasons };
+};
 
 const noteFailure = (context: Context, job: Job, { code, garmentId }: Failure): TryOnRow =>
   changeTryOn(context, tryOnOf(context, job), { pending: null, failure: code, failedGarmentId: garmentId ?? null });
