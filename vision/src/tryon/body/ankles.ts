@@ -12,8 +12,8 @@ export type Footing = { ankle: Point; instep: Span | null };
 const [RADIUS, HEIGHT, ASTRAY, DEEPEST] = [0.058, 0.3, 0.22, 0.45];
 /** In units: how far a painted leg runs on into its foot, and the most that it widens to. */
 const INSTEP = { overlap: 0.08, radius: 0.095 };
-/** What each unit of straying from the pose, and of overlap between two ankles, costs against a unit of depth. */
-const COST = { straying: 0.7, overlap: 2.5 };
+/** In units of depth: the cost of each unit astray from the pose, of each that two ankles overlap, and of no leg above. */
+const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14 };
 /** In units, between the ankles of someone who stands at ease. */
 const STANCE = 0.22;
 const DOWN = { x: 0, y: 1 };
@@ -31,15 +31,18 @@ const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place
     const depths = evenly(7, (u) => {
       const from = { x: x + (2 * u - 1) * RADIUS * unit, y: ankle.y - RADIUS * unit };
       const depth = depthOfFoot(from, isFoot, unit);
-      return isInside(parts.whole)(from.x, from.y + depth - 0.03 * unit) ? depth : DEEPEST * unit;
+      return isInside(parts.whole)(from.x, from.y + depth - 0.03 * unit)
+        ? depth
+        : Math.min(depth + COST.noLeg * unit, DEEPEST * unit);
     });
     return { x, y: ankle.y, cost: mean(depths) + COST.straying * Math.abs(x - ankle.x) };
   });
 
 /** The highest part of a shoe that is turned aside is its tongue, but the leg stands over its heel. */
-const overHeel = (place: Point, toe: Point, isFoot: IsFoot, unit: number): Point => {
+const overHeel = (place: Point, toe: Point, isFoot: IsFoot, { parts, unit }: Framed): Point => {
   const depth = depthOfFoot(place, isFoot, unit);
-  if (!depth || Math.abs(place.x - toe.x) < 1.5 * RADIUS * unit) return place;
+  const isUnderHem = depth > 0 && isInside(parts.shoes)(place.x, place.y + depth + 2);
+  if (!isUnderHem || Math.abs(place.x - toe.x) < 1.5 * RADIUS * unit) return place;
   const back = { x: Math.sign(place.x - toe.x), y: 0 };
   const heel = Math.max(...evenly(5, (t) => march(step(place, DOWN, depth + 0.12 * t * unit), back, unit, isFoot)));
   return step(place, back, clamp(heel - 1.3 * RADIUS * unit, 0, 0.8 * RADIUS * unit));
@@ -75,7 +78,7 @@ export const settleAnkles = (person: Framed): Sides<Footing> => {
   const best = places.left
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
-  const feet = bothSides((side) => lowerOntoFoot(overHeel(best[side], pose.toe[side], isFoot, unit), isFoot, unit));
+  const feet = bothSides((side) => lowerOntoFoot(overHeel(best[side], pose.toe[side], isFoot, person), isFoot, unit));
   // The pose only guesses at a hidden foot, which is safest beside its twin.
   return bothSides((side) => {
     const { ankle, instep } = feet[otherSide(side)];

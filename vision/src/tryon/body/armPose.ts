@@ -42,7 +42,7 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
   const outside = (joint: Point): number => (outward(side) * (joint.x - spanAt(joint.y)[side].x)) / unit;
   const aboveHip = (pose.hip[side].y - wrist.y) / unit;
   const isAkimbo = outside(elbow) > CLEAR && outward(side) * (elbow.x - wrist.x) > 0.4 * AKIMBO.bend * unit;
-  if (isAkimbo && Math.abs(outside(wrist)) < CLEAR && aboveHip > 0.55 * AKIMBO.height && wrist.y > elbow.y)
+  if (isAkimbo && Math.abs(outside(wrist) - AKIMBO.gap) < CLEAR && aboveHip > 0.55 * AKIMBO.height && wrist.y > elbow.y)
     return "onHip";
   if (fore < IN_SIGHT.usual) return "awkward";
   const forearm = between(elbow, wrist, 0.7);
