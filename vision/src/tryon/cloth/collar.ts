@@ -55,10 +55,12 @@ const withinArmholes = ({ arms, outline, neck, unit }: Figure, { ridge }: Yoke):
 };
 
 /** Keeps cloth off the neck, whatever the sticker's inside mask missed, and from standing out past the shoulders. */
-export const trimYoke = (yoke: Yoke, figure: Figure): ((point: Point) => number) => {
+export const trimYoke = (yoke: Yoke, figure: Figure, isOpen: boolean): ((point: Point) => number) => {
   const base = middleOf(figure.neck.base);
   const radius = widthOf(figure.neck.top) / 2;
-  const lowest = Math.min(yoke.throat.y, base.y + 0.07 * figure.unit);
+  const lowest = isOpen
+    ? base.y + 0.14 * figure.unit
+    : Math.min(yoke.throat.y, base.y + (yoke.hasCollar ? 0.07 : 0.04) * figure.unit);
   const depthAt = belowShoulders(figure, yoke);
   const insetAt = yoke.hasSleeves ? () => UNTRIMMED : withinArmholes(figure, yoke);
   return (point) => {

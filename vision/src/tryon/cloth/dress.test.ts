@@ -11,6 +11,7 @@ import { unfold } from "./clothing";
 import { drawCloth } from "./draped";
 import { dress } from "./dress";
 import { fitFor } from "./fit";
+import { hemLevel } from "./hem";
 
 const span = (half, y) => ({ left: { x: 300 - half, y }, right: { x: 300 + half, y } });
 const arm = (way) => ({
@@ -104,4 +105,13 @@ it("keeps a full dress from flaring under a jacket", async () => {
   const coat = await garment({ ...JACKET, hemLength: "knee" });
   expect(widthOf(wear(frock, coat)[0].outline.at(-1))).toBeLessThan(0.9 * widthOf(wear(frock)[0].outline.at(-1)));
   expect(atHip(wear(frock, coat))).toBeGreaterThan(2 * 82);
+});
+
+it("lets a coat that is far longer than it is filed hang lower, but not a top", () => {
+  const belowHip = (category, proportionate) =>
+    (hemLevel(figure, { category, kind: "jacket", hemLength: "hip" }, { lengthen: 0 }, proportionate) - 450) /
+    figure.unit;
+  expect(belowHip("outer", 520)).toBeCloseTo(0.11);
+  expect(belowHip("outer", 650)).toBeCloseTo(0.36);
+  expect(belowHip("top", 650)).toBeCloseTo(0.05);
 });

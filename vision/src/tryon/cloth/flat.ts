@@ -25,7 +25,7 @@ const ROWS = 40;
 const HEM_COLUMNS = 25;
 /** Shares of the width left out on each side, where the photo shows the cloth's shadow or turned edge. */
 const PANEL_MARGIN = 0.02;
-const TUBE_MARGIN = 0.05;
+const TUBE_MARGIN = { outer: 0.025, inner: 0.07 };
 
 /** As a share of the chest's width. */
 const LOWEST_COLLAR = 0.035;
@@ -40,8 +40,8 @@ export const coveredBy = (mask: Mask, size: Size): ((x: number, y: number) => bo
   return (x, y) => holds((x * mask.width) / size.width, (y * mask.height) / size.height);
 };
 
-const measured = (whole: Patch, margin: number): Flat => ({
-  patch: (u, v) => whole(lerp(margin, 1 - margin, u), v),
+const measured = (whole: Patch, left: number, right: number): Flat => ({
+  patch: (u, v) => whole(lerp(left, 1 - right, u), v),
   length: pathLength(evenly(9, (v) => whole(0.5, v))),
   widthAt: (v) => pathLength(evenly(5, (u) => whole(u, v))),
 });
@@ -83,12 +83,16 @@ export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) 
   const downs = evenly(HEM_COLUMNS, downAt);
   const [shiftsX, shiftsY] = (["x", "y"] as const).map((axis) => downs.map((down, at) => down[axis] * curve[at]));
   const offCentre = evenly(ROWS, (v) => lerp(middleOf(top).x, middleOf(hem).x, v) - straight(0.5, v).x);
-  return measured((u, v) => {
-    const { x, y } = straight(u, v);
-    // A wavy side must not bend a print or a placket in the middle.
-    const toMiddle = seriesAt(offCentre, v) * (1 - (2 * u - 1) ** 2);
-    return { x: x + toMiddle + v * seriesAt(shiftsX, u), y: y + v * seriesAt(shiftsY, u) };
-  }, PANEL_MARGIN);
+  return measured(
+    (u, v) => {
+      const { x, y } = straight(u, v);
+      // A wavy side must not bend a print or a placket in the middle.
+      const toMiddle = seriesAt(offCentre, v) * (1 - (2 * u - 1) ** 2);
+      return { x: x + toMiddle + v * seriesAt(shiftsX, u), y: y + v * seriesAt(shiftsY, u) };
+    },
+    PANEL_MARGIN,
+    PANEL_MARGIN,
+  );
 };
 
 /** A top from its armpits down, without its sleeves. */
@@ -114,5 +118,16 @@ export const flatTube = (traced: Rung[], side: Side): Flat => {
     rungs.map(({ inner }) => inner),
     ROWS,
   );
-  return measured(patchOf(smoothStrip(strip, 2)), TUBE_MARGIN);
+  const { left, right } = bothSides((edge) => TUBE_MARGIN[edge === side ? "outer" : "inner"]);
+  return measured(patchOf(smoothStrip(strip, 2)), left, right);
+};
+
+/** The last rung is a straight line, which can cut off a hem's trim. This moves it by up to `reach`, to where the cloth ends. */
+export const toItsEnd = ({ patch }: Flat, reach: number, isCloth: (x: number, y: number) => boolean): Patch => {
+  const onward = direction(patch(0.4, 0.7), patch(0.4, 1));
+  const overhangs = evenly(7, (u) => march(step(patch(u, 1), onward, -reach), onward, 2 * reach, isCloth)).map(
+    (walked) => (walked > 0 && walked < 2 * reach ? walked - reach : 0),
+  );
+  const curve = smoothSeries(overhangs, 1);
+  return (u, v) => step(patch(u, v), onward, v * seriesAt(curve, u));
 };

@@ -27,11 +27,16 @@ const FLARE_OUT = { free: 0.24, held: 0.04 };
 /** How far the cloth's middle is spread and its sides squeezed by going round the body, from 0 (flat) to 1 (a tube). */
 const ROUNDNESS = 0.55;
 /** Pixels that a hem drops for each pixel that it stands out. */
-const SCALLOP = 0.55;
+const SCALLOP = 0.65;
 
 /** The outline of cloth that hangs from a line round the body. */
 export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip => {
-  const rows = evenly(ROWS, (v) => ({ y: lerp(from, to, v), under: over(lerp(from, to, v)), half: widthAt(v) / 2 }));
+  const rows = evenly(ROWS, (v) => ({
+    y: lerp(from, to, v),
+    under: over(lerp(from, to, v)),
+    // The corners of a hem curl in as it lies.
+    half: Math.max(widthAt(v), widthAt(Math.min(v, 0.8))) / 2,
+  }));
   const drop = (to - from) / (ROWS - 1);
   const plumb = smoothSeries(
     rows.map(({ under }) => middleOf(under).x),
@@ -95,7 +100,7 @@ export const skyLight = (belowShoulders: number): number => lerp(1.13, 0.97, smo
 
 /** The camera is at about shoulder height, so the lower a hem is, the more it is seen from above and the rounder it looks. */
 export const sagAt = ({ levels }: Figure, y: number): number =>
-  lerp(0.04, 0.18, (y - levels.shoulder) / (levels.ankle - levels.shoulder));
+  lerp(0.035, 0.16, (y - levels.shoulder) / (levels.ankle - levels.shoulder));
 
 /** Fills an outline with cloth. A line round it sags in the middle, by these shares of its width at the top and the hem. */
 export const wrap = (outline: Strip, [topSag, hemSag]: [number, number]): Patch =>

@@ -6,6 +6,9 @@ import type { Fit } from "./fit";
 /** In units: the lowest that a piece of hip length ends. They differ, so that two hems do not make one line. */
 const BELOW_HIP = { shortJacket: -0.03, top: 0.05, outer: 0.11 };
 const SHORT_JACKETS: Kind[] = ["denimJacket", "leatherJacket"];
+/** In units. Coats come in every length between the filed ones, so one whose proportions are out by more than usual is given leeway. */
+const USUAL_MISFIT = [-0.1, 0.33] as const;
+const MOST_LEEWAY = 0.25;
 
 /** The highest and the lowest that a hem of each length may fall. */
 export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }: GarmentFacts): [number, number] => {
@@ -15,7 +18,7 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
   const ranges: Record<HemLength, [number, number]> = {
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
     hip: [hip + (belowHip - 0.18) * unit, hip + belowHip * unit],
-    thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, 0.72)],
+    thigh: [coversHips ? crotch + 0.16 * unit : hip + 0.08 * unit, lerp(crotch, knee, kind === "skirt" ? 0.55 : 0.72)],
     knee: [lerp(crotch, knee, 0.7), lerp(knee, ankle, 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
     ankle: [ankle + 0.07 * unit, ankle + 0.1 * unit],
@@ -29,9 +32,12 @@ export const hemLevel = (figure: Figure, facts: GarmentFacts, fit: Fit, proporti
   const { levels, unit } = figure;
   const coversHips = facts.category === "bottom" || facts.category === "dress";
   const highest = coversHips ? levels.crotch + 0.08 * unit : levels.waist - 0.08 * unit;
-  return clamp(
-    clamp(proportionate, ...hemRange(figure, facts)) + fit.lengthen * unit,
-    highest,
-    levels.ankle + 0.12 * unit,
+  const filed = clamp(proportionate, ...hemRange(figure, facts));
+  const misfit = facts.category === "outer" ? (proportionate - filed) / unit : 0;
+  const leeway = clamp(
+    misfit - clamp(misfit, ...USUAL_MISFIT),
+    filed > levels.crotch ? -MOST_LEEWAY / 2 : 0,
+    MOST_LEEWAY,
   );
+  return clamp(filed + (leeway + fit.lengthen) * unit, highest, levels.ankle + 0.12 * unit);
 };

@@ -24,8 +24,8 @@ type Place = [aside: number, down: number];
 /** The edges of the roll that a hood makes round the neck, from behind the jaw to the throat: in units from the neck's side. */
 // prettier-ignore
 const ROLL: Record<"outer" | "inner", Place[]> = {
-  outer: [[-0.005, -0.115], [0.045, -0.09], [0.1, -0.025], [0.15, 0.045], [0.06, 0.115]],
-  inner: [[-0.018, -0.1], [-0.016, -0.07], [-0.014, -0.03], [-0.018, 0.015], [-0.045, 0.05]],
+  outer: [[0, -0.145], [0.075, -0.115], [0.14, -0.035], [0.185, 0.055], [0.075, 0.13]],
+  inner: [[-0.018, -0.125], [-0.016, -0.07], [-0.014, -0.03], [-0.018, 0.015], [-0.045, 0.05]],
 };
 /** In units below the base of the neck: where the two sides meet. */
 const CROSSING = { outer: 0.17, inner: 0.095 };

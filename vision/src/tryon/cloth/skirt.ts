@@ -33,7 +33,10 @@ export const drapeSkirt = (
   const panel = {
     texture: bolt,
     source: (u: number, v: number) => flat.patch(u, lerp(0.015 + 4 * u * (1 - u) * dip, 0.99, v)),
-    target: scalloped(wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]), (u) => unit * folds(2 * u - 1, length)),
+    target: scalloped(
+      wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
+      (u) => fullness * unit * folds(2 * u - 1, length),
+    ),
     turn: trunkTurn,
     relief: (u: number, v: number) => unit * folds(2 * u - 1, v * length),
   };

@@ -1,3 +1,4 @@
+import type { Kind } from "@penderie/core";
 import { noise } from "../../geometry/noise";
 import { pathAt, smoothPath } from "../../geometry/path";
 import { between, bothSides, otherSide, outward, type Side } from "../../geometry/point";
@@ -13,6 +14,8 @@ import { TUBE_RADIUS } from "./sleeve";
 /** In units: the least room around a leg, and the most around a wide one. */
 const EASE = 0.01;
 const WIDEST_GAP = 0.105;
+/** A leg that lay bent or folded is traced too wide, so kinds that are never cut wide have less. */
+const WIDEST_GAP_OF: Partial<Record<Kind, number>> = { leggings: 0.022, joggers: 0.04, jeans: 0.065 };
 /** In units: the least radius of a hem. */
 const OVER_A_SHOE = 0.064;
 /** In units: how far cloth bunches out at the knee and above the hem. */
@@ -22,11 +25,11 @@ const HEM_SLANT = 0.04;
 /** In units: each half goes this far past the middle, so that no light shows along the fly. */
 const FLY_OVERLAP = 0.009;
 
-type LegSetting = { flat: Flat; scale: number; band: number; crotch: number; hem: number };
+type LegSetting = { kind: Kind; flat: Flat; scale: number; band: number; crotch: number; hem: number };
 
 /** One half of a pair, from waistband to hem. `slack` runs from 0, skin-tight, to 1. */
 export const legOutline = (
-  { flat, scale, band, crotch, hem }: LegSetting,
+  { kind, flat, scale, band, crotch, hem }: LegSetting,
   side: Side,
   { figure, fit, bulk }: Form,
 ): { outline: Strip; slack: number } => {
@@ -38,7 +41,11 @@ export const legOutline = (
   );
   const gapAt = (y: number): number => {
     const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp((y - crotch) / (hem - crotch)));
-    return clamp(cut - seriesAt(radii, legShareAt(levels, y)), EASE * unit * Math.max(1, fit.room), WIDEST_GAP * unit);
+    return clamp(
+      cut - seriesAt(radii, legShareAt(levels, y)),
+      EASE * unit * Math.max(1, fit.room),
+      (WIDEST_GAP_OF[kind] ?? WIDEST_GAP) * cutFactor(fit) * unit,
+    );
   };
   const slack = smoothStep(0.01, 0.06, gapAt(lerp(crotch, hem, 0.65)) / unit);
   // A wide leg falls past the knee rather than following it.

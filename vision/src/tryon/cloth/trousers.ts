@@ -1,5 +1,5 @@
 import type { Rung } from "../../anatomy/anatomy";
-import { march } from "../../geometry/path";
+import { march, pathAt } from "../../geometry/path";
 import {
   between,
   bothSides,
@@ -13,14 +13,15 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Patch, patchOf, type Span, spanAt, spanOf, widthOf } from "../../geometry/strip";
 import { legShareAt, nearerLeg } from "../body/figure";
 import type { Field } from "../draw/panel";
 import { byRow } from "./byRow";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
-import { coveredBy, type Flat, flatTube } from "./flat";
+import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
 import { foldSeed, trouserFolds } from "./folds";
 import { limbTurn, sagAt, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
@@ -32,6 +33,8 @@ const FLAT_WIDTH = 1.42;
 const RISE = [0.42, 0.58] as const;
 /** In units: how much lower the waistband is in front than at the sides. */
 const BAND_SAG = 0.035;
+/** As a share of the waist's width: how far a hem may curve out past its corners. */
+const HEM_REACH = 0.16;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
@@ -53,8 +56,18 @@ const flatSeat = (
   const straight = patchOf([spanOf(side, ontoCloth(waist[side], middleOf(thigh)), fly), thigh]);
   // The front of a waistband sags in a curve, above which lies the inside of its back.
   const sag = Math.max(0, fly.y - middleOf(waist).y);
-  return (u, v) =>
-    step(straight(u, v), { x: 0, y: 1 }, sag * (u * (1 - u) + 0.3 * (side === "left" ? u : 1 - u)) * (1 - v));
+  const outerU = side === "left" ? 0 : 1;
+  const away = direction(fly, waist[side]);
+  // The hip curves out past the straight line, and may bear a stripe.
+  const bulges = smoothSeries(
+    evenly(9, (v) => (v > 0 && v < 1 ? 0.8 * march(straight(outerU, v), away, 0.3 * widthOf(thigh), isCloth) : 0)),
+    1,
+  );
+  return (u, v) => {
+    const inward = Math.abs(u - outerU);
+    const { x, y } = step(straight(u, v), away, seriesAt(bulges, v) * (1 - inward));
+    return { x, y: y + sag * inward * (1.3 - inward) * (1 - v) };
+  };
 };
 
 /** Trousers, shorts or the legs of a jumpsuit. */
@@ -62,6 +75,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   const { waist, legs } = cut;
   const { figure, fit, bulk } = form;
   const { unit, levels } = figure;
+  const isCloth = coveredBy(silhouette, size);
   const flats = bothSides((side) => flatTube(legs[side], side));
   const flatLength = Math.max(flats.left.length, flats.right.length);
   const flatRise = distance(middleOf(waist), between(legs.left[0].inner, legs.right[0].inner));
@@ -82,13 +96,15 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   // Very short legs are not stretched alone: the seat gives as much.
   const flatSeatShare = Math.max(seatShare, Math.min(flatRise / (flatRise + 1.3 * flatLength), 0.95));
 
-  const shapes = bothSides((side) => legOutline({ flat: flats[side], scale, band, crotch, hem }, side, form));
+  const shapes = bothSides((side) =>
+    legOutline({ kind: facts.kind, flat: flats[side], scale, band, crotch, hem }, side, form),
+  );
   const nearer = nearerLeg(figure);
   /** Without the shadow where they meet, legs that touch would read as a skirt. Most of it is on the farther one. */
   const lightOn = (side: Side, target: Patch): Field =>
     byRow((v) => {
       const [near, far] = [nearer, otherSide(nearer)].map((leg) => spanAt(shapes[leg].outline, v));
-      const [strength, reach] = side === nearer ? [0.25, 0.04 * unit] : [0.52, 0.085 * unit];
+      const [strength, reach] = side === nearer ? [0.25, 0.04 * unit] : [0.42, 0.07 * unit];
       const meetings = SIDES.map((edge) => near[edge].x).map((x) => ({
         x,
         dark:
@@ -106,7 +122,8 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
     });
   const drapeLeg = (side: Side): ClothPanel => {
     const { outline, slack } = shapes[side];
-    const seat = flatSeat(cut, flats[side], side, coveredBy(silhouette, size));
+    const seat = flatSeat(cut, flats[side], side, isCloth);
+    const leg = toItsEnd(flats[side], HEM_REACH * widthOf(waist), isCloth);
     const round = wrap(outline, [0.03, sagAt(figure, hem)]);
     const folds = trouserFolds(slack, foldSeed({ size }, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
@@ -116,10 +133,8 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       texture: bolt,
       source: byRow((v) => {
         if (v < flatSeatShare) return (u) => seat(u, v / flatSeatShare);
-        const [left, right] = [0, 1].map((u) =>
-          flats[side].patch(u, (0.99 * (v - flatSeatShare)) / (1 - flatSeatShare)),
-        );
-        return (u) => between(left, right, u);
+        const row = evenly(7, (u) => leg(u, (0.99 * (v - flatSeatShare)) / (1 - flatSeatShare)));
+        return (u) => pathAt(row, u);
       }),
       target: byRow((v) => {
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];

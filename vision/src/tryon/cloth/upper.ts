@@ -50,7 +50,7 @@ const trunkFolds = (
 };
 
 /** Yoke and bodice as one panel, so that no seam shows between them. */
-const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): Required<Panel> => {
+const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure, isOpen: boolean): Required<Panel> => {
   const chestShare = yoke.height / (yoke.height + bodice.hem - bodice.chest);
   const joined =
     (above: Patch, below: Patch): Patch =>
@@ -59,9 +59,11 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
   const levelAt = (v: number): number => lerp(bodice.chest - yoke.height, bodice.hem, v);
   const target = joined(
     yoke.target,
-    bodice.hem > figure.levels.crotch ? scalloped(bodice.target, (u) => folds(2 * u - 1, bodice.hem)) : bodice.target,
+    bodice.hem > figure.levels.crotch
+      ? scalloped(bodice.target, (u) => bodice.fullness * folds(2 * u - 1, bodice.hem))
+      : bodice.target,
   );
-  const trim = trimYoke(yoke, figure);
+  const trim = trimYoke(yoke, figure, isOpen);
   const light = evenly(40, (v) =>
     skyLight(((target(0, v).y + target(1, v).y) / 2 - figure.levels.shoulder) / figure.unit),
   );
@@ -90,12 +92,14 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const { anatomy, facts, bolt, sleeves: sleeveCloth } = piece;
   const { figure, fit } = form;
   const layer = facts.category === "outer" ? "outer" : "inner";
-  const ease = EASE[facts.kind === "puffer" ? "padded" : layer] * figure.unit * lerp(1, fit.room, 0.6);
+  const isOpen = layer === "outer" && fit.isOpen;
+  const hoodCloth = flatHood(piece);
+  const isPadded = facts.kind === "puffer" || (layer === "outer" && hoodCloth !== null);
+  const ease = EASE[isPadded ? "padded" : layer] * figure.unit * lerp(1, fit.room, 0.6);
   const [softness, seed] = [SOFTNESS[layer], foldSeed(piece, fit)];
 
   const bodice = hangBodice(piece, form, ease, gathered);
   const { outline, scale, hem } = bodice;
-  const hoodCloth = flatHood(piece);
   const yoke = shapeYoke({
     anatomy,
     isCloth: coveredBy(piece.silhouette, piece.size),
@@ -106,7 +110,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     scale,
     below: bodice,
   });
-  const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure);
+  const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure, isOpen);
 
   const tubes = flatSleeves(anatomy);
   const reach = tubes
@@ -126,7 +130,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     );
 
   const { whole, front } = cutUpper(piece);
-  const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, layer === "outer" && fit.isOpen);
+  const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const rolls = cutFrom(bolt, hood?.front ?? []);
   return {
     back: [

@@ -21,10 +21,13 @@ const CREASE = { left: 0.11, removed: 0.75 };
 /** Thin, matt cloth, whose shading is creases and not quilting, pleats, cables or gloss. */
 const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "hoodie", "trousers"];
 const PALE: Colour[] = ["white", "lightGrey", "cream"];
+/** A brown shadow on these colours reads as dirt. Only on a top or a dress might it be a print. */
+const NEUTRAL: Colour[] = [...PALE, "grey", "beige", "tan", "olive"];
 /** In logarithms, against the ground: where a stain begins, and where it is whole. A pastel print is not as dark. */
 const STAIN = { darker: [0.1, 0.35], yellower: [0, 0.04], pinker: [0.04, 0.02], removed: 0.8 } as const;
 /** The share of a plain piece that is of the ground's colour. */
 const PLAIN = 0.7;
+const MOSTLY_PLAIN = 0.55;
 /** In logarithms. Creases are here and there, so cloth that is mostly this far from its ground has a check or a stripe. */
 const FAINTEST_PATTERN = 0.065;
 /** The share of the cloth that is lit less well than all of it is to be. */
@@ -52,13 +55,14 @@ const likeness = ({ brightness, tints: [red, , blue] }: Tones, ground: number, i
   bell(brightness[index] - light, brightness[ground], TOLERANCE.brightness);
 
 /** How far a pixel is a shadow on pale cloth that the room has turned olive or brown. */
-const stainAt = (tones: Tones, ground: number, index: number): number => {
+const stainAt = (tones: Tones, ground: number, index: number, takesBrown: boolean): number => {
   const [darker, pinker, yellower] = [tones.brightness, ...tones.tints.slice(1)].map(
     (tone) => tone[ground] - tone[index],
   );
-  const stain =
-    smoothStep(...STAIN.darker, darker) * smoothStep(...STAIN.yellower, yellower) * smoothStep(...STAIN.pinker, pinker);
-  return STAIN.removed * stain * likeness(tones, ground, index, -darker);
+  const stain = STAIN.removed * smoothStep(...STAIN.darker, darker) * smoothStep(...STAIN.yellower, yellower);
+  return takesBrown
+    ? stain * smoothStep(...STAIN.pinker, pinker - 0.15 * yellower)
+    : stain * smoothStep(...STAIN.pinker, pinker) * likeness(tones, ground, index, -darker);
 };
 
 /** A pixel of the commonest colour. Light is read from that colour alone, so a print is never taken for a shadow. */
@@ -78,7 +82,7 @@ const meanAround = (weights: Mask, valueAt: (index: number) => number, scale: nu
 /** For each channel, by how much in logarithms a pixel is brighter than it would be lying flat in an even light. */
 type Shading = { channels: Mask[]; groundLevel: number };
 
-const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | null => {
+const readShading = (small: Raster, { category, kind, colour }: GarmentFacts): Shading | null => {
   const alpha = alphaOf(small);
   const cloth = shrink(alpha, 1).data;
   const pixels = [...cloth.keys()].filter((index) => cloth[index] > 0.5);
@@ -108,7 +112,13 @@ const readShading = (small: Raster, { kind, colour }: GarmentFacts): Shading | n
       : NaN;
   const folds = isIroned && !isSmooth ? hangingFolds(maskFrom(small, ofGround)) : null;
   const shade = light.map((level, index) => level - wanted + (isIroned ? (folds?.[index] ?? creaseAt(index)) : 0));
-  const stains = cloth.map((_, index) => (isPlain && PALE.includes(colour) ? stainAt(tones, ground, index) : 0));
+  const isWarmed =
+    ["bottom", "outer"].includes(category) &&
+    NEUTRAL.includes(colour) &&
+    areaOf(weights) > MOSTLY_PLAIN * pixels.length;
+  const stains = cloth.map((_, index) =>
+    isWarmed || (isPlain && PALE.includes(colour)) ? stainAt(tones, ground, index, isWarmed) : 0,
+  );
   const channels = tones.tints.map((tint) => {
     const usual = median(onCloth(tint));
     const cast = meanAround(weights, (index) => (isPlain ? tint[index] - usual : 0), SCALES.tint);

@@ -49,6 +49,17 @@ it("evens out light that falls from one side, and keeps the print", async () => 
   expect(contrast(cloth)).toBeCloseTo(contrast(sticker), 1);
 });
 
+it("takes the brown out of a shadow on pale trousers", async () => {
+  const sticker = await draw(`${body("#d8d8d8")}<path d="M140 200h14v60h-14z" fill="#8c7440"/>`);
+  const { cloth } = await press(
+    sticker,
+    { shape: "lower" },
+    { category: "bottom", kind: "joggers", colour: "lightGrey" },
+  );
+  const [red, , blue] = colourAt(await toRaster(sharp(cloth)), { x: 147, y: 230 });
+  expect(red - blue).toBeLessThan(25);
+});
+
 it("leaves the fading of denim", async () => {
   const fading =
     '<filter id="soft" x="-1" width="3"><feGaussianBlur stdDeviation="10"/></filter><ellipse cx="150" cy="280" rx="25" ry="70" fill="#57a" filter="url(#soft)"/>';

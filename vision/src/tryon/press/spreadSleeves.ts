@@ -1,14 +1,13 @@
 import type { SleeveLength } from "@penderie/core";
 import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
-import { march, pathLength } from "../../geometry/path";
-import { across, direction, dot, type Sides, SIDES, step, subtract } from "../../geometry/point";
+import { pathLength } from "../../geometry/path";
+import { across, direction, dot, type Sides, SIDES, subtract } from "../../geometry/point";
 import { clamp, evenly, smoothStep } from "../../geometry/scalar";
-import { seriesAt, smoothSeries } from "../../geometry/series";
-import { type Patch, widthOf } from "../../geometry/strip";
+import { widthOf } from "../../geometry/strip";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster } from "../../image/raster";
-import { type Flat, flatBody, flatTube } from "../cloth/flat";
+import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
 import { cutAnew, cutSpare, matchTone } from "./recut";
 import { findSpare } from "./spareCloth";
 import { unwarp } from "./unwarp";
@@ -29,20 +28,9 @@ const MOST_LOST = { plain: 0.14, varied: 0.14, busy: 0.25 };
 /** Runs from 0 to 1 and back, again and again. */
 const toAndFro = (t: number): number => Math.abs(t - 2 * Math.round(t / 2));
 
-/** The last rung is a straight line, which can cut off a cuff's trim. This carries a sleeve on to where its cloth ends. */
-const toItsEnd = (picture: Raster, { patch }: Flat, chest: number): Patch => {
-  const onward = direction(patch(0.3, 0.7), patch(0.3, 1));
-  const reach = CUFF.short * chest;
-  const overhangs = evenly(7, (u) =>
-    march(step(patch(u, 1), onward, -reach), onward, 2 * reach, (x, y) => isOpaqueAt(picture, x, y)),
-  ).map((walked) => (walked > 0 && walked < 2 * reach ? walked - reach : 0));
-  const curve = smoothSeries(overhangs, 1);
-  return (u, v) => step(patch(u, v), onward, v * seriesAt(curve, u));
-};
-
 /** The sleeve's own cloth with its grain square. Where there is far too little of it, some is used again. */
 const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { raster: Raster; stretch: number } => {
-  const patch = toItsEnd(picture, flatTube(rungs, "left"), chest);
+  const patch = toItsEnd(flatTube(rungs, "left"), CUFF.short * chest, (x, y) => isOpaqueAt(picture, x, y));
   const length = pathLength(evenly(9, (v) => patch(0, v)));
   const along = direction(patch(0, 0.1), patch(0, 0.6));
   const cap = clamp(
@@ -94,10 +82,11 @@ export const spreadSleeves = (
   if (spare && spare.lost < MOST_LOST[spare.look]) {
     const cloth = cutSpare(pictures.body, spare, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
-    // A fine pattern shows every twist of a sleeve, however well it lay.
     const need = Math.max(
-      smoothStep(...STRETCH, stretch),
+      // The folds or pockets in varied cloth would be seen to repeat, so it is a last resort.
+      spare.look === "varied" ? Number(stretch > STRETCH[1]) : smoothStep(...STRETCH, stretch),
       smoothStep(...CRUMPLED, spare.calmer),
+      // A fine pattern shows every twist of a sleeve, however well it lay.
       spare.look === "busy" ? 0.6 : 0,
     );
     if (spare.lost < need * MOST_LOST[spare.look])
