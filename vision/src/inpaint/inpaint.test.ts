@@ -4,6 +4,7 @@ import { seededRandom } from "../geometry/random";
 import { mean } from "../geometry/scalar";
 import { createMask, maskFrom } from "../image/mask";
 import { createRaster } from "../image/raster";
+import { growInward } from "./growInward";
 import { inpaint } from "./inpaint";
 
 const SIZE = { width: 320, height: 400 };
@@ -24,6 +25,10 @@ const photograph = (greyAt, figure = PERSON) => {
 };
 const levelsIn = (raster, mask, channel = 0) =>
   [...mask.data.keys()].filter((index) => mask.data[index]).map((index) => raster.data[index * 4 + channel]);
+const errorOf = (painted, greyAt) => {
+  const truth = levelsIn(photograph(greyAt, createMask(SIZE)), PERSON);
+  return mean(levelsIn(painted, PERSON).map((level, at) => Math.abs(level - truth[at])));
+};
 
 describe("inpaint", () => {
   test.each([
@@ -31,9 +36,15 @@ describe("inpaint", () => {
     ["a door frame", (x) => (x < 140 ? 190 : x < 164 ? 250 : 90)],
     ["a wall that darkens to one side", (x, y) => 240 - 0.3 * x - 0.1 * y],
   ])("continues %s behind the person", (_, greyAt) => {
-    const painted = levelsIn(inpaint(photograph(greyAt), PERSON, PERSON), PERSON);
-    const truth = levelsIn(photograph(greyAt, createMask(SIZE)), PERSON);
-    expect(mean(painted.map((level, at) => Math.abs(level - truth[at])))).toBeLessThan(5);
+    expect(errorOf(inpaint(photograph(greyAt), PERSON, PERSON), greyAt)).toBeLessThan(5);
+  });
+
+  test.each([
+    ["a skirting board", (x, y) => (y < 200 ? 190 : y < 224 ? 250 : 90)],
+    ["a wall that darkens to one side", (x, y) => 240 - 0.3 * x - 0.1 * y],
+    ["the slanted foot of a wall", (x, y) => (y < 290 - x / 2 ? 70 : 220)],
+  ])("grows %s inward", (_, greyAt) => {
+    expect(errorOf(inpaint(photograph(greyAt), PERSON, PERSON, growInward), greyAt)).toBeLessThan(5);
   });
 
   test("keeps the photo's grain", () => {

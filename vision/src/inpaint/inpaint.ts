@@ -20,14 +20,16 @@ const EFFORT = [
   { spacing: 2, rounds: 3, farthest: 64 },
 ];
 
+type FirstGuess = (coarsest: Level) => void;
+
 /** Fills the level from ever coarser copies of itself. */
-const synthesise = (level: Level, depth: number, random: () => number): PatchField => {
+const synthesise = (level: Level, depth: number, random: () => number, guess: FirstGuess): PatchField => {
   const { spacing, rounds, farthest } = EFFORT[Math.min(depth, EFFORT.length - 1)];
   const field = new PatchField(level, spacing, random);
   if (level.width * level.height > COARSEST_AREA && Math.min(level.width, level.height) > 1) {
-    field.inherit(synthesise(coarser(level), depth + 1, random));
+    field.inherit(synthesise(coarser(level), depth + 1, random, guess));
   } else {
-    bridgeGaps(level);
+    guess(level);
     for (const way of [1, -1, 1]) field.search(way, level.width);
   }
   for (let round = 0; round < rounds; round++) {
@@ -41,14 +43,14 @@ const synthesise = (level: Level, depth: number, random: () => number): PatchFie
  * Paints background into the hole, copying nothing from the hole or from `avoid`. Both masks have the photo's size.
  * A soft hole is blended in, and every pixel outside it stays as it was.
  */
-export const inpaint = (photo: Raster, hole: Mask, avoid: Mask): Raster => {
+export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGuess = bridgeGaps): Raster => {
   const touched = boxBlur(
     maskFrom(photo, (index) => Number(hole.data[index] > 0.02 || avoid.data[index] > 0.2)),
     HALO,
   );
   const unknown = maskFrom(photo, (index) => Number(touched.data[index] > 0));
   const level = finestLevel(photo, unknown);
-  hideSeam(level, synthesise(level, 0, seededRandom(1)).paint());
+  hideSeam(level, synthesise(level, 0, seededRandom(1), guess).paint());
 
   const result = copyRaster(photo);
   for (let index = 0; index < hole.data.length; index++) {

@@ -6,6 +6,7 @@ import { grow, shrink } from "../../image/distance";
 import { cropMask, maskFrom } from "../../image/mask";
 import { createRaster, cropRaster, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
+import { growInward } from "../../inpaint/growInward";
 import { inpaint } from "../../inpaint/inpaint";
 import { blendPixel } from "../draw/layer";
 import type { Figure } from "./figure";
@@ -37,7 +38,7 @@ const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figur
 
 export const paintOutPerson = async (view: Raster, figure: Figure, parts: BodyParts): Promise<Raster> => {
   const hole = grow(possibly(parts.whole), FRINGE);
-  const empty = inpaint(view, hole, hole);
+  const empty = inpaint(view, hole, hole, growInward);
   continueHair(empty, view, figure, parts);
   return empty;
 };
