@@ -122,13 +122,14 @@ describe("shoes", () => {
     expect(areaOf(alphaOf(clog.placed.at(-1).layer))).toBe(areaOf(alphaOf(shoe.placed.at(-1).layer)));
   });
 
-  it("from the side are made anew if of one leather, and otherwise set beside the figure, who keeps the old ones", async () => {
-    const profile = '<path d="M0 0h100v110l160 50v40H0z"/>';
-    const look = await wear(extra("boots", [260, 200, profile], "side"));
+  it("that lie in a heap are worn in their leather", async () => {
+    const look = await wear(extra("boots", [260, 200, '<path d="M0 0h100v110l160 50v40H0z"/>'], "above"));
     expect(inCentimetres(boundsOf(pixelsOf(look, ([red, green]) => red > 3 * green)).height)).toBeGreaterThan(17);
     expect(look.besideIds).toEqual([]);
-    const twoTone = [260, 200, `${profile}<rect width="100" height="130" fill="blue"/>`];
-    expect(await wear(extra("boots", twoTone, "side"))).toMatchObject({ besideIds: ["boots"], hides: [] });
+  });
+
+  it("from the side are set beside the figure, who keeps the old ones", async () => {
+    expect(await wear(extra("boots", PAIR, "side"))).toMatchObject({ besideIds: ["boots"], hides: [] });
   });
 });
 

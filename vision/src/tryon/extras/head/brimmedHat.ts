@@ -13,6 +13,8 @@ const BRIM_TIPS = { drooping: 0.84, stiff: 0.66 };
 const WIDE_BRIM = 1.9;
 /** In pixels of width gained for each row of its photo. */
 const JUTTING = 2.5;
+/** A hat whose crown has this share of its width lies crumpled, and what juts out is a fold. */
+const CRUMPLED = 0.78;
 
 /** `edge` is the height of the brim's front edge in the photo, and `stiffness` runs from 0 to 1. */
 type Brim = { crown: Span; crownWidth: number; edge: (u: number) => number; stiffness: number };
@@ -33,7 +35,8 @@ const findBrim = (mask: Mask): Brim => {
 export const hasSoftBrim = (mask: Mask): boolean => {
   const widths = smoothSeries(rowSpans(mask).map(widthOf), 2).slice(mask.height / 4);
   const juts = widths.slice(1).some((width, above) => width - widths[above] > JUTTING);
-  return !juts && findBrim(mask).stiffness < 0.8;
+  const { crown, stiffness } = findBrim(mask);
+  return stiffness < 0.8 && (!juts || widthOf(crown) > CRUMPLED * mask.width);
 };
 
 /**

@@ -46,7 +46,7 @@ export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: S
   const toes = TOES.map(({ inward, radius, tip }): Solid => ({
     texture,
     source: () => onLeg(0.5, SHIN),
-    modelling: () => 0.75,
+    modelling: () => 0.6,
     surface: (u, v) => {
       const [girth, angle] = [radius * (1 - v ** 8) ** 0.5, offCentre(u) * 0.6 * Math.PI];
       return foot.project({
@@ -56,7 +56,7 @@ export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: S
       });
     },
     // The nail is a little lighter.
-    exposure: (u, v) => 0.96 + 0.12 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
+    exposure: (u, v) => 0.9 + 0.12 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
     opacity: (_u, v) => smoothStep(0, 0.25, v),
   })).sort((a, b) => a.surface(0.5, 0).z - b.surface(0.5, 0).z);
   const whole = drawSolids([instep, ...(hasToes ? toes : [])], scene);

@@ -49,15 +49,15 @@ export const LEG_FROM = 12;
 export const TOE = 20;
 
 /** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
-const MOST_TURN = 0.9;
+const MOST_TURN = 0.75;
 /** How far down the picture the floor runs for each step toward the camera. */
 const FLOOR_SLOPE = { least: 0.27, most: 0.42 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
 /** In centimetres: toes that were turned any nearer to each other would stand in the same place. */
-const TOES_APART = 11;
+const TOES_APART = 15;
 /** In centimetres, from knee to ankle. */
-const SHIN_LENGTH = 39;
+const SHIN_LENGTH = 37;
 /** In centimetres. Any lower, and the painted leg would show under the sole. */
 const ANKLE_HEIGHT = 8.5;
 const LOWEST_ANKLE = 5.5;
@@ -69,12 +69,12 @@ const TOE_SPRING = 0.8;
 const riseAt = (heel: number, forward: number): number =>
   heel * smoothStep(14, 0, forward) + TOE_SPRING * clamp((forward - 12) / (TOE - 12)) ** 2;
 
-/** Feet look smaller than the trunk from a camera that is held high, as the shins show. */
+/** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {
   const shins = SIDES.map((side) => scene.figure.legs[side].axis).map((axis) =>
     distance(pathAt(axis, 0.5), pathAt(axis, 1)),
   );
-  return clamp(Math.max(...shins) / SHIN_LENGTH, 0.85 * centimetreOf(scene), centimetreOf(scene));
+  return clamp(Math.max(...shins) / SHIN_LENGTH, 0.93 * centimetreOf(scene), 1.08 * centimetreOf(scene));
 };
 
 /** Stands a foot where the photo's own foot meets the floor, turned the same way. */

@@ -7,8 +7,8 @@ import { boxPatch, type Prop } from "../prop";
 import { indexOfLargest, lowerEdge, pointsOf } from "../silhouette";
 import { findSwatch } from "../swatch";
 
-/** What most of a shoe is made of, and the `share` of its photo that this takes up. */
-export type Leather = { colour: Rgb; swatch: Patch; share: number; sole: Rgb };
+/** What most of a shoe is made of. */
+export type Leather = { colour: Rgb; swatch: Patch; sole: Rgb };
 
 /** In grey levels. */
 const SAME_COLOUR = 28;
@@ -45,7 +45,6 @@ export const findLeather = ({ mask, sketch }: Prop): Leather => {
   return {
     colour,
     swatch: boxPatch(findSwatch(evenlyLit)),
-    share: largest.length / colours.length,
     sole: medianColour(rim),
   };
 };

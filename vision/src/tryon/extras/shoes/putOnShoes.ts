@@ -21,9 +21,7 @@ import { type Upper, wrapUpper } from "./upper";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
 const OLD_SHOE_SHADOW = 2.5;
-/** With less than this share of it in one leather, a shoe would not be known again without its pattern. */
-const ONE_LEATHER = 0.75;
-const SHADOW = { strength: 0.4, lift: 0.008 };
+const SHADOW = { strength: 0.5, lift: 0.008 };
 
 /** Both shoes are drawn over both legs, so the further one gives way where the nearer shin crosses it. */
 export const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scene): Layer => {
@@ -65,12 +63,11 @@ export const shoeBothFeet = (cut: Cut, upperOn: Upper, sole: Rgb, scene: Scene):
 };
 
 export const putOnShoes: PutOn = (prop, scene) => {
-  const shoe = prop.view === "side" ? null : findShoe(prop);
+  if (prop.view === "side") return "wrongAngle";
+  const shoe = findShoe(prop);
   if (!shoe) {
     const leather = findLeather(prop);
-    if (prop.view === "side" && leather.share < ONE_LEATHER) return "wrongAngle";
-    const { cut, upper } = remake(prop, leather);
-    return shoeBothFeet(cut, upper, leather.sole, scene);
+    return shoeBothFeet(cutOf(prop.kind), remake(prop, leather), leather.sole, scene);
   }
   const kind = prop.kind === "sandals" && hasClosedToe(prop.sketch, shoe) ? "dressShoes" : prop.kind;
   const wrap = kind === "sandals" ? wrapStraps : wrapUpper;

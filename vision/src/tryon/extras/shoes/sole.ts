@@ -1,7 +1,7 @@
 import { evenly, lerp, smoothStep } from "../../../geometry/scalar";
 import type { Raster, Rgb } from "../../../image/raster";
 import { meanColour } from "../colours";
-import { offCentre } from "../prop";
+import { arch, offCentre } from "../prop";
 import { indexOfLargest } from "../silhouette";
 import { plain, type Solid } from "../solid";
 import type { Cut } from "./cut";
@@ -27,7 +27,7 @@ export const soleColour = (sketch: Raster, { photo }: Shoe): Rgb => {
   return Math.max(...paleness) > PALE_SOLE ? rims[indexOfLargest(paleness)] : toe;
 };
 
-/** Its top, which shows in a sandal, and its edge. */
+/** Its top, which shows in the shade of a sandalled foot, and its edge. */
 export const soleOf = (foot: Foot, { sole }: Cut, colour: Rgb): Solid[] => [
   {
     surface: (u, v) => {
@@ -35,12 +35,12 @@ export const soleOf = (foot: Foot, { sole }: Cut, colour: Rgb): Solid[] => [
       return foot.project({ ...edge, aside: offCentre(u) * edge.aside });
     },
     texture: plain(colour),
-    exposure: () => 0.85,
+    exposure: (u) => lerp(0.85, 0.5, arch(u)),
   },
   {
     surface: (u, v) => foot.project(foot.spotAt(foot.bearingAt(u), (1 - v) * sole, WELT)),
     texture: plain(colour),
-    exposure: (_u, v) => lerp(1.2, 0.6, smoothStep(0.6, 1, v)),
+    exposure: (_u, v) => lerp(1.08, 0.45, smoothStep(0.6, 1, v)),
   },
 ];
 
@@ -60,8 +60,8 @@ export const heelPost = (foot: Foot, { heel }: Cut, upper: Solid): Solid => ({
 /** A wide, faint shadow, and a dark one where the sole meets the floor. */
 export const floorShadows = (foot: Foot, { heel }: Cut): Solid[] =>
   [
-    { spread: 7, strength: 0.12 },
-    { spread: 1.3, strength: 0.6 },
+    { spread: 7, strength: 0.16 },
+    { spread: 2.2, strength: 0.78 },
   ].map(({ spread, strength }) => ({
     surface: (u, v) => foot.onFloor(lerp(heel - 6 - spread, TOE + 1.4 * spread, v), (4.8 + spread) * offCentre(u)),
     texture: SHADOW,

@@ -24,7 +24,7 @@ const EDGE_STEEPNESS = 4;
 
 // Each gives how many centimetres inside the strap a spot is.
 export const inBand = ({ forward }: Spot): number => Math.min(forward - BAND.from, BAND.to - forward) / 2;
-const inThong = ({ forward, aside }: Spot): number => 0.8 - Math.abs(forward + 2.3 * Math.abs(aside) - 14) / 2.5;
+const inThong = ({ forward, aside }: Spot): number => 0.58 - Math.abs(forward + 2.3 * Math.abs(aside) - 14) / 2.5;
 export const inAnkleStrap = ({ forward, height }: Spot): number =>
   Math.max(0.8 - Math.abs(height - 9.2 - 0.1 * forward), Math.min(0.9 - Math.abs(forward - 0.5), 9 - height));
 

@@ -11,7 +11,7 @@ import { type Foot, HEEL, type Spot, TOE } from "./foot";
 export type Upper = (foot: Foot) => Solid[];
 
 /** In centimetres. */
-export const TALLEST_SHAFT = 38;
+const TALLEST_SHAFT = 38;
 /** In centimetres: a boot that stood any less off the leg would look like a sock. */
 const SHAFT_EASE = 1.1;
 /** An opening ends in a curve, so it reaches this much further than where most of it does. */
