@@ -11,7 +11,7 @@ export type Footing = { ankle: Point; instep: Span | null };
 /** In units: an ankle's radius, its height over the toe, and how far beside and below the pose's a foot is looked for. */
 const [RADIUS, HEIGHT, ASTRAY, DEEPEST] = [0.058, 0.3, 0.22, 0.45];
 /** In units: how far a painted leg runs on into its foot, and the most that it widens to. */
-const INSTEP = { overlap: 0.08, radius: 0.095 };
+const INSTEP = { overlap: 0.1, radius: 0.095 };
 /** In units of depth: the cost of each unit astray from the pose, of each that two ankles overlap, and of no leg above. */
 const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14 };
 /** In units, between the ankles of someone who stands at ease. */
@@ -21,8 +21,9 @@ const DOWN = { x: 0, y: 1 };
 type IsFoot = (x: number, y: number) => boolean;
 type Place = Point & { cost: number };
 
+/** Anything thinner than an ankle is trim on the hem. */
 const depthOfFoot = (from: Point, isFoot: IsFoot, unit: number): number =>
-  march(from, DOWN, DEEPEST * unit, (x, y) => !isFoot(x, y));
+  march(from, DOWN, DEEPEST * unit, (x, y) => !(isFoot(x, y) && isFoot(x, y + RADIUS * unit)));
 
 /** Places for an ankle, beside the pose's. A good one has a foot close below all of its width, and a leg above. */
 const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place[] =>
@@ -53,7 +54,12 @@ const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
   const { x, y } = ankle;
   const depth = depthOfFoot(ankle, isFoot, unit);
   if (depth >= DEEPEST * unit) return { ankle: { x, y }, instep: null };
-  const shown = march({ x, y: y + depth + 1 }, DOWN, HEIGHT * unit, isFoot);
+  const shown = march(
+    { x, y: y + depth + 1 },
+    DOWN,
+    HEIGHT * unit,
+    (x, y) => isFoot(x, y) || isFoot(x, y + RADIUS * unit),
+  );
   const inFoot = { x, y: y + depth + Math.min(INSTEP.overlap * unit, shown / 2) };
   // A foot that is turned aside is lower at the ankle, and shows that by its length.
   const reaches = bothSides((side) => march(inFoot, { x: outward(side), y: 0 }, HEIGHT * unit, isFoot));

@@ -16,8 +16,8 @@ export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb 
 const SHADE_CONTRAST = 1.6;
 const HIGHLIGHT_CONTRAST = 0.6;
 
-/** Against the face. In the training photos arms catch more of the light than it does, and legs less. */
-const LIMB_LIGHT = { arm: 1.06, leg: 0.96 };
+/** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. Arms catch more than legs. */
+const LIMB_LIGHT = { arm: 1.1, leg: 1.05 };
 
 const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
   const { width, height, channels } = learned[name];
@@ -88,7 +88,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
 };
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
-const SHADE_DEPTH: Rgb = [0.98, 1.2, 1.34];
+const SHADE_DEPTH: Rgb = [0.98, 1.14, 1.24];
 /** In colour levels, on the darkest skin. */
 const GLOSS = 21;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];

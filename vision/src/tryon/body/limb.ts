@@ -40,12 +40,12 @@ export const fitLimb = (bones: Path, expected: number[], { skin, boots, whole }:
     // Skin that lies well off the bone belongs to the other limb, or is a tan bag.
     if (bare && Math.abs(bare.shift) < expected[at]) return { ...bare, ratio: Math.max(bare.ratio, 0.8), isBare: true };
     const shaft = boots && t < 0.97 && crossSection(boots, bones[at], normals[at], SHAFT_EASE * expected[at]);
-    if (shaft) return { ...shaft, ratio: clamp(shaft.ratio, 0.88, 1.04), isBare: true };
+    if (shaft) return { ...shaft, ratio: clamp(shaft.ratio, 0.95, 1.04), isBare: true };
     const clothed = crossSection(whole, bones[at], normals[at], expected[at]);
     return (
       clothed && {
         shift: clamp(clothed.shift, -0.5 * expected[at], 0.5 * expected[at]),
-        ratio: clamp(0.96 * clothed.ratio, 0.88, 1.08),
+        ratio: clamp(0.96 * clothed.ratio, 0.95, 1.08),
         isBare: false,
       }
     );

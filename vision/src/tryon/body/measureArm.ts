@@ -26,6 +26,10 @@ const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
 
+/** With a hand at ease on it, such an arm would look like a puppet's. */
+const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean =>
+  Math.abs(pose.wrist[side].x - pose.shoulder[side].x) > 0.33 * unit;
+
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
 type Traced = { arm: Arm; carriage: Carriage; stays: boolean };
 
@@ -60,7 +64,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const traced = bothSides((side): Traced => ({
     arm: traceArm(person, side, radii, isHandKept[side]),
     carriage: carriages[side],
-    stays: isHandKept[side] || (carriages[side] === "hanging" && isSeen(person, side)),
+    stays: isHandKept[side] || (carriages[side] === "hanging" && isSeen(person, side) && !isHeldOut(person, side)),
   }));
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.9, 1.2);
   const poseAnew = (side: Side): Arm => ({

@@ -1,6 +1,7 @@
 import { middleOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { grow } from "../../image/distance";
+import { areaOf } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { nearerLeg } from "./figure";
@@ -11,13 +12,15 @@ import { passesFor } from "./skinTone";
 
 /** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */
 const [RIM, TOUCHING] = [2, 4];
+/** In square units: a small foot from the front. */
+const FOOT = 0.03;
 
 /** The chosen regions with their soft rims. */
 const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
 
 /** Counts as old clothes what only makes sense with them, whatever it was read as. */
 export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyParts => {
-  const { parts, pose } = person;
+  const { parts, pose, unit } = person;
   const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
   const isSkin = passesFor(skinTone);
@@ -32,6 +35,20 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
   const strayLocks = piecesOf(grow(unionOf(parts.hair, parts.head), RIM), ({ box }) => box.top > chin);
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
+  // Legs would end in a hem's trim, or both in the one toe that peeps from under it.
+  const areFeetHidden =
+    areaOf(
+      unionOf(
+        parts.shoes,
+        where(parts.skin, (_x, y) => Number(y > ankles)),
+      ),
+    ) <
+    1.6 * FOOT * unit ** 2;
+  const shoeBits = piecesOf(
+    parts.shoes,
+    ({ area }, onSkin) => areFeetHidden || (area < 0.3 * FOOT * unit ** 2 && onSkin < 1),
+    grow(parts.skin, RIM),
+  );
 
   const scraps = where(unionOf(collarRims, hungGlasses, strayLocks), (_x, _y, index) => parts.whole.data[index]);
   const tights = where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0));
@@ -39,10 +56,15 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   return {
     ...parts,
     skin: without(parts.skin, unionOf(scraps, tights)),
+    shoes: without(parts.shoes, shoeBits),
     hair: without(hair, scraps),
     glasses: without(parts.glasses, scraps),
     head: without(head, scraps),
     neckwear: unionOf(parts.neckwear, scraps),
-    bottom: unionOf(parts.bottom, tights),
+    bottom: unionOf(
+      parts.bottom,
+      tights,
+      where(shoeBits, (_x, _y, index) => parts.shoes.data[index]),
+    ),
   };
 };

@@ -28,9 +28,9 @@ export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
-const SPREADS = [0.75, 1.18] as const;
+const SPREADS = [0.85, 1.22] as const;
 /** In texels: how far the look of real skin carries into painted skin. */
-const CARRY = 70;
+const CARRY = 105;
 /** Skin under hair loses this share of its light, within this many units of it. */
 const HAIR_SHADE = { loss: 0.5, reach: 0.04 };
 

@@ -17,7 +17,7 @@ const BRIGHTEST_RED = 230;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
 const LIMB = { warmth: [0.26, 0.55], sallowness: -0.04 } as const;
 /** The warmth that the white gloss on painted skin takes away again. */
-const LOST_TO_GLOSS = 0.035;
+const LOST_TO_GLOSS = 0.02;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -82,7 +82,7 @@ const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   );
   // Much darker skin lay in the shade of the old clothes, and much lighter skin in a patch of sun.
   const light = luminance(...own) / (luminance(...seen) + 1);
-  const say = Math.min(trust * smoothStep(0.72, 1, light), 0.25 / Math.abs(light - 1));
+  const say = Math.min(trust * smoothStep(0.72, 1, light), 0.32 / Math.abs(light - 1));
   return bodyTone(blend(seen, own, say));
 };
 

@@ -33,7 +33,10 @@ export const stackArm = (
   const belowArmhole = (layer: Layer): Layer =>
     fadeLayer(layer, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      const past = smoothStep(-0.8, 0.8, dot(subtract(point, armpit), outOfArmhole));
+      const offset = subtract(point, armpit);
+      // Above the armpit it melts into the shoulder, which lies in the cloth's shadow.
+      const feather = Math.max(0.8, -0.3 * (dot(offset, down) + 0.15 * scene.figure.unit));
+      const past = smoothStep(-0.8, 2 * feather - 0.8, dot(offset, outOfArmhole));
       return past < 1 && placeOn(arm, point).t > 0.4 ? 1 : past;
     });
 

@@ -3,7 +3,7 @@ import { across, direction, distance, dot, type Point, subtract } from "../../ge
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
-import { sampleMask } from "../../image/mask";
+import { isInside, sampleMask } from "../../image/mask";
 import type { Figure } from "../body/figure";
 import { chinOf } from "../body/shoulders";
 import { fadeLayer, type Layer } from "../draw/layer";
@@ -40,16 +40,19 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const { parts, figure, zoom } = scene;
   const reach = WISPS * figure.unit;
   const near = nearnessTo({ ...oldClothes, box: head.box }, reach);
-  const [chin, belowJaw] = [chinOf(figure.pose).y, belowJawOf(figure)];
+  const [mouth, chin, belowJaw] = [middleOf(figure.pose.mouth).y, chinOf(figure.pose).y, belowJawOf(figure)];
   return fadeLayer(liftFinely(head, scene), (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
     const isSkin = sampleMask(parts.skin, point.x, point.y);
+    const fromCollar = reach - sampleMask(near, point.x, point.y);
+    // A chin that lay in a scarf has its ragged edge and its colour.
+    const offCollar = point.y > mouth && !isInside(parts.head)(point.x, point.y) ? smoothStep(0.5, 4, fromCollar) : 1;
     // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
     if (isSkin > 0.4) {
-      const byCollar = smoothStep(0, 0.8 * reach, sampleMask(near, point.x, point.y));
-      return smoothStep(lerp(0.04, 0.015, byCollar), lerp(0.005, -0.005, byCollar), belowJaw(point));
+      const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);
+      return offCollar * smoothStep(lerp(0.04, 0.015, byCollar), lerp(0.005, -0.005, byCollar), belowJaw(point));
     }
-    if (point.y < chin) return 1;
+    if (point.y < chin) return offCollar;
     const toEnd = 1 - sampleMask(near, point.x, point.y + 0.25 * reach) / reach;
     const strands = noise(x / STRAND.width + noise(x / 14, y / 11), y / STRAND.length);
     const thinning = 1 - smoothStep(-0.1, 0.75, toEnd + 0.22 * (1 - toEnd) * strands);

@@ -23,7 +23,7 @@ const NEARER_SHADOW = { strength: 0.4, lift: 0.03 };
 const keptInstep = (side: Side, hems: OldHems, { legs }: Figure): Span | null => {
   const [leg, twin] = [legs[side], legs[otherSide(side)]];
   const instep = leg.instep ?? twin.instep;
-  if (!instep || hems.isTakenOff(middleOf(instep))) return null;
+  if (!instep || [instep.left, middleOf(instep), instep.right].every(hems.isTakenOff)) return null;
   const [to, from] = [leg, twin].map(({ axis }) => pathAt(axis, 1));
   return (
     leg.instep ??

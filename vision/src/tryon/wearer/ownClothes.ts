@@ -1,4 +1,3 @@
-import { pathAt } from "../../geometry/path";
 import { bothSides, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, patchOf, type Strip } from "../../geometry/strip";
@@ -8,7 +7,7 @@ import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
 import { gapToPose } from "../body/armPose";
-import { bootTop, outlineAt, placeOn } from "../body/figure";
+import { bootTop, legShareAt, outlineAt, placeOn } from "../body/figure";
 import { bareLeg, bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Worn } from "../cloth/dress";
@@ -62,13 +61,15 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
 /** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
 export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
-  const cut = bootTop(figure);
-  const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
+  const cut = Math.min(bootTop(figure), 0.98);
+  const areUneven = cut - Math.min(legs.left.shodFrom, legs.right.shodFrom) > 0.02;
+  const isCut = (cut < TALL_BOOT || areUneven) && cut < Math.min(legs.left.realFrom, legs.right.realFrom);
+  const top = hem - UNDERLAP * unit;
   return where(firm(parts.shoes), (x, y) => {
     const places = bothSides((side) => placeOn(legs[side], { x, y }));
     const side = places.left.gap < places.right.gap ? "left" : "right";
-    if (y < hem + Math.min(0, pathAt(legs[side].axis, 1).y - levels.ankle) - UNDERLAP * unit) return 0;
     const { t, gap } = places[side];
+    if (y < top && t < Math.min(1, legShareAt(levels, top))) return 0;
     return isCut ? clamp((t - cut - 0.008 + 0.8 * (gap / unit) ** 2) * unit) : 1;
   });
 };
