@@ -1,5 +1,5 @@
 import { pathLength } from "../../geometry/path";
-import { bothSides, otherSide, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
+import { bothSides, otherSide, outward, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
 import { clamp, lerp, mean } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
@@ -26,9 +26,11 @@ const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
 
-/** With a hand at ease on it, such an arm would look like a puppet's. */
-const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean =>
-  Math.abs(pose.wrist[side].x - pose.shoulder[side].x) > 0.33 * unit;
+/** One arm that sticks out by itself would, with a hand at ease on it, look like a puppet's. */
+const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
+  const out = bothSides((each) => (outward(each) * (pose.wrist[each].x - pose.shoulder[each].x)) / unit);
+  return out[side] > 0.24 && out[otherSide(side)] < out[side] / 2;
+};
 
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
 type Traced = { arm: Arm; carriage: Carriage; stays: boolean };

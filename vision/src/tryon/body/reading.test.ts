@@ -69,6 +69,18 @@ test("a hood comes off a head of hair, while a scarf stays all round the face", 
   expect(headIn("neckwear", { hair })).toEqual([1, 1]);
 });
 
+test("a lone toe under a long hem goes with it, and a pair of shoes stays", () => {
+  const shoesLeftOf = (shoes) => areaOf(sweepScraps(skinWith([]), personOf({ ...DRESSED, shoes }), TONE).shoes);
+  expect(shoesLeftOf([[80, 380, 105, 392]])).toBe(0);
+  expect(
+    shoesLeftOf([
+      [76, 360, 92, 385],
+      [108, 360, 124, 385],
+      [110, 350, 118, 354],
+    ]),
+  ).toBe(800);
+});
+
 test("two ankles that the pose put in one shoe get a shoe each", () => {
   const bottom = [
     [84, 200, 96, 360],

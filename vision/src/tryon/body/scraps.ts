@@ -40,7 +40,7 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     areaOf(
       unionOf(
         parts.shoes,
-        where(parts.skin, (_x, y) => Number(y > ankles)),
+        where(parts.skin, (_x, y) => Number(y > ankles - 0.15 * unit)),
       ),
     ) <
     1.6 * FOOT * unit ** 2;
