@@ -29,7 +29,7 @@ export type Prop = {
 export type Outcome = Pick<Extras, "placed"> & Partial<Pick<Extras, "hides">>;
 
 /** Why a piece goes beside the figure: its photo does not let it be worn, or the pose and outfit would hide it. */
-export type Unworn = "wrongAngle" | "noPlace";
+type Unworn = "wrongAngle" | "noPlace";
 
 /** `earlier` counts the pieces in the same place. */
 export type PutOn = (prop: Prop, scene: Scene, outfit: { worn: Worn[]; earlier: number }) => Outcome | Unworn;
