@@ -21,6 +21,8 @@ const SURPLUS = { chest: [1.15, 1.3], anywhere: [1.05, 1.5] } as const;
 const MOST_LENT = 0.2;
 /** As a share of the yoke's height. */
 const LOW_NECKLINE = 0.7;
+/** The skirt of a dress lies partly in folds, and is this many times wider than its photo shows. */
+const SKIRT_SPREAD = 1.13;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
 
 /** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
@@ -76,7 +78,9 @@ export const hangBodice = (
     : Math.min(lowestHem, hemLevel(figure, facts, fit, nape + (flatYoke + flat.length) * scale));
   const shown = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
-  const widthAt = (v: number): number => standingWidth(flat.widthAt(v * shown) * scale * cutFactor(fit), unit);
+  const spread = facts.category === "dress" ? SKIRT_SPREAD : 1;
+  const widthAt = (v: number): number =>
+    standingWidth(flat.widthAt(v * shown) * scale * cutFactor(fit) * lerp(1, spread, v * v), unit);
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo });
   const band = gathered?.at ?? (RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
   const outline = band === null ? hanging : gatherIn(hanging, form, band);

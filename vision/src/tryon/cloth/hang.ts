@@ -8,7 +8,7 @@ import { byRow } from "./byRow";
 /** What lies under a garment at each height: the body and whatever is already on it. */
 export type Bulk = (y: number) => Span;
 
-export type Hanging = {
+type Hanging = {
   over: Bulk;
   from: number;
   to: number;
@@ -100,7 +100,7 @@ export const skyLight = (belowShoulders: number): number => lerp(1.13, 0.97, smo
 
 /** The camera is at about shoulder height, so the lower a hem is, the more it is seen from above and the rounder it looks. */
 export const sagAt = ({ levels }: Figure, y: number): number =>
-  lerp(0.035, 0.16, (y - levels.shoulder) / (levels.ankle - levels.shoulder));
+  lerp(0.055, 0.16, ((y - levels.shoulder) / (levels.ankle - levels.shoulder)) ** 3);
 
 /** Fills an outline with cloth. A line round it sags in the middle, by these shares of its width at the top and the hem. */
 export const wrap = (outline: Strip, [topSag, hemSag]: [number, number]): Patch =>

@@ -36,7 +36,7 @@ const BAND_SAG = 0.035;
 /** As a share of the waist's width: how far a hem may curve out past its corners. */
 const HEM_REACH = 0.16;
 
-export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
+type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
 const flatSeat = (
