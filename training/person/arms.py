@@ -6,9 +6,8 @@ import cv2
 import numpy as np
 import onnxruntime
 
-from common.images import read_rgb
 from person.export_pose import PACKAGE, Converter
-from person.labels import ARM_SKIN, BODY_SKIN, FOLDER, LABEL, labelled_photos, read_labels
+from person.labels import ARM_SKIN, BODY_SKIN, SKIN
 
 # Pairs of BlazePose's landmarks, and the limb's radius as a share of the figure's height.
 Bones = list[tuple[int, int, float]]
@@ -36,10 +35,9 @@ def distance_to(bones: Bones, landmarks: np.ndarray, points: np.ndarray) -> np.n
     return np.min(distances, axis=0)
 
 
-def split_skin(labels: np.ndarray, landmarks: np.ndarray) -> np.ndarray:
-    height = cv2.boundingRect(labels)[3]
+def split_skin(labels: np.ndarray, landmarks: np.ndarray, height: int) -> np.ndarray:
     split = labels.copy()
-    count, patches = cv2.connectedComponents((labels == LABEL["skin"]).astype(np.uint8))
+    count, patches = cv2.connectedComponents((labels == SKIN).astype(np.uint8))
     for patch in range(1, count):
         rows, columns = np.nonzero(patches == patch)
         points, joints = np.column_stack([columns, rows]) / height, landmarks / height
@@ -53,9 +51,8 @@ def split_skin(labels: np.ndarray, landmarks: np.ndarray) -> np.ndarray:
         else:
             is_clear_of_arms = distance_to(ARM_BONES, joints, points) > DOUBT
             split[rows, columns] = np.select(
-                [lead > DOUBT, (lead < -DOUBT) & is_clear_of_arms], [ARM_SKIN, BODY_SKIN], LABEL["skin"]
+                [lead > DOUBT, (lead < -DOUBT) & is_clear_of_arms], [ARM_SKIN, BODY_SKIN], SKIN
             )
-    split[np.isin(labels, [LABEL[name] for name in ("gloves", "bracelet", "ring", "watch")])] = ARM_SKIN
     return split
 
 
@@ -65,18 +62,3 @@ def pose_session() -> onnxruntime.InferenceSession:
     options.intra_op_num_threads = 1
     options.add_session_config_entry("session.model_external_initializers_file_folder_path", str(PACKAGE))
     return onnxruntime.InferenceSession(Converter("pose_landmark_heavy.tflite").convert().SerializeToString(), options)
-
-
-def main() -> None:
-    (FOLDER / "labels").mkdir(parents=True, exist_ok=True)
-    for photo in labelled_photos("tune") + labelled_photos("train"):
-        path = FOLDER / "labels" / f"{photo.stem}.npz"
-        if path.exists():
-            continue
-        labels = read_labels(photo)
-        landmarks = find_landmarks(pose_session(), read_rgb(photo), labels)
-        np.savez_compressed(path, labels=split_skin(labels, landmarks), hands=landmarks[KNUCKLES])
-
-
-if __name__ == "__main__":
-    main()

@@ -1,4 +1,4 @@
-"""The street photos' 59 labels, and which of our parts each may be."""
+"""A pixel's label is a set of bits: each part that it may be, and what else is known of it."""
 
 import csv
 from pathlib import Path
@@ -6,59 +6,62 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
-from common.paths import PHOTOS, WORK
+from common.paths import PHOTOS
 from common.splits import Split, street_photos
 
-FOLDER, HAND_FOLDER = WORK / "person", WORK / "hand"
-HEAD_FOLDERS = {"person": FOLDER, "hand": HAND_FOLDER}
-
-# In the order of PARTS in vision/src/person/person.ts. A label that stands under several parts is right as any of them.
-_LABELS_OF_PART = {
+# In the order of PARTS in vision/src/person/person.ts, with the names that the street photos' makers give each.
+_NAMES_OF_PART = {
     "background": "null",
     "hair": "hair",
     "skin": "skin accessories bracelet earrings gloves necklace ring watch",
     "glasses": "glasses sunglasses",
     "head": "hat accessories",
-    "top": "blouse bodysuit bra hoodie intimate jumper necklace shirt sweater sweatshirt swimwear t-shirt top vest",
+    "top": "blouse bodysuit bra hoodie intimate jumper shirt sweater sweatshirt swimwear t-shirt top vest",
     "outer": "blazer cape cardigan coat hoodie jacket suit vest",
-    "bottom": "jeans leggings panties pants shorts skirt stockings suit tights",
-    "dress": "bodysuit dress necklace romper",
+    "bottom": "jeans leggings panties pants shorts skirt stockings tights",
+    "dress": "bodysuit dress romper",
     "shoes": "boots clogs flats heels loafers pumps sandals shoes sneakers socks wedges",
-    "neckwear": "scarf tie",
+    "neckwear": "accessories necklace scarf tie",
     "belt": "belt",
     "bag": "accessories bag purse wallet",
 }
-PARTS = list(_LABELS_OF_PART)
+PARTS = list(_NAMES_OF_PART)
+
+BITS = 1 << np.arange(16, dtype=np.uint16)
+BACKGROUND, HAIR, SKIN, GLASSES, HEAD, TOP, OUTER, BOTTOM, DRESS, SHOES, NECKWEAR, BELT, BAG, ARM, NOT_ARM, SKIRT = BITS
+PART_BITS = BITS[: len(PARTS)]
+ARM_SKIN, BODY_SKIN = SKIN | ARM, SKIN | NOT_ARM
+GARMENT = TOP | OUTER | BOTTOM | DRESS
+LIFELESS = PART_BITS.sum(dtype=np.uint16) & ~(HAIR | SKIN | GLASSES)
 
 # What the try-on must never confuse, whichever garment a piece of cloth belongs to.
 GROUPS = {
-    "background": ["background"],
-    "hair": ["hair"],
-    "skin": ["skin", "glasses"],
-    "clothes": ["top", "outer", "bottom", "dress", "neckwear"],
-    "shoes": ["shoes"],
-    "other": ["head", "belt", "bag"],
+    "background": BACKGROUND,
+    "hair": HAIR,
+    "skin": SKIN | GLASSES,
+    "clothes": GARMENT | NECKWEAR,
+    "shoes": SHOES,
+    "other": HEAD | BELT | BAG,
 }
+GROUP_OF_PART = (PART_BITS[:, None] & list(GROUPS.values()) > 0).astype(np.float32)
 
 with (PHOTOS / "street-labels.csv").open() as _table:
     LABEL = {row["label"]: int(row["value"]) for row in csv.DictReader(_table)}
 
-# Labels of our own. LIFELESS covers cloth and floor in a photo of an unworn garment: all but hair or skin is right.
-# ABOVE_BAG is background between a hand and a bag, where the street labels often leave out the handles.
-LIFELESS, ARM_SKIN, BODY_SKIN, ABOVE_BAG = range(len(LABEL), len(LABEL) + 4)
-SKIN = [LABEL["skin"], ARM_SKIN, BODY_SKIN]
 
-PARTS_OF_LABEL = np.array(
-    [[name in _LABELS_OF_PART[part].split() for part in PARTS] for name in LABEL]
-    + [[part not in ("hair", "skin") for part in PARTS]]
-    + [[part == "skin" for part in PARTS]] * 2
-    + [[{"background": 1, "bag": 0.6}.get(part, 0) for part in PARTS]],
-    np.float32,
-)
-GROUP_OF_PART = np.array([[part in members for members in GROUPS.values()] for part in PARTS], np.float32)
+def any_of(parts: list[str]) -> np.uint16:
+    return PART_BITS[np.isin(PARTS, parts)].sum(dtype=np.uint16)
+
+
+BITS_OF_LABEL = np.array([any_of([part for part in PARTS if name in _NAMES_OF_PART[part].split()]) for name in LABEL])
+
+
+def surely(labels: np.ndarray, parts: np.uint16) -> np.ndarray:
+    return labels & ~(parts | ARM | NOT_ARM | SKIRT) == 0
 
 
 def read_labels(photo: Path) -> np.ndarray:
+    """A street photo's labels as their makers numbered them."""
     with Image.open(PHOTOS / "street-labels" / f"{photo.stem}.png") as image:
         return np.array(image)
 
@@ -66,9 +69,3 @@ def read_labels(photo: Path) -> np.ndarray:
 def labelled_photos(split: Split) -> list[Path]:
     """The street photos, but for any whose labels are blank."""
     return [photo for photo in street_photos(split) if read_labels(photo).any()]
-
-
-def read_notes(photo: str) -> dict[str, np.ndarray]:
-    """What arms.py stored of a photo: its `labels` with the skin split, and where its `hands` are."""
-    with np.load(FOLDER / "labels" / f"{photo}.npz") as notes:
-        return dict(notes)

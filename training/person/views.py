@@ -1,158 +1,148 @@
-"""Frames each street photo in several ways and stores the backbone's features of each view. Resumable."""
+"""Makes a fresh training example: someone restyled, moved elsewhere and framed in one of the ways the server frames."""
 
-import argparse
+from functools import cache
 from pathlib import Path
 
 import cv2
 import numpy as np
 from numpy.random import Generator
 
-from common.backbone import PATCH, Backbone
+from common.examples import Example
 from common.images import read_rgb
-from common.splits import garment_photos
-from person import backdrops, restyle
-from person.labels import FOLDER, LIFELESS, labelled_photos, read_notes
-from person.scene import Scene
+from common.splits import Split, street_photos
+from person import backdrops, dyes, restyle
+from person.camera import Grid, expose, frame, put_on_page
+from person.coverings import cover_head
+from person.labels import LIFELESS, any_of
+from person.network import CELL
+from person.scene import PORTRAITS, Scene, notes_of, random_unworn, read_scene
 
-STATISTICS = FOLDER / "statistics.npy"
-# The head sees each of the backbone's patches as a square of this many pixels.
-CELL = 16
-# Features are stored in a byte each, with this many steps to a standard deviation.
-STEPS_PER_DEVIATION = 24
-# Shares of the figure's height that shops show: half-length, headless top, headless whole, waist-down, hips, whole.
-SHOP_SPANS = [(-0.03, 0.58), (0.11, 0.58), (0.12, 0.9), (0.36, 1.03), (0.33, 0.75), (-0.04, 1.04)]
-CLUTTER_VIEW, GLANCE_VIEW, UNWORN_VIEW = 3, 4, 5
-
-Frame = tuple[float, float, float, float]
-
-
-def read_scene(photo: Path) -> Scene:
-    return Scene(read_rgb(photo).astype(np.float32), read_notes(photo.stem)["labels"])
+FIGURE, OUTFIT, HALF, GLANCE, CLOSE_UP = Grid(54, 26), Grid(36, 19), Grid(29, 25), Grid(20, 14), Grid(18, 18)
+# How often each is made.
+SHARES = {FIGURE: 0.24, OUTFIT: 0.23, HALF: 0.28, GLANCE: 0.09, CLOSE_UP: 0.16}
+PORTRAIT_SHARE = 0.24
+# Shares of the figure's height: the bust, then what shops show, with and without the head.
+SPANS = [(-0.04, 0.38), (-0.04, 0.42), (-0.03, 0.5), (-0.03, 0.62)]
+SPANS += [(0.1, 0.46), (0.11, 0.58), (0.12, 0.9), (0.36, 1.03), (0.33, 0.75), (0.68, 1.03)]
+# For each category of unworn garment, the shares of the photo's height between which it surely lies.
+SURELY_CLOTH = dict.fromkeys(("top", "top|outer", "outer", "dress"), (0.36, 0.68)) | {"bottom": (0.3, 0.4)}
 
 
-def cut(scene: Scene, frame: Frame, rows: int, stretch: float = 1, tilt: float = 0) -> Scene:
-    left, top, width, height = frame
-    size = (max(10, round(rows * stretch * width / height)) * CELL, rows * CELL)
-    turn = np.vstack([cv2.getRotationMatrix2D((left + width / 2, top + height / 2), tilt, 1), [0, 0, 1]])
-    move = np.diag([size[0] / width, size[1] / height]) @ np.array([[1, 0, -left], [0, 1, -top]]) @ turn
-    return Scene(
-        cv2.warpAffine(scene.rgb, move, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE),
-        cv2.warpAffine(scene.labels, move, size, flags=cv2.INTER_NEAREST),
-    )
+@cache
+def mended_photos(split: Split) -> list[Path]:
+    return [photo for photo in street_photos(split) if notes_of(photo).exists()]
 
 
-def full_length(scene: Scene, margins: np.ndarray) -> Frame:
-    left, top, width, height = cv2.boundingRect(scene.labels)
-    before, above, after, below = margins * height
-    return left - before, top - above, width + before + after, height + above + below
+@cache
+def _portraits() -> list[Path]:
+    return sorted(PORTRAITS.glob("*.webp"))
 
 
-def shop_crop(scene: Scene, rng: Generator) -> Frame:
-    left, top, width, height = cv2.boundingRect(scene.labels)
-    start, end = SHOP_SPANS[rng.integers(len(SHOP_SPANS))] + rng.normal(0, 0.025, 2)
-    margin = height * rng.uniform(0.01, 0.07)
-    return left - margin, top + start * height, width + 2 * margin, (end - start) * height
+def _pick(photos: list[Path], rng: Generator) -> tuple[Scene, np.ndarray]:
+    return read_scene(photos[rng.integers(len(photos))])
 
 
-def shoot_badly(rgb: np.ndarray, rng: Generator) -> np.ndarray:
-    gain = rng.uniform(0.7, 1.1) * rng.uniform(0.9, 1.1, 3)
-    toned = 255 * (np.clip(rgb, 0, 255) / 255) ** rng.uniform(0.75, 1.35) * gain
-    noisy = cv2.GaussianBlur(toned, (0, 0), rng.uniform(0.2, 1)) + rng.normal(0, rng.uniform(0, 4), (*rgb.shape[:2], 1))
-    return np.clip(noisy, 0, 255)
+def _stranger(rng: Generator) -> Scene:
+    return _pick(mended_photos("train"), rng)[0]
 
 
-def glance(scene: Scene, rng: Generator) -> Scene:
-    """The whole photo seen small, at times as part of a page."""
-    height, width = scene.labels.shape
+def _recolour(scene: Scene, rng: Generator) -> Scene:
+    if (draw := rng.random()) < 0.28:
+        scene = (restyle.darken_skin if draw < 0.25 else restyle.make_mannequin)(scene, rng)
+    if rng.random() < 0.12:
+        scene = dyes.dye_hair(scene, rng)
+    if (draw := rng.random()) < 0.55:
+        scene = (dyes.dye_alike if draw < 0.2 else dyes.dye_pieces)(scene, rng)
+    if rng.random() < 0.08:
+        scene = dyes.add_tights(scene, rng)
+    return dyes.print_picture(scene, _stranger(rng), rng) if rng.random() < 0.04 else scene
+
+
+def _relocate(scene: Scene, studio_share: float, rng: Generator) -> Scene:
+    if rng.random() < studio_share:
+        return backdrops.move_to_studio(scene, rng)
+    if (draw := rng.random()) < 0.18:
+        return backdrops.move_indoors(scene, rng)
+    if draw < 0.36:
+        return backdrops.move_into_clutter(scene, _stranger(rng), rng)
+    return backdrops.move_to_street(scene, _stranger(rng), rng) if draw < 0.48 else scene
+
+
+def frame_span(scene: Scene, grid: Grid, span: np.ndarray, rng: Generator | None = None) -> Scene:
+    """Between two shares of the figure's height. With `rng`, off-centre, tilted and at times of a larger build."""
+    left, top, width, height = scene.figure
+    centre, length = np.array([left + width / 2, top + span.mean() * height]), np.ptp(span) * height
+    if rng is None:
+        return frame(scene, grid, centre, length)
+    centre[0] += rng.normal(0, 0.025) * length
+    return frame(scene, grid, centre, length, 0.7 * rng.random() ** 2.5 - 0.05, rng.normal(0, 0.045))
+
+
+def _hand(rng: Generator) -> Scene:
+    scene, hands = _pick(mended_photos("train"), rng)
+    if len(hands) == 0:
+        return _hand(rng)
+    hand, span = rng.choice(hands), rng.uniform(0.125, 0.18)
+    if has_phone := rng.random() < 0.12:
+        scene = restyle.hold_phone(scene, hand, rng)
+    side = span * scene.figure.height
+    scene = frame(scene, CLOSE_UP, hand + rng.normal(0, 0.07 * side, 2), side, rng.uniform(0, 0.2), rng.normal(0, 0.2))
     if rng.random() < 0.3:
-        scene = (backdrops.move_indoors if rng.random() < 0.5 else backdrops.move_to_studio)(scene, rng)
-    if rng.random() < 0.4:
-        margins = (rng.uniform(0, 0.8, (2, 2)) ** 2 * [[height], [width]]).astype(int).tolist()
-        page = np.pad(scene.rgb, [*margins, (0, 0)], constant_values=rng.choice([15, 245, 255]))
-        scene = Scene(page, np.pad(scene.labels, margins))
-        height, width = scene.labels.shape
-    rows = round(np.sqrt(rng.uniform(300, 420) * height / width))
-    smoothed = cv2.GaussianBlur(scene.rgb, (0, 0), 0.35 * height / (rows * CELL))
-    return cut(Scene(smoothed, scene.labels), (0, 0, width, height), rows)
+        scene = restyle.darken_skin(Scene(scene.rgb.clip(0), scene.labels), rng)
+    if is_on_cloth := rng.random() < 0.45:
+        if not has_phone and rng.random() < 0.35:
+            scene = restyle.spread_fingers(scene, len(scene.labels) / span, rng)
+        scene = backdrops.lay_on_cloth(scene, rng)
+    elif rng.random() < 0.3:
+        scene = dyes.dye_pieces(scene, rng)
+    turns = int(rng.integers(4)) if is_on_cloth or rng.random() < 0.25 else 0
+    return Scene(np.rot90(scene.rgb, turns).copy(), np.rot90(scene.labels, turns))
 
 
-def make_view(photo: Path, number: int, others: list[Path]) -> Scene:
-    """View 0 is the photo as the server would frame it. Views 1 and 2 take turns at shops, rooms and streets."""
-    if number == UNWORN_VIEW:
-        rgb = cv2.resize(read_rgb(photo), (18 * CELL, 24 * CELL), interpolation=cv2.INTER_AREA)
-        return Scene(rgb, np.full(rgb.shape[:2], LIFELESS, np.uint8))
-    rng = np.random.default_rng([int(photo.stem), number])
-    scene = read_scene(photo)
-    if number == 0:
-        return cut(scene, full_length(scene, rng.uniform(0.02, 0.05, 4)), int(rng.integers(48, 57)))
-    if number == GLANCE_VIEW:
-        return glance(scene, rng)
+def _unworn(grid: Grid, rng: Generator) -> Scene:
+    """Floors and hangers are not skin. The garment's middle is named, or any plain cloth could pass for background."""
+    photo, height, width = random_unworn(rng, tuple(SURELY_CLOTH)), grid.rows * CELL, grid.columns * CELL
+    labels = np.full((height, width), LIFELESS)
+    top, bottom = (int(share * height) for share in SURELY_CLOTH[photo.category])
+    labels[top:bottom, int(0.37 * width) : int(0.63 * width)] = any_of(photo.category.split("|"))
+    return Scene(cv2.resize(read_rgb(photo.path), (width, height)).astype(np.float32), labels)
+
+
+def _portrait(grid: Grid, rng: Generator) -> Scene:
+    scene = _recolour(_pick(_portraits(), rng)[0], rng)
+    if grid != GLANCE and scene.figure.width > 0.58 * scene.figure.height:
+        grid = HALF
+    scene = _relocate(scene, 0.3, rng) if rng.random() < 0.5 else scene
+    _, top, _, height = scene.figure
+    span = np.array([0, 1]) + np.array([1, -1]) * (rng.random(2) ** 3 * (0.3 if grid == HALF else 0.1) - 0.06)
+    return frame_span(scene, grid, span.clip(-top / height, (len(scene.labels) - top) / height), rng)
+
+
+def _street(grid: Grid, rng: Generator) -> Scene:
+    scene, hands = _pick(mended_photos("train"), rng)
+    scene = _recolour(scene, rng)
+    if rng.random() < 0.12:
+        scene = cover_head(scene, rng)
+    for hand in sorted(hands, key=lambda hand: hand[1])[:1]:
+        if rng.random() < (0.55 if hand[1] < scene.figure.top + 0.42 * scene.figure.height else 0.05):
+            scene = restyle.hold_phone(scene, hand, rng)
+    scene = _relocate(scene, 0.35 if grid == HALF else 0.1, rng)
     if rng.random() < 0.1:
-        scene = restyle.add_headscarf(scene, rng)
-    if (draw := rng.random()) < 0.36:
-        scene = (restyle.darken_skin if draw < 0.3 else restyle.make_mannequin)(scene, rng)
-    scene = restyle.maybe_hold_phone(scene, read_notes(photo.stem)["hands"], rng.spawn(1)[0])
-    stretch, tilt = 1 + 0.55 * rng.random() ** 2, rng.normal(0, 2.5)
-    setting = ("shop", "room", "street")[(int(photo.stem) + number) % 3]
-    if number == CLUTTER_VIEW:
-        scene = backdrops.move_into_clutter(scene, read_scene(others[rng.integers(len(others))]), rng)
-        margins = rng.uniform(0.02, [0.13, 0.06, 0.13, 0.06])
-        scene = cut(scene, full_length(scene, margins), int(rng.integers(26, 44)), stretch, tilt)
-        scene = Scene(shoot_badly(scene.rgb * min(1, rng.uniform(0.5, 1.5)), rng), scene.labels)
-    elif setting == "shop":
-        scene = backdrops.move_to_studio(scene, rng) if rng.random() < 0.7 else scene
-        frame = shop_crop(scene, rng)
-        scene = cut(scene, frame, round(np.sqrt(rng.uniform(550, 850) * frame[3] / frame[2] / stretch)), stretch, tilt)
+        scene = backdrops.add_bystander(scene, _stranger(rng), rng)
+    if grid == HALF:
+        return frame_span(scene, grid, SPANS[rng.integers(len(SPANS))] + rng.normal(0, 0.025, 2), rng)
+    if grid == GLANCE and rng.random() < 0.4:
+        return frame_span(put_on_page(scene, rng), grid, rng.uniform([-0.5, 1], [0, 1.6]), rng)
+    margin = 0.15 if grid == GLANCE else 0.07
+    return frame_span(scene, grid, rng.uniform([-margin, 1], [0, 1 + margin]), rng)
+
+
+def make_example(rng: Generator) -> Example:
+    grid = list(SHARES)[rng.choice(len(SHARES), p=list(SHARES.values()))]
+    if grid == CLOSE_UP:
+        view = _hand(rng)
+    elif rng.random() < {GLANCE: 0.2, HALF: 0.05}.get(grid, 0):
+        view = _unworn(grid, rng)
     else:
-        scene = backdrops.move_indoors(scene, rng) if setting == "room" else scene
-        if rng.random() < 0.2:
-            scene = backdrops.add_bystander(scene, read_scene(others[rng.integers(len(others))]), rng)
-        scene = cut(scene, full_length(scene, rng.uniform(0, 0.07, 4)), int(rng.integers(38, 53)), stretch, tilt)
-        scene = Scene(shoot_badly(scene.rgb, rng), scene.labels)
-    return Scene(scene.rgb[:, ::-1], scene.labels[:, ::-1]) if rng.random() < 0.67 else scene
-
-
-def features_of(backbone: Backbone, rgb: np.ndarray) -> np.ndarray:
-    size = (rgb.shape[1] // CELL * PATCH, rgb.shape[0] // CELL * PATCH)
-    return backbone(cv2.resize(rgb, size, interpolation=cv2.INTER_CUBIC))[0].transpose(1, 2, 0)
-
-
-def as_bytes(rgb: np.ndarray) -> np.ndarray:
-    return np.clip(rgb + 0.5, 0, 255).astype(np.uint8)
-
-
-def store_statistics(photos: list[Path], backbone: Backbone) -> None:
-    sample = [features_of(backbone, as_bytes(make_view(photo, 1, photos).rgb)) for photo in photos[:9]]
-    tokens = np.concatenate([features.reshape(-1, features.shape[2]) for features in sample])
-    np.save(STATISTICS, np.stack([tokens.mean(axis=0), tokens.std(axis=0)]))
-
-
-def store_view(view: Scene, path: Path, backbone: Backbone) -> None:
-    rgb, (mean, deviation) = as_bytes(view.rgb), np.load(STATISTICS)
-    steps = np.rint((features_of(backbone, rgb) - mean) / deviation * STEPS_PER_DEVIATION)
-    path.parent.mkdir(parents=True, exist_ok=True)
-    with path.with_suffix(".partial").open("wb") as file:
-        np.savez(file, features=np.clip(steps, -127, 127).astype(np.int8, order="C"), rgb=rgb, labels=view.labels)
-    path.with_suffix(".partial").rename(path)
-
-
-def main() -> None:
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("views", type=int, nargs="*", default=range(6), help="which views of each photo to make")
-    numbers = parser.parse_args().views
-    backbone, photos = Backbone(), labelled_photos("train")
-    if not STATISTICS.exists():
-        store_statistics(photos, backbone)
-
-    jobs = [("tune", photo, 0) for photo in labelled_photos("tune") if 0 in numbers]
-    unworn = [garment.path for garment in garment_photos("train")[::12]]
-    sources = {CLUTTER_VIEW: photos[:450], GLANCE_VIEW: photos[::2], UNWORN_VIEW: unworn}
-    jobs += [("train", photo, number) for number in numbers for photo in sources.get(number, photos)]
-    for split, photo, number in jobs:
-        path = FOLDER / split / f"{photo.stem}-{number}.npz"
-        if not path.exists():
-            store_view(make_view(photo, number, photos), path, backbone)
-
-
-if __name__ == "__main__":
-    main()
+        view = (_portrait if rng.random() < PORTRAIT_SHARE else _street)(grid, rng)
+    return {"pixels": expose(view.rgb, rng), "labels": view.labels.view(np.int16)}

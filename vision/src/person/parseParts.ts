@@ -9,14 +9,8 @@ import { type Part, PARTS, type Parts } from "./person";
 type Parse = { parts: Parts; armShare: Mask };
 
 /** The parts in a box of the photo, seen as about that many patches. */
-export const parseParts = async (
-  models: Models,
-  photo: Raster,
-  box: Box,
-  patchCount: number,
-  head: "person" | "hand" = "person",
-): Promise<Parse> => {
-  const outputs = await runDenseHead(models, head, cropRaster(photo, box), gridFor(box, patchCount));
+export const parseParts = async (models: Models, photo: Raster, box: Box, patchCount: number): Promise<Parse> => {
+  const outputs = await runDenseHead(models, "person", cropRaster(photo, box), gridFor(box, patchCount));
   const parts = Object.fromEntries(masksOf(outputs.parts).map((mask, at) => [PARTS[at], mask])) as Parts;
   return { parts, armShare: masksOf(outputs.armShare)[0] };
 };

@@ -45,7 +45,7 @@ export const redrawArms = ({ parts, arms }: Pick<Person, "parts" | "arms">, wind
   });
 };
 
-/** Reads a hand from close up, where the hand head parts its fingers and trims the rim of cloth around them. */
+/** Reads a hand from close up, which parts its fingers and trims the rim of cloth around them. */
 export const revisitHand = async (models: Models, photo: Raster, person: Person, side: Side): Promise<void> => {
   const { box, arms, pose } = person;
   const closeUp = clipBox(squareAround(pose.knuckle[side], CLOSE_UP.side * box.height), photo);
@@ -53,7 +53,7 @@ export const revisitHand = async (models: Models, photo: Raster, person: Person,
   const before = cropMask(arms, window);
   if (areaOf(before) < LEAST_SHARE * (CLOSE_UP.side * arms.height) ** 2) return;
 
-  const seen = armsOf(await parseParts(models, photo, closeUp, CLOSE_UP.patches, "hand"));
+  const seen = armsOf(await parseParts(models, photo, closeUp, CLOSE_UP.patches));
   const { data } = resizeMask(seen, window, boxInMask(boxInPhoto(window, arms, box), seen, closeUp));
   // A raised hand may hold a phone, which is easier to tell with the whole figure in view.
   const core = pose.knuckle[side].y < pose.elbow[side].y ? shrink(before, RIM) : createMask(window);

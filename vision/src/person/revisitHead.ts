@@ -27,11 +27,13 @@ export const revisitHead = async (models: Models, photo: Raster, box: Box, parts
   const unmirror = (mask: Mask): Mask =>
     resizeMask(mask, { width, height }, { ...wholeOf(mask), left: mask.width, width: -mask.width });
   const [before, now] = [anyOf(parts, REVISITED), unmirror(anyOf(second.parts, REVISITED))];
-  const say = maskFrom(
-    now,
-    (index, _, y) =>
-      0.5 * smoothStep(1, 0.85, y / height) * smoothStep(0.05, 0.25, before.data[index] + now.data[index]),
-  ).data;
+  const say = maskFrom(now, (index, _, y) => {
+    // From this close a plain wall can pass for cloth, so what was surely background stays so.
+    const figure = smoothStep(0.97, 0.85, parts.background.data[index]);
+    return (
+      0.5 * figure * smoothStep(1, 0.85, y / height) * smoothStep(0.05, 0.25, before.data[index] + now.data[index])
+    );
+  }).data;
   for (const part of PARTS) {
     const [{ data }, seen] = [parts[part], unmirror(second.parts[part])];
     for (let index = 0; index < say.length; index++) data[index] = lerp(data[index], seen.data[index], say[index]);

@@ -30,6 +30,8 @@ const GLANCE_PATCHES = 200;
 const CLOSE_LOOK = { margin: 0.05, patches: 520 };
 /** Someone covered to the wrists and cut off at the chin still shows this much skin. */
 const LEAST_SKIN_SHARE = 0.008;
+/** Shares of the view. Where nobody is in it, the head draws no background at all. */
+const WEARER_SHARE = { least: 0.005, most: 0.95 };
 
 /** One of the figures in a view, and each pixel's figure. */
 type Wearer = Region & { labels: Int32Array };
@@ -41,8 +43,9 @@ const findWearer = (parts: Parts): Wearer | null => {
   const { data } = parts.skin;
   for (let index = 0; index < labels.length; index++) if (data[index] > 0.7) skin[labels[index]]++;
   const wearer = regions.find(({ label, area }) => skin[label] > LEAST_SKIN_SHARE * area);
-  if (!wearer || wearer.area < regions[0].area / 4 || wearer.area < 0.005 * labels.length) return null;
-  return { ...wearer, labels };
+  if (!wearer || wearer.area < regions[0].area / 4) return null;
+  const share = wearer.area / labels.length;
+  return share > WEARER_SHARE.least && share < WEARER_SHARE.most ? { ...wearer, labels } : null;
 };
 
 /** Bags stay, since one may hang by a strap too thin to be seen. */
