@@ -1,7 +1,7 @@
 """Step 2: runs the backbone on every example: stickers, altered copies, worn pieces, renderings and drawings."""
 
 from collections import Counter
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from functools import cache, partial
 
 import numpy as np
@@ -11,10 +11,10 @@ from common.splits import garment_photos, street_photos
 from facts.alter import alter, recolour
 from facts.drawn import DRAWINGS, draw_accessory
 from facts.example import Example, Random
-from facts.hems import other_hems, rehem
 from facts.labels import NOT_WEARABLE, Labels, best, category_of, read_labels
 from facts.scans import render_scan
 from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, street_sticker
+from facts.tailor import close_legs, cut_into_skirt, other_hems, rehem, swing_peak
 from facts.worn import worn_examples
 
 # A kind with fewer photos than this in one sleeve length gets mirrored, recoloured copies to make up the number.
@@ -23,7 +23,7 @@ MOST_COPIES = 3
 DRAWINGS_OF_A_KIND = 28
 BLANKS = 30
 # The share of each source's stickers that also appear altered, on their side, and as the whole photo.
-SHARES = {"home": (0.33, 0.45, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
+SHARES = {"home": (0.33, 1, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
 SHOP_SHARES = (0.5, 0.2, 0)
 
 
@@ -65,11 +65,33 @@ def _turned(name: str, turns: int, random: Random) -> Image.Image:
 
 
 def _recoloured(name: str, random: Random) -> Image.Image:
-    return recolour(alter(ImageOps.mirror(_upright(name)), random), random)
+    return recolour(_mirrored(name, random), random)
 
 
 def _rehemmed(name: str, hem: str, random: Random) -> Image.Image:
     return recolour(rehem(ImageOps.mirror(_upright(name)), read_labels()[name], hem), random)
+
+
+def _mirrored(name: str, random: Random) -> Image.Image:
+    return alter(ImageOps.mirror(_upright(name)), random)
+
+
+def _tailored(name: str, change: Callable[[Image.Image], Image.Image], random: Random) -> Image.Image:
+    changed = alter(change(_upright(name)), random)
+    return ImageOps.mirror(changed) if random.random() < 0.5 else changed
+
+
+def _home_copies(name: str, labels: Labels) -> Iterator[Example]:
+    yield Example(name, "mirrored", labels, partial(_mirrored, name))
+    for hem in other_hems(labels):
+        yield Example(name, hem, labels | {"hem": [hem]}, partial(_rehemmed, name, hem))
+    if best(labels, "kind") == "jeans":
+        skirt = labels | {"kind": ["skirt"], "hem": ["thigh"], "warmth": ["2"]}
+        yield Example(name, "skirt", skirt, partial(_tailored, name, cut_into_skirt))
+    if best(labels, "kind") in ("shorts", "trousers"):
+        yield Example(name, "closed", labels, partial(_tailored, name, close_legs))
+    if (best(labels, "kind"), best(labels, "view")) == ("cap", "above"):
+        yield Example(name, "side", labels | {"view": ["side"]}, partial(_tailored, name, swing_peak))
 
 
 def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
@@ -87,13 +109,12 @@ def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
         yield Example(name, "altered", labels, partial(_turned, name, 0))
     if is_turned:
         turns = chance.choice([1, 1, 2, 3, 3])
-        turned = labels | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}
+        turned = in_any_colour | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}
         yield Example(name, "turned", turned, partial(_turned, name, turns))
     for copy in range(min(MOST_COPIES, int(ENOUGH_OF_A_CUT / _cut_counts()[_cut_of(labels)] - chance.random()))):
         yield Example(name, f"copy{copy}", in_any_colour, partial(_recoloured, name))
     if plain.source == "home":
-        for hem in other_hems(labels):
-            yield Example(name, hem, in_any_colour | {"hem": [hem]}, partial(_rehemmed, name, hem))
+        yield from _home_copies(name, in_any_colour)
 
 
 def _scan_examples(name: str, labels: Labels) -> Iterator[Example]:

@@ -26,6 +26,7 @@ ATTRIBUTES = {
     "style": (0.2, CATEGORIES),
     "sleeve": (0.3, ("top", "outer", "dress")),
     "hem": (0.3, ("top", "outer", "bottom", "dress")),
+    "shoeCut": (0.8, ("shoes",)),
 }
 GAPS = ("lightness", "chroma", "hue", "busier", "plainer")
 GRADES = {"poor": 0.0, "fair": 0.6, "good": 1.0}
@@ -33,6 +34,8 @@ GRADES = {"poor": 0.0, "fair": 0.6, "good": 1.0}
 GAP_UNIT = 20
 # How hard the weights are pulled back to where they began, in judged pairs.
 RESTRAINT = {"affinity": 0.4, "category": 5.0}
+# A few odd garments must not teach that a value cannot stand in for itself.
+LEAST_TO_ITSELF = 0.7
 STEPS = 200
 
 _KINDS_IN = torch.tensor([[own == category for own in CATEGORY_OF_KIND.values()] for category in CATEGORIES]).float()
@@ -85,7 +88,8 @@ class Matcher(nn.Module):
 
     def affinity(self, name: str) -> Tensor:
         """From 0 to 1, for each wanted value and each owned one. What is learnt one way round half holds the other."""
-        return (self.first[name] + self.changes[name] + self.changes[name].T / 2).sigmoid()
+        learnt = (self.first[name] + self.changes[name] + self.changes[name].T / 2).sigmoid()
+        return learnt.maximum(LEAST_TO_ITSELF * torch.eye(len(learnt)))
 
     def weights(self) -> Tensor:
         return (self.usual_weights + self.own_weights).relu() * self.applies

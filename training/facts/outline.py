@@ -1,34 +1,20 @@
-"""Outlines the garment in a photo: as the cutout head's teacher did, or else with that head."""
+"""Outlines the garment in a photo."""
 
-from functools import cache
 from pathlib import Path
 
 import numpy as np
-import onnxruntime
 
-from common.backbone import PATCH
 from common.images import read_rgb
-from common.paths import MODELS, PHOTOS, WORK
+from common.paths import PHOTOS, WORK
+from cutout.guess import guess
 from cutout.masks import drop_specks, grow, read_mask, write_mask
-from cutout.photos import CELL, FOLDER, resize, view_size
-from facts.features import backbone
-
-# Half of what the server looks at, which is enough for a sticker of 224 pixels.
-PATCH_COUNT = 380
+from cutout.photos import resize
 
 
-@cache
-def _head() -> onnxruntime.InferenceSession:
-    return onnxruntime.InferenceSession(MODELS / "cutout.onnx", backbone().session.get_session_options())
-
-
-def _segment(rgb: np.ndarray) -> np.ndarray:
-    width, height = view_size(rgb.shape[1] / rgb.shape[0], PATCH_COUNT)
-    patches, _ = backbone()(resize(rgb, (width, height)))
-    detail = resize(rgb, (width // PATCH * CELL, height // PATCH * CELL))
-    likely = _head().run(["masks"], {"patches": patches[None], "detail": detail[None]})[0][0, 0]
+def _segment(photo: Path, size: tuple[int, int]) -> np.ndarray:
+    likely = guess(photo)[..., 0]
     likely *= grow(drop_specks(likely > likely.max() / 2, 0.2), 2) / likely.max()
-    return (resize(likely, (rgb.shape[1], rgb.shape[0])) * 2 - 0.5).clip(0, 1)
+    return (resize(likely, size) * 2 - 0.5).clip(0, 1)
 
 
 def _key_out(rgb: np.ndarray) -> np.ndarray | None:
@@ -43,10 +29,9 @@ def _key_out(rgb: np.ndarray) -> np.ndarray | None:
 
 def outline(photo: Path) -> np.ndarray:
     """Coverage from 0 to 255 at the photo's size."""
-    taught = FOLDER / "masks" / f"{photo.stem}.png"
-    path = taught if taught.exists() else WORK / "facts" / "masks" / photo.parent.name / taught.name
+    path = WORK / "facts" / "masks" / photo.parent.name / f"{photo.stem}.png"
     if not path.exists():
         rgb = read_rgb(photo)
         keyed = None if photo.is_relative_to(PHOTOS) else _key_out(rgb)
-        write_mask(path, _segment(rgb) if keyed is None else keyed)
+        write_mask(path, _segment(photo, (rgb.shape[1], rgb.shape[0])) if keyed is None else keyed)
     return np.rint(read_mask(path) * 255).astype(np.uint8)

@@ -106,7 +106,8 @@ def report(head: FactsHead, examples: Examples, source: str, version: str) -> No
     for name, logits in head(examples.sight.take(rows)).items():
         marks = examples.marks[name][rows]
         is_right = marks.gather(1, logits.argmax(1, keepdim=True))[marks.any(1)] > 0
-        print(f"{source} {name}: {is_right.float().mean():.1%} of {len(is_right)}")
+        if len(is_right):
+            print(f"{source} {name}: {is_right.float().mean():.1%} of {len(is_right)}")
 
 
 def main() -> None:

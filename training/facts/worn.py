@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterator
 from functools import partial
+from itertools import permutations
 
 import cv2
 import numpy as np
@@ -17,8 +18,11 @@ from facts.stickers import sticker_named, street_areas, street_sticker
 # The makers' labels for what the person head counts as part of the bottom, or as a bottom of its own.
 TIGHTS = ("tights", "stockings")
 LEGWEAR = (*TIGHTS, "leggings")
+OVER_TIGHTS = ("skirt", "shorts", "dress")
 # In pixels of a street photo.
 LEAST_LEGWEAR, STRAP_GAP = 2000, 21
+# Neighbours that the person head can take for one piece, or make out of one.
+NEIGHBOURS = {("top", "bottom"), ("outer", "top"), ("outer", "dress")}
 
 
 def _both_ways(name: str, labels: Labels, sticker: Callable[[], Image.Image], suffix: str = "") -> Iterator[Example]:
@@ -34,19 +38,32 @@ def _with_feet(name: str, _: Random) -> Image.Image:
     return in_place(Image.fromarray(pixels))
 
 
+def _in_place_together(stem: str, parts: list[str], _: Random) -> Image.Image:
+    return in_place(street_sticker(stem, *parts))
+
+
+def _outlined_together(stem: str, pieces: dict[str, Labels], legwear: list[str]) -> Iterator[Example]:
+    worn = {part: category_of(labels) for part, labels in pieces.items() if labels["wearable"] == ["yes"]}
+    for first, second in permutations(worn, 2):
+        if (worn[first], worn[second]) in NEIGHBOURS:
+            both = partial(_in_place_together, stem, [first, second, *(legwear if worn[second] == "bottom" else [])])
+            yield Example(f"street/{stem}-{first}+{second}", "together", {"pieces": ["two"]}, both, is_in_place=True)
+
+
 def _outfit_examples(stem: str) -> Iterator[Example]:
     areas = street_areas(stem)
     pieces = {part: read_labels()[name] for part in areas if (name := f"street/{stem}-{part}") in read_labels()}
     legwear = [part for part in LEGWEAR if areas.get(part, 0) > LEAST_LEGWEAR]
-    bares_legs = any(best(labels, "kind") in ("skirt", "shorts", "dress") for labels in pieces.values())
+    bares_legs = any(best(labels, "kind") in OVER_TIGHTS for labels in pieces.values())
     # Tights are no piece of an outfit, and nor are leggings that are worn as tights.
     for part in legwear:
         if part in TIGHTS or bares_legs:
             pieces[part] = pieces.get(part, {}) | NOT_WEARABLE
-    for part, labels in pieces.items():
-        name = f"street/{stem}-{part}"
+    yield from _outlined_together(stem, pieces, legwear)
+    for part in pieces:
+        name, labels = f"street/{stem}-{part}", pieces[part] | {"pieces": ["one"]}
         yield from _both_ways(name, labels, partial(sticker_named, name))
-        if legwear and best(labels, "kind") in ("skirt", "shorts"):
+        if legwear and best(labels, "kind") in OVER_TIGHTS:
             yield from _both_ways(name, labels, partial(street_sticker, stem, part, *legwear), "WithLegs")
         if category_of(labels) == "shoes" and best(labels, "kind") != "boots":
             yield Example(name, "withFeet", labels, partial(_with_feet, name), is_in_place=True)

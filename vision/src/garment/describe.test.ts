@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { COLOURS, DUPLICATE_ABOVE, HEM_LENGTHS, KINDS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
+import { COLOURS, DUPLICATE_ABOVE, HEM_LENGTHS, KINDS, PATTERNS, SLEEVE_LENGTHS, STYLES } from "@penderie/core";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { cutOut } from "../cutout/cutOut";
@@ -7,7 +7,7 @@ import { toRaster } from "../image/raster";
 import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { sameness } from "../similarity/sameness";
-import { IDENTITY_LENGTH } from "../similarity/likeness";
+import { IDENTITY_LENGTH, SHOE_CUTS } from "../similarity/likeness";
 import { measureLikeness } from "../similarity/measureLikeness";
 import { describeSticker } from "./describe";
 import { readSquare } from "./readSquare";
@@ -24,7 +24,15 @@ const patch = (width, height) => toRaster(sharp({ create: { width, height, chann
 
 test("the head was trained on today's vocabulary", async () => {
   const reading = await readSquare(models, await onWhite(await patch(8, 8)));
-  const lists = { kind: KINDS, colour: COLOURS, style: STYLES, sleeve: SLEEVE_LENGTHS, hem: HEM_LENGTHS };
+  const lists = {
+    kind: KINDS,
+    colour: COLOURS,
+    style: STYLES,
+    sleeve: SLEEVE_LENGTHS,
+    hem: HEM_LENGTHS,
+    pattern: PATTERNS,
+    shoeCut: SHOE_CUTS,
+  };
   for (const [name, values] of Object.entries(lists)) expect(reading[name], name).toHaveLength(values.length);
   expect(reading.identity).toHaveLength(IDENTITY_LENGTH);
 });

@@ -4,7 +4,7 @@ import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest } from "./chooseFacts";
-import { type Reading, readSquare } from "./readSquare";
+import { readBothWays, type Reading, readSquare } from "./readSquare";
 import { inPlace, onWhite, type Outline } from "./squares";
 
 export type Description = {
@@ -15,6 +15,8 @@ export type Description = {
   likeness: Likeness;
   /** The probability that this is something to wear. */
   isGarment: number;
+  /** The probability that the outline of a worn piece does not hold two. */
+  isOnePiece: number;
 };
 
 const VIEWS: View[] = ["front", "above", "side"];
@@ -22,9 +24,8 @@ const QUARTER_TURNS = [1, 2, 3];
 
 /** Each turn that is tried costs a reading, so none follows one that is this likely to be upright. */
 const SURELY_UPRIGHT = 0.9;
-const MOST_TRIES = 2;
-/** Turning an upright piece is far worse than leaving a sideways one, so a turn must add this much to those odds. */
-const LEAST_GAIN = 0.5;
+/** Turning an upright piece is far worse than leaving a sideways one: a turn must multiply those odds, and reach these. */
+const WORTH_TURNING = { gain: 2, odds: 0.45 };
 
 const hasAWayUp = (reading: Reading): boolean => {
   const { category } = chooseFacts(reading);
@@ -38,12 +39,12 @@ const readUpright = async (models: Models, sticker: Raster): Promise<{ reading: 
   });
   const asItLies = await readTurned(0);
   const odds = asItLies.reading.turns;
+  const toBeat = Math.max(WORTH_TURNING.gain * odds[0], WORTH_TURNING.odds);
   let best = asItLies;
-  for (const quarterTurns of QUARTER_TURNS.toSorted((a, b) => odds[b] - odds[a]).slice(0, MOST_TRIES)) {
-    if (best.reading.turns[0] >= SURELY_UPRIGHT || odds[0] + LEAST_GAIN >= 1) break;
+  for (const quarterTurns of QUARTER_TURNS.toSorted((a, b) => odds[b] - odds[a])) {
+    if (best.reading.turns[0] >= SURELY_UPRIGHT || toBeat >= 1) break;
     const turned = await readTurned(quarterTurns);
-    const toBeat = Math.max(odds[0] + LEAST_GAIN, best.reading.turns[0]);
-    if (turned.reading.turns[0] > toBeat && hasAWayUp(turned.reading)) best = turned;
+    if (turned.reading.turns[0] > Math.max(toBeat, best.reading.turns[0]) && hasAWayUp(turned.reading)) best = turned;
   }
   return best;
 };
@@ -54,6 +55,7 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
   view: likeliest(VIEWS, reading.view),
   likeness: packLikeness(reading),
   isGarment: reading.wearable[1],
+  isOnePiece: reading.pieces[0],
 });
 
 /** Files a trimmed sticker, whichever way it lies. */
@@ -71,5 +73,5 @@ export const describeInPlace = async (
   models: Models,
   photo: Raster,
   piece: Outline,
-  wornAs: Category,
-): Promise<Description> => describe(await readSquare(models, inPlace(photo, piece)), 0, wornAs);
+  wornAs?: Category,
+): Promise<Description> => describe(await readBothWays(models, inPlace(photo, piece)), 0, wornAs);

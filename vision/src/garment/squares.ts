@@ -1,6 +1,6 @@
 import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
 import { boxInMask } from "../geometry/frames";
-import { alphaOf, type Mask, resizeMask } from "../image/mask";
+import { alphaOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { cropRaster, type Raster, toRaster, toSharp } from "../image/raster";
 
 /** What the head reads: a picture, which is stretched to the mask's size, and where in it the piece is. */
@@ -33,3 +33,8 @@ export const inPlace = (photo: Raster, { box, mask }: Outline): Square => {
     piece: resizeMask(mask, { width: SIDE, height: SIDE }, boxInMask(frame, mask, box)),
   };
 };
+
+export const mirrored = async ({ picture, piece }: Square): Promise<Square> => ({
+  picture: await toRaster(toSharp(picture).flop()),
+  piece: maskFrom(piece, (_, x, y) => piece.data[(y + 1) * piece.width - 1 - x]),
+});

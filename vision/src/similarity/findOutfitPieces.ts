@@ -1,21 +1,20 @@
-import { CATEGORIES, type Kind, KINDS, KINDS_BY_CATEGORY } from "@penderie/core";
+import { CATEGORIES } from "@penderie/core";
 import { liftOut } from "../cutout/edge";
 import { findItems } from "../cutout/findItems";
 import { fitWithin, openPhoto, type Photo, viewOf } from "../cutout/photo";
 import { segment } from "../cutout/segment";
 import { trim } from "../cutout/sticker";
-import { describeInPlace, describeSticker } from "../garment/describe";
+import { describeSticker } from "../garment/describe";
 import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
 import { boundsOf, cropMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import type { Part } from "../person/person";
 import { findWornPieces } from "../person/wornPieces";
 import { Refusal } from "../refusal";
 import type { SeenPiece } from "../types";
 import { splitFlatLay } from "./flatLay";
-import { unpackLikeness } from "./likeness";
+import { fileOutfit } from "./wornOutfit";
 
 /** A glance tells whether the clothes are worn. Only a flat lay needs their outlines. */
 const GLANCE = { patches: 160, generosity: 1 };
@@ -25,31 +24,6 @@ const VIEW_LENGTH = 1200;
 /** Room for a piece's soft edge, in the mask's pixels. */
 const FRINGE = 3;
 const LEAST_GARMENT = 0.5;
-const LEAST_ACCESSORY = 0.4;
-
-const KINDS_OF_PART: Partial<Record<Part, readonly Kind[]>> = {
-  head: KINDS_BY_CATEGORY.head,
-  bag: ["bag", "backpack"],
-  neckwear: ["scarf", "tie"],
-  belt: ["belt"],
-  glasses: ["glasses"],
-};
-
-/** Hair, a collar or a fold can pass for an accessory, so one counts only if it also looks like what is worn there. */
-const fitsItsPart = ({ facts: { kind }, likeness }: SeenPiece, part: Part): boolean => {
-  const kinds = KINDS_OF_PART[part];
-  return !kinds || (kinds.includes(kind) && unpackLikeness(likeness).kind[KINDS.indexOf(kind)] >= LEAST_ACCESSORY);
-};
-
-const piecesWorn = async (models: Models, view: Raster): Promise<SeenPiece[]> => {
-  const pieces: SeenPiece[] = [];
-  for (const worn of await findWornPieces(models, view)) {
-    const { facts, likeness, isGarment } = await describeInPlace(models, view, worn, worn.category);
-    const isTights = worn.part === "bottom" && isGarment < LEAST_GARMENT;
-    if (!isTights && fitsItsPart({ facts, likeness }, worn.part)) pieces.push({ facts, likeness });
-  }
-  return pieces;
-};
 
 const piecesLaidOut = async (models: Models, photo: Photo, view: Raster): Promise<SeenPiece[]> => {
   const seen = await segment(models, photo, wholeOf(photo), CLOSE_LOOK);
@@ -73,7 +47,8 @@ export const findOutfitPieces = async (models: Models, bytes: Uint8Array): Promi
     viewOf(photo, wholeOf(photo), fitWithin(photo, VIEW_LENGTH)),
     segment(models, photo, wholeOf(photo), GLANCE),
   ]);
-  const worn = findItems(glimpse)[0]?.isWorn === false ? [] : await piecesWorn(models, view);
+  const found = findItems(glimpse)[0]?.isWorn === false ? [] : await findWornPieces(models, view);
+  const worn = await fileOutfit(models, view, found);
   const pieces = worn.length > 0 ? worn : await piecesLaidOut(models, photo, view);
   if (pieces.length === 0) throw new Refusal("noGarment");
   return pieces.sort((a, b) => CATEGORIES.indexOf(a.facts.category) - CATEGORIES.indexOf(b.facts.category));

@@ -2,6 +2,18 @@ import { COLOURS, HEM_LENGTHS, KINDS, PATTERNS, SLEEVE_LENGTHS, STYLES } from "@
 import type { Likeness } from "../types";
 
 export const IDENTITY_LENGTH = 256;
+/** Finer than the kinds of shoes. Backless are flip-flops, slides, clogs and slippers. */
+export const SHOE_CUTS = [
+  "backless",
+  "flatSandal",
+  "highSandal",
+  "flatShoe",
+  "highShoe",
+  "flatBoot",
+  "highBoot",
+  "tallBoot",
+  "snowBoot",
+] as const;
 
 /** The parts of a likeness in their order, and how many numbers each has. */
 const LENGTHS = {
@@ -15,6 +27,7 @@ const LENGTHS = {
   style: STYLES.length,
   sleeve: SLEEVE_LENGTHS.length,
   hem: HEM_LENGTHS.length,
+  shoeCut: SHOE_CUTS.length,
 };
 
 export type Traits = Record<keyof typeof LENGTHS, Float32Array>;

@@ -3,7 +3,7 @@ import { lerp } from "../geometry/scalar";
 import { type Profile, profileAt } from "../geometry/series";
 import type { Likeness } from "../types";
 import { dot, unpackLikeness } from "./likeness";
-import { colourGaps, lightnessOf } from "./tints";
+import { colourDistance, lightnessOf } from "./tints";
 
 /** From the cosine of two identities to sameness. The middle point is where copies and different garments part. */
 const SAMENESS: Profile = [
@@ -17,9 +17,8 @@ const RELIGHTING = { reach: 6, penalty: 0.12 };
 /** From 0 to 1: how surely two pictures show the very same garment in the same colour. */
 export const sameness = (a: Likeness, b: Likeness): number => {
   const [first, second] = [unpackLikeness(a), unpackLikeness(b)];
-  const { lightness, chroma, hue } = colourGaps(first, second);
   // Light moves a pale colour about twice as far as a dark one.
   const sway = lerp(0.5, 1.35, (lightnessOf(first) + lightnessOf(second)) / 200);
-  const recolouring = RELIGHTING.penalty * Math.max(0, Math.hypot(lightness, chroma, hue) / sway - RELIGHTING.reach);
+  const recolouring = RELIGHTING.penalty * Math.max(0, colourDistance(first, second) / sway - RELIGHTING.reach);
   return profileAt(SAMENESS, dot(first.identity, second.identity) - recolouring);
 };

@@ -18,6 +18,8 @@ export const colourGaps = (a: Traits, b: Traits): { lightness: number; chroma: n
   };
 };
 
+export const colourDistance = (a: Traits, b: Traits): number => Math.hypot(...Object.values(colourGaps(a, b)));
+
 /** How much more varied the colours of `a` are than those of `b`, in CIELAB units. */
 export const excessVariety = (a: Traits, b: Traits): number =>
   Math.hypot(...deviationOf(a).map((deviation, axis) => Math.max(0, deviation - deviationOf(b)[axis])));

@@ -1,0 +1,59 @@
+"""Makes what few home photos show out of what many do: long coats, denim skirts, closed legs, side-on caps."""
+
+import cv2
+import numpy as np
+from PIL import Image
+
+from facts.labels import Labels, best
+from facts.squares import trim
+
+# In centimetres below the shoulders, on a woman of average height.
+DROP = {"hip": 68, "thigh": 84, "knee": 101, "calf": 121, "ankle": 142}
+WAIST = 42
+# As a share of the width below the waistband: the legs of jeans seldom part higher than this.
+RISE = 0.58
+# For each kind: the hems that it comes in, and the share of its length that holds collar, waist and cuffs.
+_LEGS = ("thigh", "knee", "calf", "ankle")
+_COAT = (("hip", "thigh", "knee", "calf"), 0.72)
+CUTS = {"dress": (_LEGS, 0.5), "skirt": (_LEGS, 0.2), "coat": _COAT, "trenchCoat": _COAT, "puffer": _COAT}
+
+
+def other_hems(labels: Labels) -> list[str]:
+    hems, _ = CUTS.get(best(labels, "kind"), ((), 0))
+    return [hem for hem in hems if hem not in labels["hem"]] if best(labels, "hem") in hems else []
+
+
+def rehem(sticker: Image.Image, labels: Labels, hem: str) -> Image.Image:
+    kind = best(labels, "kind")
+    start = WAIST if kind == "skirt" else 0
+    drop = np.mean([DROP[each] for each in labels["hem"] if each in DROP])
+    pixels = np.array(trim(sticker))
+    height = round(len(pixels) * (DROP[hem] - start) / (drop - start))
+    if height <= len(pixels):
+        return Image.fromarray(pixels[:height])
+    kept = round(CUTS[kind][1] * len(pixels))
+    return Image.fromarray(np.concatenate([pixels[:kept], cv2.resize(pixels[kept:], (pixels.shape[1], height - kept))]))
+
+
+def cut_into_skirt(sticker: Image.Image) -> Image.Image:
+    """Jeans without their legs, and lengthened: pockets, a fly and denim alone must not mean shorts."""
+    pixels = np.array(trim(sticker))
+    waist = np.count_nonzero(pixels[len(pixels) // 10, :, 3])
+    rise = round(min(RISE * waist, len(pixels) / 4))
+    kept = rise * 2 // 3
+    return Image.fromarray(np.concatenate([pixels[:kept], cv2.resize(pixels[kept:rise], (pixels.shape[1], rise))]))
+
+
+def close_legs(sticker: Image.Image) -> Image.Image:
+    """Shorts or trousers whose legs touch, as on a hanger: an outline without a gap must not mean a skirt."""
+    pixels = np.array(trim(sticker))
+    closed = np.zeros_like(pixels)
+    for row, cloth in zip(closed, (row[row[:, 3] > 127] for row in pixels), strict=True):
+        row[(len(row) - len(cloth)) // 2 :][: len(cloth)] = cloth
+    return Image.fromarray(closed)
+
+
+def swing_peak(sticker: Image.Image) -> Image.Image:
+    """A cap that was seen from above, with its peak out to one side."""
+    swung = trim(sticker).rotate(55, Image.Resampling.BILINEAR, expand=True)
+    return swung.resize((swung.width, swung.height * 3 // 4))

@@ -1,0 +1,31 @@
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import { maskFrom } from "../image/mask";
+import { toRaster } from "../image/raster";
+import { MODELS_DIR } from "../models/download";
+import { loadModels } from "../models/runtime";
+import { findWornPieces } from "../person/wornPieces";
+import { fileOutfit } from "./wornOutfit";
+
+const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
+const photo = await toRaster(sharp("dev/samples/mannequin.jpg"));
+const { top, bottom } = Object.fromEntries((await findWornPieces(models, photo)).map((piece) => [piece.part, piece]));
+
+const categoriesOf = async (found) => (await fileOutfit(models, photo, found)).map(({ facts }) => facts.category);
+
+test("a top and a bottom of different cloth stay apart", async () => {
+  expect(await categoriesOf([top, bottom])).toEqual(["top", "bottom"]);
+});
+
+test("a top whose sides were taken for an outer is whole again", async () => {
+  const strip = (isMiddle) =>
+    maskFrom(top.mask, (index, x) =>
+      Math.abs(x / top.mask.width - 0.5) < 0.15 === isMiddle ? top.mask.data[index] : 0,
+    );
+  const outer = { ...top, mask: strip(false), part: "outer", category: "outer" };
+  expect(await categoriesOf([bottom, outer, { ...top, mask: strip(true) }])).toEqual(["bottom", "top"]);
+});
+
+test("what was taken for a bag but looks like none is left out", async () => {
+  expect(await categoriesOf([top, { ...bottom, part: "bag", category: "accessory" }])).toEqual(["top"]);
+});
