@@ -40,17 +40,19 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const { parts, figure, zoom } = scene;
   const reach = WISPS * figure.unit;
   const near = nearnessTo({ ...oldClothes, box: head.box }, reach);
-  const [mouth, chin, belowJaw] = [middleOf(figure.pose.mouth).y, chinOf(figure.pose).y, belowJawOf(figure)];
+  const lowerLip = middleOf(figure.pose.mouth).y + 0.025 * figure.unit;
+  const [chin, belowJaw] = [chinOf(figure.pose).y, belowJawOf(figure)];
   return fadeLayer(liftFinely(head, scene), (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
+    if (point.y < lowerLip) return 1;
     const isSkin = sampleMask(parts.skin, point.x, point.y);
     const fromCollar = reach - sampleMask(near, point.x, point.y);
     // A chin that lay in a scarf has its ragged edge and its colour.
-    const offCollar = point.y > mouth && !isInside(parts.head)(point.x, point.y) ? smoothStep(0.5, 4, fromCollar) : 1;
+    const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(0.5, 4, fromCollar);
     // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
     if (isSkin > 0.4) {
       const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);
-      return offCollar * smoothStep(lerp(0.04, 0.015, byCollar), lerp(0.005, -0.005, byCollar), belowJaw(point));
+      return offCollar * smoothStep(lerp(0.042, 0.015, byCollar), lerp(0.015, -0.005, byCollar), belowJaw(point));
     }
     if (point.y < chin) return offCollar;
     const toEnd = 1 - sampleMask(near, point.x, point.y + 0.25 * reach) / reach;
