@@ -1,10 +1,10 @@
-import { distance, type Point } from "../geometry/point";
+import { type Covers, distance, type Point } from "../geometry/point";
 import { clamp } from "../geometry/scalar";
 import { alphaOf, isInside, type Mask, sampleMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 
 /** A sticker and its shape. */
-export type Cloth = { raster: Raster; mask: Mask; covers: (x: number, y: number) => boolean; outline: Point[] };
+export type Cloth = { raster: Raster; mask: Mask; covers: Covers; outline: Point[] };
 
 export const clothOf = (raster: Raster): Cloth => {
   const mask = alphaOf(raster);
@@ -23,7 +23,7 @@ export const clothOf = (raster: Raster): Cloth => {
 
 /** Whether a point is off the cloth or on its inside. */
 export const openingOf =
-  ({ covers }: Cloth, inside: Mask): Cloth["covers"] =>
+  ({ covers }: Cloth, inside: Mask): Covers =>
   (x, y) =>
     !covers(x, y) || sampleMask(inside, x, y) > 0.5;
 

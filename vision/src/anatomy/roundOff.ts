@@ -1,6 +1,7 @@
 import { march } from "../geometry/path";
+import { DOWN } from "../geometry/point";
 import { evenly, lerp, smoothStep } from "../geometry/scalar";
-import { seriesAt, smoothSeries } from "../geometry/series";
+import { seriesAt, smoothSeries, tautOver } from "../geometry/series";
 import type { Span } from "../geometry/strip";
 import { type Mask, maskFrom } from "../image/mask";
 import { type Cloth, openingOf } from "./cloth";
@@ -9,23 +10,10 @@ const COLUMNS = 33;
 /** As a share of the chest's width: cloth that stands further than this into the opening is a collar or a slit's edge. */
 const DEEPEST_NOTCH = 0.07;
 
-/** The least values that are nowhere below these and nowhere dip. */
-const tautOver = (values: number[]): number[] =>
-  values.map((value, at) => {
-    let taut = value;
-    for (let left = 0; left < at; left++) {
-      for (let right = at + 1; right < values.length; right++)
-        taut = Math.max(taut, lerp(values[left], values[right], (at - left) / (right - left)));
-    }
-    return taut;
-  });
-
 /** A neckline without a collar is one curve from shoulder to shoulder, so notches that a print led the head into are cut away. */
 export const roundOff = (cloth: Cloth, inside: Mask, { left, right }: Span, chest: number): Mask => {
   const isOpen = openingOf(cloth, inside);
-  const depths = evenly(COLUMNS, (t) =>
-    march({ x: lerp(left.x, right.x, t), y: 0 }, { x: 0, y: 1 }, inside.height, isOpen),
-  );
+  const depths = evenly(COLUMNS, (t) => march({ x: lerp(left.x, right.x, t), y: 0 }, DOWN, inside.height, isOpen));
   const taut = tautOver(depths);
   if (taut.some((depth, at) => depth - depths[at] > DEEPEST_NOTCH * chest)) return inside;
   const curve = smoothSeries(taut, 1);

@@ -1,5 +1,5 @@
 import { type Path, pathAt } from "../geometry/path";
-import { between, distance } from "../geometry/point";
+import { between, type Covers, distance } from "../geometry/point";
 import { evenly } from "../geometry/scalar";
 import type { Rung } from "./anatomy";
 
@@ -8,8 +8,6 @@ const RUNGS = 9;
 /** In widths of the guessed rung: how far past each end the true edge may be, and the least that counts as the limb. */
 const REACH = 0.7;
 const NARROWEST = 0.45;
-
-type Covers = (x: number, y: number) => boolean;
 
 /** Slides a rung's ends along its own line to the limb's edges. An end with no edge in reach stays. */
 export const fitRung = (guess: Rung, isLimb: Covers): Rung => {

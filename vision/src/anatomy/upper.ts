@@ -1,5 +1,5 @@
 import { march } from "../geometry/path";
-import { bothSides, direction, distance, otherSide, SIDES, step } from "../geometry/point";
+import { bothSides, direction, distance, DOWN, otherSide, SIDES, step } from "../geometry/point";
 import { mean } from "../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
 import type { Models } from "../models/runtime";
@@ -34,10 +34,10 @@ const levelled = (cloth: Cloth, shoulder: Span, armpit: Span): Span => {
 
 /** The line between the armpits is worn across the chest, so it moves down until it lies on cloth. */
 const onCloth = (cloth: Cloth, armpit: Span): Span => {
-  const [down, chest] = [{ x: 0, y: 1 }, widthOf(armpit)];
-  const gap = march(middleOf(armpit), down, chest, (x, y) => !cloth.covers(x, y));
+  const chest = widthOf(armpit);
+  const gap = march(middleOf(armpit), DOWN, chest, (x, y) => !cloth.covers(x, y));
   if (gap < (LOW_BACK.margin * chest) / 2 || gap > LOW_BACK.deepest * chest) return armpit;
-  return bothSides((side) => snap(cloth, step(armpit[side], down, gap + LOW_BACK.margin * chest), 0));
+  return bothSides((side) => snap(cloth, step(armpit[side], DOWN, gap + LOW_BACK.margin * chest), 0));
 };
 
 export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {

@@ -31,6 +31,13 @@ export const scaleSize = ({ width, height }: Size, factor: number): Size => ({
   height: Math.max(1, Math.round(height * factor)),
 });
 
+export const scaleBox = ({ left, top, width, height }: Box, factor: number): Box => ({
+  left: left * factor,
+  top: top * factor,
+  width: width * factor,
+  height: height * factor,
+});
+
 export const boxAround = (a: Box, b: Box): Box => {
   const [left, top] = [Math.min(a.left, b.left), Math.min(a.top, b.top)];
   return {

@@ -1,4 +1,4 @@
-import { between, direction, distance, dot, type Point, subtract } from "./point";
+import { between, type Covers, direction, distance, dot, type Point, subtract } from "./point";
 import { clamp, evenly } from "./scalar";
 import { neighbours, profileAt, smoothSeries } from "./series";
 
@@ -42,7 +42,7 @@ export const nearestOnSegment = (point: Point, from: Point, to: Point): { t: num
 };
 
 /** How far one can walk from a point while `holds` stays true, up to `limit`. */
-export const march = (from: Point, along: Point, limit: number, holds: (x: number, y: number) => boolean): number => {
+export const march = (from: Point, along: Point, limit: number, holds: Covers): number => {
   let walked = 0;
   while (walked < limit && holds(from.x + along.x * (walked + 0.5), from.y + along.y * (walked + 0.5))) walked++;
   return Math.min(walked, limit);

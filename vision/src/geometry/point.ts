@@ -3,6 +3,12 @@ import { lerp } from "./scalar";
 /** In pixels, with y growing downward. The centre of the first pixel is (0.5, 0.5). */
 export type Point = { x: number; y: number };
 
+export const DOWN: Point = { x: 0, y: 1 };
+export const UP: Point = { x: 0, y: -1 };
+
+/** Whether a shape covers a point. */
+export type Covers = (x: number, y: number) => boolean;
+
 /** Left and right as seen in the picture, not as the wearer has them. */
 export type Sides<T> = { left: T; right: T };
 export type Side = keyof Sides<unknown>;

@@ -16,6 +16,20 @@ export const quantile = (values: ArrayLike<number>, share: number): number =>
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 
+export const indexOfLargest = (values: number[]): number => values.indexOf(Math.max(...values));
+
+export const extentOf = (values: number[]): [number, number] =>
+  values.reduce<[number, number]>(
+    ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
+    [Infinity, -Infinity],
+  );
+
+/** Turns a share of the way across into -1 at the left and 1 at the right. */
+export const offCentre = (u: number): number => 2 * u - 1;
+
+/** Turns a share of the way across into 0 at both ends and 1 in the middle. */
+export const arch = (u: number): number => 1 - offCentre(u) ** 2;
+
 /** A bump of height 1 at `centre`. */
 export const bell = (value: number, centre: number, spread: number): number =>
   Math.exp(-(((value - centre) / spread) ** 2));

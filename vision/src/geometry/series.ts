@@ -35,6 +35,17 @@ export const smoothSeries = (values: readonly number[], spread: number): number[
 export const dropSpikes = (values: readonly number[], reach: number): number[] =>
   values.map((_, index) => median(values.slice(Math.max(0, index - reach), index + reach + 1)));
 
+/** The least values that are nowhere below these and nowhere dip. */
+export const tautOver = (values: number[]): number[] =>
+  values.map((value, at) => {
+    let taut = value;
+    for (let left = 0; left < at; left++) {
+      for (let right = at + 1; right < values.length; right++)
+        taut = Math.max(taut, lerp(values[left], values[right], (at - left) / (right - left)));
+    }
+    return taut;
+  });
+
 export type Reading = { value: number; weight: number };
 
 /** A smooth series through uneven readings. Where none is near, it eases toward `fallback`. */

@@ -1,3 +1,4 @@
+import type { Box } from "./box";
 import { type Path, pathAt, resamplePath, smoothPath } from "./path";
 import { between, distance, type Point, type Side, type Sides } from "./point";
 import { evenly } from "./scalar";
@@ -30,6 +31,10 @@ export const patchOf =
     return between(left, right, u);
   };
 
+export const boxPatch =
+  ({ left, top, width, height }: Box): Patch =>
+  (u, v) => ({ x: left + u * width, y: top + v * height });
+
 /** A quick stand-in for a smooth patch that is slow to work out. */
 export const tabulate = (patch: Patch, steps: number): Patch => {
   const rows = evenly(steps, (v) => evenly(steps, (u) => patch(u, v)));
@@ -39,7 +44,7 @@ export const tabulate = (patch: Patch, steps: number): Patch => {
   };
 };
 
-export const edgeOf = (strip: Strip, side: Side): Point[] => strip.map((span) => span[side]);
+const edgeOf = (strip: Strip, side: Side): Point[] => strip.map((span) => span[side]);
 
 export const joinEdges = (left: Path, right: Path): Span[] =>
   left.map((point, index) => ({ left: point, right: right[index] }));

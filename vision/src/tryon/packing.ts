@@ -1,8 +1,8 @@
 import { deserialize, serialize } from "node:v8";
 import { deflateSync, inflateSync } from "node:zlib";
 import type { Box, Size } from "../geometry/box";
-import { boundsOf, createMask, cropMask, type Mask } from "../image/mask";
 import type { Area } from "../image/area";
+import { boundsOf, createMask, cropMask, type Mask } from "../image/mask";
 
 /** Node documents this format as safe to store: later versions read it. */
 export const pack = (value: unknown): Uint8Array => deflateSync(serialize(value), { level: 1 });

@@ -64,8 +64,8 @@ export const trimYoke = (yoke: Yoke, figure: Figure, isOpen: boolean): ((point: 
   const depthAt = belowShoulders(figure, yoke);
   const insetAt = yoke.hasSleeves ? () => UNTRIMMED : withinArmholes(figure, yoke);
   return (point) => {
-    const offCentre = Math.abs(point.x - base.x);
-    const offNeck = Math.max(offCentre - radius, point.y - lowest + 0.07 * figure.unit * (offCentre / radius) ** 2.6);
+    const aside = Math.abs(point.x - base.x);
+    const offNeck = Math.max(aside - radius, point.y - lowest + 0.07 * figure.unit * (aside / radius) ** 2.6);
     return 0.5 + Math.min(offNeck, depthAt(point), insetAt(point)) / EDGE_WIDTH;
   };
 };

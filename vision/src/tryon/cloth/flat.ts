@@ -1,8 +1,8 @@
 import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import type { Size } from "../../geometry/box";
 import { march, pathLength } from "../../geometry/path";
-import { between, bothSides, direction, distance, outward, type Side, step } from "../../geometry/point";
-import { evenly, lerp, median } from "../../geometry/scalar";
+import { between, bothSides, type Covers, direction, distance, outward, type Side, step } from "../../geometry/point";
+import { arch, evenly, lerp, median } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
 import {
   joinEdges,
@@ -35,7 +35,7 @@ export const standsAboveNeck = ({ neck, armpit }: UpperAnatomy): boolean =>
   Math.min(neck.left.y, neck.right.y) > LOWEST_COLLAR * widthOf(armpit);
 
 /** Whether a mask that stretches over a picture holds a point of that picture. */
-export const coveredBy = (mask: Mask, size: Size): ((x: number, y: number) => boolean) => {
+export const coveredBy = (mask: Mask, size: Size): Covers => {
   const holds = isInside(mask);
   return (x, y) => holds((x * mask.width) / size.width, (y * mask.height) / size.height);
 };
@@ -46,7 +46,7 @@ const measured = (whole: Patch, left: number, right: number): Flat => ({
   widthAt: (v) => pathLength(evenly(5, (u) => whole(u, v))),
 });
 
-const traceSides = (top: Span, hem: Span, isCloth: (x: number, y: number) => boolean): Strip => {
+const traceSides = (top: Span, hem: Span, isCloth: Covers): Strip => {
   const rows = evenly(ROWS, (v) => spanAt([top, hem], v));
   const edges = bothSides((side) => {
     const reaches = rows.map((row, at) => {
@@ -70,7 +70,7 @@ const traceSides = (top: Span, hem: Span, isCloth: (x: number, y: number) => boo
 };
 
 /** The cloth between a line across the garment and its hem, following the real sides and the hem's curve. */
-export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) => boolean): Flat => {
+export const flatPanel = (top: Span, hem: Span, isCloth: Covers): Flat => {
   const straight = patchOf(traceSides(top, hem, isCloth));
   const downAt = (u: number) => direction(straight(u, 0.5), straight(u, 1));
   const overhangs = evenly(HEM_COLUMNS, (share) => {
@@ -82,12 +82,12 @@ export const flatPanel = (top: Span, hem: Span, isCloth: (x: number, y: number) 
   const curve = smoothSeries(dropSpikes(overhangs, 2), 2);
   const downs = evenly(HEM_COLUMNS, downAt);
   const [shiftsX, shiftsY] = (["x", "y"] as const).map((axis) => downs.map((down, at) => down[axis] * curve[at]));
-  const offCentre = evenly(ROWS, (v) => lerp(middleOf(top).x, middleOf(hem).x, v) - straight(0.5, v).x);
+  const drifts = evenly(ROWS, (v) => lerp(middleOf(top).x, middleOf(hem).x, v) - straight(0.5, v).x);
   return measured(
     (u, v) => {
       const { x, y } = straight(u, v);
       // A wavy side must not bend a print or a placket in the middle.
-      const toMiddle = seriesAt(offCentre, v) * (1 - (2 * u - 1) ** 2);
+      const toMiddle = seriesAt(drifts, v) * arch(u);
       return { x: x + toMiddle + v * seriesAt(shiftsX, u), y: y + v * seriesAt(shiftsY, u) };
     },
     PANEL_MARGIN,
@@ -123,7 +123,7 @@ export const flatTube = (traced: Rung[], side: Side): Flat => {
 };
 
 /** The last rung is a straight line, which can cut off a hem's trim. This moves it by up to `reach`, to where the cloth ends. */
-export const toItsEnd = ({ patch }: Flat, reach: number, isCloth: (x: number, y: number) => boolean): Patch => {
+export const toItsEnd = ({ patch }: Flat, reach: number, isCloth: Covers): Patch => {
   const onward = direction(patch(0.4, 0.7), patch(0.4, 1));
   const overhangs = evenly(7, (u) => march(step(patch(u, 1), onward, -reach), onward, 2 * reach, isCloth)).map(
     (walked) => (walked > 0 && walked < 2 * reach ? walked - reach : 0),

@@ -1,7 +1,7 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
 import { bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
-import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, median, offCentre, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import type { Field, Panel } from "../draw/panel";
@@ -95,7 +95,7 @@ export const partFronts = (closed: Required<Panel>, piece: Clothing<UpperAnatomy
 
   return SIDES.map((side) => {
     const flatU = (u: number): number => (side === "left" ? u : u + 1) / 2;
-    const aside = (u: number): number => Math.abs(2 * flatU(u) - 1);
+    const aside = (u: number): number => Math.abs(offCentre(flatU(u)));
     // On the shoulders the cloth bunches by the collar. Lower down it slides round to the sides, and lapels keep their width.
     const wornU = byRow((v) => {
       const [shift, sliding] = [

@@ -1,5 +1,5 @@
 import { bothSides, outward, subtract } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, type Patch, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
@@ -86,11 +86,11 @@ const seenAt = (u: number): number => lerp(u, u * u * (3 - 2 * u), ROUNDNESS);
  * keeps its scale, and with it a print its shape, while the sides take up the rest.
  */
 export const roundTrunk = (u: number, surplus: number): number => {
-  const [seen, cubed] = [2 * seenAt(u) - 1, surplus ** 3];
+  const [seen, cubed] = [offCentre(seenAt(u)), surplus ** 3];
   return 0.5 + seen / (2 * Math.cbrt(cubed - (cubed - 1) * Math.abs(seen) ** 3));
 };
 
-export const limbTurn = (u: number): number => 0.95 * (2 * seenAt(u) - 1);
+export const limbTurn = (u: number): number => 0.95 * offCentre(seenAt(u));
 
 /** A trunk is flatter in front than a limb. */
 export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.7, 1, limbTurn(u) ** 2);

@@ -1,5 +1,5 @@
 import type { LowerAnatomy } from "../../anatomy/anatomy";
-import { clamp, lerp } from "../../geometry/scalar";
+import { clamp, lerp, offCentre } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import type { Draped, Form } from "./draped";
@@ -35,10 +35,10 @@ export const drapeSkirt = (
     source: (u: number, v: number) => flat.patch(u, lerp(0.015 + 4 * u * (1 - u) * dip, 0.99, v)),
     target: scalloped(
       wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
-      (u) => fullness * unit * folds(2 * u - 1, length),
+      (u) => fullness * unit * folds(offCentre(u), length),
     ),
     turn: trunkTurn,
-    relief: (u: number, v: number) => unit * folds(2 * u - 1, v * length),
+    relief: (u: number, v: number) => unit * folds(offCentre(u), v * length),
   };
   return { back: [], front: [panel], hood: [], sleeves: null, sleeveReach: 0, outline, hem };
 };

@@ -13,7 +13,7 @@ import {
   type Sides,
   step,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
 import { type Armhole, type ArmPart, armParts, SQUARE_FROM } from "../body/armShape";
@@ -144,7 +144,7 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
   const grain = grainOf(parts, side, setting);
   const down = headingAt(tube.axis, 0.25);
   const folds = sleeveFolds(clamp(1 - dot(down, headingAt(tube.axis, 0.75))), seed + 5 * outward(side));
-  const outwardAt = (u: number): number => (2 * u - 1) * outward(side);
+  const outwardAt = (u: number): number => offCentre(u) * outward(side);
   const slanted = (shape: Strip): Strip =>
     shape.map((span, row) => ({
       ...span,

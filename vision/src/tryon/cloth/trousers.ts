@@ -3,8 +3,10 @@ import { march, pathAt } from "../../geometry/path";
 import {
   between,
   bothSides,
+  type Covers,
   direction,
   distance,
+  DOWN,
   otherSide,
   outward,
   type Point,
@@ -13,7 +15,7 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Patch, patchOf, type Span, spanAt, spanOf, widthOf } from "../../geometry/strip";
 import { legShareAt, nearerLeg } from "../body/figure";
@@ -39,12 +41,7 @@ const HEM_REACH = 0.16;
 type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
-const flatSeat = (
-  { waist, waistFront }: TrouserCut,
-  leg: Flat,
-  side: Side,
-  isCloth: (x: number, y: number) => boolean,
-): Patch => {
+const flatSeat = ({ waist, waistFront }: TrouserCut, leg: Flat, side: Side, isCloth: Covers): Patch => {
   const thigh = { left: leg.patch(0, 0), right: leg.patch(1, 0) };
   const ontoCloth = (from: Point, to: Point): Point =>
     step(
@@ -128,7 +125,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
     const folds = trouserFolds(slack, foldSeed({ size }, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
     const seamless = (u: number, v: number): number =>
-      lerp(smoothStep(-1, -0.6, (2 * u - 1) * outward(side)), 1, smoothStep(0, 0.15, belowCrotch(v)));
+      lerp(smoothStep(-1, -0.6, offCentre(u) * outward(side)), 1, smoothStep(0, 0.15, belowCrotch(v)));
     return {
       texture: bolt,
       source: byRow((v) => {
@@ -141,7 +138,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
         if (roundness === 1) return (u) => round(u, v);
         return (u) => {
           const aside = side === "left" ? 1 - u : u;
-          const onSeat = step(between(left, right, u), { x: 0, y: 1 }, BAND_SAG * unit * (0.7 - aside * aside));
+          const onSeat = step(between(left, right, u), DOWN, BAND_SAG * unit * (0.7 - aside * aside));
           return between(onSeat, round(u, v), roundness);
         };
       }),
@@ -149,7 +146,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       turn: (u, v) =>
         lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), smoothStep(-0.13, 0.05, belowCrotch(v))),
       relief: (u, v) =>
-        unit * seamless(u, v) * folds((2 * u - 1) * outward(side), legShareAt(levels, lerp(band, hem, v))),
+        unit * seamless(u, v) * folds(offCentre(u) * outward(side), legShareAt(levels, lerp(band, hem, v))),
     };
   };
 

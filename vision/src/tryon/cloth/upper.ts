@@ -1,6 +1,6 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, type Side } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Patch } from "../../geometry/strip";
 import type { Armhole } from "../body/armShape";
@@ -60,7 +60,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure, is
   const target = joined(
     yoke.target,
     bodice.hem > figure.levels.crotch
-      ? scalloped(bodice.target, (u) => bodice.fullness * folds(2 * u - 1, bodice.hem))
+      ? scalloped(bodice.target, (u) => bodice.fullness * folds(offCentre(u), bodice.hem))
       : bodice.target,
   );
   const trim = trimYoke(yoke, figure, isOpen);
@@ -71,7 +71,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure, is
     source: joined(yoke.source, bodice.source),
     target,
     turn: (u, v) => trunkTurn(u) * lerp(0.4, 1, smoothStep(0.65 * chestShare, 1.1 * chestShare, v)),
-    relief: (u, v) => folds(2 * u - 1, levelAt(v)),
+    relief: (u, v) => folds(offCentre(u), levelAt(v)),
     exposure: (_u, v) => seriesAt(light, v),
     opacity: (u, v) => (v < chestShare ? trim(target(u, v)) : UNTRIMMED),
   };
@@ -88,7 +88,7 @@ const liningOf = ({ source, target, chest, hem }: Bodice, { levels }: Figure): P
 };
 
 /** A top, an outer or a dress. */
-export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered = null): Draped => {
+export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered): Draped => {
   const { anatomy, facts, bolt, sleeves: sleeveCloth } = piece;
   const { figure, fit } = form;
   const layer = facts.category === "outer" ? "outer" : "inner";

@@ -4,6 +4,7 @@ import {
   across,
   between,
   bothSides,
+  type Covers,
   direction,
   distance,
   dot,
@@ -38,7 +39,7 @@ export type Yoke = {
 
 type YokeSetting = {
   anatomy: UpperAnatomy;
-  isCloth: (x: number, y: number) => boolean;
+  isCloth: Covers;
   figure: Figure;
   hasSleeves: boolean;
   hasHood: boolean;

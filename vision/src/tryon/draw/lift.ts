@@ -1,9 +1,9 @@
 import { liftOut } from "../../cutout/edge";
-import { clipBox, padBox } from "../../geometry/box";
+import { clipBox, padBox, scaleBox } from "../../geometry/box";
+import { type Area, boxOf } from "../../image/area";
 import { boundsOf, cropMask, type Mask, resizeMask } from "../../image/mask";
 import { cropRaster } from "../../image/raster";
 import type { Scene } from "../scene";
-import { type Area, boxOf } from "../../image/area";
 import type { Layer } from "./layer";
 
 const MARGIN = 6;
@@ -12,7 +12,7 @@ const cropToMask = (mask: Area, { photo, zoom }: Scene): { layer: Layer; shape: 
   const outer = boxOf(mask);
   const inner = boundsOf(cropMask(mask, outer), 0.02) ?? { left: 0, top: 0, width: 1, height: 1 };
   const box = clipBox(padBox({ ...inner, left: outer.left + inner.left, top: outer.top + inner.top }, MARGIN), mask);
-  const zoomed = { left: box.left * zoom, top: box.top * zoom, width: box.width * zoom, height: box.height * zoom };
+  const zoomed = scaleBox(box, zoom);
   return { layer: { ...zoomed, ...cropRaster(photo, zoomed) }, shape: cropMask(mask, box) };
 };
 

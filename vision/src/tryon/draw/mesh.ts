@@ -3,7 +3,7 @@ import { clamp } from "../../geometry/scalar";
 import type { Raster } from "../../image/raster";
 import { blendPixel, createLayer, type Layer } from "./layer";
 
-export type Vertex = {
+type Vertex = {
   /** Where it lands in the picture. */
   x: number;
   y: number;

@@ -11,12 +11,12 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, lerp } from "../../geometry/scalar";
-import { middleOf, spanAt } from "../../geometry/strip";
+import { clamp, lerp, offCentre } from "../../geometry/scalar";
+import { boxPatch, middleOf, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
-import { boxPatch, centimetreOf, offCentre, type Outcome, paint, type Prop, type PutOn } from "./prop";
+import { centimetreOf, type Outcome, paint, type Prop, type PutOn } from "./prop";
 import { rowAreas, rowSpans } from "./silhouette";
 import { findSwatch } from "./swatch";
 

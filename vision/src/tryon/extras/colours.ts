@@ -1,8 +1,7 @@
 import type { Point } from "../../geometry/point";
-import { bell, evenly, lerp, mean } from "../../geometry/scalar";
+import { bell, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
-import { indexOfLargest } from "./silhouette";
 
 export const meanColour = (picture: Raster, points: Point[]): Rgb => {
   const colours = points.map((point) => colourAt(picture, point));

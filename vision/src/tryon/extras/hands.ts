@@ -12,8 +12,8 @@ import {
   step,
   subtract,
 } from "../../geometry/point";
-import { clamp, lerp, median, smoothStep } from "../../geometry/scalar";
-import { widthOf } from "../../geometry/strip";
+import { clamp, lerp, median, offCentre, smoothStep } from "../../geometry/scalar";
+import { boxPatch, widthOf } from "../../geometry/strip";
 import { where } from "../../image/area";
 import { depthInside, grow } from "../../image/distance";
 import { alphaOf, maskFrom } from "../../image/mask";
@@ -24,7 +24,7 @@ import { lift } from "../draw/lift";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
 import { paintHand } from "../wearer/swatch";
-import { boxPatch, centimetreOf, offCentre, paint, type PutOn } from "./prop";
+import { centimetreOf, paint, type PutOn } from "./prop";
 import { centreOf, lengthwise, pointsOf } from "./silhouette";
 import { findSwatch } from "./swatch";
 

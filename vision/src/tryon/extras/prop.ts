@@ -1,7 +1,5 @@
 import type { Kind } from "@penderie/core";
 import sharp from "sharp";
-import type { Box } from "../../geometry/box";
-import type { Patch } from "../../geometry/strip";
 import { alphaOf, boundsOf, type Mask } from "../../image/mask";
 import { type Raster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
@@ -51,7 +49,8 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
   };
   const side = Math.round(length * centimetreOf(scene) * scene.zoom);
   const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
-  if (Math.min(sketch.width, sketch.height) < THINNEST || !boundsOf(alphaOf(sketch))) return null;
+  const mask = alphaOf(sketch);
+  if (Math.min(sketch.width, sketch.height) < THINNEST || !boundsOf(mask)) return null;
   const raster = spreadColour(fine, alphaOf(fine));
   const opaque = { ...raster, data: raster.data.map((value, at) => (at % 4 === 3 ? 255 : value)) };
   const density = side / SKETCH_SIDE;
@@ -59,7 +58,7 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
     kind: facts.kind,
     view,
     sketch,
-    mask: alphaOf(sketch),
+    mask,
     cutOut: { raster, density },
     filled: { raster: opaque, density },
   };
@@ -67,13 +66,3 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
 
 export const paint = (panel: Panel, texture: Texture, scene: Scene): Layer =>
   develop(drawPanel(panel, texture, scene), scene);
-
-export const boxPatch =
-  ({ left, top, width, height }: Box): Patch =>
-  (u, v) => ({ x: left + u * width, y: top + v * height });
-
-/** From -1 at a patch's left edge to 1 at its right. */
-export const offCentre = (u: number): number => 2 * u - 1;
-
-/** 0 at both ends of a patch and 1 in its middle. */
-export const arch = (u: number): number => 1 - offCentre(u) ** 2;

@@ -1,9 +1,9 @@
 import { march } from "../../geometry/path";
-import { across, bothSides, dot, type Point, scale, step, subtract } from "../../geometry/point";
-import { evenly, lerp, mean } from "../../geometry/scalar";
+import { across, bothSides, dot, DOWN, type Point, scale, step, subtract, UP } from "../../geometry/point";
+import { evenly, extentOf, lerp, mean } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
 import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
-import { isInside, type Mask } from "../../image/mask";
+import { isInside, type Mask, rowOf } from "../../image/mask";
 
 const STRIP_ROWS = 32;
 
@@ -29,8 +29,6 @@ export const lengthwise = (points: Point[]): Point => {
   return { x: Math.cos(angle), y: Math.sin(angle) };
 };
 
-const rowOf = ({ data, width }: Mask, y: number): Float32Array => data.subarray(y * width, (y + 1) * width);
-
 /** Each row from its first pixel to its last. An empty row is a point in the middle. */
 export const rowSpans = (mask: Mask): Span[] =>
   Array.from({ length: mask.height }, (_, y) => {
@@ -48,13 +46,11 @@ export const rowAreas = (mask: Mask): number[] =>
 export const lowerEdge = (mask: Mask, from: number, to: number): ((u: number) => number) => {
   const holds = isInside(mask);
   const gaps = evenly(21, (u) =>
-    march({ x: lerp(from, to, u), y: mask.height }, { x: 0, y: -1 }, mask.height, (x, y) => !holds(x, y)),
+    march({ x: lerp(from, to, u), y: mask.height }, UP, mask.height, (x, y) => !holds(x, y)),
   );
   const steady = smoothSeries(dropSpikes(gaps, 1), 1.5);
   return (u) => mask.height - seriesAt(steady, u) - 1.5;
 };
-
-export const indexOfLargest = (values: number[]): number => values.indexOf(Math.max(...values));
 
 /** The share of the mask's `points` that land on it again when mirrored in a line. */
 export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along: Point): number => {
@@ -67,13 +63,7 @@ export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along
 };
 
 export const uprightSymmetry = (mask: Mask): number =>
-  symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, { x: 0, y: 1 });
-
-export const extentOf = (values: number[]): [number, number] =>
-  values.reduce<[number, number]>(
-    ([low, high], value) => [Math.min(low, value), Math.max(high, value)],
-    [Infinity, -Infinity],
-  );
+  symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, DOWN);
 
 /** The outline of some points, as spans across a direction. */
 export const stripAlong = (points: Point[], along: Point): Strip => {

@@ -1,4 +1,4 @@
-import { scaleSize, type Size } from "../../geometry/box";
+import { scaleBox, scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import type { Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
@@ -93,8 +93,9 @@ const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
   );
 };
 
-const halve = ({ left, top, width, height, data }: Layer, picture: Size): Layer => {
-  const half = createLayer({ left: left / 2, top: top / 2, width: width / 2, height: height / 2 }, picture);
+const halve = (layer: Layer, picture: Size): Layer => {
+  const { left, top, width, height, data } = layer;
+  const half = createLayer(scaleBox(layer, 0.5), picture);
   const sums = new Float32Array(half.data.length);
   for (let y = 0, from = 0; y < height; y++) {
     const row = (((top + y) >> 1) - half.top) * half.width - half.left;

@@ -1,8 +1,7 @@
 import type { Box } from "../../geometry/box";
 import { clamp } from "../../geometry/scalar";
-import type { Patch } from "../../geometry/strip";
+import { boxPatch, type Patch } from "../../geometry/strip";
 import type { Mask } from "../../image/mask";
-import { boxPatch } from "./prop";
 
 /** The largest upright rectangle that is all material. */
 export const findSwatch = ({ data, width, height }: Mask): Box => {

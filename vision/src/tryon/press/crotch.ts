@@ -1,4 +1,5 @@
 import { march } from "../../geometry/path";
+import { UP } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { isOpaqueAt, type Raster } from "../../image/raster";
 
@@ -10,7 +11,7 @@ const LEAST = { notch: 0.015, drop: 0.05 };
 export const showsCrotch = (sticker: Raster): boolean => {
   const { width, height } = sticker;
   const isClear = (x: number, y: number): boolean => !isOpaqueAt(sticker, x, y);
-  const rises = evenly(COLUMNS, (t) => march({ x: t * width, y: height }, { x: 0, y: -1 }, height, isClear) / width);
+  const rises = evenly(COLUMNS, (t) => march({ x: t * width, y: height }, UP, height, isClear) / width);
   const lowestOf = (from: number, to: number): number => Math.min(...rises.slice(from, to));
   const notchAt = (column: number): number =>
     rises[column] - Math.max(lowestOf(column - 15, column), lowestOf(column + 1, column + 16));

@@ -1,6 +1,6 @@
 import type { Colour, GarmentFacts, Kind } from "@penderie/core";
 import { lengthOf, scaleSize } from "../../geometry/box";
-import { bell, clamp, evenly, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, indexOfLargest, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
@@ -69,7 +69,7 @@ const stainAt = (tones: Tones, ground: number, index: number, takesBrown: boolea
 const findGround = (tones: Tones, pixels: number[]): number => {
   const some = evenly(200, (t) => pixels[Math.round(t * (pixels.length - 1))]);
   const support = some.map((ground) => mean(some.map((index) => likeness(tones, ground, index))));
-  return some[support.indexOf(Math.max(...support))];
+  return some[indexOfLargest(support)];
 };
 
 /** The weighted mean of the values round each pixel. It falls to 0 where nothing has weight. */

@@ -1,5 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { clamp, evenly, lerp, mean } from "../../geometry/scalar";
+import { clamp, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { colourAt, luminance, type Raster } from "../../image/raster";
@@ -39,5 +39,5 @@ export const findFastening = (raster: Raster, anatomy: UpperAnatomy): ((y: numbe
   const plainness = lines.map((line) =>
     mean(rows.map(({ y }, row) => seriesAt(contrasts[row], 0.5 + line(y) / (2 * FARTHEST * chest)))),
   );
-  return lines[Math.max(0, plainness.indexOf(Math.max(...plainness)))];
+  return lines[Math.max(0, indexOfLargest(plainness))];
 };

@@ -1,8 +1,8 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
-import { between } from "../../geometry/point";
-import { evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
+import { between, DOWN } from "../../geometry/point";
+import { evenly, smoothStep } from "../../geometry/scalar";
+import { dropSpikes, seriesAt, smoothSeries, tautOver } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { maskFrom } from "../../image/mask";
 import { standsAboveNeck } from "../cloth/flat";
@@ -12,26 +12,16 @@ const COLUMNS = 41;
 /** As a share of the chest's width: cloth that juts less far than this into a neckline is its own trim. */
 const LEAST_JUT = 0.025;
 
-/** The shallowest curve that bulges downward everywhere and is nowhere above `depths`. */
-const bowlUnder = (depths: number[]): number[] =>
-  depths.map((depth, at) => {
-    let deepest = depth;
-    for (let from = 0; from < at; from++)
-      for (let to = at + 1; to < depths.length; to++)
-        deepest = Math.max(deepest, lerp(depths[from], depths[to], (at - from) / (to - from)));
-    return deepest;
-  });
-
 /** What juts into a neckline without a collar is the back seen through it, such as a racer's strap. This counts it as inside. */
 export const clearNeckline = (torso: Torso, anatomy: UpperAnatomy): Torso => {
   const { neck, armpit, isStrapless } = anatomy;
   if (isStrapless || standsAboveNeck(anatomy)) return torso;
   const depths = evenly(COLUMNS, (t) => between(neck.left, neck.right, t)).map(
-    (top) => top.y + march(top, { x: 0, y: 1 }, middleOf(armpit).y - top.y, (x, y) => !isFront(torso, x, y)),
+    (top) => top.y + march(top, DOWN, middleOf(armpit).y - top.y, (x, y) => !isFront(torso, x, y)),
   );
   // Beside a thin strap, a column can fall through the armhole.
   const edge = dropSpikes(depths, 2).with(0, neck.left.y).with(-1, neck.right.y);
-  const bowl = smoothSeries(bowlUnder(edge), 2);
+  const bowl = smoothSeries(tautOver(edge), 2);
   const jut = Math.max(...bowl.map((depth, at) => depth - edge[at]));
   if (jut < LEAST_JUT * widthOf(armpit) || Math.max(...edge) > middleOf(armpit).y - 1) return torso;
 

@@ -1,14 +1,13 @@
 import { march } from "../../../geometry/path";
-import { distance, type Point, scale, step } from "../../../geometry/point";
-import { evenly, lerp, mean, median } from "../../../geometry/scalar";
+import { distance, DOWN, type Point, scale, step, UP } from "../../../geometry/point";
+import { evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
 import { smoothSeries } from "../../../geometry/series";
 import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
 import { isInside, type Mask } from "../../../image/mask";
 import { colourAt } from "../../../image/raster";
 import type { Texture } from "../../draw/panel";
 import { colourGap } from "../colours";
-import { offCentre } from "../prop";
-import { indexOfLargest, lengthwise, lowerEdge, pointsOf, stripAlong } from "../silhouette";
+import { lengthwise, lowerEdge, pointsOf, stripAlong } from "../silhouette";
 
 /** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width. */
 export type Strap = { photo: Patch; slimness: number };
@@ -22,7 +21,6 @@ const NARROWEST = 0.05;
 /** In grey levels: a stretch that stands out by this much more than the pattern does is the buckle. */
 const BUCKLE_CONTRAST = 10;
 const COLUMNS = 81;
-const UP = { x: 0, y: -1 };
 
 const laidStraight = (mask: Mask): Strap => {
   const points = pointsOf(mask);
@@ -45,7 +43,7 @@ const nearSideOfRing = (mask: Mask): Strap | null => {
   const bottom = lowerEdge(mask, margin, mask.width - margin);
   const footAt = (x: number): Point => ({ x, y: bottom((x - margin) / (mask.width - 2 * margin)) });
   const heightAt = (share: number): number =>
-    footAt(share * mask.width).y - march({ x: share * mask.width, y: 0 }, { x: 0, y: 1 }, mask.height, isEmpty);
+    footAt(share * mask.width).y - march({ x: share * mask.width, y: 0 }, DOWN, mask.height, isEmpty);
   const byOutline = (Math.min(heightAt(0.1), heightAt(0.9)) - 0.6 * heightAt(0.5)) / 0.4;
   const toHole = median(evenly(9, (t) => march(footAt(lerp(0.25, 0.75, t) * mask.width), UP, mask.height, holds)));
   const width = 0.9 * (toHole < 0.6 * heightAt(0.5) ? toHole : Math.min(byOutline, toHole));

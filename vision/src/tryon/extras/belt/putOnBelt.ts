@@ -1,5 +1,5 @@
 import { between } from "../../../geometry/point";
-import { lerp } from "../../../geometry/scalar";
+import { arch, lerp, offCentre } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
 import { colourAt, luminance, type Rgb } from "../../../image/raster";
 import { outlineAt } from "../../body/figure";
@@ -9,7 +9,7 @@ import type { Panel } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { meanColour } from "../colours";
 import { isUnderOuter } from "../outer";
-import { arch, centimetreOf, offCentre, paint, type Prop, type PutOn } from "../prop";
+import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
 import { pointsOf } from "../silhouette";
 import { paintSolids, plain, type Solid } from "../solid";
 import { findBuckle, findStrap, type Strap } from "./findStrap";

@@ -1,9 +1,10 @@
 import { march } from "../../../geometry/path";
-import { clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
+import { DOWN } from "../../../geometry/point";
+import { arch, clamp, evenly, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { patchOf, smoothStrip, widthOf } from "../../../geometry/strip";
 import { isInside, type Mask } from "../../../image/mask";
 import type { Panel } from "../../draw/panel";
-import { arch, offCentre, paint } from "../prop";
+import { paint } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import type { ShapeHat } from "./hat";
 import type { Skull } from "./skull";
@@ -25,7 +26,7 @@ const crowded = (v: number): number => lerp(0.004, 1, v ** 1.6);
 const withoutFlaps = (mask: Mask): Mask => {
   const from = 0.25 * mask.height;
   const depths = evenly(5, (t) =>
-    march({ x: lerp(0.4, 0.6, t) * mask.width, y: from }, { x: 0, y: 1 }, mask.height, isInside(mask)),
+    march({ x: lerp(0.4, 0.6, t) * mask.width, y: from }, DOWN, mask.height, isInside(mask)),
   );
   const height = Math.min(Math.ceil(from + Math.max(median(depths), from)), mask.height);
   return { ...mask, height, data: mask.data.subarray(0, height * mask.width) };

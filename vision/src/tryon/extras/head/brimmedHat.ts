@@ -1,9 +1,9 @@
-import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { smoothSeries } from "../../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import type { Panel } from "../../draw/panel";
-import { arch, offCentre, paint } from "../prop";
+import { paint } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import type { ShapeHat } from "./hat";
 

@@ -1,9 +1,8 @@
 import { noise } from "../../../geometry/noise";
 import { between } from "../../../geometry/point";
-import { bell, lerp } from "../../../geometry/scalar";
+import { arch, bell, lerp } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { type Patch, spanAt } from "../../../geometry/strip";
-import { arch } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import { paintSolids, type Place, type Solid } from "../solid";
 import type { ShapeHat } from "./hat";

@@ -1,5 +1,4 @@
-import { lerp } from "../../../geometry/scalar";
-import { offCentre } from "../prop";
+import { lerp, offCentre } from "../../../geometry/scalar";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres: half the crown's width and length, the height of its top and sides, and the visor's length. */

@@ -1,10 +1,10 @@
 import type { Point } from "../../../geometry/point";
-import { clamp, evenly, lerp } from "../../../geometry/scalar";
+import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre } from "../../../geometry/scalar";
 import { type Patch, patchOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { findEdge } from "../colours";
-import { arch, offCentre, type Prop } from "../prop";
-import { centreOf, extentOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
+import type { Prop } from "../prop";
+import { centreOf, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
 import { crownSpot, visorSpot } from "./capForm";
 import { type HeadSpot, turnedBy } from "./skull";
 

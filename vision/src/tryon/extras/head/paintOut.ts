@@ -1,4 +1,5 @@
-import { clipBox, padBox } from "../../../geometry/box";
+import { clipBox, padBox, scaleBox } from "../../../geometry/box";
+import type { Covers } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
 import { type Area, nearnessTo } from "../../../image/area";
 import { areaOf, boundsOf, maskFrom, sampleMask } from "../../../image/mask";
@@ -15,14 +16,13 @@ const LEAST_AREA = 12;
 const RIM = 0.9;
 
 /** Covers what the person wears in the photo with the nearby colours that `isFit` accepts. Null if they wear none. */
-export const paintOut = (worn: Area, isFit: (x: number, y: number) => boolean, scene: Scene): Layer | null => {
+export const paintOut = (worn: Area, isFit: Covers, scene: Scene): Layer | null => {
   const { photo, zoom } = scene;
   const cm = centimetreOf(scene);
   const bounds = boundsOf(worn);
   if (!bounds || areaOf(worn) < LEAST_AREA * cm ** 2) return null;
 
-  const { left, top, width, height } = padBox(bounds, 3 * RIM * cm);
-  const box = clipBox({ left: left * zoom, top: top * zoom, width: width * zoom, height: height * zoom }, photo);
+  const box = clipBox(scaleBox(padBox(bounds, 3 * RIM * cm), zoom), photo);
   const near = nearnessTo(worn, RIM * cm);
   const known = maskFrom(box, (_, column, row) => {
     const [x, y] = [(box.left + column) / zoom, (box.top + row) / zoom];

@@ -1,11 +1,12 @@
 import { wholeOf } from "../../../geometry/box";
-import { clamp, evenly, lerp, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { boxPatch } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
 import { alphaOf } from "../../../image/mask";
 import { copyRaster, luminance } from "../../../image/raster";
 import type { Panel, Texture } from "../../draw/panel";
 import { colourGap, meanColour } from "../colours";
-import { arch, boxPatch, offCentre, paint, type Prop, type PutOn } from "../prop";
+import { paint, type Prop, type PutOn } from "../prop";
 import { uprightSymmetry } from "../silhouette";
 import { findOwnGlasses } from "./ownGlasses";
 import { measureSkull } from "./skull";

@@ -4,7 +4,7 @@ import { where } from "../../../image/area";
 import { areaOf, isInside, type Mask } from "../../../image/mask";
 import { fadeLayer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { type Outcome, type Prop, type PutOn } from "../prop";
+import type { Outcome, Prop, PutOn } from "../prop";
 import { beanie } from "./beanie";
 import { brimmedHat, hasSoftBrim } from "./brimmedHat";
 import { bucketHat } from "./bucketHat";

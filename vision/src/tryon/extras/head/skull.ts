@@ -12,11 +12,11 @@ import {
   step,
   subtract,
 } from "../../../geometry/point";
-import { clamp, median } from "../../../geometry/scalar";
+import { clamp, median, offCentre } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
 import type { Scene } from "../../scene";
-import { centimetreOf, offCentre } from "../prop";
+import { centimetreOf } from "../prop";
 import type { Place } from "../solid";
 
 /** In centimetres from the middle of the head, level with the eyes. */

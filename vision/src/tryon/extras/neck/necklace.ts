@@ -1,14 +1,14 @@
 import { lengthOf } from "../../../geometry/box";
 import { outward, SIDES } from "../../../geometry/point";
-import { lerp, median, smoothStep } from "../../../geometry/scalar";
-import { middleOf, widthOf } from "../../../geometry/strip";
+import { indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
+import { boxPatch, middleOf, widthOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { type Layer, mergeLayers } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { meanColour } from "../colours";
-import { boxPatch, offCentre, paint, type Prop, type PutOn } from "../prop";
-import { indexOfLargest, pointsOf, rowAreas, rowSpans } from "../silhouette";
+import { paint, type Prop, type PutOn } from "../prop";
+import { pointsOf, rowAreas, rowSpans } from "../silhouette";
 import { plain } from "../solid";
 import { measureChest } from "./chest";
 

@@ -1,10 +1,10 @@
 import { lengthOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
 import { march } from "../../../geometry/path";
-import { evenly, lerp } from "../../../geometry/scalar";
+import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
 import { isInside, type Mask } from "../../../image/mask";
 import type { Panel } from "../../draw/panel";
-import { arch, centimetreOf, offCentre, paint, type PutOn } from "../prop";
+import { centimetreOf, paint, type PutOn } from "../prop";
 import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 

@@ -1,9 +1,10 @@
 import { wholeOf } from "../../../geometry/box";
-import { lerp } from "../../../geometry/scalar";
+import { lerp, offCentre } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
+import { boxPatch } from "../../../geometry/strip";
 import type { Panel } from "../../draw/panel";
 import { isUnderOuter } from "../outer";
-import { boxPatch, offCentre, paint, type PutOn } from "../prop";
+import { paint, type PutOn } from "../prop";
 import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 

@@ -1,10 +1,10 @@
 import { outward, type Point, type Side } from "../../../geometry/point";
-import { bell, lerp, smoothStep } from "../../../geometry/scalar";
+import { bell, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { centimetreOf, offCentre } from "../prop";
+import { centimetreOf } from "../prop";
 import { drawSolids, type Solid } from "../solid";
 import { type Foot, LEG_FROM } from "./foot";
 

@@ -1,11 +1,11 @@
 import { across, distance, dot, type Point, subtract } from "../../../geometry/point";
-import { evenly } from "../../../geometry/scalar";
+import { evenly, indexOfLargest } from "../../../geometry/scalar";
 import { type Patch, patchOf } from "../../../geometry/strip";
 import { depthInside, distanceOutside } from "../../../image/distance";
 import { isInside, type Mask, maskFrom } from "../../../image/mask";
 import { findRegions } from "../../../image/regions";
 import type { Prop } from "../prop";
-import { centreOf, indexOfLargest, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
+import { centreOf, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
 import { heelFirst } from "./heelFirst";
 
 /** One shoe in its photo. */

@@ -1,12 +1,12 @@
 import { march, pathAt } from "../../../geometry/path";
-import { distance, otherSide, type Side, SIDES } from "../../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { distance, DOWN, otherSide, type Side, SIDES } from "../../../geometry/point";
+import { clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
 import { isInside } from "../../../image/mask";
 import { nearerLeg } from "../../body/figure";
 import { LEG_REACH } from "../../body/skinShapes";
 import type { Scene } from "../../scene";
-import { centimetreOf, offCentre } from "../prop";
+import { centimetreOf } from "../prop";
 import type { Place } from "../solid";
 
 /** A place on a shod foot, in centimetres from the floor under the ankle. */
@@ -93,7 +93,7 @@ export const standFoot = (scene: Scene, side: Side, { heel, girth, flare }: Last
   const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
 
   const aboveToe = { x: lerp(toe.x, ankle.x, 0.15), y: toe.y - 3 * cm };
-  const floor = aboveToe.y + Math.max(2 * cm, march(aboveToe, { x: 0, y: 1 }, 9 * cm, isInside(scene.parts.whole)));
+  const floor = aboveToe.y + Math.max(2 * cm, march(aboveToe, DOWN, 9 * cm, isInside(scene.parts.whole)));
   const drop = Math.max((floor - ankle.y) / cm, ANKLE_HEIGHT + 2);
   const slope = clamp((drop - ANKLE_HEIGHT - heel) / (TOE * cos), FLOOR_SLOPE.least, FLOOR_SLOPE.most);
   const ground = ankle.y + Math.max(drop - slope * TOE * cos, LOWEST_ANKLE + heel) * cm;

@@ -1,10 +1,10 @@
-import { clamp, evenly, median } from "../../../geometry/scalar";
-import type { Patch } from "../../../geometry/strip";
+import { clamp, evenly, indexOfLargest, median } from "../../../geometry/scalar";
+import { boxPatch, type Patch } from "../../../geometry/strip";
 import { maskFrom } from "../../../image/mask";
 import { colourAt, luminance, type Rgb } from "../../../image/raster";
 import { colourGap } from "../colours";
-import { boxPatch, type Prop } from "../prop";
-import { indexOfLargest, lowerEdge, pointsOf } from "../silhouette";
+import type { Prop } from "../prop";
+import { lowerEdge, pointsOf } from "../silhouette";
 import { findSwatch } from "../swatch";
 
 /** What most of a shoe is made of. */

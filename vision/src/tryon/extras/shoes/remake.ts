@@ -1,5 +1,5 @@
-import { clamp, evenly, lerp } from "../../../geometry/scalar";
-import { offCentre, type Prop } from "../prop";
+import { clamp, evenly, lerp, offCentre } from "../../../geometry/scalar";
+import type { Prop } from "../prop";
 import { plain, type Solid } from "../solid";
 import { cutOf } from "./cut";
 import type { Foot } from "./foot";

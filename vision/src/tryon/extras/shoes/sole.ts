@@ -1,8 +1,6 @@
-import { evenly, lerp, smoothStep } from "../../../geometry/scalar";
+import { arch, evenly, indexOfLargest, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import type { Raster, Rgb } from "../../../image/raster";
 import { meanColour } from "../colours";
-import { arch, offCentre } from "../prop";
-import { indexOfLargest } from "../silhouette";
 import { plain, type Solid } from "../solid";
 import type { Cut } from "./cut";
 import type { Shoe } from "./findShoe";
