@@ -1,6 +1,6 @@
+import { byRow } from "../../geometry/byRow";
 import { across, direction, distance, type Point } from "../../geometry/point";
 import { bell } from "../../geometry/scalar";
-import { byRow } from "./byRow";
 
 /** A ridge of cloth with a furrow beside it, which starts full and runs out toward `to`. All is in units. */
 export type Crease = { from: Point; to: Point; width: number; height: number; sag: number };

@@ -26,6 +26,8 @@ const HEM_COLUMNS = 25;
 /** Shares of the width left out on each side, where the photo shows the cloth's shadow or turned edge. */
 const PANEL_MARGIN = 0.02;
 const TUBE_MARGIN = { outer: 0.025, inner: 0.07 };
+/** A flat tube of width 1 has about this radius when something fills it. */
+export const TUBE_RADIUS = 0.34;
 
 /** As a share of the chest's width. */
 const LOWEST_COLLAR = 0.035;

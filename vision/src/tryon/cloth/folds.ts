@@ -1,8 +1,8 @@
 import type { Size } from "../../geometry/box";
+import { byRow } from "../../geometry/byRow";
 import { noise } from "../../geometry/noise";
 import { seededRandom } from "../../geometry/random";
 import { bell, lerp, smoothStep } from "../../geometry/scalar";
-import { byRow } from "./byRow";
 import { type Crease, type Relief, reliefOf } from "./creases";
 import type { Fit } from "./fit";
 

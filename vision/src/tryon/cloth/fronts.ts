@@ -1,16 +1,16 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { byRow } from "../../geometry/byRow";
 import { noise } from "../../geometry/noise";
 import { bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, median, offCentre, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import type { Field, Panel } from "../draw/panel";
-import { byRow } from "./byRow";
 import type { Clothing } from "./clothing";
-import { EDGE_WIDTH } from "./collar";
 import type { Form } from "./draped";
 import { coveredBy } from "./flat";
 import { foldSeed } from "./folds";
+import { EDGE_WIDTH } from "./trim";
 
 /** In units: how far each front of an open outer hangs from the middle, at each depth below the neck. */
 export const OPENING: Profile = [

@@ -1,9 +1,9 @@
+import { byRow } from "../../geometry/byRow";
 import { bothSides, outward, subtract } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, type Patch, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
-import { byRow } from "./byRow";
 
 /** What lies under a garment at each height: the body and whatever is already on it. */
 export type Bulk = (y: number) => Span;

@@ -1,14 +1,24 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
 import { pathAt, smoothPath } from "../../geometry/path";
-import { bothSides, outward, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  outward,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+  step,
+} from "../../geometry/point";
 import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Clothing } from "./clothing";
-import { byNeck } from "./collar";
 import { coveredBy } from "./flat";
 import { OPENING } from "./fronts";
 import { limbTurn } from "./hang";
@@ -31,6 +41,13 @@ const ROLL: Record<"outer" | "inner", Place[]> = {
 const CROSSING = { outer: 0.17, inner: 0.095 };
 const SHADOW = { strength: 0.45, reach: 0.45 };
 const INSIDE_LIGHT = 0.5;
+
+/** The point so far to the right of the neck's base and below it. Above the base it leans with the neck. */
+const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
+  const [base, sideways] = [middleOf(neck.base), direction(neck.base.left, neck.base.right)];
+  const up = down < 0 ? between(across(sideways), direction(base, middleOf(neck.top))) : across(sideways);
+  return step(step(base, sideways, aside), up, -down);
+};
 
 /** Each half of a hood as it lies in its photo, from its crown to its foot. Null for a piece without one. */
 export const flatHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<Patch> | null => {

@@ -1,5 +1,6 @@
 import type { SleeveLength } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { byRow } from "../../geometry/byRow";
 import { noise } from "../../geometry/noise";
 import { headingAt, pathLength, smoothPath } from "../../geometry/path";
 import {
@@ -19,10 +20,9 @@ import { middleOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/st
 import { type Armhole, type ArmPart, armParts, SQUARE_FROM } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
-import { byRow } from "./byRow";
 import type { ClothPanel, Form } from "./draped";
 import { cutFactor } from "./fit";
-import { type Flat, flatTube } from "./flat";
+import { type Flat, flatTube, TUBE_RADIUS } from "./flat";
 import { sleeveFolds } from "./folds";
 import { type Bulk, limbTurn, skyLight, wrap } from "./hang";
 
@@ -33,8 +33,6 @@ const REACH: Record<SleeveLength, [number, number]> = {
   threeQuarter: [0.56, 0.78],
   long: [1, 1],
 };
-/** A flat tube of width 1 has about this radius when something fills it. */
-export const TUBE_RADIUS = 0.34;
 /** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
 const WIDEST_CUFF = 0.018;
 const FLARE = 0.022;

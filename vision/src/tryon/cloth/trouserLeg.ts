@@ -8,8 +8,7 @@ import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip"
 import { legShareAt, limbSpanAt } from "../body/figure";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
-import type { Flat } from "./flat";
-import { TUBE_RADIUS } from "./sleeve";
+import { type Flat, TUBE_RADIUS } from "./flat";
 
 /** In units: the least room around a leg, and the most around a wide one. */
 const EASE = 0.01;

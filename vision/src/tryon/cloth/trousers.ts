@@ -1,4 +1,5 @@
 import type { Rung } from "../../anatomy/anatomy";
+import { byRow } from "../../geometry/byRow";
 import { march, pathAt } from "../../geometry/path";
 import {
   between,
@@ -20,7 +21,6 @@ import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Patch, patchOf, type Span, spanAt, spanOf, widthOf } from "../../geometry/strip";
 import { legShareAt, nearerLeg } from "../body/figure";
 import type { Field } from "../draw/panel";
-import { byRow } from "./byRow";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";

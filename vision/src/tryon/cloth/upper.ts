@@ -7,9 +7,9 @@ import type { Armhole } from "../body/armShape";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import { type Bodice, type Gathered, hangBodice } from "./bodice";
-import { type Clothing, cutUpper } from "./clothing";
-import { backOfCollar, trimYoke, UNTRIMMED } from "./collar";
+import type { Clothing } from "./clothing";
 import type { Relief } from "./creases";
+import { cutUpper } from "./cutUpper";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { coveredBy } from "./flat";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
@@ -17,6 +17,7 @@ import { partFronts } from "./fronts";
 import { addBulk, scalloped, skyLight, trunkTurn } from "./hang";
 import { drapeHood, flatHood } from "./hood";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
+import { backOfCollar, trimYoke, UNTRIMMED } from "./trim";
 import { shapeYoke, type Yoke } from "./yoke";
 
 /** In units: how far the cloth stands off what is under it. */

@@ -22,6 +22,7 @@ import { findSwatch } from "./swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 25, shoulderBag: 22, clutch: 20, backpack: 34 };
+/** In centimetres. */
 const LONGEST_DROP = 58;
 const STRAP_WIDTH = 1.8;
 const PALM_LENGTH = 9;

@@ -12,8 +12,8 @@ import { loadModels } from "../../models/runtime";
 import { analyseBody } from "../body/analyseBody";
 import { unpackBody } from "../body/body";
 import { mergeLayers, opacityAt } from "../draw/layer";
+import { plain } from "../draw/solid";
 import { putOnExtras } from "./putOnExtras";
-import { plain } from "./solid";
 
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];
 const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];

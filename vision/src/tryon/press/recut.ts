@@ -49,10 +49,10 @@ const withoutMarks = (cloth: Raster, leeway: number): Raster => {
 };
 
 /** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */
-export const cutSpare = (picture: Raster, { patch, length, look }: Spare, { width, height }: Size): Raster => {
-  const longest = (look === "plain" ? 2 : 1.1) * length;
+export const cutSpare = (picture: Raster, { patch, length, pattern }: Spare, { width, height }: Size): Raster => {
+  const longest = (pattern === "plain" ? 2 : 1.1) * length;
   const cloth = unwarp(picture, patch, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });
-  return look === "busy" ? cloth : withoutMarks(cloth, MARK[look]);
+  return pattern === "busy" ? cloth : withoutMarks(cloth, MARK[pattern]);
 };
 
 /** The row near the end of some cloth from which `join` rows are most like its first ones, so that stripes go on in step. */

@@ -1,19 +1,19 @@
+import { byRow } from "../../geometry/byRow";
 import { between } from "../../geometry/point";
 import { evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
-import { byRow } from "../cloth/byRow";
 import type { Flat } from "../cloth/flat";
 import { FLARE } from "./evenLight";
 
 /** Busy cloth has a fine pattern all over. Varied cloth has broad stripes, gloss or folds. */
-type Look = "plain" | "varied" | "busy";
+type Pattern = "plain" | "varied" | "busy";
 
 /** Part of a garment's body that is of the same cloth as its sleeves. */
 export type Spare = {
   patch: Patch;
   length: number;
-  look: Look;
+  pattern: Pattern;
   /** The share of the sleeves whose colours it lacks. */
   lost: number;
   /** In logarithms: how much less its brightness varies than theirs. */
@@ -33,7 +33,7 @@ const LEEWAY = {
   inSleeveShadow: [[0.75, 0.2], [0.1, 0.1], [0.12, 0.1]],
 };
 /** More of other colours than this share is a print or lettering, which must not reach the sleeve. */
-const MOST_FOREIGN: Record<Look, number> = { plain: 0.012, varied: 0.025, busy: 0.1 };
+const MOST_FOREIGN: Record<Pattern, number> = { plain: 0.012, varied: 0.025, busy: 0.1 };
 /** In logarithms: the least range of varied cloth, and the least usual step between samples of busy cloth. */
 const LEAST = { range: 0.4, step: 0.09 };
 
@@ -64,7 +64,7 @@ const shareOutside = (palette: Palette, other: Palette, leeway: number[][]): num
 
 const contrastOf = ([brightness]: Palette): number => quantile(brightness, 0.99) - quantile(brightness, 0.01);
 
-const lookOf = ([brightness]: Palette): Look => {
+const patternOf = ([brightness]: Palette): Pattern => {
   const range = quantile(brightness, 0.92) - quantile(brightness, 0.08);
   const stride = median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before])));
   if (stride > LEAST.step && contrastOf([brightness]) < 1.9 * range) return "busy";
@@ -88,12 +88,12 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
         return (u) => between(from, to, u);
       });
       const palette = paletteOf(coloursOf(picture, patch));
-      const look = lookOf(palette);
-      if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[look])) return [];
+      const pattern = patternOf(palette);
+      if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[pattern])) return [];
       const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow);
       const calmer = contrastOf(own) - contrastOf(palette);
       const merit = calmer + Math.abs(inner - outer) * (bottom - top) - 2.5 * lost;
-      return { patch, length: (bottom - top) * body.length, look, lost, calmer, merit };
+      return { patch, length: (bottom - top) * body.length, pattern, lost, calmer, merit };
     }),
   );
   return candidates.sort((a, b) => b.merit - a.merit)[0] ?? null;

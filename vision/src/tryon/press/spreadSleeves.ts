@@ -79,17 +79,17 @@ export const spreadSleeves = (
     .map(({ raster }) => raster);
 
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), sleeves);
-  if (spare && spare.lost < MOST_LOST[spare.look]) {
+  if (spare && spare.lost < MOST_LOST[spare.pattern]) {
     const cloth = cutSpare(pictures.body, spare, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
     const need = Math.max(
       // The folds or pockets in varied cloth would be seen to repeat, so it is a last resort.
-      spare.look === "varied" ? Number(stretch > STRETCH[1]) : smoothStep(...STRETCH, stretch),
+      spare.pattern === "varied" ? Number(stretch > STRETCH[1]) : smoothStep(...STRETCH, stretch),
       smoothStep(...CRUMPLED, spare.calmer),
       // A fine pattern shows every twist of a sleeve, however well it lay.
-      spare.look === "busy" ? 0.6 : 0,
+      spare.pattern === "busy" ? 0.6 : 0,
     );
-    if (spare.lost < need * MOST_LOST[spare.look])
+    if (spare.lost < need * MOST_LOST[spare.pattern])
       sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, CUFF[length === "short" ? "short" : "long"] * chest));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };

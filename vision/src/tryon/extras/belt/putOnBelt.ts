@@ -6,12 +6,12 @@ import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
 import type { Layer } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
+import { paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { meanColour } from "../colours";
 import { isUnderOuter } from "../outer";
 import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
 import { pointsOf } from "../silhouette";
-import { paintSolids, plain, type Solid } from "../solid";
 import { findBuckle, findStrap, type Strap } from "./findStrap";
 
 /** In centimetres. */

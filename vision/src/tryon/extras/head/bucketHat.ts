@@ -3,8 +3,8 @@ import { between } from "../../../geometry/point";
 import { arch, bell, lerp } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { type Patch, spanAt } from "../../../geometry/strip";
+import { paintSolids, type Place, type Solid } from "../../draw/solid";
 import { lowerEdge, rowSpans } from "../silhouette";
-import { paintSolids, type Place, type Solid } from "../solid";
 import type { ShapeHat } from "./hat";
 
 /** How far down the hat its brim is sewn on. */

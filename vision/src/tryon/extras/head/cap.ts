@@ -1,5 +1,5 @@
 import { lerp, smoothStep } from "../../../geometry/scalar";
-import { paintSolids, type Place, type Solid } from "../solid";
+import { paintSolids, type Place, type Solid } from "../../draw/solid";
 import { CAP, crownSpot, visorSpot } from "./capForm";
 import type { CapPhoto } from "./findCap";
 import type { ShapeHat } from "./hat";

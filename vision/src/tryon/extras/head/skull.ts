@@ -15,9 +15,9 @@ import {
 import { clamp, median, offCentre } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
+import type { Place } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf } from "../prop";
-import type { Place } from "../solid";
 
 /** In centimetres from the middle of the head, level with the eyes. */
 export type HeadSpot = { aside: number; up: number; forward: number };

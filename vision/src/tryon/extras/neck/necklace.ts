@@ -5,11 +5,11 @@ import { boxPatch, middleOf, widthOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { type Layer, mergeLayers } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
+import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { meanColour } from "../colours";
 import { paint, type Prop, type PutOn } from "../prop";
 import { pointsOf, rowAreas, rowSpans } from "../silhouette";
-import { plain } from "../solid";
 import { measureChest } from "./chest";
 
 /** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */

@@ -3,9 +3,9 @@ import { bell, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { LEG_REACH } from "../../body/skinShapes";
 import { addGrain } from "../../draw/develop";
 import { fadeLayer, type Layer } from "../../draw/layer";
+import { drawSolids, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf } from "../prop";
-import { drawSolids, type Solid } from "../solid";
 import { type Foot, LEG_FROM } from "./foot";
 
 /** In centimetres: the painted foot fades into the leg over this length, and rests on the footbed at this height. */

@@ -5,9 +5,9 @@ import { type Profile, profileAt, seriesAt } from "../../../geometry/series";
 import { isInside } from "../../../image/mask";
 import { nearerLeg } from "../../body/figure";
 import { LEG_REACH } from "../../body/skinShapes";
+import type { Place } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf } from "../prop";
-import type { Place } from "../solid";
 
 /** A place on a shod foot, in centimetres from the floor under the ankle. */
 export type Spot = { forward: number; aside: number; height: number };
@@ -44,9 +44,11 @@ const FRONT: Profile = [[0, 19.5], [1, 20], [2.4, 19.9], [3.3, 19.4], [4, 18.3],
 const HALF_WIDTH: Profile = [[0, 4.9], [2.6, 4.9], [4.5, 4.4], [7, 3.7], [9, 3.4]];
 /** How much narrower a foot is toward the heel than in the middle. */
 const HEEL_TAPER = 0.24;
+/** In centimetres forward of the ankle. */
 export const HEEL = -5.6;
-export const LEG_FROM = 12;
 export const TOE = 20;
+/** In centimetres above the floor. */
+export const LEG_FROM = 12;
 
 /** In radians: a foot turned further shows a side that a photo from the front or above does not have. */
 const MOST_TURN = 0.75;

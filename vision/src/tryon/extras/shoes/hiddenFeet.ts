@@ -7,11 +7,11 @@ import type { Rgb } from "../../../image/raster";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
 import { drawPanel } from "../../draw/panel";
+import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
-import { plain } from "../solid";
 import { cutOf } from "./cut";
-import { behindNearerLeg, shoeBothFeet } from "./putOnShoes";
+import { behindNearerLeg, shoeBothFeet } from "./shoeBothFeet";
 import { shell } from "./upper";
 
 /** In square centimetres: with less in sight a leg would end in a stump, and with more a foot is whole. */

@@ -1,6 +1,6 @@
 import { clamp, evenly, lerp, offCentre } from "../../../geometry/scalar";
+import { plain, type Solid } from "../../draw/solid";
 import type { Prop } from "../prop";
-import { plain, type Solid } from "../solid";
 import { cutOf } from "./cut";
 import type { Foot } from "./foot";
 import type { Leather } from "./leather";

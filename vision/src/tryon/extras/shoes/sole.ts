@@ -1,7 +1,7 @@
 import { arch, evenly, indexOfLargest, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import type { Raster, Rgb } from "../../../image/raster";
+import { plain, type Solid } from "../../draw/solid";
 import { meanColour } from "../colours";
-import { plain, type Solid } from "../solid";
 import type { Cut } from "./cut";
 import type { Shoe } from "./findShoe";
 import { type Foot, TOE } from "./foot";

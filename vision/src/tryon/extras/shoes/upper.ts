@@ -1,8 +1,8 @@
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import type { Texture } from "../../draw/panel";
+import type { Solid } from "../../draw/solid";
 import { findEdge } from "../colours";
 import type { Prop } from "../prop";
-import type { Solid } from "../solid";
 import { type Cut, cutOf } from "./cut";
 import type { Shoe } from "./findShoe";
 import { type Foot, HEEL, type Spot, TOE } from "./foot";

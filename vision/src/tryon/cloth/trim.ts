@@ -1,4 +1,4 @@
-import { across, between, bothSides, direction, otherSide, outward, type Point, step } from "../../geometry/point";
+import { bothSides, otherSide, outward, type Point } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, widthOf } from "../../geometry/strip";
 import { type Figure, limbSpanAt } from "../body/figure";
@@ -17,13 +17,6 @@ const COLLAR_RISE = 2;
 const SHOULDER_ROUNDING = 0.06;
 /** In units: the most that an arm covers of the side of the chest. */
 const DEEPEST_CREASE = 0.06;
-
-/** The point so far to the right of the neck's base and below it. Above the base it leans with the neck. */
-export const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
-  const [base, sideways] = [middleOf(neck.base), direction(neck.base.left, neck.base.right)];
-  const up = down < 0 ? between(across(sideways), direction(base, middleOf(neck.top))) : across(sideways);
-  return step(step(base, sideways, aside), up, -down);
-};
 
 /** How far a point lies under one clean line from the collar to the tips of the shoulders. */
 const belowShoulders = ({ neck, unit }: Figure, { ridge, hasCollar }: Yoke): ((point: Point) => number) => {

@@ -4,11 +4,11 @@ import type { Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import type { Rgb } from "../../image/raster";
-import { develop } from "../draw/develop";
-import { createLayer, type Layer, mergeLayers } from "../draw/layer";
-import { drawMesh, type Mesh } from "../draw/mesh";
-import type { Field, Texture } from "../draw/panel";
 import type { Scene } from "../scene";
+import { develop } from "./develop";
+import { createLayer, type Layer, mergeLayers } from "./layer";
+import { drawMesh, type Mesh } from "./mesh";
+import type { Field, Texture } from "./panel";
 
 /** In the pixels of a standard look. `z` grows toward the camera. */
 export type Place = Point & { z: number };
@@ -41,7 +41,7 @@ export const plain = (colour: Rgb): Texture => ({
   density: 1,
 });
 
-const unitOf = (x: number, y: number, z: number): Place => {
+const normalised = (x: number, y: number, z: number): Place => {
   const length = Math.hypot(x, y, z) || 1;
   return { x: x / length, y: y / length, z: z / length };
 };
@@ -52,7 +52,7 @@ const facing = (a: Place, b: Place): number => Math.max(0, a.x * b.x + a.y * b.y
 const normalOf = (left: Place, right: Place, above: Place, below: Place): Place => {
   const [ax, ay, az] = [right.x - left.x, right.y - left.y, right.z - left.z];
   const [dx, dy, dz] = [below.x - above.x, below.y - above.y, below.z - above.z];
-  return unitOf(ay * dz - az * dy, az * dx - ax * dz, ax * dy - ay * dx);
+  return normalised(ay * dz - az * dy, az * dx - ax * dz, ax * dy - ay * dx);
 };
 
 /** At twice the size of the picture. */
@@ -66,8 +66,8 @@ const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
     );
   const [columns, rows] = [countAlong(surface), countAlong((v, u) => surface(u, v))];
   const places = evenly(rows, (v) => evenly(columns, (u) => surface(u, v)));
-  const toLight = unitOf(0.6 * lighting.side, -0.6, 0.8);
-  const halfway = unitOf(toLight.x, toLight.y, toLight.z + 0.6);
+  const toLight = normalised(0.6 * lighting.side, -0.6, 0.8);
+  const halfway = normalised(toLight.x, toLight.y, toLight.z + 0.6);
   const ambient = lerp(AMBIENT.soft, AMBIENT.hard, lighting.hardness);
   return evenly(rows, (v, row) =>
     evenly(columns, (u, column) => {
