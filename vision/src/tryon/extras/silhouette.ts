@@ -78,5 +78,6 @@ export const stripAlong = (points: Point[], along: Point): Strip => {
     const onAxis = scale(along, lerp(start, end, at / (STRIP_ROWS - 1)));
     return row.length ? [bothSides((side) => step(onAxis, across(along), { left, right }[side]))] : [];
   });
-  return smoothStrip(spans, 1.5);
+  // A strip needs two ends, even where the points have no length.
+  return smoothStrip(spans.length > 1 ? spans : [...spans, ...spans], 1.5);
 };
