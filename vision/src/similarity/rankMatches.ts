@@ -4,6 +4,7 @@ import {
   COLOURS,
   DUPLICATE_ABOVE,
   HEM_LENGTHS,
+  isClothing,
   KINDS,
   SLEEVE_LENGTHS,
   STYLES,
@@ -19,9 +20,13 @@ type Attribute = keyof typeof affinities;
 const ATTRIBUTES = Object.keys(affinities) as Attribute[];
 
 /** Below this, most of the judged pairs were poor ones, and calling the piece missing is more honest. */
-const LEAST_MATCH = 0.3;
+const LEAST_MATCH = 0.25;
 /** However well the rest agrees, it cannot make up for a plainly different kind, pattern or cut of shoe. */
-const LEAST_AGREEMENT: Partial<Record<Attribute, number>> = { kind: 0.2, pattern: 0.1, shoeCut: 0.2 };
+const LEAST_AGREEMENT: Partial<Record<Attribute, number>> = { kind: 0.2, pattern: 0.1, shoeCut: 0.1 };
+/** Nor for hems this many of HEM_LENGTHS apart: nearly two, as from hip to knee. */
+const MOST_HEM_GAP = 1.75;
+
+const expectedHem = ({ hem }: Traits): number => hem.reduce((sum, odds, place) => sum + odds * place, 0);
 
 /** The odds of the kinds, given that the category is right. */
 const traitsOf = ({ facts, likeness }: SeenPiece): Traits => {
@@ -51,13 +56,14 @@ const asFiled = (garment: SeenPiece): Traits => {
 
 /** Grades garments from 0 for a poor stand-in to 1 for a good one, by the sum that training/facts/match.py fitted. */
 const matcherFor = (wanted: Traits, category: Category): ((owned: Traits) => number) => {
-  const wishes = ATTRIBUTES.map((name) => ({
+  const wishes = ATTRIBUTES.filter((name) => weights[category][name] > 0).map((name) => ({
     name,
     liking: wanted[name].map((_, owned) =>
       wanted[name].reduce((sum, odds, value) => sum + odds * affinities[name][value][owned], 0),
     ),
   }));
   return (owned) => {
+    if (isClothing(category) && Math.abs(expectedHem(owned) - expectedHem(wanted)) > MOST_HEM_GAP) return 0;
     let merit = weights[category].bias;
     for (const { name, liking } of wishes) {
       const agreement = dot(liking, owned[name]);

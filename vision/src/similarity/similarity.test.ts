@@ -132,6 +132,11 @@ describe("rankMatches", () => {
     expect(rankMatches(piece(kind, "black", { shoeCut }), [backless])).toEqual([]);
   });
 
+  test("what a category does not have cannot spoil a match", () => {
+    expect(rankMatches(piece("shirt", "red"), [piece("shirt", "red", { shoeCut: "backless" })])).toHaveLength(1);
+    expect(rankMatches(piece("flats", "red"), [piece("flats", "red", { hemLength: "ankle" })])).toHaveLength(1);
+  });
+
   test("a smart piece comes before a sporty one for a smart look", () => {
     const [sporty, casual, smart] = ["sporty", "casual", "smart"].map((style) => piece("jacket", "black", { style }));
     expect(rankMatches(smart, [sporty, casual, smart]).slice(0, 2)).toEqual([smart, casual]);

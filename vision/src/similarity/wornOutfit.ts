@@ -29,10 +29,10 @@ const KINDS_OF_PART: Partial<Record<Part, readonly Kind[]>> = {
 
 /** The parts that the person head can make out of one garment, and its category if that follows. */
 const HALVES: [Part, Part, Category?][] = [
+  ["top", "outer"],
   ["top", "bottom", "dress"],
   ["dress", "bottom", "dress"],
   ["dress", "outer"],
-  ["top", "outer"],
 ];
 /** How far apart two parts of one garment can be in CIELAB units, and the least odds that their patterns agree. */
 const ONE_CLOTH = { colours: 6, patterns: 0.4 };
