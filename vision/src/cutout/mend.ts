@@ -36,8 +36,8 @@ const HAND = 0.5;
 const OPENING = 0.08;
 /** As a share of the piece's width: its middle, which no hanging arm reaches. */
 const MIDDLE = 0.4;
-/** As a share of the piece's height: lower down an arm has no cuff above it, so it is in front however long it is. */
-const SLEEVES_END: Partial<Record<Category, number>> = { bottom: 0, dress: 0.4 };
+/** As a share of a dress's height: lower down, an arm that touches it hangs in front of it. */
+const SKIRT = 0.45;
 
 const meetsCloth = ({ width, height, data }: Mask, from: Point, degrees: number, reach: number): boolean => {
   const across = Math.sin((degrees * Math.PI) / 180);
@@ -112,9 +112,13 @@ const underHands = (category: Category, piece: Mask, extent: Box, skin: Mask): M
     piece,
     where(skin, (_, y, index) => Number(down(y) < 0.5 || !legs.data[index])),
   );
-  const isHand = ({ box }: Region): boolean => down(box.top) > OPENING && lengthOf(box) < HAND * extent.width;
-  const belowSleeves = where(contact, (_, y) => Number(down(y) > (SLEEVES_END[category] ?? 1)));
-  return unionOf(hullsOf(contact, isHand), hullsOf(belowSleeves));
+  const isDress = category === "dress";
+  const isHand = ({ box }: Region): boolean =>
+    down(box.top) > OPENING && !(isDress && down(box.top) > SKIRT) && lengthOf(box) < HAND * extent.width;
+  if (!isDress) return hullsOf(contact, (region) => category === "bottom" || isHand(region));
+  // What hangs right above a hand is a cuff, and would be continued as a mitten.
+  const skirt = where(contact, (x, y) => (down(y) > SKIRT ? sampleMask(piece, x, y + 2 * TOUCH) : 0));
+  return unionOf(hullsOf(contact, isHand), hullsOf(skirt));
 };
 
 /** The part of a worn piece that its wearer hides: with hair, with a hand or a bag, or with the clothes under it. */
