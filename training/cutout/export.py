@@ -1,4 +1,6 @@
-"""Step 3: writes the trained head to vision/models/cutout.onnx."""
+"""Step 3: writes the trained head to vision/models, for whole photos or for close-ups of hangers."""
+
+import argparse
 
 import torch
 from torch import Tensor, nn
@@ -25,11 +27,13 @@ class ServedHead(nn.Module):
 
 
 if __name__ == "__main__":
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("name", choices=["cutout", "hanger"])
     grid, picture = {2: "rows", 3: "columns"}, {2: "height", 3: "width"}
     torch.onnx.export(
         ServedHead().eval(),
         (torch.zeros(1, FEATURES, 12, 10), torch.zeros(1, 12 * CELL, 10 * CELL, 3, dtype=torch.uint8)),
-        MODELS / "cutout.onnx",
+        MODELS / f"{parser.parse_args().name}.onnx",
         input_names=["patches", "detail"],
         output_names=["masks", "worn"],
         dynamic_axes={"patches": grid, "detail": {1: "height", 2: "width"}, "masks": picture, "worn": grid},

@@ -2,7 +2,8 @@ import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
 import { lerp, smoothStep } from "../geometry/scalar";
 import { blur } from "../image/blur";
 import { grow, shrink } from "../image/distance";
-import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { areaOf, boundsOf, createMask, cropMask, type Mask, maskFrom, placeMask, resizeMask } from "../image/mask";
+import { keepRegions } from "../image/regions";
 import type { Models } from "../models/runtime";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
 import type { Photo } from "./photo";
@@ -10,23 +11,30 @@ import { type Cut, segment } from "./segment";
 
 /** Margins are shares of the garment's length. These match the close-ups of training/cutout. */
 const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
+/** Faint cover counts only where it goes on from likely cover, as the end of a bar does. */
+const COVER = { likely: 0.3, faint: 0.2 };
 /** In the mask's pixels: less cover than this is noise. */
 const LEAST_COVER = 8;
 /** A hanger's blurred edge and its shadow reach this many of the mask's pixels beyond it. */
 const SHADOW = 3;
+/** In the mask's pixels: a narrower gap between painted parts would show as a fleck, and is painted too. */
+const FLECK = 8;
 /** In the mask's pixels: about the thickness of a hanger's arm. */
 const SMOOTHING = 5;
 
 const coverOnGarment = ({ garment, cover }: Cut, likelihood: number, reach: number): Mask => {
-  if (!boundsOf(cover, likelihood)) return createMask(cover);
-  const near = grow(garment, reach);
-  return maskFrom(cover, (index) => Number(cover.data[index] > likelihood) * near.data[index]);
+  const bounds = boundsOf(cover, likelihood);
+  if (!bounds) return createMask(cover);
+  const box = clipBox(padBox(bounds, reach), cover);
+  const [near, { data }] = [grow(cropMask(garment, box), reach), cropMask(cover, box)];
+  const covered = maskFrom(box, (index) => Number(data[index] > likelihood) * near.data[index]);
+  return placeMask(covered, box, cover);
 };
 
 /** A hanger or a hand comes from outside, unlike a zip or a cord; and on a chain there is no cloth to paint with. */
 const isCoverPlausible = ({ garment, cover }: Cut): boolean => {
   const inland = shrink(garment, 4);
-  const outside = maskFrom(cover, (index) => Number(cover.data[index] > 0.3) * (1 - inland.data[index]));
+  const outside = maskFrom(cover, (index) => Number(cover.data[index] > COVER.likely) * (1 - inland.data[index]));
   return areaOf(outside) >= LEAST_COVER && areaOf(inland) > areaOf(garment) / 2;
 };
 
@@ -53,11 +61,11 @@ export const smoothBehind = (garment: Mask, cover: Mask): Mask => {
 
 /** A hanger in a neckline is thinner than a patch of the whole photo, so the place where it shows gets a close-up. */
 export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Promise<Cut> => {
-  const suspect = coverOnGarment(cut, 0.3, 8);
+  const suspect = coverOnGarment(cut, COVER.likely, 8);
   const bounds = boundsOf(suspect);
   if (!bounds || !isCoverPlausible(cut)) return { ...cut, cover: createMask(cut.cover) };
   const box = clipBox(padBox(boxInPhoto(bounds, suspect, cut.box), CLOSE_UP.margin * lengthOf(cut.box)), photo);
-  const closeUp = await segment(models, photo, box, { patches: CLOSE_UP.patches, generosity: 1 });
+  const closeUp = await segment(models, photo, box, { patches: CLOSE_UP.patches, generosity: 1, head: "hanger" });
   const say = fadeInto(box, cut, photo);
   const merge = (far: Mask, close: Mask): Mask => {
     const placed = resizeMask(close, far, boxInMask(cut.box, close, box));
@@ -68,4 +76,9 @@ export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Prom
 };
 
 /** The part of the garment that must be painted anew. */
-export const hiddenCloth = (cut: Cut): Mask => grow(coverOnGarment(cut, 0.28, SHADOW), SHADOW);
+export const hiddenCloth = (cut: Cut): Mask => {
+  const likely = coverOnGarment(cut, COVER.likely, SHADOW);
+  if (!boundsOf(likely)) return likely;
+  const covered = keepRegions(coverOnGarment(cut, COVER.faint, SHADOW), (_, sure) => sure > 0, likely);
+  return shrink(grow(covered, SHADOW + FLECK / 2), FLECK / 2);
+};

@@ -4,7 +4,7 @@ import { boxBlur } from "../image/blur";
 import { depthInside, distanceOutside } from "../image/distance";
 import { areaOf, type Mask, maskFrom } from "../image/mask";
 import type { Raster } from "../image/raster";
-import { findRegions } from "../image/regions";
+import { keepRegions } from "../image/regions";
 
 /** A colour is counted in a cube with this many steps along each of red, green and blue. */
 const STEPS = 32;
@@ -30,13 +30,20 @@ const colourShares = (view: Raster, isChosen: (index: number) => boolean): Mask 
     total++;
   }
   for (const stride of [1, STEPS, STEPS ** 2]) {
-    counts = counts.map((count, bin, all) => {
+    const spread = counts.slice();
+    for (let bin = 0; bin < counts.length; bin++) {
+      if (!counts[bin]) continue;
       const step = Math.floor(bin / stride) % STEPS;
-      return count + (step > 0 ? all[bin - stride] : 0) + (step < STEPS - 1 ? all[bin + stride] : 0);
-    });
+      if (step > 0) spread[bin - stride] += counts[bin];
+      if (step < STEPS - 1) spread[bin + stride] += counts[bin];
+    }
+    counts = spread;
   }
   return maskFrom(view, (index) => counts[binAt(view, index)] / total);
 };
+
+const isForeign = (inCloth: number, elsewhere: number): boolean =>
+  inCloth < SHARE.pattern && elsewhere > ODDS * (inCloth + SHARE.least);
 
 /** From 0 when two areas of the view have no colour in common to 1 when they have the same ones in the same amounts. */
 export const paletteOverlap = (view: Raster, first: Mask, second: Mask): number => {
@@ -56,17 +63,15 @@ export const keptToPalette = (view: Raster, piece: Mask, clothes: Mask): Mask =>
   const cloth = colourShares(view, (index) => inside[index] > sure).data;
   const other = colourShares(view, (index) => outside[index] > doubtful / 2 && outside[index] < 3 * sure).data;
 
-  const isForeign = (index: number): boolean =>
-    cloth[index] < SHARE.pattern && other[index] > ODDS * (cloth[index] + SHARE.least);
-  const { regions, labels } = findRegions(maskFrom(piece, (index) => piece.data[index] * Number(isForeign(index))));
-  const isScrap = new Uint8Array(regions.length + 1);
-  for (let index = 0; index < labels.length; index++)
-    if (labels[index] && inside[index] < 3) isScrap[labels[index]] = 1;
-  for (const { label, area } of regions) if (area > LARGEST_SCRAP * labels.length) isScrap[label] = 0;
+  const scraps = keepRegions(
+    maskFrom(piece, (index) => piece.data[index] * Number(isForeign(cloth[index], other[index]))),
+    ({ area }, atEdge) => atEdge > 0 && area <= LARGEST_SCRAP * piece.data.length,
+    maskFrom(piece, (index) => Number(inside[index] < 3)),
+  ).data;
 
   const smooth = boxBlur(piece, Math.round(doubtful / 3)).data;
   const redrawn = maskFrom(piece, (index) => {
-    if (isScrap[labels[index]]) return 0;
+    if (scraps[index]) return 0;
     if (inside[index] < sure && clothes.data[index] < 0.3) return 0;
     const isOwn =
       cloth[index] > ODDS * (other[index] + SHARE.least) && outside[index] < doubtful && clothes.data[index] > 0.9;

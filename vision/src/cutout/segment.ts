@@ -18,8 +18,8 @@ export type Cut = {
 /** `worn` is how likely the cloth in each patch is to be on a person. */
 export type Segmentation = Cut & { worn: Mask };
 
-/** `generosity` multiplies the odds that a pixel is garment. */
-export type Scrutiny = { patches: number; generosity: number };
+/** `generosity` multiplies the odds that a pixel is garment. The hanger's head finds more cover, but loses chains. */
+export type Scrutiny = { patches: number; generosity: number; head?: "hanger" };
 
 export const USUAL_SCRUTINY: Scrutiny = { patches: 768, generosity: 1 };
 
@@ -39,7 +39,7 @@ const trustTransparency = (view: Raster, garment: Mask, cover: Mask): Mask => {
 export const segment = async (models: Models, photo: Photo, box: Box, scrutiny: Scrutiny): Promise<Segmentation> => {
   const grid = gridFor(box, scrutiny.patches);
   const view = await viewOf(photo, box, scaleSize(grid, CELL));
-  const outputs = await runDenseHead(models, "cutout", view, grid);
+  const outputs = await runDenseHead(models, scrutiny.head ?? "cutout", view, grid);
   const [likely, cover] = masksOf(outputs.masks);
   const odds = oddsFromBackdrop(view, likely);
   const garment = maskFrom(likely, (index) => {
