@@ -1,9 +1,10 @@
 import type { Category, GarmentFacts } from "@penderie/core";
-import type { Raster } from "../image/raster";
+import { type Raster, toRaster, toSharp } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest } from "./chooseFacts";
+import { showsCrotch } from "./crotch";
 import { readBothWays, type Reading, readSquare } from "./readSquare";
 import { inPlace, onWhite, type Outline } from "./squares";
 
@@ -61,7 +62,10 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
   const { reading, quarterTurns } = await readUpright(models, sticker);
-  return describe(reading, quarterTurns);
+  const description = describe(reading, quarterTurns);
+  const isSkirt =
+    description.facts.kind === "shorts" && !showsCrotch(await toRaster(toSharp(sticker).rotate(90 * quarterTurns)));
+  return isSkirt ? { ...description, facts: { ...description.facts, kind: "skirt" } } : description;
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */

@@ -2,7 +2,6 @@ import type { GarmentFacts } from "@penderie/core";
 import type { Anatomy } from "../../anatomy/anatomy";
 import type { Sides } from "../../geometry/point";
 import { type Raster, toSharp } from "../../image/raster";
-import { showsCrotch } from "./crotch";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { liftSleeves } from "./liftSleeves";
@@ -24,10 +23,7 @@ const store = (raster: Raster): Promise<Uint8Array> => toSharp(raster).webp({ qu
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
   const lit = restoreColour(await evenLight(sticker, facts), facts.colour);
-  if (anatomy.shape === "lower") {
-    const legs = facts.kind === "shorts" && !showsCrotch(sticker) ? null : anatomy.legs;
-    return { anatomy: { ...anatomy, legs }, cloth: await store(lit), sleeves: null };
-  }
+  if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeves: null };
 
   const lifted = await liftSleeves(lit, anatomy);
   const torso = { raster: lifted?.raster ?? lit, inside: anatomy.insideMask, throat: anatomy.throat };

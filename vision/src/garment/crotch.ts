@@ -1,7 +1,7 @@
-import { march } from "../../geometry/path";
-import { UP } from "../../geometry/point";
-import { evenly } from "../../geometry/scalar";
-import { isOpaqueAt, type Raster } from "../../image/raster";
+import { march } from "../geometry/path";
+import { UP } from "../geometry/point";
+import { evenly } from "../geometry/scalar";
+import { isOpaqueAt, type Raster } from "../image/raster";
 
 const COLUMNS = 101;
 /** As shares of the piece's width: the least by which the hem of shorts is notched between the legs, or drops toward them. */
