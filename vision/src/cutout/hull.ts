@@ -20,11 +20,11 @@ const tautOver = (values: number[]): number[] => {
   return values.map((_, at) => profileAt(pegs, at));
 };
 
-/** The convex hull of each chosen connected part. */
-export const hullsOf = (mask: Mask, isChosen: (region: Region) => boolean = () => true): Mask => {
+/** The convex hull of each connected part. */
+export const hullsOf = (mask: Mask): Mask => {
   const { regions, labels } = findRegions(mask);
   const hulls = createMask(mask);
-  for (const region of regions.filter(isChosen)) {
+  for (const region of regions) {
     const rows = rowsOf(labels, mask.width, region);
     const ends = tautOver(rows.map(({ end }) => end));
     tautOver(rows.map(({ start }) => -start)).forEach((start, y) =>

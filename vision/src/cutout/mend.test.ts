@@ -41,8 +41,8 @@ describe("hiddenByWearer", () => {
     expect(mendedShare("dress", "other", unionOf(block(0, 50, 100, 58), block(0, 0, 4, 70)))).toBeCloseTo(1, 1);
   });
 
-  it("does not lengthen a short sleeve over the arm", () => {
-    expect(mendedShare("top", "other", block(0, 35, 18, 120))).toBe(0);
+  it.each([35, 90])("does not lengthen a sleeve that ends at row %i over the arm", (cuff) => {
+    expect(mendedShare("top", "other", block(0, cuff, 18, 120))).toBe(0);
   });
 
   it("leaves the slit of a skirt open", () => {

@@ -32,6 +32,8 @@ const TOUCH = 5;
 const DENT = 2;
 /** As a share of the piece's width: skin that touches more of a top's edge is an arm beside it, not a hand on it. */
 const HAND = 0.5;
+/** This share of the cloth that a hand on a hip touches lies below it. An arm that leaves a cuff has less. */
+const CLOTH_BELOW = 0.13;
 /** As a share of the piece's height: skin this near to its top or bottom is a neck, a shoulder or a leg. */
 const OPENING = 0.08;
 /** As a share of the piece's width: its middle, which no hanging arm reaches. */
@@ -112,13 +114,19 @@ const underHands = (category: Category, piece: Mask, extent: Box, skin: Mask): M
     piece,
     where(skin, (_, y, index) => Number(down(y) < 0.5 || !legs.data[index])),
   );
+  if (category === "bottom") return hullsOf(contact);
   const isDress = category === "dress";
-  const isHand = ({ box }: Region): boolean =>
-    down(box.top) > OPENING && !(isDress && down(box.top) > SKIRT) && lengthOf(box) < HAND * extent.width;
-  if (!isDress) return hullsOf(contact, (region) => category === "bottom" || isHand(region));
+  const isHand = ({ box, area }: Region, below: number): boolean =>
+    below > CLOTH_BELOW * area &&
+    down(box.top) > OPENING &&
+    !(isDress && down(box.top) > SKIRT) &&
+    lengthOf(box) < HAND * extent.width;
+  const belowSkin = where(contact, (x, y) => 1 - sampleMask(piece, x, y - TOUCH));
+  const hands = hullsOf(keepRegions(contact, isHand, belowSkin));
+  if (!isDress) return hands;
   // What hangs right above a hand is a cuff, and would be continued as a mitten.
   const skirt = where(contact, (x, y) => (down(y) > SKIRT ? sampleMask(piece, x, y + 2 * TOUCH) : 0));
-  return unionOf(hullsOf(contact, isHand), hullsOf(skirt));
+  return unionOf(hands, hullsOf(skirt));
 };
 
 /** The part of a worn piece that its wearer hides: with hair, with a hand or a bag, or with the clothes under it. */
