@@ -1,7 +1,6 @@
 """Step 2: trains the head on fresh views, going on from its checkpoint if there is one."""
 
 from collections.abc import Iterator
-from functools import cache
 from random import randrange
 
 import numpy as np
@@ -14,7 +13,7 @@ from anatomy.labels import LANDMARKS
 from anatomy.network import CELLS, CHECKPOINT, AnatomyHead, cell_centres, elect
 from anatomy.piece import ALPHA, PARTS
 from anatomy.views import DETAIL, training_view, tuning_views
-from common.backbone import Backbone, read_features
+from common.backbone import read_features, run_backbone
 from common.device import DEVICE, half_precision
 from common.examples import Batch, Example, stream_batches
 from common.fit import fit, training_arguments
@@ -26,8 +25,6 @@ RATE = 1.8e-4
 PART_WEIGHTS = torch.tensor([4 if part == "inside" else 0.5 for part in PARTS], device=DEVICE)
 TWIN_LAYERS = torch.tensor(MIRRORED_LAYERS, device=DEVICE)
 TWIN_LANDMARKS = torch.tensor([LANDMARKS.index(mirrored_name(name)) for name in LANDMARKS], device=DEVICE)
-
-_served_backbone = cache(Backbone)
 
 
 def _vary(views: Batch) -> Batch:
@@ -54,7 +51,7 @@ def _read(views: Batch) -> Batch:
     layers = views["layers"]
     pixels, masks = _on_white(layers), _shrunk(layers[..., ALPHA:], DETAIL // 2) / 255
     if DEVICE.type == "cpu":
-        patches = torch.stack([torch.tensor(_served_backbone()(each.byte().numpy())[0]) for each in pixels])
+        patches = torch.stack([torch.tensor(run_backbone(each.byte().numpy())[0]) for each in pixels])
     else:
         patches = read_features(pixels)[0]
     return {

@@ -5,7 +5,6 @@ from functools import cache
 from pathlib import Path
 
 import numpy as np
-import onnxruntime
 import torch
 from huggingface_hub import hf_hub_download
 from safetensors.torch import load_file
@@ -14,6 +13,7 @@ from torch.nn import functional
 
 from common.device import DEVICE, half_precision
 from common.paths import MODELS, WORK
+from common.runtime import session_of
 
 REPOSITORY = "facebook/dinov2-small"
 REVISION = "ed25f3a31f01632728cabb09d1542f84ab7b0056"
@@ -87,17 +87,8 @@ def read_features(pixels: Tensor) -> tuple[Tensor, Tensor]:
     return features[:, 1:].unflatten(1, patches.shape[2:]).permute(0, 3, 1, 2), features[:, 0]
 
 
-class Backbone:
-    def __init__(self, threads: int = 1) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = threads
-        options.add_session_config_entry("session.intra_op.allow_spinning", "0")
-        options.add_session_config_entry(
-            "session.model_external_initializers_file_folder_path", str(weights_path().parent)
-        )
-        self.session = onnxruntime.InferenceSession((MODELS / "backbone.onnx").read_bytes(), options)
-
-    def __call__(self, rgb: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
-        """Patch features (1536, rows, columns) and class tokens (1536,) of a photo whose sides divide by 14."""
-        patches, summary = self.session.run(None, {"pixels": np.ascontiguousarray(rgb)[None]})
-        return patches[0], summary[0]
+def run_backbone(rgb: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
+    """Patch features (1536, rows, columns) and class tokens (1536,) of a photo whose sides divide by 14."""
+    session = session_of(MODELS / "backbone.onnx", weights_path().parent)
+    patches, summary = session.run(None, {"pixels": np.ascontiguousarray(rgb)[None]})
+    return patches[0], summary[0]

@@ -1,16 +1,16 @@
 """The teacher: SAM 2.1 at less than its usual 1,024 pixels, with its encoder in 8 bits."""
 
 from functools import cache
+from pathlib import Path
 
 import cv2
 import numpy as np
 import numpy.typing as npt
-import onnxruntime
 import torch
-from onnxruntime.quantization import quantize_dynamic
 from transformers import Sam2Config, Sam2Model
 
 from common.paths import WORK
+from common.runtime import round_to_8_bits, session_of
 
 FOLDER = WORK / "teacher"
 REPOSITORY = "facebook/sam2.1-hiera-tiny"
@@ -34,22 +34,19 @@ class _Encoder(torch.nn.Module):
         return tuple(self.model.get_image_embeddings(pixels))
 
 
-@cache
-def _encoder(side: int) -> onnxruntime.InferenceSession:
+def _encoder_path(side: int) -> Path:
     exact, quick = FOLDER / f"sam-{side}.onnx", FOLDER / f"sam-{side}-8bit.onnx"
     if not quick.exists():
         FOLDER.mkdir(parents=True, exist_ok=True)
         blank = torch.zeros(1, 3, side, side)
         torch.onnx.export(_Encoder(side), (blank,), exact, input_names=["pixels"], dynamo=False)
-        quantize_dynamic(exact, quick, op_types_to_quantize=["MatMul"], per_channel=True)
-    options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 1
-    return onnxruntime.InferenceSession(quick, options)
+        round_to_8_bits(exact, quick)
+    return quick
 
 
 def _encode(rgb: np.ndarray, side: int) -> list[np.ndarray]:
     pixels = (cv2.resize(rgb, (side, side), interpolation=cv2.INTER_CUBIC) / 255 - MEAN) / DEVIATION
-    return _encoder(side).run(None, {"pixels": pixels.transpose(2, 0, 1)[None].astype(np.float32)})
+    return session_of(_encoder_path(side)).run(None, {"pixels": pixels.transpose(2, 0, 1)[None].astype(np.float32)})
 
 
 class Teacher:

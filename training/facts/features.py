@@ -1,17 +1,14 @@
 """Runs the backbone on squares and keeps the pooled results on disk."""
 
 from collections.abc import Callable
-from functools import cache
 
 import numpy as np
 import torch
 from PIL import Image
 
-from common.backbone import Backbone
+from common.backbone import run_backbone
 from common.paths import WORK
 from facts.pooling import pool, swatch
-
-backbone = cache(Backbone)
 
 
 def features_of(name: str, make_square: Callable[[], Image.Image]) -> tuple[np.ndarray, np.ndarray]:
@@ -21,7 +18,7 @@ def features_of(name: str, make_square: Callable[[], Image.Image]) -> tuple[np.n
         square = make_square()
         rgb = np.array(square.convert("RGB"))
         alpha = torch.from_numpy(np.array(square.getchannel("A")))[None] / 255
-        patches, summary = (torch.from_numpy(output)[None] for output in backbone()(rgb))
+        patches, summary = (torch.from_numpy(output)[None] for output in run_backbone(rgb))
         path.parent.mkdir(parents=True, exist_ok=True)
         np.savez(
             path,

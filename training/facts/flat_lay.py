@@ -8,12 +8,11 @@ from PIL import Image, ImageFilter, ImageOps
 from torch import Tensor, nn
 from torch.nn import functional
 
-from common.backbone import PATCH
+from common.backbone import PATCH, run_backbone
 from common.paths import MODELS
 from cutout.photos import view_size
 from facts.example import Example, Random
 from facts.examples import all_examples, is_for_tuning
-from facts.features import backbone
 from facts.labels import category_of
 from facts.squares import trim
 from facts.vocabulary import CATEGORIES
@@ -64,7 +63,7 @@ def _labelled_patches() -> tuple[Tensor, Tensor]:
     features, categories = [], []
     for _ in range(SCENES):
         scene, labels = _compose(stock, random)
-        patches = backbone()(np.array(scene))[0]
+        patches = run_backbone(np.array(scene))[0]
         centres = labels[PATCH // 2 :: PATCH, PATCH // 2 :: PATCH].ravel()
         for label in np.unique(centres[centres > 0]):
             chosen = random.permutation(np.flatnonzero(centres == label))[:PATCHES_OF_A_PIECE]

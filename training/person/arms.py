@@ -1,12 +1,11 @@
 """Splits the street photos' skin label into arms and the rest, by the nearest of BlazePose's bones."""
 
-from functools import cache
-
 import cv2
 import numpy as np
-import onnxruntime
 
-from person.export_pose import PACKAGE, Converter
+from common.paths import MODELS
+from common.runtime import session_of
+from person.export_pose import PACKAGE
 from person.labels import ARM_SKIN, BODY_SKIN, SKIN
 
 # Pairs of BlazePose's landmarks, and the limb's radius as a share of the figure's height.
@@ -18,11 +17,12 @@ WRISTS, KNUCKLES = [15, 16], [19, 20]
 DOUBT = 0.02
 
 
-def find_landmarks(session: onnxruntime.InferenceSession, rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
+def find_landmarks(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
     left, top, width, height = cv2.boundingRect(labels)
     zoom = 256 / (1.25 * height)
     shift = 128 - zoom * np.array([left + width / 2, top + height / 2])
     square = cv2.warpAffine(cv2.blur(rgb, (3, 3)), np.column_stack([np.eye(2) * zoom, shift]), (256, 256))
+    session = session_of(MODELS / "pose-heavy.onnx", PACKAGE)
     return (session.run(["landmarks"], {"pixels": square[None]})[0].reshape(-1, 5)[:, :2] - shift) / zoom
 
 
@@ -54,11 +54,3 @@ def split_skin(labels: np.ndarray, landmarks: np.ndarray, height: int) -> np.nda
                 [lead > DOUBT, (lead < -DOUBT) & is_clear_of_arms], [ARM_SKIN, BODY_SKIN], SKIN
             )
     return split
-
-
-@cache
-def pose_session() -> onnxruntime.InferenceSession:
-    options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 1
-    options.add_session_config_entry("session.model_external_initializers_file_folder_path", str(PACKAGE))
-    return onnxruntime.InferenceSession(Converter("pose_landmark_heavy.tflite").convert().SerializeToString(), options)

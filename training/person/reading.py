@@ -1,20 +1,13 @@
 """What the present head makes of a photo. It helps to label the photos for the next one."""
 
-from functools import cache
-
 import cv2
 import numpy as np
-import onnxruntime
 import torch
 
 from common.device import DEVICE
 from common.paths import MODELS
+from common.runtime import session_of
 from person.network import CELL, features_of
-
-
-@cache
-def _head() -> onnxruntime.InferenceSession:
-    return onnxruntime.InferenceSession(MODELS / "person.onnx")
 
 
 def read_parts(rgb: np.ndarray, patches: int) -> tuple[np.ndarray, np.ndarray]:
@@ -23,5 +16,5 @@ def read_parts(rgb: np.ndarray, patches: int) -> tuple[np.ndarray, np.ndarray]:
     seen = [round(side * np.sqrt(patches / np.prod(size))) * CELL for side in size]
     detail = cv2.resize(rgb, seen, interpolation=cv2.INTER_AREA)[None]
     features = features_of(torch.from_numpy(detail).to(DEVICE)).float().numpy(force=True)
-    parts, arm_share = _head().run(None, {"patches": features, "detail": detail})
+    parts, arm_share = session_of(MODELS / "person.onnx").run(None, {"patches": features, "detail": detail})
     return cv2.resize(parts[0].transpose(1, 2, 0), size), cv2.resize(arm_share[0, 0], size)

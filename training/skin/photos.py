@@ -8,7 +8,7 @@ import numpy as np
 
 from common.images import read_rgb
 from common.paths import WORK
-from person.arms import find_landmarks, pose_session
+from person.arms import find_landmarks
 from person.labels import LABEL, labelled_photos, read_labels
 
 # BlazePose's landmarks on the person's own left and right.
@@ -39,6 +39,6 @@ def posed_photos(as_skin: tuple[str, ...] = ("skin",)) -> Iterator[Photo]:
     for path in labelled_photos("train"):
         rgb, labels, stored = read_rgb(path), read_labels(path), WORK / "skin" / f"{path.stem}.npy"
         if not stored.exists():
-            np.save(stored, find_landmarks(pose_session(), rgb, labels))
+            np.save(stored, find_landmarks(rgb, labels))
         skin = np.isin(labels, [LABEL[name] for name in as_skin]).astype(np.uint8)
         yield Photo(int(path.stem), np.log(rgb + np.float32(4)), skin, np.load(stored))

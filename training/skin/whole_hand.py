@@ -8,7 +8,7 @@ import torch
 from sklearn.linear_model import LogisticRegression
 from sklearn.model_selection import GroupKFold, cross_val_score
 
-from common.backbone import Backbone
+from common.backbone import run_backbone
 from common.paths import MODELS
 from skin.align import blur
 from skin.photos import Photo, posed_photos
@@ -53,9 +53,13 @@ def close_up(photo: Photo, side: str, cover: str, rng: np.random.Generator) -> n
 def main() -> None:
     with Path(__file__).with_name("hands.csv").open() as table:
         labels = {(int(row["photo"]), row["side"]): row["whole"] == "1" for row in csv.DictReader(table)}
-    backbone, rng = Backbone(), np.random.default_rng(0)
+    rng = np.random.default_rng(0)
     examples = [
-        (backbone(close_up(photo, side, cover, rng))[1], labels[photo.number, side] and cover != "pocket", photo.number)
+        (
+            run_backbone(close_up(photo, side, cover, rng))[1],
+            labels[photo.number, side] and cover != "pocket",
+            photo.number,
+        )
         for photo in posed_photos(("skin", "gloves", "bracelet", "ring", "watch"))
         for side in ("left", "right")
         if (photo.number, side) in labels
