@@ -9,7 +9,7 @@ from scipy.interpolate import RBFInterpolator
 
 from anatomy.labels import SIDES, SLEEVE, fill, run_of
 from anatomy.piece import ALPHA, LAYER, PARTS, Piece
-from cutout.masks import trace
+from common.masks import trace
 
 # Pixels of room round a piece for a limb to swing into.
 ROOM = 72

@@ -1,8 +1,8 @@
 """Step 1: outlines each labelled garment, with the trained cutout head or a street photo's own pixel labels."""
 
 from anatomy.labels import read_labels
+from common.masks import drop_specks, write_mask
 from cutout.guess import guess
-from cutout.masks import drop_specks, write_mask
 from person.labels import read_labels as read_pixel_labels
 
 if __name__ == "__main__":

@@ -5,6 +5,7 @@ import numpy as np
 from numpy.random import Generator
 
 from anatomy.piece import ALPHA, LAYER, Piece
+from common.masks import largest_square
 
 SWATCH_SIDE = 96
 # In grey levels: cloth that varies less than this is plain, so its light and dark are folds and seams.
@@ -13,10 +14,9 @@ PLAIN = 22
 
 def swatch_of(piece: Piece) -> np.ndarray:
     """A square from deep inside the cloth."""
-    depths = cv2.distanceTransform(np.pad(piece.layers[::4, ::4, ALPHA] // 255, 1), cv2.DIST_C, 3)
-    _, depth, _, (x, y) = cv2.minMaxLoc(depths)
+    x, y, depth = largest_square(piece.layers[::4, ::4, ALPHA] == 255)
     side = int(np.clip(8 * (depth - 1), 8, SWATCH_SIDE))
-    return piece.layers[max(0, 4 * (y - 1) - side // 2) :, max(0, 4 * (x - 1) - side // 2) :][:side, :side, :ALPHA]
+    return piece.layers[max(0, 4 * y - side // 2) :, max(0, 4 * x - side // 2) :][:side, :side, :ALPHA]
 
 
 def busyness(swatch: np.ndarray) -> float:

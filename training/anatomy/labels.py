@@ -15,9 +15,9 @@ from pathlib import Path
 
 import numpy as np
 
+from common.masks import trace
 from common.paths import PHOTOS, WORK
 from common.splits import Split, garment_photos, street_photos
-from cutout.masks import trace
 
 FOLDER = WORK / "anatomy"
 SIDES = ("left", "right")

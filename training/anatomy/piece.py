@@ -9,7 +9,7 @@ from scipy.interpolate import CubicSpline
 
 from anatomy.labels import SIDES, Label, Points, fill, panels
 from common.images import read_rgb
-from cutout.masks import read_mask, shrink
+from common.masks import read_mask, shrink
 
 # vision/src/anatomy/readParts.ts lists these in the same order.
 PARTS = ("sleeve.left", "sleeve.right", "leg.left", "leg.right", "inside")

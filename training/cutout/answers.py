@@ -11,8 +11,8 @@ from pathlib import Path
 import cv2
 import numpy as np
 
+from common.masks import bounds, drop_specks, grow, read_layers, read_mask, shrink, touching, trace
 from cutout.labelled import is_hung, is_marked, marks_of
-from cutout.masks import bounds, drop_specks, grow, read_layers, read_mask, shrink, touching, trace
 from cutout.photos import FOLDER, read_small, resize
 
 # In pixels: how far below a corrected upper edge all is taken for cloth.

@@ -6,7 +6,7 @@ from random import choice, random, uniform
 import cv2
 import numpy as np
 
-from cutout.masks import bounds, shrink
+from common.masks import bounds, shrink
 from cutout.photos import Size
 from cutout.scene import Scene
 

@@ -6,8 +6,8 @@ import cv2
 import numpy as np
 import numpy.typing as npt
 
+from common.masks import trace
 from cutout.compose import any_colour, blur, chance, clouds, coloured, mix
-from cutout.masks import trace
 from cutout.photos import Size
 from cutout.scene import Scene
 

@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from anatomy.labels import Label
+from common.masks import shrink
 from cutout.compose import (
     any_colour,
     as_clutter,
@@ -23,7 +24,6 @@ from cutout.compose import (
 )
 from cutout.hanger_shapes import Hanger, arc, both_sides, draw_arms, draw_clips
 from cutout.labelled import labelled_scene
-from cutout.masks import shrink
 from cutout.necklines import Top, labelled_top, pair, with_deeper_neck, with_straps
 from cutout.rooms import backdrop, room_around
 from cutout.scene import Scene

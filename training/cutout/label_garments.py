@@ -6,10 +6,10 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
+from common.masks import drop_specks, write_mask
 from cutout.answers import answer_of, guess_path, mask_path
 from cutout.guess import guess
 from cutout.labelled import answer_path, marks_of
-from cutout.masks import drop_specks, write_mask
 from cutout.outline import outline
 from cutout.photos import home_photos, read_small, shop_photos
 

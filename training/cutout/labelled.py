@@ -7,7 +7,7 @@ from pathlib import Path
 
 import numpy as np
 
-from cutout.masks import read_layers
+from common.masks import read_layers
 from cutout.photos import FOLDER, home_photos, read_small, shop_photos
 from cutout.scene import Scene
 

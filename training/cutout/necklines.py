@@ -6,8 +6,8 @@ from random import choice, uniform
 import numpy as np
 
 from anatomy.labels import Label
+from common.masks import trace
 from cutout.compose import any_colour, blur, chance, dyed, lit, mean_colour, mix
-from cutout.masks import trace
 from cutout.scene import Scene
 
 

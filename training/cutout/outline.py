@@ -6,8 +6,8 @@ import cv2
 import numpy as np
 from sklearn.cluster import KMeans
 
+from common.masks import bounds, drop_specks, overlap, shrink
 from common.sam import Teacher
-from cutout.masks import bounds, drop_specks, overlap, shrink
 
 # In pixels: enough for straps and gaps, and a whole number of the teacher's attention windows.
 SIDE = 672

@@ -7,6 +7,7 @@ from random import choice, choices, randint, uniform
 import numpy as np
 
 from common.images import read_rgb
+from common.masks import bounds, drop_specks, grow, shrink, trace
 from common.splits import street_photos
 from cutout.compose import (
     any_colour,
@@ -24,7 +25,6 @@ from cutout.compose import (
 )
 from cutout.hanger_shapes import Hanger, arc
 from cutout.labelled import flat_photos, labelled_scene
-from cutout.masks import bounds, drop_specks, grow, shrink, trace
 from cutout.photos import Size
 from cutout.rooms import backdrop
 from cutout.scene import Scene

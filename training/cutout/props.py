@@ -8,6 +8,7 @@ import cv2
 import numpy as np
 from PIL import Image
 
+from common.masks import bounds, trace
 from cutout.compose import (
     any_colour,
     as_clutter,
@@ -24,7 +25,6 @@ from cutout.compose import (
     redyed,
 )
 from cutout.labelled import flat_photos, labelled_scene, product_photos
-from cutout.masks import bounds, trace
 from cutout.photos import Size, resize
 from cutout.rooms import backdrop, texture
 from cutout.scene import Scene

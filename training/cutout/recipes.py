@@ -10,13 +10,13 @@ import numpy as np
 
 from anatomy.labels import Label, read_labels
 from common.examples import Example
+from common.masks import bounds, grow
 from cutout import people, props
 from cutout.alterations import with_slits, with_stamp, with_trims
 from cutout.camera import CLOSE_UP_GRIDS, COARSE_GRIDS, USUAL_GRIDS, photographed, to_example
 from cutout.compose import as_clutter, as_cover, chance, paste, placed, redyed
 from cutout.hangers import any_top, on_clips, on_dummy, on_hanger, with_drawstring
 from cutout.labelled import flat_photos, is_hung, is_marked, is_usable, labelled_scene, product_photos
-from cutout.masks import bounds, grow
 from cutout.pages import shop_page
 from cutout.photos import home_photos
 from cutout.rooms import emptiness, room_around

@@ -7,9 +7,9 @@ from random import choice, randint, uniform
 import cv2
 import numpy as np
 
+from common.masks import grow, largest_square, shrink, trace
 from cutout.compose import any_colour, blur, chance, clouds, coloured, mean_colour, mix
 from cutout.labelled import flat_photos, labelled_scene
-from cutout.masks import grow, shrink, trace
 from cutout.photos import Size
 from cutout.scene import Scene
 
@@ -19,10 +19,9 @@ LEAST_SWATCH = 80
 BUSY = 12
 
 
-def _largest_square(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
-    depth = cv2.distanceTransform(np.pad(shrink(region, 4), 1).astype(np.uint8), cv2.DIST_C, 3)[1:-1, 1:-1]
-    y, x = np.unravel_index(depth.argmax(), depth.shape)
-    reach = max(0, int(depth[y, x]) - 1)
+def _square_of(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
+    x, y, depth = largest_square(shrink(region, 4))
+    reach = max(0, depth - 1)
     return rgb[y - reach : y + reach + 1, x - reach : x + reach + 1].astype(np.uint8)
 
 
@@ -30,7 +29,7 @@ def _largest_square(rgb: np.ndarray, region: np.ndarray) -> np.ndarray:
 def _swatch(photo: Path, is_cloth: bool) -> tuple[np.ndarray, float]:
     """A square of a real garment or of a real room, and how busy it is."""
     scene = labelled_scene(photo)
-    square = _largest_square(scene.rgb, (scene.garment + scene.unknown > 0.5) == is_cloth)
+    square = _square_of(scene.rgb, (scene.garment + scene.unknown > 0.5) == is_cloth)
     return square, float(cv2.absdiff(square, cv2.blur(square, (21, 21))).mean())
 
 
@@ -61,7 +60,7 @@ def _wall(size: Size) -> np.ndarray:
 def _vacated(size: Size) -> np.ndarray:
     """A real photo with its floor spread over its garment, so that the furniture and feet around it remain."""
     scene = labelled_scene(choice(flat_photos()))
-    floor = _tiled(_largest_square(scene.rgb, scene.garment < 0.5), scene.size)
+    floor = _tiled(_square_of(scene.rgb, scene.garment < 0.5), scene.size)
     vacancy = blur(grow(scene.garment + scene.unknown > 0.5, 14).astype(np.float32), 4)
     return cv2.resize(mix(scene.rgb, floor, vacancy), size)
 

@@ -5,9 +5,9 @@ from pathlib import Path
 import numpy as np
 
 from common.images import read_rgb
+from common.masks import drop_specks, grow, read_mask, write_mask
 from common.paths import PHOTOS, WORK
 from cutout.guess import guess
-from cutout.masks import drop_specks, grow, read_mask, write_mask
 from cutout.photos import resize
 
 

@@ -8,6 +8,7 @@ import cv2
 import numpy as np
 from PIL import Image, ImageFilter
 
+from common.masks import largest_square
 from common.paths import PHOTOS, WORK
 from facts.outline import outline
 
@@ -58,20 +59,18 @@ def sticker_named(name: str) -> Image.Image:
     return street_sticker(*file.split("-", 1)) if source == "street" else photo_sticker(photo_path(name))
 
 
-def largest_square(picture: Image.Image, region: np.ndarray) -> Image.Image:
-    """The largest square of the picture that lies wholly in the region."""
-    depth = cv2.distanceTransform(np.pad(region, 1).astype(np.uint8), cv2.DIST_C, 3)[1:-1, 1:-1]
-    _, reach, _, (x, y) = cv2.minMaxLoc(depth)
+def _square_of(picture: Image.Image, region: np.ndarray) -> Image.Image:
+    x, y, reach = largest_square(region)
     return picture.convert("RGB").crop((x - reach + 1, y - reach + 1, x + reach, y + reach))
 
 
 def fabric_of(sticker: Image.Image) -> Image.Image:
-    return largest_square(sticker, np.array(sticker.getchannel("A")) == 255)
+    return _square_of(sticker, np.array(sticker.getchannel("A")) == 255)
 
 
 def scenery_of(photo: Image.Image, is_scenery: np.ndarray, random: np.random.Generator) -> Image.Image:
     """A patch of floor, wall or street, square or with the ragged edge that a failed cutout has."""
-    patch = largest_square(photo, is_scenery).convert("RGBA")
+    patch = _square_of(photo, is_scenery).convert("RGBA")
     if random.random() < 0.6:
         bumps = np.pad(random.normal(0.6, 0.6, (4, 4)), 1, constant_values=-1)
         patch.putalpha(Image.fromarray(cv2.resize(bumps, patch.size, interpolation=cv2.INTER_CUBIC) > 0))

@@ -1,9 +1,9 @@
 """Drawn head coverings. A headscarf hugs the face and is kept; a hood gapes around it and goes with its garment."""
 
-import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.masks import largest_square
 from person.labels import GLASSES, HAIR, HEAD, OUTER, SKIN, TOP, surely
 from person.scene import Scene, blend, blur, lit, random_fabric, ripples, tiled
 
@@ -13,9 +13,8 @@ HEADS_TALL = 7.2
 def _own_cloth(scene: Scene) -> tuple[np.uint16, np.ndarray]:
     """The outermost upper garment, and the largest square of its cloth."""
     part = OUTER if (scene.labels == OUTER).any() else TOP
-    depth = cv2.distanceTransform(np.pad(scene.labels == part, 1).view(np.uint8), cv2.DIST_C, 3)[1:-1, 1:-1]
-    _, deepest, _, (x, y) = cv2.minMaxLoc(depth)
-    reach = int(0.8 * deepest)
+    x, y, depth = largest_square(scene.labels == part)
+    reach = int(0.8 * depth)
     return part, scene.rgb[y - reach : y + reach, x - reach : x + reach]
 
 

@@ -6,8 +6,8 @@ The street labels web the fingers together and leave a rim of whatever lies behi
 import cv2
 import numpy as np
 
+from common.masks import bounds, overlap
 from common.sam import Teacher
-from cutout.masks import overlap
 from person.labels import ARM_SKIN, SKIN
 from person.scene import Scene, blur, nearest_labels
 
@@ -36,8 +36,7 @@ def _deepest_points(mask: np.ndarray) -> np.ndarray:
 
 def _outline(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
     rough = labels == ARM_SKIN
-    left, top, width, height = cv2.boundingRect(rough.astype(np.uint8))
-    candidates = Teacher(rgb, SIDE).in_box([left, top, left + width, top + height], _deepest_points(rough))
+    candidates = Teacher(rgb, SIDE).in_box(bounds(rough), _deepest_points(rough))
     allowed = (_depth(~rough) < 2 * SLACK) | (labels == SKIN)
     masks = [cv2.GaussianBlur(logits, (0, 0), 1.5) > 0 for logits in candidates]
     return allowed & max(masks, key=lambda mask: overlap(mask, rough))

@@ -12,8 +12,8 @@ import numpy as np
 from PIL import Image
 
 from common.images import read_rgb
+from common.masks import bounds, overlap
 from common.sam import Teacher
-from cutout.masks import overlap
 from person.labels import ARM, BACKGROUND, GARMENT, GROUP_OF_PART, NOT_ARM, PART_BITS, SKIN, any_of
 from person.reading import read_parts
 from person.scene import PORTRAITS, blur, bounds_of, nearest_labels, write_notes
@@ -67,8 +67,7 @@ def add_portrait(photo: Path, absent: np.uint16) -> None:
     margin = int(MARGIN * height)
     rgb = to_size(rgb[max(0, top - margin) : top + height + margin, max(0, left - margin) : left + width + margin])
     parts, arm_share = read_parts(rgb, PATCHES)
-    left, top, width, height = bounds_of(_main_figure(parts))
-    outlines = Teacher(rgb, 512).in_box([left, top, left + width, top + height])
+    outlines = Teacher(rgb, 512).in_box(bounds(_main_figure(parts)))
     store(photo.name, rgb, label(parts, arm_share, outlines, absent))
 
 

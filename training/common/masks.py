@@ -68,3 +68,10 @@ def bounds(mask: np.ndarray) -> tuple[int, int, int, int]:
     """Left, top, right and bottom."""
     left, top, width, height = cv2.boundingRect((mask > 0.5).astype(np.uint8))
     return left, top, left + width, top + height
+
+
+def largest_square(mask: np.ndarray) -> tuple[int, int, int]:
+    """The x and y of the middle of the largest square in the mask, and how many pixels deep that lies."""
+    depths = cv2.distanceTransform(np.pad(mask, 1).astype(np.uint8), cv2.DIST_C, 3)[1:-1, 1:-1]
+    _, depth, _, (x, y) = cv2.minMaxLoc(depths)
+    return x, y, int(depth)
