@@ -9,6 +9,7 @@ import numpy as np
 from common.images import read_rgb
 from common.masks import bounds, drop_specks, grow, shrink, trace
 from common.splits import street_photos
+from common.street import LABEL, labelled_as, street_labels
 from cutout.compose import (
     any_colour,
     as_cover,
@@ -28,7 +29,6 @@ from cutout.labelled import flat_photos, labelled_scene
 from cutout.photos import Size
 from cutout.rooms import backdrop
 from cutout.scene import Scene
-from person.labels import LABEL, read_labels
 
 BODY = ("skin", "hair", "glasses", "sunglasses", "bracelet", "earrings", "ring", "watch")
 # The top and bottom of the picture as shares of the figure's height: whole, to the thighs, to the chest, legs, feet.
@@ -45,7 +45,7 @@ _street_photos = cache(street_photos)
 
 def _street() -> tuple[np.ndarray, np.ndarray]:
     photo = choice(_street_photos("train"))
-    labels = read_labels(photo)
+    labels = street_labels(photo.stem)
     return (read_rgb(photo), labels) if labels.any() else _street()
 
 
@@ -136,7 +136,7 @@ def model() -> Scene:
     frame = np.s_[max(0, int(upper)) : int(lower), max(0, int(middle - half)) : int(middle + half)]
     rgb, labels = rgb[frame], labels[frame]
     figure = labels > 0
-    clothes = figure & ~np.isin(labels, [LABEL[name] for name in BODY])
+    clothes = figure & ~labelled_as(labels, *BODY)
     scene = _restyled(replace(Scene.of(rgb, _smooth(clothes)), solid=_smooth(figure), is_worn=True), labels)
     # A necklace's label takes in whatever lies around it.
     unknown = labels == LABEL["necklace"]

@@ -1,7 +1,6 @@
 """Makes the stickers that labels.csv names, and pictures with nothing to wear in them."""
 
-import csv
-from functools import cache, lru_cache
+from functools import lru_cache
 from pathlib import Path
 
 import cv2
@@ -10,31 +9,21 @@ from PIL import Image, ImageFilter
 
 from common.masks import largest_square
 from common.paths import PHOTOS, WORK
+from common.street import LABEL, labelled_as, street_labels
 from facts.outline import outline
 
 PICTURES = WORK / "facts" / "pictures"
 
 
-@cache
-def _street_values() -> dict[str, int]:
-    with (PHOTOS / "street-labels.csv").open() as table:
-        return {row["label"]: int(row["value"]) for row in csv.DictReader(table)}
-
-
-def _street_pixels(stem: str) -> Image.Image:
-    return Image.open(PHOTOS / "street-labels" / f"{stem}.png")
-
-
 def street_areas(stem: str) -> dict[str, int]:
     """How many pixels of a street photo have each of its makers' labels."""
-    counts = _street_pixels(stem).histogram()
-    return {label: counts[value] for label, value in _street_values().items() if counts[value]}
+    counts = Image.fromarray(street_labels(stem)).histogram()
+    return {label: counts[value] for label, value in LABEL.items() if counts[value]}
 
 
 def street_sticker(stem: str, *labels: str) -> Image.Image:
     """What has one of these of the makers' labels in a street photo."""
-    values = np.array(_street_pixels(stem))
-    mask = Image.fromarray(np.isin(values, [_street_values()[label] for label in labels])).convert("L")
+    mask = Image.fromarray(labelled_as(street_labels(stem), *labels)).convert("L")
     sticker = Image.open(PHOTOS / "street" / f"{stem}.jpg").convert("RGB")
     sticker.putalpha(mask.filter(ImageFilter.BoxBlur(1)))
     return sticker

@@ -6,6 +6,7 @@ from pathlib import Path
 import cv2
 import numpy as np
 
+from common.street import LABEL, street_labels
 from person.labels import (
     ARM_SKIN,
     BACKGROUND,
@@ -15,12 +16,10 @@ from person.labels import (
     DRESS,
     GROUP_OF_PART,
     GROUPS,
-    LABEL,
     PART_BITS,
     SKIN,
     SKIRT,
     any_of,
-    read_labels,
 )
 
 # Model-labelled: the parts that one label of one photo may be.
@@ -38,7 +37,7 @@ IMPLAUSIBLE, SLIP = 0.2, 5
 
 
 def renamed(photo: Path) -> np.ndarray:
-    labels, bits = read_labels(photo), BITS_OF_LABEL.copy()
+    labels, bits = street_labels(photo.stem), BITS_OF_LABEL.copy()
     _, top, _, height = cv2.boundingRect(labels)
     for label in (LABEL["dress"], LABEL["skirt"]):
         above_bust = (labels[: int(top + BUST_LEVEL * height)] == label).sum() / ((labels == label).sum() + 1)

@@ -1,13 +1,8 @@
 """A pixel's label is a set of bits: each part that it may be, and what else is known of it."""
 
-import csv
-from pathlib import Path
-
 import numpy as np
-from PIL import Image
 
-from common.paths import PHOTOS
-from common.splits import Split, street_photos
+from common.street import LABEL
 
 # In the order of PARTS in vision/src/person/person.ts, with the names that the street photos' makers give each.
 _NAMES_OF_PART = {
@@ -45,9 +40,6 @@ GROUPS = {
 }
 GROUP_OF_PART = (PART_BITS[:, None] & list(GROUPS.values()) > 0).astype(np.float32)
 
-with (PHOTOS / "street-labels.csv").open() as _table:
-    LABEL = {row["label"]: int(row["value"]) for row in csv.DictReader(_table)}
-
 
 def any_of(parts: list[str]) -> np.uint16:
     return PART_BITS[np.isin(PARTS, parts)].sum(dtype=np.uint16)
@@ -58,14 +50,3 @@ BITS_OF_LABEL = np.array([any_of([part for part in PARTS if name in _NAMES_OF_PA
 
 def surely(labels: np.ndarray, parts: np.uint16) -> np.ndarray:
     return labels & ~(parts | ARM | NOT_ARM | SKIRT) == 0
-
-
-def read_labels(photo: Path) -> np.ndarray:
-    """A street photo's labels as their makers numbered them."""
-    with Image.open(PHOTOS / "street-labels" / f"{photo.stem}.png") as image:
-        return np.array(image)
-
-
-def labelled_photos(split: Split) -> list[Path]:
-    """The street photos, but for any whose labels are blank."""
-    return [photo for photo in street_photos(split) if read_labels(photo).any()]

@@ -3,10 +3,10 @@
 from pathlib import Path
 
 from common.images import read_rgb
+from common.street import labelled_photos, street_labels
 from person.arms import KNUCKLES, WRISTS, find_landmarks, split_skin
 from person.corrections import doubt_handles, doubt_slips, renamed
 from person.hands import redraw_hand
-from person.labels import labelled_photos, read_labels
 from person.reading import read_parts
 from person.scene import Scene, notes_of, write_notes
 
@@ -15,7 +15,7 @@ PATCHES = 2000
 
 def mend(photo: Path) -> None:
     scene = Scene(read_rgb(photo), renamed(photo))
-    landmarks = find_landmarks(scene.rgb, read_labels(photo))
+    landmarks = find_landmarks(scene.rgb, street_labels(photo.stem))
     labels, hands = split_skin(scene.labels, landmarks, scene.figure.height), []
     for knuckle, wrist in zip(landmarks[KNUCKLES], landmarks[WRISTS], strict=True):
         if (redrawn := redraw_hand(Scene(scene.rgb, labels), knuckle, wrist)) is not None:

@@ -8,8 +8,8 @@ import numpy as np
 
 from common.images import read_rgb
 from common.paths import WORK
+from common.street import labelled_as, labelled_photos, street_labels
 from person.arms import find_landmarks
-from person.labels import LABEL, labelled_photos, read_labels
 
 # BlazePose's landmarks on the person's own left and right.
 SHOULDERS, HIPS = [11, 12], [23, 24]
@@ -37,8 +37,8 @@ class Photo:
 def posed_photos(as_skin: tuple[str, ...] = ("skin",)) -> Iterator[Photo]:
     (WORK / "skin").mkdir(parents=True, exist_ok=True)
     for path in labelled_photos("train"):
-        rgb, labels, stored = read_rgb(path), read_labels(path), WORK / "skin" / f"{path.stem}.npy"
+        rgb, labels, stored = read_rgb(path), street_labels(path.stem), WORK / "skin" / f"{path.stem}.npy"
         if not stored.exists():
             np.save(stored, find_landmarks(rgb, labels))
-        skin = np.isin(labels, [LABEL[name] for name in as_skin]).astype(np.uint8)
+        skin = labelled_as(labels, *as_skin).astype(np.uint8)
         yield Photo(int(path.stem), np.log(rgb + np.float32(4)), skin, np.load(stored))
