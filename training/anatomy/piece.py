@@ -10,6 +10,7 @@ from scipy.interpolate import CubicSpline
 from anatomy.labels import SIDES, Label, Points, fill, panels
 from common.images import read_rgb
 from common.masks import read_mask, shrink
+from common.paint import blur
 
 # vision/src/anatomy/readParts.ts lists these in the same order.
 PARTS = ("sleeve.left", "sleeve.right", "leg.left", "leg.right", "inside")
@@ -73,7 +74,7 @@ def load_piece(label: Label) -> Piece:
     alpha = read_mask(label.mask_path)
     layers = np.zeros((*alpha.shape, ALPHA + 1 + len(PARTS)), np.uint8)
     layers[..., :ALPHA] = read_rgb(label.photo_path)
-    layers[..., ALPHA] = 255 * cv2.GaussianBlur(alpha, (0, 0), 0.7).clip(0, 1)
+    layers[..., ALPHA] = 255 * blur(alpha, 0.7).clip(0, 1)
     layers[..., LAYER["inside"]] = 255 * _inside(label, alpha.shape)
     limb = "leg" if "crotch" in label.points else "sleeve"
     for name, mask in _share_out(alpha > 0.5, panels(label.points)).items():

@@ -9,7 +9,8 @@ import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
 from common.masks import bounds, trace
-from cutout.compose import any_colour, as_cover, blur, chance, dyed, lit, mean_colour, paste
+from common.paint import blur, lit, mean_colour
+from cutout.compose import any_colour, as_cover, chance, dyed, paste
 from cutout.scene import Scene
 
 STAMPS = ["2021/03/14  18:52", "14.03.2019 09:07", "'98 7 23", "SHOT ON MY PHONE\nAI DUAL CAMERA"]

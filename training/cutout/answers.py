@@ -8,10 +8,10 @@ garment's true upper edge, `cloth` and `room` overrule the teacher, and `hanger`
 
 from pathlib import Path
 
-import cv2
 import numpy as np
 
 from common.masks import bounds, drop_specks, grow, read_layers, read_mask, shrink, touching, trace
+from common.paint import blur
 from cutout.labelled import is_hung, is_marked, marks_of
 from cutout.photos import FOLDER, read_small, resize
 
@@ -33,7 +33,7 @@ def _cloth_likelihood(rgb: np.ndarray, garment: np.ndarray) -> np.ndarray:
     """From its colour alone, how likely each pixel is to be this photo's garment."""
     bins = (rgb // 16).astype(np.int32) @ np.array([256, 16, 1])
     cloth, room = (np.bincount(bins[side], minlength=4096) / (side.sum() + 1) for side in (garment, ~grow(garment, 2)))
-    return cv2.GaussianBlur(((cloth + 1e-5) / (cloth + room + 2e-5)).astype(np.float32)[bins], (0, 0), 0.6)
+    return blur(((cloth + 1e-5) / (cloth + room + 2e-5)).astype(np.float32)[bins], 0.6)
 
 
 def _overlooked(rgb: np.ndarray, garment: np.ndarray) -> np.ndarray:
@@ -93,5 +93,5 @@ def answer_of(photo: Path) -> np.ndarray:
             region = trace(garment.shape, points, width) > 0.5
             garment[region], unknown[region] = kind == "cloth", False
     unknown &= ~_inside_neck(garment, unknown)
-    smooth = cv2.GaussianBlur(drop_specks(garment, 0.02).astype(np.float32), (0, 0), 0.8)
+    smooth = blur(drop_specks(garment, 0.02), 0.8)
     return np.dstack([np.clip(2 * smooth - 0.5, 0, 1), cover, unknown & (cover == 0)])

@@ -7,7 +7,9 @@ import cv2
 import numpy as np
 
 from common.examples import Example
-from cutout.compose import blur, chance, clouds, lit
+from common.images import compressed
+from common.paint import blur, lit
+from cutout.compose import chance, clouds
 from cutout.photos import CELL, Size, resize
 from cutout.scene import Scene
 
@@ -38,11 +40,6 @@ def photographed(scene: Scene) -> Scene:
     return scene.changed(lambda layer: cv2.rotate(layer, turn)) if chance(0.12) else scene
 
 
-def _compressed(rgb: np.ndarray) -> np.ndarray:
-    _, jpeg = cv2.imencode(".jpg", rgb.clip(0, 255).astype(np.uint8), [cv2.IMWRITE_JPEG_QUALITY, randint(70, 98)])
-    return np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_COLOR))
-
-
 def to_example(scene: Scene, grids: list[Size]) -> Example:
     width, height = scene.size
     columns, rows = min(grids, key=lambda grid: abs(np.log(grid[0] / grid[1] * height / width)))
@@ -54,4 +51,5 @@ def to_example(scene: Scene, grids: list[Size]) -> Example:
     if not scene.is_cover_whole:
         cover[np.maximum(garment, cover) < FULL // 2] = UNKNOWN
     answers = np.where(unknown > FULL // 2, np.uint8(UNKNOWN), np.stack([garment, cover]))
-    return {"pixels": resize(_compressed(scene.rgb), size), "answers": answers, "is_worn": np.array([scene.is_worn])}
+    pixels = compressed(scene.rgb.clip(0, 255).astype(np.uint8), randint(70, 98))
+    return {"pixels": resize(pixels, size), "answers": answers, "is_worn": np.array([scene.is_worn])}

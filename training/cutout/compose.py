@@ -7,18 +7,13 @@ import cv2
 import numpy as np
 
 from common.masks import bounds, shrink
+from common.paint import blend, lit, mean_colour, quick_blur
 from cutout.photos import Size
 from cutout.scene import Scene
 
 
 def chance(probability: float) -> bool:
     return random() < probability
-
-
-def blur(image: np.ndarray, sigma: float) -> np.ndarray:
-    if sigma > 3:
-        return cv2.resize(blur(cv2.pyrDown(image), sigma / 2), image.shape[1::-1])
-    return cv2.GaussianBlur(image, (0, 0), sigma)
 
 
 def clouds(size: Size, columns: int, rows: int) -> np.ndarray:
@@ -31,31 +26,12 @@ def any_colour() -> np.ndarray:
     return np.clip(grey + np.random.randn(3) * choice([4, 15, 60]), 0, 255).astype(np.float32)
 
 
-def coloured(light: np.ndarray, colour: np.ndarray) -> np.ndarray:
-    """A picture of one colour in that light. Here and below, OpenCV is several times quicker than broadcasting."""
-    return cv2.merge([light * np.float32(level) for level in colour])
-
-
-def lit(rgb: np.ndarray, light: np.ndarray) -> np.ndarray:
-    return rgb * cv2.cvtColor(light, cv2.COLOR_GRAY2RGB)
-
-
-def mix(under: np.ndarray, over: np.ndarray, coverage: np.ndarray) -> np.ndarray:
-    """`over` is a picture or a colour."""
-    picture = coloured(np.ones_like(coverage), over) if over.ndim == 1 else over
-    return cv2.blendLinear(under, picture, 1 - coverage, coverage)
-
-
-def mean_colour(rgb: np.ndarray, mask: np.ndarray) -> np.ndarray:
-    return np.array(cv2.mean(rgb, (mask > 0.5).astype(np.uint8))[:3], np.float32)
-
-
 def isolated(scene: Scene) -> Scene:
     """With the tint of the old background taken out of the edge."""
     core = shrink(scene.solid > 0.5, 2).astype(np.float32)
     weight = cv2.blur(core, (7, 7))
     spread = lit(cv2.blur(lit(scene.rgb, core), (7, 7)), 1 / (weight + 1e-5))
-    return replace(scene, rgb=mix(scene.rgb, spread, (1 - core) * np.clip(weight * 100, 0, 1)), unknown=0 * core)
+    return replace(scene, rgb=blend(scene.rgb, spread, (1 - core) * np.clip(weight * 100, 0, 1)), unknown=0 * core)
 
 
 def placed(scene: Scene, size: Size, fill: float, centre: tuple[float, float] = (0.5, 0.5), tilt: float = 0) -> Scene:
@@ -76,10 +52,12 @@ def paste(scene: Scene, piece: Scene, shadow: float = 0) -> None:
     if shadow:
         reach = choice([6, 10, 24])
         shift = np.array([[1, 0, reach * uniform(-1, 1)], [0, 1, reach * uniform(-0.4, 1)]])
-        cast = blur(cv2.warpAffine(piece.solid, shift, piece.size), uniform(1, 7))
+        cast = quick_blur(cv2.warpAffine(piece.solid, shift, piece.size), uniform(1, 7))
         depth = uniform(0.4, 0.95)
-        scene.rgb = lit(scene.rgb, (1 - shadow * depth * cast) * (1 - shadow * 0.6 * blur(piece.solid, uniform(1, 4))))
-    scene.rgb = mix(scene.rgb, piece.rgb, piece.solid)
+        scene.rgb = lit(
+            scene.rgb, (1 - shadow * depth * cast) * (1 - shadow * 0.6 * quick_blur(piece.solid, uniform(1, 4)))
+        )
+    scene.rgb = blend(scene.rgb, piece.rgb, piece.solid)
     scene.garment = scene.garment * np.clip(1 - piece.solid + piece.cover, 0, 1) + piece.garment
     scene.cover = scene.cover * (1 - piece.solid) + piece.cover
     scene.solid = np.maximum(scene.solid, piece.solid)
@@ -100,8 +78,8 @@ def dyed(scene: Scene, cloth: np.ndarray, colour: np.ndarray) -> Scene:
     old = mean_colour(scene.rgb, cloth)
     contrast = np.float32(np.clip((colour.mean() + 20) / (old.mean() + 20), 0.3, 1))
     # A pixel on the edge is partly room, and keeps that part.
-    folds = mix(scene.rgb, old, np.square(np.square(cloth)) * (1 - contrast))
-    return replace(scene, rgb=np.clip(folds + coloured(cloth, colour - old), 0, 255))
+    folds = blend(scene.rgb, old, np.square(np.square(cloth)) * (1 - contrast))
+    return replace(scene, rgb=np.clip(folds + lit(colour - old, cloth), 0, 255))
 
 
 def redyed(scene: Scene) -> Scene:

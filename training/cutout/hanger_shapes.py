@@ -7,7 +7,8 @@ import numpy as np
 import numpy.typing as npt
 
 from common.masks import trace
-from cutout.compose import any_colour, blur, chance, clouds, coloured, mix
+from common.paint import blend, blur, lit
+from cutout.compose import any_colour, chance, clouds
 from cutout.photos import Size
 from cutout.scene import Scene
 
@@ -54,11 +55,11 @@ class Hanger:
         relief, size = blur(ink, uniform(1, 2.2)), (solid.shape[1], solid.shape[0])
         glints = np.maximum(cv2.Sobel(relief, -1, 0, 1), -0.5) * (1 + 0.5 * clouds(size, 9, 3))
         shine = self.gloss * glints + (2 + colour.mean() / 35) * clouds(size, 8, choice([3, 30]))
-        paint = coloured(1 - uniform(0.1, 0.4) * (1 - relief), colour) + coloured(shine.astype(np.float32), np.ones(3))
+        paint = lit(colour, 1 - uniform(0.1, 0.4) * (1 - relief)) + lit(np.ones(3), shine.astype(np.float32))
         # Clear plastic shows mostly at its edges.
         ink *= 1 - (1 - opacity) * relief**4
         solid += ink * (1 - solid)
-        rgb[:] = mix(rgb, paint, ink / (solid + 1e-6))
+        rgb[:] = blend(rgb, paint, ink / (solid + 1e-6))
 
     def hook(self, colour: np.ndarray, width: float) -> None:
         radius, neck = uniform(0.1, 0.15), uniform(0.04, 0.2)

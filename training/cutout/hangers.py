@@ -8,20 +8,8 @@ import numpy as np
 
 from anatomy.labels import Label
 from common.masks import shrink
-from cutout.compose import (
-    any_colour,
-    as_clutter,
-    as_cover,
-    blur,
-    chance,
-    clouds,
-    coloured,
-    isolated,
-    mean_colour,
-    mix,
-    paste,
-    redyed,
-)
+from common.paint import blend, blur, lit, mean_colour, quick_blur
+from cutout.compose import any_colour, as_clutter, as_cover, chance, clouds, isolated, paste, redyed
 from cutout.hanger_shapes import Hanger, arc, both_sides, draw_arms, draw_clips
 from cutout.labelled import labelled_scene
 from cutout.necklines import Top, labelled_top, pair, with_deeper_neck, with_straps
@@ -96,9 +84,9 @@ def _sheerness(top: Top) -> np.ndarray:
 
 def _show_through(top: Top, hanger: Scene) -> None:
     scene, sheerness = top.scene, _sheerness(top)
-    wall = mean_colour(scene.rgb, (blur(sheerness, 16) > 0.01) * (1 - scene.garment)) * uniform(0.7, 1)
-    behind = mix(coloured(1 + 0.06 * clouds(scene.size, 12, 12), wall), hanger.rgb, hanger.solid)
-    scene.rgb = mix(scene.rgb, behind, sheerness)
+    wall = mean_colour(scene.rgb, (quick_blur(sheerness, 16) > 0.01) * (1 - scene.garment)) * uniform(0.7, 1)
+    behind = blend(lit(wall, 1 + 0.06 * clouds(scene.size, 12, 12)), hanger.rgb, hanger.solid)
+    scene.rgb = blend(scene.rgb, behind, sheerness)
     contrast = np.abs(mean_colour(hanger.rgb, hanger.solid) - wall).max()
     scene.cover = hanger.solid * scene.garment * (contrast * blur(sheerness, 3) > SHOWING)
 

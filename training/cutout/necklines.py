@@ -7,7 +7,8 @@ import numpy as np
 
 from anatomy.labels import Label
 from common.masks import trace
-from cutout.compose import any_colour, blur, chance, dyed, lit, mean_colour, mix
+from common.paint import blend, lit, mean_colour, quick_blur
+from cutout.compose import any_colour, chance, dyed
 from cutout.scene import Scene
 
 
@@ -54,12 +55,12 @@ def _with_inside(scene: Scene, front: np.ndarray, back: np.ndarray) -> Scene:
     rgb = scene.rgb
     if chance(0.6):
         corners = np.array([(-1, 0), (1, 0), (1, 1), (-1, 1)]) * [uniform(5, 20), uniform(6, 20)]
-        rgb = mix(rgb, any_colour(), inside * trace(shape, corners + back[len(back) // 2] + [0, uniform(4, 14)]))
+        rgb = blend(rgb, any_colour(), inside * trace(shape, corners + back[len(back) // 2] + [0, uniform(4, 14)]))
     if chance(0.4):
         width = uniform(2, 12)
         tape = np.maximum(trace(shape, front, width) * chance(0.6), trace(shape, back, 1.5 * width))
-        rgb = mix(rgb, any_colour() if chance(0.6) else cloth * uniform(0.8, 1.15), 0.9 * tape * scene.garment)
-    shade = uniform(0, 0.3) + uniform(0.3, 0.9) * blur(1 - opening, uniform(1.5, 6))
+        rgb = blend(rgb, any_colour() if chance(0.6) else cloth * uniform(0.8, 1.15), 0.9 * tape * scene.garment)
+    shade = uniform(0, 0.3) + uniform(0.3, 0.9) * quick_blur(1 - opening, uniform(1.5, 6))
     return replace(scene, rgb=lit(rgb, 1 - inside * shade))
 
 

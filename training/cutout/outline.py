@@ -2,11 +2,11 @@
 
 from itertools import combinations
 
-import cv2
 import numpy as np
 from sklearn.cluster import KMeans
 
 from common.masks import bounds, drop_specks, overlap, shrink
+from common.paint import blur
 from common.sam import Teacher
 
 # In pixels: enough for straps and gaps, and a whole number of the teacher's attention windows.
@@ -43,5 +43,5 @@ def outline(rgb: np.ndarray, rough: np.ndarray, is_footwear: bool) -> np.ndarray
     logits = np.max([_redrawn(teacher, thing) for thing in things], 0)
     likely = np.zeros(rough.shape, np.float32)
     # The teacher's doubts come as a chequerboard.
-    likely[frame] = 1 / (1 + np.exp(-cv2.GaussianBlur(logits.clip(-8, 8), (0, 0), 1)))
+    likely[frame] = 1 / (1 + np.exp(-blur(logits.clip(-8, 8), 1)))
     return likely

@@ -8,22 +8,10 @@ import numpy as np
 
 from common.images import read_rgb
 from common.masks import bounds, drop_specks, grow, shrink, trace
+from common.paint import blend, blur, lit, mean_colour
 from common.splits import street_photos
 from common.street import LABEL, labelled_as, street_labels
-from cutout.compose import (
-    any_colour,
-    as_cover,
-    blur,
-    chance,
-    clouds,
-    coloured,
-    dyed,
-    isolated,
-    mean_colour,
-    mix,
-    paste,
-    placed,
-)
+from cutout.compose import any_colour, as_cover, chance, clouds, dyed, isolated, paste, placed
 from cutout.hanger_shapes import Hanger, arc
 from cutout.labelled import flat_photos, labelled_scene
 from cutout.photos import Size
@@ -73,7 +61,7 @@ def printed_shirt() -> Scene:
     portrait = placed(portrait, scene.size, uniform(0.35, 0.6) * (bottom - top) / scene.size[1], chest)
     if chance(0.3):
         portrait.rgb += mean_colour(scene.rgb, 1 - scene.garment) - mean_colour(portrait.rgb, portrait.solid)
-    scene.rgb = mix(scene.rgb, portrait.rgb, uniform(0.75, 1) * portrait.solid * shrink(scene.garment > 0.5, 10))
+    scene.rgb = blend(scene.rgb, portrait.rgb, uniform(0.75, 1) * portrait.solid * shrink(scene.garment > 0.5, 10))
     return scene
 
 
@@ -81,7 +69,7 @@ def _restyled(scene: Scene, labels: np.ndarray) -> Scene:
     """With darker skin than most in the street photos have, or with a piece in white or the colour of skin."""
     skin = (labels == LABEL["skin"]).astype(np.float32)
     if chance(0.25):
-        scene.rgb = mix(scene.rgb, scene.rgb * np.float32(uniform(0.4, 0.8)) ** TANNING, blur(skin, 1))
+        scene.rgb = blend(scene.rgb, scene.rgb * np.float32(uniform(0.4, 0.8)) ** TANNING, blur(skin, 1))
     worn = labels[scene.garment > 0.9]
     if len(worn) and chance(0.35):
         colour = choice([np.full(3, uniform(225, 245)), mean_colour(scene.rgb, skin), any_colour()])
@@ -114,7 +102,7 @@ def _locks(rgb: np.ndarray, hair: np.ndarray, height: float) -> Scene:
             headings = wave + np.cumsum(np.random.randn(14) * 0.07)
             strand = np.cumsum(np.stack([np.sin(headings), np.cos(headings)], 1), 0) * height * uniform(0.003, 0.008)
             ink += (1 - ink) * 0.7 * trace(ink.shape, root + np.random.randn(2) * 2.5 + strand, 1)
-    return Scene.of(coloured(1 + 0.2 * clouds((hair.shape[1], hair.shape[0]), 150, 20), mean_colour(rgb, hair)), ink)
+    return Scene.of(lit(mean_colour(rgb, hair), 1 + 0.2 * clouds((hair.shape[1], hair.shape[0]), 150, 20)), ink)
 
 
 def _adorn(scene: Scene, labels: np.ndarray, crown: float, height: float) -> None:

@@ -9,21 +9,8 @@ import numpy as np
 from PIL import Image
 
 from common.masks import bounds, trace
-from cutout.compose import (
-    any_colour,
-    as_clutter,
-    blur,
-    chance,
-    clouds,
-    coloured,
-    isolated,
-    lit,
-    mean_colour,
-    mirrored,
-    paste,
-    placed,
-    redyed,
-)
+from common.paint import lit, mean_colour, quick_blur
+from cutout.compose import any_colour, as_clutter, chance, clouds, isolated, mirrored, paste, placed, redyed
 from cutout.labelled import flat_photos, labelled_scene, product_photos
 from cutout.photos import Size, resize
 from cutout.rooms import backdrop, texture
@@ -49,7 +36,7 @@ def _with_strap(piece: Scene, fill: float, width: float) -> Scene:
     across = reach * np.cos(angles) + max(0, uniform(60, 150) - 2 * reach) * np.sin(2 * angles)
     path = np.stack([200 + across, foot - (foot - top * uniform(0.05, 0.7)) * np.sin(angles)], 1)
     loop = trace(piece.solid.shape, path, width)
-    paint = coloured(1 + choice([0.05, 0.4]) * clouds(piece.size, 100, 130), any_colour() * 0.8)
+    paint = lit(any_colour() * 0.8, 1 + choice([0.05, 0.4]) * clouds(piece.size, 100, 130))
     strap = Scene.of(paint, loop)
     paste(strap, piece)
     return strap
@@ -78,7 +65,7 @@ def camisole() -> Scene:
             (x + choice([0, uniform(-20, 20)]), edge + 30),
         ]
         ink = np.maximum(ink, trace(ink.shape, strap, width))
-    straps = Scene.of(coloured(1 + 0.08 * clouds(piece.size, 80, 60), mean_colour(piece.rgb, body)), ink)
+    straps = Scene.of(lit(mean_colour(piece.rgb, body), 1 + 0.08 * clouds(piece.size, 80, 60)), ink)
     paste(straps, Scene.of(piece.rgb, body))
     return straps
 
@@ -116,7 +103,7 @@ def studio(size: Size, pick: Callable[[], Scene] = product) -> Scene:
     if chance(0.35):
         left, _, right, bottom = bounds(piece.solid)
         pool = trace(piece.solid.shape, [(left + 15, bottom - 6), (right - 15, bottom - 6)], uniform(6, 25))
-        scene.rgb = lit(scene.rgb, 1 - uniform(0.2, 0.7) * blur(pool, uniform(2, 8)))
+        scene.rgb = lit(scene.rgb, 1 - uniform(0.2, 0.7) * quick_blur(pool, uniform(2, 8)))
     elif chance(0.15):
         paste(scene, _reflection(piece))
     paste(scene, piece, choice([0, 0, uniform(0.1, 0.4)]))

@@ -8,7 +8,8 @@ import cv2
 import numpy as np
 
 from common.masks import grow, largest_square, shrink, trace
-from cutout.compose import any_colour, blur, chance, clouds, coloured, mean_colour, mix
+from common.paint import blend, lit, mean_colour, quick_blur
+from cutout.compose import any_colour, chance, clouds
 from cutout.labelled import flat_photos, labelled_scene
 from cutout.photos import Size
 from cutout.scene import Scene
@@ -48,12 +49,12 @@ def texture(size: Size, is_cloth: bool) -> np.ndarray:
 
 
 def _wall(size: Size) -> np.ndarray:
-    rgb = coloured(1 + 0.04 * clouds(size, 4, 4), any_colour())
+    rgb = lit(any_colour(), 1 + 0.04 * clouds(size, 4, 4))
     for _ in range(randint(0, 5)):
         ends = np.array([[uniform(0, 1), -0.1], [0, 1.1]])
         ends[1, 0] = ends[0, 0] + uniform(-0.05, 0.05)
         edge = trace(rgb.shape, ends[:, :: choice([1, 1, -1])] * size, choice([2, 4, 12, 60]))
-        rgb = mix(rgb, any_colour(), edge * uniform(0.2, 1))
+        rgb = blend(rgb, any_colour(), edge * uniform(0.2, 1))
     return rgb
 
 
@@ -61,8 +62,8 @@ def _vacated(size: Size) -> np.ndarray:
     """A real photo with its floor spread over its garment, so that the furniture and feet around it remain."""
     scene = labelled_scene(choice(flat_photos()))
     floor = _tiled(_square_of(scene.rgb, scene.garment < 0.5), scene.size)
-    vacancy = blur(grow(scene.garment + scene.unknown > 0.5, 14).astype(np.float32), 4)
-    return cv2.resize(mix(scene.rgb, floor, vacancy), size)
+    vacancy = quick_blur(grow(scene.garment + scene.unknown > 0.5, 14).astype(np.float32), 4)
+    return cv2.resize(blend(scene.rgb, floor, vacancy), size)
 
 
 def _mat(size: Size) -> np.ndarray:
@@ -75,7 +76,7 @@ def room(size: Size) -> Scene:
     """A floor or a bed from a real photo, a garment's cloth as a bedspread, or a wall with doors."""
     rgb = texture(size, is_cloth=chance(0.25)) if chance(0.65) else choice([_wall, _vacated])(size)
     if chance(0.15):
-        rgb = mix(rgb, _wall(size) if chance(0.6) else texture(size, is_cloth=False), _mat(size))
+        rgb = blend(rgb, _wall(size) if chance(0.6) else texture(size, is_cloth=False), _mat(size))
     return Scene.of(rgb)
 
 
@@ -91,7 +92,7 @@ def room_around(piece: Scene) -> Scene:
 
 def backdrop(size: Size) -> Scene:
     colour = choice([np.full(3, 255), np.full(3, 255), np.random.uniform(-4, 4, 3) + uniform(215, 250), any_colour()])
-    return Scene.of(coloured(1 + choice([0, 0, 0.03]) * clouds(size, 2, 3), colour))
+    return Scene.of(lit(colour, 1 + choice([0, 0, 0.03]) * clouds(size, 2, 3)))
 
 
 def emptiness(size: Size) -> Scene:

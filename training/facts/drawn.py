@@ -7,6 +7,8 @@ import numpy as np
 import numpy.typing as npt
 from PIL import Image
 
+from common.paint import blur
+
 SIDE = 320
 METALS = [(212, 175, 85), (195, 197, 202), (205, 150, 125), (120, 120, 125)]
 LEATHERS = [(28, 26, 26), (40, 36, 36), (85, 50, 30), (150, 90, 45), (110, 35, 35), (30, 40, 70), (215, 205, 190)]
@@ -42,7 +44,7 @@ class Canvas:
             else:
                 cv2.fillPoly(ink, points, 255, cv2.LINE_AA)
         cover = ink.astype(np.float32) / 255
-        relief = cv2.GaussianBlur(cover, (0, 0), 2)
+        relief = blur(cover, 2)
         shadow = np.roll(relief, (2, 1), (0, 1))
         colour = np.asarray(paint, np.float32) + (170 * (relief - shadow))[..., None]
         self.pixels[..., :3] *= (1 - 0.5 * shadow)[..., None]

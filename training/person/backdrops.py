@@ -4,8 +4,9 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.paint import blend, blur, lit
 from person.labels import BACKGROUND, BAG, LIFELESS, SHOES, SKIN, surely
-from person.scene import Scene, blend, blur, lit, random_fabric, random_garment, random_paint, ripples, tiled
+from person.scene import Scene, random_fabric, random_garment, random_paint, ripples, tiled
 
 # Backdrops are drawn at this size, and stretched over the photo.
 HEIGHT, WIDTH = 540, 360

@@ -6,9 +6,11 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.images import compressed
+from common.paint import blur, lit
 from person.labels import BACKGROUND
 from person.network import CELL
-from person.scene import Scene, blur, lit, ripples
+from person.scene import Scene, ripples
 
 # How much of a larger build shows at these shares of the figure's height: little in the head and the feet.
 BUILD_LEVELS, BUILD_SHARES = [0.1, 0.22, 0.42, 0.58, 0.95], [0.3, 0.7, 1.1, 1, 0.4]
@@ -51,7 +53,4 @@ def expose(rgb: np.ndarray, rng: Generator) -> np.ndarray:
         rgb = lit(rgb, rng.uniform(0.4, 1.1) * (1 + 0.15 * ripples(rgb.shape[:2], 4, 3, rng)))
     sharpening = rng.uniform(-1, 1.3)
     pixels = cv2.addWeighted(rgb, 1 + sharpening, blur(rgb, rng.uniform(0.6, 1.3)), -sharpening, 0, dtype=cv2.CV_8U)
-    if rng.random() < 0.5:
-        return pixels
-    _, compressed = cv2.imencode(".jpg", pixels, [cv2.IMWRITE_JPEG_QUALITY, int(rng.integers(45, 95))])
-    return np.asarray(cv2.imdecode(compressed, cv2.IMREAD_COLOR))
+    return pixels if rng.random() < 0.5 else compressed(pixels, int(rng.integers(45, 95)))

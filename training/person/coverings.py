@@ -4,8 +4,9 @@ import numpy as np
 from numpy.random import Generator
 
 from common.masks import largest_square
+from common.paint import blend, blur, lit
 from person.labels import GLASSES, HAIR, HEAD, OUTER, SKIN, TOP, surely
-from person.scene import Scene, blend, blur, lit, random_fabric, ripples, tiled
+from person.scene import Scene, random_fabric, ripples, tiled
 
 HEADS_TALL = 7.2
 

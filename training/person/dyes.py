@@ -4,17 +4,14 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.paint import blend, blur, lit, mean_colour
 from person.labels import BAG, BODY_SKIN, BOTTOM, DRESS, GARMENT, HAIR, NECKWEAR, OUTER, SHOES, SKIN, SKIRT, TOP, surely
-from person.scene import Scene, blend, blur, bounds_of, lit, random_fabric
+from person.scene import Scene, bounds_of, random_fabric
 
 # In pixels: a smaller piece is left as it is.
 LEAST_AREA = 200
 # In levels: added to a cloth's lightness before its shading is read, since black cloth shows mostly noise.
 SHADING_FLOOR = 45
-
-
-def _colour_of(rgb: np.ndarray, piece: np.ndarray) -> np.ndarray:
-    return np.array(cv2.mean(rgb, piece.view(np.uint8))[:3])
 
 
 def _random_dye(rng: Generator) -> np.ndarray:
@@ -46,7 +43,7 @@ def dye_pieces(scene: Scene, rng: Generator) -> Scene:
         if (draw := rng.random()) < 0.3:
             _dye(rgb, piece, random_fabric(height, width, rng), rng.uniform(0.4, 0.9))
         elif draw < 0.5:
-            own = _colour_of(rgb, surely(scene.labels, SKIN if draw < 0.42 else HAIR))
+            own = mean_colour(rgb, surely(scene.labels, SKIN if draw < 0.42 else HAIR))
             _dye(rgb, piece, (own + 8) * rng.uniform(0.85, 1.15) * rng.uniform(0.95, 1.05, 3), rng.uniform(0.5, 1))
         else:
             _dye(rgb, piece, _random_dye(rng), rng.uniform(0.5, 1.1))

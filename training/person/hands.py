@@ -7,9 +7,10 @@ import cv2
 import numpy as np
 
 from common.masks import bounds, overlap
+from common.paint import blur
 from common.sam import Teacher
 from person.labels import ARM_SKIN, SKIN
-from person.scene import Scene, blur, nearest_labels
+from person.scene import Scene, nearest_labels
 
 # The close-up's side: in pixels, and as a share of the figure's height.
 SIDE, SPAN = 512, 0.18
@@ -38,7 +39,7 @@ def _outline(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
     rough = labels == ARM_SKIN
     candidates = Teacher(rgb, SIDE).in_box(bounds(rough), _deepest_points(rough))
     allowed = (_depth(~rough) < 2 * SLACK) | (labels == SKIN)
-    masks = [cv2.GaussianBlur(logits, (0, 0), 1.5) > 0 for logits in candidates]
+    masks = [blur(logits, 1.5) > 0 for logits in candidates]
     return allowed & max(masks, key=lambda mask: overlap(mask, rough))
 
 

@@ -13,10 +13,11 @@ from PIL import Image
 
 from common.images import read_rgb
 from common.masks import bounds, overlap
+from common.paint import blur
 from common.sam import Teacher
 from person.labels import ARM, BACKGROUND, GARMENT, GROUP_OF_PART, NOT_ARM, PART_BITS, SKIN, any_of
 from person.reading import read_parts
-from person.scene import PORTRAITS, blur, bounds_of, nearest_labels, write_notes
+from person.scene import PORTRAITS, bounds_of, nearest_labels, write_notes
 
 GLANCE_PATCHES, PATCHES = 150, 760
 # A share of the figure's height, around it.

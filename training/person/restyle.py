@@ -4,8 +4,9 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.paint import blend, blur, lit
 from person.labels import ARM_SKIN, SKIN
-from person.scene import Scene, blend, blur, lit, random_paint
+from person.scene import Scene, random_paint
 
 
 def darken_skin(scene: Scene, rng: Generator) -> Scene:

@@ -61,20 +61,6 @@ def nearest_labels(labels: np.ndarray, known: np.ndarray) -> np.ndarray:
     return labels[known][nearest - 1]
 
 
-def blur(image: np.ndarray, sigma: float) -> np.ndarray:
-    return cv2.GaussianBlur(image.astype(np.float32, copy=False), (0, 0), sigma)
-
-
-def blend(under: np.ndarray, over: np.ndarray, alpha: np.ndarray) -> np.ndarray:
-    return cv2.blendLinear(*(np.asarray(layer, np.float32) for layer in (under, over, 1 - alpha, alpha)))
-
-
-def lit(rgb: np.ndarray, light: np.ndarray) -> np.ndarray:
-    """A picture or one colour, times the light at each pixel. Broadcasting over three channels is much slower."""
-    light = light.astype(np.float32, copy=False)
-    return cv2.merge([light * float(level) for level in rgb]) if rgb.ndim == 1 else rgb * cv2.merge([light] * 3)
-
-
 def ripples(shape: tuple[int, ...], rows: int, columns: int, rng: Generator) -> np.ndarray:
     """Smooth noise with that many bumps down and across."""
     return cv2.resize(rng.standard_normal((rows, columns), np.float32), shape[::-1], interpolation=cv2.INTER_CUBIC)

@@ -5,16 +5,14 @@ import numpy as np
 import torch
 from torch.nn import functional
 
+from common.paint import blur
+
 # For each round: the blur in pixels, and the rows and columns of the grid that bends a swatch.
 ROUNDS = [(5, 2), (3, 3), (2, 5), (1.5, 9), (1, 15), (1, 15)]
 STIFFNESS = 0.006
 AVERAGED = 14
 # In pixels: how far the colour of what lies beside skin seeps into it, and the size of what counts as a feature.
 SEEPAGE, FEATURE = 2, 7
-
-
-def blur(image: np.ndarray, sigma: float) -> np.ndarray:
-    return cv2.GaussianBlur(image, (0, 0), sigma).reshape(image.shape)
 
 
 def prepare(swatch: np.ndarray) -> np.ndarray:

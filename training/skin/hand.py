@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from skin.align import blur
+from common.paint import blur
 from skin.sculpt import cone, melt, normals_at, openness_at, trace
 
 # As HAND in vision/src/tryon/body/skinShapes.ts.

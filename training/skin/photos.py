@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from common.images import read_rgb
+from common.paint import blur
 from common.paths import WORK
 from common.street import labelled_as, labelled_photos, street_labels
 from person.arms import find_landmarks
@@ -29,7 +30,7 @@ class Photo:
 
     def swatch(self, corner: np.ndarray, across: np.ndarray, down: np.ndarray, size: tuple[int, int]) -> np.ndarray:
         """Log colour and skin as four channels, for a grid with those steps."""
-        channels = np.dstack([self.log_colour, cv2.GaussianBlur(self.skin.astype(np.float32), (0, 0), 0.7)])
+        channels = np.dstack([self.log_colour, blur(self.skin, 0.7)])
         flags = cv2.WARP_INVERSE_MAP | cv2.INTER_CUBIC
         return cv2.warpAffine(channels, np.column_stack([across, down, corner]), size, flags=flags)
 

@@ -9,8 +9,8 @@ from sklearn.linear_model import LogisticRegression
 from sklearn.model_selection import GroupKFold, cross_val_score
 
 from common.backbone import run_backbone
+from common.paint import blur
 from common.paths import MODELS
-from skin.align import blur
 from skin.photos import Photo, posed_photos
 
 # As in vision/src/tryon/body/wholeHands.ts.
