@@ -18,6 +18,7 @@ from transformers import Dinov2Model
 
 from common.backbone import (
     DEVIATION,
+    FEATURES,
     HEADS,
     LAYERS,
     MEAN,
@@ -171,18 +172,17 @@ def main() -> None:
         if layer + 1 in TAPPED_LAYERS:
             taps.append(graph.normalise(x, "layernorm", graph.constant(1)))
 
-    channels = WIDTH * len(TAPPED_LAYERS)
     tokens = op("Concat", *taps, axis=2)
     op("Gather", tokens, graph.constant(0, np.int64), axis=1, output="summary")
     patches = op("Slice", tokens, graph.integers(1), graph.integers(2**31), graph.integers(1))
-    shape = op("Concat", graph.integers(1, channels), grid, axis=0)
+    shape = op("Concat", graph.integers(1, FEATURES), grid, axis=0)
     op("Reshape", op("Transpose", patches, perm=[0, 2, 1]), shape, output="patches")
 
     describe = helper.make_tensor_value_info
     inputs = [describe("pixels", TensorProto.UINT8, [1, "height", "width", 3])]
     outputs = [
-        describe("patches", TensorProto.FLOAT, [1, channels, "rows", "columns"]),
-        describe("summary", TensorProto.FLOAT, [1, channels]),
+        describe("patches", TensorProto.FLOAT, [1, FEATURES, "rows", "columns"]),
+        describe("summary", TensorProto.FLOAT, [1, FEATURES]),
     ]
     model = helper.make_model(
         helper.make_graph(graph.nodes, "backbone", inputs, outputs, list(graph.tensors.values())),

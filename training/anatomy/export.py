@@ -3,9 +3,9 @@
 import torch
 from torch import Tensor, nn
 
-from anatomy.network import CHECKPOINT, FEATURES, AnatomyHead, elect
+from anatomy.network import CHECKPOINT, AnatomyHead, elect
 from anatomy.views import DETAIL, SIDE
-from common.backbone import PATCH
+from common.backbone import FEATURES, PATCH
 from common.layers import enlarge
 from common.paths import MODELS
 

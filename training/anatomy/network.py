@@ -7,11 +7,10 @@ from torch.nn import functional
 from anatomy.labels import FOLDER, LANDMARKS
 from anatomy.piece import PARTS
 from anatomy.views import DETAIL
-from common import backbone
+from common.backbone import FEATURES
 from common.layers import convolve, enlarge
 
 CHECKPOINT = FOLDER / "head.pt"
-FEATURES = backbone.WIDTH * len(backbone.TAPPED_LAYERS)
 WIDTH = 128
 # Each cell of a grid this wide votes on where each landmark is.
 CELLS = DETAIL // 4

@@ -21,6 +21,9 @@ WEIGHTS_FILE = "model.safetensors"
 PATCH, WIDTH = 14, 384
 LAYERS, HEADS, POSITION_GRID = 12, 6, 37
 TAPPED_LAYERS = (3, 6, 9, 12)
+FEATURES = WIDTH * len(TAPPED_LAYERS)
+# A head that labels pixels draws each patch as a square of this many.
+CELL = 16
 MEAN = np.array([0.485, 0.456, 0.406], np.float32) * 255
 DEVIATION = np.array([0.229, 0.224, 0.225], np.float32) * 255
 
@@ -85,6 +88,13 @@ def read_features(pixels: Tensor) -> tuple[Tensor, Tensor]:
                 taps.append(_normalise(tokens, "layernorm").to(patches.dtype))
     features = torch.cat(taps, 2)
     return features[:, 1:].unflatten(1, patches.shape[2:]).permute(0, 3, 1, 2), features[:, 0]
+
+
+def read_patches(pixels: Tensor) -> Tensor:
+    """Patch features of pictures (N, H, W, 3) that have CELL pixels to a patch."""
+    size = [side // CELL * PATCH for side in pixels.shape[1:3]]
+    smaller = functional.interpolate(pixels.permute(0, 3, 1, 2).float(), size, mode="bicubic")
+    return read_features(smaller.clamp(0, 255).permute(0, 2, 3, 1))[0]
 
 
 def run_backbone(rgb: np.ndarray) -> tuple[np.ndarray, np.ndarray]:

@@ -6,11 +6,12 @@ from random import choice, randint, uniform
 import cv2
 import numpy as np
 
+from common.backbone import CELL
 from common.examples import Example
 from common.images import compressed
 from common.paint import blur, lit
 from cutout.compose import chance, clouds
-from cutout.photos import CELL, Size, resize
+from cutout.photos import Size, resize
 from cutout.scene import Scene
 
 # In an example's answers, coverages run from 0 to FULL, and UNKNOWN marks pixels that teach nothing.

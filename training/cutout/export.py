@@ -5,9 +5,9 @@ import argparse
 import torch
 from torch import Tensor, nn
 
+from common.backbone import CELL, FEATURES
 from common.paths import MODELS
-from cutout.network import FEATURES, WIDTH, trained_head
-from cutout.photos import CELL
+from cutout.network import WIDTH, trained_head
 
 
 class ServedHead(nn.Module):

@@ -5,10 +5,10 @@ from pathlib import Path
 import cv2
 import numpy as np
 
-from common.backbone import run_backbone
+from common.backbone import CELL, run_backbone
 from common.paths import MODELS
 from common.runtime import session_of
-from cutout.photos import CELL, read_small, resize, to_view
+from cutout.photos import read_small, resize, to_view
 
 
 def guess(photo: Path) -> np.ndarray:

@@ -4,30 +4,17 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from common import backbone
-from common.layers import enlarge
-from cutout.photos import CELL, FOLDER
+from common.backbone import CELL, FEATURES
+from common.layers import LocalBlock, enlarge
+from cutout.photos import FOLDER
 
 CHECKPOINT = FOLDER / "head.pt"
-FEATURES = backbone.WIDTH * len(backbone.TAPPED_LAYERS)
 WIDTH = 192
 HEADS, HEAD_WIDTH = 3, 32
 # The garment's outline, as if nothing lay on it, and whatever does: a hanger, clips, a hand or a shop's badge.
 MASKS = 2
 # The trunk's guess has this many values along a patch's side.
 GUESS = 4
-
-
-class Block(nn.Module):
-    def __init__(self) -> None:
-        super().__init__()
-        self.spread = nn.Conv2d(WIDTH, WIDTH, 3, padding=1, groups=WIDTH)
-        self.mix = nn.Sequential(
-            nn.LayerNorm(WIDTH), nn.Linear(WIDTH, 2 * WIDTH), nn.ReLU(), nn.Linear(2 * WIDTH, WIDTH)
-        )
-
-    def forward(self, tokens: Tensor) -> Tensor:
-        return tokens + self.mix(tokens + self.spread(tokens.permute(0, 3, 1, 2)).permute(0, 2, 3, 1))
 
 
 class Context(nn.Module):
@@ -97,7 +84,9 @@ class CutoutHead(nn.Module):
         # A few of the backbone's features are far larger than the rest, so training evens them out first.
         self.mean, self.scale = nn.Buffer(torch.zeros(FEATURES)), nn.Buffer(torch.ones(FEATURES))
         self.enter = nn.Linear(FEATURES, WIDTH)
-        self.trunk = nn.Sequential(Block(), Context(), Block(), Context(), Block(), nn.LayerNorm(WIDTH))
+        self.trunk = nn.Sequential(
+            LocalBlock(WIDTH), Context(), LocalBlock(WIDTH), Context(), LocalBlock(WIDTH), nn.LayerNorm(WIDTH)
+        )
         self.guess = nn.Sequential(nn.Conv2d(WIDTH, MASKS * GUESS**2, 1), nn.PixelShuffle(GUESS))
         self.worn = nn.Conv2d(WIDTH, 1, 1)
 

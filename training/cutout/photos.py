@@ -19,8 +19,6 @@ Size = tuple[int, int]
 FOLDER = WORK / "cutout"
 # The head sees about this many patches, whatever the photo's proportions: 336 x 448 pixels at 3:4.
 PATCH_COUNT = 768
-# The head draws each patch as a square of this many pixels.
-CELL = 16
 # In pixels: larger photos are shrunk to this.
 LONGEST_SIDE = 900
 

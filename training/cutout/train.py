@@ -6,14 +6,13 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from common.backbone import PATCH, read_features
+from common.backbone import CELL, read_patches
 from common.examples import Batch, stream_batches
 from common.fit import fit, training_arguments
 from common.jitter import jitter_colours
 from common.layers import enlarge
 from cutout.camera import FULL, UNKNOWN
 from cutout.network import CHECKPOINT, GUESS, CutoutHead, trained_head
-from cutout.photos import CELL
 from cutout.recipes import make_example
 
 # A missed piece of hanger shows, while cloth painted over cloth does not.
@@ -33,16 +32,10 @@ def _varied(batch: Batch) -> tuple[Tensor, Tensor]:
     return jitter_colours(torch.where(is_recoloured[..., None, None], recoloured, pixels), 0.7), answers
 
 
-def _patches_of(pixels: Tensor) -> Tensor:
-    size = [side // CELL * PATCH for side in pixels.shape[1:3]]
-    view = functional.interpolate(pixels.permute(0, 3, 1, 2).float(), size, mode="bicubic")
-    return read_features(view.clamp(0, 255).permute(0, 2, 3, 1))[0]
-
-
 def losses_of(head: CutoutHead, batch: Batch) -> Tensor:
     """Of the garment, the cover, the trunk's guess and `worn`."""
     pixels, answers = _varied(batch)
-    masks, guess, worn = head(_patches_of(pixels), pixels)
+    masks, guess, worn = head(read_patches(pixels), pixels)
     is_known = answers != UNKNOWN
     wanted = is_known * answers / FULL
     garment, cover = wanted.split(1, 1)
@@ -60,7 +53,7 @@ def losses_of(head: CutoutHead, batch: Batch) -> Tensor:
 
 def _new_head(batch: Batch) -> CutoutHead:
     head = CutoutHead()
-    deviation, mean = torch.std_mean(_patches_of(batch["pixels"]).float(), (0, 2, 3))
+    deviation, mean = torch.std_mean(read_patches(batch["pixels"]).float(), (0, 2, 3))
     head.mean.copy_(mean)
     head.scale.copy_(0.25 / deviation)
     return head

@@ -6,7 +6,7 @@ import torch
 from onnx import TensorProto, helper, numpy_helper
 from torch import Tensor, nn
 
-from common.backbone import TAPPED_LAYERS, WIDTH
+from common.backbone import FEATURES
 from common.paths import MODELS, WORK
 from facts.identity import Identity
 from facts.network import FactsHead, Sight
@@ -40,10 +40,9 @@ def _halve(model: onnx.ModelProto) -> onnx.ModelProto:
 
 
 def export(head: FactsHead, identity: Identity) -> None:
-    channels = WIDTH * len(TAPPED_LAYERS)
     inputs = {
-        "summary": torch.zeros(1, channels),
-        "patches": torch.zeros(1, channels, GRID, GRID),
+        "summary": torch.zeros(1, FEATURES),
+        "patches": torch.zeros(1, FEATURES, GRID, GRID),
         "pixels": torch.zeros(1, SIDE, SIDE, 3, dtype=torch.uint8),
         "alpha": torch.ones(1, SIDE, SIDE),
     }

@@ -6,10 +6,10 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.backbone import CELL
 from common.images import compressed
 from common.paint import blur, lit
 from person.labels import BACKGROUND
-from person.network import CELL
 from person.scene import Scene, ripples
 
 # How much of a larger build shows at these shares of the figure's height: little in the head and the feet.

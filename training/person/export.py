@@ -2,9 +2,10 @@
 
 import torch
 
+from common.backbone import CELL, FEATURES
 from common.paths import MODELS
 from person.labels import PARTS
-from person.network import CELL, FEATURES, PersonHead
+from person.network import PersonHead
 from person.train import CHECKPOINT
 
 # Added to these logits, as set on the tuning photos: the head leans to calling a snug hat hair, and a scarf a collar.

@@ -4,25 +4,16 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from common.backbone import PATCH, TAPPED_LAYERS, WIDTH, read_features
-from common.layers import convolve, enlarge
+from common.backbone import FEATURES
+from common.layers import LocalBlock, convolve, enlarge
 from person.labels import GROUP_OF_PART, GROUPS, PARTS
 
-# The head sees each of the backbone's patches as a square of this many pixels.
-CELL = 16
-FEATURES, TRUNK_WIDTH = WIDTH * len(TAPPED_LAYERS), 192
+TRUNK_WIDTH = 192
 HEADS, HEAD_WIDTH = 2, 48
 # One logit for each part, and a last one for whether skin is an arm's.
 LOGITS = len(PARTS) + 1
 # The trunk answers every 8 pixels, with the logits followed by free channels for the decoder.
 COARSE_STRIDE, COARSE_WIDTH = 8, 40
-
-
-def features_of(pixels: Tensor) -> Tensor:
-    """The backbone's patches for pictures (N, H, W, 3) of the head's own size."""
-    size = [side // CELL * PATCH for side in pixels.shape[1:3]]
-    smaller = functional.interpolate(pixels.permute(0, 3, 1, 2).float(), size, mode="bicubic")
-    return read_features(smaller.clamp(0, 255).permute(0, 2, 3, 1))[0]
 
 
 def likelihoods(logits: Tensor, zoom: int = 1) -> Tensor:
@@ -31,28 +22,13 @@ def likelihoods(logits: Tensor, zoom: int = 1) -> Tensor:
     return powers / powers.sum(1, keepdim=True)
 
 
-class LocalBlock(nn.Module):
-    def __init__(self) -> None:
-        super().__init__()
-        self.spread = nn.Conv2d(TRUNK_WIDTH, TRUNK_WIDTH, 3, padding=1, groups=TRUNK_WIDTH)
-        self.mix = nn.Sequential(
-            nn.LayerNorm(TRUNK_WIDTH),
-            nn.Linear(TRUNK_WIDTH, 2 * TRUNK_WIDTH),
-            nn.ReLU(),
-            nn.Linear(2 * TRUNK_WIDTH, TRUNK_WIDTH),
-        )
-
-    def forward(self, x: Tensor) -> Tensor:
-        return x + self.mix(x + self.spread(x.permute(0, 3, 1, 2)).permute(0, 2, 3, 1))
-
-
 class GlobalBlock(nn.Module):
     """Attention over the whole figure, so that a bodice and its skirt agree on being a dress."""
 
-    def __init__(self) -> None:
+    def __init__(self, width: int) -> None:
         super().__init__()
-        self.project = nn.Sequential(nn.LayerNorm(TRUNK_WIDTH), nn.Linear(TRUNK_WIDTH, 3 * HEADS * HEAD_WIDTH))
-        self.merge = nn.Linear(HEADS * HEAD_WIDTH, TRUNK_WIDTH)
+        self.project = nn.Sequential(nn.LayerNorm(width), nn.Linear(width, 3 * HEADS * HEAD_WIDTH))
+        self.merge = nn.Linear(HEADS * HEAD_WIDTH, width)
 
     def forward(self, x: Tensor) -> Tensor:
         query, key, value = self.project(x).view(x.shape[0], -1, 3 * HEADS, HEAD_WIDTH).transpose(1, 2).split(HEADS, 1)
@@ -105,7 +81,10 @@ class PersonHead(nn.Module):
             nn.Dropout(0.1),
             nn.Linear(FEATURES, TRUNK_WIDTH),
             nn.LayerNorm(TRUNK_WIDTH),
-            *(block() for block in (LocalBlock, GlobalBlock, LocalBlock, LocalBlock, GlobalBlock, LocalBlock)),
+            *(
+                block(TRUNK_WIDTH)
+                for block in (LocalBlock, GlobalBlock, LocalBlock, LocalBlock, GlobalBlock, LocalBlock)
+            ),
             nn.LayerNorm(TRUNK_WIDTH),
             nn.Linear(TRUNK_WIDTH, 4 * COARSE_WIDTH),
         )

@@ -4,10 +4,10 @@ import cv2
 import numpy as np
 import torch
 
+from common.backbone import CELL, read_patches
 from common.device import DEVICE
 from common.paths import MODELS
 from common.runtime import session_of
-from person.network import CELL, features_of
 
 
 def read_parts(rgb: np.ndarray, patches: int) -> tuple[np.ndarray, np.ndarray]:
@@ -15,6 +15,6 @@ def read_parts(rgb: np.ndarray, patches: int) -> tuple[np.ndarray, np.ndarray]:
     size = rgb.shape[1::-1]
     seen = [round(side * np.sqrt(patches / np.prod(size))) * CELL for side in size]
     detail = cv2.resize(rgb, seen, interpolation=cv2.INTER_AREA)[None]
-    features = features_of(torch.from_numpy(detail).to(DEVICE)).float().numpy(force=True)
+    features = read_patches(torch.from_numpy(detail).to(DEVICE)).float().numpy(force=True)
     parts, arm_share = session_of(MODELS / "person.onnx").run(None, {"patches": features, "detail": detail})
     return cv2.resize(parts[0].transpose(1, 2, 0), size), cv2.resize(arm_share[0, 0], size)

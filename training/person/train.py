@@ -7,6 +7,7 @@ import numpy as np
 import torch
 from torch import Tensor
 
+from common.backbone import read_patches
 from common.device import DEVICE
 from common.examples import Batch, stream_batches
 from common.fit import fit, training_arguments
@@ -14,7 +15,7 @@ from common.jitter import jitter_colours
 from person.camera import Grid
 from person.labels import GROUPS, PARTS
 from person.loss import compare, loss_of, overlaps
-from person.network import COARSE_STRIDE, PersonHead, features_of
+from person.network import COARSE_STRIDE, PersonHead
 from person.scene import FOLDER, read_scene
 from person.views import FIGURE, OUTFIT, frame_span, make_example, mended_photos
 
@@ -34,7 +35,7 @@ def next_loss(head: PersonHead, batches: Iterator[Batch]) -> Tensor:
     if random.random() < 0.5:
         pixels, labels = pixels.flip(2), labels.flip(2)
     pixels = jitter_colours(pixels)
-    coarse, fine = head.logits(features_of(pixels), pixels)
+    coarse, fine = head.logits(read_patches(pixels), pixels)
     return TRUNK_WEIGHT * loss_of(coarse, thin_out(labels, COARSE_STRIDE)) + loss_of(fine, thin_out(labels, 2))
 
 
@@ -44,7 +45,7 @@ def report_tuning(head: PersonHead, grid: Grid) -> None:
     for photo in mended_photos("tune"):
         view = frame_span(read_scene(photo)[0], grid, np.array([-0.035, 1.035]))
         pixels = torch.tensor(view.rgb, device=DEVICE)[None]
-        found.append(head(features_of(pixels).float(), pixels)[0][0, :, ::2, ::2].argmax(0).flatten())
+        found.append(head(read_patches(pixels).float(), pixels)[0][0, :, ::2, ::2].argmax(0).flatten())
         labels.append(torch.tensor(view.labels[::2, ::2].astype(np.int16), device=DEVICE))
     compared = compare(torch.eye(len(PARTS), device=DEVICE)[:, torch.cat(found)], torch.stack(labels))
     for names, pair in zip((PARTS, list(GROUPS)), compared, strict=True):
@@ -60,7 +61,7 @@ def main() -> None:
     if CHECKPOINT.exists():
         head.load_state_dict(torch.load(CHECKPOINT))
     else:
-        head.deviation[:], head.mean[:] = torch.std_mean(features_of(next(batches)["pixels"]).float(), (0, 2, 3))
+        head.deviation[:], head.mean[:] = torch.std_mean(read_patches(next(batches)["pixels"]).float(), (0, 2, 3))
     fit(head, lambda: next_loss(head, batches), CHECKPOINT, arguments.minutes, arguments.rate)
     for grid in (FIGURE, OUTFIT):
         report_tuning(head, grid)

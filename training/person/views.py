@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from common.backbone import CELL
 from common.examples import Example
 from common.images import read_rgb
 from common.splits import Split, street_photos
@@ -14,7 +15,6 @@ from person import backdrops, dyes, restyle
 from person.camera import Grid, expose, frame, put_on_page
 from person.coverings import cover_head
 from person.labels import LIFELESS, any_of
-from person.network import CELL
 from person.scene import PORTRAITS, Scene, notes_of, random_unworn, read_scene
 
 FIGURE, OUTFIT, HALF, GLANCE, CLOSE_UP = Grid(54, 26), Grid(36, 19), Grid(29, 25), Grid(20, 14), Grid(18, 18)
