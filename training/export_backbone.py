@@ -9,10 +9,8 @@ import struct
 
 import cv2
 import numpy as np
-import numpy.typing as npt
-import onnx
 import torch
-from onnx import TensorProto, helper, numpy_helper
+from onnx import TensorProto, helper
 from safetensors.numpy import load_file
 from transformers import Dinov2Model
 
@@ -31,6 +29,7 @@ from common.backbone import (
     WIDTH,
     weights_path,
 )
+from common.graphs import Graph
 from common.images import read_rgb
 from common.paths import MODELS
 from common.splits import garment_photos, street_photos
@@ -38,43 +37,20 @@ from common.splits import garment_photos, street_photos
 # Seven bits: on processors without VNNI, sums of full-range 8-bit products saturate.
 WEIGHT_PEAK = 64.0
 
-Attribute = int | float | str | list[int]
 
-
-class Graph:
+class BackboneGraph(Graph):
     def __init__(self) -> None:
-        self.nodes: list[onnx.NodeProto] = []
-        self.tensors: dict[str, TensorProto] = {}
+        super().__init__()
         with weights_path().open("rb") as weights:
             (header_size,) = struct.unpack("<Q", weights.read(8))
             self.index = json.loads(weights.read(header_size))
         self.data_start = 8 + header_size
         self.values = load_file(weights_path())
 
-    def op(self, kind: str, *inputs: str, output: str = "", **attributes: Attribute) -> str:
-        domain, _, kind = kind.rpartition(".")
-        output = output or f"n{len(self.nodes)}"
-        node = helper.make_node(kind, inputs, [output], domain=domain)
-        node.attribute.extend(helper.make_attribute(name, value) for name, value in attributes.items())
-        self.nodes.append(node)
-        return output
-
-    def constant(self, value: npt.ArrayLike, dtype: npt.DTypeLike = np.float32) -> str:
-        name = f"c{len(self.tensors)}"
-        self.tensors[name] = numpy_helper.from_array(np.asarray(value, dtype), name)
-        return name
-
-    def integers(self, *values: int) -> str:
-        return self.constant(values, np.int64)
-
     def weight(self, name: str) -> str:
         start, end = self.index[name]["data_offsets"]
-        tensor = TensorProto(name=name, data_type=TensorProto.FLOAT, dims=self.index[name]["shape"])
-        tensor.data_location = TensorProto.EXTERNAL
-        for key, value in {"location": WEIGHTS_FILE, "offset": self.data_start + start, "length": end - start}.items():
-            tensor.external_data.add(key=key, value=str(value))
-        self.tensors[name] = tensor
-        return name
+        shape = self.index[name]["shape"]
+        return self.external(name, TensorProto.FLOAT, shape, WEIGHTS_FILE, self.data_start + start, end - start)
 
     def scaled(self, name: str, gain: str) -> str:
         return self.op("Mul", self.weight(name), gain)
@@ -113,7 +89,7 @@ def measure_input_peaks() -> list[list[np.ndarray]]:
     return [in_call_order[start : start + per_layer] for start in range(0, len(in_call_order), per_layer)]
 
 
-def stretch_positions(graph: Graph, table: str, patches: str) -> str:
+def stretch_positions(graph: BackboneGraph, table: str, patches: str) -> str:
     """The patches' positions, resized to their grid by a matrix for each axis. Resize takes fifty times as long."""
     op = graph.op
     identity, side = graph.constant(np.eye(POSITION_GRID)), graph.integers(POSITION_GRID)
@@ -125,7 +101,7 @@ def stretch_positions(graph: Graph, table: str, patches: str) -> str:
     return op("Reshape", grid, graph.integers(1, -1, WIDTH))
 
 
-def embed(graph: Graph) -> tuple[str, str]:
+def embed(graph: BackboneGraph) -> tuple[str, str]:
     """The class token followed by the patch tokens, and the size of the patch grid."""
     op = graph.op
     pixels = op("Transpose", op("Cast", "pixels", to=TensorProto.FLOAT), perm=[0, 3, 1, 2])
@@ -142,7 +118,7 @@ def embed(graph: Graph) -> tuple[str, str]:
     return op("Concat", class_token, tokens, axis=1), op("Shape", patches, start=2)
 
 
-def transformer_layer(graph: Graph, x: str, name: str, peaks: list[np.ndarray]) -> str:
+def transformer_layer(graph: BackboneGraph, x: str, name: str, peaks: list[np.ndarray]) -> str:
     """Loud input channels hand part of their range to the weights. Where it can, the step before divides them."""
     op, one = graph.op, graph.constant(1)
     attention, _, _, projection, hidden, output = (np.sqrt(np.maximum(peak, 0.05)) for peak in peaks)
@@ -163,7 +139,7 @@ def transformer_layer(graph: Graph, x: str, name: str, peaks: list[np.ndarray]) 
 
 
 def main() -> None:
-    graph = Graph()
+    graph = BackboneGraph()
     op = graph.op
     x, grid = embed(graph)
     taps = []
@@ -184,12 +160,7 @@ def main() -> None:
         describe("patches", TensorProto.FLOAT, [1, FEATURES, "rows", "columns"]),
         describe("summary", TensorProto.FLOAT, [1, FEATURES]),
     ]
-    model = helper.make_model(
-        helper.make_graph(graph.nodes, "backbone", inputs, outputs, list(graph.tensors.values())),
-        opset_imports=[helper.make_opsetid("", 17), helper.make_opsetid("com.microsoft", 1)],
-        ir_version=8,
-    )
-    (MODELS / "backbone.onnx").write_bytes(model.SerializeToString())
+    (MODELS / "backbone.onnx").write_bytes(graph.serialise("backbone", inputs, outputs))
 
 
 if __name__ == "__main__":

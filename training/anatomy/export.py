@@ -6,6 +6,7 @@ from torch import Tensor, nn
 from anatomy.network import CHECKPOINT, AnatomyHead, elect
 from anatomy.views import DETAIL, SIDE
 from common.backbone import FEATURES, PATCH
+from common.graphs import export_head
 from common.layers import enlarge
 from common.paths import MODELS
 
@@ -25,12 +26,8 @@ class ServedHead(nn.Module):
 
 if __name__ == "__main__":
     torch.backends.mha.set_fastpath_enabled(False)
-    torch.onnx.export(
-        ServedHead().eval(),
-        (torch.zeros(1, FEATURES, SIDE // PATCH, SIDE // PATCH), torch.zeros(1, DETAIL, DETAIL, 4, dtype=torch.uint8)),
-        MODELS / "anatomy.onnx",
-        input_names=["patches", "detail"],
-        output_names=["landmarks", "parts"],
-        opset_version=17,
-        dynamo=False,
-    )
+    inputs = {
+        "patches": torch.zeros(1, FEATURES, SIDE // PATCH, SIDE // PATCH),
+        "detail": torch.zeros(1, DETAIL, DETAIL, 4, dtype=torch.uint8),
+    }
+    export_head(ServedHead(), MODELS / "anatomy.onnx", inputs, ["landmarks", "parts"])

@@ -6,6 +6,7 @@ import torch
 from torch import Tensor, nn
 
 from common.backbone import CELL, FEATURES
+from common.graphs import DETAIL_AXES, GRID_AXES, MASK_AXES, export_head
 from common.paths import MODELS
 from cutout.network import WIDTH, trained_head
 
@@ -29,14 +30,9 @@ class ServedHead(nn.Module):
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("name", choices=["cutout", "hanger"])
-    grid, picture = {2: "rows", 3: "columns"}, {2: "height", 3: "width"}
-    torch.onnx.export(
-        ServedHead().eval(),
-        (torch.zeros(1, FEATURES, 12, 10), torch.zeros(1, 12 * CELL, 10 * CELL, 3, dtype=torch.uint8)),
-        MODELS / f"{parser.parse_args().name}.onnx",
-        input_names=["patches", "detail"],
-        output_names=["masks", "worn"],
-        dynamic_axes={"patches": grid, "detail": {1: "height", 2: "width"}, "masks": picture, "worn": grid},
-        opset_version=17,
-        dynamo=False,
-    )
+    inputs = {
+        "patches": torch.zeros(1, FEATURES, 12, 10),
+        "detail": torch.zeros(1, 12 * CELL, 10 * CELL, 3, dtype=torch.uint8),
+    }
+    axes = {"patches": GRID_AXES, "detail": DETAIL_AXES, "masks": MASK_AXES, "worn": GRID_AXES}
+    export_head(ServedHead(), MODELS / f"{parser.parse_args().name}.onnx", inputs, ["masks", "worn"], **axes)

@@ -7,6 +7,7 @@ from onnx import TensorProto, helper, numpy_helper
 from torch import Tensor, nn
 
 from common.backbone import FEATURES
+from common.graphs import export_head
 from common.paths import MODELS, WORK
 from facts.identity import Identity
 from facts.network import FactsHead, Sight
@@ -47,13 +48,5 @@ def export(head: FactsHead, identity: Identity) -> None:
         "alpha": torch.ones(1, SIDE, SIDE),
     }
     exact = WORK / "facts" / "facts.onnx"
-    torch.onnx.export(
-        ServedHead(head, identity).eval(),
-        tuple(inputs.values()),
-        exact,
-        input_names=list(inputs),
-        output_names=[*VALUES, "identity", "tints"],
-        opset_version=17,
-        dynamo=False,
-    )
+    export_head(ServedHead(head, identity), exact, inputs, [*VALUES, "identity", "tints"])
     onnx.save(_halve(onnx.load(exact)), MODELS / "facts.onnx")

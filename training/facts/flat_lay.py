@@ -9,6 +9,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from common.backbone import PATCH, run_backbone
+from common.graphs import GRID_AXES, export_head
 from common.paths import MODELS
 from cutout.photos import view_size
 from facts.example import Example, Random
@@ -99,17 +100,8 @@ def main() -> None:
         functional.cross_entropy(head.layers(features[batch]), categories[batch], label_smoothing=0.05).backward()
         optimiser.step()
         schedule.step()
-    grid = {2: "rows", 3: "columns"}
-    torch.onnx.export(
-        head.eval(),
-        (torch.zeros(1, features.shape[1], 12, 10),),
-        MODELS / "flatLay.onnx",
-        input_names=["patches"],
-        output_names=["categories"],
-        dynamic_axes={"patches": grid, "categories": grid},
-        opset_version=17,
-        dynamo=False,
-    )
+    inputs = {"patches": torch.zeros(1, features.shape[1], 12, 10)}
+    export_head(head, MODELS / "flatLay.onnx", inputs, ["categories"], patches=GRID_AXES, categories=GRID_AXES)
 
 
 if __name__ == "__main__":

@@ -3,6 +3,7 @@
 import torch
 
 from common.backbone import CELL, FEATURES
+from common.graphs import DETAIL_AXES, GRID_AXES, MASK_AXES, export_head
 from common.paths import MODELS
 from person.labels import PARTS
 from person.network import PersonHead
@@ -18,21 +19,12 @@ def main() -> None:
     for part, favour in FAVOURED.items():
         head.state_dict()["decoder.quarter_logits.bias"][PARTS.index(part)] += favour
     rows, columns = 12, 10
-    torch.onnx.export(
-        head,
-        (torch.zeros(1, FEATURES, rows, columns), torch.zeros(1, rows * CELL, columns * CELL, 3, dtype=torch.uint8)),
-        MODELS / "person.onnx",
-        input_names=["patches", "detail"],
-        output_names=["parts", "armShare"],
-        dynamic_axes={
-            "patches": {2: "rows", 3: "columns"},
-            "detail": {1: "height", 2: "width"},
-            "parts": {2: "height", 3: "width"},
-            "armShare": {2: "height", 3: "width"},
-        },
-        opset_version=17,
-        dynamo=False,
-    )
+    inputs = {
+        "patches": torch.zeros(1, FEATURES, rows, columns),
+        "detail": torch.zeros(1, rows * CELL, columns * CELL, 3, dtype=torch.uint8),
+    }
+    axes = {"patches": GRID_AXES, "detail": DETAIL_AXES, "parts": MASK_AXES, "armShare": MASK_AXES}
+    export_head(head, MODELS / "person.onnx", inputs, ["parts", "armShare"], **axes)
 
 
 if __name__ == "__main__":

@@ -1,11 +1,10 @@
 """Writes BlazePose as graphs without weights: their tensors point into the .tflite files of npm's @mediapipe/pose."""
 
 import numpy as np
-import numpy.typing as npt
-import onnx
 import tflite
-from onnx import TensorProto, helper, numpy_helper
+from onnx import TensorProto, helper
 
+from common.graphs import Graph
 from common.paths import MODELS
 
 PACKAGE = MODELS.parents[1] / "node_modules" / "@mediapipe" / "pose"
@@ -15,43 +14,27 @@ DATA_TYPES = {tflite.TensorType.FLOAT16: TensorProto.FLOAT16, tflite.TensorType.
 CHANNELS_FIRST = [0, 3, 1, 2]
 
 
-class Converter:
+class Converter(Graph):
     def __init__(self, file: str) -> None:
+        super().__init__()
         self.file = file
         self.contents = np.fromfile(PACKAGE / file, np.uint8)
         self.model = tflite.Model.GetRootAsModel(self.contents, 0)
-        self.graph = self.model.Subgraphs(0)
-        self.nodes: list[onnx.NodeProto] = []
-        self.tensors: list[TensorProto] = []
+        self.source = self.model.Subgraphs(0)
         self.names: dict[int, str] = {}
 
-    def node(self, kind: str, *inputs: str, **attributes: int | str | list[int]) -> str:
-        node = helper.make_node(kind, inputs, [f"n{len(self.nodes)}"])
-        node.attribute.extend(helper.make_attribute(*attribute) for attribute in attributes.items())
-        self.nodes.append(node)
-        return node.output[0]
-
-    def constant(self, value: npt.ArrayLike, dtype: npt.DTypeLike) -> str:
-        self.tensors.append(numpy_helper.from_array(np.asarray(value, dtype), f"c{len(self.tensors)}"))
-        return self.tensors[-1].name
-
     def shape(self, index: int) -> list[int]:
-        return self.graph.Tensors(index).ShapeAsNumpy().tolist()
+        return self.source.Tensors(index).ShapeAsNumpy().tolist()
 
     def stored_bytes(self, index: int) -> np.ndarray:
-        return self.model.Buffers(self.graph.Tensors(index).Buffer()).DataAsNumpy()
+        return self.model.Buffers(self.source.Tensors(index).Buffer()).DataAsNumpy()
 
     def name(self, index: int) -> str:
         """The tensor's name in the new graph. One that no operator has made is a weight."""
         if index not in self.names:
-            data, data_type = self.stored_bytes(index), DATA_TYPES[self.graph.Tensors(index).Type()]
-            weight = TensorProto(name=f"w{index}", data_type=data_type, dims=self.shape(index))
-            weight.data_location = TensorProto.EXTERNAL
-            weight.external_data.add(key="location", value=self.file)
-            weight.external_data.add(key="offset", value=str(data.ctypes.data - self.contents.ctypes.data))
-            weight.external_data.add(key="length", value=str(data.size))
-            self.tensors.append(weight)
-            self.names[index] = weight.name
+            data, data_type = self.stored_bytes(index), DATA_TYPES[self.source.Tensors(index).Type()]
+            offset = data.ctypes.data - self.contents.ctypes.data
+            self.names[index] = self.external(f"w{index}", data_type, self.shape(index), self.file, offset, data.size)
         return self.names[index]
 
     def convolution(self, operator: tflite.Operator, is_depthwise: bool) -> str:
@@ -62,13 +45,13 @@ class Converter:
         stride = options.StrideH()
         padding = max(0, (self.shape(operator.Outputs(0))[1] - 1) * stride + size - self.shape(operator.Inputs(0))[1])
         pads = [padding // 2] * 2 + [padding - padding // 2] * 2
-        kernel = self.node("Transpose", kernel, perm=[3, 0, 1, 2] if is_depthwise else CHANNELS_FIRST)
-        y = self.node("Conv", x, kernel, bias, strides=[stride] * 2, pads=pads, group=channels if is_depthwise else 1)
+        kernel = self.op("Transpose", kernel, perm=[3, 0, 1, 2] if is_depthwise else CHANNELS_FIRST)
+        y = self.op("Conv", x, kernel, bias, strides=[stride] * 2, pads=pads, group=channels if is_depthwise else 1)
         return self.activation(y, options.FusedActivationFunction())
 
     def activation(self, x: str, kind: int) -> str:
         if kind == tflite.ActivationFunctionType.RELU6:
-            return self.node("Clip", x, self.constant(0, np.float32), self.constant(6, np.float32))
+            return self.op("Clip", x, self.constant(0, np.float32), self.constant(6, np.float32))
         assert kind == tflite.ActivationFunctionType.NONE
         return x
 
@@ -79,42 +62,40 @@ class Converter:
             case "CONV_2D" | "DEPTHWISE_CONV_2D":
                 return self.convolution(operator, kind == "DEPTHWISE_CONV_2D")
             case "DEQUANTIZE":
-                return self.node("Cast", x, to=TensorProto.FLOAT)
+                return self.op("Cast", x, to=TensorProto.FLOAT)
             case "ADD":
                 options = tflite.AddOptions()
                 options.Init(operator.BuiltinOptions().Bytes, operator.BuiltinOptions().Pos)
-                total = self.node("Add", x, self.name(operator.Inputs(1)))
+                total = self.op("Add", x, self.name(operator.Inputs(1)))
                 return self.activation(total, options.FusedActivationFunction())
             case "PAD":
                 pads = self.stored_bytes(operator.Inputs(1)).view(np.int32).reshape(4, 2)
-                return self.node("Pad", x, self.constant(pads[CHANNELS_FIRST].T.ravel(), np.int64))
+                return self.op("Pad", x, self.constant(pads[CHANNELS_FIRST].T.ravel(), np.int64))
             case "MAX_POOL_2D":
-                return self.node("MaxPool", x, kernel_shape=[2, 2], strides=[2, 2])
+                return self.op("MaxPool", x, kernel_shape=[2, 2], strides=[2, 2])
             case "RESIZE_BILINEAR":
-                return self.node("Resize", x, "", self.constant([1, 1, 2, 2], np.float32), mode="linear")
+                return self.op("Resize", x, "", self.constant([1, 1, 2, 2], np.float32), mode="linear")
             case "RESHAPE":
-                return self.node("Reshape", x, self.constant(shape, np.int64))
+                return self.op("Reshape", x, self.constant(shape, np.int64))
             case "LOGISTIC":
-                return self.node("Sigmoid", x)
+                return self.op("Sigmoid", x)
         raise ValueError(f"BlazePose has an operator that this script does not convert: {kind}")
 
-    def convert(self) -> onnx.ModelProto:
-        scaled = self.node("Div", self.node("Cast", "pixels", to=TensorProto.FLOAT), self.constant(255, np.float32))
-        self.names[self.graph.Inputs(0)] = self.node("Transpose", scaled, perm=CHANNELS_FIRST)
-        for operator in map(self.graph.Operators, range(self.graph.OperatorsLength())):
+    def convert(self) -> bytes:
+        scaled = self.op("Div", self.op("Cast", "pixels", to=TensorProto.FLOAT), self.constant(255, np.float32))
+        self.names[self.source.Inputs(0)] = self.op("Transpose", scaled, perm=CHANNELS_FIRST)
+        for operator in map(self.source.Operators, range(self.source.OperatorsLength())):
             self.names[operator.Outputs(0)] = self.operator(operator)
-        for output, index in zip(OUTPUTS, self.graph.OutputsAsNumpy(), strict=True):
-            self.nodes.append(helper.make_node("Identity", [self.names[index]], [output]))
-        inputs = [helper.make_tensor_value_info("pixels", TensorProto.UINT8, self.shape(self.graph.Inputs(0)))]
+        for output, index in zip(OUTPUTS, self.source.OutputsAsNumpy(), strict=True):
+            self.op("Identity", self.names[index], output=output)
+        inputs = [helper.make_tensor_value_info("pixels", TensorProto.UINT8, self.shape(self.source.Inputs(0)))]
         outputs = [helper.make_tensor_value_info(output, TensorProto.FLOAT, None) for output in OUTPUTS]
-        graph = helper.make_graph(self.nodes, "pose", inputs, outputs, self.tensors)
-        return helper.make_model(graph, opset_imports=[helper.make_opsetid("", 17)], ir_version=8)
+        return self.serialise("pose", inputs, outputs)
 
 
 def main() -> None:
     for size in ("full", "heavy"):
-        model = Converter(f"pose_landmark_{size}.tflite").convert()
-        (MODELS / f"pose-{size}.onnx").write_bytes(model.SerializeToString())
+        (MODELS / f"pose-{size}.onnx").write_bytes(Converter(f"pose_landmark_{size}.tflite").convert())
 
 
 if __name__ == "__main__":

@@ -9,6 +9,7 @@ from sklearn.linear_model import LogisticRegression
 from sklearn.model_selection import GroupKFold, cross_val_score
 
 from common.backbone import run_backbone
+from common.graphs import export_head
 from common.paint import blur
 from common.paths import MODELS
 from skin.photos import Photo, posed_photos
@@ -75,14 +76,8 @@ def main() -> None:
     layer = torch.nn.Linear(len(mean), 1)
     weights = probe.coef_ / deviation
     layer.load_state_dict({"weight": torch.tensor(weights), "bias": torch.tensor(probe.intercept_ - weights @ mean)})
-    torch.onnx.export(
-        torch.nn.Sequential(layer, torch.nn.Sigmoid()),
-        (torch.zeros(1, len(mean)),),
-        MODELS / "wholeHand.onnx",
-        input_names=["summary"],
-        output_names=["whole"],
-        dynamo=False,
-    )
+    head = torch.nn.Sequential(layer, torch.nn.Sigmoid())
+    export_head(head, MODELS / "wholeHand.onnx", {"summary": torch.zeros(1, len(mean))}, ["whole"])
 
 
 if __name__ == "__main__":
