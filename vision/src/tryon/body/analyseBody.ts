@@ -55,7 +55,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
     },
     ...body,
     parts,
-    emptyView: await paintOutPerson(view, body.figure, parts),
+    emptyView: paintOutPerson(view, body.figure, parts),
   };
 };
 

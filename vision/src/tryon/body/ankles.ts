@@ -1,6 +1,6 @@
 import { march } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Point, type Sides, step } from "../../geometry/point";
-import { clamp, evenly, mean } from "../../geometry/scalar";
+import { bothSides, type Covers, DOWN, otherSide, outward, type Point, type Sides, step } from "../../geometry/point";
+import { clamp, evenly, mean, offCentre } from "../../geometry/scalar";
 import type { Span } from "../../geometry/strip";
 import { isInside, sampleMask } from "../../image/mask";
 import type { Framed } from "./frame";
@@ -16,21 +16,19 @@ const INSTEP = { overlap: 0.1, radius: 0.095 };
 const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14 };
 /** In units, between the ankles of someone who stands at ease. */
 const STANCE = 0.22;
-const DOWN = { x: 0, y: 1 };
 
-type IsFoot = (x: number, y: number) => boolean;
 type Place = Point & { cost: number };
 
 /** Anything thinner than an ankle is trim on the hem. */
-const depthOfFoot = (from: Point, isFoot: IsFoot, unit: number): number =>
+const depthOfFoot = (from: Point, isFoot: Covers, unit: number): number =>
   march(from, DOWN, DEEPEST * unit, (x, y) => !(isFoot(x, y) && isFoot(x, y + RADIUS * unit)));
 
 /** Places for an ankle, beside the pose's. A good one has a foot close below all of its width, and a leg above. */
-const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place[] =>
+const placesFor = (ankle: Point, isFoot: Covers, { parts, unit }: Framed): Place[] =>
   evenly(45, (t) => {
-    const x = ankle.x + (2 * t - 1) * ASTRAY * unit;
+    const x = ankle.x + offCentre(t) * ASTRAY * unit;
     const depths = evenly(7, (u) => {
-      const from = { x: x + (2 * u - 1) * RADIUS * unit, y: ankle.y - RADIUS * unit };
+      const from = { x: x + offCentre(u) * RADIUS * unit, y: ankle.y - RADIUS * unit };
       const depth = depthOfFoot(from, isFoot, unit);
       return isInside(parts.whole)(from.x, from.y + depth - 0.03 * unit)
         ? depth
@@ -40,7 +38,7 @@ const placesFor = (ankle: Point, isFoot: IsFoot, { parts, unit }: Framed): Place
   });
 
 /** The highest part of a shoe that is turned aside is its tongue, but the leg stands over its heel. */
-const overHeel = (place: Point, toe: Point, isFoot: IsFoot, { parts, unit }: Framed): Point => {
+const overHeel = (place: Point, toe: Point, isFoot: Covers, { parts, unit }: Framed): Point => {
   const depth = depthOfFoot(place, isFoot, unit);
   const isUnderHem = depth > 0 && isInside(parts.shoes)(place.x, place.y + depth + 2);
   if (!isUnderHem || Math.abs(place.x - toe.x) < 1.5 * RADIUS * unit) return place;
@@ -50,7 +48,7 @@ const overHeel = (place: Point, toe: Point, isFoot: IsFoot, { parts, unit }: Fra
 };
 
 /** Under a long hem or tights, the pose only guesses how high an ankle is. */
-const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
+const lowerOntoFoot = (ankle: Point, isFoot: Covers, unit: number): Footing => {
   const { x, y } = ankle;
   const depth = depthOfFoot(ankle, isFoot, unit);
   if (depth >= DEEPEST * unit) return { ankle: { x, y }, instep: null };
@@ -76,7 +74,7 @@ const lowerOntoFoot = (ankle: Point, isFoot: IsFoot, unit: number): Footing => {
 /** Stands each leg in a foot of its own, since the pose can put an ankle beside its shoe, or both in one. */
 export const settleAnkles = (person: Framed): Sides<Footing> => {
   const { pose, parts, unit } = person;
-  const isFoot: IsFoot = (x, y) =>
+  const isFoot: Covers = (x, y) =>
     y < parts.shoes.height && sampleMask(parts.shoes, x, y) + sampleMask(parts.skin, x, y) > 0.5;
   const places = bothSides((side) => placesFor(pose.ankle[side], isFoot, person));
   const costOf = ({ left, right }: Sides<Place>): number =>

@@ -22,7 +22,7 @@ const ROWS = 40;
 /** How far down the arm its inner edge parts from the body. */
 const ARMPIT_SHARE = 0.19;
 /** Rows fan out from the armhole, and from this far down the arm lie square across it. */
-export const SQUARE_FROM = 0.36;
+const SQUARE_FROM = 0.36;
 /** The cosine of the bend past which one strip cannot go round the elbow. */
 const FOLDED = 0.2;
 /** In radians below level. */
@@ -73,6 +73,9 @@ const pointAt = (edge: Edge, t: number): Point =>
 export const acrossChest = ({ axis }: Limb, side: Side): number =>
   smoothStep(-0.05, -0.35, outward(side) * headingAt(axis, 0.25).x);
 
+/** How far down the arm the rows of a part that ends at `reach` fan out. A short one is all fan. */
+export const fannedUntil = (reach: number): number => (reach < SQUARE_FROM + 0.15 ? reach : SQUARE_FROM);
+
 const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): Strip => {
   const outer = edgeOf(arm, side, [0.11, reach], radiusAt);
   const innerStart = Math.min(ARMPIT_SHARE, reach - 0.03);
@@ -83,7 +86,7 @@ const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, rad
     t,
   }));
   const overShoulder = [armhole.top, ...shoulderCap(armhole.tip, outer, side)];
-  if (reach < SQUARE_FROM + 0.15)
+  if (fannedUntil(reach) === reach)
     return stripBetween(side, smoothPath([...overShoulder, ...outer], 1.5), smoothPath(inner, 1.5), ROWS);
 
   const [outerRoot, innerRoot] = [outer, inner].map((edge) => [

@@ -1,9 +1,8 @@
 import type { Point } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { type Figure, outlineAt } from "./figure";
+import { chinOf, type Figure, outlineAt } from "./figure";
 import type { Flesh } from "./flesh";
-import { chinOf } from "./shoulders";
 
 /** In units from the middle of the neck's base: how far bones and tendons stand out. */
 const reliefAt = (x: number, y: number): number => {

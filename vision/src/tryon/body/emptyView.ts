@@ -36,7 +36,7 @@ const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figur
   }
 };
 
-export const paintOutPerson = async (view: Raster, figure: Figure, parts: BodyParts): Promise<Raster> => {
+export const paintOutPerson = (view: Raster, figure: Figure, parts: BodyParts): Raster => {
   const hole = grow(possibly(parts.whole), FRINGE);
   const empty = inpaint(view, hole, hole, growInward);
   continueHair(empty, view, figure, parts);

@@ -1,8 +1,8 @@
 import { headingAt, nearestOnSegment, type Path, pathAt } from "../../geometry/path";
-import { across, bothSides, outward, type Point, type Side, type Sides, step } from "../../geometry/point";
+import { across, between, bothSides, outward, type Point, type Side, type Sides, step } from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { type Span, spanAt, type Strip } from "../../geometry/strip";
+import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
@@ -65,6 +65,8 @@ export const placeOn = ({ axis, radii }: Limb, point: Point): { t: number; gap: 
 /** How far down a leg a height in the picture lies. */
 export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
   y < knee ? (0.5 * (y - hip)) / (knee - hip) : 0.5 + (0.5 * (y - knee)) / (ankle - knee);
+
+export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
 
 /** The nearer foot stands lower in the picture. */
 export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>

@@ -2,11 +2,9 @@ import learned from "../../../models/skin.json" with { type: "json" };
 import { noise } from "../../geometry/noise";
 import { outward, type Point, type Side } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
-
 import { sampleMask } from "../../image/mask";
 import { luminance, type Rgb } from "../../image/raster";
 import { brightnessUnder } from "../draw/shading";
-
 import type { Lighting } from "./lighting";
 
 /** The skin at one place: which way it faces (x right, y down), how open to the light it is, and its own tint. */

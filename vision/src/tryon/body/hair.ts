@@ -1,9 +1,9 @@
 import { clamp, smoothStep } from "../../geometry/scalar";
+import { unionOf, where } from "../../image/area";
 import { distanceOutside, shrink } from "../../image/distance";
 import type { Mask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { unionOf, where } from "../../image/area";
 import type { BodyParts } from "./frame";
 
 /** In units: how far into long hair the old clothes can show between its strands. */

@@ -4,8 +4,8 @@ import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where } from "../../image/area";
 import { areaOf, isInside } from "../../image/mask";
+import { chinOf } from "./figure";
 import type { Framed } from "./frame";
-import { chinOf } from "./shoulders";
 
 /** In square units: less cloth above the eyes is the tip of a collar. */
 const LEAST = 0.003;

@@ -4,10 +4,9 @@ import { grow } from "../../image/distance";
 import { areaOf } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
-import { nearerLeg } from "./figure";
+import { chinOf, nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { settleHeadwear } from "./headwear";
-import { chinOf } from "./shoulders";
 import { passesFor } from "./skinTone";
 
 /** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */

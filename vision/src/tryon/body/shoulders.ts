@@ -1,9 +1,9 @@
 import { march } from "../../geometry/path";
 import {
   across,
-  between,
   bothSides,
   direction,
+  DOWN,
   outward,
   type Point,
   scale,
@@ -16,20 +16,17 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
-import type { Figure } from "./figure";
+import { chinOf, type Figure } from "./figure";
 import type { Framed } from "./frame";
 
 /** In units. */
 const NECK_RADIUS = 0.1;
 const NECK_LEAN = 0.05;
 const NECK_BASE_ABOVE_SHOULDERS = 0.17;
-
 const PADDING = 0.016;
 const BROAD_SHOULDERS = 0.66;
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
-
-export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
 
 /** The pose finds the shoulders of a jacket, which are wider and squarer than the ones in it. */
 export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
@@ -68,7 +65,7 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
   // A long neck goes on down to where the silhouette widens into the shoulders.
   const isClear = (x: number, y: number): boolean => !isInside(parts.whole)(x, y);
   const drops = SIDES.map((side) =>
-    march(step(foot, along, outward(side) * (radius + 0.03 * unit)), { x: 0, y: 1 }, 0.06 * unit, isClear),
+    march(step(foot, along, outward(side) * (radius + 0.03 * unit)), DOWN, 0.06 * unit, isClear),
   );
   foot.y += mean(drops);
   const spanAround = (centre: Point, reach: number): Span =>

@@ -1,7 +1,7 @@
 import type { Size } from "../../geometry/box";
 import { headingAt } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
@@ -117,7 +117,7 @@ export const paintSkin = (
   const tones = tonesOf(view, figure, { arms: shrink(parts.arms, 2), rest: otherSkin }, seen);
   const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
     const flesh = limbFlesh(limb, side);
-    return paint(shape, LIMB_TEXELS, tones[limb], real, (u, v) => flesh((2 * u - 1) * outward(side), v * reach));
+    return paint(shape, LIMB_TEXELS, tones[limb], real, (u, v) => flesh(offCentre(u) * outward(side), v * reach));
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];

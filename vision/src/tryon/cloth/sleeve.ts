@@ -17,7 +17,7 @@ import {
 import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
-import { type Armhole, type ArmPart, armParts, SQUARE_FROM } from "../body/armShape";
+import { type Armhole, type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
 import type { ClothPanel, Form } from "./draped";
@@ -119,7 +119,7 @@ const grainOf = (
   side: Side,
   { texture, reach }: SleeveSetting,
 ): ((u: number, t: number) => Point) => {
-  const fanned = to < SQUARE_FROM + 0.15 ? to : SQUARE_FROM;
+  const fanned = fannedUntil(to);
   const [outer, inner] = [side, otherSide(side)].map((edge) =>
     pathLength(evenly(12, (v) => spanAt(shape, (v * fanned) / to)[edge])),
   );

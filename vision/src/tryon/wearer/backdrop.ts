@@ -1,10 +1,10 @@
 import { smoothStep } from "../../geometry/scalar";
+import { type Area, nearnessTo, where } from "../../image/area";
 import { resizeRaster } from "../../image/raster";
 import { FRINGE } from "../body/emptyView";
 import type { Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type Area, nearnessTo, where } from "../../image/area";
 
 const FEATHER = 3;
 

@@ -17,7 +17,7 @@ import { paintSwatch } from "./swatch";
 export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: number };
 
 /** `real` is the skin taken from the photo. */
-export type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
+type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
 
 /** Real skin wherever the photo shows it, melting into painted skin where the old clothes began. */
 export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area, scene: Scene): Skin => {

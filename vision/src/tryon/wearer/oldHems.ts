@@ -40,7 +40,7 @@ export type OldHems = {
   /** From 0 beside the old clothes to 1 at `reach` units from them. */
   clearance: (index: number, reach: number) => number;
   /** Beside real skin or a shoe, the photo's outline is the truth. Beside the old clothes it says nothing. `trust` lessens that where a limb was moved. */
-  keepWithin: (painted: Layer, trust?: (point: Point) => number) => Layer;
+  keepWithin: (painted: Layer, trust: (point: Point) => number) => Layer;
 };
 
 export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: Scene): OldHems => {
@@ -49,7 +49,7 @@ export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: S
   return {
     isTakenOff: ({ x, y }) => isInside(takenOff)(x, y),
     clearance: (index, reach) => smoothStep(0.3 * reach * unit, reach * unit, farthest - near.data[index]),
-    keepWithin: (painted, trust = () => 1) =>
+    keepWithin: (painted, trust) =>
       fadeLayer(painted, (x, y) => {
         const inside = smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom));
         if (inside === 1) return 1;

@@ -21,10 +21,10 @@ import { UNDERLAP } from "./oldHems";
 
 // What the person keeps on because the outfit has nothing in its place. `area` is the part that the photo shows.
 
-export type OwnLower = { area: Area; layer: Layer };
+type OwnLower = { area: Area; layer: Layer };
 
 /** `arms` is null when new sleeves cover them. */
-export type OwnUpper = { area: Area; top: Layer; outer: Layer[]; arms: Sides<Layer> | null };
+type OwnUpper = { area: Area; top: Layer; outer: Layer[]; arms: Sides<Layer> | null };
 
 /** In square units: less of a garment than this tells too little of its cloth. */
 const ENOUGH_SEEN = 0.04;
