@@ -8,8 +8,9 @@ import type { Clothing } from "./clothing";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatBody } from "./flat";
-import { fullnessOf, hang, roundTrunk, sagAt, standingWidth, wrap } from "./hang";
+import { fullnessOf, hang, standingWidth } from "./hang";
 import { hemLevel } from "./hem";
+import { roundTrunk, sagAt, wrap } from "./wrap";
 
 /** A garment's flat chest width against the width of the chest that it fits. */
 const FLAT_WIDTH = { inner: 1.42, outer: 1.52 };

@@ -21,7 +21,7 @@ import type { Panel } from "../draw/panel";
 import type { Clothing } from "./clothing";
 import { coveredBy } from "./flat";
 import { OPENING } from "./fronts";
-import { limbTurn } from "./hang";
+import { limbTurn } from "./wrap";
 
 /** As a share of the chest's width: what stands lower above the neck is a collar. */
 const LOWEST_HOOD = 0.24;

@@ -6,8 +6,9 @@ import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { coveredBy, flatPanel } from "./flat";
 import { foldSeed, skirtFolds } from "./folds";
-import { fullnessOf, hang, sagAt, scalloped, standingWidth, trunkTurn, wrap } from "./hang";
+import { fullnessOf, hang, standingWidth } from "./hang";
 import { hemLevel } from "./hem";
+import { sagAt, scalloped, trunkTurn, wrap } from "./wrap";
 
 /** A waistband's flat width against the width of the waist that it fits. */
 const FLAT_WIDTH = 1.36;

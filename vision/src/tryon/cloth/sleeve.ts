@@ -24,7 +24,8 @@ import type { ClothPanel, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatTube, TUBE_RADIUS } from "./flat";
 import { sleeveFolds } from "./folds";
-import { type Bulk, limbTurn, skyLight, wrap } from "./hang";
+import type { Bulk } from "./hang";
+import { limbTurn, skyLight, wrap } from "./wrap";
 
 /** How far down the arm a sleeve of each length may end. */
 const REACH: Record<SleeveLength, [number, number]> = {

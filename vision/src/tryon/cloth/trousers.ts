@@ -25,9 +25,9 @@ import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
 import { foldSeed, trouserFolds } from "./folds";
-import { limbTurn, sagAt, trunkTurn, wrap } from "./hang";
 import { hemLevel } from "./hem";
 import { legOutline } from "./trouserLeg";
+import { limbTurn, sagAt, trunkTurn, wrap } from "./wrap";
 
 /** The flat width of both thighs against the width of the hips that they fit. */
 const FLAT_WIDTH = 1.42;

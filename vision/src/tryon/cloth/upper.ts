@@ -14,10 +14,11 @@ import type { ClothPanel, Draped, Form } from "./draped";
 import { coveredBy } from "./flat";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
-import { addBulk, scalloped, skyLight, trunkTurn } from "./hang";
+import { addBulk } from "./hang";
 import { drapeHood, flatHood } from "./hood";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
 import { backOfCollar, trimYoke, UNTRIMMED } from "./trim";
+import { scalloped, skyLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
 
 /** In units: how far the cloth stands off what is under it. */

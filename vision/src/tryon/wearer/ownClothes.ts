@@ -11,7 +11,7 @@ import { bootTop, legShareAt, outlineAt, placeOn } from "../body/figure";
 import { bareLeg, bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Worn } from "../cloth/dress";
-import { trunkTurn } from "../cloth/hang";
+import { trunkTurn } from "../cloth/wrap";
 import { addGrain } from "../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
