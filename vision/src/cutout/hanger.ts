@@ -2,10 +2,10 @@ import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
 import { lerp, smoothStep } from "../geometry/scalar";
 import { blur } from "../image/blur";
 import { grow, shrink } from "../image/distance";
-import { areaOf, boundsOf, createMask, cropMask, type Mask, maskFrom, placeMask, resizeMask } from "../image/mask";
+import { areaOf, boundsOf, createMask, cropMask, type Mask, maskFrom, placeMask, reframeMask } from "../image/mask";
 import { keepRegions } from "../image/regions";
 import type { Models } from "../models/runtime";
-import { boxInMask, boxInPhoto } from "../geometry/frames";
+import { boxInPhoto } from "../geometry/frames";
 import type { Photo } from "./photo";
 import { type Cut, segment } from "./segment";
 
@@ -68,7 +68,7 @@ export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Prom
   const closeUp = await segment(models, photo, box, { patches: CLOSE_UP.patches, generosity: 1, head: "hanger" });
   const say = fadeInto(box, cut, photo);
   const merge = (far: Mask, close: Mask): Mask => {
-    const placed = resizeMask(close, far, boxInMask(cut.box, close, box));
+    const placed = reframeMask(close, box, cut.box, far);
     return maskFrom(far, (index) => lerp(far.data[index], placed.data[index], 0.65 * say.data[index]));
   };
   const cover = merge(cut.cover, closeUp.cover);

@@ -1,10 +1,9 @@
 import { isClothing } from "@penderie/core";
-import { type Box, boxAround, clipBox } from "../geometry/box";
-import { boxInMask } from "../geometry/frames";
+import { boxAround, clipBox } from "../geometry/box";
 import { unionOf } from "../image/area";
-import { areaOf, type Mask, resizeMask } from "../image/mask";
+import { areaOf, type Mask, reframeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
-import type { WornPiece } from "../person/wornPieces";
+import type { WornPiece } from "../person/cutPiece";
 import { paletteOverlap } from "./palette";
 import { raggedness } from "./tidy";
 
@@ -12,9 +11,6 @@ import { raggedness } from "./tidy";
 const MISREAD = { share: 0.55, raggedness: 0.02 };
 /** A top and a jacket with this much of their colours in common are one garment. */
 const SAME_CLOTH = 0.55;
-
-/** A mask that is stretched over `from`, redrawn over `box` with a value for each pixel. */
-export const placedIn = (box: Box, mask: Mask, from: Box): Mask => resizeMask(mask, box, boxInMask(box, mask, from));
 
 export const areaInView = ({ mask, box }: WornPiece): number =>
   (areaOf(mask) * box.width * box.height) / mask.data.length;
@@ -34,7 +30,7 @@ export const withLayersJoined = (view: Raster, pieces: WornPiece[]): WornPiece[]
   if (layers.length < 2) return pieces;
   const box = clipBox(boxAround(layers[0].box, layers[1].box), view);
   const both = (pick: (layer: WornPiece) => Mask): Mask[] =>
-    layers.map((layer) => placedIn(box, pick(layer), layer.box));
+    layers.map((layer) => reframeMask(pick(layer), layer.box, box));
   const [larger, smaller] = both(({ mask }) => mask);
   if (paletteOverlap(cropRaster(view, box), larger, smaller) < SAME_CLOTH) return pieces;
   const occluders = {

@@ -1,11 +1,11 @@
 import { type Box, boxAround, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
 import { unionOf, without } from "../image/area";
 import { grow, shrink } from "../image/distance";
-import { boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { boundsOf, inverseOf, type Mask, reframeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
 import { inpaint } from "../inpaint/inpaint";
-import { boxInMask, boxInPhoto } from "../geometry/frames";
+import { boxInPhoto } from "../geometry/frames";
 import { gapBetween } from "./findItems";
 import { openFrontIn, paintLining } from "./lining";
 
@@ -22,13 +22,8 @@ const joined = (boxes: Box[]): Box[] =>
   }, []);
 
 const copyClothIn = (box: Box, picture: Raster, garment: Mask, hidden: Mask): void => {
-  const whole = wholeOf(picture);
-  const [hole, cloth] = [hidden, garment].map((mask) => resizeMask(mask, box, boxInMask(box, mask, whole)));
-  const painted = inpaint(
-    cropRaster(picture, box),
-    hole,
-    maskFrom(box, (index) => 1 - cloth.data[index]),
-  );
+  const [hole, cloth] = [hidden, garment].map((mask) => reframeMask(mask, wholeOf(picture), box));
+  const painted = inpaint(cropRaster(picture, box), hole, inverseOf(cloth));
   for (let y = 0, length = box.width * 4; y < box.height; y++) {
     picture.data.set(
       painted.data.subarray(y * length, (y + 1) * length),

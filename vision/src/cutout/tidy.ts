@@ -1,6 +1,6 @@
 import { clamp, lerp, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
-import { areaOf, type Mask, maskFrom } from "../image/mask";
+import { areaOf, inverseOf, type Mask, maskFrom } from "../image/mask";
 import { findRegions } from "../image/regions";
 
 /**
@@ -26,8 +26,6 @@ const withoutIslands = (mask: Mask, certainty: number): Mask => {
     isKept[label] = Number(area > (isKept[label] ? KEEP.pixels : KEEP.share * regions[0].area));
   return maskFrom(mask, (index) => (labels[index] && !isKept[labels[index]] ? 0 : mask.data[index]));
 };
-
-const inverseOf = (mask: Mask): Mask => maskFrom(mask, (index) => 1 - mask.data[index]);
 
 /** Without doubtful holes, and without small islands but for those in which some pixel is surer than `certainty`. */
 export const withoutCrumbs = (mask: Mask, certainty = 1): Mask =>

@@ -1,18 +1,19 @@
 import { type Category, isClothing } from "@penderie/core";
 import { type Box, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
-import { boxInMask, boxInPhoto } from "../geometry/frames";
+import { boxInPhoto } from "../geometry/frames";
 import { firm, unionOf, without } from "../image/area";
 import { boxBlur } from "../image/blur";
 import { grow } from "../image/distance";
-import { areaOf, createMask, cropMask, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { areaOf, createMask, cropMask, type Mask, maskFrom, reframeMask, resizeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import { type WornPiece, wornPiecesIn } from "../person/wornPieces";
-import { type Item } from "./findItems";
+import type { WornPiece } from "../person/cutPiece";
+import { wornPiecesIn } from "../person/wornPieces";
+import type { Item } from "./findItems";
 import { frameAround } from "./frame";
 import { smoothBehind } from "./hanger";
 import { hiddenByWearer } from "./mend";
-import { areaInView, isMisread, placedIn, withLayersJoined } from "./misread";
+import { areaInView, isMisread, withLayersJoined } from "./misread";
 import { keptToPalette } from "./palette";
 import { fitWithin, type Photo, viewOf } from "./photo";
 import type { Cut } from "./segment";
@@ -37,7 +38,7 @@ const appealOf = (piece: WornPiece): number => areaInView(piece) * (APPEAL[piece
 /** `clothes` is all that the cutout head would keep of the view. The answer's box is in the view's pixels. */
 const finishPiece = (view: Raster, piece: WornPiece, pieces: WornPiece[], clothes: Mask): Cut => {
   const box = clipBox(padBox(piece.box, SURROUNDINGS * lengthOf(piece.box)), view);
-  const placed = (mask: Mask, from: Box = piece.box): Mask => placedIn(box, mask, from);
+  const placed = (mask: Mask, from: Box = piece.box): Mask => reframeMask(mask, from, box);
   if (!isClothing(piece.category)) return { box, garment: withoutCrumbs(placed(piece.mask)), cover: createMask(box) };
 
   const others = pieces.filter((other) => other !== piece).map((other) => placed(other.mask, other.box));
@@ -67,7 +68,7 @@ export const splitOutfit = async (models: Models, photo: Photo, outfit: Item): P
   });
   const view = await viewOf(photo, frame, fitWithin(frame, VIEW.length));
   const pieces = withLayersJoined(view, await wornPiecesIn(models, view, wholeOf(view), VIEW.patches));
-  const clothes = resizeMask(outfit.garment, view, boxInMask(frame, outfit.garment, outfit.box));
+  const clothes = reframeMask(outfit.garment, outfit.box, frame, view);
   if (isMisread(pieces, clothes)) return [];
   return pieces
     .toSorted((a, b) => appealOf(b) - appealOf(a))

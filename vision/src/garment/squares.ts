@@ -1,6 +1,5 @@
 import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
-import { boxInMask } from "../geometry/frames";
-import { alphaOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { alphaOf, type Mask, maskFrom, reframeMask } from "../image/mask";
 import { cropRaster, type Raster, toRaster, toSharp } from "../image/raster";
 
 /** What the head reads: a picture, which is stretched to the mask's size, and where in it the piece is. */
@@ -30,7 +29,7 @@ export const inPlace = (photo: Raster, { box, mask }: Outline): Square => {
   const frame = clipBox(padBox(box, SURROUNDINGS * lengthOf(box)), photo);
   return {
     picture: cropRaster(photo, frame),
-    piece: resizeMask(mask, { width: SIDE, height: SIDE }, boxInMask(frame, mask, box)),
+    piece: reframeMask(mask, box, frame, { width: SIDE, height: SIDE }),
   };
 };
 

@@ -1,4 +1,5 @@
 import { type Box, type Size, wholeOf } from "../geometry/box";
+import { boxInMask } from "../geometry/frames";
 import { clamp, lerp } from "../geometry/scalar";
 import { luminance, type Raster } from "./raster";
 
@@ -22,6 +23,8 @@ export const maskFrom = (size: Size, valueAt: (index: number, x: number, y: numb
   }
   return mask;
 };
+
+export const inverseOf = (mask: Mask): Mask => maskFrom(mask, (index) => 1 - mask.data[index]);
 
 export const alphaOf = (raster: Raster): Mask => {
   const mask = createMask(raster);
@@ -84,6 +87,10 @@ export const resizeMask = (mask: Mask, size: Size, box: Box = wholeOf(mask)): Ma
   );
   return resized;
 };
+
+/** A mask that is stretched over one box of a picture, redrawn over another. */
+export const reframeMask = (mask: Mask, from: Box, to: Box, size: Size = to): Mask =>
+  resizeMask(mask, size, boxInMask(to, mask, from));
 
 /** The box must lie inside the mask, on whole pixels. */
 export const cropMask = (mask: Mask, box: Box): Mask => {

@@ -1,8 +1,8 @@
 import { type Box, clipBox, lengthOf, padBox, scaleSize, wholeOf } from "../geometry/box";
-import { boxInMask, boxInPhoto } from "../geometry/frames";
+import { boxInPhoto } from "../geometry/frames";
 import { scale, SIDES } from "../geometry/point";
 import { firm } from "../image/area";
-import { areaOf, boundsOf, type Mask, resizeMask } from "../image/mask";
+import { areaOf, boundsOf, type Mask, reframeMask } from "../image/mask";
 import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
@@ -38,7 +38,7 @@ export const findPerson = async (models: Models, photo: Raster): Promise<Person>
   };
   const { silhouette } = sighting;
   const keepMainPerson = (parts: Parts, box: Box): void =>
-    dropStrangers(parts, resizeMask(silhouette, silhouette, boxInMask(box, silhouette, square)));
+    dropStrangers(parts, reframeMask(silhouette, square, box, silhouette));
 
   const wide = frame(silhouette, square, FIRST_LOOK.margin);
   const { parts: roughParts } = await parseParts(models, photo, wide, FIRST_LOOK.patches);

@@ -1,5 +1,5 @@
 import type { Box } from "../geometry/box";
-import { createMask, type Mask, maskFrom } from "../image/mask";
+import { createMask, inverseOf, type Mask, maskFrom } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { gridFor, runDenseHead } from "../models/denseHead";
 import { masksOf, type Models } from "../models/runtime";
@@ -31,4 +31,4 @@ export const anyOf = (parts: Parts, names: readonly Part[]): Mask => {
 export const FIGURE = PARTS.filter((part) => part !== "background");
 
 /** How likely each pixel is to be any part of a person. */
-export const figureOf = ({ background }: Parts): Mask => maskFrom(background, (index) => 1 - background.data[index]);
+export const figureOf = ({ background }: Parts): Mask => inverseOf(background);

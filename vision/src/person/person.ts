@@ -26,7 +26,7 @@ export type Part = (typeof PARTS)[number];
 /** `visibility` runs from 0, hidden or out of frame, to 1. */
 export type Landmark = Point & { visibility: number };
 
-export type PairedJoint =
+type PairedJoint =
   "eye" | "ear" | "mouth" | "shoulder" | "elbow" | "wrist" | "knuckle" | "hip" | "knee" | "ankle" | "heel" | "toe";
 
 /** A limb's side is the side of the picture that its shoulder or hip is on, even where legs or arms cross. */

@@ -5,7 +5,7 @@ import { lerp, smoothStep } from "../geometry/scalar";
 import { without } from "../image/area";
 import { blur } from "../image/blur";
 import { shrink } from "../image/distance";
-import { areaOf, createMask, cropMask, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { areaOf, createMask, cropMask, type Mask, maskFrom, reframeMask } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { squareAround } from "./blazePose";
@@ -54,7 +54,7 @@ export const revisitHand = async (models: Models, photo: Raster, person: Person,
   if (areaOf(before) < LEAST_SHARE * (CLOSE_UP.side * arms.height) ** 2) return;
 
   const seen = armsOf(await parseParts(models, photo, closeUp, CLOSE_UP.patches));
-  const { data } = resizeMask(seen, window, boxInMask(boxInPhoto(window, arms, box), seen, closeUp));
+  const { data } = reframeMask(seen, closeUp, boxInPhoto(window, arms, box), window);
   // A raised hand may hold a phone, which is easier to tell with the whole figure in view.
   const core = pose.knuckle[side].y < pose.elbow[side].y ? shrink(before, RIM) : createMask(window);
   const after = maskFrom(window, (at, x, y) => {

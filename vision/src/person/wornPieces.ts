@@ -10,8 +10,6 @@ import { FIGURE, figureOf, parseParts } from "./parseParts";
 import type { Part, Parts } from "./person";
 import { settleOutfit } from "./settleOutfit";
 
-export type { WornPiece };
-
 /** `leastShare` is of the whole figure's area. */
 const PIECES: { part: Part; category: Category; leastShare: number }[] = [
   { part: "head", category: "head", leastShare: 0.006 },

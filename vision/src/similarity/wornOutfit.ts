@@ -2,8 +2,8 @@ import { type Category, type Kind, KINDS, KINDS_BY_CATEGORY } from "@penderie/co
 import { type Description, describeInPlace } from "../garment/describe";
 import type { Outline } from "../garment/squares";
 import { boxAround, scaleSize } from "../geometry/box";
-import { boxInMask } from "../geometry/frames";
-import { maskFrom, resizeMask } from "../image/mask";
+import { unionOf } from "../image/area";
+import { reframeMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { Part } from "../person/person";
@@ -54,8 +54,7 @@ const areOfOneCloth = (pieces: Filed[]): boolean => {
 const joinOutlines = ([first, second]: Outline[]): Outline => {
   const box = boxAround(first.box, second.box);
   const size = scaleSize(box, first.mask.width / first.box.width);
-  const [one, other] = [first, second].map((half) => resizeMask(half.mask, size, boxInMask(box, half.mask, half.box)));
-  return { box, mask: maskFrom(size, (index) => Math.min(1, one.data[index] + other.data[index])) };
+  return { box, mask: unionOf(...[first, second].map((half) => reframeMask(half.mask, half.box, box, size))) };
 };
 
 /** Two neighbours of one cloth are read again under one outline, which tells whether they are one garment. */
