@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { nearnessTo, unionOf, without } from "./area";
 import { blur } from "./blur";
 import { grow, shrink } from "./distance";
-import { areaOf, boundsOf, maskFrom, sampleMask } from "./mask";
+import { areaOf, boundsOf, maskFrom, resizeMask, sampleMask } from "./mask";
 import { createRaster } from "./raster";
 import { findRegions, keepRegions } from "./regions";
 import { spreadColour } from "./spread";
@@ -16,6 +16,28 @@ const block = (left, top, width, height) => ({
 test("growing and shrinking move every edge by as many pixels", () => {
   expect(boundsOf(grow(block(20, 10, 12, 10), 3))).toEqual({ left: 17, top: 7, width: 18, height: 16 });
   expect(boundsOf(shrink(block(20, 10, 12, 10), 3))).toEqual({ left: 23, top: 13, width: 6, height: 4 });
+});
+
+test("the picture's border is no edge to shrink from or grow past, and nothing grows from nothing", () => {
+  expect(boundsOf(shrink(block(0, 0, 12, 40), 3))).toEqual({ left: 0, top: 0, width: 9, height: 40 });
+  expect(areaOf(grow(block(50, 0, 10, 40), 2.5))).toBe(500);
+  expect(boundsOf(grow(block(0, 0, 0, 0), 3))).toBeNull();
+});
+
+test("a picture's bounds are those of its opacity", () => {
+  const [raster, opaque] = [createRaster(SIZE), block(7, 3, 20, 37)];
+  raster.data.fill(255);
+  opaque.data.forEach((value, index) => (raster.data[index * 4 + 3] = value ? 13 : 12));
+  expect(boundsOf(raster, 12)).toEqual(opaque.box);
+});
+
+test("a resized mask holds the values at its pixels' centres, also beyond the border", () => {
+  const [mask, box] = [blur(block(0, 10, 30, 30), 3), { left: -4, top: 6.5, width: 50, height: 40 }];
+  const resized = resizeMask(mask, { width: 100, height: 20 }, box);
+  const error = maskFrom(resized, (index, x, y) =>
+    Math.abs(resized.data[index] - sampleMask(mask, box.left + (x + 0.5) / 2, box.top + (y + 0.5) * 2)),
+  );
+  expect(boundsOf(error, 1e-6)).toBeNull();
 });
 
 test("a blur keeps the area and leaves the edge where it was", () => {
