@@ -26,7 +26,7 @@ export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
   sharp(photo).flatten({ background: "#F2F0E8" });
 
 /** All of a body that needs no model. `view` is the look's crop of the photo. */
-export const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Omit<Body, "crop" | "emptyView"> => {
+const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Omit<Body, "crop" | "emptyView"> => {
   const tone = seenTone(view, framed);
   const parts = withStraps(view, sweepScraps(view, framed, tone), framed.unit);
   const measured = measureFigure({ ...framed, parts }, wholeHands);
