@@ -3,7 +3,8 @@ import { UP } from "../geometry/point";
 import { evenly } from "../geometry/scalar";
 import { isOpaqueAt, type Raster } from "../image/raster";
 
-const COLUMNS = 101;
+/** In hundredths of the width: where the middle lies, how far from it a notch may be, and where each leg is read. */
+const [MIDDLE, NOTCH_REACH, LEG] = [50, 15, 35];
 /** As shares of the piece's width: the least by which the hem of shorts is notched between the legs, or drops toward them. */
 const LEAST = { notch: 0.015, drop: 0.05 };
 
@@ -11,10 +12,10 @@ const LEAST = { notch: 0.015, drop: 0.05 };
 export const showsCrotch = (sticker: Raster): boolean => {
   const { width, height } = sticker;
   const isClear = (x: number, y: number): boolean => !isOpaqueAt(sticker, x, y);
-  const rises = evenly(COLUMNS, (t) => march({ x: t * width, y: height }, UP, height, isClear) / width);
+  const rises = evenly(2 * MIDDLE + 1, (t) => march({ x: t * width, y: height }, UP, height, isClear) / width);
   const lowestOf = (from: number, to: number): number => Math.min(...rises.slice(from, to));
   const notchAt = (column: number): number =>
-    rises[column] - Math.max(lowestOf(column - 15, column), lowestOf(column + 1, column + 16));
-  const notch = Math.max(...evenly(31, (_, at) => notchAt(35 + at)));
-  return notch > LEAST.notch || (rises[15] + rises[85]) / 2 - rises[50] > LEAST.drop;
+    rises[column] - Math.max(lowestOf(column - NOTCH_REACH, column), lowestOf(column + 1, column + 1 + NOTCH_REACH));
+  const notch = Math.max(...evenly(2 * NOTCH_REACH + 1, (_, at) => notchAt(MIDDLE - NOTCH_REACH + at)));
+  return notch > LEAST.notch || (rises[MIDDLE - LEG] + rises[MIDDLE + LEG]) / 2 - rises[MIDDLE] > LEAST.drop;
 };
