@@ -20,7 +20,7 @@ type Attribute = keyof typeof affinities;
 const ATTRIBUTES = Object.keys(affinities) as Attribute[];
 
 /** Below this, most of the judged pairs were poor ones, and calling the piece missing is more honest. */
-const LEAST_MATCH = 0.25;
+const LEAST_MATCH = 0.4;
 /** However well the rest agrees, it cannot make up for a plainly different kind, pattern or cut of shoe. */
 const LEAST_AGREEMENT: Partial<Record<Attribute, number>> = { kind: 0.2, pattern: 0.1, shoeCut: 0.1 };
 /** Nor for hems this many of HEM_LENGTHS apart: nearly two, as from hip to knee. */
