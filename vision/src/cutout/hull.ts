@@ -1,4 +1,4 @@
-import { profileAt } from "../geometry/series";
+import { tautOver } from "../geometry/series";
 import { createMask, type Mask, rowOf } from "../image/mask";
 import { findRegions, type Region } from "../image/regions";
 
@@ -8,17 +8,6 @@ export const rowsOf = (labels: Int32Array, width: number, { label, box }: Region
     const row = labels.subarray((box.top + y) * width, (box.top + y + 1) * width);
     return { start: row.indexOf(label), end: row.lastIndexOf(label) + 1 };
   });
-
-/** The series as a string pulled taut over it. */
-const tautOver = (values: number[]): number[] => {
-  const pegs: [number, number][] = [];
-  values.forEach((value, at) => {
-    const slopeFrom = ([position, height]: [number, number]): number => (value - height) / (at - position);
-    while (pegs.length > 1 && slopeFrom(pegs[pegs.length - 1]) >= slopeFrom(pegs[pegs.length - 2])) pegs.pop();
-    pegs.push([at, value]);
-  });
-  return values.map((_, at) => profileAt(pegs, at));
-};
 
 /** The convex hull of each connected part. */
 export const hullsOf = (mask: Mask): Mask => {

@@ -36,15 +36,15 @@ export const dropSpikes = (values: readonly number[], reach: number): number[] =
   values.map((_, index) => median(values.slice(Math.max(0, index - reach), index + reach + 1)));
 
 /** The least values that are nowhere below these and nowhere dip. */
-export const tautOver = (values: number[]): number[] =>
-  values.map((value, at) => {
-    let taut = value;
-    for (let left = 0; left < at; left++) {
-      for (let right = at + 1; right < values.length; right++)
-        taut = Math.max(taut, lerp(values[left], values[right], (at - left) / (right - left)));
-    }
-    return taut;
+export const tautOver = (values: number[]): number[] => {
+  const pegs: [number, number][] = [];
+  values.forEach((value, at) => {
+    const slopeFrom = ([position, height]: [number, number]): number => (value - height) / (at - position);
+    while (pegs.length > 1 && slopeFrom(pegs[pegs.length - 1]) >= slopeFrom(pegs[pegs.length - 2])) pegs.pop();
+    pegs.push([at, value]);
   });
+  return values.map((_, at) => profileAt(pegs, at));
+};
 
 export type Reading = { value: number; weight: number };
 
