@@ -4,7 +4,8 @@ import re
 
 from common.paths import MODELS
 
-_SOURCE = (MODELS.parents[1] / "core" / "src" / "vocabulary.ts").read_text()
+_FILES = ("core/src/vocabulary.ts", "vision/src/similarity/likeness.ts")
+_SOURCE = "".join((MODELS.parents[1] / file).read_text() for file in _FILES)
 
 
 def _declaration(name: str) -> str:
@@ -24,22 +25,12 @@ CATEGORY_OF_KIND = {kind: category for category, kinds in KINDS_BY_CATEGORY.item
 VALUES = {
     "kind": list(CATEGORY_OF_KIND),
     "colour": _words(_declaration("COLOURS")),
-    "pattern": ["plain", "stripes", "check", "print", "graphic"],
+    "pattern": _words(_declaration("PATTERNS")),
     "style": _words(_declaration("STYLES")),
     "warmth": ["1", "2", "3", "4", "5"],
     "sleeve": _words(_declaration("SLEEVE_LENGTHS")),
     "hem": _words(_declaration("HEM_LENGTHS")),
-    "shoeCut": [
-        "backless",
-        "flatSandal",
-        "highSandal",
-        "flatShoe",
-        "highShoe",
-        "flatBoot",
-        "highBoot",
-        "tallBoot",
-        "snowBoot",
-    ],
+    "shoeCut": _words(_declaration("SHOE_CUTS")),
     "pieces": ["one", "two"],
     "view": ["front", "above", "side"],
     "turns": ["0", "1", "2", "3"],
