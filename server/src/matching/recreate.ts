@@ -10,7 +10,7 @@ import { describeWardrobe } from "./wardrobe";
 const ALTERNATIVES = 5;
 
 const asMissing = (piece: SeenPiece): Recreation["missing"][number] => {
-  const { kind, colour, pattern = "plain" } = namePiece(piece);
+  const { kind, colour, pattern } = namePiece(piece);
   return { ...piece.facts, kindName: kind, colourName: colour, pattern };
 };
 

@@ -1,9 +1,9 @@
 import { scaleSize } from "../../geometry/box";
-import { firm, unionOf, where } from "../../image/area";
+import { firm, unionOf } from "../../image/area";
 import { distanceOutside } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { type Raster, resizeRaster } from "../../image/raster";
-import { findRegions } from "../../image/regions";
+import { keepRegions } from "../../image/regions";
 import type { BodyParts } from "./frame";
 
 /** Cells of this many pixels average out grain, mortar and weave. */
@@ -40,8 +40,7 @@ export const withClingingShadow = async (view: Raster, parts: BodyParts): Promis
     if (toFigure[index] === 0 || toFigure[index] > REACH || toKept[index] < toFigure[index] + TOUCHING) return 0;
     return Number(light[index] < DARKER.share * darkestAround(open, x, y) - DARKER.step);
   });
-  const { labels } = findRegions(dark);
-  const touching = new Set(labels.filter((_, index) => toFigure[index] <= TOUCHING));
-  const shadow = where(dark, (_x, _y, index) => Number(touching.has(labels[index])));
+  const beside = maskFrom(size, (index) => Number(toFigure[index] <= TOUCHING));
+  const shadow = keepRegions(dark, (_, touching) => touching > 0, beside);
   return areaOf(shadow) ? { ...parts, whole: unionOf(parts.whole, firm(resizeMask(shadow, view))) } : parts;
 };

@@ -1,5 +1,5 @@
 import type { LowerAnatomy } from "../../anatomy/anatomy";
-import { clamp, lerp, offCentre } from "../../geometry/scalar";
+import { arch, clamp, lerp, offCentre } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import type { Draped, Form } from "./draped";
@@ -33,7 +33,7 @@ export const drapeSkirt = (
   const dip = clamp((anatomy.waistFront.y - middleOf(anatomy.waist).y) / flat.length, 0, 0.2);
   const panel = {
     texture: bolt,
-    source: (u: number, v: number) => flat.patch(u, lerp(0.015 + 4 * u * (1 - u) * dip, 0.99, v)),
+    source: (u: number, v: number) => flat.patch(u, lerp(0.015 + arch(u) * dip, 0.99, v)),
     target: scalloped(
       wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
       (u) => fullness * unit * folds(offCentre(u), length),

@@ -1,6 +1,6 @@
 import { byRow } from "../../geometry/byRow";
 import { subtract } from "../../geometry/point";
-import { evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
+import { arch, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Patch, spanAt, type Strip } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
@@ -44,7 +44,7 @@ export const wrap = (outline: Strip, [topSag, hemSag]: [number, number]): Patch 
     const waver = 0.13 * v ** 3;
     return (u) => {
       const seen = seenAt(u);
-      const arc = 1.4 * Math.sqrt(Math.max(0, 4 * seen * (1 - seen)) + 0.12) - 1.2;
+      const arc = 1.4 * Math.sqrt(Math.max(0, arch(seen)) + 0.12) - 1.2;
       const dip = sag * (arc + waver * Math.sin(8 * u + outline[0].left.x));
       return { x: left.x + seen * run.x - dip * run.y, y: left.y + seen * run.y + dip * run.x };
     };

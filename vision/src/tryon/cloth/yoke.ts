@@ -16,7 +16,7 @@ import {
   step,
   subtract,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { arch, bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Patch, patchOf, type Span, tabulate, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import type { Figure } from "../body/figure";
@@ -160,7 +160,7 @@ const flatYoke = ({ anatomy, hasSleeves, below }: YokeSetting, throat: Point, he
   // Its middle runs through the throat, where an outer parts, and its columns go on into those of the part below.
   return tabulate((u, v) => {
     const { x, y } = step(frame(u, v), subtract(below.source(u, 0), frame(u, 1)), smoothStep(0.4, 1, v));
-    return { x: x + toThroat * 4 * u * (1 - u) * smoothStep(1, 0.5, v), y };
+    return { x: x + toThroat * arch(u) * smoothStep(1, 0.5, v), y };
   }, GRID);
 };
 

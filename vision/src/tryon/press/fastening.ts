@@ -1,5 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { clamp, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
+import { arch, clamp, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { colourAt, luminance, type Raster } from "../../image/raster";
@@ -32,7 +32,7 @@ export const findFastening = (raster: Raster, anatomy: UpperAnatomy): ((y: numbe
     around(17, 0.12).flatMap((last) =>
       around(7, 0.045).map((bow) => (y: number) => {
         const t = clamp((y - throat.y) / (bottom - throat.y));
-        return lerp(throat.x - middleOf(armpit).x + first, last, t) + 4 * bow * t * (1 - t);
+        return lerp(throat.x - middleOf(armpit).x + first, last, t) + bow * arch(t);
       }),
     ),
   );

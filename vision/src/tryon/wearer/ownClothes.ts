@@ -92,16 +92,14 @@ export const keepOwnLower = (scene: Scene): OwnLower => {
   const hasLegs = hem > knee + 0.4 * figure.unit && !isSeen(parts.dress, scene);
   const seat = evenly(30, (t) => outlineAt(figure, lerp(waist, hasLegs ? crotch : hem, t)));
   const shapes = hasLegs ? [seat, bareLeg(figure, "left"), bareLeg(figure, "right")] : [seat];
+  const hidden = without(over, area);
   // The shadow of an old hem goes with it.
-  const near = nearnessTo(without(over, area), HEM_SHADOW * figure.unit).data;
+  const near = nearnessTo(hidden, HEM_SHADOW * figure.unit).data;
   const shaded = where(area, (_x, _y, index) => smoothStep(0, HEM_SHADOW * figure.unit, near[index]) / 3);
   const lit = where(area, (_x, _y, index) => Number(!near[index]));
   return {
     area,
-    layer: mergeLayers([
-      lift(area, scene),
-      extend(lit, shapes, unionOf(without(over, area), parts.bag, shaded), scene),
-    ]),
+    layer: mergeLayers([lift(area, scene), extend(lit, shapes, unionOf(hidden, parts.bag, shaded), scene)]),
   };
 };
 
