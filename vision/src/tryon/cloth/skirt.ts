@@ -12,6 +12,8 @@ import { sagAt, scalloped, trunkTurn, wrap } from "./wrap";
 
 /** A waistband's flat width against the width of the waist that it fits. */
 const FLAT_WIDTH = 1.36;
+/** Shares of the way from waist to hips. A mini sits lower, rather than being stretched to cover them. */
+const BAND = [0.08, 0.36];
 /** In units. */
 const EASE = 0.012;
 
@@ -21,9 +23,10 @@ export const drapeSkirt = (
 ): Draped => {
   const { unit, levels } = figure;
   const flat = flatPanel(anatomy.waist, anatomy.hem, coveredBy(silhouette, size));
-  const band = lerp(levels.waist, levels.hip, 0.08);
-  const scale = (FLAT_WIDTH * widthOf(bulk(band))) / flat.widthAt(0.03);
-  const hem = hemLevel(figure, facts, fit, band + flat.length * scale);
+  const [highest, lowest] = BAND.map((share) => lerp(levels.waist, levels.hip, share));
+  const scale = (FLAT_WIDTH * widthOf(bulk(highest))) / flat.widthAt(0.03);
+  const hem = hemLevel(figure, facts, fit, highest + flat.length * scale);
+  const band = clamp(hem - fit.lengthen * unit - flat.length * scale, highest, lowest);
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v) * scale * cutFactor(fit), unit);
   const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * unit, widthAt, heldTo });
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);

@@ -1,88 +1,141 @@
 import type { Kind } from "@penderie/core";
 import { noise } from "../../geometry/noise";
-import { pathAt, smoothPath } from "../../geometry/path";
-import { between, bothSides, otherSide, outward, type Side } from "../../geometry/point";
+import { headingAt, nearestOnSegment, type Path, pathAt, smoothPath } from "../../geometry/path";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  dot,
+  otherSide,
+  outward,
+  type Side,
+  step,
+  subtract,
+} from "../../geometry/point";
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { seriesAt, smoothSeries } from "../../geometry/series";
+import { type Profile, profileAt, seriesAt, tautOver } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
-import { legShareAt, limbSpanAt } from "../body/figure";
+import { type Figure, type Leg, legShareAt, limbSpanAt } from "../body/figure";
+import type { Field } from "../draw/panel";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, TUBE_RADIUS } from "./flat";
 
+type Room = { knee: number; ankle: number };
+
 /** In units: the least room around a leg, and the most around a wide one. */
 const EASE = 0.01;
-const WIDEST_GAP = 0.105;
-/** A leg that lay bent or folded is traced too wide, so kinds that are never cut wide have less. */
-const WIDEST_GAP_OF: Partial<Record<Kind, number>> = { leggings: 0.022, joggers: 0.04, jeans: 0.065 };
+const MOST_ROOM: Room = { knee: 0.085, ankle: 0.135 };
+/** A leg that lay bent or near the camera is traced too wide, so kinds that are never cut wide have less. */
+const MOST_ROOM_IN: Partial<Record<Kind, Room>> = {
+  leggings: { knee: 0.016, ankle: 0.02 },
+  joggers: { knee: 0.038, ankle: 0.06 },
+  jeans: { knee: 0.042, ankle: 0.09 },
+  shorts: { knee: 0.065, ankle: 0.09 },
+};
 /** In units: the least radius of a hem. */
 const OVER_A_SHOE = 0.064;
 /** In units: how far cloth bunches out at the knee and above the hem. */
 const BUNCHING = 0.009;
-/** In units: how much higher the shortest shorts end outside the thigh than inside. */
-const HEM_SLANT = 0.04;
+/** In units: how much higher a hem is outside the leg than inside, by how far down the leg it lies. */
+const HEM_SLANT: Profile = [
+  [0.17, 0.085],
+  [0.3, 0.04],
+  [0.5, 0.02],
+  [0.8, 0],
+];
 /** In units: each half goes this far past the middle, so that no light shows along the fly. */
 const FLY_OVERLAP = 0.009;
+/** In units: how far each leg of cloth keeps from the other where it can. Without that sliver of light they read as a skirt. */
+const PARTING = 0.014;
+/** In units: how far a full-length hem drops round the foot and arches over it, and the least of the foot that it leaves in sight. */
+const BREAK = { narrow: 0.015, wide: 0.13, arch: 0.06, clearance: 0.17 };
+const ROWS = 64;
 
 type LegSetting = { kind: Kind; flat: Flat; scale: number; band: number; crotch: number; hem: number };
+
+/** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
+const plumbLine = ({ axis }: Leg, room: number): Path => {
+  const [hip, knee, ankle] = evenly(3, (t) => pathAt(axis, t));
+  const { t, gap } = nearestOnSegment(knee, hip, ankle);
+  const eased = step(knee, direction(knee, between(hip, ankle, t)), clamp(room, 0, gap));
+  return evenly(axis.length, (share) => pathAt([hip, eased, ankle], share));
+};
+
+/** How much lower cloth falls at each place: a hem rests on the instep, and the wider it is, from 0 to 1, the further it drops beside and behind the foot. */
+const breakOverFoot = ({ legs, pose, unit }: Figure, side: Side, width: number): Field => {
+  const toToe = subtract(pose.toe[side], pathAt(legs[side].axis, 1));
+  const [turn, height] = legs[side].instep ? [clamp(toToe.x / (0.3 * unit), -1, 1), toToe.y / unit] : [0, 0.25];
+  const drop = lerp(BREAK.narrow, clamp(height - BREAK.clearance, BREAK.narrow, BREAK.wide), width) * unit;
+  const rest = Math.min(drop, BREAK.arch * width * unit);
+  return (u, v) =>
+    drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.27 + 0.15 * Math.abs(turn)) * v ** 12;
+};
 
 /** One half of a pair, from waistband to hem. `slack` runs from 0, skin-tight, to 1. */
 export const legOutline = (
   { kind, flat, scale, band, crotch, hem }: LegSetting,
   side: Side,
   { figure, fit, bulk }: Form,
-): { outline: Strip; slack: number } => {
+): { outline: Strip; slack: number; overFoot: Field } => {
   const { unit, levels } = figure;
-  const leg = figure.legs[side];
-  const radii = smoothSeries(
-    leg.radii.map((radius) => Math.max(radius, OVER_A_SHOE * unit)),
-    2.5,
-  );
-  const gapAt = (y: number): number => {
-    const cut = TUBE_RADIUS * scale * cutFactor(fit) * flat.widthAt(clamp((y - crotch) / (hem - crotch)));
-    return clamp(
-      cut - seriesAt(radii, legShareAt(levels, y)),
-      EASE * unit * Math.max(1, fit.room),
-      (WIDEST_GAP_OF[kind] ?? WIDEST_GAP) * cutFactor(fit) * unit,
-    );
-  };
-  const slack = smoothStep(0.01, 0.06, gapAt(lerp(crotch, hem, 0.65)) / unit);
-  // A wide leg falls past the knee rather than following it.
-  const hanging = { ...leg, axis: smoothPath(leg.axis, lerp(2, 7, slack)) };
-  const slant = HEM_SLANT * unit * smoothStep(levels.knee, crotch, hem);
-  const fork = middleOf(bulk(crotch));
-  const rows = evenly(64, (v) => {
-    const y = lerp(band, hem, v);
-    const t = legShareAt(levels, y);
-    const body = bulk(y);
-    const seat = {
-      outer: { x: body[side].x + outward(side) * EASE * unit, y: body[side].y },
-      inner: { x: middleOf(body).x - outward(side) * FLY_OVERLAP * unit, y },
-    };
-    if (t < 0) return spanOf(side, seat.outer, seat.inner);
-    const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.7 * bell(t, 0.5, 0.1) + bell(t, 0.92, 0.11));
-    // Two legs of cloth press against each other, rather than one hiding the other.
-    const toOther = pathAt(figure.legs[otherSide(side)].axis, t).x - pathAt(hanging.axis, t).x;
-    const [radius, gap] = [seriesAt(radii, t), lerp(EASE * unit, gapAt(y), smoothStep(-0.1, 0.4, t))];
-    const tube = bothSides((edge) => {
-      const halfWay = (outward(edge) * toOther) / 2;
-      const room = lerp(
-        gap,
-        clamp(halfWay - radius + 0.2 * gap, EASE * unit, gap),
-        smoothStep(0, 0.04 * unit, halfWay),
-      );
-      return limbSpanAt(hanging, t, radius + room + bunching * noise(13 * t, flat.length + 1.7 * outward(edge)))[edge];
+  const [leg, twin] = [figure.legs[side], figure.legs[otherSide(side)]];
+  const [fork, end] = [crotch, hem].map((y) => legShareAt(levels, y));
+  const { knee, ankle } = MOST_ROOM_IN[kind] ?? MOST_ROOM;
+  const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(leg.radii, at / 2) + room * unit);
+  // The corners of a hem curl in as it lies, and only a cuff is really narrower.
+  const flatAt = (v: number): number => Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
+  const cutAt = (t: number): number =>
+    cutFactor(fit) * Math.min(seriesAt(widest, t), TUBE_RADIUS * scale * flatAt(clamp((t - fork) / (end - fork))));
+  const roomAt = (t: number): number => cutAt(t) - seriesAt(leg.radii, t);
+  const slack = smoothStep(0.01, 0.06, roomAt(lerp(fork, end, 0.65)) / unit);
+
+  const line = plumbLine(leg, roomAt(0.5) - EASE * unit);
+  const rounded = smoothPath(line, 6);
+  const ease = EASE * unit * Math.max(1, fit.room);
+  const shares = evenly(ROWS, (v) => legShareAt(levels, lerp(band, hem, v)));
+  const edges = bothSides((edge) => {
+    const aside = shares.map((t) => across(headingAt(rounded, clamp(t))));
+    const reaches = shares.map((t, row) => {
+      const reachOf = (point: Path[number]): number =>
+        outward(edge) * dot(subtract(point, pathAt(line, t)), aside[row]);
+      const flesh = reachOf(limbSpanAt(leg, t, Math.max(seriesAt(leg.radii, t), OVER_A_SHOE * unit))[edge]);
+      const shoe = leg.instep && leg.shodFrom < 1 ? reachOf(leg.instep[edge]) * smoothStep(0.3, 1.05, t) : 0;
+      // Two legs of cloth press against each other, rather than one hiding the other.
+      const toTwin = reachOf(pathAt(twin.axis, t));
+      const pressed =
+        Math.max(0, cutAt(t) - Math.abs(toTwin) / 2 + PARTING * unit) * smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
+      const loose = cutAt(t) + (toTwin > 0 ? -1 : 0.3) * pressed;
+      return Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, smoothStep(-0.05, Math.min(end, 0.4), t)));
     });
-    const inner =
-      y < crotch
-        ? seat.inner
-        : between(
-            { x: fork.x - outward(side) * FLY_OVERLAP * unit, y },
-            tube[otherSide(side)],
-            smoothStep(crotch - 0.02 * unit, Math.min(hem, crotch + 0.2 * unit), y),
-          );
-    const outer = between(seat.outer, tube[side], smoothStep(0, 0.25, t));
-    return spanOf(side, { x: outer.x, y: outer.y - slant * v * v }, inner);
+    // All but the tightest cloth bridges the hollows above and below the calf.
+    const [taut, stiffness] = [tautOver(reaches), kind === "leggings" ? 0.2 : lerp(0.75, 0, slack)];
+    return shares.map((t, row) => {
+      const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.6 * bell(t, 0.5, 0.08) + bell(t, 0.94, 0.1));
+      const reach = lerp(reaches[row], taut[row], stiffness * smoothStep(0.35, 0.6, t));
+      return step(
+        pathAt(line, t),
+        aside[row],
+        outward(edge) * (reach + bunching * noise(15 * t, flat.length + 1.7 * outward(edge))),
+      );
+    });
   });
-  return { outline: smoothStrip(rows, 1.5), slack };
+
+  const rows = shares.map((t, row) => {
+    const v = row / (ROWS - 1);
+    const y = lerp(band, hem, v);
+    const hip = bulk(y)[side];
+    const fly = { x: middleOf(bulk(Math.min(y, crotch))).x - outward(side) * FLY_OVERLAP * unit, y };
+    const parted = smoothStep(crotch - 0.04 * unit, Math.min(hem, crotch + 0.14 * unit), y);
+    const outer = between(
+      { x: hip.x + outward(side) * EASE * unit, y: hip.y },
+      edges[side][row],
+      smoothStep(0, Math.min(end, 0.25), t),
+    );
+    const slant = profileAt(HEM_SLANT, end) * unit * v * v;
+    return spanOf(side, { x: outer.x, y: outer.y - slant }, between(fly, edges[otherSide(side)][row], parted));
+  });
+  const width = smoothStep(0.01, 0.07, roomAt(1) / unit);
+  return { outline: smoothStrip(rows, 1.2), slack, overFoot: end > 1 ? breakOverFoot(figure, side, width) : () => 0 };
 };

@@ -27,7 +27,7 @@ import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
 import { foldSeed, trouserFolds } from "./folds";
 import { hemLevel } from "./hem";
 import { legOutline } from "./trouserLeg";
-import { limbTurn, sagAt, trunkTurn, wrap } from "./wrap";
+import { limbTurn, trunkTurn, wrap } from "./wrap";
 
 /** The flat width of both thighs against the width of the hips that they fit. */
 const FLAT_WIDTH = 1.42;
@@ -35,6 +35,8 @@ const FLAT_WIDTH = 1.42;
 const RISE = [0.42, 0.58] as const;
 /** In units: how much lower the waistband is in front than at the sides. */
 const BAND_SAG = 0.035;
+/** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
+const HEM_SAG = 0.14;
 /** As a share of the waist's width: how far a hem may curve out past its corners. */
 const HEM_REACH = 0.16;
 
@@ -79,7 +81,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   const byThighs = (FLAT_WIDTH * widthOf(bulk(levels.hip))) / (flats.left.widthAt(0) + flats.right.widthAt(0));
   // Loose shorts are far wider than the thighs in them, so their waistband has a say too.
   const byWaist = (FLAT_WIDTH * widthOf(bulk(levels.waist))) / widthOf(waist);
-  const byWidth = facts.hemLength === "ankle" ? byThighs : clamp((byThighs + byWaist) / 2, byThighs, 1.25 * byThighs);
+  const byWidth = facts.hemLength === "ankle" ? byThighs : clamp((byThighs + byWaist) / 2, byThighs, 1.15 * byThighs);
   const crotch = levels.crotch + 0.02 * unit;
   const band = crotch - clamp(flatRise * byWidth, RISE[0] * unit, RISE[1] * unit);
   const hem = hemLevel(figure, facts, fit, Math.max(crotch, band + flatRise * byWidth) + flatLength * byWidth);
@@ -101,7 +103,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   const lightOn = (side: Side, target: Patch): Field =>
     byRow((v) => {
       const [near, far] = [nearer, otherSide(nearer)].map((leg) => spanAt(shapes[leg].outline, v));
-      const [strength, reach] = side === nearer ? [0.25, 0.04 * unit] : [0.42, 0.07 * unit];
+      const [strength, reach] = side === nearer ? [0.3, 0.035 * unit] : [0.62, 0.1 * unit];
       const meetings = SIDES.map((edge) => near[edge].x).map((x) => ({
         x,
         dark:
@@ -112,16 +114,16 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       return (u) => {
         const { x } = target(u, v);
         return meetings.reduce(
-          (light, meeting) => light - meeting.dark * smoothStep(reach, 0, Math.abs(meeting.x - x)),
+          (light, meeting) => light - meeting.dark * clamp(1 - Math.abs(meeting.x - x) / reach) ** 1.6,
           1,
         );
       };
     });
   const drapeLeg = (side: Side): ClothPanel => {
-    const { outline, slack } = shapes[side];
+    const { outline, slack, overFoot } = shapes[side];
     const seat = flatSeat(cut, flats[side], side, isCloth);
     const leg = toItsEnd(flats[side], HEM_REACH * widthOf(waist), isCloth);
-    const round = wrap(outline, [0.03, sagAt(figure, hem)]);
+    const round = wrap(outline, [0.03, HEM_SAG]);
     const folds = trouserFolds(slack, foldSeed({ size }, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
     const seamless = (u: number, v: number): number =>
@@ -135,7 +137,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       }),
       target: byRow((v) => {
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];
-        if (roundness === 1) return (u) => round(u, v);
+        if (roundness === 1) return (u) => step(round(u, v), DOWN, overFoot(u, v));
         return (u) => {
           const aside = side === "left" ? 1 - u : u;
           const onSeat = step(between(left, right, u), DOWN, BAND_SAG * unit * (0.7 - aside * aside));
