@@ -1,7 +1,7 @@
 import { march } from "../../geometry/path";
 import { bothSides, type Covers, DOWN, otherSide, outward, type Point, type Sides, step } from "../../geometry/point";
-import { clamp, evenly, mean, offCentre } from "../../geometry/scalar";
-import type { Span } from "../../geometry/strip";
+import { clamp, evenly, lerp, mean, offCentre } from "../../geometry/scalar";
+import { middleOf, type Span } from "../../geometry/strip";
 import { isInside, sampleMask } from "../../image/mask";
 import type { Framed } from "./frame";
 
@@ -15,7 +15,7 @@ const INSTEP = { overlap: 0.1, radius: 0.095 };
 /** In units of depth: the cost of each unit astray from the pose, of each that two ankles overlap, and of no leg above. */
 const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14 };
 /** In units, between the ankles of someone who stands at ease. */
-const STANCE = 0.22;
+const STANCE = 0.25;
 
 type Place = Point & { cost: number };
 
@@ -83,7 +83,12 @@ export const settleAnkles = (person: Framed): Sides<Footing> => {
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
   const feet = bothSides((side) => lowerOntoFoot(overHeel(best[side], pose.toe[side], isFoot, person), isFoot, unit));
-  // The pose only guesses at a hidden foot, which is safest beside its twin.
+  // The pose only guesses at hidden feet, which are safest side by side under the hips.
+  if (!feet.left.instep && !feet.right.instep) {
+    const { x, y } = middleOf(pose.ankle);
+    const middle = lerp(x, middleOf(pose.hip).x, 0.5);
+    return bothSides((side) => ({ ankle: { x: middle + (outward(side) * STANCE * unit) / 2, y }, instep: null }));
+  }
   return bothSides((side) => {
     const { ankle, instep } = feet[otherSide(side)];
     const beside = { x: ankle.x + outward(side) * STANCE * unit, y: ankle.y - 0.02 * unit };

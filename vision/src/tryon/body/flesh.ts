@@ -10,14 +10,21 @@ import type { Lighting } from "./lighting";
 /** The skin at one place: which way it faces (x right, y down), how open to the light it is, and its own tint. */
 export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb };
 
+export const blendFlesh = (from: Flesh, to: Flesh, share: number): Flesh => ({
+  faceX: lerp(from.faceX, to.faceX, share),
+  faceY: lerp(from.faceY, to.faceY, share),
+  exposure: lerp(from.exposure, to.exposure, share),
+  tint: from.tint.map((level, channel) => lerp(level, to.tint[channel], share)) as Rgb,
+});
+
 /** An average of many limbs has flatter shade than any one of them, and the sun of the street on its thighs. */
 const SHADE_CONTRAST = 1.6;
 const HIGHLIGHT_CONTRAST = 0.6;
 
 /** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. Arms catch more than legs. */
-const LIMB_LIGHT = { arm: 1.1, leg: 1.05 };
+const LIMB_LIGHT = { arm: 1.1, leg: 1.03 };
 
-const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
+export const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
   const { width, height, channels } = learned[name];
   const masks = channels.map((perCent) => ({ width, height, data: Float32Array.from(perCent) }));
   return (u, v) => masks.map((mask) => sampleMask(mask, u * width, v * height) / 100);
@@ -28,7 +35,7 @@ const REDDENING: Rgb = [0, 0.055, 0.05];
 
 /** `x` runs from the thumb's side (-1) to the little finger's (1). `cover` is 0 outside the hand. */
 export const handFlesh = (
-  view: "handEdge" | "handBack",
+  view: "handLoose" | "handCurled" | "handResting",
   side: Side,
 ): ((x: number, v: number) => Flesh & { cover: number }) => {
   const swatch = learnedSwatch(view);
@@ -53,6 +60,12 @@ const SWELLS: Record<"arm" | "leg", Record<string, Swell>> = {
   leg: {
     thigh: [0.1, 0.26, 0.55, 0.13, 0.1],
     innerThigh: [-0.45, 0.4, 0.4, 0.05, 0.05],
+    kneecap: [-0.05, 0.492, 0.42, 0.03, 0.09],
+    innerDimple: [-0.42, 0.522, 0.2, 0.022, -0.035],
+    outerDimple: [0.45, 0.5, 0.2, 0.04, -0.03],
+    tendon: [0, 0.55, 0.25, 0.03, 0.03],
+    innerAnkle: [-0.8, 0.985, 0.3, 0.018, 0.1],
+    outerAnkle: [0.8, 1, 0.3, 0.018, 0.1],
     shinBone: [-0.05, 0.74, 0.3, 0.17, 0.09],
     calf: [-0.7, 0.67, 0.35, 0.07, 0.1],
     overInstep: [0, 0.995, 0.9, 0.03, -0.1],
@@ -80,13 +93,13 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
       faceX: outward(side) * clamp(faceOut, -0.95, 0.95),
       faceY,
       exposure: LIMB_LIGHT[limb] * level ** (contrast - 1),
-      tint: average.map((share) => lerp(level, share, 0.6)) as Rgb,
+      tint: average.map((share) => lerp(level, share, limb === "leg" ? 0.6 + 0.6 * bell(t, 0.5, 0.07) : 0.6)) as Rgb,
     };
   };
 };
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
-const SHADE_DEPTH: Rgb = [0.98, 1.14, 1.24];
+const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
 /** In colour levels, on the darkest skin. */
 const GLOSS = 21;
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
@@ -98,6 +111,12 @@ const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): n
 /** The tone of skin that has this colour where it faces the camera. */
 export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>
   colour.map((level) => level - glossOn(colour, lighting, 0, 0)) as Rgb;
+
+/** In colour levels: above this a camera eases a highlight toward white, and so keeps some of its form. */
+const KNEE = 205;
+
+const rollOff = (level: number): number =>
+  level < KNEE ? level : KNEE + (255 - KNEE) * Math.tanh((level - KNEE) / (255 - KNEE));
 
 /** `place` is in units, and only sets the faint mottling. */
 export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: Point): Rgb => {
@@ -114,6 +133,6 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const gloss = glossOn(tone, lighting, faceX, faceY) * (flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
   return tone.map(
     (value, channel) =>
-      value * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss,
+      rollOff(value * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss),
   ) as Rgb;
 };

@@ -1,36 +1,38 @@
-import { pathAt, smoothPath } from "../../geometry/path";
-import { between, bothSides, otherSide, outward, type Point, type Side, SIDES, type Sides } from "../../geometry/point";
+import { smoothPath } from "../../geometry/path";
+import { between, bothSides, outward, type Point, type Side, SIDES, type Sides } from "../../geometry/point";
 import { bell, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { unionOf, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
-import { type Footing, settleAnkles } from "./ankles";
-import { type Leg, limbSpanAt, nearerLeg } from "./figure";
+import { settleAnkles } from "./ankles";
+import { type Leg, type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
+import { standNaturally } from "./stance";
 
 /** Radii in units along the limb of an adult of middling build. */
 const LEG_RADII: Profile = [
   [0, 0.172],
-  [0.14, 0.165],
-  [0.3, 0.142],
-  [0.43, 0.113],
-  [0.5, 0.105],
-  [0.56, 0.1],
-  [0.66, 0.112],
-  [0.76, 0.095],
-  [0.88, 0.064],
-  [0.96, 0.054],
-  [1, 0.06],
+  [0.14, 0.162],
+  [0.3, 0.136],
+  [0.42, 0.11],
+  [0.49, 0.107],
+  [0.56, 0.097],
+  [0.66, 0.11],
+  [0.76, 0.092],
+  [0.87, 0.064],
+  [0.94, 0.056],
+  [1, 0.063],
 ];
 /** In units, outward of the straight bones: the knee sits in, and the calf swells out. */
 const LEG_BOW: Profile = [
   [0, 0],
-  [0.25, 0.004],
-  [0.5, -0.008],
-  [0.66, 0.012],
-  [0.9, 0.002],
+  [0.25, 0.005],
+  [0.47, -0.008],
+  [0.57, 0.006],
+  [0.64, 0.009],
+  [0.74, 0.003],
   [1, 0],
 ];
 
@@ -52,7 +54,7 @@ const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[
   return traced;
 };
 
-/** Under a skirt or a coat the pose only guesses at a knee. A bare shin points to it; else a straight leg is safest. */
+/** Under a skirt or a coat the pose only guesses at a knee. A bare shin points to it; else a straight leg is safest, unless the feet cross. */
 const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Point => {
   const { pose, parts, unit } = person;
   const knee = pose.knee[side];
@@ -61,7 +63,8 @@ const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Poin
   const shin = traceShin(person, ankle, knee.y);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
-  return between(knee, between(root, ankle, THIGH_SHARE), 0.7);
+  const areCrossed = pose.ankle.right.x < pose.ankle.left.x;
+  return between(knee, between(root, ankle, THIGH_SHARE), areCrossed ? 0.2 : 0.7);
 };
 
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */
@@ -79,7 +82,7 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
 };
 
-const measureLeg = (person: Framed, side: Side, hips: Span, { ankle, instep }: Footing): Leg => {
+const traceLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Limb => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
@@ -94,31 +97,21 @@ const measureLeg = (person: Framed, side: Side, hips: Span, { ankle, instep }: F
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
   const skin = without(parts.skin, parts.arms);
-  const limb = fitLimb(smoothPath(bones, 1.5), radii, {
-    skin,
-    boots: parts.shoes,
-    whole: without(parts.whole, parts.bag),
-  });
-  const isShod = (t: number): boolean =>
-    Object.values(limbSpanAt(limb, t, 0.7 * seriesAt(limb.radii, t))).every(({ x, y }) => isInside(parts.shoes)(x, y));
-  return { ...limb, shodFrom: evenly(2 * SAMPLES, (t) => t).find(isShod) ?? 1, instep };
+  return fitLimb(smoothPath(bones, 1.5), radii, { skin, boots: parts.shoes, whole: without(parts.whole, parts.bag) });
 };
 
-/** In units. Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee. */
-const KNEES_APART = 0.11;
-
 export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {
-  const ankles = settleAnkles(person);
-  const legs = bothSides((side) => measureLeg(person, side, hips, ankles[side]));
-  const apart = pathAt(legs.right.axis, 0.5).x - pathAt(legs.left.axis, 0.5).x;
-  const further = otherSide(nearerLeg(person));
-  const shift = outward(further) * (KNEES_APART * person.unit - apart);
-  const moved = legs[further].axis.map(({ x, y }, at) => ({
-    x: x + shift * Math.sin((Math.PI * at) / (SAMPLES - 1)),
-    y,
-  }));
-  const { x, y } = limbSpanAt({ ...legs[further], axis: moved }, 0.5)[further];
-  const couldBeThere = isInside(person.parts.whole)(x, y) && !isInside(person.parts.skin)(x, y);
-  const isHidden = Math.abs(apart) < KNEES_APART * person.unit;
-  return isHidden && couldBeThere ? { ...legs, [further]: { ...legs[further], axis: moved } } : legs;
+  const feet = settleAnkles(person);
+  const legs = standNaturally(
+    person,
+    bothSides((side) => traceLeg(person, side, hips, feet[side].ankle)),
+  );
+  return bothSides((side) => {
+    const leg = legs[side];
+    const isShod = (t: number): boolean =>
+      Object.values(limbSpanAt(leg, t, 0.7 * seriesAt(leg.radii, t))).every(({ x, y }) =>
+        isInside(person.parts.shoes)(x, y),
+      );
+    return { ...leg, shodFrom: evenly(2 * SAMPLES, (t) => t).find(isShod) ?? 1, instep: feet[side].instep };
+  });
 };

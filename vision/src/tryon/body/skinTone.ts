@@ -86,6 +86,12 @@ const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   return bodyTone(blend(seen, own, say));
 };
 
+/** Legs get less of the sky than a face does: in the street photos, 0.84 of its light. Dark skin would turn muddy. */
+const atLegs = (seen: Rgb): Rgb =>
+  seen.map(
+    (level, channel) => level * lerp(1, [0.9, 0.88, 0.86][channel], smoothStep(70, 190, luminance(...seen))),
+  ) as Rgb;
+
 /** Neck, arms and legs each have a light and a tan of their own. The shoulders lead from one to the other. */
 export const tonesOf = (
   view: Raster,
@@ -100,7 +106,7 @@ export const tonesOf = (
     Number(SIDES.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit)),
   );
   const throat = localTone(view, bareNeck, seen, unit);
-  const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, seen, unit)];
+  const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, atLegs(seen), unit)];
   return {
     trunk: ({ x }) => blend(throat, arm, smoothStep(0.05, 0.25, Math.abs(x - middleOf(neck.base).x) / unit)),
     arm: () => arm,

@@ -17,7 +17,19 @@ import { paintSwatch } from "./swatch";
 
 /** In units: the edge of a foot that lay against the old clothes is tinted by them. */
 const FOOT_EDGE = 0.011;
-const NEARER_SHADOW = { strength: 0.4, lift: 0.03 };
+const NEARER_SHADOW = { strength: 0.45, lift: 0.04 };
+/** Cloth keeps the sky from the skin under it, which loses these shares of each colour, fading over `reach` units. */
+const UNDER_HEM = { loss: [0.17, 0.2, 0.21], reach: 0.33 };
+
+const shadeUnder = (hem: number, layer: Layer, { figure, zoom }: Scene): Layer => {
+  const { data, width, height, top } = layer;
+  for (let y = 0; y < height; y++) {
+    const depth = clamp(1 - ((top + y) / zoom - hem) / (UNDER_HEM.reach * figure.unit)) ** 2;
+    if (!depth) break;
+    for (let at = 4 * y * width; at < 4 * (y + 1) * width; at++) data[at] *= 1 - depth * (UNDER_HEM.loss[at & 3] ?? 0);
+  }
+  return layer;
+};
 
 /** Where a leg goes into the photo's own foot, unless that is taken off. A hidden foot is its twin, mirrored. */
 const keptInstep = (side: Side, hems: OldHems, { legs }: Figure): Span | null => {
@@ -64,7 +76,7 @@ export const legSkin = (
 ): { stack: Stacked[]; real: Area } => {
   const { figure, zoom } = scene;
   const { unit, levels, legs } = figure;
-  const top = Math.max(levels.hip, hem - 2 * UNDERLAP * unit);
+  const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
   const [further, nearer] = [otherSide(nearerLeg(figure)), nearerLeg(figure)].map((side) =>
     paintLeg(side, top, hems, scene),
   );
@@ -82,5 +94,9 @@ export const legSkin = (
     const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
     return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
   });
-  return { stack: [{ layer: further }, { layer: nearer, shadow: NEARER_SHADOW }, { layer: lift(real, scene) }], real };
+  const stack = [further, nearer, lift(real, scene)].map((layer) => ({
+    layer: shadeUnder(hem, layer, scene),
+    shadow: layer === nearer ? NEARER_SHADOW : undefined,
+  }));
+  return { stack, real };
 };

@@ -1,0 +1,45 @@
+import { expect, test } from "vitest";
+import { pathAt } from "../../geometry/path";
+import { evenly, lerp } from "../../geometry/scalar";
+import { createMask, maskFrom } from "../../image/mask";
+import { standNaturally } from "./stance";
+
+const SIZE = { width: 200, height: 200 };
+
+/** Legs through these places across the picture, at hip, knee and ankle. A unit is 100 pixels. */
+const stand = (left, right, { realFrom = 1, isBoot = () => false } = {}) => {
+  const legOf = (xs) => ({
+    axis: evenly(41, (t) =>
+      pathAt(
+        xs.map((x, at) => ({ x, y: 75 * at })),
+        t,
+      ),
+    ),
+    radii: evenly(41, (t) => lerp(15, 6, t)),
+    realFrom,
+  });
+  const legs = { left: legOf(left), right: legOf(right) };
+  const shoes = maskFrom(SIZE, (_, x, y) => Number(y > 145 && isBoot(x)));
+  const ankle = { left: legs.left.axis[40], right: legs.right.axis[40] };
+  return standNaturally({ unit: 100, pose: { ankle }, parts: { shoes, whole: shoes, skin: createMask(SIZE) } }, legs);
+};
+const kneesApart = ({ left, right }) => right.axis[20].x - left.axis[20].x;
+
+test("knees that baggy trousers bowed out are straightened, and bare ones stay", () => {
+  expect(kneesApart(stand([83, 77, 87], [117, 123, 113]))).toBeLessThan(35);
+  expect(kneesApart(stand([83, 77, 87], [117, 123, 113], { realFrom: 0.3 }))).toBe(46);
+});
+
+test("a knee that is plainly bent stays bent", () => {
+  expect(stand([83, 70, 105], [117, 114, 111]).left.axis[20].x).toBeLessThan(78);
+});
+
+test("knees that a skirt hid do not sink into each other", () => {
+  expect(kneesApart(stand([88, 94, 94], [112, 106, 106]))).toBeGreaterThan(21);
+});
+
+test("shins stand in the middle of two wide boots that touch, and fill them", () => {
+  const { left, right } = stand([83, 88, 94], [117, 112, 106], { isBoot: (x) => x >= 81 && x < 119 });
+  expect([left.axis[39].x - 90.5, right.axis[39].x - 109.5].map(Math.abs).every((miss) => miss < 1.5)).toBe(true);
+  expect(left.radii[39]).toBeGreaterThan(7.3);
+});

@@ -1,0 +1,95 @@
+import { march, pathAt } from "../../geometry/path";
+import { bothSides, otherSide, outward, type Sides } from "../../geometry/point";
+import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
+import { isInside } from "../../image/mask";
+import { type Limb, limbSpanAt, nearerLeg } from "./figure";
+import type { Framed } from "./frame";
+
+// Where the old clothes hid a leg, it is free to stand the way that looks most natural.
+
+/** A boot's shaft against the leg in it, and the most that a leg swells to fill one. */
+const SHAFT = { ease: 1.14, swell: 1.24 };
+/** In units: the radius of the widest shaft. What is wider is a foot that is turned aside. */
+const WIDEST_SHAFT = 0.115;
+/** In units, outward of the line from hip to ankle. A painted knee that is further off looks knocked or bandy, until it is plainly bent. */
+const KNEE_LEEWAY = [-0.05, 0.012] as const;
+const BENT_KNEE = [0.1, 0.16] as const;
+/** How far apart knees are at least, in knee widths, by how many units apart the ankles are. From the street photos. */
+const KNEES_APART: Profile = [
+  [-0.3, 0.4],
+  [-0.05, 0.8],
+  [0.1, 1.08],
+];
+
+const moveAside = (leg: Limb, shifts: Profile): Limb => {
+  const smooth = smoothSeries(
+    evenly(leg.axis.length, (t) => profileAt(shifts, t)),
+    2,
+  );
+  return { ...leg, axis: leg.axis.map(({ x, y }, at) => ({ x: x + smooth[at], y })) };
+};
+
+/** Leads a painted shin into the middle of its boot, and widens it to fill the opening. */
+const fillShoe = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
+  const isShoe = isInside(parts.shoes);
+  const rim = evenly(50, (t) => lerp(0.55, 1.04, t)).find((t) => isShoe(pathAt(leg.axis, t).x, pathAt(leg.axis, t).y));
+  if (rim === undefined || leg.realFrom < Math.min(1, rim - 0.04)) return leg;
+  const [{ x, y }, radius] = [pathAt(leg.axis, rim), seriesAt(leg.radii, rim)];
+  const toTwin = pathAt(twin.axis, rim).x - x;
+  const widest = Math.max(WIDEST_SHAFT * unit, SHAFT.ease * SHAFT.swell * radius);
+  const { left, right } = bothSides((side) =>
+    median(evenly(5, (t) => march({ x, y: y + lerp(0.02, 0.07, t) * unit }, { x: outward(side), y: 0 }, unit, isShoe))),
+  );
+  const isShared = toTwin > -left && toTwin < right && left + right > 2 * widest;
+  if (!isShared && left + right > 2 * widest) return leg;
+  // Of two shafts that touch, each has one edge in sight.
+  const shaft = isShared ? Math.min(0.27 * (left + right), widest) : (left + right) / 2;
+  const shift = clamp(toTwin > 0 ? shaft - left : right - shaft, -0.7 * radius, 0.7 * radius);
+  const swell = clamp(shaft / SHAFT.ease / radius, 0.92, SHAFT.swell);
+  return {
+    ...moveAside(leg, [
+      [rim - 0.5, 0],
+      [rim, shift],
+      [Math.max(1, rim) + 0.1, rim > 0.85 ? shift : 0],
+    ]),
+    radii: evenly(leg.radii.length, (t, at) => leg.radii[at] * lerp(1, swell, clamp(t / rim) ** 4)),
+  };
+};
+
+const easeKnees = (person: Framed, legs: Sides<Limb>): Sides<Limb> => {
+  const { unit, parts } = person;
+  const joints = bothSides((side) => evenly(3, (t) => pathAt(legs[side].axis, t)));
+  const [, kneesApart, anklesApart] = joints.right.map(({ x }, at) => x - joints.left[at].x);
+  const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
+  const freedom = bothSides((side) => {
+    // Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee.
+    const { x, y } = limbSpanAt(legs[side], 0.5, width)[side];
+    const isBehindTwin = side !== nearerLeg(person) && Math.abs(kneesApart) < width / 2;
+    const isLost = isBehindTwin && isInside(parts.whole)(x, y) && !isInside(parts.skin)(x, y);
+    return isLost ? 1 : smoothStep(0.55, 0.9, legs[side].realFrom);
+  });
+  const bows = bothSides((side) => {
+    const [hip, knee, ankle] = joints[side];
+    return (outward(side) * (knee.x - lerp(hip.x, ankle.x, (knee.y - hip.y) / (ankle.y - hip.y)))) / unit;
+  });
+  const bend = smoothStep(...BENT_KNEE, Math.max(Math.abs(bows.left), Math.abs(bows.right)));
+  const straightened = bothSides(
+    (side) =>
+      outward(side) * freedom[side] * lerp(1, 0.25, bend) * unit * (clamp(bows[side], ...KNEE_LEEWAY) - bows[side]),
+  );
+  const least = width * profileAt(KNEES_APART, anklesApart / unit) * lerp(1, 0.7, bend);
+  const lacking = least - (kneesApart + straightened.right - straightened.left);
+  return bothSides((side) =>
+    moveAside(legs[side], [
+      [0, 0],
+      [0.5, straightened[side] + (outward(side) * freedom[side] * Math.max(0, lacking)) / 2],
+      [1, 0],
+    ]),
+  );
+};
+
+export const standNaturally = (person: Framed, traced: Sides<Limb>): Sides<Limb> => {
+  const legs = easeKnees(person, traced);
+  return bothSides((side) => fillShoe(person, legs[side], legs[otherSide(side)]));
+};
