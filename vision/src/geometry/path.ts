@@ -47,3 +47,17 @@ export const march = (from: Point, along: Point, limit: number, holds: Covers): 
   while (walked < limit && holds(from.x + along.x * (walked + 0.5), from.y + along.y * (walked + 0.5))) walked++;
   return Math.min(walked, limit);
 };
+
+/** How deep a point lies inside a closed outline. It is negative outside. */
+export const depthWithin = (outline: Path, { x, y }: Point): number => {
+  let [nearest, isWithin, from] = [Infinity, false, outline[outline.length - 1]];
+  for (const to of outline) {
+    const runX = to.x - from.x;
+    const runY = to.y - from.y;
+    const t = clamp(((x - from.x) * runX + (y - from.y) * runY) / (runX * runX + runY * runY || 1));
+    nearest = Math.min(nearest, (from.x + t * runX - x) ** 2 + (from.y + t * runY - y) ** 2);
+    if (from.y > y !== to.y > y && x < from.x + (runX * (y - from.y)) / runY) isWithin = !isWithin;
+    from = to;
+  }
+  return (isWithin ? 1 : -1) * Math.sqrt(nearest);
+};

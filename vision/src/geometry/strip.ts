@@ -1,6 +1,6 @@
 import type { Box } from "./box";
 import { type Path, pathAt, resamplePath, smoothPath } from "./path";
-import { between, distance, type Point, type Side, type Sides } from "./point";
+import { across, between, direction, distance, dot, type Point, type Side, type Sides, subtract } from "./point";
 import { evenly } from "./scalar";
 import { neighbours } from "./series";
 
@@ -57,3 +57,8 @@ export const stripBetween = (side: Side, outer: Path, inner: Path, count: number
 
 export const smoothStrip = (strip: Strip, spread: number): Span[] =>
   joinEdges(smoothPath(edgeOf(strip, "left"), spread), smoothPath(edgeOf(strip, "right"), spread));
+
+/** Square to a span, toward the top of the picture. */
+export const upFrom = ({ left, right }: Span): Point => across(direction(left, right));
+
+export const heightAbove = (span: Span, point: Point): number => dot(subtract(point, span.left), upFrom(span));

@@ -9,7 +9,7 @@ import type { Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatBody } from "./flat";
 import { fullnessOf, hang, standingWidth } from "./hang";
-import { hemLevel } from "./hem";
+import { hemLevel, lengthScale } from "./hem";
 import { roundTrunk, sagAt, wrap } from "./wrap";
 
 /** A garment's flat chest width against the width of the chest that it fits. */
@@ -20,8 +20,8 @@ const UNTUCKED_SHARE = 0.68;
 const SURPLUS = { chest: [1.15, 1.3], anywhere: [1.05, 1.5] } as const;
 /** The largest share of the body's length that goes to a shallow yoke. */
 const MOST_LENT = 0.2;
-/** As a share of the yoke's height. */
-const LOW_NECKLINE = 0.7;
+/** As a share of the chest's width: the least cloth between a neckline and the line that is worn across the armpits. */
+const UNDER_NECKLINE = 0.15;
 /** The skirt of a dress lies partly in folds, and is this many times wider than its photo shows. */
 const SKIRT_SPREAD = 1.13;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
@@ -76,7 +76,10 @@ export const hangBodice = (
     (FLAT_WIDTH[facts.category === "outer" ? "outer" : "inner"] * widthOf(figure.outline[0])) / flat.widthAt(0.05);
   const hem = gathered
     ? gathered.at + 0.07 * unit
-    : Math.min(lowestHem, hemLevel(figure, facts, fit, nape + (flatYoke + flat.length) * scale));
+    : Math.min(
+        lowestHem,
+        hemLevel(figure, facts, fit, nape + (flatYoke + flat.length) * lengthScale(figure, { anatomy, facts }, scale)),
+      );
   const shown = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
   const spread = facts.category === "dress" ? SKIRT_SPREAD : 1;
@@ -90,10 +93,8 @@ export const hangBodice = (
   // A shallow yoke takes cloth from below the armpits, so that a print is as much stretched above them as below.
   const forPrint = sleeves ? (chest - nape) / lengthwise : 0;
   // So does one with a low neckline, which would otherwise be squashed to keep the chest covered.
-  const forNeckline =
-    facts.category === "outer" || anatomy.isStrapless
-      ? 0
-      : (anatomy.throat.y - middleOf(anatomy.neck).y) / LOW_NECKLINE;
+  const neckline = anatomy.throat.y - middleOf(anatomy.neck).y;
+  const forNeckline = facts.category === "outer" ? 0 : neckline + UNDER_NECKLINE * widthOf(anatomy.armpit);
   const lent = clamp((Math.max(forPrint, forNeckline) - flatYoke) / flat.length, 0, MOST_LENT * shown);
   return {
     source: layOver(outline, flat, [lent, shown], lengthwise),

@@ -42,6 +42,20 @@ export const coveredBy = (mask: Mask, size: Size): Covers => {
   return (x, y) => holds((x * mask.width) / size.width, (y * mask.height) / size.height);
 };
 
+/** Whether a point of a top's sticker is on its front, rather than off it or on the inside of its back. */
+export const frontOf = ({
+  anatomy,
+  silhouette,
+  size,
+}: {
+  anatomy: UpperAnatomy;
+  silhouette: Mask;
+  size: Size;
+}): Covers => {
+  const [isCloth, isHidden] = [silhouette, anatomy.insideMask].map((mask) => coveredBy(mask, size));
+  return (x, y) => isCloth(x, y) && !isHidden(x, y);
+};
+
 const measured = (whole: Patch, left: number, right: number): Flat => ({
   patch: (u, v) => whole(lerp(left, 1 - right, u), v),
   length: pathLength(evenly(9, (v) => whole(0.5, v))),

@@ -14,13 +14,13 @@ import {
   step,
 } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
-import { profileAt } from "../../geometry/series";
+
 import { middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Clothing } from "./clothing";
 import { coveredBy } from "./flat";
-import { OPENING } from "./fronts";
+import { openingAt } from "./fronts";
 import { limbTurn } from "./wrap";
 
 /** As a share of the chest's width: what stands lower above the neck is a collar. */
@@ -76,7 +76,7 @@ export const drapeHood = (
   isOpen: boolean,
 ): Record<"back" | "front", Panel[]> => {
   const { unit } = figure;
-  const apart = isOpen ? profileAt(OPENING, CROSSING.outer) * unit : 0;
+  const apart = isOpen ? openingAt(figure, CROSSING.outer) : 0;
   const radius = widthOf(figure.neck.base) / 2;
   const lowered = clamp((throat.y - middleOf(figure.neck.base).y) / unit - CROSSING.inner + 0.02, 0, 0.1);
   const rolls = bothSides((side) => {

@@ -5,19 +5,20 @@ import { seriesAt } from "../../geometry/series";
 import { middleOf, type Patch } from "../../geometry/strip";
 import type { Armhole } from "../body/armShape";
 import type { Figure } from "../body/figure";
-import type { Panel, Texture } from "../draw/panel";
+import { foldedTarget, type Panel, type Texture } from "../draw/panel";
 import { type Bodice, type Gathered, hangBodice } from "./bodice";
 import type { Clothing } from "./clothing";
 import type { Relief } from "./creases";
-import { cutUpper } from "./cutUpper";
+
 import type { ClothPanel, Draped, Form } from "./draped";
-import { coveredBy } from "./flat";
+import { finishYoke } from "./finish";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
 import { addBulk } from "./hang";
 import { drapeHood, flatHood } from "./hood";
+import { readNeckline } from "./neckline";
 import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
-import { backOfCollar, trimYoke, UNTRIMMED } from "./trim";
+import { trimYoke, UNTRIMMED } from "./trim";
 import { scalloped, skyLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
 
@@ -52,7 +53,7 @@ const trunkFolds = (
 };
 
 /** Yoke and bodice as one panel, so that no seam shows between them. */
-const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure, isOpen: boolean): Required<Panel> => {
+const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): Required<Panel> => {
   const chestShare = yoke.height / (yoke.height + bodice.hem - bodice.chest);
   const joined =
     (above: Patch, below: Patch): Patch =>
@@ -65,17 +66,21 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure, is
       ? scalloped(bodice.target, (u) => bodice.fullness * folds(offCentre(u), bodice.hem))
       : bodice.target,
   );
-  const trim = trimYoke(yoke, figure, isOpen);
+  const trim = trimYoke(yoke, figure);
   const light = evenly(40, (v) =>
     skyLight(((target(0, v).y + target(1, v).y) / 2 - figure.levels.shoulder) / figure.unit),
   );
-  return {
+  const shape: Required<Omit<Panel, "exposure" | "opacity">> = {
     source: joined(yoke.source, bodice.source),
     target,
     turn: (u, v) => trunkTurn(u) * lerp(0.4, 1, smoothStep(0.65 * chestShare, 1.1 * chestShare, v)),
     relief: (u, v) => folds(offCentre(u), levelAt(v)),
+  };
+  const folded = foldedTarget(shape);
+  return {
+    ...shape,
     exposure: (_u, v) => seriesAt(light, v),
-    opacity: (u, v) => (v < chestShare ? trim(target(u, v)) : UNTRIMMED),
+    opacity: (u, v) => (v < chestShare ? trim(folded(u, v)) : UNTRIMMED),
   };
 };
 
@@ -102,25 +107,18 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
 
   const bodice = hangBodice(piece, form, ease, gathered);
   const { outline, scale, hem } = bodice;
-  const yoke = shapeYoke({
-    anatomy,
-    isCloth: coveredBy(piece.silhouette, piece.size),
-    figure,
-    hasSleeves: Boolean(sleeveCloth),
-    hasHood: Boolean(hoodCloth),
-    thickness: 0.55 * ease,
-    scale,
-    below: bodice,
-  });
-  const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure, isOpen);
+  const [flatChest, chest] = [bodice.source, bodice.target].map((patch) => ({ left: patch(0, 0), right: patch(1, 0) }));
+  const neckline = readNeckline(piece, flatChest, hoodCloth !== null);
+  const yoke = shapeYoke({ piece, neckline, figure, flatChest, chest, thickness: 0.55 * ease, scale }, bodice);
+  const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure);
 
   const tubes = flatSleeves(anatomy);
   const reach = tubes
     ? sleeveReach(facts.sleeveLength ?? "long", Math.max(tubes.left.length, tubes.right.length) * scale, form)
     : 0;
   const armholeOn = (side: Side): Armhole => ({
-    top: between(yoke.tips[side], yoke.ridge[0][side], SEAM_OVERLAP.top),
-    tip: yoke.tips[side],
+    top: between(yoke.shoulder[side], yoke.neck[side], SEAM_OVERLAP.top),
+    tip: yoke.shoulder[side],
     armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP.armpit),
   });
   const setting = { scale, thickness: 0.7 * ease, trunk: addBulk(form.bulk, outline), reach, softness, seed };
@@ -131,17 +129,18 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
       drapeSleeve({ ...setting, flat: tubes[side], texture: sleeveCloth[side], armhole: armholeOn(side) }, side, form),
     );
 
-  const { whole, front } = cutUpper(piece);
+  const finish = finishYoke(yoke, bolt, figure);
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const rolls = cutFrom(bolt, hood?.front ?? []);
   return {
     back: [
-      ...(hood ? cutFrom(bolt, hood.back) : cutFrom(whole, [backOfCollar(yoke, figure)])),
+      ...(hood ? cutFrom(bolt, hood.back) : finish.back),
       ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : []),
     ],
     front: [
-      ...cutFrom(bolt, yoke.straps),
-      ...cutFrom(front, layer === "outer" ? partFronts(closed, piece, form) : [closed]),
+      ...finish.under,
+      ...cutFrom(bolt, layer === "outer" ? partFronts(closed, yoke, piece, form) : [closed]),
+      ...(isOpen ? [] : finish.over),
       ...rolls,
     ],
     hood: rolls,

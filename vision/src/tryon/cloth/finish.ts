@@ -1,0 +1,61 @@
+import { between, DOWN, outward, type Side, SIDES, step, distance } from "../../geometry/point";
+import { arch, clamp, evenly, lerp } from "../../geometry/scalar";
+import { patchOf, spanOf } from "../../geometry/strip";
+import type { Figure } from "../body/figure";
+import type { Panel, Texture } from "../draw/panel";
+import type { ClothPanel } from "./draped";
+import { stitch } from "./stitching";
+import { BAND, offEdge, type Yoke } from "./yoke";
+
+const INSIDE_LIGHT = 0.6;
+/** In units: how far the back of a neckline rises behind the neck. */
+const NAPE = 0.025;
+/** The shares of the way from the neck to the shoulder's tip between which a strap stays put. */
+const STRAP_REST = [0.3, 0.55] as const;
+
+/** The inside of a collar or a band, where it goes on round the back of the neck. */
+const backOf = ({ rim, edge, clothAt }: Yoke, { unit }: Figure): Panel => {
+  const cloth = clothAt(offEdge(edge, 0.1, (BAND * unit) / 2));
+  return {
+    source: () => cloth,
+    target: (u, v) =>
+      step(between(rim.left, rim.right, lerp(-0.03, 1.03, u)), DOWN, unit * lerp(-NAPE * Math.sqrt(arch(u)), 0.1, v)),
+    exposure: () => INSIDE_LIGHT,
+  };
+};
+
+/** A strap runs taut from the peak of the bodice over the shoulder, however it lay, in the colour that it starts with. */
+const strapOf = ({ neck, shoulder, clothAt }: Yoke, figure: Figure, side: Side): Panel => {
+  const [base, tip, foot] = [figure.neck.base[side], figure.shoulderTip[side], between(neck[side], shoulder[side])];
+  const rest = clamp((foot.x - base.x) / (tip.x - base.x), ...STRAP_REST);
+  const half = distance(neck[side], shoulder[side]) / (2 * Math.abs(tip.x - base.x));
+  const sunk = 0.015 * figure.unit;
+  const cloth = clothAt(step(foot, DOWN, sunk));
+  return {
+    source: () => cloth,
+    target: patchOf([
+      spanOf(side, between(base, tip, rest + half), between(base, tip, rest - half)),
+      spanOf(side, step(shoulder[side], DOWN, sunk), step(neck[side], DOWN, sunk)),
+    ]),
+    exposure: (u, v) => lerp(1.1, 1, v) - 0.1 * outward(side) * (u - 0.5),
+  };
+};
+
+/** What is sewn to the top of a yoke: behind the wearer, `under` the yoke and `over` it. */
+export const finishYoke = (
+  yoke: Yoke,
+  texture: Texture,
+  figure: Figure,
+): Record<"back" | "under" | "over", ClothPanel[]> => {
+  const { finish, edge } = yoke;
+  const alongEdge = (depth: number) =>
+    evenly(edge.length, (t) => offEdge(edge, lerp(0.04, 0.96, t), depth * figure.unit));
+  return {
+    back: finish === "band" || finish === "collar" ? [{ ...backOf(yoke, figure), texture }] : [],
+    under: finish === "straps" ? SIDES.map((side) => ({ ...strapOf(yoke, figure, side), texture })) : [],
+    over:
+      finish === "band" && !yoke.armholes
+        ? [stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
+        : [],
+  };
+};
