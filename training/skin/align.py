@@ -32,8 +32,8 @@ def bend(swatches: torch.Tensor, shifts: torch.Tensor) -> torch.Tensor:
     return functional.grid_sample(swatches, straight + shifts.permute(0, 2, 3, 1), "bilinear", "border", True)
 
 
-def average(swatches: list[np.ndarray]) -> np.ndarray:
-    """The log shading and outline of the swatches most like the first."""
+def aligned(swatches: list[np.ndarray], count: int) -> np.ndarray:
+    """The `count` swatches most like the first, prepared and bent."""
     prepared = [prepare(swatch) for swatch in swatches]
     shifts = torch.zeros(len(swatches), 2, 2, 2)
     kept = torch.tensor([0])
@@ -49,8 +49,13 @@ def average(swatches: list[np.ndarray]) -> np.ndarray:
             optimiser.zero_grad()
             (errors.sum() + STIFFNESS * strain).backward()
             optimiser.step()
-        shifts, kept = shifts.detach(), errors.argsort()[:AVERAGED]
-    mean = bend(torch.tensor(np.array(prepared)).permute(0, 3, 1, 2), shifts)[kept].mean(0).permute(1, 2, 0).numpy()
+        shifts, kept = shifts.detach(), errors.argsort()[:count]
+    return bend(torch.tensor(np.array(prepared)).permute(0, 3, 1, 2), shifts)[kept].permute(0, 2, 3, 1).numpy()
+
+
+def average(swatches: list[np.ndarray]) -> np.ndarray:
+    """The log shading and outline of the swatches most like the first."""
+    mean = aligned(swatches, AVERAGED).mean(axis=0)
     # Where few swatches show skin, the shading is carried over from nearby.
     spread = mean[..., :4] * mean[..., 3:4] + 0.1 * blur(mean[..., :4], 1.5) + 1e-4 * blur(mean[..., :4], 8)
     return np.dstack([spread[..., :3] / (spread[..., 3:] + 1e-9), mean[..., 4]])

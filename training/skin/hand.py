@@ -12,6 +12,9 @@ from skin.sculpt import cone, melt, normals_at, openness_at, trace
 # As HAND in vision/src/tryon/body/skinShapes.ts.
 WIDTH, HEIGHT, WRIST, PIXELS_PER_CM = 68, 132, (38, 24), 6.4
 
+# From the first finger to the little one: its knuckle and its length.
+FINGERS = [((-2.25, 7.9, 0), 7.6), ((-0.4, 8.1, 0.3), 8.3), ((1.3, 7.7, 0.1), 7.8), ((2.7, 6.9, -0.4), 6.3)]
+
 
 class Digit(NamedTuple):
     joints: np.ndarray
@@ -25,7 +28,7 @@ def finger(knuckle: tuple[float, float, float], length: float, splay: float, ben
     curl, aside = np.radians(np.cumsum(bends)), np.radians(splay)
     bones = np.column_stack([np.full(3, np.sin(aside)), np.cos(curl), -np.sin(curl)]) * [[0.49], [0.3], [0.21]]
     joints = knuckle + length * np.vstack([np.zeros(3), bones.cumsum(axis=0)])
-    radii = np.array([1.06, 0.9, 0.76, 0.62]) * (length / 8.8) ** 0.5
+    radii = np.array([1.1, 0.98, 0.82, 0.66]) * (length / 8.8) ** 0.5
     return Digit(joints, radii, np.array([0, np.sin(curl[-1]), np.cos(curl[-1])]))
 
 
@@ -49,7 +52,7 @@ class Hand:
 
         knuckles = [each.joints[0] for each in self.fingers]
         forearm = melt([rod([x, -9, 0], np.array([x, 5, 0]), (1.95, 1.15)) for x in (-0.75, 0.75)], 1.2)
-        palm = melt([rod([0.4 * end[0], 2.8, -0.1], end, (1.05, 0.9)) for end in knuckles], 1.0)
+        palm = melt([rod([0.4 * end[0], 2.8, -0.1], end, (1.05, 0.9)) for end in knuckles], 0.8)
         heel = rod([1.2, 2.8, -0.8], knuckles[-1] - (0.2, 1, 0.4), (1.2, 0.9))
         web = cone(points, self.thumb.joints[1] + (0.3, 0.5, 0.6), knuckles[0] - (0, 1.4, 0.4), (0.5, 0.6))
         body = melt([forearm, palm, heel, web, flesh(self.thumb)], 0.9)
@@ -76,7 +79,9 @@ class Hand:
         points, missed = trace(self.distance, plane, to_camera)
         normals = normals_at(self.distance, points)
         light, redness = self.markings(points)
-        light *= np.interp(openness_at(self.distance, points, normals), (0, 0.95), (0.5, 1))
+        light *= np.interp(openness_at(self.distance, points, normals), (0.1, 0.95), (0.4, 1))
+        # The palm's side faces the body, and lies in its shade.
+        light *= np.interp(-points[:, 2] + 0.9 * points[:, 0], (-0.5, 5), (1, 0.62))
         cover = (1 - 2 * missed * PIXELS_PER_CM).clip(0, 1)
         maps = np.column_stack([normals @ right, normals @ down, light, redness, cover])
         # The maps run on just past the outline, so that its pixels blend with their like.
@@ -84,18 +89,23 @@ class Hand:
         return np.where(is_near, blur(maps.reshape(HEIGHT, WIDTH, -1), 0.6), 0)
 
 
-def hand_at_ease(curl: float) -> Hand:
-    """`curl` is 1 for a hand that hangs, and 0 for one that lies flat."""
+def posed_hand(bends: list[tuple[int, int, int]], splay: float, thumb: list[tuple[float, float, float]]) -> Hand:
+    """`splay` is in degrees between neighbouring fingers, and `thumb` holds its two outer joints and its tip."""
     fingers = [
-        finger((-2.35, 8.2, 0), 7.7, 4, curl * np.array([12, 27, 15])),
-        finger((-0.4, 8.4, 0.3), 8.4, 1, curl * np.array([14, 33, 18])),
-        finger((1.35, 7.9, 0.1), 7.9, -1, curl * np.array([15, 39, 20])),
-        finger((2.85, 7.1, -0.35), 6.4, 0, curl * np.array([12, 40, 24])),
+        finger(knuckle, length, splay * (at - 1.6), np.array(bend))
+        for at, ((knuckle, length), bend) in enumerate(zip(FINGERS, bends, strict=True))
     ]
-    joints = np.array([[-1.1, 2.0, -0.6], [-2.4, 5.2, -1.9], [-2.8, 8.0, -2.45], [-3.0, 10.0, -2.7]])
-    joints += (1 - curl) * joints[:, 2:] * (0.6, 0, -0.7)
-    return Hand(fingers, Digit(joints, np.array([1.3, 0.95, 0.88, 0.68]), np.array([-0.95, 0.1, 0.3])))
+    joints = np.array([(-0.9, 1.4, -0.5), *thumb])
+    return Hand(fingers, Digit(joints, np.array([1.25, 0.95, 0.88, 0.7]), np.array([-0.95, 0.1, 0.3])))
 
 
 def draw_hands() -> dict[str, np.ndarray]:
-    return {"handEdge": hand_at_ease(1).seen_from(46), "handBack": hand_at_ease(0.75).seen_from(24)}
+    """Two hands that hang, so that a pair are no mirror images, and one that rests on the hip."""
+    loose = [(12, 30, 18), (16, 37, 20), (18, 42, 22), (14, 42, 22)]
+    curled = [(20, 40, 22), (24, 56, 28), (26, 66, 32), (24, 72, 34)]
+    resting = [(14, 16, 8), (18, 22, 10), (18, 28, 12), (12, 32, 16)]
+    return {
+        "handLoose": posed_hand(loose, -1, [(-2.2, 5.0, -2.4), (-2.4, 7.8, -2.9), (-2.4, 9.8, -3.1)]).seen_from(62),
+        "handCurled": posed_hand(curled, -1, [(-2.3, 5.1, -2.0), (-2.7, 7.8, -2.8), (-2.6, 9.9, -3.0)]).seen_from(44),
+        "handResting": posed_hand(resting, 3, [(-2.2, 4.6, -2.2), (-2.0, 6.6, -4), (-1.2, 7.8, -5)]).seen_from(20),
+    }

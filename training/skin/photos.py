@@ -13,7 +13,7 @@ from common.street import labelled_as, labelled_photos, street_labels
 from person.arms import find_landmarks
 
 # BlazePose's landmarks on the person's own left and right.
-SHOULDERS, HIPS = [11, 12], [23, 24]
+NOSE, EARS, SHOULDERS, WRISTS, HIPS = 0, [7, 8], [11, 12], [15, 16], [23, 24]
 
 
 @dataclass(frozen=True)
@@ -28,11 +28,15 @@ class Photo:
         """The distance from the shoulders to the hips."""
         return float(np.linalg.norm(self.landmarks[SHOULDERS].mean(0) - self.landmarks[HIPS].mean(0)))
 
+    @property
+    def channels(self) -> np.ndarray:
+        """Log colour and skin."""
+        return np.dstack([self.log_colour, blur(self.skin, 0.7)])
+
     def swatch(self, corner: np.ndarray, across: np.ndarray, down: np.ndarray, size: tuple[int, int]) -> np.ndarray:
-        """Log colour and skin as four channels, for a grid with those steps."""
-        channels = np.dstack([self.log_colour, blur(self.skin, 0.7)])
+        """The channels on a grid with those steps."""
         flags = cv2.WARP_INVERSE_MAP | cv2.INTER_CUBIC
-        return cv2.warpAffine(channels, np.column_stack([across, down, corner]), size, flags=flags)
+        return cv2.warpAffine(self.channels, np.column_stack([across, down, corner]), size, flags=flags)
 
 
 def posed_photos(as_skin: tuple[str, ...] = ("skin",)) -> Iterator[Photo]:

@@ -66,7 +66,13 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   // A hand that is lifted across the body lies on the other arm.
   const lowerHandFirst = SIDES.toSorted((a, b) => pathAt(figure.arms[b].axis, 1).y - pathAt(figure.arms[a].axis, 1).y);
   const arms = lowerHandFirst.map((side) =>
-    stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(), worn, scene),
+    stackArm(
+      side,
+      ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(),
+      worn,
+      [...underOuter, ...outer],
+      scene,
+    ),
   );
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);
 

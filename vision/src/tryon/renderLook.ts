@@ -2,6 +2,7 @@ import type { GarmentFacts } from "@penderie/core";
 import { encode, toSharp } from "../image/raster";
 import type { Look, LookPiece, LookRequest } from "../types";
 import { unpackGarment } from "./analyseGarment";
+import type { Figure } from "./body/figure";
 import { type Clothing, unfold } from "./cloth/clothing";
 import { dress, type Worn } from "./cloth/dress";
 import { fitFor, fixReasonsFor } from "./cloth/fit";
@@ -9,6 +10,7 @@ import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
+import { withHandsInPockets } from "./wearer/pockets";
 
 const THUMBNAIL_HEIGHT = 600;
 
@@ -31,11 +33,16 @@ const sortPieces = (pieces: LookPiece[], stage: Stage): { clothing: Promise<Clot
 export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; worn: Worn[]; extras: Extras }> => {
   const stage = await setStage(request);
   const { clothing, extras } = sortPieces(request.pieces, stage);
-  const [photo, worn] = await Promise.all([
-    stage.photo,
-    Promise.all(clothing).then((unfolded) => dress(stage.figure, unfolded, fitFor(outfitOf(request), request.fix))),
-  ]);
-  const scene = { ...stage, photo };
+  const outfit = outfitOf(request);
+  const putOn = (unfolded: Clothing[]): { figure: Figure; worn: Worn[] } => {
+    const on = (figure: Figure) => ({ figure, worn: dress(figure, unfolded, fitFor(outfit, request.fix)) });
+    // Only the draped clothes say where their pockets are.
+    const atEase = on(stage.figure);
+    const pocketed = withHandsInPockets(stage.figure, atEase.worn, outfit);
+    return pocketed ? on(pocketed) : atEase;
+  };
+  const [photo, { figure, worn }] = await Promise.all([stage.photo, Promise.all(clothing).then(putOn)]);
+  const scene = { ...stage, figure, photo };
   return { scene, worn, extras: await putOnExtras(extras, worn, scene) };
 };
 

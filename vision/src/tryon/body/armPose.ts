@@ -1,6 +1,6 @@
 import { nearestOnSegment } from "../../geometry/path";
 import { across, between, direction, distance, outward, type Point, type Side, step } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import { clamp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
@@ -22,7 +22,10 @@ const CLEAR = 0.16;
 /** A hand on the hip: its wrist's height over the joint and gap from the trunk, and how far its elbow bends out. */
 const AKIMBO = { height: 0.3, gap: 0.05, bend: 0.28 };
 /** An arm at ease: its joints' gaps from the trunk, and how far each lies outside the joint above it. */
-const AT_EASE = { elbow: { gap: 0.09, least: 0.06, most: 0.17 }, wrist: { gap: 0.06, least: -0.06, most: 0.1 } };
+const AT_EASE = {
+  elbow: { gap: 0.09, least: 0.06, most: 0.17 },
+  wrist: { gap: 0.06, least: -0.06, most: 0.1, forward: 0.08 },
+};
 
 /** What an arm hangs from. `build` is the arm's girth against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -60,6 +63,17 @@ export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }
     nearestOnSegment(point, elbow[side], knuckle[side]).gap,
   );
 
+/** An arm that reaches back to the hip bends mostly away from the camera, and this share of the bend shows. */
+const BEND_SHOWN = 0.36;
+
+/** The elbow of an arm whose wrist is put at the hip. */
+export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, wrist: Point): Point => {
+  const shoulder = pose.shoulder[side];
+  const bend = Math.sqrt(Math.max(0.1, ARM_LENGTH ** 2 - (distance(shoulder, wrist) / unit) ** 2)) / 2;
+  const straight = between(shoulder, wrist, UPPER_ARM / ARM_LENGTH);
+  return step(straight, across(direction(shoulder, wrist)), outward(side) * BEND_SHOWN * bend * unit);
+};
+
 /** The elbow and wrist of an arm whose painted hand rests on the crest of the hip. */
 export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): Point[] => {
   const y = pose.hip[side].y - AKIMBO.height * unit;
@@ -86,5 +100,8 @@ export const hangingJoints = (
   const besideHip = outOf(spanAt(shoulder.y + length)[side]) + wrist.gap;
   const flare = FLARE_KEPT * clamp(outOf(pose.elbow[side]) - besideWaist, 0, 0.4 * AKIMBO.bend);
   const bend = toward(shoulder, besideWaist + flare, upper);
-  return [bend, toward(bend, besideWaist + clamp(besideHip - besideWaist, wrist.least, wrist.most), fore)];
+  // A hand that was before the body comes to rest before the thigh, with its forearm a little toward the camera.
+  const forward = smoothStep(0, -0.3, outOf(pose.wrist[side])) * (side === "left" ? 1 : 0.4);
+  const out = besideWaist + clamp(besideHip - besideWaist, wrist.least, wrist.most) - forward * wrist.forward;
+  return [bend, toward(bend, out, fore * (1 - 0.08 * forward))];
 };

@@ -18,6 +18,10 @@ export type Arm = Limb & {
   isHandPainted: boolean;
   /** How far along the arm the photo's own skin is used. */
   realUntil: number;
+  /** The photo has its hand in a pocket, or out of sight at the hip. */
+  wasInPocket: boolean;
+  /** The mouth of the pocket that a look puts the hand in. */
+  pocket?: Span;
 };
 
 export type Leg = Limb & {
@@ -74,6 +78,10 @@ export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
 
 /** How far down the legs both are in their boots, or 1 in low shoes. */
 export const bootTop = ({ legs }: Figure): number => Math.max(legs.left.shodFrom, legs.right.shodFrom);
+
+/** Whether a painted hand is turned in to lie on the hip. */
+export const restsOnHip = ({ axis, pocket }: Arm, side: Side): boolean =>
+  !pocket && outward(side) * headingAt(axis, 0.9).x < -0.4;
 
 /** How much of the photo's own skin is used at a place along an arm. */
 export const realArmShare = ({ realUntil }: Arm, t: number): number => smoothStep(0, 0.12, realUntil - t);

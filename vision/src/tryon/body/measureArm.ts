@@ -7,7 +7,7 @@ import { akimboJoints, ARM_LENGTH, type Carriage, carriageOf, hangingJoints, typ
 import type { Arm } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, fitLimb, radiiOf } from "./limb";
-import { areTouching, chooseHands, isElbowBare, settleWrist, showsHand } from "./ownHands";
+import { areTouching, chooseHands, isElbowBare, isInPocket, settleWrist, showsHand } from "./ownHands";
 
 /** Radii in units along the limb of an adult of middling build. */
 const ARM_RADII: Profile = [
@@ -32,10 +32,12 @@ const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
   return out[side] > 0.24 && out[otherSide(side)] < out[side] / 2;
 };
 
-/** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
-type Traced = { arm: Arm; carriage: Carriage; stays: boolean };
+type Posed = Omit<Arm, "wasInPocket">;
 
-const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): Arm => {
+/** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
+type Traced = { arm: Posed; carriage: Carriage; stays: boolean };
+
+const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): Posed => {
   const { pose, parts } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
   const isBare = isElbowBare(person, side) && !areTouching(person);
@@ -69,12 +71,15 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
     stays: isHandKept[side] || (carriages[side] === "hanging" && isSeen(person, side) && !isHeldOut(person, side)),
   }));
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.9, 1.2);
-  const poseAnew = (side: Side): Arm => ({
+  const poseAnew = (side: Side): Posed => ({
     axis: boneLine([person.pose.shoulder[side], ...newJoints(person, side, trunk, traced)]),
     radii: radii.map((radius) => girth * radius),
     realFrom: 1,
     realUntil: REAL_UNTIL.painted,
     isHandPainted: true,
   });
-  return bothSides((side) => (traced[side].stays ? traced[side].arm : poseAnew(side)));
+  return bothSides((side) => ({
+    ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
+    wasInPocket: !isHandKept[side] && isInPocket(person, side, wholeness[side]),
+  }));
 };

@@ -119,6 +119,16 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   return wholeness > (holdsBag ? onBag : empty - BARE_BENEFIT * Number(isElbowBare(person, side)));
 };
 
+/** Whether a hand that is not kept was in a pocket, or else out of sight at the hip. */
+export const isInPocket = (person: Framed, side: Side, wholeness: number): boolean => {
+  const { pose, parts, unit } = person;
+  const [wrist, hips] = [pose.wrist[side], middleOf(pose.hip)];
+  const [aside, above] = [(outward(side) * (wrist.x - hips.x)) / unit, (hips.y - wrist.y) / unit];
+  const isAtHip = aside > 0.15 && aside < 0.55 && above < 0.45 && wrist.y > pose.elbow[side].y + 0.1 * unit;
+  const isEmpty = handProbes(person, side, parts.bag).length < PROBES.onAHandle && !areTouching(person);
+  return isAtHip && (!showsHand(person, side) || (isEmpty && wholeness < 0.25 && above > -0.02));
+};
+
 /** Which hands are taken from the photo. `wholeness` is how likely each is to be all in sight. */
 export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholeness: Sides<number>): Sides<boolean> => {
   const isKept = bothSides((side) => canKeepHand(person, side, carriages[side], wholeness[side]));

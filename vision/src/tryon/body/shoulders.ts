@@ -21,7 +21,7 @@ import type { Framed } from "./frame";
 
 /** In units. */
 const NECK_RADIUS = 0.1;
-const NECK_LEAN = 0.05;
+const NECK_TOP_BELOW_EARS = 0.05;
 const NECK_BASE_ABOVE_SHOULDERS = 0.17;
 const PADDING = 0.016;
 const BROAD_SHOULDERS = 0.66;
@@ -46,21 +46,24 @@ export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
 export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figure["neck"] => {
   const along = shoulderLine(pose);
   const foot = step(middleOf(pose.shoulder), across(along), NECK_BASE_ABOVE_SHOULDERS * unit);
-  const head = {
-    x: foot.x + clamp(0.7 * (middleOf(pose.ear).x - foot.x), -NECK_LEAN * unit, NECK_LEAN * unit),
-    y: Math.min(middleOf(pose.mouth).y, foot.y - 0.05 * unit),
-  };
+  // However the head is turned or tilted, the neck enters it between the ears.
+  const head = step(middleOf(pose.ear), direction(middleOf(pose.ear), foot), NECK_TOP_BELOW_EARS * unit);
+  foot.x = lerp(foot.x, head.x, 0.35);
   let radius = Math.max(NECK_RADIUS * unit * lerp(1, build, 0.6), 0.42 * widthOf(pose.ear));
 
-  const underChin = { x: (head.x + foot.x) / 2, y: chinOf(pose).y };
+  const underChin = { x: lerp(head.x, foot.x, 0.75), y: chinOf(pose).y };
   const isNeck = isInside(without(parts.skin, parts.arms));
   const bare = bothSides((side) =>
     step(underChin, along, outward(side) * march(underChin, scale(along, outward(side)), 2 * radius, isNeck)),
   );
-  if (Math.abs(widthOf(bare) / 2 / radius - 1.02) < 0.36) {
+  // Skin that ends at a collar is only as much of the neck as shows.
+  const isCollared = SIDES.some((side) => {
+    const { x, y } = step(bare[side], along, outward(side) * 0.015 * unit);
+    return [parts.top, parts.outer, parts.dress, parts.neckwear].some((part) => isInside(part)(x, y));
+  });
+  if (widthOf(bare) / 2 > (isCollared ? 0.92 : 0.75) * radius && widthOf(bare) / 2 < 1.3 * radius) {
     radius = lerp(radius, widthOf(bare) / 2, 0.8);
-    head.x = middleOf(bare).x;
-    foot.x = lerp(foot.x, head.x, 0.75);
+    foot.x += middleOf(bare).x - underChin.x;
   }
   // A long neck goes on down to where the silhouette widens into the shoulders.
   const isClear = (x: number, y: number): boolean => !isInside(parts.whole)(x, y);
@@ -70,7 +73,7 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
   foot.y += mean(drops);
   const spanAround = (centre: Point, reach: number): Span =>
     bothSides((side) => step(centre, along, outward(side) * reach));
-  return { top: spanAround(head, 0.96 * radius), base: spanAround(foot, 1.08 * radius) };
+  return { top: spanAround(head, 0.94 * radius), base: spanAround(foot, 1.08 * radius) };
 };
 
 /** `radius` is that of the top of the arm. The old silhouette corrects it, within what padding could explain. */

@@ -4,7 +4,7 @@ import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
 import { type ArmPart, armParts } from "./armShape";
-import { type Figure, limbSpanAt, outlineAt } from "./figure";
+import { type Figure, limbSpanAt, outlineAt, restsOnHip } from "./figure";
 
 /** Limbs run on a little past wrist and ankle, to meet the real hand and the shoe. */
 export const ARM_REACH = 1.07;
@@ -27,17 +27,18 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
 };
 
 /** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 22 }, radius: 14, unit: 304 };
+export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 27 }, radius: 14, unit: 304 };
 
 export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
-  // A hand at ease droops a little from the line of its forearm.
+  // A hand at ease droops a little from the line of its forearm. One on the hip bends back, and round the body.
   const forearm = headingAt(axis, 0.95);
-  const drooping = direction({ x: 0, y: -0.5 }, forearm);
+  const isResting = restsOnHip(arms[side], side);
+  const drooping = direction({ x: 0, y: arms[side].pocket ? 0 : isResting ? 0.15 : -0.3 }, forearm);
   return evenly(27, (v) => {
     const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
     const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));
-    const centre = step(pathAt(axis, 1), along, pastWrist * unit);
+    const centre = step(pathAt(axis, 1), along, pastWrist * unit * (isResting ? 0.84 : 1));
     const pixel = lerp(seriesAt(radii, 1) / HAND.radius, unit / HAND.unit, 0.6 * smoothStep(0, 0.12, pastWrist));
     return bothSides((edge) =>
       step(centre, across(along), outward(edge) * pixel * (edge === side ? HAND.width - HAND.wrist.x : HAND.wrist.x)),
@@ -57,10 +58,12 @@ export const bareLeg = ({ legs }: Figure, side: Side, instep = legs[side].instep
 /** Neck, shoulders and trunk, down to the crotch. */
 export const bareTrunk = (figure: Figure): Strip => {
   const { neck, shoulderTip, levels, unit } = figure;
+  const throat = spanAt([neck.top, neck.base], 0.7);
   const edges = bothSides((side) => {
     const slope = between(neck.base[side], shoulderTip[side]);
     const corners = [
       neck.top[side],
+      between(throat[side], middleOf(throat), 0.05),
       neck.base[side],
       { x: slope.x, y: slope.y + 0.008 * unit },
       shoulderTip[side],

@@ -1,7 +1,7 @@
 import type { Size } from "../../geometry/box";
-import { headingAt } from "../../geometry/path";
+import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
-import { clamp, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
@@ -10,9 +10,9 @@ import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { ArmPart } from "./armShape";
-import { trunkFlesh } from "./chest";
-import { type Arm, type Figure, placeOn, realArmShare, realLegShare } from "./figure";
-import { type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./flesh";
+import { bustFlesh } from "./bust";
+import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip } from "./figure";
+import { blendFlesh, type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./flesh";
 import type { BodyParts } from "./frame";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
@@ -22,17 +22,19 @@ import { passesFor, tonesOf } from "./skinTone";
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
 
 const LIMB_TEXELS: Size = { width: 44, height: 260 };
-const TRUNK_TEXELS: Size = { width: 72, height: 160 };
+const TRUNK_TEXELS: Size = { width: 88, height: 176 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
 const SPREADS = [0.85, 1.22] as const;
-/** In texels: how far the look of real skin carries into painted skin. */
-const CARRY = 105;
+/** In units: how far the look of real skin carries into painted skin. */
+const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.33 };
 /** Skin under hair loses this share of its light, within this many units of it. */
-const HAIR_SHADE = { loss: 0.5, reach: 0.04 };
+const HAIR_SHADE = { loss: 0.42, reach: 0.04 };
+/** The share of an arm over which its shading takes over from that of the bust. */
+const SHOULDER = 0.24;
 
 const unrolled =
   (parts: ArmPart[]): Patch =>
@@ -42,9 +44,9 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-/** The modelled hand, in the colour that its arm ends in. One that hangs shows its edge, and one that rests its back. */
-const tintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
-  const fleshAt = handFlesh(outward(side) * headingAt(axis, 0.9).x < -0.2 ? "handBack" : "handEdge", side);
+/** The modelled hand, in the colour that its arm ends in. */
+const tintHand = (arm: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
+  const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
   const atWrist = colourAt(armSkin, { x: armSkin.width / 2, y: (0.96 / ARM_REACH) * armSkin.height });
   const tone = withoutGloss(atWrist, lighting);
   const hand = createRaster(HAND);
@@ -57,10 +59,10 @@ const tintHand = ({ axis }: Arm, side: Side, armSkin: Raster, lighting: Lighting
 };
 
 /** Bends painted colours, in place, toward the real skin that is `known`. `ratios` holds real over painted there. */
-const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask): void => {
+const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask, carry: number): void => {
   const nearby = spreadColour(ratios, known).data;
   distanceOutside(known).data.forEach((gap, index) => {
-    const trust = smoothStep(CARRY, 0, gap) ** 2;
+    const trust = smoothStep(carry, 0, gap) ** 2;
     const ratio = [0, 1, 2].map((channel) => nearby[index * 4 + channel] / EVEN) as Rgb;
     const light = luminance(...ratio) || 1;
     // Light carries further than a tint, and deep shade or glare hardly at all.
@@ -86,14 +88,17 @@ export const paintSkin = (
   const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * unit));
   const isSkin = passesFor(seen);
   const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * unit);
+  const otherSkin = without(litSkin, parts.arms);
+  const armSkin = without(litSkin, otherSkin);
+  const tones = tonesOf(view, figure, { arms: shrink(parts.arms, 2), rest: otherSkin }, seen);
 
   const paint = (
+    part: keyof typeof CARRY,
     patch: Patch,
-    size: Size,
-    toneAt: (at: Point) => Rgb,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
   ): Raster => {
+    const [size, toneAt] = [part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS, tones[part]];
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
@@ -108,21 +113,24 @@ export const paintSkin = (
       // A watch or a necklace counts as skin but should not tint it. A foot can lie in any shade.
       known.data[index] = at.y > levels.knee || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
-    meetRealSkin(painted, ratios, known);
+    const length = pathLength(evenly(5, (v) => patch(0.5, v)));
+    meetRealSkin(painted, ratios, known, (CARRY[part] * unit * size.height) / length);
     return painted;
   };
 
-  const otherSkin = without(litSkin, parts.arms);
-  const armSkin = without(litSkin, otherSkin);
-  const tones = tonesOf(view, figure, { arms: shrink(parts.arms, 2), rest: otherSkin }, seen);
-  const paintLimb = (limb: "arm" | "leg", side: Side, shape: Patch, reach: number, real: Mask): Raster => {
-    const flesh = limbFlesh(limb, side);
-    return paint(shape, LIMB_TEXELS, tones[limb], real, (u, v) => flesh(offCentre(u) * outward(side), v * reach));
+  const bareBust = bustFlesh(figure);
+  const bustAt = (at: Point): Flesh => {
+    const flesh = bareBust(at);
+    return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
     const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
-    return paintLimb("arm", side, unrolled(bareArm(figure, side)), ARM_REACH, real);
+    const flesh = limbFlesh("arm", side);
+    return paint("arm", unrolled(bareArm(figure, side)), real, (u, v, at) => {
+      const [x, t] = [offCentre(u) * outward(side), v * ARM_REACH];
+      return t < SHOULDER ? blendFlesh(bustAt(at), flesh(x, t), smoothStep(0, SHOULDER, t)) : flesh(x, t);
+    });
   });
   return {
     arms,
@@ -130,11 +138,11 @@ export const paintSkin = (
     legs: bothSides((side) => {
       const leg = figure.legs[side];
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
-      return paintLimb("leg", side, patchOf(bareLeg(figure, side)), LEG_REACH, real);
+      const flesh = limbFlesh("leg", side);
+      return paint("leg", patchOf(bareLeg(figure, side)), real, (u, v) =>
+        flesh(offCentre(u) * outward(side), v * LEG_REACH),
+      );
     }),
-    trunk: paint(patchOf(bareTrunk(figure)), TRUNK_TEXELS, tones.trunk, otherSkin, (_u, _v, at) => {
-      const flesh = trunkFlesh(figure, at);
-      return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
-    }),
+    trunk: paint("trunk", patchOf(bareTrunk(figure)), otherSkin, (_u, _v, at) => bustAt(at)),
   };
 };

@@ -1,24 +1,30 @@
-import { headingAt, pathAt } from "../../geometry/path";
-import { across, direction, dot, otherSide, outward, scale, type Side, subtract } from "../../geometry/point";
+import { pathAt } from "../../geometry/path";
+import { direction, dot, outward, scale, type Side, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { acrossChest } from "../body/armShape";
-import { limbSpanAt, placeOn } from "../body/figure";
+import { placeOn } from "../body/figure";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
 import type { Stacked } from "../draw/compose";
-import { fadeLayer, type Layer } from "../draw/layer";
+import { fadeLayer, type Layer, mergeLayers } from "../draw/layer";
 import type { Scene } from "../scene";
+import { outOfPocket, pocketIn } from "./pocketMouth";
 
 const SHADOW = { strength: 0.46, lift: 0.028 };
+/** In units: how far a sleeveless piece stands off the chest. */
+const CLOTH_EASE = 0.018;
+/** How much more of the arm is in front of it for each unit down. */
+const EMERGING = 0.36;
 
 /**
- * An arm with every sleeve that shows on it, in the part behind the trunk's clothes and the part in front. Its root goes
+ * An arm with every sleeve that shows on it, in the part behind the trunk's `cloth` and the part in front. Its root goes
  * behind a sleeveless piece.
  */
 export const stackArm = (
   side: Side,
   skin: Layer[],
   worn: Worn[],
+  cloth: Layer[],
   scene: Scene,
 ): Record<"behind" | "inFront", Stacked[]> => {
   const { zoom } = scene;
@@ -26,31 +32,34 @@ export const stackArm = (
   const fadeAlong = (layer: Layer, from: number, to: number): Layer =>
     fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
 
-  // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
-  const armpit = limbSpanAt(arm, 0.3)[otherSide(side)];
-  const down = headingAt(arm.axis, 0.17);
-  const outOfArmhole = direction(scale(across(down), -5 * outward(side)), down);
+  // At the armpit the trunk hides the arm, which comes out in front of it on the way to the elbow.
+  const { outline, unit } = scene.figure;
+  const armpit = { x: outline[0][side].x + outward(side) * CLOTH_EASE * unit, y: outline[0][side].y - 0.04 * unit };
+  const outOfArmhole = direction({ x: 0, y: 0 }, { x: outward(side), y: EMERGING });
   const belowArmhole = (layer: Layer): Layer =>
     fadeLayer(layer, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      const offset = subtract(point, armpit);
-      // Above the armpit it melts into the shoulder, which lies in the cloth's shadow.
-      const feather = Math.max(0.8, -0.3 * (dot(offset, down) + 0.15 * scene.figure.unit));
-      const past = smoothStep(-0.8, 2 * feather - 0.8, dot(offset, outOfArmhole));
-      return past < 1 && placeOn(arm, point).t > 0.4 ? 1 : past;
+      const past =
+        smoothStep(-0.8, 0.8, dot(subtract(point, armpit), outOfArmhole)) *
+        smoothStep(-0.06 * unit, 0, point.y - armpit.y);
+      return past < 1 ? Math.max(past, smoothStep(0.36, 0.44, placeOn(arm, point).t)) : 1;
     });
 
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
-  const [upper, forearm] = [0, 1].map((part) => [
-    ...skin.slice(part, part + 1),
-    ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
-  ]);
+  const { pocket } = arm;
+  const [upper, forearm] = [0, 1].map((part) =>
+    [
+      ...skin.slice(part, part + 1),
+      ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
+    ].map((layer) => (pocket ? outOfPocket(layer, pocket, side, scene) : layer)),
+  );
   const isRootInFront =
     acrossChest(arm, side) > 0.5 || worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
   const inFront = upper.map((layer): Stacked => ({
     layer: isRootInFront ? layer : belowArmhole(layer),
     shadow: { ...SHADOW, caster: fadeAlong(layer, 0.1, 0.26) },
   }));
+  if (pocket) inFront.unshift({ layer: pocketIn(mergeLayers(cloth), pocket, side, scene) });
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
   const elbow = scale(pathAt(arm.axis, 0.5), zoom);
   const toWrist = direction(pathAt(arm.axis, 0.5), pathAt(arm.axis, 1));
@@ -60,5 +69,5 @@ export const stackArm = (
     );
   for (const layer of forearm)
     inFront.push({ layer: pastElbow(layer, -0.08, -0.01), shadow: { ...SHADOW, caster: pastElbow(layer, 0, 0.14) } });
-  return { behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.32, 0.26) })), inFront };
+  return { behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.5, 0.44) })), inFront };
 };

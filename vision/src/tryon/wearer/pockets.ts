@@ -1,0 +1,68 @@
+import type { GarmentFacts, Kind } from "@penderie/core";
+import { headingAt, pathAt } from "../../geometry/path";
+import { bothSides, direction, otherSide, outward, type Point, type Side, step } from "../../geometry/point";
+import { clamp } from "../../geometry/scalar";
+import { spanOf } from "../../geometry/strip";
+import { elbowFor } from "../body/armPose";
+import { type Arm, type Figure, outlineAt } from "../body/figure";
+import { boneLine } from "../body/limb";
+import type { Worn } from "../cloth/dress";
+import { addBulk } from "../cloth/hang";
+
+const WITH_POCKETS: Kind[] = ["jeans", "trousers", "joggers", "shorts", "jumpsuit"];
+const ON_THE_HANDS: Kind[] = ["bag", "gloves"];
+
+// In units.
+/** A wrist's height below the hip joint. The hand goes lower to pass a top's hem, and higher in a short jacket. */
+const WRIST = { trousers: -0.1, lowest: 0.03, coat: -0.1, highest: -0.27 };
+/** How far the wrist lies inside the edge of the cloth. */
+const INSET = { trousers: 0.022, coat: 0.06 };
+/** How much of a hand shows above its pocket, and how much cloth it needs below that. */
+const [SHOWN, DEPTH] = [{ least: 0.045, most: 0.12 }, 0.24];
+/** A pocket's mouth: half its length, and how far it drops for each unit outward. */
+const MOUTH = { half: 0.085, slant: 0.9 };
+
+type Reach = { height: number; inset: number; shown: number };
+
+const reachFor = ({ levels, unit }: Figure, worn: Worn[], outfit: GarmentFacts[]): Reach | null => {
+  const [top, outer] = (["top", "outer"] as const).map(
+    (wanted) => ((worn.find(({ category }) => category === wanted)?.hem ?? 0) - levels.hip) / unit,
+  );
+  const mouth = Math.max(top, outer) + SHOWN.least;
+  if (outfit.some(({ kind }) => WITH_POCKETS.includes(kind)) && mouth < WRIST.lowest + SHOWN.most) {
+    const height = clamp(mouth - SHOWN.most, WRIST.trousers, WRIST.lowest);
+    return { height, inset: INSET.trousers, shown: Math.max(mouth - height, 1.5 * SHOWN.least) };
+  }
+  const height = Math.min(WRIST.coat, outer - DEPTH);
+  return height > WRIST.highest ? { height, inset: INSET.coat, shown: SHOWN.least } : null;
+};
+
+const armInPocket = (figure: Figure, side: Side, wrist: Point, shown: number): Arm => {
+  const { unit, pose } = figure;
+  const axis = boneLine([pose.shoulder[side], elbowFor(figure, side, wrist), wrist]);
+  const middle = step(pathAt(axis, 1), headingAt(axis, 0.95), shown * unit);
+  const along = direction({ x: 0, y: 0 }, { x: outward(side), y: MOUTH.slant });
+  const [outer, inner] = [1, -1].map((way) => step(middle, along, way * MOUTH.half * unit));
+  return { ...figure.arms[side], axis, realUntil: 0, pocket: spanOf(side, outer, inner) };
+};
+
+/** The figure with the hands that were in pockets put into those of the new clothes, or null if none can be. */
+export const withHandsInPockets = (figure: Figure, worn: Worn[], outfit: GarmentFacts[]): Figure | null => {
+  const { arms, levels, unit } = figure;
+  const reach = reachFor(figure, worn, outfit);
+  if (!reach || !(arms.left.wasInPocket || arms.right.wasInPocket)) return null;
+  if (outfit.some(({ kind }) => ON_THE_HANDS.includes(kind))) return null;
+  const bulk = worn.map(({ outline }) => outline).reduce(addBulk, (y: number) => outlineAt(figure, y));
+  const y = levels.hip + reach.height * unit;
+  const edges = bulk(y + reach.shown * unit);
+  const wrists = bothSides((side) => ({
+    x: edges[side].x - outward(side) * reach.inset * unit,
+    y: y + (edges[side].y - edges[otherSide(side)].y) / 2,
+  }));
+  return {
+    ...figure,
+    arms: bothSides((side) =>
+      arms[side].wasInPocket ? armInPocket(figure, side, wrists[side], reach.shown) : arms[side],
+    ),
+  };
+};
