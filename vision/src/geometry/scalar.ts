@@ -30,6 +30,9 @@ export const offCentre = (u: number): number => 2 * u - 1;
 /** Turns a share of the way across into 0 at both ends and 1 in the middle. */
 export const arch = (u: number): number => 1 - offCentre(u) ** 2;
 
+/** Runs from 0 to 1 and back, again and again. */
+export const toAndFro = (t: number): number => Math.abs(t - 2 * Math.round(t / 2));
+
 /** A bump of height 1 at `centre`. */
 export const bell = (value: number, centre: number, spread: number): number =>
   Math.exp(-(((value - centre) / spread) ** 2));

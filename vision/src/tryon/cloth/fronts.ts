@@ -124,7 +124,7 @@ export const partFronts = (
     if (!fit.isOpen) return [front];
 
     // A front curls away from the body here and there, and shows its inside.
-    const [edge, inside] = [aside(0), aside(0.08)];
+    const [edge, inside] = [aside(0), aside(0.3)];
     const facing: Panel = {
       source: (_u, v) => front.source(inside, 0.99 * v),
       target: (u, v) => {

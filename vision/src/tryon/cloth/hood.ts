@@ -6,6 +6,7 @@ import {
   between,
   bothSides,
   direction,
+  DOWN,
   outward,
   type Point,
   type Side,
@@ -17,10 +18,12 @@ import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/
 
 import { middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
-import type { Panel } from "../draw/panel";
+import type { Panel, Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";
+import type { ClothPanel } from "./draped";
 import { coveredBy } from "./flat";
 import { openingAt } from "./fronts";
+import { stitch } from "./stitching";
 import { limbTurn } from "./wrap";
 
 /** As a share of the chest's width: what stands lower above the neck is a collar. */
@@ -34,11 +37,13 @@ type Place = [aside: number, down: number];
 /** The edges of the roll that a hood makes round the neck, from behind the jaw to the throat: in units from the neck's side. */
 // prettier-ignore
 const ROLL: Record<"outer" | "inner", Place[]> = {
-  outer: [[0, -0.145], [0.075, -0.115], [0.14, -0.035], [0.185, 0.055], [0.075, 0.13]],
-  inner: [[-0.018, -0.125], [-0.016, -0.07], [-0.014, -0.03], [-0.018, 0.015], [-0.045, 0.05]],
+  outer: [[-0.01, -0.125], [0.08, -0.115], [0.15, -0.04], [0.165, 0.05], [0.05, 0.125]],
+  inner: [[-0.018, -0.11], [-0.016, -0.07], [-0.012, -0.03], [-0.015, 0.015], [-0.05, 0.06]],
 };
 /** In units below the base of the neck: where the two sides meet. */
-const CROSSING = { outer: 0.17, inner: 0.095 };
+const CROSSING = { outer: 0.165, inner: 0.11 };
+/** In units: how far one side laps over the other there. */
+const LAP = 0.025;
 const SHADOW = { strength: 0.45, reach: 0.45 };
 const INSIDE_LIGHT = 0.5;
 
@@ -49,8 +54,7 @@ const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
   return step(step(base, sideways, aside), up, -down);
 };
 
-/** Each half of a hood as it lies in its photo, from its crown to its foot. Null for a piece without one. */
-export const flatHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<Patch> | null => {
+const raisedHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<Patch> | null => {
   const { neck, armpit, insideMask } = anatomy;
   const [isCloth, isHidden] = [silhouette, insideMask].map((mask) => coveredBy(mask, size));
   const seam = Math.min(neck.left.y, neck.right.y);
@@ -68,24 +72,42 @@ export const flatHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>):
   return bothSides((side) => (u, v) => whole(side === "left" ? 0.36 * u : 1 - 0.36 * (1 - u), v));
 };
 
+/** A hood that hung behind its piece is cut from the shoulders, which have the same cloth. */
+const hiddenHood = ({ neck, shoulder, armpit }: UpperAnatomy): Sides<Patch> =>
+  bothSides((side) =>
+    patchOf(
+      [0.06, 0.25].map((down) => {
+        const [inner, outer] = [0, 0.45].map((t) =>
+          step(between(neck[side], shoulder[side], t), DOWN, down * widthOf(armpit)),
+        );
+        return spanOf(side, outer, inner);
+      }),
+    ),
+  );
+
+/** Each half of a hood as it lies in its photo, from its crown to its foot. Null for a piece without one. */
+export const flatHood = (piece: Clothing<UpperAnatomy>): Sides<Patch> | null =>
+  raisedHood(piece) ?? (piece.facts.kind === "hoodie" ? hiddenHood(piece.anatomy) : null);
+
 /** A hood lies in its photo as it fell. Worn, it is a thick roll round the neck. */
 export const drapeHood = (
   flat: Sides<Patch>,
+  texture: Texture,
   figure: Figure,
   throat: Point,
   isOpen: boolean,
-): Record<"back" | "front", Panel[]> => {
+): Record<"back" | "front", ClothPanel[]> => {
   const { unit } = figure;
-  const apart = isOpen ? openingAt(figure, CROSSING.outer) : 0;
+  const apartAt = (down: number): number => (isOpen ? openingAt(figure, down) : -LAP * unit);
   const radius = widthOf(figure.neck.base) / 2;
   const lowered = clamp((throat.y - middleOf(figure.neck.base).y) / unit - CROSSING.inner + 0.02, 0, 0.1);
   const rolls = bothSides((side) => {
     const [outer, inner] = (["outer", "inner"] as const).map((edge) => {
       const corners = [
         ...ROLL[edge].map(([aside, down]) =>
-          byNeck(figure, outward(side) * Math.max(apart, radius + aside * unit), down * unit),
+          byNeck(figure, outward(side) * Math.max(apartAt(down) - LAP * unit, radius + aside * unit), down * unit),
         ),
-        byNeck(figure, outward(side) * apart, (CROSSING[edge] + lowered) * unit),
+        byNeck(figure, outward(side) * apartAt(CROSSING[edge]), (CROSSING[edge] + lowered) * unit),
       ];
       return smoothPath(
         evenly(41, (t) => pathAt(corners, t)),
@@ -100,14 +122,33 @@ export const drapeHood = (
     exposure: () => 0,
     opacity: (u, v) => SHADOW.strength * smoothStep(1, 0.1, u) * smoothStep(0.05, 0.3, v) * smoothStep(1, 0.6, v),
   });
+  // Its hemmed brim runs up and out from the throat, and between that and the neck one looks into its shadow.
+  const outwardAt = (side: Side, u: number): number => (side === "left" ? 1 - u : u);
+  const brimAt = (v: number): number => 0.62 * smoothStep(0.85, 0.05, v);
   const rollOf = (side: Side): Panel => ({
     source: flat[side],
     target: rolls[side],
-    turn: (u) => 0.65 * limbTurn(u),
+    turn: (u) => 0.5 * limbTurn(u),
     relief: (u, v) => 0.006 * unit * noise(2.5 * u + 1.5 * v + 4 * outward(side), 1.5 * v),
-    exposure: (u) => lerp(1.12, 0.75, smoothStep(0.1, -0.5, (u - 0.5) * outward(side))),
-    opacity: (_u, v) => smoothStep(1, 0.8, v),
+    exposure: (u, v) => {
+      const pastBrim = outwardAt(side, u) - brimAt(v);
+      return lerp(lerp(INSIDE_LIGHT, 0.85, smoothStep(-0.5, 0, pastBrim)), 1.1, smoothStep(-0.1, 0.02, pastBrim));
+    },
+    opacity: (_u, v) => smoothStep(1, isOpen ? 0.8 : 0.94, v),
   });
+  const lineOn = (side: Side, outwardsAt: (v: number) => number): Point[] =>
+    evenly(25, (t) => lerp(0.12, 0.92, t)).map((v) => rolls[side](outwardAt(side, outwardsAt(v)), v));
+  const sewn = (side: Side): ClothPanel[] => [
+    { ...rollOf(side), texture },
+    stitch(
+      "glint",
+      lineOn(side, (v) => brimAt(v) + 0.08),
+    ),
+    stitch(
+      "seam",
+      lineOn(side, (v) => brimAt(v) + 0.3),
+    ),
+  ];
   const inside: Panel = {
     source: flat.left,
     target: patchOf(
@@ -115,5 +156,8 @@ export const drapeHood = (
     ),
     exposure: () => INSIDE_LIGHT,
   };
-  return { back: [inside], front: [...SIDES.map(shadowOf), ...SIDES.map(rollOf)] };
+  return {
+    back: [{ ...inside, texture }],
+    front: [...SIDES.map((side) => ({ ...shadowOf(side), texture })), ...SIDES.flatMap(sewn)],
+  };
 };

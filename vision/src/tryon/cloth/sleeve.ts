@@ -30,7 +30,7 @@ import { limbTurn, skyLight, wrap } from "./wrap";
 /** How far down the arm a sleeve of each length may end. */
 const REACH: Record<SleeveLength, [number, number]> = {
   sleeveless: [0, 0],
-  short: [0.28, 0.43],
+  short: [0.21, 0.43],
   threeQuarter: [0.56, 0.78],
   long: [1, 1],
 };

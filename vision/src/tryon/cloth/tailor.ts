@@ -79,7 +79,11 @@ const restOnShoulders = ({
 
   if (neckline.finish !== "collar") {
     const asCut = shareOf(anatomy.neck) - (sleeves ? 0.16 : 0.06);
-    const share = clamp(asCut, shareAt(widthOf(base) + thickness), neckline.finish === "hood" ? 0.2 : 0.55);
+    const share = clamp(
+      asCut,
+      shareAt(widthOf(base) + thickness),
+      neckline.finish === "hood" || piece.facts.kind === "sweatshirt" ? 0.15 : 0.55,
+    );
     return { rim: along(share), neck: along(share), shoulder: shoulderFrom(share) };
   }
   const height = unit * clamp((heightAbove(neckline.neck, middleOf(neckline.rim)) * scale) / unit, ...COLLAR.height);

@@ -130,13 +130,10 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     );
 
   const finish = finishYoke(yoke, bolt, figure);
-  const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
-  const rolls = cutFrom(bolt, hood?.front ?? []);
+  const hood = hoodCloth && drapeHood(hoodCloth, bolt, figure, yoke.throat, isOpen);
+  const rolls = hood?.front ?? [];
   return {
-    back: [
-      ...(hood ? cutFrom(bolt, hood.back) : finish.back),
-      ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : []),
-    ],
+    back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
     front: [
       ...finish.under,
       ...cutFrom(bolt, layer === "outer" ? partFronts(closed, yoke, piece, form) : [closed]),

@@ -1,9 +1,11 @@
 import type { Size } from "../../geometry/box";
-import { clamp, evenly, lerp, quantile, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
+import type { Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
-import { shrink } from "../../image/distance";
-import { areaOf, luminanceOf, maskFrom } from "../../image/mask";
+import { grow } from "../../image/distance";
+import { areaOf, inverseOf, luminanceOf, maskFrom } from "../../image/mask";
 import { copyRaster, type Raster } from "../../image/raster";
+import { findRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
 import type { Spare } from "./spareCloth";
@@ -17,8 +19,8 @@ const BLOTCH = 0.1;
 const SHADING = { deepest: 0.55, brightest: -0.3 };
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
 const MARK = { plain: 0.09, varied: 0.16 };
-/** Marks on more than this share of the cloth are a scattered print. */
-const MOST_MARKED = 0.035;
+/** Marks on more than this share of the cloth, or more of them than this, are a scattered print. */
+const MOST_MARKS = { share: 0.035, count: 4 };
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
@@ -44,14 +46,24 @@ const withoutMarks = (cloth: Raster, leeway: number): Raster => {
     const [darkest, lightest] = usualRange(levels).map((level, end) => level * Math.exp(end ? leeway : -leeway));
     levels.forEach((level, index) => (clean.data[index] *= Number(level > darkest && level < lightest)));
   }
-  if (areaOf(clean) < (1 - MOST_MARKED) * clean.data.length) return cloth;
-  return spreadOpaque(cloth, shrink(clean, 0.012 * cloth.width));
+  const marks = inverseOf(clean);
+  if (areaOf(marks) > MOST_MARKS.share * marks.data.length) return cloth;
+  const around = grow(marks, 0.012 * cloth.width);
+  if (findRegions(grow(marks, 0.03 * cloth.width)).regions.length > MOST_MARKS.count) return cloth;
+  return spreadOpaque(cloth, inverseOf(around));
 };
 
 /** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */
-export const cutSpare = (picture: Raster, { patch, length, pattern }: Spare, { width, height }: Size): Raster => {
+export const cutSpare = (
+  picture: Raster,
+  { patch, breadth, length, pattern }: Spare,
+  { width, height }: Size,
+): Raster => {
   const longest = (pattern === "plain" ? 2 : 1.1) * length;
-  const cloth = unwarp(picture, patch, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });
+  // What the cloth lacks in breadth is mirrored at its sides, where a sleeve turns away.
+  const widened: Patch = (u, v) =>
+    patch(toAndFro(0.5 + ((u - 0.5) * width) / (pattern === "plain" ? width : breadth)), v);
+  const cloth = unwarp(picture, widened, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });
   return pattern === "busy" ? cloth : withoutMarks(cloth, MARK[pattern]);
 };
 

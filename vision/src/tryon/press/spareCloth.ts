@@ -1,6 +1,6 @@
 import { byRow } from "../../geometry/byRow";
 import { between } from "../../geometry/point";
-import { evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
+import { evenly, indexOfLargest, lerp, mean, median, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
 import type { Flat } from "../cloth/flat";
@@ -12,11 +12,12 @@ type Pattern = "plain" | "varied" | "busy";
 /** Part of a garment's body that is of the same cloth as its sleeves. */
 export type Spare = {
   patch: Patch;
+  breadth: number;
   length: number;
   pattern: Pattern;
   /** The share of the sleeves whose colours it lacks. */
   lost: number;
-  /** In logarithms: how much less its brightness varies than theirs. */
+  /** In logarithms: how much shallower its shadows are than theirs. */
   calmer: number;
 };
 
@@ -32,10 +33,16 @@ const LEEWAY = {
   onBody: [[0.12, 0.25], [0.06, 0.06], [0.06, 0.06]],
   inSleeveShadow: [[0.75, 0.2], [0.1, 0.1], [0.12, 0.1]],
 };
+/** Light that bounces in a fold deepens the cloth's tint, by up to this much for each step of darkness. */
+const FOLD_TINT = 0.7;
 /** More of other colours than this share is a print or lettering, which must not reach the sleeve. */
 const MOST_FOREIGN: Record<Pattern, number> = { plain: 0.012, varied: 0.025, busy: 0.1 };
 /** In logarithms: the least range of varied cloth, and the least usual step between samples of busy cloth. */
 const LEAST = { range: 0.4, step: 0.09 };
+/** The least share of a print's contrast that sleeves of the same cloth have. */
+const LEAST_CONTRAST = 0.5;
+/** In logarithms: the most that shade changes the usual brightness of a sleeve. */
+const MOST_OFF_TONE = 0.35;
 
 /** For brightness and each tint, its values all over a patch. */
 type Palette = number[][];
@@ -55,19 +62,26 @@ const paletteOf = (seen: Rgb[]): Palette => {
   ];
 };
 
-const shareOutside = (palette: Palette, other: Palette, leeway: number[][]): number => {
+const shareOutside = (palette: Palette, other: Palette, leeway: number[][], foldTint = 0): number => {
   const ranges = other.map((tone, at) => [quantile(tone, 0.02) - leeway[at][0], quantile(tone, 0.98) + leeway[at][1]]);
+  const darkest = quantile(other[0], 0.02);
   const isOutside = (index: number): boolean =>
-    ranges.some(([low, high], at) => !(palette[at][index] >= low && palette[at][index] <= high));
+    ranges.some(([low, high], at) => {
+      const slack = at && foldTint * Math.max(0, darkest - palette[0][index]);
+      return !(palette[at][index] >= low - slack && palette[at][index] <= high + slack);
+    });
   return mean(palette[0].map((_, index) => Number(isOutside(index))));
 };
 
-const contrastOf = ([brightness]: Palette): number => quantile(brightness, 0.99) - quantile(brightness, 0.01);
+const spreadOf = ([brightness]: Palette, from: number, to: number): number =>
+  quantile(brightness, to) - quantile(brightness, from);
 
-const patternOf = ([brightness]: Palette): Pattern => {
-  const range = quantile(brightness, 0.92) - quantile(brightness, 0.08);
-  const stride = median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before])));
-  if (stride > LEAST.step && contrastOf([brightness]) < 1.9 * range) return "busy";
+const strideOf = ([brightness]: Palette): number =>
+  median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before])));
+
+const patternOf = (palette: Palette): Pattern => {
+  const [range, stride] = [spreadOf(palette, 0.08, 0.92), strideOf(palette)];
+  if (stride > LEAST.step && spreadOf(palette, 0.01, 0.99) < 1.9 * range) return "busy";
   return range > LEAST.range || stride > LEAST.step / 2 ? "varied" : "plain";
 };
 
@@ -90,11 +104,26 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
       const palette = paletteOf(coloursOf(picture, patch));
       const pattern = patternOf(palette);
       if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[pattern])) return [];
-      const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow);
-      const calmer = contrastOf(own) - contrastOf(palette);
-      const merit = calmer + Math.abs(inner - outer) * (bottom - top) - 2.5 * lost;
-      return { patch, length: (bottom - top) * body.length, pattern, lost, calmer, merit };
+      // Plain sleeves on a printed body have its colours too, but not its tone or its contrast.
+      if (Math.abs(median(own[0]) - median(palette[0])) > MOST_OFF_TONE) return [];
+      if (pattern !== "plain" && spreadOf(own, 0.2, 0.8) < LEAST_CONTRAST * spreadOf(palette, 0.2, 0.8)) return [];
+      const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow, FOLD_TINT);
+      const calmer = spreadOf(own, 0.01, 0.5) - spreadOf(palette, 0.01, 0.5);
+      const [breadth, length] = [Math.abs(inner - outer) * body.widthAt(0.05), (bottom - top) * body.length];
+      const merit = Math.abs(inner - outer) * (bottom - top) - spreadOf(palette, 0.01, 0.99) - 2.5 * lost;
+      return {
+        patch,
+        breadth,
+        length,
+        pattern,
+        lost,
+        calmer,
+        merit,
+        grain: Math.log(strideOf(palette) + LEAST.step / 6),
+      };
     }),
   );
-  return candidates.sort((a, b) => b.merit - a.merit)[0] ?? null;
+  // A smooth side panel is the calmest part of a quilted jacket, but is not its cloth.
+  const usual = median(candidates.map(({ grain }) => grain));
+  return candidates[indexOfLargest(candidates.map(({ merit, grain }) => merit - Math.max(0, usual - grain)))] ?? null;
 };

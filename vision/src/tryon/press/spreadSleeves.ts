@@ -3,7 +3,7 @@ import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { across, direction, dot, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, evenly, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, smoothStep, toAndFro } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster } from "../../image/raster";
@@ -13,20 +13,17 @@ import { findSpare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */
-const WIDTH = 0.32;
-const LENGTH: Record<SleeveLength, number> = { sleeveless: 0.55, short: 0.55, threeQuarter: 0.95, long: 1.32 };
-const CUFF = { short: 0.07, long: 0.15 };
+const WIDTH = 0.42;
+const LENGTH: Record<SleeveLength, number> = { sleeveless: 0.66, short: 0.66, threeQuarter: 1.14, long: 1.58 };
+const CUFF = { short: 0.08, long: 0.18 };
 /** As a share of the chest's width: the farthest that the armpit is taken to lie down the sleeve. */
-const HIGHEST_CAP = 0.55;
+const HIGHEST_CAP = 0.66;
 /** A pattern that is stretched by the first factor is seen to be larger than on the body, and by the second is a smear. */
-const STRETCH = [1.25, 1.9] as const;
-/** In logarithms: from a sleeve with a little more shading than the body to one that is all folds. */
-const CRUMPLED = [0.3, 0.7] as const;
+const STRETCH = [1.5, 2.4] as const;
+/** In logarithms: from a sleeve with a little deeper shadows than the body to one that is all folds. */
+const CRUMPLED = [0.15, 0.5] as const;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, varied: 0.14, busy: 0.25 };
-
-/** Runs from 0 to 1 and back, again and again. */
-const toAndFro = (t: number): number => Math.abs(t - 2 * Math.round(t / 2));
 
 /** The sleeve's own cloth with its grain square. Where there is far too little of it, some is used again. */
 const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { raster: Raster; stretch: number } => {
