@@ -1,7 +1,9 @@
 import type { Size } from "../../geometry/box";
 import { clamp } from "../../geometry/scalar";
+import { type Mask, sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { blendPixel, createLayer, type Layer } from "./layer";
+import { FINENESS, sheenAt } from "./shading";
 
 type Vertex = {
   /** Where it lands in the picture. */
@@ -10,6 +12,9 @@ type Vertex = {
   /** Where it lies in the texture. */
   textureX: number;
   textureY: number;
+  /** Its place in the mesh. */
+  column: number;
+  row: number;
   /** Multiplies the texture's colour. */
   light: number;
   /** Grey levels added to it: the only way that a fold shows on black cloth. */
@@ -21,6 +26,9 @@ type Vertex = {
 /** A grid of vertices, row by row. Later rows are drawn over earlier ones. */
 export type Mesh = Vertex[][];
 
+/** `foldLight` stretches over the whole mesh, and lights it more finely than its vertices can. */
+type Paint = { texture: Raster; foldLight?: Mask };
+
 const edgeXAt = (from: Vertex, to: Vertex, y: number): number =>
   from.x + ((to.x - from.x) * (y - from.y)) / (to.y - from.y);
 
@@ -29,7 +37,8 @@ const blendTexels = (data: Uint8ClampedArray, upper: number, lower: number, righ
   (data[lower] * (1 - right) + data[lower + 4] * right) * down;
 
 /** `a`, `b` and `c` are in order from the top. Neighbours compute a shared edge alike, so no pixel is missed or hit twice. */
-const fillSorted = (layer: Layer, { data, width, height }: Raster, a: Vertex, b: Vertex, c: Vertex): void => {
+const fillSorted = (layer: Layer, { texture, foldLight }: Paint, a: Vertex, b: Vertex, c: Vertex): void => {
+  const { data, width, height } = texture;
   const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
   const lastRow = Math.min(Math.ceil(c.y - 0.5), layer.top + layer.height);
   for (let row = Math.max(Math.ceil(a.y - 0.5), layer.top); row < lastRow; row++) {
@@ -60,8 +69,17 @@ const fillSorted = (layer: Layer, { data, width, height }: Raster, a: Vertex, b:
       const coverage = blendTexels(data, upper + 3, lower + 3, right, down) / 255;
       const opacity = clamp(a.opacity * towardA + b.opacity * towardB + c.opacity * towardC) * coverage;
       if (!(opacity > 0.002)) continue;
-      const light = a.light * towardA + b.light * towardB + c.light * towardC;
-      const sheen = a.sheen * towardA + b.sheen * towardB + c.sheen * towardC;
+      let light = a.light * towardA + b.light * towardB + c.light * towardC;
+      let sheen = a.sheen * towardA + b.sheen * towardB + c.sheen * towardC;
+      if (foldLight) {
+        light *= sampleMask(
+          foldLight,
+          FINENESS * (a.column * towardA + b.column * towardB + c.column * towardC) + 0.5,
+          FINENESS * (a.row * towardA + b.row * towardB + c.row * towardC) + 0.5,
+        );
+        sheen = sheenAt(light);
+        light -= sheen / 255;
+      }
       const at = ((row - layer.top) * layer.width + column - layer.left) * 4;
       const red = blendTexels(data, upper, lower, right, down) * light + sheen;
       const green = blendTexels(data, upper + 1, lower + 1, right, down) * light + sheen;
@@ -71,13 +89,14 @@ const fillSorted = (layer: Layer, { data, width, height }: Raster, a: Vertex, b:
   }
 };
 
-const fillTriangle = (layer: Layer, texture: Raster, a: Vertex, b: Vertex, c: Vertex): void => {
-  if (a.y > b.y) fillTriangle(layer, texture, b, a, c);
-  else if (b.y > c.y) fillTriangle(layer, texture, a, c, b);
-  else fillSorted(layer, texture, a, b, c);
+const fillTriangle = (layer: Layer, paint: Paint, a: Vertex, b: Vertex, c: Vertex): void => {
+  if (a.y > b.y) fillTriangle(layer, paint, b, a, c);
+  else if (b.y > c.y) fillTriangle(layer, paint, a, c, b);
+  else fillSorted(layer, paint, a, b, c);
 };
 
-export const drawMesh = (mesh: Mesh, texture: Raster, picture: Size): Layer => {
+export const drawMesh = (mesh: Mesh, texture: Raster, picture: Size, foldLight?: Mask): Layer => {
+  const paint = { texture, foldLight };
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const row of mesh) {
     for (const { x, y } of row) {
@@ -91,8 +110,8 @@ export const drawMesh = (mesh: Mesh, texture: Raster, picture: Size): Layer => {
   for (let row = 1; row < mesh.length; row++) {
     const [above, below] = [mesh[row - 1], mesh[row]];
     for (let column = 1; column < below.length; column++) {
-      fillTriangle(layer, texture, above[column - 1], above[column], below[column - 1]);
-      fillTriangle(layer, texture, above[column], below[column], below[column - 1]);
+      fillTriangle(layer, paint, above[column - 1], above[column], below[column - 1]);
+      fillTriangle(layer, paint, above[column], below[column], below[column - 1]);
     }
   }
   return layer;

@@ -1,12 +1,13 @@
 import { pathLength } from "../../geometry/path";
 import { across, direction, distance, dot, type Point } from "../../geometry/point";
-import { evenly } from "../../geometry/scalar";
+import { evenly, lerp } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
+import { createMask, type Mask, maskFrom } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import type { Scene } from "../scene";
 import type { Layer } from "./layer";
 import { drawMesh, type Mesh } from "./mesh";
-import { shadingUnder } from "./shading";
+import { FINENESS, lightCloth, type Node } from "./shading";
 
 /** A number at each place of a patch. */
 export type Field = (u: number, v: number) => number;
@@ -28,81 +29,81 @@ export type Panel = {
 };
 
 /** In a standard look's pixels: close enough that a fold's shading shows no facets. */
-const VERTEX_SPACING = { shaded: 3, plain: 4.5 };
+const VERTEX_SPACING = { shaded: 3.3, plain: 4.5 };
 /** The camera looks slightly down on folds, so what stands out also sits lower, and stripes bend with it. */
 const RELIEF_DROP = 0.45;
-
-type Node = Point & { u: number; v: number; height: number; turn: number; exposure: number };
 
 const vertexCount = (line: (t: number) => Point, spacing: number): number =>
   Math.ceil(pathLength(evenly(9, line)) / spacing) + 2;
 
-const nodesAcross = (
-  { target, relief, turn: turnAt, exposure: exposureAt }: Panel,
-  v: number,
-): ((u: number) => Node) => {
-  const sideways = direction(target(0, v), target(1, v));
-  return (u) => {
-    const { x, y } = target(u, v);
-    const height = relief?.(u, v) ?? 0;
-    const turn = turnAt?.(u, v) ?? 0;
-    // At the edges a fold stands out sideways, which is what breaks up the outline.
-    return {
-      x: x + sideways.x * turn * height,
-      y: y + (sideways.y * turn + RELIEF_DROP) * height,
-      u,
-      v,
-      height,
-      turn,
-      exposure: exposureAt?.(u, v) ?? 1,
-    };
-  };
+/** A fold at the `edge` stands out sideways, which breaks up the outline. A furrow there could open a seam. */
+const raised = ({ x, y, turn }: Node, sideways: Point, height: number, edge: number): Point => {
+  const aside = turn * Math.max(0.7 * edge, 0.4 * edge);
+  return { x: x + sideways.x * aside, y: y + sideways.y * aside + RELIEF_DROP * lerp(height, edge, turn ** 4) };
+};
+
+const nodeAt = ({ target, turn }: Panel, u: number, v: number): Node => {
+  const { x, y } = target(u, v);
+  return { x, y, turn: turn?.(u, v) ?? 0 };
 };
 
 /** Where a panel's cloth lands once its folds have moved it. */
 export const foldedTarget =
   (panel: Panel): Patch =>
-  (u, v) =>
-    nodesAcross(panel, v)(u);
+  (u, v) => {
+    const [height, left, right] = [u, 0, 1].map((across) => panel.relief?.(across, v) ?? 0);
+    return raised(nodeAt(panel, u, v), direction(panel.target(0, v), panel.target(1, v)), height, lerp(left, right, u));
+  };
 
 const layNodes = (panel: Panel, zoom: number): Node[][] => {
   const spacing = VERTEX_SPACING[panel.turn || panel.exposure ? "shaded" : "plain"] / Math.sqrt(zoom);
   const columns = Math.max(...evenly(4, (v) => vertexCount((u) => panel.target(u, v), spacing)));
   const rows = Math.max(...evenly(2, (u) => vertexCount((v) => panel.target(u, v), spacing)));
-  return evenly(rows, (v) => evenly(columns, nodesAcross(panel, v)));
+  return evenly(rows, (v) => evenly(columns, (u) => nodeAt(panel, u, v)));
+};
+
+const fineHeights = ({ relief }: Panel, nodes: Node[][]): Mask => {
+  const [across, down] = [nodes[0].length, nodes.length].map((count) => FINENESS * (count - 1));
+  const size = { width: across + 1, height: down + 1 };
+  return relief ? maskFrom(size, (_, x, y) => relief(x / across, y / down)) : createMask(size);
 };
 
 export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Scene): Layer => {
   const { zoom, softness } = scene;
   const nodes = layNodes(panel, zoom);
-  const shade = shadingUnder(scene.lighting);
+  const heights = fineHeights(panel, nodes);
   const [firstRow, lastRow] = [nodes[0], nodes[nodes.length - 1]];
-  const mesh: Mesh = nodes.map((row, rowIndex) =>
-    row.map((node, column) => {
-      const { u, v } = node;
-      const [left, right] = [row[column - 1] ?? node, row[column + 1] ?? node];
-      const [above, below] = [nodes[rowIndex - 1]?.[column] ?? node, nodes[rowIndex + 1]?.[column] ?? node];
-      const { light, sheen } = panel.turn ? shade(node, left, right, above, below) : { light: node.exposure, sheen: 0 };
+  const mesh: Mesh = evenly(nodes.length, (v, row) => {
+    const line = nodes[row];
+    const sideways = direction(line[0], line[line.length - 1]);
+    const heightAt = (column: number): number => heights.data[FINENESS * (row * heights.width + column)];
+    return evenly(line.length, (u, column) => {
+      const node = line[column];
+      const [left, right] = [line[column - 1] ?? node, line[column + 1] ?? node];
+      const [above, below] = [nodes[row - 1]?.[column] ?? node, nodes[row + 1]?.[column] ?? node];
       // Where rows meet an edge at a slant, it is nearer than the way along them.
       const squareness = Math.abs(dot(direction(left, right), across(direction(above, below))));
       const toEdge =
         Math.max(0.4, squareness) *
         Math.min(
-          distance(node, row[u < 0.5 ? 0 : row.length - 1]),
+          distance(node, line[u < 0.5 ? 0 : line.length - 1]),
           distance(node, (v < 0.5 ? firstRow : lastRow)[column]),
         );
       const opacity = panel.opacity?.(u, v) ?? 1;
       const source = panel.source(u, v);
+      const { x, y } = raised(node, sideways, heightAt(column), lerp(heightAt(0), heightAt(line.length - 1), u));
       return {
-        x: node.x * zoom,
-        y: node.y * zoom,
+        x: x * zoom,
+        y: y * zoom,
         textureX: source.x * density,
         textureY: source.y * density,
-        light,
-        sheen,
+        column,
+        row,
+        light: panel.exposure?.(u, v) ?? 1,
+        sheen: 0,
         opacity: opacity === 1 ? toEdge / softness : Math.min(opacity, toEdge / softness),
       };
-    }),
-  );
-  return drawMesh(mesh, raster, scene.photo);
+    });
+  });
+  return drawMesh(mesh, raster, scene.photo, panel.turn && lightCloth(nodes, heights, scene.lighting));
 };

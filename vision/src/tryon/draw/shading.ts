@@ -1,15 +1,17 @@
-import { direction, distance, type Point } from "../../geometry/point";
+import { direction, distance, type Point, scale, subtract } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
+import { blur } from "../../image/blur";
+import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import type { Lighting } from "../body/lighting";
 
 /** The share of the light that comes from all around, under a clouded sky and in hard light. */
 const AMBIENT = { soft: 0.48, hard: 0.34 };
 /** In grey levels: what cloth reflects of the light whatever its colour. */
-const SHEEN = 34;
-/** Cloth that hangs gets less light than it did lying flat for its photo. */
-const HANGING_LIGHT = 0.98;
-/** The share of the light that a furrow loses, for each unit of its curvature in pixels. */
-const FURROW_DARKENING = 0.9;
+const SHEEN = 52;
+/** The share of a highlight that is left. With all of it, every fold would gleam like satin. */
+const MATT = 0.7;
+/** In pixels, how far cloth shades its neighbours; and the share of the light lost for each pixel that it lies below them. */
+const FURROW = { width: 3.5, darkening: 0.15 };
 
 /** How bright a surface is for its unit normal (x right, y down, z to the camera): 1 when it faces the camera. */
 export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: number, z: number) => number) => {
@@ -18,43 +20,53 @@ export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: n
   return (x, y, z) => ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
 };
 
-type Raised = Point & { height: number };
-type Shade = (
-  at: Raised & { turn: number; exposure: number },
-  left: Raised,
-  right: Raised,
-  above: Raised,
-  below: Raised,
-) => { light: number; sheen: number };
+/** In grey levels. Pale cloth shows its folds without any, and would look like plastic, so it is taken from the light. */
+export const sheenAt = (light: number): number => SHEEN * Math.max(-0.1, light - 0.87);
 
-const bending = (before: Raised, at: Raised, after: Raised): number =>
-  before === at || after === at
-    ? 0
-    : (4 * (before.height + after.height - 2 * at.height)) / Math.max(16, distance(before, after) ** 2);
+/** A place of the cloth in a standard look, and how far it has turned round the body there. */
+export type Node = Point & { turn: number };
 
-/** Lights a point of cloth by the way it turns round the body and by the slope of the folds between its neighbours. */
-export const shadingUnder = (lighting: Lighting): Shade => {
+/** Folds are lit at this many steps between two nodes, as their creases are far finer than the cloth's outline. */
+export const FINENESS = 2;
+
+/** The way that one fine step goes, between the neighbours of the node at `index`. */
+const stepAt = (index: number, count: number, nodeAt: (index: number) => Node): Point => {
+  const [from, to] = [Math.max(0, index - 1), Math.min(count - 1, index + 1)];
+  return scale(subtract(nodeAt(to), nodeAt(from)), 1 / (FINENESS * (to - from)));
+};
+
+/** Lights cloth by the way it turns round the body, by the slope of its folds, and by how deep it lies among them. */
+export const lightCloth = (nodes: Node[][], heights: Mask, lighting: Lighting): Mask => {
   const brightness = brightnessUnder(lighting);
-  return (at, left, right, above, below) => {
-    const { turn, exposure } = at;
-    const area = (right.x - left.x) * (below.y - above.y) - (right.y - left.y) * (below.x - above.x) || 1;
-    const riseAcross = right.height - left.height;
-    const riseDown = below.height - above.height;
-    const slopeX = clamp((riseAcross * (below.y - above.y) - riseDown * (right.y - left.y)) / area, -1.2, 1.2);
-    const slopeY = clamp((riseDown * (right.x - left.x) - riseAcross * (below.x - above.x)) / area, -1.2, 1.2);
-    const sideways = direction(left, right);
-    const x = turn * sideways.x - slopeX;
-    const y = turn * sideways.y - slopeY;
-    const z = Math.sqrt(Math.max(0.04, 1 - turn * turn));
-    const length = Math.sqrt(x * x + y * y + z * z);
-    const curvature = bending(left, at, right) + bending(above, at, below);
-    const light =
-      HANGING_LIGHT *
-      exposure *
-      brightness(x / length, y / length, z / length) *
-      clamp(1 - FURROW_DARKENING * curvature, 0.8, 1.04);
-    // Pale cloth shows its folds without any, and would look like plastic.
-    const sheen = SHEEN * Math.max(-0.2, light - 0.82);
-    return { light: light - sheen / 255, sheen };
-  };
+  const { width, height, data } = heights;
+  const [rows, columns] = [nodes.length, nodes[0].length];
+  const turns = maskFrom({ width: columns, height: rows }, (_, column, row) => nodes[row][column].turn);
+  const spacing = distance(nodes[0][columns >> 1], nodes[rows - 1][columns >> 1]) / height;
+  const around = blur(heights, FURROW.width / Math.max(0.5, spacing)).data;
+  const light = createMask(heights);
+  for (let row = 0; row < rows; row++) {
+    for (let column = 0; column < columns; column++) {
+      const right = stepAt(column, columns, (at) => nodes[row][at]);
+      const down = stepAt(row, rows, (at) => nodes[at][column]);
+      const area = right.x * down.y - right.y * down.x || 1;
+      const sideways = direction({ x: 0, y: 0 }, right);
+      for (let y = row * FINENESS; y < Math.min(height, (row + 1) * FINENESS); y++) {
+        for (let x = column * FINENESS; x < Math.min(width, (column + 1) * FINENESS); x++) {
+          const at = y * width + x;
+          const inner = clamp(y, 1, height - 2) * width + clamp(x, 1, width - 2);
+          const riseAcross = (data[inner + 1] - data[inner - 1]) / 2;
+          const riseDown = (data[inner + width] - data[inner - width]) / 2;
+          const turn = sampleMask(turns, x / FINENESS + 0.5, y / FINENESS + 0.5);
+          const normalX = turn * sideways.x - clamp((riseAcross * down.y - riseDown * right.y) / area, -1.2, 1.2);
+          const normalY = turn * sideways.y - clamp((riseDown * right.x - riseAcross * down.x) / area, -1.2, 1.2);
+          const normalZ = Math.sqrt(Math.max(0.04, 1 - turn * turn));
+          const length = Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ);
+          const lit = brightness(normalX / length, normalY / length, normalZ / length);
+          light.data[at] =
+            Math.min(lit, lerp(1, lit, MATT)) * clamp(1 - FURROW.darkening * (around[at] - data[at]), 0.7, 1.03);
+        }
+      }
+    }
+  }
+  return light;
 };

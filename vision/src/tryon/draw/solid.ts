@@ -85,6 +85,8 @@ const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
         y: place.y * zoom * 2,
         textureX: x * texture.density,
         textureY: y * texture.density,
+        column,
+        row,
         light: lerp(1, light, modelling?.(u, v) ?? 1) * (exposure?.(u, v) ?? 1),
         sheen: gloss * facing(normal, halfway) ** POLISH,
         opacity: opacity?.(u, v) ?? 1,
