@@ -14,7 +14,7 @@ export const FLARE = 14;
 /** In logarithms: how far cloth may differ from the ground in tint and in brightness, and still be the ground. */
 const TOLERANCE = { tint: 0.35, brightness: 0.4 };
 /** As shares of the longer side: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
-const SCALES = { any: [0.25, 0.25, 0.12, 0.06], denim: [0.25, 0.25], tint: 0.1 };
+const SCALES = { any: [0.25, 0.25, 0.12, 0.06], denim: [0.25, 0.25], tint: [0.1, 0.025] };
 const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth without creases looks like paper: the depth in logarithms that is left, and the share of the rest that is removed. */
 const CREASE = { left: 0.11, removed: 0.75 };
@@ -25,6 +25,8 @@ const PALE: Colour[] = ["white", "lightGrey", "cream"];
 const NEUTRAL: Colour[] = [...PALE, "grey", "beige", "tan", "olive"];
 /** In logarithms, against the ground: where a stain begins, and where it is whole. A pastel print is not as dark. */
 const STAIN = { darker: [0.1, 0.35], yellower: [0, 0.04], pinker: [0.04, 0.02], removed: 0.8 } as const;
+/** In logarithms: a lamp beside a window tints cloth by about this much at most. More is its own colour. */
+const STRONGEST_CAST = 0.13;
 /** The share of a plain piece that is of the ground's colour. */
 const PLAIN = 0.7;
 const MOSTLY_PLAIN = 0.55;
@@ -121,7 +123,12 @@ const readShading = (small: Raster, { category, kind, colour }: GarmentFacts): S
   );
   const channels = tones.tints.map((tint) => {
     const usual = median(onCloth(tint));
-    const cast = meanAround(weights, (index) => (isPlain ? tint[index] - usual : 0), SCALES.tint);
+    const cast = createMask(small).data;
+    const left = (index: number): number => tint[index] - usual - cast[index];
+    for (const scale of isPlain ? SCALES.tint : [])
+      meanAround(weights, (index) => left(index) * bell(left(index), 0, STRONGEST_CAST), scale).forEach(
+        (more, index) => (cast[index] += more),
+      );
     return maskFrom(small, (index) =>
       clamp(shade[index] + lerp(cast[index], tint[index] - usual, stains[index]), -MOST_CHANGE, MOST_CHANGE),
     );
