@@ -1,5 +1,7 @@
 import { boxBlur } from "../image/blur";
 import { depthInside } from "../image/distance";
+import { maskFrom } from "../image/mask";
+import { oddnessAt } from "./oddness";
 import { bridgeGaps } from "./bridge";
 import type { Level } from "./pyramid";
 
@@ -9,6 +11,10 @@ const [COMPARED, COPIED, FARTHEST] = [3, 2, 18];
 const GUESS_WEIGHT = 0.02;
 /** A source's cost grows by this share for each pixel to the side, and up or down. */
 const [DRIFT_COST, CLIMB_COST] = [0.02, 0.06];
+/** A colour is common if this share of the scene has it within these many pixels. */
+const COMMON = { share: 0.15, reach: { width: 36, height: 9 } };
+/** Each level by which a source's colours are rare costs as much as a level of mismatch on this many pixels. */
+const SHOWY_COST = 18;
 
 const stepsWithin = (reach: number): { x: number; y: number }[] =>
   Array.from({ length: (2 * reach + 1) ** 2 }, (_, at) => ({
@@ -17,9 +23,16 @@ const stepsWithin = (reach: number): { x: number; y: number }[] =>
   })).sort((a, b) => Math.hypot(a.x, a.y) - Math.hypot(b.x, b.y));
 const [COMPARED_STEPS, COPIED_STEPS, SOURCE_STEPS] = [COMPARED, COPIED, FARTHEST].map(stepsWithin);
 
+/** In squared levels: how much the patch around each pixel draws the eye, as a sign or a bright vest does. */
+const showinessOf = (level: Level): Float32Array => {
+  const company = { ...COMMON, counts: level.unknown.map((isGap) => 1 - isGap) };
+  const rarity = maskFrom(level, (index) => (level.unknown[index] ? 0 : oddnessAt(level, index, company) ** 2));
+  return boxBlur(rarity, COPIED).data;
+};
+
 /**
  * A first guess for a scene: the smooth one, replaced from the rim inward with copies of what lies nearby. That carries
- * slanted edges on, and leaves no fog between a dark wall and a pale floor.
+ * slanted edges on, and leaves no fog between a dark wall and a pale floor. What draws the eye is copied least.
  */
 export const growInward = (level: Level): void => {
   bridgeGaps(level);
@@ -28,6 +41,7 @@ export const growInward = (level: Level): void => {
   const [depth, nearHole] = [depthInside(hole).data, boxBlur(hole, COMPARED).data];
   const isWithin = (x: number, y: number, margin: number): boolean =>
     x >= margin && y >= margin && x < width - margin && y < height - margin;
+  const showiness = showinessOf(level);
   const isGuess = unknown.slice();
   const gaps = [...unknown.keys()].filter((index) => unknown[index]).sort((a, b) => depth[a] - depth[b]);
   for (const gap of gaps) {
@@ -42,7 +56,7 @@ export const growInward = (level: Level): void => {
       const shift = y * width + x;
       if (!isWithin(column + x, row + y, COMPARED) || nearHole[gap + shift] > 0) continue;
       const factor = 1 + DRIFT_COST * Math.abs(x) + CLIMB_COST * Math.abs(y);
-      let cost = 0;
+      let cost = SHOWY_COST * showiness[gap + shift];
       for (let step = 0; step < compared.length && cost < lowest; step++) {
         const weight = factor * (isGuess[compared[step]] ? GUESS_WEIGHT : 1);
         for (let at = compared[step] * 4, end = at + 4; at < end; at++) {

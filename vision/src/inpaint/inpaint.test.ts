@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { noise } from "../geometry/noise";
 import { seededRandom } from "../geometry/random";
 import { mean } from "../geometry/scalar";
 import { createMask, maskFrom } from "../image/mask";
@@ -45,6 +46,24 @@ describe("inpaint", () => {
     ["the slanted foot of a wall", (x, y) => (y < 290 - x / 2 ? 70 : 220)],
   ])("grows %s inward", (_, greyAt) => {
     expect(errorOf(inpaint(photograph(greyAt), PERSON, PERSON, growInward), greyAt)).toBeLessThan(5);
+  });
+
+  test("does not repeat a bright sign that stands beside the person", () => {
+    const street = (x, y) => (Math.hypot(x - 100, y - 200) < 16 || Math.hypot(x - 40, y - 200) < 16 ? 255 : 70);
+    const deepInside = rectangle(135, 80, 210, 330);
+    expect(Math.max(...levelsIn(inpaint(photograph(street), PERSON, PERSON, growInward), deepInside))).toBeLessThan(
+      110,
+    );
+  });
+
+  test("makes no sharp edge in a background that is out of focus", () => {
+    const blurred = (x, y) => 128 + 110 * noise(x / 30, y / 30);
+    const steepestIn = (picture) => {
+      const [here, beside] = [0, 1].map((step) => levelsIn(picture, rectangle(114 + step, 84, 205 + step, 326)));
+      return Math.max(...here.map((level, at) => Math.abs(level - beside[at])));
+    };
+    const real = steepestIn(photograph(blurred, createMask(SIZE)));
+    expect(steepestIn(inpaint(photograph(blurred), PERSON, PERSON, growInward))).toBeLessThan(1.7 * real);
   });
 
   test("keeps the photo's grain", () => {

@@ -5,7 +5,7 @@ import { type Mask, maskFrom } from "../image/mask";
 import { copyRaster, type Raster } from "../image/raster";
 import { bridgeGaps } from "./bridge";
 import { PatchField } from "./patchField";
-import { coarser, finestLevel, type Level } from "./pyramid";
+import { coarser, finestLevel, softened, type Level } from "./pyramid";
 import { hideSeam } from "./seam";
 
 /** Pixels this close to the person are tinted by them, and are not copied. */
@@ -27,7 +27,9 @@ const synthesise = (level: Level, depth: number, random: () => number, guess: Fi
   const { spacing, rounds, farthest } = EFFORT[Math.min(depth, EFFORT.length - 1)];
   const field = new PatchField(level, spacing, random);
   if (level.width * level.height > COARSEST_AREA && Math.min(level.width, level.height) > 1) {
-    field.inherit(synthesise(coarser(level), depth + 1, random, guess));
+    const coarse = synthesise(coarser(level), depth + 1, random, guess);
+    if (depth === 0) hideSeam(coarse.level, coarse.paint());
+    field.inherit(coarse);
   } else {
     guess(level);
     for (const way of [1, -1, 1]) field.search(way, level.width);
@@ -50,7 +52,7 @@ export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGues
   );
   const unknown = maskFrom(photo, (index) => Number(touched.data[index] > 0));
   const level = finestLevel(photo, unknown);
-  hideSeam(level, synthesise(level, 0, seededRandom(1), guess).paint());
+  synthesise(level, 0, seededRandom(1), guess).paintDetail();
 
   const result = copyRaster(photo);
   for (let index = 0; index < hole.data.length; index++) {

@@ -1,7 +1,7 @@
 import { clamp } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { depthInside } from "../image/distance";
-import type { Level } from "./pyramid";
+import { type Level, softened } from "./pyramid";
 
 /** A patch reaches this many pixels each way from its centre. */
 const REACH = 4;
@@ -137,6 +137,32 @@ export class PatchField {
       }
     }
     return painted;
+  }
+
+  /** Softens the unknown pixels and gives them only the sources' fine detail, so that no step shows where copies meet. */
+  paintDetail(): void {
+    const { width, data, unknown } = this.level;
+    const soft = softened(this.level);
+    const sums = new Float32Array(data.length);
+    for (const target of this.targets) {
+      if (!this.sourceOf[target]) continue;
+      const shift = 4 * (this.sourceOf[target] - target);
+      for (let row = 0, bristle = 0; row < SIDE; row++) {
+        for (let at = 4 * (target + (row - REACH) * width - REACH), end = at + 4 * SIDE; at < end; at += 4) {
+          const weight = BRUSH[bristle++];
+          const from = at + shift;
+          sums[at] += weight * (data[from] - soft[from]);
+          sums[at + 1] += weight * (data[from + 1] - soft[from + 1]);
+          sums[at + 2] += weight * (data[from + 2] - soft[from + 2]);
+          sums[at + 3] += weight;
+        }
+      }
+    }
+    for (let index = 0; index < unknown.length; index++) {
+      if (!unknown[index]) continue;
+      const weight = sums[index * 4 + 3] || 1;
+      for (let at = index * 4; at < index * 4 + 3; at++) data[at] = soft[at] + sums[at] / weight;
+    }
   }
 
   /** The nearest place for a patch's centre along one side of the level. */

@@ -11,6 +11,8 @@ export type Level = Raster & { unknown: Uint8Array };
 const ROUGHNESS_RADIUS = 3;
 /** One level of difference between neighbours counts as much as this many levels of colour. */
 const ROUGHNESS_GAIN = 3;
+/** In pixels: the width of what counts as fine detail. */
+const DETAIL = 8;
 
 export const finestLevel = (photo: Raster, unknown: Mask): Level => {
   const { data: grey, width } = luminanceOf(photo);
@@ -42,4 +44,37 @@ export const coarser = (fine: Level): Level => {
     }
   }
   return { width, height, data, unknown };
+};
+
+/** Averages each pixel with the next ones, `step` apart, in place. Red and blue are summed in one word. */
+const smear = (words: Int32Array, start: number, step: number, count: number): void => {
+  const last = start + (count - 1) * step;
+  let [redAndBlue, green] = [0, 0];
+  for (let place = 1 - DETAIL, index = start + place * step; place < count; place++, index += step) {
+    const entering = words[place + DETAIL <= count ? index + (DETAIL - 1) * step : last];
+    redAndBlue += entering & 0xff00ff;
+    green += entering & 0xff00;
+    if (place < 0) continue;
+    const leaving = words[index];
+    // Half of the passes round a tie down, or the picture would get lighter.
+    const half = step > 0 ? DETAIL / 2 : DETAIL / 2 - 1;
+    words[index] = (((redAndBlue + half * 0x10001) / DETAIL) & 0xff00ff) | (((green + half * 0x100) / DETAIL) & 0xff00);
+    redAndBlue -= leaving & 0xff00ff;
+    green -= leaving & 0xff00;
+  }
+};
+
+/** The level's colours without their fine detail. */
+export const softened = ({ width, height, data }: Level): Uint8ClampedArray => {
+  const soft = data.slice();
+  const words = new Int32Array(soft.buffer);
+  for (let y = 0; y < height; y++) {
+    smear(words, y * width, 1, width);
+    smear(words, (y + 1) * width - 1, -1, width);
+  }
+  for (let x = 0; x < width; x++) {
+    smear(words, x, width, height);
+    smear(words, (height - 1) * width + x, -width, height);
+  }
+  return soft;
 };

@@ -5,11 +5,11 @@ import { spreadColour } from "../image/spread";
 import type { Level } from "./pyramid";
 
 /** The correction is smooth, so one value serves a square of this many pixels. */
-const CELL = 3;
+const CELL = 2;
 /** A larger mismatch, in levels, is a stray detail and not a change of light. */
-const MOST_SHIFT = 48;
+const MOST_SHIFT = 20;
 /** About this many pixels of the rim are averaged, which cancels their grain. */
-const RIM_SAMPLES = 6;
+const RIM_SAMPLES = 4;
 const NO_SHIFT = 128;
 
 /** Relights the copies, which come from brighter or darker places, so that they meet the real pixels without a step. */

@@ -6,17 +6,16 @@ import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
 import type { Person } from "../../person/person";
 import { type Body, packBody } from "./body";
-import { withClingingShadow } from "./clinging";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
+import { findLeftovers } from "./leftovers";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
 import { seenTone } from "./skinTone";
-import { withStraps } from "./straps";
 import { judgeHands } from "./wholeHands";
 
 /** In pixels: more would not sharpen the masks of a standard look. */
@@ -25,10 +24,12 @@ const ANALYSIS_SIDE = 2048;
 export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
   sharp(photo).flatten({ background: "#F2F0E8" });
 
+type Reading = Omit<Body, "crop" | "leftovers" | "emptyView">;
+
 /** All of a body that needs no model. `view` is the look's crop of the photo. */
-const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Omit<Body, "crop" | "emptyView"> => {
+const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Reading => {
   const tone = seenTone(view, framed);
-  const parts = withStraps(view, sweepScraps(view, framed, tone), framed.unit);
+  const parts = sweepScraps(view, framed, tone);
   const measured = measureFigure({ ...framed, parts }, wholeHands);
   const figure = { ...measured, legs: bothSides((side) => belowHemShade(view, measured.legs[side])) };
   const lighting = readLighting(view, figure, parts);
@@ -45,7 +46,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
   const body = readBody(view, framed, await judgeHands(models, view, framed));
-  const parts = await withClingingShadow(view, body.parts);
+  const leftovers = await findLeftovers(view, body.parts, framed.unit);
   return {
     crop: {
       left: crop.left / photo.width,
@@ -54,8 +55,8 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
       height: crop.height / photo.height,
     },
     ...body,
-    parts,
-    emptyView: paintOutPerson(view, body.figure, parts),
+    leftovers,
+    emptyView: paintOutPerson(view, body, leftovers),
   };
 };
 

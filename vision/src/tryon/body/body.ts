@@ -1,4 +1,5 @@
 import type { Box } from "../../geometry/box";
+import type { Area } from "../../image/area";
 import type { Raster } from "../../image/raster";
 import { type ByteMask, fromBytes, pack, toBytes, unpack } from "../packing";
 import type { Figure } from "./figure";
@@ -14,19 +15,26 @@ export type Body = {
   parts: BodyParts;
   lighting: Lighting;
   skin: SkinTextures;
+  /** What clings to the person without having been read as a part of them. */
+  leftovers: Area;
   /** The look's view with the person painted out. */
   emptyView: Raster;
 };
 
 type PartName = keyof BodyParts;
-type StoredBody = Omit<Body, "parts"> & { parts: Record<PartName, ByteMask> };
+type StoredBody = Omit<Body, "parts" | "leftovers"> & { parts: Record<PartName, ByteMask>; leftovers: ByteMask };
 
 const mapParts = <From, To>(parts: Record<PartName, From>, convert: (part: From) => To): Record<PartName, To> =>
   Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, convert(part)])) as Record<PartName, To>;
 
-export const packBody = (body: Body): Uint8Array => pack({ ...body, parts: mapParts(body.parts, toBytes) });
+export const packBody = (body: Body): Uint8Array =>
+  pack({ ...body, parts: mapParts(body.parts, toBytes), leftovers: toBytes(body.leftovers) });
 
 export const unpackBody = (bytes: Uint8Array): Body => {
   const stored = unpack(bytes) as StoredBody;
-  return { ...stored, parts: mapParts(stored.parts, fromBytes) };
+  return {
+    ...stored,
+    parts: mapParts(stored.parts, fromBytes),
+    leftovers: fromBytes(stored.leftovers ?? stored.parts.belt),
+  };
 };

@@ -1,7 +1,7 @@
 import { clipBox, wholeOf } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, where } from "../../image/area";
+import { type Area, unionOf, where } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
 import { cropMask, maskFrom } from "../../image/mask";
 import { createRaster, cropRaster, type Raster } from "../../image/raster";
@@ -9,6 +9,7 @@ import { spreadColour } from "../../image/spread";
 import { growInward } from "../../inpaint/growInward";
 import { inpaint } from "../../inpaint/inpaint";
 import { blendPixel } from "../draw/layer";
+import type { Body } from "./body";
 import type { Figure } from "./figure";
 import type { BodyParts } from "./frame";
 
@@ -36,8 +37,12 @@ const continueHair = (empty: Raster, view: Raster, { levels, unit, pose }: Figur
   }
 };
 
-export const paintOutPerson = (view: Raster, figure: Figure, parts: BodyParts): Raster => {
-  const hole = grow(possibly(parts.whole), FRINGE);
+export const paintOutPerson = (
+  view: Raster,
+  { figure, parts }: Pick<Body, "figure" | "parts">,
+  leftovers: Area,
+): Raster => {
+  const hole = grow(unionOf(possibly(parts.whole), leftovers), FRINGE);
   const empty = inpaint(view, hole, hole, growInward);
   continueHair(empty, view, figure, parts);
   return empty;

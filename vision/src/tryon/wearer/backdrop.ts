@@ -1,5 +1,5 @@
 import { smoothStep } from "../../geometry/scalar";
-import { type Area, nearnessTo, where } from "../../image/area";
+import { type Area, nearnessTo, unionOf, where } from "../../image/area";
 import { resizeRaster } from "../../image/raster";
 import { FRINGE } from "../body/emptyView";
 import type { Layer } from "../draw/layer";
@@ -8,9 +8,9 @@ import type { Scene } from "../scene";
 
 const FEATHER = 3;
 
-/** What is behind the parts of the person that are `gone`. The rest of the photo is left alone. */
+/** What is behind the parts of the person that are `gone`, and their leftovers. The rest is left alone. */
 export const uncover = async (gone: Area, scene: Scene): Promise<Layer> => {
-  const near = nearnessTo(gone, FRINGE + FEATHER);
+  const near = nearnessTo(unionOf(gone, scene.leftovers), FRINGE + FEATHER);
   const photo = await resizeRaster(scene.emptyView, scene.photo);
   return lift(
     where(near, (_x, _y, index) => smoothStep(0, FEATHER, near.data[index]) / near.data[index]),

@@ -1,0 +1,46 @@
+import { expect, test } from "vitest";
+import { bell } from "../../geometry/scalar";
+import { createMask, isInside, maskFrom } from "../../image/mask";
+import { createRaster } from "../../image/raster";
+import { findLeftovers } from "./leftovers";
+
+const SIZE = { width: 480, height: 480 };
+const UNIT = 260;
+const WALL = 200;
+
+const within = (left, top, right, bottom) => (x, y) => x >= left && x < right && y >= top && y < bottom;
+const maskOf = (...shapes) => maskFrom(SIZE, (_, x, y) => Math.max(...shapes.map((shape) => shape(x, y))));
+const [BODY, SHOES, BAG] = [within(200, 0, 280, 480), within(200, 420, 280, 480), within(140, 100, 200, 160)];
+const dark = (shape) => (x, y) => (shape(x, y) ? 60 : WALL);
+
+const leftoversOn = async (greyAt, doubted = () => 0) => {
+  const view = createRaster(SIZE);
+  const greys = maskFrom(SIZE, (_, x, y) => (BODY(x, y) || BAG(x, y) ? 20 : greyAt(x, y)));
+  greys.data.forEach((grey, index) => view.data.set([grey, grey, grey, 255], index * 4));
+  const [whole, none] = [maskOf(BODY, BAG, doubted), createMask(SIZE)];
+  const parts = { whole, bag: maskOf(BAG), shoes: maskOf(SHOES), hair: none, head: none };
+  return isInside(await findLeftovers(view, parts, UNIT));
+};
+
+test.each([
+  ["a flash's shadow beside the clothes", dark(within(280, 0, 300, 480)), [294, 100]],
+  ["a strap that hangs from the bag", dark(within(150, 160, 154, 230)), [152, 224]],
+  ["a pale cigarette", (x, y) => (within(280, 240, 306, 244)(x, y) ? 235 : WALL), [303, 242]],
+])("findLeftovers takes %s", async (_, greyAt, place) => {
+  expect((await leftoversOn(greyAt))(...place)).toBe(true);
+});
+
+test.each([
+  ["the shoes' shadow", dark(within(280, 0, 300, 480)), [294, 465]],
+  ["a dark door behind the person", dark(within(280, 0, 410, 480)), [294, 100]],
+  ["a post that stands clear of them", dark(within(304, 0, 312, 480)), [308, 100]],
+  ["a kerb that runs on behind them", dark(within(0, 300, 480, 310)), [294, 305]],
+  ["a soft patch of shade", (x, y) => WALL - 50 * bell(x, 280, 60) * bell(y, 200, 60), [294, 200]],
+])("findLeftovers leaves %s", async (_, greyAt, place) => {
+  expect((await leftoversOn(greyAt))(...place)).toBe(false);
+});
+
+test("findLeftovers takes all of an umbrella that the reading only suspected in part", async () => {
+  const isTaken = await leftoversOn(dark(within(280, 200, 420, 230)), (x, y) => 0.1 * within(330, 200, 360, 230)(x, y));
+  expect(isTaken(412, 215)).toBe(true);
+});
