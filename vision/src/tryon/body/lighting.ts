@@ -26,6 +26,9 @@ const SAMPLE_STRIDE = 7;
 /** White cloth is at least this much brighter than the palest skin beside it. */
 const WHITE_OVER_SKIN = 1.2;
 
+/** Fitted to white clothes in street photos: the usual grey level of skin, and how much brighter cloth is for each more. */
+const KEY = { usual: 145, gain: 0.00155 };
+
 /** The mean colour of the chosen pixels whose brightness ranks between two shares. */
 export const colourBetween = (photo: Raster, indices: number[], low: number, high: number): Rgb => {
   const colours = indices.map((index): Rgb => [
@@ -92,10 +95,14 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
   // A yellow wall is no sign of yellow light, nor a mint cardigan of green.
   const highlights = colourBetween(photo, nearlyGrey.length ? nearlyGrey : indices, 0.92, 0.995);
   const brightest = luminance(...highlights);
-  const peakOf = (some: number[]): number => 255 * quantile([0, ...some.map((index) => grey.data[index])], 0.97);
+  const levelOf = (some: number[], share = 0.97): number =>
+    255 * quantile([0, ...some.map((index) => grey.data[index])], share);
   // The person may stand in shade before a bright street, or be all that is lit in a dark room.
-  const nearby = Math.min(255, Math.max(peakOf(onPerson), WHITE_OVER_SKIN * peakOf(onSkin)));
-  const exposure = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), 150, 250);
+  const nearby = Math.min(255, Math.max(levelOf(onPerson), WHITE_OVER_SKIN * levelOf(onSkin)));
+  const peak = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), 150, 250);
+  // Dark skin in a bright place is no sign of dim light.
+  const key = Math.max(levelOf(onSkin, 0.7), levelOf(indices, 0.5));
+  const exposure = peak * clamp(1 + KEY.gain * (key - KEY.usual), 0.91, 1.07);
   return {
     side: lightSide(grey, figure, parts),
     hardness: hardnessOf(grey, onSkin),

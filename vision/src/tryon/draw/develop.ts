@@ -1,4 +1,6 @@
 import { speckle } from "../../geometry/noise";
+import { lerp } from "../../geometry/scalar";
+import { luminance } from "../../image/raster";
 import type { Lighting } from "../body/lighting";
 import type { Scene } from "../scene";
 import type { Layer } from "./layer";
@@ -6,15 +8,23 @@ import type { Layer } from "./layer";
 /** A uniform number within ±1 has this deviation. */
 const SPECKLE_DEVIATION = 0.58;
 
-const expose = (layer: Layer, { black, white, grain }: Pick<Lighting, "black" | "white" | "grain">): Layer => {
+/** A phone that sees little but the piece boosts its colour, so that it would glow beside a face. This share is taken back. */
+const BOOST = 0.08;
+
+const expose = (
+  layer: Layer,
+  { black, white, grain }: Pick<Lighting, "black" | "white" | "grain">,
+  fading = 0,
+): Layer => {
   const { data, top } = layer;
   const [red, green, blue] = white.map((level, channel) => (level - black[channel]) / 255);
   for (let at = 0; at < data.length; at += 4) {
     if (!data[at + 3]) continue;
     const speck = (speckle(at, top) * grain) / SPECKLE_DEVIATION;
-    data[at] = black[0] + data[at] * red + speck;
-    data[at + 1] = black[1] + data[at + 1] * green + speck;
-    data[at + 2] = black[2] + data[at + 2] * blue + speck;
+    const grey = luminance(data[at], data[at + 1], data[at + 2]);
+    data[at] = black[0] + lerp(data[at], grey, fading) * red + speck;
+    data[at + 1] = black[1] + lerp(data[at + 1], grey, fading) * green + speck;
+    data[at + 2] = black[2] + lerp(data[at + 2], grey, fading) * blue + speck;
   }
   return layer;
 };
@@ -24,4 +34,4 @@ export const addGrain = (layer: Layer, { lighting: { grain } }: Scene): Layer =>
   expose(layer, { black: [0, 0, 0], white: [255, 255, 255], grain });
 
 /** Makes a layer from another photo look as if this camera had taken it, in place. */
-export const develop = (layer: Layer, { lighting }: Scene): Layer => expose(layer, lighting);
+export const develop = (layer: Layer, { lighting }: Scene): Layer => expose(layer, lighting, BOOST);

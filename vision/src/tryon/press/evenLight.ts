@@ -18,8 +18,8 @@ const SCALES = { any: [0.25, 0.25, 0.12, 0.06], denim: [0.25, 0.25], tint: [0.1,
 const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth without creases looks like paper: the depth in logarithms that is left, and the share of the rest that is removed. */
 const CREASE = { left: 0.11, removed: 0.75 };
-/** Thin, matt cloth, whose shading is creases and not quilting, pleats, cables or gloss. */
-const IRONED: Kind[] = ["tShirt", "longSleeveTop", "tankTop", "polo", "shirt", "sweatshirt", "hoodie", "trousers"];
+/** Cloth whose shading may be quilting, pleats, cables, fading or gloss. That of all other kinds is creases. */
+const NEVER_IRONED: Kind[] = [...DENIM, "puffer", "gilet", "skirt", "dress", "sweater", "shorts", "leatherJacket"];
 const PALE: Colour[] = ["white", "lightGrey", "cream"];
 /** A brown shadow on these colours reads as dirt. Only on a top or a dress might it be a print. */
 const NEUTRAL: Colour[] = [...PALE, "grey", "beige", "tan", "olive"];
@@ -107,19 +107,22 @@ const readShading = (small: Raster, { category, kind, colour }: GarmentFacts): S
     (unexplained(index) - CREASE.left * Math.tanh(unexplained(index) / CREASE.left));
   const onCloth = (values: Float32Array): number[] => pixels.map((index) => values[index]);
   const wanted = quantile(onCloth(light), WELL_LIT);
-  const isIroned = IRONED.includes(kind) && colour !== "multicolour";
+  const isIroned = !NEVER_IRONED.includes(kind) && colour !== "multicolour";
   const ofGround = (index: number): number =>
     alpha.data[index] > 0.5 && likeness(tones, ground, index, light[index] + unexplained(index)) > 0.6
       ? unexplained(index)
       : NaN;
   const folds = isIroned && !isSmooth ? hangingFolds(maskFrom(small, ofGround)) : null;
-  const shade = light.map((level, index) => level - wanted + (isIroned ? (folds?.[index] ?? creaseAt(index)) : 0));
+  const creases = light.map((_, index) => (isIroned ? (folds?.[index] ?? creaseAt(index)) : 0));
+  const shade = light.map((level, index) => level - wanted + creases[index]);
   const isWarmed =
     ["bottom", "outer"].includes(category) &&
     NEUTRAL.includes(colour) &&
     areaOf(weights) > MOSTLY_PLAIN * pixels.length;
-  const stains = cloth.map((_, index) =>
-    isWarmed || (isPlain && PALE.includes(colour)) ? stainAt(tones, ground, index, isWarmed) : 0,
+  const isStained = isWarmed || (isPlain && PALE.includes(colour));
+  // A fold that is lightened must lose its deeper colour too, or it is left as a stain.
+  const stains = creases.map((crease, index) =>
+    Math.max(STAIN.removed * smoothStep(0.02, 0.12, -crease), isStained ? stainAt(tones, ground, index, isWarmed) : 0),
   );
   const channels = tones.tints.map((tint) => {
     const usual = median(onCloth(tint));

@@ -70,11 +70,23 @@ it("leaves the fading of denim", async () => {
 
 it.each([
   ["black", "#3c3c3c", 36],
-  ["white", "#c4beb4", 226],
+  ["white", "#b6bec6", 220],
   ["grey", "#3c3c3c", 60],
 ])("brings %s cloth that was photographed as %s to level %i", async (colour, seen, level) => {
   const { cloth } = await pressed(body(seen), { colour });
   for (const channel of colourAt(cloth, { x: 150, y: 300 })) expect(Math.abs(channel - level)).toBeLessThan(5);
+});
+
+it("leaves cream cloth that is filed as white its warmth", async () => {
+  const { cloth } = await pressed(body("#e6dcc4"), { colour: "white" });
+  const [red, , blue] = colourAt(cloth, { x: 150, y: 300 });
+  expect(red - blue).toBeGreaterThan(20);
+});
+
+it("takes a window's blue patch out of cloth under a lamp", async () => {
+  const { cloth } = await pressed(`${body("#a89c94")}<circle cx="110" cy="300" r="22" fill="#9ca0a8"/>`);
+  const warmth = ([red, , blue]) => red - blue;
+  expect(warmth(colourAt(cloth, { x: 200, y: 200 })) - warmth(colourAt(cloth, { x: 110, y: 300 }))).toBeLessThan(16);
 });
 
 it("recovers the stripe under a folded sleeve, and keeps the sleeve for the arm", async () => {

@@ -6,12 +6,14 @@ import { copyRaster, luminance, type Raster, type Rgb } from "../../image/raster
 const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = {
   black: [0, 36],
   lightGrey: [172, 255],
-  white: [226, 255],
+  white: [220, 255],
 };
 /** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
-const MOST_CHANGE = [0.55, 1.3] as const;
+const MOST_CHANGE = [0.55, 1.22] as const;
 /** The share of the room's colour cast that is taken out, and the largest share of the cloth's level that is a cast. */
 const CAST = { removed: 0.75, strongest: 0.15 };
+/** Less of a warm cast is taken out of pale cloth, which may really be cream or beige. */
+const WARM_CAST_REMOVED = 0.3;
 /** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
 const SHADOW_LIFT = 0.6;
 const SAMPLES = 4001;
@@ -38,10 +40,11 @@ export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
   const seen = luminance(...usual);
   const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
   const lift = colour === "black" ? 0 : SHADOW_LIFT;
+  const removed = lift && usual[0] > usual[2] ? WARM_CAST_REMOVED : CAST.removed;
   const restored = copyRaster(sticker);
   usual.forEach((level, channel) => {
     const cast = clamp(level / seen, 1 - CAST.strongest, 1 + CAST.strongest);
-    const wanted = clamp((gain * level) / lerp(1, cast, CAST.removed), 1, 254);
+    const wanted = clamp((gain * level) / lerp(1, cast, removed), 1, 254);
     const darker = (share: number): number => wanted * (share + lift * share ** 2 * (1 - share));
     const curve = evenly(256, (_, value) =>
       value < level ? darker(value / level) : lerp(wanted, 255, (value - level) / (255 - level)),
