@@ -15,6 +15,9 @@ import { findSleeves, noSleeves } from "./sleeves";
 const REACH = { shoulder: 0.1, armpit: 0.03, hem: 0.05 };
 /** As a share of the chest's width: whatever hangs from the shoulders has an armhole at least this deep. */
 const SHALLOWEST_ARMHOLE = 0.3;
+const USUAL_ARMHOLE = 0.38;
+/** As a share of the chest's width: a longer line from the neck to an armhole is the seam of a shoulder. */
+const BROADEST_PEAK = 0.2;
 /** Against the other: an armhole that is read as shallower than this was misread. */
 const LEAST_OF_TWIN = 0.55;
 /** As shares of the chest's width: how far a low back may open below the armpits, and the cloth that is left under it. */
@@ -40,14 +43,25 @@ const onCloth = (cloth: Cloth, armpit: Span): Span => {
   return bothSides((side) => snap(cloth, step(armpit[side], DOWN, gap + LOW_BACK.margin * chest), 0));
 };
 
+const isShallow = (shoulder: Span, armpit: Span): boolean =>
+  distance(middleOf(shoulder), middleOf(armpit)) < SHALLOWEST_ARMHOLE * widthOf(armpit);
+
+/** An armhole that is only a slit in a straight side is read as too shallow for an arm. */
+const deepened = (cloth: Cloth, shoulder: Span, armpit: Span): Span =>
+  isShallow(shoulder, armpit)
+    ? bothSides((side) => snap(cloth, { x: armpit[side].x, y: shoulder[side].y + USUAL_ARMHOLE * widthOf(armpit) }, 0))
+    : armpit;
+
 export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {
   const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
   const chest = widthOf(whole.landmarks.armpit);
   const seen = (name: keyof typeof REACH): Span =>
     bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest));
   const tips = seen("shoulder");
+  const underArms = onCloth(cloth, levelled(cloth, tips, seen("armpit")));
+  const hasShoulders = hasSleeves || widthOf(tips) - widthOf(whole.landmarks.neck) > 2 * BROADEST_PEAK * chest;
   const [shoulder, armpit, hem] = stacked(
-    [tips, onCloth(cloth, levelled(cloth, tips, seen("armpit"))), seen("hem")],
+    [tips, hasShoulders ? deepened(cloth, tips, underArms) : underArms, seen("hem")],
     cloth.mask,
   );
   const body = { shoulder, armpit, hem };
@@ -56,7 +70,7 @@ export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolea
     ...body,
     ...(await findNeckline(models, cloth, whole, body)),
     ...(hasSleeves ? findSleeves(cloth, whole, body) : noSleeves(cloth)),
-    isStrapless: !hasSleeves && distance(middleOf(shoulder), middleOf(armpit)) < SHALLOWEST_ARMHOLE * chest,
+    isStrapless: !hasShoulders && isShallow(shoulder, armpit),
     trousers: null,
   };
 };

@@ -1,6 +1,6 @@
 import { between, DOWN, outward, type Side, SIDES, step, distance } from "../../geometry/point";
 import { arch, clamp, evenly, lerp } from "../../geometry/scalar";
-import { patchOf, spanOf } from "../../geometry/strip";
+import { patchOf, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { ClothPanel } from "./draped";
@@ -10,6 +10,8 @@ import { BAND, offEdge, type Yoke } from "./yoke";
 const INSIDE_LIGHT = 0.6;
 /** In units: how far the back of a neckline rises behind the neck. */
 const NAPE = 0.025;
+/** In widths of the neck: the back of a wider neckline is hidden by the shoulders. */
+const CLOSE_NECK = 1.4;
 /** The shares of the way from the neck to the shoulder's tip between which a strap stays put. */
 const STRAP_REST = [0.3, 0.55] as const;
 
@@ -30,7 +32,7 @@ const strapOf = ({ neck, shoulder, clothAt }: Yoke, figure: Figure, side: Side):
   const rest = clamp((foot.x - base.x) / (tip.x - base.x), ...STRAP_REST);
   const half = distance(neck[side], shoulder[side]) / (2 * Math.abs(tip.x - base.x));
   const sunk = 0.015 * figure.unit;
-  const cloth = clothAt(step(foot, DOWN, sunk));
+  const cloth = clothAt(step(between(neck.left, shoulder.left), DOWN, sunk));
   return {
     source: () => cloth,
     target: patchOf([
@@ -51,7 +53,7 @@ export const finishYoke = (
   const alongEdge = (depth: number) =>
     evenly(edge.length, (t) => offEdge(edge, lerp(0.04, 0.96, t), depth * figure.unit));
   return {
-    back: finish === "band" || finish === "collar" ? [{ ...backOf(yoke, figure), texture }] : [],
+    back: widthOf(yoke.rim) < CLOSE_NECK * widthOf(figure.neck.base) ? [{ ...backOf(yoke, figure), texture }] : [],
     under: finish === "straps" ? SIDES.map((side) => ({ ...strapOf(yoke, figure, side), texture })) : [],
     over:
       finish === "band" && !yoke.armholes

@@ -27,9 +27,16 @@ const WIDEST_GAP = 0.22;
 /** In units below the neck: where a collar ends. From there a gap narrows by at most `TAPER` of the flat width in a unit. */
 const COLLAR_DEPTH = 0.14;
 const TAPER = 0.4;
-/** In units: the width of the rolled edge of a front, how far it wavers, how far its loose corner drops, and the most of its inside that shows. */
-const EDGE = { roll: 0.024, waver: 0.018, drop: 0.035, facing: 0.024 };
+/** In units: how far the edge of a front wavers, how far its loose corner drops, and the most of its inside that shows. */
+const EDGE = { waver: 0.018, drop: 0.035, facing: 0.024 };
 const FACING_LIGHT = 0.5;
+/** The light on the rolled edge of a front, and in the seam beside it, so many units in. */
+const ROLLED: Profile = [
+  [0, 0.85],
+  [0.013, 1.14],
+  [0.032, 0.92],
+  [0.05, 1],
+];
 
 /** How far from the middle a front of an open outer hangs, so many units below the neck. */
 export const openingAt = ({ neck, unit }: Figure, depth: number): number =>
@@ -116,9 +123,10 @@ export const partFronts = (
         const { x, y } = closed.target(wornU(u, v), v);
         return { x, y: y + drop * v * v * (1 - aside(u)) };
       },
-      turn: (u, v) => lerp(closed.turn(wornU(u, v), v), -0.6 * outward(side), onEdge(u, v)),
+      turn: (u, v) => closed.turn(wornU(u, v), v),
       relief: (u, v) => closed.relief(wornU(u, v), v),
-      exposure: closed.exposure,
+      exposure: (u, v) =>
+        closed.exposure(u, v) * (fit.isOpen ? profileAt(ROLLED, (0.4 * aside(u) * seriesAt(widths, v)) / unit) : 1),
       opacity: (u, v) => closed.opacity(wornU(u, v), v),
     };
     if (!fit.isOpen) return [front];

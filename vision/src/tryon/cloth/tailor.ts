@@ -31,7 +31,7 @@ const ROUNDS_OFF_AT = 0.88;
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
 const LOWEST_NECKLINE = 0.05;
 /** In units above the armpits: the peaks of a bodice that does not reach the shoulders. */
-const PEAKS = [0.08, 0.2] as const;
+const PEAKS = { straps: [0.1, 0.2], strapless: [0.08, 0.1] } as const;
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
 /** In units below the base of the neck: the highest that each neckline closes, and the lowest that a hood does. */
@@ -103,7 +103,8 @@ const restOnBust = ({
   chest,
   scale,
 }: Fitting): Omit<Tailored, "throat" | "roundness"> => {
-  const height = unit * clamp((heightAbove(flatChest, middleOf(neckline.shoulder)) * scale) / unit, ...PEAKS);
+  const [lowest, highest] = PEAKS[neckline.finish === "straps" ? "straps" : "strapless"];
+  const height = clamp(heightAbove(flatChest, middleOf(neckline.shoulder)) * scale, lowest * unit, highest * unit);
   const share = clamp(
     widthOf(neckline.shoulder) / widthOf(flatChest),
     0.55,

@@ -66,7 +66,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
       ? scalloped(bodice.target, (u) => bodice.fullness * folds(offCentre(u), bodice.hem))
       : bodice.target,
   );
-  const trim = trimYoke(yoke, figure);
+  const trim = trimYoke(yoke, figure.unit);
   const light = evenly(40, (v) =>
     skyLight(((target(0, v).y + target(1, v).y) / 2 - figure.levels.shoulder) / figure.unit),
   );
@@ -99,7 +99,8 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const { anatomy, facts, bolt, sleeves: sleeveCloth } = piece;
   const { figure, fit } = form;
   const layer = facts.category === "outer" ? "outer" : "inner";
-  const isOpen = layer === "outer" && fit.isOpen;
+  const hasFronts = layer === "outer" && !anatomy.trousers;
+  const isOpen = hasFronts && fit.isOpen;
   const hoodCloth = flatHood(piece);
   const isPadded = facts.kind === "puffer" || (layer === "outer" && hoodCloth !== null);
   const ease = EASE[isPadded ? "padded" : layer] * figure.unit * lerp(1, fit.room, 0.6);
@@ -136,7 +137,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
     front: [
       ...finish.under,
-      ...cutFrom(bolt, layer === "outer" ? partFronts(closed, yoke, piece, form) : [closed]),
+      ...cutFrom(bolt, hasFronts ? partFronts(closed, yoke, piece, form) : [closed]),
       ...(isOpen ? [] : finish.over),
       ...rolls,
     ],

@@ -18,7 +18,11 @@ export type Pressed = {
   sleeves: Sides<Uint8Array> | null;
 };
 
-const store = (raster: Raster): Promise<Uint8Array> => toSharp(raster).webp({ quality: 95, effort: 0 }).toBuffer();
+/** Cloth is resampled twice more on its way to a look, and would be softer than the face beside it. */
+const CRISPNESS = { sigma: 0.8, m1: 0.6, m2: 0.5, y2: 5, y3: 8 };
+
+const store = (raster: Raster): Promise<Uint8Array> =>
+  toSharp(raster).sharpen(CRISPNESS).webp({ quality: 95, effort: 0 }).toBuffer();
 
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
