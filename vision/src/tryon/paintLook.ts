@@ -13,7 +13,7 @@ import type { Scene } from "./scene";
 import type { Cuff } from "./wearer/armSkin";
 import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
-import { type Bared, bareSkin } from "./wearer/bareSkin";
+import { type Bared, bareSkin, offBareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
 import { keepCarriedBags, keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
 
@@ -61,20 +61,16 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     worn.filter(({ category }) => (category === "outer") === isOuter).map(({ front }) => drawCloth(front, scene)),
   );
   const underOuter = [ownLower?.layer ?? [], ownUpper?.top ?? [], inner, ownUpper?.outer ?? []].flat();
-  checkCoverage([...underOuter, ...outer], worn, scene);
+  const cloth = [...underOuter, ...outer];
+  checkCoverage(cloth, worn, scene);
 
   // A hand that is lifted across the body lies on the other arm.
   const lowerHandFirst = SIDES.toSorted((a, b) => pathAt(figure.arms[b].axis, 1).y - pathAt(figure.arms[a].axis, 1).y);
   const arms = lowerHandFirst.map((side) =>
-    stackArm(
-      side,
-      ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(),
-      worn,
-      [...underOuter, ...outer],
-      scene,
-    ),
+    stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(), worn, cloth, scene),
   );
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);
+  const headLayer = liftHead(head, ownUpper ? without(clothes, kept) : clothes, scene);
 
   const stack: Stacked[] = [
     ...extrasAt("behind"),
@@ -91,7 +87,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...extrasAt("outer"),
     ...arms.flatMap(({ inFront }) => inFront),
     ...extrasAt("arms"),
-    { layer: liftHead(head, ownUpper ? without(clothes, kept) : clothes, scene), shadow: SHADOWS.head },
+    { layer: headLayer, shadow: { ...SHADOWS.head, caster: offBareSkin(headLayer, skin.trunk, cloth) } },
     ...extrasAt("head"),
   ];
 

@@ -1,10 +1,12 @@
-import { nearestOnSegment } from "../../geometry/path";
+import { headingAt, nearestOnSegment } from "../../geometry/path";
 import { across, between, direction, distance, outward, type Point, type Side, step } from "../../geometry/point";
-import { clamp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, smoothStep } from "../../geometry/scalar";
+import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Framed } from "./frame";
+import { boneLine } from "./limb";
 
 /** In units: the median of 184 bare arms that hang straight. */
 const [UPPER_ARM, FOREARM] = [0.575, 0.495];
@@ -20,12 +22,21 @@ const [RAISED_REACH, STRAIGHT] = [0.65, 0.085];
 /** A joint further than this from the trunk stands clear of it. */
 const CLEAR = 0.16;
 /** A hand on the hip: its wrist's height over the joint and gap from the trunk, and how far its elbow bends out. */
-const AKIMBO = { height: 0.3, gap: 0.05, bend: 0.28 };
+const AKIMBO = { height: 0.3, gap: 0.05, bend: 0.25 };
 /** An arm at ease: its joints' gaps from the trunk, and how far each lies outside the joint above it. */
 const AT_EASE = {
   elbow: { gap: 0.09, least: 0.06, most: 0.17 },
   wrist: { gap: 0.06, least: -0.06, most: 0.1, forward: 0.08 },
 };
+/** How far outside its bones the middle of an arm lies. The deltoid swells outward, and the elbow inward. */
+const ARM_SWAY: Profile = [
+  [0, 0],
+  [0.12, 0.012],
+  [0.3, 0.006],
+  [0.45, -0.006],
+  [0.64, 0.005],
+  [1, 0],
+];
 
 /** What an arm hangs from. `build` is the arm's girth against a middling one. */
 export type Trunk = { build: number; spanAt: (y: number) => Span };
@@ -44,7 +55,7 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
 
   const outside = (joint: Point): number => (outward(side) * (joint.x - spanAt(joint.y)[side].x)) / unit;
   const aboveHip = (pose.hip[side].y - wrist.y) / unit;
-  const isAkimbo = outside(elbow) > CLEAR && outward(side) * (elbow.x - wrist.x) > 0.4 * AKIMBO.bend * unit;
+  const isAkimbo = outside(elbow) > CLEAR && outward(side) * (elbow.x - wrist.x) > 0.45 * AKIMBO.bend * unit;
   if (isAkimbo && Math.abs(outside(wrist) - AKIMBO.gap) < CLEAR && aboveHip > 0.55 * AKIMBO.height && wrist.y > elbow.y)
     return "onHip";
   if (fore < IN_SIGHT.usual) return "awkward";
@@ -62,6 +73,14 @@ export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }
     nearestOnSegment(point, shoulder[side], elbow[side]).gap,
     nearestOnSegment(point, elbow[side], knuckle[side]).gap,
   );
+
+/** The middle of an arm, from its shoulder through an elbow and a wrist. */
+export const armLine = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, joints: Point[]): Point[] => {
+  const bones = boneLine([pose.shoulder[side], ...joints]);
+  return evenly(bones.length, (t, at) =>
+    step(bones[at], across(headingAt(bones, t)), outward(side) * profileAt(ARM_SWAY, t) * unit),
+  );
+};
 
 /** An arm that reaches back to the hip bends mostly away from the camera, and this share of the bend shows. */
 const BEND_SHOWN = 0.36;

@@ -4,6 +4,7 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import { type Figure, outlineAt } from "./figure";
 import { type Flesh, learnedSwatch } from "./flesh";
+import { belowJawOf } from "./jaw";
 
 /** The average bust of training/skin/bust.py, in units from the middle of its shoulders: its frame and its landmarks. */
 const BUST = {
@@ -16,7 +17,7 @@ const BUST = {
   armpit: { x: 0.29, y: 0.22 },
 };
 /** Powers of the average's shading. An average has fainter bones than any one person, and more sky than a room has. */
-const CONTRAST = { shade: 0.85, light: 0.45, bones: 1.35 };
+const CONTRAST = { shade: 0.9, light: 0.45, bones: 1.35 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
 
@@ -26,7 +27,7 @@ const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
 /** The skin of neck, shoulders and trunk at each point of the picture. */
 export const bustFlesh = (figure: Figure): ((point: Point) => Flesh) => {
   const { neck, pose, outline, unit, levels } = figure;
-  const swatch = learnedSwatch("bust");
+  const [swatch, belowJaw] = [learnedSwatch("bust"), belowJawOf(figure)];
   const toBust = warpThrough([
     ...pinsOf(neck.top, BUST.neckTop),
     ...pinsOf(neck.base, BUST.neckBase),
@@ -39,8 +40,12 @@ export const bustFlesh = (figure: Figure): ((point: Point) => Flesh) => {
     const row = outlineAt(figure, point.y);
     const trunkTurn = clamp((2 * (point.x - middleOf(row).x)) / widthOf(row), -1, 1);
     const onNeck = smoothStep(NOTCH + 0.03, BUST.neckBase.y + 0.03, y + 4 * x * x);
+    const underJaw = smoothStep(0.06, 0, belowJaw(point));
+    // It stands in for a chin that a scarf hid.
+    const onChin = smoothStep(0, -0.03, belowJaw(point));
     const notch = bell(x, 0, 0.02) * bell(y, NOTCH, 0.018);
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
+    const shading = broad ** CONTRAST[broad < 1 ? "shade" : "light"] * bones ** CONTRAST.bones;
     return {
       faceX: lerp(
         trunkTurn * lerp(0.4, 0.85, smoothStep(0.1, 0.35, y)),
@@ -48,8 +53,7 @@ export const bustFlesh = (figure: Figure): ((point: Point) => Flesh) => {
         onNeck,
       ),
       faceY: 0,
-      exposure:
-        broad ** CONTRAST[broad < 1 ? "shade" : "light"] * bones ** CONTRAST.bones * (1 - 0.1 * notch - 0.4 * navel),
+      exposure: lerp(shading * (1 - 0.1 * underJaw - 0.1 * notch - 0.4 * navel), 0.88, onChin),
       tint: [1, 1, 1],
     };
   };

@@ -18,8 +18,8 @@ export type Arm = Limb & {
   isHandPainted: boolean;
   /** How far along the arm the photo's own skin is used. */
   realUntil: number;
-  /** The photo has its hand in a pocket, or out of sight at the hip. */
-  wasInPocket: boolean;
+  /** Its hand goes into a pocket if the new clothes have one. */
+  seeksPocket: boolean;
   /** The mouth of the pocket that a look puts the hand in. */
   pocket?: Span;
 };

@@ -18,11 +18,13 @@ export const blendFlesh = (from: Flesh, to: Flesh, share: number): Flesh => ({
 });
 
 /** An average of many limbs has flatter shade than any one of them, and the sun of the street on its thighs. */
-const SHADE_CONTRAST = 1.6;
-const HIGHLIGHT_CONTRAST = 0.6;
+const SHADE_CONTRAST = { arm: 1.6, leg: 1.1 };
+const HIGHLIGHT_CONTRAST = { arm: 0.6, leg: 0.8 };
+/** How far a limb turns from the light at its sides. Those of a leg are lit by the ground. */
+const ROUNDNESS = { arm: 1, leg: 0.85 };
 
-/** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. Arms catch more than legs. */
-const LIMB_LIGHT = { arm: 1.1, leg: 1.03 };
+/** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. */
+const LIMB_LIGHT = { arm: 1.03, leg: 1.03 };
 
 export const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
   const { width, height, channels } = learned[name];
@@ -52,21 +54,25 @@ type Swell = [x: number, t: number, width: number, length: number, height: numbe
 
 const SWELLS: Record<"arm" | "leg", Record<string, Swell>> = {
   arm: {
-    deltoid: [0.35, 0.13, 0.8, 0.12, 0.16],
-    biceps: [-0.15, 0.35, 0.55, 0.11, 0.1],
-    elbowPit: [-0.2, 0.51, 0.35, 0.03, -0.05],
-    forearm: [0.35, 0.6, 0.5, 0.12, 0.12],
+    deltoid: [0.35, 0.12, 0.8, 0.15, 0.22],
+    biceps: [-0.15, 0.35, 0.55, 0.12, 0.12],
+    elbowPit: [-0.15, 0.5, 0.3, 0.035, -0.06],
+    crease: [-0.1, 0.51, 0.55, 0.008, -0.014],
+    innerElbow: [-0.75, 0.53, 0.3, 0.04, 0.06],
+    forearm: [0.35, 0.6, 0.5, 0.11, 0.2],
+    furrow: [-0.05, 0.76, 0.22, 0.13, -0.035],
+    wristBone: [0.6, 0.95, 0.3, 0.022, 0.05],
   },
   leg: {
     thigh: [0.1, 0.26, 0.55, 0.13, 0.1],
     innerThigh: [-0.45, 0.4, 0.4, 0.05, 0.05],
-    kneecap: [-0.05, 0.492, 0.42, 0.03, 0.09],
-    innerDimple: [-0.42, 0.522, 0.2, 0.022, -0.035],
-    outerDimple: [0.45, 0.5, 0.2, 0.04, -0.03],
+    kneecap: [-0.05, 0.492, 0.42, 0.028, 0.12],
+    innerDimple: [-0.42, 0.522, 0.2, 0.022, -0.06],
+    outerDimple: [0.45, 0.5, 0.2, 0.04, -0.05],
     tendon: [0, 0.55, 0.25, 0.03, 0.03],
     innerAnkle: [-0.8, 0.985, 0.3, 0.018, 0.1],
     outerAnkle: [0.8, 1, 0.3, 0.018, 0.1],
-    shinBone: [-0.05, 0.74, 0.3, 0.17, 0.09],
+    shinBone: [-0.05, 0.74, 0.4, 0.15, 0.07],
     calf: [-0.7, 0.67, 0.35, 0.07, 0.1],
     overInstep: [0, 0.995, 0.9, 0.03, -0.1],
   },
@@ -81,7 +87,8 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
     const average = swatch((x + 1) / 2, t) as Rgb;
     const level = luminance(...average);
     // Deepening the creases of a knee as well would bruise it.
-    const contrast = level < 1 ? lerp(SHADE_CONTRAST, 0.9, bell(t, 0.52, 0.07) * (1 - x ** 4)) : HIGHLIGHT_CONTRAST;
+    const contrast =
+      level < 1 ? lerp(SHADE_CONTRAST[limb], 0.9, bell(t, 0.52, 0.07) * (1 - x ** 4)) : HIGHLIGHT_CONTRAST[limb];
     // The cap of a shoulder faces the sky.
     let [faceOut, faceY] = [x * lerp(0.68, 0.93, x * x) * smoothStep(-0.03, 0.16, t), -0.3 * smoothStep(0.15, 0.03, t)];
     for (const [atX, atT, width, length, height] of swells) {
@@ -90,7 +97,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
       faceY += (slope * (t - atT)) / length ** 2 / SLENDERNESS;
     }
     return {
-      faceX: outward(side) * clamp(faceOut, -0.95, 0.95),
+      faceX: outward(side) * ROUNDNESS[limb] * clamp(faceOut, -0.95, 0.95),
       faceY,
       exposure: LIMB_LIGHT[limb] * level ** (contrast - 1),
       tint: average.map((share) => lerp(level, share, limb === "leg" ? 0.6 + 0.6 * bell(t, 0.5, 0.07) : 0.6)) as Rgb,
@@ -113,10 +120,13 @@ export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>
   colour.map((level) => level - glossOn(colour, lighting, 0, 0)) as Rgb;
 
 /** In colour levels: above this a camera eases a highlight toward white, and so keeps some of its form. */
-const KNEE = 205;
+const KNEE = 185;
 
 const rollOff = (level: number): number =>
   level < KNEE ? level : KNEE + (255 - KNEE) * Math.tanh((level - KNEE) / (255 - KNEE));
+
+const beforeRollOff = (level: number): number =>
+  level < KNEE ? level : KNEE + (255 - KNEE) * Math.atanh(Math.min(0.8, (level - KNEE) / (255 - KNEE)));
 
 /** `place` is in units, and only sets the faint mottling. */
 export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: Point): Rgb => {
@@ -128,11 +138,13 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
     0.75 * noise(31 * place.x, 24 * place.y) +
     0.9 * noise(83 * place.x, 71 * place.y);
   const light =
-    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.024 * mottle);
-  const flush = 0.5 * noise(7 * place.x + 40, 7 * place.y);
+    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.03 * mottle);
+  const flush = 0.6 * noise(7 * place.x + 40, 5 * place.y) + 0.35 * noise(43 * place.x + 9, 37 * place.y);
   const gloss = glossOn(tone, lighting, faceX, faceY) * (flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
-  return tone.map(
-    (value, channel) =>
-      rollOff(value * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) + gloss),
+  return tone.map((value, channel) =>
+    rollOff(
+      beforeRollOff(value) * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) +
+        gloss,
+    ),
   ) as Rgb;
 };

@@ -3,22 +3,30 @@ import { bothSides, otherSide, outward, type Point, type Side, type Sides, SIDES
 import { clamp, lerp, mean } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
-import { akimboJoints, ARM_LENGTH, type Carriage, carriageOf, hangingJoints, type Trunk } from "./armPose";
+import { akimboJoints, ARM_LENGTH, armLine, type Carriage, carriageOf, hangingJoints, type Trunk } from "./armPose";
 import type { Arm } from "./figure";
 import type { Framed } from "./frame";
-import { boneLine, fitLimb, radiiOf } from "./limb";
-import { areTouching, chooseHands, isElbowBare, isInPocket, settleWrist, showsHand } from "./ownHands";
+import { fitLimb, radiiOf } from "./limb";
+import {
+  areTouching,
+  chooseHands,
+  hasBagUnderElbow,
+  isElbowBare,
+  isInPocket,
+  settleWrist,
+  showsHand,
+} from "./ownHands";
 
 /** Radii in units along the limb of an adult of middling build. */
 const ARM_RADII: Profile = [
   [0, 0.086],
   [0.13, 0.086],
   [0.3, 0.079],
-  [0.47, 0.068],
-  [0.59, 0.074],
+  [0.45, 0.067],
+  [0.58, 0.073],
   [0.75, 0.06],
-  [0.92, 0.047],
-  [1, 0.047],
+  [0.92, 0.045],
+  [1, 0.046],
 ];
 /** A real arm ends well short of a painted hand, and of a watch. One that is moved or in a sleeve is painted whole. */
 const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
@@ -32,7 +40,7 @@ const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
   return out[side] > 0.24 && out[otherSide(side)] < out[side] / 2;
 };
 
-type Posed = Omit<Arm, "wasInPocket">;
+type Posed = Omit<Arm, "seeksPocket">;
 
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
 type Traced = { arm: Posed; carriage: Carriage; stays: boolean };
@@ -41,7 +49,7 @@ const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boole
   const { pose, parts } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
   const isBare = isElbowBare(person, side) && !areTouching(person);
-  const bones = boneLine([pose.shoulder[side], pose.elbow[side], wrist]);
+  const bones = armLine(person, side, [pose.elbow[side], wrist]);
   return {
     ...fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole }),
     isHandPainted: !isHandKept,
@@ -53,7 +61,7 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const { pose, parts, unit } = person;
   // Out of a jacket's sleeve, a hand at the hip is more often in its pocket.
   const isInJacket = isInside(parts.outer)(pose.elbow[side].x, pose.elbow[side].y);
-  if (traced[side].carriage === "onHip" && isSeen(person, side) && !isInJacket)
+  if (traced[side].carriage === "onHip" && isSeen(person, side) && !isInJacket && !hasBagUnderElbow(person, side))
     return akimboJoints(person, side, trunk);
   const [twin, usual] = [traced[otherSide(side)], ARM_LENGTH * unit];
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
@@ -72,14 +80,19 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   }));
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.9, 1.2);
   const poseAnew = (side: Side): Posed => ({
-    axis: boneLine([person.pose.shoulder[side], ...newJoints(person, side, trunk, traced)]),
+    axis: armLine(person, side, newJoints(person, side, trunk, traced)),
     radii: radii.map((radius) => girth * radius),
     realFrom: 1,
     realUntil: REAL_UNTIL.painted,
     isHandPainted: true,
   });
+  const wasInPocket = bothSides(
+    (side) => !isHandKept[side] && isInPocket(person, side, carriages[side], wholeness[side]),
+  );
+  // Two arms that both hang look like a soldier's, so one that lost its pose looks for a pocket too.
+  const idle = wasInPocket.left || wasInPocket.right ? null : SIDES.find((side) => !traced[side].stays);
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
-    wasInPocket: !isHandKept[side] && isInPocket(person, side, wholeness[side]),
+    seeksPocket: wasInPocket[side] || side === idle,
   }));
 };

@@ -50,11 +50,11 @@ const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, 
   return smoothStrip(rows, 1.5);
 };
 
-/** The girth of arms and neck against middling ones. It grows with the trunk, a broad chest and a stocky frame. */
+/** The girth of arms and neck against middling ones. It grows with the trunk, and with a stocky frame. */
 const buildOf = (levels: Levels, trunkAt: (y: number) => Span, unit: number): number => {
-  const [chest, waist, hip] = [levels.armpit, levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
+  const [waist, hip] = [levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
   const legginess = (levels.ankle - levels.hip) / (levels.hip - levels.shoulder);
-  const muscle = 0.22 * mean([smoothStep(0.86, 0.95, chest / hip), smoothStep(1.5, 1.25, legginess)]) ** 1.7;
+  const muscle = 0.17 * smoothStep(1.46, 1.18, legginess);
   return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.85)) + muscle, 1.5);
 };
 

@@ -26,6 +26,8 @@ const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18 };
 const TOGETHER = 0.42;
 /** In units. */
 const FACE_WIDTH = 0.22;
+/** In units: a wrist this far above the hip joint is too high for a trouser pocket. */
+const OVER_POCKETS = 0.27;
 /** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
 const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
   hanging: { empty: 0.78, onBag: 0.9 },
@@ -69,7 +71,7 @@ export const showsHand = (person: Framed, side: Side): boolean => handProbes(per
 export const isElbowBare = ({ pose: { elbow }, parts }: Framed, side: Side): boolean =>
   isInside(parts.arms)(elbow[side].x, elbow[side].y);
 
-const hasBagUnderElbow = ({ pose: { elbow }, parts, unit }: Framed, side: Side): boolean =>
+export const hasBagUnderElbow = ({ pose: { elbow }, parts, unit }: Framed, side: Side): boolean =>
   evenly(9, (t) => elbow[side].x + (t - 0.5) * 0.5 * unit).some((x) =>
     isInside(parts.bag)(x, elbow[side].y + 0.35 * unit),
   );
@@ -103,6 +105,8 @@ const coversFace = ({ pose, parts, unit }: Framed, side: Side): boolean =>
   distance(pose.knuckle[side], pose.nose) < 2.2 * FACE_WIDTH * unit &&
   probesOn(parts.arms, pose.nose, FACE_WIDTH * unit).length >= PROBES.overAFace;
 
+const heightOverHip = ({ pose, unit }: Framed, side: Side): number => (pose.hip[side].y - pose.wrist[side].y) / unit;
+
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
@@ -112,6 +116,9 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
   const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
   if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
+  // Fingers that go round the waist are not missed.
+  const isOnWaist = carriage === "onHip" && heightOverHip(person, side) > OVER_POCKETS && isElbowBare(person, side);
+  if (isOnWaist && !hasBagUnderElbow(person, side)) return true;
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
@@ -119,14 +126,11 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   return wholeness > (holdsBag ? onBag : empty - BARE_BENEFIT * Number(isElbowBare(person, side)));
 };
 
-/** Whether a hand that is not kept was in a pocket, or else out of sight at the hip. */
-export const isInPocket = (person: Framed, side: Side, wholeness: number): boolean => {
-  const { pose, parts, unit } = person;
-  const [wrist, hips] = [pose.wrist[side], middleOf(pose.hip)];
-  const [aside, above] = [(outward(side) * (wrist.x - hips.x)) / unit, (hips.y - wrist.y) / unit];
-  const isAtHip = aside > 0.15 && aside < 0.55 && above < 0.45 && wrist.y > pose.elbow[side].y + 0.1 * unit;
-  const isEmpty = handProbes(person, side, parts.bag).length < PROBES.onAHandle && !areTouching(person);
-  return isAtHip && (!showsHand(person, side) || (isEmpty && wholeness < 0.25 && above > -0.02));
+/** Whether a hand that is not kept was in a pocket, or else out of sight. */
+export const isInPocket = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
+  if (!showsHand(person, side)) return carriage !== "raised";
+  const isAtHip = carriage === "hanging" ? wholeness < 0.15 && heightOverHip(person, side) > 0 : wholeness < 0.6;
+  return isAtHip && ["hanging", "lowered", "onHip"].includes(carriage) && !areTouching(person);
 };
 
 /** Which hands are taken from the photo. `wholeness` is how likely each is to be all in sight. */

@@ -20,11 +20,12 @@ import { chinOf, type Figure } from "./figure";
 import type { Framed } from "./frame";
 
 /** In units. */
-const NECK_RADIUS = 0.1;
+const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
-const NECK_BASE_ABOVE_SHOULDERS = 0.17;
+/** The base of the neck is about level with the chin, within these heights above the shoulders. */
+const NECK_BASE = { least: 0.17, most: 0.215, belowChin: 0.02 };
 const PADDING = 0.016;
-const BROAD_SHOULDERS = 0.66;
+const BROAD_SHOULDERS = 0.62;
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
@@ -45,11 +46,13 @@ export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
 
 export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figure["neck"] => {
   const along = shoulderLine(pose);
-  const foot = step(middleOf(pose.shoulder), across(along), NECK_BASE_ABOVE_SHOULDERS * unit);
+  const toChin = (middleOf(pose.shoulder).y - chinOf(pose).y) / unit;
+  const height = clamp(toChin - NECK_BASE.belowChin, NECK_BASE.least, NECK_BASE.most);
+  const foot = step(middleOf(pose.shoulder), across(along), height * unit);
   // However the head is turned or tilted, the neck enters it between the ears.
   const head = step(middleOf(pose.ear), direction(middleOf(pose.ear), foot), NECK_TOP_BELOW_EARS * unit);
   foot.x = lerp(foot.x, head.x, 0.35);
-  let radius = Math.max(NECK_RADIUS * unit * lerp(1, build, 0.6), 0.42 * widthOf(pose.ear));
+  let radius = Math.max(NECK_RADIUS * unit * lerp(1, build, 0.75), 0.42 * widthOf(pose.ear));
 
   const underChin = { x: lerp(head.x, foot.x, 0.75), y: chinOf(pose).y };
   const isNeck = isInside(without(parts.skin, parts.arms));
@@ -73,7 +76,7 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
   foot.y += mean(drops);
   const spanAround = (centre: Point, reach: number): Span =>
     bothSides((side) => step(centre, along, outward(side) * reach));
-  return { top: spanAround(head, 0.94 * radius), base: spanAround(foot, 1.08 * radius) };
+  return { top: spanAround(head, 0.94 * radius), base: spanAround(foot, 1.1 * radius) };
 };
 
 /** `radius` is that of the top of the arm. The old silhouette corrects it, within what padding could explain. */
@@ -84,6 +87,6 @@ export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: 
   return step(
     joint,
     upAndOut,
-    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.62 * radius, 0.85 * radius),
+    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.62 * radius, 0.8 * radius),
   );
 };

@@ -1,5 +1,15 @@
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
-import { across, between, bothSides, direction, otherSide, outward, type Side, step } from "../../geometry/point";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  step,
+} from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
@@ -10,16 +20,24 @@ import { type Figure, limbSpanAt, outlineAt, restsOnHip } from "./figure";
 export const ARM_REACH = 1.07;
 export const LEG_REACH = 1.09;
 
+/** In units from the top of the trunk's outline. */
+const ARMPIT = { inside: 0.014, above: 0.09 };
+
+/** The top of the crease between a hanging arm and the chest. */
+export const armpitOf = ({ outline, unit }: Figure, side: Side): Point => ({
+  x: outline[0][side].x - outward(side) * ARMPIT.inside * unit,
+  y: outline[0][side].y - ARMPIT.above * unit,
+});
+
 export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
   const arm = figure.arms[side];
-  const onChest = between(figure.outline[0][side], middleOf(figure.outline[0]), 0.06);
   // An arm held away from the body lifts its armpit.
   const isRaised = smoothStep(0.2, 0.6, outward(side) * headingAt(arm.axis, 0.25).x);
   // It starts well inside the shoulder, to melt into the trunk there.
   const armhole = {
     top: between(figure.shoulderTip[side], figure.neck.base[side], 0.3),
     tip: figure.shoulderTip[side],
-    armpit: between(onChest, limbSpanAt(arm, 0.1)[otherSide(side)], 0.7 * isRaised),
+    armpit: between(armpitOf(figure, side), limbSpanAt(arm, 0.1)[otherSide(side)], 0.7 * isRaised),
   };
   // Past the wrist it widens into the real hand, whose heel the old cuff may have hidden.
   const radiusAt = (t: number): number => seriesAt(arm.radii, t) * (1 + 3 * Math.max(0, t - 1));
@@ -27,7 +45,7 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
 };
 
 /** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 27 }, radius: 14, unit: 304 };
+export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 14, unit: 290 };
 
 export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
@@ -35,11 +53,13 @@ export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   const forearm = headingAt(axis, 0.95);
   const isResting = restsOnHip(arms[side], side);
   const drooping = direction({ x: 0, y: arms[side].pocket ? 0 : isResting ? 0.15 : -0.3 }, forearm);
+  const wrist = seriesAt(radii, 1) / HAND.radius;
+  const size = lerp(wrist, unit / HAND.unit, 0.55);
   return evenly(27, (v) => {
     const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
     const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));
-    const centre = step(pathAt(axis, 1), along, pastWrist * unit * (isResting ? 0.84 : 1));
-    const pixel = lerp(seriesAt(radii, 1) / HAND.radius, unit / HAND.unit, 0.6 * smoothStep(0, 0.12, pastWrist));
+    const centre = step(pathAt(axis, 1), along, pastWrist * size * HAND.unit * (isResting ? 0.84 : 1));
+    const pixel = lerp(wrist, size, smoothStep(0, 0.12, pastWrist));
     return bothSides((edge) =>
       step(centre, across(along), outward(edge) * pixel * (edge === side ? HAND.width - HAND.wrist.x : HAND.wrist.x)),
     );
@@ -63,14 +83,14 @@ export const bareTrunk = (figure: Figure): Strip => {
     const slope = between(neck.base[side], shoulderTip[side]);
     const corners = [
       neck.top[side],
-      between(throat[side], middleOf(throat), 0.05),
+      between(throat[side], middleOf(throat), 0.03),
       neck.base[side],
-      { x: slope.x, y: slope.y + 0.008 * unit },
+      { x: slope.x, y: slope.y + 0.004 * unit },
       shoulderTip[side],
       { x: shoulderTip[side].x + outward(side) * 0.02 * unit, y: shoulderTip[side].y + 0.05 * unit },
       ...evenly(20, (t) => outlineAt(figure, lerp(levels.armpit, levels.crotch, t))[side]),
     ];
-    return smoothPath(resamplePath(corners, 120), 2);
+    return smoothPath(resamplePath(corners, 120), 2.6);
   });
   return joinEdges(edges.left, edges.right);
 };

@@ -14,6 +14,7 @@ import { bustFlesh } from "./bust";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip } from "./figure";
 import { blendFlesh, type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./flesh";
 import type { BodyParts } from "./frame";
+import { belowJawOf } from "./jaw";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
 import { passesFor, tonesOf } from "./skinTone";
@@ -132,6 +133,8 @@ export const paintSkin = (
       return t < SHOULDER ? blendFlesh(bustAt(at), flesh(x, t), smoothStep(0, SHOULDER, t)) : flesh(x, t);
     });
   });
+  const belowJaw = belowJawOf(figure);
+  const belowFace = where(otherSkin, (x, y) => smoothStep(0, 0.02, belowJaw({ x, y })));
   return {
     arms,
     hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),
@@ -143,6 +146,6 @@ export const paintSkin = (
         flesh(offCentre(u) * outward(side), v * LEG_REACH),
       );
     }),
-    trunk: paint("trunk", patchOf(bareTrunk(figure)), otherSkin, (_u, _v, at) => bustAt(at)),
+    trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
   };
 };

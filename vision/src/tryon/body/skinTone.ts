@@ -3,7 +3,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { shrink } from "../../image/distance";
-import { areaOf, type Mask } from "../../image/mask";
+import { areaOf, isInside, type Mask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { gapToPose } from "./armPose";
 import type { Figure } from "./figure";
@@ -13,7 +13,7 @@ import { colourBetween } from "./lighting";
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** A blown-out face would leave no room for shading. */
-const BRIGHTEST_RED = 230;
+const BRIGHTEST_RED = 238;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
 const LIMB = { warmth: [0.26, 0.55], sallowness: -0.04 } as const;
 /** The warmth that the white gloss on painted skin takes away again. */
@@ -53,7 +53,7 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
-  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.6) + LOST_TO_GLOSS;
+  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.4) + LOST_TO_GLOSS;
   const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.25);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min(
@@ -86,27 +86,31 @@ const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   return bodyTone(blend(seen, own, say));
 };
 
-/** Legs get less of the sky than a face does: in the street photos, 0.84 of its light. Dark skin would turn muddy. */
+/** Legs get less of the sky than a face does: in the street photos, 0.84 of its light, and warmer. Dark skin would turn muddy. */
 const atLegs = (seen: Rgb): Rgb =>
   seen.map(
-    (level, channel) => level * lerp(1, [0.9, 0.88, 0.86][channel], smoothStep(70, 190, luminance(...seen))),
+    (level, channel) => level * [1.025, 1, 0.96][channel] * lerp(1, 0.9, smoothStep(70, 190, luminance(...seen))),
   ) as Rgb;
 
 /** Neck, arms and legs each have a light and a tan of their own. The shoulders lead from one to the other. */
 export const tonesOf = (
   view: Raster,
-  { unit, levels, pose, neck }: Figure,
+  { unit, levels, pose, neck, arms }: Figure,
   skin: Record<"arms" | "rest", Area>,
   seen: Rgb,
 ): Record<"trunk" | "arm" | "leg", (at: Point) => Rgb> => {
   const bareNeck = where(skin.rest, (_x, y) => Number(y < levels.waist));
   const bareLegs = where(skin.rest, (_x, y) => Number(y > levels.crotch));
-  // A bystander's arm can be read as theirs.
+  // A bystander's arm can be read as theirs, and a hand that is painted over may be cold or in a glove.
+  const shown = SIDES.filter(
+    (side) => arms[side].realUntil > 0 || isInside(skin.arms)(pose.elbow[side].x, pose.elbow[side].y),
+  );
   const bareArms = where(skin.arms, (x, y) =>
-    Number(SIDES.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit)),
+    Number(shown.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit)),
   );
   const throat = localTone(view, bareNeck, seen, unit);
-  const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, atLegs(seen), unit)];
+  const unseenLeg = blend(atLegs(seen), seen, smoothStep(0, TWO_HANDS / 2, areaOf(bareLegs) / unit ** 2));
+  const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, unseenLeg, unit)];
   return {
     trunk: ({ x }) => blend(throat, arm, smoothStep(0.05, 0.25, Math.abs(x - middleOf(neck.base).x) / unit)),
     arm: () => arm,

@@ -20,7 +20,7 @@ const WIDEST = { seen: 1.75, hidden: 1.45 };
 type Row = { centre: Point; expected: number; calves: number };
 
 const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile => {
-  const chest = 0.33 * widthOf(pose.shoulder) + 0.08 * unit;
+  const chest = 0.33 * widthOf(pose.shoulder) + 0.07 * unit;
   const hips = 0.5 * widthOf(pose.hip) + 0.15 * unit;
   return [
     [levels.armpit, chest],
@@ -46,7 +46,7 @@ const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected,
   const seen = isHidden ? toCover : toBackground;
   const wrap = isInside(parts.outer)(xAt(seen - 0.04 * unit), centre.y) ? "outer" : "clothes";
   // A coat says little of the body in it, so the calves speak for it.
-  const widest = wrap === "outer" ? clamp(1.08 * calves, 1.02, WIDEST.hidden) : WIDEST.seen;
+  const widest = wrap === "outer" ? clamp(calves, 0.98, WIDEST.hidden) : WIDEST.seen;
   const measured = clamp((seen - EASE[wrap] * unit) / expected, 0.65, widest);
   if (!isHidden) return { value: measured, weight: wrap === "outer" ? 0.3 : 1 };
   return { value: Math.min(clamp(measured, 1, WIDEST.hidden), Math.max(0.65, toBackground / expected)), weight: 0.15 };

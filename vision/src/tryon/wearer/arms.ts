@@ -1,8 +1,9 @@
 import { pathAt } from "../../geometry/path";
-import { direction, dot, outward, scale, type Side, subtract } from "../../geometry/point";
+import { direction, dot, DOWN, outward, scale, type Side, step, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { acrossChest } from "../body/armShape";
 import { placeOn } from "../body/figure";
+import { armpitOf } from "../body/skinShapes";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
 import type { Stacked } from "../draw/compose";
@@ -11,10 +12,8 @@ import type { Scene } from "../scene";
 import { outOfPocket, pocketIn } from "./pocketMouth";
 
 const SHADOW = { strength: 0.46, lift: 0.028 };
-/** In units: how far a sleeveless piece stands off the chest. */
-const CLOTH_EASE = 0.018;
-/** How much more of the arm is in front of it for each unit down. */
-const EMERGING = 0.36;
+/** In units: where the edge of an armhole meets the arm, and how far it moves out for each unit up. */
+const ARMHOLE = { belowArmpit: 0.03, slant: 0.4 };
 
 /**
  * An arm with every sleeve that shows on it, in the part behind the trunk's `cloth` and the part in front. Its root goes
@@ -32,17 +31,15 @@ export const stackArm = (
   const fadeAlong = (layer: Layer, from: number, to: number): Layer =>
     fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
 
-  // At the armpit the trunk hides the arm, which comes out in front of it on the way to the elbow.
-  const { outline, unit } = scene.figure;
-  const armpit = { x: outline[0][side].x + outward(side) * CLOTH_EASE * unit, y: outline[0][side].y - 0.04 * unit };
-  const outOfArmhole = direction({ x: 0, y: 0 }, { x: outward(side), y: EMERGING });
+  // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
+  const { unit } = scene.figure;
+  const armpit = step(armpitOf(scene.figure, side), DOWN, ARMHOLE.belowArmpit * unit);
   const belowArmhole = (layer: Layer): Layer =>
     fadeLayer(layer, (x, y) => {
-      const point = { x: x / zoom, y: y / zoom };
-      const past =
-        smoothStep(-0.8, 0.8, dot(subtract(point, armpit), outOfArmhole)) *
-        smoothStep(-0.06 * unit, 0, point.y - armpit.y);
-      return past < 1 ? Math.max(past, smoothStep(0.36, 0.44, placeOn(arm, point).t)) : 1;
+      const [out, down] = [outward(side) * (x / zoom - armpit.x), y / zoom - armpit.y];
+      // Above the armpit it melts into the shoulder, which lies in the cloth's shadow.
+      const past = smoothStep(-0.8, 0.8, out + ARMHOLE.slant * down) * smoothStep(-0.2 * unit, -0.08 * unit, down);
+      return past < 1 && placeOn(arm, { x: x / zoom, y: y / zoom }).t > 0.3 ? 1 : past;
     });
 
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
@@ -69,5 +66,5 @@ export const stackArm = (
     );
   for (const layer of forearm)
     inFront.push({ layer: pastElbow(layer, -0.08, -0.01), shadow: { ...SHADOW, caster: pastElbow(layer, 0, 0.14) } });
-  return { behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.5, 0.44) })), inFront };
+  return { behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.32, 0.26) })), inFront };
 };

@@ -19,6 +19,12 @@ export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: 
 /** `real` is the skin taken from the photo. */
 type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
 
+/** The part of the head that throws a shadow. The bare neck has its own already, and a second would draw a line. */
+export const offBareSkin = (head: Layer, trunk: Layer, cloth: Layer[]): Layer =>
+  fadeLayer(head, (x, y) =>
+    Math.max(1 - opacityAt(trunk, { x, y }), ...cloth.map((layer) => opacityAt(layer, { x, y }))),
+  );
+
 /** Real skin wherever the photo shows it, melting into painted skin where the old clothes began. */
 export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area, scene: Scene): Skin => {
   const { figure, parts, skin, zoom } = scene;

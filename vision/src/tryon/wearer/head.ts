@@ -1,10 +1,10 @@
 import { noise } from "../../geometry/noise";
-import { across, direction, distance, dot, type Point, subtract } from "../../geometry/point";
-import { lerp, smoothStep } from "../../geometry/scalar";
-import { middleOf, widthOf } from "../../geometry/strip";
+import { lerp, mean, smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
-import { chinOf, type Figure } from "../body/figure";
+import { chinOf } from "../body/figure";
+import { belowJawOf } from "../body/jaw";
 import { fadeLayer, type Layer } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
@@ -13,19 +13,8 @@ import type { Scene } from "../scene";
 const WISPS = 0.03;
 /** In the picture's pixels, so that Refine has finer strands. */
 const STRAND = { width: 1.7, length: 30 };
-
-/** How many units a point lies below the line of the jaw. */
-const belowJawOf = ({ pose, unit }: Figure): ((point: Point) => number) => {
-  const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
-  const down = direction(eyes, chin);
-  const halfWidth = Math.max(0.6 * widthOf(pose.ear), 0.15 * unit);
-  const length = distance(eyes, chin);
-  return (point) => {
-    const offset = subtract(point, chin);
-    const rise = Math.min(0.5, 0.55 * (dot(offset, across(down)) / halfWidth) ** 2);
-    return (dot(offset, down) + rise * length) / unit;
-  };
-};
+/** In pixels to either side: the ins and outs of a knitted edge. */
+const RAGGED = [-4, -2, 0, 2, 4];
 
 /** Face, hair, glasses and head covering: what stays in front of every garment, pixel for pixel. */
 export const headMask = ({ figure, parts }: Scene): Area => {
@@ -43,11 +32,11 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const [chin, belowJaw] = [chinOf(figure.pose).y, belowJawOf(figure)];
   return fadeLayer(liftFinely(head, scene), (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
-    if (point.y < lowerLip) return 1;
     const isSkin = sampleMask(parts.skin, point.x, point.y);
-    const fromCollar = reach - sampleMask(near, point.x, point.y);
-    // A chin that lay in a scarf has its ragged edge and its colour.
-    const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(0.5, 4, fromCollar);
+    if (point.y < lowerLip && (isSkin <= 0.4 || belowJaw(point) < -0.01)) return 1;
+    // A chin that lay in a scarf has its colour, and a ragged edge that is evened out.
+    const fromCollar = reach - mean(RAGGED.map((aside) => sampleMask(near, point.x + aside, point.y)));
+    const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(1, 4.5, fromCollar);
     // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
     if (isSkin > 0.4) {
       const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);

@@ -3,9 +3,8 @@ import { headingAt, pathAt } from "../../geometry/path";
 import { bothSides, direction, otherSide, outward, type Point, type Side, step } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
 import { spanOf } from "../../geometry/strip";
-import { elbowFor } from "../body/armPose";
+import { armLine, elbowFor } from "../body/armPose";
 import { type Arm, type Figure, outlineAt } from "../body/figure";
-import { boneLine } from "../body/limb";
 import type { Worn } from "../cloth/dress";
 import { addBulk } from "../cloth/hang";
 
@@ -16,7 +15,7 @@ const ON_THE_HANDS: Kind[] = ["bag", "gloves"];
 /** A wrist's height below the hip joint. The hand goes lower to pass a top's hem, and higher in a short jacket. */
 const WRIST = { trousers: -0.1, lowest: 0.03, coat: -0.1, highest: -0.27 };
 /** How far the wrist lies inside the edge of the cloth. */
-const INSET = { trousers: 0.022, coat: 0.06 };
+const INSET = { trousers: 0.04, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
 const [SHOWN, DEPTH] = [{ least: 0.045, most: 0.12 }, 0.24];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
@@ -38,19 +37,19 @@ const reachFor = ({ levels, unit }: Figure, worn: Worn[], outfit: GarmentFacts[]
 };
 
 const armInPocket = (figure: Figure, side: Side, wrist: Point, shown: number): Arm => {
-  const { unit, pose } = figure;
-  const axis = boneLine([pose.shoulder[side], elbowFor(figure, side, wrist), wrist]);
+  const { unit } = figure;
+  const axis = armLine(figure, side, [elbowFor(figure, side, wrist), wrist]);
   const middle = step(pathAt(axis, 1), headingAt(axis, 0.95), shown * unit);
   const along = direction({ x: 0, y: 0 }, { x: outward(side), y: MOUTH.slant });
   const [outer, inner] = [1, -1].map((way) => step(middle, along, way * MOUTH.half * unit));
   return { ...figure.arms[side], axis, realUntil: 0, pocket: spanOf(side, outer, inner) };
 };
 
-/** The figure with the hands that were in pockets put into those of the new clothes, or null if none can be. */
+/** The figure with its hands in the pockets of the new clothes, or null if none goes into one. */
 export const withHandsInPockets = (figure: Figure, worn: Worn[], outfit: GarmentFacts[]): Figure | null => {
   const { arms, levels, unit } = figure;
   const reach = reachFor(figure, worn, outfit);
-  if (!reach || !(arms.left.wasInPocket || arms.right.wasInPocket)) return null;
+  if (!reach || !(arms.left.seeksPocket || arms.right.seeksPocket)) return null;
   if (outfit.some(({ kind }) => ON_THE_HANDS.includes(kind))) return null;
   const bulk = worn.map(({ outline }) => outline).reduce(addBulk, (y: number) => outlineAt(figure, y));
   const y = levels.hip + reach.height * unit;
@@ -62,7 +61,7 @@ export const withHandsInPockets = (figure: Figure, worn: Worn[], outfit: Garment
   return {
     ...figure,
     arms: bothSides((side) =>
-      arms[side].wasInPocket ? armInPocket(figure, side, wrists[side], reach.shown) : arms[side],
+      arms[side].seeksPocket ? armInPocket(figure, side, wrists[side], reach.shown) : arms[side],
     ),
   };
 };
