@@ -28,6 +28,8 @@ export type UpperAnatomy = {
   insideMask: Mask;
 };
 
+export type Body = Pick<UpperAnatomy, "shoulder" | "armpit" | "hem">;
+
 /** Trousers, shorts or a skirt. */
 export type LowerAnatomy = {
   shape: "lower";

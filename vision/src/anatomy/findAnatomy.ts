@@ -16,7 +16,7 @@ const SHORTEST_SIDE = 64;
 
 const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
-  const upper = await findUpper(models, cloth, sleeveLength !== "sleeveless");
+  const upper = await findUpper(models, cloth, sleeveLength ?? "long");
   return kind === "jumpsuit" ? withLegs(models, cloth, upper) : upper;
 };
 

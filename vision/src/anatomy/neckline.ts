@@ -6,7 +6,7 @@ import { middleOf, type Span, widthOf } from "../geometry/strip";
 import { blur } from "../image/blur";
 import { type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
-import type { UpperAnatomy } from "./anatomy";
+import type { Body, UpperAnatomy } from "./anatomy";
 import { type Cloth, openingOf, snap } from "./cloth";
 import { neckFrame } from "./frames";
 import { heldApart } from "./order";
@@ -31,8 +31,6 @@ const NEAR_HEM = 0.75;
 const OFF_CENTRE = 0.15;
 /** In heights of the yoke. An open front has no lowest point, so its throat is put here. */
 const DEEPEST_THROAT = 1.3;
-
-type Body = Pick<UpperAnatomy, "shoulder" | "armpit" | "hem">;
 
 const blendIn = (whole: Mask, close: Mask, { left, top, width, height }: Box): Mask =>
   maskFrom(whole, (index, x, y) => {

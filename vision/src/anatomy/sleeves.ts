@@ -1,10 +1,11 @@
+import type { SleeveLength } from "@penderie/core";
 import { headingAt, pathAt, pathLength } from "../geometry/path";
 import { across, between, bothSides, dot, otherSide, outward, type Side, SIDES, subtract } from "../geometry/point";
 import { median } from "../geometry/scalar";
-import { widthOf } from "../geometry/strip";
+import { spanAt, widthOf } from "../geometry/strip";
 import { unionOf } from "../image/area";
 import { createMask, sampleMask } from "../image/mask";
-import type { Rung, UpperAnatomy } from "./anatomy";
+import type { Body, Rung, UpperAnatomy } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
 import { partMask } from "./partMask";
 import type { Reading } from "./readParts";
@@ -19,7 +20,6 @@ const SPOILT_BY_BEND = 0.5;
 /** As a share of the chest's width: a cuff farther than this from the outline lies on the body. */
 const CUFF_REACH = 0.05;
 
-type Armholes = Pick<UpperAnatomy, "shoulder" | "armpit">;
 type Sleeves = Pick<UpperAnatomy, "sleeves" | "sleeveMask">;
 
 /** How long a traced sleeve is, and how much good cloth it offers. One that crosses the body is twisted at its top. */
@@ -39,18 +39,33 @@ const isPoorer = (rungs: Rung[], twinRungs: Rung[], side: Side): boolean => {
   return own.cloth < (own.length < LEAST_OF_TWIN.length * twin.length ? 1 : LEAST_OF_TWIN.cloth) * twin.cloth;
 };
 
+/** Sleeves that are tucked out of sight, or are only caps, are cut from the side of the body. */
+const alongBody = ({ shoulder, armpit, hem }: Body, length: SleeveLength): Rung[] => {
+  const rows =
+    length === "short" ? [0.1, 0.5].map((v) => spanAt([shoulder, armpit], v)) : [spanAt([shoulder, armpit], 0.3), hem];
+  return rows.map(({ left, right }) => ({ outer: between(left, right, 0.02), inner: between(left, right, 0.2) }));
+};
+
 export const noSleeves = ({ mask }: Cloth): Sleeves => ({
   sleeves: { left: null, right: null },
   sleeveMask: createMask(mask),
 });
 
-export const findSleeves = (cloth: Cloth, { landmarks, maskOf }: Reading, { shoulder, armpit }: Armholes): Sleeves => {
+export const findSleeves = (
+  cloth: Cloth,
+  { landmarks, maskOf }: Reading,
+  body: Body,
+  length: SleeveLength,
+): Sleeves => {
+  const { shoulder, armpit } = body;
   const chest = widthOf(armpit);
   // A sleeve that the other one crosses is in two pieces.
   const found = bothSides((side) =>
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
   const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
+  if (!hasSleeve.left && !hasSleeve.right)
+    return { ...noSleeves(cloth), sleeves: { left: alongBody(body, length), right: null } };
   const traced = bothSides((side) => {
     if (!hasSleeve[side]) return null;
     const { mask } = found[side];

@@ -1,3 +1,4 @@
+import type { SleeveLength } from "@penderie/core";
 import { march } from "../geometry/path";
 import { bothSides, direction, distance, DOWN, otherSide, SIDES, step } from "../geometry/point";
 import { mean } from "../geometry/scalar";
@@ -52,7 +53,8 @@ const deepened = (cloth: Cloth, shoulder: Span, armpit: Span): Span =>
     ? bothSides((side) => snap(cloth, { x: armpit[side].x, y: shoulder[side].y + USUAL_ARMHOLE * widthOf(armpit) }, 0))
     : armpit;
 
-export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolean): Promise<UpperAnatomy> => {
+export const findUpper = async (models: Models, cloth: Cloth, sleeveLength: SleeveLength): Promise<UpperAnatomy> => {
+  const hasSleeves = sleeveLength !== "sleeveless";
   const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
   const chest = widthOf(whole.landmarks.armpit);
   const seen = (name: keyof typeof REACH): Span =>
@@ -69,7 +71,7 @@ export const findUpper = async (models: Models, cloth: Cloth, hasSleeves: boolea
     shape: "upper",
     ...body,
     ...(await findNeckline(models, cloth, whole, body)),
-    ...(hasSleeves ? findSleeves(cloth, whole, body) : noSleeves(cloth)),
+    ...(hasSleeves ? findSleeves(cloth, whole, body, sleeveLength) : noSleeves(cloth)),
     isStrapless: !hasShoulders && isShallow(shoulder, armpit),
     trousers: null,
   };

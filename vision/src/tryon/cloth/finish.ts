@@ -1,10 +1,11 @@
-import { between, DOWN, outward, type Side, SIDES, step, distance } from "../../geometry/point";
-import { arch, clamp, evenly, lerp } from "../../geometry/scalar";
+import { between, distance, DOWN, type Side, SIDES, step } from "../../geometry/point";
+import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { ClothPanel } from "./draped";
 import { stitch } from "./stitching";
+import { limbTurn } from "./wrap";
 import { BAND, offEdge, type Yoke } from "./yoke";
 
 const INSIDE_LIGHT = 0.6;
@@ -26,20 +27,20 @@ const backOf = ({ rim, edge, clothAt }: Yoke, { unit }: Figure): Panel => {
   };
 };
 
-/** A strap runs taut from the peak of the bodice over the shoulder, however it lay, in the colour that it starts with. */
-const strapOf = ({ neck, shoulder, clothAt }: Yoke, figure: Figure, side: Side): Panel => {
+/** A strap runs taut from the peak of the bodice over the shoulder, however it lay, and is cut from the trim of the neckline. */
+const strapOf = ({ neck, shoulder, edge, clothAt }: Yoke, figure: Figure, side: Side): Panel => {
   const [base, tip, foot] = [figure.neck.base[side], figure.shoulderTip[side], between(neck[side], shoulder[side])];
   const rest = clamp((foot.x - base.x) / (tip.x - base.x), ...STRAP_REST);
   const half = distance(neck[side], shoulder[side]) / (2 * Math.abs(tip.x - base.x));
   const sunk = 0.015 * figure.unit;
-  const cloth = clothAt(step(between(neck.left, shoulder.left), DOWN, sunk));
   return {
-    source: () => cloth,
+    source: (u, v) => clothAt(offEdge(edge, lerp(0.5, 0.1, v), lerp(0.3, 0.7, u) * BAND * figure.unit)),
     target: patchOf([
       spanOf(side, between(base, tip, rest + half), between(base, tip, rest - half)),
       spanOf(side, step(shoulder[side], DOWN, sunk), step(neck[side], DOWN, sunk)),
     ]),
-    exposure: (u, v) => lerp(1.1, 1, v) - 0.1 * outward(side) * (u - 0.5),
+    turn: (u) => limbTurn(u) / 2,
+    exposure: (_u, v) => lerp(0.8, 1.08, smoothStep(0, 0.15, v)),
   };
 };
 

@@ -114,8 +114,6 @@ export const partFronts = (
       ];
       return (u) => wornU(u, v) - shift * (1 - aside(u)) * (1 + sliding * aside(u));
     });
-    const onEdge: Field = (u, v) =>
-      fit.isOpen ? smoothStep(EDGE.roll * unit, 0, 0.4 * aside(u) * seriesAt(widths, v)) : 0;
     const drop = fit.isOpen ? EDGE.drop * unit : 0;
     const front: Required<Panel> = {
       source: (u, v) => closed.source(flatU(u, v), v),

@@ -19,7 +19,7 @@ const BLOTCH = 0.1;
 const SHADING = { deepest: 0.55, brightest: -0.3 };
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
 const MARK = { plain: 0.09, varied: 0.16 };
-/** Marks on more than this share of the cloth, or more of them than this, are a scattered print. */
+/** Marks on more than this share of the cloth, or more of one size than this, are a scattered print. */
 const MOST_MARKS = { share: 0.035, count: 4 };
 
 const usualRange = (levels: Float32Array): [number, number] => {
@@ -49,7 +49,8 @@ const withoutMarks = (cloth: Raster, leeway: number): Raster => {
   const marks = inverseOf(clean);
   if (areaOf(marks) > MOST_MARKS.share * marks.data.length) return cloth;
   const around = grow(marks, 0.012 * cloth.width);
-  if (findRegions(grow(marks, 0.03 * cloth.width)).regions.length > MOST_MARKS.count) return cloth;
+  const { regions } = findRegions(around);
+  if (regions.filter(({ area }) => area > regions[0].area / 3).length > MOST_MARKS.count) return cloth;
   return spreadOpaque(cloth, inverseOf(around));
 };
 
