@@ -1,4 +1,5 @@
-import type { Category } from "@penderie/core";
+import type { Category, GarmentFacts } from "@penderie/core";
+import { lerp } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Figure, outlineAt } from "../body/figure";
 import type { Gathered } from "./bodice";
@@ -16,7 +17,11 @@ export type Worn = Draped & { id: string; category: Category };
 const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
 
 /** In units: how much of a short skirt or shorts shows under a long top. */
-const LEAST_SHOWN = 0.2;
+const LEAST_SHOWN = 0.32;
+
+/** An outer with legs is worn as a jumpsuit is, and to the ankles. */
+const isSnowsuit = ({ anatomy, facts }: Clothing): boolean =>
+  facts.category === "outer" && anatomy.shape === "upper" && Boolean(anatomy.trousers);
 
 const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
   const { anatomy } = piece;
@@ -28,13 +33,22 @@ const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
 
   // A jumpsuit is a top gathered into trousers of the same cloth.
   const { waist } = anatomy.trousers;
-  const legs = drapeTrousers(piece, { ...anatomy.trousers, waistFront: middleOf(waist) }, form);
+  const facts: GarmentFacts = isSnowsuit(piece)
+    ? { ...piece.facts, category: "dress", hemLength: "ankle" }
+    : piece.facts;
+  const legs = drapeTrousers({ ...piece, facts }, { ...anatomy.trousers, waistFront: middleOf(waist) }, form);
   const top = drapeUpper({ ...piece, anatomy: { ...anatomy, hem: waist } }, form, {
     at: middleOf(legs.outline[0]).y,
     isCutThere: true,
   });
   return { ...top, front: [...top.front, ...legs.front], hem: legs.hem };
 };
+
+const putOn = (piece: Clothing, form: Form, gathered: Gathered = null): Worn => ({
+  ...drape(piece, form, gathered),
+  id: piece.id,
+  category: isSnowsuit(piece) ? "dress" : piece.facts.category,
+});
 
 /** A hood is pulled out over an outer that has none of its own. */
 const withHoodOut = (worn: Worn[]): Worn[] => {
@@ -52,11 +66,18 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
   const worn: Worn[] = [];
   let form = bare;
   const inOrder = INNERMOST_FIRST.flatMap((category) => pieces.find(({ facts }) => facts.category === category) ?? []);
+  const suit = inOrder.find(isSnowsuit);
+  if (suit) {
+    // All else goes inside it, and shows only at its open chest.
+    const tucked = { at: lerp(figure.levels.waist, figure.levels.hip, 0.5), isCutThere: false };
+    const inside = inOrder.filter(({ facts }) => facts.category === "top" || facts.category === "dress");
+    return [...inside.map((piece) => putOn(piece, bare, tucked)), putOn(suit, bare)];
+  }
   for (const [at, piece] of inOrder.entries()) {
     const { category } = piece.facts;
     if (category === "top" && fit.isTucked) {
       const band = middleOf(worn[0].outline[0]).y;
-      worn.unshift({ ...drape(piece, bare, { at: band, isCutThere: false }), id: piece.id, category });
+      worn.unshift(putOn(piece, bare, { at: band, isCutThere: false }));
     } else {
       const lowestHem = category === "top" && worn.length ? worn[0].hem - LEAST_SHOWN * figure.unit : Infinity;
       const over = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
@@ -64,7 +85,7 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
         0,
         ...over.map(({ facts }) => (category === "top" ? Infinity : hemRange(figure, facts)[1])),
       );
-      worn.push({ ...drape(piece, { ...form, lowestHem, heldTo }, null), id: piece.id, category });
+      worn.push(putOn(piece, { ...form, lowestHem, heldTo }));
     }
     form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };
   }

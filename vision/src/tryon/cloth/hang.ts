@@ -19,6 +19,8 @@ type Hanging = {
 };
 
 const ROWS = 48;
+/** The flat hem of a straight skirt against the width of the waist in it. */
+const STRAIGHT_HEM = 1.6;
 /** Pixels sideways for each pixel down. Loose cloth falls almost straight, and flares no faster than it can stand. */
 const FALL_IN = 0.1;
 const FLARE_OUT = { free: 0.24, held: 0.04 };
@@ -72,9 +74,9 @@ export const addBulk = (under: Bulk, outline: Strip): Bulk => {
   };
 };
 
-/** How much more cloth there is at the hem than it takes to go round the outline: 0 for a tube, 1 for a full skirt. */
+/** How much cloth there is at the hem for the width of the waist: 0 for a straight skirt, 1 for a full one. */
 export const fullnessOf = (outline: Strip, flatHem: number): number =>
-  clamp(flatHem / widthOf(spanAt(outline, 1)) - 1.2);
+  clamp(flatHem / Math.min(...outline.map(widthOf)) / STRAIGHT_HEM - 1);
 
 /** How wide cloth of a flat width looks from the front. Past the width of hips, most of it goes into folds. */
 export const standingWidth = (flatWidth: number, unit: number): number =>

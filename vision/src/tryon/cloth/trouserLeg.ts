@@ -31,9 +31,12 @@ const MOST_ROOM: Room = { knee: 0.085, ankle: 0.135 };
 const MOST_ROOM_IN: Partial<Record<Kind, Room>> = {
   leggings: { knee: 0.016, ankle: 0.02 },
   joggers: { knee: 0.038, ankle: 0.06 },
-  jeans: { knee: 0.042, ankle: 0.09 },
+  jeans: { knee: 0.042, ankle: 0.11 },
   shorts: { knee: 0.065, ankle: 0.09 },
 };
+/** Against the thigh: the width below the knee of a skinny leg and of a straight one. The first is drawn at this share of its size. */
+const SLIM_KNEE = [0.62, 0.8] as const;
+const CLING = 0.85;
 /** In units: the least radius of a hem. */
 const OVER_A_SHOE = 0.064;
 /** In units: how far cloth bunches out at the knee and above the hem. */
@@ -49,6 +52,8 @@ const HEM_SLANT: Profile = [
 const FLY_OVERLAP = 0.009;
 /** In units: how far each leg of cloth keeps from the other where it can. Without that sliver of light they read as a skirt. */
 const PARTING = 0.014;
+/** In units: knees that hide each other are drawn this far apart in cloth, which has no shine or shape to tell them by. */
+const KNEES_APART = 0.17;
 /** In units: how far a full-length hem drops round the foot and arches over it, and the least of the foot that it leaves in sight. */
 const BREAK = { narrow: 0.015, wide: 0.13, arch: 0.06, clearance: 0.17 };
 const ROWS = 64;
@@ -56,11 +61,13 @@ const ROWS = 64;
 type LegSetting = { kind: Kind; flat: Flat; scale: number; band: number; crotch: number; hem: number };
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
-const plumbLine = ({ axis }: Leg, room: number): Path => {
-  const [hip, knee, ankle] = evenly(3, (t) => pathAt(axis, t));
-  const { t, gap } = nearestOnSegment(knee, hip, ankle);
-  const eased = step(knee, direction(knee, between(hip, ankle, t)), clamp(room, 0, gap));
-  return evenly(axis.length, (share) => pathAt([hip, eased, ankle], share));
+const plumbLine = ({ legs, unit }: Figure, side: Side, room: number): Path => {
+  const [hip, posed, ankle] = evenly(3, (t) => pathAt(legs[side].axis, t));
+  const apart = pathAt(legs.right.axis, 0.5).x - pathAt(legs.left.axis, 0.5).x;
+  const { t, gap } = nearestOnSegment(posed, hip, ankle);
+  const { x, y } = step(posed, direction(posed, between(hip, ankle, t)), clamp(room, 0, gap));
+  const knee = { x: x + (outward(side) * clamp(KNEES_APART * unit - apart, 0, KNEES_APART * unit)) / 2, y };
+  return evenly(41, (share) => pathAt([hip, knee, ankle], share));
 };
 
 /** How much lower cloth falls at each place: a hem rests on the instep, and the wider it is, from 0 to 1, the further it drops beside and behind the foot. */
@@ -86,12 +93,17 @@ export const legOutline = (
   const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(leg.radii, at / 2) + room * unit);
   // The corners of a hem curl in as it lies, and only a cuff is really narrower.
   const flatAt = (v: number): number => Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
+  // Whatever its size, a leg that is slim at the knee is cut to cling.
+  const fullness =
+    TUBE_RADIUS *
+    scale *
+    lerp(CLING, 1, smoothStep(...SLIM_KNEE, end < 0.7 ? 1 : flatAt((0.6 - fork) / (end - fork)) / flatAt(0)));
   const cutAt = (t: number): number =>
-    cutFactor(fit) * Math.min(seriesAt(widest, t), TUBE_RADIUS * scale * flatAt(clamp((t - fork) / (end - fork))));
+    cutFactor(fit) * Math.min(seriesAt(widest, t), fullness * flatAt(clamp((t - fork) / (end - fork))));
   const roomAt = (t: number): number => cutAt(t) - seriesAt(leg.radii, t);
   const slack = smoothStep(0.01, 0.06, roomAt(lerp(fork, end, 0.65)) / unit);
 
-  const line = plumbLine(leg, roomAt(0.5) - EASE * unit);
+  const line = plumbLine(figure, side, roomAt(0.5) - EASE * unit);
   const rounded = smoothPath(line, 6);
   const ease = EASE * unit * Math.max(1, fit.room);
   const shares = evenly(ROWS, (v) => legShareAt(levels, lerp(band, hem, v)));
@@ -100,13 +112,18 @@ export const legOutline = (
     const reaches = shares.map((t, row) => {
       const reachOf = (point: Path[number]): number =>
         outward(edge) * dot(subtract(point, pathAt(line, t)), aside[row]);
-      const flesh = reachOf(limbSpanAt(leg, t, Math.max(seriesAt(leg.radii, t), OVER_A_SHOE * unit))[edge]);
+      const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE * unit);
+      // Only near the hem does it show where the leg really is.
+      const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge]), smoothStep(end - 0.4, end - 0.15, t));
       const shoe = leg.instep && leg.shodFrom < 1 ? reachOf(leg.instep[edge]) * smoothStep(0.3, 1.05, t) : 0;
       // Two legs of cloth press against each other, rather than one hiding the other.
       const toTwin = reachOf(pathAt(twin.axis, t));
       const pressed =
         Math.max(0, cutAt(t) - Math.abs(toTwin) / 2 + PARTING * unit) * smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
-      const loose = cutAt(t) + (toTwin > 0 ? -1 : 0.3) * pressed;
+      // Spare cloth hangs on the under side of a leg that slants.
+      const sagging =
+        Math.max(0, roomAt(t)) * clamp(4 * outward(edge) * aside[row].y, -0.4, 0.4) * smoothStep(1, 0.6, t);
+      const loose = cutAt(t) + sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
       return Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, smoothStep(-0.05, Math.min(end, 0.4), t)));
     });
     // All but the tightest cloth bridges the hollows above and below the calf.

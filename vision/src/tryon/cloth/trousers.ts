@@ -37,6 +37,8 @@ const RISE = [0.42, 0.58] as const;
 const BAND_SAG = 0.035;
 /** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
 const HEM_SAG = 0.14;
+/** As a share of the inside leg. */
+const STAGGER = 0.13;
 /** As a share of the waist's width: how far a hem may curve out past its corners. */
 const HEM_REACH = 0.16;
 
@@ -95,10 +97,18 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   // Very short legs are not stretched alone: the seat gives as much.
   const flatSeatShare = Math.max(seatShare, Math.min(flatRise / (flatRise + 1.3 * flatLength), 0.95));
 
-  const shapes = bothSides((side) =>
-    legOutline({ kind: facts.kind, flat: flats[side], scale, band, crotch, hem }, side, form),
-  );
   const nearer = nearerLeg(figure);
+  // Where shorts overlap, the hem that is further away is higher in the picture.
+  const [left, right] = SIDES.map((side) => pathAt(figure.legs[side].axis, legShareAt(levels, hem)).x);
+  const stagger =
+    facts.hemLength === "ankle" ? 0 : STAGGER * (hem - crotch) * smoothStep(0.3 * unit, 0.1 * unit, right - left);
+  const shapes = bothSides((side) =>
+    legOutline(
+      { kind: facts.kind, flat: flats[side], scale, band, crotch, hem: side === nearer ? hem : hem - stagger },
+      side,
+      form,
+    ),
+  );
   /** Without the shadow where they meet, legs that touch would read as a skirt. Most of it is on the farther one. */
   const lightOn = (side: Side, target: Patch): Field =>
     byRow((v) => {
@@ -111,11 +121,17 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
           smoothStep(-0.05, 0.07, belowCrotch(v)) *
           smoothStep(-0.05 * unit, 0, Math.min(x - far.left.x, far.right.x - x)),
       }));
+      // A leg that crosses behind the other lies wholly in its shade.
+      const hidden = (Math.min(near.right.x, far.right.x) - Math.max(near.left.x, far.left.x)) / widthOf(far);
+      const open = side === nearer ? 1 : lerp(1, 0.72, smoothStep(0.08, 0.5, hidden));
       return (u) => {
         const { x } = target(u, v);
-        return meetings.reduce(
-          (light, meeting) => light - meeting.dark * clamp(1 - Math.abs(meeting.x - x) / reach) ** 1.6,
-          1,
+        return (
+          open *
+          meetings.reduce(
+            (light, meeting) => light - meeting.dark * clamp(1 - Math.abs(meeting.x - x) / reach) ** 1.6,
+            1,
+          )
         );
       };
     });
