@@ -19,6 +19,11 @@ const STANCE = 0.25;
 
 type Place = Point & { cost: number };
 
+export const footOf =
+  ({ shoes, skin }: Framed["parts"]): Covers =>
+  (x, y) =>
+    y < shoes.height && sampleMask(shoes, x, y) + sampleMask(skin, x, y) > 0.5;
+
 /** Anything thinner than an ankle is trim on the hem. */
 const depthOfFoot = (from: Point, isFoot: Covers, unit: number): number =>
   march(from, DOWN, DEEPEST * unit, (x, y) => !(isFoot(x, y) && isFoot(x, y + RADIUS * unit)));
@@ -74,8 +79,7 @@ const lowerOntoFoot = (ankle: Point, isFoot: Covers, unit: number): Footing => {
 /** Stands each leg in a foot of its own, since the pose can put an ankle beside its shoe, or both in one. */
 export const settleAnkles = (person: Framed): Sides<Footing> => {
   const { pose, parts, unit } = person;
-  const isFoot: Covers = (x, y) =>
-    y < parts.shoes.height && sampleMask(parts.shoes, x, y) + sampleMask(parts.skin, x, y) > 0.5;
+  const isFoot = footOf(parts);
   const places = bothSides((side) => placesFor(pose.ankle[side], isFoot, person));
   const costOf = ({ left, right }: Sides<Place>): number =>
     left.cost + right.cost + COST.overlap * Math.max(0, 1.7 * RADIUS * unit - Math.abs(left.x - right.x));

@@ -3,6 +3,7 @@ import { bothSides, otherSide, outward, type Sides } from "../../geometry/point"
 import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
+import { footOf } from "./ankles";
 import { type Limb, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 
@@ -30,23 +31,26 @@ const moveAside = (leg: Limb, shifts: Profile): Limb => {
   return { ...leg, axis: leg.axis.map(({ x, y }, at) => ({ x: x + smooth[at], y })) };
 };
 
-/** Leads a painted shin into the middle of its boot, and widens it to fill the opening. */
-const fillShoe = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
-  const isShoe = isInside(parts.shoes);
-  const rim = evenly(50, (t) => lerp(0.55, 1.04, t)).find((t) => isShoe(pathAt(leg.axis, t).x, pathAt(leg.axis, t).y));
-  if (rim === undefined || leg.realFrom < Math.min(1, rim - 0.04)) return leg;
+/** Leads a painted shin into the middle of its boot or bare ankle, and widens it to match. */
+const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
+  const isFoot = footOf(parts);
+  const rim = evenly(50, (t) => lerp(0.55, 1.04, t)).find((t) => isFoot(pathAt(leg.axis, t).x, pathAt(leg.axis, t).y));
+  if (rim === undefined) return leg;
   const [{ x, y }, radius] = [pathAt(leg.axis, rim), seriesAt(leg.radii, rim)];
+  const isBare = isInside(parts.skin)(x, y + 0.05 * unit);
+  // A shin that shows was traced already.
+  if (isBare && rim < 0.88) return leg;
   const toTwin = pathAt(twin.axis, rim).x - x;
   const widest = Math.max(WIDEST_SHAFT * unit, SHAFT.ease * SHAFT.swell * radius);
   const { left, right } = bothSides((side) =>
-    median(evenly(5, (t) => march({ x, y: y + lerp(0.02, 0.07, t) * unit }, { x: outward(side), y: 0 }, unit, isShoe))),
+    median(evenly(5, (t) => march({ x, y: y + lerp(0.02, 0.07, t) * unit }, { x: outward(side), y: 0 }, unit, isFoot))),
   );
   const isShared = toTwin > -left && toTwin < right && left + right > 2 * widest;
   if (!isShared && left + right > 2 * widest) return leg;
   // Of two shafts that touch, each has one edge in sight.
   const shaft = isShared ? Math.min(0.27 * (left + right), widest) : (left + right) / 2;
   const shift = clamp(toTwin > 0 ? shaft - left : right - shaft, -0.7 * radius, 0.7 * radius);
-  const swell = clamp(shaft / SHAFT.ease / radius, 0.92, SHAFT.swell);
+  const swell = clamp(shaft / (isBare ? 1 : SHAFT.ease) / radius, 0.92, SHAFT.swell);
   return {
     ...moveAside(leg, [
       [rim - 0.5, 0],
@@ -84,12 +88,12 @@ const easeKnees = (person: Framed, legs: Sides<Limb>): Sides<Limb> => {
     moveAside(legs[side], [
       [0, 0],
       [0.5, straightened[side] + (outward(side) * freedom[side] * Math.max(0, lacking)) / 2],
-      [1, 0],
+      [clamp(legs[side].realFrom, 0.8, 1), 0],
     ]),
   );
 };
 
 export const standNaturally = (person: Framed, traced: Sides<Limb>): Sides<Limb> => {
   const legs = easeKnees(person, traced);
-  return bothSides((side) => fillShoe(person, legs[side], legs[otherSide(side)]));
+  return bothSides((side) => meetFoot(person, legs[side], legs[otherSide(side)]));
 };

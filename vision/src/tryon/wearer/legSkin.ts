@@ -17,6 +17,8 @@ import { paintSwatch } from "./swatch";
 
 /** In units: the edge of a foot that lay against the old clothes is tinted by them. */
 const FOOT_EDGE = 0.011;
+/** In units for the whole length of a leg: how fast an ankle widens into its foot. */
+const ANKLE_FLARE = 0.6;
 const NEARER_SHADOW = { strength: 0.45, lift: 0.04 };
 /** Cloth keeps the sky from the skin under it, which loses these shares of each colour, fading over `reach` units. */
 const UNDER_HEM = { loss: [0.17, 0.2, 0.21], reach: 0.33 };
@@ -82,7 +84,9 @@ export const legSkin = (
   );
   const shareOnLeg = (leg: Leg, point: Point): number => {
     const { t, outside, leeway } = placePastHem(leg, point, unit);
-    return realLegShare(leg, t) * clamp(leeway - outside);
+    // A real ankle that is wider than the painted one would start in a ledge.
+    const intoFoot = t < 1 && leg.realFrom > 0.8 ? ANKLE_FLARE * unit * Math.max(0, t - 0.93) : Infinity;
+    return realLegShare(leg, t) * clamp(Math.min(leeway, intoFoot) - outside);
   };
   const middle = middleOf(figure.pose.knee).x;
   const real = where(photoSkin, (x, y, index) => {
