@@ -22,7 +22,7 @@ const [RAISED_REACH, STRAIGHT] = [0.65, 0.085];
 /** A joint further than this from the trunk stands clear of it. */
 const CLEAR = 0.16;
 /** A hand on the hip: its wrist's height over the joint and gap from the trunk, and how far its elbow bends out. */
-const AKIMBO = { height: 0.3, gap: 0.05, bend: 0.25 };
+const AKIMBO = { height: 0.3, gap: 0.07, bend: 0.25 };
 /** An arm at ease: its joints' gaps from the trunk, and how far each lies outside the joint above it. */
 const AT_EASE = {
   elbow: { gap: 0.09, least: 0.06, most: 0.17 },

@@ -5,6 +5,7 @@ import { type Pin, warpThrough } from "../../geometry/warp";
 import { type Figure, outlineAt } from "./figure";
 import { type Flesh, learnedSwatch } from "./flesh";
 import { belowJawOf } from "./jaw";
+import type { Lighting } from "./lighting";
 
 /** The average bust of training/skin/bust.py, in units from the middle of its shoulders: its frame and its landmarks. */
 const BUST = {
@@ -17,7 +18,9 @@ const BUST = {
   armpit: { x: 0.29, y: 0.22 },
 };
 /** Powers of the average's shading. An average has fainter bones than any one person, and more sky than a room has. */
-const CONTRAST = { shade: 0.9, light: 0.45, bones: 1.35 };
+const CONTRAST = { light: 0.55, bones: 1.35 };
+/** A flash or a window ahead leaves little shade under the jaw. */
+const SHADE_CONTRAST = { flat: 0.4, hard: 0.9 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
 
@@ -25,9 +28,10 @@ const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
   SIDES.map((side) => ({ from: span[side], to: { x: outward(side) * x, y } }));
 
 /** The skin of neck, shoulders and trunk at each point of the picture. */
-export const bustFlesh = (figure: Figure): ((point: Point) => Flesh) => {
+export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Point) => Flesh) => {
   const { neck, pose, outline, unit, levels } = figure;
   const [swatch, belowJaw] = [learnedSwatch("bust"), belowJawOf(figure)];
+  const shade = lerp(SHADE_CONTRAST.flat, SHADE_CONTRAST.hard, smoothStep(0, 0.6, hardness));
   const toBust = warpThrough([
     ...pinsOf(neck.top, BUST.neckTop),
     ...pinsOf(neck.base, BUST.neckBase),
@@ -45,7 +49,7 @@ export const bustFlesh = (figure: Figure): ((point: Point) => Flesh) => {
     const onChin = smoothStep(0, -0.03, belowJaw(point));
     const notch = bell(x, 0, 0.02) * bell(y, NOTCH, 0.018);
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
-    const shading = broad ** CONTRAST[broad < 1 ? "shade" : "light"] * bones ** CONTRAST.bones;
+    const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * bones ** CONTRAST.bones;
     return {
       faceX: lerp(
         trunkTurn * lerp(0.4, 0.85, smoothStep(0.1, 0.35, y)),

@@ -88,4 +88,4 @@ export const realArmShare = ({ realUntil }: Arm, t: number): number => smoothSte
 
 /** The same for a leg, whose skin lies in shadow for some way below the old hem. A foot is always its own. */
 export const realLegShare = ({ realFrom }: Leg, t: number): number =>
-  Math.max(smoothStep(0, 0.1, t - realFrom), smoothStep(0.86, 0.94, t));
+  smoothStep(Math.min(realFrom, 0.95), Math.min(realFrom + 0.12, 1), t);

@@ -18,13 +18,15 @@ export const blendFlesh = (from: Flesh, to: Flesh, share: number): Flesh => ({
 });
 
 /** An average of many limbs has flatter shade than any one of them, and the sun of the street on its thighs. */
-const SHADE_CONTRAST = { arm: 1.6, leg: 1.1 };
-const HIGHLIGHT_CONTRAST = { arm: 0.6, leg: 0.8 };
+const SHADE_CONTRAST = { arm: 1.3, leg: 1.1 };
+const HIGHLIGHT_CONTRAST = { arm: 0.45, leg: 0.8 };
 /** How far a limb turns from the light at its sides. Those of a leg are lit by the ground. */
-const ROUNDNESS = { arm: 1, leg: 0.85 };
+const ROUNDNESS = { arm: 0.85, leg: 0.85 };
 
 /** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. */
-const LIMB_LIGHT = { arm: 1.03, leg: 1.03 };
+const LIMB_LIGHT = { arm: 1.08, leg: 1.03 };
+/** How much more of the sky reaches the outer edge of a limb than its middle, and its top than its end. */
+const SKY = { arm: 0.08, leg: 0 };
 
 export const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
   const { width, height, channels } = learned[name];
@@ -99,7 +101,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
     return {
       faceX: outward(side) * ROUNDNESS[limb] * clamp(faceOut, -0.95, 0.95),
       faceY,
-      exposure: LIMB_LIGHT[limb] * level ** (contrast - 1),
+      exposure: LIMB_LIGHT[limb] * level ** (contrast - 1) * (1 + SKY[limb] * (x * Math.abs(x) + 0.5 - t)),
       tint: average.map((share) => lerp(level, share, limb === "leg" ? 0.6 + 0.6 * bell(t, 0.5, 0.07) : 0.6)) as Rgb,
     };
   };

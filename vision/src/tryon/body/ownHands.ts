@@ -27,18 +27,16 @@ const TOGETHER = 0.42;
 /** In units. */
 const FACE_WIDTH = 0.22;
 /** In units: a wrist this far above the hip joint is too high for a trouser pocket. */
-const OVER_POCKETS = 0.27;
-/** How whole a hand must look to be kept: empty, and where it held a bag, whose absence would leave it in the air. */
-const WHOLE_ENOUGH: Record<Carriage, { empty: number; onBag: number }> = {
-  hanging: { empty: 0.78, onBag: 0.9 },
-  lowered: { empty: 0.9, onBag: 0.95 },
-  onHip: { empty: 0.75, onBag: Infinity },
-  lifted: { empty: 0.75, onBag: Infinity },
-  raised: { empty: 0.6, onBag: Infinity },
-  awkward: { empty: Infinity, onBag: Infinity },
+const OVER_POCKETS = 0.24;
+/** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
+const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
+  hanging: { sleeved: 0.8, bare: 0.65 },
+  lowered: { sleeved: 0.9, bare: 0.85 },
+  onHip: { sleeved: 0.75, bare: 0.5 },
+  lifted: { sleeved: 0.75, bare: 0.5 },
+  raised: { sleeved: 0.6, bare: 0.35 },
+  awkward: { sleeved: Infinity, bare: Infinity },
 };
-/** A bare arm has no cuff to hide a part of its hand in, nor the join of a painted one. */
-const BARE_BENEFIT = 0.25;
 
 /** The points of a square grid, `width` pixels wide, that fall on a part. */
 const probesOn = (part: Mask, centre: Point, width: number): Point[] => {
@@ -118,12 +116,12 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
   // Fingers that go round the waist are not missed.
   const isOnWaist = carriage === "onHip" && heightOverHip(person, side) > OVER_POCKETS && isElbowBare(person, side);
-  if (isOnWaist && !hasBagUnderElbow(person, side)) return true;
+  if (isOnWaist && outward(side) * (pose.wrist[side].x - middleOf(pose.hip).x) > 0.27 * unit) return true;
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
-  const { empty, onBag } = WHOLE_ENOUGH[carriage];
-  return wholeness > (holdsBag ? onBag : empty - BARE_BENEFIT * Number(isElbowBare(person, side)));
+  // Without its bag, a hand would grip the air.
+  return !holdsBag && wholeness > WHOLE_ENOUGH[carriage][isElbowBare(person, side) ? "bare" : "sleeved"];
 };
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */

@@ -1,4 +1,5 @@
 import type { Size } from "../../geometry/box";
+import { noise } from "../../geometry/noise";
 import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
@@ -119,7 +120,7 @@ export const paintSkin = (
     return painted;
   };
 
-  const bareBust = bustFlesh(figure);
+  const bareBust = bustFlesh(figure, lighting);
   const bustAt = (at: Point): Flesh => {
     const flesh = bareBust(at);
     return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
@@ -130,7 +131,11 @@ export const paintSkin = (
     const flesh = limbFlesh("arm", side);
     return paint("arm", unrolled(bareArm(figure, side)), real, (u, v, at) => {
       const [x, t] = [offCentre(u) * outward(side), v * ARM_REACH];
-      return t < SHOULDER ? blendFlesh(bustAt(at), flesh(x, t), smoothStep(0, SHOULDER, t)) : flesh(x, t);
+      const bare = flesh(x, t);
+      // The trunk shades the arm that is further from the light, and hard light falls unevenly on both.
+      const uneven = lerp(0.04, 0.1, lighting.hardness) * noise(0.5 * x + 7 * outward(side), 3.3 * t + seen[0]);
+      const lit = { ...bare, exposure: bare.exposure * (1 + 0.16 * outward(side) * lighting.side + uneven) };
+      return t < SHOULDER ? blendFlesh(bustAt(at), lit, smoothStep(0, SHOULDER, t)) : lit;
     });
   });
   const belowJaw = belowJawOf(figure);

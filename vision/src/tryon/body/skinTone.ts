@@ -15,9 +15,9 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** A blown-out face would leave no room for shading. */
 const BRIGHTEST_RED = 238;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
-const LIMB = { warmth: [0.26, 0.55], sallowness: -0.04 } as const;
+const LIMB = { warmth: [0.26, 0.55], sallowness: -0.03 } as const;
 /** The warmth that the white gloss on painted skin takes away again. */
-const LOST_TO_GLOSS = 0.02;
+const LOST_TO_GLOSS = 0.01;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -46,7 +46,12 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
   const darkest = lerp(0.28, 0.46, isMostlyFace);
   const [usual, lightest] = [darkest, 0.93].map((low) => colourBetween(view, indices, low, Math.min(low + 0.42, 0.99)));
   const inShade = isMostlyFace * smoothStep(...BRIM.area, areaOf(parts.head) / unit ** 2);
-  const gain = lerp(1, clamp(luminance(...lightest) / (luminance(...usual) + 1), 1, BRIM.gain), inShade);
+  // Light that only grazes a face still falls full on the body.
+  const gain = lerp(
+    1,
+    clamp(luminance(...lightest) / (luminance(...usual) + 1), 1, BRIM.gain),
+    Math.max(inShade, 0.22 * isMostlyFace),
+  );
   return usual.map((level) => level * gain) as Rgb;
 };
 
@@ -54,7 +59,7 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
   const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.4) + LOST_TO_GLOSS;
-  const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.25);
+  const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.35);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min(
     (luminance(...seen) + NOISE_FLOOR) / luminance(...hue),
@@ -77,7 +82,7 @@ const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
     indices.length / unit ** 2 / TWO_HANDS,
   ];
   const trust = Math.max(
-    passesFor(seen)(own) ? 0.6 * smoothStep(0, 1, amount) : 0,
+    passesFor(seen)(own) ? 0.7 * smoothStep(0, 0.6, amount) : 0,
     0.85 * smoothStep(1.5, 2.5, amount),
   );
   // Much darker skin lay in the shade of the old clothes, and much lighter skin in a patch of sun.

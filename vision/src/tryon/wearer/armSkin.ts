@@ -36,15 +36,19 @@ const isInSleeve = (cuff: Cuff | null, point: Point, t: number, unit: number): b
   return t < reach - 0.15 || (!isBeside && dot(offset, across(sideways)) > 0.012 * unit);
 };
 
-const areShouldersBare = ({ figure, parts }: Scene): boolean =>
-  SIDES.map((side) => pathAt(figure.arms[side].axis, 0.1)).every(({ x, y }) => isInside(parts.skin)(x, y));
+const bareShoulders = ({ figure, parts }: Scene): number =>
+  SIDES.map((side) => pathAt(figure.arms[side].axis, 0.1)).filter(({ x, y }) => isInside(parts.skin)(x, y)).length;
 
 /** A raised hand lies in front of its own shoulder. Where that is bare too, only nearness tells them apart. */
-const isOnHandOf = ({ axis, isHandPainted }: Arm, scene: Scene): ((point: Point) => boolean) => {
+const roomForHand = ({ axis }: Arm, scene: Scene): number =>
+  scene.figure.unit * (headingAt(axis, 0.95).y < 0 && bareShoulders(scene) > 0 ? HAND.radius : HAND.room);
+
+const isOnHandOf = (arm: Arm, scene: Scene): ((point: Point) => boolean) => {
+  const { axis, isHandPainted } = arm;
   const { unit } = scene.figure;
   const [wrist, pointing] = [pathAt(axis, 1), headingAt(axis, 0.95)];
   const fingertips = step(wrist, pointing, HAND.length * unit);
-  const reach = unit * (pointing.y < 0 && areShouldersBare(scene) ? HAND.radius : HAND.room);
+  const reach = roomForHand(arm, scene);
   return (point) =>
     !isHandPainted &&
     dot(subtract(point, wrist), pointing) > -0.05 * unit &&
@@ -57,7 +61,8 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
   const [wrist, pointing] = [pathAt(arm.axis, 1), headingAt(arm.axis, 0.95)];
   const fingertips = step(wrist, pointing, HAND.length * unit);
   const [isOnHand, isOnOtherHand] = [arm, otherArm].map((each) => isOnHandOf(each, scene));
-  const isAllBare = areShouldersBare(scene);
+  const isAllBare = bareShoulders(scene) === 2;
+  const besideWrist = roomForHand(arm, scene) - seriesAt(arm.radii, 1);
 
   if (!arm.realUntil) return where(scene.parts.arms, () => 0);
 
@@ -80,7 +85,7 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
     const { t, outside, leeway } = placePastHem(arm, point, unit);
     const radius = seriesAt(arm.radii, t);
     if (radius + outside > gapToPose(point, otherSide(side), pose) || isInSleeve(cuff, point, t, unit)) return 0;
-    const room = lerp(0.6 * radius, HAND.room * unit, smoothStep(0.8, 1, t));
+    const room = lerp(0.6 * radius, besideWrist, smoothStep(0.8, 1, t));
     const isOnArm = clamp((isAllBare ? room : Math.min(room, leeway)) - outside);
     const clearance = hems.clearance(index, HEM_SHADOW * lerp(1, 0.6, t));
     return isOnArm * realArmShare(arm, t) * lerp(1, clearance, smoothStep(0.1, -0.2, outside / radius));
