@@ -91,6 +91,11 @@ describe("a top", () => {
     expect((await read(gilet, "jacket", "long")).sleeves).toEqual({ left: null, right: null });
   });
 
+  test("gets sleeves from its body when they are tucked behind it", async () => {
+    const { sleeves } = await read(CREW_NECK, "hoodie", "long");
+    expectNear(sleeves.left.at(-1).outer, 156, 540);
+  });
+
   test("has no sleeves when its facts say so", async () => {
     const { sleeves, sleeveMask } = await read(CREW_NECK + SHORT_SLEEVES, "tankTop", "sleeveless");
     expect(sleeves).toEqual({ left: null, right: null });

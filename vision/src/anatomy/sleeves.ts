@@ -19,6 +19,8 @@ const LEAST_OF_TWIN = { cloth: 0.66, length: 0.82 };
 const SPOILT_BY_BEND = 0.5;
 /** As a share of the chest's width: a cuff farther than this from the outline lies on the body. */
 const CUFF_REACH = 0.05;
+/** As a share of the chest's width: an armhole that curves in this far has no sleeve, whatever the piece is filed as. */
+const SHALLOWEST_SCOOP = 0.03;
 
 type Sleeves = Pick<UpperAnatomy, "sleeves" | "sleeveMask">;
 
@@ -37,6 +39,12 @@ const appraise = (rungs: Rung[], side: Side): typeof LEAST_OF_TWIN => {
 const isPoorer = (rungs: Rung[], twinRungs: Rung[], side: Side): boolean => {
   const [own, twin] = [appraise(rungs, side), appraise(twinRungs, otherSide(side))];
   return own.cloth < (own.length < LEAST_OF_TWIN.length * twin.length ? 1 : LEAST_OF_TWIN.cloth) * twin.cloth;
+};
+
+const isScooped = ({ covers }: Cloth, { shoulder, armpit }: Body, side: Side): boolean => {
+  const row = spanAt([shoulder, armpit], 0.6);
+  const { x, y } = between(row[side], row[otherSide(side)], SHALLOWEST_SCOOP);
+  return !covers(x, y);
 };
 
 /** Sleeves that are tucked out of sight, or are only caps, are cut from the side of the body. */
@@ -64,7 +72,7 @@ export const findSleeves = (
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
   const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
-  if (!hasSleeve.left && !hasSleeve.right)
+  if (SIDES.every((side) => !hasSleeve[side] && !isScooped(cloth, body, side)))
     return { ...noSleeves(cloth), sleeves: { left: alongBody(body, length), right: null } };
   const traced = bothSides((side) => {
     if (!hasSleeve[side]) return null;

@@ -36,8 +36,11 @@ const sleeve = (way) => [
   { outer: { x: 300 + way * 290, y: 420 }, inner: { x: 300 + way * 235, y: 450 } },
 ];
 
-const garment = async (facts, { over = "", inside = "", hem = 140 } = {}) => {
-  const outline = `M250 100L170 125L10 420L65 450L160 230L${300 - hem} 500H${300 + hem}L440 230L535 450L590 420L430 125L350 100Q300 160 250 100z`;
+const garment = async (
+  facts,
+  { over = "", inside = "", hem = 140, neckline = "Q300 160 250 100", path = "", ...landmarks } = {},
+) => {
+  const outline = `M250 100L170 125L10 420L65 450L160 230L${300 - hem} 500H${300 + hem}L440 230L535 450L590 420L430 125L350 100${neckline}z`;
   const anatomy = {
     shape: "upper",
     neck: span(50, 100),
@@ -48,9 +51,10 @@ const garment = async (facts, { over = "", inside = "", hem = 140 } = {}) => {
     sleeves: { left: sleeve(-1), right: sleeve(1) },
     sleeveMask: alphaOf(await draw("")),
     insideMask: alphaOf(await draw(inside)),
+    ...landmarks,
   };
   const filed = { category: "top", kind: "sweater", hemLength: "hip", sleeveLength: "long", ...facts };
-  const sticker = await draw(`<g fill="#248"><path d="${outline}"/>${inside}${over}</g>`);
+  const sticker = await draw(`<g fill="#248"><path d="${path || outline}"/>${inside}${over}</g>`);
   return unfold({ id: filed.category, facts: filed }, await press(sticker, anatomy, filed), scene);
 };
 const wear = (...pieces) =>
@@ -81,6 +85,68 @@ it("trims what stands up from a shoulder", async () => {
   const layer = drawCloth(top.front, scene);
   expect(Math.max(...evenly(30, (t) => opacityAt(layer, { x: lerp(200, 240, t), y: 163 })))).toBe(0);
   expect(opacityAt(layer, { x: 235, y: 177 })).toBe(1);
+});
+
+/** The height at which cloth starts, so far from the middle. */
+const edgeOf = (layer, aside) =>
+  evenly(161, (_, row) => 120 + row).find((y) => opacityAt(layer, { x: 300 + aside, y }) > 0.5);
+const frontOf = (...pieces) => drawCloth(wear(...pieces).at(-1).front, scene);
+/** How deep a neckline is half way to each side, against its middle: a half for a V, and 0.87 for a circle. */
+const fullnessOf = (layer) => [-14, 14].map((aside) => (edgeOf(layer, aside) - 156) / (edgeOf(layer, 0) - 156));
+
+it("wears a crew neck round and even, though it lay creased to one side", async () => {
+  const layer = frontOf(await garment({}, { neckline: "L315 122L250 100", throat: { x: 315, y: 122 } }));
+  for (const fullness of fullnessOf(layer)) expect(fullness).toBeGreaterThan(0.8);
+  expect(Math.abs(edgeOf(layer, -20) - edgeOf(layer, 19))).toBeLessThanOrEqual(1);
+});
+
+it("keeps the point of a V-neck", async () => {
+  const layer = frontOf(await garment({}, { neckline: "L300 170L250 100", throat: { x: 300, y: 170 } }));
+  for (const fullness of fullnessOf(layer)) expect(fullness).toBeLessThan(0.7);
+});
+
+it("stands a shirt's collar against both sides of the neck, and opens it at the throat", async () => {
+  const lopsided = '<path d="M250 101L262 60L330 90L350 101L300 135z"/>';
+  const layer = frontOf(await garment({ kind: "shirt" }, { over: lopsided, throat: { x: 305, y: 80 } }));
+  for (const aside of [-28, 28]) expect(edgeOf(layer, aside)).toBeLessThan(150);
+  expect(edgeOf(layer, 0)).toBeGreaterThan(168);
+});
+
+it("gives a camisole two taut straps where the cutout left one curled one", async () => {
+  const camisole = await garment(
+    { kind: "tankTop", sleeveLength: "sleeveless" },
+    {
+      path: "M160 230L215 170L300 200L385 170L440 230V500H160z",
+      over: '<path d="M215 175Q170 140 230 100" fill="none" stroke="#248" stroke-width="7"/>',
+      neck: span(68, 100),
+      shoulder: span(75, 100),
+      throat: { x: 300, y: 200 },
+      sleeves: { left: null, right: null },
+    },
+  );
+  const layer = frontOf(camisole);
+  const [left, right] = [-1, 1].map((way) =>
+    evenly(90, (_, aside) => aside).filter((aside) => opacityAt(layer, { x: 300 + way * (aside + 0.5), y: 185 }) > 0.5),
+  );
+  expect(left.length).toSatisfy((width) => width >= 2 && width < 9);
+  expect(Math.abs(left[0] - right[0])).toBeLessThan(2);
+});
+
+it("leaves no bite in a coat whose dark front was taken for its lining", async () => {
+  const coat = await garment(JACKET, { inside: '<ellipse cx="270" cy="180" rx="75" ry="50"/>' });
+  const layer = frontOf(await garment(), coat);
+  expect(evenly(8, (t) => opacityAt(layer, { x: 255, y: lerp(185, 260, t) }))).toEqual(evenly(8, () => 1));
+});
+
+it("gives a hoodie the hood that hung behind it", async () => {
+  const layer = drawCloth(wear(await garment({ kind: "hoodie" }))[0].hood, scene);
+  expect([262, 300, 338].map((x) => opacityAt(layer, { x, y: 152 }))).toEqual([1, 0, 1]);
+});
+
+it("keeps a cap sleeve on the shoulder", async () => {
+  const cap = [sleeve(-1)[0], { outer: { x: 125, y: 160 }, inner: { x: 155, y: 232 } }];
+  const [top] = wear(await garment({ sleeveLength: "short" }, { sleeves: { left: cap, right: null } }));
+  expect(top.sleeveReach).toBeLessThan(0.24);
 });
 
 it("hangs the fronts of an open jacket evenly apart", async () => {

@@ -29,13 +29,6 @@ const TUBE_MARGIN = { outer: 0.025, inner: 0.07 };
 /** A flat tube of width 1 has about this radius when something fills it. */
 export const TUBE_RADIUS = 0.34;
 
-/** As a share of the chest's width. */
-const LOWEST_COLLAR = 0.035;
-
-/** Whether a top has a collar or a hood. */
-export const standsAboveNeck = ({ neck, armpit }: UpperAnatomy): boolean =>
-  Math.min(neck.left.y, neck.right.y) > LOWEST_COLLAR * widthOf(armpit);
-
 /** Whether a mask that stretches over a picture holds a point of that picture. */
 export const coveredBy = (mask: Mask, size: Size): Covers => {
   const holds = isInside(mask);

@@ -28,6 +28,8 @@ export type Tailored = Opening & { neck: Span; shoulder: Span };
 
 /** The share of the way from the neck to the shoulder's tip at which cloth starts to round off. */
 const ROUNDS_OFF_AT = 0.88;
+/** A jacket holds its own shoulders further out, and so many units higher. */
+const STIFF_SHOULDER = { share: 0.96, padding: 0.014 };
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
 const LOWEST_NECKLINE = 0.05;
 /** In units above the armpits: the peaks of a bodice that does not reach the shoulders. */
@@ -42,6 +44,8 @@ const COLLAR = { height: [0.05, 0.1], flare: [0.035, 0.07] } as const;
 const SHALLOWEST_V = [0.3, 0.42] as const;
 const NARROWEST_STRAP = 0.02;
 const ARMHOLE_POINTS = 13;
+
+const isStiff = ({ facts }: Clothing): boolean => facts.category === "outer" && facts.kind !== "cardigan";
 
 const widened = (span: Span, by: number): Span =>
   bothSides((side) => step(span[side], direction(span.left, span.right), outward(side) * by));
@@ -72,10 +76,14 @@ const restOnShoulders = ({
     : 0.95 * widthOf(anatomy.armpit);
   const shareAt = (width: number): number => (width - widthOf(base)) / (widthOf(shoulderTip) - widthOf(base));
   const shareOf = (seam: Span): number => shareAt((widthOf(seam) / garmentWidth) * widthOf(shoulderTip));
-  const along = (share: number): Span =>
-    bothSides((side) => step(between(base[side], shoulderTip[side], share), upFrom(shoulderTip), thickness));
+  const along = (share: number, padding = 0): Span =>
+    bothSides((side) =>
+      step(between(base[side], shoulderTip[side], share), upFrom(shoulderTip), thickness + padding * unit),
+    );
   const shoulderFrom = (share: number): Span =>
-    along(sleeves ? ROUNDS_OFF_AT : clamp(shareOf(anatomy.shoulder) - 0.04, share + 0.18, ROUNDS_OFF_AT));
+    isStiff(piece)
+      ? along(STIFF_SHOULDER.share, STIFF_SHOULDER.padding)
+      : along(sleeves ? ROUNDS_OFF_AT : clamp(shareOf(anatomy.shoulder) - 0.04, share + 0.18, ROUNDS_OFF_AT));
 
   if (neckline.finish !== "collar") {
     const asCut = shareOf(anatomy.neck) - (sleeves ? 0.16 : 0.06);
@@ -89,7 +97,7 @@ const restOnShoulders = ({
   const height = unit * clamp((heightAbove(neckline.neck, middleOf(neckline.rim)) * scale) / unit, ...COLLAR.height);
   const rim = widened(
     spanAt([base, top], Math.min(0.8, height / distance(middleOf(base), middleOf(top)))),
-    thickness - 0.01 * unit,
+    thickness - (isStiff(piece) ? 0 : 0.01 * unit),
   );
   const flare = unit * clamp(((widthOf(neckline.neck) - widthOf(neckline.rim)) * scale) / (2 * unit), ...COLLAR.flare);
   const share = clamp(shareAt(widthOf(rim) + 2 * flare), 0.1, 0.55);
@@ -182,7 +190,8 @@ export const traceArmholes = (fitting: Fitting, tailored: Tailored): Record<"fla
       1,
     );
   });
-  const even = insets.left.map((inset, at) => ((inset + insets.right[at]) / 2) * (widthOf(chest) / width));
+  const depth = (isStiff(piece) ? 0.4 : 1) * (widthOf(chest) / width);
+  const even = insets.left.map((inset, at) => (depth * (inset + insets.right[at])) / 2);
   return {
     flat: bothSides((side) => scooped(neckline.shoulder, flatChest, side, insets[side])),
     worn: bothSides((side) => scooped(tailored.shoulder, chest, side, even)),

@@ -7,15 +7,16 @@ import type { Yoke } from "./yoke";
 export const EDGE_WIDTH = 1.6;
 /** An opacity far from any edge. Being above 1, it keeps the ramp toward one steep. */
 export const UNTRIMMED = 4;
-/** In units: how thick the fold at the top of a collar is. */
-const COLLAR_FOLD = 0.018;
+/** How thick the fold at the top of a collar is, against its foot. */
+const COLLAR_FOLD = 0.45;
 /** In units: the radius with which cloth rounds off under its sleeve, past the tip of the shoulder. */
 const SHOULDER_ROUNDING = 0.06;
 
 /** From the rim of the neckline over the shoulder, and on down past the chest. */
 const sideOf = ({ finish, rim, neck, shoulder, armholes }: Yoke, side: Side, unit: number): Path => {
   const slope = direction(neck[side], shoulder[side]);
-  const collar = finish === "collar" ? [step(rim[side], slope, COLLAR_FOLD * unit), neck[side]] : [];
+  const collar =
+    finish === "collar" ? [step(rim[side], slope, COLLAR_FOLD * Math.abs(neck[side].x - rim[side].x)), neck[side]] : [];
   const rounding = SHOULDER_ROUNDING * unit;
   const armhole =
     armholes?.[side] ?? evenly(4, (t) => step(step(shoulder[side], slope, t * rounding), DOWN, t * t * rounding));

@@ -1,6 +1,6 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, type Side } from "../../geometry/point";
-import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep, toAndFro } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Patch } from "../../geometry/strip";
 import type { Armhole } from "../body/armShape";
@@ -84,11 +84,11 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
   };
 };
 
-/** The inside of an outer's back. Between shoulders and waist the body hides all of it. */
+/** The inside of an outer's back, cut from beside its buttons. Between shoulders and waist the body hides all of it. */
 const liningOf = ({ source, target, chest, hem }: Bodice, { levels }: Figure): Panel => {
   const belowWaist = (v: number): number => lerp(clamp((levels.waist - chest) / (hem - chest), 0, 0.9), 0.96, v);
   return {
-    source: (u, v) => source(u, belowWaist(v)),
+    source: (u, v) => source(lerp(0.08, 0.3, toAndFro(2 * u)), belowWaist(v)),
     target: (u, v) => target(lerp(0.1, 0.9, u), belowWaist(v)),
     exposure: () => LINING_LIGHT,
   };

@@ -5,17 +5,18 @@ import { evenly, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries, tautOver } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { maskFrom } from "../../image/mask";
-import { standsAboveNeck } from "../cloth/flat";
 import { isFront, type Torso } from "./torso";
 
 const COLUMNS = 41;
 /** As a share of the chest's width: cloth that juts less far than this into a neckline is its own trim. */
 const LEAST_JUT = 0.025;
+/** As a share of the chest's width: what stands higher above the neck is a collar or a hood. */
+const LOWEST_COLLAR = 0.035;
 
 /** What juts into a neckline without a collar is the back seen through it, such as a racer's strap. This counts it as inside. */
 export const clearNeckline = (torso: Torso, anatomy: UpperAnatomy): Torso => {
   const { neck, armpit, isStrapless } = anatomy;
-  if (isStrapless || standsAboveNeck(anatomy)) return torso;
+  if (isStrapless || Math.min(neck.left.y, neck.right.y) > LOWEST_COLLAR * widthOf(armpit)) return torso;
   const depths = evenly(COLUMNS, (t) => between(neck.left, neck.right, t)).map(
     (top) => top.y + march(top, DOWN, middleOf(armpit).y - top.y, (x, y) => !isFront(torso, x, y)),
   );

@@ -1,7 +1,8 @@
 import sharp from "sharp";
 import { expect, it } from "vitest";
-import { alphaOf, luminanceOf, sampleMask } from "../../image/mask";
+import { alphaOf, luminanceOf, maskFrom, sampleMask } from "../../image/mask";
 import { colourAt, luminance, toRaster } from "../../image/raster";
+import { findRegions } from "../../image/regions";
 import { press } from "./press";
 
 const draw = (shapes) => toRaster(sharp(Buffer.from(`<svg width="300" height="400">${shapes}</svg>`)));
@@ -133,6 +134,27 @@ it("copies no lettering or buttons from the body to a sleeve", async () => {
   const lettering = '<path d="M50 280h200" stroke="#fff" stroke-width="14" stroke-dasharray="4"/>';
   const { sleeve } = await pressed(body("#226") + lettering + buttons, limpSleeve("#226"));
   expect(Math.max(...luminanceOf(sleeve).data)).toBeLessThan(60);
+});
+
+const dotted = (
+  spacing,
+  radius,
+) => `<pattern id="dots" width="${spacing}" height="${spacing}" patternUnits="userSpaceOnUse">
+  <rect width="${spacing}" height="${spacing}" fill="#eee"/><circle cx="4" cy="4" r="${radius}" fill="#226"/></pattern>`;
+
+it("keeps a scattered print on a sleeve that is cut anew", async () => {
+  const { sleeve } = await pressed(dotted(36, 2) + body("url(#dots)"), limpSleeve("url(#dots)"));
+  const { regions } = findRegions(maskFrom(sleeve, (index) => Number(sleeve.data[index * 4] < 150)));
+  expect(regions.length).toBeGreaterThan(6);
+  expect(regions[regions.length >> 1].box.width).toBeLessThan(9);
+});
+
+it("leaves plain sleeves plain on a printed body", async () => {
+  const plain = limpSleeve("#bbb");
+  const creased = { ...plain, sleeve: `${plain.sleeve}<path d="M32 290h16v16h-16z" fill="#666"/>` };
+  const bands = '<path d="M150 200V400" stroke="#666" stroke-width="200" stroke-dasharray="4 5"/>';
+  const { sleeve } = await pressed(body("#bbb") + bands, creased);
+  for (let y = 20; y < 150; y++) expect(lightAt(sleeve, 40, y)).toBeGreaterThan(150);
 });
 
 it("moves an outer's zip to the middle, where it is parted", async () => {

@@ -3,7 +3,7 @@ import { clamp, evenly, lerp, quantile, smoothStep, toAndFro } from "../../geome
 import type { Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
 import { grow } from "../../image/distance";
-import { areaOf, inverseOf, luminanceOf, maskFrom } from "../../image/mask";
+import { areaOf, createMask, inverseOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import { copyRaster, type Raster } from "../../image/raster";
 import { findRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
@@ -18,7 +18,9 @@ const BLOTCH = 0.1;
 /** In logarithms: what would need more lightening or darkening than this is a trim of another colour. */
 const SHADING = { deepest: 0.55, brightest: -0.3 };
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
-const MARK = { plain: 0.09, varied: 0.16 };
+const MARK = { plain: 0.09, varied: 0.16, stark: 0.35 };
+/** As a share of a sleeve's width: how much goes with a mark. */
+const MARK_MARGIN = 0.03;
 /** Marks on more than this share of the cloth, or more of one size than this, are a scattered print. */
 const MOST_MARKS = { share: 0.035, count: 4 };
 
@@ -39,19 +41,23 @@ export const matchTone = (sleeve: Raster, spare: Raster): void => {
   });
 };
 
-const withoutMarks = (cloth: Raster, leeway: number): Raster => {
-  const clean = maskFrom(cloth, () => 1);
+/** Null where there are so many that they are the cloth's own print or gloss. */
+const findMarks = (cloth: Raster, leeway: number): Mask | null => {
+  const marks = createMask(cloth);
   for (const channel of [0, 1, 2]) {
     const levels = maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
     const [darkest, lightest] = usualRange(levels).map((level, end) => level * Math.exp(end ? leeway : -leeway));
-    levels.forEach((level, index) => (clean.data[index] *= Number(level > darkest && level < lightest)));
+    levels.forEach((level, index) => (marks.data[index] ||= Number(level <= darkest || level >= lightest)));
   }
-  const marks = inverseOf(clean);
-  if (areaOf(marks) > MOST_MARKS.share * marks.data.length) return cloth;
-  const around = grow(marks, 0.012 * cloth.width);
+  if (areaOf(marks) > MOST_MARKS.share * marks.data.length) return null;
+  const around = grow(marks, MARK_MARGIN * cloth.width);
   const { regions } = findRegions(around);
-  if (regions.filter(({ area }) => area > regions[0].area / 3).length > MOST_MARKS.count) return cloth;
-  return spreadOpaque(cloth, inverseOf(around));
+  return regions.filter(({ area }) => area > regions[0].area / 3).length > MOST_MARKS.count ? null : around;
+};
+
+const withoutMarks = (cloth: Raster, leeway: number): Raster => {
+  const marks = findMarks(cloth, leeway) ?? findMarks(cloth, MARK.stark);
+  return marks ? spreadOpaque(cloth, inverseOf(marks)) : cloth;
 };
 
 /** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */

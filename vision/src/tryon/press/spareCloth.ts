@@ -40,7 +40,7 @@ const MOST_FOREIGN: Record<Pattern, number> = { plain: 0.012, varied: 0.025, bus
 /** In logarithms: the least range of varied cloth, and the least usual step between samples of busy cloth. */
 const LEAST = { range: 0.4, step: 0.09 };
 /** The least share of a print's contrast that sleeves of the same cloth have. */
-const LEAST_CONTRAST = 0.5;
+const LEAST_CONTRAST = 0.6;
 /** In logarithms: the most that shade changes the usual brightness of a sleeve. */
 const MOST_OFF_TONE = 0.35;
 
@@ -76,6 +76,11 @@ const shareOutside = (palette: Palette, other: Palette, leeway: number[][], fold
 const spreadOf = ([brightness]: Palette, from: number, to: number): number =>
   quantile(brightness, to) - quantile(brightness, from);
 
+const contrastOf = ([brightness]: Palette): number => {
+  const usual = mean(brightness);
+  return mean(brightness.map((level) => Math.abs(level - usual)));
+};
+
 const strideOf = ([brightness]: Palette): number =>
   median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before])));
 
@@ -105,8 +110,8 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
       const pattern = patternOf(palette);
       if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[pattern])) return [];
       // Plain sleeves on a printed body have its colours too, but not its tone or its contrast.
-      if (Math.abs(median(own[0]) - median(palette[0])) > MOST_OFF_TONE) return [];
-      if (pattern !== "plain" && spreadOf(own, 0.2, 0.8) < LEAST_CONTRAST * spreadOf(palette, 0.2, 0.8)) return [];
+      if (Math.abs(mean(own[0]) - mean(palette[0])) > MOST_OFF_TONE) return [];
+      if (pattern !== "plain" && contrastOf(own) < LEAST_CONTRAST * contrastOf(palette)) return [];
       const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow, FOLD_TINT);
       const calmer = spreadOf(own, 0.01, 0.5) - spreadOf(palette, 0.01, 0.5);
       const [breadth, length] = [Math.abs(inner - outer) * body.widthAt(0.05), (bottom - top) * body.length];
