@@ -4,11 +4,12 @@ import { findAnatomy } from "../anatomy/findAnatomy";
 import { describeSticker } from "../garment/describe";
 import { toRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import type { View } from "../types";
+import type { ExtraAnalysis } from "./extras/extras";
+import { readShoes } from "./extras/shoes/readShoes";
 import { pack, unpack } from "./packing";
 import { press, type Pressed } from "./press/press";
 
-type GarmentAnalysis = Pressed | { view: View };
+type GarmentAnalysis = Pressed | ExtraAnalysis;
 
 export const analyseGarment = async (
   models: Models,
@@ -17,7 +18,10 @@ export const analyseGarment = async (
   const raster = await toRaster(sharp(sticker));
   const analysis: GarmentAnalysis = isClothing(facts.category)
     ? await press(raster, await findAnatomy(models, raster, facts), facts)
-    : { view: (await describeSticker(models, raster)).view };
+    : {
+        view: (await describeSticker(models, raster)).view,
+        shoes: facts.category === "shoes" ? await readShoes(models, raster) : undefined,
+      };
   return pack(analysis);
 };
 

@@ -24,7 +24,7 @@ const sortPieces = (pieces: LookPiece[], stage: Stage): { clothing: Promise<Clot
     const analysis = unpackGarment(piece.analysis);
     const isFirst = pieces.find(({ facts }) => facts.category === piece.facts.category) === piece;
     if ("anatomy" in analysis && isFirst) clothing.push(unfold(piece, analysis, stage));
-    else extras.push({ ...piece, view: "view" in analysis ? analysis.view : "front" });
+    else extras.push({ ...piece, ...("view" in analysis ? analysis : { view: "front" }) });
   }
   return { clothing, extras };
 };

@@ -3,11 +3,13 @@ import { bell, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar"
 import type { Patch } from "../../geometry/strip";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 
-export const meanColour = (picture: Raster, points: Point[]): Rgb => {
-  const colours = points.map((point) => colourAt(picture, point));
+export const mixOf = (colours: Rgb[]): Rgb => {
   const channel = (at: number): number => mean(colours.map((colour) => colour[at]));
   return [channel(0), channel(1), channel(2)];
 };
+
+export const meanColour = (picture: Raster, points: Point[]): Rgb =>
+  mixOf(points.map((point) => colourAt(picture, point)));
 
 export const colourGap = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
   Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);

@@ -2,9 +2,12 @@ import type { GarmentFacts } from "@penderie/core";
 import type { Mask } from "../../image/mask";
 import type { View } from "../../types";
 import type { Stacked } from "../draw/compose";
+import type { Shoe } from "./shoes/traceShoes";
+
+export type ExtraAnalysis = { view: View; shoes?: Shoe[] };
 
 /** A piece that is put on as it is, not draped: shoes, a hat, an accessory, or a second garment of one category. */
-export type Extra = { id: string; facts: GarmentFacts; sticker: Uint8Array; view: View };
+export type Extra = ExtraAnalysis & { id: string; facts: GarmentFacts; sticker: Uint8Array };
 
 /**
  * From back to front: `behind` the body; `feet` over the legs and under hems; `inner` over top and bottom but under

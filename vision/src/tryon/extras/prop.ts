@@ -1,21 +1,21 @@
 import type { Kind } from "@penderie/core";
 import sharp from "sharp";
+import type { Patch } from "../../geometry/strip";
 import { alphaOf, boundsOf, type Mask } from "../../image/mask";
 import { type Raster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import type { View } from "../../types";
 import type { Worn } from "../cloth/dress";
 import { develop } from "../draw/develop";
 import type { Layer } from "../draw/layer";
 import { drawPanel, type Panel, type Texture } from "../draw/panel";
+import type { Solid } from "../draw/solid";
 import { restoreColour } from "../press/trueColour";
 import type { Scene } from "../scene";
-import type { Extra, Extras } from "./extras";
+import type { Extra, ExtraAnalysis, Extras } from "./extras";
 
 /** An extra's sticker, opened. It is measured in the pixels of `sketch`, which is the same at every quality. */
-export type Prop = {
+export type Prop = ExtraAnalysis & {
   kind: Kind;
-  view: View;
   sketch: Raster;
   mask: Mask;
   /** Keeps the piece's own outline. */
@@ -32,7 +32,7 @@ type Unworn = "wrongAngle" | "noPlace";
 /** `earlier` counts the pieces in the same place. */
 export type PutOn = (prop: Prop, scene: Scene, outfit: { worn: Worn[]; earlier: number }) => Outcome | Unworn;
 
-const SKETCH_SIDE = 160;
+export const SKETCH_SIDE = 160;
 /** In the sketch's pixels: a thinner sliver has no shape to read. A belt laid out straight has five. */
 const THINNEST = 3;
 const CENTIMETRES_PER_UNIT = 50;
@@ -41,7 +41,11 @@ const CENTIMETRES_PER_UNIT = 50;
 export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIMETRES_PER_UNIT;
 
 /** `length` is about how many centimetres its longer side will cover, so that its texture is as fine as the picture. */
-export const openProp = async ({ sticker, facts, view }: Extra, length: number, scene: Scene): Promise<Prop | null> => {
+export const openProp = async (
+  { sticker, facts, view, shoes }: Extra,
+  length: number,
+  scene: Scene,
+): Promise<Prop | null> => {
   const withSide = async (pixels: number): Promise<Raster> => {
     const raster = await toRaster(sharp(sticker).resize(pixels, pixels, { fit: "inside" }));
     // An accessory is often named for a small part of it, such as a frame.
@@ -57,6 +61,7 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
   return {
     kind: facts.kind,
     view,
+    shoes,
     sketch,
     mask,
     cutOut: { raster, density },
@@ -66,3 +71,11 @@ export const openProp = async ({ sticker, facts, view }: Extra, length: number, 
 
 export const paint = (panel: Panel, texture: Texture, scene: Scene): Layer =>
   develop(drawPanel(panel, texture, scene), scene);
+
+/** In its own light. As a solid it is drawn finely enough for a piece that covers few pixels. */
+export const flat = (source: Patch, target: Patch, texture: Texture): Solid => ({
+  texture,
+  source,
+  surface: (u, v) => ({ z: 0, ...target(u, v) }),
+  modelling: () => 0,
+});

@@ -10,11 +10,11 @@ import { putOnGloves } from "./hands/gloves";
 import { putOnWatch } from "./hands/watch";
 import { putOnGlasses } from "./head/putOnGlasses";
 import { putOnHat } from "./head/putOnHat";
-import { putOnNecklace } from "./neck/necklace";
+import { putOnJewellery } from "./jewellery";
 import { putOnScarf } from "./neck/scarf";
 import { putOnTie } from "./neck/tie";
 import { centimetreOf, openProp, type Outcome, type PutOn } from "./prop";
-import { standHiddenFeet } from "./shoes/hiddenFeet";
+import { completeFeet } from "./shoes/hiddenFeet";
 import { putOnShoes } from "./shoes/putOnShoes";
 
 /** A place on the body, with room for so many pieces. `length` is a typical sticker's longer side in centimetres. */
@@ -22,11 +22,11 @@ type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: numbe
 
 /** In the order of dressing: at one depth, a later piece lies over an earlier one. */
 const PLACES: Place[] = [
-  { kinds: KINDS_BY_CATEGORY.shoes, putOn: putOnShoes, room: 1, length: 28 },
+  { kinds: KINDS_BY_CATEGORY.shoes, putOn: putOnShoes, room: 1, length: 56 },
   { kinds: ["belt"], putOn: putOnBelt, room: 1, length: 80 },
   { kinds: ["tie"], putOn: putOnTie, room: 1, length: 50 },
   { kinds: ["scarf"], putOn: putOnScarf, room: 1, length: 65 },
-  { kinds: ["necklace"], putOn: putOnNecklace, room: 1, length: 22 },
+  { kinds: ["necklace"], putOn: putOnJewellery, room: 1, length: 22 },
   { kinds: ["bag", "backpack"], putOn: carryBag, room: 2, length: 52 },
   { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25 },
   { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10 },
@@ -60,7 +60,7 @@ export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): 
   const cards = (await setBeside(beside, scene)).map((layer) => ({ depth: "head" as const, layer }));
   const isShod = [...outcomes.keys()].some(({ facts }) => CATEGORY_OF_KIND[facts.kind] === "shoes");
   const keepsOwnHem = worn.every(({ category }) => category === "top" || category === "outer");
-  const all = [(isShod || keepsOwnHem ? null : standHiddenFeet(scene)) ?? [], ...outcomes.values()].flat();
+  const all = [...(isShod || keepsOwnHem ? [] : [completeFeet(scene)]), ...outcomes.values()];
   return {
     placed: [...all.flatMap(({ placed }) => placed), ...cards],
     hides: all.flatMap(({ hides = [] }) => hides),

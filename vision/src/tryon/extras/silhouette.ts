@@ -1,5 +1,5 @@
 import { march } from "../../geometry/path";
-import { across, bothSides, dot, DOWN, type Point, scale, step, subtract, UP } from "../../geometry/point";
+import { across, bothSides, dot, type Point, scale, step, subtract, UP } from "../../geometry/point";
 import { evenly, extentOf, lerp, mean } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
 import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
@@ -61,9 +61,6 @@ export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along
   });
   return matched.length / Math.max(1, points.length);
 };
-
-export const uprightSymmetry = (mask: Mask): number =>
-  symmetryAbout(mask, pointsOf(mask), { x: mask.width / 2, y: 0 }, DOWN);
 
 /** The outline of some points, as spans across a direction. */
 export const stripAlong = (points: Point[], along: Point): Strip => {

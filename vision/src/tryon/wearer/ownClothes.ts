@@ -62,7 +62,7 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
 export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
   const cut = Math.min(bootTop(figure), 0.98);
-  const areUneven = cut - Math.min(legs.left.shodFrom, legs.right.shodFrom) > 0.02;
+  const areUneven = cut - Math.min(legs.left.shodFrom, legs.right.shodFrom) > 0.06;
   const isCut = (cut < TALL_BOOT || areUneven) && cut < Math.min(legs.left.realFrom, legs.right.realFrom);
   const top = hem - UNDERLAP * unit;
   return where(firm(parts.shoes), (x, y) => {

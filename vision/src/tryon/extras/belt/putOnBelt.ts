@@ -1,5 +1,5 @@
 import { between } from "../../../geometry/point";
-import { arch, lerp, offCentre } from "../../../geometry/scalar";
+import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
 import { colourAt, luminance, type Rgb } from "../../../image/raster";
 import { outlineAt } from "../../body/figure";
@@ -22,6 +22,8 @@ const REPEATED = 0.2;
 const METALS = { brass: [208, 172, 98], steel: [196, 198, 202] } satisfies Record<string, Rgb>;
 /** In grey levels: the glints on brass have this much more red than blue. */
 const BRASS_WARMTH = 45;
+/** In grey levels. */
+const MUCH_PALER = 35;
 
 /** On the waistband if that is outermost, and otherwise round the waist. */
 const beltLine = (over: Worn | undefined, scene: Scene): Span => {
@@ -44,6 +46,12 @@ const roundWaist =
 const toneOf = ({ mask, sketch }: Prop, from: number, to: number): Rgb => {
   const points = pointsOf(mask).sort((a, b) => luminance(...colourAt(sketch, a)) - luminance(...colourAt(sketch, b)));
   return meanColour(sketch, points.slice(from * points.length, Math.ceil(to * points.length)));
+};
+
+/** A strap that is much paler than its belt is only one stripe of it, or the backdrop along its edge. */
+const isMisread = ({ photo }: Strap, prop: Prop): boolean => {
+  const strap = meanColour(prop.sketch, evenly(25, (u) => evenly(7, (v) => photo(u, lerp(0.1, 0.9, v)))).flat());
+  return Math.min(...strap) > Math.min(...toneOf(prop, 0, 1)) + MUCH_PALER;
 };
 
 /** A frame and its prong, for a belt whose own buckle is out of sight. */
@@ -76,6 +84,7 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const isOutside = isUnderOuter(middleOf(inner), worn, scene);
   const line = isOutside ? beltLine(worn.at(-1), scene) : inner;
   const strap = findStrap(prop.mask);
+  if (strap && isMisread(strap, prop)) return "wrongAngle";
   const buckle = strap && findBuckle(prop.filled, strap);
   const panel: Panel = {
     source: strap ? roundWaist(strap, buckle ?? 0.5, widthOf(line) / (STRAP_WIDTH * cm)) : () => ({ x: 1, y: 1 }),

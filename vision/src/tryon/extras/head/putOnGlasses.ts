@@ -7,15 +7,14 @@ import { copyRaster, luminance } from "../../../image/raster";
 import type { Panel, Texture } from "../../draw/panel";
 import { colourGap, meanColour } from "../colours";
 import { paint, type Prop, type PutOn } from "../prop";
-import { uprightSymmetry } from "../silhouette";
+import { findFront } from "./findFront";
 import { findOwnGlasses } from "./ownGlasses";
 import { measureSkull } from "./skull";
 
 /** In centimetres. */
 const HALF_WIDTH = 7.2;
-/** Glasses that are less symmetric or taller than this show their arms, so they were not seen from the front. */
-const LEAST_SYMMETRY = 0.72;
-const TALLEST_ASPECT = 0.56;
+/** Height over width: a front that looks taller than this was seen at an angle. */
+const TALLEST_ASPECT = 0.41;
 /** In grey levels: a lens lighter than this is clear, and shows the table that it lay on. */
 const CLEAR_LENS = 140;
 
@@ -37,19 +36,18 @@ const withClearLenses = ({ sketch, cutOut }: Prop, smoked: boolean): Texture => 
 };
 
 export const putOnGlasses: PutOn = (prop, scene) => {
-  const { mask } = prop;
-  const aspect = mask.height / mask.width;
-  if (aspect > TALLEST_ASPECT || uprightSymmetry(mask) < LEAST_SYMMETRY) return "wrongAngle";
+  const front = findFront(prop.mask);
+  if (!front) return "wrongAngle";
 
   const skull = measureSkull(scene);
   const turn = clamp(skull.face / skull.radius, -0.6, 0.6);
   const panel: Panel = {
-    source: boxPatch(wholeOf(mask)),
+    source: front.photo,
     // The bridge stands in front of the eyes, so it swings further than they do when the head turns.
     target: (u, v) =>
       skull.toPicture(
         skull.face + offCentre(u) * HALF_WIDTH * Math.sqrt(1 - turn ** 2) + turn * (2.4 * arch(u) - 1.2),
-        (0.42 - v) * 2 * HALF_WIDTH * aspect,
+        (0.42 - v) * 2 * HALF_WIDTH * Math.min(front.aspect, TALLEST_ASPECT),
       ),
   };
   const own = findOwnGlasses(scene);

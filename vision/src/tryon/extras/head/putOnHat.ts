@@ -1,11 +1,15 @@
-import { smoothStep } from "../../../geometry/scalar";
+import { noise } from "../../../geometry/noise";
+import { clamp, evenly, smoothStep } from "../../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../../geometry/series";
 import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
 import { areaOf, isInside, type Mask } from "../../../image/mask";
 import { fadeLayer } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import type { Outcome, Prop, PutOn } from "../prop";
+import { rowsOf } from "../rows";
 import { beanie } from "./beanie";
+import { beret } from "./beret";
 import { brimmedHat, hasSoftBrim } from "./brimmedHat";
 import { bucketHat } from "./bucketHat";
 import { cap } from "./cap";
@@ -16,10 +20,8 @@ import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
 const STEEP_ASPECT = 0.98;
-/** Below a hat, hair springs out by this much for each centimetre that it falls. */
-const HAIR_SPRING = 0.55;
-/** In centimetres: how far it bulges right under the band. */
-const HAIR_BULGE = 0.6;
+/** In centimetres: how far hair falls below a hat before it is as full as it was, and how far wisps of it stand out. */
+const [HAIR_FALL, WISPS] = [10, 1];
 /** In centimetres: how much wider a head was measured for wearing a hat. */
 const OWN_HAT_THICKNESS = 1;
 /** A head covering with more than this share of it below the mouth is a scarf. */
@@ -28,25 +30,35 @@ const SCARF_SHARE = 0.05;
 const shapeOf = (prop: Prop): ShapeHat | null => {
   const { kind, view, mask } = prop;
   const isSteep = mask.height > STEEP_ASPECT * mask.width;
-  if (kind === "beanie") return beanie;
+  if (kind === "beanie") return view === "above" ? beret : beanie;
   if (kind === "cap") return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(mask));
   if (isSteep && view === "above") return null;
   return hasSoftBrim(mask) ? bucketHat : brimmedHat;
 };
 
-/** The hair, or old hat, that would stick out above the band or just below it. */
-const pressedHair = ({ figure, parts }: Scene, skull: Skull, band: number): Mask =>
-  where(parts.whole, (x, y, index) => {
-    if (y > figure.levels.shoulder || parts.arms.data[index] > 0.5) return 0;
+/** The hair, or old hat, that would stick out above the band. Below it, hair swells back to its own outline. */
+const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask => {
+  const isHair = (aside: number, fallen: number): boolean => {
+    const { x, y } = skull.toPicture(aside, band - fallen * HAIR_FALL);
+    return isInside(parts.hair)(x, y);
+  };
+  const outward = evenly(30, (t) => t * HAIR_FALL);
+  const [left, right] = [-1, 1].map((way) =>
+    smoothSeries(
+      evenly(9, (fallen) => WISPS + (outward.findLast((past) => isHair(way * (skull.radius + past), fallen)) ?? 0)),
+      2,
+    ),
+  );
+  const lowest = skull.toPicture(0, band - 2 * HAIR_FALL).y;
+  return where(rowsOf(parts.whole, 0, lowest), (x, y, index) => {
     const { aside, up } = skull.fromPicture({ x, y });
-    const beyond =
-      Math.abs(aside) -
-      skull.radius -
-      HAIR_BULGE * smoothStep(band + 1, band, up) -
-      HAIR_SPRING * Math.max(0, band - up) ** 1.35;
-    const overCrown = up > band ? Math.hypot(aside, up - band) - skull.radius : -1;
-    return smoothStep(-0.2, 0.2, Math.max(beyond, overCrown)) / parts.whole.data[index];
+    const fallen = (band + 1 - up) / HAIR_FALL;
+    if (fallen > 1 || parts.arms.data[index] > 0.5) return 0;
+    const swell = seriesAt(aside < 0 ? left : right, fallen) * (1 - (1 - clamp(fallen)) ** 1.6);
+    const beyond = Math.hypot(aside, Math.max(0, up - band)) - skull.radius - swell;
+    return smoothStep(-0.3, 0.4, beyond + 0.15 * noise(3 * aside, 0.6 * up)) / parts.whole.data[index];
   });
+};
 
 /** Paints hair or skin over what is left of the person's own hat. A headscarf, which reaches the jaw, stays. */
 const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome | null => {

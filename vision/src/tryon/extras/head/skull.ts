@@ -41,7 +41,7 @@ const EAR_TO_EAR = 14.4;
 const EYES_TO_MOUTH = 6.8;
 const FOREHEAD = 4;
 const EARS_TO_EYES = 8.5;
-const RADIUS = { shaved: 7.6, thickHair: 9.3 };
+const RADIUS = { shaved: 7.6, thickHair: 9.2 };
 
 /** Turns to the picture's right and then tips forward, in radians. */
 export const turnedBy = (turn: number, tilt: number): ((spot: HeadSpot) => HeadSpot) => {
@@ -60,7 +60,9 @@ export const measureSkull = (scene: Scene): Skull => {
   const { pose } = scene.figure;
   const [eyes, mouth] = [middleOf(pose.eye), middleOf(pose.mouth)];
   const cm = median([widthOf(pose.ear) / EAR_TO_EAR, distance(eyes, mouth) / EYES_TO_MOUTH, centimetreOf(scene)]);
-  const right = direction(between(pose.eye.left, pose.ear.left, 0.3), between(pose.eye.right, pose.ear.right, 0.3));
+  const level = direction(between(pose.eye.left, pose.ear.left, 0.3), between(pose.eye.right, pose.ear.right, 0.3));
+  // In a face that is turned aside, a nod shows in the line from the eyes to the mouth.
+  const right = direction(scale(level, -1), across(direction(eyes, mouth)));
   const up = across(right);
 
   const betweenEars = step(eyes, right, dot(subtract(middleOf(pose.ear), eyes), right));

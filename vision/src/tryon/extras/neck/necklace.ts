@@ -14,6 +14,8 @@ import { measureChest } from "./chest";
 
 /** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */
 const PENDANT = { drop: 12, size: 4.2, chain: 0.26 };
+/** In centimetres: how far a necklace spreads past the neck, below where it comes round it. */
+const EASE = 1.2;
 /** A pendant has at least this many times as much in a row as its chain has. */
 const PENDANT_BULK = 3;
 
@@ -57,15 +59,17 @@ const layRound = ({ mask, cutOut }: Prop, scene: Scene): Layer => {
   const rows = rowSpans(mask).slice(0, Math.ceil(0.6 * mask.height));
   const widest = rows[indexOfLargest(rows.map(widthOf))];
   const top = widest.left.y;
-  const cmPerPixel = (2 * (radius + 1.2)) / Math.max(widthOf(widest), 0.45 * (mask.height - top));
+  const cmPerPixel = (2 * (radius + EASE)) / Math.max(widthOf(widest), 0.45 * (mask.height - top));
   const drop = Math.max((mask.height - top) * cmPerPixel, 12);
   const panel: Panel = {
     source: boxPatch({ left: 0, top, width: mask.width, height: mask.height - top }),
     // The stretch is taken up near the neck, so that a pendant keeps its shape.
     target: (u, v) =>
       at(
-        (u * mask.width - middleOf(widest).x) * cmPerPixel,
-        lerp(drop - (1 - v) * (mask.height - top) * cmPerPixel, -0.5, (1 - v) ** 2.5),
+        (u * mask.width - middleOf(widest).x) *
+          cmPerPixel *
+          lerp(radius / (radius + EASE), 1, smoothStep(0, 6, v * drop)),
+        lerp(drop - (1 - v) * (mask.height - top) * cmPerPixel, -1.5, (1 - v) ** 2.5),
       ),
     exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 3, v * drop)),
     opacity: (_u, v) => smoothStep(0, 1.2, v * drop),

@@ -1,68 +1,90 @@
-import { outward, type Point, type Side } from "../../../geometry/point";
-import { bell, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { noise } from "../../../geometry/noise";
+import { across, dot, outward, type Point } from "../../../geometry/point";
+import { arch, bell, evenly, extentOf, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { type Profile, profileAt } from "../../../geometry/series";
+import { middleOf, widthOf } from "../../../geometry/strip";
 import { LEG_REACH } from "../../body/skinShapes";
-import { addGrain } from "../../draw/develop";
-import { fadeLayer, type Layer } from "../../draw/layer";
-import { drawSolids, type Solid } from "../../draw/solid";
+import type { Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { centimetreOf } from "../prop";
-import { type Foot, LEG_FROM } from "./foot";
+import { meanColour } from "../colours";
+import { pointsOf } from "../silhouette";
+import type { Texel } from "../texture";
+import type { Fitting } from "./fitShoe";
+import { shinAt, shinShareAt } from "./shin";
+import type { Stance } from "./stance";
+import type { Shoe } from "./traceShoes";
 
-/** In centimetres: the painted foot fades into the leg over this length, and rests on the footbed at this height. */
+/** In centimetres: the painted foot fades into the leg over this length. */
 const FADE = 5;
-const FOOTBED = 1.6;
 /** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
-const SHIN = 1;
-/** In centimetres, from the little toe to the big one: how far toward the other foot, its radius, and where it ends. */
-const TOES = [
-  { inward: -3.4, radius: 0.72, tip: 15.8 },
-  { inward: -2.15, radius: 0.76, tip: 17.2 },
-  { inward: -0.8, radius: 0.8, tip: 18.3 },
-  { inward: 0.6, radius: 0.84, tip: 19 },
-  { inward: 2.4, radius: 1.2, tip: 18.9 },
-];
+const SHIN = 0.98;
+/** From the little toe's side to the big one's: the gaps between toes, and how far along a shoe the toes end. */
+const TOE_GAPS = [0.23, 0.37, 0.51, 0.66];
+// prettier-ignore
+const TOE_TIPS: Profile = [[0.08, 0.82], [0.3, 0.895], [0.58, 0.945], [0.8, 0.95], [0.94, 0.91]];
 
-/** A foot in the colour of its leg. Only an open shoe needs the toes. */
-export const paintBareFoot = (foot: Foot, side: Side, hasToes: boolean, scene: Scene): Layer => {
+/** The skin of a foot that lies in a shoe's photo. */
+export const footIn = (
+  { outline, heading }: Shoe,
+  { depthAt }: Fitting,
+  { side }: Stance,
+  scene: Scene,
+): ((point: Point) => Texel) => {
   const leg = scene.skin.legs[side];
-  const onLeg = (u: number, share: number): Point => ({ x: u * leg.width, y: (share / LEG_REACH) * leg.height });
-  const texture = { raster: leg, density: 1 };
-  const top = Math.max(foot.ankleHeight + FADE / 2, LEG_FROM + 1);
-  const instep: Solid = {
-    texture,
-    // At the top each place has the very texel of the leg under it.
-    source: (u, v) =>
-      onLeg(
-        0.5 + 0.5 * Math.sin((offCentre(u) * Math.PI) / 2) * lerp(1, 0.5, v ** 2),
-        Math.min(foot.legShareAt(lerp(top, FOOTBED, v)), SHIN),
-      ),
-    modelling: (_u, v) => 0.7 * smoothStep(0.3, 0.9, v),
-    surface: (u, v) => {
-      const spot = foot.spotAt(foot.bearingAt(u), lerp(top, FOOTBED, v), -0.4 * v ** 2);
-      const ball = 15.2 - 0.3 * outward(side) * spot.aside - 0.06 * spot.aside ** 2;
-      return foot.project({ ...spot, forward: Math.min(spot.forward, ball) });
-    },
-  };
-  const toes = TOES.map(({ inward, radius, tip }): Solid => ({
-    texture,
-    source: () => onLeg(0.5, SHIN),
-    modelling: () => 0.6,
-    surface: (u, v) => {
-      const [girth, angle] = [radius * (1 - v ** 8) ** 0.5, offCentre(u) * 0.6 * Math.PI];
-      return foot.project({
-        forward: lerp(tip - 5.5, tip, Math.sin((v * Math.PI) / 2)),
-        aside: girth * Math.sin(angle) - outward(side) * inward,
-        height: FOOTBED + 0.6 * radius + (1 - v) * (1.7 - 0.3 * Math.abs(inward)) + girth * Math.cos(angle),
-      });
-    },
-    // The nail is a little lighter.
-    exposure: (u, v) => 0.9 + 0.12 * bell(u, 0.5, 0.2) * bell(v, 0.68, 0.12),
-    opacity: (_u, v) => smoothStep(0, 0.25, v),
-  })).sort((a, b) => a.surface(0.5, 0).z - b.surface(0.5, 0).z);
-  const whole = drawSolids([instep, ...(hasToes ? toes : [])], scene);
-  const [start, cm] = [instep.surface(0.5, 0).y, centimetreOf(scene)];
-  return addGrain(
-    fadeLayer(whole, (_x, y) => smoothStep(0, FADE * cm, y / scene.zoom - start)),
-    scene,
+  const [red, green, blue] = meanColour(
+    leg,
+    evenly(7, (u) => ({ x: lerp(0.25, 0.75, u) * leg.width, y: (SHIN / LEG_REACH) * leg.height })),
   );
+  const points = pointsOf(outline);
+  const [heel, toe] = extentOf(points.map((point) => dot(point, heading)));
+  const inwardOf = (point: Point): number => -outward(side) * dot(point, across(heading));
+  const [outer, inner] = extentOf(points.filter((point) => dot(point, heading) > lerp(heel, toe, 0.8)).map(inwardOf));
+  return (point) => {
+    const [inward, along] = [(inwardOf(point) - outer) / (inner - outer), (dot(point, heading) - heel) / (toe - heel)];
+    const inGap = Math.max(...TOE_GAPS.map((gap) => bell(inward, gap, 0.024)));
+    const toTip = profileAt(TOE_TIPS, inward) - 0.02 * inGap - along;
+    const [depth, onToes] = [depthAt(point), smoothStep(0.16, 0.07, toTip)];
+    const light =
+      lerp(0.62, 1.02, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
+      lerp(0.8, 1, smoothStep(0, 0.04, toTip)) *
+      (1 - 0.32 * inGap * onToes + 0.035 * noise(5 * inward, 4 * along));
+    // Skin is redder where it turns from the light.
+    return [
+      red * light ** 0.85,
+      green * light * (1 - 0.04 * onToes),
+      blue * light ** 1.05,
+      smoothStep(0.35, 0.7, depth) * smoothStep(0, 0.012, toTip),
+    ];
+  };
+};
+
+/** The leg from above a shoe's `top`, spreading into the instep. */
+export const ankleInto = ({ mouth, toe }: Fitting, { side, cm, ankle, ground }: Stance, scene: Scene): Solid => {
+  const leg = scene.skin.legs[side];
+  const [from, bend, to] = [
+    Math.min(mouth.y - 3 * cm, ankle.y) - FADE * cm,
+    ground - 8 * cm,
+    lerp(ground - 8 * cm, toe.y, 0.65),
+  ];
+  const instepAt = (v: number): number => Math.max(0, (lerp(from, to, v) - bend) / (to - bend));
+  return {
+    texture: { raster: leg, density: 1 },
+    // At the top each place has the very texel of the leg under it.
+    source: (u, v) => ({
+      x: lerp(u, 0.5, 0.3 * instepAt(v)) * leg.width,
+      y: (Math.min(shinShareAt(side, lerp(from, to, v), scene), SHIN) / LEG_REACH) * leg.height,
+    }),
+    surface: (u, v) => {
+      const shin = shinAt(side, lerp(from, to, v), scene);
+      const radius = lerp(widthOf(shin) / 2, Math.max(widthOf(shin) / 2, 3.5 * cm), smoothStep(0, 1, instepAt(v)));
+      return {
+        x: middleOf(shin).x + 0.6 * (toe.x - ankle.x) * instepAt(v) ** 1.3 + radius * offCentre(u),
+        y: shin.left.y,
+        z: 0,
+      };
+    },
+    modelling: () => 0,
+    exposure: (u, v) => 1 - 0.1 * bell(instepAt(v), 0.25, 0.2) * (1 - arch(u) ** 3),
+    opacity: (_u, v) => smoothStep(0, FADE * cm, v * (to - from)) * smoothStep(1, 0.6, instepAt(v)),
+  };
 };

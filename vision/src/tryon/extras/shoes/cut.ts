@@ -1,32 +1,25 @@
 import type { Kind } from "@penderie/core";
-import type { Last } from "./foot";
 
-export type Cut = Last & {
-  /** In centimetres: the height of the opening at the front, the sides and the back, and that of the sole. */
-  collar: [number, number, number];
+/** What a photo cannot tell of a shoe, in centimetres. */
+export type Cut = {
+  /** What covers the instep: nothing, a tongue that rises to the ankle, or a shaft as tall as its photo shows. */
+  front: "open" | "tongue" | "shaft";
+  width: number;
+  /** The height at which it passes the ankle, without the heel. */
+  collar: number;
+  /** How far it stands off the ankle. */
+  ease: number;
+  heel: number;
   sole: number;
-  /** How far from heel to toe the opening tends to end in a photo. */
-  throat: number;
-  gloss: number;
-  showsToes?: boolean;
 };
 
-const TRAINER: Cut = { collar: [10, 7.6, 8.4], sole: 2.4, throat: 0.33, gloss: 10, heel: 0, girth: 1, flare: 0.24 };
+const TRAINER: Cut = { front: "tongue", width: 9.6, collar: 8.5, ease: 0.5, heel: 0, sole: 1.3 };
 const CUTS: Partial<Record<Kind, Cut>> = {
-  boots: { collar: [17, 17, 17], sole: 1.8, throat: 0.28, gloss: 26, heel: 0, girth: 0.96, flare: 0.2 },
-  dressShoes: { collar: [8.6, 6.4, 7.2], sole: 1.2, throat: 0.36, gloss: 42, heel: 0, girth: 0.92, flare: 0.12 },
-  flats: { collar: [4.8, 4.4, 6.2], sole: 0.7, throat: 0.62, gloss: 44, heel: 0, girth: 0.85, flare: 0.02 },
-  heels: { collar: [4.6, 4.3, 5.6], sole: 0.7, throat: 0.68, gloss: 50, heel: 5.5, girth: 0.84, flare: -0.3 },
-  sandals: {
-    collar: [12, 12, 12],
-    sole: 1.6,
-    throat: 0.3,
-    gloss: 16,
-    heel: 0,
-    girth: 0.92,
-    flare: 0.3,
-    showsToes: true,
-  },
+  boots: { front: "shaft", width: 9.1, collar: 9, ease: 0.5, heel: 0.5, sole: 0.8 },
+  dressShoes: { front: "tongue", width: 9, collar: 7.5, ease: 0.3, heel: 0.5, sole: 0.8 },
+  flats: { front: "open", width: 8.5, collar: 6, ease: 0.15, heel: 0, sole: 0.5 },
+  heels: { front: "open", width: 8, collar: 5.5, ease: 0.15, heel: 4.5, sole: 0.4 },
+  sandals: { front: "open", width: 9.2, collar: 8, ease: 0.1, heel: 0, sole: 1.1 },
 };
 
 export const cutOf = (kind: Kind): Cut => CUTS[kind] ?? TRAINER;

@@ -1,22 +1,22 @@
 import { pathAt } from "../../../geometry/path";
-import { bothSides, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
+import { bothSides, otherSide, outward, type Point, type Side, SIDES } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, unionOf, where } from "../../../image/area";
 import { areaOf } from "../../../image/mask";
-import type { Rgb } from "../../../image/raster";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
 import { drawPanel } from "../../draw/panel";
-import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
+import { rowsOf } from "../rows";
+import { completeOwnShoes } from "./collars";
 import { cutOf } from "./cut";
-import { behindNearerLeg, shoeBothFeet } from "./shoeBothFeet";
-import { shell } from "./upper";
+import { plainShoe } from "./plainShoe";
+import { behindNearerLeg } from "./shin";
+import { wearShoes } from "./wearShoes";
 
 /** In square centimetres: with less in sight a leg would end in a stump, and with more a foot is whole. */
 const IN_SIGHT = { least: 35, whole: 110 };
-const BLACK_LEATHER: Rgb = [22, 21, 22];
 
 const anklesOf = (side: Side, { figure }: Scene): Point[] =>
   [side, otherSide(side)].map((each) => pathAt(figure.legs[each].axis, 1));
@@ -25,7 +25,8 @@ const anklesOf = (side: Side, { figure }: Scene): Point[] =>
 const footOf = (side: Side, scene: Scene): Area => {
   const { parts } = scene;
   const [ankle, otherAnkle] = anklesOf(side, scene);
-  const skin = where(parts.skin, (_x, y) => smoothStep(-3 * centimetreOf(scene), 0, y - ankle.y));
+  const top = ankle.y - 3 * centimetreOf(scene);
+  const skin = where(rowsOf(parts.skin, top), (_x, y) => smoothStep(top, ankle.y, y));
   return where(firm(unionOf(parts.shoes, skin)), (x) => Number(Math.abs(x - ankle.x) < Math.abs(x - otherAnkle.x)));
 };
 
@@ -48,16 +49,14 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
   return fadeLayer(mirrored, (x, y) => 1 - opacityAt(raster, { x, y }));
 };
 
-/** Stands a foot where a long hem hid one: its twin mirrored, or else plain black flats on both. Null when both show. */
-export const standHiddenFeet = (scene: Scene): Outcome | null => {
+/** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain flats on both. */
+export const completeFeet = (scene: Scene): Outcome => {
   const feet = bothSides((side) => footOf(side, scene));
   const shown = bothSides((side) => areaOf(feet[side]) / centimetreOf(scene) ** 2);
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
-  if (!hidden) return null;
-  if (shown[otherSide(hidden)] < IN_SIGHT.whole) {
-    const flats = cutOf("flats");
-    return shoeBothFeet(flats, (foot) => [shell(foot, flats, plain(BLACK_LEATHER))], BLACK_LEATHER, scene);
-  }
+  if (!hidden) return completeOwnShoes(scene);
+  if (shown[otherSide(hidden)] < IN_SIGHT.whole)
+    return wearShoes(({ side }) => plainShoe(scene.lighting.side, outward(side)), cutOf("flats"), scene);
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
   return { placed: [{ depth: "feet", layer }] };
 };

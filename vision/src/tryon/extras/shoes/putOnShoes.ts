@@ -1,21 +1,64 @@
-import type { PutOn } from "../prop";
+import { across, dot, outward, subtract } from "../../../geometry/point";
+import { indexOfLargest, mean } from "../../../geometry/scalar";
+import { tautOver } from "../../../geometry/series";
+import { widthOf } from "../../../geometry/strip";
+import { areaOf, sampleMask } from "../../../image/mask";
+import type { Prop, PutOn } from "../prop";
+import { centreOf, pointsOf, stripAlong } from "../silhouette";
 import { cutOf } from "./cut";
-import { findShoe } from "./findShoe";
-import { findLeather } from "./leather";
-import { remake } from "./remake";
-import { shoeBothFeet } from "./shoeBothFeet";
-import { soleColour } from "./sole";
-import { hasClosedToe, wrapStraps } from "./straps";
-import { wrapUpper } from "./upper";
+import { mirrored, type Pictured, pictured } from "./pictured";
+import type { Stance } from "./stance";
+import { wearShoes } from "./wearShoes";
 
+/** At most so many radians from the camera, with at least these shares of lining and of a band stretched round it. */
+const THREE_QUARTERS = { slant: 1.05, lining: 0.03, fullness: 0.93 };
+/** A shoe that shows this share as well as its twin is not hidden by it. */
+const AS_GOOD = 0.9;
+/** In radians: toes look better turned out than in, and a shoe on the foot that it was made for. */
+const LIKING = { turnedOut: 0.15, ownFoot: 0.08 };
+
+/** Whether a shoe was seen from three quarters and above, where its opening shows and no heel stands out. */
+const showsItsTop = ({ outline, lining, heading, slant }: Pictured, { kind }: Prop): boolean => {
+  const points = pointsOf(outline);
+  const widths = stripAlong(points, heading).map(widthOf);
+  return (
+    kind !== "heels" &&
+    Math.abs(slant) < THREE_QUARTERS.slant &&
+    mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining &&
+    mean(widths) > THREE_QUARTERS.fullness * mean(tautOver(widths))
+  );
+};
+
+/** `foot` is -1 for a shoe that is made for the foot on the picture's left, and 1 for the other. */
+type Choice = { shoe: Pictured; foot: number };
+
+/** The shoes that show best, and then their mirror images. */
+const choicesAmong = (shoes: Pictured[]): Choice[] => {
+  const middles = shoes.map(({ outline }) => centreOf(pointsOf(outline)));
+  // The nearer shoe, which may hide part of the other, is the lower one. One that faces the camera fits best.
+  const merits = shoes.map(
+    ({ outline, slant }, at) => (areaOf(outline) * (outline.height + middles[at].y)) / (1 + Math.abs(slant)),
+  );
+  const best = shoes
+    .map((shoe, at) => ({
+      shoe,
+      foot: Math.sign(dot(subtract(middles[at], centreOf(middles)), across(shoe.heading))) || 1,
+    }))
+    .filter((_, at) => merits[at] >= AS_GOOD * Math.max(...merits));
+  return [...best, ...best.map(({ shoe, foot }) => ({ shoe: mirrored(shoe), foot: -foot }))];
+};
+
+/** Each foot wears a shoe's own pixels: those of the shoe that is turned most like it. */
 export const putOnShoes: PutOn = (prop, scene) => {
-  if (prop.view === "side") return "wrongAngle";
-  const shoe = findShoe(prop);
-  if (!shoe) {
-    const leather = findLeather(prop);
-    return shoeBothFeet(cutOf(prop.kind), remake(prop, leather), leather.sole, scene);
-  }
-  const kind = prop.kind === "sandals" && hasClosedToe(prop.sketch, shoe) ? "dressShoes" : prop.kind;
-  const wrap = kind === "sandals" ? wrapStraps : wrapUpper;
-  return shoeBothFeet(cutOf(kind), wrap({ ...prop, kind }, shoe), soleColour(prop.sketch, shoe), scene);
+  const shoes = (prop.shoes ?? []).map((shoe) => pictured(shoe, prop));
+  const choices = choicesAmong(shoes.filter((shoe) => prop.view !== "side" || showsItsTop(shoe, prop)));
+  if (!choices.length) return "wrongAngle";
+  const shoeFor = ({ side, turn }: Stance): Pictured => {
+    const fits = choices.map(
+      ({ shoe, foot }) =>
+        LIKING.ownFoot * foot * outward(side) - Math.abs(shoe.slant - turn - LIKING.turnedOut * outward(side)),
+    );
+    return choices[indexOfLargest(fits)].shoe;
+  };
+  return wearShoes(shoeFor, cutOf(prop.kind), scene);
 };

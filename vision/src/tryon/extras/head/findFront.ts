@@ -1,0 +1,50 @@
+import { across, direction, dot, type Point, scale, step, subtract } from "../../../geometry/point";
+import { extentOf, lerp, offCentre, quantile } from "../../../geometry/scalar";
+import type { Patch } from "../../../geometry/strip";
+import { depthInside } from "../../../image/distance";
+import { inverseOf, type Mask, maskFrom } from "../../../image/mask";
+import { findRegions, keepRegions } from "../../../image/regions";
+import { centreOf, pointsOf } from "../silhouette";
+
+/** The front of a pair of glasses in its photo. `aspect` is its height over its width. */
+export type Front = { photo: Patch; aspect: number };
+
+/** As a share of a lens's depth: arms, rims and the bridge are all thinner than this. */
+const THIN = 0.55;
+/** The further lens has at least this share of the nearer one's area, and lies at most these radians off level. */
+const [LEAST_LIKENESS, MOST_TILT] = [0.3, 0.7];
+
+const withoutHoles = (mask: Mask): Mask => {
+  const holes = keepRegions(
+    inverseOf(mask),
+    ({ box }) => Math.min(box.left, box.top, mask.width - box.left - box.width, mask.height - box.top - box.height) > 0,
+  );
+  const isAtEdge = (x: number, y: number): boolean => Math.min(x, y, mask.width - 1 - x, mask.height - 1 - y) === 0;
+  return maskFrom(mask, (index, x, y) => (isAtEdge(x, y) ? 0 : mask.data[index] + holes.data[index]));
+};
+
+/** The nearer lens and its mirror image, levelled and without the arms. Null unless two lenses show. */
+export const findFront = (mask: Mask): Front | null => {
+  const depths = depthInside(withoutHoles(mask)).data;
+  const peeled = THIN * quantile(depths, 1);
+  const { regions, labels } = findRegions(maskFrom(mask, (index) => Number(depths[index] > peeled)));
+  if (regions.length < 2 || regions[1].area < LEAST_LIKENESS * regions[0].area) return null;
+
+  const [near, far] = regions
+    .slice(0, 2)
+    .map(({ label }) => pointsOf(maskFrom(mask, (at) => Number(labels[at] === label))));
+  const middle = centreOf(near);
+  const outward = direction(centreOf(far), middle);
+  if (Math.abs(outward.y) > Math.sin(MOST_TILT)) return null;
+  const down = scale(across(outward), -Math.sign(outward.x));
+  const extentAlong = (points: Point[], heading: Point): [number, number] =>
+    extentOf(points.map((point) => dot(subtract(point, middle), heading)));
+  const [[inner, outer], [top, bottom]] = [extentAlong(near, outward), extentAlong(near, down)];
+  const [bridge, hinge] = [(inner + extentAlong(far, outward)[1]) / 2, outer + 1.35 * peeled];
+  const [brow, cheek] = [top - 1.12 * peeled, bottom + 1.12 * peeled];
+  return {
+    photo: (u, v) =>
+      step(step(middle, outward, lerp(bridge, hinge, Math.abs(offCentre(u)))), down, lerp(brow, cheek, v)),
+    aspect: (cheek - brow) / (2 * (hinge - bridge)),
+  };
+};

@@ -1,0 +1,60 @@
+import { dot, type Point } from "../../../geometry/point";
+import { clamp } from "../../../geometry/scalar";
+import { depthInside } from "../../../image/distance";
+import { type Mask, maskFrom, sampleMask } from "../../../image/mask";
+import { colourAt, type Rgb } from "../../../image/raster";
+import { mixOf } from "../colours";
+import type { Prop } from "../prop";
+import { pointsOf } from "../silhouette";
+import type { Shoe } from "./traceShoes";
+
+/** A shoe with its looks. */
+export type Pictured = Shoe & {
+  colourIn: (point: Point) => Rgb;
+  /** How many colours there are along each pixel of its sketch. */
+  density: number;
+  sole: Rgb;
+  /** How many radians it is turned from the camera toward the picture's right, and so how much of its side shows. */
+  slant: number;
+};
+
+/** In radians: from above, a shoe shows no more of its side than this, and past `lying` it merely lies across the photo. */
+const FROM_ABOVE = { slant: 0.3, lying: 0.9 };
+/** In the pixels of a sketch. */
+const RIM = 4;
+
+const slantOf = ({ heading }: Shoe, { view }: Prop): number => {
+  const angle = Math.atan2(heading.x, heading.y);
+  if (view === "side") return angle;
+  return Math.abs(angle) > FROM_ABOVE.lying ? 0 : clamp(angle, -FROM_ABOVE.slant, FROM_ABOVE.slant);
+};
+
+/** The paler half of the rim round the toe, since the rest is its shadow. */
+const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]): Rgb => {
+  const depths = depthInside(outline);
+  const rim = pointsOf(outline).filter(({ x, y }) => sampleMask(depths, x, y) < RIM);
+  const atToe = rim.sort((a, b) => dot(b, heading) - dot(a, heading)).slice(0, 1 + rim.length / 5);
+  // The weakest channel counts, so that a trace of coloured floor is not taken for the sole.
+  const palestFirst = atToe.map(colourIn).sort((a, b) => Math.min(...b) - Math.min(...a));
+  return mixOf(palestFirst.slice(0, 1 + atToe.length / 2));
+};
+
+export const pictured = (shoe: Shoe, prop: Prop): Pictured => {
+  const { raster, density } = prop.filled;
+  const [left, top] = [(shoe.outline.width - prop.sketch.width) / 2, (shoe.outline.height - prop.sketch.height) / 2];
+  const colourIn = ({ x, y }: Point): Rgb => colourAt(raster, { x: (x - left) * density, y: (y - top) * density });
+  return { ...shoe, colourIn, density, sole: soleColour(shoe, colourIn), slant: slantOf(shoe, prop) };
+};
+
+export const mirrored = (shoe: Pictured): Pictured => {
+  const { width } = shoe.outline;
+  const flipped = (mask: Mask): Mask => maskFrom(mask, (_, x, y) => mask.data[(y + 1) * width - 1 - x]);
+  return {
+    ...shoe,
+    outline: flipped(shoe.outline),
+    lining: flipped(shoe.lining),
+    heading: { x: -shoe.heading.x, y: shoe.heading.y },
+    slant: -shoe.slant,
+    colourIn: ({ x, y }) => shoe.colourIn({ x: width - x, y }),
+  };
+};

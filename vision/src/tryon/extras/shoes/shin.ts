@@ -1,0 +1,55 @@
+import { nearestOnSegment, pathAt } from "../../../geometry/path";
+import { between, bothSides, otherSide, outward, type Side } from "../../../geometry/point";
+import { arch, lerp, smoothStep } from "../../../geometry/scalar";
+import { profileAt, seriesAt } from "../../../geometry/series";
+import type { Span } from "../../../geometry/strip";
+import { nearerLeg } from "../../body/figure";
+import { fadeLayer, type Layer } from "../../draw/layer";
+import { drawPanel, type Panel } from "../../draw/panel";
+import { plain } from "../../draw/solid";
+import type { Scene } from "../../scene";
+import { centimetreOf } from "../prop";
+
+/** A shoe keeps the floor's light off this many centimetres of the leg above it. */
+const SHADE = { reach: 5, strength: 0.4, colour: plain([40, 16, 10]) };
+
+/** How far down a leg a height in the picture is, up to the ankle. */
+export const shinShareAt = (side: Side, y: number, { figure }: Scene): number => {
+  const { axis } = figure.legs[side];
+  return profileAt(
+    axis.map((point, at) => [point.y, at / (axis.length - 1)]),
+    y,
+  );
+};
+
+/** Level across a leg. Past the ankle it runs straight down. */
+export const shinAt = (side: Side, y: number, scene: Scene): Span => {
+  const [{ axis, radii }, t] = [scene.figure.legs[side], shinShareAt(side, y, scene)];
+  return bothSides((edge) => ({ x: pathAt(axis, t).x + outward(edge) * seriesAt(radii, t), y }));
+};
+
+/** The shade on a leg that goes into its shoe at `collar`. */
+export const shadeAnkle = (side: Side, collar: number, scene: Scene): Layer => {
+  const panel: Panel = {
+    source: () => ({ x: 1, y: 1 }),
+    target: (u, v) => {
+      const { left, right } = shinAt(side, collar - (1 - v) * SHADE.reach * centimetreOf(scene), scene);
+      return between(left, right, u);
+    },
+    opacity: (u, v) => SHADE.strength * v ** 2.5 * lerp(1, 0.7, arch(u)),
+  };
+  return drawPanel(panel, SHADE.colour, scene);
+};
+
+/** Both shoes are drawn over both legs, so the further one gives way where the nearer shin crosses it. */
+export const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scene): Layer => {
+  if (side === nearerLeg(figure)) return layer;
+  const { axis, radii } = figure.legs[nearerLeg(figure)];
+  const [calf, ankle] = [pathAt(axis, 0.75), pathAt(axis, 1)];
+  return fadeLayer(layer, (x, y) => {
+    const { t, gap } = nearestOnSegment({ x: x / zoom, y: y / zoom }, calf, ankle);
+    return smoothStep(-1.5, 0, gap - seriesAt(radii, lerp(0.75, 1, t)));
+  });
+};
+
+export const furtherFirst = ({ figure }: Scene): Side[] => [otherSide(nearerLeg(figure)), nearerLeg(figure)];

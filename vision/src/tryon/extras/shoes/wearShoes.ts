@@ -1,0 +1,113 @@
+import type { Point } from "../../../geometry/point";
+import { lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { type Area, nearnessTo, where } from "../../../image/area";
+import { sampleMask } from "../../../image/mask";
+import { nearerLeg } from "../../body/figure";
+import { addGrain } from "../../draw/develop";
+import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
+import { drawSolids, paintSolids, type Solid } from "../../draw/solid";
+import type { Scene } from "../../scene";
+import { centimetreOf, flat, type Outcome } from "../prop";
+import { rowsOf } from "../rows";
+import { type Texel, textureWithin } from "../texture";
+import { ankleInto, footIn } from "./bareFoot";
+import type { Cut } from "./cut";
+import { fitShoe, type Fitting } from "./fitShoe";
+import { floorShadow } from "./floorShadow";
+import type { Pictured } from "./pictured";
+import { behindNearerLeg, furtherFirst } from "./shin";
+import { findStance, type Stance } from "./stance";
+
+/** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
+const OLD_SHOE_SHADOW = 2.5;
+const SHADOWS = { onFoot: { strength: 0.6, lift: 0.02 }, onFootbed: { strength: 0.3, lift: 0.006 } };
+/** The shares of their light that a shoe's edge keeps as it turns under, and its lining with a foot in it. */
+const [EDGE_LIGHT, LINING_LIGHT] = [0.82, 0.6];
+/** Texels to each pixel of a sketch, where only an outline is needed. */
+const COARSE = 0.6;
+
+/** The old shoes, the skin beside them, and toes that showed in them. */
+const oldFeet = (scene: Scene): Area => {
+  const { figure, parts } = scene;
+  const ankles = figure.pose.ankle[nearerLeg(figure)].y;
+  const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene)).data;
+  return where(
+    rowsOf(parts.whole, figure.levels.crotch),
+    (_x, y, index) => (y > ankles || nearShoes[index] ? 1 : parts.shoes.data[index]) / parts.whole.data[index],
+  );
+};
+
+/** Something in the shoe's outline, which lands where the shoe does. */
+const sheetOf = (
+  { outline }: Pictured,
+  { source, target }: Fitting,
+  density: number,
+  texelAt: (point: Point) => Texel,
+): Solid => flat(source, target, textureWithin(outline, density, texelAt));
+
+const paintUpper = (shoe: Pictured, fitting: Fitting, scene: Scene): Layer => {
+  const upper = sheetOf(shoe, fitting, shoe.density, (point) => {
+    const light =
+      lerp(EDGE_LIGHT, 1.04, smoothStep(0, 2, fitting.depthAt(point))) *
+      lerp(1, LINING_LIGHT, sampleMask(shoe.lining, point.x, point.y));
+    const colour = shoe.colourIn(point);
+    return [colour[0] * light, colour[1] * light, colour[2] * light, 1];
+  });
+  return paintSolids([{ ...upper, exposure: (u) => 1 + 0.14 * scene.lighting.side * offCentre(u) }], scene);
+};
+
+/** The shoe's outline again, so many pixels lower at the toe, and darker where it treads. */
+const paintSole = (shoe: Pictured, fitting: Fitting, thickness: number, scene: Scene): Layer => {
+  const sole = sheetOf(shoe, fitting, COARSE, () => [...shoe.sole, 1]);
+  const lowered = (share: number, light: number): Solid => ({
+    ...sole,
+    surface: (u, v) => {
+      const { x, y, z } = sole.surface(u, v);
+      return { x, y: y + share * thickness * v, z };
+    },
+    exposure: () => light,
+  });
+  return paintSolids([lowered(1, 0.55), lowered(0.7, 0.9)], scene);
+};
+
+/** The whole shoe, then the foot in it, and then again what of the shoe lies in front of the foot. */
+const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outcome["placed"] => {
+  const [{ zoom }, { side, cm }] = [scene, stance];
+  const fitting = fitShoe(shoe, cut, stance, scene);
+  const belowMouth = (y: number): number => (y / zoom - fitting.mouth.y) / cm;
+  const upper = paintUpper(shoe, fitting, scene);
+  const whole = mergeLayers([paintSole(shoe, fitting, cut.sole * cm, scene), upper]);
+
+  const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, stance, scene))], scene);
+  const foot = fadeLayer(onFootbed, (_x, y) => smoothStep(0, 2, belowMouth(y)));
+  const skin = fadeLayer(mergeLayers([foot, drawSolids([ankleInto(fitting, stance, scene)], scene)]), (x, y) =>
+    Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y })),
+  );
+
+  const outside = drawSolids(
+    [sheetOf(shoe, fitting, COARSE, ({ x, y }) => [0, 0, 0, 1 - sampleMask(shoe.lining, x, y)])],
+    scene,
+  );
+  const front = fadeLayer(upper, (x, y) => {
+    const aside = x - fitting.mouth.x * zoom;
+    const beforeLeg = smoothStep(0.2, 0.5, belowMouth(y) + 0.06 * (aside / zoom / cm) ** 2);
+    // The ankle swells out over the rim on either side of it, but not over a strap that crosses it.
+    const inward = { x: x - aside * 0.4 * smoothStep(9, 1, belowMouth(y)), y };
+    return beforeLeg * Math.min(opacityAt(outside, { x, y }), opacityAt(outside, inward));
+  });
+  const inPlace = (layer: Layer): Layer => behindNearerLeg(layer, side, scene);
+  return [
+    { depth: "behind", layer: floorShadow(whole, stance, scene) },
+    { depth: "feet", layer: inPlace(whole) },
+    { depth: "feet", layer: inPlace(addGrain(skin, scene)), shadow: { ...SHADOWS.onFootbed, caster: foot } },
+    { depth: "feet", layer: inPlace(front), shadow: SHADOWS.onFoot },
+  ];
+};
+
+export const wearShoes = (shoeFor: (stance: Stance) => Pictured, cut: Cut, scene: Scene): Outcome => {
+  const stances = furtherFirst(scene).map((side) => findStance(side, cut, scene));
+  return {
+    placed: stances.flatMap((stance) => wearShoe(shoeFor(stance), cut, stance, scene)),
+    hides: [oldFeet(scene)],
+  };
+};
