@@ -2,7 +2,7 @@ import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { byRow } from "../../geometry/byRow";
 import { noise } from "../../geometry/noise";
 import { bothSides, distance, outward, type Side, SIDES } from "../../geometry/point";
-import { evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
@@ -24,11 +24,15 @@ const OPENING: Profile = [
 const ROWS = 64;
 /** As a share of the flat width: how far a gap is followed. */
 const WIDEST_GAP = 0.22;
+/** As a share of the flat width: how far a closed front laps over the middle. */
+const OVERLAP = 0.006;
+/** In units: how far the fronts of a blazer curve away, and from how high above its hem. */
+const CUTAWAY = { width: 0.07, height: 0.3 };
 /** In units below the neck: where a collar ends. From there a gap narrows by at most `TAPER` of the flat width in a unit. */
 const COLLAR_DEPTH = 0.14;
 const TAPER = 0.4;
 /** In units: how far the edge of a front wavers, how far its loose corner drops, and the most of its inside that shows. */
-const EDGE = { waver: 0.018, drop: 0.035, facing: 0.024 };
+const EDGE = { waver: 0.026, drop: 0.035, facing: 0.024 };
 const FACING_LIGHT = 0.5;
 /** The light on the rolled edge of a front, and in the seam beside it, so many units in. */
 const ROLLED: Profile = [
@@ -87,11 +91,17 @@ export const partFronts = (
   });
   const waverAt = (depth: number, side: Side): number =>
     smoothStep(0, 0.4, depth) * noise(2.2 * depth, foldSeed(piece, fit) + 2.4 * outward(side));
+  const cutAwayAt = (depth: number): number =>
+    piece.facts.kind === "blazer"
+      ? CUTAWAY.width * clamp(1 - (belowNeck[ROWS - 1] - depth) / CUTAWAY.height) ** 2.5
+      : 0;
   const edges = bothSides((side) =>
     smoothSeries(
-      belowNeck.map((depth) => openingAt(figure, depth) + EDGE.waver * unit * waverAt(depth, side)),
+      belowNeck.map(
+        (depth) => openingAt(figure, depth) + unit * (EDGE.waver * waverAt(depth, side) + cutAwayAt(depth)),
+      ),
       0.08 * rowsInUnit,
-    ).map((edge, row) => (fit.isOpen ? edge / widths[row] : 0)),
+    ).map((edge, row) => (fit.isOpen ? edge / widths[row] : -OVERLAP)),
   );
   const shifts = bothSides((side) => {
     const wanted = tapered(gapsOf(closed, piece, side), belowNeck).map((gap, row) => {

@@ -6,7 +6,6 @@ import {
   between,
   bothSides,
   direction,
-  DOWN,
   outward,
   type Point,
   type Side,
@@ -16,7 +15,7 @@ import {
 } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
 
-import { middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
+import { boxPatch, middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";
@@ -32,12 +31,15 @@ const LOWEST_HOOD = 0.24;
 const LEAST_HIDDEN = 0.5;
 const ROWS = 16;
 
+/** The cloth of each half of a hood, from its crown to its foot. */
+type FlatHood = { halves: Sides<Patch>; texture: Texture };
+
 type Place = [aside: number, down: number];
 
 /** The edges of the roll that a hood makes round the neck, from behind the jaw to the throat: in units from the neck's side. */
 // prettier-ignore
 const ROLL: Record<"outer" | "inner", Place[]> = {
-  outer: [[-0.01, -0.125], [0.08, -0.115], [0.15, -0.04], [0.165, 0.05], [0.05, 0.125]],
+  outer: [[-0.01, -0.125], [0.07, -0.115], [0.135, -0.04], [0.155, 0.035], [0.025, 0.115]],
   inner: [[-0.018, -0.11], [-0.016, -0.07], [-0.012, -0.03], [-0.015, 0.015], [-0.05, 0.06]],
 };
 /** In units below the base of the neck: where the two sides meet. */
@@ -72,27 +74,23 @@ const raisedHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Side
   return bothSides((side) => (u, v) => whole(side === "left" ? 0.36 * u : 1 - 0.36 * (1 - u), v));
 };
 
-/** A hood that hung behind its piece is cut from the shoulders, which have the same cloth. */
-const hiddenHood = ({ neck, shoulder, armpit }: UpperAnatomy): Sides<Patch> =>
-  bothSides((side) =>
-    patchOf(
-      [0.06, 0.25].map((down) => {
-        const [inner, outer] = [0, 0.45].map((t) =>
-          step(between(neck[side], shoulder[side], t), DOWN, down * widthOf(armpit)),
-        );
-        return spanOf(side, outer, inner);
-      }),
-    ),
-  );
+/** A hood that hung behind its piece is cut from a sleeve, which has the same cloth and no print. */
+const hiddenHood = (sleeve: Texture): FlatHood => {
+  const { width, height } = sleeve.raster;
+  const patch = boxPatch({ left: width / 3, top: 0, width: width / 2, height: Math.min(1.5 * width, 0.8 * height) });
+  return { halves: { left: patch, right: patch }, texture: sleeve };
+};
 
-/** Each half of a hood as it lies in its photo, from its crown to its foot. Null for a piece without one. */
-export const flatHood = (piece: Clothing<UpperAnatomy>): Sides<Patch> | null =>
-  raisedHood(piece) ?? (piece.facts.kind === "hoodie" ? hiddenHood(piece.anatomy) : null);
+/** Null for a piece without a hood. */
+export const flatHood = (piece: Clothing<UpperAnatomy>): FlatHood | null => {
+  const halves = raisedHood(piece);
+  if (halves) return { halves, texture: piece.bolt };
+  return piece.facts.kind === "hoodie" && piece.sleeves ? hiddenHood(piece.sleeves.left) : null;
+};
 
 /** A hood lies in its photo as it fell. Worn, it is a thick roll round the neck. */
 export const drapeHood = (
-  flat: Sides<Patch>,
-  texture: Texture,
+  { halves: flat, texture }: FlatHood,
   figure: Figure,
   throat: Point,
   isOpen: boolean,

@@ -53,6 +53,7 @@ const widened = (span: Span, by: number): Span =>
 const wornRoundness = ({ piece, neckline: { finish, rim, throat, roundness } }: Fitting): number => {
   if (SHIRTS.includes(piece.facts.kind)) return clamp(roundness, 1.25, 1.5);
   const asCut = roundness < 1.4 ? 1.15 : clamp(roundness, 1.8, finish === "band" ? 4 : 2);
+  if (finish === "collar" && piece.facts.category === "outer") return 1.2;
   if (finish === "straps" || finish === "strapless") return asCut;
   return lerp(2.1, asCut, smoothStep(...SHALLOWEST_V, distance(middleOf(rim), throat) / widthOf(rim)));
 };
@@ -81,9 +82,13 @@ const restOnShoulders = ({
       step(between(base[side], shoulderTip[side], share), upFrom(shoulderTip), thickness + padding * unit),
     );
   const shoulderFrom = (share: number): Span =>
-    isStiff(piece)
+    isStiff(piece) && sleeves
       ? along(STIFF_SHOULDER.share, STIFF_SHOULDER.padding)
-      : along(sleeves ? ROUNDS_OFF_AT : clamp(shareOf(anatomy.shoulder) - 0.04, share + 0.18, ROUNDS_OFF_AT));
+      : along(
+          sleeves || isStiff(piece)
+            ? ROUNDS_OFF_AT
+            : clamp(shareOf(anatomy.shoulder) - 0.04, share + 0.18, ROUNDS_OFF_AT),
+        );
 
   if (neckline.finish !== "collar") {
     const asCut = shareOf(anatomy.neck) - (sleeves ? 0.16 : 0.06);

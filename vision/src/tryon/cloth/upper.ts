@@ -131,7 +131,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     );
 
   const finish = finishYoke(yoke, bolt, figure);
-  const hood = hoodCloth && drapeHood(hoodCloth, bolt, figure, yoke.throat, isOpen);
+  const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const rolls = hood?.front ?? [];
   return {
     back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],

@@ -24,6 +24,8 @@ const STRETCH = [1.5, 2.4] as const;
 const CRUMPLED = [0.15, 0.5] as const;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, varied: 0.14, busy: 0.25 };
+/** How many times as much is given up of a scrap. */
+const SCRAP = 3;
 
 /** The sleeve's own cloth with its grain square. Where there is far too little of it, some is used again. */
 const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { raster: Raster; stretch: number } => {
@@ -82,6 +84,8 @@ export const spreadSleeves = (
     const need = Math.max(
       // The folds or pockets in varied cloth would be seen to repeat, so it is a last resort.
       spare.pattern === "varied" ? Number(stretch > STRETCH[1]) : smoothStep(...STRETCH, stretch),
+      // Of a mere scrap of a sleeve, much is its frayed edge.
+      SCRAP * smoothStep(STRETCH[1], 1.5 * STRETCH[1], stretch),
       smoothStep(...CRUMPLED, spare.calmer),
       // A fine pattern shows every twist of a sleeve, however well it lay.
       spare.pattern === "busy" ? 0.6 : 0,
