@@ -11,8 +11,12 @@ const [COMPARED, COPIED, FARTHEST] = [3, 2, 18];
 const GUESS_WEIGHT = 0.02;
 /** A source's cost grows by this share for each pixel to the side, and up or down. */
 const [DRIFT_COST, CLIMB_COST] = [0.02, 0.06];
-/** A colour is common if this share of the scene has it within these many pixels. */
-const COMMON = { share: 0.15, reach: { width: 36, height: 9 } };
+/** A colour is common if such a share of the pixels within reach has it: round about, up a post or along a kerb. */
+const COMMON = [
+  { share: 0.15, reach: { width: 36, height: 9 } },
+  { share: 0.6, reach: { width: 0, height: 14 } },
+  { share: 0.6, reach: { width: 24, height: 0 } },
+];
 /** Each level by which a source's colours are rare costs as much as a level of mismatch on this many pixels. */
 const SHOWY_COST = 18;
 
@@ -25,8 +29,12 @@ const [COMPARED_STEPS, COPIED_STEPS, SOURCE_STEPS] = [COMPARED, COPIED, FARTHEST
 
 /** In squared levels: how much the patch around each pixel draws the eye, as a sign or a bright vest does. */
 const showinessOf = (level: Level): Float32Array => {
-  const company = { ...COMMON, counts: level.unknown.map((isGap) => 1 - isGap) };
-  const rarity = maskFrom(level, (index) => (level.unknown[index] ? 0 : oddnessAt(level, index, company) ** 2));
+  const counts = level.unknown.map((isGap) => 1 - isGap);
+  const companies = COMMON.map((company) => ({ ...company, counts }));
+  const rarity = maskFrom(
+    level,
+    (index) => counts[index] && Math.min(...companies.map((company) => oddnessAt(level, index, company))) ** 2,
+  );
   return boxBlur(rarity, COPIED).data;
 };
 

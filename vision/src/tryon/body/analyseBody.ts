@@ -35,7 +35,7 @@ const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Read
   const lighting = readLighting(view, figure, parts);
   return {
     figure,
-    parts: { ...parts, hair: combHair(view, parts, figure.unit) },
+    parts: { ...parts, hair: combHair(view, parts, figure) },
     lighting,
     skin: paintSkin(view, { figure, parts, lighting }, tone),
   };
@@ -46,7 +46,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
   const body = readBody(view, framed, await judgeHands(models, view, framed));
-  const leftovers = await findLeftovers(view, body.parts, framed.unit);
+  const leftovers = await findLeftovers(view, body.parts, body.figure);
   return {
     crop: {
       left: crop.left / photo.width,

@@ -4,20 +4,23 @@ import { distanceOutside, shrink } from "../../image/distance";
 import type { Mask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import type { BodyParts } from "./frame";
+import type { BodyParts, Framed } from "./frame";
 
 /** In units: how far into long hair the old clothes can show between its strands. */
 const THIN_ENDS = 0.09;
 /** In colour levels: hair and cloth closer than this cannot be told apart. */
 const DISTINCT = 90;
+/** Hair that is this likely to be cloth is a scarf of its colour with a few strands on it. */
+const DOUBT = { least: 0.1, most: 0.45 };
 
 /** The hair without the old clothes that show through its ends. */
-export const combHair = (view: Raster, parts: BodyParts, unit: number): Mask => {
+export const combHair = (view: Raster, parts: BodyParts, { pose, unit }: Pick<Framed, "pose" | "unit">): Mask => {
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
   const fromClothes = distanceOutside(clothes).data;
   const hairColour = spreadColour(view, shrink(parts.hair, 0.025 * unit)).data;
   const clothColour = spreadColour(view, shrink(clothes, 3)).data;
-  return where(parts.hair, (_x, _y, index) => {
+  return where(parts.hair, (_x, y, index) => {
+    if (y < pose.nose.y) return 1;
     let [contrast, towardCloth] = [1, 0];
     for (let at = index * 4; at < index * 4 + 3; at++) {
       contrast += (clothColour[at] - hairColour[at]) ** 2;
@@ -26,6 +29,9 @@ export const combHair = (view: Raster, parts: BodyParts, unit: number): Mask => 
     const trust =
       smoothStep(0.5 * DISTINCT, DISTINCT, Math.sqrt(contrast)) *
       smoothStep(THIN_ENDS * unit, 0.6 * THIN_ENDS * unit, fromClothes[index]);
-    return 1 - trust * clamp((towardCloth / contrast - 0.15) / 0.55);
+    return (
+      smoothStep(DOUBT.most, DOUBT.least, clothes.data[index] - parts.head.data[index]) *
+      (1 - trust * clamp((towardCloth / contrast - 0.15) / 0.55))
+    );
   });
 };

@@ -5,7 +5,7 @@ import { createRaster } from "../../image/raster";
 import { findLeftovers } from "./leftovers";
 
 const SIZE = { width: 480, height: 480 };
-const UNIT = 260;
+const FIGURE = { unit: 260, levels: { armpit: 80 } };
 const WALL = 200;
 
 const within = (left, top, right, bottom) => (x, y) => x >= left && x < right && y >= top && y < bottom;
@@ -19,7 +19,7 @@ const leftoversOn = async (greyAt, doubted = () => 0) => {
   greys.data.forEach((grey, index) => view.data.set([grey, grey, grey, 255], index * 4));
   const [whole, none] = [maskOf(BODY, BAG, doubted), createMask(SIZE)];
   const parts = { whole, bag: maskOf(BAG), shoes: maskOf(SHOES), hair: none, head: none };
-  return isInside(await findLeftovers(view, parts, UNIT));
+  return isInside(await findLeftovers(view, parts, FIGURE));
 };
 
 test.each([
@@ -35,6 +35,7 @@ test.each([
   ["a dark door behind the person", dark(within(280, 0, 410, 480)), [294, 100]],
   ["a post that stands clear of them", dark(within(304, 0, 312, 480)), [308, 100]],
   ["a kerb that runs on behind them", dark(within(0, 300, 480, 310)), [294, 305]],
+  ["a white door frame that they half hide", (x, y) => (within(280, 0, 304, 480)(x, y) ? 255 : WALL), [290, 300]],
   ["a soft patch of shade", (x, y) => WALL - 50 * bell(x, 280, 60) * bell(y, 200, 60), [294, 200]],
 ])("findLeftovers leaves %s", async (_, greyAt, place) => {
   expect((await leftoversOn(greyAt))(...place)).toBe(false);

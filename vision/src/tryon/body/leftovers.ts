@@ -6,6 +6,7 @@ import { type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { luminance, type Raster, resizeRaster } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { barrierFrom, colourGap, crispnessOf, meanAround, oddnessAt } from "../../inpaint/oddness";
+import type { Figure } from "./figure";
 import type { BodyParts } from "./frame";
 
 /** Cells of this many pixels average out grain and weave. */
@@ -47,12 +48,16 @@ const toOpponents = (cells: Raster): Raster => {
   return cells;
 };
 
-const layOut = (parts: BodyParts, cells: Raster): Layout => {
+const layOut = (parts: BodyParts, cells: Raster, armpits: number): Layout => {
   const coarse = (...areas: Area[]): Mask => unionOf(...areas.map((area) => resizeMask(area, cells)));
   const whole = coarse(parts.whole).data;
-  const likely = (least: number, most: number): Mask =>
-    maskFrom(cells, (index) => Number(whole[index] > least && whole[index] < most));
-  const [figure, doubted] = [likely(LIKELY.possibly, Infinity), shrink(likely(LIKELY.hardly, LIKELY.surely), RIM)];
+  const figure = maskFrom(cells, (index) => Number(whole[index] > LIKELY.possibly));
+  const doubted = shrink(
+    maskFrom(cells, (index, _, y) =>
+      Number(y > armpits && whole[index] > LIKELY.hardly && whole[index] < LIKELY.surely),
+    ),
+    RIM,
+  );
   const [kept, carried] = [coarse(parts.hair, parts.head, parts.shoes), unionOf(coarse(parts.bag), doubted)];
   const [toFigure, toKept, toCarried, toDoubted] = [figure, kept, carried, doubted].map(
     (mask) => distanceOutside(mask).data,
@@ -84,8 +89,13 @@ const standingOut = (cells: Raster, { figure, toFigure, toKept, toCarried, toDou
   const runningOn = among(clear.data.map((isClear, index) => isClear * Number(barrier[index] < limits[index])));
   const isSpared = (index: number): boolean =>
     toFigure[index] < RIM || toKept[index] < Math.min(SPARED * unit, toFigure[index] + TOUCHING);
+  // What is broad and lighter than its surroundings, but on no bag, is a door frame or a car.
+  const light = maskFrom(cells, (index) => cells.data[index * 4 + 1]);
+  const usualLight = meanAround(light, clear, reach >> 1);
+  const mayBeBroad = (index: number): boolean =>
+    light.data[index] < usualLight[index] || toCarried[index] < REACH.carried * unit;
   const byColour = limits.map((limit, index) =>
-    barrier[index] < limit || isSpared(index) ? 0 : oddnessAt(cells, index, runningOn) / limit,
+    barrier[index] < limit || isSpared(index) || !mayBeBroad(index) ? 0 : oddnessAt(cells, index, runningOn) / limit,
   );
   // A bystander's head is as odd as a tassel, but the rest of them would stay.
   const staying = among(
@@ -103,9 +113,9 @@ const standingOut = (cells: Raster, { figure, toFigure, toKept, toCarried, toDou
  * What the reading missed and would be left hanging in the air: a strap, a tassel, a cigarette, an umbrella, or the
  * shadow that hugs the old clothes. It touches the figure, is unlike the background, and does not run on into the open.
  */
-export const findLeftovers = async (view: Raster, parts: BodyParts, unit: number): Promise<Area> => {
+export const findLeftovers = async (view: Raster, parts: BodyParts, { unit, levels }: Figure): Promise<Area> => {
   const cells = toOpponents(await resizeRaster(view, scaleSize(view, 1 / CELL)));
-  const layout = layOut(parts, cells);
+  const layout = layOut(parts, cells, levels.armpit / CELL);
   const { figure, doubted, toFigure, toKept } = layout;
   const odd = standingOut(cells, layout, unit / CELL);
   const roots = maskFrom(cells, (index) => Number(odd.data[index] >= 1 && toFigure[index] <= TOUCHING + 1));

@@ -13,6 +13,8 @@ import { passesFor } from "./skinTone";
 const [RIM, TOUCHING] = [2, 4];
 /** In square units: a small foot from the front. */
 const FOOT = 0.03;
+/** In square units: about an ear. */
+const TUFT = 0.008;
 
 /** The chosen regions with their soft rims. */
 const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
@@ -32,7 +34,13 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     grow(clothes, TOUCHING),
   );
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
-  const strayLocks = piecesOf(grow(unionOf(parts.hair, parts.head), RIM), ({ box }) => box.top > chin);
+  // The shade inside a collar passes for a tuft of hair.
+  const strayLocks = piecesOf(
+    grow(unionOf(parts.hair, parts.head), RIM),
+    ({ box, area }, onPerson) =>
+      box.top > chin || (box.top > pose.nose.y && area < TUFT * unit ** 2 && onPerson > 0.95 * area),
+    parts.whole,
+  );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
   // Legs would end in a hem's trim, or both in the one toe that peeps from under it.
   const areFeetHidden =

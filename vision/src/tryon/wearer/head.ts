@@ -1,18 +1,15 @@
-import { noise } from "../../geometry/noise";
 import { lerp, mean, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
-import { chinOf } from "../body/figure";
 import { belowJawOf } from "../body/jaw";
 import { fadeLayer, type Layer } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
+import { withHairEnds } from "./hairEnds";
 
-/** In units: how far hair thins out toward its ends. */
-const WISPS = 0.03;
-/** In the picture's pixels, so that Refine has finer strands. */
-const STRAND = { width: 1.7, length: 30 };
+/** In units: how far from an old collar the jaw has its shade. */
+const COLLAR_SHADE = 0.03;
 /** In pixels to either side: the ins and outs of a knitted edge. */
 const RAGGED = [-4, -2, 0, 2, 4];
 
@@ -26,11 +23,11 @@ export const headMask = ({ figure, parts }: Scene): Area => {
 /** The head from the photo. Hair that lay on the old clothes ends in strands rather than along its mask's edge. */
 export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const { parts, figure, zoom } = scene;
-  const reach = WISPS * figure.unit;
+  const reach = COLLAR_SHADE * figure.unit;
   const near = nearnessTo({ ...oldClothes, box: head.box }, reach);
   const lowerLip = middleOf(figure.pose.mouth).y + 0.025 * figure.unit;
-  const [chin, belowJaw] = [chinOf(figure.pose).y, belowJawOf(figure)];
-  return fadeLayer(liftFinely(head, scene), (x, y) => {
+  const belowJaw = belowJawOf(figure);
+  const lifted = fadeLayer(liftFinely(head, scene), (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
     const isSkin = sampleMask(parts.skin, point.x, point.y);
     if (point.y < lowerLip && (isSkin <= 0.4 || belowJaw(point) < -0.01)) return 1;
@@ -42,10 +39,7 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
       const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);
       return offCollar * smoothStep(lerp(0.042, 0.015, byCollar), lerp(0.015, -0.005, byCollar), belowJaw(point));
     }
-    if (point.y < chin) return offCollar;
-    const toEnd = 1 - sampleMask(near, point.x, point.y + 0.25 * reach) / reach;
-    const strands = noise(x / STRAND.width + noise(x / 14, y / 11), y / STRAND.length);
-    const thinning = 1 - smoothStep(-0.1, 0.75, toEnd + 0.22 * (1 - toEnd) * strands);
-    return 1 - thinning * (1 - isSkin - sampleMask(parts.head, point.x, point.y));
+    return sampleMask(parts.hair, point.x, point.y) < 0.1 ? offCollar : 1;
   });
+  return withHairEnds(lifted, oldClothes, scene);
 };
