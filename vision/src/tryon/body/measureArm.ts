@@ -30,6 +30,8 @@ const ARM_RADII: Profile = [
 ];
 /** A real arm ends well short of a painted hand, and of a watch. One that is moved or in a sleeve is painted whole. */
 const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
+/** Real skin that starts further down the arm than this would be a mere patch between painted stretches. */
+const WORTH_TWO_JOINS = 0.36;
 
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
@@ -48,10 +50,11 @@ type Traced = { arm: Posed; carriage: Carriage; stays: boolean };
 const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): Posed => {
   const { pose, parts } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
-  const isBare = isElbowBare(person, side) && !areTouching(person);
   const bones = armLine(person, side, [pose.elbow[side], wrist]);
+  const limb = fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole });
+  const isBare = isElbowBare(person, side) && !areTouching(person) && limb.realFrom < WORTH_TWO_JOINS;
   return {
-    ...fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole }),
+    ...limb,
     isHandPainted: !isHandKept,
     realUntil: REAL_UNTIL[isHandKept ? "ownHand" : isBare ? "bareArm" : "painted"],
   };

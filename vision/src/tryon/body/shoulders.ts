@@ -23,7 +23,7 @@ import type { Framed } from "./frame";
 const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.17, most: 0.215, belowChin: 0.02 };
+const NECK_BASE = { least: 0.17, most: 0.2, belowChin: 0.02 };
 const PADDING = 0.016;
 const BROAD_SHOULDERS = 0.62;
 
@@ -87,6 +87,6 @@ export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: 
   return step(
     joint,
     upAndOut,
-    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.62 * radius, 0.8 * radius),
+    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.68 * radius, 0.84 * radius),
   );
 };

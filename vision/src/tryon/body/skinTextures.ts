@@ -134,7 +134,10 @@ export const paintSkin = (
       const bare = flesh(x, t);
       // The trunk shades the arm that is further from the light, and hard light falls unevenly on both.
       const uneven = lerp(0.04, 0.1, lighting.hardness) * noise(0.5 * x + 7 * outward(side), 3.3 * t + seen[0]);
-      const lit = { ...bare, exposure: bare.exposure * (1 + 0.16 * outward(side) * lighting.side + uneven) };
+      const lit = {
+        ...bare,
+        exposure: bare.exposure * (1 + Math.min(0.03, 0.18 * outward(side) * lighting.side) + uneven),
+      };
       return t < SHOULDER ? blendFlesh(bustAt(at), lit, smoothStep(0, SHOULDER, t)) : lit;
     });
   });

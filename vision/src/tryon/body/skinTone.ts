@@ -13,7 +13,7 @@ import { colourBetween } from "./lighting";
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** A blown-out face would leave no room for shading. */
-const BRIGHTEST_RED = 238;
+const BRIGHTEST_RED = 232;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
 const LIMB = { warmth: [0.26, 0.55], sallowness: -0.03 } as const;
 /** The warmth that the white gloss on painted skin takes away again. */
