@@ -1,7 +1,7 @@
 import { march } from "../../geometry/path";
-import { across, bothSides, dot, type Point, scale, step, subtract, UP } from "../../geometry/point";
+import { across, bothSides, dot, outward, type Point, scale, SIDES, step, subtract, UP } from "../../geometry/point";
 import { evenly, extentOf, lerp, mean } from "../../geometry/scalar";
-import { dropSpikes, seriesAt, smoothSeries } from "../../geometry/series";
+import { dropSpikes, seriesAt, smoothSeries, tautOver } from "../../geometry/series";
 import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
 import { isInside, type Mask, rowOf } from "../../image/mask";
 
@@ -77,4 +77,10 @@ export const stripAlong = (points: Point[], along: Point): Strip => {
   });
   // A strip needs two ends, even where the points have no length.
   return smoothStrip(spans.length > 1 ? spans : [...spans, ...spans], 1.5);
+};
+
+/** The share that a strip fills of a band stretched round it. `along` is the direction that it runs in. */
+export const fullnessOf = (strip: Strip, along: Point): number => {
+  const reaches = SIDES.map((side) => strip.map((span) => outward(side) * dot(span[side], across(along))));
+  return mean(reaches.flat()) / mean(reaches.flatMap(tautOver));
 };

@@ -10,7 +10,7 @@ import type { HeadSpot } from "./skull";
 const CLOTH_THICKNESS = 0.3;
 const VISOR_THICKNESS = 0.8;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. */
-const TILT = 0.03;
+const TILT = 0.09;
 /** As a share of its radius: cloth is never as round as a helmet. */
 const DENTS = 0.055;
 

@@ -2,9 +2,9 @@ import { lerp, offCentre } from "../../../geometry/scalar";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres: half the crown's width and length, the height of its top and sides, and the visor's length. */
-export const CAP = { radius: 8.6, depth: 9.8, top: 13.9, band: 2.4, visor: 7.4 };
+export const CAP = { radius: 8.6, depth: 9.8, top: 14.2, band: 2.4, visor: 7.4 };
 /** In centimetres: how much higher the band is on the forehead than over the ears. */
-const BAND_RISE = 3.9;
+const BAND_RISE = 4.9;
 /** In radians from the front: where the visor's ends are sewn on. */
 const VISOR_SPAN = 1.35;
 
@@ -13,7 +13,7 @@ const bandHeightAt = (bearing: number): number => CAP.band + BAND_RISE * Math.ma
 /** A bearing is 0 at the front and grows to the right; `v` runs from the button down to the band. */
 export const crownSpot = (bearing: number, v: number): HeadSpot => {
   const slope = lerp(0.01, 1, v) * (Math.PI / 2);
-  const girth = Math.sin(slope) ** 0.76;
+  const girth = Math.sin(slope) ** 0.72;
   return {
     aside: CAP.radius * girth * Math.sin(bearing),
     up: lerp(bandHeightAt(bearing), CAP.top, Math.cos(slope)),
@@ -27,7 +27,7 @@ export const visorSpot = (u: number, v: number): HeadSpot => {
   const seam = crownSpot(VISOR_SPAN * out, 1);
   const reach = v * (1 - out ** 4) ** 0.5;
   return {
-    aside: seam.aside + 2.3 * reach * out,
+    aside: seam.aside + 2.8 * reach * out,
     up: seam.up - reach * (2.3 + 2.4 * out ** 2),
     forward: seam.forward + reach * (CAP.visor + 4 * out ** 2),
   };

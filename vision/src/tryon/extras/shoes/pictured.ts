@@ -3,9 +3,11 @@ import { clamp } from "../../../geometry/scalar";
 import { depthInside } from "../../../image/distance";
 import { type Mask, maskFrom, sampleMask } from "../../../image/mask";
 import { colourAt, type Rgb } from "../../../image/raster";
+import { findRegions } from "../../../image/regions";
 import { mixOf } from "../colours";
 import type { Prop } from "../prop";
 import { pointsOf } from "../silhouette";
+import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
 
 /** A shoe with its looks. */
@@ -39,11 +41,18 @@ const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]):
   return mixOf(palestFirst.slice(0, 1 + atToe.length / 2));
 };
 
+/** A closed shoe has one opening, so any other patch of lining is a toe cap that was taken for it. */
+const largestOpening = ({ outline, lining }: Shoe): Mask => {
+  const { regions, labels } = findRegions(maskFrom(outline, (at) => Number(outline.data[at] * lining.data[at] > 0)));
+  return maskFrom(lining, (at) => (labels[at] === regions.at(0)?.label ? lining.data[at] : 0));
+};
+
 export const pictured = (shoe: Shoe, prop: Prop): Pictured => {
   const { raster, density } = prop.filled;
   const [left, top] = [(shoe.outline.width - prop.sketch.width) / 2, (shoe.outline.height - prop.sketch.height) / 2];
   const colourIn = ({ x, y }: Point): Rgb => colourAt(raster, { x: (x - left) * density, y: (y - top) * density });
-  return { ...shoe, colourIn, density, sole: soleColour(shoe, colourIn), slant: slantOf(shoe, prop) };
+  const lining = cutOf(prop.kind).front === "open" ? shoe.lining : largestOpening(shoe);
+  return { ...shoe, lining, colourIn, density, sole: soleColour(shoe, colourIn), slant: slantOf(shoe, prop) };
 };
 
 export const mirrored = (shoe: Pictured): Pictured => {

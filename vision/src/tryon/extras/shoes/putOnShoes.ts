@@ -1,17 +1,17 @@
 import { across, dot, outward, subtract } from "../../../geometry/point";
 import { indexOfLargest, mean } from "../../../geometry/scalar";
-import { tautOver } from "../../../geometry/series";
-import { widthOf } from "../../../geometry/strip";
-import { areaOf, sampleMask } from "../../../image/mask";
+import { sampleMask } from "../../../image/mask";
 import type { Prop, PutOn } from "../prop";
-import { centreOf, pointsOf, stripAlong } from "../silhouette";
+import { centreOf, fullnessOf, pointsOf, stripAlong } from "../silhouette";
 import { cutOf } from "./cut";
 import { mirrored, type Pictured, pictured } from "./pictured";
 import type { Stance } from "./stance";
 import { wearShoes } from "./wearShoes";
 
-/** At most so many radians from the camera, with at least these shares of lining and of a band stretched round it. */
-const THREE_QUARTERS = { slant: 1.05, lining: 0.03, fullness: 0.93 };
+/** At most so many radians from the camera, with at least this share of lining. */
+const THREE_QUARTERS = { slant: 1.05, lining: 0.03 };
+/** An outline that is more hollow has a heel, or part of the other shoe, standing out of it. */
+const LEAST_FULLNESS = { boots: 0.9, others: 0.94 };
 /** A shoe that shows this share as well as its twin is not hidden by it. */
 const AS_GOOD = 0.9;
 /** In radians: toes look better turned out than in, and a shoe on the foot that it was made for. */
@@ -20,13 +20,19 @@ const LIKING = { turnedOut: 0.15, ownFoot: 0.08 };
 /** Whether a shoe was seen from three quarters and above, where its opening shows and no heel stands out. */
 const showsItsTop = ({ outline, lining, heading, slant }: Pictured, { kind }: Prop): boolean => {
   const points = pointsOf(outline);
-  const widths = stripAlong(points, heading).map(widthOf);
   return (
     kind !== "heels" &&
     Math.abs(slant) < THREE_QUARTERS.slant &&
     mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining &&
-    mean(widths) > THREE_QUARTERS.fullness * mean(tautOver(widths))
+    fullnessOf(stripAlong(points, heading), heading) > LEAST_FULLNESS[kind === "boots" ? kind : "others"]
   );
+};
+
+/** Best is a shoe that faces the camera and that the other does not hide: the larger, lower and fuller one. */
+const meritOf = ({ outline, heading, slant }: Pictured): number => {
+  const points = pointsOf(outline);
+  const fullness = fullnessOf(stripAlong(points, heading), heading);
+  return (points.length * (outline.height + centreOf(points).y) * fullness ** 4) / (1 + Math.abs(slant));
 };
 
 /** `foot` is -1 for a shoe that is made for the foot on the picture's left, and 1 for the other. */
@@ -35,10 +41,7 @@ type Choice = { shoe: Pictured; foot: number };
 /** The shoes that show best, and then their mirror images. */
 const choicesAmong = (shoes: Pictured[]): Choice[] => {
   const middles = shoes.map(({ outline }) => centreOf(pointsOf(outline)));
-  // The nearer shoe, which may hide part of the other, is the lower one. One that faces the camera fits best.
-  const merits = shoes.map(
-    ({ outline, slant }, at) => (areaOf(outline) * (outline.height + middles[at].y)) / (1 + Math.abs(slant)),
-  );
+  const merits = shoes.map(meritOf);
   const best = shoes
     .map((shoe, at) => ({
       shoe,
