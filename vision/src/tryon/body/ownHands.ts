@@ -26,8 +26,8 @@ const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18 };
 const TOGETHER = 0.42;
 /** In units. */
 const FACE_WIDTH = 0.22;
-/** In units: a wrist this far above the hip joint is too high for a trouser pocket. */
-const OVER_POCKETS = 0.24;
+/** In units from the middle of the hips: a wrist this far out is beside the waist, and too high for a trouser pocket. */
+const ON_WAIST = { aside: 0.27, above: 0.24 };
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
@@ -115,8 +115,9 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
   if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
   // Fingers that go round the waist are not missed.
-  const isOnWaist = carriage === "onHip" && heightOverHip(person, side) > OVER_POCKETS && isElbowBare(person, side);
-  if (isOnWaist && outward(side) * (pose.wrist[side].x - middleOf(pose.hip).x) > 0.27 * unit) return true;
+  const aside = (outward(side) * (pose.wrist[side].x - middleOf(pose.hip).x)) / unit;
+  const isOnWaist = carriage === "onHip" && aside > ON_WAIST.aside && heightOverHip(person, side) > ON_WAIST.above;
+  if (isOnWaist && isElbowBare(person, side)) return true;
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;

@@ -46,6 +46,20 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
+/** The trunk shades the arm that is further from the light, and hard light falls unevenly on both. */
+const armFlesh = (side: Side, lighting: Lighting, seed: number): ((x: number, t: number) => Flesh) => {
+  const fleshAt = limbFlesh("arm", side);
+  const [shade, unevenness] = [
+    Math.min(0.03, 0.18 * outward(side) * lighting.side),
+    lerp(0.04, 0.1, lighting.hardness),
+  ];
+  return (x, t) => {
+    const flesh = fleshAt(x, t);
+    const light = 1 + shade + unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
+    return { ...flesh, exposure: flesh.exposure * light };
+  };
+};
+
 /** The modelled hand, in the colour that its arm ends in. */
 const tintHand = (arm: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
   const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
@@ -128,17 +142,11 @@ export const paintSkin = (
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
     const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
-    const flesh = limbFlesh("arm", side);
+    const flesh = armFlesh(side, lighting, seen[0]);
     return paint("arm", unrolled(bareArm(figure, side)), real, (u, v, at) => {
-      const [x, t] = [offCentre(u) * outward(side), v * ARM_REACH];
-      const bare = flesh(x, t);
-      // The trunk shades the arm that is further from the light, and hard light falls unevenly on both.
-      const uneven = lerp(0.04, 0.1, lighting.hardness) * noise(0.5 * x + 7 * outward(side), 3.3 * t + seen[0]);
-      const lit = {
-        ...bare,
-        exposure: bare.exposure * (1 + Math.min(0.03, 0.18 * outward(side) * lighting.side) + uneven),
-      };
-      return t < SHOULDER ? blendFlesh(bustAt(at), lit, smoothStep(0, SHOULDER, t)) : lit;
+      const t = v * ARM_REACH;
+      const own = flesh(offCentre(u) * outward(side), t);
+      return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
     });
   });
   const belowJaw = belowJawOf(figure);

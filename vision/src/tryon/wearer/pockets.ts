@@ -50,7 +50,9 @@ export const withHandsInPockets = (figure: Figure, worn: Worn[], outfit: Garment
   const { arms, levels, unit } = figure;
   const reach = reachFor(figure, worn, outfit);
   if (!reach || !(arms.left.seeksPocket || arms.right.seeksPocket)) return null;
-  if (outfit.some(({ kind }) => ON_THE_HANDS.includes(kind))) return null;
+  // With no new piece above the waist, the arms are the photo's own.
+  const keepsOwnArms = worn.every(({ category }) => category === "bottom");
+  if (keepsOwnArms || outfit.some(({ kind }) => ON_THE_HANDS.includes(kind))) return null;
   const bulk = worn.map(({ outline }) => outline).reduce(addBulk, (y: number) => outlineAt(figure, y));
   const y = levels.hip + reach.height * unit;
   const edges = bulk(y + reach.shown * unit);

@@ -1,0 +1,80 @@
+import { expect, test } from "vitest";
+import { evenly, lerp } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
+import { maskFrom } from "../../image/mask";
+import { luminance } from "../../image/raster";
+import { PARTS } from "../../person/person";
+import { bustFlesh } from "./bust";
+import { skinColour } from "./flesh";
+import { belowJawOf } from "./jaw";
+import { measureNeck } from "./shoulders";
+
+const pair = (x, half, y) => ({ left: { x: x - half, y }, right: { x: x + half, y } });
+const FACING = { eye: pair(100, 6, 56), ear: pair(100, 12, 59), mouth: pair(100, 4, 70), shoulder: pair(100, 31, 100) };
+const TURNED = { ...FACING, eye: pair(120, 4, 56), ear: pair(111, 8, 59), mouth: pair(121, 3, 70) };
+
+/** Someone in a scarf, with a unit of 100 pixels. It leaves a strip of throat `bare` pixels wide. */
+const neckOf = (pose, bare = 0) => {
+  const maskOf = (covers) => maskFrom({ width: 200, height: 200 }, (_, x) => Number(covers(Math.abs(x - 99.5))));
+  const parts = {
+    ...Object.fromEntries([...PARTS, "arms"].map((part) => [part, maskOf(() => false)])),
+    whole: maskOf(() => true),
+    skin: maskOf((aside) => aside < bare / 2),
+    neckwear: maskOf((aside) => aside >= bare / 2),
+  };
+  return measureNeck({ pose, parts, unit: 100 }, 1);
+};
+
+const lightAt = (hardness) => {
+  const outline = evenly(8, (t) => pair(100, 28, lerp(122, 350, t)));
+  const figure = {
+    pose: FACING,
+    unit: 100,
+    neck: neckOf(FACING),
+    outline,
+    levels: { armpit: 122, waist: 162, ankle: 350 },
+  };
+  const flesh = bustFlesh(figure, { hardness });
+  return (x, y) => flesh({ x, y }).exposure;
+};
+
+test("the neck of a turned head ends between its ears, not in a stub behind it", () => {
+  const { top } = neckOf(TURNED);
+  expect(Math.abs(middleOf(top).x - 111)).toBeLessThan(3);
+  expect(middleOf(top).y).toBeLessThan(66);
+});
+
+test("a neck is no thinner for a collar that shows only a strip of it", () => {
+  expect(widthOf(neckOf(FACING, 16).base)).toBeCloseTo(widthOf(neckOf(FACING).base));
+});
+
+test("the jaw of a turned head rises to the near ear, so the skin under that is neck", () => {
+  const belowJaw = belowJawOf({ pose: TURNED, unit: 100 });
+  expect(belowJaw({ x: 102, y: 72 })).toBeGreaterThan(0.03);
+  expect(belowJaw({ x: 121, y: 76 })).toBeLessThan(0);
+});
+
+test("the jaw shades a painted neck, and less so in flat light", () => {
+  const [hard, flat] = [1, 0].map(lightAt).map((light) => light(100, 84) / light(100, 108));
+  expect(hard).toBeLessThan(0.7);
+  expect(flat).toBeGreaterThan(hard + 0.1);
+});
+
+test("a painted chest has collarbones", () => {
+  const down = evenly(16, (t) => lightAt(0.5)(87, lerp(90, 101, t)));
+  const dips = down.map((light, at) => Math.max(...down.slice(0, at + 1)) - light);
+  expect(Math.max(...dips)).toBeGreaterThan(0.05);
+});
+
+test("the palest skin keeps its form in a highlight", () => {
+  const [lit, glaring] = [1.15, 1.3].map((exposure) =>
+    skinColour(
+      [232, 215, 205],
+      { side: 0, hardness: 0 },
+      { faceX: 0, faceY: 0, exposure, tint: [1, 1, 1] },
+      { x: 0, y: 0 },
+    ),
+  );
+  expect(Math.max(...glaring)).toBeLessThan(255);
+  expect(luminance(...glaring)).toBeGreaterThan(luminance(...lit) + 4);
+});
