@@ -1,3 +1,4 @@
+import { byRow } from "../../geometry/byRow";
 import { pathLength } from "../../geometry/path";
 import { across, direction, distance, dot, type Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
@@ -48,12 +49,12 @@ const nodeAt = ({ target, turn }: Panel, u: number, v: number): Node => {
 };
 
 /** Where a panel's cloth lands once its folds have moved it. */
-export const foldedTarget =
-  (panel: Panel): Patch =>
-  (u, v) => {
-    const [height, left, right] = [u, 0, 1].map((across) => panel.relief?.(across, v) ?? 0);
-    return raised(nodeAt(panel, u, v), direction(panel.target(0, v), panel.target(1, v)), height, lerp(left, right, u));
-  };
+export const foldedTarget = (panel: Panel): Patch =>
+  byRow((v) => {
+    const { target, relief = () => 0 } = panel;
+    const [sideways, left, right] = [direction(target(0, v), target(1, v)), relief(0, v), relief(1, v)];
+    return (u) => raised(nodeAt(panel, u, v), sideways, relief(u, v), lerp(left, right, u));
+  });
 
 const layNodes = (panel: Panel, zoom: number): Node[][] => {
   const spacing = VERTEX_SPACING[panel.turn || panel.exposure ? "shaded" : "plain"] / Math.sqrt(zoom);
