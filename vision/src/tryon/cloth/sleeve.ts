@@ -6,6 +6,7 @@ import { headingAt, pathLength, smoothPath } from "../../geometry/path";
 import {
   bothSides,
   direction,
+  distance,
   dot,
   otherSide,
   outward,
@@ -16,7 +17,7 @@ import {
 } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
-import { middleOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
+import { middleOf, patchOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
 import { type Armhole, type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
@@ -40,6 +41,9 @@ const FLARE = 0.022;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
 const MOST_HIDDEN = 0.04;
 const SLIT = 0.02;
+const UNDERARM_LIGHT = 0.45;
+/** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
+const SLEEVE_HEAD = 0.085;
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
 const BUNCHING = 0.008;
 /** In units: how much higher a short sleeve ends outside the arm than inside. */
@@ -77,13 +81,15 @@ export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }
 
 /** The tube that a sleeve makes round the arm. However wide it is cut, it falls straight from the shoulder to the cuff. */
 const hangSleeve = (
-  { flat, scale, thickness, trunk, reach, seed }: SleeveSetting,
+  { flat, scale, thickness, armhole, trunk, reach, seed }: SleeveSetting,
   side: Side,
   { figure, fit }: Form,
 ): Limb => {
   const { unit } = figure;
   const arm = figure.arms[side];
   const flesh = smoothSeries(arm.radii, 4);
+  const pastSeam = outward(side) * (limbSpanAt(arm, 0.11)[side].x - armhole.tip.x);
+  const padding = clamp(SLEEVE_HEAD * unit - pastSeam, 0, SLEEVE_HEAD * unit);
   const spans = evenly(arm.axis.length, (t) => {
     const snug =
       seriesAt(flesh, t) * lerp(0.96, 1, smoothStep(0.08, 0.26, t)) +
@@ -96,7 +102,7 @@ const hangSleeve = (
       (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
     const flare = reach < 0.5 ? clamp(cut - snug, 0.4 * FLARE * unit, FLARE * unit) * clamp((t - 0.11) / 0.3) : 0;
     const [outer, inner] = [side, otherSide(side)].map((edge) => {
-      const room = Math.max(slack, edge === side ? flare + 0.5 * slack : 0);
+      const room = Math.max(slack, edge === side ? flare + 0.5 * slack + padding * smoothStep(0.6, 0.15, t) : 0);
       return limbSpanAt(arm, t, snug + room + bunching * noise(11 * t, seed + 2.3 * outward(edge) + outward(side)))[
         edge
       ];
@@ -152,13 +158,19 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
   return parts.map(({ shape, from, to }) => {
     const along = (v: number): number => lerp(from, to, v);
     const target = reach < 0.5 ? wrap(slanted(shape), [0, 0.05]) : wrap(shape, [0, 0.13]);
+    // Where rows crowd together, inside an elbow or an armpit, folds of full depth would be cliffs.
+    const roomAt = byRow((v) => {
+      const [above, below] = [v - 0.02, v + 0.02].map((row) => spanAt(shape, row));
+      const { left, right } = bothSides((edge) => distance(above[edge], below[edge]));
+      return (u) => clamp((2 * lerp(left, right, u)) / (left + right || 1));
+    });
     return {
       texture,
       source: (u, v) => grain(u, along(v)),
       target,
       // At the seam it goes on round the shoulder, and only below the armpit becomes a tube of its own.
       turn: (u, v) => lerp(outward(side) * (0.58 - 0.2 * outwardAt(u)), limbTurn(u), smoothStep(0, 0.2, along(v))),
-      relief: (u, v) => unit * softness * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
+      relief: (u, v) => unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: byRow((v) => {
         const [left, right] = [0, 1].map((u) => skyLight((target(u, v).y - levels.shoulder) / unit));
@@ -167,4 +179,20 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
       }),
     };
   });
+};
+
+/** The shadowed cloth between a sleeve and the body, for as far down as they touch. It stops specks of background there. */
+export const underarm = (
+  { texture, source, target }: ClothPanel,
+  side: Side,
+  trunk: Bulk,
+  unit: number,
+): ClothPanel => {
+  const slit = outward(side) * SLIT * unit;
+  const edge = evenly(16, (t) => target(side === "left" ? 1 : 0, 0.6 * t));
+  const parting = edge.findIndex(({ x, y }) => (x - trunk(y)[side].x) / slit > 0.5);
+  const rows = edge
+    .slice(0, parting < 0 ? edge.length : Math.max(2, parting))
+    .map(({ x, y }) => spanOf(side, { x: x + slit, y }, { x: x - 1.5 * slit, y }));
+  return { texture, source: () => source(0.5, 0.3), target: patchOf(rows), exposure: () => UNDERARM_LIGHT };
 };

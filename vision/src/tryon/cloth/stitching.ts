@@ -8,7 +8,7 @@ const WHITE: Texture = { raster: { width: 2, height: 2, data: new Uint8ClampedAr
 
 /** The fine light and shade that tell of how cloth is sewn, which a small photo loses. Widths are in pixels. */
 const LINES = {
-  seam: { light: 0, opacity: 0.15, width: 3.2 },
+  seam: { light: 0, opacity: 0.12, width: 3.2 },
   glint: { light: 1, opacity: 0.1, width: 5 },
   shadow: { light: 0, opacity: 0.42, width: 8 },
 };

@@ -1,12 +1,9 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { march, type Path } from "../../geometry/path";
-import { between, bothSides, direction, distance, outward, type Side, type Sides, step } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { dropSpikes, smoothSeries, tautOver } from "../../geometry/series";
+import { between, bothSides, direction, distance, outward, step } from "../../geometry/point";
+import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, spanAt, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Clothing } from "./clothing";
-import { frontOf } from "./flat";
 import { type Neckline, type Opening, SHIRTS } from "./neckline";
 
 /** A piece above its armpits, and what it is put on. */
@@ -23,182 +20,159 @@ export type Fitting = {
   scale: number;
 };
 
-/** Where a neckline and the seams of the shoulders lie on the figure: alike on both sides, however the piece lay. */
-export type Tailored = Opening & { neck: Span; shoulder: Span };
+type Seams = Record<"rim" | "neck" | "shoulder", Span>;
 
-/** The share of the way from the neck to the shoulder's tip at which cloth starts to round off. */
+/** Where a neckline and the seams of the shoulders lie on the figure: alike on both sides, however the piece lay. */
+export type Tailored = Opening & Seams;
+
+// Places on a shoulder are shares of the way from the neck to its tip.
+
+/** Where cloth starts to round off. A jacket holds its own shoulders further out, and so many units higher. */
 const ROUNDS_OFF_AT = 0.88;
-/** A jacket holds its own shoulders further out, and so many units higher. */
-const STIFF_SHOULDER = { share: 0.96, padding: 0.014 };
+const JACKET_SHOULDER = { place: 0.93, padding: 0.008 };
+/** The farthest out that a neckline rests. A sweatshirt's is close, though a hanger pulls it wide. */
+const WIDEST_NECK = { close: 0.15, any: 0.55 };
+/** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
+const DRAWN_IN = { sleeved: 0.16, sleeveless: 0.05 };
+const NARROWEST_SHOULDER = 0.18;
+
+/** In units: how high a collar stands above the base of the neck, and how far out from there its foot lies. */
+const COLLAR = { height: [0.05, 0.1], flare: [0.035, 0.07], leastOpening: 0.045 } as const;
+/** The peaks of a bodice that does not reach the shoulders: in units above the armpits, and apart against the chest's width. */
+const PEAKS = {
+  straps: { height: [0.1, 0.2], apart: [0.55, 0.72] },
+  strapless: { height: [0.08, 0.1], apart: [0.55, 0.92] },
+} satisfies Record<string, Record<string, [number, number]>>;
+/** In units. */
+const NARROWEST_STRAP = 0.02;
+
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
 const LOWEST_NECKLINE = 0.05;
-/** In units above the armpits: the peaks of a bodice that does not reach the shoulders. */
-const PEAKS = { straps: [0.1, 0.2], strapless: [0.08, 0.1] } as const;
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
 /** In units below the base of the neck: the highest that each neckline closes, and the lowest that a hood does. */
-const THROAT = { crew: 0.065, shirt: 0.06, stand: -0.04, hood: 0.07, openHood: 0.17 };
-/** In units: how high a collar stands above the base of the neck, and how far out from there its foot lies. */
-const COLLAR = { height: [0.05, 0.1], flare: [0.035, 0.07] } as const;
-/** Depth against width. However it lay, a shallower neckline is round once a neck fills it. */
-const SHALLOWEST_V = [0.3, 0.42] as const;
-const NARROWEST_STRAP = 0.02;
-const ARMHOLE_POINTS = 13;
+const THROAT = { crew: 0.065, shirt: 0.06, rollNeck: -0.04, hood: 0.07, openHood: 0.17 };
+/** In units: the least that an edge sags between its ends. */
+const SAG = { band: 0.05, bodice: 0.015 };
 
-const isStiff = ({ facts }: Clothing): boolean => facts.category === "outer" && facts.kind !== "cardigan";
+const ROUNDNESS = { pointed: 1.15, crew: 2.1, shirt: [1.25, 1.5], scoop: [1.8, 4] } as const;
+/** The roundest that a V lies, and its least depth against its width: a shallower one is round once a neck fills it. */
+const ROUNDEST_V = 1.4;
+const SHALLOWEST_V = [0.3, 0.42] as const;
+
+const isJacket = ({ facts }: Clothing): boolean => facts.category === "outer" && facts.kind !== "cardigan";
 
 const widened = (span: Span, by: number): Span =>
   bothSides((side) => step(span[side], direction(span.left, span.right), outward(side) * by));
 
-const wornRoundness = ({ piece, neckline: { finish, rim, throat, roundness } }: Fitting): number => {
-  if (SHIRTS.includes(piece.facts.kind)) return clamp(roundness, 1.25, 1.5);
-  const asCut = roundness < 1.4 ? 1.15 : clamp(roundness, 1.8, finish === "band" ? 4 : 2);
-  if (finish === "collar" && piece.facts.category === "outer") return 1.2;
-  if (finish === "straps" || finish === "strapless") return asCut;
-  return lerp(2.1, asCut, smoothStep(...SHALLOWEST_V, distance(middleOf(rim), throat) / widthOf(rim)));
+const raised = (span: Span, by: number): Span => bothSides((side) => step(span[side], upFrom(span), by));
+
+/** The place at which the shoulders are so wide. */
+const placeAt = ({ neck, shoulderTip }: Figure, width: number): number =>
+  (width - widthOf(neck.base)) / (widthOf(shoulderTip) - widthOf(neck.base));
+
+const onShoulders = ({ figure, thickness }: Fitting, place: number): Span =>
+  raised(spanAt([figure.neck.base, figure.shoulderTip], place), thickness);
+
+/** A seam keeps its share of the garment's width, so a boat neck stays wide and a racer narrow. */
+const placeAsCut = ({ piece: { anatomy, sleeves }, figure }: Fitting, seam: Span): number => {
+  const [shoulders, chest] = [anatomy.shoulder, anatomy.armpit].map(widthOf);
+  const share = widthOf(seam) / (sleeves ? Math.min(shoulders, chest) : 0.95 * chest);
+  return placeAt(figure, share * widthOf(figure.shoulderTip)) - DRAWN_IN[sleeves ? "sleeved" : "sleeveless"];
 };
 
-/** Neck and shoulder seams keep their share of the garment's width, so a boat neck stays wide and a strap narrow. */
-const restOnShoulders = ({
-  piece,
-  neckline,
-  figure,
-  thickness,
-  scale,
-}: Fitting): Omit<Tailored, "throat" | "roundness"> => {
-  const {
-    unit,
-    shoulderTip,
-    neck: { base, top },
-  } = figure;
-  const { anatomy, sleeves } = piece;
-  const garmentWidth = sleeves
-    ? Math.min(widthOf(anatomy.shoulder), widthOf(anatomy.armpit))
-    : 0.95 * widthOf(anatomy.armpit);
-  const shareAt = (width: number): number => (width - widthOf(base)) / (widthOf(shoulderTip) - widthOf(base));
-  const shareOf = (seam: Span): number => shareAt((widthOf(seam) / garmentWidth) * widthOf(shoulderTip));
-  const along = (share: number, padding = 0): Span =>
-    bothSides((side) =>
-      step(between(base[side], shoulderTip[side], share), upFrom(shoulderTip), thickness + padding * unit),
-    );
-  const shoulderFrom = (share: number): Span =>
-    isStiff(piece) && sleeves
-      ? along(STIFF_SHOULDER.share, STIFF_SHOULDER.padding)
-      : along(
-          sleeves || isStiff(piece)
-            ? ROUNDS_OFF_AT
-            : clamp(shareOf(anatomy.shoulder) - 0.04, share + 0.18, ROUNDS_OFF_AT),
-        );
-
-  if (neckline.finish !== "collar") {
-    const asCut = shareOf(anatomy.neck) - (sleeves ? 0.16 : 0.06);
-    const share = clamp(
-      asCut,
-      shareAt(widthOf(base) + thickness),
-      neckline.finish === "hood" || piece.facts.kind === "sweatshirt" ? 0.15 : 0.55,
-    );
-    return { rim: along(share), neck: along(share), shoulder: shoulderFrom(share) };
+const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
+  const { piece } = fitting;
+  const neck = onShoulders(fitting, neckPlace);
+  if (isJacket(piece) && piece.sleeves) {
+    const { place, padding } = JACKET_SHOULDER;
+    return { neck, shoulder: raised(onShoulders(fitting, place), padding * fitting.figure.unit) };
   }
-  const height = unit * clamp((heightAbove(neckline.neck, middleOf(neckline.rim)) * scale) / unit, ...COLLAR.height);
-  const rim = widened(
-    spanAt([base, top], Math.min(0.8, height / distance(middleOf(base), middleOf(top)))),
-    thickness - (isStiff(piece) ? 0 : 0.01 * unit),
-  );
-  const flare = unit * clamp(((widthOf(neckline.neck) - widthOf(neckline.rim)) * scale) / (2 * unit), ...COLLAR.flare);
-  const share = clamp(shareAt(widthOf(rim) + 2 * flare), 0.1, 0.55);
-  return { rim, neck: along(share), shoulder: shoulderFrom(share) };
+  const nearest = piece.sleeves || isJacket(piece) ? ROUNDS_OFF_AT : neckPlace + NARROWEST_SHOULDER;
+  const place = clamp(placeAsCut(fitting, piece.anatomy.shoulder), nearest, ROUNDS_OFF_AT);
+  return { neck, shoulder: onShoulders(fitting, place) };
 };
 
-const restOnBust = ({
-  neckline,
-  figure: { unit },
-  flatChest,
-  chest,
-  scale,
-}: Fitting): Omit<Tailored, "throat" | "roundness"> => {
-  const [lowest, highest] = PEAKS[neckline.finish === "straps" ? "straps" : "strapless"];
-  const height = clamp(heightAbove(flatChest, middleOf(neckline.shoulder)) * scale, lowest * unit, highest * unit);
-  const share = clamp(
-    widthOf(neckline.shoulder) / widthOf(flatChest),
-    0.55,
-    neckline.finish === "straps" ? 0.72 : 0.92,
-  );
-  const shoulder = bothSides((side) => step(between(middleOf(chest), chest[side], share), upFrom(chest), height));
+const restOnShoulders = (fitting: Fitting): Seams => {
+  const { piece, neckline, figure, thickness } = fitting;
+  const widest = WIDEST_NECK[neckline.finish === "hood" || piece.facts.kind === "sweatshirt" ? "close" : "any"];
+  const closest = placeAt(figure, widthOf(figure.neck.base) + thickness);
+  const seams = seamsFrom(fitting, clamp(placeAsCut(fitting, neckline.neck), closest, widest));
+  return { ...seams, rim: seams.neck };
+};
+
+const standRoundNeck = (fitting: Fitting): Seams => {
+  const { piece, neckline, figure, thickness, scale } = fitting;
+  const { base, top } = figure.neck;
+  const worn = (length: number, [least, most]: readonly [number, number]): number =>
+    clamp(length * scale, least * figure.unit, most * figure.unit);
+  const height = worn(heightAbove(neckline.neck, middleOf(neckline.rim)), COLLAR.height);
+  const flare = worn((widthOf(neckline.neck) - widthOf(neckline.rim)) / 2, COLLAR.flare);
+  const onNeck = spanAt([base, top], Math.min(0.8, height / distance(middleOf(base), middleOf(top))));
+  const rim = isJacket(piece) ? widened(onNeck, thickness) : onNeck;
+  return { ...seamsFrom(fitting, clamp(placeAt(figure, widthOf(rim) + 2 * flare), 0.1, WIDEST_NECK.any)), rim };
+};
+
+const restOnBust = ({ neckline, figure: { unit }, flatChest, chest, scale }: Fitting): Seams => {
+  const peaks = PEAKS[neckline.finish === "straps" ? "straps" : "strapless"];
+  const height = clamp((heightAbove(flatChest, middleOf(neckline.shoulder)) * scale) / unit, ...peaks.height);
+  const apart = clamp(widthOf(neckline.shoulder) / widthOf(flatChest), ...peaks.apart);
+  const shoulder = raised(widened(chest, ((apart - 1) * widthOf(chest)) / 2), height * unit);
   const strap = 0.8 * scale * distance(neckline.neck.left, neckline.shoulder.left);
   const neck = widened(shoulder, -Math.max(NARROWEST_STRAP * unit, strap));
   return { rim: neck, neck, shoulder };
 };
 
+const SEAMS = {
+  band: restOnShoulders,
+  hood: restOnShoulders,
+  collar: standRoundNeck,
+  straps: restOnBust,
+  strapless: restOnBust,
+};
+
 /** In units below the line between the seams at the neck. */
-const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitting, neck: Span): number => {
+const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitting, { rim, neck }: Seams): number => {
   const { unit } = figure;
-  const { finish } = neckline;
-  const [flatHeight, height] = [
-    Math.max(1, heightAbove(flatChest, middleOf(neckline.neck))),
-    distance(middleOf(neck), middleOf(chest)),
-  ];
+  const flatHeight = Math.max(1, heightAbove(flatChest, middleOf(neckline.neck)));
   const flatDepth = -heightAbove(neckline.neck, neckline.throat);
+  const height = distance(middleOf(neck), middleOf(chest));
   // A neckline is stretched only half as much as the yoke round it.
   const stretch = height / flatHeight;
   const asCut = (flatDepth * Math.min(stretch, (stretch + scale) / 2)) / unit;
-  const lowest = height / unit - LOWEST_NECKLINE;
-  if (finish === "straps" || finish === "strapless") return clamp(asCut, 0.015, lowest);
-
-  const base = -heightAbove(neck, middleOf(figure.neck.base)) / unit;
   const pushed = asCut + NECK_PUSH * bell(asCut, 0.06, 0.06);
-  if (finish === "hood")
-    return clamp(pushed, base + THROAT.hood, flatDepth < flatHeight / 2 ? base + THROAT.openHood : lowest);
-  if (finish === "band") return clamp(pushed, Math.max(0.05, base + THROAT.crew), lowest);
-  return clamp(pushed, base + THROAT[SHIRTS.includes(piece.facts.kind) ? "shirt" : "stand"], lowest);
+  const lowest = height / unit - LOWEST_NECKLINE;
+  const [base, top] = [figure.neck.base, rim].map((span) => -heightAbove(neck, middleOf(span)) / unit);
+  switch (neckline.finish) {
+    case "band":
+      return clamp(pushed, Math.max(SAG.band, base + THROAT.crew), lowest);
+    case "hood":
+      return clamp(pushed, base + THROAT.hood, flatDepth < flatHeight / 2 ? base + THROAT.openHood : lowest);
+    case "collar": {
+      const highest = base + THROAT[SHIRTS.includes(piece.facts.kind) ? "shirt" : "rollNeck"];
+      return clamp(pushed, Math.max(highest, top + COLLAR.leastOpening), lowest);
+    }
+    default:
+      return clamp(asCut, SAG.bodice, lowest);
+  }
+};
+
+const wornRoundness = ({ piece: { facts }, neckline: { finish, rim, throat, roundness } }: Fitting): number => {
+  if (SHIRTS.includes(facts.kind)) return clamp(roundness, ...ROUNDNESS.shirt);
+  if (finish === "collar" && facts.category === "outer") return ROUNDNESS.pointed;
+  const scoop = finish === "band" ? clamp(roundness, ...ROUNDNESS.scoop) : ROUNDNESS.crew;
+  const asCut = roundness < ROUNDEST_V ? ROUNDNESS.pointed : scoop;
+  if (finish === "straps" || finish === "strapless") return asCut;
+  return lerp(ROUNDNESS.crew, asCut, smoothStep(...SHALLOWEST_V, distance(middleOf(rim), throat) / widthOf(rim)));
 };
 
 export const tailor = (fitting: Fitting): Tailored => {
-  const { neckline, figure, chest } = fitting;
-  const seams = (neckline.finish === "straps" || neckline.finish === "strapless" ? restOnBust : restOnShoulders)(
-    fitting,
-  );
+  const seams = SEAMS[fitting.neckline.finish](fitting);
   const from = middleOf(seams.neck);
-  const depth = Math.max(
-    figure.unit * throatDepth(fitting, seams.neck),
-    neckline.finish === "collar" ? 0.045 * figure.unit - heightAbove(seams.neck, middleOf(seams.rim)) : 0,
+  const throat = step(
+    from,
+    direction(from, middleOf(fitting.chest)),
+    fitting.figure.unit * throatDepth(fitting, seams),
   );
-  return { ...seams, throat: step(from, direction(from, middleOf(chest)), depth), roundness: wornRoundness(fitting) };
-};
-
-/** The edges of a piece without sleeves from its shoulders to the chest: as they lie, and evened out on the figure. */
-export const traceArmholes = (fitting: Fitting, tailored: Tailored): Record<"flat" | "worn", Sides<Path>> => {
-  const { piece, neckline, flatChest, chest } = fitting;
-  const [isFront, width] = [frontOf(piece), widthOf(flatChest)];
-  const scooped = (shoulder: Span, line: Span, side: Side, insets: number[]): Path =>
-    evenly(ARMHOLE_POINTS, (t, at) =>
-      step(between(shoulder[side], line[side], t), direction(line[side], middleOf(line)), insets[at]),
-    );
-  const insets = bothSides((side) => {
-    const outside = scooped(
-      neckline.shoulder,
-      flatChest,
-      side,
-      evenly(ARMHOLE_POINTS, () => 0),
-    );
-    const walks = outside.map((from) =>
-      march(from, direction(flatChest[side], middleOf(flatChest)), 0.25 * width, (x, y) => !isFront(x, y)),
-    );
-    return smoothSeries(
-      tautOver(
-        dropSpikes(
-          walks.map((walk) => (walk < 0.25 * width ? walk : 0)),
-          1,
-        )
-          .with(0, 0)
-          .with(-1, 0),
-      ),
-      1,
-    );
-  });
-  const depth = (isStiff(piece) ? 0.4 : 1) * (widthOf(chest) / width);
-  const even = insets.left.map((inset, at) => (depth * (inset + insets.right[at])) / 2);
-  return {
-    flat: bothSides((side) => scooped(neckline.shoulder, flatChest, side, insets[side])),
-    worn: bothSides((side) => scooped(tailored.shoulder, chest, side, even)),
-  };
+  return { ...seams, throat, roundness: wornRoundness(fitting) };
 };

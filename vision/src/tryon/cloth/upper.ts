@@ -1,5 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { between, bothSides, type Side } from "../../geometry/point";
+import { between, bothSides, type Side, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep, toAndFro } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Patch } from "../../geometry/strip";
@@ -9,7 +9,6 @@ import { foldedTarget, type Panel, type Texture } from "../draw/panel";
 import { type Bodice, type Gathered, hangBodice } from "./bodice";
 import type { Clothing } from "./clothing";
 import type { Relief } from "./creases";
-
 import type { ClothPanel, Draped, Form } from "./draped";
 import { finishYoke } from "./finish";
 import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
@@ -17,7 +16,7 @@ import { partFronts } from "./fronts";
 import { addBulk } from "./hang";
 import { drapeHood, flatHood } from "./hood";
 import { readNeckline } from "./neckline";
-import { drapeSleeve, flatSleeves, sleeveReach } from "./sleeve";
+import { drapeSleeve, flatSleeves, sleeveReach, underarm } from "./sleeve";
 import { trimYoke, UNTRIMMED } from "./trim";
 import { scalloped, skyLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
@@ -134,7 +133,11 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const rolls = hood?.front ?? [];
   return {
-    back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
+    back: [
+      ...(hood ?? finish).back,
+      ...(sleeves ? SIDES.map((side) => underarm(sleeves[side][0], side, setting.trunk, figure.unit)) : []),
+      ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : []),
+    ],
     front: [
       ...finish.under,
       ...cutFrom(bolt, hasFronts ? partFronts(closed, yoke, piece, form) : [closed]),

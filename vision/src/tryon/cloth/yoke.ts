@@ -16,9 +16,10 @@ import {
 import { arch, evenly } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Patch, tabulate, upFrom, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
+import { traceArmholes } from "./armholes";
 import { coveredBy } from "./flat";
 import { curveOf, type Finish } from "./neckline";
-import { type Fitting, tailor, type Tailored, traceArmholes } from "./tailor";
+import { type Fitting, tailor, type Tailored } from "./tailor";
 
 /** The part of a top above the armpits. Its cloth runs on past its `edge` at the neck and its `armholes`, to be trimmed there. */
 export type Yoke = Tailored & {
@@ -73,7 +74,7 @@ export const shapeYoke = (fitting: Fitting, below: { source: Patch; target: Patc
   const tailored = tailor(fitting);
   const { neck, shoulder, rim } = tailored;
   const edge = curveOf(tailored);
-  const armholes = piece.sleeves ? null : traceArmholes(fitting, tailored);
+  const armholes = piece.sleeves ? null : traceArmholes(fitting, shoulder);
 
   const onChest = [0, 0.1].flatMap((v) =>
     evenly(9, (u): Pin => ({ from: below.target(u, v), to: below.source(u, v) })),
