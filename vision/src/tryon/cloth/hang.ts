@@ -20,7 +20,7 @@ type Hanging = {
 
 const ROWS = 48;
 /** The flat hem of a straight skirt against the width of the waist in it. */
-const STRAIGHT_HEM = 1.6;
+const STRAIGHT_HEM = 1.75;
 /** Pixels sideways for each pixel down. Loose cloth falls almost straight, and flares no faster than it can stand. */
 const FALL_IN = 0.1;
 const FLARE_OUT = { free: 0.24, held: 0.04 };

@@ -28,9 +28,9 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
     hip: [hip - ABOVE_HIP * unit, hip + belowHip * unit],
     thigh: [
       coversHips(category) ? crotch + (kind === "shorts" ? 0.11 : 0.16) * unit : hip + (belowHip + 0.03) * unit,
-      lerp(crotch, knee, category === "top" ? 0.25 : kind === "skirt" ? 0.55 : 0.68),
+      lerp(crotch, knee, category === "top" ? 0.25 : category === "bottom" ? 0.55 : 0.68),
     ],
-    knee: [lerp(crotch, knee, category === "outer" ? 0.5 : 0.7), lerp(knee, ankle, 0.15)],
+    knee: [lerp(crotch, knee, category === "outer" ? 0.5 : 0.7), lerp(knee, ankle, kind === "shorts" ? -0.08 : 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
     ankle: [ankle + 0.07 * unit, ankle + 0.1 * unit],
   };

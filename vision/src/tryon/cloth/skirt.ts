@@ -8,7 +8,7 @@ import { coveredBy, flatPanel } from "./flat";
 import { foldSeed, skirtFolds } from "./folds";
 import { fullnessOf, hang, standingWidth } from "./hang";
 import { hemLevel } from "./hem";
-import { sagAt, scalloped, trunkTurn, wrap } from "./wrap";
+import { sagAt, trunkTurn, wrap } from "./wrap";
 
 /** A waistband's flat width against the width of the waist that it fits. */
 const FLAT_WIDTH = 1.36;
@@ -37,10 +37,7 @@ export const drapeSkirt = (
   const panel = {
     texture: bolt,
     source: (u: number, v: number) => flat.patch(u, lerp(0.015 + arch(u) * dip, 0.99, v)),
-    target: scalloped(
-      wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
-      (u) => fullness * unit * folds(offCentre(u), length),
-    ),
+    target: wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
     turn: trunkTurn,
     relief: (u: number, v: number) => unit * folds(offCentre(u), v * length),
   };

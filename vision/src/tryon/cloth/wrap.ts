@@ -8,7 +8,7 @@ import type { Figure } from "../body/figure";
 /** How far the cloth's middle is spread and its sides squeezed by going round the body, from 0 (flat) to 1 (a tube). */
 const ROUNDNESS = 0.55;
 /** Pixels that a hem drops for each pixel that it stands out. */
-const SCALLOP = 0.65;
+const SCALLOP = 0.1;
 
 /** Where a place across the flat cloth is seen once it goes round the body. */
 const seenAt = (u: number): number => lerp(u, u * u * (3 - 2 * u), ROUNDNESS);
