@@ -9,6 +9,7 @@ import { checkCoverage } from "./coverage";
 import { compose, type Shadow, type Stacked } from "./draw/compose";
 import { lift } from "./draw/lift";
 import type { Depth, Extras } from "./extras/extras";
+import { closeHand, fingersPast } from "./extras/hands/closeHand";
 import type { Scene } from "./scene";
 import type { Cuff } from "./wearer/armSkin";
 import { stackArm } from "./wearer/arms";
@@ -66,9 +67,11 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
 
   // A hand that is lifted across the body lies on the other arm.
   const lowerHandFirst = SIDES.toSorted((a, b) => pathAt(figure.arms[b].axis, 1).y - pathAt(figure.arms[a].axis, 1).y);
-  const arms = lowerHandFirst.map((side) =>
-    stackArm(side, ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw(), worn, cloth, scene),
-  );
+  const arms = lowerHandFirst.map((side) => {
+    const arm = ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw();
+    const grip = extras.grips.find((each) => each.side === side);
+    return stackArm(side, grip ? arm.map((part) => closeHand(part, grip, scene)) : arm, worn, cloth, scene);
+  });
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);
   const headLayer = liftHead(head, ownUpper ? without(clothes, kept) : clothes, scene);
 
@@ -94,6 +97,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   const gone = unionOf(
     without(parts.whole, unionOf(kept, skin.real)),
     ...(ownLower || ownUpper ? [] : [possibly(clothes)]),
+    ...extras.grips.map((grip) => fingersPast(grip, scene)),
   );
   return compose(await uncover(gone, scene), stack, scene);
 };

@@ -1,22 +1,12 @@
 import { type Box, wholeOf } from "../../geometry/box";
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
-import {
-  across,
-  between,
-  DOWN,
-  otherSide,
-  outward,
-  type Point,
-  type Side,
-  SIDES,
-  step,
-  UP,
-} from "../../geometry/point";
+import { across, between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { boxPatch, middleOf, type Patch, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
+import { gripOf } from "./hands/closeHand";
 import { centimetreOf, type Outcome, paint, type Prop, type PutOn } from "./prop";
 import { rowAreas, rowSpans } from "./silhouette";
 import { findSwatch } from "./swatch";
@@ -27,8 +17,6 @@ const SIDE = { handbag: 27, shoulderBag: 22, clutch: 21, backpack: 35 };
 const LONGEST_DROP = 58;
 const STRAP_WIDTH = 1.8;
 const PADDED_STRAP = 5;
-const PALM_LENGTH = 8;
-const FOREARM_RADIUS = 3;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
 const TURNED = { width: 0.84, farEdge: 0.94 };
 /** As shares of its width: how far a backpack on one shoulder hangs out past the arm, and how far its top leans back in. */
@@ -57,14 +45,9 @@ const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
   };
 };
 
-const hangsFree = ({ figure }: Scene, side: Side): boolean => headingAt(figure.arms[side].axis, 0.85).y > 0.85;
-
-/** Where the fingers close. A painted hand is not where the pose has it. */
-const gripOf = (scene: Scene, side: Side): Point => {
-  const { axis, isHandPainted } = scene.figure.arms[side];
-  return isHandPainted
-    ? step(pathAt(axis, 1), headingAt(axis, 0.95), PALM_LENGTH * centimetreOf(scene))
-    : scene.figure.pose.knuckle[side];
+const hangsFree = ({ figure: { arms, levels, unit } }: Scene, side: Side): boolean => {
+  const { axis, pocket } = arms[side];
+  return !pocket && headingAt(axis, 0.85).y > 0.85 && pathAt(axis, 1).y > levels.hip - 0.15 * unit;
 };
 
 /** A free hand first, and then the side with more room. */
@@ -106,7 +89,7 @@ const strapAlong = (through: Point[], widths: [number, number], material: Patch,
   };
 };
 
-/** By its handles, from a hand, a bent arm or the shoulder. Otherwise on a strap of its own material. */
+/** By its handles, from a free hand or the shoulder. Otherwise on a strap of its own material. */
 export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
@@ -134,10 +117,10 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
 
   const { axis } = figure.arms[side];
   if (bag.style === "shoulderBag") return carried(hungFrom(onShoulder(scene, side, 0.6)));
-  if (bag.style === "handbag")
-    return carried(
-      hungFrom(hangsFree(scene, side) ? gripOf(scene, side) : step(pathAt(axis, 0.68), UP, FOREARM_RADIUS * cm)),
-    );
+  if (bag.style === "handbag" && hangsFree(scene, side)) {
+    const grip = gripOf(side, scene);
+    return { ...carried(hungFrom(grip)), grips: [grip] };
+  }
 
   const material = boxPatch(findSwatch(prop.mask));
   // A strap turns edge on where it goes round the back.

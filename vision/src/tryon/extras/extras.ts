@@ -1,4 +1,5 @@
 import type { GarmentFacts } from "@penderie/core";
+import type { Point, Side } from "../../geometry/point";
 import type { Mask } from "../../image/mask";
 import type { View } from "../../types";
 import type { Stacked } from "../draw/compose";
@@ -15,10 +16,14 @@ export type Extra = ExtraAnalysis & { id: string; facts: GarmentFacts; sticker: 
  */
 export type Depth = "behind" | "feet" | "inner" | "outer" | "arms" | "head";
 
+export type Grip = Point & { side: Side };
+
 export type Extras = {
   placed: (Stacked & { depth: Depth })[];
   /** What they replace, to be painted out: old shoes, hair above a brim. In a standard look's pixels. */
   hides: Mask[];
+  /** Where hands close round the handles of bags. */
+  grips: Grip[];
   /** Those beside the figure that a photo from another angle would let it wear. */
   besideIds: string[];
 };

@@ -24,7 +24,7 @@ export type Prop = ExtraAnalysis & {
   filled: Texture;
 };
 
-export type Outcome = Pick<Extras, "placed"> & Partial<Pick<Extras, "hides">>;
+export type Outcome = Pick<Extras, "placed"> & Partial<Pick<Extras, "hides" | "grips">>;
 
 /** Why a piece goes beside the figure: its photo does not let it be worn, or the pose and outfit would hide it. */
 type Unworn = "wrongAngle" | "noPlace";

@@ -15,6 +15,7 @@ import { analyseBody } from "../body/analyseBody";
 import { unpackBody } from "../body/body";
 import { mergeLayers, opacityAt } from "../draw/layer";
 import { plain } from "../draw/solid";
+import { closeHand } from "./hands/closeHand";
 import { putOnExtras } from "./putOnExtras";
 
 const PAIR = [200, 260, '<ellipse cx="48" cy="130" rx="48" ry="130"/><ellipse cx="152" cy="130" rx="48" ry="130"/>'];
@@ -290,6 +291,14 @@ it.each([
   }
 });
 
+it("fingers curl round a handle, and the hand above them stays as it is", () => {
+  const size = { width: 10, height: Math.round(scene.figure.unit * 0.4) };
+  const hand = { left: 0, top: 0, ...size, data: new Uint8ClampedArray(4 * size.width * size.height).fill(255) };
+  const closed = closeHand(hand, { x: 5, y: size.height / 2 }, scene);
+  expect(inCentimetres(boundsOf(closed).height)).toBeCloseTo(14, 0);
+  expect(colourAt(closed, { x: 5, y: size.height / 2 - 1 })).toEqual([255, 255, 255]);
+});
+
 it("a backpack hangs behind a shoulder, on a strap that comes over it", async () => {
   const [strap, pack] = (await wear(extra("backpack", CAP))).placed;
   expect([strap.depth, pack.depth]).toEqual(["outer", "behind"]);
@@ -301,6 +310,7 @@ it("each hand carries one bag, and a third is set beside the figure", async () =
   const look = await wear(...["first", "second", "third"].map((id) => extra("bag", TOTE, "front", id)));
   const { pose, unit } = scene.figure;
   for (const { x, y } of Object.values(pose.knuckle)) expect(coverAt(look, { x, y: y + 0.5 * unit })).toBe(1);
+  expect(look.grips.map(({ side }) => side).sort()).toEqual(SIDES);
   const two = await wear(...["first", "second"].map((id) => extra("bag", TOTE, "front", id)));
   expect(look.placed).toHaveLength(two.placed.length + 1);
 });

@@ -64,6 +64,7 @@ export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): 
   return {
     placed: [...all.flatMap(({ placed }) => placed), ...cards],
     hides: all.flatMap(({ hides = [] }) => hides),
+    grips: all.flatMap(({ grips = [] }) => grips),
     besideIds,
   };
 };

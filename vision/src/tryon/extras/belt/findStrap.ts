@@ -3,7 +3,7 @@ import { distance, DOWN, type Point, scale, step, UP } from "../../../geometry/p
 import { evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
 import { smoothSeries } from "../../../geometry/series";
 import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
-import { isInside, type Mask } from "../../../image/mask";
+import { areaOf, isInside, type Mask } from "../../../image/mask";
 import { colourAt } from "../../../image/raster";
 import type { Texture } from "../../draw/panel";
 import { colourGap } from "../colours";
@@ -20,6 +20,8 @@ const IN_SIGHT = 1.15;
 const NARROWEST = 0.05;
 /** In grey levels: a stretch that stands out by this much more than the pattern does is the buckle. */
 const BUCKLE_CONTRAST = 10;
+/** A ring that is this flat, and fills this share of its photo, is seen from its own level: nearly all of it is strap. */
+const LEVEL = { aspect: 0.42, fill: 0.65 };
 const COLUMNS = 81;
 
 const laidStraight = (mask: Mask): Strap => {
@@ -46,7 +48,9 @@ const nearSideOfRing = (mask: Mask): Strap | null => {
     footAt(share * mask.width).y - march({ x: share * mask.width, y: 0 }, DOWN, mask.height, isEmpty);
   const byOutline = (Math.min(heightAt(0.1), heightAt(0.9)) - 0.6 * heightAt(0.5)) / 0.4;
   const toHole = median(evenly(9, (t) => march(footAt(lerp(0.25, 0.75, t) * mask.width), UP, mask.height, holds)));
-  const width = 0.9 * (toHole < 0.6 * heightAt(0.5) ? toHole : Math.min(byOutline, toHole));
+  const fromAbove = toHole < 0.6 * heightAt(0.5) ? toHole : Math.min(byOutline, toHole);
+  const isLevel = mask.height < LEVEL.aspect * mask.width && areaOf(mask) > LEVEL.fill * mask.data.length;
+  const width = 0.9 * (isLevel ? 0.92 * heightAt(0.5) : fromAbove);
   if (width < NARROWEST * mask.width) return null;
   return {
     photo: (u, v) => step(footAt((mask.width * (1 + Math.sin(IN_SIGHT * offCentre(u)))) / 2), UP, (1 - v) * width),
