@@ -1,6 +1,6 @@
 import { headingAt, nearestOnSegment } from "../../geometry/path";
-import { across, between, direction, distance, outward, type Point, type Side, step } from "../../geometry/point";
-import { clamp, evenly, smoothStep } from "../../geometry/scalar";
+import { across, between, direction, distance, dot, outward, type Point, type Side, step } from "../../geometry/point";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
@@ -76,14 +76,20 @@ export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }
 
 /** The middle of an arm, from its shoulder through an elbow and a wrist. */
 export const armLine = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, joints: Point[]): Point[] => {
-  const bones = boneLine([pose.shoulder[side], ...joints]);
+  const bones = boneLine([pose.shoulder[side], ...joints], 1.2);
+  // A bent elbow comes to a point on the outside instead.
+  const sway = unit * smoothStep(0.85, 0.98, dot(headingAt(bones, 0.25), headingAt(bones, 0.75)));
   return evenly(bones.length, (t, at) =>
-    step(bones[at], across(headingAt(bones, t)), outward(side) * profileAt(ARM_SWAY, t) * unit),
+    step(
+      bones[at],
+      across(headingAt(bones, t)),
+      outward(side) * profileAt(ARM_SWAY, t) * lerp(unit, sway, smoothStep(0.1, 0.35, t)),
+    ),
   );
 };
 
 /** An arm that reaches back to the hip bends mostly away from the camera, and this share of the bend shows. */
-const BEND_SHOWN = 0.36;
+const BEND_SHOWN = 0.38;
 
 /** The elbow of an arm whose wrist is put at the hip. */
 export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, wrist: Point): Point => {

@@ -26,7 +26,7 @@ const ROUNDNESS = { arm: 0.85, leg: 0.85 };
 /** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. */
 const LIMB_LIGHT = { arm: 1.08, leg: 1.03 };
 /** How much more of the sky reaches the outer edge of a limb than its middle, and its top than its end. */
-const SKY = { arm: 0.08, leg: 0 };
+const SKY = { arm: 0.1, leg: 0 };
 
 export const learnedSwatch = (name: keyof typeof learned): ((u: number, v: number) => number[]) => {
   const { width, height, channels } = learned[name];

@@ -87,10 +87,11 @@ export const fitLimb = (bones: Path, expected: number[], { skin, boots, whole }:
   };
 };
 
-export const boneLine = (joints: Path): Point[] =>
+/** The middle joint is rounded over `rounding` samples. */
+export const boneLine = (joints: Path, rounding = 2.2): Point[] =>
   smoothPath(
     evenly(SAMPLES, (t) => pathAt(joints, t)),
-    2.2,
+    rounding,
   );
 
 export const radiiOf = (profile: Profile, size: (t: number) => number): number[] =>

@@ -2,7 +2,7 @@ import type { Size } from "../../geometry/box";
 import { noise } from "../../geometry/noise";
 import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
@@ -56,7 +56,9 @@ const armFlesh = (side: Side, lighting: Lighting, seed: number): ((x: number, t:
   return (x, t) => {
     const flesh = fleshAt(x, t);
     const light = 1 + shade + unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
-    return { ...flesh, exposure: flesh.exposure * light };
+    // The back of a forearm is tanned, and downy.
+    const weathered = bell(t, 0.74, 0.2) * smoothStep(-0.7, 0.5, x) * (0.045 + 0.035 * noise(9 * x, 70 * t + 5 * x));
+    return { ...flesh, exposure: flesh.exposure * (light - weathered) };
   };
 };
 

@@ -12,8 +12,10 @@ const WITH_POCKETS: Kind[] = ["jeans", "trousers", "joggers", "shorts", "jumpsui
 const ON_THE_HANDS: Kind[] = ["bag", "gloves"];
 
 // In units.
-/** A wrist's height below the hip joint. The hand goes lower to pass a top's hem, and higher in a short jacket. */
-const WRIST = { trousers: -0.1, lowest: 0.03, coat: -0.1, highest: -0.27 };
+/** A wrist's height below the hip joint. It goes lower to pass a top's hem, and higher in a short jacket. */
+const WRIST = { lowest: 0.03, inCoat: -0.1, highest: -0.27 };
+/** How far below a waistband the wrist is, and how much deeper one hand of a pair goes than the other. */
+const [BELOW_BAND, UNEVEN] = [0.2, 0.03];
 /** How far the wrist lies inside the edge of the cloth. */
 const INSET = { trousers: 0.04, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
@@ -28,11 +30,12 @@ const reachFor = ({ levels, unit }: Figure, worn: Worn[], outfit: GarmentFacts[]
     (wanted) => ((worn.find(({ category }) => category === wanted)?.hem ?? 0) - levels.hip) / unit,
   );
   const mouth = Math.max(top, outer) + SHOWN.least;
+  const band = (worn.find(({ category }) => category === "bottom")?.outline[0].left.y ?? levels.waist) - levels.hip;
   if (outfit.some(({ kind }) => WITH_POCKETS.includes(kind)) && mouth < WRIST.lowest + SHOWN.most) {
-    const height = clamp(mouth - SHOWN.most, WRIST.trousers, WRIST.lowest);
+    const height = clamp(Math.max(mouth - SHOWN.most, band / unit + BELOW_BAND), WRIST.highest, WRIST.lowest);
     return { height, inset: INSET.trousers, shown: Math.max(mouth - height, 1.5 * SHOWN.least) };
   }
-  const height = Math.min(WRIST.coat, outer - DEPTH);
+  const height = Math.min(WRIST.inCoat, outer - DEPTH);
   return height > WRIST.highest ? { height, inset: INSET.coat, shown: SHOWN.least } : null;
 };
 
@@ -56,14 +59,15 @@ export const withHandsInPockets = (figure: Figure, worn: Worn[], outfit: Garment
   const bulk = worn.map(({ outline }) => outline).reduce(addBulk, (y: number) => outlineAt(figure, y));
   const y = levels.hip + reach.height * unit;
   const edges = bulk(y + reach.shown * unit);
+  const deeper = { left: 0, right: reach.shown > 2 * SHOWN.least ? UNEVEN : 0 };
   const wrists = bothSides((side) => ({
     x: edges[side].x - outward(side) * reach.inset * unit,
-    y: y + (edges[side].y - edges[otherSide(side)].y) / 2,
+    y: y + deeper[side] * unit + (edges[side].y - edges[otherSide(side)].y) / 2,
   }));
   return {
     ...figure,
     arms: bothSides((side) =>
-      arms[side].seeksPocket ? armInPocket(figure, side, wrists[side], reach.shown) : arms[side],
+      arms[side].seeksPocket ? armInPocket(figure, side, wrists[side], reach.shown - deeper[side]) : arms[side],
     ),
   };
 };
