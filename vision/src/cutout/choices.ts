@@ -11,7 +11,7 @@ import { lookAtHanger } from "./hanger";
 import { type Photo, viewOf } from "./photo";
 import { type Cut, type Scrutiny, segment } from "./segment";
 import { trim } from "./sticker";
-import { splitOutfit } from "./worn";
+import { splitOutfit } from "./worn/splitOutfit";
 
 /** A piece that the user can ask for. Only the one asked for is cut with care. */
 export type Choice = {
@@ -85,7 +85,7 @@ export const findChoices = async (models: Models, photo: Photo, scrutiny: Scruti
   const choices = outfit.map((piece): Choice => ({
     box: piece.box,
     category: piece.category,
-    cut: async () => piece.finish(),
+    cut: piece.finish,
   }));
   for (const item of items.filter((each) => !outfit.some((piece) => liesOn(piece, each)))) {
     choices.push(offer(item, items.length > 1 ? await categoryOf(models, photo, item) : undefined));

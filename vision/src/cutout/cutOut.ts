@@ -14,7 +14,7 @@ import { openPhoto, viewOf } from "./photo";
 import { type Scrutiny, USUAL_SCRUTINY } from "./segment";
 import { finishSticker, trim } from "./sticker";
 import { levelsOf } from "./storedMask";
-import { raggedness, tidy } from "./tidy";
+import { noFinerThan, raggedness, tidy } from "./tidy";
 
 /** `leastGarment` is how likely the result must be to be something to wear; clothes over `mostRagged` are scraps. */
 type Attempt = Scrutiny & { leastGarment: number; mostRagged: number };
@@ -37,14 +37,14 @@ export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cu
   // The photo is decoded on another core meanwhile.
   const decoding = viewOf(photo, rough.box);
   const cut = { ...rough, garment: tidy(rough.garment) };
-  const hidden = hiddenCloth(cut);
+  const unseen = { hidden: hiddenCloth(cut), lining: cut.lining };
   const picture = await decoding;
-  paintOver(picture, cut.garment, hidden);
-  const lifted = liftOut(picture, cut.garment);
+  paintOver(picture, cut.garment, unseen);
+  const lifted = liftOut(picture, noFinerThan(picture, cut.garment));
   const piece = trim(lifted);
   if (!piece) throw new Refusal("noGarment");
 
-  const sticker = await finishSticker(piece, levelsOf(lifted, hidden, cut.box, photo), async (small) => {
+  const sticker = await finishSticker(piece, levelsOf(lifted, unseen, cut.box, photo), async (small) => {
     const description = await (cut.category
       ? describeWornPiece(models, small, cut.category)
       : describeSticker(models, small));

@@ -8,9 +8,12 @@ import type { Models } from "../models/runtime";
 import { boxInPhoto } from "../geometry/frames";
 import type { Photo } from "./photo";
 import { type Cut, segment } from "./segment";
+import { within } from "./shapes";
 
 /** Margins are shares of the garment's length. These match the close-ups of training/cutout. */
 const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
+/** In the mask's pixels: a close-up sees too little to tell a rug from cloth, and may only add this much to the outline. */
+const MOST_GAIN = 6;
 /** Faint cover counts only where it goes on from likely cover, as the end of a bar does. */
 const COVER = { likely: 0.3, faint: 0.2 };
 /** In the mask's pixels: less cover than this is noise. */
@@ -72,7 +75,8 @@ export const lookAtHanger = async (models: Models, photo: Photo, cut: Cut): Prom
     return maskFrom(far, (index) => lerp(far.data[index], placed.data[index], 0.65 * say.data[index]));
   };
   const cover = merge(cut.cover, closeUp.cover);
-  return { box: cut.box, garment: smoothBehind(merge(cut.garment, closeUp.garment), cover), cover };
+  const garment = within(merge(cut.garment, closeUp.garment), grow(cut.garment, MOST_GAIN));
+  return { box: cut.box, garment: smoothBehind(garment, cover), cover };
 };
 
 /** The part of the garment that must be painted anew. */

@@ -4,14 +4,7 @@ import { lerp, median, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
 import { boundsOf, type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Raster } from "../image/raster";
-import { findRegions } from "../image/regions";
-import { rowsOf } from "./hull";
 
-/**
- * As shares of the piece's height and width, an open front is at least this long and this wide on average. It is longer
- * than wide, unlike hair, and fills the room between its sides, unlike a necklace.
- */
-const OPENING = { length: 0.25, width: 0.06, slimness: 1.2, filled: 0.7 };
 /** The lining's brightness against the cloth's, out in the open and right under the front's edge. */
 const LIGHT = { open: 0.8, shaded: 0.5 };
 /** As a share of the piece's width: how far the front's shadow falls. */
@@ -20,24 +13,6 @@ const SHADOW = 0.03;
 const EVENING = 4;
 /** The cloth's colour is read from every so many pixels of the mask. */
 const SAMPLE_STRIDE = 37;
-
-/** The hidden part that runs down the middle, where an open jacket would show its lining; null when there is none. */
-export const openFrontIn = (garment: Mask, hidden: Mask): Mask | null => {
-  const piece = boundsOf(garment) ?? wholeOf(garment);
-  const middle = piece.left + piece.width / 2;
-  const { regions, labels } = findRegions(hidden);
-  const front = regions.find((region) => {
-    const { box, area } = region;
-    return (
-      Math.abs(box.left + box.width / 2 - middle) < box.width / 2 &&
-      box.top - piece.top < OPENING.length * piece.height &&
-      box.height > Math.max(OPENING.length * piece.height, OPENING.slimness * box.width) &&
-      area / box.height > OPENING.width * piece.width &&
-      area > OPENING.filled * rowsOf(labels, hidden.width, region).reduce((sum, row) => sum + row.end - row.start, 0)
-    );
-  });
-  return front ? maskFrom(hidden, (index) => Number(labels[index] === front.label)) : null;
-};
 
 /** The lining of a piece that is nowhere surely cloth. */
 const MID_GREY = 128;
@@ -54,10 +29,12 @@ const usualColour = (picture: Raster, cloth: Mask): number[] => {
 
 /** Paints a plain, shaded lining. Cloth copied into so wide a gap would repeat the pockets and buttons. */
 export const paintLining = (picture: Raster, garment: Mask, front: Mask): void => {
+  const bounds = boundsOf(front);
+  if (!bounds) return;
   const cloth = maskFrom(garment, (index) => garment.data[index] * (1 - front.data[index]));
   const colour = usualColour(picture, cloth);
   const [shadow, coverage] = [blur(cloth, SHADOW * cloth.width), boxBlur(front, EVENING)];
-  const box = clipBox(boxInPhoto(padBox(boundsOf(front) ?? wholeOf(front), EVENING), front, wholeOf(picture)), picture);
+  const box = clipBox(boxInPhoto(padBox(bounds, EVENING), front, wholeOf(picture)), picture);
   const [stepX, stepY] = [front.width / picture.width, front.height / picture.height];
   for (let y = box.top; y < box.top + box.height; y++) {
     for (let x = box.left, at = (y * picture.width + x) * 4; x < box.left + box.width; x++, at += 4) {

@@ -7,7 +7,11 @@ import { findRegions } from "../image/regions";
 import { inpaint } from "../inpaint/inpaint";
 import { boxInPhoto } from "../geometry/frames";
 import { gapBetween } from "./findItems";
-import { openFrontIn, paintLining } from "./lining";
+import { paintLining } from "./lining";
+import { paintFromOtherSide } from "./otherSide";
+
+/** What the photo does not show of a piece: the cloth that something hid, and the lining of an open front. */
+export type Unseen = { hidden: Mask; lining?: Mask };
 
 /** How far around the hidden part cloth is borrowed from, as a share of the picture's length. */
 const REACH = 0.06;
@@ -43,11 +47,9 @@ const copyCloth = (picture: Raster, garment: Mask, hidden: Mask): void => {
   for (const box of joined(surroundings)) copyClothIn(clipBox(box, picture), picture, cloth, hidden);
 };
 
-/** Paints the `hidden` part of the picture with nearby cloth, or with a lining. The masks are stretched over it. */
-export const paintOver = (picture: Raster, garment: Mask, hidden: Mask): void => {
-  if (!boundsOf(hidden)) return;
-  const front = openFrontIn(garment, hidden);
-  if (!front) return copyCloth(picture, garment, hidden);
-  copyCloth(picture, without(garment, front), without(hidden, front));
-  paintLining(picture, garment, front);
+/** The masks are stretched over the picture. */
+export const paintOver = (picture: Raster, garment: Mask, { hidden, lining }: Unseen): void => {
+  const cloth = lining ? without(garment, lining) : garment;
+  if (boundsOf(hidden)) copyCloth(picture, cloth, paintFromOtherSide(picture, cloth, hidden));
+  if (lining) paintLining(picture, garment, lining);
 };

@@ -1,33 +1,37 @@
-import { lengthOf } from "../geometry/box";
-import { smoothStep } from "../geometry/scalar";
+import { clamp, quantile } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
-import { depthInside, distanceOutside } from "../image/distance";
-import { areaOf, type Mask, maskFrom } from "../image/mask";
+import { type Mask, maskFrom } from "../image/mask";
 import type { Raster } from "../image/raster";
-import { keepRegions } from "../image/regions";
 
 /** A colour is counted in a cube with this many steps along each of red, green and blue. */
 const STEPS = 32;
-/** A colour belongs to the cloth or to its surroundings when it is this many times commoner there. */
-const ODDS = 6;
-/** As shares of an area: a rarer colour says nothing, and a commoner one in the cloth is a stripe or a check. */
-const SHARE = { least: 0.0012, pattern: 0.04 };
-/** As shares of the piece's length: how far its edge may be out, and how far inside it is surely cloth. */
-const DEPTH = { doubtful: 0.012, sure: 0.02 };
-/** As a share of the piece's box: a larger patch of foreign colour is a collar or a cuff. */
-const LARGEST_SCRAP = 0.006;
+/** A colour that a part hardly shows still counts as this share of it. */
+const RARE = 0.002;
+/** In pixels: an area about this small has only a faint palette. */
+const FEW = 200;
+/** The power of a colour's share in a claim, where the head's likelihood has a power of 1. */
+const COLOUR_SAY = 1.5;
+/** The head's edges can be out by `reach` pixels, so a part keeps this share of its likelihood that far away. */
+const SLACK = { reach: 2, share: 0.1 };
+/** Each round's palettes are purer than the last one's. */
+const ROUNDS = 3;
+/** The rarest colours of an area, making up this share of it, are not usual in it. */
+const UNUSUAL = 0.07;
+const SAMPLE_STRIDE = 23;
 
-const binAt = ({ data }: Raster, index: number): number =>
-  (((data[index * 4] * STEPS) >> 8) * STEPS + ((data[index * 4 + 1] * STEPS) >> 8)) * STEPS +
-  ((data[index * 4 + 2] * STEPS) >> 8);
+const binsOf = ({ width, height, data }: Raster): Uint16Array => {
+  const step = (at: number): number => (data[at] * STEPS) >> 8;
+  return new Uint16Array(width * height).map(
+    (_, index) => (step(index * 4) * STEPS + step(index * 4 + 1)) * STEPS + step(index * 4 + 2),
+  );
+};
 
-/** For each pixel, the share of the chosen area that has about its colour. */
-const colourShares = (view: Raster, isChosen: (index: number) => boolean): Mask => {
-  let [counts, total] = [new Float32Array(STEPS ** 3), 1];
-  for (let index = 0; index < view.width * view.height; index++) {
-    if (!isChosen(index)) continue;
-    counts[binAt(view, index)]++;
-    total++;
+/** For each colour, the share of the area that has about that colour. */
+const paletteOf = (bins: Uint16Array, { data }: Mask): Float32Array => {
+  let [counts, total] = [new Float32Array(STEPS ** 3), FEW];
+  for (let index = 0; index < bins.length; index++) {
+    counts[bins[index]] += data[index] ** 2;
+    total += data[index] ** 2;
   }
   for (const stride of [1, STEPS, STEPS ** 2]) {
     const spread = counts.slice();
@@ -39,43 +43,53 @@ const colourShares = (view: Raster, isChosen: (index: number) => boolean): Mask 
     }
     counts = spread;
   }
-  return maskFrom(view, (index) => counts[binAt(view, index)] / total);
+  return counts.map((count) => count / total);
 };
 
-const isForeign = (inCloth: number, elsewhere: number): boolean =>
-  inCloth < SHARE.pattern && elsewhere > ODDS * (inCloth + SHARE.least);
-
-/** From 0 when two areas of the view have no colour in common to 1 when they have the same ones in the same amounts. */
-export const paletteOverlap = (view: Raster, first: Mask, second: Mask): number => {
-  const [own, other] = [first, second].map(({ data }) => colourShares(view, (index) => data[index] > 0.5).data);
-  const matched = maskFrom(first, (index) => (first.data[index] > 0.5 ? Math.min(1, other[index] / own[index]) : 0));
-  return areaOf(matched) / areaOf(first);
+/** How many times commoner a pixel's colour is in one area of the view than in another. */
+export const colourOdds = (view: Raster, area: Mask, other: Mask): ((index: number) => number) => {
+  const bins = binsOf(view);
+  const [own, rival] = [paletteOf(bins, area), paletteOf(bins, other)];
+  return (index) => (own[bins[index]] + RARE) / (rival[bins[index]] + RARE);
 };
 
-/**
- * Redraws a worn piece's edge by colour, since the person's head knows what is where but not exactly where it ends.
- * Scraps of skin, backdrop and other clothes go, and cloth that was shaved off comes back.
- * `clothes` is a second opinion on what is cloth of any kind. All three have one size.
- */
-export const keptToPalette = (view: Raster, piece: Mask, clothes: Mask): Mask => {
-  const [inside, outside] = [depthInside(piece).data, distanceOutside(piece).data];
-  const [doubtful, sure] = [DEPTH.doubtful * lengthOf(piece), DEPTH.sure * lengthOf(piece)];
-  const cloth = colourShares(view, (index) => inside[index] > sure).data;
-  const other = colourShares(view, (index) => outside[index] > doubtful / 2 && outside[index] < 3 * sure).data;
+/** The pixels of the view whose colour is usual in an area of it. */
+export const colouredLike = (view: Raster, area: Mask): Mask => {
+  const bins = binsOf(view);
+  const palette = paletteOf(bins, area);
+  const shares: number[] = [];
+  for (let index = 0; index < bins.length; index += SAMPLE_STRIDE) {
+    if (area.data[index] > 0.5) shares.push(palette[bins[index]]);
+  }
+  const least = quantile(shares, UNUSUAL);
+  return maskFrom(area, (index) => Number(palette[bins[index]] >= least));
+};
 
-  const scraps = keepRegions(
-    maskFrom(piece, (index) => piece.data[index] * Number(isForeign(cloth[index], other[index]))),
-    ({ area }, atEdge) => atEdge > 0 && area <= LARGEST_SCRAP * piece.data.length,
-    maskFrom(piece, (index) => Number(inside[index] < 3)),
-  ).data;
-
-  const smooth = boxBlur(piece, Math.round(doubtful / 3)).data;
-  const redrawn = maskFrom(piece, (index) => {
-    if (scraps[index]) return 0;
-    if (inside[index] < sure && clothes.data[index] < 0.3) return 0;
-    const isOwn =
-      cloth[index] > ODDS * (other[index] + SHARE.least) && outside[index] < doubtful && clothes.data[index] > 0.9;
-    return isOwn ? 1 : smoothStep(0.3, 0.7, smooth[index]);
+/** The head knows what is where, but not exactly where it ends, so each pixel leans to the rival that has its colour. */
+export const settledByColour = (view: Raster, rivals: Mask[]): Mask[] => {
+  const bins = binsOf(view);
+  const priors = rivals.map((rival) => {
+    const near = boxBlur(rival, SLACK.reach).data;
+    return maskFrom(rival, (index) => rival.data[index] + SLACK.share * near[index]);
   });
-  return boxBlur(redrawn, 1);
+  let settled = rivals;
+  for (let round = 0; round < ROUNDS; round++) {
+    const totals = new Float32Array(bins.length);
+    settled = priors.map((prior, at) => {
+      const weights = paletteOf(bins, settled[at]).map((share) => (share + RARE) ** COLOUR_SAY);
+      const claims = { ...prior, data: prior.data.slice() };
+      for (let index = 0; index < bins.length; index++) totals[index] += claims.data[index] *= weights[bins[index]];
+      return claims;
+    });
+    for (const { data } of settled) for (let index = 0; index < bins.length; index++) data[index] /= totals[index];
+  }
+  // A pixel on an edge mixes two colours into a third, so only what its neighbours share counts.
+  return settled.map((mask, at) => {
+    const { data } = rivals[at];
+    const change = boxBlur(
+      maskFrom(mask, (index) => mask.data[index] - data[index]),
+      2,
+    ).data;
+    return maskFrom(mask, (index) => clamp(data[index] + change[index]));
+  });
 };

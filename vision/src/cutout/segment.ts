@@ -3,6 +3,7 @@ import { alphaOf, areaOf, type Mask, maskFrom } from "../image/mask";
 import type { Raster } from "../image/raster";
 import { CELL, gridFor, runDenseHead } from "../models/denseHead";
 import { masksOf, type Models } from "../models/runtime";
+import { oddsInDoubt } from "./doubts";
 import { type Photo, viewOf } from "./photo";
 import { oddsFromBackdrop } from "./plainBackdrop";
 
@@ -13,6 +14,8 @@ export type Cut = {
   garment: Mask;
   /** What does lie on it or beside it: a hanger, clips, a hand, hair or a shop's badge. */
   cover: Mask;
+  /** The part of a worn jacket's outline that lies between its open halves. */
+  lining?: Mask;
 };
 
 /** `worn` is how likely the cloth in each patch is to be on a person. */
@@ -41,7 +44,7 @@ export const segment = async (models: Models, photo: Photo, box: Box, scrutiny: 
   const view = await viewOf(photo, box, scaleSize(grid, CELL));
   const outputs = await runDenseHead(models, scrutiny.head ?? "cutout", view, grid);
   const [likely, cover] = masksOf(outputs.masks);
-  const odds = oddsFromBackdrop(view, likely);
+  const odds = oddsFromBackdrop(view, likely) ?? oddsInDoubt(view, likely, cover);
   const garment = maskFrom(likely, (index) => {
     const favoured = likely.data[index] * scrutiny.generosity * (odds?.data[index] ?? 1);
     return favoured / (favoured + 1 - likely.data[index]);

@@ -1,6 +1,7 @@
+import type { Size } from "../geometry/box";
 import { clamp, lerp, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
-import { areaOf, inverseOf, type Mask, maskFrom } from "../image/mask";
+import { areaOf, inverseOf, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { findRegions } from "../image/regions";
 
 /**
@@ -68,6 +69,12 @@ export const tidy = (garment: Mask): Mask => {
     const trim = TRIM * plain.data[index];
     return clamp((0.5 - trim + (whole.data[index] - 0.5) / ramp) / (1 - trim));
   });
+};
+
+/** A mask that is much finer than a small picture would give it a stepped edge, and is averaged to its size. */
+export const noFinerThan = (picture: Size, mask: Mask): Mask => {
+  const radius = Math.floor(mask.width / picture.width / 2);
+  return radius > 0 ? resizeMask(boxBlur(mask, radius + 1), picture) : mask;
 };
 
 /** The share of the area that smoothing would change: about 0.01 for clothes, and more for laces, chains or scraps. */

@@ -1,7 +1,7 @@
 import type { Category } from "@penderie/core";
 import { type Box, clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
-import { areaOf } from "../image/mask";
+import { areaOf, type Mask } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import { findRegions, type Region } from "../image/regions";
 import type { Models } from "../models/runtime";
@@ -28,20 +28,28 @@ const GLANCE_PATCHES = 200;
 const CLOSE_LOOK = { margin: 0.05, patches: 520 };
 /** Someone covered to the wrists and cut off at the chin still shows this much skin. */
 const LEAST_SKIN_SHARE = 0.008;
+/** Someone cut off at the waist may show none, but is made up of at least these shares. */
+const LEGS_SHARE = { bottom: 0.5, shoes: 0.02 };
 /** Shares of the view. Where nobody is in it, the head draws no background at all. */
 const WEARER_SHARE = { least: 0.005, most: 0.95 };
 
 /** One of the figures in a view, and each pixel's figure. */
 type Wearer = Region & { labels: Int32Array };
 
-/** The largest figure that shows skin. */
+/** The largest figure that shows skin, or stands in trousers and shoes. */
 const findWearer = (parts: Parts): Wearer | null => {
   const { regions, labels } = findRegions(figureOf(parts));
-  const skin = new Uint32Array(regions.length + 1);
-  const { data } = parts.skin;
-  for (let index = 0; index < labels.length; index++) if (data[index] > 0.7) skin[labels[index]]++;
-  const wearer = regions.find(({ label, area }) => skin[label] > LEAST_SKIN_SHARE * area);
-  if (!wearer || wearer.area < regions[0].area / 4) return null;
+  const shareOf = ({ data }: Mask, { label, area }: Region): number => {
+    let count = 0;
+    for (let index = 0; index < labels.length; index++) if (labels[index] === label && data[index] > 0.7) count++;
+    return count / area;
+  };
+  const standsInShoes = (figure: Region): boolean =>
+    shareOf(parts.shoes, figure) > LEGS_SHARE.shoes && shareOf(parts.bottom, figure) > LEGS_SHARE.bottom;
+  const wearer = regions
+    .filter(({ area }) => area >= regions[0].area / 4)
+    .find((figure) => shareOf(parts.skin, figure) > LEAST_SKIN_SHARE || standsInShoes(figure));
+  if (!wearer) return null;
   const share = wearer.area / labels.length;
   return share > WEARER_SHARE.least && share < WEARER_SHARE.most ? { ...wearer, labels } : null;
 };
@@ -54,14 +62,8 @@ const eraseOthers = (parts: Parts, { label, labels }: Wearer): void => {
   }
 };
 
-/** What the main person in a frame of the photo wears, largest first. Any part of a body will do. */
-export const wornPiecesIn = async (
-  models: Models,
-  photo: Raster,
-  frame: Box,
-  patchCount: number,
-): Promise<WornPiece[]> => {
-  const { parts } = await parseParts(models, photo, frame, patchCount);
+/** What the main person wears, largest first. The parts cover a frame of the photo, and are settled in place. */
+export const piecesAmong = async (parts: Parts, photo: Raster, frame: Box): Promise<WornPiece[]> => {
   const wearer = findWearer(parts);
   if (!wearer) return [];
   eraseOthers(parts, wearer);
@@ -78,5 +80,5 @@ export const findWornPieces = async (models: Models, photo: Raster): Promise<Wor
   if (!glimpsed) return [];
   const tight = boxInPhoto(glimpsed.box, parts.skin, wholeOf(photo));
   const frame = clipBox(padBox(tight, CLOSE_LOOK.margin * tight.height), photo);
-  return wornPiecesIn(models, photo, frame, CLOSE_LOOK.patches);
+  return piecesAmong((await parseParts(models, photo, frame, CLOSE_LOOK.patches)).parts, photo, frame);
 };

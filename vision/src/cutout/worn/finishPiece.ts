@@ -1,0 +1,75 @@
+import { type Category, isClothing } from "@penderie/core";
+import { lerp, smoothStep } from "../../geometry/scalar";
+import { firm, unionOf, where, without } from "../../image/area";
+import { blur } from "../../image/blur";
+import { grow, shrink } from "../../image/distance";
+import { areaOf, boundsOf, createMask, inverseOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
+import { fitWithin } from "../photo";
+import type { Cut } from "../segment";
+import { sizeOf, within } from "../shapes";
+import { withoutCrumbs } from "../tidy";
+import type { Layers } from "./layers";
+import { hiddenByWearer } from "./mend";
+import { openFrontOf } from "./openFront";
+
+/** In pixels: hidden cloth is a guess, so it is looked for at this small size. */
+const MENDING_LENGTH = 300;
+/** In the mask's pixels: how far the outline is evened out where it was seen, and where it was guessed. */
+const EVENING = { seen: 1.5, guessed: 6 };
+/** As shares of the piece's size: how far stray hairs and shadows reach over the cloth. */
+const SHADOW = { hair: 0.06, other: 0.02 };
+/** As shares of the size: a tatter is no wider than this, and hangs at least this far below the piece's top. */
+const TATTER = { width: 0.045, below: 0.4 };
+/** A strand of hair or a slit of backdrop is too thin to be ruled out: it only makes cloth less likely than this. */
+const SLIVER = { sure: 0.7, faint: 0.9 };
+/** As a share of the piece: a smaller island of cloth, or a smaller hole whatever shows in it, is a flaw. */
+const FLAW = { island: 0.0015, hole: 0.005 };
+
+/** Only straps are thin. Lower down, a thin end is the back of a cuff or a hem, seen past an arm or a leg. */
+const withoutTatters = (outline: Mask, size: number): Mask => {
+  const lastStrap = (boundsOf(outline)?.top ?? 0) + TATTER.below * size;
+  const { data } = grow(shrink(outline, (TATTER.width * size) / 2), TATTER.width * size * 0.8);
+  return where(outline, (_, y, index) => (y < lastStrap ? 1 : data[index]));
+};
+
+const evened = (outline: Mask, guessed: Mask): Mask => {
+  const [fine, broad] = [blur(outline, EVENING.seen).data, blur(outline, EVENING.guessed).data];
+  const near = blur(guessed, EVENING.guessed).data;
+  return maskFrom(outline, (index) =>
+    smoothStep(0.35, 0.65, lerp(fine[index], broad[index], smoothStep(0.02, 0.2, near[index]))),
+  );
+};
+
+/** The piece as it would be without its wearer. Its `cover` is all that has to be painted with cloth. */
+export const finishPiece = (category: Category, layers: Layers): Omit<Cut, "box"> => {
+  const area = areaOf(layers.cloth);
+  const size = sizeOf(layers.cloth);
+  const cloth = keepRegions(firm(layers.cloth), (patch) => patch.area > FLAW.island * area);
+  if (!isClothing(category)) return { garment: withoutCrumbs(cloth), cover: createMask(cloth) };
+
+  const coarse = (mask: Mask): Mask => resizeMask(firm(mask), fitWithin(mask, MENDING_LENGTH));
+  const small = Object.fromEntries(
+    Object.entries({ ...layers, cloth }).map(([name, mask]) => [name, coarse(mask)]),
+  ) as Layers;
+  const hidden = grow(resizeMask(hiddenByWearer(category, small), cloth), 1);
+  const mended = evened(withoutTatters(unionOf(cloth, hidden), size), hidden);
+  const flaws = grow(
+    keepRegions(inverseOf(mended), (hole) => hole.area < FLAW.hole * area),
+    2,
+  );
+  const front = withoutCrumbs(unionOf(mended, flaws));
+
+  const inland = shrink(front, EVENING.guessed / 2);
+  const doubts = (limit: number): Mask => where(inland, (_x, _y, index) => Number(layers.clothes.data[index] < limit));
+  const slivers = keepRegions(doubts(SLIVER.faint), (_, sure) => sure > 0, doubts(SLIVER.sure));
+  const painted = within(unionOf(hidden, flaws, slivers, without(front, grow(cloth, 1))), front);
+  const underHair = within(painted, layers.hair);
+  const cover = unionOf(
+    grow(painted, SHADOW.other * size),
+    grow(shrink(underHair, SHADOW.other * size), SHADOW.hair * size),
+  );
+  if (category !== "outer") return { garment: front, cover };
+  const lining = openFrontOf(front);
+  return { garment: firm(blur(unionOf(front, grow(lining, 2)), EVENING.seen)), cover, lining };
+};
