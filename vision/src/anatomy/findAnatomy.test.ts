@@ -110,9 +110,9 @@ test("a strapless dress has its armpits at its top corners", async () => {
   expectNear(armpit.left, 215, 100);
 });
 
-test("a jumpsuit has a bodice and two legs", async () => {
+test.each(["jumpsuit", "puffer"])("a suit that is filed as a %s has a bodice and two legs", async (kind) => {
   const half = cloth("M300 70 Q275 65 272 15 L250 20 Q252 80 235 100 L245 180 L228 280 L205 590 H275 L300 310Z");
-  const { trousers, hem } = await read(pair(half), "jumpsuit", "sleeveless");
+  const { trousers, hem } = await read(pair(half), kind, "sleeveless");
   expectNear(trousers.legs.left[0].inner, 300, 310);
   expectNear(trousers.waist.left, 245, 170, 35);
   expectNear(hem.right, 395, 590);

@@ -6,6 +6,7 @@ import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { Anatomy, Rung } from "./anatomy";
 import { type Cloth, clothOf } from "./cloth";
+import { isForked } from "./fork";
 import { withLegs } from "./jumpsuit";
 import { findLower } from "./lower";
 import { findUpper } from "./upper";
@@ -17,7 +18,7 @@ const SHORTEST_SIDE = 64;
 const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
   const upper = await findUpper(models, cloth, sleeveLength ?? "long");
-  return kind === "jumpsuit" ? withLegs(models, cloth, upper) : upper;
+  return kind === "jumpsuit" || (category !== "top" && isForked(cloth, upper)) ? withLegs(models, cloth, upper) : upper;
 };
 
 const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => {

@@ -6,6 +6,9 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { frontOf } from "./flat";
 import type { Fitting } from "./tailor";
 
+/** The edges of a piece without sleeves from its shoulders to the chest: as they lie, and evened out on the figure. */
+export type Armholes = Record<"flat" | "worn", Sides<Path>>;
+
 const POINTS = 13;
 /** As a share of the chest's width: a row with no cloth this far in has lost its strap. */
 const DEEPEST_SCOOP = 0.25;
@@ -28,8 +31,7 @@ const scooped = (shoulder: Span, chest: Span, scoops: Sides<number[]>): Sides<Pa
     return evenly(POINTS, (t, at) => step(between(shoulder[side], chest[side], t), inward, scoops[side][at]));
   });
 
-/** The edges of a piece without sleeves from its shoulders to the chest: as they lie, and evened out on the figure. */
-export const traceArmholes = (fitting: Fitting, wornShoulder: Span): Record<"flat" | "worn", Sides<Path>> => {
+export const traceArmholes = (fitting: Fitting, wornShoulder: Span): Armholes => {
   const { piece, neckline, flatChest, chest } = fitting;
   const scoops = bothSides((side) => scoopOf(fitting, side));
   const kept = ((piece.facts.category === "outer" ? OUTER_SCOOP : 1) * widthOf(chest)) / widthOf(flatChest);

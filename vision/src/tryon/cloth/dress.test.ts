@@ -1,5 +1,7 @@
+import fc from "fast-check";
 import sharp from "sharp";
 import { expect, it } from "vitest";
+import { heldApart, stacked } from "../../anatomy/order";
 import { evenly, lerp } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { widthOf } from "../../geometry/strip";
@@ -147,6 +149,34 @@ it("keeps a cap sleeve on the shoulder", async () => {
   const cap = [sleeve(-1)[0], { outer: { x: 125, y: 160 }, inner: { x: 155, y: 232 } }];
   const [top] = wear(await garment({ sleeveLength: "short" }, { sleeves: { left: cap, right: null } }));
   expect(top.sleeveReach).toBeLessThan(0.24);
+});
+
+it("covers the chest and leaves the face clear, wherever the landmarks were read", async () => {
+  const piece = await garment();
+  const point = fc.record({ x: fc.nat(600), y: fc.nat(500) });
+  const ends = fc.record({ left: point, right: point });
+  const filed = fc.constantFrom({}, { kind: "shirt" }, { kind: "hoodie" }, JACKET);
+  fc.assert(
+    fc.property(
+      fc.tuple(ends, ends, ends),
+      ends,
+      point,
+      filed,
+      fc.boolean(),
+      (spans, neck, throat, facts, hasSleeves) => {
+        const [shoulder, armpit, hem] = stacked(spans, piece.size);
+        const layer = frontOf({
+          ...piece,
+          facts: { ...piece.facts, ...facts },
+          anatomy: { ...piece.anatomy, shoulder, armpit, hem, throat, neck: heldApart(neck, piece.size) },
+          sleeves: hasSleeves ? piece.sleeves : null,
+        });
+        expect([262, 338].map((x) => opacityAt(layer, { x, y: 285 }))).toEqual([1, 1]);
+        expect(opacityAt(layer, { x: 300, y: 125 })).toBe(0);
+      },
+    ),
+    { seed: 5, numRuns: 12 },
+  );
 });
 
 it("hangs the fronts of an open jacket evenly apart", async () => {

@@ -4,9 +4,11 @@ import { patchOf, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { ClothPanel } from "./draped";
+import { offEdge } from "./opening";
+import { BAND } from "./pins";
 import { stitch } from "./stitching";
 import { limbTurn } from "./wrap";
-import { BAND, offEdge, type Yoke } from "./yoke";
+import type { Yoke } from "./yoke";
 
 const INSIDE_LIGHT = 0.6;
 /** In units: how far the back of a neckline rises behind the neck. */

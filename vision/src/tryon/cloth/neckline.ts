@@ -1,6 +1,6 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { march, type Path } from "../../geometry/path";
+import type { Path } from "../../geometry/path";
 import {
   add,
   between,
@@ -14,61 +14,30 @@ import {
   subtract,
 } from "../../geometry/point";
 import { clamp, evenly, mean, median } from "../../geometry/scalar";
-import { dropSpikes, smoothSeries } from "../../geometry/series";
 import { heightAbove, middleOf, type Span, upFrom, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import { frontOf } from "./flat";
+import { type Opening, traceEdge } from "./opening";
 
 /** How a piece ends at its top. A `band` is any plain neckline, and `straps` are too thin to be warped. */
 export type Finish = "band" | "collar" | "hood" | "straps" | "strapless";
 
-/** An opening from the two ends of its `rim` down to its `throat`. Its roundness is 1 for a V, 2 for an ellipse, and more toward a square. */
-export type Opening = { rim: Span; throat: Point; roundness: number };
-
 /** The top of a piece as it lies in its photo. Under straps, `neck` and `shoulder` are the corners from which they rise. */
 export type Neckline = Opening & { finish: Finish; edge: Path; neck: Span; shoulder: Span };
 
-const RAYS = 25;
-const ROUNDNESS = [1, 5] as const;
-/** As shares of the chest's width: how high cloth must stand to be a collar, on kinds that often have one and on others. */
-const LOWEST_COLLAR = { likely: 0.02, unlikely: 0.05 };
 export const SHIRTS: Kind[] = ["shirt", "polo"];
+
+/** As shares of the chest's width: how high cloth must stand to be a collar, on an outer and on anything else but a shirt. */
+const LOWEST_COLLAR = { outer: 0.02, inner: 0.05 };
 /** As shares of the chest's width: the steps in which a piece is searched, and the widest that a strap is. */
 const STRIDE = 0.008;
 const WIDEST_STRAP = 0.06;
 /** The least share of the way from the neck to the armpits that straps take. */
 const SHORTEST_STRAP = 0.25;
-/** Against the curve that fits it best: an edge that strays further was misread. */
-const MOST_ASTRAY = 0.2;
-
-const radiusAt = (angle: number, roundness: number): number =>
-  (Math.abs(Math.cos(angle)) ** roundness + Math.abs(Math.sin(angle)) ** roundness) ** (-1 / roundness);
-
-/** On the half ellipse through the rim and the throat. */
-const onEllipse = ({ rim, throat }: Omit<Opening, "roundness">, angle: number): Point =>
-  step(between(middleOf(rim), rim.left, Math.cos(angle)), subtract(throat, middleOf(rim)), Math.sin(angle));
-
-/** The clean edge of an opening, from left to right. */
-export const curveOf = (opening: Opening): Path =>
-  evenly(RAYS, (t) =>
-    between(middleOf(opening.rim), onEllipse(opening, Math.PI * t), radiusAt(Math.PI * t, opening.roundness)),
-  );
-
-/** Finds the true edge along the rays that `curveOf` uses, so that the two can be pinned together. */
-const traceEdge = (rim: Span, throat: Point, isFront: Covers): Pick<Neckline, "edge" | "roundness"> => {
-  const centre = middleOf(rim);
-  const ends = evenly(RAYS, (t) => onEllipse({ rim, throat }, Math.PI * t));
-  const radii = ends.map((end) => {
-    const [from, length] = [between(centre, end), distance(centre, end)];
-    return 0.5 + march(from, direction(centre, end), length, (x, y) => !isFront(x, y)) / (length || 1);
-  });
-  const diagonal = median(radii.filter((_, ray) => Math.abs(Math.sin((2 * Math.PI * ray) / (RAYS - 1))) > 0.9));
-  const roundness = 1 / clamp(0.5 - Math.log2(diagonal), 1 / ROUNDNESS[1], 1 / ROUNDNESS[0]);
-  const fitted = evenly(RAYS, (t) => radiusAt(Math.PI * t, roundness));
-  const astray = radii.map((radius, ray) => clamp(radius - fitted[ray], -MOST_ASTRAY, MOST_ASTRAY));
-  const steady = smoothSeries(dropSpikes(astray, 1).with(0, 0).with(-1, 0), 1.5);
-  return { roundness, edge: ends.map((end, ray) => between(centre, end, fitted[ray] + steady[ray])) };
-};
+/** As a share of the chest's width: what stands this high above a strapless bodice is the rest of a strap that the cutout lost. */
+const STRAP_END = 0.15;
+/** As shares of its width: how far a neckline may lie askew. */
+const MOST_ASKEW = { collar: 0.16, plain: 0.05 };
 
 /** Row by row up from a line across the piece, the points of its front between the middle and one end of that line. */
 const rowsAbove = (line: Span, end: Point, height: number, stride: number, isFront: Covers): Point[][] => {
@@ -80,19 +49,20 @@ const rowsAbove = (line: Span, end: Point, height: number, stride: number, isFro
   );
 };
 
+/** How many rows there are before the first with fewer points than this. */
+const rowsAsBroadAs = (rows: Point[][], points: number): number =>
+  [...rows, []].findIndex((row) => row.length < points);
+
 /** The inner corners of the top of a collar, if one stands above the neck. */
 const findRim = ({ anatomy: { neck, armpit }, facts }: Clothing<UpperAnatomy>, isFront: Covers): Span | null => {
   const chest = widthOf(armpit);
   const standing = bothSides((side) => {
     const rows = rowsAbove(neck, neck[side], 0.3 * chest, STRIDE * chest, isFront);
-    return rows.slice(
-      0,
-      [...rows, []].findIndex((row) => row.length < 2),
-    );
+    return rows.slice(0, rowsAsBroadAs(rows, 2));
   });
   const height = STRIDE * mean(SIDES.map((side) => standing[side].length));
-  const isLikely = facts.category === "outer";
-  if (!SHIRTS.includes(facts.kind) && height < LOWEST_COLLAR[isLikely ? "likely" : "unlikely"]) return null;
+  if (!SHIRTS.includes(facts.kind) && height < LOWEST_COLLAR[facts.category === "outer" ? "outer" : "inner"])
+    return null;
   return bothSides((side) => {
     const row = Math.floor(0.85 * standing[side].length);
     const centre = step(middleOf(neck), upFrom(neck), row * STRIDE * chest);
@@ -112,7 +82,7 @@ const findPeaks = (anatomy: UpperAnatomy, chest: Span, isFront: Covers): Pick<Ne
   const rows = bothSides((side) =>
     rowsAbove(chest, between(middleOf(chest), chest[side], 1.15), height, stride, isFront),
   );
-  const broad = bothSides((side) => [...rows[side], []].findIndex((row) => row.length * STRIDE < WIDEST_STRAP));
+  const broad = bothSides((side) => rowsAsBroadAs(rows[side], WIDEST_STRAP / STRIDE));
   const lower = Math.min(broad.left, broad.right);
   if (!anatomy.isStrapless && lower * stride > (1 - SHORTEST_STRAP) * height) return null;
 
@@ -136,14 +106,13 @@ export const readNeckline = (piece: Clothing<UpperAnatomy>, chest: Span, hasHood
   const peaks = piece.sleeves || hasHood || facts.category === "outer" ? null : findPeaks(anatomy, chest, isFront);
   const collar = hasHood || peaks ? null : findRim(piece, isFront);
   const { neck, shoulder } = peaks ?? anatomy;
-  // What is left of straps that the cutout lost still stands above the bodice.
-  const isBare = anatomy.isStrapless && middleOf(neck).y < 0.15 * widthOf(chest);
+  const isBare = anatomy.isStrapless && middleOf(neck).y < STRAP_END * widthOf(chest);
   const finish = hasHood ? "hood" : collar ? "collar" : !peaks ? "band" : isBare ? "strapless" : "straps";
 
   const rim = collar ?? neck;
   const [down, sideways] = [direction(middleOf(rim), middleOf(chest)), direction(rim.left, rim.right)];
   const onAxis = step(middleOf(rim), down, Math.max(-heightAbove(rim, anatomy.throat), 0.015 * widthOf(chest)));
-  const askew = 0.16 * widthOf(rim);
-  const throat = step(onAxis, sideways, clamp(anatomy.throat.x - onAxis.x, -askew, askew) * (collar ? 1 : 0.3));
+  const askew = MOST_ASKEW[collar ? "collar" : "plain"] * widthOf(rim);
+  const throat = step(onAxis, sideways, clamp(anatomy.throat.x - onAxis.x, -askew, askew));
   return { finish, neck, shoulder, rim, throat, ...traceEdge(rim, throat, isFront) };
 };

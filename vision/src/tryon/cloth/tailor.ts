@@ -1,5 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { between, bothSides, direction, distance, outward, step } from "../../geometry/point";
+import { bothSides, direction, distance, outward, step } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, spanAt, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";

@@ -18,7 +18,7 @@ import { drapeHood, flatHood } from "./hood";
 import { readNeckline } from "./neckline";
 import { drapeSleeve, flatSleeves, sleeveReach, underarm } from "./sleeve";
 import { trimYoke, UNTRIMMED } from "./trim";
-import { scalloped, skyLight, trunkTurn } from "./wrap";
+import { skyLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
 
 /** In units: how far the cloth stands off what is under it. */
@@ -59,12 +59,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
     (u, v) =>
       v < chestShare ? above(u, v / chestShare) : below(u, (v - chestShare) / (1 - chestShare));
   const levelAt = (v: number): number => lerp(bodice.chest - yoke.height, bodice.hem, v);
-  const target = joined(
-    yoke.target,
-    bodice.hem > figure.levels.crotch
-      ? scalloped(bodice.target, (u) => bodice.fullness * folds(offCentre(u), bodice.hem))
-      : bodice.target,
-  );
+  const target = joined(yoke.target, bodice.target);
   const trim = trimYoke(yoke, figure.unit);
   const light = evenly(40, (v) =>
     skyLight(((target(0, v).y + target(1, v).y) / 2 - figure.levels.shoulder) / figure.unit),
