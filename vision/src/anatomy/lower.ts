@@ -1,9 +1,21 @@
-import { between, bothSides, distance, otherSide, type Point, type Sides } from "../geometry/point";
+import {
+  across,
+  between,
+  bothSides,
+  direction,
+  distance,
+  otherSide,
+  type Point,
+  type Sides,
+  SIDES,
+  step,
+} from "../geometry/point";
 import { clamp, evenly, lerp, mean } from "../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
 import { boundsOf, type Mask, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import type { LowerAnatomy, Rung } from "./anatomy";
+import { endOfStraight, isBent } from "./bentLeg";
 import { type Cloth, snap } from "./cloth";
 import { wholeFrame } from "./frames";
 import { stacked } from "./order";
@@ -19,10 +31,15 @@ const DEEPEST_SAG = 0.2;
 const LONGEST_RISE = 1.5;
 /** The usual rise, against the width of a waist that is folded in half. */
 const FOLDED_RISE = 1.6;
+/** The share of the way across a folded pair at which its front begins. */
+const SIDE_SEAM = 0.42;
 /** Length over width. Two legs side by side are never as slender as this. */
 const SLENDEREST_PAIR = 3.3;
+/** Against the waist's width: what is shorter than this has no knee to bend at. */
+const LONG_LEGS = 1.4;
 
 type Corners = { waist: Span; hem: Span };
+type Pair = { waist: Span; legs: Sides<Rung[]> };
 
 const isFolded = (cloth: Cloth, legs: Sides<Mask>, { waist, hem }: Corners): boolean => {
   const { width, height } = boundsOf(cloth.mask) ?? cloth.mask;
@@ -31,13 +48,18 @@ const isFolded = (cloth: Cloth, legs: Sides<Mask>, { waist, hem }: Corners): boo
   return mean(axis.map(({ x, y }) => Math.min(sampleMask(legs.left, x, y), sampleMask(legs.right, x, y)))) > 0.7;
 };
 
-const foldedLegs = (cloth: Cloth, { waist, hem }: Corners): Sides<Rung[]> => {
-  const seat = Math.min((FOLDED_RISE * widthOf(waist)) / distance(middleOf(waist), middleOf(hem)), 0.6);
+/** A pair that is folded in half is seen from the side. Only what lies before its side seam is worn, on both legs. */
+const foldedPair = (cloth: Cloth, { waist, hem }: Corners): Pair => {
+  const seat = Math.min((FOLDED_RISE * widthOf(waist)) / distance(middleOf(waist), middleOf(hem)), 0.7);
   const thigh = fitRung(
     { outer: between(waist.left, hem.left, seat), inner: between(waist.right, hem.right, seat) },
     cloth.covers,
   );
-  return bothSides(() => traceRungs([thigh.outer, hem.left], [thigh.inner, hem.right], cloth.covers));
+  const front = traceRungs([thigh.outer, hem.left], [thigh.inner, hem.right], cloth.covers).map(({ outer, inner }) => ({
+    outer: between(outer, inner, SIDE_SEAM),
+    inner,
+  }));
+  return { waist: { ...waist, left: between(waist.left, waist.right, SIDE_SEAM) }, legs: bothSides(() => front) };
 };
 
 const spreadLegs = (cloth: Cloth, { waist, hem }: Corners, landmarks: Landmarks, masks: Sides<Mask>): Sides<Rung[]> => {
@@ -59,6 +81,27 @@ const spreadLegs = (cloth: Cloth, { waist, hem }: Corners, landmarks: Landmarks,
   });
 };
 
+/** Of legs that were laid with a bend, only the straight part is worn: stretched cloth shows less than a seam that curls. */
+const aboveBend = (cloth: Cloth, { waist, legs }: Pair): Pair => {
+  const down = across(direction(waist.right, waist.left));
+  const { outer, inner } = endOfStraight(
+    { outer: step(waist.left, down, widthOf(waist) / 4), inner: step(waist.right, down, widthOf(waist) / 4) },
+    down,
+    cloth.covers,
+  );
+  const hem = { left: outer, right: inner };
+  // Two legs side by side are wider than their waist.
+  if (distance(middleOf(waist), middleOf(hem)) > 0.7 * widthOf(waist) && widthOf(hem) < widthOf(waist))
+    return foldedPair(cloth, { waist, hem });
+  const straight = bothSides((side) => {
+    const [thigh, below] = legs[side];
+    const knee = endOfStraight(below, down, cloth.covers);
+    const isEnough = distance(thigh.outer, knee.outer) > 0.4 * distance(thigh.outer, thigh.inner);
+    return isEnough ? traceRungs([thigh.outer, knee.outer], [thigh.inner, knee.inner], cloth.covers) : legs[side];
+  });
+  return { waist, legs: straight };
+};
+
 const frontOf = (cloth: Cloth, waist: Span, seen: Point): Point => {
   const { x, y } = middleOf(waist);
   return snap(cloth, { x, y: Math.min(seen.y, y + DEEPEST_SAG * widthOf(waist)) }, 0);
@@ -73,6 +116,9 @@ export const findLower = async (models: Models, cloth: Cloth, hasLegs: boolean):
   if (!hasLegs) return { ...panel, legs: null };
 
   const masks = bothSides((side) => maskOf(`${side}Leg`));
-  const legs = isFolded(cloth, masks, panel) ? foldedLegs(cloth, panel) : spreadLegs(cloth, panel, landmarks, masks);
-  return { ...panel, legs };
+  if (isFolded(cloth, masks, panel)) return { ...panel, ...foldedPair(cloth, panel) };
+  const legs = spreadLegs(cloth, panel, landmarks, masks);
+  const isLong = distance(middleOf(waist), middleOf(hem)) > LONG_LEGS * widthOf(waist);
+  const hasBend = isLong && SIDES.some((side) => isBent(legs[side], cloth.covers));
+  return { ...panel, ...(hasBend ? aboveBend(cloth, { waist, legs }) : { legs }) };
 };

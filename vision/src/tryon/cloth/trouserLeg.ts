@@ -16,7 +16,7 @@ import {
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, tautOver } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
-import { type Figure, type Leg, legShareAt, limbSpanAt } from "../body/figure";
+import { type Figure, legShareAt, limbSpanAt } from "../body/figure";
 import type { Field } from "../draw/panel";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -58,7 +58,7 @@ const KNEES_APART = 0.17;
 const BREAK = { narrow: 0.015, wide: 0.13, arch: 0.06, clearance: 0.17 };
 const ROWS = 64;
 
-type LegSetting = { kind: Kind; flat: Flat; scale: number; band: number; crotch: number; hem: number };
+type LegSetting = { kind: Kind; flat: Omit<Flat, "patch">; scale: number; band: number; crotch: number; hem: number };
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
 const plumbLine = ({ legs, unit }: Figure, side: Side, room: number): Path => {
@@ -134,7 +134,7 @@ export const legOutline = (
       return step(
         pathAt(line, t),
         aside[row],
-        outward(edge) * (reach + bunching * noise(15 * t, flat.length + 1.7 * outward(edge))),
+        outward(edge) * (reach + bunching * noise(15 * t, flat.length + 1.7 * outward(edge) + 5 * outward(side))),
       );
     });
   });

@@ -16,7 +16,7 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, type Patch, patchOf, type Span, spanAt, spanOf, widthOf } from "../../geometry/strip";
 import { legShareAt, nearerLeg } from "../body/figure";
@@ -45,7 +45,7 @@ const HEM_REACH = 0.16;
 type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
-const flatSeat = ({ waist, waistFront }: TrouserCut, leg: Flat, side: Side, isCloth: Covers): Patch => {
+const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side, isCloth: Covers): Patch => {
   const thigh = { left: leg.patch(0, 0), right: leg.patch(1, 0) };
   const ontoCloth = (from: Point, to: Point): Point =>
     step(
@@ -53,12 +53,15 @@ const flatSeat = ({ waist, waistFront }: TrouserCut, leg: Flat, side: Side, isCl
       direction(from, to),
       2 + march(from, direction(from, to), 0.3 * distance(from, to), (x, y) => !isCloth(x, y)),
     );
-  const fly = ontoCloth(waistFront, thigh[otherSide(side)]);
-  const straight = patchOf([spanOf(side, ontoCloth(waist[side], middleOf(thigh)), fly), thigh]);
+  // Of a pair that is folded in half, all that shows is one side.
+  const isFolded = distance(legs.left[0].outer, legs.right[0].outer) === 0;
+  const [hip, front] = isFolded ? [waist.left, waist.right] : [waist[side], waistFront];
+  const fly = ontoCloth(front, thigh[otherSide(side)]);
+  const straight = patchOf([spanOf(side, ontoCloth(hip, middleOf(thigh)), fly), thigh]);
   // The front of a waistband sags in a curve, above which lies the inside of its back.
-  const sag = Math.max(0, fly.y - middleOf(waist).y);
+  const sag = isFolded ? 0 : Math.max(0, fly.y - middleOf(waist).y);
   const outerU = side === "left" ? 0 : 1;
-  const away = direction(fly, waist[side]);
+  const away = direction(fly, hip);
   // The hip curves out past the straight line, and may bear a stripe.
   const bulges = smoothSeries(
     evenly(9, (v) => (v > 0 && v < 1 ? 0.8 * march(straight(outerU, v), away, 0.3 * widthOf(thigh), isCloth) : 0)),
@@ -95,19 +98,18 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   const seatShare = (crotch - band) / (hem - band);
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   // Very short legs are not stretched alone: the seat gives as much.
-  const flatSeatShare = Math.max(seatShare, Math.min(flatRise / (flatRise + 1.3 * flatLength), 0.95));
+  const flatSeatShare =
+    hem > levels.ankle ? seatShare : Math.max(seatShare, Math.min(flatRise / (flatRise + 1.3 * flatLength), 0.95));
 
   const nearer = nearerLeg(figure);
   // Where shorts overlap, the hem that is further away is higher in the picture.
   const [left, right] = SIDES.map((side) => pathAt(figure.legs[side].axis, legShareAt(levels, hem)).x);
   const stagger =
     facts.hemLength === "ankle" ? 0 : STAGGER * (hem - crotch) * smoothStep(0.3 * unit, 0.1 * unit, right - left);
+  // However unevenly they lay, both legs have one cut.
+  const flat = { length: flatLength, widthAt: (v: number) => mean(SIDES.map((side) => flats[side].widthAt(v))) };
   const shapes = bothSides((side) =>
-    legOutline(
-      { kind: facts.kind, flat: flats[side], scale, band, crotch, hem: side === nearer ? hem : hem - stagger },
-      side,
-      form,
-    ),
+    legOutline({ kind: facts.kind, flat, scale, band, crotch, hem: side === nearer ? hem : hem - stagger }, side, form),
   );
   /** Without the shadow where they meet, legs that touch would read as a skirt. Most of it is on the farther one. */
   const lightOn = (side: Side, target: Patch): Field =>

@@ -1,14 +1,11 @@
 import { byRow } from "../../geometry/byRow";
 import { subtract } from "../../geometry/point";
-import { arch, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
-import { seriesAt } from "../../geometry/series";
+import { arch, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, spanAt, type Strip } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 
 /** How far the cloth's middle is spread and its sides squeezed by going round the body, from 0 (flat) to 1 (a tube). */
 const ROUNDNESS = 0.55;
-/** Pixels that a hem drops for each pixel that it stands out. */
-const SCALLOP = 0.1;
 
 /** Where a place across the flat cloth is seen once it goes round the body. */
 const seenAt = (u: number): number => lerp(u, u * u * (3 - 2 * u), ROUNDNESS);
@@ -49,13 +46,3 @@ export const wrap = (outline: Strip, [topSag, hemSag]: [number, number]): Patch 
       return { x: left.x + seen * run.x - dip * run.y, y: left.y + seen * run.y + dip * run.x };
     };
   });
-
-/** A flute that stands out hangs lower than the furrow beside it. `fluteAt` is its height along the hem. */
-export const scalloped = (smooth: Patch, fluteAt: (u: number) => number): Patch => {
-  const flutes = evenly(81, fluteAt);
-  const level = mean(flutes);
-  return (u, v) => {
-    const { x, y } = smooth(u, v);
-    return { x, y: y + SCALLOP * v * v * v * (seriesAt(flutes, u) - level) };
-  };
-};
