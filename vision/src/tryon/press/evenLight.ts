@@ -5,6 +5,7 @@ import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
+import { excessCrumples } from "./crumples";
 import { hangingFolds } from "./hangingFolds";
 
 /** In pixels: light is read at this size, where a weave or a fine check is one colour. */
@@ -112,8 +113,10 @@ const readShading = (small: Raster, { category, kind, colour }: GarmentFacts): S
     alpha.data[index] > 0.5 && likeness(tones, ground, index, light[index] + unexplained(index)) > 0.6
       ? unexplained(index)
       : NaN;
-  const folds = isIroned && !isSmooth ? hangingFolds(maskFrom(small, ofGround)) : null;
-  const creases = light.map((_, index) => (isIroned ? (folds?.[index] ?? creaseAt(index)) : 0));
+  const findCreases = (levels: Mask): Float32Array =>
+    (category === "outer" ? excessCrumples(levels, pixels.length) : null) ??
+    (isSmooth ? light.map((_, index) => creaseAt(index)) : hangingFolds(levels));
+  const creases = isIroned ? findCreases(maskFrom(small, ofGround)) : createMask(small).data;
   const shade = light.map((level, index) => level - wanted + creases[index]);
   const isWarmed =
     ["bottom", "outer"].includes(category) &&
