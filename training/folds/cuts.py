@@ -140,6 +140,8 @@ CUTS = {
         lambda x, t: 0.03 * (bell(t, 0.38, 0.12) - bell(t, 0.64, 0.1)),
     ),
     "bodice": BODICE,
+    # What any piece gets from a day's wear.
+    "rumples": wrinkled(replace(BODICE, cloth=[13, 13], depth=1), lambda x, t: 0.0065, lambda x, t: 0),
     "narrowSkirt": replace(
         SKIRT,
         cloth=[14.5, 17.6, 18.2, 18.2, 18],

@@ -9,6 +9,7 @@ import type { Fit } from "./fit";
 const load = (...cuts: string[]): Promise<Creases[]> => Promise.all(cuts.map(loadCreases));
 
 const [BODICE, SLEEVE_WRINKLES, LEG_WRINKLES] = await load("bodice", "sleeveWrinkles", "legWrinkles");
+const RUMPLES = await loadCreases("rumples");
 const SKIRTS = await load("narrowSkirt", "flaredSkirt", "fullSkirt");
 const SLEEVES = await load("sleeve", "bentSleeve");
 const LEGS = await load("slimLeg", "straightLeg", "wideLeg");
@@ -19,7 +20,16 @@ const ON_LEG = { hip: 0.083, ankle: 0.917 };
 /** How far above a waistband a top is gathered. */
 const TUCK_LENGTH = 0.3;
 /** The share of the simulated depth that is drawn, as a garment's photo has folds of its own. */
-const DEPTH = { folds: 0.75, wrinkles: 0.6, gathers: 0.36, flutes: 0.5 };
+const DEPTH = { folds: 0.75, wrinkles: 0.6, rumples: 0.5, gathers: 0.36, flutes: 0.5 };
+
+/** The share of the rumples' map that goes across a piece, and down each unit of its `y`. */
+const RUMPLED = { trunk: { across: 1, down: 0.77 }, leg: { across: 0.55, down: 1.2 } };
+
+/** Adds a day's wear, mirrored where the piece is longer than the map. */
+const rumpled = (folds: Relief, seed: number, { across, down }: typeof RUMPLED.leg): Relief => {
+  const rumples = RUMPLES(seed);
+  return (x, y) => folds(x, y) + DEPTH.rumples * rumples(across * x, 1 - Math.abs(1 - down * (y + 0.4)));
+};
 
 /** The folds of a piece that lies `share` of the way along a row of cuts. */
 const blend = (cuts: Creases[], share: number, seed: number): Relief => {
@@ -36,11 +46,12 @@ export const foldSeed = ({ size }: { size: Size }, fit: Fit): number => fit.drap
 /** `y` is 0 at the armpits. The chest holds the cloth out; it drags from there to the waist and bunches over `hips`. */
 export const bodiceFolds = (hips: number, softness: number, seed: number): Relief => {
   const folds = BODICE(seed);
-  return byRow((y) => {
+  const draped = byRow((y) => {
     const [swell, depth] = [0.05 * bell(y, 0.04, 0.22), DEPTH.folds * softness * smoothStep(-0.2, 0.1, y)];
     const down = lerp(ON_BODICE.armpits, ON_BODICE.hips, y / Math.max(0.5, hips));
     return (x) => swell * (1 - x * x * x * x) + depth * folds(x, down);
   });
+  return rumpled(draped, seed, RUMPLED.trunk);
 };
 
 /** A top is gathered into a waistband as a skirt's flutes are; `y` is the way left to it. */
@@ -56,7 +67,11 @@ export const tuckFolds = (seed: number): Relief => {
 export const skirtFolds = (length: number, fullness: number, seed: number): Relief => {
   const folds = blend(SKIRTS, fullness, seed);
   const depth = lerp(DEPTH.folds, DEPTH.flutes * clamp(length, 0.6, 1.2), smoothStep(0.1, 0.5, fullness));
-  return (x, y) => depth * folds(x, y / Math.max(0.8, length)) * (1 - (x * x * x) ** 2);
+  return rumpled(
+    (x, y) => depth * folds(x, y / Math.max(0.8, length)) * (1 - (x * x * x) ** 2),
+    seed + 1,
+    RUMPLED.trunk,
+  );
 };
 
 /** `x` grows outward and `y` is the share of the way to the wrist. `bend` runs from 0, a straight arm, to 1. */
@@ -68,9 +83,10 @@ export const sleeveFolds = (bend: number, seed: number): Relief => {
 /** `x` grows outward and `y` is the share of the way from hip to ankle. `slack` runs from 0, skin-tight, to 1. */
 export const trouserFolds = (slack: number, seed: number): Relief => {
   const [folds, wrinkles] = [blend(LEGS, slack ** 2, seed), LEG_WRINKLES(seed)];
-  return byRow((t) => {
+  const draped = byRow((t) => {
     const [knee, offSeat] = [0.016 * (1 - 0.6 * slack) * bell(t, 0.48, 0.07), smoothStep(-0.1, 0.05, t)];
     const down = lerp(ON_LEG.hip, ON_LEG.ankle, t);
     return (x) => knee * (1 - x * x) + offSeat * (DEPTH.folds * folds(x, down) + DEPTH.wrinkles * wrinkles(x, down));
   });
+  return rumpled(draped, seed, RUMPLED.leg);
 };

@@ -3,7 +3,7 @@ import { clamp } from "../../geometry/scalar";
 import { type Mask, sampleMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { blendPixel, createLayer, type Layer } from "./layer";
-import { FINENESS, sheenAt } from "./shading";
+import { FINENESS, MID_GREY, sheenAt } from "./shading";
 
 type Vertex = {
   /** Where it lands in the picture. */
@@ -78,7 +78,7 @@ const fillSorted = (layer: Layer, { texture, foldLight }: Paint, a: Vertex, b: V
           FINENESS * (a.row * towardA + b.row * towardB + c.row * towardC) + 0.5,
         );
         sheen = sheenAt(light);
-        light -= sheen / 255;
+        light -= sheen / MID_GREY;
       }
       const at = ((row - layer.top) * layer.width + column - layer.left) * 4;
       const red = blendTexels(data, upper, lower, right, down) * light + sheen;

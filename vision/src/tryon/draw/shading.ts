@@ -1,3 +1,4 @@
+import { speckle } from "../../geometry/noise";
 import { direction, distance, type Point, scale, subtract } from "../../geometry/point";
 import { clamp, lerp } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
@@ -10,6 +11,8 @@ const AMBIENT = { soft: 0.48, hard: 0.34 };
 const SHEEN = 52;
 /** The share of a highlight that is left. With all of it, every fold would gleam like satin. */
 const MATT = 0.7;
+/** The share by which threads catch more or less light. Without them, plain cloth looks airbrushed. */
+const WEAVE = 0.022;
 /** In pixels, how far cloth shades its neighbours; and the share of the light lost for each pixel that it lies below them. */
 const FURROW = { width: 3.5, darkening: 0.15 };
 
@@ -20,7 +23,10 @@ export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: n
   return (x, y, z) => ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
 };
 
-/** In grey levels. Pale cloth shows its folds without any, and would look like plastic, so it is taken from the light. */
+/** Cloth that is darker than this level needs sheen to show its folds. In paler cloth, light bounces about and softens them. */
+export const MID_GREY = 125;
+
+/** In grey levels, on black cloth. */
 export const sheenAt = (light: number): number => SHEEN * Math.max(-0.1, light - 0.87);
 
 /** A place of the cloth in a standard look, and how far it has turned round the body there. */
@@ -63,7 +69,9 @@ export const lightCloth = (nodes: Node[][], heights: Mask, lighting: Lighting): 
           const length = Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ);
           const lit = brightness(normalX / length, normalY / length, normalZ / length);
           light.data[at] =
-            Math.min(lit, lerp(1, lit, MATT)) * clamp(1 - FURROW.darkening * (around[at] - data[at]), 0.7, 1.03);
+            (1 + WEAVE * speckle(x, y)) *
+            Math.min(lit, lerp(1, lit, MATT)) *
+            clamp(1 - FURROW.darkening * (around[at] - data[at]), 0.7, 1.03);
         }
       }
     }
