@@ -1,9 +1,9 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, bothSides, distance } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { middleOf, type Patch, spanAt, type Strip, tabulate, widthOf } from "../../geometry/strip";
+import { heightAbove, middleOf, type Patch, spanAt, type Strip, tabulate, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -24,6 +24,8 @@ const MOST_LENT = 0.2;
 const UNDER_NECKLINE = 0.15;
 /** The skirt of a dress lies partly in folds, and is this many times wider than its photo shows. */
 const SKIRT_SPREAD = 1.13;
+/** In units: how much lower the middle of a loose hem hangs than its sides. */
+const TAIL = [0.015, 0.1] as const;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
 
 /** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
@@ -58,6 +60,16 @@ const layOver = (outline: Strip, flat: Flat, [from, to]: [number, number], lengt
   const crosswise = clamp(lengthwise * clothOver[1], ...SURPLUS.chest) / clothOver[1];
   const surplus = clothOver.map((ratio) => clamp(ratio * crosswise, ...SURPLUS.anywhere));
   return tabulate((u, v) => flat.patch(roundTrunk(u, seriesAt(surplus, v)), lerp(from, to, v)), 25);
+};
+
+/** A top's hem keeps the curve that it was cut to, so a shirt has its tails. */
+const withTails = (level: Patch, flat: Flat, scale: number, unit: number): Patch => {
+  const [left, middle, right] = [0.04, 0.5, 0.96].map((u) => flat.patch(u, 1));
+  const tail = unit * clamp((-heightAbove({ left, right }, middle) * scale) / unit, ...TAIL);
+  return (u, v) => {
+    const { x, y } = level(u, v);
+    return { x, y: y + tail * v * v * (0.7 - smoothStep(0.1, 0.9, Math.abs(offCentre(u)))) };
+  };
 };
 
 export const hangBodice = (
@@ -96,9 +108,10 @@ export const hangBodice = (
   const neckline = anatomy.throat.y - middleOf(anatomy.neck).y;
   const forNeckline = facts.category === "outer" ? 0 : neckline + UNDER_NECKLINE * widthOf(anatomy.armpit);
   const lent = clamp((Math.max(forPrint, forNeckline) - flatYoke) / flat.length, 0, MOST_LENT * shown);
+  const level = wrap(outline, [0.02, sagAt(figure, hem)]);
   return {
     source: layOver(outline, flat, [lent, shown], lengthwise),
-    target: wrap(outline, [0.02, sagAt(figure, hem)]),
+    target: facts.category === "top" && band === null ? withTails(level, flat, scale, unit) : level,
     outline,
     chest,
     hem,

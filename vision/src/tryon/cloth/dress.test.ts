@@ -145,6 +145,14 @@ it("gives a hoodie the hood that hung behind it", async () => {
   expect([262, 300, 338].map((x) => opacityAt(layer, { x, y: 152 }))).toEqual([1, 0, 1]);
 });
 
+it("keeps the tails of a shirt", async () => {
+  const path = "M250 100L170 125L160 230V450Q300 550 440 450V230L430 125L350 100Q300 160 250 100z";
+  const shirt = await garment({ kind: "shirt" }, { path });
+  const layer = frontOf({ ...shirt, anatomy: { ...shirt.anatomy, hem: span(140, 450) } });
+  const hemAt = (x) => evenly(200, (_, row) => 350 + row).findLast((y) => opacityAt(layer, { x, y }) > 0.5);
+  expect(hemAt(300) - hemAt(228)).toBeGreaterThan(18);
+});
+
 it("keeps a cap sleeve on the shoulder", async () => {
   const cap = [sleeve(-1)[0], { outer: { x: 125, y: 160 }, inner: { x: 155, y: 232 } }];
   const [top] = wear(await garment({ sleeveLength: "short" }, { sleeves: { left: cap, right: null } }));

@@ -16,10 +16,10 @@ import type { Yoke } from "./yoke";
 /** In units past the side of the neck: where each front of an open outer hangs, at each depth below the neck. */
 const OPENING: Profile = [
   [-0.1, -0.015],
-  [0.08, 0.02],
-  [0.4, 0.005],
-  [1.1, 0.045],
-  [2, 0.065],
+  [0.08, 0.028],
+  [0.42, 0],
+  [1.1, 0.07],
+  [2, 0.09],
 ];
 const ROWS = 64;
 /** As a share of the flat width: how far a gap is followed. */
@@ -89,8 +89,10 @@ export const partFronts = (
     const span = { left, right: yoke.edge[yoke.edge.length - 1 - at] };
     return [middleOf(span).y, widthOf(span) / 2];
   });
-  const waverAt = (depth: number, side: Side): number =>
-    smoothStep(0, 0.4, depth) * noise(2.2 * depth, foldSeed(piece, fit) + 2.4 * outward(side));
+  const waverAt = (depth: number, side: Side): number => {
+    const phase = foldSeed(piece, fit) + 1.1 * outward(side);
+    return smoothStep(0, 0.3, depth) * (0.6 * Math.sin(5.2 * depth + phase) + 0.5 * noise(5 * depth, phase));
+  };
   const cutAwayAt = (depth: number): number =>
     piece.facts.kind === "blazer"
       ? CUTAWAY.width * clamp(1 - (belowNeck[ROWS - 1] - depth) / CUTAWAY.height) ** 2.5
@@ -100,7 +102,7 @@ export const partFronts = (
       belowNeck.map(
         (depth) => openingAt(figure, depth) + unit * (EDGE.waver * waverAt(depth, side) + cutAwayAt(depth)),
       ),
-      0.08 * rowsInUnit,
+      0.05 * rowsInUnit,
     ).map((edge, row) => (fit.isOpen ? edge / widths[row] : -OVERLAP)),
   );
   const shifts = bothSides((side) => {

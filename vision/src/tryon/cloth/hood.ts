@@ -43,7 +43,7 @@ const ROLL: Record<"outer" | "inner", Place[]> = {
   inner: [[-0.018, -0.11], [-0.016, -0.07], [-0.012, -0.03], [-0.015, 0.015], [-0.05, 0.06]],
 };
 /** In units below the base of the neck: where the two sides meet. */
-const CROSSING = { outer: 0.165, inner: 0.11 };
+const CROSSING = { outer: 0.19, inner: 0.11 };
 /** In units: how far one side laps over the other there. */
 const LAP = 0.025;
 const SHADOW = { strength: 0.45, reach: 0.45 };

@@ -36,6 +36,8 @@ const WIDEST_STRAP = 0.06;
 const SHORTEST_STRAP = 0.25;
 /** As a share of the chest's width: what stands this high above a strapless bodice is the rest of a strap that the cutout lost. */
 const STRAP_END = 0.15;
+/** As a share of the chest's width: a bodice with a narrower top would not stay up by itself. */
+const NARROWEST_STRAPLESS = 0.68;
 /** As shares of its width: how far a neckline may lie askew. */
 const MOST_ASKEW = { collar: 0.16, plain: 0.05 };
 
@@ -106,7 +108,10 @@ export const readNeckline = (piece: Clothing<UpperAnatomy>, chest: Span, hasHood
   const peaks = piece.sleeves || hasHood || facts.category === "outer" ? null : findPeaks(anatomy, chest, isFront);
   const collar = hasHood || peaks ? null : findRim(piece, isFront);
   const { neck, shoulder } = peaks ?? anatomy;
-  const isBare = anatomy.isStrapless && middleOf(neck).y < STRAP_END * widthOf(chest);
+  const isBare =
+    anatomy.isStrapless &&
+    middleOf(neck).y < STRAP_END * widthOf(chest) &&
+    widthOf(shoulder) > NARROWEST_STRAPLESS * widthOf(chest);
   const finish = hasHood ? "hood" : collar ? "collar" : !peaks ? "band" : isBare ? "strapless" : "straps";
 
   const rim = collar ?? neck;

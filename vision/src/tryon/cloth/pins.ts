@@ -14,7 +14,7 @@ import type { Fitting, Tailored } from "./tailor";
 /** In units: the width of the band round a neckline. */
 export const BAND = 0.03;
 /** As shares of the chest's width: what is left out at each edge, where the background shows or the cloth creased. */
-const LEFT_OUT = { neckline: 0.003, armhole: 0.008, shoulder: 0.012, sleeveSeam: 0.045 };
+const LEFT_OUT = { armhole: 0.008, shoulder: 0.012, sleeveSeam: 0.045 };
 /** As shares of the chest's width: how far a shoulder may hump and sag between its two ends. */
 const UNEVEN = { hump: 0.015, sag: 0.065 };
 
@@ -34,7 +34,7 @@ export const neckPins = (fitting: Fitting, { neck }: Tailored, edge: Path): Pin[
   const { neckline, figure, flatChest } = fitting;
   const pinAt = (t: number, depth: number): Pin => ({
     from: offEdge(edge, t, depth),
-    to: offEdge(neckline.edge, t, LEFT_OUT.neckline * widthOf(flatChest) + depth / fitting.scale),
+    to: offEdge(neckline.edge, t, depth / fitting.scale),
   });
   const feet = (neckline.finish === "collar" ? SIDES : []).map((side) => ({
     from: neck[side],

@@ -37,11 +37,13 @@ const REACH: Record<SleeveLength, [number, number]> = {
 };
 /** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
 const WIDEST_CUFF = 0.018;
-const FLARE = 0.022;
+const FLARE = 0.016;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
 const MOST_HIDDEN = 0.04;
 const SLIT = 0.02;
 const UNDERARM_LIGHT = 0.45;
+/** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
+const FOLDED_LIGHT = [0.92, 1.1];
 /** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
 const SLEEVE_HEAD = 0.085;
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
@@ -153,11 +155,16 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
   const slanted = (shape: Strip): Strip =>
     shape.map((span, row) => ({
       ...span,
-      [side]: step(span[side], down, -HEM_SLANT * unit * smoothStep(0.4, 1.2, row / shape.length)),
+      [side]: step(
+        span[side],
+        down,
+        -HEM_SLANT * unit * smoothStep(0.15, 0.32, reach) * smoothStep(0.4, 1.2, row / shape.length),
+      ),
     }));
-  return parts.map(({ shape, from, to }) => {
+  return parts.map(({ shape, from, to }, part) => {
+    const light = parts.length > 1 ? FOLDED_LIGHT[part] : 1;
     const along = (v: number): number => lerp(from, to, v);
-    const target = reach < 0.5 ? wrap(slanted(shape), [0, 0.05]) : wrap(shape, [0, 0.13]);
+    const target = reach < 0.5 ? wrap(slanted(shape), [0, 0.09]) : wrap(shape, [0, 0.13]);
     // Where rows crowd together, inside an elbow or an armpit, folds of full depth would be cliffs.
     const roomAt = byRow((v) => {
       const [above, below] = [v - 0.02, v + 0.02].map((row) => spanAt(shape, row));
@@ -175,7 +182,7 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
       exposure: byRow((v) => {
         const [left, right] = [0, 1].map((u) => skyLight((target(u, v).y - levels.shoulder) / unit));
         const shadow = 0.22 * smoothStep(0, 0.15, along(v));
-        return (u) => lerp(left, right, u) - shadow * smoothStep(-0.2, -1.1, outwardAt(u));
+        return (u) => light * lerp(left, right, u) - shadow * smoothStep(-0.2, -1.1, outwardAt(u));
       }),
     };
   });

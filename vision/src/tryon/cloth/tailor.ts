@@ -38,6 +38,8 @@ const NARROWEST_SHOULDER = 0.18;
 
 /** In units: how high a collar stands above the base of the neck, and how far out from there its foot lies. */
 const COLLAR = { height: [0.05, 0.1], flare: [0.035, 0.07], leastOpening: 0.045 } as const;
+/** The largest share of a neck that a collar covers. */
+const MOST_OF_NECK = 0.55;
 /** The peaks of a bodice that does not reach the shoulders: in units above the armpits, and apart against the chest's width. */
 const PEAKS = {
   straps: { height: [0.1, 0.2], apart: [0.55, 0.72] },
@@ -56,9 +58,11 @@ const THROAT = { crew: 0.065, shirt: 0.06, rollNeck: -0.04, hood: 0.07, openHood
 const SAG = { band: 0.05, bodice: 0.015 };
 
 const ROUNDNESS = { pointed: 1.15, crew: 2.1, shirt: [1.25, 1.5], scoop: [1.8, 4] } as const;
-/** The roundest that a V lies, and its least depth against its width: a shallower one is round once a neck fills it. */
-const ROUNDEST_V = 1.4;
+/** The roundest that a V lies. A deep one with sleeves may be rounder, as scoops are seldom cut so. */
+const ROUNDEST_V = { any: 1.4, deep: 1.6 };
+/** Depths against widths: a shallower V is round once a neck fills it. */
 const SHALLOWEST_V = [0.3, 0.42] as const;
+const DEEP_V = 0.55;
 
 const isJacket = ({ facts }: Clothing): boolean => facts.category === "outer" && facts.kind !== "cardigan";
 
@@ -108,7 +112,7 @@ const standRoundNeck = (fitting: Fitting): Seams => {
     clamp(length * scale, least * figure.unit, most * figure.unit);
   const height = worn(heightAbove(neckline.neck, middleOf(neckline.rim)), COLLAR.height);
   const flare = worn((widthOf(neckline.neck) - widthOf(neckline.rim)) / 2, COLLAR.flare);
-  const onNeck = spanAt([base, top], Math.min(0.8, height / distance(middleOf(base), middleOf(top))));
+  const onNeck = spanAt([base, top], Math.min(MOST_OF_NECK, height / distance(middleOf(base), middleOf(top))));
   const rim = isJacket(piece) ? widened(onNeck, thickness) : onNeck;
   return { ...seamsFrom(fitting, clamp(placeAt(figure, widthOf(rim) + 2 * flare), 0.1, WIDEST_NECK.any)), rim };
 };
@@ -157,13 +161,17 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
   }
 };
 
-const wornRoundness = ({ piece: { facts }, neckline: { finish, rim, throat, roundness } }: Fitting): number => {
+const wornRoundness = ({
+  piece: { facts, sleeves },
+  neckline: { finish, rim, throat, roundness },
+}: Fitting): number => {
   if (SHIRTS.includes(facts.kind)) return clamp(roundness, ...ROUNDNESS.shirt);
-  if (finish === "collar" && facts.category === "outer") return ROUNDNESS.pointed;
+  if (finish === "strapless" || (finish === "collar" && facts.category === "outer")) return ROUNDNESS.pointed;
   const scoop = finish === "band" ? clamp(roundness, ...ROUNDNESS.scoop) : ROUNDNESS.crew;
-  const asCut = roundness < ROUNDEST_V ? ROUNDNESS.pointed : scoop;
-  if (finish === "straps" || finish === "strapless") return asCut;
-  return lerp(ROUNDNESS.crew, asCut, smoothStep(...SHALLOWEST_V, distance(middleOf(rim), throat) / widthOf(rim)));
+  const depth = distance(middleOf(rim), throat) / widthOf(rim);
+  const asCut = roundness < ROUNDEST_V[sleeves && depth > DEEP_V ? "deep" : "any"] ? ROUNDNESS.pointed : scoop;
+  if (finish === "straps") return asCut;
+  return lerp(ROUNDNESS.crew, asCut, smoothStep(...SHALLOWEST_V, depth));
 };
 
 export const tailor = (fitting: Fitting): Tailored => {

@@ -22,7 +22,9 @@ import { skyLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
 
 /** In units: how far the cloth stands off what is under it. */
-const EASE = { inner: 0.014, outer: 0.024, padded: 0.038 };
+const EASE = { inner: 0.014, outer: 0.028, padded: 0.05 };
+/** In units: its own weight presses padding down to this. */
+const THICKEST_SHOULDER = 0.02;
 /** The shares of the way to the neck and to the middle by which a sleeve overlaps the body, so that folds cannot open the seam. */
 const SEAM_OVERLAP = { top: 0.14, armpit: 0.08 };
 const LINING_LIGHT = 0.45;
@@ -96,7 +98,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const hasFronts = layer === "outer" && !anatomy.trousers;
   const isOpen = hasFronts && fit.isOpen;
   const hoodCloth = flatHood(piece);
-  const isPadded = facts.kind === "puffer" || (layer === "outer" && hoodCloth !== null);
+  const isPadded = facts.kind === "puffer" || (layer === "outer" && facts.warmth === 5);
   const ease = EASE[isPadded ? "padded" : layer] * figure.unit * lerp(1, fit.room, 0.6);
   const [softness, seed] = [SOFTNESS[layer], foldSeed(piece, fit)];
 
@@ -104,7 +106,18 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const { outline, scale, hem } = bodice;
   const [flatChest, chest] = [bodice.source, bodice.target].map((patch) => ({ left: patch(0, 0), right: patch(1, 0) }));
   const neckline = readNeckline(piece, flatChest, hoodCloth !== null);
-  const yoke = shapeYoke({ piece, neckline, figure, flatChest, chest, thickness: 0.55 * ease, scale }, bodice);
+  const yoke = shapeYoke(
+    {
+      piece,
+      neckline,
+      figure,
+      flatChest,
+      chest,
+      thickness: Math.min(0.55 * ease, THICKEST_SHOULDER * figure.unit),
+      scale,
+    },
+    bodice,
+  );
   const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure);
 
   const tubes = flatSleeves(anatomy);

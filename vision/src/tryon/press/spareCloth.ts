@@ -111,7 +111,7 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
       if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[pattern])) return [];
       // Plain sleeves on a printed body have its colours too, but not its tone or its contrast.
       if (Math.abs(mean(own[0]) - mean(palette[0])) > MOST_OFF_TONE) return [];
-      if (pattern !== "plain" && contrastOf(own) < LEAST_CONTRAST * contrastOf(palette)) return [];
+      if (contrastOf(own) < LEAST_CONTRAST * contrastOf(palette)) return [];
       const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow, FOLD_TINT);
       const calmer = spreadOf(own, 0.01, 0.5) - spreadOf(palette, 0.01, 0.5);
       const [breadth, length] = [Math.abs(inner - outer) * body.widthAt(0.05), (bottom - top) * body.length];
