@@ -31,10 +31,10 @@ const AT_EASE = {
 /** How far outside its bones the middle of an arm lies. The deltoid swells outward, and the elbow inward. */
 const ARM_SWAY: Profile = [
   [0, 0],
-  [0.12, 0.012],
-  [0.3, 0.006],
-  [0.45, -0.006],
-  [0.64, 0.005],
+  [0.16, 0.008],
+  [0.3, 0.005],
+  [0.45, -0.003],
+  [0.64, 0.003],
   [1, 0],
 ];
 

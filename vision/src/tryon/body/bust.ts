@@ -4,7 +4,6 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import { type Figure, outlineAt } from "./figure";
 import { type Flesh, learnedSwatch } from "./flesh";
-import { belowJawOf } from "./jaw";
 import type { Lighting } from "./lighting";
 
 /** The average bust of training/skin/bust.py, in units from the middle of its shoulders: its frame and its landmarks. */
@@ -20,7 +19,7 @@ const BUST = {
 /** Powers of the average's shading. An average has fainter bones than any one person, and more sky than a room has. */
 const CONTRAST = { light: 0.55, bones: 1.35 };
 /** A flash or a window ahead leaves little shade under the jaw. */
-const SHADE_CONTRAST = { flat: 0.4, hard: 0.9 };
+const SHADE_CONTRAST = { flat: 0.45, hard: 0.8 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
 
@@ -30,7 +29,7 @@ const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
 /** The skin of neck, shoulders and trunk at each point of the picture. */
 export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Point) => Flesh) => {
   const { neck, pose, outline, unit, levels } = figure;
-  const [swatch, belowJaw] = [learnedSwatch("bust"), belowJawOf(figure)];
+  const swatch = learnedSwatch("bust");
   const shade = lerp(SHADE_CONTRAST.flat, SHADE_CONTRAST.hard, smoothStep(0, 0.6, hardness));
   const toBust = warpThrough([
     ...pinsOf(neck.top, BUST.neckTop),
@@ -44,12 +43,11 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const row = outlineAt(figure, point.y);
     const trunkTurn = clamp((2 * (point.x - middleOf(row).x)) / widthOf(row), -1, 1);
     const onNeck = smoothStep(NOTCH + 0.03, BUST.neckBase.y + 0.03, y + 4 * x * x);
-    const underJaw = smoothStep(0.06, 0, belowJaw(point));
-    // It stands in for a chin that a scarf hid.
-    const onChin = smoothStep(0, -0.03, belowJaw(point));
     const notch = bell(x, 0, 0.02) * bell(y, NOTCH, 0.018);
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
-    const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * bones ** CONTRAST.bones;
+    const shading =
+      broad ** (broad < 1 ? shade : CONTRAST.light) *
+      bones ** (CONTRAST.bones * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x)));
     return {
       faceX: lerp(
         trunkTurn * lerp(0.4, 0.85, smoothStep(0.1, 0.35, y)),
@@ -57,7 +55,7 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
         onNeck,
       ),
       faceY: 0,
-      exposure: lerp(shading * (1 - 0.1 * underJaw - 0.1 * notch - 0.4 * navel), 0.88, onChin),
+      exposure: shading * (1 - 0.1 * notch - 0.4 * navel),
       tint: [1, 1, 1],
     };
   };

@@ -1,6 +1,7 @@
 import { pathAt } from "../../geometry/path";
 import { between, SIDES } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, median, offCentre, quantile, smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
 import { boxBlur } from "../../image/blur";
 import { isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
@@ -23,6 +24,8 @@ export type Lighting = {
 };
 
 const SAMPLE_STRIDE = 7;
+/** In units to either side of the nose. */
+const FACE_REACH = 0.18;
 /** White cloth is at least this much brighter than the palest skin beside it. */
 const WHITE_OVER_SKIN = 1.2;
 
@@ -42,7 +45,19 @@ export const colourBetween = (photo: Raster, indices: number[], low: number, hig
   return [0, 1, 2].map((channel) => mean(band.map((colour) => colour[channel]))) as Rgb;
 };
 
-/** Compares the two sides of each limb. The median forgets the old clothes' pattern. */
+/** The log of how much brighter the right half of the face is than the left. */
+const faceContrast = (grey: Mask, { pose, unit }: Figure, { skin }: BodyParts): number => {
+  const contrasts = evenly(15, (t) => {
+    const { x, y } = between(middleOf(pose.eye), middleOf(pose.mouth), t);
+    const columns = evenly(60, (share) => x + offCentre(share) * FACE_REACH * unit);
+    const levels = columns.filter((at) => isInside(skin)(at, y)).map((at) => Math.log(sampleMask(grey, at, y) + 0.04));
+    const half = levels.length >> 1;
+    return half > 5 ? mean(levels.slice(-half)) - mean(levels.slice(0, half)) : 0;
+  });
+  return median(contrasts);
+};
+
+/** Compares the two sides of the face and of each limb. The median forgets the old clothes' pattern. */
 const lightSide = (grey: Mask, figure: Figure, parts: BodyParts): number => {
   const limbs = SIDES.flatMap((side) => [figure.arms[side], figure.legs[side]]);
   const contrasts = limbs.flatMap((limb) =>
@@ -55,7 +70,7 @@ const lightSide = (grey: Mask, figure: Figure, parts: BodyParts): number => {
       return (right - left) / (right + left + 0.1);
     }),
   );
-  return clamp(6 * median(contrasts), -1, 1);
+  return clamp(4 * median(contrasts) + 1.2 * faceContrast(grey, figure, parts), -1, 1);
 };
 
 /** Read from the calmer pixels, where what differs from the neighbours is noise rather than detail. */

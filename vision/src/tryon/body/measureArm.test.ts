@@ -16,6 +16,7 @@ const HANGING = joints(82, 140, 80, 195);
 const SELFIE = joints(78, 130, 100, 92);
 const ON_HIP = joints(55, 125, 86, 152);
 const AT_BELLY = joints(84, 138, 112, 172);
+const BY_HIP = joints(78, 135, 84, 170);
 const AT_CAMERA = joints(82, 138, 78, 145);
 
 /** Arms with a unit of 100 pixels. A hand's wholeness is null where it is out of sight. */
@@ -73,11 +74,12 @@ test("a hand on a bag is painted, however whole it looks", () => {
   expect([left.isHandPainted, right.isHandPainted]).toEqual([true, false]);
 });
 
-test("a hidden hand seeks a pocket, and so does just one of two that lost their pose", () => {
+test("a hidden hand seeks a pocket, and so does just one of two that lost their pose by the hip", () => {
   const seeking = (...arms) => Object.values(armsOf(...arms)).map(({ seeksPocket }) => seeksPocket);
   expect(seeking({ left: HANGING, right: HANGING }, { left: 0.99, right: null })).toEqual([false, true]);
   expect(seeking({ left: HANGING, right: HANGING }, { left: 0.4, right: 0.4 })).toEqual([false, false]);
-  expect(seeking({ left: AT_CAMERA, right: AT_CAMERA }, { left: 0.99, right: 0.99 })).toEqual([true, false]);
+  expect(seeking({ left: AT_CAMERA, right: AT_CAMERA }, { left: 0.99, right: 0.99 })).toEqual([false, false]);
+  expect(seeking({ left: BY_HIP, right: BY_HIP }, { left: 0.7, right: 0.7 })).toEqual([true, false]);
 });
 
 test("wherever the pose puts a hidden arm, it hangs by the hip", () => {

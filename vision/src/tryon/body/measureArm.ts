@@ -1,5 +1,14 @@
 import { pathLength } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
+import {
+  bothSides,
+  distance,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+} from "../../geometry/point";
 import { clamp, lerp, mean } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
@@ -22,7 +31,7 @@ const ARM_RADII: Profile = [
   [0, 0.086],
   [0.13, 0.086],
   [0.3, 0.079],
-  [0.45, 0.067],
+  [0.45, 0.069],
   [0.58, 0.073],
   [0.75, 0.06],
   [0.92, 0.045],
@@ -32,6 +41,10 @@ const ARM_RADII: Profile = [
 const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Real skin that starts further down the arm than this would be a mere patch between painted stretches. */
 const WORTH_TWO_JOINS = 0.36;
+/** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
+const [SLACK, SLEEVE_TRUST] = [0.97, 0.5];
+/** In units from the hip joint. */
+const BY_THE_HIP = 0.42;
 
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
@@ -45,7 +58,7 @@ const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
 type Posed = Omit<Arm, "seeksPocket">;
 
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
-type Traced = { arm: Posed; carriage: Carriage; stays: boolean };
+type Traced = { arm: Posed; carriage: Carriage; hangs: boolean; stays: boolean };
 
 const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): Posed => {
   const { pose, parts } = person;
@@ -66,9 +79,12 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const isInJacket = isInside(parts.outer)(pose.elbow[side].x, pose.elbow[side].y);
   if (traced[side].carriage === "onHip" && isSeen(person, side) && !isInJacket && !hasBagUnderElbow(person, side))
     return akimboJoints(person, side, trunk);
-  const [twin, usual] = [traced[otherSide(side)], ARM_LENGTH * unit];
+  const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit];
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
-  return hangingJoints(person, side, trunk, clamp(length, 0.9 * usual, 1.12 * usual));
+  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.14 * usual));
+  // The pose of a sleeve says which way the arm in it hung, but bows it.
+  const kept = traced[side].hangs ? SLEEVE_TRUST : 0;
+  return [pose.elbow[side], pose.wrist[side]].map(({ x }, at) => ({ x: lerp(atEase[at].x, x, kept), y: atEase[at].y }));
 };
 
 /** Each arm as the photo has it, or else posed anew. `wholeness` is how likely each hand is to be all in sight. */
@@ -76,12 +92,12 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const radii = radiiOf(ARM_RADII, (t) => person.unit * lerp(trunk.build, 1, 0.5 * t));
   const carriages = bothSides((side) => carriageOf(person, side, trunk));
   const isHandKept = chooseHands(person, carriages, wholeness);
-  const traced = bothSides((side): Traced => ({
-    arm: traceArm(person, side, radii, isHandKept[side]),
-    carriage: carriages[side],
-    stays: isHandKept[side] || (carriages[side] === "hanging" && isSeen(person, side) && !isHeldOut(person, side)),
-  }));
-  const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.9, 1.2);
+  const traced = bothSides((side): Traced => {
+    const [arm, carriage] = [traceArm(person, side, radii, isHandKept[side]), carriages[side]];
+    const hangs = carriage === "hanging" && isSeen(person, side) && !isHeldOut(person, side);
+    return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0) };
+  });
+  const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.2);
   const poseAnew = (side: Side): Posed => ({
     axis: armLine(person, side, newJoints(person, side, trunk, traced)),
     radii: radii.map((radius) => girth * radius),
@@ -92,8 +108,11 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const wasInPocket = bothSides(
     (side) => !isHandKept[side] && isInPocket(person, side, carriages[side], wholeness[side]),
   );
-  // Two arms that both hang look like a soldier's, so one that lost its pose looks for a pocket too.
-  const idle = wasInPocket.left || wasInPocket.right ? null : SIDES.find((side) => !traced[side].stays);
+  // Two arms that both hang look like a soldier's, so one that lost its pose by the hip looks for a pocket too.
+  const { pose, unit } = person;
+  const isIdle = (side: Side): boolean =>
+    !traced[side].stays && !traced[side].hangs && distance(pose.wrist[side], pose.hip[side]) < BY_THE_HIP * unit;
+  const idle = wasInPocket.left || wasInPocket.right ? null : SIDES.find(isIdle);
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
     seeksPocket: wasInPocket[side] || side === idle,

@@ -50,6 +50,18 @@ const traceOutline = (pose: Pose, levels: Levels, trunkAt: (y: number) => Span, 
   return smoothStrip(rows, 1.5);
 };
 
+/** All of a figure that follows from its legs. */
+export const onLegs = (
+  legs: Figure["legs"],
+  pose: Pose,
+  posed: Levels,
+  trunkAt: (y: number) => Span,
+): Pick<Figure, "legs" | "levels" | "outline"> => {
+  const [knee, ankle] = [0.5, 1].map((t) => mean(SIDES.map((side) => pathAt(legs[side].axis, t).y)));
+  const levels = { ...posed, knee, ankle };
+  return { legs, levels, outline: traceOutline(pose, levels, trunkAt, legs) };
+};
+
 /** The girth of arms and neck against middling ones. It grows with the trunk, and with a stocky frame. */
 const buildOf = (levels: Levels, trunkAt: (y: number) => Span, unit: number): number => {
   const [waist, hip] = [levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
@@ -68,16 +80,12 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const build = buildOf(posed, trunkAt, unit);
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
   const legs = measureLegs(person, trunkAt(posed.hip));
-  const [knee, ankle] = [0.5, 1].map((t) => mean(SIDES.map((side) => pathAt(legs[side].axis, t).y)));
-  const levels = { ...posed, knee, ankle };
   return {
     unit,
     pose,
-    levels,
     neck: measureNeck(person, build),
     shoulderTip: bothSides((side) => measureShoulderTip(person, side, arms[side].radii[0])),
-    outline: traceOutline(pose, levels, trunkAt, legs),
     arms,
-    legs,
+    ...onLegs(legs, pose, posed, trunkAt),
   };
 };

@@ -1,6 +1,7 @@
 import { march } from "../../geometry/path";
 import {
   across,
+  between,
   bothSides,
   direction,
   DOWN,
@@ -23,22 +24,26 @@ import type { Framed } from "./frame";
 const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.17, most: 0.2, belowChin: 0.02 };
+const NECK_BASE = { least: 0.145, most: 0.2, belowChin: 0.02 };
 const PADDING = 0.016;
-const BROAD_SHOULDERS = 0.62;
+/** The medians of people in street photos who wear no jacket. */
+const SHOULDERS = { width: 0.6, belowEars: 0.42 };
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
-/** The pose finds the shoulders of a jacket, which are wider and squarer than the ones in it. */
+/** The pose finds the shoulders of a jacket or a scarf, which are wider and higher than the ones in it. */
 export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
+  const throat = between(middleOf(pose.shoulder), chinOf(pose));
+  const inScarf = sampleMask(parts.neckwear, throat.x, throat.y);
+  const broad = widthOf(pose.shoulder) / unit - SHOULDERS.width;
+  const hunched = SHOULDERS.belowEars - (middleOf(pose.shoulder).y - middleOf(pose.ear).y) / unit;
   const shoulder = bothSides((side) => {
     const joint = pose.shoulder[side];
-    const inJacket = sampleMask(parts.outer, joint.x, joint.y);
-    const bulk = clamp(0.25 * (widthOf(pose.shoulder) - BROAD_SHOULDERS * unit), 0, 0.03 * unit);
+    const padded = unit * Math.max(inScarf, sampleMask(parts.outer, joint.x, joint.y));
     return {
       ...joint,
-      x: joint.x - outward(side) * inJacket * (PADDING * unit + bulk),
-      y: joint.y + inJacket * PADDING * unit,
+      x: joint.x - outward(side) * padded * (PADDING + clamp(0.25 * broad, -PADDING, 0.03)),
+      y: joint.y + padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)),
     };
   });
   return { ...pose, shoulder };
@@ -87,6 +92,6 @@ export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: 
   return step(
     joint,
     upAndOut,
-    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.68 * radius, 0.84 * radius),
+    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.6 * radius, 0.76 * radius),
   );
 };

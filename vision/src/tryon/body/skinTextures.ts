@@ -33,8 +33,8 @@ const EVEN = 110;
 const SPREADS = [0.85, 1.22] as const;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.33 };
-/** Skin under hair loses this share of its light, within this many units of it. */
-const HAIR_SHADE = { loss: 0.42, reach: 0.04 };
+/** Skin under the jaw or hair loses this share of its light, within this many units of it. */
+const HEAD_SHADE = { loss: 0.42, reach: 0.04 };
 /** The share of an arm over which its shading takes over from that of the bust. */
 const SHOULDER = 0.24;
 
@@ -105,7 +105,9 @@ export const paintSkin = (
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * unit));
   const isSkin = passesFor(seen);
-  const nearHair = blur(unionOf(parts.hair, parts.head), HAIR_SHADE.reach * unit);
+  const belowJaw = belowJawOf(figure);
+  const face = where(without(parts.skin, parts.arms), (x, y) => Number(y < levels.armpit && belowJaw({ x, y }) < 0));
+  const nearHead = blur(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
   const tones = tonesOf(view, figure, { arms: shrink(parts.arms, 2), rest: otherSkin }, seen);
@@ -137,9 +139,13 @@ export const paintSkin = (
   };
 
   const bareBust = bustFlesh(figure, lighting);
+  const toLight = scale({ x: lighting.side, y: -0.5 }, HEAD_SHADE.reach * unit);
   const bustAt = (at: Point): Flesh => {
     const flesh = bareBust(at);
-    return { ...flesh, exposure: flesh.exposure * (1 - HAIR_SHADE.loss * sampleMask(nearHair, at.x, at.y)) };
+    return {
+      ...flesh,
+      exposure: flesh.exposure * (1 - HEAD_SHADE.loss * sampleMask(nearHead, at.x + toLight.x, at.y + toLight.y)),
+    };
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
@@ -151,7 +157,6 @@ export const paintSkin = (
       return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
     });
   });
-  const belowJaw = belowJawOf(figure);
   const belowFace = where(otherSkin, (x, y) => smoothStep(0, 0.02, belowJaw({ x, y })));
   return {
     arms,

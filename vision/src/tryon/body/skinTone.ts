@@ -15,9 +15,7 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** A blown-out face would leave no room for shading. */
 const BRIGHTEST_RED = 232;
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
-const LIMB = { warmth: [0.26, 0.55], sallowness: -0.03 } as const;
-/** The warmth that the white gloss on painted skin takes away again. */
-const LOST_TO_GLOSS = 0.01;
+const LIMB = { warmth: [0.2, 0.55], sallowness: -0.03 } as const;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -30,7 +28,7 @@ const chromaOf = (colour: Rgb): { warmth: number; sallowness: number } => {
 /** In square units: with this much skin in sight, most of it is not the face. */
 const BARE_LIMBS = 0.35;
 /** A hat this many square units large has a brim, and limbs are up to this much lighter than the face under it. */
-const BRIM = { area: [0.06, 0.13], gain: 1.35 } as const;
+const BRIM = { area: [0.06, 0.13], gain: 1.2 } as const;
 
 const pixelsOf = ({ data }: Mask): number[] => {
   const indices: number[] = [];
@@ -58,7 +56,7 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
-  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.4) + LOST_TO_GLOSS;
+  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.4);
   const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.35);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min(
@@ -94,7 +92,7 @@ const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
 /** Legs get less of the sky than a face does: in the street photos, 0.84 of its light, and warmer. Dark skin would turn muddy. */
 const atLegs = (seen: Rgb): Rgb =>
   seen.map(
-    (level, channel) => level * [1.025, 1, 0.96][channel] * lerp(1, 0.9, smoothStep(70, 190, luminance(...seen))),
+    (level, channel) => level * [1.025, 1, 0.96][channel] * lerp(1, 0.93, smoothStep(70, 190, luminance(...seen))),
   ) as Rgb;
 
 /** Neck, arms and legs each have a light and a tan of their own. The shoulders lead from one to the other. */

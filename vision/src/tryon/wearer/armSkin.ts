@@ -4,7 +4,9 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
-import { isInside } from "../../image/mask";
+import { grow } from "../../image/distance";
+import { boundsOf, cropMask, isInside, sampleMask } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
 import { gapToPose } from "../body/armPose";
 import type { ArmPart } from "../body/armShape";
 import { type Arm, placeOn, realArmShare } from "../body/figure";
@@ -16,10 +18,12 @@ import type { Scene } from "../scene";
 import { type OldHems, placePastHem, UNDERLAP, withoutRim } from "./oldHems";
 import { paintHand, paintSwatch } from "./swatch";
 
-/** In units: a hand's length, and how far to its sides it reaches, by itself and with room for a phone or a bent wrist. */
-const HAND = { length: 0.32, radius: 0.11, room: 0.3 };
+/** In units: a hand's length, and how far to its sides it reaches, by itself, with a bent wrist and with a phone held up. */
+const HAND = { length: 0.32, radius: 0.11, room: 0.3, withPhone: 0.45 };
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
+/** In square units: about a quarter of a hand. */
+const SCRAP = 0.006;
 
 /** Where the longest new sleeve ends: as a share of the arm's length, and as a line across it. */
 export type Cuff = { reach: number; edge: Span };
@@ -48,11 +52,22 @@ const isOnHandOf = (arm: Arm, scene: Scene): ((point: Point) => boolean) => {
   const { unit } = scene.figure;
   const [wrist, pointing] = [pathAt(axis, 1), headingAt(axis, 0.95)];
   const fingertips = step(wrist, pointing, HAND.length * unit);
-  const reach = roomForHand(arm, scene);
+  const [reach, shoulders] = [roomForHand(arm, scene), middleOf(scene.figure.neck.base).y - 0.05 * unit];
   return (point) =>
     !isHandPainted &&
     dot(subtract(point, wrist), pointing) > -0.05 * unit &&
-    nearestOnSegment(point, wrist, fingertips).gap < reach;
+    nearestOnSegment(point, wrist, fingertips).gap < (point.y < shoulders ? HAND.withPhone * unit : reach);
+};
+
+/** A bare midriff or shoulder beside an arm leaves bits of itself in the arm's mask. */
+const withoutScraps = (skin: Area, unit: number): Area => {
+  const box = boundsOf(skin, 0.02);
+  if (!box) return skin;
+  const scraps = grow(
+    keepRegions(cropMask(skin, box), ({ area }) => area < SCRAP * unit ** 2),
+    2,
+  );
+  return where(skin, (x, y) => 1 - sampleMask(scraps, x - box.left, y - box.top));
 };
 
 const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene): Area => {
@@ -90,9 +105,10 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
     const clearance = hems.clearance(index, HEM_SHADOW * lerp(1, 0.6, t));
     return isOnArm * realArmShare(arm, t) * lerp(1, clearance, smoothStep(0.1, -0.2, outside / radius));
   };
-  return where(withoutRim(scene.parts.arms), (x, y, index) =>
+  const skin = where(withoutRim(scene.parts.arms), (x, y, index) =>
     (isOnHand({ x, y }) ? shareOfHand : shareOfArm)({ x, y }, index),
   );
+  return withoutScraps(skin, unit);
 };
 
 export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene): ArmSkin => {

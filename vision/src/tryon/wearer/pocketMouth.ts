@@ -4,8 +4,8 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import type { Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 
-/** In units: how far the hand drags the middle of the mouth down. */
-const SAG = 0.014;
+/** In units: how far the hand drags the middle of the mouth down, and how far below that it moves the cloth. */
+const [SAG, REACH] = [0.014, 0.22];
 
 /** In grey levels: what shows the form of black cloth. */
 const SHEEN = 30;
@@ -43,29 +43,25 @@ export const outOfPocket = (arm: Layer, mouth: Span, side: Side, scene: Scene): 
   const edge = scene.softness / scene.figure.unit / 2;
   const shown: InPocket = (_aside, inside) => smoothStep(edge, -edge, inside);
   const light: InPocket = (_aside, inside) =>
-    1 - 0.14 * smoothStep(-0.06, 0, inside) - 0.26 * smoothStep(-0.016, 0, inside);
+    1 - 0.05 * smoothStep(-0.06, 0, inside) - 0.22 * smoothStep(-0.016, 0, inside);
   return aroundPocket(arm, mouth, side, scene, shown, light);
 };
 
-/** 1 on the outline of the hand under the cloth. */
-const fromKnuckles: InPocket = (aside, inside) => Math.hypot((aside - 3 * inside) / 1.05, (inside - 0.02) / 0.15);
-
+/** The share of its light that cloth gains or loses. */
 const pocketLight: InPocket = (aside, inside) => {
   const open = Math.max(0, 1 - ((aside + 0.1) / 1.25) ** 2);
   const gape = Math.sqrt(open) * bell(inside, -0.002, inside < 0 ? 0.003 + 0.016 * open : 0.003);
   const lip = open * (bell(inside, 0.007, 0.005) - bell(inside, 0.018, 0.003));
-  const round = fromKnuckles(aside, inside);
-  const swell = 0.5 * bell(round, 0.2, 0.45) - bell(round, 1, 0.24) * smoothStep(0, 0.1, inside);
-  return 1 + 0.16 * lip + 0.17 * smoothStep(0, 0.03, inside) * swell - 0.6 * gape;
+  // The cloth rises over the back of the hand, and drags into a crease beside the thumb.
+  const fromHand = aside - 3 * inside;
+  const swell = bell(inside, 0.07, 0.07) * (0.6 * bell(fromHand, 0.1, 0.6) - bell(fromHand, -0.95, 0.3));
+  return 0.16 * lip + 0.11 * smoothStep(0, 0.03, inside) * swell - 0.68 * gape;
 };
 
-/** The patch of `cloth` that holds the hand, with the gape of the mouth, its lit lip, and the swell below. */
-export const pocketIn = (cloth: Layer, mouth: Span, side: Side, scene: Scene): Layer =>
-  aroundPocket(
-    cloth,
-    mouth,
-    side,
-    scene,
-    (aside, inside) => Number(inside > -0.04 && fromKnuckles(aside, inside) < 1.6),
-    pocketLight,
-  );
+/** A glaze over the `cloth` that holds the hand: the gape of the mouth, its lit lip, and the swell below. */
+export const pocketIn = (cloth: Layer, mouth: Span, side: Side, scene: Scene): Layer => {
+  const change: InPocket = (aside, inside) => (Math.abs(inside) < REACH ? pocketLight(aside, inside) : 0);
+  // It is sheer, so that the shadows of other pieces show through.
+  const opacity: InPocket = (aside, inside) => Math.abs(change(aside, inside));
+  return aroundPocket(cloth, mouth, side, scene, opacity, (aside, inside) => 1 + Math.sign(change(aside, inside)));
+};

@@ -19,7 +19,7 @@ const [BELOW_BAND, UNEVEN] = [0.2, 0.03];
 /** How far the wrist lies inside the edge of the cloth. */
 const INSET = { trousers: 0.04, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
-const [SHOWN, DEPTH] = [{ least: 0.045, most: 0.12 }, 0.24];
+const [SHOWN, DEPTH] = [{ least: 0.055, most: 0.12 }, 0.24];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
 const MOUTH = { half: 0.085, slant: 0.9 };
 
