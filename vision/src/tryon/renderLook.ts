@@ -6,10 +6,12 @@ import type { Figure } from "./body/figure";
 import { type Clothing, unfold } from "./cloth/clothing";
 import { dress, type Worn } from "./cloth/dress";
 import { fitFor, fixReasonsFor } from "./cloth/fit";
+import { coversHips } from "./cloth/hem";
 import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
+import { inNewShoes } from "./wearer/newFooting";
 import { withHandsInPockets } from "./wearer/pockets";
 
 const THUMBNAIL_HEIGHT = 600;
@@ -31,8 +33,13 @@ const sortPieces = (pieces: LookPiece[], stage: Stage): { clothing: Promise<Clot
 
 /** Lays the outfit on the figure without drawing it. */
 export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; worn: Worn[]; extras: Extras }> => {
-  const stage = await setStage(request);
-  const { clothing, extras } = sortPieces(request.pieces, stage);
+  const asPhotographed = await setStage(request);
+  const { clothing, extras } = sortPieces(request.pieces, asPhotographed);
+  const isShod = extras.some(
+    ({ facts, view, shoes }) => facts.category === "shoes" && view !== "side" && shoes?.length,
+  );
+  const hasNewHem = request.pieces.some(({ facts }) => coversHips(facts.category));
+  const stage = isShod && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
   const outfit = outfitOf(request);
   const putOn = (unfolded: Clothing[]): { figure: Figure; worn: Worn[] } => {
     const on = (figure: Figure) => ({ figure, worn: dress(figure, unfolded, fitFor(outfit, request.fix)) });

@@ -2,7 +2,7 @@ import { march } from "../../geometry/path";
 import { bothSides, type Covers, DOWN, otherSide, outward, type Point, type Sides, step } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, offCentre } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
-import { isInside, sampleMask } from "../../image/mask";
+import { boundsOf, isInside, sampleMask } from "../../image/mask";
 import type { Framed } from "./frame";
 
 /** `instep` is a line inside the foot or shoe, where a painted leg can end unseen. A hidden foot has none. */
@@ -76,6 +76,16 @@ const lowerOntoFoot = (ankle: Point, isFoot: Covers, unit: number): Footing => {
   };
 };
 
+/** Ankles side by side near the `guessed` ones, with their toes where the old shoes or hem touched the floor. */
+export const standAtEase = ({ pose, parts, unit }: Pick<Framed, "pose" | "parts" | "unit">, guessed: Span): Span => {
+  const { x, y } = middleOf(guessed);
+  const { top, height } = boundsOf(parts.whole) ?? { top: y, height: 0 };
+  return bothSides((side) => ({
+    x: lerp(x, middleOf(pose.hip).x, 0.5) + (outward(side) * STANCE * unit) / 2,
+    y: clamp(top + height - HEIGHT * unit, y - 0.05 * unit, y + 0.25 * unit),
+  }));
+};
+
 /** Stands each leg in a foot of its own, since the pose can put an ankle beside its shoe, or both in one. */
 export const settleAnkles = (person: Framed): Sides<Footing> => {
   const { pose, parts, unit } = person;
@@ -87,11 +97,10 @@ export const settleAnkles = (person: Framed): Sides<Footing> => {
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
   const feet = bothSides((side) => lowerOntoFoot(overHeel(best[side], pose.toe[side], isFoot, person), isFoot, unit));
-  // The pose only guesses at hidden feet, which are safest side by side under the hips.
+  // The pose only guesses at hidden feet, which are safest side by side.
   if (!feet.left.instep && !feet.right.instep) {
-    const { x, y } = middleOf(pose.ankle);
-    const middle = lerp(x, middleOf(pose.hip).x, 0.5);
-    return bothSides((side) => ({ ankle: { x: middle + (outward(side) * STANCE * unit) / 2, y }, instep: null }));
+    const ankles = standAtEase(person, pose.ankle);
+    return bothSides((side) => ({ ankle: ankles[side], instep: null }));
   }
   return bothSides((side) => {
     const { ankle, instep } = feet[otherSide(side)];

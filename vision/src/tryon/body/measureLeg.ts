@@ -5,7 +5,7 @@ import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { unionOf, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
-import { settleAnkles } from "./ankles";
+import { type Footing, settleAnkles } from "./ankles";
 import { type Leg, type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
@@ -37,7 +37,7 @@ const LEG_BOW: Profile = [
 ];
 
 /** Of a leg's length. */
-const THIGH_SHARE = 0.53;
+export const THIGH_SHARE = 0.53;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
 const CALVES = { inWideTrousers: 1.12, unseen: 1.02 };
 
@@ -55,11 +55,13 @@ const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[
 };
 
 /** Under a skirt or a coat the pose only guesses at a knee. A bare shin points to it; else a straight leg is safest, unless the feet cross. */
-const settleKnee = (person: Framed, side: Side, root: Point, ankle: Point): Point => {
+const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: Footing): Point => {
   const { pose, parts, unit } = person;
   const knee = pose.knee[side];
   const isInTrousers = crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.14 * unit);
-  if (isInTrousers || isInside(parts.skin)(knee.x, knee.y)) return knee;
+  if ((isInTrousers && instep) || isInside(parts.skin)(knee.x, knee.y)) return knee;
+  // A hidden foot was moved, and takes its knee along.
+  if (!instep) return between(root, ankle, THIGH_SHARE);
   const shin = traceShin(person, ankle, knee.y);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
@@ -82,12 +84,12 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
 };
 
-const traceLeg = (person: Framed, side: Side, hips: Span, ankle: Point): Limb => {
+const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing): Limb => {
   const { parts, unit } = person;
   const root = between(middleOf(hips), hips[side]);
   const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
 
-  const bones = boneLine([root, settleKnee(person, side, root, ankle), ankle]).map(({ x, y }, at) => ({
+  const bones = boneLine([root, settleKnee(person, side, root, foot), foot.ankle]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
   }));
@@ -104,7 +106,7 @@ export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {
   const feet = settleAnkles(person);
   const legs = standNaturally(
     person,
-    bothSides((side) => traceLeg(person, side, hips, feet[side].ankle)),
+    bothSides((side) => traceLeg(person, side, hips, feet[side])),
   );
   return bothSides((side) => {
     const leg = legs[side];

@@ -17,7 +17,7 @@ const SLEEVE_SPAN = 1.19;
 /** The share of the say that a sleeve has, and the most that it can lengthen a piece: one that was traced short must not make a coat. */
 const BY_SLEEVE = { say: 0.75, most: 1.1 };
 
-const coversHips = (category: Category): boolean => category === "bottom" || category === "dress";
+export const coversHips = (category: Category): boolean => category === "bottom" || category === "dress";
 
 /** The highest and the lowest that a hem of each length may fall. */
 export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }: GarmentFacts): [number, number] => {

@@ -111,6 +111,8 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
   const shapes = bothSides((side) =>
     legOutline({ kind: facts.kind, flat, scale, band, crotch, hem: side === nearer ? hem : hem - stagger }, side, form),
   );
+  // The shortest shorts have no legs to part, so their crease starts higher.
+  const ridingUp = clamp(0.19 - belowCrotch(1));
   /** Without the shadow where they meet, legs that touch would read as a skirt. Most of it is on the farther one. */
   const lightOn = (side: Side, target: Patch): Field =>
     byRow((v) => {
@@ -120,7 +122,7 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
         x,
         dark:
           strength *
-          smoothStep(-0.05, 0.07, belowCrotch(v)) *
+          smoothStep(-0.05, 0.07, belowCrotch(v) + ridingUp) *
           smoothStep(-0.05 * unit, 0, Math.min(x - far.left.x, far.right.x - x)),
       }));
       // A leg that crosses behind the other lies wholly in its shade.
@@ -164,7 +166,11 @@ export const drapeTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: 
       }),
       exposure: lightOn(side, round),
       turn: (u, v) =>
-        lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), smoothStep(-0.13, 0.05, belowCrotch(v))),
+        lerp(
+          trunkTurn((side === "left" ? u : u + 1) / 2),
+          limbTurn(u),
+          smoothStep(-0.13, 0.05, belowCrotch(v) + ridingUp),
+        ),
       relief: (u, v) =>
         unit * seamless(u, v) * folds(offCentre(u) * outward(side), legShareAt(levels, lerp(band, hem, v))),
     };

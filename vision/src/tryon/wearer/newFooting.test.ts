@@ -1,0 +1,42 @@
+import { expect, test } from "vitest";
+import { bothSides } from "../../geometry/point";
+import { evenly } from "../../geometry/scalar";
+import { maskFrom } from "../../image/mask";
+import { createRaster } from "../../image/raster";
+import { boneLine } from "../body/limb";
+import { inNewShoes } from "./newFooting";
+
+const span = (half, y) => ({ left: { x: 100 - half, y }, right: { x: 100 + half, y } });
+
+/** Someone with crossed feet, whose high heels lift the ankles 42 pixels off the floor. A unit is 100. */
+const stageWith = (realFrom) => {
+  const joints = [span(17, 120), span(6, 200), span(-4, 270)];
+  const whole = maskFrom({ width: 200, height: 340 }, (_, _x, y) => Number(y < 312));
+  const figure = {
+    unit: 100,
+    pose: { shoulder: span(32, 20), hip: joints[0] },
+    levels: { shoulder: 20, armpit: 42, hip: 120, knee: 200, ankle: 270 },
+    outline: [span(33, 42), span(33, 270)],
+    legs: bothSides((side) => ({
+      axis: boneLine(joints.map((joint) => joint[side])),
+      radii: evenly(41, () => 8),
+      realFrom,
+    })),
+  };
+  return {
+    figure,
+    parts: { whole, skin: whole },
+    skin: { legs: bothSides(() => createRaster({ width: 4, height: 50 })) },
+  };
+};
+
+test("painted legs are uncrossed for new shoes, and come down from their heels", () => {
+  const { legs, levels } = inNewShoes(stageWith(0.9)).figure;
+  expect(legs.right.axis.at(-1).x - legs.left.axis.at(-1).x).toBeCloseTo(25);
+  expect(levels.ankle).toBeCloseTo(282);
+});
+
+test("bare legs stand as they were photographed", () => {
+  const stage = stageWith(0.4);
+  expect(inNewShoes(stage)).toBe(stage);
+});

@@ -1,0 +1,65 @@
+import { pathAt } from "../../geometry/path";
+import { add, between, bothSides, type Side, SIDES, subtract } from "../../geometry/point";
+import { clamp } from "../../geometry/scalar";
+import { where } from "../../image/area";
+import { copyRaster, type Raster } from "../../image/raster";
+import { standAtEase } from "../body/ankles";
+import { type Leg, outlineAt } from "../body/figure";
+import { boneLine } from "../body/limb";
+import { onLegs } from "../body/measureFigure";
+import { THIGH_SHARE } from "../body/measureLeg";
+import { LEG_REACH } from "../body/skinShapes";
+import type { Stage } from "../scene";
+
+/** A shin that the old clothes hid down to this share of the leg is painted, and so can be moved. */
+const PAINTED = 0.72;
+/** In units: the most that a leg is drawn longer to reach the floor from a high heel. */
+const MOST_LOWERED = 0.16;
+/** In units: feet that are nearer than this stand in each other's shoes. */
+const CROWDED = 0.19;
+/** Shares of the way down a leg. */
+const CALF = [0.6, 0.72];
+
+/** Repeats a swatch's calf down to its end, where it took on the colours of the real ankle in its old shoe. */
+const inOneTone = (swatch: Raster): Raster => {
+  const even = copyRaster(swatch);
+  const [from, to] = CALF.map((t) => Math.round((t / LEG_REACH) * swatch.height));
+  const [length, row] = [to - from, 4 * swatch.width];
+  for (let y = to; y < swatch.height; y++) {
+    const mirrored = from + Math.abs(((y - to) % (2 * length)) - length);
+    even.data.copyWithin(y * row, mirrored * row, (mirrored + 1) * row);
+  }
+  return even;
+};
+
+/** With new shoes on painted shins, nothing of the photo's feet is left. They are stood apart and on the floor. */
+export const inNewShoes = (stage: Stage): Stage => {
+  const { figure, parts, skin } = stage;
+  const { unit, pose, levels } = figure;
+  const old = bothSides((side) => pathAt(figure.legs[side].axis, 1));
+  const isCrowded = old.right.x - old.left.x < CROWDED * unit;
+  const painted = SIDES.filter((side) => figure.legs[side].realFrom > PAINTED).length;
+  if (painted < (isCrowded ? 1 : 2)) return stage;
+  const atEase = standAtEase({ ...figure, parts }, old);
+  const lowered = clamp(atEase.left.y - Math.max(old.left.y, old.right.y), 0, MOST_LOWERED * unit);
+  const move = (side: Side): Leg => {
+    const leg = figure.legs[side];
+    const [hip, knee] = [0, 0.5].map((t) => pathAt(leg.axis, t));
+    const ankle = isCrowded
+      ? { x: atEase[side].x, y: Math.max(old.left.y, old.right.y) + lowered }
+      : { x: old[side].x, y: old[side].y + lowered };
+    const kneeShift = isCrowded ? subtract(between(hip, ankle, THIGH_SHARE), knee) : { x: 0, y: lowered / 2 };
+    const shifts = boneLine([{ x: 0, y: 0 }, kneeShift, subtract(ankle, old[side])]);
+    const axis = leg.axis.map((point, at) => add(point, shifts[at]));
+    return { ...leg, axis, realFrom: 1, shodFrom: 1, instep: isCrowded ? null : leg.instep };
+  };
+  return {
+    ...stage,
+    figure: { ...figure, ...onLegs(bothSides(move), pose, levels, (y) => outlineAt(figure, y)) },
+    parts: { ...parts, skin: where(parts.skin, (_x, y) => Number(y < levels.knee)) },
+    skin: {
+      ...skin,
+      legs: bothSides((side) => (figure.legs[side].realFrom < 1 ? inOneTone(skin.legs[side]) : skin.legs[side])),
+    },
+  };
+};
