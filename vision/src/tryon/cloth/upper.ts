@@ -106,18 +106,8 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const { outline, scale, hem } = bodice;
   const [flatChest, chest] = [bodice.source, bodice.target].map((patch) => ({ left: patch(0, 0), right: patch(1, 0) }));
   const neckline = readNeckline(piece, flatChest, hoodCloth !== null);
-  const yoke = shapeYoke(
-    {
-      piece,
-      neckline,
-      figure,
-      flatChest,
-      chest,
-      thickness: Math.min(0.55 * ease, THICKEST_SHOULDER * figure.unit),
-      scale,
-    },
-    bodice,
-  );
+  const thickness = sleeveCloth || layer === "outer" ? Math.min(0.55 * ease, THICKEST_SHOULDER * figure.unit) : 0;
+  const yoke = shapeYoke({ piece, neckline, figure, flatChest, chest, thickness, scale }, bodice);
   const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure);
 
   const tubes = flatSleeves(anatomy);

@@ -27,6 +27,8 @@ const PLACES = {
   across: [[0.07, 0.39], [0.93, 0.61], [0.03, 0.27], [0.97, 0.73]],
   down: [[0, 0.86], [0, 0.45], [0.2, 0.65], [0.41, 0.86]],
 };
+/** In widths of the chest below the armpits: a piece of the first length has a seam or a belt above the second. */
+const [SHORTEST_DRESS, WAIST] = [1.4, 0.55];
 /** In logarithms of brightness and two tints: how far below and above a cloth's own range a colour still belongs to it. */
 // prettier-ignore
 const LEEWAY = {
@@ -115,7 +117,13 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
       const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow, FOLD_TINT);
       const calmer = spreadOf(own, 0.01, 0.5) - spreadOf(palette, 0.01, 0.5);
       const [breadth, length] = [Math.abs(inner - outer) * body.widthAt(0.05), (bottom - top) * body.length];
-      const merit = Math.abs(inner - outer) * (bottom - top) - spreadOf(palette, 0.01, 0.99) - 2.5 * lost;
+      const crossesWaist =
+        body.length > SHORTEST_DRESS * body.widthAt(0.05) && top * body.length < WAIST * body.widthAt(0.05);
+      const merit =
+        Math.abs(inner - outer) * (bottom - top) -
+        0.4 * Number(crossesWaist) -
+        spreadOf(palette, 0.01, 0.99) -
+        2.5 * lost;
       return {
         patch,
         breadth,
