@@ -20,7 +20,7 @@ export type UpperAnatomy = {
   isStrapless: boolean;
   /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one that its twin should replace. */
   sleeves: Sides<Rung[] | null>;
-  /** A jumpsuit from its waist down; null for anything else. */
+  /** A jumpsuit or a snowsuit from its waist down; null for anything else. */
   trousers: { waist: Sides<Point>; legs: Sides<Rung[]> } | null;
   /** Which cloth is sleeve rather than body. */
   sleeveMask: Mask;

@@ -17,7 +17,7 @@ const SHORTEST_SIDE = 64;
 
 const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
-  const upper = await findUpper(models, cloth, sleeveLength ?? "long");
+  const upper = await findUpper(models, cloth, sleeveLength);
   return kind === "jumpsuit" || (category !== "top" && isForked(cloth, upper)) ? withLegs(models, cloth, upper) : upper;
 };
 

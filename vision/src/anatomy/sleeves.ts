@@ -63,7 +63,7 @@ export const findSleeves = (
   cloth: Cloth,
   { landmarks, maskOf }: Reading,
   body: Body,
-  length: SleeveLength,
+  length: SleeveLength | null,
 ): Sleeves => {
   const { shoulder, armpit } = body;
   const chest = widthOf(armpit);
@@ -72,7 +72,7 @@ export const findSleeves = (
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
   const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
-  if (SIDES.every((side) => !hasSleeve[side] && !isScooped(cloth, body, side)))
+  if (length && SIDES.every((side) => !hasSleeve[side] && !isScooped(cloth, body, side)))
     return { ...noSleeves(cloth), sleeves: { left: alongBody(body, length), right: null } };
   const traced = bothSides((side) => {
     if (!hasSleeve[side]) return null;

@@ -53,7 +53,11 @@ const deepened = (cloth: Cloth, shoulder: Span, armpit: Span): Span =>
     ? bothSides((side) => snap(cloth, { x: armpit[side].x, y: shoulder[side].y + USUAL_ARMHOLE * widthOf(armpit) }, 0))
     : armpit;
 
-export const findUpper = async (models: Models, cloth: Cloth, sleeveLength: SleeveLength): Promise<UpperAnatomy> => {
+export const findUpper = async (
+  models: Models,
+  cloth: Cloth,
+  sleeveLength: SleeveLength | null,
+): Promise<UpperAnatomy> => {
   const hasSleeves = sleeveLength !== "sleeveless";
   const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
   const chest = widthOf(whole.landmarks.armpit);
