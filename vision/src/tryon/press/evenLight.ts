@@ -22,6 +22,7 @@ const CREASE = { left: 0.11, removed: 0.75 };
 /** Cloth whose shading may be quilting, pleats, cables, fading or gloss. That of all other kinds is creases. */
 const NEVER_IRONED: Kind[] = [...DENIM, "puffer", "gilet", "skirt", "dress", "sweater", "shorts", "leatherJacket"];
 const PALE: Colour[] = ["white", "lightGrey", "cream"];
+const COLOURLESS: Colour[] = [...PALE, "grey", "black"];
 /** A brown shadow on these colours reads as dirt. Only on a top or a dress might it be a print. */
 const NEUTRAL: Colour[] = [...PALE, "grey", "beige", "tan", "olive"];
 /** In logarithms, against the ground: where a stain begins, and where it is whole. A pastel print is not as dark. */
@@ -127,11 +128,13 @@ const readShading = (small: Raster, { category, kind, colour }: GarmentFacts): S
   const stains = creases.map((crease, index) =>
     Math.max(STAIN.removed * smoothStep(0.02, 0.12, -crease), isStained ? stainAt(tones, ground, index, isWarmed) : 0),
   );
+  // On coloured cloth, another tint is more often a second colour than a second light.
+  const tintScales = isPlain && COLOURLESS.includes(colour) ? SCALES.tint : [];
   const channels = tones.tints.map((tint) => {
     const usual = median(onCloth(tint));
     const cast = createMask(small).data;
     const left = (index: number): number => tint[index] - usual - cast[index];
-    for (const scale of isPlain ? SCALES.tint : [])
+    for (const scale of tintScales)
       meanAround(weights, (index) => left(index) * bell(left(index), 0, STRONGEST_CAST), scale).forEach(
         (more, index) => (cast[index] += more),
       );

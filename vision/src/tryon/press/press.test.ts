@@ -85,9 +85,19 @@ it("leaves cream cloth that is filed as white its warmth", async () => {
 });
 
 it("takes a window's blue patch out of cloth under a lamp", async () => {
-  const { cloth } = await pressed(`${body("#a89c94")}<circle cx="110" cy="300" r="22" fill="#9ca0a8"/>`);
+  const { cloth } = await pressed(`${body("#a89c94")}<circle cx="110" cy="300" r="22" fill="#9ca0a8"/>`, {
+    colour: "grey",
+  });
   const warmth = ([red, , blue]) => red - blue;
   expect(warmth(colourAt(cloth, { x: 200, y: 200 })) - warmth(colourAt(cloth, { x: 110, y: 300 }))).toBeLessThan(16);
+});
+
+it("keeps the mint of a pink tie-dye", async () => {
+  const { cloth } = await pressed(`${body("#e8b8b4")}<circle cx="150" cy="260" r="45" fill="#b8d8cc"/>`, {
+    colour: "pink",
+  });
+  const [red, green] = colourAt(cloth, { x: 150, y: 260 });
+  expect(green - red).toBeGreaterThan(26);
 });
 
 it("recovers the stripe under a folded sleeve, and keeps the sleeve for the arm", async () => {
