@@ -19,6 +19,9 @@ export const widthOf = ({ left, right }: Span): number => distance(left, right);
 export const spanOf = (side: Side, outer: Point, inner: Point): Span =>
   side === "left" ? { left: outer, right: inner } : { left: inner, right: outer };
 
+/** Turns a share of the way from left to right into one from the inner edge to the outer on that side, or back. */
+export const outwardShare = (side: Side, u: number): number => (side === "left" ? 1 - u : u);
+
 export const spanAt = (strip: Strip, v: number): Span => {
   const [above, below, t] = neighbours(strip, v);
   return { left: between(above.left, below.left, t), right: between(above.right, below.right, t) };

@@ -1,17 +1,27 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { byRow } from "../../geometry/byRow";
 import { noise } from "../../geometry/noise";
-import { bothSides, distance, outward, type Side, SIDES } from "../../geometry/point";
+import type { Path } from "../../geometry/path";
+import { bothSides, distance, DOWN, outward, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
-import { middleOf, widthOf } from "../../geometry/strip";
+import { joinEdges, middleOf, outwardShare, type Patch, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Field, Panel } from "../draw/panel";
 import type { Clothing } from "./clothing";
 import type { Form } from "./draped";
 import { frontOf } from "./flat";
 import { foldSeed } from "./folds";
-import type { Yoke } from "./yoke";
+
+/** An outer as it would hang if it were of one piece, measured row by row. */
+type Coat = {
+  closed: Required<Panel>;
+  piece: Clothing<UpperAnatomy>;
+  form: Form;
+  /** In units. */
+  belowNeck: number[];
+  /** How wide the flat cloth would be at the scale of its middle. Edges, gaps and shifts are shares of this. */
+  widths: number[];
+};
 
 /** In units past the side of the neck: where each front of an open outer hangs, at each depth below the neck. */
 const OPENING: Profile = [
@@ -22,7 +32,8 @@ const OPENING: Profile = [
   [2, 0.09],
 ];
 const ROWS = 64;
-/** As a share of the flat width: how far a gap is followed. */
+/** As shares of the flat width: the least gap that is drawn together, and how far one is followed. */
+const NARROWEST_GAP = 0.02;
 const WIDEST_GAP = 0.22;
 /** As a share of the flat width: how far a closed front laps over the middle. */
 const OVERLAP = 0.006;
@@ -72,87 +83,102 @@ const tapered = (gaps: number[], belowNeck: number[]): number[] =>
     ),
   );
 
+/** From about -1 to 1. No front hangs quite straight. */
+const waverAt = ({ piece, form }: Coat, side: Side, depth: number): number => {
+  const phase = foldSeed(piece, form.fit) + 1.1 * outward(side);
+  return smoothStep(0, 0.3, depth) * (0.6 * Math.sin(5.2 * depth + phase) + 0.5 * noise(5 * depth, phase));
+};
+
+const smoothOver = (units: number, series: number[], { belowNeck }: Coat): number[] =>
+  smoothSeries(series, (units * ROWS) / (belowNeck[ROWS - 1] - belowNeck[0]));
+
+const openEdges = (coat: Coat, side: Side): number[] => {
+  const {
+    piece,
+    form: { figure },
+    belowNeck,
+    widths,
+  } = coat;
+  const cutaway = piece.facts.kind === "blazer" ? CUTAWAY.width : 0;
+  const edges = belowNeck.map((depth) => {
+    const curve = cutaway * clamp(1 - (belowNeck[ROWS - 1] - depth) / CUTAWAY.height) ** 2.5;
+    return openingAt(figure, depth) + figure.unit * (EDGE.waver * waverAt(coat, side, depth) + curve);
+  });
+  return smoothOver(0.05, edges, coat).map((edge, row) => edge / widths[row]);
+};
+
+/** How far the cloth of a front moves aside, for its own edge to come to `edges` or to the neckline. */
+const shiftsTo = (edges: number[], neckline: Path, coat: Coat, side: Side): number[] => {
+  const { closed, piece, belowNeck, widths } = coat;
+  const halfWidths: Profile = joinEdges(neckline, neckline.toReversed())
+    .slice(0, (neckline.length + 1) / 2)
+    .map((span) => [middleOf(span).y, widthOf(span) / 2]);
+  const gaps = tapered(gapsOf(closed, piece, side), belowNeck);
+  const shifts = evenly(ROWS, (v, row) => {
+    const shift = Math.max(edges[row], profileAt(halfWidths, closed.target(0.5, v).y) / widths[row]) - 1.1 * gaps[row];
+    // The top of a collar stays against the neck.
+    return shift * (shift > 0 ? smoothStep(-0.1, 0.16, belowNeck[row]) : smoothStep(0.05, 0.35, belowNeck[row]));
+  });
+  return smoothOver(0.08, shifts, coat);
+};
+
+const cutFront = ({ closed, belowNeck }: Coat, side: Side, edges: number[], shifts: number[]): Required<Panel> => {
+  const wornU: Field = (u, v) => 0.5 + outward(side) * lerp(seriesAt(edges, v), 0.5, outwardShare(side, u));
+  // On the shoulders the cloth bunches by the collar. Lower down it slides round to the sides, and lapels keep their width.
+  const flatU: Field = (u, v) => {
+    const [aside, sliding] = [outwardShare(side, u), smoothStep(-0.1, 0.5, seriesAt(belowNeck, v))];
+    return wornU(u, v) - outward(side) * seriesAt(shifts, v) * (1 - aside) * (1 + sliding * aside);
+  };
+  return {
+    source: (u, v) => closed.source(flatU(u, v), v),
+    target: (u, v) => closed.target(wornU(u, v), v),
+    turn: (u, v) => closed.turn(wornU(u, v), v),
+    relief: (u, v) => closed.relief(wornU(u, v), v),
+    opacity: (u, v) => closed.opacity(wornU(u, v), v),
+    exposure: closed.exposure,
+  };
+};
+
+/** An unfastened front drops at its corner and has a rolled edge. Here and there it curls out and shows its inside. */
+const hangLoose = (front: Required<Panel>, coat: Coat, side: Side): Panel[] => {
+  const { unit } = coat.form.figure;
+  const aside = (u: number): number => outwardShare(side, u);
+  const target: Patch = (u, v) => step(front.target(u, v), DOWN, EDGE.drop * unit * v * v * (1 - aside(u)));
+  const exposure: Field = (u, v) =>
+    front.exposure(u, v) * profileAt(ROLLED, (0.4 * aside(u) * seriesAt(coat.widths, v)) / unit);
+  const facing: Panel = {
+    source: (_u, v) => front.source(aside(0.3), 0.99 * v),
+    target: (u, v) => {
+      const [{ x, y }, depth] = [target(aside(0), 0.99 * v), seriesAt(coat.belowNeck, v)];
+      const shown = EDGE.facing * smoothStep(0, 0.2, depth) * (0.55 + 0.6 * waverAt(coat, side, depth));
+      return { x: x - outward(side) * unit * lerp(shown, -EDGE.facing / 2, aside(u)), y };
+    },
+    exposure: () => FACING_LIGHT,
+    opacity: (_u, v) => front.opacity(aside(0), v),
+  };
+  return [facing, { ...front, target, exposure }];
+};
+
 /** Parts the two fronts of an outer, or draws them together. Their edges hang in clean lines, however far apart they lay. */
 export const partFronts = (
   closed: Required<Panel>,
-  yoke: Yoke,
+  neckline: Path,
   piece: Clothing<UpperAnatomy>,
-  { figure, fit }: Form,
+  form: Form,
 ): Panel[] => {
-  const { unit } = figure;
-  const middles = evenly(ROWS, (v) => closed.target(0.5, v));
-  const belowNeck = middles.map(({ y }) => (y - middleOf(figure.neck.base).y) / unit);
-  const rowsInUnit = ROWS / (belowNeck[ROWS - 1] - belowNeck[0]);
-  // How wide the flat cloth would be at the scale of its middle. Edges, gaps and shifts are shares of this.
-  const widths = evenly(ROWS, (v) => distance(closed.target(0.35, v), closed.target(0.65, v)) / 0.3);
-  const neckline: Profile = yoke.edge.slice(0, (yoke.edge.length + 1) / 2).map((left, at) => {
-    const span = { left, right: yoke.edge[yoke.edge.length - 1 - at] };
-    return [middleOf(span).y, widthOf(span) / 2];
-  });
-  const waverAt = (depth: number, side: Side): number => {
-    const phase = foldSeed(piece, fit) + 1.1 * outward(side);
-    return smoothStep(0, 0.3, depth) * (0.6 * Math.sin(5.2 * depth + phase) + 0.5 * noise(5 * depth, phase));
+  const { figure, fit } = form;
+  const coat: Coat = {
+    closed,
+    piece,
+    form,
+    belowNeck: evenly(ROWS, (v) => (closed.target(0.5, v).y - middleOf(figure.neck.base).y) / figure.unit),
+    widths: evenly(ROWS, (v) => distance(closed.target(0.35, v), closed.target(0.65, v)) / 0.3),
   };
-  const cutAwayAt = (depth: number): number =>
-    piece.facts.kind === "blazer"
-      ? CUTAWAY.width * clamp(1 - (belowNeck[ROWS - 1] - depth) / CUTAWAY.height) ** 2.5
-      : 0;
-  const edges = bothSides((side) =>
-    smoothSeries(
-      belowNeck.map(
-        (depth) => openingAt(figure, depth) + unit * (EDGE.waver * waverAt(depth, side) + cutAwayAt(depth)),
-      ),
-      0.05 * rowsInUnit,
-    ).map((edge, row) => (fit.isOpen ? edge / widths[row] : -OVERLAP)),
-  );
-  const shifts = bothSides((side) => {
-    const wanted = tapered(gapsOf(closed, piece, side), belowNeck).map((gap, row) => {
-      const shift = Math.max(edges[side][row], profileAt(neckline, middles[row].y) / widths[row]) - 1.1 * gap;
-      // The top of a collar stays against the neck.
-      return shift * (shift > 0 ? smoothStep(-0.1, 0.16, belowNeck[row]) : smoothStep(0.05, 0.35, belowNeck[row]));
-    });
-    return smoothSeries(wanted, 0.08 * rowsInUnit);
-  });
-  if (!fit.isOpen && [...shifts.left, ...shifts.right].every((shift) => shift > -0.02)) return [closed];
-
+  const edges = bothSides((side) => (fit.isOpen ? openEdges(coat, side) : evenly(ROWS, () => -OVERLAP)));
+  const shifts = bothSides((side) => shiftsTo(edges[side], neckline, coat, side));
+  if (!fit.isOpen && Math.min(...shifts.left, ...shifts.right) > -NARROWEST_GAP) return [closed];
   return SIDES.flatMap((side) => {
-    const aside = (u: number): number => (side === "left" ? 1 - u : u);
-    const wornU: Field = (u, v) => 0.5 + outward(side) * lerp(seriesAt(edges[side], v), 0.5, aside(u));
-    // On the shoulders the cloth bunches by the collar. Lower down it slides round to the sides, and lapels keep their width.
-    const flatU = byRow((v) => {
-      const [shift, sliding] = [
-        outward(side) * seriesAt(shifts[side], v),
-        smoothStep(-0.1, 0.5, seriesAt(belowNeck, v)),
-      ];
-      return (u) => wornU(u, v) - shift * (1 - aside(u)) * (1 + sliding * aside(u));
-    });
-    const drop = fit.isOpen ? EDGE.drop * unit : 0;
-    const front: Required<Panel> = {
-      source: (u, v) => closed.source(flatU(u, v), v),
-      target: (u, v) => {
-        const { x, y } = closed.target(wornU(u, v), v);
-        return { x, y: y + drop * v * v * (1 - aside(u)) };
-      },
-      turn: (u, v) => closed.turn(wornU(u, v), v),
-      relief: (u, v) => closed.relief(wornU(u, v), v),
-      exposure: (u, v) =>
-        closed.exposure(u, v) * (fit.isOpen ? profileAt(ROLLED, (0.4 * aside(u) * seriesAt(widths, v)) / unit) : 1),
-      opacity: (u, v) => closed.opacity(wornU(u, v), v),
-    };
-    if (!fit.isOpen) return [front];
-
-    // A front curls away from the body here and there, and shows its inside.
-    const [edge, inside] = [aside(0), aside(0.3)];
-    const facing: Panel = {
-      source: (_u, v) => front.source(inside, 0.99 * v),
-      target: (u, v) => {
-        const [{ x, y }, depth] = [front.target(edge, 0.99 * v), seriesAt(belowNeck, v)];
-        const shown = EDGE.facing * unit * smoothStep(0, 0.2, depth) * (0.55 + 0.6 * waverAt(depth, side));
-        return { x: x - outward(side) * lerp(shown, -3, aside(u)), y };
-      },
-      exposure: () => FACING_LIGHT,
-      opacity: (_u, v) => front.opacity(edge, v),
-    };
-    return [facing, front];
+    const front = cutFront(coat, side, edges[side], shifts[side]);
+    return fit.isOpen ? hangLoose(front, coat, side) : front;
   });
 };

@@ -14,8 +14,16 @@ import {
   step,
 } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
-
-import { boxPatch, middleOf, type Patch, patchOf, smoothStrip, spanOf, widthOf } from "../../geometry/strip";
+import {
+  boxPatch,
+  middleOf,
+  outwardShare,
+  type Patch,
+  patchOf,
+  smoothStrip,
+  spanOf,
+  widthOf,
+} from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";
@@ -121,7 +129,6 @@ export const drapeHood = (
     opacity: (u, v) => SHADOW.strength * smoothStep(1, 0.1, u) * smoothStep(0.05, 0.3, v) * smoothStep(1, 0.6, v),
   });
   // Its hemmed brim runs up and out from the throat, and between that and the neck one looks into its shadow.
-  const outwardAt = (side: Side, u: number): number => (side === "left" ? 1 - u : u);
   const brimAt = (v: number): number => 0.62 * smoothStep(0.85, 0.05, v);
   const rollOf = (side: Side): Panel => ({
     source: flat[side],
@@ -129,23 +136,17 @@ export const drapeHood = (
     turn: (u) => 0.5 * limbTurn(u),
     relief: (u, v) => 0.006 * unit * noise(2.5 * u + 1.5 * v + 4 * outward(side), 1.5 * v),
     exposure: (u, v) => {
-      const pastBrim = outwardAt(side, u) - brimAt(v);
-      return lerp(lerp(INSIDE_LIGHT, 0.85, smoothStep(-0.5, 0, pastBrim)), 1.1, smoothStep(-0.1, 0.02, pastBrim));
+      const past = outwardShare(side, u) - brimAt(v);
+      return lerp(lerp(INSIDE_LIGHT, 0.85, smoothStep(-0.5, 0, past)), 1.1, smoothStep(-0.1, 0.02, past));
     },
     opacity: (_u, v) => smoothStep(1, isOpen ? 0.8 : 0.94, v),
   });
-  const lineOn = (side: Side, outwardsAt: (v: number) => number): Point[] =>
-    evenly(25, (t) => lerp(0.12, 0.92, t)).map((v) => rolls[side](outwardAt(side, outwardsAt(v)), v));
+  const pastBrim = (side: Side, share: number): Point[] =>
+    evenly(25, (t) => lerp(0.12, 0.92, t)).map((v) => rolls[side](outwardShare(side, brimAt(v) + share), v));
   const sewn = (side: Side): ClothPanel[] => [
     { ...rollOf(side), texture },
-    stitch(
-      "glint",
-      lineOn(side, (v) => brimAt(v) + 0.08),
-    ),
-    stitch(
-      "seam",
-      lineOn(side, (v) => brimAt(v) + 0.3),
-    ),
+    stitch("glint", pastBrim(side, 0.08)),
+    stitch("seam", pastBrim(side, 0.3)),
   ];
   const inside: Panel = {
     source: flat.left,

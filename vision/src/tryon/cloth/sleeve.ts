@@ -17,7 +17,7 @@ import {
 } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
-import { middleOf, patchOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
+import { middleOf, outwardShare, patchOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
 import { type Armhole, type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
@@ -134,7 +134,7 @@ const grainOf = (
   );
   const rootShare = (fanned + OVER_SHOULDER) / (reach + OVER_SHOULDER);
   return (u, t) => {
-    const inward = side === "left" ? u : 1 - u;
+    const inward = 1 - outwardShare(side, u);
     const down =
       t <= fanned
         ? rootShare * lerp(inward * clamp(1 - inner / outer, 0, 0.8), 1, t / fanned)
@@ -196,7 +196,7 @@ export const underarm = (
   unit: number,
 ): ClothPanel => {
   const slit = outward(side) * SLIT * unit;
-  const edge = evenly(16, (t) => target(side === "left" ? 1 : 0, 0.6 * t));
+  const edge = evenly(16, (t) => target(outwardShare(side, 0), 0.6 * t));
   const parting = edge.findIndex(({ x, y }) => (x - trunk(y)[side].x) / slit > 0.5);
   const rows = edge
     .slice(0, parting < 0 ? edge.length : Math.max(2, parting))

@@ -10,7 +10,6 @@ const WHITE: Texture = { raster: { width: 2, height: 2, data: new Uint8ClampedAr
 const LINES = {
   seam: { light: 0, opacity: 0.12, width: 3.2 },
   glint: { light: 1, opacity: 0.1, width: 5 },
-  shadow: { light: 0, opacity: 0.42, width: 8 },
 };
 
 export const stitch = (line: keyof typeof LINES, path: Path): ClothPanel => {

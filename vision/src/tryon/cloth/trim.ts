@@ -1,10 +1,10 @@
-import { type Path, depthWithin } from "../../geometry/path";
+import { depthWithin, type Path } from "../../geometry/path";
 import { bothSides, direction, DOWN, outward, type Point, type Side, step } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import type { Yoke } from "./yoke";
 
 /** In pixels: how wide an edge is where cloth is trimmed. */
-export const EDGE_WIDTH = 1.6;
+const EDGE_WIDTH = 1.6;
 /** An opacity far from any edge. Being above 1, it keeps the ramp toward one steep. */
 export const UNTRIMMED = 4;
 /** How thick the fold at the top of a collar is, against its foot. */

@@ -138,7 +138,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     ],
     front: [
       ...finish.under,
-      ...cutFrom(bolt, hasFronts ? partFronts(closed, yoke, piece, form) : [closed]),
+      ...cutFrom(bolt, hasFronts ? partFronts(closed, yoke.edge, piece, form) : [closed]),
       ...(isOpen ? [] : finish.over),
       ...rolls,
     ],
