@@ -4,7 +4,8 @@ import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, spanAt, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Clothing } from "./clothing";
-import { type Neckline, type Opening, SHIRTS } from "./neckline";
+import { type Neckline, SHIRTS } from "./neckline";
+import type { Opening } from "./opening";
 
 /** A piece above its armpits, and what it is put on. */
 export type Fitting = {
