@@ -82,7 +82,7 @@ export const standAtEase = ({ pose, parts, unit }: Pick<Framed, "pose" | "parts"
   const { top, height } = boundsOf(parts.whole) ?? { top: y, height: 0 };
   return bothSides((side) => ({
     x: lerp(x, middleOf(pose.hip).x, 0.5) + (outward(side) * STANCE * unit) / 2,
-    y: clamp(top + height - HEIGHT * unit, y - 0.05 * unit, y + 0.25 * unit),
+    y: clamp(top + height - HEIGHT * unit, y - 0.15 * unit, y + 0.25 * unit),
   }));
 };
 

@@ -9,7 +9,9 @@ import {
   dot,
   otherSide,
   outward,
+  type Point,
   type Side,
+  type Sides,
   step,
   subtract,
 } from "../../geometry/point";
@@ -20,7 +22,8 @@ import { type Figure, legShareAt, limbSpanAt } from "../body/figure";
 import type { Field } from "../draw/panel";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
-import { type Flat, TUBE_RADIUS } from "./flat";
+import { TUBE_RADIUS } from "./flat";
+import type { FlatTrousers } from "./flatTrousers";
 
 type Room = { knee: number; ankle: number };
 
@@ -55,10 +58,14 @@ const PARTING = 0.014;
 /** In units: knees that hide each other are drawn this far apart in cloth, which has no shine or shape to tell them by. */
 const KNEES_APART = 0.17;
 /** In units: how far a full-length hem drops round the foot and arches over it, and the least of the foot that it leaves in sight. */
-const BREAK = { narrow: 0.015, wide: 0.13, arch: 0.06, clearance: 0.17 };
+const BREAK = { narrow: 0.015, wide: 0.13, arch: 0.055, clearance: 0.17 };
 const ROWS = 64;
 
-type LegSetting = { kind: Kind; flat: Omit<Flat, "patch">; scale: number; band: number; crotch: number; hem: number };
+/** `scale` is the figure's pixels to each of the sticker's; the rest are heights in the picture. */
+export type Sizing = { kind: Kind; flat: FlatTrousers; scale: number; band: number; crotch: number; hem: number };
+
+/** `radiusAt` and `roomAt` take the share of the way down the leg, which the hem meets at `end`. `slack` runs from 0, skin-tight, to 1. */
+type Tube = { radiusAt: (t: number) => number; roomAt: (t: number) => number; end: number; slack: number };
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
 const plumbLine = ({ legs, unit }: Figure, side: Side, room: number): Path => {
@@ -70,48 +77,56 @@ const plumbLine = ({ legs, unit }: Figure, side: Side, room: number): Path => {
   return evenly(41, (share) => pathAt([hip, knee, ankle], share));
 };
 
-/** How much lower cloth falls at each place: a hem rests on the instep, and the wider it is, from 0 to 1, the further it drops beside and behind the foot. */
+/**
+ * How much lower cloth falls at each place. A hem rests on the instep, and the wider it is, from 0 to 1, the further it
+ * drops beside and behind the foot.
+ */
 const breakOverFoot = ({ legs, pose, unit }: Figure, side: Side, width: number): Field => {
   const toToe = subtract(pose.toe[side], pathAt(legs[side].axis, 1));
   const [turn, height] = legs[side].instep ? [clamp(toToe.x / (0.3 * unit), -1, 1), toToe.y / unit] : [0, 0.25];
   const drop = lerp(BREAK.narrow, clamp(height - BREAK.clearance, BREAK.narrow, BREAK.wide), width) * unit;
   const rest = Math.min(drop, BREAK.arch * width * unit);
-  return (u, v) =>
-    drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.27 + 0.15 * Math.abs(turn)) * v ** 12;
+  return (u, v) => drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.4) * v ** 12;
 };
 
-/** One half of a pair, from waistband to hem. `slack` runs from 0, skin-tight, to 1. */
-export const legOutline = (
-  { kind, flat, scale, band, crotch, hem }: LegSetting,
-  side: Side,
-  { figure, fit, bulk }: Form,
-): { outline: Strip; slack: number; overFoot: Field } => {
-  const { unit, levels } = figure;
-  const [leg, twin] = [figure.legs[side], figure.legs[otherSide(side)]];
+const tubeOf = ({ kind, flat, scale, crotch, hem }: Sizing, side: Side, { figure, fit }: Form): Tube => {
+  const [{ unit, levels }, { radii }] = [figure, figure.legs[side]];
   const [fork, end] = [crotch, hem].map((y) => legShareAt(levels, y));
   const { knee, ankle } = MOST_ROOM_IN[kind] ?? MOST_ROOM;
-  const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(leg.radii, at / 2) + room * unit);
-  // The corners of a hem curl in as it lies, and only a cuff is really narrower.
-  const flatAt = (v: number): number => Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
+  const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(radii, at / 2) + room * unit);
+  const flatAt = (t: number): number => {
+    const v = clamp((t - fork) / (end - fork));
+    // The corners of a hem curl in as it lies, and only a cuff is really narrower.
+    return Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
+  };
   // Whatever its size, a leg that is slim at the knee is cut to cling.
-  const fullness =
-    TUBE_RADIUS *
-    scale *
-    lerp(CLING, 1, smoothStep(...SLIM_KNEE, end < 0.7 ? 1 : flatAt((0.6 - fork) / (end - fork)) / flatAt(0)));
-  const cutAt = (t: number): number =>
-    cutFactor(fit) * Math.min(seriesAt(widest, t), fullness * flatAt(clamp((t - fork) / (end - fork))));
-  const roomAt = (t: number): number => cutAt(t) - seriesAt(leg.radii, t);
+  const cling = end < 0.7 ? 1 : lerp(CLING, 1, smoothStep(...SLIM_KNEE, flatAt(0.6) / flatAt(0)));
+  const cut = evenly(
+    21,
+    (t) => cutFactor(fit) * Math.min(seriesAt(widest, t), TUBE_RADIUS * scale * cling * flatAt(t)),
+  );
+  const roomAt = (t: number): number => seriesAt(cut, t) - seriesAt(radii, t);
   const slack = smoothStep(0.01, 0.06, roomAt(lerp(fork, end, 0.65)) / unit);
+  return { radiusAt: (t) => seriesAt(cut, t), roomAt, end, slack };
+};
 
-  const line = plumbLine(figure, side, roomAt(0.5) - EASE * unit);
-  const rounded = smoothPath(line, 6);
+/** The two edges of a tube on its leg, at these shares of the way down it. */
+const hangTube = (
+  { radiusAt, roomAt, end, slack }: Tube,
+  shares: number[],
+  side: Side,
+  { figure, fit }: Form,
+): Sides<Path> => {
+  const { unit, legs } = figure;
+  const [leg, twin] = [legs[side], legs[otherSide(side)]];
   const ease = EASE * unit * Math.max(1, fit.room);
-  const shares = evenly(ROWS, (v) => legShareAt(levels, lerp(band, hem, v)));
-  const edges = bothSides((edge) => {
-    const aside = shares.map((t) => across(headingAt(rounded, clamp(t))));
+  const line = plumbLine(figure, side, roomAt(0.5) - ease);
+  const rounded = smoothPath(line, 6);
+  const asides = shares.map((t) => across(headingAt(rounded, clamp(t))));
+  return bothSides((edge) => {
+    const way = outward(edge);
     const reaches = shares.map((t, row) => {
-      const reachOf = (point: Path[number]): number =>
-        outward(edge) * dot(subtract(point, pathAt(line, t)), aside[row]);
+      const reachOf = (point: Point): number => way * dot(subtract(point, pathAt(line, t)), asides[row]);
       const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE * unit);
       // Only near the hem does it show where the leg really is.
       const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge]), smoothStep(end - 0.4, end - 0.15, t));
@@ -119,26 +134,35 @@ export const legOutline = (
       // Two legs of cloth press against each other, rather than one hiding the other.
       const toTwin = reachOf(pathAt(twin.axis, t));
       const pressed =
-        Math.max(0, cutAt(t) - Math.abs(toTwin) / 2 + PARTING * unit) * smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
+        Math.max(0, radiusAt(t) - Math.abs(toTwin) / 2 + PARTING * unit) *
+        smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
       // Spare cloth hangs on the under side of a leg that slants.
-      const sagging =
-        Math.max(0, roomAt(t)) * clamp(4 * outward(edge) * aside[row].y, -0.4, 0.4) * smoothStep(1, 0.6, t);
-      const loose = cutAt(t) + sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
+      const sagging = Math.max(0, roomAt(t)) * clamp(4 * way * asides[row].y, -0.4, 0.4) * smoothStep(1, 0.6, t);
+      const loose = radiusAt(t) + sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
       return Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, smoothStep(-0.05, Math.min(end, 0.4), t)));
     });
-    // All but the tightest cloth bridges the hollows above and below the calf.
-    const [taut, stiffness] = [tautOver(reaches), kind === "leggings" ? 0.2 : lerp(0.75, 0, slack)];
+    // Close cloth bridges the hollows above and below the calf.
+    const taut = tautOver(reaches);
     return shares.map((t, row) => {
+      const reach = lerp(reaches[row], taut[row], lerp(0.6, 0, slack) * smoothStep(0.35, 0.6, t));
       const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.6 * bell(t, 0.5, 0.08) + bell(t, 0.94, 0.1));
-      const reach = lerp(reaches[row], taut[row], stiffness * smoothStep(0.35, 0.6, t));
-      return step(
-        pathAt(line, t),
-        aside[row],
-        outward(edge) * (reach + bunching * noise(15 * t, flat.length + 1.7 * outward(edge) + 5 * outward(side))),
-      );
+      return step(pathAt(line, t), asides[row], way * (reach + bunching * noise(15 * t, line[0].x + end + 1.7 * way)));
     });
   });
+};
 
+/** One half of a pair, from waistband to hem. */
+export const legOutline = (
+  sizing: Sizing,
+  side: Side,
+  form: Form,
+): { outline: Strip; slack: number; overFoot: Field } => {
+  const [{ band, crotch, hem }, { figure, bulk }] = [sizing, form];
+  const { unit, levels } = figure;
+  const tube = tubeOf(sizing, side, form);
+  const { roomAt, end, slack } = tube;
+  const shares = evenly(ROWS, (v) => legShareAt(levels, lerp(band, hem, v)));
+  const edges = hangTube(tube, shares, side, form);
   const rows = shares.map((t, row) => {
     const v = row / (ROWS - 1);
     const y = lerp(band, hem, v);

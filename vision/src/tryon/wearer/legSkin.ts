@@ -19,7 +19,7 @@ import { paintSwatch } from "./swatch";
 const FOOT_EDGE = 0.011;
 /** In units for the whole length of a leg: how fast an ankle widens into its foot. */
 const ANKLE_FLARE = 0.6;
-const NEARER_SHADOW = { strength: 0.45, lift: 0.04 };
+const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
 /** Cloth keeps the sky from the skin under it, which loses these shares of each colour, fading over `reach` units. */
 const UNDER_HEM = { loss: [0.17, 0.2, 0.21], reach: 0.33 };
 
@@ -37,7 +37,7 @@ const shadeUnder = (hem: number, layer: Layer, { figure, zoom }: Scene): Layer =
 const keptInstep = (side: Side, hems: OldHems, { legs }: Figure): Span | null => {
   const [leg, twin] = [legs[side], legs[otherSide(side)]];
   const instep = leg.instep ?? twin.instep;
-  if (!instep || [instep.left, middleOf(instep), instep.right].every(hems.isTakenOff)) return null;
+  if (!instep || hems.isTakenOff(middleOf(instep))) return null;
   const [to, from] = [leg, twin].map(({ axis }) => pathAt(axis, 1));
   return (
     leg.instep ??

@@ -1,0 +1,95 @@
+import type { Rung } from "../../anatomy/anatomy";
+import { march } from "../../geometry/path";
+import {
+  between,
+  bothSides,
+  type Covers,
+  direction,
+  distance,
+  otherSide,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+  step,
+  UP,
+} from "../../geometry/point";
+import { evenly, mean } from "../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../geometry/series";
+import { middleOf, type Patch, patchOf, type Span, spanOf, widthOf } from "../../geometry/strip";
+import { backHemDepth } from "./backHem";
+import type { Clothing } from "./clothing";
+import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
+
+/** As a share of the waist's width: how far a hem may curve out past its corners. */
+const HEM_REACH = 0.16;
+/** Against the rise. */
+const SHORT_LEGS = 0.3;
+
+export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
+
+type Half = { seat: Patch; leg: Patch };
+
+/** A pair as it lies in its photo. However unevenly they lay, both legs have one `length` and one width. */
+export type FlatTrousers = Omit<Flat, "patch"> & {
+  waist: number;
+  /** From the waistband to the crotch. */
+  rise: number;
+  halves: Sides<Half>;
+};
+
+/** One half of the seat, from the waistband down to where `leg` begins. */
+const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side, isCloth: Covers): Patch => {
+  const thigh = { left: leg.patch(0, 0), right: leg.patch(1, 0) };
+  const ontoCloth = (from: Point, to: Point): Point =>
+    step(
+      from,
+      direction(from, to),
+      2 + march(from, direction(from, to), 0.3 * distance(from, to), (x, y) => !isCloth(x, y)),
+    );
+  // Of a pair that is folded in half, all that shows is one side.
+  const isFolded = distance(legs.left[0].outer, legs.right[0].outer) === 0;
+  const [hip, front] = isFolded ? [waist.left, waist.right] : [waist[side], waistFront];
+  const fly = ontoCloth(front, thigh[otherSide(side)]);
+  const straight = patchOf([spanOf(side, ontoCloth(hip, middleOf(thigh)), fly), thigh]);
+  // The front of a waistband sags in a curve, above which lies the inside of its back.
+  const sag = isFolded ? 0 : Math.max(0, fly.y - middleOf(waist).y);
+  const outerU = side === "left" ? 0 : 1;
+  const away = direction(fly, hip);
+  // The hip curves out past the straight line, and may bear a stripe.
+  const bulges = smoothSeries(
+    evenly(9, (v) => (v > 0 && v < 1 ? 0.8 * march(straight(outerU, v), away, 0.3 * widthOf(thigh), isCloth) : 0)),
+    1,
+  );
+  return (u, v) => {
+    const inward = Math.abs(u - outerU);
+    const { x, y } = step(straight(u, v), away, seriesAt(bulges, v) * (1 - inward));
+    return { x, y: y + sag * inward * (1.3 - inward) * (1 - v) };
+  };
+};
+
+export const flatTrousers = ({ silhouette, size, bolt }: Clothing, cut: TrouserCut): FlatTrousers => {
+  const { waist, legs } = cut;
+  const isCloth = coveredBy(silhouette, size);
+  const tubes = bothSides((side) => flatTube(legs[side], side));
+  const rise = distance(middleOf(waist), between(legs.left[0].inner, legs.right[0].inner));
+  const length = Math.max(tubes.left.length, tubes.right.length);
+  const halves = bothSides((side): Half => {
+    const seat = flatSeat(cut, tubes[side], side, isCloth);
+    const leg = toItsEnd(tubes[side], HEM_REACH * widthOf(waist), isCloth);
+    if (length > SHORT_LEGS * rise) return { seat, leg };
+    const inward = (u: number): number => (side === "left" ? u : 1 - u);
+    const depthAt = backHemDepth((share) => leg(inward(share), 1), tubes[side].widthAt(1), bolt);
+    return {
+      seat: (u, v) => step(seat(u, v), UP, v * v * depthAt(inward(u))),
+      leg: (u, v) => step(leg(u, v), UP, depthAt(inward(u))),
+    };
+  });
+  return {
+    waist: widthOf(waist),
+    rise,
+    length,
+    widthAt: (v) => mean(SIDES.map((side) => tubes[side].widthAt(v))),
+    halves,
+  };
+};

@@ -1,0 +1,34 @@
+import { SIDES } from "../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { type Span, widthOf } from "../../geometry/strip";
+
+/** The share of its light that each leg loses where they meet, and within how many units. */
+const CREASE = { near: { depth: 0.3, reach: 0.035 }, far: { depth: 0.62, reach: 0.1 } };
+/** In units: legs that are further apart do not shade each other. */
+const OUT_OF_REACH = 0.05;
+/** The light on a leg that crosses behind the other. */
+const BEHIND = 0.72;
+
+type Row = Record<keyof typeof CREASE, Span>;
+
+/**
+ * The light at each place across one leg. Without the shadow where they meet, legs that touch would read as a skirt.
+ * `parted` runs from 0 on the seat to 1 below the crotch.
+ */
+export const lightAcross = (
+  leg: keyof Row,
+  { near, far }: Row,
+  parted: number,
+  unit: number,
+): ((x: number) => number) => {
+  const { depth, reach } = CREASE[leg];
+  const creases = SIDES.map((edge) => near[edge].x).map((at) => ({
+    at,
+    dark: depth * parted * smoothStep(-OUT_OF_REACH * unit, 0, Math.min(at - far.left.x, far.right.x - at)),
+  }));
+  const hidden = (Math.min(near.right.x, far.right.x) - Math.max(near.left.x, far.left.x)) / widthOf(far);
+  const open = leg === "near" ? 1 : lerp(1, BEHIND, smoothStep(0.08, 0.5, hidden));
+  return (x) =>
+    open *
+    creases.reduce((light, { at, dark }) => light - dark * clamp(1 - Math.abs(at - x) / (reach * unit)) ** 1.6, 1);
+};
