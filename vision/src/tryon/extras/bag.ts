@@ -1,8 +1,8 @@
 import { type Box, wholeOf } from "../../geometry/box";
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
 import { across, between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
-import { clamp, lerp, offCentre, smoothStep } from "../../geometry/scalar";
-import { boxPatch, middleOf, type Patch, spanAt } from "../../geometry/strip";
+import { clamp, lerp, offCentre } from "../../geometry/scalar";
+import { boxPatch, middleOf, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
@@ -14,13 +14,10 @@ import { findSwatch } from "./swatch";
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 27, shoulderBag: 22, clutch: 21, backpack: 35 };
 /** In centimetres. */
-const LONGEST_DROP = 58;
+const [LEAST_DROP, LONGEST_DROP] = [8, 58];
 const STRAP_WIDTH = 1.8;
-const PADDED_STRAP = 5;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
 const TURNED = { width: 0.84, farEdge: 0.94 };
-/** As shares of its width: how far a backpack on one shoulder hangs out past the arm, and how far its top leans back in. */
-const [PEEKING, SLUNG] = [0.18, 0.25];
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
 const HANDLES = { long: 1.25, none: 0.12 };
 
@@ -64,91 +61,62 @@ const onShoulder = (scene: Scene, side: Side, share: number): Point => {
   return { x, y: y - centimetreOf(scene) };
 };
 
-const turnedBag = ({ mask, kind }: Prop, box: Box, side: Side): Panel => ({
+const turnedBag = ({ mask }: Prop, box: Box, side: Side): Panel => ({
   source: boxPatch(wholeOf(mask)),
-  target: (u, v) =>
-    boxPatch(box)(
-      u - (kind === "backpack" ? outward(side) * SLUNG * (1 - v) ** 2 : 0),
-      v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u),
-    ),
-  turn: (u) => 0.25 * outward(side) + 0.4 * offCentre(u),
-  exposure: (_u, v) => lerp(1.04, 0.88, v ** 2),
+  target: (u, v) => boxPatch(box)(u, v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u)),
+  turn: (u) => 0.2 * outward(side) + 0.6 * offCentre(u),
+  exposure: (_u, v) => lerp(0.96, 0.72, v ** 2),
 });
 
-/** `widths` are those at its two ends, in pixels, and `slope` is that of the shoulder that it comes over. */
-const strapAlong = (through: Point[], widths: [number, number], material: Patch, slope = 0): Panel => {
-  const path = smoothPath(resamplePath(through, 20), 4);
+/** A strap of the bag's own material. `widths` are those at its two ends, in pixels. */
+const strapAlong = (through: Point[], widths: [number, number], { mask }: Prop): Panel => {
+  const [path, material] = [smoothPath(resamplePath(through, 20), 3), boxPatch(findSwatch(mask))];
   return {
     source: (u, v) => material(lerp(0.15, 0.2, u), lerp(0.5, 0.8, v)),
-    target: (u, v) => {
-      const aside = (u - 0.5) * lerp(...widths, v ** 2);
-      return step(step(pathAt(path, v), across(headingAt(path, v)), aside), DOWN, slope * aside * (1 - v));
-    },
+    target: (u, v) => step(pathAt(path, v), across(headingAt(path, v)), (u - 0.5) * lerp(...widths, v ** 2)),
     turn: (u) => 0.85 * offCentre(u),
-    exposure: (_u, v) => lerp(1.25, 0.95, smoothStep(0, 0.4, v)),
+    exposure: () => 0.88,
   };
 };
 
-/** By its handles, from a free hand or the shoulder. Otherwise on a strap of its own material. */
+/** By its handles, from a free hand or the shoulder. Otherwise across the body, on a strap. */
 export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
-  const side = sidesByEase(scene)[earlier];
-  const bag = measureBag(prop, cm);
+  const [side, bag, strap] = [sidesByEase(scene)[earlier], measureBag(prop, cm), STRAP_WIDTH * cm];
   const hungFrom = ({ x, y }: Point): Box => ({
     ...bag,
     left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width),
     top: y,
   });
-  const carried = (box: Box, straps: Panel[] = []): Outcome => ({
-    placed: [
-      ...straps.map((strap) => ({
-        depth: "outer" as const,
-        layer: paint(strap, prop.filled, scene),
-        shadow: { strength: 0.4, lift: 0.01 },
-      })),
-      {
-        depth: bag.style === "backpack" ? "behind" : "outer",
-        layer: paint(turnedBag(prop, box, side), prop.cutOut, scene),
-        shadow: { strength: 0.5, lift: 0.04 },
-      },
-    ],
-  });
+  const carried = (box: Box, straps: Panel[] = []): Outcome["placed"] =>
+    [
+      ...straps.map((each) => ({ layer: paint(each, prop.filled, scene), shadow: { strength: 0.5, lift: 0.012 } })),
+      { layer: paint(turnedBag(prop, box, side), prop.cutOut, scene), shadow: { strength: 0.7, lift: 0.05 } },
+    ].map((stacked) => ({ ...stacked, depth: "outer" }));
 
-  const { axis } = figure.arms[side];
-  if (bag.style === "shoulderBag") return carried(hungFrom(onShoulder(scene, side, 0.6)));
-  if (bag.style === "handbag" && hangsFree(scene, side)) {
+  if (bag.style === "shoulderBag") return { placed: carried(hungFrom(onShoulder(scene, side, 0.6))) };
+  if (bag.style !== "clutch" && hangsFree(scene, side)) {
     const grip = gripOf(side, scene);
-    return { ...carried(hungFrom(grip)), grips: [grip] };
+    // The loop on top of a backpack seldom stands up for its photo.
+    const lacking = Math.max(0, LEAST_DROP * cm - bag.bodyTop);
+    const [from, to] = [-3, 3].map((aside) => ({ x: grip.x + aside * cm, y: grip.y + (LEAST_DROP + 3) * cm }));
+    const loop = lacking > cm ? [strapAlong([from, grip, to], [strap, strap], prop)] : [];
+    return { placed: carried(hungFrom(step(grip, DOWN, lacking)), loop), grips: [grip] };
   }
-
-  const material = boxPatch(findSwatch(prop.mask));
-  // A strap turns edge on where it goes round the back.
-  const flankAt = (share: number): Point =>
-    outlineAt(figure, lerp(figure.levels.waist, figure.levels.armpit, share))[side];
-  if (bag.style === "backpack") {
-    const [top, chest] = [
-      step(onShoulder(scene, side, 0.5), DOWN, 0.5 * cm),
-      between(flankAt(1), middleOf(figure.outline[0]), 0.28),
-    ];
-    const box = hungFrom({ x: pathAt(axis, 0.25).x + outward(side) * PEEKING * bag.width, y: top.y + 5 * cm });
-    return carried(box, [
-      strapAlong(
-        [top, chest, flankAt(0.2)],
-        [PADDED_STRAP * cm, 0.3 * PADDED_STRAP * cm],
-        material,
-        0.45 * outward(side),
-      ),
-    ]);
-  }
+  if (bag.style === "backpack") return "noPlace";
 
   const hip = outlineAt(figure, figure.levels.hip)[side];
   const box = hungFrom({ x: hip.x - outward(side) * 0.3 * bag.width, y: hip.y - 9 * cm - bag.bodyTop });
   const [inner, outer] = [-1, 1].map((way) =>
     boxPatch(box)(0.5 + 0.38 * way * outward(side), (bag.bodyTop + 4 * cm) / box.height),
   );
-  return carried(box, [
-    strapAlong([outer, flankAt(0.1)], [STRAP_WIDTH * cm, 0], material),
-    strapAlong([onShoulder(scene, otherSide(side), 0.4), inner], [STRAP_WIDTH * cm, STRAP_WIDTH * cm], material),
-  ]);
+  // The strap's other end turns edge on as it goes round the back.
+  const flank = outlineAt(figure, lerp(figure.levels.waist, figure.levels.armpit, 0.1))[side];
+  return {
+    placed: carried(box, [
+      strapAlong([outer, flank], [strap, 0], prop),
+      strapAlong([onShoulder(scene, otherSide(side), 0.4), inner], [strap, strap], prop),
+    ]),
+  };
 };

@@ -2,6 +2,7 @@ import type { Point } from "../../geometry/point";
 import { bell, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
+import { colourBetween } from "../body/lighting";
 
 export const mixOf = (colours: Rgb[]): Rgb => {
   const channel = (at: number): number => mean(colours.map((colour) => colour[at]));
@@ -10,6 +11,15 @@ export const mixOf = (colours: Rgb[]): Rgb => {
 
 export const meanColour = (picture: Raster, points: Point[]): Rgb =>
   mixOf(points.map((point) => colourAt(picture, point)));
+
+/** The mean colour of some points, between two shares of the way from the darkest to the lightest. */
+export const toneOf = (picture: Raster, points: Point[], from: number, to: number): Rgb =>
+  colourBetween(
+    picture,
+    points.map(({ x, y }) => Math.floor(y) * picture.width + Math.floor(x)),
+    from,
+    to,
+  );
 
 export const colourGap = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
   Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);

@@ -299,11 +299,12 @@ it("fingers curl round a handle, and the hand above them stays as it is", () => 
   expect(colourAt(closed, { x: 5, y: size.height / 2 - 1 })).toEqual([255, 255, 255]);
 });
 
-it("a backpack hangs behind a shoulder, on a strap that comes over it", async () => {
-  const [strap, pack] = (await wear(extra("backpack", CAP))).placed;
-  expect([strap.depth, pack.depth]).toEqual(["outer", "behind"]);
-  expect(strap.layer.top).toBeLessThan(pack.layer.top);
-  expect(pack.layer.top).toBeLessThan(scene.figure.levels.armpit);
+it("a backpack hangs from the hand on a loop, though its photo shows none", async () => {
+  const { placed, grips } = await wear(extra("backpack", CAP));
+  const [loop, pack] = placed.map(({ layer }) => layer);
+  expect(inCentimetres(loop.top - grips[0].y)).toBeLessThan(2);
+  expect(inCentimetres(pack.top - grips[0].y)).toBeGreaterThan(3);
+  expect(loop.top + loop.height).toBeGreaterThan(pack.top);
 });
 
 it("each hand carries one bag, and a third is set beside the figure", async () => {

@@ -61,9 +61,8 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
 /** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
 export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
-  const cut = Math.min(bootTop(figure), 0.98);
-  const areUneven = cut - Math.min(legs.left.shodFrom, legs.right.shodFrom) > 0.06;
-  const isCut = (cut < TALL_BOOT || areUneven) && cut < Math.min(legs.left.realFrom, legs.right.realFrom);
+  const cut = bootTop(figure);
+  const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
   const top = hem - UNDERLAP * unit;
   return where(firm(parts.shoes), (x, y) => {
     const places = bothSides((side) => placeOn(legs[side], { x, y }));

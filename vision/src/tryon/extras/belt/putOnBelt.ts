@@ -1,14 +1,14 @@
 import { between } from "../../../geometry/point";
 import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
-import { colourAt, luminance, type Rgb } from "../../../image/raster";
+import type { Rgb } from "../../../image/raster";
 import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
 import type { Layer } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
 import { paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { meanColour } from "../colours";
+import { meanColour, toneOf } from "../colours";
 import { isUnderOuter } from "../outer";
 import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
 import { pointsOf } from "../silhouette";
@@ -42,21 +42,17 @@ const roundWaist =
     return photo(buckle + (buckle > 0.5 ? -fromBuckle : fromBuckle), v);
   };
 
-/** The mean colour of the belt between two shares of the way from its darkest pixel to its lightest. */
-const toneOf = ({ mask, sketch }: Prop, from: number, to: number): Rgb => {
-  const points = pointsOf(mask).sort((a, b) => luminance(...colourAt(sketch, a)) - luminance(...colourAt(sketch, b)));
-  return meanColour(sketch, points.slice(from * points.length, Math.ceil(to * points.length)));
-};
+const beltTone = ({ mask, sketch }: Prop, from: number, to: number): Rgb => toneOf(sketch, pointsOf(mask), from, to);
 
 /** A strap that is much paler than its belt is only one stripe of it, or the backdrop along its edge. */
 const isMisread = ({ photo }: Strap, prop: Prop): boolean => {
   const strap = meanColour(prop.sketch, evenly(25, (u) => evenly(7, (v) => photo(u, lerp(0.1, 0.9, v)))).flat());
-  return Math.min(...strap) > Math.min(...toneOf(prop, 0, 1)) + MUCH_PALER;
+  return Math.min(...strap) > Math.min(...beltTone(prop, 0, 1)) + MUCH_PALER;
 };
 
 /** A frame and its prong, for a belt whose own buckle is out of sight. */
 const plainBuckle = (prop: Prop, line: Span, scene: Scene): Layer => {
-  const [red, , blue] = toneOf(prop, 0.98, 1);
+  const [red, , blue] = beltTone(prop, 0.98, 1);
   const [cm, { x, y }] = [centimetreOf(scene), middleOf(line)];
   const loop = (middle: number, halfWidth: number, halfHeight: number): Solid => ({
     surface: (u, v) => {
@@ -96,7 +92,7 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
     exposure: (_u, v) => lerp(1.12, 0.85, v),
   };
   const layers = [
-    paint(panel, strap ? prop.filled : plain(toneOf(prop, 0.3, 0.55)), scene),
+    paint(panel, strap ? prop.filled : plain(beltTone(prop, 0.3, 0.55)), scene),
     ...(buckle === null ? [plainBuckle(prop, line, scene)] : []),
   ];
   return {

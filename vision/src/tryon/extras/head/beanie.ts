@@ -13,7 +13,7 @@ import type { Skull } from "./skull";
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
 const SMALLEST_BOBBLE = 0.12;
 /** In centimetres: how much higher its edge is on the forehead than over the ears, and how uneven its outline is. */
-const [BAND_RISE, LUMPS] = [5.4, 0.32];
+const [BAND_RISE, LUMPS] = [4.9, 0.32];
 /** How far its top leans away from the face. */
 const SLOUCH = 0.5;
 
@@ -57,7 +57,7 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
       const down = crowded(v);
       const flatWidth = (body(1, down).x - body(0, down).x) / widest;
       // The head fills out the body of the hat, but not its top or a bobble, and the knit pulls in at its edge.
-      const filled = bobble ? 0.9 * smoothStep(0.25, 0.6, flatWidth) : lerp(0.72, 0.9, down);
+      const filled = lerp(0.72, 0.9, down) * (bobble ? smoothStep(0, 0.12, down - bobble) : 1);
       const width =
         lerp(flatWidth, dome((down - bobble) / (1 - bobble)), filled) * (skull.radius + 1.1 - 0.6 * v ** 16);
       const [aside, lump] = [

@@ -1,12 +1,10 @@
 import { noise } from "../../../geometry/noise";
 import { clamp, evenly, smoothStep } from "../../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../../geometry/series";
-import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
-import { areaOf, isInside, type Mask } from "../../../image/mask";
-import { fadeLayer } from "../../draw/layer";
+import { isInside, type Mask } from "../../../image/mask";
 import type { Scene } from "../../scene";
-import type { Outcome, Prop, PutOn } from "../prop";
+import type { Prop, PutOn } from "../prop";
 import { rowsOf } from "../rows";
 import { beanie } from "./beanie";
 import { beret } from "./beret";
@@ -15,17 +13,13 @@ import { bucketHat } from "./bucketHat";
 import { cap } from "./cap";
 import { findCapByOutline, findCapFromAbove } from "./findCap";
 import type { ShapeHat } from "./hat";
-import { paintOut } from "./paintOut";
+import { takeOffOwnHat } from "./ownHat";
 import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
 const STEEP_ASPECT = 0.98;
 /** In centimetres: how far hair falls below a hat before it is as full as it was, and how far wisps of it stand out. */
 const [HAIR_FALL, WISPS] = [10, 1];
-/** In centimetres: how much wider a head was measured for wearing a hat. */
-const OWN_HAT_THICKNESS = 1;
-/** A head covering with more than this share of it below the mouth is a scarf. */
-const SCARF_SHARE = 0.05;
 
 const shapeOf = (prop: Prop): ShapeHat | null => {
   const { kind, view, mask } = prop;
@@ -58,25 +52,6 @@ const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask => {
     const beyond = Math.hypot(aside, Math.max(0, up - band)) - skull.radius - swell;
     return smoothStep(-0.3, 0.4, beyond + 0.15 * noise(3 * aside, 0.6 * up)) / parts.whole.data[index];
   });
-};
-
-/** Paints hair or skin over what is left of the person's own hat. A headscarf, which reaches the jaw, stays. */
-const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome | null => {
-  const { parts, figure, zoom } = scene;
-  const [isHair, isSkin] = [parts.hair, parts.skin].map(isInside);
-  const cover = paintOut(parts.head, (x, y) => isHair(x, y) || isSkin(x, y), scene);
-  const belowMouth = where(parts.head, (_x, y) => Number(y > middleOf(figure.pose.mouth).y));
-  if (!cover || areaOf(belowMouth) > SCARF_SHARE * areaOf(parts.head)) return null;
-  const onHead = (x: number, y: number): number => {
-    const { aside, up } = skull.fromPicture({ x, y });
-    return smoothStep(0.2, -0.2, Math.hypot(aside, Math.max(0, up - band)) - skull.radius + OWN_HAT_THICKNESS);
-  };
-  return {
-    placed: [{ depth: "head", layer: fadeLayer(cover, (x, y) => onHead(x / zoom, y / zoom)) }],
-    hides: [
-      where(parts.head, (_x, _y, index) => smoothStep(0.05, 0.3, parts.head.data[index]) / parts.head.data[index]),
-    ],
-  };
 };
 
 export const putOnHat: PutOn = (prop, scene) => {

@@ -41,7 +41,7 @@ const EAR_TO_EAR = 14.4;
 const EYES_TO_MOUTH = 6.8;
 const FOREHEAD = 4;
 const EARS_TO_EYES = 8.5;
-const RADIUS = { shaved: 7.6, thickHair: 9.2 };
+const RADIUS = { shaved: 7.6, underHat: 8.4, thickHair: 9.2 };
 
 /** Turns to the picture's right and then tips forward, in radians. */
 export const turnedBy = (turn: number, tilt: number): ((spot: HeadSpot) => HeadSpot) => {
@@ -83,8 +83,9 @@ export const measureSkull = (scene: Scene): Skull => {
   const toPicture: Skull["toPicture"] = (aside, height) => step(step(centre, right, aside * cm), up, height * cm);
   const face = fromPicture(eyes).aside;
   const turn = Math.asin(clamp(face / EARS_TO_EYES, -0.7, 0.7));
+  const wearsHat = isInside(scene.parts.head)(toPicture(0, 2 * FOREHEAD).x, toPicture(0, 2 * FOREHEAD).y);
   return {
-    radius: clamp((reach.left + reach.right) / 2, RADIUS.shaved, RADIUS.thickHair),
+    radius: clamp((reach.left + reach.right) / 2, RADIUS.shaved, wearsHat ? RADIUS.underHat : RADIUS.thickHair),
     face,
     bearingAt: (u) => (offCentre(u) * Math.PI) / 2 - turn,
     tiltedBy: (tilt) => {

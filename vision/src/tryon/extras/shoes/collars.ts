@@ -1,9 +1,9 @@
 import { march, pathAt } from "../../../geometry/path";
-import { between, bothSides, DOWN, otherSide, outward, type Side, SIDES } from "../../../geometry/point";
+import { between, bothSides, DOWN, otherSide, outward, type Side, SIDES, type Sides } from "../../../geometry/point";
 import { arch, bell, clamp, evenly, lerp, quantile, smoothStep } from "../../../geometry/scalar";
 import { seriesAt, smoothSeries, tautOver } from "../../../geometry/series";
 import { joinEdges, middleOf, type Patch, patchOf, type Span, widthOf } from "../../../geometry/strip";
-import type { Area } from "../../../image/area";
+import { type Area, where } from "../../../image/area";
 import { depthInside, shrink } from "../../../image/distance";
 import { alphaOf, isInside, sampleMask } from "../../../image/mask";
 import { spreadOpaque } from "../../../image/spread";
@@ -19,10 +19,12 @@ import { behindNearerLeg, furtherFirst, shadeAnkle, shinAt } from "./shin";
 
 /** In centimetres: how far down a collar is built, how far it stands off the leg, and how far it dips in front. */
 const COLLAR = { depth: 8, ease: 0.3, dip: 1.2 };
-/** In centimetres: how far past the leg a heel reaches, and the most that a shoe is raised to match its twin. */
-const [HEEL_REACH, MOST_RAISED] = [4.5, 5];
+/** In centimetres: how far past the leg a heel reaches, how far over the ankle a low shoe does, and how far two may differ. */
+const [HEEL_REACH, OVER_ANKLE, UNEVEN] = [4.5, 1, 0.8];
 /** In centimetres: this much of a shoe's edge has the colour or the shadow of the old hem. */
 const TINTED = 0.7;
+/** In centimetres: how far the tongue of a low shoe stands above its collar. */
+const TONGUE = 2.5;
 
 /** How far the shoe reaches out past one edge of the leg. It does not reach into the other shoe. */
 const reachPast = (shin: Span, edge: Side, twin: Span, shoes: Area, cm: number): number => {
@@ -75,6 +77,19 @@ const collarPatch = (side: Side, top: number, shoes: Area, scene: Scene): Patch 
   return (u, v) => ({ x: level(u, v).x, y: level(u, v).y + (1 - v) * COLLAR.dip * cm * (arch(u) - 0.5) });
 };
 
+/** What stands more than `spared` centimetres above the nearest collar. */
+const aboveCollars = (tops: Sides<number>, spared: number, scene: Scene): Area => {
+  const [cm, { shoes }] = [centimetreOf(scene), scene.parts];
+  const middles = bothSides((side) => middleOf(shinAt(side, tops[side], scene)).x);
+  return where(shoes, (x, y, index) => {
+    const side = Math.abs(x - middles.left) < Math.abs(x - middles.right) ? "left" : "right";
+    // Where one shoe stands before the other, its top cannot be told from that one's shaft.
+    const isShared = Math.abs(x - middles[otherSide(side)]) < HEEL_REACH * cm;
+    const top = isShared ? Math.min(tops.left, tops.right) : tops[side];
+    return clamp(top - y + (COLLAR.dip * (bell(x, middles[side], 2.5 * cm) - 0.4) - spared) * cm) / shoes.data[index];
+  });
+};
+
 /** Builds up the person's own shoes where the old hem hid them, so that both close round the leg at one height. */
 export const completeOwnShoes = (scene: Scene): Outcome => {
   const { figure, parts, zoom } = scene;
@@ -88,9 +103,14 @@ export const completeOwnShoes = (scene: Scene): Outcome => {
     smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom)) *
     smoothStep(1.5 * TINTED, 0.5 * TINTED, sampleMask(depths, x - seen.left, y - seen.top) / (cm * zoom));
 
+  // A low shoe was hidden by the hem, but the top of the taller of two boots is more likely tights.
+  const level = clamp(OVER_ANKLE * cm, Math.min(left, right), Math.max(left, right));
+  const tops = bothSides(
+    (side) =>
+      pathAt(figure.legs[side].axis, 1).y - clamp({ left, right }[side], level - UNEVEN * cm, level + UNEVEN * cm),
+  );
   const placed = furtherFirst(scene).flatMap((side): Outcome["placed"] => {
-    const top =
-      pathAt(figure.legs[side].axis, 1).y - Math.min(Math.max(left, right), { left, right }[side] + MOST_RAISED * cm);
+    const top = tops[side];
     const target = collarPatch(side, top, shoes, scene);
     const panel: Panel = {
       target,
@@ -101,5 +121,5 @@ export const completeOwnShoes = (scene: Scene): Outcome => {
     const shade = fadeLayer(shadeAnkle(side, top + cm, scene), wasHidden);
     return [shade, collar].map((layer) => ({ depth: "feet", layer: behindNearerLeg(layer, side, scene) }));
   });
-  return { placed };
+  return { placed, hides: [aboveCollars(tops, level < OVER_ANKLE * cm ? TONGUE : 0, scene)] };
 };

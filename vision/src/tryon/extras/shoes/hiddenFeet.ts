@@ -2,7 +2,9 @@ import { pathAt } from "../../../geometry/path";
 import { bothSides, otherSide, outward, type Point, type Side, SIDES } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, unionOf, where } from "../../../image/area";
+import { grow } from "../../../image/distance";
 import { areaOf } from "../../../image/mask";
+import { keepRegions } from "../../../image/regions";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
 import { drawPanel } from "../../draw/panel";
@@ -52,11 +54,14 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain flats on both. */
 export const completeFeet = (scene: Scene): Outcome => {
   const feet = bothSides((side) => footOf(side, scene));
-  const shown = bothSides((side) => areaOf(feet[side]) / centimetreOf(scene) ** 2);
+  const shown = bothSides((side) =>
+    scene.figure.legs[side].instep ? areaOf(feet[side]) / centimetreOf(scene) ** 2 : 0,
+  );
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
   if (!hidden) return completeOwnShoes(scene);
   if (shown[otherSide(hidden)] < IN_SIGHT.whole)
     return wearShoes(({ side }) => plainShoe(scene.lighting.side, outward(side)), cutOf("flats"), scene);
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
-  return { placed: [{ depth: "feet", layer }] };
+  const remnant = keepRegions(unionOf(feet.left, feet.right), (_, ofTwin) => !ofTwin, feet[otherSide(hidden)]);
+  return { placed: [{ depth: "feet", layer }], hides: [grow(remnant, 2)] };
 };

@@ -1,5 +1,4 @@
 import { dot, type Point } from "../../../geometry/point";
-import { clamp } from "../../../geometry/scalar";
 import { depthInside } from "../../../image/distance";
 import { type Mask, maskFrom, sampleMask } from "../../../image/mask";
 import { colourAt, type Rgb } from "../../../image/raster";
@@ -9,6 +8,7 @@ import type { Prop } from "../prop";
 import { pointsOf } from "../silhouette";
 import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
+import { slantOf } from "./wearable";
 
 /** A shoe with its looks. */
 export type Pictured = Shoe & {
@@ -16,20 +16,11 @@ export type Pictured = Shoe & {
   /** How many colours there are along each pixel of its sketch. */
   density: number;
   sole: Rgb;
-  /** How many radians it is turned from the camera toward the picture's right, and so how much of its side shows. */
   slant: number;
 };
 
-/** In radians: from above, a shoe shows no more of its side than this, and past `lying` it merely lies across the photo. */
-const FROM_ABOVE = { slant: 0.3, lying: 0.9 };
 /** In the pixels of a sketch. */
 const RIM = 4;
-
-const slantOf = ({ heading }: Shoe, { view }: Prop): number => {
-  const angle = Math.atan2(heading.x, heading.y);
-  if (view === "side") return angle;
-  return Math.abs(angle) > FROM_ABOVE.lying ? 0 : clamp(angle, -FROM_ABOVE.slant, FROM_ABOVE.slant);
-};
 
 /** The paler half of the rim round the toe, since the rest is its shadow. */
 const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]): Rgb => {
@@ -52,7 +43,7 @@ export const pictured = (shoe: Shoe, prop: Prop): Pictured => {
   const [left, top] = [(shoe.outline.width - prop.sketch.width) / 2, (shoe.outline.height - prop.sketch.height) / 2];
   const colourIn = ({ x, y }: Point): Rgb => colourAt(raster, { x: (x - left) * density, y: (y - top) * density });
   const lining = cutOf(prop.kind).front === "open" ? shoe.lining : largestOpening(shoe);
-  return { ...shoe, lining, colourIn, density, sole: soleColour(shoe, colourIn), slant: slantOf(shoe, prop) };
+  return { ...shoe, lining, colourIn, density, sole: soleColour(shoe, colourIn), slant: slantOf(shoe, prop.view) };
 };
 
 export const mirrored = (shoe: Pictured): Pictured => {

@@ -1,32 +1,17 @@
 import { across, dot, outward, subtract } from "../../../geometry/point";
-import { indexOfLargest, mean } from "../../../geometry/scalar";
-import { sampleMask } from "../../../image/mask";
-import type { Prop, PutOn } from "../prop";
+import { indexOfLargest } from "../../../geometry/scalar";
+import type { PutOn } from "../prop";
 import { centreOf, fullnessOf, pointsOf, stripAlong } from "../silhouette";
 import { cutOf } from "./cut";
 import { mirrored, type Pictured, pictured } from "./pictured";
 import type { Stance } from "./stance";
+import { wearableShoes } from "./wearable";
 import { wearShoes } from "./wearShoes";
 
-/** At most so many radians from the camera, with at least this share of lining. */
-const THREE_QUARTERS = { slant: 1.05, lining: 0.03 };
-/** An outline that is more hollow has a heel, or part of the other shoe, standing out of it. */
-const LEAST_FULLNESS = { boots: 0.9, others: 0.94 };
 /** A shoe that shows this share as well as its twin is not hidden by it. */
 const AS_GOOD = 0.9;
 /** In radians: toes look better turned out than in, and a shoe on the foot that it was made for. */
 const LIKING = { turnedOut: 0.15, ownFoot: 0.08 };
-
-/** Whether a shoe was seen from three quarters and above, where its opening shows and no heel stands out. */
-const showsItsTop = ({ outline, lining, heading, slant }: Pictured, { kind }: Prop): boolean => {
-  const points = pointsOf(outline);
-  return (
-    kind !== "heels" &&
-    Math.abs(slant) < THREE_QUARTERS.slant &&
-    mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining &&
-    fullnessOf(stripAlong(points, heading), heading) > LEAST_FULLNESS[kind === "boots" ? kind : "others"]
-  );
-};
 
 /** Best is a shoe that faces the camera and that the other does not hide: the larger, lower and fuller one. */
 const meritOf = ({ outline, heading, slant }: Pictured): number => {
@@ -53,8 +38,7 @@ const choicesAmong = (shoes: Pictured[]): Choice[] => {
 
 /** Each foot wears a shoe's own pixels: those of the shoe that is turned most like it. */
 export const putOnShoes: PutOn = (prop, scene) => {
-  const shoes = (prop.shoes ?? []).map((shoe) => pictured(shoe, prop));
-  const choices = choicesAmong(shoes.filter((shoe) => prop.view !== "side" || showsItsTop(shoe, prop)));
+  const choices = choicesAmong(wearableShoes(prop, prop.kind).map((shoe) => pictured(shoe, prop)));
   if (!choices.length) return "wrongAngle";
   const shoeFor = ({ side, turn }: Stance): Pictured => {
     const fits = choices.map(

@@ -21,61 +21,54 @@ export type Stance = {
 };
 
 /** In centimetres forward of the ankle. */
-export const TOE = 18;
+export const TOE = 19;
 
-const FLOOR_SLOPE = { least: 0.27, most: 0.38 };
+const FLOOR_SLOPE = { least: 0.3, most: 0.38 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
-/** In radians: how far a foot that the photo hides is turned out. */
-const AT_EASE = 0.35;
+/** A foot that the photo hides is turned out by these radians, with its toes these centimetres below its ankle. */
+const AT_EASE = { turn: 0.35, drop: 15 };
 /** In centimetres: toes that were turned any nearer to each other would stand in the same place. */
 const TOES_APART = 15;
 /** In centimetres, from knee to ankle. */
 const SHIN_LENGTH = 37;
 /** In centimetres. Any lower than the least, and the painted leg would show under the sole. */
-const ANKLE_HEIGHT = { usual: 8.5, least: 6 };
+const ANKLE_HEIGHT = { usual: 8, least: 6, most: 12 };
 
 /** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {
   const shins = SIDES.map((side) => scene.figure.legs[side].axis).map((axis) =>
     distance(pathAt(axis, 0.5), pathAt(axis, 1)),
   );
-  return clamp(Math.max(...shins) / SHIN_LENGTH, 0.93 * centimetreOf(scene), 1.08 * centimetreOf(scene));
+  return clamp(Math.max(...shins) / SHIN_LENGTH, 0.98 * centimetreOf(scene), 1.1 * centimetreOf(scene));
 };
 
-/** Stands a foot where the photo's own foot meets the floor, turned the same way. */
-export const findStance = (side: Side, { heel }: Cut, scene: Scene): Stance => {
-  const { pose, legs } = scene.figure;
-  const [ankle, twin, nearer] = [side, otherSide(side), nearerLeg(scene.figure)].map((each) =>
-    pathAt(legs[each].axis, 1),
+/** As the photo's own foot is, but clear of the other one. */
+const turnOf = (side: Side, cm: number, { figure }: Scene): number => {
+  const [ankle, twin, nearer] = [side, otherSide(side), nearerLeg(figure)].map(
+    (each) => pathAt(figure.legs[each].axis, 1).x / cm,
   );
-  const [toe, cm] = [pose.toe[side], footCentimetreOf(scene)];
-  if (!legs[side].instep)
-    return {
-      side,
-      cm,
-      ankle,
-      turn: outward(side) * AT_EASE,
-      slope: FLOOR_SLOPE.least,
-      ground: ankle.y + (ANKLE_HEIGHT.usual + heel) * cm,
-    };
-  const seen = Math.asin(clamp((toe.x - ankle.x) / (0.8 * TOE * cm), -1, 1));
-  const [apart, toTwin] = [(ankle.x - nearer.x) / cm, (twin.x - ankle.x) / cm];
-  const hidden = apart && smoothStep(BEHIND.reach, BEHIND.reach / 2, Math.abs(apart));
-  const inward = Math.asin(clamp((Math.abs(toTwin) - TOES_APART) / (2 * TOE), -0.15, 1));
-  const [least, most] = toTwin > 0 ? [-BEHIND.turn, inward] : [-inward, BEHIND.turn];
-  const turn = clamp(lerp(seen, Math.sign(apart) * BEHIND.turn, hidden), least, most);
+  const seen = Math.asin(clamp((figure.pose.toe[side].x / cm - ankle) / (0.8 * TOE), -1, 1));
+  const hidden = ankle === nearer ? 0 : smoothStep(BEHIND.reach, BEHIND.reach / 2, Math.abs(ankle - nearer));
+  const inward = Math.asin(clamp((Math.abs(twin - ankle) - TOES_APART) / (2 * TOE), -0.15, 1));
+  const [least, most] = twin > ankle ? [-BEHIND.turn, inward] : [-inward, BEHIND.turn];
+  return clamp(lerp(seen, Math.sign(ankle - nearer) * BEHIND.turn, hidden), least, most);
+};
 
-  const aboveToe = { x: lerp(toe.x, ankle.x, 0.15), y: toe.y - 3 * cm };
-  const floor = aboveToe.y + Math.max(2 * cm, march(aboveToe, DOWN, 9 * cm, isInside(scene.parts.whole)));
-  const drop = Math.max((floor - ankle.y) / cm, ANKLE_HEIGHT.usual + 2);
-  const slope = clamp((drop - ANKLE_HEIGHT.usual - heel) / TOE, FLOOR_SLOPE.least, FLOOR_SLOPE.most);
-  return {
-    side,
-    cm,
-    ankle,
-    turn,
-    slope,
-    ground: ankle.y + Math.max(drop - slope * TOE, ANKLE_HEIGHT.least + heel) * cm,
-  };
+/** The height in the picture at which the photo's own toes meet the floor. */
+const floorUnder = (side: Side, cm: number, { figure: { pose }, parts }: Scene): number => {
+  const aboveToe = { x: lerp(pose.toe[side].x, pose.ankle[side].x, 0.15), y: pose.toe[side].y - 3 * cm };
+  return aboveToe.y + Math.max(2 * cm, march(aboveToe, DOWN, 9 * cm, isInside(parts.whole)));
+};
+
+/** Stands a foot as the photo's own stands, or else at ease. */
+export const findStance = (side: Side, { heel }: Cut, scene: Scene): Stance => {
+  const { axis, instep } = scene.figure.legs[side];
+  const [ankle, cm] = [pathAt(axis, 1), footCentimetreOf(scene)];
+  const turn = instep ? turnOf(side, cm, scene) : outward(side) * AT_EASE.turn;
+  const floor = instep ? floorUnder(side, cm, scene) : ankle.y + AT_EASE.drop * cm;
+  const drop = (Math.min(floor, scene.emptyView.height - 2 * cm) - ankle.y) / cm - heel;
+  const slope = clamp((drop - ANKLE_HEIGHT.usual) / TOE, FLOOR_SLOPE.least, FLOOR_SLOPE.most);
+  const height = heel + clamp(drop - slope * TOE, ANKLE_HEIGHT.least, ANKLE_HEIGHT.most);
+  return { side, cm, ankle, turn, slope, ground: ankle.y + height * cm };
 };

@@ -4,7 +4,7 @@ import { evenly, lerp, quantile, smoothStep } from "../../../geometry/scalar";
 import { blur } from "../../../image/blur";
 import { depthInside, distanceOutside, grow, shrink } from "../../../image/distance";
 import { areaOf, type Mask, maskFrom, placeMask, resizeMask, sampleMask } from "../../../image/mask";
-import { findRegions } from "../../../image/regions";
+import { findRegions, keepRegions } from "../../../image/regions";
 import { SKETCH_SIDE } from "../prop";
 import { centreOf, pointsOf } from "../silhouette";
 
@@ -29,6 +29,7 @@ const SQUARE = { left: MARGIN, top: MARGIN, width: SKETCH_SIDE, height: SKETCH_S
 const SHOWN = { some: 0.3, whole: 0.62 };
 /** Its area over the square of its width: what is stubbier is two shoes that could not be parted. */
 const LEAST_SLIMNESS = 1.7;
+const SURE = { likelihood: 0.9, area: 60 };
 
 /** How much of the way from heel to toe a part of the photo holds. */
 const lengthShown = (part: Mask, along: Mask): number => {
@@ -58,11 +59,23 @@ const tidied = (shoe: Mask): Mask => {
   return maskFrom(shoe, (index) => smoothStep(0.48, 0.68, smooth.data[index]));
 };
 
+/** Crisp, and only in the patches that are surely lining in their middle. Skin on a toe cap is worse than none in a gap. */
+const withoutDoubts = (lining: Mask): Mask => {
+  const crisp = maskFrom(lining, (index) => smoothStep(0.3, 0.5, lining.data[index]));
+  const sure = maskFrom(lining, (index) => Number(lining.data[index] > SURE.likelihood));
+  const { data } = grow(
+    keepRegions(crisp, (_, marked) => marked > SURE.area, sure),
+    2,
+  );
+  return maskFrom(lining, (index) => crisp.data[index] * data[index]);
+};
+
 /** The shoes that a photo shows from heel to toe. */
 export const traceShoes = (maps: ShoeMaps): Shoe[] => {
   const [whole, lining, core, along] = [maps.whole, maps.lining, maps.core, maps.along].map((map) =>
     placeMask(resizeMask(map, SQUARE), SQUARE, padBox(SQUARE, MARGIN)),
   );
+  const sureLining = withoutDoubts(lining);
   const gaps = findCores(whole, core, along).map((each) => distanceOutside(each).data);
   return gaps
     .map((own) => tidied(maskFrom(whole, (at) => (gaps.every((gap) => own[at] <= gap[at]) ? whole.data[at] : 0))))
@@ -75,7 +88,7 @@ export const traceShoes = (maps: ShoeMaps): Shoe[] => {
       const ends = [points.filter((_, at) => shares[at] <= heel), points.filter((_, at) => shares[at] >= toe)];
       return {
         outline,
-        lining: maskFrom(lining, (index) => smoothStep(0.3, 0.5, lining.data[index])),
+        lining: sureLining,
         heading: direction(centreOf(ends[0]), centreOf(ends[1])),
       };
     });

@@ -1,0 +1,55 @@
+import { noise } from "../../../geometry/noise";
+import { scale } from "../../../geometry/point";
+import { lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { middleOf } from "../../../geometry/strip";
+import { where } from "../../../image/area";
+import { areaOf, isInside } from "../../../image/mask";
+import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
+import { drawPanel, type Panel } from "../../draw/panel";
+import { plain } from "../../draw/solid";
+import type { Scene } from "../../scene";
+import { toneOf } from "../colours";
+import { centimetreOf, type Outcome } from "../prop";
+import { pointsOf } from "../silhouette";
+import { paintOut } from "./paintOut";
+import type { Skull } from "./skull";
+
+/** In centimetres: how far inside a hat the head is, and where the forehead ends. */
+const [HAT_THICKNESS, HALF_FOREHEAD] = [0.5, 6];
+/** In square centimetres: with less in sight, the head may be shaved. */
+const LEAST_HAIR = 15;
+/** A head covering with more than this share of it below the mouth is a scarf. */
+const SCARF_SHARE = 0.05;
+
+/** Strands on both sides of the forehead, as dark as the person's hair is in shade. */
+const temples = (skull: Skull, scene: Scene): Layer[] => {
+  const hair = pointsOf(scene.parts.hair).map((point) => scale(point, scene.zoom));
+  if (hair.length < LEAST_HAIR * centimetreOf(scene) ** 2) return [];
+  const [asideAt, upAt] = [(u: number) => offCentre(u) * skull.radius, (v: number) => lerp(9, -7, v)];
+  const panel: Panel = {
+    source: () => ({ x: 1, y: 1 }),
+    target: (u, v) => skull.toPicture(asideAt(u), upAt(v)),
+    exposure: (u, v) => 1 + 0.35 * noise(1.1 * Math.abs(asideAt(u)) - 3 * v, 2 * v + u),
+    opacity: (u, v) => smoothStep(-0.6, 0.6, Math.abs(asideAt(u) - 0.5 * skull.face) + 0.15 * upAt(v) - HALF_FOREHEAD),
+  };
+  return [drawPanel(panel, plain(toneOf(scene.photo, hair, 0.15, 0.6)), scene)];
+};
+
+/** Paints hair or skin over what is left of the person's own hat. A headscarf, which reaches the jaw, stays. */
+export const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome | null => {
+  const { parts, figure, zoom } = scene;
+  const skin = paintOut(parts.head, isInside(parts.skin), scene);
+  const belowMouth = where(parts.head, (_x, y) => Number(y > middleOf(figure.pose.mouth).y));
+  if (!skin || areaOf(belowMouth) > SCARF_SHARE * areaOf(parts.head)) return null;
+  const layer = fadeLayer(mergeLayers([skin, ...temples(skull, scene)]), (x, y) => {
+    const { aside, up } = skull.fromPicture({ x: x / zoom, y: y / zoom });
+    const outside = Math.hypot(aside, Math.max(0, up - band)) - skull.radius + HAT_THICKNESS;
+    return opacityAt(skin, { x, y }) * smoothStep(0.2, -0.2, outside);
+  });
+  return {
+    placed: [{ depth: "head", layer }],
+    hides: [
+      where(parts.head, (_x, _y, index) => smoothStep(0.05, 0.3, parts.head.data[index]) / parts.head.data[index]),
+    ],
+  };
+};
