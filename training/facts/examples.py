@@ -9,18 +9,21 @@ from PIL import Image, ImageOps
 
 from common.splits import garment_photos, street_photos
 from facts.alter import alter, recolour
+from facts.cobbler import remake, remakes_of
 from facts.drawn import DRAWINGS, draw_accessory
 from facts.example import Example, Random
 from facts.labels import NOT_WEARABLE, Labels, best, category_of, read_labels
-from facts.scans import render_scan
+from facts.scans import render, surface_of
 from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, street_sticker
 from facts.tailor import close_legs, cut_into_skirt, other_hems, rehem, swing_peak
 from facts.worn import worn_examples
 
 # A kind with fewer photos than this in one sleeve length gets mirrored, recoloured copies to make up the number.
+# For a home photo only other home photos count: heels are common in the street, but look otherwise on a floor.
 ENOUGH_OF_A_CUT = 80
 MOST_COPIES = 3
 DRAWINGS_OF_A_KIND = 28
+TAKES_OF_A_REMAKE = 10
 BLANKS = 30
 # The share of each source's stickers that also appear altered, on their side, and as the whole photo.
 SHARES = {"home": (0.33, 1, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
@@ -32,8 +35,8 @@ def _cut_of(labels: Labels) -> tuple[str, str]:
 
 
 @cache
-def _cut_counts() -> Counter[tuple[str, str]]:
-    return Counter(map(_cut_of, read_labels().values()))
+def _cut_counts(at_home: bool) -> Counter[tuple[str, str]]:
+    return Counter(_cut_of(labels) for name, labels in read_labels().items() if name.startswith("home/") or not at_home)
 
 
 @cache
@@ -111,10 +114,21 @@ def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
         turns = chance.choice([1, 1, 2, 3, 3])
         turned = in_any_colour | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}
         yield Example(name, "turned", turned, partial(_turned, name, turns))
-    for copy in range(min(MOST_COPIES, int(ENOUGH_OF_A_CUT / _cut_counts()[_cut_of(labels)] - chance.random()))):
+    shortage = ENOUGH_OF_A_CUT / _cut_counts(plain.source == "home")[_cut_of(labels)]
+    for copy in range(min(MOST_COPIES, int(shortage - chance.random()))):
         yield Example(name, f"copy{copy}", in_any_colour, partial(_recoloured, name))
     if plain.source == "home":
         yield from _home_copies(name, in_any_colour)
+
+
+def _scanned(name: str, view: str, as_pair: bool, random: Random) -> Image.Image:
+    return render(surface_of(name.split("/")[1]), view, as_pair, random)
+
+
+def _remade(name: str, cut: str, random: Random) -> Image.Image:
+    shoe = remake(surface_of(name.split("/")[1]), cut, random)
+    view = random.choice(["side", "standing", "standing", "standing", "above"])
+    return alter(render(shoe, view, view != "side" or random.random() < 0.5, random), random)
 
 
 def _scan_examples(name: str, labels: Labels) -> Iterator[Example]:
@@ -124,7 +138,11 @@ def _scan_examples(name: str, labels: Labels) -> Iterator[Example]:
         seen = labels | {"turns": ["0"], "view": [view] if category in ("shoes", "head") else []}
         for take in range(2 if category else 1):
             as_pair = category == "shoes" and (take == 0 or view == "front")
-            yield Example(name, f"{view}{take}", seen, partial(render_scan, name.split("/")[1], view, as_pair))
+            yield Example(name, f"{view}{take}", seen, partial(_scanned, name, view, as_pair))
+    for remade in remakes_of(labels):
+        for take in range(TAKES_OF_A_REMAKE):
+            cut = best(remade, "shoeCut")
+            yield Example(name, f"{cut}{take}", remade, partial(_remade, name, cut))
 
 
 def _drawing(kind: str, cloth: str, random: Random) -> Image.Image:

@@ -9,17 +9,25 @@ from scipy.spatial.transform import Rotation
 
 from common.paths import WORK
 
+# Positions in metres, normals and colours of points.
+Surface = tuple[np.ndarray, np.ndarray, np.ndarray]
+
 FOLDER = WORK / "facts" / "scans"
 SIDE = 224
 POINTS = 250_000
 
 # In degrees: how far the camera is round from the toes, and how far above the floor.
-CAMERAS = {"front": ((-20, 20), (5, 32)), "above": ((-40, 40), (55, 90)), "side": ((50, 100), (0, 35))}
+CAMERAS = {
+    "front": ((-20, 20), (5, 32)),
+    "above": ((-40, 40), (55, 90)),
+    "side": ((50, 100), (0, 35)),
+    "standing": ((0, 80), (25, 65)),
+}
 
 
 @lru_cache(1)
-def _surface(name: str) -> tuple[np.ndarray, np.ndarray, np.ndarray]:
-    """Positions, normals and colours of points spread over the scan. Its lower end, a shoe's toe, points to -y."""
+def surface_of(name: str) -> Surface:
+    """Points spread over the scan. Its lower end, a shoe's toe, points to -y."""
     lines = [line.replace("/", " ").split() for line in (FOLDER / name / "model.obj").read_text().splitlines() if line]
     vertices, uvs, faces = (np.array([line[1:] for line in lines if line[0] == tag], float) for tag in ("v", "vt", "f"))
     vertices[:, :2] -= vertices[:, :2].mean(0)
@@ -36,8 +44,8 @@ def _surface(name: str) -> tuple[np.ndarray, np.ndarray, np.ndarray]:
     return points[:, :3], normals[chosen] / areas[chosen, None], texture[rows, columns]
 
 
-def render_scan(name: str, view: str, as_pair: bool, random: np.random.Generator) -> Image.Image:
-    points, normals, colours = _surface(name)
+def render(surface: Surface, view: str, as_pair: bool, random: np.random.Generator) -> Image.Image:
+    points, normals, colours = surface
     colours = colours * (0.65 + 0.45 * np.abs(normals @ [0.3, -0.6, 0.74]))[:, None]
     if as_pair:
         points = points + np.array([np.ptp(points[:, 0]) * random.uniform(0.52, 0.75), 0, 0])

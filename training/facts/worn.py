@@ -42,12 +42,18 @@ def _in_place_together(stem: str, parts: list[str], _: Random) -> Image.Image:
     return in_place(street_sticker(stem, *parts))
 
 
+def _as_one_piece(bottom: Labels) -> Labels:
+    """A top with a skirt has the shape of a dress, and with trousers that of a jumpsuit, of which there are few."""
+    return {"kind": ["dress" if best(bottom, "kind") == "skirt" else "jumpsuit"], "hem": bottom.get("hem", [])}
+
+
 def _outlined_together(stem: str, pieces: dict[str, Labels], legwear: list[str]) -> Iterator[Example]:
     worn = {part: category_of(labels) for part, labels in pieces.items() if labels["wearable"] == ["yes"]}
     for first, second in permutations(worn, 2):
         if (worn[first], worn[second]) in NEIGHBOURS:
             both = partial(_in_place_together, stem, [first, second, *(legwear if worn[second] == "bottom" else [])])
-            yield Example(f"street/{stem}-{first}+{second}", "together", {"pieces": ["two"]}, both, is_in_place=True)
+            labels = {"pieces": ["two"]} | (_as_one_piece(pieces[second]) if worn[second] == "bottom" else {})
+            yield Example(f"street/{stem}-{first}+{second}", "together", labels, both, is_in_place=True)
 
 
 def _outfit_examples(stem: str) -> Iterator[Example]:

@@ -48,6 +48,12 @@ test("sleeves, hem and warmth never contradict the kind", () => {
   });
 });
 
+test.each(["jacket", "hoodie", "coat"])("a %s whose sleeves are tucked away or out of frame has long ones", (kind) => {
+  expect(chooseFacts(readingOf({ kind: { [kind]: 1 }, sleeve: { short: 0.6, threeQuarter: 0.4 } })).sleeveLength).toBe(
+    "long",
+  );
+});
+
 test("any odds give facts that suit their category", () => {
   const readings = fc.record(
     eachAttribute(({ length }) =>

@@ -34,15 +34,15 @@ const LIMITS_OF_KIND: Record<Kind, Limits> = {
   shirt: { warmth: [1, 3] },
   blouse: { warmth: [1, 3] },
   sweater: { warmth: [3, 5] },
-  sweatshirt: { warmth: [3, 4], sleeves: PAST_THE_ELBOW },
-  hoodie: { warmth: [3, 4], sleeves: PAST_THE_ELBOW },
-  jacket: { warmth: [3, 5] },
-  denimJacket: { warmth: [3, 4] },
-  leatherJacket: { warmth: [3, 4] },
-  blazer: { warmth: [2, 4] },
+  sweatshirt: { warmth: [3, 4], sleeves: ["long"] },
+  hoodie: { warmth: [3, 4], sleeves: ["long"] },
+  jacket: { warmth: [3, 5], sleeves: ["long"] },
+  denimJacket: { warmth: [3, 4], sleeves: ["long"] },
+  leatherJacket: { warmth: [3, 4], sleeves: ["long"] },
+  blazer: { warmth: [2, 4], sleeves: PAST_THE_ELBOW },
   cardigan: { warmth: [2, 4] },
-  coat: { warmth: [4, 5], sleeves: PAST_THE_ELBOW },
-  trenchCoat: { warmth: [3, 4], sleeves: PAST_THE_ELBOW, hems: ["thigh", "knee", "calf"] },
+  coat: { warmth: [4, 5], sleeves: ["long"] },
+  trenchCoat: { warmth: [3, 4], sleeves: ["long"], hems: ["thigh", "knee", "calf"] },
   puffer: { warmth: [4, 5], sleeves: ["long"] },
   gilet: { warmth: [2, 4], sleeves: ["sleeveless"] },
   jeans: { warmth: [2, 4], hems: PAST_THE_KNEE },
@@ -81,14 +81,11 @@ export const likeliest = <T>(values: readonly T[], odds: Float32Array, allowed =
   best(allowed, (value) => odds[values.indexOf(value)]);
 
 /** A category's odds are those of all its kinds, so a piece torn between blazer and coat is still an outer. */
-const chooseCategory = (kindOdds: Float32Array, wornAs?: Category): Category =>
-  best(CATEGORIES, (category) => {
-    const odds = KINDS_BY_CATEGORY[category].reduce((sum, kind) => sum + kindOdds[KINDS.indexOf(kind)], 0);
-    return category === wornAs ? odds * WORN_AS_WEIGHT : odds;
-  });
+export const oddsOfCategory = (category: Category, reading: Reading): number =>
+  KINDS_BY_CATEGORY[category].reduce((sum, kind) => sum + reading.kind[KINDS.indexOf(kind)], 0);
 
 export const chooseFacts = (reading: Reading, wornAs?: Category): GarmentFacts => {
-  const category = chooseCategory(reading.kind, wornAs);
+  const category = best(CATEGORIES, (each) => oddsOfCategory(each, reading) * (each === wornAs ? WORN_AS_WEIGHT : 1));
   const kind = likeliest(KINDS, reading.kind, KINDS_BY_CATEGORY[category]);
   const { warmth, sleeves, hems = HEM_LENGTHS_BY_CATEGORY[category] } = LIMITS_OF_KIND[kind];
   const expectedWarmth = reading.warmth.reduce((sum, odds, index) => sum + odds * (index + 1), 0);

@@ -41,7 +41,9 @@ test.each([
   ["white-t-shirt", { category: "top", kind: "tShirt", colour: "white", warmth: 2, sleeveLength: "short" }],
   ["blue-jeans", { category: "bottom", kind: "jeans", colour: "blue", sleeveLength: null, hemLength: "ankle" }],
   ["camel-coat", { category: "outer", kind: "coat", style: "smart", sleeveLength: "long" }],
-  ["brown-loafers", { category: "shoes", colour: "brown", hemLength: null }],
+  ["black-tank-top", { kind: "tankTop", colour: "black" }],
+  ["grey-trousers", { kind: "trousers", colour: "grey" }],
+  ["brown-loafers", { category: "shoes", kind: "dressShoes", colour: "brown", hemLength: null }],
   ["mustard-beanie", { category: "head", kind: "beanie", warmth: 5 }],
   ["green-scarf", { category: "accessory", kind: "scarf" }],
 ])("files %s and leaves it upright", async (name, facts) => {

@@ -1,10 +1,10 @@
 import type { Category, GarmentFacts } from "@penderie/core";
-import { type Raster, toRaster, toSharp } from "../image/raster";
+import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
-import { chooseFacts, likeliest } from "./chooseFacts";
-import { showsCrotch } from "./crotch";
+import { chooseFacts, likeliest, oddsOfCategory } from "./chooseFacts";
+import { settleLegs } from "./crotch";
 import { readBothWays, type Reading, readSquare } from "./readSquare";
 import { inPlace, onWhite, type Outline } from "./squares";
 
@@ -25,12 +25,17 @@ const QUARTER_TURNS = [1, 2, 3];
 
 /** Each turn that is tried costs a reading, so none follows one that is this likely to be upright. */
 const SURELY_UPRIGHT = 0.9;
-/** Turning an upright piece is far worse than leaving a sideways one: a turn must multiply those odds, and reach these. */
-const WORTH_TURNING = { gain: 2, odds: 0.45 };
+/** Turning an upright piece is far worse than leaving a sideways one: a turn must gain this much, and reach these odds. */
+const WORTH_TURNING = { gain: 1.5, odds: 0.45 };
 
-const hasAWayUp = (reading: Reading): boolean => {
+/** A piece on its side that passes for upright is still hard to put in a category. */
+const clarityOf = (reading: Reading): number =>
+  reading.turns[0] * oddsOfCategory(chooseFacts(reading).category, reading);
+
+const looksUpright = (reading: Reading): boolean => {
   const { category } = chooseFacts(reading);
-  return category !== "accessory" && (category !== "shoes" || likeliest(VIEWS, reading.view) !== "above");
+  const hasAWayUp = category !== "accessory" && (category !== "shoes" || likeliest(VIEWS, reading.view) !== "above");
+  return hasAWayUp && reading.turns[0] > WORTH_TURNING.odds;
 };
 
 const readUpright = async (models: Models, sticker: Raster): Promise<{ reading: Reading; quarterTurns: number }> => {
@@ -40,12 +45,13 @@ const readUpright = async (models: Models, sticker: Raster): Promise<{ reading: 
   });
   const asItLies = await readTurned(0);
   const odds = asItLies.reading.turns;
-  const toBeat = Math.max(WORTH_TURNING.gain * odds[0], WORTH_TURNING.odds);
+  const toBeat = WORTH_TURNING.gain * clarityOf(asItLies.reading);
   let best = asItLies;
   for (const quarterTurns of QUARTER_TURNS.toSorted((a, b) => odds[b] - odds[a])) {
     if (best.reading.turns[0] >= SURELY_UPRIGHT || toBeat >= 1) break;
     const turned = await readTurned(quarterTurns);
-    if (turned.reading.turns[0] > Math.max(toBeat, best.reading.turns[0]) && hasAWayUp(turned.reading)) best = turned;
+    if (looksUpright(turned.reading) && clarityOf(turned.reading) > Math.max(toBeat, clarityOf(best.reading)))
+      best = turned;
   }
   return best;
 };
@@ -62,10 +68,7 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
   const { reading, quarterTurns } = await readUpright(models, sticker);
-  const description = describe(reading, quarterTurns);
-  const isSkirt =
-    description.facts.kind === "shorts" && !showsCrotch(await toRaster(toSharp(sticker).rotate(90 * quarterTurns)));
-  return isSkirt ? { ...description, facts: { ...description.facts, kind: "skirt" } } : description;
+  return describe({ ...reading, kind: await settleLegs(reading.kind, sticker, quarterTurns) }, quarterTurns);
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */
