@@ -16,8 +16,8 @@ const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
 const MOST_GAIN = 6;
 /** Faint cover counts only where it goes on from likely cover, as the end of a bar does. */
 const COVER = { likely: 0.3, faint: 0.2 };
-/** In the mask's pixels: less cover than this is noise. */
-const LEAST_COVER = 8;
+/** In the mask's pixels: less cover than this is a label or a knot, which a close-up would take for a hanger. */
+const LEAST_COVER = 48;
 /** A hanger's blurred edge and its shadow reach this many of the mask's pixels beyond it. */
 const SHADOW = 3;
 /** In the mask's pixels: a narrower gap between painted parts would show as a fleck, and is painted too. */

@@ -1,7 +1,7 @@
 import { clipBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
 import type { Point } from "../geometry/point";
-import { clamp, lerp, median, smoothStep } from "../geometry/scalar";
+import { clamp, lerp, median, quantile, smoothStep } from "../geometry/scalar";
 import { where, without } from "../image/area";
 import { distanceOutside, grow, shrink } from "../image/distance";
 import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask, sampleMask } from "../image/mask";
@@ -16,10 +16,19 @@ const LEAST_SHARE = 0.012;
 const [OFF_CENTRE, FADE] = [0.1, 0.05];
 /** In the mask's pixels: the two outlines differ a little, so the cloth's colours go on this far past its edge. */
 const OVERHANG = 8;
-/** In levels: two sides whose surroundings differ by more are not the same cloth. */
-const MOST_DIFFERENCE = 45;
+/** In levels: surroundings are not the same cloth if they usually differ by this much, or stray much further in places. */
+const MISMATCH = { usual: 45, stray: 60, strayShare: 0.03, perUsual: 5 };
 /** The copy is lightened or darkened by at most these factors. What looks darker still lies in the shadow of the hair. */
 const GAIN = { least: 0.94, most: 1.25 };
+
+/** From the brightness of points around a place and of their twins; null if a copy would show, such as half a placket. */
+const gainBetween = (pairs: number[][]): number | null => {
+  if (pairs.length === 0) return null;
+  const differences = pairs.map(([own, twin]) => Math.abs(own - twin));
+  const [usual, stray] = [median(differences), quantile(differences, 1 - MISMATCH.strayShare)];
+  if (usual > MISMATCH.usual || stray > MISMATCH.stray + MISMATCH.perUsual * usual) return null;
+  return clamp(median(pairs.map(([own, twin]) => (own + 1) / (twin + 1))), GAIN.least, GAIN.most);
+};
 
 /** Answers with what it painted. */
 const copyTwin = (picture: Raster, garment: Mask, hidden: Mask, place: Mask, mirror: Mirror): Mask => {
@@ -36,12 +45,10 @@ const copyTwin = (picture: Raster, garment: Mask, hidden: Mask, place: Mask, mir
 
   const rim = pointsIn(where(seen, (_x, _y, index) => Number(share.data[index] > 0)));
   const pairs = rim.map((point) => [point, mirror(point.x, point.y)].map((each) => luminance(...colourOf(each))));
-  const bounds = boundsOf(share, 0);
-  if (!bounds || !(median(pairs.map(([own, twin]) => Math.abs(own - twin))) < MOST_DIFFERENCE))
-    return createMask(place);
-  const gain = clamp(median(pairs.map(([own, twin]) => (own + 1) / (twin + 1))), GAIN.least, GAIN.most);
+  const gain = gainBetween(pairs);
+  if (gain === null) return createMask(place);
 
-  const box = clipBox(boxInPhoto(bounds, share, wholeOf(picture)), picture);
+  const box = clipBox(boxInPhoto(boundsOf(share, 0) ?? wholeOf(share), share, wholeOf(picture)), picture);
   for (let y = box.top; y < box.top + box.height; y++) {
     for (let x = box.left, at = (y * picture.width + x) * 4; x < box.left + box.width; x++, at += 4) {
       const [across, down] = [(x + 0.5) / scaleX, (y + 0.5) / scaleY];

@@ -83,13 +83,14 @@ export const settledByColour = (view: Raster, rivals: Mask[]): Mask[] => {
     });
     for (const { data } of settled) for (let index = 0; index < bins.length; index++) data[index] /= totals[index];
   }
-  // A pixel on an edge mixes two colours into a third, so only what its neighbours share counts.
+  // A pixel on an edge mixes two colours into a third, so a rival gains only where it gains the neighbours too.
   return settled.map((mask, at) => {
     const { data } = rivals[at];
     const change = boxBlur(
       maskFrom(mask, (index) => mask.data[index] - data[index]),
       2,
     ).data;
-    return maskFrom(mask, (index) => clamp(data[index] + change[index]));
+    const kept = boxBlur(mask, 1).data;
+    return maskFrom(mask, (index) => clamp(data[index] + change[index], 0, Math.max(mask.data[index], kept[index])));
   });
 };

@@ -11,6 +11,9 @@ export const sizeOf = (mask: Mask): number => Math.sqrt(areaOf(mask));
 
 export const within = (mask: Mask, limit: Mask): Mask => where(mask, (_x, _y, index) => limit.data[index]);
 
+/** How much of the mask lies within the other, from 0 to 1. */
+export const shareOf = (mask: Mask, other: Mask): number => areaOf(within(mask, other)) / areaOf(mask);
+
 export const pointsIn = ({ width, data }: Mask): Point[] => {
   const points = [];
   for (let index = 0; index < data.length; index++) {

@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { unionOf, without } from "../../image/area";
 import { areaOf, boundsOf, sampleMask } from "../../image/mask";
 import { block } from "../blocks.fixture";
+import { shareOf } from "../shapes";
 import { finishPiece } from "./finishPiece";
 
 const NONE = block(0, 0, 0, 0);
@@ -14,7 +15,6 @@ const finished = (category, whole, inFront = {}) => {
   const cloth = Object.values(inFront).reduce(without, whole);
   return finishPiece(category, { cloth, clothes: cloth, hair: NONE, arms: NONE, carried: NONE, ...inFront });
 };
-const shareOf = (place, mask) => 1 - areaOf(without(place, mask)) / areaOf(place);
 
 describe("finishPiece", () => {
   it.each([
@@ -24,6 +24,7 @@ describe("finishPiece", () => {
     ["a hand on a top's hip", "top", TORSO, { arms: block(10, 170, 85, 210) }],
     ["a hand on a skirt's hip", "bottom", TORSO, { arms: block(10, 50, 85, 90) }],
     ["a hand that hangs before a skirt", "dress", TORSO, { arms: block(30, 120, 68, 230) }],
+    ["the side of a hand", "dress", TORSO, { arms: block(30, 150, 55, 210) }],
     ["a belt", "dress", TORSO, { carried: block(45, 130, 195, 150) }],
     ["a necklace", "top", TORSO, { carried: without(block(95, 0, 145, 160), block(105, 0, 135, 150)) }],
   ])("restores and paints the cloth under %s", (_, category, whole, inFront) => {
@@ -46,6 +47,11 @@ describe("finishPiece", () => {
 
   it("paints over the shadow beside hair", () => {
     expect(sampleMask(finished("top", TORSO, { hair: block(70, 0, 100, 120) }).cover, 105, 100)).toBe(1);
+  });
+
+  it("trims the chink of backdrop beside an arm", () => {
+    const { garment } = finished("top", T_SHIRT, { arms: block(18, 110, 50, 290) });
+    expect([sampleMask(garment, 51.5, 200), sampleMask(garment, 55, 200)]).toEqual([0, 1]);
   });
 
   it("trims a tatter from the hem, but keeps a strap as thin", () => {

@@ -17,27 +17,33 @@ import { openFrontOf } from "./openFront";
 const MENDING_LENGTH = 300;
 /** In the mask's pixels: how far the outline is evened out where it was seen, and where it was guessed. */
 const EVENING = { seen: 1.5, guessed: 6 };
+/** The edge is put a little inside its middle, since its outer part is tinted by skin. */
+const EDGE = [0.42, 0.72] as const;
 /** As shares of the piece's size: how far stray hairs and shadows reach over the cloth. */
 const SHADOW = { hair: 0.06, other: 0.02 };
 /** As shares of the size: a tatter is no wider than this, and hangs at least this far below the piece's top. */
 const TATTER = { width: 0.045, below: 0.4 };
+/** In the mask's pixels: what lies this near to an arm is as often a chink of backdrop or a shadow as it is cloth. */
+const ARM_RIM = 3;
 /** A strand of hair or a slit of backdrop is too thin to be ruled out: it only makes cloth less likely than this. */
 const SLIVER = { sure: 0.7, faint: 0.9 };
 /** As a share of the piece: a smaller island of cloth, or a smaller hole whatever shows in it, is a flaw. */
-const FLAW = { island: 0.0015, hole: 0.005 };
+const LARGEST_FLAW = 0.005;
 
 /** Only straps are thin. Lower down, a thin end is the back of a cuff or a hem, seen past an arm or a leg. */
-const withoutTatters = (outline: Mask, size: number): Mask => {
-  const lastStrap = (boundsOf(outline)?.top ?? 0) + TATTER.below * size;
-  const { data } = grow(shrink(outline, (TATTER.width * size) / 2), TATTER.width * size * 0.8);
-  return where(outline, (_, y, index) => (y < lastStrap ? 1 : data[index]));
+const withoutTatters = (cloth: Mask, hidden: Mask, arms: Mask): Mask => {
+  const size = sizeOf(cloth);
+  const lastStrap = (boundsOf(cloth)?.top ?? 0) + TATTER.below * size;
+  const clear = unionOf(without(cloth, grow(without(arms, grow(hidden, ARM_RIM)), ARM_RIM)), hidden);
+  const { data } = within(clear, grow(shrink(clear, (TATTER.width * size) / 2), 0.8 * TATTER.width * size));
+  return where(unionOf(cloth, hidden), (_, y, index) => (y < lastStrap ? 1 : data[index]));
 };
 
 const evened = (outline: Mask, guessed: Mask): Mask => {
   const [fine, broad] = [blur(outline, EVENING.seen).data, blur(outline, EVENING.guessed).data];
   const near = blur(guessed, EVENING.guessed).data;
   return maskFrom(outline, (index) =>
-    smoothStep(0.35, 0.65, lerp(fine[index], broad[index], smoothStep(0.02, 0.2, near[index]))),
+    smoothStep(...EDGE, lerp(fine[index], broad[index], smoothStep(0.02, 0.2, near[index]))),
   );
 };
 
@@ -45,7 +51,7 @@ const evened = (outline: Mask, guessed: Mask): Mask => {
 export const finishPiece = (category: Category, layers: Layers): Omit<Cut, "box"> => {
   const area = areaOf(layers.cloth);
   const size = sizeOf(layers.cloth);
-  const cloth = keepRegions(firm(layers.cloth), (patch) => patch.area > FLAW.island * area);
+  const cloth = keepRegions(firm(layers.cloth), (patch) => patch.area > LARGEST_FLAW * area);
   if (!isClothing(category)) return { garment: withoutCrumbs(cloth), cover: createMask(cloth) };
 
   const coarse = (mask: Mask): Mask => resizeMask(firm(mask), fitWithin(mask, MENDING_LENGTH));
@@ -53,9 +59,9 @@ export const finishPiece = (category: Category, layers: Layers): Omit<Cut, "box"
     Object.entries({ ...layers, cloth }).map(([name, mask]) => [name, coarse(mask)]),
   ) as Layers;
   const hidden = grow(resizeMask(hiddenByWearer(category, small), cloth), 1);
-  const mended = evened(withoutTatters(unionOf(cloth, hidden), size), hidden);
+  const mended = evened(withoutTatters(cloth, hidden, layers.arms), hidden);
   const flaws = grow(
-    keepRegions(inverseOf(mended), (hole) => hole.area < FLAW.hole * area),
+    keepRegions(inverseOf(mended), (hole) => hole.area < LARGEST_FLAW * area),
     2,
   );
   const front = withoutCrumbs(unionOf(mended, flaws));
@@ -70,6 +76,6 @@ export const finishPiece = (category: Category, layers: Layers): Omit<Cut, "box"
     grow(shrink(underHair, SHADOW.other * size), SHADOW.hair * size),
   );
   if (category !== "outer") return { garment: front, cover };
-  const lining = openFrontOf(front);
+  const lining = openFrontOf(shrink(front, 1));
   return { garment: firm(blur(unionOf(front, grow(lining, 2)), EVENING.seen)), cover, lining };
 };

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { wholeOf } from "../../geometry/box";
-import { unionOf, without } from "../../image/area";
+import { unionOf, where, without } from "../../image/area";
 import { createMask, inverseOf, sampleMask } from "../../image/mask";
 import { PARTS } from "../../person/person";
 import { block, pictureOf } from "../blocks.fixture";
@@ -26,6 +26,11 @@ const sightOf = (...patches) => {
   return { box: wholeOf(view), view, parts, armShare: createMask(view) };
 };
 const wearing = (...patches) => sightOf([NECK, SKIN, "skin"], ...patches);
+const wavering = (sight, from, to) => {
+  const { parts } = sight;
+  const doubt = where(parts[from], () => 0.22);
+  return { ...sight, parts: { ...parts, [from]: without(parts[from], doubt), [to]: unionOf(parts[to], doubt) } };
+};
 
 const categoriesIn = async (sight) => (await piecesIn(sight)).map(({ category }) => category);
 const clothAt = async (sight, x, y) => {
@@ -36,7 +41,12 @@ const clothAt = async (sight, x, y) => {
 describe("piecesIn", () => {
   it("joins the parts of a cardigan that is read as two layers", async () => {
     const sight = wearing([TORSO, LILAC, "outer"], [block(50, 50, 95, 220), LILAC, "top"], [LEGS, BLACK, "bottom"]);
-    expect(await categoriesIn(sight)).toEqual(["outer", "bottom"]);
+    expect(await categoriesIn(wavering(sight, "top", "outer"))).toEqual(["outer", "bottom"]);
+  });
+
+  it("joins a top and a skirt of one cloth that may be a dress", async () => {
+    const sight = wearing([TORSO, BLACK, "top"], [LEGS, BLACK, "bottom"]);
+    expect(await categoriesIn(wavering(wavering(sight, "top", "dress"), "bottom", "dress"))).toEqual(["dress"]);
   });
 
   it("keeps the pieces of a suit apart", async () => {

@@ -10,7 +10,7 @@ import { colouredLike, settledByColour } from "../palette";
 import type { Piece } from "./pieces";
 import type { Sight } from "./sight";
 
-/** One piece, what may lie in front of it, and all the `clothes` together. */
+/** One piece, what may lie in front of it, and all that may be `clothes` of any kind. */
 export type Layers = Record<"cloth" | "hair" | "arms" | "carried" | "clothes", Mask>;
 
 const GARMENTS: Part[] = ["top", "outer", "bottom", "dress"];
@@ -56,5 +56,5 @@ export const layersOf = ({ view, parts, armShare }: Sight, piece: Piece, outfit:
   const glimpsed = anyOf(parts, WORN_UNDER[piece.category]?.filter((part) => !worn.includes(part)) ?? []);
   const cloth = without(unionOf(found, ...misread), firm(boxBlur(without(glimpsed, alike), 2)));
   const arms = where(skin, (_x, _y, index) => armShare.data[index]);
-  return { cloth, hair, arms, carried: without(things, cloth), clothes: unionOf(cloth, ...clothes) };
+  return { cloth, hair, arms, carried: without(things, cloth), clothes: unionOf(cloth, alike, ...clothes) };
 };

@@ -1,55 +1,50 @@
 import { type Category, isClothing } from "@penderie/core";
 import { type Box, boxAround, wholeOf } from "../../geometry/box";
-import { firm, unionOf } from "../../image/area";
+import { unionOf } from "../../image/area";
 import { areaOf, type Mask, placeMask } from "../../image/mask";
 import { anyOf } from "../../person/parseParts";
 import type { Part } from "../../person/person";
 import { piecesAmong } from "../../person/wornPieces";
-import { within } from "../shapes";
+import { shareOf } from "../shapes";
 import { colouredLike } from "../palette";
 import type { Sight } from "./sight";
 
 /** The mask covers the whole sight, and the box is in its pixels. */
 export type Piece = { category: Category; parts: Part[]; box: Box; mask: Mask };
 
-/** Two parts of one garment have at least these shares of their colours, and of the smaller one's rows, in common. */
-const SAME = { cloth: 0.7, rows: 0.6 };
+/** A part of a garment has the colours of the rest in at least this share of it. */
+const SAME_CLOTH = 0.75;
+/** The head wavers when it finds another garment this likely. */
+const WAVERING = 0.2;
+/** As shares of a waistband's width: the least width of the bare waist at the picture's top, and how far above that is. */
+const WAIST = { width: 0.45, height: 0.5 };
 /** Size aside, how likely each is to be the product: a shop crops the top off trousers, and hides nothing under a coat. */
 const APPEAL: Partial<Record<Category, number>> = { bottom: 0.65, outer: 2 };
 
 const appealOf = ({ mask, category }: Piece): number => areaOf(mask) * (APPEAL[category] ?? 1);
 
-/** A suit's two pieces have one cloth too, but lie one above the other. */
-const areOneGarment = ({ view, parts }: Sight, larger: Piece, smaller: Piece): boolean => {
-  const isLike = (one: Piece, other: Piece): boolean => {
-    const cloth = firm(anyOf(parts, one.parts));
-    return areaOf(within(cloth, colouredLike(view, anyOf(parts, other.parts)))) >= SAME.cloth * areaOf(cloth);
-  };
-  const beyond = boxAround(larger.box, smaller.box).height - larger.box.height;
-  const areSideBySide = beyond < (1 - SAME.rows) * smaller.box.height;
-  return (
-    [larger, smaller].every(({ category }) => isClothing(category)) &&
-    areSideBySide &&
-    isLike(larger, smaller) &&
-    isLike(smaller, larger)
-  );
+/** What two pieces would be as one garment; null if their cloths differ or, as with a suit, the head tells them apart. */
+const categoryAsOne = ({ view, parts }: Sight, larger: Piece, smaller: Piece): Category | null => {
+  if (!isClothing(larger.category) || !isClothing(smaller.category)) return null;
+  const [main, rest] = [anyOf(parts, larger.parts), anyOf(parts, smaller.parts)];
+  if (shareOf(rest, colouredLike(view, main)) < SAME_CLOTH) return null;
+  if (shareOf(rest, main) > WAVERING) return larger.category;
+  return [larger, smaller].every(({ mask }) => shareOf(mask, parts.dress) > WAVERING) ? "dress" : null;
 };
 
-/** A cardigan is often read as part top and part jacket, and shorts as part dress. The largest part takes the rest in. */
+/** A cardigan is often read as part top and part jacket, and a dress as a top and a skirt. */
 const joinedUp = (sight: Sight, pieces: Piece[]): Piece[] =>
   pieces.reduce<Piece[]>((joined, piece) => {
-    const at = joined.findIndex((larger) => areOneGarment(sight, larger, piece));
-    if (at < 0) return [...joined, piece];
-    const { category, parts, box, mask } = joined[at];
-    return joined.with(at, {
-      category,
-      parts: [...parts, ...piece.parts],
-      box: boxAround(box, piece.box),
-      mask: unionOf(mask, piece.mask),
-    });
+    for (const [at, larger] of joined.entries()) {
+      const category = categoryAsOne(sight, larger, piece);
+      if (!category) continue;
+      const [box, mask] = [boxAround(larger.box, piece.box), unionOf(larger.mask, piece.mask)];
+      return joined.with(at, { category, parts: [...larger.parts, ...piece.parts], box, mask });
+    }
+    return [...joined, piece];
   }, []);
 
-/** A dress has straps or sleeves, or else a chest and shoulders above it. A skirt has a waist no wider than itself. */
+/** Skirts and shorts are often read as dresses when the picture ends at the bare waist just above them. */
 const startsAtWaist = ({ parts, armShare }: Sight, { mask, box }: Piece): boolean => {
   const widthAt = (y: number, shareAt: (index: number) => number): number => {
     let sum = 0;
@@ -58,7 +53,7 @@ const startsAtWaist = ({ parts, armShare }: Sight, { mask, box }: Piece): boolea
   };
   const waistband = widthAt(box.top + box.height / 10, (index) => mask.data[index]);
   const belly = widthAt(0, (index) => parts.skin.data[index] * (1 - armShare.data[index]));
-  return belly > 0.45 * waistband && box.top > 0 && box.top < waistband / 2;
+  return belly > WAIST.width * waistband && box.top > 0 && box.top < WAIST.height * waistband;
 };
 
 /** The pieces that the main person in sight wears, the likeliest product first. */

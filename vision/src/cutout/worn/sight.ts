@@ -23,8 +23,12 @@ const BARE: Part[] = ["background", "hair", "skin"];
 const eachPart = (make: (part: Part) => Mask): Parts =>
   Object.fromEntries(PARTS.map((part) => [part, make(part)])) as Parts;
 
+/** What is transparent would else count as black, like many clothes. */
+const viewOnWhite = async (photo: Photo, box: Box): Promise<Raster> =>
+  toRaster(toSharp(await viewOf(photo, box, fitWithin(box, VIEW_LENGTH))).flatten({ background: "white" }));
+
 export const sightOf = async (models: Models, photo: Photo, box: Box, patches: number): Promise<Sight> => {
-  const view = await viewOf(photo, box, fitWithin(box, VIEW_LENGTH));
+  const view = await viewOnWhite(photo, box);
   const parse = await parseParts(models, view, wholeOf(view), patches);
   return { ...parse, box, view: await resizeRaster(view, parse.armShare) };
 };
@@ -44,7 +48,7 @@ const withSecondOpinion = (parts: Parts, { garment, cover }: Cut): Parts => {
 
 /** Looks again at a box within the first sight. It is mirrored, so that the two are seldom wrong in the same place. */
 export const closerSight = async (models: Models, photo: Photo, first: Sight, box: Box): Promise<Sight> => {
-  const view = await viewOf(photo, box, fitWithin(box, VIEW_LENGTH));
+  const view = await viewOnWhite(photo, box);
   const second = await parseParts(models, await toRaster(toSharp(view).flop()), wholeOf(view), CLOSE_UP.patches);
   const merge = (far: Mask, mirrored: Mask): Mask => {
     const before = reframeMask(far, first.box, box, mirrored).data;
