@@ -16,8 +16,8 @@ const BUST = {
   shoulder: { x: 0.32, y: 0 },
   armpit: { x: 0.29, y: 0.22 },
 };
-/** Powers of the average's shading. An average has fainter bones than any one person, and more sky than a room has. */
-const CONTRAST = { light: 0.55, bones: 1.35 };
+/** How much of the average's shading is used. An average has fainter bones than any one person, and more sky than a room has. */
+const CONTRAST = { light: 0.6, bones: 1.35 };
 /** A flash or a window ahead leaves little shade under the jaw. */
 const SHADE_CONTRAST = { flat: 0.45, hard: 0.8 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
@@ -45,16 +45,16 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const onNeck = smoothStep(NOTCH + 0.03, BUST.neckBase.y + 0.03, y + 4 * x * x);
     const notch = bell(x, 0, 0.02) * bell(y, NOTCH, 0.018);
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
-    const shading =
-      broad ** (broad < 1 ? shade : CONTRAST.light) *
-      bones ** (CONTRAST.bones * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x)));
+    const relief = (bones - 1) * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x));
+    const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * (1 + CONTRAST.bones * relief);
     return {
       faceX: lerp(
         trunkTurn * lerp(0.4, 0.85, smoothStep(0.1, 0.35, y)),
         clamp(x / BUST.neckBase.x, -0.85, 0.85),
         onNeck,
       ),
-      faceY: 0,
+      // What is light in the average faces the sky, and on dark skin gleams.
+      faceY: -1.6 * relief,
       exposure: shading * (1 - 0.1 * notch - 0.4 * navel),
       tint: [1, 1, 1],
     };

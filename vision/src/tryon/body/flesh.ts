@@ -109,13 +109,13 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
-/** In colour levels, on the darkest skin. */
-const GLOSS = 21;
+/** In colour levels, on the darkest skin: its highlight, and the share of that which a tone holds already. */
+const GLOSS = { peak: 30, inTone: 0.22 };
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form. */
 const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): number =>
-  GLOSS * bell(faceX, 0.3 * side, 0.3) * bell(faceY, -0.3, 0.45) * (1 - luminance(...tone) / 255);
+  GLOSS.peak * (bell(faceX, 0.3 * side, 0.26) * bell(faceY, -0.3, 0.4) - GLOSS.inTone) * (1 - luminance(...tone) / 255);
 
 /** The tone of skin that has this colour where it faces the camera. */
 export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>

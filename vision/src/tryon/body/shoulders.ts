@@ -84,14 +84,12 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
   return { top: spanAround(head, 0.94 * radius), base: spanAround(foot, 1.1 * radius) };
 };
 
-/** `radius` is that of the top of the arm. The old silhouette corrects it, within what padding could explain. */
+/** `radius` is that of the top of the arm. The silhouette is believed where it is skin rather than padding. */
 export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: number): Point => {
   const joint = pose.shoulder[side];
   const along = shoulderLine(pose);
   const upAndOut = direction(joint, step(step(joint, across(along), 1), along, 0.42 * outward(side)));
-  return step(
-    joint,
-    upAndOut,
-    clamp(march(joint, upAndOut, 2 * radius, isInside(parts.whole)), 0.6 * radius, 0.76 * radius),
-  );
+  const toEdge = march(joint, upAndOut, 2 * radius, isInside(parts.whole));
+  const isBare = isInside(parts.skin)(joint.x + outward(side) * 0.5 * radius, joint.y - 0.3 * radius);
+  return step(joint, upAndOut, clamp(toEdge, 0.6 * radius, (isBare ? 1.1 : 0.76) * radius));
 };

@@ -6,7 +6,7 @@ import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
-import { distanceOutside, grow, shrink } from "../../image/distance";
+import { distanceOutside, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
@@ -30,9 +30,9 @@ export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
-const SPREADS = [0.85, 1.22] as const;
+const SPREADS = [0.85, 1.25] as const;
 /** In units: how far the look of real skin carries into painted skin. */
-const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.33 };
+const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.45 };
 /** Skin under the jaw or hair loses this share of its light, within this many units of it. */
 const HEAD_SHADE = { loss: 0.42, reach: 0.04 };
 /** The share of an arm over which its shading takes over from that of the bust. */
@@ -103,7 +103,10 @@ export const paintSkin = (
 ): SkinTextures => {
   const { unit, levels } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
-  const litSkin = without(shrink(parts.skin, 2), grow(covered, 0.5 * HEM_SHADOW * unit));
+  const toCloth = distanceOutside(covered);
+  const litSkin = where(shrink(parts.skin, 2), (_x, _y, index) =>
+    Number(toCloth.data[index] > 0.5 * HEM_SHADOW * unit),
+  );
   const isSkin = passesFor(seen);
   const belowJaw = belowJawOf(figure);
   const face = where(without(parts.skin, parts.arms), (x, y) => Number(y < levels.armpit && belowJaw({ x, y }) < 0));
@@ -130,8 +133,9 @@ export const paintSkin = (
         colour.map((value, channel) => (EVEN * shown[channel]) / value),
         index * 4,
       );
-      // A watch or a necklace counts as skin but should not tint it. A foot can lie in any shade.
-      known.data[index] = at.y > levels.knee || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
+      // A watch or a necklace counts as skin but should not tint it. A foot or an elbow can lie in any shade.
+      const isUnadorned = at.y > levels.knee || (part === "arm" && v < 0.6);
+      known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
     const length = pathLength(evenly(5, (v) => patch(0.5, v)));
     meetRealSkin(painted, ratios, known, (CARRY[part] * unit * size.height) / length);
@@ -157,7 +161,11 @@ export const paintSkin = (
       return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
     });
   });
-  const belowFace = where(otherSkin, (x, y) => smoothStep(0, 0.02, belowJaw({ x, y })));
+  // A collar stands off the throat, and shades more of it than a hem does of a limb.
+  const belowFace = where(
+    otherSkin,
+    (x, y, index) => Number(toCloth.data[index] > 0.85 * HEM_SHADOW * unit) * smoothStep(0, 0.02, belowJaw({ x, y })),
+  );
   return {
     arms,
     hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),

@@ -111,7 +111,9 @@ export const tonesOf = (
   const bareArms = where(skin.arms, (x, y) =>
     Number(shown.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit)),
   );
-  const throat = localTone(view, bareNeck, seen, unit);
+  const bareChest = where(bareNeck, (_x, y) => Number(y > middleOf(neck.base).y + 0.08 * unit));
+  const face = localTone(view, bareNeck, seen, unit);
+  const throat = blend(face, localTone(view, bareChest, face, unit), 0.6);
   const unseenLeg = blend(atLegs(seen), seen, smoothStep(0, TWO_HANDS / 2, areaOf(bareLegs) / unit ** 2));
   const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, unseenLeg, unit)];
   return {

@@ -100,10 +100,12 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
     const { t, outside, leeway } = placePastHem(arm, point, unit);
     const radius = seriesAt(arm.radii, t);
     if (radius + outside > gapToPose(point, otherSide(side), pose) || isInSleeve(cuff, point, t, unit)) return 0;
-    const room = lerp(0.6 * radius, besideWrist, smoothStep(0.8, 1, t));
+    const room = lerp(0.4 * radius, besideWrist, smoothStep(0.8, 1, t));
     const isOnArm = clamp((isAllBare ? room : Math.min(room, leeway)) - outside);
     const clearance = hems.clearance(index, HEM_SHADOW * lerp(1, 0.6, t));
-    return isOnArm * realArmShare(arm, t) * lerp(1, clearance, smoothStep(0.1, -0.2, outside / radius));
+    // An outline that lay on the old clothes is still the arm's, but at the shoulder it is only an old armhole.
+    const melts = Math.max(smoothStep(0.1, -0.2, outside / radius), smoothStep(0.24, 0.14, t));
+    return isOnArm * realArmShare(arm, t) * lerp(1, clearance, melts);
   };
   const skin = where(withoutRim(scene.parts.arms), (x, y, index) =>
     (isOnHand({ x, y }) ? shareOfHand : shareOfArm)({ x, y }, index),

@@ -43,10 +43,9 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
     Number(isShown(x / zoom, y / zoom)),
   );
   const realTrunk = where(otherSkin, (x, y, index) => {
-    const onNeck =
-      smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y) * hems.clearance(index, HEM_SHADOW);
+    const onNeck = smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
     return (
-      hems.clearance(index, 0.6 * HEM_SHADOW) * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
+      hems.clearance(index, HEM_SHADOW) ** 2 * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
   });
   // Background in the middle of the chest is a misread patch of the old clothes.
