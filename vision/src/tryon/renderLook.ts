@@ -9,6 +9,7 @@ import { fitFor, fixReasonsFor } from "./cloth/fit";
 import { coversHips } from "./cloth/hem";
 import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
+import { hasNewShoes } from "./extras/shoes/wearable";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
 import { inNewShoes } from "./wearer/newFooting";
@@ -35,11 +36,8 @@ const sortPieces = (pieces: LookPiece[], stage: Stage): { clothing: Promise<Clot
 export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; worn: Worn[]; extras: Extras }> => {
   const asPhotographed = await setStage(request);
   const { clothing, extras } = sortPieces(request.pieces, asPhotographed);
-  const isShod = extras.some(
-    ({ facts, view, shoes }) => facts.category === "shoes" && view !== "side" && shoes?.length,
-  );
   const hasNewHem = request.pieces.some(({ facts }) => coversHips(facts.category));
-  const stage = isShod && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
+  const stage = hasNewShoes(extras) && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
   const outfit = outfitOf(request);
   const putOn = (unfolded: Clothing[]): { figure: Figure; worn: Worn[] } => {
     const on = (figure: Figure) => ({ figure, worn: dress(figure, unfolded, fitFor(outfit, request.fix)) });

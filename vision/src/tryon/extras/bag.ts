@@ -61,9 +61,13 @@ const onShoulder = (scene: Scene, side: Side, share: number): Point => {
   return { x, y: y - centimetreOf(scene) };
 };
 
-const turnedBag = ({ mask }: Prop, box: Box, side: Side): Panel => ({
+/** On a strap, the corner that is toward the body is pulled up by `tilt` of its width. */
+const turnedBag = ({ mask }: Prop, box: Box, side: Side, tilt: number): Panel => ({
   source: boxPatch(wholeOf(mask)),
-  target: (u, v) => boxPatch(box)(u, v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u)),
+  target: (u, v) => {
+    const { x, y } = boxPatch(box)(u, v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u));
+    return step({ x, y }, { x: (0.5 - v) * box.height, y: (u - 0.5) * box.width }, tilt * outward(side));
+  },
   turn: (u) => 0.2 * outward(side) + 0.6 * offCentre(u),
   exposure: (_u, v) => lerp(0.96, 0.72, v ** 2),
 });
@@ -89,10 +93,10 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
     left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width),
     top: y,
   });
-  const carried = (box: Box, straps: Panel[] = []): Outcome["placed"] =>
+  const carried = (box: Box, straps: Panel[] = [], tilt = 0): Outcome["placed"] =>
     [
       ...straps.map((each) => ({ layer: paint(each, prop.filled, scene), shadow: { strength: 0.5, lift: 0.012 } })),
-      { layer: paint(turnedBag(prop, box, side), prop.cutOut, scene), shadow: { strength: 0.7, lift: 0.05 } },
+      { layer: paint(turnedBag(prop, box, side, tilt), prop.cutOut, scene), shadow: { strength: 0.7, lift: 0.05 } },
     ].map((stacked) => ({ ...stacked, depth: "outer" }));
 
   if (bag.style === "shoulderBag") return { placed: carried(hungFrom(onShoulder(scene, side, 0.6))) };
@@ -109,14 +113,18 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const hip = outlineAt(figure, figure.levels.hip)[side];
   const box = hungFrom({ x: hip.x - outward(side) * 0.3 * bag.width, y: hip.y - 9 * cm - bag.bodyTop });
   const [inner, outer] = [-1, 1].map((way) =>
-    boxPatch(box)(0.5 + 0.38 * way * outward(side), (bag.bodyTop + 4 * cm) / box.height),
+    boxPatch(box)(0.5 + 0.34 * way * outward(side), (bag.bodyTop + 4 * cm) / box.height),
   );
   // The strap's other end turns edge on as it goes round the back.
   const flank = outlineAt(figure, lerp(figure.levels.waist, figure.levels.armpit, 0.1))[side];
   return {
-    placed: carried(box, [
-      strapAlong([outer, flank], [strap, 0], prop),
-      strapAlong([onShoulder(scene, otherSide(side), 0.4), inner], [strap, strap], prop),
-    ]),
+    placed: carried(
+      box,
+      [
+        strapAlong([outer, flank], [strap, 0], prop),
+        strapAlong([onShoulder(scene, otherSide(side), 0.4), inner], [strap, strap], prop),
+      ],
+      0.12,
+    ),
   };
 };

@@ -3,10 +3,10 @@ import { CATEGORY_OF_KIND, isClothing, KINDS, KINDS_BY_CATEGORY } from "@penderi
 import sharp from "sharp";
 import { beforeAll, describe, expect, it } from "vitest";
 import { cutOut } from "../../cutout/cutOut";
-import { between, distance, DOWN, SIDES } from "../../geometry/point";
+import { between, bothSides, distance, DOWN, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { firm, where, without } from "../../image/area";
-import { alphaOf, areaOf, boundsOf, maskFrom } from "../../image/mask";
+import { alphaOf, areaOf, boundsOf, isInside, maskFrom } from "../../image/mask";
 import { colourAt } from "../../image/raster";
 import { MODELS_DIR } from "../../models/download";
 import { loadModels } from "../../models/runtime";
@@ -146,15 +146,26 @@ describe("shoes", () => {
     expect((await putOnExtras([], [garment("dress")], scene)).placed).toEqual([]);
   });
 
-  it("of the person's own close round both legs at one height, where a hem hid more of one", async () => {
-    const { ankle } = scene.figure.pose;
-    const hems = { left: ankle.left.y + 0.03 * scene.figure.unit, right: ankle.right.y + 0.1 * scene.figure.unit };
-    const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(ankle).x ? "left" : "right"]));
+  /** With the person's own shoes showing from so many units below each ankle. */
+  const withShoesFrom = async (depths) => {
+    const { pose, unit } = scene.figure;
+    const hems = bothSides((side) => pose.ankle[side].y + depths[side] * unit);
+    const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(pose.ankle).x ? "left" : "right"]));
     const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
-    const look = await putOnExtras([], [garment("dress")], { ...scene, parts });
+    return { hems, look: await putOnExtras([], [garment("dress")], { ...scene, parts }) };
+  };
+
+  it("of the person's own close round both legs at one height, where a hem hid more of one", async () => {
+    const { look, hems } = await withShoesFrom({ left: 0.03, right: 0.1 });
     const { x } = scene.figure.legs.right.axis.at(-1);
     expect(coverAt(look, { x, y: (hems.left + hems.right) / 2 })).toBe(1);
     expect(coverAt(look, { x, y: hems.left - 0.08 * scene.figure.unit })).toBeLessThan(0.3);
+  });
+
+  it("of the person's own lose the tights that made one boot look taller", async () => {
+    const { look, hems } = await withShoesFrom({ left: -0.1, right: -0.22 });
+    const { x } = scene.figure.legs.right.axis.at(-1);
+    expect([hems.right + 3, hems.left + 3].map((y) => isInside(look.hides[0])(x, y))).toEqual([true, false]);
   });
 });
 
@@ -178,6 +189,19 @@ it("a cap photographed from the side is worn with its visor to the front", async
   );
   expect(Math.abs(inCentimetres(visor.left + visor.width / 2 - crown.left - crown.width / 2))).toBeLessThan(2);
   expect(inCentimetres(visor.top - crown.top)).toBeGreaterThan(6);
+});
+
+it("a bobble stays as wide as it is in its photo", async () => {
+  const shape = [
+    200,
+    250,
+    '<ellipse cx="100" cy="250" rx="100" ry="180"/><circle cx="100" cy="40" r="40" fill="blue"/>',
+  ];
+  const look = await wear(extra("beanie", shape));
+  const [knit, bobble] = [0, 2].map((channel) =>
+    boundsOf(pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel])),
+  );
+  expect(bobble.width / knit.width).toBeCloseTo(0.4, 1);
 });
 
 it("a round hat from above is worn as a beret, which is wider and lower than a beanie", async () => {
@@ -262,6 +286,14 @@ it("over a closed outer a belt is worn outside, and a tie is set beside the figu
   );
   expect(belt.placed.map(({ depth }) => depth)).toEqual(["outer", "outer"]);
   expect(tie).toMatchObject({ placed: [{ depth: "head" }], besideIds: [] });
+});
+
+it("a loop scarf keeps the colours of both its inner and its outer coil", async () => {
+  const ring = (radius, colour) =>
+    `<circle cx="100" cy="100" r="${radius}" fill="none" stroke="${colour}" stroke-width="32"/>`;
+  const look = await wear(extra("scarf", [200, 200, ring(84, "blue") + ring(54, "red")]));
+  const [red, blue] = [0, 2].map((channel) => areaOf(pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel])));
+  expect(Math.min(red, blue)).toBeGreaterThan(0.3 * (red + blue));
 });
 
 it("a pendant photographed close up is worn at a pendant's size", async () => {

@@ -43,11 +43,12 @@ export const footIn = (
     const [inward, along] = [(inwardOf(point) - outer) / (inner - outer), (dot(point, heading) - heel) / (toe - heel)];
     const inGap = Math.max(...TOE_GAPS.map((gap) => bell(inward, gap, 0.024)));
     const toTip = profileAt(TOE_TIPS, inward) - 0.02 * inGap - along;
-    const [depth, onToes] = [depthAt(point), smoothStep(0.16, 0.07, toTip)];
+    const [depth, onToes] = [depthAt(point), smoothStep(lerp(0.09, 0.16, inward), 0.04, toTip)];
+    const onNail = bell(toTip, 0.028, 0.014) * smoothStep(0.05, 0, inGap);
     const light =
       lerp(0.62, 1.02, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
       lerp(0.8, 1, smoothStep(0, 0.04, toTip)) *
-      (1 - 0.32 * inGap * onToes + 0.035 * noise(5 * inward, 4 * along));
+      (1 - 0.28 * inGap * onToes + 0.2 * onNail + 0.035 * noise(5 * inward, 4 * along));
     // Skin is redder where it turns from the light.
     return [
       red * light ** 0.85,

@@ -3,7 +3,7 @@ import { between, bothSides, DOWN, otherSide, outward, type Side, SIDES, type Si
 import { arch, bell, clamp, evenly, lerp, quantile, smoothStep } from "../../../geometry/scalar";
 import { seriesAt, smoothSeries, tautOver } from "../../../geometry/series";
 import { joinEdges, middleOf, type Patch, patchOf, type Span, widthOf } from "../../../geometry/strip";
-import { type Area, where } from "../../../image/area";
+import { type Area, where, without } from "../../../image/area";
 import { depthInside, shrink } from "../../../image/distance";
 import { alphaOf, isInside, sampleMask } from "../../../image/mask";
 import { spreadOpaque } from "../../../image/spread";
@@ -59,11 +59,18 @@ const collarHeight = (side: Side, shoes: Area, scene: Scene): number | null => {
 /** From round the leg at `top`, stretched taut over what shows of the shoe. */
 const collarPatch = (side: Side, top: number, shoes: Area, scene: Scene): Patch => {
   const [cm, { ankle, toe }] = [centimetreOf(scene), scene.figure.pose];
+  const { instep } = scene.figure.legs[side];
   const heights = evenly(17, (v) => top + v * COLLAR.depth * cm);
   const edges = bothSides((edge) => {
     const reaches = heights.map((y, row) => {
       const [shin, twin] = [side, otherSide(side)].map((each) => shinAt(each, y, scene));
-      return Math.max(COLLAR.ease * cm, row && reachPast(shin, edge, twin, shoes, cm));
+      // The painted leg widens to the instep.
+      const flare = instep
+        ? outward(edge) *
+          (instep[edge].x - shin[edge].x) *
+          smoothStep(Math.min(top, instep[edge].y - 5 * cm), instep[edge].y - cm, y)
+        : 0;
+      return Math.max(COLLAR.ease * cm + Math.max(0, flare), row && reachPast(shin, edge, twin, shoes, cm));
     });
     const taut = smoothSeries(tautOver(reaches), 1.5);
     // A heel swells out at once under its collar, where an instep slopes away.
@@ -96,19 +103,20 @@ export const completeOwnShoes = (scene: Scene): Outcome => {
   const [cm, shoes] = [centimetreOf(scene), keepOwnShoes(0, scene)];
   const { left, right } = bothSides((side) => collarHeight(side, shoes, scene));
   if (left === null || right === null) return { placed: [] };
-  const seen = lift(shoes, scene);
-  const leather = { raster: spreadOpaque(seen, shrink(alphaOf(seen), TINTED * cm * zoom)), density: zoom };
-  const depths = depthInside(alphaOf(seen));
-  const wasHidden = (x: number, y: number): number =>
-    smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom)) *
-    smoothStep(1.5 * TINTED, 0.5 * TINTED, sampleMask(depths, x - seen.left, y - seen.top) / (cm * zoom));
-
   // A low shoe was hidden by the hem, but the top of the taller of two boots is more likely tights.
   const level = clamp(OVER_ANKLE * cm, Math.min(left, right), Math.max(left, right));
   const tops = bothSides(
     (side) =>
       pathAt(figure.legs[side].axis, 1).y - clamp({ left, right }[side], level - UNEVEN * cm, level + UNEVEN * cm),
   );
+  const trimmed = aboveCollars(tops, level < OVER_ANKLE * cm ? TONGUE : 0, scene);
+
+  const seen = lift(without(shoes, trimmed), scene);
+  const leather = { raster: spreadOpaque(seen, shrink(alphaOf(seen), TINTED * cm * zoom)), density: zoom };
+  const depths = depthInside(alphaOf(seen));
+  const wasHidden = (x: number, y: number): number =>
+    smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom)) *
+    smoothStep(1.5 * TINTED, 0.5 * TINTED, sampleMask(depths, x - seen.left, y - seen.top) / (cm * zoom));
   const placed = furtherFirst(scene).flatMap((side): Outcome["placed"] => {
     const top = tops[side];
     const target = collarPatch(side, top, shoes, scene);
@@ -121,5 +129,5 @@ export const completeOwnShoes = (scene: Scene): Outcome => {
     const shade = fadeLayer(shadeAnkle(side, top + cm, scene), wasHidden);
     return [shade, collar].map((layer) => ({ depth: "feet", layer: behindNearerLeg(layer, side, scene) }));
   });
-  return { placed, hides: [aboveCollars(tops, level < OVER_ANKLE * cm ? TONGUE : 0, scene)] };
+  return { placed, hides: [trimmed] };
 };
