@@ -8,6 +8,7 @@ import type { Parts, Person, Pose } from "./person";
 
 /** Shoulders span about 0.65 from the front. A three-quarter stance is turned by 30 to 45, or else spans over 0.44. */
 const SIDE_ON = [
+  { turn: 40, shoulderSpan: 0.39 },
   { turn: 48, shoulderSpan: 0.44 },
   { turn: 65, shoulderSpan: Infinity },
 ];

@@ -2,7 +2,7 @@ import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { between, distance, SIDES } from "../geometry/point";
-import { areaOf, sampleMask } from "../image/mask";
+import { sampleMask } from "../image/mask";
 import { cropRaster, toRaster, toSharp } from "../image/raster";
 import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
@@ -81,6 +81,11 @@ describe("checkBodyPhoto", () => {
 
   test.each([55, 90, 180])("refuses someone turned by %i degrees", (turn) => {
     expect(() => checkBodyPhoto(turnedBy(turn), photo)).toThrow("personSideOn");
+  });
+
+  test("refuses someone whose shoulders show a turn that the pose's depth understates", () => {
+    const understated = { ...turnedBy(62), stance: { ...person.stance, turn: 44 } };
+    expect(() => checkBodyPhoto(understated, photo)).toThrow("personSideOn");
   });
 
   test("refuses someone whose knees are nearly level with their hips", () => {

@@ -10,9 +10,10 @@ import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
-import { findLeftovers } from "./leftovers";
+import { findLeftovers } from "./leftovers/findLeftovers";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
+import { withWholePhone } from "./phone";
 import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
 import { seenTone } from "./skinTone";
@@ -31,7 +32,7 @@ const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Read
   const tone = seenTone(view, framed);
   const parts = sweepScraps(view, framed, tone);
   const measured = measureFigure({ ...framed, parts }, wholeHands);
-  const figure = { ...measured, legs: bothSides((side) => belowHemShade(view, measured.legs[side])) };
+  const figure = { ...measured, legs: bothSides((side) => belowHemShade(view, parts, tone, measured.legs[side])) };
   const lighting = readLighting(view, figure, parts);
   return {
     figure,
@@ -42,7 +43,7 @@ const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>): Read
 };
 
 const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
-  const framed = framePerson(person, photo);
+  const framed = withWholePhone(framePerson(person, photo));
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
   const body = readBody(view, framed, await judgeHands(models, view, framed));

@@ -8,8 +8,8 @@ import { paintOver } from "../draw/layer";
 import type { Body } from "./body";
 import { drawHiddenHair } from "./hiddenHair";
 
-/** In pixels: how far past its mask the colour of the old clothes may still reach. */
-export const FRINGE = 5;
+/** In pixels: how far past its mask the colour of the old clothes may still reach, and where the real background has taken over. */
+export const FRINGE = { tinted: 5, faded: 12 };
 
 /** A scrap of the old clothes left behind is worse than a little more background to make up. */
 export const possibly = (area: Area): Area => where(area, () => 3);
@@ -19,7 +19,7 @@ export const paintOutPerson = (
   { figure, parts }: Pick<Body, "figure" | "parts">,
   leftovers: Area,
 ): Raster => {
-  const hole = grow(unionOf(possibly(parts.whole), leftovers), FRINGE);
+  const hole = grow(unionOf(possibly(parts.whole), leftovers), FRINGE.faded - 1);
   const empty = inpaint(view, hole, hole, growInward);
   paintOver({ ...wholeOf(empty), ...empty }, drawHiddenHair(view, figure, parts));
   return empty;

@@ -1,9 +1,9 @@
 import { march } from "../../geometry/path";
-import { distance, outward, SIDES } from "../../geometry/point";
+import { between, distance, outward, SIDES } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where } from "../../image/area";
-import { areaOf, isInside } from "../../image/mask";
+import { areaOf, boundsOf, isInside } from "../../image/mask";
 import { chinOf } from "./figure";
 import type { Framed } from "./frame";
 
@@ -11,14 +11,31 @@ import type { Framed } from "./frame";
 const LEAST = 0.003;
 /** In units from the eyes: how far headwear reaches, and how high and wide hair does on a head that is all in sight. */
 const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
-/** In units: the depth of what stays of a wrap under the chin. */
-const UNDER_CHIN = 0.13;
+/** In units: how deep under the chin a wrap stays, and how far to each side. */
+const [UNDER_CHIN, WRAP] = [0.15, 0.34];
+
+/** What stays of cloth round the face: a short scarf in its own outline, and anything else cut round under the chin. */
+const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
+  const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
+  const scarf = boundsOf(parts.neckwear);
+  if (
+    scarf &&
+    isInside(parts.neckwear)(chin.x, chin.y + UNDER_CHIN * unit) &&
+    scarf.top + scarf.height < chin.y + REACH * unit
+  )
+    return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
+  const depth = chin.y + UNDER_CHIN * unit - eyes.y;
+  return where(cloth, (x, y) =>
+    smoothStep(1.01, 0.99, Math.hypot((x - chin.x) / (WRAP * unit), Math.max(0, y - eyes.y) / depth)),
+  );
+};
 
 /**
  * Settles cloth that was read as clothes but lies on the head. A hat stays. A hood is taken off where it leaves a
- * whole head of hair; else it stays all round the face, as a scarf always does.
+ * whole head of hair; else it stays all round the face, as a scarf always does. So does whatever hides the mouth.
  */
-export const settleHeadwear = (cloth: Area, { parts, pose, unit }: Framed): Record<"head" | "hair", Area> => {
+export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "hair", Area> => {
+  const { parts, pose, unit } = person;
   const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
   const keeping = (kept: Area) => ({ head: unionOf(parts.head, kept), hair: parts.hair });
   const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin.y);
@@ -27,13 +44,13 @@ export const settleHeadwear = (cloth: Area, { parts, pose, unit }: Framed): Reco
     const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
     return march(mouth, { x: outward(side), y: 0 }, reach, (x, y) => !isInside(cloth)(x, y)) < reach;
   });
+  const underLip = between(middleOf(pose.mouth), chin, 0.3);
+  if (isInside(cloth)(underLip.x, underLip.y)) return keeping(wrapOf(cloth, person));
   if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(onTop);
 
   const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
   const comesOff = !isScarf && isInside(unionOf(parts.hair, parts.head))(eyes.x, eyes.y - CROWN * unit);
   // The dark inside of a hood passes for hair.
   const onSkull = (x: number): number => smoothStep(1.1 * SKULL, SKULL, Math.abs(x - middleOf(pose.ear).x) / unit);
-  if (comesOff) return { head: parts.head, hair: where(parts.hair, onSkull) };
-  const hemAt = (x: number): number => chin.y + UNDER_CHIN * unit - (1.3 * (x - chin.x) ** 2) / unit;
-  return keeping(where(cloth, (x, y) => smoothStep(1, -1, y - hemAt(x))));
+  return comesOff ? { head: parts.head, hair: where(parts.hair, onSkull) } : keeping(wrapOf(cloth, person));
 };

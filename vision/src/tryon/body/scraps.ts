@@ -38,7 +38,7 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   const strayLocks = piecesOf(
     grow(unionOf(parts.hair, parts.head), RIM),
     ({ box, area }, onPerson) =>
-      box.top > chin || (box.top > pose.nose.y && area < TUFT * unit ** 2 && onPerson > 0.95 * area),
+      box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2 && onPerson > 0.95 * area),
     parts.whole,
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
@@ -67,7 +67,8 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     hair: without(hair, scraps),
     glasses: without(parts.glasses, scraps),
     head: without(head, scraps),
-    neckwear: unionOf(parts.neckwear, scraps),
+    outer: without(parts.outer, head),
+    neckwear: unionOf(without(parts.neckwear, head), scraps),
     bottom: unionOf(
       parts.bottom,
       tights,

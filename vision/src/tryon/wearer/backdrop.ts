@@ -6,14 +6,12 @@ import type { Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 
-const FEATHER = 3;
-
 /** What is behind the parts of the person that are `gone`, and their leftovers. The rest is left alone. */
 export const uncover = async (gone: Area, scene: Scene): Promise<Layer> => {
-  const near = nearnessTo(unionOf(gone, scene.leftovers), FRINGE + FEATHER);
+  const near = nearnessTo(unionOf(gone, scene.leftovers), FRINGE.faded);
   const photo = await resizeRaster(scene.emptyView, scene.photo);
   return lift(
-    where(near, (_x, _y, index) => smoothStep(0, FEATHER, near.data[index]) / near.data[index]),
+    where(near, (_x, _y, index) => smoothStep(0, FRINGE.faded - FRINGE.tinted, near.data[index]) / near.data[index]),
     { ...scene, photo },
   );
 };

@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
-import { bell } from "../../geometry/scalar";
-import { createMask, isInside, maskFrom } from "../../image/mask";
-import { createRaster } from "../../image/raster";
-import { findLeftovers } from "./leftovers";
+import { bell } from "../../../geometry/scalar";
+import { createMask, isInside, maskFrom } from "../../../image/mask";
+import { createRaster } from "../../../image/raster";
+import { findLeftovers } from "./findLeftovers";
 
 const SIZE = { width: 480, height: 480 };
-const FIGURE = { unit: 260, levels: { armpit: 80 } };
+const FIGURE = { unit: 260, levels: { armpit: 80, ankle: 440 }, pose: { nose: { y: 0 } } };
 const WALL = 200;
 
 const within = (left, top, right, bottom) => (x, y) => x >= left && x < right && y >= top && y < bottom;
@@ -18,7 +18,7 @@ const leftoversOn = async (greyAt, doubted = () => 0) => {
   const greys = maskFrom(SIZE, (_, x, y) => (BODY(x, y) || BAG(x, y) ? 20 : greyAt(x, y)));
   greys.data.forEach((grey, index) => view.data.set([grey, grey, grey, 255], index * 4));
   const [whole, none] = [maskOf(BODY, BAG, doubted), createMask(SIZE)];
-  const parts = { whole, bag: maskOf(BAG), shoes: maskOf(SHOES), hair: none, head: none };
+  const parts = { whole, bag: maskOf(BAG), shoes: maskOf(SHOES), hair: none, head: none, bottom: none, dress: none };
   return isInside(await findLeftovers(view, parts, FIGURE));
 };
 
@@ -32,6 +32,7 @@ test.each([
 
 test.each([
   ["the shoes' shadow", dark(within(280, 0, 300, 480)), [294, 465]],
+  ["their shadow on the floor", dark(within(280, 355, 305, 390)), [294, 365]],
   ["a dark door behind the person", dark(within(280, 0, 410, 480)), [294, 100]],
   ["a post that stands clear of them", dark(within(304, 0, 312, 480)), [308, 100]],
   ["a kerb that runs on behind them", dark(within(0, 300, 480, 310)), [294, 305]],

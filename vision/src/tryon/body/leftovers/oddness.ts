@@ -1,8 +1,8 @@
-import type { Size } from "../geometry/box";
-import { lerp } from "../geometry/scalar";
-import { boxBlur } from "../image/blur";
-import { areaOf, type Mask, maskFrom } from "../image/mask";
-import type { Raster } from "../image/raster";
+import type { Size } from "../../../geometry/box";
+import { lerp } from "../../../geometry/scalar";
+import { boxBlur } from "../../../image/blur";
+import { areaOf, type Mask, maskFrom } from "../../../image/mask";
+import type { Raster } from "../../../image/raster";
 
 type Pixels = Raster["data"];
 
@@ -73,11 +73,11 @@ export const barrierFrom = (open: Mask, blocked: Mask, { width, data }: Raster):
   return barrier;
 };
 
-/** In levels: how far each pixel's green lies off the line between its neighbours, across or down. Blur leaves none. */
-export const crispnessOf = ({ width, height, data }: Raster): Mask => {
+/** How far each pixel's light lies off the line between its neighbours, across or down. Blur leaves none. */
+export const crispnessOf = ({ width, height, data }: Mask): Mask => {
   const bend = (at: number, step: number): number => Math.abs(data[at] - (data[at - step] + data[at + step]) / 2);
   return maskFrom({ width, height }, (index, x, y) =>
-    x && y && x < width - 1 && y < height - 1 ? Math.max(bend(index * 4 + 1, 4), bend(index * 4 + 1, 4 * width)) : 0,
+    x && y && x < width - 1 && y < height - 1 ? Math.max(bend(index, 1), bend(index, width)) : 0,
   );
 };
 

@@ -1,0 +1,93 @@
+import { expect, test } from "vitest";
+import { wholeOf } from "../../geometry/box";
+import { maskFrom, sampleMask } from "../../image/mask";
+import { colourAt, createRaster } from "../../image/raster";
+import { PARTS } from "../../person/person";
+import { opacityAt } from "../draw/layer";
+import { lift } from "../draw/lift";
+import { withHairEnds } from "../wearer/hairEnds";
+import { settleHeadwear } from "./headwear";
+import { drawHiddenHair } from "./hiddenHair";
+import { withWholePhone } from "./phone";
+
+const SIZE = { width: 300, height: 300 };
+const COLOURS = { hair: [120, 90, 50], skin: [200, 150, 125], top: [40, 40, 230], neckwear: [40, 40, 230] };
+const pair = (leftX, rightX, y) => ({ left: { x: leftX, y }, right: { x: rightX, y } });
+const POSE = {
+  nose: { x: 150, y: 72 },
+  eye: pair(138, 162, 60),
+  ear: pair(122, 178, 64),
+  mouth: pair(142, 158, 85),
+  shoulder: pair(85, 215, 160),
+  wrist: pair(70, 230, 290),
+  knuckle: pair(70, 230, 299),
+};
+const FACE = ["skin", 125, 40, 175, 102];
+
+/** A bust made of boxes from back to front, with a unit of 200 pixels and the chin at a height of 102. */
+const bustOf = (...boxes) => {
+  const partAt = (x, y) =>
+    boxes.findLast(([, left, top, right, bottom]) => x >= left && x < right && y >= top && y < bottom)?.[0];
+  const maskOf = (isIn) => ({ ...maskFrom(SIZE, (_, x, y) => Number(isIn(partAt(x, y)))), box: wholeOf(SIZE) });
+  const parts = Object.fromEntries([...PARTS, "arms"].map((name) => [name, maskOf((part) => part === name)]));
+  const photo = createRaster(SIZE);
+  for (let index = 0; index < SIZE.width * SIZE.height; index++) {
+    const colour = COLOURS[partAt(index % SIZE.width, Math.floor(index / SIZE.width))] ?? [255, 255, 255];
+    photo.data.set([...colour, 255], index * 4);
+  }
+  return { photo, pose: POSE, unit: 200, parts: { ...parts, whole: maskOf(Boolean) } };
+};
+
+const lowestIn = (layer, x) => [...Array(SIZE.height).keys()].findLast((y) => opacityAt(layer, { x, y }) > 0.5);
+const COLUMNS = [112, 114, 116, 118, 120, 122];
+
+test("hair that a scarf cut level falls on behind it to uneven ends, and no wider than it was", () => {
+  const bust = bustOf(["hair", 108, 20, 192, 100], ["neckwear", 80, 100, 220, 170], FACE);
+  const hidden = drawHiddenHair(bust.photo, bust, bust.parts);
+  const ends = COLUMNS.map((x) => lowestIn(hidden, x));
+  expect(Math.min(...ends)).toBeGreaterThan(102);
+  expect(Math.max(...ends)).toBeLessThan(125);
+  expect(new Set(ends).size).toBeGreaterThan(2);
+  expect(lowestIn(hidden, 100)).toBeUndefined();
+});
+
+test("a high collar hides no hair of a short cut", () => {
+  const bust = bustOf(["hair", 120, 20, 180, 55], ["top", 90, 88, 210, 300], FACE);
+  expect(drawHiddenHair(bust.photo, bust, bust.parts).data.some(Boolean)).toBe(false);
+});
+
+test("hair on the chest loses the old top's colour and ends in strands", () => {
+  const { photo, parts, ...body } = bustOf(["top", 70, 130, 230, 300], ["hair", 95, 20, 140, 220], FACE);
+  for (let y = 212; y < 220; y++)
+    for (let x = 95; x < 140; x++) photo.data.set([95, 75, 105], (y * SIZE.width + x) * 4);
+  const figure = { ...body, neck: { base: pair(130, 170, 130) }, shoulderTip: pair(75, 225, 150) };
+  const scene = { photo, parts, figure, zoom: 1 };
+
+  const hair = withHairEnds(lift(parts.hair, scene), parts.top, scene);
+  const [red, , blue] = colourAt(hair, { x: 117 - hair.left, y: 214 - hair.top });
+  expect(blue).toBeLessThan(0.5 * red);
+  expect(new Set(COLUMNS.map((x) => lowestIn(hair, x))).size).toBeGreaterThan(2);
+});
+
+test("a scarf stays on if it hides the mouth, without the coat around it", () => {
+  const keptOf = (scarfTop) => {
+    const bust = bustOf(["top", 70, 115, 230, 300], FACE, ["neckwear", 118, scarfTop, 182, 170]);
+    const cloth = maskFrom(SIZE, (index) => bust.parts.top.data[index] + bust.parts.neckwear.data[index]);
+    const { head } = settleHeadwear(cloth, bust);
+    return [sampleMask(head, 150, 165), sampleMask(head, 110, 120)];
+  };
+  expect(keptOf(80)).toEqual([1, 0]);
+  expect(keptOf(100)).toEqual([0, 0]);
+});
+
+test("a phone held up is whole, though its case was read as a hat and as the wall", () => {
+  const hand = [
+    ["arms", 200, 30, 245, 200],
+    ["head", 205, 40, 230, 55],
+    [undefined, 200, 70, 220, 82],
+  ];
+  const bust = bustOf(["head", 120, 15, 180, 45], FACE, ...hand);
+  const { arms, head } = withWholePhone({ ...bust, pose: { ...POSE, knuckle: pair(70, 230, 100) } }).parts;
+  expect([sampleMask(arms, 215, 47), sampleMask(arms, 212, 76), sampleMask(arms, 150, 70)]).toEqual([1, 1, 0]);
+  expect([sampleMask(head, 215, 47), sampleMask(head, 150, 25)]).toEqual([0, 1]);
+});

@@ -1,0 +1,116 @@
+import { lerp, smoothStep } from "../../../geometry/scalar";
+import { type Mask, maskFrom } from "../../../image/mask";
+import { luminance, type Raster } from "../../../image/raster";
+import { type Layout, RIM, SPARED, TOUCHING } from "./layout";
+import { barrierFrom, colourGap, crispnessOf, meanAround, oddnessAt } from "./oddness";
+
+/** In units: how far a leftover may reach from the clothes, and from a bag or what may be one. */
+const REACH = { worn: 0.14, carried: 0.36 };
+/** In units: how far to each side the background is compared with, and how far above the ankles it is surely floor. */
+const [SURROUNDINGS, FLOOR] = [0.4, 0.35];
+/** A leftover stands out by this many levels, and by this many times what the background varies by. */
+const STANDS_OUT = {
+  worn: { levels: 10, times: 2 },
+  carried: { levels: 5, times: 1.6 },
+  doubted: { levels: 5, times: 0.4 },
+  crisp: { levels: 4, times: 5 },
+};
+/** In cells: the distance over which that is measured. */
+const STEP = 4;
+/** A colour belongs to the background if this share of it is alike. */
+const COMMON = 0.035;
+/** A shadow has less than this share of the lightness around it. */
+const SHADE = 0.85;
+
+/** `open` is out of any leftover's reach and `clear` off the figure's rim. `barrier` is from the open. */
+type Study = Layout &
+  Record<"open" | "clear" | "light", Mask> & { cells: Raster; barrier: Float32Array; reach: number };
+
+const limitOf = (kind: keyof typeof STANDS_OUT, usual: number): number =>
+  STANDS_OUT[kind].levels + STANDS_OUT[kind].times * usual;
+
+/** In place: two hues, and between them a lightness in which shadows count for more. */
+const toOpponents = ({ data }: Raster): void => {
+  const lifted = Uint8Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** 0.7);
+  for (let at = 0; at < data.length; at += 4) {
+    const lightness = lifted[Math.floor(luminance(data[at], data[at + 1], data[at + 2]))];
+    data[at] = 128 + 1.3 * (data[at] - data[at + 1]);
+    data[at + 2] = 128 + 1.3 * (data[at + 2] - data[at + 1]);
+    data[at + 1] = lightness;
+  }
+};
+
+const isSpared = ({ toFigure, toKept, unit }: Layout, index: number): boolean =>
+  toFigure[index] < RIM || toKept[index] < Math.min(SPARED * unit, toFigure[index] + TOUCHING);
+
+const colourLimits = ({ cells, open, reach, toCarried, toDoubted, unit }: Study): Float32Array => {
+  const [ahead, last] = [STEP * (cells.width + 1), open.data.length - 1];
+  const changes = maskFrom(cells, (index) => colourGap(cells.data, index, cells.data, Math.min(last, index + ahead)));
+  return meanAround(changes, open, reach).map((usual, index) => {
+    const isWorn = smoothStep(REACH.worn, REACH.carried, toCarried[index] / unit);
+    const limit = lerp(limitOf("carried", usual), limitOf("worn", usual), isWorn);
+    return lerp(limitOf("doubted", usual), limit, smoothStep(0, REACH.worn, toDoubted[index] / unit));
+  });
+};
+
+/** A shadow on the wall is dark all the way to the figure, as lettering is not. One on the floor belongs to the feet. */
+const wallShadowsIn = ({ light, clear, reach, toFigure, ankles, unit }: Study): ((index: number) => boolean) => {
+  const usual = meanAround(light, clear, reach >> 1);
+  const isShaded = (index: number): boolean => {
+    const nearer = [-1, 1, -light.width, light.width]
+      .map((way) => index + way)
+      .find((next) => toFigure[next] < toFigure[index]);
+    return light.data[index] < SHADE * usual[index] && (!nearer || toFigure[index] <= RIM + 1 || isShaded(nearer));
+  };
+  return (index) => index < (ankles - FLOOR * unit) * light.width && isShaded(index);
+};
+
+const byColour = (study: Study): Float32Array => {
+  const { cells, clear, barrier, reach, toCarried, toKept, unit } = study;
+  const [limits, isWallShadow] = [colourLimits(study), wallShadowsIn(study)];
+  const oddnessAmong = (counted: (index: number) => boolean): ((index: number) => number) => {
+    const counts = clear.data.map((isClear, index) => isClear && Number(counted(index)));
+    const company = { reach: { width: reach, height: reach >> 1 }, counts, share: COMMON };
+    return (index) => oddnessAt(cells, index, company) / limits[index];
+  };
+  const againstOpen = oddnessAmong((index) => barrier[index] < limits[index]);
+  const oddness = limits.map((limit, index) => {
+    if (barrier[index] < limit || isSpared(study, index)) return 0;
+    return toCarried[index] < REACH.carried * unit || isWallShadow(index) ? againstOpen(index) : 0;
+  });
+  // A bystander's head is as odd as a tassel, but the rest of them would stay.
+  const againstRest = oddnessAmong((index) => oddness[index] < 0.5 && toKept[index] > SPARED * unit);
+  return oddness.map((odd, index) =>
+    odd > 1 && !clear.data[index] && againstRest(index) > 0.7 ? 1 : Math.min(odd, 0.9),
+  );
+};
+
+const byFocus = (study: Study): Float32Array => {
+  const { light, clear, barrier, reach, toFigure } = study;
+  const crispness = crispnessOf(light);
+  return meanAround(crispness, clear, reach >> 1).map((usual, index) =>
+    toFigure[index] <= RIM + 1 || isSpared(study, index)
+      ? 0
+      : Math.min(crispness.data[index], 1.5 * barrier[index]) / limitOf("crisp", usual),
+  );
+};
+
+/** For each cell near the figure, how unlike the background it is in colour or in focus. From 1 up it stands out. */
+export const standingOut = (cells: Raster, layout: Layout): Mask => {
+  const { figure, toFigure, toCarried, unit } = layout;
+  toOpponents(cells);
+  const open = maskFrom(cells, (index) =>
+    Number(toFigure[index] > REACH.worn * unit && toCarried[index] > REACH.carried * unit),
+  );
+  const study = {
+    ...layout,
+    cells,
+    open,
+    clear: maskFrom(cells, (index) => Number(toFigure[index] > TOUCHING)),
+    light: maskFrom(cells, (index) => cells.data[index * 4 + 1]),
+    barrier: barrierFrom(open, figure, cells),
+    reach: Math.round(SURROUNDINGS * unit),
+  };
+  const [colour, focus] = [byColour(study), byFocus(study)];
+  return maskFrom(cells, (index) => Math.max(colour[index], focus[index]));
+};
