@@ -16,8 +16,8 @@ export type Worn = Draped & { id: string; category: Category };
 
 const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
 
-/** In units: how much of a short skirt or shorts shows under a long top. */
-const LEAST_SHOWN = 0.32;
+/** In units: how much of a short skirt or shorts shows under a tunic, and under any other top. */
+const LEAST_SHOWN = { tunic: 0.14, top: 0.32 };
 
 /** An outer with legs is worn as a jumpsuit is, and to the ankles. */
 const isSnowsuit = ({ anatomy, facts }: Clothing): boolean =>
@@ -79,7 +79,8 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
       const band = middleOf(worn[0].outline[0]).y;
       worn.unshift(putOn(piece, bare, { at: band, isCutThere: false }));
     } else {
-      const lowestHem = category === "top" && worn.length ? worn[0].hem - LEAST_SHOWN * figure.unit : Infinity;
+      const shown = LEAST_SHOWN[piece.facts.hemLength === "thigh" ? "tunic" : "top"];
+      const lowestHem = category === "top" && worn.length ? worn[0].hem - shown * figure.unit : Infinity;
       const over = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
       const heldTo = Math.max(
         0,
