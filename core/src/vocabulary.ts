@@ -13,8 +13,18 @@ export const KINDS_BY_CATEGORY = {
 export type Kind = (typeof KINDS_BY_CATEGORY)[Category][number];
 export const KINDS: readonly Kind[] = CATEGORIES.flatMap((category) => KINDS_BY_CATEGORY[category]);
 
+/** These say why a piece is missing although its kind is owned. */
+const FINER_KINDS = [
+  "heeledBoots",
+  "flatBoots",
+  "tallBoots",
+  "flatSandals",
+  "miniSkirt",
+  "longSkirt",
+  "longDress",
+] as const;
 /** What a piece can be called. Two categories have no kind that covers the rest, so their own name is the general one. */
-export const KIND_NAMES = [...KINDS, "top", "shoes"] as const;
+export const KIND_NAMES = [...KINDS, "top", "shoes", ...FINER_KINDS] as const;
 export type KindName = (typeof KIND_NAMES)[number];
 
 export const CATEGORY_OF_KIND = Object.fromEntries(

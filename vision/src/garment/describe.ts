@@ -4,7 +4,6 @@ import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest, oddsOfCategory } from "./chooseFacts";
-import { settleLegs } from "./crotch";
 import { readBothWays, type Reading, readSquare } from "./readSquare";
 import { inPlace, onWhite, type Outline } from "./squares";
 
@@ -68,7 +67,7 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
   const { reading, quarterTurns } = await readUpright(models, sticker);
-  return describe({ ...reading, kind: await settleLegs(reading.kind, sticker, quarterTurns) }, quarterTurns);
+  return describe(reading, quarterTurns);
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */

@@ -1,91 +1,80 @@
-import {
-  CATEGORY_OF_KIND,
-  type Category,
-  COLOURS,
-  DUPLICATE_ABOVE,
-  HEM_LENGTHS,
-  isClothing,
-  KINDS,
-  SLEEVE_LENGTHS,
-  STYLES,
-} from "@penderie/core";
+import { type Category, DUPLICATE_ABOVE, isClothing, KINDS_BY_CATEGORY } from "@penderie/core";
 import learned from "../../models/match.json" with { type: "json" };
 import type { SeenPiece } from "../types";
-import { dot, type Traits, unpackLikeness } from "./likeness";
+import { dot, type Traits } from "./likeness";
+import { claimOfName } from "./naming";
+import { type Attribute, ATTRIBUTES, type Claim, FLAT, HEELED, holdsOf, oddsOf, traitsOf } from "./odds";
 import { sameness } from "./sameness";
 import { colourGaps, excessVariety } from "./tints";
 
 const { affinities, weights, costs } = learned;
-type Attribute = keyof typeof affinities;
-const ATTRIBUTES = Object.keys(affinities) as Attribute[];
 
-/** Below this, most of the judged pairs were poor ones, and calling the piece missing is more honest. */
-const LEAST_MATCH = 0.4;
-/** However well the rest agrees, it cannot make up for a plainly different kind, pattern or cut of shoe. */
+/**
+ * The grade that a garment needs. Nobody wants to read that black heels are missing while owning some, so a garment
+ * that goes by the piece's name needs far less than one that would stand in under another.
+ */
+const LEAST_MATCH = { namesake: 0.14, other: 0.36 };
+/** Under another name, nothing makes up for a plainly different kind, pattern or cut of shoe. */
 const LEAST_AGREEMENT: Partial<Record<Attribute, number>> = { kind: 0.2, pattern: 0.1, shoeCut: 0.1 };
-/** Nor for hems this many of HEM_LENGTHS apart: nearly two, as from hip to knee. */
+
+/** Pieces never match if their hems are this many of HEM_LENGTHS apart: nearly two, as from hip to knee. */
 const MOST_HEM_GAP = 1.75;
+/** Nor if they are this likely to be on opposite sides. A heel is hard to see from the front, so it must be surer. */
+const DIVIDES: { category: Category; sides: [Claim, Claim]; odds: number }[] = [
+  {
+    category: "bottom",
+    sides: [{ kind: ["skirt"] }, { kind: KINDS_BY_CATEGORY.bottom.filter((kind) => kind !== "skirt") }],
+    odds: 0.5,
+  },
+  { category: "dress", sides: [{ sleeve: ["sleeveless"] }, { sleeve: ["long"] }], odds: 0.6 },
+  { category: "shoes", sides: [{ shoeCut: HEELED }, { shoeCut: FLAT }], odds: 0.68 },
+  { category: "shoes", sides: [{ shoeCut: ["tallBoot"] }, { shoeCut: [...HEELED, ...FLAT] }], odds: 0.5 },
+  { category: "shoes", sides: [{ shoeCut: ["backless"] }, { shoeCut: ["flatShoe", "flatBoot"] }], odds: 0.6 },
+];
 
 const expectedHem = ({ hem }: Traits): number => hem.reduce((sum, odds, place) => sum + odds * place, 0);
 
-/** The odds of the kinds, given that the category is right. */
-const traitsOf = ({ facts, likeness }: SeenPiece): Traits => {
-  const traits = unpackLikeness(likeness);
-  const kinds = traits.kind.map((odds, place) => (CATEGORY_OF_KIND[KINDS[place]] === facts.category ? odds : 0));
-  const total = kinds.reduce((sum, odds) => sum + odds);
-  return { ...traits, kind: kinds.map((odds) => odds / total) };
-};
+const oddsOfOpposites = ([one, other]: Claim[], a: Traits, b: Traits): number =>
+  oddsOf(one, a) * oddsOf(other, b) + oddsOf(other, a) * oddsOf(one, b);
 
-/** A fact that is not the likeliest may be its owner's correction, so it counts as certain. */
-const trusting = <T>(fact: T | null, values: readonly T[], odds: Float32Array): Float32Array =>
-  fact === null || odds[values.indexOf(fact)] === Math.max(...odds)
-    ? odds
-    : odds.map((_, place) => Number(values[place] === fact));
-
-const asFiled = (garment: SeenPiece): Traits => {
-  const [{ facts }, traits] = [garment, traitsOf(garment)];
-  return {
-    ...traits,
-    kind: trusting(facts.kind, KINDS, traits.kind),
-    colour: trusting(facts.colour, COLOURS, traits.colour),
-    style: trusting(facts.style, STYLES, traits.style),
-    sleeve: trusting(facts.sleeveLength, SLEEVE_LENGTHS, traits.sleeve),
-    hem: trusting(facts.hemLength, HEM_LENGTHS, traits.hem),
-  };
-};
-
-/** Grades garments from 0 for a poor stand-in to 1 for a good one, by the sum that training/facts/match.py fitted. */
-const matcherFor = (wanted: Traits, category: Category): ((owned: Traits) => number) => {
-  const wishes = ATTRIBUTES.filter((name) => weights[category][name] > 0).map((name) => ({
-    name,
-    liking: wanted[name].map((_, owned) =>
-      wanted[name].reduce((sum, odds, value) => sum + odds * affinities[name][value][owned], 0),
+/** Grades garments up to 1 for a good stand-in, by the sum that training/facts/match.py fitted. A poor one gets 0. */
+const matcherFor = (piece: SeenPiece): ((owned: Traits) => number) => {
+  const [{ category }, wanted, name] = [piece.facts, traitsOf(piece), claimOfName(piece)];
+  const wishes = ATTRIBUTES.filter((attribute) => weights[category][attribute] > 0).map((attribute) => ({
+    attribute,
+    liking: wanted[attribute].map((_, owned) =>
+      wanted[attribute].reduce((sum, odds, value) => sum + odds * affinities[attribute][value][owned], 0),
     ),
   }));
+  const divides = DIVIDES.filter((divide) => divide.category === category);
   return (owned) => {
     if (isClothing(category) && Math.abs(expectedHem(owned) - expectedHem(wanted)) > MOST_HEM_GAP) return 0;
+    const risks = divides.map(({ sides }) => oddsOfOpposites(sides, wanted, owned));
+    if (risks.some((risk, place) => risk > divides[place].odds)) return 0;
+    const isNamesake = name !== null && holdsOf(name, owned);
     let merit = weights[category].bias;
-    for (const { name, liking } of wishes) {
-      const agreement = dot(liking, owned[name]);
-      if (agreement <= (LEAST_AGREEMENT[name] ?? 0)) return 0;
-      merit += weights[category][name] * Math.log(agreement);
+    for (const { attribute, liking } of wishes) {
+      const agreement = dot(liking, owned[attribute]);
+      if (!isNamesake && agreement <= (LEAST_AGREEMENT[attribute] ?? 0)) return 0;
+      merit += weights[category][attribute] * Math.log(agreement);
     }
     const { lightness, chroma, hue } = colourGaps(wanted, owned);
     const shade = costs.lightness * lightness + costs.chroma * chroma + costs.hue * hue;
     const variety = costs.busier * excessVariety(owned, wanted) + costs.plainer * excessVariety(wanted, owned);
-    return 1 / (1 + Math.exp(shade + variety - merit));
+    const grade = 1 / (1 + Math.exp(shade + variety - merit));
+    if (grade < LEAST_MATCH[isNamesake ? "namesake" : "other"]) return 0;
+    return risks.reduce((left, risk) => left * (1 - risk), grade);
   };
 };
 
 /** The garments that could stand in for the piece, best first. None means that it is missing. */
 export const rankMatches = <T extends SeenPiece>(piece: SeenPiece, wardrobe: T[]): T[] => {
-  const { category } = piece.facts;
-  const grade = matcherFor(traitsOf(piece), category);
+  const grade = matcherFor(piece);
   const isThePiece = (garment: T): boolean => sameness(piece.likeness, garment.likeness) > DUPLICATE_ABOVE;
   return wardrobe
-    .filter(({ facts }) => facts.category === category)
-    .map((garment) => ({ garment, match: grade(asFiled(garment)) + Number(isThePiece(garment)) }))
-    .filter(({ match }) => match >= LEAST_MATCH)
+    .filter(({ facts }) => facts.category === piece.facts.category)
+    .map((garment) => ({ garment, match: grade(traitsOf(garment)) + Number(isThePiece(garment)) }))
+    .filter(({ match }) => match > 0)
     .sort((a, b) => b.match - a.match)
     .map(({ garment }) => garment);
 };

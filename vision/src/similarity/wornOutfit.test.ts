@@ -1,20 +1,28 @@
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { maskFrom } from "../image/mask";
-import { toRaster } from "../image/raster";
+import { toRaster, toSharp } from "../image/raster";
 import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
 import { findWornPieces } from "../person/wornPieces";
+import { joinOutlines } from "./outlines";
 import { fileOutfit } from "./wornOutfit";
 
 const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
 const photo = await toRaster(sharp("dev/samples/mannequin.jpg"));
 const { top, bottom } = Object.fromEntries((await findWornPieces(models, photo)).map((piece) => [piece.part, piece]));
 
-const categoriesOf = async (found) => (await fileOutfit(models, photo, found)).map(({ facts }) => facts.category);
+const categoriesOf = async (found, view = photo) =>
+  (await fileOutfit(models, view, found)).map(({ facts }) => facts.category);
 
 test("a top and a bottom of different cloth stay apart", async () => {
   expect(await categoriesOf([top, bottom])).toEqual(["top", "bottom"]);
+});
+
+test("a top and a bottom that were taken for a dress are divided", async () => {
+  const dress = { ...joinOutlines([top, bottom]), part: "dress", category: "dress" };
+  const vivid = await toRaster(toSharp(photo).modulate({ saturation: 2.5 }).linear(1.5, -80));
+  expect(await categoriesOf([dress], vivid)).toEqual(["top", "bottom"]);
 });
 
 test("a top whose sides were taken for an outer is whole again", async () => {

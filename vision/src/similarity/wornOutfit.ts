@@ -1,14 +1,12 @@
 import { type Category, type Kind, KINDS, KINDS_BY_CATEGORY } from "@penderie/core";
 import { type Description, describeInPlace } from "../garment/describe";
 import type { Outline } from "../garment/squares";
-import { boxAround, scaleSize } from "../geometry/box";
-import { unionOf } from "../image/area";
-import { reframeMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { Part } from "../person/person";
 import type { SeenPiece } from "../types";
 import { dot, unpackLikeness } from "./likeness";
+import { divideOutline, joinOutlines } from "./outlines";
 import { colourDistance } from "./tints";
 
 /** What the person head takes for one piece. */
@@ -27,21 +25,29 @@ const KINDS_OF_PART: Partial<Record<Part, readonly Kind[]>> = {
   glasses: ["glasses"],
 };
 
-/** The parts that the person head can make out of one garment, and its category if that follows. */
-const HALVES: [Part, Part, Category?][] = [
-  ["top", "outer"],
-  ["top", "bottom", "dress"],
-  ["dress", "bottom", "dress"],
-  ["dress", "outer"],
+/**
+ * The parts that the person head can make out of one garment, the odds of one piece from which they are joined, and its
+ * category if that follows. A black top under a black jacket is common, so those two need the most.
+ */
+const HALVES: [Part, Part, leastOdds: number, Category?][] = [
+  ["top", "outer", 0.7],
+  ["top", "bottom", 0.6, "dress"],
+  ["dress", "bottom", 0.4, "dress"],
+  ["dress", "outer", 0.4],
 ];
 /** How far apart two parts of one garment can be in CIELAB units, and the least odds that their patterns agree. */
 const ONE_CLOTH = { colours: 6, patterns: 0.4 };
-/** With one cloth as well, these odds wrongly join two pieces in one outfit of forty. */
-const LEAST_ONE_PIECE = 0.4;
+/** With halves this far apart in colour and lower odds of one piece, a dress is more often a top and a bottom. */
+const TWO_PIECES = { colours: 8, odds: 0.65 };
+
+/** Under a dress they are no piece. Under a long top or a coat, leggings will do for them. */
+const areTights = ({ part, isGarment, facts }: Filed, outfit: Filed[]): boolean =>
+  part === "bottom" &&
+  isGarment < LEAST_BOTTOM &&
+  (facts.kind !== "leggings" || outfit.some((other) => other.facts.category === "dress"));
 
 /** Hair, a collar or a fold can pass for an accessory, so one counts only if it also looks like what is worn there. */
-const fitsItsPart = ({ facts: { kind }, likeness, isGarment, part }: Filed): boolean => {
-  if (part === "bottom") return isGarment >= LEAST_BOTTOM;
+const fitsItsPart = ({ facts: { kind }, likeness, part }: Filed): boolean => {
   const kinds = KINDS_OF_PART[part];
   return !kinds || (kinds.includes(kind) && unpackLikeness(likeness).kind[KINDS.indexOf(kind)] >= LEAST_ACCESSORY);
 };
@@ -51,28 +57,40 @@ const areOfOneCloth = (pieces: Filed[]): boolean => {
   return colourDistance(a, b) < ONE_CLOTH.colours && dot(a.pattern, b.pattern) > ONE_CLOTH.patterns;
 };
 
-const joinOutlines = ([first, second]: Outline[]): Outline => {
-  const box = boxAround(first.box, second.box);
-  const size = scaleSize(box, first.mask.width / first.box.width);
-  return { box, mask: unionOf(...[first, second].map((half) => reframeMask(half.mask, half.box, box, size))) };
+/** A dress, or the top and the bottom that were taken for one. */
+const divideDress = async (models: Models, photo: Raster, dress: Filed): Promise<Description[]> => {
+  if (dress.isOnePiece >= TWO_PIECES.odds) return [dress];
+  const [upper, lower] = await divideOutline(photo, dress);
+  const top = await describeInPlace(models, photo, upper, "top");
+  const bottom = await describeInPlace(models, photo, lower, "bottom");
+  const lookTheParts = ["top", "outer"].includes(top.facts.category) && bottom.facts.category === "bottom";
+  const distance = colourDistance(unpackLikeness(top.likeness), unpackLikeness(bottom.likeness));
+  return lookTheParts && distance > TWO_PIECES.colours ? [top, bottom] : [dress];
 };
 
 /** Two neighbours of one cloth are read again under one outline, which tells whether they are one garment. */
 const rejoin = async (models: Models, photo: Raster, found: Filed[]): Promise<Filed[]> => {
   let pieces = found;
-  for (const [part, neighbour, category] of HALVES) {
+  for (const [part, neighbour, leastOdds, category] of HALVES) {
     const halves = pieces.filter((piece) => piece.part === part || piece.part === neighbour);
     if (halves.length < 2 || !areOfOneCloth(halves)) continue;
     const outline = joinOutlines(halves);
     const whole = { ...outline, ...(await describeInPlace(models, photo, outline, category)), part };
-    if (whole.isOnePiece >= LEAST_ONE_PIECE) pieces = [...pieces.filter((piece) => !halves.includes(piece)), whole];
+    if (whole.isOnePiece >= leastOdds) pieces = [...pieces.filter((piece) => !halves.includes(piece)), whole];
   }
   return pieces;
 };
 
-/** Files what the person head found, without what is no piece and with split garments whole again. */
+/** Files what the person head found, without what is no piece, and joined or divided where it miscounted. */
 export const fileOutfit = async (models: Models, photo: Raster, found: Worn[]): Promise<SeenPiece[]> => {
   const filed: Filed[] = [];
   for (const worn of found) filed.push({ ...worn, ...(await describeInPlace(models, photo, worn, worn.category)) });
-  return (await rejoin(models, photo, filed.filter(fitsItsPart))).map(({ facts, likeness }) => ({ facts, likeness }));
+  const kept = filed.filter((piece) => fitsItsPart(piece) && !areTights(piece, filed));
+  const pieces = await rejoin(models, photo, kept);
+  const dress = pieces.some(({ part }) => part === "bottom") ? undefined : pieces.find(({ part }) => part === "dress");
+  const outfit = [
+    ...pieces.filter((piece) => piece !== dress),
+    ...(dress ? await divideDress(models, photo, dress) : []),
+  ];
+  return outfit.map(({ facts, likeness }) => ({ facts, likeness }));
 };
