@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 import { pathAt } from "../../geometry/path";
 import { evenly, lerp } from "../../geometry/scalar";
 import { createMask, maskFrom } from "../../image/mask";
+import { settleAnkles } from "./ankles";
 import { standNaturally } from "./stance";
 
 const SIZE = { width: 200, height: 200 };
@@ -42,4 +43,19 @@ test("shins stand in the middle of two wide boots that touch, and fill them", ()
   const { left, right } = stand([83, 88, 94], [117, 112, 106], { isBoot: (x) => x >= 81 && x < 119 });
   expect([left.axis[39].x - 90.5, right.axis[39].x - 109.5].map(Math.abs).every((miss) => miss < 1.5)).toBe(true);
   expect(left.radii[39]).toBeGreaterThan(7.3);
+});
+
+test("feet that a long hem hides stand uncrossed, with their toes where it touched the floor", () => {
+  const pair = (left, right, y) => ({ left: { x: left, y }, right: { x: right, y } });
+  const pose = { hip: pair(85, 115, 0), ankle: pair(110, 90, 140), toe: pair(110, 90, 160) };
+  const parts = {
+    shoes: createMask(SIZE),
+    skin: createMask(SIZE),
+    whole: maskFrom(SIZE, (_, _x, y) => Number(y < 190)),
+  };
+  const { left, right } = settleAnkles({ unit: 100, pose, parts });
+  expect([left.ankle, right.ankle]).toEqual([
+    { x: 87.5, y: 160 },
+    { x: 112.5, y: 160 },
+  ]);
 });

@@ -82,3 +82,8 @@ it("drops a wide hem round the foot, and ends a narrow one on it", () => {
   expect(wide.endAt(240)).toBeLessThan(910);
   expect(narrow.covers(210, 860)).toBe(false);
 });
+
+it("shows both legs where one knee hides the other", () => {
+  const { covers } = wear(TROUSERS, { inseam: 370, hemWidth: 50, stance: 0 });
+  expect([260, 340].map((x) => covers(x, 650))).toEqual([true, true]);
+});
