@@ -1,5 +1,5 @@
 import { bothSides, outward } from "../../geometry/point";
-import { clamp, evenly, lerp } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 
@@ -44,12 +44,14 @@ export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip 
     rows.forEach(({ y, under, half }, at) => {
       const touching = way * under[side].x + ease;
       if (at === 0) return reaches.push(touching);
-      const cutIn = Math.max(0, rows[at - 1].half - half);
-      const free = clamp(
-        way * plumb[at] + half,
-        reaches[at - 1] - FALL_IN * drop - cutIn,
-        reaches[at - 1] + (y < heldTo ? FLARE_OUT.held : FLARE_OUT.free) * drop,
-      );
+      const widening = half - rows[at - 1].half;
+      // A flared cut goes on flaring from hips that are wider than it was made for.
+      const least =
+        widening > 0
+          ? lerp(-FALL_IN * drop, widening, smoothStep(0, FALL_IN * drop, widening))
+          : widening - FALL_IN * drop;
+      const most = (y < heldTo ? FLARE_OUT.held : FLARE_OUT.free) * drop;
+      const free = reaches[at - 1] + Math.min(most, Math.max(least, way * plumb[at] + half - reaches[at - 1]));
       reaches.push(Math.max(touching, free));
     });
     return smoothSeries(reaches, 3).map((reach, at) => {
