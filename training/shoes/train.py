@@ -37,11 +37,10 @@ def _on_white(layers: np.ndarray) -> np.ndarray:
 
 def views_of(photo: str, marks: list[Mark]) -> list[tuple[np.ndarray, ...]]:
     """Each view's patch features, its colours, and its outline followed by its maps. Channels come first."""
-    square = np.float32(1 / 255) * ImageOps.pad(
-        trim(sticker_named(f"home/{photo}")), (400, 400), Image.Resampling.LANCZOS
-    )
+    sticker = ImageOps.pad(trim(sticker_named(f"home/{photo}")), (400, 400), Image.Resampling.LANCZOS)
+    square = np.asarray(sticker, np.float32) / 255
     layers = np.pad(np.dstack([square, draw_maps(marks, square[..., 3] > 0.5)]), [(80, 80), (80, 80), (0, 0)])
-    views = []
+    views: list[tuple[np.ndarray, ...]] = []
     for index, turn in enumerate(TURNS):
         turning = cv2.getRotationMatrix2D((len(layers) / 2, len(layers) / 2), turn, 1)
         view = cv2.warpAffine(layers[:, :: (-1) ** index], turning, layers.shape[:2])

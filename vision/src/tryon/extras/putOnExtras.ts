@@ -1,6 +1,7 @@
 import { CATEGORY_OF_KIND, type Kind, KINDS_BY_CATEGORY } from "@penderie/core";
 import { alphaOf, areaOf } from "../../image/mask";
 import type { Worn } from "../cloth/dress";
+import { coversHips } from "../cloth/hem";
 import type { Scene } from "../scene";
 import { carryBag } from "./bag";
 import { putOnBelt } from "./belt/putOnBelt";
@@ -59,8 +60,8 @@ export const putOnExtras = async (extras: Extra[], worn: Worn[], scene: Scene): 
   const beside = extras.filter((extra) => !outcomes.has(extra));
   const cards = (await setBeside(beside, scene)).map((layer) => ({ depth: "head" as const, layer }));
   const isShod = [...outcomes.keys()].some(({ facts }) => CATEGORY_OF_KIND[facts.kind] === "shoes");
-  const keepsOwnHem = worn.every(({ category }) => category === "top" || category === "outer");
-  const all = [...(isShod || keepsOwnHem ? [] : [completeFeet(scene)]), ...outcomes.values()];
+  const hems = worn.flatMap(({ category, hem }) => (coversHips(category) ? [hem] : []));
+  const all = [...(isShod || !hems.length ? [] : [completeFeet(Math.max(...hems), scene)]), ...outcomes.values()];
   return {
     placed: [...all.flatMap(({ placed }) => placed), ...cards],
     hides: all.flatMap(({ hides = [] }) => hides),

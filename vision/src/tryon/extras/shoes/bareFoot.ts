@@ -59,7 +59,7 @@ export const footIn = (
   };
 };
 
-/** The leg from above a shoe's `top`, spreading into the instep. */
+/** The leg from above a shoe, spreading into the instep. */
 export const ankleInto = ({ mouth, toe }: Fitting, { side, cm, ankle, ground }: Stance, scene: Scene): Solid => {
   const leg = scene.skin.legs[side];
   const [from, bend, to] = [

@@ -97,8 +97,8 @@ const aboveCollars = (tops: Sides<number>, spared: number, scene: Scene): Area =
   });
 };
 
-/** Builds up the person's own shoes where the old hem hid them, so that both close round the leg at one height. */
-export const completeOwnShoes = (scene: Scene): Outcome => {
+/** Builds up what the old hem hid of the person's own shoes and the new `hem` shows, to one height on both legs. */
+export const completeOwnShoes = (hem: number, scene: Scene): Outcome => {
   const { figure, parts, zoom } = scene;
   const [cm, shoes] = [centimetreOf(scene), keepOwnShoes(0, scene)];
   const { left, right } = bothSides((side) => collarHeight(side, shoes, scene));
@@ -109,6 +109,7 @@ export const completeOwnShoes = (scene: Scene): Outcome => {
     (side) =>
       pathAt(figure.legs[side].axis, 1).y - clamp({ left, right }[side], level - UNEVEN * cm, level + UNEVEN * cm),
   );
+  if (hem > Math.max(tops.left, tops.right) + (COLLAR.depth / 2) * cm) return { placed: [] };
   const trimmed = aboveCollars(tops, level < OVER_ANKLE * cm ? TONGUE : 0, scene);
 
   const seen = lift(without(shoes, trimmed), scene);

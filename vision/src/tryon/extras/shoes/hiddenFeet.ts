@@ -52,13 +52,13 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
 };
 
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain flats on both. */
-export const completeFeet = (scene: Scene): Outcome => {
+export const completeFeet = (hem: number, scene: Scene): Outcome => {
   const feet = bothSides((side) => footOf(side, scene));
   const shown = bothSides((side) =>
     scene.figure.legs[side].instep ? areaOf(feet[side]) / centimetreOf(scene) ** 2 : 0,
   );
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
-  if (!hidden) return completeOwnShoes(scene);
+  if (!hidden) return completeOwnShoes(hem, scene);
   if (shown[otherSide(hidden)] < IN_SIGHT.whole)
     return wearShoes(({ side }) => plainShoe(scene.lighting.side, outward(side)), cutOf("flats"), scene);
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);

@@ -1,0 +1,102 @@
+import { expect, it } from "vitest";
+import { between, distance, SIDES } from "../../../geometry/point";
+import { middleOf } from "../../../geometry/strip";
+import { alphaOf, boundsOf, maskFrom } from "../../../image/mask";
+import { coverAt, extra, inCentimetres, pictureOf, pixelsOf, scene, wear } from "../mannequin.fixture";
+import { putOnExtras } from "../putOnExtras";
+
+const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
+const CAP = [200, 290, '<rect width="200" height="290" rx="90"/>'];
+const SIDE_ON_CAP = [
+  280,
+  150,
+  '<path d="M0 140C0 -40 200 -30 200 90z"/><path d="M110 112L200 88L280 125L235 150z" fill="blue"/>',
+];
+const BUCKET = [300, 190, '<path d="M70 0h160L300 175Q150 205 0 175z"/>'];
+const BRIMMED = [
+  300,
+  140,
+  '<rect x="70" width="160" height="120" rx="30"/><ellipse cx="150" cy="115" rx="150" ry="25"/>',
+];
+const glasses = (lens) => [
+  300,
+  110,
+  `<path d="M5 5h135v100h-135zM160 5h135v100h-135z" fill="${lens}" stroke="black" stroke-width="10"/>`,
+];
+
+it.each([
+  ["beanie", DOME],
+  ["cap", CAP],
+  ["cap", SIDE_ON_CAP],
+  ["hat", BRIMMED],
+  ["hat", BUCKET],
+])("a %s covers the top of the head but not the eyes", async (kind, shape) => {
+  const look = await wear(extra(kind, shape));
+  const { eye, mouth } = scene.figure.pose;
+  expect(coverAt(look, between(middleOf(mouth), middleOf(eye), 2.2))).toBe(1);
+  for (const side of SIDES) expect(coverAt(look, eye[side])).toBe(0);
+});
+
+it("a cap photographed from the side is worn with its visor to the front", async () => {
+  const look = await wear(extra("cap", SIDE_ON_CAP, "side"));
+  const [crown, visor] = [0, 2].map((channel) =>
+    boundsOf(pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel])),
+  );
+  expect(Math.abs(inCentimetres(visor.left + visor.width / 2 - crown.left - crown.width / 2))).toBeLessThan(2);
+  expect(inCentimetres(visor.top - crown.top)).toBeGreaterThan(6);
+});
+
+it("a bobble stays as wide as it is in its photo", async () => {
+  const shape = [
+    200,
+    250,
+    '<ellipse cx="100" cy="250" rx="100" ry="180"/><circle cx="100" cy="40" r="40" fill="blue"/>',
+  ];
+  const look = await wear(extra("beanie", shape));
+  const [knit, bobble] = [0, 2].map((channel) =>
+    boundsOf(pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel])),
+  );
+  expect(bobble.width / knit.width).toBeCloseTo(0.4, 1);
+});
+
+it("a round hat from above is worn as a beret, which is wider and lower than a beanie", async () => {
+  const disc = [200, 200, '<circle cx="100" cy="100" r="100"/>'];
+  const looks = await Promise.all([wear(extra("beanie", disc, "above")), wear(extra("beanie", DOME))]);
+  const [beret, beanie] = looks.map(({ placed }) => boundsOf(placed.at(-1).layer));
+  expect(beret.width / beret.height).toBeGreaterThan((1.2 * beanie.width) / beanie.height);
+});
+
+it("a bucket hat's brim slopes down, where a stiff one stands out", async () => {
+  const [soft, stiff] = await Promise.all([BUCKET, BRIMMED].map((shape) => wear(extra("hat", shape))));
+  const [sloping, level] = [soft, stiff].map(({ placed }) => boundsOf(alphaOf(placed.at(-1).layer)));
+  expect(inCentimetres(sloping.top + sloping.height - level.top - level.height)).toBeGreaterThan(1);
+  expect(sloping.width).toBeLessThan(level.width);
+});
+
+it("dark lenses hide the eyes and clear ones show them", async () => {
+  const [dark, clear] = await Promise.all(["#222", "#eee"].map((lens) => wear(extra("glasses", glasses(lens)))));
+  for (const side of SIDES) {
+    expect(coverAt(dark, scene.figure.pose.eye[side])).toBe(1);
+    expect(coverAt(clear, scene.figure.pose.eye[side])).toBeCloseTo(0.1, 1);
+  }
+});
+
+it("glasses that lie tilted with their arms open are worn level and without them", async () => {
+  const arms = '<path d="M10 10L90 -150M290 10L370 -150" stroke="black" stroke-width="10"/>';
+  const look = await wear(
+    extra("glasses", [440, 340, `<g transform="translate(30 150) rotate(15)">${arms}${glasses("#222")[2]}</g>`]),
+  );
+  for (const side of SIDES) expect(coverAt(look, scene.figure.pose.eye[side])).toBe(1);
+  expect(inCentimetres(boundsOf(pictureOf(look)).height)).toBeLessThan(8);
+});
+
+it("new glasses cover the person's own larger ones", async () => {
+  const { pose, unit } = scene.figure;
+  const own = maskFrom(scene.photo, (_, x, y) =>
+    Number(SIDES.some((side) => distance({ x, y }, pose.eye[side]) < 0.1 * unit)),
+  );
+  const pair = await extra("glasses", glasses("#222"));
+  const oldRim = { x: pose.eye.left.x, y: pose.eye.left.y + 0.09 * unit };
+  expect(coverAt(await putOnExtras([pair], [], { ...scene, parts: { ...scene.parts, glasses: own } }), oldRim)).toBe(1);
+  expect(coverAt(await wear(pair), oldRim)).toBe(0);
+});
