@@ -94,6 +94,7 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
     // The cap of a shoulder faces the sky.
     let [faceOut, faceY] = [x * lerp(0.68, 0.93, x * x) * smoothStep(-0.03, 0.16, t), -0.3 * smoothStep(0.15, 0.03, t)];
     for (const [atX, atT, width, length, height] of swells) {
+      if (Math.abs(t - atT) > 2.5 * length) continue;
       const slope = 2 * height * bell(x, atX, width) * bell(t, atT, length);
       faceOut += (slope * (x - atX)) / width ** 2;
       faceY += (slope * (t - atT)) / length ** 2 / SLENDERNESS;
@@ -134,7 +135,7 @@ const beforeRollOff = (level: number): number =>
 export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: Point): Rgb => {
   const { faceX, faceY } = flesh;
   const faceZ = Math.sqrt(Math.max(0.08, 1 - faceX * faceX));
-  const length = Math.hypot(faceX, faceY, faceZ);
+  const length = Math.sqrt(faceX ** 2 + faceY ** 2 + faceZ ** 2);
   const mottle =
     noise(9 * place.x, 6 * place.y) +
     0.75 * noise(31 * place.x, 24 * place.y) +

@@ -71,6 +71,7 @@ const tintHand = (arm: Arm, side: Side, armSkin: Raster, lighting: Lighting): Ra
   for (let index = 0; index < hand.width * hand.height; index++) {
     const at = { x: (index % hand.width) + 0.5, y: Math.floor(index / hand.width) + 0.5 };
     const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
+    if (!flesh.exposure) continue;
     hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
   }
   return hand;
@@ -104,7 +105,7 @@ export const paintSkin = (
   const { unit, levels } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const toCloth = distanceOutside(covered);
-  const litSkin = where(shrink(parts.skin, 2), (_x, _y, index) =>
+  const litSkin = where({ ...parts.skin, ...shrink(parts.skin, 2) }, (_x, _y, index) =>
     Number(toCloth.data[index] > 0.5 * HEM_SHADOW * unit),
   );
   const isSkin = passesFor(seen);
@@ -113,7 +114,7 @@ export const paintSkin = (
   const nearHead = blur(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const tones = tonesOf(view, figure, { arms: shrink(parts.arms, 2), rest: otherSkin }, seen);
+  const tones = tonesOf(view, figure, { arms: { ...parts.arms, ...shrink(parts.arms, 2) }, rest: otherSkin }, seen);
 
   const paint = (
     part: keyof typeof CARRY,

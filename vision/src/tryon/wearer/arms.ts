@@ -7,7 +7,7 @@ import { armpitOf } from "../body/skinShapes";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
 import type { Stacked } from "../draw/compose";
-import { fadeLayer, type Layer, mergeLayers } from "../draw/layer";
+import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 import { outOfPocket, pocketIn } from "./pocketMouth";
 
@@ -56,7 +56,7 @@ export const stackArm = (
     layer: isRootInFront ? layer : belowArmhole(layer),
     shadow: { ...SHADOW, caster: fadeAlong(layer, 0.1, 0.26) },
   }));
-  if (pocket) inFront.unshift({ layer: pocketIn(mergeLayers(cloth), pocket, side, scene) });
+  if (pocket) inFront.unshift({ layer: pocketIn(cloth, pocket, side, scene) });
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
   const elbow = scale(pathAt(arm.axis, 0.5), zoom);
   const toWrist = direction(pathAt(arm.axis, 0.5), pathAt(arm.axis, 1));

@@ -1,7 +1,9 @@
+import { clipBox, padBox } from "../../geometry/box";
 import { across, direction, dot, outward, scale, type Side, subtract } from "../../geometry/point";
 import { bell, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
-import type { Layer } from "../draw/layer";
+import { cropRaster } from "../../image/raster";
+import { createLayer, type Layer, paintOver } from "../draw/layer";
 import type { Scene } from "../scene";
 
 /** In units: how far the hand drags the middle of the mouth down, and how far below that it moves the cloth. */
@@ -59,9 +61,18 @@ const pocketLight: InPocket = (aside, inside) => {
 };
 
 /** A glaze over the `cloth` that holds the hand: the gape of the mouth, its lit lip, and the swell below. */
-export const pocketIn = (cloth: Layer, mouth: Span, side: Side, scene: Scene): Layer => {
-  const change: InPocket = (aside, inside) => (Math.abs(inside) < REACH ? pocketLight(aside, inside) : 0);
+export const pocketIn = (cloth: Layer[], mouth: Span, side: Side, scene: Scene): Layer => {
+  const { x, y } = scale(middleOf(mouth), scene.zoom);
+  const patch = createLayer(
+    padBox({ left: x, top: y, width: 0, height: 0 }, REACH * scene.figure.unit * scene.zoom),
+    scene.photo,
+  );
+  for (const layer of cloth) {
+    const box = clipBox({ ...patch, left: patch.left - layer.left, top: patch.top - layer.top }, layer);
+    if (box.width > 1 && box.height > 1)
+      paintOver(patch, { ...cropRaster(layer, box), left: layer.left + box.left, top: layer.top + box.top });
+  }
   // It is sheer, so that the shadows of other pieces show through.
-  const opacity: InPocket = (aside, inside) => Math.abs(change(aside, inside));
-  return aroundPocket(cloth, mouth, side, scene, opacity, (aside, inside) => 1 + Math.sign(change(aside, inside)));
+  const opacity: InPocket = (aside, inside) => Math.abs(pocketLight(aside, inside));
+  return aroundPocket(patch, mouth, side, scene, opacity, (aside, inside) => 1 + Math.sign(pocketLight(aside, inside)));
 };
