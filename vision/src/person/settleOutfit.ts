@@ -14,7 +14,8 @@ const OUTFITS: [worn: Garment[], cost: number][] = [
   [["bottom"], 0],
   [["dress"], 0.9],
   [["top", "bottom"], 1],
-  [["outer", "bottom"], 1],
+  // An outer nearly always has a top under it, so a narrow strip of one is enough.
+  [["outer", "bottom"], 1.25],
   [["outer", "top"], 1],
   [["dress", "bottom"], 3],
   [["outer", "dress"], 2],

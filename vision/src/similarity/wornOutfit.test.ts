@@ -1,3 +1,4 @@
+import { KINDS } from "@penderie/core";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { maskFrom } from "../image/mask";
@@ -36,4 +37,13 @@ test("a top whose sides were taken for an outer is whole again", async () => {
 
 test("what was taken for a bag but looks like none is left out", async () => {
   expect(await categoriesOf([top, { ...bottom, part: "bag", category: "accessory" }])).toEqual(["top"]);
+});
+
+test("tights count as leggings unless a dress is worn over them", async () => {
+  const kind = { data: Float32Array.from(KINDS, (each) => ({ leggings: 0.6, dress: 0.4 })[each] ?? 0) };
+  const wearable = { data: Float32Array.of(0.9, 0.1) };
+  const seeingTights = { run: async (name, inputs) => ({ ...(await models.run(name, inputs)), kind, wearable }) };
+  const kindsOf = async (found) => (await fileOutfit(seeingTights, photo, found)).map(({ facts }) => facts.kind);
+  expect(await kindsOf([bottom])).toEqual(["leggings"]);
+  expect(await kindsOf([{ ...top, part: "dress", category: "dress" }, bottom])).toEqual(["dress"]);
 });
