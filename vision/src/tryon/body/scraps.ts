@@ -1,7 +1,8 @@
+import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { grow } from "../../image/distance";
-import { areaOf } from "../../image/mask";
+import { areaOf, type Mask } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { chinOf, nearerLeg } from "./figure";
@@ -15,9 +16,21 @@ const [RIM, TOUCHING] = [2, 4];
 const FOOT = 0.03;
 /** In square units: about an ear. */
 const TUFT = 0.008;
+/** In units: how far from the chin, a wrist or an ankle jewellery is worn. */
+const CUFF = 0.17;
 
 /** The chosen regions with their soft rims. */
 const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
+
+/** Straps, chains and threads that lie on a bare limb. A watch stays, and so does a tattoo that is clear of the clothes. */
+const stringsOnSkin = (view: Raster, { parts, pose, unit }: Framed, isSkin: (colour: Rgb) => boolean): Mask => {
+  const [top, bottom] = [chinOf(pose).y + CUFF * unit, middleOf(pose.ankle).y - CUFF * unit];
+  const isOnLimb = (point: Point): boolean =>
+    point.y > top && point.y < bottom && SIDES.every((side) => distance(point, pose.wrist[side]) > 2 * CUFF * unit);
+  const odd = where(parts.skin, (x, y) => Number(isOnLimb({ x, y }) && !isSkin(colourAt(view, { x, y }))));
+  const sources = grow(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.bag), 3 * TOUCHING);
+  return piecesOf(odd, ({ area }, touching) => touching > 0 && area > 4 * TOUCHING && area < TUFT * unit ** 2, sources);
+};
 
 /** Counts as old clothes what only makes sense with them, whatever it was read as. */
 export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyParts => {
@@ -57,12 +70,14 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     grow(parts.skin, RIM),
   );
 
+  const strings = stringsOnSkin(view, person, isSkin);
   const scraps = where(unionOf(collarRims, hungGlasses, strayLocks), (_x, _y, index) => parts.whole.data[index]);
   const tights = where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0));
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   return {
     ...parts,
-    skin: without(parts.skin, unionOf(scraps, tights)),
+    skin: without(parts.skin, unionOf(scraps, tights, strings)),
+    arms: without(parts.arms, strings),
     shoes: without(parts.shoes, shoeBits),
     hair: without(hair, scraps),
     glasses: without(parts.glasses, scraps),

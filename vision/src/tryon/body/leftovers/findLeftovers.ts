@@ -10,14 +10,18 @@ import { CELL, type Layout, layOut, SPARED, TOUCHING } from "./layout";
 import { standingOut } from "./standingOut";
 
 /** What stands out this much goes too, if it is joined to something that stands out fully. */
-const JOINED = 0.6;
+const JOINED = 0.5;
+/** In units above the ankles: what lies wholly lower is the feet's shadow, or part of the floor. */
+const FLOOR = 0.35;
 /** In cells: a gap narrower than twice this lies in the shade of both its sides. */
 const CRANNY = 3;
 /** In units: a hem this far below the ankles sweeps the floor, and shades as much of it. */
 const HEM_SHADE = 0.11;
 
-const attachedTo = ({ doubted, toFigure }: Layout, odd: Mask): Mask => {
-  const roots = maskFrom(odd, (index) => Number(odd.data[index] >= 1 && toFigure[index] <= TOUCHING + 1));
+const attachedTo = ({ doubted, toFigure, ankles, unit }: Layout, odd: Mask): Mask => {
+  const roots = maskFrom(odd, (index, _, y) =>
+    Number(odd.data[index] >= 1 && y < ankles - FLOOR * unit && toFigure[index] <= TOUCHING + 1),
+  );
   const joined = maskFrom(odd, (index) => (odd.data[index] > JOINED ? 1 : doubted.data[index]));
   return keepRegions(grow(joined, 1), (_, rooted) => rooted > 0, roots);
 };

@@ -5,15 +5,15 @@ import { type Layout, RIM, SPARED, TOUCHING } from "./layout";
 import { barrierFrom, colourGap, crispnessOf, meanAround, oddnessAt } from "./oddness";
 
 /** In units: how far a leftover may reach from the clothes, and from a bag or what may be one. */
-const REACH = { worn: 0.14, carried: 0.36 };
-/** In units: how far to each side the background is compared with, and how far above the ankles it is surely floor. */
-const [SURROUNDINGS, FLOOR] = [0.4, 0.35];
+const REACH = { worn: 0.16, carried: 0.36 };
+/** In units: how far to each side the background is compared with. */
+const SURROUNDINGS = 0.4;
 /** A leftover stands out by this many levels, and by this many times what the background varies by. */
 const STANDS_OUT = {
   worn: { levels: 10, times: 2 },
   carried: { levels: 5, times: 1.6 },
   doubted: { levels: 5, times: 0.4 },
-  crisp: { levels: 4, times: 5 },
+  crisp: { levels: 4, times: 4.5 },
 };
 /** In cells: the distance over which that is measured. */
 const STEP = 4;
@@ -53,21 +53,10 @@ const colourLimits = ({ cells, open, reach, toCarried, toDoubted, unit }: Study)
   });
 };
 
-/** A shadow on the wall is dark all the way to the figure, as lettering is not. One on the floor belongs to the feet. */
-const wallShadowsIn = ({ light, clear, reach, toFigure, ankles, unit }: Study): ((index: number) => boolean) => {
-  const usual = meanAround(light, clear, reach >> 1);
-  const isShaded = (index: number): boolean => {
-    const nearer = [-1, 1, -light.width, light.width]
-      .map((way) => index + way)
-      .find((next) => toFigure[next] < toFigure[index]);
-    return light.data[index] < SHADE * usual[index] && (!nearer || toFigure[index] <= RIM + 1 || isShaded(nearer));
-  };
-  return (index) => index < (ankles - FLOOR * unit) * light.width && isShaded(index);
-};
-
+/** Away from a bag, only a shadow is broad. */
 const byColour = (study: Study): Float32Array => {
-  const { cells, clear, barrier, reach, toCarried, toKept, unit } = study;
-  const [limits, isWallShadow] = [colourLimits(study), wallShadowsIn(study)];
+  const { cells, light, clear, barrier, reach, toCarried, toKept, unit } = study;
+  const [limits, usualLight] = [colourLimits(study), meanAround(light, clear, reach >> 1)];
   const oddnessAmong = (counted: (index: number) => boolean): ((index: number) => number) => {
     const counts = clear.data.map((isClear, index) => isClear && Number(counted(index)));
     const company = { reach: { width: reach, height: reach >> 1 }, counts, share: COMMON };
@@ -76,7 +65,8 @@ const byColour = (study: Study): Float32Array => {
   const againstOpen = oddnessAmong((index) => barrier[index] < limits[index]);
   const oddness = limits.map((limit, index) => {
     if (barrier[index] < limit || isSpared(study, index)) return 0;
-    return toCarried[index] < REACH.carried * unit || isWallShadow(index) ? againstOpen(index) : 0;
+    const isShadow = light.data[index] < SHADE * usualLight[index];
+    return isShadow || toCarried[index] < REACH.carried * unit ? againstOpen(index) : 0;
   });
   // A bystander's head is as odd as a tassel, but the rest of them would stay.
   const againstRest = oddnessAmong((index) => oddness[index] < 0.5 && toKept[index] > SPARED * unit);
