@@ -1,6 +1,6 @@
 import { clamp } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
-import { areaOf, createMask, inverseOf, type Mask, maskFrom } from "../image/mask";
+import { createMask, inverseOf, type Mask, maskFrom } from "../image/mask";
 import type { Raster } from "../image/raster";
 import { colourOdds } from "./palette";
 
@@ -13,16 +13,15 @@ const LEAST_DOUBTED = 500;
 /** Colour leaves a pixel at least these odds, so that a lining in the floor's colour is not punched out for good. */
 const LEAST_ODDS = 0.12;
 
-const broadDoubts = (garment: Mask, cover: Mask): Mask => {
-  const doubts = createMask(garment);
-  const { width, data } = garment;
-  const isDoubted = (index: number): boolean => data[index] > SURE && data[index] < 1 - SURE;
+const isDoubted = (likely: number): boolean => likely > SURE && likely < 1 - SURE;
+
+const broadlyDoubted = ({ width, data }: Mask, cover: Mask): number[] => {
   const corners = [-width - 1, -width + 1, width - 1, width + 1].map((offset) => BROAD * offset);
-  for (let index = corners[3]; index < data.length - corners[3]; index++) {
-    if (!isDoubted(index) || cover.data[index] > SURE) continue;
-    if (corners.every((offset) => isDoubted(index + offset))) doubts.data[index] = 1;
-  }
-  return doubts;
+  const doubted = [];
+  for (let index = 0; index < data.length; index++) if (isDoubted(data[index])) doubted.push(index);
+  return doubted.filter(
+    (index) => cover.data[index] < SURE && corners.every((offset) => isDoubted(data[index + offset] ?? 0)),
+  );
 };
 
 /**
@@ -30,8 +29,10 @@ const broadDoubts = (garment: Mask, cover: Mask): Mask => {
  * The answer multiplies the odds that each pixel is garment; it is null for most photos, which leave no such doubt.
  */
 export const oddsInDoubt = (view: Raster, garment: Mask, cover: Mask): Mask | null => {
-  const doubts = broadDoubts(garment, cover);
-  if (areaOf(doubts) < LEAST_DOUBTED) return null;
+  const doubted = broadlyDoubted(garment, cover);
+  if (doubted.length < LEAST_DOUBTED) return null;
+  const doubts = createMask(garment);
+  for (const index of doubted) doubts.data[index] = 1;
   const [near, oddsAt] = [boxBlur(doubts, 2 * BROAD).data, colourOdds(view, garment, inverseOf(garment))];
   const evidence = maskFrom(garment, (index) => near[index] && clamp(10 * near[index]) * Math.log(oddsAt(index)));
   const { data } = boxBlur(evidence, 1);

@@ -1,6 +1,10 @@
+import sharp from "sharp";
 import { describe, expect, it } from "vitest";
-import { maskFrom, sampleMask } from "../image/mask";
-import { hiddenCloth } from "./hanger";
+import { wholeOf } from "../geometry/box";
+import { areaOf, maskFrom, sampleMask } from "../image/mask";
+import { block } from "./blocks.fixture";
+import { hiddenCloth, lookAtHanger } from "./hanger";
+import { openPhoto } from "./photo";
 
 describe("hiddenCloth", () => {
   const box = { left: 0, top: 0, width: 200, height: 100 };
@@ -25,5 +29,33 @@ describe("hiddenCloth", () => {
     ["leaves the cloth below", 60, 48, 0],
   ])("%s", (_, x, y, wanted) => {
     expect(sampleMask(hidden, x, y)).toBe(wanted);
+  });
+});
+
+describe("lookAtHanger", async () => {
+  const garment = block(60, 60, 180, 280);
+  const { width, height } = garment;
+  const photo = await openPhoto(
+    await sharp({ create: { width, height, channels: 3, background: "grey" } })
+      .png()
+      .toBuffer(),
+  );
+  const seeingOnlyCloth = {
+    run: async (name, { detail }) => {
+      if (name === "backbone") return {};
+      const [, rows, columns] = detail.dims;
+      const data = new Float32Array(2 * rows * columns).fill(1, 0, rows * columns);
+      return { masks: { dims: [1, 2, rows, columns], data }, worn: { dims: [1, 1, 1, 1], data } };
+    },
+  };
+  const lookAt = (cover) => lookAtHanger(seeingOnlyCloth, photo, { box: wholeOf(photo), garment, cover });
+
+  it("does not let a close-up add a piece of the room", async () => {
+    expect(sampleMask((await lookAt(block(100, 50, 140, 66))).garment, 120, 38)).toBeLessThan(0.1);
+  });
+
+  it("takes no close-up of a label", async () => {
+    const cut = await lookAt(block(116, 58, 124, 62));
+    expect([cut.garment === garment, areaOf(cut.cover)]).toEqual([true, 0]);
   });
 });

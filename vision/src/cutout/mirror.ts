@@ -1,8 +1,9 @@
+import { wholeOf } from "../geometry/box";
 import type { Point } from "../geometry/point";
 import { bell, evenly, offCentre } from "../geometry/scalar";
 import { where } from "../image/area";
 import { depthInside, distanceOutside } from "../image/distance";
-import { type Mask, sampleMask } from "../image/mask";
+import { boundsOf, cropMask, type Mask, sampleMask } from "../image/mask";
 import { centreOf, pointsIn, sizeOf } from "./shapes";
 
 /** Takes a point of a garment to the same place on its other side. */
@@ -19,7 +20,13 @@ const LEAST_WEIGHT = 0.04;
 /** What an extreme pose costs, and a point whose twin is hidden, where a point that does not match costs 1. */
 const COST = { pose: 0.03, hiddenTwin: 0.3 };
 /** A mirror that costs more is not believed. */
-const MOST_COST = 0.27;
+const MOST_COST = 0.33;
+
+/** The middle of the cloth in the rows of a place, which an elbow further down does not shift. */
+export const middleBeside = (place: Mask, cloth: Mask): number => {
+  const { top, height } = boundsOf(place) ?? wholeOf(place);
+  return centreOf(cropMask(cloth, { ...wholeOf(cloth), top, height })).x;
+};
 
 /** Tries a grid of axes, then ever smaller steps from the best. */
 const cheapest = (costOf: (pose: Pose) => number): { pose: Pose; cost: number } => {
@@ -46,7 +53,7 @@ export const mirrorAround = (place: Mask, cloth: Mask, unknown?: Mask): Mirror |
     .map((point) => ({ ...point, weight: bell(sampleMask(away, point.x, point.y), 0, SURROUNDINGS * size) }))
     .filter((point) => point.weight > LEAST_WEIGHT && !isHidden(point));
 
-  const upright = { x: centreOf(cloth).x, y: centreOf(place).y };
+  const upright = { x: middleBeside(place, cloth), y: centreOf(place).y };
   const mirrorFor = ([shift, lean, drop, turn]: Pose): Mirror => {
     const [cos, sin] = [Math.cos(lean * EXTREME.lean), Math.sin(lean * EXTREME.lean)];
     const axis = upright.x + shift * EXTREME.shift * size;

@@ -10,6 +10,7 @@ const [RED, NAVY, HAIR] = [
   [0, 0, 120],
   [0, 255, 0],
 ];
+const ABOUT_RED = RED.map((level) => expect.closeTo(level, -1));
 
 describe("paintOver", () => {
   it("gives an open front a lining that is darker than the cloth, and darkest at its sides", () => {
@@ -24,7 +25,14 @@ describe("paintOver", () => {
     const hidden = block(105, 30, 135, 200);
     const picture = pictureOf([TORSO, RED], [hidden, HAIR]);
     paintOver(picture, TORSO, { hidden });
-    expect(colourAt(picture, { x: 120, y: 120 })).toEqual(RED.map((level) => expect.closeTo(level, -1)));
+    expect(colourAt(picture, { x: 120, y: 120 })).toEqual(ABOUT_RED);
+  });
+
+  it("keeps the cloth's colour out to the corners of a wide place", () => {
+    const hidden = block(40, 20, 200, 130);
+    const picture = pictureOf([TORSO, RED], [hidden, HAIR]);
+    paintOver(picture, TORSO, { hidden });
+    expect(colourAt(picture, { x: 55, y: 35 })).toEqual(ABOUT_RED);
   });
 
   it("takes what hair wholly hid from the other shoulder", () => {

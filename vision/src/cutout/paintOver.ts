@@ -1,10 +1,12 @@
 import { type Box, boxAround, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
 import { unionOf, without } from "../image/area";
 import { grow, shrink } from "../image/distance";
-import { boundsOf, inverseOf, type Mask, reframeMask } from "../image/mask";
+import { boundsOf, inverseOf, type Mask, maskFrom, reframeMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
+import { spreadColour } from "../image/spread";
 import { inpaint } from "../inpaint/inpaint";
+import type { Level } from "../inpaint/pyramid";
 import { boxInPhoto } from "../geometry/frames";
 import { gapBetween } from "./findItems";
 import { paintLining } from "./lining";
@@ -25,9 +27,18 @@ const joined = (boxes: Box[]): Box[] =>
     return [...apart.filter((other) => !met.includes(other)), met.reduce(boxAround, box)];
   }, []);
 
+/** Much of the box lies outside the garment, where a background's first guess would fade to grey. */
+const fromNearestCloth = (level: Level): void =>
+  level.data.set(
+    spreadColour(
+      level,
+      maskFrom(level, (index) => 1 - level.unknown[index]),
+    ).data,
+  );
+
 const copyClothIn = (box: Box, picture: Raster, garment: Mask, hidden: Mask): void => {
   const [hole, cloth] = [hidden, garment].map((mask) => reframeMask(mask, wholeOf(picture), box));
-  const painted = inpaint(cropRaster(picture, box), hole, inverseOf(cloth));
+  const painted = inpaint(cropRaster(picture, box), hole, inverseOf(cloth), fromNearestCloth);
   for (let y = 0, length = box.width * 4; y < box.height; y++) {
     picture.data.set(
       painted.data.subarray(y * length, (y + 1) * length),

@@ -9,6 +9,8 @@ const isSet = (value: number): boolean => value > 0.5;
 /** In pixels: the side of a square as large as the mask. Unlike its width, it does not change with the pose. */
 export const sizeOf = (mask: Mask): number => Math.sqrt(areaOf(mask));
 
+export const topOf = (mask: Mask): number => boundsOf(mask)?.top ?? 0;
+
 export const within = (mask: Mask, limit: Mask): Mask => where(mask, (_x, _y, index) => limit.data[index]);
 
 /** How much of the mask lies within the other, from 0 to 1. */

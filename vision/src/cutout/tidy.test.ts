@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { maskFrom } from "../image/mask";
-import { tidy } from "./tidy";
+import { noFinerThan, tidy } from "./tidy";
 
 /** What becomes of a small spot of that likelihood, in or beside cloth that fills the left half. */
 const spotAfterTidying = (place, likelihood) => {
@@ -35,5 +35,17 @@ describe("tidy", () => {
       x < 50 ? 1 : 0.8 * (x < end && Math.abs(y - 50) < 2),
     );
     expect(tidy(mask).data[5000 + end - 2]).toBe(wanted);
+  });
+});
+
+describe("noFinerThan", () => {
+  const mask = maskFrom({ width: 100, height: 100 }, (_, x) => Number(x < 50));
+
+  it("softens the edge for a picture with far fewer pixels", () => {
+    expect(noFinerThan({ width: 25, height: 25 }, mask).data[12]).toBeCloseTo(0.5);
+  });
+
+  it("leaves any other mask alone", () => {
+    expect(noFinerThan({ width: 80, height: 80 }, mask)).toBe(mask);
   });
 });

@@ -3,11 +3,11 @@ import { lerp, smoothStep } from "../../geometry/scalar";
 import { firm, unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { grow, shrink } from "../../image/distance";
-import { areaOf, boundsOf, createMask, inverseOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { areaOf, createMask, inverseOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { fitWithin } from "../photo";
 import type { Cut } from "../segment";
-import { sizeOf, within } from "../shapes";
+import { sizeOf, topOf, within } from "../shapes";
 import { withoutCrumbs } from "../tidy";
 import type { Layers } from "./layers";
 import { hiddenByWearer } from "./mend";
@@ -27,13 +27,15 @@ const TATTER = { width: 0.045, below: 0.4 };
 const ARM_RIM = 3;
 /** A strand of hair or a slit of backdrop is too thin to be ruled out: it only makes cloth less likely than this. */
 const SLIVER = { sure: 0.7, faint: 0.9 };
+/** In the mask's pixels: nearer to the edge, such a doubt is only its softness. */
+const SOFT_EDGE = 3;
 /** As a share of the piece: a smaller island of cloth, or a smaller hole whatever shows in it, is a flaw. */
 const LARGEST_FLAW = 0.005;
 
 /** Only straps are thin. Lower down, a thin end is the back of a cuff or a hem, seen past an arm or a leg. */
 const withoutTatters = (cloth: Mask, hidden: Mask, arms: Mask): Mask => {
   const size = sizeOf(cloth);
-  const lastStrap = (boundsOf(cloth)?.top ?? 0) + TATTER.below * size;
+  const lastStrap = topOf(cloth) + TATTER.below * size;
   const clear = unionOf(without(cloth, grow(without(arms, grow(hidden, ARM_RIM)), ARM_RIM)), hidden);
   const { data } = within(clear, grow(shrink(clear, (TATTER.width * size) / 2), 0.8 * TATTER.width * size));
   return where(unionOf(cloth, hidden), (_, y, index) => (y < lastStrap ? 1 : data[index]));
@@ -47,35 +49,35 @@ const evened = (outline: Mask, guessed: Mask): Mask => {
   );
 };
 
+const hiddenIn = (category: Category, layers: Layers): Mask => {
+  const size = fitWithin(layers.cloth, MENDING_LENGTH);
+  const small = Object.entries(layers).map(([name, mask]) => [name, resizeMask(firm(mask), size)]);
+  return grow(resizeMask(hiddenByWearer(category, Object.fromEntries(small) as Layers), layers.cloth), 1);
+};
+
+/** What was added to the cloth, with the slivers in it and the shadows that fall on it. */
+const coverOn = (front: Mask, added: Mask, { clothes, hair }: Layers): Mask => {
+  const inland = shrink(front, SOFT_EDGE);
+  const doubts = (limit: number): Mask => where(inland, (_x, _y, index) => Number(clothes.data[index] < limit));
+  const slivers = keepRegions(doubts(SLIVER.faint), (_, sure) => sure > 0, doubts(SLIVER.sure));
+  const [painted, size] = [within(unionOf(added, slivers), front), sizeOf(front)];
+  const underLocks = shrink(within(painted, hair), SHADOW.other * size);
+  return unionOf(grow(painted, SHADOW.other * size), grow(underLocks, SHADOW.hair * size));
+};
+
 /** The piece as it would be without its wearer. Its `cover` is all that has to be painted with cloth. */
 export const finishPiece = (category: Category, layers: Layers): Omit<Cut, "box"> => {
-  const area = areaOf(layers.cloth);
-  const size = sizeOf(layers.cloth);
-  const cloth = keepRegions(firm(layers.cloth), (patch) => patch.area > LARGEST_FLAW * area);
+  const largestFlaw = LARGEST_FLAW * areaOf(layers.cloth);
+  const cloth = keepRegions(firm(layers.cloth), ({ area }) => area > largestFlaw);
   if (!isClothing(category)) return { garment: withoutCrumbs(cloth), cover: createMask(cloth) };
 
-  const coarse = (mask: Mask): Mask => resizeMask(firm(mask), fitWithin(mask, MENDING_LENGTH));
-  const small = Object.fromEntries(
-    Object.entries({ ...layers, cloth }).map(([name, mask]) => [name, coarse(mask)]),
-  ) as Layers;
-  const hidden = grow(resizeMask(hiddenByWearer(category, small), cloth), 1);
+  const hidden = hiddenIn(category, { ...layers, cloth });
   const mended = evened(withoutTatters(cloth, hidden, layers.arms), hidden);
-  const flaws = grow(
-    keepRegions(inverseOf(mended), (hole) => hole.area < LARGEST_FLAW * area),
-    2,
-  );
-  const front = withoutCrumbs(unionOf(mended, flaws));
-
-  const inland = shrink(front, EVENING.guessed / 2);
-  const doubts = (limit: number): Mask => where(inland, (_x, _y, index) => Number(layers.clothes.data[index] < limit));
-  const slivers = keepRegions(doubts(SLIVER.faint), (_, sure) => sure > 0, doubts(SLIVER.sure));
-  const painted = within(unionOf(hidden, flaws, slivers, without(front, grow(cloth, 1))), front);
-  const underHair = within(painted, layers.hair);
-  const cover = unionOf(
-    grow(painted, SHADOW.other * size),
-    grow(shrink(underHair, SHADOW.other * size), SHADOW.hair * size),
-  );
+  const holes = keepRegions(inverseOf(mended), ({ area }) => area < largestFlaw);
+  const front = withoutCrumbs(unionOf(mended, grow(holes, 2)));
+  const cover = coverOn(front, unionOf(hidden, holes, without(front, grow(cloth, 1))), layers);
   if (category !== "outer") return { garment: front, cover };
+
   const lining = openFrontOf(shrink(front, 1));
   return { garment: firm(blur(unionOf(front, grow(lining, 2)), EVENING.seen)), cover, lining };
 };

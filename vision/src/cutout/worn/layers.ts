@@ -7,6 +7,7 @@ import { keepRegions, type Region } from "../../image/regions";
 import { anyOf } from "../../person/parseParts";
 import type { Part, Parts } from "../../person/person";
 import { colouredLike, settledByColour } from "../palette";
+import { within } from "../shapes";
 import type { Piece } from "./pieces";
 import type { Sight } from "./sight";
 
@@ -47,12 +48,10 @@ export const layersOf = ({ view, parts, armShare }: Sight, piece: Piece, outfit:
 
   const alike = colouredLike(view, found);
   const largest = LARGEST_MISREAD * areaOf(found);
+  // What runs out of the view may be much larger, as a suit's trousers are.
   const isMisread = ({ area, box }: Region, same: number): boolean =>
     area < largest && same > area / 2 && box.top > 0 && box.top + box.height < view.height;
-  const misread = [things, ...clothes].map((rival) => {
-    const near = grow(keepRegions(rival, isMisread, alike), HAZE);
-    return where(rival, (_x, _y, index) => near.data[index]);
-  });
+  const misread = [things, ...clothes].map((rival) => within(rival, grow(keepRegions(rival, isMisread, alike), HAZE)));
   const glimpsed = anyOf(parts, WORN_UNDER[piece.category]?.filter((part) => !worn.includes(part)) ?? []);
   const cloth = without(unionOf(found, ...misread), firm(boxBlur(without(glimpsed, alike), 2)));
   const arms = where(skin, (_x, _y, index) => armShare.data[index]);

@@ -2,10 +2,10 @@ import type { Category } from "@penderie/core";
 import { distance } from "../../geometry/point";
 import { unionOf, where, without } from "../../image/area";
 import { grow } from "../../image/distance";
-import { areaOf, boundsOf, type Mask, sampleMask } from "../../image/mask";
+import { areaOf, type Mask, sampleMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { mirrorAround } from "../mirror";
-import { centreOf, hullOf, partsOf, sizeOf, within } from "../shapes";
+import { centreOf, hullOf, partsOf, sizeOf, topOf, within } from "../shapes";
 import { bridged, contactOf, facingOf, TOUCH } from "./bridge";
 import type { Layers } from "./layers";
 
@@ -69,7 +69,7 @@ const behindLock = (cloth: Mask, lock: Mask, hair: Mask, shoulderRow: number): M
   const contact = contactOf(cloth, lock);
   if (areaOf(contact) < LEAST_CONTACT) return contact;
   const twin = mirrored(cloth, lock, hair);
-  const isMissing = !twin && areaOf(below(shoulderRow, contact)) >= areaOf(contact) - 1;
+  const isMissing = !twin && topOf(contact) > shoulderRow;
   const peak = centreOf(where(lock, (_, y) => Number(Math.abs(y - shoulderRow) < 1)));
   const reach = isMissing ? SHOULDER * sizeOf(cloth) : 0;
   const shoulder = where(below(shoulderRow, lock), (x, y) => Number(distance({ x, y }, peak) < reach));
@@ -78,7 +78,7 @@ const behindLock = (cloth: Mask, lock: Mask, hair: Mask, shoulderRow: number): M
 
 /** The part of a worn piece that its wearer hides with their hair, their arms and what they carry. */
 export const hiddenByWearer = (category: Category, { cloth, hair, arms, carried }: Layers): Mask => {
-  const [top, size] = [boundsOf(cloth)?.top ?? 0, sizeOf(cloth)];
+  const [top, size] = [topOf(cloth), sizeOf(cloth)];
   const unbelted = unionOf(cloth, bridged(cloth, carried, WIDEST_GAP * size, 1));
   const joined = unionOf(unbelted, bridged(unbelted, arms, WIDEST_GAP * size, UPRIGHT));
 

@@ -1,6 +1,6 @@
 import { type Category, isClothing } from "@penderie/core";
 import { type Box, boxAround, wholeOf } from "../../geometry/box";
-import { unionOf } from "../../image/area";
+import { firm, unionOf } from "../../image/area";
 import { areaOf, type Mask, placeMask } from "../../image/mask";
 import { anyOf } from "../../person/parseParts";
 import type { Part } from "../../person/person";
@@ -15,7 +15,7 @@ export type Piece = { category: Category; parts: Part[]; box: Box; mask: Mask };
 /** A part of a garment has the colours of the rest in at least this share of it. */
 const SAME_CLOTH = 0.75;
 /** The head wavers when it finds another garment this likely. */
-const WAVERING = 0.2;
+const WAVERING = 0.13;
 /** As shares of a waistband's width: the least width of the bare waist at the picture's top, and how far above that is. */
 const WAIST = { width: 0.45, height: 0.5 };
 /** Size aside, how likely each is to be the product: a shop crops the top off trousers, and hides nothing under a coat. */
@@ -28,8 +28,8 @@ const categoryAsOne = ({ view, parts }: Sight, larger: Piece, smaller: Piece): C
   if (!isClothing(larger.category) || !isClothing(smaller.category)) return null;
   const [main, rest] = [anyOf(parts, larger.parts), anyOf(parts, smaller.parts)];
   if (shareOf(rest, colouredLike(view, main)) < SAME_CLOTH) return null;
-  if (shareOf(rest, main) > WAVERING) return larger.category;
-  return [larger, smaller].every(({ mask }) => shareOf(mask, parts.dress) > WAVERING) ? "dress" : null;
+  if ([larger, smaller].every(({ mask }) => shareOf(mask, parts.dress) > WAVERING)) return "dress";
+  return shareOf(rest, main) > WAVERING ? larger.category : null;
 };
 
 /** A cardigan is often read as part top and part jacket, and a dress as a top and a skirt. */
@@ -53,7 +53,8 @@ const startsAtWaist = ({ parts, armShare }: Sight, { mask, box }: Piece): boolea
   };
   const waistband = widthAt(box.top + box.height / 10, (index) => mask.data[index]);
   const belly = widthAt(0, (index) => parts.skin.data[index] * (1 - armShare.data[index]));
-  return belly > WAIST.width * waistband && box.top > 0 && box.top < WAIST.height * waistband;
+  const showsHair = areaOf(firm(parts.hair)) > waistband;
+  return !showsHair && belly > WAIST.width * waistband && box.top > 0 && box.top < WAIST.height * waistband;
 };
 
 /** The pieces that the main person in sight wears, the likeliest product first. */
