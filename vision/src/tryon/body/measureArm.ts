@@ -9,7 +9,7 @@ import {
   type Sides,
   SIDES,
 } from "../../geometry/point";
-import { clamp, lerp, mean } from "../../geometry/scalar";
+import { clamp, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { akimboJoints, ARM_LENGTH, armLine, type Carriage, carriageOf, hangingJoints, type Trunk } from "./armPose";
@@ -66,8 +66,12 @@ const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boole
   const bones = armLine(person, side, [pose.elbow[side], wrist]);
   const limb = fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole });
   const isBare = isElbowBare(person, side) && !areTouching(person) && limb.realFrom < WORTH_TWO_JOINS;
+  // What was measured at the wrist may be the heel of a hand that is painted over.
+  const slimmest = Math.min(...limb.radii.slice(limb.radii.length >> 1));
+  const tapered = limb.radii.map((radius, at) => (at > limb.radii.lastIndexOf(slimmest) ? slimmest : radius));
   return {
     ...limb,
+    radii: isHandKept ? limb.radii : tapered,
     isHandPainted: !isHandKept,
     realUntil: REAL_UNTIL[isHandKept ? "ownHand" : isBare ? "bareArm" : "painted"],
   };
@@ -82,9 +86,13 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit];
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
   const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.14 * usual));
-  // The pose of a sleeve says which way the arm in it hung, but bows it.
-  const kept = traced[side].hangs ? SLEEVE_TRUST : 0;
-  return [pose.elbow[side], pose.wrist[side]].map(({ x }, at) => ({ x: lerp(atEase[at].x, x, kept), y: atEase[at].y }));
+  if (!traced[side].hangs) return atEase;
+  // A sleeve says which way the arm in it hung, but bows it. Arms that are held well away keep their own line.
+  const away = smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);
+  return [pose.elbow[side], pose.wrist[side]].map(({ x, y }, at) => ({
+    x: lerp(atEase[at].x, x, lerp(SLEEVE_TRUST, 1, away)),
+    y: lerp(atEase[at].y, y, away),
+  }));
 };
 
 /** Each arm as the photo has it, or else posed anew. `wholeness` is how likely each hand is to be all in sight. */

@@ -21,13 +21,15 @@ import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
-const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18 };
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18, onAClutch: 30 };
 /** In units: hands nearer than this touch. */
 const TOGETHER = 0.42;
 /** In units. */
 const FACE_WIDTH = 0.22;
 /** In units from the middle of the hips: a wrist this far out is beside the waist, and too high for a trouser pocket. */
 const ON_WAIST = { aside: 0.27, above: 0.24 };
+/** In the same measure: no pocket is further out, and a hand this far across is tucked under the other arm. */
+const [POCKET_REACH, CROSSED] = [0.52, -0.18];
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
@@ -103,6 +105,9 @@ const coversFace = ({ pose, parts, unit }: Framed, side: Side): boolean =>
   distance(pose.knuckle[side], pose.nose) < 2.2 * FACE_WIDTH * unit &&
   probesOn(parts.arms, pose.nose, FACE_WIDTH * unit).length >= PROBES.overAFace;
 
+const besideHips = ({ pose, unit }: Framed, side: Side, joint: "wrist" | "knuckle"): number =>
+  (outward(side) * (pose[joint][side].x - middleOf(pose.hip).x)) / unit;
+
 const heightOverHip = ({ pose, unit }: Framed, side: Side): number => (pose.hip[side].y - pose.wrist[side].y) / unit;
 
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
@@ -112,11 +117,13 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   if (carriage !== "awkward" && distance(pose.knuckle[side], pose.nose) < 1.15 * FACE_WIDTH * unit) return true;
   if (carriage === "raised" && holdsPhone(person, side)) return true;
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
-  const isBeforeBelly = carriage !== "raised" && Math.abs(pose.knuckle[side].x - middleOf(pose.hip).x) < 0.2 * unit;
+  const isBeforeBelly = carriage !== "raised" && Math.abs(besideHips(person, side, "knuckle")) < 0.2;
   if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
   // Fingers that go round the waist are not missed.
-  const aside = (outward(side) * (pose.wrist[side].x - middleOf(pose.hip).x)) / unit;
-  const isOnWaist = carriage === "onHip" && aside > ON_WAIST.aside && heightOverHip(person, side) > ON_WAIST.above;
+  const isOnWaist =
+    carriage === "onHip" &&
+    besideHips(person, side, "wrist") > ON_WAIST.aside &&
+    heightOverHip(person, side) > ON_WAIST.above;
   if (isOnWaist && isElbowBare(person, side)) return true;
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
@@ -127,6 +134,7 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */
 export const isInPocket = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
+  if (besideHips(person, side, "wrist") > POCKET_REACH) return false;
   if (!showsHand(person, side)) return carriage !== "raised";
   const isAtHip = carriage === "hanging" ? wholeness < 0.15 && heightOverHip(person, side) > 0 : wholeness < 0.6;
   return isAtHip && ["hanging", "lowered", "onHip"].includes(carriage) && !areTouching(person);
@@ -135,8 +143,12 @@ export const isInPocket = (person: Framed, side: Side, carriage: Carriage, whole
 /** Which hands are taken from the photo. `wholeness` is how likely each is to be all in sight. */
 export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholeness: Sides<number>): Sides<boolean> => {
   const isKept = bothSides((side) => canKeepHand(person, side, carriages[side], wholeness[side]));
+  const isOnBag = (side: Side): boolean =>
+    carriages[side] !== "raised" && handProbes(person, side, person.parts.bag).length >= PROBES.onAClutch;
   const isPosable =
-    SIDES.every((side) => carriages[side] !== "awkward") || SIDES.some((side) => coversFace(person, side));
+    SIDES.every(
+      (side) => carriages[side] !== "awkward" && besideHips(person, side, "knuckle") > CROSSED && !isOnBag(side),
+    ) || SIDES.some((side) => coversFace(person, side));
   // Hands that touch are lifted from the photo as one, so painting either of them would make three.
   return areTouching(person) ? bothSides(() => isPosable && (isKept.left || isKept.right)) : isKept;
 };

@@ -30,25 +30,37 @@ const BARE_LIMBS = 0.35;
 /** A hat this many square units large has a brim, and limbs are up to this much lighter than the face under it. */
 const BRIM = { area: [0.06, 0.13], gain: 1.2 } as const;
 
+/** In grey levels. */
+const DARK = 100;
+
 const pixelsOf = ({ data }: Mask): number[] => {
   const indices: number[] = [];
   for (let index = 0; index < data.length; index++) if (data[index] > 0.5) indices.push(index);
   return indices;
 };
 
+/** Dark skin mirrors the sky over much of a face, and the colour of that is not its own. */
+const withoutGlare = (view: Raster, indices: number[]): number[] => {
+  const matt = colourBetween(view, indices, 0.2, 0.45);
+  if (luminance(...matt) > DARK || matt[0] <= matt[2]) return indices;
+  return indices.filter((at) => view.data[at * 4] - view.data[at * 4 + 2] > 0.45 * (matt[0] - matt[2]));
+};
+
 export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
-  const indices = pixelsOf(shrink(parts.skin, 2));
-  if (!indices.length) return UNSEEN_TONE;
+  const onSkin = pixelsOf(shrink(parts.skin, 2));
+  if (!onSkin.length) return UNSEEN_TONE;
+  const indices = withoutGlare(view, onSkin);
   const isMostlyFace = smoothStep(BARE_LIMBS, 0.4 * BARE_LIMBS, indices.length / unit ** 2);
   // The darker half of a face is eyes, lips and the shade of hair. The lighter part of a limb is only its shine.
   const darkest = lerp(0.28, 0.46, isMostlyFace);
   const [usual, lightest] = [darkest, 0.93].map((low) => colourBetween(view, indices, low, Math.min(low + 0.42, 0.99)));
   const inShade = isMostlyFace * smoothStep(...BRIM.area, areaOf(parts.head) / unit ** 2);
-  // Light that only grazes a face still falls full on the body.
-  const gain = lerp(
+  // Sun that only grazes a face still falls full on the body.
+  const isGrazed = isMostlyFace * smoothStep(180, 220, luminance(...lightest));
+  const gain = clamp(
+    (luminance(...lightest) / (luminance(...usual) + 1)) ** Math.max(inShade, 0.25 * isGrazed),
     1,
-    clamp(luminance(...lightest) / (luminance(...usual) + 1), 1, BRIM.gain),
-    Math.max(inShade, 0.22 * isMostlyFace),
+    BRIM.gain,
   );
   return usual.map((level) => level * gain) as Rgb;
 };
@@ -56,7 +68,9 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
-  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, ...LIMB.warmth), 0.4);
+  // Only pale skin can be nearly grey without looking ashen.
+  const coolest = lerp(...LIMB.warmth, 0.6 * smoothStep(2 * DARK, DARK, luminance(...seen)));
+  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, coolest, LIMB.warmth[1]), 0.5);
   const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.35);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min(
@@ -76,7 +90,7 @@ const blend = (from: Rgb, to: Rgb, share: number): Rgb =>
 const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   const indices = pixelsOf(bare);
   const [own, amount] = [
-    indices.length ? colourBetween(view, indices, 0.38, 0.82) : seen,
+    indices.length ? colourBetween(view, withoutGlare(view, indices), 0.38, 0.82) : seen,
     indices.length / unit ** 2 / TWO_HANDS,
   ];
   const trust = Math.max(
