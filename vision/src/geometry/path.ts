@@ -1,10 +1,14 @@
-import { between, type Covers, direction, distance, dot, type Point, subtract } from "./point";
+import { between, type Covers, direction, distance, type Point } from "./point";
 import { clamp, evenly } from "./scalar";
-import { neighbours, profileAt, smoothSeries } from "./series";
+import { indexBefore, profileAt, smoothSeries } from "./series";
 
 export type Path = readonly Point[];
 
-export const pathAt = (path: Path, t: number): Point => between(...neighbours(path, t));
+export const pathAt = (path: Path, t: number): Point => {
+  const position = t * (path.length - 1);
+  const index = indexBefore(position, path);
+  return between(path[index], path[index + 1], position - index);
+};
 
 export const pathLength = (path: Path): number =>
   path.reduce((length, point, index) => (index ? length + distance(path[index - 1], point) : 0), 0);
@@ -36,9 +40,10 @@ export const smoothPath = (path: Path, spread: number): Point[] => {
 
 /** How far along the segment its nearest point to `point` lies, from 0 to 1, and how far away that is. */
 export const nearestOnSegment = (point: Point, from: Point, to: Point): { t: number; gap: number } => {
-  const run = subtract(to, from);
-  const t = clamp(dot(subtract(point, from), run) / (dot(run, run) || 1));
-  return { t, gap: distance(point, between(from, to, t)) };
+  const runX = to.x - from.x;
+  const runY = to.y - from.y;
+  const t = clamp(((point.x - from.x) * runX + (point.y - from.y) * runY) / (runX * runX + runY * runY || 1));
+  return { t, gap: Math.sqrt((from.x + t * runX - point.x) ** 2 + (from.y + t * runY - point.y) ** 2) };
 };
 
 /** How far one can walk from a point while `holds` stays true, up to `limit`. */

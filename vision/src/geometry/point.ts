@@ -25,7 +25,13 @@ export const scale = (a: Point, factor: number): Point => ({ x: a.x * factor, y:
 export const dot = (a: Point, b: Point): number => a.x * b.x + a.y * b.y;
 export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
 export const between = (a: Point, b: Point, t = 0.5): Point => ({ x: lerp(a.x, b.x, t), y: lerp(a.y, b.y, t) });
-export const direction = (from: Point, to: Point): Point => scale(subtract(to, from), 1 / (distance(from, to) || 1));
-export const step = (from: Point, along: Point, length: number): Point => add(from, scale(along, length));
+export const direction = (from: Point, to: Point): Point => {
+  const length = distance(from, to) || 1;
+  return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
+};
+export const step = (from: Point, along: Point, length: number): Point => ({
+  x: from.x + along.x * length,
+  y: from.y + along.y * length,
+});
 /** For a direction that points down the picture, the one that points right. */
 export const across = (along: Point): Point => ({ x: along.y, y: -along.x });

@@ -10,14 +10,22 @@ export const profileAt = (profile: Profile, position: number): number => {
   return lerp(low, high, (position - from) / (to - from));
 };
 
-/** The two evenly spaced items around `t`, and how far `t` is from the first to the second. Past 0 or 1, the end pair. */
+/** Of the two evenly spaced items around a `position` counted in items, the first. Past either end, that of the end pair. */
+export const indexBefore = (position: number, { length }: readonly unknown[]): number =>
+  clamp(position, 0, length - 2) | 0;
+
+/** The two evenly spaced items around `t`, and how far `t` is from the first to the second. */
 export const neighbours = <T>(items: readonly T[], t: number): [T, T, number] => {
   const position = t * (items.length - 1);
-  const index = clamp(Math.floor(position), 0, items.length - 2);
+  const index = indexBefore(position, items);
   return [items[index], items[index + 1], position - index];
 };
 
-export const seriesAt = (values: readonly number[], t: number): number => lerp(...neighbours(values, clamp(t)));
+export const seriesAt = (values: readonly number[], t: number): number => {
+  const position = clamp(t) * (values.length - 1);
+  const index = indexBefore(position, values);
+  return lerp(values[index], values[index + 1], position - index);
+};
 
 /** A Gaussian over `spread` items. The window narrows toward the ends, so they and any straight slope stay put. */
 export const smoothSeries = (values: readonly number[], spread: number): number[] =>

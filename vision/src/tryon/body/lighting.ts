@@ -32,6 +32,8 @@ const WHITE_OVER_SKIN = 1.2;
 /** Fitted to white clothes in street photos: the usual grey level of skin, and how much brighter cloth is for each more. */
 const KEY = { usual: 145, gain: 0.00155 };
 
+const BURNT_OUT = 0.92;
+
 /** The mean colour of the chosen pixels whose brightness ranks between two shares. */
 export const colourBetween = (photo: Raster, indices: number[], low: number, high: number): Rgb => {
   const colours = indices.map((index): Rgb => [
@@ -110,6 +112,9 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
   // A yellow wall is no sign of yellow light, nor a mint cardigan of green.
   const highlights = colourBetween(photo, nearlyGrey.length ? nearlyGrey : indices, 0.92, 0.995);
   const brightest = luminance(...highlights);
+  // What is burnt out is white in any light.
+  const unburnt = nearlyGrey.filter((index) => grey.data[index] < BURNT_OUT);
+  const tint = unburnt.length ? colourBetween(photo, unburnt, 0.8, 0.995) : highlights;
   const levelOf = (some: number[], share = 0.97): number =>
     255 * quantile([0, ...some.map((index) => grey.data[index])], share);
   // The person may stand in shade before a bright street, or be all that is lit in a dark room.
@@ -123,7 +128,7 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
     hardness: hardnessOf(grey, onSkin),
     black: shadows.map((value) => Math.min(0.6 * lerp(value, luminance(...shadows), 0.6), 14)) as Rgb,
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
-    white: highlights.map((value) => exposure * clamp(lerp(1, value / (brightest || 1), 0.5), 0.93, 1.04)) as Rgb,
+    white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.55), 0.9, 1.05)) as Rgb,
     grain: grainOf(grey, indices),
     blur: blurOf(
       grey,

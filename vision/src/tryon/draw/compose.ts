@@ -31,7 +31,12 @@ const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
   return mask;
 };
 
-const castShadow = ({ data, width }: Layer, caster: Layer, { strength, lift }: Shadow, scene: Scene): void => {
+const castShadow = (
+  { data, width }: Layer,
+  layer: Layer,
+  { strength, lift, caster = layer }: Shadow,
+  scene: Scene,
+): void => {
   const cell = SHADOW_CELL * scene.zoom;
   const spread = lift * scene.figure.unit * scene.zoom;
   const margin = Math.ceil((3 * spread) / cell) + 2;
@@ -47,8 +52,10 @@ const castShadow = ({ data, width }: Layer, caster: Layer, { strength, lift }: S
   for (let y = box.top; y < box.top + box.height; y++) {
     // Neck and shoulders are open to the light from above.
     const rowStrength = strength * lerp(0.55, 1, smoothStep(levels.shoulder, levels.armpit, y / scene.zoom));
+    const covering = (y - layer.top) * layer.width - layer.left;
+    const coveredTo = y >= layer.top && y < layer.top + layer.height ? layer.left + layer.width : 0;
     for (let x = box.left, at = (y * width + x) * 4; x < box.left + box.width; x++, at += 4) {
-      if (!data[at + 3]) continue;
+      if (!data[at + 3] || (x >= layer.left && x < coveredTo && layer.data[(covering + x) * 4 + 3] === 255)) continue;
       const dark = rowStrength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
       // Light that has bounced between skin and cloth is warm, so red is lost last.
       data[at] *= 1 - 0.92 * dark;
@@ -81,7 +88,7 @@ export const compose = (backdrop: Layer, stack: Stacked[], scene: Scene): Raster
   const { photo } = scene;
   const figure = createLayer(wholeOf(photo), photo);
   for (const { layer, shadow } of stack) {
-    if (shadow) castShadow(figure, shadow.caster ?? layer, shadow, scene);
+    if (shadow) castShadow(figure, layer, shadow, scene);
     paintOver(figure, layer);
   }
   const picture = { ...wholeOf(photo), ...copyRaster(photo) };

@@ -9,7 +9,7 @@ import type { Layer } from "./layer";
 const SPECKLE_DEVIATION = 0.58;
 
 /** A phone that sees little but the piece boosts its colour, so that it would glow beside a face. This share is taken back. */
-const BOOST = 0.08;
+const BOOST = 0.1;
 
 const expose = (
   layer: Layer,

@@ -39,7 +39,7 @@ const blendTexels = (data: Uint8ClampedArray, upper: number, lower: number, righ
 /** `a`, `b` and `c` are in order from the top. Neighbours compute a shared edge alike, so no pixel is missed or hit twice. */
 const fillSorted = (layer: Layer, { texture, foldLight }: Paint, a: Vertex, b: Vertex, c: Vertex): void => {
   const { data, width, height } = texture;
-  const area = (b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y);
+  const perArea = 1 / ((b.x - a.x) * (c.y - a.y) - (c.x - a.x) * (b.y - a.y));
   const lastRow = Math.min(Math.ceil(c.y - 0.5), layer.top + layer.height);
   for (let row = Math.max(Math.ceil(a.y - 0.5), layer.top); row < lastRow; row++) {
     const y = row + 0.5;
@@ -47,8 +47,8 @@ const fillSorted = (layer: Layer, { texture, foldLight }: Paint, a: Vertex, b: V
     const short = y < b.y ? edgeXAt(a, b, y) : edgeXAt(b, c, y);
     const lastColumn = Math.min(Math.ceil(Math.max(long, short) - 0.5), layer.left + layer.width);
     for (let column = Math.max(Math.ceil(Math.min(long, short) - 0.5), layer.left); column < lastColumn; column++) {
-      const towardB = ((column + 0.5 - a.x) * (c.y - a.y) - (c.x - a.x) * (y - a.y)) / area;
-      const towardC = ((b.x - a.x) * (y - a.y) - (column + 0.5 - a.x) * (b.y - a.y)) / area;
+      const towardB = ((column + 0.5 - a.x) * (c.y - a.y) - (c.x - a.x) * (y - a.y)) * perArea;
+      const towardC = ((b.x - a.x) * (y - a.y) - (column + 0.5 - a.x) * (b.y - a.y)) * perArea;
       const towardA = 1 - towardB - towardC;
 
       const textureX = clamp(

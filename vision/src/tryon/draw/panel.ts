@@ -29,8 +29,8 @@ export type Panel = {
   opacity?: Field;
 };
 
-/** In a standard look's pixels: close enough that a fold's shading shows no facets. */
-const VERTEX_SPACING = { shaded: 3.3, plain: 4.5 };
+/** In a standard look's pixels: close enough that a hem or a thin strap shows no facets. */
+const VERTEX_SPACING = { shaded: 4, plain: 4.5 };
 /** The camera looks slightly down on folds, so what stands out also sits lower, and stripes bend with it. */
 const RELIEF_DROP = 0.45;
 
