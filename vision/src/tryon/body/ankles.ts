@@ -12,8 +12,8 @@ export type Footing = { ankle: Point; instep: Span | null };
 const [RADIUS, HEIGHT, ASTRAY, DEEPEST] = [0.058, 0.3, 0.22, 0.45];
 /** In units: how far a painted leg runs on into its foot, and the most that it widens to. */
 const INSTEP = { overlap: 0.1, radius: 0.095 };
-/** In units of depth: the cost of each unit astray from the pose, of each that two ankles overlap, and of no leg above. */
-const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14 };
+/** In units of depth: the cost of each unit astray from the pose, of two ankles' overlap, of no leg above, and of an opening with no ankle. */
+const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14, emptyShoe: 3 };
 /** In units, between the ankles of someone who stands at ease. */
 const STANCE = 0.25;
 
@@ -41,6 +41,17 @@ const placesFor = (ankle: Point, isFoot: Covers, { parts, unit }: Framed): Place
     });
     return { x, y: ankle.y, cost: mean(depths) + COST.straying * Math.abs(x - ankle.x) };
   });
+
+/** Places across the picture where the top of a foot comes out from under the old clothes. */
+const openingsOf = (isFoot: Covers, { pose, parts, unit }: Framed): number[] => {
+  const { x, y } = middleOf(pose.ankle);
+  const tops = evenly(50, (t) => {
+    const from = { x: x + 1.6 * offCentre(t) * ASTRAY * unit, y: y - 2 * RADIUS * unit };
+    return { from, depth: depthOfFoot(from, isFoot, unit) };
+  }).filter(({ from, depth }) => depth < DEEPEST * unit && isInside(parts.whole)(from.x, from.y + depth - 0.03 * unit));
+  const highest = Math.min(...tops.map(({ depth }) => depth));
+  return tops.filter(({ depth }) => depth < highest + 1.5 * RADIUS * unit).map(({ from }) => from.x);
+};
 
 /** The highest part of a shoe that is turned aside is its tongue, but the leg stands over its heel. */
 const overHeel = (place: Point, toe: Point, isFoot: Covers, { parts, unit }: Framed): Point => {
@@ -91,8 +102,16 @@ export const settleAnkles = (person: Framed): Sides<Footing> => {
   const { pose, parts, unit } = person;
   const isFoot = footOf(parts);
   const places = bothSides((side) => placesFor(pose.ankle[side], isFoot, person));
+  const openings = openingsOf(isFoot, person);
+  const leftEmpty = ({ left, right }: Span): number =>
+    mean(
+      openings.map((x) => Math.max(0, Math.min(Math.abs(x - left.x), Math.abs(x - right.x)) - 1.2 * RADIUS * unit)),
+    ) || 0;
   const costOf = ({ left, right }: Sides<Place>): number =>
-    left.cost + right.cost + COST.overlap * Math.max(0, 1.7 * RADIUS * unit - Math.abs(left.x - right.x));
+    COST.emptyShoe * leftEmpty({ left, right }) +
+    left.cost +
+    right.cost +
+    COST.overlap * Math.max(0, 1.7 * RADIUS * unit - Math.abs(left.x - right.x));
   const best = places.left
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));

@@ -38,6 +38,8 @@ const LEG_BOW: Profile = [
 
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
+/** Against the thigh that usually goes with such a calf. */
+const LEAST_THIGH = 0.9;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
 const CALVES = { inWideTrousers: 1.12, unseen: 1.02 };
 
@@ -86,8 +88,13 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
 
 const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing): Limb => {
   const { parts, unit } = person;
-  const root = between(middleOf(hips), hips[side]);
-  const thigh = widthOf(hips) / 4 / profileAt(LEG_RADII, 0);
+  // Hips that are turned look narrow, and the thighs then overlap rather than being thin.
+  const thigh = Math.max(widthOf(hips) / 4 / profileAt(LEG_RADII, 0), LEAST_THIGH * calfFullness(person) * unit);
+  const root = between(
+    hips[side],
+    middleOf(hips),
+    Math.min(0.65, (2 * thigh * profileAt(LEG_RADII, 0)) / widthOf(hips)),
+  );
 
   const bones = boneLine([root, settleKnee(person, side, root, foot), foot.ankle]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),

@@ -6,6 +6,7 @@ import { settleAnkles } from "./ankles";
 import { standNaturally } from "./stance";
 
 const SIZE = { width: 200, height: 200 };
+const pair = (left, right, y) => ({ left: { x: left, y }, right: { x: right, y } });
 
 /** Legs through these places across the picture, at hip, knee and ankle. A unit is 100 pixels. */
 const stand = (left, right, { realFrom = 1, isBoot = () => false } = {}) => {
@@ -46,7 +47,6 @@ test("shins stand in the middle of two wide boots that touch, and fill them", ()
 });
 
 test("feet that a long hem hides stand uncrossed, with their toes where it touched the floor", () => {
-  const pair = (left, right, y) => ({ left: { x: left, y }, right: { x: right, y } });
   const pose = { hip: pair(85, 115, 0), ankle: pair(110, 90, 140), toe: pair(110, 90, 160) };
   const parts = {
     shoes: createMask(SIZE),
@@ -58,4 +58,12 @@ test("feet that a long hem hides stand uncrossed, with their toes where it touch
     { x: 87.5, y: 160 },
     { x: 112.5, y: 160 },
   ]);
+});
+
+test("no shoe is left empty when the pose puts both ankles to one side", () => {
+  const pose = { ankle: pair(80, 100, 140), toe: pair(98, 116, 180) };
+  const shoes = maskFrom(SIZE, (_, x, y) => Number(y > 160 && y < 185 && [98, 116].some((at) => Math.abs(x - at) < 8)));
+  const parts = { shoes, skin: createMask(SIZE), whole: maskFrom(SIZE, (_, _x, y) => Number(y < 185)) };
+  const { left, right } = settleAnkles({ unit: 100, pose, parts });
+  expect(Math.abs(left.ankle.x - 98) + Math.abs(right.ankle.x - 116)).toBeLessThan(5);
 });

@@ -20,15 +20,15 @@ const FOOT_EDGE = 0.011;
 /** In units for the whole length of a leg: how fast an ankle widens into its foot. */
 const ANKLE_FLARE = 0.6;
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
-/** Cloth keeps the sky from the skin under it, which loses these shares of each colour, fading over `reach` units. */
-const UNDER_HEM = { loss: [0.17, 0.2, 0.21], reach: 0.33 };
+/** Cloth keeps the sky from the skin under it, which loses these shares of each channel, fading over `reach` units. */
+const UNDER_HEM = { loss: [0.17, 0.2, 0.21, 0], reach: 0.33 };
 
 const shadeUnder = (hem: number, layer: Layer, { figure, zoom }: Scene): Layer => {
   const { data, width, height, top } = layer;
   for (let y = 0; y < height; y++) {
     const depth = clamp(1 - ((top + y) / zoom - hem) / (UNDER_HEM.reach * figure.unit)) ** 2;
     if (!depth) break;
-    for (let at = 4 * y * width; at < 4 * (y + 1) * width; at++) data[at] *= 1 - depth * (UNDER_HEM.loss[at & 3] ?? 0);
+    for (let at = 4 * y * width; at < 4 * (y + 1) * width; at++) data[at] *= 1 - depth * UNDER_HEM.loss[at % 4];
   }
   return layer;
 };
