@@ -5,13 +5,13 @@ import { colourAt, luminance } from "../../image/raster";
 import type { Texture } from "../draw/panel";
 
 /** In widths of the leg: the least and the most of the back that is looked for, and how far apart an edge is measured. */
-const DEPTH = [0.07, 0.36] as const;
+const DEPTH = [0.07, 0.52] as const;
 const EDGE = 0.018;
 /** A hem stands out this many times more than the creases around it, and by at least this many grey levels. */
 const PLAINEST = { ratio: 2.6, step: 5 };
 /** In widths of the leg: what is shallower is the binding of the hem. */
 const BINDING = 0.085;
-const [COLUMNS, ROWS] = [12, 48];
+const [COLUMNS, ROWS] = [12, 64];
 
 /**
  * The back of short shorts is longer than their front, so its inside shows below the hem as a wedge that widens toward
@@ -30,8 +30,10 @@ export const backHemDepth = (
     .map((point) =>
       evenly(ROWS, (t) => Math.abs(lightAt(point, t * DEPTH[1] + EDGE) - lightAt(point, t * DEPTH[1] - EDGE))),
     );
-  const wedges = evenly(25, (a) => lerp(...DEPTH, a))
-    .flatMap((depth) => evenly(7, (bulge) => (inward: number) => depth * lerp(inward, arch(inward), 0.7 * bulge)))
+  const wedges = evenly(36, (a) => lerp(...DEPTH, a))
+    .flatMap((depth) =>
+      evenly(7, (bulge) => (inward: number) => depth * lerp(inward, Math.sqrt(arch(inward)), 0.7 * bulge)),
+    )
     .map((depthAt) => {
       const along = places.map((inward, at) => seriesAt(steps[at], depthAt(inward) / DEPTH[1]));
       return { depthAt, edge: mean([quantile(along, 0.25), median(along)]) };

@@ -24,7 +24,7 @@ import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
 /** As a share of the waist's width: how far a hem may curve out past its corners. */
 const HEM_REACH = 0.16;
 /** Against the rise. */
-const SHORT_LEGS = 0.3;
+const SHORT_LEGS = 0.38;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
@@ -37,6 +37,9 @@ export type FlatTrousers = Omit<Flat, "patch"> & {
   rise: number;
   halves: Sides<Half>;
 };
+
+/** Turns a share of the way across a half into one of the way to its inner edge, and back. */
+const inward = (side: Side, u: number): number => (side === "left" ? u : 1 - u);
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
 const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side, isCloth: Covers): Patch => {
@@ -54,17 +57,18 @@ const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side
   const straight = patchOf([spanOf(side, ontoCloth(hip, middleOf(thigh)), fly), thigh]);
   // The front of a waistband sags in a curve, above which lies the inside of its back.
   const sag = isFolded ? 0 : Math.max(0, fly.y - middleOf(waist).y);
-  const outerU = side === "left" ? 0 : 1;
   const away = direction(fly, hip);
   // The hip curves out past the straight line, and may bear a stripe.
   const bulges = smoothSeries(
-    evenly(9, (v) => (v > 0 && v < 1 ? 0.8 * march(straight(outerU, v), away, 0.3 * widthOf(thigh), isCloth) : 0)),
+    evenly(9, (v) =>
+      v > 0 && v < 1 ? 0.8 * march(straight(inward(side, 0), v), away, 0.3 * widthOf(thigh), isCloth) : 0,
+    ),
     1,
   );
   return (u, v) => {
-    const inward = Math.abs(u - outerU);
-    const { x, y } = step(straight(u, v), away, seriesAt(bulges, v) * (1 - inward));
-    return { x, y: y + sag * inward * (1.3 - inward) * (1 - v) };
+    const share = inward(side, u);
+    const { x, y } = step(straight(u, v), away, seriesAt(bulges, v) * (1 - share));
+    return { x, y: y + sag * share * (1.3 - share) * (1 - v) };
   };
 };
 
@@ -74,15 +78,19 @@ export const flatTrousers = ({ silhouette, size, bolt }: Clothing, cut: TrouserC
   const tubes = bothSides((side) => flatTube(legs[side], side));
   const rise = distance(middleOf(waist), between(legs.left[0].inner, legs.right[0].inner));
   const length = Math.max(tubes.left.length, tubes.right.length);
+  const ends = bothSides((side) => toItsEnd(tubes[side], HEM_REACH * widthOf(waist), isCloth));
+  const backs =
+    length > SHORT_LEGS * rise
+      ? []
+      : SIDES.map((side) => backHemDepth((share) => ends[side](inward(side, share), 1), tubes[side].widthAt(1), bolt));
   const halves = bothSides((side): Half => {
-    const seat = flatSeat(cut, tubes[side], side, isCloth);
-    const leg = toItsEnd(tubes[side], HEM_REACH * widthOf(waist), isCloth);
-    if (length > SHORT_LEGS * rise) return { seat, leg };
-    const inward = (u: number): number => (side === "left" ? u : 1 - u);
-    const depthAt = backHemDepth((share) => leg(inward(share), 1), tubes[side].widthAt(1), bolt);
+    const [seat, leg] = [flatSeat(cut, tubes[side], side, isCloth), ends[side]];
+    if (!backs.length) return { seat, leg };
+    // An edge on one leg alone is a crease, or the top of a cuff.
+    const depthAt = (u: number): number => Math.min(...backs.map((back) => back(inward(side, u))));
     return {
-      seat: (u, v) => step(seat(u, v), UP, v * v * depthAt(inward(u))),
-      leg: (u, v) => step(leg(u, v), UP, depthAt(inward(u))),
+      seat: (u, v) => step(seat(u, v), UP, v * v * depthAt(u)),
+      leg: (u, v) => step(leg(u, v), UP, depthAt(u)),
     };
   });
   return {

@@ -27,8 +27,8 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
     hip: [hip - ABOVE_HIP * unit, hip + belowHip * unit],
     thigh: [
-      coversHips(category) ? crotch + (kind === "shorts" ? 0.11 : 0.16) * unit : hip + (belowHip + 0.03) * unit,
-      lerp(crotch, knee, category === "top" ? 0.25 : category === "bottom" ? 0.55 : 0.68),
+      coversHips(category) ? crotch + 0.16 * unit : hip + (belowHip + 0.03) * unit,
+      lerp(crotch, knee, category === "top" ? 0.25 : kind === "skirt" ? 0.55 : 0.68),
     ],
     knee: [lerp(crotch, knee, category === "outer" ? 0.5 : 0.7), lerp(knee, ankle, kind === "shorts" ? -0.08 : 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],

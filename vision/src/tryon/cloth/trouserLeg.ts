@@ -46,7 +46,7 @@ const OVER_A_SHOE = 0.064;
 const BUNCHING = 0.009;
 /** In units: how much higher a hem is outside the leg than inside, by how far down the leg it lies. */
 const HEM_SLANT: Profile = [
-  [0.17, 0.085],
+  [0.2, 0.065],
   [0.3, 0.04],
   [0.5, 0.02],
   [0.8, 0],

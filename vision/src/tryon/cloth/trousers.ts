@@ -25,7 +25,7 @@ const HEM_SAG = 0.14;
 /** As a share of the inside leg: how much higher a hem is for being behind the other. */
 const STAGGER = 0.13;
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
-const SHORTEST_CREASE = 0.19;
+const SHORTEST_CREASE = 0.2;
 
 const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTrousers): Sizing => {
   const { unit, levels } = figure;
@@ -74,7 +74,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
 
   const drapeLeg = (side: Side): ClothPanel => {
     const [{ outline, slack, overFoot }, { seat, leg }] = [shapes[side], flat.halves[side]];
-    const round = wrap(outline, [0.03, HEM_SAG * lerp(0.6, 1, smoothStep(0.1, 0.4, belowCrotch(1)))]);
+    const round = wrap(outline, [0.03, HEM_SAG * lerp(0.75, 1, smoothStep(0.1, 0.4, belowCrotch(1)))]);
     const folds = trouserFolds(slack, foldSeed(piece, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
     const seamless = (u: number, v: number): number =>
