@@ -82,6 +82,21 @@ test("a hidden hand seeks a pocket, and so does just one of two that lost their 
   expect(seeking({ left: BY_HIP, right: BY_HIP }, { left: 0.7, right: 0.7 })).toEqual([true, false]);
 });
 
+test("arms that are both held away keep their line, and seek no pocket", () => {
+  const away = joints(72, 134, 52, 180);
+  const { left } = armsOf({ left: away, right: away }, { left: 0.05, right: 0.05 });
+  expect(distance(wristOf(left), point(away.wrist))).toBeLessThan(1);
+  expect(left.seeksPocket).toBe(false);
+});
+
+test("crossed arms are not lifted from the photo, as their hands are tucked away", () => {
+  const { left, right } = armsOf(
+    { left: joints(88, 135, 134, 138), right: joints(80, 135, 118, 150) },
+    { left: 0.99, right: 0.99 },
+  );
+  expect([left.isHandPainted, right.isHandPainted]).toEqual([true, true]);
+});
+
 test("wherever the pose puts a hidden arm, it hangs by the hip", () => {
   const place = fc.integer({ min: 10, max: 230 });
   const hangs = (...places) => {

@@ -1,7 +1,7 @@
 import type { Size } from "../../geometry/box";
 import { noise } from "../../geometry/noise";
 import { pathLength } from "../../geometry/path";
-import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
@@ -18,7 +18,7 @@ import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
 import type { Lighting } from "./lighting";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { passesFor, tonesOf } from "./skinTone";
+import { blend, passesFor, tonesOf } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -31,6 +31,8 @@ export const HEM_SHADOW = 0.06;
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
 const SPREADS = [0.85, 1.25] as const;
+/** The same for each colour: more is the glow of grass or of a shoe. */
+const TINTS = [0.9, 1.08] as const;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.45 };
 /** Skin under the jaw or hair loses this share of its light, within this many units of it. */
@@ -62,16 +64,22 @@ const armFlesh = (side: Side, lighting: Lighting, seed: number): ((x: number, t:
   };
 };
 
-/** The modelled hand, in the colour that its arm ends in. */
-const tintHand = (arm: Arm, side: Side, armSkin: Raster, lighting: Lighting): Raster => {
-  const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
-  const atWrist = colourAt(armSkin, { x: armSkin.width / 2, y: (0.96 / ARM_REACH) * armSkin.height });
-  const tone = withoutGloss(atWrist, lighting);
+/** The modelled hand. From the colour that its arm ends in, it leans toward that of its twin if that is real. */
+const tintHand = (arms: Sides<Arm>, side: Side, skins: Sides<Raster>, lighting: Lighting): Raster => {
+  const view = restsOnHip(arms[side], side) ? "handResting" : side === "left" ? "handCurled" : "handLoose";
+  const [fleshAt, twin] = [handFlesh(view, side), otherSide(side)];
+  const toneAt = (skin: Raster, t: number): Rgb =>
+    withoutGloss(colourAt(skin, { x: skin.width / 2, y: (t / ARM_REACH) * skin.height }), lighting);
+  const [atWrist, real] = [toneAt(skins[side], 0.96), toneAt(skins[twin], 1.05)];
+  const likeness = arms[twin].isHandPainted
+    ? 0
+    : 0.65 * smoothStep(0.6, 0.85, luminance(...real) / luminance(...atWrist));
   const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {
     const at = { x: (index % hand.width) + 0.5, y: Math.floor(index / hand.width) + 0.5 };
     const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
     if (!flesh.exposure) continue;
+    const tone = blend(atWrist, real, likeness * smoothStep(0.1, 0.45, at.y / hand.height));
     hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
   }
   return hand;
@@ -86,9 +94,10 @@ const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask, carry: numbe
     const light = luminance(...ratio) || 1;
     // Light carries further than a tint, and deep shade or glare hardly at all.
     const carried = lerp(1, lerp(clamp(light, ...SPREADS), light, trust ** 6), trust);
-    const colour = ratio.map(
-      (share, channel) => painted.data[index * 4 + channel] * carried * lerp(1, share / light, trust ** 1.5),
-    );
+    const colour = ratio.map((share, channel) => {
+      const tint = lerp(clamp(share / light, ...TINTS), share / light, 0.5 * trust ** 12);
+      return painted.data[index * 4 + channel] * carried * lerp(1, tint, trust ** 1.5);
+    });
     // Red clipping first would turn a highlight yellow.
     painted.data.set(
       colour.map((level) => level * Math.min(1, 255 / colour[0])),
@@ -169,7 +178,7 @@ export const paintSkin = (
   );
   return {
     arms,
-    hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),
+    hands: bothSides((side) => tintHand(figure.arms, side, arms, lighting)),
     legs: bothSides((side) => {
       const leg = figure.legs[side];
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));

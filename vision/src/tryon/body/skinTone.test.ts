@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { luminance } from "../../image/raster";
-import { bodyTone, passesFor } from "./skinTone";
+import { createMask, maskFrom } from "../../image/mask";
+import { createRaster, luminance } from "../../image/raster";
+import { bodyTone, passesFor, seenTone } from "./skinTone";
 
 const tones = fc
   .record({ red: fc.integer({ min: 50, max: 215 }), green: fc.integer({ min: 68, max: 84 }) })
@@ -10,6 +11,13 @@ const tones = fc
 test("painted skin is neither lighter nor darker than the person's own", () => {
   const keepsItsDepth = (tone) => Math.abs(luminance(...bodyTone(tone)) - luminance(...tone)) < 1;
   fc.assert(fc.property(tones, keepsItsDepth), { seed: 1 });
+});
+
+test("the sky that a dark face mirrors is no part of its tone", () => {
+  const view = createRaster({ width: 30, height: 30 });
+  for (let at = 0; at < 900; at++) view.data.set(at < 400 ? [190, 182, 190, 255] : [90, 68, 54, 255], at * 4);
+  const parts = { skin: maskFrom(view, () => 1), head: createMask(view) };
+  expect(seenTone(view, { parts, unit: 100 })).toEqual([90, 68, 54]);
 });
 
 test("skin in shade passes for skin, and a blue or green collar does not", () => {

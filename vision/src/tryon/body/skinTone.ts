@@ -83,7 +83,7 @@ export const bodyTone = (seen: Rgb): Rgb => {
 /** In square units. More than twice this is no pair of gloves. */
 const TWO_HANDS = 0.04;
 
-const blend = (from: Rgb, to: Rgb, share: number): Rgb =>
+export const blend = (from: Rgb, to: Rgb, share: number): Rgb =>
   from.map((level, channel) => lerp(level, to[channel], share)) as Rgb;
 
 /** The `seen` tone, bent toward what is `bare` of one part. */
@@ -128,7 +128,7 @@ export const tonesOf = (
   const bareChest = where(bareNeck, (_x, y) => Number(y > middleOf(neck.base).y + 0.08 * unit));
   const face = localTone(view, bareNeck, seen, unit);
   const throat = blend(face, localTone(view, bareChest, face, unit), 0.6);
-  const unseenLeg = blend(atLegs(seen), seen, smoothStep(0, TWO_HANDS / 2, areaOf(bareLegs) / unit ** 2));
+  const unseenLeg = blend(atLegs(face), face, smoothStep(0, TWO_HANDS / 2, areaOf(bareLegs) / unit ** 2));
   const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, unseenLeg, unit)];
   return {
     trunk: ({ x }) => blend(throat, arm, smoothStep(0.05, 0.25, Math.abs(x - middleOf(neck.base).x) / unit)),

@@ -16,12 +16,16 @@ const EASE = { clothes: 0.018, outer: 0.05 };
 const SLEEVE_RADII = [0.105, 0.085];
 /** Times the skeleton's estimate. */
 const WIDEST = { seen: 1.75, hidden: 1.45 };
+/** In units: shoulders narrower than this are turned. For each unit that they lose, each side of the trunk gains `DEPTH`. */
+const [FACING_SHOULDERS, DEPTH] = [0.58, 0.3];
 
 type Row = { centre: Point; expected: number; calves: number };
 
 const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile => {
-  const chest = 0.33 * widthOf(pose.shoulder) + 0.07 * unit;
-  const hips = 0.5 * widthOf(pose.hip) + 0.15 * unit;
+  // A turn brings the joints together, but a body is nearly as deep as it is wide.
+  const turned = DEPTH * Math.max(0, FACING_SHOULDERS * unit - widthOf(pose.shoulder));
+  const chest = 0.33 * widthOf(pose.shoulder) + 0.07 * unit + turned;
+  const hips = 0.5 * widthOf(pose.hip) + 0.15 * unit + turned;
   return [
     [levels.armpit, chest],
     [levels.waist, 0.41 * (chest + hips)],
@@ -33,9 +37,11 @@ const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile =
 /** The half width at one row as a multiple of `expected`, weighted by how plainly the photo shows it. */
 const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected, calves }: Row): Reading => {
   const joints = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
+  // The far arm of a turned body is behind the trunk, and hides none of it.
+  const sleeve = pose.elbow[side].visibility > 0.4 ? SLEEVE_RADII : [];
   const isArm = (x: number, y: number): boolean =>
     isInside(parts.arms)(x, y) ||
-    SLEEVE_RADII.some((radius, bone) => nearestOnSegment({ x, y }, joints[bone], joints[bone + 1]).gap < radius * unit);
+    sleeve.some((radius, bone) => nearestOnSegment({ x, y }, joints[bone], joints[bone + 1]).gap < radius * unit);
   const isCover = (x: number, y: number): boolean => isArm(x, y) || isInside(parts.bag)(x, y);
   const xAt = (reach: number): number => centre.x + outward(side) * reach;
   const away = { x: outward(side), y: 0 };
@@ -46,7 +52,7 @@ const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected,
   const seen = isHidden ? toCover : toBackground;
   const wrap = isInside(parts.outer)(xAt(seen - 0.04 * unit), centre.y) ? "outer" : "clothes";
   // A coat says little of the body in it, so the calves speak for it.
-  const widest = wrap === "outer" ? clamp(calves, 0.98, WIDEST.hidden) : WIDEST.seen;
+  const widest = wrap === "outer" ? clamp(1.04 * calves, 1, WIDEST.hidden) : WIDEST.seen;
   const measured = clamp((seen - EASE[wrap] * unit) / expected, 0.65, widest);
   if (!isHidden) return { value: measured, weight: wrap === "outer" ? 0.3 : 1 };
   return { value: Math.min(clamp(measured, 1, WIDEST.hidden), Math.max(0.65, toBackground / expected)), weight: 0.15 };

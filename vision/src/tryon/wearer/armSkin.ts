@@ -125,7 +125,9 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
     const isForearm = from > 0;
     const painted = fadeLayer(whole, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      return Number(!isInSleeve(cuff, point, isForearm && isOnHand(point) ? 1 : placeOn(arm, point).t, figure.unit));
+      return Number(
+        !cuff || !isInSleeve(cuff, point, isForearm && isOnHand(point) ? 1 : placeOn(arm, point).t, figure.unit),
+      );
     });
     const hand = arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : [];
     if (!arm.realUntil) return mergeLayers([painted, ...hand]);

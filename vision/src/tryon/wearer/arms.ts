@@ -1,8 +1,7 @@
 import { pathAt } from "../../geometry/path";
-import { direction, dot, DOWN, outward, scale, type Side, step, subtract } from "../../geometry/point";
+import { direction, distance, dot, DOWN, outward, scale, type Side, step, subtract } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { acrossChest } from "../body/armShape";
-import { placeOn } from "../body/figure";
 import { armpitOf } from "../body/skinShapes";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
@@ -28,8 +27,11 @@ export const stackArm = (
 ): Record<"behind" | "inFront", Stacked[]> => {
   const { zoom } = scene;
   const arm = scene.figure.arms[side];
+  const [shoulder, elbow] = [0, 0.5].map((t) => scale(pathAt(arm.axis, t), zoom));
+  const run = scale(subtract(elbow, shoulder), 0.5 / distance(elbow, shoulder) ** 2);
+  const downArm = (x: number, y: number): number => (x - shoulder.x) * run.x + (y - shoulder.y) * run.y;
   const fadeAlong = (layer: Layer, from: number, to: number): Layer =>
-    fadeLayer(layer, (x, y) => smoothStep(from, to, placeOn(arm, { x: x / zoom, y: y / zoom }).t));
+    fadeLayer(layer, (x, y) => smoothStep(from, to, downArm(x, y)));
 
   // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
   const { unit } = scene.figure;
@@ -39,7 +41,7 @@ export const stackArm = (
       const [out, down] = [outward(side) * (x / zoom - armpit.x), y / zoom - armpit.y];
       // Above the armpit it melts into the shoulder, which lies in the cloth's shadow.
       const past = smoothStep(-0.8, 0.8, out + ARMHOLE.slant * down) * smoothStep(-0.2 * unit, -0.08 * unit, down);
-      return past < 1 && placeOn(arm, { x: x / zoom, y: y / zoom }).t > 0.3 ? 1 : past;
+      return downArm(x, y) > 0.3 ? 1 : past;
     });
 
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
@@ -58,7 +60,6 @@ export const stackArm = (
   }));
   if (pocket) inFront.unshift({ layer: pocketIn(cloth, pocket, side, scene) });
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
-  const elbow = scale(pathAt(arm.axis, 0.5), zoom);
   const toWrist = direction(pathAt(arm.axis, 0.5), pathAt(arm.axis, 1));
   const pastElbow = (layer: Layer, from: number, to: number): Layer =>
     fadeLayer(layer, (x, y) =>
