@@ -11,9 +11,10 @@ const { affinities, weights, costs } = learned;
 
 /**
  * The grade that a garment needs. Nobody wants to read that black heels are missing while owning some, so a garment
- * that goes by the piece's name needs far less than one that would stand in under another.
+ * that goes by the piece's name needs far less than one that would stand in under another. The grade cannot tell
+ * one print from the next, so a patterned piece asks for most.
  */
-const LEAST_MATCH = { namesake: 0.14, other: 0.36 };
+const LEAST_MATCH = { namesake: 0.14, plain: 0.36, patterned: 0.55 };
 /** Under another name, nothing makes up for a plainly different kind, pattern or cut of shoe. */
 const LEAST_AGREEMENT: Partial<Record<Attribute, number>> = { kind: 0.2, pattern: 0.1, shoeCut: 0.1 };
 
@@ -46,6 +47,7 @@ const matcherFor = (piece: SeenPiece): ((owned: Traits) => number) => {
       wanted[attribute].reduce((sum, odds, value) => sum + odds * affinities[attribute][value][owned], 0),
     ),
   }));
+  const leastForOthers = LEAST_MATCH[holdsOf({ pattern: ["plain"] }, wanted) ? "plain" : "patterned"];
   const divides = DIVIDES.filter((divide) => divide.category === category);
   return (owned) => {
     if (isClothing(category) && Math.abs(expectedHem(owned) - expectedHem(wanted)) > MOST_HEM_GAP) return 0;
@@ -62,7 +64,7 @@ const matcherFor = (piece: SeenPiece): ((owned: Traits) => number) => {
     const shade = costs.lightness * lightness + costs.chroma * chroma + costs.hue * hue;
     const variety = costs.busier * excessVariety(owned, wanted) + costs.plainer * excessVariety(wanted, owned);
     const grade = 1 / (1 + Math.exp(shade + variety - merit));
-    if (grade < LEAST_MATCH[isNamesake ? "namesake" : "other"]) return 0;
+    if (grade < (isNamesake ? LEAST_MATCH.namesake : leastForOthers)) return 0;
     return risks.reduce((left, risk) => left * (1 - risk), grade);
   };
 };

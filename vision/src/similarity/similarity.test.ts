@@ -101,6 +101,12 @@ describe("rankMatches", () => {
     expect(rankMatches(piece("shirt", "navy"), wardrobe)).toEqual([]);
   });
 
+  test("a print is matched to one of like colours, but not to any print", () => {
+    const printed = (lab) => piece("jacket", "multicolour", { pattern: "print", lab });
+    const [near, far] = [printed([52, 6, 12]), printed([35, 14, -22])];
+    expect(rankMatches(printed([55, 4, 10]), [far, near])).toEqual([near]);
+  });
+
   test("the nearer hem wins, and a mini never stands in for a maxi", () => {
     const [mini, midi, maxi] = ["thigh", "calf", "ankle"].map((hemLength) => piece("skirt", "black", { hemLength }));
     expect(rankMatches(maxi, [mini, midi, maxi])).toEqual([maxi, midi]);
@@ -120,6 +126,11 @@ describe("rankMatches", () => {
     const owned = piece("trousers", "black", { hemLength: "ankle" });
     const halfHidden = { ...piece("trousers", "black", { hemLength: "thigh" }), facts: owned.facts };
     expect(rankMatches(halfHidden, [owned])).toEqual([owned]);
+  });
+
+  test("a sleeveless dress cannot stand in for a long-sleeved one", () => {
+    const sleeved = piece("dress", "black");
+    expect(rankMatches(sleeved, [{ ...sleeved, facts: { ...sleeved.facts, sleeveLength: "sleeveless" } }])).toEqual([]);
   });
 
   test("a short jacket cannot stand in for a long coat", () => {
