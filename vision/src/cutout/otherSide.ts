@@ -1,7 +1,7 @@
 import { clipBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
 import type { Point } from "../geometry/point";
-import { clamp, lerp, mean, median, smoothStep } from "../geometry/scalar";
+import { clamp, lerp, mean, smoothStep } from "../geometry/scalar";
 import { where, without } from "../image/area";
 import { distanceOutside, grow, shrink } from "../image/distance";
 import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask, sampleMask } from "../image/mask";

@@ -26,17 +26,25 @@ const PIECES: { part: Part; category: Category; leastShare: number }[] = [
 
 const GLANCE_PATCHES = 200;
 const CLOSE_LOOK = { margin: 0.05, patches: 520 };
-/** Someone covered to the wrists and cut off at the chin still shows this much skin. */
-const LEAST_SKIN_SHARE = 0.008;
-/** Someone cut off at the waist may show none, but is made up of at least these shares. */
-const LEGS_SHARE = { bottom: 0.5, shoes: 0.02 };
+/** Least shares of a figure: a little skin shows a wearer, and so do hair over a top, or trousers that end in shoes. */
+const SIGNS_OF_WEARER: [Part, number][][] = [
+  [["skin", 0.008]],
+  [
+    ["hair", 0.04],
+    ["top", 0.2],
+  ],
+  [
+    ["bottom", 0.5],
+    ["shoes", 0.02],
+  ],
+];
 /** Shares of the view. Where nobody is in it, the head draws no background at all. */
 const WEARER_SHARE = { least: 0.005, most: 0.95 };
 
 /** One of the figures in a view, and each pixel's figure. */
 type Wearer = Region & { labels: Int32Array };
 
-/** The largest figure that shows skin, or stands in trousers and shoes. */
+/** The largest figure that is someone, and not just clothes. */
 const findWearer = (parts: Parts): Wearer | null => {
   const { regions, labels } = findRegions(figureOf(parts));
   const shareOf = ({ data }: Mask, { label, area }: Region): number => {
@@ -44,11 +52,9 @@ const findWearer = (parts: Parts): Wearer | null => {
     for (let index = 0; index < labels.length; index++) if (labels[index] === label && data[index] > 0.7) count++;
     return count / area;
   };
-  const standsInShoes = (figure: Region): boolean =>
-    shareOf(parts.shoes, figure) > LEGS_SHARE.shoes && shareOf(parts.bottom, figure) > LEGS_SHARE.bottom;
-  const wearer = regions
-    .filter(({ area }) => area >= regions[0].area / 4)
-    .find((figure) => shareOf(parts.skin, figure) > LEAST_SKIN_SHARE || standsInShoes(figure));
+  const isSomeone = (figure: Region): boolean =>
+    SIGNS_OF_WEARER.some((sign) => sign.every(([part, least]) => shareOf(parts[part], figure) > least));
+  const wearer = regions.filter(({ area }) => area >= regions[0].area / 4).find(isSomeone);
   if (!wearer) return null;
   const share = wearer.area / labels.length;
   return share > WEARER_SHARE.least && share < WEARER_SHARE.most ? { ...wearer, labels } : null;

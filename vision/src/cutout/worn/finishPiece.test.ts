@@ -24,7 +24,7 @@ describe("finishPiece", () => {
     ["a hand on a top's hip", "top", TORSO, { arms: block(10, 170, 85, 210) }],
     ["a hand on a skirt's hip", "bottom", TORSO, { arms: block(10, 50, 85, 90) }],
     ["a hand that hangs before a skirt", "dress", TORSO, { arms: block(30, 120, 68, 230) }],
-    ["the side of a hand", "dress", TORSO, { arms: block(30, 150, 55, 210) }],
+    ["the side of a hand", "dress", TORSO, { arms: block(30, 150, 56, 210) }],
     ["a belt", "dress", TORSO, { carried: block(45, 130, 195, 150) }],
     ["a necklace", "top", TORSO, { carried: without(block(95, 0, 145, 160), block(105, 0, 135, 150)) }],
   ])("restores and paints the cloth under %s", (_, category, whole, inFront) => {
@@ -52,6 +52,11 @@ describe("finishPiece", () => {
   it("trims the chink of backdrop beside an arm", () => {
     const { garment } = finished("top", T_SHIRT, { arms: block(18, 110, 50, 290) });
     expect([sampleMask(garment, 51.5, 200), sampleMask(garment, 55, 200)]).toEqual([0, 1]);
+  });
+
+  it("keeps a button that is read as something else", () => {
+    const { garment, cover } = finished("top", without(TORSO, block(117, 150, 123, 156)));
+    expect([sampleMask(garment, 120, 153), areaOf(cover)]).toEqual([1, 0]);
   });
 
   it("trims a tatter from the hem, but keeps a strap as thin", () => {

@@ -1,4 +1,5 @@
 import { type Category, isClothing } from "@penderie/core";
+import { lengthOf } from "../../geometry/box";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { firm, unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
@@ -31,6 +32,8 @@ const SLIVER = { sure: 0.7, faint: 0.9 };
 const SOFT_EDGE = 3;
 /** As a share of the piece: a smaller island of cloth, or a smaller hole whatever shows in it, is a flaw. */
 const LARGEST_FLAW = 0.005;
+/** A doubted spot is a button or a badge if it is under this share of the piece, and of the square around it fills this. */
+const BUTTON = { largest: 0.003, round: 0.4 };
 
 /** Only straps are thin. Lower down, a thin end is the back of a cuff or a hem, seen past an arm or a leg. */
 const withoutTatters = (cloth: Mask, hidden: Mask, arms: Mask): Mask => {
@@ -49,6 +52,12 @@ const evened = (outline: Mask, guessed: Mask): Mask => {
   );
 };
 
+const buttonsOn = (cloth: Mask): Mask => {
+  const largest = BUTTON.largest * areaOf(cloth);
+  const doubted = maskFrom(cloth, (index) => Number(cloth.data[index] < SLIVER.faint));
+  return keepRegions(doubted, ({ area, box }) => area < largest && area > BUTTON.round * lengthOf(box) ** 2);
+};
+
 const hiddenIn = (category: Category, layers: Layers): Mask => {
   const size = fitWithin(layers.cloth, MENDING_LENGTH);
   const small = Object.entries(layers).map(([name, mask]) => [name, resizeMask(firm(mask), size)]);
@@ -56,7 +65,7 @@ const hiddenIn = (category: Category, layers: Layers): Mask => {
 };
 
 /** What was added to the cloth, with the slivers in it and the shadows that fall on it. */
-const coverOn = (front: Mask, added: Mask, { clothes, hair }: Layers): Mask => {
+const coverOn = (front: Mask, added: Mask, clothes: Mask, hair: Mask): Mask => {
   const inland = shrink(front, SOFT_EDGE);
   const doubts = (limit: number): Mask => where(inland, (_x, _y, index) => Number(clothes.data[index] < limit));
   const slivers = keepRegions(doubts(SLIVER.faint), (_, sure) => sure > 0, doubts(SLIVER.sure));
@@ -67,15 +76,16 @@ const coverOn = (front: Mask, added: Mask, { clothes, hair }: Layers): Mask => {
 
 /** The piece as it would be without its wearer. Its `cover` is all that has to be painted with cloth. */
 export const finishPiece = (category: Category, layers: Layers): Omit<Cut, "box"> => {
-  const largestFlaw = LARGEST_FLAW * areaOf(layers.cloth);
-  const cloth = keepRegions(firm(layers.cloth), ({ area }) => area > largestFlaw);
+  const [whole, buttons] = [areaOf(layers.cloth), buttonsOn(layers.cloth)];
+  const cloth = keepRegions(unionOf(firm(layers.cloth), buttons), ({ area }) => area > LARGEST_FLAW * whole);
   if (!isClothing(category)) return { garment: withoutCrumbs(cloth), cover: createMask(cloth) };
 
   const hidden = hiddenIn(category, { ...layers, cloth });
   const mended = evened(withoutTatters(cloth, hidden, layers.arms), hidden);
-  const holes = keepRegions(inverseOf(mended), ({ area }) => area < largestFlaw);
+  const holes = keepRegions(inverseOf(mended), ({ area }) => area < LARGEST_FLAW * whole);
   const front = withoutCrumbs(unionOf(mended, grow(holes, 2)));
-  const cover = coverOn(front, unionOf(hidden, holes, without(front, grow(cloth, 1))), layers);
+  const added = unionOf(hidden, holes, without(front, grow(cloth, 1)));
+  const cover = coverOn(front, added, unionOf(layers.clothes, buttons), layers.hair);
   if (category !== "outer") return { garment: front, cover };
 
   const lining = openFrontOf(shrink(front, 1));

@@ -59,6 +59,11 @@ describe("piecesIn", () => {
     expect(await categoriesIn(wearing(cloth))).toEqual(["dress"]);
   });
 
+  it("parts the clothes of someone seen from behind", async () => {
+    const sight = sightOf([NECK, BLACK, "hair"], [TORSO, LILAC, "top"], [LEGS, BLACK, "bottom"]);
+    expect(await categoriesIn(sight)).toEqual(["top", "bottom"]);
+  });
+
   it("parts trousers from shoes when no skin shows", async () => {
     const sight = sightOf([block(70, 0, 170, 260), LILAC, "bottom"], [block(70, 260, 170, 290), BLACK, "shoes"]);
     expect(await categoriesIn(sight)).toEqual(["bottom", "shoes"]);
@@ -69,11 +74,13 @@ describe("layersOf", () => {
   const PATCH = block(140, 70, 175, 105);
 
   it("gives a shirt back a patch of its own colour that is read as something else", async () => {
-    expect(await clothAt(wearing([TORSO, LILAC, "top"], [PATCH, LILAC, "head"]), 157, 87)).toBeCloseTo(1);
+    expect(
+      await clothAt(wavering(wearing([TORSO, LILAC, "top"], [PATCH, LILAC, "head"]), "head", "top"), 157, 87),
+    ).toBeCloseTo(1);
   });
 
-  it("leaves out a bag", async () => {
-    expect(await clothAt(wearing([TORSO, LILAC, "top"], [PATCH, BLACK, "bag"]), 157, 87)).toBeCloseTo(0);
+  it("leaves out a bag that the head is sure of, even in the cloth's colour", async () => {
+    expect(await clothAt(wearing([TORSO, LILAC, "top"], [PATCH, LILAC, "bag"]), 157, 87)).toBeCloseTo(0);
   });
 
   it("leaves out a glimpse of skirt under a coat", async () => {

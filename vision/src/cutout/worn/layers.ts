@@ -21,8 +21,8 @@ const GROUND: Part[] = ["background", "shoes"];
 const WORN_UNDER: Partial<Record<Category, Part[]>> = { outer: ["top", "bottom", "dress"], top: ["bottom"] };
 /** Any cloth is at least about this likely to be each of the garments worn. */
 const DOUBT = 0.001;
-/** As a share of the piece: a smaller patch of something else in the piece's own colours is the piece, misread. */
-const LARGEST_MISREAD = 0.12;
+/** A patch in the piece's colours is the piece, misread, if it is under this share of it and at least this likely to be. */
+const MISREAD = { largest: 0.12, likelihood: 0.06 };
 /** In pixels: how far the head's doubt reaches around such a patch. */
 const HAZE = 10;
 
@@ -47,11 +47,14 @@ export const layersOf = ({ view, parts, armShare }: Sight, piece: Piece, outfit:
   const [found, hair, skin, things, , ...clothes] = settledByColour(view, rivals);
 
   const alike = colouredLike(view, found);
-  const largest = LARGEST_MISREAD * areaOf(found);
+  const mayBeOwn = where(alike, (_x, _y, index) => Number(rivals[0].data[index] > MISREAD.likelihood));
+  const largest = MISREAD.largest * areaOf(found);
   // What runs out of the view may be much larger, as a suit's trousers are.
   const isMisread = ({ area, box }: Region, same: number): boolean =>
     area < largest && same > area / 2 && box.top > 0 && box.top + box.height < view.height;
-  const misread = [things, ...clothes].map((rival) => within(rival, grow(keepRegions(rival, isMisread, alike), HAZE)));
+  const misread = [things, ...clothes].map((rival) =>
+    within(rival, grow(keepRegions(rival, isMisread, mayBeOwn), HAZE)),
+  );
   const glimpsed = anyOf(parts, WORN_UNDER[piece.category]?.filter((part) => !worn.includes(part)) ?? []);
   const cloth = without(unionOf(found, ...misread), firm(boxBlur(without(glimpsed, alike), 2)));
   const arms = where(skin, (_x, _y, index) => armShare.data[index]);
