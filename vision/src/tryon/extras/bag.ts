@@ -14,7 +14,7 @@ import { findSwatch } from "./swatch";
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 27, shoulderBag: 22, clutch: 21, backpack: 35 };
 /** In centimetres. */
-const [LEAST_DROP, LONGEST_DROP] = [8, 58];
+const [LEAST_DROP, LONGEST_DROP] = [10, 58];
 const STRAP_WIDTH = 1.8;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
 const TURNED = { width: 0.84, farEdge: 0.94 };

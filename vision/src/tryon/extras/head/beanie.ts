@@ -13,7 +13,7 @@ import type { Skull } from "./skull";
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
 const SMALLEST_BOBBLE = 0.12;
 /** In centimetres: how much higher its edge is on the forehead than over the ears, and how uneven its outline is. */
-const [BAND_RISE, LUMPS] = [4.9, 0.32];
+const [BAND_RISE, LUMPS] = [5.1, 0.32];
 /** How far its top leans away from the face. */
 const SLOUCH = 0.5;
 
@@ -44,10 +44,10 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
   const cuff = rows.findLastIndex((row) => widthOf(row) > 0.88 * widest);
   const body = patchOf(rows.slice(0, Math.max(2, cuff)));
   const hem = lowerEdge(mask, body(0.04, 1).x, body(0.96, 1).x);
-  const band = -1;
+  const band = -1.8;
   const narrowTop = rows.findIndex((row) => widthOf(row) > 0.5 * widest) / rows.length - 0.1;
   const bobble = narrowTop < SMALLEST_BOBBLE ? 0 : Math.min(narrowTop, 0.3);
-  const height = clamp((17 * mask.height) / widest, 16.2, 17.5) * (1 + 0.8 * bobble);
+  const height = clamp((17 * mask.height) / widest, 16.4, 17.4) * (1 + 0.8 * bobble);
   const panel: Panel = {
     source: (u, v) => {
       const { x, y } = body(lerp(0.02, 0.98, u), crowded(v));
@@ -59,7 +59,7 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
       // The head fills out the body of the hat, but not its top or a bobble, and the knit pulls in at its edge.
       const filled = lerp(0.72, 0.9, down) * (bobble ? smoothStep(0, 0.12, down - bobble) : 1);
       const width =
-        lerp(flatWidth, dome((down - bobble) / (1 - bobble)), filled) * (skull.radius + 1.1 - 0.6 * v ** 16);
+        lerp(flatWidth, dome((down - bobble) / (1 - bobble)), filled) * (skull.radius + 1.35 - 0.6 * v ** 16);
       const [aside, lump] = [
         lerp(u, smoothStep(0, 1, u), 0.35),
         LUMPS * smoothStep(0, 0.15, down) * noise(3 * u + 0.4, 4.5 * down),

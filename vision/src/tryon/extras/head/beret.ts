@@ -6,11 +6,11 @@ import type { ShapeHat } from "./hat";
 
 /** By the way from its middle to its band, in centimetres: how much wider than the head it is, and how far above the eyes. */
 // prettier-ignore
-const FLARE: Profile = [[0, -7.5], [0.25, -3.5], [0.5, 0.4], [0.65, 1.8], [0.76, 2], [0.87, 1.4], [0.95, 0.3], [1, 0.1]];
+const FLARE: Profile = [[0, -7.5], [0.25, -3.5], [0.5, 1], [0.65, 2.6], [0.76, 2.9], [0.87, 2.2], [0.95, 0.8], [1, 0.5]];
 // prettier-ignore
-const HEIGHT: Profile = [[0, 14.6], [0.25, 13.6], [0.5, 10.8], [0.65, 8], [0.76, 6], [0.87, 4.6], [0.95, 3.9], [1, 3.1]];
+const HEIGHT: Profile = [[0, 14], [0.25, 13], [0.5, 9.7], [0.65, 6.6], [0.76, 4.2], [0.87, 2.5], [0.95, 1.6], [1, 0.6]];
 /** In radians: it is pushed back, and pulled down on one side. */
-const [TILT, RAKE] = [-0.2, 0.2];
+const [TILT, RAKE] = [-0.34, 0.2];
 
 /** A disc in its photo, which puffs out round its band on a head. */
 export const beret: ShapeHat = ({ mask, filled }, skull, scene) => {
@@ -30,7 +30,7 @@ export const beret: ShapeHat = ({ mask, filled }, skull, scene) => {
         forward: radius * Math.cos(bearing),
       });
     },
-    gloss: 10,
+    exposure: () => 1.15,
   };
-  return { layer: paintSolids([felt], scene), band: 3.5, overhang: 0.025 };
+  return { layer: paintSolids([felt], scene), band: 1.5, overhang: 0.025 };
 };

@@ -11,13 +11,13 @@ import type { ShapeHat } from "./hat";
 const SEAM = 0.66;
 /** By the way down the hat, in centimetres: how much wider than the head it is, and how far above the eyes. */
 // prettier-ignore
-const FLARE: Profile = [[0, -7], [0.06, -1.7], [0.14, -0.6], [SEAM, 0.7], [1, 4.2]];
+const FLARE: Profile = [[0, -7], [0.06, -2], [0.14, -0.4], [SEAM, 1.3], [1, 5.3]];
 // prettier-ignore
-const HEIGHT: Profile = [[0, 13.8], [0.06, 13.4], [0.14, 12.3], [SEAM, 4.9], [1, 0.6]];
+const HEIGHT: Profile = [[0, 13.8], [0.06, 13.4], [0.14, 12], [SEAM, 4.1], [1, -0.2]];
 /** In radians: it is pushed back, clear of the eyes. */
 const TILT = -0.15;
 /** In centimetres: how far a soft brim waves. */
-const WAVE = 0.45;
+const WAVE = 0.6;
 
 /** A soft hat is photographed lying flat. On a head it rounds out, and its brim slopes down all round. */
 export const bucketHat: ShapeHat = ({ mask, filled }, skull, scene) => {
@@ -32,7 +32,7 @@ export const bucketHat: ShapeHat = ({ mask, filled }, skull, scene) => {
     );
   const project = skull.tiltedBy(TILT);
   const placeAt = (bearing: number, v: number): Place => {
-    const radius = skull.radius + profileAt(FLARE, v);
+    const radius = skull.radius + profileAt(FLARE, v) + 0.6 * WAVE * noise(2 * bearing + 3, 3 * v);
     const up = profileAt(HEIGHT, v) + WAVE * v ** 4 * noise(2.2 * bearing, 0.5);
     return project({ aside: radius * Math.sin(bearing), up, forward: 1.1 * radius * Math.cos(bearing) });
   };
@@ -49,5 +49,5 @@ export const bucketHat: ShapeHat = ({ mask, filled }, skull, scene) => {
     surface: (u, v) => placeAt(skull.bearingAt(u) + Math.PI, lerp(SEAM, 1, v)),
     exposure: () => 0.55,
   };
-  return { layer: paintSolids([front], scene), behind: paintSolids([back], scene), band: 4, overhang: 0.06 };
+  return { layer: paintSolids([front], scene), behind: paintSolids([back], scene), band: 3.2, overhang: 0.06 };
 };

@@ -46,7 +46,7 @@ export const footIn = (
     const [depth, onToes] = [depthAt(point), smoothStep(lerp(0.09, 0.16, inward), 0.04, toTip)];
     const onNail = bell(toTip, 0.028, 0.014) * smoothStep(0.05, 0, inGap);
     const light =
-      lerp(0.62, 1.02, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
+      lerp(0.7, 1.04 + 0.05 * onToes, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
       lerp(0.8, 1, smoothStep(0, 0.04, toTip)) *
       (1 - 0.28 * inGap * onToes + 0.2 * onNail + 0.035 * noise(5 * inward, 4 * along));
     // Skin is redder where it turns from the light.
@@ -79,7 +79,7 @@ export const ankleInto = ({ mouth, toe }: Fitting, { side, cm, ankle, ground }: 
       const shin = shinAt(side, lerp(from, to, v), scene);
       const radius = lerp(widthOf(shin) / 2, Math.max(widthOf(shin) / 2, 3.5 * cm), smoothStep(0, 1, instepAt(v)));
       return {
-        x: middleOf(shin).x + 0.6 * (toe.x - ankle.x) * instepAt(v) ** 1.3 + radius * offCentre(u),
+        x: middleOf(shin).x + 0.6 * (toe.x - mouth.x) * instepAt(v) ** 1.3 + radius * offCentre(u),
         y: shin.left.y,
         z: 0,
       };

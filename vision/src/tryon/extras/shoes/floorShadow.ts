@@ -1,30 +1,29 @@
-import { padBox } from "../../../geometry/box";
-import { smoothStep } from "../../../geometry/scalar";
+import { bell, smoothStep } from "../../../geometry/scalar";
 import { blur } from "../../../image/blur";
-import { maskFrom, sampleMask } from "../../../image/mask";
+import { maskFrom } from "../../../image/mask";
 import { createLayer, type Layer, opacityAt } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import type { Stance } from "./stance";
 
-/** In centimetres: a dark line where the sole meets the floor, and a faint pool that falls away from the light. */
-const SHADOWS = [
-  { spread: 0.4, drop: 0.55, aside: 0.2, strength: 0.9 },
-  { spread: 1.9, drop: 0.9, aside: 1.6, strength: 0.45 },
-];
+/** In centimetres: a dark line where the sole meets the floor. */
+const CONTACT = { spread: 0.55, drop: 0.6, strength: 0.95 };
+/** In centimetres: a pool round the foot, where the body keeps the sky off the floor. It lies away from the light. */
+const POOL = { width: 10, depth: 3.2, forward: 1.4, aside: 2.5, strength: 0.46 };
 
-export const floorShadow = (shoe: Layer, { cm, ground }: Stance, { zoom, photo, lighting }: Scene): Layer => {
+export const floorShadow = (shoe: Layer, { cm, ankle, ground }: Stance, { zoom, photo, lighting }: Scene): Layer => {
   const pixels = cm * zoom;
-  const layer = createLayer(padBox(shoe, 6 * pixels), photo);
+  const reach = 2.2 * POOL.width * pixels;
+  const pool = { x: (ankle.x - lighting.side * POOL.aside * cm) * zoom, y: (ground + POOL.forward * cm) * zoom };
+  const layer = createLayer({ left: pool.x - reach, top: pool.y - reach / 2, width: 2 * reach, height: reach }, photo);
   const nearFloor = maskFrom(layer, (_, column, row) => {
     const [x, y] = [layer.left + column, layer.top + row];
-    return opacityAt(shoe, { x, y }) * smoothStep(-6, -1, (y / zoom - ground) / cm);
+    return opacityAt(shoe, { x, y: y - CONTACT.drop * pixels }) * smoothStep(-5, 0, (y / zoom - ground) / cm);
   });
-  for (const { spread, drop, aside, strength } of SHADOWS) {
-    const soft = blur(nearFloor, spread * pixels);
-    const dark = maskFrom(layer, (_, x, y) => sampleMask(soft, x + lighting.side * aside * pixels, y - drop * pixels));
-    dark.data.forEach(
-      (share, index) => (layer.data[4 * index + 3] += strength * share * (255 - layer.data[4 * index + 3])),
-    );
-  }
+  const contact = blur(nearFloor, CONTACT.spread * pixels).data;
+  const light = maskFrom(layer, (index, x, y) => {
+    const inPool = bell(layer.left + x, pool.x, POOL.width * pixels) * bell(layer.top + y, pool.y, POOL.depth * pixels);
+    return (1 - CONTACT.strength * contact[index]) * (1 - POOL.strength * inPool);
+  });
+  light.data.forEach((share, index) => (layer.data[4 * index + 3] = 255 * (1 - share)));
   return layer;
 };

@@ -1,5 +1,5 @@
 import { pathAt } from "../../../geometry/path";
-import { bothSides, otherSide, outward, type Point, type Side, SIDES } from "../../../geometry/point";
+import { bothSides, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, unionOf, where } from "../../../image/area";
 import { grow } from "../../../image/distance";
@@ -60,7 +60,7 @@ export const completeFeet = (hem: number, scene: Scene): Outcome => {
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
   if (!hidden) return completeOwnShoes(hem, scene);
   if (shown[otherSide(hidden)] < IN_SIGHT.whole)
-    return wearShoes(({ side }) => plainShoe(scene.lighting.side, outward(side)), cutOf("flats"), scene);
+    return wearShoes(({ turn }) => plainShoe(scene.lighting.side, turn), cutOf("flats"), scene);
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
   const remnant = keepRegions(unionOf(feet.left, feet.right), (_, ofTwin) => !ofTwin, feet[otherSide(hidden)]);
   return { placed: [{ depth: "feet", layer }], hides: [grow(remnant, 2)] };

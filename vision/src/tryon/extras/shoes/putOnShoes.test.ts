@@ -6,6 +6,7 @@ import { middleOf } from "../../../geometry/strip";
 import { firm, where, without } from "../../../image/area";
 import { areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
 import { analyseGarment, unpackGarment } from "../../analyseGarment";
+import { opacityAt } from "../../draw/layer";
 import { coverAt, extra, inCentimetres, models, pixelsOf, sample, scene, wear } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
 
@@ -53,6 +54,13 @@ describe("shoes", () => {
   it.each(KINDS_BY_CATEGORY.shoes)("filed as %s are no wider than a foot", async (kind) => {
     const { placed } = await wear(lined(kind, [[10, 50]]));
     expect(inCentimetres(boundsOf(placed.at(-1).layer).width)).toBeLessThan(12.5);
+  });
+
+  it("shade the floor beside the heel, and not only under the toe", async () => {
+    const { placed } = await wear(lined("flats", [[10, 100]]));
+    const [shadow, shoe] = placed.slice(-4).map(({ layer }) => layer);
+    const { left, top, height } = boundsOf(shoe);
+    expect(opacityAt(shadow, { x: shoe.left + left - 5, y: shoe.top + top + 0.6 * height })).toBeGreaterThan(0.15);
   });
 
   it("are worn from three quarters above, but from the side are set beside the figure", async () => {

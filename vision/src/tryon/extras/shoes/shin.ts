@@ -1,9 +1,10 @@
 import { nearestOnSegment, pathAt } from "../../../geometry/path";
 import { between, bothSides, otherSide, outward, type Side } from "../../../geometry/point";
-import { arch, lerp, smoothStep } from "../../../geometry/scalar";
-import { profileAt, seriesAt } from "../../../geometry/series";
+import { arch, clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { seriesAt } from "../../../geometry/series";
 import type { Span } from "../../../geometry/strip";
 import { nearerLeg } from "../../body/figure";
+import { LEG_REACH } from "../../body/skinShapes";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import { drawPanel, type Panel } from "../../draw/panel";
 import { plain } from "../../draw/solid";
@@ -13,16 +14,14 @@ import { centimetreOf } from "../prop";
 /** A shoe keeps the floor's light off this many centimetres of the leg above it. */
 const SHADE = { reach: 5, strength: 0.4, colour: plain([40, 16, 10]) };
 
-/** How far down a leg a height in the picture is, up to the ankle. */
+/** How far down a leg a height in the picture is, as far as the leg is painted. */
 export const shinShareAt = (side: Side, y: number, { figure }: Scene): number => {
   const { axis } = figure.legs[side];
-  return profileAt(
-    axis.map((point, at) => [point.y, at / (axis.length - 1)]),
-    y,
-  );
+  const [knee, ankle] = [pathAt(axis, 0.5).y, pathAt(axis, 1).y];
+  return clamp(1 + (0.5 * (y - ankle)) / Math.max(1, ankle - knee), 0, LEG_REACH);
 };
 
-/** Level across a leg. Past the ankle it runs straight down. */
+/** Level across a leg. Past its end it runs straight down. */
 export const shinAt = (side: Side, y: number, scene: Scene): Span => {
   const [{ axis, radii }, t] = [scene.figure.legs[side], shinShareAt(side, y, scene)];
   return bothSides((edge) => ({ x: pathAt(axis, t).x + outward(edge) * seriesAt(radii, t), y }));

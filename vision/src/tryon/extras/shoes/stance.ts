@@ -1,6 +1,7 @@
 import { march, pathAt } from "../../../geometry/path";
 import { distance, DOWN, otherSide, outward, type Point, type Side, SIDES } from "../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { middleOf } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
 import { nearerLeg } from "../../body/figure";
 import type { Scene } from "../../scene";
@@ -23,11 +24,11 @@ export type Stance = {
 /** In centimetres forward of the ankle. */
 export const TOE = 19;
 
-const FLOOR_SLOPE = { least: 0.3, most: 0.38 };
+const FLOOR_SLOPE = { least: 0.3, most: 0.35 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
-/** A foot that the photo hides is turned out by these radians, with its toes these centimetres below its ankle. */
-const AT_EASE = { turn: 0.35, drop: 15 };
+/** A foot that the photo hides is turned out and toward the face by these radians. Its toes are `drop` centimetres lower. */
+const AT_EASE = { turn: 0.32, withFace: 0.16, drop: 14 };
 /** In centimetres: toes that were turned any nearer to each other would stand in the same place. */
 const TOES_APART = 15;
 /** In centimetres, from knee to ankle. */
@@ -63,9 +64,12 @@ const floorUnder = (side: Side, cm: number, { figure: { pose }, parts }: Scene):
 
 /** Stands a foot as the photo's own stands, or else at ease. */
 export const findStance = (side: Side, { heel }: Cut, scene: Scene): Stance => {
+  const { eye, ear } = scene.figure.pose;
   const { axis, instep } = scene.figure.legs[side];
   const [ankle, cm] = [pathAt(axis, 1), footCentimetreOf(scene)];
-  const turn = instep ? turnOf(side, cm, scene) : outward(side) * AT_EASE.turn;
+  const turn = instep
+    ? turnOf(side, cm, scene)
+    : outward(side) * AT_EASE.turn + Math.sign(middleOf(eye).x - middleOf(ear).x) * AT_EASE.withFace;
   const floor = instep ? floorUnder(side, cm, scene) : ankle.y + AT_EASE.drop * cm;
   const drop = (Math.min(floor, scene.emptyView.height - 2 * cm) - ankle.y) / cm - heel;
   const slope = clamp((drop - ANKLE_HEIGHT.usual) / TOE, FLOOR_SLOPE.least, FLOOR_SLOPE.most);

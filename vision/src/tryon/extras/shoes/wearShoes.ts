@@ -20,7 +20,11 @@ import { findStance, type Stance } from "./stance";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
 const OLD_SHOE_SHADOW = 2.5;
-const SHADOWS = { onFoot: { strength: 0.6, lift: 0.02 }, onFootbed: { strength: 0.3, lift: 0.006 } };
+const SHADOWS = {
+  onAnkle: { strength: 0.6, lift: 0.02 },
+  onFoot: { strength: 0.34, lift: 0.008 },
+  onFootbed: { strength: 0.3, lift: 0.006 },
+};
 /** The shares of their light that a shoe's edge keeps as it turns under, and its lining with a foot in it. */
 const [EDGE_LIGHT, LINING_LIGHT] = [0.82, 0.6];
 /** Texels to each pixel of a sketch, where only an outline is needed. */
@@ -100,7 +104,7 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outco
     { depth: "behind", layer: floorShadow(whole, stance, scene) },
     { depth: "feet", layer: inPlace(whole) },
     { depth: "feet", layer: inPlace(addGrain(skin, scene)), shadow: { ...SHADOWS.onFootbed, caster: foot } },
-    { depth: "feet", layer: inPlace(front), shadow: SHADOWS.onFoot },
+    { depth: "feet", layer: inPlace(front), shadow: cut.front === "open" ? SHADOWS.onFoot : SHADOWS.onAnkle },
   ];
 };
 

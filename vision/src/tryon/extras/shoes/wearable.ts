@@ -4,12 +4,13 @@ import { sampleMask } from "../../../image/mask";
 import type { View } from "../../../types";
 import type { Extra, ExtraAnalysis } from "../extras";
 import { fullnessOf, pointsOf, stripAlong } from "../silhouette";
+import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
 
 /** In radians: from above, a shoe shows no more of its side than this, and past `lying` it merely lies across the photo. */
 const FROM_ABOVE = { slant: 0.3, lying: 0.9 };
 /** At most so many radians from the camera, with at least this share of lining. */
-const THREE_QUARTERS = { slant: 1.05, lining: 0.03 };
+const THREE_QUARTERS = { slant: { open: 0.7, tongue: 1.05, shaft: 1.05 }, lining: 0.03 };
 /** An outline that is more hollow has a heel, or part of the other shoe, standing out of it. */
 const LEAST_FULLNESS = { boots: 0.9, others: 0.94 };
 
@@ -26,7 +27,7 @@ const showsItsTop = (shoe: Shoe, kind: Kind): boolean => {
   const points = pointsOf(outline);
   return (
     kind !== "heels" &&
-    Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant &&
+    Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant[cutOf(kind).front] &&
     mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining &&
     fullnessOf(stripAlong(points, heading), heading) > LEAST_FULLNESS[kind === "boots" ? kind : "others"]
   );
