@@ -18,6 +18,8 @@ export type UpperAnatomy = {
   hem: Sides<Point>;
   /** It ends at the bust, so `neck` and `shoulder` are only the peaks of its top edge. */
   isStrapless: boolean;
+  /** Its cloth has stripes, checks or a print all over. On any other, what stands out is a fold, gloss or a fitting. */
+  isPatterned: boolean;
   /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one that its twin should replace. */
   sleeves: Sides<Rung[] | null>;
   /** A jumpsuit or a snowsuit from its waist down; null for anything else. */

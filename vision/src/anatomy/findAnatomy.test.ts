@@ -170,6 +170,7 @@ describe("geometry is finite and in order", () => {
         const run = async () => ({
           landmarks: { data: tenths.map((tenth) => tenth / 10) },
           parts: { dims: [1, 5, 2, 2], data },
+          pattern: { data },
         });
         expectSane(await findAnatomy({ run }, sticker, factsOf(...facts)));
       }),

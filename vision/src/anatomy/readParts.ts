@@ -1,7 +1,8 @@
+import { type Pattern, PATTERNS } from "@penderie/core";
 import { Tensor } from "onnxruntime-node";
 import type { Box } from "../geometry/box";
 import type { Point, Sides } from "../geometry/point";
-import { type Mask, resizeMask } from "../image/mask";
+import { alphaOf, type Mask, resizeMask } from "../image/mask";
 import { type Raster, resizeRaster } from "../image/raster";
 import { extractFeatures, masksOf, type Models } from "../models/runtime";
 import { viewThrough } from "./frames";
@@ -31,8 +32,14 @@ export type Landmarks = Record<(typeof PAIRED)[number], Sides<Point>> & { waistF
 /** In the order of training/anatomy/piece.py. */
 const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as const;
 
+const ALL_OVER: Pattern[] = ["stripes", "check", "print"];
+
 /** A mask has the raster's size, and holds only on cloth and within the frame. */
-export type Reading = { landmarks: Landmarks; maskOf: (part: (typeof PARTS)[number]) => Mask };
+export type Reading = {
+  landmarks: Landmarks;
+  maskOf: (part: (typeof PARTS)[number]) => Mask;
+  isPatterned: () => Promise<boolean>;
+};
 
 const detailOf = async (view: Raster): Promise<Tensor> => {
   const { data } = await resizeRaster(view, { width: DETAIL, height: DETAIL });
@@ -45,8 +52,8 @@ const detailOf = async (view: Raster): Promise<Tensor> => {
 /** Runs the head on one frame of a sticker, and answers in the sticker's pixels. */
 export const readParts = async (models: Models, sticker: Raster, frame: Box): Promise<Reading> => {
   const view = await viewThrough(sticker, frame, SIDE);
-  const { patches } = await extractFeatures(models, view, view);
-  const outputs = await models.run("anatomy", { patches, detail: await detailOf(view) });
+  const features = await extractFeatures(models, view, view);
+  const outputs = await models.run("anatomy", { patches: features.patches, detail: await detailOf(view) });
 
   const shares = outputs.landmarks.data as Float32Array;
   const pointAt = (index: number): Point => ({
@@ -69,5 +76,13 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
       crotch: pointAt(2 * PAIRED.length + 1),
     } as Landmarks,
     maskOf: (part) => resizeMask(masks[PARTS.indexOf(part)], sticker, stickerInView),
+    // The head that files a piece reads the same features.
+    isPatterned: async () => {
+      const { pattern } = await models.run("facts", {
+        ...features,
+        alpha: new Tensor(alphaOf(view).data, [1, SIDE, SIDE]),
+      });
+      return ALL_OVER.reduce((odds, name) => odds + Number(pattern.data[PATTERNS.indexOf(name)]), 0) > 0.5;
+    },
   };
 };

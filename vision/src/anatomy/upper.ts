@@ -77,6 +77,7 @@ export const findUpper = async (
     ...(await findNeckline(models, cloth, whole, body)),
     ...(hasSleeves ? findSleeves(cloth, whole, body, sleeveLength) : noSleeves(cloth)),
     isStrapless: !hasShoulders && isShallow(shoulder, armpit),
+    isPatterned: await whole.isPatterned(),
     trousers: null,
   };
 };

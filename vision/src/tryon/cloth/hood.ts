@@ -54,6 +54,8 @@ const ROLL: Record<"outer" | "inner", Place[]> = {
 const CROSSING = { outer: 0.19, inner: 0.11 };
 /** In units: how far one side laps over the other there. */
 const LAP = 0.025;
+/** How many times wider the hood of an open coat spreads. */
+const OPEN_BREADTH = 1.3;
 const SHADOW = { strength: 0.45, reach: 0.45 };
 const INSIDE_LIGHT = 0.5;
 
@@ -111,7 +113,11 @@ export const drapeHood = (
     const [outer, inner] = (["outer", "inner"] as const).map((edge) => {
       const corners = [
         ...ROLL[edge].map(([aside, down]) =>
-          byNeck(figure, outward(side) * Math.max(apartAt(down) - LAP * unit, radius + aside * unit), down * unit),
+          byNeck(
+            figure,
+            outward(side) * Math.max(apartAt(down) - LAP * unit, radius + aside * unit * (isOpen ? OPEN_BREADTH : 1)),
+            down * unit,
+          ),
         ),
         byNeck(figure, outward(side) * apartAt(CROSSING[edge]), (CROSSING[edge] + lowered) * unit),
       ];

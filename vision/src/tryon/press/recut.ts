@@ -1,14 +1,13 @@
 import type { Size } from "../../geometry/box";
-import { clamp, evenly, lerp, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
+import { clamp, evenly, lerp, median, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
-import { grow } from "../../image/distance";
-import { areaOf, createMask, inverseOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
-import { copyRaster, type Raster } from "../../image/raster";
-import { findRegions } from "../../image/regions";
+import { shrink } from "../../image/distance";
+import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
+import { copyRaster, luminance, type Raster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
-import type { Spare } from "./spareCloth";
+import type { Pattern, Spare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
 /** The share of a length of spare cloth over which it fades into the next. */
@@ -18,60 +17,73 @@ const BLOTCH = 0.1;
 /** In logarithms: what would need more lightening or darkening than this is a trim of another colour. */
 const SHADING = { deepest: 0.55, brightest: -0.3 };
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
-const MARK = { plain: 0.09, varied: 0.16, stark: 0.35 };
+const MARK = 0.12;
 /** As a share of a sleeve's width: how much goes with a mark. */
-const MARK_MARGIN = 0.03;
-/** Marks on more than this share of the cloth, or more of one size than this, are a scattered print. */
-const MOST_MARKS = { share: 0.035, count: 4 };
+const MARK_MARGIN = 0.02;
+/** In logarithms: the most that folds and gloss, which would be seen to repeat, lighten or darken plain cloth. */
+const MOST_SHADED = 0.28;
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
   return [quantile(some, 0.07), quantile(some, 0.93)];
 };
 
+const brightnessOf = (cloth: Raster): Mask => {
+  const { data } = luminanceOf(cloth);
+  return maskFrom(cloth, (index) => 255 * data[index] + FLARE);
+};
+
 /** Brings broad shadows and glare within the range that the same cloth has on the body, in place. */
 export const matchTone = (sleeve: Raster, spare: Raster): void => {
-  const [levels, usual] = [sleeve, spare].map((raster) => blur(luminanceOf(raster), BLOTCH * raster.width).data);
+  const [levels, usual] = [sleeve, spare].map((raster) => blur(brightnessOf(raster), BLOTCH * raster.width).data);
   const [darkest, lightest] = usualRange(usual);
   levels.forEach((level, index) => {
     if (level >= darkest && level <= lightest) return;
-    const change = Math.log((clamp(level, darkest, lightest) + FLARE) / (level + FLARE));
+    const change = Math.log(clamp(level, darkest, lightest) / level);
     const gain = Math.exp(change * smoothStep(1.6, 1, change / SHADING[change > 0 ? "deepest" : "brightest"]));
     for (let at = index * 4; at < index * 4 + 3; at++) sleeve.data[at] = (sleeve.data[at] + FLARE) * gain - FLARE;
   });
 };
 
-/** Null where there are so many that they are the cloth's own print or gloss. */
-const findMarks = (cloth: Raster, leeway: number): Mask | null => {
-  const marks = createMask(cloth);
+const levelsOf = (cloth: Raster, channel: number): Float32Array =>
+  maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
+
+const withoutMarks = (cloth: Raster): Raster => {
+  const clean = maskFrom(cloth, () => 1);
   for (const channel of [0, 1, 2]) {
-    const levels = maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
-    const [darkest, lightest] = usualRange(levels).map((level, end) => level * Math.exp(end ? leeway : -leeway));
-    levels.forEach((level, index) => (marks.data[index] ||= Number(level <= darkest || level >= lightest)));
+    const levels = levelsOf(cloth, channel);
+    const [darkest, lightest] = usualRange(levels).map((level, end) => level * Math.exp(end ? MARK : -MARK));
+    levels.forEach((level, index) => (clean.data[index] *= Number(level > darkest && level < lightest)));
   }
-  if (areaOf(marks) > MOST_MARKS.share * marks.data.length) return null;
-  const around = grow(marks, MARK_MARGIN * cloth.width);
-  const { regions } = findRegions(around);
-  return regions.filter(({ area }) => area > regions[0].area / 3).length > MOST_MARKS.count ? null : around;
+  const sound = shrink(clean, MARK_MARGIN * cloth.width);
+  // Marks all over are the cloth's own fleck or quilting.
+  return areaOf(sound) < sound.data.length / 2 ? cloth : spreadOpaque(cloth, sound);
 };
 
-const withoutMarks = (cloth: Raster, leeway: number): Raster => {
-  const marks = findMarks(cloth, leeway) ?? findMarks(cloth, MARK.stark);
-  return marks ? spreadOpaque(cloth, inverseOf(marks)) : cloth;
+/** The cloth in its usual colour, with no more than a little of its light and shade. */
+const calmed = (cloth: Raster): Raster => {
+  const calm = copyRaster(cloth);
+  const [red, green, blue] = [0, 1, 2].map((channel) => median(levelsOf(cloth, channel)));
+  brightnessOf(cloth).data.forEach((level, index) => {
+    const shade = Math.log(level / luminance(red, green, blue));
+    const gain = Math.exp(MOST_SHADED * Math.tanh(shade / MOST_SHADED));
+    calm.data.set([red * gain - FLARE, green * gain - FLARE, blue * gain - FLARE], index * 4);
+  });
+  return calm;
 };
 
 /** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */
 export const cutSpare = (
   picture: Raster,
-  { patch, breadth, length, pattern }: Spare,
+  { patch, breadth, length }: Spare,
+  pattern: Pattern,
   { width, height }: Size,
 ): Raster => {
-  const longest = (pattern === "plain" ? 2 : 1.1) * length;
+  const longest = (pattern === "plain" ? 1.5 : 1.1) * length;
   // What the cloth lacks in breadth is mirrored at its sides, where a sleeve turns away.
-  const widened: Patch = (u, v) =>
-    patch(toAndFro(0.5 + ((u - 0.5) * width) / (pattern === "plain" ? width : breadth)), v);
+  const widened: Patch = (u, v) => patch(toAndFro(0.5 + ((u - 0.5) * width) / breadth), v);
   const cloth = unwarp(picture, widened, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });
-  return pattern === "busy" ? cloth : withoutMarks(cloth, MARK[pattern]);
+  return pattern === "plain" ? calmed(withoutMarks(cloth)) : cloth;
 };
 
 /** The row near the end of some cloth from which `join` rows are most like its first ones, so that stripes go on in step. */

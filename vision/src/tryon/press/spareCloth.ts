@@ -6,15 +6,13 @@ import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../im
 import type { Flat } from "../cloth/flat";
 import { FLARE } from "./evenLight";
 
-/** Busy cloth has a fine pattern all over. Varied cloth has broad stripes, gloss or folds. */
-type Pattern = "plain" | "varied" | "busy";
+export type Pattern = "plain" | "patterned";
 
 /** Part of a garment's body that is of the same cloth as its sleeves. */
 export type Spare = {
   patch: Patch;
   breadth: number;
   length: number;
-  pattern: Pattern;
   /** The share of the sleeves whose colours it lacks. */
   lost: number;
   /** In logarithms: how much shallower its shadows are than theirs. */
@@ -38,9 +36,11 @@ const LEEWAY = {
 /** Light that bounces in a fold deepens the cloth's tint, by up to this much for each step of darkness. */
 const FOLD_TINT = 0.7;
 /** More of other colours than this share is a print or lettering, which must not reach the sleeve. */
-const MOST_FOREIGN: Record<Pattern, number> = { plain: 0.012, varied: 0.025, busy: 0.1 };
-/** In logarithms: the least range of varied cloth, and the least usual step between samples of busy cloth. */
-const LEAST = { range: 0.4, step: 0.09 };
+const MOST_FOREIGN: Record<Pattern, number> = { plain: 0.06, patterned: 0.12 };
+/** In logarithms: the step between samples of the smoothest cloth. */
+const LEAST_GRAIN = 0.015;
+/** Against its contrast: where the thirds of a patch differ by more, it has blocks of colour that must not repeat. */
+const MOST_UNEVEN = 1.1;
 /** The least share of a print's contrast that sleeves of the same cloth have. */
 const LEAST_CONTRAST = 0.6;
 /** In logarithms: the most that shade changes the usual brightness of a sleeve. */
@@ -86,14 +86,13 @@ const contrastOf = ([brightness]: Palette): number => {
 const strideOf = ([brightness]: Palette): number =>
   median(brightness.slice(1).map((level, before) => Math.abs(level - brightness[before])));
 
-const patternOf = (palette: Palette): Pattern => {
-  const [range, stride] = [spreadOf(palette, 0.08, 0.92), strideOf(palette)];
-  if (stride > LEAST.step && spreadOf(palette, 0.01, 0.99) < 1.9 * range) return "busy";
-  return range > LEAST.range || stride > LEAST.step / 2 ? "varied" : "plain";
+const isEven = (picture: Raster, patch: Patch, whole: Palette): boolean => {
+  const tones = [0, 1, 2].map((third) => mean(paletteOf(coloursOf(picture, (u, v) => patch(u, (third + v) / 3)))[0]));
+  return Math.max(...tones) - Math.min(...tones) < MOST_UNEVEN * contrastOf(whole) + LEAST_GRAIN;
 };
 
-/** The calmest part of the body that could stand in for the sleeves, if there is one. */
-export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare | null => {
+/** The part of the body that could best stand in for the sleeves, if any could. */
+export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[], pattern: Pattern): Spare | null => {
   const own = paletteOf(
     sleeves.flatMap((sleeve) =>
       coloursOf(sleeve, (u, v) => ({ x: u * sleeve.width, y: lerp(0.05, 0.82, v) * sleeve.height })),
@@ -109,11 +108,11 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
         return (u) => between(from, to, u);
       });
       const palette = paletteOf(coloursOf(picture, patch));
-      const pattern = patternOf(palette);
       if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[pattern])) return [];
       // Plain sleeves on a printed body have its colours too, but not its tone or its contrast.
       if (Math.abs(mean(own[0]) - mean(palette[0])) > MOST_OFF_TONE) return [];
       if (contrastOf(own) < LEAST_CONTRAST * contrastOf(palette)) return [];
+      if (pattern === "patterned" && !isEven(picture, patch, palette)) return [];
       const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow, FOLD_TINT);
       const calmer = spreadOf(own, 0.01, 0.5) - spreadOf(palette, 0.01, 0.5);
       const [breadth, length] = [Math.abs(inner - outer) * body.widthAt(0.05), (bottom - top) * body.length];
@@ -122,17 +121,16 @@ export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[]): Spare
       const merit =
         Math.abs(inner - outer) * (bottom - top) -
         0.4 * Number(crossesWaist) -
-        spreadOf(palette, 0.01, 0.99) -
+        (pattern === "plain" ? spreadOf(palette, 0.01, 0.99) : 0) -
         2.5 * lost;
       return {
         patch,
         breadth,
         length,
-        pattern,
         lost,
         calmer,
         merit,
-        grain: Math.log(strideOf(palette) + LEAST.step / 6),
+        grain: Math.log(strideOf(palette) + LEAST_GRAIN),
       };
     }),
   );

@@ -23,9 +23,12 @@ const STRETCH = [1.5, 2.4] as const;
 /** In logarithms: from a sleeve with a little deeper shadows than the body to one that is all folds. */
 const CRUMPLED = [0.15, 0.5] as const;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
-const MOST_LOST = { plain: 0.14, varied: 0.14, busy: 0.25 };
+const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** How many times as much is given up of a scrap. */
 const SCRAP = 3;
+
+/** As shares of a sleeve: the stretch that may be used again. It keeps clear of a band on the upper arm, and of the cuff. */
+const FOREARM = { length: 0.25, end: 0.85 };
 
 /** The sleeve's own cloth with its grain square. Where there is far too little of it, some is used again. */
 const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { raster: Raster; stretch: number } => {
@@ -39,7 +42,7 @@ const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { 
   );
   const width = Math.abs(dot(subtract(patch(1, 0.35), patch(0, 0.35)), across(along)));
   const [wider, longer] = [size.width / Math.max(1, width), size.height / Math.max(1, length)];
-  const again = clamp(longer / STRETCH[1] - 1, 0, 1);
+  const again = 2 * FOREARM.length * Math.round(clamp((longer / STRETCH[1] - 0.8) / (2 * FOREARM.length), 0, 2));
   return {
     stretch: Math.max(wider, longer),
     raster: unwarp(
@@ -47,7 +50,8 @@ const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { 
       (u, v) => {
         const inward = toAndFro(u * clamp(wider / STRETCH[1], 1, 2));
         const walked = v * (1 + again);
-        const down = walked - 2 * clamp(walked - 0.78, 0, again / 2);
+        const repeated = clamp(walked - FOREARM.end, 0, again);
+        const down = walked - repeated - FOREARM.length * toAndFro(repeated / FOREARM.length);
         return patch(inward, 0.99 * toAndFro((down - inward * cap) / (1 - inward * cap)));
       },
       size,
@@ -77,20 +81,20 @@ export const spreadSleeves = (
     .filter((sleeve) => !(sleeve.stretch > STRETCH[0] * Math.max(stretch, STRETCH[0])))
     .map(({ raster }) => raster);
 
-  const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), sleeves);
-  if (spare && spare.lost < MOST_LOST[spare.pattern]) {
-    const cloth = cutSpare(pictures.body, spare, size);
+  const pattern = anatomy.isPatterned ? "patterned" : "plain";
+  const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), sleeves, pattern);
+  if (spare && spare.lost < MOST_LOST[pattern]) {
+    const cloth = cutSpare(pictures.body, spare, pattern, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
     const need = Math.max(
-      // The folds or pockets in varied cloth would be seen to repeat, so it is a last resort.
-      spare.pattern === "varied" ? Number(stretch > STRETCH[1]) : smoothStep(...STRETCH, stretch),
+      smoothStep(...STRETCH, stretch),
       // Of a mere scrap of a sleeve, much is its frayed edge.
       SCRAP * smoothStep(STRETCH[1], 1.5 * STRETCH[1], stretch),
       smoothStep(...CRUMPLED, spare.calmer),
-      // A fine pattern shows every twist of a sleeve, however well it lay.
-      spare.pattern === "busy" ? 0.6 : 0,
+      // A pattern shows every twist of a sleeve, however well it lay.
+      anatomy.isPatterned ? 0.4 : 0,
     );
-    if (spare.lost < need * MOST_LOST[spare.pattern])
+    if (spare.lost < need * MOST_LOST[pattern])
       sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, CUFF[length === "short" ? "short" : "long"] * chest));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
