@@ -1,8 +1,10 @@
-import { lerp, median } from "../geometry/scalar";
+import { lerp, median, smoothStep } from "../geometry/scalar";
 import type { Level } from "./pyramid";
 
 /** An edge is carried across a gap if it runs straight for about this many pixels before it. */
 const RUN_UP = 5;
+/** In pixels: an edge that meets the picture's border fades over this far, or a pillar would run on down the floor. */
+const LONE_REACH = 70;
 /** A carried edge of this many levels lets half as much colour through as open ground. */
 const BARRIER = 10;
 const SWEEPS = 120;
@@ -34,7 +36,9 @@ const carryEdges = ({ data, unknown }: Level, { count, length, along, toNeighbou
         const [before, after] = [changeOver(start - 1, -1, channel), changeOver(end, 1, channel)];
         for (let place = start; place < end; place++) {
           const share = (place - start + 0.5) / (end - start);
-          change[4 * (first + place * along) + channel] = lerp(before ?? after ?? 0, after ?? before ?? 0, share);
+          const unconfirmed = before === null ? end - place : after === null ? place - start : 0;
+          change[4 * (first + place * along) + channel] =
+            smoothStep(LONE_REACH, 0, unconfirmed) * lerp(before ?? after ?? 0, after ?? before ?? 0, share);
         }
       }
     }

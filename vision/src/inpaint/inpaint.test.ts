@@ -49,6 +49,29 @@ describe("inpaint", () => {
     expect(errorOf(inpaint(photograph(greyAt), PERSON, PERSON, growInward), greyAt)).toBeLessThan(5);
   });
 
+  test("does not run a pillar on down the floor where the person reaches the picture's edge", () => {
+    const hall = (x, y) => (y < 150 && x > 140 && x < 180 ? 60 : 220);
+    const person = rectangle(110, 60, 210, SIZE.height);
+    const floor = levelsIn(
+      inpaint(photograph(hall, person), person, person, growInward),
+      rectangle(110, 300, 210, 400),
+    );
+    expect(Math.min(...floor)).toBeGreaterThan(200);
+  });
+
+  test("carries on what shows only through a narrow gap", () => {
+    const person = maskFrom(
+      SIZE,
+      (index, x, y) => PERSON.data[index] * Number(x < 157 || x > 164 || y < 150 || y > 250),
+    );
+    const chair = (x, y) => (x < 60 || (x > 140 && x < 180 && y > 140 && y < 260) ? 40 : 200);
+    const beside = levelsIn(
+      inpaint(photograph(chair, person), person, person, growInward),
+      rectangle(154, 170, 157, 230),
+    );
+    expect(mean(beside)).toBeLessThan(120);
+  });
+
   test("makes no sharp edge in a background that is out of focus", () => {
     const blurred = (x, y) => 128 + 110 * noise(x / 30, y / 30);
     const steepestIn = (picture) => {

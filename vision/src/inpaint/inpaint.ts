@@ -5,7 +5,7 @@ import { type Mask, maskFrom } from "../image/mask";
 import { copyRaster, type Raster } from "../image/raster";
 import { bridgeGaps } from "./bridge";
 import { PatchField } from "./patchField";
-import { coarser, finestLevel, softened, type Level } from "./pyramid";
+import { coarser, finestLevel, type Level } from "./pyramid";
 import { hideSeam } from "./seam";
 
 /** Pixels this close to the person are tinted by them, and are not copied. */

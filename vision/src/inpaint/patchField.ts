@@ -16,8 +16,6 @@ const DRIFT_COST = 3;
 const FADE = 0.7;
 /** A copy is lightened or darkened by up to this many levels, so that a shadow or a wall fades without steps. */
 const MOST_RELIGHTING = 14;
-/** A source that is this many levels off on average shows something else. */
-const NO_MATCH = 17;
 /** A patch paints most strongly at its centre, so that overlaps do not average the grain away. */
 const BRUSH = Float32Array.from({ length: SIDE * SIDE }, (_, at) => {
   const [x, y] = [(at % SIDE) - REACH, Math.floor(at / SIDE) - REACH];
@@ -40,7 +38,7 @@ export class PatchField {
     private readonly random: () => number,
   ) {
     const { width, height } = level;
-    const unknown = { width, height, data: new Float32Array(level.unknown) };
+    const unknown = { width, height, data: new Float32Array(level.partial) };
     const unknownShare = boxBlur(unknown, REACH).data;
     this.depth = depthInside(unknown).data;
     this.isSource = new Uint8Array(width * height);
@@ -113,12 +111,11 @@ export class PatchField {
     const weights = new Float32Array(unknown.length);
     for (const target of this.targets) {
       if (!this.sourceOf[target]) continue;
-      const toSource = 4 * (this.sourceOf[target] - target);
-      const gaps = [0, 1, 2].map((channel) => this.lightGap(target * 4 + channel, toSource));
-      // With nothing like it to copy, a patch stays as it is. The next level's smaller patches may find something.
-      const shift = Math.max(...gaps.map(Math.abs)) > NO_MATCH ? 0 : toSource;
-      const [red, green, blue] = gaps.map((gap) => shift && clamp(gap, -MOST_RELIGHTING, MOST_RELIGHTING));
+      const shift = 4 * (this.sourceOf[target] - target);
       const say = FADE ** Math.min(this.depth[target] / this.spacing, 100);
+      const red = this.relighting(target * 4, shift);
+      const green = this.relighting(target * 4 + 1, shift);
+      const blue = this.relighting(target * 4 + 2, shift);
       for (let row = 0, bristle = 0; row < SIDE; row++) {
         for (let index = target + (row - REACH) * width - REACH, end = index + SIDE; index < end; index++) {
           const weight = say * BRUSH[bristle++];
@@ -177,7 +174,7 @@ export class PatchField {
   }
 
   /** By how many levels one channel of a patch is lighter than its source, on average. */
-  private lightGap(centre: number, shift: number): number {
+  private relighting(centre: number, shift: number): number {
     const { width, data } = this.level;
     let sum = 0;
     for (let y = -REACH; y <= REACH; y += 2) {
@@ -186,7 +183,7 @@ export class PatchField {
         sum += data[at] - data[at + shift];
       }
     }
-    return sum / (REACH + 1) ** 2;
+    return clamp(sum / (REACH + 1) ** 2, -MOST_RELIGHTING, MOST_RELIGHTING);
   }
 
   private cost(target: number, source: number, limit: number): number {

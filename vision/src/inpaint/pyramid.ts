@@ -4,9 +4,10 @@ import { copyRaster, createRaster, type Raster } from "../image/raster";
 
 /**
  * The photo at one scale. Each pixel's fourth byte is how rough the photo is there at full size, so that gravel is not
- * filled from a smooth wall of the same grey. `unknown` is 1 where the background has to be made up.
+ * filled from a smooth wall of the same grey. `unknown` is 1 where the background has to be made up, and `partial`
+ * where any of the pixel has.
  */
-export type Level = Raster & { unknown: Uint8Array };
+export type Level = Raster & { unknown: Uint8Array; partial: Uint8Array };
 
 const ROUGHNESS_RADIUS = 3;
 /** One level of difference between neighbours counts as much as this many levels of colour. */
@@ -22,28 +23,35 @@ export const finestLevel = (photo: Raster, unknown: Mask): Level => {
       : 0,
   );
   const [roughness, missing] = [boxBlur(steps, ROUGHNESS_RADIUS), boxBlur(unknown, ROUGHNESS_RADIUS)];
-  const level = { ...copyRaster(photo), unknown: new Uint8Array(unknown.data) };
+  const gaps = new Uint8Array(unknown.data);
+  const level = { ...copyRaster(photo), unknown: gaps, partial: gaps };
   for (let index = 0; index < grey.length; index++) {
     level.data[index * 4 + 3] = (255 * ROUGHNESS_GAIN * roughness.data[index]) / (1.001 - missing.data[index]);
   }
   return level;
 };
 
+/** A pixel is known if any of its four is, so that what shows between an arm and the body is not lost. */
 export const coarser = (fine: Level): Level => {
   const { width, height, data } = createRaster({ width: fine.width >> 1, height: fine.height >> 1 });
-  const unknown = new Uint8Array(width * height);
+  const [unknown, partial] = [new Uint8Array(width * height), new Uint8Array(width * height)];
+  const [quarters, sums] = [[0, 1, fine.width, fine.width + 1], new Uint16Array(4)];
   for (let y = 0, index = 0; y < height; y++) {
     for (let x = 0; x < width; x++, index++) {
-      const upper = 2 * (y * fine.width + x);
-      const lower = upper + fine.width;
-      unknown[index] = fine.unknown[upper] | fine.unknown[upper + 1] | fine.unknown[lower] | fine.unknown[lower + 1];
-      for (let channel = 0; channel < 4; channel++) {
-        const above = fine.data[upper * 4 + channel] + fine.data[upper * 4 + 4 + channel];
-        data[index * 4 + channel] = (above + fine.data[lower * 4 + channel] + fine.data[lower * 4 + 4 + channel]) / 4;
+      let known = 0;
+      for (const quarter of quarters) {
+        const from = 2 * (y * fine.width + x) + quarter;
+        partial[index] |= fine.partial[from];
+        if (fine.unknown[from]) continue;
+        for (let channel = 0; channel < 4; channel++)
+          sums[channel] = (known && sums[channel]) + fine.data[from * 4 + channel];
+        known++;
       }
+      unknown[index] = Number(known === 0);
+      for (let channel = 0; channel < 4 && known; channel++) data[index * 4 + channel] = sums[channel] / known;
     }
   }
-  return { width, height, data, unknown };
+  return { width, height, data, unknown, partial };
 };
 
 /** Averages each pixel with the next ones, `step` apart, in place. Red and blue are summed in one word. */

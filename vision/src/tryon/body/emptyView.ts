@@ -9,7 +9,7 @@ import type { Body } from "./body";
 import { drawHiddenHair } from "./hiddenHair";
 
 /** In pixels: how far past its mask the colour of the old clothes may still reach, and where the real background has taken over. */
-export const FRINGE = { tinted: 5, faded: 12 };
+export const FRINGE = { tinted: 5, faded: 11 };
 
 /** A scrap of the old clothes left behind is worse than a little more background to make up. */
 export const possibly = (area: Area): Area => where(area, () => 3);

@@ -1,8 +1,9 @@
-import { clamp, smoothStep } from "../../geometry/scalar";
-import { unionOf, where } from "../../image/area";
+import { clipBox, padBox } from "../../geometry/box";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { unionOf, where, without } from "../../image/area";
 import { distanceOutside, shrink } from "../../image/distance";
-import type { Mask } from "../../image/mask";
-import type { Raster } from "../../image/raster";
+import { boundsOf, cropMask, type Mask, placeMask } from "../../image/mask";
+import { cropRaster, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { BodyParts, Framed } from "./frame";
 
@@ -14,13 +15,17 @@ const DISTINCT = 90;
 const DOUBT = { least: 0.1, most: 0.45 };
 
 /** The hair without the old clothes that show through its ends. */
-export const combHair = (view: Raster, parts: BodyParts, { pose, unit }: Pick<Framed, "pose" | "unit">): Mask => {
-  const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
+export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<Framed, "pose" | "unit">): Mask => {
+  const bounds = boundsOf(parts.hair);
+  if (!bounds) return parts.hair;
+  const box = clipBox(padBox(bounds, THIN_ENDS * unit), photo);
+  const worn = without(unionOf(parts.top, parts.outer, parts.dress, parts.neckwear), parts.head);
+  const [view, hair, clothes] = [cropRaster(photo, box), cropMask(parts.hair, box), cropMask(worn, box)];
   const fromClothes = distanceOutside(clothes).data;
-  const hairColour = spreadColour(view, shrink(parts.hair, 0.025 * unit)).data;
+  const hairColour = spreadColour(view, shrink(hair, 0.025 * unit)).data;
   const clothColour = spreadColour(view, shrink(clothes, 3)).data;
-  return where(parts.hair, (_x, y, index) => {
-    if (y < pose.nose.y) return 1;
+  const cloth = where(hair, (_x, y, index) => {
+    if (box.top + y < pose.nose.y) return 0;
     let [contrast, towardCloth] = [1, 0];
     for (let at = index * 4; at < index * 4 + 3; at++) {
       contrast += (clothColour[at] - hairColour[at]) ** 2;
@@ -29,9 +34,11 @@ export const combHair = (view: Raster, parts: BodyParts, { pose, unit }: Pick<Fr
     const trust =
       smoothStep(0.5 * DISTINCT, DISTINCT, Math.sqrt(contrast)) *
       smoothStep(THIN_ENDS * unit, 0.6 * THIN_ENDS * unit, fromClothes[index]);
-    return (
-      smoothStep(DOUBT.most, DOUBT.least, clothes.data[index] - parts.head.data[index]) *
-      (1 - trust * clamp((towardCloth / contrast - 0.15) / 0.55))
+    return lerp(
+      trust * clamp((towardCloth / contrast - 0.15) / 0.55),
+      1,
+      smoothStep(DOUBT.least, DOUBT.most, clothes.data[index]),
     );
   });
+  return without(parts.hair, placeMask(cloth, box, photo));
 };

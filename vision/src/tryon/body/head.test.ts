@@ -9,6 +9,7 @@ import { withHairEnds } from "../wearer/hairEnds";
 import { settleHeadwear } from "./headwear";
 import { drawHiddenHair } from "./hiddenHair";
 import { withWholePhone } from "./phone";
+import { sweepScraps } from "./scraps";
 
 const SIZE = { width: 300, height: 300 };
 const COLOURS = { hair: [120, 90, 50], skin: [200, 150, 125], top: [40, 40, 230], neckwear: [40, 40, 230] };
@@ -78,6 +79,21 @@ test("a scarf stays on if it hides the mouth, without the coat around it", () =>
   };
   expect(keptOf(80)).toEqual([1, 0]);
   expect(keptOf(100)).toEqual([0, 0]);
+});
+
+test("a strap is swept off a bare shoulder, and a tattoo clear of the clothes is not", () => {
+  const bust = bustOf(FACE, ["skin", 70, 102, 230, 230], ["top", 70, 230, 230, 300]);
+  for (let y = 140; y < 230; y++) {
+    for (const x of y < 170 ? [120, 180] : [120])
+      bust.photo.data.fill(20, (y * SIZE.width + x) * 4, (y * SIZE.width + x + 3) * 4);
+  }
+  const standing = { ...bust, pose: { ...POSE, hip: pair(120, 180, 360), ankle: pair(120, 180, 660) } };
+  const { skin } = sweepScraps(
+    bust.photo,
+    { ...standing, parts: { ...bust.parts, arms: bust.parts.skin } },
+    COLOURS.skin,
+  );
+  expect([sampleMask(skin, 121, 160), sampleMask(skin, 181, 160)]).toEqual([0, 1]);
 });
 
 test("a phone held up is whole, though its case was read as a hat and as the wall", () => {

@@ -12,7 +12,7 @@ const LEAST = 0.003;
 /** In units from the eyes: how far headwear reaches, and how high and wide hair does on a head that is all in sight. */
 const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
-const [UNDER_CHIN, WRAP] = [0.15, 0.34];
+const [UNDER_CHIN, WRAP] = [0.17, 0.34];
 
 /** What stays of cloth round the face: a short scarf in its own outline, and anything else cut round under the chin. */
 const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
@@ -26,13 +26,13 @@ const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
     return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
   const depth = chin.y + UNDER_CHIN * unit - eyes.y;
   return where(cloth, (x, y) =>
-    smoothStep(1.01, 0.99, Math.hypot((x - chin.x) / (WRAP * unit), Math.max(0, y - eyes.y) / depth)),
+    smoothStep(1.01, 0.99, Math.hypot((x - middleOf(pose.ear).x) / (WRAP * unit), Math.max(0, y - eyes.y) / depth)),
   );
 };
 
 /**
  * Settles cloth that was read as clothes but lies on the head. A hat stays. A hood is taken off where it leaves a
- * whole head of hair; else it stays all round the face, as a scarf always does. So does whatever hides the mouth.
+ * whole head of hair; else it stays all round the face, as a scarf always does. So does whatever hides the mouth or chin.
  */
 export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "hair", Area> => {
   const { parts, pose, unit } = person;
@@ -44,7 +44,7 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
     const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
     return march(mouth, { x: outward(side), y: 0 }, reach, (x, y) => !isInside(cloth)(x, y)) < reach;
   });
-  const underLip = between(middleOf(pose.mouth), chin, 0.3);
+  const underLip = between(middleOf(pose.mouth), chin, 0.55);
   if (isInside(cloth)(underLip.x, underLip.y)) return keeping(wrapOf(cloth, person));
   if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(onTop);
 

@@ -9,7 +9,7 @@ import { colourAt, cropRaster, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import { createLayer, type Layer } from "../draw/layer";
 import type { BodyParts, Framed } from "./frame";
-import { drawStrand, LOCK, slantsIn, type Strand } from "./strands";
+import { drawStrand, lieOf, LOCK, type Strand } from "./strands";
 
 /** In units: how far hair that met a collar falls past it, and the half width of the back of the head. */
 const [FALL, NAPE] = [0.085, 0.19];
@@ -27,20 +27,22 @@ type Bust = Record<"hair" | "whole" | "skin", Mask> & { view: Raster; neck: Poin
 
 type Hanging = Omit<Strand, "curl" | "bend">;
 
-/** Strands that carry on wherever the hair came down on the old clothes, lowest first. Thin hair falls less far. */
+/** Strands that carry on wherever the hair came down on the old clothes, lowest first. Thin or curly hair falls less far. */
 const endsOf = ({ view, hair, whole, skin, neck, unit }: Bust): Hanging[] => {
-  const [slants, volume] = [slantsIn(view, hair), boxBlur(hair, 2 * LOCK)];
+  const [lieAt, volume] = [lieOf(view, hair), boxBlur(hair, 2 * LOCK)];
   const [isHair, isPerson, isSkin] = [hair, whole, skin].map(isInside);
   const strands: Hanging[] = [];
   hair.data.forEach((share, index) => {
     const [x, y] = [index % hair.width, Math.floor(index / hair.width)];
     if (share < 1 || y < neck.y - FALL * unit) return;
     if (isHair(x, y + ROOTS) || isSkin(x, y + ROOTS) || !isPerson(x, y + ROOTS)) return;
-    const fall = FALL * unit * smoothStep(0.05, 0.5, sampleMask(volume, x, y - LOCK));
+    const { slant, wave } = lieAt(index);
+    const fall = ((FALL * unit) / (1 + wave)) * smoothStep(0.05, 0.5, sampleMask(volume, x, y - LOCK));
     strands.push({
       root: { x: x + 0.5 * speckle(y, x), y },
       length: (ROOTS + fall) * (0.7 + 0.15 * noise(x / LOCK, y / BEND) + 0.25 * speckle(x, y)),
-      slant: slants.data[index] + 0.12 * speckle(x, -y),
+      slant: slant + 0.12 * speckle(x, -y),
+      wave,
       colour: colourAt(view, { x, y }),
     });
   });
@@ -63,6 +65,7 @@ const napeOf = ({ hair, neck, unit }: Bust, colours: Raster, side: Side): Hangin
       root,
       length: (length + ROOTS) * (1 + 0.08 * noise(root.x / LOCK, 0.5)) + ROOTS * speckle(number, 0),
       slant: (CURL * (root.x - neck.x)) / width,
+      wave: 0,
       colour: [red * light, green * light, blue * light],
     };
   });

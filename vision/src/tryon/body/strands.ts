@@ -5,44 +5,57 @@ import { luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import type { Raster, Rgb } from "../../image/raster";
 import { blendPixel } from "../draw/layer";
 
-/**
- * One pixel wide and `length` rows long. For each row it moves `slant` pixels to the right near its root, and `curl`
- * pixels near its tip. It takes `bend` rows to turn, and to thin out.
- */
-export type Strand = Record<"length" | "slant" | "curl" | "bend", number> & { root: Point; colour: Rgb };
+/** How hair lies, in pixels to the right for each one down: on the whole, and at most in its waves. */
+export type Lie = { slant: number; wave: number };
+
+/** `length` rows long. Near its tip it leans by `curl` instead. It takes `bend` rows to turn, and to thin out. */
+export type Strand = Lie & Record<"length" | "curl" | "bend", number> & { root: Point; colour: Rgb };
 
 /** In a standard look's pixels: the width of a lock of hair. */
 export const LOCK = 7;
-const MOST_SLANT = 1.2;
+const [MOST_SLANT, MOST_WAVE] = [1.2, 1.1];
 /** Squared shares of white: hair with less contrast than this shows no direction, and hangs straight. */
 const FEATURELESS = 1e-4;
-const TIP_LIGHT = 0.82;
+/** In pixels to each side. A thinner strand would be sharper than the photo, like the tooth of a comb. */
+const HALF_WIDTH = 1.5;
+/** Radians of waving in a strand's bend. */
+const WAVES = 8;
+const OPACITY = { root: 0.65, tip: 0.03 };
+const TIP_LIGHT = 0.85;
 
-/** Which way the strands run at each point of the hair: the way in which its light changes least. */
-export const slantsIn = (picture: Raster, hair: Mask, reach = LOCK): Mask => {
+/** How the hair lies at each pixel. Its light changes least along the strands, and alike in every direction in curls. */
+export const lieOf = (picture: Raster, hair: Mask, reach = LOCK): ((index: number) => Lie) => {
   const { data: light, width } = luminanceOf(picture);
   const slope = (at: number, step: number): number =>
     at >= step && at + step < light.length ? light[at + step] - light[at - step] : 0;
-  const [across, mixed] = [1, width].map((step) => {
-    const products = maskFrom(hair, (at) => (hair.data[at] < 1 ? 0 : slope(at, 1) * slope(at, step)));
-    return boxBlur(products, reach).data;
-  });
-  return maskFrom(hair, (at) => clamp(-mixed[at] / (across[at] + FEATURELESS), -MOST_SLANT, MOST_SLANT));
+  const product = (one: number, other: number): Float32Array =>
+    boxBlur(
+      maskFrom(hair, (at) => (hair.data[at] < 1 ? 0 : slope(at, one) * slope(at, other))),
+      reach,
+    ).data;
+  const [across, mixed, down] = [product(1, 1), product(1, width), product(width, width)];
+  return (at) => {
+    const disorder = (4 * (across[at] * down[at] - mixed[at] ** 2)) / (across[at] + down[at] + FEATURELESS) ** 2;
+    return {
+      slant: clamp(-mixed[at] / (across[at] + FEATURELESS), -MOST_SLANT, MOST_SLANT),
+      wave: MOST_WAVE * smoothStep(0.45, 1, disorder),
+    };
+  };
 };
 
-/** Draws the strand as far as there is room for it. */
+/** Draws the strand as far as there is room for it. Neighbours wave together, as a lock. */
 export const drawStrand = (
   { data, width, height }: Raster,
-  { root, length, slant, curl, bend, colour: [red, green, blue] }: Strand,
+  { root, length, slant, wave, curl, bend, colour: [red, green, blue] }: Strand,
   hasRoom: (x: number, y: number) => boolean,
 ): void => {
   for (let row = 0, x = root.x, y = Math.floor(root.y); row < length && y < height; row++, y++) {
-    if (x < 0 || x >= width - 1 || !hasRoom(x + 0.5, y + 0.5)) return;
+    if (x < HALF_WIDTH || x >= width - HALF_WIDTH || !hasRoom(x + 0.5, y + 0.5)) return;
     const [nearTip, light] = [smoothStep(bend, 0, length - row), lerp(1, TIP_LIGHT, row / length)];
-    for (let column = Math.floor(x); column < x + 1; column++) {
-      const opacity = (1 - Math.abs(column - x)) * lerp(0.9, 0.1, nearTip);
+    for (let column = Math.floor(x - HALF_WIDTH) + 1; column < x + HALF_WIDTH; column++) {
+      const opacity = (1 - Math.abs(column - x) / HALF_WIDTH) * lerp(OPACITY.root, OPACITY.tip, nearTip);
       blendPixel(data, (y * width + column) * 4, red * light, green * light, blue * light, opacity);
     }
-    x += slant * Math.exp(-row / bend) + curl * nearTip;
+    x += slant * Math.exp(-row / bend) + curl * nearTip + wave * Math.sin((WAVES * (y + root.x)) / bend);
   }
 };

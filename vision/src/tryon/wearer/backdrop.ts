@@ -25,7 +25,7 @@ const leftoversOf = (gone: Area, { leftovers, parts }: Scene): Area => {
 /** What is behind the parts of the person that are `gone`, and their leftovers. The rest is left alone. */
 export const uncover = async (gone: Area, scene: Scene): Promise<Layer> => {
   const near = nearnessTo(unionOf(gone, leftoversOf(gone, scene)), FRINGE.faded);
-  const photo = await resizeRaster(scene.emptyView, scene.photo);
+  const photo = scene.zoom === 1 ? scene.emptyView : await resizeRaster(scene.emptyView, scene.photo);
   return lift(
     where(near, (_x, _y, index) => smoothStep(0, FRINGE.faded - FRINGE.tinted, near.data[index]) / near.data[index]),
     { ...scene, photo },

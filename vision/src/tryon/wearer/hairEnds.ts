@@ -3,14 +3,14 @@ import { noise, speckle } from "../../geometry/noise";
 import type { Point } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, boxOf } from "../../image/area";
+import type { Area } from "../../image/area";
 import { blur } from "../../image/blur";
 import { distanceOutside } from "../../image/distance";
-import { areaOf, cropMask, isInside, type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { areaOf, boundsOf, cropMask, isInside, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { colourAt, createRaster, cropRaster, luminance, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { Figure } from "../body/figure";
-import { drawStrand, LOCK, slantsIn } from "../body/strands";
+import { drawStrand, lieOf, LOCK } from "../body/strands";
 import { type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import type { Scene } from "../scene";
 
@@ -18,18 +18,18 @@ import type { Scene } from "../scene";
 const FADE = { from: 0.5, to: 6 };
 const ROOTS = { from: 2.5, to: 8 };
 /** In the same pixels: how far into the hair the cloth's colour shows through, and the length of a strand. */
-const [SHOWS_THROUGH, LENGTH] = [16, 15];
+const [SHOWS_THROUGH, LENGTH] = [16, 13];
 /** The share of the roots' pixels that grow a strand. */
-const DENSITY = 0.2;
+const DENSITY = 0.25;
 
 /** The photo around the hair's ends. `depth` is how far each pixel is from `cloth`, in a standard look's pixels. */
 type Ends = { picture: Layer } & Record<"hair" | "cloth" | "depth", Mask>;
 
 const findEnds = (oldClothes: Area, { figure, parts, photo, zoom }: Scene): Ends | null => {
-  const [around, top] = [padBox(boxOf(parts.hair), LENGTH), middleOf(figure.pose.mouth).y];
-  const height = around.top + around.height - top;
-  if (height < LENGTH) return null;
-  const box = clipBox({ ...around, top, height }, oldClothes);
+  const [bounds, top] = [boundsOf(parts.hair), middleOf(figure.pose.mouth).y];
+  if (!bounds || bounds.top + bounds.height < top) return null;
+  const around = padBox(bounds, LENGTH);
+  const box = clipBox({ ...around, top, height: around.top + around.height - top }, oldClothes);
   const [ownHair, skin, head, whole] = [parts.hair, parts.skin, parts.head, parts.whole].map(
     (part) => cropMask(part, box).data,
   );
@@ -87,7 +87,7 @@ const growStrands = (
 ): Layer => {
   const strands = { ...picture, ...createRaster(picture) };
   const solid = maskFrom(hair, (index) => Number(hair.data[index] > 0.7 && depth.data[index] > ROOTS.from));
-  const slants = slantsIn(picture, solid, LOCK * zoom).data;
+  const lieAt = lieOf(picture, solid, LOCK * zoom);
   const isOnPerson = (x: number, y: number): boolean =>
     isInside(parts.whole)((picture.left + x) / zoom, (picture.top + y) / zoom);
   for (const index of pixels.toReversed()) {
@@ -96,19 +96,16 @@ const growStrands = (
     const place = { x: picture.left + x, y: picture.top + y };
     if (opacityAt(head, place) < 1 || !liesOnShoulder(figure, { x: place.x / zoom, y: place.y / zoom })) continue;
     const length = LENGTH * zoom * (0.9 + 0.25 * noise(x / zoom / LOCK, y / zoom / LENGTH) + 0.3 * speckle(y, x));
-    const [root, slant] = [{ x, y }, slants[index] + 0.15 * speckle(x, -y)];
-    drawStrand(
-      strands,
-      { root, length, slant, curl: slant / 2, bend: 1.4 * length, colour: colourAt(picture, root) },
-      isOnPerson,
-    );
+    const { slant, wave } = lieAt(index);
+    const shape = { length, slant: slant + 0.15 * speckle(x, -y), wave, curl: slant / 4, bend: LENGTH * zoom };
+    drawStrand(strands, { ...shape, root: { x, y }, colour: colourAt(picture, { x, y }) }, isOnPerson);
   }
   return strands;
 };
 
 /**
  * Hair that lay on the old clothes has no clean edge in the photo. It fades out there, and ends in drawn strands of its
- * own colours instead. They are one pixel wide, so Refine has finer ones.
+ * own colours instead. Their width is in pixels, so Refine has finer ones.
  */
 export const withHairEnds = (head: Layer, oldClothes: Area, scene: Scene): Layer => {
   const ends = findEnds(oldClothes, scene);

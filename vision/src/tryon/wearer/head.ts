@@ -1,3 +1,4 @@
+import { scaleBox } from "../../geometry/box";
 import { lerp, mean, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
@@ -24,16 +25,17 @@ export const headMask = ({ figure, parts }: Scene): Area => {
 export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const { parts, figure, zoom } = scene;
   const reach = COLLAR_SHADE * figure.unit;
-  const near = nearnessTo({ ...oldClothes, box: head.box }, reach);
+  const whole = liftFinely(head, scene);
+  const near = nearnessTo({ ...oldClothes, box: scaleBox(whole, 1 / zoom) }, reach);
   const lowerLip = middleOf(figure.pose.mouth).y + 0.025 * figure.unit;
   const belowJaw = belowJawOf(figure);
-  const lifted = fadeLayer(liftFinely(head, scene), (x, y) => {
+  const lifted = fadeLayer(whole, (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
     const isSkin = sampleMask(parts.skin, point.x, point.y);
     if (point.y < lowerLip && (isSkin <= 0.4 || belowJaw(point) < -0.01)) return 1;
     // A chin that lay in a scarf has its colour, and a ragged edge that is evened out.
     const fromCollar = reach - mean(RAGGED.map((aside) => sampleMask(near, point.x + aside, point.y)));
-    const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(1, 4.5, fromCollar);
+    const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(0.8, 3.5, fromCollar);
     // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
     if (isSkin > 0.4) {
       const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);

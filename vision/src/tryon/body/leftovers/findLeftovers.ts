@@ -7,7 +7,7 @@ import { keepRegions } from "../../../image/regions";
 import type { Figure } from "../figure";
 import type { BodyParts } from "../frame";
 import { CELL, type Layout, layOut, SPARED, TOUCHING } from "./layout";
-import { standingOut } from "./standingOut";
+import { REACH, standingOut } from "./standingOut";
 
 /** What stands out this much goes too, if it is joined to something that stands out fully. */
 const JOINED = 0.5;
@@ -18,9 +18,11 @@ const CRANNY = 3;
 /** In units: a hem this far below the ankles sweeps the floor, and shades as much of it. */
 const HEM_SHADE = 0.11;
 
-const attachedTo = ({ doubted, toFigure, ankles, unit }: Layout, odd: Mask): Mask => {
+const attachedTo = ({ doubted, toFigure, toCarried, ankles, unit }: Layout, odd: Mask): Mask => {
+  const isOffFloor = (index: number, y: number): boolean =>
+    y < ankles - FLOOR * unit || toCarried[index] < REACH.carried * unit;
   const roots = maskFrom(odd, (index, _, y) =>
-    Number(odd.data[index] >= 1 && y < ankles - FLOOR * unit && toFigure[index] <= TOUCHING + 1),
+    Number(odd.data[index] >= 1 && isOffFloor(index, y) && toFigure[index] <= TOUCHING + 1),
   );
   const joined = maskFrom(odd, (index) => (odd.data[index] > JOINED ? 1 : doubted.data[index]));
   return keepRegions(grow(joined, 1), (_, rooted) => rooted > 0, roots);

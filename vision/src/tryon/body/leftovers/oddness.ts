@@ -73,11 +73,16 @@ export const barrierFrom = (open: Mask, blocked: Mask, { width, data }: Raster):
   return barrier;
 };
 
-/** How far each pixel's light lies off the line between its neighbours, across or down. Blur leaves none. */
-export const crispnessOf = ({ width, height, data }: Mask): Mask => {
-  const bend = (at: number, step: number): number => Math.abs(data[at] - (data[at - step] + data[at + step]) / 2);
+/**
+ * How far each pixel's light lies off that of its neighbours, across or down. Blur leaves none. A thin line counts
+ * anywhere, and a plain edge only under `edges`.
+ */
+export const crispnessOf = ({ width, height, data }: Mask, edges: Mask): Mask => {
+  const off = (at: number, step: number): number => Math.abs(data[at] - (data[at - step] + data[at + step]) / 2);
+  const line = (at: number, step: number): number => off(at, step) - Math.abs(data[at - step] - data[at + step]) / 2;
+  const along = (at: number, step: number): number => Math.max(edges.data[at] * off(at, step), line(at, 2 * step));
   return maskFrom({ width, height }, (index, x, y) =>
-    x && y && x < width - 1 && y < height - 1 ? Math.max(bend(index, 1), bend(index, width)) : 0,
+    Math.min(x, y, width - 1 - x, height - 1 - y) > 1 ? Math.max(along(index, 1), along(index, width)) : 0,
   );
 };
 

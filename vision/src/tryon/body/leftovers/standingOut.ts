@@ -1,11 +1,13 @@
 import { lerp, smoothStep } from "../../../geometry/scalar";
+import { unionOf } from "../../../image/area";
+import { grow, shrink } from "../../../image/distance";
 import { type Mask, maskFrom } from "../../../image/mask";
 import { luminance, type Raster } from "../../../image/raster";
 import { type Layout, RIM, SPARED, TOUCHING } from "./layout";
 import { barrierFrom, colourGap, crispnessOf, meanAround, oddnessAt } from "./oddness";
 
 /** In units: how far a leftover may reach from the clothes, and from a bag or what may be one. */
-const REACH = { worn: 0.16, carried: 0.36 };
+export const REACH = { worn: 0.16, carried: 0.42 };
 /** In units: how far to each side the background is compared with. */
 const SURROUNDINGS = 0.4;
 /** A leftover stands out by this many levels, and by this many times what the background varies by. */
@@ -13,7 +15,7 @@ const STANDS_OUT = {
   worn: { levels: 10, times: 2 },
   carried: { levels: 5, times: 1.6 },
   doubted: { levels: 5, times: 0.4 },
-  crisp: { levels: 4, times: 4.5 },
+  crisp: { levels: 3, times: 3.2 },
 };
 /** In cells: the distance over which that is measured. */
 const STEP = 4;
@@ -21,6 +23,8 @@ const STEP = 4;
 const COMMON = 0.035;
 /** A shadow has less than this share of the lightness around it. */
 const SHADE = 0.85;
+/** In levels: a higher barrier parts one thing from another. */
+const SHUT_OFF = 20;
 
 /** `open` is out of any leftover's reach and `clear` off the figure's rim. `barrier` is from the open. */
 type Study = Layout &
@@ -76,13 +80,16 @@ const byColour = (study: Study): Float32Array => {
 };
 
 const byFocus = (study: Study): Float32Array => {
-  const { light, clear, barrier, reach, toFigure } = study;
-  const crispness = crispnessOf(light);
-  return meanAround(crispness, clear, reach >> 1).map((usual, index) =>
-    toFigure[index] <= RIM + 1 || isSpared(study, index)
-      ? 0
-      : Math.min(crispness.data[index], 1.5 * barrier[index]) / limitOf("crisp", usual),
-  );
+  const { light, open, barrier, reach, toFigure } = study;
+  // The edge between two things that both run on into the open is no leftover's.
+  const shutOff = maskFrom(light, (index) => Number(barrier[index] > SHUT_OFF && toFigure[index] > 0));
+  const crispness = crispnessOf(light, unionOf(open, grow(shrink(shutOff, RIM), TOUCHING)));
+  // Squared, so that a few sharp edges around show that the background is in focus too.
+  const squares = maskFrom(crispness, (index) => crispness.data[index] ** 2);
+  return meanAround(squares, open, reach).map((usual, index) => {
+    if (toFigure[index] <= RIM + 1 || isSpared(study, index)) return 0;
+    return Math.min(crispness.data[index], 1.5 * barrier[index]) / limitOf("crisp", Math.sqrt(usual));
+  });
 };
 
 /** For each cell near the figure, how unlike the background it is in colour or in focus. From 1 up it stands out. */
