@@ -1,7 +1,7 @@
 import type { Stroke } from "@penderie/core";
 import { clipBox, padBox } from "../geometry/box";
 import { clamp, lerp } from "../geometry/scalar";
-import { type Levels, unmarked } from "./storedMask";
+import { type Levels, PAINTED } from "./storedMask";
 
 /** Each row of pixels is sampled along this many lines, for a soft edge. */
 const LINES = 2;
@@ -67,7 +67,8 @@ export const applyStroke = (levels: Levels, { brush, radius: share, points }: St
     }
     for (let x = box.left, at = y * levels.width + x; x < box.left + box.width; x++, at++) {
       if (coverage[x] < 0.01) continue;
-      levels.data[at] = unmarked(Math.round(lerp(levels.data[at], wanted, coverage[x])));
+      const level = Math.round(lerp(levels.data[at], wanted, coverage[x]));
+      levels.data[at] = level === PAINTED ? 255 : level;
     }
   }
 };

@@ -2,6 +2,7 @@ import { isClothing } from "@penderie/core";
 import { describeSticker, describeWornPiece } from "../garment/describe";
 import { wholeOf } from "../geometry/box";
 import { alphaOf } from "../image/mask";
+import { unionOf } from "../image/area";
 import type { Models } from "../models/runtime";
 import { boxInMask } from "../geometry/frames";
 import { Refusal } from "../refusal";
@@ -37,14 +38,15 @@ export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cu
   // The photo is decoded on another core meanwhile.
   const decoding = viewOf(photo, rough.box);
   const cut = { ...rough, garment: tidy(rough.garment) };
-  const unseen = { hidden: hiddenCloth(cut), lining: cut.lining };
+  const [hidden, { lining }] = [hiddenCloth(cut), cut];
   const picture = await decoding;
-  paintOver(picture, cut.garment, unseen);
+  paintOver(picture, cut.garment, { hidden, lining });
   const lifted = liftOut(picture, noFinerThan(picture, cut.garment));
   const piece = trim(lifted);
   if (!piece) throw new Refusal("noGarment");
 
-  const sticker = await finishSticker(piece, levelsOf(lifted, unseen, cut.box, photo), async (small) => {
+  const levels = levelsOf(lifted, lining ? unionOf(hidden, lining) : hidden, cut.box, photo);
+  const sticker = await finishSticker(piece, levels, async (small) => {
     const description = await (cut.category
       ? describeWornPiece(models, small, cut.category)
       : describeSticker(models, small));

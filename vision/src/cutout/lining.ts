@@ -4,6 +4,7 @@ import { lerp, median, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
 import { boundsOf, type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Raster } from "../image/raster";
+import { findRegions } from "../image/regions";
 
 /** The lining's brightness against the cloth's, out in the open and right under the front's edge. */
 const LIGHT = { open: 0.8, shaded: 0.5 };
@@ -13,6 +14,26 @@ const SHADOW = 0.03;
 const EVENING = 4;
 /** The cloth's colour is read from every so many pixels of the mask. */
 const SAMPLE_STRIDE = 37;
+
+/**
+ * As shares of the piece's height and width, an open front is at least this long and this wide on average. It is longer
+ * than wide, unlike hair, and fills much of its box, unlike a necklace.
+ */
+const OPENING = { length: 0.25, width: 0.06, slimness: 1.2, filled: 0.4 };
+
+/** A stored mask marks all that was painted alike. Of that, a lining is what runs down the middle from the collar. */
+export const liningAmong = (painted: Mask, garment: Mask): Mask => {
+  const piece = boundsOf(garment) ?? wholeOf(garment);
+  const { regions, labels } = findRegions(painted);
+  const front = regions.find(
+    ({ box, area }) =>
+      Math.abs(box.left + box.width / 2 - piece.left - piece.width / 2) < box.width / 2 &&
+      box.top - piece.top < OPENING.length * piece.height &&
+      box.height > Math.max(OPENING.length * piece.height, OPENING.slimness * box.width) &&
+      area / box.height > Math.max(OPENING.width * piece.width, OPENING.filled * box.width),
+  );
+  return maskFrom(painted, (index) => Number(labels[index] === front?.label));
+};
 
 /** The lining of a piece that is nowhere surely cloth. */
 const MID_GREY = 128;

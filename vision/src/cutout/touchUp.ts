@@ -1,18 +1,20 @@
 import sharp from "sharp";
 import { describeSticker } from "../garment/describe";
 import { clipBox, padBox, wholeOf } from "../geometry/box";
+import { firm, without } from "../image/area";
 import { grow } from "../image/distance";
-import { boundsOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { boundsOf, maskFrom, resizeMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import { boxInPhoto } from "../geometry/frames";
 import { Refusal } from "../refusal";
 import type { Sticker, TouchUpRequest } from "../types";
 import { applyStroke } from "./brush";
 import { liftOut } from "./edge";
+import { liningAmong } from "./lining";
 import { paintOver } from "./paintOver";
 import { fitWithin, openPhoto, viewOf } from "./photo";
 import { finishSticker, trim } from "./sticker";
-import { LINING, PAINTED } from "./storedMask";
+import { PAINTED } from "./storedMask";
 
 /** In pixels: the background's colour is read from this far around the piece. */
 const MARGIN = 12;
@@ -23,7 +25,7 @@ export const touchUp = async (models: Models, request: TouchUpRequest): Promise<
   const { data, info } = await sharp(request.mask).extractChannel(0).raw().toBuffer({ resolveWithObject: true });
   const levels = { width: info.width, height: info.height, data };
   for (const stroke of request.strokes) applyStroke(levels, stroke);
-  const opacity = maskFrom(levels, (index) => Math.min(data[index] / LINING, 1));
+  const opacity = maskFrom(levels, (index) => Math.min(data[index] / PAINTED, 1));
   const bounds = boundsOf(opacity);
   if (!bounds) throw new Refusal("emptyTouchUp");
 
@@ -31,13 +33,13 @@ export const touchUp = async (models: Models, request: TouchUpRequest): Promise<
   const kept = clipBox(padBox(bounds, MARGIN), levels);
   const picture = await viewOf(photo, boxInPhoto(kept, levels, wholeOf(photo)), fitWithin(kept));
   const outline = resizeMask(opacity, fitWithin(kept, OUTLINE_LENGTH), kept);
-  const markedAs = (level: number): Mask =>
-    resizeMask(
-      maskFrom(levels, (index) => Number(data[index] === level)),
-      outline,
-      kept,
-    );
-  paintOver(picture, outline, { hidden: grow(markedAs(PAINTED), 1), lining: markedAs(LINING) });
+  const painted = resizeMask(
+    maskFrom(levels, (index) => Number(data[index] === PAINTED)),
+    outline,
+    kept,
+  );
+  const lining = liningAmong(painted, outline);
+  paintOver(picture, outline, { hidden: grow(without(firm(painted), grow(lining, 1)), 1), lining });
   const piece = trim(liftOut(picture, outline, resizeMask(opacity, picture, kept)));
   if (!piece) throw new Refusal("emptyTouchUp");
   const { quarterTurns } = request;
