@@ -6,7 +6,7 @@ import { evenly, lerp } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { widthOf } from "../../geometry/strip";
 import { alphaOf, boundsOf, maskFrom } from "../../image/mask";
-import { toRaster } from "../../image/raster";
+import { colourAt, toRaster } from "../../image/raster";
 import { opacityAt } from "../draw/layer";
 import { press } from "../press/press";
 import { unfold } from "./clothing";
@@ -143,6 +143,12 @@ it("leaves no bite in a coat whose dark front was taken for its lining", async (
 it("gives a hoodie the hood that hung behind it", async () => {
   const layer = drawCloth(wear(await garment({ kind: "hoodie" }))[0].hood, scene);
   expect([262, 300, 338].map((x) => opacityAt(layer, { x, y: 152 }))).toEqual([1, 0, 1]);
+});
+
+it("does not wear half a hood inside out", async () => {
+  const inside = '<path d="M250 101V0H300V101z" fill="#fff"/><path d="M300 101V0H350V101z"/>';
+  const layer = drawCloth(wear(await garment({ kind: "hoodie" }, { inside }))[0].hood, scene);
+  for (const x of [256, 344]) expect(colourAt(layer, { x: x - layer.left, y: 152 - layer.top })[0]).toBeLessThan(90);
 });
 
 it("keeps the tails of a shirt", async () => {

@@ -8,12 +8,12 @@ import {
   direction,
   outward,
   type Point,
+  scale,
   type Side,
-  type Sides,
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, indexOfLargest, lerp, mean, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
 import {
   boxPatch,
   middleOf,
@@ -24,6 +24,7 @@ import {
   spanOf,
   widthOf,
 } from "../../geometry/strip";
+import { colourAt, luminance } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";
@@ -39,8 +40,8 @@ const LOWEST_HOOD = 0.24;
 const LEAST_HIDDEN = 0.5;
 const ROWS = 16;
 
-/** The cloth of each half of a hood, from its crown to its foot. */
-type FlatHood = { halves: Sides<Patch>; texture: Texture };
+/** The cloth of half a hood: from its outer edge inward, and from its crown to its foot. */
+type FlatHood = { half: Patch; texture: Texture };
 
 type Place = [aside: number, down: number];
 
@@ -66,7 +67,7 @@ const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
   return step(step(base, sideways, aside), up, -down);
 };
 
-const raisedHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Sides<Patch> | null => {
+const raisedHood = ({ anatomy, silhouette, size, bolt }: Clothing<UpperAnatomy>): Patch | null => {
   const { neck, armpit, insideMask } = anatomy;
   const [isCloth, isHidden] = [silhouette, insideMask].map((mask) => coveredBy(mask, size));
   const seam = Math.min(neck.left.y, neck.right.y);
@@ -81,26 +82,35 @@ const raisedHood = ({ anatomy, silhouette, size }: Clothing<UpperAnatomy>): Side
   });
   if (mean(rows.map(middleOf).map(({ x, y }) => Number(isHidden(x, y)))) < LEAST_HIDDEN) return null;
   const whole = patchOf(smoothStrip([...rows.slice(0, -1), neck], 2));
-  return bothSides((side) => (u, v) => whole(side === "left" ? 0.36 * u : 1 - 0.36 * (1 - u), v));
+  // A hood that fell to one side shows its lining there, so the half that is more like the body serves for both.
+  const toneOf = (patch: Patch): number =>
+    mean(evenly(25, (t) => luminance(...colourAt(bolt.raster, scale(patch(toAndFro(5 * t), t), bolt.density)))));
+  const body = toneOf(patchOf([anatomy.shoulder, armpit]));
+  const halves = SIDES.map(
+    (side): Patch =>
+      (u, v) =>
+        whole(outwardShare(side, 1 - 0.36 * u), v),
+  );
+  return halves[indexOfLargest(halves.map((half) => -Math.abs(toneOf(half) - body)))];
 };
 
 /** A hood that hung behind its piece is cut from a sleeve, which has the same cloth and no print. */
 const hiddenHood = (sleeve: Texture): FlatHood => {
   const { width, height } = sleeve.raster;
-  const patch = boxPatch({ left: width / 3, top: 0, width: width / 2, height: Math.min(1.5 * width, 0.8 * height) });
-  return { halves: { left: patch, right: patch }, texture: sleeve };
+  const half = boxPatch({ left: width / 3, top: 0, width: width / 2, height: Math.min(1.5 * width, 0.8 * height) });
+  return { half, texture: sleeve };
 };
 
 /** Null for a piece without a hood. */
 export const flatHood = (piece: Clothing<UpperAnatomy>): FlatHood | null => {
-  const halves = raisedHood(piece);
-  if (halves) return { halves, texture: piece.bolt };
+  const half = raisedHood(piece);
+  if (half) return { half, texture: piece.bolt };
   return piece.facts.kind === "hoodie" && piece.sleeves ? hiddenHood(piece.sleeves.left) : null;
 };
 
 /** A hood lies in its photo as it fell. Worn, it is a thick roll round the neck. */
 export const drapeHood = (
-  { halves: flat, texture }: FlatHood,
+  { half, texture }: FlatHood,
   figure: Figure,
   throat: Point,
   isOpen: boolean,
@@ -129,7 +139,7 @@ export const drapeHood = (
     return patchOf(outer.map((point, row) => spanOf(side, point, inner[row])));
   });
   const shadowOf = (side: Side): Panel => ({
-    source: flat[side],
+    source: half,
     target: (u, v) => rolls[side](0.5 + outward(side) * lerp(0.3, 0.5 + SHADOW.reach, u), lerp(0.56, 1, v)),
     exposure: () => 0,
     opacity: (u, v) => SHADOW.strength * smoothStep(1, 0.1, u) * smoothStep(0.05, 0.3, v) * smoothStep(1, 0.6, v),
@@ -137,7 +147,7 @@ export const drapeHood = (
   // Its hemmed brim runs up and out from the throat, and between that and the neck one looks into its shadow.
   const brimAt = (v: number): number => 0.62 * smoothStep(0.85, 0.05, v);
   const rollOf = (side: Side): Panel => ({
-    source: flat[side],
+    source: (u, v) => half(1 - outwardShare(side, u), v),
     target: rolls[side],
     turn: (u) => 0.5 * limbTurn(u),
     relief: (u, v) => 0.006 * unit * noise(2.5 * u + 1.5 * v + 4 * outward(side), 1.5 * v),
@@ -155,7 +165,7 @@ export const drapeHood = (
     stitch("seam", pastBrim(side, 0.3)),
   ];
   const inside: Panel = {
-    source: flat.left,
+    source: half,
     target: patchOf(
       [-0.1, 0.04].map((down) => bothSides((side) => byNeck(figure, outward(side) * 1.1 * radius, down * unit))),
     ),

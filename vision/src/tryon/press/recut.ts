@@ -15,7 +15,7 @@ const JOIN = 0.12;
 /** As a share of a sleeve's width: shading that is wider than this comes from how it lay. */
 const BLOTCH = 0.1;
 /** In logarithms: what would need more lightening or darkening than this is a trim of another colour. */
-const SHADING = { deepest: 0.55, brightest: -0.3 };
+const SHADING = { deepest: 0.55, brightest: -0.12 };
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
 const MARK = 0.12;
 /** As a share of a sleeve's width: how much goes with a mark. */

@@ -83,18 +83,18 @@ export const spreadSleeves = (
 
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), sleeves, pattern);
-  if (spare && spare.lost < MOST_LOST[pattern]) {
+  // Of a mere scrap of a short sleeve, much is its frayed edge.
+  const mostLost = MOST_LOST[pattern] * (length === "short" && stretch > STRETCH[1] ? SCRAP : 1);
+  if (spare && spare.lost < mostLost) {
     const cloth = cutSpare(pictures.body, spare, pattern, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
     const need = Math.max(
       smoothStep(...STRETCH, stretch),
-      // Of a mere scrap of a sleeve, much is its frayed edge.
-      SCRAP * smoothStep(STRETCH[1], 1.5 * STRETCH[1], stretch),
       smoothStep(...CRUMPLED, spare.calmer),
       // A pattern shows every twist of a sleeve, however well it lay.
       anatomy.isPatterned ? 0.4 : 0,
     );
-    if (spare.lost < need * MOST_LOST[pattern])
+    if (spare.lost < need * mostLost)
       sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, CUFF[length === "short" ? "short" : "long"] * chest));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
