@@ -7,11 +7,11 @@ import { isInside, type Mask, rowOf } from "../../image/mask";
 
 const STRIP_ROWS = 32;
 
-export const pointsOf = ({ data, width }: Mask): Point[] => {
+export const pointsOf = ({ data, width, height }: Mask): Point[] => {
   const points: Point[] = [];
-  data.forEach((cover, index) => {
-    if (cover > 0.5) points.push({ x: (index % width) + 0.5, y: Math.floor(index / width) + 0.5 });
-  });
+  for (let y = 0, index = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) if (data[index++] > 0.5) points.push({ x: x + 0.5, y: y + 0.5 });
+  }
   return points;
 };
 

@@ -1,5 +1,5 @@
 import { pathAt } from "../../../geometry/path";
-import { bothSides, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
+import { bothSides, otherSide, type Point, type Side, SIDES, type Sides } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, unionOf, where } from "../../../image/area";
 import { grow } from "../../../image/distance";
@@ -23,13 +23,16 @@ const IN_SIGHT = { least: 35, whole: 110 };
 const anklesOf = (side: Side, { figure }: Scene): Point[] =>
   [side, otherSide(side)].map((each) => pathAt(figure.legs[each].axis, 1));
 
-/** The shoe, and any skin in it, at the end of a leg. */
-const footOf = (side: Side, scene: Scene): Area => {
-  const { parts } = scene;
-  const [ankle, otherAnkle] = anklesOf(side, scene);
-  const top = ankle.y - 3 * centimetreOf(scene);
-  const skin = where(rowsOf(parts.skin, top), (_x, y) => smoothStep(top, ankle.y, y));
-  return where(firm(unionOf(parts.shoes, skin)), (x) => Number(Math.abs(x - ankle.x) < Math.abs(x - otherAnkle.x)));
+/** The shoe, and any skin in it, at the end of each leg. */
+const feetOf = (scene: Scene): Sides<Area> => {
+  const [left, right] = anklesOf("left", scene);
+  const [ankles, fade] = [{ left, right }, 3 * centimetreOf(scene)];
+  const sideAt = (x: number): Side => (Math.abs(x - left.x) < Math.abs(x - right.x) ? "left" : "right");
+  const skin = where(rowsOf(scene.parts.skin, Math.min(left.y, right.y) - fade), (x, y) =>
+    smoothStep(-fade, 0, y - ankles[sideAt(x)].y),
+  );
+  const both = firm(unionOf(scene.parts.shoes, skin));
+  return bothSides((side) => where(both, (x) => Number(sideAt(x) === side)));
 };
 
 const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
@@ -53,7 +56,7 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
 
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain flats on both. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
-  const feet = bothSides((side) => footOf(side, scene));
+  const feet = feetOf(scene);
   const shown = bothSides((side) =>
     scene.figure.legs[side].instep ? areaOf(feet[side]) / centimetreOf(scene) ** 2 : 0,
   );
