@@ -83,8 +83,10 @@ export const bootTop = ({ legs }: Figure): number => Math.max(legs.left.shodFrom
 export const restsOnHip = ({ axis, pocket }: Arm, side: Side): boolean =>
   !pocket && outward(side) * headingAt(axis, 0.9).x < -0.4;
 
-/** How much of the photo's own skin is used at a place along an arm. */
-export const realArmShare = ({ realUntil }: Arm, t: number): number => smoothStep(0, 0.12, realUntil - t);
+/** How much of the photo's own skin is used at a place along an arm. Just past an old sleeve it may be the cuff, or its shadow. */
+export const realArmShare = ({ realFrom, realUntil }: Arm, t: number): number =>
+  smoothStep(0, 0.12, realUntil - t) *
+  Math.max(smoothStep(0.05, 0.13, t - realFrom), smoothStep(0.86, 0.94, t), Number(realFrom < 0.2));
 
 /** The same for a leg, whose skin lies in shadow for some way below the old hem. A foot is always its own. */
 export const realLegShare = ({ realFrom }: Leg, t: number): number =>

@@ -19,7 +19,7 @@ export const blendFlesh = (from: Flesh, to: Flesh, share: number): Flesh => ({
 
 /** An average of many limbs has flatter shade than any one of them, and the sun of the street on its thighs. */
 const SHADE_CONTRAST = { arm: 1.3, leg: 1.1 };
-const HIGHLIGHT_CONTRAST = { arm: 0.45, leg: 0.8 };
+const HIGHLIGHT_CONTRAST = { arm: 0.3, leg: 0.8 };
 /** How far a limb turns from the light at its sides. Those of a leg are lit by the ground. */
 const ROUNDNESS = { arm: 0.85, leg: 0.85 };
 
@@ -61,7 +61,7 @@ const SWELLS: Record<"arm" | "leg", Record<string, Swell>> = {
     elbowPit: [-0.15, 0.5, 0.3, 0.035, -0.06],
     crease: [-0.1, 0.51, 0.55, 0.008, -0.014],
     innerElbow: [-0.75, 0.53, 0.3, 0.04, 0.06],
-    forearm: [0.35, 0.6, 0.5, 0.11, 0.2],
+    forearm: [0.35, 0.6, 0.5, 0.11, 0.16],
     furrow: [-0.05, 0.76, 0.22, 0.13, -0.035],
     wristBone: [0.6, 0.95, 0.3, 0.022, 0.05],
   },
@@ -143,7 +143,8 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const light =
     brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.03 * mottle);
   const flush = 0.6 * noise(7 * place.x + 40, 5 * place.y) + 0.35 * noise(43 * place.x + 9, 37 * place.y);
-  const gloss = glossOn(tone, lighting, faceX, faceY) * (flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
+  const gloss =
+    glossOn(tone, lighting, faceX, faceY) * Math.min(1, flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
   return tone.map((value, channel) =>
     rollOff(
       beforeRollOff(value) * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) +

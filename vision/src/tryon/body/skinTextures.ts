@@ -52,7 +52,7 @@ const unrolled =
 const armFlesh = (side: Side, lighting: Lighting, seed: number): ((x: number, t: number) => Flesh) => {
   const fleshAt = limbFlesh("arm", side);
   const [shade, unevenness] = [
-    Math.min(0.03, 0.18 * outward(side) * lighting.side),
+    Math.min(0.03, 0.13 * outward(side) * lighting.side),
     lerp(0.04, 0.1, lighting.hardness),
   ];
   return (x, t) => {
@@ -144,7 +144,7 @@ export const paintSkin = (
         index * 4,
       );
       // A watch or a necklace counts as skin but should not tint it. A foot or an elbow can lie in any shade.
-      const isUnadorned = at.y > levels.knee || (part === "arm" && v < 0.6);
+      const isUnadorned = at.y > levels.knee || (part === "arm" && v < 0.6 && shown[0] < seen[0]);
       known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
     const length = pathLength(evenly(5, (v) => patch(0.5, v)));
