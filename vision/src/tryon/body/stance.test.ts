@@ -9,7 +9,7 @@ const SIZE = { width: 200, height: 200 };
 const pair = (left, right, y) => ({ left: { x: left, y }, right: { x: right, y } });
 
 /** Legs through these places across the picture, at hip, knee and ankle. A unit is 100 pixels. */
-const stand = (left, right, { realFrom = 1, isBoot = () => false } = {}) => {
+const stand = (left, right, { realFrom = 1, isBoot = () => false, isInCoat = false } = {}) => {
   const legOf = (xs) => ({
     axis: evenly(41, (t) =>
       pathAt(
@@ -23,7 +23,14 @@ const stand = (left, right, { realFrom = 1, isBoot = () => false } = {}) => {
   const legs = { left: legOf(left), right: legOf(right) };
   const shoes = maskFrom(SIZE, (_, x, y) => Number(y > 145 && isBoot(x)));
   const ankle = { left: legs.left.axis[40], right: legs.right.axis[40] };
-  return standNaturally({ unit: 100, pose: { ankle }, parts: { shoes, whole: shoes, skin: createMask(SIZE) } }, legs);
+  return standNaturally(
+    {
+      unit: 100,
+      pose: { ankle },
+      parts: { shoes, whole: isInCoat ? maskFrom(SIZE, () => 1) : shoes, skin: createMask(SIZE) },
+    },
+    legs,
+  );
 };
 const kneesApart = ({ left, right }) => right.axis[20].x - left.axis[20].x;
 
@@ -38,6 +45,10 @@ test("a knee that is plainly bent stays bent", () => {
 
 test("knees that a skirt hid do not sink into each other", () => {
   expect(kneesApart(stand([88, 94, 94], [112, 106, 106]))).toBeGreaterThan(21);
+});
+
+test("a leg that a coat hid is not traced onto the bare one", () => {
+  expect(kneesApart(stand([83, 80, 90], [117, 81, 110], { realFrom: 0.3, isInCoat: true }))).toBeGreaterThan(30);
 });
 
 test("shins stand in the middle of two wide boots that touch, and fill them", () => {

@@ -1,11 +1,12 @@
 import { march, pathAt } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, outward, type Side, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { footOf } from "./ankles";
-import { type Limb, limbSpanAt, nearerLeg } from "./figure";
+import { type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
+import { boneLine } from "./limb";
 
 // Where the old clothes hid a leg, it is free to stand the way that looks most natural.
 
@@ -61,22 +62,30 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   };
 };
 
-const easeKnees = (person: Framed, legs: Sides<Limb>): Sides<Limb> => {
-  const { unit, parts } = person;
-  const joints = bothSides((side) => evenly(3, (t) => pathAt(legs[side].axis, t)));
-  const [, kneesApart, anklesApart] = joints.right.map(({ x }, at) => x - joints.left[at].x);
+/** How far a knee is outward of the line from its hip to its ankle. */
+const bowOf = ({ axis }: Limb, side: Side): number => {
+  const [hip, knee, ankle] = evenly(3, (t) => pathAt(axis, t));
+  return outward(side) * (knee.x - lerp(hip.x, ankle.x, (knee.y - hip.y) / (ankle.y - hip.y)));
+};
+
+const apartAt = ({ left, right }: Sides<Limb>, t: number): number => pathAt(right.axis, t).x - pathAt(left.axis, t).x;
+
+/** Where a coat or a slit skirt shows one leg, both can be traced onto it. The one that had to bend in further is painted straight. */
+const findLostLeg = ({ parts }: Framed, legs: Sides<Limb>): Sides<Limb> => {
+  const side = bowOf(legs.left, "left") < bowOf(legs.right, "right") ? "left" : "right";
+  const [leg, radius] = [legs[side], seriesAt(legs[side].radii, 0.5)];
+  if (Math.abs(apartAt(legs, 0.5)) > radius || leg.realFrom > 0.55) return legs;
+  const axis = boneLine([pathAt(leg.axis, 0), pathAt(leg.axis, 1)]);
+  const { x, y } = limbSpanAt({ ...leg, axis }, 0.5, 0.7 * radius)[side];
+  const isUnderCloth = isInside(parts.whole)(x, y) && !isInside(parts.skin)(x, y);
+  return isUnderCloth ? { ...legs, [side]: { ...leg, axis, realFrom: 1 } } : legs;
+};
+
+const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
+  const [kneesApart, anklesApart] = [0.5, 1].map((t) => apartAt(legs, t));
   const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
-  const freedom = bothSides((side) => {
-    // Both legs can be traced onto the one that shows, and a figure with one leg looks worse than a wrong knee.
-    const { x, y } = limbSpanAt(legs[side], 0.5, width)[side];
-    const isBehindTwin = side !== nearerLeg(person) && Math.abs(kneesApart) < width / 2;
-    const isLost = isBehindTwin && isInside(parts.whole)(x, y) && !isInside(parts.skin)(x, y);
-    return isLost ? 1 : smoothStep(0.55, 0.9, legs[side].realFrom);
-  });
-  const bows = bothSides((side) => {
-    const [hip, knee, ankle] = joints[side];
-    return (outward(side) * (knee.x - lerp(hip.x, ankle.x, (knee.y - hip.y) / (ankle.y - hip.y)))) / unit;
-  });
+  const freedom = bothSides((side) => smoothStep(0.55, 0.9, legs[side].realFrom));
+  const bows = bothSides((side) => bowOf(legs[side], side) / unit);
   const bend = smoothStep(...BENT_KNEE, Math.max(Math.abs(bows.left), Math.abs(bows.right)));
   const straightened = bothSides(
     (side) =>
@@ -94,6 +103,6 @@ const easeKnees = (person: Framed, legs: Sides<Limb>): Sides<Limb> => {
 };
 
 export const standNaturally = (person: Framed, traced: Sides<Limb>): Sides<Limb> => {
-  const legs = easeKnees(person, traced);
+  const legs = easeKnees(person, findLostLeg(person, traced));
   return bothSides((side) => meetFoot(person, legs[side], legs[otherSide(side)]));
 };
