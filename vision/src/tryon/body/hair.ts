@@ -1,10 +1,12 @@
 import { clipBox, padBox } from "../../geometry/box";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { unionOf, where, without } from "../../image/area";
-import { distanceOutside, shrink } from "../../image/distance";
+import { distanceOutside, grow, shrink } from "../../image/distance";
 import { boundsOf, cropMask, type Mask, placeMask } from "../../image/mask";
 import { cropRaster, type Raster } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
 import { spreadColour } from "../../image/spread";
+import { chinOf } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 
 /** In units: how far into long hair the old clothes can show between its strands. */
@@ -40,5 +42,6 @@ export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<F
       smoothStep(DOUBT.least, DOUBT.most, clothes.data[index]),
     );
   });
-  return without(parts.hair, placeMask(cloth, box, photo));
+  const cutOff = keepRegions(without(hair, cloth), (lock) => box.top + lock.box.top > chinOf(pose).y);
+  return without(parts.hair, placeMask(unionOf(cloth, grow(cutOff, 1)), box, photo));
 };

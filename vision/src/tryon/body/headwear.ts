@@ -13,6 +13,8 @@ const LEAST = 0.003;
 const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
 const [UNDER_CHIN, WRAP] = [0.17, 0.34];
+/** Shares of the way from the mouth to the chin. A scarf looks right when left on, so it takes less. */
+const MUFFLED = { byCollar: 0.25, byScarf: 0.72 };
 
 /** What stays of cloth round the face: a short scarf in its own outline, and anything else cut round under the chin. */
 const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
@@ -44,8 +46,11 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
     const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
     return march(mouth, { x: outward(side), y: 0 }, reach, (x, y) => !isInside(cloth)(x, y)) < reach;
   });
-  const underLip = between(middleOf(pose.mouth), chin, 0.55);
-  if (isInside(cloth)(underLip.x, underLip.y)) return keeping(wrapOf(cloth, person));
+  const covers = (area: Area, towardChin: number): boolean => {
+    const { x, y } = between(middleOf(pose.mouth), chin, towardChin);
+    return isInside(area)(x, y);
+  };
+  if (covers(cloth, MUFFLED.byCollar) || covers(parts.neckwear, MUFFLED.byScarf)) return keeping(wrapOf(cloth, person));
   if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(onTop);
 
   const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
