@@ -1,6 +1,6 @@
 import type { Size } from "../../geometry/box";
 import { byRow } from "../../geometry/byRow";
-import { arch, bell, clamp, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Creases, loadCreases, type Relief } from "./creases";
 import type { Fit } from "./fit";
 
