@@ -20,7 +20,7 @@ const ON_LEG = { hip: 0.083, ankle: 0.917 };
 /** How far above a waistband a top is gathered. */
 const TUCK_LENGTH = 0.3;
 /** The share of the simulated depth that is drawn, as a garment's photo has folds of its own. */
-const DEPTH = { folds: 0.75, wrinkles: 0.6, rumples: 0.5, gathers: 0.36, flutes: 0.5 };
+const DEPTH = { folds: 0.75, wrinkles: 0.6, rumples: 0.32, gathers: 0.36, flutes: 0.5 };
 
 /** The share of the rumples' map that goes across a piece, and down each unit of its `y`. */
 const RUMPLED = { trunk: { across: 1, down: 0.77 }, leg: { across: 0.55, down: 1.2 } };
