@@ -38,7 +38,7 @@ const MOST_ROOM_IN: Partial<Record<Kind, Room>> = {
   shorts: { knee: 0.065, ankle: 0.09 },
 };
 /** Against the thigh: the width below the knee of a skinny leg and of a straight one. The first is drawn at this share of its size. */
-const SLIM_KNEE = [0.62, 0.8] as const;
+const SLIM_KNEE = [0.66, 0.84] as const;
 const CLING = 0.85;
 /** In units: the least radius of a hem. */
 const OVER_A_SHOE = 0.064;

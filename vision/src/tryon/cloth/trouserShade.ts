@@ -3,7 +3,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Span, widthOf } from "../../geometry/strip";
 
 /** The share of its light that each leg loses where they meet, and within how many units. */
-const CREASE = { near: { depth: 0.3, reach: 0.035 }, far: { depth: 0.62, reach: 0.1 } };
+const CREASE = { near: { depth: 0.3, reach: 0.035 }, far: { depth: 0.66, reach: 0.1 } };
 /** In units: legs that are further apart do not shade each other. */
 const OUT_OF_REACH = 0.05;
 /** The light on a leg that crosses behind the other. */

@@ -87,3 +87,11 @@ it("shows both legs where one knee hides the other", () => {
   const { covers } = wear(TROUSERS, { inseam: 370, hemWidth: 50, stance: 0 });
   expect([260, 340].map((x) => covers(x, 650))).toEqual([true, true]);
 });
+
+it("ends bermudas low on the thigh and short shorts high, though both are filed alike", () => {
+  const [short, long] = [15, 70].map(
+    (inseam) => wear({ ...SHORTS, hemLength: "thigh" }, { inseam, hemWidth: 120 }).hem,
+  );
+  expect(short).toBeLessThan(540);
+  expect(long).toBeGreaterThan(590);
+});

@@ -38,10 +38,12 @@ const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTro
   const band = crotch - clamp(flat.rise * byWidth, RISE[0] * unit, RISE[1] * unit);
   // Half of a long rise hangs below the crotch, and half goes between the legs.
   const spareRise = Math.max(0, band + flat.rise * byWidth - crotch);
-  const hem = hemLevel(figure, facts, fit, crotch + spareRise / 2 + flat.length * byWidth);
+  // Legs that are long enough to lie apart are foreshortened in a photo, and worn lower than the waist.
+  const inseam = flat.length * byWidth * lerp(1, 1.5, smoothStep(0.15, 0.45, flat.length / flat.rise));
+  const hem = hemLevel(figure, facts, fit, crotch + spareRise / 2 + inseam);
   // Full-length trousers have a known length too, which tells a wide leg from a short one.
   const scale = isFullLength
-    ? clamp(lerp(byWidth, (levels.ankle - crotch) / flat.length, 0.7), byWidth, 1.2 * byWidth)
+    ? clamp(lerp(byWidth, (levels.ankle - crotch) / flat.length, 0.7), 0.8 * byWidth, 1.12 * byWidth)
     : 1.06 * byWidth;
   return { kind: facts.kind, flat, scale, band, crotch, hem };
 };
