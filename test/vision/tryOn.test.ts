@@ -150,7 +150,7 @@ describe("Fix", () => {
   });
 });
 
-test("a top with its chest erased is refused by name", async () => {
+test("a top with its chest erased still covers it", async () => {
   const shirt = wardrobe["red-shirt"];
   const { width, height } = await sharp(shirt.sticker).metadata();
   const hole = `<svg width="${width}" height="${height}"><rect x="28%" y="8%" width="44%" height="80%"/></svg>`;
@@ -159,9 +159,16 @@ test("a top with its chest erased is refused by name", async () => {
     .png()
     .toBuffer();
   const analysis = await vision.analyseGarment({ ...shirt, sticker });
-  await expect(
-    vision.renderLook(request([{ ...shirt, sticker, analysis }, "blue-jeans"])).then(() => "drawn"),
-  ).rejects.toMatchObject({
+  const look = await render([{ ...shirt, sticker, analysis }, "blue-jeans"]);
+  const bust = figure.levels.armpit + 0.14 * figure.unit;
+  for (const u of [0.3, 0.5, 0.7]) expect(seenAt(look, onTrunk(bust, u))).toBe("red-shirt");
+});
+
+test("a top that leaves the chest bare is refused by name", async () => {
+  const { worn, extras, scene } = await drapeLook(request(["red-shirt", "blue-jeans"]));
+  const [jeans, shirt] = worn;
+  const sheer = { ...shirt, front: shirt.front.map((panel) => ({ ...panel, opacity: () => 0.5 })) };
+  await expect(paintLook([jeans, sheer], extras, scene).then(() => "drawn")).rejects.toMatchObject({
     fault: "cannotCover",
     pieceId: "red-shirt",
   });

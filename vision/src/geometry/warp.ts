@@ -36,12 +36,14 @@ export const warpThrough = (pins: readonly Pin[]): ((point: Point) => Point) => 
     ...[0, 1, 2].map((term) => [...pins.map(({ from }) => flatTerms(from)[term]), 0, 0, 0, 0, 0]),
   ];
   eliminate(rows);
+  const weights = rows.map((row) => ({ x: row[rows.length], y: row[rows.length + 1] }));
   return (point) => {
-    const warped = { x: 0, y: 0 };
-    termsAt(point).forEach((term, index) => {
-      warped.x += term * rows[index][rows.length];
-      warped.y += term * rows[index][rows.length + 1];
-    });
+    const [warped, flat] = [{ x: 0, y: 0 }, flatTerms(point)];
+    for (let index = 0; index < weights.length; index++) {
+      const term = index < pins.length ? bend(distance(pins[index].from, point) / size) : flat[index - pins.length];
+      warped.x += term * weights[index].x;
+      warped.y += term * weights[index].y;
+    }
     return warped;
   };
 };

@@ -47,7 +47,7 @@ const PEAKS = {
   strapless: { height: [0.08, 0.1], apart: [0.55, 0.92] },
 } satisfies Record<string, Record<string, [number, number]>>;
 /** In units. */
-const NARROWEST_STRAP = 0.02;
+const STRAP_WIDTH = [0.02, 0.042] as const;
 
 /** In units above the armpits: no neckline goes lower, so that the chest stays covered. */
 const LOWEST_NECKLINE = 0.05;
@@ -124,7 +124,7 @@ const restOnBust = ({ neckline, figure: { unit }, flatChest, chest, scale }: Fit
   const apart = clamp(widthOf(neckline.shoulder) / widthOf(flatChest), ...peaks.apart);
   const shoulder = raised(widened(chest, ((apart - 1) * widthOf(chest)) / 2), height * unit);
   const strap = 0.8 * scale * distance(neckline.neck.left, neckline.shoulder.left);
-  const neck = widened(shoulder, -Math.max(NARROWEST_STRAP * unit, strap));
+  const neck = widened(shoulder, -unit * clamp(strap / unit, ...STRAP_WIDTH));
   return { rim: neck, neck, shoulder };
 };
 
