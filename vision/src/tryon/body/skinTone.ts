@@ -3,7 +3,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { shrink } from "../../image/distance";
-import { areaOf, isInside, type Mask } from "../../image/mask";
+import { areaOf, type Mask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { gapToPose } from "./armPose";
 import type { Figure } from "./figure";
@@ -69,7 +69,7 @@ export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
   // Only pale skin can be nearly grey without looking ashen.
-  const coolest = lerp(...LIMB.warmth, 0.6 * smoothStep(2 * DARK, DARK, luminance(...seen)));
+  const coolest = lerp(...LIMB.warmth, 0.6 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen)));
   const warmth = lerp(chroma.warmth, clamp(chroma.warmth, coolest, LIMB.warmth[1]), 0.5);
   const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.35);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
@@ -118,10 +118,8 @@ export const tonesOf = (
 ): Record<"trunk" | "arm" | "leg", (at: Point) => Rgb> => {
   const bareNeck = where(skin.rest, (_x, y) => Number(y < levels.waist));
   const bareLegs = where(skin.rest, (_x, y) => Number(y > levels.crotch));
-  // A bystander's arm can be read as theirs, and a hand that is painted over may be cold or in a glove.
-  const shown = SIDES.filter(
-    (side) => arms[side].realUntil > 0 || isInside(skin.arms)(pose.elbow[side].x, pose.elbow[side].y),
-  );
+  // A bystander's arm can be read as theirs, and one that is painted over may be sunlit, cold or in a glove.
+  const shown = SIDES.filter((side) => arms[side].realUntil > 0);
   const bareArms = where(skin.arms, (x, y) =>
     Number(shown.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit)),
   );

@@ -42,8 +42,9 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   const paintedTrunk = fadeLayer(paintSwatch({ shape: bareTrunk(figure), raster: skin.trunk }, scene), (x, y) =>
     Number(isShown(x / zoom, y / zoom)),
   );
-  const realTrunk = where(otherSkin, (x, y, index) => {
-    const onNeck = smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
+  // It runs on under the hair, or painted skin would show as a line between the two.
+  const realTrunk = where(firm(unionOf(without(parts.skin, parts.arms), parts.hair)), (x, y, index) => {
+    const onNeck = otherSkin.data[index] * smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
     return (
       hems.clearance(index, HEM_SHADOW) ** 2 * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
