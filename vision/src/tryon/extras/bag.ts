@@ -84,7 +84,7 @@ const strapAlong = (through: Point[], widths: [number, number], { mask }: Prop):
 };
 
 /** By its handles, from a free hand or the shoulder. Otherwise across the body, on a strap. */
-export const carryBag: PutOn = (prop, scene, { earlier }) => {
+export const carryBag: PutOn = (prop, scene, { worn, earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
   const [side, bag, strap] = [sidesByEase(scene)[earlier], measureBag(prop, cm), STRAP_WIDTH * cm];
@@ -116,12 +116,13 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
     boxPatch(box)(0.5 + 0.34 * way * outward(side), (bag.bodyTop + 4 * cm) / box.height),
   );
   // The strap's other end turns edge on as it goes round the back.
-  const flank = outlineAt(figure, lerp(figure.levels.waist, figure.levels.armpit, 0.1))[side];
+  const ribs = lerp(figure.levels.waist, figure.levels.armpit, 0.1);
+  const flank = (worn.at(-1)?.outline.find((span) => span[side].y >= ribs) ?? outlineAt(figure, ribs))[side];
   return {
     placed: carried(
       box,
       [
-        strapAlong([outer, flank], [strap, 0], prop),
+        strapAlong([outer, flank], [strap, 0.4 * strap], prop),
         strapAlong([onShoulder(scene, otherSide(side), 0.4), inner], [strap, strap], prop),
       ],
       0.12,

@@ -1,13 +1,14 @@
-import { bothSides, type Sides } from "../../geometry/point";
+import { march, nearestOnSegment } from "../../geometry/path";
+import { bothSides, DOWN, type Point, SIDES, type Sides, UP } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, patchOf, type Strip } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { shrink } from "../../image/distance";
-import { alphaOf, areaOf, boundsOf, sampleMask } from "../../image/mask";
+import { alphaOf, areaOf, boundsOf, isInside, sampleMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
 import { gapToPose } from "../body/armPose";
-import { bootTop, legShareAt, outlineAt, placeOn } from "../body/figure";
+import { bootTop, type Figure, legShareAt, outlineAt, placeOn } from "../body/figure";
 import { bareLeg, bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Worn } from "../cloth/dress";
@@ -33,6 +34,8 @@ const SLEEVE_RADIUS = 0.12;
 
 /** A share of the leg's length: a shoe that starts above it is a tall boot. */
 const TALL_BOOT = 0.88;
+/** In units. */
+const [WIDEST_GAP, FOOT_RADIUS] = [0.1, 0.12];
 
 const isSeen = (area: Area, { figure }: Scene): boolean => areaOf(area) > ENOUGH_SEEN * figure.unit ** 2;
 
@@ -58,13 +61,35 @@ const extend = (garment: Area, shapes: Strip[], hidden: Area, scene: Scene): Lay
   );
 };
 
+/** Tights between straps, or a buckle that was misread, would otherwise leave a foot in two pieces. */
+const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], unit: number): Area => {
+  const [reach, isShoe] = [WIDEST_GAP * unit, isInside(shoes)];
+  const gaps = where({ ...whole, box: shoes.box }, (x, y, index) => {
+    if (skin.data[index] > 0.3 || shoes.data[index] > 0.75) return 0;
+    const [above, below] = [UP, DOWN].map((way) => march({ x, y }, way, reach, (x, y) => !isShoe(x, y)));
+    return Number(above + below < reach);
+  });
+  return unionOf(firm(shoes), without(firm(gaps), firm(shoes)));
+};
+
+/** A lifted foot can lie above the hem, and nearer to the other shin than to its own. */
+const isOnFoot = (point: Point, { pose, unit }: Figure): boolean =>
+  SIDES.some((side) => {
+    const { t, gap } = nearestOnSegment(point, pose.ankle[side], pose.toe[side]);
+    return t > 0 && gap < FOOT_RADIUS * unit;
+  });
+
 /** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
 export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
   const cut = bootTop(figure);
   const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
   const top = hem - UNDERLAP * unit;
-  return where(firm(parts.shoes), (x, y) => {
+  const liftedSkin = where({ ...parts.skin, box: parts.shoes.box }, (x, y) =>
+    Number(y < top && isOnFoot({ x, y }, figure)),
+  );
+  return where(unionOf(withoutGaps(parts, unit), firm(liftedSkin)), (x, y) => {
+    if (isOnFoot({ x, y }, figure)) return 1;
     const places = bothSides((side) => placeOn(legs[side], { x, y }));
     const side = places.left.gap < places.right.gap ? "left" : "right";
     const { t, gap } = places[side];
@@ -73,9 +98,17 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   });
 };
 
-/** Beside new sleeves only a bag in a hanging hand can stay: any other has lost its strap or its arm. */
-export const keepCarriedBags = ({ parts, figure: { levels, unit } }: Scene): Area =>
-  keepRegions(firm(parts.bag), ({ box }) => box.top > levels.hip - 0.1 * unit);
+/** Beside new sleeves only a bag in a hand that still hangs as it did can stay: any other has lost its strap or its arm. */
+export const keepCarriedBags = ({ parts, figure: { arms, pose, levels, unit } }: Scene): Area => {
+  const hands = SIDES.filter((side) => !arms[side].isHandPainted && !arms[side].pocket).map(
+    (side) => pose.knuckle[side],
+  );
+  return keepRegions(
+    firm(parts.bag),
+    ({ box: { left, top, width } }) =>
+      top > levels.hip - 0.1 * unit && hands.some(({ x }) => x > left && x < left + width),
+  );
+};
 
 export const keepOwnLower = (scene: Scene): OwnLower => {
   const { parts, figure } = scene;

@@ -70,10 +70,10 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
         band + lerp(height + lump, edge, down),
       );
     },
-    turn: (u) => 0.85 * offCentre(u),
+    turn: (u) => 0.62 * offCentre(u),
     // The slack above the head gathers in creases.
-    relief: (u, v) => 0.45 * centimetreOf(scene) * bell(v, 0.4, 0.3) * noise(5 * u + 1.5 * v, 1.5 * v),
-    exposure: (_u, v) => lerp(1.12, 0.98, v) - 0.3 * v ** 30,
+    relief: (u, v) => 0.3 * centimetreOf(scene) * bell(v, 0.4, 0.3) * noise(5 * u + 1.5 * v, 1.5 * v),
+    exposure: (_u, v) => lerp(1.03, 0.96, v) - 0.3 * v ** 30,
   };
   return { layer: paint(panel, prop.filled, scene), band: band + 1.3, overhang: 0.014 };
 };

@@ -34,9 +34,8 @@ export const cap =
         const dent = 1 + arch(v) * (DENTS * noise(1.9 * bearing + 0.3, 2.6 * v) - 0.03 * onSeam(bearing));
         return onHead({ aside: aside * dent, up, forward: forward * dent }, 0.2);
       },
-      modelling: () => 0.8,
-      gloss: 4,
-      exposure: (_u, v) => lerp(1.06, 0.62, v ** 12),
+      modelling: () => 0.6,
+      exposure: (_u, v) => lerp(1, 0.62, v ** 12),
     };
     const button: Solid = {
       texture: filled,
@@ -48,8 +47,8 @@ export const cap =
       source: (u, v) => photo.visor(smoothStep(0, 1, u), v),
       surface: (u, v) => onHead(visorSpot(smoothStep(0, 1, u), v)),
       modelling: () => 0.9,
-      gloss: 14,
-      exposure: (_u, v) => lerp(0.9, 1.16, smoothStep(0, 0.45, v)),
+      gloss: 6,
+      exposure: (_u, v) => lerp(0.86, 1.06, smoothStep(0, 0.45, v)),
     };
     const underside: Solid = {
       ...visor,

@@ -3,7 +3,7 @@ import { bothSides, otherSide, type Point, type Side, SIDES, type Sides } from "
 import { smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, unionOf, where } from "../../../image/area";
 import { grow } from "../../../image/distance";
-import { areaOf } from "../../../image/mask";
+import { areaOf, boundsOf } from "../../../image/mask";
 import { keepRegions } from "../../../image/regions";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
@@ -19,6 +19,8 @@ import { wearShoes } from "./wearShoes";
 
 /** In square centimetres: with less in sight a leg would end in a stump, and with more a foot is whole. */
 const IN_SIGHT = { least: 35, whole: 110 };
+/** In centimetres across the picture. */
+const TURNED_ASIDE = 20;
 
 const anklesOf = (side: Side, { figure }: Scene): Point[] =>
   [side, otherSide(side)].map((each) => pathAt(figure.legs[each].axis, 1));
@@ -62,7 +64,10 @@ export const completeFeet = (hem: number, scene: Scene): Outcome => {
   );
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
   if (!hidden) return completeOwnShoes(hem, scene);
-  if (shown[otherSide(hidden)] < IN_SIGHT.whole)
+  // A foot that is turned aside may stand before its twin, and its mirror image would point backward.
+  const isTurned = (boundsOf(feet[otherSide(hidden)])?.width ?? 0) > TURNED_ASIDE * centimetreOf(scene);
+  if (isTurned && scene.figure.legs[hidden].instep) return completeOwnShoes(hem, scene);
+  if (isTurned || shown[otherSide(hidden)] < IN_SIGHT.whole)
     return wearShoes(({ turn }) => plainShoe(scene.lighting.side, turn), cutOf("flats"), scene);
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
   const remnant = keepRegions(unionOf(feet.left, feet.right), (_, ofTwin) => !ofTwin, feet[otherSide(hidden)]);

@@ -7,6 +7,7 @@ import { firm, where, without } from "../../../image/area";
 import { areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
 import { analyseGarment, unpackGarment } from "../../analyseGarment";
 import { opacityAt } from "../../draw/layer";
+import { keepOwnShoes } from "../../wearer/ownClothes";
 import { coverAt, extra, inCentimetres, models, pixelsOf, sample, scene, wear } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
 
@@ -78,6 +79,29 @@ describe("shoes", () => {
     const look = await putOnExtras([], [DRESS], { ...scene, parts });
     for (const side of SIDES) expect(coverAt(look, between(ankle[side], toe[side])) > 0.9).toBe(hidden.includes(side));
     expect((await putOnExtras([], [DRESS], scene)).placed).toEqual([]);
+  });
+
+  it("that stand side on, one behind the other, are not mirrored", async () => {
+    const { pose, unit } = scene.figure;
+    const { x: heel, y: top } = pose.ankle.right;
+    const shoes = maskFrom(scene.photo, (_, x, y) =>
+      Number(x > heel && x < heel + 0.5 * unit && y > top && y < top + 0.2 * unit),
+    );
+    const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
+    const { placed } = await putOnExtras([], [DRESS], { ...scene, parts });
+    expect(placed).toEqual([]);
+  });
+
+  it("of the person's own stay in one piece where tights showed between their straps", () => {
+    const { x, y: middle } = between(scene.figure.pose.ankle.left, scene.figure.pose.toe.left, 0.7);
+    const shoes = where(scene.parts.shoes, (_x, y) => Number(Math.abs(y - middle) > 6));
+    expect(isInside(keepOwnShoes(0, { ...scene, parts: { ...scene.parts, shoes } }))(x, middle)).toBe(true);
+  });
+
+  it("of the person's own keep the skin of a foot that is lifted above the new hem", () => {
+    const { x, y } = between(scene.figure.pose.ankle.left, scene.figure.pose.toe.left);
+    const parts = { ...scene.parts, skin: scene.parts.shoes, shoes: where(scene.parts.shoes, () => 0) };
+    expect(isInside(keepOwnShoes(y + scene.figure.unit, { ...scene, parts }))(x, y)).toBe(true);
   });
 
   /** With the person's own shoes showing from so many units below each ankle. */
