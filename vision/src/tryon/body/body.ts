@@ -35,6 +35,6 @@ export const unpackBody = (bytes: Uint8Array): Body => {
   return {
     ...stored,
     parts: mapParts(stored.parts, fromBytes),
-    leftovers: fromBytes(stored.leftovers ?? stored.parts.belt),
+    leftovers: fromBytes(stored.leftovers),
   };
 };

@@ -81,6 +81,11 @@ test("a scarf stays on if it hides the mouth, without the coat around it", () =>
   expect(keptOf(100)).toEqual([0, 0]);
 });
 
+test("a wide hat that was partly read as cloth stays whole below the eyes", () => {
+  const bust = bustOf(["top", 90, 10, 210, 75], ["head", 110, 10, 190, 50], FACE);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 100, 70)).toBe(1);
+});
+
 test("a strap is swept off a bare shoulder, and a tattoo clear of the clothes is not", () => {
   const bust = bustOf(FACE, ["skin", 70, 102, 230, 230], ["top", 70, 230, 230, 300]);
   for (let y = 140; y < 230; y++) {

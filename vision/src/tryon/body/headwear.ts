@@ -4,6 +4,7 @@ import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where } from "../../image/area";
 import { areaOf, boundsOf, isInside } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
 import { chinOf } from "./figure";
 import type { Framed } from "./frame";
 
@@ -14,7 +15,7 @@ const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
 const [UNDER_CHIN, WRAP] = [0.17, 0.34];
 /** Shares of the way from the mouth to the chin. A scarf looks right when left on, so it takes less. */
-const MUFFLED = { byCollar: 0.25, byScarf: 0.72 };
+const MUFFLED = { byCollar: 0.25, byScarf: 0.6 };
 
 /** What stays of cloth round the face: a short scarf in its own outline, and anything else cut round under the chin. */
 const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
@@ -22,7 +23,7 @@ const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
   const scarf = boundsOf(parts.neckwear);
   if (
     scarf &&
-    isInside(parts.neckwear)(chin.x, chin.y + UNDER_CHIN * unit) &&
+    isInside(parts.neckwear)(chin.x, chin.y + (UNDER_CHIN * unit) / 2) &&
     scarf.top + scarf.height < chin.y + REACH * unit
   )
     return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
@@ -42,6 +43,11 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   const keeping = (kept: Area) => ({ head: unionOf(parts.head, kept), hair: parts.hair });
   const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin.y);
   const onTop = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
+  const hat = keepRegions(
+    unionOf(cloth, parts.head),
+    ({ box }, above) => above > 0 && box.top + box.height < chin.y,
+    onTop,
+  );
   const framesFace = SIDES.every((side) => {
     const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
     return march(mouth, { x: outward(side), y: 0 }, reach, (x, y) => !isInside(cloth)(x, y)) < reach;
@@ -51,7 +57,7 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
     return isInside(area)(x, y);
   };
   if (covers(cloth, MUFFLED.byCollar) || covers(parts.neckwear, MUFFLED.byScarf)) return keeping(wrapOf(cloth, person));
-  if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(onTop);
+  if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(unionOf(onTop, hat));
 
   const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
   const comesOff = !isScarf && isInside(unionOf(parts.hair, parts.head))(eyes.x, eyes.y - CROWN * unit);

@@ -11,15 +11,15 @@ const WALL = 200;
 const within = (left, top, right, bottom) => (x, y) => x >= left && x < right && y >= top && y < bottom;
 const maskOf = (...shapes) => maskFrom(SIZE, (_, x, y) => Math.max(...shapes.map((shape) => shape(x, y))));
 const [BODY, SHOES, BAG] = [within(200, 0, 280, 480), within(200, 420, 280, 480), within(140, 100, 200, 160)];
+const NONE = createMask(SIZE);
+const PARTS = { bag: maskOf(BAG), shoes: maskOf(SHOES), hair: NONE, head: NONE, bottom: NONE, dress: NONE };
 const dark = (shape) => (x, y) => (shape(x, y) ? 60 : WALL);
 
 const leftoversOn = async (greyAt, doubted = () => 0) => {
   const view = createRaster(SIZE);
   const greys = maskFrom(SIZE, (_, x, y) => (BODY(x, y) || BAG(x, y) ? 20 : greyAt(x, y)));
   greys.data.forEach((grey, index) => view.data.set([grey, grey, grey, 255], index * 4));
-  const [whole, none] = [maskOf(BODY, BAG, doubted), createMask(SIZE)];
-  const parts = { whole, bag: maskOf(BAG), shoes: maskOf(SHOES), hair: none, head: none, bottom: none, dress: none };
-  return isInside(await findLeftovers(view, parts, FIGURE));
+  return isInside(await findLeftovers(view, { ...PARTS, whole: maskOf(BODY, BAG, doubted) }, FIGURE));
 };
 
 test.each([
@@ -40,6 +40,15 @@ test.each([
   ["a soft patch of shade", (x, y) => WALL - 50 * bell(x, 280, 60) * bell(y, 200, 60), [294, 200]],
 ])("findLeftovers leaves %s", async (_, greyAt, place) => {
   expect((await leftoversOn(greyAt))(...place)).toBe(false);
+});
+
+test("findLeftovers leaves a wall's foot that runs from a bag out of the picture", async () => {
+  const bag = maskOf(within(40, 100, 200, 160));
+  const view = createRaster(SIZE);
+  const greys = maskOf(dark(within(0, 125, 200, 133)));
+  greys.data.forEach((grey, index) => view.data.set([grey, grey, grey, 255], index * 4));
+  const leftovers = await findLeftovers(view, { ...PARTS, whole: bag, bag }, FIGURE);
+  expect(isInside(leftovers)(15, 129)).toBe(false);
 });
 
 test("findLeftovers takes all of an umbrella that the reading only suspected in part", async () => {

@@ -6,11 +6,13 @@ import { type Raster, resizeRaster } from "../../../image/raster";
 import { keepRegions } from "../../../image/regions";
 import type { Figure } from "../figure";
 import type { BodyParts } from "../frame";
-import { CELL, type Layout, layOut, SPARED, TOUCHING } from "./layout";
-import { REACH, standingOut } from "./standingOut";
+import { CELL, type Layout, layOut, REACH, SPARED, TOUCHING } from "./layout";
+import { standingOut } from "./standingOut";
 
 /** What stands out this much goes too, if it is joined to something that stands out fully. */
 const JOINED = 0.5;
+/** A cell by the open says that a thing runs on into it, as loudly as this many on the figure say that it clings. */
+const RUNNING_ON = 3;
 /** In units above the ankles: what lies wholly lower is the feet's shadow, or part of the floor. */
 const FLOOR = 0.35;
 /** In cells: a gap narrower than twice this lies in the shade of both its sides. */
@@ -18,14 +20,19 @@ const CRANNY = 3;
 /** In units: a hem this far below the ankles sweeps the floor, and shades as much of it. */
 const HEM_SHADE = 0.11;
 
-const attachedTo = ({ doubted, toFigure, toCarried, ankles, unit }: Layout, odd: Mask): Mask => {
+const attachedTo = ({ doubted, open, toFigure, toCarried, ankles, unit }: Layout, odd: Mask): Mask => {
   const isOffFloor = (index: number, y: number): boolean =>
     y < ankles - FLOOR * unit || toCarried[index] < REACH.carried * unit;
   const roots = maskFrom(odd, (index, _, y) =>
     Number(odd.data[index] >= 1 && isOffFloor(index, y) && toFigure[index] <= TOUCHING + 1),
   );
   const joined = maskFrom(odd, (index) => (odd.data[index] > JOINED ? 1 : doubted.data[index]));
-  return keepRegions(grow(joined, 1), (_, rooted) => rooted > 0, roots);
+  const outskirts = grow(open, TOUCHING).data;
+  const votes = maskFrom(
+    odd,
+    (index) => roots.data[index] + doubted.data[index] - RUNNING_ON * outskirts[index] * joined.data[index],
+  );
+  return keepRegions(grow(joined, 1), (_, sum) => sum > 0, votes);
 };
 
 const cranniesIn = ({ figure, toKept }: Layout, attached: Mask): Area =>

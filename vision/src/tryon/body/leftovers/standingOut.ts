@@ -3,11 +3,9 @@ import { unionOf } from "../../../image/area";
 import { grow, shrink } from "../../../image/distance";
 import { type Mask, maskFrom } from "../../../image/mask";
 import { luminance, type Raster } from "../../../image/raster";
-import { type Layout, RIM, SPARED, TOUCHING } from "./layout";
+import { type Layout, REACH, RIM, SPARED, TOUCHING } from "./layout";
 import { barrierFrom, colourGap, crispnessOf, meanAround, oddnessAt } from "./oddness";
 
-/** In units: how far a leftover may reach from the clothes, and from a bag or what may be one. */
-export const REACH = { worn: 0.16, carried: 0.42 };
 /** In units: how far to each side the background is compared with. */
 const SURROUNDINGS = 0.4;
 /** A leftover stands out by this many levels, and by this many times what the background varies by. */
@@ -26,9 +24,8 @@ const SHADE = 0.85;
 /** In levels: a higher barrier parts one thing from another. */
 const SHUT_OFF = 20;
 
-/** `open` is out of any leftover's reach and `clear` off the figure's rim. `barrier` is from the open. */
-type Study = Layout &
-  Record<"open" | "clear" | "light", Mask> & { cells: Raster; barrier: Float32Array; reach: number };
+/** `clear` is off the figure's rim. `barrier` is from the open. */
+type Study = Layout & Record<"clear" | "light", Mask> & { cells: Raster; barrier: Float32Array; reach: number };
 
 const limitOf = (kind: keyof typeof STANDS_OUT, usual: number): number =>
   STANDS_OUT[kind].levels + STANDS_OUT[kind].times * usual;
@@ -80,29 +77,27 @@ const byColour = (study: Study): Float32Array => {
 };
 
 const byFocus = (study: Study): Float32Array => {
-  const { light, open, barrier, reach, toFigure } = study;
+  const { light, open, clear, barrier, reach, toFigure } = study;
   // The edge between two things that both run on into the open is no leftover's.
   const shutOff = maskFrom(light, (index) => Number(barrier[index] > SHUT_OFF && toFigure[index] > 0));
   const crispness = crispnessOf(light, unionOf(open, grow(shrink(shutOff, RIM), TOUCHING)));
   // Squared, so that a few sharp edges around show that the background is in focus too.
   const squares = maskFrom(crispness, (index) => crispness.data[index] ** 2);
-  return meanAround(squares, open, reach).map((usual, index) => {
+  const closeBy = meanAround(squares, clear, reach);
+  return meanAround(squares, open, reach).map((inOpen, index) => {
     if (toFigure[index] <= RIM + 1 || isSpared(study, index)) return 0;
-    return Math.min(crispness.data[index], 1.5 * barrier[index]) / limitOf("crisp", Math.sqrt(usual));
+    const usual = Math.sqrt(Math.max(inOpen, closeBy[index] / 2));
+    return Math.min(crispness.data[index], 1.5 * barrier[index]) / limitOf("crisp", usual);
   });
 };
 
 /** For each cell near the figure, how unlike the background it is in colour or in focus. From 1 up it stands out. */
 export const standingOut = (cells: Raster, layout: Layout): Mask => {
-  const { figure, toFigure, toCarried, unit } = layout;
+  const { figure, open, toFigure, unit } = layout;
   toOpponents(cells);
-  const open = maskFrom(cells, (index) =>
-    Number(toFigure[index] > REACH.worn * unit && toCarried[index] > REACH.carried * unit),
-  );
   const study = {
     ...layout,
     cells,
-    open,
     clear: maskFrom(cells, (index) => Number(toFigure[index] > TOUCHING)),
     light: maskFrom(cells, (index) => cells.data[index * 4 + 1]),
     barrier: barrierFrom(open, figure, cells),
