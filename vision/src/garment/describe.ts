@@ -6,6 +6,7 @@ import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest, oddsOfCategory } from "./chooseFacts";
 import { readBothWays, type Reading, readSquare } from "./readSquare";
 import { inPlace, onWhite, type Outline } from "./squares";
+import { unblend } from "./unblend";
 
 export type Description = {
   facts: GarmentFacts;
@@ -67,7 +68,7 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
   const { reading, quarterTurns } = await readUpright(models, sticker);
-  return describe(reading, quarterTurns);
+  return describe(unblend(reading, sticker), quarterTurns);
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */

@@ -1,7 +1,7 @@
 import type { Traits } from "./likeness";
 
 const averageOf = ({ tints }: Traits): Float32Array => tints.subarray(3, 6);
-const deviationOf = ({ tints }: Traits): Float32Array => tints.subarray(6, 9);
+export const deviationOf = ({ tints }: Traits): Float32Array => tints.subarray(6, 9);
 
 export const lightnessOf = (traits: Traits): number => averageOf(traits)[0];
 
