@@ -81,7 +81,7 @@ export const settledByColour = (view: Raster, rivals: Mask[]): Mask[] => {
       for (let index = 0; index < bins.length; index++) totals[index] += claims.data[index] *= weights[bins[index]];
       return claims;
     });
-    for (const { data } of settled) for (let index = 0; index < bins.length; index++) data[index] /= totals[index];
+    for (const { data } of settled) for (let index = 0; index < bins.length; index++) data[index] /= totals[index] || 1;
   }
   // A pixel on an edge mixes two colours into a third, so a rival gains only where it gains the neighbours too.
   return settled.map((mask, at) => {

@@ -36,3 +36,7 @@ test("a band of skin in the shade between a hem and a boot is painted over", () 
 test("a leg's own skin starts below a bag that half hides it", () => {
   expect(realFromWithShadeTo(0, { isBag: (x, y) => x < 18 && y < 140 })).toBeCloseTo(0.7, 1);
 });
+
+test("a leg that a bag half hides all the way down is painted whole", () => {
+  expect(realFromWithShadeTo(0, { isBag: (x) => x < 18 })).toBeGreaterThan(0.98);
+});
