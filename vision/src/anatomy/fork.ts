@@ -1,4 +1,4 @@
-import { march } from "../geometry/path";
+import { marchTo } from "../geometry/path";
 import { between, direction, distance } from "../geometry/point";
 import { evenly, lerp } from "../geometry/scalar";
 import { middleOf, widthOf } from "../geometry/strip";
@@ -15,7 +15,7 @@ export const isForked = ({ covers }: Cloth, { armpit, hem }: Body): boolean => {
   const [from, to] = [hem, armpit].map(middleOf);
   const length = distance(from, to);
   const gaps = evenly(21, (t) => between(hem.left, hem.right, lerp(0.35, 0.65, t))).map((start) =>
-    march(start, direction(from, to), length, (x, y) => !covers(x, y)),
+    marchTo(start, direction(from, to), length, covers),
   );
   const inseam = Math.max(...gaps) / length;
   return length > SHORTEST_SUIT * widthOf(armpit) && inseam > INSEAM[0] && inseam < INSEAM[1];

@@ -11,7 +11,7 @@ import {
   step,
 } from "../geometry/point";
 import { clamp, evenly, lerp, mean } from "../geometry/scalar";
-import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { middleOf, type Span, spanDistance, widthOf } from "../geometry/strip";
 import { boundsOf, type Mask, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import type { LowerAnatomy, Rung } from "./anatomy";
@@ -50,7 +50,7 @@ const isFolded = (cloth: Cloth, legs: Sides<Mask>, { waist, hem }: Corners): boo
 
 /** A pair that is folded in half is seen from the side. Only what lies before its side seam is worn, on both legs. */
 const foldedPair = (cloth: Cloth, { waist, hem }: Corners): Pair => {
-  const seat = Math.min((FOLDED_RISE * widthOf(waist)) / distance(middleOf(waist), middleOf(hem)), 0.7);
+  const seat = Math.min((FOLDED_RISE * widthOf(waist)) / spanDistance(waist, hem), 0.7);
   const thigh = fitRung(
     { outer: between(waist.left, hem.left, seat), inner: between(waist.right, hem.right, seat) },
     cloth.covers,
@@ -91,7 +91,7 @@ const aboveBend = (cloth: Cloth, { waist, legs }: Pair): Pair => {
   );
   const hem = { left: outer, right: inner };
   // Two legs side by side are wider than their waist.
-  if (distance(middleOf(waist), middleOf(hem)) > 0.7 * widthOf(waist) && widthOf(hem) < widthOf(waist))
+  if (spanDistance(waist, hem) > 0.7 * widthOf(waist) && widthOf(hem) < widthOf(waist))
     return foldedPair(cloth, { waist, hem });
   const straight = bothSides((side) => {
     const [thigh, below] = legs[side];
@@ -102,7 +102,7 @@ const aboveBend = (cloth: Cloth, { waist, legs }: Pair): Pair => {
   return { waist, legs: straight };
 };
 
-const frontOf = (cloth: Cloth, waist: Span, seen: Point): Point => {
+const waistFrontOf = (cloth: Cloth, waist: Span, seen: Point): Point => {
   const { x, y } = middleOf(waist);
   return snap(cloth, { x, y: Math.min(seen.y, y + DEEPEST_SAG * widthOf(waist)) }, 0);
 };
@@ -112,13 +112,13 @@ export const findLower = async (models: Models, cloth: Cloth, hasLegs: boolean):
   const reach = CORNER_REACH * widthOf(landmarks.waist);
   const seen = [landmarks.waist, landmarks.outerHem].map((span) => bothSides((side) => snap(cloth, span[side], reach)));
   const [waist, hem] = stacked(seen, cloth.mask);
-  const panel = { shape: "lower", waist, waistFront: frontOf(cloth, waist, landmarks.waistFront), hem } as const;
+  const panel = { shape: "lower", waist, waistFront: waistFrontOf(cloth, waist, landmarks.waistFront), hem } as const;
   if (!hasLegs) return { ...panel, legs: null };
 
   const masks = bothSides((side) => maskOf(`${side}Leg`));
   if (isFolded(cloth, masks, panel)) return { ...panel, ...foldedPair(cloth, panel) };
   const legs = spreadLegs(cloth, panel, landmarks, masks);
-  const isLong = distance(middleOf(waist), middleOf(hem)) > LONG_LEGS * widthOf(waist);
+  const isLong = spanDistance(waist, hem) > LONG_LEGS * widthOf(waist);
   const hasBend = isLong && SIDES.some((side) => isBent(legs[side], cloth.covers));
   return { ...panel, ...(hasBend ? aboveBend(cloth, { waist, legs }) : { legs }) };
 };

@@ -1,8 +1,8 @@
 import type { Box } from "../geometry/box";
 import { march } from "../geometry/path";
-import { between, bothSides, direction, distance, type Point, step } from "../geometry/point";
+import { between, bothSides, direction, type Point, step } from "../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../geometry/scalar";
-import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { middleOf, type Span, spanDistance, widthOf } from "../geometry/strip";
 import { blur } from "../image/blur";
 import { type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
@@ -56,7 +56,7 @@ const evenOut = (cloth: Cloth, likely: Mask, neck: Span, chest: number): Mask =>
 /** Sounds the opening along lines down the piece. Neighbouring lines must agree, so a slit does not count. */
 const findThroat = (cloth: Cloth, inside: Mask, neck: Span, { armpit, hem }: Body): Point => {
   const down = direction(middleOf(neck), middleOf(hem));
-  const yoke = distance(middleOf(neck), middleOf(armpit));
+  const yoke = spanDistance(neck, armpit);
   const isOpen = openingOf(cloth, inside);
   const above = (share: number): Point => step(between(neck.left, neck.right, share), down, -yoke);
   const shares = evenly(21, (t) => lerp(0.25, 0.75, t));

@@ -1,8 +1,8 @@
 import type { SleeveLength } from "@penderie/core";
-import { march } from "../geometry/path";
+import { marchTo } from "../geometry/path";
 import { bothSides, direction, distance, DOWN, otherSide, SIDES, step } from "../geometry/point";
 import { mean } from "../geometry/scalar";
-import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { middleOf, type Span, spanDistance, widthOf } from "../geometry/strip";
 import type { Models } from "../models/runtime";
 import type { UpperAnatomy } from "./anatomy";
 import { type Cloth, snap } from "./cloth";
@@ -39,13 +39,13 @@ const levelled = (cloth: Cloth, shoulder: Span, armpit: Span): Span => {
 /** The line between the armpits is worn across the chest, so it moves down until it lies on cloth. */
 const onCloth = (cloth: Cloth, armpit: Span): Span => {
   const chest = widthOf(armpit);
-  const gap = march(middleOf(armpit), DOWN, chest, (x, y) => !cloth.covers(x, y));
+  const gap = marchTo(middleOf(armpit), DOWN, chest, cloth.covers);
   if (gap < (LOW_BACK.margin * chest) / 2 || gap > LOW_BACK.deepest * chest) return armpit;
   return bothSides((side) => snap(cloth, step(armpit[side], DOWN, gap + LOW_BACK.margin * chest), 0));
 };
 
 const isShallow = (shoulder: Span, armpit: Span): boolean =>
-  distance(middleOf(shoulder), middleOf(armpit)) < SHALLOWEST_ARMHOLE * widthOf(armpit);
+  spanDistance(shoulder, armpit) < SHALLOWEST_ARMHOLE * widthOf(armpit);
 
 /** An armhole that is only a slit in a straight side is read as too shallow for an arm. */
 const deepened = (cloth: Cloth, shoulder: Span, armpit: Span): Span =>

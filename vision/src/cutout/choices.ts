@@ -14,7 +14,7 @@ import { trim } from "./sticker";
 import { splitOutfit } from "./worn/splitOutfit";
 
 /** A piece that the user can ask for. Only the one asked for is cut with care. */
-export type Choice = {
+type Choice = {
   box: Box;
   /** Left out when there is no other choice, since it is filed anyway. */
   category?: Category;

@@ -1,14 +1,14 @@
 import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
+import { boxInPhoto } from "../geometry/frames";
 import { lerp, smoothStep } from "../geometry/scalar";
+import { within } from "../image/area";
 import { blur } from "../image/blur";
 import { grow, shrink } from "../image/distance";
 import { areaOf, boundsOf, createMask, cropMask, type Mask, maskFrom, placeMask, reframeMask } from "../image/mask";
 import { keepRegions } from "../image/regions";
 import type { Models } from "../models/runtime";
-import { boxInPhoto } from "../geometry/frames";
 import type { Photo } from "./photo";
 import { type Cut, segment } from "./segment";
-import { within } from "./shapes";
 
 /** Margins are shares of the garment's length. These match the close-ups of training/cutout. */
 const CLOSE_UP = { patches: 240, margin: 0.12, blend: 0.03 };
@@ -54,7 +54,7 @@ const fadeInto = (box: Box, cut: Cut, photo: Photo): Mask => {
 };
 
 /** The outline behind a hanger is a guess, and a smooth guess looks right. A strap in plain sight is left alone. */
-export const smoothBehind = (garment: Mask, cover: Mask): Mask => {
+const smoothBehind = (garment: Mask, cover: Mask): Mask => {
   const [smooth, nearCover] = [blur(garment, SMOOTHING).data, blur(cover, SMOOTHING).data];
   return maskFrom(garment, (index) => {
     const inSight = smoothStep(0.7, 0.9, garment.data[index] - cover.data[index]);

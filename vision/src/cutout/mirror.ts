@@ -4,7 +4,7 @@ import { bell, evenly, offCentre } from "../geometry/scalar";
 import { where } from "../image/area";
 import { depthInside, distanceOutside } from "../image/distance";
 import { boundsOf, cropMask, type Mask, sampleMask } from "../image/mask";
-import { centreOf, pointsIn, sizeOf } from "./shapes";
+import { centreOfMass, pointsIn, sizeOf } from "../image/shapes";
 
 /** Takes a point of a garment to the same place on its other side. */
 export type Mirror = (x: number, y: number) => Point;
@@ -25,7 +25,7 @@ const MOST_COST = 0.33;
 /** The middle of the cloth in the rows of a place, which an elbow further down does not shift. */
 export const middleBeside = (place: Mask, cloth: Mask): number => {
   const { top, height } = boundsOf(place) ?? wholeOf(place);
-  return centreOf(cropMask(cloth, { ...wholeOf(cloth), top, height })).x;
+  return centreOfMass(cropMask(cloth, { ...wholeOf(cloth), top, height })).x;
 };
 
 /** Tries a grid of axes, then ever smaller steps from the best. */
@@ -53,7 +53,7 @@ export const mirrorAround = (place: Mask, cloth: Mask, unknown?: Mask): Mirror |
     .map((point) => ({ ...point, weight: bell(sampleMask(away, point.x, point.y), 0, SURROUNDINGS * size) }))
     .filter((point) => point.weight > LEAST_WEIGHT && !isHidden(point));
 
-  const upright = { x: middleBeside(place, cloth), y: centreOf(place).y };
+  const upright = { x: middleBeside(place, cloth), y: centreOfMass(place).y };
   const mirrorFor = ([shift, lean, drop, turn]: Pose): Mirror => {
     const [cos, sin] = [Math.cos(lean * EXTREME.lean), Math.sin(lean * EXTREME.lean)];
     const axis = upright.x + shift * EXTREME.shift * size;

@@ -6,9 +6,10 @@ import { where, without } from "../image/area";
 import { distanceOutside, grow, shrink } from "../image/distance";
 import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask, sampleMask } from "../image/mask";
 import { colourAt, luminance, type Raster, type Rgb } from "../image/raster";
+import { partsOf } from "../image/regions";
+import { pointsIn, sizeOf } from "../image/shapes";
 import { spreadColour } from "../image/spread";
 import { middleBeside, type Mirror, mirrorAround } from "./mirror";
-import { partsOf, pointsIn, sizeOf } from "./shapes";
 
 /** As a share of the piece: a smaller place is painted well enough from the cloth around it. */
 const LEAST_SHARE = 0.012;

@@ -1,4 +1,5 @@
 import { type Box, boxAround, clipBox, lengthOf, padBox, wholeOf } from "../geometry/box";
+import { boxInPhoto } from "../geometry/frames";
 import { unionOf, without } from "../image/area";
 import { grow, shrink } from "../image/distance";
 import { boundsOf, inverseOf, type Mask, maskFrom, reframeMask } from "../image/mask";
@@ -7,13 +8,12 @@ import { findRegions } from "../image/regions";
 import { spreadColour } from "../image/spread";
 import { inpaint } from "../inpaint/inpaint";
 import type { Level } from "../inpaint/pyramid";
-import { boxInPhoto } from "../geometry/frames";
 import { gapBetween } from "./findItems";
 import { paintLining } from "./lining";
 import { paintFromOtherSide } from "./otherSide";
 
 /** What the photo does not show of a piece: the cloth that something hid, and the lining of an open front. */
-export type Unseen = { hidden: Mask; lining?: Mask };
+type Unseen = { hidden: Mask; lining?: Mask };
 
 /** How far around the hidden part cloth is borrowed from, as a share of the picture's length. */
 const REACH = 0.06;

@@ -53,6 +53,10 @@ export const march = (from: Point, along: Point, limit: number, holds: Covers): 
   return Math.min(walked, limit);
 };
 
+/** How far one walks from a point to meet a shape; `limit` if it is not met by then. */
+export const marchTo = (from: Point, along: Point, limit: number, shape: Covers): number =>
+  march(from, along, limit, (x, y) => !shape(x, y));
+
 /** How deep a point lies inside a closed outline. It is negative outside. */
 export const depthWithin = (outline: Path, { x, y }: Point): number => {
   let [nearest, isWithin, from] = [Infinity, false, outline[outline.length - 1]];

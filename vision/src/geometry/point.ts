@@ -1,4 +1,4 @@
-import { lerp } from "./scalar";
+import { lerp, mean } from "./scalar";
 
 /** In pixels, with y growing downward. The centre of the first pixel is (0.5, 0.5). */
 export type Point = { x: number; y: number };
@@ -35,3 +35,8 @@ export const step = (from: Point, along: Point, length: number): Point => ({
 });
 /** For a direction that points down the picture, the one that points right. */
 export const across = (along: Point): Point => ({ x: along.y, y: -along.x });
+
+export const centreOf = (points: Point[]): Point => ({
+  x: mean(points.map(({ x }) => x)),
+  y: mean(points.map(({ y }) => y)),
+});

@@ -16,6 +16,9 @@ export type Patch = (u: number, v: number) => Point;
 export const middleOf = ({ left, right }: Span): Point => between(left, right);
 export const widthOf = ({ left, right }: Span): number => distance(left, right);
 
+/** From middle to middle. */
+export const spanDistance = (a: Span, b: Span): number => distance(middleOf(a), middleOf(b));
+
 export const spanOf = (side: Side, outer: Point, inner: Point): Span =>
   side === "left" ? { left: outer, right: inner } : { left: inner, right: outer };
 

@@ -76,3 +76,11 @@ export const nearnessTo = (area: Area, reach: number): Area => {
   }
   return nearness;
 };
+
+export const within = (area: Area, limit: Mask): Area => where(area, (_x, _y, index) => limit.data[index]);
+
+/** Keeps the work of `where` to the rows of an area between two heights. */
+export const rowsOf = (area: Area, from: number, to = area.height): Area => ({
+  ...area,
+  box: clipBox({ ...boxOf(area), top: from, height: to - from }, area),
+});

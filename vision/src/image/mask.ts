@@ -1,5 +1,6 @@
 import { type Box, type Size, wholeOf } from "../geometry/box";
 import { boxInMask } from "../geometry/frames";
+import type { Point } from "../geometry/point";
 import { clamp, lerp } from "../geometry/scalar";
 import { luminance, type Raster } from "./raster";
 
@@ -15,6 +16,11 @@ export const createMask = ({ width, height }: Size): Mask => ({
 /** A view of one row, not a copy. */
 export const rowOf = ({ width, data }: Mask, y: number): Float32Array => data.subarray(y * width, (y + 1) * width);
 
+export const pixelCentre = ({ width }: Size, index: number): Point => ({
+  x: (index % width) + 0.5,
+  y: Math.floor(index / width) + 0.5,
+});
+
 export const maskFrom = (size: Size, valueAt: (index: number, x: number, y: number) => number): Mask => {
   const mask = createMask(size);
   const { width, height, data } = mask;
@@ -25,6 +31,8 @@ export const maskFrom = (size: Size, valueAt: (index: number, x: number, y: numb
 };
 
 export const inverseOf = (mask: Mask): Mask => maskFrom(mask, (index) => 1 - mask.data[index]);
+
+export const mirrorMask = (mask: Mask): Mask => maskFrom(mask, (_, x, y) => mask.data[(y + 1) * mask.width - 1 - x]);
 
 export const alphaOf = (raster: Raster): Mask => {
   const mask = createMask(raster);

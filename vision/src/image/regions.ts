@@ -1,5 +1,5 @@
 import type { Box } from "../geometry/box";
-import { createMask, type Mask } from "./mask";
+import { createMask, type Mask, maskFrom } from "./mask";
 
 export type Region = { label: number; area: number; box: Box };
 
@@ -51,4 +51,12 @@ export const keepRegions = (mask: Mask, isChosen: (region: Region, marked: numbe
   const kept = createMask(mask);
   for (let index = 0; index < labels.length; index++) if (isKept[labels[index]]) kept.data[index] = mask.data[index];
   return kept;
+};
+
+/** Each connected part of at least that many pixels, as a mask of its own, largest first. */
+export const partsOf = (mask: Mask, leastArea: number): Mask[] => {
+  const { regions, labels } = findRegions(mask);
+  return regions
+    .filter(({ area }) => area >= leastArea)
+    .map(({ label }) => maskFrom(mask, (index) => Number(labels[index] === label)));
 };

@@ -6,7 +6,7 @@ import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
 import { Presets, SingleBar } from "cli-progress";
 
-export type Weights = { file: string; url: string; bytes: number; sha256: string };
+type Weights = { file: string; url: string; bytes: number; sha256: string };
 
 const BACKBONE: Weights = {
   file: "model.safetensors",

@@ -47,7 +47,7 @@ export const loadModels = async ({ modelsDir, threads }: ModelSettings): Promise
 };
 
 /** What a head may take as input: `pixels` [1, H, W, 3], `patches` [1, 1536, H/14, W/14] and `summary` [1, 1536]. */
-export type Features = { pixels: Tensor; patches: Tensor; summary: Tensor };
+type Features = { pixels: Tensor; patches: Tensor; summary: Tensor };
 
 /** The picture stretched to `size`, with white behind whatever is transparent. */
 export const pixelsOf = async (raster: Raster, { width, height }: Size): Promise<Tensor> => {

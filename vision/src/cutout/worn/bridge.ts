@@ -1,11 +1,11 @@
 import { march } from "../../geometry/path";
 import { across, direction, dot, type Point, scale, step } from "../../geometry/point";
 import { evenly, offCentre } from "../../geometry/scalar";
-import { without } from "../../image/area";
+import { within, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { grow, shrink } from "../../image/distance";
 import { createMask, isInside, type Mask, sampleMask } from "../../image/mask";
-import { pointsIn, within } from "../shapes";
+import { pointsIn } from "../../image/shapes";
 
 /** In pixels: cloth this near to something touches it. */
 export const TOUCH = 3;

@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 import { unionOf, without } from "../../image/area";
 import { areaOf, boundsOf, sampleMask } from "../../image/mask";
+import { shareOf } from "../../image/shapes";
 import { block } from "../blocks.fixture";
-import { shareOf } from "../shapes";
 import { finishPiece } from "./finishPiece";
 
 const NONE = block(0, 0, 0, 0);

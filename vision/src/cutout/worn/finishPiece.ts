@@ -1,14 +1,14 @@
 import { type Category, isClothing } from "@penderie/core";
 import { lengthOf } from "../../geometry/box";
 import { lerp, smoothStep } from "../../geometry/scalar";
-import { firm, unionOf, where, without } from "../../image/area";
+import { firm, unionOf, where, within, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { grow, shrink } from "../../image/distance";
 import { areaOf, createMask, inverseOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
+import { sizeOf, topOf } from "../../image/shapes";
 import { fitWithin } from "../photo";
 import type { Cut } from "../segment";
-import { sizeOf, topOf, within } from "../shapes";
 import { withoutCrumbs } from "../tidy";
 import type { Layers } from "./layers";
 import { hiddenByWearer } from "./mend";

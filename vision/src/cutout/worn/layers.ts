@@ -1,5 +1,5 @@
 import type { Category } from "@penderie/core";
-import { firm, unionOf, where, without } from "../../image/area";
+import { firm, unionOf, where, within, without } from "../../image/area";
 import { boxBlur } from "../../image/blur";
 import { grow } from "../../image/distance";
 import { areaOf, type Mask, maskFrom } from "../../image/mask";
@@ -7,7 +7,6 @@ import { keepRegions, type Region } from "../../image/regions";
 import { anyOf } from "../../person/parseParts";
 import type { Part, Parts } from "../../person/person";
 import { colouredLike, settledByColour } from "../palette";
-import { within } from "../shapes";
 import type { Piece } from "./pieces";
 import type { Sight } from "./sight";
 
@@ -57,6 +56,6 @@ export const layersOf = ({ view, parts, armShare }: Sight, piece: Piece, outfit:
   );
   const glimpsed = anyOf(parts, WORN_UNDER[piece.category]?.filter((part) => !worn.includes(part)) ?? []);
   const cloth = without(unionOf(found, ...misread), firm(boxBlur(without(glimpsed, alike), 2)));
-  const arms = where(skin, (_x, _y, index) => armShare.data[index]);
+  const arms = within(skin, armShare);
   return { cloth, hair, arms, carried: without(things, cloth), clothes: unionOf(cloth, alike, ...clothes) };
 };

@@ -1,11 +1,11 @@
 import type { Category } from "@penderie/core";
 import { distance } from "../../geometry/point";
-import { unionOf, where, without } from "../../image/area";
+import { unionOf, where, within, without } from "../../image/area";
 import { grow } from "../../image/distance";
 import { areaOf, type Mask, sampleMask } from "../../image/mask";
-import { keepRegions } from "../../image/regions";
+import { keepRegions, partsOf } from "../../image/regions";
+import { centreOfMass, hullOf, sizeOf, topOf } from "../../image/shapes";
 import { mirrorAround } from "../mirror";
-import { centreOf, hullOf, partsOf, sizeOf, topOf, within } from "../shapes";
 import { bridged, contactOf, facingOf, TOUCH } from "./bridge";
 import type { Layers } from "./layers";
 
@@ -70,7 +70,7 @@ const behindLock = (cloth: Mask, lock: Mask, hair: Mask, shoulderRow: number): M
   if (areaOf(contact) < LEAST_CONTACT) return contact;
   const twin = mirrored(cloth, lock, hair);
   const isMissing = !twin && topOf(contact) > shoulderRow;
-  const peak = centreOf(where(lock, (_, y) => Number(Math.abs(y - shoulderRow) < 1)));
+  const peak = centreOfMass(where(lock, (_, y) => Number(Math.abs(y - shoulderRow) < 1)));
   const reach = isMissing ? SHOULDER * sizeOf(cloth) : 0;
   const shoulder = where(below(shoulderRow, lock), (x, y) => Number(distance({ x, y }, peak) < reach));
   return within(unionOf(hullOf(unionOf(contact, shoulder)), twin ?? contact), grow(lock, TOUCH));

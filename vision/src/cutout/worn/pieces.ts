@@ -2,10 +2,10 @@ import { type Category, isClothing } from "@penderie/core";
 import { type Box, boxAround, wholeOf } from "../../geometry/box";
 import { firm, unionOf } from "../../image/area";
 import { areaOf, type Mask, placeMask } from "../../image/mask";
+import { shareOf } from "../../image/shapes";
 import { anyOf } from "../../person/parseParts";
 import type { Part } from "../../person/person";
 import { piecesAmong } from "../../person/wornPieces";
-import { shareOf } from "../shapes";
 import { colouredLike } from "../palette";
 import type { Sight } from "./sight";
 

@@ -1,11 +1,11 @@
 import { type Box, wholeOf } from "../../geometry/box";
 import { lerp } from "../../geometry/scalar";
 import { unionOf, without } from "../../image/area";
-import { createMask, inverseOf, type Mask, maskFrom, reframeMask, resizeMask } from "../../image/mask";
+import { createMask, inverseOf, type Mask, maskFrom, mirrorMask, reframeMask, resizeMask } from "../../image/mask";
 import { type Raster, resizeRaster, toRaster, toSharp } from "../../image/raster";
 import type { Models } from "../../models/runtime";
 import { anyOf, parseParts } from "../../person/parseParts";
-import { type Part, PARTS, type Parts } from "../../person/person";
+import { type Part, type Parts, PARTS } from "../../person/person";
 import { fitWithin, type Photo, viewOf } from "../photo";
 import { type Cut, segment, USUAL_SCRUTINY } from "../segment";
 
@@ -52,7 +52,7 @@ export const closerSight = async (models: Models, photo: Photo, first: Sight, bo
   const second = await parseParts(models, await toRaster(toSharp(view).flop()), wholeOf(view), CLOSE_UP.patches);
   const merge = (far: Mask, mirrored: Mask): Mask => {
     const before = reframeMask(far, first.box, box, mirrored).data;
-    const now = resizeMask(mirrored, mirrored, { ...wholeOf(mirrored), left: mirrored.width, width: -mirrored.width });
+    const now = mirrorMask(mirrored);
     return maskFrom(now, (index) => lerp(before[index], now.data[index], CLOSE_UP.say));
   };
   const parts = eachPart((part) => merge(first.parts[part], second.parts[part]));

@@ -13,7 +13,7 @@ import { type Piece, piecesIn } from "./pieces";
 import { closerSight, dressedIn, type Sight, sightOf } from "./sight";
 
 /** The masks are rough, and `finish` makes them fit for a sticker. */
-export type WornCut = Cut & { category: Category; finish(): Promise<Cut & { category: Category }> };
+type WornCut = Cut & { category: Category; finish(): Promise<Cut & { category: Category }> };
 
 /** As shares of the clothes' length: room around them for the head and arms, and more below for bare legs and shoes. */
 const MARGIN = { around: 0.3, below: 0.35 };

@@ -19,7 +19,7 @@ const STANCE = 0.25;
 
 type Place = Point & { cost: number };
 
-export const footOf =
+export const isSkinOrShoe =
   ({ shoes, skin }: Framed["parts"]): Covers =>
   (x, y) =>
     y < shoes.height && sampleMask(shoes, x, y) + sampleMask(skin, x, y) > 0.5;
@@ -100,7 +100,7 @@ export const standAtEase = ({ pose, parts, unit }: Pick<Framed, "pose" | "parts"
 /** Stands each leg in a foot of its own, since the pose can put an ankle beside its shoe, or both in one. */
 export const settleAnkles = (person: Framed): Sides<Footing> => {
   const { pose, parts, unit } = person;
-  const isFoot = footOf(parts);
+  const isFoot = isSkinOrShoe(parts);
   const places = bothSides((side) => placesFor(pose.ankle[side], isFoot, person));
   const openings = openingsOf(isFoot, person);
   const leftEmpty = ({ left, right }: Span): number =>

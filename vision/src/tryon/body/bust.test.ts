@@ -5,9 +5,9 @@ import { maskFrom } from "../../image/mask";
 import { luminance } from "../../image/raster";
 import { PARTS } from "../../person/person";
 import { bustFlesh } from "./bust";
-import { skinColour } from "./flesh";
 import { belowJawOf } from "./jaw";
 import { measureNeck, unpadShoulders } from "./shoulders";
+import { skinColour } from "./skinColour";
 
 const pair = (x, half, y) => ({ left: { x: x - half, y }, right: { x: x + half, y } });
 const FACING = { eye: pair(100, 6, 56), ear: pair(100, 12, 59), mouth: pair(100, 4, 70), shoulder: pair(100, 31, 100) };

@@ -1,5 +1,15 @@
 import { headingAt, nearestOnSegment, type Path, pathAt } from "../../geometry/path";
-import { across, between, bothSides, outward, type Point, type Side, type Sides, step } from "../../geometry/point";
+import {
+  across,
+  between,
+  bothSides,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  type Sides,
+  step,
+} from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
@@ -75,6 +85,8 @@ export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleO
 /** The nearer foot stands lower in the picture. */
 export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
   pose.ankle.left.y > pose.ankle.right.y ? "left" : "right";
+
+export const furtherLegFirst = (figure: Figure): Side[] => [otherSide(nearerLeg(figure)), nearerLeg(figure)];
 
 /** How far down the legs both are in their boots, or 1 in low shoes. */
 export const bootTop = ({ legs }: Figure): number => Math.max(legs.left.shodFrom, legs.right.shodFrom);

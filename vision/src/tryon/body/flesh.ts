@@ -1,11 +1,9 @@
 import learned from "../../../models/skin.json" with { type: "json" };
-import { noise } from "../../geometry/noise";
-import { outward, type Point, type Side } from "../../geometry/point";
+import { outward, type Side } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { blendColours } from "../../image/colour";
 import { sampleMask } from "../../image/mask";
 import { luminance, type Rgb } from "../../image/raster";
-import { brightnessUnder } from "../draw/shading";
-import type { Lighting } from "./lighting";
 
 /** The skin at one place: which way it faces (x right, y down), how open to the light it is, and its own tint. */
 export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb };
@@ -14,14 +12,14 @@ export const blendFlesh = (from: Flesh, to: Flesh, share: number): Flesh => ({
   faceX: lerp(from.faceX, to.faceX, share),
   faceY: lerp(from.faceY, to.faceY, share),
   exposure: lerp(from.exposure, to.exposure, share),
-  tint: from.tint.map((level, channel) => lerp(level, to.tint[channel], share)) as Rgb,
+  tint: blendColours(from.tint, to.tint, share),
 });
 
 /** An average of many limbs has flatter shade than any one of them, and the sun of the street on its thighs. */
 const SHADE_CONTRAST = { arm: 1.3, leg: 1.1 };
 const HIGHLIGHT_CONTRAST = { arm: 0.3, leg: 0.8 };
-/** How far a limb turns from the light at its sides. Those of a leg are lit by the ground. */
-const ROUNDNESS = { arm: 0.85, leg: 0.85 };
+/** How far a limb turns from the light at its sides. */
+const ROUNDNESS = 0.85;
 
 /** A tone is the mean of real skin, shade and all, so the lit front of a limb is lighter. */
 const LIMB_LIGHT = { arm: 1.08, leg: 1.03 };
@@ -100,55 +98,10 @@ export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: numb
       faceY += (slope * (t - atT)) / length ** 2 / SLENDERNESS;
     }
     return {
-      faceX: outward(side) * ROUNDNESS[limb] * clamp(faceOut, -0.95, 0.95),
+      faceX: outward(side) * ROUNDNESS * clamp(faceOut, -0.95, 0.95),
       faceY,
       exposure: LIMB_LIGHT[limb] * level ** (contrast - 1) * (1 + SKY[limb] * (x * Math.abs(x) + 0.5 - t)),
       tint: average.map((share) => lerp(level, share, limb === "leg" ? 0.6 + 0.6 * bell(t, 0.5, 0.07) : 0.6)) as Rgb,
     };
   };
-};
-
-/** Light scatters under the skin and comes back red, so red fades least in shade. */
-const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
-/** In colour levels, on the darkest skin: its highlight, and the share of that which a tone holds already. */
-const GLOSS = { peak: 30, inTone: 0.22 };
-const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
-
-/** What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form. */
-const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): number =>
-  GLOSS.peak * (bell(faceX, 0.3 * side, 0.26) * bell(faceY, -0.3, 0.4) - GLOSS.inTone) * (1 - luminance(...tone) / 255);
-
-/** The tone of skin that has this colour where it faces the camera. */
-export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>
-  colour.map((level) => level - glossOn(colour, lighting, 0, 0)) as Rgb;
-
-/** In colour levels: above this a camera eases a highlight toward white, and so keeps some of its form. */
-const KNEE = 185;
-
-const rollOff = (level: number): number =>
-  level < KNEE ? level : KNEE + (255 - KNEE) * Math.tanh((level - KNEE) / (255 - KNEE));
-
-const beforeRollOff = (level: number): number =>
-  level < KNEE ? level : KNEE + (255 - KNEE) * Math.atanh(Math.min(0.8, (level - KNEE) / (255 - KNEE)));
-
-/** `place` is in units, and only sets the faint mottling. */
-export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: Point): Rgb => {
-  const { faceX, faceY } = flesh;
-  const faceZ = Math.sqrt(Math.max(0.08, 1 - faceX * faceX));
-  const length = Math.sqrt(faceX ** 2 + faceY ** 2 + faceZ ** 2);
-  const mottle =
-    noise(9 * place.x, 6 * place.y) +
-    0.75 * noise(31 * place.x, 24 * place.y) +
-    0.9 * noise(83 * place.x, 71 * place.y);
-  const light =
-    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.03 * mottle);
-  const flush = 0.6 * noise(7 * place.x + 40, 5 * place.y) + 0.35 * noise(43 * place.x + 9, 37 * place.y);
-  const gloss =
-    glossOn(tone, lighting, faceX, faceY) * Math.min(1, flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
-  return tone.map((value, channel) =>
-    rollOff(
-      beforeRollOff(value) * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) +
-        gloss,
-    ),
-  ) as Rgb;
 };

@@ -1,9 +1,9 @@
 import { type Box, clipBox, padBox, scaleSize, type Size } from "../../geometry/box";
 import { boxInMask, boxInPhoto } from "../../geometry/frames";
 import { pathLength } from "../../geometry/path";
-import { bothSides, distance, SIDES } from "../../geometry/point";
+import { bothSides, SIDES } from "../../geometry/point";
 import { clamp, mean } from "../../geometry/scalar";
-import { middleOf, widthOf } from "../../geometry/strip";
+import { spanDistance, widthOf } from "../../geometry/strip";
 import type { Area } from "../../image/area";
 import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import { type Landmark, type Part, PARTS, type Person, type Pose } from "../../person/person";
@@ -26,7 +26,7 @@ export type Framed = { crop: Box; size: Size; pose: Pose; unit: number; parts: B
 /** Three measures, since a low camera lengthens the legs and a turn narrows the shoulders. */
 const unitOf = (pose: Pose): number => {
   const legs = mean(SIDES.map((side) => pathLength([pose.hip[side], pose.knee[side], pose.ankle[side]])));
-  const torso = distance(middleOf(pose.shoulder), middleOf(pose.hip));
+  const torso = spanDistance(pose.shoulder, pose.hip);
   return 0.6 * torso + (0.2 * legs) / LEG_LENGTH + (0.2 * widthOf(pose.shoulder)) / SHOULDER_WIDTH;
 };
 

@@ -1,4 +1,4 @@
-import { march } from "../../geometry/path";
+import { marchTo } from "../../geometry/path";
 import { between, distance, outward, SIDES } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
@@ -50,7 +50,7 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   );
   const framesFace = SIDES.every((side) => {
     const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
-    return march(mouth, { x: outward(side), y: 0 }, reach, (x, y) => !isInside(cloth)(x, y)) < reach;
+    return marchTo(mouth, { x: outward(side), y: 0 }, reach, isInside(cloth)) < reach;
   });
   const covers = (area: Area, towardChin: number): boolean => {
     const { x, y } = between(middleOf(pose.mouth), chin, towardChin);

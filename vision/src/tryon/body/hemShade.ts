@@ -2,7 +2,7 @@ import { between } from "../../geometry/point";
 import { evenly, lerp, quantile } from "../../geometry/scalar";
 import { isInside } from "../../image/mask";
 import { colourAt, luminance, type Raster, type Rgb } from "../../image/raster";
-import { footOf } from "./ankles";
+import { isSkinOrShoe } from "./ankles";
 import { type Leg, limbSpanAt } from "./figure";
 import type { BodyParts } from "./frame";
 
@@ -18,7 +18,7 @@ const LONGEST = 0.22;
 export const belowHemShade = (view: Raster, parts: BodyParts, tone: Rgb, leg: Leg): Leg => {
   const { realFrom, shodFrom } = leg;
   if (realFrom >= shodFrom) return leg;
-  const [isLeg, isPerson] = [footOf(parts), isInside(parts.whole)];
+  const [isLeg, isPerson] = [isSkinOrShoe(parts), isInside(parts.whole)];
   const rows = evenly(30, (share) => {
     const t = lerp(realFrom, shodFrom, 0.98 * share);
     const { left, right } = limbSpanAt(leg, t);
@@ -26,6 +26,7 @@ export const belowHemShade = (view: Raster, parts: BodyParts, tone: Rgb, leg: Le
     const levels = probes.map((probe) => luminance(...colourAt(view, probe)));
     return { t, light: quantile(levels, 0.35), isWhole: probes.every(({ x, y }) => isLeg(x, y) || !isPerson(x, y)) };
   });
+  // If no row is whole, only the last is left.
   const shown = rows.slice(rows.findIndex(({ isWhole }) => isWhole));
   const [first, last] = [shown[0], shown[shown.length - 1]];
   // Between a hem and a boot all of it can lie in shadow.

@@ -3,6 +3,7 @@ import { between, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, median, offCentre, quantile, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { boxBlur } from "../../image/blur";
+import { colourBetween } from "../../image/colour";
 import { isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { type Figure, limbSpanAt } from "./figure";
@@ -33,19 +34,6 @@ const WHITE_OVER_SKIN = 1.2;
 const KEY = { usual: 145, gain: 0.00155 };
 
 const BURNT_OUT = 0.92;
-
-/** The mean colour of the chosen pixels whose brightness ranks between two shares. */
-export const colourBetween = (photo: Raster, indices: number[], low: number, high: number): Rgb => {
-  const colours = indices.map((index): Rgb => [
-    photo.data[index * 4],
-    photo.data[index * 4 + 1],
-    photo.data[index * 4 + 2],
-  ]);
-  const brightness = colours.map((colour) => luminance(...colour));
-  const [darkest, brightest] = [quantile(brightness, low), quantile(brightness, high)];
-  const band = colours.filter((_, at) => brightness[at] > darkest - 0.5 && brightness[at] < brightest + 0.5);
-  return [0, 1, 2].map((channel) => mean(band.map((colour) => colour[channel]))) as Rgb;
-};
 
 /** The log of how much brighter the right half of the face is than the left. */
 const faceContrast = (grey: Mask, { pose, unit }: Figure, { skin }: BodyParts): number => {

@@ -1,6 +1,6 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { unionOf, where, without } from "../../image/area";
+import { unionOf, where, within, without } from "../../image/area";
 import { grow } from "../../image/distance";
 import { areaOf, type Mask } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
@@ -71,7 +71,7 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   );
 
   const strings = stringsOnSkin(view, person, isSkin);
-  const scraps = where(unionOf(collarRims, hungGlasses, strayLocks), (_x, _y, index) => parts.whole.data[index]);
+  const scraps = within(unionOf(collarRims, hungGlasses, strayLocks), parts.whole);
   const tights = where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0));
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   return {

@@ -6,19 +6,21 @@ import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
+import { blendColours } from "../../image/colour";
 import { distanceOutside, shrink } from "../../image/distance";
-import { createMask, type Mask, sampleMask } from "../../image/mask";
+import { createMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip } from "./figure";
-import { blendFlesh, type Flesh, handFlesh, limbFlesh, skinColour, withoutGloss } from "./flesh";
+import { blendFlesh, type Flesh, handFlesh, limbFlesh } from "./flesh";
 import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
 import type { Lighting } from "./lighting";
+import { skinColour, withoutGloss } from "./skinColour";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { blend, passesFor, tonesOf } from "./skinTone";
+import { passesFor, tonesOf } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -76,10 +78,10 @@ const tintHand = (arms: Sides<Arm>, side: Side, skins: Sides<Raster>, lighting: 
     : 0.65 * smoothStep(0.6, 0.85, luminance(...real) / luminance(...atWrist));
   const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {
-    const at = { x: (index % hand.width) + 0.5, y: Math.floor(index / hand.width) + 0.5 };
+    const at = pixelCentre(hand, index);
     const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
     if (!flesh.exposure) continue;
-    const tone = blend(atWrist, real, likeness * smoothStep(0.1, 0.45, at.y / hand.height));
+    const tone = blendColours(atWrist, real, likeness * smoothStep(0.1, 0.45, at.y / hand.height));
     hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
   }
   return hand;

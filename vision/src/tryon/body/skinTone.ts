@@ -2,13 +2,14 @@ import { type Point, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
+import { blendColours, colourBetween } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { areaOf, type Mask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
+import { indicesIn } from "../../image/shapes";
 import { gapToPose } from "./armPose";
 import type { Figure } from "./figure";
 import type { Framed } from "./frame";
-import { colourBetween } from "./lighting";
 
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
@@ -33,12 +34,6 @@ const BRIM = { area: [0.06, 0.13], gain: 1.2 } as const;
 /** In grey levels. */
 const DARK = 100;
 
-const pixelsOf = ({ data }: Mask): number[] => {
-  const indices: number[] = [];
-  for (let index = 0; index < data.length; index++) if (data[index] > 0.5) indices.push(index);
-  return indices;
-};
-
 /** Dark skin mirrors the sky over much of a face, and the colour of that is not its own. */
 const withoutGlare = (view: Raster, indices: number[]): number[] => {
   const matt = colourBetween(view, indices, 0.2, 0.45);
@@ -47,7 +42,7 @@ const withoutGlare = (view: Raster, indices: number[]): number[] => {
 };
 
 export const seenTone = (view: Raster, { parts, unit }: Framed): Rgb => {
-  const onSkin = pixelsOf(shrink(parts.skin, 2));
+  const onSkin = indicesIn(shrink(parts.skin, 2));
   if (!onSkin.length) return UNSEEN_TONE;
   const indices = withoutGlare(view, onSkin);
   const isMostlyFace = smoothStep(BARE_LIMBS, 0.4 * BARE_LIMBS, indices.length / unit ** 2);
@@ -83,12 +78,9 @@ export const bodyTone = (seen: Rgb): Rgb => {
 /** In square units. More than twice this is no pair of gloves. */
 const TWO_HANDS = 0.04;
 
-export const blend = (from: Rgb, to: Rgb, share: number): Rgb =>
-  from.map((level, channel) => lerp(level, to[channel], share)) as Rgb;
-
 /** The `seen` tone, bent toward what is `bare` of one part. */
 const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
-  const indices = pixelsOf(bare);
+  const indices = indicesIn(bare);
   const [own, amount] = [
     indices.length ? colourBetween(view, withoutGlare(view, indices), 0.38, 0.82) : seen,
     indices.length / unit ** 2 / TWO_HANDS,
@@ -100,7 +92,7 @@ const localTone = (view: Raster, bare: Mask, seen: Rgb, unit: number): Rgb => {
   // Much darker skin lay in the shade of the old clothes, and much lighter skin in a patch of sun.
   const light = luminance(...own) / (luminance(...seen) + 1);
   const say = Math.min(trust * smoothStep(0.72, 1, light), 0.32 / Math.abs(light - 1));
-  return bodyTone(blend(seen, own, say));
+  return bodyTone(blendColours(seen, own, say));
 };
 
 /** Legs get less of the sky than a face does: in the street photos, 0.84 of its light, and warmer. Dark skin would turn muddy. */
@@ -125,11 +117,11 @@ export const tonesOf = (
   );
   const bareChest = where(bareNeck, (_x, y) => Number(y > middleOf(neck.base).y + 0.08 * unit));
   const face = localTone(view, bareNeck, seen, unit);
-  const throat = blend(face, localTone(view, bareChest, face, unit), 0.6);
-  const unseenLeg = blend(atLegs(face), face, smoothStep(0, TWO_HANDS / 2, areaOf(bareLegs) / unit ** 2));
+  const throat = blendColours(face, localTone(view, bareChest, face, unit), 0.6);
+  const unseenLeg = blendColours(atLegs(face), face, smoothStep(0, TWO_HANDS / 2, areaOf(bareLegs) / unit ** 2));
   const [arm, leg] = [localTone(view, bareArms, throat, unit), localTone(view, bareLegs, unseenLeg, unit)];
   return {
-    trunk: ({ x }) => blend(throat, arm, smoothStep(0.05, 0.25, Math.abs(x - middleOf(neck.base).x) / unit)),
+    trunk: ({ x }) => blendColours(throat, arm, smoothStep(0.05, 0.25, Math.abs(x - middleOf(neck.base).x) / unit)),
     arm: () => arm,
     leg: () => leg,
   };

@@ -3,7 +3,7 @@ import { bothSides, otherSide, outward, type Side, type Sides } from "../../geom
 import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
-import { footOf } from "./ankles";
+import { isSkinOrShoe } from "./ankles";
 import { type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine } from "./limb";
@@ -34,7 +34,7 @@ const moveAside = (leg: Limb, shifts: Profile): Limb => {
 
 /** Leads a painted shin into the middle of its boot or bare ankle, and widens it to match. */
 const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
-  const isFoot = footOf(parts);
+  const isFoot = isSkinOrShoe(parts);
   const rim = evenly(50, (t) => lerp(0.55, 1.04, t)).find((t) => isFoot(pathAt(leg.axis, t).x, pathAt(leg.axis, t).y));
   if (rim === undefined) return leg;
   const [{ x, y }, radius] = [pathAt(leg.axis, rim), seriesAt(leg.radii, rim)];

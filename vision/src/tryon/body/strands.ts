@@ -6,7 +6,7 @@ import type { Raster, Rgb } from "../../image/raster";
 import { blendPixel } from "../draw/layer";
 
 /** How hair lies, in pixels to the right for each one down: on the whole, and at most in its waves. */
-export type Lie = { slant: number; wave: number };
+type Lie = { slant: number; wave: number };
 
 /** `length` rows long. Near its tip it leans by `curl` instead. It takes `bend` rows to turn, and to thin out. */
 export type Strand = Lie & Record<"length" | "curl" | "bend", number> & { root: Point; colour: Rgb };

@@ -1,4 +1,4 @@
-import { march, nearestOnSegment } from "../../geometry/path";
+import { march, marchTo, nearestOnSegment } from "../../geometry/path";
 import { between, bothSides, outward, type Point, type Side, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, median } from "../../geometry/scalar";
 import { fitReadings, type Profile, profileAt, type Reading, smoothSeries } from "../../geometry/series";
@@ -47,7 +47,7 @@ const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected,
   const away = { x: outward(side), y: 0 };
 
   const toBackground = march(centre, away, unit, isInside(parts.whole));
-  const toCover = march(centre, away, toBackground, (x, y) => !isCover(x, y));
+  const toCover = marchTo(centre, away, toBackground, isCover);
   const isHidden = [0.02, 0.08].some((back) => isCover(xAt(toBackground - back * unit), centre.y));
   const seen = isHidden ? toCover : toBackground;
   const wrap = isInside(parts.outer)(xAt(seen - 0.04 * unit), centre.y) ? "outer" : "clothes";

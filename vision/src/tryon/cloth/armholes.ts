@@ -1,4 +1,4 @@
-import { march, type Path } from "../../geometry/path";
+import { marchTo, type Path } from "../../geometry/path";
 import { between, bothSides, direction, type Side, type Sides, step } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { dropSpikes, smoothSeries, tautOver } from "../../geometry/series";
@@ -20,7 +20,7 @@ const scoopOf = ({ piece, neckline, flatChest }: Fitting, side: Side): number[] 
   const [isFront, deepest] = [frontOf(piece), DEEPEST_SCOOP * widthOf(flatChest)];
   const inward = direction(flatChest[side], middleOf(flatChest));
   const walks = evenly(POINTS, (t) => between(neckline.shoulder[side], flatChest[side], t))
-    .map((from) => march(from, inward, deepest, (x, y) => !isFront(x, y)))
+    .map((from) => marchTo(from, inward, deepest, isFront))
     .map((walk) => (walk < deepest ? walk : 0));
   return smoothSeries(tautOver(dropSpikes(walks, 1).with(0, 0).with(-1, 0)), 1);
 };

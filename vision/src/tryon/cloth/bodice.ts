@@ -1,9 +1,18 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { between, bothSides, distance } from "../../geometry/point";
+import { between, bothSides } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { heightAbove, middleOf, type Patch, spanAt, type Strip, tabulate, widthOf } from "../../geometry/strip";
+import {
+  heightAbove,
+  middleOf,
+  type Patch,
+  spanAt,
+  spanDistance,
+  type Strip,
+  tabulate,
+  widthOf,
+} from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -44,7 +53,7 @@ export type Bodice = {
 };
 
 const shownShare = ({ isCutThere }: NonNullable<Gathered>, { armpit, hem }: UpperAnatomy, flat: Flat): number =>
-  isCutThere ? distance(middleOf(armpit), middleOf(hem)) / flat.length : UNTUCKED_SHARE;
+  isCutThere ? spanDistance(armpit, hem) / flat.length : UNTUCKED_SHARE;
 
 const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =>
   outline.map((span) => {

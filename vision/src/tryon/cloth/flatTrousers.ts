@@ -1,5 +1,5 @@
 import type { Rung } from "../../anatomy/anatomy";
-import { march } from "../../geometry/path";
+import { march, marchTo } from "../../geometry/path";
 import {
   between,
   bothSides,
@@ -16,7 +16,7 @@ import {
 } from "../../geometry/point";
 import { evenly, mean } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
-import { middleOf, type Patch, patchOf, type Span, spanOf, widthOf } from "../../geometry/strip";
+import { middleOf, outwardShare, type Patch, patchOf, type Span, spanOf, widthOf } from "../../geometry/strip";
 import { backHemDepth } from "./backHem";
 import type { Clothing } from "./clothing";
 import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
@@ -39,17 +39,13 @@ export type FlatTrousers = Omit<Flat, "patch"> & {
 };
 
 /** Turns a share of the way across a half into one of the way to its inner edge, and back. */
-const inward = (side: Side, u: number): number => (side === "left" ? u : 1 - u);
+const inwardShare = (side: Side, u: number): number => outwardShare(otherSide(side), u);
 
 /** One half of the seat, from the waistband down to where `leg` begins. */
 const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side, isCloth: Covers): Patch => {
   const thigh = { left: leg.patch(0, 0), right: leg.patch(1, 0) };
   const ontoCloth = (from: Point, to: Point): Point =>
-    step(
-      from,
-      direction(from, to),
-      2 + march(from, direction(from, to), 0.3 * distance(from, to), (x, y) => !isCloth(x, y)),
-    );
+    step(from, direction(from, to), 2 + marchTo(from, direction(from, to), 0.3 * distance(from, to), isCloth));
   // Of a pair that is folded in half, all that shows is one side.
   const isFolded = distance(legs.left[0].outer, legs.right[0].outer) === 0;
   const [hip, front] = isFolded ? [waist.left, waist.right] : [waist[side], waistFront];
@@ -61,12 +57,12 @@ const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side
   // The hip curves out past the straight line, and may bear a stripe.
   const bulges = smoothSeries(
     evenly(9, (v) =>
-      v > 0 && v < 1 ? 0.8 * march(straight(inward(side, 0), v), away, 0.3 * widthOf(thigh), isCloth) : 0,
+      v > 0 && v < 1 ? 0.8 * march(straight(inwardShare(side, 0), v), away, 0.3 * widthOf(thigh), isCloth) : 0,
     ),
     1,
   );
   return (u, v) => {
-    const share = inward(side, u);
+    const share = inwardShare(side, u);
     const { x, y } = step(straight(u, v), away, seriesAt(bulges, v) * (1 - share));
     return { x, y: y + sag * share * (1.3 - share) * (1 - v) };
   };
@@ -82,12 +78,14 @@ export const flatTrousers = ({ silhouette, size, bolt }: Clothing, cut: TrouserC
   const backs =
     length > SHORT_LEGS * rise
       ? []
-      : SIDES.map((side) => backHemDepth((share) => ends[side](inward(side, share), 1), tubes[side].widthAt(1), bolt));
+      : SIDES.map((side) =>
+          backHemDepth((share) => ends[side](inwardShare(side, share), 1), tubes[side].widthAt(1), bolt),
+        );
   const halves = bothSides((side): Half => {
     const [seat, leg] = [flatSeat(cut, tubes[side], side, isCloth), ends[side]];
     if (!backs.length) return { seat, leg };
     // An edge on one leg alone is a crease, or the top of a cuff.
-    const depthAt = (u: number): number => Math.min(...backs.map((back) => back(inward(side, u))));
+    const depthAt = (u: number): number => Math.min(...backs.map((back) => back(inwardShare(side, u))));
     return {
       seat: (u, v) => step(seat(u, v), UP, v * v * depthAt(u)),
       leg: (u, v) => step(leg(u, v), UP, depthAt(u)),

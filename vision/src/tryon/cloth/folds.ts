@@ -32,7 +32,7 @@ const rumpled = (folds: Relief, seed: number, { across, down }: typeof RUMPLED.l
 };
 
 /** The folds of a piece that lies `share` of the way along a row of cuts. */
-const blend = (cuts: Creases[], share: number, seed: number): Relief => {
+const betweenCuts = (cuts: Creases[], share: number, seed: number): Relief => {
   const place = clamp(share) * (cuts.length - 1);
   const [before, after] = [Math.floor(place), Math.ceil(place)].map((at) => cuts[at](seed));
   const mix = smoothStep(0.25, 0.75, place % 1);
@@ -56,7 +56,7 @@ export const bodiceFolds = (hips: number, softness: number, seed: number): Relie
 
 /** A top is gathered into a waistband as a skirt's flutes are; `y` is the way left to it. */
 export const tuckFolds = (seed: number): Relief => {
-  const flutes = blend(SKIRTS, 1, seed);
+  const flutes = betweenCuts(SKIRTS, 1, seed);
   return byRow((y) => {
     const [pouch, depth] = [0.02 * bell(y, 0.065, 0.055), DEPTH.gathers * smoothStep(TUCK_LENGTH, -0.05, y)];
     return (x) => pouch + (depth && depth * (1 - x * x * x * x) * flutes(x, 0.3 + y));
@@ -65,7 +65,7 @@ export const tuckFolds = (seed: number): Relief => {
 
 /** `y` is 0 at the waist. A full skirt falls in flutes that deepen toward the hem; a narrow one drags from one hip. */
 export const skirtFolds = (length: number, fullness: number, seed: number): Relief => {
-  const folds = blend(SKIRTS, fullness, seed);
+  const folds = betweenCuts(SKIRTS, fullness, seed);
   const depth = lerp(DEPTH.folds, DEPTH.flutes * clamp(length, 0.6, 1.2), smoothStep(0.1, 0.5, fullness));
   return rumpled(
     (x, y) => depth * folds(x, y / Math.max(0.8, length)) * (1 - (x * x * x) ** 2),
@@ -76,13 +76,13 @@ export const skirtFolds = (length: number, fullness: number, seed: number): Reli
 
 /** `x` grows outward and `y` is the share of the way to the wrist. `bend` runs from 0, a straight arm, to 1. */
 export const sleeveFolds = (bend: number, seed: number): Relief => {
-  const [folds, wrinkles] = [blend(SLEEVES, 2 * bend, seed), SLEEVE_WRINKLES(seed)];
+  const [folds, wrinkles] = [betweenCuts(SLEEVES, 2 * bend, seed), SLEEVE_WRINKLES(seed)];
   return (x, t) => DEPTH.folds * folds(x, t) + DEPTH.wrinkles * wrinkles(x, t);
 };
 
 /** `x` grows outward and `y` is the share of the way from hip to ankle. `slack` runs from 0, skin-tight, to 1. */
 export const trouserFolds = (slack: number, seed: number): Relief => {
-  const [folds, wrinkles] = [blend(LEGS, slack ** 2, seed), LEG_WRINKLES(seed)];
+  const [folds, wrinkles] = [betweenCuts(LEGS, slack ** 2, seed), LEG_WRINKLES(seed)];
   const draped = byRow((t) => {
     const [knee, offSeat] = [0.016 * (1 - 0.6 * slack) * bell(t, 0.48, 0.07), smoothStep(-0.1, 0.05, t)];
     const down = lerp(ON_LEG.hip, ON_LEG.ankle, t);

@@ -1,4 +1,4 @@
-import { headingAt, march, type Path, pathAt } from "../../geometry/path";
+import { headingAt, marchTo, type Path, pathAt } from "../../geometry/path";
 import { across, between, type Covers, direction, distance, type Point, step, subtract } from "../../geometry/point";
 import { clamp, evenly, median } from "../../geometry/scalar";
 import { dropSpikes, smoothSeries } from "../../geometry/series";
@@ -36,7 +36,7 @@ export const traceEdge = (rim: Span, throat: Point, isFront: Covers): { edge: Pa
   const ends = evenly(RAYS, (t) => onEllipse({ rim, throat }, Math.PI * t));
   const radii = ends.map((end) => {
     const [from, length] = [between(centre, end), distance(centre, end)];
-    return 0.5 + march(from, direction(centre, end), length, (x, y) => !isFront(x, y)) / (length || 1);
+    return 0.5 + marchTo(from, direction(centre, end), length, isFront) / (length || 1);
   });
   const diagonal = median(radii.filter((_, ray) => Math.abs(Math.sin((2 * Math.PI * ray) / (RAYS - 1))) > 0.9));
   const roundness = 1 / clamp(0.5 - Math.log2(diagonal), 1 / ROUNDNESS[1], 1 / ROUNDNESS[0]);

@@ -1,4 +1,4 @@
-import { march, type Path, pathAt } from "../../geometry/path";
+import { marchTo, type Path, pathAt } from "../../geometry/path";
 import { between, direction, type Point, scale, type Side, SIDES, step, subtract } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { heightAbove, middleOf, upFrom, widthOf } from "../../geometry/strip";
@@ -22,7 +22,7 @@ const onFlatShoulder = ({ piece, neckline, flatChest }: Fitting, side: Side, t: 
   const [chest, down] = [widthOf(flatChest), scale(upFrom(flatChest), -1)];
   const isCloth = coveredBy(piece.silhouette, piece.size);
   const above = step(between(neckline.neck[side], neckline.shoulder[side], t), down, -UNEVEN.hump * chest);
-  const gap = march(above, down, (UNEVEN.hump + UNEVEN.sag) * chest, (x, y) => !isCloth(x, y));
+  const gap = marchTo(above, down, (UNEVEN.hump + UNEVEN.sag) * chest, isCloth);
   return step(above, down, gap + LEFT_OUT.shoulder * chest);
 };
 

@@ -1,7 +1,7 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { bothSides, direction, distance, outward, step } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { heightAbove, middleOf, type Span, spanAt, upFrom, widthOf } from "../../geometry/strip";
+import { heightAbove, middleOf, type Span, spanAt, spanDistance, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Clothing } from "./clothing";
 import { type Neckline, SHIRTS } from "./neckline";
@@ -113,7 +113,7 @@ const standRoundNeck = (fitting: Fitting): Seams => {
     clamp(length * scale, least * figure.unit, most * figure.unit);
   const height = worn(heightAbove(neckline.neck, middleOf(neckline.rim)), COLLAR.height);
   const flare = worn((widthOf(neckline.neck) - widthOf(neckline.rim)) / 2, COLLAR.flare);
-  const onNeck = spanAt([base, top], Math.min(MOST_OF_NECK, height / distance(middleOf(base), middleOf(top))));
+  const onNeck = spanAt([base, top], Math.min(MOST_OF_NECK, height / spanDistance(base, top)));
   const rim = isJacket(piece) ? widened(onNeck, thickness) : onNeck;
   return { ...seamsFrom(fitting, clamp(placeAt(figure, widthOf(rim) + 2 * flare), 0.1, WIDEST_NECK.any)), rim };
 };
@@ -141,7 +141,7 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
   const { unit } = figure;
   const flatHeight = Math.max(1, heightAbove(flatChest, middleOf(neckline.neck)));
   const flatDepth = -heightAbove(neckline.neck, neckline.throat);
-  const height = distance(middleOf(neck), middleOf(chest));
+  const height = spanDistance(neck, chest);
   // A neckline is stretched only half as much as the yoke round it.
   const stretch = height / flatHeight;
   const asCut = (flatDepth * Math.min(stretch, (stretch + scale) / 2)) / unit;

@@ -1,10 +1,10 @@
 import type { GarmentFacts } from "@penderie/core";
 import { byRow } from "../../geometry/byRow";
 import { pathAt } from "../../geometry/path";
-import { between, bothSides, DOWN, otherSide, outward, type Side, SIDES, step } from "../../geometry/point";
+import { between, bothSides, DOWN, outward, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
-import { spanAt, widthOf } from "../../geometry/strip";
-import { type Figure, legShareAt, nearerLeg } from "../body/figure";
+import { outwardShare, spanAt, widthOf } from "../../geometry/strip";
+import { type Figure, furtherLegFirst, legShareAt } from "../body/figure";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { type FlatTrousers, flatTrousers, type TrouserCut } from "./flatTrousers";
@@ -62,7 +62,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const flat = flatTrousers(piece, cut);
   const sizing = sizeFor(form, piece.facts, flat);
   const { band, crotch, hem } = sizing;
-  const [nearer, further] = [nearerLeg(figure), otherSide(nearerLeg(figure))];
+  const [further, nearer] = furtherLegFirst(figure);
   const shapes = bothSides((side) =>
     legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem(figure, sizing) }, side, form),
   );
@@ -92,7 +92,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];
         if (roundness === 1) return (u) => step(round(u, v), DOWN, overFoot(u, v));
         return (u) => {
-          const aside = side === "left" ? 1 - u : u;
+          const aside = outwardShare(side, u);
           const onSeat = step(between(left, right, u), DOWN, BAND_SAG * unit * (0.7 - aside * aside));
           return between(onSeat, round(u, v), roundness);
         };

@@ -1,7 +1,7 @@
 import type { Path } from "../../geometry/path";
-import { between, bothSides, direction, distance, type Point, type Sides, step, subtract } from "../../geometry/point";
+import { between, bothSides, direction, type Point, type Sides, step, subtract } from "../../geometry/point";
 import { arch } from "../../geometry/scalar";
-import { heightAbove, middleOf, type Patch, tabulate } from "../../geometry/strip";
+import { heightAbove, middleOf, type Patch, spanDistance, tabulate } from "../../geometry/strip";
 import { warpThrough } from "../../geometry/warp";
 import type { Panel } from "../draw/panel";
 import { traceArmholes } from "./armholes";
@@ -42,7 +42,7 @@ export const shapeYoke = (fitting: Fitting, below: Panel): Yoke => {
   ]);
 
   const allowance = ALLOWANCE * figure.unit;
-  const height = distance(middleOf(chest), middleOf(rim)) + allowance;
+  const height = spanDistance(chest, rim) + allowance;
   const crown = step(middleOf(chest), direction(middleOf(chest), middleOf(neck)), height);
   const corners = bothSides((side) => {
     const tip = step(shoulder[side], direction(middleOf(chest), chest[side]), allowance);

@@ -2,7 +2,7 @@ import { type Box, wholeOf } from "../../geometry/box";
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
 import { across, between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, lerp, offCentre } from "../../geometry/scalar";
-import { boxPatch, middleOf, spanAt } from "../../geometry/strip";
+import { boxPatch, middleOf, outwardShare, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
@@ -65,7 +65,7 @@ const onShoulder = (scene: Scene, side: Side, share: number): Point => {
 const turnedBag = ({ mask }: Prop, box: Box, side: Side, tilt: number): Panel => ({
   source: boxPatch(wholeOf(mask)),
   target: (u, v) => {
-    const { x, y } = boxPatch(box)(u, v * lerp(1, TURNED.farEdge, side === "left" ? 1 - u : u));
+    const { x, y } = boxPatch(box)(u, v * lerp(1, TURNED.farEdge, outwardShare(side, u)));
     return step({ x, y }, { x: (0.5 - v) * box.height, y: (u - 0.5) * box.width }, tilt * outward(side));
   },
   turn: (u) => 0.2 * outward(side) + 0.6 * offCentre(u),

@@ -1,24 +1,23 @@
-import { march } from "../../geometry/path";
-import { across, bothSides, dot, outward, type Point, scale, SIDES, step, subtract, UP } from "../../geometry/point";
+import { marchTo } from "../../geometry/path";
+import {
+  across,
+  bothSides,
+  centreOf,
+  dot,
+  outward,
+  type Point,
+  scale,
+  SIDES,
+  step,
+  subtract,
+  UP,
+} from "../../geometry/point";
 import { evenly, extentOf, lerp, mean } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries, tautOver } from "../../geometry/series";
 import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
 import { isInside, type Mask, rowOf } from "../../image/mask";
 
 const STRIP_ROWS = 32;
-
-export const pointsOf = ({ data, width, height }: Mask): Point[] => {
-  const points: Point[] = [];
-  for (let y = 0, index = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) if (data[index++] > 0.5) points.push({ x: x + 0.5, y: y + 0.5 });
-  }
-  return points;
-};
-
-export const centreOf = (points: Point[]): Point => ({
-  x: mean(points.map(({ x }) => x)),
-  y: mean(points.map(({ y }) => y)),
-});
 
 /** The direction in which some points spread most. */
 export const lengthwise = (points: Point[]): Point => {
@@ -45,9 +44,7 @@ export const rowAreas = (mask: Mask): number[] =>
 /** Where the mask ends below each `u` of the way from one column to another. */
 export const lowerEdge = (mask: Mask, from: number, to: number): ((u: number) => number) => {
   const holds = isInside(mask);
-  const gaps = evenly(21, (u) =>
-    march({ x: lerp(from, to, u), y: mask.height }, UP, mask.height, (x, y) => !holds(x, y)),
-  );
+  const gaps = evenly(21, (u) => marchTo({ x: lerp(from, to, u), y: mask.height }, UP, mask.height, holds));
   const steady = smoothSeries(dropSpikes(gaps, 1), 1.5);
   return (u) => mask.height - seriesAt(steady, u) - 1.5;
 };
@@ -80,7 +77,7 @@ export const stripAlong = (points: Point[], along: Point): Strip => {
 };
 
 /** The share that a strip fills of a band stretched round it. `along` is the direction that it runs in. */
-export const fullnessOf = (strip: Strip, along: Point): number => {
+export const convexityOf = (strip: Strip, along: Point): number => {
   const reaches = SIDES.map((side) => strip.map((span) => outward(side) * dot(span[side], across(along))));
   return mean(reaches.flat()) / mean(reaches.flatMap(tautOver));
 };

@@ -1,5 +1,6 @@
 import type { Colour } from "@penderie/core";
-import { clamp, evenly, lerp, mean } from "../../geometry/scalar";
+import { clamp, evenly, lerp } from "../../geometry/scalar";
+import { mixOf } from "../../image/colour";
 import { copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 
 /** The grey levels between which such cloth lies in a well exposed photo of a person. */
@@ -25,8 +26,7 @@ const usualColour = ({ data, width, height }: Raster): Rgb | null => {
     .map((at): Rgb => [data[at], data[at + 1], data[at + 2]])
     .sort((a, b) => luminance(...a) - luminance(...b));
   const middling = colours.slice(0.35 * colours.length, 0.65 * colours.length);
-  const channel = (at: number): number => clamp(mean(middling.map((colour) => colour[at])), 1, 254);
-  return middling.length > 0 ? [channel(0), channel(1), channel(2)] : null;
+  return middling.length > 0 ? (mixOf(middling).map((level) => clamp(level, 1, 254)) as Rgb) : null;
 };
 
 /**

@@ -5,7 +5,7 @@ import { profileAt } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { sampleMask } from "../../image/mask";
-import { bootTop, type Figure, type Leg, legShareAt, nearerLeg, realLegShare } from "../body/figure";
+import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt, realLegShare } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -79,9 +79,7 @@ export const legSkin = (
   const { figure, zoom } = scene;
   const { unit, levels, legs } = figure;
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
-  const [further, nearer] = [otherSide(nearerLeg(figure)), nearerLeg(figure)].map((side) =>
-    paintLeg(side, top, hems, scene),
-  );
+  const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, top, hems, scene));
   const shareOnLeg = (leg: Leg, point: Point): number => {
     const { t, outside, leeway } = placePastHem(leg, point, unit);
     // A real ankle that is wider than the painted one would start in a ledge.

@@ -18,7 +18,7 @@ const ADAPTING = 0.14;
 const FEW = 0.01;
 
 /** In levels: the largest difference between two pixels' channels. */
-export const colourGap = (these: Pixels, one: number, those: Pixels, other: number): number =>
+export const channelGap = (these: Pixels, one: number, those: Pixels, other: number): number =>
   Math.max(
     Math.abs(these[one * 4] - those[other * 4]),
     Math.abs(these[one * 4 + 1] - those[other * 4 + 1]),
@@ -38,7 +38,7 @@ export const oddnessAt = (picture: Raster, index: number, { reach, counts, share
   for (let y = Math.max(0, row - reach.height); y <= Math.min(height - 1, row + reach.height); y += stride) {
     for (let other = y * width + left; other <= y * width + right; other += stride) {
       if (!counts[other]) continue;
-      atGap[colourGap(data, index, data, other)]++;
+      atGap[channelGap(data, index, data, other)]++;
       asked++;
     }
   }
@@ -62,7 +62,7 @@ export const barrierFrom = (open: Mask, blocked: Mask, { width, data }: Raster):
       for (const way of ways) {
         const next = index + way;
         if (next < 0 || next >= barrier.length || barrier[next] <= height || blocked.data[next]) continue;
-        const change = Math.max(height, colourGap(data, next, usedTo, index));
+        const change = Math.max(height, channelGap(data, next, usedTo, index));
         if (change >= barrier[next]) continue;
         barrier[next] = change;
         waiting[change].push(next);

@@ -4,7 +4,7 @@ import { grow, shrink } from "../../../image/distance";
 import { type Mask, maskFrom } from "../../../image/mask";
 import { luminance, type Raster } from "../../../image/raster";
 import { type Layout, REACH, RIM, SPARED, TOUCHING } from "./layout";
-import { barrierFrom, colourGap, crispnessOf, meanAround, oddnessAt } from "./oddness";
+import { barrierFrom, channelGap, crispnessOf, meanAround, oddnessAt } from "./oddness";
 
 /** In units: how far to each side the background is compared with. */
 const SURROUNDINGS = 0.4;
@@ -46,7 +46,7 @@ const isSpared = ({ toFigure, toKept, unit }: Layout, index: number): boolean =>
 
 const colourLimits = ({ cells, open, reach, toCarried, toDoubted, unit }: Study): Float32Array => {
   const [ahead, last] = [STEP * (cells.width + 1), open.data.length - 1];
-  const changes = maskFrom(cells, (index) => colourGap(cells.data, index, cells.data, Math.min(last, index + ahead)));
+  const changes = maskFrom(cells, (index) => channelGap(cells.data, index, cells.data, Math.min(last, index + ahead)));
   return meanAround(changes, open, reach).map((usual, index) => {
     const isWorn = smoothStep(REACH.worn, REACH.carried, toCarried[index] / unit);
     const limit = lerp(limitOf("carried", usual), limitOf("worn", usual), isWorn);

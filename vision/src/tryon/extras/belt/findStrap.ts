@@ -3,11 +3,12 @@ import { distance, DOWN, type Point, scale, step, UP } from "../../../geometry/p
 import { evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
 import { smoothSeries } from "../../../geometry/series";
 import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
+import { colourGap } from "../../../image/colour";
 import { areaOf, isInside, type Mask } from "../../../image/mask";
 import { colourAt } from "../../../image/raster";
+import { pointsIn } from "../../../image/shapes";
 import type { Texture } from "../../draw/panel";
-import { colourGap } from "../colours";
-import { lengthwise, lowerEdge, pointsOf, stripAlong } from "../silhouette";
+import { lengthwise, lowerEdge, stripAlong } from "../silhouette";
 
 /** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width. */
 export type Strap = { photo: Patch; slimness: number };
@@ -25,7 +26,7 @@ const LEVEL = { aspect: 0.42, fill: 0.65 };
 const COLUMNS = 81;
 
 const laidStraight = (mask: Mask): Strap => {
-  const points = pointsOf(mask);
+  const points = pointsIn(mask);
   const strip = stripAlong(points, lengthwise(points));
   const outline = patchOf(strip);
   return {

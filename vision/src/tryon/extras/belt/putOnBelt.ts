@@ -1,17 +1,17 @@
 import { between } from "../../../geometry/point";
 import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
+import { meanColour, toneOf } from "../../../image/colour";
 import type { Rgb } from "../../../image/raster";
+import { pointsIn } from "../../../image/shapes";
 import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
 import type { Layer } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
 import { paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { meanColour, toneOf } from "../colours";
 import { isUnderOuter } from "../outer";
 import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
-import { pointsOf } from "../silhouette";
 import { findBuckle, findStrap, type Strap } from "./findStrap";
 
 /** In centimetres. */
@@ -42,7 +42,7 @@ const roundWaist =
     return photo(buckle + (buckle > 0.5 ? -fromBuckle : fromBuckle), v);
   };
 
-const beltTone = ({ mask, sketch }: Prop, from: number, to: number): Rgb => toneOf(sketch, pointsOf(mask), from, to);
+const beltTone = ({ mask, sketch }: Prop, from: number, to: number): Rgb => toneOf(sketch, pointsIn(mask), from, to);
 
 /** A strap that is much paler than its belt is only one stripe of it, or the backdrop along its edge. */
 const isMisread = ({ photo }: Strap, prop: Prop): boolean => {

@@ -1,4 +1,4 @@
-import { march } from "../../../geometry/path";
+import { marchTo } from "../../../geometry/path";
 import { DOWN } from "../../../geometry/point";
 import { lerp } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
@@ -14,7 +14,7 @@ const CHUNKY = 0.25;
 
 export const isBracelet = (mask: Mask): boolean => {
   const { width, height } = mask;
-  const isClosed = march({ x: width / 2, y: 0 }, DOWN, height, (x, y) => !isInside(mask)(x, y)) < 0.25 * height;
+  const isClosed = marchTo({ x: width / 2, y: 0 }, DOWN, height, isInside(mask)) < 0.25 * height;
   return isClosed && height < (areaOf(mask) > CHUNKY * width * height ? 1.05 : FLAT) * width;
 };
 

@@ -7,13 +7,13 @@ import { where } from "../../../image/area";
 import { grow } from "../../../image/distance";
 import { alphaOf } from "../../../image/mask";
 import { colourAt, luminance } from "../../../image/raster";
+import { pointsIn } from "../../../image/shapes";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
 import type { Panel } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { paintHand } from "../../wearer/swatch";
 import { centimetreOf, paint, type PutOn } from "../prop";
-import { pointsOf } from "../silhouette";
 import { findSwatch } from "../swatch";
 
 /** In centimetres. */
@@ -38,7 +38,7 @@ export const putOnGloves: PutOn = ({ mask, filled }, scene) => {
   const placed = SIDES.map((side) => {
     const hand = handOf(side, scene);
     const lightAt = (point: Point): number => luminance(...colourAt(hand, point));
-    const usualLight = median([1, ...pointsOf(alphaOf(hand)).map(lightAt)]);
+    const usualLight = median([1, ...pointsIn(alphaOf(hand)).map(lightAt)]);
     const panel: Panel = {
       source: boxPatch(findSwatch(mask)),
       target: (u, v) => scale(boxPatch(hand)(u, v), 1 / scene.zoom),

@@ -1,10 +1,11 @@
-import { across, step } from "../../../geometry/point";
+import { across, centreOf, step } from "../../../geometry/point";
 import { offCentre } from "../../../geometry/scalar";
 import { depthInside } from "../../../image/distance";
 import { maskFrom } from "../../../image/mask";
+import { pointsIn } from "../../../image/shapes";
 import type { Panel } from "../../draw/panel";
 import { centimetreOf, paint, type PutOn } from "../prop";
-import { centreOf, lengthwise, pointsOf } from "../silhouette";
+import { lengthwise } from "../silhouette";
 import { measureWrist } from "./wrist";
 
 /** In centimetres. */
@@ -14,11 +15,11 @@ const WATCH_CASE = 3.8;
 export const putOnWatch: PutOn = ({ mask, cutOut }, scene, { worn }) => {
   const wrist = measureWrist("right", worn, scene);
   const size = WATCH_CASE * centimetreOf(scene);
-  const points = pointsOf(mask);
+  const points = pointsIn(mask);
   const along = lengthwise(points);
   const depths = depthInside(mask).data;
   const deepest = depths.reduce((most, depth) => Math.max(most, depth));
-  const dial = centreOf(pointsOf(maskFrom(mask, (index) => Number(depths[index] >= 0.9 * deepest))));
+  const dial = centreOf(pointsIn(maskFrom(mask, (index) => Number(depths[index] >= 0.9 * deepest))));
   const caseWidth = 2.2 * deepest;
   const panel: Panel = {
     source: (u, v) =>

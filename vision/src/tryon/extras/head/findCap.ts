@@ -1,11 +1,12 @@
-import type { Point } from "../../../geometry/point";
+import { centreOf, type Point } from "../../../geometry/point";
 import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre } from "../../../geometry/scalar";
 import { type Patch, patchOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
-import { findEdge } from "../colours";
+import { pointsIn } from "../../../image/shapes";
 import type { Prop } from "../prop";
-import { centreOf, pointsOf, stripAlong, symmetryAbout } from "../silhouette";
+import { stripAlong, symmetryAbout } from "../silhouette";
 import { crownSpot, visorSpot } from "./capForm";
+import { findEdge } from "./findEdge";
 import { type HeadSpot, turnedBy } from "./skull";
 
 /** Where in its photo each place on a cap is, by the same measures as in capForm.ts. */
@@ -27,7 +28,7 @@ const RIM = 0.03;
 
 /** From above, its length is the line that mirrors it best, and the visor begins where the colour changes. */
 export const findCapFromAbove = ({ mask, sketch }: Prop): CapPhoto => {
-  const points = pointsOf(mask);
+  const points = pointsIn(mask);
   const some = points.filter((_, at) => at % 13 === 0);
   const headings = evenly(17, (t) => ({
     x: Math.sin(MOST_SLANT * offCentre(t)),
@@ -68,7 +69,7 @@ const cameraAt = ({ turn, tilt }: (typeof ANGLES)[number], { width, height }: Ma
 
 /** From the front or a side, its angle is the one that best explains its outline. */
 export const findCapByOutline = (mask: Mask): CapPhoto => {
-  const outline = soundOutline(pointsOf(mask), mask);
+  const outline = soundOutline(pointsIn(mask), mask);
   const fits = ANGLES.map((angle) =>
     soundOutline(FORM.map(cameraAt(angle, mask)), mask).reduce((sum, y, at) => sum - Math.abs(y - outline[at]), 0),
   );

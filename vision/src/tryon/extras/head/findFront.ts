@@ -1,10 +1,10 @@
-import { across, direction, dot, type Point, scale, step, subtract } from "../../../geometry/point";
+import { across, centreOf, direction, dot, type Point, scale, step, subtract } from "../../../geometry/point";
 import { extentOf, lerp, offCentre, quantile } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
 import { inverseOf, type Mask, maskFrom } from "../../../image/mask";
 import { findRegions, keepRegions } from "../../../image/regions";
-import { centreOf, pointsOf } from "../silhouette";
+import { pointsIn } from "../../../image/shapes";
 
 /** The front of a pair of glasses in its photo. `aspect` is its height over its width. */
 export type Front = { photo: Patch; aspect: number };
@@ -32,7 +32,7 @@ export const findFront = (mask: Mask): Front | null => {
 
   const [near, far] = regions
     .slice(0, 2)
-    .map(({ label }) => pointsOf(maskFrom(mask, (at) => Number(labels[at] === label))));
+    .map(({ label }) => pointsIn(maskFrom(mask, (at) => Number(labels[at] === label))));
   const middle = centreOf(near);
   const outward = direction(centreOf(far), middle);
   if (Math.abs(outward.y) > Math.sin(MOST_TILT)) return null;

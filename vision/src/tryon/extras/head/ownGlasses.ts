@@ -1,10 +1,10 @@
 import { scale, SIDES, subtract } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
+import { meanColour } from "../../../image/colour";
 import { sampleMask } from "../../../image/mask";
 import { luminance } from "../../../image/raster";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { meanColour } from "../colours";
 import { centimetreOf } from "../prop";
 import { paintOut } from "./paintOut";
 

@@ -3,14 +3,14 @@ import { scale } from "../../../geometry/point";
 import { lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
+import { toneOf } from "../../../image/colour";
 import { areaOf, isInside } from "../../../image/mask";
+import { pointsIn } from "../../../image/shapes";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawPanel, type Panel } from "../../draw/panel";
 import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { toneOf } from "../colours";
 import { centimetreOf, type Outcome } from "../prop";
-import { pointsOf } from "../silhouette";
 import { paintOut } from "./paintOut";
 import type { Skull } from "./skull";
 
@@ -23,7 +23,7 @@ const SCARF_SHARE = 0.05;
 
 /** Strands on both sides of the forehead, as dark as the person's hair is in shade. */
 const temples = (skull: Skull, scene: Scene): Layer[] => {
-  const hair = pointsOf(scene.parts.hair).map((point) => scale(point, scene.zoom));
+  const hair = pointsIn(scene.parts.hair).map((point) => scale(point, scene.zoom));
   if (hair.length < LEAST_HAIR * centimetreOf(scene) ** 2) return [];
   const [asideAt, upAt] = [(u: number) => offCentre(u) * skull.radius, (v: number) => lerp(9, -7, v)];
   const panel: Panel = {

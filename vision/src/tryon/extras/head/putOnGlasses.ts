@@ -1,9 +1,9 @@
 import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { colourGap, meanColour } from "../../../image/colour";
 import { depthInside } from "../../../image/distance";
 import { alphaOf } from "../../../image/mask";
 import { copyRaster, luminance } from "../../../image/raster";
 import type { Panel, Texture } from "../../draw/panel";
-import { colourGap, meanColour } from "../colours";
 import { paint, type Prop, type PutOn } from "../prop";
 import { findFront, type Front } from "./findFront";
 import { findOwnGlasses } from "./ownGlasses";

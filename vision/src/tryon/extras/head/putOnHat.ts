@@ -1,11 +1,10 @@
 import { noise } from "../../../geometry/noise";
 import { clamp, evenly, smoothStep } from "../../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../../geometry/series";
-import { where } from "../../../image/area";
+import { rowsOf, where } from "../../../image/area";
 import { isInside, type Mask } from "../../../image/mask";
 import type { Scene } from "../../scene";
 import type { Prop, PutOn } from "../prop";
-import { rowsOf } from "../rows";
 import { beanie } from "./beanie";
 import { beret } from "./beret";
 import { brimmedHat, hasSoftBrim } from "./brimmedHat";

@@ -2,14 +2,15 @@ import { lengthOf } from "../../../geometry/box";
 import { outward, SIDES } from "../../../geometry/point";
 import { indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, middleOf, widthOf } from "../../../geometry/strip";
+import { meanColour } from "../../../image/colour";
 import type { Mask } from "../../../image/mask";
+import { pointsIn } from "../../../image/shapes";
 import { type Layer, mergeLayers } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
 import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { meanColour } from "../colours";
 import { paint, type Prop, type PutOn } from "../prop";
-import { pointsOf, rowAreas, rowSpans } from "../silhouette";
+import { rowAreas, rowSpans } from "../silhouette";
 import { measureChest } from "./chest";
 
 /** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */
@@ -41,7 +42,7 @@ const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene):
   const metal = plain(
     meanColour(
       sketch,
-      pointsOf(mask).filter(({ y }) => y < top + 2),
+      pointsIn(mask).filter(({ y }) => y < top + 2),
     ),
   );
   const chains = SIDES.map((side): Panel => ({

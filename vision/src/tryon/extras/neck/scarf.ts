@@ -1,6 +1,6 @@
 import { lengthOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
-import { march } from "../../../geometry/path";
+import { march, marchTo } from "../../../geometry/path";
 import { distance, step } from "../../../geometry/point";
 import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
 import { type Patch, patchOf, smoothStrip } from "../../../geometry/strip";
@@ -18,11 +18,7 @@ const findLoop = (mask: Mask): Patch | null => {
   const [centre, reach, holds] = [{ x: mask.width / 2, y: mask.height / 2 }, lengthOf(mask), isInside(mask)];
   const spokes = evenly(25, (t) => {
     const heading = { x: -Math.sin(2 * Math.PI * t), y: -Math.cos(2 * Math.PI * t) };
-    const left = step(
-      centre,
-      heading,
-      march(centre, heading, reach, (x, y) => !holds(x, y)),
-    );
+    const left = step(centre, heading, marchTo(centre, heading, reach, holds));
     return { left, right: step(left, heading, march(left, heading, reach, holds)) };
   });
   const isLoop = spokes.every(({ left }) => distance(centre, left) > 1 && distance(centre, left) < reach / 2);

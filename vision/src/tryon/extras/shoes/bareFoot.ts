@@ -3,11 +3,11 @@ import { across, dot, outward, type Point } from "../../../geometry/point";
 import { arch, bell, evenly, extentOf, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, widthOf } from "../../../geometry/strip";
+import { meanColour } from "../../../image/colour";
+import { pointsIn } from "../../../image/shapes";
 import { LEG_REACH } from "../../body/skinShapes";
 import type { Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { meanColour } from "../colours";
-import { pointsOf } from "../silhouette";
 import type { Texel } from "../texture";
 import type { Fitting } from "./fitShoe";
 import { shinAt, shinShareAt } from "./shin";
@@ -35,7 +35,7 @@ export const footIn = (
     leg,
     evenly(7, (u) => ({ x: lerp(0.25, 0.75, u) * leg.width, y: (SHIN / LEG_REACH) * leg.height })),
   );
-  const points = pointsOf(outline);
+  const points = pointsIn(outline);
   const [heel, toe] = extentOf(points.map((point) => dot(point, heading)));
   const inwardOf = (point: Point): number => -outward(side) * dot(point, across(heading));
   const [outer, inner] = extentOf(points.filter((point) => dot(point, heading) > lerp(heel, toe, 0.8)).map(inwardOf));

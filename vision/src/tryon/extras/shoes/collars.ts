@@ -1,5 +1,5 @@
-import { march, pathAt } from "../../../geometry/path";
-import { between, bothSides, DOWN, otherSide, outward, type Side, SIDES, type Sides } from "../../../geometry/point";
+import { march, marchTo, pathAt } from "../../../geometry/path";
+import { between, bothSides, DOWN, otherSide, outward, type Side, type Sides, SIDES } from "../../../geometry/point";
 import { arch, bell, clamp, evenly, lerp, quantile, smoothStep } from "../../../geometry/scalar";
 import { seriesAt, smoothSeries, tautOver } from "../../../geometry/series";
 import { joinEdges, middleOf, type Patch, patchOf, type Span, widthOf } from "../../../geometry/strip";
@@ -7,7 +7,7 @@ import { type Area, where, without } from "../../../image/area";
 import { depthInside, shrink } from "../../../image/distance";
 import { alphaOf, isInside, sampleMask } from "../../../image/mask";
 import { spreadOpaque } from "../../../image/spread";
-import { bootTop } from "../../body/figure";
+import { bootTop, furtherLegFirst } from "../../body/figure";
 import { addGrain } from "../../draw/develop";
 import { fadeLayer } from "../../draw/layer";
 import { lift } from "../../draw/lift";
@@ -15,7 +15,7 @@ import { drawPanel, type Panel } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { keepOwnShoes } from "../../wearer/ownClothes";
 import { centimetreOf, type Outcome } from "../prop";
-import { behindNearerLeg, furtherFirst, shadeAnkle, shinAt } from "./shin";
+import { behindNearerLeg, shadeAnkle, shinAt } from "./shin";
 
 /** In centimetres: how far down a collar is built, how far it stands off the leg, and how far it dips in front. */
 const COLLAR = { depth: 8, ease: 0.3, dip: 1.2 };
@@ -31,7 +31,7 @@ const reachPast = (shin: Span, edge: Side, twin: Span, shoes: Area, cm: number):
   const toTwin = outward(edge) * (between(middleOf(shin), middleOf(twin)).x - middleOf(shin).x);
   const limit = Math.min(HEEL_REACH * cm, toTwin > 0 ? Math.max(0, toTwin - widthOf(shin) / 2) : Infinity);
   const from = { x: shin[edge].x + outward(edge) * limit, y: shin[edge].y };
-  return limit - march(from, { x: -outward(edge), y: 0 }, limit, (x, y) => !isInside(shoes)(x, y));
+  return limit - marchTo(from, { x: -outward(edge), y: 0 }, limit, isInside(shoes));
 };
 
 /** How many pixels above the ankle a shoe should close round the leg. Null where the photo shows skin going into it. */
@@ -118,7 +118,7 @@ export const completeOwnShoes = (hem: number, scene: Scene): Outcome => {
   const wasHidden = (x: number, y: number): number =>
     smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom)) *
     smoothStep(1.5 * TINTED, 0.5 * TINTED, sampleMask(depths, x - seen.left, y - seen.top) / (cm * zoom));
-  const placed = furtherFirst(scene).flatMap((side): Outcome["placed"] => {
+  const placed = furtherLegFirst(figure).flatMap((side): Outcome["placed"] => {
     const top = tops[side];
     const target = collarPatch(side, top, shoes, scene);
     const panel: Panel = {

@@ -1,7 +1,7 @@
 import { pathAt } from "../../../geometry/path";
-import { bothSides, otherSide, type Point, type Side, SIDES, type Sides } from "../../../geometry/point";
+import { bothSides, otherSide, type Point, type Side, type Sides, SIDES } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
-import { type Area, firm, unionOf, where } from "../../../image/area";
+import { type Area, firm, rowsOf, unionOf, where } from "../../../image/area";
 import { grow } from "../../../image/distance";
 import { areaOf, boundsOf } from "../../../image/mask";
 import { keepRegions } from "../../../image/regions";
@@ -10,7 +10,6 @@ import { lift } from "../../draw/lift";
 import { drawPanel } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
-import { rowsOf } from "../rows";
 import { completeOwnShoes } from "./collars";
 import { cutOf } from "./cut";
 import { plainShoe } from "./plainShoe";

@@ -1,11 +1,11 @@
 import { dot, type Point } from "../../../geometry/point";
+import { mixOf } from "../../../image/colour";
 import { depthInside } from "../../../image/distance";
-import { type Mask, maskFrom, sampleMask } from "../../../image/mask";
+import { type Mask, maskFrom, mirrorMask, sampleMask } from "../../../image/mask";
 import { colourAt, type Rgb } from "../../../image/raster";
 import { findRegions } from "../../../image/regions";
-import { mixOf } from "../colours";
+import { pointsIn } from "../../../image/shapes";
 import type { Prop } from "../prop";
-import { pointsOf } from "../silhouette";
 import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
 import { slantOf } from "./wearable";
@@ -25,7 +25,7 @@ const RIM = 4;
 /** The paler half of the rim round the toe, since the rest is its shadow. */
 const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]): Rgb => {
   const depths = depthInside(outline);
-  const rim = pointsOf(outline).filter(({ x, y }) => sampleMask(depths, x, y) < RIM);
+  const rim = pointsIn(outline).filter(({ x, y }) => sampleMask(depths, x, y) < RIM);
   const atToe = rim.sort((a, b) => dot(b, heading) - dot(a, heading)).slice(0, 1 + rim.length / 5);
   // The weakest channel counts, so that a trace of coloured floor is not taken for the sole.
   const palestFirst = atToe.map(colourIn).sort((a, b) => Math.min(...b) - Math.min(...a));
@@ -48,11 +48,10 @@ export const pictured = (shoe: Shoe, prop: Prop): Pictured => {
 
 export const mirrored = (shoe: Pictured): Pictured => {
   const { width } = shoe.outline;
-  const flipped = (mask: Mask): Mask => maskFrom(mask, (_, x, y) => mask.data[(y + 1) * width - 1 - x]);
   return {
     ...shoe,
-    outline: flipped(shoe.outline),
-    lining: flipped(shoe.lining),
+    outline: mirrorMask(shoe.outline),
+    lining: mirrorMask(shoe.lining),
     heading: { x: -shoe.heading.x, y: shoe.heading.y },
     slant: -shoe.slant,
     colourIn: ({ x, y }) => shoe.colourIn({ x: width - x, y }),

@@ -16,7 +16,7 @@ const OUTLINE: Profile = [[2, 0], [6, 11], [20, 20], [65, 23], [100, 27], [120, 
 const LINING: Profile = [[6, 0], [20, 16], [60, 18.5], [86, 19], [97, 14], [103, 0]];
 
 /** `shift` moves it aside at the heel, and less so toward the toe. */
-const within = (halfWidths: Profile, shift = 0): Mask =>
+const shapeOf = (halfWidths: Profile, shift = 0): Mask =>
   blur(
     maskFrom(SIZE, (_, x, y) =>
       clamp(profileAt(halfWidths, y) - Math.abs(x + 0.5 - SIZE.width / 2 - shift * (1 - y / SIZE.height))),
@@ -26,8 +26,8 @@ const within = (halfWidths: Profile, shift = 0): Mask =>
 
 /** A black leather flat seen from above, with creases over the toes. `light` runs from -1 on the left to 1. */
 export const plainShoe = (light: number, turn: number): Pictured => ({
-  outline: within(OUTLINE),
-  lining: within(LINING, SIDE_SEEN * turn),
+  outline: shapeOf(OUTLINE),
+  lining: shapeOf(LINING, SIDE_SEEN * turn),
   heading: DOWN,
   slant: turn / 2,
   density: 1,

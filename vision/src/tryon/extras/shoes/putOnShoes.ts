@@ -1,7 +1,8 @@
-import { across, dot, outward, subtract } from "../../../geometry/point";
+import { across, centreOf, dot, outward, subtract } from "../../../geometry/point";
 import { indexOfLargest } from "../../../geometry/scalar";
+import { pointsIn } from "../../../image/shapes";
 import type { PutOn } from "../prop";
-import { centreOf, fullnessOf, pointsOf, stripAlong } from "../silhouette";
+import { convexityOf, stripAlong } from "../silhouette";
 import { cutOf } from "./cut";
 import { mirrored, type Pictured, pictured } from "./pictured";
 import type { Stance } from "./stance";
@@ -15,9 +16,9 @@ const LIKING = { turnedOut: 0.15, ownFoot: 0.08 };
 
 /** Best is a shoe that faces the camera and that the other does not hide: the larger, lower and fuller one. */
 const meritOf = ({ outline, heading, slant }: Pictured): number => {
-  const points = pointsOf(outline);
-  const fullness = fullnessOf(stripAlong(points, heading), heading);
-  return (points.length * (outline.height + centreOf(points).y) * fullness ** 4) / (1 + Math.abs(slant));
+  const points = pointsIn(outline);
+  const convexity = convexityOf(stripAlong(points, heading), heading);
+  return (points.length * (outline.height + centreOf(points).y) * convexity ** 4) / (1 + Math.abs(slant));
 };
 
 /** `foot` is -1 for a shoe that is made for the foot on the picture's left, and 1 for the other. */
@@ -25,7 +26,7 @@ type Choice = { shoe: Pictured; foot: number };
 
 /** The shoes that show best, and then their mirror images. */
 const choicesAmong = (shoes: Pictured[]): Choice[] => {
-  const middles = shoes.map(({ outline }) => centreOf(pointsOf(outline)));
+  const middles = shoes.map(({ outline }) => centreOf(pointsIn(outline)));
   const merits = shoes.map(meritOf);
   const best = shoes
     .map((shoe, at) => ({

@@ -1,5 +1,5 @@
 import { nearestOnSegment, pathAt } from "../../../geometry/path";
-import { between, bothSides, otherSide, outward, type Side } from "../../../geometry/point";
+import { between, bothSides, outward, type Side } from "../../../geometry/point";
 import { arch, clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { seriesAt } from "../../../geometry/series";
 import type { Span } from "../../../geometry/strip";
@@ -50,5 +50,3 @@ export const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scen
     return smoothStep(-1.5, 0, gap - seriesAt(radii, lerp(0.75, 1, t)));
   });
 };
-
-export const furtherFirst = ({ figure }: Scene): Side[] => [otherSide(nearerLeg(figure)), nearerLeg(figure)];

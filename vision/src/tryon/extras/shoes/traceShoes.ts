@@ -1,12 +1,12 @@
 import { padBox } from "../../../geometry/box";
-import { direction, type Point } from "../../../geometry/point";
+import { centreOf, direction, type Point } from "../../../geometry/point";
 import { evenly, lerp, quantile, smoothStep } from "../../../geometry/scalar";
 import { blur } from "../../../image/blur";
 import { depthInside, distanceOutside, grow, shrink } from "../../../image/distance";
 import { areaOf, type Mask, maskFrom, placeMask, resizeMask, sampleMask } from "../../../image/mask";
-import { findRegions, keepRegions } from "../../../image/regions";
+import { keepRegions, partsOf } from "../../../image/regions";
+import { pointsIn } from "../../../image/shapes";
 import { SKETCH_SIDE } from "../prop";
-import { centreOf, pointsOf } from "../silhouette";
 
 /** Each is stretched over the square round a sticker. */
 type ShoeMaps = {
@@ -42,11 +42,8 @@ const slimnessOf = (shoe: Mask): number => areaOf(shoe) / (2 * quantile(depthIns
 /** Peels the photo until it falls into two shoes. One that never does holds a lone shoe. */
 const findCores = (whole: Mask, core: Mask, along: Mask): Mask[] => {
   for (const peeled of evenly(9, (t) => lerp(0.15, 0.92, t))) {
-    const { regions, labels } = findRegions(maskFrom(whole, (at) => Number(whole.data[at] * core.data[at] > peeled)));
-    const cores = regions
-      .filter(({ area }) => area > LEAST_CORE)
-      .map(({ label }) => maskFrom(whole, (index) => Number(labels[index] === label)))
-      .filter((each) => lengthShown(each, along) > SHOWN.some);
+    const inner = maskFrom(whole, (at) => Number(whole.data[at] * core.data[at] > peeled));
+    const cores = partsOf(inner, LEAST_CORE).filter((each) => lengthShown(each, along) > SHOWN.some);
     if (cores.length > 1) return cores;
   }
   return [whole];
@@ -82,7 +79,7 @@ export const traceShoes = (maps: ShoeMaps): Shoe[] => {
     .filter((outline) => lengthShown(outline, along) > SHOWN.whole)
     .filter((outline) => gaps.length > 1 || slimnessOf(outline) > LEAST_SLIMNESS)
     .map((outline) => {
-      const points = pointsOf(outline);
+      const points = pointsIn(outline);
       const shares = points.map(({ x, y }) => sampleMask(along, x, y));
       const [heel, toe] = [quantile(shares, 0.25), quantile(shares, 0.75)];
       const ends = [points.filter((_, at) => shares[at] <= heel), points.filter((_, at) => shares[at] >= toe)];

@@ -3,7 +3,8 @@ import { across, add, dot, DOWN, type Point, scale } from "../../../geometry/poi
 import { clamp, extentOf, lerp, quantile } from "../../../geometry/scalar";
 import { boxPatch, type Patch, smoothStrip, type Span, spanAt } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
-import { pointsOf, stripAlong } from "../silhouette";
+import { pointsIn } from "../../../image/shapes";
+import { stripAlong } from "../silhouette";
 import type { Cut } from "./cut";
 import type { Pictured } from "./pictured";
 
@@ -28,7 +29,7 @@ export const setUpright = (
   { front }: Cut,
 ): Upright => {
   const down = add(scale(heading, Math.cos(turn)), scale(across(heading), -Math.sin(turn)));
-  const [right, inSketch, isLining] = [across(down), pointsOf(outline), isInside(lining)];
+  const [right, inSketch, isLining] = [across(down), pointsIn(outline), isInside(lining)];
   const points = inSketch.map((point) => ({ x: dot(point, right), y: dot(point, down) }));
   const [[first, last], [top, toe]] = [extentOf(points.map(({ x }) => x)), extentOf(points.map(({ y }) => y))];
   const rows = smoothStrip(stripAlong(points, DOWN), 3);

@@ -1,21 +1,20 @@
 import type { Point } from "../../../geometry/point";
 import { lerp, offCentre, smoothStep } from "../../../geometry/scalar";
-import { type Area, nearnessTo, where } from "../../../image/area";
+import { type Area, nearnessTo, rowsOf, where } from "../../../image/area";
 import { sampleMask } from "../../../image/mask";
-import { nearerLeg } from "../../body/figure";
+import { furtherLegFirst, nearerLeg } from "../../body/figure";
 import { addGrain } from "../../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawSolids, paintSolids, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf, flat, type Outcome } from "../prop";
-import { rowsOf } from "../rows";
 import { type Texel, textureWithin } from "../texture";
 import { ankleInto, footIn } from "./bareFoot";
 import type { Cut } from "./cut";
 import { fitShoe, type Fitting } from "./fitShoe";
 import { floorShadow } from "./floorShadow";
 import type { Pictured } from "./pictured";
-import { behindNearerLeg, furtherFirst } from "./shin";
+import { behindNearerLeg } from "./shin";
 import { findStance, type Stance } from "./stance";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
@@ -109,7 +108,7 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outco
 };
 
 export const wearShoes = (shoeFor: (stance: Stance) => Pictured, cut: Cut, scene: Scene): Outcome => {
-  const stances = furtherFirst(scene).map((side) => findStance(side, cut, scene));
+  const stances = furtherLegFirst(scene.figure).map((side) => findStance(side, cut, scene));
   return {
     placed: stances.flatMap((stance) => wearShoe(shoeFor(stance), cut, stance, scene)),
     hides: [oldFeet(scene)],

@@ -1,9 +1,10 @@
 import type { Kind } from "@penderie/core";
 import { clamp, mean } from "../../../geometry/scalar";
 import { sampleMask } from "../../../image/mask";
+import { pointsIn } from "../../../image/shapes";
 import type { View } from "../../../types";
 import type { Extra, ExtraAnalysis } from "../extras";
-import { fullnessOf, pointsOf, stripAlong } from "../silhouette";
+import { convexityOf, stripAlong } from "../silhouette";
 import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
 
@@ -12,7 +13,7 @@ const FROM_ABOVE = { slant: 0.3, lying: 0.9 };
 /** At most so many radians from the camera, with at least this share of lining. */
 const THREE_QUARTERS = { slant: { open: 0.7, tongue: 1.05, shaft: 1.05 }, lining: 0.03 };
 /** An outline that is more hollow has a heel, or part of the other shoe, standing out of it. */
-const LEAST_FULLNESS = { boots: 0.9, others: 0.94 };
+const LEAST_CONVEXITY = { boots: 0.9, others: 0.94 };
 
 /** How many radians a shoe is turned from the camera toward the picture's right, and so how much of its side shows. */
 export const slantOf = ({ heading }: Shoe, view: View): number => {
@@ -24,12 +25,12 @@ export const slantOf = ({ heading }: Shoe, view: View): number => {
 /** Whether a shoe was seen from three quarters and above, where its opening shows and no heel stands out. */
 const showsItsTop = (shoe: Shoe, kind: Kind): boolean => {
   const { outline, lining, heading } = shoe;
-  const points = pointsOf(outline);
+  const points = pointsIn(outline);
   return (
     kind !== "heels" &&
     Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant[cutOf(kind).front] &&
     mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining &&
-    fullnessOf(stripAlong(points, heading), heading) > LEAST_FULLNESS[kind === "boots" ? kind : "others"]
+    convexityOf(stripAlong(points, heading), heading) > LEAST_CONVEXITY[kind === "boots" ? kind : "others"]
   );
 };
 

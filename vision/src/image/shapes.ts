@@ -1,8 +1,7 @@
 import type { Point } from "../geometry/point";
 import { tautOver } from "../geometry/series";
-import { where } from "../image/area";
-import { areaOf, boundsOf, createMask, type Mask, maskFrom, rowOf } from "../image/mask";
-import { findRegions } from "../image/regions";
+import { within } from "./area";
+import { areaOf, boundsOf, createMask, type Mask, pixelCentre, rowOf } from "./mask";
 
 const isSet = (value: number): boolean => value > 0.5;
 
@@ -11,20 +10,18 @@ export const sizeOf = (mask: Mask): number => Math.sqrt(areaOf(mask));
 
 export const topOf = (mask: Mask): number => boundsOf(mask)?.top ?? 0;
 
-export const within = (mask: Mask, limit: Mask): Mask => where(mask, (_x, _y, index) => limit.data[index]);
-
 /** How much of the mask lies within the other, from 0 to 1. */
 export const shareOf = (mask: Mask, other: Mask): number => areaOf(within(mask, other)) / areaOf(mask);
 
-export const pointsIn = ({ width, data }: Mask): Point[] => {
-  const points = [];
-  for (let index = 0; index < data.length; index++) {
-    if (isSet(data[index])) points.push({ x: (index % width) + 0.5, y: Math.floor(index / width) + 0.5 });
-  }
-  return points;
+export const indicesIn = ({ data }: Mask): number[] => {
+  const indices: number[] = [];
+  for (let index = 0; index < data.length; index++) if (isSet(data[index])) indices.push(index);
+  return indices;
 };
 
-export const centreOf = ({ width, data }: Mask): Point => {
+export const pointsIn = (mask: Mask): Point[] => indicesIn(mask).map((index) => pixelCentre(mask, index));
+
+export const centreOfMass = ({ width, data }: Mask): Point => {
   let [across, down, area] = [0, 0, 0];
   for (let index = 0; index < data.length; index++) {
     if (!data[index]) continue;
@@ -45,12 +42,4 @@ export const hullOf = (mask: Mask): Mask => {
     rowOf(hull, top + y).fill(1, Math.round(-start), Math.round(ends[y])),
   );
   return hull;
-};
-
-/** Each connected part of at least that many pixels, as a mask of its own. */
-export const partsOf = (mask: Mask, leastArea: number): Mask[] => {
-  const { regions, labels } = findRegions(mask);
-  return regions
-    .filter(({ area }) => area >= leastArea)
-    .map(({ label }) => maskFrom(mask, (index) => Number(labels[index] === label)));
 };

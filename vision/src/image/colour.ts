@@ -1,0 +1,39 @@
+import type { Point } from "../geometry/point";
+import { lerp, mean, quantile } from "../geometry/scalar";
+import { colourAt, luminance, type Raster, type Rgb } from "./raster";
+
+export const blendColours = (from: Rgb, to: Rgb, share: number): Rgb =>
+  from.map((level, channel) => lerp(level, to[channel], share)) as Rgb;
+
+export const mixOf = (colours: Rgb[]): Rgb => {
+  const channel = (at: number): number => mean(colours.map((colour) => colour[at]));
+  return [channel(0), channel(1), channel(2)];
+};
+
+export const meanColour = (picture: Raster, points: Point[]): Rgb =>
+  mixOf(points.map((point) => colourAt(picture, point)));
+
+/** The mean colour of the chosen pixels whose brightness ranks between two shares. */
+export const colourBetween = (photo: Raster, indices: number[], low: number, high: number): Rgb => {
+  const colours = indices.map((index): Rgb => [
+    photo.data[index * 4],
+    photo.data[index * 4 + 1],
+    photo.data[index * 4 + 2],
+  ]);
+  const brightness = colours.map((colour) => luminance(...colour));
+  const [darkest, brightest] = [quantile(brightness, low), quantile(brightness, high)];
+  const band = colours.filter((_, at) => brightness[at] > darkest - 0.5 && brightness[at] < brightest + 0.5);
+  return mixOf(band);
+};
+
+/** The mean colour of some points, between two shares of the way from the darkest to the lightest. */
+export const toneOf = (picture: Raster, points: Point[], from: number, to: number): Rgb =>
+  colourBetween(
+    picture,
+    points.map(({ x, y }) => Math.floor(y) * picture.width + Math.floor(x)),
+    from,
+    to,
+  );
+
+export const colourGap = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
+  Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
