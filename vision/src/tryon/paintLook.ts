@@ -1,6 +1,6 @@
 import { pathAt } from "../geometry/path";
 import { bothSides, SIDES } from "../geometry/point";
-import { type Area, firm, unionOf, without } from "../image/area";
+import { type Area, unionOf, without } from "../image/area";
 import type { Raster } from "../image/raster";
 import { possibly } from "./body/emptyView";
 import { type ClothPanel, drawCloth } from "./cloth/draped";
@@ -16,7 +16,9 @@ import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin, offBareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
-import { keepCarriedBags, keepOwnLower, keepOwnShoes, keepOwnUpper } from "./wearer/ownClothes";
+import { keepCarriedBags, keepHeldBags, keepOwnShoes } from "./wearer/ownClothes";
+import { keepOwnLower, withinOwnOutline } from "./wearer/ownLower";
+import { keepOwnUpper } from "./wearer/ownUpper";
 
 const SHADOWS = {
   cloth: { strength: 0.55, lift: 0.028 },
@@ -54,7 +56,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   const ownLower = has("bottom") ? null : keepOwnLower(scene);
   const ownUpper = has("top") ? null : keepOwnUpper(worn, scene);
   // Behind a bag lies more of the old clothes than could be made up, so while any of them stay, it stays.
-  const bags = ownUpper?.arms ? [firm(parts.bag)] : ownLower ? [keepCarriedBags(scene)] : [];
+  const bags = ownUpper?.arms ? [keepHeldBags(ownUpper.area, scene)] : ownLower ? [keepCarriedBags(scene)] : [];
   const kept = unionOf(head, shoes, ...bags, ...[ownLower, ownUpper].flatMap((own) => own?.area ?? []));
   const skin = bareSkin(bared, without(without(parts.whole, unhidden(parts.skin)), kept), scene);
 
@@ -68,7 +70,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
   // A hand that is lifted across the body lies on the other arm.
   const lowerHandFirst = SIDES.toSorted((a, b) => pathAt(figure.arms[b].axis, 1).y - pathAt(figure.arms[a].axis, 1).y);
   const arms = lowerHandFirst.map((side) => {
-    const arm = ownUpper?.arms ? [ownUpper.arms[side]] : skin.arms[side].draw();
+    const arm = ownUpper?.arms ? [ownUpper.arms[side].draw(cloth)] : skin.arms[side].draw();
     const grip = extras.grips.find((each) => each.side === side);
     return stackArm(side, grip ? arm.map((part) => closeHand(part, grip, scene)) : arm, worn, cloth, scene);
   });
@@ -80,7 +82,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...worn.toReversed().flatMap(({ back }) => back.map((panel) => ({ layer: drawCloth([panel], scene) }))),
     { layer: skin.trunk },
     ...arms.flatMap(({ behind }) => behind),
-    ...skin.legs,
+    ...(ownLower ? withinOwnOutline(skin.legs, ownLower, scene) : skin.legs),
     { layer: lift(shoes, scene) },
     ...extrasAt("feet"),
     ...underOuter.map((layer) => ({ layer, shadow: SHADOWS.cloth })),
