@@ -1,13 +1,13 @@
-import { type Box, clipBox, lengthOf, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf } from "../geometry/box";
 import { middleOf, type Span, widthOf } from "../geometry/strip";
-import { boundsOf, type Mask } from "../image/mask";
+import { boundsOrWhole, type Mask } from "../image/mask";
 import { createRaster, cropRaster, type Raster, resizeRaster } from "../image/raster";
 
 // The head knows these two frames alone: training/anatomy/views.py draws the same ones.
 
 /** All of the cloth. A long piece is half stretched and half padded to a square. */
 export const wholeFrame = (cloth: Mask): Box => {
-  const bounds = boundsOf(cloth) ?? wholeOf(cloth);
+  const bounds = boundsOrWhole(cloth);
   const longest = lengthOf(bounds);
   const [width, height] = [bounds.width, bounds.height].map((side) => Math.ceil(1.08 * Math.sqrt(side * longest)));
   return {

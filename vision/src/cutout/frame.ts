@@ -1,6 +1,6 @@
-import { type Box, clipBox, lengthOf, wholeOf } from "../geometry/box";
+import { type Box, clipBox, lengthOf } from "../geometry/box";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
-import { boundsOf } from "../image/mask";
+import { boundsOrWhole } from "../image/mask";
 import type { Raster } from "../image/raster";
 import { fitWithin, type Photo, viewOf } from "./photo";
 import { DIFFERENCE } from "./plainBackdrop";
@@ -52,6 +52,6 @@ export const extentOf = (view: Raster, subject: Box): Box => {
 export const frameAround = async (photo: Photo, { box, garment }: Cut, widest: Box): Promise<Box> => {
   const frame = clipBox(widest, photo);
   const view = await viewOf(photo, frame, fitWithin(frame, VIEW_LENGTH));
-  const subject = boxInMask(boxInPhoto(boundsOf(garment) ?? wholeOf(garment), garment, box), view, frame);
+  const subject = boxInMask(boxInPhoto(boundsOrWhole(garment), garment, box), view, frame);
   return clipBox(boxInPhoto(extentOf(view, clipBox(subject, view)), view, frame), photo);
 };

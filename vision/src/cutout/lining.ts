@@ -2,7 +2,7 @@ import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
 import { lerp, median, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
-import { boundsOf, type Mask, maskFrom, sampleMask } from "../image/mask";
+import { boundsOf, boundsOrWhole, type Mask, maskFrom, sampleMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 import { findRegions } from "../image/regions";
 
@@ -23,7 +23,7 @@ const OPENING = { length: 0.25, width: 0.06, slimness: 1.2, filled: 0.4 };
 
 /** A stored mask marks all that was painted alike. Of that, a lining is what runs down the middle from the collar. */
 export const liningAmong = (painted: Mask, garment: Mask): Mask => {
-  const piece = boundsOf(garment) ?? wholeOf(garment);
+  const piece = boundsOrWhole(garment);
   const { regions, labels } = findRegions(painted);
   const front = regions.find(
     ({ box, area }) =>

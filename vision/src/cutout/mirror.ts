@@ -3,7 +3,7 @@ import type { Point } from "../geometry/point";
 import { bell, evenly, offCentre } from "../geometry/scalar";
 import { where } from "../image/area";
 import { depthInside, distanceOutside } from "../image/distance";
-import { boundsOf, cropMask, type Mask, sampleMask } from "../image/mask";
+import { boundsOrWhole, cropMask, type Mask, sampleMask } from "../image/mask";
 import { centreOfMass, pointsIn, sizeOf } from "../image/shapes";
 
 /** Takes a point of a garment to the same place on its other side. */
@@ -24,7 +24,7 @@ const MOST_COST = 0.33;
 
 /** The middle of the cloth in the rows of a place, which an elbow further down does not shift. */
 export const middleBeside = (place: Mask, cloth: Mask): number => {
-  const { top, height } = boundsOf(place) ?? wholeOf(place);
+  const { top, height } = boundsOrWhole(place);
   return centreOfMass(cropMask(cloth, { ...wholeOf(cloth), top, height })).x;
 };
 

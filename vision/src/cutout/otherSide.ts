@@ -4,7 +4,7 @@ import type { Point } from "../geometry/point";
 import { clamp, lerp, mean, smoothStep } from "../geometry/scalar";
 import { where, without } from "../image/area";
 import { distanceOutside, grow, shrink } from "../image/distance";
-import { areaOf, boundsOf, createMask, type Mask, maskFrom, resizeMask, sampleMask } from "../image/mask";
+import { areaOf, boundsOrWhole, createMask, type Mask, maskFrom, resizeMask, sampleMask } from "../image/mask";
 import { colourAt, luminance, type Raster, type Rgb } from "../image/raster";
 import { partsOf } from "../image/regions";
 import { pointsIn, sizeOf } from "../image/shapes";
@@ -43,7 +43,7 @@ const copyTwin = (picture: Raster, garment: Mask, hidden: Mask, place: Mask, mir
   if (rim.length === 0 || Math.abs(own - twin) > MOST_DIFFERENCE) return createMask(place);
   const gain = clamp((own + 1) / (twin + 1), GAIN.least, GAIN.most);
 
-  const box = clipBox(boxInPhoto(boundsOf(share, 0) ?? wholeOf(share), share, wholeOf(picture)), picture);
+  const box = clipBox(boxInPhoto(boundsOrWhole(share, 0), share, wholeOf(picture)), picture);
   for (let y = box.top; y < box.top + box.height; y++) {
     for (let x = box.left, at = (y * picture.width + x) * 4; x < box.left + box.width; x++, at += 4) {
       const [across, down] = [(x + 0.5) / scaleX, (y + 0.5) / scaleY];

@@ -143,6 +143,8 @@ export const boundsOf = ({ width, height, data }: Mask | Raster, threshold = 0.5
   return { left, top, width: right - left, height: bottom - top };
 };
 
+export const boundsOrWhole = (mask: Mask, threshold?: number): Box => boundsOf(mask, threshold) ?? wholeOf(mask);
+
 export const isInside =
   (mask: Mask) =>
   (x: number, y: number): boolean =>

@@ -24,6 +24,8 @@ export const colourAt = ({ width, height, data }: Raster, { x, y }: Point): Rgb 
   return [data[at], data[at + 1], data[at + 2]];
 };
 
+export const luminanceAt = (raster: Raster, point: Point): number => luminance(...colourAt(raster, point));
+
 export const isOpaqueAt = ({ width, height, data }: Raster, x: number, y: number): boolean =>
   x >= 0 && y >= 0 && x < width && y < height && data[(Math.floor(y) * width + Math.floor(x)) * 4 + 3] > 127;
 

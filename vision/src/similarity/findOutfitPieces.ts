@@ -7,7 +7,7 @@ import { trim } from "../cutout/sticker";
 import { describeSticker } from "../garment/describe";
 import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
-import { boundsOf, cropMask } from "../image/mask";
+import { boundsOrWhole, cropMask } from "../image/mask";
 import { cropRaster, type Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { findWornPieces } from "../person/wornPieces";
@@ -30,7 +30,7 @@ const piecesLaidOut = async (models: Models, photo: Photo, view: Raster): Promis
   if (findItems(seen).length === 0) return [];
   const pieces: SeenPiece[] = [];
   for (const mask of await splitFlatLay(models, view, seen.garment)) {
-    const bounds = clipBox(padBox(boundsOf(mask) ?? wholeOf(mask), FRINGE), mask);
+    const bounds = clipBox(padBox(boundsOrWhole(mask), FRINGE), mask);
     const picture = cropRaster(view, clipBox(boxInPhoto(bounds, mask, wholeOf(view)), view));
     const sticker = trim(liftOut(picture, cropMask(mask, bounds)));
     if (!sticker) continue;

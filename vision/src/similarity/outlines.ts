@@ -1,9 +1,9 @@
 import type { Outline } from "../garment/squares";
-import { boxAround, clipBox, scaleSize, wholeOf } from "../geometry/box";
+import { boxAround, clipBox, scaleSize } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
 import { evenly, indexOfLargest, lerp } from "../geometry/scalar";
 import { unionOf } from "../image/area";
-import { boundsOf, cropMask, maskFrom, reframeMask } from "../image/mask";
+import { boundsOrWhole, cropMask, maskFrom, reframeMask } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 
 /** As shares of a dress's length: where the hem of a top can lie, and how many such places are tried. */
@@ -41,7 +41,7 @@ export const divideOutline = async (photo: Raster, whole: Outline): Promise<Outl
   const waist = await findWaist(photo, whole);
   return [true, false].map((isUpper) => {
     const half = maskFrom(whole.mask, (index, _, y) => (y <= waist === isUpper ? whole.mask.data[index] : 0));
-    const bounds = boundsOf(half) ?? wholeOf(half);
+    const bounds = boundsOrWhole(half);
     return { box: boxInPhoto(bounds, half, whole.box), mask: cropMask(half, bounds) };
   });
 };

@@ -1,6 +1,5 @@
-import { wholeOf } from "../../geometry/box";
 import { arch } from "../../geometry/scalar";
-import { boundsOf, createMask, type Mask, maskFrom, rowOf } from "../../image/mask";
+import { boundsOrWhole, createMask, type Mask, maskFrom, rowOf } from "../../image/mask";
 import { centreOfMass } from "../../image/shapes";
 
 /** The columns between a jacket's two halves in one row. */
@@ -27,7 +26,7 @@ const gapNear = (x: number, cloth: Float32Array, reach: number): Gap | undefined
 
 /** Where a jacket would show its lining: between its halves, from the collar to where they meet or one of them ends. */
 export const openFrontOf = (jacket: Mask): Mask => {
-  const { top, width, height } = boundsOf(jacket) ?? wholeOf(jacket);
+  const { top, width, height } = boundsOrWhole(jacket);
   const middle = centreOfMass(jacket).x;
   const openings: { top: number; rows: Gap[] }[] = [];
   let above: Gap | undefined;

@@ -1,7 +1,7 @@
 import { between } from "../../geometry/point";
 import { evenly, lerp, quantile } from "../../geometry/scalar";
 import { isInside } from "../../image/mask";
-import { colourAt, luminance, type Raster, type Rgb } from "../../image/raster";
+import { luminance, luminanceAt, type Raster, type Rgb } from "../../image/raster";
 import { isSkinOrShoe } from "./ankles";
 import { type Leg, limbSpanAt } from "./figure";
 import type { BodyParts } from "./frame";
@@ -23,7 +23,7 @@ export const belowHemShade = (view: Raster, parts: BodyParts, tone: Rgb, leg: Le
     const t = lerp(realFrom, shodFrom, 0.98 * share);
     const { left, right } = limbSpanAt(leg, t);
     const probes = evenly(7, (u) => between(left, right, lerp(0.2, 0.8, u)));
-    const levels = probes.map((probe) => luminance(...colourAt(view, probe)));
+    const levels = probes.map((probe) => luminanceAt(view, probe));
     return { t, light: quantile(levels, 0.35), isWhole: probes.every(({ x, y }) => isLeg(x, y) || !isPerson(x, y)) };
   });
   // If no row is whole, only the last is left.

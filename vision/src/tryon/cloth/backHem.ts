@@ -1,7 +1,7 @@
 import type { Point } from "../../geometry/point";
 import { arch, evenly, lerp, mean, median, quantile } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { colourAt, luminance } from "../../image/raster";
+import { luminanceAt } from "../../image/raster";
 import type { Texture } from "../draw/panel";
 
 /** In widths of the leg: the least and the most of the back that is looked for, and how far apart an edge is measured. */
@@ -23,7 +23,7 @@ export const backHemDepth = (
   { raster, density }: Texture,
 ): ((inward: number) => number) => {
   const lightAt = ({ x, y }: Point, above: number): number =>
-    luminance(...colourAt(raster, { x: x * density, y: (y - above * width) * density }));
+    luminanceAt(raster, { x: x * density, y: (y - above * width) * density });
   const places = evenly(COLUMNS, (share) => lerp(0.25, 0.8, share));
   const steps = places
     .map(bottom)

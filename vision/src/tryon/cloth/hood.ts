@@ -24,7 +24,7 @@ import {
   spanOf,
   widthOf,
 } from "../../geometry/strip";
-import { colourAt, luminance } from "../../image/raster";
+import { luminanceAt } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";
@@ -84,7 +84,7 @@ const raisedHood = ({ anatomy, silhouette, size, bolt }: Clothing<UpperAnatomy>)
   const whole = patchOf(smoothStrip([...rows.slice(0, -1), neck], 2));
   // A hood that fell to one side shows its lining there, so the half that is more like the body serves for both.
   const toneOf = (patch: Patch): number =>
-    mean(evenly(25, (t) => luminance(...colourAt(bolt.raster, scale(patch(toAndFro(5 * t), t), bolt.density)))));
+    mean(evenly(25, (t) => luminanceAt(bolt.raster, scale(patch(toAndFro(5 * t), t), bolt.density))));
   const body = toneOf(patchOf([anatomy.shoulder, armpit]));
   const halves = SIDES.map(
     (side): Patch =>

@@ -2,7 +2,7 @@ import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { arch, clamp, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { colourAt, luminance, type Raster } from "../../image/raster";
+import { luminanceAt, type Raster } from "../../image/raster";
 import { FLARE } from "./evenLight";
 import { sidesAt } from "./torso";
 
@@ -19,7 +19,7 @@ export const findFastening = (raster: Raster, anatomy: UpperAnatomy): ((y: numbe
     x: middleOf(sidesAt(anatomy, y)).x,
     y,
   }));
-  const levelAt = (x: number, y: number): number => Math.log(luminance(...colourAt(raster, { x, y })) + FLARE);
+  const levelAt = (x: number, y: number): number => Math.log(luminanceAt(raster, { x, y }) + FLARE);
   const contrasts = rows
     .map(({ x, y }) =>
       evenly(81, (t) => x + lerp(-1, 1, t) * FARTHEST * chest).map((at) =>

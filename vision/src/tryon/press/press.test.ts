@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { expect, it } from "vitest";
 import { alphaOf, luminanceOf, maskFrom, sampleMask } from "../../image/mask";
-import { colourAt, luminance, toRaster } from "../../image/raster";
+import { colourAt, luminanceAt, toRaster } from "../../image/raster";
 import { findRegions } from "../../image/regions";
 import { press } from "./press";
 
@@ -39,7 +39,7 @@ const rungsBetween = (...ends) =>
     outer: { x: outerX, y: outerY },
     inner: { x: innerX, y: innerY },
   }));
-const lightAt = (raster, x, y) => luminance(...colourAt(raster, { x, y }));
+const lightAt = (raster, x, y) => luminanceAt(raster, { x, y });
 
 it("evens out light that falls from one side, and keeps the print", async () => {
   const dusk = `<linearGradient id="dusk"><stop stop-opacity="0"/><stop offset="1" stop-opacity="0.45"/></linearGradient>`;

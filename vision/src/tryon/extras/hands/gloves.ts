@@ -6,7 +6,7 @@ import { boxPatch } from "../../../geometry/strip";
 import { where } from "../../../image/area";
 import { grow } from "../../../image/distance";
 import { alphaOf } from "../../../image/mask";
-import { colourAt, luminance } from "../../../image/raster";
+import { luminanceAt } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
@@ -37,7 +37,7 @@ const handOf = (side: Side, scene: Scene): Layer => {
 export const putOnGloves: PutOn = ({ mask, filled }, scene) => {
   const placed = SIDES.map((side) => {
     const hand = handOf(side, scene);
-    const lightAt = (point: Point): number => luminance(...colourAt(hand, point));
+    const lightAt = (point: Point): number => luminanceAt(hand, point);
     const usualLight = median([1, ...pointsIn(alphaOf(hand)).map(lightAt)]);
     const panel: Panel = {
       source: boxPatch(findSwatch(mask)),
