@@ -1,10 +1,10 @@
 import { type Box, scaleBox } from "../../geometry/box";
 import { subtract } from "../../geometry/point";
-import { evenly, median, smoothStep } from "../../geometry/scalar";
+import { evenly, lerp, median, smoothStep, toAndFro } from "../../geometry/scalar";
 import { patchOf, type Strip } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { shrink } from "../../image/distance";
-import { alphaOf, areaOf, cropMask, inverseOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { alphaOf, areaOf, cropMask, inverseOf, type Mask, maskFrom, resizeMask, rowOf } from "../../image/mask";
 import { cropRaster, type Raster } from "../../image/raster";
 import { spreadColour, spreadOpaque } from "../../image/spread";
 import { inpaint } from "../../inpaint/inpaint";
@@ -27,19 +27,26 @@ const MELTS_FROM = 0.75;
 
 export const isSeen = (area: Area, { figure }: Scene): boolean => areaOf(area) > ENOUGH_SEEN * figure.unit ** 2;
 
-const spreadKnown = (level: Level): void => {
+/** From a smooth first guess, patches would repeat only the plainest part of a print. */
+const mirrorUpward = (level: Level): void => {
   const known = maskFrom(level, (index) => 1 - level.unknown[index]);
   level.data.set(spreadColour(level, known).data);
+  const widths = evenly(level.height, (_t, y) => rowOf(known, y).reduce((sum, share) => sum + share));
+  const isWide = (width: number): boolean => width > Math.max(...widths) / 2;
+  const [top, bottom, row] = [widths.findIndex(isWide), widths.findLastIndex(isWide), 4 * level.width];
+  for (let y = 0; y < top; y++) {
+    const from = Math.round(lerp(top, bottom, toAndFro((top - y) / (bottom + 1 - top))));
+    for (let at = 0; at < row; at++)
+      if (level.unknown[(y * row + at) >> 2]) level.data[y * row + at] = level.data[from * row + at];
+  }
 };
 
 /** Skin in a rip, or a misread bit of something else, is far warmer than the cloth and must not be repeated. */
 const withoutOddSpots = (cloth: Mask, { data }: Raster): Mask => {
   const warmthAt = (index: number): number => data[4 * index] - data[4 * index + 2];
-  const samples = evenly(SAMPLES, (t) => Math.floor(t * (cloth.data.length - 1)))
+  const warmths = evenly(SAMPLES, (t) => Math.floor(t * (cloth.data.length - 1)))
     .filter((index) => cloth.data[index] > 0.5)
     .map(warmthAt);
-  // Tights may lie further down.
-  const warmths = samples.slice(0, Math.ceil(samples.length / 2));
   const usual = median(warmths);
   const limit = Math.max(ODD.levels, ODD.times * median(warmths.map((warmth) => Math.abs(warmth - usual))));
   return where(cloth, (_x, _y, index) => (warmthAt(index) - usual > limit ? 0 : 1));
@@ -51,7 +58,7 @@ export const weaveOn = (seen: Area, box: Box, { photo, figure, zoom }: Scene): L
   const view = cropRaster(photo, zoomed);
   const cloth = withoutOddSpots(resizeMask(cropMask(seen, box), zoomed), view);
   const hole = inverseOf(shrink(cloth, TINTED_EDGE * figure.unit * zoom));
-  return { ...zoomed, ...inpaint(view, hole, hole, spreadKnown) };
+  return { ...zoomed, ...inpaint(view, hole, hole, mirrorUpward) };
 };
 
 /** The same in smooth colours, which repeats no print or button. */

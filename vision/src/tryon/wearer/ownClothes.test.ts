@@ -108,6 +108,11 @@ describe("the person's own top", () => {
     expect([205, 275].map((y) => opacityAt(jacket, { x: 110, y }))).toEqual([1, 0]);
   });
 
+  it("has no arm drawn over it a second time", () => {
+    expect([150, 190].map((y) => opacityAt(arms.right.draw([]), { x: 150, y }))).toEqual([0, 1]);
+    expect(opacityAt(top, { x: 150, y: 150 })).toBe(1);
+  });
+
   it("keeps a bag only while something holds it", () => {
     const bag = unionOf(block(145, 170, 202, 240), block(20, 50, 260, 300));
     const isKept = isInside(keepHeldBags(area, sceneOf({ bag })));

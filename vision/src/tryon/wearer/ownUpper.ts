@@ -76,13 +76,21 @@ export const keepOwnUpper = (worn: Worn[], scene: Scene): OwnUpper => {
     return { area: onTrunk, top: mergeLayers([trunk, lift(onTrunk, scene)]), outer: [], arms: null };
   }
   const upper = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
-  const arms = bothSides((side) => keepOwnArm(side, upper, hem - TUCKED * figure.unit, scene));
+  const tucked = TUCKED * figure.unit;
+  const arms = bothSides((side) => keepOwnArm(side, upper, hem - tucked, scene));
   const whole = aboveHem(firm(unionOf(upper, parts.arms, parts.skin, parts.hair)));
   const dressed = bottom ? tuckInto(bottom.outline[0], whole, figure) : whole;
+  const hasNewOuter = worn.some(({ category }) => category === "outer");
+  // On the person's own clothes an arm has its shadow already, and a second would draw a line.
+  const overBottom = (x: number, y: number): number =>
+    smoothStep(hem - 3 * tucked, hem - 1.5 * tucked, y) * (1 - sampleMask(outer, x, y));
   return {
     area: unionOf(dressed, outer, arms.left.area, arms.right.area),
-    top: mergeLayers([trunk, lift(dressed, scene)]),
-    outer: worn.some(({ category }) => category === "outer") ? [] : [lift(outer, scene)],
-    arms,
+    top: mergeLayers([trunk, lift(unionOf(dressed, aboveHem(arms.left.area), aboveHem(arms.right.area)), scene)]),
+    outer: hasNewOuter ? [] : [lift(outer, scene)],
+    arms: bothSides((side) => ({
+      ...arms[side],
+      draw: (cloth) => fadeLayer(arms[side].draw(cloth), (x, y) => (hasNewOuter ? 1 : overBottom(x / zoom, y / zoom))),
+    })),
   };
 };
