@@ -1,4 +1,4 @@
-import { march, nearestOnSegment } from "../../geometry/path";
+import { marchTo, nearestOnSegment } from "../../geometry/path";
 import { bothSides, DOWN, type Point, SIDES, UP } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
@@ -18,7 +18,7 @@ const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], unit: number): Area
   const [reach, isShoe] = [WIDEST_GAP * unit, isInside(shoes)];
   const gaps = where({ ...whole, box: shoes.box }, (x, y, index) => {
     if (skin.data[index] > 0.3 || shoes.data[index] > 0.75) return 0;
-    const [above, below] = [UP, DOWN].map((way) => march({ x, y }, way, reach, (x, y) => !isShoe(x, y)));
+    const [above, below] = [UP, DOWN].map((way) => marchTo({ x, y }, way, reach, isShoe));
     return Number(above + below < reach);
   });
   return unionOf(firm(shoes), without(firm(gaps), firm(shoes)));
