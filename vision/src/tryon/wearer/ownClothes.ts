@@ -1,8 +1,9 @@
+import { clipBox, padBox } from "../../geometry/box";
 import { marchTo, nearestOnSegment } from "../../geometry/path";
 import { bothSides, DOWN, type Point, SIDES, UP } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
-import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
-import { isInside } from "../../image/mask";
+import { type Area, boxOf, firm, nearnessTo, unionOf, where, without } from "../../image/area";
+import { boundsOf, isInside } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { bootTop, type Figure, legShareAt, placeOn } from "../body/figure";
 import type { Scene } from "../scene";
@@ -16,7 +17,9 @@ const [WIDEST_GAP, FOOT_RADIUS, GRIP] = [0.1, 0.12, 0.04];
 /** Tights between straps, or a buckle that was misread, would otherwise leave a foot in two pieces. */
 const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], unit: number): Area => {
   const [reach, isShoe] = [WIDEST_GAP * unit, isInside(shoes)];
-  const gaps = where({ ...whole, box: shoes.box }, (x, y, index) => {
+  // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.
+  const box = clipBox(padBox(boundsOf(shoes) ?? boxOf(shoes), 1), shoes);
+  const gaps = where({ ...whole, box }, (x, y, index) => {
     if (skin.data[index] > 0.3 || shoes.data[index] > 0.75) return 0;
     const [above, below] = [UP, DOWN].map((way) => marchTo({ x, y }, way, reach, isShoe));
     return Number(above + below < reach);
