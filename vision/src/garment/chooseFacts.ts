@@ -15,6 +15,7 @@ import {
   STYLES,
 } from "@penderie/core";
 import { clamp } from "../geometry/scalar";
+import { oddsOf } from "../similarity/odds";
 import type { Reading } from "./readSquare";
 
 type Limits = { warmth: [least: number, most: number]; sleeves?: SleeveLength[]; hems?: HemLength[] };
@@ -82,7 +83,7 @@ export const likeliest = <T>(values: readonly T[], odds: Float32Array, allowed =
 
 /** A category's odds are those of all its kinds, so a piece torn between blazer and coat is still an outer. */
 export const oddsOfCategory = (category: Category, reading: Reading): number =>
-  KINDS_BY_CATEGORY[category].reduce((sum, kind) => sum + reading.kind[KINDS.indexOf(kind)], 0);
+  oddsOf({ kind: KINDS_BY_CATEGORY[category] }, reading);
 
 export const chooseFacts = (reading: Reading, wornAs?: Category): GarmentFacts => {
   const category = best(CATEGORIES, (each) => oddsOfCategory(each, reading) * (each === wornAs ? WORN_AS_WEIGHT : 1));

@@ -1,5 +1,5 @@
 import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
-import { alphaOf, type Mask, maskFrom, reframeMask } from "../image/mask";
+import { alphaOf, type Mask, mirrorMask, reframeMask } from "../image/mask";
 import { cropRaster, type Raster, toRaster, toSharp } from "../image/raster";
 
 /** What the head reads: a picture, which is stretched to the mask's size, and where in it the piece is. */
@@ -35,5 +35,5 @@ export const inPlace = (photo: Raster, { box, mask }: Outline): Square => {
 
 export const mirrored = async ({ picture, piece }: Square): Promise<Square> => ({
   picture: await toRaster(toSharp(picture).flop()),
-  piece: maskFrom(piece, (_, x, y) => piece.data[(y + 1) * piece.width - 1 - x]),
+  piece: mirrorMask(piece),
 });

@@ -16,6 +16,8 @@ export const quantile = (values: ArrayLike<number>, share: number): number =>
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 
+export const largestOf = (values: Float32Array): number => values.reduce((most, value) => Math.max(most, value));
+
 export const indexOfLargest = (values: number[]): number => values.indexOf(Math.max(...values));
 
 export const extentOf = (values: number[]): [number, number] =>

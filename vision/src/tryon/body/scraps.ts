@@ -84,10 +84,6 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     head: without(head, scraps),
     outer: without(parts.outer, head),
     neckwear: unionOf(without(parts.neckwear, head), scraps),
-    bottom: unionOf(
-      parts.bottom,
-      tights,
-      where(shoeBits, (_x, _y, index) => parts.shoes.data[index]),
-    ),
+    bottom: unionOf(parts.bottom, tights, within(shoeBits, parts.shoes)),
   };
 };

@@ -1,6 +1,6 @@
 import type { Size } from "../../geometry/box";
 import { byRow } from "../../geometry/byRow";
-import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import { type Creases, loadCreases, type Relief } from "./creases";
 import type { Fit } from "./fit";
 
@@ -28,7 +28,7 @@ const RUMPLED = { trunk: { across: 1, down: 0.77 }, leg: { across: 0.55, down: 1
 /** Adds a day's wear, mirrored where the piece is longer than the map. */
 const rumpled = (folds: Relief, seed: number, { across, down }: typeof RUMPLED.leg): Relief => {
   const rumples = RUMPLES(seed);
-  return (x, y) => folds(x, y) + DEPTH.rumples * rumples(across * x, 1 - Math.abs(1 - down * (y + 0.4)));
+  return (x, y) => folds(x, y) + DEPTH.rumples * rumples(across * x, toAndFro(clamp(down * (y + 0.4), 0, 2)));
 };
 
 /** The folds of a piece that lies `share` of the way along a row of cuts. */

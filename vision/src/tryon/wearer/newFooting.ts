@@ -1,6 +1,6 @@
 import { pathAt } from "../../geometry/path";
 import { add, between, bothSides, type Side, SIDES, subtract } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import { clamp, toAndFro } from "../../geometry/scalar";
 import { where } from "../../image/area";
 import { copyRaster, type Raster } from "../../image/raster";
 import { standAtEase } from "../body/ankles";
@@ -26,7 +26,7 @@ const inOneTone = (swatch: Raster): Raster => {
   const [from, to] = CALF.map((t) => Math.round((t / LEG_REACH) * swatch.height));
   const [length, row] = [to - from, 4 * swatch.width];
   for (let y = to; y < swatch.height; y++) {
-    const mirrored = from + Math.abs(((y - to) % (2 * length)) - length);
+    const mirrored = to - Math.round(length * toAndFro((y - to) / length));
     even.data.copyWithin(y * row, mirrored * row, (mirrored + 1) * row);
   }
   return even;

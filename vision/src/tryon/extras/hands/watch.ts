@@ -1,5 +1,5 @@
 import { across, centreOf, step } from "../../../geometry/point";
-import { offCentre } from "../../../geometry/scalar";
+import { largestOf, offCentre } from "../../../geometry/scalar";
 import { depthInside } from "../../../image/distance";
 import { maskFrom } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
@@ -18,7 +18,7 @@ export const putOnWatch: PutOn = ({ mask, cutOut }, scene, { worn }) => {
   const points = pointsIn(mask);
   const along = lengthwise(points);
   const depths = depthInside(mask).data;
-  const deepest = depths.reduce((most, depth) => Math.max(most, depth));
+  const deepest = largestOf(depths);
   const dial = centreOf(pointsIn(maskFrom(mask, (index) => Number(depths[index] >= 0.9 * deepest))));
   const caseWidth = 2.2 * deepest;
   const panel: Panel = {

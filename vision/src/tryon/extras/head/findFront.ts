@@ -1,5 +1,5 @@
 import { across, centreOf, direction, dot, type Point, scale, step, subtract } from "../../../geometry/point";
-import { extentOf, lerp, offCentre, quantile } from "../../../geometry/scalar";
+import { extentOf, largestOf, lerp, offCentre } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
 import { inverseOf, type Mask, maskFrom } from "../../../image/mask";
@@ -26,7 +26,7 @@ const withoutHoles = (mask: Mask): Mask => {
 /** The nearer lens and its mirror image, levelled and without the arms. Null unless two lenses show. */
 export const findFront = (mask: Mask): Front | null => {
   const depths = depthInside(withoutHoles(mask)).data;
-  const peeled = THIN * quantile(depths, 1);
+  const peeled = THIN * largestOf(depths);
   const { regions, labels } = findRegions(maskFrom(mask, (index) => Number(depths[index] > peeled)));
   if (regions.length < 2 || regions[1].area < LEAST_LIKENESS * regions[0].area) return null;
 

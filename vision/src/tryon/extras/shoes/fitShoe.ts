@@ -1,6 +1,6 @@
 import { byRow } from "../../../geometry/byRow";
 import { bothSides, outward, type Point } from "../../../geometry/point";
-import { arch, clamp, evenly, lerp, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, evenly, largestOf, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, type Patch, widthOf } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
@@ -64,7 +64,7 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
   const { side, cm, ground, ankle } = stance;
   const turn = clamp(stance.turn, shoe.slant - LEEWAY[cut.front], shoe.slant + LEEWAY[cut.front]);
   const depths = depthInside(shoe.outline);
-  const girth = 2 * depths.data.reduce((most, depth) => Math.max(most, depth));
+  const girth = 2 * largestOf(depths.data);
   const pixel = (cut.width * cm * (1 + 0.1 * Math.abs(shoe.slant))) / girth;
   const upright = setUpright(shoe, turn, girth, cut);
   const { frame, levels, rowAt, toSketch } = upright;

@@ -1,6 +1,6 @@
 import { padBox } from "../../../geometry/box";
 import { centreOf, direction, type Point } from "../../../geometry/point";
-import { evenly, lerp, quantile, smoothStep } from "../../../geometry/scalar";
+import { evenly, largestOf, lerp, quantile, smoothStep } from "../../../geometry/scalar";
 import { blur } from "../../../image/blur";
 import { depthInside, distanceOutside, grow, shrink } from "../../../image/distance";
 import { areaOf, type Mask, maskFrom, placeMask, resizeMask, sampleMask } from "../../../image/mask";
@@ -37,7 +37,7 @@ const lengthShown = (part: Mask, along: Mask): number => {
   return quantile(shares, 0.97) - quantile(shares, 0.03);
 };
 
-const slimnessOf = (shoe: Mask): number => areaOf(shoe) / (2 * quantile(depthInside(shoe).data, 1)) ** 2;
+const slimnessOf = (shoe: Mask): number => areaOf(shoe) / (2 * largestOf(depthInside(shoe).data)) ** 2;
 
 /** Peels the photo until it falls into two shoes. One that never does holds a lone shoe. */
 const findCores = (whole: Mask, core: Mask, along: Mask): Mask[] => {
