@@ -62,13 +62,16 @@ const traceSides = (top: Span, hem: Span, isCloth: Covers): Strip => {
       if (at === 0 || at === ROWS - 1) return 1;
       // Starting half way out steps over an open front.
       const half = widthOf(row) / 2;
-      return (
-        0.5 + march(between(middleOf(row), row[side]), direction(middleOf(row), row[side]), 0.7 * half, isCloth) / half
-      );
+      const reachFrom = (share: number): number =>
+        share +
+        march(between(middleOf(row), row[side], share), direction(middleOf(row), row[side]), 0.7 * half, isCloth) /
+          half;
+      // The waist of a full dress can be narrower than that.
+      return reachFrom(reachFrom(0.5) < 0.55 ? 0 : 0.5);
     });
     const steady = smoothSeries(
       dropSpikes(
-        reaches.map((reach) => (reach < 0.55 ? 1 : reach)),
+        reaches.map((reach) => (reach < 0.3 ? 1 : reach)),
         3,
       ),
       2.5,

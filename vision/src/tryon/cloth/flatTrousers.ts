@@ -25,6 +25,12 @@ import { coveredBy, type Flat, flatTube, toItsEnd } from "./flat";
 const HEM_REACH = 0.16;
 /** Against the rise. */
 const SHORT_LEGS = 0.38;
+/** Against the waist. A narrower thigh lay partly under the other, or further from the camera. */
+const LEAST_THIGH = 0.56;
+/** A leg that narrows to this share over its last third is gathered into a cuff. Most joggers are. */
+const CUFFED = { joggers: 0.8, others: 0.68 };
+/** Against the thigh. Any slimmer at the calf, a leg only tapers. */
+const ROOMY_CALF = 0.67;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
@@ -33,6 +39,8 @@ type Half = { seat: Patch; leg: Patch };
 /** A pair as it lies in its photo. However unevenly they lay, both legs have one `length` and one width. */
 export type FlatTrousers = Omit<Flat, "patch"> & {
   waist: number;
+  thigh: number;
+  isCuffed: boolean;
   /** From the waistband to the crotch. */
   rise: number;
   halves: Sides<Half>;
@@ -68,7 +76,7 @@ const flatSeat = ({ waist, waistFront, legs }: TrouserCut, leg: Flat, side: Side
   };
 };
 
-export const flatTrousers = ({ silhouette, size, bolt }: Clothing, cut: TrouserCut): FlatTrousers => {
+export const flatTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: TrouserCut): FlatTrousers => {
   const { waist, legs } = cut;
   const isCloth = coveredBy(silhouette, size);
   const tubes = bothSides((side) => flatTube(legs[side], side));
@@ -91,11 +99,11 @@ export const flatTrousers = ({ silhouette, size, bolt }: Clothing, cut: TrouserC
       leg: (u, v) => step(leg(u, v), UP, depthAt(u)),
     };
   });
-  return {
-    waist: widthOf(waist),
-    rise,
-    length,
-    widthAt: (v) => mean(SIDES.map((side) => tubes[side].widthAt(v))),
-    halves,
-  };
+  const widthAt = (v: number): number => mean(SIDES.map((side) => tubes[side].widthAt(v)));
+  const [thigh, calf] = [Math.max(widthAt(0), LEAST_THIGH * widthOf(waist)), widthAt(0.68)];
+  const isCuffed =
+    facts.kind === "joggers"
+      ? widthAt(1) < CUFFED.joggers * calf
+      : facts.kind !== "jeans" && widthAt(1) < CUFFED.others * calf && calf > ROOMY_CALF * thigh;
+  return { waist: widthOf(waist), thigh, isCuffed: isCuffed && length > rise, rise, length, widthAt, halves };
 };

@@ -1,5 +1,5 @@
 import { bothSides, outward } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, indexOfLargest, lerp, smoothStep } from "../../geometry/scalar";
 import { smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 
@@ -23,7 +23,24 @@ const ROWS = 48;
 const STRAIGHT_HEM = 1.75;
 /** Pixels sideways for each pixel down. Loose cloth falls almost straight, and flares no faster than it can stand. */
 const FALL_IN = 0.1;
-const FLARE_OUT = { free: 0.24, held: 0.04 };
+const FLARE_OUT = { free: 0.32, held: 0.04 };
+/** In widths of the body: cloth that stands off by this much has lost most of its flare to its own weight. */
+const DROOP = 0.3;
+/** In widths of the body: only a longer piece can have a waist. */
+const SHORTEST_DRESS = 1.9;
+/** In widths of the cloth's top: how far a side that is straight, and one that has a waist, is cut in from the line to its hem. */
+const CUT_IN = [0.04, 0.13] as const;
+
+/** The row at which a close fit ends and a skirt begins, and how plainly it does, from 0 to 1. */
+const waistOf = (halves: number[]): { row: number; cinch: number } => {
+  const last = Math.round(0.8 * halves.length);
+  const hollows = halves.slice(0, halves.length / 2).map((half, at) => lerp(halves[0], halves[last], at / last) - half);
+  const row = indexOfLargest(hollows);
+  return {
+    row,
+    cinch: smoothStep(...CUT_IN, hollows[row] / halves[0]) * smoothStep(1.25, 1.1, halves[row] / halves[0]),
+  };
+};
 
 /** The outline of cloth that hangs from a line round the body. */
 export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip => {
@@ -38,11 +55,15 @@ export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip 
     rows.map(({ under }) => middleOf(under).x),
     12,
   );
+  const girth = widthOf(rows[0].under);
+  const waist = to - from > SHORTEST_DRESS * girth ? waistOf(rows.map(({ half }) => half)) : { row: 0, cinch: 0 };
   const edges = bothSides((side) => {
     const way = outward(side);
     const reaches: number[] = [];
+    let support = -Infinity;
     rows.forEach(({ y, under, half }, at) => {
       const touching = way * under[side].x + ease;
+      support = Math.max(support, touching);
       if (at === 0) return reaches.push(touching);
       const widening = half - rows[at - 1].half;
       // A flared cut goes on flaring from hips that are wider than it was made for.
@@ -50,9 +71,10 @@ export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip 
         widening > 0
           ? lerp(-FALL_IN * drop, widening, smoothStep(0, FALL_IN * drop, widening))
           : widening - FALL_IN * drop;
-      const most = (y < heldTo ? FLARE_OUT.held : FLARE_OUT.free) * drop;
+      const stiffness = Math.exp(-Math.max(0, reaches[at - 1] - support) / (DROOP * girth));
+      const most = (y < heldTo ? FLARE_OUT.held : FLARE_OUT.free * stiffness) * drop;
       const free = reaches[at - 1] + Math.min(most, Math.max(least, way * plumb[at] + half - reaches[at - 1]));
-      reaches.push(Math.max(touching, free));
+      reaches.push(Math.max(touching, at <= waist.row ? lerp(free, touching, 0.6 * waist.cinch) : free));
     });
     return smoothSeries(reaches, 3).map((reach, at) => {
       const { y, under } = rows[at];

@@ -11,6 +11,8 @@ import type { Fit } from "./fit";
 const BELOW_HIP = { shortJacket: -0.03, top: 0.05, outer: 0.17 };
 /** In units: the highest. */
 const ABOVE_HIP = 0.13;
+/** Shares of the way from crotch to knee. */
+const LOWEST_ON_THIGH: Partial<Record<Kind, number>> = { skirt: 0.55, shorts: 0.76 };
 const SHORT_JACKETS: Kind[] = ["denimJacket", "leatherJacket"];
 /** From the neck over the shoulder to the cuff, against the way from the neck to the hips. */
 const SLEEVE_SPAN = 1.19;
@@ -28,9 +30,9 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
     hip: [hip - ABOVE_HIP * unit, hip + belowHip * unit],
     thigh: [
       coversHips(category) ? crotch + 0.16 * unit : hip + (belowHip + 0.03) * unit,
-      lerp(crotch, knee, category === "top" ? 0.25 : kind === "skirt" ? 0.55 : 0.68),
+      lerp(crotch, knee, category === "top" ? 0.25 : (LOWEST_ON_THIGH[kind] ?? 0.68)),
     ],
-    knee: [lerp(crotch, knee, category === "outer" ? 0.5 : 0.7), lerp(knee, ankle, kind === "shorts" ? -0.08 : 0.15)],
+    knee: [lerp(crotch, knee, category === "outer" ? 0.5 : 0.76), lerp(knee, ankle, kind === "shorts" ? -0.05 : 0.15)],
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
     ankle: [ankle + 0.07 * unit, ankle + 0.1 * unit],
   };

@@ -5,9 +5,10 @@ import type { Clothing } from "./clothing";
 import type { Draped, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { coveredBy, flatPanel } from "./flat";
-import { foldSeed, skirtFolds } from "./folds";
+import { foldSeed } from "./folds";
 import { fullnessOf, hang, standingWidth } from "./hang";
 import { hemLevel } from "./hem";
+import { lightOverLegs, skirtRelief } from "./skirtRelief";
 import { sagAt, trunkTurn, wrap } from "./wrap";
 
 /** A waistband's flat width against the width of the waist that it fits. */
@@ -30,8 +31,8 @@ export const drapeSkirt = (
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v) * scale * cutFactor(fit), unit);
   const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * unit, widthAt, heldTo });
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
-  const length = (hem - band) / unit;
-  const folds = skirtFolds(length, fullness, foldSeed({ size }, fit));
+  const folds = skirtRelief(figure, { band, hem, fullness }, foldSeed({ size }, fit));
+  const light = lightOverLegs(figure, fullness);
   // Above the front of the waistband lies the inside of its back.
   const dip = clamp((anatomy.waistFront.y - middleOf(anatomy.waist).y) / flat.length, 0, 0.2);
   const panel = {
@@ -39,7 +40,8 @@ export const drapeSkirt = (
     source: (u: number, v: number) => flat.patch(u, lerp(0.015 + arch(u) * dip, 0.99, v)),
     target: wrap(outline, [sagAt(figure, band), sagAt(figure, hem)]),
     turn: trunkTurn,
-    relief: (u: number, v: number) => unit * folds(offCentre(u), v * length),
+    exposure: (u: number, v: number) => light(offCentre(u), lerp(band, hem, v)),
+    relief: (u: number, v: number) => folds(offCentre(u), lerp(band, hem, v)),
   };
   return { back: [], front: [panel], hood: [], sleeves: null, sleeveReach: 0, outline, hem };
 };

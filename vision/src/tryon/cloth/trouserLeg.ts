@@ -1,4 +1,3 @@
-import type { Kind } from "@penderie/core";
 import { noise } from "../../geometry/noise";
 import { headingAt, nearestOnSegment, type Path, pathAt, smoothPath } from "../../geometry/path";
 import {
@@ -19,27 +18,12 @@ import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, tautOver } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
 import { type Figure, legShareAt, limbSpanAt } from "../body/figure";
-import type { Field } from "../draw/panel";
 import type { Form } from "./draped";
-import { cutFactor } from "./fit";
-import { TUBE_RADIUS } from "./flat";
-import type { FlatTrousers } from "./flatTrousers";
+import { type Break, breakOverFoot } from "./trouserBreak";
+import { type Sizing, type Tube, tubeOf } from "./trouserTube";
 
-type Room = { knee: number; ankle: number };
-
-/** In units: the least room around a leg, and the most around a wide one. */
+/** In units: the least room around a leg. */
 const EASE = 0.01;
-const MOST_ROOM: Room = { knee: 0.085, ankle: 0.135 };
-/** A leg that lay bent or near the camera is traced too wide, so kinds that are never cut wide have less. */
-const MOST_ROOM_IN: Partial<Record<Kind, Room>> = {
-  leggings: { knee: 0.016, ankle: 0.02 },
-  joggers: { knee: 0.038, ankle: 0.06 },
-  jeans: { knee: 0.042, ankle: 0.11 },
-  shorts: { knee: 0.065, ankle: 0.09 },
-};
-/** Against the thigh: the width below the knee of a skinny leg and of a straight one. The first is drawn at this share of its size. */
-const SLIM_KNEE = [0.66, 0.84] as const;
-const CLING = 0.85;
 /** In units: the least radius of a hem. */
 const OVER_A_SHOE = 0.064;
 /** In units: how far cloth bunches out at the knee and above the hem. */
@@ -57,15 +41,7 @@ const FLY_OVERLAP = 0.009;
 const PARTING = 0.014;
 /** In units: knees that hide each other are drawn this far apart in cloth, which has no shine or shape to tell them by. */
 const KNEES_APART = 0.17;
-/** In units: how far a full-length hem drops round the foot and arches over it, and the least of the foot that it leaves in sight. */
-const BREAK = { narrow: 0.015, wide: 0.13, arch: 0.055, clearance: 0.17 };
-const ROWS = 64;
-
-/** `scale` is the figure's pixels to each of the sticker's; the rest are heights in the picture. */
-export type Sizing = { kind: Kind; flat: FlatTrousers; scale: number; band: number; crotch: number; hem: number };
-
-/** `radiusAt` and `roomAt` take the share of the way down the leg, which the hem meets at `end`. `slack` runs from 0, skin-tight, to 1. */
-type Tube = { radiusAt: (t: number) => number; roomAt: (t: number) => number; end: number; slack: number };
+const ROWS = 96;
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
 const plumbLine = ({ legs, unit }: Figure, side: Side, room: number): Path => {
@@ -75,39 +51,6 @@ const plumbLine = ({ legs, unit }: Figure, side: Side, room: number): Path => {
   const { x, y } = step(posed, direction(posed, between(hip, ankle, t)), clamp(room, 0, gap));
   const knee = { x: x + (outward(side) * clamp(KNEES_APART * unit - apart, 0, KNEES_APART * unit)) / 2, y };
   return evenly(41, (share) => pathAt([hip, knee, ankle], share));
-};
-
-/**
- * How much lower cloth falls at each place. A hem rests on the instep, and the wider it is, from 0 to 1, the further it
- * drops beside and behind the foot.
- */
-const breakOverFoot = ({ legs, pose, unit }: Figure, side: Side, width: number): Field => {
-  const toToe = subtract(pose.toe[side], pathAt(legs[side].axis, 1));
-  const [turn, height] = legs[side].instep ? [clamp(toToe.x / (0.3 * unit), -1, 1), toToe.y / unit] : [0, 0.25];
-  const drop = lerp(BREAK.narrow, clamp(height - BREAK.clearance, BREAK.narrow, BREAK.wide), width) * unit;
-  const rest = Math.min(drop, BREAK.arch * width * unit);
-  return (u, v) => drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.4) * v ** 12;
-};
-
-const tubeOf = ({ kind, flat, scale, crotch, hem }: Sizing, side: Side, { figure, fit }: Form): Tube => {
-  const [{ unit, levels }, { radii }] = [figure, figure.legs[side]];
-  const [fork, end] = [crotch, hem].map((y) => legShareAt(levels, y));
-  const { knee, ankle } = MOST_ROOM_IN[kind] ?? MOST_ROOM;
-  const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(radii, at / 2) + room * unit);
-  const flatAt = (t: number): number => {
-    const v = clamp((t - fork) / (end - fork));
-    // The corners of a hem curl in as it lies, and only a cuff is really narrower.
-    return Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
-  };
-  // Whatever its size, a leg that is slim at the knee is cut to cling.
-  const cling = end < 0.7 ? 1 : lerp(CLING, 1, smoothStep(...SLIM_KNEE, flatAt(0.6) / flatAt(0)));
-  const cut = evenly(
-    21,
-    (t) => cutFactor(fit) * Math.min(seriesAt(widest, t), TUBE_RADIUS * scale * cling * flatAt(t)),
-  );
-  const roomAt = (t: number): number => seriesAt(cut, t) - seriesAt(radii, t);
-  const slack = smoothStep(0.01, 0.06, roomAt(lerp(fork, end, 0.65)) / unit);
-  return { radiusAt: (t) => seriesAt(cut, t), roomAt, end, slack };
 };
 
 /** The two edges of a tube on its leg, at these shares of the way down it. */
@@ -130,7 +73,7 @@ const hangTube = (
       const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE * unit);
       // Only near the hem does it show where the leg really is.
       const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge]), smoothStep(end - 0.4, end - 0.15, t));
-      const shoe = leg.instep && leg.shodFrom < 1 ? reachOf(leg.instep[edge]) * smoothStep(0.3, 1.05, t) : 0;
+      const shoe = leg.instep && leg.shodFrom < 1 ? reachOf(leg.instep[edge]) * smoothStep(0.55, 1.1, t) : 0;
       // Two legs of cloth press against each other, rather than one hiding the other.
       const toTwin = reachOf(pathAt(twin.axis, t));
       const pressed =
@@ -144,7 +87,7 @@ const hangTube = (
     // Close cloth bridges the hollows above and below the calf.
     const taut = tautOver(reaches);
     return shares.map((t, row) => {
-      const reach = lerp(reaches[row], taut[row], lerp(0.6, 0, slack) * smoothStep(0.35, 0.6, t));
+      const reach = lerp(reaches[row], taut[row], lerp(0.45, 0, slack) * smoothStep(0.35, 0.6, t));
       const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.6 * bell(t, 0.5, 0.08) + bell(t, 0.94, 0.1));
       return step(pathAt(line, t), asides[row], way * (reach + bunching * noise(15 * t, line[0].x + end + 1.7 * way)));
     });
@@ -152,14 +95,10 @@ const hangTube = (
 };
 
 /** One half of a pair, from waistband to hem. */
-export const legOutline = (
-  sizing: Sizing,
-  side: Side,
-  form: Form,
-): { outline: Strip; slack: number; overFoot: Field } => {
+export const legOutline = (sizing: Sizing, side: Side, form: Form): { outline: Strip; slack: number } & Break => {
   const [{ band, crotch, hem }, { figure, bulk }] = [sizing, form];
   const { unit, levels } = figure;
-  const tube = tubeOf(sizing, side, form);
+  const tube = tubeOf(sizing, figure.legs[side], form);
   const { roomAt, end, slack } = tube;
   const shares = evenly(ROWS, (v) => legShareAt(levels, lerp(band, hem, v)));
   const edges = hangTube(tube, shares, side, form);
@@ -178,5 +117,6 @@ export const legOutline = (
     return spanOf(side, { x: outer.x, y: outer.y - slant }, between(fly, edges[otherSide(side)][row], parted));
   });
   const width = smoothStep(0.01, 0.07, roomAt(1) / unit);
-  return { outline: smoothStrip(rows, 1.2), slack, overFoot: end > 1 ? breakOverFoot(figure, side, width) : () => 0 };
+  const overFoot = breakOverFoot(figure, side, { end, width, isCuffed: sizing.flat.isCuffed });
+  return { outline: smoothStrip(rows, 1.2), slack, ...overFoot };
 };

@@ -10,12 +10,17 @@ import type { ClothPanel, Draped, Form } from "./draped";
 import { type FlatTrousers, flatTrousers, type TrouserCut } from "./flatTrousers";
 import { foldSeed, trouserFolds } from "./folds";
 import { hemLevel } from "./hem";
-import { legOutline, type Sizing } from "./trouserLeg";
+import { legOutline } from "./trouserLeg";
 import { lightAcross } from "./trouserShade";
+import { girthOf, type Sizing } from "./trouserTube";
 import { limbTurn, trunkTurn, wrap } from "./wrap";
 
 /** The flat width of both thighs against the width of the hips that they fit. */
 const FLAT_WIDTH = 1.42;
+/** The flat width of one thigh against the radius of the knee and calf that it fits. */
+const FLAT_THIGH = 4.3;
+/** In units: how much higher a cuff sits than a loose hem. */
+const CUFF_LIFT = 0.03;
 /** In units: from waistband to crotch, low-rise to high-waisted. */
 const RISE = [0.42, 0.58] as const;
 /** In units: how much lower the waistband is in front than at the sides. */
@@ -40,10 +45,13 @@ const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTro
   const spareRise = Math.max(0, band + flat.rise * byWidth - crotch);
   // Legs that are long enough to lie apart are foreshortened in a photo, and worn lower than the waist.
   const inseam = flat.length * byWidth * lerp(1, 1.5, smoothStep(0.15, 0.45, flat.length / flat.rise));
-  const hem = hemLevel(figure, facts, fit, crotch + spareRise / 2 + inseam);
+  const lift = flat.isCuffed ? CUFF_LIFT * unit : 0;
+  const hem = hemLevel(figure, facts, fit, crotch + spareRise / 2 + inseam) - lift;
+  // Wide hips do not make wide ankles, so a long leg is sized by the leg in it.
+  const byLeg = (FLAT_THIGH * girthOf(figure)) / flat.thigh;
   // Full-length trousers have a known length too, which tells a wide leg from a short one.
   const scale = isFullLength
-    ? clamp(lerp(byWidth, (levels.ankle - crotch) / flat.length, 0.7), 0.8 * byWidth, 1.12 * byWidth)
+    ? clamp(lerp(byLeg, (levels.ankle - crotch) / flat.length, 0.7), 0.95 * byLeg, 1.1 * byLeg)
     : 1.06 * byWidth;
   return { kind: facts.kind, flat, scale, band, crotch, hem };
 };
@@ -75,7 +83,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
 
   const drapeLeg = (side: Side): ClothPanel => {
-    const [{ outline, slack, overFoot }, { seat, leg }] = [shapes[side], flat.halves[side]];
+    const [{ outline, slack, drop, stack }, { seat, leg }] = [shapes[side], flat.halves[side]];
     const round = wrap(outline, [0.03, HEM_SAG * lerp(0.75, 1, smoothStep(0.1, 0.4, belowCrotch(1)))]);
     const folds = trouserFolds(slack, foldSeed(piece, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));
@@ -90,7 +98,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
       }),
       target: byRow((v) => {
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];
-        if (roundness === 1) return (u) => step(round(u, v), DOWN, overFoot(u, v));
+        if (roundness === 1) return (u) => step(round(u, v), DOWN, drop(u, v));
         return (u) => {
           const aside = outwardShare(side, u);
           const onSeat = step(between(left, right, u), DOWN, BAND_SAG * unit * (0.7 - aside * aside));
@@ -109,8 +117,11 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
       }),
       turn: (u, v) =>
         lerp(trunkTurn((side === "left" ? u : u + 1) / 2), limbTurn(u), smoothStep(-0.13, 0.05, downCrease(v))),
-      relief: (u, v) =>
-        unit * seamless(u, v) * folds(offCentre(u) * outward(side), legShareAt(levels, lerp(band, hem, v))),
+      relief: (u, v) => {
+        const x = offCentre(u) * outward(side);
+        const t = legShareAt(levels, lerp(band, hem, v));
+        return unit * seamless(u, v) * (folds(x, t) + stack(x, t));
+      },
     };
   };
 

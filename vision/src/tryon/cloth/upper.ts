@@ -11,11 +11,12 @@ import type { Clothing } from "./clothing";
 import type { Relief } from "./creases";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { finishYoke } from "./finish";
-import { bodiceFolds, foldSeed, skirtFolds, tuckFolds } from "./folds";
+import { bodiceFolds, foldSeed, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
 import { addBulk } from "./hang";
 import { drapeHood, flatHood } from "./hood";
 import { readNeckline } from "./neckline";
+import { lightOverLegs, skirtRelief } from "./skirtRelief";
 import { drapeSleeve, flatSleeves, sleeveReach, underarm } from "./sleeve";
 import { trimYoke, UNTRIMMED } from "./trim";
 import { skyLight, trunkTurn } from "./wrap";
@@ -36,20 +37,21 @@ const cutFrom = (texture: Texture, panels: Panel[]): ClothPanel[] => panels.map(
 /** The height of the folds at each place across the trunk and each height in the picture. */
 const trunkFolds = (
   { chest, hem, fullness }: Bodice,
-  { levels, unit }: Figure,
+  figure: Figure,
   gathered: Gathered,
   softness: number,
   seed: number,
 ): Relief => {
+  const { levels, unit } = figure;
   const folds = bodiceFolds((Math.min(hem, levels.hip) - chest) / unit, softness, seed);
   const gathers = tuckFolds(seed);
-  const flutes = skirtFolds((hem - levels.waist) / unit, fullness, seed);
+  const flutes = skirtRelief(figure, { band: levels.waist, hem, fullness }, seed);
   return (x, y) => {
-    if (hem > levels.crotch && y > levels.crotch) return unit * flutes(x, (y - levels.waist) / unit);
+    if (hem > levels.crotch && y > levels.crotch) return flutes(x, y);
     const bodice = folds(x, (y - chest) / unit);
     if (gathered) return unit * (bodice + gathers(x, (gathered.at - y) / unit));
     const asSkirt = hem > levels.crotch ? smoothStep(levels.waist, levels.crotch, y) : 0;
-    return unit * (asSkirt ? lerp(bodice, flutes(x, (y - levels.waist) / unit), asSkirt) : bodice);
+    return asSkirt ? lerp(unit * bodice, flutes(x, y), asSkirt) : unit * bodice;
   };
 };
 
@@ -66,6 +68,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
   const light = evenly(40, (v) =>
     skyLight(((target(0, v).y + target(1, v).y) / 2 - figure.levels.shoulder) / figure.unit),
   );
+  const overLegs = lightOverLegs(figure, bodice.fullness);
   const shape: Required<Omit<Panel, "exposure" | "opacity">> = {
     source: joined(yoke.source, bodice.source),
     target,
@@ -75,7 +78,7 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
   const folded = foldedTarget(shape);
   return {
     ...shape,
-    exposure: (_u, v) => seriesAt(light, v),
+    exposure: (u, v) => seriesAt(light, v) * overLegs(offCentre(u), levelAt(v)),
     opacity: (u, v) => (v < chestShare ? trim(folded(u, v)) : UNTRIMMED),
   };
 };

@@ -21,12 +21,20 @@ const FOOT_EDGE = 0.011;
 const ANKLE_FLARE = 0.6;
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
 /** Cloth keeps the sky from the skin under it, which loses these shares of each channel, fading over `reach` units. */
-const UNDER_HEM = { loss: [0.17, 0.2, 0.21, 0], reach: 0.33 };
+const UNDER_HEM = { loss: [0.36, 0.42, 0.43, 0], reach: 0.36 };
+/** Of that loss, the share that is the hem's own shadow. It ends this many units down, over these many in soft and in hard light. */
+const CAST = { share: 0.55, depth: 0.085, edge: [0.075, 0.02] } as const;
 
-const shadeUnder = (hem: number, layer: Layer, { figure, zoom }: Scene): Layer => {
+const shadeUnder = (hem: number, layer: Layer, { figure, zoom, lighting }: Scene): Layer => {
   const { data, width, height, top } = layer;
+  const edge = lerp(...CAST.edge, lighting.hardness);
+  // An instep slopes out from under a hem into the light.
+  const overhang = CAST.share * smoothStep(1, 0.85, legShareAt(figure.levels, hem));
   for (let y = 0; y < height; y++) {
-    const depth = clamp(1 - ((top + y) / zoom - hem) / (UNDER_HEM.reach * figure.unit)) ** 2;
+    const below = ((top + y) / zoom - hem) / figure.unit;
+    const depth =
+      (1 - CAST.share) * clamp(1 - below / UNDER_HEM.reach) ** 2 +
+      overhang * smoothStep(edge, -edge, below - CAST.depth);
     if (!depth) break;
     for (let at = 4 * y * width; at < 4 * (y + 1) * width; at++) data[at] *= 1 - depth * UNDER_HEM.loss[at % 4];
   }

@@ -1,0 +1,64 @@
+import type { Kind } from "@penderie/core";
+import { SIDES } from "../../geometry/point";
+import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
+import { type Figure, type Leg, legShareAt } from "../body/figure";
+import type { Form } from "./draped";
+import { cutFactor } from "./fit";
+import { TUBE_RADIUS } from "./flat";
+import type { FlatTrousers } from "./flatTrousers";
+
+type Room = { knee: number; ankle: number };
+
+/** In units: the most room around a wide leg. */
+const MOST_ROOM: Room = { knee: 0.085, ankle: 0.135 };
+/** A leg that lay bent or near the camera is traced too wide, so kinds that are never cut wide have less. */
+const MOST_ROOM_IN: Partial<Record<Kind, Room>> = {
+  leggings: { knee: 0.016, ankle: 0.02 },
+  joggers: { knee: 0.038, ankle: 0.06 },
+  jeans: { knee: 0.042, ankle: 0.11 },
+  shorts: { knee: 0.065, ankle: 0.09 },
+};
+/** In units. Shorts taper in a photo that was taken from the waist's end, but do not cling. */
+const LEAST_ROOM_IN_SHORTS = 0.032;
+/** Against the thigh: the width below the knee of a skinny leg and of a straight one. The first is drawn at this share of its size. */
+const SLIM_KNEE = [0.66, 0.84] as const;
+const CLING = 0.85;
+/** As shares of the leg: how long a cuff is, and the cloth that is gathered into it. That stands off by `room` units. */
+const CUFF = { length: 0.055, gathers: 0.045, room: 0.04 };
+
+/** `scale` is the figure's pixels to each of the sticker's; the rest are heights in the picture. */
+export type Sizing = { kind: Kind; flat: FlatTrousers; scale: number; band: number; crotch: number; hem: number };
+
+/** `radiusAt` and `roomAt` take the share of the way down the leg, which the hem meets at `end`. `slack` runs from 0, skin-tight, to 1. */
+export type Tube = { radiusAt: (t: number) => number; roomAt: (t: number) => number; end: number; slack: number };
+
+/** The mean radius of both legs about the knee and the calf. */
+export const girthOf = ({ legs }: Figure): number =>
+  mean(SIDES.flatMap((side) => evenly(9, (t) => seriesAt(legs[side].radii, lerp(0.4, 0.8, t)))));
+
+/** How wide a leg of cloth stands round the leg in it. */
+export const tubeOf = ({ kind, flat, scale, crotch, hem }: Sizing, { radii }: Leg, { figure, fit }: Form): Tube => {
+  const { unit, levels } = figure;
+  const [fork, end] = [crotch, hem].map((y) => legShareAt(levels, y));
+  const { knee, ankle } = MOST_ROOM_IN[kind] ?? MOST_ROOM;
+  const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(radii, at / 2) + room * unit);
+  const flatAt = (t: number): number => {
+    const v = clamp((t - fork) / (end - fork));
+    // The corners of a hem curl in as it lies, and only a cuff is really narrower.
+    return Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
+  };
+  // Whatever its size, a leg that is slim at the knee is cut to cling.
+  const cling = end < 0.7 ? 1 : lerp(CLING, 1, smoothStep(...SLIM_KNEE, flatAt(0.6) / flat.thigh));
+  const leastRoom = (flat.isCuffed ? CUFF.room : kind === "shorts" ? LEAST_ROOM_IN_SHORTS : 0) * unit * fit.room ** 0.5;
+  const cut = evenly(21, (t) =>
+    Math.max(
+      cutFactor(fit) * Math.min(seriesAt(widest, t), TUBE_RADIUS * scale * cling * flatAt(t)),
+      seriesAt(radii, t) + leastRoom * smoothStep(end - 0.45, end - 0.1, t),
+    ),
+  );
+  const inCuff = (t: number): number => (flat.isCuffed ? clamp(1 - (end - CUFF.length - t) / CUFF.gathers) ** 2 : 0);
+  const radiusAt = (t: number): number => lerp(seriesAt(cut, t), seriesAt(radii, t), inCuff(t));
+  const roomAt = (t: number): number => radiusAt(t) - seriesAt(radii, t);
+  return { radiusAt, roomAt, end, slack: smoothStep(0.01, 0.06, roomAt(lerp(fork, end, 0.65)) / unit) };
+};
