@@ -15,7 +15,8 @@ import {
 import { evenly, extentOf, lerp, mean } from "../../geometry/scalar";
 import { dropSpikes, seriesAt, smoothSeries, tautOver } from "../../geometry/series";
 import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
-import { isInside, type Mask, rowOf } from "../../image/mask";
+import { inverseOf, isInside, type Mask, rowOf } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
 
 const STRIP_ROWS = 32;
 
@@ -40,6 +41,13 @@ export const rowSpans = (mask: Mask): Span[] =>
 /** How many pixels of each row are covered. */
 export const rowAreas = (mask: Mask): number[] =>
   Array.from({ length: mask.height }, (_, y) => rowOf(mask, y).reduce((sum, cover) => sum + cover, 0));
+
+/** What a shape encloses but does not cover. */
+export const holesIn = (mask: Mask): Mask =>
+  keepRegions(
+    inverseOf(mask),
+    ({ box }) => Math.min(box.left, box.top, mask.width - box.left - box.width, mask.height - box.top - box.height) > 0,
+  );
 
 /** Where the mask ends below each `u` of the way from one column to another. */
 export const lowerEdge = (mask: Mask, from: number, to: number): ((u: number) => number) => {

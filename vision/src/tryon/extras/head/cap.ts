@@ -7,15 +7,21 @@ import type { ShapeHat } from "./hat";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres. */
-const CLOTH_THICKNESS = 0.3;
-const VISOR_THICKNESS = 0.8;
+const CLOTH_THICKNESS = 0.25;
+const VISOR_THICKNESS = 0.45;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. */
-const TILT = 0.09;
+const TILT = 0.08;
 /** As a share of its radius: cloth is never as round as a helmet. */
-const DENTS = 0.055;
+const DENTS = 0.06;
+/** In radians from the front: the seams between its six panels that can be in sight, and half the width of one. */
+const [SEAMS, SEAM_WIDTH] = [[-2.1, -1.05, 0, 1.05, 2.1], 0.018];
 
-/** A crown is sewn from six panels. */
-const onSeam = (bearing: number): number => bell(Math.sin(3 * bearing), 0, 0.4);
+/** The share of the light that the crown keeps: it puckers along its seams, and is in shade where the visor meets it. */
+const lightOnCrown = (bearing: number, v: number): number =>
+  lerp(1.03, 0.66, v ** 10) *
+  (1 +
+    0.1 * noise(2.4 * bearing + 2 * v, 5 * v) +
+    0.12 * bell(Math.sin(3 * bearing), 0, 0.6) * noise(5 * bearing, 13 * v));
 
 /** However it was photographed, a cap is built anew on the head and points where the face does. */
 export const cap =
@@ -25,36 +31,34 @@ export const cap =
     const project = skull.tiltedBy(TILT);
     const onHead = ({ aside, up, forward }: HeadSpot, drop = 0): Place =>
       project({ aside: aside * size, up: up * Math.sqrt(size) - drop, forward });
-    const crown: Solid = {
+    const [left, right] = [skull.bearingAt(0), skull.bearingAt(1)];
+    const crown = (from: number, to: number, light: number): Solid => ({
       texture: filled,
-      source: (u, v) => photo.crown(skull.bearingAt(u), v),
+      source: (u, v) => photo.crown(lerp(from, to, u), v),
       surface: (u, v) => {
-        const bearing = skull.bearingAt(u);
+        const bearing = lerp(from, to, u);
         const { aside, up, forward } = crownSpot(bearing, v);
-        const dent = 1 + arch(v) * (DENTS * noise(1.9 * bearing + 0.3, 2.6 * v) - 0.03 * onSeam(bearing));
+        const dent = 1 + arch(v) * DENTS * noise(1.9 * bearing + 0.3, 3.4 * v);
         return onHead({ aside: aside * dent, up, forward: forward * dent }, 0.2);
       },
-      modelling: () => 0.6,
-      exposure: (_u, v) => lerp(1, 0.62, v ** 12),
-    };
+      modelling: () => 0.4,
+      exposure: (u, v) => light * lightOnCrown(lerp(from, to, u), v),
+    });
+    const seams = SEAMS.filter((bearing) => bearing > left && bearing < right).map((bearing) =>
+      crown(bearing - SEAM_WIDTH, bearing + SEAM_WIDTH, 0.8),
+    );
     const button: Solid = {
       texture: filled,
       source: () => photo.crown(0, 0.1),
       surface: (u, v) => onHead({ aside: 0.9 * offCentre(u) * v ** 0.3, up: CAP.top + 0.5 - v, forward: arch(u) }),
     };
-    const visor: Solid = {
+    const visor = (drop: number, light: number): Solid => ({
       texture: filled,
       source: (u, v) => photo.visor(smoothStep(0, 1, u), v),
-      surface: (u, v) => onHead(visorSpot(smoothStep(0, 1, u), v)),
-      modelling: () => 0.9,
-      gloss: 6,
-      exposure: (_u, v) => lerp(0.86, 1.06, smoothStep(0, 0.45, v)),
-    };
-    const underside: Solid = {
-      ...visor,
-      surface: (u, v) => onHead(visorSpot(smoothStep(0, 1, u), v), VISOR_THICKNESS),
-      gloss: 0,
-      exposure: () => 0.35,
-    };
-    return { layer: paintSolids([underside, visor, button, crown], scene), band: CAP.band, overhang: 0.07 };
+      surface: (u, v) => onHead(visorSpot(smoothStep(0, 1, u), v), drop),
+      modelling: () => 0.8,
+      exposure: (u, v) => light * lerp(0.84, 1.06, smoothStep(0, 0.45, v)) * (1 + 0.05 * noise(9 * u, 4 * v)),
+    });
+    const solids = [visor(VISOR_THICKNESS, 0.5), visor(0, 1), button, crown(left, right, 1), ...seams];
+    return { layer: paintSolids(solids, scene), band: CAP.band + 0.6, overhang: 0.07 };
   };

@@ -2,18 +2,18 @@ import { lerp, offCentre } from "../../../geometry/scalar";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres: half the crown's width and length, the height of its top and sides, and the visor's length. */
-export const CAP = { radius: 8.6, depth: 9.8, top: 14, band: 2.4, visor: 7.4 };
+export const CAP = { radius: 8.6, depth: 9.8, top: 14.2, band: 1, visor: 7.4 };
 /** In centimetres: how much higher the band is on the forehead than over the ears. */
-const BAND_RISE = 4.6;
+const BAND_RISE = 5.8;
 /** In radians from the front: where the visor's ends are sewn on. */
-const VISOR_SPAN = 1.35;
+const VISOR_SPAN = 1.25;
 
 const bandHeightAt = (bearing: number): number => CAP.band + BAND_RISE * Math.max(Math.cos(bearing), -0.2);
 
 /** A bearing is 0 at the front and grows to the right; `v` runs from the button down to the band. */
 export const crownSpot = (bearing: number, v: number): HeadSpot => {
   const slope = lerp(0.01, 1, v) * (Math.PI / 2);
-  const girth = Math.sin(slope) ** 0.72;
+  const girth = Math.sin(slope) ** 0.5 * (1 - 0.12 * Math.cos(slope));
   return {
     aside: CAP.radius * girth * Math.sin(bearing),
     up: lerp(bandHeightAt(bearing), CAP.top, Math.cos(slope)),
@@ -27,8 +27,8 @@ export const visorSpot = (u: number, v: number): HeadSpot => {
   const seam = crownSpot(VISOR_SPAN * out, 1);
   const reach = v * (1 - out ** 4) ** 0.5;
   return {
-    aside: seam.aside + 2.8 * reach * out,
-    up: seam.up - reach * (2.3 + 2.4 * out ** 2),
+    aside: seam.aside + 1.2 * reach * out,
+    up: seam.up - reach * (1.7 + 3.2 * out ** 2),
     forward: seam.forward + reach * (CAP.visor + 4 * out ** 2),
   };
 };

@@ -2,9 +2,10 @@ import { across, centreOf, direction, dot, type Point, scale, step, subtract } f
 import { extentOf, largestOf, lerp, offCentre } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
-import { inverseOf, type Mask, maskFrom } from "../../../image/mask";
-import { findRegions, keepRegions } from "../../../image/regions";
+import { type Mask, maskFrom } from "../../../image/mask";
+import { findRegions } from "../../../image/regions";
 import { pointsIn } from "../../../image/shapes";
+import { holesIn } from "../silhouette";
 
 /** The front of a pair of glasses in its photo. `aspect` is its height over its width. */
 export type Front = { photo: Patch; aspect: number };
@@ -15,10 +16,7 @@ const THIN = 0.55;
 const [LEAST_LIKENESS, MOST_TILT] = [0.3, 0.7];
 
 const withoutHoles = (mask: Mask): Mask => {
-  const holes = keepRegions(
-    inverseOf(mask),
-    ({ box }) => Math.min(box.left, box.top, mask.width - box.left - box.width, mask.height - box.top - box.height) > 0,
-  );
+  const holes = holesIn(mask);
   const isAtEdge = (x: number, y: number): boolean => Math.min(x, y, mask.width - 1 - x, mask.height - 1 - y) === 0;
   return maskFrom(mask, (index, x, y) => (isAtEdge(x, y) ? 0 : mask.data[index] + holes.data[index]));
 };

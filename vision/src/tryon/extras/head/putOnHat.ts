@@ -1,4 +1,5 @@
 import { noise } from "../../../geometry/noise";
+import { SIDES } from "../../../geometry/point";
 import { clamp, evenly, smoothStep } from "../../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../../geometry/series";
 import { rowsOf, where } from "../../../image/area";
@@ -54,8 +55,10 @@ const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask => {
 };
 
 export const putOnHat: PutOn = (prop, scene) => {
-  const shape = shapeOf(prop);
+  const [shape, { eye }] = [shapeOf(prop), scene.figure.pose];
   if (!shape) return "wrongAngle";
+  // Eyes that the person's own hat hides cannot be painted.
+  if (SIDES.some((side) => isInside(scene.parts.head)(eye[side].x, eye[side].y))) return "noPlace";
   const skull = measureSkull(scene);
   const hat = shape(prop, skull, scene);
   const { placed = [], hides = [] } = takeOffOwnHat(skull, hat.band, scene) ?? {};
@@ -63,7 +66,7 @@ export const putOnHat: PutOn = (prop, scene) => {
     placed: [
       ...(hat.behind ? [{ depth: "behind" as const, layer: hat.behind }] : []),
       ...placed,
-      { depth: "head", layer: hat.layer, shadow: { strength: 1.15, lift: hat.overhang } },
+      { depth: "head", layer: hat.layer, shadow: { strength: 1.3, lift: hat.overhang } },
     ],
     hides: [pressedHair(scene, skull, hat.band), ...hides],
   };
