@@ -6,16 +6,18 @@ import { boxPatch, middleOf, outwardShare, spanAt } from "../../geometry/strip";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
+import type { Depth, Placed } from "./extras";
 import { gripOf } from "./hands/closeHand";
-import { centimetreOf, type Outcome, paint, type Prop, type PutOn } from "./prop";
+import { centimetreOf, paint, type Prop, type PutOn } from "./prop";
 import { rowAreas, rowSpans } from "./silhouette";
 import { findSwatch } from "./swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
-const SIDE = { handbag: 27, shoulderBag: 22, clutch: 21, backpack: 35 };
+const SIDE = { handbag: 27, shoulderBag: 22, clutch: 21, backpack: 37 };
 /** In centimetres. */
-const [LEAST_DROP, LONGEST_DROP] = [10, 58];
-const STRAP_WIDTH = 1.8;
+const [LONGEST_DROP, STRAP_WIDTH, PADDED_STRAP] = [58, 1.8, 5];
+/** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
+const PAST_SHOULDER = 0.1;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
 const TURNED = { width: 0.84, farEdge: 0.94 };
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
@@ -84,7 +86,7 @@ const strapAlong = (through: Point[], widths: [number, number], { mask }: Prop):
 };
 
 /** By its handles, from a free hand or the shoulder. Otherwise across the body, on a strap. */
-export const carryBag: PutOn = (prop, scene, { worn, earlier }) => {
+export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
   const [side, bag, strap] = [sidesByEase(scene)[earlier], measureBag(prop, cm), STRAP_WIDTH * cm];
@@ -93,39 +95,38 @@ export const carryBag: PutOn = (prop, scene, { worn, earlier }) => {
     left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width),
     top: y,
   });
-  const carried = (box: Box, straps: Panel[] = [], tilt = 0): Outcome["placed"] =>
-    [
-      ...straps.map((each) => ({ layer: paint(each, prop.filled, scene), shadow: { strength: 0.5, lift: 0.012 } })),
-      { layer: paint(turnedBag(prop, box, side, tilt), prop.cutOut, scene), shadow: { strength: 0.7, lift: 0.05 } },
-    ].map((stacked) => ({ ...stacked, depth: "outer" }));
+  const bodyAt = (box: Box, tilt = 0, depth: Depth = "outer"): Placed => ({
+    depth,
+    layer: paint(turnedBag(prop, box, side, tilt), prop.cutOut, scene),
+    shadow: { strength: 0.7, lift: 0.05 },
+  });
+  const strapAt = (panel: Panel, depth: Depth): Placed => ({
+    depth,
+    layer: paint(panel, prop.filled, scene),
+    shadow: { strength: 0.5, lift: 0.012 },
+  });
 
-  if (bag.style === "shoulderBag") return { placed: carried(hungFrom(onShoulder(scene, side, 0.6))) };
-  if (bag.style !== "clutch" && hangsFree(scene, side)) {
-    const grip = gripOf(side, scene);
-    // The loop on top of a backpack seldom stands up for its photo.
-    const lacking = Math.max(0, LEAST_DROP * cm - bag.bodyTop);
-    const [from, to] = [-3, 3].map((aside) => ({ x: grip.x + aside * cm, y: grip.y + (LEAST_DROP + 3) * cm }));
-    const loop = lacking > cm ? [strapAlong([from, grip, to], [strap, strap], prop)] : [];
-    return { placed: carried(hungFrom(step(grip, DOWN, lacking)), loop), grips: [grip] };
+  if (bag.style === "backpack") {
+    // Slung from one shoulder, so that it shows past the arm.
+    const [shoulder, flank] = [onShoulder(scene, side, 0.55), outlineAt(figure, figure.levels.armpit + 9 * cm)[side]];
+    const left = figure.shoulderTip[side].x + (outward(side) * PAST_SHOULDER - 0.5) * bag.width;
+    const chest = { x: shoulder.x - outward(side) * cm, y: figure.levels.armpit };
+    const padded = strapAlong([shoulder, chest, flank], [PADDED_STRAP * cm, strap], prop);
+    return { placed: [bodyAt({ ...bag, left, top: shoulder.y + 2 * cm }, -0.16, "behind"), strapAt(padded, "arms")] };
   }
-  if (bag.style === "backpack") return "noPlace";
+  if (bag.style === "shoulderBag") return { placed: [bodyAt(hungFrom(onShoulder(scene, side, 0.6)))] };
+  if (bag.style === "handbag" && hangsFree(scene, side)) {
+    const grip = gripOf(side, scene);
+    return { placed: [bodyAt(hungFrom(grip))], grips: [grip] };
+  }
 
   const hip = outlineAt(figure, figure.levels.hip)[side];
-  const box = hungFrom({ x: hip.x - outward(side) * 0.3 * bag.width, y: hip.y - 9 * cm - bag.bodyTop });
-  const [inner, outer] = [-1, 1].map((way) =>
-    boxPatch(box)(0.5 + 0.34 * way * outward(side), (bag.bodyTop + 4 * cm) / box.height),
-  );
-  // The strap's other end turns edge on as it goes round the back.
-  const ribs = lerp(figure.levels.waist, figure.levels.armpit, 0.1);
-  const flank = (worn.at(-1)?.outline.find((span) => span[side].y >= ribs) ?? outlineAt(figure, ribs))[side];
-  return {
-    placed: carried(
-      box,
-      [
-        strapAlong([outer, flank], [strap, 0.4 * strap], prop),
-        strapAlong([onShoulder(scene, otherSide(side), 0.4), inner], [strap, strap], prop),
-      ],
-      0.12,
-    ),
-  };
+  const box = hungFrom({ x: hip.x - outward(side) * 0.2 * bag.width, y: hip.y - 9 * cm - bag.bodyTop });
+  const [inFront, roundBack] = [-1, 1].map((way) => {
+    const ring = boxPatch(box)(0.5 + 0.34 * way * outward(side), (bag.bodyTop + 4 * cm) / box.height);
+    const shoulder = onShoulder(scene, otherSide(side), 0.4);
+    // It bows over the chest.
+    return strapAlong([shoulder, step(between(shoulder, ring), DOWN, 3 * cm), ring], [strap, strap], prop);
+  });
+  return { placed: [strapAt(roundBack, "behind"), strapAt(inFront, "outer"), bodyAt(box, 0.12)] };
 };

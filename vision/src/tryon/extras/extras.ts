@@ -16,10 +16,12 @@ export type Extra = ExtraAnalysis & { id: string; facts: GarmentFacts; sticker: 
  */
 export type Depth = "behind" | "feet" | "inner" | "outer" | "arms" | "head";
 
+export type Placed = Stacked & { depth: Depth };
+
 export type Grip = Point & { side: Side };
 
 export type Extras = {
-  placed: (Stacked & { depth: Depth })[];
+  placed: Placed[];
   /** What they replace, to be painted out: old shoes, hair above a brim. In a standard look's pixels. */
   hides: Mask[];
   /** Where hands close round the handles of bags. */

@@ -119,12 +119,22 @@ it("fingers curl round a handle, and the hand above them stays as it is", () => 
   expect(colourAt(closed, { x: 5, y: size.height / 2 - 1 })).toEqual([255, 255, 255]);
 });
 
-it("a backpack hangs from the hand on a loop, though its photo shows none", async () => {
+it("a backpack hangs behind one shoulder, shows past it, and has its strap in front", async () => {
   const { placed, grips } = await wear(extra("backpack", CAP));
-  const [loop, pack] = placed.map(({ layer }) => layer);
-  expect(inCentimetres(loop.top - grips[0].y)).toBeLessThan(2);
-  expect(inCentimetres(pack.top - grips[0].y)).toBeGreaterThan(3);
-  expect(loop.top + loop.height).toBeGreaterThan(pack.top);
+  const [pack, strap] = placed.map(({ layer }) => layer);
+  const { left, right } = scene.figure.shoulderTip;
+  expect([placed.map(({ depth }) => depth), grips]).toEqual([["behind", "arms"], []]);
+  expect(inCentimetres(Math.max(left.x - pack.left, pack.left + pack.width - right.x))).toBeGreaterThan(12);
+  expect(strap.left > left.x - strap.width && strap.left < right.x).toBe(true);
+});
+
+it.each([
+  ["a tube stays round the neck", '<path d="M40 0h120L200 200H0z"/>', 8, 22],
+  ["a folded one hangs down the chest", '<rect width="200" height="200"/>', 50, 65],
+])("of scarves, %s", async (_, shape, shortest, longest) => {
+  const length = inCentimetres(boundsOf(pictureOf(await wear(extra("scarf", [200, 200, shape])))).height);
+  expect(length).toBeGreaterThan(shortest);
+  expect(length).toBeLessThan(longest);
 });
 
 it("each hand carries one bag, and a third is set beside the figure", async () => {

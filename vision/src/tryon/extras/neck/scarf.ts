@@ -1,35 +1,84 @@
-import { lengthOf } from "../../../geometry/box";
+import { type Box, wholeOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
-import { march, marchTo } from "../../../geometry/path";
-import { distance, step } from "../../../geometry/point";
-import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
-import { type Patch, patchOf, smoothStrip } from "../../../geometry/strip";
-import { isInside, type Mask } from "../../../image/mask";
+import { DOWN } from "../../../geometry/point";
+import { arch, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { boxPatch, spanAt, widthOf } from "../../../geometry/strip";
+import type { Mask } from "../../../image/mask";
+import { findRegions } from "../../../image/regions";
+import { pointsIn } from "../../../image/shapes";
+import type { Layer } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
-import { centimetreOf, paint, type PutOn } from "../prop";
+import { paintSolids } from "../../draw/solid";
+import type { Scene } from "../../scene";
+import { centimetreOf, flat, paint, type Prop, type PutOn } from "../prop";
+import { holesIn, rowSpans, symmetryAbout } from "../silhouette";
 import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 
-/**
- * Sewn into a ring, it has a hole in the middle of its photo and cloth all round that. Gives that cloth with `u` from
- * the hole outward and `v` round it, or null for any other scarf.
- */
-const findLoop = (mask: Mask): Patch | null => {
-  const [centre, reach, holds] = [{ x: mask.width / 2, y: mask.height / 2 }, lengthOf(mask), isInside(mask)];
-  const spokes = evenly(25, (t) => {
-    const heading = { x: -Math.sin(2 * Math.PI * t), y: -Math.cos(2 * Math.PI * t) };
-    const left = step(centre, heading, marchTo(centre, heading, reach, holds));
-    return { left, right: step(left, heading, march(left, heading, reach, holds)) };
-  });
-  const isLoop = spokes.every(({ left }) => distance(centre, left) > 1 && distance(centre, left) < reach / 2);
-  return isLoop ? patchOf(smoothStrip(spokes, 1)) : null;
+/** In centimetres: how far a scarf rises behind the neck, and hangs at most. */
+const [RISE, LONGEST] = [5.5, 58];
+/** As shares of its width: the least size of the hole for the neck, and the place of one that cannot be seen through. */
+const HOLE = { least: 0.15, left: 0.33, top: 0.15, side: 0.34 };
+/** One that is laid out as it is worn mirrors itself this well, and its top has at most this share of its width. */
+const STYLED = { symmetry: 0.8, top: 0.8 };
+/** Height over width: a shorter one with no hole in sight is a tube. */
+const TIED_ASPECT = 1.4;
+/** How many centimetres each spreads past the neck, and how much longer or shorter than it lay it hangs. */
+const FALLS = { loop: { spread: 7.5, drape: 1.2 }, tied: { spread: 6, drape: 1.25 }, tube: { spread: 4, drape: 0.6 } };
+
+type Styled = { hole: Box; spread: number; drape: number };
+
+/** Where the neck goes in a loop, a tube or a scarf that was tied for its photo. Null if it lies folded or spread out. */
+const findNeck = (mask: Mask): Styled | null => {
+  const { width, height } = mask;
+  const hole = findRegions(holesIn(mask)).regions.at(0)?.box;
+  if (hole && hole.width > HOLE.least * width && hole.top + hole.height / 2 < 0.6 * height)
+    return { hole, ...FALLS.loop };
+  const isStyled =
+    height > 0.8 * width &&
+    widthOf(spanAt(rowSpans(mask), (0.08 * width) / height)) < STYLED.top * width &&
+    symmetryAbout(mask, pointsIn(mask), { x: width / 2, y: 0 }, DOWN) > STYLED.symmetry;
+  if (!isStyled) return null;
+  return {
+    hole: { left: HOLE.left * width, top: HOLE.top * width, width: HOLE.side * width, height: HOLE.side * width },
+    ...FALLS[height < TIED_ASPECT * width ? "tube" : "tied"],
+  };
 };
 
-/** Wound once round the neck, with both ends hanging in front. A loop hangs in one more coil instead. */
-export const putOnScarf: PutOn = ({ mask, filled }, scene) => {
+/** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
+const wearAsStyled = ({ mask, cutOut }: Prop, { hole, spread, drape }: Styled, scene: Scene): Layer => {
   const { radius, at } = measureChest(scene);
-  const cm = centimetreOf(scene);
-  const [cloth, loop] = [lengthOfCloth(mask, 4), findLoop(mask)];
+  const [photo, centre] = [boxPatch(wholeOf(mask)), boxPatch(hole)(0.5, 0.5)];
+  const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / mask.width, LONGEST);
+  const onChest = (u: number, v: number): [aside: number, down: number] => {
+    const below = photo(u, v).y - centre.y;
+    const aside = (radius + spread) * (offCentre(u) - offCentre(centre.x / mask.width) * arch(u));
+    const sag = 2.5 * arch(u) * smoothStep(0, 0.3 * centre.y, below);
+    return [aside, sag + below * (below < 0 ? RISE / centre.y : length / (mask.height - centre.y))];
+  };
+  /** In centimetres, and negative on the neck. */
+  const offNeck = (u: number, v: number): number => {
+    const [aside, down] = onChest(u, v);
+    return Math.hypot(aside, 0.8 * Math.max(0, down + 4)) - radius + 0.8;
+  };
+  return paintSolids(
+    [
+      {
+        ...flat(photo, (u, v) => at(...onChest(u, v)), cutOut),
+        opacity: (u, v) => 0.5 + 2 * offNeck(u, v),
+        exposure: (u, v) =>
+          lerp(0.7, 0.97, clamp(offNeck(u, v) / 3)) *
+          (1 + 0.14 * scene.lighting.side * offCentre(u) - 0.14 * offCentre(u) ** 2 - 0.1 * v ** 3),
+      },
+    ],
+    scene,
+  );
+};
+
+/** Wound once round the neck, with both ends hanging in front. */
+const windRound = ({ mask, filled }: Prop, scene: Scene): Layer[] => {
+  const { radius, at } = measureChest(scene);
+  const [cm, cloth] = [centimetreOf(scene), lengthOfCloth(mask, 4)];
   const end = (sign: number, length: number): Panel => ({
     // One end shows less of the cloth, so that the two do not repeat each other.
     source: (u, v) => cloth(u, lerp(sign > 0 ? 0.3 : 0, 1, v)),
@@ -41,7 +90,7 @@ export const putOnScarf: PutOn = ({ mask, filled }, scene) => {
     relief: (u, v) => lerp(1, 0.55, v) * cm * noise(3.2 * u + 5 * sign, 1.3 * v),
   });
   const coil = (top: number, reach: number, sag: number): Panel => ({
-    source: (u, v) => loop?.(v, 0.5 * u + 0.025 * sag) ?? cloth(v * 0.7, lerp(0.1, 0.7, u) + 0.03 * sag),
+    source: (u, v) => cloth(v * 0.7, lerp(0.1, 0.7, u) + 0.03 * sag),
     target: (u, v) => {
       const round = Math.sin((offCentre(u) * Math.PI) / 2);
       return at(
@@ -52,13 +101,13 @@ export const putOnScarf: PutOn = ({ mask, filled }, scene) => {
     turn: (u) => 0.75 * offCentre(u),
     relief: (u, v) => cm * (1.2 * arch(v) + 0.5 * noise(1.6 * u + sag, 3 * v + u)) * Math.sqrt(arch(u)),
   });
-  const hanging = loop ? [coil(0, 3.4, 17), coil(-0.8, 2.8, 11.5)] : [end(1, 46), end(-1, 54)];
-  const panels = [...hanging, coil(-4.4, -0.4, 3.4), coil(-2.2, 1.8, 6.4)];
-  return {
-    placed: panels.map((panel) => ({
-      depth: "outer",
-      layer: paint({ ...panel, exposure: () => 0.9 }, filled, scene),
-      shadow: { strength: 0.55, lift: 0.022 },
-    })),
-  };
+  return [end(1, 46), end(-1, 54), coil(-4.4, -0.4, 3.4), coil(-2.2, 1.8, 6.4)].map((panel) =>
+    paint({ ...panel, exposure: () => 0.9 }, filled, scene),
+  );
+};
+
+export const putOnScarf: PutOn = (prop, scene) => {
+  const neck = findNeck(prop.mask);
+  const layers = neck ? [wearAsStyled(prop, neck, scene)] : windRound(prop, scene);
+  return { placed: layers.map((layer) => ({ depth: "outer", layer, shadow: { strength: 0.65, lift: 0.024 } })) };
 };
