@@ -5,7 +5,8 @@ import { createRaster } from "../../../image/raster";
 import { findLeftovers } from "./findLeftovers";
 
 const SIZE = { width: 480, height: 480 };
-const FIGURE = { unit: 260, levels: { armpit: 80, ankle: 440 }, pose: { nose: { y: 0 } } };
+const KNUCKLES = { left: { x: 190, y: 100 }, right: { x: 275, y: 240 } };
+const FIGURE = { unit: 260, levels: { ankle: 440 }, pose: { nose: { y: 0 }, knuckle: KNUCKLES } };
 const WALL = 200;
 
 const within = (left, top, right, bottom) => (x, y) => x >= left && x < right && y >= top && y < bottom;
@@ -25,7 +26,11 @@ const leftoversOn = async (greyAt, doubted = () => 0) => {
 test.each([
   ["a flash's shadow beside the clothes", dark(within(280, 0, 300, 480)), [294, 100]],
   ["a strap that hangs from the bag", dark(within(150, 160, 154, 230)), [152, 224]],
-  ["a pale cigarette", (x, y) => (within(280, 240, 306, 244)(x, y) ? 235 : WALL), [303, 242]],
+  [
+    "a pale cigarette",
+    (x, y) => (y > 230 && y < 285 && Math.abs(x - 280 - 0.4 * (y - 230)) < 2 ? 245 : WALL),
+    [300, 280],
+  ],
 ])("findLeftovers takes %s", async (_, greyAt, place) => {
   expect((await leftoversOn(greyAt))(...place)).toBe(true);
 });
@@ -37,6 +42,8 @@ test.each([
   ["a post that stands clear of them", dark(within(304, 40, 312, 300)), [308, 100]],
   ["a kerb that runs on behind them", dark(within(0, 300, 480, 310)), [294, 305]],
   ["a leaning door frame that they half hide", (x, y) => (Math.abs(x - 350 + y / 5) < 15 ? 255 : WALL), [305, 260]],
+  ["a wheel beside the hand", dark((x, y) => Math.hypot(x - 305, y - 260) < 35), [310, 260]],
+  ["a passer-by whom the bag half hides", dark(within(120, 60, 150, 200)), [130, 130]],
   ["a soft patch of shade", (x, y) => WALL - 50 * bell(x, 280, 60) * bell(y, 200, 60), [294, 200]],
 ])("findLeftovers leaves %s", async (_, greyAt, place) => {
   expect((await leftoversOn(greyAt))(...place)).toBe(false);
@@ -51,7 +58,10 @@ test("findLeftovers leaves a wall's foot that runs from a bag out of the picture
   expect(isInside(leftovers)(15, 129)).toBe(false);
 });
 
-test("findLeftovers takes all of an umbrella that the reading only suspected in part", async () => {
-  const isTaken = await leftoversOn(dark(within(280, 200, 420, 230)), (x, y) => 0.1 * within(330, 200, 360, 230)(x, y));
-  expect(isTaken(412, 215)).toBe(true);
+test("findLeftovers takes all of a pale paper that the reading only suspected in part", async () => {
+  const isTaken = await leftoversOn(
+    (x, y) => (within(280, 220, 360, 290)(x, y) ? 220 : WALL),
+    (x, y) => 0.03 * within(280, 230, 305, 250)(x, y),
+  );
+  expect(isTaken(354, 284)).toBe(true);
 });

@@ -1,0 +1,67 @@
+import type { Point } from "../../../geometry/point";
+import { where } from "../../../image/area";
+import { meanAround } from "../../../image/meanAround";
+import { grow } from "../../../image/distance";
+import { createMask, isInside, luminanceOf, type Mask, maskFrom } from "../../../image/mask";
+import { type Layout, TOUCHING } from "./layout";
+
+/** In units: how far to the side and down a flash can throw the figure's shadow. */
+const THROW = { aside: 0.18, down: 0.15 };
+/** A shadow has less than this share of the light beside it. */
+const SHADE = 0.82;
+/** In cells: half the width of a shadow's edge, and how near the figure the shade has to start. */
+const [EDGE, BESIDE] = [2, 2];
+/** The shadow's edge has to show along this share of the figure's side. */
+const CONFIRMED = 0.5;
+/** In units above the ankles: a lower shadow lies on the floor, where the feet need it. */
+const FLOOR = 0.35;
+/** In units: a hem this far below the ankles sweeps the floor, and shades as much of it. */
+const HEM_SHADE = 0.11;
+
+/** The shift that lays most of the figure's side on an edge from dark to light, if there is one. */
+const findThrow = ({ figure, ankles, unit }: Layout, { width, data: light }: Mask): Point | null => {
+  let [best, mostConfirmed]: [Point | null, number] = [null, CONFIRMED];
+  for (const way of [-1, 1]) {
+    const side: number[] = [];
+    for (let index = 0; index < (ankles - FLOOR * unit) * width; index++)
+      if (figure.data[index] && !figure.data[index + way]) side.push(index);
+    for (let aside = EDGE + 1; aside < THROW.aside * unit; aside++) {
+      for (let y = 0; y < THROW.down * unit; y++) {
+        let edges = 0;
+        for (const index of side) {
+          const [inner, outer] = [index + y * width + way * (aside - EDGE), index + y * width + way * (aside + EDGE)];
+          if (figure.data[inner] || figure.data[outer]) continue;
+          // The sharpest place of an edge counts for a little more than its flanks.
+          const shade = Math.max(light[inner], light[index + BESIDE * way]) / light[outer];
+          if (shade < SHADE) edges += 1 + 0.3 * (SHADE - shade);
+        }
+        if (edges > mostConfirmed * side.length) [best, mostConfirmed] = [{ x: way * aside, y }, edges / side.length];
+      }
+    }
+  }
+  return best;
+};
+
+/** The hard shadow that a flash or a low sun throws on a wall. It would keep the outline of the old clothes. */
+export const wallShadow = (layout: Layout): Mask => {
+  const { cells, figure, toFigure, ankles, unit } = layout;
+  const light = luminanceOf(cells);
+  const shift = findThrow(layout, light);
+  if (!shift) return createMask(cells);
+  const isFigure = isInside(figure);
+  const thrown = grow(
+    maskFrom(cells, (_, x, y) => Number(isFigure(x + 0.5 - shift.x, y + 0.5 - shift.y))),
+    TOUCHING,
+  );
+  const wall = maskFrom(cells, (index) => Number(!thrown.data[index] && toFigure[index] > TOUCHING));
+  const wallLight = meanAround(wall, (index) => light.data[index], THROW.aside * unit);
+  return where(thrown, (_x, y, index) =>
+    Number(y < ankles - FLOOR * unit && !figure.data[index] && light.data[index] < SHADE * wallLight[index]),
+  );
+};
+
+export const hemShadow = ({ lower, ankles, unit }: Layout): Mask =>
+  grow(
+    where(lower, (_x, y) => Number(y > ankles + HEM_SHADE * unit)),
+    HEM_SHADE * unit,
+  );
