@@ -1,5 +1,5 @@
 import { pathAt } from "../../geometry/path";
-import { add, between, bothSides, type Side, SIDES, subtract } from "../../geometry/point";
+import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
 import { clamp, toAndFro } from "../../geometry/scalar";
 import { where } from "../../image/area";
 import { copyRaster, type Raster } from "../../image/raster";
@@ -15,8 +15,10 @@ import type { Stage } from "../scene";
 const PAINTED = 0.72;
 /** In units: the most that a leg is drawn longer to reach the floor from a high heel. */
 const MOST_LOWERED = 0.16;
-/** In units: feet that are nearer than this stand in each other's shoes. */
-const CROWDED = 0.19;
+/** In units: shoes touch on feet that are nearer than the first, and hide each other at the second. */
+const [CROWDED, OVERLAPPING] = [0.19, 0.14];
+/** As a share of the shin: any lower, its skin may have the shade or the colour of the old shoes and socks. */
+const REAL_SHIN = 0.62;
 /** Shares of the way down a leg. */
 const CALF = [0.6, 0.72];
 
@@ -32,14 +34,13 @@ const inOneTone = (swatch: Raster): Raster => {
   return even;
 };
 
-/** With new shoes on painted shins, nothing of the photo's feet is left. They are stood apart and on the floor. */
-export const inNewShoes = (stage: Stage): Stage => {
-  const { figure, parts, skin } = stage;
-  const { unit, pose, levels } = figure;
+/** Legs that are painted, or that stand in each other's shoes, are stood apart and on the floor. Null for others. */
+const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
+  const { unit } = figure;
   const old = bothSides((side) => pathAt(figure.legs[side].axis, 1));
   const isCrowded = old.right.x - old.left.x < CROWDED * unit;
   const painted = SIDES.filter((side) => figure.legs[side].realFrom > PAINTED).length;
-  if (painted < (isCrowded ? 1 : 2)) return stage;
+  if (painted < (isCrowded ? 1 : 2) && distance(old.left, old.right) > OVERLAPPING * unit) return null;
   const atEase = standAtEase({ ...figure, parts }, old);
   const lowered = clamp(atEase.left.y - Math.max(old.left.y, old.right.y), 0, MOST_LOWERED * unit);
   const move = (side: Side): Leg => {
@@ -53,10 +54,19 @@ export const inNewShoes = (stage: Stage): Stage => {
     const axis = leg.axis.map((point, at) => add(point, shifts[at]));
     return { ...leg, axis, realFrom: 1, shodFrom: 1, instep: isCrowded ? null : leg.instep };
   };
+  return bothSides(move);
+};
+
+/** With new shoes, nothing of the photo's feet and ankles is left. */
+export const inNewShoes = (stage: Stage): Stage => {
+  const { figure, parts, skin } = stage;
+  const { pose, levels } = figure;
+  const legs = standAnew(stage);
+  const realUntil = legs ? levels.crotch : lerp(levels.knee, levels.ankle, REAL_SHIN);
   return {
     ...stage,
-    figure: { ...figure, ...onLegs(bothSides(move), pose, levels, (y) => outlineAt(figure, y)) },
-    parts: { ...parts, skin: where(parts.skin, (_x, y) => Number(y < levels.knee)) },
+    figure: legs ? { ...figure, ...onLegs(legs, pose, levels, (y) => outlineAt(figure, y)) } : figure,
+    parts: { ...parts, skin: where(parts.skin, (_x, y, at) => Number(y < realUntil || parts.arms.data[at] > 0.1)) },
     skin: {
       ...skin,
       legs: bothSides((side) => (figure.legs[side].realFrom < 1 ? inOneTone(skin.legs[side]) : skin.legs[side])),

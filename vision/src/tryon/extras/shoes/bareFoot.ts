@@ -1,9 +1,10 @@
 import { noise } from "../../../geometry/noise";
-import { across, dot, outward, type Point } from "../../../geometry/point";
+import { across, dot, outward, type Point, type Side } from "../../../geometry/point";
 import { arch, bell, evenly, extentOf, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
+import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { LEG_REACH } from "../../body/skinShapes";
 import type { Solid } from "../../draw/solid";
@@ -19,9 +20,15 @@ const FADE = 5;
 /** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
 const SHIN = 0.98;
 /** From the little toe's side to the big one's: the gaps between toes, and how far along a shoe the toes end. */
-const TOE_GAPS = [0.23, 0.37, 0.51, 0.66];
+const TOE_GAPS = [0.19, 0.33, 0.48, 0.64];
 // prettier-ignore
-const TOE_TIPS: Profile = [[0.08, 0.82], [0.3, 0.895], [0.58, 0.945], [0.8, 0.95], [0.94, 0.91]];
+const TOE_TIPS: Profile = [[0.08, 0.86], [0.3, 0.925], [0.58, 0.965], [0.8, 0.97], [0.96, 0.94]];
+
+export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
+  meanColour(
+    legs[side],
+    evenly(7, (u) => ({ x: lerp(0.25, 0.75, u) * legs[side].width, y: (SHIN / LEG_REACH) * legs[side].height })),
+  );
 
 /** The skin of a foot that lies in a shoe's photo. */
 export const footIn = (
@@ -30,11 +37,7 @@ export const footIn = (
   { side }: Stance,
   scene: Scene,
 ): ((point: Point) => Texel) => {
-  const leg = scene.skin.legs[side];
-  const [red, green, blue] = meanColour(
-    leg,
-    evenly(7, (u) => ({ x: lerp(0.25, 0.75, u) * leg.width, y: (SHIN / LEG_REACH) * leg.height })),
-  );
+  const [red, green, blue] = footColour(side, scene);
   const points = pointsIn(outline);
   const [heel, toe] = extentOf(points.map((point) => dot(point, heading)));
   const inwardOf = (point: Point): number => -outward(side) * dot(point, across(heading));
@@ -42,13 +45,13 @@ export const footIn = (
   return (point) => {
     const [inward, along] = [(inwardOf(point) - outer) / (inner - outer), (dot(point, heading) - heel) / (toe - heel)];
     const inGap = Math.max(...TOE_GAPS.map((gap) => bell(inward, gap, 0.024)));
-    const toTip = profileAt(TOE_TIPS, inward) - 0.02 * inGap - along;
+    const toTip = profileAt(TOE_TIPS, inward) - 0.014 * inGap - along;
     const [depth, onToes] = [depthAt(point), smoothStep(lerp(0.09, 0.16, inward), 0.04, toTip)];
     const onNail = bell(toTip, 0.028, 0.014) * smoothStep(0.05, 0, inGap);
     const light =
-      lerp(0.7, 1.04 + 0.05 * onToes, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
-      lerp(0.8, 1, smoothStep(0, 0.04, toTip)) *
-      (1 - 0.28 * inGap * onToes + 0.2 * onNail + 0.035 * noise(5 * inward, 4 * along));
+      lerp(0.76, 1.03 + 0.05 * onToes, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
+      lerp(0.86, 1, smoothStep(0, 0.04, toTip)) *
+      (1 - 0.24 * inGap * onToes + 0.13 * onNail + 0.035 * noise(5 * inward, 4 * along));
     // Skin is redder where it turns from the light.
     return [
       red * light ** 0.85,

@@ -1,6 +1,6 @@
 import { byRow } from "../../../geometry/byRow";
 import { bothSides, outward, type Point } from "../../../geometry/point";
-import { arch, clamp, evenly, largestOf, lerp, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, evenly, largestOf, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, type Patch, widthOf } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
@@ -16,6 +16,10 @@ import { setUpright, type Upright } from "./upright";
 export type Fitting = {
   source: Patch;
   target: Patch;
+  /** Where its outline lies on the sole, under `target`. */
+  tread: Patch;
+  /** In pixels: as much of the sole's edge as the photo does not show. */
+  soleEdge: number;
   /** In the picture: the middle of its opening, and the tip of its toe. */
   mouth: Point;
   toe: Point;
@@ -24,9 +28,13 @@ export type Fitting = {
 };
 
 /** In radians: how far a shoe can be turned from the way that it was photographed, before it looks tipped over. */
-const LEEWAY = { open: 0.22, tongue: 0.22, shaft: 0.1 };
-/** In centimetres: how far the sides of a shoe fall from its top, seen edge on and turned to the camera. */
-const WALLS = { open: [1.6, 4], tongue: [1.6, 4], shaft: [0, 2.5] } as const;
+const LEEWAY = { open: 0.4, tongue: 0.4, shaft: 0.2 };
+/** In centimetres: how far the sides of a shoe's photo are bent down, seen edge on and turned to the camera. */
+const WALLS = { open: [2.4, 4], tongue: [2.4, 4.5], shaft: [1.5, 3] } as const;
+/** In radians: a shoe that was photographed at more of a slant than this shows its own side and sole. */
+const SHOWS_SIDE = [0.32, 0.55] as const;
+/** The toe is nearer the camera than the heel, and so this much wider. */
+const NEARNESS = 1.09;
 /** In centimetres above the ankle. */
 const LOWEST_SHAFT = 4;
 /** The least share of its width that an opening is drawn in to. */
@@ -61,8 +69,10 @@ const heightsOf = (
 };
 
 export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Fitting => {
-  const { side, cm, ground, ankle } = stance;
-  const turn = clamp(stance.turn, shoe.slant - LEEWAY[cut.front], shoe.slant + LEEWAY[cut.front]);
+  const { side, cm, ground, ankle, slope } = stance;
+  const showsSide = smoothStep(...SHOWS_SIDE, Math.abs(shoe.slant));
+  const leeway = LEEWAY[cut.front] * lerp(1, 0.4, showsSide);
+  const turn = clamp(stance.turn, shoe.slant - leeway, shoe.slant + leeway);
   const depths = depthInside(shoe.outline);
   const girth = 2 * largestOf(depths.data);
   const pixel = (cut.width * cm * (1 + 0.1 * Math.abs(shoe.slant))) / girth;
@@ -73,33 +83,46 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
   const snugness = clamp(roundAnkle / (widthOf(rowAt(levels.throat)) * pixel), TIGHTEST, 1);
   const [edgeOn, turned] = WALLS[cut.front];
 
-  const placeRow = (y: number): ((x: number) => Point) => {
+  /** With `sunk` at 1, the row lies flat on the sole. */
+  const placeRow = (y: number, sunk: number): ((x: number) => Point) => {
     const [height, toToe] = [profileAt(heights, y), clamp((y - levels.throat) / (levels.toe - levels.throat))];
     const [row, shin] = [rowAt(clamp(y, levels.mouth, levels.toe - 0.2 * girth)), shinAt(side, height, scene)];
     const middle = middleOf(y < levels.ankle ? row : rowAt(levels.ankle)).x;
     // Down to the floor under the heel it holds the leg, however narrow or turned it is.
     const holds = smoothStep(0.5, 6, (ground - height) / cm - cut.heel);
     const edges = bothSides((edge) => {
-      const reach = outward(edge) * (row[edge].x - middle) * pixel * lerp(snugness, 1, smoothStep(0, 0.65, toToe));
+      const reach =
+        outward(edge) *
+        (row[edge].x - middle) *
+        pixel *
+        lerp(snugness, lerp(NEARNESS, 1, showsSide), smoothStep(0, 0.7, toToe));
       return (
         middleOf(shin).x + outward(edge) * (reach + holds * Math.max(0, widthOf(shin) / 2 + cut.ease * cm - reach))
       );
     });
-    const depth = cm * smoothStep(levels.ankle - girth, levels.ankle, y) * (1 - toToe);
+    const forward = Math.max((y - levels.ankle) / (levels.toe - levels.ankle), -0.25);
+    const sole =
+      ground + (slope * forward * TOE * Math.cos(turn) - cut.sole - cut.heel * smoothStep(0.7, 0.1, forward)) * cm;
+    const depth = cm * smoothStep(levels.ankle - girth, levels.ankle, y) * (1 - showsSide * toToe);
     return (x) => {
       const u = (x - row.left.x) / Math.max(1, widthOf(row));
-      const wall = lerp(edgeOn, turned, smoothStep(0, 0.4, turn * Math.sign(0.5 - u)));
-      return { x: lerp(edges.left, edges.right, u), y: height + wall * depth * smoothStep(0, 0.6, Math.abs(u - 0.5)) };
+      const wall = depth * lerp(edgeOn, turned, smoothStep(0, 0.4, turn * Math.sign(0.5 - u)));
+      const bent = height + clamp(sole - height, 0, wall) * Math.min(1, offCentre(u) ** 2);
+      return { x: lerp(edges.left, edges.right, u), y: lerp(bent, sole, sunk * (1 - showsSide)) };
     };
   };
+  const placed = (sunk: number): Patch =>
+    byRow((v) => {
+      const place = placeRow(frame(0, v).y, sunk);
+      return (u) => place(frame(u, v).x);
+    });
   return {
     source: (u, v) => toSketch(frame(u, v)),
-    target: byRow((v) => {
-      const place = placeRow(frame(0, v).y);
-      return (u) => place(frame(u, v).x);
-    }),
+    target: placed(0),
+    tread: placed(1),
+    soleEdge: cut.sole * cm * lerp(1, 0.4, showsSide),
     mouth: middleOf(shinAt(side, profileAt(heights, levels.mouth), scene)),
-    toe: placeRow(levels.toe)(middleOf(rowAt(levels.toe)).x),
+    toe: placeRow(levels.toe, 0)(middleOf(rowAt(levels.toe)).x),
     depthAt: ({ x, y }) => (sampleMask(depths, x, y) * pixel) / cm,
   };
 };

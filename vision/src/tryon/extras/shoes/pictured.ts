@@ -32,6 +32,12 @@ const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]):
   return mixOf(palestFirst.slice(0, 1 + atToe.length / 2));
 };
 
+/** The mean colour of all but its lining. */
+export const outsideColour = ({ outline, lining, colourIn }: Pictured): Rgb =>
+  mixOf(
+    pointsIn(outline).flatMap((point, at) => (at % 7 || sampleMask(lining, point.x, point.y) ? [] : [colourIn(point)])),
+  );
+
 /** A closed shoe has one opening, so any other patch of lining is a toe cap that was taken for it. */
 const largestOpening = ({ outline, lining }: Shoe): Mask => {
   const { regions, labels } = findRegions(maskFrom(outline, (at) => Number(outline.data[at] * lining.data[at] > 0)));

@@ -28,7 +28,9 @@ const FLOOR_SLOPE = { least: 0.3, most: 0.35 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
 /** A foot that the photo hides is turned out and toward the face by these radians. Its toes are `drop` centimetres lower. */
-const AT_EASE = { turn: 0.32, withFace: 0.16, drop: 14 };
+const AT_EASE = { turn: 0.38, withFace: 0.12, drop: 14 };
+/** In radians: a shoe that points straight at the camera shows no heel, and seems to dangle. */
+const SPLAY = 0.2;
 /** In centimetres: toes that were turned any nearer to each other would stand in the same place. */
 const TOES_APART = 15;
 /** In centimetres, from knee to ankle. */
@@ -49,7 +51,7 @@ const turnOf = (side: Side, cm: number, { figure }: Scene): number => {
   const [ankle, twin, nearer] = [side, otherSide(side), nearerLeg(figure)].map(
     (each) => pathAt(figure.legs[each].axis, 1).x / cm,
   );
-  const seen = Math.asin(clamp((figure.pose.toe[side].x / cm - ankle) / (0.8 * TOE), -1, 1));
+  const seen = outward(side) * SPLAY + Math.asin(clamp((figure.pose.toe[side].x / cm - ankle) / (0.8 * TOE), -1, 1));
   const hidden = ankle === nearer ? 0 : smoothStep(BEHIND.reach, BEHIND.reach / 2, Math.abs(ankle - nearer));
   const inward = Math.asin(clamp((Math.abs(twin - ankle) - TOES_APART) / (2 * TOE), -0.15, 1));
   const [least, most] = twin > ankle ? [-BEHIND.turn, inward] : [-inward, BEHIND.turn];

@@ -1,20 +1,21 @@
 import type { Point } from "../../../geometry/point";
-import { lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Area, nearnessTo, rowsOf, where } from "../../../image/area";
 import { sampleMask } from "../../../image/mask";
 import { furtherLegFirst, nearerLeg } from "../../body/figure";
-import { addGrain } from "../../draw/develop";
+import { addGrain, develop } from "../../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawSolids, paintSolids, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf, flat, type Outcome } from "../prop";
 import { type Texel, textureWithin } from "../texture";
-import { ankleInto, footIn } from "./bareFoot";
+import { ankleInto, footColour, footIn } from "./bareFoot";
+import { drawBase } from "./base";
 import type { Cut } from "./cut";
 import { fitShoe, type Fitting } from "./fitShoe";
 import { floorShadow } from "./floorShadow";
-import type { Pictured } from "./pictured";
-import { behindNearerLeg } from "./shin";
+import { outsideColour, type Pictured } from "./pictured";
+import { behindNearerLeg, shinAt } from "./shin";
 import { findStance, type Stance } from "./stance";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
@@ -59,18 +60,16 @@ const paintUpper = (shoe: Pictured, fitting: Fitting, scene: Scene): Layer => {
   return paintSolids([{ ...upper, exposure: (u) => 1 + 0.14 * scene.lighting.side * offCentre(u) }], scene);
 };
 
-/** The shoe's outline again, so many pixels lower at the toe, and darker where it treads. */
-const paintSole = (shoe: Pictured, fitting: Fitting, thickness: number, scene: Scene): Layer => {
-  const sole = sheetOf(shoe, fitting, COARSE, () => [...shoe.sole, 1]);
-  const lowered = (share: number, light: number): Solid => ({
-    ...sole,
-    surface: (u, v) => {
-      const { x, y, z } = sole.surface(u, v);
-      return { x, y: y + share * thickness * v, z };
-    },
-    exposure: () => light,
-  });
-  return paintSolids([lowered(1, 0.55), lowered(0.7, 0.9)], scene);
+const paintBase = (shoe: Pictured, fitting: Fitting, upper: Layer, cut: Cut, stance: Stance, scene: Scene): Layer[] => {
+  const cm = stance.cm * scene.zoom;
+  const [sole, heel] = drawBase(
+    drawSolids([sheetOf(shoe, { ...fitting, target: fitting.tread }, COARSE, () => [0, 0, 0, 1])], scene),
+    upper,
+    { colour: shoe.sole, height: fitting.soleEdge * scene.zoom },
+    { colour: cut.isHeelBare ? footColour(stance.side, scene) : outsideColour(shoe), height: cut.collar * cm },
+    scene,
+  );
+  return [develop(sole, scene), cut.isHeelBare ? addGrain(heel, scene) : develop(heel, scene)];
 };
 
 /** The whole shoe, then the foot in it, and then again what of the shoe lies in front of the foot. */
@@ -78,8 +77,13 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outco
   const [{ zoom }, { side, cm }] = [scene, stance];
   const fitting = fitShoe(shoe, cut, stance, scene);
   const belowMouth = (y: number): number => (y / zoom - fitting.mouth.y) / cm;
-  const upper = paintUpper(shoe, fitting, scene);
-  const whole = mergeLayers([paintSole(shoe, fitting, cut.sole * cm, scene), upper]);
+  const upper = fadeLayer(paintUpper(shoe, fitting, scene), (x, y) => {
+    if (!cut.isHeelBare) return 1;
+    // What lies beside the ankle in a sandal's photo is the rim of its sole, which stays on the floor.
+    const { left, right } = shinAt(side, y / zoom, scene);
+    return Math.max(smoothStep(3.5, 4.5, belowMouth(y)), clamp(1 + Math.min(x / zoom - left.x, right.x - x / zoom)));
+  });
+  const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
 
   const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, stance, scene))], scene);
   const foot = fadeLayer(onFootbed, (_x, y) => smoothStep(0, 2, belowMouth(y)));
