@@ -1,6 +1,6 @@
 import { pathAt } from "../../geometry/path";
 import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, toAndFro } from "../../geometry/scalar";
+import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { where } from "../../image/area";
 import { copyRaster, type Raster } from "../../image/raster";
 import { standAtEase } from "../body/ankles";
@@ -20,16 +20,17 @@ const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 /** As a share of the shin: any lower, its skin may have the shade or the colour of the old shoes and socks. */
 const REAL_SHIN = 0.62;
 /** Shares of the way down a leg. */
-const CALF = [0.6, 0.72];
+const CALF = [0.55, 0.76];
 
-/** Repeats a swatch's calf down to its end, where it took on the colours of the real ankle in its old shoe. */
+/** Runs a swatch's calf on to its end, where it took on the colours of the real ankle in its old shoe. */
 const inOneTone = (swatch: Raster): Raster => {
   const even = copyRaster(swatch);
   const [from, to] = CALF.map((t) => Math.round((t / LEG_REACH) * swatch.height));
-  const [length, row] = [to - from, 4 * swatch.width];
-  for (let y = to; y < swatch.height; y++) {
-    const mirrored = to - Math.round(length * toAndFro((y - to) / length));
-    even.data.copyWithin(y * row, mirrored * row, (mirrored + 1) * row);
+  const row = 4 * swatch.width;
+  for (let at = 0; at < row; at++) {
+    const usual = median(evenly(9, (t) => swatch.data[Math.round(lerp(from, to, t)) * row + at]));
+    for (let y = from; y < swatch.height; y++)
+      even.data[y * row + at] = lerp(swatch.data[y * row + at], usual, smoothStep(from, to, y) ** 2);
   }
   return even;
 };
