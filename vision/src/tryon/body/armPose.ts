@@ -31,10 +31,10 @@ const AT_EASE = {
 /** How far outside its bones the middle of an arm lies. The deltoid swells outward, and the elbow inward. */
 const ARM_SWAY: Profile = [
   [0, 0],
-  [0.16, 0.008],
-  [0.3, 0.005],
-  [0.45, -0.003],
-  [0.64, 0.003],
+  [0.17, 0.014],
+  [0.3, 0.007],
+  [0.48, -0.005],
+  [0.66, 0.006],
   [1, 0],
 ];
 

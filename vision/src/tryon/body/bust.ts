@@ -1,10 +1,12 @@
-import { outward, type Point, SIDES } from "../../geometry/point";
+import { nearestOnSegment } from "../../geometry/path";
+import { bothSides, outward, type Point, SIDES } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import { type Figure, outlineAt } from "./figure";
 import { type Flesh, learnedSwatch } from "./flesh";
 import type { Lighting } from "./lighting";
+import { armpitOf } from "./skinShapes";
 
 /** The average bust of training/skin/bust.py, in units from the middle of its shoulders: its frame and its landmarks. */
 const BUST = {
@@ -17,18 +19,21 @@ const BUST = {
   armpit: { x: 0.29, y: 0.22 },
 };
 /** How much of the average's shading is used. An average has fainter bones than any one person, and more sky than a room has. */
-const CONTRAST = { light: 0.6, bones: 1.35 };
+const CONTRAST = { light: 0.3, bones: 1.2 };
 /** A flash or a window ahead leaves little shade under the jaw. */
-const SHADE_CONTRAST = { flat: 0.45, hard: 0.8 };
+const SHADE_CONTRAST = { flat: 0.35, hard: 0.65 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
+/** How far the ridge of the shoulders and the top of the chest face up. */
+const SKYWARD = { ridge: 0.85, chest: 0.3 };
 
 const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
   SIDES.map((side) => ({ from: span[side], to: { x: outward(side) * x, y } }));
 
 /** The skin of neck, shoulders and trunk at each point of the picture. */
 export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Point) => Flesh) => {
-  const { neck, pose, outline, unit, levels } = figure;
+  const { neck, pose, outline, unit, levels, shoulderTip } = figure;
+  const armpits = bothSides((side) => armpitOf(figure, side));
   const swatch = learnedSwatch("bust");
   const shade = lerp(SHADE_CONTRAST.flat, SHADE_CONTRAST.hard, smoothStep(0, 0.6, hardness));
   const toBust = warpThrough([
@@ -47,15 +52,25 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
     const relief = (bones - 1) * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x));
     const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * (1 + CONTRAST.bones * relief);
+    const side = x < 0 ? "left" : "right";
+    const belowRidge = nearestOnSegment(point, neck.base[side], shoulderTip[side]).gap / unit;
+    const skyward =
+      (1 - onNeck) *
+      (SKYWARD.ridge * smoothStep(0.085, 0, belowRidge) + SKYWARD.chest * bell(y, 0.04, 0.13) * bell(x, 0, 0.2));
+    // A groove parts the chest from the shoulder, and deepens into the armpit.
+    const [out, up] = [(outward(side) * (point.x - armpits[side].x)) / unit, (armpits[side].y - point.y) / unit];
+    const groove =
+      bell(out, -0.3 * up, 0.012 + 0.2 * Math.max(0, up)) * smoothStep(0.17, -0.03, up) * smoothStep(-0.15, -0.05, up);
+    const shoulderTurn = outward(side) * (0.15 + 0.65 * smoothStep(0, 0.15, out + 0.2 * up));
     return {
       faceX: lerp(
-        trunkTurn * lerp(0.4, 0.85, smoothStep(0.1, 0.35, y)),
+        lerp(shoulderTurn * smoothStep(0, 0.2, Math.abs(x)), 0.85 * trunkTurn, smoothStep(0.12, 0.35, y)),
         clamp(x / BUST.neckBase.x, -0.85, 0.85),
         onNeck,
       ),
-      // What is light in the average faces the sky, and on dark skin gleams.
-      faceY: -1.6 * relief,
-      exposure: shading * (1 - 0.1 * notch - 0.4 * navel),
+      // What is light in the average faces the sky.
+      faceY: -2.2 * relief - skyward,
+      exposure: shading * (1 - 0.1 * notch - 0.4 * navel - 0.24 * groove),
       tint: [1, 1, 1],
     };
   };

@@ -1,5 +1,5 @@
 import learned from "../../../models/skin.json" with { type: "json" };
-import { outward, type Side } from "../../geometry/point";
+import { outward, type Point, type Side } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { blendColours } from "../../image/colour";
 import { sampleMask } from "../../image/mask";
@@ -50,7 +50,7 @@ export const handFlesh = (
 };
 
 /** A muscle or bone on a limb: its middle and its reach across and along it, and by how many radii it stands out. */
-type Swell = [x: number, t: number, width: number, length: number, height: number];
+export type Swell = [x: number, t: number, width: number, length: number, height: number];
 
 const SWELLS: Record<"arm" | "leg", Record<string, Swell>> = {
   arm: {
@@ -79,6 +79,18 @@ const SWELLS: Record<"arm" | "leg", Record<string, Swell>> = {
 };
 /** A limb's length in its radii. */
 const SLENDERNESS = 14;
+
+/** How far swells turn the skin outward (x) and toward the limb's end (y). */
+export const slopeOf = (swells: Swell[], x: number, t: number): Point => {
+  const slope = { x: 0, y: 0 };
+  for (const [atX, atT, width, length, height] of swells) {
+    if (Math.abs(t - atT) > 2.5 * length) continue;
+    const steepness = 2 * height * bell(x, atX, width) * bell(t, atT, length);
+    slope.x += (steepness * (x - atX)) / width ** 2;
+    slope.y += (steepness * (t - atT)) / length ** 2 / SLENDERNESS;
+  }
+  return slope;
+};
 
 /** `x` runs from the limb's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const limbFlesh = (limb: "arm" | "leg", side: Side): ((x: number, t: number) => Flesh) => {

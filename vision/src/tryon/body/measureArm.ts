@@ -29,12 +29,13 @@ import {
 /** Radii in units along the limb of an adult of middling build. */
 const ARM_RADII: Profile = [
   [0, 0.086],
-  [0.13, 0.086],
-  [0.3, 0.079],
-  [0.45, 0.069],
-  [0.58, 0.073],
-  [0.75, 0.06],
-  [0.92, 0.045],
+  [0.12, 0.085],
+  [0.22, 0.076],
+  [0.34, 0.072],
+  [0.46, 0.065],
+  [0.59, 0.072],
+  [0.75, 0.059],
+  [0.92, 0.044],
   [1, 0.046],
 ];
 /** A real arm ends well short of a painted hand, and of a watch. One that is moved or in a sleeve is painted whole. */

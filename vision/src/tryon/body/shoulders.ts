@@ -24,8 +24,10 @@ import type { Framed } from "./frame";
 const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.145, most: 0.2, belowChin: 0.02 };
+const NECK_BASE = { least: 0.165, most: 0.225, belowChin: 0.015 };
 const PADDING = 0.016;
+/** How far shoulders at ease drop from one to the other, as a share of their width. */
+const STEEPEST = 0.07;
 /** The medians of people in street photos who wear no jacket. */
 const SHOULDERS = { width: 0.6, belowEars: 0.42 };
 
@@ -37,13 +39,17 @@ export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
   const inScarf = sampleMask(parts.neckwear, throat.x, throat.y);
   const broad = widthOf(pose.shoulder) / unit - SHOULDERS.width;
   const hunched = SHOULDERS.belowEars - (middleOf(pose.shoulder).y - middleOf(pose.ear).y) / unit;
+  const tilt = pose.shoulder.right.y - pose.shoulder.left.y;
+  // An arm that was lifted hitched its shoulder up, and may not stay so.
+  const hitch = Math.max(0, Math.abs(tilt) - STEEPEST * widthOf(pose.shoulder));
   const shoulder = bothSides((side) => {
     const joint = pose.shoulder[side];
     const padded = unit * Math.max(inScarf, sampleMask(parts.outer, joint.x, joint.y));
+    const isHitched = outward(side) * tilt < 0 && !isInside(parts.skin)(joint.x, joint.y);
     return {
       ...joint,
       x: joint.x - outward(side) * padded * (PADDING + clamp(0.25 * broad, -PADDING, 0.03)),
-      y: joint.y + padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)),
+      y: joint.y + padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)) + (isHitched ? 0.7 * hitch : 0),
     };
   });
   return { ...pose, shoulder };
@@ -91,5 +97,5 @@ export const measureShoulderTip = ({ pose, parts }: Framed, side: Side, radius: 
   const upAndOut = direction(joint, step(step(joint, across(along), 1), along, 0.42 * outward(side)));
   const toEdge = march(joint, upAndOut, 2 * radius, isInside(parts.whole));
   const isBare = isInside(parts.skin)(joint.x + outward(side) * 0.5 * radius, joint.y - 0.3 * radius);
-  return step(joint, upAndOut, clamp(toEdge, 0.6 * radius, (isBare ? 1.1 : 0.76) * radius));
+  return step(joint, upAndOut, clamp(toEdge, 0.7 * radius, (isBare ? 1.15 : 0.94) * radius));
 };

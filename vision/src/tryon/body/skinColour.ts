@@ -1,24 +1,28 @@
 import { noise } from "../../geometry/noise";
 import type { Point } from "../../geometry/point";
-import { bell } from "../../geometry/scalar";
-import { luminance, type Rgb } from "../../image/raster";
+import { bell, lerp, smoothStep } from "../../geometry/scalar";
+import type { Rgb } from "../../image/raster";
 import { brightnessUnder } from "../draw/shading";
 import type { Flesh } from "./flesh";
 import type { Lighting } from "./lighting";
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
-/** In colour levels, on the darkest skin: its highlight, and the share of that which a tone holds already. */
-const GLOSS = { peak: 30, inTone: 0.22 };
+/** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it. */
+const SHEEN = { light: 0.12, sky: 0.34, rim: 0.2 };
+/** A tone holds this much sheen already. */
+const SHEEN_IN_TONE = 0.07;
+/** Even a sheen has a little of the skin's colour. */
+const SHEEN_TINT: Rgb = [1.04, 0.98, 0.96];
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
-/** What skin mirrors of the light is white whatever its tone, and is most of what gives dark skin its form. */
-const glossOn = (tone: Rgb, { side }: Lighting, faceX: number, faceY: number): number =>
-  GLOSS.peak * (bell(faceX, 0.3 * side, 0.26) * bell(faceY, -0.3, 0.4) - GLOSS.inTone) * (1 - luminance(...tone) / 255);
-
-/** The tone of skin that has this colour where it faces the camera. */
-export const withoutGloss = (colour: Rgb, lighting: Lighting): Rgb =>
-  colour.map((level) => level - glossOn(colour, lighting, 0, 0)) as Rgb;
+/** What skin mirrors is nearly white whatever its tone. Without it, skin looks like clay, and dark skin has no form. */
+const sheenOn = ({ faceX, faceY, exposure, tint }: Flesh, { side, hardness }: Lighting): number => {
+  const light = SHEEN.light * bell(faceX, 0.35 * side, 0.26) * bell(faceY, -0.3, 0.4);
+  const sky = SHEEN.sky * lerp(0.6, 1, hardness) * smoothStep(-0.1, -0.8, faceY);
+  const rim = SHEEN.rim * smoothStep(0.42, 0.8, Math.abs(faceX)) * (1 + 0.7 * side * Math.sign(faceX));
+  return (light + Math.max(sky, rim)) * Math.min(1, exposure * tint[1]) ** 5;
+};
 
 /** In colour levels: above this a camera eases a highlight toward white, and so keeps some of its form. */
 const KNEE = 185;
@@ -36,17 +40,15 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const length = Math.sqrt(faceX ** 2 + faceY ** 2 + faceZ ** 2);
   const mottle =
     noise(9 * place.x, 6 * place.y) +
-    0.75 * noise(31 * place.x, 24 * place.y) +
-    0.9 * noise(83 * place.x, 71 * place.y);
+    0.45 * noise(31 * place.x, 24 * place.y) +
+    0.6 * noise(83 * place.x, 71 * place.y);
   const light =
-    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.03 * mottle);
+    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.022 * mottle);
   const flush = 0.6 * noise(7 * place.x + 40, 5 * place.y) + 0.35 * noise(43 * place.x + 9, 37 * place.y);
-  const gloss =
-    glossOn(tone, lighting, faceX, faceY) * Math.min(1, flesh.exposure * flesh.tint[1]) ** 3 * (1 + 0.2 * mottle);
-  return tone.map((value, channel) =>
-    rollOff(
-      beforeRollOff(value) * flesh.tint[channel] * light ** SHADE_DEPTH[channel] * (1 + flush * FLUSH_TINT[channel]) +
-        gloss,
-    ),
-  ) as Rgb;
+  const sheen = sheenOn(flesh, lighting) * (1 + 0.2 * mottle) - SHEEN_IN_TONE * Math.min(1, tone[1] / 160);
+  return tone.map((value, channel) => {
+    const lit = light ** (light < 1 ? SHADE_DEPTH[channel] : 0.8);
+    const matt = rollOff(beforeRollOff(value) * flesh.tint[channel] * lit * (1 + flush * FLUSH_TINT[channel]));
+    return matt + sheen * Math.max(0, Math.min(250, lighting.white[channel] * SHEEN_TINT[channel]) - matt);
+  }) as Rgb;
 };

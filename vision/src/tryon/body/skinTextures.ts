@@ -1,8 +1,7 @@
 import type { Size } from "../../geometry/box";
-import { noise } from "../../geometry/noise";
 import { pathLength } from "../../geometry/path";
 import { bothSides, otherSide, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
@@ -11,6 +10,7 @@ import { distanceOutside, shrink } from "../../image/distance";
 import { createMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
+import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip } from "./figure";
@@ -18,7 +18,7 @@ import { blendFlesh, type Flesh, handFlesh, limbFlesh } from "./flesh";
 import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
 import type { Lighting } from "./lighting";
-import { skinColour, withoutGloss } from "./skinColour";
+import { skinColour } from "./skinColour";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
 import { passesFor, tonesOf } from "./skinTone";
 
@@ -38,9 +38,9 @@ const TINTS = [0.9, 1.08] as const;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.45 };
 /** Skin under the jaw or hair loses this share of its light, within this many units of it. */
-const HEAD_SHADE = { loss: 0.42, reach: 0.04 };
+const HEAD_SHADE = { loss: 0.32, reach: 0.04 };
 /** The share of an arm over which its shading takes over from that of the bust. */
-const SHOULDER = 0.24;
+const SHOULDER = 0.2;
 
 const unrolled =
   (parts: ArmPart[]): Patch =>
@@ -50,28 +50,12 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-/** The trunk shades the arm that is further from the light, and hard light falls unevenly on both. */
-const armFlesh = (side: Side, lighting: Lighting, seed: number): ((x: number, t: number) => Flesh) => {
-  const fleshAt = limbFlesh("arm", side);
-  const [shade, unevenness] = [
-    Math.min(0.03, 0.13 * outward(side) * lighting.side),
-    lerp(0.04, 0.1, lighting.hardness),
-  ];
-  return (x, t) => {
-    const flesh = fleshAt(x, t);
-    const light = 1 + shade + unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
-    // The back of a forearm is tanned, and downy.
-    const weathered = bell(t, 0.74, 0.2) * smoothStep(-0.7, 0.5, x) * (0.045 + 0.035 * noise(9 * x, 70 * t + 5 * x));
-    return { ...flesh, exposure: flesh.exposure * (light - weathered) };
-  };
-};
-
 /** The modelled hand. From the colour that its arm ends in, it leans toward that of its twin if that is real. */
 const tintHand = (arms: Sides<Arm>, side: Side, skins: Sides<Raster>, lighting: Lighting): Raster => {
   const view = restsOnHip(arms[side], side) ? "handResting" : side === "left" ? "handCurled" : "handLoose";
   const [fleshAt, twin] = [handFlesh(view, side), otherSide(side)];
   const toneAt = (skin: Raster, t: number): Rgb =>
-    withoutGloss(colourAt(skin, { x: skin.width / 2, y: (t / ARM_REACH) * skin.height }), lighting);
+    colourAt(skin, { x: skin.width / 2, y: (t / ARM_REACH) * skin.height });
   const [atWrist, real] = [toneAt(skins[side], 0.96), toneAt(skins[twin], 1.05)];
   const likeness = arms[twin].isHandPainted
     ? 0
@@ -125,7 +109,12 @@ export const paintSkin = (
   const nearHead = blur(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const tones = tonesOf(view, figure, { arms: { ...parts.arms, ...shrink(parts.arms, 2) }, rest: otherSkin }, seen);
+  const tones = tonesOf(
+    view,
+    figure,
+    { arms: { ...parts.arms, ...shrink(parts.arms, 2) }, rest: otherSkin, hat: parts.head },
+    seen,
+  );
 
   const paint = (
     part: keyof typeof CARRY,
@@ -166,7 +155,7 @@ export const paintSkin = (
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
     const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
-    const flesh = armFlesh(side, lighting, seen[0]);
+    const flesh = armFlesh(arm, side, lighting, seen[0]);
     return paint("arm", unrolled(bareArm(figure, side)), real, (u, v, at) => {
       const t = v * ARM_REACH;
       const own = flesh(offCentre(u) * outward(side), t);

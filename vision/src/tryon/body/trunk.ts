@@ -38,7 +38,8 @@ const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile =
 const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected, calves }: Row): Reading => {
   const joints = [pose.shoulder[side], pose.elbow[side], pose.knuckle[side]];
   // The far arm of a turned body is behind the trunk, and hides none of it.
-  const sleeve = pose.elbow[side].visibility > 0.4 ? SLEEVE_RADII : [];
+  const isBehind = pose.elbow[side].visibility < 0.4 && widthOf(pose.shoulder) < FACING_SHOULDERS * unit;
+  const sleeve = isBehind ? [] : SLEEVE_RADII;
   const isArm = (x: number, y: number): boolean =>
     isInside(parts.arms)(x, y) ||
     sleeve.some((radius, bone) => nearestOnSegment({ x, y }, joints[bone], joints[bone + 1]).gap < radius * unit);
