@@ -1,5 +1,5 @@
 import { speckle } from "../../geometry/noise";
-import { lerp } from "../../geometry/scalar";
+import { lerp, smoothStep } from "../../geometry/scalar";
 import { luminance } from "../../image/raster";
 import type { Lighting } from "../body/lighting";
 import type { Scene } from "../scene";
@@ -8,23 +8,29 @@ import type { Layer } from "./layer";
 /** A uniform number within ±1 has this deviation. */
 const SPECKLE_DEVIATION = 0.58;
 
-/** A phone that sees little but the piece boosts its colour, so that it would glow beside a face. This share is taken back. */
-const BOOST = 0.1;
+/**
+ * A phone that sees little but the piece boosts its colour, so that it would glow beside a face, and pulls its darks and
+ * lights toward grey. `fading` is the share of the colour that is taken back, and `contrast` that of a full S-curve.
+ */
+const AMONG_OTHER_THINGS = { fading: 0.1, contrast: 0.3 };
+/** The grey level that the S-curve takes to white. */
+const SHOULDER = 245;
 
 const expose = (
   layer: Layer,
   { black, white, grain }: Pick<Lighting, "black" | "white" | "grain">,
-  fading = 0,
+  { fading, contrast } = { fading: 0, contrast: 0 },
 ): Layer => {
   const { data, top } = layer;
   const [red, green, blue] = white.map((level, channel) => (level - black[channel]) / 255);
   for (let at = 0; at < data.length; at += 4) {
     if (!data[at + 3]) continue;
-    const speck = (speckle(at, top) * grain) / SPECKLE_DEVIATION;
     const grey = luminance(data[at], data[at + 1], data[at + 2]);
-    data[at] = black[0] + lerp(data[at], grey, fading) * red + speck;
-    data[at + 1] = black[1] + lerp(data[at + 1], grey, fading) * green + speck;
-    data[at + 2] = black[2] + lerp(data[at + 2], grey, fading) * blue + speck;
+    const shift =
+      (speckle(at, top) * grain) / SPECKLE_DEVIATION + contrast * (255 * smoothStep(0, SHOULDER, grey) - grey);
+    data[at] = black[0] + lerp(data[at], grey, fading) * red + shift;
+    data[at + 1] = black[1] + lerp(data[at + 1], grey, fading) * green + shift;
+    data[at + 2] = black[2] + lerp(data[at + 2], grey, fading) * blue + shift;
   }
   return layer;
 };
@@ -34,4 +40,4 @@ export const addGrain = (layer: Layer, { lighting: { grain } }: Scene): Layer =>
   expose(layer, { black: [0, 0, 0], white: [255, 255, 255], grain });
 
 /** Makes a layer from another photo look as if this camera had taken it, in place. */
-export const develop = (layer: Layer, { lighting }: Scene): Layer => expose(layer, lighting, BOOST);
+export const develop = (layer: Layer, { lighting }: Scene): Layer => expose(layer, lighting, AMONG_OTHER_THINGS);

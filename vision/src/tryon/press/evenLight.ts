@@ -4,6 +4,7 @@ import { bell, clamp, evenly, indexOfLargest, lerp, mean, median, quantile, smoo
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { meanAround } from "../../image/meanAround";
 import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
 import { excessCrumples } from "./crumples";
 import { hangingFolds } from "./hangingFolds";
@@ -14,8 +15,8 @@ const LONGER_SIDE = 160;
 export const FLARE = 14;
 /** In logarithms: how far cloth may differ from the ground in tint and in brightness, and still be the ground. */
 const TOLERANCE = { tint: 0.35, brightness: 0.4 };
-/** As shares of the longer side: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
-const SCALES = { any: [0.25, 0.25, 0.12, 0.06], denim: [0.25, 0.25], tint: [0.1, 0.025] };
+/** In pixels of the small picture: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
+const SCALES = { any: [40, 40, 19, 10], denim: [40, 40], tint: [16, 4] };
 const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth without creases looks like paper: the depth in logarithms that is left, and the share of the rest that is removed. */
 const CREASE = { left: 0.11, removed: 0.75 };
@@ -74,13 +75,6 @@ const findGround = (tones: Tones, pixels: number[]): number => {
   const some = evenly(200, (t) => pixels[Math.round(t * (pixels.length - 1))]);
   const support = some.map((ground) => mean(some.map((index) => likeness(tones, ground, index))));
   return some[indexOfLargest(support)];
-};
-
-/** The weighted mean of the values round each pixel. It falls to 0 where nothing has weight. */
-const meanAround = (weights: Mask, valueAt: (index: number) => number, scale: number): Float32Array => {
-  const weighted = maskFrom(weights, (index) => weights.data[index] * valueAt(index));
-  const [sums, totals] = [weighted, weights].map((mask) => blur(mask, scale * LONGER_SIDE).data);
-  return sums.map((sum, index) => sum / (totals[index] + 0.03));
 };
 
 /** For each channel, by how much in logarithms a pixel is brighter than it would be lying flat in an even light. */

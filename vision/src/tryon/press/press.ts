@@ -6,6 +6,7 @@ import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { liftSleeves } from "./liftSleeves";
 import { clearNeckline } from "./neckline";
+import { deepenSeams } from "./seams";
 import { spreadSleeves } from "./spreadSleeves";
 import { restoreColour } from "./trueColour";
 
@@ -26,7 +27,7 @@ const store = (raster: Raster): Promise<Uint8Array> =>
 
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
-  const lit = restoreColour(await evenLight(sticker, facts), facts.colour);
+  const lit = await deepenSeams(restoreColour(await evenLight(sticker, facts), facts.colour));
   if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeves: null };
 
   const lifted = await liftSleeves(lit, anatomy);
