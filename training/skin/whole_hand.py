@@ -4,14 +4,10 @@ import csv
 from pathlib import Path
 
 import numpy as np
-import torch
-from sklearn.linear_model import LogisticRegression
-from sklearn.model_selection import GroupKFold, cross_val_score
 
 from common.backbone import run_backbone
-from common.graphs import export_head
 from common.paint import blur
-from common.paths import MODELS
+from common.probe import write_probe
 from skin.photos import Photo, posed_photos
 
 # As in vision/src/tryon/body/wholeHands.ts.
@@ -66,18 +62,7 @@ def main() -> None:
         if (photo.number, side) in labels
         for cover in VIEWS[labels[photo.number, side]]
     ]
-    summaries, is_whole, photos = map(np.array, zip(*examples, strict=True))
-    mean, deviation = summaries.mean(0), summaries.std(0)
-    standard = (summaries - mean) / deviation
-    probe = LogisticRegression(C=0.003, max_iter=500)
-    print("Right on unseen photos:", cross_val_score(probe, standard, is_whole, groups=photos, cv=GroupKFold()).mean())
-    probe.fit(standard, is_whole)
-
-    layer = torch.nn.Linear(len(mean), 1)
-    weights = probe.coef_ / deviation
-    layer.load_state_dict({"weight": torch.tensor(weights), "bias": torch.tensor(probe.intercept_ - weights @ mean)})
-    head = torch.nn.Sequential(layer, torch.nn.Sigmoid())
-    export_head(head, MODELS / "wholeHand.onnx", {"summary": torch.zeros(1, len(mean))}, ["whole"])
+    write_probe("wholeHand", "whole", examples)
 
 
 if __name__ == "__main__":

@@ -6,8 +6,9 @@ import { possibly } from "./body/emptyView";
 import { type ClothPanel, drawCloth } from "./cloth/draped";
 import type { Worn } from "./cloth/dress";
 import { checkCoverage } from "./coverage";
-import { compose, type Shadow, type Stacked } from "./draw/compose";
+import { compose, type Stacked } from "./draw/compose";
 import { lift } from "./draw/lift";
+import type { Shadow } from "./draw/shadow";
 import type { Depth, Extras } from "./extras/extras";
 import { closeHand, fingersPast } from "./extras/hands/closeHand";
 import type { Scene } from "./scene";
@@ -21,7 +22,7 @@ import { keepOwnLower, withinOwnOutline } from "./wearer/ownLower";
 import { keepOwnUpper } from "./wearer/ownUpper";
 
 const SHADOWS = {
-  cloth: { strength: 0.55, lift: 0.028 },
+  cloth: { strength: 0.55, lift: 0.028, flare: 2.2 },
   outer: { strength: 0.68, lift: 0.04 },
   head: { strength: 0.5, lift: 0.024 },
 } satisfies Record<string, Shadow>;

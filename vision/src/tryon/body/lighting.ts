@@ -15,6 +15,8 @@ export type Lighting = {
   side: number;
   /** From 0, soft light from all around, to 1, sun or a single lamp. */
   hardness: number;
+  /** From 0 to 1: how far the sun shines on the person's front, and so draws sharp shadows. */
+  sun: number;
   /** What black and white cloth come out as. */
   black: Rgb;
   white: Rgb;
@@ -87,7 +89,7 @@ const hardnessOf = ({ data }: Mask, onSkin: number[]): number => {
   return levels.length ? smoothStep(1.3, 1.9, quantile(levels, 0.9) / quantile(levels, 0.25)) : 0;
 };
 
-export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): Lighting => {
+export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, sun: number): Lighting => {
   const grey = luminanceOf(photo);
   const indices = Array.from({ length: Math.floor(grey.data.length / SAMPLE_STRIDE) }, (_, at) => at * SAMPLE_STRIDE);
   const shadows = colourBetween(photo, indices, 0, 0.01);
@@ -107,13 +109,14 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts): L
     255 * quantile([0, ...some.map((index) => grey.data[index])], share);
   // The person may stand in shade before a bright street, or be all that is lit in a dark room.
   const nearby = Math.min(255, Math.max(levelOf(onPerson), WHITE_OVER_SKIN * levelOf(onSkin)));
-  const peak = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), 150, 250);
+  const peak = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), lerp(150, 225, sun), 250);
   // Dark skin in a bright place is no sign of dim light.
   const key = Math.max(levelOf(onSkin, 0.7), levelOf(indices, 0.5));
   const exposure = peak * clamp(1 + KEY.gain * (key - KEY.usual), 0.91, 1.07);
   return {
     side: lightSide(grey, figure, parts),
-    hardness: hardnessOf(grey, onSkin),
+    hardness: Math.max(sun, hardnessOf(grey, onSkin)),
+    sun,
     black: shadows.map((value) => Math.min(0.6 * lerp(value, luminance(...shadows), 0.6), 28)) as Rgb,
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
     white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.55), 0.9, 1.05)) as Rgb,

@@ -1,6 +1,6 @@
 import { speckle } from "../../geometry/noise";
 import { direction, distance, type Point, scale, subtract } from "../../geometry/point";
-import { clamp, lerp } from "../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import type { Lighting } from "../body/lighting";
@@ -16,11 +16,29 @@ const WEAVE = 0.022;
 /** In pixels, how far cloth shades its neighbours; and the share of the light lost for each pixel that it lies below them. */
 const FURROW = { width: 3.5, darkening: 0.15 };
 
+/** In the sun: the brightness of shade, and the shares of the light on a front between which its edge lies. */
+const SUN = { shade: 0.32, edge: [0.13, 0.5] } as const;
+
+/** The way to the sun for each step toward the camera. It stands high, and so grazes whatever is upright. */
+export const towardSun = ({ side }: Lighting): Point => ({
+  x: Math.sign(side || 1) * lerp(0.6, 1.25, Math.abs(side)),
+  y: -1.15,
+});
+
 /** How bright a surface is for its unit normal (x right, y down, z to the camera): 1 when it faces the camera. */
-export const brightnessUnder = ({ side, hardness }: Lighting): ((x: number, y: number, z: number) => number) => {
-  const toLight = { x: lerp(0.5, 0.72, hardness) * Math.sign(side || 1) * lerp(0.5, 1, Math.abs(side)), y: -0.55 };
-  const ambient = lerp(AMBIENT.soft, AMBIENT.hard, hardness);
-  return (x, y, z) => ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
+export const brightnessUnder = (lighting: Lighting): ((x: number, y: number, z: number) => number) => {
+  const { side, hardness, sun } = lighting;
+  const toLight = { x: lerp(0.5, 0.72, hardness) * Math.sign(side || 1) * lerp(0.5, 1, Math.abs(side)), y: -0.65 };
+  const [ambient, toSun] = [lerp(AMBIENT.soft, AMBIENT.hard, hardness), towardSun(lighting)];
+  const [dawn, day] = SUN.edge;
+  return (x, y, z) => {
+    const diffuse = ambient + (1 - ambient) * Math.max(-0.1, x * toLight.x + y * toLight.y + z);
+    if (!sun) return diffuse;
+    const facing = x * toSun.x + y * toSun.y + z;
+    // A camera evens out what is sunlit, and most of all what is brightest.
+    const lit = 1 + (facing - 1) * (facing > 1 ? 0.4 : 0.45);
+    return lerp(diffuse, lerp(SUN.shade + 0.22 * z, lit, smoothStep(dawn, day, facing)), sun);
+  };
 };
 
 /** Cloth that is darker than this level needs sheen to show its folds. In paler cloth, light bounces about and softens them. */

@@ -1,0 +1,76 @@
+import { describe, expect, it } from "vitest";
+import { evenly } from "../../geometry/scalar";
+import type { Lighting } from "../body/lighting";
+import type { Scene } from "../scene";
+import { develop } from "./develop";
+import type { Layer } from "./layer";
+import { brightnessUnder } from "./shading";
+import { castShadow } from "./shadow";
+
+const lightingWith = (sun: number): Lighting => ({
+  side: -1,
+  hardness: 1,
+  sun,
+  black: [0, 0, 0],
+  white: [255, 255, 255],
+  grain: 0,
+  blur: 0,
+});
+
+const sceneWith = (sun: number): Scene =>
+  ({
+    lighting: lightingWith(sun),
+    figure: { unit: 280, levels: { shoulder: 0, armpit: 1, knee: 600 } },
+    photo: { width: 200, height: 800 },
+    zoom: 1,
+  }) as Scene;
+
+const sheet = (height: number, level: number): Layer => ({
+  left: 0,
+  top: 0,
+  width: 200,
+  height,
+  data: new Uint8ClampedArray(200 * height * 4).map((_, at) => (at % 4 === 3 ? 255 : level)),
+});
+
+/** The levels down a white leg, from a hem at that height. */
+const belowHem = (hem: number, sun: number): number[] => {
+  const leg = sheet(800, 255);
+  castShadow(leg, sheet(hem, 0), { strength: 0.55, lift: 0.028, flare: 2.2 }, sceneWith(sun));
+  return evenly(100, (_, down) => leg.data[((hem + down) * 200 + 100) * 4 + 1]);
+};
+
+const steepest = (levels: number[]): number =>
+  Math.max(...levels.slice(1).map((level, at) => Math.abs(level - levels[at])));
+
+describe("a hem's shadow", () => {
+  it("falls further at the knees than at the waist, and fades out wholly", () => {
+    const [atWaist, atKnees] = [150, 590].map((hem) => belowHem(hem, 0));
+    expect(atKnees[30]).toBeLessThan(atWaist[30] - 20);
+    expect(atKnees[99]).toBe(255);
+    expect(steepest(atKnees.slice(45))).toBeLessThan(4);
+  });
+
+  it("has a sharp edge in the sun", () => {
+    expect(steepest(belowHem(590, 1).slice(8))).toBeGreaterThan(2 * steepest(belowHem(590, 0).slice(8)));
+  });
+});
+
+describe("the light on a limb", () => {
+  const across = (sun: number): number[] =>
+    evenly(41, (t) => brightnessUnder(lightingWith(sun))(1.6 * t - 0.8, 0, Math.sqrt(1 - (1.6 * t - 0.8) ** 2)));
+
+  it.each([0, 0.5, 1])("keeps the colour of what faces the camera, with a sun of %d", (sun) => {
+    expect(across(sun)[20]).toBeCloseTo(1);
+  });
+
+  it("turns to shade more abruptly in the sun", () => {
+    expect(steepest(across(1))).toBeGreaterThan(1.3 * steepest(across(0)));
+  });
+});
+
+it("develops black cloth darker and white cloth lighter than a close-up shows them", () => {
+  const [black, grey, white] = [40, 122, 200].map((level) => develop(sheet(1, level), sceneWith(0)).data[0]);
+  expect([black, white]).toEqual([33, 210]);
+  expect(Math.abs(grey - 122)).toBeLessThan(3);
+});

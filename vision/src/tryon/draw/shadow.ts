@@ -1,0 +1,91 @@
+import { clipBox, padBox } from "../../geometry/box";
+import { bell, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { blur, boxBlur } from "../../image/blur";
+import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
+import type { Lighting } from "../body/lighting";
+import type { Scene } from "../scene";
+import type { Layer } from "./layer";
+import { towardSun } from "./shading";
+
+export type Shadow = {
+  strength: number;
+  /** How far in units the layer stands off what is under it, which sets how wide its shadow falls. */
+  lift: number;
+  /** How many times further than that it stands off the knees. */
+  flare?: number;
+  caster?: Layer;
+};
+
+/** In a standard look's pixels: shadows are soft, so they are worked out coarsely. */
+const CELL = 2;
+/** How dark the parts of a shadow are: where two layers meet, near that, where the sky is hidden, and where the sun is. */
+const DARKNESS = { crevice: 0.7, near: 0.75, sky: 0.4, sun: 0.75 };
+/** In lifts: how far below a layer it hides the sky and the sun. */
+const REACH = { sky: 2.4, sun: 1.8 };
+
+const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
+  const mask = createMask({
+    width: Math.ceil(layer.width / cell) + 2 * margin,
+    height: Math.ceil(layer.height / cell) + 2 * margin,
+  });
+  const share = 1 / (255 * cell * cell);
+  for (let y = 0, at = 3; y < layer.height; y++) {
+    const row = (((y / cell) | 0) + margin) * mask.width + margin;
+    for (let x = 0; x < layer.width; x++, at += 4) mask.data[row + ((x / cell) | 0)] += layer.data[at] * share;
+  }
+  return mask;
+};
+
+/** `lift` is in the mask's cells, and `overhangs` is the same for each row, with the flare. */
+const shadowOf = (opacity: Mask, lift: number, overhangs: number[], lighting: Lighting): Mask => {
+  const [soft, crisp] = [blur(opacity, lift), boxBlur(opacity, 1)];
+  const [aside, toSun] = [0.5 + 0.7 * lighting.side * lift, towardSun(lighting)];
+
+  return maskFrom(opacity, (index, x, y) => {
+    if (crisp.data[index] > 0.999) return 1;
+    const overhang = overhangs[y];
+    const diffuse = Math.min(
+      1.1,
+      DARKNESS.crevice * crisp.data[index] +
+        DARKNESS.near * sampleMask(soft, x + aside, y + 0.5 - 0.8 * lift) +
+        DARKNESS.sky * sampleMask(soft, x + aside, y + 0.5 - REACH.sky * overhang),
+    );
+    if (!lighting.sun) return diffuse;
+    const far = REACH.sun * overhang;
+    const cast = sampleMask(crisp, x + 0.5 + far * toSun.x, y + 0.5 + far * toSun.y);
+    return lerp(diffuse, cast, DARKNESS.sun * lighting.sun);
+  });
+};
+
+/** Darkens what is drawn so far, in place, wherever `layer` will not hide it. */
+export const castShadow = (
+  { data, width }: Layer,
+  layer: Layer,
+  { strength, lift, flare = 1, caster = layer }: Shadow,
+  { figure: { levels, unit }, lighting, photo, zoom }: Scene,
+): void => {
+  const [cell, liftInCells] = [CELL * zoom, (lift * unit) / CELL];
+  // Cloth lies close on the neck and shoulders, which are open to the light from above.
+  const belowShoulders = (y: number): number => lerp(0.55, 1, smoothStep(levels.shoulder, levels.armpit, y));
+  const margin = Math.ceil((1.6 + REACH.sky * flare) * liftInCells) + 2;
+  const [opacity, fallen] = [coarseOpacity(caster, cell, margin), padBox(caster, margin * cell)];
+  const overhangs = evenly(opacity.height, (t) => {
+    const y = (fallen.top + t * fallen.height) / zoom;
+    return liftInCells * belowShoulders(y) * lerp(1, flare, bell(y, levels.knee, 0.55 * unit));
+  });
+  const shadow = shadowOf(opacity, liftInCells, overhangs, lighting);
+  const box = clipBox(fallen, photo);
+  for (let y = box.top; y < box.top + box.height; y++) {
+    const rowStrength = strength * belowShoulders(y / zoom);
+    const covering = (y - layer.top) * layer.width - layer.left;
+    const coveredTo = y >= layer.top && y < layer.top + layer.height ? layer.left + layer.width : 0;
+    for (let x = box.left, at = (y * width + x) * 4; x < box.left + box.width; x++, at += 4) {
+      if (!data[at + 3] || (x >= layer.left && x < coveredTo && layer.data[(covering + x) * 4 + 3] === 255)) continue;
+      const dark = rowStrength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
+      // Light that has bounced between skin and cloth is warm, so red is lost last.
+      data[at] *= 1 - 0.92 * dark;
+      data[at + 1] *= 1 - dark;
+      data[at + 2] *= 1 - dark;
+    }
+  }
+};
