@@ -5,8 +5,7 @@ import { seededRandom } from "../geometry/random";
 import { mean } from "../geometry/scalar";
 import { createMask, maskFrom } from "../image/mask";
 import { createRaster } from "../image/raster";
-import { growInward } from "./growInward";
-import { inpaint } from "./inpaint";
+import { inpaint, paintBehind } from "./inpaint";
 
 const SIZE = { width: 320, height: 400 };
 const RED = [255, 0, 0];
@@ -45,17 +44,23 @@ describe("inpaint", () => {
     ["a wall that darkens to one side", (x, y) => 240 - 0.3 * x - 0.1 * y],
     ["a post that the person half hides", (x) => (x > 92 && x < 128 ? 240 : 70)],
     ["the slanted foot of a wall", (x, y) => (y < 290 - x / 2 ? 70 : 220)],
-  ])("grows %s inward", (_, greyAt) => {
-    expect(errorOf(inpaint(photograph(greyAt), PERSON, PERSON, growInward), greyAt)).toBeLessThan(5);
+    ["a thin slanted rail", (x, y) => (Math.abs(y - 240 + x / 6) < 7 ? 20 : 230)],
+  ])("carries %s through a scene", (_, greyAt) => {
+    expect(errorOf(paintBehind(photograph(greyAt), PERSON), greyAt)).toBeLessThan(5);
+  });
+
+  test("completes a half-hidden sign instead of drawing it out", () => {
+    const sign = (x, y) =>
+      Math.hypot(x - 110, y - 200) < 28 ? 60 + 50 * noise(x / 5, y / 5) : 200 + 50 * noise(x / 9, y / 9);
+    const painted = paintBehind(photograph(sign), PERSON);
+    expect(mean(levelsIn(painted, rectangle(112, 190, 126, 210)))).toBeLessThan(110);
+    expect(mean(levelsIn(painted, rectangle(144, 190, 156, 210)))).toBeGreaterThan(160);
   });
 
   test("does not run a pillar on down the floor where the person reaches the picture's edge", () => {
     const hall = (x, y) => (y < 150 && x > 140 && x < 180 ? 60 : 220);
     const person = rectangle(110, 60, 210, SIZE.height);
-    const floor = levelsIn(
-      inpaint(photograph(hall, person), person, person, growInward),
-      rectangle(110, 300, 210, 400),
-    );
+    const floor = levelsIn(paintBehind(photograph(hall, person), person), rectangle(110, 300, 210, 400));
     expect(Math.min(...floor)).toBeGreaterThan(200);
   });
 
@@ -65,10 +70,7 @@ describe("inpaint", () => {
       (index, x, y) => PERSON.data[index] * Number(x < 157 || x > 164 || y < 150 || y > 250),
     );
     const chair = (x, y) => (x < 60 || (x > 140 && x < 180 && y > 140 && y < 260) ? 40 : 200);
-    const beside = levelsIn(
-      inpaint(photograph(chair, person), person, person, growInward),
-      rectangle(154, 170, 157, 230),
-    );
+    const beside = levelsIn(paintBehind(photograph(chair, person), person), rectangle(154, 170, 157, 230));
     expect(mean(beside)).toBeLessThan(120);
   });
 
@@ -79,7 +81,7 @@ describe("inpaint", () => {
       return Math.max(...here.map((level, at) => Math.abs(level - beside[at])));
     };
     const real = steepestIn(photograph(blurred, createMask(SIZE)));
-    expect(steepestIn(inpaint(photograph(blurred), PERSON, PERSON, growInward))).toBeLessThan(1.7 * real);
+    expect(steepestIn(paintBehind(photograph(blurred), PERSON))).toBeLessThan(1.7 * real);
   });
 
   test("keeps the photo's grain", () => {

@@ -3,15 +3,14 @@ import { lerp } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { type Mask, maskFrom } from "../image/mask";
 import { copyRaster, type Raster } from "../image/raster";
-import { bridgeGaps } from "./bridge";
+import { carryLines } from "./carryLines";
+import { keeperOfLines } from "./keepLines";
 import { PatchField } from "./patchField";
-import { coarser, finestLevel, type Level } from "./pyramid";
+import { coarser, finestLevel, type Level, type Roughness } from "./pyramid";
 import { hideSeam } from "./seam";
 
 /** Pixels this close to the person are tinted by them, and are not copied. */
 const HALO = 1;
-/** The coarsest level has at most this many pixels. */
-const COARSEST_AREA = 14_000;
 /** From the finest level up: pixels between patches, rounds of searching and painting, and the search's reach. */
 const EFFORT = [
   { spacing: 6, rounds: 0, farthest: 0 },
@@ -22,37 +21,45 @@ const EFFORT = [
 
 type FirstGuess = (coarsest: Level) => void;
 
-/** Fills the level from ever coarser copies of itself. */
-const synthesise = (level: Level, depth: number, random: () => number, guess: FirstGuess): PatchField => {
+/** The guess is made on a level of at most `guessedArea` pixels. A trusted one is not left to the copies' mercy. */
+type Method = { guess: FirstGuess; guessedArea: number; isTrusted: boolean; roughness: Roughness };
+
+/** Cloth repeats itself, so copies know best. A scene has lines of which there is no second one to copy. */
+const CLOTH = { guessedArea: 14_000, isTrusted: false, roughness: { gain: 3, steepest: 1 } };
+const SCENE = { guess: carryLines, guessedArea: 56_000, isTrusted: true, roughness: { gain: 8, steepest: 0.06 } };
+
+/** Fills the level from ever coarser copies of itself. The finest is only given its sources. */
+const synthesise = (level: Level, depth: number, random: () => number, method: Method): PatchField => {
   const { spacing, rounds, farthest } = EFFORT[Math.min(depth, EFFORT.length - 1)];
   const field = new PatchField(level, spacing, random);
-  if (level.width * level.height > COARSEST_AREA && Math.min(level.width, level.height) > 1) {
-    const coarse = synthesise(coarser(level), depth + 1, random, guess);
-    if (depth === 0) hideSeam(coarse.level, coarse.paint());
-    field.inherit(coarse);
+  if (level.width * level.height > method.guessedArea && Math.min(level.width, level.height) > 1) {
+    field.inherit(synthesise(coarser(level), depth + 1, random, method));
   } else {
-    guess(level);
+    method.guess(level);
     for (const way of [1, -1, 1]) field.search(way, level.width);
   }
+  if (depth === 0) return field;
+
+  const keepLines = method.isTrusted ? keeperOfLines(level) : null;
   for (let round = 0; round < rounds; round++) {
     field.paint();
+    keepLines?.();
     field.search(round % 2 ? 1 : -1, farthest);
   }
+  const painted = field.paint();
+  if (depth === 1 || method.isTrusted) hideSeam(level, painted);
+  keepLines?.();
   return field;
 };
 
-/**
- * Paints background into the hole, copying nothing from the hole or from `avoid`. Both masks have the photo's size.
- * A soft hole is blended in, and every pixel outside it stays as it was.
- */
-export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGuess = bridgeGaps): Raster => {
+const fill = (photo: Raster, hole: Mask, avoid: Mask, method: Method): Raster => {
   const touched = boxBlur(
     maskFrom(photo, (index) => Number(hole.data[index] > 0.02 || avoid.data[index] > 0.2)),
     HALO,
   );
   const unknown = maskFrom(photo, (index) => Number(touched.data[index] > 0));
-  const level = finestLevel(photo, unknown);
-  synthesise(level, 0, seededRandom(1), guess).paintDetail();
+  const level = finestLevel(photo, unknown, method.roughness);
+  synthesise(level, 0, seededRandom(1), method).paintDetail();
 
   const result = copyRaster(photo);
   for (let index = 0; index < hole.data.length; index++) {
@@ -63,3 +70,13 @@ export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGues
   }
   return result;
 };
+
+/**
+ * Paints cloth into the hole, copying nothing from the hole or from `avoid`. Both masks have the photo's size.
+ * A soft hole is blended in, and every pixel outside it stays as it was.
+ */
+export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGuess = carryLines): Raster =>
+  fill(photo, hole, avoid, { ...CLOTH, guess });
+
+/** The same for the room or street behind a person. */
+export const paintBehind = (photo: Raster, person: Mask): Raster => fill(photo, person, person, SCENE);

@@ -16,6 +16,8 @@ const DRIFT_COST = 3;
 const FADE = 0.7;
 /** A copy is lightened or darkened by up to this many levels, so that a shadow or a wall fades without steps. */
 const MOST_RELIGHTING = 14;
+/** In levels: a source that misfits by this much gives half of its detail, or its own edges would show as specks. */
+const FOREIGN = 12;
 /** A patch paints most strongly at its centre, so that overlaps do not average the grain away. */
 const BRUSH = Float32Array.from({ length: SIDE * SIDE }, (_, at) => {
   const [x, y] = [(at % SIDE) - REACH, Math.floor(at / SIDE) - REACH];
@@ -147,13 +149,14 @@ export class PatchField {
     for (const target of this.targets) {
       if (!this.sourceOf[target]) continue;
       const shift = 4 * (this.sourceOf[target] - target);
+      const fit = 1 / (1 + this.misfit(soft, target * 4 + 1, shift) / FOREIGN ** 2);
       for (let row = 0, bristle = 0; row < SIDE; row++) {
         for (let at = 4 * (target + (row - REACH) * width - REACH), end = at + 4 * SIDE; at < end; at += 4) {
           const weight = BRUSH[bristle++];
           const from = at + shift;
-          sums[at] += weight * (data[from] - soft[from]);
-          sums[at + 1] += weight * (data[from + 1] - soft[from + 1]);
-          sums[at + 2] += weight * (data[from + 2] - soft[from + 2]);
+          sums[at] += fit * weight * (data[from] - soft[from]);
+          sums[at + 1] += fit * weight * (data[from + 1] - soft[from + 1]);
+          sums[at + 2] += fit * weight * (data[from + 2] - soft[from + 2]);
           sums[at + 3] += weight;
         }
       }
@@ -163,6 +166,19 @@ export class PatchField {
       const weight = sums[index * 4 + 3] || 1;
       for (let at = index * 4; at < index * 4 + 3; at++) data[at] = soft[at] + sums[at] / weight;
     }
+  }
+
+  /** In squared levels: how much one channel of a patch differs from its source in shape, whatever their light. */
+  private misfit(levels: Uint8ClampedArray, centre: number, shift: number): number {
+    let [sum, squares] = [0, 0];
+    for (let y = -REACH; y <= REACH; y += REACH) {
+      for (let x = -REACH; x <= REACH; x += REACH) {
+        const at = centre + 4 * (y * this.level.width + x);
+        sum += levels[at] - levels[at + shift];
+        squares += (levels[at] - levels[at + shift]) ** 2;
+      }
+    }
+    return squares / 9 - (sum / 9) ** 2;
   }
 
   /** The nearest place for a patch's centre along one side of the level. */

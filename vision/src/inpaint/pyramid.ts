@@ -9,24 +9,25 @@ import { copyRaster, createRaster, type Raster } from "../image/raster";
  */
 export type Level = Raster & { unknown: Uint8Array; partial: Uint8Array };
 
+/** A step between neighbours counts `gain` times as much as colour. One over `steepest`, a share of white, is an edge. */
+export type Roughness = { gain: number; steepest: number };
+
 const ROUGHNESS_RADIUS = 3;
-/** One level of difference between neighbours counts as much as this many levels of colour. */
-const ROUGHNESS_GAIN = 3;
 /** In pixels: the width of what counts as fine detail. */
 const DETAIL = 8;
 
-export const finestLevel = (photo: Raster, unknown: Mask): Level => {
+export const finestLevel = (photo: Raster, unknown: Mask, { gain, steepest }: Roughness): Level => {
   const { data: grey, width } = luminanceOf(photo);
   const steps = maskFrom(photo, (index, x, y) =>
     x && y && !unknown.data[index]
-      ? Math.abs(grey[index] - grey[index - 1]) + Math.abs(grey[index] - grey[index - width])
+      ? Math.min(steepest, Math.abs(grey[index] - grey[index - 1]) + Math.abs(grey[index] - grey[index - width]))
       : 0,
   );
   const [roughness, missing] = [boxBlur(steps, ROUGHNESS_RADIUS), boxBlur(unknown, ROUGHNESS_RADIUS)];
   const gaps = new Uint8Array(unknown.data);
   const level = { ...copyRaster(photo), unknown: gaps, partial: gaps };
   for (let index = 0; index < grey.length; index++) {
-    level.data[index * 4 + 3] = (255 * ROUGHNESS_GAIN * roughness.data[index]) / (1.001 - missing.data[index]);
+    level.data[index * 4 + 3] = (255 * gain * roughness.data[index]) / (1.001 - missing.data[index]);
   }
   return level;
 };

@@ -1,0 +1,33 @@
+import { lerp, smoothStep } from "../geometry/scalar";
+import { blur } from "../image/blur";
+import { depthInside, distanceOutside } from "../image/distance";
+import { maskFrom } from "../image/mask";
+import type { Level } from "./pyramid";
+
+/** In pixels: the bends of a gap's rim that the mirror ignores, and the depths between which its image fades out. */
+const BENDS = 3;
+const DEPTH = { full: 11, none: 18 };
+/** Most things are alike to the left and right but not above and below, so the mirror tilts only this much with the rim. */
+const TILT = 0.5;
+
+/** Completes a passer-by, a wheel or a sign that a gap cuts through with its own mirror image, as far as it is `clutter`. */
+export const mirrorClutter = (level: Level, clutter: (index: number, depth: number) => number): void => {
+  const { width, height, data, unknown } = level;
+  const gaps = { width, height, data: new Float32Array(unknown) };
+  const [depths, distances] = [depthInside(gaps).data, distanceOutside(gaps).data];
+  const relief = blur(
+    maskFrom(gaps, (index) => depths[index] - distances[index]),
+    BENDS,
+  ).data;
+  for (let index = width; index < unknown.length - width; index++) {
+    if (!unknown[index]) continue;
+    const [across, down] = [relief[index + 1] - relief[index - 1], relief[index + width] - relief[index - width]];
+    const steps = (2 * depths[index] - 0.5) / (Math.hypot(across, down) || 1);
+    const x = Math.round((index % width) - steps * across);
+    const y = Math.round(Math.floor(index / width) - TILT * steps * down);
+    if (x < 0 || y < 0 || x >= width || y >= height || unknown[y * width + x]) continue;
+    const share = clutter(index, depths[index]) * smoothStep(DEPTH.none, DEPTH.full, depths[index]);
+    for (let channel = 0; channel < 4; channel++)
+      data[index * 4 + channel] = lerp(data[index * 4 + channel], data[(y * width + x) * 4 + channel], share);
+  }
+};
