@@ -53,4 +53,7 @@ export const pixelsOf = (look: Extras, isWanted: (colour: Rgb) => boolean): Mask
   );
 };
 
+export const redAndBlue = (look: Extras): Mask[] =>
+  [0, 2].map((channel) => pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel]));
+
 export const inCentimetres = (pixels: number): number => (50 * pixels) / scene.figure.unit;

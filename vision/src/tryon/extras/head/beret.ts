@@ -8,9 +8,9 @@ import type { ShapeHat } from "./hat";
 // prettier-ignore
 const FLARE: Profile = [[0, -7.5], [0.25, -3.5], [0.5, 1], [0.65, 2.6], [0.76, 2.9], [0.87, 2.2], [0.95, 0.8], [1, 0.5]];
 // prettier-ignore
-const HEIGHT: Profile = [[0, 14], [0.25, 13], [0.5, 9.7], [0.65, 6.6], [0.76, 4.2], [0.87, 2.5], [0.95, 1.6], [1, 0.6]];
+const HEIGHT: Profile = [[0, 14], [0.25, 13], [0.5, 9.4], [0.65, 6], [0.76, 3.4], [0.87, 1.4], [0.95, 0.2], [1, -1]];
 /** In radians: it is pushed back, and pulled down on one side. */
-const [TILT, RAKE] = [-0.34, 0.2];
+const [TILT, RAKE] = [-0.52, 0.22];
 
 /** A disc in its photo, which puffs out round its band on a head. */
 export const beret: ShapeHat = ({ mask, filled }, skull, scene) => {
@@ -30,7 +30,8 @@ export const beret: ShapeHat = ({ mask, filled }, skull, scene) => {
         forward: radius * Math.cos(bearing),
       });
     },
-    exposure: () => 1.15,
+    modelling: () => 0.6,
+    exposure: (u, v) => 1.08 + 0.06 * noise(17 * u, 14 * v),
   };
-  return { layer: paintSolids([felt], scene), band: 1.5, overhang: 0.025 };
+  return { layer: paintSolids([felt], scene), band: 0, overhang: 0.025 };
 };

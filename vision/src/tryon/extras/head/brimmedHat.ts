@@ -46,7 +46,7 @@ export const hasSoftBrim = (mask: Mask): boolean => {
 export const brimmedHat: ShapeHat = ({ mask, cutOut, filled }, skull, scene) => {
   const { crown, crownWidth, edge, stiffness } = findBrim(mask);
   const cmPerPixel = (2 * skull.radius + 1) / crownWidth;
-  const [top, front, tips] = [clamp(2 + mask.height * cmPerPixel, 13.4, 14.5), 2.8, lerp(0, 4.4, stiffness)];
+  const [top, front, tips] = [clamp(2 + mask.height * cmPerPixel, 14, 16), 2.8, lerp(0, 4.4, stiffness)];
   const asideAt = (u: number): number => (u * mask.width - lerp(middleOf(crown).x, mask.width / 2, 0.3)) * cmPerPixel;
   const panel: Panel = {
     source: (u, v) => ({ x: u * mask.width, y: v * (edge(u) + 2) }),

@@ -13,9 +13,9 @@ const SEAM = 0.66;
 // prettier-ignore
 const FLARE: Profile = [[0, -7], [0.06, -2], [0.14, -0.4], [SEAM, 1.3], [1, 5.3]];
 // prettier-ignore
-const HEIGHT: Profile = [[0, 13.8], [0.06, 13.4], [0.14, 12], [SEAM, 4.1], [1, -0.2]];
+const HEIGHT: Profile = [[0, 14.4], [0.06, 13.8], [0.14, 12.2], [SEAM, 3.4], [1, -1.6]];
 /** In radians: it is pushed back, clear of the eyes. */
-const TILT = -0.15;
+const TILT = -0.25;
 /** In centimetres: how far a soft brim waves. */
 const WAVE = 0.6;
 
@@ -40,14 +40,13 @@ export const bucketHat: ShapeHat = ({ mask, filled }, skull, scene) => {
     texture: filled,
     source: (u, v) => photo(0.5 + 0.5 * Math.sin(skull.bearingAt(u)), v),
     surface: (u, v) => placeAt(skull.bearingAt(u), v),
-    modelling: () => 0.85,
-    gloss: 10,
-    exposure: (_u, v) => 1.04 - 0.22 * bell(v, SEAM, 0.04) - 0.3 * v ** 40,
+    modelling: () => 0.6,
+    exposure: (u, v) => 1.02 + 0.09 * noise(7 * u + v, 4 * v) - 0.22 * bell(v, SEAM, 0.04) - 0.3 * v ** 40,
   };
   const back: Solid = {
     ...front,
     surface: (u, v) => placeAt(skull.bearingAt(u) + Math.PI, lerp(SEAM, 1, v)),
     exposure: () => 0.55,
   };
-  return { layer: paintSolids([front], scene), behind: paintSolids([back], scene), band: 3.2, overhang: 0.06 };
+  return { layer: paintSolids([front], scene), behind: paintSolids([back], scene), band: 2.4, overhang: 0.06 };
 };

@@ -8,27 +8,28 @@ const BAND_RISE = 5.8;
 /** In radians from the front: where the visor's ends are sewn on. */
 const VISOR_SPAN = 1.25;
 
-const bandHeightAt = (bearing: number): number => CAP.band + BAND_RISE * Math.max(Math.cos(bearing), -0.2);
-
-/** A bearing is 0 at the front and grows to the right; `v` runs from the button down to the band. */
-export const crownSpot = (bearing: number, v: number): HeadSpot => {
+/**
+ * A bearing is 0 at the front and grows to the right; `v` runs from the button down to the band. With no `bend`, band
+ * and visor lie flat.
+ */
+export const crownSpot = (bearing: number, v: number, bend = 1): HeadSpot => {
   const slope = lerp(0.01, 1, v) * (Math.PI / 2);
   const girth = Math.sin(slope) ** 0.5 * (1 - 0.12 * Math.cos(slope));
   return {
     aside: CAP.radius * girth * Math.sin(bearing),
-    up: lerp(bandHeightAt(bearing), CAP.top, Math.cos(slope)),
+    up: lerp(CAP.band + bend * BAND_RISE * Math.max(Math.cos(bearing), -0.2), CAP.top, Math.cos(slope)),
     forward: CAP.depth * girth * Math.cos(bearing),
   };
 };
 
 /** `v` runs from the seam to the edge. It slopes down, and its corners are bent further. */
-export const visorSpot = (u: number, v: number): HeadSpot => {
+export const visorSpot = (u: number, v: number, bend = 1): HeadSpot => {
   const out = offCentre(u);
-  const seam = crownSpot(VISOR_SPAN * out, 1);
+  const seam = crownSpot(VISOR_SPAN * out, 1, bend);
   const reach = v * (1 - out ** 4) ** 0.5;
   return {
     aside: seam.aside + 1.2 * reach * out,
-    up: seam.up - reach * (1.7 + 3.2 * out ** 2),
+    up: seam.up - bend * reach * (1.7 + 3.2 * out ** 2),
     forward: seam.forward + reach * (CAP.visor + 4 * out ** 2),
   };
 };

@@ -14,9 +14,14 @@ export type CapPhoto = { crown: (bearing: number, v: number) => Point; visor: Pa
 
 /** In radians: the most that a cap lies askew in a photo from above. */
 const MOST_SLANT = 0.8;
+/** Spots all over a cap with a flat visor, and one with a bent visor. */
+const FORMS = [0.15, 0.8].map((bend) => ({
+  bend,
+  spots: evenly(25, (u) => evenly(7, (v) => [crownSpot(2 * Math.PI * u, v ** 2, bend), visorSpot(u, v, bend)])).flat(2),
+}));
 /** In radians: the ways that a cap may be turned, and the camera tilted down, in any other photo. */
 const ANGLES = [0, -0.6, 0.6, -0.9, 0.9, -1.2, 1.2, -1.5, 1.5].flatMap((turn) =>
-  [0, 0.2, 0.4, 0.6].map((tilt) => ({ turn, tilt })),
+  [0, 0.2, 0.4, 0.6].flatMap((tilt) => FORMS.map((form) => ({ turn, tilt, ...form }))),
 );
 /** In radians from the camera: further round, the crown is too foreshortened to use. */
 const IN_SIGHT = 1.35;
@@ -51,12 +56,13 @@ const soundOutline = (points: Point[], { width }: Mask): number[] => {
   return columns.flatMap((heights) => (heights.length ? extentOf(heights) : [0, 0]));
 };
 
-const FORM = evenly(25, (u) => evenly(7, (v) => [crownSpot(2 * Math.PI * u, v ** 2), visorSpot(u, v)])).flat(2);
-
 /** Shows the cap's form from an angle, stretched to fill the photo. */
-const cameraAt = ({ turn, tilt }: (typeof ANGLES)[number], { width, height }: Mask): ((spot: HeadSpot) => Point) => {
+const cameraAt = (
+  { turn, tilt, spots }: (typeof ANGLES)[number],
+  { width, height }: Mask,
+): ((spot: HeadSpot) => Point) => {
   const turned = turnedBy(turn, tilt);
-  const seen = FORM.map(turned);
+  const seen = spots.map(turned);
   const [[left, right], [bottom, top]] = [extentOf(seen.map(({ aside }) => aside)), extentOf(seen.map(({ up }) => up))];
   return (spot) => {
     const { aside, up } = turned(spot);
@@ -71,18 +77,27 @@ const cameraAt = ({ turn, tilt }: (typeof ANGLES)[number], { width, height }: Ma
 export const findCapByOutline = (mask: Mask): CapPhoto => {
   const outline = soundOutline(pointsIn(mask), mask);
   const fits = ANGLES.map((angle) =>
-    soundOutline(FORM.map(cameraAt(angle, mask)), mask).reduce((sum, y, at) => sum - Math.abs(y - outline[at]), 0),
+    soundOutline(angle.spots.map(cameraAt(angle, mask)), mask).reduce(
+      (sum, y, at) => sum - Math.abs(y - outline[at]),
+      0,
+    ),
   );
   const angle = ANGLES[indexOfLargest(fits)];
   const camera = cameraAt(angle, mask);
   return {
     crown: (bearing, v) => {
-      const fromCamera = clamp(bearing + clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL), -IN_SIGHT, IN_SIGHT);
-      return camera(crownSpot(fromCamera - angle.turn, lerp(0.1, 0.97, v)));
+      // The far side panel is behind the visor, and looks like the near one.
+      const seen = bearing * angle.turn > FRONT_PANEL ** 2 && Math.abs(bearing) > FRONT_PANEL ? -bearing : bearing;
+      const fromCamera = clamp(seen + clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL), -IN_SIGHT, IN_SIGHT);
+      return camera(crownSpot(fromCamera - angle.turn, lerp(0.1, 0.97, v), angle.bend));
     },
     visor: (u, v) =>
       camera(
-        visorSpot(0.5 - 0.16 * angle.turn + lerp(0.4, 0.2, Math.abs(angle.turn)) * offCentre(u), lerp(0.2, 0.85, v)),
+        visorSpot(
+          0.5 - 0.16 * angle.turn + lerp(0.4, 0.2, Math.abs(angle.turn)) * offCentre(u),
+          lerp(0.2, 0.85, v),
+          angle.bend,
+        ),
       ),
   };
 };
