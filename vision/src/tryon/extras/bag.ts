@@ -3,23 +3,26 @@ import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path
 import { across, between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, lerp, offCentre } from "../../geometry/scalar";
 import { boxPatch, middleOf, outwardShare, spanAt } from "../../geometry/strip";
+import { boundsOf } from "../../image/mask";
 import { outlineAt } from "../body/figure";
 import type { Panel } from "../draw/panel";
 import type { Scene } from "../scene";
 import type { Depth, Placed } from "./extras";
 import { gripOf } from "./hands/closeHand";
 import { centimetreOf, paint, type Prop, type PutOn } from "./prop";
-import { rowAreas, rowSpans } from "./silhouette";
+import { holesIn, rowAreas, rowSpans } from "./silhouette";
 import { findSwatch } from "./swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
-const SIDE = { handbag: 27, shoulderBag: 22, clutch: 21, backpack: 37 };
+const SIDE = { handbag: 28.5, shoulderBag: 22, clutch: 21, backpack: 37 };
 /** In centimetres. */
 const [LONGEST_DROP, STRAP_WIDTH, PADDED_STRAP] = [58, 1.8, 5];
 /** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
 const PAST_SHOULDER = 0.1;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
 const TURNED = { width: 0.84, farEdge: 0.94 };
+/** Its weight draws its handles in to this share of their width in the hand. */
+const PINCHED = 0.55;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
 const HANDLES = { long: 1.25, none: 0.12 };
 
@@ -57,6 +60,12 @@ const sidesByEase = (scene: Scene): Side[] => {
   return SIDES.toSorted((a, b) => ease(b) - ease(a));
 };
 
+/** The side that a backpack's front is on in its photo, if gaps behind its straps tell. */
+const frontOf = ({ mask }: Prop): Side | null => {
+  const gaps = boundsOf(holesIn(mask));
+  return gaps && (gaps.left + gaps.width / 2 < mask.width / 2 ? "right" : "left");
+};
+
 /** Where a strap crosses the shoulder, a share of the way from the neck to its tip. */
 const onShoulder = (scene: Scene, side: Side, share: number): Point => {
   const { x, y } = between(scene.figure.neck.base[side], scene.figure.shoulderTip[side], share);
@@ -64,10 +73,11 @@ const onShoulder = (scene: Scene, side: Side, share: number): Point => {
 };
 
 /** On a strap, the corner that is toward the body is pulled up by `tilt` of its width. */
-const turnedBag = ({ mask }: Prop, box: Box, side: Side, tilt: number): Panel => ({
+const turnedBag = ({ mask }: Prop, box: Bag & Box, side: Side, tilt: number): Panel => ({
   source: boxPatch(wholeOf(mask)),
   target: (u, v) => {
-    const { x, y } = boxPatch(box)(u, v * lerp(1, TURNED.farEdge, outwardShare(side, u)));
+    const pinch = box.style === "handbag" ? lerp(PINCHED, 1, clamp((v * box.height) / box.bodyTop)) : 1;
+    const { x, y } = boxPatch(box)(lerp(box.grip, u, pinch), v * lerp(1, TURNED.farEdge, outwardShare(side, u)));
     return step({ x, y }, { x: (0.5 - v) * box.height, y: (u - 0.5) * box.width }, tilt * outward(side));
   },
   turn: (u) => 0.2 * outward(side) + 0.6 * offCentre(u),
@@ -89,13 +99,14 @@ const strapAlong = (through: Point[], widths: [number, number], { mask }: Prop):
 export const carryBag: PutOn = (prop, scene, { earlier }) => {
   const { figure, emptyView } = scene;
   const cm = centimetreOf(scene);
-  const [side, bag, strap] = [sidesByEase(scene)[earlier], measureBag(prop, cm), STRAP_WIDTH * cm];
-  const hungFrom = ({ x, y }: Point): Box => ({
+  const [bag, strap] = [measureBag(prop, cm), STRAP_WIDTH * cm];
+  const side = (bag.style === "backpack" && frontOf(prop)) || sidesByEase(scene)[earlier];
+  const hungFrom = ({ x, y }: Point): Bag & Box => ({
     ...bag,
     left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width),
     top: y,
   });
-  const bodyAt = (box: Box, tilt = 0, depth: Depth = "outer"): Placed => ({
+  const bodyAt = (box: Bag & Box, tilt = 0, depth: Depth = "outer"): Placed => ({
     depth,
     layer: paint(turnedBag(prop, box, side, tilt), prop.cutOut, scene),
     shadow: { strength: 0.7, lift: 0.05 },

@@ -5,7 +5,7 @@ import { alphaOf, areaOf, boundsOf } from "../../image/mask";
 import { colourAt } from "../../image/raster";
 import { plain } from "../draw/solid";
 import { closeHand } from "./hands/closeHand";
-import { coverAt, extra, inCentimetres, pictureOf, pixelsOf, scene, wear } from "./mannequin.fixture";
+import { coverAt, extra, inCentimetres, pictureOf, pixelsOf, redAndBlue, scene, wear } from "./mannequin.fixture";
 import { putOnExtras } from "./putOnExtras";
 
 const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
@@ -59,6 +59,14 @@ describe("a belt", () => {
     expect((await wear(extra("belt", [200, 196, coil]))).besideIds).toEqual(["belt"]);
   });
 
+  it("that is slim in its photo is worn narrower", async () => {
+    const looks = await Promise.all(
+      [20, 45].map((width) => wear(extra("belt", [900, width, '<rect width="900" height="45"/>']))),
+    );
+    const [slim, usual] = looks.map((look) => areaOf(redAndBlue(look)[0]));
+    expect(slim).toBeLessThan(0.85 * usual);
+  });
+
   it("has its own buckle in the middle, wherever that lay", async () => {
     const shape = [600, 40, '<rect width="600" height="40"/><rect x="540" width="60" height="40" fill="#0f0"/>'];
     const look = await wear(extra("belt", shape));
@@ -80,7 +88,7 @@ it("a loop scarf keeps the colours of both its inner and its outer coil", async 
   const ring = (radius, colour) =>
     `<circle cx="100" cy="100" r="${radius}" fill="none" stroke="${colour}" stroke-width="32"/>`;
   const look = await wear(extra("scarf", [200, 200, ring(84, "blue") + ring(54, "red")]));
-  const [red, blue] = [0, 2].map((channel) => areaOf(pixelsOf(look, (rgb) => rgb[channel] > 2 * rgb[2 - channel])));
+  const [red, blue] = redAndBlue(look).map((pixels) => areaOf(pixels));
   expect(Math.min(red, blue)).toBeGreaterThan(0.3 * (red + blue));
 });
 

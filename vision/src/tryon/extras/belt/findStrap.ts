@@ -1,6 +1,6 @@
 import { march } from "../../../geometry/path";
 import { distance, DOWN, type Point, scale, step, UP } from "../../../geometry/point";
-import { evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
+import { clamp, evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
 import { smoothSeries } from "../../../geometry/series";
 import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
 import { colourGap } from "../../../image/colour";
@@ -11,7 +11,7 @@ import type { Texture } from "../../draw/panel";
 import { lengthwise, lowerEdge, stripAlong } from "../silhouette";
 
 /** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width. */
-export type Strap = { photo: Patch; slimness: number };
+export type Strap = { photo: Patch; slimness: number; centimetres: number };
 
 /** A belt that is laid out straight, or folded once, is at least this slim. */
 const STRAIGHT = 7;
@@ -23,15 +23,21 @@ const NARROWEST = 0.05;
 const BUCKLE_CONTRAST = 10;
 /** A ring that is this flat, and fills this share of its photo, is seen from its own level: nearly all of it is strap. */
 const LEVEL = { aspect: 0.42, fill: 0.65 };
+/** A coil that is flatter than this and shows no hole is seen from aside, so its strap has at least this share of its height. */
+const TIGHT_COIL = { aspect: 0.85, strap: 0.33 };
+/** In centimetres: a belt's length and the width of its ring, and the narrowest, usual and widest strap. */
+export const BELT = { length: 100, ring: 19, narrow: 2, usual: 3.6, wide: 5.6 };
 const COLUMNS = 81;
 
 const laidStraight = (mask: Mask): Strap => {
   const points = pointsIn(mask);
   const strip = stripAlong(points, lengthwise(points));
   const outline = patchOf(strip);
+  const slimness = distance(middleOf(strip[0]), outline(0.5, 1)) / (median(strip.map(widthOf)) + 1);
   return {
     photo: (u, v) => outline(lerp(0.95, 0.05, v), u),
-    slimness: distance(middleOf(strip[0]), outline(0.5, 1)) / (median(strip.map(widthOf)) + 1),
+    slimness,
+    centimetres: clamp(BELT.length / slimness, BELT.narrow, BELT.usual),
   };
 };
 
@@ -49,13 +55,16 @@ const nearSideOfRing = (mask: Mask): Strap | null => {
     footAt(share * mask.width).y - march({ x: share * mask.width, y: 0 }, DOWN, mask.height, isEmpty);
   const byOutline = (Math.min(heightAt(0.1), heightAt(0.9)) - 0.6 * heightAt(0.5)) / 0.4;
   const toHole = median(evenly(9, (t) => march(footAt(lerp(0.25, 0.75, t) * mask.width), UP, mask.height, holds)));
-  const fromAbove = toHole < 0.6 * heightAt(0.5) ? toHole : Math.min(byOutline, toHole);
+  const least = mask.height < TIGHT_COIL.aspect * mask.width ? TIGHT_COIL.strap * heightAt(0.5) : 0;
+  const fromAbove = toHole < 0.6 * heightAt(0.5) ? toHole : clamp(byOutline, least, toHole);
   const isLevel = mask.height < LEVEL.aspect * mask.width && areaOf(mask) > LEVEL.fill * mask.data.length;
   const width = 0.9 * (isLevel ? 0.92 * heightAt(0.5) : fromAbove);
   if (width < NARROWEST * mask.width) return null;
   return {
     photo: (u, v) => step(footAt((mask.width * (1 + Math.sin(IN_SIGHT * offCentre(u)))) / 2), UP, (1 - v) * width),
     slimness: (IN_SIGHT * mask.width) / width,
+    // A coil may be of any size.
+    centimetres: isLevel ? clamp((BELT.ring * width) / mask.width, BELT.narrow, BELT.wide) : BELT.usual,
   };
 };
 

@@ -12,10 +12,9 @@ import { paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { isUnderOuter } from "../outer";
 import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
-import { findBuckle, findStrap, type Strap } from "./findStrap";
+import { BELT, findBuckle, findStrap, type Strap } from "./findStrap";
 
 /** In centimetres. */
-const STRAP_WIDTH = 3.8;
 const SAG = 1.2;
 /** As a share of the strap in the photo: the stretch, clear of the buckle, that is repeated where the waist needs more. */
 const REPEATED = 0.2;
@@ -51,7 +50,7 @@ const isMisread = ({ photo }: Strap, prop: Prop): boolean => {
 };
 
 /** A frame and its prong, for a belt whose own buckle is out of sight. */
-const plainBuckle = (prop: Prop, line: Span, scene: Scene): Layer => {
+const plainBuckle = (prop: Prop, line: Span, width: number, scene: Scene): Layer => {
   const [red, , blue] = beltTone(prop, 0.98, 1);
   const [cm, { x, y }] = [centimetreOf(scene), middleOf(line)];
   const loop = (middle: number, halfWidth: number, halfHeight: number): Solid => ({
@@ -67,7 +66,7 @@ const plainBuckle = (prop: Prop, line: Span, scene: Scene): Layer => {
     texture: plain(METALS[red - blue > BRASS_WARMTH ? "brass" : "steel"]),
     gloss: 70,
   });
-  return paintSolids([loop(0, 2.2, 1.9), loop(1, 1.1, 0)], scene);
+  return paintSolids([loop(0, 2.2, width / 2), loop(1, 1.1, 0)], scene);
 };
 
 /** However it was coiled for its photo, the strap is straightened and run round the waist. Over a closed outer it goes outside. */
@@ -82,18 +81,19 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const strap = findStrap(prop.mask);
   if (strap && isMisread(strap, prop)) return "wrongAngle";
   const buckle = strap && findBuckle(prop.filled, strap);
+  const width = strap?.centimetres ?? BELT.usual;
   const panel: Panel = {
-    source: strap ? roundWaist(strap, buckle ?? 0.5, widthOf(line) / (STRAP_WIDTH * cm)) : () => ({ x: 1, y: 1 }),
+    source: strap ? roundWaist(strap, buckle ?? 0.5, widthOf(line) / (width * cm)) : () => ({ x: 1, y: 1 }),
     target: (u, v) => {
       const { x, y } = between(line.left, line.right, u);
-      return { x, y: y + ((v - 0.5) * STRAP_WIDTH + SAG * arch(u)) * cm };
+      return { x, y: y + ((v - 0.5) * width + SAG * arch(u)) * cm };
     },
     turn: (u) => 0.8 * offCentre(u),
     exposure: (_u, v) => lerp(1.12, 0.85, v),
   };
   const layers = [
     paint(panel, strap ? prop.filled : plain(beltTone(prop, 0.3, 0.55)), scene),
-    ...(buckle === null ? [plainBuckle(prop, line, scene)] : []),
+    ...(buckle === null ? [plainBuckle(prop, line, width, scene)] : []),
   ];
   return {
     placed: layers.map((layer) => ({
