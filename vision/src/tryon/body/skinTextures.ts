@@ -14,9 +14,10 @@ import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
 import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip } from "./figure";
-import { blendFlesh, type Flesh, handFlesh, limbFlesh } from "./flesh";
+import { blendFlesh, type Flesh, handFlesh } from "./flesh";
 import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
+import { legFlesh } from "./legFlesh";
 import type { Lighting } from "./lighting";
 import { skinColour } from "./skinColour";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
@@ -33,6 +34,8 @@ export const HEM_SHADOW = 0.06;
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
 const SPREADS = [0.85, 1.25] as const;
+/** The same for the shading that an arm takes along when it is moved. */
+const MOVES = [0.8, 1.12] as const;
 /** The same for each colour: more is the glow of grass or of a shoe. */
 const TINTS = [0.9, 1.08] as const;
 /** In units: how far the look of real skin carries into painted skin. */
@@ -121,22 +124,25 @@ export const paintSkin = (
     patch: Patch,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
+    inPhoto = patch,
   ): Raster => {
     const [size, toneAt] = [part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS, tones[part]];
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
-      const at = patch(u, v);
+      const [at, seenAt] = [patch(u, v), inPhoto(u, v)];
       const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
-      const shown = colourAt(view, at);
+      const shown = colourAt(view, seenAt);
       painted.data.set([...colour, 255], index * 4);
+      const light = luminance(...shown) / luminance(...colour) || 1;
+      const evening = inPhoto === patch ? 1 : clamp(light ** 0.75, ...MOVES) / light;
       ratios.data.set(
-        colour.map((value, channel) => (EVEN * shown[channel]) / value),
+        colour.map((value, channel) => (EVEN * evening * shown[channel]) / value),
         index * 4,
       );
       // A watch or a necklace counts as skin but should not tint it. A foot or an elbow can lie in any shade.
       const isUnadorned = at.y > levels.knee || (part === "arm" && v < 0.6 && shown[0] < seen[0]);
-      known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
+      known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, seenAt.x, seenAt.y) : 0;
     }
     const length = pathLength(evenly(5, (v) => patch(0.5, v)));
     meetRealSkin(painted, ratios, known, (CARRY[part] * unit * size.height) / length);
@@ -154,13 +160,22 @@ export const paintSkin = (
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
-    const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
+    const moved = (arm.seeksPocket || !arm.realUntil) && arm.asPhotographed;
+    const seenArm = moved || arm;
+    const real = where(armSkin, (x, y) => realArmShare(seenArm, placeOn(seenArm, { x, y }).t));
     const flesh = armFlesh(arm, side, lighting, seen[0]);
-    return paint("arm", unrolled(bareArm(figure, side)), real, (u, v, at) => {
+    const fleshAt = (u: number, v: number, at: Point): Flesh => {
       const t = v * ARM_REACH;
       const own = flesh(offCentre(u) * outward(side), t);
       return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
-    });
+    };
+    return paint(
+      "arm",
+      unrolled(bareArm(figure, side)),
+      real,
+      fleshAt,
+      moved ? unrolled(bareArm(figure, side, moved)) : undefined,
+    );
   });
   // A collar stands off the throat, and shades more of it than a hem does of a limb.
   const belowFace = where(
@@ -173,7 +188,7 @@ export const paintSkin = (
     legs: bothSides((side) => {
       const leg = figure.legs[side];
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
-      const flesh = limbFlesh("leg", side);
+      const flesh = legFlesh(figure, side, lighting);
       return paint("leg", patchOf(bareLeg(figure, side)), real, (u, v) =>
         flesh(offCentre(u) * outward(side), v * LEG_REACH),
       );

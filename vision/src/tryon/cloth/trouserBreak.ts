@@ -1,6 +1,6 @@
 import { noise } from "../../geometry/noise";
 import { pathAt } from "../../geometry/path";
-import { type Side, subtract } from "../../geometry/point";
+import { outward, type Side, subtract } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import type { Figure } from "../body/figure";
 import type { Field } from "../draw/panel";
@@ -23,7 +23,9 @@ export type Break = { drop: Field; stack: Relief };
 /** A hem rests on the instep, and the wider it is, the further it drops beside and behind the foot. */
 const dropOf = ({ legs, pose, unit }: Figure, side: Side, { width }: Hem): Field => {
   const toToe = subtract(pose.toe[side], pathAt(legs[side].axis, 1));
-  const [turn, height] = legs[side].instep ? [clamp(toToe.x / (0.3 * unit), -1, 1), toToe.y / unit] : [0, 0.3];
+  const [turn, height] = legs[side].instep
+    ? [clamp(toToe.x / (0.3 * unit), -1, 1), toToe.y / unit]
+    : [0.5 * outward(side), 0.3];
   const drop = lerp(DROP[0], clamp(height - CLEARANCE, ...DROP), width) * unit;
   const rest = Math.min(drop, lerp(...ARCH, width) * unit);
   return (u, v) => drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.36) * v ** 12;

@@ -24,8 +24,8 @@ import { type Sizing, type Tube, tubeOf } from "./trouserTube";
 
 /** In units: the least room around a leg. */
 const EASE = 0.01;
-/** In units: the least radius of a hem. */
-const OVER_A_SHOE = 0.064;
+/** In units: the least radius of a hem over a low shoe, and over one that the photo hides. */
+const OVER_A_SHOE = { low: 0.064, unseen: 0.086 };
 /** In units: how far cloth bunches out at the knee and above the hem. */
 const BUNCHING = 0.009;
 /** In units: how much higher a hem is outside the leg than inside, by how far down the leg it lies. */
@@ -70,10 +70,11 @@ const hangTube = (
     const way = outward(edge);
     const reaches = shares.map((t, row) => {
       const reachOf = (point: Point): number => way * dot(subtract(point, pathAt(line, t)), asides[row]);
-      const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE * unit);
+      const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE.low * unit);
       // Only near the hem does it show where the leg really is.
       const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge]), smoothStep(end - 0.4, end - 0.15, t));
-      const shoe = leg.instep && leg.shodFrom < 1 ? reachOf(leg.instep[edge]) * smoothStep(0.55, 1.1, t) : 0;
+      const shaft = leg.instep ? Number(leg.shodFrom < 1) * reachOf(leg.instep[edge]) : OVER_A_SHOE.unseen * unit;
+      const shoe = shaft * smoothStep(0.55, 1.1, t);
       // Two legs of cloth press against each other, rather than one hiding the other.
       const toTwin = reachOf(pathAt(twin.axis, t));
       const pressed =

@@ -21,9 +21,9 @@ const FOOT_EDGE = 0.011;
 const ANKLE_FLARE = 0.6;
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
 /** Cloth keeps the sky from the skin under it, which loses these shares of each channel, fading over `reach` units. */
-const UNDER_HEM = { loss: [0.36, 0.42, 0.43, 0], reach: 0.36 };
+const UNDER_HEM = { loss: [0.28, 0.36, 0.4, 0], reach: 0.36 };
 /** Of that loss, the share that is the hem's own shadow. It ends this many units down, over these many in soft and in hard light. */
-const CAST = { share: 0.55, depth: 0.085, edge: [0.075, 0.02] } as const;
+const CAST = { share: 0.5, depth: 0.07, edge: [0.075, 0.02] } as const;
 
 const shadeUnder = (hem: number, layer: Layer, { figure, zoom, lighting }: Scene): Layer => {
   const { data, width, height, top } = layer;

@@ -11,10 +11,8 @@ import { drawPanel } from "../../draw/panel";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
 import { completeOwnShoes } from "./collars";
-import { cutOf } from "./cut";
-import { plainShoe } from "./plainShoe";
+import { wearPlainBoots } from "./plainBoots";
 import { behindNearerLeg } from "./shin";
-import { wearShoes } from "./wearShoes";
 
 /** In square centimetres: with less in sight a leg would end in a stump, and with more a foot is whole. */
 const IN_SIGHT = { least: 35, whole: 110 };
@@ -55,7 +53,7 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
   return fadeLayer(mirrored, (x, y) => 1 - opacityAt(raster, { x, y }));
 };
 
-/** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain flats on both. */
+/** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain boots on both. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
   const feet = feetOf(scene);
   const shown = bothSides((side) =>
@@ -66,8 +64,7 @@ export const completeFeet = (hem: number, scene: Scene): Outcome => {
   // A foot that is turned aside may stand before its twin, and its mirror image would point backward.
   const isTurned = (boundsOf(feet[otherSide(hidden)])?.width ?? 0) > TURNED_ASIDE * centimetreOf(scene);
   if (isTurned && scene.figure.legs[hidden].instep) return completeOwnShoes(hem, scene);
-  if (isTurned || shown[otherSide(hidden)] < IN_SIGHT.whole)
-    return wearShoes(({ turn }) => plainShoe(scene.lighting.side, turn), cutOf("flats"), scene);
+  if (isTurned || shown[otherSide(hidden)] < IN_SIGHT.whole) return wearPlainBoots(scene);
   const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
   const remnant = keepRegions(unionOf(feet.left, feet.right), (_, ofTwin) => !ofTwin, feet[otherSide(hidden)]);
   return { placed: [{ depth: "feet", layer }], hides: [grow(remnant, 2)] };

@@ -31,7 +31,7 @@ const [EDGE_LIGHT, LINING_LIGHT] = [0.82, 0.6];
 const COARSE = 0.6;
 
 /** The old shoes, the skin beside them, and toes that showed in them. */
-const oldFeet = (scene: Scene): Area => {
+export const oldFeet = (scene: Scene): Area => {
   const { figure, parts } = scene;
   const ankles = figure.pose.ankle[nearerLeg(figure)].y;
   const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene)).data;
