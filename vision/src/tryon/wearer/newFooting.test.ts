@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { bothSides } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
-import { maskFrom } from "../../image/mask";
+import { createMask, isInside, maskFrom } from "../../image/mask";
 import { createRaster } from "../../image/raster";
 import { boneLine } from "../body/limb";
 import { inNewShoes } from "./newFooting";
@@ -9,8 +9,8 @@ import { inNewShoes } from "./newFooting";
 const span = (half, y) => ({ left: { x: 100 - half, y }, right: { x: 100 + half, y } });
 
 /** Someone with crossed feet, whose high heels lift the ankles 42 pixels off the floor. A unit is 100. */
-const stageWith = (realFrom) => {
-  const joints = [span(17, 120), span(6, 200), span(-4, 270)];
+const stageWith = (realFrom, apart = -4) => {
+  const joints = [span(17, 120), span(6, 200), span(apart, 270)];
   const whole = maskFrom({ width: 200, height: 340 }, (_, _x, y) => Number(y < 312));
   const figure = {
     unit: 100,
@@ -25,7 +25,7 @@ const stageWith = (realFrom) => {
   };
   return {
     figure,
-    parts: { whole, skin: whole },
+    parts: { whole, skin: whole, arms: createMask(whole) },
     skin: { legs: bothSides(() => createRaster({ width: 4, height: 50 })) },
   };
 };
@@ -36,7 +36,14 @@ test("painted legs are uncrossed for new shoes, and come down from their heels",
   expect(levels.ankle).toBeCloseTo(282);
 });
 
-test("bare legs stand as they were photographed", () => {
-  const stage = stageWith(0.4);
-  expect(inNewShoes(stage)).toBe(stage);
+test("bare legs stand as they were photographed, and only their ankles are painted anew", () => {
+  const stage = stageWith(0.4, 9);
+  const { figure, parts } = inNewShoes(stage);
+  expect(figure).toBe(stage.figure);
+  expect([230, 260].map((y) => isInside(parts.skin)(100, y))).toEqual([true, false]);
+});
+
+test("bare legs are uncrossed too, where one new shoe would hide the other", () => {
+  const { legs } = inNewShoes(stageWith(0.4)).figure;
+  expect(legs.right.axis.at(-1).x - legs.left.axis.at(-1).x).toBeGreaterThan(20);
 });

@@ -1,8 +1,9 @@
 import { pathAt } from "../../geometry/path";
 import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { where } from "../../image/area";
-import { copyRaster, type Raster } from "../../image/raster";
+import { blendColours, toneOf } from "../../image/colour";
+import { colourAt, copyRaster, type Raster } from "../../image/raster";
 import { standAtEase } from "../body/ankles";
 import { type Leg, outlineAt } from "../body/figure";
 import { boneLine } from "../body/limb";
@@ -26,11 +27,17 @@ const CALF = [0.55, 0.76];
 const inOneTone = (swatch: Raster): Raster => {
   const even = copyRaster(swatch);
   const [from, to] = CALF.map((t) => Math.round((t / LEG_REACH) * swatch.height));
-  const row = 4 * swatch.width;
-  for (let at = 0; at < row; at++) {
-    const usual = median(evenly(9, (t) => swatch.data[Math.round(lerp(from, to, t)) * row + at]));
+  for (let x = 0; x < swatch.width; x++) {
+    // Some way to either side too, or each column would draw a streak.
+    const around = evenly(7, (u) =>
+      evenly(7, (v) => ({ x: x + 0.1 * swatch.width * offCentre(u), y: lerp(from, to, v) })),
+    );
+    const usual = toneOf(swatch, around.flat(), 0.25, 0.75);
     for (let y = from; y < swatch.height; y++)
-      even.data[y * row + at] = lerp(swatch.data[y * row + at], usual, smoothStep(from, to, y) ** 2);
+      even.data.set(
+        blendColours(colourAt(swatch, { x, y }), usual, smoothStep(from, to, y) ** 2),
+        4 * (y * swatch.width + x),
+      );
   }
   return even;
 };

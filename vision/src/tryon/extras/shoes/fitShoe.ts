@@ -35,6 +35,8 @@ const WALLS = { open: [2.4, 4], tongue: [2.4, 4.5], shaft: [1.5, 3] } as const;
 const SHOWS_SIDE = [0.32, 0.55] as const;
 /** The toe is nearer the camera than the heel, and so this much wider. */
 const NEARNESS = 1.09;
+/** In centimetres from the ankle: a toe that points further aside looks like a clown's, so the shoe is foreshortened. */
+const FURTHEST_ASIDE = 10.5;
 /** In centimetres above the ankle. */
 const LOWEST_SHAFT = 4;
 /** The least share of its width that an opening is drawn in to. */
@@ -81,6 +83,8 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
   const heights = heightsOf(upright, pixel, cut, { ...stance, turn });
   const roundAnkle = widthOf(shinAt(side, ankle.y, scene)) + 2 * (cut.ease + Math.abs(turn)) * cm;
   const snugness = clamp(roundAnkle / (widthOf(rowAt(levels.throat)) * pixel), TIGHTEST, 1);
+  const aside = Math.abs(middleOf(rowAt(levels.toe)).x - middleOf(rowAt(levels.ankle)).x) * pixel;
+  const spread = Math.min(lerp(NEARNESS, 1, showsSide), (FURTHEST_ASIDE * cm) / aside);
   const [edgeOn, turned] = WALLS[cut.front];
 
   /** With `sunk` at 1, the row lies flat on the sole. */
@@ -91,11 +95,7 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
     // Down to the floor under the heel it holds the leg, however narrow or turned it is.
     const holds = smoothStep(0.5, 6, (ground - height) / cm - cut.heel);
     const edges = bothSides((edge) => {
-      const reach =
-        outward(edge) *
-        (row[edge].x - middle) *
-        pixel *
-        lerp(snugness, lerp(NEARNESS, 1, showsSide), smoothStep(0, 0.7, toToe));
+      const reach = outward(edge) * (row[edge].x - middle) * pixel * lerp(snugness, spread, smoothStep(0, 0.7, toToe));
       return (
         middleOf(shin).x + outward(edge) * (reach + holds * Math.max(0, widthOf(shin) / 2 + cut.ease * cm - reach))
       );

@@ -1,17 +1,16 @@
-import type { Kind } from "@penderie/core";
+import { CATEGORY_OF_KIND, type Kind } from "@penderie/core";
 import { clamp, mean } from "../../../geometry/scalar";
 import { sampleMask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
 import type { View } from "../../../types";
 import type { Extra, ExtraAnalysis } from "../extras";
 import { convexityOf, stripAlong } from "../silhouette";
-import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
 
 /** In radians: from above, a shoe shows no more of its side than this, and past `lying` it merely lies across the photo. */
 const FROM_ABOVE = { slant: 0.3, lying: 0.9 };
-/** At most so many radians from the camera, with at least this share of lining. */
-const THREE_QUARTERS = { slant: { open: 0.7, tongue: 1.05, shaft: 1.05 }, lining: 0.03 };
+/** At most so many radians from the camera. A boot stands upright from any side, so it needs this share of lining. */
+const THREE_QUARTERS = { slant: 1.05, lining: 0.03 };
 /** An outline that is more hollow has a heel, or part of the other shoe, standing out of it. */
 const LEAST_CONVEXITY = { boots: 0.9, others: 0.94 };
 
@@ -28,8 +27,8 @@ const showsItsTop = (shoe: Shoe, kind: Kind): boolean => {
   const points = pointsIn(outline);
   return (
     kind !== "heels" &&
-    Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant[cutOf(kind).front] &&
-    mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining &&
+    Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant &&
+    (kind !== "boots" || mean(points.map(({ x, y }) => sampleMask(lining, x, y))) > THREE_QUARTERS.lining) &&
     convexityOf(stripAlong(points, heading), heading) > LEAST_CONVEXITY[kind === "boots" ? kind : "others"]
   );
 };
@@ -38,4 +37,6 @@ export const wearableShoes = ({ shoes = [], view }: ExtraAnalysis, kind: Kind): 
   shoes.filter((shoe) => view !== "side" || showsItsTop(shoe, kind));
 
 export const hasNewShoes = (extras: Extra[]): boolean =>
-  extras.some((extra) => wearableShoes(extra, extra.facts.kind).length > 0);
+  extras.some(
+    (extra) => CATEGORY_OF_KIND[extra.facts.kind] === "shoes" && wearableShoes(extra, extra.facts.kind).length > 0,
+  );
