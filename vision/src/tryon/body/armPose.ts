@@ -1,5 +1,17 @@
 import { headingAt, nearestOnSegment } from "../../geometry/path";
-import { across, between, direction, distance, dot, outward, type Point, type Side, step } from "../../geometry/point";
+import {
+  across,
+  between,
+  direction,
+  distance,
+  dot,
+  outward,
+  type Point,
+  scale,
+  type Side,
+  step,
+  subtract,
+} from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
@@ -76,7 +88,7 @@ export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }
 
 /** The middle of an arm, from its shoulder through an elbow and a wrist. */
 export const armLine = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, joints: Point[]): Point[] => {
-  const bones = boneLine([pose.shoulder[side], ...joints], 1.2);
+  const bones = boneLine([pose.shoulder[side], ...joints], 0.9);
   // A bent elbow comes to a point on the outside instead.
   const sway = unit * smoothStep(0.85, 0.98, dot(headingAt(bones, 0.25), headingAt(bones, 0.75)));
   return evenly(bones.length, (t, at) =>
@@ -88,15 +100,17 @@ export const armLine = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Sid
   );
 };
 
-/** An arm that reaches back to the hip bends mostly away from the camera, and this share of the bend shows. */
-const BEND_SHOWN = 0.38;
+/** An arm that reaches back to the hip bends partly away from the camera. Between these shares of the bend show. */
+const BEND_SHOWN = [0.28, 0.75] as const;
 
-/** The elbow of an arm whose wrist is put at the hip. */
+/** The elbow of an arm whose wrist is put at the hip. It stands out about as far as in the photo. */
 export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, wrist: Point): Point => {
   const shoulder = pose.shoulder[side];
   const bend = Math.sqrt(Math.max(0.1, ARM_LENGTH ** 2 - (distance(shoulder, wrist) / unit) ** 2)) / 2;
   const straight = between(shoulder, wrist, UPPER_ARM / ARM_LENGTH);
-  return step(straight, across(direction(shoulder, wrist)), outward(side) * BEND_SHOWN * bend * unit);
+  const out = scale(across(direction(shoulder, wrist)), outward(side));
+  const shown = clamp(dot(subtract(pose.elbow[side], straight), out) / (bend * unit), ...BEND_SHOWN);
+  return step(straight, out, shown * bend * unit);
 };
 
 /** The elbow and wrist of an arm whose painted hand rests on the crest of the hip. */

@@ -10,7 +10,14 @@ import { measureNeck, unpadShoulders } from "./shoulders";
 import { skinColour } from "./skinColour";
 
 const pair = (x, half, y) => ({ left: { x: x - half, y }, right: { x: x + half, y } });
-const FACING = { eye: pair(100, 6, 56), ear: pair(100, 12, 59), mouth: pair(100, 4, 70), shoulder: pair(100, 31, 100) };
+const FACING = {
+  eye: pair(100, 6, 56),
+  ear: pair(100, 12, 59),
+  mouth: pair(100, 4, 70),
+  shoulder: pair(100, 31, 100),
+  hip: pair(100, 18, 200),
+  ankle: pair(100, 12, 360),
+};
 const TURNED = { ...FACING, eye: pair(120, 4, 56), ear: pair(111, 8, 59), mouth: pair(121, 3, 70) };
 
 /** Someone in a scarf, with a unit of 100 pixels. It leaves a strip of throat `bare` pixels wide. */

@@ -23,11 +23,16 @@ export type Limb = {
   realFrom: number;
 };
 
-export type Arm = Limb & {
+export type PosedArm = Limb & {
   /** The photo does not show the hand whole. */
   isHandPainted: boolean;
   /** How far along the arm the photo's own skin is used. */
   realUntil: number;
+};
+
+export type Arm = PosedArm & {
+  /** Where it lies in the photo, if it is bare and in full sight there. Its shading goes with it when it is moved. */
+  asPhotographed: PosedArm | null;
   /** Its hand goes into a pocket if the new clothes have one. */
   seeksPocket: boolean;
   /** The mouth of the pocket that a look puts the hand in. */
@@ -80,6 +85,10 @@ export const placeOn = ({ axis, radii }: Limb, point: Point): { t: number; gap: 
 export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
   y < knee ? (0.5 * (y - hip)) / (knee - hip) : 0.5 + (0.5 * (y - knee)) / (ankle - knee);
 
+/** From 0 to 1. A long trunk on short legs, as most men have, goes with a broad chest and thick arms. */
+export const stockinessOf = ({ shoulder, hip, ankle }: Pose): number =>
+  smoothStep(1.44, 1.18, (middleOf(ankle).y - middleOf(hip).y) / (middleOf(hip).y - middleOf(shoulder).y));
+
 export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
 
 /** The nearer foot stands lower in the picture. */
@@ -96,7 +105,7 @@ export const restsOnHip = ({ axis, pocket }: Arm, side: Side): boolean =>
   !pocket && outward(side) * headingAt(axis, 0.9).x < -0.4;
 
 /** How much of the photo's own skin is used at a place along an arm. Just past an old sleeve it may be the cuff, or its shadow. */
-export const realArmShare = ({ realFrom, realUntil }: Arm, t: number): number =>
+export const realArmShare = ({ realFrom, realUntil }: PosedArm, t: number): number =>
   smoothStep(0, 0.12, realUntil - t) *
   Math.max(smoothStep(0.05, 0.13, t - realFrom), smoothStep(0.86, 0.94, t), Number(realFrom < 0.2));
 

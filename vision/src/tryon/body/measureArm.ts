@@ -13,7 +13,7 @@ import { clamp, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { akimboJoints, ARM_LENGTH, armLine, type Carriage, carriageOf, hangingJoints, type Trunk } from "./armPose";
-import type { Arm } from "./figure";
+import type { Arm, PosedArm } from "./figure";
 import type { Framed } from "./frame";
 import { fitLimb, radiiOf } from "./limb";
 import {
@@ -56,12 +56,10 @@ const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
   return out[side] > 0.24 && out[otherSide(side)] < out[side] / 2;
 };
 
-type Posed = Omit<Arm, "seeksPocket">;
-
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
-type Traced = { arm: Posed; carriage: Carriage; hangs: boolean; stays: boolean };
+type Traced = { arm: PosedArm; carriage: Carriage; hangs: boolean; stays: boolean };
 
-const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): Posed => {
+const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): PosedArm => {
   const { pose, parts } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
   const bones = armLine(person, side, [pose.elbow[side], wrist]);
@@ -77,6 +75,9 @@ const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boole
     realUntil: REAL_UNTIL[isHandKept ? "ownHand" : isBare ? "bareArm" : "painted"],
   };
 };
+
+const isInFullSight = ({ arm, carriage }: Traced): boolean =>
+  arm.realUntil === REAL_UNTIL.bareArm && carriage !== "raised" && carriage !== "awkward";
 
 const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Traced>): Point[] => {
   const { pose, parts, unit } = person;
@@ -107,7 +108,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
     return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0) };
   });
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.2);
-  const poseAnew = (side: Side): Posed => ({
+  const poseAnew = (side: Side): PosedArm => ({
     axis: armLine(person, side, newJoints(person, side, trunk, traced)),
     radii: radii.map((radius) => girth * radius),
     realFrom: 1,
@@ -124,6 +125,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const idle = wasInPocket.left || wasInPocket.right ? null : SIDES.find(isIdle);
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
+    asPhotographed: isInFullSight(traced[side]) ? traced[side].arm : null,
     seeksPocket: wasInPocket[side] || side === idle,
   }));
 };

@@ -4,7 +4,7 @@ import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
-import { type Figure, legShareAt, type Levels, type Limb } from "./figure";
+import { type Figure, legShareAt, type Levels, type Limb, stockinessOf } from "./figure";
 import type { Framed } from "./frame";
 import { measureArms } from "./measureArm";
 import { measureLegs } from "./measureLeg";
@@ -63,11 +63,10 @@ export const onLegs = (
 };
 
 /** The girth of arms and neck against middling ones. It grows with the trunk, and with a stocky frame. */
-const buildOf = (levels: Levels, trunkAt: (y: number) => Span, unit: number): number => {
+const buildOf = (levels: Levels, trunkAt: (y: number) => Span, { pose, unit }: Framed): number => {
   const [waist, hip] = [levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
-  const legginess = (levels.ankle - levels.hip) / (levels.hip - levels.shoulder);
-  const muscle = 0.17 * smoothStep(1.46, 1.18, legginess);
-  return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.85)) + muscle, 1.5);
+  const muscle = 0.13 * stockinessOf(pose);
+  return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.75)) + muscle, 1.5);
 };
 
 export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure => {
@@ -77,7 +76,7 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const posed = levelsOf(pose);
   const trunk = measureTrunk(person, posed);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - posed.armpit) / (posed.crotch - posed.armpit)));
-  const build = buildOf(posed, trunkAt, unit);
+  const build = buildOf(posed, trunkAt, person);
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
   const legs = measureLegs(person, trunkAt(posed.hip));
   return {

@@ -17,7 +17,7 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
-import { chinOf, type Figure } from "./figure";
+import { chinOf, type Figure, stockinessOf } from "./figure";
 import type { Framed } from "./frame";
 
 /** In units. */
@@ -29,7 +29,7 @@ const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;
 /** The medians of people in street photos who wear no jacket. */
-const SHOULDERS = { width: 0.6, belowEars: 0.42 };
+const SHOULDERS = { width: 0.6, stocky: 0.76, belowEars: 0.41 };
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
@@ -37,7 +37,7 @@ const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.s
 export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
   const throat = between(middleOf(pose.shoulder), chinOf(pose));
   const inScarf = sampleMask(parts.neckwear, throat.x, throat.y);
-  const broad = widthOf(pose.shoulder) / unit - SHOULDERS.width;
+  const broad = widthOf(pose.shoulder) / unit - lerp(SHOULDERS.width, SHOULDERS.stocky, stockinessOf(pose));
   const hunched = SHOULDERS.belowEars - (middleOf(pose.shoulder).y - middleOf(pose.ear).y) / unit;
   const tilt = pose.shoulder.right.y - pose.shoulder.left.y;
   // An arm that was lifted hitched its shoulder up, and may not stay so.

@@ -40,12 +40,12 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const length = Math.sqrt(faceX ** 2 + faceY ** 2 + faceZ ** 2);
   const mottle =
     noise(9 * place.x, 6 * place.y) +
-    0.45 * noise(31 * place.x, 24 * place.y) +
-    0.6 * noise(83 * place.x, 71 * place.y);
+    0.55 * noise(31 * place.x, 24 * place.y) +
+    0.8 * noise(83 * place.x, 71 * place.y);
   const light =
-    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.022 * mottle);
+    brightnessUnder(lighting)(faceX / length, faceY / length, faceZ / length) * flesh.exposure * (1 + 0.028 * mottle);
   const flush = 0.6 * noise(7 * place.x + 40, 5 * place.y) + 0.35 * noise(43 * place.x + 9, 37 * place.y);
-  const sheen = sheenOn(flesh, lighting) * (1 + 0.2 * mottle) - SHEEN_IN_TONE * Math.min(1, tone[1] / 160);
+  const sheen = sheenOn(flesh, lighting) * (1 + 0.3 * mottle) - SHEEN_IN_TONE * Math.min(1, tone[1] / 160);
   return tone.map((value, channel) => {
     const lit = light ** (light < 1 ? SHADE_DEPTH[channel] : 0.8);
     const matt = rollOff(beforeRollOff(value) * flesh.tint[channel] * lit * (1 + flush * FLUSH_TINT[channel]));

@@ -14,7 +14,7 @@ import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
 import { type ArmPart, armParts } from "./armShape";
-import { type Figure, limbSpanAt, outlineAt, restsOnHip } from "./figure";
+import { type Figure, limbSpanAt, outlineAt, type PosedArm, restsOnHip } from "./figure";
 
 /** Limbs run on a little past wrist and ankle, to meet the real hand and the shoe. */
 export const ARM_REACH = 1.07;
@@ -29,8 +29,7 @@ export const armpitOf = ({ outline, unit }: Figure, side: Side): Point => ({
   y: outline[0][side].y - ARMPIT.above * unit,
 });
 
-export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
-  const arm = figure.arms[side];
+export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[side]): ArmPart[] => {
   // An arm held away from the body lifts its armpit.
   const isRaised = smoothStep(0.2, 0.6, outward(side) * headingAt(arm.axis, 0.25).x);
   // It starts well inside the shoulder, to melt into the trunk there.

@@ -35,7 +35,7 @@ const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
 const SPREADS = [0.85, 1.25] as const;
 /** The same for the shading that an arm takes along when it is moved. */
-const MOVES = [0.8, 1.12] as const;
+const MOVES = [0.84, 1.12] as const;
 /** The same for each colour: more is the glow of grass or of a shoe. */
 const TINTS = [0.9, 1.08] as const;
 /** In units: how far the look of real skin carries into painted skin. */
@@ -134,10 +134,9 @@ export const paintSkin = (
       const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
       const shown = colourAt(view, seenAt);
       painted.data.set([...colour, 255], index * 4);
-      const light = luminance(...shown) / luminance(...colour) || 1;
-      const evening = inPhoto === patch ? 1 : clamp(light ** 0.75, ...MOVES) / light;
+      const taken = inPhoto !== patch && clamp((luminance(...shown) / luminance(...colour)) ** 0.7, ...MOVES);
       ratios.data.set(
-        colour.map((value, channel) => (EVEN * evening * shown[channel]) / value),
+        colour.map((value, channel) => EVEN * (taken || shown[channel] / value)),
         index * 4,
       );
       // A watch or a necklace counts as skin but should not tint it. A foot or an elbow can lie in any shade.

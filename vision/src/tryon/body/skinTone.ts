@@ -14,10 +14,10 @@ import { belowJawOf } from "./jaw";
 
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
-/** A blown-out face would leave no room for shading. */
-const BRIGHTEST_RED = 228;
+/** In colour levels. A blown-out face would leave no room for shading. */
+const [BRIGHTEST_RED, PALE] = [228, 172];
 /** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
-const LIMB = { warmth: [0.2, 0.55], sallowness: -0.03 } as const;
+const LIMB = { warmth: [0.26, 0.55], sallowness: -0.03 } as const;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -46,15 +46,15 @@ export const seenTone = (view: Raster, { parts }: Framed): Rgb => {
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
+  const light = Math.min(luminance(...seen), lerp(luminance(...seen), PALE, 0.4));
+  // Less light on the same skin is warmer.
+  chroma.warmth += Math.log(luminance(...seen) / light || 1);
   // Only pale skin can be nearly grey without looking ashen.
   const coolest = lerp(...LIMB.warmth, 0.6 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen)));
   const warmth = lerp(chroma.warmth, clamp(chroma.warmth, coolest, LIMB.warmth[1]), 0.5);
   const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.35);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
-  const level = Math.min(
-    (luminance(...seen) + NOISE_FLOOR) / luminance(...hue),
-    (BRIGHTEST_RED + NOISE_FLOOR) / hue[0],
-  );
+  const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);
   return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;
 };
 

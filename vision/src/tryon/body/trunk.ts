@@ -5,7 +5,7 @@ import { fitReadings, type Profile, profileAt, type Reading, smoothSeries } from
 import { joinEdges, middleOf, type Strip, widthOf } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
-import type { Levels } from "./figure";
+import { type Levels, stockinessOf } from "./figure";
 import type { Framed } from "./frame";
 import { calfFullness } from "./measureLeg";
 
@@ -24,11 +24,12 @@ type Row = { centre: Point; expected: number; calves: number };
 const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile => {
   // A turn brings the joints together, but a body is nearly as deep as it is wide.
   const turned = DEPTH * Math.max(0, FACING_SHOULDERS * unit - widthOf(pose.shoulder));
-  const chest = 0.33 * widthOf(pose.shoulder) + 0.07 * unit + turned;
+  const stockiness = stockinessOf(pose);
+  const chest = 0.33 * widthOf(pose.shoulder) + lerp(0.065, 0.085, stockiness) * unit + turned;
   const hips = 0.5 * widthOf(pose.hip) + 0.15 * unit + turned;
   return [
     [levels.armpit, chest],
-    [levels.waist, 0.41 * (chest + hips)],
+    [levels.waist, lerp(0.41, 0.44, stockiness) * (chest + hips)],
     [levels.hip, hips],
     [levels.crotch, 1.02 * hips],
   ];

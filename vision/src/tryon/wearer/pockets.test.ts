@@ -9,7 +9,7 @@ const span = (half, y) => ({ left: { x: 100 - half, y }, right: { x: 100 + half,
 const tube = (half, from, to) => evenly(8, (t) => span(half, lerp(from, to, t)));
 const figure = {
   unit: 100,
-  pose: { shoulder: span(31, 100) },
+  pose: { shoulder: span(31, 100), elbow: span(38, 157) },
   levels: { armpit: 122, hip: 200, ankle: 350 },
   outline: tube(30, 122, 350),
   arms: { left: { seeksPocket: false }, right: { seeksPocket: true } },

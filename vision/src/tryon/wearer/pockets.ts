@@ -17,9 +17,9 @@ const WRIST = { lowest: 0.03, inCoat: -0.1, highest: -0.27 };
 /** How far below a waistband the wrist is, and how much deeper one hand of a pair goes than the other. */
 const [BELOW_BAND, UNEVEN] = [0.2, 0.03];
 /** How far the wrist lies inside the edge of the cloth. */
-const INSET = { trousers: 0.04, coat: 0.06 };
+const INSET = { trousers: 0.045, coat: 0.07 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
-const [SHOWN, DEPTH] = [{ least: 0.055, most: 0.12 }, 0.24];
+const [SHOWN, DEPTH] = [{ least: 0.06, most: 0.135 }, 0.24];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
 const MOUTH = { half: 0.085, slant: 0.9 };
 
