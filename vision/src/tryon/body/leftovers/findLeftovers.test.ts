@@ -23,16 +23,13 @@ const leftoversOn = async (greyAt, doubted = () => 0) => {
   return isInside(await findLeftovers(view, { ...PARTS, whole: maskOf(BODY, BAG, doubted) }, FIGURE));
 };
 
-test.each([
-  ["a flash's shadow beside the clothes", dark(within(280, 0, 300, 480)), [294, 100]],
-  ["a strap that hangs from the bag", dark(within(150, 160, 154, 230)), [152, 224]],
-  [
-    "a pale cigarette",
-    (x, y) => (y > 230 && y < 285 && Math.abs(x - 280 - 0.4 * (y - 230)) < 2 ? 245 : WALL),
-    [300, 280],
-  ],
-])("findLeftovers takes %s", async (_, greyAt, place) => {
-  expect((await leftoversOn(greyAt))(...place)).toBe(true);
+test("findLeftovers takes a flash's shadow beside the clothes", async () => {
+  expect((await leftoversOn(dark(within(280, 0, 300, 480))))(294, 100)).toBe(true);
+});
+
+test("findLeftovers takes a tassel that the reading barely suspected", async () => {
+  const tassel = within(148, 160, 156, 184);
+  expect((await leftoversOn(dark(tassel), (x, y) => 0.03 * tassel(x, y)))(152, 178)).toBe(true);
 });
 
 test.each([

@@ -5,14 +5,16 @@ import type { Raster } from "../../../image/raster";
 import { keepRegions } from "../../../image/regions";
 import { type Layout, TOUCHING } from "./layout";
 
-/** In units: how far from the knuckles the reading may suspect a held thing, and how far past that it can reach. */
-const [GRASP, REACH] = [0.4, 0.6];
+/** In units from the knuckles: where a held thing has to start, and where the reading may suspect it. */
+const [FINGERS, GRASP] = [0.15, 0.4];
+/** In units: how far past that suspicion it can reach. */
+const REACH = 0.35;
 /** In cells: fewer suspected ones are a blurred edge. */
 const LEAST_SUSPECTED = 6;
 /** At least this share of a held thing is suspected. */
-const SUSPECTED_SHARE = 0.02;
+const SUSPECTED_SHARE = 0.1;
 /** Its outline is this many times sharper than any edge within it, and by this many levels. */
-const OUTLINE = { times: 1.2, levels: 4 };
+const OUTLINE = { times: 1.6, levels: 4 };
 const LEVELS = 256;
 /** At each step along a way, the eye gets this much more used to the colour there. */
 const ADAPTING = 0.2;
@@ -46,7 +48,7 @@ const barrierFrom = (start: Mask, blocked: Mask, { width, data }: Raster): Float
 };
 
 /**
- * A paper, a bottle or an umbrella in a hand. The reading suspects some of it, and the rest is what is more easily
+ * A paper, a cup or a bottle in a hand. The reading suspects some of it, and the rest is what is more easily
  * reached from there than from the open background.
  */
 export const heldThings = ({ cells, figure, suspected, toFigure, toHand, unit }: Layout): Mask => {
@@ -61,9 +63,11 @@ export const heldThings = ({ cells, figure, suspected, toFigure, toHand, unit }:
   const shutOff = maskFrom(cells, (index) =>
     Number(toHint[index] < REACH * unit && fromOpen[index] > OUTLINE.times * fromHints[index] + OUTLINE.levels),
   );
-  return keepRegions(
-    shrink(grow(shrink(shutOff, 1), 4), 2.5),
+  const things = keepRegions(
+    grow(shrink(shutOff, 1), 2),
     ({ area }, hinted) => hinted > SUSPECTED_SHARE * area,
     byHand,
   );
+  const fingers = maskFrom(cells, (index) => Number(toHand[index] < FINGERS * unit));
+  return keepRegions(things, (_, touched) => touched > 0, fingers);
 };

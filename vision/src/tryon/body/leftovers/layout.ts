@@ -10,7 +10,8 @@ import type { BodyParts } from "../frame";
 /** Cells of this many pixels average out grain and weave. */
 const CELL = 3;
 /** In cells: how far the figure tints its rim, and what counts as touching it. */
-export const [RIM, TOUCHING] = [1.5, 3.5];
+const RIM = 1.5;
+export const TOUCHING = 3.5;
 /** How likely the reading finds it that a cell is the person. */
 const LIKELY = { hardly: 0.008, possibly: 0.17 };
 
@@ -24,7 +25,7 @@ export type Layout = {
   suspected: Mask;
   /** The old skirt, dress or trousers. */
   lower: Mask;
-} & Record<"toFigure" | "toKept" | "toHand" | "toBag", Float32Array>;
+} & Record<"toFigure" | "toKept" | "toHand", Float32Array>;
 
 export const layOut = async (view: Raster, parts: BodyParts, { levels, pose, unit }: Figure): Promise<Layout> => {
   const cells = await resizeRaster(view, scaleSize(view, 1 / CELL));
@@ -46,6 +47,5 @@ export const layOut = async (view: Raster, parts: BodyParts, { levels, pose, uni
     toFigure,
     toKept: distanceOutside(unionOf(coarse(parts.hair, parts.head, parts.shoes), overhead)).data,
     toHand: distanceOutside(knuckles).data,
-    toBag: distanceOutside(coarse(parts.bag)).data,
   };
 };
