@@ -17,8 +17,9 @@ import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin, offBareSkin } from "./wearer/bareSkin";
 import { headMask, liftHead } from "./wearer/head";
-import { keepCarriedBags, keepHeldBags, keepOwnShoes } from "./wearer/ownClothes";
+import { keepCarriedBags, keepHeldBags } from "./wearer/ownClothes";
 import { keepOwnLower, withinOwnOutline } from "./wearer/ownLower";
+import { keepOwnShoes } from "./wearer/ownShoes";
 import { keepOwnUpper } from "./wearer/ownUpper";
 
 const SHADOWS = {

@@ -4,11 +4,12 @@ import type { Look, LookPiece, LookRequest } from "../types";
 import { unpackGarment } from "./analyseGarment";
 import type { Figure } from "./body/figure";
 import { type Clothing, unfold } from "./cloth/clothing";
-import { dress, type Worn } from "./cloth/dress";
+import { dress, setSleeves, type Worn } from "./cloth/dress";
 import { fitFor, fixReasonsFor } from "./cloth/fit";
 import { coversHips } from "./cloth/hem";
 import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
+import { showsOneFoot } from "./extras/shoes/hiddenFeet";
 import { hasNewShoes } from "./extras/shoes/wearable";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
@@ -37,14 +38,13 @@ export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; w
   const asPhotographed = await setStage(request);
   const { clothing, extras } = sortPieces(request.pieces, asPhotographed);
   const hasNewHem = request.pieces.some(({ facts }) => coversHips(facts.category));
-  const stage = hasNewShoes(extras) && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
+  const isShodAnew = hasNewShoes(extras) || showsOneFoot(asPhotographed);
+  const stage = isShodAnew && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
   const outfit = outfitOf(request);
   const putOn = (unfolded: Clothing[]): { figure: Figure; worn: Worn[] } => {
-    const on = (figure: Figure) => ({ figure, worn: dress(figure, unfolded, fitFor(outfit, request.fix)) });
-    // Only the draped clothes say where their pockets are.
-    const atEase = on(stage.figure);
-    const pocketed = withHandsInPockets(stage.figure, atEase.worn, outfit);
-    return pocketed ? on(pocketed) : atEase;
+    const hung = dress(stage.figure, unfolded, fitFor(outfit, request.fix));
+    const figure = withHandsInPockets(stage.figure, hung, outfit) ?? stage.figure;
+    return { figure, worn: setSleeves(hung, figure) };
   };
   const [photo, { figure, worn }] = await Promise.all([stage.photo, Promise.all(clothing).then(putOn)]);
   const scene = { ...stage, figure, photo };

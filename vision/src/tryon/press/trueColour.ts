@@ -10,11 +10,11 @@ const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = {
   white: [220, 255],
 };
 /** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
-const MOST_CHANGE = [0.55, 1.22] as const;
+const MOST_CHANGE = [0.6, 1.17] as const;
 /** The share of the room's colour cast that is taken out, and the largest share of the cloth's level that is a cast. */
 const CAST = { removed: 0.75, strongest: 0.15 };
-/** Less of a warm cast is taken out of pale cloth, which may really be cream or beige. */
-const WARM_CAST_REMOVED = 0.3;
+/** Less is taken out where it may be the dye: warm pale cloth may be cream, and black cloth brown or navy. */
+const DOUBTFUL_CAST_REMOVED = 0.3;
 /** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
 const SHADOW_LIFT = 0.6;
 const SAMPLES = 4001;
@@ -40,7 +40,7 @@ export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
   const seen = luminance(...usual);
   const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
   const lift = colour === "black" ? 0 : SHADOW_LIFT;
-  const removed = lift && usual[0] > usual[2] ? WARM_CAST_REMOVED : CAST.removed;
+  const removed = colour === "black" || usual[0] > usual[2] ? DOUBTFUL_CAST_REMOVED : CAST.removed;
   const restored = copyRaster(sticker);
   usual.forEach((level, channel) => {
     const cast = clamp(level / seen, 1 - CAST.strongest, 1 + CAST.strongest);
