@@ -123,7 +123,12 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
     const left = figure.shoulderTip[side].x + (outward(side) * PAST_SHOULDER - 0.5) * bag.width;
     const chest = { x: shoulder.x - outward(side) * cm, y: figure.levels.armpit };
     const padded = strapAlong([shoulder, chest, flank], [PADDED_STRAP * cm, strap], prop);
-    return { placed: [bodyAt({ ...bag, left, top: shoulder.y + 2 * cm }, -0.16, "behind"), strapAt(padded, "arms")] };
+    return {
+      placed: [
+        bodyAt({ ...bag, left, top: shoulder.y + 2 * cm }, -0.16, "behind"),
+        strapAt(padded, hangsFree(scene, side) ? "arms" : "outer"),
+      ],
+    };
   }
   if (bag.style === "shoulderBag") return { placed: [bodyAt(hungFrom(onShoulder(scene, side, 0.6)))] };
   if (bag.style === "handbag" && hangsFree(scene, side)) {

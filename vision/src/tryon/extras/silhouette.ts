@@ -17,6 +17,7 @@ import { dropSpikes, seriesAt, smoothSeries, tautOver } from "../../geometry/ser
 import { smoothStrip, type Span, type Strip } from "../../geometry/strip";
 import { inverseOf, isInside, type Mask, rowOf } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
+import { pointsIn } from "../../image/shapes";
 
 const STRIP_ROWS = 32;
 
@@ -66,6 +67,9 @@ export const symmetryAbout = (mask: Mask, points: Point[], through: Point, along
   });
   return matched.length / Math.max(1, points.length);
 };
+
+/** The same for the upright line through its middle. */
+export const symmetryOf = (mask: Mask): number => symmetryAbout(mask, pointsIn(mask), { x: mask.width / 2, y: 0 }, UP);
 
 /** The outline of some points, as spans across a direction. */
 export const stripAlong = (points: Point[], along: Point): Strip => {

@@ -1,11 +1,12 @@
+import { wholeOf } from "../../../geometry/box";
 import { across, centreOf, direction, dot, type Point, scale, step, subtract } from "../../../geometry/point";
 import { extentOf, largestOf, lerp, offCentre } from "../../../geometry/scalar";
-import type { Patch } from "../../../geometry/strip";
+import { boxPatch, type Patch } from "../../../geometry/strip";
 import { depthInside } from "../../../image/distance";
 import { type Mask, maskFrom } from "../../../image/mask";
 import { findRegions } from "../../../image/regions";
 import { pointsIn } from "../../../image/shapes";
-import { holesIn } from "../silhouette";
+import { holesIn, symmetryOf } from "../silhouette";
 
 /** The front of a pair of glasses in its photo. `aspect` is its height over its width. */
 export type Front = { photo: Patch; aspect: number };
@@ -15,6 +16,9 @@ const THIN = 0.55;
 /** The further lens has at least this share of the nearer one's area, and lies at most these radians off level. */
 const [LEAST_LIKENESS, MOST_TILT] = [0.3, 0.7];
 
+/** A single lens, as in goggles, is seen from the front if it mirrors itself this well and is no taller for its width. */
+const SHIELD = { symmetry: 0.93, aspect: 0.6 };
+
 const withoutHoles = (mask: Mask): Mask => {
   const holes = holesIn(mask);
   const isAtEdge = (x: number, y: number): boolean => Math.min(x, y, mask.width - 1 - x, mask.height - 1 - y) === 0;
@@ -22,7 +26,7 @@ const withoutHoles = (mask: Mask): Mask => {
 };
 
 /** The nearer lens and its mirror image, levelled and without the arms. Null unless two lenses show. */
-export const findFront = (mask: Mask): Front | null => {
+const findLenses = (mask: Mask): Front | null => {
   const depths = depthInside(withoutHoles(mask)).data;
   const peeled = THIN * largestOf(depths);
   const { regions, labels } = findRegions(maskFrom(mask, (index) => Number(depths[index] > peeled)));
@@ -45,4 +49,10 @@ export const findFront = (mask: Mask): Front | null => {
       step(step(middle, outward, lerp(bridge, hinge, Math.abs(offCentre(u)))), down, lerp(brow, cheek, v)),
     aspect: (cheek - brow) / (2 * (hinge - bridge)),
   };
+};
+
+export const findFront = (mask: Mask): Front | null => {
+  const aspect = mask.height / mask.width;
+  const isShield = aspect < SHIELD.aspect && symmetryOf(mask) > SHIELD.symmetry;
+  return findLenses(mask) ?? (isShield ? { photo: boxPatch(wholeOf(mask)), aspect } : null);
 };

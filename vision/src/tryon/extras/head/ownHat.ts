@@ -1,10 +1,11 @@
 import { noise } from "../../../geometry/noise";
 import { scale } from "../../../geometry/point";
-import { lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
 import { toneOf } from "../../../image/colour";
 import { areaOf, isInside } from "../../../image/mask";
+import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawPanel, type Panel } from "../../draw/panel";
@@ -16,15 +17,22 @@ import type { Skull } from "./skull";
 
 /** In centimetres: how far inside a hat the head is, and where the forehead ends. */
 const [HAT_THICKNESS, HALF_FOREHEAD] = [0.5, 6];
-/** In square centimetres: with less in sight, the head may be shaved. */
+/** In square centimetres. */
 const LEAST_HAIR = 15;
 /** A head covering with more than this share of it below the mouth is a scarf. */
 const SCARF_SHARE = 0.05;
 
-/** Strands on both sides of the forehead, as dark as the person's hair is in shade. */
-const temples = (skull: Skull, scene: Scene): Layer[] => {
-  const hair = pointsIn(scene.parts.hair).map((point) => scale(point, scene.zoom));
-  if (hair.length < LEAST_HAIR * centimetreOf(scene) ** 2) return [];
+/** The person's hair in shade. With none in sight, their brows and lashes speak for it. */
+const hairColour = (skull: Skull, scene: Scene): Rgb => {
+  const hair = pointsIn(scene.parts.hair);
+  const isInSight = hair.length > LEAST_HAIR * centimetreOf(scene) ** 2;
+  const roundEyes = evenly(21, (u) => evenly(9, (v) => skull.toPicture(skull.face + 4 * offCentre(u), 3 * v - 1)));
+  const points = (isInSight ? hair : roundEyes.flat()).map((point) => scale(point, scene.zoom));
+  return isInSight ? toneOf(scene.photo, points, 0.15, 0.6) : toneOf(scene.photo, points, 0, 0.25);
+};
+
+/** Strands on both sides of the forehead. */
+const temples = (skull: Skull, scene: Scene): Layer => {
   const [asideAt, upAt] = [(u: number) => offCentre(u) * skull.radius, (v: number) => lerp(9, -7, v)];
   const panel: Panel = {
     source: () => ({ x: 1, y: 1 }),
@@ -32,7 +40,7 @@ const temples = (skull: Skull, scene: Scene): Layer[] => {
     exposure: (u, v) => 1 + 0.35 * noise(1.1 * Math.abs(asideAt(u)) - 3 * v, 2 * v + u),
     opacity: (u, v) => smoothStep(-0.6, 0.6, Math.abs(asideAt(u) - 0.5 * skull.face) + 0.15 * upAt(v) - HALF_FOREHEAD),
   };
-  return [drawPanel(panel, plain(toneOf(scene.photo, hair, 0.15, 0.6)), scene)];
+  return drawPanel(panel, plain(hairColour(skull, scene)), scene);
 };
 
 /** Paints hair or skin over what is left of the person's own hat. A headscarf, which reaches the jaw, stays. */
@@ -41,15 +49,19 @@ export const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome
   const skin = paintOut(parts.head, isInside(parts.skin), scene);
   const belowMouth = where(parts.head, (_x, y) => Number(y > middleOf(figure.pose.mouth).y));
   if (!skin || areaOf(belowMouth) > SCARF_SHARE * areaOf(parts.head)) return null;
-  const layer = fadeLayer(mergeLayers([skin, ...temples(skull, scene)]), (x, y) => {
-    const { aside, up } = skull.fromPicture({ x: x / zoom, y: y / zoom });
-    const outside = Math.hypot(aside, Math.max(0, up - band)) - skull.radius + HAT_THICKNESS;
-    return opacityAt(skin, { x, y }) * smoothStep(0.2, -0.2, outside);
-  });
-  return {
-    placed: [{ depth: "head", layer }],
-    hides: [
-      where(parts.head, (_x, _y, index) => smoothStep(0.05, 0.3, parts.head.data[index]) / parts.head.data[index]),
-    ],
+  /** In centimetres. The head rounds off above the new hat's band, and narrows below the ears. */
+  const offHead = (x: number, y: number): number => {
+    const { aside, up } = skull.fromPicture({ x, y });
+    return Math.hypot(aside, Math.max(0, up - band, -0.9 * up)) - skull.radius + HAT_THICKNESS;
   };
+  const layer = fadeLayer(
+    mergeLayers([skin, temples(skull, scene)]),
+    (x, y) => opacityAt(skin, { x, y }) * smoothStep(0.2, -0.2, offHead(x / zoom, y / zoom)),
+  );
+  // On the head it is only painted over, or the background would show along its edge.
+  const beside = where(parts.head, (x, y, index) => {
+    const likelihood = parts.head.data[index];
+    return (smoothStep(-0.6, -0.2, offHead(x, y)) * smoothStep(0.05, 0.3, likelihood)) / likelihood;
+  });
+  return { placed: [{ depth: "head", layer }], hides: [beside] };
 };

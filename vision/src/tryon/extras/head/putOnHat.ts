@@ -20,6 +20,8 @@ import { measureSkull, type Skull } from "./skull";
 const STEEP_ASPECT = 0.98;
 /** In centimetres: how far hair falls below a hat before it is as full as it was, and how far wisps of it stand out. */
 const [HAIR_FALL, WISPS] = [10, 1];
+/** The same fall after a hat is taken off, since the shade under its brim passes for hair. */
+const FALL_UNDER_BRIM = 16;
 
 const shapeOf = (prop: Prop): ShapeHat | null => {
   const { kind, view, mask } = prop;
@@ -31,9 +33,9 @@ const shapeOf = (prop: Prop): ShapeHat | null => {
 };
 
 /** The hair, or old hat, that would stick out above the band. Below it, hair swells back to its own outline. */
-const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask => {
+const pressedHair = ({ parts }: Scene, skull: Skull, band: number, fall: number): Mask => {
   const isHair = (aside: number, fallen: number): boolean => {
-    const { x, y } = skull.toPicture(aside, band - fallen * HAIR_FALL);
+    const { x, y } = skull.toPicture(aside, band - fallen * fall);
     return isInside(parts.hair)(x, y);
   };
   const outward = evenly(30, (t) => t * HAIR_FALL);
@@ -43,10 +45,10 @@ const pressedHair = ({ parts }: Scene, skull: Skull, band: number): Mask => {
       2,
     ),
   );
-  const lowest = skull.toPicture(0, band - 2 * HAIR_FALL).y;
+  const lowest = skull.toPicture(0, band - 2 * fall).y;
   return where(rowsOf(parts.whole, 0, lowest), (x, y, index) => {
     const { aside, up } = skull.fromPicture({ x, y });
-    const fallen = (band + 1 - up) / HAIR_FALL;
+    const fallen = (band + 1 - up) / fall;
     if (fallen > 1 || parts.arms.data[index] > 0.5) return 0;
     const swell = seriesAt(aside < 0 ? left : right, fallen) * (1 - (1 - clamp(fallen)) ** 1.6);
     const beyond = Math.hypot(aside, Math.max(0, up - band)) - skull.radius - swell;
@@ -68,6 +70,6 @@ export const putOnHat: PutOn = (prop, scene) => {
       ...placed,
       { depth: "head", layer: hat.layer, shadow: { strength: 1.3, lift: hat.overhang } },
     ],
-    hides: [pressedHair(scene, skull, hat.band), ...hides],
+    hides: [pressedHair(scene, skull, hat.band, hides.length ? FALL_UNDER_BRIM : HAIR_FALL), ...hides],
   };
 };

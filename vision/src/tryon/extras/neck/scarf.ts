@@ -1,17 +1,15 @@
 import { type Box, wholeOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
-import { DOWN } from "../../../geometry/point";
 import { arch, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, spanAt, widthOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { findRegions } from "../../../image/regions";
-import { pointsIn } from "../../../image/shapes";
 import type { Layer } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
 import { paintSolids } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf, flat, paint, type Prop, type PutOn } from "../prop";
-import { holesIn, rowSpans, symmetryAbout } from "../silhouette";
+import { holesIn, rowSpans, symmetryOf } from "../silhouette";
 import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 
@@ -37,7 +35,7 @@ const findNeck = (mask: Mask): Styled | null => {
   const isStyled =
     height > 0.8 * width &&
     widthOf(spanAt(rowSpans(mask), (0.08 * width) / height)) < STYLED.top * width &&
-    symmetryAbout(mask, pointsIn(mask), { x: width / 2, y: 0 }, DOWN) > STYLED.symmetry;
+    symmetryOf(mask) > STYLED.symmetry;
   if (!isStyled) return null;
   return {
     hole: { left: HOLE.left * width, top: HOLE.top * width, width: HOLE.side * width, height: HOLE.side * width },
