@@ -117,7 +117,7 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, su
     side: lightSide(grey, figure, parts),
     hardness: Math.max(sun, hardnessOf(grey, onSkin)),
     sun,
-    black: shadows.map((value) => Math.min(0.6 * lerp(value, luminance(...shadows), 0.6), 28)) as Rgb,
+    black: shadows.map((value) => Math.min(0.8 * lerp(value, luminance(...shadows), 0.6), 32)) as Rgb,
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
     white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.55), 0.9, 1.05)) as Rgb,
     grain: grainOf(grey, indices),

@@ -13,6 +13,8 @@ const SPECKLE_DEVIATION = 0.58;
  * lights toward grey. `fading` is the share of the colour that is taken back, and `contrast` that of a full S-curve.
  */
 const AMONG_OTHER_THINGS = { fading: 0.1, contrast: 0.3 };
+/** Bright dyes are boosted until they clip. At full chroma they fade this many times more, and lose this share of their light. */
+const GLARE = { fading: 0.7, dimming: 0.11 };
 /** The grey level that the S-curve takes to white. */
 const SHOULDER = 245;
 
@@ -26,11 +28,15 @@ const expose = (
   for (let at = 0; at < data.length; at += 4) {
     if (!data[at + 3]) continue;
     const grey = luminance(data[at], data[at + 1], data[at + 2]);
+    const chroma = Math.max(data[at], data[at + 1], data[at + 2]) - Math.min(data[at], data[at + 1], data[at + 2]);
+    const glare = fading && smoothStep(70, 230, chroma);
+    const paling = fading * (1 + GLARE.fading * glare);
+    const light = 1 - GLARE.dimming * glare;
     const shift =
       (speckle(at, top) * grain) / SPECKLE_DEVIATION + contrast * (255 * smoothStep(0, SHOULDER, grey) - grey);
-    data[at] = black[0] + lerp(data[at], grey, fading) * red + shift;
-    data[at + 1] = black[1] + lerp(data[at + 1], grey, fading) * green + shift;
-    data[at + 2] = black[2] + lerp(data[at + 2], grey, fading) * blue + shift;
+    data[at] = black[0] + lerp(data[at], grey, paling) * light * red + shift;
+    data[at + 1] = black[1] + lerp(data[at + 1], grey, paling) * light * green + shift;
+    data[at + 2] = black[2] + lerp(data[at + 2], grey, paling) * light * blue + shift;
   }
   return layer;
 };

@@ -1,5 +1,5 @@
 import { clipBox, padBox } from "../../geometry/box";
-import { bell, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { blur, boxBlur } from "../../image/blur";
 import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import type { Lighting } from "../body/lighting";
@@ -11,17 +11,19 @@ export type Shadow = {
   strength: number;
   /** How far in units the layer stands off what is under it, which sets how wide its shadow falls. */
   lift: number;
-  /** How many times further than that it stands off the knees. */
-  flare?: number;
+
   caster?: Layer;
 };
 
 /** In a standard look's pixels: shadows are soft, so they are worked out coarsely. */
 const CELL = 2;
 /** How dark the parts of a shadow are: where two layers meet, near that, where the sky is hidden, and where the sun is. */
-const DARKNESS = { crevice: 0.7, near: 0.75, sky: 0.4, sun: 0.75 };
+const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.34, sun: 0.75, most: 1.3 };
 /** In lifts: how far below a layer it hides the sky and the sun. */
 const REACH = { sky: 2.4, sun: 1.8 };
+
+/** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour on skin. */
+const BOUNCE = 0.42;
 
 const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
   const mask = createMask({
@@ -36,16 +38,16 @@ const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
   return mask;
 };
 
-/** `lift` is in the mask's cells, and `overhangs` is the same for each row, with the flare. */
+/** `lift` is in the mask's cells, as is how far the layer `overhangs` each row. */
 const shadowOf = (opacity: Mask, lift: number, overhangs: number[], lighting: Lighting): Mask => {
   const [soft, crisp] = [blur(opacity, lift), boxBlur(opacity, 1)];
   const [aside, toSun] = [0.5 + 0.7 * lighting.side * lift, towardSun(lighting)];
 
   return maskFrom(opacity, (index, x, y) => {
-    if (crisp.data[index] > 0.999) return 1;
+    if (crisp.data[index] > 0.999) return DARKNESS.most;
     const overhang = overhangs[y];
     const diffuse = Math.min(
-      1.1,
+      DARKNESS.most,
       DARKNESS.crevice * crisp.data[index] +
         DARKNESS.near * sampleMask(soft, x + aside, y + 0.5 - 0.8 * lift) +
         DARKNESS.sky * sampleMask(soft, x + aside, y + 0.5 - REACH.sky * overhang),
@@ -61,18 +63,18 @@ const shadowOf = (opacity: Mask, lift: number, overhangs: number[], lighting: Li
 export const castShadow = (
   { data, width }: Layer,
   layer: Layer,
-  { strength, lift, flare = 1, caster = layer }: Shadow,
+  { strength, lift, caster = layer }: Shadow,
   { figure: { levels, unit }, lighting, photo, zoom }: Scene,
 ): void => {
   const [cell, liftInCells] = [CELL * zoom, (lift * unit) / CELL];
   // Cloth lies close on the neck and shoulders, which are open to the light from above.
   const belowShoulders = (y: number): number => lerp(0.55, 1, smoothStep(levels.shoulder, levels.armpit, y));
-  const margin = Math.ceil((1.6 + REACH.sky * flare) * liftInCells) + 2;
+  const margin = Math.ceil((1.6 + REACH.sky) * liftInCells) + 2;
   const [opacity, fallen] = [coarseOpacity(caster, cell, margin), padBox(caster, margin * cell)];
-  const overhangs = evenly(opacity.height, (t) => {
-    const y = (fallen.top + t * fallen.height) / zoom;
-    return liftInCells * belowShoulders(y) * lerp(1, flare, bell(y, levels.knee, 0.55 * unit));
-  });
+  const overhangs = evenly(
+    opacity.height,
+    (t) => liftInCells * belowShoulders((fallen.top + t * fallen.height) / zoom),
+  );
   const shadow = shadowOf(opacity, liftInCells, overhangs, lighting);
   const box = clipBox(fallen, photo);
   for (let y = box.top; y < box.top + box.height; y++) {
@@ -82,10 +84,8 @@ export const castShadow = (
     for (let x = box.left, at = (y * width + x) * 4; x < box.left + box.width; x++, at += 4) {
       if (!data[at + 3] || (x >= layer.left && x < coveredTo && layer.data[(covering + x) * 4 + 3] === 255)) continue;
       const dark = rowStrength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
-      // Light that has bounced between skin and cloth is warm, so red is lost last.
-      data[at] *= 1 - 0.92 * dark;
-      data[at + 1] *= 1 - dark;
-      data[at + 2] *= 1 - dark;
+      for (let channel = at; channel < at + 3; channel++)
+        data[channel] *= 1 - dark * (1 - (BOUNCE * data[channel]) / 255);
     }
   }
 };
