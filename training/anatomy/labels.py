@@ -1,6 +1,7 @@
 """Reads labels.csv, a model-labelled table of where each photographed garment's parts are.
 
-A photo is home/<name> or street/<name>-<pixel label>. Every other cell is a run of x and y in the photo's pixels:
+A photo is home/<name> or street/<name>-<pixel label>. Its style is one of NECK_STYLES, where that is plain.
+Every other cell is a run of x and y in the photo's pixels:
   left, right  shoulder, [outer elbow,] outer cuff, inner cuff, [inner elbow,] armpit, hem; no cuffs if sleeveless
   neckline     the top edge of the garment's front, from left to right
   collar       the two feet of a collar or hood, if there is one
@@ -26,6 +27,8 @@ PAIRED = (
     *("neck", "shoulder", "outerElbow", "outerCuff", "innerCuff", "innerElbow", "armpit", "hem"),
     *("waist", "outerHem", "innerHem"),
 )
+# So does vision/src/anatomy/anatomy.ts these.
+NECK_STYLES = ("round", "vee", "standing", "turnDown", "lapels", "hood")
 LANDMARKS = (*(f"{name}.{side}" for name in PAIRED for side in SIDES), "waistFront", "crotch")
 SLEEVE = ("shoulder", "outerElbow", "outerCuff", "innerCuff", "innerElbow", "armpit")
 _SKIRT = ("waist.left", "outerHem.left", "outerHem.right", "waist.right", "waistFront")
@@ -41,6 +44,7 @@ class Label:
     neckline: np.ndarray
     lining: np.ndarray
     has_collar: bool
+    neck_style: str
 
     @property
     def is_worn(self) -> bool:
@@ -64,14 +68,15 @@ def _side_points(run: np.ndarray, side: str) -> Points:
 
 
 def _parse(row: dict[str, str]) -> Label:
-    runs = {name: np.array(cell.split(), np.float32).reshape(-1, 2) for name, cell in row.items() if name != "photo"}
+    photo, style = row.pop("photo"), row.pop("style")
+    runs = {name: np.array(cell.split(), np.float32).reshape(-1, 2) for name, cell in row.items()}
     neckline, has_collar = runs["neckline"], len(runs["collar"]) > 0
     if len(runs["bottom"]):
         points = dict(zip(_SKIRT if len(runs["bottom"]) == len(_SKIRT) else _TROUSERS, runs["bottom"], strict=True))
     else:
         points = _side_points(runs["left"], "left") | _side_points(runs["right"], "right")
         points["neck.left"], points["neck.right"] = runs["collar"] if has_collar else neckline[[0, -1]]
-    return Label(row["photo"], points, neckline, runs["lining"], has_collar)
+    return Label(photo, points, neckline, runs["lining"], has_collar, style)
 
 
 def read_labels(split: Split) -> list[Label]:

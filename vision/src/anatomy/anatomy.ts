@@ -4,6 +4,10 @@ import type { Mask } from "../image/mask";
 /** A line across a sleeve or trouser leg. `outer` is on the edge away from the garment's middle. */
 export type Rung = { outer: Point; inner: Point };
 
+/** In the order of training/anatomy/neck_style.py. Square necklines and straps count as `round`. */
+export const NECK_STYLES = ["round", "vee", "standing", "turnDown", "lapels", "hood"] as const;
+export type NeckStyle = (typeof NECK_STYLES)[number];
+
 /** A top, an outer or a dress. */
 export type UpperAnatomy = {
   shape: "upper";
@@ -11,6 +15,7 @@ export type UpperAnatomy = {
   neck: Sides<Point>;
   /** The lowest point of the neck opening at the front. */
   throat: Point;
+  neckStyle: NeckStyle;
   /** The top of the armhole: on a strap, its outer corner. */
   shoulder: Sides<Point>;
   /** The bottom of the armhole, even where a sleeve lies against the body and hides it. */

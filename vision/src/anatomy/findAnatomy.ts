@@ -1,10 +1,10 @@
-import type { GarmentFacts } from "@penderie/core";
+import type { GarmentFacts, Kind } from "@penderie/core";
 import { lengthOf } from "../geometry/box";
 import { bothSides, type Point } from "../geometry/point";
 import type { Span } from "../geometry/strip";
 import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import type { Anatomy, Rung } from "./anatomy";
+import type { Anatomy, NeckStyle, Rung } from "./anatomy";
 import { type Cloth, clothOf } from "./cloth";
 import { isForked } from "./fork";
 import { withLegs } from "./jumpsuit";
@@ -15,9 +15,12 @@ import { findUpper } from "./upper";
 const LONGER_SIDE = 448;
 const SHORTEST_SIDE = 64;
 
+const NECK_OF_KIND: Partial<Record<Kind, NeckStyle>> = { hoodie: "hood", shirt: "turnDown", polo: "turnDown" };
+
 const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
-  const upper = await findUpper(models, cloth, sleeveLength);
+  const seen = await findUpper(models, cloth, sleeveLength);
+  const upper = { ...seen, neckStyle: NECK_OF_KIND[kind] ?? seen.neckStyle };
   return kind === "jumpsuit" || (category !== "top" && isForked(cloth, upper)) ? withLegs(models, cloth, upper) : upper;
 };
 

@@ -2,9 +2,11 @@ import { type Pattern, PATTERNS } from "@penderie/core";
 import { Tensor } from "onnxruntime-node";
 import type { Box } from "../geometry/box";
 import type { Point, Sides } from "../geometry/point";
+import { likeliest } from "../garment/chooseFacts";
 import { alphaOf, type Mask, resizeMask } from "../image/mask";
 import { type Raster, resizeRaster } from "../image/raster";
 import { extractFeatures, masksOf, type Models } from "../models/runtime";
+import { NECK_STYLES, type NeckStyle } from "./anatomy";
 import { viewThrough } from "./frames";
 
 /** In pixels: the side of the view that the backbone sees, and of the one that sharpens the head's edges. */
@@ -39,6 +41,8 @@ export type Reading = {
   landmarks: Landmarks;
   maskOf: (part: (typeof PARTS)[number]) => Mask;
   isPatterned: () => Promise<boolean>;
+  /** Holds only for a close-up of the neck. */
+  neckStyle: () => Promise<NeckStyle>;
 };
 
 const detailOf = async (view: Raster): Promise<Tensor> => {
@@ -76,6 +80,7 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
       crotch: pointAt(2 * PAIRED.length + 1),
     } as Landmarks,
     maskOf: (part) => resizeMask(masks[PARTS.indexOf(part)], sticker, stickerInView),
+    neckStyle: async () => likeliest(NECK_STYLES, (await models.run("neckStyle", features)).odds.data as Float32Array),
     // The head that files a piece reads the same features.
     isPatterned: async () => {
       const { pattern } = await models.run("facts", {

@@ -24,6 +24,7 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   /** The sticker as opaque cloth, its colours carried on past its edge. */
   bolt: Texture;
   sleeves: Sides<Texture> | null;
+  collar: Texture | null;
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print, unless the photo is blurred too. */
@@ -31,7 +32,7 @@ const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
 
 export const unfold = async (
   { id, facts }: { id: string; facts: GarmentFacts },
-  { anatomy, cloth, sleeves }: Pressed,
+  { anatomy, cloth, sleeves, collar }: Pressed,
   scene: Pick<Scene, "figure" | "lighting" | "zoom">,
 ): Promise<Clothing> => {
   const { figure } = scene;
@@ -56,5 +57,6 @@ export const unfold = async (
     silhouette,
     bolt: { raster: spreadOpaque(raster, sound), density },
     sleeves: sleeves && bothSides((side) => ({ raster: spread[SIDES.indexOf(side)], density: 1 })),
+    collar: collar && { raster: await unroll(collar), density: 1 },
   };
 };

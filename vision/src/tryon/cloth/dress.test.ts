@@ -11,7 +11,7 @@ import { opacityAt } from "../draw/layer";
 import { press } from "../press/press";
 import { unfold } from "./clothing";
 import { drawCloth } from "./draped";
-import { dress } from "./dress";
+import { dress, setSleeves } from "./dress";
 import { fitFor } from "./fit";
 
 const span = (half, y) => ({ left: { x: 300 - half, y }, right: { x: 300 + half, y } });
@@ -47,6 +47,7 @@ const garment = async (
     shape: "upper",
     neck: span(50, 100),
     throat: { x: 300, y: 130 },
+    neckStyle: facts?.kind === "hoodie" ? "hood" : "round",
     shoulder: span(130, 125),
     armpit: span(140, 230),
     hem: span(hem, 500),
@@ -59,15 +60,10 @@ const garment = async (
   const sticker = await draw(`<g fill="#248"><path d="${path || outline}"/>${inside}${over}</g>`);
   return unfold({ id: filed.category, facts: filed }, await press(sticker, anatomy, filed), scene);
 };
-const wear = (...pieces) =>
-  dress(
-    figure,
-    pieces,
-    fitFor(
-      pieces.map(({ facts }) => facts),
-      null,
-    ),
-  );
+const wear = (...pieces) => {
+  const outfit = pieces.map(({ facts }) => facts);
+  return setSleeves(dress(figure, pieces, fitFor(outfit, null)), figure);
+};
 const JACKET = { category: "outer", kind: "jacket" };
 
 it("keeps a square print square where the body narrows", async () => {
@@ -109,7 +105,9 @@ it("keeps the point of a V-neck", async () => {
 
 it("stands a shirt's collar against both sides of the neck, and opens it at the throat", async () => {
   const lopsided = '<path d="M250 101L262 60L330 90L350 101L300 135z"/>';
-  const layer = frontOf(await garment({ kind: "shirt" }, { over: lopsided, throat: { x: 305, y: 80 } }));
+  const layer = frontOf(
+    await garment({ kind: "shirt" }, { neckStyle: "turnDown", over: lopsided, throat: { x: 305, y: 80 } }),
+  );
   for (const aside of [-28, 28]) expect(edgeOf(layer, aside)).toBeLessThan(150);
   expect(edgeOf(layer, 0)).toBeGreaterThan(168);
 });

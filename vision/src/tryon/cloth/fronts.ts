@@ -4,7 +4,7 @@ import type { Path } from "../../geometry/path";
 import { bothSides, distance, DOWN, outward, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
-import { joinEdges, middleOf, outwardShare, type Patch, widthOf } from "../../geometry/strip";
+import { joinEdges, middleOf, outwardShare, type Patch, type Span, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Field, Panel } from "../draw/panel";
 import type { Clothing } from "./clothing";
@@ -31,6 +31,16 @@ const OPENING: Profile = [
   [1.1, 0.07],
   [2, 0.09],
 ];
+/** The same for fronts with lapels, which come together toward their button. */
+const LAPELLED: Profile = [
+  [-0.1, 0],
+  [0.1, 0.02],
+  [0.6, -0.045],
+  [1.1, 0.02],
+  [2, 0.06],
+];
+/** In units below the neck: where the fold of a collar ends on an open front, and that of a lapel. */
+const FOLD_END = { collar: 0.1, lapel: 0.62 };
 const ROWS = 64;
 /** As shares of the flat width: the least gap that is drawn together, and how far one is followed. */
 const NARROWEST_GAP = 0.02;
@@ -54,8 +64,8 @@ const ROLLED: Profile = [
 ];
 
 /** How far from the middle a front of an open outer hangs, so many units below the neck. */
-export const openingAt = ({ neck, unit }: Figure, depth: number): number =>
-  widthOf(neck.base) / 2 + profileAt(OPENING, depth) * unit;
+export const openingAt = ({ neck, unit }: Figure, depth: number, opening = OPENING): number =>
+  widthOf(neck.base) / 2 + profileAt(opening, depth) * unit;
 
 /** For each row, the share of the flat width by which a front stands off the middle in its photo. */
 const gapsOf = ({ source }: Panel, piece: Clothing<UpperAnatomy>, side: Side): number[] => {
@@ -99,10 +109,12 @@ const openEdges = (coat: Coat, side: Side): number[] => {
     belowNeck,
     widths,
   } = coat;
+  const hasLapels = piece.anatomy.neckStyle === "lapels";
   const cutaway = piece.facts.kind === "blazer" ? CUTAWAY.width : 0;
   const edges = belowNeck.map((depth) => {
     const curve = cutaway * clamp(1 - (belowNeck[ROWS - 1] - depth) / CUTAWAY.height) ** 2.5;
-    return openingAt(figure, depth) + figure.unit * (EDGE.waver * waverAt(coat, side, depth) + curve);
+    const waver = EDGE.waver * waverAt(coat, side, depth) * (hasLapels ? smoothStep(0.5, 1.5, depth) : 1);
+    return openingAt(figure, depth, hasLapels ? LAPELLED : OPENING) + figure.unit * (waver + curve);
   });
   return smoothOver(0.05, edges, coat).map((edge, row) => edge / widths[row]);
 };
@@ -165,7 +177,7 @@ export const partFronts = (
   neckline: Path,
   piece: Clothing<UpperAnatomy>,
   form: Form,
-): Panel[] => {
+): { panels: Panel[]; foldEnds: Span } => {
   const { figure, fit } = form;
   const coat: Coat = {
     closed,
@@ -176,9 +188,13 @@ export const partFronts = (
   };
   const edges = bothSides((side) => (fit.isOpen ? openEdges(coat, side) : evenly(ROWS, () => -OVERLAP)));
   const shifts = bothSides((side) => shiftsTo(edges[side], neckline, coat, side));
-  if (!fit.isOpen && Math.min(...shifts.left, ...shifts.right) > -NARROWEST_GAP) return [closed];
-  return SIDES.flatMap((side) => {
+  const depth = FOLD_END[piece.anatomy.neckStyle === "lapels" ? "lapel" : "collar"];
+  const row = coat.belowNeck.findLastIndex((each) => each < depth);
+  const foldEnds = bothSides((side) => closed.target(0.5 + outward(side) * edges[side][row], row / (ROWS - 1)));
+  if (!fit.isOpen && Math.min(...shifts.left, ...shifts.right) > -NARROWEST_GAP) return { panels: [closed], foldEnds };
+  const panels = SIDES.flatMap((side) => {
     const front = cutFront(coat, side, edges[side], shifts[side]);
     return fit.isOpen ? hangLoose(front, coat, side) : front;
   });
+  return { panels, foldEnds };
 };

@@ -36,8 +36,7 @@ import { limbTurn } from "./wrap";
 
 /** As a share of the chest's width: what stands lower above the neck is a collar. */
 const LOWEST_HOOD = 0.24;
-/** A tall roll neck is all front, where at least this share of a hood's middle is out of sight on its wearer. */
-const LEAST_HIDDEN = 0.5;
+
 const ROWS = 16;
 
 /** The cloth of half a hood: from its outer edge inward, and from its crown to its foot. */
@@ -68,8 +67,8 @@ const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
 };
 
 const raisedHood = ({ anatomy, silhouette, size, bolt }: Clothing<UpperAnatomy>): Patch | null => {
-  const { neck, armpit, insideMask } = anatomy;
-  const [isCloth, isHidden] = [silhouette, insideMask].map((mask) => coveredBy(mask, size));
+  const { neck, armpit } = anatomy;
+  const isCloth = coveredBy(silhouette, size);
   const seam = Math.min(neck.left.y, neck.right.y);
   if (seam < LOWEST_HOOD * widthOf(armpit)) return null;
   const rows = evenly(ROWS, (t) => lerp(0.25, 1, t) * seam).map((y) => {
@@ -80,7 +79,7 @@ const raisedHood = ({ anatomy, silhouette, size, bolt }: Clothing<UpperAnatomy>)
     }));
     return { left, right };
   });
-  if (mean(rows.map(middleOf).map(({ x, y }) => Number(isHidden(x, y)))) < LEAST_HIDDEN) return null;
+
   const whole = patchOf(smoothStrip([...rows.slice(0, -1), neck], 2));
   // A hood that fell to one side shows its lining there, so the half that is more like the body serves for both.
   const toneOf = (patch: Patch): number =>
@@ -94,18 +93,18 @@ const raisedHood = ({ anatomy, silhouette, size, bolt }: Clothing<UpperAnatomy>)
   return halves[indexOfLargest(halves.map((half) => -Math.abs(toneOf(half) - body)))];
 };
 
-/** A hood that hung behind its piece is cut from a sleeve, which has the same cloth and no print. */
-const hiddenHood = (sleeve: Texture): FlatHood => {
-  const { width, height } = sleeve.raster;
-  const half = boxPatch({ left: width / 3, top: 0, width: width / 2, height: Math.min(1.5 * width, 0.8 * height) });
-  return { half, texture: sleeve };
+/** A hood that hung behind its piece is cut anew. */
+const hiddenHood = (texture: Texture): FlatHood => {
+  const { width, height } = texture.raster;
+  return { half: boxPatch({ left: 0, top: 0, width: 0.65 * width, height: 0.6 * height }), texture };
 };
 
 /** Null for a piece without a hood. */
 export const flatHood = (piece: Clothing<UpperAnatomy>): FlatHood | null => {
+  if (piece.anatomy.neckStyle !== "hood") return null;
   const half = raisedHood(piece);
   if (half) return { half, texture: piece.bolt };
-  return piece.facts.kind === "hoodie" && piece.sleeves ? hiddenHood(piece.sleeves.left) : null;
+  return piece.collar && hiddenHood(piece.collar);
 };
 
 /** A hood lies in its photo as it fell. Worn, it is a thick roll round the neck. */

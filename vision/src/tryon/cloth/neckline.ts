@@ -1,5 +1,4 @@
-import type { Kind } from "@penderie/core";
-import type { UpperAnatomy } from "../../anatomy/anatomy";
+import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import type { Path } from "../../geometry/path";
 import {
   add,
@@ -13,7 +12,7 @@ import {
   step,
   subtract,
 } from "../../geometry/point";
-import { clamp, evenly, mean, median } from "../../geometry/scalar";
+import { clamp, evenly, median } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, upFrom, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import { frontOf } from "./flat";
@@ -25,10 +24,8 @@ export type Finish = "band" | "collar" | "hood" | "straps" | "strapless";
 /** The top of a piece as it lies in its photo. Under straps, `neck` and `shoulder` are the corners from which they rise. */
 export type Neckline = Opening & { finish: Finish; edge: Path; neck: Span; shoulder: Span };
 
-export const SHIRTS: Kind[] = ["shirt", "polo"];
+const COLLARS: NeckStyle[] = ["standing", "turnDown", "lapels"];
 
-/** As shares of the chest's width: how high cloth must stand to be a collar, on an outer and on anything else but a shirt. */
-const LOWEST_COLLAR = { outer: 0.02, inner: 0.05 };
 /** As shares of the chest's width: the steps in which a piece is searched, and the widest that a strap is. */
 const STRIDE = 0.008;
 const WIDEST_STRAP = 0.06;
@@ -55,16 +52,14 @@ const rowsAbove = (line: Span, end: Point, height: number, stride: number, isFro
 const rowsAsBroadAs = (rows: Point[][], points: number): number =>
   [...rows, []].findIndex((row) => row.length < points);
 
-/** The inner corners of the top of a collar, if one stands above the neck. */
-const findRim = ({ anatomy: { neck, armpit }, facts }: Clothing<UpperAnatomy>, isFront: Covers): Span | null => {
+/** The inner corners of the top of a collar. */
+const findRim = ({ neck, armpit }: UpperAnatomy, isFront: Covers): Span => {
   const chest = widthOf(armpit);
   const standing = bothSides((side) => {
     const rows = rowsAbove(neck, neck[side], 0.3 * chest, STRIDE * chest, isFront);
     return rows.slice(0, rowsAsBroadAs(rows, 2));
   });
-  const height = STRIDE * mean(SIDES.map((side) => standing[side].length));
-  if (!SHIRTS.includes(facts.kind) && height < LOWEST_COLLAR[facts.category === "outer" ? "outer" : "inner"])
-    return null;
+
   return bothSides((side) => {
     const row = Math.floor(0.85 * standing[side].length);
     const centre = step(middleOf(neck), upFrom(neck), row * STRIDE * chest);
@@ -106,7 +101,7 @@ export const readNeckline = (piece: Clothing<UpperAnatomy>, chest: Span, hasHood
   const { anatomy, facts } = piece;
   const isFront = frontOf(piece);
   const peaks = piece.sleeves || hasHood || facts.category === "outer" ? null : findPeaks(anatomy, chest, isFront);
-  const collar = hasHood || peaks ? null : findRim(piece, isFront);
+  const collar = hasHood || peaks || !COLLARS.includes(anatomy.neckStyle) ? null : findRim(anatomy, isFront);
   const { neck, shoulder } = peaks ?? anatomy;
   const isBare =
     anatomy.isStrapless &&

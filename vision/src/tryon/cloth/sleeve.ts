@@ -21,6 +21,7 @@ import { middleOf, outwardShare, patchOf, spanAt, spanOf, type Strip, widthOf } 
 import { type Armhole, type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
+import type { Clothing } from "./clothing";
 import type { ClothPanel, Form } from "./draped";
 import { cutFactor } from "./fit";
 import { type Flat, flatTube, TUBE_RADIUS } from "./flat";
@@ -31,10 +32,15 @@ import { limbTurn, skyLight, wrap } from "./wrap";
 /** How far down the arm a sleeve of each length may end. */
 const REACH: Record<SleeveLength, [number, number]> = {
   sleeveless: [0, 0],
-  short: [0.21, 0.43],
+  short: [0.11, 0.43],
   threeQuarter: [0.56, 0.78],
   long: [1, 1],
 };
+/** How far down the arm any sleeve goes at the armpit. One that ends higher outside the arm is a cap. */
+const TO_ARMPIT = 0.21;
+const SHIRT_SLEEVE = 0.27;
+/** As shares of the arm: from the length of a cap to that of the shortest sleeve that goes round the arm. */
+const CAP = [0.1, 0.16] as const;
 /** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
 const WIDEST_CUFF = 0.018;
 const FLARE = 0.016;
@@ -45,10 +51,10 @@ const UNDERARM_LIGHT = 0.45;
 /** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
 const FOLDED_LIGHT = [0.92, 1.1];
 /** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
-const SLEEVE_HEAD = 0.085;
+const SLEEVE_HEAD = { soft: 0.075, tailored: 0.045 };
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
 const BUNCHING = 0.008;
-/** In units: how much higher a short sleeve ends outside the arm than inside. */
+/** As a share of the arm's length: how much higher a short sleeve ends outside the arm than inside. */
 const HEM_SLANT = 0.03;
 /** The share of the arm over which a sleeve melts into the cloth that it overlaps. */
 const SEAM_BLEND = 0.02;
@@ -65,6 +71,7 @@ type SleeveSetting = {
   /** The body of the same garment. */
   trunk: Bulk;
   reach: number;
+  isTailored: boolean;
   softness: number;
   seed: number;
 };
@@ -75,15 +82,21 @@ export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
   return either && bothSides((side) => flatTube(sleeves[side] ?? either, side));
 };
 
-export const sleeveReach = (length: SleeveLength, flatLength: number, { figure }: Form): number =>
-  clamp(
-    0.1 + flatLength / Math.max(pathLength(figure.arms.left.axis), pathLength(figure.arms.right.axis)),
-    ...REACH[length],
-  );
+export const sleeveReach = (
+  { anatomy, facts }: Clothing<UpperAnatomy>,
+  flatLength: number,
+  { figure }: Form,
+): number => {
+  const share = flatLength / Math.max(pathLength(figure.arms.left.axis), pathLength(figure.arms.right.axis));
+
+  const reach = clamp(share + 0.1 * smoothStep(...CAP, share), ...REACH[facts.sleeveLength ?? "long"]);
+  // A shirt's sleeve that seems to be a cap was folded under.
+  return anatomy.neckStyle === "turnDown" ? Math.max(reach, SHIRT_SLEEVE) : reach;
+};
 
 /** The tube that a sleeve makes round the arm. However wide it is cut, it falls straight from the shoulder to the cuff. */
 const hangSleeve = (
-  { flat, scale, thickness, armhole, trunk, reach, seed }: SleeveSetting,
+  { flat, scale, thickness, armhole, trunk, reach, isTailored, seed }: SleeveSetting,
   side: Side,
   { figure, fit }: Form,
 ): Limb => {
@@ -91,7 +104,8 @@ const hangSleeve = (
   const arm = figure.arms[side];
   const flesh = smoothSeries(arm.radii, 4);
   const pastSeam = outward(side) * (limbSpanAt(arm, 0.11)[side].x - armhole.tip.x);
-  const padding = clamp(SLEEVE_HEAD * unit - pastSeam, 0, SLEEVE_HEAD * unit);
+  const head = SLEEVE_HEAD[isTailored ? "tailored" : "soft"] * unit;
+  const padding = clamp(head - pastSeam, 0, head);
   const spans = evenly(arm.axis.length, (t) => {
     const snug =
       seriesAt(flesh, t) * lerp(0.96, 1, smoothStep(0.08, 0.26, t)) +
@@ -143,7 +157,8 @@ const grainOf = (
   };
 };
 
-export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): ClothPanel[] => {
+export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): ClothPanel[] => {
+  const setting = { ...asCut, reach: Math.max(asCut.reach, TO_ARMPIT) };
   const { texture, armhole, reach, softness, seed } = setting;
   const { unit, levels } = form.figure;
   const tube = hangSleeve(setting, side, form);
@@ -152,15 +167,9 @@ export const drapeSleeve = (setting: SleeveSetting, side: Side, form: Form): Clo
   const down = headingAt(tube.axis, 0.25);
   const folds = sleeveFolds(clamp(1 - dot(down, headingAt(tube.axis, 0.75))), seed + 5 * outward(side));
   const outwardAt = (u: number): number => offCentre(u) * outward(side);
+  const outside = (asCut.reach + OVER_SHOULDER - HEM_SLANT) / (reach + OVER_SHOULDER);
   const slanted = (shape: Strip): Strip =>
-    shape.map((span, row) => ({
-      ...span,
-      [side]: step(
-        span[side],
-        down,
-        -HEM_SLANT * unit * smoothStep(0.15, 0.32, reach) * smoothStep(0.4, 1.2, row / shape.length),
-      ),
-    }));
+    evenly(shape.length, (v, row) => ({ ...shape[row], [side]: spanAt(shape, v * outside)[side] }));
   return parts.map(({ shape, from, to }, part) => {
     const light = parts.length > 1 ? FOLDED_LIGHT[part] : 1;
     const along = (v: number): number => lerp(from, to, v);

@@ -1,5 +1,6 @@
-import { headingAt, type Path } from "../../geometry/path";
-import { across, bothSides, outward, step } from "../../geometry/point";
+import { headingAt, type Path, pathAt } from "../../geometry/path";
+import { across, bothSides, outward, type Side, step } from "../../geometry/point";
+import { lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf } from "../../geometry/strip";
 import type { Texture } from "../draw/panel";
 import type { ClothPanel } from "./draped";
@@ -10,6 +11,7 @@ const WHITE: Texture = { raster: { width: 2, height: 2, data: new Uint8ClampedAr
 const LINES = {
   seam: { light: 0, opacity: 0.12, width: 3.2 },
   glint: { light: 1, opacity: 0.1, width: 5 },
+  edge: { light: 1, opacity: 0.13, width: 2.4 },
 };
 
 export const stitch = (line: keyof typeof LINES, path: Path): ClothPanel => {
@@ -25,3 +27,16 @@ export const stitch = (line: keyof typeof LINES, path: Path): ClothPanel => {
     opacity: () => opacity,
   };
 };
+
+/** In units: how far the shadow of a loose edge reaches. */
+const SHADOW = { reach: 0.026, strength: 0.62 };
+
+/** The shadow under a loose edge that runs down and round a flap on that side. */
+export const shadowAlong = (edge: Path, side: Side, unit: number): ClothPanel => ({
+  texture: WHITE,
+  source: () => ({ x: 1, y: 1 }),
+  target: (u, v) =>
+    step(pathAt(edge, v), across(headingAt(edge, v)), outward(side) * lerp(-0.5, 1, u) * SHADOW.reach * unit),
+  exposure: () => 0,
+  opacity: (u) => SHADOW.strength * smoothStep(1, 0, u) ** 1.5,
+});

@@ -4,7 +4,7 @@ import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, spanAt, spanDistance, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Clothing } from "./clothing";
-import { type Neckline, SHIRTS } from "./neckline";
+import type { Neckline } from "./neckline";
 import type { Opening } from "./opening";
 
 /** A piece above its armpits, and what it is put on. */
@@ -30,7 +30,7 @@ export type Tailored = Opening & Seams;
 
 /** Where cloth starts to round off. A jacket holds its own shoulders further out, and so many units higher. */
 const ROUNDS_OFF_AT = 0.88;
-const JACKET_SHOULDER = { place: 0.93, padding: 0.008 };
+const JACKET_SHOULDER = { soft: { place: 0.96, padding: 0.008 }, tailored: { place: 1.1, padding: 0.024 } };
 /** The farthest out that a neckline rests. A sweatshirt's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
@@ -54,18 +54,20 @@ const LOWEST_NECKLINE = 0.05;
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
 /** In units below the base of the neck: the highest that each neckline closes, and the lowest that a hood does. */
-const THROAT = { crew: 0.065, shirt: 0.06, rollNeck: -0.04, hood: 0.07, openHood: 0.17 };
+const THROAT = { crew: 0.065, shirt: 0.075, openShirt: 0.1, rollNeck: -0.04, hood: 0.07, openHood: 0.17 };
 /** In units: the least that an edge sags between its ends. */
 const SAG = { band: 0.05, bodice: 0.015 };
 
 const ROUNDNESS = { pointed: 1.15, crew: 2.1, shirt: [1.25, 1.5], scoop: [1.8, 4] } as const;
-/** The roundest that a V lies. A deep one with sleeves may be rounder, as scoops are seldom cut so. */
-const ROUNDEST_V = { any: 1.4, deep: 1.6 };
+/** The roundest that a V lies. */
+const ROUNDEST_V = 1.4;
 /** Depths against widths: a shallower V is round once a neck fills it. */
 const SHALLOWEST_V = [0.3, 0.42] as const;
-const DEEP_V = 0.55;
 
 const isJacket = ({ facts }: Clothing): boolean => facts.category === "outer" && facts.kind !== "cardigan";
+
+export const isTailored = ({ anatomy, facts }: Clothing<UpperAnatomy>): boolean =>
+  facts.kind === "blazer" || anatomy.neckStyle === "lapels";
 
 const widened = (span: Span, by: number): Span =>
   bothSides((side) => step(span[side], direction(span.left, span.right), outward(side) * by));
@@ -90,7 +92,7 @@ const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
   const { piece } = fitting;
   const neck = onShoulders(fitting, neckPlace);
   if (isJacket(piece) && piece.sleeves) {
-    const { place, padding } = JACKET_SHOULDER;
+    const { place, padding } = JACKET_SHOULDER[isTailored(piece) ? "tailored" : "soft"];
     return { neck, shoulder: raised(onShoulders(fitting, place), padding * fitting.figure.unit) };
   }
   const nearest = piece.sleeves || isJacket(piece) ? ROUNDS_OFF_AT : neckPlace + NARROWEST_SHOULDER;
@@ -154,8 +156,12 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
     case "hood":
       return clamp(pushed, base + THROAT.hood, flatDepth < flatHeight / 2 ? base + THROAT.openHood : lowest);
     case "collar": {
-      const highest = base + THROAT[SHIRTS.includes(piece.facts.kind) ? "shirt" : "rollNeck"];
-      return clamp(pushed, Math.max(highest, top + COLLAR.leastOpening), lowest);
+      const { neckStyle } = piece.anatomy;
+      const highest = Math.max(
+        base + THROAT[neckStyle === "standing" ? "rollNeck" : "shirt"],
+        top + COLLAR.leastOpening,
+      );
+      return clamp(pushed, highest, neckStyle === "turnDown" && piece.collar ? base + THROAT.openShirt : lowest);
     }
     default:
       return clamp(asCut, SAG.bodice, lowest);
@@ -163,14 +169,18 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
 };
 
 const wornRoundness = ({
-  piece: { facts, sleeves },
+  piece: {
+    anatomy: { neckStyle },
+    facts,
+  },
   neckline: { finish, rim, throat, roundness },
 }: Fitting): number => {
-  if (SHIRTS.includes(facts.kind)) return clamp(roundness, ...ROUNDNESS.shirt);
-  if (finish === "strapless" || (finish === "collar" && facts.category === "outer")) return ROUNDNESS.pointed;
+  if (neckStyle === "turnDown") return clamp(roundness, ...ROUNDNESS.shirt);
+  if (neckStyle === "vee" || finish === "strapless" || (finish === "collar" && facts.category === "outer"))
+    return ROUNDNESS.pointed;
   const scoop = finish === "band" ? clamp(roundness, ...ROUNDNESS.scoop) : ROUNDNESS.crew;
   const depth = distance(middleOf(rim), throat) / widthOf(rim);
-  const asCut = roundness < ROUNDEST_V[sleeves && depth > DEEP_V ? "deep" : "any"] ? ROUNDNESS.pointed : scoop;
+  const asCut = roundness < ROUNDEST_V ? ROUNDNESS.pointed : scoop;
   if (finish === "straps") return asCut;
   return lerp(ROUNDNESS.crew, asCut, smoothStep(...SHALLOWEST_V, depth));
 };

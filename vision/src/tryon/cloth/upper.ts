@@ -8,8 +8,9 @@ import type { Figure } from "../body/figure";
 import { foldedTarget, type Panel, type Texture } from "../draw/panel";
 import { type Bodice, type Gathered, hangBodice } from "./bodice";
 import type { Clothing } from "./clothing";
+import { foldCollar } from "./collar";
 import type { Relief } from "./creases";
-import type { ClothPanel, Draped, Form } from "./draped";
+import type { ClothPanel, Form, Hung } from "./draped";
 import { finishYoke } from "./finish";
 import { bodiceFolds, foldSeed, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
@@ -18,6 +19,7 @@ import { drapeHood, flatHood } from "./hood";
 import { readNeckline } from "./neckline";
 import { lightOverLegs, skirtRelief } from "./skirtRelief";
 import { drapeSleeve, flatSleeves, sleeveReach, underarm } from "./sleeve";
+import { isTailored } from "./tailor";
 import { trimYoke, UNTRIMMED } from "./trim";
 import { skyLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
@@ -94,7 +96,7 @@ const liningOf = ({ source, target, chest, hem }: Bodice, { levels }: Figure): P
 };
 
 /** A top, an outer or a dress. */
-export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered): Draped => {
+export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: Gathered): Hung => {
   const { anatomy, facts, bolt, sleeves: sleeveCloth } = piece;
   const { figure, fit } = form;
   const layer = facts.category === "outer" ? "outer" : "inner";
@@ -114,39 +116,51 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const closed = joinFront(yoke, bodice, trunkFolds(bodice, figure, gathered, softness, seed), figure);
 
   const tubes = flatSleeves(anatomy);
-  const reach = tubes
-    ? sleeveReach(facts.sleeveLength ?? "long", Math.max(tubes.left.length, tubes.right.length) * scale, form)
-    : 0;
+  const reach = tubes ? sleeveReach(piece, Math.max(tubes.left.length, tubes.right.length) * scale, form) : 0;
   const armholeOn = (side: Side): Armhole => ({
     top: between(yoke.shoulder[side], yoke.neck[side], SEAM_OVERLAP.top),
     tip: yoke.shoulder[side],
     armpit: between(outline[0][side], middleOf(outline[0]), SEAM_OVERLAP.armpit),
   });
-  const setting = { scale, thickness: 0.7 * ease, trunk: addBulk(form.bulk, outline), reach, softness, seed };
-  const sleeves =
-    tubes &&
-    sleeveCloth &&
-    bothSides((side) =>
-      drapeSleeve({ ...setting, flat: tubes[side], texture: sleeveCloth[side], armhole: armholeOn(side) }, side, form),
-    );
+  const setting = {
+    scale,
+    thickness: 0.7 * ease,
+    trunk: addBulk(form.bulk, outline),
+    reach,
+    isTailored: isTailored(piece),
+    softness,
+    seed,
+  };
+  const sleevesOn: Hung["sleevesOn"] = (posed) => {
+    if (!tubes || !sleeveCloth) return null;
+    const sleeves = bothSides((side) => {
+      const sleeve = { ...setting, flat: tubes[side], texture: sleeveCloth[side], armhole: armholeOn(side) };
+      return drapeSleeve(sleeve, side, { ...form, figure: posed });
+    });
+    return { sleeves, underarms: SIDES.map((side) => underarm(sleeves[side][0], side, setting.trunk, figure.unit)) };
+  };
 
   const finish = finishYoke(yoke, bolt, figure);
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
+  const fronts = hasFronts ? partFronts(closed, yoke.edge, piece, form) : null;
+  const hasLapels = anatomy.neckStyle === "lapels";
+  const foldEnds = fronts && (isOpen || hasLapels) ? fronts.foldEnds : bothSides(() => yoke.throat);
+  const collar =
+    piece.collar && yoke.finish === "collar" && (fronts || !hasLapels)
+      ? foldCollar(yoke, foldEnds, hasLapels, piece.collar, figure)
+      : [];
   const rolls = hood?.front ?? [];
   return {
-    back: [
-      ...(hood ?? finish).back,
-      ...(sleeves ? SIDES.map((side) => underarm(sleeves[side][0], side, setting.trunk, figure.unit)) : []),
-      ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : []),
-    ],
+    back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
     front: [
       ...finish.under,
-      ...cutFrom(bolt, hasFronts ? partFronts(closed, yoke.edge, piece, form) : [closed]),
+      ...cutFrom(bolt, fronts?.panels ?? [closed]),
+      ...collar,
       ...(isOpen ? [] : finish.over),
       ...rolls,
     ],
     hood: rolls,
-    sleeves,
+    sleevesOn,
     sleeveReach: reach,
     outline,
     hem,

@@ -2,6 +2,7 @@ import type { GarmentFacts } from "@penderie/core";
 import type { Anatomy } from "../../anatomy/anatomy";
 import type { Sides } from "../../geometry/point";
 import { type Raster, toSharp } from "../../image/raster";
+import { cutCollar } from "./collarCloth";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { liftSleeves } from "./liftSleeves";
@@ -17,6 +18,8 @@ export type Pressed = {
   cloth: Uint8Array;
   /** Each sleeve spread into a rectangle: its outer edge on the left, its cuff at the bottom. */
   sleeves: Sides<Uint8Array> | null;
+  /** What its collar, lapels or hood are cut from. Null where they are worn as they were photographed. */
+  collar: Uint8Array | null;
 };
 
 /** Cloth is resampled twice more on its way to a look, and would be softer than the face beside it. */
@@ -28,16 +31,18 @@ const store = (raster: Raster): Promise<Uint8Array> =>
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
   const lit = await deepenSeams(restoreColour(await evenLight(sticker, facts), facts.colour));
-  if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeves: null };
+  if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeves: null, collar: null };
 
   const lifted = await liftSleeves(lit, anatomy);
   const torso = { raster: lifted?.raster ?? lit, inside: anatomy.insideMask, throat: anatomy.throat };
   const { raster, inside, throat } = clearNeckline(arrangeFronts(torso, anatomy, facts), anatomy);
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
   const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts.sleeveLength ?? "long");
+  const collar = cutCollar({ raster, inside, throat }, arranged, facts);
   return {
     anatomy: arranged,
     cloth: await store(raster),
     sleeves: sleeves && { left: await store(sleeves.left), right: await store(sleeves.right) },
+    collar: collar && (await store(collar)),
   };
 };

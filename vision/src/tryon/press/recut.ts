@@ -4,7 +4,7 @@ import type { Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
-import { copyRaster, luminance, type Raster } from "../../image/raster";
+import { copyRaster, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
 import type { Pattern, Spare } from "./spareCloth";
@@ -70,6 +70,11 @@ const calmed = (cloth: Raster): Raster => {
     calm.data.set([red * gain - FLARE, green * gain - FLARE, blue * gain - FLARE], index * 4);
   });
   return calm;
+};
+
+export const plainCloth = (colour: Rgb, size: Size): Raster => {
+  const cloth = createRaster(size);
+  return { ...cloth, data: cloth.data.map((_, at) => colour[at % 4] ?? 255) };
 };
 
 /** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */

@@ -49,7 +49,7 @@ const MOST_OFF_TONE = 0.35;
 /** For brightness and each tint, its values all over a patch. */
 type Palette = number[][];
 
-const coloursOf = (raster: Raster, patch: Patch): Rgb[] =>
+export const coloursOf = (raster: Raster, patch: Patch): Rgb[] =>
   evenly(19, (u) => evenly(37, (v) => patch(u, v)))
     .flat()
     .filter(({ x, y }) => isOpaqueAt(raster, x, y))
@@ -91,13 +91,9 @@ const isEven = (picture: Raster, patch: Patch, whole: Palette): boolean => {
   return Math.max(...tones) - Math.min(...tones) < MOST_UNEVEN * contrastOf(whole) + LEAST_GRAIN;
 };
 
-/** The part of the body that could best stand in for the sleeves, if any could. */
-export const findSpare = (picture: Raster, body: Flat, sleeves: Raster[], pattern: Pattern): Spare | null => {
-  const own = paletteOf(
-    sleeves.flatMap((sleeve) =>
-      coloursOf(sleeve, (u, v) => ({ x: u * sleeve.width, y: lerp(0.05, 0.82, v) * sleeve.height })),
-    ),
-  );
+/** The part of the body that could best stand in for cloth in which these colours are `seen`, if any could. */
+export const findSpare = (picture: Raster, body: Flat, seen: Rgb[], pattern: Pattern): Spare | null => {
+  const own = paletteOf(seen);
   const candidates = PLACES.across.flatMap(([outer, inner]) =>
     PLACES.down.flatMap(([top, bottom]) => {
       const patch: Patch = byRow((v) => {

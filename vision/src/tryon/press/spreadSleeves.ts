@@ -3,13 +3,13 @@ import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { across, direction, dot, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, evenly, smoothStep, toAndFro } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
 import { cutAnew, cutSpare, matchTone } from "./recut";
-import { findSpare } from "./spareCloth";
+import { coloursOf, findSpare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */
@@ -82,7 +82,10 @@ export const spreadSleeves = (
     .map(({ raster }) => raster);
 
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
-  const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), sleeves, pattern);
+  const colours = sleeves.flatMap((sleeve) =>
+    coloursOf(sleeve, (u, v) => ({ x: u * sleeve.width, y: lerp(0.05, 0.82, v) * sleeve.height })),
+  );
+  const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), colours, pattern);
   // Of a mere scrap of a short sleeve, much is its frayed edge.
   const mostLost = MOST_LOST[pattern] * (length === "short" && stretch > STRETCH[1] ? SCRAP : 1);
   if (spare && spare.lost < mostLost) {
