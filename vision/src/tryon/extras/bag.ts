@@ -1,7 +1,9 @@
 import { type Box, wholeOf } from "../../geometry/box";
+import { noise } from "../../geometry/noise";
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
 import { across, between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
-import { clamp, lerp, offCentre } from "../../geometry/scalar";
+import { arch, clamp, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { profileAt } from "../../geometry/series";
 import { boxPatch, middleOf, outwardShare, spanAt } from "../../geometry/strip";
 import { boundsOf } from "../../image/mask";
 import { outlineAt } from "../body/figure";
@@ -16,9 +18,9 @@ import { findSwatch } from "./swatch";
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 28.5, shoulderBag: 22, clutch: 21, backpack: 37 };
 /** In centimetres. */
-const [LONGEST_DROP, STRAP_WIDTH, PADDED_STRAP] = [58, 1.8, 5];
+const [SHOULDER_DROP, LONGEST_DROP, STRAP_WIDTH, PADDED_STRAP] = [27, 58, 1.8, 5];
 /** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
-const PAST_SHOULDER = 0.1;
+const PAST_SHOULDER = 0.04;
 /** A bag hangs turned toward the body's side, so it shows this share of its width, and its far edge this of its height. */
 const TURNED = { width: 0.84, farEdge: 0.94 };
 /** Its weight draws its handles in to this share of their width in the hand. */
@@ -26,8 +28,8 @@ const PINCHED = 0.55;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
 const HANDLES = { long: 1.25, none: 0.12 };
 
-/** In the pixels of a standard look, but `grip` is how far across it the top of the handles is. */
-type Bag = { width: number; height: number; bodyTop: number; grip: number; style: keyof typeof SIDE };
+/** In the pixels of a standard look, but `grip` is how far across its photo the handles' top is, and `handles` how far down they end. */
+type Bag = { width: number; height: number; bodyTop: number; grip: number; handles: number; style: keyof typeof SIDE };
 
 const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
   const areas = rowAreas(mask);
@@ -43,6 +45,7 @@ const measureBag = ({ mask, kind }: Prop, cm: number): Bag => {
     height: mask.height * scale,
     bodyTop: bodyTop * scale,
     grip,
+    handles: bodyTop / mask.height,
     style,
   };
 };
@@ -69,12 +72,23 @@ const frontOf = ({ mask }: Prop): Side | null => {
 /** Where a strap crosses the shoulder, a share of the way from the neck to its tip. */
 const onShoulder = (scene: Scene, side: Side, share: number): Point => {
   const { x, y } = between(scene.figure.neck.base[side], scene.figure.shoulderTip[side], share);
-  return { x, y: y - centimetreOf(scene) };
+  return { x, y: y - 0.7 * centimetreOf(scene) };
 };
 
 /** On a strap, the corner that is toward the body is pulled up by `tilt` of its width. */
 const turnedBag = ({ mask }: Prop, box: Bag & Box, side: Side, tilt: number): Panel => ({
-  source: boxPatch(wholeOf(mask)),
+  source: (u, v) =>
+    boxPatch(wholeOf(mask))(
+      u,
+      profileAt(
+        [
+          [0, 0],
+          [box.bodyTop / box.height, box.handles],
+          [1, 1],
+        ],
+        v,
+      ),
+    ),
   target: (u, v) => {
     const pinch = box.style === "handbag" ? lerp(PINCHED, 1, clamp((v * box.height) / box.bodyTop)) : 1;
     const { x, y } = boxPatch(box)(lerp(box.grip, u, pinch), v * lerp(1, TURNED.farEdge, outwardShare(side, u)));
@@ -91,7 +105,9 @@ const strapAlong = (through: Point[], widths: [number, number], { mask }: Prop):
     source: (u, v) => material(lerp(0.15, 0.2, u), lerp(0.5, 0.8, v)),
     target: (u, v) => step(pathAt(path, v), across(headingAt(path, v)), (u - 0.5) * lerp(...widths, v ** 2)),
     turn: (u) => 0.85 * offCentre(u),
-    exposure: () => 0.88,
+    // The sky lights it where it lies on the shoulder.
+    exposure: (u, v) =>
+      lerp(1.22, 0.86, smoothStep(0, 0.6, v)) * lerp(0.8, 1.05, arch(u)) * (1 + 0.1 * noise(u, 9 * v)),
   };
 };
 
@@ -119,10 +135,14 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
 
   if (bag.style === "backpack") {
     // Slung from one shoulder, so that it shows past the arm.
-    const [shoulder, flank] = [onShoulder(scene, side, 0.55), outlineAt(figure, figure.levels.armpit + 9 * cm)[side]];
+    const [shoulder, flank] = [onShoulder(scene, side, 0.6), outlineAt(figure, figure.levels.armpit + 9 * cm)[side]];
     const left = figure.shoulderTip[side].x + (outward(side) * PAST_SHOULDER - 0.5) * bag.width;
-    const chest = { x: shoulder.x - outward(side) * cm, y: figure.levels.armpit };
-    const padded = strapAlong([shoulder, chest, flank], [PADDED_STRAP * cm, strap], prop);
+    const chest = { x: shoulder.x - outward(side) * 2.5 * cm, y: figure.levels.armpit - 3 * cm };
+    const padded = strapAlong(
+      [shoulder, chest, step(flank, across(DOWN), outward(side) * 1.5 * cm)],
+      [PADDED_STRAP * cm, strap],
+      prop,
+    );
     return {
       placed: [
         bodyAt({ ...bag, left, top: shoulder.y + 2 * cm }, -0.16, "behind"),
@@ -130,10 +150,15 @@ export const carryBag: PutOn = (prop, scene, { earlier }) => {
       ],
     };
   }
-  if (bag.style === "shoulderBag") return { placed: [bodyAt(hungFrom(onShoulder(scene, side, 0.6)))] };
   if (bag.style === "handbag" && hangsFree(scene, side)) {
     const grip = gripOf(side, scene);
     return { placed: [bodyAt(hungFrom(grip))], grips: [grip] };
+  }
+  if (bag.style !== "clutch") {
+    // Short handles are drawn out to go over the shoulder.
+    const lacking = Math.max(0, SHOULDER_DROP * cm - bag.bodyTop);
+    const box = hungFrom(onShoulder(scene, side, 0.6));
+    return { placed: [bodyAt({ ...box, height: bag.height + lacking, bodyTop: bag.bodyTop + lacking })] };
   }
 
   const hip = outlineAt(figure, figure.levels.hip)[side];

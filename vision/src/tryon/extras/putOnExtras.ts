@@ -23,7 +23,7 @@ type Place = { kinds: readonly Kind[]; putOn: PutOn; room: number; length: numbe
 
 /** In the order of dressing: at one depth, a later piece lies over an earlier one. */
 const PLACES: Place[] = [
-  { kinds: KINDS_BY_CATEGORY.shoes, putOn: putOnShoes, room: 1, length: 56 },
+  { kinds: KINDS_BY_CATEGORY.shoes, putOn: putOnShoes, room: 1, length: 46 },
   { kinds: ["belt"], putOn: putOnBelt, room: 1, length: 80 },
   { kinds: ["tie"], putOn: putOnTie, room: 1, length: 50 },
   { kinds: ["scarf"], putOn: putOnScarf, room: 1, length: 65 },

@@ -15,7 +15,7 @@ const SMALLEST_BOBBLE = 0.12;
 /** In centimetres above the eyes: its edge arches over the face, and is pulled down over the ears. */
 const EDGE = { brow: 4, ears: -3 };
 /** In centimetres: how far it stands off the head, and how uneven its outline is. */
-const [THICKNESS, LUMPS] = [1, 0.4];
+const [THICKNESS, LUMPS] = [1.2, 0.4];
 /** How far its top leans away from the face. */
 const SLOUCH = 0.55;
 /** How many ribs of the knit are in sight. */

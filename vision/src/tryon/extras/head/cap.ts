@@ -7,7 +7,7 @@ import type { ShapeHat } from "./hat";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres. */
-const CLOTH_THICKNESS = 0.25;
+const CLOTH_THICKNESS = 0.45;
 const VISOR_THICKNESS = 0.45;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. */
 const TILT = 0.08;

@@ -2,7 +2,7 @@ import { lerp, offCentre } from "../../../geometry/scalar";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres: half the crown's width and length, the height of its top and sides, and the visor's length. */
-export const CAP = { radius: 8.6, depth: 9.8, top: 14.2, band: 1, visor: 7.4 };
+export const CAP = { radius: 8.6, depth: 9.8, top: 14, band: 0.5, visor: 7.4 };
 /** In centimetres: how much higher the band is on the forehead than over the ears. */
 const BAND_RISE = 5.8;
 /** In radians from the front: where the visor's ends are sewn on. */

@@ -18,6 +18,8 @@ import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
 const STEEP_ASPECT = 0.98;
+/** The same, past which a stiff hat shows so much of its top that it would seem to lie on the head. */
+const LEVEL_ASPECT = 0.76;
 /** In centimetres: how far hair falls below a hat before it is as full as it was, and how far wisps of it stand out. */
 const [HAIR_FALL, WISPS] = [10, 1];
 /** The same fall after a hat is taken off, since the shade under its brim passes for hair. */
@@ -29,7 +31,8 @@ const shapeOf = (prop: Prop): ShapeHat | null => {
   if (kind === "beanie") return view === "above" ? beret : beanie;
   if (kind === "cap") return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(mask));
   if (isSteep && view === "above") return null;
-  return hasSoftBrim(mask) ? bucketHat : brimmedHat;
+  if (hasSoftBrim(mask)) return bucketHat;
+  return view === "front" || mask.height < LEVEL_ASPECT * mask.width ? brimmedHat : null;
 };
 
 /** The hair, or old hat, that would stick out above the band. Below it, hair swells back to its own outline. */

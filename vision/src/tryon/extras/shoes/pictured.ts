@@ -1,10 +1,10 @@
 import { dot, type Point } from "../../../geometry/point";
 import { mixOf } from "../../../image/colour";
 import { depthInside } from "../../../image/distance";
-import { type Mask, maskFrom, mirrorMask, sampleMask } from "../../../image/mask";
+import { type Mask, maskFrom, mirrorMask, pixelCentre } from "../../../image/mask";
 import { colourAt, type Rgb } from "../../../image/raster";
 import { findRegions } from "../../../image/regions";
-import { pointsIn } from "../../../image/shapes";
+import { indicesIn } from "../../../image/shapes";
 import type { Prop } from "../prop";
 import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
@@ -25,7 +25,9 @@ const RIM = 4;
 /** The paler half of the rim round the toe, since the rest is its shadow. */
 const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]): Rgb => {
   const depths = depthInside(outline);
-  const rim = pointsIn(outline).filter(({ x, y }) => sampleMask(depths, x, y) < RIM);
+  const rim = indicesIn(outline)
+    .filter((index) => depths.data[index] < RIM)
+    .map((index) => pixelCentre(outline, index));
   const atToe = rim.sort((a, b) => dot(b, heading) - dot(a, heading)).slice(0, 1 + rim.length / 5);
   // The weakest channel counts, so that a trace of coloured floor is not taken for the sole.
   const palestFirst = atToe.map(colourIn).sort((a, b) => Math.min(...b) - Math.min(...a));
@@ -33,10 +35,10 @@ const soleColour = ({ outline, heading }: Shoe, colourIn: Pictured["colourIn"]):
 };
 
 /** The mean colour of all but its lining. */
-export const outsideColour = ({ outline, lining, colourIn }: Pictured): Rgb =>
-  mixOf(
-    pointsIn(outline).flatMap((point, at) => (at % 7 || sampleMask(lining, point.x, point.y) ? [] : [colourIn(point)])),
-  );
+export const outsideColour = ({ outline, lining, colourIn }: Pictured): Rgb => {
+  const some = indicesIn(outline).filter((index) => index % 11 === 0 && !lining.data[index]);
+  return mixOf(some.map((index) => colourIn(pixelCentre(outline, index))));
+};
 
 /** A closed shoe has one opening, so any other patch of lining is a toe cap that was taken for it. */
 const largestOpening = ({ outline, lining }: Shoe): Mask => {

@@ -24,11 +24,11 @@ export type Stance = {
 /** In centimetres forward of the ankle. */
 export const TOE = 19;
 
-const FLOOR_SLOPE = { least: 0.3, most: 0.35 };
+const FLOOR_SLOPE = { least: 0.32, most: 0.38 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
 /** A foot that the photo hides is turned out and toward the face by these radians. Its toes are `drop` centimetres lower. */
-const AT_EASE = { turn: 0.38, withFace: 0.12, drop: 14 };
+const AT_EASE = { turn: 0.36, withFace: 0.18, drop: 15.5 };
 /** In radians: a shoe that points straight at the camera shows no heel, and seems to dangle. */
 const SPLAY = 0.2;
 /** In centimetres: toes that were turned any nearer to each other would stand in the same place. */

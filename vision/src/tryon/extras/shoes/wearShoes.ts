@@ -15,7 +15,7 @@ import type { Cut } from "./cut";
 import { fitShoe, type Fitting } from "./fitShoe";
 import { floorShadow } from "./floorShadow";
 import { outsideColour, type Pictured } from "./pictured";
-import { behindNearerLeg, shinAt } from "./shin";
+import { behindNearerLeg, shadeAnkle, shinAt } from "./shin";
 import { findStance, type Stance } from "./stance";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
@@ -87,7 +87,9 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outco
 
   const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, stance, scene))], scene);
   const foot = fadeLayer(onFootbed, (_x, y) => smoothStep(0, 2, belowMouth(y)));
-  const skin = fadeLayer(mergeLayers([foot, drawSolids([ankleInto(fitting, stance, scene)], scene)]), (x, y) =>
+  const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
+  const shade = cut.front === "open" ? [] : [shadeAnkle(side, fitting.mouth.y + 2 * cm, scene)];
+  const skin = fadeLayer(mergeLayers([foot, ankle, ...shade]), (x, y) =>
     Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y })),
   );
 
