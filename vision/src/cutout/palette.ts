@@ -17,21 +17,26 @@ const SLACK = { reach: 2, share: 0.1 };
 const ROUNDS = 3;
 /** The rarest colours of an area, making up this share of it, are not usual in it. */
 const UNUSUAL = 0.07;
+/** Most of a mask is fainter than this, and is not worth counting. */
+const NEGLIGIBLE = 0.01;
 const SAMPLE_STRIDE = 23;
 
 const binsOf = ({ width, height, data }: Raster): Uint16Array => {
+  const bins = new Uint16Array(width * height);
   const step = (at: number): number => (data[at] * STEPS) >> 8;
-  return new Uint16Array(width * height).map(
-    (_, index) => (step(index * 4) * STEPS + step(index * 4 + 1)) * STEPS + step(index * 4 + 2),
-  );
+  for (let at = 0; at < data.length; at += 4) bins[at >> 2] = (step(at) * STEPS + step(at + 1)) * STEPS + step(at + 2);
+  return bins;
 };
 
 /** For each colour, the share of the area that has about that colour. */
 const paletteOf = (bins: Uint16Array, { data }: Mask): Float32Array => {
-  let [counts, total] = [new Float32Array(STEPS ** 3), FEW];
+  let counts = new Float32Array(STEPS ** 3);
+  let total = FEW;
   for (let index = 0; index < bins.length; index++) {
-    counts[bins[index]] += data[index] ** 2;
-    total += data[index] ** 2;
+    if (data[index] < NEGLIGIBLE) continue;
+    const weight = data[index] * data[index];
+    counts[bins[index]] += weight;
+    total += weight;
   }
   for (const stride of [1, STEPS, STEPS ** 2]) {
     const spread = counts.slice();
@@ -72,11 +77,12 @@ export const settledByColour = (view: Raster, rivals: Mask[]): Mask[] => {
     const near = boxBlur(rival, SLACK.reach).data;
     return maskFrom(rival, (index) => rival.data[index] + SLACK.share * near[index]);
   });
+  const unseen = RARE ** COLOUR_SAY;
   let settled = rivals;
   for (let round = 0; round < ROUNDS; round++) {
     const totals = new Float32Array(bins.length);
     settled = priors.map((prior, at) => {
-      const weights = paletteOf(bins, settled[at]).map((share) => (share + RARE) ** COLOUR_SAY);
+      const weights = paletteOf(bins, settled[at]).map((share) => (share ? (share + RARE) ** COLOUR_SAY : unseen));
       const claims = { ...prior, data: prior.data.slice() };
       for (let index = 0; index < bins.length; index++) totals[index] += claims.data[index] *= weights[bins[index]];
       return claims;
