@@ -104,6 +104,12 @@ it("glasses that lie tilted with their arms open are worn level and without them
   expect(inCentimetres(boundsOf(pictureOf(look)).height)).toBeLessThan(8);
 });
 
+it("goggles with one lens are worn if they were photographed from the front", async () => {
+  const shapes = ['<rect width="300" height="130" rx="60"/>', '<path d="M0 0L300 40V80L0 130z"/>'];
+  const looks = await Promise.all(shapes.map((shape) => wear(extra("glasses", [300, 130, shape]))));
+  expect(looks.map(({ besideIds }) => besideIds)).toEqual([[], ["glasses"]]);
+});
+
 it("new glasses cover the person's own larger ones", async () => {
   const { pose, unit } = scene.figure;
   const own = maskFrom(scene.photo, (_, x, y) =>

@@ -7,10 +7,11 @@ import { firm, where, without } from "../../../image/area";
 import { areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
 import { analyseGarment, unpackGarment } from "../../analyseGarment";
 import { opacityAt } from "../../draw/layer";
-import { keepOwnShoes } from "../../wearer/ownClothes";
+import { keepOwnShoes } from "../../wearer/ownShoes";
 import { coverAt, extra, inCentimetres, models, pixelsOf, sample, scene, wear } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
 import { cutOf } from "./cut";
+import { shinAt } from "./shin";
 import { findStance } from "./stance";
 
 const DRESS = { category: "dress", hem: scene.figure.levels.knee };
@@ -72,6 +73,16 @@ describe("shoes", () => {
       const { ankle, ground, turn, cm } = findStance(side, cutOf("trainers"), scene);
       expect(coverAt(look, { x: ankle.x - 2.5 * Math.sign(turn) * cm, y: ground - cm })).toBe(1);
     }
+  });
+
+  it("that are boots do not stick out beside long trousers", async () => {
+    const hem = scene.figure.levels.ankle + 0.06 * scene.figure.unit;
+    const boots = await lined("boots", [[10, 30]], "front");
+    const looks = await Promise.all(
+      [DRESS, { category: "bottom", hem }].map((worn) => putOnExtras([boots], [worn], scene)),
+    );
+    const { x, y } = shinAt("left", hem - 0.15 * scene.figure.unit, scene).left;
+    expect(looks.map((look) => coverAt(look, { x: x - 1.8, y }) > 0.3)).toEqual([true, false]);
   });
 
   it("are worn from three quarters above, but from the side are set beside the figure", async () => {

@@ -38,7 +38,7 @@ const choicesAmong = (shoes: Pictured[]): Choice[] => {
 };
 
 /** Each foot wears a shoe's own pixels: those of the shoe that is turned most like it. */
-export const putOnShoes: PutOn = (prop, scene) => {
+export const putOnShoes: PutOn = (prop, scene, { worn }) => {
   const choices = choicesAmong(wearableShoes(prop, prop.kind).map((shoe) => pictured(shoe, prop)));
   if (!choices.length) return "wrongAngle";
   const shoeFor = ({ side, turn }: Stance): Pictured => {
@@ -48,5 +48,5 @@ export const putOnShoes: PutOn = (prop, scene) => {
     );
     return choices[indexOfLargest(fits)].shoe;
   };
-  return wearShoes(shoeFor, cutOf(prop.kind), scene);
+  return wearShoes(shoeFor, cutOf(prop.kind), Math.max(0, ...worn.map(({ hem }) => hem)), scene);
 };

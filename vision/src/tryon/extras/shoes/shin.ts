@@ -1,3 +1,4 @@
+import { byRow } from "../../../geometry/byRow";
 import { nearestOnSegment, pathAt } from "../../../geometry/path";
 import { between, bothSides, outward, type Side } from "../../../geometry/point";
 import { arch, clamp, lerp, smoothStep } from "../../../geometry/scalar";
@@ -26,6 +27,16 @@ export const shinAt = (side: Side, y: number, scene: Scene): Span => {
   const [{ axis, radii }, t] = [scene.figure.legs[side], shinShareAt(side, y, scene)];
   return bothSides((edge) => ({ x: pathAt(axis, t).x + outward(edge) * seriesAt(radii, t), y }));
 };
+
+/** Cuts a layer off where it is further beside a leg than `roomAt` a height allows, in the pixels of a standard look. */
+export const closeToShin = (layer: Layer, side: Side, roomAt: (y: number) => number, scene: Scene): Layer =>
+  fadeLayer(
+    layer,
+    byRow((y) => {
+      const [{ left, right }, room] = [shinAt(side, y / scene.zoom, scene), Math.max(0, roomAt(y / scene.zoom))];
+      return (x) => clamp(1 + room + Math.min(x / scene.zoom - left.x, right.x - x / scene.zoom));
+    }),
+  );
 
 /** The shade on a leg that goes into its shoe at `collar`. */
 export const shadeAnkle = (side: Side, collar: number, scene: Scene): Layer => {

@@ -1,8 +1,9 @@
+import { pathAt } from "../../../geometry/path";
 import type { Point } from "../../../geometry/point";
 import { clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Area, nearnessTo, rowsOf, where } from "../../../image/area";
 import { sampleMask } from "../../../image/mask";
-import { furtherLegFirst, nearerLeg } from "../../body/figure";
+import { furtherLegFirst, legShareAt, nearerLeg } from "../../body/figure";
 import { addGrain, develop } from "../../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawSolids, paintSolids, type Solid } from "../../draw/solid";
@@ -15,7 +16,7 @@ import type { Cut } from "./cut";
 import { fitShoe, type Fitting } from "./fitShoe";
 import { floorShadow } from "./floorShadow";
 import { outsideColour, type Pictured } from "./pictured";
-import { behindNearerLeg, shadeAnkle, shinAt } from "./shin";
+import { behindNearerLeg, closeToShin, shadeAnkle } from "./shin";
 import { findStance, type Stance } from "./stance";
 
 /** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
@@ -27,6 +28,8 @@ const SHADOWS = {
 };
 /** The shares of their light that a shoe's edge keeps as it turns under, and its lining with a foot in it. */
 const [EDGE_LIGHT, LINING_LIGHT] = [0.82, 0.6];
+/** So many centimetres above a hem, a boot is pressed to the leg. From there it swells by `flare` times the square of the way down. */
+const UNDER_HEM = { depth: 4, flare: 0.11 };
 /** Texels to each pixel of a sketch, where only an outline is needed. */
 const COARSE = 0.6;
 
@@ -73,16 +76,15 @@ const paintBase = (shoe: Pictured, fitting: Fitting, upper: Layer, cut: Cut, sta
 };
 
 /** The whole shoe, then the foot in it, and then again what of the shoe lies in front of the foot. */
-const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outcome["placed"] => {
-  const [{ zoom }, { side, cm }] = [scene, stance];
+const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, hem: number, scene: Scene): Outcome["placed"] => {
+  const [{ figure, zoom }, { side, cm }] = [scene, stance];
   const fitting = fitShoe(shoe, cut, stance, scene);
   const belowMouth = (y: number): number => (y / zoom - fitting.mouth.y) / cm;
-  const upper = fadeLayer(paintUpper(shoe, fitting, scene), (x, y) => {
-    if (!cut.isHeelBare) return 1;
-    // What lies beside the ankle in a sandal's photo is the rim of its sole, which stays on the floor.
-    const { left, right } = shinAt(side, y / zoom, scene);
-    return Math.max(smoothStep(3.5, 4.5, belowMouth(y)), clamp(1 + Math.min(x / zoom - left.x, right.x - x / zoom)));
-  });
+  const painted = paintUpper(shoe, fitting, scene);
+  // What lies beside the ankle in a sandal's photo is the rim of its sole, which stays on the floor.
+  const upper = cut.isHeelBare
+    ? closeToShin(painted, side, (y) => 2 * (y - fitting.mouth.y - 3.5 * cm), scene)
+    : painted;
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
 
   const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, stance, scene))], scene);
@@ -104,7 +106,13 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outco
     const inward = { x: x - aside * 0.4 * smoothStep(9, 1, belowMouth(y)), y };
     return beforeLeg * Math.min(opacityAt(outside, { x, y }), opacityAt(outside, inward));
   });
-  const inPlace = (layer: Layer): Layer => behindNearerLeg(layer, side, scene);
+  const covered = pathAt(figure.legs[side].axis, clamp(legShareAt(figure.levels, hem))).y - UNDER_HEM.depth * cm;
+  const inPlace = (layer: Layer): Layer =>
+    behindNearerLeg(
+      closeToShin(layer, side, (y) => (UNDER_HEM.flare * Math.max(0, y - covered) ** 2) / cm, scene),
+      side,
+      scene,
+    );
   return [
     { depth: "behind", layer: floorShadow(whole, stance, scene) },
     { depth: "feet", layer: inPlace(whole) },
@@ -113,10 +121,10 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Outco
   ];
 };
 
-export const wearShoes = (shoeFor: (stance: Stance) => Pictured, cut: Cut, scene: Scene): Outcome => {
+export const wearShoes = (shoeFor: (stance: Stance) => Pictured, cut: Cut, hem: number, scene: Scene): Outcome => {
   const stances = furtherLegFirst(scene.figure).map((side) => findStance(side, cut, scene));
   return {
-    placed: stances.flatMap((stance) => wearShoe(shoeFor(stance), cut, stance, scene)),
+    placed: stances.flatMap((stance) => wearShoe(shoeFor(stance), cut, stance, hem, scene)),
     hides: [oldFeet(scene)],
   };
 };
