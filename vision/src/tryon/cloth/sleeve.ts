@@ -45,7 +45,7 @@ const CAP = [0.1, 0.16] as const;
 const WIDEST_CUFF = 0.018;
 const FLARE = 0.016;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
-const MOST_HIDDEN = 0.04;
+const MOST_HIDDEN = 0.055;
 const SLIT = 0.02;
 const UNDERARM_LIGHT = 0.45;
 /** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
@@ -118,7 +118,7 @@ const hangSleeve = (
       (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
     const flare = reach < 0.5 ? clamp(cut - snug, 0.4 * FLARE * unit, FLARE * unit) * clamp((t - 0.11) / 0.3) : 0;
     const [outer, inner] = [side, otherSide(side)].map((edge) => {
-      const room = Math.max(slack, edge === side ? flare + 0.5 * slack + padding * smoothStep(0.6, 0.15, t) : 0);
+      const room = Math.max(slack, edge === side ? flare + 0.5 * slack + padding * smoothStep(0.5, 0.12, t) : 0);
       return limbSpanAt(arm, t, snug + room + bunching * noise(11 * t, seed + 2.3 * outward(edge) + outward(side)))[
         edge
       ];

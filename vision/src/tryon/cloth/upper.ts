@@ -124,7 +124,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   });
   const setting = {
     scale,
-    thickness: 0.7 * ease,
+    thickness: 0.55 * ease,
     trunk: addBulk(form.bulk, outline),
     reach,
     isTailored: isTailored(piece),

@@ -44,10 +44,11 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   const isHood = neckStyle === "hood";
   if (!FOLDED_BACK.includes(neckStyle) || (TRIMMED.includes(kind) && !isHood)) return null;
   const { raster } = torso;
-  const [front, top] = [
-    alongTop((x, y) => isFront(torso, x, y), anatomy, DEPTH.front),
-    alongTop((x, y) => isOpaqueAt(raster, x, y), anatomy, DEPTH.top),
-  ].map((points) => points.map((point) => colourAt(raster, point)));
+  const coloursAlong = (shape: Covers, depth: number): Rgb[] =>
+    alongTop(shape, anatomy, depth).map((point) => colourAt(raster, point));
+  const front = coloursAlong((x, y) => isFront(torso, x, y), DEPTH.front);
+  // The top of a hood is as often its lining, so its foot has a say.
+  const top = [...coloursAlong((x, y) => isOpaqueAt(raster, x, y), DEPTH.top), ...(isHood ? front : [])];
   const [body, size] = [flatBody(anatomy, alphaOf(raster), raster), scaleSize(SIZE, Math.max(widthOf(armpit), 16))];
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
   const spare = findSpare(raster, body, front, pattern);
