@@ -74,21 +74,20 @@ const cameraAt = (
 };
 
 /** From the front or a side, its angle is the one that best explains its outline. */
-export const findCapByOutline = (mask: Mask): CapPhoto => {
+export const findCapByOutline = ({ mask, view }: Prop): CapPhoto => {
   const outline = soundOutline(pointsIn(mask), mask);
-  const fits = ANGLES.map((angle) =>
+  const angles = ANGLES.filter(({ turn }) => turn || view !== "side");
+  const fits = angles.map((angle) =>
     soundOutline(angle.spots.map(cameraAt(angle, mask)), mask).reduce(
       (sum, y, at) => sum - Math.abs(y - outline[at]),
       0,
     ),
   );
-  const angle = ANGLES[indexOfLargest(fits)];
-  const camera = cameraAt(angle, mask);
+  const angle = angles[indexOfLargest(fits)];
+  const [camera, turn] = [cameraAt(angle, mask), clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL)];
   return {
     crown: (bearing, v) => {
-      // The far side panel is behind the visor, and looks like the near one.
-      const seen = bearing * angle.turn > FRONT_PANEL ** 2 && Math.abs(bearing) > FRONT_PANEL ? -bearing : bearing;
-      const fromCamera = clamp(seen + clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL), -IN_SIGHT, IN_SIGHT);
+      const fromCamera = clamp(bearing + turn, -IN_SIGHT, IN_SIGHT);
       return camera(crownSpot(fromCamera - angle.turn, lerp(0.1, 0.97, v), angle.bend));
     },
     visor: (u, v) =>

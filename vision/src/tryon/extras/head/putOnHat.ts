@@ -29,7 +29,7 @@ const shapeOf = (prop: Prop): ShapeHat | null => {
   const { kind, view, mask } = prop;
   const isSteep = mask.height > STEEP_ASPECT * mask.width;
   if (kind === "beanie") return view === "above" ? beret : beanie;
-  if (kind === "cap") return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(mask));
+  if (kind === "cap") return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(prop));
   if (isSteep && view === "above") return null;
   if (hasSoftBrim(mask)) return bucketHat;
   return view === "front" || mask.height < LEVEL_ASPECT * mask.width ? brimmedHat : null;
@@ -55,7 +55,9 @@ const pressedHair = ({ parts }: Scene, skull: Skull, band: number, fall: number)
     if (fallen > 1 || parts.arms.data[index] > 0.5) return 0;
     const swell = seriesAt(aside < 0 ? left : right, fallen) * (1 - (1 - clamp(fallen)) ** 1.6);
     const beyond = Math.hypot(aside, Math.max(0, up - band)) - skull.radius - swell;
-    return smoothStep(-0.3, 0.4, beyond + 0.15 * noise(3 * aside, 0.6 * up)) / parts.whole.data[index];
+    // The fuller it gets, the more it parts into locks, which slope outward.
+    const [loose, lock] = [1 + 0.4 * swell, noise(1.1 * (Math.abs(aside) + 0.5 * up), 0.25 * up)];
+    return smoothStep(-0.3, 0.4, beyond / loose + 0.45 * lock) / parts.whole.data[index];
   });
 };
 

@@ -1,6 +1,6 @@
 import { lengthOf } from "../../../geometry/box";
 import { outward, SIDES } from "../../../geometry/point";
-import { indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
+import { clamp, indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, middleOf, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
 import type { Mask } from "../../../image/mask";
@@ -15,8 +15,8 @@ import { measureChest } from "./chest";
 
 /** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */
 const PENDANT = { drop: 12, size: 4.2, chain: 0.26 };
-/** In centimetres: how far a necklace spreads past the neck, below where it comes round it. */
-const EASE = 1.2;
+/** In centimetres: how far a necklace spreads past the neck, and how far down it has come round it. */
+const [EASE, ROUND_NECK] = [1.8, 5];
 /** A pendant has at least this many times as much in a row as its chain has. */
 const PENDANT_BULK = 3;
 
@@ -64,14 +64,15 @@ const layRound = ({ mask, cutOut }: Prop, scene: Scene): Layer => {
   const drop = Math.max((mask.height - top) * cmPerPixel, 12);
   const panel: Panel = {
     source: boxPatch({ left: 0, top, width: mask.width, height: mask.height - top }),
-    // The stretch is taken up near the neck, so that a pendant keeps its shape.
-    target: (u, v) =>
-      at(
-        (u * mask.width - middleOf(widest).x) *
-          cmPerPixel *
-          lerp(radius / (radius + EASE), 1, smoothStep(0, 6, v * drop)),
+    target: (u, v) => {
+      const aside = (u * mask.width - middleOf(widest).x) * cmPerPixel;
+      return at(
+        // Its ends turn edge on as they go round the neck.
+        lerp(Math.sign(aside) * radius, aside, lerp(0.25, 1, clamp((v * drop) / ROUND_NECK))),
+        // The stretch is taken up there too, so that a pendant keeps its shape.
         lerp(drop - (1 - v) * (mask.height - top) * cmPerPixel, -1.5, (1 - v) ** 2.5),
-      ),
+      );
+    },
     exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 3, v * drop)),
     opacity: (_u, v) => smoothStep(0, 1.2, v * drop),
   };

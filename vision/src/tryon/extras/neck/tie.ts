@@ -21,7 +21,7 @@ const TIE_KNOT: Profile = [
   [8.4, 1],
 ];
 /** In centimetres. */
-const [KNOT_DROP, BAND_WIDTH] = [4.4, 1.8];
+const [KNOT_DROP, BAND_WIDTH] = [5.2, 1.8];
 
 export const putOnTie: PutOn = ({ mask, cutOut, filled }, scene, { worn }) => {
   const { radius, at } = measureChest(scene);
@@ -43,7 +43,7 @@ export const putOnTie: PutOn = ({ mask, cutOut, filled }, scene, { worn }) => {
   // With no collar to run under, its band shows all the way round the neck.
   const band: Panel = {
     source: (u, v) => lengthOfCloth(mask, 7)(v, u),
-    target: (u, v) => at(radius * offCentre(u), lerp(-1.5, KNOT_DROP, arch(u) ** 0.7) + BAND_WIDTH * (v - 0.5)),
+    target: (u, v) => at(radius * offCentre(u), lerp(-0.5, KNOT_DROP, arch(u) ** 0.7) + BAND_WIDTH * (v - 0.5)),
     exposure: (u) => lerp(0.55, 0.85, arch(u)),
   };
   const layers = [
