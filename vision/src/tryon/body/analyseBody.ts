@@ -8,6 +8,7 @@ import type { Person } from "../../person/person";
 import { type Body, packBody } from "./body";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
+import { type Glance, glanceAt } from "./glance";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
 import { findLeftovers } from "./leftovers/findLeftovers";
@@ -17,7 +18,6 @@ import { withWholePhone } from "./phone";
 import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
 import { seenTone } from "./skinTone";
-import { judgeSun } from "./sunlit";
 import { judgeHands } from "./wholeHands";
 
 /** In pixels: more would not sharpen the masks of a standard look. */
@@ -29,10 +29,10 @@ export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
 type Reading = Omit<Body, "crop" | "leftovers" | "emptyView">;
 
 /** All of a body that needs no model. `view` is the look's crop of the photo. */
-const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>, sun: number): Reading => {
+const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>, { sun, brawn }: Glance): Reading => {
   const tone = seenTone(view, framed);
   const parts = sweepScraps(view, framed, tone);
-  const measured = measureFigure({ ...framed, parts }, wholeHands);
+  const measured = measureFigure({ ...framed, parts, brawn }, wholeHands);
   const figure = { ...measured, legs: bothSides((side) => belowHemShade(view, parts, tone, measured.legs[side])) };
   const lighting = readLighting(view, figure, parts, sun);
   return {
@@ -47,7 +47,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
   const framed = withWholePhone(framePerson(person, photo));
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
-  const body = readBody(view, framed, await judgeHands(models, view, framed), await judgeSun(models, view));
+  const body = readBody(view, framed, await judgeHands(models, view, framed), await glanceAt(models, view));
   const leftovers = await findLeftovers(view, body.parts, body.figure);
   return {
     crop: {

@@ -1,21 +1,20 @@
 import { noise } from "../../geometry/noise";
 import { headingAt } from "../../geometry/path";
-import { across, outward, type Side } from "../../geometry/point";
+import { across, between, dot, outward, scale, type Side } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { luminance, type Rgb } from "../../image/raster";
-import type { Limb } from "./figure";
+import type { Figure } from "./figure";
 import { type Flesh, learnedSwatch, slopeOf, type Swell } from "./flesh";
 import type { Lighting } from "./lighting";
 
 const SWELLS = Object.values<Swell>({
   deltoid: [0.3, 0.1, 0.8, 0.13, 0.3],
   underDeltoid: [0.45, 0.27, 0.45, 0.05, -0.07],
-  biceps: [-0.15, 0.36, 0.55, 0.11, 0.14],
+  biceps: [-0.15, 0.36, 0.55, 0.11, 0.11],
   elbowPit: [-0.15, 0.5, 0.3, 0.035, -0.06],
-  crease: [-0.1, 0.51, 0.55, 0.008, -0.014],
   innerElbow: [-0.75, 0.53, 0.3, 0.04, 0.06],
-  forearm: [0.35, 0.61, 0.5, 0.1, 0.2],
+  forearm: [0.35, 0.61, 0.5, 0.12, 0.17],
   furrow: [-0.05, 0.76, 0.22, 0.13, -0.035],
   wristBone: [0.6, 0.95, 0.3, 0.022, 0.05],
 });
@@ -23,16 +22,19 @@ const SWELLS = Object.values<Swell>({
 const PITCH: Profile = [
   [0, -0.5],
   [0.14, 0],
-  [0.42, 0.1],
-  [0.58, -0.12],
+  [0.38, 0.02],
+  [0.7, -0.08],
   [1, -0.1],
 ];
+/** Makes up for the sheen, which pales a thin limb more than a thick one. */
+const TAN: Rgb = [1.01, 0.985, 0.95];
 /** The share of its light that an arm loses to the trunk, at its inner edge. */
-const BY_TRUNK = { armpit: 0.26, wrist: 0.08 };
+const BY_TRUNK = { armpit: 0.22, wrist: 0.06 };
+const EDGE_SHADE = 0.08;
 
 /** `x` runs from the arm's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const armFlesh = (
-  { axis }: Limb,
+  { arms, brawn }: Figure,
   side: Side,
   lighting: Lighting,
   seed: number,
@@ -40,22 +42,26 @@ export const armFlesh = (
   const swatch = learnedSwatch("arm");
   // The trunk shades the arm that is further from the light, and hard light falls unevenly on both.
   const shade = clamp(0.1 * outward(side) * lighting.side, -0.06, 0.03);
-  const unevenness = lerp(0.025, 0.06, lighting.hardness);
+  const unevenness = lerp(0.025, 0.045, lighting.sun);
+  const [upper, fore] = [0.25, 0.75].map((t) => headingAt(arms[side].axis, t));
+  const turning = lerp(0.01, 0.12, clamp(dot(upper, fore)));
   return (x, t) => {
     const average = swatch((x + 1) / 2, t) as Rgb;
     const level = luminance(...average);
-    const slope = slopeOf(SWELLS, x, t);
+    const slope = scale(slopeOf(SWELLS, x, t), 1 + 0.6 * brawn);
     const sideways = outward(side) * clamp(0.9 * (x * lerp(0.68, 0.98, x * x) + slope.x), -0.88, 0.88);
-    const [along, down] = [headingAt(axis, Math.min(t, 1)), profileAt(PITCH, t) + slope.y];
+    const [along, down] = [
+      between(upper, fore, smoothStep(0.5 - turning, 0.5 + turning, t)),
+      profileAt(PITCH, t) + slope.y,
+    ];
     const byTrunk = lerp(BY_TRUNK.armpit, BY_TRUNK.wrist, smoothStep(0.2, 0.7, t)) * smoothStep(0.1, -1.1, x);
-    // The back of a forearm is tanned, and downy.
-    const weathered = bell(t, 0.74, 0.2) * smoothStep(-0.7, 0.5, x) * (0.03 + 0.025 * noise(9 * x, 70 * t + 5 * x));
-    const light = 1.05 + shade - byTrunk - weathered + unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
+    const light =
+      1.1 + shade - byTrunk - EDGE_SHADE * x ** 4 + unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
     return {
       faceX: sideways * across(along).x + down * along.x,
       faceY: sideways * across(along).y + down * along.y,
       exposure: light * level ** (level < 1 ? 1 : 0.3),
-      tint: average.map((share) => lerp(1, share / level, 0.6)) as Rgb,
+      tint: average.map((share, channel) => TAN[channel] * lerp(1, share / level, 0.6)) as Rgb,
     };
   };
 };

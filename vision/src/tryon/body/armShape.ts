@@ -71,7 +71,7 @@ const pointAt = (edge: Edge, t: number): Point =>
 
 /** From 0 to 1: how far the upper arm is brought in front of the chest, where it hides its own armpit. */
 export const acrossChest = ({ axis }: Limb, side: Side): number =>
-  smoothStep(-0.05, -0.35, outward(side) * headingAt(axis, 0.25).x);
+  smoothStep(0.02, -0.22, outward(side) * headingAt(axis, 0.25).x);
 
 /** How far down the arm the rows of a part that ends at `reach` fan out. A short one is all fan. */
 export const fannedUntil = (reach: number): number => (reach < SQUARE_FROM + 0.15 ? reach : SQUARE_FROM);
@@ -109,7 +109,7 @@ export const armParts = (arm: Limb, side: Side, armhole: Armhole, reach: number,
   // Each bone is drawn straight on through the elbow, and rounded off there.
   const straightened = (end: Point, way: number) => {
     const axis = evenly(arm.axis.length, (t) => between(elbow, end, way * (1 - 2 * t)));
-    const overhang = (0.45 * radiusAt(0.5)) / distance(elbow, end);
+    const overhang = (0.38 * radiusAt(0.5)) / distance(elbow, end);
     const rounded: Girth = (t) => {
       const past = (way * (t - 0.5)) / overhang;
       return past > 0 ? radiusAt(0.5) * Math.sqrt(Math.max(0.1, 1 - past * past)) : radiusAt(t);

@@ -71,7 +71,8 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
       // What is light in the average faces the sky.
       faceY: -2.2 * relief - skyward,
       exposure: shading * (1 - 0.1 * notch - 0.4 * navel - 0.24 * groove),
-      tint: [1, 1, 1],
+      // The shade on a neck is lit by the sky, and so is less red than that on a limb.
+      tint: [shading ** 0.1, 1, shading ** -0.1],
     };
   };
 };

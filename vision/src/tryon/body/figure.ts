@@ -14,6 +14,11 @@ import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
+import type { Framed } from "./frame";
+import type { Glance } from "./glance";
+
+/** What a figure is measured from. */
+export type Subject = Framed & Pick<Glance, "brawn">;
 
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
 export type Limb = {
@@ -39,18 +44,21 @@ export type Arm = PosedArm & {
   pocket?: Span;
 };
 
+/** A line across the photo's own foot, where a painted leg ends, and the height at which the foot `stopsHem` that is narrow. */
+export type Instep = Span & { stopsHem: number };
+
 export type Leg = Limb & {
   /** How far along it a boot starts to go all round it. */
   shodFrom: number;
-  /** A line across the photo's own foot, where a painted leg ends if that foot is kept. A hidden foot has none. */
-  instep: Span | null;
+  /** A hidden foot has none. */
+  instep: Instep | null;
 };
 
 /** Heights in the picture. */
 export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;
 
 /** The body under the clothes, in the pixels of a standard look. */
-export type Figure = {
+export type Figure = Pick<Glance, "brawn"> & {
   /** About the distance from shoulders to hips, 50 cm on most adults. Lengths "in units" are multiples of it. */
   unit: number;
   pose: Pose;
@@ -85,10 +93,6 @@ export const placeOn = ({ axis, radii }: Limb, point: Point): { t: number; gap: 
 export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>
   y < knee ? (0.5 * (y - hip)) / (knee - hip) : 0.5 + (0.5 * (y - knee)) / (ankle - knee);
 
-/** From 0 to 1. A long trunk on short legs, as most men have, goes with a broad chest and thick arms. */
-export const stockinessOf = ({ shoulder, hip, ankle }: Pose): number =>
-  smoothStep(1.44, 1.18, (middleOf(ankle).y - middleOf(hip).y) / (middleOf(hip).y - middleOf(shoulder).y));
-
 export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleOf(pose.mouth), 1.68);
 
 /** The nearer foot stands lower in the picture. */
@@ -109,6 +113,9 @@ export const realArmShare = ({ realFrom, realUntil }: PosedArm, t: number): numb
   smoothStep(0, 0.12, realUntil - t) *
   Math.max(smoothStep(0.05, 0.13, t - realFrom), smoothStep(0.86, 0.94, t), Number(realFrom < 0.2));
 
-/** The same for a leg, whose skin lies in shadow for some way below the old hem. A foot is always its own. */
+/** Too little of such a leg shows to set the light of the rest. */
+export const showsOnlyAnkle = ({ realFrom }: Leg): boolean => realFrom > 0.84;
+
+/** How much of the photo's own skin is used along a leg. It lies in shadow for some way below the old hem. A foot is always its own. */
 export const realLegShare = ({ realFrom }: Leg, t: number): number =>
   smoothStep(Math.min(realFrom, 0.95), Math.min(realFrom + 0.12, 1), t);

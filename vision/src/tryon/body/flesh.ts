@@ -1,6 +1,7 @@
 import learned from "../../../models/skin.json" with { type: "json" };
+import { noise } from "../../geometry/noise";
 import { outward, type Point, type Side } from "../../geometry/point";
-import { bell, lerp } from "../../geometry/scalar";
+import { bell, lerp, smoothStep } from "../../geometry/scalar";
 import { blendColours } from "../../image/colour";
 import { sampleMask } from "../../image/mask";
 import { luminance, type Rgb } from "../../image/raster";
@@ -34,7 +35,7 @@ export const handFlesh = (
     const [faceOut, faceY, exposure, redness, cover] = swatch((x + 1) / 2, v);
     const tint = REDDENING.map((loss) => 1 - loss * redness) as Rgb;
     // Light passes through fingers, so they shade less than their shape would have it.
-    return { faceX: 0.85 * outward(side) * faceOut, faceY: 0.7 * faceY, exposure: exposure ** 1.3, tint, cover };
+    return { faceX: 0.85 * outward(side) * faceOut, faceY: 0.7 * faceY, exposure: 1.06 * exposure ** 1.1, tint, cover };
   };
 };
 
@@ -54,4 +55,14 @@ export const slopeOf = (swells: Swell[], x: number, t: number): Point => {
     slope.y += (steepness * (t - atT)) / length ** 2 / SLENDERNESS;
   }
   return slope;
+};
+
+/** What the hair on a forearm or shin takes of each colour. */
+const HAIR_SHADE: Rgb = [0.1, 0.09, 0.08];
+
+/** `x` runs across a limb and `t` down it. At `thickness` 1 the hair is an ordinary man's. */
+export const withHair = (flesh: Flesh, thickness: number, x: number, t: number): Flesh => {
+  const tufts = 1 + 0.75 * noise(10 * x + 22 * t, 62 * t) + 0.4 * noise(3.5 * x, 24 * t);
+  const hair = thickness * tufts * (bell(t, 0.73, 0.18) + 0.45 * bell(t, 0.33, 0.12)) * smoothStep(-1.4, 0.3, x);
+  return { ...flesh, tint: flesh.tint.map((share, channel) => share * (1 - hair * HAIR_SHADE[channel])) as Rgb };
 };

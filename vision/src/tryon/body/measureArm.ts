@@ -9,7 +9,7 @@ import {
   type Sides,
   SIDES,
 } from "../../geometry/point";
-import { clamp, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { akimboJoints, ARM_LENGTH, armLine, type Carriage, carriageOf, hangingJoints, type Trunk } from "./armPose";
@@ -26,17 +26,17 @@ import {
   showsHand,
 } from "./ownHands";
 
-/** Radii in units along the limb of an adult of middling build. */
+/** Radii in units along the limb: about the medians of bare arms in street photos. */
 const ARM_RADII: Profile = [
   [0, 0.086],
   [0.12, 0.085],
-  [0.22, 0.076],
-  [0.34, 0.072],
-  [0.46, 0.065],
-  [0.59, 0.072],
-  [0.75, 0.059],
-  [0.92, 0.044],
-  [1, 0.046],
+  [0.22, 0.078],
+  [0.34, 0.074],
+  [0.46, 0.068],
+  [0.59, 0.075],
+  [0.75, 0.063],
+  [0.92, 0.047],
+  [1, 0.047],
 ];
 /** A real arm ends well short of a painted hand, and of a watch. One that is moved or in a sleeve is painted whole. */
 const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
@@ -58,6 +58,10 @@ const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
 
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
 type Traced = { arm: PosedArm; carriage: Carriage; hangs: boolean; stays: boolean };
+
+/** A folded arm is squeezed wider about its elbow. */
+const flexed = (radii: number[]): number[] =>
+  evenly(radii.length, (t, at) => radii[at] * (1 + 0.17 * bell(t, 0.5, 0.22)));
 
 const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): PosedArm => {
   const { pose, parts } = person;
@@ -103,7 +107,8 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const carriages = bothSides((side) => carriageOf(person, side, trunk));
   const isHandKept = chooseHands(person, carriages, wholeness);
   const traced = bothSides((side): Traced => {
-    const [arm, carriage] = [traceArm(person, side, radii, isHandKept[side]), carriages[side]];
+    const carriage = carriages[side];
+    const arm = traceArm(person, side, carriage === "raised" ? flexed(radii) : radii, isHandKept[side]);
     const hangs = carriage === "hanging" && isSeen(person, side) && !isHeldOut(person, side);
     return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0) };
   });

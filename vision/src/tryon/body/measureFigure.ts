@@ -4,8 +4,7 @@ import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
-import { type Figure, legShareAt, type Levels, type Limb, stockinessOf } from "./figure";
-import type { Framed } from "./frame";
+import { type Figure, legShareAt, type Levels, type Limb, type Subject } from "./figure";
 import { measureArms } from "./measureArm";
 import { measureLegs } from "./measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
@@ -62,15 +61,15 @@ export const onLegs = (
   return { legs, levels, outline: traceOutline(pose, levels, trunkAt, legs) };
 };
 
-/** The girth of arms and neck against middling ones. It grows with the trunk, and with a stocky frame. */
-const buildOf = (levels: Levels, trunkAt: (y: number) => Span, { pose, unit }: Framed): number => {
+/** The girth of arms and neck against middling ones. It grows with the trunk, and with brawn. */
+const buildOf = (levels: Levels, trunkAt: (y: number) => Span, { brawn, unit }: Subject): number => {
   const [waist, hip] = [levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
-  const muscle = 0.13 * stockinessOf(pose);
+  const muscle = 0.17 * brawn;
   return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.75)) + muscle, 1.5);
 };
 
-export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure => {
-  const { unit } = framed;
+export const measureFigure = (framed: Subject, wholeHands: Sides<number>): Figure => {
+  const { unit, brawn } = framed;
   const pose = unpadShoulders(framed);
   const person = { ...framed, pose };
   const posed = levelsOf(pose);
@@ -81,6 +80,7 @@ export const measureFigure = (framed: Framed, wholeHands: Sides<number>): Figure
   const legs = measureLegs(person, trunkAt(posed.hip));
   return {
     unit,
+    brawn,
     pose,
     neck: measureNeck(person, build),
     shoulderTip: bothSides((side) => measureShoulderTip(person, side, arms[side].radii[0])),

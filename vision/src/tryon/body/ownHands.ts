@@ -114,7 +114,7 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
   if (coversFace(person, side)) return true;
-  if (carriage !== "awkward" && distance(pose.knuckle[side], pose.nose) < 1.15 * FACE_WIDTH * unit) return true;
+  if (distance(pose.knuckle[side], pose.nose) < 1.15 * FACE_WIDTH * unit) return true;
   if (carriage === "raised" && holdsPhone(person, side)) return true;
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
   const isBeforeBelly = carriage !== "raised" && Math.abs(besideHips(person, side, "knuckle")) < 0.2;

@@ -17,27 +17,27 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
-import { chinOf, type Figure, stockinessOf } from "./figure";
+import { chinOf, type Figure, type Subject } from "./figure";
 import type { Framed } from "./frame";
 
 /** In units. */
 const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.165, most: 0.225, belowChin: 0.015 };
+const NECK_BASE = { least: 0.155, most: 0.22, belowChin: 0.025 };
 const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;
 /** The medians of people in street photos who wear no jacket. */
-const SHOULDERS = { width: 0.6, stocky: 0.76, belowEars: 0.41 };
+const SHOULDERS = { width: 0.6, brawny: 0.76, belowEars: 0.41 };
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
 /** The pose finds the shoulders of a jacket or a scarf, which are wider and higher than the ones in it. */
-export const unpadShoulders = ({ pose, parts, unit }: Framed): Pose => {
+export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
   const throat = between(middleOf(pose.shoulder), chinOf(pose));
   const inScarf = sampleMask(parts.neckwear, throat.x, throat.y);
-  const broad = widthOf(pose.shoulder) / unit - lerp(SHOULDERS.width, SHOULDERS.stocky, stockinessOf(pose));
+  const broad = widthOf(pose.shoulder) / unit - lerp(SHOULDERS.width, SHOULDERS.brawny, brawn);
   const hunched = SHOULDERS.belowEars - (middleOf(pose.shoulder).y - middleOf(pose.ear).y) / unit;
   const tilt = pose.shoulder.right.y - pose.shoulder.left.y;
   // An arm that was lifted hitched its shoulder up, and may not stay so.

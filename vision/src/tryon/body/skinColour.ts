@@ -9,11 +9,11 @@ import type { Lighting } from "./lighting";
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
 /** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it. */
-const SHEEN = { light: 0.12, sky: 0.34, rim: 0.2 };
+const SHEEN = { light: 0.12, sky: 0.34, rim: 0.15 };
 /** A tone holds this much sheen already. */
 const SHEEN_IN_TONE = 0.07;
 /** Even a sheen has a little of the skin's colour. */
-const SHEEN_TINT: Rgb = [1.04, 0.98, 0.96];
+const SHEEN_TINT: Rgb = [1.06, 0.97, 0.93];
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** What skin mirrors is nearly white whatever its tone. Without it, skin looks like clay, and dark skin has no form. */

@@ -40,7 +40,14 @@ export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[
   };
   // Past the wrist it widens into the real hand, whose heel the old cuff may have hidden.
   const radiusAt = (t: number): number => seriesAt(arm.radii, t) * (1 + 3 * Math.max(0, t - 1));
-  return armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, radiusAt);
+  const [upper, fore] = armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, radiusAt);
+  // Both halves of a folded arm run on round the elbow, each in its own skin.
+  return fore
+    ? [
+        { ...upper, to: 0.48 },
+        { ...fore, from: 0.52 },
+      ]
+    : [upper];
 };
 
 /** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
@@ -77,19 +84,19 @@ export const bareLeg = ({ legs }: Figure, side: Side, instep = legs[side].instep
 /** Neck, shoulders and trunk, down to the crotch. */
 export const bareTrunk = (figure: Figure): Strip => {
   const { neck, shoulderTip, levels, unit } = figure;
-  const throat = spanAt([neck.top, neck.base], 0.7);
+  const throat = spanAt([neck.top, neck.base], 0.55);
   const edges = bothSides((side) => {
     const slope = between(neck.base[side], shoulderTip[side]);
     const corners = [
       neck.top[side],
       between(throat[side], middleOf(throat), 0.03),
       neck.base[side],
-      { x: slope.x, y: slope.y + 0.004 * unit },
+      { x: slope.x, y: slope.y + 0.007 * unit },
       shoulderTip[side],
       { x: shoulderTip[side].x + outward(side) * 0.02 * unit, y: shoulderTip[side].y + 0.05 * unit },
       ...evenly(20, (t) => outlineAt(figure, lerp(levels.armpit, levels.crotch, t))[side]),
     ];
-    return smoothPath(resamplePath(corners, 120), 2.6);
+    return smoothPath(resamplePath(corners, 120), 3.2);
   });
   return joinEdges(edges.left, edges.right);
 };

@@ -13,8 +13,8 @@ import { spreadColour } from "../../image/spread";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
-import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip } from "./figure";
-import { blendFlesh, type Flesh, handFlesh } from "./flesh";
+import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip, showsOnlyAnkle } from "./figure";
+import { blendFlesh, type Flesh, handFlesh, withHair } from "./flesh";
 import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
 import { legFlesh } from "./legFlesh";
@@ -44,6 +44,8 @@ const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.45 };
 const HEAD_SHADE = { loss: 0.32, reach: 0.04 };
 /** The share of an arm over which its shading takes over from that of the bust. */
 const SHOULDER = 0.2;
+/** Against the hair on a man's. */
+const DOWN_ON_ARMS = 0.25;
 
 const unrolled =
   (parts: ArmPart[]): Patch =>
@@ -124,17 +126,17 @@ export const paintSkin = (
     patch: Patch,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
-    inPhoto = patch,
+    shadedAs?: Patch,
   ): Raster => {
     const [size, toneAt] = [part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS, tones[part]];
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
-      const [at, seenAt] = [patch(u, v), inPhoto(u, v)];
+      const [at, seenAt] = [patch(u, v), (shadedAs ?? patch)(u, v)];
       const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
       const shown = colourAt(view, seenAt);
       painted.data.set([...colour, 255], index * 4);
-      const taken = inPhoto !== patch && clamp((luminance(...shown) / luminance(...colour)) ** 0.7, ...MOVES);
+      const taken = shadedAs && clamp((luminance(...shown) / luminance(...colour)) ** 0.7, ...MOVES);
       ratios.data.set(
         colour.map((value, channel) => EVEN * (taken || shown[channel] / value)),
         index * 4,
@@ -162,10 +164,10 @@ export const paintSkin = (
     const moved = (arm.seeksPocket || !arm.realUntil) && arm.asPhotographed;
     const seenArm = moved || arm;
     const real = where(armSkin, (x, y) => realArmShare(seenArm, placeOn(seenArm, { x, y }).t));
-    const flesh = armFlesh(arm, side, lighting, seen[0]);
+    const flesh = armFlesh(figure, side, lighting, seen[0]);
     const fleshAt = (u: number, v: number, at: Point): Flesh => {
-      const t = v * ARM_REACH;
-      const own = flesh(offCentre(u) * outward(side), t);
+      const [x, t] = [offCentre(u) * outward(side), v * ARM_REACH];
+      const own = withHair(flesh(x, t), lerp(DOWN_ON_ARMS, 1, figure.brawn ** 2), x, t);
       return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
     };
     return paint(
@@ -188,9 +190,12 @@ export const paintSkin = (
       const leg = figure.legs[side];
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
       const flesh = legFlesh(figure, side, lighting);
-      return paint("leg", patchOf(bareLeg(figure, side)), real, (u, v) =>
-        flesh(offCentre(u) * outward(side), v * LEG_REACH),
-      );
+      const patch = patchOf(bareLeg(figure, side));
+      const fleshAt = (u: number, v: number): Flesh => {
+        const [x, t] = [offCentre(u) * outward(side), v * LEG_REACH];
+        return withHair(flesh(x, t), figure.brawn ** 2, x, t);
+      };
+      return paint("leg", patch, real, fleshAt, showsOnlyAnkle(leg) ? patch : undefined);
     }),
     trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
   };

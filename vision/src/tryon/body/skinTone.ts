@@ -46,7 +46,7 @@ export const seenTone = (view: Raster, { parts }: Framed): Rgb => {
 /** Just as light or dark as the skin that is seen, without the flush, make-up or stubble of a face. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const chroma = chromaOf(seen);
-  const light = Math.min(luminance(...seen), lerp(luminance(...seen), PALE, 0.4));
+  const light = Math.min(luminance(...seen), lerp(luminance(...seen), PALE, 0.3));
   // Less light on the same skin is warmer.
   chroma.warmth += Math.log(luminance(...seen) / light || 1);
   // Only pale skin can be nearly grey without looking ashen.

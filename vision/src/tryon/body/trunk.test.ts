@@ -15,7 +15,7 @@ test("a full figure that stands turned is not slimmed to the gap between its joi
   };
   const arms = { shoulder: pair(21, 100), elbow: pair(24, 155), knuckle: pair(24, 215) };
   const pose = { ...arms, hip: pair(12, 200), knee: pair(12, 275), ankle: pair(12, 350) };
-  expect(Math.min(...measureTrunk({ pose, parts, unit: 100 }, LEVELS).map(widthOf))).toBeGreaterThan(
+  expect(Math.min(...measureTrunk({ pose, parts, unit: 100, brawn: 0 }, LEVELS).map(widthOf))).toBeGreaterThan(
     1.2 * widthOf(pose.shoulder),
   );
 });

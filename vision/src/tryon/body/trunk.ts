@@ -4,8 +4,7 @@ import { clamp, evenly, lerp, median } from "../../geometry/scalar";
 import { fitReadings, type Profile, profileAt, type Reading, smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, type Strip, widthOf } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
-import type { Pose } from "../../person/person";
-import { type Levels, stockinessOf } from "./figure";
+import type { Levels, Subject } from "./figure";
 import type { Framed } from "./frame";
 import { calfFullness } from "./measureLeg";
 
@@ -21,15 +20,14 @@ const [FACING_SHOULDERS, DEPTH] = [0.58, 0.3];
 
 type Row = { centre: Point; expected: number; calves: number };
 
-const skeletonHalfWidths = (pose: Pose, levels: Levels, unit: number): Profile => {
+const skeletonHalfWidths = ({ pose, unit, brawn }: Subject, levels: Levels): Profile => {
   // A turn brings the joints together, but a body is nearly as deep as it is wide.
   const turned = DEPTH * Math.max(0, FACING_SHOULDERS * unit - widthOf(pose.shoulder));
-  const stockiness = stockinessOf(pose);
-  const chest = 0.33 * widthOf(pose.shoulder) + lerp(0.065, 0.085, stockiness) * unit + turned;
+  const chest = 0.33 * widthOf(pose.shoulder) + lerp(0.065, 0.085, brawn) * unit + turned;
   const hips = 0.5 * widthOf(pose.hip) + 0.15 * unit + turned;
   return [
     [levels.armpit, chest],
-    [levels.waist, lerp(0.41, 0.44, stockiness) * (chest + hips)],
+    [levels.waist, lerp(0.41, 0.44, brawn) * (chest + hips)],
     [levels.hip, hips],
     [levels.crotch, 1.02 * hips],
   ];
@@ -61,10 +59,10 @@ const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected,
 };
 
 /** The body from armpits to crotch, read from the silhouette wherever no arm or bag hides it. */
-export const measureTrunk = (person: Framed, levels: Levels): Strip => {
+export const measureTrunk = (person: Subject, levels: Levels): Strip => {
   const { pose, unit } = person;
   const calves = calfFullness(person);
-  const skeleton = skeletonHalfWidths(pose, levels, unit);
+  const skeleton = skeletonHalfWidths(person, levels);
   const centres = evenly(ROWS, (t) => {
     const share = (lerp(levels.armpit, levels.crotch, t) - levels.shoulder) / (levels.hip - levels.shoulder);
     return between(middleOf(pose.shoulder), middleOf(pose.hip), share);

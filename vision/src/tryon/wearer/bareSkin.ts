@@ -9,6 +9,7 @@ import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { type ArmSkin, armSkin, type Cuff } from "./armSkin";
+import { paintJaw } from "./hiddenJaw";
 import { legSkin } from "./legSkin";
 import { findOldHems, UNDERLAP } from "./oldHems";
 import { paintSwatch } from "./swatch";
@@ -52,6 +53,10 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   // Background in the middle of the chest is a misread patch of the old clothes.
   const isAtEdge = ({ x, y }: Point): number =>
     Number(y < middleOf(figure.neck.base).y + 0.5 * Math.abs(x - breastbone) || y > levels.armpit);
-  const trunk = mergeLayers([hems.keepWithin(paintedTrunk, isAtEdge), lift(realTrunk, scene)]);
+  const trunk = mergeLayers([
+    hems.keepWithin(paintedTrunk, isAtEdge),
+    paintJaw(otherSkin, scene),
+    lift(realTrunk, scene),
+  ]);
   return { trunk, legs: legs.stack, arms, real: unionOf(realTrunk, legs.real, arms.left.real, arms.right.real) };
 };

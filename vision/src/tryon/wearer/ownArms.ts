@@ -34,7 +34,7 @@ export type OwnArm = { area: Area; draw: (cloth: Layer[]) => Layer };
 const SLEEVE = { radius: 0.12, cuff: 0.03 };
 /** A hand whose skin ends nearer to the wrist than `whole` is hidden. Its `tip` is the last of that skin. */
 const HAND = { whole: 0.24, tip: 0.04 };
-const HALF_POCKET = 0.075;
+const [HALF_POCKET, BARE_RADIUS] = [0.075, 0.07];
 
 /** Where the sleeve ends, in pixels past the wrist, and where the arm does if its hand is out of sight. */
 type Forearm = { pastWrist: (point: Point) => number; cuff: number; stump: Point | null; isBare: boolean };
@@ -97,9 +97,11 @@ export const keepOwnArm = (side: Side, clothes: Area, waistband: number, scene: 
   );
   const shortSleeveEnd = pose.elbow[side].y - bareAbove + SLEEVE.radius * unit;
   const sleeve = where(clothes, (x, y) => {
-    if (isBare && y > Math.min(waistband, shortSleeveEnd)) return 0;
+    if (isBare && y > waistband) return 0;
+    // Deep shade on a bare arm is read as cloth.
+    const radius = isBare && y > shortSleeveEnd ? BARE_RADIUS : SLEEVE.radius;
     const [upper, lower] = [pose.shoulder, pose.knuckle].map((joint) =>
-      smoothStep(1, -1, nearestOnSegment({ x, y }, pose.elbow[side], joint[side]).gap - SLEEVE.radius * unit),
+      smoothStep(1, -1, nearestOnSegment({ x, y }, pose.elbow[side], joint[side]).gap - radius * unit),
     );
     return Math.max(upper, lower * smoothStep(1, -1, pastWrist({ x, y }) - cuff));
   });

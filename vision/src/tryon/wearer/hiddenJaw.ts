@@ -1,0 +1,59 @@
+import { depthWithin, nearestOnSegment } from "../../geometry/path";
+import { across, between, direction, outward, type Point, SIDES, step } from "../../geometry/point";
+import { evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
+import { type Area, rowsOf, where } from "../../image/area";
+import { shrink } from "../../image/distance";
+import { isInside, maskFrom, sampleMask } from "../../image/mask";
+import { spreadColour } from "../../image/spread";
+import { chinOf } from "../body/figure";
+import type { Layer } from "../draw/layer";
+import { lift } from "../draw/lift";
+import type { Scene } from "../scene";
+
+/** In units: how much of the face's edge has the scarf's colour, and how much of the jaw turns under. */
+const [TINTED, TURN] = [0.016, 0.03];
+/** The share of the light that reaches the underside. */
+const UNDERSIDE = 0.84;
+/** In units from the line of the mouth. */
+const LIPS = 0.02;
+
+/** From cheek to cheek, a little inside where most jaws are. */
+const jawLine = ({ figure: { pose }, parts }: Scene): Point[] => {
+  const { x, y } = between(middleOf(pose.mouth), chinOf(pose), 0.75);
+  // A chin that is tucked into a scarf is longer than the foreshortened face suggests.
+  const [ears, chin] = [
+    middleOf(pose.ear),
+    between(middleOf(pose.eye), chinOf(pose), isInside(parts.skin)(x, y) ? 0.98 : 1.1),
+  ];
+  const sideways = across(direction(middleOf(pose.eye), chin));
+  const [left, right] = SIDES.map((side) =>
+    evenly(12, (t) => {
+      const reach = 0.46 * widthOf(pose.ear) * Math.cos((t * Math.PI) / 2);
+      return step(between(ears, chin, Math.sin((t * Math.PI) / 2)), sideways, outward(side) * reach);
+    }),
+  );
+  return [...left, ...right.toReversed()];
+};
+
+/** The lower face in the colours of its `skin`. It lies under the real one, and shows where a scarf or collar hid that. */
+export const paintJaw = (skin: Area, scene: Scene): Layer => {
+  const { figure, parts, zoom } = scene;
+  const { pose, unit } = figure;
+  const line = jawLine(scene);
+  const rows = rowsOf(parts.whole, middleOf(pose.eye).y, chinOf(pose).y + TURN * unit);
+  const jaw = lift(
+    where(rows, (x, y) => smoothStep(-2, 1, depthWithin(line, { x, y }))),
+    scene,
+  );
+  const placeOf = (x: number, y: number): Point => ({ x: (jaw.left + x + 0.5) / zoom, y: (jaw.top + y + 0.5) / zoom });
+  const seen = maskFrom(jaw, (_, column, row) => {
+    const { x, y } = placeOf(column, row);
+    return nearestOnSegment({ x, y }, pose.mouth.left, pose.mouth.right).gap < LIPS * unit ? 0 : sampleMask(skin, x, y);
+  });
+  const { data } = spreadColour(jaw, shrink(seen, TINTED * unit * zoom));
+  const light = maskFrom(jaw, (_, x, y) =>
+    lerp(UNDERSIDE, 1, smoothStep(0, TURN * unit, depthWithin(line, placeOf(x, y)))),
+  );
+  return { ...jaw, data: data.map((level, at) => (at % 4 === 3 ? level : level * light.data[at >> 2])) };
+};
