@@ -39,3 +39,8 @@ export type Draped = {
   /** The height of the hem. */
   hem: number;
 };
+
+/** A garment on the trunk and legs. Its sleeves wait for the arms, whose pose depends on where the pockets fall. */
+export type Hung = Omit<Draped, "sleeves"> & {
+  sleevesOn?: (posed: Figure) => { sleeves: Sides<ClothPanel[]>; underarms: ClothPanel[] } | null;
+};

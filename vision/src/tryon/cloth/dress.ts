@@ -4,7 +4,7 @@ import { middleOf } from "../../geometry/strip";
 import { type Figure, outlineAt } from "../body/figure";
 import type { Gathered } from "./bodice";
 import type { Clothing } from "./clothing";
-import type { Draped, Form } from "./draped";
+import type { Draped, Form, Hung } from "./draped";
 import type { Fit } from "./fit";
 import { addBulk } from "./hang";
 import { hemRange } from "./hem";
@@ -13,6 +13,7 @@ import { drapeTrousers } from "./trousers";
 import { drapeUpper } from "./upper";
 
 export type Worn = Draped & { id: string; category: Category };
+export type PutOn = Hung & Pick<Worn, "id" | "category">;
 
 const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
 
@@ -23,7 +24,7 @@ const LEAST_SHOWN = { tunic: 0.14, top: 0.32 };
 const isSnowsuit = ({ anatomy, facts }: Clothing): boolean =>
   facts.category === "outer" && anatomy.shape === "upper" && Boolean(anatomy.trousers);
 
-const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
+const drape = (piece: Clothing, form: Form, gathered: Gathered): Hung => {
   const { anatomy } = piece;
   if (anatomy.shape === "lower") {
     const { legs } = anatomy;
@@ -44,14 +45,14 @@ const drape = (piece: Clothing, form: Form, gathered: Gathered): Draped => {
   return { ...top, front: [...top.front, ...legs.front], hem: legs.hem };
 };
 
-const putOn = (piece: Clothing, form: Form, gathered: Gathered = null): Worn => ({
+const putOn = (piece: Clothing, form: Form, gathered: Gathered = null): PutOn => ({
   ...drape(piece, form, gathered),
   id: piece.id,
   category: isSnowsuit(piece) ? "dress" : piece.facts.category,
 });
 
 /** A hood is pulled out over an outer that has none of its own. */
-const withHoodOut = (worn: Worn[]): Worn[] => {
+const withHoodOut = (worn: PutOn[]): PutOn[] => {
   if (worn.at(-1)?.category !== "outer") return worn;
   const hood = worn.findLast((piece) => piece.hood.length > 0)?.hood ?? [];
   return worn.map((piece, at) => ({
@@ -61,9 +62,9 @@ const withHoodOut = (worn: Worn[]): Worn[] => {
 };
 
 /** Puts each piece on over the ones before it, and returns them from back to front. */
-export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
+export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): PutOn[] => {
   const bare: Form = { figure, fit, bulk: (y) => outlineAt(figure, y), lowestHem: Infinity, heldTo: 0 };
-  const worn: Worn[] = [];
+  const worn: PutOn[] = [];
   let form = bare;
   const inOrder = INNERMOST_FIRST.flatMap((category) => pieces.find(({ facts }) => facts.category === category) ?? []);
   const suit = inOrder.find(isSnowsuit);
@@ -92,3 +93,9 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): Worn[] => {
   }
   return withHoodOut(worn);
 };
+
+export const setSleeves = (pieces: PutOn[], posed: Figure): Worn[] =>
+  pieces.map(({ sleevesOn, ...piece }) => {
+    const { sleeves, underarms } = sleevesOn?.(posed) ?? { sleeves: null, underarms: [] };
+    return { ...piece, sleeves, back: [...piece.back, ...underarms] };
+  });

@@ -5,7 +5,7 @@ import { clamp } from "../../geometry/scalar";
 import { spanOf } from "../../geometry/strip";
 import { armLine, elbowFor } from "../body/armPose";
 import { type Arm, type Figure, outlineAt } from "../body/figure";
-import type { Worn } from "../cloth/dress";
+import type { PutOn } from "../cloth/dress";
 import { addBulk } from "../cloth/hang";
 
 const WITH_POCKETS: Kind[] = ["jeans", "trousers", "joggers", "shorts", "jumpsuit"];
@@ -13,23 +13,25 @@ const ON_THE_HANDS: Kind[] = ["bag", "gloves"];
 
 // In units.
 /** A wrist's height below the hip joint. It goes lower to pass a top's hem, and higher in a short jacket. */
-const WRIST = { lowest: 0.03, inCoat: -0.1, highest: -0.27 };
+const WRIST = { lowest: 0.035, inCoat: -0.1, highest: -0.27 };
 /** How far below a waistband the wrist is, and how much deeper one hand of a pair goes than the other. */
 const [BELOW_BAND, UNEVEN] = [0.2, 0.03];
+/** How far below the hem of a top the middle of a trouser pocket's mouth is. */
+const BELOW_HEM = 0.08;
 /** How far the wrist lies inside the edge of the cloth. */
 const INSET = { trousers: 0.045, coat: 0.07 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
 const [SHOWN, DEPTH] = [{ least: 0.06, most: 0.135 }, 0.24];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
-const MOUTH = { half: 0.085, slant: 0.9 };
+const MOUTH = { half: 0.085, slant: 0.75 };
 
 type Reach = { height: number; inset: number; shown: number };
 
-const reachFor = ({ levels, unit }: Figure, worn: Worn[], outfit: GarmentFacts[]): Reach | null => {
+const reachFor = ({ levels, unit }: Figure, worn: PutOn[], outfit: GarmentFacts[]): Reach | null => {
   const [top, outer] = (["top", "outer"] as const).map(
     (wanted) => ((worn.find(({ category }) => category === wanted)?.hem ?? 0) - levels.hip) / unit,
   );
-  const mouth = Math.max(top, outer) + SHOWN.least;
+  const mouth = Math.max(top, outer) + BELOW_HEM;
   const band = (worn.find(({ category }) => category === "bottom")?.outline[0].left.y ?? levels.waist) - levels.hip;
   if (outfit.some(({ kind }) => WITH_POCKETS.includes(kind)) && mouth < WRIST.lowest + SHOWN.most) {
     const height = clamp(Math.max(mouth - SHOWN.most, band / unit + BELOW_BAND), WRIST.highest, WRIST.lowest);
@@ -49,7 +51,7 @@ const armInPocket = (figure: Figure, side: Side, wrist: Point, shown: number): A
 };
 
 /** The figure with its hands in the pockets of the new clothes, or null if none goes into one. */
-export const withHandsInPockets = (figure: Figure, worn: Worn[], outfit: GarmentFacts[]): Figure | null => {
+export const withHandsInPockets = (figure: Figure, worn: PutOn[], outfit: GarmentFacts[]): Figure | null => {
   const { arms, levels, unit } = figure;
   const reach = reachFor(figure, worn, outfit);
   if (!reach || !(arms.left.seeksPocket || arms.right.seeksPocket)) return null;
