@@ -24,9 +24,9 @@ const BUCKLE_CONTRAST = 10;
 /** A ring that is this flat, and fills this share of its photo, is seen from its own level: nearly all of it is strap. */
 const LEVEL = { aspect: 0.42, fill: 0.65 };
 /** A coil that is flatter than this and shows no hole is seen from aside, so its strap has at least this share of its height. */
-const TIGHT_COIL = { aspect: 0.85, strap: 0.33 };
+const TIGHT_COIL = { aspect: 0.85, strap: 0.3 };
 /** In centimetres: a belt's length and the width of its ring, and the narrowest, usual and widest strap. */
-export const BELT = { length: 100, ring: 19, narrow: 2, usual: 3.6, wide: 5.6 };
+export const BELT = { length: 100, ring: 19, narrow: 2, usual: 3.8, wide: 5.6 };
 const COLUMNS = 81;
 
 const laidStraight = (mask: Mask): Strap => {

@@ -1,5 +1,5 @@
 import { centreOf, type Point } from "../../../geometry/point";
-import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre } from "../../../geometry/scalar";
+import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Patch, patchOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
@@ -88,7 +88,9 @@ export const findCapByOutline = ({ mask, view }: Prop): CapPhoto => {
   return {
     crown: (bearing, v) => {
       const fromCamera = clamp(bearing + turn, -IN_SIGHT, IN_SIGHT);
-      return camera(crownSpot(fromCamera - angle.turn, lerp(0.1, 0.97, v), angle.bend));
+      // What is out of sight has the colour of the top, or a badge would be smeared round the side.
+      const isSeen = smoothStep(0.15, 0, Math.sign(turn) * (bearing + turn - fromCamera));
+      return camera(crownSpot(fromCamera - angle.turn, lerp(0.1, 0.97, v * isSeen), angle.bend));
     },
     visor: (u, v) =>
       camera(

@@ -81,8 +81,13 @@ describe("shoes", () => {
     const looks = await Promise.all(
       [DRESS, { category: "bottom", hem }].map((worn) => putOnExtras([boots], [worn], scene)),
     );
-    const { x, y } = shinAt("left", hem - 0.15 * scene.figure.unit, scene).left;
-    expect(looks.map((look) => coverAt(look, { x: x - 1.8, y }) > 0.3)).toEqual([true, false]);
+    const besideLegs = (x, y) =>
+      y < hem - 0.1 * scene.figure.unit &&
+      SIDES.map((side) => shinAt(side, y, scene)).every(({ left, right }) => x < left.x - 2 || x > right.x + 1);
+    const [bare, covered] = looks.map((look) =>
+      areaOf(maskFrom(scene.photo, (_, x, y) => Number(coverAt(look, { x, y }) > 0.5 && besideLegs(x, y)))),
+    );
+    expect([bare > 20, covered]).toEqual([true, 0]);
   });
 
   it("are worn from three quarters above, but from the side are set beside the figure", async () => {
