@@ -137,6 +137,20 @@ it("a backpack hangs behind one shoulder, shows past it, and has its strap in fr
 });
 
 it.each([
+  [
+    "left",
+    '<rect width="150" height="290"/><path d="M150 20L195 140L150 270" fill="none" stroke="red" stroke-width="9"/>',
+  ],
+  [
+    "right",
+    '<rect x="50" width="150" height="290"/><path d="M50 20L5 140L50 270" fill="none" stroke="red" stroke-width="9"/>',
+  ],
+])("a backpack that faces %s in its photo hangs on that side, with its straps hidden", async (side, shape) => {
+  const [{ layer }] = (await wear(extra("backpack", [200, 290, shape]))).placed;
+  expect(layer.left + layer.width / 2 < scene.figure.pose.nose.x ? "left" : "right").toBe(side);
+});
+
+it.each([
   ["a tube stays round the neck", '<path d="M40 0h120L200 200H0z"/>', 8, 22],
   ["a folded one hangs down the chest", '<rect width="200" height="200"/>', 50, 65],
 ])("of scarves, %s", async (_, shape, shortest, longest) => {

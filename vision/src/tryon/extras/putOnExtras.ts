@@ -3,7 +3,7 @@ import { alphaOf, areaOf } from "../../image/mask";
 import type { Worn } from "../cloth/dress";
 import { coversHips } from "../cloth/hem";
 import type { Scene } from "../scene";
-import { carryBag } from "./bag";
+import { carryBag } from "./bag/carryBag";
 import { putOnBelt } from "./belt/putOnBelt";
 import { setBeside } from "./beside";
 import type { Extra, Extras } from "./extras";

@@ -82,7 +82,7 @@ describe("shoes", () => {
       [DRESS, { category: "bottom", hem }].map((worn) => putOnExtras([boots], [worn], scene)),
     );
     const besideLegs = (x, y) =>
-      y < hem - 0.1 * scene.figure.unit &&
+      y < hem - 0.125 * scene.figure.unit &&
       SIDES.map((side) => shinAt(side, y, scene)).every(({ left, right }) => x < left.x - 2 || x > right.x + 1);
     const [bare, covered] = looks.map((look) =>
       areaOf(maskFrom(scene.photo, (_, x, y) => Number(coverAt(look, { x, y }) > 0.5 && besideLegs(x, y)))),

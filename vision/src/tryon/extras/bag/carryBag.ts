@@ -1,0 +1,94 @@
+import { headingAt, pathAt } from "../../../geometry/path";
+import { between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../../geometry/point";
+import { clamp } from "../../../geometry/scalar";
+import { boxPatch, type Patch } from "../../../geometry/strip";
+import { outlineAt } from "../../body/figure";
+import type { Scene } from "../../scene";
+import { gripOf } from "../hands/closeHand";
+import { centimetreOf, type Outcome, type PutOn } from "../prop";
+import { type Bag, frontOf, measureBag } from "./measureBag";
+import { paintBag, paintStrap } from "./paintBag";
+
+type Carry = (bag: Bag, side: Side, scene: Scene) => Outcome;
+
+/** In centimetres: the least drop of handles on a shoulder, and the widths of straps. */
+const [SHOULDER_DROP, STRAP, PADDED_STRAP] = [27, 1.8, 5];
+/** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
+const PAST_SHOULDER = 0.04;
+
+const hangsFree = (side: Side, { figure: { arms, levels, unit } }: Scene): boolean => {
+  const { axis, pocket } = arms[side];
+  return !pocket && headingAt(axis, 0.85).y > 0.85 && pathAt(axis, 1).y > levels.hip - 0.15 * unit;
+};
+
+/** A free hand first, and then the side with more room. */
+const sidesByEase = (scene: Scene): Side[] => {
+  const { width } = scene.emptyView;
+  const ease = (side: Side): number =>
+    Number(hangsFree(side, scene)) - outward(side) * (scene.figure.pose.wrist[side].x / width - 0.5);
+  return SIDES.toSorted((a, b) => ease(b) - ease(a));
+};
+
+/** Where a strap crosses the shoulder, a share of the way from the neck to its tip. */
+const onShoulder = (side: Side, share: number, scene: Scene): Point => {
+  const { x, y } = between(scene.figure.neck.base[side], scene.figure.shoulderTip[side], share);
+  return { x, y: y - 0.7 * centimetreOf(scene) };
+};
+
+const hungFrom = ({ x, y }: Point, bag: Bag, { emptyView }: Scene): Patch =>
+  boxPatch({ ...bag, left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width), top: y });
+
+const inHand: Carry = (bag, side, scene) => {
+  const grip = gripOf(side, scene);
+  return { placed: [{ depth: "outer", ...paintBag(bag, hungFrom(grip, bag, scene), side, 0, scene) }], grips: [grip] };
+};
+
+/** Short handles are drawn out to reach. */
+const underArm: Carry = (bag, side, scene) => {
+  const drop = Math.max(bag.drop, SHOULDER_DROP * centimetreOf(scene));
+  const drawnOut = { ...bag, drop, height: bag.height - bag.drop + drop };
+  const frame = hungFrom(onShoulder(side, 0.6, scene), drawnOut, scene);
+  return { placed: [{ depth: "outer", ...paintBag(drawnOut, frame, side, 0, scene) }] };
+};
+
+const acrossBody: Carry = (bag, side, scene) => {
+  const [{ figure }, cm] = [scene, centimetreOf(scene)];
+  const [hip, shoulder] = [outlineAt(figure, figure.levels.hip)[side], onShoulder(otherSide(side), 0.4, scene)];
+  const frame = hungFrom({ x: hip.x - outward(side) * 0.2 * bag.width, y: hip.y - 9 * cm - bag.drop }, bag, scene);
+  const [inFront, roundBack] = [-1, 1].map((way) => {
+    const ring = frame(0.5 + 0.34 * way * outward(side), (bag.drop + 4 * cm) / bag.height);
+    return paintStrap(bag, [shoulder, step(between(shoulder, ring), DOWN, 3 * cm), ring], [STRAP, STRAP], scene);
+  });
+  return {
+    placed: [
+      { depth: "behind", ...roundBack },
+      { depth: "outer", ...inFront },
+      { depth: "outer", ...paintBag(bag, frame, side, 0.12, scene) },
+    ],
+  };
+};
+
+/** From one shoulder only, so that it shows past the arm. */
+const onBack: Carry = (bag, side, scene) => {
+  const [{ figure }, cm, out] = [scene, centimetreOf(scene), outward(side)];
+  const [shoulder, ribs] = [onShoulder(side, 0.6, scene), outlineAt(figure, figure.levels.armpit + 9 * cm)[side]];
+  const left = figure.shoulderTip[side].x + (out * PAST_SHOULDER - 0.5) * bag.width;
+  const strap = [
+    shoulder,
+    { x: shoulder.x - out * 2.5 * cm, y: figure.levels.armpit - 3 * cm },
+    { x: ribs.x + out * 1.5 * cm, y: ribs.y },
+  ];
+  return {
+    placed: [
+      { depth: "behind", ...paintBag(bag, boxPatch({ ...bag, left, top: shoulder.y + 2 * cm }), side, -0.16, scene) },
+      { depth: hangsFree(side, scene) ? "arms" : "outer", ...paintStrap(bag, strap, [PADDED_STRAP, STRAP], scene) },
+    ],
+  };
+};
+
+export const carryBag: PutOn = (prop, scene, { earlier }) => {
+  const [bag, side] = [measureBag(prop, centimetreOf(scene)), sidesByEase(scene)[earlier]];
+  if (bag.style === "backpack") return onBack(bag, frontOf(prop) ?? side, scene);
+  if (bag.style === "clutch") return acrossBody(bag, side, scene);
+  return (bag.style === "handbag" && hangsFree(side, scene) ? inHand : underArm)(bag, side, scene);
+};

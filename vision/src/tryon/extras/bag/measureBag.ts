@@ -1,0 +1,54 @@
+import type { Size } from "../../../geometry/box";
+import type { Side } from "../../../geometry/point";
+import { middleOf, spanAt } from "../../../geometry/strip";
+import type { Prop } from "../prop";
+import { rowAreas, rowSpans } from "../silhouette";
+import { findSwatch } from "../swatch";
+
+/** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
+const SIDE = { handbag: 28.5, shoulderBag: 22, clutch: 21, backpack: 37 };
+/** In centimetres. */
+const LONGEST_DROP = 58;
+/** A bag hangs turned toward the body's side, so it shows this share of its width. */
+const TURNED = 0.84;
+/** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
+const HANDLES = { long: 1.25, none: 0.12 };
+/** As a share of its photo: the bulk of a backpack that is seen at an angle lies this far to one side. */
+const OFF_CENTRE = 0.03;
+
+/** Its size and the `drop` of its handles are in the pixels of a standard look. */
+export type Bag = Size & {
+  prop: Prop;
+  style: keyof typeof SIDE;
+  drop: number;
+  /** How far across its photo the top of the handles is, and how far down they end. */
+  grip: number;
+  bodyTop: number;
+};
+
+export const measureBag = (prop: Prop, cm: number): Bag => {
+  const { mask, kind } = prop;
+  const areas = rowAreas(mask);
+  const fullest = Math.max(...areas);
+  const drop = areas.findIndex((area) => area >= 0.6 * fullest);
+  const handles = drop / (mask.height - drop);
+  const byHandles = handles > HANDLES.long ? "shoulderBag" : handles < HANDLES.none ? "clutch" : "handbag";
+  const style = kind === "backpack" ? kind : byHandles;
+  const scale = cm * Math.min(SIDE[style] / Math.sqrt(mask.width * (mask.height - drop)), LONGEST_DROP / drop);
+  return {
+    prop,
+    style,
+    width: TURNED * mask.width * scale,
+    height: mask.height * scale,
+    drop: drop * scale,
+    grip: middleOf(spanAt(rowSpans(mask), style === "clutch" ? 0.5 : 0.03)).x / mask.width,
+    bodyTop: drop / mask.height,
+  };
+};
+
+/** The side that a backpack's front is on, if its straps take up the other side of its photo. */
+export const frontOf = ({ mask }: Prop): Side | null => {
+  const { left, width } = findSwatch(mask);
+  const shift = (left + width / 2) / mask.width - 0.5;
+  return Math.abs(shift) < OFF_CENTRE ? null : shift < 0 ? "left" : "right";
+};
