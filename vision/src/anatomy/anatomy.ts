@@ -27,6 +27,8 @@ export type UpperAnatomy = {
   isPatterned: boolean;
   /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one that its twin should replace. */
   sleeves: Sides<Rung[] | null>;
+  /** Its sleeves are out of sight, so their rungs lie on the side of the body and say nothing of their length. */
+  hidesSleeves: boolean;
   /** A jumpsuit or a snowsuit from its waist down; null for anything else. */
   trousers: { waist: Sides<Point>; legs: Sides<Rung[]> } | null;
   /** Which cloth is sleeve rather than body. */

@@ -19,10 +19,10 @@ const LEAST_OF_TWIN = { cloth: 0.66, length: 0.82 };
 const SPOILT_BY_BEND = 0.5;
 /** As a share of the chest's width: a cuff farther than this from the outline lies on the body. */
 const CUFF_REACH = 0.05;
-/** As a share of the chest's width: an armhole that curves in this far has no sleeve, whatever the piece is filed as. */
+/** As a share of the chest's width: an armhole that curves in this far has no short sleeve behind it. */
 const SHALLOWEST_SCOOP = 0.03;
 
-type Sleeves = Pick<UpperAnatomy, "sleeves" | "sleeveMask">;
+type Sleeves = Pick<UpperAnatomy, "sleeves" | "hidesSleeves" | "sleeveMask">;
 
 /** How long a traced sleeve is, and how much good cloth it offers. One that crosses the body is twisted at its top. */
 const appraise = (rungs: Rung[], side: Side): typeof LEAST_OF_TWIN => {
@@ -56,6 +56,7 @@ const alongBody = ({ shoulder, armpit, hem }: Body, length: SleeveLength): Rung[
 
 export const noSleeves = ({ mask }: Cloth): Sleeves => ({
   sleeves: { left: null, right: null },
+  hidesSleeves: false,
   sleeveMask: createMask(mask),
 });
 
@@ -72,8 +73,8 @@ export const findSleeves = (
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
   const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
-  if (length && SIDES.every((side) => !hasSleeve[side] && !isScooped(cloth, body, side)))
-    return { ...noSleeves(cloth), sleeves: { left: alongBody(body, length), right: null } };
+  if (length && SIDES.every((side) => !hasSleeve[side] && !(length === "short" && isScooped(cloth, body, side))))
+    return { ...noSleeves(cloth), sleeves: { left: alongBody(body, length), right: null }, hidesSleeves: true };
   const traced = bothSides((side) => {
     if (!hasSleeve[side]) return null;
     const { mask } = found[side];
@@ -88,5 +89,5 @@ export const findSleeves = (
     return own && twin && isPoorer(own, twin, side) ? null : own;
   });
   const masks = SIDES.filter((side) => hasSleeve[side]).map((side) => found[side].mask);
-  return { sleeves, sleeveMask: unionOf(createMask(cloth.mask), ...masks) };
+  return { sleeves, hidesSleeves: false, sleeveMask: unionOf(createMask(cloth.mask), ...masks) };
 };

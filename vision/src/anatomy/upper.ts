@@ -19,6 +19,8 @@ const SHALLOWEST_ARMHOLE = 0.3;
 const USUAL_ARMHOLE = 0.38;
 /** As a share of the chest's width: a longer line from the neck to an armhole is the seam of a shoulder. */
 const BROADEST_PEAK = 0.2;
+/** As a share of the chest's width: a piece with a narrower top hangs from the neck. */
+const WIDEST_HALTER = 0.56;
 /** Against the other: an armhole that is read as shallower than this was misread. */
 const LEAST_OF_TWIN = 0.55;
 /** As shares of the chest's width: how far a low back may open below the armpits, and the cloth that is left under it. */
@@ -65,7 +67,10 @@ export const findUpper = async (
     bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest));
   const tips = seen("shoulder");
   const underArms = onCloth(cloth, levelled(cloth, tips, seen("armpit")));
-  const hasShoulders = hasSleeves || widthOf(tips) - widthOf(whole.landmarks.neck) > 2 * BROADEST_PEAK * chest;
+  const hasShoulders =
+    hasSleeves ||
+    widthOf(tips) < WIDEST_HALTER * chest ||
+    widthOf(tips) - widthOf(whole.landmarks.neck) > 2 * BROADEST_PEAK * chest;
   const [shoulder, armpit, hem] = stacked(
     [tips, hasShoulders ? deepened(cloth, tips, underArms) : underArms, seen("hem")],
     cloth.mask,

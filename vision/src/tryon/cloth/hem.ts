@@ -54,7 +54,7 @@ export const lengthScale = (
       pathLength([anatomy.neck[side], ...(anatomy.sleeves[side] ?? []).map(({ outer }) => outer)]),
     ),
   );
-  if (!span || facts.sleeveLength !== "long") return byWidth;
+  if (!span || anatomy.hidesSleeves || facts.sleeveLength !== "long") return byWidth;
   const bySleeve = (SLEEVE_SPAN * (levels.hip - middleOf(neck.base).y)) / span;
   return lerp(byWidth, Math.min(bySleeve, BY_SLEEVE.most * byWidth), BY_SLEEVE.say);
 };

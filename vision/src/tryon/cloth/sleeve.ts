@@ -10,14 +10,24 @@ import {
   dot,
   otherSide,
   outward,
-  type Point,
   type Side,
   type Sides,
   step,
+  subtract,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, offCentre, smoothStep, toAndFro } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
-import { middleOf, outwardShare, patchOf, spanAt, spanOf, type Strip, widthOf } from "../../geometry/strip";
+import {
+  heightAbove,
+  middleOf,
+  outwardShare,
+  type Patch,
+  patchOf,
+  spanAt,
+  spanOf,
+  type Strip,
+  widthOf,
+} from "../../geometry/strip";
 import { type Armhole, type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
@@ -33,14 +43,14 @@ import { limbTurn, skyLight, wrap } from "./wrap";
 const REACH: Record<SleeveLength, [number, number]> = {
   sleeveless: [0, 0],
   short: [0.11, 0.43],
-  threeQuarter: [0.56, 0.78],
+  threeQuarter: [0.62, 0.78],
   long: [1, 1],
 };
 /** How far down the arm any sleeve goes at the armpit. One that ends higher outside the arm is a cap. */
 const TO_ARMPIT = 0.21;
 const SHIRT_SLEEVE = 0.27;
 /** As shares of the arm: from the length of a cap to that of the shortest sleeve that goes round the arm. */
-const CAP = [0.1, 0.16] as const;
+const CAP = [0.085, 0.135] as const;
 /** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
 const WIDEST_CUFF = 0.018;
 const FLARE = 0.016;
@@ -51,7 +61,7 @@ const UNDERARM_LIGHT = 0.45;
 /** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
 const FOLDED_LIGHT = [0.92, 1.1];
 /** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
-const SLEEVE_HEAD = { soft: 0.075, tailored: 0.045 };
+const SLEEVE_HEAD = { soft: 0.075, tailored: 0.062 };
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
 const BUNCHING = 0.008;
 /** As a share of the arm's length: how much higher a short sleeve ends outside the arm than inside. */
@@ -72,6 +82,7 @@ type SleeveSetting = {
   trunk: Bulk;
   reach: number;
   isTailored: boolean;
+  isPatterned: boolean;
   softness: number;
   seed: number;
 };
@@ -137,23 +148,21 @@ const hangSleeve = (
 };
 
 /** An arm's rows fan out from the armhole. This lays the cloth's grain square across them, so a pattern is not sheared. */
-const grainOf = (
-  [{ shape, to }]: ArmPart[],
-  side: Side,
-  { texture, reach }: SleeveSetting,
-): ((u: number, t: number) => Point) => {
+const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPatterned }: SleeveSetting): Patch => {
+  const { width, height } = texture.raster;
   const fanned = fannedUntil(to);
-  const [outer, inner] = [side, otherSide(side)].map((edge) =>
-    pathLength(evenly(12, (v) => spanAt(shape, (v * fanned) / to)[edge])),
-  );
+  const [root, square] = [patchOf(shape), spanAt(shape, fanned / to)];
   const rootShare = (fanned + OVER_SHOULDER) / (reach + OVER_SHOULDER);
+  const rootLength = pathLength(evenly(12, (v) => spanAt(shape, (v * fanned) / to)[side]));
+  const inward = direction(square[side], middleOf(square));
   return (u, t) => {
-    const inward = 1 - outwardShare(side, u);
-    const down =
-      t <= fanned
-        ? rootShare * lerp(inward * clamp(1 - inner / outer, 0, 0.8), 1, t / fanned)
-        : lerp(rootShare, 1, clamp((t - fanned) / (reach - fanned)));
-    return { x: inward * texture.raster.width, y: down * texture.raster.height };
+    const fromEdge = 1 - outwardShare(side, u);
+    if (t > fanned)
+      return { x: fromEdge * width, y: lerp(rootShare, 1, clamp((t - fanned) / (reach - fanned))) * height };
+    const point = root(u, t / to);
+    // A stripe down the outside of a plain sleeve goes on over the shoulder.
+    const aside = isPatterned ? toAndFro(dot(subtract(point, square[side]), inward) / widthOf(square)) : fromEdge;
+    return { x: aside * width, y: rootShare * (1 - heightAbove(square, point) / rootLength) * height };
   };
 };
 

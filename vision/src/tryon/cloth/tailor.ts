@@ -30,7 +30,7 @@ export type Tailored = Opening & Seams;
 
 /** Where cloth starts to round off. A jacket holds its own shoulders further out, and so many units higher. */
 const ROUNDS_OFF_AT = 0.88;
-const JACKET_SHOULDER = { soft: { place: 0.96, padding: 0.008 }, tailored: { place: 1.1, padding: 0.024 } };
+const JACKET_SHOULDER = { soft: { place: 0.96, padding: 0.008 }, tailored: { place: 1.04, padding: 0.018 } };
 /** The farthest out that a neckline rests. A sweatshirt's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
@@ -43,7 +43,7 @@ const COLLAR = { height: [0.05, 0.1], flare: [0.035, 0.07], leastOpening: 0.045 
 const MOST_OF_NECK = 0.55;
 /** The peaks of a bodice that does not reach the shoulders: in units above the armpits, and apart against the chest's width. */
 const PEAKS = {
-  straps: { height: [0.1, 0.2], apart: [0.55, 0.72] },
+  straps: { height: [0.1, 0.27], apart: [0.55, 0.72] },
   strapless: { height: [0.08, 0.1], apart: [0.55, 0.92] },
 } satisfies Record<string, Record<string, [number, number]>>;
 /** In units. */
@@ -176,7 +176,11 @@ const wornRoundness = ({
   neckline: { finish, rim, throat, roundness },
 }: Fitting): number => {
   if (neckStyle === "turnDown") return clamp(roundness, ...ROUNDNESS.shirt);
-  if (neckStyle === "vee" || finish === "strapless" || (finish === "collar" && facts.category === "outer"))
+  if (
+    (neckStyle === "vee" && finish === "band") ||
+    finish === "strapless" ||
+    (finish === "collar" && facts.category === "outer")
+  )
     return ROUNDNESS.pointed;
   const scoop = finish === "band" ? clamp(roundness, ...ROUNDNESS.scoop) : ROUNDNESS.crew;
   const depth = distance(middleOf(rim), throat) / widthOf(rim);

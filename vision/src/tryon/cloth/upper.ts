@@ -128,6 +128,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     trunk: addBulk(form.bulk, outline),
     reach,
     isTailored: isTailored(piece),
+    isPatterned: anatomy.isPatterned,
     softness,
     seed,
   };

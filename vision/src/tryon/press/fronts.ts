@@ -1,5 +1,5 @@
-import type { GarmentFacts, Kind } from "@penderie/core";
-import type { UpperAnatomy } from "../../anatomy/anatomy";
+import type { GarmentFacts } from "@penderie/core";
+import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
@@ -18,8 +18,15 @@ const OVERLAP = 0.012;
  * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
  * are drawn together meet at `topButton`.
  */
-const NECKLINE = { any: { deepest: 1.2, topButton: 0.85 }, high: { deepest: 0.62, topButton: 0.42 } };
-const HIGH_NECKED: Kind[] = ["shirt", "polo", "hoodie", "sweatshirt"];
+const HIGH = { deepest: 0.62, topButton: 0.42 };
+const NECKLINE: Record<NeckStyle, typeof HIGH> = {
+  round: { deepest: 2.2, topButton: 0.7 },
+  vee: { deepest: 1.3, topButton: 0.85 },
+  standing: { deepest: 1, topButton: 0.6 },
+  turnDown: HIGH,
+  lapels: { deepest: 1.2, topButton: 0.85 },
+  hood: HIGH,
+};
 
 /** Where the fronts stand apart in a row: how far its middle is from the garment's, and its width. */
 const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset: number; width: number } | null => {
@@ -38,7 +45,7 @@ const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset
  * An unfastened piece hangs open off centre, and shows its lining. This moves the gap to the middle, where the try-on
  * parts an outer, and closes it on a piece that is worn fastened.
  */
-export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category, kind }: GarmentFacts): Torso => {
+export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }: GarmentFacts): Torso => {
   const { neck, armpit, hem } = anatomy;
   const isFastened = category !== "outer";
   const chest = widthOf(armpit);
@@ -52,7 +59,7 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category, k
     ),
     1.5,
   );
-  const { deepest, topButton } = NECKLINE[HIGH_NECKED.includes(kind) ? "high" : "any"];
+  const { deepest, topButton } = NECKLINE[anatomy.neckStyle];
   const belowNeckline = widths.filter((_, row) => heights[row] > lerp(top, underArms, deepest));
   if (anatomy.trousers || (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest)) return torso;
 

@@ -11,11 +11,19 @@ const body = (fill) => `<path d="M50 120L110 100H190L250 120V400H50z" fill="${fi
 
 const pressed = async (
   shapes,
-  { sleeve = "", rungs = null, inside = "", isPatterned = shapes.includes("<pattern"), ...facts } = {},
+  {
+    sleeve = "",
+    rungs = null,
+    inside = "",
+    neckStyle = "round",
+    isPatterned = shapes.includes("<pattern"),
+    ...facts
+  } = {},
 ) => {
   const anatomy = {
     shape: "upper",
     isPatterned,
+    neckStyle,
     neck: span(40, 100),
     throat: { x: 150, y: 110 },
     sleeves: { left: rungs, right: null },
@@ -221,7 +229,7 @@ it("softens the long folds of a piece on a hanger, and keeps a band of a darker 
 
 it("zips up a hoodie that lay open to the chest", async () => {
   const inside = '<path d="M132 100h36L150 195z" fill="#fff"/>';
-  const { anatomy } = await pressed(body("#226"), { inside, kind: "hoodie" });
+  const { anatomy } = await pressed(body("#226"), { inside, neckStyle: "hood" });
   expect(sampleMask(anatomy.insideMask, 150, 160)).toBeLessThan(0.1);
 });
 

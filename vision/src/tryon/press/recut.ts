@@ -12,6 +12,8 @@ import { unwarp } from "./unwarp";
 
 /** The share of a length of spare cloth over which it fades into the next. */
 const JOIN = 0.12;
+/** The share of its width that shows at the top of an arm, and how much less for each width further down. */
+const TAPER = { top: 0.86, perWidth: 0.08 };
 /** As a share of a sleeve's width: shading that is wider than this comes from how it lay. */
 const BLOTCH = 0.1;
 /** In logarithms: what would need more lightening or darkening than this is a trim of another colour. */
@@ -21,7 +23,7 @@ const MARK = 0.12;
 /** As a share of a sleeve's width: how much goes with a mark. */
 const MARK_MARGIN = 0.02;
 /** In logarithms: the most that folds and gloss, which would be seen to repeat, lighten or darken plain cloth. */
-const MOST_SHADED = 0.28;
+const MOST_SHADED = 0.22;
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
@@ -102,19 +104,33 @@ const periodOf = ({ data, width, height }: Raster, join: number): number => {
   return periods[misfits.indexOf(Math.min(...misfits))];
 };
 
-/** Spare cloth, used again as often as it takes, down to the last `cuff` rows of the sleeve's own. */
-export const cutAnew = (own: Raster, spare: Raster, cuff: number): Raster => {
-  const sleeve = copyRaster(own);
-  const [stride, join] = [4 * own.width, Math.floor(JOIN * spare.height)];
+/** Spare cloth, used again as often as it takes to be so long. */
+const repeated = (spare: Raster, height: number): Raster => {
+  const cloth = createRaster({ width: spare.width, height });
+  const [stride, join] = [4 * spare.width, Math.floor(JOIN * spare.height)];
   const period = periodOf(spare, join);
-  for (let row = 0; row < own.height - cuff; row++) {
+  for (let row = 0; row < height; row++) {
     const from = row % period;
     const earlier = row >= period && from < join ? from + period : from;
-    const [fresh, share] = [smoothStep(-1, join, from), smoothStep(cuff, 1.7 * cuff, own.height - row)];
-    for (let at = 0; at < stride; at++) {
-      const level = lerp(spare.data[earlier * stride + at], spare.data[from * stride + at], fresh);
-      sleeve.data[row * stride + at] = lerp(own.data[row * stride + at], level, share);
-    }
+    const fresh = smoothStep(-1, join, from);
+    for (let at = 0; at < stride; at++)
+      cloth.data[row * stride + at] = lerp(spare.data[earlier * stride + at], spare.data[from * stride + at], fresh);
   }
-  return sleeve;
+  return cloth;
+};
+
+/** A sleeve of spare cloth, down to the last `cuff` rows of its own. Where an arm is thinner it takes less, so that a print keeps its shape. */
+export const cutAnew = (own: Raster, spare: Raster, cuff: number): Raster => {
+  const { width, height } = own;
+  const sleeve = unwarp(
+    repeated(spare, height),
+    (u, v) => ({ x: width * lerp(0.5, u, TAPER.top - (TAPER.perWidth * v * height) / width), y: v * height }),
+    own,
+  );
+  return {
+    ...sleeve,
+    data: sleeve.data.map((level, at) =>
+      lerp(own.data[at], level, smoothStep(cuff, 1.7 * cuff, height - at / (4 * width))),
+    ),
+  };
 };

@@ -20,8 +20,10 @@ const CUFF = { short: 0.08, long: 0.18 };
 const HIGHEST_CAP = 0.66;
 /** A pattern that is stretched by the first factor is seen to be larger than on the body, and by the second is a smear. */
 const STRETCH = [1.5, 2.4] as const;
+/** How many times further plain cloth stretches unseen. */
+const PLAIN_GIVE = 1.6;
 /** In logarithms: from a sleeve with a little deeper shadows than the body to one that is all folds. */
-const CRUMPLED = [0.15, 0.5] as const;
+const CRUMPLED = [0.28, 0.6] as const;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** How many times as much is given up of a scrap. */
@@ -92,7 +94,7 @@ export const spreadSleeves = (
     const cloth = cutSpare(pictures.body, spare, pattern, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
     const need = Math.max(
-      smoothStep(...STRETCH, stretch),
+      smoothStep(...STRETCH, anatomy.isPatterned ? stretch : stretch / PLAIN_GIVE),
       smoothStep(...CRUMPLED, spare.calmer),
       // A pattern shows every twist of a sleeve, however well it lay.
       anatomy.isPatterned ? 0.4 : 0,
