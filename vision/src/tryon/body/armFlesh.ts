@@ -27,7 +27,7 @@ const PITCH: Profile = [
   [1, -0.1],
 ];
 /** Makes up for the sheen, which pales a thin limb more than a thick one. */
-const TAN: Rgb = [1.01, 0.985, 0.95];
+const TAN: Rgb = [1.01, 0.988, 0.97];
 /** The share of its light that an arm loses to the trunk, at its inner edge. */
 const BY_TRUNK = { armpit: 0.22, wrist: 0.06 };
 const EDGE_SHADE = 0.08;

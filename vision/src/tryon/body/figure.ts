@@ -36,7 +36,7 @@ export type PosedArm = Limb & {
 };
 
 export type Arm = PosedArm & {
-  /** Where it lies in the photo, if it is bare and in full sight there. Its shading goes with it when it is moved. */
+  /** Where an arm that was moved lay, if it was bare and in full sight there. It takes its shading along. */
   asPhotographed: PosedArm | null;
   /** Its hand goes into a pocket if the new clothes have one. */
   seeksPocket: boolean;

@@ -43,7 +43,7 @@ const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Real skin that starts further down the arm than this would be a mere patch between painted stretches. */
 const WORTH_TWO_JOINS = 0.36;
 /** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
-const [SLACK, SLEEVE_TRUST] = [0.97, 0.5];
+const [SLACK, SLEEVE_TRUST] = [0.97, 0.4];
 /** In units from the hip joint. */
 const BY_THE_HIP = 0.42;
 
@@ -80,8 +80,8 @@ const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boole
   };
 };
 
-const isInFullSight = ({ arm, carriage }: Traced): boolean =>
-  arm.realUntil === REAL_UNTIL.bareArm && carriage !== "raised" && carriage !== "awkward";
+const takesItsShading = ({ arm, carriage, stays }: Traced): boolean =>
+  !stays && arm.realUntil === REAL_UNTIL.bareArm && carriage !== "raised" && carriage !== "awkward";
 
 const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Traced>): Point[] => {
   const { pose, parts, unit } = person;
@@ -93,8 +93,8 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
   const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.14 * usual));
   if (!traced[side].hangs) return atEase;
-  // A sleeve says which way the arm in it hung, but bows it. Arms that are held well away keep their own line.
-  const away = smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);
+  // A sleeve says which way the arm in it hung, but bows it. Arms held well away, and not by a coat, keep their line.
+  const away = isInJacket ? 0 : smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);
   return [pose.elbow[side], pose.wrist[side]].map(({ x, y }, at) => ({
     x: lerp(atEase[at].x, x, lerp(SLEEVE_TRUST, 1, away)),
     y: lerp(atEase[at].y, y, away),
@@ -106,11 +106,14 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const radii = radiiOf(ARM_RADII, (t) => person.unit * lerp(trunk.build, 1, 0.5 * t));
   const carriages = bothSides((side) => carriageOf(person, side, trunk));
   const isHandKept = chooseHands(person, carriages, wholeness);
+  const wasInPocket = bothSides(
+    (side) => !isHandKept[side] && isInPocket(person, side, carriages[side], wholeness[side]),
+  );
   const traced = bothSides((side): Traced => {
     const carriage = carriages[side];
     const arm = traceArm(person, side, carriage === "raised" ? flexed(radii) : radii, isHandKept[side]);
     const hangs = carriage === "hanging" && isSeen(person, side) && !isHeldOut(person, side);
-    return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0) };
+    return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0 && !wasInPocket[side]) };
   });
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.2);
   const poseAnew = (side: Side): PosedArm => ({
@@ -120,9 +123,6 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
     realUntil: REAL_UNTIL.painted,
     isHandPainted: true,
   });
-  const wasInPocket = bothSides(
-    (side) => !isHandKept[side] && isInPocket(person, side, carriages[side], wholeness[side]),
-  );
   // Two arms that both hang look like a soldier's, so one that lost its pose by the hip looks for a pocket too.
   const { pose, unit } = person;
   const isIdle = (side: Side): boolean =>
@@ -130,7 +130,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   const idle = wasInPocket.left || wasInPocket.right ? null : SIDES.find(isIdle);
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
-    asPhotographed: isInFullSight(traced[side]) ? traced[side].arm : null,
+    asPhotographed: takesItsShading(traced[side]) ? traced[side].arm : null,
     seeksPocket: wasInPocket[side] || side === idle,
   }));
 };

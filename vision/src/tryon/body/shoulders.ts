@@ -29,7 +29,7 @@ const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;
 /** The medians of people in street photos who wear no jacket. */
-const SHOULDERS = { width: 0.6, brawny: 0.76, belowEars: 0.41 };
+const SHOULDERS = { width: 0.6, brawny: 0.7, belowEars: 0.41 };
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 

@@ -1,11 +1,10 @@
 import type { Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
+import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
-import { blendColours } from "../../image/colour";
 import { distanceOutside, shrink } from "../../image/distance";
 import { createMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
@@ -21,7 +20,7 @@ import { legFlesh } from "./legFlesh";
 import type { Lighting } from "./lighting";
 import { skinColour } from "./skinColour";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { passesFor, tonesOf } from "./skinTone";
+import { passesFor, type Tone, tonesOf } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -55,22 +54,15 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-/** The modelled hand. From the colour that its arm ends in, it leans toward that of its twin if that is real. */
-const tintHand = (arms: Sides<Arm>, side: Side, skins: Sides<Raster>, lighting: Lighting): Raster => {
-  const view = restsOnHip(arms[side], side) ? "handResting" : side === "left" ? "handCurled" : "handLoose";
-  const [fleshAt, twin] = [handFlesh(view, side), otherSide(side)];
-  const toneAt = (skin: Raster, t: number): Rgb =>
-    colourAt(skin, { x: skin.width / 2, y: (t / ARM_REACH) * skin.height });
-  const [atWrist, real] = [toneAt(skins[side], 0.96), toneAt(skins[twin], 1.05)];
-  const likeness = arms[twin].isHandPainted
-    ? 0
-    : 0.65 * smoothStep(0.6, 0.85, luminance(...real) / luminance(...atWrist));
+/** The modelled hand, in the colour that its arm ends in. */
+const tintHand = (arm: Arm, side: Side, skin: Raster, lighting: Lighting): Raster => {
+  const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
+  const tone = colourAt(skin, { x: skin.width / 2, y: (0.96 / ARM_REACH) * skin.height });
   const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {
     const at = pixelCentre(hand, index);
     const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
     if (!flesh.exposure) continue;
-    const tone = blendColours(atWrist, real, likeness * smoothStep(0.1, 0.45, at.y / hand.height));
     hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
   }
   return hand;
@@ -123,17 +115,18 @@ export const paintSkin = (
 
   const paint = (
     part: keyof typeof CARRY,
+    toneAt: Tone,
     patch: Patch,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
     shadedAs?: Patch,
   ): Raster => {
-    const [size, toneAt] = [part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS, tones[part]];
+    const size = part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS;
     const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const [at, seenAt] = [patch(u, v), (shadedAs ?? patch)(u, v)];
-      const colour = skinColour(toneAt(at), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
+      const colour = skinColour(toneAt(at, v), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
       const shown = colourAt(view, seenAt);
       painted.data.set([...colour, 255], index * 4);
       const taken = shadedAs && clamp((luminance(...shown) / luminance(...colour)) ** 0.7, ...MOVES);
@@ -161,8 +154,8 @@ export const paintSkin = (
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
-    const moved = (arm.seeksPocket || !arm.realUntil) && arm.asPhotographed;
-    const seenArm = moved || arm;
+    const moved = arm.asPhotographed;
+    const seenArm = moved ?? arm;
     const real = where(armSkin, (x, y) => realArmShare(seenArm, placeOn(seenArm, { x, y }).t));
     const flesh = armFlesh(figure, side, lighting, seen[0]);
     const fleshAt = (u: number, v: number, at: Point): Flesh => {
@@ -172,6 +165,7 @@ export const paintSkin = (
     };
     return paint(
       "arm",
+      tones.arms[side],
       unrolled(bareArm(figure, side)),
       real,
       fleshAt,
@@ -185,7 +179,7 @@ export const paintSkin = (
   );
   return {
     arms,
-    hands: bothSides((side) => tintHand(figure.arms, side, arms, lighting)),
+    hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),
     legs: bothSides((side) => {
       const leg = figure.legs[side];
       const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
@@ -195,8 +189,8 @@ export const paintSkin = (
         const [x, t] = [offCentre(u) * outward(side), v * LEG_REACH];
         return withHair(flesh(x, t), figure.brawn ** 2, x, t);
       };
-      return paint("leg", patch, real, fleshAt, showsOnlyAnkle(leg) ? patch : undefined);
+      return paint("leg", tones.leg, patch, real, fleshAt, showsOnlyAnkle(leg) ? patch : undefined);
     }),
-    trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
+    trunk: paint("trunk", tones.trunk, patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
   };
 };
