@@ -3,13 +3,17 @@ import { bothSides, type Covers, DOWN, otherSide, outward, type Point, type Side
 import { clamp, evenly, lerp, mean, offCentre } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
 import { boundsOf, isInside, sampleMask } from "../../image/mask";
+import type { Instep } from "./figure";
 import type { Framed } from "./frame";
 
-/** `instep` is a line inside the foot or shoe, where a painted leg can end unseen. A hidden foot has none. */
-export type Footing = { ankle: Point; instep: Span | null };
+export type Footing = { ankle: Point; instep: Instep | null };
 
 /** In units: an ankle's radius, its height over the toe, and how far beside and below the pose's a foot is looked for. */
 const [RADIUS, HEIGHT, ASTRAY, DEEPEST] = [0.058, 0.3, 0.22, 0.45];
+/** In units: the height of an ankle over the sole of a foot that is seen from the side. */
+const SIDE_ON = 0.22;
+/** In units: the widest shoe that a narrow hem goes over. */
+const NARROW_HEM = 0.21;
 /** In units: how far a painted leg runs on into its foot, and the most that it widens to. */
 const INSTEP = { overlap: 0.1, radius: 0.095 };
 /** In units of depth: the cost of each unit astray from the pose, of two ankles' overlap, of no leg above, and of an opening with no ankle. */
@@ -54,17 +58,19 @@ const openingsOf = (isFoot: Covers, { pose, parts, unit }: Framed): number[] => 
 };
 
 /** The highest part of a shoe that is turned aside is its tongue, but the leg stands over its heel. */
-const overHeel = (place: Point, toe: Point, isFoot: Covers, { parts, unit }: Framed): Point => {
+const overHeel = (place: Point, toe: Point, toTwin: number, isFoot: Covers, { parts, unit }: Framed): Point => {
   const depth = depthOfFoot(place, isFoot, unit);
   const isUnderHem = depth > 0 && isInside(parts.shoes)(place.x, place.y + depth + 2);
   if (!isUnderHem || Math.abs(place.x - toe.x) < 1.5 * RADIUS * unit) return place;
   const back = { x: Math.sign(place.x - toe.x), y: 0 };
   const heel = Math.max(...evenly(5, (t) => march(step(place, DOWN, depth + 0.12 * t * unit), back, unit, isFoot)));
-  return step(place, back, clamp(heel - 1.3 * RADIUS * unit, 0, 0.8 * RADIUS * unit));
+  // Heels that touch are one shape, of which each has half.
+  const own = back.x * toTwin > 0 ? Math.min(heel, Math.abs(toTwin) / 2) : heel;
+  return step(place, back, clamp(own - 1.3 * RADIUS * unit, 0, 0.8 * RADIUS * unit));
 };
 
 /** Under a long hem or tights, the pose only guesses how high an ankle is. */
-const lowerOntoFoot = (ankle: Point, isFoot: Covers, unit: number): Footing => {
+const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): Footing => {
   const { x, y } = ankle;
   const depth = depthOfFoot(ankle, isFoot, unit);
   if (depth >= DEEPEST * unit) return { ankle: { x, y }, instep: null };
@@ -77,13 +83,20 @@ const lowerOntoFoot = (ankle: Point, isFoot: Covers, unit: number): Footing => {
   const inFoot = { x, y: y + depth + Math.min(INSTEP.overlap * unit, shown / 2) };
   // A foot that is turned aside is lower at the ankle, and shows that by its length.
   const reaches = bothSides((side) => march(inFoot, { x: outward(side), y: 0 }, HEIGHT * unit, isFoot));
-  const hidden = HEIGHT * unit - Math.max(shown, reaches.left, reaches.right);
+  const hidden = Math.max(HEIGHT * unit - Math.max(shown, reaches.left, reaches.right), SIDE_ON * unit - shown);
+  const instep = bothSides((side) => ({
+    x: x + outward(side) * clamp(reaches[side] - 2, 0.9 * RADIUS * unit, INSTEP.radius * unit),
+    y: inFoot.y,
+  }));
+  const reachAt = (side: Side, level: number): number => {
+    const limit = outward(side) * toTwin > 0 ? Math.max(Math.abs(toTwin) / 2, RADIUS * unit) : unit;
+    return march({ x, y: level }, { x: outward(side), y: 0 }, limit, isFoot);
+  };
+  const fitsInHem = (_: number, level: number): boolean =>
+    reachAt("left", level) + reachAt("right", level) < NARROW_HEM * unit;
   return {
     ankle: { x, y: depth ? y + Math.max(-0.05 * unit, depth - Math.max(0.02 * unit, hidden)) : y },
-    instep: bothSides((side) => ({
-      x: x + outward(side) * clamp(reaches[side] - 2, 0.9 * RADIUS * unit, INSTEP.radius * unit),
-      y: inFoot.y,
-    })),
+    instep: { ...instep, stopsHem: y + march(ankle, DOWN, DEEPEST * unit, fitsInHem) },
   };
 };
 
@@ -115,7 +128,10 @@ export const settleAnkles = (person: Framed): Sides<Footing> => {
   const best = places.left
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
-  const feet = bothSides((side) => lowerOntoFoot(overHeel(best[side], pose.toe[side], isFoot, person), isFoot, unit));
+  const feet = bothSides((side) => {
+    const toTwin = best[otherSide(side)].x - best[side].x;
+    return lowerOntoFoot(overHeel(best[side], pose.toe[side], toTwin, isFoot, person), toTwin, isFoot, unit);
+  });
   // The pose only guesses at hidden feet, which are safest side by side.
   if (!feet.left.instep && !feet.right.instep) {
     const ankles = standAtEase(person, pose.ankle);

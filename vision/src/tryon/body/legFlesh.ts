@@ -1,6 +1,6 @@
 import { noise } from "../../geometry/noise";
 import { pathAt } from "../../geometry/path";
-import { otherSide, outward, type Side } from "../../geometry/point";
+import { add, otherSide, outward, scale, type Side } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { luminance, type Rgb } from "../../image/raster";
@@ -22,6 +22,15 @@ const SWELLS = Object.values<Swell>({
   calf: [-0.7, 0.67, 0.35, 0.07, 0.13],
   overInstep: [0, 0.995, 0.9, 0.03, -0.1],
 });
+/** What stands out further on a brawny leg. */
+const MUSCLES = Object.values<Swell>({
+  overKnee: [-0.4, 0.4, 0.4, 0.05, 0.1],
+  outerThigh: [0.5, 0.32, 0.4, 0.09, 0.08],
+  hollow: [0.15, 0.445, 0.4, 0.022, -0.05],
+  calf: [-0.65, 0.67, 0.35, 0.06, 0.1],
+  underCalf: [-0.55, 0.78, 0.3, 0.04, -0.06],
+  besideShin: [0.4, 0.68, 0.28, 0.1, 0.06],
+});
 /** How far the front of a leg faces down: the shin stands back from the knee. */
 const PITCH: Profile = [
   [0.35, -0.04],
@@ -38,7 +47,7 @@ const TURN = 0.3;
 
 /** `x` runs from the leg's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const legFlesh = (figure: Figure, side: Side, { hardness }: Lighting): ((x: number, t: number) => Flesh) => {
-  const { legs, pose, unit } = figure;
+  const { legs, pose, unit, brawn } = figure;
   const [leg, twin, swatch] = [legs[side], legs[otherSide(side)], learnedSwatch("leg")];
   const [seed, ankle] = [pose.knee[side].x, pathAt(leg.axis, 1)];
   const turn = leg.instep ? outward(side) * clamp((pose.toe[side].x - ankle.x) / unit, -TURN, TURN) : 0;
@@ -52,16 +61,17 @@ export const legFlesh = (figure: Figure, side: Side, { hardness }: Lighting): ((
     const down = t + onKnee * KNEE_WANDER.t * noise(1.9 * x - seed, 21 * t);
     const average = swatch((across + 1) / 2, down) as Rgb;
     const level = luminance(...average);
-    const slope = slopeOf(SWELLS, across, down);
+    const slope = add(slopeOf(SWELLS, across, down), scale(slopeOf(MUSCLES, across, down), lerp(0.3, 1.2, brawn)));
     const uneven =
       lerp(0.035, 0.06, hardness) * noise(0.7 * x + seed, 5 * t) +
+      0.02 * noise(4.5 * x + seed, 45 * t) +
       0.035 * onKnee * noise(2.4 * x, 75 * t + 3 * x * x + seed);
     const shade = SHADE.byTwin * seriesAt(closeness, t) * smoothStep(0, -1.1, x) + further * smoothStep(0.45, 0.6, t);
     return {
       faceX: outward(side) * clamp(0.88 * (x * lerp(0.68, 0.96, x * x) + slope.x), -0.86, 0.86),
       faceY: profileAt(PITCH, t) + slope.y,
       exposure: (1.05 + uneven - shade - SHADE.edge * x ** 4) * level ** (level < 1 ? 1.1 : 0.8),
-      tint: average.map((share) => lerp(1, share / level, 0.6 + 0.3 * onKnee)) as Rgb,
+      tint: average.map((share) => lerp(1, share / level, 0.3)) as Rgb,
     };
   };
 };

@@ -39,9 +39,9 @@ const LEG_BOW: Profile = [
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
 /** Against the thigh that usually goes with such a calf. */
-const LEAST_THIGH = 0.9;
+const LEAST_THIGH = 0.94;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
-const CALVES = { inWideTrousers: 1.12, unseen: 1.02 };
+const CALVES = { inWideTrousers: 1.12, unseen: 1.02, slimmest: 0.93 };
 
 /** The middle of a bare shin or a boot's shaft, from the ankle up for as far as it shows. */
 const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[] => {
@@ -89,7 +89,10 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
 const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing): Limb => {
   const { parts, unit } = person;
   // Hips that are turned look narrow, and the thighs then overlap rather than being thin.
-  const thigh = Math.max(widthOf(hips) / 4 / profileAt(LEG_RADII, 0), LEAST_THIGH * calfFullness(person) * unit);
+  const thigh = Math.max(
+    widthOf(hips) / 4 / profileAt(LEG_RADII, 0),
+    LEAST_THIGH * Math.max(calfFullness(person), CALVES.slimmest) * unit,
+  );
   const root = between(
     hips[side],
     middleOf(hips),

@@ -23,6 +23,7 @@ const arm = (way) => ({
 const HOURGLASS = [[255, 75], [355, 60], [450, 82], [850, 50]];
 const figure = {
   unit: 250,
+  pose: { ankle: span(40, 850) },
   levels: { shoulder: 200, armpit: 255, waist: 355, hip: 450, crotch: 495, knee: 650, ankle: 850 },
   neck: { top: span(24, 125), base: span(27, 158) },
   shoulderTip: span(88, 182),

@@ -6,7 +6,7 @@ import type { Relief } from "./creases";
 import { skirtFolds } from "./folds";
 
 /** How many times deeper the flutes of a full skirt are at its hem, which they scallop. */
-const AT_HEM = 1.8;
+const AT_HEM = 1.5;
 /** Below the hips, even a straight skirt has this much cloth to spare for flutes. */
 const LEAST_FULLNESS = 0.21;
 /** The shares of its light that a narrow skirt loses between the thighs, at the groin, on the further thigh and at its sides. */
@@ -21,7 +21,7 @@ const fluting = (fullness: number): number => smoothStep(0.05, 0.45, fullness);
 export const skirtRelief = ({ unit, levels }: Figure, { band, hem, fullness }: Skirt, seed: number): Relief => {
   const folds = skirtFolds((hem - band) / unit, Math.max(fullness, LEAST_FULLNESS), seed);
   return byRow((y) => {
-    const depth = unit * lerp(1, AT_HEM, lerp(0.5, 1, fluting(fullness)) * smoothStep(levels.hip, hem, y));
+    const depth = unit * lerp(1, AT_HEM, lerp(0.8, 1, fluting(fullness)) * smoothStep(levels.hip, hem, y));
     return (x) => depth * folds(x, (y - band) / unit);
   });
 };

@@ -11,6 +11,8 @@ const DROP = [0.035, 0.13] as const;
 const ARCH = [0.04, 0.06] as const;
 /** In units: the least of the foot that a hem leaves in sight. */
 const CLEARANCE = 0.17;
+/** In units: how far a hem laps over a shoe that stops it. */
+const OVERLAP = 0.025;
 /** The folds of a leg that rests on its foot: their height in units, and the shares of the leg that each takes and that all do. */
 const STACK = { height: [0.011, 0.003], each: 0.058, all: 0.2 } as const;
 
@@ -21,13 +23,15 @@ type Hem = { end: number; width: number; isCuffed: boolean };
 export type Break = { drop: Field; stack: Relief };
 
 /** A hem rests on the instep, and the wider it is, the further it drops beside and behind the foot. */
-const dropOf = ({ legs, pose, unit }: Figure, side: Side, { width }: Hem): Field => {
+const dropOf = ({ legs, pose, unit }: Figure, side: Side, { end, width, isCuffed }: Hem): Field => {
   const toToe = subtract(pose.toe[side], pathAt(legs[side].axis, 1));
   const [turn, height] = legs[side].instep
     ? [clamp(toToe.x / (0.3 * unit), -1, 1), toToe.y / unit]
     : [0.5 * outward(side), 0.3];
-  const drop = lerp(DROP[0], clamp(height - CLEARANCE, ...DROP), width) * unit;
-  const rest = Math.min(drop, lerp(...ARCH, width) * unit);
+  const stop = Math.max(legs[side].instep?.stopsHem ?? Infinity, pathAt(legs[side].axis, 1).y) + OVERLAP * unit;
+  const ifNarrow = Math.min(isCuffed ? 0 : DROP[0] * unit, stop - pathAt(legs[side].axis, end).y);
+  const drop = lerp(ifNarrow, clamp(height - CLEARANCE, ...DROP) * unit, isCuffed ? 0 : width);
+  const rest = isCuffed ? 0 : clamp(drop, OVERLAP * unit, lerp(...ARCH, width) * unit);
   return (u, v) => drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.36) * v ** 12;
 };
 
@@ -44,6 +48,6 @@ const stackOf =
 
 /** How a trouser leg that reaches its foot lies on it. */
 export const breakOverFoot = (figure: Figure, side: Side, hem: Hem): Break => ({
-  drop: hem.end > 1 && !hem.isCuffed ? dropOf(figure, side, hem) : () => 0,
+  drop: hem.end > 1 ? dropOf(figure, side, hem) : () => 0,
   stack: hem.end > 1 || hem.isCuffed ? stackOf(hem, figure.pose.ankle[side].x) : () => 0,
 });

@@ -73,7 +73,7 @@ const hangTube = (
       const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE.low * unit);
       // Only near the hem does it show where the leg really is.
       const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge]), smoothStep(end - 0.4, end - 0.15, t));
-      const shaft = leg.instep ? Number(leg.shodFrom < 1) * reachOf(leg.instep[edge]) : OVER_A_SHOE.unseen * unit;
+      const shaft = leg.instep ? reachOf(leg.instep[edge]) : OVER_A_SHOE.unseen * unit;
       const shoe = shaft * smoothStep(0.55, 1.1, t);
       // Two legs of cloth press against each other, rather than one hiding the other.
       const toTwin = reachOf(pathAt(twin.axis, t));

@@ -12,6 +12,7 @@ import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
+import { relightAnkles } from "./ankleLight";
 import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
 import { paintSwatch } from "./swatch";
 
@@ -21,13 +22,13 @@ const FOOT_EDGE = 0.011;
 const ANKLE_FLARE = 0.6;
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
 /** Cloth keeps the sky from the skin under it, which loses these shares of each channel, fading over `reach` units. */
-const UNDER_HEM = { loss: [0.28, 0.36, 0.4, 0], reach: 0.36 };
+const UNDER_HEM = { loss: [0.2, 0.25, 0.27, 0], reach: 0.36 };
 /** Of that loss, the share that is the hem's own shadow. It ends this many units down, over these many in soft and in hard light. */
-const CAST = { share: 0.5, depth: 0.07, edge: [0.075, 0.02] } as const;
+const CAST = { share: 0.4, depth: 0.055, edge: [0.09, 0.045] } as const;
 
 const shadeUnder = (hem: number, layer: Layer, { figure, zoom, lighting }: Scene): Layer => {
   const { data, width, height, top } = layer;
-  const edge = lerp(...CAST.edge, lighting.hardness);
+  const edge = lerp(...CAST.edge, lighting.sun);
   // An instep slopes out from under a hem into the light.
   const overhang = CAST.share * smoothStep(1, 0.85, legShareAt(figure.levels, hem));
   for (let y = 0; y < height; y++) {
@@ -104,7 +105,7 @@ export const legSkin = (
     const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
     return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
   });
-  const stack = [further, nearer, lift(real, scene)].map((layer) => ({
+  const stack = [further, nearer, relightAnkles(lift(real, scene), hems, scene)].map((layer) => ({
     layer: shadeUnder(hem, layer, scene),
     shadow: layer === nearer ? NEARER_SHADOW : undefined,
   }));

@@ -13,7 +13,7 @@ import { fadeLayer } from "../../draw/layer";
 import { lift } from "../../draw/lift";
 import { drawPanel, type Panel } from "../../draw/panel";
 import type { Scene } from "../../scene";
-import { keepOwnShoes } from "../../wearer/ownClothes";
+import { keepOwnShoes } from "../../wearer/ownShoes";
 import { centimetreOf, type Outcome } from "../prop";
 import { behindNearerLeg, shadeAnkle, shinAt } from "./shin";
 

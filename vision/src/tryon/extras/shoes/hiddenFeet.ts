@@ -1,14 +1,26 @@
 import { pathAt } from "../../../geometry/path";
-import { bothSides, otherSide, type Point, type Side, type Sides, SIDES } from "../../../geometry/point";
-import { smoothStep } from "../../../geometry/scalar";
+import {
+  between,
+  bothSides,
+  distance,
+  DOWN,
+  otherSide,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+  step,
+} from "../../../geometry/point";
+import { evenly, lerp, mean, offCentre, quantile, smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, rowsOf, unionOf, where } from "../../../image/area";
 import { grow } from "../../../image/distance";
-import { areaOf, boundsOf } from "../../../image/mask";
+import { areaOf, boundsOf, isInside } from "../../../image/mask";
 import { keepRegions } from "../../../image/regions";
+import { isSkinOrShoe } from "../../body/ankles";
 import { fadeLayer, type Layer, opacityAt } from "../../draw/layer";
 import { lift } from "../../draw/lift";
 import { drawPanel } from "../../draw/panel";
-import type { Scene } from "../../scene";
+import type { Scene, Stage } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
 import { completeOwnShoes } from "./collars";
 import { wearPlainBoots } from "./plainBoots";
@@ -18,6 +30,23 @@ import { behindNearerLeg } from "./shin";
 const IN_SIGHT = { least: 35, whole: 110 };
 /** In centimetres across the picture. */
 const TURNED_ASIDE = 20;
+/** In centimetres from the ankle toward the toe or the floor: an old hem that hid any more hid the heel too. */
+const BURIED = 7;
+/** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
+const AS_ONE = { ankles: 0.12, feet: 0.255 };
+
+/** Whether a leg that has to be painted would end behind the other, with no foot to show for it. */
+export const showsOneFoot = ({ figure: { legs, unit }, parts }: Pick<Stage, "figure" | "parts">): boolean => {
+  const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 1));
+  if (Math.abs(left.x - right.x) > AS_ONE.ankles * unit || SIDES.every((side) => legs[side].realFrom < 0.95))
+    return false;
+  const isFoot = isSkinOrShoe(parts);
+  const widths = evenly(12, (v) => {
+    const y = Math.max(left.y, right.y) + lerp(-0.1, 0.3, v) * unit;
+    return 2 * mean(evenly(400, (u) => Number(isFoot(left.x + offCentre(u) * unit, y))));
+  });
+  return quantile(widths, 0.75) < AS_ONE.feet;
+};
 
 const anklesOf = (side: Side, { figure }: Scene): Point[] =>
   [side, otherSide(side)].map((each) => pathAt(figure.legs[each].axis, 1));
@@ -53,8 +82,22 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
   return fadeLayer(mirrored, (x, y) => 1 - opacityAt(raster, { x, y }));
 };
 
+/** A bare leg would end as a peg in what is left of such a shoe. */
+const isBuried = (side: Side, scene: Scene): boolean => {
+  const { figure, parts } = scene;
+  const [ankle, toe] = [pathAt(figure.legs[side].axis, 1), figure.pose.toe[side]];
+  const isCloth = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isSkinOrShoe(parts)(x, y);
+  const coveredTo = (end: Point): number =>
+    distance(ankle, end) * mean(evenly(20, (t) => Number(isCloth(between(ankle, end, t)))));
+  const most = BURIED * centimetreOf(scene);
+  return (
+    figure.legs[side].instep !== null && [toe, step(ankle, DOWN, 1.08 * most)].some((end) => coveredTo(end) > most)
+  );
+};
+
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain boots on both. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
+  if (hem < scene.figure.levels.ankle && SIDES.some((side) => isBuried(side, scene))) return wearPlainBoots(scene);
   const feet = feetOf(scene);
   const shown = bothSides((side) =>
     scene.figure.legs[side].instep ? areaOf(feet[side]) / centimetreOf(scene) ** 2 : 0,

@@ -77,7 +77,7 @@ describe("shoes", () => {
 
   it("that are boots do not stick out beside long trousers", async () => {
     const hem = scene.figure.levels.ankle + 0.06 * scene.figure.unit;
-    const boots = await lined("boots", [[10, 30]], "front");
+    const boots = await lined("boots", [], "front");
     const looks = await Promise.all(
       [DRESS, { category: "bottom", hem }].map((worn) => putOnExtras([boots], [worn], scene)),
     );

@@ -1,0 +1,70 @@
+import { clipBox, padBox } from "../../geometry/box";
+import { marchTo, nearestOnSegment, pathAt } from "../../geometry/path";
+import { bothSides, direction, DOWN, type Point, type Side, SIDES, UP } from "../../geometry/point";
+import { clamp } from "../../geometry/scalar";
+import { type Area, boxOf, firm, unionOf, where, without } from "../../image/area";
+import { boundsOf, isInside } from "../../image/mask";
+import { bootTop, type Figure, legShareAt, placeOn } from "../body/figure";
+import type { Scene } from "../scene";
+import { UNDERLAP } from "./oldHems";
+
+/** Shares of the leg's length: a tall boot starts above the first, and a low shoe below the second. */
+const [TALL_BOOT, LOW_SHOE] = [0.88, 0.97];
+/** In units. */
+const [WIDEST_GAP, FOOT_RADIUS] = [0.19, 0.12];
+/** A hem presses a boot in to this radius in units at the ankle. It widens by `flare` for each step down. */
+const UNDER_HEM = { radius: 0.055, flare: 0.7 };
+
+/** Tights between straps, or a buckle that was misread, would otherwise leave a foot in two pieces. */
+const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], unit: number): Area => {
+  const [reach, isShoe] = [WIDEST_GAP * unit, isInside(shoes)];
+  // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.
+  const box = clipBox(padBox(boundsOf(shoes) ?? boxOf(shoes), 1), shoes);
+  const gaps = where({ ...whole, box }, (x, y, index) => {
+    if (skin.data[index] > 0.3 || shoes.data[index] > 0.75) return 0;
+    const [above, below] = [UP, DOWN].map((way) => marchTo({ x, y }, way, reach, isShoe));
+    return Number(above + below < reach);
+  });
+  return unionOf(firm(shoes), without(firm(gaps), firm(shoes)));
+};
+
+/** A lifted foot can lie above the hem, and nearer to the other shin than to its own. */
+const isOnFoot = (point: Point, { pose, unit }: Figure): boolean =>
+  SIDES.some((side) => {
+    const { t, gap } = nearestOnSegment(point, pose.ankle[side], pose.toe[side]);
+    return t > 0 && gap < FOOT_RADIUS * unit;
+  });
+
+/** Straps and wide shafts would stand out beside a long hem. A lifted foot's heel does so rightly. */
+const pressedIn = ({ x, y }: Point, side: Side, { legs, pose, levels, unit }: Figure): number => {
+  const { axis, shodFrom } = legs[side];
+  const ankle = pathAt(axis, 1);
+  if (shodFrom > LOW_SHOE || ankle.y < levels.ankle - 0.04 * unit) return 1;
+  const toToe = Math.sign(x - ankle.x) * direction(ankle, pose.toe[side]).x;
+  return clamp(
+    UNDER_HEM.radius * unit +
+      (UNDER_HEM.flare + 1.5 * Math.max(0, toToe)) * Math.max(0, y - ankle.y) -
+      Math.abs(x - ankle.x),
+  );
+};
+
+/** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
+export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
+  const { legs, levels, unit } = figure;
+  const cut = bootTop(figure);
+  const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
+  const top = Math.min(hem, levels.ankle + 0.05 * unit) - UNDERLAP * unit;
+  const liftedSkin = where({ ...parts.skin, box: parts.shoes.box }, (x, y) =>
+    Number(y < top && isOnFoot({ x, y }, figure)),
+  );
+  return where(unionOf(withoutGaps(parts, unit), firm(liftedSkin)), (x, y) => {
+    const isInHem = hem > levels.ankle && y < hem + UNDERLAP * unit;
+    const pressed = isInHem ? Math.max(...SIDES.map((each) => pressedIn({ x, y }, each, figure))) : 1;
+    if (isOnFoot({ x, y }, figure)) return pressed;
+    const places = bothSides((side) => placeOn(legs[side], { x, y }));
+    const side = places.left.gap < places.right.gap ? "left" : "right";
+    const { t, gap } = places[side];
+    if (y < top && t < Math.min(1, legShareAt(levels, top))) return 0;
+    return isCut ? clamp((t - cut - 0.008 + 0.8 * (gap / unit) ** 2) * unit) * pressed : pressed;
+  });
+};
