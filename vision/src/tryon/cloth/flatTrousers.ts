@@ -104,6 +104,6 @@ export const flatTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: T
   const isCuffed =
     facts.kind === "joggers"
       ? widthAt(1) < CUFFED.joggers * calf
-      : facts.kind !== "jeans" && widthAt(1) < CUFFED.others * calf && calf > ROOMY_CALF * thigh;
-  return { waist: widthOf(waist), thigh, isCuffed: isCuffed && length > rise, rise, length, widthAt, halves };
+      : facts.kind === "trousers" && widthAt(1) < CUFFED.others * calf && calf > ROOMY_CALF * thigh;
+  return { waist: widthOf(waist), thigh, isCuffed, rise, length, widthAt, halves };
 };

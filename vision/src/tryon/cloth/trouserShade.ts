@@ -7,7 +7,9 @@ const CREASE = { near: { depth: 0.3, reach: 0.035 }, far: { depth: 0.66, reach: 
 /** In units: legs that are further apart do not shade each other. */
 const OUT_OF_REACH = 0.05;
 /** The light on a leg that crosses behind the other. */
-const BEHIND = 0.72;
+const BEHIND = 0.62;
+/** The edge of a leg that crosses in front gains this much light, or dark cloth would show no edge at all. */
+const RIM = 0.4;
 
 type Row = Record<keyof typeof CREASE, Span>;
 
@@ -21,13 +23,16 @@ export const lightAcross = (
   parted: number,
   unit: number,
 ): ((x: number) => number) => {
-  const { depth, reach } = CREASE[leg];
+  const hidden = (Math.min(near.right.x, far.right.x) - Math.max(near.left.x, far.left.x)) / widthOf(far);
+  const { reach } = CREASE[leg];
+  const [open, depth] =
+    leg === "near"
+      ? [1, lerp(CREASE.near.depth, -RIM, smoothStep(0.2, 0.5, hidden))]
+      : [lerp(1, BEHIND, parted * smoothStep(0.02, 0.25, hidden)), CREASE.far.depth];
   const creases = SIDES.map((edge) => near[edge].x).map((at) => ({
     at,
     dark: depth * parted * smoothStep(-OUT_OF_REACH * unit, 0, Math.min(at - far.left.x, far.right.x - at)),
   }));
-  const hidden = (Math.min(near.right.x, far.right.x) - Math.max(near.left.x, far.left.x)) / widthOf(far);
-  const open = leg === "near" ? 1 : lerp(1, BEHIND, smoothStep(0.08, 0.5, hidden));
   return (x) =>
     open *
     creases.reduce((light, { at, dark }) => light - dark * clamp(1 - Math.abs(at - x) / (reach * unit)) ** 1.6, 1);

@@ -14,7 +14,7 @@ type Room = { knee: number; ankle: number };
 const MOST_ROOM: Room = { knee: 0.085, ankle: 0.135 };
 /** A leg that lay bent or near the camera is traced too wide, so kinds that are never cut wide have less. */
 const MOST_ROOM_IN: Partial<Record<Kind, Room>> = {
-  leggings: { knee: 0.016, ankle: 0.02 },
+  leggings: { knee: 0.004, ankle: 0.008 },
   joggers: { knee: 0.038, ankle: 0.06 },
   jeans: { knee: 0.042, ankle: 0.11 },
   shorts: { knee: 0.065, ankle: 0.09 },

@@ -28,9 +28,11 @@ const BAND_SAG = 0.035;
 /** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
 const HEM_SAG = 0.14;
 /** As a share of the inside leg: how much higher a hem is for being behind the other. */
-const STAGGER = 0.13;
+const STAGGER = 0.2;
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
+/** From 0 to 1: how far the cloth at the outer seam is spread toward the camera. */
+const SEAM_SPREAD = 0.5;
 
 const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTrousers): Sizing => {
   const { unit, levels } = figure;
@@ -63,6 +65,12 @@ const furtherHem = ({ legs, levels, unit }: Figure, { crotch, hem }: Sizing): nu
   return lerp(hem, crotch, STAGGER * overlap);
 };
 
+/** The place across the flat cloth to show at `u`. A stripe along the outer seam would otherwise be turned out of sight. */
+const showingSeam = (side: Side, u: number): number => {
+  const inward = 1 - outwardShare(side, u);
+  return outwardShare(side, 1 - inward * (1 - SEAM_SPREAD * (1 - inward) ** 2));
+};
+
 /** Trousers, shorts or the legs of a jumpsuit. */
 export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Draped => {
   const { figure, fit } = form;
@@ -74,11 +82,8 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const shapes = bothSides((side) =>
     legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem(figure, sizing) }, side, form),
   );
-  // Very short legs are not stretched alone: the seat gives as much.
-  const seatShare = Math.max(
-    (crotch - band) / (hem - band),
-    piece.facts.hemLength === "ankle" ? 0 : Math.min(flat.rise / (flat.rise + 1.3 * flat.length), 0.95),
-  );
+  // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.
+  const seatShare = clamp(flat.rise / (flat.rise + 1.3 * flat.length), (crotch - band) / (hem - band), 0.95);
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
 
@@ -92,9 +97,9 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
     return {
       texture: piece.bolt,
       source: byRow((v) => {
-        if (v < seatShare) return (u) => seat(u, v / seatShare);
+        if (v < seatShare) return (u) => seat(showingSeam(side, u), v / seatShare);
         const row = evenly(7, (u) => leg(u, (0.99 * (v - seatShare)) / (1 - seatShare)));
-        return (u) => pathAt(row, u);
+        return (u) => pathAt(row, showingSeam(side, u));
       }),
       target: byRow((v) => {
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];
