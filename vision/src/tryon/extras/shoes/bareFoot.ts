@@ -75,14 +75,14 @@ export const ankleInto = ({ mouth, toe }: Fitting, { side, cm, ankle, ground }: 
     texture: { raster: leg, density: 1 },
     // At the top each place has the very texel of the leg under it.
     source: (u, v) => ({
-      x: lerp(u, 0.5, 0.3 * instepAt(v)) * leg.width,
+      x: lerp(u, 0.5, 0.8 * instepAt(v)) * leg.width,
       y: (Math.min(shinShareAt(side, lerp(from, to, v), scene), SHIN) / LEG_REACH) * leg.height,
     }),
     surface: (u, v) => {
       const shin = shinAt(side, lerp(from, to, v), scene);
-      const radius = lerp(widthOf(shin) / 2, Math.max(widthOf(shin) / 2, 3.5 * cm), smoothStep(0, 1, instepAt(v)));
+      const radius = lerp(widthOf(shin) / 2, Math.max(widthOf(shin) / 2, 3.5 * cm), smoothStep(0.2, 1, instepAt(v)));
       return {
-        x: middleOf(shin).x + 0.6 * (toe.x - mouth.x) * instepAt(v) ** 1.3 + radius * offCentre(u),
+        x: middleOf(shin).x + 0.5 * (toe.x - mouth.x) * instepAt(v) ** 2 + radius * offCentre(u),
         y: shin.left.y,
         z: 0,
       };
