@@ -14,6 +14,7 @@ from facts.drawn import DRAWINGS, draw_accessory
 from facts.example import Example, Random
 from facts.labels import NOT_WEARABLE, Labels, best, category_of, read_labels
 from facts.scans import render, surface_of
+from facts.sleeves import LENGTHS, fold_sleeves, has_free_sleeves, shorten_sleeves
 from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, street_sticker
 from facts.tailor import close_legs, cut_into_skirt, other_hems, rehem, swing_peak
 from facts.worn import worn_examples
@@ -24,6 +25,7 @@ ENOUGH_OF_A_CUT = 80
 MOST_COPIES = 3
 DRAWINGS_OF_A_KIND = 28
 TAKES_OF_A_REMAKE = 10
+TAKES_ASKEW = 2
 BLANKS = 30
 # The share of each source's stickers that also appear altered, on their side, and as the whole photo.
 SHARES = {"home": (0.33, 1, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
@@ -84,8 +86,29 @@ def _tailored(name: str, change: Callable[[Image.Image], Image.Image], random: R
     return ImageOps.mirror(changed) if random.random() < 0.5 else changed
 
 
+def _resleeved(name: str, change: Callable[[Image.Image, Random], Image.Image], random: Random) -> Image.Image:
+    return _tailored(name, lambda sticker: change(sticker, random), random)
+
+
+def _sleeve_copies(name: str, labels: Labels) -> Iterator[Example]:
+    yield Example(name, "folded", labels, partial(_resleeved, name, fold_sleeves))
+    for length in LENGTHS:
+        kinds = ["tShirt" if (kind, length) == ("longSleeveTop", "short") else kind for kind in labels["kind"]]
+        shorter = labels | {"kind": kinds, "sleeve": [length], "warmth": []}
+        yield Example(name, length, shorter, partial(_resleeved, name, partial(shorten_sleeves, length)))
+
+
+def _askew(name: str, random: Random) -> Image.Image:
+    return _recoloured(name, random).rotate(random.uniform(-35, 35), Image.Resampling.BICUBIC, expand=True)
+
+
 def _home_copies(name: str, labels: Labels) -> Iterator[Example]:
     yield Example(name, "mirrored", labels, partial(_mirrored, name))
+    if labels.get("sleeve") == ["long"] and has_free_sleeves(_upright(name)):
+        yield from _sleeve_copies(name, labels)
+    if category_of(labels) in ("head", "shoes"):
+        for take in range(TAKES_ASKEW):
+            yield Example(name, f"askew{take}", labels | {"view": [], "turns": []}, partial(_askew, name))
     for hem in other_hems(labels):
         yield Example(name, hem, labels | {"hem": [hem]}, partial(_rehemmed, name, hem))
     if best(labels, "kind") == "jeans":
@@ -109,7 +132,7 @@ def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
     if "kind" not in labels:
         return
     if is_altered:
-        yield Example(name, "altered", labels, partial(_turned, name, 0))
+        yield Example(name, "altered", in_any_colour, partial(_turned, name, 0))
     if is_turned:
         turns = chance.choice([1, 1, 2, 3, 3])
         turned = in_any_colour | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}

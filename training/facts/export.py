@@ -10,9 +10,10 @@ from common.backbone import FEATURES
 from common.graphs import export_head
 from common.paths import MODELS, WORK
 from facts.identity import Identity
-from facts.network import FactsHead, Sight
+from facts.network import FactsHead
 from facts.palette import TINTS
 from facts.pooling import GRID, SIDE, pool, swatch
+from facts.sight import Sight
 from facts.vocabulary import VALUES
 
 # A tensor of more bytes than this is a matrix of weights.

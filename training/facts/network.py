@@ -1,80 +1,57 @@
 """The head that files a piece, from its pooled features, its palette and its silhouette."""
 
-from typing import NamedTuple
-
 import torch
 from torch import Tensor, nn
 
-from facts.palette import palette
+from facts.colour import ColourHead
+from facts.learning import any_right_loss, descend
 from facts.pooling import ACROSS, DOWN, FLANKS, MEAN, SPREAD, SUMMARY
-from facts.selection import Blocks, Components, Selection
-from facts.silhouette import silhouette
+from facts.second_opinion import SecondOpinion
+from facts.selection import Blocks, Selection
+from facts.sight import Sight
 from facts.vocabulary import VALUES
 
 MEANING: Blocks = {SUMMARY: (9, 12), MEAN: (6, 9, 12), SPREAD: (9, 12), DOWN: (12,), FLANKS: (12,)}
 DIRECTION: Blocks = {SUMMARY: (9, 12), MEAN: (9,), ACROSS: (9, 12), DOWN: (9, 12)}
-# What the colour is named from besides the palette: how the surface looks, and what the piece is.
-SURFACE: Blocks = {SUMMARY: (3,), MEAN: (3,), SPREAD: (3,)}
-MATERIAL: Blocks = {MEAN: (6, 9, 12)}
-HIDDEN, SHAPE_HIDDEN, DIRECTION_HIDDEN, COLOUR_HIDDEN = 320, 128, 48, 96
-# Kept this faint beside the palette, the hints are enough to know denim and too weak to learn rooms by heart.
-HINTS, HINT_STRENGTH = 56, 0.05
-COLOUR_VOTERS = 3
+HIDDEN, SHAPE_HIDDEN, DIRECTION_HIDDEN = 320, 128, 48
 # In deviations of a feature, either way. With less, the head leans on details of its few thousand photos.
 NOISE = 3.0
 
-
-class Sight(NamedTuple):
-    """All that the head is told about some squares."""
-
-    pooled: Tensor
-    palettes: Tensor
-    silhouettes: Tensor
-
-    @classmethod
-    def of(cls, pooled: Tensor, swatches: Tensor) -> "Sight":
-        return cls(pooled, palette(swatches), silhouette(swatches))
-
-    def take(self, rows: Tensor) -> "Sight":
-        return Sight(*(part.index_select(0, rows) for part in self))
+EPOCHS, BATCH = 15, 128
+LOSS_WEIGHTS = {"kind": 2.0, "sleeve": 1.5, "warmth": 0.4, "pattern": 0.5, "view": 0.5}
+# A rare value counts more, by this power of its rarity.
+BALANCE = 0.2
 
 
 class Noise(nn.Module):
+    """Drawn once and read from a random place, since drawing it anew takes as long as the learning."""
+
+    def __init__(self, width: int) -> None:
+        super().__init__()
+        self.store = torch.empty(2 * BATCH * width).uniform_(-NOISE, NOISE)
+
     def forward(self, features: Tensor) -> Tensor:
-        return torch.empty_like(features).uniform_(-NOISE, NOISE).add_(features) if self.training else features
+        if not self.training:
+            return features
+        start = int(torch.randint(len(self.store) // 2, ()))
+        return features + self.store[start : start + features.numel()].view_as(features)
 
 
 def _reader(blocks: Blocks, pooled: Tensor, width: int) -> nn.Sequential:
-    selection = Selection(blocks, pooled)
-    return nn.Sequential(selection, Noise(), nn.Linear(selection.width, width), nn.GELU(), nn.Dropout(0.25))
+    chosen = Selection(blocks, pooled)
+    return nn.Sequential(chosen, Noise(chosen.width), nn.Linear(chosen.width, width), nn.GELU(), nn.Dropout(0.25))
 
 
-def _perceptron(inputs: int, hidden: int, outputs: int) -> nn.Sequential:
-    return nn.Sequential(
-        nn.Linear(inputs, hidden), nn.GELU(), nn.Linear(hidden, hidden), nn.GELU(), nn.Linear(hidden, outputs)
-    )
+def _rarity(marks: Tensor) -> Tensor:
+    """A weight for each example, which is 0 where the attribute is not known."""
+    best = (marks == 2).float()
+    weights = best @ (best.sum(0) + 10) ** -BALANCE
+    return weights / weights[weights > 0].mean()
 
 
-class ColourHead(nn.Module):
-    def __init__(self, sample: Sight) -> None:
-        super().__init__()
-        self.deviation, self.mean = torch.std_mean(sample.palettes, 0)
-        self.hints = nn.ModuleList(Components(blocks, sample.pooled, HINTS) for blocks in (SURFACE, MATERIAL))
-        width = len(self.mean) + len(self.hints) * HINTS
-        self.voters = nn.ModuleList(
-            _perceptron(width, COLOUR_HIDDEN, len(VALUES["colour"])) for _ in range(COLOUR_VOTERS)
-        )
+class Attributes(nn.Module):
+    """Everything but the colour."""
 
-    def forward(self, sight: Sight) -> Tensor:
-        hints = [HINT_STRENGTH * hint(sight.pooled) for hint in self.hints]
-        seen = torch.cat([(sight.palettes - self.mean) / self.deviation, *hints], 1)
-        # Each voter learns from batches of its own, so that they err differently.
-        if self.training:
-            return self.voters[int(torch.randint(COLOUR_VOTERS, ()))](seen)
-        return torch.stack([voter(seen) for voter in self.voters]).mean(0)
-
-
-class FactsHead(nn.Module):
     def __init__(self, sample: Sight) -> None:
         super().__init__()
         self.usual_silhouette = sample.silhouettes.mean(0)
@@ -82,18 +59,39 @@ class FactsHead(nn.Module):
         # The same proportions mean one hem on a skirt and another on a coat.
         self.shape = nn.Sequential(nn.Linear(HIDDEN + len(self.usual_silhouette), SHAPE_HIDDEN), nn.GELU())
         self.turns = _reader(DIRECTION, sample.pooled, DIRECTION_HIDDEN).append(nn.Linear(DIRECTION_HIDDEN, 4))
-        self.colour = ColourHead(sample)
-        self.others = nn.ModuleDict(
-            {
-                name: nn.Linear(HIDDEN + SHAPE_HIDDEN, len(values))
-                for name, values in VALUES.items()
-                if name not in ("colour", "turns")
-            }
-        )
+        self.sizes = {name: len(values) for name, values in VALUES.items() if name not in ("colour", "turns")}
+        self.others = nn.Linear(HIDDEN + SHAPE_HIDDEN, sum(self.sizes.values()))
+
+    def forward(self, sight: Sight) -> dict[str, Tensor]:
+        meaning = self.meaning(sight.pooled)
+        shape = self.shape(torch.cat([meaning / 4, 2 * (sight.silhouettes - self.usual_silhouette)], 1))
+        logits = self.others(torch.cat([meaning, shape], 1)).split(list(self.sizes.values()), 1)
+        return dict(zip(self.sizes, logits, strict=True)) | {"turns": self.turns(sight.pooled)}
+
+    def learn(self, sight: Sight, marks: dict[str, Tensor], repeats: Tensor) -> None:
+        weights = {name: LOSS_WEIGHTS.get(name, 1) * _rarity(marks[name]) for name in marks}
+
+        def loss_of(rows: Tensor) -> Tensor:
+            answers = self(sight.take(rows)).items()
+            losses = [weights[name][rows] * any_right_loss(logits, marks[name][rows]) for name, logits in answers]
+            return torch.stack(losses).mean(1).sum()
+
+        epoch = torch.repeat_interleave(repeats)
+        batches = [batch for _ in range(EPOCHS) for batch in epoch[torch.randperm(len(epoch))].split(BATCH)]
+        descend(self, loss_of, batches, rate=1.2e-3, decay=1)
+
+
+class FactsHead(nn.Module):
+    def __init__(self, sample: Sight) -> None:
+        super().__init__()
+        self.attributes, self.second_opinion, self.colour = Attributes(sample), SecondOpinion(sample), ColourHead(sample)
 
     def forward(self, sight: Sight) -> dict[str, Tensor]:
         """The logits of each attribute in VALUES."""
-        meaning = self.meaning(sight.pooled)
-        shape = self.shape(torch.cat([meaning / 4, 2 * (sight.silhouettes - self.usual_silhouette)], 1))
-        logits = {name: head(torch.cat([meaning, shape], 1)) for name, head in self.others.items()}
-        return logits | {"colour": self.colour(sight), "turns": self.turns(sight.pooled)}
+        logits = self.attributes(sight)
+        return {**logits, "kind": self.second_opinion(sight, logits["kind"]), "colour": self.colour(sight)}
+
+    def learn(self, sight: Sight, marks: dict[str, Tensor], repeats: Tensor) -> None:
+        """`repeats` says how many times each example counts."""
+        for part in (self.attributes, self.second_opinion, self.colour):
+            part.learn(sight, marks, repeats)

@@ -12,6 +12,8 @@ _MAIN_COLOUR_REACHES = (30, 20, 14, 12)
 
 # The main colour, the average colour and the deviation from it, which go into a likeness.
 TINTS = slice(0, 9)
+# The main colour, the average, and the averages of the lit and the shaded parts.
+SHADES = [slice(start, start + 3) for start in (0, 3, 9, 12)]
 
 
 def to_lab(rgb: Tensor) -> Tensor:
@@ -21,15 +23,19 @@ def to_lab(rgb: Tensor) -> Tensor:
     return torch.stack([116 * y - 16, 500 * (x - y), 200 * (y - z)], -1)
 
 
-def _chroma(lab: Tensor) -> Tensor:
+def chroma(lab: Tensor) -> Tensor:
     return (lab[..., 1:] ** 2).sum(-1, keepdim=True).sqrt()
+
+
+def solidity(pixels: Tensor) -> Tensor:
+    """How much RGBA pixels count. The soft edge is mixed with the white behind it, so it barely does."""
+    return pixels[..., 3:] ** 8 + 1e-9
 
 
 def palette(swatches: Tensor) -> Tensor:
     """RGBA swatches (n, height, width, 4) to (n, 24)."""
     pixels = swatches.flatten(1, 2)
-    # The soft edge is mixed with the white behind it, so it barely counts.
-    lab, cover = to_lab(pixels[..., :3]), pixels[..., 3:] ** 8 + 1e-9
+    lab, cover = to_lab(pixels[..., :3]), solidity(pixels)
 
     def average(values: Tensor, emphasis: Tensor | float = 1) -> Tensor:
         weights = cover * (emphasis + 1e-6)
@@ -46,11 +52,11 @@ def palette(swatches: Tensor) -> Tensor:
         average((lab - mean) ** 2).sqrt(),
         average(lab, brighter.sigmoid() ** 3),
         average(lab, (-brighter).sigmoid() ** 3),
-        average(lab, _chroma(lab) ** 2),
-        main[..., 1:] / (_chroma(main) + 6),
-        _chroma(main).sqrt(),
-        average(_chroma(lab)),
-        average(_chroma(lab - main)),
+        average(lab, chroma(lab) ** 2),
+        main[..., 1:] / (chroma(main) + 6),
+        chroma(main).sqrt(),
+        average(chroma(lab)),
+        average(chroma(lab - main)),
         average(nearness),
     ]
     return torch.cat(parts, -1)[:, 0]

@@ -11,16 +11,13 @@ from facts.example import Example
 from facts.examples import all_examples, is_for_tuning
 from facts.export import export
 from facts.identity import Identity
-from facts.network import FactsHead, Sight
+from facts.network import FactsHead
+from facts.sight import Sight
 from facts.vocabulary import VALUES
 
-EPOCHS, BATCH = 16, 128
 # Means, deviations and principal components are measured on this many examples.
 SAMPLE = 5000
-LOSS_WEIGHTS = {"kind": 2.0, "warmth": 0.4, "pattern": 0.5, "view": 0.5}
-# A rare value counts more, by this power of its rarity.
-BALANCE = 0.2
-# These sources and versions are far commoner in use than among the examples, so they come several times an epoch.
+# These sources and versions are far commoner in use than among the examples, so they count several times.
 REPEATS = {("home", "plain"): 3, ("street", "wornWithLegs"): 4, ("street", "roughWithLegs"): 4}
 
 
@@ -48,43 +45,13 @@ def load(examples: list[Example]) -> Examples:
     return Examples(examples, Sight(*map(torch.cat, zip(*sights, strict=True))), marks)
 
 
-def _rarity(marks: Tensor) -> Tensor:
-    """A weight for each example, which is 0 where the attribute is not known."""
-    best = (marks == 2).float()
-    weights = best @ (best.sum(0) + 10) ** -BALANCE
-    return weights / weights[weights > 0].mean()
-
-
-def _loss(logits: Tensor, marks: Tensor) -> Tensor:
-    """Any right value will do, the best is a little better, and no value is ever ruled out."""
-    logs = logits.log_softmax(1)
-    any_right = logs.masked_fill(marks == 0, -30).logsumexp(1)
-    return -(0.6 * any_right + 0.38 * (logs * (marks == 2)).sum(1) + 0.02 * logs.mean(1))
-
-
 def fit(examples: Examples, rows: Tensor) -> FactsHead:
     repeats = torch.tensor([REPEATS.get((each.source, each.version), 1) for each in examples.each])
-    epoch = rows.repeat_interleave(repeats[rows])
-
-    def shuffled() -> Tensor:
-        return epoch[torch.randperm(len(epoch))]
-
+    repeats *= rows.bincount(minlength=len(repeats))
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
-    head = FactsHead(examples.sight.take(shuffled()[:SAMPLE]))
-    weights = {name: LOSS_WEIGHTS.get(name, 1) * _rarity(marks) for name, marks in examples.marks.items()}
-    rest = [parameter for name, parameter in head.named_parameters() if not name.startswith("colour")]
-    groups = [{"params": rest, "weight_decay": 1.0}, {"params": list(head.colour.parameters()), "weight_decay": 0.3}]
-    optimiser = torch.optim.AdamW(groups, fused=True)
-    batches = [batch for _ in range(EPOCHS) for batch in shuffled().split(BATCH)]
-    schedule = torch.optim.lr_scheduler.OneCycleLR(optimiser, [1.2e-3, 8e-3], len(batches), pct_start=0.15)
-    for batch in batches:
-        logits = head(examples.sight.take(batch))
-        losses = [(weights[name][batch] * _loss(logits[name], examples.marks[name][batch])).mean() for name in VALUES]
-        optimiser.zero_grad()
-        torch.stack(losses).sum().backward()
-        optimiser.step()
-        schedule.step()
+    head = FactsHead(examples.sight.take(torch.multinomial(repeats.float(), SAMPLE)))
+    head.learn(examples.sight, examples.marks, repeats)
     return head.eval()
 
 

@@ -27,7 +27,9 @@ const eachAttribute = (make) =>
   Object.fromEntries(Object.entries(VALUES).map(([name, values]) => [name, make(values, name)]));
 
 const readingOf = (odds) =>
-  eachAttribute((values, name) => Float32Array.from(values, (value) => odds[name]?.[value] ?? 0));
+  eachAttribute((values, name) =>
+    Float32Array.from(values, (value) => (odds[name] ? (odds[name][value] ?? 0) : 1 / values.length)),
+  );
 
 test("the kinds of a category vote together", () => {
   const facts = chooseFacts(readingOf({ kind: { shirt: 0.4, blazer: 0.35, coat: 0.25 } }));
@@ -40,7 +42,7 @@ test("where a piece was worn settles a doubt but does not overrule a certainty",
 });
 
 test("sleeves, hem and warmth never contradict the kind", () => {
-  const misleading = { sleeve: { long: 1 }, hem: { ankle: 0.7, knee: 0.3 }, warmth: { 5: 1 } };
+  const misleading = { sleeve: { long: 0.99, sleeveless: 0.01 }, hem: { ankle: 0.7, knee: 0.3 }, warmth: { 5: 1 } };
   expect(chooseFacts(readingOf({ ...misleading, kind: { tankTop: 1 } })).sleeveLength).toBe("sleeveless");
   expect(chooseFacts(readingOf({ ...misleading, kind: { shorts: 1 } }))).toMatchObject({
     hemLength: "knee",
@@ -48,10 +50,16 @@ test("sleeves, hem and warmth never contradict the kind", () => {
   });
 });
 
-test.each(["jacket", "hoodie", "coat"])("a %s whose sleeves are tucked away or out of frame has long ones", (kind) => {
-  expect(chooseFacts(readingOf({ kind: { [kind]: 1 }, sleeve: { short: 0.6, threeQuarter: 0.4 } })).sleeveLength).toBe(
-    "long",
-  );
+test.each(["jacket", "hoodie", "coat"])("a %s has long sleeves unless they are plainly short", (kind) => {
+  const sleevesFor = (sleeve) => chooseFacts(readingOf({ kind: { [kind]: 1 }, sleeve })).sleeveLength;
+  expect(sleevesFor({ short: 0.5, threeQuarter: 0.3, long: 0.2 })).toBe("long");
+  expect(sleevesFor({ short: 0.95, long: 0.05 })).toBe("short");
+});
+
+test("plain sleeves settle a doubt about the kind", () => {
+  const sleeve = { sleeveless: 0.1, short: 0.1, long: 0.8 };
+  expect(chooseFacts(readingOf({ kind: { gilet: 0.6, puffer: 0.4 }, sleeve })).kind).toBe("puffer");
+  expect(chooseFacts(readingOf({ kind: { tShirt: 0.6, sweater: 0.4 }, sleeve })).kind).toBe("sweater");
 });
 
 test("any odds give facts that suit their category", () => {

@@ -8,7 +8,6 @@ import {
   HEM_LENGTHS_BY_CATEGORY,
   type HemLength,
   type Kind,
-  KINDS,
   KINDS_BY_CATEGORY,
   SLEEVE_LENGTHS,
   type SleeveLength,
@@ -18,9 +17,15 @@ import { clamp } from "../geometry/scalar";
 import { oddsOf } from "../similarity/odds";
 import type { Reading } from "./readSquare";
 
-type Limits = { warmth: [least: number, most: number]; sleeves?: SleeveLength[]; hems?: HemLength[] };
+/** How well each sleeve length goes with a kind, up to 1. One that is left out never does. */
+type Sleeves = Partial<Record<SleeveLength, number>>;
 
-const PAST_THE_ELBOW: SleeveLength[] = ["threeQuarter", "long"];
+type Limits = { warmth: [least: number, most: number]; sleeves?: Sleeves; hems?: HemLength[] };
+
+const ANY_SLEEVES: Sleeves = { sleeveless: 1, short: 1, threeQuarter: 1, long: 1 };
+const PAST_THE_ELBOW: Sleeves = { threeQuarter: 1, long: 1 };
+/** On these kinds, sleeves that look shorter are more often folded away or out of the frame. */
+const USUALLY_LONG: Sleeves = { short: 0.15, threeQuarter: 0.15, long: 1 };
 const PAST_THE_KNEE: HemLength[] = ["calf", "ankle"];
 
 /** What a kind's name already says, so that the facts never contradict each other. */
@@ -28,24 +33,24 @@ const LIMITS_OF_KIND: Record<Kind, Limits> = {
   cap: { warmth: [2, 3] },
   beanie: { warmth: [4, 5] },
   hat: { warmth: [1, 5] },
-  tShirt: { warmth: [1, 2], sleeves: ["short"] },
+  tShirt: { warmth: [1, 2], sleeves: { short: 1 } },
   longSleeveTop: { warmth: [2, 3], sleeves: PAST_THE_ELBOW },
-  tankTop: { warmth: [1, 2], sleeves: ["sleeveless"] },
+  tankTop: { warmth: [1, 2], sleeves: { sleeveless: 1 } },
   polo: { warmth: [1, 3] },
   shirt: { warmth: [1, 3] },
   blouse: { warmth: [1, 3] },
   sweater: { warmth: [3, 5] },
-  sweatshirt: { warmth: [3, 4], sleeves: ["long"] },
-  hoodie: { warmth: [3, 4], sleeves: ["long"] },
-  jacket: { warmth: [3, 5], sleeves: ["long"] },
-  denimJacket: { warmth: [3, 4], sleeves: ["long"] },
-  leatherJacket: { warmth: [3, 4], sleeves: ["long"] },
-  blazer: { warmth: [2, 4], sleeves: PAST_THE_ELBOW },
+  sweatshirt: { warmth: [3, 4], sleeves: USUALLY_LONG },
+  hoodie: { warmth: [3, 4], sleeves: USUALLY_LONG },
+  jacket: { warmth: [3, 5], sleeves: USUALLY_LONG },
+  denimJacket: { warmth: [3, 4], sleeves: USUALLY_LONG },
+  leatherJacket: { warmth: [3, 4], sleeves: USUALLY_LONG },
+  blazer: { warmth: [2, 4], sleeves: { ...USUALLY_LONG, ...PAST_THE_ELBOW } },
   cardigan: { warmth: [2, 4] },
-  coat: { warmth: [4, 5], sleeves: ["long"] },
-  trenchCoat: { warmth: [3, 4], sleeves: ["long"], hems: ["thigh", "knee", "calf"] },
-  puffer: { warmth: [4, 5], sleeves: ["long"] },
-  gilet: { warmth: [2, 4], sleeves: ["sleeveless"] },
+  coat: { warmth: [4, 5], sleeves: USUALLY_LONG },
+  trenchCoat: { warmth: [3, 4], sleeves: USUALLY_LONG, hems: ["thigh", "knee", "calf"] },
+  puffer: { warmth: [4, 5], sleeves: USUALLY_LONG },
+  gilet: { warmth: [2, 4], sleeves: { sleeveless: 1 } },
   jeans: { warmth: [2, 4], hems: PAST_THE_KNEE },
   trousers: { warmth: [2, 5], hems: PAST_THE_KNEE },
   joggers: { warmth: [2, 4], hems: PAST_THE_KNEE },
@@ -85,10 +90,22 @@ export const likeliest = <T>(values: readonly T[], odds: Float32Array, allowed =
 export const oddsOfCategory = (category: Category, reading: Reading): number =>
   oddsOf({ kind: KINDS_BY_CATEGORY[category] }, reading);
 
+/** Kind and sleeves are chosen together, so that whichever is the surer settles the other. */
+const likeliestCut = (category: Category, reading: Reading): { kind: Kind; sleeve: SleeveLength } =>
+  best(
+    KINDS_BY_CATEGORY[category].flatMap((kind) =>
+      SLEEVE_LENGTHS.flatMap((sleeve) => {
+        const fit = (LIMITS_OF_KIND[kind].sleeves ?? ANY_SLEEVES)[sleeve];
+        return fit ? { kind, sleeve, odds: fit * oddsOf({ kind: [kind], sleeve: [sleeve] }, reading) } : [];
+      }),
+    ),
+    ({ odds }) => odds,
+  );
+
 export const chooseFacts = (reading: Reading, wornAs?: Category): GarmentFacts => {
   const category = best(CATEGORIES, (each) => oddsOfCategory(each, reading) * (each === wornAs ? WORN_AS_WEIGHT : 1));
-  const kind = likeliest(KINDS, reading.kind, KINDS_BY_CATEGORY[category]);
-  const { warmth, sleeves, hems = HEM_LENGTHS_BY_CATEGORY[category] } = LIMITS_OF_KIND[kind];
+  const { kind, sleeve } = likeliestCut(category, reading);
+  const { warmth, hems = HEM_LENGTHS_BY_CATEGORY[category] } = LIMITS_OF_KIND[kind];
   const expectedWarmth = reading.warmth.reduce((sum, odds, index) => sum + odds * (index + 1), 0);
   return {
     category,
@@ -96,7 +113,7 @@ export const chooseFacts = (reading: Reading, wornAs?: Category): GarmentFacts =
     colour: likeliest(COLOURS, reading.colour),
     style: likeliest(STYLES, reading.style),
     warmth: clamp(Math.round(expectedWarmth), ...warmth),
-    sleeveLength: hasSleeves(category) ? likeliest(SLEEVE_LENGTHS, reading.sleeve, sleeves) : null,
+    sleeveLength: hasSleeves(category) ? sleeve : null,
     hemLength: hems.length > 0 ? likeliest(HEM_LENGTHS, reading.hem, hems) : null,
   };
 };

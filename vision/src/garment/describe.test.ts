@@ -56,6 +56,25 @@ test.each([1, 2, 3])("a shirt that needs %i quarter turns gets them, and is stil
   expect(sameness(likeness, shirt.likeness)).toBeGreaterThan(DUPLICATE_ABOVE);
 });
 
+const dyed = async (name, colourOf) => {
+  const sticker = await toRaster(sharp((await cutSample(name)).thumbnail.bytes));
+  for (let pixel = 0; pixel < sticker.width * sticker.height; pixel++) {
+    const shade = sticker.data[pixel * 4 + 1] / 255;
+    const colour = colourOf(Math.floor(pixel / sticker.width)).map((level) => level * shade);
+    sticker.data.set(colour, pixel * 4);
+  }
+  return sticker;
+};
+
+test.each([
+  ["navy", "pink", [28, 36, 72], [235, 130, 165]],
+  ["black", "white", [25, 25, 27], [250, 250, 250]],
+  ["red", "white", [200, 30, 35], [250, 250, 250]],
+])("%s with %s stripes is not named by their blend", async (name, _, ground, stripe) => {
+  const { facts } = await describeSticker(models, await dyed("white-t-shirt", (y) => (y % 40 < 10 ? stripe : ground)));
+  expect([name, "multicolour"]).toContain(facts.colour);
+});
+
 test("a patch of wall is not something to wear", async () => {
   expect((await describeSticker(models, await patch(300, 400))).isGarment).toBeLessThan(0.5);
   expect((await describeShirt((image) => image)).isGarment).toBeGreaterThan(0.9);
