@@ -1,19 +1,21 @@
 import { bell, smoothStep } from "../geometry/scalar";
 import { type Bank, crossingsOf } from "./crossings";
+import { lendTexture } from "./lendTexture";
 import { mirrorClutter } from "./mirrorClutter";
 import type { Level } from "./pyramid";
+import { readSurroundings } from "./surroundings";
 
 const ANGLES = 40;
 /** Level and upright lines are this many times as likely as those at any other angle. */
 const PLUMB = 7;
 /** A bank's say goes with these powers of its distance, its change along the line, its mismatch and its straightness. */
-const POWER = { distance: -2.3, along: -1.2, mismatch: -0.9, straightness: 1.8 };
+const POWER = { distance: -2.4, along: -1.2, mismatch: -0.9, straightness: 1.6 };
 /** A line that meets the picture's border fades over this share of its height, or a pillar would run on down the floor. */
 const LONE_REACH = 0.11;
 /** In levels: a colour this far from the one that most banks agree on has half its say. */
 const DISSENT = 12;
 /** Where all banks together have this little say for their distance, nothing runs straight. */
-const CLUTTER = { none: 0.012, full: 0.004 };
+const CLUTTER = { none: 0.02, full: 0.007 };
 const MID_GREY = 128;
 
 /** The colour of one known pixel, cast along a line of pixels. `fading` is its say by the steps taken. */
@@ -75,7 +77,9 @@ export const carryLines = (level: Level): void => {
   const says = cast(rays, level, Infinity);
   // A plain mean leaves fog between a dark wall and a pale floor.
   cast(rays, level, DISSENT);
-  mirrorClutter(level, (index, depth) =>
+  const surroundings = readSurroundings(level);
+  mirrorClutter(level, surroundings, (index, depth) =>
     smoothStep(CLUTTER.none, CLUTTER.full, says[index] / (1 + depth) ** POWER.distance),
   );
+  lendTexture(level, surroundings);
 };

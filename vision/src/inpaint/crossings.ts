@@ -1,10 +1,12 @@
 import type { Level } from "./pyramid";
 
 /** In pixels: how far back from a gap the photo is followed, and how many lines to each side are heard with each. */
-const RUN_UP = [2, 3, 5, 8, 12];
+const RUN_UP = [1, 2, 4, 6, 10];
 const [FLANK, NEAR_FLANK] = [6, 2];
 /** In levels, summed over the channels: the grain of any photo, and the change that is assumed where none can be seen. */
 const [GRAIN, UNSEEN] = [6, 60];
+/** A bank's own change counts by this share, where that is more than its flanks'. */
+const OWN_SAY = 0.6;
 
 /** Where a straight line meets a gap: its last known pixel, and how much the colour changes there, in levels. */
 export type Bank = { pixel: number; along: number; across: number };
@@ -40,7 +42,7 @@ const eachLine = ({ width, height }: Level, angle: number, visit: (pixels: Int32
 /** One line says little, so each bank is judged together with those beside it. Samples are in the order of their lines. */
 const hearFlanks = (level: Level, samples: Sample[]): void => {
   let first = 0;
-  for (const { line, x, y, bank, of } of samples) {
+  for (const { line, x, y, along: ownChange, bank, of } of samples) {
     while (samples[first].line < line - FLANK) first++;
     let [along, followed, across, heard, mismatch, crossed] = [UNSEEN / 2, 0.5, 0, 0, UNSEEN / 2, 0.5];
     for (let at = first; at < samples.length && samples[at].line <= line + FLANK; at++) {
@@ -56,7 +58,8 @@ const hearFlanks = (level: Level, samples: Sample[]): void => {
       mismatch += other.mismatch;
       crossed++;
     }
-    bank.along += along / followed;
+    // A speck on the bank differs from its flanks as a thin line does, but does not run on behind itself.
+    bank.along += Math.max(along / followed, OWN_SAY * (ownChange ?? UNSEEN));
     bank.across += across / heard;
     of.mismatch += mismatch / crossed / (of.banks.includes(null) ? 1 : 2);
   }
@@ -82,11 +85,11 @@ export const crossingsOf = (level: Level, angle: number): Crossing[] => {
         for (const back of RUN_UP) {
           const behind = side ? place + back : place - back;
           if (!isSeen(behind)) continue;
-          sum += changeBetween(level, bank.pixel, pixels[behind]);
+          sum += Math.sqrt(changeBetween(level, bank.pixel, pixels[behind]));
           count++;
         }
         const [x, y] = [bank.pixel % width, Math.floor(bank.pixel / width)];
-        sides[side].push({ line, x, y, along: count ? sum / count : undefined, mismatch, bank, of });
+        sides[side].push({ line, x, y, along: count ? (sum / count) ** 2 : undefined, mismatch, bank, of });
         return bank;
       });
       crossings.push(of);

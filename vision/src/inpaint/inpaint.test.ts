@@ -97,6 +97,13 @@ describe("inpaint", () => {
     expect(mean(painted.map((level) => Math.abs(level - 120)))).toBeGreaterThan(7);
   });
 
+  test("lays cobbles where a bag was, with the contrast of those beside it", () => {
+    const cobbles = (x, y) => 130 + 60 * noise(x / 9, y / 6);
+    const contrastOf = (picture) => mean(levelsIn(picture, PERSON).map((level) => Math.abs(level - 130)));
+    const real = contrastOf(photograph(cobbles, createMask(SIZE)));
+    expect(contrastOf(paintBehind(photograph(cobbles), PERSON))).toBeGreaterThan(0.7 * real);
+  });
+
   test("gives the same picture each time", () => {
     const photo = photograph((x, y) => (x * y) % 251);
     expect(

@@ -47,7 +47,7 @@ const synthesise = (level: Level, depth: number, random: () => number, method: M
     field.search(round % 2 ? 1 : -1, farthest);
   }
   const painted = field.paint();
-  if (depth === 1 || method.isTrusted) hideSeam(level, painted);
+  if (depth === 1) hideSeam(level, painted);
   keepLines?.();
   return field;
 };

@@ -1,24 +1,31 @@
 import { lerp, smoothStep } from "../geometry/scalar";
 import { blur } from "../image/blur";
-import { maskFrom } from "../image/mask";
+import { createMask } from "../image/mask";
 import type { Level } from "./pyramid";
 
 /** In pixels: over how wide an area contrast is compared. */
-const AREA = 2.5;
+const AREA = 3.5;
 /** In squared levels: contrast that nobody would miss. */
-const FAINT = 12;
+const FAINT = 14;
 /** The guess comes back as its contrast goes from the first of these multiples of the copies' to the second. */
-const LOST = { from: 0.7, to: 1.5 };
+const LOST = { from: 0.7, to: 1.4 };
 
-const contrastOf = (level: Level): Float32Array => {
+/** In squared levels: the steps between neighbours around each pixel, as `measure` counts them. */
+const contrastOf = (level: Level, measure: (across: number, down: number) => number): Float32Array => {
   const { width, data, unknown } = level;
-  const steps = maskFrom(level, (index, x, y) => {
-    const green = index * 4 + 1;
-    return unknown[index] && x && y
-      ? (data[green] - data[green - 4]) ** 2 + (data[green] - data[green - 4 * width]) ** 2
-      : 0;
-  });
+  const steps = createMask(level);
+  for (let index = width + 1, green = 4 * index + 1; index < unknown.length; index++, green += 4)
+    if (unknown[index])
+      steps.data[index] = measure(data[green] - data[green - 4], data[green] - data[green - 4 * width]);
   return blur(steps, AREA).data;
+};
+
+/** The contrast that runs one way. A blot has none. */
+const linesIn = (level: Level): Float32Array => {
+  const slanted = contrastOf(level, (across, down) => 2 * across * down);
+  return contrastOf(level, (across, down) => across * across - down * down).map((square, index) =>
+    Math.sqrt(square ** 2 + slanted[index] ** 2),
+  );
 };
 
 /**
@@ -27,9 +34,9 @@ const contrastOf = (level: Level): Float32Array => {
  */
 export const keeperOfLines = (level: Level): (() => void) => {
   const { data, unknown } = level;
-  const [guess, guessed] = [data.slice(), contrastOf(level)];
+  const [guess, guessed] = [data.slice(), linesIn(level)];
   return () =>
-    contrastOf(level).forEach((copied, index) => {
+    contrastOf(level, (across, down) => across * across + down * down).forEach((copied, index) => {
       const share = unknown[index] && smoothStep(LOST.from, LOST.to, guessed[index] / (copied + FAINT));
       if (share) for (let at = index * 4; at < index * 4 + 4; at++) data[at] = lerp(data[at], guess[at], share);
     });

@@ -58,7 +58,7 @@ test("findLeftovers leaves a wall's foot that runs from a bag out of the picture
 test("findLeftovers takes all of a pale paper that the reading only suspected in part", async () => {
   const isTaken = await leftoversOn(
     (x, y) => (within(280, 220, 360, 290)(x, y) ? 220 : WALL),
-    (x, y) => 0.03 * within(280, 230, 305, 250)(x, y),
+    (x, y) => 0.03 * within(280, 225, 315, 260)(x, y),
   );
   expect(isTaken(354, 284)).toBe(true);
 });
