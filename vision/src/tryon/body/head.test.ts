@@ -59,13 +59,13 @@ test("a high collar hides no hair of a short cut", () => {
 
 test("hair on the chest loses the old top's colour and ends in strands", () => {
   const { photo, parts, ...body } = bustOf(["top", 70, 130, 230, 300], ["hair", 95, 20, 140, 220], FACE);
-  for (let y = 212; y < 220; y++)
+  for (let y = 195; y < 220; y++)
     for (let x = 95; x < 140; x++) photo.data.set([95, 75, 105], (y * SIZE.width + x) * 4);
   const figure = { ...body, neck: { base: pair(130, 170, 130) }, shoulderTip: pair(75, 225, 150) };
   const scene = { photo, parts, figure, zoom: 1 };
 
   const hair = withHairEnds(lift(parts.hair, scene), parts.top, scene);
-  const [red, , blue] = colourAt(hair, { x: 117 - hair.left, y: 214 - hair.top });
+  const [red, , blue] = colourAt(hair, { x: 117 - hair.left, y: 200 - hair.top });
   expect(blue).toBeLessThan(0.5 * red);
   expect(new Set(COLUMNS.map((x) => lowestIn(hair, x))).size).toBeGreaterThan(2);
 });
@@ -84,6 +84,16 @@ test("a scarf stays on if it hides the mouth, without the coat around it", () =>
 test("a wide hat that was partly read as cloth stays whole below the eyes", () => {
   const bust = bustOf(["top", 90, 10, 210, 75], ["head", 110, 10, 190, 50], FACE);
   expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 100, 70)).toBe(1);
+});
+
+test("a collar that rises past the eyes comes off whole", () => {
+  const bust = bustOf(["top", 170, 45, 220, 300], ["hair", 118, 20, 182, 70], FACE);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 200, 52)).toBe(0);
+});
+
+test("a hood stays whole over a hat, from which it could not be parted", () => {
+  const bust = bustOf(["top", 95, 5, 205, 300], ["head", 120, 20, 180, 45], FACE);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 105, 40)).toBe(1);
 });
 
 test("a strap is swept off a bare shoulder, and a tattoo clear of the clothes is not", () => {

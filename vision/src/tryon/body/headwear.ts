@@ -2,13 +2,14 @@ import { marchTo } from "../../geometry/path";
 import { between, distance, outward, SIDES } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, unionOf, where } from "../../image/area";
+import { type Area, unionOf, where, within, without } from "../../image/area";
+import { grow } from "../../image/distance";
 import { areaOf, boundsOf, isInside } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { chinOf } from "./figure";
 import type { Framed } from "./frame";
 
-/** In square units: less cloth above the eyes is the tip of a collar. */
+/** In square units: less cloth above the eyes is no hood. */
 const LEAST = 0.003;
 /** In units from the eyes: how far headwear reaches, and how high and wide hair does on a head that is all in sight. */
 const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
@@ -28,8 +29,16 @@ const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
   )
     return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
   const depth = chin.y + UNDER_CHIN * unit - eyes.y;
-  return where(cloth, (x, y) =>
+  const round = where(cloth, (x, y) =>
     smoothStep(1.01, 0.99, Math.hypot((x - middleOf(pose.ear).x) / (WRAP * unit), Math.max(0, y - eyes.y) / depth)),
+  );
+  // A raised cuff or the far side of a collar would hang there on its own.
+  return without(
+    round,
+    grow(
+      keepRegions(round, ({ box }) => box.top > chin.y),
+      2,
+    ),
   );
 };
 
@@ -42,7 +51,13 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
   const keeping = (kept: Area) => ({ head: unionOf(parts.head, kept), hair: parts.hair });
   const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin.y);
-  const onTop = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
+  const high = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
+  // A collar can rise past the eyes too, but it lies on no hat and does not reach over the skull.
+  const overSkull = keepRegions(
+    unionOf(high, parts.head),
+    ({ box }) => box.left < eyes.x && box.left + box.width > eyes.x,
+  );
+  const onTop = within(high, grow(overSkull, 2));
   const hat = keepRegions(
     unionOf(cloth, parts.head),
     ({ box }, above) => above > 0 && box.top + box.height < chin.y,
@@ -60,7 +75,7 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(unionOf(onTop, hat));
 
   const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
-  const comesOff = !isScarf && isInside(unionOf(parts.hair, parts.head))(eyes.x, eyes.y - CROWN * unit);
+  const comesOff = !isScarf && isInside(parts.hair)(eyes.x, eyes.y - CROWN * unit);
   // The dark inside of a hood passes for hair.
   const onSkull = (x: number): number => smoothStep(1.1 * SKULL, SKULL, Math.abs(x - middleOf(pose.ear).x) / unit);
   return comesOff ? { head: parts.head, hair: where(parts.hair, onSkull) } : keeping(wrapOf(cloth, person));
