@@ -68,6 +68,11 @@ const BUNCHING = 0.008;
 const HEM_SLANT = 0.03;
 /** The share of the arm over which a sleeve melts into the cloth that it overlaps. */
 const SEAM_BLEND = 0.02;
+const SEAM_SHADE = 0.12;
+/** How far the inside of a sleeve turns away. Were it as dark as its shadow on the body, the two would melt together. */
+const INNER_TURN = 0.85;
+/** The stitching above the end of a sleeve: how far up the arm it lies, and in units how deep. */
+const STITCHING = { short: 0.035, long: 0.085, depth: 0.005 };
 /** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
 const OVER_SHOULDER = 0.17;
 
@@ -124,7 +129,9 @@ const hangSleeve = (
     const falling = lerp(seriesAt(flesh, 0.15), seriesAt(flesh, 1) + WIDEST_CUFF * unit, t ** 1.6) + thickness;
     const cut = TUBE_RADIUS * scale * flat.widthAt(clamp(t / reach));
     const loosest = Math.max(0, falling * cutFactor(fit) - snug) * smoothStep(0.1, 0.35, t);
-    const slack = clamp(cut * cutFactor(fit) - snug, 0.35 * loosest * smoothStep(0.96, 0.86, t), loosest);
+    const slack = isTailored
+      ? lerp(0.5 * loosest, WIDEST_CUFF * unit, t)
+      : clamp(cut * cutFactor(fit) - snug, 0.35 * loosest * smoothStep(0.96, 0.86, t), loosest);
     const bunching =
       (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
     const flare = reach < 0.5 ? clamp(cut - snug, 0.4 * FLARE * unit, FLARE * unit) * clamp((t - 0.11) / 0.3) : 0;
@@ -176,6 +183,7 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
   const down = headingAt(tube.axis, 0.25);
   const folds = sleeveFolds(clamp(1 - dot(down, headingAt(tube.axis, 0.75))), seed + 5 * outward(side));
   const outwardAt = (u: number): number => offCentre(u) * outward(side);
+  const stitchedAt = reach - STITCHING[reach < 1 ? "short" : "long"];
   const outside = (asCut.reach + OVER_SHOULDER - HEM_SLANT) / (reach + OVER_SHOULDER);
   const slanted = (shape: Strip): Strip =>
     evenly(shape.length, (v, row) => ({ ...shape[row], [side]: spanAt(shape, v * outside)[side] }));
@@ -194,13 +202,20 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
       source: (u, v) => grain(u, along(v)),
       target,
       // At the seam it goes on round the shoulder, and only below the armpit becomes a tube of its own.
-      turn: (u, v) => lerp(outward(side) * (0.58 - 0.2 * outwardAt(u)), limbTurn(u), smoothStep(0, 0.2, along(v))),
-      relief: (u, v) => unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)),
+      turn: (u, v) =>
+        lerp(
+          outward(side) * (0.58 - 0.2 * outwardAt(u)),
+          limbTurn(u) * (outwardAt(u) < 0 ? INNER_TURN : 1),
+          smoothStep(0, 0.2, along(v)),
+        ),
+      relief: (u, v) =>
+        unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)) -
+        unit * STITCHING.depth * bell(along(v), stitchedAt, 0.008),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: byRow((v) => {
         const [left, right] = [0, 1].map((u) => skyLight((target(u, v).y - levels.shoulder) / unit));
-        const shadow = 0.22 * smoothStep(0, 0.15, along(v));
-        return (u) => light * lerp(left, right, u) - shadow * smoothStep(-0.2, -1.1, outwardAt(u));
+        const seam = 1 - SEAM_SHADE * bell(along(v), SEAM_BLEND, 0.6 * SEAM_BLEND);
+        return (u) => light * seam * lerp(left, right, u);
       }),
     };
   });

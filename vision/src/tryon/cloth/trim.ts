@@ -10,7 +10,7 @@ export const UNTRIMMED = 4;
 /** How thick the fold at the top of a collar is, against its foot. */
 const COLLAR_FOLD = 0.45;
 /** In units: the radius with which cloth rounds off under its sleeve, past the tip of the shoulder. */
-const SHOULDER_ROUNDING = 0.06;
+const SHOULDER_ROUNDING = 0.035;
 
 /** From the rim of the neckline over the shoulder, and on down past the chest. */
 const sideOf = ({ finish, rim, neck, shoulder, armholes }: Yoke, side: Side, unit: number): Path => {

@@ -3,14 +3,15 @@ import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize } from "../../geometry/box";
 import { marchTo } from "../../geometry/path";
 import { type Covers, DOWN, type Point } from "../../geometry/point";
-import { evenly, lerp, mean, median } from "../../geometry/scalar";
+import { evenly, lerp } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
-import { colourGap } from "../../image/colour";
+
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";
+import { coloursOf, hasOwnColour, usualColour } from "./palette";
 import { cutSpare, plainCloth } from "./recut";
-import { coloursOf, findSpare } from "./spareCloth";
+import { findSpare } from "./spareCloth";
 import { isFront, type Torso } from "./torso";
 
 const FOLDED_BACK: NeckStyle[] = ["turnDown", "lapels", "hood"];
@@ -21,10 +22,6 @@ const SIZE = { width: 0.3, height: 0.9 };
 const DEPTH = { from: 0.012, front: 0.16, top: 0.05 };
 /** The largest share of a collar that may have colours which the body lacks. With more it has a trim, and stays as it is. */
 const MOST_LOST = 0.22;
-/** In grey levels: how near a colour is to pass for another. */
-const SAME_COLOUR = 36;
-/** A collar has a colour of its own if the share of its top edge that has it is this much larger than of the body. */
-const CONTRAST = 0.46;
 
 /** Points within `depth` of the top of a shape, between the two sides of the neck. */
 const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number): Point[] =>
@@ -34,9 +31,6 @@ const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number):
       return evenly(13, (t) => ({ x, y: top + lerp(DEPTH.from, depth, t) * widthOf(armpit) }));
     })
     .filter(({ x, y }) => shape(x, y));
-
-const shareLike = (colours: Rgb[], colour: Rgb): number =>
-  mean(colours.map((each) => Number(colourGap(each, colour) < SAME_COLOUR)));
 
 /** Cloth for a collar, lapels or a hood to be cut anew from: the body's, or a plain colour of their own. */
 export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: GarmentFacts): Raster | null => {
@@ -52,9 +46,7 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   const [body, size] = [flatBody(anatomy, alphaOf(raster), raster), scaleSize(SIZE, Math.max(widthOf(armpit), 16))];
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
   const spare = findSpare(raster, body, front, pattern);
-  const colour = [0, 1, 2].map((channel) => median(top.map((each) => each[channel]))) as Rgb;
-
-  const hasOwnColour = shareLike(top, colour) - shareLike(coloursOf(raster, body.patch), colour) > CONTRAST;
-  if (spare && spare.lost < MOST_LOST && !hasOwnColour) return cutSpare(raster, spare, pattern, size);
-  return hasOwnColour || isHood ? plainCloth(colour, size) : null;
+  const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch));
+  if (spare && spare.lost < MOST_LOST && !isContrasting) return cutSpare(raster, spare, pattern, size);
+  return isContrasting || isHood ? plainCloth(usualColour(top), size) : null;
 };

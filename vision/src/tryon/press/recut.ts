@@ -1,12 +1,13 @@
-import type { Size } from "../../geometry/box";
-import { clamp, evenly, lerp, median, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
-import type { Patch } from "../../geometry/strip";
+import { type Size, wholeOf } from "../../geometry/box";
+import { clamp, evenly, lerp, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
+import { boxPatch, type Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import { copyRaster, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
+import { coloursOf, usualColour } from "./palette";
 import type { Pattern, Spare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
@@ -24,6 +25,8 @@ const MARK = 0.12;
 const MARK_MARGIN = 0.02;
 /** In logarithms: the most that folds and gloss, which would be seen to repeat, lighten or darken plain cloth. */
 const MOST_SHADED = 0.22;
+/** The largest factor by which the light on a sleeve is taken to differ from that on the body. */
+const MOST_RETONED = 1.18;
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
@@ -35,8 +38,17 @@ const brightnessOf = (cloth: Raster): Mask => {
   return maskFrom(cloth, (index) => 255 * data[index] + FLARE);
 };
 
-/** Brings broad shadows and glare within the range that the same cloth has on the body, in place. */
+const levelsOf = (cloth: Raster, channel: number): Float32Array =>
+  maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
+
+const usualLevels = (cloth: Raster): number[] =>
+  usualColour(coloursOf(cloth, boxPatch(wholeOf(cloth)))).map((level) => level + FLARE);
+
+/** Gives a sleeve the usual colour of the same cloth on the body, and brings broad shadows and glare within its range, in place. */
 export const matchTone = (sleeve: Raster, spare: Raster): void => {
+  const [own, wanted] = [sleeve, spare].map(usualLevels);
+  const gains = own.map((level, channel) => clamp(wanted[channel] / level, 1 / MOST_RETONED, MOST_RETONED));
+  sleeve.data.set(sleeve.data.map((level, at) => (level + FLARE) * (gains[at % 4] ?? 1) - FLARE));
   const [levels, usual] = [sleeve, spare].map((raster) => blur(brightnessOf(raster), BLOTCH * raster.width).data);
   const [darkest, lightest] = usualRange(usual);
   levels.forEach((level, index) => {
@@ -46,9 +58,6 @@ export const matchTone = (sleeve: Raster, spare: Raster): void => {
     for (let at = index * 4; at < index * 4 + 3; at++) sleeve.data[at] = (sleeve.data[at] + FLARE) * gain - FLARE;
   });
 };
-
-const levelsOf = (cloth: Raster, channel: number): Float32Array =>
-  maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
 
 const withoutMarks = (cloth: Raster): Raster => {
   const clean = maskFrom(cloth, () => 1);
@@ -65,7 +74,7 @@ const withoutMarks = (cloth: Raster): Raster => {
 /** The cloth in its usual colour, with no more than a little of its light and shade. */
 const calmed = (cloth: Raster): Raster => {
   const calm = copyRaster(cloth);
-  const [red, green, blue] = [0, 1, 2].map((channel) => median(levelsOf(cloth, channel)));
+  const [red, green, blue] = usualLevels(cloth);
   brightnessOf(cloth).data.forEach((level, index) => {
     const shade = Math.log(level / luminance(red, green, blue));
     const gain = Math.exp(MOST_SHADED * Math.tanh(shade / MOST_SHADED));

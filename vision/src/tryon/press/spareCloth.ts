@@ -2,9 +2,9 @@ import { byRow } from "../../geometry/byRow";
 import { between } from "../../geometry/point";
 import { evenly, indexOfLargest, lerp, mean, median, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
-import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
+import type { Raster, Rgb } from "../../image/raster";
 import type { Flat } from "../cloth/flat";
-import { FLARE } from "./evenLight";
+import { coloursOf, foreignShare, lostShare, type Palette, paletteOf } from "./palette";
 
 export type Pattern = "plain" | "patterned";
 
@@ -27,14 +27,6 @@ const PLACES = {
 };
 /** In widths of the chest below the armpits: a piece of the first length has a seam or a belt above the second. */
 const [SHORTEST_DRESS, WAIST] = [1.4, 0.55];
-/** In logarithms of brightness and two tints: how far below and above a cloth's own range a colour still belongs to it. */
-// prettier-ignore
-const LEEWAY = {
-  onBody: [[0.12, 0.25], [0.06, 0.06], [0.06, 0.06]],
-  inSleeveShadow: [[0.75, 0.2], [0.1, 0.1], [0.12, 0.1]],
-};
-/** Light that bounces in a fold deepens the cloth's tint, by up to this much for each step of darkness. */
-const FOLD_TINT = 0.7;
 /** More of other colours than this share is a print or lettering, which must not reach the sleeve. */
 const MOST_FOREIGN: Record<Pattern, number> = { plain: 0.06, patterned: 0.12 };
 /** In logarithms: the step between samples of the smoothest cloth. */
@@ -45,35 +37,6 @@ const MOST_UNEVEN = 1.1;
 const LEAST_CONTRAST = 0.6;
 /** In logarithms: the most that shade changes the usual brightness of a sleeve. */
 const MOST_OFF_TONE = 0.35;
-
-/** For brightness and each tint, its values all over a patch. */
-type Palette = number[][];
-
-export const coloursOf = (raster: Raster, patch: Patch): Rgb[] =>
-  evenly(19, (u) => evenly(37, (v) => patch(u, v)))
-    .flat()
-    .filter(({ x, y }) => isOpaqueAt(raster, x, y))
-    .map((point) => colourAt(raster, point));
-
-const paletteOf = (seen: Rgb[]): Palette => {
-  const colours = seen.map((colour) => colour.map((level) => Math.log(level + FLARE)));
-  return [
-    colours.map(([red, green, blue]) => luminance(red, green, blue)),
-    colours.map(([red, green]) => red - green),
-    colours.map(([, green, blue]) => blue - green),
-  ];
-};
-
-const shareOutside = (palette: Palette, other: Palette, leeway: number[][], foldTint = 0): number => {
-  const ranges = other.map((tone, at) => [quantile(tone, 0.02) - leeway[at][0], quantile(tone, 0.98) + leeway[at][1]]);
-  const darkest = quantile(other[0], 0.02);
-  const isOutside = (index: number): boolean =>
-    ranges.some(([low, high], at) => {
-      const slack = at && foldTint * Math.max(0, darkest - palette[0][index]);
-      return !(palette[at][index] >= low - slack && palette[at][index] <= high + slack);
-    });
-  return mean(palette[0].map((_, index) => Number(isOutside(index))));
-};
 
 const spreadOf = ([brightness]: Palette, from: number, to: number): number =>
   quantile(brightness, to) - quantile(brightness, from);
@@ -104,12 +67,12 @@ export const findSpare = (picture: Raster, body: Flat, seen: Rgb[], pattern: Pat
         return (u) => between(from, to, u);
       });
       const palette = paletteOf(coloursOf(picture, patch));
-      if (!(shareOutside(palette, own, LEEWAY.onBody) < MOST_FOREIGN[pattern])) return [];
+      if (!(foreignShare(palette, own) < MOST_FOREIGN[pattern])) return [];
       // Plain sleeves on a printed body have its colours too, but not its tone or its contrast.
       if (Math.abs(mean(own[0]) - mean(palette[0])) > MOST_OFF_TONE) return [];
       if (contrastOf(own) < LEAST_CONTRAST * contrastOf(palette)) return [];
       if (pattern === "patterned" && !isEven(picture, patch, palette)) return [];
-      const lost = shareOutside(own, palette, LEEWAY.inSleeveShadow, FOLD_TINT);
+      const lost = lostShare(own, palette);
       const calmer = spreadOf(own, 0.01, 0.5) - spreadOf(palette, 0.01, 0.5);
       const [breadth, length] = [Math.abs(inner - outer) * body.widthAt(0.05), (bottom - top) * body.length];
       const crossesWaist =

@@ -6,10 +6,11 @@ import { across, direction, dot, type Sides, SIDES, subtract } from "../../geome
 import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
 import { alphaOf } from "../../image/mask";
-import { isOpaqueAt, type Raster } from "../../image/raster";
+import { isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
+import { coloursOf, hasOwnColour, lostShare, paletteOf } from "./palette";
 import { cutAnew, cutSpare, matchTone } from "./recut";
-import { coloursOf, findSpare } from "./spareCloth";
+import { findSpare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */
@@ -28,6 +29,8 @@ const CRUMPLED = [0.28, 0.6] as const;
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** How many times as much is given up of a scrap. */
 const SCRAP = 3;
+/** The least share of a cuff that a trim takes. A smeared cuff without one is cut anew with its sleeve. */
+const LEAST_TRIM = 0.14;
 
 /** As shares of a sleeve: the stretch that may be used again. It keeps clear of a band on the upper arm, and of the cuff. */
 const FOREARM = { length: 0.25, end: 0.85 };
@@ -61,6 +64,14 @@ const ownCloth = (picture: Raster, rungs: Rung[], size: Size, chest: number): { 
   };
 };
 
+const coloursDown = (cloth: Raster, from: number, to: number): Rgb[] =>
+  coloursOf(cloth, (u, v) => ({ x: u * cloth.width, y: lerp(from, to, v) * cloth.height }));
+
+const hasTrim = (sleeve: Raster, cuff: number, cloth: Raster): boolean => {
+  const [end, rest] = [coloursDown(sleeve, 1 - cuff / sleeve.height, 0.99), coloursDown(cloth, 0, 1)];
+  return hasOwnColour(end, rest) || lostShare(paletteOf(end), paletteOf(rest)) > LEAST_TRIM;
+};
+
 /**
  * Each sleeve as a rectangle, with its outer edge on the left and its cuff at the bottom. Sleeves that lay crumpled
  * or half hidden are cut anew from the body, if that has the same cloth, and keep their own cuffs.
@@ -84,9 +95,7 @@ export const spreadSleeves = (
     .map(({ raster }) => raster);
 
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
-  const colours = sleeves.flatMap((sleeve) =>
-    coloursOf(sleeve, (u, v) => ({ x: u * sleeve.width, y: lerp(0.05, 0.82, v) * sleeve.height })),
-  );
+  const colours = sleeves.flatMap((sleeve) => coloursDown(sleeve, 0.05, 0.82));
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), colours, pattern);
   // Of a mere scrap of a short sleeve, much is its frayed edge.
   const mostLost = MOST_LOST[pattern] * (length === "short" && stretch > STRETCH[1] ? SCRAP : 1);
@@ -99,8 +108,10 @@ export const spreadSleeves = (
       // A pattern shows every twist of a sleeve, however well it lay.
       anatomy.isPatterned ? 0.4 : 0,
     );
-    if (spare.lost < need * mostLost)
-      sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, CUFF[length === "short" ? "short" : "long"] * chest));
+    const cuff = CUFF[length === "short" ? "short" : "long"] * chest;
+    const isSmeared = anatomy.isPatterned || stretch > PLAIN_GIVE * STRETCH[1];
+    const kept = isSmeared && !sleeves.some((sleeve) => hasTrim(sleeve, cuff, cloth)) ? 0 : cuff;
+    if (spare.lost < need * mostLost) sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, kept));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
 };
