@@ -29,7 +29,12 @@ export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
 type Reading = Omit<Body, "crop" | "leftovers" | "emptyView">;
 
 /** All of a body that needs no model. `view` is the look's crop of the photo. */
-const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>, { sun, brawn }: Glance): Reading => {
+const readBody = (
+  view: Raster,
+  framed: Framed,
+  wholeHands: Sides<number>,
+  { sun, brawn, hairiness }: Glance,
+): Reading => {
   const tone = seenTone(view, framed);
   const parts = sweepScraps(view, framed, tone);
   const measured = measureFigure({ ...framed, parts, brawn }, wholeHands);
@@ -39,7 +44,7 @@ const readBody = (view: Raster, framed: Framed, wholeHands: Sides<number>, { sun
     figure,
     parts: { ...parts, hair: combHair(view, parts, figure) },
     lighting,
-    skin: paintSkin(view, { figure, parts, lighting }, tone),
+    skin: paintSkin(view, { figure, parts, lighting }, tone, hairiness),
   };
 };
 

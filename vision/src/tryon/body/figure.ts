@@ -108,6 +108,9 @@ export const bootTop = ({ legs }: Figure): number => Math.max(legs.left.shodFrom
 export const restsOnHip = ({ axis, pocket }: Arm, side: Side): boolean =>
   !pocket && outward(side) * headingAt(axis, 0.9).x < -0.4;
 
+/** Too little of such an arm shows to set the tone of the rest. */
+export const wasSleeved = ({ realFrom }: Arm): boolean => realFrom > 0.55;
+
 /** How much of the photo's own skin is used at a place along an arm. Just past an old sleeve it may be the cuff, or its shadow. */
 export const realArmShare = ({ realFrom, realUntil }: PosedArm, t: number): number =>
   smoothStep(0, 0.12, realUntil - t) *

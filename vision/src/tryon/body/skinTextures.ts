@@ -12,7 +12,17 @@ import { spreadColour } from "../../image/spread";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
-import { type Arm, type Figure, placeOn, realArmShare, realLegShare, restsOnHip, showsOnlyAnkle } from "./figure";
+import {
+  type Arm,
+  type Figure,
+  type Limb,
+  placeOn,
+  realArmShare,
+  realLegShare,
+  restsOnHip,
+  showsOnlyAnkle,
+  wasSleeved,
+} from "./figure";
 import { blendFlesh, type Flesh, handFlesh, withHair } from "./flesh";
 import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
@@ -20,7 +30,7 @@ import { legFlesh } from "./legFlesh";
 import type { Lighting } from "./lighting";
 import { skinColour } from "./skinColour";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { passesFor, type Tone, tonesOf } from "./skinTone";
+import { passesFor, tonesOf } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -93,6 +103,7 @@ export const paintSkin = (
   view: Raster,
   { figure, parts, lighting }: { figure: Figure; parts: BodyParts; lighting: Lighting },
   seen: Rgb,
+  hairiness: number,
 ): SkinTextures => {
   const { unit, levels } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
@@ -115,7 +126,6 @@ export const paintSkin = (
 
   const paint = (
     part: keyof typeof CARRY,
-    toneAt: Tone,
     patch: Patch,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
@@ -126,7 +136,12 @@ export const paintSkin = (
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const [at, seenAt] = [patch(u, v), (shadedAs ?? patch)(u, v)];
-      const colour = skinColour(toneAt(at, v), lighting, fleshAt(u, v, at), scale(at, 1 / unit));
+      const colour = skinColour(
+        part === "trunk" ? tones.trunk(at) : tones.limbs,
+        lighting,
+        fleshAt(u, v, at),
+        scale(at, 1 / unit),
+      );
       const shown = colourAt(view, seenAt);
       painted.data.set([...colour, 255], index * 4);
       const taken = shadedAs && clamp((luminance(...shown) / luminance(...colour)) ** 0.7, ...MOVES);
@@ -143,6 +158,8 @@ export const paintSkin = (
     return painted;
   };
 
+  // A forearm or shin that was bare speaks for itself.
+  const hairOn = ({ realFrom }: Limb): number => (realFrom > 0.75 ? hairiness : 0);
   const bareBust = bustFlesh(figure, lighting);
   const toLight = scale({ x: lighting.side, y: -0.5 }, HEAD_SHADE.reach * unit);
   const bustAt = (at: Point): Flesh => {
@@ -160,17 +177,11 @@ export const paintSkin = (
     const flesh = armFlesh(figure, side, lighting, seen[0]);
     const fleshAt = (u: number, v: number, at: Point): Flesh => {
       const [x, t] = [offCentre(u) * outward(side), v * ARM_REACH];
-      const own = withHair(flesh(x, t), lerp(DOWN_ON_ARMS, 1, figure.brawn ** 2), x, t);
+      const own = withHair(flesh(x, t), lerp(DOWN_ON_ARMS, 1, hairOn(seenArm)), x, t);
       return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
     };
-    return paint(
-      "arm",
-      tones.arms[side],
-      unrolled(bareArm(figure, side)),
-      real,
-      fleshAt,
-      moved ? unrolled(bareArm(figure, side, moved)) : undefined,
-    );
+    const shadedAs = moved || wasSleeved(arm) ? unrolled(bareArm(figure, side, seenArm)) : undefined;
+    return paint("arm", unrolled(bareArm(figure, side)), real, fleshAt, shadedAs);
   });
   // A collar stands off the throat, and shades more of it than a hem does of a limb.
   const belowFace = where(
@@ -187,10 +198,10 @@ export const paintSkin = (
       const patch = patchOf(bareLeg(figure, side));
       const fleshAt = (u: number, v: number): Flesh => {
         const [x, t] = [offCentre(u) * outward(side), v * LEG_REACH];
-        return withHair(flesh(x, t), figure.brawn ** 2, x, t);
+        return withHair(flesh(x, t), hairOn(leg), x, t);
       };
-      return paint("leg", tones.leg, patch, real, fleshAt, showsOnlyAnkle(leg) ? patch : undefined);
+      return paint("leg", patch, real, fleshAt, showsOnlyAnkle(leg) ? patch : undefined);
     }),
-    trunk: paint("trunk", tones.trunk, patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
+    trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
   };
 };

@@ -1,4 +1,4 @@
-import { bothSides, distance, type Point, type Sides, SIDES } from "../../geometry/point";
+import { type Point, SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
@@ -75,22 +75,14 @@ const BRIM = { area: [0.06, 0.13], loss: 0.1 } as const;
 /** In square units: more than this is no pair of gloves, nor socks. */
 const SURELY_SKIN = 0.09;
 
-/** The tone at a point that lies a share `v` of the way down its part. */
-export type Tone = (at: Point, v: number) => Rgb;
-
-/** How far an arm has turned to the tone of a real hand at its shoulder and its wrist, and its twin against that. */
-const TO_HAND = { shoulder: 0.15, wrist: 0.85, twin: 0.75 };
-/** A hand that is darker or lighter than this against the body lies in a shadow or a patch of sun. */
-const HAND_LIGHT = [0.92, 1.2] as const;
-
-/** One tone for the whole body, from all the lit skin in sight. The neck leads into it from the face's, and the arms out of it to a real hand's. */
+/** One tone for the whole body, from all the lit skin in sight. The neck leads into it from the face's. */
 export const tonesOf = (
   view: Raster,
   figure: Figure,
   skin: Record<"arms" | "rest" | "hat", Area>,
   seen: Rgb,
-): { trunk: Tone; leg: Tone; arms: Sides<Tone> } => {
-  const { unit, levels, pose, arms } = figure;
+): { trunk: (at: Point) => Rgb; limbs: Rgb } => {
+  const { unit, levels, pose } = figure;
   const belowJaw = belowJawOf(figure);
   const bare: Record<Witness, Area> = {
     face: where(skin.rest, (_x, y) => Number(y < middleOf(pose.mouth).y)),
@@ -116,22 +108,9 @@ export const tonesOf = (
     tone = blendColours(tone, colour, weight / heard);
   }
   const [throat, body] = [blendColours(faceTone, bodyTone(faceTone), 0.5), bodyTone(tone)];
-  const kept = SIDES.filter((side) => !arms[side].isHandPainted);
-  const onHands = indicesIn(
-    where(bare.arms, (x, y) => Number(kept.some((side) => distance({ x, y }, pose.wrist[side]) < 0.2 * unit))),
-  );
-  const seenHand = onHands.length ? bodyTone(colourBetween(view, onHands, 0.4, 0.8)) : body;
-  const light = luminance(...seenHand) / luminance(...body) || 1;
-  const hand = passesFor(body)(seenHand)
-    ? (seenHand.map((level) => (level * clamp(light, ...HAND_LIGHT)) / light) as Rgb)
-    : body;
   return {
     trunk: (at) => blendColours(throat, body, smoothStep(-0.08, 0.2, belowJaw(at))),
-    arms: bothSides(
-      (side) => (_at, v) =>
-        blendColours(body, hand, lerp(TO_HAND.shoulder, TO_HAND.wrist, v) * (kept.includes(side) ? 1 : TO_HAND.twin)),
-    ),
-    leg: () => body,
+    limbs: body,
   };
 };
 

@@ -15,6 +15,7 @@ import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
+import { relightHand } from "./handLight";
 import { type OldHems, placePastHem, UNDERLAP, withoutRim } from "./oldHems";
 import { paintHand, paintSwatch } from "./swatch";
 
@@ -140,7 +141,7 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
         const { t, outside, leeway } = placePastHem(arm, point, figure.unit);
         return realArmShare(arm, t) * clamp(outside + leeway);
       }),
-      lift(isForearm ? where(real, isOnForearm) : real, scene),
+      relightHand(lift(isForearm ? where(real, isOnForearm) : real, scene), side, scene),
       ...hand,
     ]);
   };
