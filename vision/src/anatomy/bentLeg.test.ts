@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { endOfStraight, isBent } from "./bentLeg";
+import { beforeKink, endOfStraight, isBent } from "./bentLeg";
 import { traceRungs } from "./rungs";
 
 const THIGH = { outer: { x: 0, y: 0 }, inner: { x: 50, y: 0 } };
@@ -16,4 +16,11 @@ test("the straight part of a leg ends at its bend, or else at its hem", () => {
   const [knee, hem] = [bentAtKnee, straight].map((isLeg) => endOfStraight(THIGH, { x: 0, y: 1 }, isLeg).inner.y);
   expect(knee).toSatisfy((y) => y > 70 && y < 95);
   expect(hem).toBeGreaterThan(180);
+});
+
+test("a leg that is folded over at the knee is bent, though its hem lies under its thigh", () => {
+  const folded = (x, y) => (y > 90 && y < 160 ? x > 32 && x < 74 : straight(x, y));
+  const rungs = traced({ x: 10, y: 200 }, { x: 50, y: 200 }, folded);
+  expect(isBent(rungs, folded)).toBe(true);
+  expect(beforeKink(rungs).outer.y).toBeLessThan(90);
 });

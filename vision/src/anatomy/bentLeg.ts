@@ -5,17 +5,31 @@ import { fitRung } from "./rungs";
 
 /** In widths of the first rung: how far the middle of a straight leg strays from its line. */
 const STRAYING = 0.4;
+/** In the same: how far the end of a rung lies off the line between its neighbours. */
+const KINK = 0.2;
 /** In the same: one step down a leg, and the most that its edge moves sideways in that step. */
 const STRIDE = 0.12;
 const SWERVE = 0.1;
 /** In steps: the longest leg, and the cloth above a bend that it pulls awry. */
 const MOST_STEPS = 50;
 const CRUMPLED = 1;
+const ENDS = ["outer", "inner"] as const;
 
 const middleOfRung = ({ outer, inner }: Rung): Point => between(outer, inner);
 
+/** The last rung before an edge jumps aside, as it does where a leg is folded over itself. */
+export const beforeKink = (rungs: Rung[]): Rung | undefined => {
+  const most = KINK * distance(rungs[0].outer, rungs[0].inner);
+  return rungs
+    .slice(1, -3)
+    .find((rung, at) =>
+      ENDS.some((end) => nearestOnSegment(rungs[at + 2][end], rung[end], rungs[at + 3][end]).gap > most),
+    );
+};
+
 /** Whether a leg was laid with a bend in it, so that rungs between its thigh and its hem do not follow it. */
 export const isBent = (rungs: Rung[], isCloth: Covers): boolean => {
+  if (beforeKink(rungs)) return true;
   const middles = rungs.map(middleOfRung);
   const leeway = STRAYING * distance(rungs[0].outer, rungs[0].inner);
   return middles

@@ -1,3 +1,4 @@
+import { march, nearestOnSegment } from "../geometry/path";
 import {
   across,
   between,
@@ -15,7 +16,7 @@ import { middleOf, type Span, spanDistance, widthOf } from "../geometry/strip";
 import { boundsOf, type Mask, sampleMask } from "../image/mask";
 import type { Models } from "../models/runtime";
 import type { LowerAnatomy, Rung } from "./anatomy";
-import { endOfStraight, isBent } from "./bentLeg";
+import { beforeKink, endOfStraight, isBent } from "./bentLeg";
 import { type Cloth, snap } from "./cloth";
 import { wholeFrame } from "./frames";
 import { stacked } from "./order";
@@ -37,6 +38,8 @@ const SIDE_SEAM = 0.42;
 const SLENDEREST_PAIR = 3.3;
 /** Against the waist's width: what is shorter than this has no knee to bend at. */
 const LONG_LEGS = 1.4;
+/** Against the waist's width: the furthest that the crotch of such a pair lies from its middle. */
+const OFF_CENTRE = 0.3;
 
 type Corners = { waist: Span; hem: Span };
 type Pair = { waist: Span; legs: Sides<Rung[]> };
@@ -62,21 +65,33 @@ const foldedPair = (cloth: Cloth, { waist, hem }: Corners): Pair => {
   return { waist: { ...waist, left: between(waist.left, waist.right, SIDE_SEAM) }, legs: bothSides(() => front) };
 };
 
+/** A wrap front hides where the legs part. A crotch that is read far to one side is put low in the middle instead. */
+const forkOf = ({ waist, hem }: Corners, read: Landmarks): Pick<Landmarks, "crotch" | "innerHem"> => {
+  const [top, bottom] = [waist, hem].map(middleOf);
+  const isAside = nearestOnSegment(read.crotch, top, bottom).gap > OFF_CENTRE * widthOf(waist);
+  if (!isAside || distance(top, bottom) > LONG_LEGS * widthOf(waist)) return read;
+  return { crotch: between(top, bottom, 0.85), innerHem: bothSides(() => bottom) };
+};
+
 const spreadLegs = (cloth: Cloth, { waist, hem }: Corners, landmarks: Landmarks, masks: Sides<Mask>): Sides<Rung[]> => {
   const reach = INSEAM_REACH * widthOf(waist);
-  const seen = snap(cloth, landmarks.crotch, reach);
+  const fork = forkOf({ waist, hem }, landmarks);
+  const seen = snap(cloth, fork.crotch, reach);
   const [top, bottom] = [middleOf(waist).y, cloth.mask.height];
   const crotch = {
     x: seen.x,
     y: clamp(Math.min(seen.y, top + LONGEST_RISE * widthOf(waist)), lerp(top, bottom, 0.08), lerp(top, bottom, 0.96)),
   };
   return bothSides((side) => {
+    const corner = snap(cloth, fork.innerHem[side], reach);
+    const innerHem = { x: corner.x, y: Math.max(corner.y, lerp(crotch.y, bottom, 0.25)) };
     const isLeg = (x: number, y: number): boolean =>
       cloth.covers(x, y) && sampleMask(masks[side], x, y) >= sampleMask(masks[otherSide(side)], x, y);
-    const corner = snap(cloth, landmarks.innerHem[side], reach);
-    const innerHem = { x: corner.x, y: Math.max(corner.y, lerp(crotch.y, bottom, 0.25)) };
     const rise = distance(middleOf(waist), crotch);
-    const hip = between(waist[side], hem[side], rise / (rise + distance(crotch, innerHem)));
+    const onSide = between(waist[side], hem[side], rise / (rise + distance(crotch, innerHem)));
+    // A leg that lies in a curve bulges far past the line from its waist to its hem.
+    const away = direction(crotch, onSide);
+    const hip = step(onSide, away, march(onSide, away, widthOf(waist), isLeg));
     return traceRungs([fitRung({ outer: hip, inner: crotch }, isLeg).outer, hem[side]], [crotch, innerHem], isLeg);
   });
 };
@@ -97,7 +112,8 @@ const aboveBend = (cloth: Cloth, { waist, legs }: Pair): Pair => {
     const [thigh, below] = legs[side];
     const knee = endOfStraight(below, down, cloth.covers);
     const isEnough = distance(thigh.outer, knee.outer) > 0.4 * distance(thigh.outer, thigh.inner);
-    return isEnough ? traceRungs([thigh.outer, knee.outer], [thigh.inner, knee.inner], cloth.covers) : legs[side];
+    const end = isEnough ? knee : beforeKink(legs[side]);
+    return end ? traceRungs([thigh.outer, end.outer], [thigh.inner, end.inner], cloth.covers) : legs[side];
   });
   return { waist, legs: straight };
 };
