@@ -78,3 +78,11 @@ test("no shoe is left empty when the pose puts both ankles to one side", () => {
   const { left, right } = settleAnkles({ unit: 100, pose, parts });
   expect(Math.abs(left.ankle.x - 98) + Math.abs(right.ankle.x - 116)).toBeLessThan(5);
 });
+
+test("heels that touch keep an ankle each", () => {
+  const pose = { ankle: pair(90, 110, 150), toe: pair(70, 130, 180) };
+  const shoes = maskFrom(SIZE, (_, x, y) => Number(y > 155 && y < 185 && Math.abs(x - 100) < y - 140));
+  const parts = { shoes, skin: createMask(SIZE), whole: maskFrom(SIZE, (_, _x, y) => Number(y < 185)) };
+  const { left, right } = settleAnkles({ unit: 100, pose, parts });
+  expect(right.ankle.x - left.ankle.x).toBeGreaterThan(13);
+});

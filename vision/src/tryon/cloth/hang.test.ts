@@ -15,3 +15,32 @@ it("keeps an A-line flaring below hips that are wider than its cut", () => {
   expect(hemOf((v) => 130 + 60 * v)).toBeGreaterThan(240);
   expect(hemOf(() => 130)).toBeLessThan(205);
 });
+
+const dressOf = (widthAt) =>
+  hang({
+    over: (y) => spanAt(outlineOf(150, 115, 165, 150, 130, 115, 100), y / 600),
+    from: 0,
+    to: 600,
+    ease: 0,
+    widthAt,
+    heldTo: 0,
+  });
+
+it("draws a dress in at the waist where its skirt begins there, and lets a trapeze stand off", () => {
+  const waistOf = (widthAt) => widthOf(spanAt(dressOf(widthAt), 1 / 6));
+  expect(waistOf((v) => 145 + 300 * Math.max(0, v - 0.2))).toBeLessThan(130);
+  expect(waistOf((v) => 145 + 240 * v)).toBeGreaterThan(165);
+});
+
+it("lets a full skirt droop into a bell", () => {
+  const [hips, knees, hem] = [1 / 3, 2 / 3, 1].map((v) =>
+    widthOf(
+      spanAt(
+        dressOf((v) => 145 + 600 * v),
+        v,
+      ),
+    ),
+  );
+  expect(hem - knees).toBeLessThan(0.8 * (knees - hips));
+  expect(hem).toBeLessThan(2 * 165);
+});

@@ -24,6 +24,8 @@ const LEAST_ROOM_IN_SHORTS = 0.032;
 /** Against the thigh: the width below the knee of a skinny leg and of a straight one. The first is drawn at this share of its size. */
 const SLIM_KNEE = [0.66, 0.84] as const;
 const CLING = 0.85;
+/** The share of the way down a leg at which its calf is widest. */
+const CALF = 0.66;
 /** As shares of the leg: how long a cuff is, and the cloth that is gathered into it. That stands off by `room` units. */
 const CUFF = { length: 0.055, gathers: 0.045, room: 0.04 };
 
@@ -51,9 +53,11 @@ export const tubeOf = ({ kind, flat, scale, crotch, hem }: Sizing, { radii }: Le
   // Whatever its size, a leg that is slim at the knee is cut to cling.
   const cling = end < 0.7 ? 1 : lerp(CLING, 1, smoothStep(...SLIM_KNEE, flatAt(0.6) / flat.thigh));
   const leastRoom = (flat.isCuffed ? CUFF.room : kind === "shorts" ? LEAST_ROOM_IN_SHORTS : 0) * unit * fit.room ** 0.5;
+  // A straight leg that only just goes round the calf still falls straight from there.
+  const fallingAt = (t: number): number => (t > CALF ? seriesAt(radii, CALF) * (flatAt(t) / flatAt(CALF)) ** 2 : 0);
   const cut = evenly(21, (t) =>
     Math.max(
-      cutFactor(fit) * Math.min(seriesAt(widest, t), TUBE_RADIUS * scale * cling * flatAt(t)),
+      cutFactor(fit) * Math.min(seriesAt(widest, t), Math.max(TUBE_RADIUS * scale * cling * flatAt(t), fallingAt(t))),
       seriesAt(radii, t) + leastRoom * smoothStep(end - 0.45, end - 0.1, t),
     ),
   );

@@ -15,7 +15,18 @@ const span = (half, y) => ({ left: { x: 300 - half, y }, right: { x: 300 + half,
 const lighting = { side: 0, hardness: 0, blur: 0, grain: 0, black: [0, 0, 0], white: [255, 255, 255] };
 
 /** Grey trousers on someone whose knees and ankles are `stance` pixels from the middle. */
-const wear = (facts, { inseam, hemWidth, stance = 40 }) => {
+const wear = (
+  facts,
+  {
+    inseam,
+    hemWidth,
+    stance = 40,
+    hips = 82,
+    calfWidth = lerp(120, hemWidth, 0.75),
+    stopsHem = 950,
+    isStriped = () => false,
+  },
+) => {
   const joints = [span(41, 450), span(stance, 650), span(stance, 850)];
   const figure = {
     unit: 250,
@@ -30,7 +41,7 @@ const wear = (facts, { inseam, hemWidth, stance = 40 }) => {
       ),
       radii: evenly(41, (t) => seriesAt([41, 26, 15], t)),
       shodFrom: 1,
-      instep: span(15, 875),
+      instep: { ...bothSides((edge) => ({ x: joints[2][side].x + 15 * outward(edge), y: 875 })), stopsHem },
     })),
   };
   const legs = bothSides((side) => {
@@ -38,10 +49,12 @@ const wear = (facts, { inseam, hemWidth, stance = 40 }) => {
       inner: { x: 300 + outward(side) * from, y },
       outer: { x: 300 + outward(side) * (from + width), y },
     });
-    return [rung(0, 120, 130), rung(20, hemWidth, 130 + inseam)];
+    const widths = [...evenly(4, (t) => lerp(120, calfWidth, t)), hemWidth];
+    return evenly(5, (t, at) => rung(20 * t, widths[at], 130 + inseam * t));
   });
   const raster = createRaster(SIZE);
-  new Uint32Array(raster.data.buffer).fill(0xffc0c0c0);
+  const pixels = new Uint32Array(raster.data.buffer);
+  for (const at of pixels.keys()) pixels[at] = isStriped(at % SIZE.width, at / SIZE.width) ? 0xff000000 : 0xffc0c0c0;
   const piece = {
     facts: { category: "bottom", ...facts },
     size: SIZE,
@@ -49,12 +62,13 @@ const wear = (facts, { inseam, hemWidth, stance = 40 }) => {
     bolt: { raster, density: 1 },
   };
   const cut = { waist: span(95, 10), waistFront: { x: 300, y: 15 }, legs };
-  const { front, hem } = drapeTrousers(piece, cut, { figure, fit: fitFor([], null), bulk: (y) => span(82, y) });
+  const { front, hem } = drapeTrousers(piece, cut, { figure, fit: fitFor([], null), bulk: (y) => span(hips, y) });
   const layer = drawCloth(front, { figure, lighting, zoom: 1, softness: 1.4, photo: SIZE });
   return {
     hem,
     covers: (x, y) => opacityAt(layer, { x, y }) > 0.5,
     lightAt: (x, y) => layer.data[((Math.round(y) - layer.top) * layer.width + x - layer.left) * 4],
+    widthAt: (y) => evenly(300, (_, x) => x).filter((x) => opacityAt(layer, { x, y }) > 0.5).length,
     endAt: (x) => evenly(501, (t) => lerp(1000, 500, t)).find((y) => opacityAt(layer, { x, y }) > 0.5),
   };
 };
@@ -94,4 +108,33 @@ it("ends bermudas low on the thigh and short shorts high, though both are filed 
   );
   expect(short).toBeLessThan(540);
   expect(long).toBeGreaterThan(590);
+});
+
+it("keeps a tapered leg as narrow on wide hips as on slim ones", () => {
+  const [slim, wide] = [82, 105].map((hips) => wear(TROUSERS, { inseam: 370, hemWidth: 70, hips }).widthAt(800));
+  expect(Math.abs(wide - slim)).toBeLessThan(2);
+});
+
+it("gathers joggers into a cuff, and lets a straight leg fall from the calf", () => {
+  const cuffed = wear({ ...TROUSERS, kind: "joggers" }, { inseam: 370, calfWidth: 90, hemWidth: 60 });
+  const straight = wear(TROUSERS, { inseam: 370, calfWidth: 70, hemWidth: 70 });
+  expect(cuffed.widthAt(850)).toBeLessThan(0.75 * cuffed.widthAt(810));
+  expect(straight.widthAt(850)).toBeGreaterThan(0.85 * straight.widthAt(780));
+});
+
+it("stops a narrow hem on a bulky shoe", () => {
+  const [onSlim, onBulky] = [950, 850].map((stopsHem) =>
+    wear(TROUSERS, { inseam: 370, hemWidth: 50, stopsHem }).endAt(260),
+  );
+  expect(onSlim - onBulky).toBeGreaterThan(12);
+});
+
+it("wears a mark on the thigh there, though the legs touched far below it", () => {
+  const { lightAt } = wear(TROUSERS, { inseam: 100, hemWidth: 90, isStriped: (_x, y) => y > 90 && y < 120 });
+  expect([470, 590].map((y) => lightAt(260, y) < 60)).toEqual([false, true]);
+});
+
+it("shows a stripe along the outer seam", () => {
+  const { covers, lightAt } = wear(TROUSERS, { inseam: 370, hemWidth: 100, isStriped: (x) => x < 192 });
+  expect(evenly(300, (_, x) => x).filter((x) => covers(x, 600) && lightAt(x, 600) < 40).length).toBeGreaterThan(3);
 });

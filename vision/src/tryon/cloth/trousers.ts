@@ -32,7 +32,7 @@ const STAGGER = 0.2;
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
 /** From 0 to 1: how far the cloth at the outer seam is spread toward the camera. */
-const SEAM_SPREAD = 0.5;
+const SEAM_SPREAD = { seat: 0.2, leg: 0.68 };
 
 const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTrousers): Sizing => {
   const { unit, levels } = figure;
@@ -66,9 +66,9 @@ const furtherHem = ({ legs, levels, unit }: Figure, { crotch, hem }: Sizing): nu
 };
 
 /** The place across the flat cloth to show at `u`. A stripe along the outer seam would otherwise be turned out of sight. */
-const showingSeam = (side: Side, u: number): number => {
+const showingSeam = (side: Side, spread: number, u: number): number => {
   const inward = 1 - outwardShare(side, u);
-  return outwardShare(side, 1 - inward * (1 - SEAM_SPREAD * (1 - inward) ** 2));
+  return outwardShare(side, 1 - inward * (1 - spread * (1 - inward) ** 2));
 };
 
 /** Trousers, shorts or the legs of a jumpsuit. */
@@ -97,9 +97,10 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
     return {
       texture: piece.bolt,
       source: byRow((v) => {
-        if (v < seatShare) return (u) => seat(showingSeam(side, u), v / seatShare);
+        const spread = lerp(SEAM_SPREAD.seat, SEAM_SPREAD.leg, asLeg(v));
+        if (v < seatShare) return (u) => seat(showingSeam(side, spread, u), v / seatShare);
         const row = evenly(7, (u) => leg(u, (0.99 * (v - seatShare)) / (1 - seatShare)));
-        return (u) => pathAt(row, showingSeam(side, u));
+        return (u) => pathAt(row, showingSeam(side, spread, u));
       }),
       target: byRow((v) => {
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];

@@ -97,18 +97,18 @@ const isBuried = (side: Side, scene: Scene): boolean => {
 
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain boots on both. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
-  if (hem < scene.figure.levels.ankle && SIDES.some((side) => isBuried(side, scene))) return wearPlainBoots(scene);
-  const feet = feetOf(scene);
-  const shown = bothSides((side) =>
-    scene.figure.legs[side].instep ? areaOf(feet[side]) / centimetreOf(scene) ** 2 : 0,
-  );
+  const [feet, cm, { legs, levels }] = [feetOf(scene), centimetreOf(scene), scene.figure];
+  const shown = bothSides((side) => (legs[side].instep ? areaOf(feet[side]) / cm ** 2 : 0));
   const hidden = SIDES.find((side) => shown[side] < IN_SIGHT.least);
-  if (!hidden) return completeOwnShoes(hem, scene);
   // A foot that is turned aside may stand before its twin, and its mirror image would point backward.
-  const isTurned = (boundsOf(feet[otherSide(hidden)])?.width ?? 0) > TURNED_ASIDE * centimetreOf(scene);
-  if (isTurned && scene.figure.legs[hidden].instep) return completeOwnShoes(hem, scene);
-  if (isTurned || shown[otherSide(hidden)] < IN_SIGHT.whole) return wearPlainBoots(scene);
-  const layer = behindNearerLeg(mirrorOnto(hidden, feet[otherSide(hidden)], scene), hidden, scene);
-  const remnant = keepRegions(unionOf(feet.left, feet.right), (_, ofTwin) => !ofTwin, feet[otherSide(hidden)]);
+  const isTurned = hidden && (boundsOf(feet[otherSide(hidden)])?.width ?? 0) > TURNED_ASIDE * cm;
+  if (!hidden || (isTurned && legs[hidden].instep)) {
+    const areInPieces = hem < levels.ankle && SIDES.some((side) => isBuried(side, scene));
+    return areInPieces ? wearPlainBoots(scene) : completeOwnShoes(hem, scene);
+  }
+  const twin = otherSide(hidden);
+  if (isTurned || shown[twin] < IN_SIGHT.whole) return wearPlainBoots(scene);
+  const layer = behindNearerLeg(mirrorOnto(hidden, feet[twin], scene), hidden, scene);
+  const remnant = keepRegions(unionOf(feet.left, feet.right), (_, ofTwin) => !ofTwin, feet[twin]);
   return { placed: [{ depth: "feet", layer }], hides: [grow(remnant, 2)] };
 };

@@ -1,0 +1,109 @@
+import { describe, expect, it } from "vitest";
+import { between, bothSides, outward, SIDES } from "../../../geometry/point";
+import { middleOf } from "../../../geometry/strip";
+import { where } from "../../../image/area";
+import { alphaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
+import { keepOwnShoes } from "../../wearer/ownShoes";
+import { coverAt, inCentimetres, scene } from "../mannequin.fixture";
+import { putOnExtras } from "../putOnExtras";
+import { showsOneFoot } from "./hiddenFeet";
+
+const DRESS = { category: "dress", hem: scene.figure.levels.knee };
+
+describe("a person's own shoes", () => {
+  it.each([[["left"]], [SIDES]])("are made up where a long hem hid %j", async (hidden) => {
+    const { ankle, toe } = scene.figure.pose;
+    const inSight = (x, y) =>
+      Number(y < scene.figure.levels.knee || !hidden.includes(x < middleOf(ankle).x ? "left" : "right"));
+    const parts = { ...scene.parts, shoes: where(scene.parts.shoes, inSight), skin: where(scene.parts.skin, inSight) };
+    const look = await putOnExtras([], [DRESS], { ...scene, parts });
+    for (const side of SIDES) expect(coverAt(look, between(ankle[side], toe[side])) > 0.9).toBe(hidden.includes(side));
+    expect((await putOnExtras([], [DRESS], scene)).placed).toEqual([]);
+  });
+
+  it("that stand side on, one behind the other, are not mirrored", async () => {
+    const { pose, unit } = scene.figure;
+    const { x: heel, y: top } = pose.ankle.right;
+    const shoes = maskFrom(scene.photo, (_, x, y) =>
+      Number(x > heel && x < heel + 0.5 * unit && y > top && y < top + 0.2 * unit),
+    );
+    const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
+    const { placed } = await putOnExtras([], [{ category: "bottom", hem: top + 0.1 * unit }], { ...scene, parts });
+    expect(placed).toHaveLength(0);
+  });
+
+  it("stay in one piece where tights showed between their straps", () => {
+    const { x, y: middle } = between(scene.figure.pose.ankle.left, scene.figure.pose.toe.left, 0.7);
+    const shoes = where(scene.parts.shoes, (_x, y) => Number(Math.abs(y - middle) > 6));
+    expect(isInside(keepOwnShoes(0, { ...scene, parts: { ...scene.parts, shoes } }))(x, middle)).toBe(true);
+  });
+
+  it("keep the skin of a foot that is lifted above the new hem", () => {
+    const { x, y } = between(scene.figure.pose.ankle.left, scene.figure.pose.toe.left);
+    const parts = { ...scene.parts, skin: scene.parts.shoes, shoes: where(scene.parts.shoes, () => 0) };
+    const figure = { ...scene.figure, levels: { ...scene.figure.levels, ankle: y + scene.figure.unit } };
+    expect(isInside(keepOwnShoes(figure.levels.ankle, { ...scene, figure, parts }))(x, y)).toBe(true);
+  });
+
+  /** With the person's own shoes showing from so many units below each ankle. */
+  const withShoesFrom = async (depths, worn = DRESS) => {
+    const { pose, unit } = scene.figure;
+    const hems = bothSides((side) => pose.ankle[side].y + depths[side] * unit);
+    const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(pose.ankle).x ? "left" : "right"]));
+    const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
+    return { hems, look: await putOnExtras([], [worn], { ...scene, parts }) };
+  };
+
+  it("close round both legs at one height, where a hem hid more of one", async () => {
+    const { look, hems } = await withShoesFrom({ left: 0.03, right: 0.1 });
+    const { x } = scene.figure.legs.right.axis.at(-1);
+    expect(coverAt(look, { x, y: (hems.left + hems.right) / 2 })).toBe(1);
+    expect(coverAt(look, { x, y: hems.left - 0.08 * scene.figure.unit })).toBeLessThan(0.3);
+  });
+
+  it("lose the tights that made one boot look taller", async () => {
+    const { look, hems } = await withShoesFrom({ left: -0.1, right: -0.22 });
+    const { x } = scene.figure.legs.right.axis.at(-1);
+    expect([hems.right + 3, hems.left + 3].map((y) => isInside(look.hides[0])(x, y))).toEqual([true, false]);
+  });
+
+  it("get no collar that could show beside long trousers", async () => {
+    const { look } = await withShoesFrom(
+      { left: -0.4, right: -0.4 },
+      { category: "bottom", hem: scene.figure.levels.ankle },
+    );
+    expect(look.placed).toEqual([]);
+  });
+
+  it("give way to boots of a true size where a hem hid their heels", async () => {
+    const { look } = await withShoesFrom({ left: 0.17, right: 0.17 });
+    const { width, height } = boundsOf(alphaOf(look.placed.at(-1).layer));
+    expect(inCentimetres(width)).toSatisfy((across) => across > 8 && across < 20);
+    expect(inCentimetres(height)).toSatisfy((down) => down > 17 && down < 25);
+    for (const side of SIDES) expect(coverAt(look, scene.figure.legs[side].axis.at(-1))).toBe(1);
+  });
+
+  it("lose a strap that would stand out beside long trousers", () => {
+    const { legs, levels, unit } = scene.figure;
+    const figure = { ...scene.figure, legs: bothSides((side) => ({ ...legs[side], shodFrom: 0.9 })) };
+    const shoes = maskFrom(scene.photo, (_, _x, y) => Number(y > levels.ankle - 0.15 * unit));
+    const { x, y } = legs.left.axis.at(-1);
+    const keepsStrap = (hem) =>
+      isInside(keepOwnShoes(hem, { ...scene, figure, parts: { ...scene.parts, shoes } }))(
+        x - 0.13 * unit,
+        y + 0.03 * unit,
+      );
+    expect([levels.knee, levels.ankle + 0.08 * unit].map(keepsStrap)).toEqual([true, false]);
+  });
+
+  it("count as one where the first hides the second, unless both shins are bare", () => {
+    const stand = (width, realFrom) => {
+      const legs = bothSides((side) => ({ axis: [0, 150].map((y) => ({ x: 100 + 4 * outward(side), y })), realFrom }));
+      const shoes = maskFrom({ width: 200, height: 200 }, (_, x, y) =>
+        Number(y > 140 && Math.abs(x - 100) < width / 2),
+      );
+      return showsOneFoot({ figure: { unit: 100, legs }, parts: { shoes, skin: where(shoes, () => 0) } });
+    };
+    expect([stand(20, 1), stand(34, 1), stand(20, 0.5)]).toEqual([true, false, false]);
+  });
+});
