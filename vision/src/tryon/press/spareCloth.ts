@@ -1,6 +1,6 @@
 import { byRow } from "../../geometry/byRow";
 import { between } from "../../geometry/point";
-import { evenly, indexOfLargest, lerp, mean, median, quantile } from "../../geometry/scalar";
+import { indexOfLargest, lerp, mean, median, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import type { Raster, Rgb } from "../../image/raster";
 import type { Flat } from "../cloth/flat";
