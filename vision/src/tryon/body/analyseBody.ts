@@ -6,9 +6,9 @@ import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
 import type { Person } from "../../person/person";
 import { type Body, packBody } from "./body";
+import { guessPhysique, type Physique } from "./brawn";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
-import { type Glance, glanceAt } from "./glance";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
 import { findLeftovers } from "./leftovers/findLeftovers";
@@ -18,6 +18,7 @@ import { withWholePhone } from "./phone";
 import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
 import { seenTone } from "./skinTone";
+import { judgeSun } from "./sunlit";
 import { judgeHands } from "./wholeHands";
 
 /** In pixels: more would not sharpen the masks of a standard look. */
@@ -28,13 +29,10 @@ export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
 
 type Reading = Omit<Body, "crop" | "leftovers" | "emptyView">;
 
+type Verdicts = Physique & { wholeHands: Sides<number>; sun: number };
+
 /** All of a body that needs no model. `view` is the look's crop of the photo. */
-const readBody = (
-  view: Raster,
-  framed: Framed,
-  wholeHands: Sides<number>,
-  { sun, brawn, hairiness }: Glance,
-): Reading => {
+const readBody = (view: Raster, framed: Framed, { wholeHands, sun, brawn, hairiness }: Verdicts): Reading => {
   const tone = seenTone(view, framed);
   const parts = sweepScraps(view, framed, tone);
   const measured = measureFigure({ ...framed, parts, brawn }, wholeHands);
@@ -52,7 +50,11 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
   const framed = withWholePhone(framePerson(person, photo));
   const { crop } = framed;
   const view = await resizeRaster(cropRaster(photo, crop), framed.size);
-  const body = readBody(view, framed, await judgeHands(models, view, framed), await glanceAt(models, view));
+  const body = readBody(view, framed, {
+    wholeHands: await judgeHands(models, view, framed),
+    sun: await judgeSun(models, view),
+    ...(await guessPhysique(models, view, framed)),
+  });
   const leftovers = await findLeftovers(view, body.parts, body.figure);
   return {
     crop: {

@@ -14,11 +14,11 @@ import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
+import type { Physique } from "./brawn";
 import type { Framed } from "./frame";
-import type { Glance } from "./glance";
 
 /** What a figure is measured from. */
-export type Subject = Framed & Pick<Glance, "brawn">;
+export type Subject = Framed & Pick<Physique, "brawn">;
 
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
 export type Limb = {
@@ -58,7 +58,7 @@ export type Leg = Limb & {
 export type Levels = Record<"shoulder" | "armpit" | "waist" | "hip" | "crotch" | "knee" | "ankle", number>;
 
 /** The body under the clothes, in the pixels of a standard look. */
-export type Figure = Pick<Glance, "brawn"> & {
+export type Figure = Pick<Physique, "brawn"> & {
   /** About the distance from shoulders to hips, 50 cm on most adults. Lengths "in units" are multiples of it. */
   unit: number;
   pose: Pose;

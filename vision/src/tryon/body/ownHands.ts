@@ -12,10 +12,10 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { evenly } from "../../geometry/scalar";
+import { evenly, mean, offCentre } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { grow } from "../../image/distance";
-import { isInside, type Mask } from "../../image/mask";
+import { isInside, type Mask, sampleMask } from "../../image/mask";
 import { type Carriage, gapToPose } from "./armPose";
 import type { Framed } from "./frame";
 import { crossSection } from "./limb";
@@ -30,6 +30,8 @@ const FACE_WIDTH = 0.22;
 const ON_WAIST = { aside: 0.27, above: 0.24 };
 /** In the same measure: no pocket is further out, and a hand this far across is tucked under the other arm. */
 const [POCKET_REACH, CROSSED] = [0.52, -0.18];
+/** In units: where a palm is measured, how far to either side, and its least width. */
+const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
@@ -110,6 +112,15 @@ const besideHips = ({ pose, unit }: Framed, side: Side, joint: "wrist" | "knuckl
 
 const heightOverHip = ({ pose, unit }: Framed, side: Side): number => (pose.hip[side].y - pose.wrist[side].y) / unit;
 
+/** Half behind a hip or a coat, a hand can pass for whole. */
+const isSliver = ({ pose, parts, unit }: Framed, side: Side): boolean => {
+  const y = pose.wrist[side].y + PALM.below * unit;
+  return (
+    mean(evenly(60, (t) => sampleMask(parts.arms, pose.knuckle[side].x + offCentre(t) * PALM.reach * unit, y))) <
+    PALM.least / (2 * PALM.reach)
+  );
+};
+
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
@@ -128,6 +139,7 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
+  if (carriage === "hanging" && isSliver(person, side) && !isElbowBare(person, side)) return false;
   // Without its bag, a hand would grip the air.
   return !holdsBag && wholeness > WHOLE_ENOUGH[carriage][isElbowBare(person, side) ? "bare" : "sleeved"];
 };

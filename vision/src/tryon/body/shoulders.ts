@@ -28,8 +28,8 @@ const NECK_BASE = { least: 0.155, most: 0.22, belowChin: 0.025 };
 const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;
-/** The medians of people in street photos who wear no jacket. */
-const SHOULDERS = { width: 0.6, brawny: 0.7, belowEars: 0.41 };
+/** The medians of people in street photos who wear no jacket, and the width under which they are turned. */
+const SHOULDERS = { width: 0.6, brawny: 0.7, turned: 0.56, belowEars: 0.41 };
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
@@ -42,13 +42,17 @@ export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
   const tilt = pose.shoulder.right.y - pose.shoulder.left.y;
   // An arm that was lifted hitched its shoulder up, and may not stay so.
   const hitch = Math.max(0, Math.abs(tilt) - STEEPEST * widthOf(pose.shoulder));
+  // A garment is always seen from the front, and would hang off turned shoulders as off a bottle.
+  const squaring = 0.25 * Math.max(0, SHOULDERS.turned * unit - widthOf(pose.shoulder));
   const shoulder = bothSides((side) => {
     const joint = pose.shoulder[side];
     const padded = unit * Math.max(inScarf, sampleMask(parts.outer, joint.x, joint.y));
-    const isHitched = outward(side) * tilt < 0 && !isInside(parts.skin)(joint.x, joint.y);
+    const isClothed = !isInside(parts.skin)(joint.x, joint.y);
+    const isHitched = isClothed && outward(side) * tilt < 0;
+    const padding = padded * (PADDING + clamp(0.25 * broad, -PADDING, 0.03));
     return {
       ...joint,
-      x: joint.x - outward(side) * padded * (PADDING + clamp(0.25 * broad, -PADDING, 0.03)),
+      x: joint.x + outward(side) * ((isClothed ? squaring : 0) - padding),
       y: joint.y + padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)) + (isHitched ? 0.7 * hitch : 0),
     };
   });
