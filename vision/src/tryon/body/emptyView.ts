@@ -16,13 +16,16 @@ export const FRINGE = { tinted: 5, faded: 11 };
 const CHINK = 0.004;
 /** In pixels: so does an inlet that is narrower than twice this. */
 const CRANNY = 6;
+/** In pixels: how much further stray hairs reach, which would stay round a new hat. */
+const WISPS = 6;
 
 /** A scrap of the old clothes left behind is worse than a little more background to make up. */
 export const possibly = (area: Area): Area => where(area, () => 3);
 
 /** All of the view that does not show the background as it is. */
 export const holeOf = ({ figure, parts }: Pick<Body, "figure" | "parts">, leftovers: Area): Area => {
-  const person = shrink(grow(unionOf(possibly(parts.whole), leftovers), FRINGE.tinted + CRANNY), CRANNY);
+  const wisps = grow(parts.hair, WISPS);
+  const person = shrink(grow(unionOf(possibly(parts.whole), wisps, leftovers), FRINGE.tinted + CRANNY), CRANNY);
   const chinks = keepRegions(inverseOf(person), ({ area }) => area < CHINK * figure.unit ** 2);
   return unionOf(person, grow(chinks, 1));
 };

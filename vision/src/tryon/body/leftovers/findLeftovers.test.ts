@@ -6,7 +6,10 @@ import { findLeftovers } from "./findLeftovers";
 
 const SIZE = { width: 480, height: 480 };
 const KNUCKLES = { left: { x: 190, y: 100 }, right: { x: 275, y: 240 } };
-const FIGURE = { unit: 260, levels: { ankle: 440 }, pose: { nose: { y: 0 }, knuckle: KNUCKLES } };
+const FIGURE = {
+  unit: 260,
+  pose: { nose: { y: 0 }, ankle: { left: { y: 440 }, right: { y: 440 } }, knuckle: KNUCKLES },
+};
 const WALL = 200;
 
 const within = (left, top, right, bottom) => (x, y) => x >= left && x < right && y >= top && y < bottom;

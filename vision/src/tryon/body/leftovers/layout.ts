@@ -19,6 +19,7 @@ const LIKELY = { hardly: 0.008, possibly: 0.17 };
 export type Layout = {
   cells: Raster;
   unit: number;
+  /** The height of the lower one. */
   ankles: number;
   figure: Mask;
   /** Off the figure's rim, what the reading did not quite rule out. */
@@ -27,7 +28,7 @@ export type Layout = {
   lower: Mask;
 } & Record<"toFigure" | "toKept" | "toHand", Float32Array>;
 
-export const layOut = async (view: Raster, parts: BodyParts, { levels, pose, unit }: Figure): Promise<Layout> => {
+export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Figure): Promise<Layout> => {
   const cells = await resizeRaster(view, scaleSize(view, 1 / CELL));
   const coarse = (...areas: Area[]): Mask => unionOf(...areas.map((area) => resizeMask(area, cells)));
   const whole = coarse(parts.whole).data;
@@ -40,7 +41,7 @@ export const layOut = async (view: Raster, parts: BodyParts, { levels, pose, uni
   return {
     cells,
     unit: unit / CELL,
-    ankles: levels.ankle / CELL,
+    ankles: Math.max(pose.ankle.left.y, pose.ankle.right.y) / CELL,
     figure,
     suspected: maskFrom(cells, (index) => Number(whole[index] > LIKELY.hardly && toFigure[index] > RIM)),
     lower: coarse(parts.bottom, parts.dress),

@@ -12,30 +12,41 @@ const SHADE = 0.82;
 /** In cells: half the width of a shadow's edge, and how near the figure the shade has to start. */
 const [EDGE, BESIDE] = [2, 2];
 /** The shadow's edge has to show along this share of the figure's side. */
-const CONFIRMED = 0.5;
+const CONFIRMED = 0.42;
+/** The sharpest place of an edge counts for up to this much more than its flanks. */
+const SHARPNESS = 0.3;
 /** In units above the ankles: a lower shadow lies on the floor, where the feet need it. */
 const FLOOR = 0.35;
 /** In units: a hem this far below the ankles sweeps the floor, and shades as much of it. */
 const HEM_SHADE = 0.11;
 
+/** The share of a side's cells whose shade ends where a shift puts them, less those where it starts there instead. */
+const supportFor = (shift: Point, side: number[], figure: Mask, { width, data: light }: Mask): number => {
+  const way = Math.sign(shift.x);
+  let support = 0;
+  for (const index of side) {
+    const edge = index + shift.y * width + shift.x;
+    const [inner, outer] = [edge - way * EDGE, edge + way * EDGE];
+    if (figure.data[inner] || figure.data[outer]) continue;
+    const shade = Math.max(light[inner], light[index + BESIDE * way]) / light[outer];
+    if (shade < SHADE) support += 1 + SHARPNESS * (SHADE - shade);
+    else if (light[outer] < SHADE * light[inner]) support--;
+  }
+  return support / side.length;
+};
+
 /** The shift that lays most of the figure's side on an edge from dark to light, if there is one. */
-const findThrow = ({ figure, ankles, unit }: Layout, { width, data: light }: Mask): Point | null => {
-  let [best, mostConfirmed]: [Point | null, number] = [null, CONFIRMED];
+const findThrow = ({ figure, ankles, unit }: Layout, light: Mask): Point | null => {
+  let [best, mostSupport]: [Point | null, number] = [null, CONFIRMED];
   for (const way of [-1, 1]) {
     const side: number[] = [];
-    for (let index = 0; index < (ankles - FLOOR * unit) * width; index++)
+    for (let index = 0; index < (ankles - FLOOR * unit) * figure.width; index++)
       if (figure.data[index] && !figure.data[index + way]) side.push(index);
     for (let aside = EDGE + 1; aside < THROW.aside * unit; aside++) {
       for (let y = 0; y < THROW.down * unit; y++) {
-        let edges = 0;
-        for (const index of side) {
-          const [inner, outer] = [index + y * width + way * (aside - EDGE), index + y * width + way * (aside + EDGE)];
-          if (figure.data[inner] || figure.data[outer]) continue;
-          // The sharpest place of an edge counts for a little more than its flanks.
-          const shade = Math.max(light[inner], light[index + BESIDE * way]) / light[outer];
-          if (shade < SHADE) edges += 1 + 0.3 * (SHADE - shade);
-        }
-        if (edges > mostConfirmed * side.length) [best, mostConfirmed] = [{ x: way * aside, y }, edges / side.length];
+        const shift = { x: way * aside, y };
+        const support = supportFor(shift, side, figure, light);
+        if (support > mostSupport) [best, mostSupport] = [shift, support];
       }
     }
   }
