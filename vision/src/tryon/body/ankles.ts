@@ -20,6 +20,8 @@ const INSTEP = { overlap: 0.1, radius: 0.095 };
 const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14, emptyShoe: 3 };
 /** In units, between the ankles of someone who stands at ease. */
 const STANCE = 0.25;
+/** In units: how far the free leg stands forward, and somewhat more aside. */
+const FREE_FOOT = 0.035;
 
 type Place = Point & { cost: number };
 
@@ -100,13 +102,17 @@ const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: numbe
   };
 };
 
+/** The leg that bears no weight hangs from the lower hip. */
+export const freeLegOf = ({ hip }: Framed["pose"]): Side => (hip.left.y > hip.right.y ? "left" : "right");
+
 /** Ankles side by side near the `guessed` ones, with their toes where the old shoes or hem touched the floor. */
 export const standAtEase = ({ pose, parts, unit }: Pick<Framed, "pose" | "parts" | "unit">, guessed: Span): Span => {
   const { x, y } = middleOf(guessed);
   const { top, height } = boundsOf(parts.whole) ?? { top: y, height: 0 };
+  const eased = bothSides((side) => (side === freeLegOf(pose) ? FREE_FOOT * unit : 0));
   return bothSides((side) => ({
-    x: lerp(x, middleOf(pose.hip).x, 0.5) + (outward(side) * STANCE * unit) / 2,
-    y: clamp(top + height - HEIGHT * unit, y - 0.15 * unit, y + 0.25 * unit),
+    x: lerp(x, middleOf(pose.hip).x, 0.5) + outward(side) * ((STANCE * unit) / 2 + 1.5 * eased[side]),
+    y: clamp(top + height - HEIGHT * unit, y - 0.15 * unit, y + 0.25 * unit) - eased[otherSide(side)],
   }));
 };
 

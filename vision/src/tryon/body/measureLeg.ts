@@ -1,11 +1,11 @@
 import { smoothPath } from "../../geometry/path";
-import { between, bothSides, outward, type Point, type Side, SIDES, type Sides } from "../../geometry/point";
+import { between, bothSides, outward, type Point, type Side, SIDES, type Sides, step } from "../../geometry/point";
 import { bell, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { unionOf, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
-import { type Footing, settleAnkles } from "./ankles";
+import { type Footing, freeLegOf, settleAnkles } from "./ankles";
 import { type Leg, type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
@@ -38,6 +38,8 @@ const LEG_BOW: Profile = [
 
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
+/** In units: how far the knee of a leg that bears no weight sinks inward. */
+const FREE_KNEE = 0.03;
 /** Against the thigh that usually goes with such a calf. */
 const LEAST_THIGH = 0.94;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
@@ -63,7 +65,12 @@ const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: 
   const isInTrousers = crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.14 * unit);
   if ((isInTrousers && instep) || isInside(parts.skin)(knee.x, knee.y)) return knee;
   // A hidden foot was moved, and takes its knee along.
-  if (!instep) return between(root, ankle, THIGH_SHARE);
+  if (!instep)
+    return step(
+      between(root, ankle, THIGH_SHARE),
+      { x: -outward(side), y: 0 },
+      side === freeLegOf(pose) ? FREE_KNEE * unit : 0,
+    );
   const shin = traceShin(person, ankle, knee.y);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));

@@ -57,7 +57,7 @@ test("shins stand in the middle of two wide boots that touch, and fill them", ()
   expect(left.radii[39]).toBeGreaterThan(7.3);
 });
 
-test("feet that a long hem hides stand uncrossed, with their toes where it touched the floor", () => {
+test("feet that a long hem hides stand at ease, with their toes where it touched the floor", () => {
   const pose = { hip: pair(85, 115, 0), ankle: pair(110, 90, 140), toe: pair(110, 90, 160) };
   const parts = {
     shoes: createMask(SIZE),
@@ -66,8 +66,8 @@ test("feet that a long hem hides stand uncrossed, with their toes where it touch
   };
   const { left, right } = settleAnkles({ unit: 100, pose, parts });
   expect([left.ankle, right.ankle]).toEqual([
-    { x: 87.5, y: 160 },
-    { x: 112.5, y: 160 },
+    { x: 87.5, y: 156.5 },
+    { x: 117.75, y: 160 },
   ]);
 });
 

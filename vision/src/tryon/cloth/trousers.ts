@@ -31,6 +31,8 @@ const HEM_SAG = 0.14;
 const STAGGER = 0.2;
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
+/** In units: the furthest that a seat is stretched down the thighs, pockets and all. */
+const LONGEST_SEAT = 1;
 /** From 0 to 1: how far the cloth at the outer seam is spread toward the camera. */
 const SEAM_SPREAD = { seat: 0.2, leg: 0.68 };
 
@@ -83,7 +85,11 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
     legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem(figure, sizing) }, side, form),
   );
   // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.
-  const seatShare = clamp(flat.rise / (flat.rise + 1.3 * flat.length), (crotch - band) / (hem - band), 0.95);
+  const seatShare = clamp(
+    flat.rise / (flat.rise + 1.3 * flat.length),
+    (crotch - band) / (hem - band),
+    Math.min(0.95, (LONGEST_SEAT * unit) / (hem - band)),
+  );
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
 

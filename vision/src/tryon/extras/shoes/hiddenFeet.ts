@@ -1,16 +1,5 @@
 import { pathAt } from "../../../geometry/path";
-import {
-  between,
-  bothSides,
-  distance,
-  DOWN,
-  otherSide,
-  type Point,
-  type Side,
-  type Sides,
-  SIDES,
-  step,
-} from "../../../geometry/point";
+import { between, bothSides, otherSide, type Point, type Side, type Sides, SIDES } from "../../../geometry/point";
 import { evenly, lerp, mean, offCentre, quantile, smoothStep } from "../../../geometry/scalar";
 import { type Area, firm, rowsOf, unionOf, where } from "../../../image/area";
 import { grow } from "../../../image/distance";
@@ -30,8 +19,8 @@ import { behindNearerLeg } from "./shin";
 const IN_SIGHT = { least: 35, whole: 110 };
 /** In centimetres across the picture. */
 const TURNED_ASIDE = 20;
-/** In centimetres from the ankle toward the toe or the floor: an old hem that hid any more hid the heel too. */
-const BURIED = 7;
+/** The shares of a foot that old cloth can hide and leave a whole shoe. */
+const BURIED = { fromAnkle: 0.52, inMiddle: 0.37 };
 /** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
 const AS_ONE = { ankles: 0.12, feet: 0.255 };
 
@@ -83,16 +72,11 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
 };
 
 /** A bare leg would end as a peg in what is left of such a shoe. */
-const isBuried = (side: Side, scene: Scene): boolean => {
-  const { figure, parts } = scene;
+const isBuried = (side: Side, { figure, parts }: Scene): boolean => {
   const [ankle, toe] = [pathAt(figure.legs[side].axis, 1), figure.pose.toe[side]];
   const isCloth = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isSkinOrShoe(parts)(x, y);
-  const coveredTo = (end: Point): number =>
-    distance(ankle, end) * mean(evenly(20, (t) => Number(isCloth(between(ankle, end, t)))));
-  const most = BURIED * centimetreOf(scene);
-  return (
-    figure.legs[side].instep !== null && [toe, step(ankle, DOWN, 1.08 * most)].some((end) => coveredTo(end) > most)
-  );
+  const covered = mean(evenly(20, (t) => Number(isCloth(between(ankle, toe, t)))));
+  return covered > (isCloth(ankle) ? BURIED.fromAnkle : BURIED.inMiddle);
 };
 
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain boots on both. */
@@ -103,7 +87,7 @@ export const completeFeet = (hem: number, scene: Scene): Outcome => {
   // A foot that is turned aside may stand before its twin, and its mirror image would point backward.
   const isTurned = hidden && (boundsOf(feet[otherSide(hidden)])?.width ?? 0) > TURNED_ASIDE * cm;
   if (!hidden || (isTurned && legs[hidden].instep)) {
-    const areInPieces = hem < levels.ankle && SIDES.some((side) => isBuried(side, scene));
+    const areInPieces = hem < levels.ankle && SIDES.some((side) => side === hidden || isBuried(side, scene));
     return areInPieces ? wearPlainBoots(scene) : completeOwnShoes(hem, scene);
   }
   const twin = otherSide(hidden);
