@@ -1,4 +1,3 @@
-import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
 import { pathAt, smoothPath } from "../../geometry/path";
 import {
@@ -10,40 +9,19 @@ import {
   outward,
   type Point,
   type Side,
+  type Sides,
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, evenly, lerp, quantile, smoothStep } from "../../geometry/scalar";
-import {
-  boxPatch,
-  middleOf,
-  outwardShare,
-  type Patch,
-  patchOf,
-  smoothStrip,
-  spanOf,
-  widthOf,
-} from "../../geometry/strip";
-
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf, outwardShare, type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
-import type { Texture } from "../draw/panel";
-import type { Clothing } from "./clothing";
+import type { Place } from "./collar";
 import type { ClothPanel } from "./draped";
-import { coveredBy } from "./flat";
+import type { FlatHood, Half } from "./flatHood";
 import { openingAt } from "./fronts";
 import { shadowAlong, stitch } from "./stitching";
 import { limbTurn } from "./wrap";
-
-/** As a share of the chest's width: what stands lower above the neck is a collar. */
-const LOWEST_HOOD = 0.24;
-
-const ROWS = 16;
-
-/** The cloth of half a hood: from its outer edge inward, and from its crown to its foot. */
-type Half = { patch: Patch; texture: Texture };
-type FlatHood = Record<"shell" | "lining", Half>;
-
-type Place = [aside: number, down: number];
 
 /** The edges of the roll that a hood makes round the neck, from behind the jaw to the throat: in units from the neck's side. */
 // prettier-ignore
@@ -70,46 +48,12 @@ const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
   return step(step(base, sideways, aside), up, -down);
 };
 
-/** One looks into a hood that lay spread above its piece. */
-const liningOf = ({ anatomy, silhouette, size, bolt }: Clothing<UpperAnatomy>): Half | null => {
-  const { neck, armpit } = anatomy;
-  const isCloth = coveredBy(silhouette, size);
-  const seam = Math.min(neck.left.y, neck.right.y);
-  if (seam < LOWEST_HOOD * widthOf(armpit)) return null;
-  const rows = evenly(ROWS, (t) => lerp(0.25, 1, t) * seam).map((y) => {
-    const onCloth = evenly(81, (t) => lerp(neck.left.x, neck.right.x, 2 * t - 0.5)).filter((x) => isCloth(x, y));
-    const [left, right] = [0.06, 0.94].map((share) => ({
-      x: onCloth.length ? quantile(onCloth, share) : middleOf(neck).x,
-      y,
-    }));
-    return { left, right };
-  });
-
-  const whole = patchOf(smoothStrip([...rows.slice(0, -1), neck], 2));
-  return { patch: (u, v) => whole(lerp(-0.1, 0.4, u), 0.7 * v), texture: bolt };
-};
-
-/** Null for a piece without a hood. */
-export const flatHood = (piece: Clothing<UpperAnatomy>): FlatHood | null => {
-  const { anatomy, collar } = piece;
-  if (anatomy.neckStyle !== "hood" || !collar) return null;
-  const { width, height } = collar.raster;
-  const shell = { patch: boxPatch({ left: 0, top: 0, width: 0.8 * width, height: 0.6 * height }), texture: collar };
-  return { shell, lining: liningOf(piece) ?? shell };
-};
-
-/** A hood lies in its photo as it fell. Worn, it is a thick roll round the neck. */
-export const drapeHood = (
-  { shell, lining }: FlatHood,
-  figure: Figure,
-  throat: Point,
-  isOpen: boolean,
-): Record<"back" | "front", ClothPanel[]> => {
+const rollsOf = (figure: Figure, throat: Point, isOpen: boolean): Sides<Patch> => {
   const { unit } = figure;
   const apartAt = (down: number): number => (isOpen ? openingAt(figure, down) : -LAP * unit);
   const radius = widthOf(figure.neck.base) / 2;
   const lowered = clamp((throat.y - middleOf(figure.neck.base).y) / unit - CROSSING.inner + 0.02, 0, 0.1);
-  const rolls = bothSides((side) => {
+  return bothSides((side) => {
     const [outer, inner] = (["outer", "inner"] as const).map((edge) => {
       const end = isOpen ? RUNS_OUT[edge] : CROSSING[edge] + lowered;
       const corners = [
@@ -129,8 +73,18 @@ export const drapeHood = (
     });
     return patchOf(outer.map((point, row) => spanOf(side, point, inner[row])));
   });
+};
 
-  // Its hemmed brim runs up and out from the throat, and between that and the neck one looks into its shadow.
+/** A hood lies in its photo as it fell. Worn, it is a thick roll that rests on the shoulders. */
+export const drapeHood = (
+  { shell, lining }: FlatHood,
+  figure: Figure,
+  throat: Point,
+  isOpen: boolean,
+): Record<"back" | "front", ClothPanel[]> => {
+  const { unit } = figure;
+  const rolls = rollsOf(figure, throat, isOpen);
+  // Its hemmed brim runs up and out from the throat, and between that and the neck one looks at its lining.
   const brimAt = (v: number): number => 0.66 * smoothStep(isOpen ? 1.1 : 0.92, 0.15, v);
   const rollOf = (
     side: Side,
@@ -168,7 +122,9 @@ export const drapeHood = (
     texture: lining.texture,
     source: lining.patch,
     target: patchOf(
-      [-0.075, 0.04].map((down) => bothSides((side) => byNeck(figure, outward(side) * 1.1 * radius, down * unit))),
+      [-0.075, 0.04].map((down) =>
+        bothSides((side) => byNeck(figure, outward(side) * 0.55 * widthOf(figure.neck.base), down * unit)),
+      ),
     ),
     exposure: () => INSIDE_LIGHT,
   };

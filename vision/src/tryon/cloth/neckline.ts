@@ -12,7 +12,7 @@ import {
   step,
   subtract,
 } from "../../geometry/point";
-import { clamp, evenly, median } from "../../geometry/scalar";
+import { clamp, evenly, mean, median } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, upFrom, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import { frontOf } from "./flat";
@@ -24,7 +24,8 @@ export type Finish = "band" | "collar" | "hood" | "straps" | "strapless";
 /** The top of a piece as it lies in its photo. Under straps, `neck` and `shoulder` are the corners from which they rise. */
 export type Neckline = Opening & { finish: Finish; edge: Path; neck: Span; shoulder: Span };
 
-const COLLARS: NeckStyle[] = ["standing", "turnDown", "lapels"];
+/** As shares of the chest's width: how high cloth must stand to be a collar, where the style of the neck leaves that in doubt. */
+const LOWEST_COLLAR: Partial<Record<NeckStyle, number>> = { round: 0.07, vee: 0.07, standing: 0.018 };
 
 /** As shares of the chest's width: the steps in which a piece is searched, and the widest that a strap is. */
 const STRIDE = 0.008;
@@ -52,14 +53,16 @@ const rowsAbove = (line: Span, end: Point, height: number, stride: number, isFro
 const rowsAsBroadAs = (rows: Point[][], points: number): number =>
   [...rows, []].findIndex((row) => row.length < points);
 
-/** The inner corners of the top of a collar. */
-const findRim = ({ neck, armpit }: UpperAnatomy, isFront: Covers): Span => {
+/** The inner corners of the top of a collar, if one stands above the neck. */
+const findRim = ({ neck, neckStyle, armpit }: UpperAnatomy, isFront: Covers): Span | null => {
   const chest = widthOf(armpit);
   const standing = bothSides((side) => {
     const rows = rowsAbove(neck, neck[side], 0.3 * chest, STRIDE * chest, isFront);
     return rows.slice(0, rowsAsBroadAs(rows, 2));
   });
 
+  const height = STRIDE * mean(SIDES.map((side) => standing[side].length));
+  if (height < (LOWEST_COLLAR[neckStyle] ?? 0)) return null;
   return bothSides((side) => {
     const row = Math.floor(0.85 * standing[side].length);
     const centre = step(middleOf(neck), upFrom(neck), row * STRIDE * chest);
@@ -101,7 +104,7 @@ export const readNeckline = (piece: Clothing<UpperAnatomy>, chest: Span, hasHood
   const { anatomy, facts } = piece;
   const isFront = frontOf(piece);
   const peaks = piece.sleeves || hasHood || facts.category === "outer" ? null : findPeaks(anatomy, chest, isFront);
-  const collar = hasHood || peaks || !COLLARS.includes(anatomy.neckStyle) ? null : findRim(anatomy, isFront);
+  const collar = hasHood || peaks ? null : findRim(anatomy, isFront);
   const { neck, shoulder } = peaks ?? anatomy;
   const isBare =
     anatomy.isStrapless &&

@@ -1,22 +1,8 @@
-import type { SleeveLength } from "@penderie/core";
-import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { byRow } from "../../geometry/byRow";
-import { noise } from "../../geometry/noise";
-import { headingAt, pathLength, smoothPath } from "../../geometry/path";
-import {
-  bothSides,
-  direction,
-  distance,
-  dot,
-  otherSide,
-  outward,
-  type Side,
-  type Sides,
-  step,
-  subtract,
-} from "../../geometry/point";
+import { headingAt, pathLength } from "../../geometry/path";
+import { bothSides, direction, distance, dot, outward, type Side, subtract } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, offCentre, smoothStep, toAndFro } from "../../geometry/scalar";
-import { seriesAt, smoothSeries } from "../../geometry/series";
+import { seriesAt } from "../../geometry/series";
 import {
   heightAbove,
   middleOf,
@@ -24,46 +10,17 @@ import {
   type Patch,
   patchOf,
   spanAt,
-  spanOf,
   type Strip,
   widthOf,
 } from "../../geometry/strip";
-import { type Armhole, type ArmPart, armParts, fannedUntil } from "../body/armShape";
-import { type Limb, limbSpanAt } from "../body/figure";
-import type { Texture } from "../draw/panel";
-import type { Clothing } from "./clothing";
+import { type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import type { ClothPanel, Form } from "./draped";
-import { cutFactor } from "./fit";
-import { type Flat, flatTube, TUBE_RADIUS } from "./flat";
 import { sleeveFolds } from "./folds";
-import type { Bulk } from "./hang";
+import { hangSleeve, type SleeveSetting, TO_ARMPIT } from "./sleeveTube";
 import { limbTurn, skyLight, wrap } from "./wrap";
 
-/** How far down the arm a sleeve of each length may end. */
-const REACH: Record<SleeveLength, [number, number]> = {
-  sleeveless: [0, 0],
-  short: [0.11, 0.43],
-  threeQuarter: [0.62, 0.78],
-  long: [1, 1],
-};
-/** How far down the arm any sleeve goes at the armpit. One that ends higher outside the arm is a cap. */
-const TO_ARMPIT = 0.21;
-const SHIRT_SLEEVE = 0.27;
-/** As shares of the arm: from the length of a cap to that of the shortest sleeve that goes round the arm. */
-const CAP = [0.085, 0.135] as const;
-/** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
-const WIDEST_CUFF = 0.018;
-const FLARE = 0.016;
-/** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
-const MOST_HIDDEN = 0.055;
-const SLIT = 0.02;
-const UNDERARM_LIGHT = 0.45;
 /** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
 const FOLDED_LIGHT = [0.92, 1.1];
-/** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
-const SLEEVE_HEAD = { soft: 0.075, tailored: 0.062 };
-/** In units: how far slack cloth bunches out at the elbow and above the cuff. */
-const BUNCHING = 0.008;
 /** As a share of the arm's length: how much higher a short sleeve ends outside the arm than inside. */
 const HEM_SLANT = 0.03;
 /** The share of the arm over which a sleeve melts into the cloth that it overlaps. */
@@ -75,84 +32,6 @@ const INNER_TURN = 0.85;
 const STITCHING = { short: 0.035, long: 0.085, depth: 0.005 };
 /** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
 const OVER_SHOULDER = 0.17;
-
-type SleeveSetting = {
-  flat: Flat;
-  texture: Texture;
-  scale: number;
-  /** How far the cloth lies off the arm at least. */
-  thickness: number;
-  armhole: Armhole;
-  /** The body of the same garment. */
-  trunk: Bulk;
-  reach: number;
-  isTailored: boolean;
-  isPatterned: boolean;
-  softness: number;
-  seed: number;
-};
-
-/** Where only one sleeve shows, it serves for both. */
-export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {
-  const either = sleeves.left ?? sleeves.right;
-  return either && bothSides((side) => flatTube(sleeves[side] ?? either, side));
-};
-
-export const sleeveReach = (
-  { anatomy, facts }: Clothing<UpperAnatomy>,
-  flatLength: number,
-  { figure }: Form,
-): number => {
-  const share = flatLength / Math.max(pathLength(figure.arms.left.axis), pathLength(figure.arms.right.axis));
-
-  const reach = clamp(share + 0.1 * smoothStep(...CAP, share), ...REACH[facts.sleeveLength ?? "long"]);
-  // A shirt's sleeve that seems to be a cap was folded under.
-  return anatomy.neckStyle === "turnDown" ? Math.max(reach, SHIRT_SLEEVE) : reach;
-};
-
-/** The tube that a sleeve makes round the arm. However wide it is cut, it falls straight from the shoulder to the cuff. */
-const hangSleeve = (
-  { flat, scale, thickness, armhole, trunk, reach, isTailored, seed }: SleeveSetting,
-  side: Side,
-  { figure, fit }: Form,
-): Limb => {
-  const { unit } = figure;
-  const arm = figure.arms[side];
-  const flesh = smoothSeries(arm.radii, 4);
-  const pastSeam = outward(side) * (limbSpanAt(arm, 0.11)[side].x - armhole.tip.x);
-  const head = SLEEVE_HEAD[isTailored ? "tailored" : "soft"] * unit;
-  const padding = clamp(head - pastSeam, 0, head);
-  const spans = evenly(arm.axis.length, (t) => {
-    const snug =
-      seriesAt(flesh, t) * lerp(0.96, 1, smoothStep(0.08, 0.26, t)) +
-      thickness * lerp(0.4, 1, smoothStep(0.05, 0.3, t) * smoothStep(1, 0.88, t));
-    const falling = lerp(seriesAt(flesh, 0.15), seriesAt(flesh, 1) + WIDEST_CUFF * unit, t ** 1.6) + thickness;
-    const cut = TUBE_RADIUS * scale * flat.widthAt(clamp(t / reach));
-    const loosest = Math.max(0, falling * cutFactor(fit) - snug) * smoothStep(0.1, 0.35, t);
-    const slack = isTailored
-      ? lerp(0.5 * loosest, WIDEST_CUFF * unit, t)
-      : clamp(cut * cutFactor(fit) - snug, 0.35 * loosest * smoothStep(0.96, 0.86, t), loosest);
-    const bunching =
-      (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
-    const flare = reach < 0.5 ? clamp(cut - snug, 0.4 * FLARE * unit, FLARE * unit) * clamp((t - 0.11) / 0.3) : 0;
-    const [outer, inner] = [side, otherSide(side)].map((edge) => {
-      const room = Math.max(slack, edge === side ? flare + 0.5 * slack + padding * smoothStep(0.5, 0.12, t) : 0);
-      return limbSpanAt(arm, t, snug + room + bunching * noise(11 * t, seed + 2.3 * outward(edge) + outward(side)))[
-        edge
-      ];
-    });
-    const overlap = outward(side) * (trunk(inner.y)[side].x - inner.x);
-    // A sleeve that all but touches the body clings to it, as a sliver of background between them looks like a tear.
-    const slit = SLIT * unit;
-    const hidden =
-      (Math.min(0.7 * overlap, MOST_HIDDEN * unit + slit) - slit) *
-      smoothStep(-3 * slit, -slit, overlap) *
-      smoothStep(0.1, 0.25, t) *
-      smoothStep(0.05, 0.5, reach - t);
-    return spanOf(side, outer, step(inner, direction(inner, outer), hidden));
-  });
-  return { ...arm, axis: smoothPath(spans.map(middleOf), 1.5), radii: spans.map((span) => widthOf(span) / 2) };
-};
 
 /** An arm's rows fan out from the armhole. This lays the cloth's grain square across them, so a pattern is not sheared. */
 const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPatterned }: SleeveSetting): Patch => {
@@ -219,20 +98,4 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
       }),
     };
   });
-};
-
-/** The shadowed cloth between a sleeve and the body, for as far down as they touch. It stops specks of background there. */
-export const underarm = (
-  { texture, source, target }: ClothPanel,
-  side: Side,
-  trunk: Bulk,
-  unit: number,
-): ClothPanel => {
-  const slit = outward(side) * SLIT * unit;
-  const edge = evenly(16, (t) => target(outwardShare(side, 0), 0.6 * t));
-  const parting = edge.findIndex(({ x, y }) => (x - trunk(y)[side].x) / slit > 0.5);
-  const rows = edge
-    .slice(0, parting < 0 ? edge.length : Math.max(2, parting))
-    .map(({ x, y }) => spanOf(side, { x: x + slit, y }, { x: x - 1.5 * slit, y }));
-  return { texture, source: () => source(0.5, 0.3), target: patchOf(rows), exposure: () => UNDERARM_LIGHT };
 };

@@ -12,13 +12,15 @@ import { foldCollar } from "./collar";
 import type { Relief } from "./creases";
 import type { ClothPanel, Form, Hung } from "./draped";
 import { finishYoke } from "./finish";
+import { flatHood } from "./flatHood";
 import { bodiceFolds, foldSeed, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
 import { addBulk } from "./hang";
-import { drapeHood, flatHood } from "./hood";
+import { drapeHood } from "./hood";
 import { readNeckline } from "./neckline";
 import { lightOverLegs, skirtRelief } from "./skirtRelief";
-import { drapeSleeve, flatSleeves, sleeveReach, underarm } from "./sleeve";
+import { drapeSleeve } from "./sleeve";
+import { flatSleeves, sleeveReach, underarm } from "./sleeveTube";
 import { isTailored } from "./tailor";
 import { trimYoke, UNTRIMMED } from "./trim";
 import { skyLight, trunkTurn } from "./wrap";
@@ -144,19 +146,13 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const finish = finishYoke(yoke, bolt, figure);
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const fronts = hasFronts ? partFronts(closed, yoke.edge, piece, form) : null;
-  const hasLapels = anatomy.neckStyle === "lapels";
-  const foldEnds = fronts && (isOpen || hasLapels) ? fronts.foldEnds : bothSides(() => yoke.throat);
-  const collar =
-    piece.collar && yoke.finish === "collar" && (fronts || !hasLapels)
-      ? foldCollar(yoke, foldEnds, hasLapels, piece.collar, figure)
-      : [];
   const rolls = hood?.front ?? [];
   return {
     back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
     front: [
       ...finish.under,
       ...cutFrom(bolt, fronts?.panels ?? [closed]),
-      ...collar,
+      ...foldCollar(piece, yoke, fronts?.foldEnds, form),
       ...(isOpen ? [] : finish.over),
       ...rolls,
     ],

@@ -5,7 +5,6 @@ import { marchTo } from "../../geometry/path";
 import { type Covers, DOWN, type Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
-
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";

@@ -1,0 +1,56 @@
+import { type Path, pathLength } from "../../geometry/path";
+import { direction, dot, outward, type Side, subtract } from "../../geometry/point";
+import { lerp, smoothStep, toAndFro } from "../../geometry/scalar";
+import { heightAbove, outwardShare, patchOf, spanOf } from "../../geometry/strip";
+import type { Texture } from "../draw/panel";
+import type { ClothPanel } from "./draped";
+import { shadowAlong, stitch } from "./stitching";
+
+/** Cloth that is turned back along `fold` as far as its `edge`, which has as many points. From `loose` on, that lies on the chest. */
+export type Flap = { side: Side; fold: Path; edge: Path; loose: number };
+
+/** In units: how wide the cloth that flaps are cut from would be worn. */
+const CLOTH_WIDTH = 0.24;
+/** In units: a shorter end is only the thickness of the fold. */
+const SHORTEST_END = 0.045;
+/** It stands off the chest, and so catches more light. */
+const LIGHT = { fold: 1.14, edge: 1.05 };
+
+const endsOf = ({ fold, edge }: Flap, unit: number): Path[] =>
+  [
+    [fold[0], edge[0]],
+    [edge[edge.length - 1], fold[fold.length - 1]],
+  ].filter((end) => pathLength(end) > SHORTEST_END * unit);
+
+/** Its grain runs along the fold, so a pattern sets it off from the body. */
+const faceOf = ({ side, fold, edge }: Flap, texture: Texture, unit: number): ClothPanel => {
+  const { width, height } = texture.raster;
+  const density = width / (CLOTH_WIDTH * unit);
+  const target = patchOf(edge.map((point, row) => spanOf(side, point, fold[row])));
+  const grain = { left: fold[0], right: fold[fold.length - 1] };
+  const along = direction(grain.left, grain.right);
+  return {
+    texture,
+    target,
+    source: (u, v) => {
+      const point = target(u, v);
+      return {
+        x: width * toAndFro((density * heightAbove(grain, point)) / width),
+        y: height * toAndFro((density * dot(subtract(point, grain.left), along)) / height),
+      };
+    },
+    turn: (u, v) => outward(side) * (lerp(-0.5, 0.15, smoothStep(0, 0.35, outwardShare(side, u))) + 0.25 * (1 - v)),
+    exposure: (u) => lerp(LIGHT.fold, LIGHT.edge, outwardShare(side, u)),
+  };
+};
+
+/** A shadow shows a flap on pale cloth, and the light on its edge shows it on dark cloth. */
+export const sewFlaps = (flaps: Flap[], texture: Texture, unit: number): ClothPanel[] => [
+  ...flaps.flatMap((flap) =>
+    [flap.edge.slice(flap.loose), ...endsOf(flap, unit)].map((line) => shadowAlong(line, flap.side, unit)),
+  ),
+  ...flaps.flatMap((flap) => [
+    faceOf(flap, texture, unit),
+    ...[flap.edge, ...endsOf(flap, unit)].map((line) => stitch("edge", line)),
+  ]),
+];
