@@ -9,12 +9,13 @@ import {
   type Point,
   scale,
   type Side,
+  type Sides,
   step,
   subtract,
 } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
-import { middleOf, type Span } from "../../geometry/strip";
+import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Framed } from "./frame";
@@ -120,6 +121,24 @@ export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Tru
   const bend = across(direction(shoulder, wrist));
   return [step(between(shoulder, wrist, 0.56), bend, outward(side) * AKIMBO.bend * unit), wrist];
 };
+
+/** In units out and down from the shoulder: the elbow and wrist of crossed arms. One hand holds the other upper arm, and one is tucked in. */
+const CROSSED: Sides<Point[]> = {
+  left: [
+    { x: 0.045, y: 0.53 },
+    { x: -0.44, y: 0.47 },
+  ],
+  right: [
+    { x: 0.04, y: 0.55 },
+    { x: -0.42, y: 0.53 },
+  ],
+};
+
+export const crossedJoints = ({ pose, unit }: Framed, side: Side): Point[] =>
+  CROSSED[side].map(({ x, y }) => ({
+    x: pose.shoulder[side].x + outward(side) * (x < 0 ? (x + 0.63) * unit - widthOf(pose.shoulder) : x * unit),
+    y: middleOf(pose.shoulder).y + y * unit,
+  }));
 
 /** The elbow and wrist of an arm `length` pixels long that hangs at ease: beside the body, or before a hip that juts. */
 export const hangingJoints = (

@@ -35,7 +35,13 @@ export const handFlesh = (
     const [faceOut, faceY, exposure, redness, cover] = swatch((x + 1) / 2, v);
     const tint = REDDENING.map((loss) => 1 - loss * redness) as Rgb;
     // Light passes through fingers, so they shade less than their shape would have it.
-    return { faceX: 0.85 * outward(side) * faceOut, faceY: 0.7 * faceY, exposure: 1.03 * exposure ** 1.1, tint, cover };
+    return {
+      faceX: 0.85 * outward(side) * faceOut,
+      faceY: 0.7 * faceY,
+      exposure: view === "handResting" ? 1.1 * exposure ** 0.85 : 1.03 * exposure ** 1.1,
+      tint,
+      cover,
+    };
   };
 };
 

@@ -20,7 +20,7 @@ const BY_HIP = joints(78, 135, 84, 170);
 const AT_CAMERA = joints(82, 138, 78, 145);
 
 /** Arms with a unit of 100 pixels. A hand's wholeness is null where it is out of sight. */
-const armsOf = (held, wholeness, bag = () => 0) => {
+const armsOf = (held, wholeness, bag = () => 0, isInSight = () => true) => {
   const [elbow, wrist] = ["elbow", "wrist"].map((joint) =>
     bothSides((side) =>
       point([side === "left" ? held[side][joint][0] : 240 - held[side][joint][0], held[side][joint][1]]),
@@ -28,7 +28,10 @@ const armsOf = (held, wholeness, bag = () => 0) => {
   );
   const knuckle = bothSides((side) => step(wrist[side], direction(elbow[side], wrist[side]), 12));
   const arms = maskFrom(SIZE, (_, x, y) =>
-    Number(Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11)),
+    Number(
+      isInSight(x) &&
+        Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11),
+    ),
   );
   const pose = { nose: point([120, 35]), shoulder: pair(90, 150, 80), hip: pair(103, 137, 180), elbow, wrist, knuckle };
   const parts = { arms, whole: arms, bag: maskFrom(SIZE, bag), outer: createMask(SIZE) };
@@ -89,12 +92,19 @@ test("arms that are both held away keep their line, and seek no pocket", () => {
   expect(left.seeksPocket).toBe(false);
 });
 
-test("crossed arms are not lifted from the photo, as their hands are tucked away", () => {
+test("crossed arms stay crossed, with painted hands that seek no pocket", () => {
   const { left, right } = armsOf(
     { left: joints(88, 135, 134, 138), right: joints(80, 135, 118, 150) },
     { left: 0.99, right: 0.99 },
   );
-  expect([left.isHandPainted, right.isHandPainted]).toEqual([true, true]);
+  for (const arm of [left, right]) expect(arm).toMatchObject({ isHandPainted: true, seeksPocket: false });
+  expect(wristOf(left).x).toBeGreaterThan(wristOf(right).x + 15);
+});
+
+test("a sliver of a hand beside a hip is painted whole", () => {
+  const hanging = { left: HANGING, right: HANGING };
+  const { left, right } = armsOf(hanging, { left: 0.99, right: 0.99 }, undefined, (x) => x < 76 || x > 120);
+  expect([left.isHandPainted, right.isHandPainted]).toEqual([true, false]);
 });
 
 test("wherever the pose puts a hidden arm, it hangs by the hip", () => {

@@ -12,11 +12,21 @@ import {
 import { bell, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { type Profile, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
-import { akimboJoints, ARM_LENGTH, armLine, type Carriage, carriageOf, hangingJoints, type Trunk } from "./armPose";
+import {
+  akimboJoints,
+  ARM_LENGTH,
+  armLine,
+  type Carriage,
+  carriageOf,
+  crossedJoints,
+  hangingJoints,
+  type Trunk,
+} from "./armPose";
 import type { Arm, PosedArm } from "./figure";
 import type { Framed } from "./frame";
 import { fitLimb, radiiOf } from "./limb";
 import {
+  areCrossed,
   areTouching,
   chooseHands,
   hasBagUnderElbow,
@@ -85,6 +95,7 @@ const takesItsShading = ({ arm, carriage, stays }: Traced): boolean =>
 
 const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Traced>): Point[] => {
   const { pose, parts, unit } = person;
+  if (areCrossed(person) && !traced[otherSide(side)].stays) return crossedJoints(person, side);
   // Out of a jacket's sleeve, a hand at the hip is more often in its pocket.
   const isInJacket = isInside(parts.outer)(pose.elbow[side].x, pose.elbow[side].y);
   if (traced[side].carriage === "onHip" && isSeen(person, side) && !isInJacket && !hasBagUnderElbow(person, side))
@@ -131,6 +142,6 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
     asPhotographed: takesItsShading(traced[side]) ? traced[side].arm : null,
-    seeksPocket: wasInPocket[side] || side === idle,
+    seeksPocket: (wasInPocket[side] || side === idle) && !areCrossed(person),
   }));
 };

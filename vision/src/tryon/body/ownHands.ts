@@ -112,6 +112,16 @@ const besideHips = ({ pose, unit }: Framed, side: Side, joint: "wrist" | "knuckl
 
 const heightOverHip = ({ pose, unit }: Framed, side: Side): number => (pose.hip[side].y - pose.wrist[side].y) / unit;
 
+/** Whether both forearms lie across the chest, with no bag in them. */
+export const areCrossed = (person: Framed): boolean =>
+  SIDES.some((side) => besideHips(person, side, "knuckle") < CROSSED) &&
+  SIDES.every(
+    (side) =>
+      besideHips(person, side, "knuckle") < 0.05 &&
+      Math.abs(person.pose.wrist[side].y - person.pose.elbow[side].y) < 0.25 * person.unit &&
+      handProbes(person, side, person.parts.bag).length < PROBES.onAClutch,
+  );
+
 /** Half behind a hip or a coat, a hand can pass for whole. */
 const isSliver = ({ pose, parts, unit }: Framed, side: Side): boolean => {
   const y = pose.wrist[side].y + PALM.below * unit;
