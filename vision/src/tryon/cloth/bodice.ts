@@ -1,5 +1,6 @@
 import type { Kind } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { noise } from "../../geometry/noise";
 import { between, bothSides } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
@@ -36,6 +37,10 @@ const SKIRT_SPREAD = 1.13;
 /** In units: how much lower the middle of a loose hem hangs than its sides. */
 const TAIL = [0.015, 0.1] as const;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
+/** Against its width higher up: a jacket with a narrower hem is drawn in there, as a bomber is. */
+const BOMBER_HEM = 0.96;
+/** In units: how far a top's hem rides up and down where it catches on what is under it. */
+const CATCH = 0.026;
 
 /** Where a top ends because it goes on into a waistband or a jumpsuit's legs. */
 export type Gathered = { at: number; isCutThere: boolean } | null;
@@ -77,7 +82,8 @@ const withTails = (level: Patch, flat: Flat, scale: number, unit: number): Patch
   const tail = unit * clamp((-heightAbove({ left, right }, middle) * scale) / unit, ...TAIL);
   return (u, v) => {
     const { x, y } = level(u, v);
-    return { x, y: y + tail * v * v * (0.7 - smoothStep(0.1, 0.9, Math.abs(offCentre(u)))) };
+    const caught = CATCH * unit * v ** 4 * noise(2.6 * u, flat.length);
+    return { x, y: y + caught + tail * v * v * (0.7 - smoothStep(0.1, 0.9, Math.abs(offCentre(u)))) };
   };
 };
 
@@ -95,19 +101,22 @@ export const hangBodice = (
   const flatYoke = middleOf(anatomy.armpit).y - middleOf(anatomy.neck).y;
   const scale =
     (FLAT_WIDTH[facts.category === "outer" ? "outer" : "inner"] * widthOf(figure.outline[0])) / flat.widthAt(0.05);
+  const isBomber =
+    facts.category === "outer" &&
+    facts.hemLength === "hip" &&
+    anatomy.neckStyle !== "lapels" &&
+    flat.widthAt(0.98) < BOMBER_HEM * flat.widthAt(0.7);
+  const asCut = nape + (flatYoke + flat.length) * lengthScale(figure, { anatomy, facts }, scale);
   const hem = gathered
     ? gathered.at + 0.07 * unit
-    : Math.min(
-        lowestHem,
-        hemLevel(figure, facts, fit, nape + (flatYoke + flat.length) * lengthScale(figure, { anatomy, facts }, scale)),
-      );
+    : Math.min(lowestHem, hemLevel(figure, facts, fit, isBomber ? Math.min(asCut, levels.hip) : asCut));
   const shown = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
   const spread = facts.category === "dress" ? SKIRT_SPREAD : 1;
   const widthAt = (v: number): number =>
     standingWidth(flat.widthAt(v * shown) * scale * cutFactor(fit) * lerp(1, spread, v * v), unit);
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo });
-  const band = gathered?.at ?? (RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
+  const band = gathered?.at ?? (isBomber || RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
   const outline = band === null ? hanging : gatherIn(hanging, form, band);
 
   const lengthwise = (hem - nape) / (flatYoke + shown * flat.length);

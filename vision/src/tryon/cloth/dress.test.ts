@@ -143,3 +143,13 @@ it("keeps the length of a coat whose sleeves are folded behind it", async () => 
   );
   expect(coat.hem).toBe(gilet.hem);
 });
+
+it("ends a jacket that is drawn in at its hem on the hips", async () => {
+  const hemOf = async (hem) => {
+    const path = `M250 100L210 125V450L${300 - hem} 500H${300 + hem}L390 450V125L350 100Q300 160 250 100z`;
+    const cut = { path, hem, shoulder: span(90, 125), armpit: span(90, 210), sleeves: { left: null, right: null } };
+    return wear(await garment({ ...JACKET, sleeveLength: "sleeveless" }, cut))[0].hem;
+  };
+  expect(await hemOf(75)).toBe(figure.levels.hip);
+  expect(await hemOf(90)).toBeGreaterThan(figure.levels.hip + 20);
+});

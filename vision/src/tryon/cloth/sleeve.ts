@@ -29,7 +29,7 @@ const SEAM_SHADE = 0.12;
 /** How far the inside of a sleeve turns away. Were it as dark as its shadow on the body, the two would melt together. */
 const INNER_TURN = 0.85;
 /** The stitching above the end of a sleeve: how far up the arm it lies, and in units how deep. */
-const STITCHING = { short: 0.035, long: 0.085, depth: 0.005 };
+const STITCHING = { short: 0.035, long: 0.085, depth: 0.004 };
 /** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
 const OVER_SHOULDER = 0.17;
 
@@ -89,7 +89,7 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
         ),
       relief: (u, v) =>
         unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)) -
-        unit * STITCHING.depth * bell(along(v), stitchedAt, 0.008),
+        unit * STITCHING.depth * Math.max(0.5, reach) * bell(along(v), stitchedAt, 0.008),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: byRow((v) => {
         const [left, right] = [0, 1].map((u) => skyLight((target(u, v).y - levels.shoulder) / unit));

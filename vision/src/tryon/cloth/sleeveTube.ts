@@ -30,7 +30,7 @@ const SHIRT_SLEEVE = 0.27;
 const CAP = [0.085, 0.135] as const;
 /** In units: the most that a sleeve stands off the wrist, and that a short one flares out from the arm. */
 const WIDEST_CUFF = 0.018;
-const FLARE = 0.016;
+const FLARE = 0.022;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
 const MOST_HIDDEN = 0.055;
 const SLIT = 0.02;
@@ -98,7 +98,10 @@ export const hangSleeve = (
       (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
     const flare = reach < 0.5 ? clamp(cut - snug, 0.4 * FLARE * unit, FLARE * unit) * clamp((t - 0.11) / 0.3) : 0;
     const [outer, inner] = [side, otherSide(side)].map((edge) => {
-      const room = Math.max(slack, edge === side ? flare + 0.5 * slack + padding * smoothStep(0.5, 0.12, t) : 0);
+      const room = Math.max(
+        slack,
+        edge === side ? flare + 0.5 * slack + padding * smoothStep(reach < 0.5 ? 1 : 0.5, 0.12, t) : 0,
+      );
       return limbSpanAt(arm, t, snug + room + bunching * noise(11 * t, seed + 2.3 * outward(edge) + outward(side)))[
         edge
       ];

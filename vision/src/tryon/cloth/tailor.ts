@@ -53,8 +53,8 @@ const STRAP_WIDTH = [0.02, 0.042] as const;
 const LOWEST_NECKLINE = 0.05;
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
-/** In units below the base of the neck: the highest that each neckline closes, and the lowest that a hood does. */
-const THROAT = { crew: 0.065, shirt: 0.075, openShirt: 0.1, rollNeck: -0.04, hood: 0.07, openHood: 0.17 };
+/** In units below the base of the neck: the highest that each neckline closes, and the lowest that a shirt and a hood do. */
+const THROAT = { crew: 0.065, vee: 0.14, shirt: 0.075, openShirt: 0.1, rollNeck: -0.04, hood: 0.07, openHood: 0.17 };
 /** In units: the least that an edge sags between its ends. */
 const SAG = { band: 0.05, bodice: 0.015 };
 
@@ -141,6 +141,7 @@ const SEAMS = {
 /** In units below the line between the seams at the neck. */
 const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitting, { rim, neck }: Seams): number => {
   const { unit } = figure;
+  const { neckStyle } = piece.anatomy;
   const flatHeight = Math.max(1, heightAbove(flatChest, middleOf(neckline.neck)));
   const flatDepth = -heightAbove(neckline.neck, neckline.throat);
   const height = spanDistance(neck, chest);
@@ -152,11 +153,10 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
   const [base, top] = [figure.neck.base, rim].map((span) => -heightAbove(neck, middleOf(span)) / unit);
   switch (neckline.finish) {
     case "band":
-      return clamp(pushed, Math.max(SAG.band, base + THROAT.crew), lowest);
+      return clamp(pushed, Math.max(SAG.band, base + THROAT[neckStyle === "vee" ? "vee" : "crew"]), lowest);
     case "hood":
       return clamp(pushed, base + THROAT.hood, flatDepth < flatHeight / 2 ? base + THROAT.openHood : lowest);
     case "collar": {
-      const { neckStyle } = piece.anatomy;
       const highest = Math.max(
         base + THROAT[neckStyle === "standing" ? "rollNeck" : "shirt"],
         top + COLLAR.leastOpening,
