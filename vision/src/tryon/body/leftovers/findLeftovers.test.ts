@@ -30,6 +30,10 @@ test("findLeftovers takes a flash's shadow beside the clothes", async () => {
   expect((await leftoversOn(dark(within(280, 0, 300, 480))))(294, 100)).toBe(true);
 });
 
+test("findLeftovers takes a pale cigarette", async () => {
+  expect((await leftoversOn((x, y) => (within(280, 240, 306, 244)(x, y) ? 235 : WALL)))(303, 242)).toBe(true);
+});
+
 test("findLeftovers takes a tassel that the reading barely suspected", async () => {
   const tassel = within(148, 160, 156, 184);
   expect((await leftoversOn(dark(tassel), (x, y) => 0.03 * tassel(x, y)))(152, 178)).toBe(true);
