@@ -28,8 +28,7 @@ const joined = (a: number, b: number, fillet: number): number =>
   Math.min(a, b) - Math.max(0, fillet - Math.abs(a - b)) ** 2 / (4 * fillet);
 
 /** The height at which leather meets sole. */
-export const weltAt = (z: number): number =>
-  lerp(BOOT.heel, BOOT.sole, smoothStep(0, 10, z)) + 0.5 * smoothStep(13, 21, z);
+const weltAt = (z: number): number => lerp(BOOT.heel, BOOT.sole, smoothStep(0, 10, z)) + 0.5 * smoothStep(13, 21, z);
 
 export const toBoot = (x: number, y: number, z: number): number => {
   const welt = weltAt(z);
@@ -42,6 +41,8 @@ export const toBoot = (x: number, y: number, z: number): number => {
   return Math.min(leather, Math.max(last - 0.25, y - welt, tread - y));
 };
 
-/** How far the leather is creased in, as it is over the ankle and the ball of the foot. */
-export const creaseAt = (x: number, y: number, z: number, seed: number): number =>
-  (0.05 + 0.24 * bell(y, 9.5, 2.6) + 0.1 * bell(z, 10, 2)) * noise(0.2 * x + seed, 0.5 * y - 0.32 * z);
+export const overWelt = (_x: number, y: number, z: number): number => y - weltAt(z);
+
+/** Leather creases over the ankle and the ball of the foot. */
+export const toCreasedBoot = (x: number, y: number, z: number): number =>
+  toBoot(x, y, z) + (0.05 + 0.24 * bell(y, 9.5, 2.6) + 0.1 * bell(z, 10, 2)) * noise(0.2 * x + 3.4, 0.5 * y - 0.32 * z);

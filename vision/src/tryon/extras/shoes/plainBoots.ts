@@ -1,5 +1,8 @@
+import { padBox, scaleBox } from "../../../geometry/box";
 import { bell, clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, widthOf } from "../../../geometry/strip";
+import { pixelCentre } from "../../../image/mask";
 import type { Rgb } from "../../../image/raster";
 import { furtherLegFirst } from "../../body/figure";
 import type { Lighting } from "../../body/lighting";
@@ -7,7 +10,7 @@ import { develop } from "../../draw/develop";
 import { createLayer, type Layer } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import type { Outcome } from "../prop";
-import { BOOT, creaseAt, toBoot, weltAt } from "./bootShape";
+import { BOOT, overWelt, toBoot, toCreasedBoot } from "./bootShape";
 import { cutOf } from "./cut";
 import { floorShadow } from "./floorShadow";
 import { behindNearerLeg, shadeAnkle, shinAt } from "./shin";
@@ -17,72 +20,80 @@ import { oldFeet } from "./wearShoes";
 const COLOURS = { leather: [25, 24, 26], sole: [32, 28, 26] } satisfies Record<string, Rgb>;
 /** In grey levels: what leather mirrors of the sky, and of the main light when that is soft and when it is hard. */
 const GLOSS = { sky: 30, light: [66, 115] } as const;
+/** The share of that light by how far the leather faces up. */
+// prettier-ignore
+const GLINT: Profile = [[-0.25, 0], [0.05, 0.4], [0.3, 0.5], [0.55, 1], [0.85, 0]];
 /** In centimetres: the radius of the leg that the shaft is made for. */
 const SHIN = 3.45;
+/** In centimetres: how far a boot reaches past the lines from its ankle to its toe and its top. */
+const MARGIN = 8;
+/** In centimetres: a line of sight that comes this near has met the boot, and it moves on by at least this much. */
+const [MET, LEAST_STRIDE] = [0.01, 0.08];
+/** In centimetres: this much of the shaft's top is its mouth, which is left to the leg. */
+const MOUTH = 0.55;
 
-type Vector = [x: number, y: number, z: number];
+/** Runs right, up and toward the camera. Places are in centimetres from the floor under the ankle. */
+type Vector = [right: number, up: number, near: number];
+type Distances = (...place: Vector) => number;
 
-/** `facing` runs right, up and toward the camera. */
-const glossOf = ([x, y, z]: Vector, { side, hardness }: Lighting): number =>
-  GLOSS.sky * smoothStep(-0.15, 0.7, y) * lerp(0.35, 1, (1 - Math.abs(z)) ** 2) +
-  lerp(...GLOSS.light, hardness) *
-    bell(x, 0.45 * side, 0.22) *
-    lerp(0.4, 1, bell(y, 0.55, 0.2)) *
-    smoothStep(0.9, 0.6, y) *
-    smoothStep(-0.25, 0.1, y) +
-  0.4 * GLOSS.sky * bell(Math.abs(x), 0.85, 0.14);
-
-/** Follows the line of sight through each pixel until it meets the boot. */
-const paintBoot = ({ side, ankle, ground, cm, turn, slope }: Stance, scene: Scene): Layer => {
-  const pixels = cm * scene.zoom;
+/** A shape as it stands: turned with its foot, and with its shaft round the shin. */
+const placed = (shape: Distances, { side, ankle, ground, cm, turn }: Stance, scene: Scene): Distances => {
   const [sin, cos] = [Math.sin(turn), Math.cos(turn)];
   const shin = shinAt(side, ground - BOOT.height * cm, scene);
   const [lean, fullness] = [(middleOf(shin).x - ankle.x) / cm, widthOf(shin) / (2 * SHIN * cm)];
-  const gapAt = (right: number, y: number, near: number, isCreased = false): number => {
-    const onShin = smoothStep(3, BOOT.height, y);
+  return (right, up, near) => {
+    const onShin = smoothStep(3, BOOT.height, up);
     const aside = (right - lean * onShin) / lerp(1, fullness, onShin);
-    const x = aside * cos - near * sin;
-    const z = aside * sin + near * cos;
-    return toBoot(x, y, z) + (isCreased ? creaseAt(x, y, z, ankle.x) : 0);
+    return shape(aside * cos - near * sin, up, aside * sin + near * cos);
   };
-  const [left, top] = [Math.min(0, sin) * BOOT.toe + Math.min(0, lean) + BOOT.back, -BOOT.height + slope * BOOT.back];
-  const layer = createLayer(
-    {
-      left: ankle.x * scene.zoom + left * pixels,
-      top: ground * scene.zoom + top * pixels,
-      width: (Math.abs(sin) * BOOT.toe + Math.abs(lean) - 2 * BOOT.back) * pixels,
-      height: (slope * BOOT.toe - top) * pixels,
-    },
-    scene.photo,
-  );
-  const edge = (0.5 * scene.softness) / cm;
+};
+
+/** Where a line of sight meets a shape, or else passes nearest to it, and by how much it then misses. */
+const sight = (toShape: Distances, right: number, height: number, slope: number): { place: Vector; miss: number } => {
+  let [near, miss] = [0, Infinity];
+  for (let at = BOOT.toe; at > BOOT.back && miss > MET;) {
+    const gap = toShape(right, height + slope * at, at);
+    if (gap < miss) near = at;
+    miss = Math.min(miss, gap);
+    at -= Math.max(LEAST_STRIDE, gap);
+  }
+  return { place: [right, height + slope * near, near], miss };
+};
+
+const facingAt = (toShape: Distances, [x, y, z]: Vector, reach: number): Vector => {
+  const here = toShape(x, y, z);
+  const rises = [toShape(x + reach, y, z) - here, toShape(x, y + reach, z) - here, toShape(x, y, z + reach) - here];
+  const length = Math.hypot(...rises);
+  return rises.map((rise) => rise / length) as Vector;
+};
+
+const colourOf = ([x, y, z]: Vector, aboveSole: number, { side, hardness }: Lighting): number[] => {
+  const ofSky = smoothStep(-0.15, 0.7, y) * lerp(0.35, 1, (1 - Math.abs(z)) ** 2) + 0.4 * bell(Math.abs(x), 0.85, 0.14);
+  const ofLight = bell(x, 0.45 * side, 0.22) * profileAt(GLINT, y);
+  const gloss = GLOSS.sky * ofSky + lerp(...GLOSS.light, hardness) * ofLight;
+  const [colour, polish] = aboveSole < 0.1 ? [COLOURS.sole, 0.4] : [COLOURS.leather, smoothStep(0.1, 1, aboveSole)];
+  return colour.map((level) => level * (0.75 + 0.45 * y + 0.25 * x * side) + polish * gloss);
+};
+
+const paintBoot = (stance: Stance, scene: Scene): Layer => {
+  const { ankle, ground, cm, turn, slope } = stance;
+  const [toSmooth, toCreased, toWelt] = [toBoot, toCreasedBoot, overWelt].map((shape) => placed(shape, stance, scene));
+  const [toe, edge] = [Math.sin(turn) * BOOT.toe, (0.5 * scene.softness) / cm];
+  const box = {
+    left: ankle.x + Math.min(0, toe) * cm,
+    top: ground - BOOT.height * cm,
+    width: Math.abs(toe) * cm,
+    height: BOOT.height * cm,
+  };
+  const layer = createLayer(scaleBox(padBox(box, MARGIN * cm), scene.zoom), scene.photo);
   for (let index = 0; index < layer.width * layer.height; index++) {
-    const right = (layer.left + (index % layer.width) + 0.5) / pixels - ankle.x / cm;
-    const height = ground / cm - (layer.top + Math.floor(index / layer.width) + 0.5) / pixels;
-    let [near, miss] = [0, Infinity];
-    for (let at = BOOT.toe; at > BOOT.back && miss > 0.01;) {
-      const gap = gapAt(right, height + slope * at, at);
-      if (gap < miss) near = at;
-      miss = Math.min(miss, gap);
-      at -= Math.max(0.08, gap);
-    }
-    const y = height + slope * near;
-    // The mouth of the shaft is left to the leg.
-    const cover = clamp(1 - miss / (2 * edge)) * clamp((BOOT.height - 0.55 - y) / (2 * edge));
+    const { x, y } = pixelCentre(layer, index);
+    const [right, height] = [(layer.left + x) / scene.zoom - ankle.x, ground - (layer.top + y) / scene.zoom];
+    const { place, miss } = sight(toSmooth, right / cm, height / cm, slope);
+    const cover = clamp(1 - miss / (2 * edge)) * clamp((BOOT.height - MOUTH - place[1]) / (2 * edge));
     if (!cover) continue;
-    const here = gapAt(right, y, near, true);
-    const rises = [
-      gapAt(right + edge, y, near, true),
-      gapAt(right, y + edge, near, true),
-      gapAt(right, y, near + edge, true),
-    ];
-    const length = Math.hypot(...rises.map((rise) => rise - here));
-    const facing = rises.map((rise) => (rise - here) / length) as Vector;
-    const overWelt = y - weltAt(right * sin + near * cos);
-    const [colour, gloss] = overWelt < 0.1 ? [COLOURS.sole, 0.4] : [COLOURS.leather, smoothStep(0.1, 1, overWelt)];
-    const light = 0.75 + 0.45 * facing[1] + 0.25 * facing[0] * scene.lighting.side;
-    const shine = gloss * glossOf(facing, scene.lighting);
-    layer.data.set([...colour.map((level) => level * light + shine), 255 * cover], 4 * index);
+    const colour = colourOf(facingAt(toCreased, place, edge), toWelt(...place), scene.lighting);
+    layer.data.set([...colour, 255 * cover], 4 * index);
   }
   return develop(layer, scene);
 };
