@@ -26,8 +26,6 @@ const PITCH: Profile = [
   [0.7, -0.08],
   [1, -0.1],
 ];
-/** Makes up for the sheen, which pales a thin limb more than a thick one. */
-const TAN: Rgb = [1.01, 0.988, 0.97];
 /** The share of its light that an arm loses to the trunk, at its inner edge. */
 const BY_TRUNK = { armpit: 0.22, wrist: 0.06 };
 const EDGE_SHADE = 0.08;
@@ -61,7 +59,7 @@ export const armFlesh = (
       faceX: sideways * across(along).x + down * along.x,
       faceY: sideways * across(along).y + down * along.y,
       exposure: light * level ** (level < 1 ? 1 : 0.3),
-      tint: average.map((share, channel) => TAN[channel] * lerp(1, share / level, 0.6)) as Rgb,
+      tint: average.map((share) => lerp(1, share / level, 0.6)) as Rgb,
     };
   };
 };

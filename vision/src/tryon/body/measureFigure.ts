@@ -1,7 +1,7 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, outward, SIDES, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
-import { profileAt, seriesAt } from "../../geometry/series";
+import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb, type Subject } from "./figure";
@@ -13,6 +13,14 @@ import { measureTrunk } from "./trunk";
 const OUTLINE_ROWS = 96;
 /** In units, on an adult of middling build. */
 const WIDTHS = { waist: 0.54, hip: 0.67 };
+
+/** The girth of arms for that of the trunk. A trunk that is only a little full is more often a loose top. */
+const GIRTH: Profile = [
+  [0.9, 0.94],
+  [1.15, 1.06],
+  [1.6, 1.45],
+];
+const MUSCLE = 0.16;
 
 const levelsOf = (pose: Pose): Levels => {
   const [shoulder, hip, knee, ankle] = [pose.shoulder, pose.hip, pose.knee, pose.ankle].map((pair) => middleOf(pair).y);
@@ -64,8 +72,7 @@ export const onLegs = (
 /** The girth of arms and neck against middling ones. It grows with the trunk, and with brawn. */
 const buildOf = (levels: Levels, trunkAt: (y: number) => Span, { brawn, unit }: Subject): number => {
   const [waist, hip] = [levels.waist, levels.hip].map((y) => widthOf(trunkAt(y)) / unit);
-  const muscle = 0.17 * brawn;
-  return Math.min(Math.max(0.94, lerp(1, mean([waist / WIDTHS.waist, hip / WIDTHS.hip]), 0.75)) + muscle, 1.5);
+  return profileAt(GIRTH, mean([waist / WIDTHS.waist, hip / WIDTHS.hip])) + MUSCLE * brawn;
 };
 
 export const measureFigure = (framed: Subject, wholeHands: Sides<number>): Figure => {

@@ -137,7 +137,7 @@ export const paintSkin = (
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const [at, seenAt] = [patch(u, v), (shadedAs ?? patch)(u, v)];
       const colour = skinColour(
-        part === "trunk" ? tones.trunk(at) : tones.limbs,
+        part === "trunk" ? tones.trunk(at) : tones[part],
         lighting,
         fleshAt(u, v, at),
         scale(at, 1 / unit),

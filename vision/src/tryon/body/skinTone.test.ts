@@ -37,7 +37,12 @@ const limbsOf = (face, arms, legs) => {
     arms: maskFrom(view, (_, x, y) => Number(y > 70 && y < 180 && Math.abs(x - 20) < 7)),
     hat: createMask(view),
   };
-  return tonesOf(view, { unit: 100, pose, levels: { shoulder: 60, waist: 120, crotch: 190 } }, skin, face).limbs;
+  return tonesOf(
+    view,
+    { unit: 100, pose, arms: { left: {}, right: {} }, levels: { shoulder: 60, waist: 120, crotch: 190 } },
+    skin,
+    face,
+  ).arm;
 };
 const [SHADED, PLAIN, LIT] = [0.6, 1, 1.25].map((light) => [160, 120, 100].map((level) => light * level));
 

@@ -8,7 +8,7 @@ import { areaOf } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
 import { gapToPose } from "./armPose";
-import type { Figure } from "./figure";
+import { type Figure, wasSleeved } from "./figure";
 import type { Framed } from "./frame";
 import { belowJawOf } from "./jaw";
 
@@ -16,8 +16,8 @@ import { belowJawOf } from "./jaw";
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** In colour levels. A blown-out face would leave no room for shading. */
 const [BRIGHTEST_RED, PALE] = [228, 172];
-/** Of bare limbs in the training photos: the range of their warmth, and their mean sallowness. */
-const LIMB = { warmth: [0.26, 0.55], sallowness: -0.03 } as const;
+/** Of bare limbs in the training photos: the usual range of their warmth and sallowness. */
+const LIMB = { warmth: [0.28, 0.52], sallowness: [-0.05, -0.025] } as const;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -51,8 +51,8 @@ export const bodyTone = (seen: Rgb): Rgb => {
   chroma.warmth += Math.log(luminance(...seen) / light || 1);
   // Only pale skin can be nearly grey without looking ashen.
   const coolest = lerp(...LIMB.warmth, 0.6 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen)));
-  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, coolest, LIMB.warmth[1]), 0.5);
-  const sallowness = lerp(chroma.sallowness, LIMB.sallowness, 0.22);
+  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, coolest, LIMB.warmth[1]), 0.6);
+  const sallowness = lerp(chroma.sallowness, clamp(chroma.sallowness, ...LIMB.sallowness), 0.55);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);
   return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;
@@ -81,8 +81,8 @@ export const tonesOf = (
   figure: Figure,
   skin: Record<"arms" | "rest" | "hat", Area>,
   seen: Rgb,
-): { trunk: (at: Point) => Rgb; limbs: Rgb } => {
-  const { unit, levels, pose } = figure;
+): { trunk: (at: Point) => Rgb; arm: Rgb; leg: Rgb } => {
+  const { unit, levels, pose, arms } = figure;
   const belowJaw = belowJawOf(figure);
   const bare: Record<Witness, Area> = {
     face: where(skin.rest, (_x, y) => Number(y < middleOf(pose.mouth).y)),
@@ -91,9 +91,13 @@ export const tonesOf = (
     arms: where(skin.arms, (x, y) => Number(SIDES.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit))),
     legs: where(skin.rest, (_x, y) => Number(y > levels.crotch)),
   };
+  // The lightest of dark skin is its gleam, and would make the body paler than it is.
+  const gleam = 0.17 * smoothStep(1.25 * DARK, 0.8 * DARK, luminance(...seen));
   const read = (name: Witness): { colour: Rgb; say: number } => {
     const [{ ranks, area, say }, indices] = [WITNESSES[name], indicesIn(bare[name])];
-    const colour = indices.length ? colourBetween(view, withoutGlare(view, indices), ranks[0], ranks[1]) : seen;
+    const colour = indices.length
+      ? colourBetween(view, withoutGlare(view, indices), ranks[0] - gleam, ranks[1] - gleam)
+      : seen;
     const isSkin = passesFor(seen)(colour) || name === "face" || indices.length > SURELY_SKIN * unit ** 2;
     return { colour, say: isSkin ? say * clamp(indices.length / unit ** 2 / area, 0.01) : 0 };
   };
@@ -108,9 +112,12 @@ export const tonesOf = (
     tone = blendColours(tone, colour, weight / heard);
   }
   const [throat, body] = [blendColours(faceTone, bodyTone(faceTone), 0.5), bodyTone(tone)];
+  const showsBareArm = SIDES.some((side) => arms[side].realUntil > 0 && !wasSleeved(arms[side]));
   return {
     trunk: (at) => blendColours(throat, body, smoothStep(-0.08, 0.2, belowJaw(at))),
-    limbs: body,
+    // Beside a bare arm that stays, its twin has to match it, however pale it is.
+    arm: blendColours(body, read("arms").colour, showsBareArm ? 0.7 : 0),
+    leg: body,
   };
 };
 
