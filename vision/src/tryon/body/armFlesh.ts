@@ -1,7 +1,7 @@
 import { noise } from "../../geometry/noise";
 import { headingAt } from "../../geometry/path";
 import { across, between, dot, outward, scale, type Side } from "../../geometry/point";
-import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { luminance, type Rgb } from "../../image/raster";
 import type { Figure } from "./figure";

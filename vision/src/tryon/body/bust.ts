@@ -56,7 +56,7 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const belowRidge = nearestOnSegment(point, neck.base[side], shoulderTip[side]).gap / unit;
     const skyward =
       (1 - onNeck) *
-      (SKYWARD.ridge * smoothStep(0.085, 0, belowRidge) + SKYWARD.chest * bell(y, 0.04, 0.13) * bell(x, 0, 0.2));
+      (SKYWARD.ridge * smoothStep(0.11, 0.01, belowRidge) + SKYWARD.chest * bell(y, 0.04, 0.13) * bell(x, 0, 0.2));
     // A groove parts the chest from the shoulder, and deepens into the armpit.
     const [out, up] = [(outward(side) * (point.x - armpits[side].x)) / unit, (armpits[side].y - point.y) / unit];
     const groove =

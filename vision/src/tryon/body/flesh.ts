@@ -4,7 +4,7 @@ import { outward, type Point, type Side } from "../../geometry/point";
 import { bell, lerp, smoothStep } from "../../geometry/scalar";
 import { blendColours } from "../../image/colour";
 import { sampleMask } from "../../image/mask";
-import { luminance, type Rgb } from "../../image/raster";
+import type { Rgb } from "../../image/raster";
 
 /** The skin at one place: which way it faces (x right, y down), how open to the light it is, and its own tint. */
 export type Flesh = { faceX: number; faceY: number; exposure: number; tint: Rgb };

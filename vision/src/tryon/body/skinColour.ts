@@ -1,6 +1,6 @@
 import { noise } from "../../geometry/noise";
 import type { Point } from "../../geometry/point";
-import { bell, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, smoothStep } from "../../geometry/scalar";
 import type { Rgb } from "../../image/raster";
 import { brightnessUnder } from "../draw/shading";
 import type { Flesh } from "./flesh";
@@ -9,7 +9,7 @@ import type { Lighting } from "./lighting";
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
 /** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it. */
-const SHEEN = { light: 0.12, sky: 0.34, rim: 0.15 };
+const SHEEN = { light: 0.12, sky: 0.28, rim: 0.15 };
 /** A tone holds this much sheen already. */
 const SHEEN_IN_TONE = 0.07;
 /** Even a sheen has a little of the skin's colour. */
@@ -17,9 +17,9 @@ const SHEEN_TINT: Rgb = [1.06, 0.97, 0.93];
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
 
 /** What skin mirrors is nearly white whatever its tone. Without it, skin looks like clay, and dark skin has no form. */
-const sheenOn = ({ faceX, faceY, exposure, tint }: Flesh, { side, hardness }: Lighting): number => {
+const sheenOn = ({ faceX, faceY, exposure, tint }: Flesh, { side }: Lighting): number => {
   const light = SHEEN.light * bell(faceX, 0.35 * side, 0.26) * bell(faceY, -0.3, 0.4);
-  const sky = SHEEN.sky * lerp(0.6, 1, hardness) * smoothStep(-0.1, -0.8, faceY);
+  const sky = SHEEN.sky * smoothStep(-0.1, -0.8, faceY);
   const rim = SHEEN.rim * smoothStep(0.42, 0.8, Math.abs(faceX)) * (1 + 0.7 * side * Math.sign(faceX));
   return (light + Math.max(sky, rim)) * Math.min(1, exposure * tint[1]) ** 5;
 };

@@ -1,6 +1,7 @@
 import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
 import {
   across,
+  add,
   between,
   bothSides,
   direction,
@@ -93,7 +94,9 @@ export const bareTrunk = (figure: Figure): Strip => {
       neck.base[side],
       { x: slope.x, y: slope.y + 0.007 * unit },
       shoulderTip[side],
-      { x: shoulderTip[side].x + outward(side) * 0.02 * unit, y: shoulderTip[side].y + 0.05 * unit },
+      { x: shoulderTip[side].x + outward(side) * 0.03 * unit, y: shoulderTip[side].y + 0.055 * unit },
+      // It reaches well under the root of the arm, which is sheer.
+      add(armpitOf(figure, side), { x: outward(side) * 0.04 * unit, y: -0.02 * unit }),
       ...evenly(20, (t) => outlineAt(figure, lerp(levels.armpit, levels.crotch, t))[side]),
     ];
     return smoothPath(resamplePath(corners, 120), 3.2);

@@ -1,0 +1,44 @@
+import { expect, test } from "vitest";
+import { bothSides } from "../../geometry/point";
+import { unionOf } from "../../image/area";
+import { maskFrom, sampleMask } from "../../image/mask";
+import { boneLine } from "../body/limb";
+import { armSkin } from "./armSkin";
+import { findOldHems } from "./oldHems";
+
+const SIZE = { width: 400, height: 500 };
+const span = (half, y) => ({ left: { x: 200 - half, y }, right: { x: 200 + half, y } });
+const block = (left, right, top, bottom) =>
+  maskFrom(SIZE, (_, x, y) => Number(x >= left && x < right && y >= top && y < bottom));
+const pose = { shoulder: span(70, 200), elbow: span(70, 300), wrist: span(70, 400), knuckle: span(70, 430) };
+
+/** How much of the photo is used at each point of an arm that hung out of a short sleeve. */
+const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0)) => {
+  const arms = bothSides((side) => ({
+    axis: boneLine([pose.shoulder[side], pose.elbow[side], pose.wrist[side]]),
+    radii: [12, 12],
+    realFrom: 0.3,
+    ...held,
+  }));
+  const skin = unionOf(block(118, 142, 260, 450), stray);
+  const scene = { figure: { unit: 200, pose, arms, neck: { base: span(20, 165) } }, parts: { skin, arms: skin } };
+  const { real } = armSkin("left", cuff, findOldHems(block(110, 150, 190, 260), scene), scene);
+  return (y, x = 130) => sampleMask(real, x, y);
+};
+const OWN_HAND = { isHandPainted: false, realUntil: Infinity };
+
+test("real skin starts past the shadow of the old sleeve, and stays out of a new one", () => {
+  expect([266, 300, 440].map((y) => realSkin(OWN_HAND)(y))).toEqual([0, 1, 1]);
+  expect(
+    realSkin(OWN_HAND, { reach: 0.7, edge: bothSides((side) => ({ x: side === "left" ? 114 : 146, y: 340 })) })(320),
+  ).toBe(0);
+});
+
+test("a bare arm whose hand is painted keeps its own skin, but none of the old hand", () => {
+  const shareAt = realSkin({ isHandPainted: true, realUntil: 0.8 });
+  expect([shareAt(310), shareAt(420)]).toEqual([1, 0]);
+});
+
+test("a scrap of skin beside a hand is left out", () => {
+  expect(realSkin(OWN_HAND, null, block(155, 165, 420, 430))(425, 160)).toBe(0);
+});
