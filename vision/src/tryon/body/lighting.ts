@@ -112,14 +112,14 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, su
   const peak = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), lerp(150, 225, sun), 250);
   // Dark skin in a bright place is no sign of dim light.
   const key = Math.max(levelOf(onSkin, 0.7), levelOf(indices, 0.5));
-  const exposure = peak * clamp(1 + KEY.gain * (key - KEY.usual), 0.91, 1.07);
+  const exposure = peak * clamp(1 + KEY.gain * (key - KEY.usual), 0.91, 1.04);
   return {
     side: lightSide(grey, figure, parts),
     hardness: Math.max(sun, hardnessOf(grey, onSkin)),
     sun,
     black: shadows.map((value) => Math.min(0.8 * lerp(value, luminance(...shadows), 0.6), 32)) as Rgb,
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
-    white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.55), 0.9, 1.05)) as Rgb,
+    white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.36), 0.95, 1.03)) as Rgb,
     grain: grainOf(grey, indices),
     blur: blurOf(
       grey,

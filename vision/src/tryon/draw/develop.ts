@@ -30,7 +30,8 @@ const expose = (
     const grey = luminance(data[at], data[at + 1], data[at + 2]);
     const chroma = Math.max(data[at], data[at + 1], data[at + 2]) - Math.min(data[at], data[at + 1], data[at + 2]);
     const glare = fading && smoothStep(70, 230, chroma);
-    const paling = fading * (1 + GLARE.fading * glare);
+    // A pastel or a navy has no colour to spare.
+    const paling = fading * (smoothStep(25, 70, chroma) + GLARE.fading * glare);
     const light = 1 - GLARE.dimming * glare;
     const shift =
       (speckle(at, top) * grain) / SPECKLE_DEVIATION + contrast * (255 * smoothStep(0, SHOULDER, grey) - grey);

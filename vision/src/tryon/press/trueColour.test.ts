@@ -1,8 +1,18 @@
 import { expect, it } from "vitest";
 import { restoreColour } from "./trueColour";
 
+const clothOf = (...colour: number[]) => ({
+  width: 10,
+  height: 10,
+  data: new Uint8ClampedArray(400).map((_, at) => colour[at % 4] ?? 255),
+});
+
 it("leaves dark brown cloth that is filed as black most of its brown", () => {
-  const data = new Uint8ClampedArray(400).map((_, at) => [54, 42, 36, 255][at % 4]);
-  const [red, , blue] = restoreColour({ width: 10, height: 10, data }, "black").data;
+  const [red, , blue] = restoreColour(clothOf(54, 42, 36), "black").data;
   expect(red / blue).toBeGreaterThan(1.3);
+});
+
+it("leaves pale blue cloth that is filed as white most of its blue", () => {
+  const [red, , blue] = restoreColour(clothOf(175, 185, 210), "white").data;
+  expect(blue - red).toBeGreaterThan(25);
 });

@@ -1,20 +1,18 @@
 import type { Colour } from "@penderie/core";
-import { clamp, evenly, lerp } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { mixOf } from "../../image/colour";
 import { copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 
-/** The grey levels between which such cloth lies in a well exposed photo of a person. */
+/** The grey levels between which such cloth lies when it is well exposed. */
 const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = {
   black: [0, 36],
-  lightGrey: [172, 255],
-  white: [220, 255],
+  lightGrey: [165, 255],
+  white: [210, 255],
 };
 /** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
-const MOST_CHANGE = [0.6, 1.17] as const;
-/** The share of the room's colour cast that is taken out, and the largest share of the cloth's level that is a cast. */
-const CAST = { removed: 0.75, strongest: 0.15 };
-/** Less is taken out where it may be the dye: warm pale cloth may be cream, and black cloth brown or navy. */
-const DOUBTFUL_CAST_REMOVED = 0.3;
+const MOST_CHANGE = [0.6, 1.12] as const;
+/** The share of the room's colour cast that is taken out, and the shares of a level between which a cast becomes dye. */
+const CAST = { removed: 0.55, likely: 0.04, strongest: 0.075 };
 /** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
 const SHADOW_LIFT = 0.6;
 const SAMPLES = 4001;
@@ -40,11 +38,12 @@ export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
   const seen = luminance(...usual);
   const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
   const lift = colour === "black" ? 0 : SHADOW_LIFT;
-  const removed = colour === "black" || usual[0] > usual[2] ? DOUBTFUL_CAST_REMOVED : CAST.removed;
+
+  const tint = Math.max(...usual.map((level) => Math.abs(level / seen - 1)));
+  const removed = CAST.removed * smoothStep(CAST.strongest, CAST.likely, tint);
   const restored = copyRaster(sticker);
   usual.forEach((level, channel) => {
-    const cast = clamp(level / seen, 1 - CAST.strongest, 1 + CAST.strongest);
-    const wanted = clamp((gain * level) / lerp(1, cast, removed), 1, 254);
+    const wanted = clamp((gain * level) / lerp(1, level / seen, removed), 1, 254);
     const darker = (share: number): number => wanted * (share + lift * share ** 2 * (1 - share));
     const curve = evenly(256, (_, value) =>
       value < level ? darker(value / level) : lerp(wanted, 255, (value - level) / (255 - level)),
