@@ -1,5 +1,5 @@
 import type { Category } from "@penderie/core";
-import { glanceAt } from "../garment/describe";
+import { describeSticker } from "../garment/describe";
 import { type Box, boxAround, lengthOf, padBox, wholeOf } from "../geometry/box";
 import { unionOf } from "../image/area";
 import { areaOf, maskFrom, resizeMask } from "../image/mask";
@@ -58,7 +58,7 @@ const lookCloser = async (models: Models, photo: Photo, item: Item, scrutiny: Sc
 
 const categoryOf = async (models: Models, photo: Photo, { box, garment }: Item): Promise<Category> => {
   const lifted = liftOut(await viewOf(photo, box, garment), garment);
-  return (await glanceAt(models, trim(lifted) ?? lifted)).category;
+  return (await describeSticker(models, trim(lifted) ?? lifted)).facts.category;
 };
 
 /** What can be cut from the photo, the likeliest wish first. The same photo and scrutiny give the same list. */
