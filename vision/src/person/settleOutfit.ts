@@ -4,7 +4,7 @@ import { anyOf } from "./parseParts";
 import type { Parts } from "./person";
 import { shareByColour } from "./shareByColour";
 
-const GARMENTS = ["top", "outer", "bottom", "dress"] as const;
+export const GARMENTS = ["top", "outer", "bottom", "dress"] as const;
 type Garment = (typeof GARMENTS)[number];
 
 /** What people wear together, with a cost for each further piece: the cloth must show that it is there. */
@@ -17,6 +17,7 @@ const OUTFITS: [worn: Garment[], cost: number][] = [
   // An outer nearly always has a top under it, so a narrow strip of one is enough.
   [["outer", "bottom"], 1.25],
   [["outer", "top"], 1],
+  [["dress", "top"], 2],
   [["dress", "bottom"], 3],
   [["outer", "dress"], 2],
   [["outer", "top", "bottom"], 1.3],

@@ -8,6 +8,7 @@ import type { Models } from "../models/runtime";
 import { cutPiece, type WornPiece } from "./cutPiece";
 import { FIGURE, figureOf, parseParts } from "./parseParts";
 import type { Part, Parts } from "./person";
+import { revisitLayers } from "./revisitLayers";
 import { settleOutfit } from "./settleOutfit";
 
 /** `leastShare` is of the whole figure's area. */
@@ -15,7 +16,7 @@ const PIECES: { part: Part; category: Category; leastShare: number }[] = [
   { part: "head", category: "head", leastShare: 0.006 },
   { part: "top", category: "top", leastShare: 0.012 },
   { part: "outer", category: "outer", leastShare: 0.04 },
-  { part: "bottom", category: "bottom", leastShare: 0.02 },
+  { part: "bottom", category: "bottom", leastShare: 0.012 },
   { part: "dress", category: "dress", leastShare: 0.04 },
   { part: "shoes", category: "shoes", leastShare: 0.006 },
   { part: "bag", category: "accessory", leastShare: 0.015 },
@@ -60,31 +61,41 @@ const findWearer = (parts: Parts): Wearer | null => {
   return share > WEARER_SHARE.least && share < WEARER_SHARE.most ? { ...wearer, labels } : null;
 };
 
-/** Bags stay, since one may hang by a strap too thin to be seen. */
-const eraseOthers = (parts: Parts, { label, labels }: Wearer): void => {
+/** Erases the other figures. Bags stay, since one may hang by a strap too thin to be seen. */
+const singleOutWearer = (parts: Parts): Wearer | null => {
+  const wearer = findWearer(parts);
+  if (!wearer) return null;
+  const { label, labels } = wearer;
   const erased = FIGURE.filter((part) => part !== "bag").map((part) => parts[part].data);
   for (let index = 0; index < labels.length; index++) {
     if (labels[index] > 0 && labels[index] !== label) for (const data of erased) data[index] = 0;
   }
+  return wearer;
 };
 
-/** What the main person wears, largest first. The parts cover a frame of the photo, and are settled in place. */
-export const piecesAmong = async (parts: Parts, photo: Raster, frame: Box): Promise<WornPiece[]> => {
-  const wearer = findWearer(parts);
-  if (!wearer) return [];
-  eraseOthers(parts, wearer);
+const piecesOf = async (wearer: Wearer, parts: Parts, photo: Raster, frame: Box): Promise<WornPiece[]> => {
   settleOutfit(parts, await resizeRaster(cropRaster(photo, frame), parts.top));
   return PIECES.flatMap((piece) => cutPiece(parts, frame, piece, piece.leastShare * wearer.area) ?? []).sort(
     (a, b) => areaOf(b.mask) - areaOf(a.mask),
   );
 };
 
+/** What the main person wears, largest first. The parts cover a frame of the photo, and are settled in place. */
+export const piecesAmong = async (parts: Parts, photo: Raster, frame: Box): Promise<WornPiece[]> => {
+  const wearer = singleOutWearer(parts);
+  return wearer ? piecesOf(wearer, parts, photo, frame) : [];
+};
+
 /** Finds the wearer first. The masks say which pieces there are, but are too coarse for stickers. */
 export const findWornPieces = async (models: Models, photo: Raster): Promise<WornPiece[]> => {
-  const { parts } = await parseParts(models, photo, wholeOf(photo), GLANCE_PATCHES);
-  const glimpsed = findWearer(parts);
+  const { parts: glance } = await parseParts(models, photo, wholeOf(photo), GLANCE_PATCHES);
+  const glimpsed = findWearer(glance);
   if (!glimpsed) return [];
-  const tight = boxInPhoto(glimpsed.box, parts.skin, wholeOf(photo));
+  const tight = boxInPhoto(glimpsed.box, glance.skin, wholeOf(photo));
   const frame = clipBox(padBox(tight, CLOSE_LOOK.margin * tight.height), photo);
-  return piecesAmong((await parseParts(models, photo, frame, CLOSE_LOOK.patches)).parts, photo, frame);
+  const { parts } = await parseParts(models, photo, frame, CLOSE_LOOK.patches);
+  const wearer = singleOutWearer(parts);
+  if (!wearer) return [];
+  await revisitLayers(models, photo, frame, parts);
+  return piecesOf(wearer, parts, photo, frame);
 };
