@@ -28,10 +28,13 @@ ATTRIBUTES = {
     "hem": (0.3, ("top", "outer", "bottom", "dress")),
     "shoeCut": (0.8, ("shoes",)),
 }
-GAPS = ("lightness", "chroma", "hue", "busier", "plainer")
-GRADES = {"poor": 0.0, "fair": 0.6, "good": 1.0}
+# Lightness, chroma and hue, of the main colours and then the average ones, and how much busier or plainer a garment is.
+GAPS = 8
+GRADES = {"wrong": 0.0, "poor": 0.22, "fair": 0.52, "good": 0.8, "same": 1.0}
+# Odds are taken to this power, so that what else a piece resembles counts too.
+SOFTENING = 0.6
 # In CIELAB units, so that a gap's cost is about as large as the other weights.
-GAP_UNIT = 20
+GAP_UNIT = 40
 # How hard the weights are pulled back to where they began, in judged pairs.
 RESTRAINT = {"affinity": 0.4, "category": 5.0}
 # A few odd garments must not teach that a value cannot stand in for itself.
@@ -48,22 +51,28 @@ class Pairs(NamedTuple):
     gaps: Tensor
 
 
+def _colour_gaps(wanted: Tensor, owned: Tensor) -> list[Tensor]:
+    change, chromas = owned - wanted, torch.stack([owned, wanted])[..., 1:].norm(dim=2)
+    chroma, strength = (chromas[0] - chromas[1]).abs(), chromas.mean(0)
+    hue = (change[:, 1:].square().sum(1) - chroma**2).relu().sqrt()
+    return [change[:, 0].abs() / 3, chroma / (1 + 0.03 * strength), hue / (1 + 0.01 * strength)]
+
+
 def _gaps(wanted: Tensor, owned: Tensor) -> Tensor:
-    change = owned - wanted
-    chroma = (owned[:, 4:6].norm(dim=1) - wanted[:, 4:6].norm(dim=1)).abs()
-    hue = (change[:, 4:6].square().sum(1) - chroma**2).relu().sqrt()
-    strength = (owned[:, 4:6].norm(dim=1) + wanted[:, 4:6].norm(dim=1)) / 2
-    colour = [change[:, 3].abs() / 3, chroma / (1 + 0.03 * strength), hue / (1 + 0.01 * strength)]
-    return torch.stack([*colour, change[:, 6:].relu().norm(dim=1), (-change[:, 6:]).relu().norm(dim=1)], 1)
+    main, average, deviation = zip(wanted.split(3, 1), owned.split(3, 1), strict=True)
+    busier = deviation[1] - deviation[0]
+    variety = [busier.relu().norm(dim=1), (-busier).relu().norm(dim=1)]
+    return torch.stack([*_colour_gaps(*main), *_colour_gaps(*average), *variety], 1)
 
 
 def pair_up(wanted: Reading, owned: Reading) -> Pairs:
     categories = (wanted["kind"] @ _KINDS_IN.T).argmax(1)
 
-    def within_category(reading: Reading) -> Reading:
-        return reading | {"kind": functional.normalize(reading["kind"] * _KINDS_IN[categories], p=1)}
+    def softened(reading: Reading) -> Reading:
+        within_category = reading | {"kind": reading["kind"] * _KINDS_IN[categories]}
+        return {name: functional.normalize(within_category[name] ** SOFTENING, p=1) for name in ATTRIBUTES}
 
-    return Pairs(within_category(wanted), within_category(owned), categories, _gaps(wanted["tints"], owned["tints"]))
+    return Pairs(softened(wanted), softened(owned), categories, _gaps(wanted["tints"], owned["tints"]))
 
 
 def _first_affinity(attribute: str) -> Tensor:
@@ -84,7 +93,7 @@ class Matcher(nn.Module):
         self.usual_weights = nn.Parameter(torch.tensor([*(weight for weight, _ in ATTRIBUTES.values()), 4]))
         self.own_weights = nn.Parameter(torch.zeros(len(CATEGORIES), len(self.usual_weights)))
         self.applies = torch.tensor([[*(each in some for _, some in ATTRIBUTES.values()), True] for each in CATEGORIES])
-        self.log_costs = nn.Parameter(torch.zeros(len(GAPS)))
+        self.log_costs = nn.Parameter(torch.zeros(GAPS))
 
     def affinity(self, name: str) -> Tensor:
         """From 0 to 1, for each wanted value and each owned one. What is learnt one way round half holds the other."""
@@ -128,7 +137,8 @@ def export(matcher: Matcher) -> None:
             category: dict(zip([*ATTRIBUTES, "bias"], rounded(weights), strict=True))
             for category, weights in zip(CATEGORIES, matcher.weights(), strict=True)
         },
-        "costs": dict(zip(GAPS, rounded(matcher.costs()), strict=True)),
+        "costs": rounded(matcher.costs()),
+        "softening": SOFTENING,
     }
     (MODELS / "match.json").write_text(json.dumps(learned, separators=(",", ":")))
 

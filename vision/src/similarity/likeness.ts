@@ -34,7 +34,7 @@ export type Traits = Record<keyof typeof LENGTHS, Float32Array>;
 
 const NAMES = Object.keys(LENGTHS) as (keyof Traits)[];
 
-export const dot = (a: Float32Array, b: Float32Array): number => {
+export const dot = (a: ArrayLike<number>, b: ArrayLike<number>): number => {
   let sum = 0;
   for (let index = 0; index < a.length; index++) sum += a[index] * b[index];
   return sum;

@@ -18,7 +18,7 @@ import { lightnessOf } from "./tints";
 type Word<Name> = [name: Name, claim: Claim];
 
 /** Just above these odds, what is said of a worn piece is right about nine times in ten. */
-const SURE_ENOUGH = { finerKind: 0.7, kind: 0.65, colour: 0.6, colourFamily: 0.7, pattern: 0.7 };
+const SURE_ENOUGH = { finerKind: 0.7, kind: 0.7, colour: 0.52, colourFamily: 0.7, pattern: 0.7 };
 /** Below these odds a piece is called patterned, and its colour goes unsaid. */
 const LEAST = { plain: 0.45, colour: 0.35 };
 

@@ -1,25 +1,34 @@
 import type { Traits } from "./likeness";
 
+const mainOf = ({ tints }: Traits): Float32Array => tints.subarray(0, 3);
 const averageOf = ({ tints }: Traits): Float32Array => tints.subarray(3, 6);
-export const deviationOf = ({ tints }: Traits): Float32Array => tints.subarray(6, 9);
+const deviationOf = ({ tints }: Traits): Float32Array => tints.subarray(6, 9);
 
 export const lightnessOf = (traits: Traits): number => averageOf(traits)[0];
 
-/** Between two average colours, in CIELAB units. Light changes lightness most and hue least, so they are scaled. */
-export const colourGaps = (a: Traits, b: Traits): { lightness: number; chroma: number; hue: number } => {
-  const [[lightnessA, redA, yellowA], [lightnessB, redB, yellowB]] = [averageOf(a), averageOf(b)];
+/** In lightness, chroma and hue, in CIELAB units. Light changes lightness most and hue least, so they are scaled. */
+const colourGaps = ([lightnessA, redA, yellowA]: Float32Array, [lightnessB, redB, yellowB]: Float32Array): number[] => {
   const [chromaA, chromaB] = [Math.hypot(redA, yellowA), Math.hypot(redB, yellowB)];
   const hueGap = Math.sqrt(Math.max(0, (redA - redB) ** 2 + (yellowA - yellowB) ** 2 - (chromaA - chromaB) ** 2));
   const strength = (chromaA + chromaB) / 2;
-  return {
-    lightness: Math.abs(lightnessA - lightnessB) / 3,
-    chroma: Math.abs(chromaA - chromaB) / (1 + 0.03 * strength),
-    hue: hueGap / (1 + 0.01 * strength),
-  };
+  return [
+    Math.abs(lightnessA - lightnessB) / 3,
+    Math.abs(chromaA - chromaB) / (1 + 0.03 * strength),
+    hueGap / (1 + 0.01 * strength),
+  ];
 };
 
-export const colourDistance = (a: Traits, b: Traits): number => Math.hypot(...Object.values(colourGaps(a, b)));
+/** Between two average colours. */
+export const colourDistance = (a: Traits, b: Traits): number => Math.hypot(...colourGaps(averageOf(a), averageOf(b)));
 
 /** How much more varied the colours of `a` are than those of `b`, in CIELAB units. */
-export const excessVariety = (a: Traits, b: Traits): number =>
+const excessVariety = (a: Traits, b: Traits): number =>
   Math.hypot(...deviationOf(a).map((deviation, axis) => Math.max(0, deviation - deviationOf(b)[axis])));
+
+/** Each way in which a garment's colours differ from those that are wanted, in the order of training/facts/match.py. */
+export const tintGaps = (wanted: Traits, owned: Traits): number[] => [
+  ...colourGaps(mainOf(wanted), mainOf(owned)),
+  ...colourGaps(averageOf(wanted), averageOf(owned)),
+  excessVariety(owned, wanted),
+  excessVariety(wanted, owned),
+];
