@@ -1,7 +1,7 @@
 import { type GarmentFacts, isClothing } from "@penderie/core";
 import sharp from "sharp";
 import { findAnatomy } from "../anatomy/findAnatomy";
-import { glanceAt } from "../garment/describe";
+import { describeSticker } from "../garment/describe";
 import { toRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { ExtraAnalysis } from "./extras/extras";
@@ -19,7 +19,7 @@ export const analyseGarment = async (
   const analysis: GarmentAnalysis = isClothing(facts.category)
     ? await press(raster, await findAnatomy(models, raster, facts), facts)
     : {
-        view: (await glanceAt(models, raster)).view,
+        view: (await describeSticker(models, raster)).view,
         shoes: facts.category === "shoes" ? await readShoes(models, raster) : undefined,
       };
   return pack(analysis);
