@@ -19,9 +19,9 @@ const MOST_LOWERED = 0.16;
 /** In units: shoes touch on feet that are nearer than the first, and hide each other at the second. */
 const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 /** As a share of the shin: any lower, its skin may have the shade or the colour of the old shoes and socks. */
-const REAL_SHIN = 0.62;
+const REAL_SHIN = 0.72;
 /** Shares of the way down a leg. */
-const CALF = [0.55, 0.76];
+const CALF = [0.62, 0.83];
 
 /** Runs a swatch's calf on to its end, where it took on the colours of the real ankle in its old shoe. */
 const inOneTone = (swatch: Raster): Raster => {

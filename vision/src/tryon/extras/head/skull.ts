@@ -41,7 +41,7 @@ const EAR_TO_EAR = 14.4;
 const EYES_TO_MOUTH = 6.8;
 const FOREHEAD = 4;
 const EARS_TO_EYES = 8.5;
-const RADIUS = { shaved: 7.6, underHat: 8.4, thickHair: 9.2 };
+const RADIUS = { shaved: 7.9, underHat: 8.4, thickHair: 9.2 };
 
 /** Turns to the picture's right and then tips forward, in radians. */
 export const turnedBy = (turn: number, tilt: number): ((spot: HeadSpot) => HeadSpot) => {

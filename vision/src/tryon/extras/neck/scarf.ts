@@ -1,9 +1,14 @@
 import { type Box, wholeOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
-import { arch, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, spanAt, widthOf } from "../../../geometry/strip";
-import type { Mask } from "../../../image/mask";
+import { blur } from "../../../image/blur";
+import { depthInside } from "../../../image/distance";
+import { luminanceOf, type Mask, maskFrom, sampleMask } from "../../../image/mask";
+import type { Raster } from "../../../image/raster";
 import { findRegions } from "../../../image/regions";
+import { indicesIn } from "../../../image/shapes";
+import { spreadColour } from "../../../image/spread";
 import type { Layer } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
 import { paintSolids } from "../../draw/solid";
@@ -43,16 +48,27 @@ const findNeck = (mask: Mask): Styled | null => {
   };
 };
 
+/** The share of the light that each place keeps. A shop lights a scarf flatly, so its folds are deepened and its edges rounded. */
+const reliefOf = (sketch: Raster, mask: Mask): Mask => {
+  const [levels, depths] = [blur(luminanceOf(spreadColour(sketch, mask)), 1).data, depthInside(mask).data];
+  const usual = median(indicesIn(mask).map((index) => levels[index])) + 1;
+  return maskFrom(
+    mask,
+    (index) => clamp(levels[index] / usual, 0.85, 1.02) ** 1.6 * lerp(0.86, 1, clamp(depths[index] / 9)),
+  );
+};
+
 /** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
-const wearAsStyled = ({ mask, cutOut }: Prop, { hole, spread, drape }: Styled, scene: Scene): Layer => {
-  const { radius, at } = measureChest(scene);
+const wearAsStyled = ({ mask, sketch, cutOut }: Prop, { hole, spread, drape }: Styled, scene: Scene): Layer => {
+  const { radius, throat, at } = measureChest(scene);
+  const [rise, relief] = [clamp(throat, 2.5, RISE), reliefOf(sketch, mask)];
   const [photo, centre] = [boxPatch(wholeOf(mask)), boxPatch(hole)(0.5, 0.5)];
   const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / mask.width, LONGEST);
   const onChest = (u: number, v: number): [aside: number, down: number] => {
     const below = photo(u, v).y - centre.y;
     const aside = (radius + spread) * (offCentre(u) - offCentre(centre.x / mask.width) * arch(u));
     const sag = 2.5 * arch(u) * smoothStep(0, 0.3 * centre.y, below);
-    return [aside, sag + below * (below < 0 ? RISE / centre.y : length / (mask.height - centre.y))];
+    return [aside, sag + below * (below < 0 ? rise / centre.y : length / (mask.height - centre.y))];
   };
   /** In centimetres, and negative on the neck. */
   const offNeck = (u: number, v: number): number => {
@@ -65,8 +81,10 @@ const wearAsStyled = ({ mask, cutOut }: Prop, { hole, spread, drape }: Styled, s
         ...flat(photo, (u, v) => at(...onChest(u, v)), cutOut),
         opacity: (u, v) => 0.5 + 2 * offNeck(u, v),
         exposure: (u, v) =>
-          lerp(0.7, 0.97, clamp(offNeck(u, v) / 3)) *
-          (1 + 0.14 * scene.lighting.side * offCentre(u) - 0.14 * offCentre(u) ** 2 - 0.1 * v ** 3),
+          sampleMask(relief, u * mask.width, v * mask.height) *
+          lerp(0.8, 1.08, smoothStep(-rise, 3, onChest(u, v)[1])) *
+          lerp(0.75, 1, clamp(offNeck(u, v) / 3)) *
+          (1 + 0.14 * scene.lighting.side * offCentre(u)),
       },
     ],
     scene,

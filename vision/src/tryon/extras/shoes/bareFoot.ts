@@ -4,12 +4,14 @@ import { arch, bell, evenly, extentOf, lerp, offCentre, smoothStep } from "../..
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
+import { isInside } from "../../../image/mask";
 import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { LEG_REACH } from "../../body/skinShapes";
 import type { Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import type { Texel } from "../texture";
+import type { Cut } from "./cut";
 import type { Fitting } from "./fitShoe";
 import { shinAt, shinShareAt } from "./shin";
 import type { Stance } from "./stance";
@@ -19,6 +21,8 @@ import type { Shoe } from "./traceShoes";
 const FADE = 5;
 /** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
 const SHIN = 0.98;
+/** In a sandal that is open this far along, the toes end where its lining does. The rest is the edge of its sole. */
+const OPEN_TOE = 0.74;
 /** From the little toe's side to the big one's: the gaps between toes, and how far along a shoe the toes end. */
 const TOE_GAPS = [0.19, 0.33, 0.48, 0.64];
 // prettier-ignore
@@ -32,14 +36,19 @@ export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
 
 /** The skin of a foot that lies in a shoe's photo. */
 export const footIn = (
-  { outline, heading }: Shoe,
+  { outline, lining, heading }: Shoe,
   { depthAt }: Fitting,
+  { isSandal }: Cut,
   { side }: Stance,
   scene: Scene,
 ): ((point: Point) => Texel) => {
   const [red, green, blue] = footColour(side, scene);
   const points = pointsIn(outline);
-  const [heel, toe] = extentOf(points.map((point) => dot(point, heading)));
+  const [heel, tip] = extentOf(points.map((point) => dot(point, heading)));
+  const [, opening] = extentOf(
+    points.map((point) => (isInside(lining)(point.x, point.y) ? dot(point, heading) : heel)),
+  );
+  const toe = isSandal && opening > lerp(heel, tip, OPEN_TOE) ? Math.min(tip, lerp(heel, opening, 1.02)) : tip;
   const inwardOf = (point: Point): number => -outward(side) * dot(point, across(heading));
   const [outer, inner] = extentOf(points.filter((point) => dot(point, heading) > lerp(heel, toe, 0.8)).map(inwardOf));
   return (point) => {

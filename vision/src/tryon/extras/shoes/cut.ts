@@ -11,7 +11,7 @@ export type Cut = {
   ease: number;
   heel: number;
   sole: number;
-  isHeelBare?: boolean;
+  isSandal?: boolean;
 };
 
 const TRAINER: Cut = { front: "tongue", width: 9.8, collar: 8.5, ease: 0.5, heel: 0, sole: 1.7 };
@@ -20,7 +20,7 @@ const CUTS: Partial<Record<Kind, Cut>> = {
   dressShoes: { front: "tongue", width: 9.4, collar: 7.5, ease: 0.3, heel: 0.5, sole: 0.8 },
   flats: { front: "open", width: 8.9, collar: 6, ease: 0.15, heel: 0, sole: 0.5 },
   heels: { front: "open", width: 8.3, collar: 5.5, ease: 0.15, heel: 4.5, sole: 0.4 },
-  sandals: { front: "open", width: 9.1, collar: 9, ease: 0.1, heel: 0, sole: 1.1, isHeelBare: true },
+  sandals: { front: "open", width: 9.1, collar: 9, ease: 0.1, heel: 0, sole: 1.1, isSandal: true },
 };
 
 export const cutOf = (kind: Kind): Cut => CUTS[kind] ?? TRAINER;

@@ -36,7 +36,7 @@ const SHOWS_SIDE = [0.32, 0.55] as const;
 /** The toe is nearer the camera than the heel, and so this much wider. */
 const NEARNESS = 1.09;
 /** In centimetres from the ankle: a toe that points further aside looks like a clown's, so the shoe is foreshortened. */
-const FURTHEST_ASIDE = 10.5;
+const FURTHEST_ASIDE = 9;
 /** In centimetres above the ankle. */
 const LOWEST_SHAFT = 4;
 /** The least share of its width that an opening is drawn in to. */
@@ -73,7 +73,7 @@ const heightsOf = (
 export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Fitting => {
   const { side, cm, ground, ankle, slope } = stance;
   const showsSide = smoothStep(...SHOWS_SIDE, Math.abs(shoe.slant));
-  const leeway = LEEWAY[cut.front] * lerp(1, 0.4, showsSide);
+  const leeway = LEEWAY[cut.front] * lerp(1, 0.6, showsSide);
   const turn = clamp(stance.turn, shoe.slant - leeway, shoe.slant + leeway);
   const depths = depthInside(shoe.outline);
   const girth = 2 * largestOf(depths.data);

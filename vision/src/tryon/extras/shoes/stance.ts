@@ -28,22 +28,22 @@ const FLOOR_SLOPE = { least: 0.32, most: 0.38 };
 /** A foot whose ankle is within these centimetres of the nearer one's turns out by these radians, so that both show. */
 const BEHIND = { reach: 10, turn: 0.7 };
 /** A foot that the photo hides is turned out and toward the face by these radians. Its toes are `drop` centimetres lower. */
-const AT_EASE = { turn: 0.36, withFace: 0.18, drop: 15.5 };
+const AT_EASE = { turn: 0.3, withFace: 0.15, drop: 15.5 };
 /** In radians: a shoe that points straight at the camera shows no heel, and seems to dangle. */
-const SPLAY = 0.2;
+const SPLAY = 0.13;
 /** In centimetres: toes that were turned any nearer to each other would stand in the same place. */
 const TOES_APART = 15;
 /** In centimetres, from knee to ankle. */
 const SHIN_LENGTH = 37;
 /** In centimetres. Any lower than the least, and the painted leg would show under the sole. */
-const ANKLE_HEIGHT = { usual: 8, least: 6, most: 12 };
+const ANKLE_HEIGHT = { usual: 8, least: 6, most: 13 };
 
 /** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {
   const shins = SIDES.map((side) => scene.figure.legs[side].axis).map((axis) =>
     distance(pathAt(axis, 0.5), pathAt(axis, 1)),
   );
-  return clamp(Math.max(...shins) / SHIN_LENGTH, 0.98 * centimetreOf(scene), 1.1 * centimetreOf(scene));
+  return clamp(Math.max(...shins) / SHIN_LENGTH, 1.02 * centimetreOf(scene), 1.12 * centimetreOf(scene));
 };
 
 /** As the photo's own foot is, but clear of the other one. */
@@ -75,6 +75,6 @@ export const findStance = (side: Side, { heel }: Cut, scene: Scene): Stance => {
   const floor = instep ? floorUnder(side, cm, scene) : ankle.y + AT_EASE.drop * cm;
   const drop = (Math.min(floor, scene.emptyView.height - 2 * cm) - ankle.y) / cm - heel;
   const slope = clamp((drop - ANKLE_HEIGHT.usual) / TOE, FLOOR_SLOPE.least, FLOOR_SLOPE.most);
-  const height = heel + clamp(drop - slope * TOE, ANKLE_HEIGHT.least, ANKLE_HEIGHT.most);
+  const height = heel + clamp(drop - 0.9 * slope * TOE * Math.cos(turn), ANKLE_HEIGHT.least, ANKLE_HEIGHT.most);
   return { side, cm, ankle, turn, slope, ground: ankle.y + height * cm };
 };

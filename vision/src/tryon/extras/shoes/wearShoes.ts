@@ -69,10 +69,10 @@ const paintBase = (shoe: Pictured, fitting: Fitting, upper: Layer, cut: Cut, sta
     drawSolids([sheetOf(shoe, { ...fitting, target: fitting.tread }, COARSE, () => [0, 0, 0, 1])], scene),
     upper,
     { colour: shoe.sole, height: fitting.soleEdge * scene.zoom },
-    { colour: cut.isHeelBare ? footColour(stance.side, scene) : outsideColour(shoe), height: cut.collar * cm },
+    { colour: cut.isSandal ? footColour(stance.side, scene) : outsideColour(shoe), height: cut.collar * cm },
     scene,
   );
-  return [develop(sole, scene), cut.isHeelBare ? addGrain(heel, scene) : develop(heel, scene)];
+  return [develop(sole, scene), cut.isSandal ? addGrain(heel, scene) : develop(heel, scene)];
 };
 
 /** The whole shoe, then the foot in it, and then again what of the shoe lies in front of the foot. */
@@ -82,12 +82,10 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, hem: number, scene: 
   const belowMouth = (y: number): number => (y / zoom - fitting.mouth.y) / cm;
   const painted = paintUpper(shoe, fitting, scene);
   // What lies beside the ankle in a sandal's photo is the rim of its sole, which stays on the floor.
-  const upper = cut.isHeelBare
-    ? closeToShin(painted, side, (y) => 2 * (y - fitting.mouth.y - 3.5 * cm), scene)
-    : painted;
+  const upper = cut.isSandal ? closeToShin(painted, side, (y) => 2 * (y - fitting.mouth.y - 3.5 * cm), scene) : painted;
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
 
-  const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, stance, scene))], scene);
+  const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, cut, stance, scene))], scene);
   const foot = fadeLayer(onFootbed, (_x, y) => smoothStep(0, 2, belowMouth(y)));
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
   const shade = cut.front === "open" ? [] : [shadeAnkle(side, fitting.mouth.y + 2 * cm, scene)];
