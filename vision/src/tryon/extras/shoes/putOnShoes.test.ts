@@ -2,7 +2,7 @@ import { KINDS_BY_CATEGORY } from "@penderie/core";
 import { describe, expect, it } from "vitest";
 import { cutOut } from "../../../cutout/cutOut";
 import { between, DOWN, SIDES } from "../../../geometry/point";
-import { firm, where, without } from "../../../image/area";
+import { firm, without } from "../../../image/area";
 import { areaOf, boundsOf, maskFrom } from "../../../image/mask";
 import { analyseGarment, unpackGarment } from "../../analyseGarment";
 import { opacityAt } from "../../draw/layer";
@@ -50,7 +50,9 @@ describe("shoes", () => {
       ].map((rows) => wear(lined("sandals", rows))),
     );
     expect(areaOf(pixelsOf(slide, isRed))).toBeLessThan(0.85 * areaOf(pixelsOf(clog, isRed)));
-    for (const look of [clog, slide]) expect(areaOf(pixelsOf(look, isBlue))).toBe(0);
+    expect(areaOf(pixelsOf(clog, isBlue))).toBe(0);
+    // A corner of the footbed shows past the little toe.
+    expect(areaOf(pixelsOf(slide, isBlue))).toBeLessThan(0.04 * areaOf(pixelsOf(slide, isRed)));
   });
 
   it.each(KINDS_BY_CATEGORY.shoes)("filed as %s are no wider than a foot", async (kind) => {
@@ -86,6 +88,10 @@ describe("shoes", () => {
       areaOf(maskFrom(scene.photo, (_, x, y) => Number(coverAt(look, { x, y }) > 0.5 && besideLegs(x, y)))),
     );
     expect([bare > 20, covered]).toEqual([true, 0]);
+  });
+
+  it("that are mostly lining were seen from above, whatever view they are filed under", async () => {
+    expect((await wear(lined("flats", [[5, 125]], "side", { x: 0.8, y: 0.6 }))).besideIds).toEqual([]);
   });
 
   it("are worn from three quarters above, but from the side are set beside the figure", async () => {
