@@ -1,5 +1,16 @@
-import { march } from "../../geometry/path";
-import { bothSides, type Covers, DOWN, otherSide, outward, type Point, type Sides, step } from "../../geometry/point";
+import { wholeOf } from "../../geometry/box";
+import { march, marchTo } from "../../geometry/path";
+import {
+  bothSides,
+  type Covers,
+  DOWN,
+  otherSide,
+  outward,
+  type Point,
+  type Sides,
+  step,
+  UP,
+} from "../../geometry/point";
 import { clamp, evenly, lerp, mean, offCentre } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
 import { boundsOf, isInside, sampleMask } from "../../image/mask";
@@ -90,6 +101,12 @@ const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: numbe
     x: x + outward(side) * clamp(reaches[side] - 2, 0.9 * RADIUS * unit, INSTEP.radius * unit),
     y: inFoot.y,
   }));
+  const sole = Math.max(
+    ...evenly(9, (u) => {
+      const below = { x: x + 2 * offCentre(u) * RADIUS * unit, y: inFoot.y + HEIGHT * unit };
+      return below.y - marchTo(below, UP, HEIGHT * unit, isFoot);
+    }),
+  );
   const reachAt = (side: Side, level: number): number => {
     const limit = outward(side) * toTwin > 0 ? Math.max(Math.abs(toTwin) / 2, RADIUS * unit) : unit;
     return march({ x, y: level }, { x: outward(side), y: 0 }, limit, isFoot);
@@ -98,8 +115,13 @@ const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: numbe
     reachAt("left", level) + reachAt("right", level) < NARROW_HEM * unit;
   return {
     ankle: { x, y: depth ? y + Math.max(-0.05 * unit, depth - Math.max(0.02 * unit, hidden)) : y },
-    instep: { ...instep, stopsHem: y + march(ankle, DOWN, DEEPEST * unit, fitsInHem) },
+    instep: { ...instep, stopsHem: y + march(ankle, DOWN, DEEPEST * unit, fitsInHem), sole },
   };
+};
+
+const floorOf = ({ parts }: Pick<Framed, "parts">): number => {
+  const { top, height } = boundsOf(parts.whole) ?? wholeOf(parts.whole);
+  return top + height;
 };
 
 /** The leg that bears no weight hangs from the lower hip. */
@@ -108,16 +130,25 @@ export const freeLegOf = ({ hip }: Framed["pose"]): Side => (hip.left.y > hip.ri
 /** Ankles side by side near the `guessed` ones, with their toes where the old shoes or hem touched the floor. */
 export const standAtEase = ({ pose, parts, unit }: Pick<Framed, "pose" | "parts" | "unit">, guessed: Span): Span => {
   const { x, y } = middleOf(guessed);
-  const { top, height } = boundsOf(parts.whole) ?? { top: y, height: 0 };
+  const floor = floorOf({ parts });
   const eased = bothSides((side) => (side === freeLegOf(pose) ? FREE_FOOT * unit : 0));
   return bothSides((side) => ({
     x: lerp(x, middleOf(pose.hip).x, 0.5) + outward(side) * ((STANCE * unit) / 2 + 1.5 * eased[side]),
-    y: clamp(top + height - HEIGHT * unit, y - 0.15 * unit, y + 0.25 * unit) - eased[otherSide(side)],
+    y: clamp(floor - HEIGHT * unit, y - 0.15 * unit, y + 0.25 * unit) - eased[otherSide(side)],
   }));
 };
 
+/** The pose can take a shadow or a reflection for the feet, and then puts the ankles at the soles. */
+const aboveFloor = (person: Framed): Framed => {
+  const { pose, unit } = person;
+  const lowest = floorOf(person) - SIDE_ON * unit;
+  const ankle = bothSides((side) => ({ ...pose.ankle[side], y: Math.min(pose.ankle[side].y, lowest) }));
+  return { ...person, pose: { ...pose, ankle } };
+};
+
 /** Stands each leg in a foot of its own, since the pose can put an ankle beside its shoe, or both in one. */
-export const settleAnkles = (person: Framed): Sides<Footing> => {
+export const settleAnkles = (posed: Framed): Sides<Footing> => {
+  const person = aboveFloor(posed);
   const { pose, parts, unit } = person;
   const isFoot = isSkinOrShoe(parts);
   const places = bothSides((side) => placesFor(pose.ankle[side], isFoot, person));

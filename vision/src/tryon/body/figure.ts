@@ -44,8 +44,8 @@ export type Arm = PosedArm & {
   pocket?: Span;
 };
 
-/** A line across the photo's own foot, where a painted leg ends, and the height at which the foot `stopsHem` that is narrow. */
-export type Instep = Span & { stopsHem: number };
+/** A line across the photo's own foot, where a painted leg ends, and the heights at which it stops a narrow hem and ends. */
+export type Instep = Span & { stopsHem: number; sole: number };
 
 export type Leg = Limb & {
   /** How far along it a boot starts to go all round it. */

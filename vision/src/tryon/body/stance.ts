@@ -43,8 +43,9 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   if (isBare && rim < 0.88) return leg;
   const toTwin = pathAt(twin.axis, rim).x - x;
   const widest = Math.max(WIDEST_SHAFT * unit, SHAFT.ease * SHAFT.swell * radius);
+  const inFoot = evenly(5, (t) => pathAt(leg.axis, rim + lerp(0.012, isBare ? 0.025 : 0.045, t)));
   const { left, right } = bothSides((side) =>
-    median(evenly(5, (t) => march({ x, y: y + lerp(0.02, 0.07, t) * unit }, { x: outward(side), y: 0 }, unit, isFoot))),
+    median(inFoot.map((from) => march(from, { x: outward(side), y: 0 }, unit, isFoot))),
   );
   const isShared = toTwin > -left && toTwin < right && left + right > 2 * widest;
   if (!isShared && left + right > 2 * widest) return leg;
@@ -84,9 +85,11 @@ const findLostLeg = ({ parts }: Framed, legs: Sides<Limb>): Sides<Limb> => {
 const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   const [kneesApart, anklesApart] = [0.5, 1].map((t) => apartAt(legs, t));
   const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
-  const freedom = bothSides((side) => smoothStep(0.55, 0.9, legs[side].realFrom));
+  const freedom = bothSides((side) => smoothStep(0.52, 0.75, legs[side].realFrom));
   const bows = bothSides((side) => bowOf(legs[side], side) / unit);
-  const bend = smoothStep(...BENT_KNEE, Math.max(Math.abs(bows.left), Math.abs(bows.right)));
+  // Two knees that both bow out are bandy rather than bent.
+  const bandiness = Math.max(0, Math.min(bows.left, bows.right));
+  const bend = smoothStep(...BENT_KNEE, Math.max(Math.abs(bows.left), Math.abs(bows.right)) - bandiness);
   const straightened = bothSides(
     (side) =>
       outward(side) * freedom[side] * lerp(1, 0.25, bend) * unit * (clamp(bows[side], ...KNEE_LEEWAY) - bows[side]),

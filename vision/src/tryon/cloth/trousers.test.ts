@@ -41,7 +41,7 @@ const wear = (
       ),
       radii: evenly(41, (t) => seriesAt([41, 26, 15], t)),
       shodFrom: 1,
-      instep: { ...bothSides((edge) => ({ x: joints[2][side].x + 15 * outward(edge), y: 875 })), stopsHem },
+      instep: { ...bothSides((edge) => ({ x: joints[2][side].x + 15 * outward(edge), y: 875 })), stopsHem, sole: 935 },
     })),
   };
   const legs = bothSides((side) => {

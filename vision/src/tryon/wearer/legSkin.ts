@@ -70,9 +70,12 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
     return leg.instep ? clamp(outside + leeway) : 0;
   });
   if (!instep || bootTop(figure) === 1) return painted;
+  const middles = leg.axis.map(({ x, y }) => [y, x] as const);
   const inBoot = pathAt(leg.axis, bootTop(figure) + 0.02).y * zoom;
+  // Wherever a part of the boot goes with the old clothes, the leg stays, and so can never have a gap.
+  const isBared = (y: number): boolean => hems.isTakenOff({ x: profileAt(middles, y), y });
   return fadeLayer(painted, (x, y) =>
-    y < inBoot
+    y < inBoot || isBared(y / zoom)
       ? 1
       : smoothStep(0.5, 0.9, sampleMask(parts.shoes, x / zoom, y / zoom) + sampleMask(parts.skin, x / zoom, y / zoom)),
   );

@@ -2,26 +2,36 @@ import { clipBox, padBox } from "../../geometry/box";
 import { marchTo, nearestOnSegment, pathAt } from "../../geometry/path";
 import { bothSides, direction, DOWN, type Point, type Side, SIDES, UP } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
 import { type Area, boxOf, firm, unionOf, where, without } from "../../image/area";
 import { boundsOf, isInside } from "../../image/mask";
-import { bootTop, type Figure, legShareAt, placeOn } from "../body/figure";
+import { bootTop, type Figure, type Leg, legShareAt, placeOn } from "../body/figure";
 import type { Scene } from "../scene";
 import { UNDERLAP } from "./oldHems";
 
 /** Shares of the leg's length: a tall boot starts above the first, and a low shoe below the second. */
 const [TALL_BOOT, LOW_SHOE] = [0.88, 0.97];
+/** The widest shaft against the leg in it. */
+const SHAFT_EASE = 1.4;
 /** In units. */
 const [WIDEST_GAP, FOOT_RADIUS] = [0.19, 0.12];
 /** A hem presses a boot in to this radius in units at the ankle. It widens by `flare` for each step down. */
 const UNDER_HEM = { radius: 0.055, flare: 0.7 };
 
-/** Tights between straps, or a buckle that was misread, would otherwise leave a foot in two pieces. */
-const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], unit: number): Area => {
+const isInShaft = (point: Point, leg: Leg): boolean => {
+  if (leg.shodFrom > TALL_BOOT) return false;
+  const { t, gap } = placeOn(leg, point);
+  return t > leg.shodFrom && gap < SHAFT_EASE * seriesAt(leg.radii, t);
+};
+
+/** Tights between straps, or a part of a boot that was misread, would otherwise leave a foot in two pieces. */
+const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], { legs, unit }: Figure): Area => {
   const [reach, isShoe] = [WIDEST_GAP * unit, isInside(shoes)];
   // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.
   const box = clipBox(padBox(boundsOf(shoes) ?? boxOf(shoes), 1), shoes);
   const gaps = where({ ...whole, box }, (x, y, index) => {
     if (skin.data[index] > 0.3 || shoes.data[index] > 0.75) return 0;
+    if (SIDES.some((side) => isInShaft({ x, y }, legs[side]))) return 1;
     const [above, below] = [UP, DOWN].map((way) => marchTo({ x, y }, way, reach, isShoe));
     return Number(above + below < reach);
   });
@@ -57,7 +67,7 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const liftedSkin = where({ ...parts.skin, box: parts.shoes.box }, (x, y) =>
     Number(y < top && isOnFoot({ x, y }, figure)),
   );
-  return where(unionOf(withoutGaps(parts, unit), firm(liftedSkin)), (x, y) => {
+  return where(unionOf(withoutGaps(parts, figure), firm(liftedSkin)), (x, y) => {
     const isInHem = hem > levels.ankle && y < hem + UNDERLAP * unit;
     const pressed = isInHem ? Math.max(...SIDES.map((each) => pressedIn({ x, y }, each, figure))) : 1;
     if (isOnFoot({ x, y }, figure)) return pressed;

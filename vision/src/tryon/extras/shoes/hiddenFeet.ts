@@ -71,12 +71,12 @@ const mirrorOnto = (side: Side, twin: Area, scene: Scene): Layer => {
   return fadeLayer(mirrored, (x, y) => 1 - opacityAt(raster, { x, y }));
 };
 
-/** A bare leg would end as a peg in what is left of such a shoe. */
-const isBuried = (side: Side, { figure, parts }: Scene): boolean => {
+/** Such a shoe would be in two pieces, or a bare leg would end as a peg in its toe. */
+const isBuried = (side: Side, isLegBare: boolean, { figure, parts }: Scene): boolean => {
   const [ankle, toe] = [pathAt(figure.legs[side].axis, 1), figure.pose.toe[side]];
   const isCloth = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isSkinOrShoe(parts)(x, y);
   const covered = mean(evenly(20, (t) => Number(isCloth(between(ankle, toe, t)))));
-  return covered > (isCloth(ankle) ? BURIED.fromAnkle : BURIED.inMiddle);
+  return isCloth(ankle) ? isLegBare && covered > BURIED.fromAnkle : covered > BURIED.inMiddle;
 };
 
 /** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain boots on both. */
@@ -87,7 +87,8 @@ export const completeFeet = (hem: number, scene: Scene): Outcome => {
   // A foot that is turned aside may stand before its twin, and its mirror image would point backward.
   const isTurned = hidden && (boundsOf(feet[otherSide(hidden)])?.width ?? 0) > TURNED_ASIDE * cm;
   if (!hidden || (isTurned && legs[hidden].instep)) {
-    const areInPieces = hem < levels.ankle && SIDES.some((side) => side === hidden || isBuried(side, scene));
+    const areBare = hem < levels.ankle;
+    const areInPieces = SIDES.some((side) => (areBare && side === hidden) || isBuried(side, areBare, scene));
     return areInPieces ? wearPlainBoots(scene) : completeOwnShoes(hem, scene);
   }
   const twin = otherSide(hidden);

@@ -1,4 +1,5 @@
 import { padBox, scaleBox } from "../../../geometry/box";
+import type { Side } from "../../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, widthOf } from "../../../geometry/strip";
@@ -17,14 +18,16 @@ import { behindNearerLeg, shadeAnkle, shinAt } from "./shin";
 import { findStance, type Stance } from "./stance";
 import { oldFeet } from "./wearShoes";
 
-const COLOURS = { leather: [25, 24, 26], sole: [32, 28, 26] } satisfies Record<string, Rgb>;
+const COLOURS = { leather: [19, 18, 20], sole: [32, 28, 26] } satisfies Record<string, Rgb>;
 /** In grey levels: what leather mirrors of the sky, and of the main light when that is soft and when it is hard. */
-const GLOSS = { sky: 30, light: [66, 115] } as const;
+const GLOSS = { sky: 30, light: [80, 130] } as const;
 /** The share of that light by how far the leather faces up. */
 // prettier-ignore
 const GLINT: Profile = [[-0.25, 0], [0.05, 0.4], [0.3, 0.5], [0.55, 1], [0.85, 0]];
 /** In centimetres: the radius of the leg that the shaft is made for. */
 const SHIN = 3.45;
+/** Against the modelled boot, for a slight frame and a brawny one. */
+const SIZE = [0.91, 1.02] as const;
 /** In centimetres: how far a boot reaches past the lines from its ankle to its toe and its top. */
 const MARGIN = 8;
 /** In centimetres: a line of sight that comes this near has met the boot, and it moves on by at least this much. */
@@ -98,10 +101,17 @@ const paintBoot = (stance: Stance, scene: Scene): Layer => {
   return develop(layer, scene);
 };
 
+/** A shin that slants ends beside its ankle, and the heel has to hide that end. */
+const standInBoot = (side: Side, scene: Scene): Stance => {
+  const stance = findStance(side, cutOf("boots"), scene);
+  const { x } = middleOf(shinAt(side, stance.ground, scene));
+  return { ...stance, ankle: { ...stance.ankle, x }, cm: stance.cm * lerp(...SIZE, scene.figure.brawn) };
+};
+
 /** Black ankle boots, which go with trousers as with a skirt, and need no foot to be painted. */
 export const wearPlainBoots = (scene: Scene): Outcome => ({
   placed: furtherLegFirst(scene.figure).flatMap((side): Outcome["placed"] => {
-    const stance = findStance(side, cutOf("boots"), scene);
+    const stance = standInBoot(side, scene);
     const boot = paintBoot(stance, scene);
     const shade = shadeAnkle(side, stance.ground - (BOOT.height - 2) * stance.cm, scene);
     return [
