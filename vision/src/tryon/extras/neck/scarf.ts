@@ -27,7 +27,9 @@ const STYLED = { symmetry: 0.8, top: 0.8 };
 /** Height over width: a shorter one with no hole in sight is a tube. */
 const TIED_ASPECT = 1.4;
 /** How many centimetres each spreads past the neck, and how much longer or shorter than it lay it hangs. */
-const FALLS = { loop: { spread: 7.5, drape: 1.2 }, tied: { spread: 6, drape: 1.25 }, tube: { spread: 4, drape: 0.6 } };
+const FALLS = { loop: { spread: 7.5, drape: 1.2 }, tied: { spread: 5.5, drape: 1.3 }, tube: { spread: 4, drape: 0.6 } };
+/** The share of its width that it keeps where it hangs free. */
+const GATHERED = 0.78;
 
 type Styled = { hole: Box; spread: number; drape: number };
 
@@ -66,7 +68,8 @@ const wearAsStyled = ({ mask, sketch, cutOut }: Prop, { hole, spread, drape }: S
   const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / mask.width, LONGEST);
   const onChest = (u: number, v: number): [aside: number, down: number] => {
     const below = photo(u, v).y - centre.y;
-    const aside = (radius + spread) * (offCentre(u) - offCentre(centre.x / mask.width) * arch(u));
+    const gathered = lerp(1, GATHERED, smoothStep(5, 30, (below * length) / (mask.height - centre.y)));
+    const aside = gathered * (radius + spread) * (offCentre(u) - offCentre(centre.x / mask.width) * arch(u));
     const sag = 2.5 * arch(u) * smoothStep(0, 0.3 * centre.y, below);
     return [aside, sag + below * (below < 0 ? rise / centre.y : length / (mask.height - centre.y))];
   };
