@@ -50,7 +50,11 @@ const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
   const painted = SIDES.filter((side) => figure.legs[side].realFrom > PAINTED).length;
   if (painted < (isCrowded ? 1 : 2) && distance(old.left, old.right) > OVERLAPPING * unit) return null;
   const atEase = standAtEase({ ...figure, parts }, old);
-  const lowered = clamp(atEase.left.y - Math.max(old.left.y, old.right.y), 0, MOST_LOWERED * unit);
+  const lowered = clamp(
+    Math.max(atEase.left.y, atEase.right.y) - Math.max(old.left.y, old.right.y),
+    0,
+    MOST_LOWERED * unit,
+  );
   const move = (side: Side): Leg => {
     const leg = figure.legs[side];
     const [hip, knee] = [0, 0.5].map((t) => pathAt(leg.axis, t));
