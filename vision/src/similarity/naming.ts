@@ -11,8 +11,9 @@ import {
 import { indexOfLargest } from "../geometry/scalar";
 import type { SeenPiece } from "../types";
 import type { Traits } from "./likeness";
-import { type Claim, HEELED, oddsOf, traitsOf } from "./odds";
+import { type Claim, HEELED, oddsOf } from "./odds";
 import { lightnessOf } from "./tints";
+import { traitsOf } from "./traitsOf";
 
 /** A word, and what it says of a piece. */
 type Word<Name> = [name: Name, claim: Claim];
@@ -42,6 +43,7 @@ const BROADER_KINDS: Word<KindName>[] = [
   ["jacket", { kind: ["jacket", "denimJacket", "leatherJacket", "blazer", "puffer"] }],
   ["jacket", { kind: KINDS_BY_CATEGORY.outer, hem: ["waist", "hip"] }],
   ["trousers", { kind: ["jeans", "trousers", "joggers", "leggings"] }],
+  ["dress", { kind: KINDS_BY_CATEGORY.dress, hem: ["thigh", "knee", "calf"] }],
   ["heels", { kind: KINDS_BY_CATEGORY.shoes, shoeCut: HEELED }],
   ["shoes", { kind: KINDS_BY_CATEGORY.shoes }],
   ["bag", { kind: ["bag", "backpack"] }],

@@ -3,9 +3,10 @@ import learned from "../../models/match.json" with { type: "json" };
 import type { SeenPiece } from "../types";
 import { dot, type Traits } from "./likeness";
 import { claimOfName } from "./naming";
-import { type Attribute, ATTRIBUTES, type Claim, FLAT, HEELED, holdsOf, oddsOf, traitsOf } from "./odds";
+import { type Attribute, ATTRIBUTES, type Claim, FLAT, HEELED, holdsOf, oddsOf } from "./odds";
 import { sameness } from "./sameness";
 import { tintGaps } from "./tints";
+import { traitsOf } from "./traitsOf";
 
 const { affinities, weights, costs, softening } = learned;
 

@@ -234,3 +234,10 @@ test.each([
 ])("%s with %o is named %s and %s", (filed, doubts, colour, pattern) => {
   expect(namePiece(piece("shirt", filed, doubts))).toEqual({ kind: "shirt", colour, pattern });
 });
+
+test("a T-shirt that is filed as a sweater for its jacket's sleeves is not named or matched as a sure one", () => {
+  const underAJacket = piece("sweater", "red", { kinds: { tShirt: 0.6, sweater: 0.38 } });
+  expect(namePiece(underAJacket).kind).toBe("top");
+  const wardrobe = [piece("sweater", "red"), piece("tShirt", "red")];
+  expect(rankMatches(underAJacket, wardrobe)[0].facts.kind).toBe("tShirt");
+});

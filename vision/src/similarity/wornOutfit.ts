@@ -59,13 +59,15 @@ const areOfOneCloth = (pieces: Filed[]): boolean => {
 
 /** A dress, or the top and the bottom that were taken for one. */
 const divideDress = async (models: Models, photo: Raster, dress: Filed): Promise<Description[]> => {
-  if (dress.isOnePiece >= TWO_PIECES.odds) return [dress];
+  // If little of its upper half shows, it is filed as a skirt, which would leave the outfit without a top.
+  const isSkirt = dress.facts.category === "bottom";
+  if (!isSkirt && dress.isOnePiece >= TWO_PIECES.odds) return [dress];
   const [upper, lower] = await divideOutline(photo, dress);
   const top = await describeInPlace(models, photo, upper, "top");
   const bottom = await describeInPlace(models, photo, lower, "bottom");
   const lookTheParts = ["top", "outer"].includes(top.facts.category) && bottom.facts.category === "bottom";
   const distance = colourDistance(unpackLikeness(top.likeness), unpackLikeness(bottom.likeness));
-  return lookTheParts && distance > TWO_PIECES.colours ? [top, bottom] : [dress];
+  return lookTheParts && (isSkirt || distance > TWO_PIECES.colours) ? [top, bottom] : [dress];
 };
 
 /** Two neighbours of one cloth are read again under one outline, which tells whether they are one garment. */
@@ -87,7 +89,8 @@ export const fileOutfit = async (models: Models, photo: Raster, found: Worn[]): 
   for (const worn of found) filed.push({ ...worn, ...(await describeInPlace(models, photo, worn, worn.category)) });
   const kept = filed.filter((piece) => fitsItsPart(piece) && !areTights(piece, filed));
   const pieces = await rejoin(models, photo, kept);
-  const dress = pieces.some(({ part }) => part === "bottom") ? undefined : pieces.find(({ part }) => part === "dress");
+  const hasHalves = pieces.some(({ part }) => part === "top" || part === "bottom");
+  const dress = hasHalves ? undefined : pieces.find(({ part }) => part === "dress");
   const outfit = [
     ...pieces.filter((piece) => piece !== dress),
     ...(dress ? await divideDress(models, photo, dress) : []),
