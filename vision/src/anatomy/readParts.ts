@@ -34,6 +34,9 @@ export type Landmarks = Record<(typeof PAIRED)[number], Sides<Point>> & { waistF
 /** In the order of training/anatomy/piece.py. */
 const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as const;
 
+/** A collar or a hood that the piece does not have is worse than its own one, worn as it lay. */
+const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { turnDown: 0.7, lapels: 0.5, hood: 0.75 };
+
 const ALL_OVER: Pattern[] = ["stripes", "check", "print"];
 
 /** A mask has the raster's size, and holds only on cloth and within the frame. */
@@ -80,7 +83,14 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
       crotch: pointAt(2 * PAIRED.length + 1),
     } as Landmarks,
     maskOf: (part) => resizeMask(masks[PARTS.indexOf(part)], sticker, stickerInView),
-    neckStyle: async () => likeliest(NECK_STYLES, (await models.run("neckStyle", features)).odds.data as Float32Array),
+    neckStyle: async () => {
+      const odds = (await models.run("neckStyle", features)).odds.data as Float32Array;
+      return likeliest(
+        NECK_STYLES,
+        odds,
+        NECK_STYLES.filter((style, at) => odds[at] >= (LEAST_ODDS[style] ?? 0)),
+      );
+    },
     // The head that files a piece reads the same features.
     isPatterned: async () => {
       const { pattern } = await models.run("facts", {

@@ -1,3 +1,4 @@
+import { noise } from "../../geometry/noise";
 import { type Path, pathLength } from "../../geometry/path";
 import { direction, dot, outward, type Side, subtract } from "../../geometry/point";
 import { lerp, smoothStep, toAndFro } from "../../geometry/scalar";
@@ -14,7 +15,10 @@ const CLOTH_WIDTH = 0.24;
 /** In units: a shorter end is only the thickness of the fold. */
 const SHORTEST_END = 0.045;
 /** It stands off the chest, and so catches more light. */
-const LIGHT = { fold: 1.14, edge: 1.05 };
+const LIGHT = { fold: 1.1, edge: 1.01 };
+
+/** In units: no flap lies quite flat. */
+const CURL = 0.007;
 
 const endsOf = ({ fold, edge }: Flap, unit: number): Path[] =>
   [
@@ -39,6 +43,7 @@ const faceOf = ({ side, fold, edge }: Flap, texture: Texture, unit: number): Clo
         y: height * toAndFro((density * dot(subtract(point, grain.left), along)) / height),
       };
     },
+    relief: (u, v) => CURL * unit * noise(1.5 * u + 3 * outward(side), 2.5 * v),
     turn: (u, v) => outward(side) * (lerp(-0.5, 0.15, smoothStep(0, 0.35, outwardShare(side, u))) + 0.25 * (1 - v)),
     exposure: (u) => lerp(LIGHT.fold, LIGHT.edge, outwardShare(side, u)),
   };

@@ -13,12 +13,13 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { middleOf, outwardShare, type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Place } from "./collar";
 import type { ClothPanel } from "./draped";
 import type { FlatHood, Half } from "./flatHood";
+import { sleeveFolds } from "./folds";
 import { openingAt } from "./fronts";
 import { shadowAlong, stitch } from "./stitching";
 import { limbTurn } from "./wrap";
@@ -30,15 +31,17 @@ const ROLL: Record<"outer" | "inner", Place[]> = {
   inner: [[-0.018, -0.085], [-0.016, -0.055], [-0.012, -0.02], [-0.015, 0.02], [-0.05, 0.065]],
 };
 /** In units below the base of the neck: where the two sides meet. */
-const CROSSING = { outer: 0.2, inner: 0.11 };
+const CROSSING = { outer: 0.175, inner: 0.115 };
 /** The same for where they run into the fronts of an open coat. */
 const RUNS_OUT = { outer: 0.27, inner: 0.22 };
 /** In units: how far one side laps over the other there. */
 const LAP = 0.025;
-/** How many times wider the hood of an open coat spreads. */
-const OPEN_BREADTH = 1.15;
-/** In units: how deep its folds are, and how far they dent its outline. */
-const CRUMPLES = 0.011;
+/** How many times that width it spreads. */
+const BREADTH = { open: 1.12, closed: 0.82 };
+/** It creases as the crook of a sleeve does, and this share as deep. */
+const FOLDS = 0.6;
+/** In units: how far its folds dent its outline. */
+const CRUMPLES = 0.017;
 const INSIDE_LIGHT = 0.5;
 
 /** The point so far to the right of the neck's base and below it. Above the base it leans with the neck. */
@@ -60,14 +63,15 @@ const rollsOf = (figure: Figure, throat: Point, isOpen: boolean): Sides<Patch> =
         ...ROLL[edge].map(([aside, down]) =>
           byNeck(
             figure,
-            outward(side) * Math.max(apartAt(down) - LAP * unit, radius + aside * unit * (isOpen ? OPEN_BREADTH : 1)),
+            outward(side) *
+              Math.max(apartAt(down) - LAP * unit, radius + aside * unit * BREADTH[isOpen ? "open" : "closed"]),
             down * unit,
           ),
         ),
         byNeck(figure, outward(side) * apartAt(end), end * unit),
       ];
       return smoothPath(
-        evenly(41, (t) => step(pathAt(corners, t), DOWN, 1.5 * CRUMPLES * unit * noise(7 * t, 3 * outward(side)))),
+        evenly(41, (t) => step(pathAt(corners, t), DOWN, CRUMPLES * unit * noise(7 * t, 3 * outward(side)))),
         4,
       );
     });
@@ -92,13 +96,14 @@ export const drapeHood = (
     [from, to]: ((v: number) => number)[],
     light: (outwards: number) => number,
   ): ClothPanel => {
+    const wrinkles = sleeveFolds(1, outward(side) + 2);
     const onRoll = (u: number, v: number): number => outwardShare(side, lerp(from(v), to(v), outwardShare(side, u)));
     return {
       texture,
       source: (u, v) => patch(1 - outwardShare(side, onRoll(u, v)), v),
       target: (u, v) => rolls[side](onRoll(u, v), v),
-      turn: (u, v) => 0.6 * limbTurn(onRoll(u, v)),
-      relief: (u, v) => CRUMPLES * unit * noise(3 * onRoll(u, v) + 2 * v + 4 * outward(side), 3 * v),
+      turn: (u, v) => 0.45 * limbTurn(onRoll(u, v)),
+      relief: (u, v) => unit * FOLDS * wrinkles(offCentre(onRoll(u, v)), lerp(0.35, 0.75, v)),
       exposure: (u) => light(outwardShare(side, u)),
       opacity: (_u, v) => smoothStep(1, 0.92, v),
     };

@@ -18,7 +18,7 @@ import type { Bulk } from "./hang";
 /** How far down the arm a sleeve of each length may end. */
 const REACH: Record<SleeveLength, [number, number]> = {
   sleeveless: [0, 0],
-  short: [0.11, 0.43],
+  short: [0.11, 0.38],
   threeQuarter: [0.62, 0.78],
   long: [1, 1],
 };

@@ -1,3 +1,4 @@
+import { noise } from "../../geometry/noise";
 import { headingAt, type Path, pathAt } from "../../geometry/path";
 import { across, bothSides, outward, type Side, step } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
@@ -38,5 +39,6 @@ export const shadowAlong = (edge: Path, side: Side, unit: number): ClothPanel =>
   target: (u, v) =>
     step(pathAt(edge, v), across(headingAt(edge, v)), outward(side) * lerp(-0.5, 1, u) * SHADOW.reach * unit),
   exposure: () => 0,
-  opacity: (u) => SHADOW.strength * smoothStep(1, 0, u) ** 1.5,
+  // An even one would look drawn.
+  opacity: (u, v) => SHADOW.strength * smoothStep(1, 0, u) ** 1.5 * (0.8 + 0.3 * noise(3 * v, edge[0].x)),
 });

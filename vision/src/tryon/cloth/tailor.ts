@@ -38,7 +38,11 @@ const DRAWN_IN = { sleeved: 0.16, sleeveless: 0.05 };
 const NARROWEST_SHOULDER = 0.18;
 
 /** In units: how high a collar stands above the base of the neck, and how far out from there its foot lies. */
-const COLLAR = { height: [0.05, 0.1], flare: [0.035, 0.07], leastOpening: 0.045 } as const;
+const COLLAR = {
+  height: { standing: [0.05, 0.1], folded: [0.05, 0.07] },
+  flare: [0.035, 0.07],
+  leastOpening: 0.045,
+} as const;
 /** The largest share of a neck that a collar covers. */
 const MOST_OF_NECK = 0.55;
 /** The peaks of a bodice that does not reach the shoulders: in units above the armpits, and apart against the chest's width. */
@@ -113,7 +117,10 @@ const standRoundNeck = (fitting: Fitting): Seams => {
   const { base, top } = figure.neck;
   const worn = (length: number, [least, most]: readonly [number, number]): number =>
     clamp(length * scale, least * figure.unit, most * figure.unit);
-  const height = worn(heightAbove(neckline.neck, middleOf(neckline.rim)), COLLAR.height);
+  const height = worn(
+    heightAbove(neckline.neck, middleOf(neckline.rim)),
+    COLLAR.height[piece.collar ? "folded" : "standing"],
+  );
   const flare = worn((widthOf(neckline.neck) - widthOf(neckline.rim)) / 2, COLLAR.flare);
   const onNeck = spanAt([base, top], Math.min(MOST_OF_NECK, height / spanDistance(base, top)));
   const rim = isJacket(piece) ? widened(onNeck, thickness) : onNeck;

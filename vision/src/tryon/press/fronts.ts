@@ -2,9 +2,10 @@ import type { GarmentFacts } from "@penderie/core";
 import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, fitReadings, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
+import type { Raster } from "../../image/raster";
 import { findFastening } from "./fastening";
 import { isFront, sidesAt, slideTorso, type Torso } from "./torso";
 
@@ -14,6 +15,7 @@ const FARTHEST_GAP = 0.16;
 const NARROWEST_GAP = 0.025;
 /** As a share of the chest's width: closed fronts overlap by this, so that no thread of lining is left between them. */
 const OVERLAP = 0.012;
+const JOIN = { width: 0.007, shade: 0.5 };
 /**
  * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
  * are drawn together meet at `topButton`.
@@ -39,6 +41,17 @@ const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset
     march({ x: middle + nearest, y }, { x: outward(side), y: 0 }, chest / 2, isGap),
   );
   return left + right < chest / 2 ? { offset: nearest + (right - left) / 2, width: left + right } : null;
+};
+
+/** The line where two fronts meet below a height, in place. Their own edges are lost in the overlap. */
+const shadeJoin = ({ data, width, height }: Raster, anatomy: UpperAnatomy, from: number): void => {
+  const spread = JOIN.width * widthOf(anatomy.armpit);
+  for (let y = Math.max(0, Math.round(from)); y < height; y++) {
+    const middle = middleOf(sidesAt(anatomy, y)).x;
+    for (let x = Math.max(0, Math.round(middle - 2 * spread)); x < Math.min(width, middle + 2 * spread); x++)
+      for (let channel = 0; channel < 3; channel++)
+        data[4 * (y * width + x) + channel] *= 1 - JOIN.shade * bell(x + 0.5, middle, spread);
+  }
 };
 
 /**
@@ -94,5 +107,6 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }:
       [torso.raster.width + 1, torso.raster.width + 1],
     ];
   });
+  if (isFastened) shadeJoin(slid.raster, anatomy, meeting);
   return isFastened && slid.throat.y > meeting ? { ...slid, throat: { x: middleOf(armpit).x, y: meeting } } : slid;
 };

@@ -9,6 +9,7 @@ import { liftSleeves } from "./liftSleeves";
 import { clearNeckline } from "./neckline";
 import { deepenSeams } from "./seams";
 import { spreadSleeves } from "./spreadSleeves";
+import { coverTail } from "./tail";
 import { restoreColour } from "./trueColour";
 
 /** A garment made ready to be draped. Its pictures are encoded, and have the sticker's scale. */
@@ -34,7 +35,11 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeves: null, collar: null };
 
   const lifted = await liftSleeves(lit, anatomy);
-  const torso = { raster: lifted?.raster ?? lit, inside: anatomy.insideMask, throat: anatomy.throat };
+  const torso = {
+    raster: coverTail(lifted?.raster ?? lit, anatomy),
+    inside: anatomy.insideMask,
+    throat: anatomy.throat,
+  };
   const { raster, inside, throat } = clearNeckline(arrangeFronts(torso, anatomy, facts), anatomy);
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
   const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts.sleeveLength ?? "long");

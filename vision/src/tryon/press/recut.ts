@@ -24,7 +24,9 @@ const MARK = 0.12;
 /** As a share of a sleeve's width: how much goes with a mark. */
 const MARK_MARGIN = 0.02;
 /** In logarithms: the most that folds and gloss, which would be seen to repeat, lighten or darken plain cloth. */
-const MOST_SHADED = 0.22;
+const MOST_SHADED = 0.2;
+/** As a share of a sleeve's width: what is finer than this is the knit or the quilting, and shades it as much again. */
+const GRAIN = 0.025;
 /** The largest factor by which the light on a sleeve is taken to differ from that on the body. */
 const MOST_RETONED = 1.18;
 
@@ -75,9 +77,12 @@ const withoutMarks = (cloth: Raster): Raster => {
 const calmed = (cloth: Raster): Raster => {
   const calm = copyRaster(cloth);
   const [red, green, blue] = usualLevels(cloth);
-  brightnessOf(cloth).data.forEach((level, index) => {
+  const levels = brightnessOf(cloth);
+  blur(levels, GRAIN * cloth.width).data.forEach((level, index) => {
     const shade = Math.log(level / luminance(red, green, blue));
-    const gain = Math.exp(MOST_SHADED * Math.tanh(shade / MOST_SHADED));
+    const gain = Math.exp(
+      MOST_SHADED * (Math.tanh(shade / MOST_SHADED) + Math.tanh(Math.log(levels.data[index] / level) / MOST_SHADED)),
+    );
     calm.data.set([red * gain - FLARE, green * gain - FLARE, blue * gain - FLARE], index * 4);
   });
   return calm;
@@ -95,7 +100,7 @@ export const cutSpare = (
   pattern: Pattern,
   { width, height }: Size,
 ): Raster => {
-  const longest = (pattern === "plain" ? 1.5 : 1.1) * length;
+  const longest = (pattern === "plain" ? 1.25 : 1.1) * length;
   // What the cloth lacks in breadth is mirrored at its sides, where a sleeve turns away.
   const widened: Patch = (u, v) => patch(toAndFro(0.5 + ((u - 0.5) * width) / breadth), v);
   const cloth = unwarp(picture, widened, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });

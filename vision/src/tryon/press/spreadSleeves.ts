@@ -21,15 +21,14 @@ const CUFF = { short: 0.08, long: 0.18 };
 const HIGHEST_CAP = 0.66;
 /** A pattern that is stretched by the first factor is seen to be larger than on the body, and by the second is a smear. */
 const STRETCH = [1.5, 2.4] as const;
-/** How many times further plain cloth stretches unseen. */
-const PLAIN_GIVE = 1.6;
-/** In logarithms: from a sleeve with a little deeper shadows than the body to one that is all folds. */
-const CRUMPLED = [0.28, 0.6] as const;
+/** Plain cloth stretches further unseen. Folds count as so much more stretch, for each logarithm by which they are deeper than the body's. */
+const PLAIN_STRETCH = [1.95, 2.6] as const;
+const CRUMPLED = 0.5;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** How many times as much is given up of a scrap. */
-const SCRAP = 3;
-/** The least share of a cuff that a trim takes. A smeared cuff without one is cut anew with its sleeve. */
+const SCRAP = 6;
+/** The least share of a cuff that a trim takes. A patterned cuff without one is cut anew with its sleeve. */
 const LEAST_TRIM = 0.14;
 
 /** As shares of a sleeve: the stretch that may be used again. It keeps clear of a band on the upper arm, and of the cuff. */
@@ -98,20 +97,19 @@ export const spreadSleeves = (
   const colours = sleeves.flatMap((sleeve) => coloursDown(sleeve, 0.05, 0.82));
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), colours, pattern);
   // Of a mere scrap of a short sleeve, much is its frayed edge.
-  const mostLost = MOST_LOST[pattern] * (length === "short" && stretch > STRETCH[1] ? SCRAP : 1);
+  const isScrap = length === "short" && stretch > PLAIN_STRETCH[1];
+  const mostLost = MOST_LOST[pattern] * (isScrap ? SCRAP : 1);
   if (spare && spare.lost < mostLost) {
     const cloth = cutSpare(pictures.body, spare, pattern, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
-    const need = Math.max(
-      smoothStep(...STRETCH, anatomy.isPatterned ? stretch : stretch / PLAIN_GIVE),
-      smoothStep(...CRUMPLED, spare.calmer),
-      // A pattern shows every twist of a sleeve, however well it lay.
-      anatomy.isPatterned ? 0.4 : 0,
-    );
+    const spoilt = stretch + CRUMPLED * spare.calmer;
+    // A pattern shows every twist of a sleeve, however well it lay.
+    const need = anatomy.isPatterned
+      ? lerp(0.4, 1, smoothStep(...STRETCH, spoilt))
+      : smoothStep(...PLAIN_STRETCH, spoilt);
     const cuff = CUFF[length === "short" ? "short" : "long"] * chest;
-    const isSmeared = anatomy.isPatterned || stretch > PLAIN_GIVE * STRETCH[1];
-    const kept = isSmeared && !sleeves.some((sleeve) => hasTrim(sleeve, cuff, cloth)) ? 0 : cuff;
-    if (spare.lost < need * mostLost) sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, kept));
+    const keepsCuff = !isScrap && (!anatomy.isPatterned || sleeves.some((sleeve) => hasTrim(sleeve, cuff, cloth)));
+    if (spare.lost < need * mostLost) sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, keepsCuff ? cuff : 0));
   }
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
 };
