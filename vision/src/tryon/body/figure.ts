@@ -52,6 +52,8 @@ export type Leg = Limb & {
   shodFrom: number;
   /** A hidden foot has none. */
   instep: Instep | null;
+  /** The height at which a trouser hem stops, so that a new shoe shows. */
+  lowestHem?: number;
 };
 
 /** Heights in the picture. */

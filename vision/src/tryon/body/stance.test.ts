@@ -86,3 +86,14 @@ test("heels that touch keep an ankle each", () => {
   const { left, right } = settleAnkles({ unit: 100, pose, parts });
   expect(right.ankle.x - left.ankle.x).toBeGreaterThan(13);
 });
+
+test("ankles that the pose put at the soles are raised", () => {
+  const pose = { ankle: pair(80, 120, 178), toe: pair(80, 120, 199) };
+  const shoes = maskFrom(SIZE, (_, x, y) => Number(y > 140 && y < 185 && Math.abs(Math.abs(x - 100) - 20) < 8));
+  const { left } = settleAnkles({ unit: 100, pose, parts: { shoes, skin: createMask(SIZE), whole: shoes } });
+  expect([left.ankle.y, left.instep.sole]).toEqual([163, 185]);
+});
+
+test("two hidden knees that both bow far out are straightened", () => {
+  expect(kneesApart(stand([83, 70, 90], [117, 130, 110], { realFrom: 0.75 }))).toBeLessThan(35);
+});

@@ -52,7 +52,7 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   // Of two shafts that touch, each has one edge in sight.
   const shaft = isShared ? Math.min(0.27 * (left + right), widest) : (left + right) / 2;
   const shift = clamp(toTwin > 0 ? shaft - left : right - shaft, -0.7 * radius, 0.7 * radius);
-  const swell = clamp(shaft / (isBare ? 1 : SHAFT.ease) / radius, 0.92, SHAFT.swell);
+  const swell = clamp(shaft / SHAFT.ease / radius, isBare ? 0.82 : 0.92, SHAFT.swell);
   return {
     ...moveAside(leg, [
       [rim - 0.5, 0],

@@ -10,9 +10,9 @@ import type { Relief } from "./creases";
 const DROP = [0.035, 0.13] as const;
 const ARCH = [0.04, 0.06] as const;
 /** In units: the least of the foot that a hem leaves in sight. */
-const CLEARANCE = 0.115;
+const CLEARANCE = 0.125;
 /** In units, from ankle to sole. */
-const UNSEEN_FOOT = 0.3;
+const UNSEEN_FOOT = 0.27;
 /** In units: how far a hem laps over a shoe that stops it. */
 const OVERLAP = 0.025;
 /** The folds of a leg that rests on its foot: their height in units, and the shares of the leg that each takes and that all do. */
@@ -26,12 +26,15 @@ export type Break = { drop: Field; stack: Relief };
 
 /** A hem rests on the instep, and the wider it is, the further it drops beside and behind the foot. */
 const dropOf = ({ legs, pose, unit }: Figure, side: Side, { end, width, isCuffed }: Hem): Field => {
-  const { axis, instep } = legs[side];
+  const { axis, instep, lowestHem } = legs[side];
   const [ankle, hem] = [pathAt(axis, 1), pathAt(axis, end).y];
   const turn = instep ? clamp((pose.toe[side].x - ankle.x) / (0.3 * unit), -1, 1) : 0.5 * outward(side);
-  const { stopsHem, sole } = instep ?? { stopsHem: Infinity, sole: ankle.y + UNSEEN_FOOT * unit };
+  const { stopsHem, sole } = { stopsHem: Infinity, sole: ankle.y + UNSEEN_FOOT * unit, ...instep };
   const ifNarrow = Math.min(isCuffed ? 0 : DROP[0] * unit, Math.max(stopsHem, ankle.y) + OVERLAP * unit - hem);
-  const drop = Math.min(lerp(ifNarrow, DROP[1] * unit, isCuffed ? 0 : width), sole - CLEARANCE * unit - hem);
+  const drop = Math.min(
+    lerp(ifNarrow, DROP[1] * unit, isCuffed ? 0 : width),
+    (lowestHem ?? sole - CLEARANCE * unit) - hem,
+  );
   const rest = isCuffed ? 0 : clamp(drop, OVERLAP * unit, lerp(...ARCH, width) * unit);
   return (u, v) => drop * clamp(2 * v - 1) ** 1.5 - rest * bell(u, 0.5 + 0.4 * turn, 0.36) * v ** 12;
 };

@@ -7,7 +7,7 @@ const CREASE = { near: { depth: 0.3, reach: 0.035 }, far: { depth: 0.66, reach: 
 /** In units: legs that are further apart do not shade each other. */
 const OUT_OF_REACH = 0.05;
 /** The light on a leg that crosses behind the other. */
-const BEHIND = 0.62;
+const BEHIND = 0.68;
 /** The edge of a leg that crosses in front gains this much light, or dark cloth would show no edge at all. */
 const RIM = 0.4;
 

@@ -20,6 +20,8 @@ import { paintSwatch } from "./swatch";
 const FOOT_EDGE = 0.011;
 /** In units for the whole length of a leg: how fast an ankle widens into its foot. */
 const ANKLE_FLARE = 0.6;
+/** The shares of each channel that skin loses at a shoe, fading over `reach` units. */
+const AT_SHOE = { loss: [0.3, 0.36, 0.38], reach: 0.07 };
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
 /** Cloth keeps the sky from the skin under it, which loses these shares of each channel, fading over `reach` units. */
 const UNDER_HEM = { loss: [0.2, 0.25, 0.27, 0], reach: 0.36 };
@@ -40,6 +42,21 @@ const shadeUnder = (hem: number, layer: Layer, { figure, zoom, lighting }: Scene
     for (let at = 4 * y * width; at < 4 * (y + 1) * width; at++) data[at] *= 1 - depth * UNDER_HEM.loss[at % 4];
   }
   return layer;
+};
+
+/** A shoe keeps the floor's light off the skin just above it, whatever the shape of its rim. */
+const shadeAtShoe = (layer: Layer, leg: Leg, { figure, parts, zoom }: Scene): void => {
+  const { data, width, height, left, top } = layer;
+  const reach = AT_SHOE.reach * figure.unit;
+  const first = Math.max(0, Math.floor((pathAt(leg.axis, leg.shodFrom).y - 2 * reach) * zoom) - top);
+  for (let x = 0; x < width; x++) {
+    for (let y = height - 1, toShoe = Infinity; y >= first; y--, toShoe += 1 / zoom) {
+      if (sampleMask(parts.shoes, (left + x) / zoom, (top + y) / zoom) > 0.5) toShoe = 0;
+      const depth = clamp(1 - toShoe / reach) ** 2;
+      for (let channel = 0; channel < 3; channel++)
+        data[4 * (y * width + x) + channel] *= 1 - depth * AT_SHOE.loss[channel];
+    }
+  }
 };
 
 /** Where a leg goes into the photo's own foot, unless that is taken off. A hidden foot is its twin, mirrored. */
@@ -69,7 +86,9 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
     const { outside, leeway } = placePastHem(leg, point, figure.unit);
     return leg.instep ? clamp(outside + leeway) : 0;
   });
-  if (!instep || bootTop(figure) === 1) return painted;
+  if (!instep) return painted;
+  if (leg.realFrom === 1) shadeAtShoe(painted, leg, scene);
+  if (bootTop(figure) === 1) return painted;
   const middles = leg.axis.map(({ x, y }) => [y, x] as const);
   const inBoot = pathAt(leg.axis, bootTop(figure) + 0.02).y * zoom;
   // Wherever a part of the boot goes with the old clothes, the leg stays, and so can never have a gap.

@@ -12,7 +12,7 @@ import { UNDERLAP } from "./oldHems";
 /** Shares of the leg's length: a tall boot starts above the first, and a low shoe below the second. */
 const [TALL_BOOT, LOW_SHOE] = [0.88, 0.97];
 /** The widest shaft against the leg in it. */
-const SHAFT_EASE = 1.4;
+const SHAFT_EASE = 1.27;
 /** In units. */
 const [WIDEST_GAP, FOOT_RADIUS] = [0.19, 0.12];
 /** A hem presses a boot in to this radius in units at the ankle. It widens by `flare` for each step down. */

@@ -11,7 +11,7 @@ import { lift } from "../../draw/lift";
 import { drawPanel } from "../../draw/panel";
 import type { Scene, Stage } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
-import { completeOwnShoes } from "./collars";
+import { levelBootTops } from "./bootTops";
 import { wearPlainBoots } from "./plainBoots";
 import { behindNearerLeg } from "./shin";
 
@@ -79,7 +79,7 @@ const isBuried = (side: Side, isLegBare: boolean, { figure, parts }: Scene): boo
   return isCloth(ankle) ? isLegBare && covered > BURIED.fromAnkle : covered > BURIED.inMiddle;
 };
 
-/** Makes up what a long hem hid of the feet: the top of a shoe, a whole one from its twin, or else plain boots on both. */
+/** Makes up what a long hem hid of the feet: one from its twin, or else plain boots on both. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
   const [feet, cm, { legs, levels }] = [feetOf(scene), centimetreOf(scene), scene.figure];
   const shown = bothSides((side) => (legs[side].instep ? areaOf(feet[side]) / cm ** 2 : 0));
@@ -89,7 +89,8 @@ export const completeFeet = (hem: number, scene: Scene): Outcome => {
   if (!hidden || (isTurned && legs[hidden].instep)) {
     const areBare = hem < levels.ankle;
     const areInPieces = SIDES.some((side) => (areBare && side === hidden) || isBuried(side, areBare, scene));
-    return areInPieces ? wearPlainBoots(scene) : completeOwnShoes(hem, scene);
+    if (areInPieces) return wearPlainBoots(scene);
+    return areBare ? levelBootTops(scene) : { placed: [] };
   }
   const twin = otherSide(hidden);
   if (isTurned || shown[twin] < IN_SIGHT.whole) return wearPlainBoots(scene);
