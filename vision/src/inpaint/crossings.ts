@@ -1,20 +1,24 @@
 import type { Level } from "./pyramid";
 
-/** In pixels: how far back from a gap the photo is followed, and how many lines to each side are heard with each. */
+/** In pixels: how far back from a gap the photo is followed. */
 const RUN_UP = [1, 2, 4, 6, 10];
-const [FLANK, NEAR_FLANK] = [6, 2];
+/** How many lines to each side are heard with a bank, how many of them on its mismatch, and from how many pixels away. */
+const FLANK = { lines: 6, nearLines: 2, pixels: 30 };
 /** In levels, summed over the channels: the grain of any photo, and the change that is assumed where none can be seen. */
 const [GRAIN, UNSEEN] = [6, 60];
+/** That assumption has this share of one line's say. */
+const DOUBT = 0.5;
 /** A bank's own change counts by this share, where that is more than its flanks'. */
 const OWN_SAY = 0.6;
 
-/** Where a straight line meets a gap: its last known pixel, and how much the colour changes there, in levels. */
-export type Bank = { pixel: number; along: number; across: number };
+/** Where a line meets a gap: its last known pixel, and the change of colour along it, across it and to the far bank. */
+export type Bank = { pixel: number } & Record<"along" | "across" | "mismatch", number>;
 
-/** A straight line through a gap. A bank is missing at the picture's border. `mismatch` is between the two. */
-export type Crossing = { pixels: Int32Array; banks: (Bank | null)[]; mismatch: number };
+/** A straight line through a gap, with a bank at each end but for the picture's border. */
+type Crossing<End> = { pixels: Int32Array; banks: (End | null)[] };
 
-type Sample = { line: number; x: number; y: number; along?: number; mismatch?: number; bank: Bank; of: Crossing };
+/** A bank as its own line shows it. `rank` is its place among those on the same side of their gaps. */
+type Sighting = Record<"rank" | "line" | "pixel" | "x" | "y", number> & Record<"along" | "mismatch", number | null>;
 
 const changeBetween = ({ data }: Level, one: number, other: number): number =>
   Math.abs(data[one * 4] - data[other * 4]) +
@@ -39,62 +43,68 @@ const eachLine = ({ width, height }: Level, angle: number, visit: (pixels: Int32
   }
 };
 
-/** One line says little, so each bank is judged together with those beside it. Samples are in the order of their lines. */
-const hearFlanks = (level: Level, samples: Sample[]): void => {
-  let first = 0;
-  for (const { line, x, y, along: ownChange, bank, of } of samples) {
-    while (samples[first].line < line - FLANK) first++;
-    let [along, followed, across, heard, mismatch, crossed] = [UNSEEN / 2, 0.5, 0, 0, UNSEEN / 2, 0.5];
-    for (let at = first; at < samples.length && samples[at].line <= line + FLANK; at++) {
-      const other = samples[at];
-      if (Math.abs(other.x - x) + Math.abs(other.y - y) > 5 * FLANK) continue;
-      across += changeBetween(level, bank.pixel, other.bank.pixel);
-      heard++;
-      if (other.along !== undefined) {
-        along += other.along;
-        followed++;
-      }
-      if (other.mismatch === undefined || Math.abs(other.line - line) > NEAR_FLANK) continue;
+/** How the colour changes from a place on a line onward. The roots are averaged, so one edge counts for little. */
+const changeAlong = (level: Level, pixels: Int32Array, place: number, way: number): number | null => {
+  let [sum, count] = [0, 0];
+  for (const steps of RUN_UP) {
+    const behind = place + way * steps;
+    if (behind < 0 || behind >= pixels.length || level.unknown[pixels[behind]]) continue;
+    sum += Math.sqrt(changeBetween(level, pixels[place], pixels[behind]));
+    count++;
+  }
+  return count ? (sum / count) ** 2 : null;
+};
+
+/** One line says little, so a bank is judged together with those beside it. */
+const judge = (level: Level, own: Sighting, sameSide: Sighting[]): Bank => {
+  let [along, followed, mismatch, crossed, across, heard] = [DOUBT * UNSEEN, DOUBT, DOUBT * UNSEEN, DOUBT, 0, 0];
+  let rank = own.rank;
+  while (rank > 0 && sameSide[rank - 1].line >= own.line - FLANK.lines) rank--;
+  for (; rank < sameSide.length && sameSide[rank].line <= own.line + FLANK.lines; rank++) {
+    const other = sameSide[rank];
+    if (Math.abs(other.x - own.x) + Math.abs(other.y - own.y) > FLANK.pixels) continue;
+    across += changeBetween(level, own.pixel, other.pixel);
+    heard++;
+    if (other.along !== null) {
+      along += other.along;
+      followed++;
+    }
+    if (other.mismatch !== null && Math.abs(other.line - own.line) <= FLANK.nearLines) {
       mismatch += other.mismatch;
       crossed++;
     }
-    // A speck on the bank differs from its flanks as a thin line does, but does not run on behind itself.
-    bank.along += Math.max(along / followed, OWN_SAY * (ownChange ?? UNSEEN));
-    bank.across += across / heard;
-    of.mismatch += mismatch / crossed / (of.banks.includes(null) ? 1 : 2);
   }
+  return {
+    pixel: own.pixel,
+    // A speck on the bank differs from its flanks as a thin line does, but does not run on behind itself.
+    along: GRAIN + Math.max(along / followed, OWN_SAY * (own.along ?? UNSEEN)),
+    across: GRAIN + across / heard,
+    mismatch: GRAIN + mismatch / crossed,
+  };
 };
 
 /** All the ways through the level's gaps at one angle. */
-export const crossingsOf = (level: Level, angle: number): Crossing[] => {
+export const crossingsOf = (level: Level, angle: number): Crossing<Bank>[] => {
   const { width, unknown } = level;
-  const crossings: Crossing[] = [];
-  const sides: Sample[][] = [[], []];
+  const crossings: Crossing<Sighting>[] = [];
+  const sides: Sighting[][] = [[], []];
   eachLine(level, angle, (pixels, line) => {
     for (let start = 0, end = 0; start < pixels.length; start = ++end) {
       while (end < pixels.length && unknown[pixels[end]]) end++;
       if (end === start) continue;
-      const of: Crossing = { pixels: pixels.slice(start, end), banks: [], mismatch: GRAIN };
-      const isSeen = (place: number): boolean => place >= 0 && place < pixels.length && !unknown[pixels[place]];
-      const places = [start - 1, end];
-      const mismatch = places.every(isSeen) ? changeBetween(level, pixels[start - 1], pixels[end]) : undefined;
-      of.banks = places.map((place, side) => {
-        if (!isSeen(place)) return null;
-        const bank = { pixel: pixels[place], along: GRAIN, across: GRAIN };
-        let [sum, count] = [0, 0];
-        for (const back of RUN_UP) {
-          const behind = side ? place + back : place - back;
-          if (!isSeen(behind)) continue;
-          sum += Math.sqrt(changeBetween(level, bank.pixel, pixels[behind]));
-          count++;
-        }
-        const [x, y] = [bank.pixel % width, Math.floor(bank.pixel / width)];
-        sides[side].push({ line, x, y, along: count ? (sum / count) ** 2 : undefined, mismatch, bank, of });
-        return bank;
+      const mismatch = start > 0 && end < pixels.length ? changeBetween(level, pixels[start - 1], pixels[end]) : null;
+      const banks = [start - 1, end].map((place, side) => {
+        if (place < 0 || place === pixels.length) return null;
+        const [pixel, along] = [pixels[place], changeAlong(level, pixels, place, side ? 1 : -1)];
+        const [rank, x, y] = [sides[side].length, pixel % width, Math.floor(pixel / width)];
+        sides[side].push({ rank, line, pixel, x, y, along, mismatch });
+        return sides[side][rank];
       });
-      crossings.push(of);
+      crossings.push({ pixels: pixels.slice(start, end), banks });
     }
   });
-  for (const samples of sides) hearFlanks(level, samples);
-  return crossings;
+  return crossings.map(({ pixels, banks }) => ({
+    pixels,
+    banks: banks.map((sighting, side) => sighting && judge(level, sighting, sides[side])),
+  }));
 };

@@ -41,7 +41,8 @@ const synthesise = (level: Level, depth: number, random: () => number, method: M
   if (depth === 0) return field;
 
   const keepLines = method.isTrusted ? keeperOfLines(level) : null;
-  for (let round = 0; round < rounds; round++) {
+  // A trusted guess is as good as a round.
+  for (let round = Number(method.isTrusted && depth > 1); round < rounds; round++) {
     field.paint();
     keepLines?.();
     field.search(round % 2 ? 1 : -1, farthest);

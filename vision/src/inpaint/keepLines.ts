@@ -1,10 +1,10 @@
 import { lerp, smoothStep } from "../geometry/scalar";
-import { blur } from "../image/blur";
+import { boxBlur } from "../image/blur";
 import { createMask } from "../image/mask";
 import type { Level } from "./pyramid";
 
-/** In pixels: over how wide an area contrast is compared. */
-const AREA = 3.5;
+/** In pixels each way: over how wide an area contrast is compared. */
+const AREA = 5;
 /** In squared levels: contrast that nobody would miss. */
 const FAINT = 14;
 /** The guess comes back as its contrast goes from the first of these multiples of the copies' to the second. */
@@ -17,7 +17,7 @@ const contrastOf = (level: Level, measure: (across: number, down: number) => num
   for (let index = width + 1, green = 4 * index + 1; index < unknown.length; index++, green += 4)
     if (unknown[index])
       steps.data[index] = measure(data[green] - data[green - 4], data[green] - data[green - 4 * width]);
-  return blur(steps, AREA).data;
+  return boxBlur(steps, AREA).data;
 };
 
 /** The contrast that runs one way. A blot has none. */

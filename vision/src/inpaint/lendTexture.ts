@@ -1,4 +1,4 @@
-import { bell, clamp } from "../geometry/scalar";
+import { bell, clamp, smoothStep } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { createMask, maskFrom } from "../image/mask";
 import { type Level, softened } from "./pyramid";
@@ -10,6 +10,8 @@ const SHIFTS = [14, 24, 38, 54, 72, 92].flatMap((shift) => [-shift, shift]);
 const TOGETHER = 5;
 /** In levels: how unlike a pixel counts that is not known, and a surface that is still the same one. */
 const [UNSEEN, SAME_SURFACE] = [50, 24];
+/** In levels: bolder detail is a kerb or a railing, and no texture. */
+const BOLDEST = 14;
 /** In levels for each pixel of a shift. */
 const DRIFT_COST = 0.04;
 
@@ -31,7 +33,7 @@ export const lendTexture = (level: Level, { plain }: Surroundings): void => {
       if (x < 0 || x >= width || unknown[index + shift]) continue;
       let sum = Math.abs(data[index * 4 + 3] - data[(index + shift) * 4 + 3]);
       for (let at = index * 4; at < index * 4 + 3; at++) sum += Math.abs(soft[at] - soft[at + 4 * shift]);
-      unlike.data[index] = sum / 4;
+      unlike.data[index] = sum / 4 + 2 * Math.max(0, texture[index + shift] - BOLDEST);
     }
     const costs = boxBlur(unlike, TOGETHER).data;
     for (let index = 0; index < unknown.length; index++) {
@@ -44,7 +46,11 @@ export const lendTexture = (level: Level, { plain }: Surroundings): void => {
   best.forEach((shift, index) => {
     if (!unknown[index]) return;
     const lacking = clamp(1 - (texture[index] / (1 + texture[index + shift])) ** 2);
-    const share = lacking * (1 - plain[index + shift]) * clamp(1.5 * bell(lowest[index], 0, SAME_SURFACE));
+    const share =
+      lacking *
+      smoothStep(2 * BOLDEST, BOLDEST, texture[index + shift]) *
+      (1 - plain[index + shift]) *
+      clamp(1.5 * bell(lowest[index], 0, SAME_SURFACE));
     for (let at = index * 4; at < index * 4 + 3; at++)
       data[at] += share * (data[at + 4 * shift] - soft[at + 4 * shift] - (data[at] - soft[at]));
   });

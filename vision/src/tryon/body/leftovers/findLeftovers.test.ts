@@ -34,6 +34,10 @@ test("findLeftovers takes a pale cigarette", async () => {
   expect((await leftoversOn((x, y) => (within(280, 240, 306, 244)(x, y) ? 235 : WALL)))(303, 242)).toBe(true);
 });
 
+test("findLeftovers takes the broad end of a ribbon on an even wall", async () => {
+  expect((await leftoversOn((x, y) => (within(150, 160, 175, 190)(x, y) ? 250 : WALL)))(162, 182)).toBe(true);
+});
+
 test("findLeftovers takes a tassel that the reading barely suspected", async () => {
   const tassel = within(148, 160, 156, 184);
   expect((await leftoversOn(dark(tassel), (x, y) => 0.03 * tassel(x, y)))(152, 178)).toBe(true);

@@ -1,8 +1,8 @@
 import { scaleSize } from "../../../geometry/box";
 import { clamp } from "../../../geometry/scalar";
-import { type Area, unionOf } from "../../../image/area";
+import { type Area, unionOf, within } from "../../../image/area";
 import { distanceOutside } from "../../../image/distance";
-import { createMask, type Mask, maskFrom, resizeMask } from "../../../image/mask";
+import { createMask, type Mask, maskFrom, resizeMask, rowOf } from "../../../image/mask";
 import { type Raster, resizeRaster } from "../../../image/raster";
 import type { Figure } from "../figure";
 import type { BodyParts } from "../frame";
@@ -12,6 +12,8 @@ const CELL = 3;
 /** In cells: how far the figure tints its rim, and what counts as touching it. */
 const RIM = 1.5;
 export const TOUCHING = 3.5;
+/** In units above the ankles: a lower shadow lies on the floor, where the feet need it. */
+export const FLOOR = 0.35;
 /** How likely the reading finds it that a cell is the person. */
 const LIKELY = { hardly: 0.008, possibly: 0.17 };
 
@@ -26,6 +28,10 @@ export type Layout = {
   suspected: Mask;
   /** The old skirt, dress or trousers. */
   lower: Mask;
+  /** The hair above the nose. */
+  crown: Mask;
+  /** Whatever has the figure to both its sides. */
+  flanked: Mask;
 } & Record<"toFigure" | "toKept" | "toHand", Float32Array>;
 
 export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Figure): Promise<Layout> => {
@@ -35,6 +41,9 @@ export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Fig
   const figure = maskFrom(cells, (index) => Number(whole[index] > LIKELY.possibly));
   const overhead = maskFrom(cells, (_index, _x, y) => Number(y * CELL < pose.nose.y));
   const toFigure = distanceOutside(figure).data;
+  const flanked = createMask(cells);
+  for (let y = 0; y < cells.height; y++)
+    rowOf(flanked, y).fill(1, rowOf(figure, y).indexOf(1), rowOf(figure, y).lastIndexOf(1));
   const knuckles = createMask(cells);
   for (const { x, y } of Object.values(pose.knuckle))
     knuckles.data[Math.floor(y / CELL) * cells.width + clamp(Math.floor(x / CELL), 0, cells.width - 1)] = 1;
@@ -45,6 +54,8 @@ export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Fig
     figure,
     suspected: maskFrom(cells, (index) => Number(whole[index] > LIKELY.hardly && toFigure[index] > RIM)),
     lower: coarse(parts.bottom, parts.dress),
+    crown: within(coarse(parts.hair), overhead),
+    flanked,
     toFigure,
     toKept: distanceOutside(unionOf(coarse(parts.hair, parts.head, parts.shoes), overhead)).data,
     toHand: distanceOutside(knuckles).data,

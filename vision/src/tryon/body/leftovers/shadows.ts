@@ -3,7 +3,7 @@ import { where } from "../../../image/area";
 import { meanAround } from "../../../image/meanAround";
 import { grow } from "../../../image/distance";
 import { createMask, isInside, luminanceOf, type Mask, maskFrom } from "../../../image/mask";
-import { type Layout, TOUCHING } from "./layout";
+import { FLOOR, type Layout, TOUCHING } from "./layout";
 
 /** In units: how far to the side and down a flash can throw the figure's shadow. */
 const THROW = { aside: 0.18, down: 0.15 };
@@ -15,8 +15,6 @@ const [EDGE, BESIDE] = [2, 2];
 const CONFIRMED = 0.42;
 /** The sharpest place of an edge counts for up to this much more than its flanks. */
 const SHARPNESS = 0.3;
-/** In units above the ankles: a lower shadow lies on the floor, where the feet need it. */
-const FLOOR = 0.35;
 /** In units: a hem this far below the ankles sweeps the floor, and shades as much of it. */
 const HEM_SHADE = 0.11;
 
