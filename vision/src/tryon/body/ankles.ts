@@ -7,6 +7,7 @@ import {
   otherSide,
   outward,
   type Point,
+  type Side,
   type Sides,
   step,
   UP,
@@ -82,6 +83,25 @@ const overHeel = (place: Point, toe: Point, toTwin: number, isFoot: Covers, { pa
   return step(place, back, clamp(own - 1.3 * RADIUS * unit, 0, 0.8 * RADIUS * unit));
 };
 
+/** The height at which a foot grows wider than a narrow hem. It does not reach into its twin. */
+const whereHemStops = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): number => {
+  const reachAt = (side: Side, y: number): number => {
+    const limit = outward(side) * toTwin > 0 ? Math.max(Math.abs(toTwin) / 2, RADIUS * unit) : unit;
+    return march({ x: ankle.x, y }, { x: outward(side), y: 0 }, limit, isFoot);
+  };
+  return (
+    ankle.y + march(ankle, DOWN, DEEPEST * unit, (_, y) => reachAt("left", y) + reachAt("right", y) < NARROW_HEM * unit)
+  );
+};
+
+const soleUnder = ({ x, y }: Point, isFoot: Covers, unit: number): number =>
+  Math.max(
+    ...evenly(9, (u) => {
+      const below = { x: x + 2 * offCentre(u) * RADIUS * unit, y: y + HEIGHT * unit };
+      return below.y - marchTo(below, UP, HEIGHT * unit, isFoot);
+    }),
+  );
+
 /** Under a long hem or tights, the pose only guesses how high an ankle is. */
 const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): Footing => {
   const { x, y } = ankle;
@@ -101,21 +121,9 @@ const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: numbe
     x: x + outward(side) * clamp(reaches[side] - 2, 0.9 * RADIUS * unit, INSTEP.radius * unit),
     y: inFoot.y,
   }));
-  const sole = Math.max(
-    ...evenly(9, (u) => {
-      const below = { x: x + 2 * offCentre(u) * RADIUS * unit, y: inFoot.y + HEIGHT * unit };
-      return below.y - marchTo(below, UP, HEIGHT * unit, isFoot);
-    }),
-  );
-  const reachAt = (side: Side, level: number): number => {
-    const limit = outward(side) * toTwin > 0 ? Math.max(Math.abs(toTwin) / 2, RADIUS * unit) : unit;
-    return march({ x, y: level }, { x: outward(side), y: 0 }, limit, isFoot);
-  };
-  const fitsInHem = (_: number, level: number): boolean =>
-    reachAt("left", level) + reachAt("right", level) < NARROW_HEM * unit;
   return {
     ankle: { x, y: depth ? y + Math.max(-0.05 * unit, depth - Math.max(0.02 * unit, hidden)) : y },
-    instep: { ...instep, stopsHem: y + march(ankle, DOWN, DEEPEST * unit, fitsInHem), sole },
+    instep: { ...instep, stopsHem: whereHemStops(ankle, toTwin, isFoot, unit), sole: soleUnder(inFoot, isFoot, unit) },
   };
 };
 

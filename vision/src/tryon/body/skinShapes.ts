@@ -13,9 +13,9 @@ import {
 } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
+import { joinEdges, middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import { type ArmPart, armParts } from "./armShape";
-import { type Figure, limbSpanAt, outlineAt, type PosedArm, restsOnHip } from "./figure";
+import { type Figure, limbSpanAt, outlineAt, type PosedArm, realArmShare, restsOnHip } from "./figure";
 
 /** Limbs run on a little past wrist and ankle, to meet the real hand and the shoe. */
 export const ARM_REACH = 1.07;
@@ -30,6 +30,9 @@ export const armpitOf = ({ outline, unit }: Figure, side: Side): Point => ({
   y: outline[0][side].y - ARMPIT.above * unit,
 });
 
+/** In units: the mask of a real arm stops this far short of its edge, and paint makes up for that. */
+const LOST_RIM = 0.006;
+
 export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[side]): ArmPart[] => {
   // An arm held away from the body lifts its armpit.
   const isRaised = smoothStep(0.2, 0.6, outward(side) * headingAt(arm.axis, 0.25).x);
@@ -40,7 +43,9 @@ export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[
     armpit: between(armpitOf(figure, side), limbSpanAt(arm, 0.1)[otherSide(side)], 0.7 * isRaised),
   };
   // Past the wrist it widens into the real hand, whose heel the old cuff may have hidden.
-  const radiusAt = (t: number): number => seriesAt(arm.radii, t) * (1 + 3 * Math.max(0, t - 1));
+  const radiusAt = (t: number): number =>
+    seriesAt(arm.radii, t) * (1 + 3 * Math.max(0, t - 1)) +
+    LOST_RIM * figure.unit * realArmShare(arm, t) * smoothStep(1, 0.85, t);
   const [upper, fore] = armParts(arm, side, armhole, arm.isHandPainted ? 1 : ARM_REACH, radiusAt);
   // Both halves of a folded arm run on round the elbow, each in its own skin.
   return fore
@@ -74,7 +79,7 @@ export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
 };
 
 /** Past the ankle it widens to the `instep`, or without one runs straight on. */
-export const bareLeg = ({ legs }: Figure, side: Side, instep = legs[side].instep): Strip => {
+export const bareLeg = ({ legs }: Figure, side: Side, instep: Span | null = legs[side].instep): Strip => {
   const ankle = limbSpanAt(legs[side], 1);
   return evenly(60, (v) => {
     const t = v * LEG_REACH;
