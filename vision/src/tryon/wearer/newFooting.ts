@@ -20,6 +20,8 @@ const MOST_LOWERED = 0.16;
 const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 /** As a share of the shin: any lower, its skin may have the shade or the colour of the old shoes and socks. */
 const REAL_SHIN = 0.72;
+/** In units below the ankle: trousers stop here, so that more of a new shoe shows than its toe. */
+const LOWEST_HEM = 0.09;
 /** Shares of the way down a leg. */
 const CALF = [0.62, 0.83];
 
@@ -73,11 +75,15 @@ const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
 export const inNewShoes = (stage: Stage): Stage => {
   const { figure, parts, skin } = stage;
   const { pose, levels } = figure;
-  const legs = standAnew(stage);
-  const realUntil = legs ? levels.crotch : lerp(levels.knee, levels.ankle, REAL_SHIN);
+  const moved = standAnew(stage);
+  const legs = bothSides((side) => {
+    const leg = (moved ?? figure.legs)[side];
+    return { ...leg, lowestHem: pathAt(leg.axis, 1).y + LOWEST_HEM * figure.unit };
+  });
+  const realUntil = moved ? levels.crotch : lerp(levels.knee, levels.ankle, REAL_SHIN);
   return {
     ...stage,
-    figure: legs ? { ...figure, ...onLegs(legs, pose, levels, (y) => outlineAt(figure, y)) } : figure,
+    figure: { ...figure, ...(moved ? onLegs(legs, pose, levels, (y) => outlineAt(figure, y)) : { legs }) },
     parts: { ...parts, skin: where(parts.skin, (_x, y, at) => Number(y < realUntil || parts.arms.data[at] > 0.1)) },
     skin: {
       ...skin,
