@@ -1,7 +1,7 @@
 import { noise } from "../../geometry/noise";
 import { headingAt } from "../../geometry/path";
 import { across, between, dot, outward, scale, type Side } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { luminance, type Rgb } from "../../image/raster";
 import type { Figure } from "./figure";
@@ -28,7 +28,8 @@ const PITCH: Profile = [
 ];
 /** The share of its light that an arm loses to the trunk, at its inner edge. */
 const BY_TRUNK = { armpit: 0.22, wrist: 0.06 };
-const EDGE_SHADE = 0.08;
+/** The shares of its light that it loses at both edges, and gains where it swells. */
+const [EDGE_SHADE, CRESTS] = [0.07, 0.13];
 
 /** `x` runs from the arm's inner edge (-1) to its outer edge (1), and `t` down its length. */
 export const armFlesh = (
@@ -53,8 +54,16 @@ export const armFlesh = (
       profileAt(PITCH, t) + slope.y,
     ];
     const byTrunk = lerp(BY_TRUNK.armpit, BY_TRUNK.wrist, smoothStep(0.2, 0.7, t)) * smoothStep(0.1, -1.1, x);
+    // The crests of the muscles catch the sky on the open side.
+    const crests =
+      CRESTS * bell(x, 0.45, 0.45) * (bell(t, 0.14, 0.1) + 0.5 * bell(t, 0.36, 0.08) + bell(t, 0.66, 0.14));
     const light =
-      1.1 + shade - byTrunk - EDGE_SHADE * x ** 4 + unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
+      1.09 +
+      crests +
+      shade -
+      byTrunk -
+      EDGE_SHADE * x ** 4 +
+      unevenness * noise(0.5 * x + 7 * outward(side), 3.3 * t + seed);
     return {
       faceX: sideways * across(along).x + down * along.x,
       faceY: sideways * across(along).y + down * along.y,

@@ -53,7 +53,7 @@ const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Real skin that starts further down the arm than this would be a mere patch between painted stretches. */
 const WORTH_TWO_JOINS = 0.36;
 /** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
-const [SLACK, SLEEVE_TRUST] = [0.97, 0.4];
+const [SLACK, SLEEVE_TRUST] = [0.945, 0.4];
 /** In units from the hip joint. */
 const BY_THE_HIP = 0.42;
 
@@ -100,9 +100,11 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const isInJacket = isInside(parts.outer)(pose.elbow[side].x, pose.elbow[side].y);
   if (traced[side].carriage === "onHip" && isSeen(person, side) && !isInJacket && !hasBagUnderElbow(person, side))
     return akimboJoints(person, side, trunk);
-  const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit];
+  // From the lower shoulder an arm of full length would look the longer.
+  const dropped = Math.max(0, pose.shoulder[side].y - pose.shoulder[otherSide(side)].y) / 2;
+  const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit - dropped];
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
-  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.14 * usual));
+  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.15 * usual));
   if (!traced[side].hangs) return atEase;
   // A sleeve says which way the arm in it hung, but bows it. Arms held well away, and not by a coat, keep their line.
   const away = isInJacket ? 0 : smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);

@@ -30,6 +30,8 @@ const FACE_WIDTH = 0.22;
 const ON_WAIST = { aside: 0.27, above: 0.24 };
 /** In the same measure: no pocket is further out, and a hand this far across is tucked under the other arm. */
 const [POCKET_REACH, CROSSED] = [0.52, -0.18];
+/** In units: how far below an elbow a bag hangs on its strap. */
+const BAG_DROP = { short: 0.35, long: 0.6 };
 /** In units: where a palm is measured, how far to either side, and its least width. */
 const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
@@ -73,9 +75,13 @@ export const showsHand = (person: Framed, side: Side): boolean => handProbes(per
 export const isElbowBare = ({ pose: { elbow }, parts }: Framed, side: Side): boolean =>
   isInside(parts.arms)(elbow[side].x, elbow[side].y);
 
-export const hasBagUnderElbow = ({ pose: { elbow }, parts, unit }: Framed, side: Side): boolean =>
+export const hasBagUnderElbow = (
+  { pose: { elbow }, parts, unit }: Framed,
+  side: Side,
+  below = BAG_DROP.short,
+): boolean =>
   evenly(9, (t) => elbow[side].x + (t - 0.5) * 0.5 * unit).some((x) =>
-    isInside(parts.bag)(x, elbow[side].y + 0.35 * unit),
+    isInside(parts.bag)(x, elbow[side].y + below * unit),
   );
 
 const gapBetweenHands = ({ pose, unit }: Framed): number => Math.min(widthOf(pose.knuckle), widthOf(pose.wrist)) / unit;
@@ -99,7 +105,9 @@ const holdsPhone = (person: Framed, side: Side): boolean => {
     (probe) => distance(probe, elbow) > distance(pose.wrist[side], elbow),
   );
   const isBesideArm = knuckle.y > shoulder.y && outward(side) * (knuckle.x - shoulder.x) > 0.05 * unit;
-  return !hasBagUnderElbow(person, side) && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
+  const isOnChest = knuckle.y > shoulder.y + 0.1 * unit;
+  const hasBag = hasBagUnderElbow(person, side) || (isOnChest && hasBagUnderElbow(person, side, BAG_DROP.long));
+  return !hasBag && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
 /** Nothing could be put in place of a hand or a phone that covers part of the face. */

@@ -48,12 +48,14 @@ export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
     const joint = pose.shoulder[side];
     const padded = unit * Math.max(inScarf, sampleMask(parts.outer, joint.x, joint.y));
     const isClothed = !isInside(parts.skin)(joint.x, joint.y);
-    const isHitched = isClothed && outward(side) * tilt < 0;
     const padding = padded * (PADDING + clamp(0.25 * broad, -PADDING, 0.03));
     return {
       ...joint,
       x: joint.x + outward(side) * ((isClothed ? squaring : 0) - padding),
-      y: joint.y + padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)) + (isHitched ? 0.7 * hitch : 0),
+      y:
+        joint.y +
+        padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)) +
+        (isClothed ? (outward(side) * tilt < 0 ? 0.55 : -0.3) * hitch : 0),
     };
   });
   return { ...pose, shoulder };

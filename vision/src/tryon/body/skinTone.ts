@@ -50,8 +50,8 @@ export const bodyTone = (seen: Rgb): Rgb => {
   // Less light on the same skin is warmer.
   chroma.warmth += Math.log(luminance(...seen) / light || 1);
   // Only pale skin can be nearly grey without looking ashen.
-  const coolest = lerp(...LIMB.warmth, 0.6 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen)));
-  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, coolest, LIMB.warmth[1]), 0.6);
+  const depth = 0.15 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen));
+  const warmth = lerp(chroma.warmth, clamp(chroma.warmth, LIMB.warmth[0] + depth, LIMB.warmth[1] + 1.5 * depth), 0.6);
   const sallowness = lerp(chroma.sallowness, clamp(chroma.sallowness, ...LIMB.sallowness), 0.55);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);
@@ -64,8 +64,9 @@ export const bodyTone = (seen: Rgb): Rgb => {
  */
 const WITNESSES = {
   face: { ranks: [0.55, 0.97], area: 0.004, say: 1 },
+  jaw: { ranks: [0.55, 0.95], area: 0.004, say: 0 },
   chest: { ranks: [0.25, 0.75], area: 0.04, say: 0.6 },
-  arms: { ranks: [0.35, 0.88], area: 0.08, say: 1.6 },
+  arms: { ranks: [0.35, 0.88], area: 0.14, say: 1.7 },
   legs: { ranks: [0.55, 0.95], area: 0.25, say: 1.2 },
 } as const;
 type Witness = keyof typeof WITNESSES;
@@ -86,32 +87,39 @@ export const tonesOf = (
   const belowJaw = belowJawOf(figure);
   const bare: Record<Witness, Area> = {
     face: where(skin.rest, (_x, y) => Number(y < middleOf(pose.mouth).y)),
+    jaw: where(skin.rest, (x, y) =>
+      Number(y > middleOf(pose.mouth).y && y < levels.shoulder && belowJaw({ x, y }) < 0),
+    ),
     chest: where(skin.rest, (_x, y) => Number(y > levels.shoulder - 0.06 * unit && y < levels.waist)),
     // A bystander's arm can be read as theirs.
     arms: where(skin.arms, (x, y) => Number(SIDES.some((side) => gapToPose({ x, y }, side, pose) < 0.15 * unit))),
     legs: where(skin.rest, (_x, y) => Number(y > levels.crotch)),
   };
-  // The lightest of dark skin is its gleam, and would make the body paler than it is.
+  // The lightest of a dark face is its gleam, and would make the body paler than it is.
   const gleam = 0.17 * smoothStep(1.25 * DARK, 0.8 * DARK, luminance(...seen));
-  const read = (name: Witness): { colour: Rgb; say: number } => {
+  const read = (name: Witness, lower = 0): { colour: Rgb; say: number } => {
     const [{ ranks, area, say }, indices] = [WITNESSES[name], indicesIn(bare[name])];
     const colour = indices.length
-      ? colourBetween(view, withoutGlare(view, indices), ranks[0] - gleam, ranks[1] - gleam)
+      ? colourBetween(view, withoutGlare(view, indices), ranks[0] - lower, ranks[1] - lower)
       : seen;
     const isSkin = passesFor(seen)(colour) || name === "face" || indices.length > SURELY_SKIN * unit ** 2;
     return { colour, say: isSkin ? say * clamp(indices.length / unit ** 2 / area, 0.01) : 0 };
   };
   const underBrim = BRIM.loss * smoothStep(...BRIM.area, areaOf(skin.hat) / unit ** 2);
-  const face = read("face");
+  const face = read("face", gleam);
   const faceTone = face.colour.map((level) => level / (1 - underBrim)) as Rgb;
   let [tone, heard] = [faceTone, face.say];
-  for (const { colour, say } of (["chest", "arms", "legs"] as const).map(read)) {
+  for (const { colour, say } of (["chest", "arms", "legs"] as const).map((name) => read(name))) {
     // Skin that is much darker than the face lay in the shade of the old clothes.
     const weight = say * smoothStep(0.7, 1.05, luminance(...colour) / luminance(...faceTone));
     heard += weight;
     tone = blendColours(tone, colour, weight / heard);
   }
-  const [throat, body] = [blendColours(faceTone, bodyTone(faceTone), 0.5), bodyTone(tone)];
+  // Cheeks are redder than a jaw, whose hue the neck has to meet.
+  const jaw = read("jaw").colour;
+  const jawLight = luminance(...jaw) / luminance(...faceTone) || 1;
+  const likeJaw = jaw.map((level) => level / jawLight) as Rgb;
+  const [throat, body] = [blendColours(faceTone, likeJaw, 0.7 * smoothStep(0.6, 0.85, jawLight)), bodyTone(tone)];
   const showsBareArm = SIDES.some((side) => arms[side].realUntil > 0 && !wasSleeved(arms[side]));
   return {
     trunk: (at) => blendColours(throat, body, smoothStep(-0.08, 0.2, belowJaw(at))),

@@ -19,9 +19,9 @@ const [BELOW_BAND, UNEVEN] = [0.2, 0.03];
 /** How far below the hem of a top the middle of a trouser pocket's mouth is. */
 const BELOW_HEM = 0.08;
 /** How far the wrist lies inside the edge of the cloth. */
-const INSET = { trousers: 0.045, coat: 0.07 };
+const INSET = { trousers: 0.065, coat: 0.07 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
-const [SHOWN, DEPTH] = [{ least: 0.06, most: 0.135 }, 0.24];
+const [SHOWN, DEPTH] = [{ least: 0.09, most: 0.135 }, 0.24];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
 const MOUTH = { half: 0.085, slant: 0.75 };
 
@@ -35,7 +35,7 @@ const reachFor = ({ levels, unit }: Figure, worn: PutOn[], outfit: GarmentFacts[
   const band = (worn.find(({ category }) => category === "bottom")?.outline[0].left.y ?? levels.waist) - levels.hip;
   if (outfit.some(({ kind }) => WITH_POCKETS.includes(kind)) && mouth < WRIST.lowest + SHOWN.most) {
     const height = clamp(Math.max(mouth - SHOWN.most, band / unit + BELOW_BAND), WRIST.highest, WRIST.lowest);
-    return { height, inset: INSET.trousers, shown: Math.max(mouth - height, 1.5 * SHOWN.least) };
+    return { height, inset: INSET.trousers, shown: Math.max(mouth - height, SHOWN.least) };
   }
   const height = Math.min(WRIST.inCoat, outer - DEPTH);
   return height > WRIST.highest ? { height, inset: INSET.coat, shown: SHOWN.least } : null;
@@ -61,7 +61,7 @@ export const withHandsInPockets = (figure: Figure, worn: PutOn[], outfit: Garmen
   const bulk = worn.map(({ outline }) => outline).reduce(addBulk, (y: number) => outlineAt(figure, y));
   const y = levels.hip + reach.height * unit;
   const edges = bulk(y + reach.shown * unit);
-  const deeper = { left: 0, right: reach.shown > 2 * SHOWN.least ? UNEVEN : 0 };
+  const deeper = { left: 0, right: reach.shown > SHOWN.least + UNEVEN ? UNEVEN : 0 };
   const wrists = bothSides((side) => ({
     x: edges[side].x - outward(side) * reach.inset * unit,
     y: y + deeper[side] * unit + (edges[side].y - edges[otherSide(side)].y) / 2,
