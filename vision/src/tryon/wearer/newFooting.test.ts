@@ -33,14 +33,14 @@ const stageWith = (realFrom, apart = -4) => {
 test("painted legs are uncrossed for new shoes, and come down from their heels", () => {
   const { legs, levels } = inNewShoes(stageWith(0.9)).figure;
   expect(legs.right.axis.at(-1).x - legs.left.axis.at(-1).x).toBeGreaterThan(20);
-  expect(levels.ankle).toBeCloseTo(282);
+  expect(levels.ankle).toBeCloseTo(281);
 });
 
 test("bare legs stand as they were photographed, and only their ankles are painted anew", () => {
   const stage = stageWith(0.4, 9);
   const { figure, parts } = inNewShoes(stage);
   expect(figure).toMatchObject(stage.figure);
-  expect(figure.legs.left.lowestHem).toBeCloseTo(279);
+  expect(figure.legs.left.lowestHem).toBeCloseTo(281);
   expect([230, 260].map((y) => isInside(parts.skin)(100, y))).toEqual([true, false]);
 });
 

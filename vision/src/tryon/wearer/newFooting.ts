@@ -5,7 +5,7 @@ import { where } from "../../image/area";
 import { blendColours, toneOf } from "../../image/colour";
 import { colourAt, copyRaster, type Raster } from "../../image/raster";
 import { standAtEase } from "../body/ankles";
-import { type Leg, outlineAt } from "../body/figure";
+import { type Leg, outlineAt, showsOnlyAnkle } from "../body/figure";
 import { boneLine } from "../body/limb";
 import { onLegs } from "../body/measureFigure";
 import { THIGH_SHARE } from "../body/measureLeg";
@@ -15,13 +15,13 @@ import type { Stage } from "../scene";
 /** A shin that the old clothes hid down to this share of the leg is painted, and so can be moved. */
 const PAINTED = 0.72;
 /** In units: the most that a leg is drawn longer to reach the floor from a high heel. */
-const MOST_LOWERED = 0.16;
+const MOST_LOWERED = 0.11;
 /** In units: shoes touch on feet that are nearer than the first, and hide each other at the second. */
 const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 /** As a share of the shin: any lower, its skin may have the shade or the colour of the old shoes and socks. */
 const REAL_SHIN = 0.72;
 /** In units below the ankle: trousers stop here, so that more of a new shoe shows than its toe. */
-const LOWEST_HEM = 0.09;
+const LOWEST_HEM = 0.11;
 /** Shares of the way down a leg. */
 const CALF = [0.62, 0.83];
 
@@ -87,7 +87,7 @@ export const inNewShoes = (stage: Stage): Stage => {
     parts: { ...parts, skin: where(parts.skin, (_x, y, at) => Number(y < realUntil || parts.arms.data[at] > 0.1)) },
     skin: {
       ...skin,
-      legs: bothSides((side) => (figure.legs[side].realFrom < 1 ? inOneTone(skin.legs[side]) : skin.legs[side])),
+      legs: bothSides((side) => (showsOnlyAnkle(figure.legs[side]) ? skin.legs[side] : inOneTone(skin.legs[side]))),
     },
   };
 };
