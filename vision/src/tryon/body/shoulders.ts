@@ -48,14 +48,16 @@ export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
     const joint = pose.shoulder[side];
     const padded = unit * Math.max(inScarf, sampleMask(parts.outer, joint.x, joint.y));
     const isClothed = !isInside(parts.skin)(joint.x, joint.y);
-    const padding = padded * (PADDING + clamp(0.25 * broad, -PADDING, 0.03));
+    const isHigher = outward(side) * tilt < 0;
+    const padding = {
+      x: PADDING + clamp(0.25 * broad, -PADDING, 0.03),
+      y: PADDING + clamp(0.6 * hunched, -PADDING, 0.03),
+    };
+    const eased = isClothed ? { x: squaring, y: (isHigher ? 0.55 : -0.3) * hitch } : { x: 0, y: 0 };
     return {
       ...joint,
-      x: joint.x + outward(side) * ((isClothed ? squaring : 0) - padding),
-      y:
-        joint.y +
-        padded * (PADDING + clamp(0.6 * hunched, -PADDING, 0.03)) +
-        (isClothed ? (outward(side) * tilt < 0 ? 0.55 : -0.3) * hitch : 0),
+      x: joint.x + outward(side) * (eased.x - padded * padding.x),
+      y: joint.y + eased.y + padded * padding.y,
     };
   });
   return { ...pose, shoulder };

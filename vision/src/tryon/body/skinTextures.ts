@@ -28,9 +28,10 @@ import type { BodyParts } from "./frame";
 import { belowJawOf } from "./jaw";
 import { legFlesh } from "./legFlesh";
 import type { Lighting } from "./lighting";
+import { paintedTones } from "./paintedTones";
 import { skinColour } from "./skinColour";
 import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
-import { passesFor, tonesOf } from "./skinTone";
+import { passesFor } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
@@ -117,7 +118,7 @@ export const paintSkin = (
   const nearHead = blur(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const tones = tonesOf(
+  const tones = paintedTones(
     view,
     figure,
     { arms: { ...parts.arms, ...shrink(parts.arms, 2) }, rest: otherSkin, hat: parts.head },
