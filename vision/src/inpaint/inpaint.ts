@@ -15,7 +15,7 @@ const HALO = 1;
 const EFFORT = [
   { spacing: 6, rounds: 0, farthest: 0 },
   { spacing: 4, rounds: 2, farthest: 8 },
-  { spacing: 3, rounds: 4, farthest: 32 },
+  { spacing: 3, rounds: 3, farthest: 32 },
   { spacing: 2, rounds: 3, farthest: 64 },
 ];
 
@@ -41,8 +41,7 @@ const synthesise = (level: Level, depth: number, random: () => number, method: M
   if (depth === 0) return field;
 
   const keepLines = method.isTrusted ? keeperOfLines(level) : null;
-  // A trusted guess is as good as a round.
-  for (let round = Number(method.isTrusted && depth > 1); round < rounds; round++) {
+  for (let round = 0; round < rounds; round++) {
     field.paint();
     keepLines?.();
     field.search(round % 2 ? 1 : -1, farthest);

@@ -11,7 +11,7 @@ const TOGETHER = 5;
 /** In levels: how unlike a pixel counts that is not known, and a surface that is still the same one. */
 const [UNSEEN, SAME_SURFACE] = [50, 24];
 /** In levels: bolder detail is a kerb or a railing, and no texture. */
-const BOLDEST = 14;
+const BOLDEST = 18;
 /** In levels for each pixel of a shift. */
 const DRIFT_COST = 0.04;
 

@@ -47,12 +47,10 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     grow(clothes, TOUCHING),
   );
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
-  // The shade inside a collar passes for a tuft of hair.
+  // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
   const strayLocks = piecesOf(
     grow(unionOf(parts.hair, parts.head), RIM),
-    ({ box, area }, onPerson) =>
-      box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2 && onPerson > 0.95 * area),
-    parts.whole,
+    ({ box, area }) => box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2),
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
   // Legs would end in a hem's trim, or both in the one toe that peeps from under it.

@@ -1,9 +1,10 @@
 import { scaleSize } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import { type Area, nearnessTo, unionOf, where } from "../../image/area";
-import { distanceOutside } from "../../image/distance";
+import { distanceOutside, grow } from "../../image/distance";
 import { resizeMask, sampleMask } from "../../image/mask";
 import { resizeRaster } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
 import { FRINGE } from "../body/emptyView";
 import type { Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
@@ -11,15 +12,20 @@ import type { Scene } from "../scene";
 
 /** Distances are compared in cells of this many pixels, and count as equal within this many cells. */
 const [CELL, TIE] = [4, 4];
+/** A leftover goes whole if this share of it is no nearer to anything that stays. So a kept bag keeps its strap. */
+const CLINGING = 0.25;
 
-/** A kept bag keeps its strap, and a bare leg its shadow. */
 const leftoversOf = (gone: Area, { leftovers, parts }: Scene): Area => {
-  const [toGone, toPerson] = [gone, parts.whole].map((area) =>
-    distanceOutside(resizeMask(area, scaleSize(area, 1 / CELL))),
+  const [coarse, ...sources] = [leftovers, gone, parts.whole].map((area) =>
+    resizeMask(area, scaleSize(area, 1 / CELL)),
   );
-  return where(leftovers, (x, y) =>
-    Number(sampleMask(toGone, x / CELL, y / CELL) < sampleMask(toPerson, x / CELL, y / CELL) + TIE),
+  const [toGone, toPerson] = sources.map((source) => distanceOutside(source).data);
+  const clinging = where(coarse, (_x, _y, index) => Number(toGone[index] < toPerson[index] + TIE));
+  const staying = grow(
+    keepRegions(coarse, ({ area }, clung) => clung < CLINGING * area),
+    1,
   );
+  return where(leftovers, (x, y) => 1 - sampleMask(staying, x / CELL, y / CELL));
 };
 
 /** What is behind the parts of the person that are `gone`, and their leftovers. The rest is left alone. */

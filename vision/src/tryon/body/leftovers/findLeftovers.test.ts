@@ -38,6 +38,11 @@ test("findLeftovers takes the broad end of a ribbon on an even wall", async () =
   expect((await leftoversOn((x, y) => (within(150, 160, 175, 190)(x, y) ? 250 : WALL)))(162, 182)).toBe(true);
 });
 
+test("findLeftovers takes all of a passer-by's leg that shows between the legs", async () => {
+  const leg = (x, y) => (within(300, 290, 335, 315)(x, y) ? 40 : within(305, 240, 325, 290)(x, y) ? 190 : WALL);
+  expect((await leftoversOn(leg, within(360, 120, 400, 480)))(315, 250)).toBe(true);
+});
+
 test("findLeftovers takes a tassel that the reading barely suspected", async () => {
   const tassel = within(148, 160, 156, 184);
   expect((await leftoversOn(dark(tassel), (x, y) => 0.03 * tassel(x, y)))(152, 178)).toBe(true);

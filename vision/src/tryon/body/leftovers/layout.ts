@@ -1,6 +1,6 @@
 import { scaleSize } from "../../../geometry/box";
 import { clamp } from "../../../geometry/scalar";
-import { type Area, unionOf, within } from "../../../image/area";
+import { type Area, unionOf, within, without } from "../../../image/area";
 import { distanceOutside } from "../../../image/distance";
 import { createMask, type Mask, maskFrom, resizeMask, rowOf } from "../../../image/mask";
 import { type Raster, resizeRaster } from "../../../image/raster";
@@ -14,6 +14,8 @@ const RIM = 1.5;
 export const TOUCHING = 3.5;
 /** In units above the ankles: a lower shadow lies on the floor, where the feet need it. */
 export const FLOOR = 0.35;
+/** In the same units: the gap between the legs starts this high. */
+const LEGS = 1.2;
 /** How likely the reading finds it that a cell is the person. */
 const LIKELY = { hardly: 0.008, possibly: 0.17 };
 
@@ -30,9 +32,17 @@ export type Layout = {
   lower: Mask;
   /** The hair above the nose. */
   crown: Mask;
-  /** Whatever has the figure to both its sides. */
-  flanked: Mask;
+  /** Also between a leg and a bag. */
+  betweenLegs: Mask;
 } & Record<"toFigure" | "toKept" | "toHand", Float32Array>;
+
+/** What has the figure to both its sides, between two heights. */
+const gapsIn = (figure: Mask, top: number, bottom: number): Mask => {
+  const spans = createMask(figure);
+  for (let y = Math.max(0, Math.ceil(top)); y < bottom; y++)
+    rowOf(spans, y).fill(1, rowOf(figure, y).indexOf(1), rowOf(figure, y).lastIndexOf(1));
+  return without(spans, figure);
+};
 
 export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Figure): Promise<Layout> => {
   const cells = await resizeRaster(view, scaleSize(view, 1 / CELL));
@@ -41,21 +51,19 @@ export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Fig
   const figure = maskFrom(cells, (index) => Number(whole[index] > LIKELY.possibly));
   const overhead = maskFrom(cells, (_index, _x, y) => Number(y * CELL < pose.nose.y));
   const toFigure = distanceOutside(figure).data;
-  const flanked = createMask(cells);
-  for (let y = 0; y < cells.height; y++)
-    rowOf(flanked, y).fill(1, rowOf(figure, y).indexOf(1), rowOf(figure, y).lastIndexOf(1));
+  const ankles = Math.max(pose.ankle.left.y, pose.ankle.right.y) / CELL;
   const knuckles = createMask(cells);
   for (const { x, y } of Object.values(pose.knuckle))
     knuckles.data[Math.floor(y / CELL) * cells.width + clamp(Math.floor(x / CELL), 0, cells.width - 1)] = 1;
   return {
     cells,
     unit: unit / CELL,
-    ankles: Math.max(pose.ankle.left.y, pose.ankle.right.y) / CELL,
+    ankles,
     figure,
     suspected: maskFrom(cells, (index) => Number(whole[index] > LIKELY.hardly && toFigure[index] > RIM)),
     lower: coarse(parts.bottom, parts.dress),
     crown: within(coarse(parts.hair), overhead),
-    flanked,
+    betweenLegs: gapsIn(figure, ankles - (LEGS * unit) / CELL, ankles - (FLOOR * unit) / CELL),
     toFigure,
     toKept: distanceOutside(unionOf(coarse(parts.hair, parts.head, parts.shoes), overhead)).data,
     toHand: distanceOutside(knuckles).data,

@@ -65,7 +65,7 @@ export const wallShadow = (layout: Layout): Mask => {
   const wall = maskFrom(cells, (index) => Number(!thrown.data[index] && toFigure[index] > TOUCHING));
   const wallLight = meanAround(wall, (index) => light.data[index], THROW.aside * unit);
   return where(thrown, (_x, y, index) =>
-    Number(y < ankles - FLOOR * unit && !figure.data[index] && light.data[index] < SHADE * wallLight[index]),
+    Number(y < ankles && !figure.data[index] && light.data[index] < SHADE * wallLight[index]),
   );
 };
 
