@@ -2,7 +2,7 @@ import type { GarmentFacts } from "@penderie/core";
 import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import { march } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { dropSpikes, fitReadings, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import type { Raster } from "../../image/raster";
@@ -107,6 +107,7 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }:
       [torso.raster.width + 1, torso.raster.width + 1],
     ];
   });
-  if (isFastened) shadeJoin(slid.raster, anatomy, meeting);
+  // A short gap was a slit or a misread print.
+  if (isFastened && median(widths) > NARROWEST_GAP * chest) shadeJoin(slid.raster, anatomy, meeting);
   return isFastened && slid.throat.y > meeting ? { ...slid, throat: { x: middleOf(armpit).x, y: meeting } } : slid;
 };

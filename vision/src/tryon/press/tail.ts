@@ -10,7 +10,7 @@ import { coloursOf, usualColour } from "./palette";
 /** In grey levels: how far a lining's colour is from the cloth's. */
 const LEAST_CONTRAST = 65;
 /** As shares of the chest's width: the soft edge of the lining, and the most of it that shows. */
-const [EDGE, TALLEST] = [0.012, 0.16];
+const [EDGE, TALLEST] = [0.012, 0.22];
 /** As shares of the hem: each corner, which a trim would reach, and the least that a lining takes. */
 const [CORNER, NARROWEST] = [0.1, 0.3];
 
