@@ -1,10 +1,10 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, otherSide, type Point, type Side } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf, type Span } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
-import { sampleMask } from "../../image/mask";
+import { isInside, sampleMask } from "../../image/mask";
 import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt, realLegShare } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
@@ -87,7 +87,8 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
     return leg.instep ? clamp(outside + leeway) : 0;
   });
   if (!instep) return painted;
-  if (leg.realFrom === 1) shadeAtShoe(painted, leg, scene);
+  const intoShoe = evenly(30, (t) => pathAt(leg.axis, lerp(leg.shodFrom - 0.05, LEG_REACH, t)));
+  if (!intoShoe.some(({ x, y }) => isInside(parts.skin)(x, y))) shadeAtShoe(painted, leg, scene);
   if (bootTop(figure) === 1) return painted;
   const middles = leg.axis.map(({ x, y }) => [y, x] as const);
   const inBoot = pathAt(leg.axis, bootTop(figure) + 0.02).y * zoom;

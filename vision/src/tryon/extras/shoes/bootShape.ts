@@ -45,4 +45,6 @@ export const overWelt = (_x: number, y: number, z: number): number => y - weltAt
 
 /** Leather creases over the ankle and the ball of the foot. */
 export const toCreasedBoot = (x: number, y: number, z: number): number =>
-  toBoot(x, y, z) + (0.05 + 0.24 * bell(y, 9.5, 2.6) + 0.1 * bell(z, 10, 2)) * noise(0.2 * x + 3.4, 0.5 * y - 0.32 * z);
+  toBoot(x, y, z) +
+  (0.05 + 0.24 * bell(y, 9.5, 2.6) + 0.1 * bell(z, 10, 2)) *
+    (noise(0.2 * x + 3.4, 0.5 * y - 0.32 * z) + 0.4 * noise(0.45 * x + 0.3 * y, 1.1 * y - 0.8 * z));

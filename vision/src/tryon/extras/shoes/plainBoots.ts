@@ -4,7 +4,7 @@ import { bell, clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { pixelCentre } from "../../../image/mask";
-import type { Rgb } from "../../../image/raster";
+import { colourAt, type Rgb } from "../../../image/raster";
 import { furtherLegFirst } from "../../body/figure";
 import type { Lighting } from "../../body/lighting";
 import { develop } from "../../draw/develop";
@@ -19,8 +19,9 @@ import { findStance, type Stance } from "./stance";
 import { oldFeet } from "./wearShoes";
 
 const COLOURS = { leather: [19, 18, 20], sole: [32, 28, 26] } satisfies Record<string, Rgb>;
-/** In grey levels: what leather mirrors of the sky, and of the main light when that is soft and when it is hard. */
-const GLOSS = { sky: 30, light: [80, 130] } as const;
+/** In grey levels: what leather mirrors of the sky, and of the main light when that is soft and when it is hard; and its share of the floor. */
+const GLOSS = { sky: 30, light: [80, 130], floor: 0.13 } as const;
+const DAYLIGHT: Rgb = [0.93, 1, 1.12];
 /** The share of that light by how far the leather faces up. */
 // prettier-ignore
 const GLINT: Profile = [[-0.25, 0], [0.05, 0.4], [0.3, 0.5], [0.55, 1], [0.85, 0]];
@@ -70,18 +71,23 @@ const facingAt = (toShape: Distances, [x, y, z]: Vector, reach: number): Vector 
   return rises.map((rise) => rise / length) as Vector;
 };
 
-const colourOf = ([x, y, z]: Vector, aboveSole: number, { side, hardness }: Lighting): number[] => {
-  const ofSky = smoothStep(-0.15, 0.7, y) * lerp(0.35, 1, (1 - Math.abs(z)) ** 2) + 0.4 * bell(Math.abs(x), 0.85, 0.14);
+const colourOf = ([x, y, z]: Vector, aboveSole: number, floor: Rgb, { side, hardness }: Lighting): number[] => {
+  const ofSky = smoothStep(-0.15, 0.7, y) * lerp(0.45, 1, (1 - Math.abs(z)) ** 2);
+  const ofFloor = GLOSS.floor * smoothStep(0.35, -0.1, y) * lerp(0.25, 1, x ** 4);
   const ofLight = bell(x, 0.45 * side, 0.22) * profileAt(GLINT, y);
   const gloss = GLOSS.sky * ofSky + lerp(...GLOSS.light, hardness) * ofLight;
   const [colour, polish] = aboveSole < 0.1 ? [COLOURS.sole, 0.4] : [COLOURS.leather, smoothStep(0.1, 1, aboveSole)];
-  return colour.map((level) => level * (0.75 + 0.45 * y + 0.25 * x * side) + polish * gloss);
+  return colour.map(
+    (level, channel) =>
+      level * (0.75 + 0.45 * y + 0.25 * x * side) + polish * gloss * DAYLIGHT[channel] + ofFloor * floor[channel],
+  );
 };
 
 const paintBoot = (stance: Stance, scene: Scene): Layer => {
   const { ankle, ground, cm, turn, slope } = stance;
   const [toSmooth, toCreased, toWelt] = [toBoot, toCreasedBoot, overWelt].map((shape) => placed(shape, stance, scene));
-  const [toe, edge] = [Math.sin(turn) * BOOT.toe, (0.5 * scene.softness) / cm];
+  const [toe, edge] = [Math.sin(turn) * BOOT.toe, (0.6 * scene.softness) / cm];
+  const floor = colourAt(scene.emptyView, { x: ankle.x, y: ground });
   const box = {
     left: ankle.x + Math.min(0, toe) * cm,
     top: ground - BOOT.height * cm,
@@ -95,7 +101,7 @@ const paintBoot = (stance: Stance, scene: Scene): Layer => {
     const { place, miss } = sight(toSmooth, right / cm, height / cm, slope);
     const cover = clamp(1 - miss / (2 * edge)) * clamp((BOOT.height - MOUTH - place[1]) / (2 * edge));
     if (!cover) continue;
-    const colour = colourOf(facingAt(toCreased, place, edge), toWelt(...place), scene.lighting);
+    const colour = colourOf(facingAt(toCreased, place, edge), toWelt(...place), floor, scene.lighting);
     layer.data.set([...colour, 255 * cover], 4 * index);
   }
   return develop(layer, scene);
@@ -113,7 +119,7 @@ export const wearPlainBoots = (scene: Scene): Outcome => ({
   placed: furtherLegFirst(scene.figure).flatMap((side): Outcome["placed"] => {
     const stance = standInBoot(side, scene);
     const boot = paintBoot(stance, scene);
-    const shade = shadeAnkle(side, stance.ground - (BOOT.height - 2) * stance.cm, scene);
+    const shade = shadeAnkle(side, stance.ground - (BOOT.height - 3.2) * stance.cm, scene);
     return [
       { depth: "behind", layer: floorShadow(boot, stance, scene) },
       ...[shade, boot].map((layer) => ({ depth: "feet" as const, layer: behindNearerLeg(layer, side, scene) })),
