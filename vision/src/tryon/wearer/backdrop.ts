@@ -22,7 +22,7 @@ const leftoversOf = (gone: Area, { leftovers, parts }: Scene): Area => {
   const [toGone, toPerson] = sources.map((source) => distanceOutside(source).data);
   const clinging = where(coarse, (_x, _y, index) => Number(toGone[index] < toPerson[index] + TIE));
   const staying = grow(
-    keepRegions(coarse, ({ area }, clung) => clung < CLINGING * area),
+    keepRegions(coarse, ({ area }, clung) => clung < CLINGING * area, clinging),
     1,
   );
   return where(leftovers, (x, y) => 1 - sampleMask(staying, x / CELL, y / CELL));

@@ -1,7 +1,6 @@
 import { unionOf, within } from "../../../image/area";
-import { boxBlur } from "../../../image/blur";
 import { grow } from "../../../image/distance";
-import { createMask, luminanceOf, type Mask, maskFrom } from "../../../image/mask";
+import { luminanceOf, type Mask, maskFrom } from "../../../image/mask";
 import { keepRegions } from "../../../image/regions";
 import { FLOOR, type Layout } from "./layout";
 import { blockAt, SURROUNDINGS, survey } from "./survey";
