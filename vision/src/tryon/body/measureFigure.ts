@@ -17,7 +17,8 @@ const WIDTHS = { waist: 0.54, hip: 0.67 };
 /** The girth of arms for that of the trunk. A trunk that is only a little full is more often a loose top. */
 const GIRTH: Profile = [
   [0.9, 0.94],
-  [1.15, 1.06],
+  [1.13, 1.06],
+  [1.3, 1.26],
   [1.6, 1.45],
 ];
 const MUSCLE = 0.16;

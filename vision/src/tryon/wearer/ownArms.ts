@@ -7,6 +7,7 @@ import {
   distance,
   dot,
   otherSide,
+  outward,
   type Point,
   scale,
   type Side,
@@ -15,10 +16,11 @@ import {
 } from "../../geometry/point";
 import { evenly, offCentre, quantile, smoothStep } from "../../geometry/scalar";
 import { type Area, firm, unionOf, where } from "../../image/area";
+import { grow } from "../../image/distance";
 import { isInside } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import { gapToPose } from "../body/armPose";
-import { limbSpanAt } from "../body/figure";
+import { limbSpanAt, outlineAt } from "../body/figure";
 import { boneLine } from "../body/limb";
 import { type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
@@ -30,8 +32,8 @@ import { paintHand } from "./swatch";
 export type OwnArm = { area: Area; draw: (cloth: Layer[]) => Layer };
 
 // In units.
-/** How far an old sleeve may reach from the bone, and how far a slanted cuff goes on past the first skin. */
-const SLEEVE = { radius: 0.12, cuff: 0.03 };
+/** How far an old sleeve may reach from the bone, before the body and beside it, and how far a cuff slants. */
+const SLEEVE = { radius: 0.12, billow: 0.24, cuff: 0.03 };
 /** A hand whose skin ends nearer to the wrist than `whole` is hidden. Its `tip` is the last of that skin. */
 const HAND = { whole: 0.24, tip: 0.04 };
 const [HALF_POCKET, BARE_RADIUS] = [0.075, 0.07];
@@ -96,10 +98,15 @@ export const keepOwnArm = (side: Side, clothes: Area, waistband: number, scene: 
     isInside(scene.parts.arms),
   );
   const shortSleeveEnd = pose.elbow[side].y - bareAbove + SLEEVE.radius * unit;
-  const sleeve = where(clothes, (x, y) => {
-    if (isBare && y > waistband) return 0;
-    // Deep shade on a bare arm is read as cloth.
-    const radius = isBare && y > shortSleeveEnd ? BARE_RADIUS : SLEEVE.radius;
+  // An arm that the pose cannot see is beside the hip or behind it, never before it.
+  const isUnseen = Math.max(pose.elbow[side].visibility, pose.wrist[side].visibility) < 0.4;
+  // Deep shade on a bare arm can be read as anything.
+  const near = isBare ? unionOf(clothes, grow(scene.parts.arms, BARE_RADIUS * unit)) : clothes;
+  const sleeve = where(near, (x, y) => {
+    const isBeside = outward(side) * (x - outlineAt(scene.figure, y)[side].x) > SLEEVE.cuff * unit;
+    if (y > waistband && (isBare || (isUnseen && !isBeside))) return 0;
+    const sleeved = isBeside && isInside(scene.parts.top)(x, y) ? SLEEVE.billow : SLEEVE.radius;
+    const radius = isBare && y > shortSleeveEnd ? BARE_RADIUS : sleeved;
     const [upper, lower] = [pose.shoulder, pose.knuckle].map((joint) =>
       smoothStep(1, -1, nearestOnSegment({ x, y }, pose.elbow[side], joint[side]).gap - radius * unit),
     );

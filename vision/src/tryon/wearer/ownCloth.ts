@@ -21,6 +21,8 @@ const ENOUGH_SEEN = 0.04;
 const TINTED_EDGE = 0.02;
 /** A spot is odd when it differs by this many levels, and this many times as much as most of the cloth does. */
 const ODD = { levels: 32, times: 2.4 };
+/** No skin has this share more red than blue, so spots that have are a print. */
+const VIVID = 0.55;
 const SAMPLES = 2000;
 /** The share of its length past which the last of several shapes melts into the others. */
 const MELTS_FROM = 0.75;
@@ -44,12 +46,15 @@ const mirrorUpward = (level: Level): void => {
 /** Skin in a rip, or a misread bit of something else, is far warmer than the cloth and must not be repeated. */
 const withoutOddSpots = (cloth: Mask, { data }: Raster): Mask => {
   const warmthAt = (index: number): number => data[4 * index] - data[4 * index + 2];
-  const warmths = evenly(SAMPLES, (t) => Math.floor(t * (cloth.data.length - 1)))
-    .filter((index) => cloth.data[index] > 0.5)
-    .map(warmthAt);
+  const samples = evenly(SAMPLES, (t) => Math.floor(t * (cloth.data.length - 1))).filter(
+    (index) => cloth.data[index] > 0.5,
+  );
+  const warmths = samples.map(warmthAt);
   const usual = median(warmths);
   const limit = Math.max(ODD.levels, ODD.times * median(warmths.map((warmth) => Math.abs(warmth - usual))));
-  return where(cloth, (_x, _y, index) => (warmthAt(index) - usual > limit ? 0 : 1));
+  const isOdd = (index: number): boolean => warmthAt(index) - usual > limit;
+  const isPrint = median(samples.filter(isOdd).map((index) => warmthAt(index) / data[4 * index])) > VIVID;
+  return isPrint ? cloth : where(cloth, (_x, _y, index) => Number(!isOdd(index)));
 };
 
 /** An opaque picture of the cloth that is `seen`, repeated in patches all over a box. */

@@ -68,6 +68,12 @@ describe("the person's own trousers", () => {
     expect(Math.max(...acrossHips(keepOwnLower({ ...scene, photo })).map(([, green]) => green))).toBeLessThan(30);
   });
 
+  it("keep the warm colours of a bold print", () => {
+    const photo = copyRaster(scene.photo);
+    scene.parts.bottom.data.forEach((isOn, at) => isOn && at % 20 < 6 && photo.data.set([240, 110, 20], 4 * at));
+    expect(Math.max(...acrossHips(keepOwnLower({ ...scene, photo })).map(([, green]) => green))).toBeGreaterThan(70);
+  });
+
   it("narrow toward the waist without a ledge", () => {
     expect([235, 180].map((y) => opacityAt(own.layer, { x: 136, y }))).toEqual([1, 0]);
   });
