@@ -85,7 +85,7 @@ const findLostLeg = ({ parts }: Framed, legs: Sides<Limb>): Sides<Limb> => {
 const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   const [kneesApart, anklesApart] = [0.5, 1].map((t) => apartAt(legs, t));
   const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
-  const freedom = bothSides((side) => smoothStep(0.52, 0.75, legs[side].realFrom));
+  const freedom = bothSides((side) => smoothStep(0.55, 0.9, legs[side].realFrom));
   const bows = bothSides((side) => bowOf(legs[side], side) / unit);
   // Two knees that both bow out are bandy rather than bent.
   const bandiness = Math.max(0, Math.min(bows.left, bows.right));

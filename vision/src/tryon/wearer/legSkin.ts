@@ -45,13 +45,14 @@ const shadeUnder = (hem: number, layer: Layer, { figure, zoom, lighting }: Scene
 };
 
 /** A shoe keeps the floor's light off the skin just above it, whatever the shape of its rim. */
-const shadeAtShoe = (layer: Layer, leg: Leg, { figure, parts, zoom }: Scene): void => {
+const shadeAtShoe = (layer: Layer, leg: Leg, hems: OldHems, { figure, parts, zoom }: Scene): void => {
   const { data, width, height, left, top } = layer;
   const reach = AT_SHOE.reach * figure.unit;
   const first = Math.max(0, Math.floor((pathAt(leg.axis, leg.shodFrom).y - 2 * reach) * zoom) - top);
   for (let x = 0; x < width; x++) {
     for (let y = height - 1, toShoe = Infinity; y >= first; y--, toShoe += 1 / zoom) {
-      if (sampleMask(parts.shoes, (left + x) / zoom, (top + y) / zoom) > 0.5) toShoe = 0;
+      const at = { x: (left + x) / zoom, y: (top + y) / zoom };
+      if (sampleMask(parts.shoes, at.x, at.y) > 0.5 && !hems.isTakenOff(at)) toShoe = 0;
       const depth = clamp(1 - toShoe / reach) ** 2;
       for (let channel = 0; channel < 3; channel++)
         data[4 * (y * width + x) + channel] *= 1 - depth * AT_SHOE.loss[channel];
@@ -88,7 +89,7 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
   });
   if (!instep) return painted;
   const intoShoe = evenly(30, (t) => pathAt(leg.axis, lerp(leg.shodFrom - 0.05, LEG_REACH, t)));
-  if (!intoShoe.some(({ x, y }) => isInside(parts.skin)(x, y))) shadeAtShoe(painted, leg, scene);
+  if (!intoShoe.some(({ x, y }) => isInside(parts.skin)(x, y))) shadeAtShoe(painted, leg, hems, scene);
   if (bootTop(figure) === 1) return painted;
   const middles = leg.axis.map(({ x, y }) => [y, x] as const);
   const inBoot = pathAt(leg.axis, bootTop(figure) + 0.02).y * zoom;

@@ -58,11 +58,14 @@ const pressedIn = ({ x, y }: Point, side: Side, { legs, pose, levels, unit }: Fi
   );
 };
 
-/** The shafts of boots end under the hem, which rises with a lifted foot. Those that went under old clothes are cut level. */
+/**
+ * The shafts of boots end under the new hem, which rises with a lifted foot. Those that went under old clothes are cut
+ * level. With a `hem` of 0, those clothes stay on.
+ */
 export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
   const cut = bootTop(figure);
-  const isCut = cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
+  const isCut = hem > 0 && cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
   const top = Math.min(hem, levels.ankle + 0.05 * unit) - UNDERLAP * unit;
   const liftedSkin = where({ ...parts.skin, box: parts.shoes.box }, (x, y) =>
     Number(y < top && isOnFoot({ x, y }, figure)),
