@@ -27,19 +27,19 @@ import { limbTurn } from "./wrap";
 /** The edges of the roll that a hood makes round the neck, from behind the jaw to the throat: in units from the neck's side. */
 // prettier-ignore
 const ROLL: Record<"outer" | "inner", Place[]> = {
-  outer: [[-0.01, -0.095], [0.075, -0.085], [0.15, -0.015], [0.185, 0.07], [0.06, 0.15]],
-  inner: [[-0.018, -0.085], [-0.016, -0.055], [-0.012, -0.02], [-0.015, 0.02], [-0.05, 0.065]],
+  outer: [[-0.01, -0.095], [0.075, -0.085], [0.15, -0.015], [0.185, 0.06], [0.05, 0.125]],
+  inner: [[-0.018, -0.085], [-0.016, -0.055], [-0.012, -0.02], [-0.015, 0.02], [-0.06, 0.07]],
 };
 /** In units below the base of the neck: where the two sides meet. */
-const CROSSING = { outer: 0.175, inner: 0.115 };
+const CROSSING = { outer: 0.205, inner: 0.14 };
 /** The same for where they run into the fronts of an open coat. */
 const RUNS_OUT = { outer: 0.27, inner: 0.22 };
 /** In units: how far one side laps over the other there. */
 const LAP = 0.025;
 /** How many times that width it spreads. */
-const BREADTH = { open: 1.12, closed: 0.82 };
+const BREADTH = { open: 1.12, closed: 0.92 };
 /** It creases as the crook of a sleeve does, and this share as deep. */
-const FOLDS = 0.6;
+const FOLDS = 0.4;
 /** In units: how far its folds dent its outline. */
 const CRUMPLES = 0.017;
 const INSIDE_LIGHT = 0.5;

@@ -58,7 +58,7 @@ const LOWEST_NECKLINE = 0.05;
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
 /** In units below the base of the neck: the highest that each neckline closes, and the lowest that a shirt and a hood do. */
-const THROAT = { crew: 0.065, vee: 0.14, shirt: 0.075, openShirt: 0.1, rollNeck: -0.04, hood: 0.07, openHood: 0.17 };
+const THROAT = { crew: 0.065, vee: 0.14, shirt: 0.075, openShirt: 0.1, rollNeck: -0.04, hood: 0.12, openHood: 0.17 };
 /** In units: the least that an edge sags between its ends. */
 const SAG = { band: 0.05, bodice: 0.015 };
 

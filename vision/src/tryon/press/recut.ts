@@ -27,8 +27,8 @@ const MARK_MARGIN = 0.02;
 const MOST_SHADED = 0.2;
 /** As a share of a sleeve's width: what is finer than this is the knit or the quilting, and shades it as much again. */
 const GRAIN = 0.025;
-/** The largest factor by which the light on a sleeve is taken to differ from that on the body. */
-const MOST_RETONED = 1.18;
+/** In logarithms: a sleeve that differs more from the body is of another colour, not in another light. */
+const MOST_RETONED = 0.22;
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
@@ -49,7 +49,8 @@ const usualLevels = (cloth: Raster): number[] =>
 /** Gives a sleeve the usual colour of the same cloth on the body, and brings broad shadows and glare within its range, in place. */
 export const matchTone = (sleeve: Raster, spare: Raster): void => {
   const [own, wanted] = [sleeve, spare].map(usualLevels);
-  const gains = own.map((level, channel) => clamp(wanted[channel] / level, 1 / MOST_RETONED, MOST_RETONED));
+  const needed = own.map((level, channel) => wanted[channel] / level);
+  const gains = needed.every((gain) => Math.abs(Math.log(gain)) < MOST_RETONED) ? needed : [];
   sleeve.data.set(sleeve.data.map((level, at) => (level + FLARE) * (gains[at % 4] ?? 1) - FLARE));
   const [levels, usual] = [sleeve, spare].map((raster) => blur(brightnessOf(raster), BLOTCH * raster.width).data);
   const [darkest, lightest] = usualRange(usual);
