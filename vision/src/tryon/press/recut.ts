@@ -2,6 +2,7 @@ import { type Size, wholeOf } from "../../geometry/box";
 import { clamp, evenly, lerp, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
 import { boxPatch, type Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
+import { colourGap } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import { copyRaster, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
@@ -29,6 +30,8 @@ const MOST_SHADED = 0.2;
 const GRAIN = 0.025;
 /** In logarithms: a sleeve that differs more from the body is of another colour, not in another light. */
 const MOST_RETONED = 0.22;
+/** In grey levels from its usual colour: from a shade of the cloth to a trim, which keeps its own. */
+const TRIM_GAP = [50, 110] as const;
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
@@ -46,12 +49,21 @@ const levelsOf = (cloth: Raster, channel: number): Float32Array =>
 const usualLevels = (cloth: Raster): number[] =>
   usualColour(coloursOf(cloth, boxPatch(wholeOf(cloth)))).map((level) => level + FLARE);
 
-/** Gives a sleeve the usual colour of the same cloth on the body, and brings broad shadows and glare within its range, in place. */
-export const matchTone = (sleeve: Raster, spare: Raster): void => {
+const retone = (sleeve: Raster, spare: Raster): void => {
   const [own, wanted] = [sleeve, spare].map(usualLevels);
   const needed = own.map((level, channel) => wanted[channel] / level);
-  const gains = needed.every((gain) => Math.abs(Math.log(gain)) < MOST_RETONED) ? needed : [];
-  sleeve.data.set(sleeve.data.map((level, at) => (level + FLARE) * (gains[at % 4] ?? 1) - FLARE));
+  const isSameCloth = needed.every((gain) => Math.abs(Math.log(gain)) < MOST_RETONED);
+  const usual = own.map((level) => level - FLARE);
+  for (let at = 0; isSameCloth && at < sleeve.data.length; at += 4) {
+    const pixel = sleeve.data.subarray(at, at + 3);
+    const share = smoothStep(...TRIM_GAP, colourGap(pixel, usual));
+    needed.forEach((gain, channel) => (pixel[channel] = (pixel[channel] + FLARE) * lerp(gain, 1, share) - FLARE));
+  }
+};
+
+/** Gives a sleeve the usual colour of the same cloth on the body, and brings broad shadows and glare within its range, in place. */
+export const matchTone = (sleeve: Raster, spare: Raster): void => {
+  retone(sleeve, spare);
   const [levels, usual] = [sleeve, spare].map((raster) => blur(brightnessOf(raster), BLOTCH * raster.width).data);
   const [darkest, lightest] = usualRange(usual);
   levels.forEach((level, index) => {
