@@ -54,6 +54,17 @@ def recolour(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
     return Image.fromarray(pixels)
 
 
+def reprint(sticker: Image.Image, fabric: Image.Image) -> Image.Image:
+    """A plain piece in a patterned fabric, with its own folds and seams."""
+    pixels = np.array(trim(sticker))
+    light = pixels[..., :3].mean(2) + 10
+    shading = light / np.median(light[pixels[..., 3] > 127])
+    height, width = light.shape
+    tiled = np.pad(np.array(fabric), ((0, height), (0, width), (0, 0)), "symmetric")[:height, :width]
+    pixels[..., :3] = (tiled * shading[..., None]).clip(0, 255)
+    return Image.fromarray(pixels)
+
+
 def roughly_in_place(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
     """Mirrored, framed and lit otherwise, and with an outline as unsure as the person head's can be."""
     pixels = np.array(ImageOps.mirror(in_place(sticker, random.uniform(0.4, 1.6, 4) * SURROUNDINGS)))

@@ -19,11 +19,11 @@ _IS_MULTICOLOUR = torch.tensor([name == "multicolour" for name in NAMES])
 SURFACE: Blocks = {SUMMARY: (3,), MEAN: (3,), SPREAD: (3,)}
 MATERIAL: Blocks = {MEAN: (6, 9, 12)}
 # Kept this faint beside the palette, the hints are enough to know denim and too weak to learn rooms by heart.
-HINTS, HINT_STRENGTH, NOISE = 56, 0.05, 0.025
+HINTS, HINT_STRENGTH, NOISE = 56, 0.08, 0.025
 VOTERS, HIDDEN, PIXEL_HIDDEN = 8, 64, 32
 # With more steps, the names get worse on unseen photos.
 STEPS, BATCH, PIXEL_BATCH = 700, 160, 512
-# Light can hide a colour, so none counts as less than this share of a piece. No pixel is multicolour: its share is fixed.
+# Light can hide a colour, so each has at least this share of a piece. No pixel is multicolour: its share is fixed.
 LEAST_SHARE, MULTICOLOUR_SHARE = 0.005, 0.22
 
 

@@ -1,22 +1,22 @@
 """Step 2: runs the backbone on every example: stickers, altered copies, worn pieces, renderings and drawings."""
 
 from collections import Counter
-from collections.abc import Callable, Iterator
+from collections.abc import Iterator
 from functools import cache, partial
 
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import Image
 
 from common.splits import garment_photos, street_photos
-from facts.alter import alter, recolour
+from facts.alter import alter
 from facts.cobbler import remake, remakes_of
+from facts.copies import home_copies, recoloured, upright
 from facts.drawn import DRAWINGS, draw_accessory
 from facts.example import Example, Random
 from facts.labels import NOT_WEARABLE, Labels, best, category_of, read_labels
 from facts.scans import render, surface_of
-from facts.sleeves import LENGTHS, fold_sleeves, has_free_sleeves, shorten_sleeves
+from facts.squares import ROOM, in_place
 from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, street_sticker
-from facts.tailor import close_legs, cut_into_skirt, other_hems, rehem, swing_peak
 from facts.worn import worn_examples
 
 # A kind with fewer photos than this in one sleeve length gets mirrored, recoloured copies to make up the number.
@@ -25,7 +25,6 @@ ENOUGH_OF_A_CUT = 80
 MOST_COPIES = 3
 DRAWINGS_OF_A_KIND = 28
 TAKES_OF_A_REMAKE = 10
-TAKES_ASKEW = 2
 BLANKS = 30
 # The share of each source's stickers that also appear altered, on their side, and as the whole photo.
 SHARES = {"home": (0.33, 1, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
@@ -56,74 +55,18 @@ def _has_a_way_up(labels: Labels) -> bool:
     return category != "accessory" and (category != "shoes" or "above" not in labels.get("view", []))
 
 
-def _upright(name: str, picture: Image.Image | None = None) -> Image.Image:
-    turns = int(best(read_labels()[name], "turns") or 0)
-    return (picture or sticker_named(name)).rotate(-90 * turns, expand=True)
-
-
 def _uncut(name: str, _: Random) -> Image.Image:
-    return _upright(name, Image.open(photo_path(name)).convert("RGBA"))
+    return upright(name, Image.open(photo_path(name)).convert("RGBA"))
 
 
 def _turned(name: str, turns: int, random: Random) -> Image.Image:
-    return alter(_upright(name), random).rotate(90 * turns, expand=True)
-
-
-def _recoloured(name: str, random: Random) -> Image.Image:
-    return recolour(_mirrored(name, random), random)
-
-
-def _rehemmed(name: str, hem: str, random: Random) -> Image.Image:
-    return recolour(rehem(ImageOps.mirror(_upright(name)), read_labels()[name], hem), random)
-
-
-def _mirrored(name: str, random: Random) -> Image.Image:
-    return alter(ImageOps.mirror(_upright(name)), random)
-
-
-def _tailored(name: str, change: Callable[[Image.Image], Image.Image], random: Random) -> Image.Image:
-    changed = alter(change(_upright(name)), random)
-    return ImageOps.mirror(changed) if random.random() < 0.5 else changed
-
-
-def _resleeved(name: str, change: Callable[[Image.Image, Random], Image.Image], random: Random) -> Image.Image:
-    return _tailored(name, lambda sticker: change(sticker, random), random)
-
-
-def _sleeve_copies(name: str, labels: Labels) -> Iterator[Example]:
-    yield Example(name, "folded", labels, partial(_resleeved, name, fold_sleeves))
-    for length in LENGTHS:
-        kinds = ["tShirt" if (kind, length) == ("longSleeveTop", "short") else kind for kind in labels["kind"]]
-        shorter = labels | {"kind": kinds, "sleeve": [length], "warmth": []}
-        yield Example(name, length, shorter, partial(_resleeved, name, partial(shorten_sleeves, length)))
-
-
-def _askew(name: str, random: Random) -> Image.Image:
-    return _recoloured(name, random).rotate(random.uniform(-35, 35), Image.Resampling.BICUBIC, expand=True)
-
-
-def _home_copies(name: str, labels: Labels) -> Iterator[Example]:
-    yield Example(name, "mirrored", labels, partial(_mirrored, name))
-    if labels.get("sleeve") == ["long"] and has_free_sleeves(_upright(name)):
-        yield from _sleeve_copies(name, labels)
-    if category_of(labels) in ("head", "shoes"):
-        for take in range(TAKES_ASKEW):
-            yield Example(name, f"askew{take}", labels | {"view": [], "turns": []}, partial(_askew, name))
-    for hem in other_hems(labels):
-        yield Example(name, hem, labels | {"hem": [hem]}, partial(_rehemmed, name, hem))
-    if best(labels, "kind") == "jeans":
-        skirt = labels | {"kind": ["skirt"], "hem": ["thigh"], "warmth": ["2"]}
-        yield Example(name, "skirt", skirt, partial(_tailored, name, cut_into_skirt))
-    if best(labels, "kind") in ("shorts", "trousers"):
-        yield Example(name, "closed", labels, partial(_tailored, name, close_legs))
-    if (best(labels, "kind"), best(labels, "view")) == ("cap", "above"):
-        yield Example(name, "side", labels | {"view": ["side"]}, partial(_tailored, name, swing_peak))
+    return alter(upright(name), random).rotate(90 * turns, expand=True)
 
 
 def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
     labels = labels | {"turns": ["0"]}
     in_any_colour: Labels = labels | {"colour": []}
-    plain = Example(name, "plain", labels, lambda _: _upright(name))
+    plain = Example(name, "plain", labels, lambda _: upright(name))
     yield plain
     chance = plain.random()
     is_altered, is_turned, is_uncut = chance.random(3) < SHARES.get(plain.source, SHOP_SHARES)
@@ -139,9 +82,11 @@ def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
         yield Example(name, "turned", turned, partial(_turned, name, turns))
     shortage = ENOUGH_OF_A_CUT / _cut_counts(plain.source == "home")[_cut_of(labels)]
     for copy in range(min(MOST_COPIES, int(shortage - chance.random()))):
-        yield Example(name, f"copy{copy}", in_any_colour, partial(_recoloured, name))
+        yield Example(name, f"copy{copy}", in_any_colour, partial(recoloured, name))
     if plain.source == "home":
-        yield from _home_copies(name, in_any_colour)
+        colour = {"colour": labels["colour"]}
+        yield Example(name, "room", colour, lambda _: in_place(upright(name), ROOM), is_in_place=True)
+        yield from home_copies(name, in_any_colour)
 
 
 def _scanned(name: str, view: str, as_pair: bool, random: Random) -> Image.Image:

@@ -33,5 +33,5 @@ def any_right_loss(logits: Tensor, marks: Tensor) -> Tensor:
 
 def all_right_loss(logits: Tensor, marks: Tensor) -> Tensor:
     """Every right value gets its share, so the likeliest is the one that is least often wrong."""
-    shares = torch.tensor([0, 0.7, 1])[marks]
+    shares = torch.tensor([0, 0.4, 1])[marks]
     return nn.functional.cross_entropy(logits, shares / shares.sum(1, keepdim=True))

@@ -17,7 +17,7 @@ HIDDEN, SHAPE_HIDDEN, DIRECTION_HIDDEN = 320, 128, 48
 # In deviations of a feature, either way. With less, the head leans on details of its few thousand photos.
 NOISE = 3.0
 
-EPOCHS, BATCH = 15, 128
+EPOCHS, BATCH = 16, 128
 LOSS_WEIGHTS = {"kind": 2.0, "sleeve": 1.5, "warmth": 0.4, "pattern": 0.5, "view": 0.5}
 # A rare value counts more, by this power of its rarity.
 BALANCE = 0.2
@@ -69,14 +69,14 @@ class Attributes(nn.Module):
         return dict(zip(self.sizes, logits, strict=True)) | {"turns": self.turns(sight.pooled)}
 
     def learn(self, sight: Sight, marks: dict[str, Tensor], repeats: Tensor) -> None:
-        weights = {name: LOSS_WEIGHTS.get(name, 1) * _rarity(marks[name]) for name in marks}
+        weights = {name: LOSS_WEIGHTS.get(name, 1) * _rarity(marks[name]) for name in marks if name != "colour"}
 
         def loss_of(rows: Tensor) -> Tensor:
             answers = self(sight.take(rows)).items()
             losses = [weights[name][rows] * any_right_loss(logits, marks[name][rows]) for name, logits in answers]
             return torch.stack(losses).mean(1).sum()
 
-        epoch = torch.repeat_interleave(repeats)
+        epoch = torch.repeat_interleave(repeats * torch.stack(list(weights.values())).any(0))
         batches = [batch for _ in range(EPOCHS) for batch in epoch[torch.randperm(len(epoch))].split(BATCH)]
         descend(self, loss_of, batches, rate=1.2e-3, decay=1)
 
@@ -84,14 +84,13 @@ class Attributes(nn.Module):
 class FactsHead(nn.Module):
     def __init__(self, sample: Sight) -> None:
         super().__init__()
-        self.attributes, self.second_opinion, self.colour = Attributes(sample), SecondOpinion(sample), ColourHead(sample)
+        self.attributes, self.second_opinion, self.colour = (
+            Attributes(sample),
+            SecondOpinion(sample),
+            ColourHead(sample),
+        )
 
     def forward(self, sight: Sight) -> dict[str, Tensor]:
         """The logits of each attribute in VALUES."""
         logits = self.attributes(sight)
         return {**logits, "kind": self.second_opinion(sight, logits["kind"]), "colour": self.colour(sight)}
-
-    def learn(self, sight: Sight, marks: dict[str, Tensor], repeats: Tensor) -> None:
-        """`repeats` says how many times each example counts."""
-        for part in (self.attributes, self.second_opinion, self.colour):
-            part.learn(sight, marks, repeats)

@@ -16,12 +16,12 @@ LANDMARKS = 400
 RIDGE = 5.0
 # The logits that the regression gives a category of which it is sure, and how much the network's own count.
 SAY, NETWORK_SAY = 6.0, 0.5
-# Half of all pieces are tops, so the regression calls whatever it doubts a top unless this is taken off.
-TOP_HANDICAP = 0.08
+# The regression gives whatever it doubts to these large categories, unless this is taken off.
+HANDICAPS = {"top": 0.08, "outer": 0.08}
 
 # For each kind a row, with a 1 under its category.
 _MEMBERS = torch.tensor([[own == each for each in CATEGORIES] for own in CATEGORY_OF_KIND.values()]).float()
-_IS_TOP = torch.tensor([each == "top" for each in CATEGORIES]).float()
+_HANDICAPS = torch.tensor([HANDICAPS.get(each, 0) for each in CATEGORIES])
 
 
 class SecondOpinion(nn.Module):
@@ -45,7 +45,7 @@ class SecondOpinion(nn.Module):
 
     def forward(self, sight: Sight, kinds: Tensor) -> Tensor:
         """Shifts the logits of the kinds, all of a category alike."""
-        own = self._features(sight) @ self.weights - TOP_HANDICAP * _IS_TOP
+        own = self._features(sight) @ self.weights - _HANDICAPS
         networks = (kinds.softmax(1) @ _MEMBERS + 1e-9).log()
         return kinds + (SAY * own + (NETWORK_SAY - 1) * networks) @ _MEMBERS.T
 

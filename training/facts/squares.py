@@ -11,8 +11,8 @@ from facts.pooling import SIDE
 
 # In pixels.
 MARGIN = 7
-# Room around a worn piece, as a share of its length.
-SURROUNDINGS = 0.2
+# As shares of a piece's length: what is shown around it to tell what it is, and to tell the light that it lies in.
+SURROUNDINGS, ROOM = 0.2, 1.0
 
 
 def trim(sticker: Image.Image) -> Image.Image:
@@ -28,7 +28,7 @@ def on_white(sticker: Image.Image) -> Image.Image:
 
 
 def in_place(sticker: Image.Image, margins: np.ndarray | float = SURROUNDINGS) -> Image.Image:
-    """The piece where it is worn. The sticker must still hold its photo under the clear pixels."""
+    """The piece in its photo. The sticker must still hold its photo under the clear pixels."""
     left, top, width, height = cv2.boundingRect(np.array(sticker.getchannel("A")) // 128)
     frame = np.array([left, top, left + width, top + height]) + np.array([-1, -1, 1, 1]) * margins * max(width, height)
     crop = sticker.crop(tuple(frame.clip(0, sticker.size * 2)))

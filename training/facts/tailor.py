@@ -23,6 +23,11 @@ def other_hems(labels: Labels) -> list[str]:
     return [hem for hem in hems if hem not in labels["hem"]] if best(labels, "hem") in hems else []
 
 
+def _let_down(pixels: np.ndarray, kept: int, height: int) -> Image.Image:
+    """Stretches all but the first `kept` rows."""
+    return Image.fromarray(np.concatenate([pixels[:kept], cv2.resize(pixels[kept:], (pixels.shape[1], height - kept))]))
+
+
 def rehem(sticker: Image.Image, labels: Labels, hem: str) -> Image.Image:
     kind = best(labels, "kind")
     start = WAIST if kind == "skirt" else 0
@@ -31,8 +36,13 @@ def rehem(sticker: Image.Image, labels: Labels, hem: str) -> Image.Image:
     height = round(len(pixels) * (DROP[hem] - start) / (drop - start))
     if height <= len(pixels):
         return Image.fromarray(pixels[:height])
-    kept = round(CUTS[kind][1] * len(pixels))
-    return Image.fromarray(np.concatenate([pixels[:kept], cv2.resize(pixels[kept:], (pixels.shape[1], height - kept))]))
+    return _let_down(pixels, round(CUTS[kind][1] * len(pixels)), height)
+
+
+def cut_off_bodice(sticker: Image.Image) -> Image.Image:
+    """A dress's prints and flounces on a skirt."""
+    pixels = np.array(trim(sticker))
+    return Image.fromarray(pixels[len(pixels) * WAIST // DROP["knee"] :])
 
 
 def cut_into_skirt(sticker: Image.Image) -> Image.Image:
@@ -41,7 +51,7 @@ def cut_into_skirt(sticker: Image.Image) -> Image.Image:
     waist = np.count_nonzero(pixels[len(pixels) // 10, :, 3])
     rise = round(min(RISE * waist, len(pixels) / 4))
     kept = rise * 2 // 3
-    return Image.fromarray(np.concatenate([pixels[:kept], cv2.resize(pixels[kept:rise], (pixels.shape[1], rise))]))
+    return _let_down(pixels[:rise], kept, kept + rise)
 
 
 def close_legs(sticker: Image.Image) -> Image.Image:

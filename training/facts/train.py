@@ -1,5 +1,6 @@
 """Step 3: trains the head, reports how it does on the tuning photos and writes vision/models/facts.onnx."""
 
+from collections import Counter
 from collections.abc import Callable
 from dataclasses import dataclass
 
@@ -7,6 +8,7 @@ import numpy as np
 import torch
 from torch import Tensor
 
+from common.splits import garment_photos
 from facts.example import Example
 from facts.examples import all_examples, is_for_tuning
 from facts.export import export
@@ -18,7 +20,12 @@ from facts.vocabulary import VALUES
 # Means, deviations and principal components are measured on this many examples.
 SAMPLE = 5000
 # These sources and versions are far commoner in use than among the examples, so they count several times.
-REPEATS = {("home", "plain"): 3, ("street", "wornWithLegs"): 4, ("street", "roughWithLegs"): 4}
+REPEATS = {("home", "plain"): 3, ("home", "room"): 3, ("street", "wornWithLegs"): 4, ("street", "roughWithLegs"): 4}
+# The second opinion does best on photos as they were taken, so their changed copies count little for it.
+OPINION_REPEATS = {"home": {"plain": 6.0, "mirrored": 2.0}, "street": {"plain": 1.0, "worn": 1.0}}
+OPINION_OF_COPIES = 0.15
+# A contributor's photos share one light, so past a few each counts less for colour, by this power of their number.
+FEW_PHOTOS, CROWDING = 30, 0.4
 
 
 @dataclass
@@ -45,13 +52,28 @@ def load(examples: list[Example]) -> Examples:
     return Examples(examples, Sight(*map(torch.cat, zip(*sights, strict=True))), marks)
 
 
+def _room_weights(examples: list[Example]) -> Tensor:
+    photos = garment_photos("train") + garment_photos("tune")
+    counts = Counter(photo.contributor for photo in photos)
+    weights = np.array([max(counts[photo.contributor], FEW_PHOTOS) ** -CROWDING for photo in photos])
+    by_name = dict(zip((f"home/{photo.path.stem}" for photo in photos), weights / weights.mean(), strict=True))
+    return Tensor([by_name.get(each.photo, 1) for each in examples])
+
+
+def _opinion_repeats(example: Example) -> float:
+    versions = OPINION_REPEATS.get(example.source)
+    return versions.get(example.version, OPINION_OF_COPIES) if versions else 1
+
+
 def fit(examples: Examples, rows: Tensor) -> FactsHead:
-    repeats = torch.tensor([REPEATS.get((each.source, each.version), 1) for each in examples.each])
-    repeats *= rows.bincount(minlength=len(repeats))
+    is_taken = rows.bincount(minlength=len(examples.each))
+    repeats = is_taken * torch.tensor([REPEATS.get((each.source, each.version), 1) for each in examples.each])
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
     head = FactsHead(examples.sight.take(torch.multinomial(repeats.float(), SAMPLE)))
-    head.learn(examples.sight, examples.marks, repeats)
+    head.attributes.learn(examples.sight, examples.marks, repeats)
+    head.second_opinion.learn(examples.sight, examples.marks, is_taken * Tensor([*map(_opinion_repeats, examples.each)]))
+    head.colour.learn(examples.sight, examples.marks, repeats * _room_weights(examples.each))
     return head.eval()
 
 
@@ -64,6 +86,7 @@ def fit_identity(examples: Examples) -> Identity:
     ]
     altered = {each.sticker for each in unworn if each.version == "altered"}
     garments = pooled("plain", {each.sticker for each in unworn})
+    torch.manual_seed(0)
     return Identity(garments, pooled("plain", altered), pooled("altered", altered))
 
 

@@ -10,6 +10,7 @@ import type { Cutout, CutoutRequest } from "../types";
 import { findChoices } from "./choices";
 import { liftOut } from "./edge";
 import { hiddenCloth } from "./hanger";
+import { nameInRoom } from "./nameInRoom";
 import { paintOver } from "./paintOver";
 import { openPhoto, viewOf } from "./photo";
 import { type Scrutiny, USUAL_SCRUTINY } from "./segment";
@@ -59,5 +60,6 @@ export const cutOut = async (models: Models, request: CutoutRequest): Promise<Cu
     category: category && index !== pieceIndex ? category : sticker.facts.category,
     box: boxInMask(box, { width: 1, height: 1 }, wholeOf(photo)),
   }));
-  return { ...sticker, pieces, pieceIndex };
+  const named = await nameInRoom(models, sticker, { photo, lifted, box: cut.box, mask: cut.garment });
+  return { ...named, pieces, pieceIndex };
 };

@@ -11,6 +11,7 @@ import type { Sticker, TouchUpRequest } from "../types";
 import { applyStroke } from "./brush";
 import { liftOut } from "./edge";
 import { liningAmong } from "./lining";
+import { nameInRoom } from "./nameInRoom";
 import { paintOver } from "./paintOver";
 import { fitWithin, openPhoto, viewOf } from "./photo";
 import { finishSticker, trim } from "./sticker";
@@ -31,7 +32,8 @@ export const touchUp = async (models: Models, request: TouchUpRequest): Promise<
 
   const photo = await openPhoto(request.photo);
   const kept = clipBox(padBox(bounds, MARGIN), levels);
-  const picture = await viewOf(photo, boxInPhoto(kept, levels, wholeOf(photo)), fitWithin(kept));
+  const box = boxInPhoto(kept, levels, wholeOf(photo));
+  const picture = await viewOf(photo, box, fitWithin(kept));
   const outline = resizeMask(opacity, fitWithin(kept, OUTLINE_LENGTH), kept);
   const painted = resizeMask(
     maskFrom(levels, (index) => Number(data[index] === PAINTED)),
@@ -40,8 +42,13 @@ export const touchUp = async (models: Models, request: TouchUpRequest): Promise<
   );
   const lining = liningAmong(painted, outline);
   paintOver(picture, outline, { hidden: grow(without(firm(painted), grow(lining, 1)), 1), lining });
-  const piece = trim(liftOut(picture, outline, resizeMask(opacity, picture, kept)));
+  const lifted = liftOut(picture, outline, resizeMask(opacity, picture, kept));
+  const piece = trim(lifted);
   if (!piece) throw new Refusal("emptyTouchUp");
   const { quarterTurns } = request;
-  return finishSticker(piece, levels, async (small) => ({ ...(await describeSticker(models, small)), quarterTurns }));
+  const sticker = await finishSticker(piece, levels, async (small) => ({
+    ...(await describeSticker(models, small)),
+    quarterTurns,
+  }));
+  return nameInRoom(models, sticker, { photo, lifted, box, mask: outline });
 };

@@ -14,6 +14,7 @@ import {
   STYLES,
 } from "@penderie/core";
 import { clamp } from "../geometry/scalar";
+import type { Traits } from "../similarity/likeness";
 import { oddsOf } from "../similarity/odds";
 import type { Reading } from "./readSquare";
 
@@ -91,12 +92,12 @@ export const oddsOfCategory = (category: Category, reading: Reading): number =>
   oddsOf({ kind: KINDS_BY_CATEGORY[category] }, reading);
 
 /** Kind and sleeves are chosen together, so that whichever is the surer settles the other. */
-const likeliestCut = (category: Category, reading: Reading): { kind: Kind; sleeve: SleeveLength } =>
+export const likeliestCut = (category: Category, traits: Traits): { kind: Kind; sleeve: SleeveLength } =>
   best(
     KINDS_BY_CATEGORY[category].flatMap((kind) =>
       SLEEVE_LENGTHS.flatMap((sleeve) => {
         const fit = (LIMITS_OF_KIND[kind].sleeves ?? ANY_SLEEVES)[sleeve];
-        return fit ? { kind, sleeve, odds: fit * oddsOf({ kind: [kind], sleeve: [sleeve] }, reading) } : [];
+        return fit ? { kind, sleeve, odds: fit * oddsOf({ kind: [kind], sleeve: [sleeve] }, traits) } : [];
       }),
     ),
     ({ odds }) => odds,

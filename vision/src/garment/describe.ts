@@ -1,14 +1,11 @@
 import type { Category, GarmentFacts } from "@penderie/core";
-import { firm, without } from "../image/area";
-import { resizeMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest, oddsOfCategory } from "./chooseFacts";
 import { readBothWays, type Reading, readSquare } from "./readSquare";
-import { readShoeMaps } from "./shoeMaps";
-import { inPlace, onWhite, type Outline, type Square } from "./squares";
+import { inPlace, onWhite, type Outline } from "./squares";
 
 export type Description = {
   facts: GarmentFacts;
@@ -21,8 +18,6 @@ export type Description = {
   /** The probability that the outline of a worn piece does not hold two. */
   isOnePiece: number;
 };
-
-type Turned = { square: Square; reading: Reading; quarterTurns: number };
 
 const VIEWS: View[] = ["front", "above", "side"];
 const QUARTER_TURNS = [1, 2, 3];
@@ -42,11 +37,11 @@ const looksUpright = (reading: Reading): boolean => {
   return hasAWayUp && reading.turns[0] > WORTH_TURNING.odds;
 };
 
-const readUpright = async (models: Models, sticker: Raster): Promise<Turned> => {
-  const readTurned = async (quarterTurns: number): Promise<Turned> => {
-    const square = await onWhite(sticker, quarterTurns);
-    return { square, reading: await readSquare(models, square), quarterTurns };
-  };
+const readUpright = async (models: Models, sticker: Raster): Promise<{ reading: Reading; quarterTurns: number }> => {
+  const readTurned = async (quarterTurns: number) => ({
+    reading: await readSquare(models, await onWhite(sticker, quarterTurns)),
+    quarterTurns,
+  });
   const asItLies = await readTurned(0);
   const odds = asItLies.reading.turns;
   const toBeat = WORTH_TURNING.gain * clarityOf(asItLies.reading);
@@ -69,24 +64,10 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
   isOnePiece: reading.pieces[0],
 });
 
-/** Shoes go by the colour that shows when they are worn, though from above most of a pump is its insole. */
-const readUppers = async (models: Models, { picture, piece }: Square): Promise<Reading> => {
-  const { lining } = await readShoeMaps(models, picture);
-  return readSquare(models, { picture, piece: without(piece, firm(resizeMask(lining, piece))) });
-};
-
-/** What a trimmed sticker is and from where it is seen, without the work of filing it. */
-export const glanceAt = async (models: Models, sticker: Raster): Promise<{ category: Category; view: View }> => {
-  const { reading, quarterTurns } = await readUpright(models, sticker);
-  const { facts, view } = describe(reading, quarterTurns);
-  return { category: facts.category, view };
-};
-
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
-  const { square, reading, quarterTurns } = await readUpright(models, sticker);
-  const { colour } = chooseFacts(reading).category === "shoes" ? await readUppers(models, square) : reading;
-  return describe({ ...reading, colour }, quarterTurns);
+  const { reading, quarterTurns } = await readUpright(models, sticker);
+  return describe(reading, quarterTurns);
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */

@@ -14,6 +14,8 @@ const MARGIN = 7;
 /** Room around a worn piece, as a share of its length. */
 const SURROUNDINGS = 0.2;
 
+export const SQUARE = { width: SIDE, height: SIDE };
+
 export const onWhite = async (sticker: Raster, quarterTurns = 0): Promise<Square> => {
   const picture = await toRaster(
     toSharp(sticker)
@@ -29,7 +31,7 @@ export const inPlace = (photo: Raster, { box, mask }: Outline): Square => {
   const frame = clipBox(padBox(box, SURROUNDINGS * lengthOf(box)), photo);
   return {
     picture: cropRaster(photo, frame),
-    piece: reframeMask(mask, box, frame, { width: SIDE, height: SIDE }),
+    piece: reframeMask(mask, box, frame, SQUARE),
   };
 };
 
