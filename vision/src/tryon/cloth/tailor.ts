@@ -164,10 +164,8 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
     case "hood":
       return clamp(pushed, base + THROAT.hood, flatDepth < flatHeight / 2 ? base + THROAT.openHood : lowest);
     case "collar": {
-      const highest = Math.max(
-        base + THROAT[neckStyle === "standing" ? "rollNeck" : "shirt"],
-        top + COLLAR.leastOpening,
-      );
+      const isFolded = neckStyle === "turnDown" || neckStyle === "lapels";
+      const highest = Math.max(base + THROAT[isFolded ? "shirt" : "rollNeck"], top + COLLAR.leastOpening);
       return clamp(pushed, highest, neckStyle === "turnDown" && piece.collar ? base + THROAT.openShirt : lowest);
     }
     default:
@@ -175,20 +173,11 @@ const throatDepth = ({ piece, neckline, figure, flatChest, chest, scale }: Fitti
   }
 };
 
-const wornRoundness = ({
-  piece: {
-    anatomy: { neckStyle },
-    facts,
-  },
-  neckline: { finish, rim, throat, roundness },
-}: Fitting): number => {
+const wornRoundness = ({ piece, neckline: { finish, rim, throat, roundness } }: Fitting): number => {
+  const { neckStyle } = piece.anatomy;
   if (neckStyle === "turnDown") return clamp(roundness, ...ROUNDNESS.shirt);
-  if (
-    (neckStyle === "vee" && finish === "band") ||
-    finish === "strapless" ||
-    (finish === "collar" && facts.category === "outer")
-  )
-    return ROUNDNESS.pointed;
+  const isVee = finish === "band" ? neckStyle === "vee" : finish === "collar" && piece.facts.category === "outer";
+  if (isVee || finish === "strapless") return ROUNDNESS.pointed;
   const scoop = finish === "band" ? clamp(roundness, ...ROUNDNESS.scoop) : ROUNDNESS.crew;
   const depth = distance(middleOf(rim), throat) / widthOf(rim);
   const asCut = roundness < ROUNDEST_V ? ROUNDNESS.pointed : scoop;

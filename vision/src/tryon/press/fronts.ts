@@ -15,6 +15,7 @@ const FARTHEST_GAP = 0.16;
 const NARROWEST_GAP = 0.025;
 /** As a share of the chest's width: closed fronts overlap by this, so that no thread of lining is left between them. */
 const OVERLAP = 0.012;
+/** Where they meet: the width of the line as such a share, and the share of the light that it loses. */
 const JOIN = { width: 0.007, shade: 0.5 };
 /**
  * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
