@@ -68,11 +68,12 @@ def _opinion_repeats(example: Example) -> float:
 def fit(examples: Examples, rows: Tensor) -> FactsHead:
     is_taken = rows.bincount(minlength=len(examples.each))
     repeats = is_taken * torch.tensor([REPEATS.get((each.source, each.version), 1) for each in examples.each])
+    opinion_repeats = is_taken * torch.tensor([_opinion_repeats(each) for each in examples.each])
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
     head = FactsHead(examples.sight.take(torch.multinomial(repeats.float(), SAMPLE)))
     head.attributes.learn(examples.sight, examples.marks, repeats)
-    head.second_opinion.learn(examples.sight, examples.marks, is_taken * Tensor([*map(_opinion_repeats, examples.each)]))
+    head.second_opinion.learn(examples.sight, examples.marks, opinion_repeats)
     head.colour.learn(examples.sight, examples.marks, repeats * _room_weights(examples.each))
     return head.eval()
 

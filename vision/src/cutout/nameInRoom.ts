@@ -4,8 +4,9 @@ import { readSquare } from "../garment/readSquare";
 import { readShoeMaps } from "../garment/shoeMaps";
 import { type Outline, SQUARE } from "../garment/squares";
 import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
+import { boxInMask } from "../geometry/frames";
 import { firm, without } from "../image/area";
-import { reframeMask, resizeMask } from "../image/mask";
+import { cropMask, placeMask, reframeMask, resizeMask } from "../image/mask";
 import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { packLikeness, unpackLikeness } from "../similarity/likeness";
@@ -39,7 +40,10 @@ export const nameInRoom = async (models: Models, sticker: Sticker, origin: Origi
     viewOf(origin.photo, frame, SQUARE),
     isShoes ? uppersOf(models, origin) : origin,
   ]);
-  const { colour } = await readSquare(models, { picture, piece: reframeMask(mask, box, frame, SQUARE) });
+  // Whatever touches the edge of a reframed mask runs on beyond it.
+  const place = clipBox(boxInMask(box, SQUARE, frame), SQUARE);
+  const piece = placeMask(cropMask(reframeMask(mask, box, frame, SQUARE), place), place, SQUARE);
+  const { colour } = await readSquare(models, { picture, piece });
   return {
     ...sticker,
     facts: { ...sticker.facts, colour: likeliest(COLOURS, colour) },
