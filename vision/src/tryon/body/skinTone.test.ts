@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { createMask, maskFrom } from "../../image/mask";
+import { maskFrom } from "../../image/mask";
 import { createRaster, luminance } from "../../image/raster";
 import { bodyTone, passesFor, seenTone } from "./skinTone";
 
