@@ -105,5 +105,6 @@ export const namePiece = (piece: SeenPiece): Required<PieceName> => {
 export const claimOfName = (piece: SeenPiece): Claim | null => {
   const { colour, pattern } = namePiece(piece);
   const [, claim] = kindWord(piece.facts.kind, traitsOf(piece));
-  return colour && { ...claim, colour: [piece.facts.colour], pattern: [pattern] };
+  if (colour) return { ...claim, colour: [piece.facts.colour], pattern: [pattern] };
+  return pattern === "stripes" || pattern === "check" ? { ...claim, pattern: [pattern] } : null;
 };

@@ -15,7 +15,7 @@ const { affinities, weights, costs, softening } = learned;
  * that goes by the piece's name needs less than one that would stand in under another. The grade cannot tell one
  * print from the next, so a print asks for most.
  */
-const LEAST_MATCH = { namesake: 0.34, print: 0.52, other: 0.46 };
+const LEAST_MATCH = { namesake: 0.3, print: 0.52, other: 0.46 };
 /** The very colour does not make up for a plainly different kind or pattern. */
 const LEAST_AGREEMENT: Partial<Record<Attribute, number>> = { kind: 0.2, pattern: 0.15 };
 
@@ -64,7 +64,7 @@ const graderFor = (category: Category, wanted: Traits): ((owned: Traits) => numb
   };
 };
 
-/** A garment's grade as a stand-in for the piece, or 0 if it is no match. */
+/** A garment's grade as a stand-in for the piece, less its risk of being across a divide, or 0 if it is no match. */
 const matcherFor = (piece: SeenPiece): ((owned: Traits) => number) => {
   const [{ category }, wanted, name] = [piece.facts, traitsOf(piece), claimOfName(piece)];
   const gradeOf = graderFor(category, wanted);
@@ -72,9 +72,11 @@ const matcherFor = (piece: SeenPiece): ((owned: Traits) => number) => {
   const divides = DIVIDES.filter((divide) => divide.category === category);
   return (owned) => {
     if (isClothing(category) && Math.abs(expectedHem(owned) - expectedHem(wanted)) > MOST_HEM_GAP) return 0;
-    if (divides.some(({ sides, odds }) => oddsOfOpposites(sides, wanted, owned) > odds)) return 0;
+    const risks = divides.map(({ sides }) => oddsOfOpposites(sides, wanted, owned));
+    if (risks.some((risk, place) => risk > divides[place].odds)) return 0;
     const grade = gradeOf(owned);
-    return grade >= (name && holdsOf(name, owned) ? LEAST_MATCH.namesake : leastForOthers) ? grade : 0;
+    if (grade < (name && holdsOf(name, owned) ? LEAST_MATCH.namesake : leastForOthers)) return 0;
+    return risks.reduce((left, risk) => left * (1 - risk), grade);
   };
 };
 
