@@ -3,7 +3,7 @@ import { likeliest } from "../garment/chooseFacts";
 import { readSquare } from "../garment/readSquare";
 import { readShoeMaps } from "../garment/shoeMaps";
 import { type Outline, SQUARE } from "../garment/squares";
-import { type Box, clipBox, lengthOf, padBox } from "../geometry/box";
+import { clipBox, lengthOf, padBox } from "../geometry/box";
 import { boxInMask } from "../geometry/frames";
 import { firm, without } from "../image/area";
 import { cropMask, placeMask, reframeMask, resizeMask } from "../image/mask";
