@@ -131,7 +131,7 @@ it("a backpack hangs behind one shoulder, shows past it, and has its strap in fr
   const { placed, grips } = await wear(extra("backpack", CAP));
   const [pack, strap] = placed.map(({ layer }) => layer);
   const { left, right } = scene.figure.shoulderTip;
-  expect([placed.map(({ depth }) => depth), grips]).toEqual([["behind", "arms"], []]);
+  expect([placed.map(({ depth }) => depth), grips]).toEqual([["behind", "outer", "arms"], []]);
   expect(inCentimetres(Math.max(left.x - pack.left, pack.left + pack.width - right.x))).toBeGreaterThan(12);
   expect(strap.left > left.x - strap.width && strap.left < right.x).toBe(true);
 });

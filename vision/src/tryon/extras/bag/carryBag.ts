@@ -1,8 +1,9 @@
 import { headingAt, pathAt } from "../../../geometry/path";
 import { between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../../geometry/point";
-import { clamp } from "../../../geometry/scalar";
+import { clamp, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, type Patch } from "../../../geometry/strip";
 import { outlineAt } from "../../body/figure";
+import { fadeLayer } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import { gripOf } from "../hands/closeHand";
 import { centimetreOf, type Outcome, type PutOn } from "../prop";
@@ -14,7 +15,7 @@ type Carry = (bag: Bag, side: Side, scene: Scene) => Outcome;
 /** In centimetres: the least drop of handles on a shoulder, and the widths of straps. */
 const [SHOULDER_DROP, STRAP, PADDED_STRAP] = [27, 1.8, 5];
 /** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
-const PAST_SHOULDER = 0.04;
+const PAST_SHOULDER = 0.02;
 
 const hangsFree = (side: Side, { figure: { arms, levels, unit } }: Scene): boolean => {
   const { axis, pocket } = arms[side];
@@ -71,17 +72,21 @@ const acrossBody: Carry = (bag, side, scene) => {
 /** From one shoulder only, so that it shows past the arm. */
 const onBack: Carry = (bag, side, scene) => {
   const [{ figure }, cm, out] = [scene, centimetreOf(scene), outward(side)];
-  const [shoulder, ribs] = [onShoulder(side, 0.6, scene), outlineAt(figure, figure.levels.armpit + 9 * cm)[side]];
+  const [shoulder, ribs] = [onShoulder(side, 0.6, scene), outlineAt(figure, figure.levels.armpit + 11 * cm)[side]];
   const left = figure.shoulderTip[side].x + (out * PAST_SHOULDER - 0.5) * bag.width;
-  const strap = [
+  const path = [
     shoulder,
-    { x: shoulder.x - out * 2.5 * cm, y: figure.levels.armpit - 3 * cm },
-    { x: ribs.x + out * 1.5 * cm, y: ribs.y },
+    { x: shoulder.x - out * 1.5 * cm, y: figure.levels.armpit - 2 * cm },
+    { x: ribs.x + out * 2.5 * cm, y: ribs.y },
   ];
+  const { layer, shadow } = paintStrap(bag, path, [PADDED_STRAP, 0.7 * PADDED_STRAP], scene);
+  // It lies over the top of a hanging arm's sleeve, and then passes under the arm.
+  const overSleeve = fadeLayer(layer, (_x, y) => smoothStep(0, -4 * cm, y / scene.zoom - figure.levels.armpit));
   return {
     placed: [
-      { depth: "behind", ...paintBag(bag, boxPatch({ ...bag, left, top: shoulder.y + 2 * cm }), side, -0.16, scene) },
-      { depth: hangsFree(side, scene) ? "arms" : "outer", ...paintStrap(bag, strap, [PADDED_STRAP, STRAP], scene) },
+      { depth: "behind", ...paintBag(bag, boxPatch({ ...bag, left, top: shoulder.y - cm }), side, -0.2, scene) },
+      { depth: "outer", layer, shadow },
+      ...(hangsFree(side, scene) ? [{ depth: "arms" as const, layer: overSleeve }] : []),
     ],
   };
 };
