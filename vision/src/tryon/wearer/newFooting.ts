@@ -1,3 +1,4 @@
+import { noise } from "../../geometry/noise";
 import { pathAt } from "../../geometry/path";
 import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
@@ -35,11 +36,15 @@ const inOneTone = (swatch: Raster): Raster => {
       evenly(7, (v) => ({ x: x + 0.1 * swatch.width * offCentre(u), y: lerp(from, to, v) })),
     );
     const usual = toneOf(swatch, around.flat(), 0.25, 0.75);
-    for (let y = from; y < swatch.height; y++)
+    for (let y = from; y < swatch.height; y++) {
+      // It is bonier than the calf, so its sides turn away sooner.
+      const form = 0.04 * noise(x / 5, y / 9) + 0.03 - 0.2 * offCentre(x / (swatch.width - 1)) ** 2;
+      const shin = blendColours([0, 0, 0], usual, 1 + form * smoothStep(from, swatch.height, y));
       even.data.set(
-        blendColours(colourAt(swatch, { x, y }), usual, smoothStep(from, to, y) ** 2),
+        blendColours(colourAt(swatch, { x, y }), shin, smoothStep(from, to, y) ** 2),
         4 * (y * swatch.width + x),
       );
+    }
   }
   return even;
 };

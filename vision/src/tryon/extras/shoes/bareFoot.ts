@@ -19,6 +19,8 @@ import type { Shoe } from "./traceShoes";
 
 /** In centimetres: the painted foot fades into the leg over this length. */
 const FADE = 5;
+/** An instep faces the sky, and is this much lighter than the shin. */
+const INSTEP_LIGHT = 1.07;
 /** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
 const SHIN = 0.98;
 /** In a sandal that is open this far along, the toes end where its lining does. The rest is the edge of its sole. */
@@ -58,7 +60,7 @@ export const footIn = (
     const [depth, onToes] = [depthAt(point), smoothStep(lerp(0.09, 0.16, inward), 0.04, toTip)];
     const onNail = bell(toTip, 0.028, 0.014) * smoothStep(0.05, 0, inGap);
     const light =
-      lerp(0.76, 1.03 + 0.05 * onToes, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
+      lerp(0.76, INSTEP_LIGHT + 0.05 * onToes, smoothStep(0, lerp(3.2, 2, onToes), depth)) *
       lerp(0.86, 1, smoothStep(0, 0.04, toTip)) *
       (1 - 0.24 * inGap * onToes + 0.13 * onNail + 0.035 * noise(5 * inward, 4 * along));
     // Skin is redder where it turns from the light.
@@ -97,7 +99,9 @@ export const ankleInto = ({ mouth, toe }: Fitting, { side, cm, ankle, ground }: 
       };
     },
     modelling: () => 0,
-    exposure: (u, v) => 1 - 0.1 * bell(instepAt(v), 0.25, 0.2) * (1 - arch(u) ** 3),
+    exposure: (u, v) =>
+      lerp(1, INSTEP_LIGHT, arch(u) ** 2 * smoothStep(0, 0.5, instepAt(v))) -
+      0.18 * smoothStep(0, 0.3, instepAt(v)) * (1 - arch(u) ** 2),
     opacity: (_u, v) => smoothStep(0, FADE * cm, v * (to - from)) * smoothStep(1, 0.6, instepAt(v)),
   };
 };

@@ -53,7 +53,8 @@ const turnOf = (side: Side, cm: number, { figure }: Scene): number => {
   );
   const seen = outward(side) * SPLAY + Math.asin(clamp((figure.pose.toe[side].x / cm - ankle) / (0.8 * TOE), -1, 1));
   const hidden = ankle === nearer ? 0 : smoothStep(BEHIND.reach, BEHIND.reach / 2, Math.abs(ankle - nearer));
-  const inward = Math.asin(clamp((Math.abs(twin - ankle) - TOES_APART) / (2 * TOE), -0.15, 1));
+  const staggered = (figure.pose.ankle.left.y - figure.pose.ankle.right.y) / cm / FLOOR_SLOPE.least;
+  const inward = Math.asin(clamp((Math.hypot(twin - ankle, staggered) - TOES_APART) / (2 * TOE), -0.15, 0.55));
   const [least, most] = twin > ankle ? [-BEHIND.turn, inward] : [-inward, BEHIND.turn];
   return clamp(lerp(seen, Math.sign(ankle - nearer) * BEHIND.turn, hidden), least, most);
 };
