@@ -28,7 +28,7 @@ const BAND_SAG = 0.035;
 /** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
 const HEM_SAG = 0.14;
 /** As a share of the inside leg: how much higher a hem is for being behind the other. */
-const STAGGER = 0.2;
+const STAGGER = 0.14;
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
 /** In units: the furthest that a seat is stretched down the thighs, pockets and all. */

@@ -1,11 +1,11 @@
 import { pathAt } from "../../geometry/path";
-import { bothSides, otherSide, type Point, type Side } from "../../geometry/point";
+import type { Point, Side } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
-import { middleOf, type Span } from "../../geometry/strip";
+import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
-import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt, realLegShare } from "../body/figure";
+import { bootTop, furtherLegFirst, type Leg, legShareAt, realLegShare } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -60,22 +60,10 @@ const shadeAtShoe = (layer: Layer, leg: Leg, hems: OldHems, { figure, parts, zoo
   }
 };
 
-/** Where a leg goes into the photo's own foot, unless that is taken off. A hidden foot is its twin, mirrored. */
-const keptInstep = (side: Side, hems: OldHems, { legs }: Figure): Span | null => {
-  const [leg, twin] = [legs[side], legs[otherSide(side)]];
-  const instep = leg.instep ?? twin.instep;
-  if (!instep || hems.isTakenOff(middleOf(instep))) return null;
-  const [to, from] = [leg, twin].map(({ axis }) => pathAt(axis, 1));
-  return (
-    leg.instep ??
-    bothSides((edge) => ({ x: to.x + from.x - instep[otherSide(edge)].x, y: to.y - from.y + instep[edge].y }))
-  );
-};
-
 const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer => {
   const { figure, parts, skin, zoom } = scene;
   const leg = figure.legs[side];
-  const instep = keptInstep(side, hems, figure);
+  const instep = leg.instep && !hems.isTakenOff(middleOf(leg.instep)) ? leg.instep : null;
   // A trouser's hem rises with a lifted foot, and a skirt's stays level.
   const level = profileAt(
     leg.axis.map(({ y }, at) => [y, at / (leg.axis.length - 1)]),
