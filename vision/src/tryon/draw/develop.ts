@@ -14,7 +14,7 @@ const SPECKLE_DEVIATION = 0.58;
  */
 const AMONG_OTHER_THINGS = { fading: 0.1, contrast: 0.3 };
 /** Bright dyes are boosted until they clip. At full chroma they fade this many times more, and lose this share of their light. */
-const GLARE = { fading: 0.7, dimming: 0.11 };
+const GLARE = { fading: 0.3, dimming: 0.09 };
 /** The grey level that the S-curve takes to white. */
 const SHOULDER = 245;
 

@@ -1,7 +1,6 @@
 import type { Colour, GarmentFacts, Kind } from "@penderie/core";
 import { lengthOf, scaleSize } from "../../geometry/box";
 import { bell, clamp, evenly, indexOfLargest, lerp, mean, median, quantile, smoothStep } from "../../geometry/scalar";
-import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
 import { alphaOf, areaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { meanAround } from "../../image/meanAround";

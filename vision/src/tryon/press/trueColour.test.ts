@@ -16,3 +16,8 @@ it("leaves pale blue cloth that is filed as white most of its blue", () => {
   const [red, , blue] = restoreColour(clothOf(175, 185, 210), "white").data;
   expect(blue - red).toBeGreaterThan(25);
 });
+
+it("leaves blush cloth that is filed as white its pink", () => {
+  const [red, green] = restoreColour(clothOf(218, 203, 209), "white").data;
+  expect(red - green).toBeGreaterThan(13);
+});

@@ -10,8 +10,8 @@ const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = {
   white: [210, 255],
 };
 /** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
-const MOST_CHANGE = [0.6, 1.12] as const;
-/** The share of the room's colour cast that is taken out, and the shares of a level between which a cast becomes dye. */
+const MOST_CHANGE = [0.75, 1.12] as const;
+/** The share of a window's blue cast that is taken out, and the shares of a level between which a cast becomes dye. */
 const CAST = { removed: 0.72, likely: 0.05, strongest: 0.08 };
 /** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
 const SHADOW_LIFT = 0.6;
@@ -38,9 +38,9 @@ export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
   const seen = luminance(...usual);
   const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
   const lift = colour === "black" ? 0 : SHADOW_LIFT;
-
   const tint = Math.max(...usual.map((level) => Math.abs(level / seen - 1)));
-  const removed = CAST.removed * smoothStep(CAST.strongest, CAST.likely, tint);
+  // A warm tint stays: cream, beige and blush would be lost with it.
+  const removed = usual[2] > usual[0] ? CAST.removed * smoothStep(CAST.strongest, CAST.likely, tint) : 0;
   const restored = copyRaster(sticker);
   usual.forEach((level, channel) => {
     const wanted = clamp((gain * level) / lerp(1, level / seen, removed), 1, 254);
