@@ -13,7 +13,7 @@ import {
 } from "../../geometry/point";
 import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { joinEdges, middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
+import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
 import { type ArmPart, armParts } from "./armShape";
 import { type Figure, limbSpanAt, outlineAt, type PosedArm, realArmShare, restsOnHip } from "./figure";
 
@@ -64,7 +64,7 @@ export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
   // A hand at ease droops a little from the line of its forearm. One on the hip bends back, and round the body.
   const forearm = headingAt(axis, 0.95);
   const isResting = restsOnHip(arms[side], side);
-  const drooping = direction({ x: 0, y: arms[side].pocket ? 0 : isResting ? 0.15 : -0.3 }, forearm);
+  const drooping = direction({ x: 0, y: arms[side].pocket ? -0.2 : isResting ? 0.15 : -0.3 }, forearm);
   const wrist = seriesAt(radii, 1) / HAND.radius;
   const size = lerp(wrist, unit / HAND.unit, 0.55);
   return evenly(27, (v) => {
@@ -79,7 +79,7 @@ export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
 };
 
 /** Past the ankle it widens to the `instep`, or without one runs straight on. */
-export const bareLeg = ({ legs }: Figure, side: Side, instep: Span | null = legs[side].instep): Strip => {
+export const bareLeg = ({ legs }: Figure, side: Side, instep = legs[side].instep): Strip => {
   const ankle = limbSpanAt(legs[side], 1);
   return evenly(60, (v) => {
     const t = v * LEG_REACH;

@@ -6,7 +6,7 @@ import type { Relief } from "./creases";
 import { skirtFolds } from "./folds";
 
 /** How many times deeper the flutes of a full skirt are at its hem, which they scallop. */
-const AT_HEM = 1.5;
+const AT_HEM = 1.35;
 /** Below the hips, even a straight skirt has this much cloth to spare for flutes. */
 const LEAST_FULLNESS = 0.21;
 /** The shares of its light that a narrow skirt loses between the thighs, at the groin, on the further thigh and at its sides. */

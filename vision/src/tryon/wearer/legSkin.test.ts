@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { createMask, maskFrom } from "../../image/mask";
+import { without } from "../../image/area";
+import { maskFrom, sampleMask } from "../../image/mask";
 import { createRaster } from "../../image/raster";
 import { boneLine } from "../body/limb";
 import { opacityAt } from "../draw/layer";
@@ -13,12 +14,14 @@ const legTo = (x, ankle) => ({
     { x, y: ankle },
   ]),
   radii: [10, 10],
-  realFrom: 1,
+  realFrom: 0.9,
   shodFrom: 1,
   instep: null,
 });
 
-test("both legs of someone in mid-stride reach up under a skirt's hem", () => {
+/** Under a hem at 150, of someone in mid-stride whose own skin shows below a height. */
+const striding = (bareFrom) => {
+  const skin = maskFrom(SIZE, (_, _x, y) => Number(y > bareFrom));
   const legs = { left: legTo(30, 180), right: legTo(70, 260) };
   const ankle = { left: legs.left.axis.at(-1), right: legs.right.axis.at(-1) };
   const swatch = createRaster({ width: 4, height: 4 });
@@ -33,6 +36,15 @@ test("both legs of someone in mid-stride reach up under a skirt's hem", () => {
     zoom: 1,
     softness: 1,
   };
-  const [further, nearer] = legSkin(150, createMask(SIZE), findOldHems(whole, scene), scene).stack;
+  return legSkin(150, skin, findOldHems(without(whole, skin), scene), scene);
+};
+
+test("a real ankle fades into its painted shin, though the other foot stands higher", () => {
+  const { real } = striding(190);
+  expect([230, 247, 262].map((y) => Math.round(2 * sampleMask(real, 70, y)) / 2)).toEqual([0, 0.5, 1]);
+});
+
+test("both legs of someone in mid-stride reach up under a skirt's hem", () => {
+  const [further, nearer] = striding(Infinity).stack;
   expect([opacityAt(further.layer, { x: 30, y: 148 }), opacityAt(nearer.layer, { x: 70, y: 148 })]).toEqual([1, 1]);
 });

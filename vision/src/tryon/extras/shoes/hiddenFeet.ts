@@ -9,7 +9,7 @@ import { centimetreOf, type Outcome } from "../prop";
 import { levelBootTops } from "./bootTops";
 import { wearPlainBoots } from "./plainBoots";
 
-/** In square centimetres: with less of its foot in sight, a bare leg would end in a stump. */
+/** In square centimetres: with less of its foot in sight, a leg would end in a stump. */
 const LEAST_IN_SIGHT = 35;
 /** The shares of a foot that old cloth can hide and leave a whole shoe. */
 const BURIED = { fromAnkle: 0.52, inMiddle: 0.37 };
@@ -40,7 +40,7 @@ const isStump = (side: Side, scene: Scene): boolean => {
 /** Whether a shoe would be missing or in two pieces, or a bare leg would end as a peg in its toe. */
 const isLost = (side: Side, isLegBare: boolean, scene: Scene): boolean => {
   const { figure, parts } = scene;
-  if (!figure.legs[side].instep || (isLegBare && isStump(side, scene))) return true;
+  if (!figure.legs[side].instep || isStump(side, scene)) return true;
   const [ankle, toe] = [pathAt(figure.legs[side].axis, 1), figure.pose.toe[side]];
   const isCloth = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isSkinOrShoe(parts)(x, y);
   const covered = mean(evenly(20, (t) => Number(isCloth(between(ankle, toe, t)))));
