@@ -102,7 +102,9 @@ export const armLine = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Sid
 };
 
 /** An arm that reaches back to the hip bends partly away from the camera. Between these shares of the bend show. */
-const BEND_SHOWN = [0.28, 0.75] as const;
+const BEND_SHOWN = [0.26, 0.7] as const;
+/** In units. A coat holds an elbow out further than the arm would go by itself. */
+const WIDEST_BEND = 0.135;
 
 /** The elbow of an arm whose wrist is put at the hip. It stands out about as far as in the photo. */
 export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, wrist: Point): Point => {
@@ -111,7 +113,7 @@ export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Si
   const straight = between(shoulder, wrist, UPPER_ARM / ARM_LENGTH);
   const out = scale(across(direction(shoulder, wrist)), outward(side));
   const shown = clamp(dot(subtract(pose.elbow[side], straight), out) / (bend * unit), ...BEND_SHOWN);
-  return step(straight, out, shown * bend * unit);
+  return step(straight, out, Math.min(shown * bend, WIDEST_BEND) * unit);
 };
 
 /** The elbow and wrist of an arm whose painted hand rests on the crest of the hip. */

@@ -41,7 +41,7 @@ export type Arm = PosedArm & {
   /** Its hand goes into a pocket if the new clothes have one. */
   seeksPocket: boolean;
   /** The mouth of the pocket that a look puts the hand in. */
-  pocket?: Span;
+  pocket?: Span & { isThumbOut: boolean };
 };
 
 /** A line across the photo's own foot, where a painted leg ends, and the heights at which it stops a narrow hem and ends. */

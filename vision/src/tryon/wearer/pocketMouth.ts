@@ -27,7 +27,8 @@ const aroundPocket = (
   const [middle, along, half] = [middleOf(mouth), direction(mouth.left, mouth.right), widthOf(mouth) / 2];
   const { width, left, top } = layer;
   const data = layer.data.slice();
-  for (let at = 0; at < data.length; at += 4) {
+  const firstRow = Math.max(0, Math.floor((middle.y - REACH * scene.figure.unit) * scene.zoom) - top - 2);
+  for (let at = 4 * width * firstRow; at < data.length; at += 4) {
     if (!data[at + 3]) continue;
     const pixel = { x: left + ((at / 4) % width) + 0.5, y: top + Math.floor(at / 4 / width) + 0.5 };
     const offset = subtract(scale(pixel, 1 / scene.zoom), middle);

@@ -1,9 +1,13 @@
 import { expect, test } from "vitest";
 import { evenly, lerp } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
+import { alphaOf, boundsOf } from "../../image/mask";
+import { createRaster } from "../../image/raster";
+import { HAND } from "../body/skinShapes";
 import { createLayer, opacityAt } from "../draw/layer";
 import { outOfPocket } from "./pocketMouth";
 import { withHandsInPockets } from "./pockets";
+import { paintThumb } from "./swatch";
 
 const span = (half, y) => ({ left: { x: 100 - half, y }, right: { x: 100 + half, y } });
 const tube = (half, from, to) => evenly(8, (t) => span(half, lerp(from, to, t)));
@@ -12,7 +16,10 @@ const figure = {
   pose: { shoulder: span(31, 100), elbow: span(38, 157) },
   levels: { armpit: 122, hip: 200, ankle: 350 },
   outline: tube(30, 122, 350),
-  arms: { left: { seeksPocket: false }, right: { seeksPocket: true } },
+  arms: {
+    left: { seeksPocket: false },
+    right: { seeksPocket: true, axis: [span(31, 100).right, span(36, 200).right] },
+  },
 };
 
 const piece = (category, kind, hem, half = 33) => ({ category, kind, hem, outline: tube(half, 122, hem) });
@@ -42,6 +49,23 @@ test("it stays out with a skirt, a tunic, a bag to carry, or the person's own to
   expect(armsIn([JEANS])).toBeUndefined();
 });
 
+test("the thumb stays out of the pocket, on the inner side of the hand", () => {
+  const arms = armsIn([JEANS, top(190)]);
+  const hand = createRaster(HAND);
+  hand.data.fill(255);
+  const thumb = paintThumb("right", {
+    figure: { ...figure, arms: { right: { ...arms.right, radii: [5, 5] } } },
+    skin: { hands: { right: hand } },
+    photo: { width: 200, height: 260 },
+    lighting: { grain: 0 },
+    zoom: 1,
+    softness: 1,
+  });
+  const [{ left, top: above, width, height }, mouth] = [boundsOf(alphaOf(thumb)), middleOf(arms.right.pocket)];
+  expect(thumb.left + left + width).toBeLessThan(mouth.x + 2);
+  expect(thumb.top + above + height).toBeGreaterThan(mouth.y + 2);
+});
+
 test("the pocket hides the fingers and leaves the wrist", () => {
   const { axis, pocket } = armsIn([JEANS, top(190)]).right;
   const size = { width: 200, height: 260 };
@@ -49,5 +73,5 @@ test("the pocket hides the fingers and leaves the wrist", () => {
   arm.data.fill(255);
   const shown = outOfPocket(arm, pocket, "right", { figure, zoom: 1, softness: 1.4 });
   const { x, y } = axis.at(-1);
-  expect([opacityAt(shown, { x, y }), opacityAt(shown, { x, y: y + 20 })]).toEqual([1, 0]);
+  expect([opacityAt(shown, { x, y }), opacityAt(shown, { x, y: y + 24 })]).toEqual([1, 0]);
 });
