@@ -40,7 +40,7 @@ export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
 export const footIn = (
   { outline, lining, heading }: Shoe,
   { depthAt }: Fitting,
-  { isSandal }: Cut,
+  { front, isSandal }: Cut,
   { side }: Stance,
   scene: Scene,
 ): ((point: Point) => Texel) => {
@@ -55,7 +55,8 @@ export const footIn = (
   const [outer, inner] = extentOf(points.filter((point) => dot(point, heading) > lerp(heel, toe, 0.8)).map(inwardOf));
   return (point) => {
     const [inward, along] = [(inwardOf(point) - outer) / (inner - outer), (dot(point, heading) - heel) / (toe - heel)];
-    const inGap = Math.max(...TOE_GAPS.map((gap) => bell(inward, gap, 0.024)));
+    if (front !== "open" && along > OPEN_TOE) return [0, 0, 0, 0];
+    const inGap = along > 0.6 ? Math.max(...TOE_GAPS.map((gap) => bell(inward, gap, 0.024))) : 0;
     const toTip = profileAt(TOE_TIPS, inward) - 0.014 * inGap - along;
     const [depth, onToes] = [depthAt(point), smoothStep(lerp(0.09, 0.16, inward), 0.04, toTip)];
     const onNail = bell(toTip, 0.028, 0.014) * smoothStep(0.05, 0, inGap);
