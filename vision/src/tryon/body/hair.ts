@@ -15,6 +15,8 @@ const THIN_ENDS = 0.09;
 const DISTINCT = 90;
 /** Hair that is this likely to be cloth is a scarf of its colour with a few strands on it. */
 const DOUBT = { least: 0.1, most: 0.45 };
+/** In pixels: half the width of a link that is too thin to show, so that what hangs by it would look cut off. */
+const THREAD = 3;
 
 /** The hair without the old clothes that show through its ends. */
 export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<Framed, "pose" | "unit">): Mask => {
@@ -42,6 +44,6 @@ export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<F
       smoothStep(DOUBT.least, DOUBT.most, clothes.data[index]),
     );
   });
-  const cutOff = keepRegions(without(hair, cloth), (lock) => box.top + lock.box.top > chinOf(pose).y);
-  return without(parts.hair, placeMask(unionOf(cloth, grow(cutOff, 1)), box, photo));
+  const cutOff = keepRegions(shrink(without(hair, cloth), THREAD), (lock) => box.top + lock.box.top > chinOf(pose).y);
+  return without(parts.hair, placeMask(unionOf(cloth, grow(cutOff, THREAD + 2)), box, photo));
 };

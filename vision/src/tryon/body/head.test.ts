@@ -6,6 +6,7 @@ import { PARTS } from "../../person/person";
 import { opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import { withHairEnds } from "../wearer/hairEnds";
+import { combHair } from "./hair";
 import { settleHeadwear } from "./headwear";
 import { drawHiddenHair } from "./hiddenHair";
 import { withWholePhone } from "./phone";
@@ -68,6 +69,17 @@ test("hair on the chest loses the old top's colour and ends in strands", () => {
   const [red, , blue] = colourAt(hair, { x: 117 - hair.left, y: 200 - hair.top });
   expect(blue).toBeLessThan(0.5 * red);
   expect(new Set(COLUMNS.map((x) => lowestIn(hair, x))).size).toBeGreaterThan(2);
+});
+
+test("a hank that hangs by a thread under the old collar is combed out", () => {
+  const hair = [
+    ["hair", 95, 20, 140, 130],
+    ["hair", 110, 130, 114, 160],
+    ["hair", 95, 160, 140, 220],
+  ];
+  const bust = bustOf(["top", 70, 130, 230, 300], ...hair, FACE);
+  const combed = combHair(bust.photo, bust.parts, bust);
+  expect([sampleMask(combed, 110, 115), sampleMask(combed, 117, 190)]).toEqual([1, 0]);
 });
 
 test("a scarf stays on if it hides the mouth, without the coat around it", () => {

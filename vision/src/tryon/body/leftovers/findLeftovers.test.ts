@@ -43,6 +43,15 @@ test("findLeftovers takes all of a passer-by's leg that shows between the legs",
   expect((await leftoversOn(leg, within(360, 120, 400, 480)))(315, 250)).toBe(true);
 });
 
+test("findLeftovers takes all of an umbrella that the reading only suspected in part", async () => {
+  const isTaken = await leftoversOn(dark(within(310, 250, 350, 420)), (x, y) => 0.1 * within(310, 290, 350, 330)(x, y));
+  expect(isTaken(340, 412)).toBe(true);
+});
+
+test("findLeftovers leaves the person's own shadow between their legs", async () => {
+  expect((await leftoversOn(dark(within(280, 280, 360, 440)), within(360, 120, 400, 480)))(320, 300)).toBe(false);
+});
+
 test("findLeftovers takes a tassel that the reading barely suspected", async () => {
   const tassel = within(148, 160, 156, 184);
   expect((await leftoversOn(dark(tassel), (x, y) => 0.03 * tassel(x, y)))(152, 178)).toBe(true);

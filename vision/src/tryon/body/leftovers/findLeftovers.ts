@@ -4,6 +4,7 @@ import { resizeMask } from "../../../image/mask";
 import type { Raster } from "../../../image/raster";
 import type { Figure } from "../figure";
 import type { BodyParts } from "../frame";
+import { hangingThings } from "./hanging";
 import { heldThings } from "./held";
 import { type Layout, layOut } from "./layout";
 import { hemShadow, wallShadow } from "./shadows";
@@ -26,7 +27,9 @@ const fuzz = ({ suspected, toFigure, unit }: Layout): Area =>
 export const findLeftovers = async (view: Raster, parts: BodyParts, figure: Figure): Promise<Area> => {
   const layout = await layOut(view, parts, figure);
   const { crown, toKept, unit } = layout;
-  const found = unionOf(...[fuzz, strays, heldThings, wallShadow, hemShadow].map((find) => find(layout)));
+  const found = unionOf(
+    ...[fuzz, strays, heldThings, hangingThings, wallShadow, hemShadow].map((find) => find(layout)),
+  );
   const leftovers = where(found, (_x, _y, index) => Number(toKept[index] > SPARED * unit));
   return firm(resizeMask(unionOf(leftovers, grow(crown, WISPS * unit)), view));
 };

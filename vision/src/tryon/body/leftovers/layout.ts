@@ -1,4 +1,5 @@
 import { scaleSize } from "../../../geometry/box";
+import { type Point, scale, SIDES } from "../../../geometry/point";
 import { clamp } from "../../../geometry/scalar";
 import { type Area, unionOf, within, without } from "../../../image/area";
 import { distanceOutside } from "../../../image/distance";
@@ -25,6 +26,7 @@ export type Layout = {
   unit: number;
   /** The height of the lower one. */
   ankles: number;
+  knuckles: Point[];
   figure: Mask;
   /** Off the figure's rim, what the reading did not quite rule out. */
   suspected: Mask;
@@ -52,13 +54,15 @@ export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Fig
   const overhead = maskFrom(cells, (_index, _x, y) => Number(y * CELL < pose.nose.y));
   const toFigure = distanceOutside(figure).data;
   const ankles = Math.max(pose.ankle.left.y, pose.ankle.right.y) / CELL;
-  const knuckles = createMask(cells);
-  for (const { x, y } of Object.values(pose.knuckle))
-    knuckles.data[Math.floor(y / CELL) * cells.width + clamp(Math.floor(x / CELL), 0, cells.width - 1)] = 1;
+  const knuckles = SIDES.map((side) => scale(pose.knuckle[side], 1 / CELL));
+  const hands = createMask(cells);
+  for (const { x, y } of knuckles)
+    hands.data[Math.floor(y) * cells.width + clamp(Math.floor(x), 0, cells.width - 1)] = 1;
   return {
     cells,
     unit: unit / CELL,
     ankles,
+    knuckles,
     figure,
     suspected: maskFrom(cells, (index) => Number(whole[index] > LIKELY.hardly && toFigure[index] > RIM)),
     lower: coarse(parts.bottom, parts.dress),
@@ -66,6 +70,6 @@ export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Fig
     betweenLegs: gapsIn(figure, ankles - (LEGS * unit) / CELL, ankles - (FLOOR * unit) / CELL),
     toFigure,
     toKept: distanceOutside(unionOf(coarse(parts.hair, parts.head, parts.shoes), overhead)).data,
-    toHand: distanceOutside(knuckles).data,
+    toHand: distanceOutside(hands).data,
   };
 };

@@ -5,8 +5,8 @@ import { keepRegions } from "../../../image/regions";
 import { FLOOR, type Layout } from "./layout";
 import { blockAt, SURROUNDINGS, survey } from "./survey";
 
-/** In units: anything taller is a post. */
-const TALLEST = 0.7;
+/** In units: anything taller is a post, and a pair of glasses reaches this far from the knuckles. */
+const [TALLEST, IN_HAND] = [0.7, 0.42];
 /** In square units, the least that shows of a passer-by's foot, and in units, how far from that the rest can be. */
 const FOOT = { area: 0.006, reach: 0.3 };
 /** In cells: the figure's tinted rim, and half the width of the widest strand. */
@@ -37,7 +37,7 @@ const strandsIn = ({ width, data }: Mask): Float32Array => {
 };
 
 const oddCells = (layout: Layout): Mask => {
-  const { cells, betweenLegs, toFigure, ankles, unit } = layout;
+  const { cells, betweenLegs, toFigure, unit } = layout;
   const light = luminanceOf(cells);
   const hueOf = (channel: number): Float32Array =>
     maskFrom(cells, (index) => (cells.data[index * 4 + channel] - cells.data[index * 4 + 1]) / 255).data;
@@ -49,11 +49,10 @@ const oddCells = (layout: Layout): Mask => {
   ].map((measure) => ({ ...measure, ...survey(measure.values, layout) }));
   const [usualLight] = measures;
   return maskFrom(cells, (index, x, y) => {
-    if (toFigure[index] <= THIN || toFigure[index] > 2 * SURROUNDINGS.from * unit) return 0;
+    if (toFigure[index] <= THIN || toFigure[index] > IN_HAND * unit) return 0;
     const block = blockAt(layout, x, y);
     const strictness = betweenLegs.data[index] ? GLIMPSED : 1;
-    const isFloorShadow = y > ankles - FLOOR * unit && light.data[index] < usualLight.means[block];
-    if (isFloorShadow || strictness * usualLight.spreads[block] > EVEN) return 0;
+    if (strictness * usualLight.spreads[block] > EVEN) return 0;
     for (const { values, limit, means, spreads } of measures)
       if (Math.abs(values[index] - means[block]) > strictness * (limit.least + limit.times * spreads[block])) return 1;
     return 0;
@@ -65,10 +64,11 @@ const oddCells = (layout: Layout): Mask => {
  * foot between the legs. Such a background is easy to paint, so a mistake costs little. The feet keep their shadow.
  */
 export const strays = (layout: Layout): Mask => {
-  const { cells, betweenLegs, toFigure, unit } = layout;
-  const beyond = maskFrom(cells, (index) =>
-    Number(toFigure[index] > SURROUNDINGS.from * unit && !betweenLegs.data[index]),
-  );
+  const { cells, betweenLegs, toFigure, toHand, ankles, unit } = layout;
+  const beyond = maskFrom(cells, (index, _, y) => {
+    const isClose = toFigure[index] < SURROUNDINGS.from * unit || toHand[index] < IN_HAND * unit;
+    return Number(y > ankles - FLOOR * unit || !(isClose || betweenLegs.data[index]));
+  });
   const found = keepRegions(
     grow(oddCells(layout), 1.5),
     ({ box }, runningOn) => runningOn === 0 && box.height < TALLEST * unit,
