@@ -1,7 +1,7 @@
 import type { GarmentFacts, Kind } from "@penderie/core";
 import { lengthOf } from "../geometry/box";
 import { bothSides, type Point } from "../geometry/point";
-import type { Span } from "../geometry/strip";
+import { middleOf, type Span, widthOf } from "../geometry/strip";
 import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { Anatomy, NeckStyle, Rung } from "./anatomy";
@@ -16,11 +16,17 @@ const LONGER_SIDE = 448;
 const SHORTEST_SIDE = 64;
 
 const NECK_OF_KIND: Partial<Record<Kind, NeckStyle>> = { hoodie: "hood", shirt: "turnDown", polo: "turnDown" };
+/** As a share of the chest's width: what stands higher above the neck of an outer is a hood. */
+const TALLEST_COLLAR = 0.35;
 
 const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
   const seen = await findUpper(models, cloth, sleeveLength);
-  const upper = { ...seen, neckStyle: NECK_OF_KIND[kind] ?? seen.neckStyle };
+  const isHooded =
+    category === "outer" &&
+    seen.neckStyle === "standing" &&
+    middleOf(seen.neck).y > TALLEST_COLLAR * widthOf(seen.armpit);
+  const upper = { ...seen, neckStyle: NECK_OF_KIND[kind] ?? (isHooded ? "hood" : seen.neckStyle) };
   return kind === "jumpsuit" || (category !== "top" && isForked(cloth, upper)) ? withLegs(models, cloth, upper) : upper;
 };
 

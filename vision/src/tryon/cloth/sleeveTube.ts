@@ -96,7 +96,8 @@ export const hangSleeve = (
       : clamp(cut * cutFactor(fit) - snug, 0.35 * loosest * smoothStep(0.96, 0.86, t), loosest);
     const bunching =
       (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
-    const flare = reach < 0.5 ? clamp(cut - snug, 0.4 * FLARE * unit, FLARE * unit) * clamp((t - 0.11) / 0.3) : 0;
+    const opening = reach > TO_ARMPIT ? clamp((t - 0.11) / 0.3) : 1;
+    const flare = reach < 0.5 ? clamp(cut - snug, 0.5 * FLARE * unit, FLARE * unit) * opening : 0;
     const [outer, inner] = [side, otherSide(side)].map((edge) => {
       const room = Math.max(
         slack,

@@ -20,11 +20,15 @@ const CONTRAST = 0.46;
 /** For brightness and each tint, its values all over a patch. */
 export type Palette = number[][];
 
-export const coloursOf = (raster: Raster, patch: Patch): Rgb[] =>
-  evenly(19, (u) => evenly(37, (v) => patch(u, v)))
-    .flat()
+/** Column by column. */
+export const coloursOf = (raster: Raster, patch: Patch): Rgb[] => {
+  // A patch is quickest to work out row by row.
+  const rows = evenly(37, (v) => evenly(19, (u) => patch(u, v)));
+  return rows[0]
+    .flatMap((_, column) => rows.map((row) => row[column]))
     .filter(({ x, y }) => isOpaqueAt(raster, x, y))
     .map((point) => colourAt(raster, point));
+};
 
 export const paletteOf = (seen: Rgb[]): Palette => {
   const colours = seen.map((colour) => colour.map((level) => Math.log(level + FLARE)));

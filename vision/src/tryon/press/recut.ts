@@ -5,7 +5,7 @@ import { blur } from "../../image/blur";
 import { colourGap } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
-import { copyRaster, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
+import { copyRaster, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
 import { coloursOf, usualColour } from "./palette";
@@ -26,8 +26,8 @@ const MARK = 0.12;
 const MARK_MARGIN = 0.02;
 /** In logarithms: the most that folds and gloss, which would be seen to repeat, lighten or darken plain cloth. */
 const MOST_SHADED = 0.2;
-/** As a share of a sleeve's width: what is finer than this is the knit or the quilting, and shades it as much again. */
-const GRAIN = 0.025;
+/** The knit or the quilting: its width as a share of a sleeve's, and its depth in logarithms. */
+const GRAIN = { width: 0.025, deepest: 0.3 };
 /** In logarithms: a sleeve that differs more from the body is of another colour, not in another light. */
 const MOST_RETONED = 0.22;
 /** In grey levels from its usual colour: from a shade of the cloth to a trim, which keeps its own. */
@@ -86,17 +86,18 @@ const withoutMarks = (cloth: Raster): Raster => {
   return areaOf(sound) < sound.data.length / 2 ? cloth : spreadOpaque(cloth, sound);
 };
 
-/** The cloth in its usual colour, with no more than a little of its light and shade. */
+/** A ratio, eased so that its logarithm stays within `most`. */
+const tamed = (ratio: number, most: number): number => Math.exp(most * Math.tanh(Math.log(ratio) / most));
+
+/** The cloth in its usual colour and its own grain, with no more than a little of its light and shade. */
 const calmed = (cloth: Raster): Raster => {
   const calm = copyRaster(cloth);
-  const [red, green, blue] = usualLevels(cloth);
-  const levels = brightnessOf(cloth);
-  blur(levels, GRAIN * cloth.width).data.forEach((level, index) => {
-    const shade = Math.log(level / luminance(red, green, blue));
-    const gain = Math.exp(
-      MOST_SHADED * (Math.tanh(shade / MOST_SHADED) + Math.tanh(Math.log(levels.data[index] / level) / MOST_SHADED)),
-    );
-    calm.data.set([red * gain - FLARE, green * gain - FLARE, blue * gain - FLARE], index * 4);
+  usualLevels(cloth).forEach((usual, channel) => {
+    const fine = levelsOf(cloth, channel);
+    blur({ ...cloth, data: fine }, GRAIN.width * cloth.width).data.forEach((broad, index) => {
+      calm.data[index * 4 + channel] =
+        usual * tamed(broad / usual, MOST_SHADED) * tamed(fine[index] / broad, GRAIN.deepest) - FLARE;
+    });
   });
   return calm;
 };
