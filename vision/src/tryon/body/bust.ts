@@ -19,7 +19,7 @@ const BUST = {
   armpit: { x: 0.29, y: 0.22 },
 };
 /** How much of the average's shading is used. An average has fainter bones than any one person, and more sky than a room has. */
-const CONTRAST = { light: 0.3, bones: 1.2 };
+const CONTRAST = { light: 0.3, bones: 1.45 };
 /** A flash or a window ahead leaves little shade under the jaw. */
 const SHADE_CONTRAST = { flat: 0.35, hard: 0.65 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
@@ -72,7 +72,7 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
       faceY: -2.2 * relief - skyward,
       exposure: shading * (1 - 0.1 * notch - 0.4 * navel - 0.24 * groove),
       // The shade on a neck is lit by the sky, and so is less red than that on a limb.
-      tint: [shading ** 0.1, 1, shading ** -0.1],
+      tint: [shading ** 0.17, 1, shading ** -0.1],
     };
   };
 };

@@ -51,7 +51,7 @@ const TINTS = [0.9, 1.08] as const;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.45 };
 /** Skin under the jaw or hair loses this share of its light, within this many units of it. */
-const HEAD_SHADE = { loss: 0.32, reach: 0.04 };
+const HEAD_SHADE = { loss: 0.3, reach: 0.04 };
 /** The share of an arm over which its shading takes over from that of the bust. */
 const SHOULDER = 0.2;
 /** Against the hair on a man's. */

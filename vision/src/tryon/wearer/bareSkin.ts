@@ -1,7 +1,7 @@
 import { bothSides, type Point, type Sides } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { type Area, firm, rowsOf, unionOf, where, without } from "../../image/area";
 import { bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -31,7 +31,8 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   const { figure, parts, skin, zoom } = scene;
   const { unit, levels } = figure;
   const hems = findOldHems(takenOff, scene);
-  const otherSkin = firm(without(parts.skin, parts.arms));
+  const offArms = without(parts.skin, parts.arms);
+  const otherSkin = firm(offArms);
   const arms = bothSides((side) => armSkin(side, cuffs && cuffs[side], hems, scene));
   const legs = legSkin(legsFrom, otherSkin, hems, scene);
 
@@ -44,7 +45,7 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
     Number(isShown(x / zoom, y / zoom)),
   );
   // It runs on under the hair, or painted skin would show as a line between the two.
-  const realTrunk = where(firm(unionOf(without(parts.skin, parts.arms), parts.hair)), (x, y, index) => {
+  const realTrunk = where(firm(unionOf(rowsOf(offArms, 0, levels.hip), parts.hair)), (x, y, index) => {
     const onNeck = otherSkin.data[index] * smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
     return (
       hems.clearance(index, HEM_SHADOW) ** 2 * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))

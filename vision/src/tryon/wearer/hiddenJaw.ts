@@ -1,8 +1,9 @@
+import { clipBox, padBox } from "../../geometry/box";
 import { depthWithin, nearestOnSegment } from "../../geometry/path";
 import { across, between, direction, outward, type Point, SIDES, step } from "../../geometry/point";
-import { evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { evenly, extentOf, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { type Area, rowsOf, where } from "../../image/area";
+import { type Area, where } from "../../image/area";
 import { shrink } from "../../image/distance";
 import { isInside, maskFrom, sampleMask } from "../../image/mask";
 import { spreadColour } from "../../image/spread";
@@ -12,7 +13,7 @@ import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 
 /** In units: how much of the face's edge has the scarf's colour, and how much of the jaw turns under. */
-const [TINTED, TURN] = [0.016, 0.03];
+const [TINTED, TURN] = [0.022, 0.03];
 /** The share of the light that reaches the underside. */
 const UNDERSIDE = 0.84;
 /** In units from the line of the mouth. */
@@ -41,9 +42,12 @@ export const paintJaw = (skin: Area, scene: Scene): Layer => {
   const { figure, parts, zoom } = scene;
   const { pose, unit } = figure;
   const line = jawLine(scene);
-  const rows = rowsOf(parts.whole, middleOf(pose.eye).y, chinOf(pose).y + TURN * unit);
+  const [[left, right], [top, bottom]] = (["x", "y"] as const).map((axis) =>
+    extentOf(line.map((point) => point[axis])),
+  );
+  const box = clipBox(padBox({ left, top, width: right - left, height: bottom - top }, 2), parts.whole);
   const jaw = lift(
-    where(rows, (x, y) => smoothStep(-2, 1, depthWithin(line, { x, y }))),
+    where({ ...parts.whole, box }, (x, y) => smoothStep(-2, 1, depthWithin(line, { x, y }))),
     scene,
   );
   const placeOf = (x: number, y: number): Point => ({ x: (jaw.left + x + 0.5) / zoom, y: (jaw.top + y + 0.5) / zoom });
