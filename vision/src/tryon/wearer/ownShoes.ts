@@ -1,9 +1,9 @@
 import { clipBox, padBox } from "../../geometry/box";
 import { marchTo, nearestOnSegment, pathAt } from "../../geometry/path";
 import { bothSides, direction, DOWN, type Point, type Side, SIDES, UP } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { type Area, boxOf, firm, unionOf, where, without } from "../../image/area";
+import { type Area, boxOf, where } from "../../image/area";
 import { boundsOf, isInside } from "../../image/mask";
 import { bootTop, type Figure, type Leg, legShareAt, placeOn } from "../body/figure";
 import type { Scene } from "../scene";
@@ -11,6 +11,8 @@ import { UNDERLAP } from "./oldHems";
 
 /** Shares of the leg's length: a tall boot starts above the first, and a low shoe below the second. */
 const [TALL_BOOT, LOW_SHOE] = [0.88, 0.97];
+/** In pixels: the soft edge of a shoe. */
+const RIM = 4;
 /** The widest shaft against the leg in it. */
 const SHAFT_EASE = 1.27;
 /** In units. */
@@ -25,17 +27,11 @@ const isInShaft = (point: Point, leg: Leg): boolean => {
 };
 
 /** Tights between straps, or a part of a boot that was misread, would otherwise leave a foot in two pieces. */
-const withoutGaps = ({ shoes, skin, whole }: Scene["parts"], { legs, unit }: Figure): Area => {
+const isInGap = (point: Point, { shoes }: Scene["parts"], { legs, unit }: Figure): boolean => {
+  if (SIDES.some((side) => isInShaft(point, legs[side]))) return true;
   const [reach, isShoe] = [WIDEST_GAP * unit, isInside(shoes)];
-  // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.
-  const box = clipBox(padBox(boundsOf(shoes) ?? boxOf(shoes), 1), shoes);
-  const gaps = where({ ...whole, box }, (x, y, index) => {
-    if (skin.data[index] > 0.3 || shoes.data[index] > 0.75) return 0;
-    if (SIDES.some((side) => isInShaft({ x, y }, legs[side]))) return 1;
-    const [above, below] = [UP, DOWN].map((way) => marchTo({ x, y }, way, reach, isShoe));
-    return Number(above + below < reach);
-  });
-  return unionOf(firm(shoes), without(firm(gaps), firm(shoes)));
+  const spare = reach - marchTo(point, UP, reach, isShoe);
+  return marchTo(point, DOWN, spare, isShoe) < spare;
 };
 
 /** A lifted foot can lie above the hem, and nearer to the other shin than to its own. */
@@ -67,10 +63,7 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const cut = bootTop(figure);
   const isCut = hem > 0 && cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
   const top = Math.min(hem, levels.ankle + 0.05 * unit) - UNDERLAP * unit;
-  const liftedSkin = where({ ...parts.skin, box: parts.shoes.box }, (x, y) =>
-    Number(y < top && isOnFoot({ x, y }, figure)),
-  );
-  return where(unionOf(withoutGaps(parts, figure), firm(liftedSkin)), (x, y) => {
+  const keptAt = (x: number, y: number): number => {
     const isInHem = hem > levels.ankle && y < hem + UNDERLAP * unit;
     const pressed = isInHem ? Math.max(...SIDES.map((each) => pressedIn({ x, y }, each, figure))) : 1;
     if (isOnFoot({ x, y }, figure)) return pressed;
@@ -79,5 +72,16 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
     const { t, gap } = places[side];
     if (y < top && t < Math.min(1, legShareAt(levels, top))) return 0;
     return isCut ? clamp((t - cut - 0.008 + 0.8 * (gap / unit) ** 2) * unit) * pressed : pressed;
+  };
+  const { shoes, skin, whole } = parts;
+  // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.
+  const box = clipBox(padBox(boundsOf(shoes) ?? boxOf(shoes), RIM), shoes);
+  return where({ ...whole, box }, (x, y, index) => {
+    const isBare = skin.data[index] > 0.3;
+    const isWithShoe = isBare
+      ? y < top && isOnFoot({ x, y }, figure)
+      : shoes.data[index] < 0.75 && isInGap({ x, y }, parts, figure);
+    const opacity = smoothStep(0.3, 0.75, (isWithShoe ? whole : shoes).data[index]);
+    return opacity && (opacity * keptAt(x, y)) / whole.data[index];
   });
 };

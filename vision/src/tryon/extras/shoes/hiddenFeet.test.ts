@@ -63,7 +63,7 @@ describe("a person's own shoes", () => {
     const shoes = maskFrom(scene.photo, (_, _x, y) => Number(y > levels.ankle - 0.15 * unit));
     const { x, y } = legs.left.axis.at(-1);
     const keepsStrap = (hem) =>
-      isInside(keepOwnShoes(hem, { ...scene, figure, parts: { ...scene.parts, shoes } }))(
+      isInside(keepOwnShoes(hem, { ...scene, figure, parts: { ...scene.parts, shoes, whole: shoes } }))(
         x - 0.13 * unit,
         y + 0.03 * unit,
       );

@@ -1,8 +1,7 @@
 import { pathAt } from "../../../geometry/path";
 import { between, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
 import { evenly, lerp, mean, offCentre, quantile } from "../../../geometry/scalar";
-import { rowsOf, unionOf, where } from "../../../image/area";
-import { areaOf, isInside } from "../../../image/mask";
+import { isInside } from "../../../image/mask";
 import { isSkinOrShoe } from "../../body/ankles";
 import type { Scene, Stage } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
@@ -11,6 +10,8 @@ import { wearPlainBoots } from "./plainBoots";
 
 /** In square centimetres: with less of its foot in sight, a leg would end in a stump. */
 const LEAST_IN_SIGHT = 35;
+/** In centimetres. */
+const FOOT_LENGTH = 25;
 /** The shares of a foot that old cloth can hide and leave a whole shoe. */
 const BURIED = { fromAnkle: 0.52, inMiddle: 0.37 };
 /** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
@@ -32,9 +33,13 @@ export const showsOneFoot = ({ figure: { legs, unit }, parts }: Pick<Stage, "fig
 
 const isStump = (side: Side, scene: Scene): boolean => {
   const [ankle, twin] = [side, otherSide(side)].map((each) => pathAt(scene.figure.legs[each].axis, 1));
-  const feet = unionOf(scene.parts.shoes, rowsOf(scene.parts.skin, ankle.y));
-  const own = where(feet, (x) => Number(Math.abs(x - ankle.x) < Math.abs(x - twin.x)));
-  return areaOf(own) < LEAST_IN_SIGHT * centimetreOf(scene) ** 2;
+  const [cm, isFoot] = [centimetreOf(scene), isSkinOrShoe(scene.parts)];
+  // One probe to each square centimetre.
+  const columns = evenly(2 * FOOT_LENGTH + 1, (u) => ankle.x + offCentre(u) * FOOT_LENGTH * cm).filter(
+    (x) => Math.abs(x - ankle.x) < Math.abs(x - twin.x),
+  );
+  const rows = evenly(FOOT_LENGTH + 1, (v) => columns.filter((x) => isFoot(x, ankle.y + (v - 0.1) * FOOT_LENGTH * cm)));
+  return rows.flat().length < LEAST_IN_SIGHT;
 };
 
 /** Whether a shoe would be missing or in two pieces, or a bare leg would end as a peg in its toe. */
