@@ -35,9 +35,14 @@ const linesIn = (level: Level): Float32Array => {
 export const keeperOfLines = (level: Level): (() => void) => {
   const { data, unknown } = level;
   const [guess, guessed] = [data.slice(), linesIn(level)];
-  return () =>
-    contrastOf(level, (across, down) => across * across + down * down).forEach((copied, index) => {
-      const share = unknown[index] && smoothStep(LOST.from, LOST.to, guessed[index] / (copied + FAINT));
-      if (share) for (let at = index * 4; at < index * 4 + 4; at++) data[at] = lerp(data[at], guess[at], share);
-    });
+  const lines: number[] = [];
+  for (let index = 0; index < unknown.length; index++)
+    if (unknown[index] && guessed[index] > LOST.from * FAINT) lines.push(index);
+  return () => {
+    const copied = contrastOf(level, (across, down) => across * across + down * down);
+    for (const index of lines) {
+      const share = smoothStep(LOST.from, LOST.to, guessed[index] / (copied[index] + FAINT));
+      for (let at = index * 4; at < index * 4 + 4; at++) data[at] = lerp(data[at], guess[at], share);
+    }
+  };
 };

@@ -32,7 +32,8 @@ export class PatchField {
   private readonly isSource: Uint8Array;
   /** For the centre of each patch, the centre of its source; 0 elsewhere. */
   private readonly sourceOf: Int32Array;
-  private readonly depth: Float32Array;
+  /** How deep in the hole each pixel lies. The finest level never needs it. */
+  private depth?: Float32Array;
 
   constructor(
     readonly level: Level,
@@ -42,7 +43,6 @@ export class PatchField {
     const { width, height } = level;
     const unknown = { width, height, data: new Float32Array(level.partial) };
     const unknownShare = boxBlur(unknown, REACH).data;
-    this.depth = depthInside(unknown).data;
     this.isSource = new Uint8Array(width * height);
     this.sourceOf = new Int32Array(width * height);
     for (let y = REACH; y < height - REACH; y++) {
@@ -108,13 +108,14 @@ export class PatchField {
 
   /** Paints the unknown pixels with the sources, and returns what they would make of every pixel that they cover. */
   paint(): Uint8ClampedArray {
-    const { width, data, unknown } = this.level;
+    const { width, height, data, unknown, partial } = this.level;
+    const depth = (this.depth ??= depthInside({ width, height, data: new Float32Array(partial) }).data);
     const sums = new Float32Array(data.length);
     const weights = new Float32Array(unknown.length);
     for (const target of this.targets) {
       if (!this.sourceOf[target]) continue;
       const shift = 4 * (this.sourceOf[target] - target);
-      const say = FADE ** Math.min(this.depth[target] / this.spacing, 100);
+      const say = FADE ** Math.min(depth[target] / this.spacing, 100);
       const red = this.relighting(target * 4, shift);
       const green = this.relighting(target * 4 + 1, shift);
       const blue = this.relighting(target * 4 + 2, shift);

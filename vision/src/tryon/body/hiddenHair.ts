@@ -51,8 +51,8 @@ const napeOf = (bust: Bust, colours: Raster, side: Side): Strand[] => {
   const offsets = Array.from({ length: 1.4 * NAPE * unit }, (_, offset) => offset);
   const offsetsOfHair = (y: number): number[] =>
     offsets.filter((offset) => isInside(hair)(neck.x + outward(side) * offset, y));
-  let length = 0;
-  for (let y = neck.y; y < hair.height; y++) if (offsetsOfHair(y).length > LOCK) length = y - neck.y;
+  let length = Math.max(0, Math.ceil(hair.height - neck.y) - 1);
+  while (length > 0 && offsetsOfHair(neck.y + length).length <= LOCK) length--;
   const width = Math.min(NAPE * unit, offsetsOfHair(neck.y + length / 2).at(-LOCK) ?? 0);
   return Array.from({ length: NAPE_DENSITY * width }, (_, number) => {
     const root = { x: neck.x + (outward(side) * number) / NAPE_DENSITY, y: neck.y - LOBE * unit };

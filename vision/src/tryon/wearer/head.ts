@@ -31,17 +31,16 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
   const belowJaw = belowJawOf(figure);
   const lifted = fadeLayer(whole, (x, y) => {
     const point = { x: x / zoom, y: y / zoom };
-    const isSkin = sampleMask(parts.skin, point.x, point.y);
-    if (point.y < lowerLip && (isSkin <= 0.4 || belowJaw(point) < -0.01)) return 1;
+    const isSkin = sampleMask(parts.skin, point.x, point.y) > 0.4;
+    if (point.y < lowerLip && (!isSkin || belowJaw(point) < -0.01)) return 1;
+    if (!isSkin && sampleMask(parts.hair, point.x, point.y) >= 0.1) return 1;
     // A chin that lay in a scarf has its colour, and a ragged edge that is evened out.
     const fromCollar = reach - mean(RAGGED.map((aside) => sampleMask(near, point.x + aside, point.y)));
     const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(0.8, 3.5, fromCollar);
+    if (!isSkin) return offCollar;
     // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
-    if (isSkin > 0.4) {
-      const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);
-      return offCollar * smoothStep(lerp(0.042, 0.015, byCollar), lerp(0.015, -0.005, byCollar), belowJaw(point));
-    }
-    return sampleMask(parts.hair, point.x, point.y) < 0.1 ? offCollar : 1;
+    const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);
+    return offCollar * smoothStep(lerp(0.042, 0.015, byCollar), lerp(0.015, -0.005, byCollar), belowJaw(point));
   });
   return withHairEnds(lifted, oldClothes, scene);
 };

@@ -3,7 +3,7 @@ import { grow } from "../../../image/distance";
 import { luminanceOf, type Mask, maskFrom } from "../../../image/mask";
 import { keepRegions } from "../../../image/regions";
 import { FLOOR, type Layout } from "./layout";
-import { blockAt, SURROUNDINGS, survey } from "./survey";
+import { blockAt, SURROUNDINGS, surveyorOf } from "./survey";
 
 /** In units: anything taller is a post, and a pair of glasses reaches this far from the knuckles. */
 const [TALLEST, IN_HAND] = [0.7, 0.42];
@@ -41,12 +41,13 @@ const oddCells = (layout: Layout): Mask => {
   const light = luminanceOf(cells);
   const hueOf = (channel: number): Float32Array =>
     maskFrom(cells, (index) => (cells.data[index * 4 + channel] - cells.data[index * 4 + 1]) / 255).data;
+  const survey = surveyorOf(layout);
   const measures = [
     { values: light.data, limit: LIMITS.light },
     { values: hueOf(0), limit: LIMITS.hue },
     { values: hueOf(2), limit: LIMITS.hue },
     { values: strandsIn(light), limit: LIMITS.strand },
-  ].map((measure) => ({ ...measure, ...survey(measure.values, layout) }));
+  ].map((measure) => ({ ...measure, ...survey(measure.values) }));
   const [usualLight] = measures;
   return maskFrom(cells, (index, x, y) => {
     if (toFigure[index] <= THIN || toFigure[index] > IN_HAND * unit) return 0;
@@ -60,7 +61,7 @@ const oddCells = (layout: Layout): Mask => {
 };
 
 /**
- * What has no like in an even background and ends close to the figure: a feather, the tip of an umbrella, a passer-by's
+ * What has no like in an even background and ends close to the figure: a feather, the end of a ribbon, a passer-by's
  * foot between the legs. Such a background is easy to paint, so a mistake costs little. The feet keep their shadow.
  */
 export const strays = (layout: Layout): Mask => {
