@@ -34,8 +34,8 @@ export type Landmarks = Record<(typeof PAIRED)[number], Sides<Point>> & { waistF
 /** In the order of training/anatomy/piece.py. */
 const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as const;
 
-/** A collar or a hood that the piece does not have is worse than its own one, worn as it lay. */
-const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { turnDown: 0.7, lapels: 0.5, hood: 0.75 };
+/** A V, a collar or a hood that the piece does not have is worse than its own neck,, worn as it lay. */
+const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { vee: 0.55, turnDown: 0.7, lapels: 0.5, hood: 0.75 };
 
 const ALL_OVER: Pattern[] = ["stripes", "check", "print"];
 

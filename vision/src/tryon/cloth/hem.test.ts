@@ -30,3 +30,9 @@ it("keeps a hem within the length that it is filed under", () => {
 it("does not make a dress of a tunic", () => {
   expect(hemOf({ category: "top", kind: "blouse", hemLength: "thigh", sleeveLength: "short" }, 100)).toBeLessThan(0.35);
 });
+
+it("wears a knee-length dress that is filed as a top as a tunic", () => {
+  expect(hemOf({ category: "top", kind: "dress", hemLength: "knee", sleeveLength: "short" }, 100)).toBeGreaterThan(
+    0.25,
+  );
+});

@@ -1,4 +1,11 @@
-import { type Category, type GarmentFacts, HEM_LENGTHS_BY_CATEGORY, type HemLength, type Kind } from "@penderie/core";
+import {
+  type Category,
+  type GarmentFacts,
+  HEM_LENGTHS,
+  HEM_LENGTHS_BY_CATEGORY,
+  type HemLength,
+  type Kind,
+} from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { pathLength } from "../../geometry/path";
 import { SIDES } from "../../geometry/point";
@@ -36,7 +43,12 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
     ankle: [ankle + 0.07 * unit, ankle + 0.1 * unit],
   };
-  const fitting = HEM_LENGTHS_BY_CATEGORY[category].find((length) => length === hemLength);
+  // A dress that is moved to the tops is still the longest of them.
+  const fitting =
+    hemLength &&
+    HEM_LENGTHS_BY_CATEGORY[category].findLast(
+      (length) => HEM_LENGTHS.indexOf(length) <= HEM_LENGTHS.indexOf(hemLength),
+    );
   return ranges[fitting ?? (coversHips(category) ? "knee" : "hip")];
 };
 
