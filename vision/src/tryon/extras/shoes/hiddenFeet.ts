@@ -1,5 +1,5 @@
-import { pathAt } from "../../../geometry/path";
-import { between, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
+import { march, pathAt } from "../../../geometry/path";
+import { between, DOWN, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
 import { evenly, lerp, mean, offCentre, quantile } from "../../../geometry/scalar";
 import { isInside } from "../../../image/mask";
 import { isSkinOrShoe } from "../../body/ankles";
@@ -12,6 +12,8 @@ import { wearPlainBoots } from "./plainBoots";
 const LEAST_IN_SIGHT = 35;
 /** In centimetres. */
 const FOOT_LENGTH = 25;
+/** In centimetres below the ankle: an old hem that fell any lower hid the back of its shoe. */
+const HEEL_DEPTH = 4.8;
 /** The shares of a foot that old cloth can hide and leave a whole shoe. */
 const BURIED = { fromAnkle: 0.52, inMiddle: 0.37 };
 /** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
@@ -49,7 +51,10 @@ const isLost = (side: Side, isLegBare: boolean, scene: Scene): boolean => {
   const [ankle, toe] = [pathAt(figure.legs[side].axis, 1), figure.pose.toe[side]];
   const isCloth = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isSkinOrShoe(parts)(x, y);
   const covered = mean(evenly(20, (t) => Number(isCloth(between(ankle, toe, t)))));
-  return isCloth(ankle) ? isLegBare && covered > BURIED.fromAnkle : covered > BURIED.inMiddle;
+  if (!isCloth(ankle)) return covered > BURIED.inMiddle;
+  const toFoot = march(ankle, DOWN, FOOT_LENGTH * centimetreOf(scene), (x, y) => isCloth({ x, y }));
+  const isBackless = toFoot > HEEL_DEPTH * centimetreOf(scene) && !isInside(parts.skin)(ankle.x, ankle.y + toFoot + 2);
+  return isLegBare && (covered > BURIED.fromAnkle || isBackless);
 };
 
 /** The person keeps their own shoes if enough of both shows below the new `hem`, and otherwise gets plain boots. */
