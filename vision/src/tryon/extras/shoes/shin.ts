@@ -34,7 +34,7 @@ export const closeToShin = (layer: Layer, side: Side, roomAt: (y: number) => num
     layer,
     byRow((y) => {
       const [{ left, right }, room] = [shinAt(side, y / scene.zoom, scene), Math.max(0, roomAt(y / scene.zoom))];
-      return (x) => clamp(1 + room + Math.min(x / scene.zoom - left.x, right.x - x / scene.zoom));
+      return (x) => clamp(room - scene.softness + Math.min(x / scene.zoom - left.x, right.x - x / scene.zoom));
     }),
   );
 

@@ -90,7 +90,7 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, hem: number, scene: 
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
   const shade = cut.front === "open" ? [] : [shadeAnkle(side, fitting.mouth.y + 2 * cm, scene)];
   const skin = fadeLayer(mergeLayers([foot, ankle, ...shade]), (x, y) =>
-    Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y })),
+    Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y }), opacityAt(painted, { x, y })),
   );
 
   const outside = drawSolids(
