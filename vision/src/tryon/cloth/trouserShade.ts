@@ -3,7 +3,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Span, widthOf } from "../../geometry/strip";
 
 /** The share of its light that each leg loses where they meet, and within how many units. */
-const CREASE = { near: { depth: 0.3, reach: 0.035 }, far: { depth: 0.66, reach: 0.1 } };
+const CREASE = { near: { depth: 0.45, reach: 0.035 }, far: { depth: 0.75, reach: 0.1 } };
 /** In units: legs that are further apart do not shade each other. */
 const OUT_OF_REACH = 0.05;
 /** The light on a leg that crosses behind the other. */
@@ -15,20 +15,21 @@ type Row = Record<keyof typeof CREASE, Span>;
 
 /**
  * The light at each place across one leg. Without the shadow where they meet, legs that touch would read as a skirt.
- * `parted` runs from 0 on the seat to 1 below the crotch.
+ * `down` is in units below the crotch.
  */
 export const lightAcross = (
   leg: keyof Row,
   { near, far }: Row,
-  parted: number,
+  down: number,
   unit: number,
 ): ((x: number) => number) => {
   const hidden = (Math.min(near.right.x, far.right.x) - Math.max(near.left.x, far.left.x)) / widthOf(far);
+  const parted = smoothStep(-0.05, 0.07, down);
   const { reach } = CREASE[leg];
   const [open, depth] =
     leg === "near"
-      ? [1, lerp(CREASE.near.depth, -RIM, smoothStep(0.2, 0.5, hidden))]
-      : [lerp(1, BEHIND, parted * smoothStep(0.02, 0.25, hidden)), CREASE.far.depth];
+      ? [1, lerp(CREASE.near.depth, -RIM, smoothStep(0.35, 0.65, hidden))]
+      : [lerp(1, BEHIND, smoothStep(0, 0.45, down) * smoothStep(0.1, 0.45, hidden)), CREASE.far.depth];
   const creases = SIDES.map((edge) => near[edge].x).map((at) => ({
     at,
     dark: depth * parted * smoothStep(-OUT_OF_REACH * unit, 0, Math.min(at - far.left.x, far.right.x - at)),

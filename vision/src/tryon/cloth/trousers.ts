@@ -26,7 +26,7 @@ const RISE = [0.42, 0.58] as const;
 /** In units: how much lower the waistband is in front than at the sides. */
 const BAND_SAG = 0.035;
 /** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
-const HEM_SAG = 0.14;
+const HEM_SAG = 0.18;
 /** As a share of the inside leg: how much higher a hem is for being behind the other. */
 const STAGGER = 0.14;
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
@@ -119,12 +119,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
       }),
       exposure: byRow((v) => {
         const row = { near: spanAt(shapes[nearer].outline, v), far: spanAt(shapes[further].outline, v) };
-        const lightAt = lightAcross(
-          side === nearer ? "near" : "far",
-          row,
-          smoothStep(-0.05, 0.07, downCrease(v)),
-          unit,
-        );
+        const lightAt = lightAcross(side === nearer ? "near" : "far", row, downCrease(v), unit);
         return (u) => lightAt(round(u, v).x);
       }),
       turn: (u, v) =>
