@@ -3,7 +3,7 @@ import { lerp } from "../geometry/scalar";
 import { type Profile, profileAt } from "../geometry/series";
 import type { Likeness } from "../types";
 import { dot, unpackLikeness } from "./likeness";
-import { colourDistance, lightnessOf } from "./tints";
+import { dyeDistance, lightnessOf } from "./tints";
 
 /** From the cosine of two identities to sameness. The middle point is where copies and different garments part. */
 const SAMENESS: Profile = [
@@ -19,6 +19,6 @@ export const sameness = (a: Likeness, b: Likeness): number => {
   const [first, second] = [unpackLikeness(a), unpackLikeness(b)];
   // Light moves a pale colour about twice as far as a dark one.
   const sway = lerp(0.5, 1.35, (lightnessOf(first) + lightnessOf(second)) / 200);
-  const recolouring = RELIGHTING.penalty * Math.max(0, colourDistance(first, second) / sway - RELIGHTING.reach);
+  const recolouring = RELIGHTING.penalty * Math.max(0, dyeDistance(first, second) / sway - RELIGHTING.reach);
   return profileAt(SAMENESS, dot(first.identity, second.identity) - recolouring);
 };

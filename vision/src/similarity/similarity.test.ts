@@ -70,6 +70,12 @@ describe("sameness", () => {
     expect(sameness(shirtIn("black"), shirtIn("white"))).toBeLessThan(DUPLICATE_ABOVE);
   });
 
+  test("nor is a muted colour of another hue, or a print whose other dyes average to the same grey", () => {
+    const dyed = (lab, deviation) => piece("shirt", "multicolour", { angle: 0, lab, deviation }).likeness;
+    expect(sameness(dyed([32, -3, 1]), dyed([32, 3, -2]))).toBeLessThan(DUPLICATE_ABOVE);
+    expect(sameness(dyed([55, 0, 0], [15, 14, 5]), dyed([55, 0, 0], [15, 6, 13]))).toBeLessThan(DUPLICATE_ABOVE);
+  });
+
   test("another garment in the same colour is not", () => {
     expect(sameness(redShirt, piece("shirt", "red", { angle: 1.2 }).likeness)).toBeLessThan(DUPLICATE_ABOVE);
   });

@@ -21,6 +21,16 @@ const colourGaps = ([lightnessA, redA, yellowA]: Float32Array, [lightnessB, redB
 /** Between two average colours. */
 export const colourDistance = (a: Traits, b: Traits): number => Math.hypot(...colourGaps(averageOf(a), averageOf(b)));
 
+/** Other light hardly turns a hue, least of all that of a pattern, so a turn counts this many times more as a sign of dye. */
+const HUE_WEIGHT = { average: 1.6, pattern: 2 };
+
+/** Between two dyeings of one garment. A print's colours can average to grey, so it also compares how they stray from that. */
+export const dyeDistance = (a: Traits, b: Traits): number => {
+  const [lightness, chroma, hue] = colourGaps(averageOf(a), averageOf(b));
+  const [, , patternHue] = colourGaps(deviationOf(a), deviationOf(b));
+  return Math.hypot(lightness, chroma, HUE_WEIGHT.average * hue, HUE_WEIGHT.pattern * patternHue);
+};
+
 /** How much more varied the colours of `a` are than those of `b`, in CIELAB units. */
 const excessVariety = (a: Traits, b: Traits): number =>
   Math.hypot(...deviationOf(a).map((deviation, axis) => Math.max(0, deviation - deviationOf(b)[axis])));
