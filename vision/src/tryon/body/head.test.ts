@@ -134,3 +134,9 @@ test("a phone held up is whole, though its case was read as a hat and as the wal
   expect([sampleMask(arms, 215, 47), sampleMask(arms, 212, 76), sampleMask(arms, 150, 70)]).toEqual([1, 1, 0]);
   expect([sampleMask(head, 215, 47), sampleMask(head, 150, 25)]).toEqual([0, 1]);
 });
+
+test("a coat's shoulder beside a raised hand is no part of the phone", () => {
+  const bust = bustOf(["top", 70, 104, 270, 300], FACE, ["arms", 200, 30, 245, 200]);
+  const { arms } = withWholePhone({ ...bust, pose: { ...POSE, knuckle: pair(70, 230, 100) } }).parts;
+  expect(sampleMask(arms, 262, 108)).toBe(0);
+});

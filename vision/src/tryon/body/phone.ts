@@ -7,6 +7,8 @@ import type { Framed } from "./frame";
 
 /** In units: half the widest hole in a phone, and how far under the chin the shoulders start. */
 const [HOLE, NECK] = [0.12, 0.06];
+/** In units under the shoulders: whatever reaches this far is worn. */
+const TRUNK = 0.4;
 /** In square units: less face and hair than this is a phone's dark rim. */
 const LEAST_HEAD = 0.01;
 /** In pixels: what is joined to the head by less than twice this only touches it. */
@@ -27,7 +29,12 @@ export const withWholePhone = (person: Framed): Framed => {
     keepRegions(lumps, (_, area) => area > LEAST_HEAD * unit ** 2, own),
     BRIDGE,
   );
-  const held = where(without(parts.whole, grow(head, 2)), (_x, y) => Number(y < shoulders));
+  // A coat's shoulder can rise beside the hand, but it goes on far below it.
+  const worn = keepRegions(
+    unionOf(parts.top, parts.outer, parts.dress),
+    ({ box }) => box.top + box.height > shoulders + TRUNK * unit,
+  );
+  const held = where(without(parts.whole, grow(unionOf(head, worn), 2)), (_x, y) => Number(y < shoulders));
   const inHand = keepRegions(held, ({ area }, onArm) => onArm > area / 2, parts.arms);
   const solid = without(shrink(grow(inHand, HOLE * unit), HOLE * unit), head);
   const rest = Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, without(part, solid)]));

@@ -71,6 +71,15 @@ test.each([
   expect((await leftoversOn(greyAt))(...place)).toBe(false);
 });
 
+test("findLeftovers follows a strap on from where the reading lost it", async () => {
+  const bag = maskOf(BAG, within(144, 160, 153, 290));
+  const view = createRaster(SIZE);
+  maskOf(dark(within(144, 160, 153, 400))).data.forEach((grey, index) =>
+    view.data.set([grey, grey, grey, 255], index * 4),
+  );
+  expect(isInside(await findLeftovers(view, { ...PARTS, whole: bag, bag }, FIGURE))(148, 390)).toBe(true);
+});
+
 test("findLeftovers leaves a wall's foot that runs from a bag out of the picture", async () => {
   const bag = maskOf(within(40, 100, 200, 160));
   const view = createRaster(SIZE);

@@ -8,6 +8,7 @@ import { hangingThings } from "./hanging";
 import { heldThings } from "./held";
 import { type Layout, layOut } from "./layout";
 import { hemShadow, wallShadow } from "./shadows";
+import { straps } from "./straps";
 import { strays } from "./strays";
 
 /** In units: the head and the shoes stay, and so do their wisps, laces and shadows up to this far. */
@@ -28,7 +29,7 @@ export const findLeftovers = async (view: Raster, parts: BodyParts, figure: Figu
   const layout = await layOut(view, parts, figure);
   const { crown, toKept, unit } = layout;
   const found = unionOf(
-    ...[fuzz, strays, heldThings, hangingThings, wallShadow, hemShadow].map((find) => find(layout)),
+    ...[fuzz, straps, strays, heldThings, hangingThings, wallShadow, hemShadow].map((find) => find(layout)),
   );
   const leftovers = where(found, (_x, _y, index) => Number(toKept[index] > SPARED * unit));
   return firm(resizeMask(unionOf(leftovers, grow(crown, WISPS * unit)), view));

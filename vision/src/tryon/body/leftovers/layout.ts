@@ -32,6 +32,7 @@ export type Layout = {
   suspected: Mask;
   /** The old skirt, dress or trousers. */
   lower: Mask;
+  bag: Mask;
   /** The hair above the nose. */
   crown: Mask;
   /** Also between a leg and a bag. */
@@ -66,6 +67,7 @@ export const layOut = async (view: Raster, parts: BodyParts, { pose, unit }: Fig
     figure,
     suspected: maskFrom(cells, (index) => Number(whole[index] > LIKELY.hardly && toFigure[index] > RIM)),
     lower: coarse(parts.bottom, parts.dress),
+    bag: coarse(parts.bag),
     crown: within(coarse(parts.hair), overhead),
     betweenLegs: gapsIn(figure, ankles - (LEGS * unit) / CELL, ankles - (FLOOR * unit) / CELL),
     toFigure,

@@ -1,5 +1,5 @@
 import type { Point } from "../../../geometry/point";
-import { where } from "../../../image/area";
+import { unionOf, where, within } from "../../../image/area";
 import { meanAround } from "../../../image/meanAround";
 import { grow } from "../../../image/distance";
 import { createMask, isInside, luminanceOf, type Mask, maskFrom } from "../../../image/mask";
@@ -69,8 +69,8 @@ export const wallShadow = (layout: Layout): Mask => {
   );
 };
 
-export const hemShadow = ({ lower, ankles, unit }: Layout): Mask =>
-  grow(
-    where(lower, (_x, y) => Number(y > ankles + HEM_SHADE * unit)),
-    HEM_SHADE * unit,
-  );
+/** The shade under a hem that sweeps the floor, and the thin one up its sides. */
+export const hemShadow = ({ lower, ankles, unit }: Layout): Mask => {
+  const hem = where(lower, (_x, y) => Number(y > ankles + HEM_SHADE * unit));
+  return unionOf(grow(hem, HEM_SHADE * unit), grow(within(lower, grow(hem, 2 * FLOOR * unit)), TOUCHING));
+};

@@ -3,15 +3,13 @@ import { grow } from "../../../image/distance";
 import { luminanceOf, type Mask, maskFrom } from "../../../image/mask";
 import { keepRegions } from "../../../image/regions";
 import { FLOOR, type Layout } from "./layout";
+import { strandsIn, THIN } from "./straps";
 import { blockAt, SURROUNDINGS, surveyorOf } from "./survey";
 
 /** In units: anything taller is a post, and a pair of glasses reaches this far from the knuckles. */
 const [TALLEST, IN_HAND] = [0.7, 0.42];
 /** In square units, the least that shows of a passer-by's foot, and in units, how far from that the rest can be. */
 const FOOT = { area: 0.006, reach: 0.3 };
-/** In cells: the figure's tinted rim, and half the width of the widest strand. */
-const THIN = 2;
-
 /** A background is even if its light spreads by less than this share of white. */
 const EVEN = 0.09;
 /** A stray is off the background by `least`, a share of white, plus `times` its spread. */
@@ -22,19 +20,6 @@ const LIMITS = {
 };
 /** The share of those limits for what is only glimpsed between the legs, and would be a scrap once they are redrawn. */
 const GLIMPSED = 0.6;
-
-/** How much lighter or darker each cell is than those on both its sides. An edge leaves nothing, and nor does blur. */
-const strandsIn = ({ width, data }: Mask): Float32Array => {
-  const strands = new Float32Array(data.length);
-  for (const step of [THIN, THIN * width]) {
-    for (let at = step; at < data.length - step; at++) {
-      const before = data[at] - data[at - step];
-      const after = data[at] - data[at + step];
-      if (before * after > 0) strands[at] = Math.max(strands[at], Math.min(Math.abs(before), Math.abs(after)));
-    }
-  }
-  return strands;
-};
 
 const oddCells = (layout: Layout): Mask => {
   const { cells, betweenLegs, toFigure, unit } = layout;
