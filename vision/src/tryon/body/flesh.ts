@@ -25,6 +25,9 @@ export const learnedSwatch = (name: keyof typeof learned): ((u: number, v: numbe
 /** What the reddest skin of a hand, at its knuckles and fingertips, loses of each colour. */
 const REDDENING: Rgb = [0, 0.055, 0.05];
 
+/** In street photos a hand is pinker than its arm. */
+const ROSY: Rgb = [1, 0.99, 1.03];
+
 /** `x` runs from the thumb's side (-1) to the little finger's (1). `cover` is 0 outside the hand. */
 export const handFlesh = (
   view: "handLoose" | "handCurled" | "handResting",
@@ -33,7 +36,7 @@ export const handFlesh = (
   const swatch = learnedSwatch(view);
   return (x, v) => {
     const [faceOut, faceY, exposure, redness, cover] = swatch((x + 1) / 2, v);
-    const tint = REDDENING.map((loss) => 1 - loss * redness) as Rgb;
+    const tint = REDDENING.map((loss, channel) => ROSY[channel] - loss * redness) as Rgb;
     // Light passes through fingers, so they shade less than their shape would have it.
     return {
       faceX: 0.85 * outward(side) * faceOut,

@@ -124,7 +124,12 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   );
   const traced = bothSides((side): Traced => {
     const carriage = carriages[side];
-    const arm = traceArm(person, side, carriage === "raised" ? flexed(radii) : radii, isHandKept[side]);
+    const arm = traceArm(
+      person,
+      side,
+      carriage === "raised" && !isElbowBare(person, side) ? flexed(radii) : radii,
+      isHandKept[side],
+    );
     const hangs = carriage === "hanging" && isSeen(person, side) && !isHeldOut(person, side);
     return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0 && !wasInPocket[side]) };
   });

@@ -72,7 +72,7 @@ export const settleWrist = (person: Framed, side: Side, radius: number): Point =
 
 export const showsHand = (person: Framed, side: Side): boolean => handProbes(person, side).length >= PROBES.onAHand;
 
-export const isElbowBare = ({ pose: { elbow }, parts }: Framed, side: Side): boolean =>
+export const isElbowBare = ({ pose: { elbow }, parts }: Pick<Framed, "pose" | "parts">, side: Side): boolean =>
   isInside(parts.arms)(elbow[side].x, elbow[side].y);
 
 export const hasBagUnderElbow = (

@@ -19,6 +19,11 @@ test("a blown-out face leaves room for shading, and does not turn the body grey"
   expect(red - blue).toBeGreaterThan(30);
 });
 
+test("a body in blue light is not tanned", () => {
+  const [red, , blue] = bodyTone([225, 210, 235]);
+  expect(red - blue).toBeLessThan(18);
+});
+
 test("the sky that a dark face mirrors is no part of its tone", () => {
   const view = createRaster({ width: 30, height: 30 });
   for (let at = 0; at < 900; at++) view.data.set(at < 400 ? [190, 182, 190, 255] : [90, 68, 54, 255], at * 4);

@@ -11,6 +11,8 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 const [BRIGHTEST_RED, PALE] = [228, 172];
 /** Of bare limbs in the training photos: the usual range of their warmth and sallowness. */
 const LIMB = { warmth: [0.28, 0.52], sallowness: [-0.05, -0.025] } as const;
+/** A face that is cooler still stands in blue light, and so does the body. */
+const MOST_WARMING = 0.11;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -44,7 +46,8 @@ export const bodyTone = (seen: Rgb): Rgb => {
   const own = chroma.warmth + Math.log(luminance(...seen) / light || 1);
   // Only pale skin can be nearly grey without looking ashen.
   const depth = 0.15 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen));
-  const warmth = lerp(own, clamp(own, LIMB.warmth[0] + depth, LIMB.warmth[1] + 1.5 * depth), 0.6);
+  const usual = clamp(own, LIMB.warmth[0] + depth, LIMB.warmth[1] + 1.5 * depth);
+  const warmth = Math.min(lerp(own, usual, 0.6), chroma.warmth + MOST_WARMING);
   const sallowness = lerp(chroma.sallowness, clamp(chroma.sallowness, ...LIMB.sallowness), 0.55);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);

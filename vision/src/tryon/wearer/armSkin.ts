@@ -10,6 +10,7 @@ import { keepRegions } from "../../image/regions";
 import { gapToPose } from "../body/armPose";
 import type { ArmPart } from "../body/armShape";
 import { type Arm, placeOn, realArmShare } from "../body/figure";
+import { isElbowBare } from "../body/ownHands";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
@@ -118,6 +119,7 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
   const { figure, skin, zoom } = scene;
   const arm = figure.arms[side];
   const [real, isOnHand] = [findRealArm(side, cuff, hems, scene), isOnHandOf(arm, scene)];
+  const wasBare = arm.realUntil > 0 && isElbowBare({ pose: figure.pose, parts: scene.parts }, side);
 
   const drawPart = ({ shape, from, to }: ArmPart): Layer => {
     const start = clamp(((cuff?.reach ?? 0) - 2 * UNDERLAP - from) / (to - from));
@@ -126,9 +128,11 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
     const isForearm = from > 0;
     const painted = fadeLayer(whole, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      return Number(
-        !cuff || !isInSleeve(cuff, point, isForearm && isOnHand(point) ? 1 : placeOn(arm, point).t, figure.unit),
-      );
+      const t = isForearm && isOnHand(point) ? 1 : placeOn(arm, point).t;
+      if (isInSleeve(cuff, point, t, figure.unit)) return 0;
+      // Paint beside a raised forearm that was bare would be a second outline. Near the wrist it has a watch to cover.
+      if (!isForearm || !wasBare) return 1;
+      return Math.max(smoothStep(0.1, 0.6, sampleMask(scene.parts.arms, point.x, point.y)), smoothStep(0.82, 0.9, t));
     });
     const hand = arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : [];
     if (!arm.realUntil) return mergeLayers([painted, ...hand]);
