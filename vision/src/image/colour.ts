@@ -1,5 +1,5 @@
 import type { Point } from "../geometry/point";
-import { lerp, mean, quantile } from "../geometry/scalar";
+import { lerp, mean, median, quantile } from "../geometry/scalar";
 import { colourAt, luminance, type Raster, type Rgb } from "./raster";
 
 export const blendColours = (from: Rgb, to: Rgb, share: number): Rgb =>
@@ -9,6 +9,9 @@ export const mixOf = (colours: Rgb[]): Rgb => {
   const channel = (at: number): number => mean(colours.map((colour) => colour[at]));
   return [channel(0), channel(1), channel(2)];
 };
+
+export const medianOf = (colours: Rgb[]): Rgb =>
+  [0, 1, 2].map((channel) => median(colours.map((colour) => colour[channel]))) as Rgb;
 
 export const meanColour = (picture: Raster, points: Point[]): Rgb =>
   mixOf(points.map((point) => colourAt(picture, point)));

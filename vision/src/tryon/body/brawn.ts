@@ -12,7 +12,7 @@ const [SIDE, SPAN] = [126, 0.6];
 export type Physique = {
   /** A man's build: a broad chest and thick limbs. */
   brawn: number;
-  /** Faint hair on those limbs. That would be the worse mistake, so it takes longer odds. */
+  /** Faint hair on those limbs. That would be the worse mistake, so it needs surer odds. */
   hairiness: number;
 };
 

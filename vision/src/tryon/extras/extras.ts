@@ -16,7 +16,7 @@ export type Extra = ExtraAnalysis & { id: string; facts: GarmentFacts; sticker: 
  */
 export type Depth = "behind" | "feet" | "inner" | "outer" | "arms" | "head";
 
-export type Placed = Stacked & { depth: Depth };
+type Placed = Stacked & { depth: Depth };
 
 export type Grip = Point & { side: Side };
 

@@ -1,6 +1,6 @@
-import { evenly, mean, median, quantile } from "../../geometry/scalar";
+import { evenly, mean, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
-import { colourGap } from "../../image/colour";
+import { colourGap, medianOf } from "../../image/colour";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
 import { FLARE } from "./evenLight";
 
@@ -57,11 +57,8 @@ export const foreignShare = (patch: Palette, other: Palette): number => shareOut
 export const lostShare = (part: Palette, other: Palette): number =>
   shareOutside(part, other, LEEWAY.inSleeveShadow, FOLD_TINT);
 
-export const usualColour = (seen: Rgb[]): Rgb =>
-  [0, 1, 2].map((channel) => median(seen.map((each) => each[channel]))) as Rgb;
-
 export const hasOwnColour = (part: Rgb[], rest: Rgb[]): boolean => {
-  const colour = usualColour(part);
+  const colour = medianOf(part);
   const [own, others] = [part, rest].map((seen) =>
     mean(seen.map((each) => Number(colourGap(each, colour) < SAME_COLOUR))),
   );

@@ -2,13 +2,13 @@ import { type Size, wholeOf } from "../../geometry/box";
 import { clamp, evenly, lerp, quantile, smoothStep, toAndFro } from "../../geometry/scalar";
 import { boxPatch, type Patch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
-import { colourGap } from "../../image/colour";
+import { colourGap, medianOf } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import { copyRaster, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
-import { coloursOf, usualColour } from "./palette";
+import { coloursOf } from "./palette";
 import type { Pattern, Spare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
@@ -47,7 +47,7 @@ const levelsOf = (cloth: Raster, channel: number): Float32Array =>
   maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;
 
 const usualLevels = (cloth: Raster): number[] =>
-  usualColour(coloursOf(cloth, boxPatch(wholeOf(cloth)))).map((level) => level + FLARE);
+  medianOf(coloursOf(cloth, boxPatch(wholeOf(cloth)))).map((level) => level + FLARE);
 
 const retone = (sleeve: Raster, spare: Raster): void => {
   const [own, wanted] = [sleeve, spare].map(usualLevels);

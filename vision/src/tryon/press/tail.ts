@@ -3,9 +3,9 @@ import { march, marchTo } from "../../geometry/path";
 import { UP } from "../../geometry/point";
 import { evenly, median } from "../../geometry/scalar";
 import { patchOf, widthOf } from "../../geometry/strip";
-import { colourGap } from "../../image/colour";
+import { colourGap, medianOf } from "../../image/colour";
 import { colourAt, copyRaster, isOpaqueAt, type Raster } from "../../image/raster";
-import { coloursOf, usualColour } from "./palette";
+import { coloursOf } from "./palette";
 
 /** In grey levels: how far a lining's colour is from the cloth's. */
 const LEAST_CONTRAST = 65;
@@ -19,7 +19,7 @@ export const coverTail = (raster: Raster, { armpit, hem, isPatterned, trousers }
   if (isPatterned || trousers) return raster;
   const { width, height } = raster;
   const [edge, tallest] = [EDGE, TALLEST].map((share) => Math.ceil(share * widthOf(armpit)));
-  const colour = usualColour(coloursOf(raster, patchOf([armpit, hem])));
+  const colour = medianOf(coloursOf(raster, patchOf([armpit, hem])));
   const columns = evenly(Math.floor(hem.right.x - hem.left.x), (_, at) => {
     const x = Math.floor(hem.left.x) + at;
     const foot = height - marchTo({ x, y: height }, UP, height, (_, y) => isOpaqueAt(raster, x, y));

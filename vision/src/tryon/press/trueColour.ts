@@ -1,6 +1,6 @@
 import type { Colour } from "@penderie/core";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { mixOf } from "../../image/colour";
+import { colourBetween } from "../../image/colour";
 import { copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 
 /** The grey levels between which such cloth lies when it is well exposed. */
@@ -18,13 +18,13 @@ const SHADOW_LIFT = 0.6;
 const SAMPLES = 4001;
 
 /** The mean of the pixels of middling brightness, which leaves out a print. */
-const usualColour = ({ data, width, height }: Raster): Rgb | null => {
-  const colours = evenly(SAMPLES, (t) => 4 * Math.round(t * (width * height - 1)))
-    .filter((at) => data[at + 3] === 255)
-    .map((at): Rgb => [data[at], data[at + 1], data[at + 2]])
-    .sort((a, b) => luminance(...a) - luminance(...b));
-  const middling = colours.slice(0.35 * colours.length, 0.65 * colours.length);
-  return middling.length > 0 ? (mixOf(middling).map((level) => clamp(level, 1, 254)) as Rgb) : null;
+const usualColour = (sticker: Raster): Rgb | null => {
+  const cloth = evenly(SAMPLES, (t) => Math.round(t * (sticker.width * sticker.height - 1))).filter(
+    (index) => sticker.data[index * 4 + 3] === 255,
+  );
+  return cloth.length > 0
+    ? (colourBetween(sticker, cloth, 0.35, 0.65).map((level) => clamp(level, 1, 254)) as Rgb)
+    : null;
 };
 
 /**

@@ -1,3 +1,4 @@
+import { lengthOf } from "../../../geometry/box";
 import { within, without } from "../../../image/area";
 import { grow, shrink } from "../../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../../image/mask";
@@ -37,8 +38,7 @@ export const straps = ({ cells, figure, bag, toFigure, unit }: Layout): Mask => 
   const bold = maskFrom(cells, (index) => Number(toFigure[index] > 0 && strands[index] > BOLD));
   return keepRegions(
     grow(bold, THIN),
-    ({ area, box }, onStub) =>
-      onStub > 0 && area < SPARSE * (box.width + box.height) && Math.max(box.width, box.height) < LONGEST * unit,
+    ({ area, box }, onStub) => onStub > 0 && area < SPARSE * (box.width + box.height) && lengthOf(box) < LONGEST * unit,
     stubs,
   );
 };
