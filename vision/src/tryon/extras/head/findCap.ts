@@ -1,19 +1,18 @@
-import { centreOf, type Point } from "../../../geometry/point";
+import type { Point } from "../../../geometry/point";
 import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Patch, patchOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
 import type { Prop } from "../prop";
-import { stripAlong, symmetryAbout } from "../silhouette";
+import { stripAlong } from "../silhouette";
 import { crownSpot, visorSpot } from "./capForm";
 import { findEdge } from "./findEdge";
+import { findMirrorLine } from "./readOutline";
 import { type HeadSpot, turnedBy } from "./skull";
 
 /** Where in its photo each place on a cap is, by the same measures as in capForm.ts. */
 export type CapPhoto = { crown: (bearing: number, v: number) => Point; visor: Patch };
 
-/** In radians: the most that a cap lies askew in a photo from above. */
-const MOST_SLANT = 0.8;
 /** Spots all over a cap with a flat visor, and one with a bent visor. */
 const FORMS = [0.15, 0.8].map((bend) => ({
   bend,
@@ -33,14 +32,7 @@ const RIM = 0.03;
 
 /** From above, its length is the line that mirrors it best, and the visor begins where the colour changes. */
 export const findCapFromAbove = ({ mask, sketch }: Prop): CapPhoto => {
-  const points = pointsIn(mask);
-  const some = points.filter((_, at) => at % 13 === 0);
-  const headings = evenly(17, (t) => ({
-    x: Math.sin(MOST_SLANT * offCentre(t)),
-    y: Math.cos(MOST_SLANT * offCentre(t)),
-  }));
-  const scores = headings.map((along) => symmetryAbout(mask, some, centreOf(some), along) + 0.15 * along.y);
-  const outline = patchOf(stripAlong(points, headings[indexOfLargest(scores)]));
+  const outline = patchOf(stripAlong(pointsIn(mask), findMirrorLine(mask).along));
   const bowed: Patch = (u, v) => outline(lerp(0.05, 0.95, u), Math.min(v * (1 + 0.15 * arch(u)), 0.98));
   const seam = findEdge(sketch, bowed, 0.6, 0.07).at;
   return {

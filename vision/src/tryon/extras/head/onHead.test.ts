@@ -6,6 +6,11 @@ import { coverAt, extra, inCentimetres, pictureOf, redAndBlue, scene, wear } fro
 import { putOnExtras } from "../putOnExtras";
 
 const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
+const BOBBLED = [
+  200,
+  250,
+  '<ellipse cx="100" cy="250" rx="100" ry="180"/><circle cx="100" cy="40" r="40" fill="blue"/>',
+];
 const CAP = [200, 290, '<rect width="200" height="290" rx="90"/>'];
 const SIDE_ON_CAP = [
   280,
@@ -50,6 +55,28 @@ it("a cap's visor is no wider than its crown, as a helmet's rim would be", async
   expect(inCentimetres(visor.width - crown.width)).toBeLessThan(1);
 });
 
+it.each([
+  ["hat", "cap", BRIMMED, "side"],
+  ["hat", "cap", BUCKET, "front"],
+  ["cap", "hat", SIDE_ON_CAP, "side"],
+])("a %s that is filed as a %s is worn as what it is", async (kind, filed, shape, view) => {
+  const looks = await Promise.all([kind, filed].map((each) => wear(extra(each, shape, view))));
+  const [right, misfiled] = looks.map((look) => Buffer.from(pictureOf(look).data));
+  expect(misfiled.equals(right)).toBe(true);
+});
+
+it("a hat that lies askew is not taken for a cap", async () => {
+  const askew = [300, 175, `<g transform="translate(-20 52) rotate(-20)">${BRIMMED[2]}</g>`];
+  const look = await wear(extra("hat", askew, "side"));
+  expect(look.placed.map(({ depth }) => depth)).toContain("behind");
+});
+
+it("a beanie that is filed as a cap keeps its outline, bobble and all", async () => {
+  const [knit, bobble] = redAndBlue(await wear(extra("cap", BOBBLED))).map((pixels) => boundsOf(pixels));
+  expect(bobble.width / knit.width).toBeCloseTo(0.4, 1);
+  expect(inCentimetres(knit.top - bobble.top)).toBeGreaterThan(3);
+});
+
 it("a beanie is pulled down past the eyes at its sides", async () => {
   const { layer } = (await wear(extra("beanie", DOME))).placed.at(-1);
   const { top, height } = boundsOf(layer);
@@ -63,12 +90,7 @@ it("a hat that hides the person's eyes stays on, and the new one is set beside t
 });
 
 it("a bobble stays as wide as it is in its photo", async () => {
-  const shape = [
-    200,
-    250,
-    '<ellipse cx="100" cy="250" rx="100" ry="180"/><circle cx="100" cy="40" r="40" fill="blue"/>',
-  ];
-  const look = await wear(extra("beanie", shape));
+  const look = await wear(extra("beanie", BOBBLED));
   const [knit, bobble] = redAndBlue(look).map((pixels) => boundsOf(pixels));
   expect(bobble.width / knit.width).toBeCloseTo(0.4, 1);
 });

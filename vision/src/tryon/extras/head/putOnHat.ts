@@ -14,6 +14,8 @@ import { cap } from "./cap";
 import { findCapByOutline, findCapFromAbove } from "./findCap";
 import type { ShapeHat } from "./hat";
 import { takeOffOwnHat } from "./ownHat";
+import { plainHat } from "./plainHat";
+import { hasBrimAllRound, hasVisorAside, showsNoVisor } from "./readOutline";
 import { measureSkull, type Skull } from "./skull";
 
 /** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
@@ -25,11 +27,14 @@ const [HAIR_FALL, WISPS] = [10, 1];
 /** The same fall after a hat is taken off, since the shade under its brim passes for hair. */
 const FALL_UNDER_BRIM = 16;
 
+/** Hats are easily misfiled, so the outline has a say in whether one gets a visor. */
 const shapeOf = (prop: Prop): ShapeHat | null => {
   const { kind, view, mask } = prop;
   const isSteep = mask.height > STEEP_ASPECT * mask.width;
   if (kind === "beanie") return view === "above" ? beret : beanie;
-  if (kind === "cap") return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(prop));
+  const hasVisor = kind === "cap" ? !showsNoVisor(prop) : hasVisorAside(prop);
+  if (hasVisor) return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(prop));
+  if (kind === "cap" && !hasBrimAllRound(mask)) return plainHat;
   if (isSteep && view === "above") return null;
   if (hasSoftBrim(mask)) return bucketHat;
   return view === "front" || mask.height < LEVEL_ASPECT * mask.width ? brimmedHat : null;
