@@ -67,6 +67,14 @@ describe("a belt", () => {
     expect(slim).toBeLessThan(0.85 * usual);
   });
 
+  it("keeps a round buckle round, though it is wider than the strap", async () => {
+    const shape = [900, 70, '<rect y="17" width="850" height="36"/><circle cx="865" cy="35" r="35" fill="blue"/>'];
+    const [, buckle] = redAndBlue(await wear(extra("belt", shape)));
+    const { width, height } = boundsOf(buckle);
+    expect(Math.abs(width / height - 1)).toBeLessThan(0.2);
+    expect(areaOf(buckle) / (width * height)).toBeLessThan(0.87);
+  });
+
   it("has its own buckle in the middle, wherever that lay", async () => {
     const shape = [600, 40, '<rect width="600" height="40"/><rect x="540" width="60" height="40" fill="#0f0"/>'];
     const look = await wear(extra("belt", shape));
@@ -100,6 +108,13 @@ it("a pendant photographed close up is worn at a pendant's size", async () => {
   ];
   const pendant = boundsOf(pixelsOf(await wear(extra("necklace", closeUp)), ([red, green]) => red > 3 * green));
   expect(inCentimetres(pendant.width)).toBeCloseTo(4, 0);
+});
+
+it("an open pendant is worn whole, though its sides are as thin as its chain", async () => {
+  const chain = '<path d="M20 0L100 190L180 0" fill="none" stroke="grey" stroke-width="3"/>';
+  const hoop = '<circle cx="100" cy="243" r="52" fill="none" stroke="grey" stroke-width="5"/>';
+  const look = await wear(extra("necklace", [200, 300, `${chain}${hoop}<circle cx="100" cy="275" r="24"/>`]));
+  expect(inCentimetres(boundsOf(redAndBlue(look)[0]).width)).toBeLessThan(2);
 });
 
 it.each([

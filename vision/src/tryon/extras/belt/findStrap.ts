@@ -1,5 +1,5 @@
 import { march } from "../../../geometry/path";
-import { distance, DOWN, type Point, scale, step, UP } from "../../../geometry/point";
+import { across, distance, DOWN, type Point, scale, step, UP } from "../../../geometry/point";
 import { clamp, evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
 import { smoothSeries } from "../../../geometry/series";
 import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
@@ -11,7 +11,13 @@ import type { Texture } from "../../draw/panel";
 import { lengthwise, lowerEdge, stripAlong } from "../silhouette";
 
 /** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width. */
-export type Strap = { photo: Patch; slimness: number; centimetres: number };
+export type Strap = {
+  photo: Patch;
+  slimness: number;
+  centimetres: number;
+  /** `photo` without its rim trimmed, where nothing but a buckle can stand out past the strap's edges. */
+  untrimmed?: Patch;
+};
 
 /** A belt that is laid out straight, or folded once, is at least this slim. */
 const STRAIGHT = 7;
@@ -31,11 +37,19 @@ const COLUMNS = 81;
 
 const laidStraight = (mask: Mask): Strap => {
   const points = pointsIn(mask);
-  const strip = stripAlong(points, lengthwise(points));
+  const along = lengthwise(points);
+  const strip = stripAlong(points, along);
   const outline = patchOf(strip);
-  const slimness = distance(middleOf(strip[0]), outline(0.5, 1)) / (median(strip.map(widthOf)) + 1);
+  const width = median(strip.map(widthOf));
+  const slimness = distance(middleOf(strip[0]), outline(0.5, 1)) / (width + 1);
+  // Following the outline would squeeze a wide buckle square, and pinch the stripes beside it.
+  const band =
+    (breadth: number): Patch =>
+    (u, v) =>
+      step(outline(0.5, u), across(along), (0.5 - v) * breadth);
   return {
-    photo: (u, v) => outline(lerp(0.95, 0.05, v), u),
+    photo: band(0.9 * width),
+    untrimmed: band(width + 1),
     slimness,
     centimetres: clamp(BELT.length / slimness, BELT.narrow, BELT.usual),
   };

@@ -1,7 +1,8 @@
 import { between } from "../../../geometry/point";
-import { arch, evenly, lerp, offCentre } from "../../../geometry/scalar";
+import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
 import { meanColour, toneOf } from "../../../image/colour";
+import type { Mask } from "../../../image/mask";
 import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { outlineAt } from "../../body/figure";
@@ -23,6 +24,8 @@ const METALS = { brass: [208, 172, 98], steel: [196, 198, 202] } satisfies Recor
 const BRASS_WARMTH = 45;
 /** In grey levels. */
 const MUCH_PALER = 35;
+/** In widths of the strap: the most that a buckle reaches from its middle, along the strap and across it. */
+const BUCKLE_REACH = { along: 2, across: 1.2 };
 
 /** On the waistband if that is outermost, and otherwise round the waist. */
 const beltLine = (over: Worn | undefined, scene: Scene): Span => {
@@ -69,6 +72,30 @@ const plainBuckle = (prop: Prop, line: Span, width: number, scene: Scene): Layer
   return paintSolids([loop(0, 2.2, width / 2), loop(1, 1.1, 0)], scene);
 };
 
+/** The stretch round a `buckle`, with room for its own outline, on a `waist` that is `slimness` times the strap's width. */
+const roundBuckle = (
+  { photo, slimness: shown }: Strap,
+  buckle: number,
+  waist: Patch,
+  slimness: number,
+  mask: Mask,
+): Panel => {
+  const reach = BUCKLE_REACH.along / shown;
+  const alongAt = (u: number): number => lerp(clamp(buckle - reach), clamp(buckle + reach), u);
+  const acrossAt = (v: number): number => 0.5 + BUCKLE_REACH.across * offCentre(v);
+  const source: Patch = (u, v) => photo(alongAt(u), acrossAt(v));
+  return {
+    source,
+    target: (u, v) => waist(0.5 + ((alongAt(u) - buckle) * shown) / slimness, acrossAt(v)),
+    opacity: (u, v) => {
+      const { x, y } = source(u, v);
+      // Past the photo's edge, its last pixels would be repeated.
+      const inPhoto = smoothStep(-0.2, 0.2, Math.min(x, y, mask.width - x, mask.height - y));
+      return inPhoto * smoothStep(reach, 0.6 * reach, Math.abs(alongAt(u) - buckle));
+    },
+  };
+};
+
 /** However it was coiled for its photo, the strap is straightened and run round the waist. Over a closed outer it goes outside. */
 export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const cm = centimetreOf(scene);
@@ -82,8 +109,9 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   if (strap && isMisread(strap, prop)) return "wrongAngle";
   const buckle = strap && findBuckle(prop.filled, strap);
   const width = strap?.centimetres ?? BELT.usual;
+  const slimness = widthOf(line) / (width * cm);
   const panel: Panel = {
-    source: strap ? roundWaist(strap, buckle ?? 0.5, widthOf(line) / (width * cm)) : () => ({ x: 1, y: 1 }),
+    source: strap ? roundWaist(strap, buckle ?? 0.5, slimness) : () => ({ x: 1, y: 1 }),
     target: (u, v) => {
       const { x, y } = between(line.left, line.right, u);
       return { x, y: y + ((v - 0.5) * width + SAG * arch(u)) * cm };
@@ -95,6 +123,10 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
     paint(panel, strap ? prop.filled : plain(beltTone(prop, 0.3, 0.55)), scene),
     ...(buckle === null ? [plainBuckle(prop, line, width, scene)] : []),
   ];
+  if (buckle !== null && strap?.untrimmed) {
+    const own = roundBuckle({ ...strap, photo: strap.untrimmed }, buckle, panel.target, slimness, prop.mask);
+    layers.push(paint(own, prop.cutOut, scene));
+  }
   return {
     placed: layers.map((layer) => ({
       depth: isOutside ? "outer" : "inner",

@@ -1,6 +1,6 @@
 import { lengthOf } from "../../../geometry/box";
 import { outward, SIDES } from "../../../geometry/point";
-import { clamp, indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
+import { clamp, extentOf, indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, middleOf, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
 import type { Mask } from "../../../image/mask";
@@ -10,7 +10,7 @@ import type { Panel } from "../../draw/panel";
 import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { paint, type Prop, type PutOn } from "../prop";
-import { rowAreas, rowSpans } from "../silhouette";
+import { holesIn, rowAreas, rowSpans } from "../silhouette";
 import { measureChest } from "./chest";
 
 /** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */
@@ -19,12 +19,23 @@ const PENDANT = { drop: 12, size: 4.2, chain: 0.26 };
 const [EASE, ROUND_NECK] = [1.8, 5];
 /** A pendant has at least this many times as much in a row as its chain has. */
 const PENDANT_BULK = 3;
+/** As a share of the photo's height: a narrow place with less above it is a clasp. */
+const SHORTEST_CHAIN = 0.2;
+
+/** The sides of an open pendant are as thin as a chain, so from a `thin` row it goes on up to where they meet. */
+const findBail = (mask: Mask, thin: number): number => {
+  const widths = rowSpans(mask).map(widthOf);
+  const bail = widths.findLastIndex((width, row) => row <= thin && width < Math.max(...widths.slice(row)) / 2);
+  const isOpen = rowAreas(holesIn(mask))[thin] > 0;
+  return isOpen && bail > SHORTEST_CHAIN * mask.height ? bail : thin;
+};
 
 /** The row at which a pendant hangs from its chain. Null for beads or a collar. */
 const findPendant = (mask: Mask): number | null => {
   const areas = rowAreas(mask);
   const [fullest, chain] = [indexOfLargest(areas), median(areas.slice(0, Math.ceil(mask.height / 3)))];
-  const top = areas.findLastIndex((area, row) => row < fullest && area < areas[fullest] / PENDANT_BULK);
+  const thin = areas.findLastIndex((area, row) => row < fullest && area < areas[fullest] / PENDANT_BULK);
+  const top = findBail(mask, thin);
   return top > 0 && areas[fullest] > PENDANT_BULK * chain && areas[fullest] < 2 * (mask.height - top) ? top : null;
 };
 
@@ -32,8 +43,8 @@ const findPendant = (mask: Mask): number | null => {
 const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene): Layer => {
   const { radius, at } = measureChest(scene);
   const rows = rowSpans(mask).slice(top);
-  const widest = rows[indexOfLargest(rows.map(widthOf))];
-  const box = { left: widest.left.x - 2, top, width: widthOf(widest) + 4, height: rows.length };
+  const [left, right] = extentOf(rows.filter(widthOf).flatMap((row) => [row.left.x, row.right.x]));
+  const box = { left: left - 2, top, width: right - left + 4, height: rows.length };
   const cmPerPixel = PENDANT.size / lengthOf(box);
   const pendant: Panel = {
     source: boxPatch(box),
