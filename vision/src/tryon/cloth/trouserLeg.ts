@@ -15,7 +15,7 @@ import {
   subtract,
 } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { type Profile, profileAt, seriesAt, tautOver } from "../../geometry/series";
+import { type Profile, profileAt, seriesAt, smoothSeries, tautOver } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
 import { type Figure, legShareAt, limbSpanAt } from "../body/figure";
 import type { Form } from "./draped";
@@ -41,6 +41,8 @@ const FLY_OVERLAP = 0.009;
 const PARTING = 0.014;
 /** In units: knees that hide each other are drawn this far apart in cloth, which has no shine or shape to tell them by. */
 const KNEES_APART = 0.17;
+/** As a share of the leg: the length over which long cloth gives way to a push. Any less, and crossed legs make it wave. */
+const STIFFNESS = 0.22;
 const ROWS = 96;
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
@@ -68,21 +70,27 @@ const hangTube = (
   const asides = shares.map((t) => across(headingAt(rounded, clamp(t))));
   return bothSides((edge) => {
     const way = outward(edge);
-    const reaches = shares.map((t, row) => {
-      const reachOf = (point: Point): number => way * dot(subtract(point, pathAt(line, t)), asides[row]);
-      const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE.low * unit);
-      // Only near the hem does it show where the leg really is.
-      const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge]), smoothStep(end - 0.4, end - 0.15, t));
-      const shaft = leg.instep ? reachOf(leg.instep[edge]) : OVER_A_SHOE.unseen * unit;
-      const shoe = shaft * smoothStep(0.55, 1.1, t);
+    const reachOf = (point: Point, row: number): number =>
+      way * dot(subtract(point, pathAt(line, shares[row])), asides[row]);
+    const pushed = shares.map((t, row) => {
       // Two legs of cloth press against each other, rather than one hiding the other.
-      const toTwin = reachOf(pathAt(twin.axis, t));
+      const toTwin = reachOf(pathAt(twin.axis, t), row);
       const pressed =
         Math.max(0, radiusAt(t) - Math.abs(toTwin) / 2 + PARTING * unit) *
         smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
       // Spare cloth hangs on the under side of a leg that slants.
       const sagging = Math.max(0, roomAt(t)) * clamp(4 * way * asides[row].y, -0.4, 0.4) * smoothStep(1, 0.6, t);
-      const loose = radiusAt(t) + sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
+      return sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
+    });
+    const swayed = smoothSeries(pushed, (STIFFNESS * ROWS) / (end - shares[0]));
+    const reaches = shares.map((t, row) => {
+      const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE.low * unit);
+      // Only near the hem does it show where the leg really is.
+      const nearHem = smoothStep(end - 0.4, end - 0.15, t);
+      const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge], row), nearHem);
+      const shaft = leg.instep ? reachOf(leg.instep[edge], row) : OVER_A_SHOE.unseen * unit;
+      const shoe = shaft * smoothStep(0.55, 1.1, t);
+      const loose = radiusAt(t) + lerp(pushed[row], swayed[row], smoothStep(0.5, 0.8, end));
       return Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, smoothStep(-0.05, Math.min(end, 0.4), t)));
     });
     // Close cloth bridges the hollows above and below the calf.

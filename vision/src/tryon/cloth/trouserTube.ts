@@ -55,9 +55,12 @@ export const tubeOf = ({ kind, flat, scale, crotch, hem }: Sizing, { radii }: Le
   const leastRoom = (flat.isCuffed ? CUFF.room : kind === "shorts" ? LEAST_ROOM_IN_SHORTS : 0) * unit * fit.room ** 0.5;
   // A straight leg that only just goes round the calf still falls straight from there.
   const fallingAt = (t: number): number => (t > CALF ? seriesAt(radii, CALF) * (flatAt(t) / flatAt(CALF)) ** 2 : 0);
+  // A leg that is taken in at the knee is taken in below it too, or a straight one would flare.
+  const widestAt = (t: number): number =>
+    Math.min(seriesAt(widest, t), t > 0.5 ? widest[1] * Math.max(1, flatAt(t) / flatAt(0.5)) : Infinity);
   const cut = evenly(21, (t) =>
     Math.max(
-      cutFactor(fit) * Math.min(seriesAt(widest, t), Math.max(TUBE_RADIUS * scale * cling * flatAt(t), fallingAt(t))),
+      cutFactor(fit) * Math.min(widestAt(t), Math.max(TUBE_RADIUS * scale * cling * flatAt(t), fallingAt(t))),
       seriesAt(radii, t) + leastRoom * smoothStep(end - 0.45, end - 0.1, t),
     ),
   );

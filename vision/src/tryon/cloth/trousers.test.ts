@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { pathAt } from "../../geometry/path";
 import { bothSides, outward } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { evenly, lerp, mean } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { maskFrom } from "../../image/mask";
 import { createRaster } from "../../image/raster";
@@ -120,6 +120,12 @@ it("gathers joggers into a cuff, and lets a straight leg fall from the calf", ()
   const straight = wear(TROUSERS, { inseam: 370, calfWidth: 70, hemWidth: 70 });
   expect(cuffed.widthAt(850)).toBeLessThan(0.75 * cuffed.widthAt(810));
   expect(straight.widthAt(850)).toBeGreaterThan(0.85 * straight.widthAt(780));
+});
+
+it("keeps roomy straight jeans from flaring below the knee", () => {
+  const { widthAt } = wear({ ...TROUSERS, kind: "jeans" }, { inseam: 300, hemWidth: 120, stance: 70 });
+  const [knee, hem] = [640, 790].map((from) => mean(evenly(20, (t) => widthAt(from + 60 * t))));
+  expect(hem / knee).toBeLessThan(1.05);
 });
 
 it("stops a narrow hem on a bulky shoe", () => {
