@@ -16,7 +16,7 @@ import {
 import { type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import type { ClothPanel, Form } from "./draped";
 import { sleeveFolds } from "./folds";
-import { hangSleeve, type SleeveSetting, TO_ARMPIT } from "./sleeveTube";
+import { elbowLift, hangSleeve, type SleeveSetting, TO_ARMPIT } from "./sleeveTube";
 import { limbTurn, skyLight, wrap } from "./wrap";
 
 /** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
@@ -32,6 +32,8 @@ const INNER_TURN = 0.85;
 const STITCHING = { short: 0.035, long: 0.085, depth: 0.004 };
 /** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
 const OVER_SHOULDER = 0.17;
+/** The least reach on a lifted arm. A shorter sleeve would fold into its armhole and bare the shoulder. */
+const LIFTED_REACH = 0.3;
 
 /** An arm's rows fan out from the armhole. This lays the cloth's grain square across them, so a pattern is not sheared. */
 const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPatterned }: SleeveSetting): Patch => {
@@ -53,7 +55,8 @@ const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPat
 };
 
 export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): ClothPanel[] => {
-  const setting = { ...asCut, reach: Math.max(asCut.reach, TO_ARMPIT) };
+  const outerReach = Math.max(asCut.reach, LIFTED_REACH * elbowLift(form.figure.arms[side]));
+  const setting = { ...asCut, reach: Math.max(outerReach, TO_ARMPIT) };
   const { texture, armhole, reach, softness, seed } = setting;
   const { unit, levels } = form.figure;
   const tube = hangSleeve(setting, side, form);
@@ -63,7 +66,7 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
   const folds = sleeveFolds(clamp(1 - dot(down, headingAt(tube.axis, 0.75))), seed + 5 * outward(side));
   const outwardAt = (u: number): number => offCentre(u) * outward(side);
   const stitchedAt = reach - STITCHING[reach < 1 ? "short" : "long"];
-  const outside = (asCut.reach + OVER_SHOULDER - HEM_SLANT) / (reach + OVER_SHOULDER);
+  const outside = (outerReach + OVER_SHOULDER - HEM_SLANT) / (reach + OVER_SHOULDER);
   const slanted = (shape: Strip): Strip =>
     evenly(shape.length, (v, row) => ({ ...shape[row], [side]: spanAt(shape, v * outside)[side] }));
   return parts.map(({ shape, from, to }, part) => {

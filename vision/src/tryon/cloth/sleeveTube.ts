@@ -1,7 +1,7 @@
 import type { SleeveLength } from "@penderie/core";
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { noise } from "../../geometry/noise";
-import { pathLength, smoothPath } from "../../geometry/path";
+import { headingAt, pathLength, smoothPath } from "../../geometry/path";
 import { bothSides, direction, otherSide, outward, type Side, type Sides, step } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
@@ -55,6 +55,9 @@ export type SleeveSetting = {
   softness: number;
   seed: number;
 };
+
+/** From 0 to 1: how near an elbow is lifted to the height of its shoulder. */
+export const elbowLift = ({ axis }: Limb): number => smoothStep(0.7, 0.3, headingAt(axis, 0.25).y);
 
 /** Where only one sleeve shows, it serves for both. */
 export const flatSleeves = ({ sleeves }: UpperAnatomy): Sides<Flat> | null => {

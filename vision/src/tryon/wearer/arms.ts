@@ -5,6 +5,7 @@ import { acrossChest } from "../body/armShape";
 import { armpitOf } from "../body/skinShapes";
 import { drawCloth } from "../cloth/draped";
 import type { Worn } from "../cloth/dress";
+import { elbowLift } from "../cloth/sleeveTube";
 import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
@@ -37,12 +38,14 @@ export const stackArm = (
   // The arm comes out in front along a line that rises outward from the armpit, as an armhole's edge does.
   const { unit } = scene.figure;
   const armpit = step(armpitOf(scene.figure, side), DOWN, ARMHOLE.belowArmpit * unit);
+  // A lifted arm is clear of the cloth without ever getting below its armpit.
+  const lifted = elbowLift(arm);
   const belowArmhole = (layer: Layer): Layer =>
     fadeLayer(layer, (x, y) => {
       const [out, down] = [outward(side) * (x / zoom - armpit.x), y / zoom - armpit.y];
       // Above the armpit it melts into the shoulder, which lies in the cloth's shadow.
       const past = smoothStep(-0.8, 0.8, out + ARMHOLE.slant * down) * smoothStep(-0.2 * unit, -0.08 * unit, down);
-      return downArm(x, y) > 0.3 ? 1 : past;
+      return downArm(x, y) > 0.3 ? 1 : Math.max(past, lifted * smoothStep(0.1, 0.22, downArm(x, y)));
     });
 
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
