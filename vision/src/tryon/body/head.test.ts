@@ -114,7 +114,10 @@ test("a strap is swept off a bare shoulder, and a tattoo clear of the clothes is
     for (const x of y < 170 ? [120, 180] : [120])
       bust.photo.data.fill(20, (y * SIZE.width + x) * 4, (y * SIZE.width + x + 3) * 4);
   }
-  const standing = { ...bust, pose: { ...POSE, hip: pair(120, 180, 360), ankle: pair(120, 180, 660) } };
+  const standing = {
+    ...bust,
+    pose: { ...POSE, hip: pair(120, 180, 360), knee: pair(120, 180, 510), ankle: pair(120, 180, 660) },
+  };
   const { skin } = sweepScraps(
     bust.photo,
     { ...standing, parts: { ...bust.parts, arms: bust.parts.skin } },

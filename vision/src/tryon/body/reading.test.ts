@@ -20,6 +20,7 @@ const personOf = (boxes, ankle = pair(85, 115, 360)) => {
     ear: pair(88, 112, 42),
     hip: pair(85, 115, 190),
     wrist: pair(60, 140, 190),
+    knee: pair(85, 115, 275),
     ankle,
     toe: ankle,
   };
@@ -44,6 +45,14 @@ test("the rim of a collar is swept off the neck, and a beard is not", () => {
   ];
   const { skin, neckwear } = sweepScraps(skinWith([beard, rim]), personOf(DRESSED), TONE);
   expect([sampleMask(skin, 100, 62), sampleMask(skin, 100, 97), sampleMask(neckwear, 100, 97)]).toEqual([1, 0, 1]);
+});
+
+test("legs that are half read as cloth lose all their skin, and bare ones keep it", () => {
+  const bare = personOf({ skin: [75, 105].map((x) => [x, 250, x + 20, 360]), bottom: [[70, 190, 130, 250]] });
+  const onLegs = (above, below) => maskFrom(SIZE, (at, _x, y) => (y < 300 ? above : below) * bare.parts.skin.data[at]);
+  const sheer = { ...bare, parts: { ...bare.parts, skin: onLegs(1, 0.6), bottom: onLegs(0, 0.4) } };
+  const skinLeftOf = (person) => areaOf(sweepScraps(skinWith([]), person, TONE).skin);
+  expect([bare, sheer].map(skinLeftOf)).toEqual([areaOf(bare.parts.skin), 0]);
 });
 
 test("sunglasses on the chest go with the old top, and cloth on the head stays as a hat", () => {

@@ -8,6 +8,7 @@ import { keepRegions } from "../../image/regions";
 import { chinOf, nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { settleHeadwear } from "./headwear";
+import { findSheerTights } from "./sheerTights";
 import { passesFor } from "./skinTone";
 
 /** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */
@@ -70,7 +71,10 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
 
   const strings = stringsOnSkin(view, person, isSkin);
   const scraps = within(unionOf(collarRims, hungGlasses, strayLocks), parts.whole);
-  const tights = where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0));
+  const tights = unionOf(
+    where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0)),
+    findSheerTights(person),
+  );
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   return {
     ...parts,
