@@ -1,9 +1,21 @@
+import type { Size } from "../geometry/box";
 import type { Point } from "../geometry/point";
 import { lerp, mean, median, quantile } from "../geometry/scalar";
-import { colourAt, luminance, type Raster, type Rgb } from "./raster";
+import { colourAt, createRaster, luminance, type Raster, type Rgb } from "./raster";
 
 export const blendColours = (from: Rgb, to: Rgb, share: number): Rgb =>
   from.map((level, channel) => lerp(level, to[channel], share)) as Rgb;
+
+export const lightened = (colour: Rgb, gain: number): Rgb => colour.map((level) => level * gain) as Rgb;
+
+/** In levels, between the strongest and the weakest channel. */
+export const chromaOf = (red: number, green: number, blue: number): number =>
+  Math.max(red, green, blue) - Math.min(red, green, blue);
+
+export const plainRaster = (colour: Rgb, size: Size): Raster => {
+  const raster = createRaster(size);
+  return { ...raster, data: raster.data.map((_, at) => colour[at % 4] ?? 255) };
+};
 
 export const mixOf = (colours: Rgb[]): Rgb => {
   const channel = (at: number): number => mean(colours.map((colour) => colour[at]));

@@ -1,4 +1,3 @@
-import { wholeOf } from "../../geometry/box";
 import { march, marchTo } from "../../geometry/path";
 import {
   bothSides,
@@ -14,7 +13,7 @@ import {
 } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, offCentre } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
-import { boundsOf, isInside, sampleMask } from "../../image/mask";
+import { boundsOrWhole, isInside, sampleMask } from "../../image/mask";
 import type { Instep } from "./figure";
 import type { Framed } from "./frame";
 
@@ -128,7 +127,7 @@ const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: numbe
 };
 
 const floorOf = ({ parts }: Pick<Framed, "parts">): number => {
-  const { top, height } = boundsOf(parts.whole) ?? wholeOf(parts.whole);
+  const { top, height } = boundsOrWhole(parts.whole);
   return top + height;
 };
 

@@ -2,7 +2,7 @@ import { type Covers, type Point, SIDES } from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
-import { blendColours, colourBetween } from "../../image/colour";
+import { blendColours, colourBetween, lightened } from "../../image/colour";
 import { areaOf } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
@@ -32,8 +32,6 @@ const LIKE_BARE = { arm: 0.7, leg: 0.5 };
 type Skin = Record<"arms" | "rest" | "hat", Area>;
 type Witness = { colour: Rgb; say: number };
 type Tones = { trunk: (at: Point) => Rgb; arm: Rgb; leg: Rgb };
-
-const lightened = (colour: Rgb, gain: number): Rgb => colour.map((level) => level * gain) as Rgb;
 
 /** The tone of the cheeks, and the same in the hue of the jaw, which is less red and is what a neck has to meet. */
 const readFace = (view: Raster, figure: Figure, skin: Skin, seen: Rgb): Record<"face" | "throat", Rgb> => {

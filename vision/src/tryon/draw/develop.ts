@@ -1,5 +1,6 @@
 import { speckle } from "../../geometry/noise";
 import { lerp, smoothStep } from "../../geometry/scalar";
+import { chromaOf } from "../../image/colour";
 import { luminance } from "../../image/raster";
 import type { Lighting } from "../body/lighting";
 import type { Scene } from "../scene";
@@ -28,7 +29,7 @@ const expose = (
   for (let at = 0; at < data.length; at += 4) {
     if (!data[at + 3]) continue;
     const grey = luminance(data[at], data[at + 1], data[at + 2]);
-    const chroma = Math.max(data[at], data[at + 1], data[at + 2]) - Math.min(data[at], data[at + 1], data[at + 2]);
+    const chroma = chromaOf(data[at], data[at + 1], data[at + 2]);
     const glare = fading && smoothStep(70, 230, chroma);
     // A pastel or a navy has no colour to spare.
     const paling = fading * (smoothStep(25, 70, chroma) + GLARE.fading * glare);

@@ -3,6 +3,7 @@ import { pathLength } from "../../geometry/path";
 import type { Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
+import { plainRaster } from "../../image/colour";
 import type { Rgb } from "../../image/raster";
 import type { Scene } from "../scene";
 import { develop } from "./develop";
@@ -37,7 +38,7 @@ const FULL_LIGHT = 1.1;
 const POLISH = 14;
 
 export const plain = (colour: Rgb): Texture => ({
-  raster: { width: 2, height: 2, data: new Uint8ClampedArray(16).map((_, at) => colour[at % 4] ?? 255) },
+  raster: plainRaster(colour, { width: 2, height: 2 }),
   density: 1,
 });
 

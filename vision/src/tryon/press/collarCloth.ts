@@ -5,12 +5,12 @@ import { marchTo } from "../../geometry/path";
 import { type Covers, DOWN, type Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
-import { medianOf } from "../../image/colour";
+import { medianOf, plainRaster } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";
 import { coloursOf, hasOwnColour } from "./palette";
-import { cutSpare, plainCloth } from "./recut";
+import { cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
 import { isFront, type Torso } from "./torso";
 
@@ -48,5 +48,5 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   const spare = findSpare(raster, body, front, pattern);
   const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch));
   if (spare && spare.lost < MOST_LOST && !isContrasting) return cutSpare(raster, spare, pattern, size);
-  return isContrasting || isHood ? plainCloth(medianOf(top), size) : null;
+  return isContrasting || isHood ? plainRaster(medianOf(top), size) : null;
 };

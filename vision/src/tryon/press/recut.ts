@@ -5,7 +5,7 @@ import { blur } from "../../image/blur";
 import { colourGap, medianOf } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
-import { copyRaster, createRaster, type Raster, type Rgb } from "../../image/raster";
+import { copyRaster, createRaster, type Raster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
 import { coloursOf } from "./palette";
@@ -100,11 +100,6 @@ const calmed = (cloth: Raster): Raster => {
     });
   });
   return calm;
-};
-
-export const plainCloth = (colour: Rgb, size: Size): Raster => {
-  const cloth = createRaster(size);
-  return { ...cloth, data: cloth.data.map((_, at) => colour[at % 4] ?? 255) };
 };
 
 /** Spare cloth of a sleeve's width. A pattern keeps its scale, and plain cloth is drawn out to the sleeve's length. */

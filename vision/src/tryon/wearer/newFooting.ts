@@ -3,7 +3,7 @@ import { pathAt } from "../../geometry/path";
 import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { where } from "../../image/area";
-import { blendColours, toneOf } from "../../image/colour";
+import { blendColours, lightened, toneOf } from "../../image/colour";
 import { colourAt, copyRaster, type Raster } from "../../image/raster";
 import { standAtEase } from "../body/ankles";
 import { type Leg, outlineAt, showsOnlyAnkle } from "../body/figure";
@@ -39,7 +39,7 @@ const inOneTone = (swatch: Raster): Raster => {
     for (let y = from; y < swatch.height; y++) {
       // It is bonier than the calf, so its sides turn away sooner.
       const form = 0.04 * noise(x / 5, y / 9) + 0.03 - 0.2 * offCentre(x / (swatch.width - 1)) ** 2;
-      const shin = blendColours([0, 0, 0], usual, 1 + form * smoothStep(from, swatch.height, y));
+      const shin = lightened(usual, 1 + form * smoothStep(from, swatch.height, y));
       even.data.set(
         blendColours(colourAt(swatch, { x, y }), shin, smoothStep(from, to, y) ** 2),
         4 * (y * swatch.width + x),

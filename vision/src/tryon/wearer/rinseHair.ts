@@ -1,4 +1,5 @@
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { chromaOf } from "../../image/colour";
 import { areaOf, type Mask, maskFrom } from "../../image/mask";
 import { luminance, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
@@ -19,9 +20,7 @@ const lightOf = (pixels: Raster["data"], at: number): number =>
 const reachOf = ({ picture: { data }, cloth }: Ends): number => {
   const chroma = cloth.data.reduce((sum, share, index) => {
     const at = index * 4;
-    return (
-      sum + share * (Math.max(data[at], data[at + 1], data[at + 2]) - Math.min(data[at], data[at + 1], data[at + 2]))
-    );
+    return sum + share * chromaOf(data[at], data[at + 1], data[at + 2]);
   }, 0);
   const vividness = smoothStep(CHROMA.plain, CHROMA.vivid, chroma / (1 + areaOf(cloth)));
   return lerp(SHOWS_THROUGH.plain, SHOWS_THROUGH.vivid, vividness);

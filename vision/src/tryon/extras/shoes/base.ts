@@ -1,6 +1,6 @@
 import { boxAround, padBox } from "../../../geometry/box";
 import { clamp, evenly, lerp, smoothStep } from "../../../geometry/scalar";
-import { blendColours } from "../../../image/colour";
+import { lightened } from "../../../image/colour";
 import type { Rgb } from "../../../image/raster";
 import { createLayer, type Layer, opacityAt } from "../../draw/layer";
 import type { Scene } from "../../scene";
@@ -29,12 +29,9 @@ export const drawBase = (footprint: Layer, upper: Layer, sole: Wall, heel: Wall,
     for (let row = Math.ceil(top); cover && row < Math.min(edge.height, welt + sole.height); row++) {
       const [at, below] = [4 * (row * edge.width + column), row + 0.5 - welt];
       const light = lerp(0.95, 0.55, smoothStep(0.45, 1, below / sole.height));
-      edge.data.set(
-        [...blendColours([0, 0, 0], sole.colour, light), 255 * cover * clamp(sole.height - below + 0.5)],
-        at,
-      );
+      edge.data.set([...lightened(sole.colour, light), 255 * cover * clamp(sole.height - below + 0.5)], at);
       const shade = lerp(0.68, 0.92, smoothStep(0, 0.5, -below / heel.height));
-      flank.data.set([...blendColours([0, 0, 0], heel.colour, shade), 255 * cover * clamp(-below - 0.5)], at);
+      flank.data.set([...lightened(heel.colour, shade), 255 * cover * clamp(-below - 0.5)], at);
     }
   }
   return [edge, flank];
