@@ -23,7 +23,7 @@ import { keepOwnShoes } from "./wearer/ownShoes";
 import { keepOwnUpper } from "./wearer/ownUpper";
 
 const SHADOWS = {
-  cloth: { strength: 0.55, lift: 0.028 },
+  cloth: { strength: 0.55, lift: 0.028, flare: 2 },
   outer: { strength: 0.68, lift: 0.04 },
   head: { strength: 0.5, lift: 0.024 },
 } satisfies Record<string, Shadow>;

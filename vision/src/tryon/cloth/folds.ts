@@ -67,14 +67,9 @@ export const tuckFolds = (seed: number): Relief => {
 export const skirtFolds = (length: number, fullness: number, seed: number): Relief => {
   const folds = betweenCuts(SKIRTS, fullness, seed);
   const depth = lerp(DEPTH.folds, DEPTH.flutes * clamp(length, 0.6, 1.2), smoothStep(0.1, 0.5, fullness));
-  const clinging = smoothStep(0.6, 0.1, fullness);
   const draped = byRow((y) => {
     const belly = 0.055 * bell(y, 0.3, 0.26);
-    // Between the thighs nothing holds the cloth out.
-    const lap = 0.04 * clinging * smoothStep(0.35, 0.8, y) * smoothStep(length + 0.3, length - 0.4, y);
-    return (x) =>
-      (belly + depth * folds(x, y / Math.max(0.8, length))) * (1 - (x * x * x) ** 2) -
-      lap * smoothStep(0.55, 0, Math.abs(x));
+    return (x) => (belly + depth * folds(x, y / Math.max(0.8, length))) * (1 - (x * x * x) ** 2);
   });
   return rumpled(draped, seed + 1, RUMPLED.trunk);
 };

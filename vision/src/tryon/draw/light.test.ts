@@ -20,7 +20,7 @@ const lightingWith = (sun: number): Lighting => ({
 const sceneWith = (sun: number): Scene =>
   ({
     lighting: lightingWith(sun),
-    figure: { unit: 280, levels: { shoulder: 0, armpit: 1 } },
+    figure: { unit: 280, levels: { shoulder: 0, armpit: 1, hip: 400, crotch: 450 } },
     photo: { width: 200, height: 800 },
     zoom: 1,
   }) as Scene;
@@ -34,9 +34,9 @@ const sheet = (height: number, level: number): Layer => ({
 });
 
 /** The levels down a white leg, from a hem. */
-const belowHem = (sun: number): number[] => {
+const belowHem = (sun: number, flare = 1): number[] => {
   const [hem, leg] = [590, sheet(800, 255)];
-  castShadow(leg, sheet(hem, 0), { strength: 0.55, lift: 0.028 }, sceneWith(sun));
+  castShadow(leg, sheet(hem, 0), { strength: 0.55, lift: 0.028, flare }, sceneWith(sun));
   return evenly(100, (_, down) => leg.data[((hem + down) * 200 + 100) * 4 + 1]);
 };
 
@@ -48,6 +48,12 @@ describe("a hem's shadow", () => {
     const levels = belowHem(0);
     expect(levels[0]).toBeLessThan(170);
     expect(levels[40]).toBe(255);
+    expect(steepest(levels.slice(26))).toBeLessThan(4);
+  });
+
+  it("reaches further down a leg that the hem stands off", () => {
+    const levels = belowHem(0, 2);
+    expect(levels[40]).toBeLessThan(250);
     expect(steepest(levels.slice(26))).toBeLessThan(4);
   });
 

@@ -11,24 +11,25 @@ export type Shadow = {
   strength: number;
   /** How far in units the layer stands off what is under it, which sets how wide its shadow falls. */
   lift: number;
-
+  /** How many times further it stands off the legs, as a hem does. */
+  flare?: number;
   caster?: Layer;
 };
 
 /** In a standard look's pixels: shadows are soft, so they are worked out coarsely. */
 const CELL = 2;
 /** How dark the parts of a shadow are: where two layers meet, near that, where the sky is hidden, and where the sun is. */
-const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.34, sun: 0.75, most: 1.3 };
-/** In lifts: how far below a layer it hides the sky and the sun. */
-const REACH = { sky: 2.4, sun: 1.8 };
+const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.45, sun: 0.75, most: 1.3 };
+/** In lifts: how far below a layer it hides the sun, and the last of the sky. */
+const REACH = { sun: 1.8, sky: 4.4 };
 
 /** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour on skin. */
 const BOUNCE = 0.42;
 
-const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
+const coarseOpacity = (layer: Layer, cell: number, margin: number, below: number): Mask => {
   const mask = createMask({
     width: Math.ceil(layer.width / cell) + 2 * margin,
-    height: Math.ceil(layer.height / cell) + 2 * margin,
+    height: Math.ceil(layer.height / cell) + margin + below,
   });
   const share = 1 / (255 * cell * cell);
   for (let y = 0, at = 3; y < layer.height; y++) {
@@ -42,15 +43,15 @@ const coarseOpacity = (layer: Layer, cell: number, margin: number): Mask => {
 const shadowOf = (opacity: Mask, lift: number, overhangs: number[], lighting: Lighting): Mask => {
   const [soft, crisp] = [blur(opacity, lift), boxBlur(opacity, 1)];
   const [aside, toSun] = [0.5 + 0.7 * lighting.side * lift, towardSun(lighting)];
-
+  const overhead = new Float32Array(opacity.width);
   return maskFrom(opacity, (index, x, y) => {
-    if (crisp.data[index] > 0.999) return DARKNESS.most;
     const overhang = overhangs[y];
+    overhead[x] = Math.max(soft.data[index], overhead[x] - 1 / (REACH.sky * overhang));
+    if (crisp.data[index] > 0.999) return DARKNESS.most;
+    const near = sampleMask(soft, x + aside, y + 0.5 - 0.4 * (lift + overhang));
     const diffuse = Math.min(
       DARKNESS.most,
-      DARKNESS.crevice * crisp.data[index] +
-        DARKNESS.near * sampleMask(soft, x + aside, y + 0.5 - 0.8 * lift) +
-        DARKNESS.sky * sampleMask(soft, x + aside, y + 0.5 - REACH.sky * overhang),
+      DARKNESS.crevice * crisp.data[index] + DARKNESS.near * near + DARKNESS.sky * overhead[x],
     );
     if (!lighting.sun) return diffuse;
     const far = REACH.sun * overhang;
@@ -63,18 +64,22 @@ const shadowOf = (opacity: Mask, lift: number, overhangs: number[], lighting: Li
 export const castShadow = (
   { data, width }: Layer,
   layer: Layer,
-  { strength, lift, caster = layer }: Shadow,
+  { strength, lift, flare = 1, caster = layer }: Shadow,
   { figure: { levels, unit }, lighting, photo, zoom }: Scene,
 ): void => {
   const [cell, liftInCells] = [CELL * zoom, (lift * unit) / CELL];
   // Cloth lies close on the neck and shoulders, which are open to the light from above.
   const belowShoulders = (y: number): number => lerp(0.55, 1, smoothStep(levels.shoulder, levels.armpit, y));
-  const margin = Math.ceil((1.6 + REACH.sky) * liftInCells) + 2;
-  const [opacity, fallen] = [coarseOpacity(caster, cell, margin), padBox(caster, margin * cell)];
-  const overhangs = evenly(
-    opacity.height,
-    (t) => liftInCells * belowShoulders((fallen.top + t * fallen.height) / zoom),
+  const standOff = (y: number): number => belowShoulders(y) * lerp(1, flare, smoothStep(levels.hip, levels.crotch, y));
+  const margin = Math.ceil(REACH.sky * liftInCells);
+  const opacity = coarseOpacity(
+    caster,
+    cell,
+    margin,
+    Math.ceil(margin * standOff((caster.top + caster.height) / zoom)),
   );
+  const fallen = { ...padBox(caster, margin * cell), height: opacity.height * cell };
+  const overhangs = evenly(opacity.height, (t) => liftInCells * standOff((fallen.top + t * fallen.height) / zoom));
   const shadow = shadowOf(opacity, liftInCells, overhangs, lighting);
   const box = clipBox(fallen, photo);
   for (let y = box.top; y < box.top + box.height; y++) {

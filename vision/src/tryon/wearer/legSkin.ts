@@ -25,26 +25,6 @@ const BESIDE = 0.025;
 /** The shares of each channel that skin loses at a shoe, fading over `reach` units. */
 const AT_SHOE = { loss: [0.3, 0.36, 0.38], reach: 0.07 };
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
-/** Cloth keeps the sky from the skin under it, which loses these shares of each channel, fading over `reach` units. */
-const UNDER_HEM = { loss: [0.2, 0.25, 0.27, 0], reach: 0.36 };
-/** Of that loss, the share that is the hem's own shadow. It ends this many units down, over these many in soft and in hard light. */
-const CAST = { share: 0.4, depth: 0.055, edge: [0.09, 0.045] } as const;
-
-const shadeUnder = (hem: number, layer: Layer, { figure, zoom, lighting }: Scene): Layer => {
-  const { data, width, height, top } = layer;
-  const edge = lerp(...CAST.edge, lighting.sun);
-  // An instep slopes out from under a hem into the light.
-  const overhang = CAST.share * smoothStep(1, 0.85, legShareAt(figure.levels, hem));
-  for (let y = 0; y < height; y++) {
-    const below = ((top + y) / zoom - hem) / figure.unit;
-    const depth =
-      (1 - CAST.share) * clamp(1 - below / UNDER_HEM.reach) ** 2 +
-      overhang * smoothStep(edge, -edge, below - CAST.depth);
-    if (!depth) break;
-    for (let at = 4 * y * width; at < 4 * (y + 1) * width; at++) data[at] *= 1 - depth * UNDER_HEM.loss[at % 4];
-  }
-  return layer;
-};
 
 /** A shoe keeps the floor's light off the skin just above it, whatever the shape of its rim. */
 const shadeAtShoe = (layer: Layer, leg: Leg, hems: OldHems, { figure, parts, zoom }: Scene): void => {
@@ -126,9 +106,10 @@ export const legSkin = (
     const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
     return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
   });
-  const stack = [further, nearer, relightAnkles(lift(real, scene), hems, scene)].map((layer) => ({
-    layer: shadeUnder(hem, layer, scene),
-    shadow: layer === nearer ? NEARER_SHADOW : undefined,
-  }));
+  const stack = [
+    { layer: further },
+    { layer: nearer, shadow: NEARER_SHADOW },
+    { layer: relightAnkles(lift(real, scene), hems, scene) },
+  ];
   return { stack, real };
 };
