@@ -31,7 +31,8 @@ export class VisionProcess<Api extends object> {
   constructor(modelsDir: string | undefined) {
     this.#child = fork(CHILD, modelsDir ? [modelsDir] : [], {
       // A mesh is many short-lived objects, which a larger young generation collects far less often.
-      execArgv: ["--import", TYPESCRIPT_LOADER, "--max-semi-space-size=32"],
+      // The compiler works all through a look, and its usual four threads would crowd the drawing off two cores.
+      execArgv: ["--import", TYPESCRIPT_LOADER, "--max-semi-space-size=32", "--v8-pool-size=1"],
       serialization: "advanced",
       // With an arena for each thread, glibc never gives back what the image library frees.
       env: { ...process.env, MALLOC_ARENA_MAX: "2" },

@@ -4,10 +4,12 @@ import { bell, clamp, lerp, median } from "./scalar";
 export type Profile = readonly (readonly [position: number, value: number])[];
 
 export const profileAt = (profile: Profile, position: number): number => {
-  const next = profile.findIndex(([at]) => at >= position);
-  if (next <= 0) return profile[next === 0 ? 0 : profile.length - 1][1];
-  const [[from, low], [to, high]] = [profile[next - 1], profile[next]];
-  return lerp(low, high, (position - from) / (to - from));
+  let next = 0;
+  while (next < profile.length && !(profile[next][0] >= position)) next++;
+  if (next === 0 || next === profile.length) return profile[next && next - 1][1];
+  const from = profile[next - 1];
+  const to = profile[next];
+  return lerp(from[1], to[1], (position - from[0]) / (to[0] - from[0]));
 };
 
 /** Of the two evenly spaced items around a `position` counted in items, the first. Past either end, that of the end pair. */
@@ -15,10 +17,10 @@ export const indexBefore = (position: number, { length }: readonly unknown[]): n
   clamp(position, 0, length - 2) | 0;
 
 /** The two evenly spaced items around `t`, and how far `t` is from the first to the second. */
-export const neighbours = <T>(items: readonly T[], t: number): [T, T, number] => {
+export const neighbours = <T>(items: readonly T[], t: number): { before: T; after: T; share: number } => {
   const position = t * (items.length - 1);
   const index = indexBefore(position, items);
-  return [items[index], items[index + 1], position - index];
+  return { before: items[index], after: items[index + 1], share: position - index };
 };
 
 export const seriesAt = (values: readonly number[], t: number): number => {

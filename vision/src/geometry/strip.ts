@@ -26,8 +26,8 @@ export const spanOf = (side: Side, outer: Point, inner: Point): Span =>
 export const outwardShare = (side: Side, u: number): number => (side === "left" ? 1 - u : u);
 
 export const spanAt = (strip: Strip, v: number): Span => {
-  const [above, below, t] = neighbours(strip, v);
-  return { left: between(above.left, below.left, t), right: between(above.right, below.right, t) };
+  const { before, after, share } = neighbours(strip, v);
+  return { left: between(before.left, after.left, share), right: between(before.right, after.right, share) };
 };
 
 export const patchOf =
@@ -45,8 +45,8 @@ export const boxPatch =
 export const tabulate = (patch: Patch, steps: number): Patch => {
   const rows = evenly(steps, (v) => evenly(steps, (u) => patch(u, v)));
   return (u, v) => {
-    const [above, below, t] = neighbours(rows, v);
-    return between(pathAt(above, u), pathAt(below, u), t);
+    const { before, after, share } = neighbours(rows, v);
+    return between(pathAt(before, u), pathAt(after, u), share);
   };
 };
 

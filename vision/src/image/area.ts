@@ -10,7 +10,10 @@ const FAINT = 0.02;
 
 export const boxOf = (area: Area): Box => area.box ?? wholeOf(area);
 
-const createArea = (like: Mask, box: Box): Area => ({ ...createMask(like), box });
+/** A spread would give each area a hidden class of its own, and every loop over one would be compiled again. */
+export const areaIn = ({ width, height, data }: Mask, box: Box): Area => ({ width, height, data, box });
+
+const createArea = (like: Mask, box: Box): Area => areaIn(createMask(like), box);
 
 /** The area times a share for each pixel's centre. The share is only asked for where the area holds something. */
 export const where = (area: Area, share: (x: number, y: number, index: number) => number): Area => {
@@ -25,43 +28,39 @@ export const where = (area: Area, share: (x: number, y: number, index: number) =
   return part;
 };
 
-/** Calls `visit` with the first index of each row of the area's box, and the index past its last. */
-const eachRow = (area: Area, visit: (start: number, end: number) => void): void => {
-  const { left, top, width, height } = boxOf(area);
-  for (let y = top; y < top + height; y++) visit(y * area.width + left, y * area.width + left + width);
-};
-
 /** Turns a likelihood into an opacity: what is likely becomes solid and what is unlikely goes. */
 export const firm = (area: Area): Area => {
+  const { left, top, width, height } = boxOf(area);
   const solid = createArea(area, boxOf(area));
   const [from, to] = [area.data, solid.data];
-  eachRow(area, (start, end) => {
-    for (let index = start; index < end; index++)
+  for (let y = top; y < top + height; y++)
+    for (let index = y * area.width + left, end = index + width; index < end; index++)
       if (from[index] > FAINT) to[index] = smoothStep(0.3, 0.75, from[index]);
-  });
   return solid;
 };
 
 export const without = (area: Area, { data: removed }: Mask): Area => {
+  const { left, top, width, height } = boxOf(area);
   const rest = createArea(area, boxOf(area));
   const [from, to] = [area.data, rest.data];
-  eachRow(area, (start, end) => {
-    for (let index = start; index < end; index++)
-      if (from[index] > removed[index]) to[index] = from[index] - removed[index];
-  });
+  for (let y = top; y < top + height; y++)
+    for (let index = y * area.width + left, end = index + width; index < end; index++)
+      if (from[index] && from[index] > removed[index]) to[index] = from[index] - removed[index];
   return rest;
+};
+
+const addTo = (sums: Float32Array, area: Area): void => {
+  const { left, top, width, height } = boxOf(area);
+  const from = area.data;
+  for (let y = top; y < top + height; y++)
+    for (let index = y * area.width + left, end = index + width; index < end; index++)
+      if (from[index]) sums[index] = Math.min(1, sums[index] + from[index]);
 };
 
 export const unionOf = (...areas: Area[]): Area => {
   const boxes = areas.map(boxOf).filter(({ width }) => width > 0);
   const union = createArea(areas[0], boxes.reduce(boxAround, boxes[0] ?? boxOf(areas[0])));
-  const to = union.data;
-  for (const area of areas) {
-    const from = area.data;
-    eachRow(area, (start, end) => {
-      for (let index = start; index < end; index++) if (from[index]) to[index] = Math.min(1, to[index] + from[index]);
-    });
-  }
+  for (const area of areas) addTo(union.data, area);
   return union;
 };
 
@@ -80,7 +79,5 @@ export const nearnessTo = (area: Area, reach: number): Area => {
 export const within = (area: Area, limit: Mask): Area => where(area, (_x, _y, index) => limit.data[index]);
 
 /** Keeps the work of `where` to the rows of an area between two heights. */
-export const rowsOf = (area: Area, from: number, to = area.height): Area => ({
-  ...area,
-  box: clipBox({ ...boxOf(area), top: from, height: to - from }, area),
-});
+export const rowsOf = (area: Area, from: number, to = area.height): Area =>
+  areaIn(area, clipBox({ ...boxOf(area), top: from, height: to - from }, area));

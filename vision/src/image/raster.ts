@@ -29,7 +29,7 @@ export const luminanceAt = (raster: Raster, point: Point): number => luminance(.
 export const isOpaqueAt = ({ width, height, data }: Raster, x: number, y: number): boolean =>
   x >= 0 && y >= 0 && x < width && y < height && data[(Math.floor(y) * width + Math.floor(x)) * 4 + 3] > 127;
 
-export const copyRaster = (raster: Raster): Raster => ({ ...raster, data: raster.data.slice() });
+export const copyRaster = ({ width, height, data }: Raster): Raster => ({ width, height, data: data.slice() });
 
 export const toSharp = ({ width, height, data }: Raster): Sharp => sharp(data, { raw: { width, height, channels: 4 } });
 

@@ -1,7 +1,7 @@
 import { deserialize, serialize } from "node:v8";
 import { deflateSync, inflateSync } from "node:zlib";
 import type { Box, Size } from "../geometry/box";
-import type { Area } from "../image/area";
+import { type Area, areaIn } from "../image/area";
 import { boundsOf, createMask, cropMask, type Mask } from "../image/mask";
 
 /** Node documents this format as safe to store: later versions read it. */
@@ -24,5 +24,5 @@ export const fromBytes = ({ size, box, data }: ByteMask): Area => {
     const row = (box.top + y) * size.width + box.left;
     for (let x = 0; x < box.width; x++) mask.data[row + x] = data[from++] / 255;
   }
-  return { ...mask, box };
+  return areaIn(mask, box);
 };

@@ -1,7 +1,7 @@
 import { wholeOf } from "../../geometry/box";
 import { copyRaster, type Raster } from "../../image/raster";
 import type { Scene } from "../scene";
-import { createLayer, type Layer, paintOver } from "./layer";
+import { createLayer, type Layer, layerAt, paintOver } from "./layer";
 import { castShadow, type Shadow } from "./shadow";
 
 export type Stacked = { layer: Layer; shadow?: Shadow };
@@ -10,9 +10,9 @@ export type Stacked = { layer: Layer; shadow?: Shadow };
 const LIGHT_WRAP = { share: 0.17, reach: 7 };
 
 /** A bright background spills a little light over the sides of whoever stands before it. The head has its own already. */
-const wrapLight = ({ data, width, height }: Layer, behind: Raster, { figure, zoom }: Scene): void => {
+const wrapLight = ({ data, width, height }: Layer, behind: Raster, shoulders: number, zoom: number): void => {
   const reach = Math.round(LIGHT_WRAP.reach * zoom);
-  for (let y = Math.max(0, Math.round(figure.levels.shoulder * zoom)); y < height; y++) {
+  for (let y = Math.max(0, Math.round(shoulders * zoom)); y < height; y++) {
     for (let x = reach, at = (y * width + x) * 4; x < width - reach - 1; x++, at += 4) {
       const inward = Number(data[at + 7] > 127) - Number(data[at + 3] > 127);
       if (!inward) continue;
@@ -35,9 +35,9 @@ export const compose = (backdrop: Layer, stack: Stacked[], scene: Scene): Raster
     if (shadow) castShadow(figure, layer, shadow, scene);
     paintOver(figure, layer);
   }
-  const picture = { ...wholeOf(photo), ...copyRaster(photo) };
+  const picture = layerAt(wholeOf(photo), copyRaster(photo));
   paintOver(picture, backdrop);
-  wrapLight(figure, picture, scene);
+  wrapLight(figure, picture, scene.figure.levels.shoulder, scene.zoom);
   paintOver(picture, figure);
   return picture;
 };

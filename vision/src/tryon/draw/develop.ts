@@ -19,23 +19,21 @@ const GLARE = { fading: 0.3, dimming: 0.09 };
 /** The grey level that the S-curve takes to white. */
 const SHOULDER = 245;
 
-const expose = (
-  layer: Layer,
-  { black, white, grain }: Pick<Lighting, "black" | "white" | "grain">,
-  { fading, contrast } = { fading: 0, contrast: 0 },
-): Layer => {
+const grainAt = (at: number, seed: number, grain: number): number => (speckle(at, seed) * grain) / SPECKLE_DEVIATION;
+
+const expose = (layer: Layer, { black, white, grain }: Lighting): Layer => {
+  const { fading, contrast } = AMONG_OTHER_THINGS;
   const { data, top } = layer;
   const [red, green, blue] = white.map((level, channel) => (level - black[channel]) / 255);
   for (let at = 0; at < data.length; at += 4) {
     if (!data[at + 3]) continue;
     const grey = luminance(data[at], data[at + 1], data[at + 2]);
     const chroma = chromaOf(data[at], data[at + 1], data[at + 2]);
-    const glare = fading && smoothStep(70, 230, chroma);
+    const glare = smoothStep(70, 230, chroma);
     // A pastel or a navy has no colour to spare.
     const paling = fading * (smoothStep(25, 70, chroma) + GLARE.fading * glare);
     const light = 1 - GLARE.dimming * glare;
-    const shift =
-      (speckle(at, top) * grain) / SPECKLE_DEVIATION + contrast * (255 * smoothStep(0, SHOULDER, grey) - grey);
+    const shift = grainAt(at, top, grain) + contrast * (255 * smoothStep(0, SHOULDER, grey) - grey);
     data[at] = black[0] + lerp(data[at], grey, paling) * light * red + shift;
     data[at + 1] = black[1] + lerp(data[at + 1], grey, paling) * light * green + shift;
     data[at + 2] = black[2] + lerp(data[at + 2], grey, paling) * light * blue + shift;
@@ -44,8 +42,14 @@ const expose = (
 };
 
 /** Adds the photo's noise to a layer, in place. */
-export const addGrain = (layer: Layer, { lighting: { grain } }: Scene): Layer =>
-  expose(layer, { black: [0, 0, 0], white: [255, 255, 255], grain });
+export const addGrain = (layer: Layer, { lighting: { grain } }: Scene): Layer => {
+  const { data, top } = layer;
+  for (let at = 0; at < data.length; at += 4) {
+    const shift = data[at + 3] && grainAt(at, top, grain);
+    for (let channel = at; shift && channel < at + 3; channel++) data[channel] += shift;
+  }
+  return layer;
+};
 
 /** Makes a layer from another photo look as if this camera had taken it, in place. */
-export const develop = (layer: Layer, { lighting }: Scene): Layer => expose(layer, lighting, AMONG_OTHER_THINGS);
+export const develop = (layer: Layer, { lighting }: Scene): Layer => expose(layer, lighting);

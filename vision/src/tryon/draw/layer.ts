@@ -1,13 +1,22 @@
 import { type Box, boxAround, clipBox, padBox, type Size } from "../../geometry/box";
 import type { Point } from "../../geometry/point";
-import { createRaster, type Raster } from "../../image/raster";
+import { copyRaster, createRaster, type Raster } from "../../image/raster";
 
 /** Part of the finished picture, in its pixels. It lies wholly inside the picture. */
 export type Layer = Raster & Box;
 
+/** Not a spread, for the same reason as `areaIn`. */
+export const layerAt = ({ left, top }: Pick<Box, "left" | "top">, { width, height, data }: Raster): Layer => ({
+  left,
+  top,
+  width,
+  height,
+  data,
+});
+
 export const createLayer = (box: Box, picture: Size): Layer => {
   const clipped = clipBox(padBox(box, 1), picture);
-  return { ...clipped, ...createRaster(clipped) };
+  return layerAt(clipped, createRaster(clipped));
 };
 
 export const opacityAt = (layer: Layer, point: Point): number => {
@@ -18,13 +27,14 @@ export const opacityAt = (layer: Layer, point: Point): number => {
 
 /** A copy whose opacity is multiplied by `share` at each pixel's centre. */
 export const fadeLayer = (layer: Layer, share: (x: number, y: number) => number): Layer => {
-  const data = layer.data.slice();
-  for (let y = 0, at = 3; y < layer.height; y++) {
-    for (let x = 0; x < layer.width; x++, at += 4) {
-      if (data[at]) data[at] *= share(layer.left + x + 0.5, layer.top + y + 0.5);
+  const faded = layerAt(layer, copyRaster(layer));
+  const { left, top, width, height, data } = faded;
+  for (let y = 0, at = 3; y < height; y++) {
+    for (let x = 0; x < width; x++, at += 4) {
+      if (data[at]) data[at] *= share(left + x + 0.5, top + y + 0.5);
     }
   }
-  return { ...layer, data };
+  return faded;
 };
 
 /** Lays one colour over the pixel whose first byte is at `at`. */
@@ -65,7 +75,7 @@ export const paintOver = (under: Layer, over: Layer): void => {
 export const mergeLayers = (layers: Layer[]): Layer => {
   if (layers.length === 1) return layers[0];
   const box = layers.reduce<Box>(boxAround, layers[0]);
-  const merged = { ...box, ...createRaster(box) };
+  const merged = layerAt(box, createRaster(box));
   for (const layer of layers) paintOver(merged, layer);
   return merged;
 };

@@ -3,7 +3,7 @@ import { pathLength } from "../../geometry/path";
 import { across, direction, distance, dot, type Point } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
-import { createMask, type Mask, maskFrom } from "../../image/mask";
+import { createMask, type Mask, maskFrom, rowOf } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import type { Scene } from "../scene";
 import type { Layer } from "./layer";
@@ -69,42 +69,60 @@ const fineHeights = ({ relief }: Panel, nodes: Node[][]): Mask => {
   return relief ? maskFrom(size, (_, x, y) => relief(x / across, y / down)) : createMask(size);
 };
 
-export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Scene): Layer => {
-  const { zoom, softness } = scene;
-  const nodes = layNodes(panel, zoom);
-  const heights = fineHeights(panel, nodes);
+type Covering = Pick<Panel, "source" | "exposure" | "opacity"> &
+  Pick<Texture, "density"> &
+  Pick<Scene, "zoom" | "softness">;
+
+const meshOf = (nodes: Node[][], heights: Mask, covering: Covering): Mesh => {
+  const { density, zoom, softness } = covering;
   const [firstRow, lastRow] = [nodes[0], nodes[nodes.length - 1]];
-  const mesh: Mesh = evenly(nodes.length, (v, row) => {
-    const line = nodes[row];
+  const mesh: Mesh = nodes.map(() => []);
+  for (let row = 0; row < nodes.length; row++) {
+    const [line, v, lifts] = [nodes[row], row / (nodes.length - 1), rowOf(heights, FINENESS * row)];
     const sideways = direction(line[0], line[line.length - 1]);
-    const heightAt = (column: number): number => heights.data[FINENESS * (row * heights.width + column)];
-    return evenly(line.length, (u, column) => {
+    for (let column = 0; column < line.length; column++) {
       const node = line[column];
-      const [left, right] = [line[column - 1] ?? node, line[column + 1] ?? node];
-      const [above, below] = [nodes[row - 1]?.[column] ?? node, nodes[row + 1]?.[column] ?? node];
+      const u = column / (line.length - 1);
+      const alongRow = direction(line[column - 1] ?? node, line[column + 1] ?? node);
+      const alongColumn = direction(nodes[row - 1]?.[column] ?? node, nodes[row + 1]?.[column] ?? node);
       // Where rows meet an edge at a slant, it is nearer than the way along them.
-      const squareness = Math.abs(dot(direction(left, right), across(direction(above, below))));
+      const squareness = Math.abs(dot(alongRow, across(alongColumn)));
       const toEdge =
         Math.max(0.4, squareness) *
         Math.min(
           distance(node, line[u < 0.5 ? 0 : line.length - 1]),
           distance(node, (v < 0.5 ? firstRow : lastRow)[column]),
         );
-      const opacity = panel.opacity?.(u, v) ?? 1;
-      const source = panel.source(u, v);
-      const { x, y } = raised(node, sideways, heightAt(column), lerp(heightAt(0), heightAt(line.length - 1), u));
-      return {
+      const opacity = covering.opacity?.(u, v) ?? 1;
+      const source = covering.source(u, v);
+      const { x, y } = raised(node, sideways, lifts[FINENESS * column], lerp(lifts[0], lifts[lifts.length - 1], u));
+      mesh[row].push({
         x: x * zoom,
         y: y * zoom,
         textureX: source.x * density,
         textureY: source.y * density,
         column,
         row,
-        light: panel.exposure?.(u, v) ?? 1,
+        light: covering.exposure?.(u, v) ?? 1,
         sheen: 0,
         opacity: opacity === 1 ? toEdge / softness : Math.min(opacity, toEdge / softness),
-      };
-    });
+      });
+    }
+  }
+  return mesh;
+};
+
+export const drawPanel = (panel: Panel, { raster, density }: Texture, scene: Scene): Layer => {
+  const { source, exposure, opacity } = panel;
+  const nodes = layNodes(panel, scene.zoom);
+  const heights = fineHeights(panel, nodes);
+  const mesh = meshOf(nodes, heights, {
+    source,
+    exposure,
+    opacity,
+    density,
+    zoom: scene.zoom,
+    softness: scene.softness,
   });
   return drawMesh(mesh, raster, scene.photo, panel.turn && lightCloth(nodes, heights, scene.lighting));
 };

@@ -43,17 +43,18 @@ export const plain = (colour: Rgb): Texture => ({
 });
 
 const normalised = (x: number, y: number, z: number): Place => {
-  const length = Math.hypot(x, y, z) || 1;
+  const length = Math.sqrt(x * x + y * y + z * z) || 1;
   return { x: x / length, y: y / length, z: z / length };
 };
 
 const facing = (a: Place, b: Place): number => Math.max(0, a.x * b.x + a.y * b.y + a.z * b.z);
 
+const stepBetween = (from: Place, to: Place): Place => ({ x: to.x - from.x, y: to.y - from.y, z: to.z - from.z });
+
 /** The outward normal between four neighbours, of a surface that runs from left to right and from top to bottom. */
 const normalOf = (left: Place, right: Place, above: Place, below: Place): Place => {
-  const [ax, ay, az] = [right.x - left.x, right.y - left.y, right.z - left.z];
-  const [dx, dy, dz] = [below.x - above.x, below.y - above.y, below.z - above.z];
-  return normalised(ay * dz - az * dy, az * dx - ax * dz, ax * dy - ay * dx);
+  const [a, d] = [stepBetween(left, right), stepBetween(above, below)];
+  return normalised(a.y * d.z - a.z * d.y, a.z * d.x - a.x * d.z, a.x * d.y - a.y * d.x);
 };
 
 /** At twice the size of the picture. */
@@ -103,12 +104,18 @@ const halve = (layer: Layer, picture: Size): Layer => {
   for (let y = 0, from = 0; y < height; y++) {
     const row = (((top + y) >> 1) - half.top) * half.width - half.left;
     for (let x = 0; x < width; x++, from += 4) {
-      const [to, alpha] = [(row + ((left + x) >> 1)) * 4, data[from + 3]];
-      for (let channel = 0; alpha && channel < 3; channel++) sums[to + channel] += data[from + channel] * alpha;
+      const alpha = data[from + 3];
+      if (!alpha) continue;
+      const to = (row + ((left + x) >> 1)) * 4;
+      for (let channel = 0; channel < 3; channel++) sums[to + channel] += data[from + channel] * alpha;
       sums[to + 3] += alpha;
     }
   }
-  for (let at = 0; at < sums.length; at++) half.data[at] = sums[at] / (at % 4 === 3 ? 4 : sums[at | 3]);
+  const means = half.data;
+  for (let at = 0; at < sums.length; at += 4) {
+    means[at + 3] = sums[at + 3] / 4;
+    for (let channel = at; sums[at + 3] && channel < at + 3; channel++) means[channel] = sums[channel] / sums[at + 3];
+  }
   return half;
 };
 
