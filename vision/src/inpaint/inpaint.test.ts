@@ -49,6 +49,12 @@ describe("inpaint", () => {
     expect(errorOf(paintBehind(photograph(greyAt), PERSON), greyAt)).toBeLessThan(5);
   });
 
+  test("completes a half-hidden emblem from its twin, in the light of its own place", () => {
+    const isEmblem = (x, y) => Math.abs(Math.hypot(x, y) - 22) < 4 || (Math.abs(x - y) < 5 && Math.hypot(x, y) < 22);
+    const greyAt = (x, y) => 220 - 0.1 * x - 150 * Number(isEmblem(x - 55, y - 120) || isEmblem(x - 211, y - 250));
+    expect(errorOf(paintBehind(photograph(greyAt), PERSON), greyAt)).toBeLessThan(1.5);
+  });
+
   test("completes a half-hidden sign instead of drawing it out", () => {
     const sign = (x, y) =>
       Math.hypot(x - 110, y - 200) < 28 ? 60 + 50 * noise(x / 5, y / 5) : 200 + 50 * noise(x / 9, y / 9);

@@ -1,9 +1,11 @@
 import { seededRandom } from "../geometry/random";
 import { lerp } from "../geometry/scalar";
+import { within } from "../image/area";
 import { boxBlur } from "../image/blur";
 import { type Mask, maskFrom } from "../image/mask";
 import { copyRaster, type Raster } from "../image/raster";
 import { carryLines } from "./carryLines";
+import { copyRepeats } from "./copyRepeats";
 import { keeperOfLines } from "./keepLines";
 import { PatchField } from "./patchField";
 import { coarser, finestLevel, type Level, type Roughness } from "./pyramid";
@@ -79,4 +81,8 @@ export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGues
   fill(photo, hole, avoid, { ...CLOTH, guess });
 
 /** The same for the room or street behind a person. */
-export const paintBehind = (photo: Raster, person: Mask): Raster => fill(photo, person, person, SCENE);
+export const paintBehind = (photo: Raster, person: Mask): Raster => {
+  const [completed, rest] = [copyRaster(photo), maskFrom(person, (index) => Number(person.data[index] > 0.02))];
+  copyRepeats(completed, rest);
+  return fill(completed, within(person, rest), rest, SCENE);
+};
