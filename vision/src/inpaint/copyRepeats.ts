@@ -27,7 +27,7 @@ const ROUNDS = 4;
 /** In shares of white: a motif that deviates less is a plain surface. */
 const FAINT = 0.07;
 /** Misfits, in shares of the motif's variance: the most in cells, in pixels and twice as far around, and the least when slid. */
-const MISFIT = { coarse: 0.4, near: 0.2, wide: 0.55, slid: 0.3 };
+const MISFIT = { coarse: 0.4, near: 0.2, wide: 0.4, slid: 0.3 };
 /** The share of a repeat that may be hidden itself. */
 const HIDDEN = 0.1;
 
