@@ -2,8 +2,9 @@ import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
 import { lerp, median, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
-import { boundsOf, boundsOrWhole, type Mask, maskFrom, sampleMask } from "../image/mask";
-import type { Raster } from "../image/raster";
+import { medianOf } from "../image/colour";
+import { boundsOf, boundsOrWhole, type Mask, maskFrom, pixelCentre, sampleMask } from "../image/mask";
+import { colourAt, type Raster, type Rgb } from "../image/raster";
 import { findRegions } from "../image/regions";
 
 /** The lining's brightness against the cloth's, out in the open and right under the front's edge. */
@@ -36,16 +37,16 @@ export const liningAmong = (painted: Mask, garment: Mask): Mask => {
 };
 
 /** The lining of a piece that is nowhere surely cloth. */
-const MID_GREY = 128;
+const MID_GREY: Rgb = [128, 128, 128];
 
-const usualColour = (picture: Raster, cloth: Mask): number[] => {
-  const places: number[] = [];
+const usualColour = (picture: Raster, cloth: Mask): Rgb => {
+  const colours = [MID_GREY];
   for (let index = 0; index < cloth.data.length; index += SAMPLE_STRIDE) {
-    const x = Math.floor(((index % cloth.width) * picture.width) / cloth.width);
-    const y = Math.floor((Math.floor(index / cloth.width) * picture.height) / cloth.height);
-    if (cloth.data[index] > 0.9) places.push((y * picture.width + x) * 4);
+    if (cloth.data[index] <= 0.9) continue;
+    const { x, y } = pixelCentre(cloth, index);
+    colours.push(colourAt(picture, { x: (x * picture.width) / cloth.width, y: (y * picture.height) / cloth.height }));
   }
-  return [0, 1, 2].map((channel) => median([MID_GREY, ...places.map((at) => picture.data[at + channel])]));
+  return medianOf(colours);
 };
 
 /** Paints a plain, shaded lining. Cloth copied into so wide a gap would repeat the pockets and buttons. */
