@@ -41,7 +41,7 @@ export type Arm = PosedArm & {
   /** Its hand goes into a pocket if the new clothes have one. */
   seeksPocket: boolean;
   /** The mouth of the pocket that a look puts the hand in. */
-  pocket?: Span & { isThumbOut: boolean };
+  pocket?: Span;
 };
 
 /** A line across the photo's own foot, where a painted leg ends, and the heights at which it stops a narrow hem and ends. */
@@ -117,10 +117,3 @@ export const wasSleeved = ({ realFrom }: Arm): boolean => realFrom > 0.55;
 export const realArmShare = ({ realFrom, realUntil }: PosedArm, t: number): number =>
   smoothStep(0, 0.12, realUntil - t) *
   Math.max(smoothStep(0.05, 0.13, t - realFrom), smoothStep(0.86, 0.94, t), Number(realFrom < 0.2));
-
-/** Too little of such a leg shows to set the light of the rest. */
-export const showsOnlyAnkle = ({ realFrom }: Leg): boolean => realFrom > 0.84;
-
-/** How much of the photo's own skin is used along a leg. It lies in shadow for some way below the old hem. A foot is always its own. */
-export const realLegShare = ({ realFrom }: Leg, t: number): number =>
-  smoothStep(Math.min(realFrom, 0.95), Math.min(realFrom + 0.12, 1), t);

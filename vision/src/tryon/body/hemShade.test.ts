@@ -9,7 +9,6 @@ const LEG = {
     { x: 20, y: 200 },
   ],
   radii: [10, 10],
-  realFrom: 0.3,
   shodFrom: 1,
 };
 
@@ -18,7 +17,7 @@ const SIZE = { width: 40, height: 200 };
 const realFromWithShadeTo = (y, { shodFrom = 1, isBag = () => false } = {}) => {
   const view = createRaster(SIZE);
   view.data.fill(200).fill(80, 0, 4 * view.width * y);
-  const skin = maskFrom(SIZE, (_, x, y) => Number(!isBag(x, y)));
+  const skin = maskFrom(SIZE, (_, x, y) => Number(y >= 59 && !isBag(x, y)));
   const parts = { skin, shoes: createMask(SIZE), whole: maskFrom(SIZE, () => 1) };
   return belowHemShade(view, parts, [200, 200, 200], { ...LEG, shodFrom }).realFrom;
 };
@@ -35,6 +34,11 @@ test("a band of skin in the shade between a hem and a boot is painted over", () 
 
 test("a leg's own skin starts below a bag that half hides it", () => {
   expect(realFromWithShadeTo(0, { isBag: (x, y) => x < 18 && y < 140 })).toBeCloseTo(0.7, 1);
+});
+
+test("a hole in jeans is painted over, and a strap across a bare leg changes nothing", () => {
+  expect(realFromWithShadeTo(0, { isBag: (_x, y) => y > 100 && y < 179 })).toBe(0.9);
+  expect(realFromWithShadeTo(0, { isBag: (_x, y) => y > 100 && y < 104 })).toBe(0.3);
 });
 
 test("a leg that a bag half hides all the way down is painted whole", () => {

@@ -1,5 +1,5 @@
 import { between } from "../../geometry/point";
-import { evenly, lerp, quantile } from "../../geometry/scalar";
+import { evenly, lerp, mean, quantile } from "../../geometry/scalar";
 import { isInside } from "../../image/mask";
 import { luminance, luminanceAt, type Raster, type Rgb } from "../../image/raster";
 import { isSkinOrShoe } from "./ankles";
@@ -10,24 +10,29 @@ import type { BodyParts } from "./frame";
 const SHADED = 0.66;
 /** The share of a leg's length that an old hem's shadow can take. More is the shade of the place. */
 const LONGEST = 0.22;
+/** Cloth that covers more than this share of the width, in more than this many of its 80 rows, is no mere strap. */
+const BREAK = { across: 0.2, rows: 2 };
 
 /**
- * The leg with its own skin starting where all of its width shows, and below the shadow of an old hem. A sliver beside
- * a bag, or that shadow, would stay as a stain.
+ * The leg with its own skin starting where all of its width shows from there down, and below the shadow of an old hem.
+ * A sliver beside a bag, a hole in jeans, a patch of tights or that shadow would stay as a stain.
  */
 export const belowHemShade = (view: Raster, parts: BodyParts, tone: Rgb, leg: Leg): Leg => {
-  const { realFrom, shodFrom } = leg;
-  if (realFrom >= shodFrom) return leg;
   const [isLeg, isPerson] = [isSkinOrShoe(parts), isInside(parts.whole)];
-  const rows = evenly(30, (share) => {
-    const t = lerp(realFrom, shodFrom, 0.98 * share);
+  const rows = evenly(81, (share) => {
+    const t = leg.shodFrom * share;
     const { left, right } = limbSpanAt(leg, t);
     const probes = evenly(7, (u) => between(left, right, lerp(0.2, 0.8, u)));
     const levels = probes.map((probe) => luminanceAt(view, probe));
-    return { t, light: quantile(levels, 0.35), isWhole: probes.every(({ x, y }) => isLeg(x, y) || !isPerson(x, y)) };
+    const covered = mean(probes.map(({ x, y }) => Number(isPerson(x, y) && !isLeg(x, y))));
+    return { t, light: quantile(levels, 0.35), covered };
   });
-  // If no row is whole, only the last is left.
-  const shown = rows.slice(rows.findIndex(({ isWhole }) => isWhole));
+  const isBroken = (_: unknown, at: number): boolean =>
+    rows.slice(Math.max(0, at - BREAK.rows), at + 1).every(({ covered }) => covered > BREAK.across);
+  const unbroken = rows.slice(Math.max(0, rows.findLastIndex(isBroken)));
+  const from = unbroken.findIndex(({ covered }) => !covered);
+  if (from < 0 || unbroken.length - from < BREAK.rows) return { ...leg, realFrom: 1 };
+  const shown = unbroken.slice(from);
   const [first, last] = [shown[0], shown[shown.length - 1]];
   // Between a hem and a boot all of it can lie in shadow.
   const isShort = last.t - first.t < LONGEST;

@@ -1,12 +1,23 @@
-import { smoothPath } from "../../geometry/path";
-import { between, bothSides, outward, type Point, type Side, SIDES, type Sides, step } from "../../geometry/point";
-import { bell, evenly, lerp, median } from "../../geometry/scalar";
+import { byRow } from "../../geometry/byRow";
+import { march, smoothPath } from "../../geometry/path";
+import {
+  between,
+  bothSides,
+  distance,
+  outward,
+  type Point,
+  type Side,
+  SIDES,
+  type Sides,
+  step,
+} from "../../geometry/point";
+import { bell, clamp, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
-import { unionOf, without } from "../../image/area";
+import { type Area, rowsOf, unionOf, where, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
 import { type Footing, freeLegOf, settleAnkles } from "./ankles";
-import { type Leg, type Limb, limbSpanAt } from "./figure";
+import { type Leg, type Limb, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 import { standNaturally } from "./stance";
@@ -36,6 +47,8 @@ const LEG_BOW: Profile = [
   [1, 0],
 ];
 
+/** In units, from hip to ankle, as a level camera sees it. */
+const FULL_LENGTH = 1.62;
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
 /** In units: how far the knee of a leg that bears no weight sinks inward. */
@@ -46,8 +59,7 @@ const LEAST_THIGH = 0.94;
 const CALVES = { inWideTrousers: 1.12, unseen: 1.02, slimmest: 0.93 };
 
 /** The middle of a bare shin or a boot's shaft, from the ankle up for as far as it shows. */
-const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[] => {
-  const shin = unionOf(parts.skin, parts.shoes);
+const traceShin = (shin: Mask, ankle: Point, kneeY: number, unit: number): Point[] => {
   const traced: Point[] = [];
   for (const share of evenly(18, (t) => lerp(0.1, 0.95, t))) {
     const centre = { x: (traced.at(-1) ?? ankle).x, y: lerp(ankle.y, kneeY, share) };
@@ -59,7 +71,7 @@ const traceShin = ({ parts, unit }: Framed, ankle: Point, kneeY: number): Point[
 };
 
 /** Under a skirt or a coat the pose only guesses at a knee. A bare shin points to it; else a straight leg is safest, unless the feet cross. */
-const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: Footing): Point => {
+const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: Footing, shown: Mask): Point => {
   const { pose, parts, unit } = person;
   const knee = pose.knee[side];
   const isInTrousers = crossSection(parts.whole, knee, { x: 1, y: 0 }, 0.14 * unit);
@@ -71,7 +83,7 @@ const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: 
       { x: -outward(side), y: 0 },
       side === freeLegOf(pose) ? FREE_KNEE * unit : 0,
     );
-  const shin = traceShin(person, ankle, knee.y);
+  const shin = traceShin(shown, ankle, knee.y, unit);
   const [low, high] = [shin[0], shin[shin.length - 1]];
   if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
   const areCrossed = pose.ankle.right.x < pose.ankle.left.x;
@@ -93,8 +105,25 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
 };
 
-const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing): Limb => {
-  const { parts, unit } = person;
+/** An area without whatever touches a leg in each row. */
+const clearOf = ({ axis }: Limb, area: Area): Area => {
+  const middles = axis.map(({ x, y }) => [y, x] as const);
+  const isClear = byRow((y) => {
+    const middle = { x: profileAt(middles, y), y };
+    const { left, right } = bothSides((side) => march(middle, { x: outward(side), y: 0 }, area.width, isInside(area)));
+    return (x) => Number(x < middle.x - left || x > middle.x + right);
+  });
+  return where(area, isClear);
+};
+
+/** A leg behind the `nearer` one is traced only where it stands clear of it, or it would be drawn onto it. */
+const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing, nearer?: Limb): Limb => {
+  const { parts, pose } = person;
+  const own = (area: Area): Area => (nearer ? clearOf(nearer, rowsOf(area, hips[side].y)) : area);
+  const [skin, boots, whole] = [without(parts.skin, parts.arms), parts.shoes, without(parts.whole, parts.bag)].map(own);
+  // Legs that a high camera shortens are further from it, and so thinner too.
+  const length = Math.max(...SIDES.map((each) => distance(pose.hip[each], pose.ankle[each])));
+  const unit = person.unit * clamp(Math.sqrt(length / person.unit / FULL_LENGTH), 0.88, 1);
   // Hips that are turned look narrow, and the thighs then overlap rather than being thin.
   const thigh = Math.max(
     widthOf(hips) / 4 / profileAt(LEG_RADII, 0),
@@ -106,24 +135,28 @@ const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing): Limb =
     Math.min(0.65, (2 * thigh * profileAt(LEG_RADII, 0)) / widthOf(hips)),
   );
 
-  const bones = boneLine([root, settleKnee(person, side, root, foot), foot.ankle]).map(({ x, y }, at) => ({
-    x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
-    y,
-  }));
+  const bones = boneLine([root, settleKnee(person, side, root, foot, unionOf(skin, boots)), foot.ankle]).map(
+    ({ x, y }, at) => ({
+      x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
+      y,
+    }),
+  );
   // A full thigh stays full nearly to the knee.
   const radii = radiiOf(
     LEG_RADII,
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
-  const skin = without(parts.skin, parts.arms);
-  return fitLimb(smoothPath(bones, 1.5), radii, { skin, boots: parts.shoes, whole: without(parts.whole, parts.bag) });
+  const alike = radii.map((radius, at) => Math.min(radius, nearer?.radii[at] ?? radius));
+  return fitLimb(smoothPath(bones, 1.5), alike, { skin, boots, whole });
 };
 
 export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {
   const feet = settleAnkles(person);
+  const front = nearerLeg(person);
+  const nearer = traceLeg(person, front, hips, feet[front]);
   const legs = standNaturally(
     person,
-    bothSides((side) => traceLeg(person, side, hips, feet[side])),
+    bothSides((side) => (side === front ? nearer : traceLeg(person, side, hips, feet[side], nearer))),
   );
   return bothSides((side) => {
     const leg = legs[side];

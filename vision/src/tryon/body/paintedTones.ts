@@ -26,8 +26,8 @@ const FACE_RANKS = { low: 0.55, high: 0.97, gleam: 0.17 };
 const BRIM = { area: [0.06, 0.13], loss: 0.1 } as const;
 /** In square units: more than this is no pair of gloves, nor socks. */
 const SURELY_SKIN = 0.09;
-/** How far a painted limb follows a bare one that stays in the picture, however pale or tanned that is. */
-const LIKE_BARE = { arm: 0.7, leg: 0.5 };
+/** How far a painted arm follows a bare one that stays in the picture, however pale or tanned that is. */
+const LIKE_BARE = 0.7;
 
 type Skin = Record<"arms" | "rest" | "hat", Area>;
 type Witness = { colour: Rgb; say: number };
@@ -83,10 +83,9 @@ export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb
   }
   const [body, belowJaw] = [bodyTone(tone), belowJawOf(figure)];
   const hasBareArm = Object.values(figure.arms).some((arm) => arm.realUntil > 0 && !wasSleeved(arm));
-  const hasBareKnee = Object.values(figure.legs).some(({ realFrom }) => realFrom < 0.55);
   return {
     trunk: (at) => blendColours(throat, body, smoothStep(-0.08, 0.2, belowJaw(at))),
-    arm: hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE.arm) : body,
-    leg: hasBareKnee ? blendColours(body, witnesses.legs.colour, LIKE_BARE.leg) : body,
+    arm: hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body,
+    leg: body,
   };
 };

@@ -1,5 +1,5 @@
 import { clipBox, padBox } from "../../geometry/box";
-import { evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { blur, boxBlur } from "../../image/blur";
 import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import type { Lighting } from "../body/lighting";
@@ -23,8 +23,8 @@ const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.45, sun: 0.75, most: 1.3 };
 /** In lifts: how far below a layer it hides the sun, and the last of the sky. */
 const REACH = { sun: 1.8, sky: 4.4 };
 
-/** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour on skin. */
-const BOUNCE = 0.42;
+/** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour by up to these levels. */
+const BOUNCE = { light: 0.42, tint: 20 };
 
 const coarseOpacity = (layer: Layer, cell: number, margin: number, below: number): Mask => {
   const mask = createMask({
@@ -72,12 +72,8 @@ export const castShadow = (
   const belowShoulders = (y: number): number => lerp(0.55, 1, smoothStep(levels.shoulder, levels.armpit, y));
   const standOff = (y: number): number => belowShoulders(y) * lerp(1, flare, smoothStep(levels.hip, levels.crotch, y));
   const margin = Math.ceil(REACH.sky * liftInCells);
-  const opacity = coarseOpacity(
-    caster,
-    cell,
-    margin,
-    Math.ceil(margin * standOff((caster.top + caster.height) / zoom)),
-  );
+  const below = Math.ceil(margin * standOff((caster.top + caster.height) / zoom));
+  const opacity = coarseOpacity(caster, cell, margin, below);
   const fallen = { ...padBox(caster, margin * cell), height: opacity.height * cell };
   const overhangs = evenly(opacity.height, (t) => liftInCells * standOff((fallen.top + t * fallen.height) / zoom));
   const shadow = shadowOf(opacity, liftInCells, overhangs, lighting);
@@ -89,8 +85,11 @@ export const castShadow = (
     for (let x = box.left, at = (y * width + x) * 4; x < box.left + box.width; x++, at += 4) {
       if (!data[at + 3] || (x >= layer.left && x < coveredTo && layer.data[(covering + x) * 4 + 3] === 255)) continue;
       const dark = rowStrength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
-      for (let channel = at; channel < at + 3; channel++)
-        data[channel] *= 1 - dark * (1 - (BOUNCE * data[channel]) / 255);
+      const green = data[at + 1];
+      for (let channel = at; channel < at + 3; channel++) {
+        const tint = clamp(data[channel] - green, -BOUNCE.tint, BOUNCE.tint);
+        data[channel] *= 1 - dark * (1 - (BOUNCE.light * data[channel] + tint) / 255);
+      }
     }
   }
 };

@@ -1,27 +1,19 @@
 import { pathAt } from "../../geometry/path";
-import { otherSide, type Point, type Side } from "../../geometry/point";
+import type { Side } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
-import { type Area, where } from "../../image/area";
+import { type Area, rowsOf } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
-import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt, nearerLeg, realLegShare } from "../body/figure";
+import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
-import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
-import { fadeLayer, type Layer, opacityAt } from "../draw/layer";
-import { lift } from "../draw/lift";
+import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
-import { relightAnkles } from "./ankleLight";
 import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
+import { ownLegs } from "./ownLegs";
 import { paintSwatch } from "./swatch";
 
-/** In units: the edge of a foot that lay against the old clothes is tinted by them. */
-const FOOT_EDGE = 0.011;
-/** In units for the whole length of a leg: how fast an ankle widens into its foot. */
-const ANKLE_FLARE = 0.6;
-/** In units: skin this near a leg is its own, and not the foot of a twin that stands higher. */
-const BESIDE = 0.025;
 /** The shares of each channel that skin loses at a shoe, fading over `reach` units. */
 const AT_SHOE = { loss: [0.3, 0.36, 0.38], reach: 0.07 };
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
@@ -72,22 +64,6 @@ const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer =
   );
 };
 
-/** How much of the photo's skin is used, by the leg that it lies on. Where they cross, that is the nearer one. */
-const realShareAt = (point: Point, figure: Figure): number => {
-  const { legs, unit } = figure;
-  const on = (leg: Leg): { outside: number; share: number } => {
-    const { t, outside, leeway } = placePastHem(leg, point, unit);
-    // A real ankle that is wider than the painted one would start in a ledge.
-    const intoFoot = t < 1 && leg.realFrom > 0.8 ? ANKLE_FLARE * unit * Math.max(0, t - 0.93) : Infinity;
-    return { outside, share: realLegShare(leg, t) * clamp(Math.min(leeway, intoFoot) - outside) };
-  };
-  const nearer = on(legs[nearerLeg(figure)]);
-  if (nearer.outside < 0) return nearer.share;
-  const further = on(legs[otherSide(nearerLeg(figure))]);
-  const closest = further.outside < nearer.outside ? further : nearer;
-  return closest.outside < BESIDE * unit ? closest.share : Math.max(nearer.share, further.share);
-};
-
 /** Both legs from under a `hem` down. `real` is the skin taken from `photoSkin`. */
 export const legSkin = (
   hem: number,
@@ -95,21 +71,10 @@ export const legSkin = (
   hems: OldHems,
   scene: Scene,
 ): { stack: Stacked[]; real: Area } => {
-  const { figure, zoom } = scene;
+  const { figure } = scene;
   const { unit, levels } = figure;
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
   const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, top, hems, scene));
-  const real = where(photoSkin, (x, y, index) => {
-    if (y < top) return 0;
-    const share = realShareAt({ x, y }, figure);
-    const pixel = { x: x * zoom, y: y * zoom };
-    const isOverPaint = y < levels.ankle ? 1 : Math.max(opacityAt(further, pixel), opacityAt(nearer, pixel));
-    return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
-  });
-  const stack = [
-    { layer: further },
-    { layer: nearer, shadow: NEARER_SHADOW },
-    { layer: relightAnkles(lift(real, scene), hems, scene) },
-  ];
-  return { stack, real };
+  const { area, layer } = ownLegs(rowsOf(photoSkin, top), [further, nearer], hems, scene);
+  return { stack: [{ layer: further }, { layer: nearer, shadow: NEARER_SHADOW }, { layer }], real: area };
 };

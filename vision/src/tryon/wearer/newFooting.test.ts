@@ -2,7 +2,6 @@ import { expect, test } from "vitest";
 import { bothSides } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { createMask, isInside, maskFrom } from "../../image/mask";
-import { createRaster } from "../../image/raster";
 import { boneLine } from "../body/limb";
 import { inNewShoes } from "./newFooting";
 
@@ -26,7 +25,6 @@ const stageWith = (realFrom, apart = -4) => {
   return {
     figure,
     parts: { whole, skin: whole, arms: createMask(whole) },
-    skin: { legs: bothSides(() => createRaster({ width: 4, height: 50 })) },
   };
 };
 

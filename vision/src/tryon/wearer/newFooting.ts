@@ -1,16 +1,12 @@
-import { noise } from "../../geometry/noise";
 import { pathAt } from "../../geometry/path";
 import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, lerp } from "../../geometry/scalar";
 import { where } from "../../image/area";
-import { blendColours, lightened, toneOf } from "../../image/colour";
-import { colourAt, copyRaster, type Raster } from "../../image/raster";
 import { standAtEase } from "../body/ankles";
-import { type Leg, outlineAt, showsOnlyAnkle } from "../body/figure";
+import { type Leg, outlineAt } from "../body/figure";
 import { boneLine } from "../body/limb";
 import { onLegs } from "../body/measureFigure";
 import { THIGH_SHARE } from "../body/measureLeg";
-import { LEG_REACH } from "../body/skinShapes";
 import type { Stage } from "../scene";
 
 /** A shin that the old clothes hid down to this share of the leg is painted, and so can be moved. */
@@ -23,31 +19,6 @@ const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 const REAL_SHIN = 0.72;
 /** In units below the ankle: trousers stop here, so that more of a new shoe shows than its toe. */
 const LOWEST_HEM = 0.11;
-/** Shares of the way down a leg. */
-const CALF = [0.62, 0.83];
-
-/** Runs a swatch's calf on to its end, where it took on the colours of the real ankle in its old shoe. */
-const inOneTone = (swatch: Raster): Raster => {
-  const even = copyRaster(swatch);
-  const [from, to] = CALF.map((t) => Math.round((t / LEG_REACH) * swatch.height));
-  for (let x = 0; x < swatch.width; x++) {
-    // Some way to either side too, or each column would draw a streak.
-    const around = evenly(7, (u) =>
-      evenly(7, (v) => ({ x: x + 0.1 * swatch.width * offCentre(u), y: lerp(from, to, v) })),
-    );
-    const usual = toneOf(swatch, around.flat(), 0.25, 0.75);
-    for (let y = from; y < swatch.height; y++) {
-      // It is bonier than the calf, so its sides turn away sooner.
-      const form = 0.04 * noise(x / 5, y / 9) + 0.03 - 0.2 * offCentre(x / (swatch.width - 1)) ** 2;
-      const shin = lightened(usual, 1 + form * smoothStep(from, swatch.height, y));
-      even.data.set(
-        blendColours(colourAt(swatch, { x, y }), shin, smoothStep(from, to, y) ** 2),
-        4 * (y * swatch.width + x),
-      );
-    }
-  }
-  return even;
-};
 
 /** Legs that are painted, or that stand in each other's shoes, are stood apart and on the floor. Null for others. */
 const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
@@ -78,7 +49,7 @@ const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
 
 /** With new shoes, nothing of the photo's feet and ankles is left. */
 export const inNewShoes = (stage: Stage): Stage => {
-  const { figure, parts, skin } = stage;
+  const { figure, parts } = stage;
   const { pose, levels } = figure;
   const moved = standAnew(stage);
   const legs = bothSides((side) => {
@@ -90,9 +61,5 @@ export const inNewShoes = (stage: Stage): Stage => {
     ...stage,
     figure: { ...figure, ...(moved ? onLegs(legs, pose, levels, (y) => outlineAt(figure, y)) : { legs }) },
     parts: { ...parts, skin: where(parts.skin, (_x, y, at) => Number(y < realUntil || parts.arms.data[at] > 0.1)) },
-    skin: {
-      ...skin,
-      legs: bothSides((side) => (showsOnlyAnkle(figure.legs[side]) ? skin.legs[side] : inOneTone(skin.legs[side]))),
-    },
   };
 };

@@ -1,0 +1,86 @@
+import { pathAt } from "../../geometry/path";
+import { bothSides, otherSide, type Point, scale, type Side, type Sides } from "../../geometry/point";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt } from "../../geometry/series";
+import { type Area, where } from "../../image/area";
+import { pixelCentre, sampleMask } from "../../image/mask";
+import { colourAt } from "../../image/raster";
+import { type Figure, nearerLeg } from "../body/figure";
+import { probeLeg, shifted, shiftsBy, usualShift } from "../body/legShifts";
+import { HEM_SHADOW } from "../body/skinTextures";
+import { type Layer, opacityAt } from "../draw/layer";
+import { lift } from "../draw/lift";
+import type { Scene } from "../scene";
+import { type OldHems, placePastHem } from "./oldHems";
+
+/** As a share of the leg: the length over which real skin takes over from the paint. A foot is always its own. */
+const FADE = 0.13;
+/** In units: the edge of a foot that lay against the old clothes is tinted by them. */
+const FOOT_EDGE = 0.011;
+/** In units for the whole length of a leg: how fast an ankle widens into its foot. */
+const ANKLE_FLARE = 0.6;
+/** In units: skin this near a leg is its own, and not the foot of a twin that stands higher. */
+const BESIDE = 0.025;
+/** Any more would bring out the noise of a deep shadow. */
+const MOST_SHIFT = [-0.8, 1.6] as const;
+/** Toes lay clear of the old hem, and get only this share of the change. They start so many units below the ankle. */
+const TOES = { share: 0.35, from: 0.06, to: 0.26 };
+
+/** Where a point lies on each leg, and the one that it belongs to. Where they cross, that is the nearer one. */
+const placeOnLegs = (point: Point, figure: Figure): { side: Side; places: Sides<ReturnType<typeof placePastHem>> } => {
+  const places = bothSides((side) => placePastHem(figure.legs[side], point, figure.unit));
+  const nearer = nearerLeg(figure);
+  const isOnNearer = places[nearer].outside < Math.max(0, places[otherSide(nearer)].outside);
+  return { side: isOnNearer ? nearer : otherSide(nearer), places };
+};
+
+const realShareAt = (point: Point, figure: Figure): number => {
+  const { side, places } = placeOnLegs(point, figure);
+  const shares = bothSides((each) => {
+    const [{ t, outside, leeway }, { realFrom }] = [places[each], figure.legs[each]];
+    // A real ankle that is wider than the painted one would start in a ledge.
+    const intoFoot = t < 1 && realFrom > 0.8 ? ANKLE_FLARE * figure.unit * Math.max(0, t - 0.93) : Infinity;
+    const faded = smoothStep(Math.min(realFrom, 0.95), Math.min(realFrom + FADE, 1), t);
+    return faded * clamp(Math.min(leeway, intoFoot) - outside);
+  });
+  return places[side].outside < BESIDE * figure.unit ? shares[side] : Math.max(shares.left, shares.right);
+};
+
+/** Real skin has the old hem's shade, the tint of tights or the glow of the floor. It takes the tone of its painted leg, in place. */
+const matchPaint = (real: Layer, area: Area, { figure, skin, photo, zoom }: Scene): Layer => {
+  const ankles = bothSides((side) => pathAt(figure.legs[side].axis, 1).y);
+  const fromPaint = bothSides((side) => {
+    const probes = probeLeg(figure, side, skin.legs[side], (at) =>
+      sampleMask(area, at.x, at.y) > 0.15 ? colourAt(photo, scale(at, zoom)) : null,
+    );
+    return shiftsBy("row", probes, usualShift(probes));
+  });
+  for (let index = 0; index < real.width * real.height; index++) {
+    if (!real.data[4 * index + 3]) continue;
+    const { x, y } = pixelCentre(real, index);
+    const at = { x: (real.left + x) / zoom, y: (real.top + y) / zoom };
+    const { side, places } = placeOnLegs(at, figure);
+    const share = lerp(1, TOES.share, smoothStep(TOES.from, TOES.to, (at.y - ankles[side]) / figure.unit));
+    for (let channel = 0; channel < 3; channel++) {
+      const shift = clamp(-seriesAt(fromPaint[side][channel], places[side].t), ...MOST_SHIFT);
+      real.data[4 * index + channel] = shifted(real.data[4 * index + channel], share * shift);
+    }
+  }
+  return real;
+};
+
+/** The photo's own `skin` of both legs and feet, to lie over the `painted` ones. */
+export const ownLegs = (skin: Area, painted: Layer[], hems: OldHems, scene: Scene): { area: Area; layer: Layer } => {
+  const { figure, zoom } = scene;
+  const wasCovered = Object.values(figure.legs).some(({ axis, realFrom }) =>
+    evenly(9, (t) => pathAt(axis, realFrom * lerp(0.4, 0.8, t))).some(hems.isTakenOff),
+  );
+  const area = where(skin, (x, y, index) => {
+    const isOverPaint =
+      y < figure.levels.ankle ? 1 : Math.max(...painted.map((leg) => opacityAt(leg, scale({ x, y }, zoom))));
+    const share = wasCovered ? realShareAt({ x, y }, figure) : 1;
+    return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
+  });
+  const layer = lift(area, scene);
+  return { area, layer: wasCovered ? matchPaint(layer, area, scene) : layer };
+};
