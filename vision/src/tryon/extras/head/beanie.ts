@@ -13,9 +13,9 @@ import type { Skull } from "./skull";
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
 const SMALLEST_BOBBLE = 0.12;
 /** In centimetres above the eyes: its edge arches over the face, and is pulled down over the ears. */
-const EDGE = { brow: 4, ears: -3 };
+const EDGE = { brow: 5, ears: -2.2 };
 /** In centimetres: how far it stands off the head, and how uneven its outline is. */
-const [THICKNESS, LUMPS] = [1.2, 0.4];
+const [THICKNESS, LUMPS] = [0.8, 0.4];
 /** How far its top leans away from the face. */
 const SLOUCH = 0.55;
 /** How many ribs of the knit are in sight. */
@@ -63,7 +63,7 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
     texture: prop.filled,
     source: (u, v) => {
       const { x, y } = body(lerp(0.02, 0.98, u), crowded(v));
-      return { x, y: y + crowded(v) * (hem(u) - body(u, 1).y) };
+      return prop.toPhoto({ x, y: y + crowded(v) * (hem(u) - body(u, 1).y) });
     },
     surface: (u, v) => {
       const down = crowded(v);

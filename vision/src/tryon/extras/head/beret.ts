@@ -13,14 +13,15 @@ const HEIGHT: Profile = [[0, 14], [0.25, 13], [0.5, 9.4], [0.65, 6], [0.76, 3.4]
 const [TILT, RAKE] = [-0.52, 0.22];
 
 /** A disc in its photo, which puffs out round its band on a head. */
-export const beret: ShapeHat = ({ mask, filled }, skull, scene) => {
+export const beret: ShapeHat = ({ mask, toPhoto, filled }, skull, scene) => {
   const project = skull.tiltedBy(TILT);
   const felt: Solid = {
     texture: filled,
-    source: (u, v) => ({
-      x: mask.width * (0.5 + 0.44 * v * Math.sin(skull.bearingAt(u))),
-      y: mask.height * (0.5 + 0.44 * v * Math.cos(skull.bearingAt(u))),
-    }),
+    source: (u, v) =>
+      toPhoto({
+        x: mask.width * (0.5 + 0.44 * v * Math.sin(skull.bearingAt(u))),
+        y: mask.height * (0.5 + 0.44 * v * Math.cos(skull.bearingAt(u))),
+      }),
     surface: (u, v) => {
       const [bearing, radius] = [skull.bearingAt(u), skull.radius + profileAt(FLARE, v)];
       const [aside, slack] = [radius * Math.sin(bearing), smoothStep(1, 0.75, v)];

@@ -1,70 +1,94 @@
-import { arch, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
-import { smoothSeries } from "../../../geometry/series";
-import { middleOf, type Span, spanAt, widthOf } from "../../../geometry/strip";
-import type { Mask } from "../../../image/mask";
-import type { Panel } from "../../draw/panel";
-import { paint } from "../prop";
-import { lowerEdge, rowSpans } from "../silhouette";
+import { noise } from "../../../geometry/noise";
+import { bell, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { middleOf, type Patch, spanAt } from "../../../geometry/strip";
+import { paintSolids, type Place, type Solid } from "../../draw/solid";
+import { rowSpans } from "../silhouette";
+import { BAND, type BrimmedForm, type BrimmedPhoto, fitBrimmedForm, ringOf } from "./brimmedForm";
 import type { ShapeHat } from "./hat";
+import type { HatPhoto } from "./levelHat";
+import type { Skull } from "./skull";
 
-/** How far down a hat's photo the tips of its brim are, when it droops and when it stands out stiffly. */
-const BRIM_TIPS = { drooping: 0.84, stiff: 0.66 };
-/** Against its crown's width: a brim this wide is stiff, wherever its tips are. */
-const WIDE_BRIM = 1.9;
-/** In pixels of width gained for each row of its photo. */
-const JUTTING = 2.5;
-/** A hat whose crown has this share of its width lies crumpled, and what juts out is a fold. */
-const CRUMPLED = 0.78;
+/** In centimetres above the eyes: its band, the front of a soft brim and a stiff one, and the lowest and highest top. */
+const WORN = { band: 4, soft: 3.8, stiff: 4.5, lowest: 14, highest: 15.4 };
+/** In centimetres: how far it stands off the head, a soft brim waves, and a stiff one curls up at the sides. */
+const [THICKNESS, WAVE, CURL] = [0.5, 0.9, 1.7];
+/** In radii of the band: a narrower brim would pass for a helmet's, and a flatter one be seen edge on. */
+const LEAST = { brim: 0.5, drop: 0.27 };
+/** A head is this much longer than it is wide. */
+const OVAL = 1.1;
+/** The share of the photo that is read, since its rim has some of the table's colour. */
+const READ = 0.96;
 
-/** `edge` is the height of the brim's front edge in the photo, and `stiffness` runs from 0 to 1. */
-type Brim = { crown: Span; crownWidth: number; edge: (u: number) => number; stiffness: number };
-
-const findBrim = (mask: Mask): Brim => {
-  const crown = spanAt(rowSpans(mask), 0.42);
-  const crownWidth = clamp(widthOf(crown), 0.4 * mask.width, 0.72 * mask.width);
-  const lowest = lowerEdge(mask, 0.02 * mask.width, 0.98 * mask.width);
-  const edge = (u: number): number => Math.max(lowest(u), crown.left.y);
-  const stiffness = Math.max(
-    smoothStep(BRIM_TIPS.drooping, BRIM_TIPS.stiff, Math.max(edge(0), edge(1)) / mask.height),
-    0.7 * smoothStep(0.8 * WIDE_BRIM, WIDE_BRIM, mask.width / crownWidth),
-  );
-  return { crown, crownWidth, edge, stiffness };
-};
-
-/** A bucket hat widens evenly toward its foot, where a stiff brim juts out from the crown like a shelf. */
-export const hasSoftBrim = (mask: Mask): boolean => {
-  const widths = smoothSeries(rowSpans(mask).map(widthOf), 2).slice(mask.height / 4);
-  const juts = widths.slice(1).some((width, above) => width - widths[above] > JUTTING);
-  const { crown, stiffness } = findBrim(mask);
-  return stiffness < 0.8 && (!juts || widthOf(crown) > CRUMPLED * mask.width);
-};
-
-/**
- * A hat lying on a table has a brim that dips toward the camera. On a head the brim rises over the face instead, and
- * its underside shows at the back. Otherwise the hat keeps the outline that it has in its photo.
- */
-export const brimmedHat: ShapeHat = ({ mask, cutOut, filled }, skull, scene) => {
-  const { crown, crownWidth, edge, stiffness } = findBrim(mask);
-  const cmPerPixel = (2 * skull.radius + 1) / crownWidth;
-  const [top, front, tips] = [clamp(2 + mask.height * cmPerPixel, 14, 16), 2.8, lerp(0, 4.4, stiffness)];
-  const asideAt = (u: number): number => (u * mask.width - lerp(middleOf(crown).x, mask.width / 2, 0.3)) * cmPerPixel;
-  const panel: Panel = {
-    source: (u, v) => ({ x: u * mask.width, y: v * (edge(u) + 2) }),
-    target: (u, v) => {
-      const asSeen = lerp(top, front - 2, (v * edge(u)) / edge(0.5));
-      const lifted = lerp(tips, front, arch(u)) - lerp(top, front - 2, edge(u) / edge(0.5));
-      return skull.toPicture(asideAt(u), asSeen + lifted * v ** 2);
+/** The near half of the form in its photo, and the same half of a crown that takes in all that is above the band. */
+const placeInPhoto = ({ mask, toPhoto }: HatPhoto, { form, tilt, radius, band }: BrimmedPhoto): [Patch, Patch] => {
+  const lean = middleOf(spanAt(rowSpans(mask), 0.2)).x - mask.width / 2;
+  const xAt = (u: number, v: number, girth: number): number =>
+    mask.width / 2 + lean * smoothStep(1, BAND, v) + READ * radius * girth * Math.sin((offCentre(u) * Math.PI) / 2);
+  const dipAt = (u: number): number => radius * Math.sin(tilt) * Math.cos((offCentre(u) * Math.PI) / 2);
+  return [
+    (u, v) => {
+      const ring = ringOf(form, lerp(Math.min(v, BAND), v, READ));
+      return toPhoto({
+        x: xAt(u, v, ring.radius),
+        y: band + ring.radius * dipAt(u) - radius * ring.up * Math.cos(tilt),
+      });
     },
-    turn: (u) => 0.5 * offCentre(u),
+    (u, v) => {
+      const ring = ringOf({ height: 1, dome: 0, brim: 0, drop: 0 }, BAND * v);
+      return toPhoto({ x: xAt(u, 0, ring.radius), y: (band + dipAt(u)) * (1 - ring.up) });
+    },
+  ];
+};
+
+/** The form on a head, pushed back until its brim is clear of the eyes. */
+const placeOnHead = (form: BrimmedForm, skull: Skull): ((bearing: number, v: number, dome: number) => Place) => {
+  const [size, stiffness] = [skull.radius + THICKNESS, smoothStep(0.45, 0.1, form.drop)];
+  const height = clamp(form.height * size, WORN.lowest - WORN.band, WORN.highest - WORN.band) / size;
+  const [brim, drop] = [Math.max(form.brim, LEAST.brim), Math.max(form.drop, LEAST.drop)];
+  const lift = lerp(WORN.soft, WORN.stiff, stiffness) - WORN.band + drop * size;
+  const project = skull.tiltedBy(-lift / (OVAL * size * (1 + brim)));
+  return (bearing, v, dome) => {
+    const { radius, up } = ringOf({ height, dome, brim, drop }, v);
+    const curl = lerp(WAVE * noise(2.2 * bearing, 0.5), CURL * Math.sin(bearing) ** 2, stiffness);
+    return project({
+      aside: size * radius * Math.sin(bearing),
+      up: WORN.band + size * up + curl * clamp((v - BAND) / (1 - BAND)) ** 1.5,
+      forward: OVAL * size * radius * Math.cos(bearing),
+    });
   };
-  const behind: Panel = {
-    source: (u, v) => panel.source(lerp(0.25, 0.75, u), lerp(0.88, 0.93, v)),
-    target: (u, v) =>
-      skull.toPicture(
-        asideAt(lerp(0.03, 0.97, u)),
-        tips + lerp(0.6 + (front - tips) * arch(u), -(2 + tips) * Math.sqrt(arch(u)), v),
-      ),
-    exposure: (u) => lerp(0.62, 0.25, arch(u)),
+};
+
+/** A bucket hat, a sun hat or a fedora. Its form is read from its photo at whatever angle, and shown at that of the head. */
+export const brimmedHat: ShapeHat = (hat, skull, scene) => {
+  const seen = fitBrimmedForm(hat.mask);
+  const [[inPhoto, wholeCrown], onHead] = [placeInPhoto(hat, seen), placeOnHead(seen.form, skull)];
+  const front = (from: number): Solid => ({
+    texture: hat.filled,
+    source: (u, v) => inPhoto(u, lerp(from, 1, v)),
+    surface: (u, v) => onHead(skull.bearingAt(u), lerp(from, 1, v), 1),
+    modelling: () => 0.6,
+    gloss: 10,
+    exposure: (_u, v) => 1.08 - 0.2 * bell(lerp(from, 1, v), BAND, 0.04) - 0.3 * v ** 20,
+  });
+  // The crown keeps its own outline, with its dents and its crease. Its sides lie under it, in case it is too narrow.
+  const crown: Solid = {
+    texture: hat.cutOut,
+    source: wholeCrown,
+    surface: (u, v) => onHead(skull.bearingAt(u), BAND * v, 0),
+    modelling: () => 0.4,
+    exposure: (_u, v) => 1.06 - 0.2 * v ** 16,
   };
-  return { layer: paint(panel, cutOut, scene), behind: paint(behind, filled, scene), band: front, overhang: 0.06 };
+  const underside: Solid = {
+    texture: hat.filled,
+    source: (u, v) => inPhoto(u, lerp(0.8, 1, v)),
+    surface: (u, v) => onHead(skull.bearingAt(u) + Math.PI, lerp(BAND, 1, v), 1),
+    modelling: () => 0,
+    exposure: (_u, v) => lerp(0.3, 0.62, v),
+  };
+  return {
+    layer: paintSolids([front(BAND / 2), crown, front(BAND)], scene),
+    behind: paintSolids([underside], scene),
+    band: WORN.band - 1,
+    overhang: 0.06,
+  };
 };

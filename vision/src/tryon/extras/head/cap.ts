@@ -4,11 +4,13 @@ import { paintSolids, type Place, type Solid } from "../../draw/solid";
 import { CAP, crownSpot, visorSpot } from "./capForm";
 import type { CapPhoto } from "./findCap";
 import type { ShapeHat } from "./hat";
+import type { HatPhoto } from "./levelHat";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres. */
-const CLOTH_THICKNESS = 0.45;
-const VISOR_THICKNESS = 0.45;
+const CLOTH_THICKNESS = 0.25;
+/** In centimetres: how much of the visor's shaded underside shows, from the height that a camera is held at. */
+const UNDERSIDE = 2.1;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. */
 const TILT = 0.08;
 /** As a share of its radius: cloth is never as round as a helmet. */
@@ -25,8 +27,9 @@ const lightOnCrown = (bearing: number, v: number): number =>
 
 /** However it was photographed, a cap is built anew on the head and points where the face does. */
 export const cap =
-  (photo: CapPhoto): ShapeHat =>
-  ({ filled }, skull, scene) => {
+  (find: (hat: HatPhoto) => CapPhoto): ShapeHat =>
+  (hat, skull, scene) => {
+    const [{ filled }, photo] = [hat, find(hat)];
     const size = (skull.radius + CLOTH_THICKNESS) / lerp(CAP.radius, CAP.depth, Math.sin(skull.bearingAt(0.5)) ** 2);
     const project = skull.tiltedBy(TILT);
     const onHead = ({ aside, up, forward }: HeadSpot, drop = 0): Place =>
@@ -52,13 +55,25 @@ export const cap =
       source: () => photo.crown(0, 0.1),
       surface: (u, v) => onHead({ aside: 0.9 * offCentre(u) * v ** 0.3, up: CAP.top + 0.5 - v, forward: arch(u) }),
     };
-    const visor = (drop: number, light: number): Solid => ({
+    const visor: Solid = {
       texture: filled,
       source: (u, v) => photo.visor(smoothStep(0, 1, u), v),
-      surface: (u, v) => onHead(visorSpot(smoothStep(0, 1, u), v), drop),
-      modelling: () => 0.8,
-      exposure: (u, v) => light * lerp(0.84, 1.06, smoothStep(0, 0.45, v)) * (1 + 0.05 * noise(9 * u, 4 * v)),
-    });
-    const solids = [visor(VISOR_THICKNESS, 0.5), visor(0, 1), button, crown(left, right, 1), ...seams];
+      surface: (u, v) => onHead(visorSpot(smoothStep(0, 1, u), v)),
+      modelling: () => 0.7,
+      gloss: 22,
+      exposure: (u, v) => lerp(0.74, 1.14, smoothStep(0, 0.6, v)) * (1 + 0.05 * noise(9 * u, 4 * v)),
+    };
+    const underside: Solid = {
+      texture: filled,
+      source: () => photo.visor(0.5, 0.8),
+      surface: (u, v) => {
+        const { aside, up, forward } = visorSpot(smoothStep(0, 1, u), lerp(1, 0.6, v));
+        return onHead({ aside, up, forward }, v * UNDERSIDE * arch(u) ** 0.3);
+      },
+      modelling: () => 0,
+      exposure: (_u, v) => lerp(0.45, 0.18, smoothStep(0, 0.4, v)),
+      opacity: (_u, v) => smoothStep(1.1, 0.55, v),
+    };
+    const solids = [button, crown(left, right, 1), ...seams, underside, visor];
     return { layer: paintSolids(solids, scene), band: CAP.band + 0.6, overhang: 0.07 };
   };

@@ -1,13 +1,12 @@
 import type { Point } from "../../../geometry/point";
 import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
-import { type Patch, patchOf } from "../../../geometry/strip";
-import type { Mask } from "../../../image/mask";
+import { type Patch, patchOf, smoothStrip } from "../../../geometry/strip";
+import { alphaOf, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
-import type { Prop } from "../prop";
-import { stripAlong } from "../silhouette";
+import { rowSpans } from "../silhouette";
 import { crownSpot, visorSpot } from "./capForm";
-import { findEdge } from "./findEdge";
-import { findMirrorLine } from "./readOutline";
+import { findEdge } from "../findEdge";
+import type { HatPhoto } from "./levelHat";
 import { type HeadSpot, turnedBy } from "./skull";
 
 /** Where in its photo each place on a cap is, by the same measures as in capForm.ts. */
@@ -31,9 +30,9 @@ const SOUNDINGS = 16;
 const RIM = 0.03;
 
 /** From above, its length is the line that mirrors it best, and the visor begins where the colour changes. */
-export const findCapFromAbove = ({ mask, sketch }: Prop): CapPhoto => {
-  const outline = patchOf(stripAlong(pointsIn(mask), findMirrorLine(mask).along));
-  const bowed: Patch = (u, v) => outline(lerp(0.05, 0.95, u), Math.min(v * (1 + 0.15 * arch(u)), 0.98));
+export const findCapFromAbove = ({ mask, sketch, toPhoto }: HatPhoto): CapPhoto => {
+  const outline = patchOf(smoothStrip(rowSpans(mask), 7));
+  const bowed: Patch = (u, v) => toPhoto(outline(lerp(0.05, 0.95, u), Math.min(v * (1 + 0.15 * arch(u)), 0.98)));
   const seam = findEdge(sketch, bowed, 0.6, 0.07).at;
   return {
     crown: (bearing, v) => bowed(0.5 + 0.5 * Math.sin(bearing), lerp(0.12, seam, v ** 1.3)),
@@ -66,7 +65,8 @@ const cameraAt = (
 };
 
 /** From the front or a side, its angle is the one that best explains its outline. */
-export const findCapByOutline = ({ mask, view }: Prop): CapPhoto => {
+export const findCapByOutline = ({ sketch, view }: HatPhoto): CapPhoto => {
+  const mask = alphaOf(sketch);
   const outline = soundOutline(pointsIn(mask), mask);
   const angles = ANGLES.filter(({ turn }) => turn || view !== "side");
   const fits = angles.map((angle) =>

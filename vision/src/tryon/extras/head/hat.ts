@@ -1,6 +1,6 @@
 import type { Layer } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import type { Prop } from "../prop";
+import type { HatPhoto } from "./levelHat";
 import type { Skull } from "./skull";
 
 type Hat = {
@@ -13,4 +13,4 @@ type Hat = {
   overhang: number;
 };
 
-export type ShapeHat = (prop: Prop, skull: Skull, scene: Scene) => Hat;
+export type ShapeHat = (hat: HatPhoto, skull: Skull, scene: Scene) => Hat;

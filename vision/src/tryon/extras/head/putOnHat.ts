@@ -5,39 +5,31 @@ import { seriesAt, smoothSeries } from "../../../geometry/series";
 import { rowsOf, where } from "../../../image/area";
 import { isInside, type Mask } from "../../../image/mask";
 import type { Scene } from "../../scene";
-import type { Prop, PutOn } from "../prop";
+import type { PutOn } from "../prop";
 import { beanie } from "./beanie";
 import { beret } from "./beret";
-import { brimmedHat, hasSoftBrim } from "./brimmedHat";
-import { bucketHat } from "./bucketHat";
+import { brimmedHat } from "./brimmedHat";
 import { cap } from "./cap";
 import { findCapByOutline, findCapFromAbove } from "./findCap";
 import type { ShapeHat } from "./hat";
+import { levelHat } from "./levelHat";
 import { takeOffOwnHat } from "./ownHat";
 import { plainHat } from "./plainHat";
-import { hasBrimAllRound, hasVisorAside, showsNoVisor } from "./readOutline";
+import { formOf, type HatForm } from "./readOutline";
 import { measureSkull, type Skull } from "./skull";
 
-/** Height over width, past which a cap or a brimmed hat was photographed looking down on it. */
-const STEEP_ASPECT = 0.98;
-/** The same, past which a stiff hat shows so much of its top that it would seem to lie on the head. */
-const LEVEL_ASPECT = 0.76;
 /** In centimetres: how far hair falls below a hat before it is as full as it was, and how far wisps of it stand out. */
 const [HAIR_FALL, WISPS] = [10, 1];
 /** The same fall after a hat is taken off, since the shade under its brim passes for hair. */
 const FALL_UNDER_BRIM = 16;
 
-/** Hats are easily misfiled, so the outline has a say in whether one gets a visor. */
-const shapeOf = (prop: Prop): ShapeHat | null => {
-  const { kind, view, mask } = prop;
-  const isSteep = mask.height > STEEP_ASPECT * mask.width;
-  if (kind === "beanie") return view === "above" ? beret : beanie;
-  const hasVisor = kind === "cap" ? !showsNoVisor(prop) : hasVisorAside(prop);
-  if (hasVisor) return cap(isSteep && view !== "side" ? findCapFromAbove(prop) : findCapByOutline(prop));
-  if (kind === "cap" && !hasBrimAllRound(mask)) return plainHat;
-  if (isSteep && view === "above") return null;
-  if (hasSoftBrim(mask)) return bucketHat;
-  return view === "front" || mask.height < LEVEL_ASPECT * mask.width ? brimmedHat : null;
+const SHAPES: Record<HatForm, ShapeHat> = {
+  capFromAbove: cap(findCapFromAbove),
+  capFromAside: cap(findCapByOutline),
+  brimmed: brimmedHat,
+  beanie,
+  dome: plainHat,
+  beret,
 };
 
 /** The hair, or old hat, that would stick out above the band. Below it, hair swells back to its own outline. */
@@ -67,18 +59,19 @@ const pressedHair = ({ parts }: Scene, skull: Skull, band: number, fall: number)
 };
 
 export const putOnHat: PutOn = (prop, scene) => {
-  const [shape, { eye }] = [shapeOf(prop), scene.figure.pose];
-  if (!shape) return "wrongAngle";
+  const { eye } = scene.figure.pose;
   // Eyes that the person's own hat hides cannot be painted.
   if (SIDES.some((side) => isInside(scene.parts.head)(eye[side].x, eye[side].y))) return "noPlace";
-  const skull = measureSkull(scene);
-  const hat = shape(prop, skull, scene);
+  const [photo, skull] = [levelHat(prop), measureSkull(scene)];
+  const form = formOf(photo);
+  if (!form) return "wrongAngle";
+  const hat = SHAPES[form](photo, skull, scene);
   const { placed = [], hides = [] } = takeOffOwnHat(skull, hat.band, scene) ?? {};
   return {
     placed: [
       ...(hat.behind ? [{ depth: "behind" as const, layer: hat.behind }] : []),
       ...placed,
-      { depth: "head", layer: hat.layer, shadow: { strength: 1.3, lift: hat.overhang } },
+      { depth: "head", layer: hat.layer, shadow: { strength: 1.45, lift: hat.overhang } },
     ],
     hides: [pressedHair(scene, skull, hat.band, hides.length ? FALL_UNDER_BRIM : HAIR_FALL), ...hides],
   };

@@ -1,55 +1,64 @@
-import { centreOf, type Point } from "../../../geometry/point";
-import { evenly, indexOfLargest, offCentre } from "../../../geometry/scalar";
-import { spanAt } from "../../../geometry/strip";
-import type { Mask } from "../../../image/mask";
-import { pointsIn } from "../../../image/shapes";
-import type { Prop } from "../prop";
-import { lowerEdge, rowSpans, symmetryAbout, symmetryOf } from "../silhouette";
+import { spanAt, widthOf } from "../../../geometry/strip";
+import { lowerEdge, rowSpans } from "../silhouette";
+import type { HatPhoto } from "./levelHat";
 
-/** How far down a hat's photo its crown is measured, which is above any brim. */
-const CROWN = 0.3;
-/** As shares of the photo's width: the most room behind a side-on cap's crown, and how much more its visor takes. */
-const SIDE_ON = { back: 0.11, visor: 0.14 };
-/** The share of a hat that its mirror image covers, when nothing sticks out on one side: upright, and at its best slant. */
-const EVEN = { upright: 0.9, askew: 0.92 };
-/** In radians: the most that a hat lies askew in its photo. */
-const MOST_SLANT = 0.8;
-/** As shares of its width: a hem dips in the middle by an amount between these. A visor arches or hangs further. */
-const HEM_DIP = { least: -0.03, most: 0.11 };
-/** A hat with a brim all round is at most this high, and has this much room on each side of its crown, for its width. */
-const BRIMMED = { aspect: 0.69, room: 0.13 };
+/** What a hat's photo shows. A `dome` could be a beanie or a cap that is seen head on. */
+export type HatForm = "capFromAbove" | "capFromAside" | "brimmed" | "beanie" | "beret" | "dome";
 
-/** The line that mirrors a hat best, the more upright the better. `symmetry` is the most that any line gives. */
-export const findMirrorLine = (mask: Mask): { along: Point; symmetry: number } => {
-  const some = pointsIn(mask).filter((_, at) => at % 13 === 0);
-  const headings = evenly(17, (t) => ({
-    x: Math.sin(MOST_SLANT * offCentre(t)),
-    y: Math.cos(MOST_SLANT * offCentre(t)),
-  }));
-  const symmetries = headings.map((along) => symmetryAbout(mask, some, centreOf(some), along));
-  const best = indexOfLargest(symmetries.map((symmetry, at) => symmetry + 0.15 * headings[at].y));
-  return { along: headings[best], symmetry: Math.max(...symmetries) };
+/** Height over width: the most for a cap from aside and for a hat with a brim, and the least and the usual for a cap from above. */
+const ASPECT = { sideOn: 0.66, brimmed: 0.8, tall: 1.12, long: 1.25 };
+/** As a share of its width: a hem that dips less than this is straight, and one that dips more is round. */
+const DIP = { straight: 0.04, round: 0.065 };
+/** As shares of its width: the crown inside a stiff brim and inside a crumpled one, and one that would hide any. */
+const CROWN = { slim: 0.73, stout: 0.82, whole: 0.9 };
+/** As shares of its width: the narrowest top that is no point or bobble, and the most room behind a side-on cap's crown. */
+const [BLUNT, BEHIND_CAP] = [0.36, 0.11];
+/** The share of a hat that its mirror image covers, when nothing sticks out on one side. */
+const EVEN = 0.92;
+/** How much an outline must speak for a brim, by a slim crown, a round hem and a low whole. */
+const BRIM = 0.04;
+
+/** As shares of the hat's width. `crown` is measured above any brim, and `behind` is the lesser room beside it. */
+type Outline = Record<"aspect" | "dip" | "top" | "crown" | "behind", number> & { isLopsided: boolean };
+
+const measure = ({ mask, symmetry }: HatPhoto): Outline => {
+  const { width, height } = mask;
+  const [rows, hem] = [rowSpans(mask), lowerEdge(mask, 0.15 * width, 0.85 * width)];
+  const crown = spanAt(rows, 0.33);
+  return {
+    aspect: height / width,
+    dip: (hem(0.5) - (hem(0) + hem(1)) / 2) / width,
+    top: widthOf(spanAt(rows, 0.15)) / width,
+    crown: widthOf(crown) / width,
+    behind: Math.min(crown.left.x, width - crown.right.x) / width,
+    isLopsided: symmetry < EVEN && height < ASPECT.tall * width,
+  };
 };
 
-/** The room on either side of the crown as shares of the photo's width, the lesser first. */
-const besideCrown = (mask: Mask): number[] => {
-  const { left, right } = spanAt(rowSpans(mask), CROWN);
-  return [left.x / mask.width, 1 - right.x / mask.width].sort((a, b) => a - b);
+/** The form of an outline that leaves no doubt. */
+const plainToSee = ({ aspect, dip, top, crown, behind, isLopsided }: Outline, { view }: HatPhoto): HatForm | null => {
+  if (view === "above" && aspect > ASPECT.long && dip > DIP.straight) return "capFromAbove";
+  if (isLopsided && aspect < ASPECT.sideOn && behind < BEHIND_CAP) return view === "side" ? "capFromAside" : null;
+  const hasBrim = crown < CROWN.slim && aspect < ASPECT.brimmed && 1 - crown + 2 * dip - aspect / 2 > BRIM;
+  return hasBrim && top > BLUNT && (behind > BEHIND_CAP || dip > DIP.round) ? "brimmed" : null;
 };
 
-export const hasVisorAside = ({ mask, view }: Prop): boolean => {
-  const [back, front] = besideCrown(mask);
-  return (
-    view === "side" && back < SIDE_ON.back && front - back > SIDE_ON.visor && findMirrorLine(mask).symmetry < EVEN.askew
-  );
+/** The form of the kind that it is filed as, unless that takes a brim or a visor of which there is no sign. */
+const asFiled = ({ aspect, dip, top, crown, isLopsided }: Outline, { kind, view }: HatPhoto): HatForm | null => {
+  const isRound = dip > DIP.round;
+  if (kind === "beanie") return view === "above" && isRound ? "beret" : "beanie";
+  if (kind === "hat") {
+    if (isRound && crown > CROWN.whole) return null;
+    const isCrumpled = view === "side" && crown < CROWN.stout && aspect < ASPECT.brimmed;
+    return dip > DIP.straight || isCrumpled ? "brimmed" : "dome";
+  }
+  if (top < BLUNT && aspect > ASPECT.brimmed) return "beanie";
+  if (isLopsided) return "capFromAside";
+  return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capFromAbove" : "dome";
 };
 
-/** From above there is no telling, since a visor only rounds off the crown. */
-export const showsNoVisor = ({ mask, view }: Prop): boolean => {
-  const hem = lowerEdge(mask, 0.1 * mask.width, 0.9 * mask.width);
-  const dip = (hem(0.5) - (hem(0) + hem(1)) / 2) / mask.width;
-  return view !== "above" && dip > HEM_DIP.least && dip < HEM_DIP.most && symmetryOf(mask) > EVEN.upright;
+/** Hats are easily misfiled, so the outline comes first. Null for a stiff one whose photo shows little but its top. */
+export const formOf = (hat: HatPhoto): HatForm | null => {
+  const outline = measure(hat);
+  return plainToSee(outline, hat) ?? asFiled(outline, hat);
 };
-
-export const hasBrimAllRound = (mask: Mask): boolean =>
-  mask.height < BRIMMED.aspect * mask.width && besideCrown(mask)[0] > BRIMMED.room;

@@ -1,7 +1,7 @@
-import { bell, evenly, indexOfLargest, lerp, mean } from "../../../geometry/scalar";
-import type { Patch } from "../../../geometry/strip";
-import { colourGap, meanColour } from "../../../image/colour";
-import type { Raster, Rgb } from "../../../image/raster";
+import { bell, evenly, indexOfLargest, lerp, mean } from "../../geometry/scalar";
+import type { Patch } from "../../geometry/strip";
+import { colourGap, meanColour } from "../../image/colour";
+import type { Raster, Rgb } from "../../image/raster";
 
 /** In grey levels: where no edge is stronger than this, the expected place wins. */
 const FAINT_EDGE = 6;
