@@ -53,10 +53,20 @@ describe("a belt", () => {
     expect(areaOf(pixelsOf(look, ([red, green, blue]) => green > red + blue))).toBe(0);
   });
 
-  it("is set beside the figure rather than worn white, when only a pale edge of it can be read", async () => {
+  it("that is coiled and seen from above is worn in its own colour, not that of its pale edge", async () => {
     const coil =
       '<circle cx="100" cy="80" r="80"/><path d="M8 100a92 88 0 0 0 184 0" fill="none" stroke="white" stroke-width="16"/>';
-    expect((await wear(extra("belt", [200, 196, coil]))).besideIds).toEqual(["belt"]);
+    const look = await wear(extra("belt", [200, 196, coil]));
+    expect(areaOf(redAndBlue(look)[0])).toBeGreaterThan(0.75 * areaOf(alphaOf(pictureOf(look))));
+    expect(look.besideIds).toEqual([]);
+  });
+
+  it("that is coiled keeps one round buckle, though that stands out past the strap", async () => {
+    const ring = `${lining}${["red", "red"].map(nearSide).join("")}<circle cx="90" cy="116" r="24" fill="blue"/>`;
+    const [, buckle] = redAndBlue(await wear(extra("belt", [200, 140, ring])));
+    const { width, height } = boundsOf(buckle);
+    expect(Math.abs(width / height - 1)).toBeLessThan(0.2);
+    expect(areaOf(buckle) / (width * height)).toBeLessThan(0.87);
   });
 
   it("that is slim in its photo is worn narrower", async () => {

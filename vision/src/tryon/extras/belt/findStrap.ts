@@ -1,23 +1,15 @@
-import { march } from "../../../geometry/path";
-import { across, distance, DOWN, type Point, scale, step, UP } from "../../../geometry/point";
-import { clamp, evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
-import { smoothSeries } from "../../../geometry/series";
+import { march, marchTo } from "../../../geometry/path";
+import { across, distance, DOWN, step, UP } from "../../../geometry/point";
+import { clamp, evenly, indexOfLargest, mean, median, offCentre } from "../../../geometry/scalar";
 import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
-import { colourGap } from "../../../image/colour";
-import { areaOf, isInside, type Mask } from "../../../image/mask";
-import { colourAt } from "../../../image/raster";
+import { isInside, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
-import type { Texture } from "../../draw/panel";
-import { lengthwise, lowerEdge, stripAlong } from "../silhouette";
+import { findEdge } from "../findEdge";
+import type { Prop } from "../prop";
+import { lengthwise, stripAlong } from "../silhouette";
 
 /** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width. */
-export type Strap = {
-  photo: Patch;
-  slimness: number;
-  centimetres: number;
-  /** `photo` without its rim trimmed, where nothing but a buckle can stand out past the strap's edges. */
-  untrimmed?: Patch;
-};
+export type Strap = { photo: Patch; slimness: number; centimetres: number; isRing: boolean };
 
 /** A belt that is laid out straight, or folded once, is at least this slim. */
 const STRAIGHT = 7;
@@ -25,83 +17,97 @@ const STRAIGHT = 7;
 const IN_SIGHT = 1.15;
 /** As a share of a ring's width: a narrower strap is seen edge on. */
 const NARROWEST = 0.05;
-/** In grey levels: a stretch that stands out by this much more than the pattern does is the buckle. */
-const BUCKLE_CONTRAST = 10;
-/** A ring that is this flat, and fills this share of its photo, is seen from its own level: nearly all of it is strap. */
-const LEVEL = { aspect: 0.42, fill: 0.65 };
-/** A coil that is flatter than this and shows no hole is seen from aside, so its strap has at least this share of its height. */
-const TIGHT_COIL = { aspect: 0.85, strap: 0.3 };
+/** A ring that is higher than this for its width is seen from above. */
+const STEEPEST = 0.92;
+/** The near side of a ring looks this much wider than its ends. */
+const NEARER = 1.1;
 /** In centimetres: a belt's length and the width of its ring, and the narrowest, usual and widest strap. */
-export const BELT = { length: 100, ring: 19, narrow: 2, usual: 3.8, wide: 5.6 };
-const COLUMNS = 81;
+export const BELT = { length: 100, ring: 22, narrow: 2.2, usual: 4.1, wide: 5.6 };
+/** As a share of its width: a ring that dips less than this is seen from its own level. */
+const LEVEL = 0.07;
+/** In the sketch's pixels: an outline that strays further from an oval is a buckle's, or a loose end's. */
+const STRAY = 1.5;
+/** A hole starts within this share of a ring's height. Inner turns of a coil can put it no further than this many straps up. */
+const HOLE = { before: 0.62, most: 1.35 };
+/** In the sketch's pixels: safely inside the strap. */
+const INSIDE = 5;
 
 const laidStraight = (mask: Mask): Strap => {
   const points = pointsIn(mask);
   const along = lengthwise(points);
   const strip = stripAlong(points, along);
   const outline = patchOf(strip);
-  const width = median(strip.map(widthOf));
-  const slimness = distance(middleOf(strip[0]), outline(0.5, 1)) / (width + 1);
-  // Following the outline would squeeze a wide buckle square, and pinch the stripes beside it.
-  const band =
-    (breadth: number): Patch =>
-    (u, v) =>
-      step(outline(0.5, u), across(along), (0.5 - v) * breadth);
+  const width = median(strip.map(widthOf)) + 1;
+  const slimness = distance(middleOf(strip[0]), outline(0.5, 1)) / width;
   return {
-    photo: band(0.9 * width),
-    untrimmed: band(width + 1),
+    // Following the outline would squeeze a wide buckle square, and pinch the stripes beside it.
+    photo: (u, v) => step(outline(0.5, u), across(along), (0.5 - v) * width),
     slimness,
+    isRing: false,
     centimetres: clamp(BELT.length / slimness, BELT.narrow, BELT.usual),
   };
 };
 
-/**
- * The near side of a ring or a coil. Without a hole to measure up to, its width follows from the outline: a tenth of
- * the way in, an oval has 0.6 of its full height, and the strap adds its own to both.
- */
-const nearSideOfRing = (mask: Mask): Strap | null => {
-  const holds = isInside(mask);
-  const isEmpty = (x: number, y: number): boolean => !holds(x, y);
-  const margin = (mask.width * (1 - Math.sin(IN_SIGHT))) / 2;
-  const bottom = lowerEdge(mask, margin, mask.width - margin);
-  const footAt = (x: number): Point => ({ x, y: bottom((x - margin) / (mask.width - 2 * margin)) });
-  const heightAt = (share: number): number =>
-    footAt(share * mask.width).y - march({ x: share * mask.width, y: 0 }, DOWN, mask.height, isEmpty);
-  const byOutline = (Math.min(heightAt(0.1), heightAt(0.9)) - 0.6 * heightAt(0.5)) / 0.4;
-  const toHole = median(evenly(9, (t) => march(footAt(lerp(0.25, 0.75, t) * mask.width), UP, mask.height, holds)));
-  const least = mask.height < TIGHT_COIL.aspect * mask.width ? TIGHT_COIL.strap * heightAt(0.5) : 0;
-  const fromAbove = toHole < 0.6 * heightAt(0.5) ? toHole : clamp(byOutline, least, toHole);
-  const isLevel = mask.height < LEVEL.aspect * mask.width && areaOf(mask) > LEVEL.fill * mask.data.length;
-  const width = 0.9 * (isLevel ? 0.92 * heightAt(0.5) : fromAbove);
-  if (width < NARROWEST * mask.width) return null;
+/** Half an oval, from -1 at its left end to 1 at its right: the height of its ends, its `slant` and how far it dips. */
+type Oval = { level: number; slant: number; dip: number };
+
+const heightOn = ({ level, slant, dip }: Oval, aside: number): number =>
+  level + slant * aside + dip * Math.sqrt(1 - aside ** 2);
+
+/** The oval that most of an outline follows. */
+const fitOval = (outline: (aside: number) => number, deepest: number): Oval => {
+  const soundings = evenly(33, (t) => 0.94 * offCentre(t)).map((aside) => ({ aside, y: outline(aside) }));
+  const offsets = (oval: Oval): number[] => soundings.map(({ aside, y }) => y - heightOn(oval, aside));
+  const slant = median(soundings.slice(0, 9).map(({ aside, y }) => (y - outline(-aside)) / (2 * aside)));
+  const ovals = evenly(41, (t) => ({
+    slant,
+    dip: t * deepest,
+    level: median(offsets({ level: 0, slant, dip: t * deepest })),
+  }));
+  // Toward the ends there is seldom a buckle, so they count for more.
+  const fits = ovals.map(
+    (oval) =>
+      -mean(
+        offsets(oval).map((offset, at) => Math.min(Math.abs(offset), STRAY) * (0.3 + Math.abs(soundings[at].aside))),
+      ),
+  );
+  return ovals[indexOfLargest(fits)];
+};
+
+/** The near side of a ring or a coil, whose upper and lower rims are ovals that lie a strap's width apart. */
+const nearSideOfRing = ({ mask, sketch }: Prop): Strap | null => {
+  const { width, height } = mask;
+  const [holds, xAt] = [isInside(mask), (aside: number): number => (width * (1 + aside)) / 2];
+  const upper = fitOval((aside) => marchTo({ x: xAt(aside), y: 0 }, DOWN, height, holds), -height / 2);
+  const lower = fitOval(
+    (aside) => height - marchTo({ x: xAt(aside), y: height }, UP, height, holds),
+    4 - 1.3 * upper.dip,
+  );
+  const band =
+    (breadth: number): Patch =>
+    (u, v) => {
+      const aside = Math.sin(IN_SIGHT * offCentre(u));
+      const nearness = (1 + (NEARER - 1) * Math.sqrt(1 - aside ** 2)) / NEARER;
+      return { x: xAt(aside), y: heightOn(lower, aside) - (1 - v) * breadth * nearness };
+    };
+  const toHole =
+    INSIDE + median(evenly(11, (t) => march(step(band(0)(0.15 + 0.7 * t, 1), UP, INSIDE), UP, height, holds)));
+  const byOutline = NEARER * (lower.level - upper.level);
+  const hasHole = toHole < HOLE.before * (heightOn(lower, 0) - heightOn(upper, 0)) && toHole > byOutline / 2;
+  const expected = hasHole ? Math.min(toHole, HOLE.most * byOutline) : byOutline;
+  const breadth = expected * (1 - findEdge(sketch, band(expected), 0, 0.07).at);
+  if (breadth < NARROWEST * width || height > STEEPEST * width) return null;
   return {
-    photo: (u, v) => step(footAt((mask.width * (1 + Math.sin(IN_SIGHT * offCentre(u)))) / 2), UP, (1 - v) * width),
-    slimness: (IN_SIGHT * mask.width) / width,
-    // A coil may be of any size.
-    centimetres: isLevel ? clamp((BELT.ring * width) / mask.width, BELT.narrow, BELT.wide) : BELT.usual,
+    photo: band(breadth),
+    isRing: true,
+    slimness: (IN_SIGHT * width) / breadth,
+    // A coil may be of any size, so only a ring is taken for a wide belt.
+    centimetres: clamp((BELT.ring * breadth) / width, BELT.narrow, lower.dip < LEVEL * width ? BELT.wide : BELT.usual),
   };
 };
 
 /** Null for a coil that is seen from straight above. */
-export const findStrap = (mask: Mask): Strap | null => {
-  const straight = laidStraight(mask);
-  return straight.slimness > STRAIGHT ? straight : nearSideOfRing(mask);
-};
-
-/** How far along the strap it looks least like the rest. Null where it is the same all along. */
-export const findBuckle = ({ raster, density }: Texture, { photo, slimness }: Strap): number | null => {
-  const columns = evenly(COLUMNS, (u) =>
-    evenly(7, (v) => colourAt(raster, scale(photo(u, lerp(0.15, 0.85, v)), density))),
-  );
-  const usual = evenly(7, (_, row) => [0, 1, 2].map((channel) => median(columns.map((each) => each[row][channel]))));
-  const gaps = columns.map((column) => mean(column.map((colour, row) => colourGap(colour, usual[row]))));
-  const quiet = median(gaps);
-  const contrasts = smoothSeries([quiet, quiet, ...gaps, quiet, quiet], (0.25 * COLUMNS) / slimness).slice(2, -2);
-  const peak = indexOfLargest(contrasts);
-  if (contrasts[peak] < 1.6 * quiet + BUCKLE_CONTRAST) return null;
-  // The peak is one bar of the frame, and the other is little more than the strap's width away.
-  const bars = contrasts.map(
-    (contrast, at) => contrast > lerp(quiet, contrasts[peak], 0.45) && Math.abs(at - peak) < (1.6 * COLUMNS) / slimness,
-  );
-  return (bars.indexOf(true) + bars.lastIndexOf(true)) / 2 / (COLUMNS - 1);
+export const findStrap = (prop: Prop): Strap | null => {
+  const straight = laidStraight(prop.mask);
+  return straight.slimness > STRAIGHT ? straight : nearSideOfRing(prop);
 };

@@ -1,31 +1,29 @@
 import { between } from "../../../geometry/point";
-import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { arch, lerp, offCentre, smoothStep, toAndFro } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
-import { meanColour, toneOf } from "../../../image/colour";
-import type { Mask } from "../../../image/mask";
+import { toneOf } from "../../../image/colour";
 import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
 import type { Layer } from "../../draw/layer";
-import type { Panel } from "../../draw/panel";
+import type { Panel, Texture } from "../../draw/panel";
 import { paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { isUnderOuter } from "../outer";
 import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
-import { BELT, findBuckle, findStrap, type Strap } from "./findStrap";
+import { BELT, findStrap } from "./findStrap";
+import { OVERHANG, REPEATED, unroll } from "./unroll";
 
 /** In centimetres. */
 const SAG = 1.2;
-/** As a share of the strap in the photo: the stretch, clear of the buckle, that is repeated where the waist needs more. */
-const REPEATED = 0.2;
 const METALS = { brass: [208, 172, 98], steel: [196, 198, 202] } satisfies Record<string, Rgb>;
 /** In grey levels: the glints on brass have this much more red than blue. */
 const BRASS_WARMTH = 45;
-/** In grey levels. */
-const MUCH_PALER = 35;
-/** In widths of the strap: the most that a buckle reaches from its middle, along the strap and across it. */
-const BUCKLE_REACH = { along: 2, across: 1.2 };
+/** In widths of the strap: how far from its middle a buckle, with its keeper, ends. */
+const BUCKLE_REACH = 1.7;
+/** As a share of the strap's width: its rim in the photo, which has some of the table's colour. */
+const RIM = 0.07;
 
 /** On the waistband if that is outermost, and otherwise round the waist. */
 const beltLine = (over: Worn | undefined, scene: Scene): Span => {
@@ -34,23 +32,7 @@ const beltLine = (over: Worn | undefined, scene: Scene): Span => {
   return over?.outline.find((span) => middleOf(span).y >= height) ?? outlineAt(figure, height);
 };
 
-/** The strap round a waist that is `slimness` times its width, with `buckle` in the middle. */
-const roundWaist =
-  ({ photo, slimness: shown }: Strap, buckle: number, slimness: number): Patch =>
-  (u, v) => {
-    const along = buckle + ((u - 0.5) * slimness) / shown;
-    if (along >= 0 && along <= 1) return photo(along, v);
-    const fromBuckle = 0.5 - REPEATED * Math.abs((Math.abs(along / REPEATED) % 2) - 1);
-    return photo(buckle + (buckle > 0.5 ? -fromBuckle : fromBuckle), v);
-  };
-
 const beltTone = ({ mask, sketch }: Prop, from: number, to: number): Rgb => toneOf(sketch, pointsIn(mask), from, to);
-
-/** A strap that is much paler than its belt is only one stripe of it, or the backdrop along its edge. */
-const isMisread = ({ photo }: Strap, prop: Prop): boolean => {
-  const strap = meanColour(prop.sketch, evenly(25, (u) => evenly(7, (v) => photo(u, lerp(0.1, 0.9, v)))).flat());
-  return Math.min(...strap) > Math.min(...beltTone(prop, 0, 1)) + MUCH_PALER;
-};
 
 /** A frame and its prong, for a belt whose own buckle is out of sight. */
 const plainBuckle = (prop: Prop, line: Span, width: number, scene: Scene): Layer => {
@@ -72,27 +54,14 @@ const plainBuckle = (prop: Prop, line: Span, width: number, scene: Scene): Layer
   return paintSolids([loop(0, 2.2, width / 2), loop(1, 1.1, 0)], scene);
 };
 
-/** The stretch round a `buckle`, with room for its own outline, on a `waist` that is `slimness` times the strap's width. */
-const roundBuckle = (
-  { photo, slimness: shown }: Strap,
-  buckle: number,
-  waist: Patch,
-  slimness: number,
-  mask: Mask,
-): Panel => {
-  const reach = BUCKLE_REACH.along / shown;
-  const alongAt = (u: number): number => lerp(clamp(buckle - reach), clamp(buckle + reach), u);
-  const acrossAt = (v: number): number => 0.5 + BUCKLE_REACH.across * offCentre(v);
-  const source: Patch = (u, v) => photo(alongAt(u), acrossAt(v));
+/** The stretch round the buckle, on a `waist` that is `slimness` times the strap's width. */
+const roundBuckle = ({ raster, density }: Texture, buckle: number, waist: Patch, slimness: number): Panel => {
+  const alongAt = (u: number): number =>
+    lerp(Math.max(buckle - BUCKLE_REACH, 0), Math.min(buckle + BUCKLE_REACH, raster.width / density), u);
   return {
-    source,
-    target: (u, v) => waist(0.5 + ((alongAt(u) - buckle) * shown) / slimness, acrossAt(v)),
-    opacity: (u, v) => {
-      const { x, y } = source(u, v);
-      // Past the photo's edge, its last pixels would be repeated.
-      const inPhoto = smoothStep(-0.2, 0.2, Math.min(x, y, mask.width - x, mask.height - y));
-      return inPhoto * smoothStep(reach, 0.6 * reach, Math.abs(alongAt(u) - buckle));
-    },
+    source: (u, v) => ({ x: alongAt(u), y: v * (1 + 2 * OVERHANG) }),
+    target: (u, v) => waist(0.5 + (alongAt(u) - buckle) / slimness, lerp(-OVERHANG, 1 + OVERHANG, v)),
+    opacity: (u) => smoothStep(BUCKLE_REACH, 0.7 * BUCKLE_REACH, Math.abs(alongAt(u) - buckle)),
   };
 };
 
@@ -105,28 +74,28 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   );
   const isOutside = isUnderOuter(middleOf(inner), worn, scene);
   const line = isOutside ? beltLine(worn.at(-1), scene) : inner;
-  const strap = findStrap(prop.mask);
-  if (strap && isMisread(strap, prop)) return "wrongAngle";
-  const buckle = strap && findBuckle(prop.filled, strap);
+  const strap = findStrap(prop);
   const width = strap?.centimetres ?? BELT.usual;
+  const own = strap && unroll(prop, strap, 1.3 * width * cm * scene.zoom);
   const slimness = widthOf(line) / (width * cm);
   const panel: Panel = {
-    source: strap ? roundWaist(strap, buckle ?? 0.5, slimness) : () => ({ x: 1, y: 1 }),
+    source: (u, v) => ({
+      x: (own?.plain ?? 0) + REPEATED * toAndFro((u * slimness) / REPEATED),
+      y: OVERHANG + lerp(RIM, 1 - RIM, v),
+    }),
     target: (u, v) => {
       const { x, y } = between(line.left, line.right, u);
       return { x, y: y + ((v - 0.5) * width + SAG * arch(u)) * cm };
     },
-    turn: (u) => 0.8 * offCentre(u),
-    exposure: (_u, v) => lerp(1.12, 0.85, v),
+    turn: (u) => 0.9 * offCentre(u),
+    exposure: (_u, v) => lerp(1.2, 0.9, v),
   };
   const layers = [
-    paint(panel, strap ? prop.filled : plain(beltTone(prop, 0.3, 0.55)), scene),
-    ...(buckle === null ? [plainBuckle(prop, line, width, scene)] : []),
+    paint(panel, own?.texture ?? plain(beltTone(prop, 0.3, 0.55)), scene),
+    own?.buckle
+      ? paint(roundBuckle(own.texture, own.buckle, panel.target, slimness), own.texture, scene)
+      : plainBuckle(prop, line, width, scene),
   ];
-  if (buckle !== null && strap?.untrimmed) {
-    const own = roundBuckle({ ...strap, photo: strap.untrimmed }, buckle, panel.target, slimness, prop.mask);
-    layers.push(paint(own, prop.cutOut, scene));
-  }
   return {
     placed: layers.map((layer) => ({
       depth: isOutside ? "outer" : "inner",
