@@ -9,13 +9,16 @@ import { measureWrist } from "./wrist";
 
 /** Height over width: a necklace is never photographed as so flat a ring. */
 const FLAT = 0.65;
+/** The same for a stack of bangles. Anything taller with no hole in its middle is a pendant. */
+const STACKED = 0.8;
 /** The share of its photo that a ring fills, when it is too thick for its size to go round a neck. */
 const CHUNKY = 0.25;
 
 export const isBracelet = (mask: Mask): boolean => {
   const { width, height } = mask;
   const isClosed = marchTo({ x: width / 2, y: 0 }, DOWN, height, isInside(mask)) < 0.25 * height;
-  return isClosed && height < (areaOf(mask) > CHUNKY * width * height ? 1.05 : FLAT) * width;
+  const tallest = isInside(mask)(width / 2, height / 2) ? STACKED : 1.05;
+  return isClosed && height < (areaOf(mask) > CHUNKY * width * height ? tallest : FLAT) * width;
 };
 
 /** The near side of the ring, on the wrist that a watch leaves free. */

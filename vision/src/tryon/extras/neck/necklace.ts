@@ -1,42 +1,45 @@
 import { lengthOf } from "../../../geometry/box";
+import { noise } from "../../../geometry/noise";
 import { outward, SIDES } from "../../../geometry/point";
-import { clamp, extentOf, indexOfLargest, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
-import { boxPatch, middleOf, widthOf } from "../../../geometry/strip";
+import { clamp, extentOf, indexOfLargest, lerp, mean, offCentre, smoothStep } from "../../../geometry/scalar";
+import { dropSpikes } from "../../../geometry/series";
+import { boxPatch, middleOf, type Patch, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
-import type { Mask } from "../../../image/mask";
+import { grow } from "../../../image/distance";
+import { areaOf, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
 import { type Layer, mergeLayers } from "../../draw/layer";
 import type { Panel } from "../../draw/panel";
-import { plain } from "../../draw/solid";
+import { paintSolids, plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { paint, type Prop, type PutOn } from "../prop";
-import { holesIn, rowAreas, rowSpans } from "../silhouette";
+import { flat, paint, type Prop, type PutOn } from "../prop";
+import { rowAreas, rowSpans } from "../silhouette";
 import { measureChest } from "./chest";
 
-/** In centimetres: how far below the base of the neck a pendant hangs, its longer side, and half a chain's width. */
-const PENDANT = { drop: 12, size: 4.2, chain: 0.26 };
+/** In centimetres: how far below the base of the neck a pendant hangs, the side of a square as large, its greatest length, and half a chain's width. */
+const PENDANT = { drop: 12, size: 4.6, longest: 8, chain: 0.26 };
 /** In centimetres: how far a necklace spreads past the neck, and how far down it has come round it. */
 const [EASE, ROUND_NECK] = [1.8, 5];
-/** A pendant has at least this many times as much in a row as its chain has. */
-const PENDANT_BULK = 3;
-/** As a share of the photo's height: a narrow place with less above it is a clasp. */
-const SHORTEST_CHAIN = 0.2;
+/** Where a neck goes, the upper half of a photo spans this share of its width, and this share of that is empty. It fills this much of a square. */
+const OPEN = { span: 0.7, empty: 0.4, filled: 0.36 };
+/** A pendant hangs from a place that has at most this share of its width, and takes up this share of the photo's height. */
+const BAIL = { width: 0.6, below: 0.08 };
 
-/** The sides of an open pendant are as thin as a chain, so from a `thin` row it goes on up to where they meet. */
-const findBail = (mask: Mask, thin: number): number => {
-  const widths = rowSpans(mask).map(widthOf);
-  const bail = widths.findLastIndex((width, row) => row <= thin && width < Math.max(...widths.slice(row)) / 2);
-  const isOpen = rowAreas(holesIn(mask))[thin] > 0;
-  return isOpen && bail > SHORTEST_CHAIN * mask.height ? bail : thin;
-};
-
-/** The row at which a pendant hangs from its chain. Null for beads or a collar. */
+/** The row from which a pendant hangs, with or without a chain in its photo. Null for beads or a collar. */
 const findPendant = (mask: Mask): number | null => {
-  const areas = rowAreas(mask);
-  const [fullest, chain] = [indexOfLargest(areas), median(areas.slice(0, Math.ceil(mask.height / 3)))];
-  const thin = areas.findLastIndex((area, row) => row < fullest && area < areas[fullest] / PENDANT_BULK);
-  const top = findBail(mask, thin);
-  return top > 0 && areas[fullest] > PENDANT_BULK * chain && areas[fullest] < 2 * (mask.height - top) ? top : null;
+  const [widths, half] = [dropSpikes(rowSpans(grow(mask, 1)).map(widthOf), 2), Math.ceil(mask.height / 2)];
+  const [spans, areas] = [widths, rowAreas(mask)].map((rows) => rows.slice(0, half));
+  const isOpen =
+    Math.max(...spans) > OPEN.span * mask.width &&
+    mean(areas) < (1 - OPEN.empty) * mean(spans) &&
+    areaOf(mask) < OPEN.filled * lengthOf(mask) ** 2;
+  const [first, last] = [isOpen ? indexOfLargest(spans) : 0, (isOpen ? 1 - BAIL.below : 0.5) * mask.height];
+  const bail = widths.findIndex(
+    (width, row) => row >= first && row < last && width > 0 && width < BAIL.width * Math.max(...widths.slice(row)),
+  );
+  if (bail < 0) return isOpen ? null : 0;
+  // The two sides of the chain go on until they meet.
+  return widths.findIndex((width, row) => row >= bail && !(widths[row + 3] < width));
 };
 
 /** A pendant is photographed close up, with its chain cut off, so it is hung at its usual size on a chain drawn anew. */
@@ -45,24 +48,25 @@ const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene):
   const rows = rowSpans(mask).slice(top);
   const [left, right] = extentOf(rows.filter(widthOf).flatMap((row) => [row.left.x, row.right.x]));
   const box = { left: left - 2, top, width: right - left + 4, height: rows.length };
-  const cmPerPixel = PENDANT.size / lengthOf(box);
-  const pendant: Panel = {
-    source: boxPatch(box),
-    target: (u, v) => at((u - 0.5) * box.width * cmPerPixel, PENDANT.drop - 0.5 + v * box.height * cmPerPixel),
-  };
+  const cmPerPixel = Math.min(PENDANT.size / Math.sqrt(box.width * box.height), PENDANT.longest / lengthOf(box));
+  const hung: Patch = (u, v) =>
+    at((u - 0.5) * box.width * cmPerPixel, PENDANT.drop - 0.8 + v * box.height * cmPerPixel);
   const metal = plain(
     meanColour(
       sketch,
-      pointsIn(mask).filter(({ y }) => y < top + 2),
+      pointsIn(mask).filter(({ y }) => y < top + 6),
     ),
   );
   const chains = SIDES.map((side): Panel => ({
     source: () => ({ x: 1, y: 1 }),
     target: (u, v) =>
       at(outward(side) * radius * (1 - v ** 1.7) + PENDANT.chain * offCentre(u), lerp(-0.5, PENDANT.drop, v)),
-    exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 0.25, v)),
+    exposure: (_u, v) => lerp(0.5, 0.9, smoothStep(0, 0.25, v)) * (1 + 0.35 * noise(outward(side), 11 * v)),
   }));
-  return mergeLayers([...chains.map((chain) => paint(chain, metal, scene)), paint(pendant, cutOut, scene)]);
+  return mergeLayers([
+    ...chains.map((chain) => paint(chain, metal, scene)),
+    paintSolids([flat(boxPatch(box), hung, cutOut)], scene),
+  ]);
 };
 
 /** What lies above a necklace's widest point goes behind the neck. */
@@ -93,5 +97,5 @@ const layRound = ({ mask, cutOut }: Prop, scene: Scene): Layer => {
 export const putOnNecklace: PutOn = (prop, scene) => {
   const pendant = findPendant(prop.mask);
   const layer = pendant === null ? layRound(prop, scene) : hangPendant(prop, pendant, scene);
-  return { placed: [{ depth: "outer", layer, shadow: { strength: 0.45, lift: 0.006 } }] };
+  return { placed: [{ depth: "outer", layer, shadow: { strength: 0.7, lift: 0.008 } }] };
 };

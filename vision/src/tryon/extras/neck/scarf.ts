@@ -1,7 +1,7 @@
-import { type Box, wholeOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
-import { arch, clamp, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
-import { boxPatch, spanAt, widthOf } from "../../../geometry/strip";
+import type { Point } from "../../../geometry/point";
+import { arch, clamp, evenly, extentOf, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
+import { boxPatch, type Patch, patchOf, smoothStrip, spanAt, widthOf } from "../../../geometry/strip";
 import { blur } from "../../../image/blur";
 import { depthInside } from "../../../image/distance";
 import { luminanceOf, type Mask, maskFrom, sampleMask } from "../../../image/mask";
@@ -20,34 +20,53 @@ import { measureChest } from "./chest";
 
 /** In centimetres: how far a scarf rises behind the neck, and hangs at most. */
 const [RISE, LONGEST] = [5.5, 58];
-/** As shares of its width: the least size of the hole for the neck, and the place of one that cannot be seen through. */
-const HOLE = { least: 0.15, left: 0.33, top: 0.15, side: 0.34 };
+/** As shares of its loop's width: the least size of the hole for the neck, and the place of one that cannot be seen through. */
+const HOLE = { least: 0.15, down: 0.32 };
+/** The loop for the neck lies within this share of the photo's height. */
+const LOOP = 0.4;
 /** One that is laid out as it is worn mirrors itself this well, and its top has at most this share of its width. */
-const STYLED = { symmetry: 0.8, top: 0.8 };
-/** Height over width: a shorter one with no hole in sight is a tube. */
-const TIED_ASPECT = 1.4;
+const STYLED = { symmetry: { tied: 0.7, tube: 0.9 }, top: 0.8 };
+/** Height over the width of its loop: a shorter one has no ends. */
+const TIED_ASPECT = 1.6;
 /** How many centimetres each spreads past the neck, and how much longer or shorter than it lay it hangs. */
 const FALLS = { loop: { spread: 7.5, drape: 1.2 }, tied: { spread: 5.5, drape: 1.3 }, tube: { spread: 4, drape: 0.6 } };
 /** The share of its width that it keeps where it hangs free. */
 const GATHERED = 0.78;
 
-type Styled = { hole: Box; spread: number; drape: number };
+/** `photo` follows its outline where the ends spread wider than the loop, and `hole` is the middle of that as `u` and `v`. */
+type Styled = { photo: Patch; hole: Point; girth: number; spread: number; drape: number };
 
 /** Where the neck goes in a loop, a tube or a scarf that was tied for its photo. Null if it lies folded or spread out. */
 const findNeck = (mask: Mask): Styled | null => {
   const { width, height } = mask;
-  const hole = findRegions(holesIn(mask)).regions.at(0)?.box;
-  if (hole && hole.width > HOLE.least * width && hole.top + hole.height / 2 < 0.6 * height)
-    return { hole, ...FALLS.loop };
+  const rows = rowSpans(mask);
+  const reach = smoothStrip(
+    evenly(17, (v) => {
+      const [left, right] = extentOf(
+        rows.slice(0, Math.max(v + 0.1, LOOP) * height).flatMap((row) => [row.left.x, row.right.x]),
+      );
+      return { left: { x: left, y: v * height }, right: { x: right, y: v * height } };
+    }),
+    1.5,
+  );
+  const [photo, girth] = [patchOf(reach), widthOf(reach[0])];
+  const box = findRegions(holesIn(mask)).regions.at(0)?.box;
+  if (box && box.width > HOLE.least * girth && box.top + box.height / 2 < 0.6 * height) {
+    const { x, y } = boxPatch(box)(0.5, 0.5);
+    return {
+      photo,
+      girth,
+      hole: { x: (x - reach[0].left.x) / girth, y: y / height },
+      ...FALLS[height < TIED_ASPECT * girth ? "loop" : "tied"],
+    };
+  }
+  const style = height < TIED_ASPECT * girth ? "tube" : "tied";
   const isStyled =
     height > 0.8 * width &&
-    widthOf(spanAt(rowSpans(mask), (0.08 * width) / height)) < STYLED.top * width &&
-    symmetryOf(mask) > STYLED.symmetry;
+    widthOf(spanAt(rows, (0.08 * girth) / height)) < STYLED.top * width &&
+    symmetryOf(mask) > STYLED.symmetry[style];
   if (!isStyled) return null;
-  return {
-    hole: { left: HOLE.left * width, top: HOLE.top * width, width: HOLE.side * width, height: HOLE.side * width },
-    ...FALLS[height < TIED_ASPECT * width ? "tube" : "tied"],
-  };
+  return { photo, girth, hole: { x: 0.5, y: (HOLE.down * girth) / height }, ...FALLS[style] };
 };
 
 /** The share of the light that each place keeps. A shop lights a scarf flatly, so its folds are deepened and its edges rounded. */
@@ -61,15 +80,19 @@ const reliefOf = (sketch: Raster, mask: Mask): Mask => {
 };
 
 /** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
-const wearAsStyled = ({ mask, sketch, cutOut }: Prop, { hole, spread, drape }: Styled, scene: Scene): Layer => {
+const wearAsStyled = (
+  { mask, sketch, cutOut }: Prop,
+  { photo, hole, girth, spread, drape }: Styled,
+  scene: Scene,
+): Layer => {
   const { radius, throat, at } = measureChest(scene);
   const [rise, relief] = [clamp(throat, 2.5, RISE), reliefOf(sketch, mask)];
-  const [photo, centre] = [boxPatch(wholeOf(mask)), boxPatch(hole)(0.5, 0.5)];
-  const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / mask.width, LONGEST);
+  const centre = photo(hole.x, hole.y);
+  const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / girth, LONGEST);
   const onChest = (u: number, v: number): [aside: number, down: number] => {
     const below = photo(u, v).y - centre.y;
     const gathered = lerp(1, GATHERED, smoothStep(5, 30, (below * length) / (mask.height - centre.y)));
-    const aside = gathered * (radius + spread) * (offCentre(u) - offCentre(centre.x / mask.width) * arch(u));
+    const aside = gathered * (radius + spread) * (offCentre(u) - offCentre(hole.x) * arch(u));
     const sag = 2.5 * arch(u) * smoothStep(0, 0.3 * centre.y, below);
     return [aside, sag + below * (below < 0 ? rise / centre.y : length / (mask.height - centre.y))];
   };
@@ -84,7 +107,7 @@ const wearAsStyled = ({ mask, sketch, cutOut }: Prop, { hole, spread, drape }: S
         ...flat(photo, (u, v) => at(...onChest(u, v)), cutOut),
         opacity: (u, v) => 0.5 + 2 * offNeck(u, v),
         exposure: (u, v) =>
-          sampleMask(relief, u * mask.width, v * mask.height) *
+          sampleMask(relief, photo(u, v).x, photo(u, v).y) *
           lerp(0.8, 1.08, smoothStep(-rise, 3, onChest(u, v)[1])) *
           lerp(0.75, 1, clamp(offNeck(u, v) / 3)) *
           (1 + 0.14 * scene.lighting.side * offCentre(u)),
