@@ -101,8 +101,8 @@ def posed_hand(bends: list[tuple[int, int, int]], splay: float, thumb: list[tupl
 
 def draw_hands() -> dict[str, np.ndarray]:
     """Two hands that hang, so that a pair are no mirror images, and one that rests on the hip."""
-    loose = [(12, 30, 18), (16, 37, 20), (18, 42, 22), (14, 42, 22)]
-    curled = [(20, 40, 22), (24, 56, 28), (26, 66, 32), (24, 72, 34)]
+    loose = [(14, 36, 22), (20, 48, 26), (24, 56, 28), (22, 60, 28)]
+    curled = [(22, 48, 26), (27, 62, 32), (30, 72, 34), (30, 78, 36)]
     resting = [(14, 16, 8), (18, 22, 10), (18, 28, 12), (12, 32, 16)]
     return {
         "handLoose": posed_hand(loose, -1, [(-2.2, 5.0, -2.4), (-2.4, 7.8, -2.9), (-2.4, 9.8, -3.1)]).seen_from(62),

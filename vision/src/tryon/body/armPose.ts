@@ -1,4 +1,4 @@
-import { headingAt, nearestOnSegment } from "../../geometry/path";
+import { headingAt, nearestOnSegment, pathLength } from "../../geometry/path";
 import {
   across,
   between,
@@ -26,6 +26,8 @@ const [UPPER_ARM, FOREARM] = [0.575, 0.495];
 export const ARM_LENGTH = UPPER_ARM + FOREARM;
 /** The share of an elbow's flare that stays when its arm is let hang. */
 const FLARE_KEPT = 0.3;
+/** The share of its bend that an arm may lose with its sleeve. */
+const MOST_DRAWN_IN = 0.4;
 /** Shares of a bone's length: with less in sight it points at the camera. A hand that rests or is raised allows less. */
 const IN_SIGHT = { usual: 0.62, least: 0.45 };
 
@@ -99,6 +101,15 @@ export const armLine = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Sid
       outward(side) * profileAt(ARM_SWAY, t) * lerp(unit, sway, smoothStep(0.1, 0.35, t)),
     ),
   );
+};
+
+/** The pose finds the elbow of the sleeve, which stands further out. It is drawn in until the arm has an arm's length. */
+export const elbowInSleeve = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, wrist: Point): Point => {
+  const shoulder = pose.shoulder[side];
+  const straight = between(shoulder, wrist, UPPER_ARM / ARM_LENGTH);
+  const places = evenly(12, (t) => between(pose.elbow[side], straight, MOST_DRAWN_IN * t));
+  const fits = (elbow: Point): boolean => pathLength([shoulder, elbow, wrist]) < ARM_LENGTH * unit;
+  return places.find(fits) ?? places[places.length - 1];
 };
 
 /** An arm that reaches back to the hip bends partly away from the camera. Between these shares of the bend show. */

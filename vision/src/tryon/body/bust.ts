@@ -25,7 +25,7 @@ const SHADE_CONTRAST = { flat: 0.35, hard: 0.65 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
 /** How far the ridge of the shoulders and the top of the chest face up. */
-const SKYWARD = { ridge: 0.85, chest: 0.3 };
+const SKYWARD = { ridge: 0.6, chest: 0.2 };
 
 const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
   SIDES.map((side) => ({ from: span[side], to: { x: outward(side) * x, y } }));

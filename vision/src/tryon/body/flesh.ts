@@ -26,7 +26,7 @@ export const learnedSwatch = (name: keyof typeof learned): ((u: number, v: numbe
 const REDDENING: Rgb = [0, 0.055, 0.05];
 
 /** In street photos a hand is pinker than its arm. */
-const ROSY: Rgb = [1, 0.99, 1.03];
+const ROSY: Rgb = [1, 0.995, 1.01];
 
 /** `x` runs from the thumb's side (-1) to the little finger's (1). `cover` is 0 outside the hand. */
 export const handFlesh = (
@@ -41,7 +41,7 @@ export const handFlesh = (
     return {
       faceX: 0.85 * outward(side) * faceOut,
       faceY: 0.7 * faceY,
-      exposure: view === "handResting" ? 1.1 * exposure ** 0.85 : 1.03 * exposure ** 1.1,
+      exposure: 1.08 * exposure ** (view === "handResting" ? 1 : 1.45),
       tint,
       cover,
     };
@@ -67,7 +67,7 @@ export const slopeOf = (swells: Swell[], x: number, t: number): Point => {
 };
 
 /** What the hair on a forearm or shin takes of each colour. */
-const HAIR_SHADE: Rgb = [0.1, 0.09, 0.08];
+const HAIR_SHADE: Rgb = [0.085, 0.09, 0.085];
 
 /** `x` runs across a limb and `t` down it. At `thickness` 1 the hair is an ordinary man's. */
 export const withHair = (flesh: Flesh, thickness: number, x: number, t: number): Flesh => {

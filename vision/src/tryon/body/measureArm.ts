@@ -1,16 +1,7 @@
 import { pathLength } from "../../geometry/path";
-import {
-  bothSides,
-  distance,
-  otherSide,
-  outward,
-  type Point,
-  type Side,
-  type Sides,
-  SIDES,
-} from "../../geometry/point";
+import { bothSides, otherSide, outward, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
-import { type Profile, seriesAt } from "../../geometry/series";
+import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import {
   akimboJoints,
@@ -19,6 +10,7 @@ import {
   type Carriage,
   carriageOf,
   crossedJoints,
+  elbowInSleeve,
   hangingJoints,
   type Trunk,
 } from "./armPose";
@@ -48,14 +40,22 @@ const ARM_RADII: Profile = [
   [0.92, 0.047],
   [1, 0.047],
 ];
+/** How much of a full build each place takes. Muscle and fat lie between the joints. */
+const FILLS_OUT: Profile = [
+  [0, 1],
+  [0.12, 1.3],
+  [0.22, 1.1],
+  [0.34, 1.45],
+  [0.48, 0.85],
+  [0.6, 1],
+  [0.85, 0.5],
+];
 /** A real arm ends well short of a painted hand, and of a watch. One that is moved or in a sleeve is painted whole. */
 const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Real skin that starts further down the arm than this would be a mere patch between painted stretches. */
 const WORTH_TWO_JOINS = 0.36;
 /** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
-const [SLACK, SLEEVE_TRUST] = [0.945, 0.4];
-/** In units from the hip joint. */
-const BY_THE_HIP = 0.42;
+const [SLACK, SLEEVE_TRUST] = [0.93, 0.4];
 
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
@@ -76,7 +76,10 @@ const flexed = (radii: number[]): number[] =>
 const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): PosedArm => {
   const { pose, parts } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
-  const bones = armLine(person, side, [pose.elbow[side], wrist]);
+  const bones = armLine(person, side, [
+    isElbowBare(person, side) ? pose.elbow[side] : elbowInSleeve(person, side, wrist),
+    wrist,
+  ]);
   const limb = fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole });
   const isBare = isElbowBare(person, side) && !areTouching(person) && limb.realFrom < WORTH_TWO_JOINS;
   // What was measured at the wrist may be the heel of a hand that is painted over.
@@ -116,7 +119,7 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
 
 /** Each arm as the photo has it, or else posed anew. `wholeness` is how likely each hand is to be all in sight. */
 export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<number>): Sides<Arm> => {
-  const radii = radiiOf(ARM_RADII, (t) => person.unit * lerp(trunk.build, 1, 0.5 * t));
+  const radii = radiiOf(ARM_RADII, (t) => person.unit * lerp(1, trunk.build, profileAt(FILLS_OUT, t)));
   const carriages = bothSides((side) => carriageOf(person, side, trunk));
   const isHandKept = chooseHands(person, carriages, wholeness);
   const wasInPocket = bothSides(
@@ -141,14 +144,9 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
     realUntil: REAL_UNTIL.painted,
     isHandPainted: true,
   });
-  // Two arms that both hang look like a soldier's, so one that lost its pose by the hip looks for a pocket too.
-  const { pose, unit } = person;
-  const isIdle = (side: Side): boolean =>
-    !traced[side].stays && !traced[side].hangs && distance(pose.wrist[side], pose.hip[side]) < BY_THE_HIP * unit;
-  const idle = wasInPocket.left || wasInPocket.right ? null : SIDES.find(isIdle);
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
     asPhotographed: takesItsShading(traced[side]) ? traced[side].arm : null,
-    seeksPocket: (wasInPocket[side] || side === idle) && !areCrossed(person),
+    seeksPocket: wasInPocket[side] && !areCrossed(person),
   }));
 };

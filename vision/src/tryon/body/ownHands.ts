@@ -21,7 +21,7 @@ import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
-const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18, onAClutch: 30 };
+const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18, onAClutch: 30, onFingers: 50 };
 /** In units: hands nearer than this touch. */
 const TOGETHER = 0.42;
 /** In units. */
@@ -34,6 +34,10 @@ const [POCKET_REACH, CROSSED] = [0.52, -0.18];
 const BAG_DROP = { short: 0.35, long: 0.6 };
 /** In units: where a palm is measured, how far to either side, and its least width. */
 const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
+/** In units: how far past the wrist the fingers are, and the width of the room round them. */
+const FINGERS = { past: 0.17, room: 0.27 };
+/** A hand in the open counts as this much more likely to be whole. */
+const IN_THE_OPEN = 0.35;
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
@@ -139,6 +143,13 @@ const isSliver = ({ pose, parts, unit }: Framed, side: Side): boolean => {
   );
 };
 
+/** Whether there is only background round a hand, so that nothing can hide a part of it. */
+const isInTheOpen = ({ pose, parts, unit }: Framed, side: Side): boolean => {
+  const fingers = step(pose.wrist[side], direction(pose.elbow[side], pose.knuckle[side]), FINGERS.past * unit);
+  const [onSkin, onPerson] = [parts.arms, parts.whole].map((part) => probesOn(part, fingers, FINGERS.room * unit));
+  return onSkin.length >= PROBES.onFingers && onSkin.length > 0.92 * onPerson.length;
+};
+
 const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
@@ -158,8 +169,9 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
   if (carriage === "hanging" && isSliver(person, side) && !isElbowBare(person, side)) return false;
+  const odds = wholeness + IN_THE_OPEN * Number(isInTheOpen(person, side));
   // Without its bag, a hand would grip the air.
-  return !holdsBag && wholeness > WHOLE_ENOUGH[carriage][isElbowBare(person, side) ? "bare" : "sleeved"];
+  return !holdsBag && odds > WHOLE_ENOUGH[carriage][isElbowBare(person, side) ? "bare" : "sleeved"];
 };
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */

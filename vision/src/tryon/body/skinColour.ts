@@ -1,6 +1,6 @@
 import { noise } from "../../geometry/noise";
 import type { Point } from "../../geometry/point";
-import { bell, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, smoothStep } from "../../geometry/scalar";
 import type { Rgb } from "../../image/raster";
 import { brightnessUnder } from "../draw/shading";
 import type { Flesh } from "./flesh";
@@ -8,8 +8,8 @@ import type { Lighting } from "./lighting";
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
 const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
-/** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it. */
-const SHEEN = { light: 0.12, sky: 0.28, rim: 0.15 };
+/** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it, and for each share of light that a crest gains. */
+const SHEEN = { light: 0.12, sky: 0.28, rim: 0.11, crest: 0.45 };
 /** A tone holds this much sheen already. */
 const SHEEN_IN_TONE = 0.07;
 /** Even a sheen has a little of the skin's colour. */
@@ -21,7 +21,8 @@ const sheenOn = ({ faceX, faceY, exposure, tint }: Flesh, { side }: Lighting): n
   const light = SHEEN.light * bell(faceX, 0.35 * side, 0.26) * bell(faceY, -0.3, 0.4);
   const sky = SHEEN.sky * smoothStep(-0.1, -0.8, faceY);
   const rim = SHEEN.rim * smoothStep(0.42, 0.8, Math.abs(faceX)) * (1 + 0.7 * side * Math.sign(faceX));
-  return (light + Math.max(sky, rim)) * Math.min(1, exposure * tint[1]) ** 5;
+  const crest = SHEEN.crest * clamp(exposure - 1.06, 0, 0.2);
+  return (light + Math.max(sky, rim, crest)) * Math.min(1, exposure * tint[1]) ** 5;
 };
 
 /** In colour levels: above this a camera eases a highlight toward white, and so keeps some of its form. */

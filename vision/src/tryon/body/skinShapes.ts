@@ -59,14 +59,17 @@ export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[
 /** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
 export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 14, unit: 290 };
 
-export const bareHand = ({ arms, unit }: Figure, side: Side): Strip => {
+/** A hand's size against the modelled one, with no brawn and with all of it. */
+const HAND_SIZE = [1.07, 1.25] as const;
+
+export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
   // A hand at ease droops a little from the line of its forearm. One on the hip bends back, and round the body.
   const forearm = headingAt(axis, 0.95);
   const isResting = restsOnHip(arms[side], side);
   const drooping = direction({ x: 0, y: arms[side].pocket ? -0.2 : isResting ? 0.15 : -0.3 }, forearm);
   const wrist = seriesAt(radii, 1) / HAND.radius;
-  const size = lerp(wrist, unit / HAND.unit, 0.55);
+  const size = lerp(wrist, (lerp(...HAND_SIZE, brawn) * unit) / HAND.unit, 0.6);
   return evenly(27, (v) => {
     const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
     const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));

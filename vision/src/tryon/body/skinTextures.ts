@@ -1,10 +1,11 @@
 import type { Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
-import { bothSides, outward, type Point, scale, type Side, type Sides } from "../../geometry/point";
+import { bothSides, outward, type Point, scale, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
+import { blendColours, lightened } from "../../image/colour";
 import { distanceOutside, shrink } from "../../image/distance";
 import { createMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
@@ -12,25 +13,16 @@ import { spreadColour } from "../../image/spread";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
-import {
-  type Arm,
-  type Figure,
-  type Limb,
-  placeOn,
-  realArmShare,
-  realLegShare,
-  restsOnHip,
-  showsOnlyAnkle,
-  wasSleeved,
-} from "./figure";
-import { blendFlesh, type Flesh, handFlesh, withHair } from "./flesh";
+import { type Figure, type Limb, placeOn, realArmShare, wasSleeved } from "./figure";
+import { blendFlesh, type Flesh, withHair } from "./flesh";
 import type { BodyParts } from "./frame";
+import { tintHand } from "./handTexture";
 import { belowJawOf } from "./jaw";
-import { legFlesh } from "./legFlesh";
+import { paintLegs } from "./legTextures";
 import type { Lighting } from "./lighting";
 import { paintedTones } from "./paintedTones";
 import { skinColour } from "./skinColour";
-import { ARM_REACH, bareArm, bareLeg, bareTrunk, HAND, LEG_REACH } from "./skinShapes";
+import { ARM_REACH, bareArm, bareTrunk } from "./skinShapes";
 import { passesFor } from "./skinTone";
 
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
@@ -46,10 +38,8 @@ const EVEN = 110;
 const SPREADS = [0.85, 1.25] as const;
 /** The same for the shading that an arm takes along when it is moved. */
 const MOVES = [0.84, 1.12] as const;
-/** The same for each colour: more is the glow of grass or of a shoe. */
-const TINTS = [0.9, 1.08] as const;
 /** In units: how far the look of real skin carries into painted skin. */
-const CARRY = { arm: 0.46, leg: 0.66, trunk: 0.45 };
+const CARRY = { arm: 0.46, trunk: 0.45 };
 /** Skin under the jaw or hair loses this share of its light, within this many units of it. */
 const HEAD_SHADE = { loss: 0.3, reach: 0.04 };
 /** The share of an arm over which its shading takes over from that of the bust. */
@@ -65,38 +55,22 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-/** The modelled hand, in the colour that its arm ends in. */
-const tintHand = (arm: Arm, side: Side, skin: Raster, lighting: Lighting): Raster => {
-  const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
-  const tone = colourAt(skin, { x: skin.width / 2, y: (0.96 / ARM_REACH) * skin.height });
-  const hand = createRaster(HAND);
-  for (let index = 0; index < hand.width * hand.height; index++) {
-    const at = pixelCentre(hand, index);
-    const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
-    if (!flesh.exposure) continue;
-    hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
-  }
-  return hand;
-};
-
-/** Bends painted colours, in place, toward the real skin that is `known`. `ratios` holds real over painted there. */
-const meetRealSkin = (painted: Raster, ratios: Raster, known: Mask, carry: number): void => {
-  const nearby = spreadColour(ratios, known).data;
+/**
+ * Bends painted colours, in place, toward the `real` ones that are `known`. `ratios` holds real over painted light there.
+ * No colour goes past the real skin near it, so a neck that is less shaded than expected makes no glaring chest.
+ */
+const meetRealSkin = (painted: Raster, real: Raster, ratios: Raster, known: Mask, carry: number): void => {
+  const [nearby, nearbyRatios] = [real, ratios].map((each) => spreadColour(each, known).data);
   distanceOutside(known).data.forEach((gap, index) => {
-    const trust = smoothStep(carry, 0, gap) ** 2;
-    const ratio = [0, 1, 2].map((channel) => nearby[index * 4 + channel] / EVEN) as Rgb;
-    const light = luminance(...ratio) || 1;
-    // Light carries further than a tint, and deep shade or glare hardly at all.
-    const carried = lerp(1, lerp(clamp(light, ...SPREADS), light, trust ** 6), trust);
-    const colour = ratio.map((share, channel) => {
-      const tint = lerp(clamp(share / light, ...TINTS), share / light, 0.5 * trust ** 12);
-      return painted.data[index * 4 + channel] * carried * lerp(1, tint, trust ** 1.5);
-    });
-    // Red clipping first would turn a highlight yellow.
-    painted.data.set(
-      colour.map((level) => level * Math.min(1, 255 / colour[0])),
-      index * 4,
-    );
+    const [trust, at] = [smoothStep(carry, 0, gap) ** 2, 4 * index];
+    if (!trust) return;
+    const [own, seen] = [painted.data, nearby].map((data): Rgb => [data[at], data[at + 1], data[at + 2]]);
+    const [ownLight, seenLight] = [own, seen].map((colour) => luminance(...colour) || 1);
+    const [ratio, toSeen] = [nearbyRatios[at] / EVEN, seenLight / ownLight];
+    // Light carries further than a hue, and deep shade or glare hardly at all.
+    const carried = lerp(1, lerp(clamp(ratio, ...SPREADS), ratio, trust ** 6), trust);
+    const hue = blendColours(own, lightened(seen, 1 / toSeen), 0.3 * trust ** 2 + 0.5 * trust ** 12);
+    painted.data.set(lightened(hue, Math.min(carried, Math.max(1, toSeen), 255 / hue[0])), at);
   });
 };
 
@@ -133,7 +107,12 @@ export const paintSkin = (
     shadedAs?: Patch,
   ): Raster => {
     const size = part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS;
-    const [painted, ratios, known] = [createRaster(size), createRaster(size), createMask(size)];
+    const [painted, target, ratios, known] = [
+      createRaster(size),
+      createRaster(size),
+      createRaster(size),
+      createMask(size),
+    ];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const [at, seenAt] = [patch(u, v), (shadedAs ?? patch)(u, v)];
@@ -145,17 +124,16 @@ export const paintSkin = (
       );
       const shown = colourAt(view, seenAt);
       painted.data.set([...colour, 255], index * 4);
-      const taken = shadedAs && clamp((luminance(...shown) / luminance(...colour)) ** 0.7, ...MOVES);
-      ratios.data.set(
-        colour.map((value, channel) => EVEN * (taken || shown[channel] / value)),
-        index * 4,
-      );
-      // A watch or a necklace counts as skin but should not tint it. A foot or an elbow can lie in any shade.
-      const isUnadorned = at.y > levels.knee || (part === "arm" && v < 0.6 && shown[0] < seen[0]);
+      const ratio = luminance(...shown) / luminance(...colour);
+      const taken = shadedAs ? clamp(ratio ** 0.7, ...MOVES) : ratio;
+      target.data.set(shadedAs ? lightened(colour, taken) : shown, index * 4);
+      ratios.data[index * 4] = EVEN * taken;
+      // A watch or a necklace counts as skin but should not tint it. An elbow can lie in any shade.
+      const isUnadorned = part === "arm" && v < 0.6 && shown[0] < seen[0];
       known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, seenAt.x, seenAt.y) : 0;
     }
     const length = pathLength(evenly(5, (v) => patch(0.5, v)));
-    meetRealSkin(painted, ratios, known, (CARRY[part] * unit * size.height) / length);
+    meetRealSkin(painted, target, ratios, known, (CARRY[part] * unit * size.height) / length);
     return painted;
   };
 
@@ -192,17 +170,12 @@ export const paintSkin = (
   return {
     arms,
     hands: bothSides((side) => tintHand(figure.arms[side], side, arms[side], lighting)),
-    legs: bothSides((side) => {
-      const leg = figure.legs[side];
-      const real = where(otherSkin, (x, y) => realLegShare(leg, placeOn(leg, { x, y }).t));
-      const flesh = legFlesh(figure, side, lighting);
-      const patch = patchOf(bareLeg(figure, side));
-      const fleshAt = (u: number, v: number): Flesh => {
-        const [x, t] = [offCentre(u) * outward(side), v * LEG_REACH];
-        return withHair(flesh(x, t), hairOn(leg), x, t);
-      };
-      return paint("leg", patch, real, fleshAt, showsOnlyAnkle(leg) ? patch : undefined);
-    }),
+    legs: paintLegs(
+      view,
+      { figure, skin: otherSkin, lighting },
+      tones.leg,
+      Math.min(...Object.values(figure.legs).map(hairOn)),
+    ),
     trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
   };
 };

@@ -8,11 +8,13 @@ import type { Framed } from "./frame";
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** In colour levels. A blown-out face would leave no room for shading. */
-const [BRIGHTEST_RED, PALE] = [228, 172];
-/** Of bare limbs in the training photos: the usual range of their warmth and sallowness. */
-const LIMB = { warmth: [0.28, 0.52], sallowness: [-0.05, -0.025] } as const;
-/** A face that is cooler still stands in blue light, and so does the body. */
-const MOST_WARMING = 0.11;
+const BRIGHTEST_RED = 240;
+/** The usual range of sallowness of bare limbs in the training photos. */
+const SALLOWNESS = [-0.05, -0.025] as const;
+/** Skin that is less warm than this looks ashen. It is warmed by no more than `gain`, as it may stand in blue light. */
+const ASHEN = { pale: 0.18, dark: 0.4, gain: 0.09 };
+/** Paint that is this much warmer than ashen starts to look like a false tan. */
+const ORANGE = 0.38;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */
 const NOISE_FLOOR = 8;
 
@@ -38,17 +40,15 @@ export const seenTone = (view: Raster, { parts }: Framed): Rgb => {
   return onSkin.length ? colourBetween(view, withoutGlare(view, onSkin), 0.38, 0.8) : UNSEEN_TONE;
 };
 
-/** As light or dark as the skin that is seen unless that is blown out, and without the flush, make-up or stubble of a face. */
+/** In street photos arms are as light and as warm as the face, however pale that is. They only lack its flush. */
 export const bodyTone = (seen: Rgb): Rgb => {
-  const chroma = chromaOf(seen);
-  const light = Math.min(luminance(...seen), lerp(luminance(...seen), PALE, 0.38));
-  // Less light on the same skin is warmer.
-  const own = chroma.warmth + Math.log(luminance(...seen) / light || 1);
-  // Only pale skin can be nearly grey without looking ashen.
-  const depth = 0.15 * smoothStep(1.6 * DARK, 0.8 * DARK, luminance(...seen));
-  const usual = clamp(own, LIMB.warmth[0] + depth, LIMB.warmth[1] + 1.5 * depth);
-  const warmth = Math.min(lerp(own, usual, 0.6), chroma.warmth + MOST_WARMING);
-  const sallowness = lerp(chroma.sallowness, clamp(chroma.sallowness, ...LIMB.sallowness), 0.55);
+  const [chroma, light] = [chromaOf(seen), luminance(...seen)];
+  const ashen = lerp(ASHEN.pale, ASHEN.dark, smoothStep(1.6 * DARK, 0.8 * DARK, light));
+  const warmth =
+    chroma.warmth +
+    clamp(0.6 * (ashen - chroma.warmth), 0, ASHEN.gain) -
+    0.55 * Math.max(0, chroma.warmth - ashen - ORANGE);
+  const sallowness = lerp(chroma.sallowness, clamp(chroma.sallowness, ...SALLOWNESS), 0.45);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);
   return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;

@@ -1,14 +1,20 @@
-import { across, direction, type Side, type Sides, step } from "../../geometry/point";
+import { across, direction, distance, type Point, type Side, type Sides, step } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
+import { type Area, where } from "../../image/area";
 import { boxBlur } from "../../image/blur";
+import { colourBetween } from "../../image/colour";
 import { type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
+import { indicesIn } from "../../image/shapes";
 import { extractFeatures, type Models } from "../../models/runtime";
 import type { Framed } from "./frame";
+import { passesFor } from "./skinTone";
 
 // As in training/skin/whole_hand.py.
 const [SIDE, WRIST_ROW, PIXELS_PER_UNIT] = [112, 32, 200];
 const BACKDROP: Rgb = [40, 80, 160];
+/** In units: how far from its middle the tone of each is read. */
+const REACH = { face: 0.2, hand: 0.13 };
 
 /** The hand alone, with its forearm pointing down. */
 const closeUp = (view: Raster, hands: Mask, { pose, unit }: Framed, side: Side): Raster => {
@@ -25,11 +31,24 @@ const closeUp = (view: Raster, hands: Mask, { pose, unit }: Framed, side: Side):
   return picture;
 };
 
-/** How likely each hand is to show from wrist to fingertips, with none of it in a pocket, a cuff or a bag. */
+const toneAround = (view: Raster, skin: Area, centre: Point, reach: number): Rgb | null => {
+  const indices = indicesIn(where(skin, (x, y) => Number(distance({ x, y }, centre) < reach)));
+  return indices.length ? colourBetween(view, indices, 0.35, 0.85) : null;
+};
+
+/** A glove is read as skin, and a hand in deep shade looks like one. */
+const looksGloved = (view: Raster, { pose, parts, unit }: Framed, side: Side): boolean => {
+  const face = toneAround(view, parts.skin, pose.nose, REACH.face * unit);
+  const hand = toneAround(view, parts.arms, pose.knuckle[side], REACH.hand * unit);
+  return Boolean(face && hand && !passesFor(face)(hand));
+};
+
+/** How likely each hand is to show bare from wrist to fingertips, with none of it in a pocket, a cuff or a bag. */
 export const judgeHands = async (models: Models, view: Raster, person: Framed): Promise<Sides<number>> => {
   // The labels that it learnt from do not part the fingers.
   const mittens = boxBlur(person.parts.arms, 2);
   const judge = async (side: Side): Promise<number> => {
+    if (looksGloved(view, person, side)) return 0;
     const picture = closeUp(view, mittens, person, side);
     const { whole } = await models.run("wholeHand", await extractFeatures(models, picture, picture));
     return Number(whole.data[0]);

@@ -10,7 +10,6 @@ import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 import { outOfPocket, pocketIn } from "./pocketMouth";
-import { paintThumb } from "./swatch";
 
 const SHADOW = { strength: 0.46, lift: 0.028 };
 /** In units: where the edge of an armhole meets the arm, and how far it moves out for each unit up. */
@@ -63,8 +62,6 @@ export const stackArm = (
     shadow: { ...SHADOW, caster: fadeAlong(layer, 0.1, 0.26) },
   }));
   if (pocket) inFront.unshift({ layer: pocketIn(cloth, pocket, side, scene) });
-  // Without its thumb in sight, a pocketed hand looks like a stump.
-  if (pocket?.isThumbOut) inFront.push({ layer: paintThumb(side, scene) });
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
   const toWrist = direction(pathAt(arm.axis, 0.5), pathAt(arm.axis, 1));
   const pastElbow = (layer: Layer, from: number, to: number): Layer =>

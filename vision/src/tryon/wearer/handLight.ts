@@ -9,7 +9,7 @@ import type { Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 
 /** The share of the difference that goes, and the most that a colour may change by. */
-const [EVENING, GAIN] = [0.8, [0.8, 1.25] as const];
+const [EVENING, GAIN] = [0.9, [0.7, 1.6] as const];
 
 /** A hand out of a sleeve may be cold, sunlit or in the old cuff's shade. It takes the tone of its painted arm, in place. */
 export const relightHand = (real: Layer, side: Side, { figure, skin }: Scene): Layer => {

@@ -4,16 +4,18 @@ import { bothSides, direction, otherSide, outward, type Point, type Side, step }
 import { clamp } from "../../geometry/scalar";
 import { spanOf } from "../../geometry/strip";
 import { armLine, elbowFor } from "../body/armPose";
-import { type Arm, type Figure, outlineAt, restsOnHip } from "../body/figure";
+import { type Arm, type Figure, outlineAt } from "../body/figure";
 import type { PutOn } from "../cloth/dress";
 import { addBulk } from "../cloth/hang";
 
 const WITH_POCKETS: Kind[] = ["jeans", "trousers", "joggers", "shorts", "jumpsuit"];
 const ON_THE_HANDS: Kind[] = ["bag", "gloves"];
+/** The share of the arm that a sleeve must cover. A bare arm that ends in a pocket looks like a stump. */
+const LONG_SLEEVE = 0.9;
 
 // In units.
 /** A wrist's height below the hip joint. It goes lower to pass a top's hem, and higher in a short jacket. */
-const WRIST = { lowest: 0, inCoat: -0.12, highest: -0.3 };
+const WRIST = { lowest: 0.025, inCoat: -0.12, highest: -0.3 };
 /** How far below a waistband the wrist is, and how much deeper one hand of a pair goes than the other. */
 const [BELOW_BAND, UNEVEN] = [0.15, 0.02];
 /** How far below the hem of a top the middle of a trouser pocket's mouth is. */
@@ -21,9 +23,9 @@ const BELOW_HEM = 0.08;
 /** How far the wrist lies inside the edge of the cloth. */
 const INSET = { trousers: 0.035, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
-const [SHOWN, DEPTH] = [{ least: 0.145, most: 0.17 }, 0.28];
+const [SHOWN, DEPTH] = [{ least: 0.1, most: 0.14 }, 0.28];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
-const MOUTH = { half: 0.085, slant: 0.6 };
+const MOUTH = { half: 0.092, slant: 0.5 };
 
 type Reach = { height: number; inset: number; shown: number };
 
@@ -47,9 +49,7 @@ const armInPocket = (figure: Figure, side: Side, wrist: Point, shown: number): A
   const middle = step(pathAt(axis, 1), headingAt(axis, 0.95), shown * unit);
   const along = direction({ x: 0, y: 0 }, { x: outward(side), y: MOUTH.slant });
   const [outer, inner] = [1, -1].map((way) => step(middle, along, way * MOUTH.half * unit));
-  // A hand that was painted to rest on the hip has its thumb out of sight.
-  const pocket = { ...spanOf(side, outer, inner), isThumbOut: !restsOnHip(figure.arms[side], side) };
-  return { ...figure.arms[side], axis, realUntil: 0, pocket };
+  return { ...figure.arms[side], axis, realUntil: 0, pocket: spanOf(side, outer, inner) };
 };
 
 /** The figure with its hands in the pockets of the new clothes, or null if none goes into one. */
@@ -57,9 +57,8 @@ export const withHandsInPockets = (figure: Figure, worn: PutOn[], outfit: Garmen
   const { arms, levels, unit } = figure;
   const reach = reachFor(figure, worn, outfit);
   if (!reach || !(arms.left.seeksPocket || arms.right.seeksPocket)) return null;
-  // With no new piece above the waist, the arms are the photo's own.
-  const keepsOwnArms = worn.every(({ category }) => category === "bottom");
-  if (keepsOwnArms || outfit.some(({ kind }) => ON_THE_HANDS.includes(kind))) return null;
+  const isSleeved = worn.some(({ sleeveReach }) => sleeveReach > LONG_SLEEVE);
+  if (!isSleeved || outfit.some(({ kind }) => ON_THE_HANDS.includes(kind))) return null;
   const bulk = worn.map(({ outline }) => outline).reduce(addBulk, (y: number) => outlineAt(figure, y));
   const y = levels.hip + reach.height * unit;
   const edges = bulk(y + reach.shown * unit);

@@ -1,11 +1,10 @@
-import { nearestOnSegment } from "../../geometry/path";
 import type { Side } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf, type Strip } from "../../geometry/strip";
 import type { Raster } from "../../image/raster";
-import { bareHand, HAND } from "../body/skinShapes";
+import { bareHand } from "../body/skinShapes";
 import { addGrain } from "../draw/develop";
-import { fadeLayer, type Layer } from "../draw/layer";
+import type { Layer } from "../draw/layer";
 import { drawPanel, type Panel } from "../draw/panel";
 import type { Scene } from "../scene";
 
@@ -32,15 +31,3 @@ export const paintSwatch = ({ shape, raster, rows = [0, 1], start = 0, fadeIn }:
 
 export const paintHand = (side: Side, scene: Scene): Layer =>
   paintSwatch({ shape: bareHand(scene.figure, side), raster: scene.skin.hands[side], fadeIn: 0.17 }, scene);
-
-/** In the modelled hand's pixels: the middle of the thumb's root and of its tip, and its radius. */
-const THUMB = { root: { x: 19, y: 50 }, tip: { x: 12, y: 86 }, radius: 7.5 };
-
-export const paintThumb = (side: Side, scene: Scene): Layer => {
-  const raster = fadeLayer({ ...scene.skin.hands[side], left: 0, top: 0 }, (x, y) => {
-    const { t, gap } = nearestOnSegment({ x: side === "left" ? HAND.width - x : x, y }, THUMB.root, THUMB.tip);
-    return smoothStep(0, 0.12, t) * smoothStep(1, -1, gap - THUMB.radius);
-  });
-  // It bends round the hip, and so looks shorter.
-  return paintSwatch({ shape: bareHand(scene.figure, side), raster, rows: [-0.07, 1.12] }, scene);
-};
