@@ -13,6 +13,8 @@ const CLOTH_THICKNESS = 0.25;
 const UNDERSIDE = 2.1;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. */
 const TILT = 0.08;
+/** How far aside its visor points. One that points straight at the camera could be a helmet's rim. */
+const JAUNTY = 0.16;
 /** As a share of its radius: cloth is never as round as a helmet. */
 const DENTS = 0.06;
 /** In radians from the front: the seams between its six panels that can be in sight, and half the width of one. */
@@ -33,7 +35,11 @@ export const cap =
     const size = (skull.radius + CLOTH_THICKNESS) / lerp(CAP.radius, CAP.depth, Math.sin(skull.bearingAt(0.5)) ** 2);
     const project = skull.tiltedBy(TILT);
     const onHead = ({ aside, up, forward }: HeadSpot, drop = 0): Place =>
-      project({ aside: aside * size, up: up * Math.sqrt(size) - drop, forward });
+      project({
+        aside: aside * size + JAUNTY * Math.sign(skull.face) * Math.max(0, forward - 0.7 * CAP.depth),
+        up: up * Math.sqrt(size) - drop,
+        forward,
+      });
     const [left, right] = [skull.bearingAt(0), skull.bearingAt(1)];
     const crown = (from: number, to: number, light: number): Solid => ({
       texture: filled,

@@ -3,7 +3,7 @@ import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre, smoothS
 import { type Patch, patchOf, smoothStrip } from "../../../geometry/strip";
 import { alphaOf, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
-import { rowSpans } from "../silhouette";
+import { lowerEdge, rowSpans } from "../silhouette";
 import { crownSpot, visorSpot } from "./capForm";
 import { findEdge } from "../findEdge";
 import type { HatPhoto } from "./levelHat";
@@ -18,25 +18,30 @@ const FORMS = [0.15, 0.8].map((bend) => ({
   spots: evenly(25, (u) => evenly(7, (v) => [crownSpot(2 * Math.PI * u, v ** 2, bend), visorSpot(u, v, bend)])).flat(2),
 }));
 /** In radians: the ways that a cap may be turned, and the camera tilted down, in any other photo. */
-const ANGLES = [0, -0.6, 0.6, -0.9, 0.9, -1.2, 1.2, -1.5, 1.5].flatMap((turn) =>
+const ANGLES = [-0.3, 0.3, -0.6, 0.6, -0.9, 0.9, -1.2, 1.2, -1.5, 1.5].flatMap((turn) =>
   [0, 0.2, 0.4, 0.6].flatMap((tilt) => FORMS.map((form) => ({ turn, tilt, ...form }))),
 );
 /** In radians from the camera: further round, the crown is too foreshortened to use. */
 const IN_SIGHT = 1.35;
 /** In radians: the front panel is read as if turned no further than this, so that its badge stays whole. */
 const FRONT_PANEL = 0.8;
+/** How far down its photo the visor is sewn on, seen from the cap's own level and from above. */
+const SEAM = { level: 0.76, steep: 0.69 };
 const SOUNDINGS = 16;
 /** As a share of the photo: its rim has some of the table's colour. */
 const RIM = 0.03;
 
-/** From above, its length is the line that mirrors it best, and the visor begins where the colour changes. */
-export const findCapFromAbove = ({ mask, sketch, toPhoto }: HatPhoto): CapPhoto => {
+/** From the front or above, its rows curve as its hem does, and the visor begins where the colour changes. */
+export const findCapHeadOn = ({ mask, sketch, toPhoto }: HatPhoto): CapPhoto => {
   const outline = patchOf(smoothStrip(rowSpans(mask), 7));
-  const bowed: Patch = (u, v) => toPhoto(outline(lerp(0.05, 0.95, u), Math.min(v * (1 + 0.15 * arch(u)), 0.98)));
-  const seam = findEdge(sketch, bowed, 0.6, 0.07).at;
+  const hem = lowerEdge(mask, 0.15 * mask.width, 0.85 * mask.width);
+  const steepness = smoothStep(0.9, 1.2, mask.height / mask.width);
+  const [sides, middle] = [lerp(1, 0.87, steepness), lerp(hem(0.5) / mask.height, 1, steepness)];
+  const bowed: Patch = (u, v) => toPhoto(outline(lerp(0.05, 0.95, u), v * lerp(sides, middle, arch(u))));
+  const seam = findEdge(sketch, bowed, lerp(SEAM.level, SEAM.steep, steepness), 0.08).at;
   return {
-    crown: (bearing, v) => bowed(0.5 + 0.5 * Math.sin(bearing), lerp(0.12, seam, v ** 1.3)),
-    visor: (u, v) => bowed(lerp(u, lerp(0.1, 0.9, u), v), lerp(seam, 0.86, v)),
+    crown: (bearing, v) => bowed(0.5 + 0.5 * Math.sin(bearing), lerp(lerp(0.03, 0.14, steepness), seam, v ** 1.3)),
+    visor: (u, v) => bowed(lerp(u, lerp(0.1, 0.9, u), v), lerp(seam, 0.98, v)),
   };
 };
 
@@ -64,18 +69,17 @@ const cameraAt = (
   };
 };
 
-/** From the front or a side, its angle is the one that best explains its outline. */
-export const findCapByOutline = ({ sketch, view }: HatPhoto): CapPhoto => {
+/** From aside, its angle is the one that best explains its outline. */
+export const findCapByOutline = ({ sketch }: HatPhoto): CapPhoto => {
   const mask = alphaOf(sketch);
   const outline = soundOutline(pointsIn(mask), mask);
-  const angles = ANGLES.filter(({ turn }) => turn || view !== "side");
-  const fits = angles.map((angle) =>
+  const fits = ANGLES.map((angle) =>
     soundOutline(angle.spots.map(cameraAt(angle, mask)), mask).reduce(
       (sum, y, at) => sum - Math.abs(y - outline[at]),
       0,
     ),
   );
-  const angle = angles[indexOfLargest(fits)];
+  const angle = ANGLES[indexOfLargest(fits)];
   const [camera, turn] = [cameraAt(angle, mask), clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL)];
   return {
     crown: (bearing, v) => {

@@ -10,7 +10,7 @@ import { beanie } from "./beanie";
 import { beret } from "./beret";
 import { brimmedHat } from "./brimmedHat";
 import { cap } from "./cap";
-import { findCapByOutline, findCapFromAbove } from "./findCap";
+import { findCapByOutline, findCapHeadOn } from "./findCap";
 import type { ShapeHat } from "./hat";
 import { levelHat } from "./levelHat";
 import { takeOffOwnHat } from "./ownHat";
@@ -24,7 +24,7 @@ const [HAIR_FALL, WISPS] = [10, 1];
 const FALL_UNDER_BRIM = 16;
 
 const SHAPES: Record<HatForm, ShapeHat> = {
-  capFromAbove: cap(findCapFromAbove),
+  capHeadOn: cap(findCapHeadOn),
   capFromAside: cap(findCapByOutline),
   brimmed: brimmedHat,
   beanie,

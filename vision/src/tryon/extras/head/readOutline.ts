@@ -3,11 +3,11 @@ import { lowerEdge, rowSpans } from "../silhouette";
 import type { HatPhoto } from "./levelHat";
 
 /** What a hat's photo shows. A `dome` could be a beanie or a cap that is seen head on. */
-export type HatForm = "capFromAbove" | "capFromAside" | "brimmed" | "beanie" | "beret" | "dome";
+export type HatForm = "capHeadOn" | "capFromAside" | "brimmed" | "beanie" | "beret" | "dome";
 
 /** Height over width: the most for a cap from aside and for a hat with a brim, and the least and the usual for a cap from above. */
 const ASPECT = { sideOn: 0.66, brimmed: 0.8, tall: 1.12, long: 1.25 };
-/** As a share of its width: a hem that dips less than this is straight, and one that dips more is round. */
+/** As a share of its width: a hem that dips or arches less than this is straight, and one that dips more is round. */
 const DIP = { straight: 0.04, round: 0.065 };
 /** As shares of its width: the crown inside a stiff brim and inside a crumpled one, and one that would hide any. */
 const CROWN = { slim: 0.73, stout: 0.82, whole: 0.9 };
@@ -37,7 +37,7 @@ const measure = ({ mask, symmetry }: HatPhoto): Outline => {
 
 /** The form of an outline that leaves no doubt. */
 const plainToSee = ({ aspect, dip, top, crown, behind, isLopsided }: Outline, { view }: HatPhoto): HatForm | null => {
-  if (view === "above" && aspect > ASPECT.long && dip > DIP.straight) return "capFromAbove";
+  if (view === "above" && aspect > ASPECT.long && dip > DIP.straight) return "capHeadOn";
   if (isLopsided && aspect < ASPECT.sideOn && behind < BEHIND_CAP) return view === "side" ? "capFromAside" : null;
   const hasBrim = crown < CROWN.slim && aspect < ASPECT.brimmed && 1 - crown + 2 * dip - aspect / 2 > BRIM;
   return hasBrim && top > BLUNT && (behind > BEHIND_CAP || dip > DIP.round) ? "brimmed" : null;
@@ -54,7 +54,8 @@ const asFiled = ({ aspect, dip, top, crown, isLopsided }: Outline, { kind, view 
   }
   if (top < BLUNT && aspect > ASPECT.brimmed) return "beanie";
   if (isLopsided) return "capFromAside";
-  return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capFromAbove" : "dome";
+  if (dip < -DIP.straight) return "capHeadOn";
+  return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capHeadOn" : "dome";
 };
 
 /** Hats are easily misfiled, so the outline comes first. Null for a stiff one whose photo shows little but its top. */
