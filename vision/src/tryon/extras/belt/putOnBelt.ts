@@ -6,7 +6,7 @@ import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
 import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
-import type { Layer } from "../../draw/layer";
+import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Panel, Texture } from "../../draw/panel";
 import { paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
@@ -24,11 +24,14 @@ const BRASS_WARMTH = 45;
 const BUCKLE_REACH = 1.7;
 /** As a share of the strap's width: its rim in the photo, which has some of the table's colour. */
 const RIM = 0.07;
+/** Where a waistband's two front loops are, as a share of its width from the middle, and how wide. */
+const LOOPS = { aside: 0.29, centimetres: 1.2 };
 
 /** On the waistband if that is outermost, and otherwise round the waist. */
 const beltLine = (over: Worn | undefined, scene: Scene): Span => {
   const { figure } = scene;
-  const height = over?.category === "bottom" ? middleOf(over.outline[0]).y + centimetreOf(scene) : figure.levels.waist;
+  const height =
+    over?.category === "bottom" ? middleOf(over.outline[0]).y + 1.6 * centimetreOf(scene) : figure.levels.waist;
   return over?.outline.find((span) => middleOf(span).y >= height) ?? outlineAt(figure, height);
 };
 
@@ -65,13 +68,18 @@ const roundBuckle = ({ raster, density }: Texture, buckle: number, waist: Patch,
   };
 };
 
+/** The waistband shows where its loops cross the strap. */
+const throughLoops = (layer: Layer, line: Span, scene: Scene): Layer =>
+  fadeLayer(layer, (x) => {
+    const offLoop = Math.abs(Math.abs(x / scene.zoom - middleOf(line).x) - LOOPS.aside * widthOf(line));
+    return smoothStep(-0.7, 0.7, offLoop - (LOOPS.centimetres / 2) * centimetreOf(scene));
+  });
+
 /** However it was coiled for its photo, the strap is straightened and run round the waist. Over a closed outer it goes outside. */
 export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const cm = centimetreOf(scene);
-  const inner = beltLine(
-    worn.findLast(({ category }) => category !== "outer"),
-    scene,
-  );
+  const over = worn.findLast(({ category }) => category !== "outer");
+  const inner = beltLine(over, scene);
   const isOutside = isUnderOuter(middleOf(inner), worn, scene);
   const line = isOutside ? beltLine(worn.at(-1), scene) : inner;
   const strap = findStrap(prop);
@@ -99,8 +107,9 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   return {
     placed: layers.map((layer) => ({
       depth: isOutside ? "outer" : "inner",
-      layer,
-      shadow: { strength: 0.35, lift: 0.01 },
+      layer:
+        over?.category === "bottom" && !isOutside && width <= BELT.usual ? throughLoops(layer, line, scene) : layer,
+      shadow: { strength: 0.45, lift: 0.012 },
     })),
   };
 };
