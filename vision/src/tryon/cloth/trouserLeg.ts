@@ -30,9 +30,9 @@ const OVER_A_SHOE = { low: 0.064, unseen: 0.086 };
 const BUNCHING = 0.009;
 /** In units: how much higher a hem is outside the leg than inside, by how far down the leg it lies. */
 const HEM_SLANT: Profile = [
-  [0.2, 0.065],
-  [0.3, 0.04],
-  [0.5, 0.02],
+  [0.2, 0.055],
+  [0.3, 0.028],
+  [0.5, 0.01],
   [0.8, 0],
 ];
 /** In units: each half goes this far past the middle, so that no light shows along the fly. */
@@ -43,6 +43,8 @@ const PARTING = 0.014;
 const KNEES_APART = 0.17;
 /** As a share of the leg: the length over which long cloth gives way to a push. Any less, and crossed legs make it wave. */
 const STIFFNESS = 0.22;
+/** The share of a leg's hollows that close cloth does not follow. */
+const BRIDGING = 0.6;
 const ROWS = 96;
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
@@ -83,20 +85,19 @@ const hangTube = (
       return sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
     });
     const swayed = smoothSeries(pushed, (STIFFNESS * ROWS) / (end - shares[0]));
-    const reaches = shares.map((t, row) => {
+    const fleshes = shares.map((t, row) => {
       const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE.low * unit);
       // Only near the hem does it show where the leg really is.
-      const nearHem = smoothStep(end - 0.4, end - 0.15, t);
-      const flesh = lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge], row), nearHem);
+      return lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge], row), smoothStep(end - 0.4, end - 0.15, t));
+    });
+    // Cloth bridges the hollows above and below the calf.
+    const taut = tautOver(fleshes);
+    return shares.map((t, row) => {
+      const flesh = lerp(fleshes[row], taut[row], BRIDGING * smoothStep(0.3, 0.55, t));
       const shaft = leg.instep ? reachOf(leg.instep[edge], row) : OVER_A_SHOE.unseen * unit;
       const shoe = shaft * smoothStep(0.55, 1.1, t);
       const loose = radiusAt(t) + lerp(pushed[row], swayed[row], smoothStep(0.5, 0.8, end));
-      return Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, smoothStep(-0.05, Math.min(end, 0.4), t)));
-    });
-    // Close cloth bridges the hollows above and below the calf.
-    const taut = tautOver(reaches);
-    return shares.map((t, row) => {
-      const reach = lerp(reaches[row], taut[row], lerp(0.45, 0, slack) * smoothStep(0.35, 0.6, t));
+      const reach = Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, clamp(t / Math.min(end, 0.4))));
       const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.6 * bell(t, 0.5, 0.08) + bell(t, 0.94, 0.1));
       return step(pathAt(line, t), asides[row], way * (reach + bunching * noise(15 * t, line[0].x + end + 1.7 * way)));
     });
@@ -127,5 +128,10 @@ export const legOutline = (sizing: Sizing, side: Side, form: Form): { outline: S
   });
   const width = smoothStep(0.01, 0.07, roomAt(1) / unit);
   const overFoot = breakOverFoot(figure, side, { end, width, isCuffed: sizing.flat.isCuffed });
+  // Cloth falls straight from the hip to the knee, however the thigh turns in under it.
+  const thigh = rows.filter((_, row) => shares[row] > -0.05 && shares[row] < 0.5);
+  tautOver(thigh.map((span) => outward(side) * span[side].x)).forEach((reach, at) => {
+    thigh[at][side].x = lerp(thigh[at][side].x, outward(side) * reach, lerp(BRIDGING, 1, slack));
+  });
   return { outline: smoothStrip(rows, 1.2), slack, ...overFoot };
 };

@@ -1,7 +1,7 @@
 import type { Kind } from "@penderie/core";
 import { SIDES } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
-import { seriesAt } from "../../geometry/series";
+import { clamp, evenly, lerp, mean, median, offCentre, smoothStep } from "../../geometry/scalar";
+import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { type Figure, type Leg, legShareAt } from "../body/figure";
 import type { Form } from "./draped";
 import { cutFactor } from "./fit";
@@ -26,6 +26,16 @@ const SLIM_KNEE = [0.66, 0.84] as const;
 const CLING = 0.85;
 /** The share of the way down a leg at which its calf is widest. */
 const CALF = 0.66;
+/** The share of the way down an inside leg at which its knee is cut. */
+const KNEE = 0.45;
+/** A hem's width against the knee's, by the same in its photo. A straight leg looks flared unless it tapers a little. */
+const HEM_AS_WORN: Profile = [
+  [0.5, 0.5],
+  [0.85, 0.83],
+  [1.08, 0.94],
+  [1.2, 1.2],
+  [2, 2],
+];
 /** As shares of the leg: how long a cuff is, and the cloth that is gathered into it. That stands off by `room` units. */
 const CUFF = { length: 0.055, gathers: 0.045, room: 0.04 };
 
@@ -39,17 +49,26 @@ export type Tube = { radiusAt: (t: number) => number; roomAt: (t: number) => num
 export const girthOf = ({ legs }: Figure): number =>
   mean(SIDES.flatMap((side) => evenly(9, (t) => seriesAt(legs[side].radii, lerp(0.4, 0.8, t)))));
 
+/** A leg is cut in straight lines from thigh to knee to hem. Whatever else its photo shows is the way that it lay. */
+const straightened = ({ widthAt, isCuffed }: FlatTrousers, end: number): Profile => {
+  const about = (v: number): number => median(evenly(5, (t) => widthAt(v + 0.08 * offCentre(t))));
+  // The corners of a hem curl in as it lies, and only a cuff is really narrower.
+  const [knee, hem] = [about(KNEE), about(end < 0.9 || isCuffed ? 0.78 : 0.92)];
+  return [
+    [0, widthAt(0)],
+    [KNEE, knee],
+    [1, end < 0.9 ? hem : knee * profileAt(HEM_AS_WORN, hem / knee)],
+  ];
+};
+
 /** How wide a leg of cloth stands round the leg in it. */
 export const tubeOf = ({ kind, flat, scale, crotch, hem }: Sizing, { radii }: Leg, { figure, fit }: Form): Tube => {
   const { unit, levels } = figure;
   const [fork, end] = [crotch, hem].map((y) => legShareAt(levels, y));
   const { knee, ankle } = MOST_ROOM_IN[kind] ?? MOST_ROOM;
   const widest = [0.4 * knee, knee, ankle].map((room, at) => seriesAt(radii, at / 2) + room * unit);
-  const flatAt = (t: number): number => {
-    const v = clamp((t - fork) / (end - fork));
-    // The corners of a hem curl in as it lies, and only a cuff is really narrower.
-    return Math.max(flat.widthAt(v), end < 0.9 ? flat.widthAt(Math.min(v, 0.75)) : 0);
-  };
+  const widths = straightened(flat, end);
+  const flatAt = (t: number): number => profileAt(widths, (t - fork) / (end - fork));
   // Whatever its size, a leg that is slim at the knee is cut to cling.
   const cling = end < 0.7 ? 1 : lerp(CLING, 1, smoothStep(...SLIM_KNEE, flatAt(0.6) / flat.thigh));
   const leastRoom = (flat.isCuffed ? CUFF.room : kind === "shorts" ? LEAST_ROOM_IN_SHORTS : 0) * unit * fit.room ** 0.5;

@@ -89,6 +89,19 @@ it("gives shorts on thighs that touch a dark crease and two hems", () => {
   expect(Math.min(endAt(275), endAt(325)) - endAt(crease)).toBeGreaterThan(0);
 });
 
+it("cuts a notch between the legs of short shorts on thighs that touch", () => {
+  const { endAt } = wear({ ...SHORTS, hemLength: "thigh" }, { inseam: 15, hemWidth: 120, stance: 24 });
+  expect(Math.min(endAt(270), endAt(330)) - endAt(300)).toBeGreaterThan(8);
+});
+
+it("draws a straight leg straight, though it lay crumpled at the calf", () => {
+  const [smooth, crumpled] = [120, 100].map((calfWidth) =>
+    wear(TROUSERS, { inseam: 370, calfWidth, hemWidth: 120, stance: 70 }),
+  );
+  const lost = [650, 740, 820].map((y) => smooth.widthAt(y) - crumpled.widthAt(y));
+  expect(lost[1]).toBeLessThanOrEqual(Math.max(lost[0], lost[2]) + 1);
+});
+
 it("drops a wide hem round the foot, and ends a narrow one on it", () => {
   const [wide, narrow] = [135, 50].map((hemWidth) => wear(TROUSERS, { inseam: 370, hemWidth, stance: 60 }));
   expect(wide.endAt(210) - wide.endAt(240)).toBeGreaterThan(-2);

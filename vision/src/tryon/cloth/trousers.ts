@@ -1,10 +1,11 @@
 import type { GarmentFacts } from "@penderie/core";
 import { byRow } from "../../geometry/byRow";
 import { pathAt } from "../../geometry/path";
-import { between, bothSides, DOWN, outward, type Side, SIDES, step } from "../../geometry/point";
+import { between, bothSides, DOWN, outward, type Point, type Side, step } from "../../geometry/point";
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { type Profile, profileAt } from "../../geometry/series";
 import { outwardShare, spanAt, widthOf } from "../../geometry/strip";
-import { type Figure, furtherLegFirst, legShareAt } from "../body/figure";
+import { type Figure, furtherLegFirst, legShareAt, limbSpanAt } from "../body/figure";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { type FlatTrousers, flatTrousers, type TrouserCut } from "./flatTrousers";
@@ -27,8 +28,14 @@ const RISE = [0.42, 0.58] as const;
 const BAND_SAG = 0.035;
 /** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
 const HEM_SAG = 0.18;
-/** As a share of the inside leg: how much higher a hem is for being behind the other. */
-const STAGGER = 0.14;
+/** As a share of the inside leg: how much higher a hem is for being behind the other, as the `gap` between the legs closes. */
+const STAGGER = { share: 0.14, gap: [0.04, -0.15] } as const;
+/** In units, by those of the inside leg: how far hems ride up between thighs that touch. Level ones would make a skirt. */
+const NOTCH: Profile = [
+  [0, 0],
+  [0.16, 0.06],
+  [0.4, 0.02],
+];
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
 /** In units: the furthest that a seat is stretched down the thighs, pockets and all. */
@@ -60,11 +67,10 @@ const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTro
   return { kind: facts.kind, flat, scale, band, crotch, hem };
 };
 
-/** Where shorts overlap, the hem that is further away is higher in the picture. A long leg ends on its own foot. */
-const furtherHem = ({ legs, levels, unit }: Figure, { crotch, hem }: Sizing): number => {
-  const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, legShareAt(levels, hem)).x);
-  const overlap = legShareAt(levels, hem) > 0.9 ? 0 : smoothStep(0.3 * unit, 0.1 * unit, right - left);
-  return lerp(hem, crotch, STAGGER * overlap);
+/** In units, between the legs at a hem. It is negative where they overlap. A long leg ends on its own foot. */
+const gapAt = ({ legs, levels, unit }: Figure, hem: number): number => {
+  const t = legShareAt(levels, hem);
+  return t > 0.9 ? Infinity : (limbSpanAt(legs.right, t).left.x - limbSpanAt(legs.left, t).right.x) / unit;
 };
 
 /** The place across the flat cloth to show at `u`. A stripe along the outer seam would otherwise be turned out of sight. */
@@ -81,9 +87,8 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const sizing = sizeFor(form, piece.facts, flat);
   const { band, crotch, hem } = sizing;
   const [further, nearer] = furtherLegFirst(figure);
-  const shapes = bothSides((side) =>
-    legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem(figure, sizing) }, side, form),
-  );
+  const furtherHem = lerp(hem, crotch, STAGGER.share * smoothStep(...STAGGER.gap, gapAt(figure, hem)));
+  const shapes = bothSides((side) => legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem }, side, form));
   // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.
   const seatShare = clamp(
     flat.rise / (flat.rise + 1.3 * flat.length),
@@ -92,6 +97,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   );
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
+  const notch = unit * profileAt(NOTCH, belowCrotch(1)) * smoothStep(0.1, 0.04, gapAt(figure, hem));
 
   const drapeLeg = (side: Side): ClothPanel => {
     const [{ outline, slack, drop, stack }, { seat, leg }] = [shapes[side], flat.halves[side]];
@@ -110,11 +116,14 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
       }),
       target: byRow((v) => {
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];
-        if (roundness === 1) return (u) => step(round(u, v), DOWN, drop(u, v));
+        const rise = notch * smoothStep(-0.25, 0.03, belowCrotch(v) - belowCrotch(1));
+        const onLeg = (u: number): Point =>
+          step(round(u, v), DOWN, drop(u, v) - rise * smoothStep(0.5, 0, outwardShare(side, u)));
+        if (roundness === 1) return onLeg;
         return (u) => {
           const aside = outwardShare(side, u);
           const onSeat = step(between(left, right, u), DOWN, BAND_SAG * unit * (0.7 - aside * aside));
-          return between(onSeat, round(u, v), roundness);
+          return between(onSeat, onLeg(u), roundness);
         };
       }),
       exposure: byRow((v) => {
