@@ -34,6 +34,10 @@ const MOST_LENT = 0.2;
 const UNDER_NECKLINE = 0.15;
 /** The skirt of a dress lies partly in folds, and is this many times wider than its photo shows. */
 const SKIRT_SPREAD = 1.13;
+/** The share of a top's flare that is believed. It is mostly photographed from its hem, which then only seems wider. */
+const TRUE_FLARE = 0.2;
+/** The share of the way to the hips by which even a loose hem falls in. */
+const FALLS_IN = 0.35;
 /** In units: how much lower the middle of a loose hem hangs than its sides. */
 const TAIL = [0.015, 0.1] as const;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
@@ -60,12 +64,11 @@ export type Bodice = {
 const shownShare = ({ isCutThere }: NonNullable<Gathered>, { armpit, hem }: UpperAnatomy, flat: Flat): number =>
   isCutThere ? spanDistance(armpit, hem) / flat.length : UNTUCKED_SHARE;
 
-const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number): Strip =>
+const gatherIn = (outline: Strip, { figure, bulk }: Form, band: number, share: number): Strip =>
   outline.map((span) => {
     const { y } = middleOf(span);
-    return bothSides((side) =>
-      between(span[side], bulk(y)[side], smoothStep(band - 0.12 * figure.unit, band + 0.02 * figure.unit, y)),
-    );
+    const drawn = share * smoothStep(band - 0.12 * figure.unit, band + 0.02 * figure.unit, y);
+    return bothSides((side) => between(span[side], bulk(y)[side], drawn));
   });
 
 /** Spreads the rows of flat cloth between two shares of its length over an outline, as nearly at one scale as it goes. */
@@ -113,11 +116,15 @@ export const hangBodice = (
   const shown = gathered ? shownShare(gathered, anatomy, flat) : 1;
 
   const spread = facts.category === "dress" ? SKIRT_SPREAD : 1;
-  const widthAt = (v: number): number =>
-    standingWidth(flat.widthAt(v * shown) * scale * cutFactor(fit) * lerp(1, spread, v * v), unit);
+  const isTop = facts.category === "top";
+  const widthAt = (v: number): number => {
+    const seen = flat.widthAt(v * shown);
+    const cut = Math.min(seen, lerp(flat.widthAt(0.05), seen, isTop ? TRUE_FLARE : 1));
+    return standingWidth(cut * scale * cutFactor(fit) * lerp(1, spread, v * v), unit);
+  };
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo });
   const band = gathered?.at ?? (isBomber || RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
-  const outline = band === null ? hanging : gatherIn(hanging, form, band);
+  const outline = gatherIn(hanging, form, band ?? hem, band === null ? FALLS_IN * Number(isTop) : 1);
 
   const lengthwise = (hem - nape) / (flatYoke + shown * flat.length);
   // A shallow yoke takes cloth from below the armpits, so that a print is as much stretched above them as below.
@@ -129,7 +136,7 @@ export const hangBodice = (
   const level = wrap(outline, [0.02, sagAt(figure, hem)]);
   return {
     source: layOver(outline, flat, [lent, shown], lengthwise),
-    target: facts.category === "top" && band === null ? withTails(level, flat, scale, unit) : level,
+    target: isTop && band === null ? withTails(level, flat, scale, unit) : level,
     outline,
     chest,
     hem,

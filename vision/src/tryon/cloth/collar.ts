@@ -19,7 +19,7 @@ type Half = { side: Side; figure: Figure; yoke: Yoke; top: Point; end: Point; is
 const FOLD = { inside: [-0.008, -0.004], outside: [0.022, 0] } as const;
 const FOOT: Place = [0.012, 0];
 /** From the end of its fold: the point of a collar. */
-const POINT = { fastened: [0.105, 0.075], open: [0.115, 0.085] } as const;
+const POINT = { fastened: [0.11, 0.078], open: [0.115, 0.085] } as const;
 /** In units down the fold: where a collar meets its lapel. From there: the collar's end under the lapel, and the corner of each. */
 const GORGE = { down: 0.18, tuckedIn: [0, 0.085], collar: [0.14, -0.025], lapel: [0.155, 0.065] } as const;
 /** The top of an open lapel aims this far past its button, as it goes round the chest. */

@@ -17,7 +17,7 @@ import type { Fit } from "./fit";
 /** In units: the lowest that a piece of hip length ends. They differ, so that two hems do not make one line. */
 const BELOW_HIP = { shortJacket: -0.03, top: 0.05, outer: 0.17 };
 /** In units: the highest. */
-const ABOVE_HIP = 0.13;
+const ABOVE_HIP = { top: 0.09, outer: 0.13 };
 /** Shares of the way from crotch to knee. */
 const LOWEST_ON_THIGH: Partial<Record<Kind, number>> = { skirt: 0.55, shorts: 0.76 };
 const SHORT_JACKETS: Kind[] = ["denimJacket", "leatherJacket"];
@@ -34,7 +34,7 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
   const belowHip = BELOW_HIP[category !== "outer" ? "top" : SHORT_JACKETS.includes(kind) ? "shortJacket" : "outer"];
   const ranges: Record<HemLength, [number, number]> = {
     waist: [waist - 0.02 * unit, lerp(waist, hip, 0.6)],
-    hip: [hip - ABOVE_HIP * unit, hip + belowHip * unit],
+    hip: [hip - ABOVE_HIP[category === "outer" ? "outer" : "top"] * unit, hip + belowHip * unit],
     thigh: [
       coversHips(category) ? crotch + 0.16 * unit : hip + (belowHip + 0.03) * unit,
       lerp(crotch, knee, category === "top" ? 0.25 : (LOWEST_ON_THIGH[kind] ?? 0.68)),
@@ -43,13 +43,10 @@ export const hemRange = ({ levels, unit }: Figure, { category, kind, hemLength }
     calf: [lerp(knee, ankle, 0.25), lerp(knee, ankle, 0.65)],
     ankle: [ankle + 0.07 * unit, ankle + 0.1 * unit],
   };
-  // A dress that is moved to the tops is still the longest of them.
-  const fitting =
-    hemLength &&
-    HEM_LENGTHS_BY_CATEGORY[category].findLast(
-      (length) => HEM_LENGTHS.indexOf(length) <= HEM_LENGTHS.indexOf(hemLength),
-    );
-  return ranges[fitting ?? (coversHips(category) ? "knee" : "hip")];
+  const filed = HEM_LENGTHS.indexOf(hemLength ?? (coversHips(category) ? "knee" : "hip"));
+  // A dress that is moved to the tops is the longest of them, and a top that is moved to the dresses the shortest.
+  const lengths = HEM_LENGTHS_BY_CATEGORY[category];
+  return ranges[lengths.findLast((length) => HEM_LENGTHS.indexOf(length) <= filed) ?? lengths[0]];
 };
 
 /**

@@ -28,9 +28,14 @@ export type Tailored = Opening & Seams;
 
 // Places on a shoulder are shares of the way from the neck to its tip.
 
-/** Where cloth starts to round off. A jacket holds its own shoulders further out, and so many units higher. */
-const ROUNDS_OFF_AT = 0.88;
-const JACKET_SHOULDER = { soft: { place: 0.96, padding: 0.008 }, tailored: { place: 1.04, padding: 0.018 } };
+/** The farthest out that an armhole rests. */
+const WIDEST_ARMHOLE = 0.88;
+/** Where a sleeve is set in, and how many units above the shoulder's line. Thin cloth has begun to round off there. */
+const SLEEVE_SEAM = {
+  thin: { place: 0.95, padding: -0.013 },
+  jacket: { place: 1, padding: -0.007 },
+  tailored: { place: 1.04, padding: 0.01 },
+};
 /** The farthest out that a neckline rests. A sweatshirt's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
@@ -39,7 +44,7 @@ const NARROWEST_SHOULDER = 0.18;
 
 /** In units: how high a collar stands above the base of the neck, and how far out from there its foot lies. */
 const COLLAR = {
-  height: { standing: [0.05, 0.1], folded: [0.05, 0.07] },
+  height: { standing: [0.05, 0.1], folded: [0.04, 0.055] },
   flare: [0.035, 0.07],
   leastOpening: 0.045,
 } as const;
@@ -58,7 +63,7 @@ const LOWEST_NECKLINE = 0.05;
 /** In units: the neck leans forward and pushes a shallow neckline down by about this. */
 const NECK_PUSH = 0.03;
 /** In units below the base of the neck: the highest that each neckline closes, and the lowest that a shirt and a hood do. */
-const THROAT = { crew: 0.065, vee: 0.14, shirt: 0.075, openShirt: 0.1, rollNeck: -0.04, hood: 0.12, openHood: 0.17 };
+const THROAT = { crew: 0.065, vee: 0.14, shirt: 0.09, openShirt: 0.115, rollNeck: -0.04, hood: 0.12, openHood: 0.17 };
 /** In units: the least that an edge sags between its ends. */
 const SAG = { band: 0.05, bodice: 0.015 };
 
@@ -95,12 +100,12 @@ const placeAsCut = ({ piece: { anatomy, sleeves }, figure }: Fitting, seam: Span
 const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
   const { piece } = fitting;
   const neck = onShoulders(fitting, neckPlace);
-  if (isJacket(piece) && piece.sleeves) {
-    const { place, padding } = JACKET_SHOULDER[isTailored(piece) ? "tailored" : "soft"];
+  if (piece.sleeves) {
+    const { place, padding } = SLEEVE_SEAM[!isJacket(piece) ? "thin" : isTailored(piece) ? "tailored" : "jacket"];
     return { neck, shoulder: raised(onShoulders(fitting, place), padding * fitting.figure.unit) };
   }
-  const nearest = piece.sleeves || isJacket(piece) ? ROUNDS_OFF_AT : neckPlace + NARROWEST_SHOULDER;
-  const place = clamp(placeAsCut(fitting, piece.anatomy.shoulder), nearest, ROUNDS_OFF_AT);
+  const nearest = isJacket(piece) ? WIDEST_ARMHOLE : neckPlace + NARROWEST_SHOULDER;
+  const place = clamp(placeAsCut(fitting, piece.anatomy.shoulder), nearest, WIDEST_ARMHOLE);
   return { neck, shoulder: onShoulders(fitting, place) };
 };
 

@@ -1,6 +1,6 @@
 import { bothSides, type Point, type Sides } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
+import { middleOf, spanAt } from "../../geometry/strip";
 import { type Area, firm, rowsOf, unionOf, where, without } from "../../image/area";
 import { bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
@@ -20,6 +20,9 @@ export type Bared = { cuffs: Sides<Cuff> | null; legsFrom: number; midriffFrom: 
 /** `real` is the skin taken from the photo. */
 type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
 
+/** The share of the way to a shoulder's tip from which any piece with sleeves covers it. Skin there could only peep out. */
+const UNDER_SLEEVES = 0.62;
+
 /** The part of the head that throws a shadow. The bare neck has its own already, and a second would draw a line. */
 export const offBareSkin = (head: Layer, trunk: Layer, cloth: Layer[]): Layer =>
   fadeLayer(head, (x, y) =>
@@ -38,8 +41,10 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
 
   // Only the neck, the breastbone and a bare midriff are ever painted: chest and hips have no skin under the cloth.
   const breastbone = middleOf(figure.outline[0]).x;
+  const widest = spanAt([figure.neck.base, figure.shoulderTip], UNDER_SLEEVES);
+  const isSleeved = (x: number): boolean => cuffs !== null && (x < widest.left.x || x > widest.right.x);
   const isShown = (x: number, y: number): boolean =>
-    y < levels.armpit + Math.max(0.08 * unit, 0.3 * unit - 3 * Math.abs(x - breastbone)) ||
+    (y < levels.armpit + Math.max(0.08 * unit, 0.3 * unit - 3 * Math.abs(x - breastbone)) && !isSleeved(x)) ||
     (y > midriffFrom - UNDERLAP * unit && y < levels.hip - 0.15 * unit);
   const paintedTrunk = fadeLayer(paintSwatch({ shape: bareTrunk(figure), raster: skin.trunk }, scene), (x, y) =>
     Number(isShown(x / zoom, y / zoom)),
