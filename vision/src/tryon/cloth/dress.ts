@@ -65,14 +65,19 @@ const withHoodOut = (worn: PutOn[]): PutOn[] => {
 export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): PutOn[] => {
   const bare: Form = { figure, fit, bulk: (y) => outlineAt(figure, y), lowestHem: Infinity, heldTo: 0 };
   const worn: PutOn[] = [];
-  let form = bare;
+  const over = (under: PutOn[]): Form => ({
+    ...bare,
+    bulk: under.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk),
+  });
   const inOrder = INNERMOST_FIRST.flatMap((category) => pieces.find(({ facts }) => facts.category === category) ?? []);
   const suit = inOrder.find(isSnowsuit);
   if (suit) {
     // All else goes inside it, and shows only at its open chest.
     const tucked = { at: lerp(figure.levels.waist, figure.levels.hip, 0.5), isCutThere: false };
     const inside = inOrder.filter(({ facts }) => facts.category === "top" || facts.category === "dress");
-    return [...inside.map((piece) => putOn(piece, bare, tucked)), putOn(suit, bare)];
+    const under = inside.map((piece) => putOn(piece, { ...bare, heldTo: Infinity }, tucked));
+    const isOpen = fit.isOpen && under.length > 0;
+    return withHoodOut([...under, putOn(suit, { ...over(under), fit: { ...fit, isOpen } })]);
   }
   for (const [at, piece] of inOrder.entries()) {
     const { category } = piece.facts;
@@ -82,14 +87,13 @@ export const dress = (figure: Figure, pieces: Clothing[], fit: Fit): PutOn[] => 
     } else {
       const shown = LEAST_SHOWN[piece.facts.hemLength === "thigh" ? "tunic" : "top"];
       const lowestHem = category === "top" && worn.length ? worn[0].hem - shown * figure.unit : Infinity;
-      const over = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
+      const later = inOrder.slice(at + 1).filter(({ facts }) => facts.category !== "top" || !fit.isTucked);
       const heldTo = Math.max(
         0,
-        ...over.map(({ facts }) => (category === "top" ? Infinity : hemRange(figure, facts)[1])),
+        ...later.map(({ facts }) => (category === "top" ? Infinity : hemRange(figure, facts)[1])),
       );
-      worn.push(putOn(piece, { ...form, lowestHem, heldTo }));
+      worn.push(putOn(piece, { ...over(worn), lowestHem, heldTo }));
     }
-    form = { ...bare, bulk: worn.reduce((bulk, { outline }) => addBulk(bulk, outline), bare.bulk) };
   }
   return withHoodOut(worn);
 };

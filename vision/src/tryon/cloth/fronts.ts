@@ -39,6 +39,8 @@ const LAPELLED: Profile = [
   [1.1, 0.02],
   [2, 0.06],
 ];
+/** The same for a suit with legs, which is unzipped to its waist. */
+const UNZIPPED: Profile = [...OPENING.slice(0, 3), [0.75, -0.13]];
 /** In units below the neck: where the fold of a collar ends on an open front, and that of a lapel. */
 const FOLD_END = { collar: 0.1, lapel: 0.62 };
 const ROWS = 64;
@@ -110,11 +112,12 @@ const openEdges = (coat: Coat, side: Side): number[] => {
     widths,
   } = coat;
   const hasLapels = piece.anatomy.neckStyle === "lapels";
+  const opening = piece.anatomy.trousers ? UNZIPPED : hasLapels ? LAPELLED : OPENING;
   const cutaway = piece.facts.kind === "blazer" ? CUTAWAY.width : 0;
   const edges = belowNeck.map((depth) => {
     const curve = cutaway * clamp(1 - (belowNeck[ROWS - 1] - depth) / CUTAWAY.height) ** 2.5;
     const waver = EDGE.waver * waverAt(coat, side, depth) * (hasLapels ? smoothStep(0.5, 1.5, depth) : 1);
-    return openingAt(figure, depth, hasLapels ? LAPELLED : OPENING) + figure.unit * (waver + curve);
+    return openingAt(figure, depth, opening) + figure.unit * (waver + curve);
   });
   return smoothOver(0.05, edges, coat).map((edge, row) => edge / widths[row]);
 };

@@ -31,7 +31,7 @@ const EASE = { inner: 0.014, outer: 0.028, padded: 0.05 };
 /** In units: its own weight presses padding down to this. */
 const THICKEST_SHOULDER = 0.02;
 /** The shares of the way to the neck and to the middle by which a sleeve overlaps the body, so that folds cannot open the seam. */
-const SEAM_OVERLAP = { top: 0.14, armpit: 0.08 };
+const SEAM_OVERLAP = { top: 0.07, armpit: 0.06 };
 const LINING_LIGHT = 0.45;
 /** How readily the cloth creases. */
 const SOFTNESS = { inner: 1, outer: 0.7 };
@@ -102,8 +102,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const { anatomy, facts, bolt, sleeves: sleeveCloth } = piece;
   const { figure, fit } = form;
   const layer = facts.category === "outer" ? "outer" : "inner";
-  const hasFronts = layer === "outer" && !anatomy.trousers;
-  const isOpen = hasFronts && fit.isOpen;
+  const isOpen = layer === "outer" && fit.isOpen;
   const hoodCloth = flatHood(piece);
   const isPadded = facts.kind === "puffer" || (layer === "outer" && facts.warmth === 5);
   const ease = EASE[isPadded ? "padded" : layer] * figure.unit * lerp(1, fit.room, 0.6);
@@ -145,7 +144,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
 
   const finish = finishYoke(yoke, bolt, figure);
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
-  const fronts = hasFronts ? partFronts(closed, yoke.edge, piece, form) : null;
+  const fronts = layer === "outer" ? partFronts(closed, yoke.edge, piece, form) : null;
   const rolls = hood?.front ?? [];
   return {
     back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
