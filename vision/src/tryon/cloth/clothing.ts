@@ -25,6 +25,7 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   bolt: Texture;
   sleeves: Sides<Texture> | null;
   collar: Texture | null;
+  hasLowPrint: boolean;
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print, unless the photo is blurred too. */
@@ -32,7 +33,7 @@ const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
 
 export const unfold = async (
   { id, facts }: { id: string; facts: GarmentFacts },
-  { anatomy, cloth, sleeves, collar }: Pressed,
+  { anatomy, cloth, sleeves, collar, hasLowPrint }: Pressed,
   scene: Pick<Scene, "figure" | "lighting" | "zoom">,
 ): Promise<Clothing> => {
   const { figure } = scene;
@@ -58,5 +59,6 @@ export const unfold = async (
     bolt: { raster: spreadOpaque(raster, sound), density },
     sleeves: sleeves && bothSides((side) => ({ raster: spread[SIDES.indexOf(side)], density: 1 })),
     collar: collar && { raster: await unroll(collar), density: 1 },
+    hasLowPrint,
   };
 };

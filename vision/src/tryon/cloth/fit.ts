@@ -22,11 +22,12 @@ const pieceOf = (outfit: GarmentFacts[], category: GarmentFacts["category"]): Ga
 const canTuck = (outfit: GarmentFacts[]): boolean =>
   Boolean(pieceOf(outfit, "top") && pieceOf(outfit, "bottom") && !pieceOf(outfit, "dress"));
 
-/** An outer hangs open so that every chosen piece is seen. */
-const usualFit = (outfit: GarmentFacts[]): Fit => {
+/** An outer hangs open so that every chosen piece is seen, and a top with a low print hangs out so that all of that is. */
+const usualFit = (outfit: GarmentFacts[], hasLowPrint: boolean): Fit => {
   const top = pieceOf(outfit, "top");
   const isThin = top !== undefined && THIN_TOPS.includes(top.kind) && top.hemLength !== "waist";
-  const isTucked = canTuck(outfit) && isThin && outfit.some(({ kind }) => WORN_TUCKED_WITH.includes(kind));
+  const isTucked =
+    canTuck(outfit) && isThin && !hasLowPrint && outfit.some(({ kind }) => WORN_TUCKED_WITH.includes(kind));
   return {
     lengthen: 0,
     room: 1,
@@ -36,8 +37,8 @@ const usualFit = (outfit: GarmentFacts[]): Fit => {
   };
 };
 
-export const fitFor = (outfit: GarmentFacts[], fix: FixReason | null): Fit => {
-  const usual = usualFit(outfit);
+export const fitFor = (outfit: GarmentFacts[], fix: FixReason | null, hasLowPrint = false): Fit => {
+  const usual = usualFit(outfit, hasLowPrint);
   const changes: Record<FixReason, Partial<Fit>> = {
     anotherFit: { room: 1.35, lengthen: -0.06 },
     shorter: { lengthen: -0.14 },

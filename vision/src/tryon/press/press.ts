@@ -6,6 +6,7 @@ import { cutCollar } from "./collarCloth";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { liftSleeves } from "./liftSleeves";
+import { hasLowPrint } from "./lowPrint";
 import { clearNeckline } from "./neckline";
 import { deepenSeams } from "./seams";
 import { spreadSleeves } from "./spreadSleeves";
@@ -21,6 +22,8 @@ export type Pressed = {
   sleeves: Sides<Uint8Array> | null;
   /** What its collar, lapels or hood are cut from. Null where they are worn as they were photographed. */
   collar: Uint8Array | null;
+  /** Tucking it in would cut through a picture or lettering. */
+  hasLowPrint: boolean;
 };
 
 /** Cloth is resampled twice more on its way to a look, and would be softer than the face beside it. */
@@ -32,7 +35,8 @@ const store = (raster: Raster): Promise<Uint8Array> =>
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
   const lit = await deepenSeams(restoreColour(await evenLight(sticker, facts), facts.colour));
-  if (anatomy.shape === "lower") return { anatomy, cloth: await store(lit), sleeves: null, collar: null };
+  if (anatomy.shape === "lower")
+    return { anatomy, cloth: await store(lit), sleeves: null, collar: null, hasLowPrint: false };
 
   const lifted = await liftSleeves(lit, anatomy);
   const torso = {
@@ -49,5 +53,6 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
     cloth: await store(raster),
     sleeves: sleeves && { left: await store(sleeves.left), right: await store(sleeves.right) },
     collar: collar && (await store(collar)),
+    hasLowPrint: facts.category === "top" && hasLowPrint(raster, arranged),
   };
 };
