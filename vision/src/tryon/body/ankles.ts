@@ -1,7 +1,11 @@
 import { march, marchTo } from "../../geometry/path";
 import {
+  across,
+  between,
   bothSides,
   type Covers,
+  direction,
+  distance,
   DOWN,
   otherSide,
   outward,
@@ -16,6 +20,7 @@ import { middleOf, type Span } from "../../geometry/strip";
 import { boundsOrWhole, isInside, sampleMask } from "../../image/mask";
 import type { Instep } from "./figure";
 import type { Framed } from "./frame";
+import { crossSection } from "./limb";
 
 export type Footing = { ankle: Point; instep: Instep | null };
 
@@ -76,10 +81,15 @@ const overHeel = (place: Point, toe: Point, toTwin: number, isFoot: Covers, { pa
   const isUnderHem = depth > 0 && isInside(parts.shoes)(place.x, place.y + depth + 2);
   if (!isUnderHem || Math.abs(place.x - toe.x) < 1.5 * RADIUS * unit) return place;
   const back = { x: Math.sign(place.x - toe.x), y: 0 };
-  const heel = Math.max(...evenly(5, (t) => march(step(place, DOWN, depth + 0.12 * t * unit), back, unit, isFoot)));
+  // The floor runs up the picture toward the heel.
+  const heel = Math.max(
+    ...[0, -0.35].flatMap((y) =>
+      evenly(8, (t) => march(step(place, DOWN, depth + 0.12 * t * unit), { x: back.x, y }, unit, isFoot)),
+    ),
+  );
   // Heels that touch are one shape, of which each has half.
   const own = back.x * toTwin > 0 ? Math.min(heel, Math.abs(toTwin) / 2) : heel;
-  return step(place, back, clamp(own - 1.3 * RADIUS * unit, 0, 0.8 * RADIUS * unit));
+  return step(place, back, clamp(own - 1.5 * RADIUS * unit, 0, 1.5 * RADIUS * unit));
 };
 
 /** The height at which a foot grows wider than a narrow hem. It does not reach into its twin. */
@@ -124,6 +134,27 @@ const lowerOntoFoot = (ankle: Point, toTwin: number, isFoot: Covers, unit: numbe
     ankle: { x, y: depth ? y + Math.max(-0.05 * unit, depth - Math.max(0.02 * unit, hidden)) : y },
     instep: { ...instep, stopsHem: whereHemStops(ankle, toTwin, isFoot, unit), sole: soleUnder(inFoot, isFoot, unit) },
   };
+};
+
+/** An ankle in tights, or under a hem as close, shows where it is by its own outline. */
+const snugFooting = (side: Side, { parts, pose, unit }: Framed): Footing | null => {
+  const isWhole = isInside(parts.whole);
+  const middleNear = (point: Point): Point | null => {
+    const section = crossSection(parts.whole, point, across(DOWN), RADIUS * unit);
+    return section && !isInside(parts.shoes)(point.x, point.y) ? step(point, across(DOWN), section.shift) : null;
+  };
+  const ankle = middleNear(pose.ankle[side]);
+  if (!ankle || !middleNear(step(ankle, UP, RADIUS * unit))) return null;
+  const along = direction(ankle, step(pose.toe[side], DOWN, RADIUS * unit));
+  const toFoot = marchTo(ankle, along, DEEPEST * unit, isSkinOrShoe(parts));
+  if (toFoot >= DEEPEST * unit) return null;
+  const inFoot = step(ankle, along, Math.max(toFoot + (RADIUS * unit) / 2, INSTEP.overlap * unit));
+  const instep = bothSides((edge) => {
+    const way = { x: outward(edge), y: 0 };
+    return step(inFoot, way, march(inFoot, way, INSTEP.radius * unit, isWhole) - 2);
+  });
+  const [stopsHem, sole] = [whereHemStops(ankle, 0, isWhole, unit), soleUnder(inFoot, isWhole, unit)];
+  return { ankle, instep: { ...instep, stopsHem, sole, isSnug: true } };
 };
 
 const floorOf = ({ parts }: Pick<Framed, "parts">): number => {
@@ -172,8 +203,11 @@ export const settleAnkles = (posed: Framed): Sides<Footing> => {
   const best = places.left
     .flatMap((left) => places.right.map((right) => ({ left, right })))
     .reduce((one, other) => (costOf(other) < costOf(one) ? other : one));
+  const snug = bothSides((side) => snugFooting(side, person));
+  const areApart = distance(snug.left?.ankle ?? best.left, snug.right?.ankle ?? best.right) > 2 * RADIUS * unit;
   const feet = bothSides((side) => {
     const toTwin = best[otherSide(side)].x - best[side].x;
+    if (snug[side] && areApart) return snug[side];
     return lowerOntoFoot(overHeel(best[side], pose.toe[side], toTwin, isFoot, person), toTwin, isFoot, unit);
   });
   // The pose only guesses at hidden feet, which are safest side by side.

@@ -45,7 +45,12 @@ export type Arm = PosedArm & {
 };
 
 /** A line across the photo's own foot, where a painted leg ends, and the heights at which it stops a narrow hem and ends. */
-export type Instep = Span & { stopsHem: number; sole: number };
+export type Instep = Span & {
+  stopsHem: number;
+  sole: number;
+  /** The photo shows the outline of the ankle. */
+  isSnug?: boolean;
+};
 
 export type Leg = Limb & {
   /** How far along it a boot starts to go all round it. */
@@ -116,4 +121,4 @@ export const wasSleeved = ({ realFrom }: Arm): boolean => realFrom > 0.55;
 /** How much of the photo's own skin is used at a place along an arm. Just past an old sleeve it may be the cuff, or its shadow. */
 export const realArmShare = ({ realFrom, realUntil }: PosedArm, t: number): number =>
   smoothStep(0, 0.12, realUntil - t) *
-  Math.max(smoothStep(0.05, 0.13, t - realFrom), smoothStep(0.86, 0.94, t), Number(realFrom < 0.2));
+  Math.max(smoothStep(0.05, 0.13, t - realFrom), smoothStep(0.86, 0.94, t), Number(realFrom < 0.05));

@@ -9,12 +9,11 @@ import { chinOf, nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { settleHeadwear } from "./headwear";
 import { findSheerTights } from "./sheerTights";
+import { findShoeBits } from "./shoeBits";
 import { passesFor } from "./skinTone";
 
 /** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */
 const [RIM, TOUCHING] = [2, 4];
-/** In square units: a small foot from the front. */
-const FOOT = 0.03;
 /** In square units: about an ear. */
 const TUFT = 0.008;
 /** In units: how far from the chin, a wrist or an ankle jewellery is worn. */
@@ -54,21 +53,7 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     ({ box, area }) => box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2),
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
-  // Legs would end in a hem's trim, or both in the one toe that peeps from under it.
-  const areFeetHidden =
-    areaOf(
-      unionOf(
-        parts.shoes,
-        where(parts.skin, (_x, y) => Number(y > ankles - 0.15 * unit)),
-      ),
-    ) <
-    1.6 * FOOT * unit ** 2;
-  const shoeBits = piecesOf(
-    parts.shoes,
-    ({ area }, onSkin) => areFeetHidden || (area < 0.3 * FOOT * unit ** 2 && onSkin < 1),
-    grow(parts.skin, RIM),
-  );
-
+  const shoeBits = findShoeBits(person);
   const strings = stringsOnSkin(view, person, isSkin);
   const scraps = within(unionOf(collarRims, hungGlasses, strayLocks), parts.whole);
   const tights = unionOf(

@@ -1,12 +1,12 @@
 import { march, pathAt } from "../../geometry/path";
 import { bothSides, otherSide, outward, type Side, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { isSkinOrShoe } from "./ankles";
 import { type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
-import { boneLine } from "./limb";
+import { boneLine, crossSection } from "./limb";
 
 // Where the old clothes hid a leg, it is free to stand the way that looks most natural.
 
@@ -23,6 +23,8 @@ const KNEES_APART: Profile = [
   [-0.05, 0.8],
   [0.1, 1.08],
 ];
+/** Thighs nearly meet `at` this share of the leg, unlike a doll's. Each grows by at `most` this many units of radius. */
+const INNER_THIGH = { at: 0.2, reach: 0.17, most: 0.014 };
 
 const moveAside = (leg: Limb, shifts: Profile): Limb => {
   const smooth = smoothSeries(
@@ -39,8 +41,9 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   if (rim === undefined) return leg;
   const [{ x, y }, radius] = [pathAt(leg.axis, rim), seriesAt(leg.radii, rim)];
   const isBare = isInside(parts.skin)(x, y + 0.05 * unit);
-  // A shin that shows was traced already.
-  if (isBare && rim < 0.88) return leg;
+  // A shin that shows was traced already, and an ankle whose outline shows was found by that.
+  if (isBare && (rim < 0.88 || crossSection(parts.whole, pathAt(leg.axis, rim - 0.03), { x: 1, y: 0 }, radius)))
+    return leg;
   const toTwin = pathAt(twin.axis, rim).x - x;
   const widest = Math.max(WIDEST_SHAFT * unit, SHAFT.ease * SHAFT.swell * radius);
   const inFoot = evenly(5, (t) => pathAt(leg.axis, rim + lerp(0.012, isBare ? 0.025 : 0.045, t)));
@@ -105,7 +108,22 @@ const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   );
 };
 
+const fillThighs = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
+  const { at, reach, most } = INNER_THIGH;
+  const gap = limbSpanAt(legs.right, at).left.x - limbSpanAt(legs.left, at).right.x;
+  return bothSides((side) => {
+    const { axis, radii, realFrom } = legs[side];
+    const swell = clamp(gap / 4, 0, most * unit) * smoothStep(at, at + reach, realFrom);
+    const swells = evenly(radii.length, (t) => swell * bell(t, at, reach));
+    return {
+      axis: axis.map(({ x, y }, row) => ({ x: x - outward(side) * swells[row], y })),
+      radii: radii.map((radius, row) => radius + swells[row]),
+      realFrom,
+    };
+  });
+};
+
 export const standNaturally = (person: Framed, traced: Sides<Limb>): Sides<Limb> => {
-  const legs = easeKnees(person, findLostLeg(person, traced));
+  const legs = fillThighs(person, easeKnees(person, findLostLeg(person, traced)));
   return bothSides((side) => meetFoot(person, legs[side], legs[otherSide(side)]));
 };

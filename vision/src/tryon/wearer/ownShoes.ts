@@ -10,7 +10,8 @@ import type { Scene } from "../scene";
 import { UNDERLAP } from "./oldHems";
 
 /** Shares of the leg's length: a tall boot starts above the first, and a low shoe below the second. */
-const [TALL_BOOT, LOW_SHOE] = [0.88, 0.97];
+export const TALL_BOOT = 0.88;
+const LOW_SHOE = 0.97;
 /** In pixels: the soft edge of a shoe. */
 const RIM = 4;
 /** The widest shaft against the leg in it. */

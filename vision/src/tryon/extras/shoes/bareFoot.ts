@@ -36,6 +36,13 @@ export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
     evenly(7, (u) => ({ x: lerp(0.25, 0.75, u) * legs[side].width, y: (SHIN / LEG_REACH) * legs[side].height })),
   );
 
+/** Skin is redder where it turns from the light. */
+export const litSkin = ([red, green, blue]: Rgb, light: number): Rgb => [
+  red * light ** 0.85,
+  green * light,
+  blue * light ** 1.05,
+];
+
 /** The skin of a foot that lies in a shoe's photo. */
 export const footIn = (
   { outline, lining, heading }: Shoe,

@@ -2,9 +2,10 @@ import { describe, expect, it } from "vitest";
 import { between, bothSides, outward, SIDES } from "../../../geometry/point";
 import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
-import { alphaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
+import { plainRaster } from "../../../image/colour";
+import { alphaOf, areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
 import { keepOwnShoes } from "../../wearer/ownShoes";
-import { coverAt, inCentimetres, scene } from "../mannequin.fixture";
+import { coverAt, inCentimetres, redAndBlue, scene } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
 import { showsOneFoot } from "./hiddenFeet";
 
@@ -35,22 +36,51 @@ describe("a person's own shoes", () => {
   });
 
   /** With the person's own shoes showing from so many units below each ankle. */
-  const withShoesFrom = async (depths) => {
-    const { pose, unit } = scene.figure;
+  const withShoesFrom = async (depths, isSnug = false) => {
+    const { pose, unit, legs } = scene.figure;
+    const figure = {
+      ...scene.figure,
+      legs: bothSides((side) => ({ ...legs[side], instep: { ...legs[side].instep, isSnug } })),
+    };
     const hems = bothSides((side) => pose.ankle[side].y + depths[side] * unit);
     const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(pose.ankle).x ? "left" : "right"]));
     const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
-    return { hems, look: await putOnExtras([], [DRESS], { ...scene, parts }) };
+    return {
+      hems,
+      look: await putOnExtras([], [DRESS], { ...scene, figure, parts, photo: plainRaster([20, 40, 200], scene.photo) }),
+    };
   };
 
   it("lose the tights that made one boot look taller", async () => {
     const { look, hems } = await withShoesFrom({ left: -0.1, right: -0.22 });
     const { x } = scene.figure.legs.right.axis.at(-1);
-    expect([hems.right + 3, hems.left + 3].map((y) => isInside(look.hides[0])(x, y))).toEqual([true, false]);
+    expect([hems.right + 3, hems.left + 3].map((y) => look.hides.some((cut) => isInside(cut)(x, y)))).toEqual([
+      true,
+      false,
+    ]);
   });
 
-  it("give way to boots of a true size where a hem hid their heels", async () => {
-    const { look } = await withShoesFrom({ left: 0.13, right: 0.13 });
+  it("are built up to the ankle in their own colour where a hem hid their heels", async () => {
+    const { look, hems } = await withShoesFrom({ left: 0.15, right: 0.15 });
+    for (const side of SIDES) {
+      const { x, y } = scene.figure.legs[side].axis.at(-1);
+      expect([y - 0.1 * scene.figure.unit, hems[side] - 5].map((y) => coverAt(look, { x, y }) > 0.9)).toEqual([
+        false,
+        true,
+      ]);
+    }
+    const [, blue] = redAndBlue(look);
+    expect(inCentimetres(Math.sqrt(areaOf(blue)))).toBeGreaterThan(6);
+  });
+
+  it("stay open where tights went into them", async () => {
+    const { look, hems } = await withShoesFrom({ left: 0.15, right: 0.15 }, true);
+    expect(coverAt(look, { x: scene.figure.legs.left.axis.at(-1).x, y: hems.left - 5 })).toBeGreaterThan(0.9);
+    expect(areaOf(redAndBlue(look)[1])).toBe(0);
+  });
+
+  it("give way to boots of a true size where a hem hid them wholly", async () => {
+    const { look } = await withShoesFrom({ left: 1, right: 1 });
     const { width, height } = boundsOf(alphaOf(look.placed.at(-1).layer));
     expect(inCentimetres(width)).toSatisfy((across) => across > 8 && across < 20);
     expect(inCentimetres(height)).toSatisfy((down) => down > 17 && down < 25);

@@ -1,21 +1,18 @@
-import { march, pathAt } from "../../../geometry/path";
-import { between, DOWN, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
+import { pathAt } from "../../../geometry/path";
+import { otherSide, type Side, SIDES } from "../../../geometry/point";
 import { evenly, lerp, mean, offCentre, quantile } from "../../../geometry/scalar";
-import { isInside } from "../../../image/mask";
 import { isSkinOrShoe } from "../../body/ankles";
 import type { Scene, Stage } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
-import { levelBootTops } from "./bootTops";
+import { bareInstep } from "./bareInstep";
+import { findCollars, shaftOf } from "./collars";
+import { mendShoe } from "./mendShoe";
 import { wearPlainBoots } from "./plainBoots";
 
 /** In square centimetres: with less of its foot in sight, a leg would end in a stump. */
-const LEAST_IN_SIGHT = 35;
+const LEAST_IN_SIGHT = 20;
 /** In centimetres. */
 const FOOT_LENGTH = 25;
-/** In centimetres below the ankle: an old hem that fell any lower hid the back of its shoe. */
-const HEEL_DEPTH = 4.8;
-/** The shares of a foot that old cloth can hide and leave a whole shoe. */
-const BURIED = { fromAnkle: 0.52, inMiddle: 0.37 };
 /** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
 const AS_ONE = { ankles: 0.12, feet: 0.255 };
 
@@ -44,22 +41,11 @@ const isStump = (side: Side, scene: Scene): boolean => {
   return rows.flat().length < LEAST_IN_SIGHT;
 };
 
-/** Whether a shoe would be missing or in two pieces, or a bare leg would end as a peg in its toe. */
-const isLost = (side: Side, isLegBare: boolean, scene: Scene): boolean => {
-  const { figure, parts } = scene;
-  if (!figure.legs[side].instep || isStump(side, scene)) return true;
-  const [ankle, toe] = [pathAt(figure.legs[side].axis, 1), figure.pose.toe[side]];
-  const isCloth = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isSkinOrShoe(parts)(x, y);
-  const covered = mean(evenly(20, (t) => Number(isCloth(between(ankle, toe, t)))));
-  if (!isCloth(ankle)) return covered > BURIED.inMiddle;
-  const toFoot = march(ankle, DOWN, FOOT_LENGTH * centimetreOf(scene), (x, y) => isCloth({ x, y }));
-  const isBackless = toFoot > HEEL_DEPTH * centimetreOf(scene) && !isInside(parts.skin)(ankle.x, ankle.y + toFoot + 2);
-  return isLegBare && (covered > BURIED.fromAnkle || isBackless);
-};
-
-/** The person keeps their own shoes if enough of both shows below the new `hem`, and otherwise gets plain boots. */
+/** The person keeps their own shoes, mended for the new `hem`, if some of both shows. Otherwise they get plain boots. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
-  const areBare = hem < scene.figure.levels.ankle;
-  if (SIDES.some((side) => isLost(side, areBare, scene))) return wearPlainBoots(scene);
-  return areBare ? levelBootTops(scene) : { placed: [] };
+  if (SIDES.some((side) => !scene.figure.legs[side].instep || isStump(side, scene))) return wearPlainBoots(scene);
+  const mended = findCollars(scene)
+    .filter((collar) => collar.middle.y > hem || shaftOf(collar) < 1)
+    .map((collar) => (collar.isOpen ? bareInstep : mendShoe)(collar, scene));
+  return { placed: mended.flatMap(({ placed }) => placed), hides: mended.flatMap(({ hides = [] }) => hides) };
 };

@@ -1,0 +1,91 @@
+import { headingAt, march, pathAt } from "../../../geometry/path";
+import { between, bothSides, DOWN, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
+import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
+import { middleOf, widthOf } from "../../../geometry/strip";
+import { isInside } from "../../../image/mask";
+import { bootTop, furtherLegFirst } from "../../body/figure";
+import type { Scene } from "../../scene";
+import { TALL_BOOT } from "../../wearer/ownShoes";
+import { centimetreOf } from "../prop";
+import { shinAt, shinShareAt } from "./shin";
+
+/** Where a painted leg goes into the person's own shoe. Its lengths are in centimetres. */
+export type Collar = {
+  side: Side;
+  middle: Point;
+  /** Square to its rim. */
+  down: Point;
+  /** Above the ankle. */
+  height: number;
+  radius: number;
+  /** From -1 for a foot that points to the picture's left, to 1. */
+  turn: number;
+  /** The shoe truly ends lower down, and leaves an instep in tights. */
+  isOpen: boolean;
+};
+
+/** In centimetres above the ankle: how far down a shoe is looked for, where an open one has begun, and how high a tongue reaches. */
+const [DEEPEST, VAMP, TONGUE] = [-16, -4, 1.5];
+/** In centimetres: a low shoe's collar over its sole, seen from the front and from the side, and its limits above the ankle. */
+const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
+/** In centimetres: how far the tops of a pair may differ, and how far a low shoe is built up toward its twin. */
+const [UNEVEN, MOST_RAISED] = [0.8, 3];
+/** In centimetres: how far a boot's rim dips in front, and how far a low shoe's rises at its tongue and its heel. */
+const RIM = { dip: 1, tongue: 0.9, heel: 0.7 };
+/** In centimetres from the ankle: the toe of a foot that is seen from the side. */
+const SIDE_ON = 13;
+
+/** From 0 for a low shoe to 1 for a boot. */
+export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothStep(0, 2 * TONGUE, height);
+
+/** How far below the collar's middle its rim passes, so far to the right of it. */
+export const rimAt = (collar: Collar, aside: number): number => {
+  const round = aside / collar.radius;
+  const rise =
+    RIM.tongue * (bell(round, 0.7 * collar.turn, 0.8) - 0.6) +
+    RIM.heel * Math.abs(collar.turn) * bell(round, -Math.sign(collar.turn), 0.5);
+  return lerp(-rise, RIM.dip * (bell(round, 0, 0.8) - 0.4), shaftOf(collar));
+};
+
+/** How high the photo shows a shoe. Null where skin goes into it. */
+const heightOf = (side: Side, scene: Scene): number | null => {
+  const { figure, parts } = scene;
+  const [cm, { axis }, isShoe] = [centimetreOf(scene), figure.legs[side], isInside(parts.shoes)];
+  const [start, ankle] = [bootTop(figure) + (bootTop(figure) < TALL_BOOT ? 0.01 : -0.12), 1].map(
+    (t) => pathAt(axis, t).y,
+  );
+  const onShin = (u: number, y: number): number => {
+    const { left, right } = shinAt(side, y, scene);
+    return lerp(left.x, right.x, u);
+  };
+  const depths = evenly(9, (u) =>
+    march({ x: u, y: start }, DOWN, ankle - DEEPEST * cm - start, (_, y) => !isShoe(onShin(u, y), y)),
+  );
+  const top = start + median(depths);
+  const around = evenly(14, (v) => lerp(Math.min(top - 4 * cm, ankle), top + 6 * cm, v));
+  const bare = around.flatMap((y) => evenly(5, (u) => isInside(parts.skin)(onShin(u, y), y))).filter(Boolean);
+  return bare.length > 3 ? null : (ankle - top) / cm;
+};
+
+/** A pair ends at one height: the top of the taller shoe is more likely tights or a cuff, and the lower one was hidden. */
+export const findCollars = (scene: Scene): Collar[] => {
+  const { legs, pose } = scene.figure;
+  const [cm, seen] = [centimetreOf(scene), bothSides((side) => heightOf(side, scene))];
+  const isOpen =
+    SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP) && SIDES.some((side) => legs[side].instep?.isSnug);
+  return furtherLegFirst(scene.figure).flatMap((side) => {
+    const [own, { axis, instep }] = [seen[side], legs[side]];
+    if (own === null || !instep) return [];
+    const [twin, ankle] = [seen[otherSide(side)] ?? own, pathAt(axis, 1)];
+    const turn = clamp((pose.toe[side].x - ankle.x) / cm / SIDE_ON, -1, 1);
+    const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
+    const height = clamp(own, clamp(twin - UNEVEN, low, low + MOST_RAISED), Math.max(twin + UNEVEN, TONGUE));
+    const shin = shinAt(side, ankle.y - height * cm, scene);
+    const down = between(
+      DOWN,
+      headingAt(axis, Math.min(0.95, shinShareAt(side, shin.left.y, scene))),
+      shaftOf({ height }),
+    );
+    return { side, middle: middleOf(shin), down, height, radius: widthOf(shin) / 2 / cm, turn, isOpen };
+  });
+};
