@@ -31,7 +31,7 @@ const PLACES: Place[] = [
   { kinds: ["bag", "backpack"], putOn: carryBag, room: 2, length: 52 },
   { kinds: ["gloves"], putOn: putOnGloves, room: 1, length: 25 },
   { kinds: ["watch"], putOn: putOnWatch, room: 1, length: 10 },
-  { kinds: ["glasses"], putOn: putOnGlasses, room: 1, length: 17 },
+  { kinds: ["glasses"], putOn: putOnGlasses, room: 1, length: 28 },
   { kinds: KINDS_BY_CATEGORY.head, putOn: putOnHat, room: 1, length: 30 },
 ];
 

@@ -11,10 +11,12 @@ import { holesIn, symmetryOf } from "../silhouette";
 /** The front of a pair of glasses in its photo. `aspect` is its height over its width. */
 export type Front = { photo: Patch; aspect: number };
 
-/** As a share of a lens's depth: arms, rims and the bridge are all thinner than this. */
-const THIN = 0.55;
-/** The further lens has at least this share of the nearer one's area, and lies at most these radians off level. */
-const [LEAST_LIKENESS, MOST_TILT] = [0.3, 0.7];
+/** As a share of a lens's depth: arms, rims and the bridge are all thinner than the first, and a lens that is turned away is thicker than the second. */
+const THIN = [0.55, 0.4];
+/** The core of the further lens has at least this share of the nearer one's, and lies at most these radians off level. */
+const [LEAST_LIKENESS, MOST_TILT] = [0.03, 0.7];
+/** From bridge to hinge, in heights of the lens. More is a broad arm. */
+const WIDEST = 1.7;
 
 /** A single lens, as in goggles, is seen from the front if it mirrors itself this well and is no taller for its width. */
 const SHIELD = { symmetry: 0.93, aspect: 0.6 };
@@ -26,9 +28,9 @@ const withoutHoles = (mask: Mask): Mask => {
 };
 
 /** The nearer lens and its mirror image, levelled and without the arms. Null unless two lenses show. */
-const findLenses = (mask: Mask): Front | null => {
+const findLenses = (mask: Mask, thin: number): Front | null => {
   const depths = depthInside(withoutHoles(mask)).data;
-  const peeled = THIN * largestOf(depths);
+  const peeled = thin * largestOf(depths);
   const { regions, labels } = findRegions(maskFrom(mask, (index) => Number(depths[index] > peeled)));
   if (regions.length < 2 || regions[1].area < LEAST_LIKENESS * regions[0].area) return null;
 
@@ -42,8 +44,9 @@ const findLenses = (mask: Mask): Front | null => {
   const extentAlong = (points: Point[], heading: Point): [number, number] =>
     extentOf(points.map((point) => dot(subtract(point, middle), heading)));
   const [[inner, outer], [top, bottom]] = [extentAlong(near, outward), extentAlong(near, down)];
-  const [bridge, hinge] = [(inner + extentAlong(far, outward)[1]) / 2, outer + 1.35 * peeled];
   const [brow, cheek] = [top - 1.12 * peeled, bottom + 1.12 * peeled];
+  const bridge = Math.max((inner + extentAlong(far, outward)[1]) / 2, inner - 1.7 * peeled);
+  const hinge = Math.min(outer + 1.35 * peeled, bridge + WIDEST * (cheek - brow));
   return {
     photo: (u, v) =>
       step(step(middle, outward, lerp(bridge, hinge, Math.abs(offCentre(u)))), down, lerp(brow, cheek, v)),
@@ -54,5 +57,9 @@ const findLenses = (mask: Mask): Front | null => {
 export const findFront = (mask: Mask): Front | null => {
   const aspect = mask.height / mask.width;
   const isShield = aspect < SHIELD.aspect && symmetryOf(mask) > SHIELD.symmetry;
-  return findLenses(mask) ?? (isShield ? { photo: boxPatch(wholeOf(mask)), aspect } : null);
+  return (
+    findLenses(mask, THIN[0]) ??
+    findLenses(mask, THIN[1]) ??
+    (isShield ? { photo: boxPatch(wholeOf(mask)), aspect } : null)
+  );
 };

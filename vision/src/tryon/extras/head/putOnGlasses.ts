@@ -1,8 +1,10 @@
-import { arch, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { distance } from "../../../geometry/point";
+import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { colourGap, meanColour } from "../../../image/colour";
 import { depthInside } from "../../../image/distance";
-import { alphaOf, sampleMask } from "../../../image/mask";
-import { copyRaster, luminance } from "../../../image/raster";
+import { alphaOf, type Mask, maskFrom, sampleMask } from "../../../image/mask";
+import { copyRaster } from "../../../image/raster";
+import { spreadColour } from "../../../image/spread";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Texture } from "../../draw/panel";
 import { paintSolids, type Solid } from "../../draw/solid";
@@ -14,30 +16,45 @@ import { measureSkull, type Skull } from "./skull";
 
 /** In centimetres: half the front's width, how far forward of the ears its bridge and its hinges are, and an arm's height. */
 const [HALF_WIDTH, BRIDGE, HINGE, ARM] = [7.6, 10.2, 7.8, 0.9];
-/** Height over width: a front that looks taller than this was seen at an angle. */
-const TALLEST_ASPECT = 0.41;
-/** In grey levels: a lens lighter than this is clear, and shows the table that it lay on. */
+/** Height over width: a front that looks lower or taller than these was seen at an angle. */
+const ASPECT = [0.34, 0.41] as const;
+/** In grey levels: a lens that is nowhere darker than this in any channel is clear, and shows the table that it lay on. */
 const CLEAR_LENS = 140;
-const LENS = { clear: { light: 1, opacity: 0.1 }, tinted: { light: 0.42, opacity: 0.84 } };
+/** The share of its light that a tinted lens keeps, and how opaque a clear one, a faint tint and a deep one are. */
+const LENS = { light: 0.45, clear: 0.1, faint: 0.4, deep: 0.85 };
+/** As shares of a lens's width: the thinnest rim, and the thickest. */
+const RIM = { thin: 0.035, thick: 0.17 };
+
+/** In lenses of that `width` in pixels. A tint may be graded, so it is followed outward from what is surely glass. */
+const findGlass = (raster: Raster, width: number): Mask => {
+  const depths = depthInside(alphaOf(raster)).data;
+  const widen = (glass: Mask): Mask => {
+    const tints = spreadColour(raster, glass).data;
+    return maskFrom(raster, (index) => {
+      const gap = colourGap(raster.data.subarray(4 * index), tints.subarray(4 * index));
+      return smoothStep(100, 45, gap) * smoothStep(0.5, 1.5, depths[index] / (RIM.thin * width));
+    });
+  };
+  return widen(widen(maskFrom(raster, (index) => Number(depths[index] > RIM.thick * width))));
+};
 
 /**
  * A lens has the table behind it in its photo, and now a face in shade. Eyes that the person's own dark glasses hid
  * cannot be shown, so over them any lens is dark.
  */
 const overFace = ({ sketch, cutOut }: Prop, { photo }: Front, eyesAreHidden: boolean): Texture => {
-  const lens = meanColour(
-    sketch,
-    evenly(5, (t) => photo(0.25, lerp(0.45, 0.7, t))),
-  );
-  const isClear = luminance(...lens) > CLEAR_LENS;
-  const { light, opacity } = isClear && !eyesAreHidden ? LENS.clear : LENS.tinted;
+  const isClear = evenly(3, (t) =>
+    meanColour(
+      sketch,
+      evenly(5, (u) => photo(lerp(0.2, 0.3, u), lerp(0.35, 0.7, t))),
+    ),
+  ).every((colour) => Math.min(...colour) > CLEAR_LENS);
   const raster = copyRaster(cutOut.raster);
-  depthInside(alphaOf(raster)).data.forEach((depth, index) => {
-    const isLens =
-      smoothStep(80, 35, colourGap(raster.data.subarray(index * 4), lens)) *
-      smoothStep(0.01, 0.025, depth / raster.width);
-    for (const channel of [0, 1, 2]) raster.data[index * 4 + channel] *= lerp(1, light, isLens);
-    if (!eyesAreHidden) raster.data[index * 4 + 3] *= lerp(1, opacity, isLens);
+  findGlass(raster, distance(photo(0, 0.5), photo(0.5, 0.5)) * cutOut.density).data.forEach((isLens, index) => {
+    const pixel = raster.data.subarray(4 * index, 4 * index + 4);
+    const tinted = lerp(LENS.faint, LENS.deep, smoothStep(220, 90, Math.min(pixel[0], pixel[1], pixel[2])));
+    if (!isClear || eyesAreHidden) for (const channel of [0, 1, 2]) pixel[channel] *= lerp(1, LENS.light, isLens);
+    if (!eyesAreHidden) pixel[3] *= lerp(1, isClear ? LENS.clear : tinted, isLens);
   });
   return { ...cutOut, raster };
 };
@@ -68,7 +85,7 @@ export const putOnGlasses: PutOn = (prop, scene) => {
   if (!front) return "wrongAngle";
 
   const [skull, own] = [measureSkull(scene), findOwnGlasses(scene)];
-  const [project, height] = [skull.tiltedBy(0), 2 * HALF_WIDTH * Math.min(front.aspect, TALLEST_ASPECT)];
+  const [project, height] = [skull.tiltedBy(0), 2 * HALF_WIDTH * clamp(front.aspect, ...ASPECT)];
   const frame: Solid = {
     texture: overFace(prop, front, own?.areDark ?? false),
     source: front.photo,
