@@ -6,9 +6,9 @@ import { rowAreas, rowSpans } from "../silhouette";
 import { findSwatch } from "../swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
-const SIDE = { handbag: 28.5, shoulderBag: 22, clutch: 21, backpack: 37 };
+const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 21, backpack: 37 };
 /** In centimetres. */
-const LONGEST_DROP = 58;
+const LONGEST_DROP = { inHand: 19, slung: 58 };
 /** A bag hangs turned toward the body's side, so it shows this share of its width. */
 const TURNED = 0.84;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
@@ -32,9 +32,16 @@ export const measureBag = (prop: Prop, cm: number): Bag => {
   const fullest = Math.max(...areas);
   const drop = areas.findIndex((area) => area >= 0.6 * fullest);
   const handles = drop / (mask.height - drop);
-  const byHandles = handles > HANDLES.long ? "shoulderBag" : handles < HANDLES.none ? "clutch" : "handbag";
+  // A body that narrows toward its top is no handle.
+  const hasHandles = areas.findIndex((area) => area >= 0.4 * fullest) > HANDLES.none * (mask.height - drop);
+  const byHandles = handles > HANDLES.long ? "shoulderBag" : hasHandles ? "handbag" : "clutch";
   const style = kind === "backpack" ? kind : byHandles;
-  const scale = cm * Math.min(SIDE[style] / Math.sqrt(mask.width * (mask.height - drop)), LONGEST_DROP / drop);
+  const scale =
+    cm *
+    Math.min(
+      SIDE[style] / Math.sqrt(mask.width * (mask.height - drop)),
+      LONGEST_DROP[style === "handbag" ? "inHand" : "slung"] / drop,
+    );
   return {
     prop,
     style,

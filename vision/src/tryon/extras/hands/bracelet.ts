@@ -16,7 +16,9 @@ const CHUNKY = 0.25;
 
 export const isBracelet = (mask: Mask): boolean => {
   const { width, height } = mask;
-  const isClosed = marchTo({ x: width / 2, y: 0 }, DOWN, height, isInside(mask)) < 0.25 * height;
+  const isClosed = [0.35, 0.5, 0.65].some(
+    (u) => marchTo({ x: u * width, y: 0 }, DOWN, height, isInside(mask)) < 0.25 * height,
+  );
   const tallest = isInside(mask)(width / 2, height / 2) ? STACKED : 1.05;
   return isClosed && height < (areaOf(mask) > CHUNKY * width * height ? tallest : FLAT) * width;
 };

@@ -10,7 +10,7 @@ import { centimetreOf, flat, type Outcome, type Prop } from "../prop";
 import { measureSkull } from "./skull";
 
 /** In centimetres: the most that an earring measures, and how far below the middle of the ear it hangs. */
-const [LARGEST, LOBE] = [{ width: 3.4, height: 6 }, 2];
+const [LARGEST, LOBE] = [{ width: 2.8, height: 5.4 }, 2];
 /** In the pixels of a sketch: half the widest gap between the links of one earring. */
 const LINK = 4;
 /** In centimetres: a face that is turned this far toward an ear hides it. */
