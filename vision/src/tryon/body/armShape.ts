@@ -1,4 +1,4 @@
-import { headingAt, pathAt, smoothPath } from "../../geometry/path";
+import { headingAt, type Path, pathAt, smoothPath } from "../../geometry/path";
 import {
   add,
   between,
@@ -100,12 +100,16 @@ const fromArmhole = (arm: Limb, side: Side, armhole: Armhole, reach: number, rad
   });
 };
 
+export const isFolded = (axis: Path): boolean => {
+  const [shoulder, elbow, wrist] = [0, 0.5, 1].map((t) => pathAt(axis, t));
+  return dot(direction(shoulder, elbow), direction(elbow, wrist)) <= FOLDED;
+};
+
 /** An arm or a sleeve from the armhole to `reach`. A sharply bent one is an upper arm and, in front of it, a forearm. */
 export const armParts = (arm: Limb, side: Side, armhole: Armhole, reach: number, radiusAt: Girth): ArmPart[] => {
-  const [shoulder, elbow, wrist] = [0, 0.5, 1].map((t) => pathAt(arm.axis, t));
-  if (dot(direction(shoulder, elbow), direction(elbow, wrist)) > FOLDED)
-    return [{ shape: fromArmhole(arm, side, armhole, reach, radiusAt), from: 0, to: reach }];
+  if (!isFolded(arm.axis)) return [{ shape: fromArmhole(arm, side, armhole, reach, radiusAt), from: 0, to: reach }];
 
+  const [shoulder, elbow, wrist] = [0, 0.5, 1].map((t) => pathAt(arm.axis, t));
   // Each bone is drawn straight on through the elbow, and rounded off there.
   const straightened = (end: Point, way: number) => {
     const axis = evenly(arm.axis.length, (t) => between(elbow, end, way * (1 - 2 * t)));

@@ -34,6 +34,7 @@ const lightAt = (hardness) => {
   const figure = {
     pose: FACING,
     unit: 100,
+    brawn: 0,
     neck: neckOf(FACING),
     outline,
     shoulderTip: pair(100, 34, 93),

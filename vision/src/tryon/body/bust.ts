@@ -5,6 +5,7 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
 import { type Figure, outlineAt } from "./figure";
 import { type Flesh, learnedSwatch } from "./flesh";
+import { belowJawOf } from "./jaw";
 import type { Lighting } from "./lighting";
 import { armpitOf } from "./skinShapes";
 
@@ -27,12 +28,27 @@ const NOTCH = -0.075;
 /** How far the ridge of the shoulders and the top of the chest face up. */
 const SKYWARD = { ridge: 0.6, chest: 0.2 };
 
+/** The muscle from behind the ear to the notch, on the right of the average bust. */
+const CORD = { from: { x: 0.09, y: -0.3 }, to: { x: 0.02, y: -0.085 } };
+/** The share of light that it gains and the hollows beside it lose, with no brawn and with all of it. */
+const CORD_RELIEF = [0.06, 0.1] as const;
+/** The share of its light that the neck loses right under the jaw, in flat light and in hard, and in units where that fades out. */
+const UNDER_JAW = { loss: [0.14, 0.24], reach: [0.11, 0.03] } as const;
+
+const cordAt = ({ x, y }: Point): number => {
+  const along = (y - CORD.from.y) / (CORD.to.y - CORD.from.y);
+  const aside = Math.abs(x) - lerp(CORD.from.x, CORD.to.x, along);
+  const hollows = bell(aside, -0.03, 0.014) + bell(aside, 0.05, 0.025) * smoothStep(0.3, 0.8, along);
+  return smoothStep(1.1, 0.9, along) * (bell(aside, 0, 0.016) - hollows);
+};
+
 const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
   SIDES.map((side) => ({ from: span[side], to: { x: outward(side) * x, y } }));
 
 /** The skin of neck, shoulders and trunk at each point of the picture. */
 export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Point) => Flesh) => {
-  const { neck, pose, outline, unit, levels, shoulderTip } = figure;
+  const { neck, pose, outline, unit, levels, shoulderTip, brawn } = figure;
+  const belowJaw = belowJawOf(figure);
   const armpits = bothSides((side) => armpitOf(figure, side));
   const swatch = learnedSwatch("bust");
   const shade = lerp(SHADE_CONTRAST.flat, SHADE_CONTRAST.hard, smoothStep(0, 0.6, hardness));
@@ -52,6 +68,8 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
     const relief = (bones - 1) * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x));
     const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * (1 + CONTRAST.bones * relief);
+    const underJaw = lerp(...UNDER_JAW.loss, hardness) * smoothStep(...UNDER_JAW.reach, belowJaw(point));
+    const onThroat = lerp(...CORD_RELIEF, brawn) * cordAt({ x, y }) - underJaw;
     const side = x < 0 ? "left" : "right";
     const belowRidge = nearestOnSegment(point, neck.base[side], shoulderTip[side]).gap / unit;
     const skyward =
@@ -70,9 +88,9 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
       ),
       // What is light in the average faces the sky.
       faceY: -2.2 * relief - skyward,
-      exposure: shading * (1 - 0.1 * notch - 0.4 * navel - 0.24 * groove),
+      exposure: shading * (1 + onThroat - 0.1 * notch - 0.4 * navel - 0.24 * groove),
       // The shade on a neck is lit by the sky, and so is less red than that on a limb.
-      tint: [shading ** 0.17, 1, shading ** -0.1],
+      tint: [(shading * (1 - underJaw)) ** 0.17, 1, (shading * (1 - underJaw)) ** -0.1],
     };
   };
 };

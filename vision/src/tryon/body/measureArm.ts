@@ -2,6 +2,7 @@ import { pathLength } from "../../geometry/path";
 import { bothSides, otherSide, outward, type Point, type Side, type Sides, SIDES } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
+import { middleOf } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import {
   akimboJoints,
@@ -14,15 +15,17 @@ import {
   hangingJoints,
   type Trunk,
 } from "./armPose";
-import type { Arm, PosedArm } from "./figure";
+import { isFolded } from "./armShape";
+import { type Arm, type Limb, limbSpanAt, type PosedArm } from "./figure";
 import type { Framed } from "./frame";
-import { fitLimb, radiiOf } from "./limb";
+import { fitLimb, radiiOf, SAMPLES } from "./limb";
 import {
   areCrossed,
   areTouching,
   chooseHands,
   hasBagUnderElbow,
   isElbowBare,
+  isForearmBare,
   isInPocket,
   settleWrist,
   showsHand,
@@ -54,6 +57,10 @@ const FILLS_OUT: Profile = [
 const REAL_UNTIL = { ownHand: Infinity, bareArm: 0.8, painted: 0 };
 /** Real skin that starts further down the arm than this would be a mere patch between painted stretches. */
 const WORTH_TWO_JOINS = 0.36;
+/** Shares of the arm: a strap can run along it down to the first, and past the second a watch can cross it. */
+const [SHOULDER, ABOVE_WATCH] = [0.25, 0.8];
+/** An arm that looks slimmer than this share of its build is partly hidden. */
+const SLIMMEST = 0.9;
 /** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
 const [SLACK, SLEEVE_TRUST] = [0.93, 0.4];
 
@@ -73,14 +80,30 @@ type Traced = { arm: PosedArm; carriage: Carriage; hangs: boolean; stays: boolea
 const flexed = (radii: number[]): number[] =>
   evenly(radii.length, (t, at) => radii[at] * (1 + 0.17 * bell(t, 0.5, 0.22)));
 
+/** How far along an arm the last sleeve or strap leaves it. The skin above a strap would be a mere patch. */
+const clearFrom = (limb: Limb, { parts }: Framed): number => {
+  const isCovered = ({ x, y }: Point): boolean => isInside(parts.whole)(x, y) && !isInside(parts.arms)(x, y);
+  const lastCovered = evenly(SAMPLES, (t) => t * ABOVE_WATCH).findLast((t) => {
+    const span = limbSpanAt(limb, t, seriesAt(limb.radii, t) / 2);
+    return [span.left, middleOf(span), span.right].filter(isCovered).length > Number(t > SHOULDER);
+  });
+  return Math.max(limb.realFrom, lastCovered ?? 0);
+};
+
+const fitArm = (person: Framed, bones: Point[], radii: number[]): Limb => {
+  const fitted = fitLimb(bones, radii, { skin: person.parts.arms, whole: person.parts.whole });
+  // Each half of a folded arm would be traced along the other.
+  const limb = isFolded(bones)
+    ? { axis: bones, radii, realFrom: fitted.realFrom }
+    : { ...fitted, radii: fitted.radii.map((radius, at) => Math.max(radius, SLIMMEST * radii[at])) };
+  return { ...limb, realFrom: clearFrom(limb, person) };
+};
+
 const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boolean): PosedArm => {
-  const { pose, parts } = person;
+  const { pose } = person;
   const wrist = isHandKept ? settleWrist(person, side, seriesAt(radii, 1)) : pose.wrist[side];
-  const bones = armLine(person, side, [
-    isElbowBare(person, side) ? pose.elbow[side] : elbowInSleeve(person, side, wrist),
-    wrist,
-  ]);
-  const limb = fitLimb(bones, radii, { skin: parts.arms, whole: parts.whole });
+  const elbow = isForearmBare(person, side) ? pose.elbow[side] : elbowInSleeve(person, side, wrist);
+  const limb = fitArm(person, armLine(person, side, [elbow, wrist]), radii);
   const isBare = isElbowBare(person, side) && !areTouching(person) && limb.realFrom < WORTH_TWO_JOINS;
   // What was measured at the wrist may be the heel of a hand that is painted over.
   const slimmest = Math.min(...limb.radii.slice(limb.radii.length >> 1));

@@ -42,7 +42,7 @@ const IN_THE_OPEN = 0.35;
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
   lowered: { sleeved: 0.9, bare: 0.85 },
-  onHip: { sleeved: 0.75, bare: 0.5 },
+  onHip: { sleeved: 0.75, bare: 0.62 },
   lifted: { sleeved: 0.75, bare: 0.5 },
   raised: { sleeved: 0.6, bare: 0.35 },
   awkward: { sleeved: Infinity, bare: Infinity },
@@ -78,6 +78,11 @@ export const showsHand = (person: Framed, side: Side): boolean => handProbes(per
 
 export const isElbowBare = ({ pose: { elbow }, parts }: Pick<Framed, "pose" | "parts">, side: Side): boolean =>
   isInside(parts.arms)(elbow[side].x, elbow[side].y);
+
+export const isForearmBare = ({ pose, parts }: Pick<Framed, "pose" | "parts">, side: Side): boolean => {
+  const { x, y } = between(pose.elbow[side], pose.wrist[side]);
+  return isInside(parts.arms)(x, y);
+};
 
 export const hasBagUnderElbow = (
   { pose: { elbow }, parts, unit }: Framed,
@@ -168,10 +173,10 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
-  if (carriage === "hanging" && isSliver(person, side) && !isElbowBare(person, side)) return false;
+  if (carriage === "hanging" && isSliver(person, side) && !isForearmBare(person, side)) return false;
   const odds = wholeness + IN_THE_OPEN * Number(isInTheOpen(person, side));
   // Without its bag, a hand would grip the air.
-  return !holdsBag && odds > WHOLE_ENOUGH[carriage][isElbowBare(person, side) ? "bare" : "sleeved"];
+  return !holdsBag && odds > WHOLE_ENOUGH[carriage][isForearmBare(person, side) ? "bare" : "sleeved"];
 };
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */

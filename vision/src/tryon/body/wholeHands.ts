@@ -8,7 +8,8 @@ import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raste
 import { indicesIn } from "../../image/shapes";
 import { extractFeatures, type Models } from "../../models/runtime";
 import type { Framed } from "./frame";
-import { passesFor } from "./skinTone";
+import { isForearmBare } from "./ownHands";
+import { passesFor, withoutGlare } from "./skinTone";
 
 // As in training/skin/whole_hand.py.
 const [SIDE, WRIST_ROW, PIXELS_PER_UNIT] = [112, 32, 200];
@@ -33,7 +34,7 @@ const closeUp = (view: Raster, hands: Mask, { pose, unit }: Framed, side: Side):
 
 const toneAround = (view: Raster, skin: Area, centre: Point, reach: number): Rgb | null => {
   const indices = indicesIn(where(skin, (x, y) => Number(distance({ x, y }, centre) < reach)));
-  return indices.length ? colourBetween(view, indices, 0.35, 0.85) : null;
+  return indices.length ? colourBetween(view, withoutGlare(view, indices), 0.35, 0.85) : null;
 };
 
 /** A glove is read as skin, and a hand in deep shade looks like one. */
@@ -48,7 +49,7 @@ export const judgeHands = async (models: Models, view: Raster, person: Framed): 
   // The labels that it learnt from do not part the fingers.
   const mittens = boxBlur(person.parts.arms, 2);
   const judge = async (side: Side): Promise<number> => {
-    if (looksGloved(view, person, side)) return 0;
+    if (!isForearmBare(person, side) && looksGloved(view, person, side)) return 0;
     const picture = closeUp(view, mittens, person, side);
     const { whole } = await models.run("wholeHand", await extractFeatures(models, picture, picture));
     return Number(whole.data[0]);

@@ -8,12 +8,12 @@ import { grow } from "../../image/distance";
 import { boundsOf, cropMask, isInside, sampleMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import { gapToPose } from "../body/armPose";
-import type { ArmPart } from "../body/armShape";
-import { type Arm, placeOn, realArmShare } from "../body/figure";
+import { type ArmPart, isFolded } from "../body/armShape";
+import { type Arm, placeOn, realArmShare, wasSleeved } from "../body/figure";
 import { isElbowBare } from "../body/ownHands";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
-import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
+import { fadeLayer, type Layer, mergeLayers } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { relightHand } from "./handLight";
@@ -24,6 +24,8 @@ import { paintHand, paintSwatch } from "./swatch";
 const HAND = { length: 0.32, radius: 0.11, room: 0.3, withPhone: 0.45 };
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
+/** In its radii: how far from where the pose has it a folded forearm can reach. */
+const FOLDED_REACH = 1.6;
 /** In square units: about a quarter of a hand. */
 const SCRAP = 0.006;
 
@@ -72,6 +74,10 @@ const withoutScraps = (skin: Area, unit: number): Area => {
   return where(skin, (x, y) => 1 - sampleMask(scraps, x - box.left, y - box.top));
 };
 
+/** A folded forearm lies in front, so all the skin near its bone is its own. */
+const isOnFoldedForearm = ({ axis, radii }: Arm, point: Point): boolean =>
+  nearestOnSegment(point, pathAt(axis, 0.5), pathAt(axis, 1)).gap < FOLDED_REACH * seriesAt(radii, 0.6);
+
 const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene): Area => {
   const { unit, pose, arms } = scene.figure;
   const [arm, otherArm] = [arms[side], arms[otherSide(side)]];
@@ -79,6 +85,7 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
   const fingertips = step(wrist, pointing, HAND.length * unit);
   const [isOnHand, isOnOtherHand] = [arm, otherArm].map((each) => isOnHandOf(each, scene));
   const isAllBare = bareShoulders(scene) === 2;
+  const isBareAndFolded = isFolded(arm.axis) && !wasSleeved(arm);
   const besideWrist = roomForHand(arm, scene) - seriesAt(arm.radii, 1);
 
   if (!arm.realUntil) return where(scene.parts.arms, () => 0);
@@ -103,11 +110,12 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
     const radius = seriesAt(arm.radii, t);
     if (radius + outside > gapToPose(point, otherSide(side), pose) || isInSleeve(cuff, point, t, unit)) return 0;
     const room = lerp(0.4 * radius, besideWrist, smoothStep(0.8, 1, t));
-    const isOnArm = clamp((isAllBare ? room : Math.min(room, leeway)) - outside);
+    const isInFront = isBareAndFolded && isOnFoldedForearm(arm, point);
+    const isOnArm = isInFront ? 1 : realArmShare(arm, t) * clamp((isAllBare ? room : Math.min(room, leeway)) - outside);
     const clearance = hems.clearance(index, HEM_SHADOW * lerp(1, 0.6, t));
     // An outline that lay on the old clothes is still the arm's, but at the shoulder it is only an old armhole.
     const melts = Math.max(smoothStep(0.1, -0.2, outside / radius), smoothStep(0.24, 0.14, t));
-    return isOnArm * realArmShare(arm, t) * lerp(1, clearance, melts);
+    return isOnArm * lerp(1, clearance, melts);
   };
   const skin = where(withoutRim(scene.parts.arms), (x, y, index) =>
     (isOnHand({ x, y }) ? shareOfHand : shareOfArm)({ x, y }, index),
@@ -137,9 +145,7 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
     const hand = arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : [];
     if (!arm.realUntil) return mergeLayers([painted, ...hand]);
     const isOnForearm = (x: number, y: number): number =>
-      Number(
-        isOnHand({ x, y }) || placeOn(arm, { x, y }).t >= 0.5 || opacityAt(whole, { x: x * zoom, y: y * zoom }) > 0,
-      );
+      Number(isOnHand({ x, y }) || isOnFoldedForearm(arm, { x, y }));
     return mergeLayers([
       hems.keepWithin(painted, (point) => {
         const { t, outside, leeway } = placePastHem(arm, point, figure.unit);
