@@ -7,7 +7,7 @@ import type { Outcome } from "../prop";
 import { footColour, litSkin } from "./bareFoot";
 import { closeUpOf, drawPatch } from "./closeUp";
 import type { Collar } from "./collars";
-import { behindNearerLeg } from "./shin";
+import { onFoot } from "./shin";
 
 /** In centimetres under the ankle: where the foot takes over from the painted leg. */
 const FADE = [-2.5, 1.5] as const;
@@ -27,5 +27,5 @@ export const bareInstep = (collar: Collar, scene: Scene): Outcome => {
     const form = lerp(LIGHT.edge, LIGHT.instep, smoothStep(-cm, 3 * cm, depths[at]));
     raster.data.set([...litSkin(colour, form * lerp(LIGHT.byShoe, 1, clamp(toShoe[at] / cm))), 255 * cover], 4 * at);
   });
-  return { placed: [{ depth: "feet", layer: behindNearerLeg(drawPatch(raster, closeUp, scene), collar.side, scene) }] };
+  return { placed: onFoot([drawPatch(raster, closeUp, scene)], collar.side, scene) };
 };

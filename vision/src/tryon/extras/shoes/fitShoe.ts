@@ -58,15 +58,8 @@ const heightsOf = (
   return [
     [frame(0, 0).y, mouth - SEEN.opening * (levels.mouth - levels.top) * pixel],
     [levels.mouth, mouth],
-    // A closed toe lies flat, so it is foreshortened more than the instep.
-    ...evenly(
-      12,
-      (t) =>
-        [
-          lerp(levels.throat, frame(0, 1).y, t),
-          lerp(collar, floor, t + (cut.front === "open" ? 0 : 0.04) * arch(t)),
-        ] as const,
-    ),
+    // The toe lies flat, so it is foreshortened more than the instep.
+    ...evenly(12, (t) => [lerp(levels.throat, frame(0, 1).y, t), lerp(collar, floor, t + 0.04 * arch(t))] as const),
   ];
 };
 

@@ -1,27 +1,30 @@
 import { pathAt } from "../../../geometry/path";
 import { otherSide, type Side, SIDES } from "../../../geometry/point";
 import { evenly, lerp, mean, offCentre, quantile } from "../../../geometry/scalar";
+import { middleOf, spanAt, widthOf } from "../../../geometry/strip";
 import { isSkinOrShoe } from "../../body/ankles";
 import type { Scene, Stage } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
 import { bareInstep } from "./bareInstep";
 import { findCollars, shaftOf } from "./collars";
 import { mendShoe } from "./mendShoe";
-import { wearPlainBoots } from "./plainBoots";
+import { wearStandIns } from "./standIns";
 
 /** In square centimetres: with less of its foot in sight, a leg would end in a stump. */
 const LEAST_IN_SIGHT = 20;
 /** In centimetres. */
 const FOOT_LENGTH = 25;
-/** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
-const AS_ONE = { ankles: 0.12, feet: 0.255 };
+/** In units: ankles that are nearer than this, over feet that are no wider than that together or that point so far aside, stand in one shoe. */
+const AS_ONE = { ankles: 0.12, feet: 0.255, sideOn: 0.2 };
 
 /** Whether one leg has no foot to end in: a hem hides it, or it has to be painted behind the other. */
-export const showsOneFoot = ({ figure: { legs, unit }, parts }: Pick<Stage, "figure" | "parts">): boolean => {
+export const showsOneFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Stage, "figure" | "parts">): boolean => {
   if (!legs.left.instep !== !legs.right.instep) return true;
   const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 1));
-  if (Math.abs(left.x - right.x) > AS_ONE.ankles * unit || SIDES.every((side) => legs[side].realFrom < 0.95))
-    return false;
+  if (SIDES.every((side) => legs[side].realFrom < 0.95)) return false;
+  const isSideOn = Math.abs(middleOf(pose.toe).x - middleOf(pose.ankle).x) > AS_ONE.sideOn * unit;
+  if (isSideOn && widthOf(spanAt([pose.ankle, pose.toe], 0.5)) < AS_ONE.ankles * unit) return true;
+  if (Math.abs(left.x - right.x) > AS_ONE.ankles * unit) return false;
   const isFoot = isSkinOrShoe(parts);
   const widths = evenly(12, (v) => {
     const y = Math.max(left.y, right.y) + lerp(-0.1, 0.3, v) * unit;
@@ -41,9 +44,9 @@ const isStump = (side: Side, scene: Scene): boolean => {
   return rows.flat().length < LEAST_IN_SIGHT;
 };
 
-/** The person keeps their own shoes, mended for the new `hem`, if some of both shows. Otherwise they get plain boots. */
+/** The person keeps their own shoes, mended for the new `hem`, if some of both shows. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
-  if (SIDES.some((side) => !scene.figure.legs[side].instep || isStump(side, scene))) return wearPlainBoots(scene);
+  if (SIDES.some((side) => !scene.figure.legs[side].instep || isStump(side, scene))) return wearStandIns(scene);
   const mended = findCollars(scene)
     .filter((collar) => collar.middle.y > hem || shaftOf(collar) < 1)
     .map((collar) => (collar.isOpen ? bareInstep : mendShoe)(collar, scene));

@@ -11,7 +11,7 @@ import type { Scene } from "../../scene";
 import type { Outcome } from "../prop";
 import { type CloseUp, closeUpOf, drawPatch, HEEL_DEPTH } from "./closeUp";
 import { type Collar, shaftOf } from "./collars";
-import { behindNearerLeg, shadeAnkle } from "./shin";
+import { onFoot, shadeAnkle } from "./shin";
 
 /** In centimetres: how far a shoe stands off the leg at least, and at most for a low one and for a boot. */
 const EASE = { least: 0.35, most: [0.4, 1] } as const;
@@ -100,10 +100,7 @@ export const mendShoe = (collar: Collar, scene: Scene): Outcome => {
   const patch = drawPatch(continued(known, opacity, depths, collar, closeUp, scene.lighting.side), closeUp, scene);
   const cut = maskFrom(box, (at) => (shoes[at] > 0.1 ? clamp(claim[at] + 0.5) * (1 - room.data[at]) : 0));
   return {
-    placed: [shadeAnkle(collar.side, collar.middle.y + 0.3 * cm, scene), patch].map((layer) => ({
-      depth: "feet",
-      layer: behindNearerLeg(layer, collar.side, scene),
-    })),
+    placed: onFoot([shadeAnkle(collar.side, collar.middle.y + 0.3 * cm, scene), patch], collar.side, scene),
     hides: [areaIn(placeMask(cut, box, scene.parts.whole), box)],
   };
 };

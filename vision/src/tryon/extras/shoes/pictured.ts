@@ -5,6 +5,7 @@ import { type Mask, maskFrom, mirrorMask, pixelCentre } from "../../../image/mas
 import { colourAt, type Rgb } from "../../../image/raster";
 import { findRegions } from "../../../image/regions";
 import { indicesIn } from "../../../image/shapes";
+import type { View } from "../../../types";
 import type { Prop } from "../prop";
 import { cutOf } from "./cut";
 import type { Shoe } from "./traceShoes";
@@ -17,6 +18,7 @@ export type Pictured = Shoe & {
   density: number;
   sole: Rgb;
   slant: number;
+  view: View;
 };
 
 /** In the pixels of a sketch. */
@@ -51,7 +53,15 @@ export const pictured = (shoe: Shoe, prop: Prop): Pictured => {
   const [left, top] = [(shoe.outline.width - prop.sketch.width) / 2, (shoe.outline.height - prop.sketch.height) / 2];
   const colourIn = ({ x, y }: Point): Rgb => colourAt(raster, { x: (x - left) * density, y: (y - top) * density });
   const lining = cutOf(prop.kind).front === "open" ? shoe.lining : largestOpening(shoe);
-  return { ...shoe, lining, colourIn, density, sole: soleColour(shoe, colourIn), slant: slantOf(shoe, prop.view) };
+  return {
+    ...shoe,
+    lining,
+    colourIn,
+    density,
+    sole: soleColour(shoe, colourIn),
+    slant: slantOf(shoe, prop.view),
+    view: prop.view,
+  };
 };
 
 export const mirrored = (shoe: Pictured): Pictured => {

@@ -8,7 +8,6 @@ import { analyseGarment, unpackGarment } from "../../analyseGarment";
 import { opacityAt } from "../../draw/layer";
 import { coverAt, extra, inCentimetres, models, pixelsOf, sample, scene, wear } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
-import { cutOf } from "./cut";
 import { shinAt } from "./shin";
 import { findStance } from "./stance";
 
@@ -70,7 +69,7 @@ describe("shoes", () => {
   it("stand on a heel, which their photo from above does not show", async () => {
     const look = await wear(lined("trainers", [[10, 50]]));
     for (const side of SIDES) {
-      const { ankle, ground, turn, cm } = findStance(side, cutOf("trainers"), scene);
+      const { ankle, ground, turn, cm } = findStance(side, 0, scene);
       expect(coverAt(look, { x: ankle.x - 2.5 * Math.sign(turn) * cm, y: ground - cm })).toBe(1);
     }
   });

@@ -3,11 +3,14 @@ import { indexOfLargest } from "../../../geometry/scalar";
 import { pointsIn } from "../../../image/shapes";
 import type { PutOn } from "../prop";
 import { convexityOf, stripAlong } from "../silhouette";
+import { wearClosedShoe } from "./closedShoe";
 import { cutOf } from "./cut";
+import { wearOpenShoe } from "./openShoe";
 import { mirrored, type Pictured, pictured } from "./pictured";
-import type { Stance } from "./stance";
+import { planOf } from "./plan";
+import { replaceShoes } from "./replaceShoes";
+import { findStance, type Stance } from "./stance";
 import { wearableShoes } from "./wearable";
-import { wearShoes } from "./wearShoes";
 
 /** A shoe that shows this share as well as its twin is not hidden by it. */
 const AS_GOOD = 0.9;
@@ -37,7 +40,7 @@ const choicesAmong = (shoes: Pictured[]): Choice[] => {
   return [...best, ...best.map(({ shoe, foot }) => ({ shoe: mirrored(shoe), foot: -foot }))];
 };
 
-/** Each foot wears a shoe's own pixels: those of the shoe that is turned most like it. */
+/** Each foot wears the pixels of the closed shoe that is turned most like it. An open pair is built from one plan. */
 export const putOnShoes: PutOn = (prop, scene, { worn }) => {
   const choices = choicesAmong(wearableShoes(prop, prop.kind).map((shoe) => pictured(shoe, prop)));
   if (!choices.length) return "wrongAngle";
@@ -48,5 +51,13 @@ export const putOnShoes: PutOn = (prop, scene, { worn }) => {
     );
     return choices[indexOfLargest(fits)].shoe;
   };
-  return wearShoes(shoeFor, cutOf(prop.kind), Math.max(0, ...worn.map(({ hem }) => hem)), scene);
+  const [cut, hem] = [cutOf(prop.kind), Math.max(0, ...worn.map((piece) => piece.hem))];
+  const plans = choices.filter(({ foot }) => foot < 0).map(({ shoe }) => cut.front === "open" && planOf(shoe, cut));
+  // A toe cap can pass for lining, but hardly on both shoes.
+  const plan = plans.every(Boolean) && plans[0];
+  if (plan) return replaceShoes((side) => wearOpenShoe(plan, side, scene), scene);
+  return replaceShoes((side) => {
+    const stance = findStance(side, cut.heel, scene);
+    return wearClosedShoe(shoeFor(stance), cut, stance, hem, scene);
+  }, scene);
 };

@@ -8,9 +8,10 @@ import { nearerLeg } from "../../body/figure";
 import { LEG_REACH } from "../../body/skinShapes";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import { drawPanel, type Panel } from "../../draw/panel";
+import type { Shadow } from "../../draw/shadow";
 import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { centimetreOf } from "../prop";
+import { centimetreOf, type Outcome } from "../prop";
 
 /** A shoe keeps the floor's light off this many centimetres of the leg above it. */
 const SHADE = { reach: 5, strength: 0.4, colour: plain([40, 16, 10]) };
@@ -52,7 +53,7 @@ export const shadeAnkle = (side: Side, collar: number, scene: Scene): Layer => {
 };
 
 /** Both shoes are drawn over both legs, so the further one gives way where the nearer shin crosses it. */
-export const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scene): Layer => {
+const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scene): Layer => {
   if (side === nearerLeg(figure)) return layer;
   const { axis, radii } = figure.legs[nearerLeg(figure)];
   const [calf, ankle] = [pathAt(axis, 0.75), pathAt(axis, 1)];
@@ -61,3 +62,11 @@ export const behindNearerLeg = (layer: Layer, side: Side, { figure, zoom }: Scen
     return smoothStep(-1.5, 0, gap - seriesAt(radii, lerp(0.75, 1, t)));
   });
 };
+
+/** From back to front. The last layer throws the `shadow`. */
+export const onFoot = (layers: Layer[], side: Side, scene: Scene, shadow?: Shadow): Outcome["placed"] =>
+  layers.map((layer) => ({
+    depth: "feet",
+    layer: behindNearerLeg(layer, side, scene),
+    shadow: layer === layers.at(-1) ? shadow : undefined,
+  }));

@@ -6,7 +6,7 @@ import { isInside } from "../../../image/mask";
 import { nearerLeg } from "../../body/figure";
 import type { Scene } from "../../scene";
 import { centimetreOf } from "../prop";
-import type { Cut } from "./cut";
+import { shinAt } from "./shin";
 
 /** How a foot stands, in the pixels of a standard look. */
 export type Stance = {
@@ -38,6 +38,9 @@ const SHIN_LENGTH = 37;
 /** In centimetres. Any lower than the least, and the painted leg would show under the sole. */
 const ANKLE_HEIGHT = { usual: 8, least: 6, most: 13 };
 
+/** A modelled foot's size, for a slight frame and a brawny one. */
+const MODEL_SIZE = [0.91, 1.02] as const;
+
 /** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {
   const shins = SIDES.map((side) => scene.figure.legs[side].axis).map((axis) =>
@@ -65,8 +68,8 @@ const floorUnder = (side: Side, cm: number, { figure: { pose }, parts }: Scene):
   return aboveToe.y + Math.max(2 * cm, march(aboveToe, DOWN, 9 * cm, isInside(parts.whole)));
 };
 
-/** Stands a foot as the photo's own stands, or else at ease. */
-export const findStance = (side: Side, { heel }: Cut, scene: Scene): Stance => {
+/** Stands a foot as the photo's own stands, or else at ease, on a `heel` of so many centimetres. */
+export const findStance = (side: Side, heel: number, scene: Scene): Stance => {
   const { eye, ear } = scene.figure.pose;
   const { axis, instep } = scene.figure.legs[side];
   const [ankle, cm] = [pathAt(axis, 1), footCentimetreOf(scene)];
@@ -78,4 +81,11 @@ export const findStance = (side: Side, { heel }: Cut, scene: Scene): Stance => {
   const slope = clamp((drop - ANKLE_HEIGHT.usual) / TOE, FLOOR_SLOPE.least, FLOOR_SLOPE.most);
   const height = heel + clamp(drop - 0.9 * slope * TOE * Math.cos(turn), ANKLE_HEIGHT.least, ANKLE_HEIGHT.most);
   return { side, cm, ankle, turn, slope, ground: ankle.y + height * cm };
+};
+
+/** A shin that slants ends beside its ankle, and a modelled heel has to hide that end. */
+export const standModel = (side: Side, heel: number, scene: Scene): Stance => {
+  const stance = findStance(side, heel, scene);
+  const { x } = middleOf(shinAt(side, stance.ground, scene));
+  return { ...stance, ankle: { x, y: stance.ankle.y }, cm: stance.cm * lerp(...MODEL_SIZE, scene.figure.brawn) };
 };

@@ -40,7 +40,7 @@ export const setUpright = (
     front === "shaft"
       ? Math.max(lerp(lip, toe, 0.15), toe - BOOT_FOOT * girth * Math.cos(slant))
       : top + HEEL_LENGTH * girth;
-  const throat = front === "tongue" ? clamp(lip - 0.1 * girth, ankle, ankle + THROAT * girth) : ankle;
+  const throat = front === "shaft" ? ankle : clamp(lip - 0.1 * girth, ankle, ankle + THROAT * girth);
   return {
     frame: boxPatch(padBox({ left: first, top, width: last - first, height: toe - top }, 2)),
     levels: { top, mouth: front === "shaft" ? lip : ankle, ankle, throat, toe },

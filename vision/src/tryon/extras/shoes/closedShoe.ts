@@ -1,48 +1,32 @@
 import { pathAt } from "../../../geometry/path";
 import type { Point } from "../../../geometry/point";
 import { clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
-import { type Area, nearnessTo, rowsOf, where } from "../../../image/area";
 import { sampleMask } from "../../../image/mask";
-import { furtherLegFirst, legShareAt, nearerLeg } from "../../body/figure";
+import { legShareAt } from "../../body/figure";
 import { addGrain, develop } from "../../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawSolids, paintSolids, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { centimetreOf, flat, type Outcome } from "../prop";
+import { flat, type Outcome } from "../prop";
 import { type Texel, textureWithin } from "../texture";
-import { ankleInto, footColour, footIn } from "./bareFoot";
+import { ankleInto } from "./bareFoot";
 import { drawBase } from "./base";
 import type { Cut } from "./cut";
 import { fitShoe, type Fitting } from "./fitShoe";
 import { floorShadow } from "./floorShadow";
+import { wearOpenShoe } from "./openShoe";
+import { planOf } from "./plan";
 import { outsideColour, type Pictured } from "./pictured";
-import { behindNearerLeg, closeToShin, shadeAnkle } from "./shin";
-import { findStance, type Stance } from "./stance";
+import { closeToShin, onFoot, shadeAnkle } from "./shin";
+import type { Stance } from "./stance";
 
-/** In centimetres: skin this near an old shoe has its shadow or its colour, so it is painted anew. */
-const OLD_SHOE_SHADOW = 2.5;
-const SHADOWS = {
-  onAnkle: { strength: 0.6, lift: 0.02 },
-  onFoot: { strength: 0.34, lift: 0.008 },
-  onFootbed: { strength: 0.3, lift: 0.006 },
-};
+const ON_ANKLE = { strength: 0.6, lift: 0.02 };
 /** The shares of their light that a shoe's edge keeps as it turns under, and its lining with a foot in it. */
 const [EDGE_LIGHT, LINING_LIGHT] = [0.82, 0.6];
 /** So many centimetres above a hem, a boot is pressed to the leg. From there it swells by `flare` times the square of the way down. */
 const UNDER_HEM = { depth: 4, flare: 0.11 };
 /** Texels to each pixel of a sketch, where only an outline is needed. */
 const COARSE = 0.6;
-
-/** The old shoes, the skin beside them, and toes that showed in them. */
-export const oldFeet = (scene: Scene): Area => {
-  const { figure, parts } = scene;
-  const ankles = figure.pose.ankle[nearerLeg(figure)].y;
-  const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene)).data;
-  return where(
-    rowsOf(parts.whole, figure.levels.crotch),
-    (_x, y, index) => (y > ankles || nearShoes[index] ? 1 : parts.shoes.data[index]) / parts.whole.data[index],
-  );
-};
 
 /** Something in the shoe's outline, which lands where the shoe does. */
 const sheetOf = (
@@ -65,32 +49,31 @@ const paintUpper = (shoe: Pictured, fitting: Fitting, scene: Scene): Layer => {
 
 const paintBase = (shoe: Pictured, fitting: Fitting, upper: Layer, cut: Cut, stance: Stance, scene: Scene): Layer[] => {
   const cm = stance.cm * scene.zoom;
-  const [sole, heel] = drawBase(
+  return drawBase(
     drawSolids([sheetOf(shoe, { ...fitting, target: fitting.tread }, COARSE, () => [0, 0, 0, 1])], scene),
     upper,
     { colour: shoe.sole, height: fitting.soleEdge * scene.zoom },
-    { colour: cut.isSandal ? footColour(stance.side, scene) : outsideColour(shoe), height: cut.collar * cm },
+    { colour: outsideColour(shoe), height: cut.collar * cm },
     scene,
-  );
-  return [develop(sole, scene), cut.isSandal ? addGrain(heel, scene) : develop(heel, scene)];
+  ).map((layer) => develop(layer, scene));
 };
 
-/** The whole shoe, then the foot in it, and then again what of the shoe lies in front of the foot. */
-const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, hem: number, scene: Scene): Outcome["placed"] => {
+/** The whole shoe, then the ankle in it, and then again what of the shoe lies in front of the ankle. */
+export const wearClosedShoe = (
+  shoe: Pictured,
+  cut: Cut,
+  stance: Stance,
+  hem: number,
+  scene: Scene,
+): Outcome["placed"] => {
   const [{ figure, zoom }, { side, cm }] = [scene, stance];
   const fitting = fitShoe(shoe, cut, stance, scene);
   const belowMouth = (y: number): number => (y / zoom - fitting.mouth.y) / cm;
-  const painted = paintUpper(shoe, fitting, scene);
-  // What lies beside the ankle in a sandal's photo is the rim of its sole, which stays on the floor.
-  const upper = cut.isSandal ? closeToShin(painted, side, (y) => 2 * (y - fitting.mouth.y - 3.5 * cm), scene) : painted;
+  const upper = paintUpper(shoe, fitting, scene);
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
-
-  const onFootbed = drawSolids([sheetOf(shoe, fitting, 0.8 * zoom, footIn(shoe, fitting, cut, stance, scene))], scene);
-  const foot = fadeLayer(onFootbed, (_x, y) => smoothStep(0, 2, belowMouth(y)));
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
-  const shade = cut.front === "open" ? [] : [shadeAnkle(side, fitting.mouth.y + 2 * cm, scene)];
-  const skin = fadeLayer(mergeLayers([foot, ankle, ...shade]), (x, y) =>
-    Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y }), opacityAt(painted, { x, y })),
+  const skin = fadeLayer(mergeLayers([ankle, shadeAnkle(side, fitting.mouth.y + 2 * cm, scene)]), (x, y) =>
+    Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y })),
   );
 
   const outside = drawSolids(
@@ -105,24 +88,8 @@ const wearShoe = (shoe: Pictured, cut: Cut, stance: Stance, hem: number, scene: 
     return beforeLeg * Math.min(opacityAt(outside, { x, y }), opacityAt(outside, inward));
   });
   const covered = pathAt(figure.legs[side].axis, clamp(legShareAt(figure.levels, hem))).y - UNDER_HEM.depth * cm;
-  const inPlace = (layer: Layer): Layer =>
-    behindNearerLeg(
-      closeToShin(layer, side, (y) => (UNDER_HEM.flare * Math.max(0, y - covered) ** 2) / cm, scene),
-      side,
-      scene,
-    );
-  return [
-    { depth: "behind", layer: floorShadow(whole, stance, scene) },
-    { depth: "feet", layer: inPlace(whole) },
-    { depth: "feet", layer: inPlace(addGrain(skin, scene)), shadow: { ...SHADOWS.onFootbed, caster: foot } },
-    { depth: "feet", layer: inPlace(front), shadow: cut.front === "open" ? SHADOWS.onFoot : SHADOWS.onAnkle },
-  ];
-};
-
-export const wearShoes = (shoeFor: (stance: Stance) => Pictured, cut: Cut, hem: number, scene: Scene): Outcome => {
-  const stances = furtherLegFirst(scene.figure).map((side) => findStance(side, cut, scene));
-  return {
-    placed: stances.flatMap((stance) => wearShoe(shoeFor(stance), cut, stance, hem, scene)),
-    hides: [oldFeet(scene)],
-  };
+  const layers = [whole, addGrain(skin, scene), front].map((layer) =>
+    closeToShin(layer, side, (y) => (UNDER_HEM.flare * Math.max(0, y - covered) ** 2) / cm, scene),
+  );
+  return [{ depth: "behind", layer: floorShadow(whole, stance, scene) }, ...onFoot(layers, side, scene, ON_ANKLE)];
 };
