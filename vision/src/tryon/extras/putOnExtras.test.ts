@@ -69,6 +69,13 @@ describe("a belt", () => {
     expect(areaOf(buckle) / (width * height)).toBeLessThan(0.87);
   });
 
+  it("whose end sticks out of its coil keeps the whole of the buckle there", async () => {
+    const coil = '<path d="M70 20a65 20 0 0 1 130 0v40q0 40 -90 40H40V60H70z"/>';
+    const frame = '<rect x="4" y="58" width="44" height="44" fill="none" stroke="blue" stroke-width="8"/>';
+    const { width, height } = boundsOf(redAndBlue(await wear(extra("belt", [200, 106, coil + frame])))[1]);
+    expect(Math.abs(width / height - 1)).toBeLessThan(0.2);
+  });
+
   it("that is slim in its photo is worn narrower", async () => {
     const looks = await Promise.all(
       [20, 45].map((width) => wear(extra("belt", [900, width, '<rect width="900" height="45"/>']))),
@@ -118,6 +125,15 @@ it("a pendant photographed close up is worn at a pendant's size", async () => {
   ];
   const pendant = boundsOf(pixelsOf(await wear(extra("necklace", closeUp)), ([red, green]) => red > 3 * green));
   expect(inCentimetres(pendant.width)).toBeCloseTo(4, 0);
+});
+
+it("a pendant photographed without a chain gets one, and beads stay beads", async () => {
+  const drop = [100, 240, '<path d="M50 0L90 60L50 120L10 60z"/><circle cx="50" cy="180" r="50"/>'];
+  const beads = [150, 300, '<path d="M6 0C6 390 144 390 144 0" fill="none" stroke="red" stroke-width="12"/>'];
+  const looks = await Promise.all([drop, beads].map((shape) => wear(extra("necklace", shape))));
+  const [pendant, string] = looks.map((look) => inCentimetres(boundsOf(pictureOf(look)).height));
+  expect(pendant).toBeLessThan(21);
+  expect(string).toBeGreaterThan(25);
 });
 
 it("an open pendant is worn whole, though its sides are as thin as its chain", async () => {
@@ -177,6 +193,12 @@ it.each([
 
 it.each([
   ["a tube stays round the neck", '<path d="M40 0h120L200 200H0z"/>', 8, 22],
+  [
+    "one with splayed ends hangs at its full length",
+    '<path d="M100 0a35 35 0 0 1 15 70L200 200H0L85 70A35 35 0 0 1 100 0"/>',
+    50,
+    68,
+  ],
   ["a folded one hangs down the chest", '<rect width="200" height="200"/>', 50, 65],
 ])("of scarves, %s", async (_, shape, shortest, longest) => {
   const length = inCentimetres(boundsOf(pictureOf(await wear(extra("scarf", [200, 200, shape])))).height);

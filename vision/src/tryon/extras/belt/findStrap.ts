@@ -1,15 +1,15 @@
 import { march, marchTo } from "../../../geometry/path";
-import { across, distance, DOWN, step, UP } from "../../../geometry/point";
-import { clamp, evenly, indexOfLargest, mean, median, offCentre } from "../../../geometry/scalar";
-import { middleOf, type Patch, patchOf, widthOf } from "../../../geometry/strip";
+import { across, distance, DOWN, otherSide, type Side, step, UP } from "../../../geometry/point";
+import { clamp, evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
+import { middleOf, outwardShare, type Patch, patchOf, widthOf } from "../../../geometry/strip";
 import { isInside, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
 import { findEdge } from "../findEdge";
 import type { Prop } from "../prop";
 import { lengthwise, stripAlong } from "../silhouette";
 
-/** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width. */
-export type Strap = { photo: Patch; slimness: number; centimetres: number; isRing: boolean };
+/** As much of a belt's outside as its photo shows, with `u` along it. `slimness` is that length over its width, and `buckleNear` the likeliest `u` for a buckle. */
+export type Strap = { photo: Patch; slimness: number; centimetres: number; buckleNear?: number };
 
 /** A belt that is laid out straight, or folded once, is at least this slim. */
 const STRAIGHT = 7;
@@ -27,10 +27,20 @@ export const BELT = { length: 100, ring: 22, narrow: 2.2, usual: 4.1, wide: 5.6 
 const LEVEL = 0.07;
 /** In the sketch's pixels: an outline that strays further from an oval is a buckle's, or a loose end's. */
 const STRAY = 1.5;
+/** As shares of the way in from a loose end: its tip, its buckle, bare strap, and how far it runs straight. */
+const LOOSE_END = { tip: 0.05, buckle: 0.1, strap: 0.48, length: 0.72 };
+/** Such an end lies this share of the photo's height lower than its coil, and keeps this share of its size up to its tip. */
+const [LOWER, SQUARE] = [0.14, 0.8];
+const STRAP_TO_BUCKLE = 0.77;
 /** A hole starts within this share of a ring's height. Inner turns of a coil can put it no further than this many straps up. */
 const HOLE = { before: 0.62, most: 1.35 };
 /** In the sketch's pixels: safely inside the strap. */
 const INSIDE = 5;
+
+const columnOf = (mask: Mask, x: number): { top: number; bottom: number } => ({
+  top: marchTo({ x, y: 0 }, DOWN, mask.height, isInside(mask)),
+  bottom: mask.height - marchTo({ x, y: mask.height }, UP, mask.height, isInside(mask)),
+});
 
 const laidStraight = (mask: Mask): Strap => {
   const points = pointsIn(mask);
@@ -43,8 +53,30 @@ const laidStraight = (mask: Mask): Strap => {
     // Following the outline would squeeze a wide buckle square, and pinch the stripes beside it.
     photo: (u, v) => step(outline(0.5, u), across(along), (0.5 - v) * width),
     slimness,
-    isRing: false,
     centimetres: clamp(BELT.length / slimness, BELT.narrow, BELT.usual),
+  };
+};
+
+/** A coil whose end sticks out toward the camera, with the buckle at its tip. Null where that side is round. */
+const looseEnd = (mask: Mask, side: Side): Strap | null => {
+  const { width, height } = mask;
+  const xAt = (inward: number): number => width * outwardShare(otherSide(side), inward);
+  const { tip, buckle, strap, length } = LOOSE_END;
+  const [first, middle, last, past] = [tip, buckle, 2 * buckle - tip, strap].map((inward) =>
+    columnOf(mask, xAt(inward)),
+  );
+  const isSquare = first.bottom - first.top > SQUARE * (last.bottom - last.top);
+  if (!isSquare || middle.top - (height - middle.bottom) < LOWER * height) return null;
+  const breadth = STRAP_TO_BUCKLE * (middle.bottom - middle.top);
+  const [start, end] = [(middle.top + middle.bottom) / 2, past.bottom - breadth / 2];
+  return {
+    photo: (u, v) => ({
+      x: xAt(length * u),
+      y: lerp(start, end, (length * u - buckle) / (strap - buckle)) + (v - 0.5) * breadth,
+    }),
+    slimness: (length * width) / breadth,
+    centimetres: BELT.usual,
+    buckleNear: 0.2,
   };
 };
 
@@ -78,11 +110,8 @@ const fitOval = (outline: (aside: number) => number, deepest: number): Oval => {
 const nearSideOfRing = ({ mask, sketch }: Prop): Strap | null => {
   const { width, height } = mask;
   const [holds, xAt] = [isInside(mask), (aside: number): number => (width * (1 + aside)) / 2];
-  const upper = fitOval((aside) => marchTo({ x: xAt(aside), y: 0 }, DOWN, height, holds), -height / 2);
-  const lower = fitOval(
-    (aside) => height - marchTo({ x: xAt(aside), y: height }, UP, height, holds),
-    4 - 1.3 * upper.dip,
-  );
+  const upper = fitOval((aside) => columnOf(mask, xAt(aside)).top, -height / 2);
+  const lower = fitOval((aside) => columnOf(mask, xAt(aside)).bottom, 4 - 1.3 * upper.dip);
   const band =
     (breadth: number): Patch =>
     (u, v) => {
@@ -99,7 +128,7 @@ const nearSideOfRing = ({ mask, sketch }: Prop): Strap | null => {
   if (breadth < NARROWEST * width || height > STEEPEST * width) return null;
   return {
     photo: band(breadth),
-    isRing: true,
+    buckleNear: 0.5,
     slimness: (IN_SIGHT * width) / breadth,
     // A coil may be of any size, so only a ring is taken for a wide belt.
     centimetres: clamp((BELT.ring * breadth) / width, BELT.narrow, lower.dip < LEVEL * width ? BELT.wide : BELT.usual),
@@ -109,5 +138,7 @@ const nearSideOfRing = ({ mask, sketch }: Prop): Strap | null => {
 /** Null for a coil that is seen from straight above. */
 export const findStrap = (prop: Prop): Strap | null => {
   const straight = laidStraight(prop.mask);
-  return straight.slimness > STRAIGHT ? straight : nearSideOfRing(prop);
+  return straight.slimness > STRAIGHT
+    ? straight
+    : (looseEnd(prop.mask, "left") ?? looseEnd(prop.mask, "right") ?? nearSideOfRing(prop));
 };

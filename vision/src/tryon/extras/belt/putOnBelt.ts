@@ -88,8 +88,8 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const slimness = widthOf(line) / (width * cm);
   const panel: Panel = {
     source: (u, v) => ({
-      x: (own?.plain ?? 0) + REPEATED * toAndFro((u * slimness) / REPEATED),
-      y: OVERHANG + lerp(RIM, 1 - RIM, v),
+      x: REPEATED * toAndFro((u * slimness) / REPEATED),
+      y: lerp(RIM, 1 - RIM, v),
     }),
     target: (u, v) => {
       const { x, y } = between(line.left, line.right, u);
@@ -99,9 +99,9 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
     exposure: (_u, v) => lerp(1.2, 0.9, v),
   };
   const layers = [
-    paint(panel, own?.texture ?? plain(beltTone(prop, 0.3, 0.55)), scene),
+    paint(panel, own?.stretch ?? plain(beltTone(prop, 0.3, 0.55)), scene),
     own?.buckle
-      ? paint(roundBuckle(own.texture, own.buckle, panel.target, slimness), own.texture, scene)
+      ? paint(roundBuckle(own.whole, own.buckle, panel.target, slimness), own.whole, scene)
       : plainBuckle(prop, line, width, scene),
   ];
   return {

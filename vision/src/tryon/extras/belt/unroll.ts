@@ -1,24 +1,28 @@
 import { scale } from "../../../geometry/point";
-import { bell, evenly, indexOfLargest, lerp, mean, quantile, smoothStep } from "../../../geometry/scalar";
-import { colourGap, meanColour, medianOf } from "../../../image/colour";
-import { isInside } from "../../../image/mask";
+import { bell, evenly, indexOfLargest, lerp, mean, median, quantile, smoothStep } from "../../../geometry/scalar";
+import { blendColours, colourGap, meanColour, medianOf, toneOf } from "../../../image/colour";
+import { sampleMask } from "../../../image/mask";
 import { colourAt, createRaster, type Raster } from "../../../image/raster";
+import { pointsIn } from "../../../image/shapes";
 import type { Texture } from "../../draw/panel";
 import type { Prop } from "../prop";
 import type { Strap } from "./findStrap";
 
 /** In widths of the strap: the most that a buckle stands out past its edge, and the length that is repeated round the waist. */
 export const [OVERHANG, REPEATED] = [0.6, 0.7];
+/** In widths of the strap. */
+const BUCKLE_LENGTH = 1.5;
 /** In grey levels: a stretch that stands out by this much more than the pattern does is the buckle. */
 const BUCKLE_CONTRAST = 6;
 /** In grey levels: what it counts for to stand out by the whole of `OVERHANG`. */
 const BULGE = 200;
+/** A pattern strays from its row's colour by up to this many of its usual steps. What strays further is a blemish. */
+const PATTERN_STEPS = 5;
 /** Within a pixel, where the photo is sampled. A coil's photo is much finer than its strap will be. */
-// prettier-ignore
-const SPOTS = [[0.125, 0.375], [0.375, 0.875], [0.625, 0.125], [0.875, 0.625]];
+const SPOTS = [0.375, 0.875, 0.125, 0.625].map((y, at) => ({ x: (at + 0.5) / 4, y }));
 
-/** A belt made straight, measured in widths of its strap. `buckle` is the middle of that, and `plain` the start of a stretch to repeat. */
-export type Unrolled = { texture: Texture; buckle: number | null; plain: number };
+/** Textures that are measured in widths of the strap: the `whole` with the middle of its `buckle`, and a `stretch` to repeat. */
+type Unrolled = { whole: Texture; buckle: number | null; stretch: Texture };
 
 /** Above the strap lies the belt's own lining, so there a buckle gets the outline that it has below. */
 const straighten = ({ mask, filled }: Prop, { photo, slimness }: Strap, density: number): Raster => {
@@ -26,19 +30,24 @@ const straighten = ({ mask, filled }: Prop, { photo, slimness }: Strap, density:
     width: Math.ceil(slimness * density),
     height: Math.ceil((1 + 2 * OVERHANG) * density),
   });
-  const holds = isInside(mask);
-  const isBelt = (u: number, v: number): boolean => holds(photo(u, v).x, photo(u, v).y);
+  const coverAt = (u: number, v: number): number => {
+    const { x, y } = photo(u, v);
+    return y < 0 || y > mask.height ? 0 : sampleMask(mask, x, y);
+  };
   for (let y = 0, at = 0; y < raster.height; y++) {
     for (let x = 0; x < raster.width; x++, at += 4) {
-      const spots = SPOTS.map((spot) => ({ u: (x + spot[0]) / raster.width, v: (y + spot[1]) / density - OVERHANG }));
-      const colour = meanColour(
-        filled.raster,
-        spots.map(({ u, v }) => scale(photo(u, v), filled.density)),
+      const u = (x + 0.5) / raster.width;
+      const v = (y + 0.5) / density - OVERHANG;
+      const cover = coverAt(u, v) * (v > 0 ? 1 : coverAt(u, 1.06 - v));
+      const spots = SPOTS.map((spot) => photo((x + spot.x) / raster.width, (y + spot.y) / density - OVERHANG));
+      raster.data.set(
+        meanColour(
+          filled.raster,
+          spots.map((spot) => scale(spot, filled.density)),
+        ),
+        at,
       );
-      const cover = mean(
-        spots.map(({ u, v }) => Number((v >= 0 && v <= 1) || (isBelt(u, v) && (v > 1 || isBelt(u, 1.06 - v))))),
-      );
-      raster.data.set([...colour, 255 * cover], at);
+      raster.data[at + 3] = 255 * cover;
     }
   }
   return raster;
@@ -50,30 +59,65 @@ const contrastsIn = ({ raster, density }: Texture): number[] => {
     evenly(9, (v) => colourAt(raster, { x, y: (OVERHANG + lerp(0.1, 0.9, v)) * density })),
   );
   const usual = evenly(9, (_, row) => medianOf(columns.map((column) => column[row])));
+  const below = evenly(6, (t) => Math.floor((OVERHANG + lerp(1.08, 0.95 + OVERHANG, t)) * density));
   return columns.map((column, x) => {
-    const below = evenly(6, (t) => Math.floor((OVERHANG + lerp(1.08, 1 + OVERHANG, t)) * density) - 1);
     const bulge = mean(below.map((y) => raster.data[4 * (y * raster.width + x) + 3])) / 255;
     return mean(column.map((colour, row) => colourGap(colour, usual[row]))) + BULGE * bulge;
   });
 };
 
+/** A stud or a crooked edge would zigzag round the waist, so only stripes and an all-over pattern are kept. */
+const stretchFrom = (left: number, { raster, density }: Texture): Texture => {
+  const stretch = createRaster({ width: Math.ceil(REPEATED * density) + 1, height: Math.ceil(density) });
+  const rows = evenly(stretch.height, (_, y) =>
+    evenly(stretch.width, (_, x) => colourAt(raster, { x: left + x, y: OVERHANG * density + y })),
+  );
+  const most =
+    PATTERN_STEPS * median(rows.flatMap((row) => row.slice(1).map((colour, x) => colourGap(colour, row[x]))));
+  const texels = rows.flatMap((row) => {
+    const usual = medianOf(row);
+    return row.flatMap((colour) => [
+      ...blendColours(usual, colour, Math.min(1, most / (colourGap(colour, usual) + 1))),
+      255,
+    ]);
+  });
+  stretch.data.set(texels);
+  return { raster: stretch, density };
+};
+
 /** With `density` pixels to the strap's width. */
 export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
-  const texture = { raster: straighten(prop, strap, density), density };
-  const contrasts = contrastsIn(texture);
+  const whole = { raster: straighten(prop, strap, density), density };
+  const contrasts = contrastsIn(whole);
   const quiet = quantile(contrasts, 0.3);
-  const within = (from: number, length: number): number[] =>
-    contrasts.slice(Math.max(0, from), from + length * density);
-  const buckles = contrasts.map((_, x) => within(x - 0.75 * density, 1.5).reduce((sum, each) => sum + each - quiet, 0));
-  const peak = indexOfLargest(buckles.map((sum, x) => sum * (strap.isRing ? bell(x / buckles.length, 0.5, 0.4) : 1)));
-  const stretches = contrasts.slice(0, -REPEATED * density).map((_, x) => {
-    const stretch = within(x, REPEATED);
+  const within = (from: number, length: number): number[] => contrasts.slice(Math.max(0, from), from + length);
+  const length = BUCKLE_LENGTH * density;
+  const buckles = contrasts.map((_, x) =>
+    within(x - length / 2, length).reduce((sum, each) => sum + (each - quiet) / length, 0),
+  );
+  const { buckleNear } = strap;
+  const peak = indexOfLargest(
+    buckles.map((excess, x) => excess * (buckleNear ? bell(x / buckles.length, buckleNear, 0.33) : 1)),
+  );
+  const tone = toneOf(prop.sketch, pointsIn(prop.mask), 0.25, 0.65);
+  const calms = contrasts.slice(0, -REPEATED * density).map((_, x) => {
+    const stretch = within(x, REPEATED * density);
     const clearance = Math.abs(x + stretch.length / 2 - peak) / density;
-    return -mean(stretch) - 2 * (Math.max(...stretch) - Math.min(...stretch)) - 255 * smoothStep(1.3, 0.8, clearance);
+    // The buckle may be sewn to a tab of another colour.
+    const offTone = colourGap(
+      tone,
+      medianOf(evenly(7, (v) => colourAt(whole.raster, { x, y: (OVERHANG + v) * density }))),
+    );
+    return (
+      -offTone -
+      mean(stretch) -
+      2 * (Math.max(...stretch) - Math.min(...stretch)) -
+      255 * smoothStep(1.3, 0.8, clearance)
+    );
   });
   return {
-    texture,
-    buckle: buckles[peak] / (1.5 * density) > 0.3 * quiet + BUCKLE_CONTRAST ? peak / density : null,
-    plain: Math.max(0, indexOfLargest(stretches)) / density,
+    whole,
+    buckle: buckles[peak] > 0.3 * quiet + BUCKLE_CONTRAST ? (peak + 0.5) / density : null,
+    stretch: stretchFrom(Math.max(0, indexOfLargest(calms)), whole),
   };
 };
