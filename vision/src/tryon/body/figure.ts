@@ -106,6 +106,10 @@ export const chinOf = (pose: Pose): Point => between(middleOf(pose.eye), middleO
 export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
   pose.ankle.left.y > pose.ankle.right.y ? "left" : "right";
 
+/** How far a shin is swung back out of sight, as in a stride, from 0 to 1. */
+export const kickOf = ({ pose, unit }: Pick<Figure, "pose" | "unit">, side: Side): number =>
+  smoothStep(0.07, 0.36, (pose.ankle[otherSide(side)].y - pose.ankle[side].y) / unit);
+
 export const furtherLegFirst = (figure: Figure): Side[] => [otherSide(nearerLeg(figure)), nearerLeg(figure)];
 
 /** How far down the legs both are in their boots, or 1 in low shoes. */

@@ -4,7 +4,7 @@ import { add, otherSide, outward, scale, type Side } from "../../geometry/point"
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { luminance, type Rgb } from "../../image/raster";
-import { type Figure, nearerLeg } from "./figure";
+import { type Figure, kickOf, nearerLeg } from "./figure";
 import { type Flesh, learnedSwatch, slopeOf, type Swell } from "./flesh";
 import type { Lighting } from "./lighting";
 
@@ -38,8 +38,8 @@ const PITCH: Profile = [
   [0.58, 0.07],
   [0.8, 0.03],
 ];
-/** The shares of its light that a leg loses at its edges, at the inner one where the other is close, and below the knee for standing back. */
-const SHADE = { edge: 0.08, byTwin: 0.14, further: 0.06 };
+/** The shares of its light that a leg loses at its edges, at the inner one where the other is close, and below the knee for standing or swinging back. */
+const SHADE = { edge: 0.08, byTwin: 0.14, further: [0.07, 0.3] } as const;
 /** How far across and along the leg the creases of a knee stray. An average knee is far more regular than any real one. */
 const KNEE_WANDER = { x: 0.14, t: 0.011 };
 /** The share of its radius by which the front of a leg follows a foot that is turned aside. */
@@ -54,7 +54,7 @@ export const legFlesh = (figure: Figure, side: Side, { hardness }: Lighting): ((
   const closeness = leg.axis.map(({ x }, at) =>
     smoothStep(0.14 * unit, 0, Math.abs(x - twin.axis[at].x) - leg.radii[at] - twin.radii[at]),
   );
-  const further = side === nearerLeg(figure) ? 0 : SHADE.further;
+  const further = side === nearerLeg(figure) ? 0 : lerp(...SHADE.further, kickOf(figure, side));
   return (x, t) => {
     const [inFront, onKnee] = [1 - x * x, bell(t, 0.5, 0.075)];
     const across = x + inFront * (onKnee * KNEE_WANDER.x * noise(1.7 * x + seed, 26 * t) - turn);
@@ -66,7 +66,7 @@ export const legFlesh = (figure: Figure, side: Side, { hardness }: Lighting): ((
       lerp(0.035, 0.06, hardness) * noise(0.7 * x + seed, 5 * t) +
       0.02 * noise(4.5 * x + seed, 45 * t) +
       0.035 * onKnee * noise(2.4 * x, 75 * t + 3 * x * x + seed);
-    const shade = SHADE.byTwin * seriesAt(closeness, t) * smoothStep(0, -1.1, x) + further * smoothStep(0.45, 0.6, t);
+    const shade = SHADE.byTwin * seriesAt(closeness, t) * smoothStep(0, -1.1, x) + further * smoothStep(0.47, 0.62, t);
     return {
       faceX: outward(side) * clamp(0.88 * (x * lerp(0.68, 0.96, x * x) + slope.x), -0.86, 0.86),
       faceY: profileAt(PITCH, t) + slope.y,

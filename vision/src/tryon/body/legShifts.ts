@@ -22,6 +22,8 @@ const [FLOOR, CEILING] = [-8, 340];
 
 const oddsOf = (level: number): number => (level - FLOOR) / (CEILING - level);
 
+export const shiftBetween = (from: number, to: number): number => Math.log(oddsOf(to) / oddsOf(from));
+
 export const shifted = (level: number, shift: number): number =>
   lerp(CEILING, FLOOR, 1 / (1 + oddsOf(level) * Math.exp(shift)));
 
@@ -37,7 +39,7 @@ export const probeLeg = (figure: Figure, side: Side, swatch: Raster, shownAt: (a
       const shown = t < Math.min(leg.realFrom, 0.95) || isHidden ? null : shownAt(patch(u, v));
       if (!shown) return [];
       const painted = colourAt(swatch, { x: u * swatch.width, y: v * swatch.height });
-      const shift = shown.map((level, channel) => Math.log(oddsOf(level) / oddsOf(painted[channel])));
+      const shift = shown.map((level, channel) => shiftBetween(painted[channel], level));
       return [{ row, column, shift: shift as Rgb }];
     }),
   ).flat(2);

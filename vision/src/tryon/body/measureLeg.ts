@@ -17,7 +17,7 @@ import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, rowsOf, unionOf, where, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
 import { type Footing, freeLegOf, settleAnkles } from "./ankles";
-import { type Leg, type Limb, limbSpanAt, nearerLeg } from "./figure";
+import { kickOf, type Leg, type Limb, limbSpanAt, nearerLeg } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 import { standNaturally } from "./stance";
@@ -35,6 +35,12 @@ const LEG_RADII: Profile = [
   [0.87, 0.066],
   [0.94, 0.056],
   [1, 0.063],
+];
+/** The same for a shin that is swung back, whose knee hides the swell of its calf. */
+const KICKED_SHIN: Profile = [
+  [0.5, 0.107],
+  [0.7, 0.097],
+  [1, 0.059],
 ];
 /** In units, outward of the straight bones: the knee sits in, and the calf swells out. */
 const LEG_BOW: Profile = [
@@ -143,7 +149,10 @@ const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing, nearer?
   );
   // A full thigh stays full nearly to the knee.
   const radii = radiiOf(
-    LEG_RADII,
+    LEG_RADII.map(([t, radius]) => [
+      t,
+      t > 0.5 ? lerp(radius, profileAt(KICKED_SHIN, t), kickOf(person, side)) : radius,
+    ]),
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
   const alike = radii.map((radius, at) => Math.min(radius, nearer?.radii[at] ?? radius));

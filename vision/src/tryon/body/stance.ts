@@ -113,7 +113,7 @@ const fillThighs = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   const gap = limbSpanAt(legs.right, at).left.x - limbSpanAt(legs.left, at).right.x;
   return bothSides((side) => {
     const { axis, radii, realFrom } = legs[side];
-    const swell = clamp(gap / 4, 0, most * unit) * smoothStep(at, at + reach, realFrom);
+    const swell = clamp(gap / 4, 0, most * unit) * smoothStep(0.1, 0.2, realFrom - at);
     const swells = evenly(radii.length, (t) => swell * bell(t, at, reach));
     return {
       axis: axis.map(({ x, y }, row) => ({ x: x - outward(side) * swells[row], y })),

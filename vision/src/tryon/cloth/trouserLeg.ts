@@ -24,8 +24,8 @@ import { type Sizing, type Tube, tubeOf } from "./trouserTube";
 
 /** In units: the least room around a leg. */
 const EASE = 0.01;
-/** In units: the least radius of a hem over a low shoe, and over one that the photo hides. */
-const OVER_A_SHOE = { low: 0.064, unseen: 0.086 };
+/** In units: the least radius of a hem over a low shoe, and over one that the photo hides. Wider than `widest`, a tight or a loose leg would flare. */
+const OVER_A_SHOE = { low: 0.064, unseen: 0.086, widest: [0.076, 0.12] } as const;
 /** In units: how far cloth bunches out at the knee and above the hem. */
 const BUNCHING = 0.009;
 /** In units: how much higher a hem is outside the leg than inside, by how far down the leg it lies. */
@@ -82,6 +82,8 @@ const hangTube = (
         smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
       // Spare cloth hangs on the under side of a leg that slants.
       const sagging = Math.max(0, roomAt(t)) * clamp(4 * way * asides[row].y, -0.4, 0.4) * smoothStep(1, 0.6, t);
+      // Shorts on crossed thighs would close into a skirt.
+      if (edge !== side && end < 0.6) return Math.min(sagging, toTwin / 2 - PARTING * unit - radiusAt(t));
       return sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
     });
     const swayed = smoothSeries(pushed, (STIFFNESS * ROWS) / (end - shares[0]));
@@ -95,7 +97,7 @@ const hangTube = (
     return shares.map((t, row) => {
       const flesh = lerp(fleshes[row], taut[row], BRIDGING * smoothStep(0.3, 0.55, t));
       const shaft = leg.instep ? reachOf(leg.instep[edge], row) : OVER_A_SHOE.unseen * unit;
-      const shoe = shaft * smoothStep(0.55, 1.1, t);
+      const shoe = Math.min(shaft, lerp(...OVER_A_SHOE.widest, slack) * unit) * smoothStep(0.55, 1.1, t);
       const loose = radiusAt(t) + lerp(pushed[row], swayed[row], smoothStep(0.5, 0.8, end));
       const reach = Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, clamp(t / Math.min(end, 0.4))));
       const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.6 * bell(t, 0.5, 0.08) + bell(t, 0.94, 0.1));
@@ -117,14 +119,17 @@ export const legOutline = (sizing: Sizing, side: Side, form: Form): { outline: S
     const y = lerp(band, hem, v);
     const hip = bulk(y)[side];
     const fly = { x: middleOf(bulk(Math.min(y, crotch))).x - outward(side) * FLY_OVERLAP * unit, y };
-    const parted = smoothStep(crotch - 0.04 * unit, Math.min(hem, crotch + 0.14 * unit), y);
+    const inner = edges[otherSide(side)][row];
+    // An inside seam that crosses the other leg runs there in a slant, or it would bulge.
+    const crossing = Math.max(0, outward(side) * (fly.x - inner.x));
+    const parted = smoothStep(crotch - 0.04 * unit - crossing, Math.min(hem, crotch + 0.14 * unit + crossing), y);
     const outer = between(
       { x: hip.x + outward(side) * EASE * unit, y: hip.y },
       edges[side][row],
       smoothStep(0, Math.min(end, 0.25), t),
     );
     const slant = profileAt(HEM_SLANT, end) * unit * v * v;
-    return spanOf(side, { x: outer.x, y: outer.y - slant }, between(fly, edges[otherSide(side)][row], parted));
+    return spanOf(side, { x: outer.x, y: outer.y - slant }, between(fly, inner, parted));
   });
   const width = smoothStep(0.01, 0.07, roomAt(1) / unit);
   const overFoot = breakOverFoot(figure, side, { end, width, isCuffed: sizing.flat.isCuffed });

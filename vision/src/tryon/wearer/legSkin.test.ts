@@ -19,8 +19,8 @@ const legTo = (x, ankle) => ({
   instep: null,
 });
 
-/** Under a hem at 150, of someone in mid-stride whose own skin shows below a height. */
-const striding = (bareFrom) => {
+/** Under a hem, of someone in mid-stride whose own skin shows below a height. */
+const striding = (bareFrom, hem = 150) => {
   const skin = maskFrom(SIZE, (_, _x, y) => Number(y > bareFrom));
   const legs = { left: legTo(30, 180), right: legTo(70, 260) };
   const ankle = { left: legs.left.axis.at(-1), right: legs.right.axis.at(-1) };
@@ -36,12 +36,16 @@ const striding = (bareFrom) => {
     zoom: 1,
     softness: 1,
   };
-  return legSkin(150, skin, findOldHems(without(whole, skin), scene), scene);
+  return legSkin(hem, skin, findOldHems(without(whole, skin), scene), scene);
 };
 
 test("a real ankle fades into its painted shin, though the other foot stands higher", () => {
   const { real } = striding(190);
   expect([230, 247, 262].map((y) => Math.round(2 * sampleMask(real, 70, y)) / 2)).toEqual([0, 0.5, 1]);
+});
+
+test("a lifted foot is whole under long trousers, though it is higher than their hem", () => {
+  expect(sampleMask(striding(150, 228).real, 30, 190)).toBe(1);
 });
 
 test("both legs of someone in mid-stride reach up under a skirt's hem", () => {

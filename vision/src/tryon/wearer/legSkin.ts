@@ -1,11 +1,11 @@
 import { pathAt } from "../../geometry/path";
-import type { Side } from "../../geometry/point";
+import { bothSides, type Side } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
-import { type Area, rowsOf } from "../../image/area";
+import type { Area } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
-import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt } from "../body/figure";
+import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt, type Levels } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer } from "../draw/layer";
@@ -34,16 +34,17 @@ const shadeAtShoe = (layer: Layer, leg: Leg, hems: OldHems, { figure, parts, zoo
   }
 };
 
-const paintLeg = (side: Side, top: number, hems: OldHems, scene: Scene): Layer => {
+/** The share of the way down a leg from which it can show below a height. A trouser's hem rises with a lifted foot, and a skirt's stays level. */
+const shownFrom = (top: number, { axis }: Leg, levels: Levels): number => {
+  const shares = axis.map(({ y }, at) => [y, at / (axis.length - 1)] as const);
+  return clamp(Math.min(profileAt(shares, top), legShareAt(levels, top)));
+};
+
+const paintLeg = (side: Side, from: number, hems: OldHems, scene: Scene): Layer => {
   const { figure, parts, skin, zoom } = scene;
   const leg = figure.legs[side];
   const instep = leg.instep && !hems.isTakenOff(middleOf(leg.instep)) ? leg.instep : null;
-  // A trouser's hem rises with a lifted foot, and a skirt's stays level.
-  const level = profileAt(
-    leg.axis.map(({ y }, at) => [y, at / (leg.axis.length - 1)]),
-    top,
-  );
-  const start = clamp(Math.min(level, legShareAt(figure.levels, top))) / LEG_REACH;
+  const start = from / LEG_REACH;
   const swatch = paintSwatch({ shape: bareLeg(figure, side, instep), raster: skin.legs[side], start }, scene);
   const painted = hems.keepWithin(swatch, (point) => {
     const { outside, leeway } = placePastHem(leg, point, figure.unit);
@@ -74,7 +75,8 @@ export const legSkin = (
   const { figure } = scene;
   const { unit, levels } = figure;
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
-  const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, top, hems, scene));
-  const { area, layer } = ownLegs(rowsOf(photoSkin, top), [further, nearer], hems, scene);
+  const from = bothSides((side) => shownFrom(top, figure.legs[side], levels));
+  const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, from[side], hems, scene));
+  const { area, layer } = ownLegs(photoSkin, from, [further, nearer], hems, scene);
   return { stack: [{ layer: further }, { layer: nearer, shadow: NEARER_SHADOW }, { layer }], real: area };
 };

@@ -26,7 +26,7 @@ const ankleOf = ({ realFrom = 0.95, isTakenOff = true }) => {
   };
   const hems = { isTakenOff: () => isTakenOff, clearance: () => 1 };
   const skin = maskFrom(SIZE, () => 1);
-  const { layer } = ownLegs(skin, [], hems, scene);
+  const { layer } = ownLegs(skin, { left: 0, right: 0 }, [], hems, scene);
   return colourAt(layer, { x: 30 - layer.left, y: 160 - layer.top });
 };
 

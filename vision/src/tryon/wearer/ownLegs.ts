@@ -1,12 +1,12 @@
 import { pathAt } from "../../geometry/path";
-import { bothSides, otherSide, type Point, scale, type Side, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, type Point, scale, type Side, SIDES, type Sides } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { type Area, where } from "../../image/area";
+import { type Area, rowsOf, where } from "../../image/area";
 import { pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt } from "../../image/raster";
 import { type Figure, nearerLeg } from "../body/figure";
-import { probeLeg, shifted, shiftsBy, usualShift } from "../body/legShifts";
+import { probeLeg, shiftBetween, shifted, shiftsBy, usualShift } from "../body/legShifts";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { type Layer, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
@@ -23,6 +23,8 @@ const ANKLE_FLARE = 0.6;
 const BESIDE = 0.025;
 /** Any more would bring out the noise of a deep shadow. */
 const MOST_SHIFT = [-0.8, 1.6] as const;
+/** As a shift: how much lighter than the rest of its row a highlight is. */
+const GLEAM = 0.3;
 /** Toes lay clear of the old hem, and get only this share of the change. They start so many units below the ankle. */
 const TOES = { share: 0.35, from: 0.06, to: 0.26 };
 
@@ -34,14 +36,14 @@ const placeOnLegs = (point: Point, figure: Figure): { side: Side; places: Sides<
   return { side: isOnNearer ? nearer : otherSide(nearer), places };
 };
 
-const realShareAt = (point: Point, figure: Figure): number => {
+const realShareAt = (point: Point, from: Sides<number>, figure: Figure): number => {
   const { side, places } = placeOnLegs(point, figure);
   const shares = bothSides((each) => {
     const [{ t, outside, leeway }, { realFrom }] = [places[each], figure.legs[each]];
     // A real ankle that is wider than the painted one would start in a ledge.
     const intoFoot = t < 1 && realFrom > 0.8 ? ANKLE_FLARE * figure.unit * Math.max(0, t - 0.93) : Infinity;
     const faded = smoothStep(Math.min(realFrom, 0.95), Math.min(realFrom + FADE, 1), t);
-    return faded * clamp(Math.min(leeway, intoFoot) - outside);
+    return t < from[each] ? 0 : faded * clamp(Math.min(leeway, intoFoot) - outside);
   });
   return places[side].outside < BESIDE * figure.unit ? shares[side] : Math.max(shares.left, shares.right);
 };
@@ -55,12 +57,19 @@ const matchPaint = (real: Layer, area: Area, { figure, skin, photo, zoom }: Scen
     );
     return shiftsBy("row", probes, usualShift(probes));
   });
+  const { left: swatch } = skin.legs;
+  const paint = colourAt(swatch, { x: swatch.width / 2, y: 0.75 * swatch.height })[1];
   for (let index = 0; index < real.width * real.height; index++) {
     if (!real.data[4 * index + 3]) continue;
     const { x, y } = pixelCentre(real, index);
     const at = { x: (real.left + x) / zoom, y: (real.top + y) / zoom };
     const { side, places } = placeOnLegs(at, figure);
-    const share = lerp(1, TOES.share, smoothStep(TOES.from, TOES.to, (at.y - ankles[side]) / figure.unit));
+    const shade = seriesAt(fromPaint[side][1], places[side].t);
+    // What is much lighter than the rest of its row lay outside the shade.
+    const excess = Math.max(0, shiftBetween(paint, real.data[4 * index + 1]) - shade - GLEAM);
+    const share =
+      (shade < 0 ? clamp(1 - excess / (GLEAM - shade)) : 1) *
+      lerp(1, TOES.share, smoothStep(TOES.from, TOES.to, (at.y - ankles[side]) / figure.unit));
     for (let channel = 0; channel < 3; channel++) {
       const shift = clamp(-seriesAt(fromPaint[side][channel], places[side].t), ...MOST_SHIFT);
       real.data[4 * index + channel] = shifted(real.data[4 * index + channel], share * shift);
@@ -69,16 +78,23 @@ const matchPaint = (real: Layer, area: Area, { figure, skin, photo, zoom }: Scen
   return real;
 };
 
-/** The photo's own `skin` of both legs and feet, to lie over the `painted` ones. */
-export const ownLegs = (skin: Area, painted: Layer[], hems: OldHems, scene: Scene): { area: Area; layer: Layer } => {
+/** The photo's own `skin` of the legs `from` these shares down, to lie over the `painted` ones. */
+export const ownLegs = (
+  skin: Area,
+  from: Sides<number>,
+  painted: Layer[],
+  hems: OldHems,
+  scene: Scene,
+): { area: Area; layer: Layer } => {
   const { figure, zoom } = scene;
   const wasCovered = Object.values(figure.legs).some(({ axis, realFrom }) =>
     evenly(9, (t) => pathAt(axis, realFrom * lerp(0.4, 0.8, t))).some(hems.isTakenOff),
   );
-  const area = where(skin, (x, y, index) => {
+  const top = Math.min(...SIDES.map((side) => pathAt(figure.legs[side].axis, from[side]).y));
+  const area = where(rowsOf(skin, top), (x, y, index) => {
     const isOverPaint =
       y < figure.levels.ankle ? 1 : Math.max(...painted.map((leg) => opacityAt(leg, scale({ x, y }, zoom))));
-    const share = wasCovered ? realShareAt({ x, y }, figure) : 1;
+    const share = wasCovered ? realShareAt({ x, y }, from, figure) : 1;
     return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
   });
   const layer = lift(area, scene);
