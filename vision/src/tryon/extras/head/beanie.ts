@@ -1,13 +1,14 @@
 import { noise } from "../../../geometry/noise";
 import { march } from "../../../geometry/path";
-import { DOWN } from "../../../geometry/point";
+import { DOWN, outward, type Side, SIDES } from "../../../geometry/point";
 import { arch, bell, clamp, evenly, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { patchOf, smoothStrip, widthOf } from "../../../geometry/strip";
 import { isInside, type Mask } from "../../../image/mask";
 import { paintSolids, type Solid } from "../../draw/solid";
-import { centimetreOf } from "../prop";
+import { centimetreOf, flat } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import type { ShapeHat } from "./hat";
+import type { HatPhoto } from "./levelHat";
 import type { Skull } from "./skull";
 
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
@@ -20,6 +21,11 @@ const [THICKNESS, LUMPS] = [0.8, 0.4];
 const SLOUCH = 0.55;
 /** How many ribs of the knit are in sight. */
 const RIBS = 11;
+/**
+ * An ear flap hangs at `least` this share of the hat's width. The rest is in centimetres, and a face that is turned
+ * further toward one than `hiddenPast` hides it.
+ */
+const FLAP = { least: 0.1, hatWidth: 26, top: 2, width: 7, longest: 26, hiddenPast: 3 };
 
 /** From -1 to 1 across the head, with the middle of the hat over the middle of the face. */
 const roundHead = (u: number, { face, radius }: Skull): number =>
@@ -31,7 +37,7 @@ const dome = (v: number): number => (1 - (1 - clamp(v / 0.85)) ** 2.3) ** 0.48;
 /** The rows of a dome crowd toward its top, where its outline turns fastest. */
 const crowded = (v: number): number => lerp(0.004, 1, v ** 1.4);
 
-/** Ear flaps and their cords would not fit this head, so the hat ends where its middle does. */
+/** The hat down to where its middle ends. */
 const withoutFlaps = (mask: Mask): Mask => {
   const from = 0.25 * mask.height;
   const depths = evenly(5, (t) =>
@@ -48,6 +54,24 @@ const lightOnKnit = (u: number, down: number): number =>
   0.06 * noise(17 * u, 14 * down) -
   0.3 * bell(down, 0.22, 0.25) * bell(noise(3.2 * u + 1.2 * down, 1.6 * down + 0.5), 0, 0.2) -
   0.28 * down ** 26;
+
+/** What hangs below `from` on one side of the photo, in its own outline and beside the face. */
+const earFlap = ({ mask, cutOut, toPhoto }: HatPhoto, from: number, side: Side, skull: Skull): Solid => {
+  const length = Math.min((FLAP.hatWidth * (mask.height - from)) / mask.width, FLAP.longest);
+  return {
+    ...flat(
+      (u, v) => toPhoto({ x: (mask.width * (1 + outward(side) * u)) / 2, y: lerp(from, mask.height + 1, v) }),
+      (u, v) =>
+        skull.toPicture(
+          outward(side) * (skull.radius + THICKNESS - FLAP.width * (1 - u) + 1.6 * smoothStep(3, 11, v * length)),
+          FLAP.top - v * length,
+        ),
+      cutOut,
+    ),
+    opacity: (u, v) => smoothStep(0, 0.1, u - 0.55 * smoothStep(9, 4, v * length)),
+    exposure: () => 0.88,
+  };
+};
 
 export const beanie: ShapeHat = (prop, skull, scene) => {
   const mask = withoutFlaps(prop.mask);
@@ -87,5 +111,9 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
     modelling: () => 0.6,
     exposure: (u, v) => lightOnKnit(u, crowded(v)),
   };
-  return { layer: paintSolids([knit], scene), band: EDGE.ears + 2, overhang: 0.018 };
+  const flapped = prop.mask.height - mask.height > FLAP.least * mask.width ? SIDES : [];
+  const flaps = flapped
+    .filter((side) => outward(side) * skull.face < FLAP.hiddenPast)
+    .map((side) => earFlap(prop, 0.88 * mask.height, side, skull));
+  return { layer: paintSolids([...flaps, knit], scene), band: EDGE.ears + 2, overhang: 0.018 };
 };

@@ -1,6 +1,8 @@
 import { noise } from "../../../geometry/noise";
 import { bell, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { middleOf, type Patch, spanAt } from "../../../geometry/strip";
+import { areaOf } from "../../../image/mask";
+import { hullOf } from "../../../image/shapes";
 import { paintSolids, type Place, type Solid } from "../../draw/solid";
 import { rowSpans } from "../silhouette";
 import { BAND, type BrimmedForm, type BrimmedPhoto, fitBrimmedForm, ringOf } from "./brimmedForm";
@@ -14,6 +16,8 @@ const WORN = { band: 4, soft: 3.8, stiff: 4.5, lowest: 14, highest: 15.4 };
 const [THICKNESS, WAVE, CURL] = [0.5, 0.9, 1.7];
 /** In radii of the band: a narrower brim would pass for a helmet's, and a flatter one be seen edge on. */
 const LEAST = { brim: 0.5, drop: 0.27 };
+/** From a low angle, a hat that fills this share of its hull has no notch over its brim. It lay flat, so its brim is soft. */
+const FLAT = { tilt: 0.6, filled: 0.965, drop: 0.48 };
 /** A head is this much longer than it is wide. */
 const OVAL = 1.1;
 /** The share of the photo that is read, since its rim has some of the table's colour. */
@@ -61,7 +65,9 @@ const placeOnHead = (form: BrimmedForm, skull: Skull): ((bearing: number, v: num
 /** A bucket hat, a sun hat or a fedora. Its form is read from its photo at whatever angle, and shown at that of the head. */
 export const brimmedHat: ShapeHat = (hat, skull, scene) => {
   const seen = fitBrimmedForm(hat.mask);
-  const [[inPhoto, wholeCrown], onHead] = [placeInPhoto(hat, seen), placeOnHead(seen.form, skull)];
+  const liesFlat = seen.tilt < FLAT.tilt && areaOf(hat.mask) > FLAT.filled * areaOf(hullOf(hat.mask));
+  const onHead = placeOnHead(liesFlat ? { ...seen.form, drop: FLAT.drop } : seen.form, skull);
+  const [inPhoto, wholeCrown] = placeInPhoto(hat, seen);
   const front = (from: number): Solid => ({
     texture: hat.filled,
     source: (u, v) => inPhoto(u, lerp(from, 1, v)),

@@ -58,7 +58,9 @@ it("a cap's visor is no wider than its crown, as a helmet's rim would be", async
 it.each([
   ["hat", "cap", BRIMMED, "side"],
   ["hat", "cap", BUCKET, "front"],
+  ["hat", "beanie", BUCKET, "front"],
   ["cap", "hat", SIDE_ON_CAP, "side"],
+  ["cap", "hat", CAP, "above"],
 ])("a %s that is filed as a %s is worn as what it is", async (kind, filed, shape, view) => {
   const looks = await Promise.all([kind, filed].map((each) => wear(extra(each, shape, view))));
   const [right, misfiled] = looks.map((look) => Buffer.from(pictureOf(look).data));
@@ -75,6 +77,26 @@ it("a beanie that is filed as a cap keeps its outline, bobble and all", async ()
   const [knit, bobble] = redAndBlue(await wear(extra("cap", BOBBLED))).map((pixels) => boundsOf(pixels));
   expect(bobble.width / knit.width).toBeCloseTo(0.4, 1);
   expect(inCentimetres(knit.top - bobble.top)).toBeGreaterThan(3);
+});
+
+it.each([
+  ["cap", "above"],
+  ["hat", "front"],
+])("a beanie that is filed as a %s gets no visor or brim", async (filed, view) => {
+  const looks = await Promise.all([wear(extra("beanie", DOME)), wear(extra(filed, DOME, view))]);
+  const [right, misfiled] = looks.map((look) => boundsOf(pictureOf(look)));
+  expect(Math.abs(inCentimetres(misfiled.width - right.width))).toBeLessThan(1.5);
+  expect(looks[1].placed).toHaveLength(1);
+});
+
+it("a stiff hat photographed from well above is worn level, with its ribbon round its crown", async () => {
+  const brim = '<ellipse cx="150" cy="130" rx="150" ry="85"/><path d="M60 130V50a90 50 0 0 1 180 0v80z"/>';
+  const ribbon = '<path d="M55 130a95 54 0 0 0 190 0v-24a95 54 0 0 1 -190 0z" fill="blue"/>';
+  const [felt, band] = redAndBlue(await wear(extra("hat", [300, 215, brim + ribbon], "above"))).map((pixels) =>
+    boundsOf(pixels),
+  );
+  expect(inCentimetres(band.height)).toBeLessThan(7);
+  expect(band.width / felt.width).toBeCloseTo(0.63, 1);
 });
 
 it("a beanie is pulled down past the eyes at its sides", async () => {
@@ -124,6 +146,13 @@ it("glasses that lie tilted with their arms open are worn level and without them
   );
   for (const side of SIDES) expect(coverAt(look, scene.figure.pose.eye[side])).toBeGreaterThan(0.8);
   expect(inCentimetres(boundsOf(pictureOf(look)).height)).toBeLessThan(8);
+});
+
+it("glasses from three quarters are worn as their nearer lens", async () => {
+  const turned =
+    '<ellipse cx="150" cy="70" rx="62" ry="48"/><ellipse cx="265" cy="48" rx="30" ry="42"/><path d="M0 20L90 50L260 25" fill="none" stroke="red" stroke-width="8"/>';
+  const look = await wear(extra("glasses", [300, 120, turned]));
+  for (const side of SIDES) expect(coverAt(look, scene.figure.pose.eye[side])).toBeGreaterThan(0.8);
 });
 
 it("goggles with one lens are worn if they were photographed from the front", async () => {

@@ -3,7 +3,7 @@ import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geome
 import { colourGap, meanColour } from "../../../image/colour";
 import { depthInside } from "../../../image/distance";
 import { alphaOf, type Mask, maskFrom, sampleMask } from "../../../image/mask";
-import { copyRaster } from "../../../image/raster";
+import { copyRaster, type Raster } from "../../../image/raster";
 import { spreadColour } from "../../../image/spread";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Texture } from "../../draw/panel";
@@ -21,7 +21,7 @@ const ASPECT = [0.34, 0.41] as const;
 /** In grey levels: a lens that is nowhere darker than this in any channel is clear, and shows the table that it lay on. */
 const CLEAR_LENS = 140;
 /** The share of its light that a tinted lens keeps, and how opaque a clear one, a faint tint and a deep one are. */
-const LENS = { light: 0.45, clear: 0.1, faint: 0.4, deep: 0.85 };
+const LENS = { light: 0.45, clear: 0.1, faint: 0.55, deep: 0.85 };
 /** As shares of a lens's width: the thinnest rim, and the thickest. */
 const RIM = { thin: 0.035, thick: 0.17 };
 

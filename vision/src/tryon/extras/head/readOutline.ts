@@ -7,8 +7,8 @@ export type HatForm = "capHeadOn" | "capFromAside" | "brimmed" | "beanie" | "ber
 
 /** Height over width: the most for a cap from aside and for a hat with a brim, and the least and the usual for a cap from above. */
 const ASPECT = { sideOn: 0.66, brimmed: 0.8, tall: 1.12, long: 1.25 };
-/** As a share of its width: a hem that dips or arches less than this is straight, and one that dips more is round. */
-const DIP = { straight: 0.04, round: 0.065 };
+/** As a share of its width: a hem that dips or arches less than this is straight, one that dips more is round, and only ear flaps arch further. */
+const DIP = { straight: 0.04, round: 0.065, flaps: -0.25 };
 /** As shares of its width: the crown inside a stiff brim and inside a crumpled one, and one that would hide any. */
 const CROWN = { slim: 0.73, stout: 0.82, whole: 0.9 };
 /** As shares of its width: the narrowest top that is no point or bobble, and the most room behind a side-on cap's crown. */
@@ -17,6 +17,8 @@ const [BLUNT, BEHIND_CAP] = [0.36, 0.11];
 const EVEN = 0.92;
 /** How much an outline must speak for a brim, by a slim crown, a round hem and a low whole. */
 const BRIM = 0.04;
+/** From its own level a bucket hat has a straight hem, but it is low, and its top nearly as wide as its crown. */
+const BUCKET = { square: 0.83, crown: 0.79, aspect: 0.73 };
 
 /** As shares of the hat's width. `crown` is measured above any brim, and `behind` is the lesser room beside it. */
 type Outline = Record<"aspect" | "dip" | "top" | "crown" | "behind", number> & { isLopsided: boolean };
@@ -37,10 +39,12 @@ const measure = ({ mask, symmetry }: HatPhoto): Outline => {
 
 /** The form of an outline that leaves no doubt. */
 const plainToSee = ({ aspect, dip, top, crown, behind, isLopsided }: Outline, { view }: HatPhoto): HatForm | null => {
+  if (dip < DIP.flaps) return "beanie";
   if (view === "above" && aspect > ASPECT.long && dip > DIP.straight) return "capHeadOn";
   if (isLopsided && aspect < ASPECT.sideOn && behind < BEHIND_CAP) return view === "side" ? "capFromAside" : null;
   const hasBrim = crown < CROWN.slim && aspect < ASPECT.brimmed && 1 - crown + 2 * dip - aspect / 2 > BRIM;
-  return hasBrim && top > BLUNT && (behind > BEHIND_CAP || dip > DIP.round) ? "brimmed" : null;
+  const isBucket = top > BUCKET.square * crown && crown < BUCKET.crown && aspect < BUCKET.aspect;
+  return (hasBrim || isBucket) && top > BLUNT && (behind > BEHIND_CAP || dip > DIP.round) ? "brimmed" : null;
 };
 
 /** The form of the kind that it is filed as, unless that takes a brim or a visor of which there is no sign. */
@@ -54,7 +58,7 @@ const asFiled = ({ aspect, dip, top, crown, isLopsided }: Outline, { kind, view 
   }
   if (top < BLUNT && aspect > ASPECT.brimmed) return "beanie";
   if (isLopsided) return "capFromAside";
-  if (dip < -DIP.straight) return "capHeadOn";
+  if (dip < -DIP.straight && crown > BUCKET.crown) return "capHeadOn";
   return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capHeadOn" : "dome";
 };
 
