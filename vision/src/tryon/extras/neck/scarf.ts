@@ -28,13 +28,21 @@ const LOOP = 0.4;
 const STYLED = { symmetry: { tied: 0.7, tube: 0.9 }, top: 0.8 };
 /** Height over the width of its loop: a shorter one has no ends. */
 const TIED_ASPECT = 1.6;
-/** How many centimetres each spreads past the neck, and how much longer or shorter than it lay it hangs. */
-const FALLS = { loop: { spread: 7.5, drape: 1.2 }, tied: { spread: 5.5, drape: 1.3 }, tube: { spread: 4, drape: 0.6 } };
+/** How many centimetres each spreads past the neck, and how much longer or shorter than it lay it hangs. A loop goes round twice. */
+const FALLS = {
+  loop: [
+    { spread: 6.5, drape: 1.35 },
+    { spread: 5, drape: 0.75 },
+  ],
+  tied: [{ spread: 5.5, drape: 1.3 }],
+  tube: [{ spread: 4, drape: 0.6 }],
+};
 /** The share of its width that it keeps where it hangs free. */
 const GATHERED = 0.78;
 
 /** `photo` follows its outline where the ends spread wider than the loop, and `hole` is the middle of that as `u` and `v`. */
-type Styled = { photo: Patch; hole: Point; girth: number; spread: number; drape: number };
+type Styled = { photo: Patch; hole: Point; girth: number; style: keyof typeof FALLS };
+type Fall = { spread: number; drape: number };
 
 /** Where the neck goes in a loop, a tube or a scarf that was tied for its photo. Null if it lies folded or spread out. */
 const findNeck = (mask: Mask): Styled | null => {
@@ -50,6 +58,7 @@ const findNeck = (mask: Mask): Styled | null => {
     1.5,
   );
   const [photo, girth] = [patchOf(reach), widthOf(reach[0])];
+  const hasEnds = height > TIED_ASPECT * girth;
   const box = findRegions(holesIn(mask)).regions.at(0)?.box;
   if (box && box.width > HOLE.least * girth && box.top + box.height / 2 < 0.6 * height) {
     const { x, y } = boxPatch(box)(0.5, 0.5);
@@ -57,16 +66,16 @@ const findNeck = (mask: Mask): Styled | null => {
       photo,
       girth,
       hole: { x: (x - reach[0].left.x) / girth, y: y / height },
-      ...FALLS[height < TIED_ASPECT * girth ? "loop" : "tied"],
+      style: hasEnds ? "tied" : "loop",
     };
   }
-  const style = height < TIED_ASPECT * girth ? "tube" : "tied";
+  const style = hasEnds ? "tied" : "tube";
   const isStyled =
     height > 0.8 * width &&
     widthOf(spanAt(rows, (0.08 * girth) / height)) < STYLED.top * width &&
     symmetryOf(mask) > STYLED.symmetry[style];
   if (!isStyled) return null;
-  return { photo, girth, hole: { x: 0.5, y: (HOLE.down * girth) / height }, ...FALLS[style] };
+  return { photo, girth, hole: { x: 0.5, y: (HOLE.down * girth) / height }, style };
 };
 
 /** The share of the light that each place keeps. A shop lights a scarf flatly, so its folds are deepened and its edges rounded. */
@@ -82,7 +91,8 @@ const reliefOf = (sketch: Raster, mask: Mask): Mask => {
 /** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
 const wearAsStyled = (
   { mask, sketch, cutOut }: Prop,
-  { photo, hole, girth, spread, drape }: Styled,
+  { photo, hole, girth }: Styled,
+  { spread, drape }: Fall,
   scene: Scene,
 ): Layer => {
   const { radius, throat, at } = measureChest(scene);
@@ -92,7 +102,9 @@ const wearAsStyled = (
   const onChest = (u: number, v: number): [aside: number, down: number] => {
     const below = photo(u, v).y - centre.y;
     const gathered = lerp(1, GATHERED, smoothStep(5, 30, (below * length) / (mask.height - centre.y)));
-    const aside = gathered * (radius + spread) * (offCentre(u) - offCentre(hole.x) * arch(u));
+    // It closes in where it goes behind the neck.
+    const closed = lerp(0.8, 1, smoothStep(-centre.y, 0.2 * centre.y, below));
+    const aside = gathered * closed * (radius + spread) * (offCentre(u) - offCentre(hole.x) * arch(u));
     const sag = 2.5 * arch(u) * smoothStep(0, 0.3 * centre.y, below);
     return [aside, sag + below * (below < 0 ? rise / centre.y : length / (mask.height - centre.y))];
   };
@@ -150,6 +162,6 @@ const windRound = ({ mask, filled }: Prop, scene: Scene): Layer[] => {
 
 export const putOnScarf: PutOn = (prop, scene) => {
   const neck = findNeck(prop.mask);
-  const layers = neck ? [wearAsStyled(prop, neck, scene)] : windRound(prop, scene);
+  const layers = neck ? FALLS[neck.style].map((fall) => wearAsStyled(prop, neck, fall, scene)) : windRound(prop, scene);
   return { placed: layers.map((layer) => ({ depth: "outer", layer, shadow: { strength: 0.65, lift: 0.024 } })) };
 };
