@@ -14,6 +14,7 @@ import { hasNewShoes } from "./extras/shoes/wearable";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
 import { inNewShoes } from "./wearer/newFooting";
+import { withKneesApart } from "./wearer/partKnees";
 import { withHandsInPockets } from "./wearer/pockets";
 
 const THUMBNAIL_HEIGHT = 600;
@@ -42,8 +43,11 @@ export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; w
   const stage = isShodAnew && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
   const outfit = outfitOf(request);
   const putOn = (unfolded: Clothing[]): { figure: Figure; worn: Worn[] } => {
-    const hung = dress(stage.figure, unfolded, fitFor(outfit, request.fix));
-    const figure = withHandsInPockets(stage.figure, hung, outfit) ?? stage.figure;
+    const hasLowPrint = unfolded.some((piece) => piece.hasLowPrint);
+    const fit = fitFor(outfit, request.fix, hasLowPrint);
+    const standing = withKneesApart(stage.figure, unfolded, fit);
+    const hung = dress(standing, unfolded, fit);
+    const figure = withHandsInPockets(standing, hung, outfit) ?? standing;
     return { figure, worn: setSleeves(hung, figure) };
   };
   const [photo, { figure, worn }] = await Promise.all([stage.photo, Promise.all(clothing).then(putOn)]);

@@ -36,8 +36,6 @@ export type PosedArm = Limb & {
 };
 
 export type Arm = PosedArm & {
-  /** Where an arm that was moved lay, if it was bare and in full sight there. It takes its shading along. */
-  asPhotographed: PosedArm | null;
   /** Its hand goes into a pocket if the new clothes have one. */
   seeksPocket: boolean;
   /** The mouth of the pocket that a look puts the hand in. */
@@ -85,6 +83,10 @@ export const outlineAt = ({ outline, levels }: Pick<Figure, "outline" | "levels"
 
 export const limbSpanAt = (limb: Limb, t: number, radius = seriesAt(limb.radii, t)): Span =>
   bothSides((side) => step(pathAt(limb.axis, t), across(headingAt(limb.axis, t)), outward(side) * radius));
+
+/** Negative where the legs overlap or have crossed. */
+export const gapBetween = ({ left, right }: Sides<Limb>, t: number): number =>
+  limbSpanAt(right, t).left.x - limbSpanAt(left, t).right.x;
 
 /** The nearest place on a limb: how far along it, and how far away. */
 export const placeOn = ({ axis, radii }: Limb, point: Point): { t: number; gap: number } => {

@@ -42,11 +42,17 @@ const PITCH: Profile = [
 const SHADE = { edge: 0.08, byTwin: 0.14, further: [0.07, 0.3] } as const;
 /** How far across and along the leg the creases of a knee stray. An average knee is far more regular than any real one. */
 const KNEE_WANDER = { x: 0.14, t: 0.011 };
+/** The share of those swells that is left in the sun, whose sharp shade would make bruises of them. */
+const IN_SUN = 0.5;
 /** The share of its radius by which the front of a leg follows a foot that is turned aside. */
 const TURN = 0.3;
 
 /** `x` runs from the leg's inner edge (-1) to its outer edge (1), and `t` down its length. */
-export const legFlesh = (figure: Figure, side: Side, { hardness }: Lighting): ((x: number, t: number) => Flesh) => {
+export const legFlesh = (
+  figure: Figure,
+  side: Side,
+  { hardness, sun }: Lighting,
+): ((x: number, t: number) => Flesh) => {
   const { legs, pose, unit, brawn } = figure;
   const [leg, twin, swatch] = [legs[side], legs[otherSide(side)], learnedSwatch("leg")];
   const [seed, ankle] = [pose.knee[side].x, pathAt(leg.axis, 1)];
@@ -61,7 +67,8 @@ export const legFlesh = (figure: Figure, side: Side, { hardness }: Lighting): ((
     const down = t + onKnee * KNEE_WANDER.t * noise(1.9 * x - seed, 21 * t);
     const average = swatch((across + 1) / 2, down) as Rgb;
     const level = luminance(...average);
-    const slope = add(slopeOf(SWELLS, across, down), scale(slopeOf(MUSCLES, across, down), lerp(0.3, 1.2, brawn)));
+    const muscles = scale(slopeOf(MUSCLES, across, down), lerp(0.3, 1.1, brawn));
+    const slope = scale(add(slopeOf(SWELLS, across, down), muscles), lerp(1, IN_SUN, sun));
     const uneven =
       lerp(0.035, 0.06, hardness) * noise(0.7 * x + seed, 5 * t) +
       0.02 * noise(4.5 * x + seed, 45 * t) +

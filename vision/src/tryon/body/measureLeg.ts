@@ -11,7 +11,7 @@ import {
   type Sides,
   step,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, median } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, rowsOf, unionOf, where, without } from "../../image/area";
@@ -53,8 +53,10 @@ const LEG_BOW: Profile = [
   [1, 0],
 ];
 
-/** In units, from hip to ankle, as a level camera sees it. */
-const FULL_LENGTH = 1.62;
+/** In units, from hip to ankle, as a high camera and a level one see it. */
+const LENGTH = [1.25, 1.62] as const;
+/** In units between their bones: where two legs start to read as one thick one, and where they do. */
+const MERGING = [0.2, 0.14] as const;
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
 /** In units: how far the knee of a leg that bears no weight sinks inward. */
@@ -122,41 +124,43 @@ const clearOf = ({ axis }: Limb, area: Area): Area => {
   return where(area, isClear);
 };
 
-/** A leg behind the `nearer` one is traced only where it stands clear of it, or it would be drawn onto it. */
-const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing, nearer?: Limb): Limb => {
-  const { parts, pose } = person;
-  const own = (area: Area): Area => (nearer ? clearOf(nearer, rowsOf(area, hips[side].y)) : area);
-  const [skin, boots, whole] = [without(parts.skin, parts.arms), parts.shoes, without(parts.whole, parts.bag)].map(own);
+/** The radii that go with these hips, before the leg is traced. */
+const expectedRadii = (person: Framed, side: Side, hips: Span): number[] => {
+  const { pose } = person;
   // Legs that a high camera shortens are further from it, and so thinner too.
-  const length = Math.max(...SIDES.map((each) => distance(pose.hip[each], pose.ankle[each])));
-  const unit = person.unit * clamp(Math.sqrt(length / person.unit / FULL_LENGTH), 0.88, 1);
+  const length = Math.max(...SIDES.map((each) => distance(pose.hip[each], pose.ankle[each]))) / person.unit;
+  const unit = person.unit * Math.sqrt(clamp(length, ...LENGTH) / LENGTH[1]);
   // Hips that are turned look narrow, and the thighs then overlap rather than being thin.
   const thigh = Math.max(
     widthOf(hips) / 4 / profileAt(LEG_RADII, 0),
     LEAST_THIGH * Math.max(calfFullness(person), CALVES.slimmest) * unit,
   );
-  const root = between(
-    hips[side],
-    middleOf(hips),
-    Math.min(0.65, (2 * thigh * profileAt(LEG_RADII, 0)) / widthOf(hips)),
-  );
-
-  const bones = boneLine([root, settleKnee(person, side, root, foot, unionOf(skin, boots)), foot.ankle]).map(
-    ({ x, y }, at) => ({
-      x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
-      y,
-    }),
-  );
+  const kick = kickOf(person, side);
   // A full thigh stays full nearly to the knee.
-  const radii = radiiOf(
-    LEG_RADII.map(([t, radius]) => [
-      t,
-      t > 0.5 ? lerp(radius, profileAt(KICKED_SHIN, t), kickOf(person, side)) : radius,
-    ]),
+  return radiiOf(
+    LEG_RADII.map(([t, radius]) => [t, t > 0.5 ? lerp(radius, profileAt(KICKED_SHIN, t), kick) : radius]),
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
-  const alike = radii.map((radius, at) => Math.min(radius, nearer?.radii[at] ?? radius));
-  return fitLimb(smoothPath(bones, 1.5), alike, { skin, boots, whole });
+};
+
+/** A leg behind the `nearer` one is traced only where it stands clear of it, or it would be drawn onto it. */
+const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing, nearer?: Limb): Limb => {
+  const { parts, pose, unit } = person;
+  const own = (area: Area): Area => (nearer ? clearOf(nearer, rowsOf(area, hips[side].y)) : area);
+  const [skin, boots, whole] = [without(parts.skin, parts.arms), parts.shoes, without(parts.whole, parts.bag)].map(own);
+  const radii = expectedRadii(person, side, hips).map((radius, at) => Math.min(radius, nearer?.radii[at] ?? radius));
+  const root = between(hips[side], middleOf(hips), Math.min(0.65, (2 * radii[0]) / widthOf(hips)));
+  const knee = settleKnee(person, side, root, foot, unionOf(skin, boots));
+  const bones = boneLine([root, knee, foot.ankle]).map(({ x, y }, at) => ({
+    x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
+    y,
+  }));
+  const traced = fitLimb(smoothPath(bones, 1.5), radii, { skin, boots, whole });
+  const unmerged = evenly(SAMPLES, (t, at) => {
+    const overlap = smoothStep(...MERGING, widthOf(spanAt([hips, pose.knee, pose.ankle], t)) / unit);
+    return lerp(traced.radii[at], Math.min(traced.radii[at], radii[at]), overlap);
+  });
+  return { ...traced, radii: unmerged };
 };
 
 export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {

@@ -4,7 +4,7 @@ import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/sc
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { isSkinOrShoe } from "./ankles";
-import { type Limb, limbSpanAt } from "./figure";
+import { gapBetween, type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection } from "./limb";
 
@@ -26,7 +26,7 @@ const KNEES_APART: Profile = [
 /** Thighs nearly meet `at` this share of the leg, unlike a doll's. Each grows by at `most` this many units of radius. */
 const INNER_THIGH = { at: 0.2, reach: 0.17, most: 0.014 };
 
-const moveAside = (leg: Limb, shifts: Profile): Limb => {
+export const moveAside = <Moved extends Limb>(leg: Moved, shifts: Profile): Moved => {
   const smooth = smoothSeries(
     evenly(leg.axis.length, (t) => profileAt(shifts, t)),
     2,
@@ -67,7 +67,7 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
 };
 
 /** How far a knee is outward of the line from its hip to its ankle. */
-const bowOf = ({ axis }: Limb, side: Side): number => {
+export const bowOf = ({ axis }: Limb, side: Side): number => {
   const [hip, knee, ankle] = evenly(3, (t) => pathAt(axis, t));
   return outward(side) * (knee.x - lerp(hip.x, ankle.x, (knee.y - hip.y) / (ankle.y - hip.y)));
 };
@@ -110,10 +110,9 @@ const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
 
 const fillThighs = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   const { at, reach, most } = INNER_THIGH;
-  const gap = limbSpanAt(legs.right, at).left.x - limbSpanAt(legs.left, at).right.x;
   return bothSides((side) => {
     const { axis, radii, realFrom } = legs[side];
-    const swell = clamp(gap / 4, 0, most * unit) * smoothStep(0.1, 0.2, realFrom - at);
+    const swell = clamp(gapBetween(legs, at) / 4, 0, most * unit) * smoothStep(0.1, 0.2, realFrom - at);
     const swells = evenly(radii.length, (t) => swell * bell(t, at, reach));
     return {
       axis: axis.map(({ x, y }, row) => ({ x: x - outward(side) * swells[row], y })),

@@ -72,6 +72,8 @@ const hangTube = (
   const asides = shares.map((t) => across(headingAt(rounded, clamp(t))));
   return bothSides((edge) => {
     const way = outward(edge);
+    // Shorts keep all their room on the outside, or they would close into a skirt.
+    const isInseam = edge !== side && end < 0.6;
     const reachOf = (point: Point, row: number): number =>
       way * dot(subtract(point, pathAt(line, shares[row])), asides[row]);
     const pushed = shares.map((t, row) => {
@@ -82,8 +84,7 @@ const hangTube = (
         smoothStep(0.08, 0.2, Math.abs(toTwin) / unit);
       // Spare cloth hangs on the under side of a leg that slants.
       const sagging = Math.max(0, roomAt(t)) * clamp(4 * way * asides[row].y, -0.4, 0.4) * smoothStep(1, 0.6, t);
-      // Shorts on crossed thighs would close into a skirt.
-      if (edge !== side && end < 0.6) return Math.min(sagging, toTwin / 2 - PARTING * unit - radiusAt(t));
+      if (isInseam) return Math.min(sagging, toTwin / 2 - 1.5 * PARTING * unit - radiusAt(t));
       return sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
     });
     const swayed = smoothSeries(pushed, (STIFFNESS * ROWS) / (end - shares[0]));
@@ -99,7 +100,11 @@ const hangTube = (
       const shaft = leg.instep ? reachOf(leg.instep[edge], row) : OVER_A_SHOE.unseen * unit;
       const shoe = Math.min(shaft, lerp(...OVER_A_SHOE.widest, slack) * unit) * smoothStep(0.55, 1.1, t);
       const loose = radiusAt(t) + lerp(pushed[row], swayed[row], smoothStep(0.5, 0.8, end));
-      const reach = Math.max(flesh + ease, shoe + ease / 2, lerp(flesh, loose, clamp(t / Math.min(end, 0.4))));
+      const reach = Math.max(
+        flesh + (isInseam ? ease / 2 : ease),
+        shoe + ease / 2,
+        lerp(flesh, loose, clamp(t / Math.min(end, 0.4))),
+      );
       const bunching = BUNCHING * unit * lerp(0.6, 1.2, slack) * (0.6 * bell(t, 0.5, 0.08) + bell(t, 0.94, 0.1));
       return step(pathAt(line, t), asides[row], way * (reach + bunching * noise(15 * t, line[0].x + end + 1.7 * way)));
     });

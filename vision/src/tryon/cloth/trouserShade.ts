@@ -3,7 +3,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Span, widthOf } from "../../geometry/strip";
 
 /** The share of its light that each leg loses where they meet, and within how many units. */
-const CREASE = { near: { depth: 0.45, reach: 0.035 }, far: { depth: 0.82, reach: 0.1 } };
+const CREASE = { near: { depth: 0.55, reach: 0.035 }, far: { depth: 0.9, reach: 0.1 } };
 /** In units: legs that are further apart do not shade each other. */
 const OUT_OF_REACH = 0.05;
 /** The light on a leg that crosses behind the other. */
@@ -28,7 +28,7 @@ export const lightAcross = (
   const { reach } = CREASE[leg];
   const [open, depth] =
     leg === "near"
-      ? [1, lerp(CREASE.near.depth, -RIM, smoothStep(0, 0.4, hidden))]
+      ? [1, lerp(CREASE.near.depth, -RIM, smoothStep(0.05, 0.4, hidden))]
       : [lerp(1, BEHIND, smoothStep(0, 0.45, down) * smoothStep(0.1, 0.45, hidden)), CREASE.far.depth];
   const creases = SIDES.map((edge) => near[edge].x).map((at) => ({
     at,

@@ -5,7 +5,7 @@ import { between, bothSides, DOWN, outward, type Point, type Side, step } from "
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { outwardShare, spanAt, widthOf } from "../../geometry/strip";
-import { type Figure, furtherLegFirst, legShareAt, limbSpanAt } from "../body/figure";
+import { type Figure, furtherLegFirst, gapBetween, legShareAt } from "../body/figure";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { type FlatTrousers, flatTrousers, type TrouserCut } from "./flatTrousers";
@@ -34,7 +34,7 @@ const STAGGER = { share: 0.14, gap: [0.04, -0.15] } as const;
 const NOTCH: Profile = [
   [0, 0],
   [0.16, 0.06],
-  [0.4, 0.02],
+  [0.4, 0.01],
 ];
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
@@ -67,12 +67,6 @@ const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTro
   return { kind: facts.kind, flat, scale, band, crotch, hem };
 };
 
-/** In units, between the legs at a hem. It is negative where they overlap. A long leg ends on its own foot. */
-const gapAt = ({ legs, levels, unit }: Figure, hem: number): number => {
-  const t = legShareAt(levels, hem);
-  return t > 0.9 ? Infinity : (limbSpanAt(legs.right, t).left.x - limbSpanAt(legs.left, t).right.x) / unit;
-};
-
 /** The place across the flat cloth to show at `u`. A stripe along the outer seam would otherwise be turned out of sight. */
 const showingSeam = (side: Side, spread: number, u: number): number => {
   const inward = 1 - outwardShare(side, u);
@@ -87,7 +81,9 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const sizing = sizeFor(form, piece.facts, flat);
   const { band, crotch, hem } = sizing;
   const [further, nearer] = furtherLegFirst(figure);
-  const furtherHem = lerp(hem, crotch, STAGGER.share * smoothStep(...STAGGER.gap, gapAt(figure, hem)));
+  // A long leg ends on its own foot.
+  const gap = legShareAt(levels, hem) > 0.9 ? Infinity : gapBetween(figure.legs, legShareAt(levels, hem)) / unit;
+  const furtherHem = lerp(hem, crotch, STAGGER.share * smoothStep(...STAGGER.gap, gap));
   const shapes = bothSides((side) => legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem }, side, form));
   // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.
   const seatShare = clamp(
@@ -97,7 +93,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   );
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
-  const notch = unit * profileAt(NOTCH, belowCrotch(1)) * smoothStep(0.1, 0.04, gapAt(figure, hem));
+  const notch = unit * profileAt(NOTCH, belowCrotch(1)) * smoothStep(0.1, 0.04, gap);
 
   const drapeLeg = (side: Side): ClothPanel => {
     const [{ outline, slack, drop, stack }, { seat, leg }] = [shapes[side], flat.halves[side]];

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { without } from "../../image/area";
 import { maskFrom, sampleMask } from "../../image/mask";
-import { createRaster } from "../../image/raster";
+import { colourAt, createRaster } from "../../image/raster";
 import { boneLine } from "../body/limb";
 import { opacityAt } from "../draw/layer";
 import { legSkin } from "./legSkin";
@@ -46,6 +46,15 @@ test("a real ankle fades into its painted shin, though the other foot stands hig
 
 test("a lifted foot is whole under long trousers, though it is higher than their hem", () => {
   expect(sampleMask(striding(150, 228).real, 30, 190)).toBe(1);
+});
+
+test("an ankle keeps its own light under trousers that stay on", () => {
+  const [underOwn, underNew] = [0, 150].map((hem) => {
+    const { layer } = striding(190, hem).stack[2];
+    return colourAt(layer, { x: 70 - layer.left, y: 260 - layer.top })[0];
+  });
+  expect(underOwn).toBe(0);
+  expect(underNew).toBeGreaterThan(10);
 });
 
 test("both legs of someone in mid-stride reach up under a skirt's hem", () => {

@@ -3,12 +3,14 @@ import { bothSides, type Side } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
-import type { Area } from "../../image/area";
+import { type Area, rowsOf, where } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import { bootTop, type Figure, furtherLegFirst, type Leg, legShareAt, type Levels } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
+import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer } from "../draw/layer";
+import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
 import { ownLegs } from "./ownLegs";
@@ -65,7 +67,12 @@ const paintLeg = (side: Side, from: number, hems: OldHems, scene: Scene): Layer 
   );
 };
 
-/** Both legs from under a `hem` down. `real` is the skin taken from `photoSkin`. */
+const untouched = (skin: Area, hems: OldHems, scene: Scene): ReturnType<typeof ownLegs> => {
+  const area = where(rowsOf(skin, scene.figure.levels.hip), (_x, _y, index) => hems.clearance(index, HEM_SHADOW));
+  return { area, layer: lift(area, scene) };
+};
+
+/** Both legs from under a `hem` down, which is 0 where the old clothes stay on. `real` is the skin taken from `photoSkin`. */
 export const legSkin = (
   hem: number,
   photoSkin: Area,
@@ -77,6 +84,8 @@ export const legSkin = (
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
   const from = bothSides((side) => shownFrom(top, figure.legs[side], levels));
   const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, from[side], hems, scene));
-  const { area, layer } = ownLegs(photoSkin, from, [further, nearer], hems, scene);
+  const { area, layer } = hem
+    ? ownLegs(photoSkin, from, [further, nearer], hems, scene)
+    : untouched(photoSkin, hems, scene);
   return { stack: [{ layer: further }, { layer: nearer, shadow: NEARER_SHADOW }, { layer }], real: area };
 };

@@ -1,6 +1,6 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, otherSide, type Point, scale, type Side, SIDES, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, rowsOf, where } from "../../image/area";
 import { pixelCentre, sampleMask } from "../../image/mask";
@@ -87,16 +87,11 @@ export const ownLegs = (
   scene: Scene,
 ): { area: Area; layer: Layer } => {
   const { figure, zoom } = scene;
-  const wasCovered = Object.values(figure.legs).some(({ axis, realFrom }) =>
-    evenly(9, (t) => pathAt(axis, realFrom * lerp(0.4, 0.8, t))).some(hems.isTakenOff),
-  );
   const top = Math.min(...SIDES.map((side) => pathAt(figure.legs[side].axis, from[side]).y));
   const area = where(rowsOf(skin, top), (x, y, index) => {
     const isOverPaint =
       y < figure.levels.ankle ? 1 : Math.max(...painted.map((leg) => opacityAt(leg, scale({ x, y }, zoom))));
-    const share = wasCovered ? realShareAt({ x, y }, from, figure) : 1;
-    return share * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
+    return realShareAt({ x, y }, from, figure) * hems.clearance(index, lerp(FOOT_EDGE, HEM_SHADOW, isOverPaint));
   });
-  const layer = lift(area, scene);
-  return { area, layer: wasCovered ? matchPaint(layer, area, scene) : layer };
+  return { area, layer: matchPaint(lift(area, scene), area, scene) };
 };
