@@ -38,6 +38,8 @@ const COST = { straying: 0.7, overlap: 2.5, noLeg: 0.14, emptyShoe: 3 };
 const STANCE = 0.25;
 /** In units: how far the free leg stands forward, and somewhat more aside. */
 const FREE_FOOT = 0.035;
+/** In square units: the least that has to show of a foot. */
+const STUMP = { underHem: 0.024, behindTwin: 0.008 };
 
 type Place = Point & { cost: number };
 
@@ -90,6 +92,14 @@ const overHeel = (place: Point, toe: Point, toTwin: number, isFoot: Covers, { pa
   // Heels that touch are one shape, of which each has half.
   const own = back.x * toTwin > 0 ? Math.min(heel, Math.abs(toTwin) / 2) : heel;
   return step(place, back, clamp(own - 1.5 * RADIUS * unit, 0, 1.5 * RADIUS * unit));
+};
+
+/** Whether too little of a foot shows to build on. */
+const isStump = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): boolean => {
+  const asides = evenly(50, (u) => offCentre(u) * DEEPEST * unit).filter((x) => Math.abs(x) <= Math.abs(x - toTwin));
+  const rows = evenly(25, (v) => asides.filter((x) => isFoot(ankle.x + x, ankle.y + (v - 0.1) * DEEPEST * unit)));
+  const isUnderHem = depthOfFoot(ankle, isFoot, unit) > RADIUS * unit;
+  return rows.flat().length * (DEEPEST / 25) ** 2 < STUMP[isUnderHem ? "underHem" : "behindTwin"];
 };
 
 /** The height at which a foot grows wider than a narrow hem. It does not reach into its twin. */
@@ -208,6 +218,7 @@ export const settleAnkles = (posed: Framed): Sides<Footing> => {
   const feet = bothSides((side) => {
     const toTwin = best[otherSide(side)].x - best[side].x;
     if (snug[side] && areApart) return snug[side];
+    if (isStump(best[side], toTwin, isFoot, unit)) return { ankle: pose.ankle[side], instep: null };
     return lowerOntoFoot(overHeel(best[side], pose.toe[side], toTwin, isFoot, person), toTwin, isFoot, unit);
   });
   // The pose only guesses at hidden feet, which are safest side by side.
@@ -217,7 +228,9 @@ export const settleAnkles = (posed: Framed): Sides<Footing> => {
   }
   return bothSides((side) => {
     const { ankle, instep } = feet[otherSide(side)];
-    const beside = { x: ankle.x + outward(side) * STANCE * unit, y: ankle.y - 0.02 * unit };
-    return instep && !feet[side].instep ? { ankle: beside, instep: null } : feet[side];
+    if (!instep || feet[side].instep) return feet[side];
+    // With both feet to one side of the hips, they would fall over.
+    const stride = Math.max(STANCE * unit, 1.6 * outward(side) * (middleOf(pose.hip).x - ankle.x));
+    return { ankle: { x: ankle.x + outward(side) * stride, y: ankle.y - 0.02 * unit }, instep: null };
   });
 };

@@ -5,13 +5,12 @@ import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, boxOf, where } from "../../image/area";
 import { boundsOf, isInside } from "../../image/mask";
-import { bootTop, type Figure, type Leg, legShareAt, placeOn } from "../body/figure";
+import { type Figure, type Leg, legShareAt, placeOn } from "../body/figure";
 import type { Scene } from "../scene";
 import { UNDERLAP } from "./oldHems";
 
 /** Shares of the leg's length: a tall boot starts above the first, and a low shoe below the second. */
-export const TALL_BOOT = 0.88;
-const LOW_SHOE = 0.97;
+const [TALL_BOOT, LOW_SHOE] = [0.88, 0.94];
 /** In pixels: the soft edge of a shoe. */
 const RIM = 4;
 /** The widest shaft against the leg in it. */
@@ -55,24 +54,17 @@ const pressedIn = ({ x, y }: Point, side: Side, { legs, pose, levels, unit }: Fi
   );
 };
 
-/**
- * The shafts of boots end under the new hem, which rises with a lifted foot. Those that went under old clothes are cut
- * level. With a `hem` of 0, those clothes stay on.
- */
+/** The shafts of boots end under the new `hem`, which rises with a lifted foot. It is 0 where the old clothes stay on. */
 export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
-  const cut = bootTop(figure);
-  const isCut = hem > 0 && cut < Math.min(TALL_BOOT, legs.left.realFrom, legs.right.realFrom);
   const top = Math.min(hem, levels.ankle + 0.05 * unit) - UNDERLAP * unit;
   const keptAt = (x: number, y: number): number => {
     const isInHem = hem > levels.ankle && y < hem + UNDERLAP * unit;
     const pressed = isInHem ? Math.max(...SIDES.map((each) => pressedIn({ x, y }, each, figure))) : 1;
-    if (isOnFoot({ x, y }, figure)) return pressed;
+    if (y >= top || isOnFoot({ x, y }, figure)) return pressed;
     const places = bothSides((side) => placeOn(legs[side], { x, y }));
-    const side = places.left.gap < places.right.gap ? "left" : "right";
-    const { t, gap } = places[side];
-    if (y < top && t < Math.min(1, legShareAt(levels, top))) return 0;
-    return isCut ? clamp((t - cut - 0.008 + 0.8 * (gap / unit) ** 2) * unit) * pressed : pressed;
+    const { t } = places.left.gap < places.right.gap ? places.left : places.right;
+    return y < top && t < Math.min(1, legShareAt(levels, top)) ? 0 : pressed;
   };
   const { shoes, skin, whole } = parts;
   // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.

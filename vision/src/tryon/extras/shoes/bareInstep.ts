@@ -3,9 +3,8 @@ import { depthInside, distanceOutside } from "../../../image/distance";
 import { maskFrom } from "../../../image/mask";
 import { createRaster } from "../../../image/raster";
 import type { Scene } from "../../scene";
-import type { Outcome } from "../prop";
 import { footColour, litSkin } from "./bareFoot";
-import { closeUpOf, drawPatch } from "./closeUp";
+import { closeUpOf, drawPatch, type Mend } from "./closeUp";
 import type { Collar } from "./collars";
 import { onFoot } from "./shin";
 
@@ -15,7 +14,7 @@ const FADE = [-2.5, 1.5] as const;
 const LIGHT = { edge: 0.72, instep: 1.07, byShoe: 0.8 };
 
 /** Tights give a foot's true outline, so in an open shoe they are painted over as skin. */
-export const bareInstep = (collar: Collar, scene: Scene): Outcome => {
+export const bareInstep = (collar: Collar, scene: Scene): Mend => {
   const closeUp = closeUpOf(collar, scene);
   const { box, cm, shoes, cloth, below, claim } = closeUp;
   const depths = depthInside(maskFrom(box, (at) => (claim[at] > -1 ? cloth[at] + shoes[at] : 0))).data;

@@ -8,7 +8,7 @@ import { addGrain } from "../../draw/develop";
 import type { Layer } from "../../draw/layer";
 import { drawPanel } from "../../draw/panel";
 import type { Scene } from "../../scene";
-import { centimetreOf } from "../prop";
+import { centimetreOf, type Outcome } from "../prop";
 import { type Collar, rimAt } from "./collars";
 
 /** The photo round one collar, in the pixels of a standard look. Each array has a number for each pixel. */
@@ -24,8 +24,11 @@ export type CloseUp = Record<"shoes" | "cloth", Float32Array> & {
   claim: Float32Array;
 };
 
+/** What is painted on a foot, and how much of its shoe is taken off at each point. */
+export type Mend = Pick<Outcome, "placed"> & { cutAt?: (x: number, y: number) => number };
+
 /** In centimetres from the collar. */
-const REACH = { aside: 12, above: 8, below: 15 };
+const REACH = { aside: 12, above: 3, below: 13 };
 /** In centimetres: what passes for skin this near the rim is the old hem's shade. */
 const UNDER_RIM = 3;
 /** In centimetres under the ankle: the middle of the heel. */
@@ -36,6 +39,11 @@ const gapToFoot = (side: Side, scene: Scene): ((point: Point) => number) => {
   const [top, ankle] = [legs[side].shodFrom, 1].map((t) => pathAt(legs[side].axis, t));
   const heel = { x: ankle.x, y: ankle.y + HEEL_DEPTH * centimetreOf(scene) };
   return (point) => Math.min(nearestOnSegment(point, top, heel).gap, nearestOnSegment(point, heel, pose.toe[side]).gap);
+};
+
+export const claimOf = (side: Side, scene: Scene): ((point: Point) => number) => {
+  const [toOwn, toTwin] = [gapToFoot(side, scene), gapToFoot(otherSide(side), scene)];
+  return (point) => (toTwin(point) - toOwn(point)) / centimetreOf(scene);
 };
 
 export const closeUpOf = (collar: Collar, scene: Scene): CloseUp => {
@@ -51,7 +59,7 @@ export const closeUpOf = (collar: Collar, scene: Scene): CloseUp => {
   );
   const [shoes, skin, whole] = [parts.shoes, parts.skin, parts.whole].map((part) => cropMask(part, box).data);
   const [cloth, aside, below, claim] = Array.from({ length: 4 }, () => createMask(box).data);
-  const [toOwn, toTwin, view] = [gapToFoot(side, scene), gapToFoot(otherSide(side), scene), createRaster(box)];
+  const [claimAt, view] = [claimOf(side, scene), createRaster(box)];
   for (let at = 0; at < whole.length; at++) {
     const point = { x: box.left + (at % box.width) + 0.5, y: box.top + Math.floor(at / box.width) + 0.5 };
     aside[at] = ((point.x - middle.x) * down.y - (point.y - middle.y) * down.x) / cm;
@@ -59,8 +67,8 @@ export const closeUpOf = (collar: Collar, scene: Scene): CloseUp => {
     if (!whole[at]) continue;
     below[at] -= rimAt(collar, aside[at]);
     cloth[at] = Math.max(0, whole[at] - shoes[at] - (below[at] > UNDER_RIM ? skin[at] : 0));
-    claim[at] = (toTwin(point) - toOwn(point)) / cm;
-    if (shoes[at]) view.data.set(colourAt(photo, scale(point, zoom)), 4 * at);
+    claim[at] = claimAt(point);
+    view.data.set(colourAt(photo, scale(point, zoom)), 4 * at);
   }
   return { box, cm, view, shoes, cloth, aside, below, claim };
 };

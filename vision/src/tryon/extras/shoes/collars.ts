@@ -2,10 +2,9 @@ import { headingAt, march, pathAt } from "../../../geometry/path";
 import { between, bothSides, DOWN, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
 import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
-import { isInside } from "../../../image/mask";
+import { isInside, sampleMask } from "../../../image/mask";
 import { bootTop, furtherLegFirst } from "../../body/figure";
 import type { Scene } from "../../scene";
-import { TALL_BOOT } from "../../wearer/ownShoes";
 import { centimetreOf } from "../prop";
 import { shinAt, shinShareAt } from "./shin";
 
@@ -32,8 +31,12 @@ const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
 const [UNEVEN, MOST_RAISED] = [0.8, 3];
 /** In centimetres: how far a boot's rim dips in front, and how far a low shoe's rises at its tongue and its heel. */
 const RIM = { dip: 1, tongue: 0.9, heel: 0.7 };
+/** In centimetres: soles that are no further apart in height both stand flat. */
+const LEVEL = 5;
 /** In centimetres from the ankle: the toe of a foot that is seen from the side. */
 const SIDE_ON = 13;
+/** An instep is often read as part of its shoe, so these odds of skin are enough. */
+const MAYBE_SKIN = 0.2;
 
 /** From 0 for a low shoe to 1 for a boot. */
 export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothStep(0, 2 * TONGUE, height);
@@ -51,9 +54,7 @@ export const rimAt = (collar: Collar, aside: number): number => {
 const heightOf = (side: Side, scene: Scene): number | null => {
   const { figure, parts } = scene;
   const [cm, { axis }, isShoe] = [centimetreOf(scene), figure.legs[side], isInside(parts.shoes)];
-  const [start, ankle] = [bootTop(figure) + (bootTop(figure) < TALL_BOOT ? 0.01 : -0.12), 1].map(
-    (t) => pathAt(axis, t).y,
-  );
+  const [start, ankle] = [bootTop(figure) - 0.12, 1].map((t) => pathAt(axis, t).y);
   const onShin = (u: number, y: number): number => {
     const { left, right } = shinAt(side, y, scene);
     return lerp(left.x, right.x, u);
@@ -63,8 +64,17 @@ const heightOf = (side: Side, scene: Scene): number | null => {
   );
   const top = start + median(depths);
   const around = evenly(14, (v) => lerp(Math.min(top - 4 * cm, ankle), top + 6 * cm, v));
-  const bare = around.flatMap((y) => evenly(5, (u) => isInside(parts.skin)(onShin(u, y), y))).filter(Boolean);
+  const bare = around
+    .flatMap((y) => evenly(5, (u) => sampleMask(parts.skin, onShin(u, y), y) > MAYBE_SKIN))
+    .filter(Boolean);
   return bare.length > 3 ? null : (ankle - top) / cm;
+};
+
+/** By how many centimetres the left ankle was put further over its sole than the right, where both feet stand level. */
+const ankleOffset = (scene: Scene): number => {
+  const [{ left, right }, cm] = [scene.figure.legs, centimetreOf(scene)];
+  const stagger = left.instep && right.instep ? left.instep.sole - right.instep.sole : Infinity;
+  return Math.abs(stagger) < LEVEL * cm ? (stagger + pathAt(right.axis, 1).y - pathAt(left.axis, 1).y) / cm : 0;
 };
 
 /** A pair ends at one height: the top of the taller shoe is more likely tights or a cuff, and the lower one was hidden. */
@@ -73,13 +83,16 @@ export const findCollars = (scene: Scene): Collar[] => {
   const [cm, seen] = [centimetreOf(scene), bothSides((side) => heightOf(side, scene))];
   const isOpen =
     SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP) && SIDES.some((side) => legs[side].instep?.isSnug);
+  const misplaced = ankleOffset(scene);
   return furtherLegFirst(scene.figure).flatMap((side) => {
     const [own, { axis, instep }] = [seen[side], legs[side]];
     if (own === null || !instep) return [];
-    const [twin, ankle] = [seen[otherSide(side)] ?? own, pathAt(axis, 1)];
+    const [twin, ankle] = [(seen[otherSide(side)] ?? own) + outward(side) * misplaced, pathAt(axis, 1)];
     const turn = clamp((pose.toe[side].x - ankle.x) / cm / SIDE_ON, -1, 1);
     const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
-    const height = clamp(own, clamp(twin - UNEVEN, low, low + MOST_RAISED), Math.max(twin + UNEVEN, TONGUE));
+    const height = isOpen
+      ? 0
+      : clamp(own, clamp(twin - UNEVEN, low, low + MOST_RAISED), Math.max(twin + UNEVEN, TONGUE));
     const shin = shinAt(side, ankle.y - height * cm, scene);
     const down = between(
       DOWN,

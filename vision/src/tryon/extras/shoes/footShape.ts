@@ -10,8 +10,8 @@ export type Build = {
   tip: number | null;
 };
 
-/** In centimetres: the ends of the sole from the ankle, and the ankle's radius and height. */
-export const FOOT = { back: -5.8, toe: 19.3, radius: 3, ankle: 7.5 };
+/** In centimetres: the heel, ball and toe from the ankle, and the ankle's radius and height. */
+export const FOOT = { back: -5.8, ball: 11, toe: 19.3, radius: 3, ankle: 7.5 };
 
 const SHIN = rod([0, 7, -0.3, FOOT.radius], [0, 30, 0, FOOT.radius]);
 const ANKLE_BONES = rod([1.6, 7.6, 0.3, 1.4], [-1.6, 6.6, -0.5, 1.35]);
@@ -46,9 +46,9 @@ const toToeless: Form = (x, y, z) => {
 };
 
 /** A heel lifts the back of the foot, which bends at its ball. */
-const footbedAt = ({ heel, sole }: Build, z: number): number => sole + heel * smoothStep(11, -1, z);
+const footbedAt = ({ heel, sole }: Build, z: number): number => sole + heel * smoothStep(FOOT.ball, -1, z);
 /** That draws the toes in toward the ankle. */
-const unbent = ({ heel }: Build, z: number): number => z + 0.4 * heel * smoothStep(0, 11, z);
+const unbent = ({ heel }: Build, z: number): number => z + 0.4 * heel * smoothStep(0, FOOT.ball, z);
 
 /** Where a place would be if the foot stood flat on the floor. */
 export const onFlatFoot = (build: Build, { x, y, z }: Place): Place => ({

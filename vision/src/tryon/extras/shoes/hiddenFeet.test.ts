@@ -1,9 +1,10 @@
 import { describe, expect, it } from "vitest";
 import { between, bothSides, outward, SIDES } from "../../../geometry/point";
 import { middleOf } from "../../../geometry/strip";
-import { where } from "../../../image/area";
+import { firm, where, without } from "../../../image/area";
 import { plainRaster } from "../../../image/colour";
 import { alphaOf, areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
+import { settleAnkles } from "../../body/ankles";
 import { keepOwnShoes } from "../../wearer/ownShoes";
 import { coverAt, inCentimetres, redAndBlue, scene } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
@@ -11,13 +12,22 @@ import { showsOneFoot } from "./hiddenFeet";
 
 const DRESS = { category: "dress", hem: scene.figure.levels.knee };
 
+const withParts = (parts, more = {}) => {
+  const feet = settleAnkles({ ...scene.figure, parts });
+  const legs = bothSides((side) => ({
+    ...scene.figure.legs[side],
+    instep: feet[side].instep && { ...feet[side].instep, ...more },
+  }));
+  return { ...scene, parts, figure: { ...scene.figure, legs }, photo: plainRaster([20, 40, 200], scene.photo) };
+};
+
 describe("a person's own shoes", () => {
   it.each([[["left"]], [SIDES]])("are replaced where a long hem hid %j", async (hidden) => {
     const { ankle, toe } = scene.figure.pose;
     const inSight = (x, y) =>
       Number(y < scene.figure.levels.knee || !hidden.includes(x < middleOf(ankle).x ? "left" : "right"));
     const parts = { ...scene.parts, shoes: where(scene.parts.shoes, inSight), skin: where(scene.parts.skin, inSight) };
-    const look = await putOnExtras([], [DRESS], { ...scene, parts });
+    const look = await putOnExtras([], [DRESS], withParts(parts));
     for (const side of SIDES) expect(coverAt(look, between(ankle[side], toe[side]))).toBeGreaterThan(0.9);
     expect((await putOnExtras([], [DRESS], scene)).placed).toEqual([]);
   });
@@ -37,18 +47,11 @@ describe("a person's own shoes", () => {
 
   /** With the person's own shoes showing from so many units below each ankle. */
   const withShoesFrom = async (depths, isSnug = false) => {
-    const { pose, unit, legs } = scene.figure;
-    const figure = {
-      ...scene.figure,
-      legs: bothSides((side) => ({ ...legs[side], instep: { ...legs[side].instep, isSnug } })),
-    };
+    const { pose, unit } = scene.figure;
     const hems = bothSides((side) => pose.ankle[side].y + depths[side] * unit);
     const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(pose.ankle).x ? "left" : "right"]));
     const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
-    return {
-      hems,
-      look: await putOnExtras([], [DRESS], { ...scene, figure, parts, photo: plainRaster([20, 40, 200], scene.photo) }),
-    };
+    return { hems, look: await putOnExtras([], [DRESS], withParts(parts, { isSnug })) };
   };
 
   it("lose the tights that made one boot look taller", async () => {
@@ -77,6 +80,15 @@ describe("a person's own shoes", () => {
     const { look, hems } = await withShoesFrom({ left: 0.15, right: 0.15 }, true);
     expect(coverAt(look, { x: scene.figure.legs.left.axis.at(-1).x, y: hems.left - 5 })).toBeGreaterThan(0.9);
     expect(areaOf(redAndBlue(look)[1])).toBe(0);
+  });
+
+  it("lend their colour to plain ones where only the toes show", async () => {
+    const { legs, pose, unit } = scene.figure;
+    const { look } = await withShoesFrom(
+      bothSides((side) => (legs[side].instep.sole - pose.ankle[side].y) / unit - 0.07),
+    );
+    expect(areaOf(look.hides.reduce(without, firm(scene.parts.shoes)))).toBeLessThan(1);
+    expect(inCentimetres(Math.sqrt(areaOf(redAndBlue(look)[1])))).toBeGreaterThan(10);
   });
 
   it("give way to boots of a true size where a hem hid them wholly", async () => {

@@ -1,19 +1,16 @@
 import { pathAt } from "../../../geometry/path";
-import { otherSide, type Side, SIDES } from "../../../geometry/point";
-import { evenly, lerp, mean, offCentre, quantile } from "../../../geometry/scalar";
+import { SIDES } from "../../../geometry/point";
+import { clamp, evenly, lerp, mean, offCentre, quantile } from "../../../geometry/scalar";
 import { middleOf, spanAt, widthOf } from "../../../geometry/strip";
+import { areaIn, boxOf, rowsOf, where } from "../../../image/area";
 import { isSkinOrShoe } from "../../body/ankles";
 import type { Scene, Stage } from "../../scene";
-import { centimetreOf, type Outcome } from "../prop";
+import type { Outcome } from "../prop";
 import { bareInstep } from "./bareInstep";
 import { findCollars, shaftOf } from "./collars";
 import { mendShoe } from "./mendShoe";
 import { wearStandIns } from "./standIns";
 
-/** In square centimetres: with less of its foot in sight, a leg would end in a stump. */
-const LEAST_IN_SIGHT = 20;
-/** In centimetres. */
-const FOOT_LENGTH = 25;
 /** In units: ankles that are nearer than this, over feet that are no wider than that together or that point so far aside, stand in one shoe. */
 const AS_ONE = { ankles: 0.12, feet: 0.255, sideOn: 0.2 };
 
@@ -23,7 +20,7 @@ export const showsOneFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Stage
   const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 1));
   if (SIDES.every((side) => legs[side].realFrom < 0.95)) return false;
   const isSideOn = Math.abs(middleOf(pose.toe).x - middleOf(pose.ankle).x) > AS_ONE.sideOn * unit;
-  if (isSideOn && widthOf(spanAt([pose.ankle, pose.toe], 0.5)) < AS_ONE.ankles * unit) return true;
+  if (isSideOn && widthOf(spanAt([pose.ankle, pose.toe], 0.5)) < 1.3 * AS_ONE.ankles * unit) return true;
   if (Math.abs(left.x - right.x) > AS_ONE.ankles * unit) return false;
   const isFoot = isSkinOrShoe(parts);
   const widths = evenly(12, (v) => {
@@ -33,22 +30,20 @@ export const showsOneFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Stage
   return quantile(widths, 0.75) < AS_ONE.feet;
 };
 
-const isStump = (side: Side, scene: Scene): boolean => {
-  const [ankle, twin] = [side, otherSide(side)].map((each) => pathAt(scene.figure.legs[each].axis, 1));
-  const [cm, isFoot] = [centimetreOf(scene), isSkinOrShoe(scene.parts)];
-  // One probe to each square centimetre.
-  const columns = evenly(2 * FOOT_LENGTH + 1, (u) => ankle.x + offCentre(u) * FOOT_LENGTH * cm).filter(
-    (x) => Math.abs(x - ankle.x) < Math.abs(x - twin.x),
-  );
-  const rows = evenly(FOOT_LENGTH + 1, (v) => columns.filter((x) => isFoot(x, ankle.y + (v - 0.1) * FOOT_LENGTH * cm)));
-  return rows.flat().length < LEAST_IN_SIGHT;
-};
-
 /** The person keeps their own shoes, mended for the new `hem`, if some of both shows. */
 export const completeFeet = (hem: number, scene: Scene): Outcome => {
-  if (SIDES.some((side) => !scene.figure.legs[side].instep || isStump(side, scene))) return wearStandIns(scene);
+  if (SIDES.some((side) => !scene.figure.legs[side].instep)) return wearStandIns(scene);
   const mended = findCollars(scene)
     .filter((collar) => collar.middle.y > hem || shaftOf(collar) < 1)
     .map((collar) => (collar.isOpen ? bareInstep : mendShoe)(collar, scene));
-  return { placed: mended.flatMap(({ placed }) => placed), hides: mended.flatMap(({ hides = [] }) => hides) };
+  if (!mended.length) return { placed: [] };
+  const { whole, shoes, skin } = scene.parts;
+  const cut = where(
+    rowsOf(areaIn(whole, boxOf(shoes)), Math.max(boxOf(shoes).top, scene.figure.levels.crotch)),
+    (x, y, at) =>
+      skin.data[at] > shoes.data[at]
+        ? 0
+        : clamp(mended.reduce((sum, { cutAt }) => sum + (cutAt?.(x, y) ?? 0), 0)) / whole.data[at],
+  );
+  return { placed: mended.flatMap(({ placed }) => placed), hides: [cut] };
 };

@@ -1,29 +1,28 @@
 import { bell, clamp, lerp, smoothStep, toAndFro } from "../../../geometry/scalar";
-import { areaIn } from "../../../image/area";
 import { boxBlur } from "../../../image/blur";
 import { colourBetween } from "../../../image/colour";
 import { depthInside, distanceOutside } from "../../../image/distance";
-import { type Mask, maskFrom, placeMask } from "../../../image/mask";
+import { type Mask, maskFrom, sampleMask } from "../../../image/mask";
 import type { Raster } from "../../../image/raster";
 import { hullOf, indicesIn } from "../../../image/shapes";
 import { spreadColour } from "../../../image/spread";
+import { shareByColour } from "../../../person/shareByColour";
 import type { Scene } from "../../scene";
-import type { Outcome } from "../prop";
-import { type CloseUp, closeUpOf, drawPatch, HEEL_DEPTH } from "./closeUp";
+import { claimOf, type CloseUp, closeUpOf, drawPatch, HEEL_DEPTH, type Mend } from "./closeUp";
 import { type Collar, shaftOf } from "./collars";
 import { onFoot, shadeAnkle } from "./shin";
 
 /** In centimetres: how far a shoe stands off the leg at least, and at most for a low one and for a boot. */
 const EASE = { least: 0.35, most: [0.4, 1] } as const;
 /** A shoe slopes out from its collar for so many centimetres, though not toward a toe that is turned so far aside. */
-const SHOULDER = 3.5;
+const SHOULDER = 2.4;
 const TURNED = [0.1, 0.8] as const;
 /** In centimetres: the radius of a heel, and how far behind the ankle it is. */
 const HEEL = { radius: 3.1, behind: 1.2 };
 /** In centimetres under a boot's rim: any lower, it bends into its foot. */
 const STRAIGHT_SHAFT = 7;
-/** A shoe with these odds of being cloth is painted over, as are so many centimetres round it. */
-const DOUBT = { odds: 0.15, rim: 0.6 };
+/** A shoe with these odds of being cloth is painted over, as are so many centimetres round it. A cuff may reach further. */
+const DOUBT = { odds: 0.15, rim: 0.6, cuff: 2.5 };
 /** So many centimetres of the shoe are mirrored into the gap, and count for this share. Over `fade` more the rest turns plain. */
 const MIRRORED = { depth: 2.5, share: 0.5, fade: 1.8 };
 /** The share of its light that the patch keeps at its edge, and the grey levels of its highlight. */
@@ -53,6 +52,16 @@ const wholeOutline = (collar: Collar, closeUp: CloseUp, { data: room }: Mask): M
   });
   const hull = boxBlur(hullOf(corners), 2).data;
   return maskFrom(box, (at) => room[at] * smoothStep(0.25, 0.75, Math.min(hull[at], shoes[at] + cloth[at])));
+};
+
+/** Next to the old clothes, a cuff that was read as shoe is told by its colours. */
+const possiblyCloth = ({ box, cm, view, shoes, cloth }: CloseUp): Mask => {
+  const both = maskFrom(box, (at) => shoes[at] + cloth[at]);
+  const gaps = distanceOutside(maskFrom(box, (at) => (cloth[at] > DOUBT.odds ? both.data[at] : 0))).data;
+  const asCloth = maskFrom(box, (at) => Math.max(cloth[at], gaps[at] < DOUBT.cuff * cm ? 0.4 * both.data[at] : 0));
+  shareByColour(both, [asCloth, maskFrom(box, (at) => both.data[at] - asCloth.data[at])], view);
+  const { data } = boxBlur(asCloth, 1);
+  return maskFrom(box, (at) => Number(!gaps[at] || data[at] > 0.6));
 };
 
 /** Goes on with the `known` part of a shoe over the rest of its outline, laces and stripes included. */
@@ -86,21 +95,25 @@ const continued = (
 };
 
 /** Cuts the person's own shoe to its collar, and paints what the old hem hid of it. */
-export const mendShoe = (collar: Collar, scene: Scene): Outcome => {
+export const mendShoe = (collar: Collar, scene: Scene): Mend => {
   const closeUp = closeUpOf(collar, scene);
-  const { box, cm, shoes, cloth, claim } = closeUp;
+  const { box, cm, shoes } = closeUp;
   const room = roomFor(collar, closeUp, scene.softness);
   const outline = wholeOutline(collar, closeUp, room);
   const depths = depthInside(outline);
-  const toCloth = distanceOutside(maskFrom(box, (at) => (cloth[at] > DOUBT.odds ? cloth[at] + shoes[at] : 0))).data;
+  const toCloth = distanceOutside(possiblyCloth(closeUp)).data;
   const opacity = maskFrom(box, (at) => outline.data[at] * smoothStep(DOUBT.rim * cm, 0.5, toCloth[at]));
   const known = maskFrom(box, (at) => Number(opacity.data[at] < 0.4 && shoes[at] > 0.5 && depths.data[at] > cm / 2));
   if (!known.data.includes(1)) return { placed: [] };
 
   const patch = drawPatch(continued(known, opacity, depths, collar, closeUp, scene.lighting.side), closeUp, scene);
-  const cut = maskFrom(box, (at) => (shoes[at] > 0.1 ? clamp(claim[at] + 0.5) * (1 - room.data[at]) : 0));
+  const claimAt = claimOf(collar.side, scene);
   return {
     placed: onFoot([shadeAnkle(collar.side, collar.middle.y + 0.3 * cm, scene), patch], collar.side, scene),
-    hides: [areaIn(placeMask(cut, box, scene.parts.whole), box)],
+    cutAt: (x, y) => {
+      const isBeside = y > box.top && (x < box.left || x > box.left + box.width);
+      const outside = isBeside ? 0 : y < box.top ? 1 : 1 - sampleMask(room, x - box.left, y - box.top);
+      return outside && outside * clamp(claimAt({ x, y }) + 0.5);
+    },
   };
 };

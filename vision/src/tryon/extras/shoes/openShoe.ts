@@ -1,6 +1,6 @@
 import { noise } from "../../../geometry/noise";
 import type { Side } from "../../../geometry/point";
-import { bell, clamp, lerp, smoothStep } from "../../../geometry/scalar";
+import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { blendColours, lightened } from "../../../image/colour";
 import type { Rgb } from "../../../image/raster";
@@ -13,6 +13,7 @@ import type { Texel } from "../texture";
 import { footColour, litSkin } from "./bareFoot";
 import { floorShadow } from "./floorShadow";
 import { FOOT, footForm, nailAt, onFlatFoot, soleForm, toeOf, upperForm } from "./footShape";
+import { type Finish, finishAt } from "./leather";
 import type { Plan } from "./plan";
 import type { Form } from "./sculpt";
 import { onFoot } from "./shin";
@@ -28,12 +29,7 @@ const TOPLINE: Profile = [[-5, 5.6], [-1, 4.3], [4, 2.9], [11, 2.1], [14, 1.6]];
 const ANKLE_STRAP = { height: 7.2, width: 1.3 };
 /** In centimetres above the ankle: where the modelled foot starts and ends fading into the painted leg. */
 const FADE = [-1, 3] as const;
-/** In grey levels. */
-const SHEEN = 22;
 const ON_FOOT = { strength: 0.4, lift: 0.008 };
-
-const lightOn = ({ x, y }: Place, { lighting }: Scene): number =>
-  0.86 + 0.22 * y + 0.15 * x * lighting.side - 0.14 * x * x;
 
 const backAt = ({ back }: Plan, { y, z }: Place): number => {
   if (back === "wall") return smoothStep(0.2, -0.2, y - profileAt(TOPLINE, z));
@@ -42,39 +38,28 @@ const backAt = ({ back }: Plan, { y, z }: Place): number => {
   return back === "strap" ? smoothStep(0.2, -0.2, toStrap - ANKLE_STRAP.width / 2) : 0;
 };
 
-const upperAt = ({ place, facing }: Spot, plan: Plan, scene: Scene): Texel => {
+const upperAt = ({ place, facing }: Spot, plan: Plan, finish: Finish): Texel => {
   const flat = onFlatFoot(plan, place);
   const u = 0.5 + (0.5 * (flat.x - 0.7 * smoothStep(8, 15, flat.z))) / profileAt(HALF_WIDTH, flat.z);
   const v = (flat.z - FOOT.back) / (toeOf(plan) - FOOT.back);
   // Seen from above, the plan would run up the shin in streaks.
   const vamp = smoothStep(0.2, 0.8, plan.vamp.coverAt(u, v)) * smoothStep(0, 0.5, flat.z - 0.55 * flat.y);
   const colour = vamp ? blendColours(plan.colours.upper, plan.vamp.colourAt(u, v), vamp ** 2) : plan.colours.upper;
-  const sheen = SHEEN * bell(facing.x, 0.4 * scene.lighting.side, 0.3) * clamp(0.4 + facing.y);
-  return [
-    ...(colour.map((level) => level * lightOn(facing, scene) + sheen) as Rgb),
-    Math.max(vamp, backAt(plan, flat)),
-  ];
+  return [...finish(colour, facing, plan.polish), Math.max(vamp, backAt(plan, flat))];
 };
 
 /** Skin is dark where it meets the footbed and between the toes, and uneven along the tendons. */
-const skinLightAt = ({ place, facing }: Spot, plan: Plan, toFoot: Form, scene: Scene): number => {
+const skinLightAt = ({ place, facing: { x, y } }: Spot, plan: Plan, toFoot: Form, { lighting }: Scene): number => {
   const flat = onFlatFoot(plan, place);
-  const openness = flat.z > 11 ? clamp(toFoot(place.x, place.y + 0.7, place.z + 0.3) / 0.55) : 1;
-  return (
-    (lightOn(facing, scene) +
-      0.16 -
-      0.1 * facing.y -
-      0.1 * facing.x ** 2 +
-      0.05 * noise(1.1 * flat.x, 0.3 * flat.z) +
-      0.13 * nailAt(flat)) *
-    lerp(0.72, 1, smoothStep(-0.2, 1.1, flat.y)) *
-    lerp(0.8, 1, openness)
-  );
+  const form = 1.02 + 0.12 * y + 0.15 * x * lighting.side - 0.24 * x * x;
+  const detail = 0.05 * noise(1.1 * flat.x, 0.3 * flat.z) + 0.13 * nailAt(flat);
+  const openness = flat.z > FOOT.ball ? clamp(toFoot(place.x, place.y + 0.7, place.z + 0.3) / 0.55) : 1;
+  return (form + detail) * lerp(0.72, 1, smoothStep(-0.2, 1.1, flat.y)) * lerp(0.8, 1, openness);
 };
 
-const soleAt = ({ place, facing }: Spot, plan: Plan, toFoot: Form, scene: Scene): Texel => {
-  const light = lightOn(facing, scene) * lerp(0.62, 1, clamp(toFoot(place.x, place.y + 0.5, place.z)));
-  return [...lightened(plan.colours.sole, light), 1];
+const soleAt = ({ place, facing }: Spot, { colours }: Plan, toFoot: Form, finish: Finish): Texel => {
+  const clearOfFoot = clamp(toFoot(place.x, place.y + 0.5, place.z));
+  return [...lightened(finish(colours.sole, facing, 0), lerp(0.62, 1, clearOfFoot)), 1];
 };
 
 /** A modelled foot on a modelled sole, with the shoe's photo laid over it from above. */
@@ -85,16 +70,16 @@ export const wearOpenShoe = (plan: Plan, side: Side, scene: Scene): Outcome["pla
   const joint = Math.max((ground - ankle.y) / cm, footbed + FOOT.ankle);
   const look = (form: Form, top: number): ReturnType<typeof sight> =>
     sight(form, { from: footbed + 2, radius: FOOT.radius, top }, stance, scene);
-  const [toFoot, tone] = [footForm(plan), footColour(side, scene)];
+  const [toFoot, tone, finish] = [footForm(plan), footColour(side, scene), finishAt(stance, scene)];
   const foot = look(toFoot, joint + FADE[1]);
   const shell = plan.tip === null ? look(upperForm(plan), footbed + ANKLE_STRAP.height) : foot;
 
-  const sole = paintSpots(look(soleForm(plan), footbed), (spot) => soleAt(spot, plan, toFoot, scene));
+  const sole = paintSpots(look(soleForm(plan), footbed), (spot) => soleAt(spot, plan, toFoot, finish));
   const skin = fadeLayer(
     paintSpots(foot, (spot) => [...litSkin(tone, skinLightAt(spot, plan, toFoot, scene)), 1]),
     (_x, y) => 1 - smoothStep(...FADE, (ground - y / scene.zoom) / cm - joint),
   );
-  const upper = paintSpots(shell, (spot) => upperAt(spot, plan, scene));
+  const upper = paintSpots(shell, (spot) => upperAt(spot, plan, finish));
   return [
     { depth: "behind", layer: floorShadow(sole, stance, scene) },
     ...onFoot(

@@ -25,6 +25,7 @@ export type Plan = Build & {
   /** What holds the heel. The photo shows that too crumpled to be copied. */
   back: "none" | "strap" | "wall";
   colours: ShoeColours;
+  polish: number;
 };
 
 /** Shares of the way from heel to toe. */
@@ -41,6 +42,8 @@ const THONG = { post: 0.79, reach: 0.42, width: 0.036 };
 const RAISED = { heel: 5, platform: 2.2, share: 0.12 };
 /** In the pixels of a sketch: the edge of the lining round a topline. */
 const PIPING = 2;
+/** The photo has highlights of its own. */
+const POLISH = 0.3;
 
 const across = <T>(v: number, valueAt: (u: number, v: number) => T): T[] =>
   evenly(9, (u) => valueAt(lerp(0.22, 0.78, u), v));
@@ -116,5 +119,6 @@ export const planOf = ({ outline, lining, heading, colourIn, sole, view }: Pictu
     vamp: back === "wall" ? vamp : tidied(vamp, overHeel, colours.upper),
     back,
     colours,
+    polish: POLISH,
   };
 };

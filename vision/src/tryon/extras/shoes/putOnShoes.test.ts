@@ -54,6 +54,23 @@ describe("shoes", () => {
     expect(areaOf(pixelsOf(slide, isBlue))).toBeLessThan(0.04 * areaOf(pixelsOf(slide, isRed)));
   });
 
+  const heightOfRed = (look) => inCentimetres(boundsOf(pixelsOf(look, isRed)).height);
+
+  it("that are sandals with hardly a strap in sight are worn as thongs, clear of the ankle", async () => {
+    const look = await wear(lined("sandals", [[3, 150]]));
+    const { height } = boundsOf(look.placed.at(-1).layer);
+    expect(inCentimetres(height)).toSatisfy((straps) => straps > 3 && straps < 8);
+  });
+
+  it("that are sandals whose footbed shows from the front stand on a heel", async () => {
+    const rows = [
+      [3, 70],
+      [115, 150],
+    ];
+    const [flat, raised] = await Promise.all(["above", "front"].map((view) => wear(lined("sandals", rows, view))));
+    expect(heightOfRed(raised) - heightOfRed(flat)).toBeGreaterThan(4);
+  });
+
   it.each(KINDS_BY_CATEGORY.shoes)("filed as %s are no wider than a foot", async (kind) => {
     const { placed } = await wear(lined(kind, [[10, 50]]));
     expect(inCentimetres(boundsOf(placed.at(-1).layer).width)).toBeLessThan(12.5);
@@ -61,7 +78,7 @@ describe("shoes", () => {
 
   it("shade the floor beside the heel, and not only under the toe", async () => {
     const { placed } = await wear(lined("flats", [[10, 100]]));
-    const [shadow, shoe] = placed.slice(-4).map(({ layer }) => layer);
+    const [shadow, shoe] = placed.slice(-3).map(({ layer }) => layer);
     const { left, top, height } = boundsOf(shoe);
     expect(opacityAt(shadow, { x: shoe.left + left - 5, y: shoe.top + top + 0.6 * height })).toBeGreaterThan(0.08);
   });

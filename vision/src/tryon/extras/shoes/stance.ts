@@ -39,7 +39,7 @@ const SHIN_LENGTH = 37;
 const ANKLE_HEIGHT = { usual: 8, least: 6, most: 13 };
 
 /** A modelled foot's size, for a slight frame and a brawny one. */
-const MODEL_SIZE = [0.91, 1.02] as const;
+const MODEL_SIZE = [0.87, 1] as const;
 
 /** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {
