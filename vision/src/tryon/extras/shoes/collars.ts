@@ -1,5 +1,5 @@
 import { headingAt, march, pathAt } from "../../../geometry/path";
-import { between, bothSides, DOWN, otherSide, type Point, type Side, SIDES } from "../../../geometry/point";
+import { between, bothSides, DOWN, otherSide, outward, type Point, type Side, SIDES } from "../../../geometry/point";
 import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { isInside, sampleMask } from "../../../image/mask";

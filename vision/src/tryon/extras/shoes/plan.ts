@@ -80,7 +80,10 @@ const tidied = (vamp: Vamp, overHeel: number, colour: Rgb): Vamp => {
 };
 
 /** Null for a clog or a slipper, which shows too little of the foot to need it modelled. */
-export const planOf = ({ outline, lining, heading, colourIn, sole, view }: Pictured, cut: Cut): Plan | null => {
+export const planOf = (
+  { outline, lining, heading, colourIn, sole, view, isHeeled }: Pictured,
+  cut: Cut,
+): Plan | null => {
   const rows = smoothStrip(stripAlong(pointsIn(outline), heading), 5);
   const inPhoto = patchOf(rows);
   const { data: bare } = cut.isSandal ? lining : grow(lining, PIPING);
@@ -102,7 +105,7 @@ export const planOf = ({ outline, lining, heading, colourIn, sole, view }: Pictu
   const length = baresToes && opening > OPENING.toes ? opening + 0.04 : 0.98;
   const onFootbed: Patch = (u, v) => inPhoto(u, clamp(v * length));
   const overHeel = mean(over(ZONES.heel, photoCover));
-  const isRaised = view === "front" && overHeel < 0.5;
+  const isRaised = cut.isSandal && (isHeeled || (view === "front" && overHeel < COVERED.heel));
   const back =
     !cut.isSandal && (cut.heel || !baresToes) ? "wall" : overHeel > COVERED.heel || isRaised ? "strap" : "none";
   const uppers = over(ZONES.vamp, (u, v) => (photoCover(u, v) > 0.75 ? [colourIn(inPhoto(u, v))] : [])).flat();

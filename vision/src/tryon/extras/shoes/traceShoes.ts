@@ -20,7 +20,7 @@ type ShoeMaps = {
 };
 
 /** One shoe, on a square that has the sticker's sketch in its middle. `heading` runs from its heel to its toe. */
-export type Shoe = { outline: Mask; lining: Mask; heading: Point };
+export type Shoe = { outline: Mask; lining: Mask; heading: Point; isHeeled?: boolean };
 
 /** In the pixels of a sketch: the room round it, the least area of a shoe's core, and half the width of a stray lace. */
 const [MARGIN, LEAST_CORE, STRAY] = [6, 350, 9];
