@@ -1,5 +1,6 @@
-import { between } from "../../../geometry/point";
-import { arch, lerp, offCentre, smoothStep, toAndFro } from "../../../geometry/scalar";
+import { noise } from "../../../geometry/noise";
+import { between, DOWN, step } from "../../../geometry/point";
+import { arch, bell, lerp, offCentre, smoothStep, toAndFro } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
 import { toneOf } from "../../../image/colour";
 import type { Rgb } from "../../../image/raster";
@@ -8,15 +9,15 @@ import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import type { Panel, Texture } from "../../draw/panel";
-import { paintSolids, plain, type Solid } from "../../draw/solid";
+import { drawSolids, paintSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { isUnderOuter } from "../outer";
-import { centimetreOf, paint, type Prop, type PutOn } from "../prop";
+import { centimetreOf, flat, paint, type Prop, type PutOn } from "../prop";
 import { BELT, findStrap } from "./findStrap";
 import { OVERHANG, REPEATED, unroll } from "./unroll";
 
 /** In centimetres. */
-const SAG = 1.2;
+const SAG = 1.5;
 const METALS = { brass: [208, 172, 98], steel: [196, 198, 202] } satisfies Record<string, Rgb>;
 /** In grey levels: the glints on brass have this much more red than blue. */
 const BRASS_WARMTH = 45;
@@ -26,6 +27,8 @@ const BUCKLE_REACH = 1.7;
 const RIM = 0.07;
 /** Where a waistband's two front loops are, as a share of its width from the middle, and how wide. */
 const LOOPS = { aside: 0.29, centimetres: 1.2 };
+/** How many centimetres they reach, about how many pairs there are on each side, and how dark they are. */
+const GATHERS = { reach: 11, count: 3, shade: 0.48 };
 
 /** On the waistband if that is outermost, and otherwise round the waist. */
 const beltLine = (over: Worn | undefined, scene: Scene): Span => {
@@ -75,10 +78,26 @@ const throughLoops = (layer: Layer, line: Span, scene: Scene): Layer =>
     return smoothStep(-0.7, 0.7, offLoop - (LOOPS.centimetres / 2) * centimetreOf(scene));
   });
 
+/** The shade in the creases that a belt pulls into loose cloth, which fan out above and below it. */
+const gathers = (waist: Patch, scene: Scene): Layer => {
+  const reach = GATHERS.reach * centimetreOf(scene);
+  const shade: Solid = {
+    ...flat(waist, (u, v) => step(waist(lerp(0.03, 0.97, u), 0.5), DOWN, reach * offCentre(v)), plain([0, 0, 0])),
+    opacity: (u, v) => {
+      const away = Math.abs(offCentre(v));
+      const crease = bell(noise(GATHERS.count * offCentre(u) * (1 - 0.3 * away), 1.6 * v + 0.3), 0, 0.3);
+      return GATHERS.shade * (0.25 + crease) * (1 - away) ** 1.6 * smoothStep(0, 0.15, arch(u));
+    },
+  };
+  return drawSolids([shade], scene);
+};
+
 /** However it was coiled for its photo, the strap is straightened and run round the waist. Over a closed outer it goes outside. */
 export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const cm = centimetreOf(scene);
-  const over = worn.findLast(({ category }) => category !== "outer");
+  const over = worn.findLast(
+    ({ category, hem }) => category !== "outer" && hem > scene.figure.levels.waist + (GATHERS.reach * cm) / 2,
+  );
   const inner = beltLine(over, scene);
   const isOutside = isUnderOuter(middleOf(inner), worn, scene);
   const line = isOutside ? beltLine(worn.at(-1), scene) : inner;
@@ -104,12 +123,11 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
       ? paint(roundBuckle(own.whole, own.buckle, panel.target, slimness), own.whole, scene)
       : plainBuckle(prop, line, width, scene),
   ];
-  return {
-    placed: layers.map((layer) => ({
-      depth: isOutside ? "outer" : "inner",
-      layer:
-        over?.category === "bottom" && !isOutside && width <= BELT.usual ? throughLoops(layer, line, scene) : layer,
-      shadow: { strength: 0.45, lift: 0.012 },
-    })),
-  };
+  const [depth, isOnWaistband] = [isOutside ? "outer" : "inner", over?.category === "bottom" && !isOutside] as const;
+  const placed = layers.map((layer) => ({
+    depth,
+    layer: isOnWaistband && width <= BELT.usual ? throughLoops(layer, line, scene) : layer,
+    shadow: { strength: 0.45, lift: 0.012 },
+  }));
+  return { placed: over && !isOnWaistband ? [{ depth, layer: gathers(panel.target, scene) }, ...placed] : placed };
 };

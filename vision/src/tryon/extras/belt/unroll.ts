@@ -39,6 +39,7 @@ const straighten = ({ mask, filled }: Prop, { photo, slimness }: Strap, density:
       const u = (x + 0.5) / raster.width;
       const v = (y + 0.5) / density - OVERHANG;
       const cover = coverAt(u, v) * (v > 0 ? 1 : coverAt(u, 1.06 - v));
+      if (!cover && Math.abs(v - 0.5) > 0.5 + OVERHANG / 2) continue;
       const spots = SPOTS.map((spot) => photo((x + spot.x) / raster.width, (y + spot.y) / density - OVERHANG));
       raster.data.set(
         meanColour(
