@@ -39,7 +39,9 @@ const findPendant = (mask: Mask): number | null => {
   );
   if (bail < 0) return isOpen ? null : 0;
   // The two sides of the chain go on until they meet.
-  return widths.findIndex((width, row) => row >= bail && !(widths[row + 3] < width));
+  return widths.findIndex(
+    (width, row) => row >= bail && width <= Math.min(...widths.slice(row, row + BAIL.below * mask.height)),
+  );
 };
 
 /** A pendant is photographed close up, with its chain cut off, so it is hung at its usual size on a chain drawn anew. */
