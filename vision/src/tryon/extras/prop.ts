@@ -2,7 +2,7 @@ import type { Kind } from "@penderie/core";
 import sharp from "sharp";
 import type { Patch } from "../../geometry/strip";
 import { alphaOf, boundsOf, type Mask } from "../../image/mask";
-import { type Raster, toRaster } from "../../image/raster";
+import { copyRaster, type Raster, toRaster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
 import type { Worn } from "../cloth/dress";
 import { develop } from "../draw/develop";
@@ -56,7 +56,8 @@ export const openProp = async (
   const mask = alphaOf(sketch);
   if (Math.min(sketch.width, sketch.height) < THINNEST || !boundsOf(mask)) return null;
   const raster = spreadColour(fine, alphaOf(fine));
-  const opaque = { ...raster, data: raster.data.map((value, at) => (at % 4 === 3 ? 255 : value)) };
+  const opaque = copyRaster(raster);
+  for (let at = 3; at < opaque.data.length; at += 4) opaque.data[at] = 255;
   const density = side / SKETCH_SIDE;
   return {
     kind: facts.kind,

@@ -3,7 +3,7 @@ import { distance, type Point, type Side, step } from "../../../geometry/point";
 import { evenly, lerp, mean, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Area, where } from "../../../image/area";
 import { isInside } from "../../../image/mask";
-import type { Layer } from "../../draw/layer";
+import { type Layer, layerAt } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import type { Grip } from "../extras";
 import { centimetreOf } from "../prop";
@@ -40,5 +40,5 @@ export const closeHand = (arm: Layer, grip: Point, scene: Scene): Layer => {
     const seen = arm.data.subarray(from, from + stride).map((level, at) => (at % 4 < 3 ? level * light : level));
     data.fill(0, row * stride, (row + 1) * stride).set(seen, row * stride);
   }
-  return { ...arm, data };
+  return layerAt(arm, { width: arm.width, height: arm.height, data });
 };

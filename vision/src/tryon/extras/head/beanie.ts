@@ -44,7 +44,7 @@ const withoutFlaps = (mask: Mask): Mask => {
     march({ x: lerp(0.4, 0.6, t) * mask.width, y: from }, DOWN, mask.height, isInside(mask)),
   );
   const height = Math.min(Math.ceil(from + Math.max(median(depths), from)), mask.height);
-  return { ...mask, height, data: mask.data.subarray(0, height * mask.width) };
+  return { width: mask.width, height, data: mask.data.subarray(0, height * mask.width) };
 };
 
 /** Wool has no highlight. Its ribs open where it is stretched, and the slack above the head gathers in creases. */

@@ -68,13 +68,13 @@ export const brimmedHat: ShapeHat = (hat, skull, scene) => {
   const liesFlat = seen.tilt < FLAT.tilt && areaOf(hat.mask) > FLAT.filled * areaOf(hullOf(hat.mask));
   const onHead = placeOnHead(liesFlat ? { ...seen.form, drop: FLAT.drop } : seen.form, skull);
   const [inPhoto, wholeCrown] = placeInPhoto(hat, seen);
-  const front = (from: number): Solid => ({
+  const front = (from: number, to: number): Solid => ({
     texture: hat.filled,
-    source: (u, v) => inPhoto(u, lerp(from, 1, v)),
-    surface: (u, v) => onHead(skull.bearingAt(u), lerp(from, 1, v), 1),
+    source: (u, v) => inPhoto(u, lerp(from, to, v)),
+    surface: (u, v) => onHead(skull.bearingAt(u), lerp(from, to, v), 1),
     modelling: () => 0.6,
     gloss: 10,
-    exposure: (_u, v) => 1.08 - 0.2 * bell(lerp(from, 1, v), BAND, 0.04) - 0.3 * v ** 20,
+    exposure: (_u, v) => 1.08 - 0.2 * bell(lerp(from, to, v), BAND, 0.04) - 0.3 * v ** 20,
   });
   // The crown keeps its own outline, with its dents and its crease. Its sides lie under it, in case it is too narrow.
   const crown: Solid = {
@@ -92,7 +92,7 @@ export const brimmedHat: ShapeHat = (hat, skull, scene) => {
     exposure: (_u, v) => lerp(0.3, 0.62, v),
   };
   return {
-    layer: paintSolids([front(BAND / 2), crown, front(BAND)], scene),
+    layer: paintSolids([front(BAND / 2, BAND + 0.05), crown, front(BAND, 1)], scene),
     behind: paintSolids([underside], scene),
     band: WORN.band - 1,
     overhang: 0.06,

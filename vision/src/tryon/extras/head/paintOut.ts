@@ -6,7 +6,7 @@ import { areaOf, boundsOf, maskFrom, sampleMask } from "../../../image/mask";
 import { cropRaster } from "../../../image/raster";
 import { spreadColour } from "../../../image/spread";
 import { addGrain } from "../../draw/develop";
-import { fadeLayer, type Layer } from "../../draw/layer";
+import { fadeLayer, type Layer, layerAt } from "../../draw/layer";
 import type { Scene } from "../../scene";
 import { centimetreOf } from "../prop";
 
@@ -28,6 +28,6 @@ export const paintOut = (worn: Area, isFit: Covers, scene: Scene): Layer | null 
     const [x, y] = [(box.left + column) / zoom, (box.top + row) / zoom];
     return Number(isFit(x, y) && sampleMask(near, x, y) === 0);
   });
-  const bare = addGrain({ ...box, ...spreadColour(cropRaster(photo, box), known) }, scene);
+  const bare = addGrain(layerAt(box, spreadColour(cropRaster(photo, box), known)), scene);
   return fadeLayer(bare, (x, y) => smoothStep(0, 0.5 * RIM * cm, sampleMask(near, x / zoom, y / zoom)));
 };
