@@ -1,9 +1,10 @@
 import { byRow } from "../../geometry/byRow";
-import { march, smoothPath } from "../../geometry/path";
+import { march, type Path, smoothPath } from "../../geometry/path";
 import {
   between,
   bothSides,
   distance,
+  otherSide,
   outward,
   type Point,
   type Side,
@@ -11,13 +12,13 @@ import {
   type Sides,
   step,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, median } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, rowsOf, unionOf, where, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
 import { type Footing, freeLegOf, settleAnkles } from "./ankles";
-import { kickOf, type Leg, type Limb, limbSpanAt, nearerLeg } from "./figure";
+import { kickOf, type Leg, type Limb, limbSpanAt } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 import { standNaturally } from "./stance";
@@ -55,12 +56,12 @@ const LEG_BOW: Profile = [
 
 /** In units, from hip to ankle, as a high camera and a level one see it. */
 const LENGTH = [1.25, 1.62] as const;
-/** In units between their bones: where two legs start to read as one thick one, and where they do. */
-const MERGING = [0.2, 0.14] as const;
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
 /** In units: how far the knee of a leg that bears no weight sinks inward. */
 const FREE_KNEE = 0.03;
+/** In units: the furthest that a shin moves its knee from where the pose has it. The swell of a calf can point astray. */
+const OFF_POSE = 0.05;
 /** Against the thigh that usually goes with such a calf. */
 const LEAST_THIGH = 0.94;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
@@ -93,7 +94,10 @@ const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: 
     );
   const shin = traceShin(shown, ankle, knee.y, unit);
   const [low, high] = [shin[0], shin[shin.length - 1]];
-  if (shin.length > 6) return between(low, high, (knee.y - low.y) / (high.y - low.y));
+  if (shin.length > 6) {
+    const { x } = between(low, high, (knee.y - low.y) / (high.y - low.y));
+    return { x: clamp(x, knee.x - OFF_POSE * unit, knee.x + OFF_POSE * unit), y: knee.y };
+  }
   const areCrossed = pose.ankle.right.x < pose.ankle.left.x;
   return between(knee, between(root, ankle, THIGH_SHARE), areCrossed ? 0.2 : 0.7);
 };
@@ -113,15 +117,18 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
 };
 
-/** An area without whatever touches a leg in each row. */
-const clearOf = ({ axis }: Limb, area: Area): Area => {
-  const middles = axis.map(({ x, y }) => [y, x] as const);
-  const isClear = byRow((y) => {
-    const middle = { x: profileAt(middles, y), y };
-    const { left, right } = bothSides((side) => march(middle, { x: outward(side), y: 0 }, area.width, isInside(area)));
-    return (x) => Number(x < middle.x - left || x > middle.x + right);
+/** Legs that touch are one shape, of which each has a band as wide as itself along its own edge. */
+const ownShare = (area: Area, bones: Sides<Path>, side: Side, radii: number[]): Area => {
+  const middles = bothSides((each) => bones[each].map(({ x, y }) => [y, x] as const));
+  const widths = bones[side].map(({ y }, at) => [y, 2 * radii[at]] as const);
+  const isOwn = byRow((y) => {
+    const [own, twin] = [side, otherSide(side)].map((each) => profileAt(middles[each], y));
+    const [middle, way] = [(own + twin) / 2, Math.sign(own - twin)];
+    const toEdge = march({ x: middle, y }, { x: way, y: 0 }, area.width, isInside(area));
+    const start = toEdge && toEdge - profileAt(widths, y);
+    return (x) => Number(way * (x - middle) > start);
   });
-  return where(area, isClear);
+  return where(rowsOf(area, bones[side][0].y), isOwn);
 };
 
 /** The radii that go with these hips, before the leg is traced. */
@@ -143,33 +150,29 @@ const expectedRadii = (person: Framed, side: Side, hips: Span): number[] => {
   );
 };
 
-/** A leg behind the `nearer` one is traced only where it stands clear of it, or it would be drawn onto it. */
-const traceLeg = (person: Framed, side: Side, hips: Span, foot: Footing, nearer?: Limb): Limb => {
+const traceLeg = (person: Framed, side: Side, hips: Span, feet: Sides<Footing>): Limb => {
   const { parts, pose, unit } = person;
-  const own = (area: Area): Area => (nearer ? clearOf(nearer, rowsOf(area, hips[side].y)) : area);
-  const [skin, boots, whole] = [without(parts.skin, parts.arms), parts.shoes, without(parts.whole, parts.bag)].map(own);
-  const radii = expectedRadii(person, side, hips).map((radius, at) => Math.min(radius, nearer?.radii[at] ?? radius));
+  const [foot, radii] = [feet[side], expectedRadii(person, side, hips)];
+  const posed = bothSides((each) => boneLine([pose.hip[each], pose.knee[each], feet[each].ankle]));
+  const [skin, boots] = [without(parts.skin, parts.arms), parts.shoes].map((area) =>
+    ownShare(area, posed, side, radii),
+  );
+  // The edge of a skirt says nothing of the legs in it.
+  const whole = ownShare(without(parts.whole, parts.bag), posed, side, Array(SAMPLES).fill(0));
   const root = between(hips[side], middleOf(hips), Math.min(0.65, (2 * radii[0]) / widthOf(hips)));
   const knee = settleKnee(person, side, root, foot, unionOf(skin, boots));
   const bones = boneLine([root, knee, foot.ankle]).map(({ x, y }, at) => ({
     x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
     y,
   }));
-  const traced = fitLimb(smoothPath(bones, 1.5), radii, { skin, boots, whole });
-  const unmerged = evenly(SAMPLES, (t, at) => {
-    const overlap = smoothStep(...MERGING, widthOf(spanAt([hips, pose.knee, pose.ankle], t)) / unit);
-    return lerp(traced.radii[at], Math.min(traced.radii[at], radii[at]), overlap);
-  });
-  return { ...traced, radii: unmerged };
+  return fitLimb(smoothPath(bones, 1.5), radii, { skin, boots, whole });
 };
 
 export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {
   const feet = settleAnkles(person);
-  const front = nearerLeg(person);
-  const nearer = traceLeg(person, front, hips, feet[front]);
   const legs = standNaturally(
     person,
-    bothSides((side) => (side === front ? nearer : traceLeg(person, side, hips, feet[side], nearer))),
+    bothSides((side) => traceLeg(person, side, hips, feet)),
   );
   return bothSides((side) => {
     const leg = legs[side];
