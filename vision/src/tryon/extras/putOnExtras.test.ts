@@ -206,6 +206,11 @@ it.each([
   expect(length).toBeLessThan(longest);
 });
 
+it("a bag that narrows toward its top but has no handles is slung, not held", async () => {
+  const look = await wear(extra("bag", [200, 160, '<path d="M55 0h90L200 160H0z"/>']));
+  expect(look).toMatchObject({ grips: [], besideIds: [] });
+});
+
 it("each hand carries one bag, and a third is set beside the figure", async () => {
   const look = await wear(...["first", "second", "third"].map((id) => extra("bag", TOTE, "front", id)));
   const { pose, unit } = scene.figure;

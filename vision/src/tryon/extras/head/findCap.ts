@@ -3,9 +3,9 @@ import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre, smoothS
 import { type Patch, patchOf, smoothStrip } from "../../../geometry/strip";
 import { alphaOf, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
+import { findEdge } from "../findEdge";
 import { lowerEdge, rowSpans } from "../silhouette";
 import { crownSpot, visorSpot } from "./capForm";
-import { findEdge } from "../findEdge";
 import type { HatPhoto } from "./levelHat";
 import { type HeadSpot, turnedBy } from "./skull";
 

@@ -1,13 +1,13 @@
-import { across, centreOf, dot, type Point, scale, step } from "../../../geometry/point";
-import { evenly, extentOf, indexOfLargest, offCentre } from "../../../geometry/scalar";
+import { across, centreOf, dot, DOWN, type Point, scale, step } from "../../../geometry/point";
+import { evenly, extentOf, indexOfLargest, mean, offCentre } from "../../../geometry/scalar";
 import { grow, shrink } from "../../../image/distance";
 import { areaOf, isInside, maskFrom } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
 import type { Prop } from "../prop";
-import { symmetryAbout } from "../silhouette";
+import { lengthwise, symmetryAbout } from "../silhouette";
 
-/** In radians: the most that a hat lies askew in its photo. */
-const MOST_SLANT = 0.8;
+/** In radians: the most that a hat lies askew in a photo from near its own level, and from above. */
+const MOST_SLANT = { level: 0.8, above: 1.4 };
 /** The symmetry that a line must gain to be preferred, were it to lie flat. */
 const UPRIGHT_BIAS = 0.15;
 /** In the sketch's pixels: half the width of a cord or a tag. */
@@ -23,12 +23,17 @@ export const levelHat = (prop: Prop): HatPhoto => {
   const points = pointsIn(photo);
   const some = points.filter((_, at) => at % 13 === 0);
   const middle = centreOf(some);
-  const headings = evenly(33, (t) => ({
-    x: Math.sin(MOST_SLANT * offCentre(t)),
-    y: Math.cos(MOST_SLANT * offCentre(t)),
-  }));
+  const isFromAbove = prop.view === "above";
+  const slant = MOST_SLANT[isFromAbove ? "above" : "level"];
+  const headings = evenly(41, (t) => ({ x: Math.sin(slant * offCentre(t)), y: Math.cos(slant * offCentre(t)) }));
   const symmetries = headings.map((along) => symmetryAbout(photo, some, middle, along));
-  const best = indexOfLargest(symmetries.map((symmetry, at) => symmetry + UPRIGHT_BIAS * headings[at].y));
+  // From above, a cap mirrors itself across its length nearly as well as along it.
+  const likeliest = isFromAbove ? [DOWN, lengthwise(some)] : [DOWN];
+  const best = indexOfLargest(
+    symmetries.map(
+      (symmetry, at) => symmetry + UPRIGHT_BIAS * mean(likeliest.map((way) => Math.abs(dot(headings[at], way)))),
+    ),
+  );
   const [rightward, down] = [across(headings[best]), headings[best]];
   const [[left, right], [top, bottom]] = [rightward, down].map((way) =>
     extentOf(points.map((point) => dot(point, way))),

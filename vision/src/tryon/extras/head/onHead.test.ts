@@ -101,6 +101,24 @@ it("a stiff hat photographed from well above is worn level, with its ribbon roun
   expect(band.width / felt.width).toBeCloseTo(0.63, 1);
 });
 
+it("a cap that lies slantwise in a photo from above is worn with its visor to the front", async () => {
+  const cap = '<rect x="20" y="150" width="160" height="140" rx="60" fill="blue"/><circle cx="100" cy="100" r="100"/>';
+  const look = await wear(
+    extra("cap", [290, 260, `<g transform="translate(85 5) rotate(60 100 100)">${cap}</g>`], "above"),
+  );
+  const [crown, visor] = redAndBlue(look).map((pixels) => boundsOf(pixels));
+  expect(inCentimetres(visor.top - crown.top)).toBeGreaterThan(5);
+});
+
+it("ear flaps hang beside the face", async () => {
+  const flaps = '<path d="M0 200h60v70h-45zM140 200h60l-15 70h-45z"/>';
+  const look = await wear(extra("beanie", [200, 270, DOME[2] + flaps]));
+  const { eye, nose } = scene.figure.pose;
+  const { top, height } = pictureOf(look);
+  expect(inCentimetres(top + height - middleOf(eye).y)).toBeGreaterThan(7);
+  for (const point of [eye.left, eye.right, nose]) expect(coverAt(look, point)).toBe(0);
+});
+
 it("a beanie is pulled down past the eyes at its sides", async () => {
   const { layer } = (await wear(extra("beanie", DOME))).placed.at(-1);
   const { top, height } = boundsOf(layer);

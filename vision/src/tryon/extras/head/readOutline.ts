@@ -57,7 +57,7 @@ const asFiled = ({ aspect, dip, top, crown, isLopsided }: Outline, { kind, view 
     return dip > DIP.straight || isCrumpled ? "brimmed" : "dome";
   }
   if (top < BLUNT && aspect > ASPECT.brimmed) return "beanie";
-  if (isLopsided) return "capFromAside";
+  if (isLopsided || (isRound && aspect < ASPECT.brimmed && crown > CROWN.stout)) return "capFromAside";
   if (dip < -DIP.straight && crown > BUCKET.crown) return "capHeadOn";
   return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capHeadOn" : "dome";
 };
