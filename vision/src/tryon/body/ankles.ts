@@ -1,7 +1,6 @@
 import { march, marchTo } from "../../geometry/path";
 import {
   across,
-  between,
   bothSides,
   type Covers,
   direction,

@@ -14,8 +14,6 @@ import { drawBase } from "./base";
 import type { Cut } from "./cut";
 import { fitShoe, type Fitting } from "./fitShoe";
 import { floorShadow } from "./floorShadow";
-import { wearOpenShoe } from "./openShoe";
-import { planOf } from "./plan";
 import { outsideColour, type Pictured } from "./pictured";
 import { closeToShin, onFoot, shadeAnkle } from "./shin";
 import type { Stance } from "./stance";
@@ -72,7 +70,7 @@ export const wearClosedShoe = (
   const upper = paintUpper(shoe, fitting, scene);
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
-  const skin = fadeLayer(mergeLayers([ankle, shadeAnkle(side, fitting.mouth.y + 2 * cm, scene)]), (x, y) =>
+  const skin = fadeLayer(mergeLayers([ankle, shadeAnkle(side, fitting.mouth.y + 3.5 * cm, scene)]), (x, y) =>
     Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y })),
   );
 

@@ -28,7 +28,7 @@ const [DEEPEST, VAMP, TONGUE] = [-16, -4, 1.5];
 /** In centimetres: a low shoe's collar over its sole, seen from the front and from the side, and its limits above the ankle. */
 const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
 /** In centimetres: how far the tops of a pair may differ, and how far a low shoe is built up toward its twin. */
-const [UNEVEN, MOST_RAISED] = [0.8, 3];
+const [UNEVEN, MOST_RAISED] = [0.8, 6];
 /** In centimetres: how far a boot's rim dips in front, and how far a low shoe's rises at its tongue and its heel. */
 const RIM = { dip: 1, tongue: 0.9, heel: 0.7 };
 /** In centimetres: soles that are no further apart in height both stand flat. */
@@ -83,16 +83,16 @@ export const findCollars = (scene: Scene): Collar[] => {
   const [cm, seen] = [centimetreOf(scene), bothSides((side) => heightOf(side, scene))];
   const isOpen =
     SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP) && SIDES.some((side) => legs[side].instep?.isSnug);
-  const misplaced = ankleOffset(scene);
+  const turns = bothSides((side) => clamp((pose.toe[side].x - pathAt(legs[side].axis, 1).x) / cm / SIDE_ON, -1, 1));
+  // Under the ankle of a turned foot lies its heel, and not its toe.
+  const misplaced = SIDES.every((side) => Math.abs(turns[side]) < 0.5) ? ankleOffset(scene) : 0;
   return furtherLegFirst(scene.figure).flatMap((side) => {
-    const [own, { axis, instep }] = [seen[side], legs[side]];
+    const [own, turn, { axis, instep }] = [seen[side], turns[side], legs[side]];
     if (own === null || !instep) return [];
     const [twin, ankle] = [(seen[otherSide(side)] ?? own) + outward(side) * misplaced, pathAt(axis, 1)];
-    const turn = clamp((pose.toe[side].x - ankle.x) / cm / SIDE_ON, -1, 1);
     const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
-    const height = isOpen
-      ? 0
-      : clamp(own, clamp(twin - UNEVEN, low, low + MOST_RAISED), Math.max(twin + UNEVEN, TONGUE));
+    const lowest = clamp(Math.min(twin, TONGUE + outward(side) * misplaced) - UNEVEN, low, low + MOST_RAISED);
+    const height = isOpen ? 0 : clamp(own, lowest, Math.max(twin + UNEVEN, TONGUE));
     const shin = shinAt(side, ankle.y - height * cm, scene);
     const down = between(
       DOWN,

@@ -8,7 +8,7 @@ import type { Stance } from "./stance";
 /** In centimetres: a dark line where the sole meets the floor. */
 const CONTACT = { spread: 0.55, drop: 0.6, strength: 0.95 };
 /** In centimetres: a pool round the foot, where the body keeps the sky off the floor. It lies away from the light. */
-const POOL = { width: 9, depth: 2.6, forward: 1, aside: 2.5, strength: 0.32 };
+const POOL = { width: 10, depth: 3.2, forward: 1, aside: 2.5, strength: 0.32 };
 
 export const floorShadow = (shoe: Layer, { cm, ankle, ground }: Stance, { zoom, photo, lighting }: Scene): Layer => {
   const pixels = cm * zoom;

@@ -108,6 +108,6 @@ export const soleForm = (build: Build): Form => {
     const z = unbent(build, along);
     const above = y - footbedAt(build, along);
     const slab = Math.max(Math.min(WAIST(x, 0, z), toe(x, 0, z)), -above - thickness);
-    return 0.8 * Math.max(-y, above, Math.min(slab, post(x, y, along)));
+    return 0.8 * Math.max(-y, -joined(-above, -Math.min(slab, post(x, y, along)), 0.5));
   };
 };

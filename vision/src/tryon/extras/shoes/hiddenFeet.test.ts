@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { between, bothSides, outward, SIDES } from "../../../geometry/point";
 import { middleOf } from "../../../geometry/strip";
-import { firm, where, without } from "../../../image/area";
+import { firm, unionOf, where, without } from "../../../image/area";
 import { plainRaster } from "../../../image/colour";
 import { alphaOf, areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
 import { settleAnkles } from "../../body/ankles";
@@ -12,11 +12,11 @@ import { showsOneFoot } from "./hiddenFeet";
 
 const DRESS = { category: "dress", hem: scene.figure.levels.knee };
 
-const withParts = (parts, more = {}) => {
+const withParts = (parts) => {
   const feet = settleAnkles({ ...scene.figure, parts });
   const legs = bothSides((side) => ({
     ...scene.figure.legs[side],
-    instep: feet[side].instep && { ...feet[side].instep, ...more },
+    instep: feet[side].instep,
   }));
   return { ...scene, parts, figure: { ...scene.figure, legs }, photo: plainRaster([20, 40, 200], scene.photo) };
 };
@@ -46,12 +46,14 @@ describe("a person's own shoes", () => {
   });
 
   /** With the person's own shoes showing from so many units below each ankle. */
-  const withShoesFrom = async (depths, isSnug = false) => {
+  const withShoesFrom = async (depths, isInTights = false) => {
     const { pose, unit } = scene.figure;
     const hems = bothSides((side) => pose.ankle[side].y + depths[side] * unit);
     const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(pose.ankle).x ? "left" : "right"]));
-    const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
-    return { hems, look: await putOnExtras([], [DRESS], withParts(parts, { isSnug })) };
+    const hem = Math.min(hems.left, hems.right, pose.toe.left.y);
+    const skirt = maskFrom(shoes, (_, _x, y) => Number(!isInTights && y < hem));
+    const parts = { ...scene.parts, shoes, skin: where(shoes, () => 0), whole: unionOf(scene.parts.whole, skirt) };
+    return { hems, look: await putOnExtras([], [DRESS], withParts(parts)) };
   };
 
   it("lose the tights that made one boot look taller", async () => {

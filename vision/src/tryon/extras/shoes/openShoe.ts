@@ -3,7 +3,6 @@ import type { Side } from "../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { blendColours, lightened } from "../../../image/colour";
-import type { Rgb } from "../../../image/raster";
 import { addGrain, develop } from "../../draw/develop";
 import { fadeLayer, mergeLayers } from "../../draw/layer";
 import type { Place } from "../../draw/solid";

@@ -13,6 +13,7 @@ import { paintSpots, sight } from "./sight";
 import { standModel } from "./stance";
 
 /** In centimetres. */
+const WELT = 0.3;
 const SHAFT = { from: 4, radius: 3.45, top: BOOT.height };
 /** In centimetres: the top of the shaft is its mouth, which is left to the leg. */
 const MOUTH = [0.55, 0.85] as const;
@@ -24,9 +25,9 @@ export const wearPlainBoot = (colours: ShoeColours, height: number, side: Side, 
   const boot = paintSpots(sight(toBoot, SHAFT, stance, scene, toCreasedBoot), ({ place, facing }) => {
     const aboveSole = place.y - weltAt(place.z);
     const colour =
-      aboveSole < 0.1
-        ? finish(colours.sole, facing, 0.4)
-        : finish(colours.upper, facing, smoothStep(0.1, 1, aboveSole));
+      aboveSole < WELT
+        ? finish(colours.sole, { x: facing.x, y: 0, z: 1 }, 0.4)
+        : finish(colours.upper, facing, smoothStep(WELT, 1, aboveSole));
     return [...colour, smoothStep(...MOUTH, height - place.y)];
   });
   const shade = shadeAnkle(side, stance.ground - (height - 3.2) * stance.cm, scene);

@@ -70,7 +70,7 @@ export const sight = (form: Form, shaft: Shaft, stance: Stance, scene: Scene, fi
       if (miss >= 2 * edge) continue;
       near -= Math.min(0, miss);
       const place = { x: inward * (right * cos - near * sin), y: height + slope * near, z: right * sin + near * cos };
-      const { x, y, z } = facingAt(finely, place.x, place.y, place.z, edge);
+      const { x, y, z } = facingAt(finely, place.x, Math.max(place.y, 3 * edge), place.z, edge);
       const facing = { x: inward * x * cos + z * sin, y, z: z * cos - inward * x * sin };
       spots.push({ index: row * box.width + column, cover: clamp(1 - (miss - MET) / (2 * edge)), place, facing });
     }
