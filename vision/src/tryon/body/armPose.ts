@@ -2,9 +2,11 @@ import { headingAt, nearestOnSegment, pathLength } from "../../geometry/path";
 import {
   across,
   between,
+  bothSides,
   direction,
   distance,
   dot,
+  otherSide,
   outward,
   type Point,
   scale,
@@ -24,8 +26,8 @@ import { boneLine } from "./limb";
 /** In units: the median of 184 bare arms that hang straight. */
 const [UPPER_ARM, FOREARM] = [0.575, 0.495];
 export const ARM_LENGTH = UPPER_ARM + FOREARM;
-/** The share of an elbow's flare that stays when its arm is let hang. */
-const FLARE_KEPT = 0.3;
+/** The least and the most of its bend that each arm at ease takes. Two that hang alike look like a soldier's. */
+const SLOUCH: Sides<[number, number]> = { left: [0.55, 1], right: [0, 0.4] };
 /** The share of its bend that an arm may lose with its sleeve. */
 const MOST_DRAWN_IN = 0.4;
 /** Shares of a bone's length: with less in sight it points at the camera. A hand that rests or is raised allows less. */
@@ -40,7 +42,7 @@ const CLEAR = 0.16;
 const AKIMBO = { height: 0.3, gap: 0.07, bend: 0.25 };
 /** An arm at ease: its joints' gaps from the trunk, and how far each lies outside the joint above it. */
 const AT_EASE = {
-  elbow: { gap: 0.09, least: 0.06, most: 0.17 },
+  elbow: { gap: 0.09, least: 0.06, most: 0.17, flare: 0.03 },
   wrist: { gap: 0.06, least: -0.06, most: 0.1, forward: 0.08 },
 };
 /** How far outside its bones the middle of an arm lies. The deltoid swells outward, and the elbow inward. */
@@ -80,6 +82,12 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
   if (wrist.y - elbow.y < 0.55 * FOREARM * unit) return "lifted";
   const isStraight = nearestOnSegment(elbow, shoulder, wrist).gap < STRAIGHT * unit;
   return isStraight && distance(shoulder, wrist) > 0.88 * ARM_LENGTH * unit ? "hanging" : "lowered";
+};
+
+/** How many units a wrist lies outside its shoulder, or 0 if the other arm balances it. */
+export const sticksOut = ({ pose, unit }: Framed, side: Side): number => {
+  const out = bothSides((each) => (outward(each) * (pose.wrist[each].x - pose.shoulder[each].x)) / unit);
+  return out[otherSide(side)] < out[side] / 2 ? out[side] : 0;
 };
 
 /** How far a point is from an arm as the photo has it, wherever the look may hang it. */
@@ -169,10 +177,11 @@ export const hangingJoints = (
   const { elbow, wrist } = AT_EASE;
   const besideWaist = clamp(outOf(spanAt(shoulder.y + upper)[side]) + elbow.gap, elbow.least, elbow.most * build);
   const besideHip = outOf(spanAt(shoulder.y + length)[side]) + wrist.gap;
-  const flare = FLARE_KEPT * clamp(outOf(pose.elbow[side]) - besideWaist, 0, 0.4 * AKIMBO.bend);
+  const [least, most] = SLOUCH[side];
+  const flare = elbow.flare * lerp(least, 1, clamp((outOf(pose.elbow[side]) - besideWaist) / (0.4 * AKIMBO.bend)));
   const bend = toward(shoulder, besideWaist + flare, upper);
   // A hand that was before the body comes to rest before the thigh, with its forearm a little toward the camera.
-  const forward = smoothStep(0, -0.3, outOf(pose.wrist[side])) * (side === "left" ? 1 : 0.4);
+  const forward = lerp(least, most, smoothStep(0, -0.3, outOf(pose.wrist[side])));
   const out = besideWaist + clamp(besideHip - besideWaist, wrist.least, wrist.most) - forward * wrist.forward;
   return [bend, toward(bend, out, fore * (1 - 0.08 * forward))];
 };

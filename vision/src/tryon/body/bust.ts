@@ -20,9 +20,9 @@ const BUST = {
   armpit: { x: 0.29, y: 0.22 },
 };
 /** How much of the average's shading is used. An average has fainter bones than any one person, and more sky than a room has. */
-const CONTRAST = { light: 0.3, bones: 1.45 };
+const CONTRAST = { light: 0.3, bones: 1.75 };
 /** A flash or a window ahead leaves little shade under the jaw. */
-const SHADE_CONTRAST = { flat: 0.35, hard: 0.65 };
+const SHADE_CONTRAST = { flat: 0.27, hard: 0.65 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
 /** How far the ridge of the shoulders and the top of the chest face up. */
@@ -32,8 +32,10 @@ const SKYWARD = { ridge: 0.6, chest: 0.2 };
 const CORD = { from: { x: 0.09, y: -0.3 }, to: { x: 0.02, y: -0.085 } };
 /** The share of light that it gains and the hollows beside it lose, with no brawn and with all of it. */
 const CORD_RELIEF = [0.06, 0.1] as const;
-/** The share of its light that the neck loses right under the jaw, in flat light and in hard, and in units where that fades out. */
-const UNDER_JAW = { loss: [0.14, 0.24], reach: [0.11, 0.03] } as const;
+/** The share of its light that the neck loses right under the jaw at full contrast, and in units where that fades out. */
+const UNDER_JAW = { loss: 0.22, reach: [0.11, 0.03] } as const;
+/** The share of light that gives the form of the chest. */
+const CHEST_RELIEF = 0.08;
 
 const cordAt = ({ x, y }: Point): number => {
   const along = (y - CORD.from.y) / (CORD.to.y - CORD.from.y);
@@ -68,8 +70,12 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
     const relief = (bones - 1) * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x));
     const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * (1 + CONTRAST.bones * relief);
-    const underJaw = lerp(...UNDER_JAW.loss, hardness) * smoothStep(...UNDER_JAW.reach, belowJaw(point));
+    const underJaw = UNDER_JAW.loss * shade * smoothStep(...UNDER_JAW.reach, belowJaw(point));
     const onThroat = lerp(...CORD_RELIEF, brawn) * cordAt({ x, y }) - underJaw;
+    // The chest rises to either side of the breastbone, and sinks again before each shoulder.
+    const chest =
+      bell(y, 0.09, 0.09) * (bell(Math.abs(x), 0.1, 0.06) - bell(Math.abs(x), 0.2 + 0.4 * y, 0.03)) -
+      bell(x, 0, 0.03) * smoothStep(0.02, 0.22, y);
     const side = x < 0 ? "left" : "right";
     const belowRidge = nearestOnSegment(point, neck.base[side], shoulderTip[side]).gap / unit;
     const skyward =
@@ -87,10 +93,10 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
         onNeck,
       ),
       // What is light in the average faces the sky.
-      faceY: -2.2 * relief - skyward,
-      exposure: shading * (1 + onThroat - 0.1 * notch - 0.4 * navel - 0.24 * groove),
+      faceY: -1.3 * relief - skyward,
+      exposure: shading * (1 + onThroat + CHEST_RELIEF * chest - 0.1 * notch - 0.4 * navel - 0.24 * groove),
       // The shade on a neck is lit by the sky, and so is less red than that on a limb.
-      tint: [(shading * (1 - underJaw)) ** 0.17, 1, (shading * (1 - underJaw)) ** -0.1],
+      tint: [shading ** 0.1, 1, shading ** -0.06],
     };
   };
 };

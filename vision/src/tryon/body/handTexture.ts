@@ -1,16 +1,25 @@
 import { outward, scale, type Side } from "../../geometry/point";
+import { evenly, lerp } from "../../geometry/scalar";
+import { meanColour } from "../../image/colour";
 import { pixelCentre } from "../../image/mask";
-import { colourAt, createRaster, type Raster } from "../../image/raster";
+import { createRaster, type Raster, type Rgb } from "../../image/raster";
 import { type Arm, restsOnHip } from "./figure";
 import { handFlesh } from "./flesh";
 import type { Lighting } from "./lighting";
 import { skinColour } from "./skinColour";
 import { ARM_REACH, HAND } from "./skinShapes";
 
+/** The colour of an arm's swatch at a share of its length. */
+export const toneAcross = (skin: Raster, t: number): Rgb =>
+  meanColour(
+    skin,
+    evenly(9, (u) => ({ x: lerp(0.2, 0.8, u) * skin.width, y: (t / ARM_REACH) * skin.height })),
+  );
+
 /** The modelled hand, in the colour that its arm ends in. */
 export const tintHand = (arm: Arm, side: Side, skin: Raster, lighting: Lighting): Raster => {
   const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
-  const tone = colourAt(skin, { x: skin.width / 2, y: (0.96 / ARM_REACH) * skin.height });
+  const tone = toneAcross(skin, 0.96);
   const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {
     const at = pixelCentre(hand, index);

@@ -13,6 +13,7 @@ import {
   crossedJoints,
   elbowInSleeve,
   hangingJoints,
+  sticksOut,
   type Trunk,
 } from "./armPose";
 import { isFolded } from "./armShape";
@@ -61,17 +62,15 @@ const WORTH_TWO_JOINS = 0.36;
 const [SHOULDER, ABOVE_WATCH] = [0.25, 0.8];
 /** An arm that looks slimmer than this share of its build is partly hidden. */
 const SLIMMEST = 0.9;
+/** Against the usual length. */
+const LONGEST = 1.08;
+/** In units: an arm that sticks out further would, with a hand at ease on it, look like a puppet's. */
+const PUPPET = 0.24;
 /** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
 const [SLACK, SLEEVE_TRUST] = [0.93, 0.4];
 
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
-
-/** One arm that sticks out by itself would, with a hand at ease on it, look like a puppet's. */
-const isHeldOut = ({ pose, unit }: Framed, side: Side): boolean => {
-  const out = bothSides((each) => (outward(each) * (pose.wrist[each].x - pose.shoulder[each].x)) / unit);
-  return out[side] > 0.24 && out[otherSide(side)] < out[side] / 2;
-};
 
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
 type Traced = { arm: PosedArm; carriage: Carriage; hangs: boolean; stays: boolean };
@@ -92,10 +91,11 @@ const clearFrom = (limb: Limb, { parts }: Framed): number => {
 
 const fitArm = (person: Framed, bones: Point[], radii: number[]): Limb => {
   const fitted = fitLimb(bones, radii, { skin: person.parts.arms, whole: person.parts.whole });
-  // Each half of a folded arm would be traced along the other.
-  const limb = isFolded(bones)
-    ? { axis: bones, radii, realFrom: fitted.realFrom }
-    : { ...fitted, radii: fitted.radii.map((radius, at) => Math.max(radius, SLIMMEST * radii[at])) };
+  // Each half of a folded arm would be traced along the other, and a sleeved one by the heel of its hand.
+  const limb =
+    isFolded(bones) || fitted.realFrom > ABOVE_WATCH
+      ? { axis: bones, radii, realFrom: fitted.realFrom }
+      : { ...fitted, radii: fitted.radii.map((radius, at) => Math.max(radius, SLIMMEST * radii[at])) };
   return { ...limb, realFrom: clearFrom(limb, person) };
 };
 
@@ -115,9 +115,6 @@ const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boole
     realUntil: REAL_UNTIL[isHandKept ? "ownHand" : isBare ? "bareArm" : "painted"],
   };
 };
-
-const takesItsShading = ({ arm, carriage, stays }: Traced): boolean =>
-  !stays && arm.realUntil === REAL_UNTIL.bareArm && carriage !== "raised" && carriage !== "awkward";
 
 const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Traced>): Point[] => {
   const { pose, parts, unit } = person;
@@ -156,8 +153,10 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
       carriage === "raised" && !isElbowBare(person, side) ? flexed(radii) : radii,
       isHandKept[side],
     );
-    const hangs = carriage === "hanging" && isSeen(person, side) && !isHeldOut(person, side);
-    return { arm, carriage, hangs, stays: isHandKept[side] || (hangs && arm.realUntil > 0 && !wasInPocket[side]) };
+    const hangs = carriage === "hanging" && isSeen(person, side) && sticksOut(person, side) < PUPPET;
+    // The pose can put a hidden wrist where the fingers are.
+    const takesHand = hangs && arm.realUntil > 0 && pathLength(arm.axis) < LONGEST * ARM_LENGTH * person.unit;
+    return { arm, carriage, hangs, stays: isHandKept[side] || (takesHand && !wasInPocket[side]) };
   });
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.2);
   const poseAnew = (side: Side): PosedArm => ({
@@ -169,7 +168,6 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
   });
   return bothSides((side) => ({
     ...(traced[side].stays ? traced[side].arm : poseAnew(side)),
-    asPhotographed: takesItsShading(traced[side]) ? traced[side].arm : null,
     seeksPocket: wasInPocket[side] && !areCrossed(person),
   }));
 };

@@ -16,7 +16,7 @@ import { evenly, mean, offCentre } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { grow } from "../../image/distance";
 import { isInside, type Mask, sampleMask } from "../../image/mask";
-import { type Carriage, gapToPose } from "./armPose";
+import { type Carriage, gapToPose, sticksOut } from "./armPose";
 import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
@@ -38,6 +38,8 @@ const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 const FINGERS = { past: 0.17, room: 0.27 };
 /** A hand in the open counts as this much more likely to be whole. */
 const IN_THE_OPEN = 0.35;
+/** In units: an arm that sticks out further held something, or leant on it. */
+const REACHING = 0.36;
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
@@ -97,11 +99,16 @@ const gapBetweenHands = ({ pose, unit }: Framed): number => Math.min(widthOf(pos
 
 /** Whether one hand lies on the other, or on its arm. */
 export const areTouching = (person: Framed): boolean => {
-  const { pose, unit } = person;
+  const { pose, parts, unit } = person;
   const isOnArm = SIDES.some(
     (side) => gapToPose(pose.knuckle[side], otherSide(side), pose) < 0.1 * unit && isElbowBare(person, otherSide(side)),
   );
-  return (isOnArm || gapBetweenHands(person) < TOGETHER) && SIDES.every((side) => showsHand(person, side));
+  const gap = evenly(20, (t) => between(pose.knuckle.left, pose.knuckle.right, t));
+  // Raised hands may have a phone between them.
+  const isBridged =
+    pose.knuckle.left.y < pose.elbow.left.y || mean(gap.map(({ x, y }) => sampleMask(parts.arms, x, y))) > 0.6;
+  const areJoined = isBridged && gapBetweenHands(person) < TOGETHER;
+  return (isOnArm || areJoined) && SIDES.every((side) => showsHand(person, side));
 };
 
 /** A raised hand may instead hold the strap of a bag that hangs below it, and two that are apart hold lapels. */
@@ -161,6 +168,7 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   if (coversFace(person, side)) return true;
   if (distance(pose.knuckle[side], pose.nose) < 1.15 * FACE_WIDTH * unit) return true;
   if (carriage === "raised" && holdsPhone(person, side)) return true;
+  if (sticksOut(person, side) > REACHING && pose.knuckle[side].y > pose.shoulder[side].y + 0.15 * unit) return false;
   // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
   const isBeforeBelly = carriage !== "raised" && Math.abs(besideHips(person, side, "knuckle")) < 0.2;
   if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;

@@ -1,4 +1,4 @@
-import { type Covers, type Point, SIDES } from "../../geometry/point";
+import { type Covers, distance, type Point, SIDES } from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
@@ -7,7 +7,7 @@ import { areaOf } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
 import { gapToPose } from "./armPose";
-import { type Figure, wasSleeved } from "./figure";
+import { chinOf, type Figure, wasSleeved } from "./figure";
 import { belowJawOf } from "./jaw";
 import { bodyTone, DARK, passesFor, withoutGlare } from "./skinTone";
 
@@ -20,28 +20,33 @@ const WITNESSES = {
   arms: { ranks: [0.35, 0.88], area: 0.14, say: 1.7 },
   legs: { ranks: [0.55, 0.95], area: 0.25, say: 1.2 },
 } as const;
-/** The same for a face. Those of a dark one are lower, as its lightest pixels are only its gleam. */
-const FACE_RANKS = { low: 0.55, high: 0.97, gleam: 0.17 };
+const FACE_RANKS = [0.55, 0.97] as const;
+/** The ranks of dark skin are this much lower, as its lightest pixels are only its gleam. */
+const GLEAM = 0.17;
 /** A hat this many square units large has a brim, and the face under it has lost up to this much light. */
 const BRIM = { area: [0.06, 0.13], loss: 0.1 } as const;
 /** In square units: more than this is no pair of gloves, nor socks. */
 const SURELY_SKIN = 0.09;
 /** How far a painted arm follows a bare one that stays in the picture, however pale or tanned that is. */
 const LIKE_BARE = 0.7;
+/** In units: between these distances the tone of the throat gives way to that of the body. */
+const FROM_CHIN = [0, 0.4] as const;
 
 type Skin = Record<"arms" | "rest" | "hat", Area>;
 type Witness = { colour: Rgb; say: number };
 type Tones = { trunk: (at: Point) => Rgb; arm: Rgb; leg: Rgb };
 
+const toneAt = (view: Raster, indices: number[], [low, high]: readonly [number, number], seen: Rgb): Rgb => {
+  const gleam = GLEAM * smoothStep(1.65 * DARK, DARK, luminance(...seen));
+  return indices.length ? colourBetween(view, withoutGlare(view, indices), low - gleam, high - gleam) : seen;
+};
+
 /** The tone of the cheeks, and the same in the hue of the jaw, which is less red and is what a neck has to meet. */
 const readFace = (view: Raster, figure: Figure, skin: Skin, seen: Rgb): Record<"face" | "throat", Rgb> => {
   const [mouth, belowJaw] = [middleOf(figure.pose.mouth).y, belowJawOf(figure)];
-  const gleam = FACE_RANKS.gleam * smoothStep(1.25 * DARK, 0.8 * DARK, luminance(...seen));
   const [cheeks, jaw] = [false, true].map((isLower) => {
     const indices = indicesIn(where(skin.rest, (x, y) => Number(y > mouth === isLower && belowJaw({ x, y }) < 0)));
-    return indices.length
-      ? colourBetween(view, withoutGlare(view, indices), FACE_RANKS.low - gleam, FACE_RANKS.high - gleam)
-      : seen;
+    return toneAt(view, indices, FACE_RANKS, seen);
   });
   const face = lightened(cheeks, 1 / (1 - BRIM.loss * smoothStep(...BRIM.area, areaOf(skin.hat) / figure.unit ** 2)));
   // A jaw that is much darker has a beard.
@@ -58,7 +63,7 @@ const hearWitnesses = (
   const hear = (name: keyof typeof WITNESSES, part: Area, isOnPart: Covers): Witness => {
     const { ranks, area, say } = WITNESSES[name];
     const indices = indicesIn(where(part, (x, y) => Number(isOnPart(x, y))));
-    const colour = indices.length ? colourBetween(view, withoutGlare(view, indices), ranks[0], ranks[1]) : seen;
+    const colour = toneAt(view, indices, ranks, seen);
     const bare = indices.length / unit ** 2;
     return { colour, say: passesFor(seen)(colour) || bare > SURELY_SKIN ? say * clamp(bare / area) : 0 };
   };
@@ -81,10 +86,10 @@ export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb
     heard += weight;
     tone = blendColours(tone, colour, weight / heard);
   }
-  const [body, belowJaw] = [bodyTone(tone), belowJawOf(figure)];
+  const [body, chin] = [bodyTone(tone), chinOf(figure.pose)];
   const hasBareArm = Object.values(figure.arms).some((arm) => arm.realUntil > 0 && !wasSleeved(arm));
   return {
-    trunk: (at) => blendColours(throat, body, smoothStep(-0.08, 0.2, belowJaw(at))),
+    trunk: (at) => blendColours(throat, body, smoothStep(...FROM_CHIN, distance(at, chin) / figure.unit)),
     arm: hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body,
     leg: body,
   };

@@ -24,7 +24,7 @@ import type { Framed } from "./frame";
 const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.155, most: 0.22, belowChin: 0.018 };
+const NECK_BASE = { least: 0.125, most: 0.22, belowChin: 0.018 };
 const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;

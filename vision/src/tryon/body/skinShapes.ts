@@ -5,7 +5,7 @@ import {
   between,
   bothSides,
   direction,
-  otherSide,
+  DOWN,
   outward,
   type Point,
   type Side,
@@ -15,14 +15,14 @@ import { evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { joinEdges, middleOf, spanAt, type Strip } from "../../geometry/strip";
 import { type ArmPart, armParts } from "./armShape";
-import { type Figure, limbSpanAt, outlineAt, type PosedArm, realArmShare, restsOnHip } from "./figure";
+import { type Figure, limbSpanAt, outlineAt, realArmShare, restsOnHip } from "./figure";
 
 /** Limbs run on a little past wrist and ankle, to meet the real hand and the shoe. */
 export const ARM_REACH = 1.07;
 export const LEG_REACH = 1.09;
 
 /** In units from the top of the trunk's outline. */
-const ARMPIT = { inside: 0.014, above: 0.09 };
+const ARMPIT = { inside: 0.014, above: 0.09, web: 0.045 };
 
 /** The top of the crease between a hanging arm and the chest. */
 export const armpitOf = ({ outline, unit }: Figure, side: Side): Point => ({
@@ -33,14 +33,15 @@ export const armpitOf = ({ outline, unit }: Figure, side: Side): Point => ({
 /** In units: the mask of a real arm stops this far short of its edge, and paint makes up for that. */
 const LOST_RIM = 0.006;
 
-export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[side]): ArmPart[] => {
-  // An arm held away from the body lifts its armpit.
+export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
+  const arm = figure.arms[side];
+  // An arm held away from the body opens the crease, and draws a web of skin across it.
   const isRaised = smoothStep(0.2, 0.6, outward(side) * headingAt(arm.axis, 0.25).x);
   // It starts well inside the shoulder, to melt into the trunk there.
   const armhole = {
     top: between(figure.shoulderTip[side], figure.neck.base[side], 0.3),
     tip: figure.shoulderTip[side],
-    armpit: between(armpitOf(figure, side), limbSpanAt(arm, 0.1)[otherSide(side)], 0.7 * isRaised),
+    armpit: step(armpitOf(figure, side), DOWN, isRaised * ARMPIT.web * figure.unit),
   };
   // Past the wrist it widens into the real hand, whose heel the old cuff may have hidden.
   const radiusAt = (t: number): number =>
@@ -60,7 +61,7 @@ export const bareArm = (figure: Figure, side: Side, arm: PosedArm = figure.arms[
 export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 14, unit: 290 };
 
 /** A hand's size against the modelled one, with no brawn and with all of it. */
-const HAND_SIZE = [1.07, 1.25] as const;
+const HAND_SIZE = [1.04, 1.22] as const;
 
 export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];

@@ -35,13 +35,13 @@ export const HEM_SHADOW = 0.06;
 /** The grey level that stands for real skin just as bright as the painted skin. */
 const EVEN = 110;
 /** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
-const SPREADS = [0.85, 1.25] as const;
-/** The same for the shading that an arm takes along when it is moved. */
-const MOVES = [0.84, 1.12] as const;
+const SPREADS = [0.85, 1.5] as const;
+/** The same for a hand or forearm that only peeps out of its sleeve. It has no say in the hue. */
+const GLIMPSED = [0.84, 1.12] as const;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, trunk: 0.45 };
-/** Skin under the jaw or hair loses this share of its light, within this many units of it. */
-const HEAD_SHADE = { loss: 0.3, reach: 0.04 };
+/** Skin under the jaw or hair loses this share of its light, in flat light and in hard, within this many units of it. */
+const HEAD_SHADE = { loss: [0.2, 0.32], reach: 0.04 } as const;
 /** The share of an arm over which its shading takes over from that of the bust. */
 const SHOULDER = 0.2;
 /** Against the hair on a man's. */
@@ -69,7 +69,9 @@ const meetRealSkin = (painted: Raster, real: Raster, ratios: Raster, known: Mask
     const [ratio, toSeen] = [nearbyRatios[at] / EVEN, seenLight / ownLight];
     // Light carries further than a hue, and deep shade or glare hardly at all.
     const carried = lerp(1, lerp(clamp(ratio, ...SPREADS), ratio, trust ** 6), trust);
-    const hue = blendColours(own, lightened(seen, 1 / toSeen), 0.3 * trust ** 2 + 0.5 * trust ** 12);
+    // Shade is red, and would be salmon if it were only lightened.
+    const likeness = Math.max(0.3 * trust ** 2 + 0.5 * trust ** 12, clamp(2.5 * (Math.min(carried, toSeen) - 1)));
+    const hue = blendColours(own, lightened(seen, 1 / toSeen), likeness);
     painted.data.set(lightened(hue, Math.min(carried, Math.max(1, toSeen), 255 / hue[0])), at);
   });
 };
@@ -104,7 +106,7 @@ export const paintSkin = (
     patch: Patch,
     real: Mask,
     fleshAt: (u: number, v: number, at: Point) => Flesh,
-    shadedAs?: Patch,
+    isGlimpsed = false,
   ): Raster => {
     const size = part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS;
     const [painted, target, ratios, known] = [
@@ -115,22 +117,22 @@ export const paintSkin = (
     ];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
-      const [at, seenAt] = [patch(u, v), (shadedAs ?? patch)(u, v)];
+      const at = patch(u, v);
       const colour = skinColour(
         part === "trunk" ? tones.trunk(at) : tones[part],
         lighting,
         fleshAt(u, v, at),
         scale(at, 1 / unit),
       );
-      const shown = colourAt(view, seenAt);
+      const shown = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
       const ratio = luminance(...shown) / luminance(...colour);
-      const taken = shadedAs ? clamp(ratio ** 0.7, ...MOVES) : ratio;
-      target.data.set(shadedAs ? lightened(colour, taken) : shown, index * 4);
+      const taken = isGlimpsed ? clamp(ratio ** 0.7, ...GLIMPSED) : ratio;
+      target.data.set(isGlimpsed ? lightened(colour, taken) : shown, index * 4);
       ratios.data[index * 4] = EVEN * taken;
       // A watch or a necklace counts as skin but should not tint it. An elbow can lie in any shade.
       const isUnadorned = part === "arm" && v < 0.6 && shown[0] < seen[0];
-      known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, seenAt.x, seenAt.y) : 0;
+      known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
     }
     const length = pathLength(evenly(5, (v) => patch(0.5, v)));
     meetRealSkin(painted, target, ratios, known, (CARRY[part] * unit * size.height) / length);
@@ -141,26 +143,24 @@ export const paintSkin = (
   const hairOn = ({ realFrom }: Limb): number => (realFrom > 0.75 ? hairiness : 0);
   const bareBust = bustFlesh(figure, lighting);
   const toLight = scale({ x: lighting.side, y: -0.5 }, HEAD_SHADE.reach * unit);
+  const headShade = lerp(...HEAD_SHADE.loss, smoothStep(0, 0.5, lighting.hardness));
   const bustAt = (at: Point): Flesh => {
     const flesh = bareBust(at);
     return {
       ...flesh,
-      exposure: flesh.exposure * (1 - HEAD_SHADE.loss * sampleMask(nearHead, at.x + toLight.x, at.y + toLight.y)),
+      exposure: flesh.exposure * (1 - headShade * sampleMask(nearHead, at.x + toLight.x, at.y + toLight.y)),
     };
   };
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
-    const moved = arm.asPhotographed;
-    const seenArm = moved ?? arm;
-    const real = where(armSkin, (x, y) => realArmShare(seenArm, placeOn(seenArm, { x, y }).t));
+    const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
     const flesh = armFlesh(figure, side, lighting, seen[0]);
     const fleshAt = (u: number, v: number, at: Point): Flesh => {
       const [x, t] = [offCentre(u) * outward(side), v * ARM_REACH];
-      const own = withHair(flesh(x, t), lerp(DOWN_ON_ARMS, 1, hairOn(seenArm)), x, t);
+      const own = withHair(flesh(x, t), lerp(DOWN_ON_ARMS, 1, hairOn(arm)), x, t);
       return t < SHOULDER ? blendFlesh(bustAt(at), own, smoothStep(0, SHOULDER, t)) : own;
     };
-    const shadedAs = moved || wasSleeved(arm) ? unrolled(bareArm(figure, side, seenArm)) : undefined;
-    return paint("arm", unrolled(bareArm(figure, side)), real, fleshAt, shadedAs);
+    return paint("arm", unrolled(bareArm(figure, side)), real, fleshAt, wasSleeved(arm));
   });
   // A collar stands off the throat, and shades more of it than a hem does of a limb.
   const belowFace = where(

@@ -9,8 +9,8 @@ import type { Framed } from "./frame";
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** In colour levels. A blown-out face would leave no room for shading. */
 const BRIGHTEST_RED = 240;
-/** The usual range of sallowness of bare limbs in the training photos. */
-const SALLOWNESS = [-0.04, -0.022] as const;
+/** The usual sallowness of a limb, and the most that a face differs from its own. More is the colour of the light. */
+const [SALLOWNESS, FLUSH] = [-0.035, 0.035];
 /** Skin that is less warm than this looks ashen. It is warmed by no more than `gain`, as it may stand in blue light. */
 const ASHEN = { pale: 0.18, dark: 0.4, gain: 0.09 };
 /** Paint that is this much warmer than ashen starts to look like a false tan. */
@@ -48,7 +48,7 @@ export const bodyTone = (seen: Rgb): Rgb => {
     chroma.warmth +
     clamp(0.6 * (ashen - chroma.warmth), 0, ASHEN.gain) -
     0.55 * Math.max(0, chroma.warmth - ashen - ORANGE);
-  const sallowness = lerp(chroma.sallowness, clamp(chroma.sallowness, ...SALLOWNESS), 0.7);
+  const sallowness = chroma.sallowness + clamp(0.55 * (SALLOWNESS - chroma.sallowness), -FLUSH, FLUSH);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);
   return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;

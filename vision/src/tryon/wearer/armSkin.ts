@@ -102,8 +102,12 @@ const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene)
     const clearance = hems.clearance(index, 0.6 * HEM_SHADOW);
     // The corners that an old cuff cut on the hand are rounded off.
     const isCorner =
-      Number(arm.realFrom > 0.9) * smoothStep(0, 0.2, aside - 1 - 11 * pastWrist) * smoothStep(2.3, 2, aside);
-    return share * lerp(1, clearance, Math.max(isOverPaint, isCorner));
+      Number(arm.realFrom > 0.9) *
+      smoothStep(0, 0.2, aside - 1 - 11 * Math.max(0, pastWrist)) *
+      smoothStep(3, 2.7, aside);
+    return (
+      share * lerp(1, clearance, isOverPaint) * lerp(1, smoothStep(0.9, 1, hems.clearance(index, HEM_SHADOW)), isCorner)
+    );
   };
   const shareOfArm = (point: Point, index: number): number => {
     const { t, outside, leeway } = placePastHem(arm, point, unit);

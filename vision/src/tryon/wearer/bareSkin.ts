@@ -1,6 +1,7 @@
+import { nearestOnSegment } from "../../geometry/path";
 import { bothSides, type Point, type Sides } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
-import { middleOf, spanAt } from "../../geometry/strip";
+import { middleOf, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, firm, rowsOf, unionOf, where, without } from "../../image/area";
 import { bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
@@ -22,6 +23,8 @@ type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
 
 /** The share of the way to a shoulder's tip from which any piece with sleeves covers it. Skin there could only peep out. */
 const UNDER_SLEEVES = 0.62;
+/** In units: skin that lies further beside the neck is a scarf or a collar of its colour. */
+const NECK_LEEWAY = 0.025;
 
 /** The part of the head that throws a shadow. The bare neck has its own already, and a second would draw a line. */
 export const offBareSkin = (head: Layer, trunk: Layer, cloth: Layer[]): Layer =>
@@ -49,16 +52,21 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
   const paintedTrunk = fadeLayer(paintSwatch({ shape: bareTrunk(figure), raster: skin.trunk }, scene), (x, y) =>
     Number(isShown(x / zoom, y / zoom)),
   );
+  const [nape, throat] = [figure.neck.top, figure.neck.base].map(middleOf);
   // It runs on under the hair, or painted skin would show as a line between the two.
   const realTrunk = where(firm(unionOf(rowsOf(offArms, 0, levels.hip), parts.hair)), (x, y, index) => {
-    const onNeck = otherSkin.data[index] * smoothStep(-0.04 * unit, -0.01 * unit, middleOf(figure.neck.base).y - y);
+    const aside = nearestOnSegment({ x, y }, nape, throat).gap - widthOf(figure.neck.base) / 2;
+    const onNeck =
+      otherSkin.data[index] *
+      smoothStep(-0.04 * unit, -0.01 * unit, throat.y - y) *
+      smoothStep(1, -1, aside - NECK_LEEWAY * unit);
     return (
       hems.clearance(index, HEM_SHADOW) ** 2 * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
   });
   // Background in the middle of the chest is a misread patch of the old clothes.
   const isAtEdge = ({ x, y }: Point): number =>
-    Number(y < middleOf(figure.neck.base).y + 0.5 * Math.abs(x - breastbone) || y > levels.armpit);
+    Number(y < throat.y + 0.5 * Math.abs(x - breastbone) || y > levels.armpit);
   const trunk = mergeLayers([
     hems.keepWithin(paintedTrunk, isAtEdge),
     paintJaw(otherSkin, scene),

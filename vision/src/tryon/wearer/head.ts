@@ -1,5 +1,5 @@
 import { scaleBox } from "../../geometry/box";
-import { lerp, mean, smoothStep } from "../../geometry/scalar";
+import { mean, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
@@ -38,9 +38,8 @@ export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
     const fromCollar = reach - mean(RAGGED.map((aside) => sampleMask(near, point.x + aside, point.y)));
     const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(0.8, 3.5, fromCollar);
     if (!isSkin) return offCollar;
-    // Under the jaw skin melts into the neck, or its shadow would draw a line there. It does so sooner by the old collar.
-    const byCollar = smoothStep(reach, 0.2 * reach, fromCollar);
-    return offCollar * smoothStep(lerp(0.042, 0.015, byCollar), lerp(0.015, -0.005, byCollar), belowJaw(point));
+    // Under the jaw skin melts into the neck, or its shadow would draw a line there.
+    return offCollar * smoothStep(0.042, 0.015, belowJaw(point));
   });
   return withHairEnds(lifted, oldClothes, scene);
 };

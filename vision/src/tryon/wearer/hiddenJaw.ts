@@ -5,7 +5,7 @@ import { evenly, extentOf, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { shrink } from "../../image/distance";
-import { isInside, maskFrom, sampleMask } from "../../image/mask";
+import { isInside, luminanceOf, maskFrom, sampleMask } from "../../image/mask";
 import { spreadColour } from "../../image/spread";
 import { chinOf } from "../body/figure";
 import type { Layer } from "../draw/layer";
@@ -15,7 +15,7 @@ import type { Scene } from "../scene";
 /** In units: how much of the face's edge has the scarf's colour, and how much of the jaw turns under. */
 const [TINTED, TURN] = [0.022, 0.03];
 /** The share of the light that reaches the underside. */
-const UNDERSIDE = 0.84;
+const UNDERSIDE = 0.8;
 /** In units from the line of the mouth. */
 const LIPS = 0.02;
 
@@ -55,9 +55,14 @@ export const paintJaw = (skin: Area, scene: Scene): Layer => {
     const { x, y } = placeOf(column, row);
     return nearestOnSegment({ x, y }, pose.mouth.left, pose.mouth.right).gap < LIPS * unit ? 0 : sampleMask(skin, x, y);
   });
-  const { data } = spreadColour(jaw, shrink(seen, TINTED * unit * zoom));
-  const light = maskFrom(jaw, (_, x, y) =>
-    lerp(UNDERSIDE, 1, smoothStep(0, TURN * unit, depthWithin(line, placeOf(x, y)))),
+  const [clean, toEdge] = [TINTED, TINTED / 4].map((rim) => spreadColour(jaw, shrink(seen, rim * unit * zoom)));
+  const [{ data }, inner, edge] = [clean, luminanceOf(clean), luminanceOf(toEdge)];
+  // Any lighter than the edge of the real face, it would look like a second chin.
+  const light = maskFrom(
+    jaw,
+    (index, x, y) =>
+      Math.min(1, edge.data[index] / inner.data[index] || 1) *
+      lerp(UNDERSIDE, 1, smoothStep(0, TURN * unit, depthWithin(line, placeOf(x, y)))),
   );
   return { ...jaw, data: data.map((level, at) => (at % 4 === 3 ? level : level * light.data[at >> 2])) };
 };

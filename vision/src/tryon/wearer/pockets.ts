@@ -21,7 +21,7 @@ const [BELOW_BAND, UNEVEN] = [0.15, 0.02];
 /** How far below the hem of a top the middle of a trouser pocket's mouth is. */
 const BELOW_HEM = 0.08;
 /** How far the wrist lies inside the edge of the cloth. */
-const INSET = { trousers: 0.035, coat: 0.06 };
+const INSET = { trousers: 0.05, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
 const [SHOWN, DEPTH] = [{ least: 0.1, most: 0.14 }, 0.28];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
