@@ -6,7 +6,7 @@ import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import type { Anatomy, NeckStyle, Rung } from "./anatomy";
 import { type Cloth, clothOf } from "./cloth";
-import { isForked } from "./fork";
+import { hasLegs } from "./fork";
 import { withLegs } from "./jumpsuit";
 import { findLower } from "./lower";
 import { findUpper } from "./upper";
@@ -19,7 +19,8 @@ const NECK_OF_KIND: Partial<Record<Kind, NeckStyle>> = { hoodie: "hood", shirt: 
 /** As a share of the chest's width: what stands higher above the neck of an outer is a hood. */
 const TALLEST_COLLAR = 0.35;
 
-const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength }: GarmentFacts): Promise<Anatomy> => {
+const read = async (models: Models, cloth: Cloth, facts: GarmentFacts): Promise<Anatomy> => {
+  const { category, kind, sleeveLength } = facts;
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
   const seen = await findUpper(models, cloth, sleeveLength);
   const isHooded =
@@ -27,7 +28,7 @@ const read = async (models: Models, cloth: Cloth, { category, kind, sleeveLength
     seen.neckStyle === "standing" &&
     middleOf(seen.neck).y > TALLEST_COLLAR * widthOf(seen.armpit);
   const upper = { ...seen, neckStyle: NECK_OF_KIND[kind] ?? (isHooded ? "hood" : seen.neckStyle) };
-  return kind === "jumpsuit" || (category !== "top" && isForked(cloth, upper)) ? withLegs(models, cloth, upper) : upper;
+  return hasLegs(cloth, upper, facts) ? withLegs(models, cloth, upper) : upper;
 };
 
 const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => {
