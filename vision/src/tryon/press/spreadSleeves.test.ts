@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { evenly } from "../../geometry/scalar";
 import { luminanceOf, maskFrom, sampleMask } from "../../image/mask";
 import { colourAt } from "../../image/raster";
 import { findRegions } from "../../image/regions";
@@ -81,11 +82,13 @@ it("does not repeat the band of a sleeve that the photo cut short", async () => 
   for (let y = 110; y < sleeve.height; y++) expect(lightAt(sleeve, 40, y)).toBeLessThan(70);
 });
 
+const wellSeen = (marks) => ({
+  sleeve: `<path d="M0 120h66v270H0z" fill="#ecd"/>${marks}`,
+  rungs: rungsBetween([0, 120, 66, 120], [0, 390, 66, 390]),
+});
+
 it("keeps the embroidery of a sleeve that is well seen", async () => {
-  const { sleeve } = await pressed(body("#ecd"), {
-    sleeve: '<path d="M0 120h66v270H0z" fill="#ecd"/><circle cx="26" cy="255" r="9" fill="#655"/>',
-    rungs: rungsBetween([0, 120, 66, 120], [0, 390, 66, 390]),
-  });
+  const { sleeve } = await pressed(body("#ecd"), wellSeen('<circle cx="26" cy="255" r="9" fill="#655"/>'));
   expect(255 * Math.min(...luminanceOf(sleeve).data)).toBeLessThan(120);
 });
 
@@ -96,4 +99,18 @@ it("cuts a scrap of a cap anew, with none of the floor that clung to it", async 
     sleeveLength: "short",
   });
   for (const y of [20, 90, 128]) expect(colourAt(sleeve, { x: 40, y })[0]).toBeLessThan(40);
+});
+
+it("irons out the deep crease at an armpit", async () => {
+  const { sleeve } = await pressed(body("#ecd"), wellSeen('<path d="M66 180v16L38 170z" fill="#433"/>'));
+  expect(255 * Math.min(...luminanceOf(sleeve).data)).toBeGreaterThan(160);
+});
+
+it("runs a cuff's trim straight, though it lay askew", async () => {
+  const { sleeve } = await pressed(body("#ecd"), wellSeen('<path d="M0 365L66 385v5H0z" fill="#226"/>'));
+  const [outside, inside] = [8, 75].map((x) =>
+    evenly(sleeve.height, (_, y) => lightAt(sleeve, x, y)).findIndex((light) => light < 120),
+  );
+  expect(outside).toBeGreaterThan(0.9 * sleeve.height);
+  expect(Math.abs(outside - inside)).toBeLessThan(2);
 });

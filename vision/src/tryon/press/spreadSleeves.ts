@@ -8,8 +8,9 @@ import { widthOf } from "../../geometry/strip";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
+import { ironSleeves, matchTone } from "./iron";
 import { coloursOf, hasOwnColour, lostShare, paletteOf } from "./palette";
-import { cutAnew, cutSpare, matchTone } from "./recut";
+import { cutAnew, cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
@@ -24,6 +25,8 @@ const STRETCH = [1.5, 2.4] as const;
 /** Plain cloth stretches further unseen. Folds count as so much more stretch, for each logarithm by which they are deeper than the body's. */
 const PLAIN_STRETCH = [1.95, 2.6] as const;
 const CRUMPLED = 0.5;
+/** Stretched further than this, not even a broad stripe is worth keeping. */
+const UNREADABLE = 4;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** How many times as much is given up of a scrap. */
@@ -99,6 +102,7 @@ export const spreadSleeves = (
   // Of a mere scrap of a short sleeve, much is its frayed edge.
   const isScrap = length === "short" && stretch > PLAIN_STRETCH[1];
   const mostLost = MOST_LOST[pattern] * (isScrap ? SCRAP : 1);
+  const cuff = CUFF[length === "short" ? "short" : "long"] * chest;
   if (spare && spare.lost < mostLost) {
     const cloth = cutSpare(pictures.body, spare, pattern, size);
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
@@ -107,9 +111,9 @@ export const spreadSleeves = (
     const need = anatomy.isPatterned
       ? lerp(0.4, 1, smoothStep(...STRETCH, spoilt))
       : smoothStep(...PLAIN_STRETCH, spoilt);
-    const cuff = CUFF[length === "short" ? "short" : "long"] * chest;
     const keepsCuff = !isScrap && (!anatomy.isPatterned || sleeves.some((sleeve) => hasTrim(sleeve, cuff, cloth)));
     if (spare.lost < need * mostLost) sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, keepsCuff ? cuff : 0));
   }
+  if (!anatomy.isPatterned) sleeves = ironSleeves(sleeves, cuff, stretch > UNREADABLE);
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
 };
