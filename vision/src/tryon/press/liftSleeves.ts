@@ -1,16 +1,15 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { across, direction, dot, type Point, scale, subtract } from "../../geometry/point";
-import { lerp } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { grow, shrink } from "../../image/distance";
-import { alphaOf, areaOf, type Mask, maskFrom, resizeMask } from "../../image/mask";
-import { copyRaster, type Raster, resizeRaster } from "../../image/raster";
+import { alphaOf, areaOf, type Mask, maskFrom } from "../../image/mask";
+import { type Raster, resizeRaster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { inpaint } from "../../inpaint/inpaint";
 import { type Slide, slideMask, slideRaster } from "./slide";
-import { sidesAt } from "./torso";
+import { layOver, sidesAt } from "./torso";
 
 /** As shares of the chest's width: how far any sleeve at rest may overlap the body, and how far its shadow falls. */
 const USUAL_OVERLAP = 0.06;
@@ -31,16 +30,6 @@ const depthInBody = ({ shoulder, armpit, hem, sleeveMask }: UpperAnatomy, zoom: 
   return maskFrom(sleeveMask, (_, x, y) =>
     edges.reduce((depth, [from, inward]) => Math.min(depth, dot(subtract({ x, y }, from), inward)), Infinity),
   );
-};
-
-/** Lays `over` on `under` as far as a mask that stretches over both says. */
-const blend = (under: Raster, over: Raster, mask: Mask): Raster => {
-  const blended = copyRaster(under);
-  resizeMask(mask, under).data.forEach((share, index) => {
-    for (let at = index * 4; share > 0 && at < index * 4 + 3; at++)
-      blended.data[at] = lerp(under.data[at], over.data[at], (share * over.data[index * 4 + 3]) / 255);
-  });
-  return blended;
 };
 
 /** Swaps the garment's left and right. */
@@ -77,7 +66,7 @@ export const liftSleeves = async (
   const seen = maskFrom(unfit, (index) => 1 - unfit.data[index]);
   const seenOpposite = blur(shrink(slideMask(seen, mirror, sticker), FEATHER * chest), FEATHER * chest);
   return {
-    raster: blend(sticker, blend(patches, slideRaster(sticker, mirror), seenOpposite), hole),
+    raster: layOver(sticker, layOver(patches, slideRaster(sticker, mirror), seenOpposite), hole),
     sleeveMask: without(sleeveMask, deeperThan(0, shaded)),
   };
 };

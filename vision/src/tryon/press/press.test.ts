@@ -70,14 +70,15 @@ it("keeps the mint of a pink tie-dye", async () => {
 
 it("closes the gaping front of a top, and moves an outer's to the middle", async () => {
   const inside = '<path d="M155 100h30v300h-30z" fill="#fff"/>';
+  const button = '<circle cx="200" cy="350" r="5" fill="#f00"/>';
   const [top, outer] = await Promise.all(
-    ["top", "outer"].map((category) => pressed(body("#00c"), { inside, category })),
+    ["top", "outer"].map((category) => pressed(body("#00c") + button, { inside, category })),
   );
   for (let x = 60; x < 240; x++) expect(lightAt(top.cloth, x, 300)).toBeLessThan(60);
   expect([125, 140, 160, 175].map((x) => Math.round(sampleMask(outer.anatomy.insideMask, x, 300)))).toEqual([
     0, 1, 1, 0,
   ]);
-  expect(lightAt(outer.cloth, 140, 300)).toBeGreaterThan(230);
+  expect(colourAt(outer.cloth, { x: 184, y: 350 })[0]).toBeGreaterThan(230);
 });
 
 it("moves an outer's zip to the middle, where it is parted", async () => {

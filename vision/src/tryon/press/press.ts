@@ -6,6 +6,7 @@ import { cutCollar } from "./collarCloth";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { liftSleeves } from "./liftSleeves";
+import { coverLining } from "./lining";
 import { hasLowPrint } from "./lowPrint";
 import { clearNeckline } from "./neckline";
 import { deepenSeams } from "./seams";
@@ -50,7 +51,7 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   const collar = cutCollar({ raster, inside, throat }, arranged, facts);
   return {
     anatomy: arranged,
-    cloth: await store(raster),
+    cloth: await store(await coverLining({ raster, inside, throat }, arranged)),
     sleeves: sleeves && { left: await store(sleeves.left), right: await store(sleeves.right) },
     collar: collar && (await store(collar)),
     hasLowPrint: facts.category === "top" && hasLowPrint(raster, arranged),

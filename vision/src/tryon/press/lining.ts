@@ -1,0 +1,65 @@
+import type { UpperAnatomy } from "../../anatomy/anatomy";
+import { depthWithin } from "../../geometry/path";
+import { between, type Covers } from "../../geometry/point";
+import { evenly } from "../../geometry/scalar";
+import { middleOf, patchOf, spanAt, widthOf } from "../../geometry/strip";
+import { without } from "../../image/area";
+import { colourGap, medianOf } from "../../image/colour";
+import { grow, shrink } from "../../image/distance";
+import { alphaOf, maskFrom } from "../../image/mask";
+import { colourAt, isOpaqueAt, type Raster, resizeRaster } from "../../image/raster";
+import { spreadOpaque } from "../../image/spread";
+import { coveredBy } from "../cloth/flat";
+import { isFront, layOver, type Torso } from "./torso";
+
+/** In grey levels from the cloth's colour: the least for a lining, and for whatever else lies between two lapels. */
+const LEAST_CONTRAST = { lining: 55, other: 90 };
+/** As shares of the chest's width: how far a lining may go on past where it was found, and how low a collar of its colour ends. */
+const [MOST_MISSED, COLLAR_DEPTH] = [0.12, 0.22];
+/** In heights of the yoke below the neck: where lapels meet. As a share of a shoulder: how far they spread. */
+const LAPELS = { button: 1.6, breadth: 0.7 };
+/** In the pixels of its mask: this near to the inside, what seems to be cloth may still be lining. */
+const DOUBTFUL_EDGE = 4;
+
+/** The lining of a plain piece that was taken for its front. Only its colour tells. */
+const missedLining = (torso: Torso, { neck, neckStyle, shoulder, armpit, hem }: UpperAnatomy): Covers => {
+  const { raster, inside } = torso;
+  const chest = widthOf(armpit);
+  const top = middleOf(neck).y + (neckStyle === "hood" ? 0 : COLLAR_DEPTH * chest);
+  const body = patchOf([shoulder, armpit, hem]);
+  const points = evenly(31, (v) => evenly(31, (u) => body(u, v)))
+    .flat()
+    .filter(({ x, y }) => y > top && isOpaqueAt(raster, x, y));
+  const [cloth, lining] = [true, false].map((front) =>
+    medianOf(points.filter(({ x, y }) => isFront(torso, x, y) === front).map((point) => colourAt(raster, point))),
+  );
+  const isLined = colourGap(cloth, lining) > LEAST_CONTRAST.lining;
+  if (!isLined && neckStyle !== "lapels") return () => false;
+
+  const isNear = coveredBy(grow(inside, (MOST_MISSED * chest * inside.width) / raster.width), raster);
+  const { left, right } = spanAt([neck, shoulder], LAPELS.breadth);
+  const button = between(middleOf(neck), middleOf(armpit), LAPELS.button);
+  const vee = [{ x: left.x, y: 0 }, left, button, right, { x: right.x, y: 0 }];
+  return (x, y) => {
+    const colour = colourAt(raster, { x, y });
+    const contrast = colourGap(colour, cloth);
+    if (neckStyle === "lapels" && contrast > LEAST_CONTRAST.other && depthWithin(vee, { x, y }) > 0) return true;
+    return isLined && y > top && colourGap(colour, lining) < contrast && isNear(x, y);
+  };
+};
+
+/** Gives the inside the colours of the cloth beside it, so that no lining or label shows where fronts are worn closer than they lay. */
+export const coverLining = async (torso: Torso, anatomy: UpperAnatomy): Promise<Raster> => {
+  const { raster, inside } = torso;
+  const { neck, neckStyle, isPatterned } = anatomy;
+  const zoom = raster.width / inside.width;
+  const isMissed = isPatterned ? null : missedLining(torso, anatomy);
+  // The lining of a hood is worn.
+  const top = neckStyle === "hood" ? Math.min(neck.left.y, neck.right.y) / zoom : 0;
+  const lining = maskFrom(inside, (index, x, y) =>
+    y < top ? 0 : isMissed?.(x * zoom, y * zoom) ? 1 : inside.data[index],
+  );
+  const small = await resizeRaster(raster, inside);
+  const shell = spreadOpaque(small, shrink(without(alphaOf(small), lining), DOUBTFUL_EDGE));
+  return layOver(raster, await resizeRaster(shell, raster), grow(lining, 1));
+};
