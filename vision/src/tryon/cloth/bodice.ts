@@ -30,6 +30,8 @@ const UNTUCKED_SHARE = 0.68;
 const SURPLUS = { chest: [1.15, 1.3], anywhere: [1.05, 1.5] } as const;
 /** The largest share of the body's length that goes to a shallow yoke. */
 const MOST_LENT = 0.2;
+/** How many times more a yoke without sleeves may be stretched, so that the trim goes all round its armholes. */
+const ARMHOLE_STRETCH = 1.2;
 /** As a share of the chest's width: the least cloth between a neckline and the line that is worn across the armpits. */
 const UNDER_NECKLINE = 0.15;
 /** The skirt of a dress lies partly in folds, and is this many times wider than its photo shows. */
@@ -128,7 +130,7 @@ export const hangBodice = (
 
   const lengthwise = (hem - nape) / (flatYoke + shown * flat.length);
   // A shallow yoke takes cloth from below the armpits, so that a print is as much stretched above them as below.
-  const forPrint = sleeves ? (chest - nape) / lengthwise : 0;
+  const forPrint = anatomy.isStrapless ? 0 : (chest - nape) / (lengthwise * (sleeves ? 1 : ARMHOLE_STRETCH));
   // So does one with a low neckline, which would otherwise be squashed to keep the chest covered.
   const neckline = anatomy.throat.y - middleOf(anatomy.neck).y;
   const forNeckline = facts.category === "outer" ? 0 : neckline + UNDER_NECKLINE * widthOf(anatomy.armpit);

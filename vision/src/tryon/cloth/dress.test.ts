@@ -5,6 +5,7 @@ import { heldApart, stacked } from "../../anatomy/order";
 import { evenly, lerp } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
 import { boundsOf, maskFrom } from "../../image/mask";
+import { colourAt } from "../../image/raster";
 import { opacityAt } from "../draw/layer";
 import { drawCloth } from "./draped";
 import { edgeOf, figure, frontOf, garment, JACKET, scene, sleeve, span, wear } from "./dressForm.fixture";
@@ -152,4 +153,23 @@ it("ends a jacket that is drawn in at its hem on the hips", async () => {
   };
   expect(await hemOf(75)).toBe(figure.levels.hip);
   expect(await hemOf(90)).toBeGreaterThan(figure.levels.hip + 20);
+});
+
+it("hangs a top straight whose hem was nearer the camera", async () => {
+  const [straight, foreshortened] = await Promise.all([140, 190].map((hem) => garment({ kind: "tShirt" }, { hem })));
+  const atWaist = (piece) => widthOf(wear(piece)[0].outline.find(({ left }) => left.y > figure.levels.waist));
+  expect(atWaist(foreshortened) / atWaist(straight)).toBeLessThan(1.05);
+});
+
+it("hides a label that hangs over the band of a neckline", async () => {
+  const layer = frontOf(await garment({}, { over: '<path d="M290 128h20v6h-20z" fill="#fff"/>' }));
+  const y = edgeOf(layer, 0) + 3 - layer.top;
+  expect(colourAt(layer, { x: 300 - layer.left, y })[0]).toBeLessThan(90);
+});
+
+it("unzips a snowsuit over a top, and only then", async () => {
+  const leg = (way) => [400, 500].map((y) => ({ outer: { x: 300 + way * 140, y }, inner: { x: 300 + way * 5, y } }));
+  const suit = await garment(JACKET, { trousers: { waist: span(140, 330), legs: { left: leg(-1), right: leg(1) } } });
+  const atChest = (layer) => opacityAt(layer, { x: 300, y: 240 });
+  expect([frontOf(await garment(), suit), frontOf(suit)].map(atChest)).toEqual([0, 1]);
 });

@@ -24,16 +24,23 @@ const arm = (way: number) => ({
   axis: evenly(41, (t) => ({ x: 300 + way * lerp(80, 110, t), y: lerp(200, 450, t) })),
   radii: evenly(41, (t) => lerp(24, 12, t)),
 });
+const leg = (way: number) => ({
+  axis: evenly(41, (t) => ({ x: 300 + way * 40, y: lerp(450, 850, t) })),
+  radii: evenly(41, (t) => lerp(41, 15, t)),
+  shodFrom: 1,
+  instep: null,
+});
 // prettier-ignore
 const HOURGLASS: Profile = [[255, 75], [355, 60], [450, 82], [850, 50]];
 export const figure = {
   unit: 250,
-  pose: { ankle: span(40, 850) },
+  pose: { knee: span(40, 650), ankle: span(40, 850), toe: span(40, 890) },
   levels: { shoulder: 200, armpit: 255, waist: 355, hip: 450, crotch: 495, knee: 650, ankle: 850 },
   neck: { top: span(24, 125), base: span(27, 158) },
   shoulderTip: span(88, 182),
   outline: evenly(96, (t) => span(profileAt(HOURGLASS, lerp(255, 850, t)), lerp(255, 850, t))),
   arms: { left: arm(-1), right: arm(1) },
+  legs: { left: leg(-1), right: leg(1) },
 };
 const lighting = { side: 0, hardness: 0, blur: 0, grain: 0, black: [0, 0, 0], white: [255, 255, 255] };
 export const scene = {

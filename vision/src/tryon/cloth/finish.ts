@@ -1,13 +1,15 @@
-import { between, distance, DOWN, type Side, SIDES, step } from "../../geometry/point";
-import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { patchOf, spanOf, widthOf } from "../../geometry/strip";
+import { between, distance, DOWN, scale, type Side, SIDES, step } from "../../geometry/point";
+import { arch, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
+import { colourGap, medianOf, plainRaster } from "../../image/colour";
+import { colourAt } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import type { ClothPanel } from "./draped";
 import { offEdge } from "./opening";
 import { BAND } from "./pins";
 import { stitch } from "./stitching";
-import { limbTurn } from "./wrap";
+import { limbTurn, skyLight } from "./wrap";
 import type { Yoke } from "./yoke";
 
 const INSIDE_LIGHT = 0.6;
@@ -17,6 +19,8 @@ const NAPE = 0.025;
 const CLOSE_NECK = 1.4;
 /** The shares of the way from the neck to the shoulder's tip between which a strap stays put. */
 const STRAP_REST = [0.3, 0.55] as const;
+/** The least share of a plain band that lies within so many grey levels of its usual colour. */
+const PLAIN_BAND = { share: 0.62, gap: 40 };
 
 /** The inside of a collar or a band, where it goes on round the back of the neck. */
 const backOf = ({ rim, edge, clothAt }: Yoke, { unit }: Figure): Panel => {
@@ -46,6 +50,23 @@ const strapOf = ({ neck, shoulder, edge, clothAt }: Yoke, figure: Figure, side: 
   };
 };
 
+/** A band is the same all round, so one of a single colour is made anew. That hides a label, or a scrap of a hanger. */
+const bandOf = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit, levels }: Figure): ClothPanel[] => {
+  const colours = evenly(41, (t) => colourAt(raster, scale(clothAt(offEdge(edge, t, 0.5 * BAND * unit)), density)));
+  const usual = medianOf(colours);
+  if (mean(colours.map((colour) => Number(colourGap(colour, usual) < PLAIN_BAND.gap))) < PLAIN_BAND.share) return [];
+  const target: Patch = (u, v) => offEdge(edge, lerp(0.02, 0.98, u) * v + u * (1 - v), v * BAND * unit);
+  return [
+    {
+      texture: { raster: plainRaster(usual, { width: 2, height: 2 }), density: 1 },
+      source: () => ({ x: 1, y: 1 }),
+      target,
+      turn: (u) => 0.45 * limbTurn(u),
+      exposure: (u, v) => skyLight((target(u, v).y - levels.shoulder) / unit),
+    },
+  ];
+};
+
 /** What is sewn to the top of a yoke: behind the wearer, `under` the yoke and `over` it. */
 export const finishYoke = (
   yoke: Yoke,
@@ -60,7 +81,7 @@ export const finishYoke = (
     under: finish === "straps" ? SIDES.map((side) => ({ ...strapOf(yoke, figure, side), texture })) : [],
     over:
       finish === "band" && !yoke.armholes
-        ? [stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
+        ? [...bandOf(yoke, texture, figure), stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
         : [],
   };
 };

@@ -32,3 +32,7 @@ test("each reason gives a fit of its own", () => {
   );
   expect(new Set(fits).size).toBe(8);
 });
+
+test("a top with a low print hangs out until Fix tucks it in", () => {
+  expect([null, "tuck"].map((fix) => fitFor([shirt, skirt], fix, true).isTucked)).toEqual([false, true]);
+});

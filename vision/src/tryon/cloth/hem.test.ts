@@ -36,3 +36,7 @@ it("wears a knee-length dress that is filed as a top as a tunic", () => {
     0.25,
   );
 });
+
+it("wears a tunic that is filed as a dress as the shortest of them", () => {
+  expect(hemOf({ category: "dress", kind: "blouse", hemLength: "hip" }, 420)).toBeLessThan(0.4);
+});

@@ -14,7 +14,7 @@ import type { Fitting, Tailored } from "./tailor";
 /** In units: the width of the band round a neckline. */
 export const BAND = 0.03;
 /** As shares of the chest's width: what is left out at each edge, where the background shows or the cloth creased. */
-const LEFT_OUT = { armhole: 0.008, shoulder: 0.012, sleeveSeam: 0.045 };
+const LEFT_OUT = { armhole: 0.008, shoulder: 0.012, sleeveSeam: 0.055 };
 /** As shares of the chest's width: how far a shoulder may hump and sag between its two ends. */
 const UNEVEN = { hump: 0.015, sag: 0.065 };
 
@@ -60,7 +60,7 @@ export const seamPins = (fitting: Fitting, { neck, shoulder }: Tailored): Pin[] 
   return SIDES.flatMap((side) => [
     ...[1 / 3, 2 / 3, 1].map((t) => ({
       from: between(neck[side], shoulder[side], t),
-      to: onFlatShoulder(fitting, side, t),
+      to: onFlatShoulder(fitting, side, 0.92 * t),
     })),
     ...[1 / 3, 2 / 3].map((t) => ({
       from: between(shoulder[side], chest[side], t),

@@ -30,6 +30,8 @@ const SEAM_SHADE = 0.12;
 const INNER_TURN = 0.85;
 /** The stitching above the end of a sleeve: how far up the arm it lies, and in units how deep. */
 const STITCHING = { short: 0.035, long: 0.085, depth: 0.004 };
+/** The share of a sleeve's folds that lie above the gathers at its cuff. A tailored one has no others. */
+const UNGATHERED = 0.78;
 /** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
 const OVER_SHOULDER = 0.17;
 /** The least reach on a lifted arm. A shorter sleeve would fold into its armhole and bare the shoulder. */
@@ -57,7 +59,7 @@ const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPat
 export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): ClothPanel[] => {
   const outerReach = Math.max(asCut.reach, LIFTED_REACH * elbowLift(form.figure.arms[side]));
   const setting = { ...asCut, reach: Math.max(outerReach, TO_ARMPIT) };
-  const { texture, armhole, reach, softness, seed } = setting;
+  const { texture, armhole, reach, isTailored, softness, seed } = setting;
   const { unit, levels } = form.figure;
   const tube = hangSleeve(setting, side, form);
   const parts = armParts(tube, side, armhole, reach, (t) => seriesAt(tube.radii, t));
@@ -65,7 +67,8 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
   const down = headingAt(tube.axis, 0.25);
   const folds = sleeveFolds(clamp(1 - dot(down, headingAt(tube.axis, 0.75))), seed + 5 * outward(side));
   const outwardAt = (u: number): number => offCentre(u) * outward(side);
-  const stitchedAt = reach - STITCHING[reach < 1 ? "short" : "long"];
+  const stitchedAt = reach - (isTailored ? 0 : STITCHING[reach < 1 ? "short" : "long"]);
+  const creased = isTailored ? UNGATHERED : 1;
   const outside = (outerReach + OVER_SHOULDER - HEM_SLANT) / (reach + OVER_SHOULDER);
   const slanted = (shape: Strip): Strip =>
     evenly(shape.length, (v, row) => ({ ...shape[row], [side]: spanAt(shape, v * outside)[side] }));
@@ -91,7 +94,7 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
           smoothStep(0, 0.2, along(v)),
         ),
       relief: (u, v) =>
-        unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), along(v)) -
+        unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), creased * along(v)) -
         unit * STITCHING.depth * Math.max(0.5, reach) * bell(along(v), stitchedAt, 0.008),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: byRow((v) => {

@@ -131,10 +131,11 @@ export const underarm = (
   unit: number,
 ): ClothPanel => {
   const slit = outward(side) * SLIT * unit;
-  const edge = evenly(16, (t) => target(outwardShare(side, 0), 0.6 * t));
-  const parting = edge.findIndex(({ x, y }) => (x - trunk(y)[side].x) / slit > 0.5);
+  const edge = evenly(20, (t) => target(outwardShare(side, 0), 0.8 * t));
+  const gaps = edge.map(({ x, y }) => (x - trunk(y)[side].x) / slit);
+  const lastTouch = gaps.findLastIndex((gap, row) => gap < 0.5 && Math.max(...gaps.slice(0, row)) < 1.2);
   const rows = edge
-    .slice(0, parting < 0 ? edge.length : Math.max(2, parting))
-    .map(({ x, y }) => spanOf(side, { x: x + slit, y }, { x: x - 1.5 * slit, y }));
+    .slice(0, Math.max(2, lastTouch + 1))
+    .map(({ x, y }) => spanOf(side, { x: x + slit, y }, { x: x - 2 * slit, y }));
   return { texture, source: () => source(0.5, 0.3), target: patchOf(rows), exposure: () => UNDERARM_LIGHT };
 };

@@ -34,9 +34,9 @@ const WIDEST_ARMHOLE = 0.88;
 const SLEEVE_SEAM = {
   thin: { place: 0.95, padding: -0.013 },
   jacket: { place: 1, padding: -0.007 },
-  tailored: { place: 1.04, padding: 0.01 },
+  tailored: { place: 1.04, padding: 0 },
 };
-/** The farthest out that a neckline rests. A sweatshirt's is close, though a hanger pulls it wide. */
+/** The farthest out that a neckline rests. A sweatshirt's or a jacket's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
 const DRAWN_IN = { sleeved: 0.16, sleeveless: 0.05 };
@@ -111,7 +111,8 @@ const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
 
 const restOnShoulders = (fitting: Fitting): Seams => {
   const { piece, neckline, figure, thickness } = fitting;
-  const widest = WIDEST_NECK[neckline.finish === "hood" || piece.facts.kind === "sweatshirt" ? "close" : "any"];
+  const isClose = neckline.finish === "hood" || piece.facts.kind === "sweatshirt" || isJacket(piece);
+  const widest = WIDEST_NECK[isClose ? "close" : "any"];
   const closest = placeAt(figure, widthOf(figure.neck.base) + thickness);
   const seams = seamsFrom(fitting, clamp(placeAsCut(fitting, neckline.neck), closest, widest));
   return { ...seams, rim: seams.neck };

@@ -22,7 +22,7 @@ const COLLAR_FOLD = 0.45;
 /** In units: the radius with which cloth rounds off under its sleeve, past the tip of the shoulder. */
 const SHOULDER_ROUNDING = 0.035;
 /** As a share of its length: how far the line of a shoulder dips. A straight one looks ruled. */
-const HOLLOW = 0.025;
+const HOLLOW = 0.018;
 
 /** From the rim of the neckline over the shoulder, and on down past the chest. */
 const sideOf = ({ finish, rim, neck, shoulder, armholes }: Yoke, side: Side, unit: number): Path => {
