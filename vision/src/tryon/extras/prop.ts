@@ -1,8 +1,10 @@
 import type { Kind } from "@penderie/core";
 import sharp from "sharp";
 import type { Patch } from "../../geometry/strip";
+import { toneOf } from "../../image/colour";
 import { alphaOf, boundsOf, type Mask } from "../../image/mask";
-import { copyRaster, type Raster, toRaster } from "../../image/raster";
+import { copyRaster, type Raster, type Rgb, toRaster } from "../../image/raster";
+import { pointsIn } from "../../image/shapes";
 import { spreadColour } from "../../image/spread";
 import type { Worn } from "../cloth/dress";
 import { develop } from "../draw/develop";
@@ -69,6 +71,10 @@ export const openProp = async (
     filled: { raster: opaque, density },
   };
 };
+
+/** Its mean colour between two shares of the way from its darkest to its lightest. */
+export const propTone = ({ mask, sketch }: Prop, from: number, to: number): Rgb =>
+  toneOf(sketch, pointsIn(mask), from, to);
 
 export const paint = (panel: Panel, texture: Texture, scene: Scene): Layer =>
   develop(drawPanel(panel, texture, scene), scene);

@@ -4,6 +4,7 @@ import {
   bothSides,
   centreOf,
   dot,
+  DOWN,
   outward,
   type Point,
   scale,
@@ -50,12 +51,17 @@ export const holesIn = (mask: Mask): Mask =>
     ({ box }) => Math.min(box.left, box.top, mask.width - box.left - box.width, mask.height - box.top - box.height) > 0,
   );
 
+/** Where the mask starts and ends in one column. */
+export const columnOf = (mask: Mask, x: number): { top: number; bottom: number } => ({
+  top: marchTo({ x, y: 0 }, DOWN, mask.height, isInside(mask)),
+  bottom: mask.height - marchTo({ x, y: mask.height }, UP, mask.height, isInside(mask)),
+});
+
 /** Where the mask ends below each `u` of the way from one column to another. */
 export const lowerEdge = (mask: Mask, from: number, to: number): ((u: number) => number) => {
-  const holds = isInside(mask);
-  const gaps = evenly(21, (u) => marchTo({ x: lerp(from, to, u), y: mask.height }, UP, mask.height, holds));
-  const steady = smoothSeries(dropSpikes(gaps, 1), 1.5);
-  return (u) => mask.height - seriesAt(steady, u) - 1.5;
+  const bottoms = evenly(21, (u) => columnOf(mask, lerp(from, to, u)).bottom);
+  const steady = smoothSeries(dropSpikes(bottoms, 1), 1.5);
+  return (u) => seriesAt(steady, u) - 1.5;
 };
 
 /** The share of the mask's `points` that land on it again when mirrored in a line. */

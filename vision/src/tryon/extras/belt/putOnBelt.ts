@@ -2,32 +2,26 @@ import { noise } from "../../../geometry/noise";
 import { between, DOWN, step } from "../../../geometry/point";
 import { arch, bell, lerp, offCentre, smoothStep, toAndFro } from "../../../geometry/scalar";
 import { middleOf, type Patch, type Span, widthOf } from "../../../geometry/strip";
-import { toneOf } from "../../../image/colour";
-import type { Rgb } from "../../../image/raster";
-import { pointsIn } from "../../../image/shapes";
 import { outlineAt } from "../../body/figure";
 import type { Worn } from "../../cloth/dress";
 import { fadeLayer, type Layer } from "../../draw/layer";
-import type { Panel, Texture } from "../../draw/panel";
-import { drawSolids, paintSolids, plain, type Solid } from "../../draw/solid";
+import type { Panel } from "../../draw/panel";
+import { drawSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { isUnderOuter } from "../outer";
-import { centimetreOf, flat, paint, type Prop, type PutOn } from "../prop";
-import { BELT, findStrap } from "./findStrap";
-import { OVERHANG, REPEATED, unroll } from "./unroll";
+import { centimetreOf, flat, paint, propTone, type PutOn } from "../prop";
+import { plainBuckle, roundBuckle } from "./buckle";
+import { findStrap } from "./findStrap";
+import { BELT } from "./strap";
+import { REPEATED, unroll } from "./unroll";
 
 /** In centimetres. */
 const SAG = 1.5;
-const METALS = { brass: [208, 172, 98], steel: [196, 198, 202] } satisfies Record<string, Rgb>;
-/** In grey levels: the glints on brass have this much more red than blue. */
-const BRASS_WARMTH = 45;
-/** In widths of the strap: how far from its middle a buckle, with its keeper, ends. */
-const BUCKLE_REACH = 1.7;
 /** As a share of the strap's width: its rim in the photo, which has some of the table's colour. */
 const RIM = 0.07;
 /** Where a waistband's two front loops are, as a share of its width from the middle, and how wide. */
 const LOOPS = { aside: 0.29, centimetres: 1.2 };
-/** How many centimetres they reach, about how many pairs there are on each side, and how dark they are. */
+/** The creases under a belt: how many centimetres they reach, about how many pairs each side has, and how dark they are. */
 const GATHERS = { reach: 11, count: 3, shade: 0.48 };
 
 /** On the waistband if that is outermost, and otherwise round the waist. */
@@ -36,39 +30,6 @@ const beltLine = (over: Worn | undefined, scene: Scene): Span => {
   const height =
     over?.category === "bottom" ? middleOf(over.outline[0]).y + 1.6 * centimetreOf(scene) : figure.levels.waist;
   return over?.outline.find((span) => middleOf(span).y >= height) ?? outlineAt(figure, height);
-};
-
-const beltTone = ({ mask, sketch }: Prop, from: number, to: number): Rgb => toneOf(sketch, pointsIn(mask), from, to);
-
-/** A frame and its prong, for a belt whose own buckle is out of sight. */
-const plainBuckle = (prop: Prop, line: Span, width: number, scene: Scene): Layer => {
-  const [red, , blue] = beltTone(prop, 0.98, 1);
-  const [cm, { x, y }] = [centimetreOf(scene), middleOf(line)];
-  const loop = (middle: number, halfWidth: number, halfHeight: number): Solid => ({
-    surface: (u, v) => {
-      const [cos, sin] = [Math.cos(2 * Math.PI * v), Math.sin(2 * Math.PI * v)];
-      const [squared, wire] = [(cos ** 6 + sin ** 6) ** (-1 / 6), 0.3 * offCentre(u)];
-      return {
-        x: x + (middle + squared * cos * (halfWidth + wire)) * cm,
-        y: y + (SAG + squared * sin * (halfHeight + wire)) * cm,
-        z: 0.3 * arch(u) * cm,
-      };
-    },
-    texture: plain(METALS[red - blue > BRASS_WARMTH ? "brass" : "steel"]),
-    gloss: 70,
-  });
-  return paintSolids([loop(0, 2.2, width / 2), loop(1, 1.1, 0)], scene);
-};
-
-/** The stretch round the buckle, on a `waist` that is `slimness` times the strap's width. */
-const roundBuckle = ({ raster, density }: Texture, buckle: number, waist: Patch, slimness: number): Panel => {
-  const alongAt = (u: number): number =>
-    lerp(Math.max(buckle - BUCKLE_REACH, 0), Math.min(buckle + BUCKLE_REACH, raster.width / density), u);
-  return {
-    source: (u, v) => ({ x: alongAt(u), y: v * (1 + 2 * OVERHANG) }),
-    target: (u, v) => waist(0.5 + (alongAt(u) - buckle) / slimness, lerp(-OVERHANG, 1 + OVERHANG, v)),
-    opacity: (u) => smoothStep(BUCKLE_REACH, 0.7 * BUCKLE_REACH, Math.abs(alongAt(u) - buckle)),
-  };
 };
 
 /** The waistband shows where its loops cross the strap. */
@@ -118,10 +79,10 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
     exposure: (_u, v) => lerp(1.2, 0.9, v),
   };
   const layers = [
-    paint(panel, own?.stretch ?? plain(beltTone(prop, 0.3, 0.55)), scene),
+    paint(panel, own?.stretch ?? plain(propTone(prop, 0.3, 0.55)), scene),
     own?.buckle
       ? paint(roundBuckle(own.whole, own.buckle, panel.target, slimness), own.whole, scene)
-      : plainBuckle(prop, line, width, scene),
+      : plainBuckle(prop, panel.target(0.5, 0.5), width, scene),
   ];
   const [depth, isOnWaistband] = [isOutside ? "outer" : "inner", over?.category === "bottom" && !isOutside] as const;
   const placed = layers.map((layer) => ({

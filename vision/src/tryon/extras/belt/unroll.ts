@@ -1,12 +1,11 @@
 import { scale } from "../../../geometry/point";
 import { bell, evenly, indexOfLargest, lerp, mean, median, quantile, smoothStep } from "../../../geometry/scalar";
-import { blendColours, colourGap, meanColour, medianOf, toneOf } from "../../../image/colour";
+import { blendColours, colourGap, meanColour, medianOf } from "../../../image/colour";
 import { sampleMask } from "../../../image/mask";
 import { colourAt, createRaster, type Raster } from "../../../image/raster";
-import { pointsIn } from "../../../image/shapes";
 import type { Texture } from "../../draw/panel";
-import type { Prop } from "../prop";
-import type { Strap } from "./findStrap";
+import { type Prop, propTone } from "../prop";
+import type { Strap } from "./strap";
 
 /** In widths of the strap: the most that a buckle stands out past its edge, and the length that is repeated round the waist. */
 export const [OVERHANG, REPEATED] = [0.6, 0.7];
@@ -100,7 +99,7 @@ export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
   const peak = indexOfLargest(
     buckles.map((excess, x) => excess * (buckleNear ? bell(x / buckles.length, buckleNear, 0.33) : 1)),
   );
-  const tone = toneOf(prop.sketch, pointsIn(prop.mask), 0.25, 0.65);
+  const tone = propTone(prop, 0.25, 0.65);
   const calms = contrasts.slice(0, -REPEATED * density).map((_, x) => {
     const stretch = within(x, REPEATED * density);
     const clearance = Math.abs(x + stretch.length / 2 - peak) / density;
