@@ -6,7 +6,7 @@ import { rowAreas, rowSpans } from "../silhouette";
 import { findSwatch } from "../swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
-const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 21, backpack: 37 };
+const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 22.5, backpack: 37 };
 /** In centimetres. */
 const LONGEST_DROP = { inHand: 19, slung: 58 };
 /** A bag hangs turned toward the body's side, so it shows this share of its width. */

@@ -111,8 +111,8 @@ it("a cap that lies slantwise in a photo from above is worn with its visor to th
 });
 
 it("ear flaps hang beside the face", async () => {
-  const flaps = '<path d="M0 200h60v70h-45zM140 200h60l-15 70h-45z"/>';
-  const look = await wear(extra("beanie", [200, 270, DOME[2] + flaps]));
+  const flapped = '<path d="M0 200a100 200 0 0 1 200 0zM0 200h60v70h-45zM140 200h60l-15 70h-45z"/>';
+  const look = await wear(extra("beanie", [200, 270, flapped]));
   const { eye, nose } = scene.figure.pose;
   const { top, height } = pictureOf(look);
   expect(inCentimetres(top + height - middleOf(eye).y)).toBeGreaterThan(7);

@@ -5,11 +5,9 @@ import { centimetreOf } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import type { ShapeHat } from "./hat";
 
-/** In centimetres above the eyes: its edge over the face, how much lower that is at the sides, and the lowest and highest that its top is. */
-const [EDGE, TOP] = [
-  { brow: 4.2, arch: 4.6 },
-  { lowest: 13.8, highest: 15 },
-];
+/** In centimetres above the eyes: its edge over the face, and how much lower that is at the sides. */
+const EDGE = { brow: 4.2, arch: 4.6 };
+const TOP = { lowest: 13.8, highest: 15 };
 /** How far down the hat it grips the head. */
 const GRIP = 0.6;
 /** In centimetres: how far it stands off the head there. */

@@ -17,7 +17,7 @@ import { rowAreas, rowSpans } from "../silhouette";
 import { measureChest } from "./chest";
 
 /** In centimetres: how far below the base of the neck a pendant hangs, the side of a square as large, its greatest length, and half a chain's width. */
-const PENDANT = { drop: 12, size: 4.6, longest: 8, chain: 0.26 };
+const PENDANT = { drop: 12, size: 4.4, longest: 8, chain: 0.26 };
 /** In centimetres: how far a necklace spreads past the neck, and how far down it has come round it. */
 const [EASE, ROUND_NECK] = [1.8, 5];
 /** Where a neck goes, the upper half of a photo spans this share of its width, and this share of that is empty. It fills this much of a square. */
