@@ -39,7 +39,7 @@ const PITCH: Profile = [
   [0.8, 0.03],
 ];
 /** The shares of its light that a leg loses at its edges, at the inner one where the other is close, and below the knee for standing or swinging back. */
-const SHADE = { edge: 0.08, byTwin: 0.14, further: [0.07, 0.3] } as const;
+const SHADE = { edge: 0.08, byTwin: 0.06, further: [0.07, 0.3] } as const;
 /** How far across and along the leg the creases of a knee stray. An average knee is far more regular than any real one. */
 const KNEE_WANDER = { x: 0.14, t: 0.011 };
 /** The share of those swells that is left in the sun, whose sharp shade would make bruises of them. */
@@ -77,7 +77,7 @@ export const legFlesh = (
     return {
       faceX: outward(side) * clamp(0.88 * (x * lerp(0.68, 0.96, x * x) + slope.x), -0.86, 0.86),
       faceY: profileAt(PITCH, t) + slope.y,
-      exposure: (1.05 + uneven - shade - SHADE.edge * x ** 4) * level ** (level < 1 ? 1.1 : 0.8),
+      exposure: (0.98 + uneven - shade - SHADE.edge * x ** 4) * level ** (level < 1 ? 1.1 : 0.8),
       tint: average.map((share) => lerp(1, share / level, 0.3)) as Rgb,
     };
   };

@@ -33,7 +33,7 @@ const STAGGER = { share: 0.14, gap: [0.04, -0.15] } as const;
 /** In units, by those of the inside leg: how far hems ride up between thighs that touch. Level ones would make a skirt. */
 const NOTCH: Profile = [
   [0, 0],
-  [0.16, 0.06],
+  [0.16, 0.05],
   [0.4, 0.01],
 ];
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
@@ -93,7 +93,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   );
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
-  const notch = unit * profileAt(NOTCH, belowCrotch(1)) * smoothStep(0.1, 0.04, gap);
+  const notch = unit * profileAt(NOTCH, belowCrotch(1)) * smoothStep(0.08, 0.01, gap);
 
   const drapeLeg = (side: Side): ClothPanel => {
     const [{ outline, slack, drop, stack }, { seat, leg }] = [shapes[side], flat.halves[side]];
@@ -114,7 +114,7 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
         const [{ left, right }, roundness] = [spanAt(outline, v), asLeg(v)];
         const rise = notch * smoothStep(-0.25, 0.03, belowCrotch(v) - belowCrotch(1));
         const onLeg = (u: number): Point =>
-          step(round(u, v), DOWN, drop(u, v) - rise * smoothStep(0.5, 0, outwardShare(side, u)));
+          step(round(u, v), DOWN, drop(u, v) - rise * smoothStep(0.42, 0, outwardShare(side, u)));
         if (roundness === 1) return onLeg;
         return (u) => {
           const aside = outwardShare(side, u);
