@@ -183,5 +183,5 @@ export const hangingJoints = (
   // A hand that was before the body comes to rest before the thigh, with its forearm a little toward the camera.
   const forward = lerp(least, most, smoothStep(0, -0.3, outOf(pose.wrist[side])));
   const out = besideWaist + clamp(besideHip - besideWaist, wrist.least, wrist.most) - forward * wrist.forward;
-  return [bend, toward(bend, out, fore * (1 - 0.08 * forward))];
+  return [bend, toward(bend, out, fore * (1 - 0.05 * forward))];
 };

@@ -205,5 +205,7 @@ export const chooseHands = (person: Framed, carriages: Sides<Carriage>, wholenes
       (side) => carriages[side] !== "awkward" && besideHips(person, side, "knuckle") > CROSSED && !isOnBag(side),
     ) || SIDES.some((side) => coversFace(person, side));
   // Hands that touch are lifted from the photo as one, so painting either of them would make three.
-  return areTouching(person) ? bothSides(() => isPosable && (isKept.left || isKept.right)) : isKept;
+  return areTouching(person) || areCrossed(person)
+    ? bothSides(() => isPosable && (isKept.left || isKept.right))
+    : isKept;
 };

@@ -1,15 +1,13 @@
 import type { Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
-import { unionOf, where, without } from "../../image/area";
+import { type Area, areaIn, boxOf, unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
-import { blendColours, lightened } from "../../image/colour";
 import { distanceOutside, shrink } from "../../image/distance";
-import { createMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
-import { colourAt, createRaster, luminance, type Raster, type Rgb } from "../../image/raster";
-import { spreadColour } from "../../image/spread";
+import { createMask, type Mask, sampleMask } from "../../image/mask";
+import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
 import { bustFlesh } from "./bust";
@@ -20,6 +18,7 @@ import { tintHand } from "./handTexture";
 import { belowJawOf } from "./jaw";
 import { paintLegs } from "./legTextures";
 import type { Lighting } from "./lighting";
+import { meetRealSkin } from "./meetRealSkin";
 import { paintedTones } from "./paintedTones";
 import { skinColour } from "./skinColour";
 import { ARM_REACH, bareArm, bareTrunk } from "./skinShapes";
@@ -32,12 +31,6 @@ const LIMB_TEXELS: Size = { width: 44, height: 260 };
 const TRUNK_TEXELS: Size = { width: 88, height: 176 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
-/** The grey level that stands for real skin just as bright as the painted skin. */
-const EVEN = 110;
-/** Real skin darker or lighter than these shares is a shadow, sheer tights or a patch of sun, and should not spread. */
-const SPREADS = [0.85, 1.5] as const;
-/** The same for a hand or forearm that only peeps out of its sleeve. It has no say in the hue. */
-const GLIMPSED = [0.84, 1.12] as const;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, trunk: 0.45 };
 /** Skin under the jaw or hair loses this share of its light, in flat light and in hard, within this many units of it. */
@@ -55,26 +48,7 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-/**
- * Bends painted colours, in place, toward the `real` ones that are `known`. `ratios` holds real over painted light there.
- * No colour goes past the real skin near it, so a neck that is less shaded than expected makes no glaring chest.
- */
-const meetRealSkin = (painted: Raster, real: Raster, ratios: Raster, known: Mask, carry: number): void => {
-  const [nearby, nearbyRatios] = [real, ratios].map((each) => spreadColour(each, known).data);
-  distanceOutside(known).data.forEach((gap, index) => {
-    const [trust, at] = [smoothStep(carry, 0, gap) ** 2, 4 * index];
-    if (!trust) return;
-    const [own, seen] = [painted.data, nearby].map((data): Rgb => [data[at], data[at + 1], data[at + 2]]);
-    const [ownLight, seenLight] = [own, seen].map((colour) => luminance(...colour) || 1);
-    const [ratio, toSeen] = [nearbyRatios[at] / EVEN, seenLight / ownLight];
-    // Light carries further than a hue, and deep shade or glare hardly at all.
-    const carried = lerp(1, lerp(clamp(ratio, ...SPREADS), ratio, trust ** 6), trust);
-    // Shade is red, and would be salmon if it were only lightened.
-    const likeness = Math.max(0.3 * trust ** 2 + 0.5 * trust ** 12, clamp(2.5 * (Math.min(carried, toSeen) - 1)));
-    const hue = blendColours(own, lightened(seen, 1 / toSeen), likeness);
-    painted.data.set(lightened(hue, Math.min(carried, Math.max(1, toSeen), 255 / hue[0])), at);
-  });
-};
+const withoutEdge = (skin: Area): Area => areaIn(shrink(skin, 2), boxOf(skin));
 
 export const paintSkin = (
   view: Raster,
@@ -85,7 +59,7 @@ export const paintSkin = (
   const { unit, levels } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const toCloth = distanceOutside(covered);
-  const litSkin = where({ ...parts.skin, ...shrink(parts.skin, 2) }, (_x, _y, index) =>
+  const litSkin = where(withoutEdge(parts.skin), (_x, _y, index) =>
     Number(toCloth.data[index] > 0.5 * HEM_SHADOW * unit),
   );
   const isSkin = passesFor(seen);
@@ -94,12 +68,7 @@ export const paintSkin = (
   const nearHead = blur(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const tones = paintedTones(
-    view,
-    figure,
-    { arms: { ...parts.arms, ...shrink(parts.arms, 2) }, rest: otherSkin, hat: parts.head },
-    seen,
-  );
+  const tones = paintedTones(view, figure, { arms: withoutEdge(parts.arms), rest: otherSkin, hat: parts.head }, seen);
 
   const paint = (
     part: keyof typeof CARRY,
@@ -109,12 +78,7 @@ export const paintSkin = (
     isGlimpsed = false,
   ): Raster => {
     const size = part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS;
-    const [painted, target, ratios, known] = [
-      createRaster(size),
-      createRaster(size),
-      createRaster(size),
-      createMask(size),
-    ];
+    const [painted, shown, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
@@ -124,19 +88,15 @@ export const paintSkin = (
         fleshAt(u, v, at),
         scale(at, 1 / unit),
       );
-      const shown = colourAt(view, at);
+      const inPhoto = colourAt(view, at);
       painted.data.set([...colour, 255], index * 4);
-      const ratio = luminance(...shown) / luminance(...colour);
-      const taken = isGlimpsed ? clamp(ratio ** 0.7, ...GLIMPSED) : ratio;
-      target.data.set(isGlimpsed ? lightened(colour, taken) : shown, index * 4);
-      ratios.data[index * 4] = EVEN * taken;
+      shown.data.set(inPhoto, index * 4);
       // A watch or a necklace counts as skin but should not tint it. An elbow can lie in any shade.
-      const isUnadorned = part === "arm" && v < 0.6 && shown[0] < seen[0];
-      known.data[index] = isUnadorned || isSkin(shown) ? sampleMask(real, at.x, at.y) : 0;
+      const isUnadorned = part === "arm" && v < 0.6 && inPhoto[0] < seen[0];
+      known.data[index] = isUnadorned || isSkin(inPhoto) ? sampleMask(real, at.x, at.y) : 0;
     }
     const length = pathLength(evenly(5, (v) => patch(0.5, v)));
-    meetRealSkin(painted, target, ratios, known, (CARRY[part] * unit * size.height) / length);
-    return painted;
+    return meetRealSkin(painted, { shown, known, carry: (CARRY[part] * unit * size.height) / length, isGlimpsed });
   };
 
   // A forearm or shin that was bare speaks for itself.
