@@ -1,13 +1,17 @@
 import { between, type Point, scale } from "../geometry/point";
 import { evenly, lerp, mean } from "../geometry/scalar";
+import { isInside } from "../image/mask";
 import { Refusal } from "../refusal";
 import { type Figure, outlineAt } from "./body/figure";
 import type { Worn } from "./cloth/dress";
+import { coversHips } from "./cloth/hem";
 import { type Layer, opacityAt } from "./draw/layer";
 import type { Scene } from "./scene";
 
 /** A keyhole or a gap between buttons may take the rest. */
 const LEAST_COVER = 0.93;
+/** In units. */
+const HIGH_CUT = 0.1;
 
 const probes = (figure: Figure, from: number, to: number, columns: number[]): Point[] =>
   evenly(6, (t) => outlineAt(figure, lerp(from, to, t))).flatMap(({ left, right }) =>
@@ -15,8 +19,14 @@ const probes = (figure: Figure, from: number, to: number, columns: number[]): Po
   );
 
 /** Refuses a look whose cloth leaves the chest or the hips bare, naming the piece that should have covered them. */
-export const checkCoverage = (cloth: Layer[], worn: Worn[], { figure, zoom }: Scene): void => {
+export const checkCoverage = (cloth: Layer[], worn: Worn[], { figure, parts, zoom }: Scene): void => {
   const { levels, unit } = figure;
+  const keepsBottom = !worn.some(({ category }) => coversHips(category));
+  // Their own shorts may end above where the pose has the crotch.
+  const isBelowOwnHem = ({ x, y }: Point): boolean =>
+    keepsBottom && isInside(parts.skin)(x, y) && isInside(parts.bottom)(x, y - HIGH_CUT * unit);
+  const coverAt = (point: Point): number =>
+    isBelowOwnHem(point) ? 1 : Math.max(...cloth.map((layer) => opacityAt(layer, scale(point, zoom))));
   const zones = [
     {
       coveredBy: ["dress", "top", "outer"],
@@ -38,8 +48,7 @@ export const checkCoverage = (cloth: Layer[], worn: Worn[], { figure, zoom }: Sc
     },
   ];
   for (const { coveredBy, points } of zones) {
-    const cover = mean(points.map((point) => Math.max(...cloth.map((layer) => opacityAt(layer, scale(point, zoom))))));
-    if (cover < LEAST_COVER)
+    if (mean(points.map(coverAt)) < LEAST_COVER)
       throw new Refusal("cannotCover", (worn.find(({ category }) => coveredBy.includes(category)) ?? worn[0]).id);
   }
 };

@@ -18,7 +18,7 @@ const TEXELS = { width: 44, height: 260 };
 /** The shares of both legs that are bare where they start to have a say in the tone, and where they have all of it. */
 const SAY = [0.1, 0.36] as const;
 /** The most that paint follows real legs. Any darker or greyer than the body, they stand in shade or wear tights. */
-const FOLLOWS = { light: [-0.35, 0.6], warmth: [-0.1, 0.5], sallowness: [-0.1, 0.06], form: [-0.45, 0.35] } as const;
+const FOLLOWS = { light: [-0.2, 0.7], warmth: [-0.1, 0.5], sallowness: [-0.1, 0.06], form: [-0.45, 0.35] } as const;
 /** As shares of a leg: how far below its old hem real skin gets its own changes of tone back. */
 const CLEAR_OF_HEM = [0.08, 0.4] as const;
 

@@ -63,7 +63,8 @@ export const legSkin = (
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
   const from = bothSides((side) => shownFrom(top, figure.legs[side], levels));
   const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, from[side], hems, scene));
-  const { area, layer } = hem
+  const isUncovered = hem > 0 || Object.values(figure.legs).some(({ axis }) => hems.isTakenOff(pathAt(axis, 0.4)));
+  const { area, layer } = isUncovered
     ? ownLegs(photoSkin, from, [further, nearer], hems, scene)
     : untouched(photoSkin, hems, scene);
   return { stack: [{ layer: further }, { layer: nearer, shadow: NEARER_SHADOW }, { layer }], real: area };

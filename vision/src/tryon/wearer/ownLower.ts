@@ -1,6 +1,6 @@
 import { type Box, clipBox, padBox } from "../../geometry/box";
-import { march } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { march, pathAt } from "../../geometry/path";
+import { between, bothSides, otherSide, outward, type Point, type Side, SIDES } from "../../geometry/point";
 import { clamp, evenly, extentOf, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
@@ -55,14 +55,21 @@ const flareOf = (garment: Area, side: Side, hem: number, { figure, parts }: Scen
   return [[levels.waist, 0], ...rows];
 };
 
-const trouserLeg = (figure: Figure, side: Side): Strip =>
+const trouserLeg = (figure: Figure, side: Side, flare: Profile): Strip =>
   bareLeg(figure, side).map((span) => {
     const { x, y } = span[otherSide(side)];
     const parted = clamp((y - figure.levels.crotch) / (FORK * figure.unit));
     // The two legs overlap by a pixel or two, or the seam would let the background through.
     const seam = middleOf(outlineAt(figure, y)).x - 2 * outward(side);
-    return spanOf(side, span[side], { x: lerp(seam, x, parted), y });
+    return spanOf(side, span[side], { x: lerp(seam, x - outward(side) * profileAt(flare, y), parted), y });
   });
+
+/** Whether it covers both knees, and not the way between them. */
+const isForked = (garment: Area, { legs }: Figure): boolean => {
+  const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 0.5));
+  const covered = evenly(30, (u) => between(left, right, u)).map(({ x, y }) => isInside(garment)(x, y));
+  return covered[0] && covered[covered.length - 1] && covered.includes(false);
+};
 
 /** The shapes that the garment would have with nothing over it. */
 const shapesOf = (garment: Area, scene: Scene): Strip[] => {
@@ -71,7 +78,7 @@ const shapesOf = (garment: Area, scene: Scene): Strip[] => {
   const bounds = boundsOf(garment);
   const hem = Math.max(crotch + 0.1 * figure.unit, bounds ? bounds.top + bounds.height : 0);
   const hasLegs =
-    hem > knee + 0.4 * figure.unit &&
+    (hem > knee + 0.4 * figure.unit || isForked(garment, figure)) &&
     !isSeen(
       where(parts.dress, (_x, y) => Number(y > crotch)),
       scene,
@@ -88,7 +95,10 @@ const shapesOf = (garment: Area, scene: Scene): Strip[] => {
       1,
     );
   const seat = evenly(30, (t) => outlineAt(figure, lerp(waist, hasLegs ? crotch : hem, t)));
-  return [...(hasLegs ? SIDES : []).map((side) => flared(trouserLeg(figure, side), [side])), flared(seat, SIDES)];
+  return [
+    ...(hasLegs ? SIDES : []).map((side) => flared(trouserLeg(figure, side, flares[side]), [side])),
+    flared(seat, SIDES),
+  ];
 };
 
 const boxToWeave = (shapes: Strip[], hidden: Area, { levels, unit }: Figure): Box => {
