@@ -1,8 +1,9 @@
 import { nearestOnSegment } from "../../geometry/path";
-import { bothSides, outward, type Point, SIDES } from "../../geometry/point";
+import { between, bothSides, DOWN, outward, type Point, SIDES, step } from "../../geometry/point";
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Pin, warpThrough } from "../../geometry/warp";
+import { isInside, type Mask } from "../../image/mask";
 import { type Figure, outlineAt } from "./figure";
 import { type Flesh, learnedSwatch } from "./flesh";
 import { belowJawOf } from "./jaw";
@@ -46,6 +47,20 @@ const cordAt = ({ x, y }: Point): number => {
 
 const pinsOf = (span: Span, { x, y }: Point): Pin[] =>
   SIDES.map((side) => ({ from: span[side], to: { x: outward(side) * x, y } }));
+
+/**
+ * How much of the photo's own skin is used at each height of the trunk. Between old clothes on both collarbones, the chest
+ * would be a mere patch, with their shadows and half a necklace on it.
+ */
+export const realChestShare = (
+  { neck, shoulderTip, levels, unit }: Figure,
+  oldClothes: Mask,
+): ((y: number) => number) => {
+  const collarbones = SIDES.map((side) => step(between(neck.base[side], shoulderTip[side], 0.25), DOWN, 0.07 * unit));
+  if (!collarbones.every(({ x, y }) => isInside(oldClothes)(x, y))) return () => 1;
+  const [throat, midriff] = [middleOf(neck.base).y, lerp(levels.armpit, levels.waist, 0.5)];
+  return (y) => (y > midriff ? 1 : smoothStep(0.1, 0.04, (y - throat) / unit));
+};
 
 /** The skin of neck, shoulders and trunk at each point of the picture. */
 export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Point) => Flesh) => {

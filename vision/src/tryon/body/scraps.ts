@@ -18,6 +18,8 @@ const [RIM, TOUCHING] = [2, 4];
 const TUFT = 0.008;
 /** In units: how far from the chin, a wrist or an ankle jewellery is worn. */
 const CUFF = 0.17;
+/** In units. */
+const SHADED_EDGE = 0.042;
 
 /** The chosen regions with their soft rims. */
 const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
@@ -29,7 +31,13 @@ const stringsOnSkin = (view: Raster, { parts, pose, unit }: Framed, isSkin: (col
     point.y > top && point.y < bottom && SIDES.every((side) => distance(point, pose.wrist[side]) > 2 * CUFF * unit);
   const odd = where(parts.skin, (x, y) => Number(isOnLimb({ x, y }) && !isSkin(colourAt(view, { x, y }))));
   const sources = grow(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.bag), 3 * TOUCHING);
-  return piecesOf(odd, ({ area }, touching) => touching > 0 && area > 4 * TOUCHING && area < TUFT * unit ** 2, sources);
+  // What keeps to the edge of a limb is its shade.
+  const crossing = keepRegions(odd, (_, inside) => inside > 0, shrink(parts.skin, SHADED_EDGE * unit));
+  return piecesOf(
+    crossing,
+    ({ area }, touching) => touching > 0 && area > 4 * TOUCHING && area < TUFT * unit ** 2,
+    sources,
+  );
 };
 
 /** Counts as old clothes what only makes sense with them, whatever it was read as. */

@@ -10,7 +10,7 @@ import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
-import { bustFlesh } from "./bust";
+import { bustFlesh, realChestShare } from "./bust";
 import { type Figure, type Limb, placeOn, realArmShare, wasSleeved } from "./figure";
 import { blendFlesh, type Flesh, withHair } from "./flesh";
 import type { BodyParts } from "./frame";
@@ -32,7 +32,7 @@ const TRUNK_TEXELS: Size = { width: 88, height: 176 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
 /** In units: how far the look of real skin carries into painted skin. */
-const CARRY = { arm: 0.46, trunk: 0.45 };
+const CARRY = { arm: 0.46, trunk: 0.36 };
 /** Skin under the jaw or hair loses this share of its light, in flat light and in hard, within this many units of it. */
 const HEAD_SHADE = { loss: [0.2, 0.32], reach: 0.04 } as const;
 /** The share of an arm over which its shading takes over from that of the bust. */
@@ -82,8 +82,9 @@ export const paintSkin = (
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
       const at = patch(u, v);
+      const onArm = part === "arm" ? smoothStep(0, 1.5 * SHOULDER, v) : 0;
       const colour = skinColour(
-        part === "trunk" ? tones.trunk(at) : tones[part],
+        onArm < 1 ? blendColours(tones.trunk(at), tones.arm, onArm) : tones.arm,
         lighting,
         fleshAt(u, v, at),
         scale(at, 1 / unit),
@@ -122,10 +123,12 @@ export const paintSkin = (
     };
     return paint("arm", unrolled(bareArm(figure, side)), real, fleshAt, wasSleeved(arm));
   });
+  const onChest = realChestShare(figure, covered);
   // A collar stands off the throat, and shades more of it than a hem does of a limb.
   const belowFace = where(
     otherSkin,
-    (x, y, index) => Number(toCloth.data[index] > 0.85 * HEM_SHADOW * unit) * smoothStep(0, 0.02, belowJaw({ x, y })),
+    (x, y, index) =>
+      Number(toCloth.data[index] > 0.85 * HEM_SHADOW * unit) * smoothStep(0, 0.02, belowJaw({ x, y })) * onChest(y),
   );
   return {
     arms,

@@ -12,7 +12,7 @@ const BRIGHTEST_RED = 240;
 /** The usual sallowness of a limb, and the most that a face differs from its own. More is the colour of the light. */
 const [SALLOWNESS, FLUSH] = [-0.035, 0.035];
 /** Skin that is less warm than this looks ashen. It is warmed by no more than `gain`, as it may stand in blue light. */
-const ASHEN = { pale: 0.18, dark: 0.4, gain: 0.09 };
+const ASHEN = { pale: 0.21, dark: 0.4, gain: 0.09 };
 /** Paint that is this much warmer than ashen starts to look like a false tan. */
 const ORANGE = 0.38;
 /** In colour levels: keeps the noise of dark pixels from looking like colour. */

@@ -153,7 +153,9 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
     return mergeLayers([
       hems.keepWithin(painted, (point) => {
         const { t, outside, leeway } = placePastHem(arm, point, figure.unit);
-        return realArmShare(arm, t) * clamp(outside + leeway);
+        // Background in the middle of an arm is a misread strap.
+        const rim = t < 0.9 ? seriesAt(arm.radii, t) / 2 : Infinity;
+        return realArmShare(arm, t) * clamp(outside + Math.min(leeway, rim));
       }),
       relightHand(lift(isForearm ? where(real, isOnForearm) : real, scene), side, scene),
       ...hand,

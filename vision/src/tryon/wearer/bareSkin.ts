@@ -3,6 +3,7 @@ import { bothSides, type Point, type Sides } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, firm, rowsOf, unionOf, where, without } from "../../image/area";
+import { realChestShare } from "../body/bust";
 import { bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -53,6 +54,7 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
     Number(isShown(x / zoom, y / zoom)),
   );
   const [nape, throat] = [figure.neck.top, figure.neck.base].map(middleOf);
+  const onChest = realChestShare(figure, takenOff);
   // It runs on under the hair, or painted skin would show as a line between the two.
   const realTrunk = where(firm(unionOf(rowsOf(offArms, 0, levels.hip), parts.hair)), (x, y, index) => {
     const aside = nearestOnSegment({ x, y }, nape, throat).gap - widthOf(figure.neck.base) / 2;
@@ -61,7 +63,9 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
       smoothStep(-0.04 * unit, -0.01 * unit, throat.y - y) *
       smoothStep(1, -1, aside - NECK_LEEWAY * unit);
     return (
-      hems.clearance(index, HEM_SHADOW) ** 2 * Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
+      onChest(y) *
+      hems.clearance(index, HEM_SHADOW) ** 2 *
+      Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
   });
   // Background in the middle of the chest is a misread patch of the old clothes.
