@@ -1,7 +1,7 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { unionOf, where, within, without } from "../../image/area";
-import { grow } from "../../image/distance";
+import { grow, shrink } from "../../image/distance";
 import { areaOf, type Mask } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";

@@ -5,6 +5,7 @@ import { evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { type Area, areaIn, boxOf, unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
+import { blendColours } from "../../image/colour";
 import { distanceOutside, shrink } from "../../image/distance";
 import { createMask, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
