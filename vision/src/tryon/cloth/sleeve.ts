@@ -13,6 +13,7 @@ import {
   type Strip,
   widthOf,
 } from "../../geometry/strip";
+import { ARM_LENGTH } from "../body/armPose";
 import { type ArmPart, armParts, fannedUntil } from "../body/armShape";
 import type { ClothPanel, Form } from "./draped";
 import { sleeveFolds } from "./folds";
@@ -76,11 +77,12 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
     const light = parts.length > 1 ? FOLDED_LIGHT[part] : 1;
     const along = (v: number): number => lerp(from, to, v);
     const target = reach < 0.5 ? wrap(slanted(shape), [0, 0.09]) : wrap(shape, [0, 0.13]);
-    // Where rows crowd together, inside an elbow or an armpit, folds of full depth would be cliffs.
+    const spacing = 0.04 * (to - from) * ARM_LENGTH * unit;
+    // Where rows crowd together, inside an elbow or on an arm that points at the camera, folds of full depth would be cliffs.
     const roomAt = byRow((v) => {
       const [above, below] = [v - 0.02, v + 0.02].map((row) => spanAt(shape, row));
       const { left, right } = bothSides((edge) => distance(above[edge], below[edge]));
-      return (u) => clamp((2 * lerp(left, right, u)) / (left + right || 1));
+      return (u) => clamp(lerp(left, right, u) / Math.max(spacing, (left + right) / 2));
     });
     return {
       texture,

@@ -51,8 +51,9 @@ const levelsOf = (cloth: Raster, channel: number): Float32Array =>
 const usualLevels = (cloth: Raster): number[] =>
   medianOf(coloursOf(cloth, boxPatch(wholeOf(cloth)))).map((level) => level + FLARE);
 
-const retone = (sleeve: Raster, spare: Raster): void => {
-  const [own, wanted] = [sleeve, spare].map(usualLevels);
+/** Gives a sleeve the usual colour of some cloth, if that is the same in another light, in place. */
+export const retone = (sleeve: Raster, cloth: Raster): void => {
+  const [own, wanted] = [sleeve, cloth].map(usualLevels);
   const needed = own.map((level, channel) => wanted[channel] / level);
   const isSameCloth = needed.every((gain) => Math.abs(Math.log(gain)) < MOST_RETONED);
   const usual = own.map((level) => level - FLARE);
@@ -63,7 +64,7 @@ const retone = (sleeve: Raster, spare: Raster): void => {
   }
 };
 
-/** Gives a sleeve the usual colour of the same cloth on the body, and brings broad shadows and glare within its range, in place. */
+/** The same, and brings broad shadows and glare within the range of that cloth. */
 export const matchTone = (sleeve: Raster, spare: Raster): void => {
   retone(sleeve, spare);
   const [levels, usual] = [sleeve, spare].map((raster) => blur(brightnessOf(raster), BLOTCH * raster.width).data);

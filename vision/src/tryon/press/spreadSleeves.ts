@@ -4,11 +4,11 @@ import { scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { across, direction, dot, type Sides, SIDES, subtract } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
-import { widthOf } from "../../geometry/strip";
+import { patchOf, widthOf } from "../../geometry/strip";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
-import { ironSleeves, matchTone } from "./iron";
+import { ironSleeves, matchTone, retone } from "./iron";
 import { coloursOf, hasOwnColour, lostShare, paletteOf } from "./palette";
 import { cutAnew, cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
@@ -33,6 +33,8 @@ const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 const SCRAP = 6;
 /** The least share of a cuff that a trim takes. A patterned cuff without one is cut anew with its sleeve. */
 const LEAST_TRIM = 0.14;
+/** In pixels: enough of a yoke to tell its colour. */
+const SWATCH = { width: 40, height: 20 };
 
 /** As shares of a sleeve: the stretch that may be used again. It keeps clear of a band on the upper arm, and of the cuff. */
 const FOREARM = { length: 0.25, end: 0.85 };
@@ -113,6 +115,9 @@ export const spreadSleeves = (
       : smoothStep(...PLAIN_STRETCH, spoilt);
     const keepsCuff = !isScrap && (!anatomy.isPatterned || sleeves.some((sleeve) => hasTrim(sleeve, cuff, cloth)));
     if (spare.lost < need * mostLost) sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, keepsCuff ? cuff : 0));
+    // Spare cloth may have lain in another light than the yoke, beside which a sleeve is seen.
+    const yoke = unwarp(pictures.body, patchOf([anatomy.shoulder, anatomy.armpit]), SWATCH);
+    if (!anatomy.isPatterned) for (const sleeve of sleeves) retone(sleeve, yoke);
   }
   if (!anatomy.isPatterned) sleeves = ironSleeves(sleeves, cuff, stretch > UNREADABLE);
   return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
