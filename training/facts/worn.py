@@ -20,7 +20,7 @@ TIGHTS = ("tights", "stockings")
 LEGWEAR = (*TIGHTS, "leggings")
 OVER_TIGHTS = ("skirt", "shorts", "dress")
 # In pixels of a street photo.
-LEAST_LEGWEAR, STRAP_GAP = 2000, 21
+LEAST_LEGWEAR, LEAST_SOCKS, STRAP_GAP = 2000, 300, 21
 # Neighbours that the person head can take for one piece, or make out of one.
 NEIGHBOURS = {("top", "bottom"), ("outer", "top"), ("outer", "dress")}
 
@@ -71,6 +71,10 @@ def _outfit_examples(stem: str) -> Iterator[Example]:
         yield from _both_ways(name, labels, partial(sticker_named, name))
         if legwear and best(labels, "kind") in OVER_TIGHTS:
             yield from _both_ways(name, labels, partial(street_sticker, stem, part, *legwear), "WithLegs")
+        # The person head counts socks as shoes, which makes any shoe look like a boot.
+        if category_of(labels) == "shoes" and areas.get("socks", 0) > LEAST_SOCKS:
+            in_any_colour: Labels = labels | {"colour": [], "pattern": []}
+            yield from _both_ways(name, in_any_colour, partial(street_sticker, stem, part, "socks"), "WithSocks")
         if category_of(labels) == "shoes" and best(labels, "kind") != "boots":
             yield Example(name, "withFeet", labels, partial(_with_feet, name), is_in_place=True)
 
