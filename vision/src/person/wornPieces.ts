@@ -27,17 +27,13 @@ const PIECES: { part: Part; category: Category; leastShare: number }[] = [
 
 const GLANCE_PATCHES = 200;
 const CLOSE_LOOK = { margin: 0.05, patches: 520 };
-/** Least shares of a figure: a little skin shows a wearer, and so do hair over a top, or trousers that end in shoes. */
-const SIGNS_OF_WEARER: [Part, number][][] = [
-  [["skin", 0.008]],
-  [
-    ["hair", 0.04],
-    ["top", 0.2],
-  ],
-  [
-    ["bottom", 0.5],
-    ["shoes", 0.02],
-  ],
+/** Least shares of a figure that show a wearer. Someone who is wrapped up, or seen from behind, has no skin in view. */
+const SIGNS_OF_WEARER: Partial<Record<Part, number>>[] = [
+  { skin: 0.008 },
+  { hair: 0.04, top: 0.2 },
+  { hair: 0.02, shoes: 0.02 },
+  { outer: 0.5, shoes: 0.02 },
+  { bottom: 0.5, shoes: 0.02 },
 ];
 /** Shares of the view. Where nobody is in it, the head draws no background at all. */
 const WEARER_SHARE = { least: 0.005, most: 0.95 };
@@ -54,7 +50,7 @@ const findWearer = (parts: Parts): Wearer | null => {
     return count / area;
   };
   const isSomeone = (figure: Region): boolean =>
-    SIGNS_OF_WEARER.some((sign) => sign.every(([part, least]) => shareOf(parts[part], figure) > least));
+    SIGNS_OF_WEARER.some((sign) => FIGURE.every((part) => !sign[part] || shareOf(parts[part], figure) > sign[part]));
   const wearer = regions.filter(({ area }) => area >= regions[0].area / 4).find(isSomeone);
   if (!wearer) return null;
   const share = wearer.area / labels.length;
