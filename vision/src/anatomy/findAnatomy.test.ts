@@ -99,10 +99,11 @@ describe("a top", () => {
     expect(sleeves).toEqual({ left: expect.any(Array), right: null });
   });
 
-  test("with scooped armholes gets sleeves only if it is filed with long ones", async () => {
+  test("with scooped armholes gets the sleeves that it is filed with, unless as a T-shirt", async () => {
     const gilet = cloth("M240 60 Q300 170 360 60 L410 80 Q400 200 450 240 V540 H150 V240 Q200 200 190 80Z");
     expect((await read(gilet, "tShirt", "short")).sleeves).toEqual({ left: null, right: null });
     expect((await read(gilet, "jacket", "long")).hidesSleeves).toBe(true);
+    expect((await read(gilet, "hoodie", "short")).hidesSleeves).toBe(true);
   });
 
   test("gets sleeves from its body when they are tucked behind it", async () => {

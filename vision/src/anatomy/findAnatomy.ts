@@ -1,10 +1,12 @@
 import type { GarmentFacts, Kind } from "@penderie/core";
 import { lengthOf } from "../geometry/box";
-import { bothSides, type Point } from "../geometry/point";
-import { middleOf, type Span, widthOf } from "../geometry/strip";
+import { marchTo } from "../geometry/path";
+import { between, bothSides, DOWN, type Point } from "../geometry/point";
+import { evenly, lerp, median } from "../geometry/scalar";
+import { type Span, widthOf } from "../geometry/strip";
 import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import type { Anatomy, NeckStyle, Rung } from "./anatomy";
+import type { Anatomy, NeckStyle, Rung, UpperAnatomy } from "./anatomy";
 import { type Cloth, clothOf } from "./cloth";
 import { hasLegs } from "./fork";
 import { withLegs } from "./jumpsuit";
@@ -17,16 +19,19 @@ const SHORTEST_SIDE = 64;
 
 const NECK_OF_KIND: Partial<Record<Kind, NeckStyle>> = { hoodie: "hood", shirt: "turnDown", polo: "turnDown" };
 /** As a share of the chest's width: what stands higher above the neck of an outer is a hood. */
-const TALLEST_COLLAR = 0.35;
+const TALLEST_COLLAR = 0.31;
+
+/** Against the chest's width. The hook of a hanger is too thin to count. */
+const collarHeight = ({ covers }: Cloth, { neck, armpit }: UpperAnatomy): number => {
+  const feet = evenly(9, (t) => between(neck.left, neck.right, lerp(0.3, 0.7, t)));
+  return median(feet.map(({ x, y }) => y - marchTo({ x, y: 0 }, DOWN, y, covers))) / widthOf(armpit);
+};
 
 const read = async (models: Models, cloth: Cloth, facts: GarmentFacts): Promise<Anatomy> => {
-  const { category, kind, sleeveLength } = facts;
+  const { category, kind } = facts;
   if (category === "bottom") return findLower(models, cloth, kind !== "skirt");
-  const seen = await findUpper(models, cloth, sleeveLength);
-  const isHooded =
-    category === "outer" &&
-    seen.neckStyle === "standing" &&
-    middleOf(seen.neck).y > TALLEST_COLLAR * widthOf(seen.armpit);
+  const seen = await findUpper(models, cloth, facts);
+  const isHooded = category === "outer" && seen.neckStyle === "standing" && collarHeight(cloth, seen) > TALLEST_COLLAR;
   const upper = { ...seen, neckStyle: NECK_OF_KIND[kind] ?? (isHooded ? "hood" : seen.neckStyle) };
   return hasLegs(cloth, upper, facts) ? withLegs(models, cloth, upper) : upper;
 };

@@ -1,4 +1,4 @@
-import type { SleeveLength } from "@penderie/core";
+import type { GarmentFacts, SleeveLength } from "@penderie/core";
 import { headingAt, pathAt, pathLength } from "../geometry/path";
 import { across, between, bothSides, dot, otherSide, outward, type Side, SIDES, subtract } from "../geometry/point";
 import { median } from "../geometry/scalar";
@@ -19,7 +19,7 @@ const LEAST_OF_TWIN = { cloth: 0.66, length: 0.82 };
 const SPOILT_BY_BEND = 0.5;
 /** As a share of the chest's width: a cuff farther than this from the outline lies on the body. */
 const CUFF_REACH = 0.05;
-/** As a share of the chest's width: an armhole that curves in this far has no short sleeve behind it. */
+/** As a share of the chest's width: a T-shirt whose armholes both curve in this far is a tank top. */
 const SHALLOWEST_SCOOP = 0.03;
 
 type Sleeves = Pick<UpperAnatomy, "sleeves" | "hidesSleeves" | "sleeveMask">;
@@ -64,7 +64,7 @@ export const findSleeves = (
   cloth: Cloth,
   { landmarks, maskOf }: Reading,
   body: Body,
-  length: SleeveLength | null,
+  { kind, sleeveLength: length }: GarmentFacts,
 ): Sleeves => {
   const { shoulder, armpit } = body;
   const chest = widthOf(armpit);
@@ -73,7 +73,8 @@ export const findSleeves = (
     partMask(cloth, maskOf(`${side}Sleeve`), ({ area }, largest) => area > 0.15 * largest.area),
   );
   const hasSleeve = bothSides((side) => found[side].area > SMALLEST_SLEEVE * chest ** 2);
-  if (length && SIDES.every((side) => !hasSleeve[side] && !(length === "short" && isScooped(cloth, body, side))))
+  const isTankTop = kind === "tShirt" && length === "short" && SIDES.every((side) => isScooped(cloth, body, side));
+  if (length && !isTankTop && !hasSleeve.left && !hasSleeve.right)
     return { ...noSleeves(cloth), sleeves: { left: alongBody(body, length), right: null }, hidesSleeves: true };
   const traced = bothSides((side) => {
     if (!hasSleeve[side]) return null;

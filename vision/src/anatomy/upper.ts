@@ -1,4 +1,4 @@
-import type { SleeveLength } from "@penderie/core";
+import type { GarmentFacts } from "@penderie/core";
 import { marchTo } from "../geometry/path";
 import { bothSides, direction, distance, DOWN, otherSide, SIDES, step } from "../geometry/point";
 import { mean } from "../geometry/scalar";
@@ -55,12 +55,8 @@ const deepened = (cloth: Cloth, shoulder: Span, armpit: Span): Span =>
     ? bothSides((side) => snap(cloth, { x: armpit[side].x, y: shoulder[side].y + USUAL_ARMHOLE * widthOf(armpit) }, 0))
     : armpit;
 
-export const findUpper = async (
-  models: Models,
-  cloth: Cloth,
-  sleeveLength: SleeveLength | null,
-): Promise<UpperAnatomy> => {
-  const hasSleeves = sleeveLength !== "sleeveless";
+export const findUpper = async (models: Models, cloth: Cloth, facts: GarmentFacts): Promise<UpperAnatomy> => {
+  const hasSleeves = facts.sleeveLength !== "sleeveless";
   const whole = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
   const chest = widthOf(whole.landmarks.armpit);
   const seen = (name: keyof typeof REACH): Span =>
@@ -80,7 +76,7 @@ export const findUpper = async (
     shape: "upper",
     ...body,
     ...(await findNeckline(models, cloth, whole, body)),
-    ...(hasSleeves ? findSleeves(cloth, whole, body, sleeveLength) : noSleeves(cloth)),
+    ...(hasSleeves ? findSleeves(cloth, whole, body, facts) : noSleeves(cloth)),
     isStrapless: !hasShoulders && isShallow(shoulder, armpit),
     isPatterned: await whole.isPatterned(),
     trousers: null,

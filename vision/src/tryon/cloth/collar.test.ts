@@ -25,6 +25,13 @@ it("folds back a jacket's red lapels as far as its waist", async () => {
   expect(atWaist).toBe(0);
 });
 
+it("does not give a collar the colour of the hanger behind it", async () => {
+  const over = '<path d="M250 101L256 70H275L300 135L325 70H344L350 101L300 140z"/>';
+  const inside = '<path d="M245 55h110v15H245z" fill="#c22"/>';
+  const layer = frontOf(await garment({ kind: "shirt" }, { neckStyle: "turnDown", over, inside }));
+  for (const x of [275, 325]) expect(colourOf(layer, x, 180)[0]).toBeLessThan(70);
+});
+
 it("hoods a jacket in its own cloth, with the lining next to the neck", async () => {
   const inside = '<path d="M250 101V0H350V101z" fill="#fff"/>';
   const [, jacket] = wear(await garment(), await garment(JACKET, { neckStyle: "hood", inside }));

@@ -1,10 +1,11 @@
 import { between, distance, DOWN, scale, type Side, SIDES, step } from "../../geometry/point";
-import { arch, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
-import { colourGap, medianOf, plainRaster } from "../../image/colour";
+import { medianOf, plainRaster } from "../../image/colour";
 import { colourAt } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
+import { shareOfColour } from "../press/palette";
 import type { ClothPanel } from "./draped";
 import { offEdge } from "./opening";
 import { BAND } from "./pins";
@@ -19,8 +20,8 @@ const NAPE = 0.025;
 const CLOSE_NECK = 1.4;
 /** The shares of the way from the neck to the shoulder's tip between which a strap stays put. */
 const STRAP_REST = [0.3, 0.55] as const;
-/** The least share of a plain band that lies within so many grey levels of its usual colour. */
-const PLAIN_BAND = { share: 0.62, gap: 40 };
+/** The least share of a plain band that has its usual colour. */
+const PLAIN_BAND = 0.6;
 
 /** The inside of a collar or a band, where it goes on round the back of the neck. */
 const backOf = ({ rim, edge, clothAt }: Yoke, { unit }: Figure): Panel => {
@@ -54,7 +55,7 @@ const strapOf = ({ neck, shoulder, edge, clothAt }: Yoke, figure: Figure, side: 
 const bandOf = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit, levels }: Figure): ClothPanel[] => {
   const colours = evenly(41, (t) => colourAt(raster, scale(clothAt(offEdge(edge, t, 0.5 * BAND * unit)), density)));
   const usual = medianOf(colours);
-  if (mean(colours.map((colour) => Number(colourGap(colour, usual) < PLAIN_BAND.gap))) < PLAIN_BAND.share) return [];
+  if (shareOfColour(colours, usual) < PLAIN_BAND) return [];
   const target: Patch = (u, v) => offEdge(edge, lerp(0.02, 0.98, u) * v + u * (1 - v), v * BAND * unit);
   return [
     {

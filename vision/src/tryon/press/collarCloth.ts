@@ -1,15 +1,15 @@
 import type { GarmentFacts, Kind } from "@penderie/core";
 import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize } from "../../geometry/box";
-import { marchTo } from "../../geometry/path";
-import { type Covers, DOWN, type Point } from "../../geometry/point";
+import { march, marchTo } from "../../geometry/path";
+import { type Covers, DOWN, type Point, step, UP } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
-import { widthOf } from "../../geometry/strip";
+import { heightAbove, middleOf, widthOf } from "../../geometry/strip";
 import { medianOf, plainRaster } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";
-import { coloursOf, hasOwnColour } from "./palette";
+import { coloursOf, hasOwnColour, shareOfColour } from "./palette";
 import { cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
 import { isFront, type Torso } from "./torso";
@@ -22,6 +22,8 @@ const SIZE = { width: 0.3, height: 0.9 };
 const DEPTH = { from: 0.012, front: 0.16, top: 0.05 };
 /** The largest share of a collar that may have colours which the body lacks. With more it has a trim, and stays as it is. */
 const MOST_LOST = 0.22;
+/** The least share of a collar's front that has the colour of its top. */
+const LEAST_IN_FRONT = 0.12;
 
 /** Points within `depth` of the top of a shape, between the two sides of the neck. */
 const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number): Point[] =>
@@ -31,6 +33,29 @@ const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number):
       return evenly(13, (t) => ({ x, y: top + lerp(DEPTH.from, depth, t) * widthOf(armpit) }));
     })
     .filter(({ x, y }) => shape(x, y));
+
+/** Whether a colour goes on round to the throat, where the front of a collar is in sight. If not, it is a lining or a hanger. */
+const reachesFront = (torso: Torso, { neck, armpit }: UpperAnatomy, colour: Rgb): boolean => {
+  const chest = widthOf(armpit);
+  const edge = evenly(31, (t) => {
+    const foot = { x: lerp(neck.left.x, neck.right.x, t), y: middleOf(armpit).y };
+    return step(
+      foot,
+      UP,
+      march(foot, UP, foot.y, (x, y) => isFront(torso, x, y)),
+    );
+  });
+  if (edge.every((point) => heightAbove(neck, point) < DEPTH.from * chest)) return true;
+  const leaves = edge
+    .flatMap((point) => evenly(13, (t) => step(point, DOWN, lerp(DEPTH.top, DEPTH.front, t) * chest)))
+    .filter(({ x, y }) => isFront(torso, x, y));
+  return (
+    shareOfColour(
+      leaves.map((point) => colourAt(torso.raster, point)),
+      colour,
+    ) > LEAST_IN_FRONT
+  );
+};
 
 /** Cloth for a collar, lapels or a hood to be cut anew from: the body's, or a plain colour of their own. */
 export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: GarmentFacts): Raster | null => {
@@ -46,7 +71,7 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   const [body, size] = [flatBody(anatomy, alphaOf(raster), raster), scaleSize(SIZE, Math.max(widthOf(armpit), 16))];
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
   const spare = findSpare(raster, body, front, pattern);
-  const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch));
+  const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch)) && reachesFront(torso, anatomy, medianOf(top));
   if (spare && spare.lost < MOST_LOST && !isContrasting) return cutSpare(raster, spare, pattern, size);
-  return isContrasting || isHood ? plainRaster(medianOf(top), size) : null;
+  return isContrasting || isHood ? plainRaster(medianOf(isContrasting ? top : front), size) : null;
 };

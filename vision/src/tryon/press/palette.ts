@@ -57,10 +57,10 @@ export const foreignShare = (patch: Palette, other: Palette): number => shareOut
 export const lostShare = (part: Palette, other: Palette): number =>
   shareOutside(part, other, LEEWAY.inSleeveShadow, FOLD_TINT);
 
+export const shareOfColour = (seen: Rgb[], colour: Rgb): number =>
+  mean(seen.map((each) => Number(colourGap(each, colour) < SAME_COLOUR)));
+
 export const hasOwnColour = (part: Rgb[], rest: Rgb[]): boolean => {
   const colour = medianOf(part);
-  const [own, others] = [part, rest].map((seen) =>
-    mean(seen.map((each) => Number(colourGap(each, colour) < SAME_COLOUR))),
-  );
-  return own - others > CONTRAST;
+  return shareOfColour(part, colour) - shareOfColour(rest, colour) > CONTRAST;
 };
