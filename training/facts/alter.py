@@ -65,6 +65,14 @@ def reprint(sticker: Image.Image, fabric: Image.Image) -> Image.Image:
     return Image.fromarray(pixels)
 
 
+def laid_over(under: Image.Image, over: Image.Image, depth: float) -> Image.Image:
+    """The shadow that it casts is black at a depth of 1."""
+    shaded = np.array(under)
+    shadow = depth * cv2.GaussianBlur(np.array(over)[..., 3] / 255, (0, 0), 3)
+    shaded[..., :3] = shaded[..., :3] * (1 - shadow[..., None])
+    return Image.alpha_composite(Image.fromarray(shaded), over)
+
+
 def roughly_in_place(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
     """Mirrored, framed and lit otherwise, and with an outline as unsure as the person head's can be."""
     pixels = np.array(ImageOps.mirror(in_place(sticker, random.uniform(0.4, 1.6, 4) * SURROUNDINGS)))

@@ -9,12 +9,14 @@ from common.splits import garment_photos
 from facts.alter import alter, recolour, reprint
 from facts.example import Example, Random
 from facts.labels import Labels, best, category_of, read_labels
-from facts.sleeves import LENGTHS, fold_sleeves, has_free_sleeves, shorten_sleeves
+from facts.sleeves import FOLDS, LENGTHS, crop_sleeves, fold_sleeves, has_free_sleeves, shorten_sleeves
 from facts.stickers import fabric_of, sticker_named
-from facts.tailor import close_legs, cut_into_skirt, cut_off_bodice, other_hems, rehem, swing_peak
+from facts.tailor import close_legs, cut_into_skirt, cut_off_bodice, other_hems, pair_up, rehem, swing_peak
 
 # Hats and shoes are few, and lie at any angle.
 TAKES_ASKEW = 2
+# On warmer kinds, sleeves that look short are nearly always folded away.
+WITH_ANY_SLEEVES = ("longSleeveTop", "polo", "shirt", "blouse", "dress")
 
 
 def upright(name: str, picture: Image.Image | None = None) -> Image.Image:
@@ -39,16 +41,18 @@ def _tailored(name: str, change: Callable[[Image.Image], Image.Image], random: R
     return ImageOps.mirror(changed) if random.random() < 0.5 else changed
 
 
-def _resleeved(name: str, change: Callable[[Image.Image, Random], Image.Image], random: Random) -> Image.Image:
+def _varied(name: str, change: Callable[[Image.Image, Random], Image.Image], random: Random) -> Image.Image:
     return _tailored(name, lambda sticker: change(sticker, random), random)
 
 
 def _sleeve_copies(name: str, labels: Labels) -> Iterator[Example]:
-    yield Example(name, "folded", labels, partial(_resleeved, name, fold_sleeves))
-    for length in LENGTHS:
+    yield Example(name, "outOfFrame", labels, partial(_varied, name, crop_sleeves))
+    for place in FOLDS:
+        yield Example(name, place, labels, partial(_varied, name, partial(fold_sleeves, place)))
+    for length in LENGTHS if best(labels, "kind") in WITH_ANY_SLEEVES else ():
         kinds = ["tShirt" if (kind, length) == ("longSleeveTop", "short") else kind for kind in labels["kind"]]
         shorter = labels | {"kind": kinds, "sleeve": [length], "warmth": []}
-        yield Example(name, length, shorter, partial(_resleeved, name, partial(shorten_sleeves, length)))
+        yield Example(name, length, shorter, partial(_varied, name, partial(shorten_sleeves, length)))
 
 
 @cache
@@ -66,13 +70,21 @@ def _askew(name: str, random: Random) -> Image.Image:
     return recoloured(name, random).rotate(random.uniform(-35, 35), Image.Resampling.BICUBIC, expand=True)
 
 
+def reprints(name: str, labels: Labels) -> Iterator[Example]:
+    """Nearly all patterned pieces are tops and dresses, and a pattern alone must not mean one."""
+    if (category_of(labels), best(labels, "pattern")) == ("outer", "plain"):
+        yield Example(name, "reprinted", labels | {"pattern": []}, partial(_reprinted, name))
+
+
+def shop_pairs(name: str, labels: Labels) -> Iterator[Example]:
+    yield Example(name, "inLine", labels, partial(_varied, name, partial(pair_up, False)))
+    yield Example(name, "toeOn", labels | {"view": [], "turns": []}, partial(_varied, name, partial(pair_up, True)))
+
+
 def home_copies(name: str, labels: Labels) -> Iterator[Example]:
     yield Example(name, "mirrored", labels, partial(_mirrored, name))
     if labels.get("sleeve") == ["long"] and has_free_sleeves(upright(name)):
         yield from _sleeve_copies(name, labels)
-    # Nearly all patterned pieces are tops and dresses, and a pattern alone must not mean one.
-    if (category_of(labels), best(labels, "pattern")) == ("outer", "plain"):
-        yield Example(name, "reprinted", labels | {"pattern": []}, partial(_reprinted, name))
     if category_of(labels) in ("head", "shoes"):
         for take in range(TAKES_ASKEW):
             yield Example(name, f"askew{take}", labels | {"view": [], "turns": []}, partial(_askew, name))

@@ -27,10 +27,10 @@ class Canvas:
         self.random, self.between = random, random.uniform
         self.pixels = np.zeros((SIDE, SIDE, 4), np.float32)
         self.fabric = np.pad(np.array(fabric), ((0, SIDE), (0, SIDE), (0, 0)), "reflect")[:SIDE, :SIDE]
-        self.metal = random.choice(METALS) * self._grain(9, 0.2)
-        self.leather = random.choice(LEATHERS) * self._grain(120, 0.06) * self._grain(5, 0.12)
+        self.metal = random.choice(METALS) * self.grain(9, 0.2)
+        self.leather = random.choice(LEATHERS) * self.grain(120, 0.06) * self.grain(5, 0.12)
 
-    def _grain(self, cells: int, strength: float) -> np.ndarray:
+    def grain(self, cells: int, strength: float) -> np.ndarray:
         noise = self.random.normal(1, strength, (cells, cells))
         return cv2.resize(noise, (SIDE, SIDE), interpolation=cv2.INTER_CUBIC)[..., None]
 
@@ -166,6 +166,20 @@ def _gloves(canvas: Canvas) -> None:
         canvas.draw(paint * 0.9, oval(x, 0.58, 0.21, canvas.between(0.14, 0.22), boxy=5))
 
 
+def _bucket_hat(canvas: Canvas) -> None:
+    crown, band, sag = canvas.between(0.4, 0.55), canvas.between(0.6, 0.72), canvas.between(0.04, 0.25)
+    top, brim = -canvas.between(0.42, 0.6), canvas.between(0.25, 0.45)
+
+    def ring(down: float) -> np.ndarray:
+        return oval(0, down, float(np.interp(down, (top, 0, brim), (crown, band, 0.95))), sag + down / 8, TURN / 2)
+
+    cloth = canvas.fabric * canvas.grain(7, 0.1)
+    canvas.draw(cloth, np.concatenate([ring(-0.05), ring(brim)[::-1]]))
+    canvas.draw(cloth * 0.85, *map(ring, np.linspace(0, brim, canvas.random.integers(2, 8), False)), line=0.004)
+    canvas.draw(cloth, np.concatenate([ring(top), ring(0)[::-1]]))
+    canvas.draw(cloth, oval(0, top, crown, canvas.between(0.1, 0.24)))
+
+
 DRAWINGS: dict[str, Callable[[Canvas], None]] = {
     "belt": _belt,
     "tie": _tie,
@@ -174,6 +188,7 @@ DRAWINGS: dict[str, Callable[[Canvas], None]] = {
     "necklace": _necklace,
     "watch": _watch,
     "gloves": _gloves,
+    "hat": _bucket_hat,
 }
 
 

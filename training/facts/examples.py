@@ -10,7 +10,7 @@ from PIL import Image
 from common.splits import garment_photos, street_photos
 from facts.alter import alter
 from facts.cobbler import remake, remakes_of
-from facts.copies import home_copies, recoloured, upright
+from facts.copies import home_copies, recoloured, reprints, shop_pairs, upright
 from facts.drawn import DRAWINGS, draw_accessory
 from facts.example import Example, Random
 from facts.labels import NOT_WEARABLE, Labels, best, category_of, read_labels
@@ -20,14 +20,21 @@ from facts.stickers import fabric_of, photo_path, scenery_of, sticker_named, str
 from facts.worn import worn_examples
 
 # A kind with fewer photos than this in one sleeve length gets mirrored, recoloured copies to make up the number.
-# For a home photo only other home photos count: heels are common in the street, but look otherwise on a floor.
 ENOUGH_OF_A_CUT = 80
+# For these sources only some others count: heels are common in a shop, but look otherwise on a foot or a floor.
+PEERS = {"home": ("home",), "street": ("home", "street")}
 MOST_COPIES = 3
 DRAWINGS_OF_A_KIND = 28
 TAKES_OF_A_REMAKE = 10
 BLANKS = 30
 # The share of each source's stickers that also appear altered, on their side, and as the whole photo.
-SHARES = {"home": (0.33, 1, 0.06), "street": (0, 0.04, 0), "retail": (0.5, 0.2, 0.8)}
+SHARES = {
+    "home": (0.33, 1, 0.06),
+    "street": (0, 0.04, 0),
+    "retail": (0.5, 0.2, 0.8),
+    "abo": (0, 0.1, 0),
+    "thrift": (0, 0.1, 0),
+}
 SHOP_SHARES = (0.5, 0.2, 0)
 
 
@@ -36,8 +43,9 @@ def _cut_of(labels: Labels) -> tuple[str, str]:
 
 
 @cache
-def _cut_counts(at_home: bool) -> Counter[tuple[str, str]]:
-    return Counter(_cut_of(labels) for name, labels in read_labels().items() if name.startswith("home/") or not at_home)
+def _cut_counts(source: str) -> Counter[tuple[str, str]]:
+    peers = PEERS.get(source, "")
+    return Counter(_cut_of(labels) for name, labels in read_labels().items() if name.startswith(peers))
 
 
 @cache
@@ -80,13 +88,17 @@ def _photo_examples(name: str, labels: Labels) -> Iterator[Example]:
         turns = chance.choice([1, 1, 2, 3, 3])
         turned = in_any_colour | {"turns": [str(turns * _has_a_way_up(labels))], "view": []}
         yield Example(name, "turned", turned, partial(_turned, name, turns))
-    shortage = ENOUGH_OF_A_CUT / _cut_counts(plain.source == "home")[_cut_of(labels)]
+    shortage = ENOUGH_OF_A_CUT / _cut_counts(plain.source)[_cut_of(labels)]
     for copy in range(min(MOST_COPIES, int(shortage - chance.random()))):
         yield Example(name, f"copy{copy}", in_any_colour, partial(recoloured, name))
     if plain.source == "home":
         colour = {"colour": labels["colour"]}
         yield Example(name, "room", colour, lambda _: in_place(upright(name), ROOM), is_in_place=True)
         yield from home_copies(name, in_any_colour)
+    if plain.source in ("home", "thrift"):
+        yield from reprints(name, in_any_colour)
+    if (plain.source, category_of(labels), best(labels, "view")) == ("abo", "shoes", "side"):
+        yield from shop_pairs(name, in_any_colour)
 
 
 def _scanned(name: str, view: str, as_pair: bool, random: Random) -> Image.Image:

@@ -14,12 +14,16 @@ from facts.stickers import PICTURES
 STAMPS = Path("/usr/share/tuxpaint/stamps")
 # Repository, commit and folder on GitHub.
 FOLDERS = {
+    "abo": "vr-assignments/VR_MiniProject2_IMT2022_073_086_103/b2aa57b4f3360900abc71cac481e5d2b48949cae"
+    "/data/dataset/images",
     "emoji": "microsoft/fluentui-emoji/62ecdc0d7ca5c6df32148c169556bc8d3782fca4/assets",
     "eshop": "dotnet/eShop/f75cb1d7f56b6a65dbe0eb578a3e8317a542d6bd/src/Catalog.API/Pics",
+    "polymer": "Polymer/shop/2656176adc6fe42031dacb3ad084ce52cac9f3b3/data/images",
     "retail": "aws-samples/retail-demo-store/2a7f892ca6ac0777a41a1a0c47048669a59c1fdf/images",
     "saleor": "saleor/saleor/30e96205b5ec2045a8f298aea62f831a296eecfe/saleor/static/placeholders",
     "scan": "kevinzakka/mujoco_scanned_objects/6ff8d275cebfd5b47e49685e3cfbe64b20e49a3c/models",
     "solidus": "solidusio/solidus/1b847ce6b1a3a27d1402e0518bd91005f2fcb21c/sample/db/samples/images",
+    "thrift": "valueisinvalid/StylePops_Modules/acf114f419977fd2a53a607125979ab30759ca50/data/assets/garments/fnauman",
     "venia": "PMET-public/sample-data-media-venia/73669c6387238e806596946afe15431a9d19c238/catalog/product/v/a",
 }
 

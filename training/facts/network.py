@@ -17,7 +17,7 @@ HIDDEN, SHAPE_HIDDEN, DIRECTION_HIDDEN = 320, 128, 48
 # In deviations of a feature, either way. With less, the head leans on details of its few thousand photos.
 NOISE = 3.0
 
-EPOCHS, BATCH = 16, 128
+EPOCHS, BATCH = 14, 128
 LOSS_WEIGHTS = {"kind": 2.0, "sleeve": 1.5, "warmth": 0.4, "pattern": 0.5, "view": 0.5}
 # A rare value counts more, by this power of its rarity.
 BALANCE = 0.2

@@ -17,7 +17,7 @@ RIDGE = 5.0
 # The logits that the regression gives a category of which it is sure, and how much the network's own count.
 SAY, NETWORK_SAY = 6.0, 0.5
 # The regression gives whatever it doubts to these large categories, unless this is taken off.
-HANDICAPS = {"top": 0.08, "outer": 0.08}
+HANDICAPS = {"top": 0.12, "outer": 0.15}
 
 # For each kind a row, with a 1 under its category.
 _MEMBERS = torch.tensor([[own == each for each in CATEGORIES] for own in CATEGORY_OF_KIND.values()]).float()

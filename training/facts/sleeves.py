@@ -5,11 +5,14 @@ import numpy as np
 from PIL import Image, ImageOps
 
 from common.masks import bounds
-from facts.alter import WORKING_SIDE
+from facts.alter import WORKING_SIDE, laid_over
 from facts.squares import trim
 
 # As shares of a long sleeve.
 LENGTHS = {"threeQuarter": (0.62, 0.76), "short": (0.28, 0.42)}
+FOLDS = {"foldedAtShoulder": (0.05, 0.2), "foldedHigh": (0.2, 0.35), "foldedAtElbow": (0.35, 0.55)}
+# The share of folded sleeves that lie over the front.
+IN_FRONT = 0.35
 # The trunk is where a disc fits that is this wide beside the widest that fits anywhere.
 TRUNK_DISC = 0.7
 # In radii of that widest disc: a sleeve starts this far from the trunk, and one that lies free reaches this far.
@@ -51,6 +54,17 @@ def _free_sleeves(cloth: np.ndarray) -> dict[int, np.ndarray]:
     return sleeves
 
 
+def _along_sleeve(cloth: np.ndarray, side: int, sleeve: np.ndarray) -> np.ndarray:
+    """For each pixel, from 0 at the shoulder to 1 at the cuff."""
+    rows, columns = np.indices(cloth.shape)
+    from_shoulder = np.hypot(columns - side, rows - cloth[:, side].argmax())
+    return from_shoulder / from_shoulder[sleeve].max()
+
+
+def _unit(vector: np.ndarray) -> np.ndarray:
+    return vector / (np.linalg.norm(vector) + 1e-9)
+
+
 def has_free_sleeves(sticker: Image.Image) -> bool:
     return len(_free_sleeves(_pixels(sticker)[..., 3] > 0)) == 2
 
@@ -58,28 +72,38 @@ def has_free_sleeves(sticker: Image.Image) -> bool:
 def shorten_sleeves(length: str, sticker: Image.Image, random: np.random.Generator) -> Image.Image:
     pixels = _pixels(sticker)
     cloth = pixels[..., 3] > 0
-    rows, columns = np.indices(cloth.shape)
     kept = random.uniform(*LENGTHS[length])
     for side, sleeve in _free_sleeves(cloth).items():
-        from_shoulder = np.hypot(columns - side, rows - cloth[:, side].argmax())
-        pixels[sleeve & (from_shoulder > kept * from_shoulder[sleeve].max()), 3] = 0
+        pixels[sleeve & (_along_sleeve(cloth, side, sleeve) > kept), 3] = 0
     return Image.fromarray(pixels)
 
 
-def fold_sleeves(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
-    """Turns what lies beside the trunk over its front, or under its back."""
+def fold_sleeves(place: str, sticker: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Turns both sleeves over the front or under the back, so that their cuffs point at the trunk."""
     pixels = _pixels(sticker)
-    left, right = _trunk_sides(pixels[..., 3] > 127)
-    whole = Image.fromarray(pixels)
-    folded = whole.crop((left, 0, right, whole.height))
-    is_in_front = random.random() < 0.5
-    for start in (left - folded.width, right):
-        flap = ImageOps.mirror(whole.crop((start, 0, start + folded.width, whole.height)))
-        if is_in_front:
-            under = np.array(folded)
-            shadow = cv2.GaussianBlur(np.array(flap)[..., 3] / 255, (0, 0), 3)
-            under[..., :3] = under[..., :3] * (1 - shadow[..., None])
-            folded = Image.alpha_composite(Image.fromarray(under), flap)
-        else:
-            folded = Image.alpha_composite(flap, folded)
+    cloth = pixels[..., 3] > 0
+    points = np.indices(cloth.shape, np.float32)[::-1].transpose(1, 2, 0)
+    aim = np.array([np.mean(_trunk_sides(cloth)), random.uniform(0.35, 0.95) * len(cloth)])
+    kept, flaps = random.uniform(*FOLDS[place]), []
+    for side, sleeve in _free_sleeves(cloth).items():
+        along = _along_sleeve(cloth, side, sleeve)
+        crease = points[sleeve & (along < max(kept, along[sleeve].min()) + 0.05) & (along > kept - 0.05)].mean(0)
+        across = _unit(_unit(points[sleeve & (along > 0.8)].mean(0) - crease) - _unit(aim - crease))
+        past = (points - crease) @ across
+        is_flap = (past > 0) & (sleeve | ((points[..., 0] - side) * (side - aim[0]) > 0))
+        mirror = (points - 2 * past[..., None] * across).astype(np.float32)
+        flap = np.dstack([pixels[..., :3], pixels[..., 3] * is_flap])
+        flaps.append(Image.fromarray(cv2.remap(flap, mirror[..., 0], mirror[..., 1], cv2.INTER_LINEAR)))
+        pixels[is_flap, 3] = 0
+    folded, is_in_front = Image.fromarray(pixels), random.random() < IN_FRONT
+    for each in flaps:
+        folded = laid_over(folded, each, random.uniform(0.5, 1)) if is_in_front else laid_over(each, folded, 0.6)
     return folded
+
+
+def crop_sleeves(sticker: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Sleeves that run out of the photo."""
+    pixels = _pixels(sticker)
+    left, right = _trunk_sides(pixels[..., 3] > 0)
+    first, second = (random.uniform(0.2, 0.6) + random.uniform(-0.15, 0.15, 2)) * (left, pixels.shape[1] - right)
+    return Image.fromarray(pixels[:, left - int(first) : right + int(second)])

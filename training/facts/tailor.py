@@ -2,8 +2,9 @@
 
 import cv2
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageOps
 
+from facts.alter import laid_over
 from facts.labels import Labels, best
 from facts.squares import trim
 
@@ -67,3 +68,22 @@ def swing_peak(sticker: Image.Image) -> Image.Image:
     """A cap that was seen from above, with its peak out to one side."""
     swung = trim(sticker).rotate(55, Image.Resampling.BILINEAR, expand=True)
     return swung.resize((swung.width, swung.height * 3 // 4))
+
+
+def _toe_on(shoe: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Swings a toe that points to the left round toward the camera."""
+    narrowing, drop = random.uniform(0.5, 0.75), random.uniform(0.1, 0.4)
+    size = round(narrowing * shoe.width), round(shoe.height + drop * shoe.width)
+    slant = (1 / narrowing, 0, 0, drop / narrowing, 1, -drop * shoe.width)
+    swung = shoe.transform(size, Image.Transform.AFFINE, slant, Image.Resampling.BICUBIC)
+    return trim(swung.rotate(random.uniform(5, 30), Image.Resampling.BICUBIC, expand=True))
+
+
+def pair_up(is_toe_on: bool, sticker: Image.Image, random: np.random.Generator) -> Image.Image:
+    """Shops show one shoe from the side. At home there are two, side by side or one behind the other."""
+    near = _toe_on(trim(sticker), random) if is_toe_on else trim(sticker)
+    far = ImageOps.mirror(near) if is_toe_on and random.random() < 0.7 else near
+    apart = random.uniform((0.6, 0), (1, 0.12)) if is_toe_on else random.uniform((-0.3, 0.15), (0.05, 0.45))
+    room = (-near.width, -near.height, 2 * near.width, near.height)
+    behind = far.crop(tuple(room + np.tile(apart * near.width * (-1, 1), 2).round()))
+    return laid_over(behind, near.crop(room), 0.7)

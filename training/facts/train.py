@@ -20,12 +20,20 @@ from facts.vocabulary import VALUES
 # Means, deviations and principal components are measured on this many examples.
 SAMPLE = 5000
 # These sources and versions are far commoner in use than among the examples, so they count several times.
-REPEATS = {("home", "plain"): 3, ("home", "room"): 3, ("street", "wornWithLegs"): 4, ("street", "roughWithLegs"): 4}
+REPEATS = {
+    ("home", "plain"): 4,
+    ("home", "mirrored"): 2,
+    ("home", "room"): 3,
+    ("street", "wornWithLegs"): 4,
+    ("street", "roughWithLegs"): 4,
+}
 # The second opinion does best on photos as they were taken, so their changed copies count little for it.
 OPINION_REPEATS = {"home": {"plain": 6.0, "mirrored": 2.0}, "street": {"plain": 1.0, "worn": 1.0}}
 OPINION_OF_COPIES = 0.15
 # A contributor's photos share one light, so past a few each counts less for colour, by this power of their number.
 FEW_PHOTOS, CROWDING = 30, 0.4
+# An identity tells apart the pieces of one wardrobe, which these large sources are not like.
+NOT_FOR_IDENTITY = ("street", "abo", "polymer", "thrift")
 
 
 @dataclass
@@ -83,7 +91,9 @@ def fit_identity(examples: Examples) -> Identity:
         return examples.sight.pooled[examples.rows(lambda each: each.version == version and each.sticker in stickers)]
 
     unworn = [
-        each for each in examples.each if "kind" in each.labels and each.source != "street" and not is_for_tuning(each)
+        each
+        for each in examples.each
+        if "kind" in each.labels and each.source not in NOT_FOR_IDENTITY and not is_for_tuning(each)
     ]
     altered = {each.sticker for each in unworn if each.version == "altered"}
     garments = pooled("plain", {each.sticker for each in unworn})

@@ -62,6 +62,12 @@ test("plain sleeves settle a doubt about the kind", () => {
   expect(chooseFacts(readingOf({ kind: { tShirt: 0.6, sweater: 0.4 }, sleeve })).kind).toBe("sweater");
 });
 
+test("a hem that may lie either way is put between, and one too long for its kind at the longest", () => {
+  const hemOf = (kind, hem) => chooseFacts(readingOf({ kind: { [kind]: 1 }, hem })).hemLength;
+  expect(hemOf("skirt", { thigh: 0.4, knee: 0.25, calf: 0.35 })).toBe("knee");
+  expect(hemOf("hoodie", { hip: 0.3, thigh: 0.1, knee: 0.6 })).toBe("thigh");
+});
+
 test("any odds give facts that suit their category", () => {
   const readings = fc.record(
     eachAttribute(({ length }) =>

@@ -1,6 +1,7 @@
 import {
   CATEGORIES,
   type Category,
+  CATEGORY_OF_KIND,
   COLOURS,
   type GarmentFacts,
   hasSleeves,
@@ -103,18 +104,25 @@ export const likeliestCut = (category: Category, traits: Traits): { kind: Kind; 
     ({ odds }) => odds,
   );
 
+/** Hems run in order, so the median is taken: odds that a top ends at the knee count for the longest that it can have. */
+export const middlingHem = (kind: Kind, traits: Traits): HemLength | null => {
+  const allowed = LIMITS_OF_KIND[kind].hems ?? HEM_LENGTHS_BY_CATEGORY[CATEGORY_OF_KIND[kind]];
+  const oddsUpTo = (hem: HemLength): number =>
+    oddsOf({ hem: HEM_LENGTHS.slice(0, HEM_LENGTHS.indexOf(hem) + 1) }, traits);
+  return allowed.find((hem) => oddsUpTo(hem) >= 0.5) ?? allowed.at(-1) ?? null;
+};
+
 export const chooseFacts = (reading: Reading, wornAs?: Category): GarmentFacts => {
   const category = best(CATEGORIES, (each) => oddsOfCategory(each, reading) * (each === wornAs ? WORN_AS_WEIGHT : 1));
   const { kind, sleeve } = likeliestCut(category, reading);
-  const { warmth, hems = HEM_LENGTHS_BY_CATEGORY[category] } = LIMITS_OF_KIND[kind];
   const expectedWarmth = reading.warmth.reduce((sum, odds, index) => sum + odds * (index + 1), 0);
   return {
     category,
     kind,
     colour: likeliest(COLOURS, reading.colour),
     style: likeliest(STYLES, reading.style),
-    warmth: clamp(Math.round(expectedWarmth), ...warmth),
+    warmth: clamp(Math.round(expectedWarmth), ...LIMITS_OF_KIND[kind].warmth),
     sleeveLength: hasSleeves(category) ? sleeve : null,
-    hemLength: hems.length > 0 ? likeliest(HEM_LENGTHS, reading.hem, hems) : null,
+    hemLength: middlingHem(kind, reading),
   };
 };

@@ -9,8 +9,10 @@ import { loadModels } from "../models/runtime";
 import { sameness } from "../similarity/sameness";
 import { IDENTITY_LENGTH, SHOE_CUTS } from "../similarity/likeness";
 import { measureLikeness } from "../similarity/measureLikeness";
+import { chooseFacts } from "./chooseFacts";
 import { describeSticker } from "./describe";
 import { readSquare } from "./readSquare";
+import { settleSleeves } from "./settleSleeves";
 import { onWhite } from "./squares";
 
 const models = await loadModels({ modelsDir: MODELS_DIR, threads: 2 });
@@ -54,6 +56,25 @@ test.each([1, 2, 3])("a shirt that needs %i quarter turns gets them, and is stil
   const { quarterTurns, facts, likeness } = await describeShirt((image) => image.rotate(-90 * needed));
   expect({ quarterTurns, kind: facts.kind }).toEqual({ quarterTurns: needed, kind: "shirt" });
   expect(sameness(likeness, shirt.likeness)).toBeGreaterThan(DUPLICATE_ABOVE);
+});
+
+test.each([
+  ["red-shirt", "long", { short: 0.7, long: 0.3 }],
+  ["red-shirt", "short", { short: 0.9, long: 0.1 }],
+  ["green-dress", "short", { long: 0.7, short: 0.3 }],
+  ["burgundy-dress", "sleeveless", { sleeveless: 0.6, short: 0.4 }],
+])("the sleeves of %s are settled as %s from odds of %o", async (name, length, odds) => {
+  const lying = await toRaster(sharp((await cutSample(name)).thumbnail.bytes).rotate(-90));
+  const sleeve = Float32Array.from(SLEEVE_LENGTHS, (each) => odds[each] ?? 0);
+  const reading = { ...(await readSquare(models, await onWhite(lying, 1))), sleeve };
+  expect(chooseFacts(await settleSleeves(models, lying, { reading, quarterTurns: 1 })).sleeveLength).toBe(length);
+});
+
+test("a sweater whose sleeves run out of the photo still has long ones", async () => {
+  const image = sharp((await cutSample("cream-sweater")).thumbnail.bytes);
+  const { width, height } = await image.metadata();
+  const cropped = image.extract({ left: Math.round(0.15 * width), top: 0, width: Math.round(0.7 * width), height });
+  expect((await describeSticker(models, await toRaster(cropped))).facts.sleeveLength).toBe("long");
 });
 
 const dyed = async (name, colourOf) => {

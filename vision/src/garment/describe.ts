@@ -5,6 +5,7 @@ import { packLikeness } from "../similarity/likeness";
 import type { Likeness, View } from "../types";
 import { chooseFacts, likeliest, oddsOfCategory } from "./chooseFacts";
 import { readBothWays, type Reading, readSquare } from "./readSquare";
+import { settleSleeves } from "./settleSleeves";
 import { inPlace, onWhite, type Outline } from "./squares";
 
 export type Description = {
@@ -66,8 +67,8 @@ const describe = (reading: Reading, quarterTurns: number, wornAs?: Category): De
 
 /** Files a trimmed sticker, whichever way it lies. */
 export const describeSticker = async (models: Models, sticker: Raster): Promise<Description> => {
-  const { reading, quarterTurns } = await readUpright(models, sticker);
-  return describe(reading, quarterTurns);
+  const upright = await readUpright(models, sticker);
+  return describe(await settleSleeves(models, sticker, upright), upright.quarterTurns);
 };
 
 /** Files a trimmed piece cut off a person, who keeps it upright and hints at its category. */
