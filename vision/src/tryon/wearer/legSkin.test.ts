@@ -36,7 +36,7 @@ const striding = (bareFrom, hem = 150) => {
     zoom: 1,
     softness: 1,
   };
-  return legSkin(hem, skin, findOldHems(without(whole, skin), scene), scene);
+  return legSkin(hem, skin, findOldHems(without(whole, hem ? skin : whole), scene), scene);
 };
 
 test("a real ankle fades into its painted shin, though the other foot stands higher", () => {
