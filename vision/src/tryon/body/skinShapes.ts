@@ -82,12 +82,13 @@ export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   });
 };
 
-/** Past the ankle it widens to the `instep`, or without one runs straight on. */
+/** Past the ankle it widens to the `instep`, or without one narrows to stay inside a new shoe. */
 export const bareLeg = ({ legs }: Figure, side: Side, instep = legs[side].instep): Strip => {
   const ankle = limbSpanAt(legs[side], 1);
+  const end = instep ?? limbSpanAt(legs[side], LEG_REACH, seriesAt(legs[side].radii, 1) / 2);
   return evenly(60, (v) => {
     const t = v * LEG_REACH;
-    return t > 1 && instep ? spanAt([ankle, instep], (t - 1) / (LEG_REACH - 1)) : limbSpanAt(legs[side], t);
+    return t > 1 ? spanAt([ankle, end], (t - 1) / (LEG_REACH - 1)) : limbSpanAt(legs[side], t);
   });
 };
 

@@ -15,8 +15,8 @@ import type { Stance } from "./stance";
 const [FADE, OPENING] = [5, 7];
 /** The share of its width by which it spreads to each side there. */
 const SPREAD = 0.25;
-/** How far down the leg its colour is taken. Any lower, it has the old shoe's shadow. */
-const SHIN = 0.98;
+/** How far down the leg its colour is taken. Any lower, it has the crease over the instep. */
+const SHIN = 0.95;
 
 export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
   meanColour(
@@ -44,7 +44,7 @@ export const ankleInto = ({ mouth }: Fitting, { side, cm, ankle }: Stance, scene
     return between(left, right, u + SPREAD * offCentre(u) * smoothStep(mouth.y - 2 * cm, to, left.y));
   };
   return {
-    opacity: (_u, v) => smoothStep(0, FADE * cm, v * (to - from)),
+    opacity: (_u, v) => smoothStep(0, FADE * cm, v * (to - from)) * smoothStep(1, 0.85, v),
     ...flat(source, target, { raster: leg, density: 1 }),
   };
 };

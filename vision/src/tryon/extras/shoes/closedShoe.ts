@@ -1,7 +1,10 @@
 import { pathAt } from "../../../geometry/path";
 import type { Point } from "../../../geometry/point";
 import { clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
-import { sampleMask } from "../../../image/mask";
+import { lightened } from "../../../image/colour";
+import { pixelCentre, sampleMask } from "../../../image/mask";
+import { meanAround } from "../../../image/meanAround";
+import { luminance } from "../../../image/raster";
 import { legShareAt } from "../../body/figure";
 import { addGrain, develop } from "../../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
@@ -23,6 +26,8 @@ const ON_ANKLE = { strength: 0.6, lift: 0.02 };
 const [EDGE_LIGHT, LINING_LIGHT] = [0.82, 0.6];
 /** So many centimetres above a hem, a boot is pressed to the leg. From there it swells by `flare` times the square of the way down. */
 const UNDER_HEM = { depth: 4, flare: 0.11 };
+/** Detail is what differs within so many pixels of a sketch. */
+const DETAIL = { reach: 6, gain: 0.7 };
 /** Texels to each pixel of a sketch, where only an outline is needed. */
 const COARSE = 0.6;
 
@@ -34,13 +39,22 @@ const sheetOf = (
   texelAt: (point: Point) => Texel,
 ): Solid => flat(source, target, textureWithin(outline, density, texelAt));
 
+/** Laces and seams would be lost at the size of a foot, so their contrast is raised against what lies round them. */
 const paintUpper = (shoe: Pictured, fitting: Fitting, scene: Scene): Layer => {
+  const { outline, lining, colourIn } = shoe;
+  const around = meanAround(
+    outline,
+    (at) => (outline.data[at] ? luminance(...colourIn(pixelCentre(outline, at))) : 0),
+    DETAIL.reach,
+  );
   const upper = sheetOf(shoe, fitting, shoe.density, (point) => {
+    const [colour, depth] = [colourIn(point), fitting.depthAt(point)];
+    const detail = (luminance(...colour) + 8) / (around[Math.floor(point.y) * outline.width + Math.floor(point.x)] + 8);
     const light =
-      lerp(EDGE_LIGHT, 1.04, smoothStep(0, 2, fitting.depthAt(point))) *
-      lerp(1, LINING_LIGHT, sampleMask(shoe.lining, point.x, point.y));
-    const colour = shoe.colourIn(point);
-    return [colour[0] * light, colour[1] * light, colour[2] * light, 1];
+      lerp(EDGE_LIGHT, 1.04, smoothStep(0, 2, depth)) *
+      lerp(1, LINING_LIGHT, sampleMask(lining, point.x, point.y)) *
+      lerp(1, clamp(detail, 0.7, 1.4), DETAIL.gain);
+    return [...lightened(colour, light), 1];
   });
   return paintSolids([{ ...upper, exposure: (u) => 1 + 0.14 * scene.lighting.side * offCentre(u) }], scene);
 };
@@ -71,7 +85,7 @@ export const wearClosedShoe = (
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
   const skin = fadeLayer(mergeLayers([ankle, shadeAnkle(side, fitting.mouth.y + 3.5 * cm, scene)]), (x, y) =>
-    Math.max(smoothStep(3.5, 2, belowMouth(y)), opacityAt(whole, { x, y })),
+    Math.max(smoothStep(1.5, 0.5, belowMouth(y)), opacityAt(whole, { x, y })),
   );
 
   const outside = drawSolids(

@@ -18,8 +18,7 @@ const SHAFT = { from: 4, radius: 3.45, top: BOOT.height };
 /** In centimetres: the top of the shaft is its mouth, which is left to the leg. */
 const MOUTH = [0.55, 0.85] as const;
 
-/** Cut off at a `height` in centimetres. */
-export const wearPlainBoot = (colours: ShoeColours, height: number, side: Side, scene: Scene): Outcome["placed"] => {
+export const wearPlainBoot = (colours: ShoeColours, side: Side, scene: Scene): Outcome["placed"] => {
   const stance = standModel(side, cutOf("boots").heel, scene);
   const finish = finishAt(stance, scene);
   const boot = paintSpots(sight(toBoot, SHAFT, stance, scene, toCreasedBoot), ({ place, facing }) => {
@@ -28,9 +27,9 @@ export const wearPlainBoot = (colours: ShoeColours, height: number, side: Side, 
       aboveSole < WELT
         ? finish(colours.sole, { x: facing.x, y: 0, z: 1 }, 0.4)
         : finish(colours.upper, facing, smoothStep(WELT, 1, aboveSole));
-    return [...colour, smoothStep(...MOUTH, height - place.y)];
+    return [...colour, smoothStep(...MOUTH, BOOT.height - place.y)];
   });
-  const shade = shadeAnkle(side, stance.ground - (height - 3.2) * stance.cm, scene);
+  const shade = shadeAnkle(side, stance.ground - (BOOT.height - 3.2) * stance.cm, scene);
   return [
     { depth: "behind", layer: floorShadow(boot, stance, scene) },
     ...onFoot([shade, develop(boot, scene)], side, scene),

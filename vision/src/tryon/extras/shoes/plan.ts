@@ -26,7 +26,7 @@ export type Plan = Build & {
 };
 
 /** How far from heel to toe the lining shows where it bares the instep, where toes end with it, and where no toe cap is left. */
-const OPENING = { instep: 0.58, toes: 0.74, tip: 0.9 };
+const OPENING = { instep: 0.52, toes: 0.74, tip: 0.9 };
 /** A heel that is covered by more than this share has a strap. */
 const BACKLESS = 0.18;
 /** The radius of a toe in centimetres, by its width near the tip against the shoe's. */
@@ -60,11 +60,11 @@ export const planOf = (
   const photoCover = coverOn(inPhoto);
 
   const opening = evenly(48, (t) => 0.96 * t).findLast((v) => mean(acrossRow(v, photoCover)) < 0.7) ?? 0;
-  if (opening < OPENING.instep) return null;
+  const isBackless = mean(overZone(ZONES.heel, photoCover)) < BACKLESS;
+  if (opening < OPENING.instep || (cut.front === "tongue" && !isBackless)) return null;
   const baresToes = cut.isSandal || opening > OPENING.tip;
   const length = baresToes && opening > OPENING.toes ? opening + 0.04 : 0.98;
   const onFootbed: Patch = (u, v) => inPhoto(u, clamp(v * length));
-  const isBackless = mean(overZone(ZONES.heel, photoCover)) < BACKLESS;
   const isRaised = cut.isSandal && (isHeeled || (view === "front" && isBackless));
   const isPump = !cut.isSandal && (cut.heel > 0 || !baresToes);
   const uppers = overZone(ZONES.vamp, (u, v) => (photoCover(u, v) > 0.75 ? [colourIn(inPhoto(u, v))] : [])).flat();

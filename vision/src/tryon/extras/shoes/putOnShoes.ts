@@ -52,7 +52,7 @@ export const putOnShoes: PutOn = (prop, scene, { worn }) => {
     return choices[indexOfLargest(fits)].shoe;
   };
   const [cut, hem] = [cutOf(prop.kind), Math.max(0, ...worn.map((piece) => piece.hem))];
-  const plans = choices.filter(({ foot }) => foot < 0).map(({ shoe }) => cut.front === "open" && planOf(shoe, cut));
+  const plans = choices.filter(({ foot }) => foot < 0).map(({ shoe }) => cut.front !== "shaft" && planOf(shoe, cut));
   // A toe cap can pass for lining, but hardly on both shoes.
   const plan = plans.every(Boolean) && plans[0];
   if (plan) return replaceShoes((side) => wearOpenShoe(plan, side, scene), scene);

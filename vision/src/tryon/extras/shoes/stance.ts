@@ -38,8 +38,8 @@ const SHIN_LENGTH = 37;
 /** In centimetres. Any lower than the least, and the painted leg would show under the sole. */
 const ANKLE_HEIGHT = { usual: 8, least: 6, most: 13 };
 
-/** A modelled foot's size, for a slight frame and a brawny one. */
-const MODEL_SIZE = [0.87, 1] as const;
+/** A foot's size, for a slight frame and a brawny one, and a modelled one's against that. */
+const [SIZE, MODELLED] = [[0.92, 1] as const, 0.96];
 
 /** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {
@@ -72,7 +72,7 @@ const floorUnder = (side: Side, cm: number, { figure: { pose }, parts }: Scene):
 export const findStance = (side: Side, heel: number, scene: Scene): Stance => {
   const { eye, ear } = scene.figure.pose;
   const { axis, instep } = scene.figure.legs[side];
-  const [ankle, cm] = [pathAt(axis, 1), footCentimetreOf(scene)];
+  const [ankle, cm] = [pathAt(axis, 1), footCentimetreOf(scene) * lerp(...SIZE, scene.figure.brawn)];
   const turn = instep
     ? turnOf(side, cm, scene)
     : outward(side) * AT_EASE.turn + Math.sign(middleOf(eye).x - middleOf(ear).x) * AT_EASE.withFace;
@@ -87,5 +87,5 @@ export const findStance = (side: Side, heel: number, scene: Scene): Stance => {
 export const standModel = (side: Side, heel: number, scene: Scene): Stance => {
   const stance = findStance(side, heel, scene);
   const { x } = middleOf(shinAt(side, stance.ground, scene));
-  return { ...stance, ankle: { x, y: stance.ankle.y }, cm: stance.cm * lerp(...MODEL_SIZE, scene.figure.brawn) };
+  return { ...stance, ankle: { x, y: stance.ankle.y }, cm: MODELLED * stance.cm };
 };
