@@ -1,5 +1,15 @@
 import { headingAt, march, pathAt } from "../../../geometry/path";
-import { between, bothSides, DOWN, otherSide, outward, type Point, type Side, SIDES } from "../../../geometry/point";
+import {
+  between,
+  bothSides,
+  DOWN,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  type Sides,
+  SIDES,
+} from "../../../geometry/point";
 import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { isInside, sampleMask } from "../../../image/mask";
@@ -27,8 +37,8 @@ export type Collar = {
 const [DEEPEST, VAMP, TONGUE] = [-16, -4, 1.5];
 /** In centimetres: a low shoe's collar over its sole, seen from the front and from the side, and its limits above the ankle. */
 const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
-/** In centimetres: how far the tops of a pair may differ, and how far a low shoe is built up toward its twin. */
-const [UNEVEN, MOST_RAISED] = [0.8, 6];
+/** In centimetres: how far the tops of a pair may differ. */
+const UNEVEN = 0.8;
 /** In centimetres: how far a boot's rim dips in front, and how far a low shoe's rises at its tongue and its heel. */
 const RIM = { dip: 1, tongue: 0.9, heel: 0.7 };
 /** In centimetres: soles that are no further apart in height both stand flat. */
@@ -70,11 +80,12 @@ const heightOf = (side: Side, scene: Scene): number | null => {
   return bare.length > 3 ? null : (ankle - top) / cm;
 };
 
-/** By how many centimetres the left ankle was put further over its sole than the right, where both feet stand level. */
-const ankleOffset = (scene: Scene): number => {
+/** By how many centimetres the left ankle was put further over its sole than the right. Null unless both stand level and face the camera. */
+const ankleOffset = (turns: Sides<number>, scene: Scene): number | null => {
   const [{ left, right }, cm] = [scene.figure.legs, centimetreOf(scene)];
   const stagger = left.instep && right.instep ? left.instep.sole - right.instep.sole : Infinity;
-  return Math.abs(stagger) < LEVEL * cm ? (stagger + pathAt(right.axis, 1).y - pathAt(left.axis, 1).y) / cm : 0;
+  if (Math.abs(stagger) > LEVEL * cm || SIDES.some((side) => Math.abs(turns[side]) > 0.5)) return null;
+  return (stagger + pathAt(right.axis, 1).y - pathAt(left.axis, 1).y) / cm;
 };
 
 /** A pair ends at one height: the top of the taller shoe is more likely tights or a cuff, and the lower one was hidden. */
@@ -84,14 +95,14 @@ export const findCollars = (scene: Scene): Collar[] => {
   const isOpen =
     SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP) && SIDES.some((side) => legs[side].instep?.isSnug);
   const turns = bothSides((side) => clamp((pose.toe[side].x - pathAt(legs[side].axis, 1).x) / cm / SIDE_ON, -1, 1));
-  // Under the ankle of a turned foot lies its heel, and not its toe.
-  const misplaced = SIDES.every((side) => Math.abs(turns[side]) < 0.5) ? ankleOffset(scene) : 0;
+  const offset = ankleOffset(turns, scene);
   return furtherLegFirst(scene.figure).flatMap((side) => {
     const [own, turn, { axis, instep }] = [seen[side], turns[side], legs[side]];
     if (own === null || !instep) return [];
-    const [twin, ankle] = [(seen[otherSide(side)] ?? own) + outward(side) * misplaced, pathAt(axis, 1)];
+    const [shift, ankle] = [outward(side) * (offset ?? 0), pathAt(axis, 1)];
+    const twin = (seen[otherSide(side)] ?? own) + shift;
     const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
-    const lowest = clamp(Math.min(twin, TONGUE + outward(side) * misplaced) - UNEVEN, low, low + MOST_RAISED);
+    const lowest = offset === null ? low : Math.max(low, Math.min(twin, TONGUE + shift) - 2 * UNEVEN);
     const height = isOpen ? 0 : clamp(own, lowest, Math.max(twin + UNEVEN, TONGUE));
     const shin = shinAt(side, ankle.y - height * cm, scene);
     const down = between(

@@ -13,9 +13,9 @@ import { type Collar, shaftOf } from "./collars";
 import { onFoot, shadeAnkle } from "./shin";
 
 /** In centimetres: how far a shoe stands off the leg at least, and at most for a low one and for a boot. */
-const EASE = { least: 0.35, most: [0.4, 1] } as const;
-/** A shoe slopes out from its collar for so many centimetres, though not toward a toe that is turned so far aside. */
-const SHOULDER = 2.4;
+const EASE = { least: 0.35, most: [0.4, 0.7] } as const;
+/** A shoe slopes out from its collar for so many centimetres from the front and the side, though not toward a toe that is turned so far aside. */
+const SHOULDER = [4, 2] as const;
 const TURNED = [0.1, 0.8] as const;
 /** In centimetres: the radius of a heel, and how far behind the ankle it is. */
 const HEEL = { radius: 3.1, behind: 1.2 };
@@ -35,7 +35,8 @@ const roomFor = (collar: Collar, { box, cm, aside, below }: CloseUp, softness: n
     const past = Math.abs(aside[at]) - widest;
     // A toe that points away can lie as high in the picture as its collar.
     const toToe = smoothStep(...TURNED, collar.turn * Math.sign(aside[at]));
-    const shoulder = past > 0 ? lerp(Math.min(1.2 * past, SHOULDER), -0.3 * past, toToe) : 0;
+    const shoulder =
+      past > 0 ? lerp(Math.min(2 * past, lerp(...SHOULDER, Math.abs(collar.turn))), -0.3 * past, toToe) : 0;
     return clamp(0.5 + ((below[at] - shoulder) * cm) / softness);
   });
 };

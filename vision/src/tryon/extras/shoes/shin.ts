@@ -14,7 +14,7 @@ import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
 
 /** A shoe keeps the floor's light off this many centimetres of the leg above it. */
-const SHADE = { reach: 5, strength: 0.4, colour: plain([40, 16, 10]) };
+const SHADE = { reach: 6, strength: 0.55, colour: plain([40, 16, 10]) };
 
 /** How far down a leg a height in the picture is, as far as the leg is painted. */
 export const shinShareAt = (side: Side, y: number, { figure }: Scene): number => {
@@ -44,10 +44,10 @@ export const shadeAnkle = (side: Side, collar: number, scene: Scene): Layer => {
   const panel: Panel = {
     source: () => ({ x: 1, y: 1 }),
     target: (u, v) => {
-      const { left, right } = shinAt(side, collar - (1 - v) * SHADE.reach * centimetreOf(scene), scene);
+      const { left, right } = shinAt(side, collar - (0.8 - v) * SHADE.reach * centimetreOf(scene), scene);
       return between(left, right, u);
     },
-    opacity: (u, v) => SHADE.strength * v ** 2.5 * lerp(1, 0.7, arch(u)),
+    opacity: (u, v) => SHADE.strength * v ** 2 * smoothStep(1, 0.8, v) * lerp(1, 0.7, arch(u)),
   };
   return drawPanel(panel, SHADE.colour, scene);
 };
