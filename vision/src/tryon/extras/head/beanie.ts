@@ -14,9 +14,9 @@ import type { Skull } from "./skull";
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
 const SMALLEST_BOBBLE = 0.12;
 /** In centimetres above the eyes: its edge arches over the face, and is pulled down over the ears. */
-const EDGE = { brow: 5, ears: -2.2 };
+const EDGE = { brow: 4.7, ears: -2.7 };
 /** In centimetres: how far it stands off the head, and how uneven its outline is. */
-const [THICKNESS, LUMPS] = [0.8, 0.4];
+const [THICKNESS, LUMPS] = [1.05, 0.4];
 /** How far its top leans away from the face. */
 const SLOUCH = 0.55;
 /** How many ribs of the knit are in sight. */
@@ -82,7 +82,7 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
   const hem = lowerEdge(mask, body(0.04, 1).x, body(0.96, 1).x);
   const narrowTop = rows.findIndex((row) => widthOf(row) > 0.5 * widest) / rows.length - 0.1;
   const bobble = narrowTop < SMALLEST_BOBBLE ? 0 : Math.min(narrowTop, 0.3);
-  const top = clamp((16 * mask.height) / widest, 14.8, 16.6) * (1 + 0.9 * bobble);
+  const top = clamp((16 * mask.height) / widest, 15.2, 16.6) * (1 + 0.9 * bobble);
   const knit: Solid = {
     texture: prop.filled,
     source: (u, v) => {

@@ -1,7 +1,6 @@
 import { noise } from "../../../geometry/noise";
 import { SIDES } from "../../../geometry/point";
-import { clamp, evenly, smoothStep } from "../../../geometry/scalar";
-import { seriesAt, smoothSeries } from "../../../geometry/series";
+import { smoothStep } from "../../../geometry/scalar";
 import { rowsOf, where } from "../../../image/area";
 import { isInside, type Mask } from "../../../image/mask";
 import type { Scene } from "../../scene";
@@ -18,10 +17,10 @@ import { plainHat } from "./plainHat";
 import { formOf, type HatForm } from "./readOutline";
 import { measureSkull, type Skull } from "./skull";
 
-/** In centimetres: how far hair falls below a hat before it is as full as it was, and how far wisps of it stand out. */
-const [HAIR_FALL, WISPS] = [10, 1];
-/** The same fall after a hat is taken off, since the shade under its brim passes for hair. */
-const FALL_UNDER_BRIM = 16;
+/** In centimetres: how far below a hat its hair is still pressed in. */
+const HAIR_FALL = 22;
+/** How fast hair swells below it. It does so less where a hat was taken off, since the shade under that passes for hair. */
+const SWELL = { free: 0.85, underBrim: 0.38 };
 
 const SHAPES: Record<HatForm, ShapeHat> = {
   capHeadOn: cap(findCapHeadOn),
@@ -33,30 +32,18 @@ const SHAPES: Record<HatForm, ShapeHat> = {
 };
 
 /** The hair, or old hat, that would stick out above the band. Below it, hair swells back to its own outline. */
-const pressedHair = ({ parts }: Scene, skull: Skull, band: number, fall: number): Mask => {
-  const isHair = (aside: number, fallen: number): boolean => {
-    const { x, y } = skull.toPicture(aside, band - fallen * fall);
-    return isInside(parts.hair)(x, y);
-  };
-  const outward = evenly(30, (t) => t * HAIR_FALL);
-  const [left, right] = [-1, 1].map((way) =>
-    smoothSeries(
-      evenly(9, (fallen) => WISPS + (outward.findLast((past) => isHair(way * (skull.radius + past), fallen)) ?? 0)),
-      2,
-    ),
-  );
-  const lowest = skull.toPicture(0, band - 2 * fall).y;
-  return where(rowsOf(parts.whole, 0, lowest), (x, y, index) => {
+const pressedHair = ({ parts }: Scene, skull: Skull, band: number, rate: number): Mask =>
+  where(rowsOf(parts.whole, 0, skull.toPicture(0, -1.5 * HAIR_FALL).y), (x, y, index) => {
     const { aside, up } = skull.fromPicture({ x, y });
-    const fallen = (band + 1 - up) / fall;
-    if (fallen > 1 || parts.arms.data[index] > 0.5) return 0;
-    const swell = seriesAt(aside < 0 ? left : right, fallen) * (1 - (1 - clamp(fallen)) ** 1.6);
+    const fallen = Math.max(0, band + 1 - up);
+    const isSpared = (fallen > HAIR_FALL / 2 ? 1 - parts.hair.data[index] : parts.arms.data[index]) > 0.5;
+    if (fallen > HAIR_FALL || isSpared) return 0;
+    const swell = (rate * fallen ** 0.85) / (1 - 0.7 * (fallen / HAIR_FALL) ** 6);
     const beyond = Math.hypot(aside, Math.max(0, up - band)) - skull.radius - swell;
     // The fuller it gets, the more it parts into locks, which slope outward.
-    const [loose, lock] = [1 + 0.4 * swell, noise(1.1 * (Math.abs(aside) + 0.5 * up), 0.25 * up)];
-    return smoothStep(-0.3, 0.4, beyond / loose + 0.45 * lock) / parts.whole.data[index];
+    const lock = noise(1.1 * (Math.abs(aside) + 0.5 * up), 0.25 * up);
+    return smoothStep(-0.4, 0.5, beyond / (1 + 0.25 * swell) + 0.3 * lock) / parts.whole.data[index];
   });
-};
 
 export const putOnHat: PutOn = (prop, scene) => {
   const { eye } = scene.figure.pose;
@@ -73,6 +60,6 @@ export const putOnHat: PutOn = (prop, scene) => {
       ...placed,
       { depth: "head", layer: hat.layer, shadow: { strength: 1.45, lift: hat.overhang } },
     ],
-    hides: [pressedHair(scene, skull, hat.band, hides.length ? FALL_UNDER_BRIM : HAIR_FALL), ...hides],
+    hides: [pressedHair(scene, skull, hat.band, hides.length ? SWELL.underBrim : SWELL.free), ...hides],
   };
 };
