@@ -109,8 +109,8 @@ export const nearerLeg = ({ pose }: Pick<Figure, "pose">): Side =>
   pose.ankle.left.y > pose.ankle.right.y ? "left" : "right";
 
 /** How far a shin is swung back out of sight, as in a stride, from 0 to 1. */
-export const kickOf = ({ pose, unit }: Pick<Figure, "pose" | "unit">, side: Side): number =>
-  smoothStep(0.07, 0.36, (pose.ankle[otherSide(side)].y - pose.ankle[side].y) / unit);
+export const kickOf = (ankles: Span, side: Side, unit: number): number =>
+  smoothStep(0.07, 0.36, (ankles[otherSide(side)].y - ankles[side].y) / unit);
 
 export const furtherLegFirst = (figure: Figure): Side[] => [otherSide(nearerLeg(figure)), nearerLeg(figure)];
 

@@ -4,7 +4,7 @@ import { add, otherSide, outward, scale, type Side } from "../../geometry/point"
 import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { luminance, type Rgb } from "../../image/raster";
-import { type Figure, kickOf, nearerLeg } from "./figure";
+import { type Figure, nearerLeg } from "./figure";
 import { type Flesh, learnedSwatch, slopeOf, type Swell } from "./flesh";
 import type { Lighting } from "./lighting";
 
@@ -38,8 +38,8 @@ const PITCH: Profile = [
   [0.58, 0.07],
   [0.8, 0.03],
 ];
-/** The shares of its light that a leg loses at its edges, at the inner one where the other is close, and below the knee for standing or swinging back. */
-const SHADE = { edge: 0.08, byTwin: 0.06, further: [0.07, 0.3] } as const;
+/** The shares of its light that a leg loses at its edges, at the inner one where the other is close, and below the knee for standing back. */
+const SHADE = { edge: 0.08, byTwin: 0.06, further: 0.07 };
 /** How far across and along the leg the creases of a knee stray. An average knee is far more regular than any real one. */
 const KNEE_WANDER = { x: 0.14, t: 0.011 };
 /** The share of those swells that is left in the sun, whose sharp shade would make bruises of them. */
@@ -60,7 +60,7 @@ export const legFlesh = (
   const closeness = leg.axis.map(({ x }, at) =>
     smoothStep(0.14 * unit, 0, Math.abs(x - twin.axis[at].x) - leg.radii[at] - twin.radii[at]),
   );
-  const further = side === nearerLeg(figure) ? 0 : lerp(...SHADE.further, kickOf(figure, side));
+  const further = side === nearerLeg(figure) ? 0 : SHADE.further;
   return (x, t) => {
     const [inFront, onKnee] = [1 - x * x, bell(t, 0.5, 0.075)];
     const across = x + inFront * (onKnee * KNEE_WANDER.x * noise(1.7 * x + seed, 26 * t) - turn);

@@ -12,7 +12,7 @@ import {
   type Sides,
   step,
 } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, median } from "../../geometry/scalar";
+import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, rowsOf, unionOf, where, without } from "../../image/area";
@@ -37,8 +37,8 @@ const LEG_RADII: Profile = [
   [0.94, 0.056],
   [1, 0.063],
 ];
-/** The same for a shin that is swung back, whose knee hides the swell of its calf. */
-const KICKED_SHIN: Profile = [
+/** The same for a shin that is foreshortened, whose knee hides the swell of its calf. */
+const TAPERING_SHIN: Profile = [
   [0.5, 0.107],
   [0.7, 0.097],
   [1, 0.059],
@@ -56,6 +56,8 @@ const LEG_BOW: Profile = [
 
 /** In units, from hip to ankle, as a high camera and a level one see it. */
 const LENGTH = [1.25, 1.62] as const;
+/** A leg's length against its girth, between which a calf turns into a lump. A middling one has 1.6. */
+const STOCKY = [1.6, 1.05] as const;
 /** Of a leg's length. */
 export const THIGH_SHARE = 0.53;
 /** In units: how far the knee of a leg that bears no weight sinks inward. */
@@ -142,10 +144,10 @@ const expectedRadii = (person: Framed, side: Side, hips: Span): number[] => {
     widthOf(hips) / 4 / profileAt(LEG_RADII, 0),
     LEAST_THIGH * Math.max(calfFullness(person), CALVES.slimmest) * unit,
   );
-  const kick = kickOf(person, side);
+  const taper = Math.max(kickOf(pose.ankle, side, unit), smoothStep(...STOCKY, (length * person.unit) / thigh));
   // A full thigh stays full nearly to the knee.
   return radiiOf(
-    LEG_RADII.map(([t, radius]) => [t, t > 0.5 ? lerp(radius, profileAt(KICKED_SHIN, t), kick) : radius]),
+    LEG_RADII.map(([t, radius]) => [t, t > 0.5 ? lerp(radius, profileAt(TAPERING_SHIN, t), taper) : radius]),
     (t) => lerp(thigh, unit, 0.7 * t) + 0.55 * Math.max(0, thigh - 1.05 * unit) * bell(t, 0.38, 0.17),
   );
 };

@@ -62,7 +62,10 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
       [rim, shift],
       [Math.max(1, rim) + 0.1, rim > 0.85 ? shift : 0],
     ]),
-    radii: evenly(leg.radii.length, (t, at) => leg.radii[at] * lerp(1, swell, clamp(t / rim) ** 4)),
+    radii: evenly(
+      leg.radii.length,
+      (t, at) => leg.radii[at] * lerp(1, swell, clamp(t / rim) ** 4 * smoothStep(0.3, 0.08, t - rim)),
+    ),
   };
 };
 

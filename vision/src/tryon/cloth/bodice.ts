@@ -124,7 +124,7 @@ export const hangBodice = (
     const cut = Math.min(seen, lerp(flat.widthAt(0.05), seen, isTop ? TRUE_FLARE : 1));
     return standingWidth(cut * scale * cutFactor(fit) * lerp(1, spread, v * v), unit);
   };
-  const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo });
+  const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo, hips: figure.levels.hip });
   const band = gathered?.at ?? (isBomber || RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
   const outline = gatherIn(hanging, form, band ?? hem, band === null ? FALLS_IN * Number(isTop) : 1);
 

@@ -11,9 +11,15 @@ it("gives a pencil skirt no flutes, and a circle skirt all of them", () => {
 
 it("keeps an A-line flaring below hips that are wider than its cut", () => {
   const over = (y) => spanAt(outlineOf(150, 220, 170, 130), y / 300);
-  const hemOf = (widthAt) => widthOf(hang({ over, from: 0, to: 300, ease: 0, widthAt, heldTo: 0 }).at(-1));
+  const hemOf = (widthAt) => widthOf(hang({ over, from: 0, to: 300, ease: 0, widthAt, heldTo: 0, hips: 100 }).at(-1));
   expect(hemOf((v) => 130 + 60 * v)).toBeGreaterThan(240);
   expect(hemOf(() => 130)).toBeLessThan(205);
+});
+
+it("runs straight from the hip to a knee that steps aside", () => {
+  const over = (y) => spanAt(outlineOf(150, 170, 160, 240), y / 300);
+  const outline = hang({ over, from: 0, to: 300, ease: 0, widthAt: () => 150, heldTo: 0, hips: 100 });
+  expect(spanAt(outline, 2 / 3).right.x).toBeGreaterThan(204);
 });
 
 const dressOf = (widthAt) =>
@@ -24,6 +30,7 @@ const dressOf = (widthAt) =>
     ease: 0,
     widthAt,
     heldTo: 0,
+    hips: 200,
   });
 
 it("draws a dress in at the waist where its skirt begins there, and lets a trapeze stand off", () => {

@@ -1,6 +1,6 @@
 import { bothSides, outward } from "../../geometry/point";
 import { clamp, evenly, indexOfLargest, lerp, smoothStep } from "../../geometry/scalar";
-import { smoothSeries } from "../../geometry/series";
+import { smoothSeries, tautOver } from "../../geometry/series";
 import { joinEdges, middleOf, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 
 /** What lies under a garment at each height: the body and whatever is already on it. */
@@ -16,6 +16,7 @@ type Hanging = {
   widthAt: (v: number) => number;
   /** Down to this height a piece over it keeps it from flaring. */
   heldTo: number;
+  hips: number;
 };
 
 const ROWS = 48;
@@ -24,6 +25,8 @@ const STRAIGHT_HEM = 1.75;
 /** Pixels sideways for each pixel down. Loose cloth falls almost straight, and flares no faster than it can stand. */
 const FALL_IN = 0.1;
 const FLARE_OUT = { free: 0.32, held: 0.04 };
+/** The same for how it comes away from a leg, which would otherwise be the very edge of its hem. */
+const STANDS_OFF = 0.025;
 /** In widths of the body: cloth that stands off by this much has lost most of its flare to its own weight. */
 const DROOP = 0.3;
 /** In widths of the body: only a longer piece can have a waist. */
@@ -43,7 +46,7 @@ const waistOf = (halves: number[]): { row: number; cinch: number } => {
 };
 
 /** The outline of cloth that hangs from a line round the body. */
-export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip => {
+export const hang = ({ over, from, to, ease, widthAt, heldTo, hips }: Hanging): Strip => {
   const rows = evenly(ROWS, (v) => ({
     y: lerp(from, to, v),
     under: over(lerp(from, to, v)),
@@ -61,8 +64,12 @@ export const hang = ({ over, from, to, ease, widthAt, heldTo }: Hanging): Strip 
     const way = outward(side);
     const reaches: number[] = [];
     let support = -Infinity;
-    rows.forEach(({ y, under, half }, at) => {
-      const touching = way * under[side].x + ease;
+    // A leg that steps aside pulls the cloth into a straight line from the hip.
+    const body = rows.map(({ under }) => way * under[side].x + ease);
+    const overLegs = rows.filter(({ y }) => y > hips).length;
+    const supports = [...body.slice(0, ROWS - overLegs), ...tautOver(body.slice(ROWS - overLegs))];
+    rows.forEach(({ y, half }, at) => {
+      const touching = supports[at] + STANDS_OFF * Math.max(0, y - hips);
       support = Math.max(support, touching);
       if (at === 0) return reaches.push(touching);
       const widening = half - rows[at - 1].half;

@@ -29,7 +29,15 @@ export const drapeSkirt = (
   const hem = hemLevel(figure, facts, fit, highest + flat.length * scale);
   const band = clamp(hem - fit.lengthen * unit - flat.length * scale, highest, lowest);
   const widthAt = (v: number): number => standingWidth(flat.widthAt(v) * scale * cutFactor(fit), unit);
-  const outline = hang({ over: bulk, from: band, to: hem, ease: EASE * fit.room * unit, widthAt, heldTo });
+  const outline = hang({
+    over: bulk,
+    from: band,
+    to: hem,
+    ease: EASE * fit.room * unit,
+    widthAt,
+    heldTo,
+    hips: levels.hip,
+  });
   const fullness = fullnessOf(outline, flat.widthAt(1) * scale);
   const folds = skirtRelief(figure, { band, hem, fullness }, foldSeed({ size }, fit));
   const light = lightOverLegs(figure, fullness);

@@ -57,6 +57,13 @@ test("an ankle keeps its own light under trousers that stay on", () => {
   expect(underNew).toBeGreaterThan(10);
 });
 
+test("a shin that is swung back lies in shade", () => {
+  const [swung, upright] = striding(Infinity).stack.map(
+    ({ layer }) => colourAt(layer, { x: layer.width / 2, y: 170 - layer.top })[0],
+  );
+  expect(swung / upright).toBeCloseTo(0.78, 1);
+});
+
 test("both legs of someone in mid-stride reach up under a skirt's hem", () => {
   const [further, nearer] = striding(Infinity).stack;
   expect([opacityAt(further.layer, { x: 30, y: 148 }), opacityAt(nearer.layer, { x: 70, y: 148 })]).toEqual([1, 1]);

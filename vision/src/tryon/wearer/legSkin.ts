@@ -1,11 +1,11 @@
 import { pathAt } from "../../geometry/path";
 import { bothSides, type Side } from "../../geometry/point";
-import { clamp, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, smoothStep } from "../../geometry/scalar";
 import { profileAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import { type Area, rowsOf, where } from "../../image/area";
 import { sampleMask } from "../../image/mask";
-import { bootTop, furtherLegFirst, type Leg, legShareAt, type Levels } from "../body/figure";
+import { bootTop, furtherLegFirst, kickOf, type Leg, legShareAt, type Levels } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -16,6 +16,8 @@ import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
 import { ownLegs } from "./ownLegs";
 import { paintSwatch } from "./swatch";
 
+/** The share of its light that a shin loses when it is swung far back. */
+const KICK_SHADE = 0.22;
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
 
 /** The share of the way down a leg from which it can show below a height. A trouser's hem rises with a lifted foot, and a skirt's stays level. */
@@ -46,6 +48,20 @@ const paintLeg = (side: Side, from: number, hems: OldHems, scene: Scene): Layer 
   );
 };
 
+/** A painted shin that is swung back faces the floor. It is shaded for each look, as new shoes can stand it upright. */
+const withKickShaded = (scene: Scene): Scene => {
+  const { figure, skin } = scene;
+  const ankles = bothSides((side) => pathAt(figure.legs[side].axis, 1));
+  const legs = bothSides((side) => {
+    const { width, height, data } = skin.legs[side];
+    const loss = KICK_SHADE * kickOf(ankles, side, figure.unit) * smoothStep(0.5, 0.8, figure.legs[side].realFrom);
+    const lights = evenly(height, (v) => 1 - loss * smoothStep(0.47, 0.62, v * LEG_REACH));
+    const shaded = data.map((level, at) => (at % 4 === 3 ? level : level * lights[Math.floor(at / 4 / width)]));
+    return { width, height, data: shaded };
+  });
+  return { ...scene, skin: { ...skin, legs } };
+};
+
 const untouched = (skin: Area, hems: OldHems, scene: Scene): ReturnType<typeof ownLegs> => {
   const area = where(rowsOf(skin, scene.figure.levels.hip), (_x, _y, index) => hems.clearance(index, HEM_SHADOW));
   return { area, layer: lift(area, scene) };
@@ -56,8 +72,9 @@ export const legSkin = (
   hem: number,
   photoSkin: Area,
   hems: OldHems,
-  scene: Scene,
+  unshaded: Scene,
 ): { stack: Stacked[]; real: Area } => {
+  const scene = withKickShaded(unshaded);
   const { figure } = scene;
   const { unit, levels } = figure;
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
