@@ -11,6 +11,8 @@ import type { Strap } from "./strap";
 export const [OVERHANG, REPEATED] = [0.6, 0.7];
 /** In widths of the strap. */
 const BUCKLE_LENGTH = 1.5;
+/** As a share of the strap in sight: how far a buckle may be from its likeliest place. */
+const BUCKLE_DOUBT = 0.3;
 /** In grey levels: a stretch that stands out by this much more than the pattern does is the buckle. */
 const BUCKLE_CONTRAST = 6;
 /** In grey levels: what it counts for to stand out by the whole of `OVERHANG`. */
@@ -54,11 +56,12 @@ const straighten = ({ mask, filled }: Prop, { photo, slimness }: Strap, density:
 };
 
 /** In grey levels: how unlike the rest of the strap each column is. */
-const contrastsIn = ({ raster, density }: Texture): number[] => {
+const contrastsIn = ({ raster, density }: Texture, { buckleNear = -1 }: Strap): number[] => {
   const columns = evenly(raster.width, (_, x) =>
     evenly(9, (v) => colourAt(raster, { x, y: (OVERHANG + lerp(0.1, 0.9, v)) * density })),
   );
-  const usual = evenly(9, (_, row) => medianOf(columns.map((column) => column[row])));
+  const clear = columns.filter((_, x) => Math.abs(x / columns.length - buckleNear) > BUCKLE_DOUBT);
+  const usual = evenly(9, (_, row) => medianOf(clear.map((column) => column[row])));
   const below = evenly(6, (t) => Math.floor((OVERHANG + lerp(1.08, 0.95 + OVERHANG, t)) * density));
   return columns.map((column, x) => {
     const bulge = mean(below.map((y) => raster.data[4 * (y * raster.width + x) + 3])) / 255;
@@ -88,7 +91,7 @@ const stretchFrom = (left: number, { raster, density }: Texture): Texture => {
 /** With `density` pixels to the strap's width. */
 export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
   const whole = { raster: straighten(prop, strap, density), density };
-  const contrasts = contrastsIn(whole);
+  const contrasts = contrastsIn(whole, strap);
   const quiet = quantile(contrasts, 0.3);
   const within = (from: number, length: number): number[] => contrasts.slice(Math.max(0, from), from + length);
   const length = BUCKLE_LENGTH * density;
@@ -97,7 +100,7 @@ export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
   );
   const { buckleNear } = strap;
   const peak = indexOfLargest(
-    buckles.map((excess, x) => excess * (buckleNear ? bell(x / buckles.length, buckleNear, 0.33) : 1)),
+    buckles.map((excess, x) => excess * (buckleNear ? bell(x / buckles.length, buckleNear, BUCKLE_DOUBT) : 1)),
   );
   const tone = propTone(prop, 0.25, 0.65);
   const calms = contrasts.slice(0, -REPEATED * density).map((_, x) => {
@@ -109,7 +112,7 @@ export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
       medianOf(evenly(7, (v) => colourAt(whole.raster, { x, y: (OVERHANG + v) * density }))),
     );
     return (
-      -offTone -
+      -1.5 * offTone -
       mean(stretch) -
       2 * (Math.max(...stretch) - Math.min(...stretch)) -
       255 * smoothStep(1.3, 0.8, clearance)
