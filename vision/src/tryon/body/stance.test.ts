@@ -97,3 +97,14 @@ test("ankles that the pose put at the soles are raised", () => {
 test("two hidden knees that both bow far out are straightened", () => {
   expect(kneesApart(stand([83, 70, 90], [117, 130, 110]))).toBeLessThan(35);
 });
+
+test("a foot that shows only its toe is not built on, and stands across the hips from its twin", () => {
+  const pose = { hip: pair(85, 115, 0), ankle: pair(40, 160, 140), toe: pair(40, 160, 180) };
+  const shoes = maskFrom(SIZE, (_, x, y) =>
+    Number(y > (x < 100 ? 145 : 172) && y < 182 && Math.abs(Math.abs(x - 100) - 60) < 9),
+  );
+  const parts = { shoes, skin: createMask(SIZE), whole: maskFrom(SIZE, (_, _x, y) => Number(y < 182)) };
+  const { left, right } = settleAnkles({ unit: 100, pose, parts });
+  expect([Boolean(left.instep), right.instep]).toEqual([true, null]);
+  expect(right.ankle.x).toBeGreaterThan(125);
+});

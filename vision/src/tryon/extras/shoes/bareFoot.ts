@@ -12,7 +12,7 @@ import { shinAt, shinShareAt } from "./shin";
 import type { Stance } from "./stance";
 
 /** In centimetres: the length over which an ankle fades into its leg, and how far it runs on into the shoe. */
-const [FADE, OPENING] = [5, 7];
+const [FADE, OPENING] = [5, 9];
 /** The share of its width by which it spreads to each side there. */
 const SPREAD = 0.25;
 /** How far down the leg its colour is taken. Any lower, it has the crease over the instep. */

@@ -85,7 +85,7 @@ export const wearClosedShoe = (
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
   const skin = fadeLayer(mergeLayers([ankle, shadeAnkle(side, fitting.mouth.y + 3 * cm, scene)]), (x, y) =>
-    Math.max(smoothStep(1.5, 0.5, belowMouth(y)), opacityAt(whole, { x, y })),
+    Math.max(smoothStep(1.5, 0.5, belowMouth(y)), opacityAt(upper, { x, y })),
   );
 
   const outside = drawSolids(

@@ -52,7 +52,8 @@ describe("a person's own shoes", () => {
     const shoes = where(scene.parts.whole, (x, y) => Number(y > hems[x < middleOf(pose.ankle).x ? "left" : "right"]));
     const hem = Math.min(hems.left, hems.right, pose.toe.left.y);
     const skirt = maskFrom(shoes, (_, _x, y) => Number(!isInTights && y < hem));
-    const parts = { ...scene.parts, shoes, skin: where(shoes, () => 0), whole: unionOf(scene.parts.whole, skirt) };
+    const whole = unionOf(scene.parts.whole, skirt);
+    const parts = { ...scene.parts, shoes, whole, bottom: without(whole, shoes), skin: where(shoes, () => 0) };
     return { hems, look: await putOnExtras([], [DRESS], withParts(parts)) };
   };
 

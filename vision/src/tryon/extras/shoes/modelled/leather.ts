@@ -1,9 +1,9 @@
-import { bell, lerp, smoothStep } from "../../../geometry/scalar";
-import { type Profile, profileAt } from "../../../geometry/series";
-import { colourAt, type Rgb } from "../../../image/raster";
-import type { Place } from "../../draw/solid";
-import type { Scene } from "../../scene";
-import type { Stance } from "./stance";
+import { bell, lerp, smoothStep } from "../../../../geometry/scalar";
+import { type Profile, profileAt } from "../../../../geometry/series";
+import { colourAt, type Rgb } from "../../../../image/raster";
+import type { Place } from "../../../draw/solid";
+import type { Scene } from "../../../scene";
+import type { Stance } from "../stance";
 
 /** In grey levels: what leather mirrors of the sky, and of the main light when that is soft and when it is hard; and its share of the floor. */
 const GLOSS = { sky: 30, light: [80, 130], floor: 0.13 } as const;

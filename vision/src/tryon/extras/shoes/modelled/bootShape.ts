@@ -1,5 +1,5 @@
-import { noise } from "../../../geometry/noise";
-import { bell, lerp, smoothStep } from "../../../geometry/scalar";
+import { noise } from "../../../../geometry/noise";
+import { bell, lerp, smoothStep } from "../../../../geometry/scalar";
 import { type Form, joined, rod } from "./sculpt";
 
 /** In centimetres. */

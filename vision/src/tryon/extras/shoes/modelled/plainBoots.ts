@@ -1,16 +1,16 @@
-import type { Side } from "../../../geometry/point";
-import { smoothStep } from "../../../geometry/scalar";
-import { develop } from "../../draw/develop";
-import type { Scene } from "../../scene";
-import type { Outcome } from "../prop";
+import type { Side } from "../../../../geometry/point";
+import { smoothStep } from "../../../../geometry/scalar";
+import { develop } from "../../../draw/develop";
+import type { Scene } from "../../../scene";
+import type { Outcome } from "../../prop";
 import { BOOT, toBoot, toCreasedBoot, weltAt } from "./bootShape";
-import { cutOf } from "./cut";
-import { floorShadow } from "./floorShadow";
+import { cutOf } from "../cut";
+import { floorShadow } from "../floorShadow";
 import { finishAt } from "./leather";
 import type { ShoeColours } from "./plan";
-import { onFoot, shadeAnkle } from "./shin";
+import { onFoot, shadeAnkle } from "../shin";
 import { paintSpots, sight } from "./sight";
-import { standModel } from "./stance";
+import { standModel } from "../stance";
 
 /** In centimetres. */
 const WELT = 0.3;

@@ -1,4 +1,4 @@
-import { headingAt, march, pathAt } from "../../../geometry/path";
+import { headingAt, march, pathAt } from "../../../../geometry/path";
 import {
   between,
   bothSides,
@@ -9,14 +9,14 @@ import {
   type Side,
   type Sides,
   SIDES,
-} from "../../../geometry/point";
-import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../geometry/scalar";
-import { middleOf, widthOf } from "../../../geometry/strip";
-import { isInside, sampleMask } from "../../../image/mask";
-import { bootTop, furtherLegFirst } from "../../body/figure";
-import type { Scene } from "../../scene";
-import { centimetreOf } from "../prop";
-import { shinAt, shinShareAt } from "./shin";
+} from "../../../../geometry/point";
+import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../../geometry/scalar";
+import { middleOf, widthOf } from "../../../../geometry/strip";
+import { isInside, sampleMask } from "../../../../image/mask";
+import { bootTop, furtherLegFirst } from "../../../body/figure";
+import type { Scene } from "../../../scene";
+import { centimetreOf } from "../../prop";
+import { shinAt, shinShareAt } from "../shin";
 
 /** Where a painted leg goes into the person's own shoe. Its lengths are in centimetres. */
 export type Collar = {
@@ -31,6 +31,7 @@ export type Collar = {
   turn: number;
   /** The shoe truly ends lower down, and leaves an instep in tights. */
   isOpen: boolean;
+  wasHidden: boolean;
 };
 
 /** In centimetres above the ankle: how far down a shoe is looked for, where an open one has begun, and how high a tongue reaches. */
@@ -110,6 +111,15 @@ export const findCollars = (scene: Scene): Collar[] => {
       headingAt(axis, Math.min(0.95, shinShareAt(side, shin.left.y, scene))),
       shaftOf({ height }),
     );
-    return { side, middle: middleOf(shin), down, height, radius: widthOf(shin) / 2 / cm, turn, isOpen };
+    return {
+      side,
+      middle: middleOf(shin),
+      down,
+      height,
+      radius: widthOf(shin) / 2 / cm,
+      turn,
+      isOpen,
+      wasHidden: own < height,
+    };
   });
 };

@@ -1,16 +1,16 @@
-import { bell, clamp, lerp, smoothStep, toAndFro } from "../../../geometry/scalar";
-import { boxBlur } from "../../../image/blur";
-import { colourBetween } from "../../../image/colour";
-import { depthInside, distanceOutside } from "../../../image/distance";
-import { type Mask, maskFrom, sampleMask } from "../../../image/mask";
-import type { Raster } from "../../../image/raster";
-import { hullOf, indicesIn } from "../../../image/shapes";
-import { spreadColour } from "../../../image/spread";
-import { shareByColour } from "../../../person/shareByColour";
-import type { Scene } from "../../scene";
+import { bell, clamp, lerp, smoothStep, toAndFro } from "../../../../geometry/scalar";
+import { boxBlur } from "../../../../image/blur";
+import { colourBetween } from "../../../../image/colour";
+import { depthInside, distanceOutside } from "../../../../image/distance";
+import { type Mask, maskFrom, sampleMask } from "../../../../image/mask";
+import type { Raster } from "../../../../image/raster";
+import { hullOf, indicesIn } from "../../../../image/shapes";
+import { spreadColour } from "../../../../image/spread";
+import { shareByColour } from "../../../../person/shareByColour";
+import type { Scene } from "../../../scene";
 import { claimOf, type CloseUp, closeUpOf, drawPatch, HEEL_DEPTH, type Mend } from "./closeUp";
 import { type Collar, shaftOf } from "./collars";
-import { onFoot, shadeAnkle } from "./shin";
+import { onFoot, shadeAnkle } from "../shin";
 
 /** In centimetres: how far a shoe stands off the leg at least, and at most for a low one and for a boot. */
 const EASE = { least: 0.35, most: [0.4, 0.7] } as const;

@@ -1,4 +1,4 @@
-import { clamp, lerp } from "../../../geometry/scalar";
+import { clamp, lerp } from "../../../../geometry/scalar";
 
 /**
  * A form, as the distance to its surface. Places are in centimetres from the floor under the ankle: `x` runs toward the

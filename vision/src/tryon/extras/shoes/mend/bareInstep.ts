@@ -1,12 +1,12 @@
-import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
-import { depthInside, distanceOutside } from "../../../image/distance";
-import { maskFrom } from "../../../image/mask";
-import { createRaster } from "../../../image/raster";
-import type { Scene } from "../../scene";
-import { footColour, litSkin } from "./bareFoot";
+import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
+import { depthInside, distanceOutside } from "../../../../image/distance";
+import { maskFrom } from "../../../../image/mask";
+import { createRaster } from "../../../../image/raster";
+import type { Scene } from "../../../scene";
+import { footColour, litSkin } from "../bareFoot";
 import { closeUpOf, drawPatch, type Mend } from "./closeUp";
 import type { Collar } from "./collars";
-import { onFoot } from "./shin";
+import { onFoot } from "../shin";
 
 /** In centimetres under the ankle: where the foot takes over from the painted leg. */
 const FADE = [-2.5, 1.5] as const;

@@ -1,5 +1,5 @@
-import { smoothStep } from "../../../geometry/scalar";
-import type { Place } from "../../draw/solid";
+import { smoothStep } from "../../../../geometry/scalar";
+import type { Place } from "../../../draw/solid";
 import { type Form, joined, rod } from "./sculpt";
 
 /** How an open shoe is built. Lengths are in centimetres. */
@@ -57,14 +57,12 @@ export const onFlatFoot = (build: Build, { x, y, z }: Place): Place => ({
   z: unbent(build, z),
 });
 
-export const nailAt = ({ x, y, z }: Place): number =>
-  z < TOE_ROOM.from
-    ? 0
-    : Math.max(
-        ...TOE_ENDS.map(
-          ([, tip]) => Number(y > tip[1]) * smoothStep(0.7, 0.4, Math.hypot(x - tip[0], z - tip[2] - 0.2) / tip[3]),
-        ),
-      );
+export const nailAt = ({ x, y, z }: Place): number => {
+  const toNails = TOE_ENDS.map(([, tip]) =>
+    y > tip[1] && z > TOE_ROOM.from ? Math.hypot(x - tip[0], z - tip[2]) / tip[3] : 1,
+  );
+  return smoothStep(0.7, 0.4, Math.min(...toNails));
+};
 
 /** In centimetres from the ankle. A pointed shoe is longer. */
 export const toeOf = ({ tip }: Pick<Build, "tip">): number => FOOT.toe + (tip === null ? 0 : 3 - tip);

@@ -1,20 +1,20 @@
-import { type Box, clipBox, scaleBox } from "../../../geometry/box";
-import { outward } from "../../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
-import { middleOf, widthOf } from "../../../geometry/strip";
-import { createRaster } from "../../../image/raster";
-import { type Layer, layerAt } from "../../draw/layer";
-import type { Place } from "../../draw/solid";
-import type { Scene } from "../../scene";
-import type { Texel } from "../texture";
+import { type Box, clipBox, scaleBox } from "../../../../geometry/box";
+import { outward } from "../../../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
+import { middleOf, widthOf } from "../../../../geometry/strip";
+import { createRaster } from "../../../../image/raster";
+import { type Layer, layerAt } from "../../../draw/layer";
+import type { Place } from "../../../draw/solid";
+import type { Scene } from "../../../scene";
+import type { Texel } from "../../texture";
 import type { Form } from "./sculpt";
-import { shinAt } from "./shin";
-import type { Stance } from "./stance";
+import { shinAt } from "../shin";
+import type { Stance } from "../stance";
 
 /** What a pixel shows of a form: a `place` on it, and how far that faces right, up and toward the camera. */
 export type Spot = { index: number; cover: number; place: Place; facing: Place };
 
-type Sighting = { box: Box; spots: Spot[] };
+export type Sighting = { box: Box; spots: Spot[] };
 
 /** In centimetres: where a form starts to follow the painted shin, its radius once it does, and its top. */
 type Shaft = { from: number; radius: number; top: number };

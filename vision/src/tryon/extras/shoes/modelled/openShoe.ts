@@ -1,23 +1,23 @@
-import { noise } from "../../../geometry/noise";
-import type { Side } from "../../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
-import { type Profile, profileAt } from "../../../geometry/series";
-import { blendColours, lightened } from "../../../image/colour";
-import { addGrain, develop } from "../../draw/develop";
-import { fadeLayer, mergeLayers } from "../../draw/layer";
-import type { Place } from "../../draw/solid";
-import type { Scene } from "../../scene";
-import type { Outcome } from "../prop";
-import type { Texel } from "../texture";
-import { footColour, litSkin } from "./bareFoot";
-import { floorShadow } from "./floorShadow";
+import { noise } from "../../../../geometry/noise";
+import type { Side } from "../../../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
+import { type Profile, profileAt } from "../../../../geometry/series";
+import { blendColours, lightened } from "../../../../image/colour";
+import { addGrain, develop } from "../../../draw/develop";
+import { fadeLayer, mergeLayers } from "../../../draw/layer";
+import type { Place } from "../../../draw/solid";
+import type { Scene } from "../../../scene";
+import type { Outcome } from "../../prop";
+import type { Texel } from "../../texture";
+import { footColour, litSkin } from "../bareFoot";
+import { floorShadow } from "../floorShadow";
 import { FOOT, footForm, nailAt, onFlatFoot, soleForm, toeOf, upperForm } from "./footShape";
 import { type Finish, finishAt } from "./leather";
 import type { Plan } from "./plan";
 import type { Form } from "./sculpt";
-import { onFoot } from "./shin";
-import { paintSpots, sight, type Spot } from "./sight";
-import { standModel } from "./stance";
+import { onFoot } from "../shin";
+import { paintSpots, sight, type Sighting, type Spot } from "./sight";
+import { standModel } from "../stance";
 
 /** In centimetres by the way forward of the ankle: half the width of a shoe's plan, and the height of a pump's side. */
 // prettier-ignore
@@ -67,7 +67,7 @@ export const wearOpenShoe = (plan: Plan, side: Side, scene: Scene): Outcome["pla
   const stance = standModel(side, footbed - 1, scene);
   const { cm, ankle, ground } = stance;
   const joint = Math.max((ground - ankle.y) / cm, footbed + FOOT.ankle);
-  const look = (form: Form, top: number): ReturnType<typeof sight> =>
+  const look = (form: Form, top: number): Sighting =>
     sight(form, { from: footbed + 2, radius: FOOT.radius, top }, stance, scene);
   const [toFoot, tone, finish] = [footForm(plan), footColour(side, scene), finishAt(stance, scene)];
   const foot = look(toFoot, joint + FADE[1]);
@@ -79,13 +79,9 @@ export const wearOpenShoe = (plan: Plan, side: Side, scene: Scene): Outcome["pla
     (_x, y) => 1 - smoothStep(...FADE, (ground - y / scene.zoom) / cm - joint),
   );
   const upper = paintSpots(shell, (spot) => upperAt(spot, plan, finish));
+  const under = mergeLayers([develop(sole, scene), addGrain(skin, scene)]);
   return [
     { depth: "behind", layer: floorShadow(sole, stance, scene) },
-    ...onFoot(
-      [mergeLayers([develop(sole, scene), addGrain(skin, scene)]), develop(upper, scene)],
-      side,
-      scene,
-      ON_FOOT,
-    ),
+    ...onFoot([under, develop(upper, scene)], side, scene, ON_FOOT),
   ];
 };

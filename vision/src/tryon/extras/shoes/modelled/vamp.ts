@@ -1,7 +1,7 @@
-import { clamp, evenly, lerp, mean, median, offCentre, smoothStep } from "../../../geometry/scalar";
-import { seriesAt, smoothSeries } from "../../../geometry/series";
-import type { Rgb } from "../../../image/raster";
-import type { Field } from "../../draw/panel";
+import { clamp, evenly, lerp, mean, median, offCentre, smoothStep } from "../../../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../../../geometry/series";
+import type { Rgb } from "../../../../image/raster";
+import type { Field } from "../../../draw/panel";
 
 /** What of a shoe lies over the instep and toes. `u` runs across it toward the big toe, and `v` from its heel to its toe. */
 export type Vamp = { coverAt: Field; colourAt: (u: number, v: number) => Rgb };
