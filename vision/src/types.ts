@@ -37,7 +37,8 @@ export type LookRequest = {
 
 export type Look = { picture: Encoded; thumbnail: Encoded; besideIds: string[]; fixReasons: FixReason[] };
 
-export type SeenPiece = { facts: GarmentFacts; likeness: Likeness };
+/** `isCovered` is said of a top or dress that is worn under an outer, so that little of its cut shows. */
+export type SeenPiece = { facts: GarmentFacts; likeness: Likeness; isCovered?: boolean };
 
 /** Every argument and result survives structured cloning. Each call may throw a Refusal. */
 export type Vision = {

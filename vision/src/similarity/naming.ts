@@ -19,9 +19,9 @@ import { traitsOf } from "./traitsOf";
 type Word<Name> = [name: Name, claim: Claim];
 
 /** Just above these odds, what is said of a worn piece is right about nine times in ten. */
-const SURE_ENOUGH = { finerKind: 0.7, kind: 0.7, colour: 0.52, colourFamily: 0.7, pattern: 0.7 };
+const SURE_ENOUGH = { finerKind: 0.7, kind: 0.7, colour: 0.52, colourFamily: 0.7, multicolour: 0.7, pattern: 0.7 };
 /** Below these odds a piece is called patterned, and its colour goes unsaid. */
-const LEAST = { plain: 0.45, colour: 0.35 };
+const LEAST = { plain: 0.4, colour: 0.35 };
 
 const FINER_KINDS: Word<KindName>[] = [
   ["heeledBoots", { kind: ["boots"], shoeCut: HEELED }],
@@ -86,8 +86,9 @@ const namePattern = ({ pattern: odds }: Traits): Pattern => {
 const nameColour = (colour: Colour, traits: Traits, pattern: Pattern): ColourName | null => {
   const odds = oddsOf({ colour: [colour] }, traits);
   // Stripes of black and white are filed as multicolour, but nobody would call them that.
-  if (pattern !== "plain") return odds >= SURE_ENOUGH.colour && colour !== "multicolour" ? colour : null;
+  if (colour === "multicolour") return pattern === "plain" && odds >= SURE_ENOUGH.multicolour ? colour : null;
   if (odds >= SURE_ENOUGH.colour) return colour;
+  if (pattern !== "plain") return null;
   const words = [...COLOUR_FAMILIES];
   if (lightnessOf(traits) < LIGHTNESS.dark) words.push(DARK);
   if (lightnessOf(traits) > LIGHTNESS.pale) words.push(PALE);

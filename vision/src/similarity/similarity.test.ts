@@ -10,10 +10,12 @@ import {
 } from "@penderie/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { graderFor } from "./grade";
 import { IDENTITY_LENGTH, packLikeness, SHOE_CUTS } from "./likeness";
 import { namePiece } from "./naming";
 import { rankMatches } from "./rankMatches";
 import { sameness } from "./sameness";
+import { traitsOf } from "./traitsOf";
 
 const LAB = { navy: [20, 5, -22], black: [12, 0, 0], red: [45, 62, 40], beige: [74, 4, 18], white: [94, 0, 1] };
 
@@ -123,6 +125,7 @@ describe("rankMatches", () => {
     ["trainers", "heels"],
     ["sandals", "boots"],
     ["shorts", "skirt"],
+    ["beanie", "hat"],
     ["belt", "bag"],
   ])("%s cannot stand in for %s", (owned, wanted) => {
     expect(rankMatches(piece(wanted, "black"), [piece(owned, "black")])).toEqual([]);
@@ -137,6 +140,21 @@ describe("rankMatches", () => {
   test("a sleeveless dress cannot stand in for a long-sleeved one", () => {
     const sleeved = piece("dress", "black");
     expect(rankMatches(sleeved, [{ ...sleeved, facts: { ...sleeved.facts, sleeveLength: "sleeveless" } }])).toEqual([]);
+  });
+
+  test("sleeves count for less under a jacket", () => {
+    const wanted = piece("blouse", "black");
+    const sleeveless = { ...wanted, facts: { ...wanted.facts, sleeveLength: "sleeveless" } };
+    const lossIf = (isCovered) => {
+      const gradeOf = graderFor({ ...wanted, isCovered });
+      return gradeOf(traitsOf(wanted)) - gradeOf(traitsOf(sleeveless));
+    };
+    expect(lossIf(true)).toBeLessThan(0.75 * lossIf(false));
+  });
+
+  test("of two garments with the same facts, the one that looks more like the piece comes first", () => {
+    const [unlike, alike] = [2, 1].map((angle) => piece("jacket", "black", { angle }));
+    expect(rankMatches(piece("jacket", "black", { angle: 0 }), [unlike, alike])).toEqual([alike, unlike]);
   });
 
   test("a short jacket cannot stand in for a long coat", () => {
@@ -232,6 +250,7 @@ test.each([
   ["red", { colours: { red: 0.5, orange: 0.45 } }, "red", "plain"],
   ["tan", { colours: { tan: 0.5, brown: 0.4 }, lab: [50, 12, 28] }, "brown", "plain"],
   ["red", { colours: { red: 0.32, brown: 0.3, pink: 0.3 } }, null, "plain"],
+  ["multicolour", { colours: { multicolour: 0.55, brown: 0.4 }, lab: LAB.beige }, null, "plain"],
   ["red", { pattern: "check" }, "red", "check"],
   ["white", { pattern: "stripes", colours: { white: 0.4, navy: 0.3 } }, null, "stripes"],
   ["multicolour", { pattern: "stripes", lab: LAB.beige }, null, "stripes"],

@@ -32,13 +32,9 @@ export const dyeDistance = (a: Traits, b: Traits): number => {
 };
 
 /** How much more varied the colours of `a` are than those of `b`, in CIELAB units. */
-const excessVariety = (a: Traits, b: Traits): number =>
+export const excessVariety = (a: Traits, b: Traits): number =>
   Math.hypot(...deviationOf(a).map((deviation, axis) => Math.max(0, deviation - deviationOf(b)[axis])));
 
-/** Each way in which a garment's colours differ from those that are wanted, in the order of training/facts/match.py. */
-export const tintGaps = (wanted: Traits, owned: Traits): number[] => [
-  ...colourGaps(mainOf(wanted), mainOf(owned)),
-  ...colourGaps(averageOf(wanted), averageOf(owned)),
-  excessVariety(owned, wanted),
-  excessVariety(wanted, owned),
-];
+/** Between the main colours and then the average ones, as in training/facts/matcher.py. */
+export const shadeGaps = (a: Traits, b: Traits): number[] =>
+  [mainOf, averageOf].flatMap((colourOf) => colourGaps(colourOf(a), colourOf(b)));

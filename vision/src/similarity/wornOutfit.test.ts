@@ -26,6 +26,18 @@ test("a top and a bottom that were taken for a dress are divided", async () => {
   expect(await categoriesOf([dress], vivid)).toEqual(["top", "bottom"]);
 });
 
+test("a top that was taken for a dress is a top again over trousers", async () => {
+  expect(await categoriesOf([{ ...top, part: "dress", category: "dress" }, bottom])).toEqual(["top", "bottom"]);
+});
+
+test("only a top with an outer over it is covered", async () => {
+  const kind = { data: Float32Array.from(KINDS, (each) => ({ shirt: 0.5, jacket: 0.5 })[each] ?? 0) };
+  const unsure = { run: async (name, inputs) => ({ ...(await models.run(name, inputs)), kind }) };
+  const coveredOf = async (found) => (await fileOutfit(unsure, photo, found)).map(({ isCovered }) => isCovered);
+  expect(await coveredOf([top])).toEqual([false]);
+  expect(await coveredOf([top, { ...bottom, part: "outer", category: "outer" }])).toEqual([true, false]);
+});
+
 test("a top whose sides were taken for an outer is whole again", async () => {
   const strip = (isMiddle) =>
     maskFrom(top.mask, (index, x) =>

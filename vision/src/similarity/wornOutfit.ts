@@ -25,20 +25,17 @@ const KINDS_OF_PART: Partial<Record<Part, readonly Kind[]>> = {
   glasses: ["glasses"],
 };
 
-/**
- * The parts that the person head can make out of one garment, the odds of one piece from which they are joined, and its
- * category if that follows. A black top under a black jacket is common, so those two need the most.
- */
-const HALVES: [Part, Part, leastOdds: number, Category?][] = [
-  ["top", "outer", 0.7],
-  ["top", "bottom", 0.6, "dress"],
-  ["dress", "bottom", 0.4, "dress"],
-  ["dress", "outer", 0.4],
+/** The parts that the person head can make out of one garment, and its category if that follows. */
+const HALVES: [Part, Part, Category?][] = [
+  ["top", "outer"],
+  ["top", "bottom", "dress"],
+  ["dress", "bottom", "dress"],
+  ["dress", "outer"],
 ];
 /** How far apart two parts of one garment can be in CIELAB units, and the least odds that their patterns agree. */
 const ONE_CLOTH = { colours: 6, patterns: 0.4 };
-/** With halves this far apart in colour and lower odds of one piece, a dress is more often a top and a bottom. */
-const TWO_PIECES = { colours: 8, odds: 0.65 };
+/** From these odds, an outline holds one garment. */
+const ONE_PIECE = 0.6;
 
 /** Under a dress they are no piece. Under a long top or a coat, leggings will do for them. */
 const areTights = ({ part, isGarment, facts }: Filed, outfit: Filed[]): boolean =>
@@ -52,33 +49,45 @@ const fitsItsPart = ({ facts: { kind }, likeness, part }: Filed): boolean => {
   return !kinds || (kinds.includes(kind) && unpackLikeness(likeness).kind[KINDS.indexOf(kind)] >= LEAST_ACCESSORY);
 };
 
-const areOfOneCloth = (pieces: Filed[]): boolean => {
-  const [a, b] = pieces.map(({ likeness }) => unpackLikeness(likeness));
-  return colourDistance(a, b) < ONE_CLOTH.colours && dot(a.pattern, b.pattern) > ONE_CLOTH.patterns;
-};
+const areOfOneColour = ([a, b]: Description[]): boolean =>
+  colourDistance(unpackLikeness(a.likeness), unpackLikeness(b.likeness)) < ONE_CLOTH.colours;
 
-/** A dress, or the top and the bottom that were taken for one. */
-const divideDress = async (models: Models, photo: Raster, dress: Filed): Promise<Description[]> => {
-  // If little of its upper half shows, it is filed as a skirt, which would leave the outfit without a top.
-  const isSkirt = dress.facts.category === "bottom";
-  if (!isSkirt && dress.isOnePiece >= TWO_PIECES.odds) return [dress];
-  const [upper, lower] = await divideOutline(photo, dress);
-  const top = await describeInPlace(models, photo, upper, "top");
+const areOfOnePattern = ([a, b]: Description[]): boolean =>
+  dot(unpackLikeness(a.likeness).pattern, unpackLikeness(b.likeness).pattern) > ONE_CLOTH.patterns;
+
+/** A dress or a coat, or the two pieces above and below the waist that were taken for one. */
+const divide = async (models: Models, photo: Raster, whole: Filed): Promise<Description[]> => {
+  // If little of its upper half shows, a dress is filed as a skirt, which would leave the outfit without a top.
+  const isSkirt = whole.facts.category === "bottom";
+  if (!isSkirt && whole.isOnePiece >= ONE_PIECE) return [whole];
+  const [upper, lower] = await divideOutline(photo, whole);
+  const top = await describeInPlace(models, photo, upper, whole.part === "outer" ? "outer" : "top");
   const bottom = await describeInPlace(models, photo, lower, "bottom");
   const lookTheParts = ["top", "outer"].includes(top.facts.category) && bottom.facts.category === "bottom";
-  const distance = colourDistance(unpackLikeness(top.likeness), unpackLikeness(bottom.likeness));
-  return lookTheParts && (isSkirt || distance > TWO_PIECES.colours) ? [top, bottom] : [dress];
+  const areTwo = isSkirt || (top.isOnePiece >= ONE_PIECE && !areOfOneColour([top, bottom]));
+  return lookTheParts && areTwo ? [top, bottom] : [whole];
+};
+
+/** A dress over trousers is a long top. With no bottom in sight, a dress or a coat may hold one. */
+const recount = async (models: Models, photo: Raster, piece: Filed, outfit: Filed[]): Promise<Description[]> => {
+  const others = outfit.flatMap(({ facts }) =>
+    facts === piece.facts || facts.kind === "leggings" ? [] : facts.category,
+  );
+  const isDress = piece.part === "dress";
+  if (others.includes("bottom")) return [isDress ? await describeInPlace(models, photo, piece, "top") : piece];
+  const mayHoldBottom = isDress ? !others.includes("top") : piece.part === "outer" && !others.includes("dress");
+  return mayHoldBottom ? divide(models, photo, piece) : [piece];
 };
 
 /** Two neighbours of one cloth are read again under one outline, which tells whether they are one garment. */
 const rejoin = async (models: Models, photo: Raster, found: Filed[]): Promise<Filed[]> => {
   let pieces = found;
-  for (const [part, neighbour, leastOdds, category] of HALVES) {
+  for (const [part, neighbour, category] of HALVES) {
     const halves = pieces.filter((piece) => piece.part === part || piece.part === neighbour);
-    if (halves.length < 2 || !areOfOneCloth(halves)) continue;
+    if (halves.length < 2 || !areOfOneColour(halves) || !areOfOnePattern(halves)) continue;
     const outline = joinOutlines(halves);
     const whole = { ...outline, ...(await describeInPlace(models, photo, outline, category)), part };
-    if (whole.isOnePiece >= leastOdds) pieces = [...pieces.filter((piece) => !halves.includes(piece)), whole];
+    if (whole.isOnePiece >= ONE_PIECE) pieces = [...pieces.filter((piece) => !halves.includes(piece)), whole];
   }
   return pieces;
 };
@@ -89,11 +98,12 @@ export const fileOutfit = async (models: Models, photo: Raster, found: Worn[]): 
   for (const worn of found) filed.push({ ...worn, ...(await describeInPlace(models, photo, worn, worn.category)) });
   const kept = filed.filter((piece) => fitsItsPart(piece) && !areTights(piece, filed));
   const pieces = await rejoin(models, photo, kept);
-  const hasHalves = pieces.some(({ part }) => part === "top" || part === "bottom");
-  const dress = hasHalves ? undefined : pieces.find(({ part }) => part === "dress");
-  const outfit = [
-    ...pieces.filter((piece) => piece !== dress),
-    ...(dress ? await divideDress(models, photo, dress) : []),
-  ];
-  return outfit.map(({ facts, likeness }) => ({ facts, likeness }));
+  const outfit: Description[] = [];
+  for (const piece of pieces) outfit.push(...(await recount(models, photo, piece, pieces)));
+  const hasOuter = outfit.some(({ facts }) => facts.category === "outer");
+  return outfit.map(({ facts, likeness }) => ({
+    facts,
+    likeness,
+    isCovered: hasOuter && (facts.category === "top" || facts.category === "dress"),
+  }));
 };
