@@ -10,8 +10,8 @@ import {
   type Sides,
   step,
 } from "../../geometry/point";
-import { clamp, smoothStep } from "../../geometry/scalar";
-import { seriesAt } from "../../geometry/series";
+import { clamp, evenly, smoothStep } from "../../geometry/scalar";
+import { profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 import type { Physique } from "./brawn";
@@ -97,6 +97,13 @@ export const placeOn = ({ axis, radii }: Limb, point: Point): { t: number; gap: 
   const isOnLower = lower.gap <= upper.gap || (lower.t > 0.2 && lower.gap < seriesAt(radii, 0.5 + lower.t / 2));
   return isOnLower ? { t: 0.5 + lower.t / 2, gap: lower.gap } : { t: upper.t / 2, gap: upper.gap };
 };
+
+/** How far down this very leg a height lies, from 0 to 1. */
+export const shareDown = ({ axis }: Limb, y: number): number =>
+  profileAt(
+    evenly(axis.length, (t, at) => [axis[at].y, t] as const),
+    y,
+  );
 
 /** How far down a leg a height in the picture lies. */
 export const legShareAt = ({ hip, knee, ankle }: Levels, y: number): number =>

@@ -1,5 +1,5 @@
 import { bothSides, outward, type Point, scale, type Side, SIDES, type Sides } from "../../geometry/point";
-import { clamp, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, mean, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { patchOf } from "../../geometry/strip";
 import { isInside, type Mask, pixelCentre } from "../../image/mask";
@@ -17,8 +17,10 @@ import { bareLeg, LEG_REACH } from "./skinShapes";
 const TEXELS = { width: 44, height: 260 };
 /** The shares of both legs that are bare where they start to have a say in the tone, and where they have all of it. */
 const SAY = [0.1, 0.36] as const;
-/** The most that paint follows real legs. Any darker or greyer than the body, they stand in shade or wear tights. */
-const FOLLOWS = { light: [-0.2, 0.7], warmth: [-0.1, 0.5], sallowness: [-0.1, 0.06], form: [-0.45, 0.35] } as const;
+/** The most that paint follows real legs. Any darker or greyer than the body, they wear tights. */
+const FOLLOWS = { light: [-0.2, 0.7], warmth: [-0.1, 0.8], sallowness: [-0.1, 0.06], form: [-0.45, 0.35] } as const;
+/** How much darker it may get where they are also warmer, as skin is in shade. */
+const IN_SHADE = 0.45;
 /** As shares of a leg: how far below its old hem real skin gets its own changes of tone back. */
 const CLEAR_OF_HEM = [0.08, 0.4] as const;
 
@@ -38,7 +40,8 @@ const paintLeg = (figure: Figure, side: Side, lighting: Lighting, tone: Rgb, hai
 const withinReason = ([red, green, blue]: Rgb): Rgb => {
   const warmth = clamp(red - blue, ...FOLLOWS.warmth);
   const sallowness = clamp(green - (red + blue) / 2, ...FOLLOWS.sallowness);
-  const light = clamp(green, ...FOLLOWS.light);
+  const inShade = IN_SHADE * smoothStep(FOLLOWS.warmth[0], 0.1, warmth);
+  const light = clamp(green, FOLLOWS.light[0] - inShade, FOLLOWS.light[1]);
   return [light - sallowness + warmth / 2, light, light - sallowness - warmth / 2];
 };
 

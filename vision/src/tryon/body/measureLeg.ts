@@ -119,15 +119,15 @@ export const calfFullness = ({ pose, parts, unit }: Framed): number => {
   return clothed.length ? Math.min(...clothed, CALVES.inWideTrousers) : CALVES.unseen;
 };
 
-/** Legs that touch are one shape, of which each has a band as wide as itself along its own edge. */
-const ownShare = (area: Area, bones: Sides<Path>, side: Side, radii: number[]): Area => {
+/** Legs that touch are one shape, of which each has its half, or a band as wide as its `radii` if they overlap. Without those it has none. */
+const ownShare = (area: Area, bones: Sides<Path>, side: Side, radii?: number[]): Area => {
   const middles = bothSides((each) => bones[each].map(({ x, y }) => [y, x] as const));
-  const widths = bones[side].map(({ y }, at) => [y, 2 * radii[at]] as const);
+  const widths = bones[side].map(({ y }, at) => [y, 2 * (radii?.[at] ?? 0)] as const);
   const isOwn = byRow((y) => {
     const [own, twin] = [side, otherSide(side)].map((each) => profileAt(middles[each], y));
     const [middle, way] = [(own + twin) / 2, Math.sign(own - twin)];
     const toEdge = march({ x: middle, y }, { x: way, y: 0 }, area.width, isInside(area));
-    const start = toEdge && toEdge - profileAt(widths, y);
+    const start = toEdge && radii ? Math.min(0, toEdge - profileAt(widths, y)) : toEdge;
     return (x) => Number(way * (x - middle) > start);
   });
   return where(rowsOf(area, bones[side][0].y), isOwn);
@@ -160,7 +160,7 @@ const traceLeg = (person: Framed, side: Side, hips: Span, feet: Sides<Footing>):
     ownShare(area, posed, side, radii),
   );
   // The edge of a skirt says nothing of the legs in it.
-  const whole = ownShare(without(parts.whole, parts.bag), posed, side, Array(SAMPLES).fill(0));
+  const whole = ownShare(without(parts.whole, parts.bag), posed, side);
   const root = between(hips[side], middleOf(hips), Math.min(0.65, (2 * radii[0]) / widthOf(hips)));
   const knee = settleKnee(person, side, root, foot, unionOf(skin, boots));
   const bones = boneLine([root, knee, foot.ankle]).map(({ x, y }, at) => ({

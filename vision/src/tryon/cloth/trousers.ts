@@ -5,7 +5,7 @@ import { between, bothSides, DOWN, outward, type Point, type Side, step } from "
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { outwardShare, spanAt, widthOf } from "../../geometry/strip";
-import { type Figure, furtherLegFirst, gapBetween, legShareAt } from "../body/figure";
+import { furtherLegFirst, gapBetween, legShareAt } from "../body/figure";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
 import { type FlatTrousers, flatTrousers, type TrouserCut } from "./flatTrousers";

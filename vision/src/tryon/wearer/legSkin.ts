@@ -5,7 +5,7 @@ import { profileAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import { type Area, rowsOf, where } from "../../image/area";
 import { sampleMask } from "../../image/mask";
-import { bootTop, furtherLegFirst, kickOf, type Leg, legShareAt, type Levels } from "../body/figure";
+import { bootTop, furtherLegFirst, kickOf, legShareAt, shareDown } from "../body/figure";
 import { bareLeg, LEG_REACH } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
@@ -19,12 +19,6 @@ import { paintSwatch } from "./swatch";
 /** The share of its light that a shin loses when it is swung far back. */
 const KICK_SHADE = 0.22;
 const NEARER_SHADOW = { strength: 0.6, lift: 0.045 };
-
-/** The share of the way down a leg from which it can show below a height. A trouser's hem rises with a lifted foot, and a skirt's stays level. */
-const shownFrom = (top: number, { axis }: Leg, levels: Levels): number => {
-  const shares = axis.map(({ y }, at) => [y, at / (axis.length - 1)] as const);
-  return clamp(Math.min(profileAt(shares, top), legShareAt(levels, top)));
-};
 
 const paintLeg = (side: Side, from: number, hems: OldHems, scene: Scene): Layer => {
   const { figure, parts, skin, zoom } = scene;
@@ -78,7 +72,8 @@ export const legSkin = (
   const { figure } = scene;
   const { unit, levels } = figure;
   const top = Math.max(levels.hip, hem - 2.5 * UNDERLAP * unit);
-  const from = bothSides((side) => shownFrom(top, figure.legs[side], levels));
+  // A trouser's hem rises with a lifted foot, and a skirt's stays level.
+  const from = bothSides((side) => Math.min(shareDown(figure.legs[side], top), legShareAt(levels, top)));
   const [further, nearer] = furtherLegFirst(figure).map((side) => paintLeg(side, from[side], hems, scene));
   const isUncovered = hem > 0 || Object.values(figure.legs).some(({ axis }) => hems.isTakenOff(pathAt(axis, 0.4)));
   const { area, layer } = isUncovered

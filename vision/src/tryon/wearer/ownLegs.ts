@@ -1,11 +1,11 @@
 import { pathAt } from "../../geometry/path";
-import { bothSides, otherSide, type Point, scale, type Side, SIDES, type Sides } from "../../geometry/point";
+import { bothSides, otherSide, type Point, scale, SIDES, type Sides } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, rowsOf, where } from "../../image/area";
-import { pixelCentre, sampleMask } from "../../image/mask";
+import { sampleMask } from "../../image/mask";
 import { colourAt } from "../../image/raster";
-import { type Figure, nearerLeg } from "../body/figure";
+import { type Figure, nearerLeg, shareDown } from "../body/figure";
 import { probeLeg, shiftBetween, shifted, shiftsBy, usualShift } from "../body/legShifts";
 import { HEM_SHADOW } from "../body/skinTextures";
 import { type Layer, opacityAt } from "../draw/layer";
@@ -28,16 +28,11 @@ const GLEAM = 0.3;
 /** Toes lay clear of the old hem, and get only this share of the change. They start so many units below the ankle. */
 const TOES = { share: 0.35, from: 0.06, to: 0.26 };
 
-/** Where a point lies on each leg, and the one that it belongs to. Where they cross, that is the nearer one. */
-const placeOnLegs = (point: Point, figure: Figure): { side: Side; places: Sides<ReturnType<typeof placePastHem>> } => {
+/** How much of the photo's skin is used, by the leg that it lies on. Where they cross, that is the nearer one. */
+const realShareAt = (point: Point, from: Sides<number>, figure: Figure): number => {
   const places = bothSides((side) => placePastHem(figure.legs[side], point, figure.unit));
   const nearer = nearerLeg(figure);
-  const isOnNearer = places[nearer].outside < Math.max(0, places[otherSide(nearer)].outside);
-  return { side: isOnNearer ? nearer : otherSide(nearer), places };
-};
-
-const realShareAt = (point: Point, from: Sides<number>, figure: Figure): number => {
-  const { side, places } = placeOnLegs(point, figure);
+  const side = places[nearer].outside < Math.max(0, places[otherSide(nearer)].outside) ? nearer : otherSide(nearer);
   const shares = bothSides((each) => {
     const [{ t, outside, leeway }, { realFrom }] = [places[each], figure.legs[each]];
     // A real ankle that is wider than the painted one would start in a ledge.
@@ -50,29 +45,36 @@ const realShareAt = (point: Point, from: Sides<number>, figure: Figure): number 
 
 /** Real skin has the old hem's shade, the tint of tights or the glow of the floor. It takes the tone of its painted leg, in place. */
 const matchPaint = (real: Layer, area: Area, { figure, skin, photo, zoom }: Scene): Layer => {
-  const ankles = bothSides((side) => pathAt(figure.legs[side].axis, 1).y);
-  const fromPaint = bothSides((side) => {
-    const probes = probeLeg(figure, side, skin.legs[side], (at) =>
+  const rowsOfLegs = bothSides((side) => {
+    const [leg, swatch] = [figure.legs[side], skin.legs[side]];
+    const probes = probeLeg(figure, side, swatch, (at) =>
       sampleMask(area, at.x, at.y) > 0.15 ? colourAt(photo, scale(at, zoom)) : null,
     );
-    return shiftsBy("row", probes, usualShift(probes));
+    const fromPaint = shiftsBy("row", probes, usualShift(probes));
+    return (y: number) => {
+      const t = shareDown(leg, y);
+      const share = lerp(1, TOES.share, smoothStep(TOES.from, TOES.to, (y - pathAt(leg.axis, 1).y) / figure.unit));
+      const shifts = fromPaint.map((channel) => share * clamp(-seriesAt(channel, t), ...MOST_SHIFT));
+      return { x: pathAt(leg.axis, t).x, shifts };
+    };
   });
-  const { left: swatch } = skin.legs;
-  const paint = colourAt(swatch, { x: swatch.width / 2, y: 0.75 * swatch.height })[1];
-  for (let index = 0; index < real.width * real.height; index++) {
-    if (!real.data[4 * index + 3]) continue;
-    const { x, y } = pixelCentre(real, index);
-    const at = { x: (real.left + x) / zoom, y: (real.top + y) / zoom };
-    const { side, places } = placeOnLegs(at, figure);
-    const shade = seriesAt(fromPaint[side][1], places[side].t);
-    // What is much lighter than the rest of its row lay outside the shade.
-    const excess = Math.max(0, shiftBetween(paint, real.data[4 * index + 1]) - shade - GLEAM);
-    const share =
-      (shade < 0 ? clamp(1 - excess / (GLEAM - shade)) : 1) *
-      lerp(1, TOES.share, smoothStep(TOES.from, TOES.to, (at.y - ankles[side]) / figure.unit));
-    for (let channel = 0; channel < 3; channel++) {
-      const shift = clamp(-seriesAt(fromPaint[side][channel], places[side].t), ...MOST_SHIFT);
-      real.data[4 * index + channel] = shifted(real.data[4 * index + channel], share * shift);
+  const { data, width, height } = real;
+  const paint = colourAt(skin.legs.left, { x: skin.legs.left.width / 2, y: 0.75 * skin.legs.left.height })[1];
+  for (let y = 0; y < height; y++) {
+    const { left, right } = bothSides((side) => rowsOfLegs[side]((real.top + y) / zoom));
+    // Where the legs cross, both get the same.
+    const slope = (right.x - left.x) / ((right.x - left.x) ** 2 / 2 + (2 * BESIDE * figure.unit) ** 2);
+    for (let x = 0, at = 4 * y * width; x < width; x++, at += 4) {
+      if (!data[at + 3]) continue;
+      const toRight = clamp(0.5 + slope * ((real.left + x) / zoom - (left.x + right.x) / 2));
+      const rise = lerp(left.shifts[1], right.shifts[1], toRight);
+      // What would come out much lighter than the paint lay outside the shade.
+      const share = rise > 0 ? clamp((2 * GLEAM - shiftBetween(paint, data[at + 1])) / (GLEAM + rise)) : 1;
+      for (let channel = 0; channel < 3; channel++)
+        data[at + channel] = shifted(
+          data[at + channel],
+          share * lerp(left.shifts[channel], right.shifts[channel], toRight),
+        );
     }
   }
   return real;
