@@ -2,10 +2,10 @@ import { wholeOf } from "../../geometry/box";
 import { clamp, evenly, indexOfLargest, lerp, mean, quantile, smoothStep } from "../../geometry/scalar";
 import { boxPatch } from "../../geometry/strip";
 import { blur } from "../../image/blur";
-import { blendColours, colourGap, medianOf } from "../../image/colour";
+import { blendColours, colourGap, lightened, medianOf } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
-import { colourAt, copyRaster, luminance, type Raster } from "../../image/raster";
+import { colourAt, copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./evenLight";
 import { coloursOf } from "./palette";
@@ -28,12 +28,16 @@ const GRAIN = { width: 0.025, deepest: 0.3 };
 const MOST_RETONED = 0.22;
 /** In grey levels from its usual colour: from a shade of the cloth to a trim, which keeps its own. */
 const TRIM_GAP = [50, 110] as const;
-/** Shares of a sleeve's width from its outer edge, above and below the elbow: past them it has creases, but no badge. */
-const UNDERSIDE = [0.4, 0.7] as const;
+/** The share of a sleeve's width, from its outer edge, on which it may have a badge. Past it lies the armpit's crease. */
+const OUTSIDE = 0.5;
+/** In heights of a cuff: where it has faded into its sleeve. */
+const ABOVE_CUFF = 1.7;
 /** The least shares of a sleeve that a badge and a panel of another colour take. */
 const ODD = { badge: 0.015, panel: 0.13 };
-/** In grey levels from the rest of its row: from a crease in a cuff to a scrap of something else. */
-const CUFF_GAP = [25, 60] as const;
+/** Against its usual brightness: the darkest and the lightest that folds make cloth. */
+const SHADES = [0.67, 1.5] as const;
+/** In grey levels: from a mottle in cloth to a scrap of something else. */
+const SCRAP_GAP = [30, 65] as const;
 
 const usualRange = (levels: Float32Array): [number, number] => {
   const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
@@ -107,35 +111,32 @@ export const calmed = (cloth: Raster): Raster => {
   return calm;
 };
 
-/** One cloth fading into another of its size, by a share for each place across and down it. */
-export const fadeInto = (under: Raster, over: Raster, shareAt: (x: number, y: number) => number): Raster => {
-  const faded = copyRaster(under);
-  maskFrom(under, (_, x, y) => shareAt(x, y)).data.forEach((share, index) => {
-    for (let at = index * 4; at < index * 4 + 3; at++) faded.data[at] = lerp(under.data[at], over.data[at], share);
-  });
-  return faded;
+/** A sleeve with the last `cuff` rows of another. */
+export const withCuff = (sleeve: Raster, other: Raster, cuff: number): Raster => {
+  const { width, height, data } = sleeve;
+  const shareAt = (at: number): number => smoothStep(cuff, ABOVE_CUFF * cuff, height - at / (4 * width));
+  return { width, height, data: data.map((level, at) => lerp(other.data[at], level, shareAt(at))) };
 };
 
-/** The share of some cloth, as far across and down as these, that is not a shade of its usual colour. */
-const oddShare = (cloth: Raster, width: number, height: number): number => {
-  const colours = coloursOf(cloth, boxPatch({ left: 0, top: 0, width, height }));
+/** The share of a sleeve, so far across it and above its cuff, that is not a shade of its usual colour. */
+const oddShare = (sleeve: Raster, across: number, cuff: number): number => {
+  const part = { width: across * sleeve.width, height: sleeve.height - ABOVE_CUFF * cuff };
+  const colours = coloursOf(sleeve, boxPatch(wholeOf(part)));
   const usual = medianOf(colours);
-  return mean(colours.map((colour) => smoothStep(...TRIM_GAP, colourGap(colour, usual))));
+  const nearestShade = (colour: Rgb): Rgb =>
+    lightened(usual, clamp(luminance(...colour) / (luminance(...usual) || 1), ...SHADES));
+  return mean(colours.map((colour) => smoothStep(...SCRAP_GAP, colourGap(colour, nearestShade(colour)))));
 };
-
-/** From 0 in the last `cuff` rows of a sleeve to 1 well above them. */
-export const aboveCuff = ({ height }: Raster, cuff: number, y: number): number =>
-  smoothStep(cuff, 1.7 * cuff, height - y);
 
 /** A trim runs straight round a cuff, however it lay. */
 const evenCuff = (sleeve: Raster, cuff: number): Raster => {
   const even = copyRaster(sleeve);
-  for (let y = sleeve.height - 1; y >= 0 && aboveCuff(sleeve, cuff, y) < 1; y--) {
+  for (let y = Math.max(0, Math.floor(sleeve.height - ABOVE_CUFF * cuff)); y < sleeve.height; y++) {
     const row = evenly(sleeve.width, (_, x) => colourAt(sleeve, { x, y }));
     const usual = medianOf(row);
     row.forEach((colour, x) =>
       even.data.set(
-        blendColours(colour, usual, smoothStep(...CUFF_GAP, colourGap(colour, usual))),
+        blendColours(colour, usual, smoothStep(...SCRAP_GAP, colourGap(colour, usual))),
         4 * (y * sleeve.width + x),
       ),
     );
@@ -144,25 +145,16 @@ const evenCuff = (sleeve: Raster, cuff: number): Raster => {
 };
 
 const ironed = (sleeve: Raster, cuff: number, isSmear: boolean): Raster => {
-  const { width, height } = sleeve;
-  const isUnderside = (x: number, y: number): number =>
-    smoothStep(-0.12, 0.12, x / width - lerp(...UNDERSIDE, smoothStep(0.35, 0.6, y / height)));
-  const hasBadge = !isSmear && oddShare(sleeve, UNDERSIDE[0] * width, height - 1.7 * cuff) > ODD.badge;
-  const smooth = calmed(fadeInto(sleeve, withoutMarks(sleeve), isUnderside));
-  return fadeInto(evenCuff(sleeve, cuff), hasBadge ? fadeInto(sleeve, smooth, isUnderside) : smooth, (_, y) =>
-    aboveCuff(sleeve, cuff, y),
-  );
+  const hasBadge = !isSmear && oddShare(sleeve, OUTSIDE, cuff) > ODD.badge;
+  return withCuff(hasBadge ? sleeve : calmed(withoutMarks(sleeve)), evenCuff(sleeve, cuff), cuff);
 };
 
 /** Takes from plain sleeves the deep folds that widening turns into streaks, and gives both the cuff whose trim shows best. */
 export const ironSleeves = (sleeves: Raster[], cuff: number, isSmear: boolean): Raster[] => {
-  if (!isSmear && sleeves.some((sleeve) => oddShare(sleeve, sleeve.width, sleeve.height - 1.7 * cuff) > ODD.panel))
-    return sleeves;
+  if (!isSmear && sleeves.some((sleeve) => oddShare(sleeve, 1, cuff) > ODD.panel)) return sleeves;
   const smooth = sleeves.map((sleeve) => ironed(sleeve, cuff, isSmear));
-  const best = smooth[indexOfLargest(smooth.map((sleeve) => oddShare(sleeve, sleeve.width, sleeve.height)))];
+  const best = smooth[indexOfLargest(smooth.map((sleeve) => oddShare(sleeve, 1, 0)))];
   return smooth.map((sleeve) =>
-    colourGap(usualLevels(sleeve), usualLevels(best)) < TRIM_GAP[0]
-      ? fadeInto(best, sleeve, (_, y) => aboveCuff(sleeve, cuff, y))
-      : sleeve,
+    colourGap(usualLevels(sleeve), usualLevels(best)) < TRIM_GAP[0] ? withCuff(sleeve, best, cuff) : sleeve,
   );
 };

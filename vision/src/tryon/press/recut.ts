@@ -2,7 +2,7 @@ import type { Size } from "../../geometry/box";
 import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { createRaster, type Raster } from "../../image/raster";
-import { aboveCuff, calmed, fadeInto, withoutMarks } from "./iron";
+import { calmed, withCuff, withoutMarks } from "./iron";
 import type { Pattern, Spare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
@@ -59,5 +59,5 @@ export const cutAnew = (own: Raster, spare: Raster, cuff: number): Raster => {
     (u, v) => ({ x: width * lerp(0.5, u, TAPER.top - (TAPER.perWidth * v * height) / width), y: v * height }),
     own,
   );
-  return fadeInto(own, sleeve, (_, y) => aboveCuff(own, cuff, y));
+  return withCuff(sleeve, own, cuff);
 };

@@ -114,3 +114,8 @@ it("runs a cuff's trim straight, though it lay askew", async () => {
   expect(outside).toBeGreaterThan(0.9 * sleeve.height);
   expect(Math.abs(outside - inside)).toBeLessThan(2);
 });
+
+it("keeps a narrow band all the way round a sleeve", async () => {
+  const { sleeve } = await pressed(body("#ecd"), wellSeen('<path d="M0 190h66v14H0z" fill="#226"/>'));
+  for (const x of [8, 75]) expect(Math.min(...evenly(150, (_, y) => lightAt(sleeve, x, y)))).toBeLessThan(80);
+});

@@ -3,8 +3,9 @@ import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { across, direction, dot, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, smoothStep, toAndFro } from "../../geometry/scalar";
 import { patchOf, widthOf } from "../../geometry/strip";
+import { colourGap } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
@@ -29,6 +30,8 @@ const CRUMPLED = 0.5;
 const UNREADABLE = 4;
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
+/** In grey levels: two sleeves that lay alike differ by less than this on average. */
+const TWISTED = 45;
 /** How many times as much is given up of a scrap. */
 const SCRAP = 6;
 /** The least share of a cuff that a trim takes. A patterned cuff without one is cut anew with its sleeve. */
@@ -76,6 +79,16 @@ const hasTrim = (sleeve: Raster, cuff: number, cloth: Raster): boolean => {
   return hasOwnColour(end, rest) || lostShare(paletteOf(end), paletteOf(rest)) > LEAST_TRIM;
 };
 
+/** Whether a sleeve has its twin's colours, but in other places. */
+const isTwisted = (sleeve: Raster, twin: Raster): boolean => {
+  const [own, other] = [sleeve, twin].map((cloth) => coloursDown(cloth, 0, 0.99));
+  const palettes = [own, other].map(paletteOf);
+  return (
+    mean(own.map((colour, at) => colourGap(colour, other[at]))) > TWISTED &&
+    palettes.every((palette, at) => lostShare(palette, palettes[1 - at]) < MOST_LOST.plain)
+  );
+};
+
 /**
  * Each sleeve as a rectangle, with its outer edge on the left and its cuff at the bottom. Sleeves that lay crumpled
  * or half hidden are cut anew from the body, if that has the same cloth, and keep their own cuffs.
@@ -92,10 +105,12 @@ export const spreadSleeves = (
     return rungs ? ownCloth(pictures.sleeves, rungs, size, chest) : [];
   });
   if (seen.length === 0) return null;
-  const stretch = Math.min(...seen.map((sleeve) => sleeve.stretch));
-  // A sleeve that shows far less than its twin gives way to it.
+  const [{ stretch, raster: best }] = seen.toSorted((a, b) => a.stretch - b.stretch);
+  // A sleeve that shows far less than its twin, or another side of the same design, gives way to it.
   let sleeves = seen
-    .filter((sleeve) => !(sleeve.stretch > STRETCH[0] * Math.max(stretch, STRETCH[0])))
+    .filter(
+      (sleeve) => !(sleeve.stretch > STRETCH[0] * Math.max(stretch, STRETCH[0])) && !isTwisted(sleeve.raster, best),
+    )
     .map(({ raster }) => raster);
 
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
