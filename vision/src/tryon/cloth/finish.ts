@@ -1,5 +1,6 @@
 import { between, distance, DOWN, scale, type Side, SIDES, step } from "../../geometry/point";
 import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
+import { seriesAt, smoothSeries } from "../../geometry/series";
 import { type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
 import { medianOf, plainRaster } from "../../image/colour";
 import { colourAt } from "../../image/raster";
@@ -51,19 +52,23 @@ const strapOf = ({ neck, shoulder, edge, clothAt }: Yoke, figure: Figure, side: 
   };
 };
 
-/** A band is the same all round, so one of a single colour is made anew. That hides a label, or a scrap of a hanger. */
-const bandOf = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit, levels }: Figure): ClothPanel[] => {
-  const colours = evenly(41, (t) => colourAt(raster, scale(clothAt(offEdge(edge, t, 0.5 * BAND * unit)), density)));
-  const usual = medianOf(colours);
-  if (shareOfColour(colours, usual) < PLAIN_BAND) return [];
-  const target: Patch = (u, v) => offEdge(edge, lerp(0.02, 0.98, u) * v + u * (1 - v), v * BAND * unit);
+/** A plain band is the same all round, so it is patched wherever a label or a scrap of a hanger breaks its colour. */
+const mendBand = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit, levels }: Figure): ClothPanel[] => {
+  const target: Patch = (u, v) => offEdge(edge, lerp(u, lerp(0.02, 0.98, u), v), v * BAND * unit);
+  const colours = evenly(41, (u) => [0.2, 0.6].map((v) => colourAt(raster, scale(clothAt(target(u, v)), density))));
+  const usual = medianOf(colours.flat());
+  if (shareOfColour(colours.flat(), usual) < PLAIN_BAND) return [];
+  const breaks = smoothSeries(
+    colours.map((across) => 1 - shareOfColour(across, usual)),
+    1.5,
+  );
   return [
     {
       texture: { raster: plainRaster(usual, { width: 2, height: 2 }), density: 1 },
       source: () => ({ x: 1, y: 1 }),
       target,
-      turn: (u) => 0.45 * limbTurn(u),
       exposure: (u, v) => skyLight((target(u, v).y - levels.shoulder) / unit),
+      opacity: (u) => clamp(6 * seriesAt(breaks, u)),
     },
   ];
 };
@@ -82,7 +87,7 @@ export const finishYoke = (
     under: finish === "straps" ? SIDES.map((side) => ({ ...strapOf(yoke, figure, side), texture })) : [],
     over:
       finish === "band" && !yoke.armholes
-        ? [...bandOf(yoke, texture, figure), stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
+        ? [...mendBand(yoke, texture, figure), stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
         : [],
   };
 };

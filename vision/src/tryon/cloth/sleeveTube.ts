@@ -37,6 +37,8 @@ const SLIT = 0.02;
 const UNDERARM_LIGHT = 0.45;
 /** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
 const SLEEVE_HEAD = { soft: 0.08, tailored: 0.07 };
+/** In units: the most that it stands off the arm for that. An arm before the chest would otherwise wear a box. */
+const MOST_PADDING = 0.04;
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
 const BUNCHING = 0.008;
 
@@ -86,7 +88,7 @@ export const hangSleeve = (
   const flesh = smoothSeries(arm.radii, 4);
   const pastSeam = outward(side) * (limbSpanAt(arm, 0.11)[side].x - armhole.tip.x);
   const head = SLEEVE_HEAD[isTailored ? "tailored" : "soft"] * unit;
-  const padding = clamp(head - pastSeam, 0, head) * (1 - elbowLift(arm));
+  const padding = clamp(head - pastSeam, 0, MOST_PADDING * unit) * (1 - elbowLift(arm));
   const spans = evenly(arm.axis.length, (t) => {
     const snug =
       seriesAt(flesh, t) * lerp(0.96, 1, smoothStep(0.08, 0.26, t)) +

@@ -30,11 +30,11 @@ export type Tailored = Opening & Seams;
 
 /** The farthest out that an armhole rests. */
 const WIDEST_ARMHOLE = 0.88;
-/** Where a sleeve is set in, and how many units above the shoulder's line. Thin cloth has begun to round off there. */
+/** Where a sleeve is set in, and how many units above the shoulder's line. Cloth has begun to round off there. */
 const SLEEVE_SEAM = {
-  thin: { place: 0.95, padding: -0.013 },
-  jacket: { place: 1, padding: -0.007 },
-  tailored: { place: 1.04, padding: 0 },
+  inner: { place: 0.95, padding: -0.024 },
+  outer: { place: 1, padding: -0.014 },
+  tailored: { place: 1.04, padding: -0.006 },
 };
 /** The farthest out that a neckline rests. A sweatshirt's or a jacket's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
@@ -101,7 +101,8 @@ const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
   const { piece } = fitting;
   const neck = onShoulders(fitting, neckPlace);
   if (piece.sleeves) {
-    const { place, padding } = SLEEVE_SEAM[!isJacket(piece) ? "thin" : isTailored(piece) ? "tailored" : "jacket"];
+    const { place, padding } =
+      SLEEVE_SEAM[piece.facts.category !== "outer" ? "inner" : isTailored(piece) ? "tailored" : "outer"];
     return { neck, shoulder: raised(onShoulders(fitting, place), padding * fitting.figure.unit) };
   }
   const nearest = isJacket(piece) ? WIDEST_ARMHOLE : neckPlace + NARROWEST_SHOULDER;

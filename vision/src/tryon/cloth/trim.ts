@@ -1,15 +1,5 @@
 import { depthWithin, type Path } from "../../geometry/path";
-import {
-  between,
-  bothSides,
-  direction,
-  distance,
-  DOWN,
-  outward,
-  type Point,
-  type Side,
-  step,
-} from "../../geometry/point";
+import { between, bothSides, direction, DOWN, outward, type Point, type Side, step, UP } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import type { Yoke } from "./yoke";
 
@@ -20,21 +10,21 @@ export const UNTRIMMED = 4;
 /** How thick the fold at the top of a collar is, against its foot. */
 const COLLAR_FOLD = 0.45;
 /** In units: the radius with which cloth rounds off under its sleeve, past the tip of the shoulder. */
-const SHOULDER_ROUNDING = 0.035;
-/** As a share of its length: how far the line of a shoulder dips. A straight one looks ruled. */
-const HOLLOW = 0.018;
+const SHOULDER_ROUNDING = 0.02;
+/** In units: how far a shoulder arches over the straight line to its sleeve. */
+const ARCH = 0.007;
 
 /** From the rim of the neckline over the shoulder, and on down past the chest. */
 const sideOf = ({ finish, rim, neck, shoulder, armholes }: Yoke, side: Side, unit: number): Path => {
   const slope = direction(neck[side], shoulder[side]);
   const collar =
     finish === "collar" ? [step(rim[side], slope, COLLAR_FOLD * Math.abs(neck[side].x - rim[side].x)), neck[side]] : [];
-  const hollow = step(between(neck[side], shoulder[side], 0.4), DOWN, HOLLOW * distance(neck[side], shoulder[side]));
+  const arch = armholes ? [] : [step(between(neck[side], shoulder[side], 0.7), UP, ARCH * unit)];
   const rounding = SHOULDER_ROUNDING * unit;
   const armhole =
     armholes?.[side] ?? evenly(4, (t) => step(step(shoulder[side], slope, t * rounding), DOWN, t * t * rounding));
   const beyond = step(armhole[armhole.length - 1], { x: outward(side), y: 1 }, unit);
-  return [...collar, hollow, ...armhole, beyond];
+  return [...collar, ...arch, ...armhole, beyond];
 };
 
 /** The opacity at a point of the figure. The wearer gives a yoke its outline, so no dip, hole or stray end of the sticker's shows. */
