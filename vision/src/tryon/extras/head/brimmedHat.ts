@@ -16,12 +16,16 @@ const WORN = { band: 4, soft: 3.8, stiff: 4.5, lowest: 14, highest: 15.4 };
 const [THICKNESS, WAVE, CURL] = [0.5, 0.9, 1.7];
 /** In radii of the band: a narrower brim would pass for a helmet's, and a flatter one be seen edge on. */
 const LEAST = { brim: 0.5, drop: 0.27 };
-/** From a low angle, a hat that fills this share of its hull has no notch over its brim. It lay flat, so its brim is soft. */
-const FLAT = { tilt: 0.6, filled: 0.965, drop: 0.48 };
+/** In radians, the tilts of a camera that is level and low. Then the share of its hull that a flat hat fills, and its drop. */
+const SOFT = { level: 0.25, low: 0.6, filled: 0.965, drop: 0.48 };
 /** A head is this much longer than it is wide. */
 const OVAL = 1.1;
 /** The share of the photo that is read, since its rim has some of the table's colour. */
 const READ = 0.96;
+
+/** A soft brim looks stiff on a table. But it is narrow from its own level, and lying flat has no notch above it. */
+const isSoft = ({ mask }: HatPhoto, { form, tilt }: BrimmedPhoto): boolean =>
+  tilt < SOFT.level ? form.brim < LEAST.brim : tilt < SOFT.low && areaOf(mask) > SOFT.filled * areaOf(hullOf(mask));
 
 /** The near half of the form in its photo, and the same half of a crown that takes in all that is above the band. */
 const placeInPhoto = ({ mask, toPhoto }: HatPhoto, { form, tilt, radius, band }: BrimmedPhoto): [Patch, Patch] => {
@@ -65,8 +69,7 @@ const placeOnHead = (form: BrimmedForm, skull: Skull): ((bearing: number, v: num
 /** A bucket hat, a sun hat or a fedora. Its form is read from its photo at whatever angle, and shown at that of the head. */
 export const brimmedHat: ShapeHat = (hat, skull, scene) => {
   const seen = fitBrimmedForm(hat.mask);
-  const liesFlat = seen.tilt < FLAT.tilt && areaOf(hat.mask) > FLAT.filled * areaOf(hullOf(hat.mask));
-  const onHead = placeOnHead(liesFlat ? { ...seen.form, drop: FLAT.drop } : seen.form, skull);
+  const onHead = placeOnHead(isSoft(hat, seen) ? { ...seen.form, drop: SOFT.drop } : seen.form, skull);
   const [inPhoto, wholeCrown] = placeInPhoto(hat, seen);
   const front = (from: number, to: number): Solid => ({
     texture: hat.filled,

@@ -13,8 +13,8 @@ const DIP = { straight: 0.04, round: 0.065, flaps: -0.25 };
 const CROWN = { slim: 0.73, stout: 0.82, whole: 0.9 };
 /** As shares of its width: the narrowest top that is no point or bobble, and the most room behind a side-on cap's crown. */
 const [BLUNT, BEHIND_CAP] = [0.36, 0.11];
-/** The share of a hat that its mirror image covers, when nothing sticks out on one side. */
-const EVEN = 0.92;
+/** The share of a hat that its mirror image covers, when nothing sticks out on one side, and when all of it lies within its brim. */
+const [EVEN, OVAL] = [0.92, 0.965];
 /** How much an outline must speak for a brim, by a slim crown, a round hem and a low whole. */
 const BRIM = 0.04;
 /** From its own level a bucket hat has a straight hem, but it is low, and its top nearly as wide as its crown. */
@@ -41,18 +41,21 @@ const measure = ({ mask, symmetry }: HatPhoto): Outline => {
 const plainToSee = ({ aspect, dip, top, crown, behind, isLopsided }: Outline, { view }: HatPhoto): HatForm | null => {
   if (dip < DIP.flaps) return "beanie";
   if (view === "above" && aspect > ASPECT.long && dip > DIP.straight) return "capHeadOn";
-  if (isLopsided && aspect < ASPECT.sideOn && behind < BEHIND_CAP) return view === "side" ? "capFromAside" : null;
+  if (view === "side" && isLopsided && aspect < ASPECT.sideOn && behind < BEHIND_CAP) return "capFromAside";
   const hasBrim = crown < CROWN.slim && aspect < ASPECT.brimmed && 1 - crown + 2 * dip - aspect / 2 > BRIM;
   const isBucket = top > BUCKET.square * crown && crown < BUCKET.crown && aspect < BUCKET.aspect;
-  return (hasBrim || isBucket) && top > BLUNT && (behind > BEHIND_CAP || dip > DIP.round) ? "brimmed" : null;
+  return (hasBrim || isBucket) && top > BLUNT && behind > BEHIND_CAP ? "brimmed" : null;
 };
 
 /** The form of the kind that it is filed as, unless that takes a brim or a visor of which there is no sign. */
-const asFiled = ({ aspect, dip, top, crown, isLopsided }: Outline, { kind, view }: HatPhoto): HatForm | null => {
+const asFiled = (
+  { aspect, dip, top, crown, isLopsided }: Outline,
+  { kind, view, symmetry }: HatPhoto,
+): HatForm | null => {
   const isRound = dip > DIP.round;
   if (kind === "beanie") return view === "above" && isRound ? "beret" : "beanie";
   if (kind === "hat") {
-    if (isRound && crown > CROWN.whole) return null;
+    if (isRound && crown > CROWN.whole) return symmetry > OVAL && aspect < ASPECT.brimmed ? "brimmed" : null;
     const isCrumpled = view === "side" && crown < CROWN.stout && aspect < ASPECT.brimmed;
     return dip > DIP.straight || isCrumpled ? "brimmed" : "dome";
   }
