@@ -24,7 +24,7 @@ const IN_SHADE = 0.45;
 /** As shares of a leg: how far below its old hem real skin gets its own changes of tone back. */
 const CLEAR_OF_HEM = [0.08, 0.4] as const;
 
-const paintLeg = (figure: Figure, side: Side, lighting: Lighting, tone: Rgb, hair: number): Raster => {
+const paintWhole = (figure: Figure, side: Side, lighting: Lighting, tone: Rgb, hair: number): Raster => {
   const [fleshAt, patch] = [legFlesh(figure, side, lighting), patchOf(bareLeg(figure, side))];
   const swatch = createRaster(TEXELS);
   for (let index = 0; index < swatch.width * swatch.height; index++) {
@@ -63,7 +63,7 @@ export const paintLegs = (
   tone: Rgb,
   hair: number,
 ): Sides<Raster> => {
-  const swatches = bothSides((side) => paintLeg(figure, side, lighting, tone, hair));
+  const swatches = bothSides((side) => paintWhole(figure, side, lighting, tone, hair));
   const shownAt = (at: Point): Rgb | null => (isInside(skin)(at.x, at.y) ? colourAt(view, at) : null);
   const probes = bothSides((side) => probeLeg(figure, side, swatches[side], shownAt));
   const ofBoth = SIDES.flatMap((side) => probes[side]);

@@ -21,17 +21,19 @@ const NEED: Profile = [
 const BOW = { standing: 0.025, crossing: 0.095 };
 /** In units: the least move that is worth painting a real knee over. */
 const LEAST_MOVE = 0.06;
+/** From this share of the way down, a leg stays where and as it was photographed. */
+const ANKLE = 0.9;
 
 /** `hem` is a share of the way down the legs. */
 export const partKnees = (figure: Figure, hem: number): Figure => {
   const { legs, unit, pose, levels } = figure;
   const [end, front] = [Math.min(0.5, hem), nearerLeg(figure)];
-  const inBoots = Math.min(legs.left.shodFrom, legs.right.shodFrom);
+  const fixedFrom = Math.min(legs.left.shodFrom, legs.right.shodFrom, ANKLE);
   const lacking = ((GAP * unit - gapBetween(legs, end)) * profileAt(NEED, hem) * 0.5) / end;
   const crossing = smoothStep(-0.03 * unit, -0.15 * unit, gapBetween(legs, 1));
   const roomOf = (side: Side): number => {
     const most = lerp(BOW.standing, BOW.crossing, side === front ? crossing : 0) * unit;
-    return Math.max(0, most - bowOf(legs[side], side)) * smoothStep(0.55, 0.9, inBoots);
+    return Math.max(0, most - bowOf(legs[side], side)) * smoothStep(0.55, ANKLE, fixedFrom);
   };
   const room = roomOf(front) + roomOf(otherSide(front));
   const move = clamp(lacking, 0, room);
@@ -40,9 +42,9 @@ export const partKnees = (figure: Figure, hem: number): Figure => {
     ...moveAside(legs[side], [
       [0, 0],
       [0.5, (outward(side) * move * roomOf(side)) / room],
-      [inBoots, 0],
+      [fixedFrom, 0],
     ]),
-    realFrom: Math.max(legs[side].realFrom, 0.9),
+    realFrom: Math.max(legs[side].realFrom, ANKLE),
   }));
   return { ...figure, ...onLegs(parted, pose, levels, (y) => outlineAt(figure, y)) };
 };
