@@ -3,7 +3,7 @@ import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { type Span, widthOf } from "../../geometry/strip";
 
 /** The share of its light that each leg loses where they meet, and within how many units. */
-const CREASE = { near: { depth: 0.55, reach: 0.035 }, far: { depth: 0.9, reach: 0.1 } };
+const CREASE = { near: { depth: 0.55, reach: 0.035 }, far: { depth: 0.84, reach: 0.1 } };
 /** In units: legs that are further apart do not shade each other. */
 const OUT_OF_REACH = 0.05;
 /** The light on a leg that crosses behind the other. */
@@ -25,7 +25,8 @@ export const lightAcross = (
 ): ((x: number) => number) => {
   const hidden = (Math.min(near.right.x, far.right.x) - Math.max(near.left.x, far.left.x)) / widthOf(far);
   const parted = smoothStep(-0.05, 0.07, down);
-  const { reach } = CREASE[leg];
+  // It starts as a seam, and widens as the thighs round away from each other.
+  const reach = CREASE[leg].reach * lerp(0.45, 1, smoothStep(0, 0.3, down));
   const [open, depth] =
     leg === "near"
       ? [1, lerp(CREASE.near.depth, -RIM, smoothStep(0.05, 0.4, hidden))]
@@ -35,6 +36,5 @@ export const lightAcross = (
     dark: depth * parted * smoothStep(-OUT_OF_REACH * unit, 0, Math.min(at - far.left.x, far.right.x - at)),
   }));
   return (x) =>
-    open *
-    creases.reduce((light, { at, dark }) => light - dark * clamp(1 - Math.abs(at - x) / (reach * unit)) ** 1.6, 1);
+    open * creases.reduce((light, { at, dark }) => light - dark * clamp(1 - Math.abs(at - x) / (reach * unit)) ** 2, 1);
 };
