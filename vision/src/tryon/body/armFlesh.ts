@@ -65,7 +65,7 @@ const STREAKS = Object.values<Streak>({
   radius: [0, 0.91, 0.22, 0.07, -0.05, 0.09],
 });
 /** How plain the streaks are, with no brawn and with all of it. */
-const DEFINITION = [0.85, 1.4] as const;
+const DEFINITION = [0.78, 1.35] as const;
 
 const streaksAt = (x: number, t: number): number => {
   let light = 0;

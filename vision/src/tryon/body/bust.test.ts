@@ -3,7 +3,7 @@ import { evenly, lerp } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { maskFrom } from "../../image/mask";
 import { PARTS } from "../../person/person";
-import { bustFlesh } from "./bust";
+import { bustFlesh, realChestShare } from "./bust";
 import { belowJawOf } from "./jaw";
 import { measureNeck, unpadShoulders } from "./shoulders";
 
@@ -29,18 +29,17 @@ const inScarf = (pose, bare = 0) => {
 };
 const neckOf = (...person) => measureNeck(inScarf(...person), 1);
 
+const FIGURE = {
+  pose: FACING,
+  unit: 100,
+  brawn: 0,
+  neck: neckOf(FACING),
+  outline: evenly(8, (t) => pair(100, 28, lerp(122, 350, t))),
+  shoulderTip: pair(100, 34, 93),
+  levels: { armpit: 122, waist: 162, ankle: 350 },
+};
 const lightAt = (hardness) => {
-  const outline = evenly(8, (t) => pair(100, 28, lerp(122, 350, t)));
-  const figure = {
-    pose: FACING,
-    unit: 100,
-    brawn: 0,
-    neck: neckOf(FACING),
-    outline,
-    shoulderTip: pair(100, 34, 93),
-    levels: { armpit: 122, waist: 162, ankle: 350 },
-  };
-  const flesh = bustFlesh(figure, { hardness });
+  const flesh = bustFlesh(FIGURE, { hardness });
   return (x, y) => flesh({ x, y }).exposure;
 };
 
@@ -79,6 +78,15 @@ test("the jaw shades a painted neck, and less so in flat light", () => {
   const [hard, flat] = [1, 0].map(lightAt).map((light) => light(100, 84) / light(100, 108));
   expect(hard).toBeLessThan(0.8);
   expect(flat).toBeGreaterThan(hard + 0.05);
+});
+
+test("a chest that showed only between lapels is painted, but not the neck or a midriff", () => {
+  const sharesWith = (opening) => {
+    const clothes = maskFrom({ width: 200, height: 200 }, (_, x) => Number(Math.abs(x - 99.5) > opening));
+    return [82, 105, 160].map(realChestShare(FIGURE, clothes));
+  };
+  expect(sharesWith(8)).toEqual([1, 0, 1]);
+  expect(sharesWith(24)).toEqual([1, 1, 1]);
 });
 
 test("a painted chest has collarbones", () => {

@@ -85,7 +85,8 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const navel = bell(trunkTurn, 0, 0.045) * bell((point.y - levels.waist) / unit, 0.06, 0.02);
     const relief = (bones - 1) * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x));
     const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * (1 + CONTRAST.bones * relief);
-    const underJaw = UNDER_JAW.loss * shade * smoothStep(...UNDER_JAW.reach, belowJaw(point));
+    const underJaw =
+      UNDER_JAW.loss * shade * bell(x, 0, BUST.neckBase.x) * smoothStep(...UNDER_JAW.reach, belowJaw(point));
     const onThroat = lerp(...CORD_RELIEF, brawn) * cordAt({ x, y }) - underJaw;
     // The chest rises to either side of the breastbone, and sinks again before each shoulder.
     const chest =
@@ -104,7 +105,7 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     return {
       faceX: lerp(
         lerp(shoulderTurn * smoothStep(0, 0.2, Math.abs(x)), 0.85 * trunkTurn, smoothStep(0.12, 0.35, y)),
-        clamp(x / BUST.neckBase.x, -0.85, 0.85),
+        clamp(x / BUST.neckBase.x, -0.72, 0.72),
         onNeck,
       ),
       // What is light in the average faces the sky.

@@ -24,7 +24,6 @@ export const tintHand = (arm: Arm, side: Side, skin: Raster, lighting: Lighting)
   for (let index = 0; index < hand.width * hand.height; index++) {
     const at = pixelCentre(hand, index);
     const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
-    if (!flesh.exposure) continue;
     hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
   }
   return hand;

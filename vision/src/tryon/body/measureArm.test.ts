@@ -33,7 +33,15 @@ const armsOf = (held, wholeness, bag = () => 0, isInSight = () => true) => {
         Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11),
     ),
   );
-  const pose = { nose: point([120, 35]), shoulder: pair(90, 150, 80), hip: pair(103, 137, 180), elbow, wrist, knuckle };
+  const pose = {
+    nose: point([120, 35]),
+    ear: pair(108, 132, 35),
+    shoulder: pair(90, 150, 80),
+    hip: pair(103, 137, 180),
+    elbow,
+    wrist,
+    knuckle,
+  };
   const parts = { arms, whole: arms, bag: maskFrom(SIZE, bag), outer: createMask(SIZE) };
   return measureArms({ unit: 100, pose, parts }, TRUNK, wholeness);
 };
@@ -105,6 +113,16 @@ test("a sliver of a hand beside a hip is painted whole", () => {
   const hanging = { left: HANGING, right: HANGING };
   const { left, right } = armsOf(hanging, { left: 0.99, right: 0.99 }, undefined, (x) => x < 76 || x > 120);
   expect([left.isHandPainted, right.isHandPainted]).toEqual([true, false]);
+});
+
+test("a hand that reached for something, or held a coat shut, is let hang", () => {
+  for (const left of [joints(74, 134, 30, 152), joints(80, 136, 112, 140)])
+    expect(wristOf(armsOf({ left, right: HANGING }, { left: 0.99, right: 0.99 }).left).y).toBeGreaterThan(175);
+});
+
+test("a hand with only background round it is kept on poorer odds", () => {
+  const { left, right } = armsOf({ left: HANGING, right: HANGING }, { left: 0.55, right: 0.3 });
+  expect([left.isHandPainted, right.isHandPainted]).toEqual([false, true]);
 });
 
 test("wherever the pose puts a hidden arm, it hangs by the hip", () => {

@@ -127,7 +127,7 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const dropped = Math.max(0, pose.shoulder[side].y - pose.shoulder[otherSide(side)].y) / 2;
   const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit - dropped];
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
-  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.15 * usual));
+  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.17 * usual));
   if (!traced[side].hangs) return atEase;
   // A sleeve says which way the arm in it hung, but bows it. Arms held well away, and not by a coat, keep their line.
   const away = isInJacket ? 0 : smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);
@@ -158,7 +158,7 @@ export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<numbe
     const takesHand = hangs && arm.realUntil > 0 && pathLength(arm.axis) < LONGEST * ARM_LENGTH * person.unit;
     return { arm, carriage, hangs, stays: isHandKept[side] || (takesHand && !wasInPocket[side]) };
   });
-  const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.2);
+  const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.12);
   const poseAnew = (side: Side): PosedArm => ({
     axis: armLine(person, side, newJoints(person, side, trunk, traced)),
     radii: radii.map((radius) => girth * radius),

@@ -38,8 +38,8 @@ const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 const FINGERS = { past: 0.17, room: 0.27 };
 /** A hand in the open counts as this much more likely to be whole. */
 const IN_THE_OPEN = 0.35;
-/** In units: an arm that sticks out further held something, or leant on it. */
-const REACHING = 0.36;
+/** In units: an arm that reaches further from its shoulder held something, or leant on it. */
+const REACHING = { out: 0.32, down: 0.15 };
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
 const WHOLE_ENOUGH: Record<Carriage, { sleeved: number; bare: number }> = {
   hanging: { sleeved: 0.8, bare: 0.65 },
@@ -95,18 +95,19 @@ export const hasBagUnderElbow = (
     isInside(parts.bag)(x, elbow[side].y + below * unit),
   );
 
+const isAllSkin = ({ parts }: Framed, from: Point, to: Point): boolean =>
+  mean(evenly(20, (t) => between(from, to, t)).map(({ x, y }) => sampleMask(parts.arms, x, y))) > 0.7;
+
 const gapBetweenHands = ({ pose, unit }: Framed): number => Math.min(widthOf(pose.knuckle), widthOf(pose.wrist)) / unit;
 
 /** Whether one hand lies on the other, or on its arm. */
 export const areTouching = (person: Framed): boolean => {
-  const { pose, parts, unit } = person;
+  const { pose, unit } = person;
   const isOnArm = SIDES.some(
     (side) => gapToPose(pose.knuckle[side], otherSide(side), pose) < 0.1 * unit && isElbowBare(person, otherSide(side)),
   );
-  const gap = evenly(20, (t) => between(pose.knuckle.left, pose.knuckle.right, t));
   // Raised hands may have a phone between them.
-  const isBridged =
-    pose.knuckle.left.y < pose.elbow.left.y || mean(gap.map(({ x, y }) => sampleMask(parts.arms, x, y))) > 0.6;
+  const isBridged = pose.knuckle.left.y < pose.elbow.left.y || isAllSkin(person, pose.knuckle.left, pose.knuckle.right);
   const areJoined = isBridged && gapBetweenHands(person) < TOGETHER;
   return (isOnArm || areJoined) && SIDES.every((side) => showsHand(person, side));
 };
@@ -123,7 +124,8 @@ const holdsPhone = (person: Framed, side: Side): boolean => {
   const isBesideArm = knuckle.y > shoulder.y && outward(side) * (knuckle.x - shoulder.x) > 0.05 * unit;
   const isOnChest = knuckle.y > shoulder.y + 0.1 * unit;
   const hasBag = hasBagUnderElbow(person, side) || (isOnChest && hasBagUnderElbow(person, side, BAG_DROP.long));
-  return !hasBag && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
+  const isSlung = probesOn(person.parts.bag, shoulder, BAG_DROP.long * unit).length >= PROBES.onAClutch;
+  return !hasBag && !isSlung && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
 /** Nothing could be put in place of a hand or a phone that covers part of the face. */
@@ -166,12 +168,19 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   const { pose, parts, unit } = person;
   if (!showsHand(person, side)) return false;
   if (coversFace(person, side)) return true;
-  if (distance(pose.knuckle[side], pose.nose) < 1.15 * FACE_WIDTH * unit) return true;
-  if (carriage === "raised" && holdsPhone(person, side)) return true;
-  if (sticksOut(person, side) > REACHING && pose.knuckle[side].y > pose.shoulder[side].y + 0.15 * unit) return false;
-  // The pose can follow the empty sleeve of a jacket while that side's hand is clasped with this one.
-  const isBeforeBelly = carriage !== "raised" && Math.abs(besideHips(person, side, "knuckle")) < 0.2;
-  if (isBeforeBelly && !showsHand(person, otherSide(side))) return false;
+  // One at the chin or in the hair would leave a gap there.
+  if ([pose.nose, pose.ear[side]].some((spot) => distance(pose.knuckle[side], spot) < 1.15 * FACE_WIDTH * unit))
+    return true;
+  const belowShoulder = (pose.knuckle[side].y - pose.shoulder[side].y) / unit;
+  if (carriage === "raised") {
+    // A hand cannot be parted from a bare shoulder behind it.
+    if (belowShoulder > 0 && isAllSkin(person, pose.knuckle[side], pose.shoulder[side])) return false;
+    if (holdsPhone(person, side)) return true;
+  }
+  if (sticksOut(person, side) > REACHING.out && belowShoulder > REACHING.down) return false;
+  // By itself, a hand before the belly held a coat shut, or a hand that the pose lost in an empty sleeve.
+  const isBeforeBelly = !["raised", "onHip"].includes(carriage) && Math.abs(besideHips(person, side, "knuckle")) < 0.2;
+  if (isBeforeBelly && !areTouching(person)) return false;
   // Fingers that go round the waist are not missed.
   const isOnWaist =
     carriage === "onHip" &&

@@ -9,7 +9,7 @@ import { indicesIn } from "../../image/shapes";
 import { gapToPose } from "./armPose";
 import { chinOf, type Figure, wasSleeved } from "./figure";
 import { belowJawOf } from "./jaw";
-import { bodyTone, DARK, passesFor, withoutGlare } from "./skinTone";
+import { bodyTone, DARK, passesFor, unburnt, withoutGlare } from "./skinTone";
 
 /**
  * Where the tone is read. In street photos, the pixels of about these `ranks` in brightness match the middle tone of the
@@ -37,7 +37,7 @@ type Witness = { colour: Rgb; say: number };
 type Tones = { trunk: (at: Point) => Rgb; arm: Rgb; leg: Rgb };
 
 const toneAt = (view: Raster, indices: number[], [low, high]: readonly [number, number], seen: Rgb): Rgb => {
-  const gleam = GLEAM * smoothStep(1.65 * DARK, DARK, luminance(...seen));
+  const gleam = GLEAM * smoothStep(1.4 * DARK, 0.85 * DARK, luminance(...seen));
   return indices.length ? colourBetween(view, withoutGlare(view, indices), low - gleam, high - gleam) : seen;
 };
 
@@ -51,7 +51,8 @@ const readFace = (view: Raster, figure: Figure, skin: Skin, seen: Rgb): Record<"
   const face = lightened(cheeks, 1 / (1 - BRIM.loss * smoothStep(...BRIM.area, areaOf(skin.hat) / figure.unit ** 2)));
   // A jaw that is much darker has a beard.
   const jawLight = luminance(...jaw) / luminance(...face) || 1;
-  return { face, throat: blendColours(face, lightened(jaw, 1 / jawLight), 0.7 * smoothStep(0.6, 0.85, jawLight)) };
+  const throat = blendColours(face, lightened(jaw, 1 / jawLight), 0.7 * smoothStep(0.6, 0.85, jawLight));
+  return { face, throat: unburnt(throat) };
 };
 
 const hearWitnesses = (

@@ -93,9 +93,18 @@ export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figur
     march(step(foot, along, outward(side) * (radius + 0.03 * unit)), DOWN, 0.06 * unit, isClear),
   );
   foot.y += mean(drops);
-  const spanAround = (centre: Point, reach: number): Span =>
-    bothSides((side) => step(centre, along, outward(side) * reach));
-  return { top: spanAround(head, 0.94 * radius), base: spanAround(foot, 1.1 * radius) };
+  // No collar is narrower than the neck in it.
+  const overhang = bothSides((side) =>
+    march(
+      step(between(head, foot, 0.7), along, outward(side) * radius),
+      scale(along, -outward(side)),
+      0.4 * radius,
+      isClear,
+    ),
+  );
+  const spanAround = (centre: Point, reach: number, yielding: number): Span =>
+    bothSides((side) => step(centre, along, outward(side) * (reach - yielding * overhang[side])));
+  return { top: spanAround(head, 0.94 * radius, 1.3), base: spanAround(foot, 1.1 * radius, 0.8) };
 };
 
 /** `radius` is that of the top of the arm. The silhouette is believed where it is skin rather than padding. */

@@ -7,11 +7,11 @@ import type { Flesh } from "./flesh";
 import type { Lighting } from "./lighting";
 
 /** Light scatters under the skin and comes back red, so red fades least in shade. */
-const SHADE_DEPTH: Rgb = [0.93, 1.15, 1.32];
+const SHADE_DEPTH: Rgb = [0.98, 1.16, 1.29];
 /** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it, and for each share of light that a crest gains. */
 const SHEEN = { light: 0.12, sky: 0.28, rim: 0.11, crest: 0.45 };
 /** A tone holds this much sheen already. */
-const SHEEN_IN_TONE = 0.07;
+const SHEEN_IN_TONE = 0.055;
 /** Even a sheen has a little of the skin's colour. */
 const SHEEN_TINT: Rgb = [1.06, 0.97, 0.93];
 const FLUSH_TINT: Rgb = [0.004, -0.035, -0.03];
@@ -32,7 +32,7 @@ const rollOff = (level: number): number =>
   level < KNEE ? level : KNEE + (255 - KNEE) * Math.tanh((level - KNEE) / (255 - KNEE));
 
 const beforeRollOff = (level: number): number =>
-  level < KNEE ? level : KNEE + (255 - KNEE) * Math.atanh(Math.min(0.8, (level - KNEE) / (255 - KNEE)));
+  level < KNEE ? level : KNEE + (255 - KNEE) * Math.atanh(Math.min(0.86, (level - KNEE) / (255 - KNEE)));
 
 /** `place` is in units, and only sets the faint mottling. */
 export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: Point): Rgb => {

@@ -58,10 +58,10 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
 };
 
 /** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 14, unit: 290 };
+export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 13.5, unit: 290 };
 
 /** A hand's size against the modelled one, with no brawn and with all of it. */
-const HAND_SIZE = [1.04, 1.22] as const;
+const HAND_SIZE = [1.02, 1.19] as const;
 
 export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];

@@ -1,5 +1,5 @@
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { colourBetween } from "../../image/colour";
+import { colourBetween, lightened } from "../../image/colour";
 import { shrink } from "../../image/distance";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
@@ -8,7 +8,7 @@ import type { Framed } from "./frame";
 /** For a face wholly covered and gloved hands. */
 const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** In colour levels. A blown-out face would leave no room for shading. */
-const BRIGHTEST_RED = 240;
+const BRIGHTEST_RED = 248;
 /** The usual sallowness of a limb, and the most that a face differs from its own. More is the colour of the light. */
 const [SALLOWNESS, FLUSH] = [-0.035, 0.035];
 /** Skin that is less warm than this looks ashen. It is warmed by no more than `gain`, as it may stand in blue light. */
@@ -40,6 +40,8 @@ export const seenTone = (view: Raster, { parts }: Framed): Rgb => {
   return onSkin.length ? colourBetween(view, withoutGlare(view, onSkin), 0.38, 0.8) : UNSEEN_TONE;
 };
 
+export const unburnt = (tone: Rgb): Rgb => lightened(tone, Math.min(1, BRIGHTEST_RED / tone[0]));
+
 /** In street photos arms are as light and as warm as the face, however pale that is. They only lack its flush. */
 export const bodyTone = (seen: Rgb): Rgb => {
   const [chroma, light] = [chromaOf(seen), luminance(...seen)];
@@ -50,8 +52,8 @@ export const bodyTone = (seen: Rgb): Rgb => {
     0.55 * Math.max(0, chroma.warmth - ashen - ORANGE);
   const sallowness = chroma.sallowness + clamp(0.55 * (SALLOWNESS - chroma.sallowness), -FLUSH, FLUSH);
   const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
-  const level = Math.min((light + NOISE_FLOOR) / luminance(...hue), (BRIGHTEST_RED + NOISE_FLOOR) / hue[0]);
-  return hue.map((share) => share * level - NOISE_FLOOR) as Rgb;
+  const level = (light + NOISE_FLOOR) / luminance(...hue);
+  return unburnt(hue.map((share) => Math.max(0, share * level - NOISE_FLOOR)) as Rgb);
 };
 
 /** Whether light and shade could make a colour out of this tone. */

@@ -1,6 +1,6 @@
 import { across, direction, distance, type Point, type Side, type Sides, step } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
-import { type Area, where } from "../../image/area";
+import { type Area, rowsOf, where } from "../../image/area";
 import { boxBlur } from "../../image/blur";
 import { colourBetween } from "../../image/colour";
 import { type Mask, sampleMask } from "../../image/mask";
@@ -8,7 +8,7 @@ import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raste
 import { indicesIn } from "../../image/shapes";
 import { extractFeatures, type Models } from "../../models/runtime";
 import type { Framed } from "./frame";
-import { isForearmBare } from "./ownHands";
+import { isElbowBare } from "./ownHands";
 import { passesFor, withoutGlare } from "./skinTone";
 
 // As in training/skin/whole_hand.py.
@@ -33,7 +33,8 @@ const closeUp = (view: Raster, hands: Mask, { pose, unit }: Framed, side: Side):
 };
 
 const toneAround = (view: Raster, skin: Area, centre: Point, reach: number): Rgb | null => {
-  const indices = indicesIn(where(skin, (x, y) => Number(distance({ x, y }, centre) < reach)));
+  const near = rowsOf(skin, centre.y - reach, centre.y + reach);
+  const indices = indicesIn(where(near, (x, y) => Number(distance({ x, y }, centre) < reach)));
   return indices.length ? colourBetween(view, withoutGlare(view, indices), 0.35, 0.85) : null;
 };
 
@@ -49,7 +50,7 @@ export const judgeHands = async (models: Models, view: Raster, person: Framed): 
   // The labels that it learnt from do not part the fingers.
   const mittens = boxBlur(person.parts.arms, 2);
   const judge = async (side: Side): Promise<number> => {
-    if (!isForearmBare(person, side) && looksGloved(view, person, side)) return 0;
+    if (!isElbowBare(person, side) && looksGloved(view, person, side)) return 0;
     const picture = closeUp(view, mittens, person, side);
     const { whole } = await models.run("wholeHand", await extractFeatures(models, picture, picture));
     return Number(whole.data[0]);

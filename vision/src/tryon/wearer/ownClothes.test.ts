@@ -22,6 +22,7 @@ const pose = { shoulder: span(31, 100), elbow: span(50, 150), wrist: span(50, 20
 const limb = (side, joints, radius) => ({ axis: boneLine(joints.map((each) => each[side])), radii: [radius, radius] });
 const figure = {
   unit: 100,
+  brawn: 0,
   pose,
   levels: { armpit: 122, waist: 165, hip: 200, crotch: 220, knee: 290, ankle: 370 },
   neck: { top: span(10, 70), base: span(12, 88) },

@@ -1,7 +1,7 @@
 import { bothSides, outward, type Sides } from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span } from "../../geometry/strip";
-import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { type Area, firm, unionOf, where } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
 import { sampleMask } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
@@ -43,11 +43,12 @@ const tuckInto = (band: Span, top: Area, { pose, unit }: Figure): Area =>
       : smoothStep(1, -1, outward(side) * (x - band[side].x) - room);
   });
 
-/** A skirt or trousers of the jacket's own cloth are partly read as jacket. */
+/** Patches of a skirt or trousers can be read as jacket. */
 const outerWithoutPatches = ({ parts, figure: { levels, unit } }: Scene): Area => {
   const outer = firm(parts.outer);
-  const patches = keepRegions(shrink(outer, THIN_LINK * unit), ({ box }) => box.top > levels.crotch);
-  return without(outer, grow(patches, 4 * THIN_LINK * unit));
+  const hanging = keepRegions(shrink(outer, THIN_LINK * unit), ({ box }) => box.top < levels.waist);
+  const { data } = grow(hanging, 2 * THIN_LINK * unit);
+  return where(outer, (_x, y, index) => (y < levels.waist ? 1 : data[index]));
 };
 
 export const keepOwnUpper = (worn: Worn[], scene: Scene): OwnUpper => {

@@ -15,7 +15,7 @@ const LONG_SLEEVE = 0.9;
 
 // In units.
 /** A wrist's height below the hip joint. It goes lower to pass a top's hem, and higher in a short jacket. */
-const WRIST = { lowest: 0.025, inCoat: -0.12, highest: -0.3 };
+const WRIST = { lowest: 0.065, inCoat: -0.12, highest: -0.3 };
 /** How far below a waistband the wrist is, and how much deeper one hand of a pair goes than the other. */
 const [BELOW_BAND, UNEVEN] = [0.15, 0.02];
 /** How far below the hem of a top the middle of a trouser pocket's mouth is. */
@@ -23,7 +23,7 @@ const BELOW_HEM = 0.08;
 /** How far the wrist lies inside the edge of the cloth. */
 const INSET = { trousers: 0.05, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
-const [SHOWN, DEPTH] = [{ least: 0.1, most: 0.14 }, 0.28];
+const [SHOWN, DEPTH] = [{ least: 0.06, most: 0.1 }, 0.28];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
 const MOUTH = { half: 0.092, slant: 0.5 };
 
