@@ -37,24 +37,16 @@ const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number):
 /** Whether a colour goes on round to the throat, where the front of a collar is in sight. If not, it is a lining or a hanger. */
 const reachesFront = (torso: Torso, { neck, armpit }: UpperAnatomy, colour: Rgb): boolean => {
   const chest = widthOf(armpit);
+  const onFront: Covers = (x, y) => isFront(torso, x, y);
   const edge = evenly(31, (t) => {
     const foot = { x: lerp(neck.left.x, neck.right.x, t), y: middleOf(armpit).y };
-    return step(
-      foot,
-      UP,
-      march(foot, UP, foot.y, (x, y) => isFront(torso, x, y)),
-    );
+    return step(foot, UP, march(foot, UP, foot.y, onFront));
   });
   if (edge.every((point) => heightAbove(neck, point) < DEPTH.from * chest)) return true;
   const leaves = edge
     .flatMap((point) => evenly(13, (t) => step(point, DOWN, lerp(DEPTH.top, DEPTH.front, t) * chest)))
-    .filter(({ x, y }) => isFront(torso, x, y));
-  return (
-    shareOfColour(
-      leaves.map((point) => colourAt(torso.raster, point)),
-      colour,
-    ) > LEAST_IN_FRONT
-  );
+    .flatMap((point) => (onFront(point.x, point.y) ? [colourAt(torso.raster, point)] : []));
+  return shareOfColour(leaves, colour) > LEAST_IN_FRONT;
 };
 
 /** Cloth for a collar, lapels or a hood to be cut anew from: the body's, or a plain colour of their own. */
@@ -63,12 +55,15 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   const isHood = neckStyle === "hood";
   if (!FOLDED_BACK.includes(neckStyle) || (TRIMMED.includes(kind) && !isHood)) return null;
   const { raster } = torso;
+  const size = scaleSize(SIZE, Math.max(widthOf(armpit), 16));
   const coloursAlong = (shape: Covers, depth: number): Rgb[] =>
     alongTop(shape, anatomy, depth).map((point) => colourAt(raster, point));
   const front = coloursAlong((x, y) => isFront(torso, x, y), DEPTH.front);
   // The top of a hood is as often its lining, so its foot has a say.
   const top = [...coloursAlong((x, y) => isOpaqueAt(raster, x, y), DEPTH.top), ...(isHood ? front : [])];
-  const [body, size] = [flatBody(anatomy, alphaOf(raster), raster), scaleSize(SIZE, Math.max(widthOf(armpit), 16))];
+  // A polo's collar is a plain rib, whatever its body has.
+  if (kind === "polo" && anatomy.isPatterned) return plainRaster(medianOf(top), size);
+  const body = flatBody(anatomy, alphaOf(raster), raster);
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
   const spare = findSpare(raster, body, front, pattern);
   const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch)) && reachesFront(torso, anatomy, medianOf(top));

@@ -18,7 +18,7 @@ const SHADING = { deepest: 0.55, brightest: -0.12 };
 const MARK = 0.12;
 /** As a share of a sleeve's width: how much goes with a mark. */
 const MARK_MARGIN = 0.02;
-/** In logarithms: the most that folds and gloss, which would be seen to repeat, lighten or darken plain cloth. */
+/** In logarithms: the most that folds and gloss, which would streak or repeat, lighten or darken plain cloth. */
 const MOST_SHADED = 0.14;
 /** The share that is kept of the tints that the room leaves in those folds. */
 const TINT_KEPT = 0.3;
@@ -81,7 +81,7 @@ export const matchTone = (sleeve: Raster, spare: Raster): void => {
   });
 };
 
-export const withoutMarks = (cloth: Raster): Raster => {
+const withoutMarks = (cloth: Raster): Raster => {
   const clean = maskFrom(cloth, () => 1);
   for (const channel of [0, 1, 2]) {
     const levels = levelsOf(cloth, channel);
@@ -96,8 +96,9 @@ export const withoutMarks = (cloth: Raster): Raster => {
 /** A ratio, eased so that its logarithm stays within `most`. */
 const tamed = (ratio: number, most: number): number => Math.exp(most * Math.tanh(Math.log(ratio) / most));
 
-/** The cloth in its usual colour and its own grain, with no more than a little of its light and shade. */
-export const calmed = (cloth: Raster): Raster => {
+/** Plain cloth in its usual colour and its own grain, with no marks and no more than a little of its light and shade. */
+export const ironed = (creased: Raster): Raster => {
+  const cloth = withoutMarks(creased);
   const [calm, usual, fine] = [copyRaster(cloth), usualLevels(cloth), brightnessOf(cloth)];
   const tone = luminance(usual[0], usual[1], usual[2]);
   blur(fine, GRAIN.width * cloth.width).data.forEach((broad, index) => {
@@ -144,17 +145,14 @@ const evenCuff = (sleeve: Raster, cuff: number): Raster => {
   return even;
 };
 
-const ironed = (sleeve: Raster, cuff: number, isSmear: boolean): Raster => {
-  const hasBadge = !isSmear && oddShare(sleeve, OUTSIDE, cuff) > ODD.badge;
-  return withCuff(hasBadge ? sleeve : calmed(withoutMarks(sleeve)), evenCuff(sleeve, cuff), cuff);
-};
+export const hasBadge = (sleeve: Raster, cuff: number): boolean => oddShare(sleeve, OUTSIDE, cuff) > ODD.badge;
 
-/** Takes from plain sleeves the deep folds that widening turns into streaks, and gives both the cuff whose trim shows best. */
-export const ironSleeves = (sleeves: Raster[], cuff: number, isSmear: boolean): Raster[] => {
-  if (!isSmear && sleeves.some((sleeve) => oddShare(sleeve, 1, cuff) > ODD.panel)) return sleeves;
-  const smooth = sleeves.map((sleeve) => ironed(sleeve, cuff, isSmear));
-  const best = smooth[indexOfLargest(smooth.map((sleeve) => oddShare(sleeve, 1, 0)))];
-  return smooth.map((sleeve) =>
-    colourGap(usualLevels(sleeve), usualLevels(best)) < TRIM_GAP[0] ? withCuff(sleeve, best, cuff) : sleeve,
+/** Gives both plain sleeves the cuff whose trim shows best. */
+export const matchCuffs = (sleeves: Raster[], cuff: number): Raster[] => {
+  if (sleeves.some((sleeve) => oddShare(sleeve, 1, cuff) > ODD.panel)) return sleeves;
+  const cuffs = sleeves.map((sleeve) => evenCuff(sleeve, cuff));
+  const best = cuffs[indexOfLargest(cuffs.map((sleeve) => oddShare(sleeve, 1, 0)))];
+  return sleeves.map((sleeve, at) =>
+    withCuff(sleeve, colourGap(usualLevels(sleeve), usualLevels(best)) < TRIM_GAP[0] ? best : cuffs[at], cuff),
   );
 };

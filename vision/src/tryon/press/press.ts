@@ -47,7 +47,7 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   };
   const { raster, inside, throat } = clearNeckline(arrangeFronts(torso, anatomy, facts), anatomy);
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
-  const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts.sleeveLength ?? "long");
+  const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts);
   const collar = cutCollar({ raster, inside, throat }, arranged, facts);
   return {
     anatomy: arranged,

@@ -2,7 +2,7 @@ import type { Size } from "../../geometry/box";
 import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { createRaster, type Raster } from "../../image/raster";
-import { calmed, withCuff, withoutMarks } from "./iron";
+import { ironed, withCuff } from "./iron";
 import type { Pattern, Spare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 
@@ -22,7 +22,7 @@ export const cutSpare = (
   // What the cloth lacks in breadth is mirrored at its sides, where a sleeve turns away.
   const widened: Patch = (u, v) => patch(toAndFro(0.5 + ((u - 0.5) * width) / breadth), v);
   const cloth = unwarp(picture, widened, { width, height: 1 + Math.ceil(clamp(height, length, longest)) });
-  return pattern === "plain" ? calmed(withoutMarks(cloth)) : cloth;
+  return pattern === "plain" ? ironed(cloth) : cloth;
 };
 
 /** The row near the end of some cloth from which `join` rows are most like its first ones, so that stripes go on in step. */

@@ -1,4 +1,4 @@
-import type { SleeveLength } from "@penderie/core";
+import type { GarmentFacts, Kind, SleeveLength } from "@penderie/core";
 import type { Rung, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
@@ -9,7 +9,7 @@ import { colourGap } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
-import { ironSleeves, matchTone, retone } from "./iron";
+import { hasBadge, ironed, matchCuffs, matchTone, retone, withCuff } from "./iron";
 import { coloursOf, hasOwnColour, lostShare, paletteOf } from "./palette";
 import { cutAnew, cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
@@ -28,6 +28,8 @@ const PLAIN_STRETCH = [1.95, 2.6] as const;
 const CRUMPLED = 0.5;
 /** Stretched further than this, not even a broad stripe is worth keeping. */
 const UNREADABLE = 4;
+/** Their light and shade is quilting, gloss or fading, which the body has too. */
+const IN_RELIEF: Kind[] = ["puffer", "leatherJacket", "denimJacket"];
 /** The share of a sleeve, such as a badge, that is given up rather than smear all of it. */
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** In grey levels: two sleeves that lay alike differ by less than this on average. */
@@ -96,8 +98,9 @@ const isTwisted = (sleeve: Raster, twin: Raster): boolean => {
 export const spreadSleeves = (
   pictures: Record<"sleeves" | "body", Raster>,
   anatomy: UpperAnatomy,
-  length: SleeveLength,
+  { kind, sleeveLength }: GarmentFacts,
 ): Sides<Raster> | null => {
+  const length = sleeveLength ?? "long";
   const chest = widthOf(anatomy.armpit);
   const size = scaleSize({ width: WIDTH, height: LENGTH[length] }, Math.max(chest, 16));
   const seen = SIDES.flatMap((side) => {
@@ -107,7 +110,7 @@ export const spreadSleeves = (
   if (seen.length === 0) return null;
   const [{ stretch, raster: best }] = seen.toSorted((a, b) => a.stretch - b.stretch);
   // A sleeve that shows far less than its twin, or another side of the same design, gives way to it.
-  let sleeves = seen
+  const sleeves = seen
     .filter(
       (sleeve) => !(sleeve.stretch > STRETCH[0] * Math.max(stretch, STRETCH[0])) && !isTwisted(sleeve.raster, best),
     )
@@ -120,8 +123,14 @@ export const spreadSleeves = (
   const isScrap = length === "short" && stretch > PLAIN_STRETCH[1];
   const mostLost = MOST_LOST[pattern] * (isScrap ? SCRAP : 1);
   const cuff = CUFF[length === "short" ? "short" : "long"] * chest;
+  // Widening a plain sleeve turns its folds into streaks.
+  const isStreaky = (sleeve: Raster): boolean =>
+    !anatomy.isPatterned && (stretch > UNREADABLE || !(IN_RELIEF.includes(kind) || hasBadge(sleeve, cuff)));
+  let finish = (sleeve: Raster): Raster => (isStreaky(sleeve) ? withCuff(ironed(sleeve), sleeve, cuff) : sleeve);
   if (spare && spare.lost < mostLost) {
     const cloth = cutSpare(pictures.body, spare, pattern, size);
+    // It may have lain in another light than the yoke, beside which a sleeve is seen.
+    if (!anatomy.isPatterned) retone(cloth, unwarp(pictures.body, patchOf([anatomy.shoulder, anatomy.armpit]), SWATCH));
     for (const sleeve of sleeves) matchTone(sleeve, cloth);
     const spoilt = stretch + CRUMPLED * spare.calmer;
     // A pattern shows every twist of a sleeve, however well it lay.
@@ -129,11 +138,8 @@ export const spreadSleeves = (
       ? lerp(0.4, 1, smoothStep(...STRETCH, spoilt))
       : smoothStep(...PLAIN_STRETCH, spoilt);
     const keepsCuff = !isScrap && (!anatomy.isPatterned || sleeves.some((sleeve) => hasTrim(sleeve, cuff, cloth)));
-    if (spare.lost < need * mostLost) sleeves = sleeves.map((sleeve) => cutAnew(sleeve, cloth, keepsCuff ? cuff : 0));
-    // Spare cloth may have lain in another light than the yoke, beside which a sleeve is seen.
-    const yoke = unwarp(pictures.body, patchOf([anatomy.shoulder, anatomy.armpit]), SWATCH);
-    if (!anatomy.isPatterned) for (const sleeve of sleeves) retone(sleeve, yoke);
+    if (spare.lost < need * mostLost) finish = (sleeve) => cutAnew(sleeve, cloth, keepsCuff ? cuff : 0);
   }
-  if (!anatomy.isPatterned) sleeves = ironSleeves(sleeves, cuff, stretch > UNREADABLE);
-  return { left: sleeves[0], right: sleeves[sleeves.length - 1] };
+  const pair = anatomy.isPatterned ? sleeves.map(finish) : matchCuffs(sleeves.map(finish), cuff);
+  return { left: pair[0], right: pair[pair.length - 1] };
 };
