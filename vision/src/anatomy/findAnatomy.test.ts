@@ -133,6 +133,11 @@ test.each(["jumpsuit", "puffer"])("a suit that is filed as a %s has a bodice and
   expectNear(hem.right, 395, 590);
 });
 
+test("a coat whose fronts hang apart has no legs", async () => {
+  const front = cloth("M300 230L270 20L225 40L215 180L205 590H270L300 400Z");
+  expect((await read(pair(front), "coat", "long")).trousers).toBeNull();
+});
+
 describe("a bottom", () => {
   test("has rungs from its crotch to each hem", async () => {
     const { waist, legs } = await read(TROUSERS, "jeans");
