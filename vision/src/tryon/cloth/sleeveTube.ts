@@ -136,8 +136,11 @@ export const underarm = (
   const edge = evenly(20, (t) => target(outwardShare(side, 0), 0.8 * t));
   const gaps = edge.map(({ x, y }) => (x - trunk(y)[side].x) / slit);
   const lastTouch = gaps.findLastIndex((gap, row) => gap < 0.5 && Math.max(...gaps.slice(0, row)) < 1.2);
+  // It runs out along the sleeve, so that the gap below it starts in a point.
   const rows = edge
-    .slice(0, Math.max(2, lastTouch + 1))
-    .map(({ x, y }) => spanOf(side, { x: x + slit, y }, { x: x - 2 * slit, y }));
+    .slice(0, lastTouch + 3)
+    .map(({ x, y }, row) =>
+      spanOf(side, { x: x + slit, y }, { x: x - slit * clamp(0.6 * (lastTouch + 2 - row), 0, 2), y }),
+    );
   return { texture, source: () => source(0.5, 0.3), target: patchOf(rows), exposure: () => UNDERARM_LIGHT };
 };
