@@ -41,7 +41,7 @@ const TRUE_FLARE = 0.2;
 /** The share of the way to the hips by which even a loose hem falls in. */
 const FALLS_IN = 0.35;
 /** In units: how much lower the middle of a loose hem hangs than its sides. */
-const TAIL = [0.015, 0.1] as const;
+const TAIL = [0.028, 0.1] as const;
 const RIBBED_AT_HEM: Kind[] = ["sweater", "sweatshirt", "hoodie"];
 /** Against its width higher up: a jacket with a narrower hem is drawn in there, as a bomber is. */
 const BOMBER_HEM = 0.96;
