@@ -37,7 +37,7 @@ type Witness = { colour: Rgb; say: number };
 type Tones = { trunk: (at: Point) => Rgb; arm: Rgb; leg: Rgb };
 
 const toneAt = (view: Raster, indices: number[], [low, high]: readonly [number, number], seen: Rgb): Rgb => {
-  const gleam = GLEAM * smoothStep(1.4 * DARK, 0.85 * DARK, luminance(...seen));
+  const gleam = GLEAM * smoothStep(1.42 * DARK, DARK, luminance(...seen));
   return indices.length ? colourBetween(view, withoutGlare(view, indices), low - gleam, high - gleam) : seen;
 };
 

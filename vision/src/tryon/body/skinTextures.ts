@@ -28,7 +28,7 @@ import { passesFor } from "./skinTone";
 /** Small unrolled swatches of shading, one for each of skinShapes.ts, for skin that the old clothes hid. */
 export type SkinTextures = { arms: Sides<Raster>; hands: Sides<Raster>; legs: Sides<Raster>; trunk: Raster };
 
-const LIMB_TEXELS: Size = { width: 44, height: 260 };
+const ARM_TEXELS: Size = { width: 40, height: 200 };
 const TRUNK_TEXELS: Size = { width: 88, height: 176 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
@@ -78,7 +78,7 @@ export const paintSkin = (
     fleshAt: (u: number, v: number, at: Point) => Flesh,
     isGlimpsed = false,
   ): Raster => {
-    const size = part === "trunk" ? TRUNK_TEXELS : LIMB_TEXELS;
+    const size = part === "trunk" ? TRUNK_TEXELS : ARM_TEXELS;
     const [painted, shown, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
       const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
