@@ -33,9 +33,6 @@ export const areLikeliest = (name: Attribute, values: readonly string[], traits:
 export const oddsOf = (claim: Claim, traits: Traits): number =>
   ATTRIBUTES.reduce((odds, name) => (claim[name] ? odds * oddsOfAny(name, claim[name], traits) : odds), 1);
 
-export const holdsOf = (claim: Claim, traits: Traits): boolean =>
-  ATTRIBUTES.every((name) => !claim[name] || areLikeliest(name, claim[name], traits));
-
 /** The odds of an attribute's values once it is known to be one of these. */
 export const given = (name: Attribute, traits: Traits, values: readonly string[] = VALUES[name]): Float32Array => {
   const total = oddsOfAny(name, values, traits);

@@ -25,23 +25,25 @@ const KINDS_OF_PART: Partial<Record<Part, readonly Kind[]>> = {
   glasses: ["glasses"],
 };
 
-/** The parts that the person head can make out of one garment, and its category if that follows. */
-const HALVES: [Part, Part, Category?][] = [
-  ["top", "outer"],
-  ["top", "bottom", "dress"],
-  ["dress", "bottom", "dress"],
-  ["dress", "outer"],
+/**
+ * The parts that the person head can make out of one garment, the odds of one piece from which they are joined, and its
+ * category if that follows. A black dress under a black coat is common, so those two need the most.
+ */
+const HALVES: [Part, Part, leastOdds: number, Category?][] = [
+  ["top", "outer", 0.5],
+  ["top", "bottom", 0.6, "dress"],
+  ["dress", "bottom", 0.4, "dress"],
+  ["dress", "outer", 0.7],
 ];
 /** How far apart two parts of one garment can be in CIELAB units, and the least odds that their patterns agree. */
 const ONE_CLOTH = { colours: 6, patterns: 0.4 };
-/** From these odds, an outline holds one garment. */
+/** From these odds of being one piece, a dress or coat is left whole. */
 const ONE_PIECE = 0.6;
 
 /** Under a dress they are no piece. Under a long top or a coat, leggings will do for them. */
 const areTights = ({ part, isGarment, facts }: Filed, outfit: Filed[]): boolean =>
   part === "bottom" &&
-  isGarment < LEAST_BOTTOM &&
-  (facts.kind !== "leggings" || outfit.some((other) => other.facts.category === "dress"));
+  (facts.kind === "leggings" ? outfit.some((other) => other.facts.category === "dress") : isGarment < LEAST_BOTTOM);
 
 /** Hair, a collar or a fold can pass for an accessory, so one counts only if it also looks like what is worn there. */
 const fitsItsPart = ({ facts: { kind }, likeness, part }: Filed): boolean => {
@@ -64,30 +66,27 @@ const divide = async (models: Models, photo: Raster, whole: Filed): Promise<Desc
   const top = await describeInPlace(models, photo, upper, whole.part === "outer" ? "outer" : "top");
   const bottom = await describeInPlace(models, photo, lower, "bottom");
   const lookTheParts = ["top", "outer"].includes(top.facts.category) && bottom.facts.category === "bottom";
-  const areTwo = isSkirt || (top.isOnePiece >= ONE_PIECE && !areOfOneColour([top, bottom]));
-  return lookTheParts && areTwo ? [top, bottom] : [whole];
+  return lookTheParts && (isSkirt || !areOfOneColour([top, bottom])) ? [top, bottom] : [whole];
 };
 
-/** A dress over trousers is a long top. With no bottom in sight, a dress or a coat may hold one. */
+/** A dress over trousers is a long top. With no bottom in sight, or only leggings below a coat, either may hold one. */
 const recount = async (models: Models, photo: Raster, piece: Filed, outfit: Filed[]): Promise<Description[]> => {
-  const others = outfit.flatMap(({ facts }) =>
-    facts === piece.facts || facts.kind === "leggings" ? [] : facts.category,
-  );
-  const isDress = piece.part === "dress";
-  if (others.includes("bottom")) return [isDress ? await describeInPlace(models, photo, piece, "top") : piece];
-  const mayHoldBottom = isDress ? !others.includes("top") : piece.part === "outer" && !others.includes("dress");
-  return mayHoldBottom ? divide(models, photo, piece) : [piece];
+  const [isDress, isOuter] = [piece.part === "dress", piece.part === "outer"];
+  const others = outfit.filter((other) => other !== piece && !(isOuter && other.facts.kind === "leggings"));
+  const isWornWith = (category: Category): boolean => others.some(({ facts }) => facts.category === category);
+  if (isWornWith("bottom")) return [isDress ? await describeInPlace(models, photo, piece, "top") : piece];
+  return (isDress && !isWornWith("top")) || (isOuter && !isWornWith("dress")) ? divide(models, photo, piece) : [piece];
 };
 
 /** Two neighbours of one cloth are read again under one outline, which tells whether they are one garment. */
 const rejoin = async (models: Models, photo: Raster, found: Filed[]): Promise<Filed[]> => {
   let pieces = found;
-  for (const [part, neighbour, category] of HALVES) {
+  for (const [part, neighbour, leastOdds, category] of HALVES) {
     const halves = pieces.filter((piece) => piece.part === part || piece.part === neighbour);
     if (halves.length < 2 || !areOfOneColour(halves) || !areOfOnePattern(halves)) continue;
     const outline = joinOutlines(halves);
     const whole = { ...outline, ...(await describeInPlace(models, photo, outline, category)), part };
-    if (whole.isOnePiece >= ONE_PIECE) pieces = [...pieces.filter((piece) => !halves.includes(piece)), whole];
+    if (whole.isOnePiece >= leastOdds) pieces = [...pieces.filter((piece) => !halves.includes(piece)), whole];
   }
   return pieces;
 };
