@@ -13,21 +13,26 @@ import type { BodyParts, Framed } from "./frame";
 const THIN_ENDS = 0.09;
 /** In colour levels: hair and cloth closer than this cannot be told apart. */
 const DISTINCT = 90;
-/** Hair that is this likely to be cloth is a scarf of its colour with a few strands on it. */
+/** Beside cloth of its own colour, hair that is this likely to be cloth is a scarf with a few strands on it. */
 const DOUBT = { least: 0.1, most: 0.45 };
+/** Braids pass for a knitted scarf in places, so only what is this likely to be cloth gives the cloth's colour. */
+const SURELY = 0.95;
 /** In pixels: half the width of a link that is too thin to show, so that what hangs by it would look cut off. */
 const THREAD = 3;
 
 /** The hair without the old clothes that show through its ends. */
 export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<Framed, "pose" | "unit">): Mask => {
-  const bounds = boundsOf(parts.hair);
+  const braids = where(parts.neckwear, (_x, _y, index) => smoothStep(1 - SURELY, DOUBT.least, parts.hair.data[index]));
+  const locks = unionOf(parts.hair, braids);
+  const bounds = boundsOf(locks);
   if (!bounds) return parts.hair;
   const box = clipBox(padBox(bounds, THIN_ENDS * unit), photo);
   const worn = without(unionOf(parts.top, parts.outer, parts.dress, parts.neckwear), parts.head);
-  const [view, hair, clothes] = [cropRaster(photo, box), cropMask(parts.hair, box), cropMask(worn, box)];
+  const [view, hair, clothes] = [cropRaster(photo, box), cropMask(locks, box), cropMask(worn, box)];
   const fromClothes = distanceOutside(clothes).data;
-  const hairColour = spreadColour(view, shrink(hair, 0.025 * unit)).data;
-  const clothColour = spreadColour(view, shrink(clothes, 3)).data;
+  const hairColour = spreadColour(view, shrink(cropMask(parts.hair, box), 0.025 * unit)).data;
+  const sureCloth = where(clothes, (_x, _y, index) => Number(clothes.data[index] > SURELY));
+  const clothColour = spreadColour(view, shrink(sureCloth, 1)).data;
   const cloth = where(hair, (_x, y, index) => {
     if (box.top + y < pose.nose.y) return 0;
     let [contrast, towardCloth] = [1, 0];
@@ -35,15 +40,11 @@ export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<F
       contrast += (clothColour[at] - hairColour[at]) ** 2;
       towardCloth += (view.data[at] - hairColour[at]) * (clothColour[at] - hairColour[at]);
     }
-    const trust =
-      smoothStep(0.5 * DISTINCT, DISTINCT, Math.sqrt(contrast)) *
-      smoothStep(THIN_ENDS * unit, 0.6 * THIN_ENDS * unit, fromClothes[index]);
-    return lerp(
-      trust * clamp((towardCloth / contrast - 0.15) / 0.55),
-      1,
-      smoothStep(DOUBT.least, DOUBT.most, clothes.data[index]),
-    );
+    const doubt = smoothStep(DOUBT.least, DOUBT.most, clothes.data[index]);
+    const thinness = smoothStep(THIN_ENDS * unit, 0.6 * THIN_ENDS * unit, fromClothes[index]);
+    const byColour = lerp(thinness, 2, doubt) * clamp((towardCloth / contrast - 0.15) / 0.55);
+    return lerp(doubt, clamp(byColour), smoothStep(0.5 * DISTINCT, DISTINCT, Math.sqrt(contrast)));
   });
   const cutOff = keepRegions(shrink(without(hair, cloth), THREAD), (lock) => box.top + lock.box.top > chinOf(pose).y);
-  return without(parts.hair, placeMask(unionOf(cloth, grow(cutOff, THREAD + 2)), box, photo));
+  return placeMask(without(hair, unionOf(cloth, grow(cutOff, THREAD + 2))), box, photo);
 };

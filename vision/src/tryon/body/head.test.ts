@@ -103,6 +103,26 @@ test("a collar that rises past the eyes comes off whole", () => {
   expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 200, 52)).toBe(0);
 });
 
+test("a slouchy hat keeps its top, though a scarf reaches round the mouth", () => {
+  const bust = bustOf(
+    ["top", 90, 78, 210, 300],
+    ["top", 115, 0, 195, 78],
+    ["head", 120, 12, 190, 26],
+    ["hair", 120, 26, 180, 60],
+    FACE,
+  );
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 150, 5)).toBe(1);
+});
+
+test("braids that were half read as a scarf stay whole on a top of another colour", () => {
+  const bust = bustOf(["top", 70, 130, 230, 300], ["hair", 95, 20, 140, 240], FACE);
+  for (let y = 160; y < 240; y++) {
+    bust.parts.hair.data.fill(0.3, y * SIZE.width + 95, y * SIZE.width + 140);
+    bust.parts.neckwear.data.fill(0.7, y * SIZE.width + 95, y * SIZE.width + 140);
+  }
+  expect(sampleMask(combHair(bust.photo, bust.parts, bust), 117, 210)).toBeCloseTo(1);
+});
+
 test("a hood stays whole over a hat, from which it could not be parted", () => {
   const bust = bustOf(["top", 95, 5, 205, 300], ["head", 120, 20, 180, 45], FACE);
   expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 105, 40)).toBe(1);

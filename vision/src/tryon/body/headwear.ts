@@ -1,8 +1,8 @@
 import { marchTo } from "../../geometry/path";
-import { between, distance, outward, SIDES } from "../../geometry/point";
+import { between, bothSides, distance, outward, SIDES } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, unionOf, where, within, without } from "../../image/area";
+import { type Area, firm, unionOf, where, within, without } from "../../image/area";
 import { grow } from "../../image/distance";
 import { areaOf, boundsOf, isInside } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
@@ -29,8 +29,17 @@ const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
   )
     return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
   const depth = chin.y + UNDER_CHIN * unit - eyes.y;
+  // A fur hood keeps its own outline as far down as that is free.
+  const isOutside = (x: number, y: number): boolean => !isInside(parts.whole)(x, y);
+  const widths = bothSides((side) =>
+    Math.max(WRAP * unit, 1.15 * marchTo(eyes, { x: outward(side), y: 0 }, REACH * unit, isOutside)),
+  );
   const round = where(cloth, (x, y) =>
-    smoothStep(1.01, 0.99, Math.hypot((x - middleOf(pose.ear).x) / (WRAP * unit), Math.max(0, y - eyes.y) / depth)),
+    smoothStep(
+      1.01,
+      0.99,
+      Math.hypot((x - eyes.x) / widths[x < eyes.x ? "left" : "right"], Math.max(0, y - eyes.y) / depth),
+    ),
   );
   // A raised cuff or the far side of a collar would hang there on its own.
   return without(
@@ -63,10 +72,10 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
     ({ box }, above) => above > 0 && box.top + box.height < chin.y,
     onTop,
   );
-  const framesFace = SIDES.every((side) => {
-    const [mouth, reach] = [middleOf(pose.mouth), 0.7 * REACH * unit];
-    return marchTo(mouth, { x: outward(side), y: 0 }, reach, isInside(cloth)) < reach;
-  });
+  const reach = 0.7 * REACH * unit;
+  const framesFace = [middleOf(pose.mouth), eyes].every((from) =>
+    SIDES.every((side) => marchTo(from, { x: outward(side), y: 0 }, reach, isInside(cloth)) < reach),
+  );
   const covers = (area: Area, towardChin: number): boolean => {
     const { x, y } = between(middleOf(pose.mouth), chin, towardChin);
     return isInside(area)(x, y);
@@ -75,7 +84,8 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(unionOf(onTop, hat));
 
   const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
-  const comesOff = !isScarf && isInside(parts.hair)(eyes.x, eyes.y - CROWN * unit);
+  const comesOff =
+    !isScarf && areaOf(firm(parts.head)) < LEAST * unit ** 2 && isInside(parts.hair)(eyes.x, eyes.y - CROWN * unit);
   // The dark inside of a hood passes for hair.
   const onSkull = (x: number): number => smoothStep(1.1 * SKULL, SKULL, Math.abs(x - middleOf(pose.ear).x) / unit);
   return comesOff ? { head: parts.head, hair: where(parts.hair, onSkull) } : keeping(wrapOf(cloth, person));

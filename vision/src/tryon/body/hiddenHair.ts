@@ -90,7 +90,8 @@ export const drawHiddenHair = (
     bust.view,
     where(bust.hair, (_x, y) => Number(y < neck.y)),
   );
-  for (const strand of SIDES.flatMap((side) => napeOf(bust, colours, side))) drawStrand(layer, strand, isInside(whole));
+  const hasRoom = isInside(without(whole, head));
+  for (const strand of SIDES.flatMap((side) => napeOf(bust, colours, side))) drawStrand(layer, strand, hasRoom);
   drawEnds(layer, bust);
   return layer;
 };

@@ -2,7 +2,7 @@ import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { unionOf, where, within, without } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
-import { areaOf, type Mask } from "../../image/mask";
+import type { Mask } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { chinOf, nearerLeg } from "./figure";
@@ -52,12 +52,13 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   const collarRims = piecesOf(
     odd,
     ({ box }, touching) => box.top > chin && box.top < hips && touching > 0,
-    grow(clothes, TOUCHING),
+    grow(clothes, 3 * TOUCHING),
   );
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
+  const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
   const strayLocks = piecesOf(
-    grow(unionOf(parts.hair, parts.head), RIM),
+    grow(unionOf(hair, head), RIM),
     ({ box, area }) => box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2),
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
@@ -68,7 +69,6 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
     where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0)),
     findSheerTights(person),
   );
-  const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   return {
     ...parts,
     skin: without(parts.skin, unionOf(scraps, tights, strings)),
