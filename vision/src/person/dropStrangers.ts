@@ -1,8 +1,8 @@
 import { scaleSize } from "../geometry/box";
 import { grow } from "../image/distance";
-import { unionOf, without } from "../image/area";
+import { firm, unionOf, without } from "../image/area";
 import { areaOf, type Mask, maskFrom, resizeMask } from "../image/mask";
-import { findRegions } from "../image/regions";
+import { keepRegions } from "../image/regions";
 import { anyOf, FIGURE, figureOf } from "./parseParts";
 import type { Part, Parts } from "./person";
 
@@ -12,24 +12,16 @@ const OWN_SHARE = 0.15;
 const HEIGHT = 224;
 const SLACK = 4;
 
-/** Some are also checked apart, since a bystander can touch the person in the picture. Silhouettes leave out bags. */
+/** A bag hangs on the person by a handle that the reading finds this likely, and loses for up to `SLACK` pixels. */
+const HANDLE = 0.02;
+
+/** These are also checked apart, since a bystander can touch the person in the picture. Silhouettes leave out bags. */
 const LAYERS: Part[][] = [
-  FIGURE,
   ["skin", "glasses", "hair", "head", "shoes"],
   ["top", "outer", "dress", "neckwear", "bottom"],
 ];
 
-/** The connected parts of the mask that lie mostly outside the silhouette. */
-const strayFrom = (silhouette: Mask, mask: Mask): Mask => {
-  const { regions, labels } = findRegions(mask);
-  const inside = new Float32Array(regions.length + 1);
-  for (let index = 0; index < labels.length; index++) inside[labels[index]] += silhouette.data[index];
-  const isStray = new Uint8Array(regions.length + 1);
-  for (const { label, area } of regions) isStray[label] = Number(inside[label] < OWN_SHARE * area);
-  return maskFrom(mask, (index) => isStray[labels[index]]);
-};
-
-const toBackground = (parts: Parts, share: Mask): void => {
+export const toBackground = (parts: Parts, share: Mask): void => {
   for (const { data } of FIGURE.map((part) => parts[part])) {
     for (let index = 0; index < data.length; index++) {
       const amount = data[index] * share.data[index];
@@ -43,8 +35,19 @@ const toBackground = (parts: Parts, share: Mask): void => {
 export const dropStrangers = (parts: Parts, silhouette: Mask): void => {
   const size = scaleSize(parts.background, HEIGHT / parts.background.height);
   const own = grow(resizeMask(silhouette, size), SLACK);
-  const strays = unionOf(...LAYERS.map((names) => strayFrom(own, resizeMask(anyOf(parts, names), size))));
+  const [figure, bag, ...layers] = [figureOf(parts), parts.bag, ...LAYERS.map((names) => anyOf(parts, names))].map(
+    (mask) => resizeMask(mask, size),
+  );
+  const handles = grow(
+    maskFrom(size, (index) => Number(bag.data[index] > HANDLE)),
+    SLACK / 2,
+  );
+  const strays = unionOf(
+    ...[unionOf(figure, handles), ...layers].map((mask) =>
+      keepRegions(firm(mask), ({ area }, inside) => inside < OWN_SHARE * area, own),
+    ),
+  );
   if (areaOf(strays) === 0) return;
-  const rest = without(resizeMask(figureOf(parts), size), strays);
+  const rest = without(figure, strays);
   toBackground(parts, resizeMask(without(grow(strays, 2), grow(rest, 1)), parts.background));
 };

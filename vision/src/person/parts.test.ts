@@ -63,6 +63,17 @@ test("dropStrangers clears a bystander, and keeps a bag that the silhouette leav
   expect(shares(parts)).toEqual({ background: 40, dress: 40, bag: 20 });
 });
 
+test("dropStrangers keeps a bag whose handle was barely read", () => {
+  const parts = partsFrom((x, y) =>
+    x < 40 ? { dress: 1 } : x >= 70 ? { bag: 1 } : y < 4 ? { bag: 0.1, background: 0.9 } : { background: 1 },
+  );
+  dropStrangers(
+    parts,
+    maskFrom(SIZE, (_, x) => Number(x < 40)),
+  );
+  expect(shares(parts).bag).toBe(30);
+});
+
 test("redrawArms gives the gap between two fingers to the cloth that they lie on", () => {
   const window = { left: 10, top: 20, width: 80, height: 160 };
   const parts = partsFrom((x, y) => (x >= 40 && x < 60 && y >= 50 && y < 150 ? { skin: 1 } : { dress: 1 }));
