@@ -59,12 +59,13 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
   const { legs, levels, unit } = figure;
   const top = Math.min(hem, levels.ankle + 0.05 * unit) - UNDERLAP * unit;
   const keptAt = (x: number, y: number): number => {
-    const isInHem = hem > levels.ankle && y < hem + UNDERLAP * unit;
-    const pressed = isInHem ? Math.max(...SIDES.map((each) => pressedIn({ x, y }, each, figure))) : 1;
-    if (y >= top || isOnFoot({ x, y }, figure)) return pressed;
     const places = bothSides((side) => placeOn(legs[side], { x, y }));
-    const { t } = places.left.gap < places.right.gap ? places.left : places.right;
-    return y < top && t < Math.min(1, legShareAt(levels, top)) ? 0 : pressed;
+    const nearest = places.left.gap < places.right.gap ? "left" : "right";
+    const isShaft = places[nearest].t < 1 && !isOnFoot({ x, y }, figure);
+    if (isShaft && y < top && places[nearest].t < legShareAt(levels, top)) return 0;
+    const forward = Math.max(0, pathAt(legs[nearest].axis, 1).y - levels.ankle);
+    if (hem <= levels.ankle || y >= hem + forward + UNDERLAP * unit) return 1;
+    return Math.max(...SIDES.map((side) => (isShaft && side !== nearest ? 0 : pressedIn({ x, y }, side, figure))));
   };
   const { shoes, skin, whole } = parts;
   // Dark shorts can be faintly taken for shoes, and would stretch the search over both legs.

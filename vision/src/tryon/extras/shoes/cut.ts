@@ -16,7 +16,7 @@ export type Cut = {
 
 const TRAINER: Cut = { front: "tongue", width: 9.8, collar: 8.5, ease: 0.5, heel: 0, sole: 1.7 };
 const CUTS: Partial<Record<Kind, Cut>> = {
-  boots: { front: "shaft", width: 9.4, collar: 9, ease: 0.5, heel: 0.5, sole: 0.8 },
+  boots: { front: "shaft", width: 9.8, collar: 9.5, ease: 0.7, heel: 0.5, sole: 0.8 },
   dressShoes: { front: "tongue", width: 9.4, collar: 7.5, ease: 0.3, heel: 0.5, sole: 0.8 },
   flats: { front: "open", width: 9.2, collar: 7, ease: 0.25, heel: 0, sole: 0.5 },
   heels: { front: "open", width: 8.3, collar: 5.5, ease: 0.15, heel: 4.5, sole: 0.4 },

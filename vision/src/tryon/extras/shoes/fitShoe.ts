@@ -38,7 +38,7 @@ const NEARNESS = 1.09;
 /** In centimetres from the ankle: a toe that points further aside looks like a clown's, so the shoe is foreshortened. */
 const FURTHEST_ASIDE = 9;
 /** In centimetres above the ankle. */
-const LOWEST_SHAFT = 5;
+const LOWEST_SHAFT = 4;
 /** The least share of its width that an opening is drawn in to. */
 const TIGHTEST = 0.72;
 /** A shoe's photo looks down on it from near by. These shares of its opening and its shaft are seen on a foot. */
