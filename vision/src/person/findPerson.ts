@@ -6,7 +6,8 @@ import { areaOf, boundsOf, type Mask, reframeMask } from "../image/mask";
 import { type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
-import { dropStrangers } from "./dropStrangers";
+import { dropStrangers, toBackground } from "./dropStrangers";
+import { findBelongings } from "./findBelongings";
 import { armsOf, figureOf, parseParts } from "./parseParts";
 import type { Parts, Person } from "./person";
 import { revisitHand } from "./revisitHand";
@@ -50,7 +51,18 @@ export const findPerson = async (models: Models, photo: Raster): Promise<Person>
   await revisitHead(models, photo, box, parts);
   keepMainPerson(parts, box);
   if (areaOf(firm(parts.skin)) <= LEAST_SKIN_SHARE * areaOf(figureOf(parts))) throw new Refusal("noPerson");
-  const person = { pose, box, parts, arms: armsOf({ parts, armShare }), stance: toStance(sighting.skeleton) };
+
+  const belongings = await findBelongings(models, photo, { box, parts, armShare }, { silhouette, square });
+  if (areaOf(belongings.strangers) > 0)
+    toBackground(parts, reframeMask(belongings.strangers, belongings.box, box, armShare));
+  const person = {
+    pose,
+    box,
+    parts,
+    arms: armsOf({ parts, armShare }),
+    stance: toStance(sighting.skeleton),
+    missed: { box: belongings.box, mask: belongings.missed },
+  };
   for (const side of SIDES) await revisitHand(models, photo, person, side);
   return person;
 };

@@ -6,7 +6,7 @@ import { masksOf, type Models } from "../models/runtime";
 import { type Part, PARTS, type Parts } from "./person";
 
 /** `armShare` is how likely any skin at a pixel is an arm's. */
-type Parse = { parts: Parts; armShare: Mask };
+export type Parse = { parts: Parts; armShare: Mask };
 
 /** The parts in a box of the photo, seen as about that many patches. */
 export const parseParts = async (models: Models, photo: Raster, box: Box, patchCount: number): Promise<Parse> => {

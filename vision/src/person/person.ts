@@ -47,4 +47,6 @@ export type Person = {
   /** The part of `parts.skin` that is arm or hand, with gloves and a phone held up. */
   arms: Mask;
   stance: Stance;
+  /** What they carry that is in no part, such as an umbrella or the end of a strap, over a wider box. */
+  missed: { box: Box; mask: Mask };
 };

@@ -11,7 +11,7 @@ import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
-import { findLeftovers } from "./leftovers/findLeftovers";
+import { findLeftovers } from "./leftovers";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { withWholePhone } from "./phone";
@@ -55,7 +55,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
     sun: await judgeSun(models, view),
     ...(await guessPhysique(models, view, framed)),
   });
-  const leftovers = await findLeftovers(view, body.parts, body.figure);
+  const leftovers = await findLeftovers(view, { ...framed, parts: body.parts });
   return {
     crop: {
       left: crop.left / photo.width,

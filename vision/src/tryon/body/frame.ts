@@ -4,7 +4,7 @@ import { pathLength } from "../../geometry/path";
 import { bothSides, SIDES } from "../../geometry/point";
 import { clamp, mean } from "../../geometry/scalar";
 import { spanDistance, widthOf } from "../../geometry/strip";
-import type { Area } from "../../image/area";
+import { type Area, areaIn } from "../../image/area";
 import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
 import { type Landmark, type Part, PARTS, type Person, type Pose } from "../../person/person";
 
@@ -21,7 +21,7 @@ const SHOULDER_WIDTH = 0.64;
 export type BodyParts = Record<Exclude<Part, "background"> | "arms" | "whole", Area>;
 
 /** A person in the pixels of a standard look, which shows the `crop` of their photo. */
-export type Framed = { crop: Box; size: Size; pose: Pose; unit: number; parts: BodyParts };
+export type Framed = { crop: Box; size: Size; pose: Pose; unit: number; parts: BodyParts; missed: Area };
 
 /** Three measures, since a low camera lengthens the legs and a turn narrows the shoulders. */
 const unitOf = (pose: Pose): number => {
@@ -39,25 +39,25 @@ const chooseCrop = (figure: Box, photo: Size): Box => {
   return clipBox({ left, top, width, height }, photo);
 };
 
-export const framePerson = ({ box, parts, arms, pose }: Person, photo: Size): Framed => {
+export const framePerson = ({ box, parts, arms, pose, missed }: Person, photo: Size): Framed => {
   const whole = maskFrom(parts.background, (index) => 1 - parts.background.data[index]);
-  const [stepX, stepY] = [box.width / whole.width, box.height / whole.height];
   const bounds = boundsOf(whole);
   const crop = chooseCrop(bounds ? boxInPhoto(bounds, whole, box) : box, photo);
   const zoom = LOOK_HEIGHT / crop.height;
   const size = scaleSize(crop, zoom);
 
-  const frameMask = (mask: Mask): Area => {
+  const frameMask = (mask: Mask, over = box): Area => {
+    const [stepX, stepY] = [over.width / mask.width, over.height / mask.height];
     const held = boundsOf(mask, 0.02);
     const framed = createMask(size);
-    if (!held) return { ...framed, box: { left: 0, top: 0, width: 0, height: 0 } };
-    const within = clipBox(boxInMask(boxInPhoto(clipBox(padBox(held, 1), mask), mask, box), size, crop), size);
+    if (!held) return areaIn(framed, { left: 0, top: 0, width: 0, height: 0 });
+    const within = clipBox(boxInMask(boxInPhoto(clipBox(padBox(held, 1), mask), mask, over), size, crop), size);
     for (let y = within.top; y < within.top + within.height; y++) {
-      const row = (crop.top + (y + 0.5) / zoom - box.top) / stepY;
+      const row = (crop.top + (y + 0.5) / zoom - over.top) / stepY;
       for (let x = within.left; x < within.left + within.width; x++)
-        framed.data[y * size.width + x] = sampleMask(mask, (crop.left + (x + 0.5) / zoom - box.left) / stepX, row);
+        framed.data[y * size.width + x] = sampleMask(mask, (crop.left + (x + 0.5) / zoom - over.left) / stepX, row);
     }
-    return { ...framed, box: within };
+    return areaIn(framed, within);
   };
   const frameLandmark = ({ x, y, visibility }: Landmark): Landmark => ({
     x: (x - crop.left) * zoom,
@@ -77,5 +77,6 @@ export const framePerson = ({ box, parts, arms, pose }: Person, photo: Size): Fr
     pose: { ...Object.fromEntries(framedJoints), nose: frameLandmark(nose) },
     unit: unitOf(pose) * zoom,
     parts: { ...Object.fromEntries(framedParts), arms: frameMask(arms), whole: frameMask(whole) },
+    missed: frameMask(missed.mask, missed.box),
   };
 };

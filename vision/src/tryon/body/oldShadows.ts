@@ -1,10 +1,17 @@
-import type { Point } from "../../../geometry/point";
-import { unionOf, where, within } from "../../../image/area";
-import { meanAround } from "../../../image/meanAround";
-import { grow } from "../../../image/distance";
-import { createMask, isInside, luminanceOf, type Mask, maskFrom } from "../../../image/mask";
-import { FLOOR, type Layout, TOUCHING } from "./layout";
+import type { Point } from "../../geometry/point";
+import { unionOf, where, within } from "../../image/area";
+import { meanAround } from "../../image/meanAround";
+import { grow } from "../../image/distance";
+import { createMask, isInside, luminanceOf, type Mask, maskFrom } from "../../image/mask";
+import type { Raster } from "../../image/raster";
 
+/** A small copy of the view, in whose cells all lengths are given. `ankles` is the height of the lower one. */
+type Layout = { cells: Raster; figure: Mask; unit: number; ankles: number };
+
+/** In cells: what counts as touching the figure. */
+const TOUCHING = 3.5;
+/** In units above the ankles: a lower shadow lies on the floor, where the feet need it. */
+export const FLOOR = 0.35;
 /** In units: how far to the side and down a flash can throw the figure's shadow. */
 const THROW = { aside: 0.18, down: 0.15 };
 /** A shadow has less than this share of the light beside it. */
@@ -53,7 +60,7 @@ const findThrow = ({ figure, ankles, unit }: Layout, light: Mask): Point | null 
 
 /** The hard shadow that a flash or a low sun throws on a wall. It would keep the outline of the old clothes. */
 export const wallShadow = (layout: Layout): Mask => {
-  const { cells, figure, toFigure, ankles, unit } = layout;
+  const { cells, figure, ankles, unit } = layout;
   const light = luminanceOf(cells);
   const shift = findThrow(layout, light);
   if (!shift) return createMask(cells);
@@ -62,7 +69,8 @@ export const wallShadow = (layout: Layout): Mask => {
     maskFrom(cells, (_, x, y) => Number(isFigure(x + 0.5 - shift.x, y + 0.5 - shift.y))),
     TOUCHING,
   );
-  const wall = maskFrom(cells, (index) => Number(!thrown.data[index] && toFigure[index] > TOUCHING));
+  const beside = grow(figure, TOUCHING);
+  const wall = maskFrom(cells, (index) => Number(!thrown.data[index] && !beside.data[index]));
   const wallLight = meanAround(wall, (index) => light.data[index], THROW.aside * unit);
   return where(thrown, (_x, y, index) =>
     Number(y < ankles && !figure.data[index] && light.data[index] < SHADE * wallLight[index]),
@@ -70,7 +78,7 @@ export const wallShadow = (layout: Layout): Mask => {
 };
 
 /** The shade under a hem that sweeps the floor, and the thin one up its sides. */
-export const hemShadow = ({ lower, ankles, unit }: Layout): Mask => {
+export const hemShadow = (lower: Mask, { ankles, unit }: Layout): Mask => {
   const hem = where(lower, (_x, y) => Number(y > ankles + HEM_SHADE * unit));
   return unionOf(grow(hem, HEM_SHADE * unit), grow(within(lower, grow(hem, 2 * FLOOR * unit)), TOUCHING));
 };

@@ -1,0 +1,45 @@
+import { scaleSize } from "../../geometry/box";
+import { type Area, firm, unionOf, where, within } from "../../image/area";
+import { distanceOutside, grow } from "../../image/distance";
+import { type Mask, maskFrom, resizeMask } from "../../image/mask";
+import { type Raster, resizeRaster } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
+import { above, READ } from "../../person/settleDoubts";
+import type { Framed } from "./frame";
+import { FLOOR, hemShadow, wallShadow } from "./oldShadows";
+import { findHeld, findSlivers } from "./slivers";
+
+/** Cells of this many pixels average out grain and weave. */
+const CELL = 3;
+/** In units: the head and the shoes stay, and so do their shadows up to this far. */
+const SPARED = 0.12;
+/** In units: how far stray hairs stand off the crown. They are only uncovered when a new hat hides it. */
+const WISPS = 0.06;
+
+/** What is in no part of the person, but would be left hanging in the air without them. */
+export const findLeftovers = async (view: Raster, { parts, missed, pose, unit }: Framed): Promise<Area> => {
+  const cells = await resizeRaster(view, scaleSize(view, 1 / CELL));
+  const coarse = (...areas: Area[]): Mask => unionOf(...areas.map((area) => resizeMask(area, cells)));
+  const whole = coarse(parts.whole);
+  const layout = {
+    cells,
+    unit: unit / CELL,
+    ankles: Math.max(pose.ankle.left.y, pose.ankle.right.y) / CELL,
+    figure: above(whole, READ.possibly),
+  };
+  const overhead = maskFrom(cells, (_index, _x, y) => Number(y * CELL < pose.nose.y));
+  const toKept = distanceOutside(unionOf(coarse(parts.hair, parts.head, parts.shoes), overhead)).data;
+  const shadows = unionOf(wallShadow(layout), hemShadow(coarse(parts.bottom, parts.dress), layout));
+  const carried = coarse(missed);
+  const slivers = findSlivers(cells, unionOf(layout.figure, shadows, carried));
+  const held = findHeld(
+    cells,
+    layout.figure,
+    unionOf(coarse(parts.arms), carried),
+    unionOf(above(whole, READ.hardly), carried),
+  );
+  const aboveFloor = keepRegions(unionOf(slivers, held), ({ box }) => box.top < layout.ankles - FLOOR * layout.unit);
+  const clinging = where(unionOf(shadows, aboveFloor), (_x, _y, index) => Number(toKept[index] > SPARED * layout.unit));
+  const wisps = grow(within(coarse(parts.hair), overhead), WISPS * layout.unit);
+  return unionOf(firm(resizeMask(unionOf(clinging, wisps), view)), firm(missed));
+};

@@ -1,0 +1,76 @@
+import { unionOf, where } from "../../image/area";
+import { distanceOutside, grow } from "../../image/distance";
+import { luminanceOf, type Mask, maskFrom } from "../../image/mask";
+import type { Raster } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
+
+/** In cells from the hole: its tinted rim, what touches it, and how far a sliver and a thing in the hand can reach. */
+const [RIM, TOUCHING, REACH] = [1.5, 4, { sliver: 9, held: 38 }];
+/** In cells up and down: the background that a cell is compared with, on both sides of the figure. */
+const ROWS = 14;
+/** In levels: colours that differ by more in any channel are unlike. */
+const UNLIKE = 28;
+/** In cells: anything larger could be a wheel or the edge of a door, and needs more evidence. */
+const SMALL = 70;
+/** That is at least this share of shade in a sliver, or of a held thing that the reading suspects. */
+const [SHADED, SUSPECTED] = [0.5, 0.12];
+
+const isUnlike = ({ data }: Raster, one: number, other: number): boolean =>
+  Math.abs(data[one * 4] - data[other * 4]) > UNLIKE ||
+  Math.abs(data[one * 4 + 1] - data[other * 4 + 1]) > UNLIKE ||
+  Math.abs(data[one * 4 + 2] - data[other * 4 + 2]) > UNLIKE;
+
+/** Within `reach` of the hole, the cells that have no like just past it at their height, and those darker than all there. */
+const oddCells = (cells: Raster, away: Float32Array, reach: number): Record<"odd" | "shade", Mask> => {
+  const open = Array.from({ length: cells.height }, (): number[] => []);
+  away.forEach((gap, index) => {
+    if (Math.floor(gap) === reach || Math.floor(gap) === reach + TOUCHING)
+      open[Math.floor(index / cells.width)].push(index);
+  });
+  const level = open.map((_, y) => open.slice(Math.max(0, y - ROWS), y + ROWS + 1).flat());
+  const odd = maskFrom(cells, (index, _, y) =>
+    Number(
+      away[index] > RIM &&
+        away[index] < reach &&
+        level[y].length > 0 &&
+        level[y].every((other) => isUnlike(cells, index, other)),
+    ),
+  );
+  const light = luminanceOf(cells).data;
+  return {
+    odd,
+    shade: where(odd, (_x, y, index) => Number(level[Math.floor(y)].every((other) => light[other] > light[index]))),
+  };
+};
+
+const touching = (things: Mask, area: Mask): Mask =>
+  grow(
+    keepRegions(things, (_, touched) => touched > TOUCHING, grow(area, TOUCHING)),
+    RIM,
+  );
+
+/**
+ * What peeps out from behind the hole and has no like in the background: a thin shadow, a passer-by's foot between the
+ * legs, a tassel. It would stay as a scrap, and the fill would smear it into a blot.
+ */
+export const findSlivers = (cells: Raster, hole: Mask): Mask => {
+  const { odd, shade } = oddCells(cells, distanceOutside(hole).data, REACH.sliver);
+  return touching(
+    keepRegions(odd, ({ area }, shaded) => area < SMALL || shaded > SHADED * area, shade),
+    hole,
+  );
+};
+
+/** The same for all of a paper or an umbrella, which hangs on the `holders` and ends within reach. */
+export const findHeld = (cells: Raster, figure: Mask, holders: Mask, suspected: Mask): Mask => {
+  const rimmed = grow(figure, RIM).data;
+  const away = distanceOutside(unionOf(figure, suspected)).data.map((gap, index) =>
+    rimmed[index] < 1 ? gap + TOUCHING : 0,
+  );
+  const runningOn = maskFrom(cells, (index) => Number(away[index] > REACH.held - RIM));
+  const ending = keepRegions(oddCells(cells, away, REACH.held).odd, (_, past) => past === 0, runningOn);
+  return touching(
+    keepRegions(ending, ({ area }, sum) => area < SMALL || sum > SUSPECTED * area, suspected),
+    holders,
+  );
+};
