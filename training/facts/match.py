@@ -5,16 +5,18 @@ import json
 from collections.abc import Iterable
 from pathlib import Path
 
+import numpy as np
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 from torch.utils.data import default_collate
 
 from common.paths import MODELS
+from facts.examples import all_examples
 from facts.labels import category_of, read_labels
-from facts.looks import look_directions
+from facts.looks import look_directions, served_identity
 from facts.matcher import ATTRIBUTES, CIRCUMSTANCES, SIDES, WEIGHTS, Matcher, Pairs, filed_under, pair_up
-from facts.readings import Reading, appearances, unseen_readings
+from facts.readings import AS_IN_USE, Reading, unseen_readings
 from facts.vocabulary import CATEGORIES
 
 Row = dict[str, str]
@@ -85,10 +87,13 @@ def export(matcher: Matcher, directions: Tensor) -> None:
 def main() -> None:
     with (Path(__file__).parent / "pairs.csv").open() as table:
         rows = list(csv.DictReader(table))
-    stickers, identities, pooled = appearances()
-    directions = look_directions(identities, pooled, [each.split("/")[0] + _category(each) for each in stickers])
+    pieces = [each for each in all_examples() if (each.source, each.version) in AS_IN_USE and "kind" in each.labels]
+    pooled = np.stack([piece.features()[0] for piece in pieces])
+    identities = torch.stack([served_identity(each) for each in pooled])
+    groups = [piece.source + _category(piece.sticker) for piece in pieces]
+    directions = look_directions(identities, torch.from_numpy(pooled), groups)
     odds, looks = unseen_readings(), functional.normalize(identities @ directions)
-    readings = {sticker: odds[sticker] | {"look": look} for sticker, look in zip(stickers, looks, strict=True)}
+    readings = {piece.sticker: odds[piece.sticker] | {"look": look} for piece, look in zip(pieces, looks, strict=True)}
     export(fit(rows, readings), directions)
 
 

@@ -10,7 +10,7 @@ from common.splits import garment_photos
 from facts.example import Example
 from facts.examples import all_examples
 from facts.palette import TINTS
-from facts.train import fit, fit_identity, load
+from facts.train import fit, load
 
 Reading = dict[str, Tensor]
 
@@ -46,11 +46,3 @@ def read_fold(fold: int) -> dict[str, Reading]:
 
 def unseen_readings() -> dict[str, Reading]:
     return {sticker: reading for fold in range(FOLDS) for sticker, reading in read_fold(fold).items()}
-
-
-def appearances() -> tuple[list[str], Tensor, Tensor]:
-    """The stickers that are read and have a kind, their identities and their pooled features."""
-    examples = _examples()
-    rows = examples.rows(lambda each: (each.source, each.version) in AS_IN_USE and "kind" in each.labels)
-    pooled = examples.sight.pooled[rows]
-    return [examples.each[row].sticker for row in rows], fit_identity(examples)(pooled), pooled
