@@ -1,3 +1,4 @@
+import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, distance, DOWN, scale, type Side, SIDES, step } from "../../geometry/point";
 import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
@@ -7,6 +8,7 @@ import { colourAt } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
 import { shareOfColour } from "../press/palette";
+import type { Clothing } from "./clothing";
 import type { ClothPanel } from "./draped";
 import { offEdge } from "./opening";
 import { BAND } from "./pins";
@@ -76,18 +78,19 @@ const mendBand = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit,
 /** What is sewn to the top of a yoke: behind the wearer, `under` the yoke and `over` it. */
 export const finishYoke = (
   yoke: Yoke,
-  texture: Texture,
+  { bolt: texture, anatomy }: Clothing<UpperAnatomy>,
   figure: Figure,
 ): Record<"back" | "under" | "over", ClothPanel[]> => {
   const { finish, edge } = yoke;
   const alongEdge = (depth: number) =>
     evenly(edge.length, (t) => offEdge(edge, lerp(0.04, 0.96, t), depth * figure.unit));
+  const patches = finish === "band" && !anatomy.isPatterned ? mendBand(yoke, texture, figure) : [];
   return {
     back: widthOf(yoke.rim) < CLOSE_NECK * widthOf(figure.neck.base) ? [{ ...backOf(yoke, figure), texture }] : [],
     under: finish === "straps" ? SIDES.map((side) => ({ ...strapOf(yoke, figure, side), texture })) : [],
     over:
       finish === "band" && !yoke.armholes
-        ? [...mendBand(yoke, texture, figure), stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
+        ? [...patches, stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
         : [],
   };
 };

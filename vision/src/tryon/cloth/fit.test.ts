@@ -33,6 +33,7 @@ test("each reason gives a fit of its own", () => {
   expect(new Set(fits).size).toBe(8);
 });
 
-test("a top with a low print hangs out until Fix tucks it in", () => {
+test("a top with a low print hangs out until Fix tucks it in, unless it is a tunic", () => {
   expect([null, "tuck"].map((fix) => fitFor([shirt, skirt], fix, true).isTucked)).toEqual([false, true]);
+  expect(fitFor([{ ...shirt, hemLength: "thigh" }, skirt], null, true).isTucked).toBe(true);
 });

@@ -22,12 +22,13 @@ const pieceOf = (outfit: GarmentFacts[], category: GarmentFacts["category"]): Ga
 const canTuck = (outfit: GarmentFacts[]): boolean =>
   Boolean(pieceOf(outfit, "top") && pieceOf(outfit, "bottom") && !pieceOf(outfit, "dress"));
 
-/** An outer hangs open so that every chosen piece is seen, and a top with a low print hangs out so that all of that is. */
+/** An outer hangs open so that every chosen piece is seen. */
 const usualFit = (outfit: GarmentFacts[], hasLowPrint: boolean): Fit => {
   const top = pieceOf(outfit, "top");
   const isThin = top !== undefined && THIN_TOPS.includes(top.kind) && top.hemLength !== "waist";
-  const isTucked =
-    canTuck(outfit) && isThin && !hasLowPrint && outfit.some(({ kind }) => WORN_TUCKED_WITH.includes(kind));
+  // A waistband would cut through a low print, but a tunic that hung out would hide its skirt.
+  const hangsOut = hasLowPrint && top?.hemLength === "hip";
+  const isTucked = canTuck(outfit) && isThin && !hangsOut && outfit.some(({ kind }) => WORN_TUCKED_WITH.includes(kind));
   return {
     lengthen: 0,
     room: 1,

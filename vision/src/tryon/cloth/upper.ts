@@ -142,7 +142,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
     return { sleeves, underarms: SIDES.map((side) => underarm(sleeves[side][0], side, setting.trunk, figure.unit)) };
   };
 
-  const finish = finishYoke(yoke, bolt, figure);
+  const finish = finishYoke(yoke, piece, figure);
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const fronts = layer === "outer" ? partFronts(closed, yoke.edge, piece, form) : null;
   const rolls = hood?.front ?? [];

@@ -110,14 +110,11 @@ export const spreadSleeves = (
   if (seen.length === 0) return null;
   const [{ stretch, raster: best }] = seen.toSorted((a, b) => a.stretch - b.stretch);
   // A sleeve that shows far less than its twin, or another side of the same design, gives way to it.
-  const sleeves = seen
-    .filter(
-      (sleeve) => !(sleeve.stretch > STRETCH[0] * Math.max(stretch, STRETCH[0])) && !isTwisted(sleeve.raster, best),
-    )
-    .map(({ raster }) => raster);
+  const good = seen.filter((sleeve) => !(sleeve.stretch > STRETCH[0] * Math.max(stretch, STRETCH[0])));
+  const sleeves = good.map(({ raster }) => raster).filter((sleeve) => !isTwisted(sleeve, best));
 
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
-  const colours = sleeves.flatMap((sleeve) => coloursDown(sleeve, 0.05, 0.82));
+  const colours = good.flatMap(({ raster }) => coloursDown(raster, 0.05, 0.82));
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), colours, pattern);
   // Of a mere scrap of a short sleeve, much is its frayed edge.
   const isScrap = length === "short" && stretch > PLAIN_STRETCH[1];
