@@ -35,6 +35,11 @@ test("an ankle that only peeps out has no say in the tone", () => {
   expect(thighsOver([90, 85, 50], 0.93)).toEqual(thighsOver(BODY, 1));
 });
 
+test("legs that are bare from the thigh down are not lightened", () => {
+  const dark = [95, 62, 45];
+  expect(thighsOver(dark, 0.3)[1]).toBeLessThan(1.15 * dark[1]);
+});
+
 test("thighs stay the colour of skin over grey tights", () => {
   const [red, , blue] = thighsOver([105, 100, 100], 0.5);
   expect(red).toBeGreaterThan(160);

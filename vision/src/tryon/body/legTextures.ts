@@ -1,5 +1,5 @@
 import { bothSides, outward, type Point, scale, type Side, SIDES, type Sides } from "../../geometry/point";
-import { clamp, evenly, mean, offCentre, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { patchOf } from "../../geometry/strip";
 import { isInside, type Mask, pixelCentre } from "../../image/mask";
@@ -21,6 +21,8 @@ const SAY = [0.1, 0.36] as const;
 const FOLLOWS = { light: [-0.2, 0.7], warmth: [-0.1, 0.8], sallowness: [-0.1, 0.06], form: [-0.45, 0.35] } as const;
 /** How much darker it may get where they are also warmer, as skin is in shade. */
 const IN_SHADE = 0.45;
+/** With this much of a leg bare, it is no longer a skirt that darkens it, and it stays as light or dark as it is. */
+const OWN_LIGHT = [0.5, 0.62] as const;
 /** As shares of a leg: how far below its old hem real skin gets its own changes of tone back. */
 const CLEAR_OF_HEM = [0.08, 0.4] as const;
 
@@ -37,11 +39,11 @@ const paintWhole = (figure: Figure, side: Side, lighting: Lighting, tone: Rgb, h
   return swatch;
 };
 
-const withinReason = ([red, green, blue]: Rgb): Rgb => {
+const withinReason = ([red, green, blue]: Rgb, bare: number): Rgb => {
   const warmth = clamp(red - blue, ...FOLLOWS.warmth);
   const sallowness = clamp(green - (red + blue) / 2, ...FOLLOWS.sallowness);
   const inShade = IN_SHADE * smoothStep(FOLLOWS.warmth[0], 0.1, warmth);
-  const light = clamp(green, FOLLOWS.light[0] - inShade, FOLLOWS.light[1]);
+  const light = lerp(clamp(green, FOLLOWS.light[0] - inShade, FOLLOWS.light[1]), green, smoothStep(...OWN_LIGHT, bare));
   return [light - sallowness + warmth / 2, light, light - sallowness - warmth / 2];
 };
 
@@ -69,7 +71,7 @@ export const paintLegs = (
   const ofBoth = SIDES.flatMap((side) => probes[side]);
   const usual = usualShift(ofBoth);
   const say = smoothStep(...SAY, ofBoth.length / (2 * PROBES.row * PROBES.column));
-  const followed = withinReason(usual);
+  const followed = withinReason(usual, 1 - Math.min(figure.legs.left.realFrom, figure.legs.right.realFrom));
   return bothSides((side) => {
     const real = shiftsBy("row", probes[side], usual);
     const along = real.map((shifts, channel) =>
