@@ -63,8 +63,7 @@ export const keepOwnShoes = (hem: number, { parts, figure }: Scene): Area => {
     const nearest = places.left.gap < places.right.gap ? "left" : "right";
     const isShaft = places[nearest].t < 1 && !isOnFoot({ x, y }, figure);
     if (isShaft && y < top && places[nearest].t < legShareAt(levels, top)) return 0;
-    const forward = Math.max(0, pathAt(legs[nearest].axis, 1).y - levels.ankle);
-    if (hem <= levels.ankle || y >= hem + forward + UNDERLAP * unit) return 1;
+    if (hem <= levels.ankle || y >= hem + UNDERLAP * unit) return 1;
     return Math.max(...SIDES.map((side) => (isShaft && side !== nearest ? 0 : pressedIn({ x, y }, side, figure))));
   };
   const { shoes, skin, whole } = parts;

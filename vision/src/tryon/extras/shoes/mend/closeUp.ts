@@ -66,7 +66,7 @@ export const closeUpOf = (collar: Collar, scene: Scene): CloseUp => {
     below[at] = ((point.x - middle.x) * down.x + (point.y - middle.y) * down.y) / cm;
     if (!whole[at]) continue;
     below[at] -= rimAt(collar, aside[at]);
-    cloth[at] = Math.max(0, whole[at] - shoes[at] - (below[at] > UNDER_RIM ? skin[at] : 0));
+    cloth[at] = Math.max(0, whole[at] - shoes[at] - (below[at] > UNDER_RIM && !collar.isOpen ? skin[at] : 0));
     claim[at] = claimAt(point);
     view.data.set(colourAt(photo, scale(point, zoom)), 4 * at);
   }

@@ -6,16 +6,20 @@ import {
   otherSide,
   outward,
   type Point,
+  scale,
   type Side,
   type Sides,
   SIDES,
 } from "../../../../geometry/point";
 import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../../geometry/strip";
+import { meanColour } from "../../../../image/colour";
 import { isInside, sampleMask } from "../../../../image/mask";
+import { luminance } from "../../../../image/raster";
 import { bootTop, furtherLegFirst } from "../../../body/figure";
 import type { Scene } from "../../../scene";
 import { centimetreOf } from "../../prop";
+import { footColour } from "../bareFoot";
 import { shinAt, shinShareAt } from "../shin";
 
 /** Where a painted leg goes into the person's own shoe. Its lengths are in centimetres. */
@@ -48,6 +52,8 @@ const LEVEL = 5;
 const SIDE_ON = 13;
 /** An instep is often read as part of its shoe, so these odds of skin are enough. */
 const MAYBE_SKIN = 0.2;
+/** Skin that starts this far down a leg, and has less than this share of its light, is not bare. */
+const SHEER = { from: 0.9, light: 0.55 };
 
 /** From 0 for a low shoe to 1 for a boot. */
 export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothStep(0, 2 * TONGUE, height);
@@ -81,6 +87,15 @@ const heightOf = (side: Side, scene: Scene): number | null => {
   return bare.length > 3 ? null : (ankle - top) / cm;
 };
 
+/** Sheer tights on an instep are read as skin, but are far darker than the leg that is painted above them. */
+const isInSheerTights = (side: Side, scene: Scene): boolean => {
+  const { figure, parts, photo, zoom } = scene;
+  const along = evenly(20, (t) => between(figure.pose.ankle[side], figure.pose.toe[side], t));
+  const bare = along.filter(({ x, y }) => isInside(parts.skin)(x, y)).map((point) => scale(point, zoom));
+  if (figure.legs[side].realFrom < SHEER.from || !bare.length) return false;
+  return luminance(...meanColour(photo, bare)) < SHEER.light * luminance(...footColour(side, scene));
+};
+
 /** By how many centimetres the left ankle was put further over its sole than the right. Null unless both stand level and face the camera. */
 const ankleOffset = (turns: Sides<number>, scene: Scene): number | null => {
   const [{ left, right }, cm] = [scene.figure.legs, centimetreOf(scene)];
@@ -92,9 +107,10 @@ const ankleOffset = (turns: Sides<number>, scene: Scene): number | null => {
 /** A pair ends at one height: the top of the taller shoe is more likely tights or a cuff, and the lower one was hidden. */
 export const findCollars = (scene: Scene): Collar[] => {
   const { legs, pose } = scene.figure;
-  const [cm, seen] = [centimetreOf(scene), bothSides((side) => heightOf(side, scene))];
-  const isOpen =
-    SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP) && SIDES.some((side) => legs[side].instep?.isSnug);
+  const isSnug = SIDES.some((side) => legs[side].instep?.isSnug);
+  const areSheer = isSnug && SIDES.every((side) => isInSheerTights(side, scene));
+  const [cm, seen] = [centimetreOf(scene), bothSides((side) => (areSheer ? DEEPEST : heightOf(side, scene)))];
+  const isOpen = isSnug && SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP);
   const turns = bothSides((side) => clamp((pose.toe[side].x - pathAt(legs[side].axis, 1).x) / cm / SIDE_ON, -1, 1));
   const offset = ankleOffset(turns, scene);
   return furtherLegFirst(scene.figure).flatMap((side) => {
