@@ -43,7 +43,7 @@ const SHADE = { edge: 0.08, byTwin: 0.06, further: 0.07 };
 /** How far across and along the leg the creases of a knee stray. An average knee is far more regular than any real one. */
 const KNEE_WANDER = { x: 0.14, t: 0.011 };
 /** The share of those swells that is left in the sun, whose sharp shade would make bruises of them. */
-const IN_SUN = 0.5;
+const IN_SUN = 0.7;
 /** The share of its radius by which the front of a leg follows a foot that is turned aside. */
 const TURN = 0.3;
 

@@ -17,7 +17,7 @@ const measure = (radii, knees, ankles) => {
   const skin = maskFrom(SIZE, (_, x, y) => Number(SIDES.some((side) => isOnLeg(side, x, Math.min(1, y / 330)))));
   const none = createMask(SIZE);
   return measureLegs(
-    { unit: 200, pose, parts: { skin, whole: skin, arms: none, shoes: none, bag: none } },
+    { unit: 200, brawn: 0, pose, parts: { skin, whole: skin, arms: none, shoes: none, bag: none } },
     span(66, 0),
   );
 };

@@ -18,7 +18,7 @@ import { middleOf, type Span, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, rowsOf, unionOf, where, without } from "../../image/area";
 import { isInside, type Mask } from "../../image/mask";
 import { type Footing, freeLegOf, settleAnkles } from "./ankles";
-import { kickOf, type Leg, type Limb, limbSpanAt } from "./figure";
+import { kickOf, type Leg, type Limb, limbSpanAt, type Subject } from "./figure";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, fitLimb, radiiOf, SAMPLES } from "./limb";
 import { standNaturally } from "./stance";
@@ -64,8 +64,8 @@ export const THIGH_SHARE = 0.53;
 const FREE_KNEE = 0.03;
 /** In units: the furthest that a shin moves its knee from where the pose has it. The swell of a calf can point astray. */
 const OFF_POSE = 0.05;
-/** Against the thigh that usually goes with such a calf. */
-const LEAST_THIGH = 0.94;
+/** Against the thigh that usually goes with such a calf, from slight to brawny. */
+const LEAST_THIGH = [0.96, 1.05] as const;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
 const CALVES = { inWideTrousers: 1.12, unseen: 1.02, slimmest: 0.93 };
 
@@ -134,7 +134,7 @@ const ownShare = (area: Area, bones: Sides<Path>, side: Side, radii?: number[]):
 };
 
 /** The radii that go with these hips, before the leg is traced. */
-const expectedRadii = (person: Framed, side: Side, hips: Span): number[] => {
+const expectedRadii = (person: Subject, side: Side, hips: Span): number[] => {
   const { pose } = person;
   // Legs that a high camera shortens are further from it, and so thinner too.
   const length = Math.max(...SIDES.map((each) => distance(pose.hip[each], pose.ankle[each]))) / person.unit;
@@ -142,7 +142,7 @@ const expectedRadii = (person: Framed, side: Side, hips: Span): number[] => {
   // Hips that are turned look narrow, and the thighs then overlap rather than being thin.
   const thigh = Math.max(
     widthOf(hips) / 4 / profileAt(LEG_RADII, 0),
-    LEAST_THIGH * Math.max(calfFullness(person), CALVES.slimmest) * unit,
+    lerp(...LEAST_THIGH, person.brawn) * Math.max(calfFullness(person), CALVES.slimmest) * unit,
   );
   const taper = Math.max(kickOf(pose.ankle, side, unit), smoothStep(...STOCKY, (length * person.unit) / thigh));
   // A full thigh stays full nearly to the knee.
@@ -152,7 +152,7 @@ const expectedRadii = (person: Framed, side: Side, hips: Span): number[] => {
   );
 };
 
-const traceLeg = (person: Framed, side: Side, hips: Span, feet: Sides<Footing>): Limb => {
+const traceLeg = (person: Subject, side: Side, hips: Span, feet: Sides<Footing>): Limb => {
   const { parts, pose, unit } = person;
   const [foot, radii] = [feet[side], expectedRadii(person, side, hips)];
   const posed = bothSides((each) => boneLine([pose.hip[each], pose.knee[each], feet[each].ankle]));
@@ -170,7 +170,7 @@ const traceLeg = (person: Framed, side: Side, hips: Span, feet: Sides<Footing>):
   return fitLimb(smoothPath(bones, 1.5), radii, { skin, boots, whole });
 };
 
-export const measureLegs = (person: Framed, hips: Span): Sides<Leg> => {
+export const measureLegs = (person: Subject, hips: Span): Sides<Leg> => {
   const feet = settleAnkles(person);
   const legs = standNaturally(
     person,

@@ -21,24 +21,26 @@ const WITNESSES = {
   legs: { ranks: [0.55, 0.95], area: 0.25, say: 1.2 },
 } as const;
 const FACE_RANKS = [0.55, 0.97] as const;
-/** The ranks of dark skin are this much lower, as its lightest pixels are only its gleam. */
-const GLEAM = 0.17;
+/** The lightest pixels of dark skin are only its gleam. Its ranks are this much lower, at the cost of at most this much light. */
+const GLEAM = { ranks: 0.17, light: 0.07 };
 /** A hat this many square units large has a brim, and the face under it has lost up to this much light. */
 const BRIM = { area: [0.06, 0.13], loss: 0.1 } as const;
 /** In square units: more than this is no pair of gloves, nor socks. */
 const SURELY_SKIN = 0.09;
-/** How far a painted arm follows a bare one that stays in the picture, however pale or tanned that is. */
+/** How far painted limbs follow a bare arm that stays in the picture, however pale or tanned that is. */
 const LIKE_BARE = 0.7;
 /** In units: between these distances the tone of the throat gives way to that of the body. */
 const FROM_CHIN = [0, 0.4] as const;
 
 type Skin = Record<"arms" | "rest" | "hat", Area>;
 type Witness = { colour: Rgb; say: number };
-type Tones = { trunk: (at: Point) => Rgb; arm: Rgb; leg: Rgb };
+type Tones = { trunk: (at: Point) => Rgb; arm: Rgb };
 
 const toneAt = (view: Raster, indices: number[], [low, high]: readonly [number, number], seen: Rgb): Rgb => {
-  const gleam = GLEAM * smoothStep(1.42 * DARK, DARK, luminance(...seen));
-  return indices.length ? colourBetween(view, withoutGlare(view, indices), low - gleam, high - gleam) : seen;
+  if (!indices.length) return seen;
+  const [matt, gleam] = [withoutGlare(view, indices), GLEAM.ranks * smoothStep(1.42 * DARK, DARK, luminance(...seen))];
+  const [lit, deep] = [0, gleam].map((lower) => colourBetween(view, matt, low - lower, high - lower));
+  return lightened(deep, Math.max(1, ((1 - GLEAM.light) * luminance(...lit)) / (luminance(...deep) || 1)));
 };
 
 /** The tone of the cheeks, and the same in the hue of the jaw, which is less red and is what a neck has to meet. */
@@ -89,9 +91,9 @@ export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb
   }
   const [body, chin] = [bodyTone(tone), chinOf(figure.pose)];
   const hasBareArm = Object.values(figure.arms).some((arm) => arm.realUntil > 0 && !wasSleeved(arm));
+  const limbs = hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body;
   return {
     trunk: (at) => blendColours(throat, body, smoothStep(...FROM_CHIN, distance(at, chin) / figure.unit)),
     arm: hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body,
-    leg: body,
   };
 };

@@ -137,7 +137,7 @@ export const paintSkin = (
     legs: paintLegs(
       view,
       { figure, skin: otherSkin, lighting },
-      tones.leg,
+      tones.arm,
       Math.min(...Object.values(figure.legs).map(hairOn)),
     ),
     trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
