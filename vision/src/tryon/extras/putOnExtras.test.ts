@@ -211,6 +211,12 @@ it("a bag that narrows toward its top but has no handles is slung, not held", as
   expect(look).toMatchObject({ grips: [], besideIds: [] });
 });
 
+it("a long bag with short handles is carried at a holdall's size", async () => {
+  const handle = '<circle cx="150" cy="50" r="44" fill="none" stroke="red" stroke-width="10"/>';
+  const look = await wear(extra("bag", [300, 210, `${handle}<rect y="50" width="300" height="160"/>`]));
+  expect(inCentimetres(boundsOf(pictureOf(look)).width)).toBeGreaterThan(40);
+});
+
 it("each hand carries one bag, and a third is set beside the figure", async () => {
   const look = await wear(...["first", "second", "third"].map((id) => extra("bag", TOTE, "front", id)));
   const { pose, unit } = scene.figure;

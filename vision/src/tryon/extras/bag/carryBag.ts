@@ -12,8 +12,9 @@ import { paintBag, paintStrap } from "./paintBag";
 
 type Carry = (bag: Bag, side: Side, scene: Scene) => Outcome;
 
-/** In centimetres: the least drop of handles on a shoulder, and the widths of straps. */
-const [SHOULDER_DROP, STRAP, PADDED_STRAP] = [27, 1.8, 5];
+/** In centimetres: the least drop of handles, and the widths of straps. */
+const LEAST_DROP = { hand: 11, shoulder: 27 };
+const [STRAP, PADDED_STRAP] = [1.8, 5];
 /** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
 const PAST_SHOULDER = 0.02;
 
@@ -39,17 +40,24 @@ const onShoulder = (side: Side, share: number, scene: Scene): Point => {
 const hungFrom = ({ x, y }: Point, bag: Bag, { emptyView }: Scene): Patch =>
   boxPatch({ ...bag, left: clamp(x - bag.grip * bag.width, 0, emptyView.width - bag.width), top: y });
 
-const inHand: Carry = (bag, side, scene) => {
-  const grip = gripOf(side, scene);
-  return { placed: [{ depth: "outer", ...paintBag(bag, hungFrom(grip, bag, scene), side, 0, scene) }], grips: [grip] };
+/** Short handles are drawn out to so many centimetres. */
+const drawnOut = (bag: Bag, centimetres: number, scene: Scene): Bag => {
+  const drop = Math.max(bag.drop, centimetres * centimetreOf(scene));
+  return { ...bag, drop, height: bag.height - bag.drop + drop };
 };
 
-/** Short handles are drawn out to reach. */
+const inHand: Carry = (bag, side, scene) => {
+  const [grip, held] = [gripOf(side, scene), drawnOut(bag, LEAST_DROP.hand, scene)];
+  return {
+    placed: [{ depth: "outer", ...paintBag(held, hungFrom(grip, held, scene), side, 0, scene) }],
+    grips: [grip],
+  };
+};
+
 const underArm: Carry = (bag, side, scene) => {
-  const drop = Math.max(bag.drop, SHOULDER_DROP * centimetreOf(scene));
-  const drawnOut = { ...bag, drop, height: bag.height - bag.drop + drop };
-  const frame = hungFrom(onShoulder(side, 0.6, scene), drawnOut, scene);
-  return { placed: [{ depth: "outer", ...paintBag(drawnOut, frame, side, 0, scene) }] };
+  const slung = drawnOut(bag, LEAST_DROP.shoulder, scene);
+  const frame = hungFrom(onShoulder(side, 0.6, scene), slung, scene);
+  return { placed: [{ depth: "outer", ...paintBag(slung, frame, side, 0, scene) }] };
 };
 
 const acrossBody: Carry = (bag, side, scene) => {

@@ -1,5 +1,6 @@
 import type { Size } from "../../../geometry/box";
 import type { Side } from "../../../geometry/point";
+import { lerp, smoothStep } from "../../../geometry/scalar";
 import { middleOf, spanAt } from "../../../geometry/strip";
 import type { Prop } from "../prop";
 import { rowAreas, rowSpans } from "../silhouette";
@@ -7,6 +8,8 @@ import { findSwatch } from "../swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 22.5, backpack: 37 };
+/** Handles are much of a size, so a wide bag on which they look this short is a holdall. */
+const HOLDALL = { side: 36, handles: [0.55, 0.35] } as const;
 /** In centimetres. */
 const LONGEST_DROP = { inHand: 19, slung: 58 };
 /** A bag hangs turned toward the body's side, so it shows this share of its width. */
@@ -36,12 +39,13 @@ export const measureBag = (prop: Prop, cm: number): Bag => {
   const hasHandles = areas.findIndex((area) => area >= 0.4 * fullest) > HANDLES.none * (mask.height - drop);
   const byHandles = handles > HANDLES.long ? "shoulderBag" : hasHandles ? "handbag" : "clutch";
   const style = kind === "backpack" ? kind : byHandles;
-  const scale =
-    cm *
-    Math.min(
-      SIDE[style] / Math.sqrt(mask.width * (mask.height - drop)),
-      LONGEST_DROP[style === "handbag" ? "inHand" : "slung"] / drop,
-    );
+  const isHeld = style === "handbag";
+  const side =
+    isHeld && mask.width > mask.height
+      ? lerp(SIDE.handbag, HOLDALL.side, smoothStep(...HOLDALL.handles, handles))
+      : SIDE[style];
+  const longest = isHeld ? LONGEST_DROP.inHand : LONGEST_DROP.slung;
+  const scale = cm * Math.min(side / Math.sqrt(mask.width * (mask.height - drop)), longest / drop);
   return {
     prop,
     style,
