@@ -27,7 +27,7 @@ const limbsOf = (face, arms, legs, arm = {}) => {
     { unit: 100, pose, arms: { left: arm }, legs: {}, levels: { shoulder: 60, waist: 120, crotch: 190 } },
     skin,
     face,
-  ).arm;
+  ).limbs;
 };
 const [SHADED, PLAIN, LIT] = [0.6, 1, 1.25].map((light) => [160, 120, 100].map((level) => light * level));
 

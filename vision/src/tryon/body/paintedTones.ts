@@ -34,7 +34,7 @@ const FROM_CHIN = [0, 0.4] as const;
 
 type Skin = Record<"arms" | "rest" | "hat", Area>;
 type Witness = { colour: Rgb; say: number };
-type Tones = { trunk: (at: Point) => Rgb; arm: Rgb };
+type Tones = { trunk: (at: Point) => Rgb; limbs: Rgb };
 
 const toneAt = (view: Raster, indices: number[], [low, high]: readonly [number, number], seen: Rgb): Rgb => {
   if (!indices.length) return seen;
@@ -94,6 +94,6 @@ export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb
   const limbs = hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body;
   return {
     trunk: (at) => blendColours(throat, body, smoothStep(...FROM_CHIN, distance(at, chin) / figure.unit)),
-    arm: hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body,
+    limbs,
   };
 };

@@ -85,7 +85,7 @@ export const paintSkin = (
       const at = patch(u, v);
       const onArm = part === "arm" ? smoothStep(0, 1.5 * SHOULDER, v) : 0;
       const colour = skinColour(
-        onArm < 1 ? blendColours(tones.trunk(at), tones.arm, onArm) : tones.arm,
+        onArm < 1 ? blendColours(tones.trunk(at), tones.limbs, onArm) : tones.limbs,
         lighting,
         fleshAt(u, v, at),
         scale(at, 1 / unit),
@@ -137,7 +137,7 @@ export const paintSkin = (
     legs: paintLegs(
       view,
       { figure, skin: otherSkin, lighting },
-      tones.arm,
+      tones.limbs,
       Math.min(...Object.values(figure.legs).map(hairOn)),
     ),
     trunk: paint("trunk", patchOf(bareTrunk(figure)), belowFace, (_u, _v, at) => bustAt(at)),
