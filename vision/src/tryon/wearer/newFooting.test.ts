@@ -38,7 +38,7 @@ test("bare legs stand as they were photographed, and only their ankles are paint
   const stage = stageWith(0.4, 9);
   const { figure, parts } = inNewShoes(stage);
   expect(figure).toMatchObject(stage.figure);
-  expect(figure.legs.left.lowestHem).toBeCloseTo(281);
+  expect(figure.legs.left.lowestHem).toBeCloseTo(277);
   expect([230, 260].map((y) => isInside(parts.skin)(100, y))).toEqual([true, false]);
 });
 

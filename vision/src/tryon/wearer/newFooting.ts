@@ -18,7 +18,7 @@ const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 /** As a share of the shin: any lower, its skin may have the shade or the colour of the old shoes and socks. */
 const REAL_SHIN = 0.72;
 /** In units below the ankle: trousers stop here, so that more of a new shoe shows than its toe. */
-const LOWEST_HEM = 0.11;
+const LOWEST_HEM = 0.07;
 
 /** Legs that are painted, or that stand in each other's shoes, are stood apart and on the floor. Null for others. */
 const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {

@@ -36,7 +36,7 @@ const SHOWS_SIDE = [0.32, 0.55] as const;
 /** The toe is nearer the camera than the heel, and so this much wider. */
 const NEARNESS = 1.09;
 /** In centimetres from the ankle: a toe that points further aside looks like a clown's, so the shoe is foreshortened. */
-const FURTHEST_ASIDE = 9;
+const FURTHEST_ASIDE = 10;
 /** In centimetres above the ankle. */
 const LOWEST_SHAFT = 4;
 /** The least share of its width that an opening is drawn in to. */

@@ -39,7 +39,7 @@ const SHIN_LENGTH = 37;
 const ANKLE_HEIGHT = { usual: 8, least: 6, most: 13 };
 
 /** A foot's size, for a slight frame and a brawny one, and a modelled one's against that. */
-const [SIZE, MODELLED] = [[0.92, 1] as const, 0.96];
+const [SIZE, MODELLED] = [[0.97, 1.03] as const, 0.93];
 
 /** The height of the camera makes feet look smaller or larger beside the trunk, as it does the shins. */
 const footCentimetreOf = (scene: Scene): number => {

@@ -11,7 +11,7 @@ import { onFoot } from "../shin";
 /** In centimetres under the ankle: where the foot takes over from the painted leg. */
 const FADE = [-2.5, 1.5] as const;
 /** The shares of its light that a foot has at its edge, on its instep and beside the shoe. */
-const LIGHT = { edge: 0.72, instep: 1.07, byShoe: 0.72 };
+const LIGHT = { edge: 0.62, instep: 1.05, byShoe: 0.72 };
 
 /** Tights give a foot's true outline, so in an open shoe they are painted over as skin. */
 export const bareInstep = (collar: Collar, scene: Scene): Mend => {
@@ -21,7 +21,7 @@ export const bareInstep = (collar: Collar, scene: Scene): Mend => {
   const toShoe = distanceOutside(maskFrom(box, (at) => shoes[at])).data;
   const [raster, colour] = [createRaster(box), footColour(collar.side, scene)];
   cloth.forEach((odds, at) => {
-    const cover = smoothStep(0.3, 0.6, odds) * clamp(claim[at] + 1) * smoothStep(...FADE, below[at] - collar.height);
+    const cover = smoothStep(0.15, 0.85, odds) * clamp(claim[at] + 1) * smoothStep(...FADE, below[at] - collar.height);
     if (!cover) return;
     const form = lerp(LIGHT.edge, LIGHT.instep, smoothStep(-cm, 3 * cm, depths[at]));
     raster.data.set(

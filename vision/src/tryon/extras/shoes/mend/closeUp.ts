@@ -28,7 +28,7 @@ export type CloseUp = Record<"shoes" | "cloth", Float32Array> & {
 export type Mend = Pick<Outcome, "placed"> & { cutAt?: (x: number, y: number) => number };
 
 /** In centimetres from the collar. */
-const REACH = { aside: 12, above: 3, below: 13 };
+const REACH = { aside: 12, above: 3, below: 13, downInstep: 22 };
 /** In centimetres: what passes for skin this near the rim is the old hem's shade. */
 const UNDER_RIM = 3;
 /** In centimetres under the ankle: the middle of the heel. */
@@ -53,7 +53,7 @@ export const closeUpOf = (collar: Collar, scene: Scene): CloseUp => {
       left: middle.x - REACH.aside * cm,
       top: middle.y - REACH.above * cm,
       width: 2 * REACH.aside * cm,
-      height: (REACH.above + REACH.below) * cm,
+      height: (REACH.above + (collar.isOpen ? REACH.downInstep : REACH.below)) * cm,
     },
     parts.whole,
   );

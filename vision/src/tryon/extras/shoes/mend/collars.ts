@@ -42,8 +42,8 @@ export type Collar = {
 const [DEEPEST, VAMP, TONGUE] = [-16, -4, 1.5];
 /** In centimetres: a low shoe's collar over its sole, seen from the front and from the side, and its limits above the ankle. */
 const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
-/** In centimetres: how far the tops of a pair may differ. */
-const UNEVEN = 0.8;
+/** In centimetres: how far the tops of a pair may differ, and the widest strap. */
+const [UNEVEN, STRAP] = [0.8, 3];
 /** In centimetres: how far a boot's rim dips in front, and how far a low shoe's rises at its tongue and its heel. */
 const RIM = { dip: 1, tongue: 0.9, heel: 0.7 };
 /** In centimetres: soles that are no further apart in height both stand flat. */
@@ -53,7 +53,7 @@ const SIDE_ON = 13;
 /** An instep is often read as part of its shoe, so these odds of skin are enough. */
 const MAYBE_SKIN = 0.2;
 /** Skin that starts this far down a leg, and has less than this share of its light, is not bare. */
-const SHEER = { from: 0.9, light: 0.55 };
+const SHEER = { from: 0.9, light: 0.66 };
 
 /** From 0 for a low shoe to 1 for a boot. */
 export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothStep(0, 2 * TONGUE, height);
@@ -119,6 +119,8 @@ export const findCollars = (scene: Scene): Collar[] => {
     const [shift, ankle] = [outward(side) * (offset ?? 0), pathAt(axis, 1)];
     const twin = (seen[otherSide(side)] ?? own) + shift;
     const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
+    // Beside a shoe that bares the ankle, a little more than shows would be a strap across it.
+    if (seen[otherSide(side)] === null && !isOpen && own < low && own > low - STRAP) return [];
     const lowest = offset === null ? low : Math.max(low, Math.min(twin, TONGUE + shift) - 2 * UNEVEN);
     const height = isOpen ? 0 : clamp(own, lowest, Math.max(twin + UNEVEN, TONGUE));
     const shin = shinAt(side, ankle.y - height * cm, scene);
