@@ -30,8 +30,8 @@ export const ARM_LENGTH = UPPER_ARM + FOREARM;
 const SLOUCH: Sides<[number, number]> = { left: [0.55, 1], right: [0, 0.4] };
 /** The share of its bend that an arm may lose with its sleeve. */
 const MOST_DRAWN_IN = 0.4;
-/** Shares of a bone's length: with less in sight, or more, it points at the camera. A hand that rests or is raised allows less. */
-const IN_SIGHT = { usual: 0.62, least: 0.45, most: 1.2 };
+/** Shares of a bone's length: with less in sight it points at the camera. A hand that rests or is raised allows less. */
+const IN_SIGHT = { usual: 0.62, least: 0.45 };
 
 // In units.
 /** How far from the breastbone a raised hand can be, and an elbow off the line of a straight arm. */
@@ -75,7 +75,7 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
   const isAkimbo = outside(elbow) > CLEAR && outward(side) * (elbow.x - wrist.x) > 0.45 * AKIMBO.bend * unit;
   if (isAkimbo && Math.abs(outside(wrist) - AKIMBO.gap) < CLEAR && aboveHip > 0.55 * AKIMBO.height && wrist.y > elbow.y)
     return "onHip";
-  if (fore < IN_SIGHT.usual || upper + fore > 2 * IN_SIGHT.most) return "awkward";
+  if (fore < IN_SIGHT.usual) return "awkward";
   const forearm = between(elbow, wrist, 0.7);
   const underArm = between(forearm, spanAt(forearm.y)[side], 0.6);
   if (outside(forearm) > CLEAR && isInside(parts.bag)(underArm.x, underArm.y)) return "awkward";
