@@ -35,6 +35,8 @@ const STITCHING = { short: 0.035, long: 0.085, depth: 0.004 };
 const UNGATHERED = 0.78;
 /** As a share of the arm's length: the way over the shoulder from a sleeve's seam. */
 const OVER_SHOULDER = 0.17;
+/** The share of the arm over which folds deepen, as the shoulder holds the cloth smooth. */
+const SMOOTH_HEAD = 0.26;
 /** The least reach on a lifted arm. A shorter sleeve would fold into its armhole and bare the shoulder. */
 const LIFTED_REACH = 0.3;
 
@@ -96,7 +98,11 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
           smoothStep(0, 0.2, along(v)),
         ),
       relief: (u, v) =>
-        unit * softness * roomAt(u, v) * smoothStep(0, 0.08, along(v)) * folds(outwardAt(u), creased * along(v)) -
+        unit *
+          softness *
+          roomAt(u, v) *
+          smoothStep(0, SMOOTH_HEAD, along(v)) *
+          folds(outwardAt(u), creased * along(v)) -
         unit * STITCHING.depth * Math.max(0.5, reach) * bell(along(v), stitchedAt, 0.008),
       opacity: (_u, v) => smoothStep(0, SEAM_BLEND, along(v)),
       exposure: byRow((v) => {

@@ -1,6 +1,6 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { bothSides, direction, distance, outward, step } from "../../geometry/point";
-import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { bothSides, direction, distance, outward, SIDES, step } from "../../geometry/point";
+import { bell, clamp, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, spanAt, spanDistance, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Clothing } from "./clothing";
@@ -30,12 +30,14 @@ export type Tailored = Opening & Seams;
 
 /** The farthest out that an armhole rests. */
 const WIDEST_ARMHOLE = 0.88;
-/** Where a sleeve is set in, and how many units above the shoulder's line. Cloth has begun to round off there. */
+/** Where a sleeve is set in, and by how many units the cloth has rounded off there. */
 const SLEEVE_SEAM = {
-  inner: { place: 0.95, padding: -0.024 },
-  outer: { place: 1, padding: -0.014 },
-  tailored: { place: 1.04, padding: -0.006 },
+  inner: { place: 0.95, drop: 0.024 },
+  outer: { place: 1, drop: 0.014 },
+  tailored: { place: 1.04, drop: 0.006 },
 };
+/** The sines of their slope: shoulders that are square, and ones that fall too steeply to be rounded further. */
+const SLOPE = { square: 0.38, steep: 0.55 };
 /** The farthest out that a neckline rests. A sweatshirt's or a jacket's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
@@ -98,16 +100,17 @@ const placeAsCut = ({ piece: { anatomy, sleeves }, figure }: Fitting, seam: Span
 };
 
 const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
-  const { piece } = fitting;
-  const neck = onShoulders(fitting, neckPlace);
-  if (piece.sleeves) {
-    const { place, padding } =
-      SLEEVE_SEAM[piece.facts.category !== "outer" ? "inner" : isTailored(piece) ? "tailored" : "outer"];
-    return { neck, shoulder: raised(onShoulders(fitting, place), padding * fitting.figure.unit) };
-  }
+  const { piece, figure } = fitting;
+  const isOuter = piece.facts.category === "outer";
+  const seam = SLEEVE_SEAM[!isOuter ? "inner" : isTailored(piece) ? "tailored" : "outer"];
   const nearest = isJacket(piece) ? WIDEST_ARMHOLE : neckPlace + NARROWEST_SHOULDER;
-  const place = clamp(placeAsCut(fitting, piece.anatomy.shoulder), nearest, WIDEST_ARMHOLE);
-  return { neck, shoulder: onShoulders(fitting, place) };
+  const armhole = clamp(placeAsCut(fitting, piece.anatomy.shoulder), nearest, WIDEST_ARMHOLE);
+  const slope = mean(SIDES.map((side) => direction(figure.neck.base[side], figure.shoulderTip[side]).y));
+  const drop = piece.sleeves || isOuter ? seam.drop * smoothStep(SLOPE.steep, SLOPE.square, slope) : 0;
+  return {
+    neck: onShoulders(fitting, neckPlace),
+    shoulder: raised(onShoulders(fitting, piece.sleeves ? seam.place : armhole), -drop * figure.unit),
+  };
 };
 
 const restOnShoulders = (fitting: Fitting): Seams => {
