@@ -1,5 +1,6 @@
 import { clipBox, padBox } from "../../geometry/box";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
 import { distanceOutside, grow, shrink } from "../../image/distance";
 import { boundsOf, cropMask, type Mask, placeMask } from "../../image/mask";
@@ -19,6 +20,8 @@ const DOUBT = { least: 0.1, most: 0.45 };
 const SURELY = 0.95;
 /** In pixels: half the width of a link that is too thin to show, so that what hangs by it would look cut off. */
 const THREAD = 3;
+/** In units: a thin lock that lay this far out on a bulky shoulder would stand in the air without it. */
+const WING = { thickness: 0.035, aside: 0.38 };
 
 /** The hair without the old clothes that show through its ends. */
 export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<Framed, "pose" | "unit">): Mask => {
@@ -45,6 +48,11 @@ export const combHair = (photo: Raster, parts: BodyParts, { pose, unit }: Pick<F
     const byColour = lerp(thinness, 2, doubt) * clamp((towardCloth / contrast - 0.15) / 0.55);
     return lerp(doubt, clamp(byColour), smoothStep(0.5 * DISTINCT, DISTINCT, Math.sqrt(contrast)));
   });
-  const cutOff = keepRegions(shrink(without(hair, cloth), THREAD), (lock) => box.top + lock.box.top > chinOf(pose).y);
-  return placeMask(without(hair, unionOf(cloth, grow(cutOff, THREAD + 2))), box, photo);
+  const thin = without(hair, grow(shrink(hair, WING.thickness * unit), 1.5 * WING.thickness * unit));
+  const wings = where(thin, (x, _y, index) =>
+    Number(Math.abs(box.left + x - middleOf(pose.ear).x) > WING.aside * unit && fromClothes[index] < THIN_ENDS * unit),
+  );
+  const combed = without(hair, unionOf(cloth, wings));
+  const cutOff = keepRegions(shrink(combed, THREAD), (lock) => box.top + lock.box.top > chinOf(pose).y);
+  return placeMask(without(combed, grow(cutOff, THREAD + 2)), box, photo);
 };

@@ -128,6 +128,17 @@ test("a hood stays whole over a hat, from which it could not be parted", () => {
   expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 105, 40)).toBe(1);
 });
 
+test("a hood whose top was read as a hat stays round the cheeks", () => {
+  const bust = bustOf(["top", 95, 5, 205, 300], ["head", 95, 20, 205, 75], FACE);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 112, 90)).toBe(1);
+});
+
+test("a thin lock that lay far out on a bulky shoulder is combed out", () => {
+  const bust = bustOf(["top", 30, 120, 270, 300], ["hair", 105, 20, 195, 120], ["hair", 195, 110, 260, 120], FACE);
+  const combed = combHair(bust.photo, bust.parts, bust);
+  expect([sampleMask(combed, 205, 114), sampleMask(combed, 250, 114)]).toEqual([1, 0]);
+});
+
 test("a strap is swept off a bare shoulder, and a tattoo clear of the clothes is not", () => {
   const bust = bustOf(FACE, ["skin", 70, 102, 230, 230], ["top", 70, 230, 230, 300]);
   for (let y = 140; y < 230; y++) {

@@ -15,32 +15,24 @@ const LEAST = 0.003;
 const [REACH, CROWN, SKULL] = [0.5, 0.15, 0.18];
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
 const [UNDER_CHIN, WRAP] = [0.17, 0.34];
+/** Between a V at 1 and an oval at 2, which would take a piece of each shoulder along. */
+const TAPER = 1.5;
 /** Shares of the way from the mouth to the chin. A scarf looks right when left on, so it takes less. */
 const MUFFLED = { byCollar: 0.25, byScarf: 0.6 };
 
-/** What stays of cloth round the face: a short scarf in its own outline, and anything else cut round under the chin. */
-const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
+/** Cloth round the face, cut round under the chin. */
+const hoodOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
   const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
-  const scarf = boundsOf(parts.neckwear);
-  if (
-    scarf &&
-    isInside(parts.neckwear)(chin.x, chin.y + (UNDER_CHIN * unit) / 2) &&
-    scarf.top + scarf.height < chin.y + REACH * unit
-  )
-    return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
   const depth = chin.y + UNDER_CHIN * unit - eyes.y;
   // A fur hood keeps its own outline as far down as that is free.
   const isOutside = (x: number, y: number): boolean => !isInside(parts.whole)(x, y);
   const widths = bothSides((side) =>
     Math.max(WRAP * unit, 1.15 * marchTo(eyes, { x: outward(side), y: 0 }, REACH * unit, isOutside)),
   );
-  const round = where(cloth, (x, y) =>
-    smoothStep(
-      1.01,
-      0.99,
-      Math.hypot((x - eyes.x) / widths[x < eyes.x ? "left" : "right"], Math.max(0, y - eyes.y) / depth),
-    ),
-  );
+  const round = where(cloth, (x, y) => {
+    const aside = Math.abs(x - eyes.x) / widths[x < eyes.x ? "left" : "right"];
+    return smoothStep(1.02, 0.98, aside ** TAPER + (Math.max(0, y - eyes.y) / depth) ** TAPER);
+  });
   // A raised cuff or the far side of a collar would hang there on its own.
   return without(
     round,
@@ -49,6 +41,20 @@ const wrapOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
       2,
     ),
   );
+};
+
+/** The same, but a short scarf keeps its own outline. */
+const wrapOf = (cloth: Area, person: Framed): Area => {
+  const { parts, pose, unit } = person;
+  const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
+  const scarf = boundsOf(parts.neckwear);
+  if (
+    scarf &&
+    isInside(parts.neckwear)(chin.x, chin.y + (UNDER_CHIN * unit) / 2) &&
+    scarf.top + scarf.height < chin.y + REACH * unit
+  )
+    return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
+  return hoodOf(cloth, person);
 };
 
 /**
@@ -72,9 +78,9 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
     ({ box }, above) => above > 0 && box.top + box.height < chin.y,
     onTop,
   );
-  const reach = 0.7 * REACH * unit;
+  const [reach, isCovered] = [0.7 * REACH * unit, isInside(unionOf(cloth, parts.head))];
   const framesFace = [middleOf(pose.mouth), eyes].every((from) =>
-    SIDES.every((side) => marchTo(from, { x: outward(side), y: 0 }, reach, isInside(cloth)) < reach),
+    SIDES.every((side) => marchTo(from, { x: outward(side), y: 0 }, reach, isCovered) < reach),
   );
   const covers = (area: Area, towardChin: number): boolean => {
     const { x, y } = between(middleOf(pose.mouth), chin, towardChin);
@@ -84,9 +90,9 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   if (!framesFace || areaOf(onTop) < LEAST * unit ** 2) return keeping(unionOf(onTop, hat));
 
   const isScarf = areaOf(where(parts.neckwear, (_x, y) => Number(y < eyes.y))) > areaOf(onTop) / 2;
-  const comesOff =
-    !isScarf && areaOf(firm(parts.head)) < LEAST * unit ** 2 && isInside(parts.hair)(eyes.x, eyes.y - CROWN * unit);
+  if (isScarf) return keeping(wrapOf(cloth, person));
+  const comesOff = areaOf(firm(parts.head)) < LEAST * unit ** 2 && isInside(parts.hair)(eyes.x, eyes.y - CROWN * unit);
   // The dark inside of a hood passes for hair.
   const onSkull = (x: number): number => smoothStep(1.1 * SKULL, SKULL, Math.abs(x - middleOf(pose.ear).x) / unit);
-  return comesOff ? { head: parts.head, hair: where(parts.hair, onSkull) } : keeping(wrapOf(cloth, person));
+  return comesOff ? { head: parts.head, hair: where(parts.hair, onSkull) } : keeping(hoodOf(cloth, person));
 };
