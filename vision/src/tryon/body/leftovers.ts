@@ -1,5 +1,5 @@
 import { scaleSize } from "../../geometry/box";
-import { type Area, firm, unionOf, where, within } from "../../image/area";
+import { type Area, firm, unionOf, where, within, without } from "../../image/area";
 import { distanceOutside, grow } from "../../image/distance";
 import { type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { type Raster, resizeRaster } from "../../image/raster";
@@ -7,7 +7,7 @@ import { keepRegions } from "../../image/regions";
 import { above, READ } from "../../person/settleDoubts";
 import type { Framed } from "./frame";
 import { FLOOR, hemShadow, wallShadow } from "./oldShadows";
-import { findHeld, findSlivers } from "./slivers";
+import { findHeld, findSlivers, SMALL } from "./slivers";
 
 /** Cells of this many pixels average out grain and weave. */
 const CELL = 3;
@@ -38,8 +38,15 @@ export const findLeftovers = async (view: Raster, { parts, missed, pose, unit }:
     unionOf(coarse(parts.arms), carried),
     unionOf(above(whole, READ.hardly), carried),
   );
-  const aboveFloor = keepRegions(unionOf(slivers, held), ({ box }) => box.top < layout.ankles - FLOOR * layout.unit);
-  const clinging = where(unionOf(shadows, aboveFloor), (_x, _y, index) => Number(toKept[index] > SPARED * layout.unit));
+  // The feet need their shadow on the floor.
+  const scraps = keepRegions(
+    unionOf(slivers, held),
+    ({ area, box }) => area < SMALL || box.top < layout.ankles - FLOOR * layout.unit,
+  );
+  const halfRead = without(layout.figure, grow(whole, 1));
+  const clinging = where(unionOf(shadows, scraps, halfRead), (_x, _y, index) =>
+    Number(toKept[index] > SPARED * layout.unit),
+  );
   const wisps = grow(within(coarse(parts.hair), overhead), WISPS * layout.unit);
   return unionOf(firm(resizeMask(unionOf(clinging, wisps), view)), firm(missed));
 };

@@ -11,7 +11,7 @@ const ROWS = 14;
 /** In levels: colours that differ by more in any channel are unlike. */
 const UNLIKE = 28;
 /** In cells: anything larger could be a wheel or the edge of a door, and needs more evidence. */
-const SMALL = 70;
+export const SMALL = 70;
 /** That is at least this share of shade in a sliver, or of a held thing that the reading suspects. */
 const [SHADED, SUSPECTED] = [0.5, 0.12];
 
