@@ -146,12 +146,12 @@ export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Tru
 /** In units out and down from the shoulder: the elbow and wrist of crossed arms. One hand holds the other upper arm, and one is tucked in. */
 const CROSSED: Sides<Point[]> = {
   left: [
-    { x: 0.045, y: 0.53 },
-    { x: -0.44, y: 0.47 },
+    { x: 0.065, y: 0.55 },
+    { x: -0.42, y: 0.43 },
   ],
   right: [
-    { x: 0.04, y: 0.55 },
-    { x: -0.42, y: 0.53 },
+    { x: 0.075, y: 0.59 },
+    { x: -0.4, y: 0.56 },
   ],
 };
 

@@ -36,6 +36,11 @@ test("lit arms lighten the body under a shaded face, and legs in a skirt's shade
   expect(limbsOf(PLAIN, PLAIN, SHADED)).toEqual(bodyTone(PLAIN));
 });
 
+test("a pale face gets arms as pale", () => {
+  const pale = [232, 200, 185];
+  expect(luminance(...limbsOf(pale, SHADED, SHADED))).toBeCloseTo(luminance(...pale), 0);
+});
+
 test("a painted arm is as pale as a bare one that stays beside it", () => {
   const palest = [245, 228, 220];
   const beside = limbsOf(palest, palest, palest, { realFrom: 0, realUntil: 1 });
