@@ -23,7 +23,11 @@ const inFront = reframeMask(figure, box, wholeOf(room));
 const NONE = createMask(room);
 const FRAMED = {
   unit: 340,
-  pose: { nose: { y: 165 }, ankle: { left: { y: 1130 }, right: { y: 1130 } } },
+  pose: {
+    nose: { y: 165 },
+    knuckle: { left: { x: 297, y: 695 }, right: { x: 655, y: 695 } },
+    ankle: { left: { y: 1130 }, right: { y: 1130 } },
+  },
   parts: {
     hair: NONE,
     arms: reframeMask(armsOf({ parts, armShare }), box, wholeOf(room)),

@@ -22,6 +22,8 @@ const SHARE = { suspected: 0.1, likely: 0.25 };
 const SUSPICION = 2;
 /** Shares of the height: a patch that starts lower is the feet's shadow, and a line a joint in the floor. */
 const [FLOOR, SOLES] = [0.8, 0.88];
+/** The same: no strap ends this high, where the faces of bystanders are. */
+const SHOULDERS = 0.25;
 
 /** How likely each pixel is the person's: to the reading, as their bag, to BlazePose, and to the network that weighs those. */
 export type Opinions = Record<"read" | "bag" | "silhouette" | "owned", Mask>;
@@ -70,7 +72,8 @@ const findMissed = ({ read, bag, owned }: Opinions, strangers: Mask): Mask => {
   // What is thin is easy to paint out, so a hint is enough.
   const threads = keepRegions(
     grow(without(leads, grow(shrink(leads, THIN), 2 * THIN)), RIM),
-    ({ area, box }, near) => near < area - 1 && box.top < SOLES * read.height,
+    ({ area, box }, near) =>
+      near < area - 1 && box.top < SOLES * read.height && box.top + box.height > SHOULDERS * read.height,
     grow(figure, REACH),
   );
   return keepRegions(unionOf(grow(things, RIM), threads), (_, touching) => touching > 0, grow(figure, 3 * RIM));

@@ -1,4 +1,5 @@
 import { scaleSize } from "../../geometry/box";
+import { distance, SIDES } from "../../geometry/point";
 import { type Area, firm, unionOf, where, within, without } from "../../image/area";
 import { distanceOutside, grow } from "../../image/distance";
 import { type Mask, maskFrom, resizeMask } from "../../image/mask";
@@ -13,6 +14,8 @@ import { findHeld, findSlivers, SMALL } from "./slivers";
 const CELL = 3;
 /** In units: the head and the shoes stay, and so do their shadows up to this far. */
 const SPARED = 0.12;
+/** In units from the knuckles. */
+const HAND = 0.2;
 /** In units: how far stray hairs stand off the crown. They are only uncovered when a new hat hides it. */
 const WISPS = 0.06;
 
@@ -32,18 +35,19 @@ export const findLeftovers = async (view: Raster, { parts, missed, pose, unit }:
   const shadows = unionOf(wallShadow(layout), hemShadow(coarse(parts.bottom, parts.dress), layout));
   const carried = coarse(missed);
   const slivers = findSlivers(cells, unionOf(layout.figure, shadows, carried));
-  const held = findHeld(
-    cells,
-    layout.figure,
-    unionOf(coarse(parts.arms), carried),
-    unionOf(above(whole, READ.hardly), carried),
+  const hands = where(parts.arms, (x, y) =>
+    Number(SIDES.some((side) => distance({ x, y }, pose.knuckle[side]) < HAND * unit)),
   );
+  const held = findHeld(cells, layout.figure, coarse(hands), unionOf(above(whole, READ.hardly), carried));
   // The feet need their shadow on the floor.
   const scraps = keepRegions(
     unionOf(slivers, held),
     ({ area, box }) => area < SMALL || box.top < layout.ankles - FLOOR * layout.unit,
   );
-  const halfRead = without(layout.figure, grow(whole, 1));
+  const halfRead = without(
+    keepRegions(layout.figure, ({ area }) => area > SMALL),
+    grow(whole, 1),
+  );
   const clinging = where(unionOf(shadows, scraps, halfRead), (_x, _y, index) =>
     Number(toKept[index] > SPARED * layout.unit),
   );

@@ -61,8 +61,8 @@ export const findSlivers = (cells: Raster, hole: Mask): Mask => {
   );
 };
 
-/** The same for all of a paper or an umbrella, which hangs on the `holders` and ends within reach. */
-export const findHeld = (cells: Raster, figure: Mask, holders: Mask, suspected: Mask): Mask => {
+/** The same for all of a paper or an umbrella, which hangs on a hand and ends within reach. */
+export const findHeld = (cells: Raster, figure: Mask, hands: Mask, suspected: Mask): Mask => {
   const rimmed = grow(figure, RIM).data;
   const away = distanceOutside(unionOf(figure, suspected)).data.map((gap, index) =>
     rimmed[index] < 1 ? gap + TOUCHING : 0,
@@ -71,6 +71,6 @@ export const findHeld = (cells: Raster, figure: Mask, holders: Mask, suspected: 
   const ending = keepRegions(oddCells(cells, away, REACH.held).odd, (_, past) => past === 0, runningOn);
   return touching(
     keepRegions(ending, ({ area }, sum) => area < SMALL || sum > SUSPECTED * area, suspected),
-    holders,
+    hands,
   );
 };
