@@ -20,7 +20,7 @@ const BY_HIP = joints(78, 135, 84, 170);
 const AT_CAMERA = joints(82, 138, 78, 145);
 
 /** Arms with a unit of 100 pixels. A hand's wholeness is null where it is out of sight. */
-const armsOf = (held, wholeness, bag = () => 0, isInSight = () => true) => {
+const armsOf = (held, wholeness, bag = () => 0, isInSight = () => true, isBare = () => false) => {
   const [elbow, wrist] = ["elbow", "wrist"].map((joint) =>
     bothSides((side) =>
       point([side === "left" ? held[side][joint][0] : 240 - held[side][joint][0], held[side][joint][1]]),
@@ -29,8 +29,9 @@ const armsOf = (held, wholeness, bag = () => 0, isInSight = () => true) => {
   const knuckle = bothSides((side) => step(wrist[side], direction(elbow[side], wrist[side]), 12));
   const arms = maskFrom(SIZE, (_, x, y) =>
     Number(
-      isInSight(x) &&
-        Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11),
+      isBare(x, y) ||
+        (isInSight(x) &&
+          Object.keys(held).some((side) => wholeness[side] !== null && distance({ x, y }, knuckle[side]) < 11)),
     ),
   );
   const pose = {
@@ -55,6 +56,23 @@ test("a hand that holds up a phone is kept, and one that held a bag's strap is l
   expect(armsOf(held, wholeness).left.isHandPainted).toBe(false);
   const { left } = armsOf(held, wholeness, (_, x, y) => Number(x < 85 && y > 140));
   expect(wristOf(left).y).toBeGreaterThan(180);
+});
+
+test.each([
+  ["the chest", joints(78, 135, 102, 112)],
+  ["the shoulder", joints(80, 136, 92, 98)],
+  ["the upper arm", joints(84, 136, 80, 98)],
+])("a phone before %s is kept, though the skin behind it is bare", (_, held) => {
+  const isBare = (x, y) => x > 75 && x < 110 && y > 70 && y < 140;
+  const { left } = armsOf({ left: held, right: HANGING }, { left: 0.9, right: 0.9 }, undefined, undefined, isBare);
+  expect(left.isHandPainted).toBe(false);
+  expect(distance(wristOf(left), point(held.wrist))).toBeLessThan(8);
+});
+
+test("a phone held above the shoulder is kept, though a bag hangs there and the other hand is raised too", () => {
+  const bag = (_, x, y) => Number(x < 90 && y > 75);
+  const { left } = armsOf({ left: joints(78, 125, 80, 76), right: SELFIE }, { left: 0.01, right: 0.9 }, bag);
+  expect(left.isHandPainted).toBe(false);
 });
 
 test("a hand that covers the face is kept, even with its elbow toward the camera", () => {

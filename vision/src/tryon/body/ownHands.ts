@@ -32,6 +32,8 @@ const ON_WAIST = { aside: 0.27, above: 0.24 };
 const [POCKET_REACH, CROSSED] = [0.52, -0.18];
 /** In units: how far below an elbow a bag hangs on its strap. */
 const BAG_DROP = { short: 0.35, long: 0.6 };
+/** In units above the joint. No strap or lapel is held higher. */
+const SHOULDER_TOP = 0.07;
 /** In units: where a palm is measured, how far to either side, and its least width. */
 const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 /** In units: how far past the wrist the fingers are, and the width of the room round them. */
@@ -125,7 +127,8 @@ const holdsPhone = (person: Framed, side: Side): boolean => {
   const isOnChest = knuckle.y > shoulder.y + 0.1 * unit;
   const hasBag = hasBagUnderElbow(person, side) || (isOnChest && hasBagUnderElbow(person, side, BAG_DROP.long));
   const isSlung = probesOn(person.parts.bag, shoulder, BAG_DROP.long * unit).length >= PROBES.onAClutch;
-  return !hasBag && !isSlung && !isBesideArm && !isOneOfTwo && pastWrist.length >= PROBES.onHandAndPhone;
+  const holdsOther = knuckle.y > shoulder.y - SHOULDER_TOP * unit && (hasBag || isSlung || isBesideArm || isOneOfTwo);
+  return !holdsOther && pastWrist.length >= PROBES.onHandAndPhone;
 };
 
 /** Nothing could be put in place of a hand or a phone that covers part of the face. */
@@ -171,12 +174,8 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
   // One at the chin or in the hair would leave a gap there.
   if ([pose.nose, pose.ear[side]].some((spot) => distance(pose.knuckle[side], spot) < 1.15 * FACE_WIDTH * unit))
     return true;
+  if (carriage === "raised" && holdsPhone(person, side)) return true;
   const belowShoulder = (pose.knuckle[side].y - pose.shoulder[side].y) / unit;
-  if (carriage === "raised") {
-    // A hand cannot be parted from a bare shoulder behind it.
-    if (belowShoulder > 0 && isAllSkin(person, pose.knuckle[side], pose.shoulder[side])) return false;
-    if (holdsPhone(person, side)) return true;
-  }
   if (sticksOut(person, side) > REACHING.out && belowShoulder > REACHING.down) return false;
   // By itself, a hand before the belly held a coat shut, or a hand that the pose lost in an empty sleeve.
   const isBeforeBelly = !["raised", "onHip"].includes(carriage) && Math.abs(besideHips(person, side, "knuckle")) < 0.2;

@@ -38,8 +38,9 @@ const toneAround = (view: Raster, skin: Area, centre: Point, reach: number): Rgb
   return indices.length ? colourBetween(view, withoutGlare(view, indices), 0.35, 0.85) : null;
 };
 
-/** A glove is read as skin, and a hand in deep shade looks like one. */
+/** A glove is read as skin, and a hand in deep shade looks like one. So would a phone that is held up. */
 const looksGloved = (view: Raster, { pose, parts, unit }: Framed, side: Side): boolean => {
+  if (pose.knuckle[side].y < pose.elbow[side].y) return false;
   const face = toneAround(view, parts.skin, pose.nose, REACH.face * unit);
   const hand = toneAround(view, parts.arms, pose.knuckle[side], REACH.hand * unit);
   return Boolean(face && hand && !passesFor(face)(hand));
