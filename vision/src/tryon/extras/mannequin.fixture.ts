@@ -24,6 +24,14 @@ export const scene: Scene = { ...body, photo: body.emptyView, zoom: 1, softness:
 /** SVG shapes, which are red unless they say otherwise. */
 type Drawing = [width: number, height: number, shapes: string];
 
+export const DOME: Drawing = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
+export const CAP: Drawing = [200, 290, '<rect width="200" height="290" rx="90"/>'];
+export const BRIMMED: Drawing = [
+  300,
+  140,
+  '<rect x="70" width="160" height="120" rx="30"/><ellipse cx="150" cy="115" rx="150" ry="25"/>',
+];
+
 export const extra = async (
   kind: Kind,
   [width, height, shapes]: Drawing,

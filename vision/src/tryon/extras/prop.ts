@@ -1,5 +1,6 @@
 import type { Kind } from "@penderie/core";
 import sharp from "sharp";
+import type { Size } from "../../geometry/box";
 import type { Patch } from "../../geometry/strip";
 import { toneOf } from "../../image/colour";
 import { alphaOf, boundsOf, type Mask } from "../../image/mask";
@@ -42,6 +43,8 @@ const CENTIMETRES_PER_UNIT = 50;
 /** In the pixels of a standard look. */
 export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIMETRES_PER_UNIT;
 
+export const isSliver = ({ width, height }: Size): boolean => Math.min(width, height) < THINNEST;
+
 /** `length` is about how many centimetres its longer side will cover, so that its texture is as fine as the picture. */
 export const openProp = async (
   { sticker, facts, view, shoes }: Extra,
@@ -56,7 +59,7 @@ export const openProp = async (
   const side = Math.round(length * centimetreOf(scene) * scene.zoom);
   const [sketch, fine] = await Promise.all([withSide(SKETCH_SIDE), withSide(side)]);
   const mask = alphaOf(sketch);
-  if (Math.min(sketch.width, sketch.height) < THINNEST || !boundsOf(mask)) return null;
+  if (isSliver(sketch) || !boundsOf(mask)) return null;
   const raster = spreadColour(fine, alphaOf(fine));
   const opaque = copyRaster(raster);
   for (let at = 3; at < opaque.data.length; at += 4) opaque.data[at] = 255;

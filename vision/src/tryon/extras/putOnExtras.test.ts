@@ -5,16 +5,21 @@ import { alphaOf, areaOf, boundsOf } from "../../image/mask";
 import { colourAt } from "../../image/raster";
 import { plain } from "../draw/solid";
 import { closeHand } from "./hands/closeHand";
-import { coverAt, extra, inCentimetres, pictureOf, pixelsOf, redAndBlue, scene, wear } from "./mannequin.fixture";
+import {
+  BRIMMED,
+  CAP,
+  coverAt,
+  DOME,
+  extra,
+  inCentimetres,
+  pictureOf,
+  pixelsOf,
+  redAndBlue,
+  scene,
+  wear,
+} from "./mannequin.fixture";
 import { putOnExtras } from "./putOnExtras";
 
-const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
-const CAP = [200, 290, '<rect width="200" height="290" rx="90"/>'];
-const BRIMMED = [
-  300,
-  140,
-  '<rect x="70" width="160" height="120" rx="30"/><ellipse cx="150" cy="115" rx="150" ry="25"/>',
-];
 const TOTE = [
   200,
   260,
@@ -230,6 +235,11 @@ it("a second hat and a second top are set beside the figure, with no tip to reta
   const look = await wear(extra("beanie", DOME), extra("hat", BRIMMED), extra("shirt", CAP));
   expect(look.placed).toHaveLength((await wear(extra("beanie", DOME))).placed.length + 2);
   expect(look.besideIds).toEqual([]);
+});
+
+it("a sheer hat of which only one edge is solid is set beside the figure", async () => {
+  const veil = '<rect width="300" height="200" opacity="0.1"/><rect y="198" width="300" height="2"/>';
+  expect((await wear(extra("hat", [300, 200, veil]))).besideIds).toEqual(["hat"]);
 });
 
 const ODD_STICKERS = {

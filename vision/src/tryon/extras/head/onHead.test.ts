@@ -2,27 +2,31 @@ import { expect, it } from "vitest";
 import { between, distance, SIDES } from "../../../geometry/point";
 import { middleOf } from "../../../geometry/strip";
 import { alphaOf, boundsOf, maskFrom } from "../../../image/mask";
-import { coverAt, extra, inCentimetres, pictureOf, redAndBlue, scene, wear } from "../mannequin.fixture";
+import {
+  BRIMMED,
+  CAP,
+  coverAt,
+  DOME,
+  extra,
+  inCentimetres,
+  pictureOf,
+  redAndBlue,
+  scene,
+  wear,
+} from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
 
-const DOME = [200, 200, '<ellipse cx="100" cy="200" rx="100" ry="200"/>'];
 const BOBBLED = [
   200,
   250,
   '<ellipse cx="100" cy="250" rx="100" ry="180"/><circle cx="100" cy="40" r="40" fill="blue"/>',
 ];
-const CAP = [200, 290, '<rect width="200" height="290" rx="90"/>'];
 const SIDE_ON_CAP = [
   280,
   150,
   '<path d="M0 140C0 -40 200 -30 200 90z"/><path d="M110 112L200 88L280 125L235 150z" fill="blue"/>',
 ];
 const BUCKET = [300, 190, '<path d="M70 0h160L300 175Q150 205 0 175z"/>'];
-const BRIMMED = [
-  300,
-  140,
-  '<rect x="70" width="160" height="120" rx="30"/><ellipse cx="150" cy="115" rx="150" ry="25"/>',
-];
 const glasses = (lens) => [
   300,
   110,

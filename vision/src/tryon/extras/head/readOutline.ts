@@ -1,4 +1,5 @@
 import { spanAt, widthOf } from "../../../geometry/strip";
+import { isSliver } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import type { HatPhoto } from "./levelHat";
 
@@ -65,8 +66,9 @@ const asFiled = (
   return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capHeadOn" : "dome";
 };
 
-/** Hats are easily misfiled, so the outline comes first. Null for a stiff one whose photo shows little but its top. */
+/** Hats are easily misfiled, so the outline comes first. Null for a sliver, or a stiff hat whose photo shows little but its top. */
 export const formOf = (hat: HatPhoto): HatForm | null => {
+  if (isSliver(hat.mask)) return null;
   const outline = measure(hat);
   return plainToSee(outline, hat) ?? asFiled(outline, hat);
 };
