@@ -26,7 +26,7 @@ WEIGHTS = dict.fromkeys(ATTRIBUTES, 0.8) | {"shade": 0.05, "busier": 0.06, "plai
 CIRCUMSTANCES = [*CATEGORIES, "covered", "patterned"]
 SIDES = ["wanted", "owned"]
 # How hard the numbers are pulled back to where they began, in graded pairs.
-RESTRAINT = {"affinity": 0.25, "circumstance": 2.0, "leaning": 6.0, "power": 1.0}
+RESTRAINT = {"affinity": 0.25, "circumstance": 2.0, "leaning": 6.0}
 # A few odd garments must not teach that a value cannot stand in for itself.
 LEAST_TO_ITSELF = 0.7
 

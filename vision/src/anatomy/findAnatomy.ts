@@ -23,8 +23,8 @@ const TALLEST_COLLAR = 0.31;
 
 /** Against the chest's width. The hook of a hanger is too thin to count. */
 const collarHeight = ({ covers }: Cloth, { neck, armpit }: UpperAnatomy): number => {
-  const feet = evenly(9, (t) => between(neck.left, neck.right, lerp(0.3, 0.7, t)));
-  return median(feet.map(({ x, y }) => y - marchTo({ x, y: 0 }, DOWN, y, covers))) / widthOf(armpit);
+  const acrossNeck = evenly(9, (t) => between(neck.left, neck.right, lerp(0.3, 0.7, t)));
+  return median(acrossNeck.map(({ x, y }) => y - marchTo({ x, y: 0 }, DOWN, y, covers))) / widthOf(armpit);
 };
 
 const read = async (models: Models, cloth: Cloth, facts: GarmentFacts): Promise<Anatomy> => {

@@ -126,7 +126,8 @@ export const hangBodice = (
   };
   const hanging = hang({ over: bulk, from: chest, to: hem, ease, widthAt, heldTo, hips: figure.levels.hip });
   const band = gathered?.at ?? (isBomber || RIBBED_AT_HEM.includes(facts.kind) ? hem : null);
-  const outline = gatherIn(hanging, form, band ?? hem, band === null ? FALLS_IN * Number(isTop) : 1);
+  const drawnIn = band !== null ? 1 : isTop ? FALLS_IN : 0;
+  const outline = gatherIn(hanging, form, band ?? hem, drawnIn);
 
   const lengthwise = (hem - nape) / (flatYoke + shown * flat.length);
   // A shallow yoke takes cloth from below the armpits, so that a print is as much stretched above them as below.

@@ -3,10 +3,11 @@ import { between, distance, DOWN, scale, type Side, SIDES, step } from "../../ge
 import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
-import { medianOf, plainRaster } from "../../image/colour";
+import { medianOf } from "../../image/colour";
 import { colourAt } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import type { Panel, Texture } from "../draw/panel";
+import { plain } from "../draw/solid";
 import { shareOfColour } from "../press/palette";
 import type { Clothing } from "./clothing";
 import type { ClothPanel } from "./draped";
@@ -66,7 +67,7 @@ const mendBand = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit,
   );
   return [
     {
-      texture: { raster: plainRaster(usual, { width: 2, height: 2 }), density: 1 },
+      texture: plain(usual),
       source: () => ({ x: 1, y: 1 }),
       target,
       exposure: (u, v) => skyLight((target(u, v).y - levels.shoulder) / unit),

@@ -34,6 +34,8 @@ const FLARE = 0.022;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
 const MOST_HIDDEN = 0.055;
 const SLIT = 0.02;
+/** In slits from the body: within the first a sleeve touches it, and past the second it has left it for good. */
+const [TOUCHING, PARTED] = [0.5, 1.2];
 const UNDERARM_LIGHT = 0.45;
 /** In units: the least that a sleeve swells out past its seam, without which the shoulder comes to a point. */
 const SLEEVE_HEAD = { soft: 0.08, tailored: 0.07 };
@@ -135,7 +137,7 @@ export const underarm = (
   const slit = outward(side) * SLIT * unit;
   const edge = evenly(20, (t) => target(outwardShare(side, 0), 0.8 * t));
   const gaps = edge.map(({ x, y }) => (x - trunk(y)[side].x) / slit);
-  const lastTouch = gaps.findLastIndex((gap, row) => gap < 0.5 && Math.max(...gaps.slice(0, row)) < 1.2);
+  const lastTouch = gaps.findLastIndex((gap, row) => gap < TOUCHING && Math.max(...gaps.slice(0, row)) < PARTED);
   // It runs out along the sleeve, so that the gap below it starts in a point.
   const rows = edge
     .slice(0, lastTouch + 3)

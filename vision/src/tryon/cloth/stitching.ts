@@ -3,10 +3,10 @@ import { headingAt, type Path, pathAt } from "../../geometry/path";
 import { across, bothSides, outward, type Side, step } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf } from "../../geometry/strip";
-import type { Texture } from "../draw/panel";
+import { plain } from "../draw/solid";
 import type { ClothPanel } from "./draped";
 
-const WHITE: Texture = { raster: { width: 2, height: 2, data: new Uint8ClampedArray(16).fill(255) }, density: 1 };
+const WHITE = plain([255, 255, 255]);
 
 /** The fine light and shade that tell of how cloth is sewn, which a small photo loses. Widths are in pixels. */
 const LINES = {

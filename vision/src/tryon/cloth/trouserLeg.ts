@@ -45,6 +45,8 @@ const KNEES_APART = 0.17;
 const STIFFNESS = 0.22;
 /** The share of a leg's hollows that close cloth does not follow. */
 const BRIDGING = 0.6;
+/** The share of the way down a leg at which the longest shorts end. */
+const LONGEST_SHORTS = 0.6;
 const ROWS = 96;
 
 /** Cloth runs straight from hip to knee to ankle, and hides as much of a bend as it has `room` for. */
@@ -73,7 +75,7 @@ const hangTube = (
   return bothSides((edge) => {
     const way = outward(edge);
     // Shorts keep all their room on the outside, or they would close into a skirt.
-    const isInseam = edge !== side && end < 0.6;
+    const isInseam = edge !== side && end < LONGEST_SHORTS;
     const reachOf = (point: Point, row: number): number =>
       way * dot(subtract(point, pathAt(line, shares[row])), asides[row]);
     const pushed = shares.map((t, row) => {
@@ -88,15 +90,15 @@ const hangTube = (
       return sagging + (toTwin > 0 ? -1 : 0.3) * pressed;
     });
     const swayed = smoothSeries(pushed, (STIFFNESS * ROWS) / (end - shares[0]));
-    const fleshes = shares.map((t, row) => {
+    const legReaches = shares.map((t, row) => {
       const radius = Math.max(seriesAt(leg.radii, t), OVER_A_SHOE.low * unit);
       // Only near the hem does it show where the leg really is.
       return lerp(radius, reachOf(limbSpanAt(leg, t, radius)[edge], row), smoothStep(end - 0.4, end - 0.15, t));
     });
     // Cloth bridges the hollows above and below the calf.
-    const taut = tautOver(fleshes);
+    const taut = tautOver(legReaches);
     return shares.map((t, row) => {
-      const flesh = lerp(fleshes[row], taut[row], BRIDGING * smoothStep(0.3, 0.55, t));
+      const flesh = lerp(legReaches[row], taut[row], BRIDGING * smoothStep(0.3, 0.55, t));
       const shaft = leg.instep ? reachOf(leg.instep[edge], row) : OVER_A_SHOE.unseen * unit;
       const shoe = Math.min(shaft, lerp(...OVER_A_SHOE.widest, slack) * unit) * smoothStep(0.55, 1.1, t);
       const loose = radiusAt(t) + lerp(pushed[row], swayed[row], smoothStep(0.5, 0.8, end));

@@ -28,6 +28,10 @@ const CLING = 0.85;
 const CALF = 0.66;
 /** The share of the way down an inside leg at which its knee is cut. */
 const KNEE = 0.45;
+/** The share of the way down a leg past which trousers are of full length. */
+export const FULL_LENGTH = 0.9;
+/** The shares of the way down a flat leg at which a hem is measured. Its corners curl in, and a cuff is narrower than its leg. */
+const HEM_READ_AT = { long: 0.92, shortOrCuffed: 0.78 };
 /** A hem's width against the knee's, by the same in its photo. A straight leg looks flared unless it tapers a little. */
 const HEM_AS_WORN: Profile = [
   [0.5, 0.5],
@@ -52,12 +56,12 @@ export const girthOf = ({ legs }: Figure): number =>
 /** A leg is cut in straight lines from thigh to knee to hem. Whatever else its photo shows is the way that it lay. */
 const straightened = ({ widthAt, isCuffed }: FlatTrousers, end: number): Profile => {
   const about = (v: number): number => median(evenly(5, (t) => widthAt(v + 0.08 * offCentre(t))));
-  // The corners of a hem curl in as it lies, and only a cuff is really narrower.
-  const [knee, hem] = [about(KNEE), about(end < 0.9 || isCuffed ? 0.78 : 0.92)];
+  const isShort = end < FULL_LENGTH;
+  const [knee, hem] = [about(KNEE), about(isShort || isCuffed ? HEM_READ_AT.shortOrCuffed : HEM_READ_AT.long)];
   return [
     [0, widthAt(0)],
     [KNEE, knee],
-    [1, end < 0.9 ? hem : knee * profileAt(HEM_AS_WORN, hem / knee)],
+    [1, isShort ? hem : knee * profileAt(HEM_AS_WORN, hem / knee)],
   ];
 };
 

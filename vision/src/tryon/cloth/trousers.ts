@@ -13,7 +13,7 @@ import { foldSeed, trouserFolds } from "./folds";
 import { hemLevel } from "./hem";
 import { legOutline } from "./trouserLeg";
 import { lightAcross } from "./trouserShade";
-import { girthOf, type Sizing } from "./trouserTube";
+import { FULL_LENGTH, girthOf, type Sizing } from "./trouserTube";
 import { limbTurn, trunkTurn, wrap } from "./wrap";
 
 /** The flat width of both thighs against the width of the hips that they fit. */
@@ -81,8 +81,9 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const sizing = sizeFor(form, piece.facts, flat);
   const { band, crotch, hem } = sizing;
   const [further, nearer] = furtherLegFirst(figure);
+  const end = legShareAt(levels, hem);
   // A long leg ends on its own foot.
-  const gap = legShareAt(levels, hem) > 0.9 ? Infinity : gapBetween(figure.legs, legShareAt(levels, hem)) / unit;
+  const gap = end > FULL_LENGTH ? Infinity : gapBetween(figure.legs, end) / unit;
   const furtherHem = lerp(hem, crotch, STAGGER.share * smoothStep(...STAGGER.gap, gap));
   const shapes = bothSides((side) => legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem }, side, form));
   // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.

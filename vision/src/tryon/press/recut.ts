@@ -2,7 +2,8 @@ import type { Size } from "../../geometry/box";
 import { clamp, evenly, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { createRaster, type Raster } from "../../image/raster";
-import { ironed, withCuff } from "./iron";
+import { withCuff } from "./cuffs";
+import { ironed } from "./iron";
 import type { Pattern, Spare } from "./spareCloth";
 import { unwarp } from "./unwarp";
 

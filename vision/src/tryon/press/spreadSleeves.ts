@@ -9,10 +9,12 @@ import { colourGap } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody, flatTube, toItsEnd } from "../cloth/flat";
-import { hasBadge, ironed, matchCuffs, matchTone, retone, withCuff } from "./iron";
+import { hasBadge, matchCuffs, withCuff } from "./cuffs";
+import { ironed } from "./iron";
 import { coloursOf, hasOwnColour, lostShare, paletteOf } from "./palette";
 import { cutAnew, cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
+import { matchTone, retone } from "./tone";
 import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */

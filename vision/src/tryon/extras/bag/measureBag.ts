@@ -12,6 +12,8 @@ const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 22.5, backpack: 37 };
 const HOLDALL = { side: 36, handles: [0.55, 0.35] } as const;
 /** In centimetres. */
 const LONGEST_DROP = { inHand: 19, slung: 58 };
+/** Against the fullest row of its photo: the least that a row of a bag's body covers, and the most that its handles do. */
+const FULLNESS = { body: 0.6, handles: 0.4 };
 /** A bag hangs turned toward the body's side, so it shows this share of its width. */
 const TURNED = 0.84;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
@@ -33,10 +35,11 @@ export const measureBag = (prop: Prop, cm: number): Bag => {
   const { mask, kind } = prop;
   const areas = rowAreas(mask);
   const fullest = Math.max(...areas);
-  const drop = areas.findIndex((area) => area >= 0.6 * fullest);
+  const drop = areas.findIndex((area) => area >= FULLNESS.body * fullest);
   const handles = drop / (mask.height - drop);
   // A body that narrows toward its top is no handle.
-  const hasHandles = areas.findIndex((area) => area >= 0.4 * fullest) > HANDLES.none * (mask.height - drop);
+  const hasHandles =
+    areas.findIndex((area) => area >= FULLNESS.handles * fullest) > HANDLES.none * (mask.height - drop);
   const byHandles = handles > HANDLES.long ? "shoulderBag" : hasHandles ? "handbag" : "clutch";
   const style = kind === "backpack" ? kind : byHandles;
   const isHeld = style === "handbag";

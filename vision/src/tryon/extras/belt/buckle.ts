@@ -36,7 +36,7 @@ export const plainBuckle = (prop: Prop, { x, y }: Point, width: number, scene: S
 };
 
 /** The stretch round the buckle, on a `waist` that is `slimness` times the strap's width. */
-export const roundBuckle = ({ raster, density }: Texture, buckle: number, waist: Patch, slimness: number): Panel => {
+export const ownBuckle = ({ raster, density }: Texture, buckle: number, waist: Patch, slimness: number): Panel => {
   const alongAt = (u: number): number =>
     lerp(Math.max(buckle - BUCKLE_REACH, 0), Math.min(buckle + BUCKLE_REACH, raster.width / density), u);
   return {

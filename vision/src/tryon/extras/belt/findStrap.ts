@@ -14,6 +14,7 @@ const STRAIGHT = 7;
 const LOOSE_END = { tip: 0.05, buckle: 0.1, strap: 0.48, length: 0.72 };
 /** Such an end lies this share of the photo's height lower than its coil, and keeps this share of its size up to its tip. */
 const [LOWER, SQUARE] = [0.14, 0.8];
+/** A strap's width against its buckle's. */
 const STRAP_TO_BUCKLE = 0.77;
 
 const laidStraight = (mask: Mask): Strap => {

@@ -10,13 +10,15 @@ import { drawSolids, plain, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { isUnderOuter } from "../outer";
 import { centimetreOf, flat, paint, propTone, type PutOn } from "../prop";
-import { plainBuckle, roundBuckle } from "./buckle";
+import { ownBuckle, plainBuckle } from "./buckle";
 import { findStrap } from "./findStrap";
 import { BELT } from "./strap";
 import { REPEATED, unroll } from "./unroll";
 
-/** In centimetres. */
-const SAG = 1.5;
+/** In centimetres: how far a belt dips in front, and how far its middle lies below the top of a waistband. */
+const [SAG, BELOW_BAND] = [1.5, 1.6];
+/** Texture pixels to each picture pixel. */
+const OVERSAMPLING = 1.3;
 /** As a share of the strap's width: its rim in the photo, which has some of the table's colour. */
 const RIM = 0.07;
 /** Where a waistband's two front loops are, as a share of its width from the middle, and how wide. */
@@ -28,7 +30,7 @@ const GATHERS = { reach: 11, count: 3, shade: 0.48 };
 const beltLine = (over: Worn | undefined, scene: Scene): Span => {
   const { figure } = scene;
   const height =
-    over?.category === "bottom" ? middleOf(over.outline[0]).y + 1.6 * centimetreOf(scene) : figure.levels.waist;
+    over?.category === "bottom" ? middleOf(over.outline[0]).y + BELOW_BAND * centimetreOf(scene) : figure.levels.waist;
   return over?.outline.find((span) => middleOf(span).y >= height) ?? outlineAt(figure, height);
 };
 
@@ -64,7 +66,7 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const line = isOutside ? beltLine(worn.at(-1), scene) : inner;
   const strap = findStrap(prop);
   const width = strap?.centimetres ?? BELT.usual;
-  const own = strap && unroll(prop, strap, 1.3 * width * cm * scene.zoom);
+  const own = strap && unroll(prop, strap, OVERSAMPLING * width * cm * scene.zoom);
   const slimness = widthOf(line) / (width * cm);
   const panel: Panel = {
     source: (u, v) => ({
@@ -81,10 +83,11 @@ export const putOnBelt: PutOn = (prop, scene, { worn }) => {
   const layers = [
     paint(panel, own?.stretch ?? plain(propTone(prop, 0.3, 0.55)), scene),
     own?.buckle
-      ? paint(roundBuckle(own.whole, own.buckle, panel.target, slimness), own.whole, scene)
+      ? paint(ownBuckle(own.whole, own.buckle, panel.target, slimness), own.whole, scene)
       : plainBuckle(prop, panel.target(0.5, 0.5), width, scene),
   ];
-  const [depth, isOnWaistband] = [isOutside ? "outer" : "inner", over?.category === "bottom" && !isOutside] as const;
+  const depth = isOutside ? ("outer" as const) : ("inner" as const);
+  const isOnWaistband = over?.category === "bottom" && !isOutside;
   const placed = layers.map((layer) => ({
     depth,
     layer: isOnWaistband && width <= BELT.usual ? throughLoops(layer, line, scene) : layer,

@@ -1,5 +1,15 @@
 import { scale } from "../../../geometry/point";
-import { bell, evenly, indexOfLargest, lerp, mean, median, quantile, smoothStep } from "../../../geometry/scalar";
+import {
+  bell,
+  evenly,
+  extentOf,
+  indexOfLargest,
+  lerp,
+  mean,
+  median,
+  quantile,
+  smoothStep,
+} from "../../../geometry/scalar";
 import { blendColours, colourGap, meanColour, medianOf } from "../../../image/colour";
 import { sampleMask } from "../../../image/mask";
 import { colourAt, createRaster, type Raster } from "../../../image/raster";
@@ -13,8 +23,14 @@ export const [OVERHANG, REPEATED] = [0.6, 0.7];
 const BUCKLE_LENGTH = 1.5;
 /** As a share of the strap in sight: how far a buckle may be from its likeliest place. */
 const BUCKLE_DOUBT = 0.3;
-/** In grey levels: a stretch that stands out by this much more than the pattern does is the buckle. */
-const BUCKLE_CONTRAST = 6;
+/** The column of this rank in contrast shows nothing but the strap's pattern. */
+const QUIET_RANK = 0.3;
+/** A buckle stands out more than that, by so many grey levels and this share of the pattern's own contrast. */
+const BUCKLE_CONTRAST = { levels: 6, ofPattern: 0.3 };
+/** In widths of the strap from the buckle: from a stretch that is clear of it to one that is not. */
+const CLEAR_OF_BUCKLE = [1.3, 0.8] as const;
+/** How much each counts against repeating a stretch, beside its mean contrast. */
+const FAULT = { offTone: 1.5, uneven: 2, nearBuckle: 255 };
 /** In grey levels: what it counts for to stand out by the whole of `OVERHANG`. */
 const BULGE = 200;
 /** A pattern strays from its row's colour by up to this many of its usual steps. What strays further is a blemish. */
@@ -88,39 +104,44 @@ const stretchFrom = (left: number, { raster, density }: Texture): Texture => {
   return { raster: stretch, density };
 };
 
+/** The column that is likeliest to be the middle of the buckle, and whether it stands out enough to be one. */
+const findBuckle = (contrasts: number[], { buckleNear }: Strap, density: number): { at: number; isSeen: boolean } => {
+  const quiet = quantile(contrasts, QUIET_RANK);
+  const length = BUCKLE_LENGTH * density;
+  const excesses = contrasts.map((_, x) =>
+    contrasts
+      .slice(Math.max(0, x - length / 2), x + length / 2)
+      .reduce((sum, each) => sum + (each - quiet) / length, 0),
+  );
+  const at = indexOfLargest(
+    excesses.map((excess, x) => excess * (buckleNear ? bell(x / excesses.length, buckleNear, BUCKLE_DOUBT) : 1)),
+  );
+  return { at, isSeen: excesses[at] > BUCKLE_CONTRAST.ofPattern * quiet + BUCKLE_CONTRAST.levels };
+};
+
+/** The first column of the stretch that is most like the belt as a whole. */
+const calmestStart = (prop: Prop, { raster, density }: Texture, contrasts: number[], buckle: number): number => {
+  const tone = propTone(prop, 0.25, 0.65);
+  const length = REPEATED * density;
+  const faults = contrasts.slice(0, -length).map((_, x) => {
+    const stretch = contrasts.slice(x, x + length);
+    const [least, most] = extentOf(stretch);
+    const nearness = smoothStep(...CLEAR_OF_BUCKLE, Math.abs(x + stretch.length / 2 - buckle) / density);
+    // The buckle may be sewn to a tab of another colour.
+    const offTone = colourGap(tone, medianOf(evenly(7, (v) => colourAt(raster, { x, y: (OVERHANG + v) * density }))));
+    return FAULT.offTone * offTone + mean(stretch) + FAULT.uneven * (most - least) + FAULT.nearBuckle * nearness;
+  });
+  return Math.max(0, indexOfLargest(faults.map((fault) => -fault)));
+};
+
 /** With `density` pixels to the strap's width. */
 export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
   const whole = { raster: straighten(prop, strap, density), density };
   const contrasts = contrastsIn(whole, strap);
-  const quiet = quantile(contrasts, 0.3);
-  const within = (from: number, length: number): number[] => contrasts.slice(Math.max(0, from), from + length);
-  const length = BUCKLE_LENGTH * density;
-  const buckles = contrasts.map((_, x) =>
-    within(x - length / 2, length).reduce((sum, each) => sum + (each - quiet) / length, 0),
-  );
-  const { buckleNear } = strap;
-  const peak = indexOfLargest(
-    buckles.map((excess, x) => excess * (buckleNear ? bell(x / buckles.length, buckleNear, BUCKLE_DOUBT) : 1)),
-  );
-  const tone = propTone(prop, 0.25, 0.65);
-  const calms = contrasts.slice(0, -REPEATED * density).map((_, x) => {
-    const stretch = within(x, REPEATED * density);
-    const clearance = Math.abs(x + stretch.length / 2 - peak) / density;
-    // The buckle may be sewn to a tab of another colour.
-    const offTone = colourGap(
-      tone,
-      medianOf(evenly(7, (v) => colourAt(whole.raster, { x, y: (OVERHANG + v) * density }))),
-    );
-    return (
-      -1.5 * offTone -
-      mean(stretch) -
-      2 * (Math.max(...stretch) - Math.min(...stretch)) -
-      255 * smoothStep(1.3, 0.8, clearance)
-    );
-  });
+  const { at, isSeen } = findBuckle(contrasts, strap, density);
   return {
     whole,
-    buckle: buckles[peak] > 0.3 * quiet + BUCKLE_CONTRAST ? (peak + 0.5) / density : null,
-    stretch: stretchFrom(Math.max(0, indexOfLargest(calms)), whole),
+    buckle: isSeen ? (at + 0.5) / density : null,
+    stretch: stretchFrom(calmestStart(prop, whole, contrasts, at), whole),
   };
 };

@@ -11,6 +11,8 @@ import { measureWrist } from "./wrist";
 const FLAT = 0.65;
 /** The same for a stack of bangles. Anything taller with no hole in its middle is a pendant. */
 const STACKED = 0.8;
+/** The same for a thick ring that is seen from above. */
+const ROUND = 1.05;
 /** The share of its photo that a ring fills, when it is too thick for its size to go round a neck. */
 const CHUNKY = 0.25;
 
@@ -19,7 +21,7 @@ export const isBracelet = (mask: Mask): boolean => {
   const isClosed = [0.35, 0.5, 0.65].some(
     (u) => marchTo({ x: u * width, y: 0 }, DOWN, height, isInside(mask)) < 0.25 * height,
   );
-  const tallest = isInside(mask)(width / 2, height / 2) ? STACKED : 1.05;
+  const tallest = isInside(mask)(width / 2, height / 2) ? STACKED : ROUND;
   return isClosed && height < (areaOf(mask) > CHUNKY * width * height ? tallest : FLAT) * width;
 };
 

@@ -16,8 +16,10 @@ const WORN = { band: 4, soft: 3.8, stiff: 4.5, lowest: 14, highest: 15.4 };
 const [THICKNESS, WAVE, CURL] = [0.5, 0.9, 1.7];
 /** In radii of the band: a narrower brim would pass for a helmet's, and a flatter one be seen edge on. */
 const LEAST = { brim: 0.5, drop: 0.27 };
-/** In radians, the tilts of a camera that is level and low. Then the share of its hull that a flat hat fills, and its drop. */
-const SOFT = { level: 0.25, low: 0.6, filled: 0.965, drop: 0.48 };
+/** In radians: the greatest tilts of a camera that is level with a hat, and of one that is low. */
+const TILT = { level: 0.25, low: 0.6 };
+/** The share of its hull that a soft hat fills as it lies flat, and by how many radii of its band its brim drops. */
+const SOFT = { filled: 0.965, drop: 0.48 };
 /** A head is this much longer than it is wide. */
 const OVAL = 1.1;
 /** The share of the photo that is read, since its rim has some of the table's colour. */
@@ -25,7 +27,7 @@ const READ = 0.96;
 
 /** A soft brim looks stiff on a table. But it is narrow from its own level, and lying flat has no notch above it. */
 const isSoft = ({ mask }: HatPhoto, { form, tilt }: BrimmedPhoto): boolean =>
-  tilt < SOFT.level ? form.brim < LEAST.brim : tilt < SOFT.low && areaOf(mask) > SOFT.filled * areaOf(hullOf(mask));
+  tilt < TILT.level ? form.brim < LEAST.brim : tilt < TILT.low && areaOf(mask) > SOFT.filled * areaOf(hullOf(mask));
 
 /** The near half of the form in its photo, and the same half of a crown that takes in all that is above the band. */
 const placeInPhoto = ({ mask, toPhoto }: HatPhoto, { form, tilt, radius, band }: BrimmedPhoto): [Patch, Patch] => {

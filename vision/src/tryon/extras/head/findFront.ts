@@ -11,8 +11,8 @@ import { holesIn, symmetryOf } from "../silhouette";
 /** The front of a pair of glasses in its photo. `aspect` is its height over its width. */
 export type Front = { photo: Patch; aspect: number };
 
-/** As a share of a lens's depth: arms, rims and the bridge are all thinner than the first, and a lens that is turned away is thicker than the second. */
-const THIN = [0.55, 0.4];
+/** As shares of a lens's depth: the thickest arm, rim or bridge, and the thinnest lens that is turned away. */
+const THIN = { frame: 0.55, farLens: 0.4 };
 /** The core of the further lens has at least this share of the nearer one's, and lies at most these radians off level. */
 const [LEAST_LIKENESS, MOST_TILT] = [0.03, 0.7];
 /** From bridge to hinge, in heights of the lens. More is a broad arm. */
@@ -58,8 +58,8 @@ export const findFront = (mask: Mask): Front | null => {
   const aspect = mask.height / mask.width;
   const isShield = aspect < SHIELD.aspect && symmetryOf(mask) > SHIELD.symmetry;
   return (
-    findLenses(mask, THIN[0]) ??
-    findLenses(mask, THIN[1]) ??
+    findLenses(mask, THIN.frame) ??
+    findLenses(mask, THIN.farLens) ??
     (isShield ? { photo: boxPatch(wholeOf(mask)), aspect } : null)
   );
 };

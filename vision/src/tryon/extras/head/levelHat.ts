@@ -12,6 +12,8 @@ const MOST_SLANT = { level: 0.8, above: 1.4 };
 const UPRIGHT_BIAS = 0.15;
 /** In the sketch's pixels: half the width of a cord or a tag. */
 const CORD = 3;
+/** One pixel in so many is enough to judge its symmetry. */
+const STRIDE = 13;
 
 /** A hat whose `mask` is stood upright and has no cords. `symmetry` is the share of it that its mirror image covers. */
 export type HatPhoto = Prop & { symmetry: number; toPhoto: (point: Point) => Point };
@@ -21,7 +23,7 @@ export const levelHat = (prop: Prop): HatPhoto => {
   const stout = grow(shrink(whole, CORD), CORD);
   const photo = areaOf(stout) > areaOf(whole) / 2 ? stout : whole;
   const points = pointsIn(photo);
-  const some = points.filter((_, at) => at % 13 === 0);
+  const some = points.filter((_, at) => at % STRIDE === 0);
   const middle = centreOf(some);
   const isFromAbove = prop.view === "above";
   const slant = MOST_SLANT[isFromAbove ? "above" : "level"];

@@ -7,6 +7,7 @@ import type { ShapeHat } from "./hat";
 
 /** In centimetres above the eyes: its edge over the face, and how much lower that is at the sides. */
 const EDGE = { brow: 4.2, arch: 4.6 };
+/** In centimetres above the eyes. */
 const TOP = { lowest: 13.8, highest: 15 };
 /** How far down the hat it grips the head. */
 const GRIP = 0.6;

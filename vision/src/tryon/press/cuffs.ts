@@ -1,0 +1,63 @@
+import { wholeOf } from "../../geometry/box";
+import { clamp, evenly, indexOfLargest, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { boxPatch } from "../../geometry/strip";
+import { blendColours, colourGap, lightened, medianOf } from "../../image/colour";
+import { colourAt, copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
+import { coloursOf } from "./palette";
+import { TRIM_GAP, usualLevels } from "./tone";
+
+/** The share of a sleeve's width, from its outer edge, on which it may have a badge. Past it lies the armpit's crease. */
+const OUTSIDE = 0.5;
+/** In heights of a cuff: where it has faded into its sleeve. */
+const ABOVE_CUFF = 1.7;
+/** The least shares of a sleeve that a badge and a panel of another colour take. */
+const ODD = { badge: 0.015, panel: 0.13 };
+/** Against its usual brightness: the darkest and the lightest that folds make cloth. */
+const SHADES = [0.67, 1.5] as const;
+/** In grey levels: from a mottle in cloth to a scrap of something else. */
+const SCRAP_GAP = [30, 65] as const;
+
+/** A sleeve with the last `cuff` rows of another. */
+export const withCuff = (sleeve: Raster, other: Raster, cuff: number): Raster => {
+  const { width, height, data } = sleeve;
+  const shareAt = (at: number): number => smoothStep(cuff, ABOVE_CUFF * cuff, height - at / (4 * width));
+  return { width, height, data: data.map((level, at) => lerp(other.data[at], level, shareAt(at))) };
+};
+
+/** The share of a sleeve, so far across it and above its cuff, that is not a shade of its usual colour. */
+const oddShare = (sleeve: Raster, across: number, cuff: number): number => {
+  const part = { width: across * sleeve.width, height: sleeve.height - ABOVE_CUFF * cuff };
+  const colours = coloursOf(sleeve, boxPatch(wholeOf(part)));
+  const usual = medianOf(colours);
+  const nearestShade = (colour: Rgb): Rgb =>
+    lightened(usual, clamp(luminance(...colour) / (luminance(...usual) || 1), ...SHADES));
+  return mean(colours.map((colour) => smoothStep(...SCRAP_GAP, colourGap(colour, nearestShade(colour)))));
+};
+
+/** A trim runs straight round a cuff, however it lay. */
+const evenCuff = (sleeve: Raster, cuff: number): Raster => {
+  const even = copyRaster(sleeve);
+  for (let y = Math.max(0, Math.floor(sleeve.height - ABOVE_CUFF * cuff)); y < sleeve.height; y++) {
+    const row = evenly(sleeve.width, (_, x) => colourAt(sleeve, { x, y }));
+    const usual = medianOf(row);
+    row.forEach((colour, x) =>
+      even.data.set(
+        blendColours(colour, usual, smoothStep(...SCRAP_GAP, colourGap(colour, usual))),
+        4 * (y * sleeve.width + x),
+      ),
+    );
+  }
+  return even;
+};
+
+export const hasBadge = (sleeve: Raster, cuff: number): boolean => oddShare(sleeve, OUTSIDE, cuff) > ODD.badge;
+
+/** Gives both plain sleeves the cuff whose trim shows best. */
+export const matchCuffs = (sleeves: Raster[], cuff: number): Raster[] => {
+  if (sleeves.some((sleeve) => oddShare(sleeve, 1, cuff) > ODD.panel)) return sleeves;
+  const cuffs = sleeves.map((sleeve) => evenCuff(sleeve, cuff));
+  const best = cuffs[indexOfLargest(cuffs.map((sleeve) => oddShare(sleeve, 1, 0)))];
+  return sleeves.map((sleeve, at) =>
+    withCuff(sleeve, colourGap(usualLevels(sleeve), usualLevels(best)) < TRIM_GAP[0] ? best : cuffs[at], cuff),
+  );
+};
