@@ -21,7 +21,7 @@ const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0)) => {
     ...held,
   }));
   const skin = unionOf(block(118, 142, 260, 450), stray);
-  const scene = { figure: { unit: 200, pose, arms, neck: { base: span(20, 165) } }, parts: { skin, arms: skin } };
+  const scene = { figure: { unit: 200, pose, arms }, parts: { skin, arms: skin } };
   const { real } = armSkin("left", cuff, findOldHems(block(110, 150, 190, 260), scene), scene);
   return (y, x = 130) => sampleMask(real, x, y);
 };
@@ -41,4 +41,11 @@ test("a bare arm whose hand is painted keeps its own skin, but none of the old h
 
 test("a scrap of skin beside a hand is left out", () => {
   expect(realSkin(OWN_HAND, null, block(155, 165, 420, 430))(425, 160)).toBe(0);
+});
+
+test("a phone that is held beside the neck is whole down to the bare shoulder", () => {
+  const axis = boneLine([pose.shoulder.left, { x: 110, y: 300 }, { x: 100, y: 205 }]);
+  const [shoulder, hand, phone] = [block(118, 142, 185, 260), block(88, 112, 150, 260), block(100, 150, 110, 172)];
+  const shareAt = realSkin({ ...OWN_HAND, axis }, null, unionOf(shoulder, hand, phone));
+  expect([shareAt(165, 140), shareAt(192, 135)]).toEqual([1, 0]);
 });

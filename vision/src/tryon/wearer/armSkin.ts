@@ -22,6 +22,8 @@ import { paintHand, paintSwatch } from "./swatch";
 
 /** In units: a hand's length, and how far to its sides it reaches, by itself, with a bent wrist and with a phone held up. */
 const HAND = { length: 0.32, radius: 0.11, room: 0.3, withPhone: 0.45 };
+/** In units above the joint: no skin of a shoulder is this high. */
+const OVER_SHOULDER = 0.13;
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
 /** In its radii: how far from where the pose has it a folded forearm can reach. */
@@ -54,9 +56,13 @@ const roomForHand = ({ axis }: Arm, scene: Scene): number =>
 const isOnHandOf = (arm: Arm, scene: Scene): ((point: Point) => boolean) => {
   const { axis, isHandPainted } = arm;
   const { unit } = scene.figure;
+  const { shoulder } = scene.figure.pose;
   const [wrist, pointing] = [pathAt(axis, 1), headingAt(axis, 0.95)];
   const fingertips = step(wrist, pointing, HAND.length * unit);
-  const [reach, shoulders] = [roomForHand(arm, scene), middleOf(scene.figure.neck.base).y - 0.05 * unit];
+  const [reach, shoulders] = [
+    roomForHand(arm, scene),
+    Math.min(shoulder.left.y, shoulder.right.y) - OVER_SHOULDER * unit,
+  ];
   return (point) =>
     !isHandPainted &&
     dot(subtract(point, wrist), pointing) > -0.05 * unit &&
