@@ -19,6 +19,8 @@ const [CROWDED, OVERLAPPING] = [0.19, 0.14];
 const REAL_SHIN = 0.72;
 /** In units below the ankle: trousers stop here, so that more of a new shoe shows than its toe. */
 const LOWEST_HEM = 0.07;
+/** Skin with these odds of being a hand is kept, however low it hangs. */
+const MAYBE_ARM = 0.1;
 
 /** Legs that are painted, or that stand in each other's shoes, are stood apart and on the floor. Null for others. */
 const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
@@ -28,17 +30,12 @@ const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
   const painted = SIDES.filter((side) => figure.legs[side].realFrom > PAINTED).length;
   if (painted < (isCrowded ? 1 : 2) && distance(old.left, old.right) > OVERLAPPING * unit) return null;
   const atEase = standAtEase({ ...figure, parts }, old);
-  const lowered = clamp(
-    Math.max(atEase.left.y, atEase.right.y) - Math.max(old.left.y, old.right.y),
-    0,
-    MOST_LOWERED * unit,
-  );
+  const lowest = Math.max(old.left.y, old.right.y);
+  const lowered = clamp(Math.max(atEase.left.y, atEase.right.y) - lowest, 0, MOST_LOWERED * unit);
   const move = (side: Side): Leg => {
     const leg = figure.legs[side];
     const [hip, knee] = [0, 0.5].map((t) => pathAt(leg.axis, t));
-    const ankle = isCrowded
-      ? { x: atEase[side].x, y: Math.max(old.left.y, old.right.y) + lowered }
-      : { x: old[side].x, y: old[side].y + lowered };
+    const ankle = isCrowded ? { x: atEase[side].x, y: lowest + lowered } : { x: old[side].x, y: old[side].y + lowered };
     const kneeShift = isCrowded ? subtract(between(hip, ankle, THIGH_SHARE), knee) : { x: 0, y: lowered / 2 };
     const shifts = boneLine([{ x: 0, y: 0 }, kneeShift, subtract(ankle, old[side])]);
     const axis = leg.axis.map((point, at) => add(point, shifts[at]));
@@ -60,6 +57,9 @@ export const inNewShoes = (stage: Stage): Stage => {
   return {
     ...stage,
     figure: { ...figure, ...(moved ? onLegs(legs, pose, levels, (y) => outlineAt(figure, y)) : { legs }) },
-    parts: { ...parts, skin: where(parts.skin, (_x, y, at) => Number(y < realUntil || parts.arms.data[at] > 0.1)) },
+    parts: {
+      ...parts,
+      skin: where(parts.skin, (_x, y, at) => Number(y < realUntil || parts.arms.data[at] > MAYBE_ARM)),
+    },
   };
 };

@@ -14,6 +14,8 @@ export const UNDERLAP = 0.07;
 
 /** In units for the whole length of a limb: how fast its outline may leave the painted one. */
 const TAPER = 0.3;
+/** As shares of a limb: how far past the old hem the taper starts, and where a hand or a foot may be any shape. */
+const [TAPER_AFTER, FREE_FROM] = [0.05, 0.93];
 
 /**
  * Past an old hem a limb's outline eases from the painted one to the real one rather than in a step. Gives how far along
@@ -21,7 +23,7 @@ const TAPER = 0.3;
  */
 export const placePastHem = (limb: Limb, point: Point, unit: number): Record<"t" | "outside" | "leeway", number> => {
   const { t } = placeOn(limb, point);
-  const leeway = t > 0.93 ? Infinity : TAPER * unit * Math.max(0, t - limb.realFrom - 0.05);
+  const leeway = t > FREE_FROM ? Infinity : TAPER * unit * Math.max(0, t - limb.realFrom - TAPER_AFTER);
   return { t, outside: distance(point, pathAt(limb.axis, t)) - seriesAt(limb.radii, t), leeway };
 };
 
@@ -45,16 +47,16 @@ export type OldHems = {
 
 export const findOldHems = (takenOff: Area, { figure: { unit }, parts, zoom }: Scene): OldHems => {
   const farthest = HEM_SHADOW * unit;
-  const near = nearnessTo(takenOff, farthest);
+  const [near, isOff] = [nearnessTo(takenOff, farthest), isInside(takenOff)];
   return {
-    isTakenOff: ({ x, y }) => isInside(takenOff)(x, y),
+    isTakenOff: ({ x, y }) => isOff(x, y),
     clearance: (index, reach) => smoothStep(0.3 * reach * unit, reach * unit, farthest - near.data[index]),
     keepWithin: (painted, trust) =>
       fadeLayer(painted, (x, y) => {
         const inside = smoothStep(0.3, 0.7, sampleMask(parts.whole, x / zoom, y / zoom));
         if (inside === 1) return 1;
         const kept = Math.max(inside, smoothStep(0, 0.25 * farthest, sampleMask(near, x / zoom, y / zoom)));
-        return lerp(1, kept, trust({ x: x / zoom, y: y / zoom }));
+        return kept === 1 ? 1 : lerp(1, kept, trust({ x: x / zoom, y: y / zoom }));
       }),
   };
 };

@@ -25,10 +25,10 @@ export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
   );
 
 /** Skin is redder where it turns from the light. */
-export const litSkin = ([red, green, blue]: Rgb, light: number): Rgb => [
-  red * light ** 0.85,
-  green * light,
-  blue * light ** 1.05,
+export const litSkin = (tone: Rgb, light: number): Rgb => [
+  tone[0] * light ** 0.85,
+  tone[1] * light,
+  tone[2] * light ** 1.05,
 ];
 
 /** The leg once more, over the lining of a closed shoe. Each place has the very texel of the leg under it. */

@@ -1,10 +1,8 @@
 import { byRow } from "../../../geometry/byRow";
 import { bothSides, outward, type Point } from "../../../geometry/point";
-import { arch, clamp, evenly, largestOf, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
 import { middleOf, type Patch, widthOf } from "../../../geometry/strip";
-import { depthInside } from "../../../image/distance";
-import { sampleMask } from "../../../image/mask";
 import type { Scene } from "../../scene";
 import type { Cut } from "./cut";
 import type { Pictured } from "./pictured";
@@ -20,11 +18,8 @@ export type Fitting = {
   tread: Patch;
   /** In pixels: as much of the sole's edge as the photo does not show. */
   soleEdge: number;
-  /** In the picture: the middle of its opening, and the tip of its toe. */
+  /** In the picture: the middle of its opening. */
   mouth: Point;
-  toe: Point;
-  /** How many centimetres inside the shoe's outline a point of its sketch is. */
-  depthAt: (point: Point) => number;
 };
 
 /** In radians: how far a shoe can be turned from the way that it was photographed, before it looks tipped over. */
@@ -68,9 +63,7 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
   const showsSide = smoothStep(...SHOWS_SIDE, Math.abs(shoe.slant));
   const leeway = LEEWAY[cut.front] * lerp(1, 0.6, showsSide);
   const turn = clamp(stance.turn, shoe.slant - leeway, shoe.slant + leeway);
-  const depths = depthInside(shoe.outline);
-  const girth = 2 * largestOf(depths.data);
-  const pixel = (cut.width * cm * (1 + 0.1 * Math.abs(shoe.slant))) / girth;
+  const [{ girth }, pixel] = [shoe, shoe.pixelSize * cm];
   const upright = setUpright(shoe, turn, girth, cut);
   const { frame, levels, rowAt, toSketch } = upright;
   const heights = heightsOf(upright, pixel, cut, { ...stance, turn });
@@ -110,12 +103,10 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
       return (u) => place(frame(u, v).x);
     });
   return {
-    source: (u, v) => toSketch(frame(u, v)),
+    source: (u, v) => shoe.inSheets(toSketch(frame(u, v))),
     target: placed(0),
     tread: placed(1),
     soleEdge: cut.sole * cm * lerp(1, 0.4, showsSide),
     mouth: middleOf(shinAt(side, profileAt(heights, levels.mouth), scene)),
-    toe: placeRow(levels.toe, 0)(middleOf(rowAt(levels.toe)).x),
-    depthAt: ({ x, y }) => (sampleMask(depths, x, y) * pixel) / cm,
   };
 };

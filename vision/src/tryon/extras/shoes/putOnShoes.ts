@@ -1,8 +1,9 @@
 import { across, centreOf, dot, outward, subtract } from "../../../geometry/point";
 import { indexOfLargest } from "../../../geometry/scalar";
-import { pointsIn } from "../../../image/shapes";
-import type { PutOn } from "../prop";
-import { convexityOf, stripAlong } from "../silhouette";
+import { areaOf } from "../../../image/mask";
+import { centreOfMass } from "../../../image/shapes";
+import type { View } from "../../../types";
+import type { Prop, PutOn } from "../prop";
 import { wearClosedShoe } from "./closedShoe";
 import { cutOf } from "./cut";
 import { wearOpenShoe } from "./modelled/openShoe";
@@ -10,7 +11,8 @@ import { mirrored, type Pictured, pictured } from "./pictured";
 import { planOf } from "./modelled/plan";
 import { replaceShoes } from "./replaceShoes";
 import { findStance, type Stance } from "./stance";
-import { wearableShoes } from "./wearable";
+import type { Shoe } from "./traceShoes";
+import { fullnessOf, slantOf, wearableShoes } from "./wearable";
 
 /** A shoe that shows this share as well as its twin is not hidden by it. */
 const AS_GOOD = 0.9;
@@ -18,31 +20,30 @@ const AS_GOOD = 0.9;
 const LIKING = { turnedOut: 0.15, ownFoot: 0.08 };
 
 /** Best is a shoe that faces the camera and that the other does not hide: the larger, lower and fuller one. */
-const meritOf = ({ outline, heading, slant }: Pictured): number => {
-  const points = pointsIn(outline);
-  const convexity = convexityOf(stripAlong(points, heading), heading);
-  return (points.length * (outline.height + centreOf(points).y) * convexity ** 4) / (1 + Math.abs(slant));
+const meritOf = (shoe: Shoe, view: View): number => {
+  const lowness = shoe.outline.height + centreOfMass(shoe.outline).y;
+  return (areaOf(shoe.outline) * lowness * fullnessOf(shoe) ** 4) / (1 + Math.abs(slantOf(shoe, view)));
 };
 
 /** `foot` is -1 for a shoe that is made for the foot on the picture's left, and 1 for the other. */
 type Choice = { shoe: Pictured; foot: number };
 
 /** The shoes that show best, and then their mirror images. */
-const choicesAmong = (shoes: Pictured[]): Choice[] => {
-  const middles = shoes.map(({ outline }) => centreOf(pointsIn(outline)));
-  const merits = shoes.map(meritOf);
-  const best = shoes
-    .map((shoe, at) => ({
-      shoe,
-      foot: Math.sign(dot(subtract(middles[at], centreOf(middles)), across(shoe.heading))) || 1,
-    }))
-    .filter((_, at) => merits[at] >= AS_GOOD * Math.max(...merits));
+const choicesIn = (prop: Prop): Choice[] => {
+  const shoes = wearableShoes(prop, prop.kind);
+  const middles = shoes.map(({ outline }) => centreOfMass(outline));
+  const merits = shoes.map((shoe) => meritOf(shoe, prop.view));
+  const best = shoes.flatMap((shoe, at) => {
+    if (merits[at] < AS_GOOD * Math.max(...merits)) return [];
+    const foot = Math.sign(dot(subtract(middles[at], centreOf(middles)), across(shoe.heading))) || 1;
+    return { shoe: pictured(shoe, prop), foot };
+  });
   return [...best, ...best.map(({ shoe, foot }) => ({ shoe: mirrored(shoe), foot: -foot }))];
 };
 
 /** Each foot wears the pixels of the closed shoe that is turned most like it. An open pair is built from one plan. */
 export const putOnShoes: PutOn = (prop, scene, { worn }) => {
-  const choices = choicesAmong(wearableShoes(prop, prop.kind).map((shoe) => pictured(shoe, prop)));
+  const choices = choicesIn(prop);
   if (!choices.length) return "wrongAngle";
   const shoeFor = ({ side, turn }: Stance): Pictured => {
     const fits = choices.map(

@@ -1,5 +1,6 @@
 import type { Side } from "../../../geometry/point";
-import { type Area, nearnessTo, rowsOf, where } from "../../../image/area";
+import { clamp } from "../../../geometry/scalar";
+import { type Area, boxOf, nearnessTo, rowsOf, where } from "../../../image/area";
 import { furtherLegFirst, nearerLeg } from "../../body/figure";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
@@ -11,10 +12,10 @@ const OLD_SHOE_SHADOW = 2.5;
 const oldFeet = (scene: Scene): Area => {
   const { figure, parts } = scene;
   const ankles = figure.pose.ankle[nearerLeg(figure)].y;
-  const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene)).data;
+  const nearShoes = nearnessTo(parts.shoes, OLD_SHOE_SHADOW * centimetreOf(scene));
   return where(
-    rowsOf(parts.whole, figure.levels.crotch),
-    (_x, y, index) => (y > ankles || nearShoes[index] ? 1 : parts.shoes.data[index]) / parts.whole.data[index],
+    rowsOf(parts.whole, clamp(boxOf(nearShoes).top, figure.levels.crotch, ankles)),
+    (_x, y, index) => (y > ankles || nearShoes.data[index] ? 1 : parts.shoes.data[index]) / parts.whole.data[index],
   );
 };
 

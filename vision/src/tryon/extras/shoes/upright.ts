@@ -2,11 +2,12 @@ import { padBox } from "../../../geometry/box";
 import { across, add, dot, DOWN, type Point, scale } from "../../../geometry/point";
 import { clamp, extentOf, lerp, quantile } from "../../../geometry/scalar";
 import { boxPatch, type Patch, smoothStrip, type Span, spanAt } from "../../../geometry/strip";
-import { isInside } from "../../../image/mask";
+import { within } from "../../../image/area";
 import { pointsIn } from "../../../image/shapes";
 import { stripAlong } from "../silhouette";
 import type { Cut } from "./cut";
 import type { Pictured } from "./pictured";
+import { rimOf } from "./rimOf";
 
 /** A shoe's sketch, turned so that its heel is at the top. */
 export type Upright = {
@@ -29,13 +30,15 @@ export const setUpright = (
   { front }: Cut,
 ): Upright => {
   const down = add(scale(heading, Math.cos(turn)), scale(across(heading), -Math.sin(turn)));
-  const [right, inSketch, isLining] = [across(down), pointsIn(outline), isInside(lining)];
-  const points = inSketch.map((point) => ({ x: dot(point, right), y: dot(point, down) }));
+  const right = across(down);
+  const points = rimOf(outline).map((point) => ({ x: dot(point, right), y: dot(point, down) }));
   const [[first, last], [top, toe]] = [extentOf(points.map(({ x }) => x)), extentOf(points.map(({ y }) => y))];
   const rows = smoothStrip(stripAlong(points, DOWN), 3);
 
-  const opening = points.filter(({ y }, at) => y < lerp(top, toe, 0.5) && isLining(inSketch[at].x, inSketch[at].y));
-  const lip = quantile([top + 1, ...opening.map(({ y }) => y)], 0.97);
+  const opening = pointsIn(within(lining, outline))
+    .map((point) => dot(point, down))
+    .filter((y) => y < lerp(top, toe, 0.5));
+  const lip = quantile([top + 1, ...opening], 0.97);
   const ankle =
     front === "shaft"
       ? Math.max(lerp(lip, toe, 0.15), toe - BOOT_FOOT * girth * Math.cos(slant))

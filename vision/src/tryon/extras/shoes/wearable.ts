@@ -1,9 +1,10 @@
 import { CATEGORY_OF_KIND, type Kind } from "@penderie/core";
 import { clamp } from "../../../geometry/scalar";
-import { pointsIn, shareOf } from "../../../image/shapes";
+import { shareOf } from "../../../image/shapes";
 import type { View } from "../../../types";
 import type { Extra, ExtraAnalysis } from "../extras";
 import { convexityOf, stripAlong } from "../silhouette";
+import { rimOf } from "./rimOf";
 import type { Shoe } from "./traceShoes";
 
 /** In radians: from above, a shoe shows no more of its side than this, and past `lying` it merely lies across the photo. */
@@ -25,16 +26,16 @@ export const slantOf = (shoe: Shoe, view: View): number => {
   return Math.abs(angle) > FROM_ABOVE.lying ? 0 : clamp(angle, -FROM_ABOVE.slant, FROM_ABOVE.slant);
 };
 
+/** The share that a shoe fills of a band stretched round it. */
+export const fullnessOf = ({ outline, heading }: Shoe): number =>
+  convexityOf(stripAlong(rimOf(outline), heading), heading);
+
 /** Whether a shoe was seen from three quarters and above, where its opening shows and no heel stands out. */
-const showsItsTop = (shoe: Shoe, kind: Kind): boolean => {
-  const { outline, heading } = shoe;
-  return (
-    kind !== "heels" &&
-    Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant &&
-    (kind !== "boots" || liningShare(shoe) > THREE_QUARTERS.lining) &&
-    convexityOf(stripAlong(pointsIn(outline), heading), heading) > LEAST_CONVEXITY[kind === "boots" ? kind : "others"]
-  );
-};
+const showsItsTop = (shoe: Shoe, kind: Kind): boolean =>
+  kind !== "heels" &&
+  Math.abs(slantOf(shoe, "side")) < THREE_QUARTERS.slant &&
+  (kind !== "boots" || liningShare(shoe) > THREE_QUARTERS.lining) &&
+  fullnessOf(shoe) > LEAST_CONVEXITY[kind === "boots" ? kind : "others"];
 
 export const wearableShoes = ({ shoes = [], view }: ExtraAnalysis, kind: Kind): Shoe[] =>
   shoes.filter((shoe) => view !== "side" || showsItsTop(shoe, kind));

@@ -4,9 +4,10 @@ import { maskFrom } from "../../../../image/mask";
 import { createRaster } from "../../../../image/raster";
 import type { Scene } from "../../../scene";
 import { footColour, litSkin } from "../bareFoot";
+import { paintPixel } from "../paintPixel";
+import { onFoot } from "../shin";
 import { closeUpOf, drawPatch, type Mend } from "./closeUp";
 import type { Collar } from "./collars";
-import { onFoot } from "../shin";
 
 /** In centimetres under the ankle: where the foot takes over from the painted leg. */
 const FADE = [-2.5, 1.5] as const;
@@ -24,10 +25,7 @@ export const bareInstep = (collar: Collar, scene: Scene): Mend => {
     const cover = smoothStep(0.15, 0.85, odds) * clamp(claim[at] + 1) * smoothStep(...FADE, below[at] - collar.height);
     if (!cover) return;
     const form = lerp(LIGHT.edge, LIGHT.instep, smoothStep(-cm, 3 * cm, depths[at]));
-    raster.data.set(
-      [...litSkin(colour, form * lerp(LIGHT.byShoe, 1, smoothStep(-cm, 2.5 * cm, toShoe[at]))), 255 * cover],
-      4 * at,
-    );
+    paintPixel(raster, at, litSkin(colour, form * lerp(LIGHT.byShoe, 1, smoothStep(-cm, 2.5 * cm, toShoe[at]))), cover);
   });
   return { placed: onFoot([drawPatch(raster, closeUp, scene)], collar.side, scene) };
 };

@@ -9,12 +9,14 @@ import type { Layer } from "../../../draw/layer";
 import { drawPanel } from "../../../draw/panel";
 import type { Scene } from "../../../scene";
 import { centimetreOf, type Outcome } from "../../prop";
+import { paintPixel } from "../paintPixel";
 import { type Collar, rimAt } from "./collars";
 
 /** The photo round one collar, in the pixels of a standard look. Each array has a number for each pixel. */
 export type CloseUp = Record<"shoes" | "cloth", Float32Array> & {
   box: Box;
   cm: number;
+  /** Colours only: it is clear all over. */
   view: Raster;
   /** In centimetres to the right of the leg's middle. */
   aside: Float32Array;
@@ -68,7 +70,7 @@ export const closeUpOf = (collar: Collar, scene: Scene): CloseUp => {
     below[at] -= rimAt(collar, aside[at]);
     cloth[at] = Math.max(0, whole[at] - shoes[at] - (below[at] > UNDER_RIM && !collar.isOpen ? skin[at] : 0));
     claim[at] = claimAt(point);
-    view.data.set(colourAt(photo, scale(point, zoom)), 4 * at);
+    paintPixel(view, at, colourAt(photo, scale(point, zoom)), 0);
   }
   return { box, cm, view, shoes, cloth, aside, below, claim };
 };

@@ -1,3 +1,4 @@
+import { bothSides, outward } from "../../../../geometry/point";
 import { bell, clamp, lerp, smoothStep, toAndFro } from "../../../../geometry/scalar";
 import { boxBlur } from "../../../../image/blur";
 import { colourBetween } from "../../../../image/colour";
@@ -31,12 +32,13 @@ const [EDGE_LIGHT, SHEEN] = [0.72, 12];
 /** Where a shoe can be. What stands out of that is a cuff, a strap or tights. */
 const roomFor = (collar: Collar, { box, cm, aside, below }: CloseUp, softness: number): Mask => {
   const widest = collar.radius + lerp(...EASE.most, shaftOf(collar));
+  const lowest = lerp(...SHOULDER, Math.abs(collar.turn));
+  // A toe that points away can lie as high in the picture as its collar.
+  const toToe = bothSides((side) => smoothStep(...TURNED, collar.turn * outward(side)));
   return maskFrom(box, (at) => {
     const past = Math.abs(aside[at]) - widest;
-    // A toe that points away can lie as high in the picture as its collar.
-    const toToe = smoothStep(...TURNED, collar.turn * Math.sign(aside[at]));
     const shoulder =
-      past > 0 ? lerp(Math.min(2 * past, lerp(...SHOULDER, Math.abs(collar.turn))), -0.3 * past, toToe) : 0;
+      past > 0 ? lerp(Math.min(2 * past, lowest), -0.3 * past, aside[at] < 0 ? toToe.left : toToe.right) : 0;
     return clamp(0.5 + ((below[at] - shoulder) * cm) / softness);
   });
 };

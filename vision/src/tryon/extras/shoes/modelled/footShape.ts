@@ -29,6 +29,7 @@ const TOE_ENDS = [
   [[-3.3, 0.95, 11, 0.72], [-3.3, 0.55, 13.7, 0.72]],
 ] as const;
 const TOES = TOE_ENDS.map(([root, tip]) => rod(root, tip));
+const TOE_TIPS = TOE_ENDS.map(([, tip]) => tip);
 /** In centimetres: how far up and back the toes reach. */
 const TOE_ROOM = { top: 2.7, from: 10 };
 
@@ -40,9 +41,14 @@ const toToes: Form = (x, y, z) => {
   return gap;
 };
 
+/** In centimetres: how far forward the ankle reaches, and the fillet between the parts of a foot. */
+const [ANKLE_FRONT, FILLET] = [3.3, 1.2];
+
 const toToeless: Form = (x, y, z) => {
+  const forefoot = joined(joined(INSTEP(x, y, z), MIDDLE(x, y, z), FILLET), OUTER_EDGE(x, y, z), FILLET);
+  if (forefoot + FILLET < z - ANKLE_FRONT) return forefoot;
   const ankle = joined(joined(SHIN(x, y, z), HEEL(x, y, z), 0.6), ANKLE_BONES(x, y, z), 0.7);
-  return joined(ankle, joined(joined(INSTEP(x, y, z), MIDDLE(x, y, z), 1.2), OUTER_EDGE(x, y, z), 1.2), 1.2);
+  return joined(ankle, forefoot, FILLET);
 };
 
 /** A heel lifts the back of the foot, which bends at its ball. */
@@ -58,10 +64,10 @@ export const onFlatFoot = (build: Build, { x, y, z }: Place): Place => ({
 });
 
 export const nailAt = ({ x, y, z }: Place): number => {
-  const toNails = TOE_ENDS.map(([, tip]) =>
-    y > tip[1] && z > TOE_ROOM.from ? Math.hypot(x - tip[0], z - tip[2]) / tip[3] : 1,
-  );
-  return smoothStep(0.7, 0.4, Math.min(...toNails));
+  if (z <= TOE_ROOM.from) return 0;
+  let nearest = 1;
+  for (const tip of TOE_TIPS) if (y > tip[1]) nearest = Math.min(nearest, Math.hypot(x - tip[0], z - tip[2]) / tip[3]);
+  return smoothStep(0.7, 0.4, nearest);
 };
 
 /** In centimetres from the ankle. A pointed shoe is longer. */

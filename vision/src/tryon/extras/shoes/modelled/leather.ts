@@ -15,16 +15,22 @@ const GLINT: Profile = [[-0.25, 0], [0.05, 0.4], [0.3, 0.5], [0.55, 1], [0.85, 0
 /** How a colour looks on a shoe. `polish` runs from 0 for cloth to 1. */
 export type Finish = (colour: Rgb, facing: Place, polish: number) => Rgb;
 
+type Surroundings = { floor: Rgb; glint: number; side: number };
+
+const finished = ({ floor, glint, side }: Surroundings, colour: Rgb, { x, y, z }: Place, polish: number): Rgb => {
+  const ofSky = smoothStep(-0.15, 0.7, y) * lerp(0.45, 1, (1 - Math.abs(z)) ** 2);
+  const ofFloor = GLOSS.floor * smoothStep(0.35, -0.1, y) * lerp(0.25, 1, x * x * x * x);
+  const gloss = polish && polish * (GLOSS.sky * ofSky + glint * bell(x, 0.45 * side, 0.22) * profileAt(GLINT, y));
+  const light = 0.82 + 0.27 * y + 0.17 * x * side - 0.2 * x * x;
+  const lit: Rgb = [0, 0, 0];
+  for (let channel = 0; channel < 3; channel++) {
+    const mirrored = gloss * DAYLIGHT[channel] + ofFloor * floor[channel];
+    lit[channel] = colour[channel] * light + mirrored * (1 - colour[channel] / 255);
+  }
+  return lit;
+};
+
 export const finishAt = ({ ankle, ground }: Stance, { emptyView, lighting: { side, hardness } }: Scene): Finish => {
-  const floor = colourAt(emptyView, { x: ankle.x, y: ground });
-  return (colour, { x, y, z }, polish) => {
-    const ofSky = smoothStep(-0.15, 0.7, y) * lerp(0.45, 1, (1 - Math.abs(z)) ** 2);
-    const ofFloor = GLOSS.floor * smoothStep(0.35, -0.1, y) * lerp(0.25, 1, x ** 4);
-    const ofLight = bell(x, 0.45 * side, 0.22) * profileAt(GLINT, y);
-    const gloss = polish * (GLOSS.sky * ofSky + lerp(...GLOSS.light, hardness) * ofLight);
-    const light = 0.82 + 0.27 * y + 0.17 * x * side - 0.2 * x * x;
-    return colour.map(
-      (level, channel) => level * light + (gloss * DAYLIGHT[channel] + ofFloor * floor[channel]) * (1 - level / 255),
-    ) as Rgb;
-  };
+  const around = { floor: colourAt(emptyView, { x: ankle.x, y: ground }), glint: lerp(...GLOSS.light, hardness), side };
+  return (colour, facing, polish) => finished(around, colour, facing, polish);
 };

@@ -8,7 +8,6 @@ import { fadeLayer, mergeLayers } from "../../../draw/layer";
 import type { Place } from "../../../draw/solid";
 import type { Scene } from "../../../scene";
 import type { Outcome } from "../../prop";
-import type { Texel } from "../../texture";
 import { footColour, litSkin } from "../bareFoot";
 import { floorShadow } from "../floorShadow";
 import { FOOT, footForm, nailAt, onFlatFoot, soleForm, toeOf, upperForm } from "./footShape";
@@ -16,7 +15,7 @@ import { type Finish, finishAt } from "./leather";
 import type { Plan } from "./plan";
 import type { Form } from "./sculpt";
 import { onFoot } from "../shin";
-import { paintSpots, sight, type Sighting, type Spot } from "./sight";
+import { type Coat, paintSpots, sight, type Sighting, type Spot } from "./sight";
 import { standModel } from "../stance";
 
 /** In centimetres by the way forward of the ankle: half the width of a shoe's plan, and the height of a pump's side. */
@@ -28,6 +27,8 @@ const TOPLINE: Profile = [[-5, 5.6], [-1, 4.3], [4, 2.9], [11, 2.1], [14, 1.6]];
 const ANKLE_STRAP = { height: 7.2, width: 1.3 };
 /** In centimetres above the ankle: where the modelled foot starts and ends fading into the painted leg. */
 const FADE = [-1, 3] as const;
+/** The share of its light that a sole keeps beside the foot. */
+const UNDER_FOOT = 0.62;
 const ON_FOOT = { strength: 0.4, lift: 0.008 };
 
 const backAt = ({ back }: Plan, { y, z }: Place): number => {
@@ -37,14 +38,17 @@ const backAt = ({ back }: Plan, { y, z }: Place): number => {
   return back === "strap" ? smoothStep(0.2, -0.2, toStrap - ANKLE_STRAP.width / 2) : 0;
 };
 
-const upperAt = ({ place, facing }: Spot, plan: Plan, finish: Finish): Texel => {
+const upperAt = ({ place, facing }: Spot, plan: Plan, finish: Finish): Coat => {
   const flat = onFlatFoot(plan, place);
   const u = 0.5 + (0.5 * (flat.x - 0.7 * smoothStep(8, 15, flat.z))) / profileAt(HALF_WIDTH, flat.z);
   const v = (flat.z - FOOT.back) / (toeOf(plan) - FOOT.back);
   // Seen from above, the plan would run up the shin in streaks.
-  const vamp = smoothStep(0.2, 0.8, plan.vamp.coverAt(u, v)) * smoothStep(0, 0.5, flat.z - 0.55 * flat.y);
+  const offShin = smoothStep(0, 0.5, flat.z - 0.55 * flat.y);
+  const vamp = offShin && offShin * smoothStep(0.2, 0.8, plan.vamp.coverAt(u, v));
+  const opacity = Math.max(vamp, backAt(plan, flat));
+  if (!opacity) return null;
   const colour = vamp ? blendColours(plan.colours.upper, plan.vamp.colourAt(u, v), vamp ** 2) : plan.colours.upper;
-  return [...finish(colour, facing, plan.polish), Math.max(vamp, backAt(plan, flat))];
+  return { colour: finish(colour, facing, plan.polish), opacity };
 };
 
 /** Skin is dark where it meets the footbed and between the toes, and uneven along the tendons. */
@@ -56,9 +60,9 @@ const skinLightAt = ({ place, facing: { x, y } }: Spot, plan: Plan, toFoot: Form
   return (form + detail) * lerp(0.72, 1, smoothStep(-0.2, 1.1, flat.y)) * lerp(0.8, 1, openness);
 };
 
-const soleAt = ({ place, facing }: Spot, { colours }: Plan, toFoot: Form, finish: Finish): Texel => {
+const soleAt = ({ place, facing }: Spot, { colours }: Plan, toFoot: Form, finish: Finish): Coat => {
   const clearOfFoot = clamp(toFoot(place.x, place.y + 0.5, place.z));
-  return [...lightened(finish(colours.sole, facing, 0), lerp(0.62, 1, clearOfFoot)), 1];
+  return { colour: lightened(finish(colours.sole, facing, 0), lerp(UNDER_FOOT, 1, clearOfFoot)), opacity: 1 };
 };
 
 /** A modelled foot on a modelled sole, with the shoe's photo laid over it from above. */
@@ -75,13 +79,10 @@ export const wearOpenShoe = (plan: Plan, side: Side, scene: Scene): Outcome["pla
 
   const sole = paintSpots(look(soleForm(plan), footbed), (spot) => soleAt(spot, plan, toFoot, finish));
   const skin = fadeLayer(
-    paintSpots(foot, (spot) => [...litSkin(tone, skinLightAt(spot, plan, toFoot, scene)), 1]),
+    paintSpots(foot, (spot) => ({ colour: litSkin(tone, skinLightAt(spot, plan, toFoot, scene)), opacity: 1 })),
     (_x, y) => 1 - smoothStep(...FADE, (ground - y / scene.zoom) / cm - joint),
   );
   const upper = paintSpots(shell, (spot) => upperAt(spot, plan, finish));
   const under = mergeLayers([develop(sole, scene), addGrain(skin, scene)]);
-  return [
-    { depth: "behind", layer: floorShadow(sole, stance, scene) },
-    ...onFoot([under, develop(upper, scene)], side, scene, ON_FOOT),
-  ];
+  return [floorShadow(sole, stance, scene), ...onFoot([under, develop(upper, scene)], side, scene, ON_FOOT)];
 };

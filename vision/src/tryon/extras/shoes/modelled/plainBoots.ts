@@ -16,7 +16,9 @@ import { standModel } from "../stance";
 const WELT = 0.3;
 const SHAFT = { from: 4, radius: 3.45, top: BOOT.height };
 /** In centimetres: the top of the shaft is its mouth, which is left to the leg. */
-const MOUTH = [0.55, 0.85] as const;
+const MOUTH = { from: 0.55, to: 0.85 };
+/** In centimetres under the top: where the leg is darkest. */
+const SHADED = 3.2;
 
 export const wearPlainBoot = (colours: ShoeColours, side: Side, scene: Scene): Outcome["placed"] => {
   const stance = standModel(side, cutOf("boots").heel, scene);
@@ -27,11 +29,8 @@ export const wearPlainBoot = (colours: ShoeColours, side: Side, scene: Scene): O
       aboveSole < WELT
         ? finish(colours.sole, { x: facing.x, y: 0, z: 1 }, 0.4)
         : finish(colours.upper, facing, smoothStep(WELT, 1, aboveSole));
-    return [...colour, smoothStep(...MOUTH, BOOT.height - place.y)];
+    return { colour, opacity: smoothStep(MOUTH.from, MOUTH.to, BOOT.height - place.y) };
   });
-  const shade = shadeAnkle(side, stance.ground - (BOOT.height - 3.2) * stance.cm, scene);
-  return [
-    { depth: "behind", layer: floorShadow(boot, stance, scene) },
-    ...onFoot([shade, develop(boot, scene)], side, scene),
-  ];
+  const shade = shadeAnkle(side, stance.ground - (BOOT.height - SHADED) * stance.cm, scene);
+  return [floorShadow(boot, stance, scene), ...onFoot([shade, develop(boot, scene)], side, scene)];
 };

@@ -2,16 +2,16 @@ import { clamp, evenly, mean } from "../../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../../geometry/series";
 import { type Patch, patchOf, smoothStrip, spanAt, widthOf } from "../../../../geometry/strip";
 import { blur } from "../../../../image/blur";
-import { medianOf, mixOf } from "../../../../image/colour";
+import { blendColours, medianOf } from "../../../../image/colour";
 import { grow } from "../../../../image/distance";
 import { maskFrom, sampleMask } from "../../../../image/mask";
 import type { Rgb } from "../../../../image/raster";
-import { pointsIn } from "../../../../image/shapes";
 import type { Field } from "../../../draw/panel";
 import { stripAlong } from "../../silhouette";
 import type { Cut } from "../cut";
 import type { Build } from "./footShape";
 import type { Pictured } from "../pictured";
+import { rimOf } from "../rimOf";
 import { acrossRow, overZone, tidyStraps, type Vamp, ZONES } from "./vamp";
 
 export type ShoeColours = Record<"upper" | "sole", Rgb>;
@@ -36,6 +36,8 @@ const TIP: Profile = [[0.35, 0.7], [0.57, 1.7], [0.67, 3.1]];
 const RAISED = { heel: 5, platform: 2.2, share: 0.12 };
 /** In the pixels of a sketch: the edge of the lining round a topline. */
 const PIPING = 2;
+/** A foot is seen much foreshortened, so its colours are mixed over this share of its length each way. */
+const SMEAR = 0.006;
 /** The photo has highlights of its own. */
 const POLISH = 0.3;
 
@@ -44,7 +46,7 @@ export const planOf = (
   { outline, lining, heading, colourIn, sole, view, isHeeled }: Pictured,
   cut: Cut,
 ): Plan | null => {
-  const rows = smoothStrip(stripAlong(pointsIn(outline), heading), 5);
+  const rows = smoothStrip(stripAlong(rimOf(outline), heading), 5);
   const inPhoto = patchOf(rows);
   const { data: bare } = cut.isSandal ? lining : grow(lining, PIPING);
   const outside = blur(
@@ -71,8 +73,7 @@ export const planOf = (
   const colours = { upper: medianOf([sole, ...uppers]), sole };
   const vamp: Vamp = {
     coverAt: coverOn(onFootbed),
-    // A foot is seen much foreshortened.
-    colourAt: (u, v) => mixOf([-0.006, 0.006].map((shift) => colourIn(onFootbed(u, v + shift)))),
+    colourAt: (u, v) => blendColours(colourIn(onFootbed(u, v - SMEAR)), colourIn(onFootbed(u, v + SMEAR)), 0.5),
   };
   return {
     heel: cut.heel || (isRaised ? RAISED.heel : 0),

@@ -2,14 +2,14 @@ import { type Box, clipBox, scaleBox } from "../../../../geometry/box";
 import { outward } from "../../../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../../geometry/strip";
-import { createRaster } from "../../../../image/raster";
+import { createRaster, type Rgb } from "../../../../image/raster";
 import { type Layer, layerAt } from "../../../draw/layer";
 import type { Place } from "../../../draw/solid";
 import type { Scene } from "../../../scene";
-import type { Texel } from "../../texture";
-import type { Form } from "./sculpt";
+import { paintPixel } from "../paintPixel";
 import { shinAt } from "../shin";
 import type { Stance } from "../stance";
+import type { Form } from "./sculpt";
 
 /** What a pixel shows of a form: a `place` on it, and how far that faces right, up and toward the camera. */
 export type Spot = { index: number; cover: number; place: Place; facing: Place };
@@ -23,6 +23,8 @@ type Shaft = { from: number; radius: number; top: number };
 const REACH = { toe: 22, back: -7, aside: 6.5 };
 /** In centimetres: a line of sight that comes this near has met the form, and it moves on by at least this much. */
 const [MET, LEAST_STRIDE] = [0.04, 0.25];
+/** In centimetres: lines of sight this near to one that came all the way start where that one first neared the form. */
+const BEAM = 0.6;
 /** In centimetres: the height over which a form bends onto the shin. */
 const BEND = 5;
 
@@ -55,12 +57,23 @@ export const sight = (form: Form, shaft: Shaft, stance: Stance, scene: Scene, fi
     const size = lerp(cm, widthOf(shin) / (2 * shaft.radius), onShin);
     // It ends on the floor.
     const furthest = Math.max(REACH.back, (-height - 2 * edge) / slope);
+    let beamEnd = -Infinity;
+    let start = REACH.toe;
     for (let column = 0; column < box.width; column++) {
       const right = ((box.left + column + 0.5) / zoom - middle) / size;
+      let isScouting = right > beamEnd;
+      if (isScouting) {
+        beamEnd = right + BEAM;
+        start = REACH.toe;
+      }
       let near = 0;
       let miss = Infinity;
-      for (let at = REACH.toe; at > furthest && miss > MET;) {
+      for (let at = start; at > furthest && miss > MET;) {
         const gap = form(inward * (right * cos - at * sin), height + slope * at, right * sin + at * cos);
+        if (isScouting && gap < BEAM + 2 * edge) {
+          start = at + BEAM;
+          isScouting = false;
+        }
         if (gap < miss) near = at;
         miss = Math.min(miss, gap);
         at -= Math.max(LEAST_STRIDE, gap);
@@ -78,12 +91,14 @@ export const sight = (form: Form, shaft: Shaft, stance: Stance, scene: Scene, fi
   return { box, spots };
 };
 
-export const paintSpots = ({ box, spots }: Sighting, texelAt: (spot: Spot) => Texel): Layer => {
+/** What is painted on a spot. Null leaves it clear. */
+export type Coat = { colour: Rgb; opacity: number } | null;
+
+export const paintSpots = ({ box, spots }: Sighting, coatAt: (spot: Spot) => Coat): Layer => {
   const layer = layerAt(box, createRaster(box));
   for (const spot of spots) {
-    const texel = texelAt(spot);
-    texel[3] *= 255 * spot.cover;
-    layer.data.set(texel, 4 * spot.index);
+    const coat = coatAt(spot);
+    if (coat) paintPixel(layer, spot.index, coat.colour, coat.opacity * spot.cover);
   }
   return layer;
 };
