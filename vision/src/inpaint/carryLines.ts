@@ -30,14 +30,18 @@ const raysAt = (level: Level, turn: number): Ray[] => {
     (_, steps) => ((2 * turn) % ANGLES ? 1 : PLUMB) * (1 + (steps + 1) * step) ** POWER.distance,
   );
   const loneFading = fading.map((say, steps) => say * bell(steps * step, 0, LONE_REACH * level.height));
-  return crossingsOf(level, angle).flatMap(({ pixels, banks }) =>
-    banks.flatMap((bank, side) => {
-      if (!bank) return [];
-      const straight = straightness(bank) * straightness(banks[1 - side] ?? bank);
+  const rays: Ray[] = [];
+  for (const { pixels, banks } of crossingsOf(level, angle)) {
+    for (let side = 0; side < 2; side++) {
+      const bank = banks[side];
+      const far = banks[1 - side];
+      if (!bank) continue;
+      const straight = straightness(bank) * straightness(far ?? bank);
       const trust = straight ** POWER.straightness * bank.along ** POWER.along * bank.mismatch ** POWER.mismatch;
-      return { from: bank.pixel, pixels, isBackward: side > 0, trust, fading: banks[1 - side] ? fading : loneFading };
-    }),
-  );
+      rays.push({ from: bank.pixel, pixels, isBackward: side > 0, trust, fading: far ? fading : loneFading });
+    }
+  }
+  return rays;
 };
 
 /**

@@ -1,4 +1,4 @@
-import { clipBox, padBox, scaleSize, type Size } from "../geometry/box";
+import { clipBox, padBox, scaleSize, type Size, wholeOf } from "../geometry/box";
 import { add, type Point, scale, step, subtract } from "../geometry/point";
 import { evenly, median } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
@@ -86,17 +86,19 @@ const paste = (photo: Raster, unknown: Mask, centre: Point, placing: Placing): v
  * there. Both the photo and its `unknown` pixels are changed in place.
  */
 export const copyRepeats = (photo: Raster, unknown: Mask): void => {
-  const hidden = boxBlur(inCells(unknown), REACH);
+  const unknownAtFirst = inCells(unknown);
+  const hidden = boxBlur(unknownAtFirst, REACH);
   const clearCells: number[] = [];
   for (let y = REACH; y < hidden.height - REACH; y++)
     for (let x = REACH; x < hidden.width - REACH; x++)
       if (hidden.data[y * hidden.width + x] < HIDDEN) clearCells.push(y * hidden.width + x);
   const tried: Point[] = [];
   for (let round = 0, hasCopied = true; round < ROUNDS && hasCopied; round++) {
-    const fine = { light: luminanceOf(photo), unknown: { ...unknown, data: unknown.data.slice() } };
-    const coarse = { light: inCells(fine.light), unknown: inCells(unknown) };
+    const fine = { light: luminanceOf(photo), unknown: cropMask(unknown, wholeOf(unknown)) };
+    const coarse = { light: inCells(fine.light), unknown: round ? inCells(unknown) : unknownAtFirst };
     hasCopied = false;
-    for (const [index, share] of coarse.unknown.data.entries()) {
+    for (let index = 0; index < hidden.data.length; index++) {
+      const share = coarse.unknown.data[index];
       if (share < 0.1 || share > 0.9) continue;
       const cell = cellAt(index, hidden);
       if (tried.some(({ x, y }) => Math.abs(x - cell.x) < SPACING && Math.abs(y - cell.y) < SPACING)) continue;

@@ -37,6 +37,7 @@ export const lendTexture = (level: Level, { plain }: Surroundings): void => {
     }
     const costs = boxBlur(unlike, TOGETHER).data;
     for (let index = 0; index < unknown.length; index++) {
+      if (!unknown[index]) continue;
       const cost = costs[index] + DRIFT_COST * Math.abs(shift);
       if (cost >= lowest[index] || unlike.data[index] >= UNSEEN) continue;
       lowest[index] = cost;

@@ -81,29 +81,30 @@ export class PatchField {
     const { targets, sourceOf, sources, random } = this;
     const { width, height } = this.level;
     if (sources.length === 0) return;
-    let [target, lowest] = [0, 0];
-    const consider = (source: number): void => {
-      if (source < 0 || source >= sourceOf.length || !this.isSource[source]) return;
-      if (source === sourceOf[target] && lowest < Infinity) return;
-      const cost = this.cost(target, source, lowest);
-      if (cost >= lowest) return;
-      lowest = cost;
-      sourceOf[target] = source;
-    };
-    const steps = [way * this.spacing, way * this.spacing * width];
+    const beside = way * this.spacing;
+    const above = beside * width;
+    // Rounding can give -0, which would turn every index that it is added to into a float.
+    const leap = (reach: number): number => Math.round((2 * random() - 1) * reach) | 0;
     for (let at = 0; at < targets.length; at++) {
-      target = targets[way > 0 ? at : targets.length - 1 - at];
-      lowest = Infinity;
-      consider(sourceOf[target] || sources[Math.floor(random() * sources.length)]);
-      for (const step of steps) if (sourceOf[target - step]) consider(sourceOf[target - step] + step);
-      consider(target - (target % width) + Math.floor(random() * width));
-      consider((target % width) + Math.floor(random() * height) * width);
-      for (let reach = farthest; reach >= 1; reach /= 2) {
-        consider(
-          sourceOf[target] + Math.round((2 * random() - 1) * reach) + Math.round((2 * random() - 1) * reach) * width,
-        );
-      }
+      const target = targets[way > 0 ? at : targets.length - 1 - at];
+      let lowest = this.consider(target, sourceOf[target] || sources[Math.floor(random() * sources.length)], Infinity);
+      if (sourceOf[target - beside]) lowest = this.consider(target, sourceOf[target - beside] + beside, lowest);
+      if (sourceOf[target - above]) lowest = this.consider(target, sourceOf[target - above] + above, lowest);
+      lowest = this.consider(target, target - (target % width) + Math.floor(random() * width), lowest);
+      lowest = this.consider(target, (target % width) + Math.floor(random() * height) * width, lowest);
+      for (let reach = farthest; reach >= 1; reach /= 2)
+        lowest = this.consider(target, sourceOf[target] + leap(reach) + leap(reach) * width, lowest);
     }
+  }
+
+  /** Takes the source if it costs less than the `lowest` so far, and returns the lower cost. */
+  private consider(target: number, source: number, lowest: number): number {
+    if (source < 0 || source >= this.isSource.length || !this.isSource[source]) return lowest;
+    if (source === this.sourceOf[target] && lowest < Infinity) return lowest;
+    const cost = this.cost(target, source, lowest);
+    if (cost >= lowest) return lowest;
+    this.sourceOf[target] = source;
+    return cost;
   }
 
   /** Paints the unknown pixels with the sources, and returns what they would make of every pixel that they cover. */

@@ -1,6 +1,6 @@
 import { boxBlur } from "../image/blur";
 import { luminanceOf, type Mask, maskFrom } from "../image/mask";
-import { copyRaster, createRaster, type Raster } from "../image/raster";
+import { createRaster, type Raster } from "../image/raster";
 
 /**
  * The photo at one scale. Each pixel's fourth byte is how rough the photo is there at full size, so that gravel is not
@@ -17,7 +17,7 @@ const ROUGHNESS_RADIUS = 3;
 const DETAIL = 8;
 
 export const finestLevel = (photo: Raster, unknown: Mask, { gain, steepest }: Roughness): Level => {
-  const { data: grey, width } = luminanceOf(photo);
+  const { data: grey, width, height } = luminanceOf(photo);
   const steps = maskFrom(photo, (index, x, y) =>
     x && y && !unknown.data[index]
       ? Math.min(steepest, Math.abs(grey[index] - grey[index - 1]) + Math.abs(grey[index] - grey[index - width]))
@@ -25,7 +25,7 @@ export const finestLevel = (photo: Raster, unknown: Mask, { gain, steepest }: Ro
   );
   const [roughness, missing] = [boxBlur(steps, ROUGHNESS_RADIUS), boxBlur(unknown, ROUGHNESS_RADIUS)];
   const gaps = new Uint8Array(unknown.data);
-  const level = { ...copyRaster(photo), unknown: gaps, partial: gaps };
+  const level = { width, height, data: photo.data.slice(), unknown: gaps, partial: gaps };
   for (let index = 0; index < grey.length; index++) {
     level.data[index * 4 + 3] = (255 * gain * roughness.data[index]) / (1.001 - missing.data[index]);
   }
@@ -36,12 +36,12 @@ export const finestLevel = (photo: Raster, unknown: Mask, { gain, steepest }: Ro
 export const coarser = (fine: Level): Level => {
   const { width, height, data } = createRaster({ width: fine.width >> 1, height: fine.height >> 1 });
   const [unknown, partial] = [new Uint8Array(width * height), new Uint8Array(width * height)];
-  const [quarters, sums] = [[0, 1, fine.width, fine.width + 1], new Uint16Array(4)];
+  const sums = new Uint16Array(4);
   for (let y = 0, index = 0; y < height; y++) {
     for (let x = 0; x < width; x++, index++) {
       let known = 0;
-      for (const quarter of quarters) {
-        const from = 2 * (y * fine.width + x) + quarter;
+      for (let quarter = 0; quarter < 4; quarter++) {
+        const from = (2 * y + (quarter >> 1)) * fine.width + 2 * x + (quarter & 1);
         partial[index] |= fine.partial[from];
         if (fine.unknown[from]) continue;
         for (let channel = 0; channel < 4; channel++)

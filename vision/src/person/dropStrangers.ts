@@ -1,10 +1,11 @@
 import { scaleSize } from "../geometry/box";
 import { grow } from "../image/distance";
 import { firm, unionOf, without } from "../image/area";
-import { areaOf, type Mask, maskFrom, resizeMask } from "../image/mask";
+import { areaOf, type Mask, resizeMask } from "../image/mask";
 import { keepRegions } from "../image/regions";
 import { anyOf, FIGURE, figureOf } from "./parseParts";
 import type { Part, Parts } from "./person";
+import { above } from "./settleDoubts";
 
 /** A patch of skin, hair or cloth is the person's own if this share of it lies in their silhouette. */
 const OWN_SHARE = 0.15;
@@ -21,12 +22,14 @@ const LAYERS: Part[][] = [
   ["top", "outer", "dress", "neckwear", "bottom"],
 ];
 
-export const toBackground = (parts: Parts, share: Mask): void => {
-  for (const { data } of FIGURE.map((part) => parts[part])) {
-    for (let index = 0; index < data.length; index++) {
-      const amount = data[index] * share.data[index];
+export const toBackground = (parts: Parts, { data: shares }: Mask): void => {
+  const [figure, background] = [FIGURE.map((part) => parts[part].data), parts.background.data];
+  for (let index = 0; index < shares.length; index++) {
+    if (!shares[index]) continue;
+    for (const data of figure) {
+      const amount = data[index] * shares[index];
       data[index] -= amount;
-      parts.background.data[index] += amount;
+      background[index] += amount;
     }
   }
 };
@@ -38,10 +41,7 @@ export const dropStrangers = (parts: Parts, silhouette: Mask): void => {
   const [figure, bag, ...layers] = [figureOf(parts), parts.bag, ...LAYERS.map((names) => anyOf(parts, names))].map(
     (mask) => resizeMask(mask, size),
   );
-  const handles = grow(
-    maskFrom(size, (index) => Number(bag.data[index] > HANDLE)),
-    SLACK / 2,
-  );
+  const handles = grow(above(bag, HANDLE), SLACK / 2);
   const strays = unionOf(
     ...[unionOf(figure, handles), ...layers].map((mask) =>
       keepRegions(firm(mask), ({ area }, inside) => inside < OWN_SHARE * area, own),

@@ -18,13 +18,14 @@ export const parseParts = async (models: Models, photo: Raster, box: Box, patchC
 export const armsOf = ({ parts, armShare }: Parse): Mask =>
   maskFrom(armShare, (index) => armShare.data[index] * parts.skin.data[index]);
 
+const addTo = (sums: Float32Array, values: Float32Array): void => {
+  for (let index = 0; index < sums.length; index++) sums[index] += values[index];
+};
+
 /** How likely each pixel is to be any of the named parts. */
 export const anyOf = (parts: Parts, names: readonly Part[]): Mask => {
   const sum = createMask(parts.background);
-  for (const name of names) {
-    const { data } = parts[name];
-    for (let index = 0; index < data.length; index++) sum.data[index] += data[index];
-  }
+  for (const name of names) addTo(sum.data, parts[name].data);
   return sum;
 };
 

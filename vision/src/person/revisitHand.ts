@@ -31,18 +31,25 @@ export const redrawArms = ({ parts, arms }: Pick<Person, "parts" | "arms">, wind
   const rests = PARTS.map((part) => {
     const own = part === "skin" ? without(cropMask(parts.skin, window), before) : cropMask(parts[part], window);
     const clearOfArms = maskFrom(window, (at) => (before.data[at] < 0.2 ? own.data[at] : 0));
-    const around = blur(clearOfArms, SURROUNDINGS).data.map((share) => share + (part === "background" ? 1e-4 : 0));
-    return { data: parts[part].data, own: own.data, around };
+    const around = blur(clearOfArms, SURROUNDINGS).data;
+    return {
+      data: parts[part].data,
+      own: own.data,
+      around: part === "background" ? around.map((share) => share + 1e-4) : around,
+    };
   });
-  after.data.forEach((arm, at) => {
+  for (let at = 0; at < after.data.length; at++) {
+    const arm = after.data[at];
     const index = (window.top + Math.floor(at / window.width)) * arms.width + window.left + (at % window.width);
-    const freed = Math.max(1e-4, before.data[at] - arm) / rests.reduce((sum, { around }) => sum + around[at], 0);
-    const claims = rests.map(({ own, around }) => own[at] + freed * around[at]);
-    const total = claims.reduce((sum, claim) => sum + claim);
-    rests.forEach(({ data }, part) => (data[index] = ((1 - arm) * claims[part]) / total));
+    let nearby = 0;
+    for (const { around } of rests) nearby += around[at];
+    const freed = Math.max(1e-4, before.data[at] - arm) / nearby;
+    let total = 0;
+    for (const { own, around } of rests) total += own[at] + freed * around[at];
+    for (const { data, own, around } of rests) data[index] = ((1 - arm) * (own[at] + freed * around[at])) / total;
     parts.skin.data[index] += arm;
     arms.data[index] = arm;
-  });
+  }
 };
 
 /** Reads a hand from close up, which parts its fingers and trims the rim of cloth around them. */

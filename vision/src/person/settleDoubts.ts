@@ -26,7 +26,7 @@ const [FLOOR, SOLES] = [0.8, 0.88];
 const SHOULDERS = 0.25;
 
 /** How likely each pixel is the person's: to the reading, as their bag, to BlazePose, and to the network that weighs those. */
-export type Opinions = Record<"read" | "bag" | "silhouette" | "owned", Mask>;
+type Opinions = Record<"read" | "bag" | "silhouette" | "owned", Mask>;
 
 export const above = (mask: Mask, least: number): Mask => maskFrom(mask, (index) => Number(mask.data[index] > least));
 

@@ -57,7 +57,7 @@ const SLENDERNESS = 14;
 /** How far swells turn the skin outward (x) and toward the limb's end (y). */
 export const slopeOf = (swells: Swell[], x: number, t: number): Point => {
   const slope = { x: 0, y: 0 };
-  for (const [atX, atT, width, length, height] of swells) {
+  for (const { 0: atX, 1: atT, 2: width, 3: length, 4: height } of swells) {
     if (Math.abs(t - atT) > 2.5 * length) continue;
     const steepness = 2 * height * bell(x, atX, width) * bell(t, atT, length);
     slope.x += (steepness * (x - atX)) / width ** 2;
@@ -71,6 +71,7 @@ const HAIR_SHADE: Rgb = [0.085, 0.09, 0.085];
 
 /** `x` runs across a limb and `t` down it. At `thickness` 1 the hair is an ordinary man's. */
 export const withHair = (flesh: Flesh, thickness: number, x: number, t: number): Flesh => {
+  if (thickness === 0) return flesh;
   const tufts = 1 + 0.75 * noise(10 * x + 22 * t, 62 * t) + 0.4 * noise(3.5 * x, 24 * t);
   const hair = thickness * tufts * (bell(t, 0.73, 0.18) + 0.45 * bell(t, 0.33, 0.12)) * smoothStep(-1.4, 0.3, x);
   return { ...flesh, tint: flesh.tint.map((share, channel) => share * (1 - hair * HAIR_SHADE[channel])) as Rgb };

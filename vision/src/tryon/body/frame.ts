@@ -5,8 +5,10 @@ import { bothSides, SIDES } from "../../geometry/point";
 import { clamp, mean } from "../../geometry/scalar";
 import { spanDistance, widthOf } from "../../geometry/strip";
 import { type Area, areaIn } from "../../image/area";
-import { boundsOf, createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
-import { type Landmark, type Part, PARTS, type Person, type Pose } from "../../person/person";
+import { boundsOf, createMask, type Mask, sampleMask } from "../../image/mask";
+import { FIGURE, figureOf } from "../../person/parseParts";
+import { type Landmark, type Part, type Person, type Pose } from "../../person/person";
+import { emptyArea } from "./pieces";
 
 const LOOK_HEIGHT = 1024;
 const LOOK_ASPECT = 2 / 3;
@@ -40,7 +42,7 @@ const chooseCrop = (figure: Box, photo: Size): Box => {
 };
 
 export const framePerson = ({ box, parts, arms, pose, missed }: Person, photo: Size): Framed => {
-  const whole = maskFrom(parts.background, (index) => 1 - parts.background.data[index]);
+  const whole = figureOf(parts);
   const bounds = boundsOf(whole);
   const crop = chooseCrop(bounds ? boxInPhoto(bounds, whole, box) : box, photo);
   const zoom = LOOK_HEIGHT / crop.height;
@@ -49,8 +51,8 @@ export const framePerson = ({ box, parts, arms, pose, missed }: Person, photo: S
   const frameMask = (mask: Mask, over = box): Area => {
     const [stepX, stepY] = [over.width / mask.width, over.height / mask.height];
     const held = boundsOf(mask, 0.02);
+    if (!held) return emptyArea(size);
     const framed = createMask(size);
-    if (!held) return areaIn(framed, { left: 0, top: 0, width: 0, height: 0 });
     const within = clipBox(boxInMask(boxInPhoto(clipBox(padBox(held, 1), mask), mask, over), size, crop), size);
     for (let y = within.top; y < within.top + within.height; y++) {
       const row = (crop.top + (y + 0.5) / zoom - over.top) / stepY;
@@ -70,7 +72,7 @@ export const framePerson = ({ box, parts, arms, pose, missed }: Person, photo: S
     name,
     bothSides((side) => frameLandmark(joint[side])),
   ]);
-  const framedParts = PARTS.filter((part) => part !== "background").map((part) => [part, frameMask(parts[part])]);
+  const framedParts = FIGURE.map((part) => [part, frameMask(parts[part])]);
   return {
     crop,
     size,

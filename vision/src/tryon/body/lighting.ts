@@ -1,10 +1,11 @@
+import { clipBox, wholeOf } from "../../geometry/box";
 import { pathAt } from "../../geometry/path";
 import { between, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, median, offCentre, quantile, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { boxBlur } from "../../image/blur";
 import { colourBetween } from "../../image/colour";
-import { isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
+import { cropMask, isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { type Figure, limbSpanAt } from "./figure";
 import type { BodyParts } from "./frame";
@@ -36,6 +37,8 @@ const WHITE_OVER_SKIN = 1.2;
 const KEY = { usual: 145, gain: 0.00155 };
 
 const BURNT_OUT = 0.92;
+/** In pixels each way. */
+const TEST_BLUR = 2;
 
 /** The log of how much brighter the right half of the face is than the left. */
 const faceContrast = (grey: Mask, { pose, unit }: Figure, { skin }: BodyParts): number => {
@@ -75,13 +78,15 @@ const grainOf = ({ data, width }: Mask, indices: number[]): number => {
 };
 
 /** Blurring a crisp edge flattens it far more than blurring a soft one. */
-const blurOf = (grey: Mask, onHead: number[]): number => {
+const blurOf = (grey: Mask, onPerson: number[], neckY: number): number => {
+  const onHead = onPerson.filter((index) => index < neckY * grey.width);
+  const top = cropMask(grey, clipBox({ ...wholeOf(grey), height: neckY + TEST_BLUR + 1 }, grey));
   const steepest = ({ data, width }: Mask): number =>
     quantile(
       onHead.map((at) => Math.hypot(data[at + 1] - data[at], data[at + width] - data[at]) || 0),
       0.98,
     );
-  return smoothStep(1.8, 1.15, steepest(grey) / steepest(boxBlur(grey, 2)) || 0);
+  return smoothStep(1.8, 1.15, steepest(top) / steepest(boxBlur(top, TEST_BLUR)) || 0);
 };
 
 const hardnessOf = ({ data }: Mask, onSkin: number[]): number => {
@@ -96,8 +101,10 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, su
   const onPerson = indices.filter((index) => parts.whole.data[index] > 0.9);
   const onSkin = onPerson.filter((index) => parts.skin.data[index] > 0.9);
   const nearlyGrey = indices.filter((index) => {
-    const colour = photo.data.subarray(index * 4, index * 4 + 3);
-    return Math.min(...colour) >= (parts.whole.data[index] > 0.5 ? 0.88 : 0.7) * Math.max(...colour);
+    const red = photo.data[index * 4];
+    const green = photo.data[index * 4 + 1];
+    const blue = photo.data[index * 4 + 2];
+    return Math.min(red, green, blue) >= (parts.whole.data[index] > 0.5 ? 0.88 : 0.7) * Math.max(red, green, blue);
   });
   // A yellow wall is no sign of yellow light, nor a mint cardigan of green.
   const highlights = colourBetween(photo, nearlyGrey.length ? nearlyGrey : indices, 0.92, 0.995);
@@ -121,9 +128,6 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, su
     // Bright things may have a colour of their own, so only part of their tint is put down to the light.
     white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.36), 0.95, 1.03)) as Rgb,
     grain: grainOf(grey, indices),
-    blur: blurOf(
-      grey,
-      onPerson.filter((index) => index < figure.neck.base.left.y * grey.width),
-    ),
+    blur: blurOf(grey, onPerson, figure.neck.base.left.y),
   };
 };

@@ -152,30 +152,28 @@ const expectedRadii = (person: Subject, side: Side, hips: Span): number[] => {
   );
 };
 
-const traceLeg = (person: Subject, side: Side, hips: Span, feet: Sides<Footing>): Limb => {
+const traceLegs = (person: Subject, hips: Span, feet: Sides<Footing>): Sides<Limb> => {
   const { parts, pose, unit } = person;
-  const [foot, radii] = [feet[side], expectedRadii(person, side, hips)];
-  const posed = bothSides((each) => boneLine([pose.hip[each], pose.knee[each], feet[each].ankle]));
-  const [skin, boots] = [without(parts.skin, parts.arms), parts.shoes].map((area) =>
-    ownShare(area, posed, side, radii),
-  );
-  // The edge of a skirt says nothing of the legs in it.
-  const whole = ownShare(without(parts.whole, parts.bag), posed, side);
-  const root = between(hips[side], middleOf(hips), Math.min(0.65, (2 * radii[0]) / widthOf(hips)));
-  const knee = settleKnee(person, side, root, foot, unionOf(skin, boots));
-  const bones = boneLine([root, knee, foot.ankle]).map(({ x, y }, at) => ({
-    x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
-    y,
-  }));
-  return fitLimb(smoothPath(bones, 1.5), radii, { skin, boots, whole });
+  const posed = bothSides((side) => boneLine([pose.hip[side], pose.knee[side], feet[side].ankle]));
+  const [bare, unladen] = [without(parts.skin, parts.arms), without(parts.whole, parts.bag)];
+  return bothSides((side) => {
+    const [foot, radii] = [feet[side], expectedRadii(person, side, hips)];
+    const [skin, boots] = [bare, parts.shoes].map((area) => ownShare(area, posed, side, radii));
+    // The edge of a skirt says nothing of the legs in it.
+    const whole = ownShare(unladen, posed, side);
+    const root = between(hips[side], middleOf(hips), Math.min(0.65, (2 * radii[0]) / widthOf(hips)));
+    const knee = settleKnee(person, side, root, foot, unionOf(skin, boots));
+    const bones = boneLine([root, knee, foot.ankle]).map(({ x, y }, at) => ({
+      x: x + outward(side) * unit * profileAt(LEG_BOW, at / (SAMPLES - 1)),
+      y,
+    }));
+    return fitLimb(smoothPath(bones, 1.5), radii, { skin, boots, whole });
+  });
 };
 
 export const measureLegs = (person: Subject, hips: Span): Sides<Leg> => {
   const feet = settleAnkles(person);
-  const legs = standNaturally(
-    person,
-    bothSides((side) => traceLeg(person, side, hips, feet)),
-  );
+  const legs = standNaturally(person, traceLegs(person, hips, feet));
   return bothSides((side) => {
     const leg = legs[side];
     const isShod = (t: number): boolean =>

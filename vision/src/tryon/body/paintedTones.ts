@@ -39,7 +39,8 @@ type Tones = { trunk: (at: Point) => Rgb; limbs: Rgb };
 const toneAt = (view: Raster, indices: number[], [low, high]: readonly [number, number], seen: Rgb): Rgb => {
   if (!indices.length) return seen;
   const [matt, gleam] = [withoutGlare(view, indices), GLEAM.ranks * smoothStep(1.42 * DARK, DARK, luminance(...seen))];
-  const [lit, deep] = [0, gleam].map((lower) => colourBetween(view, matt, low - lower, high - lower));
+  const lit = colourBetween(view, matt, low, high);
+  const deep = gleam ? colourBetween(view, matt, low - gleam, high - gleam) : lit;
   return lightened(deep, Math.max(1, ((1 - GLEAM.light) * luminance(...lit)) / (luminance(...deep) || 1)));
 };
 

@@ -1,13 +1,12 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { unionOf, where, within, without } from "../../image/area";
-import { grow, shrink } from "../../image/distance";
-import type { Mask } from "../../image/mask";
+import { type Area, unionOf, where, within, without } from "../../image/area";
+import { shrink } from "../../image/distance";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
-import { keepRegions } from "../../image/regions";
 import { chinOf, nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { settleHeadwear } from "./headwear";
+import { grown, regionsOf } from "./pieces";
 import { findSheerTights } from "./sheerTights";
 import { findShoeBits } from "./shoeBits";
 import { passesFor } from "./skinTone";
@@ -22,17 +21,17 @@ const CUFF = 0.17;
 const SHADED_EDGE = 0.042;
 
 /** The chosen regions with their soft rims. */
-const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
+const piecesOf: typeof regionsOf = (...choice) => grown(regionsOf(...choice), RIM);
 
 /** Straps, chains and threads that lie on a bare limb. A watch stays, and so does a tattoo that is clear of the clothes. */
-const stringsOnSkin = (view: Raster, { parts, pose, unit }: Framed, isSkin: (colour: Rgb) => boolean): Mask => {
+const stringsOnSkin = ({ parts, pose, unit }: Framed, offColour: Area): Area => {
   const [top, bottom] = [chinOf(pose).y + CUFF * unit, middleOf(pose.ankle).y - CUFF * unit];
   const isOnLimb = (point: Point): boolean =>
     point.y > top && point.y < bottom && SIDES.every((side) => distance(point, pose.wrist[side]) > 2 * CUFF * unit);
-  const odd = where(parts.skin, (x, y) => Number(isOnLimb({ x, y }) && !isSkin(colourAt(view, { x, y }))));
-  const sources = grow(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.bag), 3 * TOUCHING);
+  const odd = where(offColour, (x, y) => Number(isOnLimb({ x, y })));
+  const sources = grown(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.bag), 3 * TOUCHING);
   // What keeps to the edge of a limb is its shade.
-  const crossing = keepRegions(odd, (_, inside) => inside > 0, shrink(parts.skin, SHADED_EDGE * unit));
+  const crossing = regionsOf(odd, (_, inside) => inside > 0, shrink(parts.skin, SHADED_EDGE * unit));
   return piecesOf(
     crossing,
     ({ area }, touching) => touching > 0 && area > 4 * TOUCHING && area < TUFT * unit ** 2,
@@ -46,24 +45,25 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
   const isSkin = passesFor(skinTone);
-  const odd = where(without(parts.skin, parts.arms), (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
+  const offColour = where(parts.skin, (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
+  const odd = without(offColour, parts.arms);
 
   // A beard starts above the chin, so it stays.
   const collarRims = piecesOf(
     odd,
     ({ box }, touching) => box.top > chin && box.top < hips && touching > 0,
-    grow(clothes, 3 * TOUCHING),
+    grown(clothes, 3 * TOUCHING),
   );
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
   const strayLocks = piecesOf(
-    grow(unionOf(hair, head), RIM),
+    grown(unionOf(hair, head), RIM),
     ({ box, area }) => box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2),
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
   const shoeBits = findShoeBits(person);
-  const strings = stringsOnSkin(view, person, isSkin);
+  const strings = stringsOnSkin(person, offColour);
   const scraps = within(unionOf(collarRims, hungGlasses, strayLocks), parts.whole);
   const tights = unionOf(
     where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0)),

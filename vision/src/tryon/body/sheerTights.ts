@@ -1,11 +1,12 @@
 import { nearestOnSegment } from "../../geometry/path";
 import { between, bothSides, type Point } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { where, without } from "../../image/area";
+import { type Area, boxOf, where, without } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
-import { areaOf, createMask, type Mask, maskFrom } from "../../image/mask";
+import { areaOf, cropMask, maskFrom } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import type { Framed } from "./frame";
+import { emptyArea } from "./pieces";
 
 /** In units: how high an ankle peeps from under a hem. */
 const PEEP = 0.3;
@@ -20,7 +21,7 @@ const FAINT = 0.1;
  * Sheer tights are read partly as skin and partly as cloth, and those patches would stain a painted leg. Gives all the
  * skin of such legs down to the ankles, and nothing of bare ones.
  */
-export const findSheerTights = ({ parts, pose, unit }: Framed): Mask => {
+export const findSheerTights = ({ parts, pose, unit }: Framed): Area => {
   const overAnkle = (point: Point): number => {
     const gaps = bothSides((side) => nearestOnSegment(point, pose.knee[side], pose.ankle[side]).gap);
     return pose.ankle[gaps.left < gaps.right ? "left" : "right"].y - point.y;
@@ -30,8 +31,9 @@ export const findSheerTights = ({ parts, pose, unit }: Framed): Mask => {
   const midThigh = between(hips, middleOf(pose.knee), 0.5).y;
   const skin = where(without(parts.skin, parts.arms), (_x, y) => Number(y > hips.y));
   const onLegs = where(skin, (x, y) => Number(y > midThigh && overAnkle({ x, y }) > PEEP * unit));
-  const doubtful = maskFrom(skin, (at) => Number(Math.min(onLegs.data[at], parts.bottom.data[at]) > FAINT));
-  if (areaOf(shrink(doubtful, SOFT_EDGE)) < IN_DOUBT * unit ** 2) return createMask(skin);
+  const [bare, clad] = [onLegs, parts.bottom].map((area) => cropMask(area, boxOf(parts.bottom)));
+  const doubtful = maskFrom(bare, (at) => Number(Math.min(bare.data[at], clad.data[at]) > FAINT));
+  if (areaOf(shrink(doubtful, SOFT_EDGE)) < IN_DOUBT * unit ** 2) return emptyArea(skin);
 
   const handsAndAnkles = keepRegions(skin, (_region, onLeg) => onLeg < 1, onLegs);
   return where(without(skin, grow(handsAndAnkles, SOFT_EDGE)), (x, y) => Number(overAnkle({ x, y }) > 0));

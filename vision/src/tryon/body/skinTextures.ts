@@ -1,13 +1,13 @@
-import type { Size } from "../../geometry/box";
+import { clipBox, padBox, type Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Sides } from "../../geometry/point";
 import { evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
-import { type Area, areaIn, boxOf, unionOf, where, without } from "../../image/area";
+import { type Area, areaIn, boxOf, nearnessTo, unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { blendColours } from "../../image/colour";
-import { distanceOutside, shrink } from "../../image/distance";
-import { createMask, type Mask, sampleMask } from "../../image/mask";
+import { shrink } from "../../image/distance";
+import { boundsOrWhole, createMask, cropMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
@@ -51,6 +51,12 @@ const unrolled =
 
 const withoutEdge = (skin: Area): Area => areaIn(shrink(skin, 2), boxOf(skin));
 
+const blurredAt = (mask: Mask, sigma: number): ((x: number, y: number) => number) => {
+  const box = clipBox(padBox(boundsOrWhole(mask, 0), 3 * sigma), mask);
+  const blurred = blur(cropMask(mask, box), sigma);
+  return (x, y) => sampleMask(blurred, x - box.left, y - box.top);
+};
+
 export const paintSkin = (
   view: Raster,
   { figure, parts, lighting }: { figure: Figure; parts: BodyParts; lighting: Lighting },
@@ -59,14 +65,13 @@ export const paintSkin = (
 ): SkinTextures => {
   const { unit, levels } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
-  const toCloth = distanceOutside(covered);
-  const litSkin = where(withoutEdge(parts.skin), (_x, _y, index) =>
-    Number(toCloth.data[index] > 0.5 * HEM_SHADOW * unit),
-  );
+  const hemShadow = HEM_SHADOW * unit;
+  const nearCloth = nearnessTo(covered, hemShadow).data;
+  const litSkin = where(withoutEdge(parts.skin), (_x, _y, index) => Number(nearCloth[index] < 0.5 * hemShadow));
   const isSkin = passesFor(seen);
   const belowJaw = belowJawOf(figure);
   const face = where(without(parts.skin, parts.arms), (x, y) => Number(y < levels.armpit && belowJaw({ x, y }) < 0));
-  const nearHead = blur(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
+  const nearHead = blurredAt(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
   const tones = paintedTones(view, figure, { arms: withoutEdge(parts.arms), rest: otherSkin, hat: parts.head }, seen);
@@ -81,7 +86,9 @@ export const paintSkin = (
     const size = part === "trunk" ? TRUNK_TEXELS : ARM_TEXELS;
     const [painted, shown, known] = [createRaster(size), createRaster(size), createMask(size)];
     for (let index = 0; index < known.data.length; index++) {
-      const [u, v] = [((index % size.width) + 0.5) / size.width, (Math.floor(index / size.width) + 0.5) / size.height];
+      const texel = pixelCentre(size, index);
+      const u = texel.x / size.width;
+      const v = texel.y / size.height;
       const at = patch(u, v);
       const onArm = part === "arm" ? smoothStep(0, 1.5 * SHOULDER, v) : 0;
       const colour = skinColour(
@@ -110,7 +117,7 @@ export const paintSkin = (
     const flesh = bareBust(at);
     return {
       ...flesh,
-      exposure: flesh.exposure * (1 - headShade * sampleMask(nearHead, at.x + toLight.x, at.y + toLight.y)),
+      exposure: flesh.exposure * (1 - headShade * nearHead(at.x + toLight.x, at.y + toLight.y)),
     };
   };
   const arms = bothSides((side) => {
@@ -128,8 +135,7 @@ export const paintSkin = (
   // A collar stands off the throat, and shades more of it than a hem does of a limb.
   const belowFace = where(
     otherSkin,
-    (x, y, index) =>
-      Number(toCloth.data[index] > 0.85 * HEM_SHADOW * unit) * smoothStep(0, 0.02, belowJaw({ x, y })) * onChest(y),
+    (x, y, index) => Number(nearCloth[index] < 0.15 * hemShadow) * smoothStep(0, 0.02, belowJaw({ x, y })) * onChest(y),
   );
   return {
     arms,

@@ -20,7 +20,9 @@ const NOISE_FLOOR = 8;
 
 /** Two log ratios that hardly change with the strength of the light: red over blue, and green over both. */
 const chromaOf = (colour: Rgb): { warmth: number; sallowness: number } => {
-  const [red, green, blue] = colour.map((level) => Math.log(level + NOISE_FLOOR));
+  const red = Math.log(colour[0] + NOISE_FLOOR);
+  const green = Math.log(colour[1] + NOISE_FLOOR);
+  const blue = Math.log(colour[2] + NOISE_FLOOR);
   return { warmth: red - blue, sallowness: green - (red + blue) / 2 };
 };
 
@@ -58,10 +60,10 @@ export const bodyTone = (seen: Rgb): Rgb => {
 
 /** Whether light and shade could make a colour out of this tone. */
 export const passesFor = (tone: Rgb): ((colour: Rgb) => boolean) => {
-  const own = chromaOf(tone);
+  const [own, light] = [chromaOf(tone), luminance(...tone)];
   return (colour) => {
     const { warmth, sallowness } = chromaOf(colour);
-    const shade = Math.log(luminance(...tone) / (luminance(...colour) + 1));
+    const shade = Math.log(light / (luminance(colour[0], colour[1], colour[2]) + 1));
     return (
       Math.abs(sallowness - own.sallowness) < 0.09 && Math.abs(warmth - own.warmth - 0.35 * shade) < 0.3 && shade < 0.95
     );

@@ -27,7 +27,7 @@ const oddCells = (cells: Raster, away: Float32Array, reach: number): Record<"odd
     if (Math.floor(gap) === reach || Math.floor(gap) === reach + TOUCHING)
       open[Math.floor(index / cells.width)].push(index);
   });
-  const level = open.map((_, y) => open.slice(Math.max(0, y - ROWS), y + ROWS + 1).flat());
+  const level = open.map((_, y) => ([] as number[]).concat(...open.slice(Math.max(0, y - ROWS), y + ROWS + 1)));
   const odd = maskFrom(cells, (index, _, y) =>
     Number(
       away[index] > RIM &&
