@@ -12,7 +12,7 @@ export const mean = (values: readonly number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
 
 export const quantile = (values: ArrayLike<number>, share: number): number =>
-  Float32Array.from(values).sort()[Math.round(share * (values.length - 1))];
+  new Float32Array(values).sort()[Math.round(share * (values.length - 1))];
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

@@ -7,9 +7,10 @@ import { luminance, type Raster } from "./raster";
 /** One number a pixel, row by row: as a rule a coverage from 0 to 1. */
 export type Mask = Size & { data: Float32Array };
 
+/** One size held as a float would make V8 store those of all masks so, and work out every index in floats. */
 export const createMask = ({ width, height }: Size): Mask => ({
-  width,
-  height,
+  width: width | 0,
+  height: height | 0,
   data: new Float32Array(width * height),
 });
 

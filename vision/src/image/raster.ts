@@ -13,8 +13,8 @@ export const luminance = (red: number, green: number, blue: number): number =>
   0.299 * red + 0.587 * green + 0.114 * blue;
 
 export const createRaster = ({ width, height }: Size): Raster => ({
-  width,
-  height,
+  width: width | 0,
+  height: height | 0,
   data: new Uint8ClampedArray(width * height * 4),
 });
 

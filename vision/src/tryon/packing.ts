@@ -14,7 +14,9 @@ export type ByteMask = { size: Size; box: Box; data: Uint8ClampedArray };
 
 export const toBytes = (mask: Mask): ByteMask => {
   const box = boundsOf(mask, 0.02) ?? { left: 0, top: 0, width: 0, height: 0 };
-  const data = new Uint8ClampedArray(cropMask(mask, box).data.map((value) => value * 255));
+  const values = cropMask(mask, box).data;
+  const data = new Uint8ClampedArray(values.length);
+  for (let index = 0; index < values.length; index++) data[index] = Math.fround(values[index] * 255);
   return { size: { width: mask.width, height: mask.height }, box, data };
 };
 
