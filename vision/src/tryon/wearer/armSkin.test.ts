@@ -1,19 +1,21 @@
 import { expect, test } from "vitest";
 import { bothSides } from "../../geometry/point";
 import { unionOf } from "../../image/area";
+import { plainRaster } from "../../image/colour";
 import { maskFrom, sampleMask } from "../../image/mask";
 import { boneLine } from "../body/limb";
 import { armSkin } from "./armSkin";
 import { findOldHems } from "./oldHems";
 
 const SIZE = { width: 400, height: 500 };
+const TONE = [200, 140, 110];
 const span = (half, y) => ({ left: { x: 200 - half, y }, right: { x: 200 + half, y } });
 const block = (left, right, top, bottom) =>
   maskFrom(SIZE, (_, x, y) => Number(x >= left && x < right && y >= top && y < bottom));
 const pose = { shoulder: span(70, 200), elbow: span(70, 300), wrist: span(70, 400), knuckle: span(70, 430) };
 
 /** How much of the photo is used at each point of an arm that hung out of a short sleeve. */
-const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0)) => {
+const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0), grey = block(0, 0, 0, 0)) => {
   const arms = bothSides((side) => ({
     axis: boneLine([pose.shoulder[side], pose.elbow[side], pose.wrist[side]]),
     radii: [12, 12],
@@ -21,7 +23,15 @@ const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0)) => {
     ...held,
   }));
   const skin = unionOf(block(118, 142, 260, 450), stray);
-  const scene = { figure: { unit: 200, pose, arms }, parts: { skin, arms: skin } };
+  const [swatch, photo] = [plainRaster(TONE, SIZE), plainRaster(TONE, SIZE)];
+  grey.data.forEach((isGrey, at) => isGrey && photo.data.set([150, 150, 150], 4 * at));
+  const scene = {
+    figure: { unit: 200, pose, arms },
+    parts: { skin, arms: skin },
+    skin: { arms: { left: swatch } },
+    photo,
+    zoom: 1,
+  };
   const { real } = armSkin("left", cuff, findOldHems(block(110, 150, 190, 260), scene), scene);
   return (y, x = 130) => sampleMask(real, x, y);
 };
@@ -43,9 +53,9 @@ test("a scrap of skin beside a hand is left out", () => {
   expect(realSkin(OWN_HAND, null, block(155, 165, 420, 430))(425, 160)).toBe(0);
 });
 
-test("a phone that is held beside the neck is whole down to the bare shoulder", () => {
+test("a phone that is held before a bare shoulder is kept whole, and the shoulder is left out", () => {
   const axis = boneLine([pose.shoulder.left, { x: 110, y: 300 }, { x: 100, y: 205 }]);
-  const [shoulder, hand, phone] = [block(118, 142, 185, 260), block(88, 112, 150, 260), block(100, 150, 110, 172)];
-  const shareAt = realSkin({ ...OWN_HAND, axis }, null, unionOf(shoulder, hand, phone));
-  expect([shareAt(165, 140), shareAt(192, 135)]).toEqual([1, 0]);
+  const [shoulder, hand, phone] = [block(118, 142, 185, 260), block(88, 112, 150, 260), block(100, 150, 110, 195)];
+  const shareAt = realSkin({ ...OWN_HAND, axis }, null, unionOf(shoulder, hand, phone), phone);
+  expect([shareAt(165, 140), shareAt(190, 135), shareAt(203, 135)]).toEqual([1, 1, 0]);
 });

@@ -1,11 +1,23 @@
 import { headingAt, nearestOnSegment, pathAt } from "../../geometry/path";
-import { across, direction, dot, otherSide, type Point, type Side, SIDES, step, subtract } from "../../geometry/point";
+import {
+  across,
+  direction,
+  dot,
+  otherSide,
+  type Point,
+  scale,
+  type Side,
+  SIDES,
+  step,
+  subtract,
+} from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { type Area, where } from "../../image/area";
 import { grow } from "../../image/distance";
 import { boundsOf, cropMask, isInside, sampleMask } from "../../image/mask";
+import { colourAt } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { gapToPose } from "../body/armPose";
 import { type ArmPart, isFolded } from "../body/armShape";
@@ -13,6 +25,7 @@ import { type Arm, placeOn, realArmShare, wasSleeved } from "../body/figure";
 import { isElbowBare } from "../body/ownHands";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
+import { passesFor } from "../body/skinTone";
 import { fadeLayer, type Layer, mergeLayers } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
@@ -22,8 +35,8 @@ import { paintHand, paintSwatch } from "./swatch";
 
 /** In units: a hand's length, and how far to its sides it reaches, by itself, with a bent wrist and with a phone held up. */
 const HAND = { length: 0.32, radius: 0.11, room: 0.3, withPhone: 0.45 };
-/** In units above the joint: no skin of a shoulder is this high. */
-const OVER_SHOULDER = 0.13;
+/** In units: how far from its bone the skin of an upper arm and its shoulder can reach. */
+const UPPER_ARM = 0.13;
 /** The share of an arm over which it melts into the trunk. */
 const SHOULDER_BLEND = 0.05;
 /** In its radii: how far from where the pose has it a folded forearm can reach. */
@@ -53,20 +66,24 @@ const bareShoulders = ({ figure, parts }: Scene): number =>
 const roomForHand = ({ axis }: Arm, scene: Scene): number =>
   scene.figure.unit * (headingAt(axis, 0.95).y < 0 && bareShoulders(scene) > 0 ? HAND.radius : HAND.room);
 
+const isBareUpperArm = (point: Point, { figure: { pose, unit }, photo, skin, zoom }: Scene): boolean =>
+  SIDES.some((side) => nearestOnSegment(point, pose.shoulder[side], pose.elbow[side]).gap < UPPER_ARM * unit) &&
+  passesFor(colourAt(skin.arms.left, { x: skin.arms.left.width / 2, y: skin.arms.left.height / 4 }))(
+    colourAt(photo, scale(point, zoom)),
+  );
+
 const isOnHandOf = (arm: Arm, scene: Scene): ((point: Point) => boolean) => {
   const { axis, isHandPainted } = arm;
   const { unit } = scene.figure;
-  const { shoulder } = scene.figure.pose;
   const [wrist, pointing] = [pathAt(axis, 1), headingAt(axis, 0.95)];
   const fingertips = step(wrist, pointing, HAND.length * unit);
-  const [reach, shoulders] = [
-    roomForHand(arm, scene),
-    Math.min(shoulder.left.y, shoulder.right.y) - OVER_SHOULDER * unit,
-  ];
-  return (point) =>
-    !isHandPainted &&
-    dot(subtract(point, wrist), pointing) > -0.05 * unit &&
-    nearestOnSegment(point, wrist, fingertips).gap < (point.y < shoulders ? HAND.withPhone * unit : reach);
+  const reach = roomForHand(arm, scene);
+  return (point) => {
+    if (isHandPainted || dot(subtract(point, wrist), pointing) <= -0.05 * unit) return false;
+    const { t, gap } = nearestOnSegment(point, wrist, fingertips);
+    const mayBePhone = pointing.y < 0 && t > 0 && gap < HAND.withPhone * unit;
+    return gap < reach || (mayBePhone && !isBareUpperArm(point, scene));
+  };
 };
 
 /** A bare midriff or shoulder beside an arm leaves bits of itself in the arm's mask. */
