@@ -1,6 +1,6 @@
 import { clipBox, padBox, wholeOf } from "../geometry/box";
 import { boxInPhoto } from "../geometry/frames";
-import { lerp, median, smoothStep } from "../geometry/scalar";
+import { lerp, smoothStep } from "../geometry/scalar";
 import { blur, boxBlur } from "../image/blur";
 import { medianOf } from "../image/colour";
 import { boundsOf, boundsOrWhole, type Mask, maskFrom, pixelCentre, sampleMask } from "../image/mask";
