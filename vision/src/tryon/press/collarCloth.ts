@@ -9,7 +9,7 @@ import { medianOf, plainRaster } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";
-import { coloursOf, hasOwnColour, shareOfColour } from "./palette";
+import { coloursOf, commonestOf, hasOwnColour, shareOfColour } from "./palette";
 import { cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
 import { isFront, type Torso } from "./torso";
@@ -62,11 +62,11 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   // The top of a hood is as often its lining, so its foot has a say.
   const top = [...coloursAlong((x, y) => isOpaqueAt(raster, x, y), DEPTH.top), ...(isHood ? front : [])];
   // A polo's collar is a plain rib, whatever its body has.
-  if (kind === "polo" && anatomy.isPatterned) return plainRaster(medianOf(top), size);
+  if (kind === "polo" && anatomy.isPatterned) return plainRaster(commonestOf(top), size);
   const body = flatBody(anatomy, alphaOf(raster), raster);
   const pattern = anatomy.isPatterned ? "patterned" : "plain";
   const spare = findSpare(raster, body, front, pattern);
   const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch)) && reachesFront(torso, anatomy, medianOf(top));
   if (spare && spare.lost < MOST_LOST && !isContrasting) return cutSpare(raster, spare, pattern, size);
-  return isContrasting || isHood ? plainRaster(medianOf(isContrasting ? top : front), size) : null;
+  return isContrasting || isHood ? plainRaster(commonestOf(isContrasting ? top : front), size) : null;
 };

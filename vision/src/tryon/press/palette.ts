@@ -1,4 +1,4 @@
-import { evenly, mean, quantile } from "../../geometry/scalar";
+import { evenly, indexOfLargest, mean, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourGap, medianOf } from "../../image/colour";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
@@ -59,6 +59,12 @@ export const lostShare = (part: Palette, other: Palette): number =>
 
 export const shareOfColour = (seen: Rgb[], colour: Rgb): number =>
   mean(seen.map((each) => Number(colourGap(each, colour) < SAME_COLOUR)));
+
+/** A median would make pink of red cloth with grey fur and a white lining. */
+export const commonestOf = (seen: Rgb[]): Rgb => {
+  const best = seen[indexOfLargest(seen.map((colour) => shareOfColour(seen, colour)))];
+  return medianOf(seen.filter((colour) => colourGap(colour, best) < SAME_COLOUR));
+};
 
 export const hasOwnColour = (part: Rgb[], rest: Rgb[]): boolean => {
   const colour = medianOf(part);
