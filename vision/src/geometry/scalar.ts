@@ -11,8 +11,12 @@ export const smoothStep = (from: number, to: number, value: number): number => {
 export const mean = (values: readonly number[]): number =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
 
-export const quantile = (values: ArrayLike<number>, share: number): number =>
-  new Float32Array(values).sort()[Math.round(share * (values.length - 1))];
+export const quantiles = (values: ArrayLike<number>, shares: number[]): number[] => {
+  const ranked = new Float32Array(values).sort();
+  return shares.map((share) => ranked[Math.round(share * (values.length - 1))]);
+};
+
+export const quantile = (values: ArrayLike<number>, share: number): number => quantiles(values, [share])[0];
 
 export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
 

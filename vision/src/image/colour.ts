@@ -1,6 +1,6 @@
 import type { Size } from "../geometry/box";
 import type { Point } from "../geometry/point";
-import { lerp, mean, median } from "../geometry/scalar";
+import { lerp, mean, median, quantiles } from "../geometry/scalar";
 import { colourAt, createRaster, luminance, type Raster, type Rgb } from "./raster";
 
 export const blendColours = (from: Rgb, to: Rgb, share: number): Rgb =>
@@ -31,8 +31,7 @@ export const meanColour = (picture: Raster, points: Point[]): Rgb =>
 /** The mean colour of the chosen pixels whose brightness ranks between two shares. */
 export const colourBetween = ({ data }: Raster, indices: number[], low: number, high: number): Rgb => {
   const brightness = indices.map((index) => luminance(data[index * 4], data[index * 4 + 1], data[index * 4 + 2]));
-  const ranked = new Float32Array(brightness).sort();
-  const [darkest, brightest] = [low, high].map((share) => ranked[Math.round(share * (ranked.length - 1))]);
+  const [darkest, brightest] = quantiles(brightness, [low, high]);
   const band = indices.filter((_, at) => brightness[at] > darkest - 0.5 && brightness[at] < brightest + 0.5);
   return [0, 1, 2].map((channel) => mean(band.map((index) => data[index * 4 + channel]))) as Rgb;
 };

@@ -31,6 +31,8 @@ export const maskFrom = (size: Size, valueAt: (index: number, x: number, y: numb
   return mask;
 };
 
+export const above = (mask: Mask, least: number): Mask => maskFrom(mask, (index) => Number(mask.data[index] > least));
+
 export const inverseOf = (mask: Mask): Mask => maskFrom(mask, (index) => 1 - mask.data[index]);
 
 export const mirrorMask = (mask: Mask): Mask => maskFrom(mask, (_, x, y) => mask.data[(y + 1) * mask.width - 1 - x]);

@@ -24,6 +24,12 @@ export const colourAt = ({ width, height, data }: Raster, { x, y }: Point): Rgb 
   return [data[at], data[at + 1], data[at + 2]];
 };
 
+/** Several times faster than `data.set` with a spread. `light` multiplies the colour. */
+export const paintPixel = ({ data }: Raster, index: number, colour: Rgb, opacity: number, light = 1): void => {
+  for (let channel = 0; channel < 3; channel++) data[4 * index + channel] = colour[channel] * light;
+  data[4 * index + 3] = 255 * opacity;
+};
+
 export const luminanceAt = (raster: Raster, point: Point): number => luminance(...colourAt(raster, point));
 
 export const isOpaqueAt = ({ width, height, data }: Raster, x: number, y: number): boolean =>

@@ -2,7 +2,7 @@ import { seededRandom } from "../geometry/random";
 import { lerp } from "../geometry/scalar";
 import { within } from "../image/area";
 import { boxBlur } from "../image/blur";
-import { type Mask, maskFrom } from "../image/mask";
+import { above, type Mask, maskFrom } from "../image/mask";
 import { copyRaster, type Raster } from "../image/raster";
 import { carryLines } from "./carryLines";
 import { copyRepeats } from "./copyRepeats";
@@ -59,7 +59,7 @@ const fill = (photo: Raster, hole: Mask, avoid: Mask, method: Method): Raster =>
     maskFrom(photo, (index) => Number(hole.data[index] > 0.02 || avoid.data[index] > 0.2)),
     HALO,
   );
-  const unknown = maskFrom(photo, (index) => Number(touched.data[index] > 0));
+  const unknown = above(touched, 0);
   const level = finestLevel(photo, unknown, method.roughness);
   synthesise(level, 0, seededRandom(1), method).paintDetail();
 
@@ -82,7 +82,7 @@ export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGues
 
 /** The same for the room or street behind a person. */
 export const paintBehind = (photo: Raster, person: Mask): Raster => {
-  const [completed, rest] = [copyRaster(photo), maskFrom(person, (index) => Number(person.data[index] > 0.02))];
+  const [completed, rest] = [copyRaster(photo), above(person, 0.02)];
   copyRepeats(completed, rest);
   return fill(completed, within(person, rest), rest, SCENE);
 };

@@ -1,11 +1,10 @@
 import { scaleSize } from "../geometry/box";
 import { grow } from "../image/distance";
 import { firm, unionOf, without } from "../image/area";
-import { areaOf, type Mask, resizeMask } from "../image/mask";
+import { above, areaOf, type Mask, resizeMask } from "../image/mask";
 import { keepRegions } from "../image/regions";
 import { anyOf, FIGURE, figureOf } from "./parseParts";
 import type { Part, Parts } from "./person";
-import { above } from "./settleDoubts";
 
 /** A patch of skin, hair or cloth is the person's own if this share of it lies in their silhouette. */
 const OWN_SHARE = 0.15;

@@ -1,7 +1,7 @@
 import { lerp, smoothStep } from "../geometry/scalar";
 import { unionOf, where, without } from "../image/area";
 import { grow, shrink } from "../image/distance";
-import { type Mask, maskFrom } from "../image/mask";
+import { above, type Mask, maskFrom } from "../image/mask";
 import { keepRegions } from "../image/regions";
 
 /** How likely the reading finds a pixel that it did not quite rule out, and one that the try-on would paint out. */
@@ -27,8 +27,6 @@ const SHOULDERS = 0.25;
 
 /** How likely each pixel is the person's: to the reading, as their bag, to BlazePose, and to the network that weighs those. */
 type Opinions = Record<"read" | "bag" | "silhouette" | "owned", Mask>;
-
-export const above = (mask: Mask, least: number): Mask => maskFrom(mask, (index) => Number(mask.data[index] > least));
 
 const findStrangers = ({ read, bag, silhouette, owned }: Opinions): Mask => {
   const outlined = grow(silhouette, RIM);

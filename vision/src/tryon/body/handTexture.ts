@@ -2,7 +2,7 @@ import { outward, scale, type Side } from "../../geometry/point";
 import { evenly, lerp } from "../../geometry/scalar";
 import { meanColour } from "../../image/colour";
 import { pixelCentre } from "../../image/mask";
-import { createRaster, type Raster, type Rgb } from "../../image/raster";
+import { createRaster, paintPixel, type Raster, type Rgb } from "../../image/raster";
 import { type Arm, restsOnHip } from "./figure";
 import { handFlesh } from "./flesh";
 import type { Lighting } from "./lighting";
@@ -24,7 +24,7 @@ export const tintHand = (arm: Arm, side: Side, skin: Raster, lighting: Lighting)
   for (let index = 0; index < hand.width * hand.height; index++) {
     const at = pixelCentre(hand, index);
     const flesh = fleshAt(((2 * at.x) / hand.width - 1) * outward(side), at.y / hand.height);
-    hand.data.set([...skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), 255 * flesh.cover], index * 4);
+    paintPixel(hand, index, skinColour(tone, lighting, flesh, scale(at, 1 / HAND.unit)), flesh.cover);
   }
   return hand;
 };

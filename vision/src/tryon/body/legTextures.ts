@@ -3,7 +3,7 @@ import { clamp, evenly, lerp, mean, offCentre, smoothStep } from "../../geometry
 import { seriesAt } from "../../geometry/series";
 import { patchOf } from "../../geometry/strip";
 import { isInside, type Mask, pixelCentre } from "../../image/mask";
-import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
+import { colourAt, createRaster, paintPixel, type Raster, type Rgb } from "../../image/raster";
 import type { Figure } from "./figure";
 import { withHair } from "./flesh";
 import { legFlesh } from "./legFlesh";
@@ -34,7 +34,7 @@ const paintWhole = (figure: Figure, side: Side, lighting: Lighting, tone: Rgb, h
     const [u, v] = [texel.x / swatch.width, texel.y / swatch.height];
     const [x, t] = [offCentre(u) * outward(side), v * LEG_REACH];
     const flesh = withHair(fleshAt(x, t), hair, x, t);
-    swatch.data.set([...skinColour(tone, lighting, flesh, scale(patch(u, v), 1 / figure.unit)), 255], 4 * index);
+    paintPixel(swatch, index, skinColour(tone, lighting, flesh, scale(patch(u, v), 1 / figure.unit)), 1);
   }
   return swatch;
 };

@@ -5,7 +5,7 @@ import { scaleSize, type Size } from "../../geometry/box";
 import { bothSides, type Sides, SIDES } from "../../geometry/point";
 import { lerp } from "../../geometry/scalar";
 import { boxBlur } from "../../image/blur";
-import { alphaOf, type Mask, maskFrom } from "../../image/mask";
+import { above, alphaOf, type Mask } from "../../image/mask";
 import { type Raster, toRaster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import type { Texture } from "../draw/panel";
@@ -49,7 +49,7 @@ export const unfold = async (
   const [raster, ...spread] = await Promise.all([cloth, ...(sleeves ? [sleeves.left, sleeves.right] : [])].map(unroll));
   const silhouette = boxBlur(alphaOf(raster), 1);
   // The background's colour has seeped into the very edge.
-  const sound = maskFrom(silhouette, (index) => Number(silhouette.data[index] > 0.97));
+  const sound = above(silhouette, 0.97);
   return {
     id,
     facts,

@@ -1,9 +1,8 @@
 import { type Box, boxAround, padBox } from "../../../geometry/box";
 import { clamp, lerp, smoothStep } from "../../../geometry/scalar";
-import type { Rgb } from "../../../image/raster";
+import { paintPixel, type Rgb } from "../../../image/raster";
 import { createLayer, type Layer, opacityAt } from "../../draw/layer";
 import type { Scene } from "../../scene";
-import { paintPixel } from "./paintPixel";
 
 /** `height` is in the picture's pixels. */
 type Wall = { colour: Rgb; height: number };

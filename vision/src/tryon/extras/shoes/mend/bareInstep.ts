@@ -1,10 +1,9 @@
 import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
 import { depthInside, distanceOutside } from "../../../../image/distance";
 import { maskFrom } from "../../../../image/mask";
-import { createRaster } from "../../../../image/raster";
+import { createRaster, paintPixel } from "../../../../image/raster";
 import type { Scene } from "../../../scene";
 import { footColour, litSkin } from "../bareFoot";
-import { paintPixel } from "../paintPixel";
 import { onFoot } from "../shin";
 import { closeUpOf, drawPatch, type Mend } from "./closeUp";
 import type { Collar } from "./collars";

@@ -3,13 +3,12 @@ import { nearestOnSegment, pathAt } from "../../../../geometry/path";
 import { otherSide, type Point, scale, type Side } from "../../../../geometry/point";
 import { boxPatch } from "../../../../geometry/strip";
 import { createMask, cropMask } from "../../../../image/mask";
-import { colourAt, createRaster, type Raster } from "../../../../image/raster";
+import { colourAt, createRaster, paintPixel, type Raster } from "../../../../image/raster";
 import { addGrain } from "../../../draw/develop";
 import type { Layer } from "../../../draw/layer";
 import { drawPanel } from "../../../draw/panel";
 import type { Scene } from "../../../scene";
 import { centimetreOf, type Outcome } from "../../prop";
-import { paintPixel } from "../paintPixel";
 import { type Collar, rimAt } from "./collars";
 
 /** The photo round one collar, in the pixels of a standard look. Each array has a number for each pixel. */
