@@ -1,7 +1,6 @@
-import { type Box, boxAround, clipBox, padBox, wholeOf } from "../geometry/box";
+import { type Box, boxAround, clipBox, type Size, wholeOf } from "../geometry/box";
 import { smoothStep } from "../geometry/scalar";
-import { distanceOutside } from "./distance";
-import { createMask, cropMask, type Mask } from "./mask";
+import { createMask, type Mask } from "./mask";
 
 /** A mask that is empty outside `box`. Most hold little, so work on them keeps to the box. */
 export type Area = Mask & { box?: Box };
@@ -13,7 +12,9 @@ export const boxOf = (area: Area): Box => area.box ?? wholeOf(area);
 /** A spread would give each area a hidden class of its own, and every loop over one would be compiled again. */
 export const areaIn = ({ width, height, data }: Mask, box: Box): Area => ({ width, height, data, box });
 
-const createArea = (like: Mask, box: Box): Area => areaIn(createMask(like), box);
+const createArea = (size: Size, box: Box): Area => areaIn(createMask(size), box);
+
+export const emptyArea = (size: Size): Area => createArea(size, { left: 0, top: 0, width: 0, height: 0 });
 
 /** The area times a share for each pixel's centre. The share is only asked for where the area holds something. */
 export const where = (area: Area, share: (x: number, y: number, index: number) => number): Area => {
@@ -62,18 +63,6 @@ export const unionOf = (...areas: Area[]): Area => {
   const union = createArea(areas[0], boxes.reduce(boxAround, boxes[0] ?? boxOf(areas[0])));
   for (const area of areas) addTo(union.data, area);
   return union;
-};
-
-/** For each pixel within `reach` of the area, by how many pixels it is nearer than that. */
-export const nearnessTo = (area: Area, reach: number): Area => {
-  const box = clipBox(padBox(boxOf(area), reach), area);
-  const { data } = distanceOutside(cropMask(area, box));
-  const nearness = createArea(area, box);
-  for (let y = 0, from = 0; y < box.height; y++) {
-    const row = (box.top + y) * area.width + box.left;
-    for (let x = 0; x < box.width; x++) nearness.data[row + x] = Math.max(0, reach - data[from++]);
-  }
-  return nearness;
 };
 
 export const within = (area: Area, limit: Mask): Area => where(area, (_x, _y, index) => limit.data[index]);

@@ -1,5 +1,6 @@
 import { clipBox, padBox } from "../geometry/box";
 import { clamp } from "../geometry/scalar";
+import { type Area, areaIn, boxOf, emptyArea } from "./area";
 import { boundsOf, createMask, cropMask, type Mask, placeMask } from "./mask";
 
 const FAR = 1e6;
@@ -38,6 +39,18 @@ export const distanceOutside = (mask: Mask): Mask => distanceTo(mask, true);
 /** For each pixel, how many pixels deep in the mask it lies. */
 export const depthInside = (mask: Mask): Mask => distanceTo(mask, false);
 
+/** For each pixel within `reach` of the area, by how many pixels it is nearer than that. */
+export const nearnessTo = (area: Area, reach: number): Area => {
+  const box = clipBox(padBox(boxOf(area), reach), area);
+  const { data } = distanceOutside(cropMask(area, box));
+  const nearness = areaIn(createMask(area), box);
+  for (let y = 0, from = 0; y < box.height; y++) {
+    const row = (box.top + y) * area.width + box.left;
+    for (let x = 0; x < box.width; x++) nearness.data[row + x] = Math.max(0, reach - data[from++]);
+  }
+  return nearness;
+};
+
 /** Turns distances into a coverage, in place, that rises from 0 at `start` to 1 a pixel further `way`. */
 const ramp = (distances: Mask, start: number, way: 1 | -1): Mask => {
   const { data } = distances;
@@ -46,15 +59,15 @@ const ramp = (distances: Mask, start: number, way: 1 | -1): Mask => {
 };
 
 /** Most masks hold little, so only what lies within `margin` pixels of their content is redrawn. The rest is empty. */
-const redrawn = (mask: Mask, margin: number, redraw: (part: Mask) => Mask): Mask => {
+const redrawn = (mask: Mask, margin: number, redraw: (part: Mask) => Mask): Area => {
   const bounds = boundsOf(mask);
-  if (!bounds) return createMask(mask);
+  if (!bounds) return emptyArea(mask);
   const box = clipBox(padBox(bounds, margin), mask);
-  return placeMask(redraw(cropMask(mask, box)), box, mask);
+  return areaIn(placeMask(redraw(cropMask(mask, box)), box, mask), box);
 };
 
-export const grow = (mask: Mask, pixels: number): Mask =>
+export const grow = (mask: Mask, pixels: number): Area =>
   redrawn(mask, Math.ceil(pixels) + 1, (part) => ramp(distanceOutside(part), pixels + 1, -1));
 
-export const shrink = (mask: Mask, pixels: number): Mask =>
+export const shrink = (mask: Mask, pixels: number): Area =>
   redrawn(mask, 1, (part) => ramp(depthInside(part), pixels, 1));

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
-import { nearnessTo, unionOf, without } from "./area";
+import { unionOf, without } from "./area";
 import { blur } from "./blur";
-import { grow, shrink } from "./distance";
+import { grow, nearnessTo, shrink } from "./distance";
 import { areaOf, boundsOf, maskFrom, resizeMask, sampleMask } from "./mask";
 import { createRaster } from "./raster";
 import { findRegions, keepRegions } from "./regions";

@@ -1,5 +1,6 @@
 import type { Box } from "../geometry/box";
-import { createMask, type Mask, maskFrom } from "./mask";
+import { type Area, areaIn, emptyArea } from "./area";
+import { boundsOf, createMask, cropMask, type Mask, maskFrom, placeMask } from "./mask";
 
 export type Region = { label: number; area: number; box: Box };
 
@@ -42,15 +43,22 @@ export const findRegions = (mask: Mask): { regions: Region[]; labels: Int32Array
 };
 
 /** The mask in its chosen regions, and 0 elsewhere. `marked` is how much of a region lies under `marks`. */
-export const keepRegions = (mask: Mask, isChosen: (region: Region, marked: number) => boolean, marks = mask): Mask => {
-  const { regions, labels } = findRegions(mask);
+export const keepRegions = (mask: Mask, isChosen: (region: Region, marked: number) => boolean, marks = mask): Area => {
+  const bounds = boundsOf(mask);
+  if (!bounds) return emptyArea(mask);
+  const [part, partMarks] = [cropMask(mask, bounds), cropMask(marks, bounds)];
+  const { regions, labels } = findRegions(part);
   const marked = new Float64Array(regions.length + 1);
-  for (let index = 0; index < labels.length; index++) if (labels[index]) marked[labels[index]] += marks.data[index];
+  for (let index = 0; index < labels.length; index++) if (labels[index]) marked[labels[index]] += partMarks.data[index];
   const isKept = new Uint8Array(regions.length + 1);
-  for (const region of regions) isKept[region.label] = Number(isChosen(region, marked[region.label]));
-  const kept = createMask(mask);
-  for (let index = 0; index < labels.length; index++) if (isKept[labels[index]]) kept.data[index] = mask.data[index];
-  return kept;
+  for (const region of regions) {
+    region.box.left += bounds.left;
+    region.box.top += bounds.top;
+    isKept[region.label] = Number(isChosen(region, marked[region.label]));
+  }
+  const kept = createMask(part);
+  for (let index = 0; index < labels.length; index++) if (isKept[labels[index]]) kept.data[index] = part.data[index];
+  return areaIn(placeMask(kept, bounds, mask), bounds);
 };
 
 /** Each connected part of at least that many pixels, as a mask of its own, largest first. */

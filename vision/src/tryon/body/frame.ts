@@ -4,11 +4,10 @@ import { pathLength } from "../../geometry/path";
 import { bothSides, SIDES } from "../../geometry/point";
 import { clamp, mean } from "../../geometry/scalar";
 import { spanDistance, widthOf } from "../../geometry/strip";
-import { type Area, areaIn } from "../../image/area";
+import { type Area, areaIn, emptyArea } from "../../image/area";
 import { boundsOf, createMask, type Mask, sampleMask } from "../../image/mask";
 import { FIGURE, figureOf } from "../../person/parseParts";
 import { type Landmark, type Part, type Person, type Pose } from "../../person/person";
-import { emptyArea } from "./pieces";
 
 const LOOK_HEIGHT = 1024;
 const LOOK_ASPECT = 2 / 3;

@@ -3,10 +3,11 @@ import { between, bothSides, distance, outward, SIDES } from "../../geometry/poi
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { type Area, firm, unionOf, where, within, without } from "../../image/area";
+import { grow } from "../../image/distance";
 import { areaOf, boundsOf, isInside } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
 import { chinOf } from "./figure";
 import type { Framed } from "./frame";
-import { grown, regionsOf } from "./pieces";
 
 /** In square units: less cloth above the eyes is no hood. */
 const LEAST = 0.003;
@@ -35,8 +36,8 @@ const hoodOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {
   // A raised cuff or the far side of a collar would hang there on its own.
   return without(
     round,
-    grown(
-      regionsOf(round, ({ box }) => box.top > chin.y),
+    grow(
+      keepRegions(round, ({ box }) => box.top > chin.y),
       2,
     ),
   );
@@ -67,12 +68,12 @@ export const settleHeadwear = (cloth: Area, person: Framed): Record<"head" | "ha
   const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin.y);
   const high = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
   // A collar can rise past the eyes too, but it lies on no hat and does not reach over the skull.
-  const overSkull = regionsOf(
+  const overSkull = keepRegions(
     unionOf(high, parts.head),
     ({ box }) => box.left < eyes.x && box.left + box.width > eyes.x,
   );
-  const onTop = within(high, grown(overSkull, 2));
-  const hat = regionsOf(
+  const onTop = within(high, grow(overSkull, 2));
+  const hat = keepRegions(
     unionOf(cloth, parts.head),
     ({ box }, above) => above > 0 && box.top + box.height < chin.y,
     onTop,

@@ -1,12 +1,12 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
 import { type Area, unionOf, where, within, without } from "../../image/area";
-import { shrink } from "../../image/distance";
+import { grow, shrink } from "../../image/distance";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
 import { chinOf, nearerLeg } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { settleHeadwear } from "./headwear";
-import { grown, regionsOf } from "./pieces";
 import { findSheerTights } from "./sheerTights";
 import { findShoeBits } from "./shoeBits";
 import { passesFor } from "./skinTone";
@@ -21,7 +21,7 @@ const CUFF = 0.17;
 const SHADED_EDGE = 0.042;
 
 /** The chosen regions with their soft rims. */
-const piecesOf: typeof regionsOf = (...choice) => grown(regionsOf(...choice), RIM);
+const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
 
 /** Straps, chains and threads that lie on a bare limb. A watch stays, and so does a tattoo that is clear of the clothes. */
 const stringsOnSkin = ({ parts, pose, unit }: Framed, offColour: Area): Area => {
@@ -29,9 +29,9 @@ const stringsOnSkin = ({ parts, pose, unit }: Framed, offColour: Area): Area => 
   const isOnLimb = (point: Point): boolean =>
     point.y > top && point.y < bottom && SIDES.every((side) => distance(point, pose.wrist[side]) > 2 * CUFF * unit);
   const odd = where(offColour, (x, y) => Number(isOnLimb({ x, y })));
-  const sources = grown(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.bag), 3 * TOUCHING);
+  const sources = grow(unionOf(parts.top, parts.outer, parts.dress, parts.bottom, parts.bag), 3 * TOUCHING);
   // What keeps to the edge of a limb is its shade.
-  const crossing = regionsOf(odd, (_, inside) => inside > 0, shrink(parts.skin, SHADED_EDGE * unit));
+  const crossing = keepRegions(odd, (_, inside) => inside > 0, shrink(parts.skin, SHADED_EDGE * unit));
   return piecesOf(
     crossing,
     ({ area }, touching) => touching > 0 && area > 4 * TOUCHING && area < TUFT * unit ** 2,
@@ -52,13 +52,13 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   const collarRims = piecesOf(
     odd,
     ({ box }, touching) => box.top > chin && box.top < hips && touching > 0,
-    grown(clothes, 3 * TOUCHING),
+    grow(clothes, 3 * TOUCHING),
   );
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
   const strayLocks = piecesOf(
-    grown(unionOf(hair, head), RIM),
+    grow(unionOf(hair, head), RIM),
     ({ box, area }) => box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2),
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);

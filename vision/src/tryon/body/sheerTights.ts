@@ -1,12 +1,11 @@
 import { nearestOnSegment } from "../../geometry/path";
 import { between, bothSides, type Point } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { type Area, boxOf, where, without } from "../../image/area";
+import { type Area, boxOf, emptyArea, where, without } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
 import { areaOf, cropMask, maskFrom } from "../../image/mask";
 import { keepRegions } from "../../image/regions";
 import type { Framed } from "./frame";
-import { emptyArea } from "./pieces";
 
 /** In units: how high an ankle peeps from under a hem. */
 const PEEP = 0.3;

@@ -1,10 +1,10 @@
 import { middleOf } from "../../geometry/strip";
 import { type Area, rowsOf, unionOf } from "../../image/area";
+import { grow } from "../../image/distance";
 import { areaOf } from "../../image/mask";
-import { findRegions, type Region } from "../../image/regions";
+import { findRegions, keepRegions, type Region } from "../../image/regions";
 import { nearerLeg } from "./figure";
 import type { Framed } from "./frame";
-import { grown, regionsOf } from "./pieces";
 
 /** In square units: two small feet from the front, the toe of one, and half an ankle strap. */
 const [FEET, TOE, FLECK] = [0.04, 0.009, 0.0016];
@@ -20,11 +20,11 @@ export const findShoeBits = (person: Framed): Area => {
   const isToe = ({ area }: Region): boolean => area > TOE * unit ** 2;
   const isFleck = ({ area, box }: Region): boolean => area < FLECK * unit ** 2 && box.top < middleOf(pose.ankle).y;
   const areHidden = areaOf(feet) < FEET * unit ** 2 && findRegions(feet).regions.filter(isToe).length !== 2;
-  return grown(
-    regionsOf(
+  return grow(
+    keepRegions(
       parts.shoes,
       (region, onSkin) => areHidden || (!isToe(region) && (onSkin < 1 || isFleck(region))),
-      grown(parts.skin, RIM),
+      grow(parts.skin, RIM),
     ),
     RIM,
   );

@@ -3,10 +3,10 @@ import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Sides } from "../../geometry/point";
 import { evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
-import { type Area, areaIn, boxOf, nearnessTo, unionOf, where, without } from "../../image/area";
+import { unionOf, where, without } from "../../image/area";
 import { blur } from "../../image/blur";
 import { blendColours } from "../../image/colour";
-import { shrink } from "../../image/distance";
+import { nearnessTo, shrink } from "../../image/distance";
 import { boundsOrWhole, createMask, cropMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { armFlesh } from "./armFlesh";
@@ -32,6 +32,8 @@ const ARM_TEXELS: Size = { width: 40, height: 200 };
 const TRUNK_TEXELS: Size = { width: 88, height: 176 };
 /** In units: skin this near an old hem lies in its shadow. */
 export const HEM_SHADOW = 0.06;
+/** In pixels: the rim of skin that is mixed with what lies behind it. */
+const EDGE = 2;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, trunk: 0.36 };
 /** Skin under the jaw or hair loses this share of its light, in flat light and in hard, within this many units of it. */
@@ -49,8 +51,6 @@ const unrolled =
     return patchOf(shape)(u, (t - from) / (to - from));
   };
 
-const withoutEdge = (skin: Area): Area => areaIn(shrink(skin, 2), boxOf(skin));
-
 const blurredAt = (mask: Mask, sigma: number): ((x: number, y: number) => number) => {
   const box = clipBox(padBox(boundsOrWhole(mask, 0), 3 * sigma), mask);
   const blurred = blur(cropMask(mask, box), sigma);
@@ -67,14 +67,14 @@ export const paintSkin = (
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const hemShadow = HEM_SHADOW * unit;
   const nearCloth = nearnessTo(covered, hemShadow).data;
-  const litSkin = where(withoutEdge(parts.skin), (_x, _y, index) => Number(nearCloth[index] < 0.5 * hemShadow));
+  const litSkin = where(shrink(parts.skin, EDGE), (_x, _y, index) => Number(nearCloth[index] < 0.5 * hemShadow));
   const isSkin = passesFor(seen);
   const belowJaw = belowJawOf(figure);
   const face = where(without(parts.skin, parts.arms), (x, y) => Number(y < levels.armpit && belowJaw({ x, y }) < 0));
   const nearHead = blurredAt(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const tones = paintedTones(view, figure, { arms: withoutEdge(parts.arms), rest: otherSkin, hat: parts.head }, seen);
+  const tones = paintedTones(view, figure, { arms: shrink(parts.arms, EDGE), rest: otherSkin, hat: parts.head }, seen);
 
   const paint = (
     part: keyof typeof CARRY,

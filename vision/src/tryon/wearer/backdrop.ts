@@ -1,7 +1,7 @@
 import { scaleSize } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
-import { type Area, nearnessTo, unionOf, where } from "../../image/area";
-import { distanceOutside, grow } from "../../image/distance";
+import { type Area, unionOf, where } from "../../image/area";
+import { distanceOutside, grow, nearnessTo } from "../../image/distance";
 import { resizeMask, sampleMask } from "../../image/mask";
 import { resizeRaster } from "../../image/raster";
 import { keepRegions } from "../../image/regions";

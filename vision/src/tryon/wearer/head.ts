@@ -1,7 +1,8 @@
 import { scaleBox } from "../../geometry/box";
 import { mean, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
+import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { nearnessTo } from "../../image/distance";
 import { isInside, sampleMask } from "../../image/mask";
 import { belowJawOf } from "../body/jaw";
 import { fadeLayer, type Layer } from "../draw/layer";

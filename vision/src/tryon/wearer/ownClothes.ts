@@ -1,5 +1,6 @@
 import { SIDES } from "../../geometry/point";
-import { type Area, firm, nearnessTo } from "../../image/area";
+import { type Area, firm } from "../../image/area";
+import { nearnessTo } from "../../image/distance";
 import { keepRegions } from "../../image/regions";
 import type { Scene } from "../scene";
 

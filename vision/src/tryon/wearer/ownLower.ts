@@ -4,8 +4,8 @@ import { between, bothSides, otherSide, outward, type Point, type Side, SIDES } 
 import { clamp, evenly, extentOf, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
-import { type Area, firm, nearnessTo, unionOf, where, without } from "../../image/area";
-import { grow } from "../../image/distance";
+import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { grow, nearnessTo } from "../../image/distance";
 import { boundsOf, isInside, sampleMask } from "../../image/mask";
 import { keepRegions, type Region } from "../../image/regions";
 import { gapToPose } from "../body/armPose";

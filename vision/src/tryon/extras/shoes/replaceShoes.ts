@@ -1,6 +1,7 @@
 import type { Side } from "../../../geometry/point";
 import { clamp } from "../../../geometry/scalar";
-import { type Area, boxOf, nearnessTo, rowsOf, where } from "../../../image/area";
+import { type Area, boxOf, rowsOf, where } from "../../../image/area";
+import { nearnessTo } from "../../../image/distance";
 import { furtherLegFirst, nearerLeg } from "../../body/figure";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
