@@ -4,6 +4,7 @@ import { evenly, lerp } from "../../geometry/scalar";
 import { meanColour, plainRaster } from "../../image/colour";
 import { maskFrom } from "../../image/mask";
 import { paintLegs } from "./legTextures";
+import { USUAL_RESPONSE } from "./skinResponse";
 import { boneLine } from "./limb";
 
 const SIZE = { width: 100, height: 200 };
@@ -19,7 +20,7 @@ const thighsOver = (shown, realFrom) => {
   const ankle = bothSides((side) => legs[side].axis[40]);
   const figure = { unit: 100, brawn: 0, legs, pose: { knee: ankle, ankle } };
   const skin = maskFrom(SIZE, (_, _x, y) => Number(y > 161 * realFrom));
-  const lighting = { side: 0, hardness: 0, sun: 0, white: [255, 255, 255] };
+  const lighting = { side: 0, hardness: 0, sun: 0, white: [255, 255, 255], onSkin: USUAL_RESPONSE };
   const onThigh = evenly(9, (u) => evenly(9, (v) => ({ x: lerp(5, 39, u), y: lerp(50, 110, v) }))).flat();
   return meanColour(paintLegs(plainRaster(shown, SIZE), { figure, skin, lighting }, BODY, 0).left, onThigh);
 };

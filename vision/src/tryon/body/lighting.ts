@@ -3,12 +3,18 @@ import { pathAt } from "../../geometry/path";
 import { between, SIDES } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, median, offCentre, quantile, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
+import { rowsOf, without } from "../../image/area";
 import { boxBlur } from "../../image/blur";
 import { colourBetween } from "../../image/colour";
+import { shrink } from "../../image/distance";
+import { colourIn } from "../../image/hue";
 import { cropMask, isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
-import { type Figure, limbSpanAt } from "./figure";
+import { indicesIn } from "../../image/shapes";
+import { colourCast } from "./colourCast";
+import { chinOf, type Figure, limbSpanAt } from "./figure";
 import type { BodyParts } from "./frame";
+import { readSkinResponse, type SkinResponse } from "./skinResponse";
 
 /** How the photo would have shown a piece of cloth. */
 export type Lighting = {
@@ -21,6 +27,7 @@ export type Lighting = {
   /** What black and white cloth come out as. */
   black: Rgb;
   white: Rgb;
+  onSkin: SkinResponse;
   /** The deviation of the sensor's noise, in grey levels. */
   grain: number;
   /** From 0, as crisp as a standard look can show, to 1, plainly out of focus. */
@@ -117,16 +124,23 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, su
   // The person may stand in shade before a bright street, or be all that is lit in a dark room.
   const nearby = Math.min(255, Math.max(levelOf(onPerson), WHITE_OVER_SKIN * levelOf(onSkin)));
   const peak = clamp(nearby > brightest ? nearby : lerp(brightest, nearby, 0.3), lerp(150, 225, sun), 250);
+  const middle = levelOf(indices, 0.5);
+  const wellLit = indices.filter(
+    (index) => 255 * grey.data[index] >= middle && grey.data[index] < BURNT_OUT && parts.skin.data[index] < 0.5,
+  );
   // Dark skin in a bright place is no sign of dim light.
-  const key = Math.max(levelOf(onSkin, 0.7), levelOf(indices, 0.5));
+  const key = Math.max(levelOf(onSkin, 0.7), middle);
   const exposure = peak * clamp(1 + KEY.gain * (key - KEY.usual), 0.91, 1.04);
   return {
     side: lightSide(grey, figure, parts),
     hardness: Math.max(sun, hardnessOf(grey, onSkin)),
     sun,
     black: shadows.map((value) => Math.min(0.8 * lerp(value, luminance(...shadows), 0.6), 32)) as Rgb,
-    // Bright things may have a colour of their own, so only part of their tint is put down to the light.
-    white: tint.map((value) => exposure * clamp(lerp(1, value / (luminance(...tint) || 1), 0.36), 0.95, 1.03)) as Rgb,
+    white: colourIn(colourCast(photo, tint, onSkin, wellLit), exposure),
+    onSkin: readSkinResponse(
+      photo,
+      indicesIn(rowsOf(shrink(without(parts.skin, parts.arms), 2), 0, chinOf(figure.pose).y)),
+    ),
     grain: grainOf(grey, indices),
     blur: blurOf(grey, onPerson, figure.neck.base.left.y),
   };

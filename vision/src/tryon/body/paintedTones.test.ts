@@ -4,6 +4,8 @@ import { createRaster, luminance } from "../../image/raster";
 import { paintedTones } from "./paintedTones";
 import { bodyTone } from "./skinTone";
 
+const WHITE = [240, 240, 240];
+
 /** The tone of someone whose face, arms and legs have these colours. */
 const limbsOf = (face, arms, legs, arm = {}) => {
   const view = createRaster({ width: 100, height: 300 });
@@ -27,13 +29,14 @@ const limbsOf = (face, arms, legs, arm = {}) => {
     { unit: 100, pose, arms: { left: arm }, legs: {}, levels: { shoulder: 60, waist: 120, crotch: 190 } },
     skin,
     face,
+    WHITE,
   ).limbs;
 };
 const [SHADED, PLAIN, LIT] = [0.6, 1, 1.25].map((light) => [160, 120, 100].map((level) => light * level));
 
 test("lit arms lighten the body under a shaded face, and legs in a skirt's shade do not darken it", () => {
   expect(luminance(...limbsOf(PLAIN, LIT, PLAIN))).toBeGreaterThan(1.08 * luminance(...PLAIN));
-  expect(limbsOf(PLAIN, PLAIN, SHADED)).toEqual(bodyTone(PLAIN));
+  expect(limbsOf(PLAIN, PLAIN, SHADED)).toEqual(bodyTone(PLAIN, WHITE));
 });
 
 test("a pale face gets arms as pale", () => {

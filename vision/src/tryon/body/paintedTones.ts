@@ -20,7 +20,8 @@ const WITNESSES = {
   arms: { ranks: [0.35, 0.88], area: 0.14, say: 1.7 },
   legs: { ranks: [0.55, 0.95], area: 0.25, say: 1.2 },
 } as const;
-const FACE_RANKS = [0.55, 0.97] as const;
+/** The ranks of a face's lit part. Limbs more than `most` times as light as the whole face look like someone else's. */
+const FACE = { lit: [0.55, 0.97], whole: [0.3, 0.9], most: 1.12 } as const;
 /** The lightest pixels of dark skin are only its gleam. Its ranks are this much lower, at the cost of at most this much light. */
 const GLEAM = { ranks: 0.17, light: 0.07 };
 /** A hat this many square units large has a brim, and the face under it has lost up to this much light. */
@@ -28,7 +29,7 @@ const BRIM = { area: [0.06, 0.13], loss: 0.1 } as const;
 /** In square units: more than this is no pair of gloves, nor socks. */
 const SURELY_SKIN = 0.09;
 /** How far painted limbs follow a bare arm that stays in the picture, however pale or tanned that is. */
-const LIKE_BARE = 0.7;
+const LIKE_BARE = 0.85;
 /** In units: between these distances the tone of the throat gives way to that of the body. */
 const FROM_CHIN = [0, 0.4] as const;
 
@@ -49,7 +50,8 @@ const readFace = (view: Raster, figure: Figure, skin: Skin, seen: Rgb): Record<"
   const [mouth, belowJaw] = [middleOf(figure.pose.mouth).y, belowJawOf(figure)];
   const [cheeks, jaw] = [false, true].map((isLower) => {
     const indices = indicesIn(where(skin.rest, (x, y) => Number(y > mouth === isLower && belowJaw({ x, y }) < 0)));
-    return toneAt(view, indices, FACE_RANKS, seen);
+    const [lit, whole] = [FACE.lit, FACE.whole].map((ranks) => toneAt(view, indices, ranks, seen));
+    return lightened(lit, Math.min(1, (FACE.most * luminance(...whole)) / (luminance(...lit) || 1)));
   });
   const face = lightened(cheeks, 1 / (1 - BRIM.loss * smoothStep(...BRIM.area, areaOf(skin.hat) / figure.unit ** 2)));
   // A jaw that is much darker has a beard.
@@ -80,7 +82,7 @@ const hearWitnesses = (
 };
 
 /** One tone for the whole body, from all the lit skin in sight. The neck leads into it from the face's. */
-export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb): Tones => {
+export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb, white: Rgb): Tones => {
   const { face, throat } = readFace(view, figure, skin, seen);
   const witnesses = hearWitnesses(view, figure, skin, seen);
   let [tone, heard] = [face, 1];
@@ -90,7 +92,7 @@ export const paintedTones = (view: Raster, figure: Figure, skin: Skin, seen: Rgb
     heard += weight;
     tone = blendColours(tone, colour, weight / heard);
   }
-  const [body, chin] = [bodyTone(tone), chinOf(figure.pose)];
+  const [body, chin] = [bodyTone(tone, white), chinOf(figure.pose)];
   const hasBareArm = Object.values(figure.arms).some((arm) => arm.realUntil > 0 && !wasSleeved(arm));
   const limbs = hasBareArm ? blendColours(body, witnesses.arms.colour, LIKE_BARE) : body;
   return {

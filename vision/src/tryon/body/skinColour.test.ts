@@ -3,10 +3,16 @@ import { evenly, mean } from "../../geometry/scalar";
 import { luminance } from "../../image/raster";
 import { withHair } from "./flesh";
 import { skinColour } from "./skinColour";
+import { USUAL_RESPONSE } from "./skinResponse";
 
 const FRONT = { faceX: 0, faceY: 0, exposure: 1, tint: [1, 1, 1] };
 const colourOf = (tone, flesh) =>
-  skinColour(tone, { side: 0, hardness: 0, sun: 0, white: [240, 240, 240] }, { ...FRONT, ...flesh }, { x: 0, y: 0 });
+  skinColour(
+    tone,
+    { side: 0, hardness: 0, sun: 0, white: [240, 240, 240], onSkin: USUAL_RESPONSE },
+    { ...FRONT, ...flesh },
+    { x: 0, y: 0 },
+  );
 
 test("the palest skin keeps its form in a highlight", () => {
   const [lit, glaring] = [1.15, 1.3].map((exposure) => colourOf([228, 205, 195], { exposure }));

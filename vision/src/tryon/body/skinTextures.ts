@@ -74,7 +74,13 @@ export const paintSkin = (
   const nearHead = blurredAt(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
-  const tones = paintedTones(view, figure, { arms: shrink(parts.arms, EDGE), rest: otherSkin, hat: parts.head }, seen);
+  const tones = paintedTones(
+    view,
+    figure,
+    { arms: shrink(parts.arms, EDGE), rest: otherSkin, hat: parts.head },
+    seen,
+    lighting.white,
+  );
 
   const paint = (
     part: keyof typeof CARRY,

@@ -1,6 +1,7 @@
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { colourBetween, lightened } from "../../image/colour";
 import { shrink } from "../../image/distance";
+import { colourIn, hueOf } from "../../image/hue";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
 import type { Framed } from "./frame";
@@ -10,22 +11,11 @@ const UNSEEN_TONE: Rgb = [190, 145, 120];
 /** In colour levels. A blown-out face would leave no room for shading. */
 const BRIGHTEST_RED = 248;
 /** The usual sallowness of a limb, and the most that a face differs from its own. More is the colour of the light. */
-const [SALLOWNESS, FLUSH] = [-0.035, 0.035];
-/** Skin that is less warm than this looks ashen. It is warmed by no more than `gain`, as it may stand in blue light. */
-const ASHEN = { pale: 0.21, dark: 0.4, gain: 0.09 };
+const [SALLOWNESS, FLUSH] = [-0.045, 0.03];
+/** In white light, skin that is less warm than this looks ashen. It is warmed by no more than `gain`. */
+const ASHEN = { pale: 0.21, dark: 0.4, gain: 0.06 };
 /** Paint that is this much warmer than ashen starts to look like a false tan. */
 const ORANGE = 0.38;
-/** In colour levels: keeps the noise of dark pixels from looking like colour. */
-const NOISE_FLOOR = 8;
-
-/** Two log ratios that hardly change with the strength of the light: red over blue, and green over both. */
-const chromaOf = (colour: Rgb): { warmth: number; sallowness: number } => {
-  const red = Math.log(colour[0] + NOISE_FLOOR);
-  const green = Math.log(colour[1] + NOISE_FLOOR);
-  const blue = Math.log(colour[2] + NOISE_FLOOR);
-  return { warmth: red - blue, sallowness: green - (red + blue) / 2 };
-};
-
 /** In grey levels. */
 export const DARK = 100;
 
@@ -45,24 +35,20 @@ export const seenTone = (view: Raster, { parts }: Framed): Rgb => {
 export const unburnt = (tone: Rgb): Rgb => lightened(tone, Math.min(1, BRIGHTEST_RED / tone[0]));
 
 /** In street photos arms are as light and as warm as the face, however pale that is. They only lack its flush. */
-export const bodyTone = (seen: Rgb): Rgb => {
-  const [chroma, light] = [chromaOf(seen), luminance(...seen)];
-  const ashen = lerp(ASHEN.pale, ASHEN.dark, smoothStep(1.6 * DARK, 0.8 * DARK, light));
+export const bodyTone = (seen: Rgb, white: Rgb): Rgb => {
+  const [own, cast, light] = [hueOf(seen), hueOf(white), luminance(...seen)];
+  const ashen = cast.warmth + lerp(ASHEN.pale, ASHEN.dark, smoothStep(1.6 * DARK, 0.8 * DARK, light));
   const warmth =
-    chroma.warmth +
-    clamp(0.6 * (ashen - chroma.warmth), 0, ASHEN.gain) -
-    0.55 * Math.max(0, chroma.warmth - ashen - ORANGE);
-  const sallowness = chroma.sallowness + clamp(0.55 * (SALLOWNESS - chroma.sallowness), -FLUSH, FLUSH);
-  const hue = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
-  const level = (light + NOISE_FLOOR) / luminance(...hue);
-  return unburnt(hue.map((share) => Math.max(0, share * level - NOISE_FLOOR)) as Rgb);
+    own.warmth + clamp(0.6 * (ashen - own.warmth), 0, ASHEN.gain) - 0.55 * Math.max(0, own.warmth - ashen - ORANGE);
+  const sallowness = own.sallowness + clamp(0.5 * (SALLOWNESS + cast.sallowness - own.sallowness), -FLUSH, FLUSH);
+  return unburnt(colourIn({ warmth, sallowness }, light));
 };
 
 /** Whether light and shade could make a colour out of this tone. */
 export const passesFor = (tone: Rgb): ((colour: Rgb) => boolean) => {
-  const [own, light] = [chromaOf(tone), luminance(...tone)];
+  const [own, light] = [hueOf(tone), luminance(...tone)];
   return (colour) => {
-    const { warmth, sallowness } = chromaOf(colour);
+    const { warmth, sallowness } = hueOf(colour);
     const shade = Math.log(light / (luminance(colour[0], colour[1], colour[2]) + 1));
     return (
       Math.abs(sallowness - own.sallowness) < 0.09 && Math.abs(warmth - own.warmth - 0.35 * shade) < 0.3 && shade < 0.95
