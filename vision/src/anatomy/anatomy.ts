@@ -8,8 +8,15 @@ export type Rung = { outer: Point; inner: Point };
 export const NECK_STYLES = ["round", "vee", "standing", "turnDown", "lapels", "hood"] as const;
 export type NeckStyle = (typeof NECK_STYLES)[number];
 
+export type Design = {
+  /** Its cloth has stripes, checks or a print all over. */
+  isPatterned: boolean;
+  /** It may have a picture or lettering. On cloth with neither, what stands out is a fold, gloss or a fitting. */
+  hasGraphic: boolean;
+};
+
 /** A top, an outer or a dress. */
-export type UpperAnatomy = {
+export type UpperAnatomy = Design & {
   shape: "upper";
   /** Where the shoulder line meets the neck opening, or the foot of the collar or hood. */
   neck: Sides<Point>;
@@ -23,8 +30,6 @@ export type UpperAnatomy = {
   hem: Sides<Point>;
   /** It ends at the bust, so `neck` and `shoulder` are only the peaks of its top edge. */
   isStrapless: boolean;
-  /** Its cloth has stripes, checks or a print all over. On any other, what stands out is a fold, gloss or a fitting. */
-  isPatterned: boolean;
   /** Rungs from the armhole (shoulder to armpit) to the cuff. Null for no sleeve, or one that its twin should replace. */
   sleeves: Sides<Rung[] | null>;
   /** Its sleeves are out of sight, so their rungs lie on the side of the body and say nothing of their length. */
@@ -40,7 +45,7 @@ export type UpperAnatomy = {
 export type Body = Pick<UpperAnatomy, "shoulder" | "armpit" | "hem">;
 
 /** Trousers, shorts or a skirt. */
-export type LowerAnatomy = {
+export type LowerAnatomy = Design & {
   shape: "lower";
   waist: Sides<Point>;
   /** The middle of the front waistband's top edge. Any cloth above it is the inside of the back, with its label. */

@@ -124,11 +124,12 @@ const waistFrontOf = (cloth: Cloth, waist: Span, seen: Point): Point => {
 };
 
 export const findLower = async (models: Models, cloth: Cloth, hasLegs: boolean): Promise<LowerAnatomy> => {
-  const { landmarks, maskOf } = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
+  const { landmarks, maskOf, design } = await readParts(models, cloth.raster, wholeFrame(cloth.mask));
   const reach = CORNER_REACH * widthOf(landmarks.waist);
   const seen = [landmarks.waist, landmarks.outerHem].map((span) => bothSides((side) => snap(cloth, span[side], reach)));
   const [waist, hem] = stacked(seen, cloth.mask);
-  const panel = { shape: "lower", waist, waistFront: waistFrontOf(cloth, waist, landmarks.waistFront), hem } as const;
+  const waistFront = waistFrontOf(cloth, waist, landmarks.waistFront);
+  const panel = { shape: "lower", waist, waistFront, hem, ...(await design()) } as const;
   if (!hasLegs) return { ...panel, legs: null };
 
   const masks = bothSides((side) => maskOf(`${side}Leg`));

@@ -6,7 +6,7 @@ import { likeliest } from "../garment/chooseFacts";
 import { alphaOf, type Mask, resizeMask } from "../image/mask";
 import { type Raster, resizeRaster } from "../image/raster";
 import { extractFeatures, masksOf, type Models } from "../models/runtime";
-import { NECK_STYLES, type NeckStyle } from "./anatomy";
+import { type Design, NECK_STYLES, type NeckStyle } from "./anatomy";
 import { viewThrough } from "./frames";
 
 /** In pixels: the side of the view that the backbone sees, and of the one that sharpens the head's edges. */
@@ -38,12 +38,14 @@ const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as 
 const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { vee: 0.55, turnDown: 0.7, lapels: 0.5, hood: 0.75 };
 
 const ALL_OVER: Pattern[] = ["stripes", "check", "print"];
+/** A faint or small print only lowers the odds that a piece is plain, to below these. */
+const SURELY_PLAIN = 0.75;
 
 /** A mask has the raster's size, and holds only on cloth and within the frame. */
 export type Reading = {
   landmarks: Landmarks;
   maskOf: (part: (typeof PARTS)[number]) => Mask;
-  isPatterned: () => Promise<boolean>;
+  design: () => Promise<Design>;
   /** Holds only for a close-up of the neck. */
   neckStyle: () => Promise<NeckStyle>;
 };
@@ -92,12 +94,16 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
       );
     },
     // The head that files a piece reads the same features.
-    isPatterned: async () => {
+    design: async () => {
       const { pattern } = await models.run("facts", {
         ...features,
         alpha: new Tensor(alphaOf(view).data, [1, SIDE, SIDE]),
       });
-      return ALL_OVER.reduce((odds, name) => odds + Number(pattern.data[PATTERNS.indexOf(name)]), 0) > 0.5;
+      const oddsOf = (name: Pattern): number => Number(pattern.data[PATTERNS.indexOf(name)]);
+      return {
+        isPatterned: ALL_OVER.reduce((odds, name) => odds + oddsOf(name), 0) > 0.5,
+        hasGraphic: oddsOf("plain") < SURELY_PLAIN,
+      };
     },
   };
 };

@@ -78,7 +78,7 @@ export const findUpper = async (models: Models, cloth: Cloth, facts: GarmentFact
     ...(await findNeckline(models, cloth, whole, body)),
     ...(hasSleeves ? findSleeves(cloth, whole, body, facts) : noSleeves(cloth)),
     isStrapless: !hasShoulders && isShallow(shoulder, armpit),
-    isPatterned: await whole.isPatterned(),
+    ...(await whole.design()),
     trousers: null,
   };
 };

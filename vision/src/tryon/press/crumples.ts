@@ -1,26 +1,121 @@
-import { clamp, median } from "../../geometry/scalar";
-import { blur, boxBlur } from "../../image/blur";
-import { type Mask, maskFrom } from "../../image/mask";
+import { bell, clamp, lerp, median, quantile, smoothStep } from "../../geometry/scalar";
+import { areaOf, type Mask, maskFrom } from "../../image/mask";
+import { meanAround } from "../../image/meanAround";
+import { keepRegions } from "../../image/regions";
+import type { Tones } from "./ground";
 
-/** The share of a piece that is of one hue when it has no print or second colour. */
-const ONE_HUE = 0.8;
-/** In pixels, at the size at which light is read: a crumple is narrower than this, and wider than a weave or a fine check. */
-const WIDEST = 7;
-/** In logarithms: the usual depth of crumples that still looks like cloth, and the largest share that is taken out. */
-const DEPTH = { left: 0.055, mostRemoved: 0.6 };
+// Levels and tints are in logarithms. Pixels are those at which light is read.
+
+/** A print, a panel or a seam has an edge that is steeper than this: in levels a pixel, and against the cloth's usual slope. */
+const EDGE = { least: 0.06, ofUsual: 2.5 };
+/** Cloth between edges is the ground if this share of it is within so many levels of that. */
+const GROUND = { share: 0.04, within: 0.1 };
+/** In pixels: crumples are made shallower by one factor over about this far, so that each keeps its shape. */
+const NEIGHBOURHOOD = 9;
+/** Against their usual depth there: the darkest and the lightest that crumples make cloth. */
+const EXTREMES = [-5, 3] as const;
+/** What lies so many levels past those is a button or a logo, and keeps its colour. */
+const MARK = 0.25;
+/** The share that is taken out of the tints of crumples and of a second light, which would be left as stains. */
+const TINT_REMOVED = 0.8;
+/** Against the tint that light can give: from the ground's hue to another in one pixel, and from one dye to a tie-dye in many. */
+const OTHER_HUE = { pixel: [1.2, 2.4], piece: [0.75, 1.05] } as const;
+/** How many times more shading changes across the cloth than down it: from creases to long folds. */
+const HANGING = [1.4, 2.4] as const;
+/** Where a piece may have a print: the pixels within which it is told by its edges, and from few of those to many. */
+const PRINT = { reach: 5, edges: [0.05, 0.2] } as const;
+
+export type Ironing = {
+  /** The usual depth that is left of creases, and of a hanger's folds. */
+  depth: [creases: number, folds: number];
+  mostRemoved: number;
+  /** From 0 to 1: how far seams and grain are spared. */
+  fineKept: number;
+};
+
+/** Cloth in an even light. */
+export type Crumpled = {
+  /** Against the ground's. */
+  tones: Tones;
+  /** How far each pixel's tint is from the ground's, against the most that light would do. Infinite off the cloth. */
+  offHue: Mask;
+  /** Where it may have a picture or lettering. */
+  printable: Mask;
+  /** Whatever is darker and browner on it is a shadow, however sharp its edge, and would read as dirt. */
+  showsStains: boolean;
+};
+
+/** The ground with all its light and shade, as far as it goes without crossing an edge. */
+const findOpenCloth = ({ tones: { brightness, tints }, offHue }: Crumpled): Mask => {
+  const { width } = offHue;
+  const riseAt = (values: Float32Array, index: number): number =>
+    (values[index + 1] - values[index - 1]) ** 2 + (values[index + width] - values[index - width]) ** 2;
+  const slopes = maskFrom(offHue, (index) =>
+    offHue.data[index] < OTHER_HUE.pixel[1]
+      ? Math.sqrt(riseAt(brightness, index) + 2 * riseAt(tints[0], index) + riseAt(tints[2], index) / 2) / 2
+      : NaN,
+  ).data;
+  const steepest = Math.max(EDGE.least, EDGE.ofUsual * median(slopes.filter(Number.isFinite)));
+  return keepRegions(
+    maskFrom(offHue, (index) => Number(slopes[index] < steepest)),
+    ({ area }, ofGround) => ofGround > GROUND.share * area,
+    maskFrom(offHue, (index) =>
+      Number(Math.abs(brightness[index]) < GROUND.within && offHue.data[index] < OTHER_HUE.pixel[0]),
+    ),
+  );
+};
+
+/** From 0 to 1: how plainly the cloth falls in long folds, as it does on a hanger. */
+const hangingOf = (levels: Float32Array, open: Mask): number => {
+  const [across, down] = [1, open.width].map((next) =>
+    areaOf(maskFrom(open, (index) => open.data[index] && Math.abs(levels[index + next] - levels[index - next]))),
+  );
+  return smoothStep(...HANGING, across / down) || 0;
+};
 
 /**
- * The shading of a shiny or crumpled jacket looks molten once it is widened to fit a body. Takes the levels that
- * `hangingFolds` does, and gives how much of each to take out, or null where the cloth is calm or patterned.
+ * Folds from a hanger or a bed look like stripes, marbling or dirt once a body fills the cloth. This gives what to take
+ * out of each pixel to leave them of a usual depth and of the ground's tint. Cloth without any looks like paper.
  */
-export const excessCrumples = (levels: Mask, clothArea: number): Float32Array | null => {
-  const known = [...levels.data.keys()].filter((index) => Number.isFinite(levels.data[index]));
-  if (known.length < ONE_HUE * clothArea) return null;
-  const filled = maskFrom(levels, (index) => clamp(levels.data[index] || 0, -0.6, 0.6));
-  const [fine, wide] = [boxBlur(filled, 1).data, blur(filled, WIDEST).data];
-  const removed = 1 - DEPTH.left / median(known.map((index) => Math.abs(fine[index] - wide[index])));
-  if (removed < 0.15) return null;
-  return levels.data.map((level, index) =>
-    Number.isNaN(level) ? 0 : Math.min(removed, DEPTH.mostRemoved) * (fine[index] - wide[index]),
+export const excessCrumples = (cloth: Crumpled, { depth, mostRemoved, fineKept }: Ironing): Tones => {
+  const { tones, offHue, printable, showsStains } = cloth;
+  const open = findOpenCloth(cloth);
+  const [depths, casts] = [tones.brightness, offHue.data].map((values) =>
+    meanAround(open, (index) => open.data[index] && values[index] ** 2, NEIGHBOURHOOD).map((power) =>
+      Math.sqrt(Math.abs(power)),
+    ),
   );
+  const edges = meanAround(printable, (index) => 1 - open.data[index], PRINT.reach);
+  const ofOneDye =
+    1 -
+    smoothStep(
+      ...OTHER_HUE.piece,
+      quantile(
+        offHue.data.filter((_, index) => open.data[index]),
+        0.85,
+      ) || 0,
+    );
+  const shadeAt = (index: number): number =>
+    clamp(tones.brightness[index], EXTREMES[0] * depths[index], EXTREMES[1] * depths[index]);
+  const plain = maskFrom(
+    open,
+    (index) =>
+      (1 - smoothStep(...OTHER_HUE.pixel, offHue.data[index])) *
+      (1 - printable.data[index] * smoothStep(...PRINT.edges, edges[index])),
+  ).data;
+  const stains = maskFrom(open, (index) => {
+    if (!plain[index]) return 0;
+    if (showsStains && tones.brightness[index] < 0 && tones.tints[2][index] < 0) return TINT_REMOVED;
+    const explained = Math.min(TINT_REMOVED, (2 * casts[index]) / offHue.data[index] || 0);
+    return ofOneDye * explained * bell(tones.brightness[index], shadeAt(index), MARK);
+  }).data;
+  const left = lerp(...depth, hangingOf(tones.brightness, open));
+  const coarse = (excessAt: (index: number) => number): Float32Array => {
+    const smooth = meanAround({ ...open, data: plain }, excessAt, 1);
+    return maskFrom(open, (index) => plain[index] * lerp(excessAt(index), smooth[index], fineKept)).data;
+  };
+  return {
+    brightness: coarse((index) => shadeAt(index) * clamp(1 - left / depths[index], 0, mostRemoved)),
+    tints: tones.tints.map((tint) => coarse((index) => stains[index] * tint[index])),
+  };
 };

@@ -3,7 +3,7 @@ import { arch, clamp, evenly, indexOfLargest, lerp, mean } from "../../geometry/
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { luminanceAt, type Raster } from "../../image/raster";
-import { FLARE } from "./evenLight";
+import { FLARE } from "./ground";
 import { sidesAt } from "./torso";
 
 const ROWS = 48;

@@ -4,7 +4,7 @@ import { shrink } from "../../image/distance";
 import { areaOf, maskFrom } from "../../image/mask";
 import { copyRaster, luminance, type Raster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
-import { FLARE } from "./evenLight";
+import { FLARE } from "./ground";
 import { brightnessOf, usualLevels, usualRange } from "./tone";
 
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */

@@ -2,7 +2,7 @@ import { evenly, indexOfLargest, mean, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourGap, medianOf } from "../../image/colour";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
-import { FLARE } from "./evenLight";
+import { FLARE } from "./ground";
 
 /** In logarithms of brightness and two tints: how far below and above a cloth's own range a colour still belongs to it. */
 // prettier-ignore

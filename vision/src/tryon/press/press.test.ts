@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { expect, it } from "vitest";
+import { colourGap } from "../../image/colour";
 import { alphaOf, sampleMask } from "../../image/mask";
 import { colourAt, toRaster } from "../../image/raster";
 import { press } from "./press";
@@ -58,6 +59,20 @@ it("takes a window's blue patch out of cloth under a lamp", async () => {
   });
   const warmth = ([red, , blue]) => red - blue;
   expect(warmth(colourAt(cloth, { x: 200, y: 200 })) - warmth(colourAt(cloth, { x: 110, y: 300 }))).toBeLessThan(16);
+});
+
+it("keeps a bright dye where a window's glare paled it", async () => {
+  const glare =
+    '<linearGradient id="glare"><stop offset="0.3" stop-color="#b82848"/><stop offset="1" stop-color="#f070b0"/></linearGradient>';
+  const { cloth } = await pressed(glare + body("url(#glare)"), { colour: "pink" });
+  expect(colourGap(colourAt(cloth, { x: 80, y: 300 }), colourAt(cloth, { x: 220, y: 300 }))).toBeLessThan(20);
+});
+
+it("keeps the colour of fine lettering", async () => {
+  const lettering = '<path d="M110 240h80" stroke="#ca8" stroke-width="60" stroke-dasharray="2 4"/>';
+  const { cloth } = await pressed(body("#78b") + lettering, { hasGraphic: true });
+  const [red, , blue] = colourAt(cloth, { x: 147, y: 240 });
+  expect(blue - red).toBeLessThan(10);
 });
 
 it("keeps the mint of a pink tie-dye", async () => {

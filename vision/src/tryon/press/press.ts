@@ -35,7 +35,7 @@ const store = (raster: Raster): Promise<Uint8Array> =>
 
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
-  const lit = await deepenSeams(restoreColour(await evenLight(sticker, facts), facts.colour));
+  const lit = restoreColour(await evenLight(await deepenSeams(sticker), anatomy, facts), facts.colour);
   if (anatomy.shape === "lower")
     return { anatomy, cloth: await store(lit), sleeves: null, collar: null, hasLowPrint: false };
 

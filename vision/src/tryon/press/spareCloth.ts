@@ -35,8 +35,8 @@ const LEAST_GRAIN = 0.015;
 const MOST_UNEVEN = 1.1;
 /** The least share of a print's contrast that sleeves of the same cloth have. */
 const LEAST_CONTRAST = 0.6;
-/** In logarithms: the most that shade changes the usual brightness of a sleeve. */
-const MOST_OFF_TONE = 0.35;
+/** In logarithms: the most that shade, or a trim on plain cloth, changes the usual brightness of a sleeve. */
+const MOST_OFF_TONE: Record<Pattern, number> = { plain: 0.45, patterned: 0.35 };
 
 const spreadOf = ([brightness]: Palette, from: number, to: number): number =>
   quantile(brightness, to) - quantile(brightness, from);
@@ -69,7 +69,7 @@ export const findSpare = (picture: Raster, body: Flat, seen: Rgb[], pattern: Pat
       const palette = paletteOf(coloursOf(picture, patch));
       if (!(foreignShare(palette, own) < MOST_FOREIGN[pattern])) return [];
       // Plain sleeves on a printed body have its colours too, but not its tone or its contrast.
-      if (Math.abs(mean(own[0]) - mean(palette[0])) > MOST_OFF_TONE) return [];
+      if (Math.abs(mean(own[0]) - mean(palette[0])) > MOST_OFF_TONE[pattern]) return [];
       if (contrastOf(own) < LEAST_CONTRAST * contrastOf(palette)) return [];
       if (pattern === "patterned" && !isEven(picture, patch, palette)) return [];
       const lost = lostShare(own, palette);

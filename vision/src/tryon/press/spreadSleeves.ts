@@ -36,8 +36,6 @@ const IN_RELIEF: Kind[] = ["puffer", "leatherJacket", "denimJacket"];
 const MOST_LOST = { plain: 0.14, patterned: 0.25 };
 /** In grey levels: two sleeves that lay alike differ by less than this on average. */
 const TWISTED = 45;
-/** How many times as much is given up of a scrap. */
-const SCRAP = 6;
 /** The least share of a cuff that a trim takes. A patterned cuff without one is cut anew with its sleeve. */
 const LEAST_TRIM = 0.14;
 /** In pixels: enough of a yoke to tell its colour. */
@@ -120,7 +118,7 @@ export const spreadSleeves = (
   const spare = findSpare(pictures.body, flatBody(anatomy, alphaOf(pictures.body), pictures.body), colours, pattern);
   // Of a mere scrap of a short sleeve, much is its frayed edge.
   const isScrap = length === "short" && stretch > PLAIN_STRETCH[1];
-  const mostLost = MOST_LOST[pattern] * (isScrap ? SCRAP : 1);
+  const mostLost = isScrap ? 1 : MOST_LOST[pattern];
   const cuff = CUFF[length === "short" ? "short" : "long"] * chest;
   // Widening a plain sleeve turns its folds into streaks.
   const isStreaky = (sleeve: Raster): boolean =>

@@ -5,7 +5,7 @@ import { blur } from "../../image/blur";
 import { colourGap, medianOf } from "../../image/colour";
 import { luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import type { Raster } from "../../image/raster";
-import { FLARE } from "./evenLight";
+import { FLARE } from "./ground";
 import { coloursOf } from "./palette";
 
 /** As a share of a sleeve's width: shading that is wider than this comes from how it lay. */

@@ -9,7 +9,11 @@ import { press } from "./press";
 /** `sleeve` and `inside` are shapes in SVG. */
 type Options = Partial<
   GarmentFacts &
-    Pick<UpperAnatomy, "neckStyle" | "isPatterned"> & { sleeve: string; inside: string; rungs: Rung[] | null }
+    Pick<UpperAnatomy, "neckStyle" | "isPatterned" | "hasGraphic"> & {
+      sleeve: string;
+      inside: string;
+      rungs: Rung[] | null;
+    }
 >;
 
 export const draw = (shapes: string) => toRaster(sharp(Buffer.from(`<svg width="300" height="400">${shapes}</svg>`)));
@@ -24,12 +28,14 @@ export const pressed = async (
     inside = "",
     neckStyle = "round",
     isPatterned = shapes.includes("<pattern"),
+    hasGraphic = false,
     ...facts
   }: Options = {},
 ) => {
   const anatomy = {
     shape: "upper",
     isPatterned,
+    hasGraphic,
     neckStyle,
     neck: span(40, 100),
     throat: { x: 150, y: 110 },
