@@ -1,9 +1,9 @@
 import type { Size } from "../../geometry/box";
 import { clamp } from "../../geometry/scalar";
 import { type Mask, sampleMask } from "../../image/mask";
-import type { Raster } from "../../image/raster";
+import { luminance, type Raster } from "../../image/raster";
 import { blendPixel, createLayer, type Layer } from "./layer";
-import { FINENESS, MID_GREY, sheenAt } from "./shading";
+import { bounceAt, FINENESS, MID_GREY, sheenAt } from "./shading";
 
 type Vertex = {
   /** Where it lands in the picture. */
@@ -81,10 +81,18 @@ const fillSorted = (layer: Layer, { texture, foldLight }: Paint, a: Vertex, b: V
         light -= sheen / MID_GREY;
       }
       const at = ((row - layer.top) * layer.width + column - layer.left) * 4;
-      const red = blendTexels(data, upper, lower, right, down) * light + sheen;
-      const green = blendTexels(data, upper + 1, lower + 1, right, down) * light + sheen;
-      const blue = blendTexels(data, upper + 2, lower + 2, right, down) * light + sheen;
-      blendPixel(layer.data, at, red, green, blue, opacity);
+      const red = blendTexels(data, upper, lower, right, down);
+      const green = blendTexels(data, upper + 1, lower + 1, right, down);
+      const blue = blendTexels(data, upper + 2, lower + 2, right, down);
+      const bounce = foldLight ? bounceAt(light, luminance(red, green, blue)) : 0;
+      blendPixel(
+        layer.data,
+        at,
+        red * (light + bounce * red * red) + sheen,
+        green * (light + bounce * green * green) + sheen,
+        blue * (light + bounce * blue * blue) + sheen,
+        opacity,
+      );
     }
   }
 };

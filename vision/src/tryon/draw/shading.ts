@@ -9,6 +9,8 @@ import type { Lighting } from "../body/lighting";
 const AMBIENT = { soft: 0.48, hard: 0.34 };
 /** In grey levels: what cloth reflects of the light whatever its colour. */
 const SHEEN = 52;
+/** The share of a faint shadow that white cloth fills in. */
+const BOUNCE = 0.6;
 /** The share of a highlight that is left. With all of it, every fold would gleam like satin. */
 const MATT = 0.7;
 /** The share by which threads catch more or less light. Without them, plain cloth looks airbrushed. */
@@ -46,6 +48,12 @@ export const MID_GREY = 125;
 
 /** In grey levels, on black cloth. */
 export const sheenAt = (light: number): number => SHEEN * Math.max(-0.1, light - 0.87);
+
+/**
+ * The light that a fold gets back from its own walls, for the square of a channel's level. Pale cloth so keeps its colour
+ * in the shade, where it would otherwise look sooty.
+ */
+export const bounceAt = (light: number, grey: number): number => (BOUNCE * light * (1 - light) * grey) / 255 ** 3;
 
 /** A place of the cloth in a standard look, and how far it has turned round the body there. */
 export type Node = Point & { turn: number };
