@@ -12,15 +12,16 @@ import type { Shadow } from "./draw/shadow";
 import type { Depth, Extras } from "./extras/extras";
 import { closeHand, fingersPast } from "./extras/hands/closeHand";
 import type { Scene } from "./scene";
-import type { Cuff } from "./wearer/armSkin";
 import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin, offBareSkin } from "./wearer/bareSkin";
+import { shadeOn } from "./wearer/hairShade";
 import { headMask, liftHead } from "./wearer/head";
 import { keepCarriedBags, keepHeldBags } from "./wearer/ownClothes";
 import { keepOwnLower, withinOwnOutline } from "./wearer/ownLower";
 import { keepOwnShoes } from "./wearer/ownShoes";
 import { keepOwnUpper } from "./wearer/ownUpper";
+import type { Cuff } from "./wearer/realArm";
 
 const SHADOWS = {
   cloth: { strength: 0.55, lift: 0.028, flare: 2 },
@@ -77,7 +78,6 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     return stackArm(side, grip ? arm.map((part) => closeHand(part, grip, scene)) : arm, worn, cloth, scene);
   });
   const extrasAt = (depth: Depth): Stacked[] => extras.placed.filter((extra) => extra.depth === depth);
-  const headLayer = liftHead(head, ownUpper ? without(clothes, kept) : clothes, scene);
 
   const stack: Stacked[] = [
     ...extrasAt("behind"),
@@ -93,9 +93,8 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...bags.map((bag) => ({ layer: lift(bag, scene) })),
     ...extrasAt("outer"),
     ...arms.flatMap(({ inFront }) => inFront),
+    ...arms.flatMap(({ folded }) => folded),
     ...extrasAt("arms"),
-    { layer: headLayer, shadow: { ...SHADOWS.head, caster: offBareSkin(headLayer, skin.trunk, cloth) } },
-    ...extrasAt("head"),
   ];
 
   const gone = unionOf(
@@ -103,5 +102,13 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...(ownLower || ownUpper ? [] : [possibly(clothes)]),
     ...extras.grips.map((grip) => fingersPast(grip, scene)),
   );
-  return compose(await uncover(gone, scene), stack, scene);
+  const backdrop = await uncover(gone, scene);
+  const underHead = stack.map(({ layer }) => layer);
+  const headLayer = liftHead(head, ownUpper ? without(clothes, kept) : clothes, [backdrop, ...underHead], scene);
+  const onTop = [
+    ...(ownUpper ? [] : [{ layer: shadeOn(underHead, skin.trunk, scene) }]),
+    { layer: headLayer, shadow: { ...SHADOWS.head, caster: offBareSkin(headLayer, skin.trunk, cloth) } },
+    ...extrasAt("head"),
+  ];
+  return compose(backdrop, [...stack, ...onTop], scene);
 };

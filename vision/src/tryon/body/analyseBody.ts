@@ -5,12 +5,14 @@ import type { Models } from "../../models/runtime";
 import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
 import type { Person } from "../../person/person";
+import { mendFootwear } from "../extras/shoes/mend/footwear";
 import { type Body, packBody } from "./body";
 import { guessPhysique, type Physique } from "./brawn";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
+import { traceJaw } from "./jaw";
 import { findLeftovers } from "./leftovers";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
@@ -27,15 +29,16 @@ const ANALYSIS_SIDE = 2048;
 export const openBodyPhoto = (photo: Uint8Array): ReturnType<typeof sharp> =>
   sharp(photo).flatten({ background: "#F2F0E8" });
 
-type Reading = Omit<Body, "crop" | "leftovers" | "emptyView">;
+type Reading = Omit<Body, "crop" | "footwear" | "leftovers" | "emptyView">;
 
 type Verdicts = Physique & { wholeHands: Sides<number>; sun: number };
 
 /** All of a body that needs no model. `view` is the look's crop of the photo. */
 const readBody = (view: Raster, framed: Framed, { wholeHands, sun, brawn, hairiness }: Verdicts): Reading => {
   const tone = seenTone(view, framed);
-  const parts = sweepScraps(view, framed, tone);
-  const measured = measureFigure({ ...framed, parts, brawn }, wholeHands);
+  const subject = { ...framed, brawn, jaw: traceJaw(view, framed) };
+  const parts = sweepScraps(view, subject, tone);
+  const measured = measureFigure({ ...subject, parts }, wholeHands);
   const figure = { ...measured, legs: bothSides((side) => belowHemShade(view, parts, tone, measured.legs[side])) };
   const lighting = readLighting(view, figure, parts, sun);
   return {
@@ -64,6 +67,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
       height: crop.height / photo.height,
     },
     ...body,
+    footwear: mendFootwear({ ...body, photo: view }),
     leftovers,
     emptyView: paintOutPerson(view, body, leftovers),
   };

@@ -4,7 +4,7 @@ import { middleOf, widthOf } from "../../geometry/strip";
 import { maskFrom } from "../../image/mask";
 import { PARTS } from "../../person/person";
 import { bustFlesh, realChestShare } from "./bust";
-import { belowJawOf } from "./jaw";
+import { belowJawOf, posedJaw } from "./jaw";
 import { measureNeck, unpadShoulders } from "./shoulders";
 
 const pair = (x, half, y) => ({ left: { x: x - half, y }, right: { x: x + half, y } });
@@ -25,12 +25,13 @@ const inScarf = (pose, bare = 0) => {
     skin: maskOf((aside) => aside < bare / 2),
     neckwear: maskOf((aside) => aside >= bare / 2),
   };
-  return { pose, parts, unit: 100, brawn: 0 };
+  return { pose, parts, unit: 100, brawn: 0, jaw: posedJaw({ pose, unit: 100 }) };
 };
 const neckOf = (...person) => measureNeck(inScarf(...person), 1);
 
 const FIGURE = {
   pose: FACING,
+  jaw: posedJaw({ pose: FACING, unit: 100 }),
   unit: 100,
   brawn: 0,
   neck: neckOf(FACING),
@@ -69,7 +70,7 @@ test("a shoulder that a lifted arm hitched up comes down toward the other", () =
 });
 
 test("the jaw of a turned head rises to the near ear, so the skin under that is neck", () => {
-  const belowJaw = belowJawOf({ pose: TURNED, unit: 100 });
+  const belowJaw = belowJawOf({ jaw: posedJaw({ pose: TURNED, unit: 100 }), unit: 100 });
   expect(belowJaw({ x: 102, y: 72 })).toBeGreaterThan(0.03);
   expect(belowJaw({ x: 121, y: 76 })).toBeLessThan(0);
 });

@@ -16,9 +16,10 @@ import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 import type { Physique } from "./brawn";
 import type { Framed } from "./frame";
+import type { Jaw } from "./jaw";
 
 /** What a figure is measured from. */
-export type Subject = Framed & Pick<Physique, "brawn">;
+export type Subject = Framed & Pick<Figure, "brawn" | "jaw">;
 
 /** Sampled evenly: 0 is the shoulder or hip, 0.5 the elbow or knee and 1 the wrist or ankle. */
 export type Limb = {
@@ -68,6 +69,7 @@ export type Figure = Pick<Physique, "brawn"> & {
   unit: number;
   pose: Pose;
   levels: Levels;
+  jaw: Jaw;
   /** Across the neck behind the jaw, and where it meets the shoulders. */
   neck: { top: Span; base: Span };
   /** Where the shoulder line starts to round into the arm. */

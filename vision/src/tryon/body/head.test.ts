@@ -9,6 +9,7 @@ import { withHairEnds } from "../wearer/hairEnds";
 import { combHair } from "./hair";
 import { settleHeadwear } from "./headwear";
 import { drawHiddenHair } from "./hiddenHair";
+import { posedJaw } from "./jaw";
 import { withWholePhone } from "./phone";
 import { sweepScraps } from "./scraps";
 
@@ -24,6 +25,7 @@ const POSE = {
   wrist: pair(70, 230, 290),
   knuckle: pair(70, 230, 299),
 };
+const JAW = posedJaw({ pose: POSE, unit: 200 });
 const FACE = ["skin", 125, 40, 175, 102];
 
 /** A bust made of boxes from back to front, with a unit of 200 pixels and the chin at a height of 102. */
@@ -37,7 +39,7 @@ const bustOf = (...boxes) => {
     const colour = COLOURS[partAt(index % SIZE.width, Math.floor(index / SIZE.width))] ?? [255, 255, 255];
     photo.data.set([...colour, 255], index * 4);
   }
-  return { photo, pose: POSE, unit: 200, parts: { ...parts, whole: maskOf(Boolean) } };
+  return { photo, pose: POSE, unit: 200, jaw: JAW, brawn: 0, parts: { ...parts, whole: maskOf(Boolean) } };
 };
 
 const lowestIn = (layer, x) => [...Array(SIZE.height).keys()].findLast((y) => opacityAt(layer, { x, y }) > 0.5);

@@ -18,7 +18,7 @@ const [UNDER_CHIN, WRAP] = [0.17, 0.34];
 /** Between a V at 1 and an oval at 2, which would take a piece of each shoulder along. */
 const TAPER = 1.5;
 /** Shares of the way from the mouth to the chin. A scarf looks right when left on, so it takes less. */
-const MUFFLED = { byCollar: 0.25, byScarf: 0.6 };
+const MUFFLED = { byCollar: 0.25, byScarf: 0.25 };
 
 /** Cloth round the face, cut round under the chin. */
 const hoodOf = (cloth: Area, { parts, pose, unit }: Framed): Area => {

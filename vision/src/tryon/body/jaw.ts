@@ -1,26 +1,123 @@
-import { across, bothSides, direction, distance, dot, outward, type Point, subtract } from "../../geometry/point";
-import { clamp } from "../../geometry/scalar";
+import {
+  across,
+  bothSides,
+  direction,
+  distance,
+  dot,
+  outward,
+  type Point,
+  type Side,
+  SIDES,
+  type Sides,
+  step,
+  subtract,
+} from "../../geometry/point";
+import { clamp, evenly, indexOfLargest, lerp, mean, offCentre } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { chinOf, type Figure } from "./figure";
+import { sampleMask } from "../../image/mask";
+import { luminanceAt, type Raster } from "../../image/raster";
+import { chinOf } from "./figure";
+import type { Framed } from "./frame";
 
-/** In units: the least that a jaw reaches to either side of the chin, and how far below the ear it ends. */
-const [LEAST_REACH, EAR_LOBE] = [0.15, 0.055];
+/** A quarter of an ellipse from the chin, in pixels: how far it reaches aside, and how far up it does so. */
+type Cheek = { reach: number; rise: number };
 
-/** How many units a point lies below the line of the jaw, which rises from the chin to each ear lobe. */
-export const belowJawOf = ({ pose, unit }: Pick<Figure, "pose" | "unit">): ((point: Point) => number) => {
+/** The outline of the lower face. `brow` is level with the eyes, straight above the chin as the head is held. */
+export type Jaw = { chin: Point; brow: Point; cheeks: Sides<Cheek> };
+
+type Head = { jaw: Jaw; unit: number };
+
+/** The share of the pose's tilt of the face that is believed. */
+const TILT = 0.6;
+/** In units: most cheeks lie this far outside the pose's ear, and at least this far outside its eye and this far apart. */
+const [PAST_EAR, PAST_EYE, FACE_WIDTH] = [0.03, 0.07, 0.3];
+/** In units: how far a square, a usual and a pointed jaw rise, and how much of that is traced. */
+const [RISES, TRACED] = [[0.19, 0.25, 0.33], 0.13];
+/** In units from where the pose has them: how far the chin is sought up, down and aside, and a cheek to either side. */
+const SOUGHT = { up: 0.015, down: 0.065, aside: 0.035, cheek: 0.06 };
+/** The evidence that it costs to stray that far, and that a wider face gains: a smile's crease is an edge too. */
+const [STRAYING, WIDENING] = [0.12, 0.07];
+/** In pixels to each side, and as a log ratio of light: how wide and how strong a plain edge is. */
+const EDGE = { reach: 2, contrast: 0.25 };
+/** In units below the eyes: where the jaw ends. */
+const EAR_LOBE = 0.1;
+
+export const posedJaw = ({ pose, unit }: Pick<Framed, "pose" | "unit">): Jaw => {
   const [eyes, chin] = [middleOf(pose.eye), chinOf(pose)];
-  const [down, length] = [direction(eyes, chin), distance(eyes, chin)];
-  const lobes = bothSides((side) => {
-    const ear = subtract(pose.ear[side], chin);
-    return {
-      reach: Math.max(LEAST_REACH * unit, outward(side) * dot(ear, across(down))),
-      rise: clamp(-dot(ear, down) - EAR_LOBE * unit, 0.3 * length, 0.6 * length),
-    };
+  const brow = { x: lerp(chin.x, eyes.x, TILT), y: eyes.y };
+  const reaches = bothSides((side) => {
+    const [ear, eye] = [pose.ear, pose.eye].map(
+      (pair) => outward(side) * dot(subtract(pair[side], chin), across(direction(brow, chin))),
+    );
+    return Math.max(ear + PAST_EAR * unit, Math.max(0, eye) + PAST_EYE * unit);
   });
-  return (point) => {
-    const offset = subtract(point, chin);
-    const aside = dot(offset, across(down));
-    const { reach, rise } = lobes[aside < 0 ? "left" : "right"];
-    return (dot(offset, down) + rise * Math.min(1, (aside / reach) ** 2)) / unit;
+  const lacking = Math.max(0, FACE_WIDTH * unit - reaches.left - reaches.right);
+  return { chin, brow, cheeks: bothSides((side) => ({ reach: reaches[side] + lacking / 2, rise: RISES[1] * unit })) };
+};
+
+/** Where one side of the jaw is so many pixels higher than the chin. */
+export const jawAt = (
+  { chin, brow, cheeks }: Jaw,
+  side: Side,
+  height: number,
+  { reach, rise } = cheeks[side],
+): Point => {
+  const down = direction(brow, chin);
+  return step(step(chin, down, -height), across(down), outward(side) * reach * Math.sqrt(1 - (1 - height / rise) ** 2));
+};
+
+const best = <Fit>(rivals: { fit: Fit; score: number }[]) => rivals[indexOfLargest(rivals.map(({ score }) => score))];
+
+/** The pose misses a jaw by up to a finger's breadth, so it is fitted to where the skin ends or turns into shade. */
+export const traceJaw = (view: Raster, person: Pick<Framed, "pose" | "unit" | "parts">): Jaw => {
+  const [{ pose, parts, unit }, posed] = [person, posedJaw(person)];
+  const evidenceAt = (point: Point): number => {
+    const out = direction(pose.nose, point);
+    const [inner, outer] = [step(point, out, -EDGE.reach), step(point, out, EDGE.reach)];
+    const past = step(outer, out, EDGE.reach);
+    const [onFace, goesOn] = [sampleMask(parts.skin, inner.x, inner.y), sampleMask(parts.skin, past.x, past.y)];
+    const darkening = Math.log((luminanceAt(view, inner) + 8) / (luminanceAt(view, outer) + 8)) / EDGE.contrast;
+    // It gets lighter past a beard, but also past the jaw's own shadow.
+    return onFace ** 2 * (0.3 + Math.max(clamp(darkening), 0.55 * clamp(-darkening)) + 0.45 * (onFace - goesOn));
   };
+  const fitFrom = (aside: number, lower: number) => {
+    const down = direction(posed.brow, posed.chin);
+    const [brow, chin] = [posed.brow, step(posed.chin, down, lower * unit)].map((point) =>
+      step(point, across(down), aside * SOUGHT.aside * unit),
+    );
+    const moved = { ...posed, chin, brow };
+    const fitCheek = (side: Side, wider: number, rise: number) => {
+      const fit = { reach: posed.cheeks[side].reach + wider * SOUGHT.cheek * unit, rise: rise * unit };
+      const evidence = evenly(10, (t) => evidenceAt(jawAt(moved, side, t * t * TRACED * unit, fit)));
+      return { fit, score: mean(evidence) + 1.5 * WIDENING * wider - 2 * STRAYING * wider ** 2 };
+    };
+    const cheeks = bothSides((side) =>
+      best(RISES.flatMap((rise) => evenly(13, (t) => fitCheek(side, offCentre(t), rise)))),
+    );
+    const longer = lower / SOUGHT.down;
+    return {
+      fit: { chin, brow, cheeks: bothSides((side) => cheeks[side].fit) },
+      score: mean(SIDES.map((side) => cheeks[side].score)) + WIDENING * longer - STRAYING * (aside ** 2 + longer ** 2),
+    };
+  };
+  return best(evenly(5, (u) => evenly(9, (v) => fitFrom(offCentre(u), lerp(-SOUGHT.up, SOUGHT.down, v)))).flat()).fit;
+};
+
+/** About how many units a point lies outside the lower face. */
+export const outsideJawOf = ({ jaw: { chin, brow, cheeks }, unit }: Head): ((point: Point) => number) => {
+  const down = direction(brow, chin);
+  return (point) => {
+    const aside = dot(subtract(point, chin), across(down));
+    const { reach, rise } = cheeks[aside < 0 ? "left" : "right"];
+    const [u, v] = [aside / reach, Math.max(1, dot(subtract(point, chin), down) + rise) / rise];
+    const radii = Math.sqrt(u * u + v * v);
+    return ((radii - 1) * radii) / Math.sqrt((u / reach) ** 2 + (v / rise) ** 2) / unit;
+  };
+};
+
+/** How many units a point lies below the line of the jaw, which runs on level from each ear lobe. */
+export const belowJawOf = (head: Head): ((point: Point) => number) => {
+  const [outside, { chin, brow }] = [outsideJawOf(head), head.jaw];
+  const down = direction(brow, chin);
+  return (point) => Math.min(outside(point), dot(subtract(point, brow), down) / head.unit - EAR_LOBE);
 };

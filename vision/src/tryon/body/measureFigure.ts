@@ -77,7 +77,7 @@ const buildOf = (levels: Levels, trunkAt: (y: number) => Span, { brawn, unit }: 
 };
 
 export const measureFigure = (framed: Subject, wholeHands: Sides<number>): Figure => {
-  const { unit, brawn } = framed;
+  const { unit, brawn, jaw } = framed;
   const pose = unpadShoulders(framed);
   const person = { ...framed, pose };
   const posed = levelsOf(pose);
@@ -90,6 +90,7 @@ export const measureFigure = (framed: Subject, wholeHands: Sides<number>): Figur
     unit,
     brawn,
     pose,
+    jaw,
     neck: measureNeck(person, build),
     shoulderTip: bothSides((side) => measureShoulderTip(person, side, arms[side].radii[0])),
     arms,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { createMask, maskFrom } from "../../image/mask";
 import { createRaster, luminance } from "../../image/raster";
+import { posedJaw } from "./jaw";
 import { paintedTones } from "./paintedTones";
 import { bodyTone } from "./skinTone";
 
@@ -26,7 +27,14 @@ const limbsOf = (face, arms, legs, arm = {}) => {
   };
   return paintedTones(
     view,
-    { unit: 100, pose, arms: { left: arm }, legs: {}, levels: { shoulder: 60, waist: 120, crotch: 190 } },
+    {
+      unit: 100,
+      pose,
+      jaw: posedJaw({ pose, unit: 100 }),
+      arms: { left: arm },
+      legs: {},
+      levels: { shoulder: 60, waist: 120, crotch: 190 },
+    },
     skin,
     face,
     WHITE,

@@ -3,6 +3,7 @@ import { areaOf, maskFrom, sampleMask } from "../../image/mask";
 import { createRaster } from "../../image/raster";
 import { PARTS } from "../../person/person";
 import { settleAnkles } from "./ankles";
+import { posedJaw } from "./jaw";
 import { sweepScraps } from "./scraps";
 
 const SIZE = { width: 200, height: 400 };
@@ -18,13 +19,20 @@ const personOf = (boxes, ankle = pair(85, 115, 360)) => {
     eye: pair(93, 107, 40),
     mouth: pair(96, 104, 50),
     ear: pair(88, 112, 42),
+    shoulder: pair(68, 132, 90),
     hip: pair(85, 115, 190),
     wrist: pair(60, 140, 190),
     knee: pair(85, 115, 275),
     ankle,
     toe: ankle,
   };
-  return { unit: 100, pose, parts: { ...parts, whole: maskOf(Object.values(boxes).flat()) } };
+  return {
+    unit: 100,
+    pose,
+    jaw: posedJaw({ pose, unit: 100 }),
+    brawn: 0,
+    parts: { ...parts, whole: maskOf(Object.values(boxes).flat()) },
+  };
 };
 
 const skinWith = (darkBoxes) => {

@@ -1,12 +1,14 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { type Area, unionOf, where, within, without } from "../../image/area";
+import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
+import { lightened } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
-import { chinOf, nearerLeg } from "./figure";
+import { chinOf, nearerLeg, type Subject } from "./figure";
 import type { BodyParts, Framed } from "./frame";
 import { settleHeadwear } from "./headwear";
+import { belowJawOf } from "./jaw";
 import { findSheerTights } from "./sheerTights";
 import { findShoeBits } from "./shoeBits";
 import { passesFor } from "./skinTone";
@@ -19,6 +21,11 @@ const TUFT = 0.008;
 const CUFF = 0.17;
 /** In units. */
 const SHADED_EDGE = 0.042;
+
+/** Skin under the jaw that is this likely to be cloth is painted anew. */
+const SUSPECT = 0.22;
+/** The share of the light that is left in the jaw's shadow. */
+const DEEP_SHADE = 0.4;
 
 /** The chosen regions with their soft rims. */
 const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
@@ -39,8 +46,31 @@ const stringsOnSkin = ({ parts, pose, unit }: Framed, offColour: Area): Area => 
   );
 };
 
+/** What is left of a collar, a choker or a scarf on the throat and chest. `odd` is the skin that has not its usual colour. */
+const findCollarRims = (
+  view: Raster,
+  { odd, clothes }: Record<"odd" | "clothes", Area>,
+  person: Subject,
+  tone: Rgb,
+): Area => {
+  const [{ parts, pose, jaw }, belowJaw] = [person, belowJawOf(person)];
+  const throat = rowsOf(without(parts.skin, parts.arms), middleOf(pose.mouth).y, middleOf(pose.shoulder).y);
+  const suspect = firm(
+    where(throat, (x, y, index) => 3 * Number(clothes.data[index] > SUSPECT && belowJaw({ x, y }) > -0.02)),
+  );
+  const isShade = passesFor(lightened(tone, DEEP_SHADE));
+  // A beard starts above the chin, so it stays.
+  const rims = piecesOf(
+    where(odd, (x, y) => Number(y < jaw.chin.y || !isShade(colourAt(view, { x, y })))),
+    ({ box, area }, touching) =>
+      box.top > jaw.chin.y && box.top < middleOf(pose.hip).y && touching > 0 && area > TOUCHING,
+    grow(unionOf(clothes, suspect), 3 * TOUCHING),
+  );
+  return unionOf(rims, suspect);
+};
+
 /** Counts as old clothes what only makes sense with them, whatever it was read as. */
-export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyParts => {
+export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyParts => {
   const { parts, pose, unit } = person;
   const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
@@ -48,12 +78,7 @@ export const sweepScraps = (view: Raster, person: Framed, skinTone: Rgb): BodyPa
   const offColour = where(parts.skin, (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
   const odd = without(offColour, parts.arms);
 
-  // A beard starts above the chin, so it stays.
-  const collarRims = piecesOf(
-    odd,
-    ({ box }, touching) => box.top > chin && box.top < hips && touching > 0,
-    grow(clothes, 3 * TOUCHING),
-  );
+  const collarRims = findCollarRims(view, { odd, clothes }, person, skinTone);
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.

@@ -25,6 +25,10 @@ export const opacityAt = (layer: Layer, point: Point): number => {
   return x < 0 || y < 0 || x >= layer.width || y >= layer.height ? 0 : layer.data[(y * layer.width + x) * 4 + 3] / 255;
 };
 
+/** That of the most opaque. */
+export const opacityOf = (layers: Layer[], point: Point): number =>
+  layers.reduce((most, layer) => Math.max(most, opacityAt(layer, point)), 0);
+
 /** A copy whose opacity is multiplied by `share` at each pixel's centre. */
 export const fadeLayer = (layer: Layer, share: (x: number, y: number) => number): Layer => {
   const faded = layerAt(layer, copyRaster(layer));

@@ -1,6 +1,6 @@
 import { nearestOnSegment } from "../../geometry/path";
 import { bothSides, type Point, type Sides } from "../../geometry/point";
-import { smoothStep } from "../../geometry/scalar";
+import { lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, firm, rowsOf, unionOf, where, without } from "../../image/area";
 import { realChestShare } from "../body/bust";
@@ -10,10 +10,11 @@ import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type ArmSkin, armSkin, type Cuff } from "./armSkin";
-import { paintJaw } from "./hiddenJaw";
+import { type ArmSkin, armSkin } from "./armSkin";
+import { joinNeck } from "./joinNeck";
 import { legSkin } from "./legSkin";
 import { findOldHems, UNDERLAP } from "./oldHems";
+import type { Cuff } from "./realArm";
 import { paintSwatch } from "./swatch";
 
 /** What the new clothes leave bare: arms past their cuffs, legs below a height, and a band of midriff. */
@@ -26,6 +27,9 @@ type Skin = { trunk: Layer; legs: Stacked[]; arms: Sides<ArmSkin>; real: Area };
 const UNDER_SLEEVES = 0.62;
 /** In units: skin that lies further beside the neck is a scarf or a collar of its colour. */
 const NECK_LEEWAY = 0.025;
+
+/** In units. Under the jaw more would take its own shadow away with that of the old collar. */
+const COLLAR_SHADOW = 0.036;
 
 /** The part of the head that throws a shadow. The bare neck has its own already, and a second would draw a line. */
 export const offBareSkin = (head: Layer, trunk: Layer, cloth: Layer[]): Layer =>
@@ -64,17 +68,14 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
       smoothStep(1, -1, aside - NECK_LEEWAY * unit);
     return (
       onChest(y) *
-      hems.clearance(index, HEM_SHADOW) ** 2 *
+      hems.clearance(index, lerp(COLLAR_SHADOW, HEM_SHADOW, smoothStep(0, 0.1 * unit, y - throat.y))) ** 2 *
       Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
   });
   // Background in the middle of the chest is a misread patch of the old clothes.
   const isAtEdge = ({ x, y }: Point): number =>
     Number(y < throat.y + 0.5 * Math.abs(x - breastbone) || y > levels.armpit);
-  const trunk = mergeLayers([
-    hems.keepWithin(paintedTrunk, isAtEdge),
-    paintJaw(otherSkin, scene),
-    lift(realTrunk, scene),
-  ]);
+  const joined = joinNeck(hems.keepWithin(paintedTrunk, isAtEdge), { real: realTrunk, skin: otherSkin, hems }, scene);
+  const trunk = mergeLayers([joined, lift(realTrunk, scene)]);
   return { trunk, legs: legs.stack, arms, real: unionOf(realTrunk, legs.real, arms.left.real, arms.right.real) };
 };

@@ -1,46 +1,57 @@
 import { scaleBox } from "../../geometry/box";
-import { mean, smoothStep } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
-import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { lerp, smoothStep } from "../../geometry/scalar";
+import { type Area, areaIn, firm, unionOf, where, without } from "../../image/area";
 import { nearnessTo } from "../../image/distance";
-import { isInside, sampleMask } from "../../image/mask";
+import { sampleMask } from "../../image/mask";
 import { belowJawOf } from "../body/jaw";
-import { fadeLayer, type Layer } from "../draw/layer";
+import { fadeLayer, type Layer, mergeLayers, opacityOf } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
 import { withHairEnds } from "./hairEnds";
+import { paintJaw } from "./hiddenJaw";
 
-/** In units: how far from an old collar the jaw has its shade. */
-const COLLAR_SHADE = 0.03;
-/** In pixels to either side: the ins and outs of a knitted edge. */
-const RAGGED = [-4, -2, 0, 2, 4];
+/** In pixels from an old collar: where the face starts to have its colour, and where it has little else. */
+const TINTED = { from: 5, fully: 2 };
+/** In units: how far past the jaw the face fades out, with no brawn and with all of it, when it may have a beard. */
+const PAST_JAW = [0.016, 0.045] as const;
 
 /** Face, hair, glasses and head covering: what stays in front of every garment, pixel for pixel. */
 export const headMask = ({ figure, parts }: Scene): Area => {
   const belowJaw = belowJawOf(figure);
-  const face = where(without(parts.skin, parts.arms), (x, y) => smoothStep(0.05, 0.015, belowJaw({ x, y })));
+  const face = where(without(parts.skin, parts.arms), (x, y) => smoothStep(0.06, 0.025, belowJaw({ x, y })));
   return firm(unionOf(face, parts.hair, parts.glasses, parts.head));
 };
 
-/** The head from the photo. Hair that lay on the old clothes ends in strands rather than along its mask's edge. */
-export const liftHead = (head: Area, oldClothes: Area, scene: Scene): Layer => {
+/** Lifting takes the background's tint out of an edge, which would harden it where no layer lies `behind`. */
+const liftOffLayers = (head: Area, behind: Layer[], scene: Scene): Layer => {
+  const [lifted, { photo }] = [liftFinely(head, scene), scene];
+  const { left, top, width, height, data } = lifted;
+  for (let y = top, at = 0; y < top + height; y++) {
+    for (let x = left, from = 4 * (y * photo.width + left); x < left + width; x++, at += 4, from += 4) {
+      if (!data[at + 3] || data[at + 1] === photo.data[from + 1]) continue;
+      const share = opacityOf(behind, { x, y });
+      for (let channel = 0; channel < 3; channel++)
+        data[at + channel] = lerp(photo.data[from + channel], data[at + channel], share);
+    }
+  }
+  return lifted;
+};
+
+/** The head from the photo, to lie on the layers `behind`. Jaw and hair are mended where they lay on the old clothes. */
+export const liftHead = (head: Area, oldClothes: Area, behind: Layer[], scene: Scene): Layer => {
   const { parts, figure, zoom } = scene;
-  const reach = COLLAR_SHADE * figure.unit;
-  const whole = liftFinely(head, scene);
-  const near = nearnessTo({ ...oldClothes, box: scaleBox(whole, 1 / zoom) }, reach);
-  const lowerLip = middleOf(figure.pose.mouth).y + 0.025 * figure.unit;
-  const belowJaw = belowJawOf(figure);
-  const lifted = fadeLayer(whole, (x, y) => {
-    const point = { x: x / zoom, y: y / zoom };
-    const isSkin = sampleMask(parts.skin, point.x, point.y) > 0.4;
-    if (point.y < lowerLip && (!isSkin || belowJaw(point) < -0.01)) return 1;
-    if (!isSkin && sampleMask(parts.hair, point.x, point.y) >= 0.1) return 1;
-    // A chin that lay in a scarf has its colour, and a ragged edge that is evened out.
-    const fromCollar = reach - mean(RAGGED.map((aside) => sampleMask(near, point.x + aside, point.y)));
-    const offCollar = isInside(parts.head)(point.x, point.y) ? 1 : smoothStep(0.8, 3.5, fromCollar);
-    if (!isSkin) return offCollar;
+  const whole = liftOffLayers(head, behind, scene);
+  const near = nearnessTo(without(areaIn(oldClothes, scaleBox(whole, 1 / zoom)), parts.head), TINTED.from);
+  const tinted = where(near, (_x, y, index) =>
+    y < figure.pose.nose.y ? 0 : smoothStep(0, TINTED.from - TINTED.fully, near.data[index]) / near.data[index],
+  );
+  const [belowJaw, pastJaw] = [belowJawOf(figure), lerp(...PAST_JAW, figure.brawn)];
+  const lifted = fadeLayer(whole, (column, row) => {
+    const [x, y] = [column / zoom, row / zoom];
+    const index = Math.floor(y) * head.width + Math.floor(x);
+    if (parts.hair.data[index] + parts.head.data[index] + parts.glasses.data[index] > parts.skin.data[index]) return 1;
     // Under the jaw skin melts into the neck, or its shadow would draw a line there.
-    return offCollar * smoothStep(0.042, 0.015, belowJaw(point));
+    return (1 - sampleMask(tinted, x, y)) * smoothStep(pastJaw, pastJaw / 3, belowJaw({ x, y }));
   });
-  return withHairEnds(lifted, oldClothes, scene);
+  return withHairEnds(mergeLayers([paintJaw(tinted, scene), lifted]), oldClothes, scene);
 };
