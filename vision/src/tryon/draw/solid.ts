@@ -1,7 +1,7 @@
-import { scaleBox, scaleSize, type Size } from "../../geometry/box";
+import { scaleBox, scaleSize } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import type { Point } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { plainRaster } from "../../image/colour";
 import type { Rgb } from "../../image/raster";
@@ -10,6 +10,7 @@ import { develop } from "./develop";
 import { createLayer, type Layer, mergeLayers } from "./layer";
 import { drawMesh, type Mesh } from "./mesh";
 import type { Field, Texture } from "./panel";
+import { brightnessUnder, MID_GREY, sheenAt } from "./shading";
 
 /** In the pixels of a standard look. `z` grows toward the camera. */
 export type Place = Point & { z: number };
@@ -30,10 +31,8 @@ export type Solid = {
 
 /** In a standard look's pixels: close enough for the edge of a strap. */
 const VERTEX_SPACING = 3;
-/** The share of the light that reaches a surface turned away from it, in soft light and in hard. */
-const AMBIENT = { soft: 0.52, hard: 0.4 };
-/** A surface that faces the light is this much brighter than its photo. */
-const FULL_LIGHT = 1.1;
+/** The share of each pixel that is spread to its neighbour, by the width of the photo's edges. */
+const SPILL = { shares: [0.1, 0.36], widths: [1.4, 2.4] } as const;
 /** The higher, the smaller a highlight. */
 const POLISH = 14;
 
@@ -70,7 +69,7 @@ const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
   const places = evenly(rows, (v) => evenly(columns, (u) => surface(u, v)));
   const toLight = normalised(0.6 * lighting.side, -0.6, 0.8);
   const halfway = normalised(toLight.x, toLight.y, toLight.z + 0.6);
-  const ambient = lerp(AMBIENT.soft, AMBIENT.hard, lighting.hardness);
+  const brightness = brightnessUnder(lighting);
   return evenly(rows, (v, row) =>
     evenly(columns, (u, column) => {
       const place = places[row][column];
@@ -80,7 +79,9 @@ const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
         places[row - 1]?.[column] ?? place,
         places[row + 1]?.[column] ?? place,
       );
-      const light = lerp(ambient, FULL_LIGHT, facing(normal, toLight));
+      const [lit, depth] = [brightness(normal.x, normal.y, normal.z), modelling?.(u, v) ?? 1];
+      const exposed = exposure?.(u, v) ?? 1;
+      const sheen = depth * sheenAt(lit * exposed);
       const { x, y } = source?.(u, v) ?? { x: 1, y: 1 };
       return {
         x: place.x * zoom * 2,
@@ -89,26 +90,30 @@ const meshOf = (solid: Solid, { zoom, lighting }: Scene): Mesh => {
         textureY: y * texture.density,
         column,
         row,
-        light: lerp(1, light, modelling?.(u, v) ?? 1) * (exposure?.(u, v) ?? 1),
-        sheen: gloss * facing(normal, halfway) ** POLISH,
+        light: lerp(1, lit, depth) * exposed - sheen / MID_GREY,
+        sheen: sheen + gloss * facing(normal, halfway) ** POLISH,
         opacity: opacity?.(u, v) ?? 1,
       };
     }),
   );
 };
 
-const halve = (layer: Layer, picture: Size): Layer => {
+/** As soft as the photo, since a piece that is crisper than the face beside it looks stuck on. */
+const halve = (layer: Layer, { photo, softness }: Scene): Layer => {
   const { left, top, width, height, data } = layer;
-  const half = createLayer(scaleBox(layer, 0.5), picture);
+  const half = createLayer(scaleBox(layer, 0.5), photo);
+  const spill = lerp(...SPILL.shares, smoothStep(...SPILL.widths, softness));
+  const shares = [(1 - spill) ** 2, spill * (1 - spill), spill * (1 - spill), spill ** 2];
   const sums = new Float32Array(half.data.length);
-  for (let y = 0, from = 0; y < height; y++) {
-    const row = (((top + y) >> 1) - half.top) * half.width - half.left;
-    for (let x = 0; x < width; x++, from += 4) {
-      const alpha = data[from + 3];
-      if (!alpha) continue;
-      const to = (row + ((left + x) >> 1)) * 4;
-      for (let channel = 0; channel < 3; channel++) sums[to + channel] += data[from + channel] * alpha;
-      sums[to + 3] += alpha;
+  for (let y = top, from = 0; y < top + height; y++) {
+    for (let x = left; x < left + width; x++, from += 4) {
+      for (let corner = 0; data[from + 3] && corner < 4; corner++) {
+        const column = clamp((x >> 1) + (corner & 1) * (x & 1 || -1) - half.left, 0, half.width - 1);
+        const row = clamp((y >> 1) + (corner >> 1) * (y & 1 || -1) - half.top, 0, half.height - 1);
+        const [to, alpha] = [(row * half.width + column) * 4, data[from + 3] * shares[corner]];
+        for (let channel = 0; channel < 3; channel++) sums[to + channel] += data[from + channel] * alpha;
+        sums[to + 3] += alpha;
+      }
     }
   }
   const means = half.data;
@@ -122,7 +127,7 @@ const halve = (layer: Layer, picture: Size): Layer => {
 /** From back to front. An outline lies where a form turns away, not at its mesh's edge, so it is drawn large to be smooth. */
 export const drawSolids = (solids: Solid[], scene: Scene): Layer => {
   const large = solids.map((solid) => drawMesh(meshOf(solid, scene), solid.texture.raster, scaleSize(scene.photo, 2)));
-  return halve(mergeLayers(large), scene.photo);
+  return halve(mergeLayers(large), scene);
 };
 
 export const paintSolids = (solids: Solid[], scene: Scene): Layer => develop(drawSolids(solids, scene), scene);
