@@ -41,7 +41,7 @@ const THINNEST = 3;
 const CENTIMETRES_PER_UNIT = 50;
 
 /** In the pixels of a standard look. */
-export const centimetreOf = ({ figure }: Scene): number => figure.unit / CENTIMETRES_PER_UNIT;
+export const centimetreOf = ({ figure }: Pick<Scene, "figure">): number => figure.unit / CENTIMETRES_PER_UNIT;
 
 export const isSliver = ({ width, height }: Size): boolean => Math.min(width, height) < THINNEST;
 

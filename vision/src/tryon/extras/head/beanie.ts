@@ -2,9 +2,10 @@ import { noise } from "../../../geometry/noise";
 import { march } from "../../../geometry/path";
 import { DOWN, outward, type Side, SIDES } from "../../../geometry/point";
 import { arch, bell, clamp, evenly, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
-import { patchOf, smoothStrip, widthOf } from "../../../geometry/strip";
+import { type Patch, patchOf, smoothStrip, widthOf } from "../../../geometry/strip";
 import { isInside, type Mask } from "../../../image/mask";
 import { paintSolids, type Solid } from "../../draw/solid";
+import { findEdge } from "../findEdge";
 import { centimetreOf, flat } from "../prop";
 import { lowerEdge, rowSpans } from "../silhouette";
 import type { ShapeHat } from "./hat";
@@ -14,11 +15,13 @@ import type { Skull } from "./skull";
 /** As a share of a beanie's height: a narrow top that is shorter than this is only the point that it folds to. */
 const SMALLEST_BOBBLE = 0.12;
 /** In centimetres above the eyes: its edge arches over the face, and is pulled down over the ears. */
-const EDGE = { brow: 4.7, ears: -2.7 };
+const EDGE = { brow: 4.3, ears: -2.6 };
 /** In centimetres: how far it stands off the head, and how uneven its outline is. */
 const [THICKNESS, LUMPS] = [1.05, 0.4];
 /** How far its top leans away from the face. */
-const SLOUCH = 0.55;
+const SLOUCH = 0.42;
+/** How far down a beanie its cuff or ribbing usually starts. That stands out, or the hat would pass for a helmet. */
+const CUFF = 0.68;
 /** How many ribs of the knit are in sight. */
 const RIBS = 11;
 /**
@@ -32,7 +35,7 @@ const roundHead = (u: number, { face, radius }: Skull): number =>
   offCentre(u) + clamp(face / radius, -0.25, 0.25) * arch(u);
 
 /** The width of a dome at `v` of the way down it. */
-const dome = (v: number): number => (1 - (1 - clamp(v / 0.85)) ** 2.3) ** 0.48;
+const dome = (v: number): number => (1 - (1 - clamp(v / 0.8)) ** 2.1) ** 0.5;
 
 /** The rows of a dome crowd toward its top, where its outline turns fastest. */
 const crowded = (v: number): number => lerp(0.004, 1, v ** 1.4);
@@ -49,7 +52,7 @@ const withoutFlaps = (mask: Mask): Mask => {
 
 /** Wool has no highlight. Its ribs open where it is stretched, and the slack above the head gathers in creases. */
 const lightOnKnit = (u: number, down: number): number =>
-  1.04 +
+  1 +
   0.045 * down * Math.sin(2 * Math.PI * RIBS * u) +
   0.06 * noise(17 * u, 14 * down) -
   0.3 * bell(down, 0.22, 0.25) * bell(noise(3.2 * u + 1.2 * down, 1.6 * down + 0.5), 0, 0.2) -
@@ -82,38 +85,41 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
   const hem = lowerEdge(mask, body(0.04, 1).x, body(0.96, 1).x);
   const narrowTop = rows.findIndex((row) => widthOf(row) > 0.5 * widest) / rows.length - 0.1;
   const bobble = narrowTop < SMALLEST_BOBBLE ? 0 : Math.min(narrowTop, 0.3);
-  const top = clamp((16 * mask.height) / widest, 15.2, 16.6) * (1 + 0.9 * bobble);
+  const top = clamp((16 * mask.height) / widest, 14.6, 16.2) * (1 + 0.9 * bobble);
+  const inPhoto: Patch = (u, down) => {
+    const { x, y } = body(lerp(0.02, 0.98, u), down);
+    return prop.toPhoto({ x, y: y + down * (hem(u) - body(u, 1).y) });
+  };
+  const fold = findEdge(prop.sketch, inPhoto, CUFF, 0.1).at;
+  const onCuff = (down: number): number => smoothStep(-0.03, 0.03, down - fold);
   const knit: Solid = {
     texture: prop.filled,
-    source: (u, v) => {
-      const { x, y } = body(lerp(0.02, 0.98, u), crowded(v));
-      return prop.toPhoto({ x, y: y + crowded(v) * (hem(u) - body(u, 1).y) });
-    },
+    source: (u, v) => inPhoto(u, crowded(v)),
     surface: (u, v) => {
       const down = crowded(v);
       const flatWidth = (body(1, down).x - body(0, down).x) / widest;
       // The head fills out the body of the hat, but not its top or a bobble, and the knit pulls in at its edge.
       const filled = lerp(0.62, 0.95, down) * (bobble ? smoothStep(0, 0.12, down - bobble) : 1);
-      const girth = skull.radius + THICKNESS * (1 - 0.9 * down ** 9);
+      const girth = skull.radius + THICKNESS * (0.8 + 0.6 * onCuff(down) - 0.7 * down ** 14);
       const width = lerp(flatWidth, dome((down - bobble) / (1 - bobble)), filled) * girth;
       const aside = roundHead(lerp(u, smoothStep(0, 1, u), 0.5), skull);
       const lump = LUMPS * smoothStep(0, 0.15, down) * (1 - down ** 6) * noise(3 * u + 0.4, 5 * down);
       const bearing = skull.bearingAt(0.5 + Math.asin(0.99 * aside) / Math.PI);
-      const edge = lerp(EDGE.brow, EDGE.ears, smoothStep(0.2, 1.7, Math.abs(bearing)));
+      const edge = lerp(EDGE.brow, EDGE.ears, 1.25 * smoothStep(0.1, 2.15, Math.abs(bearing)));
       return {
         ...skull.toPicture(
-          aside * (width + lump) - SLOUCH * (skull.face + 1.5) * (1 - down) ** 2,
+          aside * (width + lump) - SLOUCH * skull.face * (1 - down) ** 2,
           lerp(top + lump, edge, down),
         ),
         z: width * Math.sqrt(1 - 0.9 * aside ** 2) * centimetreOf(scene),
       };
     },
-    modelling: () => 0.6,
-    exposure: (u, v) => lightOnKnit(u, crowded(v)),
+    modelling: () => 0.8,
+    exposure: (u, v) => lightOnKnit(u, crowded(v)) * (1 - 0.25 * (onCuff(crowded(v) + 0.07) - onCuff(crowded(v)))),
   };
   const flapped = prop.mask.height - mask.height > FLAP.least * mask.width ? SIDES : [];
   const flaps = flapped
     .filter((side) => outward(side) * skull.face < FLAP.hiddenPast)
     .map((side) => earFlap(prop, 0.88 * mask.height, side, skull));
-  return { layer: paintSolids([...flaps, knit], scene), band: EDGE.ears + 2, overhang: 0.018 };
+  return { layer: paintSolids([...flaps, knit], scene), band: EDGE.ears + 2.3, overhang: 0.018 };
 };

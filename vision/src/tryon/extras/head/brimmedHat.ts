@@ -8,7 +8,7 @@ import { rowSpans } from "../silhouette";
 import { BAND, type BrimmedForm, type BrimmedPhoto, fitBrimmedForm, ringOf } from "./brimmedForm";
 import type { ShapeHat } from "./hat";
 import type { HatPhoto } from "./levelHat";
-import type { Skull } from "./skull";
+import { OVAL, type Skull } from "./skull";
 
 /** In centimetres above the eyes: its band, the front of a soft brim and a stiff one, and the lowest and highest top. */
 const WORN = { band: 4, soft: 3.8, stiff: 4.5, lowest: 14, highest: 15.4 };
@@ -20,8 +20,6 @@ const LEAST = { brim: 0.5, drop: 0.27 };
 const TILT = { level: 0.25, low: 0.6 };
 /** The share of its hull that a soft hat fills as it lies flat, and by how many radii of its band its brim drops. */
 const SOFT = { filled: 0.965, drop: 0.48 };
-/** A head is this much longer than it is wide. */
-const OVAL = 1.1;
 /** The share of the photo that is read, since its rim has some of the table's colour. */
 const READ = 0.96;
 

@@ -8,7 +8,7 @@ import type { HatPhoto } from "./levelHat";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres. */
-const CLOTH_THICKNESS = 0.25;
+const CLOTH_THICKNESS = 0.4;
 /** In centimetres: how much of the visor's shaded underside shows, from the height that a camera is held at. */
 const UNDERSIDE = 2.1;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. */
@@ -50,7 +50,7 @@ export const cap =
         const dent = 1 + arch(v) * DENTS * noise(1.9 * bearing + 0.3, 3.4 * v);
         return onHead({ aside: aside * dent, up, forward: forward * dent }, 0.2);
       },
-      modelling: () => 0.4,
+      modelling: () => 0.55,
       exposure: (u, v) => light * lightOnCrown(lerp(from, to, u), v),
     });
     const seams = SEAMS.filter((bearing) => bearing > left && bearing < right).map((bearing) =>
@@ -81,5 +81,5 @@ export const cap =
       opacity: (_u, v) => smoothStep(1.1, 0.55, v),
     };
     const solids = [button, crown(left, right, 1), ...seams, underside, visor];
-    return { layer: paintSolids(solids, scene), band: CAP.band + 0.6, overhang: 0.07 };
+    return { layer: paintSolids(solids, scene), band: CAP.band + 0.6, overhang: 0.075 };
   };

@@ -1,26 +1,26 @@
 import { noise } from "../../../geometry/noise";
 import { scale } from "../../../geometry/point";
 import { evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
-import { middleOf } from "../../../geometry/strip";
 import { where } from "../../../image/area";
 import { toneOf } from "../../../image/colour";
 import { areaOf, isInside } from "../../../image/mask";
 import type { Rgb } from "../../../image/raster";
 import { pointsIn } from "../../../image/shapes";
+import { chinOf } from "../../body/figure";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawPanel, type Panel } from "../../draw/panel";
 import { plain } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
 import { paintOut } from "./paintOut";
-import type { Skull } from "./skull";
+import { BROWS, type Skull } from "./skull";
 
-/** In centimetres: how far inside a hat the head is, and where the forehead ends. */
-const [HAT_THICKNESS, HALF_FOREHEAD] = [0.5, 6];
+/** In centimetres: how far inside a hat the head is, and where the forehead and the features end. */
+const [HAT_THICKNESS, HALF_FOREHEAD, HALF_FACE] = [0.5, 6, 5.5];
 /** In square centimetres. */
 const LEAST_HAIR = 15;
-/** A head covering with more than this share of it below the mouth is a scarf. */
-const SCARF_SHARE = 0.05;
+/** A head covering with more than this share of it below the chin is a scarf. */
+const SCARF_SHARE = 0.03;
 
 /** The person's hair in shade. With none in sight, their brows and lashes speak for it. */
 const hairColour = (skull: Skull, scene: Scene): Rgb => {
@@ -46,9 +46,14 @@ const temples = (skull: Skull, scene: Scene): Layer => {
 /** Paints hair or skin over what is left of the person's own hat. A headscarf, which reaches the jaw, stays. */
 export const takeOffOwnHat = (skull: Skull, band: number, scene: Scene): Outcome | null => {
   const { parts, figure, zoom } = scene;
-  const skin = paintOut(parts.head, isInside(parts.skin), scene);
-  const belowMouth = where(parts.head, (_x, y) => Number(y > middleOf(figure.pose.mouth).y));
-  if (!skin || areaOf(belowMouth) > SCARF_SHARE * areaOf(parts.head)) return null;
+  // What is read as a hat between brows and chin is its shade.
+  const hat = where(parts.head, (x, y) => {
+    const { aside, up } = skull.fromPicture({ x, y });
+    return Number(up > BROWS || Math.abs(aside - 0.7 * skull.face) > HALF_FACE);
+  });
+  const skin = paintOut(hat, isInside(parts.skin), scene);
+  const belowChin = where(parts.head, (_x, y) => Number(y > chinOf(figure.pose).y));
+  if (!skin || areaOf(belowChin) > SCARF_SHARE * areaOf(parts.head)) return null;
   /** In centimetres. The head rounds off above the new hat's band, and narrows below the ears. */
   const offHead = (x: number, y: number): number => {
     const { aside, up } = skull.fromPicture({ x, y });

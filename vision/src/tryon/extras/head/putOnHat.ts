@@ -1,9 +1,6 @@
-import { noise } from "../../../geometry/noise";
 import { SIDES } from "../../../geometry/point";
-import { smoothStep } from "../../../geometry/scalar";
-import { rowsOf, where } from "../../../image/area";
-import { isInside, type Mask } from "../../../image/mask";
-import type { Scene } from "../../scene";
+import { isInside } from "../../../image/mask";
+import { inSurroundings } from "../ambience";
 import type { PutOn } from "../prop";
 import { beanie } from "./beanie";
 import { beret } from "./beret";
@@ -14,13 +11,9 @@ import type { ShapeHat } from "./hat";
 import { levelHat } from "./levelHat";
 import { takeOffOwnHat } from "./ownHat";
 import { plainHat } from "./plainHat";
+import { pressHair } from "./pressHair";
 import { formOf, type HatForm } from "./readOutline";
-import { measureSkull, type Skull } from "./skull";
-
-/** In centimetres: how far below a hat its hair is still pressed in. */
-const HAIR_FALL = 22;
-/** How fast hair swells below it. It does so less where a hat was taken off, since the shade under that passes for hair. */
-const SWELL = { free: 0.85, underBrim: 0.38 };
+import { measureSkull } from "./skull";
 
 const SHAPES: Record<HatForm, ShapeHat> = {
   capHeadOn: cap(findCapHeadOn),
@@ -31,20 +24,6 @@ const SHAPES: Record<HatForm, ShapeHat> = {
   beret,
 };
 
-/** The hair, or old hat, that would stick out above the band. Below it, hair swells back to its own outline. */
-const pressedHair = ({ parts }: Scene, skull: Skull, band: number, rate: number): Mask =>
-  where(rowsOf(parts.whole, 0, skull.toPicture(0, -1.5 * HAIR_FALL).y), (x, y, index) => {
-    const { aside, up } = skull.fromPicture({ x, y });
-    const fallen = Math.max(0, band + 1 - up);
-    const isSpared = (fallen > HAIR_FALL / 2 ? 1 - parts.hair.data[index] : parts.arms.data[index]) > 0.5;
-    if (fallen > HAIR_FALL || isSpared) return 0;
-    const swell = (rate * fallen ** 0.85) / (1 - 0.7 * (fallen / HAIR_FALL) ** 6);
-    const beyond = Math.hypot(aside, Math.max(0, up - band)) - skull.radius - swell;
-    // The fuller it gets, the more it parts into locks, which slope outward.
-    const lock = noise(1.1 * (Math.abs(aside) + 0.5 * up), 0.25 * up);
-    return smoothStep(-0.4, 0.5, beyond / (1 + 0.25 * swell) + 0.3 * lock) / parts.whole.data[index];
-  });
-
 export const putOnHat: PutOn = (prop, scene) => {
   const { eye } = scene.figure.pose;
   // Eyes that the person's own hat hides cannot be painted.
@@ -54,12 +33,14 @@ export const putOnHat: PutOn = (prop, scene) => {
   if (!form) return "wrongAngle";
   const hat = SHAPES[form](photo, skull, scene);
   const { placed = [], hides = [] } = takeOffOwnHat(skull, hat.band, scene) ?? {};
+  const hair = pressHair(skull, hat.band, scene);
   return {
     placed: [
       ...(hat.behind ? [{ depth: "behind" as const, layer: hat.behind }] : []),
+      { depth: "arms", layer: hair.locks },
       ...placed,
-      { depth: "head", layer: hat.layer, shadow: { strength: 1.45, lift: hat.overhang } },
+      { depth: "head", layer: inSurroundings(hat.layer, scene), shadow: { strength: 1.45, lift: hat.overhang } },
     ],
-    hides: [pressedHair(scene, skull, hat.band, hides.length ? SWELL.underBrim : SWELL.free), ...hides],
+    hides: [hair.hidden, ...hides],
   };
 };

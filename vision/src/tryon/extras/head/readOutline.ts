@@ -6,8 +6,11 @@ import type { HatPhoto } from "./levelHat";
 /** What a hat's photo shows. A `dome` could be a beanie or a cap that is seen head on. */
 export type HatForm = "capHeadOn" | "capFromAside" | "brimmed" | "beanie" | "beret" | "dome";
 
-/** Height over width: the most for a cap from aside and for a hat with a brim, and the least and the usual for a cap from above. */
-const ASPECT = { sideOn: 0.66, brimmed: 0.8, tall: 1.12, long: 1.25 };
+/**
+ * Height over width: the most for a cap from aside, for a hat with a plain brim and for one that merely flares, and the
+ * least and the usual for a cap from above.
+ */
+const ASPECT = { sideOn: 0.66, brimmed: 0.8, flared: 0.92, tall: 1.12, long: 1.25 };
 /** As a share of its width: a hem that dips or arches less than this is straight, one that dips more is round, and only ear flaps arch further. */
 const DIP = { straight: 0.04, round: 0.065, flaps: -0.25 };
 /** As shares of its width: the crown inside a stiff brim and inside a crumpled one, and one that would hide any. */
@@ -19,7 +22,7 @@ const [EVEN, OVAL] = [0.92, 0.965];
 /** How much an outline must speak for a brim, by a slim crown, a round hem and a low whole. */
 const BRIM = 0.04;
 /** From its own level a bucket hat has a straight hem, but it is low, and its top nearly as wide as its crown. */
-const BUCKET = { square: 0.83, crown: 0.79, aspect: 0.73 };
+const BUCKET = { square: 0.78, crown: 0.79, aspect: 0.75 };
 
 /** As shares of the hat's width. `crown` is measured above any brim, and `behind` is the lesser room beside it. */
 type Outline = Record<"aspect" | "dip" | "top" | "crown" | "behind", number> & { isLopsided: boolean };
@@ -57,11 +60,11 @@ const asFiled = (
   if (kind === "beanie") return view === "above" && isRound ? "beret" : "beanie";
   if (kind === "hat") {
     if (isRound && crown > CROWN.whole) return symmetry > OVAL && aspect < ASPECT.brimmed ? "brimmed" : null;
-    const isCrumpled = view === "side" && crown < CROWN.stout && aspect < ASPECT.brimmed;
-    return dip > DIP.straight || isCrumpled ? "brimmed" : "dome";
+    return dip > DIP.straight || (crown < CROWN.stout && aspect < ASPECT.flared) ? "brimmed" : "dome";
   }
   if (top < BLUNT && aspect > ASPECT.brimmed) return "beanie";
   if (isLopsided || (isRound && aspect < ASPECT.brimmed && crown > CROWN.stout)) return "capFromAside";
+  if (crown < BUCKET.crown && aspect < BUCKET.aspect) return "brimmed";
   if (dip < -DIP.straight && crown > BUCKET.crown) return "capHeadOn";
   return (isRound ? aspect > 1 : aspect > ASPECT.tall && view === "above") ? "capHeadOn" : "dome";
 };

@@ -12,7 +12,7 @@ import {
   step,
   subtract,
 } from "../../../geometry/point";
-import { clamp, median, offCentre } from "../../../geometry/scalar";
+import { clamp, lerp, median, offCentre } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
 import type { Place } from "../../draw/solid";
@@ -39,9 +39,16 @@ export type Skull = {
 /** In centimetres, on most adults. */
 const EAR_TO_EAR = 14.4;
 const EYES_TO_MOUTH = 6.8;
+export const BROWS = 2.6;
 const FOREHEAD = 4;
 const EARS_TO_EYES = 8.5;
-const RADIUS = { shaved: 7.9, underHat: 8.4, thickHair: 9.2 };
+const RADIUS = { shaved: 7.9, underHat: 8.6, thickHair: 9.4 };
+/** In centimetres: eyes that lie this far beside the ears are seen in profile. */
+const IN_PROFILE = 4.5;
+/** As a share of the way from the ears to the eyes: how much further forward the mouth seems to be. */
+const MOUTH_FORWARD = 0.4;
+/** A head is this much longer than it is wide. */
+export const OVAL = 1.1;
 
 /** Turns to the picture's right and then tips forward, in radians. */
 export const turnedBy = (turn: number, tilt: number): ((spot: HeadSpot) => HeadSpot) => {
@@ -56,36 +63,45 @@ export const turnedBy = (turn: number, tilt: number): ((spot: HeadSpot) => HeadS
   };
 };
 
+/** The direction that is the head's own right in the picture. */
+const rightOf = ({ eye, ear, mouth }: Scene["figure"]["pose"]): Point => {
+  const eyes = middleOf(eye);
+  const level = direction(between(eye.right, ear.right, 0.3), between(eye.left, ear.left, 0.3));
+  // In a face that is turned aside, a nod shows in the line from the eyes to what lies under them.
+  const underEyes = step(middleOf(mouth), level, MOUTH_FORWARD * dot(subtract(middleOf(ear), eyes), level));
+  return direction(level, across(direction(eyes, underEyes)));
+};
+
 export const measureSkull = (scene: Scene): Skull => {
   const { pose } = scene.figure;
-  const [eyes, mouth] = [middleOf(pose.eye), middleOf(pose.mouth)];
-  const cm = median([widthOf(pose.ear) / EAR_TO_EAR, distance(eyes, mouth) / EYES_TO_MOUTH, centimetreOf(scene)]);
-  const level = direction(between(pose.eye.left, pose.ear.left, 0.3), between(pose.eye.right, pose.ear.right, 0.3));
-  // In a face that is turned aside, a nod shows in the line from the eyes to the mouth.
-  const right = direction(scale(level, -1), across(direction(eyes, mouth)));
+  const eyes = middleOf(pose.eye);
+  const byFace = [widthOf(pose.ear) / EAR_TO_EAR, distance(eyes, middleOf(pose.mouth)) / EYES_TO_MOUTH];
+  const cm = median([...byFace, centimetreOf(scene)]);
+  const right = rightOf(pose);
   const up = across(right);
 
-  const betweenEars = step(eyes, right, dot(subtract(middleOf(pose.ear), eyes), right));
+  const toEars = dot(subtract(middleOf(pose.ear), eyes), right);
+  const betweenEars = step(eyes, right, toEars);
   const reach = bothSides((side) => {
-    const walked = march(
-      step(betweenEars, up, FOREHEAD * cm),
-      scale(right, outward(side)),
-      11 * cm,
-      isInside(scene.parts.whole),
-    );
-    return Math.max(walked / cm, 5);
+    const from = step(betweenEars, up, FOREHEAD * cm);
+    return Math.max(march(from, scale(right, outward(side)), 11 * cm, isInside(scene.parts.whole)) / cm, 5);
   });
-  const centre = step(betweenEars, right, ((reach.right - reach.left) / 2) * cm);
+  const crown = step(betweenEars, up, 2 * FOREHEAD * cm);
+  const facing = clamp(-toEars / (IN_PROFILE * cm), -1, 1);
+  const fullest = isInside(scene.parts.head)(crown.x, crown.y) ? RADIUS.underHat : RADIUS.thickHair;
+  const half = (reach.left + reach.right) / 2;
+  const radius = clamp(half, RADIUS.shaved, fullest * lerp(1, OVAL, facing ** 2));
+  // A turned head has its spare hair behind, and none before the forehead.
+  const centre = step(betweenEars, right, (reach.right - half + facing * Math.max(0, half - radius)) * cm);
   const fromPicture = (point: Point) => ({
     aside: dot(subtract(point, centre), right) / cm,
     up: dot(subtract(point, centre), up) / cm,
   });
   const toPicture: Skull["toPicture"] = (aside, height) => step(step(centre, right, aside * cm), up, height * cm);
   const face = fromPicture(eyes).aside;
-  const turn = Math.asin(clamp(face / EARS_TO_EYES, -0.7, 0.7));
-  const wearsHat = isInside(scene.parts.head)(toPicture(0, 2 * FOREHEAD).x, toPicture(0, 2 * FOREHEAD).y);
+  const turn = Math.asin(clamp(face / EARS_TO_EYES, -0.85, 0.85));
   return {
-    radius: clamp((reach.left + reach.right) / 2, RADIUS.shaved, wearsHat ? RADIUS.underHat : RADIUS.thickHair),
+    radius,
     face,
     bearingAt: (u) => (offCentre(u) * Math.PI) / 2 - turn,
     tiltedBy: (tilt) => {
