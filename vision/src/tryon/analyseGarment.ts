@@ -16,13 +16,10 @@ export const analyseGarment = async (
   { sticker, facts }: { sticker: Uint8Array; facts: GarmentFacts },
 ): Promise<Uint8Array> => {
   const raster = await toRaster(sharp(sticker));
-  const analysis: GarmentAnalysis = isClothing(facts.category)
-    ? await press(raster, await findAnatomy(models, raster, facts), facts)
-    : {
-        view: (await describeSticker(models, raster)).view,
-        shoes: facts.category === "shoes" ? await readShoes(models, raster) : undefined,
-      };
-  return pack(analysis);
+  if (isClothing(facts.category)) return pack(await press(raster, await findAnatomy(models, raster, facts), facts));
+  const { view, likeness } = await describeSticker(models, raster);
+  const shoes = facts.category === "shoes" ? await readShoes(models, raster, likeness) : undefined;
+  return pack({ view, shoes } satisfies ExtraAnalysis);
 };
 
 export const unpackGarment = (bytes: Uint8Array): GarmentAnalysis => unpack(bytes) as GarmentAnalysis;

@@ -18,7 +18,7 @@ const SPREAD = 0.25;
 /** How far down the leg its colour is taken. Any lower, it has the crease over the instep. */
 const SHIN = 0.95;
 
-export const footColour = (side: Side, { skin: { legs } }: Scene): Rgb =>
+export const footColour = (side: Side, { skin: { legs } }: Pick<Scene, "skin">): Rgb =>
   meanColour(
     legs[side],
     evenly(7, (u) => ({ x: lerp(0.25, 0.75, u) * legs[side].width, y: (SHIN / LEG_REACH) * legs[side].height })),
@@ -41,7 +41,7 @@ export const ankleInto = ({ mouth }: Fitting, { side, cm, ankle }: Stance, scene
   });
   const target: Patch = (u, v) => {
     const { left, right } = shinAt(side, lerp(from, to, v), scene);
-    return between(left, right, u + SPREAD * offCentre(u) * smoothStep(mouth.y - 2 * cm, to, left.y));
+    return between(left, right, u + SPREAD * offCentre(u) * smoothStep(mouth.y + cm, to, left.y));
   };
   return {
     opacity: (_u, v) => smoothStep(0, FADE * cm, v * (to - from)) * smoothStep(1, 0.85, v),

@@ -1,12 +1,13 @@
 import { pathAt } from "../../../geometry/path";
-import { clamp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { arch, clamp, smoothStep } from "../../../geometry/scalar";
 import { legShareAt } from "../../body/figure";
 import { addGrain, develop } from "../../draw/develop";
 import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../../draw/layer";
 import { drawPanel } from "../../draw/panel";
-import { drawSolids, paintSolids } from "../../draw/solid";
+import { drawSolids, paintSolids, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
-import { flat, type Outcome } from "../prop";
+import { inSurroundings } from "../ambience";
+import type { Outcome } from "../prop";
 import { ankleInto } from "./bareFoot";
 import { drawBase } from "./base";
 import type { Cut } from "./cut";
@@ -19,14 +20,20 @@ import type { Stance } from "./stance";
 const ON_ANKLE = { strength: 0.6, lift: 0.02 };
 /** So many centimetres above a hem, a boot is pressed to the leg. From there it swells by `flare` times the square of the way down. */
 const UNDER_HEM = { depth: 4, flare: 0.11 };
-/** The share by which the side toward the light is brighter. */
-const SIDE_LIGHT = 0.14;
+/** In centimetres: how much nearer its middle is than its sides. */
+const ROUNDNESS = 3.5;
 /** In centimetres under a shoe's mouth: where the ankle is darkest. */
 const SHADED = 3;
 
-const paintUpper = (shoe: Pictured, { source, target }: Fitting, scene: Scene): Layer => {
-  const upper = flat(source, target, shoe.sheets().upper);
-  return paintSolids([{ ...upper, exposure: (u) => 1 + SIDE_LIGHT * scene.lighting.side * offCentre(u) }], scene);
+const paintUpper = (shoe: Pictured, { source, target }: Fitting, cm: number, scene: Scene): Layer => {
+  const upper: Solid = {
+    texture: shoe.sheets().upper,
+    source,
+    surface: (u, v) => ({ z: ROUNDNESS * cm * arch(u), ...target(u, v) }),
+    modelling: () => 0.5,
+    exposure: () => 1.04,
+  };
+  return inSurroundings(paintSolids([upper], scene), scene);
 };
 
 const paintBase = (shoe: Pictured, fitting: Fitting, upper: Layer, cut: Cut, stance: Stance, scene: Scene): Layer[] => {
@@ -51,7 +58,7 @@ export const wearClosedShoe = (
   const [{ figure, zoom }, { side, cm }] = [scene, stance];
   const fitting = fitShoe(shoe, cut, stance, scene);
   const belowMouth = (y: number): number => (y / zoom - fitting.mouth.y) / cm;
-  const upper = paintUpper(shoe, fitting, scene);
+  const upper = paintUpper(shoe, fitting, cm, scene);
   const whole = mergeLayers([...paintBase(shoe, fitting, upper, cut, stance, scene), upper]);
   const ankle = drawSolids([ankleInto(fitting, stance, scene)], scene);
   const skin = fadeLayer(mergeLayers([ankle, shadeAnkle(side, fitting.mouth.y + SHADED * cm, scene)]), (x, y) =>

@@ -14,13 +14,23 @@ export type Cut = {
   isSandal?: boolean;
 };
 
+export const HIGH_HEEL = 5;
+
 const TRAINER: Cut = { front: "tongue", width: 9.8, collar: 8.5, ease: 0.5, heel: 0, sole: 1.7 };
+const SANDAL: Cut = { front: "open", width: 9.1, collar: 7.5, ease: 0.25, heel: 0, sole: 1.1, isSandal: true };
 const CUTS: Partial<Record<Kind, Cut>> = {
   boots: { front: "shaft", width: 9.8, collar: 9.5, ease: 0.7, heel: 0.5, sole: 0.8 },
   dressShoes: { front: "tongue", width: 9.4, collar: 7.5, ease: 0.3, heel: 0.5, sole: 0.8 },
   flats: { front: "open", width: 9.2, collar: 7, ease: 0.25, heel: 0, sole: 0.5 },
-  heels: { front: "open", width: 8.3, collar: 5.5, ease: 0.15, heel: 4.5, sole: 0.4 },
-  sandals: { front: "open", width: 9.1, collar: 7.5, ease: 0.25, heel: 0, sole: 1.1, isSandal: true },
+  heels: { front: "open", width: 8.3, collar: 5.5, ease: 0.15, heel: HIGH_HEEL, sole: 0.4 },
+  sandals: SANDAL,
 };
 
-export const cutOf = (kind: Kind): Cut => CUTS[kind] ?? TRAINER;
+/** What filing sees in a shoe besides its kind. One that `isStrapped` is mostly straps, whatever its lining seems to be. */
+export type Make = { isHeeled?: boolean; isStrapped?: boolean; isBackless?: boolean };
+
+export const cutOf = (kind: Kind, { isHeeled, isStrapped }: Make = {}): Cut => {
+  const filed = CUTS[kind] ?? TRAINER;
+  const cut = isStrapped && filed.front === "open" ? SANDAL : filed;
+  return { ...cut, heel: isHeeled && (kind === "boots" || cut.isSandal) ? HIGH_HEEL : filed.heel };
+};

@@ -26,8 +26,8 @@ export type Fitting = {
 const LEEWAY = { open: 0.4, tongue: 0.4, shaft: 0.2 };
 /** In centimetres: how far the sides of a shoe's photo are bent down, seen edge on and turned to the camera. */
 const WALLS = { open: [2.4, 4], tongue: [2.4, 4.5], shaft: [1.5, 3] } as const;
-/** In radians: a shoe that was photographed at more of a slant than this shows its own side and sole. */
-const SHOWS_SIDE = [0.32, 0.55] as const;
+/** In radians: the slants in its photo at which a shoe starts to show its own side and sole, and shows them whole. */
+const SHOWS_SIDE = { from: 0.32, open: 1, tongue: 1, shaft: 0.55 };
 /** The toe is nearer the camera than the heel, and so this much wider. */
 const NEARNESS = 1.09;
 /** In centimetres from the ankle: a toe that points further aside looks like a clown's, so the shoe is foreshortened. */
@@ -60,7 +60,7 @@ const heightsOf = (
 
 export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene): Fitting => {
   const { side, cm, ground, ankle, slope } = stance;
-  const showsSide = smoothStep(...SHOWS_SIDE, Math.abs(shoe.slant));
+  const showsSide = smoothStep(SHOWS_SIDE.from, SHOWS_SIDE[cut.front], Math.abs(shoe.slant));
   const leeway = LEEWAY[cut.front] * lerp(1, 0.6, showsSide);
   const turn = clamp(stance.turn, shoe.slant - leeway, shoe.slant + leeway);
   const [{ girth }, pixel] = [shoe, shoe.pixelSize * cm];
@@ -80,8 +80,11 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
     const middle = middleOf(y < levels.ankle ? row : rowAt(levels.ankle)).x;
     // Down to the floor under the heel it holds the leg, however narrow or turned it is.
     const holds = smoothStep(0.5, 6, (ground - height) / cm - cut.heel);
+    const nearToe = smoothStep(0, 0.7, toToe);
+    const offset = (middleOf(row).x - middle) * pixel * lerp(snugness, spread, nearToe);
     const edges = bothSides((edge) => {
-      const reach = outward(edge) * (row[edge].x - middle) * pixel * lerp(snugness, spread, smoothStep(0, 0.7, toToe));
+      const reach =
+        widthOf(row) * pixel * 0.5 * lerp(snugness, Math.max(spread, spread ** 0.3), nearToe) + outward(edge) * offset;
       return (
         middleOf(shin).x + outward(edge) * (reach + holds * Math.max(0, widthOf(shin) / 2 + cut.ease * cm - reach))
       );

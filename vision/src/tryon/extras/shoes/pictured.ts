@@ -32,8 +32,8 @@ export type Pictured = Shoe & {
 const [RIM, MARGIN] = [4, 4];
 /** One pixel in so many is enough for a mean colour. */
 const SAMPLED = 11;
-/** The share by which a shoe looks wider for each radian that it is turned. */
-const WIDENING = 0.1;
+/** The share by which a shoe looks wider for each squared radian that it is turned. */
+const WIDENING = 0.45;
 
 /** The paler half of the rim round the toe, since the rest is its shadow. */
 const soleColour = (depths: Mask, heading: Point, colourIn: Pictured["colourIn"]): Rgb => {
@@ -64,12 +64,12 @@ export const pictured = (shoe: Shoe, prop: Prop): Pictured => {
   const left = box.left - (shoe.outline.width - prop.sketch.width) / 2;
   const top = box.top - (shoe.outline.height - prop.sketch.height) / 2;
   const colourIn = ({ x, y }: Point): Rgb => colourAt(raster, { x: (left + x) * density, y: (top + y) * density });
-  const [cut, slant] = [cutOf(prop.kind), slantOf(shoe, prop.view)];
+  const [cut, slant] = [cutOf(prop.kind, shoe), slantOf(shoe, prop.view)];
   const [outline, anyLining] = [cropMask(shoe.outline, box), cropMask(shoe.lining, box)];
   const lining = cut.front === "open" ? anyLining : largestOpening(outline, anyLining);
   const depths = depthInside(outline);
   const girth = 2 * largestOf(depths.data);
-  const pixelSize = (cut.width * (1 + WIDENING * Math.abs(slant))) / girth;
+  const pixelSize = (cut.width * (1 + WIDENING * slant ** 2)) / girth;
   let sheets: Sheets | undefined;
   return {
     ...shoe,

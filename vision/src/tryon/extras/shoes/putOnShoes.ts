@@ -22,7 +22,10 @@ const LIKING = { turnedOut: 0.15, ownFoot: 0.08 };
 /** Best is a shoe that faces the camera and that the other does not hide: the larger, lower and fuller one. */
 const meritOf = (shoe: Shoe, view: View): number => {
   const lowness = shoe.outline.height + centreOfMass(shoe.outline).y;
-  return (areaOf(shoe.outline) * lowness * fullnessOf(shoe) ** 4) / (1 + Math.abs(slantOf(shoe, view)));
+  return (
+    (areaOf(shoe.outline) * lowness * fullnessOf(shoe) ** (view === "above" ? 9 : 4)) /
+    (1 + Math.abs(slantOf(shoe, view)))
+  );
 };
 
 /** `foot` is -1 for a shoe that is made for the foot on the picture's left, and 1 for the other. */
@@ -52,7 +55,7 @@ export const putOnShoes: PutOn = (prop, scene, { worn }) => {
     );
     return choices[indexOfLargest(fits)].shoe;
   };
-  const [cut, hem] = [cutOf(prop.kind), Math.max(0, ...worn.map((piece) => piece.hem))];
+  const [cut, hem] = [cutOf(prop.kind, choices[0].shoe), Math.max(0, ...worn.map((piece) => piece.hem))];
   const plans = choices.filter(({ foot }) => foot < 0).map(({ shoe }) => cut.front !== "shaft" && planOf(shoe, cut));
   // A toe cap can pass for lining, but hardly on both shoes.
   const plan = plans.every(Boolean) && plans[0];

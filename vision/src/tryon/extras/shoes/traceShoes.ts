@@ -7,6 +7,7 @@ import { areaOf, type Mask, maskFrom, placeMask, resizeMask, sampleMask } from "
 import { keepRegions, partsOf } from "../../../image/regions";
 import { pointsIn } from "../../../image/shapes";
 import { SKETCH_SIDE } from "../prop";
+import type { Make } from "./cut";
 
 /** Each is stretched over the square round a sticker. */
 type ShoeMaps = {
@@ -20,7 +21,7 @@ type ShoeMaps = {
 };
 
 /** One shoe, on a square that has the sticker's sketch in its middle. `heading` runs from its heel to its toe. */
-export type Shoe = { outline: Mask; lining: Mask; heading: Point; isHeeled?: boolean };
+export type Shoe = Make & { outline: Mask; lining: Mask; heading: Point };
 
 /** In the pixels of a sketch: the room round it, the least area of a shoe's core, and half the width of a stray lace. */
 const [MARGIN, LEAST_CORE, STRAY] = [6, 350, 9];

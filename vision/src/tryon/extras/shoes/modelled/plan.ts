@@ -8,7 +8,7 @@ import { maskFrom, sampleMask } from "../../../../image/mask";
 import type { Rgb } from "../../../../image/raster";
 import type { Field } from "../../../draw/panel";
 import { stripAlong } from "../../silhouette";
-import type { Cut } from "../cut";
+import { type Cut, HIGH_HEEL } from "../cut";
 import type { Build } from "./footShape";
 import type { Pictured } from "../pictured";
 import { rimOf } from "../rimOf";
@@ -33,7 +33,7 @@ const BACKLESS = 0.18;
 // prettier-ignore
 const TIP: Profile = [[0.35, 0.7], [0.57, 1.7], [0.67, 3.1]];
 /** In centimetres. Only a footbed that rises shows from the front. A platform takes up this `share` of the photo. */
-const RAISED = { heel: 5, platform: 2.2, share: 0.12 };
+const RAISED = { platform: 2.2, share: 0.12 };
 /** In the pixels of a sketch: the edge of the lining round a topline. */
 const PIPING = 2;
 /** A foot is seen much foreshortened, so its colours are mixed over this share of its length each way. */
@@ -42,10 +42,8 @@ const SMEAR = 0.006;
 const POLISH = 0.3;
 
 /** Null for a clog or a slipper, which shows too little of the foot to need it modelled. */
-export const planOf = (
-  { outline, lining, heading, colourIn, sole, view, isHeeled }: Pictured,
-  cut: Cut,
-): Plan | null => {
+export const planOf = (shoe: Pictured, cut: Cut): Plan | null => {
+  const { outline, lining, heading, colourIn, sole, view } = shoe;
   const rows = smoothStrip(stripAlong(rimOf(outline), heading), 5);
   const inPhoto = patchOf(rows);
   const { data: bare } = cut.isSandal ? lining : grow(lining, PIPING);
@@ -62,12 +60,14 @@ export const planOf = (
   const photoCover = coverOn(inPhoto);
 
   const opening = evenly(48, (t) => 0.96 * t).findLast((v) => mean(acrossRow(v, photoCover)) < 0.7) ?? 0;
-  const isBackless = mean(overZone(ZONES.heel, photoCover)) < BACKLESS;
-  if (opening < OPENING.instep || (cut.front === "tongue" && !isBackless)) return null;
+  const showsHeel = mean(overZone(ZONES.heel, photoCover)) < BACKLESS;
+  const isBackless = shoe.isBackless || (cut.front === "open" && showsHeel);
+  const isOpen = opening > OPENING.instep || (cut.isSandal && shoe.isStrapped);
+  if (!isOpen || (cut.front === "tongue" && !isBackless)) return null;
   const baresToes = cut.isSandal || opening > OPENING.tip;
   const length = baresToes && opening > OPENING.toes ? opening + 0.04 : 0.98;
   const onFootbed: Patch = (u, v) => inPhoto(u, clamp(v * length));
-  const isRaised = cut.isSandal && (isHeeled || (view === "front" && isBackless));
+  const isRaised = cut.isSandal && (cut.heel > 0 || (view === "front" && showsHeel && !shoe.isBackless));
   const isPump = !cut.isSandal && (cut.heel > 0 || !baresToes);
   const uppers = overZone(ZONES.vamp, (u, v) => (photoCover(u, v) > 0.75 ? [colourIn(inPhoto(u, v))] : [])).flat();
   const colours = { upper: medianOf([sole, ...uppers]), sole };
@@ -76,10 +76,10 @@ export const planOf = (
     colourAt: (u, v) => blendColours(colourIn(onFootbed(u, v - SMEAR)), colourIn(onFootbed(u, v + SMEAR)), 0.5),
   };
   return {
-    heel: cut.heel || (isRaised ? RAISED.heel : 0),
+    heel: isRaised ? HIGH_HEEL : cut.heel,
     sole: isRaised && 1 - length > RAISED.share ? RAISED.platform : cut.sole,
     tip: baresToes ? null : profileAt(TIP, widthOf(spanAt(rows, 0.93)) / Math.max(...rows.map(widthOf))),
-    vamp: isPump ? vamp : tidyStraps(vamp, isBackless, colours.upper),
+    vamp: isPump ? vamp : tidyStraps(vamp, showsHeel, colours.upper),
     back: isPump ? "wall" : isBackless && !isRaised ? "none" : "strap",
     colours,
     polish: POLISH,
