@@ -1,6 +1,16 @@
 import { headingAt, pathAt } from "../../../geometry/path";
-import { between, DOWN, otherSide, outward, type Point, type Side, SIDES, step } from "../../../geometry/point";
-import { clamp, smoothStep } from "../../../geometry/scalar";
+import {
+  between,
+  distance,
+  DOWN,
+  otherSide,
+  outward,
+  type Point,
+  type Side,
+  SIDES,
+  step,
+} from "../../../geometry/point";
+import { clamp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, type Patch } from "../../../geometry/strip";
 import { outlineAt } from "../../body/figure";
 import { fadeLayer } from "../../draw/layer";
@@ -13,7 +23,7 @@ import { paintBag, paintStrap } from "./paintBag";
 type Carry = (bag: Bag, side: Side, scene: Scene) => Outcome;
 
 /** In centimetres: the least drop of handles, and the widths of straps. */
-const LEAST_DROP = { hand: 11, shoulder: 27 };
+const LEAST_DROP = { hand: 15, shoulder: 27 };
 const [STRAP, PADDED_STRAP] = [1.8, 5];
 /** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
 const PAST_SHOULDER = 0.02;
@@ -64,14 +74,19 @@ const acrossBody: Carry = (bag, side, scene) => {
   const [{ figure }, cm] = [scene, centimetreOf(scene)];
   const [hip, shoulder] = [outlineAt(figure, figure.levels.hip)[side], onShoulder(otherSide(side), 0.4, scene)];
   const frame = hungFrom({ x: hip.x - outward(side) * 0.2 * bag.width, y: hip.y - 9 * cm - bag.drop }, bag, scene);
-  const [inFront, roundBack] = [-1, 1].map((way) => {
-    const ring = frame(0.5 + 0.34 * way * outward(side), (bag.drop + 4 * cm) / bag.height);
-    return paintStrap(bag, [shoulder, step(between(shoulder, ring), DOWN, 3 * cm), ring], [STRAP, STRAP], scene);
+  // One end rises over the chest, and the other goes round the waist to the back.
+  const straps = [shoulder, outlineAt(figure, figure.levels.waist - 5 * cm)[side]].map((from, end) => {
+    const ring = frame(0.5 + 0.34 * offCentre(end) * outward(side), (bag.drop + 4 * cm) / bag.height);
+    return paintStrap(
+      bag,
+      [from, step(between(from, ring), DOWN, 0.07 * distance(from, ring)), ring],
+      [STRAP, STRAP],
+      scene,
+    );
   });
   return {
     placed: [
-      { depth: "behind", ...roundBack },
-      { depth: "outer", ...inFront },
+      ...straps.map((strap) => ({ depth: "outer" as const, ...strap })),
       { depth: "outer", ...paintBag(bag, frame, side, 0.12, scene) },
     ],
   };

@@ -1,21 +1,21 @@
 import type { Size } from "../../../geometry/box";
 import type { Side } from "../../../geometry/point";
-import { lerp, smoothStep } from "../../../geometry/scalar";
+import { lerp, mean, smoothStep } from "../../../geometry/scalar";
 import { middleOf, spanAt } from "../../../geometry/strip";
 import type { Prop } from "../prop";
 import { rowAreas, rowSpans } from "../silhouette";
 import { findSwatch } from "../swatch";
 
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
-const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 22.5, backpack: 37 };
+const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 22.5, backpack: 33.5 };
 /** Handles are much of a size, so a wide bag on which they look this short is a holdall. */
-const HOLDALL = { side: 36, handles: [0.55, 0.35] } as const;
+const HOLDALL = { side: 38, handles: [0.55, 0.35] } as const;
 /** In centimetres. */
-const LONGEST_DROP = { inHand: 19, slung: 58 };
+const LONGEST_DROP = { inHand: 23, slung: 58 };
 /** Against the fullest row of its photo: the least that a row of a bag's body covers, and the most that its handles do. */
 const FULLNESS = { body: 0.6, handles: 0.4 };
 /** A bag hangs turned toward the body's side, so it shows this share of its width. */
-const TURNED = 0.84;
+const TURNED = 0.88;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
 const HANDLES = { long: 1.25, none: 0.12 };
 /** As a share of its photo: the bulk of a backpack that is seen at an angle lies this far to one side. */
@@ -48,7 +48,7 @@ export const measureBag = (prop: Prop, cm: number): Bag => {
       ? lerp(SIDE.handbag, HOLDALL.side, smoothStep(...HOLDALL.handles, handles))
       : SIDE[style];
   const longest = isHeld ? LONGEST_DROP.inHand : LONGEST_DROP.slung;
-  const scale = cm * Math.min(side / Math.sqrt(mask.width * (mask.height - drop)), longest / drop);
+  const scale = cm * Math.min(side / Math.sqrt(mean(areas.slice(drop)) * (mask.height - drop)), longest / drop);
   return {
     prop,
     style,

@@ -22,7 +22,7 @@ export const plainBuckle = (prop: Prop, { x, y }: Point, width: number, scene: S
   const loop = (middle: number, halfWidth: number, halfHeight: number): Solid => ({
     surface: (u, v) => {
       const [cos, sin] = [Math.cos(2 * Math.PI * v), Math.sin(2 * Math.PI * v)];
-      const [squared, wire] = [(cos ** 6 + sin ** 6) ** (-1 / 6), 0.3 * offCentre(u)];
+      const [squared, wire] = [(cos ** 6 + sin ** 6) ** (-1 / 6), 0.36 * offCentre(u)];
       return {
         x: x + (middle + squared * cos * (halfWidth + wire)) * cm,
         y: y + squared * sin * (halfHeight + wire) * cm,
@@ -32,7 +32,7 @@ export const plainBuckle = (prop: Prop, { x, y }: Point, width: number, scene: S
     texture: plain(METALS[red - blue > BRASS_WARMTH ? "brass" : "steel"]),
     gloss: 70,
   });
-  return paintSolids([loop(0, 2.2, width / 2), loop(1, 1.1, 0)], scene);
+  return paintSolids([loop(0, 2.4, width / 2 + 0.15), loop(1.1, 1.2, 0)], scene);
 };
 
 /** The stretch round the buckle, on a `waist` that is `slimness` times the strap's width. */

@@ -7,12 +7,14 @@ import {
   lerp,
   mean,
   median,
+  offCentre,
   quantile,
+  quantiles,
   smoothStep,
 } from "../../../geometry/scalar";
 import { blendColours, colourGap, meanColour, medianOf } from "../../../image/colour";
 import { sampleMask } from "../../../image/mask";
-import { colourAt, createRaster, type Raster } from "../../../image/raster";
+import { colourAt, createRaster, isOpaqueAt, luminanceAt, type Raster } from "../../../image/raster";
 import type { Texture } from "../../draw/panel";
 import { type Prop, propTone } from "../prop";
 import type { Strap } from "./strap";
@@ -27,6 +29,8 @@ const BUCKLE_DOUBT = 0.3;
 const QUIET_RANK = 0.3;
 /** A buckle stands out more than that, by so many grey levels and this share of the pattern's own contrast. */
 const BUCKLE_CONTRAST = { levels: 6, ofPattern: 0.3 };
+/** Metal is so many grey levels brighter than its strap, and takes up at least this share of the stretch round a buckle. */
+const METAL = { gleam: 100, share: 0.045 };
 /** In widths of the strap from the buckle: from a stretch that is clear of it to one that is not. */
 const CLEAR_OF_BUCKLE = [1.3, 0.8] as const;
 /** How much each counts against repeating a stretch, beside its mean contrast. */
@@ -119,6 +123,19 @@ const findBuckle = (contrasts: number[], { buckleNear }: Strap, density: number)
   return { at, isSeen: excesses[at] > BUCKLE_CONTRAST.ofPattern * quiet + BUCKLE_CONTRAST.levels };
 };
 
+/** Whether only a scrap of metal gleams round a column, at the strap's upper edge. Then the rest of the buckle lay above it. */
+const isCutOff = ({ raster, density }: Texture, column: number): boolean => {
+  const rows = evenly(16, (v) =>
+    evenly(24, (u) => {
+      const [x, y] = [column + offCentre(u) * density, (OVERHANG + lerp(-0.15, 1.15, v)) * density];
+      return isOpaqueAt(raster, x, y) ? luminanceAt(raster, { x, y }) : 0;
+    }),
+  );
+  const [usual, glint] = quantiles(rows.flat(), [0.4, 0.99]);
+  const metal = rows.map((row) => mean(row.map((level) => Number(level > lerp(usual, glint, 0.45)))));
+  return glint > usual + METAL.gleam && mean(metal) < METAL.share && mean(metal.slice(0, rows.length / 3)) > 0;
+};
+
 /** The first column of the stretch that is most like the belt as a whole. */
 const calmestStart = (prop: Prop, { raster, density }: Texture, contrasts: number[], buckle: number): number => {
   const tone = propTone(prop, 0.25, 0.65);
@@ -141,7 +158,7 @@ export const unroll = (prop: Prop, strap: Strap, density: number): Unrolled => {
   const { at, isSeen } = findBuckle(contrasts, strap, density);
   return {
     whole,
-    buckle: isSeen ? (at + 0.5) / density : null,
+    buckle: isSeen && !isCutOff(whole, at) ? (at + 0.5) / density : null,
     stretch: stretchFrom(calmestStart(prop, whole, contrasts, at), whole),
   };
 };

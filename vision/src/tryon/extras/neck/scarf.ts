@@ -1,6 +1,6 @@
 import { noise } from "../../../geometry/noise";
 import type { Point } from "../../../geometry/point";
-import { arch, clamp, evenly, extentOf, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
+import { arch, bell, clamp, evenly, extentOf, lerp, median, offCentre, smoothStep } from "../../../geometry/scalar";
 import { boxPatch, type Patch, patchOf, smoothStrip, spanAt, widthOf } from "../../../geometry/strip";
 import { blur } from "../../../image/blur";
 import { depthInside } from "../../../image/distance";
@@ -19,7 +19,7 @@ import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 
 /** In centimetres: how far a scarf rises behind the neck, and hangs at most. */
-const [RISE, LONGEST] = [5.5, 58];
+const [RISE, LONGEST] = [6.5, 58];
 /** As shares of its loop's width: the least size of the hole for the neck, and the place of one that cannot be seen through. */
 const HOLE = { least: 0.15, down: 0.32 };
 /** The loop for the neck lies within this share of the photo's height. */
@@ -28,21 +28,26 @@ const LOOP = 0.4;
 const STYLED = { symmetry: { tied: 0.7, tube: 0.9 }, top: 0.8 };
 /** Height over the width of its loop: a shorter one has no ends. */
 const TIED_ASPECT = 1.6;
-/** How many centimetres each spreads past the neck, and how much longer or shorter than it lay it hangs. A loop goes round twice. */
+/**
+ * How many centimetres each spreads past the neck, how much longer or shorter than it lay it hangs, and by how many
+ * centimetres one side sags further. A loop goes round twice.
+ */
 const FALLS = {
   loop: [
-    { spread: 6.5, drape: 1.35 },
-    { spread: 5, drape: 0.75 },
+    { spread: 8, drape: 1.05, skew: 2.5 },
+    { spread: 6, drape: 0.55, skew: -2 },
   ],
-  tied: [{ spread: 5.5, drape: 1.3 }],
-  tube: [{ spread: 4, drape: 0.6 }],
+  tied: [{ spread: 6.3, drape: 1.2, skew: 1 }],
+  tube: [{ spread: 4, drape: 0.6, skew: 0 }],
 };
+/** About how many folds lie across its loop, and the shares of the light that a swell gains and a crease loses. */
+const FOLDS = { count: 7, swell: 0.14, crease: 0.28 };
 /** The share of its width that it keeps where it hangs free. */
 const GATHERED = 0.78;
 
 /** `photo` follows its outline where the ends spread wider than the loop, and `hole` is the middle of that as `u` and `v`. */
 type Styled = { photo: Patch; hole: Point; girth: number; style: keyof typeof FALLS };
-type Fall = { spread: number; drape: number };
+type Fall = { spread: number; drape: number; skew: number };
 
 /** Where the neck goes in a loop, a tube or a scarf that was tied for its photo. Null if it lies folded or spread out. */
 const findNeck = (mask: Mask): Styled | null => {
@@ -78,26 +83,34 @@ const findNeck = (mask: Mask): Styled | null => {
   return { photo, girth, hole: { x: 0.5, y: (HOLE.down * girth) / height }, style };
 };
 
-/** The share of the light that each place keeps. A shop lights a scarf flatly, so its folds are deepened and its edges rounded. */
-const reliefOf = (sketch: Raster, mask: Mask): Mask => {
-  const [levels, depths] = [blur(luminanceOf(spreadColour(sketch, mask)), 1).data, depthInside(mask).data];
+/**
+ * The share of the light that each place keeps. A shop lights a scarf flatly, so its own folds are deepened, it gets
+ * more that run round the neck's `centre` and then straight down, and it is rounded, with its underside in shade.
+ */
+const reliefOf = ({ sketch, mask }: Prop, centre: Point, girth: number): Mask => {
+  const [levels, depths] = [blur(luminanceOf(spreadColour(sketch, mask)), 1).data, depthInside(mask)];
   const usual = median(indicesIn(mask).map((index) => levels[index])) + 1;
-  return maskFrom(
-    mask,
-    (index) => clamp(levels[index] / usual, 0.85, 1.02) ** 1.6 * lerp(0.86, 1, clamp(depths[index] / 9)),
-  );
+  return maskFrom(mask, (index, x, y) => {
+    const [aside, down] = [(x - centre.x) / girth, (y - centre.y) / girth];
+    const fold = noise(FOLDS.count * Math.hypot(aside, Math.min(down, 0.6)) + 1.5 * aside, 2.2 * aside + down);
+    return (
+      clamp(levels[index] / usual, 0.8, 1.04) ** 1.6 *
+      (1.17 + FOLDS.swell * fold - FOLDS.crease * bell(fold, -0.1, 0.22)) *
+      lerp(0.74, 1, clamp(sampleMask(depths, x, y + 3) / 11))
+    );
+  });
 };
 
 /** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
 const wearAsStyled = (
-  { mask, sketch, cutOut }: Prop,
+  prop: Prop,
   { photo, hole, girth }: Styled,
-  { spread, drape }: Fall,
+  { spread, drape, skew }: Fall,
   scene: Scene,
 ): Layer => {
   const { radius, throat, at } = measureChest(scene);
-  const [rise, relief] = [clamp(throat, 2.5, RISE), reliefOf(sketch, mask)];
-  const centre = photo(hole.x, hole.y);
+  const [{ mask, cutOut }, centre] = [prop, photo(hole.x, hole.y)];
+  const [rise, relief] = [clamp(throat + 1, 3.5, RISE), reliefOf(prop, centre, girth)];
   const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / girth, LONGEST);
   const onChest = (u: number, v: number): [aside: number, down: number] => {
     const below = photo(u, v).y - centre.y;
@@ -105,7 +118,7 @@ const wearAsStyled = (
     // It closes in where it goes behind the neck.
     const closed = lerp(0.8, 1, smoothStep(-centre.y, 0.2 * centre.y, below));
     const aside = gathered * closed * (radius + spread) * (offCentre(u) - offCentre(hole.x) * arch(u));
-    const sag = 2.5 * arch(u) * smoothStep(0, 0.3 * centre.y, below);
+    const sag = (1.5 + 2 * skew * offCentre(u)) * arch(u) * smoothStep(0, 0.3 * centre.y, below);
     return [aside, sag + below * (below < 0 ? rise / centre.y : length / (mask.height - centre.y))];
   };
   /** In centimetres, and negative on the neck. */
@@ -122,7 +135,7 @@ const wearAsStyled = (
           sampleMask(relief, photo(u, v).x, photo(u, v).y) *
           lerp(0.8, 1.08, smoothStep(-rise, 3, onChest(u, v)[1])) *
           lerp(0.75, 1, clamp(offNeck(u, v) / 3)) *
-          (1 + 0.14 * scene.lighting.side * offCentre(u)),
+          (1 + 0.2 * scene.lighting.side * offCentre(u)),
       },
     ],
     scene,
@@ -163,5 +176,5 @@ const windRound = ({ mask, filled }: Prop, scene: Scene): Layer[] => {
 export const putOnScarf: PutOn = (prop, scene) => {
   const neck = findNeck(prop.mask);
   const layers = neck ? FALLS[neck.style].map((fall) => wearAsStyled(prop, neck, fall, scene)) : windRound(prop, scene);
-  return { placed: layers.map((layer) => ({ depth: "outer", layer, shadow: { strength: 0.65, lift: 0.024 } })) };
+  return { placed: layers.map((layer) => ({ depth: "outer", layer, shadow: { strength: 0.68, lift: 0.03 } })) };
 };

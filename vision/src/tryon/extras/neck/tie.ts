@@ -1,56 +1,66 @@
 import { wholeOf } from "../../../geometry/box";
-import { arch, lerp, offCentre } from "../../../geometry/scalar";
+import { noise } from "../../../geometry/noise";
+import { arch, bell, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Profile, profileAt } from "../../../geometry/series";
-import { boxPatch } from "../../../geometry/strip";
-import type { Panel } from "../../draw/panel";
+import { boxPatch, type Patch } from "../../../geometry/strip";
+import { paintSolids, type Solid } from "../../draw/solid";
+import type { Scene } from "../../scene";
 import { isUnderOuter } from "../outer";
-import { paint, type PutOn } from "../prop";
+import { centimetreOf, flat, type Prop, type PutOn } from "../prop";
 import { lengthOfCloth } from "../swatch";
 import { measureChest } from "./chest";
 
-/** Half widths by the distance below the base of the neck, in centimetres. */
-const TIE_BLADE: Profile = [
-  [7, 0.9],
-  [12, 2],
-  [46, 3.9],
-  [50.5, 0.1],
-];
-const TIE_KNOT: Profile = [
-  [4, 1.7],
-  [5, 2],
-  [8.4, 1],
-];
-/** In centimetres. */
-const [KNOT_DROP, BAND_WIDTH] = [5.2, 1.8];
+/** Half widths by the distance below the base of the neck, in centimetres. It is worn loose, as it is without a collar. */
+// prettier-ignore
+const BLADE: Profile = [[10, 1], [12.5, 2.3], [17, 2.9], [46, 4], [50.5, 0.1]];
+// prettier-ignore
+const KNOT: Profile = [[6.2, 1.9], [7, 2.5], [9, 2], [11.2, 1]];
+/** In centimetres: where a bow sits, the width of the band, and how far the blade swings aside. */
+const [BOW_DROP, BAND_WIDTH, SWING] = [5.2, 2.1, 1.3];
 
-export const putOnTie: PutOn = ({ mask, cutOut, filled }, scene, { worn }) => {
-  const { radius, at } = measureChest(scene);
-  if (isUnderOuter(at(0, TIE_BLADE[0][0]), worn, scene)) return "noPlace";
-  const shaped = (profile: Profile, slimness: number): Panel => ({
-    source: lengthOfCloth(mask, slimness),
-    target: (u, v) => {
+const shaped = (profile: Profile, source: Patch, { filled }: Prop, scene: Scene): Solid => {
+  const [{ at }, cm] = [measureChest(scene), centimetreOf(scene)];
+  return {
+    texture: filled,
+    source,
+    surface: (u, v) => {
       const down = lerp(profile[0][0], profile[profile.length - 1][0], v);
-      return at(offCentre(u) * profileAt(profile, down), down);
+      const aside = offCentre(u) * profileAt(profile, down) + SWING * smoothStep(12, 45, down);
+      return { z: 0.9 * cm * Math.sqrt(arch(u) * lerp(0.3, 1, arch(v))), ...at(aside, down) };
     },
-    turn: (u) => 0.7 * offCentre(u),
-  });
+    gloss: 26,
+  };
+};
+
+/** Under the knot the blade is pinched into a dimple, and further down it ripples. */
+const lightOnBlade = (u: number, v: number): number =>
+  1.04 - 0.45 * bell(u, 0.46, 0.16) * bell(v, 0.04, 0.1) + 0.09 * noise(0.8 * u + 2 * v, 5 * v);
+
+export const putOnTie: PutOn = (prop, scene, { worn }) => {
+  const [{ mask, cutOut, filled }, { radius, at }] = [prop, measureChest(scene)];
+  if (isUnderOuter(at(0, KNOT[1][0]), worn, scene)) return "noPlace";
   const aspect = mask.height / mask.width;
   const isBow = aspect > 0.3 && aspect < 0.7;
-  const bow: Panel = {
-    source: boxPatch(wholeOf(mask)),
-    target: (u, v) => at(6 * offCentre(u), KNOT_DROP + 6 * aspect * offCentre(v)),
+  const [cloth, patch] = [lengthOfCloth(mask, 7), lengthOfCloth(mask, 1)];
+  // It comes from behind the neck, edge on, and runs straight to the knot.
+  const band: Solid = {
+    ...flat(
+      (u, v) => cloth(v, u),
+      (u, v) => {
+        const [round, width] = [Math.sin((offCentre(u) * Math.PI) / 2), BAND_WIDTH * (v - 0.5)];
+        const down = lerp(isBow ? BOW_DROP : KNOT[1][0] + 0.5, -0.8, Math.abs(offCentre(u)) ** 1.3);
+        return at(round * (radius + 0.7 * width * Math.abs(round)), down + width * Math.sqrt(arch(u)));
+      },
+      filled,
+    ),
+    exposure: (u, v) => lerp(0.55, 1, arch(u)) * lerp(1.15, 0.8, v),
   };
-  // With no collar to run under, its band shows all the way round the neck.
-  const band: Panel = {
-    source: (u, v) => lengthOfCloth(mask, 7)(v, u),
-    target: (u, v) => at(radius * offCentre(u), lerp(-0.5, KNOT_DROP, arch(u) ** 0.7) + BAND_WIDTH * (v - 0.5)),
-    exposure: (u) => lerp(0.55, 0.85, arch(u)),
-  };
-  const layers = [
-    paint(band, filled, scene),
-    ...(isBow
-      ? [paint(bow, cutOut, scene)]
-      : [shaped(TIE_BLADE, 7), shaped(TIE_KNOT, 1)].map((panel) => paint(panel, filled, scene))),
-  ];
-  return { placed: layers.map((layer) => ({ depth: "inner", layer, shadow: { strength: 0.45, lift: 0.012 } })) };
+  const front = isBow
+    ? [flat(boxPatch(wholeOf(mask)), (u, v) => at(6 * offCentre(u), BOW_DROP + 6 * aspect * offCentre(v)), cutOut)]
+    : [
+        { ...shaped(BLADE, cloth, prop, scene), exposure: lightOnBlade },
+        shaped(KNOT, (u, v) => patch(v, 1 - u), prop, scene),
+      ];
+  const shadow = { strength: 0.7, lift: 0.018 };
+  return { placed: [band, ...front].map((solid) => ({ depth: "inner", layer: paintSolids([solid], scene), shadow })) };
 };
