@@ -1,6 +1,7 @@
 import { march, marchTo } from "../../geometry/path";
 import {
   across,
+  between,
   bothSides,
   type Covers,
   direction,
@@ -100,6 +101,12 @@ const isStump = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): bo
   const isUnderHem = depthOfFoot(ankle, isFoot, unit) > RADIUS * unit;
   return rows.flat().length * (DEEPEST / 25) ** 2 < STUMP[isUnderHem ? "underHem" : "behindTwin"];
 };
+
+/** A shoe that lies well beside all of the posed foot belongs to someone else. */
+const isStrangers = (place: Point, side: Side, isFoot: Covers, { pose, unit }: Framed): boolean =>
+  evenly(8, (t) => between(pose.ankle[side], pose.toe[side], t)).every(
+    ({ x, y }) => Math.abs(x - place.x) > 1.5 * RADIUS * unit && !isFoot(x, y),
+  );
 
 /** The height at which a foot grows wider than a narrow hem. It does not reach into its twin. */
 const whereHemStops = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): number => {
@@ -217,7 +224,8 @@ export const settleAnkles = (posed: Framed): Sides<Footing> => {
   const feet = bothSides((side) => {
     const toTwin = best[otherSide(side)].x - best[side].x;
     if (snug[side] && areApart) return snug[side];
-    if (isStump(best[side], toTwin, isFoot, unit)) return { ankle: pose.ankle[side], instep: null };
+    if (isStump(best[side], toTwin, isFoot, unit) || isStrangers(best[side], side, isFoot, person))
+      return { ankle: pose.ankle[side], instep: null };
     return lowerOntoFoot(overHeel(best[side], pose.toe[side], toTwin, isFoot, person), toTwin, isFoot, unit);
   });
   // The pose only guesses at hidden feet, which are safest side by side.

@@ -38,8 +38,8 @@ const PITCH: Profile = [
   [0.58, 0.07],
   [0.8, 0.03],
 ];
-/** The shares of its light that a leg loses at its edges, at the inner one where the other is close, and below the knee for standing back. */
-const SHADE = { edge: 0.08, byTwin: 0.06, further: 0.07 };
+/** The shares of its light that a leg loses at its edges, at the inner one where the other is close, below the knee for standing back, and behind its twin. */
+const SHADE = { edge: 0.08, byTwin: 0.06, further: 0.07, behind: 0.09 };
 /** How far across and along the leg the creases of a knee stray. An average knee is far more regular than any real one. */
 const KNEE_WANDER = { x: 0.14, t: 0.011 };
 /** The share of those swells that is left in the sun, whose sharp shade would make bruises of them. */
@@ -57,10 +57,8 @@ export const legFlesh = (
   const [leg, twin, swatch] = [legs[side], legs[otherSide(side)], learnedSwatch("leg")];
   const [seed, ankle] = [pose.knee[side].x, pathAt(leg.axis, 1)];
   const turn = leg.instep ? outward(side) * clamp((pose.toe[side].x - ankle.x) / unit, -TURN, TURN) : 0;
-  const closeness = leg.axis.map(({ x }, at) =>
-    smoothStep(0.14 * unit, 0, Math.abs(x - twin.axis[at].x) - leg.radii[at] - twin.radii[at]),
-  );
-  const further = side === nearerLeg(figure) ? 0 : SHADE.further;
+  const gaps = leg.axis.map(({ x }, at) => (Math.abs(x - twin.axis[at].x) - leg.radii[at] - twin.radii[at]) / unit);
+  const further = Number(side !== nearerLeg(figure));
   return (x, t) => {
     const [inFront, onKnee] = [1 - x * x, bell(t, 0.5, 0.075)];
     const across = x + inFront * (onKnee * KNEE_WANDER.x * noise(1.7 * x + seed, 26 * t) - turn);
@@ -73,11 +71,15 @@ export const legFlesh = (
       lerp(0.035, 0.06, hardness) * noise(0.7 * x + seed, 5 * t) +
       0.02 * noise(4.5 * x + seed, 45 * t) +
       0.035 * onKnee * noise(2.4 * x, 75 * t + 3 * x * x + seed);
-    const shade = SHADE.byTwin * seriesAt(closeness, t) * smoothStep(0, -1.1, x) + further * smoothStep(0.47, 0.62, t);
+    const gap = seriesAt(gaps, t);
+    const shade =
+      SHADE.byTwin * smoothStep(0.14, 0, gap) * smoothStep(0, -1.1, x) +
+      further *
+        (SHADE.further * smoothStep(0.47, 0.62, t) + SHADE.behind * smoothStep(0, -0.1, gap) * smoothStep(0.1, 0.4, t));
     return {
       faceX: outward(side) * clamp(0.88 * (x * lerp(0.68, 0.96, x * x) + slope.x), -0.86, 0.86),
       faceY: profileAt(PITCH, t) + slope.y,
-      exposure: (0.98 + uneven - shade - SHADE.edge * x ** 4) * level ** (level < 1 ? 1.1 : 0.8),
+      exposure: (1 + uneven - shade - SHADE.edge * x ** 4) * level ** (level < 1 ? 1.1 : 0.8),
       tint: average.map((share) => lerp(1, share / level, 0.3)) as Rgb,
     };
   };

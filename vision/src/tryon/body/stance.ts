@@ -1,12 +1,22 @@
-import { march, pathAt } from "../../geometry/path";
-import { bothSides, otherSide, outward, type Side, type Sides } from "../../geometry/point";
-import { bell, clamp, evenly, lerp, median, smoothStep } from "../../geometry/scalar";
+import { march, type Path, pathAt } from "../../geometry/path";
+import { bothSides, otherSide, outward, type Side, SIDES, type Sides } from "../../geometry/point";
+import {
+  bell,
+  clamp,
+  evenly,
+  extentOf,
+  indexOfLargest,
+  offCentre,
+  lerp,
+  median,
+  smoothStep,
+} from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { isSkinOrShoe } from "./ankles";
-import { gapBetween, type Limb, limbSpanAt } from "./figure";
+import { gapBetween, type Limb } from "./figure";
 import type { Framed } from "./frame";
-import { boneLine, crossSection } from "./limb";
+import { crossSection } from "./limb";
 
 // Where the old clothes hid a leg, it is free to stand the way that looks most natural.
 
@@ -14,13 +24,16 @@ import { boneLine, crossSection } from "./limb";
 const SHAFT = { ease: 1.14, swell: 1.24 };
 /** In units: the radius of the widest shaft. What is wider is a foot that is turned aside. */
 const WIDEST_SHAFT = 0.115;
-/** In units, outward of the line from hip to ankle. A painted knee that is further off looks knocked or bandy, until it is plainly bent. */
-const KNEE_LEEWAY = [-0.05, 0.012] as const;
-const BENT_KNEE = [0.1, 0.16] as const;
+/** In units, outward of the line from hip to ankle. A painted knee that is further off looks knocked or bandy. */
+const KNEE_LEEWAY = [-0.008, 0.004] as const;
+/** In units: by how much two bandy knees, knees that sink together and one that is out of line start to look odd. */
+const NOTICED = { bandy: 0.012, sunk: 0.018, bowed: 0.025 };
+/** In units: how far a hidden knee is moved to look better. */
+const EASING = { usual: 0.05, most: 0.12 };
 /** How far apart knees are at least, in knee widths, by how many units apart the ankles are. From the street photos. */
 const KNEES_APART: Profile = [
-  [-0.3, 0.4],
-  [-0.05, 0.8],
+  [-0.3, 0.55],
+  [-0.05, 0.85],
   [0.1, 1.08],
 ];
 /** Thighs nearly meet `at` this share of the leg, unlike a doll's. Each grows by at `most` this many units of radius. */
@@ -41,7 +54,7 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   if (rim === undefined) return leg;
   const [{ x, y }, radius] = [pathAt(leg.axis, rim), seriesAt(leg.radii, rim)];
   const isBare = isInside(parts.skin)(x, y + 0.05 * unit);
-  // A shin that shows was traced already, and an ankle whose outline shows was found by that.
+  // A shin that shows was fitted already, and so was an ankle whose outline shows.
   if (isBare && (rim < 0.88 || crossSection(parts.whole, pathAt(leg.axis, rim - 0.03), { x: 1, y: 0 }, radius)))
     return leg;
   const toTwin = pathAt(twin.axis, rim).x - x;
@@ -55,7 +68,7 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   // Of two shafts that touch, each has one edge in sight.
   const shaft = isShared ? Math.min(0.27 * (left + right), widest) : (left + right) / 2;
   const shift = clamp(toTwin > 0 ? shaft - left : right - shaft, -0.7 * radius, 0.7 * radius);
-  const swell = clamp(shaft / SHAFT.ease / radius, isBare ? 0.82 : 0.92, SHAFT.swell);
+  const swell = clamp(shaft / (isBare ? 1.04 : SHAFT.ease) / radius, 0.92, SHAFT.swell);
   return {
     ...moveAside(leg, [
       [rim - 0.5, 0],
@@ -64,48 +77,52 @@ const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
     ]),
     radii: evenly(
       leg.radii.length,
-      (t, at) => leg.radii[at] * lerp(1, swell, clamp(t / rim) ** 4 * smoothStep(0.3, 0.08, t - rim)),
+      (t, at) => leg.radii[at] * lerp(1, swell, clamp(t / Math.min(1, rim)) ** 4 * smoothStep(0.3, 0.08, t - rim)),
     ),
   };
 };
 
 /** How far a knee is outward of the line from its hip to its ankle. */
-export const bowOf = ({ axis }: Limb, side: Side): number => {
+export const bowOf = ({ axis }: Pick<Limb, "axis">, side: Side): number => {
   const [hip, knee, ankle] = evenly(3, (t) => pathAt(axis, t));
   return outward(side) * (knee.x - lerp(hip.x, ankle.x, (knee.y - hip.y) / (ankle.y - hip.y)));
 };
 
-const apartAt = ({ left, right }: Sides<Limb>, t: number): number => pathAt(right.axis, t).x - pathAt(left.axis, t).x;
-
-/** Where a coat or a slit skirt shows one leg, both can be traced onto it. The one that had to bend in further is painted straight. */
-const findLostLeg = ({ parts }: Framed, legs: Sides<Limb>): Sides<Limb> => {
-  const side = bowOf(legs.left, "left") < bowOf(legs.right, "right") ? "left" : "right";
-  const [leg, radius] = [legs[side], seriesAt(legs[side].radii, 0.5)];
-  if (Math.abs(apartAt(legs, 0.5)) > radius || leg.realFrom > 0.55) return legs;
-  const axis = boneLine([pathAt(leg.axis, 0), pathAt(leg.axis, 1)]);
-  const { x, y } = limbSpanAt({ ...leg, axis }, 0.5, 0.7 * radius)[side];
-  const isUnderCloth = isInside(parts.whole)(x, y) && !isInside(parts.skin)(x, y);
-  return isUnderCloth ? { ...legs, [side]: { ...leg, axis, realFrom: 1 } } : legs;
+/** How far legs through these joints look bandy, knocked or sunk into each other. Up to about 1 goes unnoticed. */
+export const awkwardness = (axes: Sides<Path>, kneeWidth: number, unit: number): number => {
+  const [kneesApart, anklesApart] = [0.5, 1].map((t) => (pathAt(axes.right, t).x - pathAt(axes.left, t).x) / unit);
+  const [least, most] = extentOf(SIDES.map((side) => bowOf({ axis: axes[side] }, side) / unit));
+  const [inward, out] = [KNEE_LEEWAY[0] - least, most - KNEE_LEEWAY[1]].map((bow) => Math.max(0, bow));
+  const sunk = (kneeWidth / unit) * profileAt(KNEES_APART, anklesApart) - kneesApart;
+  return (
+    (Math.max(0, least - KNEE_LEEWAY[1]) / NOTICED.bandy) ** 2 +
+    (Math.max(0, sunk) / NOTICED.sunk) ** 2 +
+    // A knee that is far out of line is plainly bent, and no odder for it.
+    2 * Math.log(1 + (Math.hypot(inward, out) / NOTICED.bowed) ** 2)
+  );
 };
 
+/** Trousers bag at the knee, and so bow more than the legs in them. */
 const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
-  const [kneesApart, anklesApart] = [0.5, 1].map((t) => apartAt(legs, t));
   const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
-  const freedom = bothSides((side) => smoothStep(0.55, 0.9, legs[side].realFrom));
-  const bows = bothSides((side) => bowOf(legs[side], side) / unit);
-  // Two knees that both bow out are bandy rather than bent.
-  const bandiness = Math.max(0, Math.min(bows.left, bows.right));
-  const bend = smoothStep(...BENT_KNEE, Math.max(Math.abs(bows.left), Math.abs(bows.right)) - bandiness);
-  const straightened = bothSides(
-    (side) =>
-      outward(side) * freedom[side] * lerp(1, 0.25, bend) * unit * (clamp(bows[side], ...KNEE_LEEWAY) - bows[side]),
+  const moves = bothSides((side) => {
+    const [hip, knee, ankle] = evenly(3, (t) => pathAt(legs[side].axis, t));
+    const freedom = smoothStep(0.55, 0.9, legs[side].realFrom);
+    return evenly(41, (t) => {
+      const shift = freedom * offCentre(t) * EASING.most * unit;
+      return { shift, axis: [hip, { x: knee.x + shift, y: knee.y }, ankle] };
+    });
+  });
+  const pairs = moves.left.flatMap((left) => moves.right.map((right) => ({ left, right })));
+  const merits = pairs.map(
+    ({ left, right }) =>
+      -awkwardness({ left: left.axis, right: right.axis }, width, unit) -
+      (Math.hypot(left.shift, right.shift) / (EASING.usual * unit)) ** 2,
   );
-  const least = width * profileAt(KNEES_APART, anklesApart / unit) * lerp(1, 0.7, bend);
-  const lacking = least - (kneesApart + straightened.right - straightened.left);
   return bothSides((side) =>
     moveAside(legs[side], [
       [0, 0],
-      [0.5, straightened[side] + (outward(side) * freedom[side] * Math.max(0, lacking)) / 2],
+      [0.5, pairs[indexOfLargest(merits)][side].shift],
       [clamp(legs[side].realFrom, 0.8, 1), 0],
     ]),
   );
@@ -126,6 +143,6 @@ const fillThighs = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
 };
 
 export const standNaturally = (person: Framed, traced: Sides<Limb>): Sides<Limb> => {
-  const legs = fillThighs(person, easeKnees(person, findLostLeg(person, traced)));
+  const legs = fillThighs(person, easeKnees(person, traced));
   return bothSides((side) => meetFoot(person, legs[side], legs[otherSide(side)]));
 };
