@@ -4,12 +4,11 @@ import type { Look, LookPiece, LookRequest } from "../types";
 import { unpackGarment } from "./analyseGarment";
 import type { Figure } from "./body/figure";
 import { type Clothing, unfold } from "./cloth/clothing";
-import { dress, setSleeves, type Worn } from "./cloth/dress";
+import { dress, isSnowsuit, setSleeves, type Worn } from "./cloth/dress";
 import { fitFor, fixReasonsFor } from "./cloth/fit";
 import { coversHips } from "./cloth/hem";
 import type { Extra, Extras } from "./extras/extras";
 import { putOnExtras } from "./extras/putOnExtras";
-import { showsOneFoot } from "./extras/shoes/hiddenFeet";
 import { hasNewShoes } from "./extras/shoes/wearable";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
@@ -21,14 +20,16 @@ const THUMBNAIL_HEIGHT = 600;
 
 const outfitOf = ({ pieces }: LookRequest): GarmentFacts[] => pieces.map(({ facts }) => facts);
 
-/** One garment of each category is draped. All else, a second top included, is put on or set beside the figure. */
+/** One garment of each category is draped. All else is put on or set beside the figure, as is what a snowsuit would hide. */
 const sortPieces = (pieces: LookPiece[], stage: Stage): { clothing: Promise<Clothing>[]; extras: Extra[] } => {
   const clothing: Promise<Clothing>[] = [];
   const extras: Extra[] = [];
-  for (const piece of pieces) {
-    const analysis = unpackGarment(piece.analysis);
+  const analyses = pieces.map(({ analysis }) => unpackGarment(analysis));
+  const hasSuit = analyses.some((each, at) => "anatomy" in each && isSnowsuit({ ...each, facts: pieces[at].facts }));
+  for (const [at, piece] of pieces.entries()) {
+    const [analysis, isHidden] = [analyses[at], hasSuit && piece.facts.category === "bottom"];
     const isFirst = pieces.find(({ facts }) => facts.category === piece.facts.category) === piece;
-    if ("anatomy" in analysis && isFirst) clothing.push(unfold(piece, analysis, stage));
+    if ("anatomy" in analysis && isFirst && !isHidden) clothing.push(unfold(piece, analysis, stage));
     else extras.push({ ...piece, ...("view" in analysis ? analysis : { view: "front" }) });
   }
   return { clothing, extras };
@@ -39,7 +40,7 @@ export const drapeLook = async (request: LookRequest): Promise<{ scene: Scene; w
   const asPhotographed = await setStage(request);
   const { clothing, extras } = sortPieces(request.pieces, asPhotographed);
   const hasNewHem = request.pieces.some(({ facts }) => coversHips(facts.category));
-  const isShodAnew = hasNewShoes(extras) || showsOneFoot(asPhotographed);
+  const isShodAnew = hasNewShoes(extras) || !asPhotographed.footwear;
   const stage = isShodAnew && hasNewHem ? inNewShoes(asPhotographed) : asPhotographed;
   const outfit = outfitOf(request);
   const putOn = (unfolded: Clothing[]): { figure: Figure; worn: Worn[] } => {

@@ -1,6 +1,7 @@
 import type { Box } from "../../geometry/box";
 import type { Area } from "../../image/area";
 import type { Raster } from "../../image/raster";
+import type { Footwear } from "../extras/shoes/mend/footwear";
 import { type ByteMask, fromBytes, pack, toBytes, unpack } from "../packing";
 import type { Figure } from "./figure";
 import type { BodyParts } from "./frame";
@@ -15,6 +16,8 @@ export type Body = {
   parts: BodyParts;
   lighting: Lighting;
   skin: SkinTextures;
+  /** Null where their own shoes cannot be worn under a new hem. */
+  footwear: Footwear | null;
   /** What clings to the person without having been read as a part of them. */
   leftovers: Area;
   /** The look's view with the person painted out. */

@@ -56,6 +56,7 @@ export const inNewShoes = (stage: Stage): Stage => {
   const realUntil = moved ? levels.crotch : lerp(levels.knee, levels.ankle, REAL_SHIN);
   return {
     ...stage,
+    footwear: null,
     figure: { ...figure, ...(moved ? onLegs(legs, pose, levels, (y) => outlineAt(figure, y)) : { legs }) },
     parts: {
       ...parts,

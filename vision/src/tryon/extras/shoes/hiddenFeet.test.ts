@@ -5,12 +5,15 @@ import { firm, unionOf, where, without } from "../../../image/area";
 import { plainRaster } from "../../../image/colour";
 import { alphaOf, areaOf, boundsOf, isInside, maskFrom } from "../../../image/mask";
 import { settleAnkles } from "../../body/ankles";
+import { toBytes } from "../../packing";
 import { keepOwnShoes } from "../../wearer/ownShoes";
 import { coverAt, inCentimetres, redAndBlue, scene } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
-import { showsOneFoot } from "./hiddenFeet";
+import { lacksFoot, mendFootwear } from "./mend/footwear";
 
 const DRESS = { category: "dress", hem: scene.figure.levels.knee };
+
+const mended = (changes) => ({ ...scene, ...changes, footwear: mendFootwear({ ...scene, ...changes }) });
 
 const withParts = (parts) => {
   const feet = settleAnkles({ ...scene.figure, parts });
@@ -18,7 +21,7 @@ const withParts = (parts) => {
     ...scene.figure.legs[side],
     instep: feet[side].instep,
   }));
-  return { ...scene, parts, figure: { ...scene.figure, legs }, photo: plainRaster([20, 40, 200], scene.photo) };
+  return mended({ parts, figure: { ...scene.figure, legs }, photo: plainRaster([20, 40, 200], scene.photo) });
 };
 
 describe("a person's own shoes", () => {
@@ -35,14 +38,14 @@ describe("a person's own shoes", () => {
   it("stay in one piece where tights showed between their straps", () => {
     const { x, y: middle } = between(scene.figure.pose.ankle.left, scene.figure.pose.toe.left, 0.7);
     const shoes = where(scene.parts.shoes, (_x, y) => Number(Math.abs(y - middle) > 6));
-    expect(isInside(keepOwnShoes(0, { ...scene, parts: { ...scene.parts, shoes } }))(x, middle)).toBe(true);
+    expect(isInside(keepOwnShoes(DRESS.hem, mended({ parts: { ...scene.parts, shoes } })))(x, middle)).toBe(true);
   });
 
   it("keep the skin of a foot that is lifted above the new hem", () => {
     const { x, y } = between(scene.figure.pose.ankle.left, scene.figure.pose.toe.left);
     const parts = { ...scene.parts, skin: scene.parts.shoes, shoes: where(scene.parts.shoes, () => 0) };
     const figure = { ...scene.figure, levels: { ...scene.figure.levels, ankle: y + scene.figure.unit } };
-    expect(isInside(keepOwnShoes(figure.levels.ankle, { ...scene, figure, parts }))(x, y)).toBe(true);
+    expect(isInside(keepOwnShoes(figure.levels.ankle, mended({ figure, parts })))(x, y)).toBe(true);
   });
 
   /** With the person's own shoes showing from so many units below each ankle. */
@@ -54,16 +57,14 @@ describe("a person's own shoes", () => {
     const skirt = maskFrom(shoes, (_, _x, y) => Number(!isInTights && y < hem));
     const whole = unionOf(scene.parts.whole, skirt);
     const parts = { ...scene.parts, shoes, whole, bottom: without(whole, shoes), skin: where(shoes, () => 0) };
-    return { hems, look: await putOnExtras([], [DRESS], withParts(parts)) };
+    const shod = withParts(parts);
+    return { hems, kept: keepOwnShoes(DRESS.hem, shod), look: await putOnExtras([], [DRESS], shod) };
   };
 
   it("lose the tights that made one boot look taller", async () => {
-    const { look, hems } = await withShoesFrom({ left: -0.1, right: -0.22 });
+    const { kept, hems } = await withShoesFrom({ left: -0.1, right: -0.22 });
     const { x } = scene.figure.legs.right.axis.at(-1);
-    expect([hems.right + 3, hems.left + 3].map((y) => look.hides.some((cut) => isInside(cut)(x, y)))).toEqual([
-      true,
-      false,
-    ]);
+    expect([hems.right + 3, hems.left + 3].map((y) => !isInside(kept)(x, y))).toEqual([true, false]);
   });
 
   it("are built up to the ankle in their own colour where a hem hid their heels", async () => {
@@ -108,7 +109,7 @@ describe("a person's own shoes", () => {
     const shoes = maskFrom(scene.photo, (_, _x, y) => Number(y > levels.ankle - 0.15 * unit));
     const { x, y } = legs.left.axis.at(-1);
     const keepsStrap = (hem) =>
-      isInside(keepOwnShoes(hem, { ...scene, figure, parts: { ...scene.parts, shoes, whole: shoes } }))(
+      isInside(keepOwnShoes(hem, { ...scene, figure, footwear: { shoes: toBytes(shoes) } }))(
         x - 0.13 * unit,
         y + 0.03 * unit,
       );
@@ -123,7 +124,7 @@ describe("a person's own shoes", () => {
       Number(y > legs.left.axis[24].y && Math.abs(y - calf) > 0.15 * unit),
     );
     const parts = { ...scene.parts, shoes, skin: where(scene.parts.skin, () => 0) };
-    expect(isInside(keepOwnShoes(0, { ...scene, figure, parts }))(x, calf)).toBe(true);
+    expect(isInside(keepOwnShoes(DRESS.hem, mended({ figure, parts })))(x, calf)).toBe(true);
   });
 
   it("count as one where the first hides the second, unless both shins are bare", () => {
@@ -134,7 +135,7 @@ describe("a person's own shoes", () => {
       const shoes = maskFrom({ width: 200, height: 200 }, (_, x, y) =>
         Number(y > 140 && Math.abs(x - 100) < width / 2),
       );
-      return showsOneFoot({ figure: { unit: 100, legs, pose }, parts: { shoes, skin: where(shoes, () => 0) } });
+      return lacksFoot({ figure: { unit: 100, legs, pose }, parts: { shoes, skin: where(shoes, () => 0) } });
     };
     expect([stand(20, 1), stand(34, 1), stand(34, 1, 30), stand(20, 0.5)]).toEqual([true, false, true, false]);
   });

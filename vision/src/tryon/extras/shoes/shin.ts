@@ -14,17 +14,17 @@ import type { Scene } from "../../scene";
 import { centimetreOf, type Outcome } from "../prop";
 
 /** A shoe keeps the floor's light off this many centimetres of the leg above it. */
-const SHADE = { reach: 6, strength: 0.55, colour: plain([40, 16, 10]) };
+const SHADE = { reach: 9, strength: 0.55, colour: plain([40, 16, 10]) };
 
 /** How far down a leg a height in the picture is, as far as the leg is painted. */
-export const shinShareAt = (side: Side, y: number, { figure }: Scene): number => {
+export const shinShareAt = (side: Side, y: number, { figure }: Pick<Scene, "figure">): number => {
   const { axis } = figure.legs[side];
   const [knee, ankle] = [pathAt(axis, 0.5).y, pathAt(axis, 1).y];
   return clamp(1 + (0.5 * (y - ankle)) / Math.max(1, ankle - knee), 0, LEG_REACH);
 };
 
 /** Level across a leg. Past its end it runs straight down. */
-export const shinAt = (side: Side, y: number, scene: Scene): Span => {
+export const shinAt = (side: Side, y: number, scene: Pick<Scene, "figure">): Span => {
   const [{ axis, radii }, t] = [scene.figure.legs[side], shinShareAt(side, y, scene)];
   return bothSides((edge) => ({ x: pathAt(axis, t).x + outward(edge) * seriesAt(radii, t), y }));
 };
@@ -44,10 +44,10 @@ export const shadeAnkle = (side: Side, collar: number, scene: Scene): Layer => {
   const panel: Panel = {
     source: () => ({ x: 1, y: 1 }),
     target: (u, v) => {
-      const { left, right } = shinAt(side, collar - (0.8 - v) * SHADE.reach * centimetreOf(scene), scene);
+      const { left, right } = shinAt(side, collar - (0.7 - v) * SHADE.reach * centimetreOf(scene), scene);
       return between(left, right, u);
     },
-    opacity: (u, v) => SHADE.strength * v ** 2 * smoothStep(1, 0.8, v) * lerp(1, 0.7, arch(u)),
+    opacity: (u, v) => SHADE.strength * Math.min(1, v / 0.85) ** 2.5 * smoothStep(1, 0.9, v) * lerp(1, 0.7, arch(u)),
   };
   return drawPanel(panel, SHADE.colour, scene);
 };

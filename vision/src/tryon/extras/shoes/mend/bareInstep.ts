@@ -1,30 +1,75 @@
 import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
+import { boxBlur } from "../../../../image/blur";
 import { depthInside, distanceOutside } from "../../../../image/distance";
-import { maskFrom } from "../../../../image/mask";
-import { createRaster, paintPixel } from "../../../../image/raster";
-import type { Scene } from "../../../scene";
+import { luminanceOf, type Mask, maskFrom } from "../../../../image/mask";
+import { meanAround } from "../../../../image/meanAround";
+import { colourAt, createRaster, luminance, paintPixel } from "../../../../image/raster";
+import { hullOf, shareOf } from "../../../../image/shapes";
+import { layerAt } from "../../../draw/layer";
 import { footColour, litSkin } from "../bareFoot";
-import { onFoot } from "../shin";
-import { closeUpOf, drawPatch, type Mend } from "./closeUp";
-import type { Collar } from "./collars";
+import { shinAt } from "../shin";
+import { type CloseUp, closeUpOf, type Mend } from "./closeUp";
+import type { Collar, Wearer } from "./collars";
 
 /** In centimetres under the ankle: where the foot takes over from the painted leg. */
-const FADE = [-2.5, 1.5] as const;
-/** The shares of its light that a foot has at its edge, on its instep and beside the shoe. */
-const LIGHT = { edge: 0.62, instep: 1.05, byShoe: 0.72 };
+const FADE = [-6, -1] as const;
+/** In centimetres under the ankle: close trousers bunch no lower. */
+const ANKLE_BONE = 3;
+/** In centimetres from the old hem: where its shade ends, and where the photo's own foot has taken over. */
+const PAST_HEM = { shade: 1.5, real: 9 };
+/** A foot with these shares of the leg's light is in sheer tights or deep shade, and stays painted. */
+const SHEER = [0.75, 0.5] as const;
+/** The share of its light that a foot has beside the shoe, and the most that it loses and gains by its own tendons and veins. */
+const LIGHT = { byShoe: 0.74, detail: [-0.2, 0.12] } as const;
+/** Detail in skin that is darker than this is mostly noise. */
+const NOISY = 0.12;
+/** How far down its swatch a leg is plain. */
+const SHIN = 0.86;
 
-/** Tights give a foot's true outline, so in an open shoe they are painted over as skin. */
-export const bareInstep = (collar: Collar, scene: Scene): Mend => {
-  const closeUp = closeUpOf(collar, scene);
-  const { box, cm, shoes, cloth, below, claim } = closeUp;
-  const depths = depthInside(maskFrom(box, (at) => (claim[at] > -1 ? cloth[at] + shoes[at] : 0))).data;
-  const toShoe = distanceOutside(maskFrom(box, (at) => shoes[at])).data;
-  const [raster, colour] = [createRaster(box), footColour(collar.side, scene)];
-  cloth.forEach((odds, at) => {
-    const cover = smoothStep(0.15, 0.85, odds) * clamp(claim[at] + 1) * smoothStep(...FADE, below[at] - collar.height);
-    if (!cover) return;
-    const form = lerp(LIGHT.edge, LIGHT.instep, smoothStep(-cm, 3 * cm, depths[at]));
-    paintPixel(raster, at, litSkin(colour, form * lerp(LIGHT.byShoe, 1, smoothStep(-cm, 2.5 * cm, toShoe[at]))), cover);
+/** Drawn taut from the painted ankle to where the foot comes out of the old hem. Tights give all of its outline. */
+const footOutline = ({ side }: Collar, closeUp: CloseUp, toCloth: Float32Array, wearer: Wearer): Mask => {
+  const { box, cm, shoes, skin, cloth, below, claim } = closeUp;
+  const isSnug = wearer.figure.legs[side].instep?.isSnug;
+  const corners = maskFrom(box, (at, x, y) => {
+    if (below[at] < 0) {
+      const { left, right } = shinAt(side, box.top + y + 0.5, wearer);
+      if (box.left + x + 0.5 > left.x && box.left + x + 0.5 < right.x) return 1;
+    }
+    if (claim[at] <= 0) return 0;
+    if (isSnug && below[at] > ANKLE_BONE && cloth[at] > 0.5) return 1;
+    return Math.abs(toCloth[at] / cm - PAST_HEM.shade) < 0.7 ? skin[at] : 0;
   });
-  return { placed: onFoot([drawPatch(raster, closeUp, scene)], collar.side, scene) };
+  const hull = boxBlur(hullOf(corners), 1).data;
+  return maskFrom(box, (at) =>
+    smoothStep(0.15, 0.85, Math.max(hull[at] * (cloth[at] + skin[at]), clamp(claim[at] + 1) * skin[at])),
+  );
+};
+
+/** Paints a leg on into its open shoe, with the detail of any skin that shows there, so that neither tone nor outline has a step. */
+export const bareInstep = (collar: Collar, wearer: Wearer): Mend => {
+  const closeUp = closeUpOf(collar, wearer);
+  const { box, cm, view, shoes, skin, cloth, below } = closeUp;
+  const [toShoe, toCloth] = [shoes, cloth].map((data) => distanceOutside({ ...box, data }).data);
+  const outline = footOutline(collar, closeUp, toCloth, wearer);
+  const depths = boxBlur(depthInside(outline), 2).data;
+  const lit = maskFrom(
+    box,
+    (at) => smoothStep(0.7, 0.95, skin[at]) * smoothStep(0, 2 * PAST_HEM.shade * cm, toCloth[at]),
+  );
+  const lights = luminanceOf(view);
+  const usual = shareOf(lit, lights) || 0;
+  const around = meanAround(lit, (at) => lights.data[at] - usual, 2 * cm);
+  const sheerness = smoothStep(...SHEER, (255 * usual) / luminance(...footColour(collar.side, wearer)));
+  const [raster, swatch] = [createRaster(box), wearer.skin.legs[collar.side]];
+  outline.data.forEach((cover, at) => {
+    if (!cover) return;
+    const toRight = (depths[at - 1] - depths[at + 1]) / 2 || 0;
+    const u = 0.5 + 0.42 * toRight * clamp(1 - depths[at] / (collar.radius * cm));
+    const detail = 1 + lit.data[at] * clamp((lights.data[at] - usual - around[at]) / (usual + NOISY), ...LIGHT.detail);
+    const light = detail * lerp(LIGHT.byShoe, 1, smoothStep(-cm, 2.5 * cm, toShoe[at]));
+    const painted = Math.max(sheerness, smoothStep(PAST_HEM.real, PAST_HEM.shade, toCloth[at] / cm));
+    const colour = litSkin(colourAt(swatch, { x: u * swatch.width, y: SHIN * swatch.height }), light);
+    paintPixel(raster, at, colour, cover * painted * smoothStep(...FADE, below[at]));
+  });
+  return { collar, patch: layerAt(box, raster), cutAt: () => 0 };
 };

@@ -6,21 +6,20 @@ import {
   otherSide,
   outward,
   type Point,
-  scale,
   type Side,
   type Sides,
   SIDES,
 } from "../../../../geometry/point";
 import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../../geometry/strip";
-import { meanColour } from "../../../../image/colour";
 import { isInside, sampleMask } from "../../../../image/mask";
-import { luminance } from "../../../../image/raster";
 import { bootTop, furtherLegFirst } from "../../../body/figure";
 import type { Scene } from "../../../scene";
 import { centimetreOf } from "../../prop";
-import { footColour } from "../bareFoot";
 import { shinAt, shinShareAt } from "../shin";
+
+/** The person as far as they are analysed, with their `photo` in the pixels of a standard look. */
+export type Wearer = Pick<Scene, "figure" | "parts" | "lighting" | "skin" | "photo">;
 
 /** Where a painted leg goes into the person's own shoe. Its lengths are in centimetres. */
 export type Collar = {
@@ -33,7 +32,7 @@ export type Collar = {
   radius: number;
   /** From -1 for a foot that points to the picture's left, to 1. */
   turn: number;
-  /** The shoe truly ends lower down, and leaves an instep in tights. */
+  /** The shoe truly ends lower down, and leaves the ankle bare or in tights. */
   isOpen: boolean;
   wasHidden: boolean;
 };
@@ -44,16 +43,16 @@ const [DEEPEST, VAMP, TONGUE] = [-16, -4, 1.5];
 const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
 /** In centimetres: how far the tops of a pair may differ, and the widest strap. */
 const [UNEVEN, STRAP] = [0.8, 3];
-/** In centimetres: how far a boot's rim dips in front, and how far a low shoe's rises at its tongue and its heel. */
-const RIM = { dip: 1, tongue: 0.9, heel: 0.7 };
+/** In its radii: how far a boot's rim dips in front, and a low shoe's rises at its tongue and dips under the ankle bone. */
+const RIM = { dip: 0.62, tongue: 0.22, scoop: 0.42 };
 /** In centimetres: soles that are no further apart in height both stand flat. */
 const LEVEL = 5;
 /** In centimetres from the ankle: the toe of a foot that is seen from the side. */
 const SIDE_ON = 13;
 /** An instep is often read as part of its shoe, so these odds of skin are enough. */
 const MAYBE_SKIN = 0.2;
-/** Skin that starts this far down a leg, and has less than this share of its light, is not bare. */
-const SHEER = { from: 0.9, light: 0.66 };
+/** If a leg shows from this far down, both go into their shoes as they were photographed. */
+const BARE_SHIN = 0.85;
 
 /** From 0 for a low shoe to 1 for a boot. */
 export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothStep(0, 2 * TONGUE, height);
@@ -61,19 +60,20 @@ export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothSte
 /** How far below the collar's middle its rim passes, so far to the right of it. */
 export const rimAt = (collar: Collar, aside: number): number => {
   const round = aside / collar.radius;
-  const rise =
-    RIM.tongue * (bell(round, 0.7 * collar.turn, 0.8) - 0.6) +
-    RIM.heel * Math.abs(collar.turn) * bell(round, -Math.sign(collar.turn), 0.5);
-  return lerp(-rise, RIM.dip * (bell(round, 0, 0.8) - 0.4), shaftOf(collar));
+  const front = Math.sqrt(Math.max(0, 1 - 0.8 * round ** 2));
+  const low =
+    RIM.scoop * lerp(0.6 * front, bell(round, -0.15 * collar.turn, 0.7), Math.abs(collar.turn)) -
+    RIM.tongue * bell(round, 0.8 * collar.turn, 0.5);
+  return collar.radius * lerp(low, RIM.dip * (front - 0.7), shaftOf(collar));
 };
 
 /** How high the photo shows a shoe. Null where skin goes into it. */
-const heightOf = (side: Side, scene: Scene): number | null => {
-  const { figure, parts } = scene;
-  const [cm, { axis }, isShoe] = [centimetreOf(scene), figure.legs[side], isInside(parts.shoes)];
+const heightOf = (side: Side, wearer: Wearer): number | null => {
+  const { figure, parts } = wearer;
+  const [cm, { axis }, isShoe] = [centimetreOf(wearer), figure.legs[side], isInside(parts.shoes)];
   const [start, ankle] = [bootTop(figure) - 0.12, 1].map((t) => pathAt(axis, t).y);
   const onShin = (u: number, y: number): number => {
-    const { left, right } = shinAt(side, y, scene);
+    const { left, right } = shinAt(side, y, wearer);
     return lerp(left.x, right.x, u);
   };
   const depths = evenly(9, (u) =>
@@ -87,35 +87,28 @@ const heightOf = (side: Side, scene: Scene): number | null => {
   return bare.length > 3 ? null : (ankle - top) / cm;
 };
 
-/** Sheer tights on an instep are read as skin, but are far darker than the leg that is painted above them. */
-const isInSheerTights = (side: Side, scene: Scene): boolean => {
-  const { figure, parts, photo, zoom } = scene;
-  const along = evenly(20, (t) => between(figure.pose.ankle[side], figure.pose.toe[side], t));
-  const bare = along.filter(({ x, y }) => isInside(parts.skin)(x, y)).map((point) => scale(point, zoom));
-  if (figure.legs[side].realFrom < SHEER.from || !bare.length) return false;
-  return luminance(...meanColour(photo, bare)) < SHEER.light * luminance(...footColour(side, scene));
-};
-
 /** By how many centimetres the left ankle was put further over its sole than the right. Null unless both stand level and face the camera. */
-const ankleOffset = (turns: Sides<number>, scene: Scene): number | null => {
-  const [{ left, right }, cm] = [scene.figure.legs, centimetreOf(scene)];
+const ankleOffset = (turns: Sides<number>, wearer: Wearer): number | null => {
+  const [{ left, right }, cm] = [wearer.figure.legs, centimetreOf(wearer)];
   const stagger = left.instep && right.instep ? left.instep.sole - right.instep.sole : Infinity;
   if (Math.abs(stagger) > LEVEL * cm || SIDES.some((side) => Math.abs(turns[side]) > 0.5)) return null;
   return (stagger + pathAt(right.axis, 1).y - pathAt(left.axis, 1).y) / cm;
 };
 
 /** A pair ends at one height: the top of the taller shoe is more likely tights or a cuff, and the lower one was hidden. */
-export const findCollars = (scene: Scene): Collar[] => {
-  const { legs, pose } = scene.figure;
+export const findCollars = (wearer: Wearer): Collar[] => {
+  const { legs, pose } = wearer.figure;
   const isSnug = SIDES.some((side) => legs[side].instep?.isSnug);
-  const areSheer = isSnug && SIDES.every((side) => isInSheerTights(side, scene));
-  const [cm, seen] = [centimetreOf(scene), bothSides((side) => (areSheer ? DEEPEST : heightOf(side, scene)))];
-  const isOpen = isSnug && SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP);
+
+  const [cm, seen] = [centimetreOf(wearer), bothSides((side) => heightOf(side, wearer))];
+  const areInTights = isSnug && SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP);
+  const areBare = SIDES.some((side) => legs[side].realFrom < BARE_SHIN);
   const turns = bothSides((side) => clamp((pose.toe[side].x - pathAt(legs[side].axis, 1).x) / cm / SIDE_ON, -1, 1));
-  const offset = ankleOffset(turns, scene);
-  return furtherLegFirst(scene.figure).flatMap((side) => {
-    const [own, turn, { axis, instep }] = [seen[side], turns[side], legs[side]];
-    if (own === null || !instep) return [];
+  const offset = ankleOffset(turns, wearer);
+  return furtherLegFirst(wearer.figure).flatMap((side) => {
+    const [own, turn, { axis, instep }] = [seen[side] ?? DEEPEST, turns[side], legs[side]];
+    const isOpen = areInTights || seen[side] === null;
+    if (!instep || (seen[side] === null && areBare)) return [];
     const [shift, ankle] = [outward(side) * (offset ?? 0), pathAt(axis, 1)];
     const twin = (seen[otherSide(side)] ?? own) + shift;
     const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
@@ -123,10 +116,10 @@ export const findCollars = (scene: Scene): Collar[] => {
     if (seen[otherSide(side)] === null && !isOpen && own < low && own > low - STRAP) return [];
     const lowest = offset === null ? low : Math.max(low, Math.min(twin, TONGUE + shift) - 2 * UNEVEN);
     const height = isOpen ? 0 : clamp(own, lowest, Math.max(twin + UNEVEN, TONGUE));
-    const shin = shinAt(side, ankle.y - height * cm, scene);
+    const shin = shinAt(side, ankle.y - height * cm, wearer);
     const down = between(
       DOWN,
-      headingAt(axis, Math.min(0.95, shinShareAt(side, shin.left.y, scene))),
+      headingAt(axis, Math.min(0.95, shinShareAt(side, shin.left.y, wearer))),
       shaftOf({ height }),
     );
     return {

@@ -8,10 +8,9 @@ import type { Raster } from "../../../../image/raster";
 import { hullOf, indicesIn } from "../../../../image/shapes";
 import { spreadColour } from "../../../../image/spread";
 import { shareByColour } from "../../../../person/shareByColour";
-import type { Scene } from "../../../scene";
-import { claimOf, type CloseUp, closeUpOf, drawPatch, HEEL_DEPTH, type Mend } from "./closeUp";
-import { type Collar, shaftOf } from "./collars";
-import { onFoot, shadeAnkle } from "../shin";
+import { layerAt } from "../../../draw/layer";
+import { claimOf, type CloseUp, closeUpOf, HEEL_DEPTH, type Mend } from "./closeUp";
+import { type Collar, shaftOf, type Wearer } from "./collars";
 
 /** In centimetres: how far a shoe stands off the leg at least, and at most for a low one and for a boot. */
 const EASE = { least: 0.35, most: [0.4, 0.7] } as const;
@@ -28,9 +27,13 @@ const DOUBT = { odds: 0.15, rim: 0.6, cuff: 2.5 };
 const MIRRORED = { depth: 2.5, share: 0.5, fade: 1.8 };
 /** The share of its light that the patch keeps at its edge, and the grey levels of its highlight. */
 const [EDGE_LIGHT, SHEEN] = [0.72, 12];
+/** In centimetres: half the width of the rim, which catches the light. */
+const LIP = 0.3;
+/** In pixels: the width of a cut edge. */
+const SOFTNESS = 1.8;
 
 /** Where a shoe can be. What stands out of that is a cuff, a strap or tights. */
-const roomFor = (collar: Collar, { box, cm, aside, below }: CloseUp, softness: number): Mask => {
+const roomFor = (collar: Collar, { box, cm, aside, below }: CloseUp): Mask => {
   const widest = collar.radius + lerp(...EASE.most, shaftOf(collar));
   const lowest = lerp(...SHOULDER, Math.abs(collar.turn));
   // A toe that points away can lie as high in the picture as its collar.
@@ -39,7 +42,7 @@ const roomFor = (collar: Collar, { box, cm, aside, below }: CloseUp, softness: n
     const past = Math.abs(aside[at]) - widest;
     const shoulder =
       past > 0 ? lerp(Math.min(2 * past, lowest), -0.3 * past, aside[at] < 0 ? toToe.left : toToe.right) : 0;
-    return clamp(0.5 + ((below[at] - shoulder) * cm) / softness);
+    return clamp(0.5 + ((below[at] - shoulder) * cm) / SOFTNESS);
   });
 };
 
@@ -76,7 +79,7 @@ const continued = (
   closeUp: CloseUp,
   light: number,
 ): Raster => {
-  const { box, cm, view, aside } = closeUp;
+  const { box, cm, view, aside, below } = closeUp;
   const [raster, gaps, indices] = [spreadColour(view, known), distanceOutside(known).data, indicesIn(known)];
   // The lowest rows are its sole.
   const usual = colourBetween(view, indices.slice(0, 1 + 0.8 * indices.length), 0.4, 0.65);
@@ -86,7 +89,8 @@ const continued = (
     const from = at + Math.round(0.7 * collar.turn * reach) + box.width * Math.round(reach);
     const plainness = smoothStep(0, MIRRORED.fade, gaps[at] / cm);
     const shade = lerp(EDGE_LIGHT, 1, smoothStep(0, cm, depths.data[at]));
-    const sheen = SHEEN * plainness * bell(aside[at] / collar.radius, 0.4 * light, 0.4);
+    const onLip = bell(below[at], LIP, LIP);
+    const sheen = SHEEN * (onLip + plainness * bell(aside[at] / collar.radius, 0.4 * light, 0.4));
     for (let channel = 0; channel < 3; channel++) {
       const plain = lerp(raster.data[4 * at + channel], usual[channel], plainness);
       const level = known.data[from] ? lerp(plain, view.data[4 * from + channel], MIRRORED.share) : plain;
@@ -98,21 +102,22 @@ const continued = (
 };
 
 /** Cuts the person's own shoe to its collar, and paints what the old hem hid of it. */
-export const mendShoe = (collar: Collar, scene: Scene): Mend => {
-  const closeUp = closeUpOf(collar, scene);
+export const mendShoe = (collar: Collar, wearer: Wearer): Mend | null => {
+  const closeUp = closeUpOf(collar, wearer);
   const { box, cm, shoes } = closeUp;
-  const room = roomFor(collar, closeUp, scene.softness);
+  const room = roomFor(collar, closeUp);
   const outline = wholeOutline(collar, closeUp, room);
   const depths = depthInside(outline);
   const toCloth = distanceOutside(possiblyCloth(closeUp)).data;
   const opacity = maskFrom(box, (at) => outline.data[at] * smoothStep(DOUBT.rim * cm, 0.5, toCloth[at]));
   const known = maskFrom(box, (at) => Number(opacity.data[at] < 0.4 && shoes[at] > 0.5 && depths.data[at] > cm / 2));
-  if (!known.data.includes(1)) return { placed: [] };
+  if (!known.data.includes(1)) return null;
 
-  const patch = drawPatch(continued(known, opacity, depths, collar, closeUp, scene.lighting.side), closeUp, scene);
-  const claimAt = claimOf(collar.side, scene);
+  const patch = layerAt(box, continued(known, opacity, depths, collar, closeUp, wearer.lighting.side));
+  const claimAt = claimOf(collar.side, wearer);
   return {
-    placed: onFoot([shadeAnkle(collar.side, collar.middle.y + 0.3 * cm, scene), patch], collar.side, scene),
+    collar,
+    patch,
     cutAt: (x, y) => {
       const isBeside = y > box.top && (x < box.left || x > box.left + box.width);
       const outside = isBeside ? 0 : y < box.top ? 1 : 1 - sampleMask(room, x - box.left, y - box.top);
