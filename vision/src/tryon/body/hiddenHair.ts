@@ -8,8 +8,10 @@ import { shrink } from "../../image/distance";
 import { cropMask, isInside, type Mask, sampleMask } from "../../image/mask";
 import { colourAt, cropRaster, type Raster } from "../../image/raster";
 import { spreadColour } from "../../image/spread";
-import { createLayer, type Layer } from "../draw/layer";
-import type { BodyParts, Framed } from "./frame";
+import { createLayer, type Layer, mergeLayers } from "../draw/layer";
+import { drawCrown } from "./crown";
+import type { Figure } from "./figure";
+import type { BodyParts } from "./frame";
 import { BEND, drawStrand, growStrands, LOCK, type Strand } from "./strands";
 
 /** In units: how far hair that met a collar falls past it, and the half width of the back of the head. */
@@ -73,9 +75,10 @@ const napeOf = (bust: Bust, colours: Raster, side: Side): Strand[] => {
 /** The hair that an old collar, scarf or shoulder hid, which is uncovered there instead of the wall. */
 export const drawHiddenHair = (
   photo: Raster,
-  { pose, unit }: Pick<Framed, "pose" | "unit">,
+  figure: Pick<Figure, "pose" | "jaw" | "unit">,
   parts: BodyParts,
 ): Layer => {
+  const { pose, unit } = figure;
   const [ears, mouth] = [middleOf(pose.ear), middleOf(pose.mouth)];
   const around = { left: ears.x - 0.6 * unit, top: mouth.y - 0.3 * unit, width: 1.2 * unit, height: 0.8 * unit };
   const layer = createLayer(around, photo);
@@ -93,5 +96,6 @@ export const drawHiddenHair = (
   const hasRoom = isInside(without(whole, head));
   for (const strand of SIDES.flatMap((side) => napeOf(bust, colours, side))) drawStrand(layer, strand, hasRoom);
   drawEnds(layer, bust);
-  return layer;
+  const crown = drawCrown(photo, figure, parts);
+  return crown ? mergeLayers([crown, layer]) : layer;
 };

@@ -13,7 +13,7 @@ import {
   subtract,
 } from "../../geometry/point";
 import { clamp, evenly, indexOfLargest, lerp, mean, offCentre } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
+import { middleOf, type Span } from "../../geometry/strip";
 import { sampleMask } from "../../image/mask";
 import { luminanceAt, type Raster } from "../../image/raster";
 import { chinOf } from "./figure";
@@ -65,6 +65,9 @@ export const jawAt = (
   const down = direction(brow, chin);
   return step(step(chin, down, -height), across(down), outward(side) * reach * Math.sqrt(1 - (1 - height / rise) ** 2));
 };
+
+/** Across the face, about level with the mouth. */
+export const cheeksOf = ({ jaw, unit }: Head): Span => bothSides((side) => jawAt(jaw, side, TRACED * unit));
 
 const best = <Fit>(rivals: { fit: Fit; score: number }[]) => rivals[indexOfLargest(rivals.map(({ score }) => score))];
 

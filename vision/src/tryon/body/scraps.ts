@@ -78,13 +78,20 @@ export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyP
   const offColour = where(parts.skin, (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
   const odd = without(offColour, parts.arms);
 
-  const collarRims = findCollarRims(view, { odd, clothes }, person, skinTone);
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
+  const collarRims = without(findCollarRims(view, { odd, clothes }, person, skinTone), grow(head, 3 * TOUCHING));
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
   const strayLocks = piecesOf(
     grow(unionOf(hair, head), RIM),
     ({ box, area }) => box.top > chin || (box.top > middleOf(pose.ear).y && area < TUFT * unit ** 2),
+  );
+  // A doubt along the edge of a hat or the hair would get a notch painted out of it.
+  const onHead = unionOf(
+    head,
+    where(rowsOf(grow(unionOf(hair, head), TOUCHING), 0, middleOf(pose.mouth).y), (_x, _y, index) =>
+      Number(clothes.data[index] - head.data[index] < 0.5),
+    ),
   );
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
   const shoeBits = findShoeBits(person);
@@ -102,8 +109,11 @@ export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyP
     hair: without(hair, scraps),
     glasses: without(parts.glasses, scraps),
     head: without(head, scraps),
-    outer: without(parts.outer, head),
-    neckwear: unionOf(without(parts.neckwear, head), scraps),
+    top: without(parts.top, onHead),
+    dress: without(parts.dress, onHead),
+    outer: without(parts.outer, onHead),
+    bag: without(parts.bag, onHead),
+    neckwear: unionOf(without(parts.neckwear, onHead), scraps),
     bottom: unionOf(parts.bottom, tights, within(shoeBits, parts.shoes)),
   };
 };

@@ -19,12 +19,14 @@ import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import { chinOf, type Figure, type Subject } from "./figure";
 import type { Framed } from "./frame";
+import { cheeksOf } from "./jaw";
 
+/** On a middling build, as the body and as the width of the face have it. */
+const NECK_RADIUS = { inUnits: 0.104, inFaces: 0.39 };
 /** In units. */
-const NECK_RADIUS = 0.102;
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.125, most: 0.22, belowChin: 0.018 };
+const NECK_BASE = { least: 0.125, most: 0.22, belowChin: 0.006 };
 const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;
@@ -63,17 +65,19 @@ export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
   return { ...pose, shoulder };
 };
 
-export const measureNeck = ({ pose, parts, unit }: Framed, build: number): Figure["neck"] => {
+export const measureNeck = (person: Subject, build: number): Figure["neck"] => {
+  const [{ pose, parts, jaw, unit }, cheeks] = [person, cheeksOf(person)];
   const along = shoulderLine(pose);
-  const toChin = (middleOf(pose.shoulder).y - chinOf(pose).y) / unit;
+  const toChin = (middleOf(pose.shoulder).y - jaw.chin.y) / unit;
   const height = clamp(toChin - NECK_BASE.belowChin, NECK_BASE.least, NECK_BASE.most);
   const foot = step(middleOf(pose.shoulder), across(along), height * unit);
-  // However the head is turned or tilted, the neck enters it between the ears.
-  const head = step(middleOf(pose.ear), direction(middleOf(pose.ear), foot), NECK_TOP_BELOW_EARS * unit);
+  // However the head is turned or tilted, the neck enters it between the ears, behind the jaw.
+  const ears = { ...middleOf(pose.ear), x: mean([pose.ear, cheeks].map((span) => middleOf(span).x)) };
+  const head = step(ears, direction(ears, foot), NECK_TOP_BELOW_EARS * unit);
   foot.x = lerp(foot.x, head.x, 0.35);
-  let radius = Math.max(NECK_RADIUS * unit * lerp(1, build, 0.75), 0.42 * widthOf(pose.ear));
+  let radius = lerp(1, build, 0.75) * lerp(NECK_RADIUS.inUnits * unit, NECK_RADIUS.inFaces * widthOf(cheeks), 0.4);
 
-  const underChin = { x: lerp(head.x, foot.x, 0.75), y: chinOf(pose).y };
+  const underChin = { x: lerp(head.x, foot.x, 0.75), y: jaw.chin.y };
   const isNeck = isInside(without(parts.skin, parts.arms));
   const bare = bothSides((side) =>
     step(underChin, along, outward(side) * march(underChin, scale(along, outward(side)), 2 * radius, isNeck)),

@@ -1,6 +1,7 @@
 import { clipBox, padBox, scaleBox } from "../../geometry/box";
-import { speckle } from "../../geometry/noise";
-import { type Point, scale } from "../../geometry/point";
+import { noise, speckle } from "../../geometry/noise";
+import { marchTo } from "../../geometry/path";
+import { between, bothSides, outward, type Point, scale } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import type { Area } from "../../image/area";
@@ -9,7 +10,8 @@ import { distanceOutside } from "../../image/distance";
 import { boundsOf, cropMask, isInside, maskFrom, resizeMask } from "../../image/mask";
 import { createRaster, cropRaster } from "../../image/raster";
 import type { Figure } from "../body/figure";
-import { growStrands } from "../body/strands";
+import { onThroat } from "../body/hair";
+import { growStrands, LOCK } from "../body/strands";
 import { type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import type { Scene } from "../scene";
 import { type Ends, rinseHair, SHOWS_THROUGH } from "./rinseHair";
@@ -19,6 +21,8 @@ const FADE = { from: 0.5, to: 6 };
 const ROOTS = { from: 2.5, to: 8 };
 /** In the same pixels: the length of a strand, and how far from the clothes they can show between locks. */
 const [LENGTH, BETWEEN_LOCKS] = [14, 32];
+/** In units: how much further out than beside the chin hair can fall, and within what height. */
+const FAN = { most: 0.035, within: 0.1 };
 /** The share of the roots' pixels that grow a strand. */
 const DENSITY = 0.25;
 
@@ -32,10 +36,16 @@ const findEnds = (oldClothes: Area, { figure, parts, photo, zoom }: Scene): Ends
   );
   const toClothes = distanceOutside(cropMask(oldClothes, box)).data;
   // Cloth that shows between locks was read as hair and then combed out, so it is in no part.
-  const showing = maskFrom(box, (at) =>
-    Number(toClothes[at] < BETWEEN_LOCKS && whole[at] - skin[at] - head[at] - glasses[at] - ownHair[at] > 0.5),
+  const onChest = maskFrom(box, (at, x, y) =>
+    Number(skin[at] > 0.1 && liesOnShoulder(figure, { x: box.left + x, y: box.top + y })),
   );
-  const offSkin = maskFrom(box, (at) => (skin[at] > 0.3 ? 0 : ownHair[at]));
+  const showing = maskFrom(box, (at) =>
+    Number(
+      onChest.data[at] * skin[at] > 0.3 ||
+        (toClothes[at] < BETWEEN_LOCKS && whole[at] - skin[at] - head[at] - glasses[at] - ownHair[at] > 0.5),
+    ),
+  );
+  const offSkin = maskFrom(box, (at) => (skin[at] > 0.3 && !onChest.data[at] ? 0 : ownHair[at]));
   const picture = { ...scaleBox(box, zoom), ...cropRaster(photo, scaleBox(box, zoom)) };
   const [hair, cloth, depth] = [offSkin, showing, blur(distanceOutside(showing), 1.5)].map((mask) =>
     resizeMask(mask, picture),
@@ -50,6 +60,26 @@ const liesOnShoulder = ({ neck, shoulderTip, unit }: Figure, { x, y }: Point): b
   return y > lerp(inner.y, outer.y, clamp((x - inner.x) / (outer.x - inner.x))) + 0.01 * unit;
 };
 
+/**
+ * The share of the hair at each point that stays before the new clothes. What fans out over the end of a shoulder is
+ * mostly what lay under it, and goes behind.
+ */
+export const beforeShoulders = ({ figure, parts }: Scene): ((point: Point) => number) => {
+  const { jaw, neck, shoulderTip, unit } = figure;
+  const reach = bothSides((side) => {
+    const far = { x: jaw.chin.x + outward(side) * unit, y: jaw.chin.y };
+    const own = unit - marchTo(far, { x: -outward(side), y: 0 }, unit, isInside(parts.hair));
+    return Math.max(own, outward(side) * (between(neck.base[side], shoulderTip[side]).x - jaw.chin.x));
+  });
+  return ({ x, y }) => {
+    const out =
+      Math.abs(x - jaw.chin.x) -
+      reach[x < jaw.chin.x ? "left" : "right"] -
+      FAN.most * unit * Math.tanh((y - jaw.chin.y) / unit / FAN.within);
+    return y < jaw.chin.y ? 1 : smoothStep(LOCK, 0, out + 0.7 * LOCK * noise(out / 2, y / LENGTH / 2));
+  };
+};
+
 const drawTips = ({ picture, hair, depth }: Ends<Layer>, head: Layer, { figure, parts, zoom }: Scene): Layer => {
   const tips = { ...picture, ...createRaster(picture) };
   const solid = maskFrom(hair, (index) => Number(hair.data[index] > 0.7 && depth.data[index] > ROOTS.from));
@@ -58,8 +88,10 @@ const drawTips = ({ picture, hair, depth }: Ends<Layer>, head: Layer, { figure, 
     const place = { x: picture.left + x, y: picture.top + y };
     return opacityAt(head, place) === 1 && liesOnShoulder(figure, scale(place, 1 / zoom)) ? LENGTH : 0;
   };
-  const hasRoom = (x: number, y: number): boolean =>
-    isInside(parts.whole)((picture.left + x) / zoom, (picture.top + y) / zoom);
+  const hasRoom = (column: number, row: number): boolean => {
+    const [x, y] = [(picture.left + column) / zoom, (picture.top + row) / zoom];
+    return isInside(parts.whole)(x, y) && onThroat(figure, x, y) < 0.6;
+  };
   growStrands(tips, { picture, hair: solid, zoom }, { fallFrom, curlAt: (_, { slant }) => slant / 4, hasRoom });
   return tips;
 };

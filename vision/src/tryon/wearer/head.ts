@@ -1,5 +1,6 @@
 import { scaleBox } from "../../geometry/box";
 import { lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf } from "../../geometry/strip";
 import { type Area, areaIn, firm, unionOf, where, without } from "../../image/area";
 import { nearnessTo } from "../../image/distance";
 import { sampleMask } from "../../image/mask";
@@ -7,7 +8,7 @@ import { belowJawOf } from "../body/jaw";
 import { fadeLayer, type Layer, mergeLayers, opacityOf } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
-import { withHairEnds } from "./hairEnds";
+import { beforeShoulders, withHairEnds } from "./hairEnds";
 import { paintJaw } from "./hiddenJaw";
 
 /** In pixels from an old collar: where the face starts to have its colour, and where it has little else. */
@@ -42,14 +43,20 @@ export const liftHead = (head: Area, oldClothes: Area, behind: Layer[], scene: S
   const { parts, figure, zoom } = scene;
   const whole = liftOffLayers(head, behind, scene);
   const near = nearnessTo(without(areaIn(oldClothes, scaleBox(whole, 1 / zoom)), parts.head), TINTED.from);
-  const tinted = where(near, (_x, y, index) =>
-    y < figure.pose.nose.y ? 0 : smoothStep(0, TINTED.from - TINTED.fully, near.data[index]) / near.data[index],
+  const tinted = where(
+    near,
+    (_x, y, index) =>
+      (smoothStep(figure.pose.nose.y - 1, middleOf(figure.pose.mouth).y, y) *
+        smoothStep(0, TINTED.from - TINTED.fully, near.data[index])) /
+      near.data[index],
   );
   const [belowJaw, pastJaw] = [belowJawOf(figure), lerp(...PAST_JAW, figure.brawn)];
+  const inFront = beforeShoulders(scene);
   const lifted = fadeLayer(whole, (column, row) => {
     const [x, y] = [column / zoom, row / zoom];
     const index = Math.floor(y) * head.width + Math.floor(x);
-    if (parts.hair.data[index] + parts.head.data[index] + parts.glasses.data[index] > parts.skin.data[index]) return 1;
+    const worn = parts.head.data[index] + parts.glasses.data[index];
+    if (parts.hair.data[index] + worn > parts.skin.data[index]) return worn > 0.5 ? 1 : inFront({ x, y });
     // Under the jaw skin melts into the neck, or its shadow would draw a line there.
     return (1 - sampleMask(tinted, x, y)) * smoothStep(pastJaw, pastJaw / 3, belowJaw({ x, y }));
   });
