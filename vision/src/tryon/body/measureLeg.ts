@@ -19,7 +19,7 @@ import { kickOf, type Leg, type Limb, limbSpanAt, type Subject } from "./figure"
 import { fitLegs } from "./fitLegs";
 import type { Framed } from "./frame";
 import { boneLine, crossSection, radiiOf, SAMPLES } from "./limb";
-import { standNaturally } from "./stance";
+import { easeKnees, standNaturally } from "./stance";
 
 /** Radii in units along the limb of an adult of middling build. */
 const LEG_RADII: Profile = [
@@ -68,18 +68,28 @@ const LENGTH = [1.25, 1.62] as const;
 /** A leg's length against its girth, between which a calf turns into a lump. A middling one has 1.6. */
 const STOCKY = [1.6, 1.05] as const;
 /** Of a leg's length. */
-export const THIGH_SHARE = 0.53;
+const THIGH_SHARE = 0.53;
 /** In units: how far the knee of a leg that bears no weight sinks inward. */
-const FREE_KNEE = 0.03;
+const FREE_KNEE = 0.04;
 /** Against the thigh that usually goes with such a calf, from slight to brawny. */
 const LEAST_THIGH = [0.96, 1.05] as const;
 /** Clothes may hide any calves, and it is worse to slim someone than the reverse: bare ones average 0.9. */
 const CALVES = { inWideTrousers: 1.12, unseen: 1.02, slimmest: 0.93 };
 
-/** A hidden foot was moved, and takes its knee along. Under a skirt or a coat the pose only guesses how high a knee is. */
-const settleKnee = ({ pose, parts, unit }: Framed, side: Side, root: Point, { ankle, instep }: Footing): Point => {
+/** Where a knee is when its foot was moved. */
+export const kneeAtEase = (
+  { pose, unit }: Pick<Framed, "pose" | "unit">,
+  side: Side,
+  hip: Point,
+  ankle: Point,
+): Point =>
+  step(between(hip, ankle, THIGH_SHARE), { x: -outward(side), y: 0 }, side === freeLegOf(pose) ? FREE_KNEE * unit : 0);
+
+/** Under a skirt or a coat the pose only guesses how high a knee is. */
+const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: Footing): Point => {
+  if (!instep) return kneeAtEase(person, side, root, ankle);
+  const { pose, parts, unit } = person;
   const [knee, straight] = [pose.knee[side], between(root, ankle, THIGH_SHARE)];
-  if (!instep) return step(straight, { x: -outward(side), y: 0 }, side === freeLegOf(pose) ? FREE_KNEE * unit : 0);
   const doubt = isInside(parts.skin)(knee.x, knee.y) ? 0 : 0.5 * (1 - kickOf(pose.ankle, side, unit));
   return { x: knee.x, y: lerp(knee.y, straight.y, doubt) };
 };
@@ -134,12 +144,14 @@ const sketchLeg = (person: Subject, side: Side, hips: Span, foot: Footing): Limb
 
 const traceLegs = (person: Subject, hips: Span, feet: Sides<Footing>): Sides<Limb> => {
   const sketch = bothSides((side) => sketchLeg(person, side, hips, feet[side]));
-  const fitted = feet.left.instep && feet.right.instep ? fitLegs(person, sketch) : sketch;
+  const fitted = fitLegs(person, sketch);
   const { skin, arms } = person.parts;
-  return bothSides((side) => {
+  const traced = bothSides((side) => {
     const firstBare = fitted[side].axis.findIndex(({ x, y }) => isInside(skin)(x, y) && !isInside(arms)(x, y));
     return { ...fitted[side], realFrom: firstBare < 0 ? 1 : firstBare / (SAMPLES - 1) };
   });
+  const eased = easeKnees(person, traced);
+  return bothSides((side) => (feet[side].instep ? eased : sketch)[side]);
 };
 
 export const measureLegs = (person: Subject, hips: Span): Sides<Leg> => {

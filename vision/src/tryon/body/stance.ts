@@ -21,7 +21,7 @@ import { crossSection } from "./limb";
 // Where the old clothes hid a leg, it is free to stand the way that looks most natural.
 
 /** A boot's shaft against the leg in it, and the most that a leg swells to fill one. */
-const SHAFT = { ease: 1.14, swell: 1.24 };
+const SHAFT = { ease: 1.12, swell: 1.32 };
 /** In units: the radius of the widest shaft. What is wider is a foot that is turned aside. */
 const WIDEST_SHAFT = 0.115;
 /** In units, outward of the line from hip to ankle. A painted knee that is further off looks knocked or bandy. */
@@ -103,7 +103,7 @@ export const awkwardness = (axes: Sides<Path>, kneeWidth: number, unit: number):
 };
 
 /** Trousers bag at the knee, and so bow more than the legs in them. */
-const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
+export const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
   const moves = bothSides((side) => {
     const [hip, knee, ankle] = evenly(3, (t) => pathAt(legs[side].axis, t));
@@ -143,6 +143,6 @@ const fillThighs = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
 };
 
 export const standNaturally = (person: Framed, traced: Sides<Limb>): Sides<Limb> => {
-  const legs = fillThighs(person, easeKnees(person, traced));
+  const legs = fillThighs(person, traced);
   return bothSides((side) => meetFoot(person, legs[side], legs[otherSide(side)]));
 };

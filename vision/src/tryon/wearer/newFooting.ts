@@ -1,12 +1,12 @@
 import { pathAt } from "../../geometry/path";
-import { add, between, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, lerp } from "../../geometry/scalar";
+import { add, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
+import { clamp, lerp, mean } from "../../geometry/scalar";
 import { where } from "../../image/area";
 import { standAtEase } from "../body/ankles";
 import { type Leg, outlineAt } from "../body/figure";
 import { boneLine } from "../body/limb";
 import { onLegs } from "../body/measureFigure";
-import { THIGH_SHARE } from "../body/measureLeg";
+import { kneeAtEase } from "../body/measureLeg";
 import type { Stage } from "../scene";
 
 /** A shin that the old clothes hid down to this share of the leg is painted, and so can be moved. */
@@ -36,10 +36,12 @@ const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
     const leg = figure.legs[side];
     const [hip, knee] = [0, 0.5].map((t) => pathAt(leg.axis, t));
     const ankle = isCrowded ? { x: atEase[side].x, y: lowest + lowered } : { x: old[side].x, y: old[side].y + lowered };
-    const kneeShift = isCrowded ? subtract(between(hip, ankle, THIGH_SHARE), knee) : { x: 0, y: lowered / 2 };
+    const kneeShift = isCrowded ? subtract(kneeAtEase(figure, side, hip, ankle), knee) : { x: 0, y: lowered / 2 };
     const shifts = boneLine([{ x: 0, y: 0 }, kneeShift, subtract(ankle, old[side])]);
     const axis = leg.axis.map((point, at) => add(point, shifts[at]));
-    return { ...leg, axis, realFrom: 1, shodFrom: 1, instep: isCrowded ? null : leg.instep };
+    // One that stood behind the other was further away, and so thinner.
+    const radii = leg.radii.map((_, at) => mean(SIDES.map((each) => figure.legs[each].radii[at])));
+    return { ...leg, axis, radii, realFrom: 1, shodFrom: 1, instep: isCrowded ? null : leg.instep };
   };
   return bothSides(move);
 };
