@@ -22,8 +22,8 @@ const TINT_REMOVED = 0.8;
 const OTHER_HUE = { pixel: [1.2, 2.4], piece: [0.75, 1.05] } as const;
 /** How many times more shading changes across the cloth than down it: from creases to long folds. */
 const HANGING = [1.4, 2.4] as const;
-/** Where a piece may have a print: the pixels within which it is told by its edges, and from few of those to many. */
-const PRINT = { reach: 5, edges: [0.05, 0.2] } as const;
+/** A print is told by the share of `edges` within `reach` pixels. It keeps its colours, and is `spared` this share of the ironing. */
+const PRINT = { reach: 5, edges: [0.05, 0.2], spared: 0.4 } as const;
 
 export type Ironing = {
   /** The usual depth that is left of creases, and of a hanger's folds. */
@@ -46,7 +46,7 @@ export type Crumpled = {
 };
 
 /** The ground with all its light and shade, as far as it goes without crossing an edge. */
-const findOpenCloth = ({ tones: { brightness, tints }, offHue }: Crumpled): Mask => {
+const findOpenCloth = ({ tones: { brightness, tints }, offHue, printable }: Crumpled): Mask => {
   const { width } = offHue;
   const riseAt = (values: Float32Array, index: number): number =>
     (values[index + 1] - values[index - 1]) ** 2 + (values[index + width] - values[index - width]) ** 2;
@@ -57,7 +57,7 @@ const findOpenCloth = ({ tones: { brightness, tints }, offHue }: Crumpled): Mask
   ).data;
   const steepest = Math.max(EDGE.least, EDGE.ofUsual * median(slopes.filter(Number.isFinite)));
   return keepRegions(
-    maskFrom(offHue, (index) => Number(slopes[index] < steepest)),
+    maskFrom(offHue, (index) => Number(slopes[index] < lerp(steepest, EDGE.least, printable.data[index]))),
     ({ area }, ofGround) => ofGround > GROUND.share * area,
     maskFrom(offHue, (index) =>
       Number(Math.abs(brightness[index]) < GROUND.within && offHue.data[index] < OTHER_HUE.pixel[0]),
@@ -73,49 +73,48 @@ const hangingOf = (levels: Float32Array, open: Mask): number => {
   return smoothStep(...HANGING, across / down) || 0;
 };
 
+/** The root of the mean square of some values on the open cloth round each pixel. */
+const usualSize = (values: Float32Array, open: Mask): Float32Array =>
+  meanAround(open, (index) => open.data[index] && values[index] ** 2, NEIGHBOURHOOD).map((power) =>
+    Math.sqrt(Math.abs(power)),
+  );
+
+/** From 0 to 1: how likely each pixel is part of a print. */
+const findPrint = ({ printable }: Crumpled, open: Mask): Float32Array => {
+  const edges = meanAround(printable, (index) => 1 - open.data[index], PRINT.reach);
+  return maskFrom(open, (index) => printable.data[index] * smoothStep(...PRINT.edges, edges[index])).data;
+};
+
+/** The share of each pixel's tint that comes from the light, given the part of its brightness that does. */
+const findStains = ({ tones, offHue, showsStains }: Crumpled, open: Mask, shades: Float32Array): Float32Array => {
+  const casts = usualSize(offHue.data, open);
+  const onOpen = offHue.data.filter((_, index) => open.data[index]);
+  const ofOneDye = 1 - smoothStep(...OTHER_HUE.piece, quantile(onOpen, 0.85) || 0);
+  return maskFrom(open, (index) => {
+    if (showsStains && tones.brightness[index] < 0 && tones.tints[2][index] < 0) return TINT_REMOVED;
+    const explained = Math.min(TINT_REMOVED, (2 * casts[index]) / offHue.data[index] || 0);
+    return ofOneDye * explained * bell(tones.brightness[index], shades[index], MARK);
+  }).data;
+};
+
 /**
  * Folds from a hanger or a bed look like stripes, marbling or dirt once a body fills the cloth. This gives what to take
  * out of each pixel to leave them of a usual depth and of the ground's tint. Cloth without any looks like paper.
  */
 export const excessCrumples = (cloth: Crumpled, { depth, mostRemoved, fineKept }: Ironing): Tones => {
-  const { tones, offHue, printable, showsStains } = cloth;
+  const { tones, offHue } = cloth;
   const open = findOpenCloth(cloth);
-  const [depths, casts] = [tones.brightness, offHue.data].map((values) =>
-    meanAround(open, (index) => open.data[index] && values[index] ** 2, NEIGHBOURHOOD).map((power) =>
-      Math.sqrt(Math.abs(power)),
-    ),
-  );
-  const edges = meanAround(printable, (index) => 1 - open.data[index], PRINT.reach);
-  const ofOneDye =
-    1 -
-    smoothStep(
-      ...OTHER_HUE.piece,
-      quantile(
-        offHue.data.filter((_, index) => open.data[index]),
-        0.85,
-      ) || 0,
-    );
-  const shadeAt = (index: number): number =>
-    clamp(tones.brightness[index], EXTREMES[0] * depths[index], EXTREMES[1] * depths[index]);
-  const plain = maskFrom(
-    open,
-    (index) =>
-      (1 - smoothStep(...OTHER_HUE.pixel, offHue.data[index])) *
-      (1 - printable.data[index] * smoothStep(...PRINT.edges, edges[index])),
-  ).data;
-  const stains = maskFrom(open, (index) => {
-    if (!plain[index]) return 0;
-    if (showsStains && tones.brightness[index] < 0 && tones.tints[2][index] < 0) return TINT_REMOVED;
-    const explained = Math.min(TINT_REMOVED, (2 * casts[index]) / offHue.data[index] || 0);
-    return ofOneDye * explained * bell(tones.brightness[index], shadeAt(index), MARK);
-  }).data;
-  const left = lerp(...depth, hangingOf(tones.brightness, open));
-  const coarse = (excessAt: (index: number) => number): Float32Array => {
-    const smooth = meanAround({ ...open, data: plain }, excessAt, 1);
-    return maskFrom(open, (index) => plain[index] * lerp(excessAt(index), smooth[index], fineKept)).data;
+  const [depths, left] = [usualSize(tones.brightness, open), lerp(...depth, hangingOf(tones.brightness, open))];
+  const shades = depths.map((usual, index) => clamp(tones.brightness[index], EXTREMES[0] * usual, EXTREMES[1] * usual));
+  const [print, stains] = [findPrint(cloth, open), findStains(cloth, open, shades)];
+  const ofHue = maskFrom(open, (index) => 1 - smoothStep(...OTHER_HUE.pixel, offHue.data[index]));
+  const sparing = (ofPrint: number, excessAt: (index: number) => number): Float32Array => {
+    const coarse = meanAround(ofHue, excessAt, 1);
+    const shareAt = (index: number): number => ofHue.data[index] * (1 - ofPrint * print[index]);
+    return maskFrom(open, (index) => shareAt(index) * lerp(excessAt(index), coarse[index], fineKept)).data;
   };
   return {
-    brightness: coarse((index) => shadeAt(index) * clamp(1 - left / depths[index], 0, mostRemoved)),
-    tints: tones.tints.map((tint) => coarse((index) => stains[index] * tint[index])),
+    brightness: sparing(PRINT.spared, (index) => shades[index] * clamp(1 - left / depths[index], 0, mostRemoved)),
+    tints: tones.tints.map((tint) => sparing(1, (index) => stains[index] * tint[index])),
   };
 };

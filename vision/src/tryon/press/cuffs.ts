@@ -8,8 +8,9 @@ import { TRIM_GAP, usualLevels } from "./tone";
 
 /** The share of a sleeve's width, from its outer edge, on which it may have a badge. Past it lies the armpit's crease. */
 const OUTSIDE = 0.5;
-/** In heights of a cuff: where it has faded into its sleeve. */
+/** In heights of a cuff: where it has faded into its sleeve, and the most that a trim or a turn-up takes. */
 const ABOVE_CUFF = 1.7;
+const LONGEST_TRIM = 2.4;
 /** The least shares of a sleeve that a badge and a panel of another colour take. */
 const ODD = { badge: 0.015, panel: 0.13 };
 /** Against its usual brightness: the darkest and the lightest that folds make cloth. */
@@ -17,10 +18,22 @@ const SHADES = [0.67, 1.5] as const;
 /** In grey levels: from a mottle in cloth to a scrap of something else. */
 const SCRAP_GAP = [30, 65] as const;
 
-/** A sleeve with the last `cuff` rows of another. */
+const coloursOfRow = (sleeve: Raster, y: number): Rgb[] => evenly(sleeve.width, (_, x) => colourAt(sleeve, { x, y }));
+
+/** How many rows from its end a sleeve's trim of another colour begins, or 0 if it has none. */
+const trimHeight = (sleeve: Raster, cuff: number): number => {
+  const rows = evenly(Math.ceil(LONGEST_TRIM * cuff), (_, up) =>
+    medianOf(coloursOfRow(sleeve, sleeve.height - 1 - up)),
+  );
+  return 1 + rows.findLastIndex((colour) => colourGap(colour, rows[rows.length - 1]) > SCRAP_GAP[1]);
+};
+
+/** A sleeve with the last `cuff` rows of another. They fade into it above any trim, whose edge stays sharp. */
 export const withCuff = (sleeve: Raster, other: Raster, cuff: number): Raster => {
   const { width, height, data } = sleeve;
-  const shareAt = (at: number): number => smoothStep(cuff, ABOVE_CUFF * cuff, height - at / (4 * width));
+  const whole = Math.max(cuff, trimHeight(other, cuff));
+  const faded = whole + (ABOVE_CUFF - 1) * cuff;
+  const shareAt = (at: number): number => smoothStep(whole, faded, height - at / (4 * width));
   return { width, height, data: data.map((level, at) => lerp(other.data[at], level, shareAt(at))) };
 };
 
@@ -38,7 +51,7 @@ const oddShare = (sleeve: Raster, across: number, cuff: number): number => {
 const evenCuff = (sleeve: Raster, cuff: number): Raster => {
   const even = copyRaster(sleeve);
   for (let y = Math.max(0, Math.floor(sleeve.height - ABOVE_CUFF * cuff)); y < sleeve.height; y++) {
-    const row = evenly(sleeve.width, (_, x) => colourAt(sleeve, { x, y }));
+    const row = coloursOfRow(sleeve, y);
     const usual = medianOf(row);
     row.forEach((colour, x) =>
       even.data.set(

@@ -1,25 +1,27 @@
-import type { GarmentFacts, Kind } from "@penderie/core";
+import type { Colour, GarmentFacts, Kind } from "@penderie/core";
 import type { Anatomy } from "../../anatomy/anatomy";
 import { lengthOf, scaleSize } from "../../geometry/box";
-import { clamp, evenly, median, quantile, smoothStep } from "../../geometry/scalar";
+import { clamp, evenly, quantile, quantiles, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { shrink } from "../../image/distance";
 import { alphaOf, createMask, type Mask, maskFrom, resizeMask, rowOf } from "../../image/mask";
 import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
 import { MID_GREY } from "../draw/shading";
 import { excessCrumples, type Ironing } from "./crumples";
-import { findGround, FLARE, refineLight, tonesOf } from "./ground";
+import { findGround, FLARE, readCasts, refineLight, type Tone, type Tones, tonesOf } from "./ground";
 
 /** In pixels: light is read at this size, where a weave or a fine check is one colour. */
 const LONGER_SIDE = 200;
 /** In pixels of the small picture: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
-const SCALES = { broad: [50, 50], fine: [24, 12] };
+const SCALES = { broad: [50, 50], fine: [24, 12], cast: 16 };
+/** On any other colour, a wide patch of another tint is more often a second colour than a second light. */
+const COLOURLESS: Colour[] = ["white", "lightGrey", "cream", "grey", "black"];
 const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth whose shading may be quilting, pleats, cables, fading or gloss. That of all other kinds is creases. */
 const IN_RELIEF: Kind[] = [...DENIM, "puffer", "gilet", "leatherJacket", "skirt"];
 const IRONING = {
-  creases: { depth: [0.05, 0.03], mostRemoved: 0.72, fineKept: 0.4 },
-  tailoring: { depth: [0.075, 0.05], mostRemoved: 0.6, fineKept: 0.7 },
+  creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.4 },
+  tailoring: { depth: [0.062, 0.04], mostRemoved: 0.6, fineKept: 0.7 },
   relief: { depth: [0.1, 0.1], mostRemoved: 0.55, fineKept: 0.8 },
 } satisfies Record<string, Ironing>;
 /** The power by which that depth falls as cloth gets paler than mid-grey, since light bounces about in it. */
@@ -28,8 +30,6 @@ const BOUNCE = 0.2;
 const CAST = { ofLamp: 0.12, ofDye: 0.2, ofShade: 0.4 };
 /** In logarithms: cloth with less dye than this is white, grey, beige or khaki. */
 const NEUTRAL = 0.3;
-/** In logarithms: from a row of creases to a band of another shade. */
-const BAND = [0.08, 0.2] as const;
 /** The share of the cloth that is lit less well than all of it is to be. */
 const WELL_LIT = 0.55;
 /** In logarithms: the most that anything is made brighter or darker. */
@@ -54,58 +54,66 @@ const printableOf = (anatomy: Anatomy, cloth: Mask, zoom: number): Mask => {
 
 /** What a whole row shares is a band of colour. */
 const withoutBands = (levels: Mask, cloth: Mask): Mask => {
-  const bands = evenly(
-    levels.height,
-    (_, y) => median(rowOf(levels, y).filter((_, x) => cloth.data[y * cloth.width + x])) || 0,
+  const bands = evenly(levels.height, (_, y) => {
+    const row = rowOf(levels, y).filter((_, x) => cloth.data[y * cloth.width + x]);
+    const [dark, usual, light] = quantiles(row, [0.1, 0.5, 0.9]);
+    return dark * light > 0 ? usual : 0;
+  });
+  return maskFrom(levels, (index, _, y) => levels.data[index] - bands[y]);
+};
+
+/** Cloth against its ground, once the `light` and its `casts` are taken out. `wanted` is the light that all of it is to have. */
+type Lit = { seen: Tones; ground: Tone; cloth: Mask; light: Mask; casts: Float32Array[]; wanted: number };
+
+const readCrumples = (lit: Lit, alpha: Mask, printable: Mask, facts: GarmentFacts): Tones => {
+  const { seen, ground, cloth, light, casts, wanted } = lit;
+  const [level, dye] = [Math.exp(ground.brightness), Math.hypot(ground.tints[0], ground.tints[2])];
+  const levels = maskFrom(cloth, (index) => seen.brightness[index] - ground.brightness - light.data[index]);
+  const tints = seen.tints.map(
+    (tint, channel) => maskFrom(cloth, (index) => tint[index] - ground.tints[channel] - casts[channel][index]).data,
   );
-  return maskFrom(levels, (index, _, y) => levels.data[index] - bands[y] * smoothStep(...BAND, Math.abs(bands[y])));
+  const offHue = maskFrom(cloth, (index) => {
+    if (alpha.data[index] < 0.5) return Infinity;
+    const shade = Math.min(MOST_CHANGE, Math.abs(seen.brightness[index] - ground.brightness - wanted));
+    // Lights differ more in blue than in red.
+    const gap = Math.sqrt(2 * tints[0][index] ** 2 + 0.6 * tints[2][index] ** 2);
+    return gap / (CAST.ofLamp + CAST.ofDye * dye + CAST.ofShade * shade);
+  });
+  const isBottom = facts.category === "bottom";
+  const tones = { brightness: (isBottom ? levels : withoutBands(levels, cloth)).data, tints };
+  const showsStains = isBottom && dye < NEUTRAL && level > MID_GREY;
+  return excessCrumples({ tones, offHue, printable, showsStains }, ironingFor(facts, level));
 };
 
 /** For each channel, by how much in logarithms a pixel is brighter than it would be lying flat in an even light. */
 type Shading = { channels: Mask[]; groundLevel: number };
 
 const readShading = (small: Raster, zoom: number, anatomy: Anatomy, facts: GarmentFacts): Shading | null => {
-  const alpha = alphaOf(small);
+  const [alpha, none] = [alphaOf(small), createMask(small)];
   const cloth = shrink(alpha, 1);
   const pixels = [...cloth.data.keys()].filter((index) => cloth.data[index] > 0.5);
   if (pixels.length === 0) return null;
   const seen = tonesOf(small);
   const ground = findGround(seen, pixels);
-  const groundLevel = Math.exp(ground.brightness);
   const refine = (known: Mask, scale: number): Mask => refineLight(seen, ground, cloth, known, scale);
-  const broad = SCALES.broad.reduce(refine, createMask(small));
+  const broad = SCALES.broad.reduce(refine, none);
   const light = SCALES.fine.reduce(refine, broad);
   const evened = (DENIM.includes(facts.kind) ? broad : light).data;
-  const wanted = quantile(
-    pixels.map((index) => evened[index]),
-    WELL_LIT,
-  );
-  const uneven = maskFrom(small, (index) => evened[index] - wanted);
-  if (anatomy.isPatterned || facts.colour === "multicolour") return { channels: [uneven, uneven, uneven], groundLevel };
+  const onCloth = pixels.map((index) => evened[index]);
+  const wanted = quantile(onCloth, WELL_LIT);
 
-  const levels = maskFrom(small, (index) => seen.brightness[index] - ground.brightness - light.data[index]);
-  const brightness = (anatomy.shape === "upper" ? withoutBands(levels, cloth) : levels).data;
-  const tints = seen.tints.map((tint, channel) => maskFrom(small, (index) => tint[index] - ground.tints[channel]).data);
-  const dye = Math.hypot(ground.tints[0], ground.tints[2]);
-  const offHue = maskFrom(small, (index) => {
-    if (alpha.data[index] < 0.5) return Infinity;
-    const shade = Math.min(MOST_CHANGE, Math.abs(seen.brightness[index] - ground.brightness - wanted));
-    // Lights differ more in blue than in red.
-    return (
-      Math.sqrt(2 * tints[0][index] ** 2 + 0.6 * tints[2][index] ** 2) /
-      (CAST.ofLamp + CAST.ofDye * dye + CAST.ofShade * shade)
-    );
-  });
-  const printable = printableOf(anatomy, cloth, zoom);
-  const showsStains = facts.category === "bottom" && dye < NEUTRAL && groundLevel > MID_GREY;
-  const excess = excessCrumples(
-    { tones: { brightness, tints }, offHue, printable, showsStains },
-    ironingFor(facts, groundLevel),
+  const untouched = { brightness: none.data, tints: seen.tints.map(() => none.data) };
+  const casts = COLOURLESS.includes(facts.colour)
+    ? readCasts(seen, ground, cloth, light, SCALES.cast)
+    : untouched.tints;
+  const { brightness, tints } =
+    anatomy.isPatterned || facts.colour === "multicolour"
+      ? untouched
+      : readCrumples({ seen, ground, cloth, light, casts, wanted }, alpha, printableOf(anatomy, cloth, zoom), facts);
+  const channels = casts.map((cast, channel) =>
+    maskFrom(small, (index) => evened[index] - wanted + cast[index] + brightness[index] + tints[channel][index]),
   );
-  const channels = excess.tints.map((tint) =>
-    maskFrom(small, (index) => uneven.data[index] + excess.brightness[index] + tint[index]),
-  );
-  return { channels, groundLevel };
+  return { channels, groundLevel: Math.exp(ground.brightness) };
 };
 
 /** Takes the room's uneven light, its colour casts and the deepest creases out of a sticker. */

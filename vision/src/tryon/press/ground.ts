@@ -1,4 +1,4 @@
-import { evenly, indexOfLargest, mean, median } from "../../geometry/scalar";
+import { bell, evenly, indexOfLargest, mean, median } from "../../geometry/scalar";
 import { type Mask, maskFrom } from "../../image/mask";
 import { meanAround } from "../../image/meanAround";
 import { luminance, type Raster } from "../../image/raster";
@@ -9,6 +9,8 @@ import { luminance, type Raster } from "../../image/raster";
 export const FLARE = 14;
 /** In logarithms: how far cloth may differ from the ground in tint and in brightness, and still be the ground. */
 const TOLERANCE = { tint: 0.35, brightness: 0.4 };
+/** In logarithms: a lamp beside a window tints cloth by about this much at most. More is its own colour. */
+const STRONGEST_CAST = 0.25;
 
 /** Logarithms of a picture's brightness, and of each channel against that. */
 export type Tones = { brightness: Float32Array; tints: Float32Array[] };
@@ -47,9 +49,21 @@ export const findGround = (tones: Tones, pixels: number[]): Tone => {
   return usualTone(tones, alike);
 };
 
+const groundIn = (tones: Tones, ground: Tone, cloth: Mask, light: Mask): Mask =>
+  maskFrom(cloth, (index) => cloth.data[index] && likeness(tones, ground, index, light.data[index]));
+
+/** For each channel, the tint that a lamp or a window gives, at a scale in pixels. */
+export const readCasts = (tones: Tones, ground: Tone, cloth: Mask, light: Mask, scale: number): Float32Array[] => {
+  const weights = groundIn(tones, ground, cloth, light);
+  return tones.tints.map((tint, channel) => {
+    const usual = ground.tints[channel];
+    return meanAround(weights, (index) => (tint[index] - usual) * bell(tint[index], usual, STRONGEST_CAST), scale);
+  });
+};
+
 /** In logarithms, how much more light than usual falls on each pixel: what is `known`, refined at a scale in pixels. */
-export const refineLight = (tones: Tones, ground: Tone, cloth: Mask, { data: known }: Mask, scale: number): Mask => {
-  const weights = maskFrom(cloth, (index) => cloth.data[index] && likeness(tones, ground, index, known[index]));
-  const more = meanAround(weights, (index) => tones.brightness[index] - ground.brightness - known[index], scale);
-  return maskFrom(cloth, (index) => known[index] + more[index]);
+export const refineLight = (tones: Tones, ground: Tone, cloth: Mask, known: Mask, scale: number): Mask => {
+  const unexplained = (index: number): number => tones.brightness[index] - ground.brightness - known.data[index];
+  const more = meanAround(groundIn(tones, ground, cloth, known), unexplained, scale);
+  return maskFrom(cloth, (index) => known.data[index] + more[index]);
 };

@@ -1,11 +1,11 @@
-import { lerp } from "../../geometry/scalar";
+import { evenly, lerp, quantile } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { shrink } from "../../image/distance";
-import { areaOf, maskFrom } from "../../image/mask";
+import { areaOf, luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import { copyRaster, luminance, type Raster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import { FLARE } from "./ground";
-import { brightnessOf, usualLevels, usualRange } from "./tone";
+import { usualLevels } from "./tone";
 
 /** In logarithms: what lies this far outside the usual range of a cloth's colour is a button, a zip or a seam. */
 const MARK = 0.12;
@@ -17,6 +17,16 @@ const MOST_SHADED = 0.14;
 const TINT_KEPT = 0.3;
 /** The knit or the quilting: its width as a share of a sleeve's, and its depth in logarithms. */
 const GRAIN = { width: 0.025, deepest: 0.3 };
+
+const usualRange = (levels: Float32Array): [number, number] => {
+  const some = evenly(501, (t) => levels[Math.round(t * (levels.length - 1))]);
+  return [quantile(some, 0.07), quantile(some, 0.93)];
+};
+
+const brightnessOf = (cloth: Raster): Mask => {
+  const { data } = luminanceOf(cloth);
+  return maskFrom(cloth, (index) => 255 * data[index] + FLARE);
+};
 
 const levelsOf = (cloth: Raster, channel: number): Float32Array =>
   maskFrom(cloth, (index) => cloth.data[index * 4 + channel] + FLARE).data;

@@ -35,7 +35,11 @@ const store = (raster: Raster): Promise<Uint8Array> =>
 
 /** Undoes what the room and the way it lay did to a garment. The sticker in the wardrobe stays as it was photographed. */
 export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFacts): Promise<Pressed> => {
-  const lit = restoreColour(await evenLight(await deepenSeams(sticker), anatomy, facts), facts.colour);
+  // On a T-shirt or a knit there is little to deepen but creases.
+  const isJersey =
+    anatomy.shape === "upper" && facts.category === "top" && ["round", "vee"].includes(anatomy.neckStyle);
+  const seamed = isJersey ? sticker : await deepenSeams(sticker);
+  const lit = restoreColour(await evenLight(seamed, anatomy, facts), facts.colour);
   if (anatomy.shape === "lower")
     return { anatomy, cloth: await store(lit), sleeves: null, collar: null, hasLowPrint: false };
 

@@ -115,6 +115,12 @@ it("runs a cuff's trim straight, though it lay askew", async () => {
   expect(Math.abs(outside - inside)).toBeLessThan(2);
 });
 
+it("keeps the edge of a long turn-up sharp", async () => {
+  const { sleeve } = await pressed(body("#ecd"), wellSeen('<path d="M0 342h66v48H0z" fill="#226"/>'));
+  const between = evenly(sleeve.height, (_, y) => lightAt(sleeve, 40, y)).filter((light) => light > 70 && light < 180);
+  expect(between.length).toBeLessThan(4);
+});
+
 it("keeps a narrow band all the way round a sleeve", async () => {
   const { sleeve } = await pressed(body("#ecd"), wellSeen('<path d="M0 190h66v14H0z" fill="#226"/>'));
   for (const x of [8, 75]) expect(Math.min(...evenly(150, (_, y) => lightAt(sleeve, x, y)))).toBeLessThan(80);

@@ -14,7 +14,7 @@ import { ironed } from "./iron";
 import { coloursOf, hasOwnColour, lostShare, paletteOf } from "./palette";
 import { cutAnew, cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
-import { matchTone, retone } from "./tone";
+import { retone } from "./tone";
 import { unwarp } from "./unwarp";
 
 /** As shares of the chest's width: how much of a sleeve is seen on an arm, and the cuff at the end of it. */
@@ -128,7 +128,7 @@ export const spreadSleeves = (
     const cloth = cutSpare(pictures.body, spare, pattern, size);
     // It may have lain in another light than the yoke, beside which a sleeve is seen.
     if (!anatomy.isPatterned) retone(cloth, unwarp(pictures.body, patchOf([anatomy.shoulder, anatomy.armpit]), SWATCH));
-    for (const sleeve of sleeves) matchTone(sleeve, cloth);
+    for (const sleeve of sleeves) retone(sleeve, cloth);
     const spoilt = stretch + CRUMPLED * spare.calmer;
     // A pattern shows every twist of a sleeve, however well it lay.
     const need = anatomy.isPatterned
