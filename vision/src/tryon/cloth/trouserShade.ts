@@ -1,6 +1,6 @@
 import { SIDES } from "../../geometry/point";
-import { clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { type Span, widthOf } from "../../geometry/strip";
+import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
+import { middleOf, type Span, widthOf } from "../../geometry/strip";
 
 /** The share of its light that each leg loses where they meet, and within how many units. */
 const CREASE = { near: { depth: 0.55, reach: 0.035 }, far: { depth: 0.84, reach: 0.1 } };
@@ -10,6 +10,9 @@ const OUT_OF_REACH = 0.05;
 const BEHIND = 0.68;
 /** The edge of a leg that crosses in front gains this much light, or dark cloth would show no edge at all. */
 const RIM = 0.4;
+
+/** The front of each leg catches this much more light, over this share of its width. On dark cloth, only that tells two legs. */
+const FRONT = { gain: 0.2, width: 0.5 };
 
 type Row = Record<keyof typeof CREASE, Span>;
 
@@ -35,6 +38,10 @@ export const lightAcross = (
     at,
     dark: depth * parted * smoothStep(-OUT_OF_REACH * unit, 0, Math.min(at - far.left.x, far.right.x - at)),
   }));
+  const own = leg === "near" ? near : far;
+  const [middle, half] = [middleOf(own).x, widthOf(own) / 2];
   return (x) =>
-    open * creases.reduce((light, { at, dark }) => light - dark * clamp(1 - Math.abs(at - x) / (reach * unit)) ** 2, 1);
+    (1 + parted * FRONT.gain * (bell(x, middle, FRONT.width * half) - 0.4)) *
+    open *
+    creases.reduce((light, { at, dark }) => light - dark * clamp(1 - Math.abs(at - x) / (reach * unit)) ** 2, 1);
 };

@@ -5,9 +5,10 @@ import { between, bothSides, DOWN, outward, type Point, type Side, step } from "
 import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { outwardShare, spanAt, widthOf } from "../../geometry/strip";
-import { furtherLegFirst, gapBetween, legShareAt } from "../body/figure";
+import { type Figure, furtherLegFirst, gapBetween, legShareAt, outlineAt } from "../body/figure";
 import type { Clothing } from "./clothing";
 import type { ClothPanel, Draped, Form } from "./draped";
+import type { Fit } from "./fit";
 import { type FlatTrousers, flatTrousers, type TrouserCut } from "./flatTrousers";
 import { foldSeed, trouserFolds } from "./folds";
 import { hemLevel } from "./hem";
@@ -33,8 +34,8 @@ const STAGGER = { share: 0.14, gap: [0.04, -0.15] } as const;
 /** In units, by those of the inside leg: how far hems ride up between thighs that touch. Level ones would make a skirt. */
 const NOTCH: Profile = [
   [0, 0],
-  [0.16, 0.05],
-  [0.4, 0.01],
+  [0.12, 0.06],
+  [0.4, 0.035],
 ];
 /** In units. The shortest shorts have no legs to part, so their crease starts this far above the hem. */
 const SHORTEST_CREASE = 0.2;
@@ -43,7 +44,11 @@ const LONGEST_SEAT = 1;
 /** From 0 to 1: how far the cloth at the outer seam is spread toward the camera. */
 const SEAM_SPREAD = { seat: 0.2, leg: 0.68 };
 
-const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTrousers): Sizing => {
+const sizeFor = (
+  { figure, fit, bulk }: Pick<Form, "figure" | "fit" | "bulk">,
+  facts: GarmentFacts,
+  flat: FlatTrousers,
+): Sizing => {
   const { unit, levels } = figure;
   const isFullLength = facts.hemLength === "ankle";
   const byThighs = (FLAT_WIDTH * widthOf(bulk(levels.hip))) / (2 * flat.widthAt(0));
@@ -66,6 +71,10 @@ const sizeFor = ({ figure, fit, bulk }: Form, facts: GarmentFacts, flat: FlatTro
     : 1.06 * byWidth;
   return { kind: facts.kind, flat, scale, band, crotch, hem };
 };
+
+/** The height at which a pair ends on the bare figure. */
+export const trouserHem = (piece: Clothing, cut: TrouserCut, figure: Figure, fit: Fit): number =>
+  sizeFor({ figure, fit, bulk: (y) => outlineAt(figure, y) }, piece.facts, flatTrousers(piece, cut)).hem;
 
 /** The place across the flat cloth to show at `u`. A stripe along the outer seam would otherwise be turned out of sight. */
 const showingSeam = (side: Side, spread: number, u: number): number => {

@@ -8,7 +8,7 @@ import type { Lighting } from "../body/lighting";
 /** The share of the light that comes from all around, under a clouded sky and in hard light. */
 const AMBIENT = { soft: 0.48, hard: 0.34 };
 /** In grey levels: what cloth reflects of the light whatever its colour. */
-const SHEEN = 52;
+const SHEEN = 68;
 /** The share of a faint shadow that white cloth fills in. */
 const BOUNCE = 0.6;
 /** The share of a highlight that is left. With all of it, every fold would gleam like satin. */
@@ -47,7 +47,7 @@ export const brightnessUnder = (lighting: Lighting): ((x: number, y: number, z: 
 export const MID_GREY = 125;
 
 /** In grey levels, on black cloth. */
-export const sheenAt = (light: number): number => SHEEN * Math.max(-0.1, light - 0.87);
+export const sheenAt = (light: number): number => SHEEN * Math.max(-0.1, light - 0.9);
 
 /**
  * The light that a fold gets back from its own walls, for the square of a channel's level. Pale cloth so keeps its colour
