@@ -125,6 +125,11 @@ test("a strapless dress has its armpits at its top corners", async () => {
   expectNear(armpit.left, 215, 100);
 });
 
+test("a skirt that is moved to the dresses is strapless", async () => {
+  const skirt = cloth("M215 40 H385 L500 560 H100Z") + WAISTBAND;
+  expect((await read(skirt, "dress")).isStrapless).toBe(true);
+});
+
 test.each(["jumpsuit", "puffer"])("a suit that is filed as a %s has a bodice and two legs", async (kind) => {
   const half = cloth("M300 70 Q275 65 272 15 L250 20 Q252 80 235 100 L245 180 L228 280 L205 590 H275 L300 310Z");
   const { trousers, hem } = await read(pair(half), kind, "sleeveless");

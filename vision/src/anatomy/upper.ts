@@ -63,8 +63,9 @@ export const findUpper = async (models: Models, cloth: Cloth, facts: GarmentFact
     bothSides((side) => snap(cloth, whole.landmarks[name][side], REACH[name] * chest));
   const tips = seen("shoulder");
   const underArms = onCloth(cloth, levelled(cloth, tips, seen("armpit")));
+  // A piece that was moved from the skirts has no sleeves on file either way.
   const hasShoulders =
-    hasSleeves ||
+    (hasSleeves && facts.sleeveLength !== null) ||
     widthOf(tips) < WIDEST_HALTER * chest ||
     widthOf(tips) - widthOf(whole.landmarks.neck) > 2 * BROADEST_PEAK * chest;
   const [shoulder, armpit, hem] = stacked(

@@ -18,10 +18,10 @@ export type PutOn = Hung & Pick<Worn, "id" | "category">;
 const INNERMOST_FIRST: Category[] = ["bottom", "dress", "top", "outer"];
 
 /** In units: how much of a short skirt or shorts shows under a tunic, and under any other top. */
-const LEAST_SHOWN = { tunic: 0.14, top: 0.32 };
+const LEAST_SHOWN = { tunic: 0.24, top: 0.32 };
 
 /** An outer with legs is worn as a jumpsuit is, and to the ankles. */
-const isSnowsuit = ({ anatomy, facts }: Clothing): boolean =>
+export const isSnowsuit = ({ anatomy, facts }: Pick<Clothing, "anatomy" | "facts">): boolean =>
   facts.category === "outer" && anatomy.shape === "upper" && Boolean(anatomy.trousers);
 
 const drape = (piece: Clothing, form: Form, gathered: Gathered): Hung => {
