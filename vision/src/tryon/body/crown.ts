@@ -15,7 +15,7 @@ import type { BodyParts } from "./frame";
 import { cheeksOf } from "./jaw";
 
 /** In units from between the ears, level with the eyes: a head of flattened hair, and how far down it goes. */
-const HEAD = { halfWidth: 0.205, above: 0.25, below: 0.24 };
+const HEAD = { halfWidth: 0.19, above: 0.25, below: 0.24 };
 /** In square units: less cloth than this on the skull is a collar's tip. */
 const LEAST_HIDDEN = 0.012;
 /** How many locks and strands lie between the parting and the edge, and the shares of light by which they differ. */

@@ -18,6 +18,8 @@ import { BEND, drawStrand, growStrands, LOCK, type Strand } from "./strands";
 const [FALL, NAPE] = [0.06, 0.19];
 /** In units above the mouth: the nape starts behind the ear lobes. */
 const LOBE = 0.06;
+/** From this many units aside it starts ever lower, or its corners would stand out under a new hat. */
+const CORNER = { from: 0.12, slope: 2.2 };
 /** In pixels: the hair's rim, which the cloth tints, and how far inside its edge strands take root. */
 const [RIM, ROOTS] = [2, 10];
 /** Pixels toward the neck for each one down, at the tips of the outermost strands. */
@@ -57,12 +59,14 @@ const napeOf = (bust: Bust, colours: Raster, side: Side): Strand[] => {
   while (length > 0 && offsetsOfHair(neck.y + length).length <= LOCK) length--;
   const width = Math.min(NAPE * unit, offsetsOfHair(neck.y + length / 2).at(-LOCK) ?? 0);
   return Array.from({ length: NAPE_DENSITY * width }, (_, number) => {
-    const root = { x: neck.x + (outward(side) * number) / NAPE_DENSITY, y: neck.y - LOBE * unit };
+    const offset = number / NAPE_DENSITY;
+    const rise = LOBE * unit - CORNER.slope * Math.max(0, offset - CORNER.from * unit);
+    const root = { x: neck.x + outward(side) * offset, y: neck.y - rise };
     const light = NAPE_LIGHT * (1 + 0.3 * noise(root.x / 2.5, 0.5));
     const [red, green, blue] = colourAt(colours, { x: root.x, y: neck.y + length / 2 });
     return {
       root,
-      length: LOBE * unit + (length + ROOTS) * (1 + 0.08 * noise(root.x / LOCK, 0.5)) + ROOTS * speckle(number, 0),
+      length: rise + (length + ROOTS) * (1 + 0.08 * noise(root.x / LOCK, 0.5)) + ROOTS * speckle(number, 0),
       slant: (CURL * (root.x - neck.x)) / width,
       wave: 0,
       curl: curlToward(bust, root),

@@ -1,6 +1,6 @@
 import { nearestOnSegment } from "../../geometry/path";
 import type { Point } from "../../geometry/point";
-import { lerp, smoothStep } from "../../geometry/scalar";
+import { bell, lerp, smoothStep } from "../../geometry/scalar";
 import { type Area, firm, where, without } from "../../image/area";
 import { distanceOutside } from "../../image/distance";
 import { maskFrom, sampleMask } from "../../image/mask";
@@ -8,7 +8,7 @@ import { hullOf } from "../../image/shapes";
 import { spreadColour } from "../../image/spread";
 import { possibly } from "../body/emptyView";
 import { outsideJawOf } from "../body/jaw";
-import type { Layer } from "../draw/layer";
+import { fadeLayer, type Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 
