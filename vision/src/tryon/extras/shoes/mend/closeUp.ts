@@ -5,7 +5,7 @@ import { createMask, cropMask } from "../../../../image/mask";
 import { colourAt, createRaster, paintPixel, type Raster } from "../../../../image/raster";
 import type { Layer } from "../../../draw/layer";
 import { centimetreOf } from "../../prop";
-import { type Collar, rimAt, type Wearer } from "./collars";
+import { type Collar, placeBy, type Wearer } from "./collars";
 
 /** The photo round one collar, in the pixels of a standard look. Each array has a number for each pixel. */
 export type CloseUp = Record<"shoes" | "skin" | "cloth", Float32Array> & {
@@ -44,7 +44,7 @@ export const claimOf = (side: Side, wearer: Wearer): ((point: Point) => number) 
 };
 
 export const closeUpOf = (collar: Collar, wearer: Wearer): CloseUp => {
-  const [{ parts, photo }, { side, middle, down }, cm] = [wearer, collar, centimetreOf(wearer)];
+  const [{ parts, photo }, { side, middle }, cm] = [wearer, collar, centimetreOf(wearer)];
   const reach = REACH[collar.isOpen ? "open" : "closed"];
   const box = clipBox(
     {
@@ -60,10 +60,8 @@ export const closeUpOf = (collar: Collar, wearer: Wearer): CloseUp => {
   const [claimAt, view] = [claimOf(side, wearer), createRaster(box)];
   for (let at = 0; at < whole.length; at++) {
     const point = { x: box.left + (at % box.width) + 0.5, y: box.top + Math.floor(at / box.width) + 0.5 };
-    aside[at] = ((point.x - middle.x) * down.y - (point.y - middle.y) * down.x) / cm;
-    below[at] = ((point.x - middle.x) * down.x + (point.y - middle.y) * down.y) / cm;
+    ({ aside: aside[at], below: below[at] } = placeBy(collar, point, cm));
     if (!whole[at]) continue;
-    if (!collar.isOpen) below[at] -= rimAt(collar, aside[at]);
     cloth[at] = Math.max(0, whole[at] - shoes[at] - (below[at] > UNDER_RIM || collar.isOpen ? skin[at] : 0));
     claim[at] = claimAt(point);
     paintPixel(view, at, colourAt(photo, point), 0);

@@ -1,7 +1,9 @@
 import { headingAt, march, pathAt } from "../../../../geometry/path";
 import {
+  across,
   between,
   bothSides,
+  dot,
   DOWN,
   otherSide,
   outward,
@@ -9,6 +11,7 @@ import {
   type Side,
   type Sides,
   SIDES,
+  subtract,
 } from "../../../../geometry/point";
 import { bell, clamp, evenly, lerp, median, smoothStep } from "../../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../../geometry/strip";
@@ -43,8 +46,8 @@ const [DEEPEST, VAMP, TONGUE] = [-16, -4, 1.5];
 const LOW_SHOE = { overSole: [12.5, 9], overAnkle: [-4, 1] } as const;
 /** In centimetres: how far the tops of a pair may differ, and the widest strap. */
 const [UNEVEN, STRAP] = [0.8, 3];
-/** In its radii: how far a boot's rim dips in front, and a low shoe's rises at its tongue and dips under the ankle bone. */
-const RIM = { dip: 0.62, tongue: 0.22, scoop: 0.42 };
+/** In its radii: how far a rim dips in front, and from the side a low shoe's rises at its tongue and dips under the ankle bone. */
+const RIM = { dip: 0.5, tongue: 0.22, scoop: 0.42 };
 /** In centimetres: soles that are no further apart in height both stand flat. */
 const LEVEL = 5;
 /** In centimetres from the ankle: the toe of a foot that is seen from the side. */
@@ -58,13 +61,18 @@ const BARE_SHIN = 0.85;
 export const shaftOf = ({ height }: Pick<Collar, "height">): number => smoothStep(0, 2 * TONGUE, height);
 
 /** How far below the collar's middle its rim passes, so far to the right of it. */
-export const rimAt = (collar: Collar, aside: number): number => {
+const rimAt = (collar: Collar, aside: number): number => {
   const round = aside / collar.radius;
-  const front = Math.sqrt(Math.max(0, 1 - 0.8 * round ** 2));
-  const low =
-    RIM.scoop * lerp(0.6 * front, bell(round, -0.15 * collar.turn, 0.7), Math.abs(collar.turn)) -
-    RIM.tongue * bell(round, 0.8 * collar.turn, 0.5);
-  return collar.radius * lerp(low, RIM.dip * (front - 0.7), shaftOf(collar));
+  const dip = RIM.dip * (Math.max(0, 1 - 0.8 * round ** 2) - 0.45);
+  const scoop = RIM.scoop * bell(round, -0.15 * collar.turn, 0.7) - RIM.tongue * bell(round, 0.8 * collar.turn, 0.5);
+  return collar.radius * lerp(dip, scoop, lerp(0.2, 1, Math.abs(collar.turn)) * (1 - shaftOf(collar)));
+};
+
+/** In centimetres: how far a point is to the right of a collar's middle, and under its rim. */
+export const placeBy = (collar: Collar, point: Point, cm: number): Record<"aside" | "below", number> => {
+  const offset = subtract(point, collar.middle);
+  const aside = dot(offset, across(collar.down)) / cm;
+  return { aside, below: dot(offset, collar.down) / cm - (collar.isOpen ? 0 : rimAt(collar, aside)) };
 };
 
 /** How high the photo shows a shoe. Null where skin goes into it. */
