@@ -5,8 +5,8 @@ import { type Figure, gapBetween, legShareAt, nearerLeg, outlineAt } from "../bo
 import { onLegs } from "../body/measureFigure";
 import { bowOf, moveAside } from "../body/stance";
 import type { Clothing } from "../cloth/clothing";
-import { dress } from "../cloth/dress";
 import type { Fit } from "../cloth/fit";
+import { trouserHem } from "../cloth/trousers";
 
 /** In units: the light that shorts need between the thighs. */
 const GAP = 0.045;
@@ -51,8 +51,10 @@ export const partKnees = (figure: Figure, hem: number): Figure => {
 
 /** Shorts on thighs that touch or cross read as a skirt, so the knees are moved apart while the feet stay. */
 export const withKneesApart = (figure: Figure, pieces: Clothing[], fit: Fit): Figure => {
-  const shorts = pieces.find(
-    ({ anatomy, facts }) => anatomy.shape === "lower" && anatomy.legs && facts.hemLength !== "ankle",
-  );
-  return shorts ? partKnees(figure, legShareAt(figure.levels, dress(figure, [shorts], fit)[0].hem)) : figure;
+  const [hem] = pieces.flatMap((piece) => {
+    const { anatomy, facts } = piece;
+    if (anatomy.shape !== "lower" || !anatomy.legs || facts.hemLength === "ankle") return [];
+    return trouserHem(piece, { ...anatomy, legs: anatomy.legs }, figure, fit);
+  });
+  return hem ? partKnees(figure, legShareAt(figure.levels, hem)) : figure;
 };
