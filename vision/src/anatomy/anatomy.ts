@@ -23,6 +23,8 @@ export type UpperAnatomy = Design & {
   /** The lowest point of the neck opening at the front. */
   throat: Point;
   neckStyle: NeckStyle;
+  /** Points on the fur of its hood or collar, if it has any. */
+  fur: Point[];
   /** The top of the armhole: on a strap, its outer corner. */
   shoulder: Sides<Point>;
   /** The bottom of the armhole, even where a sleeve lies against the body and hides it. */

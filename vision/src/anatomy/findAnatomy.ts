@@ -49,11 +49,12 @@ const mapPoints = (anatomy: Anatomy, move: (point: Point) => Point): Anatomy => 
       legs: legs && bothSides((side) => limb(legs[side])),
     };
   }
-  const { neck, throat, shoulder, armpit, hem, sleeves, trousers } = anatomy;
+  const { neck, throat, fur, shoulder, armpit, hem, sleeves, trousers } = anatomy;
   return {
     ...anatomy,
     neck: span(neck),
     throat: move(throat),
+    fur: fur.map(move),
     shoulder: span(shoulder),
     armpit: span(armpit),
     hem: span(hem),

@@ -78,7 +78,7 @@ export const findNeckline = async (
   cloth: Cloth,
   whole: Reading,
   body: Body,
-): Promise<Pick<UpperAnatomy, "neck" | "throat" | "neckStyle" | "insideMask">> => {
+): Promise<Pick<UpperAnatomy, "neck" | "throat" | "neckStyle" | "fur" | "insideMask">> => {
   const { shoulder, armpit } = body;
   const chest = widthOf(armpit);
   const frame = neckFrame(shoulder, armpit);
@@ -99,5 +99,11 @@ export const findNeckline = async (
     ({ area, box }, largest) => area > SMALLEST_PATCH * largest.area && canBeInside(box, body),
   );
   const insideMask = roundOff(cloth, mask, neck, chest);
-  return { neck, throat: findThroat(cloth, insideMask, neck, body), neckStyle: await close.neckStyle(), insideMask };
+  return {
+    neck,
+    throat: findThroat(cloth, insideMask, neck, body),
+    neckStyle: await close.neckStyle(),
+    fur: await close.fur(),
+    insideMask,
+  };
 };

@@ -3,8 +3,10 @@ import { Tensor } from "onnxruntime-node";
 import type { Box } from "../geometry/box";
 import type { Point, Sides } from "../geometry/point";
 import { likeliest } from "../garment/chooseFacts";
-import { alphaOf, type Mask, resizeMask } from "../image/mask";
-import { type Raster, resizeRaster } from "../image/raster";
+import { boxPatch } from "../geometry/strip";
+import { above, alphaOf, type Mask, resizeMask } from "../image/mask";
+import { isOpaqueAt, type Raster, resizeRaster } from "../image/raster";
+import { pointsIn } from "../image/shapes";
 import { extractFeatures, masksOf, type Models } from "../models/runtime";
 import { type Design, NECK_STYLES, type NeckStyle } from "./anatomy";
 import { viewThrough } from "./frames";
@@ -34,8 +36,12 @@ export type Landmarks = Record<(typeof PAIRED)[number], Sides<Point>> & { waistF
 /** In the order of training/anatomy/piece.py. */
 const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as const;
 
-/** A V, a collar or a hood that the piece does not have is worse than its own neck,, worn as it lay. */
-const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { vee: 0.55, turnDown: 0.7, lapels: 0.5, hood: 0.75 };
+/** A V, a collar or a hood that the piece does not have is worse than its own neck, worn as it lay. */
+const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { vee: 0.55, turnDown: 0.6, lapels: 0.55, hood: 0.55 };
+const FOLDED: NeckStyle[] = ["turnDown", "lapels"];
+
+/** The odds at which a patch is fur, and how many such patches make a trim. */
+const FUR = { odds: 0.7, patches: 9 };
 
 const ALL_OVER: Pattern[] = ["stripes", "check", "print"];
 /** A faint or small print only lowers the odds that a piece is plain, to below these. */
@@ -46,8 +52,9 @@ export type Reading = {
   landmarks: Landmarks;
   maskOf: (part: (typeof PARTS)[number]) => Mask;
   design: () => Promise<Design>;
-  /** Holds only for a close-up of the neck. */
+  /** These two hold only for a close-up of the neck. */
   neckStyle: () => Promise<NeckStyle>;
+  fur: () => Promise<Point[]>;
 };
 
 const detailOf = async (view: Raster): Promise<Tensor> => {
@@ -65,10 +72,8 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
   const outputs = await models.run("anatomy", { patches: features.patches, detail: await detailOf(view) });
 
   const shares = outputs.landmarks.data as Float32Array;
-  const pointAt = (index: number): Point => ({
-    x: frame.left + shares[2 * index] * frame.width,
-    y: frame.top + shares[2 * index + 1] * frame.height,
-  });
+  const inFrame = boxPatch(frame);
+  const pointAt = (index: number): Point => inFrame(shares[2 * index], shares[2 * index + 1]);
   const pairs = PAIRED.map((name, at) => [name, { left: pointAt(2 * at), right: pointAt(2 * at + 1) }]);
   const masks = masksOf(outputs.parts);
   const [zoomX, zoomY] = [masks[0].width / frame.width, masks[0].height / frame.height];
@@ -87,11 +92,18 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
     maskOf: (part) => resizeMask(masks[PARTS.indexOf(part)], sticker, stickerInView),
     neckStyle: async () => {
       const odds = (await models.run("neckStyle", features)).odds.data as Float32Array;
-      return likeliest(
-        NECK_STYLES,
-        odds,
-        NECK_STYLES.filter((style, at) => odds[at] >= (LEAST_ODDS[style] ?? 0)),
-      );
+      // Lapels come with a collar, so doubt between the two is no doubt that the cloth is folded back.
+      const sureOf = (style: NeckStyle): number =>
+        (FOLDED.includes(style) ? FOLDED : [style]).reduce((sum, each) => sum + odds[NECK_STYLES.indexOf(each)], 0);
+      const believed = NECK_STYLES.filter((style) => sureOf(style) >= (LEAST_ODDS[style] ?? 0));
+      return likeliest(NECK_STYLES, odds, believed);
+    },
+    fur: async () => {
+      const [odds] = masksOf((await models.run("fur", features)).fur);
+      const points = pointsIn(above(odds, FUR.odds))
+        .map(({ x, y }) => inFrame(x / odds.width, y / odds.height))
+        .filter(({ x, y }) => isOpaqueAt(sticker, x, y));
+      return points.length < FUR.patches ? [] : points;
     },
     // The head that files a piece reads the same features.
     design: async () => {

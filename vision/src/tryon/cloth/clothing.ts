@@ -6,7 +6,7 @@ import { bothSides, type Sides, SIDES } from "../../geometry/point";
 import { lerp } from "../../geometry/scalar";
 import { boxBlur } from "../../image/blur";
 import { above, alphaOf, type Mask } from "../../image/mask";
-import { type Raster, toRaster } from "../../image/raster";
+import { type Raster, type Rgb, toRaster } from "../../image/raster";
 import { spreadOpaque } from "../../image/spread";
 import type { Texture } from "../draw/panel";
 import type { Pressed } from "../press/press";
@@ -25,15 +25,19 @@ export type Clothing<Shape extends Anatomy = Anatomy> = {
   bolt: Texture;
   sleeves: Sides<Texture> | null;
   collar: Texture | null;
+  tipping?: Rgb;
+  fur?: Texture;
   hasLowPrint: boolean;
 };
 
 /** Texture pixels to each picture pixel: enough that resampling twice does not blur a print, unless the photo is blurred too. */
 const OVERSAMPLING = { crisp: 1.12, blurred: 0.55 };
+/** In units: about how wide fur is worn. */
+const FUR_WIDTH = 0.26;
 
 export const unfold = async (
   { id, facts }: { id: string; facts: GarmentFacts },
-  { anatomy, cloth, sleeves, collar, hasLowPrint }: Pressed,
+  { anatomy, cloth, sleeves, collar, tipping, fur, hasLowPrint }: Pressed,
   scene: Pick<Scene, "figure" | "lighting" | "zoom">,
 ): Promise<Clothing> => {
   const { figure } = scene;
@@ -59,6 +63,11 @@ export const unfold = async (
     bolt: { raster: spreadOpaque(raster, sound), density },
     sleeves: sleeves && bothSides((side) => ({ raster: spread[SIDES.indexOf(side)], density: 1 })),
     collar: collar && { raster: await unroll(collar), density: 1 },
+    tipping,
+    fur: fur && {
+      raster: await toRaster(sharp(fur).resize(Math.round(FUR_WIDTH * figure.unit * scene.zoom))),
+      density: 1,
+    },
     hasLowPrint,
   };
 };

@@ -1,5 +1,5 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
-import type { Path } from "../../geometry/path";
+import { type Path, pathAt } from "../../geometry/path";
 import { between, direction, distance, outward, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { arch, evenly } from "../../geometry/scalar";
 import { middleOf, type Span, upFrom } from "../../geometry/strip";
@@ -19,10 +19,13 @@ type Half = { side: Side; figure: Figure; yoke: Yoke; top: Point; end: Point; is
 const FOLD = { inside: [-0.008, -0.004], outside: [0.022, 0] } as const;
 const FOOT: Place = [0.012, 0];
 /** From the end of its fold: the point of a collar. */
-const POINT = { fastened: [0.11, 0.078], open: [0.115, 0.085] } as const;
+const POINT = { fastened: [0.12, 0.072], open: [0.115, 0.085] } as const;
+/** From there too: the top and the foot of the end of a standing collar. */
+// prettier-ignore
+const BAND_END = { fastened: [[0, 0], [0, 0.075]], open: [[-0.018, -0.045], [-0.006, 0.04]] } as const;
 /** In units down the fold: where a collar meets its lapel. From there: the collar's end under the lapel, and the corner of each. */
 const GORGE = { down: 0.18, tuckedIn: [0, 0.085], collar: [0.14, -0.025], lapel: [0.155, 0.065] } as const;
-/** The top of an open lapel aims this far past its button, as it goes round the chest. */
+/** The top of a lapel aims this far past its button, as it goes round the chest. */
 const PAST_BUTTON: Place = [0.06, 0];
 /** The points of a line, and how many of those at the top of a collar's edge are above the shoulder. */
 const [POINTS, STANDING] = [9, 3];
@@ -41,12 +44,12 @@ const bowed = (from: Point, to: Point, side: Side, share: number): Path => {
 };
 
 /** From behind the neck, over the shoulder and down to its `point`. */
-const leafOf = (half: Half, fold: Path, point: Point): Flap => {
+const leafOf = (half: Half, fold: Path, point: Point, bow = 0): Flap => {
   const { side, yoke } = half;
   const [crest, foot] = [placed(half, yoke.rim[side], FOLD.outside), placed(half, yoke.neck[side], FOOT)];
   const edge = [
     ...evenly(STANDING + 1, (t) => between(crest, foot, t)).slice(0, -1),
-    ...evenly(POINTS - STANDING, (t) => between(foot, point, t)),
+    ...evenly(POINTS - STANDING, (t) => pathAt(bowed(foot, point, side, bow), t)),
   ];
   return { side, fold, edge, loose: STANDING };
 };
@@ -58,22 +61,29 @@ const turnedDown = (half: Half): Flap[] => {
   ];
 };
 
+/** Its top edge is taken for the fold, and its seam for the edge. */
+const standing = (half: Half): Flap[] => {
+  const { side, top, end, isOpen } = half;
+  const [corner, foot] = BAND_END[isOpen ? "open" : "fastened"].map((place) => placed(half, end, place));
+  return [leafOf(half, bowed(top, corner, side, 0.14), foot, 0.22)];
+};
+
 const notched = (half: Half): Flap[] => {
-  const { side, figure, yoke, top, end, isOpen } = half;
-  const aim = isOpen ? placed(half, end, PAST_BUTTON) : yoke.throat;
+  const { side, figure, top, end } = half;
+  const aim = placed(half, end, PAST_BUTTON);
   const gorge = step(top, direction(top, aim), GORGE.down * figure.unit);
   const [tuckedIn, point, corner] = [GORGE.tuckedIn, GORGE.collar, GORGE.lapel].map((place) =>
     placed(half, gorge, place),
   );
   return [
     leafOf(half, bowed(top, tuckedIn, side, 0), point),
-    { side, fold: bowed(gorge, end, side, isOpen ? 0.01 : -0.08), edge: bowed(corner, end, side, 0.035), loose: 0 },
+    { side, fold: bowed(gorge, end, side, 0.01), edge: bowed(corner, end, side, 0.035), loose: 0 },
   ];
 };
 
 /** A collar lies in its photo as it fell. This cuts it anew, alike on both sides. `foldEnds` are on the fronts of an outer. */
 export const foldCollar = (
-  { anatomy, collar }: Clothing<UpperAnatomy>,
+  { anatomy, collar, tipping }: Clothing<UpperAnatomy>,
   yoke: Yoke,
   foldEnds: Span | undefined,
   { figure, fit }: Form,
@@ -84,7 +94,14 @@ export const foldCollar = (
   const flaps = SIDES.flatMap((side) => {
     const top = placed({ side, figure }, yoke.rim[side], FOLD.inside);
     const end = foldEnds && (isOpen || hasLapels) ? foldEnds[side] : yoke.throat;
-    return (hasLapels ? notched : turnedDown)({ side, figure, yoke, top, end, isOpen });
+    return (hasLapels ? notched : anatomy.neckStyle === "standing" ? standing : turnedDown)({
+      side,
+      figure,
+      yoke,
+      top,
+      end,
+      isOpen,
+    });
   });
-  return sewFlaps(flaps, collar, figure.unit);
+  return sewFlaps(flaps, collar, figure.unit, tipping);
 };

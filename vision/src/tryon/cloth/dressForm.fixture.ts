@@ -67,6 +67,7 @@ export const garment = async (
     neck: span(50, 100),
     throat: { x: 300, y: 130 },
     neckStyle: facts.kind === "hoodie" ? "hood" : "round",
+    fur: [],
     shoulder: span(130, 125),
     armpit: span(140, 230),
     hem: span(hem, 500),

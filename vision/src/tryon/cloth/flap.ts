@@ -1,9 +1,11 @@
 import { noise } from "../../geometry/noise";
-import { type Path, pathLength } from "../../geometry/path";
-import { direction, dot, outward, type Side, subtract } from "../../geometry/point";
+import { headingAt, type Path, pathAt, pathLength } from "../../geometry/path";
+import { direction, dot, outward, type Point, type Side, step, subtract } from "../../geometry/point";
 import { lerp, smoothStep, toAndFro } from "../../geometry/scalar";
 import { heightAbove, outwardShare, patchOf, spanOf } from "../../geometry/strip";
+import type { Rgb } from "../../image/raster";
 import type { Texture } from "../draw/panel";
+import { plain } from "../draw/solid";
 import type { ClothPanel } from "./draped";
 import { shadowAlong, stitch } from "./stitching";
 
@@ -15,10 +17,12 @@ const CLOTH_WIDTH = 0.24;
 /** In units: a shorter end is only the thickness of the fold. */
 const SHORTEST_END = 0.045;
 /** It stands off the chest, and so catches more light. */
-const LIGHT = { fold: 1.1, edge: 1.01 };
+const LIGHT = { fold: 1.14, edge: 1.07 };
 
 /** In units: no flap lies quite flat. */
 const CURL = 0.007;
+/** In units: how far from its edge it is stitched. */
+const HEM = 0.014;
 
 const endsOf = ({ fold, edge }: Flap, unit: number): Path[] =>
   [
@@ -49,13 +53,21 @@ const faceOf = ({ side, fold, edge }: Flap, texture: Texture, unit: number): Clo
   };
 };
 
+/** Along its edge and its loose end, a little way in. */
+const hemsOf = ({ fold, edge }: Flap, unit: number): Path[] => {
+  const inner = edge.map((point, row) => step(point, direction(point, fold[row]), HEM * unit));
+  const back = (path: Path): Point => step(pathAt(path, 1), headingAt(path, 1), -HEM * unit);
+  return [inner.with(-1, back(inner)), [back(inner), back(fold)]];
+};
+
 /** A shadow shows a flap on pale cloth, and the light on its edge shows it on dark cloth. */
-export const sewFlaps = (flaps: Flap[], texture: Texture, unit: number): ClothPanel[] => [
+export const sewFlaps = (flaps: Flap[], texture: Texture, unit: number, tipping?: Rgb): ClothPanel[] => [
   ...flaps.flatMap((flap) =>
     [flap.edge.slice(flap.loose), ...endsOf(flap, unit)].map((line) => shadowAlong(line, flap.side, unit)),
   ),
   ...flaps.flatMap((flap) => [
     faceOf(flap, texture, unit),
+    ...hemsOf(flap, unit).map((line) => (tipping ? stitch("stripe", line, plain(tipping)) : stitch("seam", line))),
     ...[flap.edge, ...endsOf(flap, unit)].map((line) => stitch("edge", line)),
   ]),
 ];

@@ -3,13 +3,12 @@ import { noise } from "../../geometry/noise";
 import type { Path } from "../../geometry/path";
 import { bothSides, distance, DOWN, outward, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { dropSpikes, type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
+import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { joinEdges, middleOf, outwardShare, type Patch, type Span, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Field, Panel } from "../draw/panel";
 import type { Clothing } from "./clothing";
 import type { Form } from "./draped";
-import { frontOf } from "./flat";
 import { foldSeed } from "./folds";
 
 /** An outer as it would hang if it were of one piece, measured row by row. */
@@ -19,7 +18,7 @@ type Coat = {
   form: Form;
   /** In units. */
   belowNeck: number[];
-  /** How wide the flat cloth would be at the scale of its middle. Edges, gaps and shifts are shares of this. */
+  /** How wide the flat cloth would be at the scale of its middle. Edges and shifts are shares of this. */
   widths: number[];
 };
 
@@ -44,16 +43,10 @@ const UNZIPPED: Profile = [...OPENING.slice(0, 3), [0.75, -0.13]];
 /** In units below the neck: where the fold of a collar ends on an open front, and that of a lapel. */
 const FOLD_END = { collar: 0.1, lapel: 0.62 };
 const ROWS = 64;
-/** As shares of the flat width: the least gap that is drawn together, and how far one is followed. */
-const NARROWEST_GAP = 0.02;
-const WIDEST_GAP = 0.22;
 /** As a share of the flat width: how far a closed front laps over the middle. */
 const OVERLAP = 0.006;
 /** In units: how far the fronts of a blazer curve away, and from how high above its hem. */
 const CUTAWAY = { width: 0.07, height: 0.3 };
-/** In units below the neck: where a collar ends. From there a gap narrows by at most `TAPER` of the flat width in a unit. */
-const COLLAR_DEPTH = 0.14;
-const TAPER = 0.4;
 /** In units: how far the edge of a front wavers, how far its loose corner drops, and the most of its inside that shows. */
 const EDGE = { waver: 0.026, drop: 0.035, facing: 0.024 };
 const FACING_LIGHT = 0.5;
@@ -68,32 +61,6 @@ const ROLLED: Profile = [
 /** How far from the middle a front of an open outer hangs, so many units below the neck. */
 export const openingAt = ({ neck, unit }: Figure, depth: number, opening = OPENING): number =>
   widthOf(neck.base) / 2 + profileAt(opening, depth) * unit;
-
-/** For each row, the share of the flat width by which a front stands off the middle in its photo. */
-const gapsOf = ({ source }: Panel, piece: Clothing<UpperAnatomy>, side: Side): number[] => {
-  const isFront = frontOf(piece);
-  const offsets = evenly(30, (t) => t * WIDEST_GAP);
-  const gaps = evenly(
-    ROWS,
-    (v) =>
-      offsets.find((offset) => {
-        const { x, y } = source(0.5 + outward(side) * offset, Math.min(v, 0.9));
-        return isFront(x, y);
-      }) ?? WIDEST_GAP,
-  );
-  return dropSpikes(gaps, 2);
-};
-
-/** Where a gap stops short on the chest, the rest of its lining was missed. This runs it on to a point. */
-const tapered = (gaps: number[], belowNeck: number[]): number[] =>
-  gaps.map((gap, row) =>
-    Math.max(
-      gap,
-      ...gaps
-        .slice(0, row)
-        .map((above, at) => (belowNeck[at] > COLLAR_DEPTH ? above - TAPER * (belowNeck[row] - belowNeck[at]) : 0)),
-    ),
-  );
 
 /** From about -1 to 1. No front hangs quite straight. */
 const waverAt = ({ piece, form }: Coat, side: Side, depth: number): number => {
@@ -122,17 +89,20 @@ const openEdges = (coat: Coat, side: Side): number[] => {
   return smoothOver(0.05, edges, coat).map((edge, row) => edge / widths[row]);
 };
 
-/** How far the cloth of a front moves aside, for its own edge to come to `edges` or to the neckline. */
-const shiftsTo = (edges: number[], neckline: Path, coat: Coat, side: Side): number[] => {
-  const { closed, piece, belowNeck, widths } = coat;
+/** Buttoned lapels leave a V, which goes lower than any neckline. */
+const buttonedEdges = ({ form: { figure }, belowNeck, widths }: Coat): number[] =>
+  belowNeck.map((depth, row) => (openingAt(figure, 0) * clamp(1 - depth / FOLD_END.lapel)) / widths[row] - OVERLAP);
+
+/** How far the cloth of a front moves aside, for its own edge to come to `edges`. */
+const shiftsTo = (edges: number[], neckline: Path, coat: Coat): number[] => {
+  const { closed, belowNeck, widths } = coat;
   const halfWidths: Profile = joinEdges(neckline, neckline.toReversed())
     .slice(0, (neckline.length + 1) / 2)
     .map((span) => [middleOf(span).y, widthOf(span) / 2]);
-  const gaps = tapered(gapsOf(closed, piece, side), belowNeck);
   const shifts = evenly(ROWS, (v, row) => {
-    const shift = Math.max(edges[row], profileAt(halfWidths, closed.target(0.5, v).y) / widths[row]) - 1.1 * gaps[row];
+    const shift = Math.max(0, edges[row] - profileAt(halfWidths, closed.target(0.5, v).y) / widths[row]);
     // The top of a collar stays against the neck.
-    return shift * (shift > 0 ? smoothStep(-0.1, 0.16, belowNeck[row]) : smoothStep(0.05, 0.35, belowNeck[row]));
+    return shift * smoothStep(-0.1, 0.16, belowNeck[row]);
   });
   return smoothOver(0.08, shifts, coat);
 };
@@ -189,14 +159,14 @@ export const partFronts = (
     belowNeck: evenly(ROWS, (v) => (closed.target(0.5, v).y - middleOf(figure.neck.base).y) / figure.unit),
     widths: evenly(ROWS, (v) => distance(closed.target(0.35, v), closed.target(0.65, v)) / 0.3),
   };
-  const edges = bothSides((side) => (fit.isOpen ? openEdges(coat, side) : evenly(ROWS, () => -OVERLAP)));
-  const shifts = bothSides((side) => shiftsTo(edges[side], neckline, coat, side));
-  const depth = FOLD_END[piece.anatomy.neckStyle === "lapels" ? "lapel" : "collar"];
+  const hasLapels = piece.anatomy.neckStyle === "lapels";
+  const edges = bothSides((side) => (fit.isOpen ? openEdges(coat, side) : buttonedEdges(coat)));
+  const depth = FOLD_END[hasLapels ? "lapel" : "collar"];
   const row = coat.belowNeck.findLastIndex((each) => each < depth);
   const foldEnds = bothSides((side) => closed.target(0.5 + outward(side) * edges[side][row], row / (ROWS - 1)));
-  if (!fit.isOpen && Math.min(...shifts.left, ...shifts.right) > -NARROWEST_GAP) return { panels: [closed], foldEnds };
+  if (!fit.isOpen && !hasLapels) return { panels: [closed], foldEnds };
   const panels = SIDES.flatMap((side) => {
-    const front = cutFront(coat, side, edges[side], shifts[side]);
+    const front = cutFront(coat, side, edges[side], shiftsTo(edges[side], neckline, coat));
     return fit.isOpen ? hangLoose(front, coat, side) : front;
   });
   return { panels, foldEnds };

@@ -12,16 +12,17 @@ const WHITE = plain([255, 255, 255]);
 const LINES = {
   seam: { light: 0, opacity: 0.12, width: 3.2 },
   glint: { light: 1, opacity: 0.1, width: 5 },
-  edge: { light: 1, opacity: 0.13, width: 2.4 },
+  edge: { light: 1, opacity: 0.16, width: 2.4 },
+  stripe: { light: 1, opacity: 1, width: 3.8 },
 };
 
-export const stitch = (line: keyof typeof LINES, path: Path): ClothPanel => {
+export const stitch = (line: keyof typeof LINES, path: Path, texture = WHITE): ClothPanel => {
   const { light, opacity, width } = LINES[line];
   const strip = path.map((point, at) =>
     bothSides((side) => step(point, across(headingAt(path, at / (path.length - 1))), (outward(side) * width) / 2)),
   );
   return {
-    texture: WHITE,
+    texture,
     source: () => ({ x: 1, y: 1 }),
     target: patchOf(strip),
     exposure: () => light,
@@ -30,7 +31,7 @@ export const stitch = (line: keyof typeof LINES, path: Path): ClothPanel => {
 };
 
 /** In units: how far the shadow of a loose edge reaches. */
-const SHADOW = { reach: 0.026, strength: 0.62 };
+const SHADOW = { reach: 0.032, strength: 0.82 };
 
 /** The shadow under a loose edge that runs down and round a flap on that side. */
 export const shadowAlong = (edge: Path, side: Side, unit: number): ClothPanel => ({

@@ -129,7 +129,7 @@ const standRoundNeck = (fitting: Fitting): Seams => {
     clamp(length * scale, least * figure.unit, most * figure.unit);
   const height = worn(
     heightAbove(neckline.neck, middleOf(neckline.rim)),
-    COLLAR.height[piece.collar ? "folded" : "standing"],
+    COLLAR.height[piece.collar && piece.anatomy.neckStyle !== "standing" ? "folded" : "standing"],
   );
   const flare = worn((widthOf(neckline.neck) - widthOf(neckline.rim)) / 2, COLLAR.flare);
   const onNeck = spanAt([base, top], Math.min(MOST_OF_NECK, height / spanDistance(base, top)));

@@ -16,7 +16,7 @@ import { flatHood } from "./flatHood";
 import { bodiceFolds, foldSeed, tuckFolds } from "./folds";
 import { partFronts } from "./fronts";
 import { addBulk } from "./hang";
-import { drapeHood } from "./hood";
+import { drapeFur, drapeHood } from "./hood";
 import { readNeckline } from "./neckline";
 import { lightOverLegs, skirtRelief } from "./skirtRelief";
 import { drapeSleeve } from "./sleeve";
@@ -145,7 +145,7 @@ export const drapeUpper = (piece: Clothing<UpperAnatomy>, form: Form, gathered: 
   const finish = finishYoke(yoke, piece, figure);
   const hood = hoodCloth && drapeHood(hoodCloth, figure, yoke.throat, isOpen);
   const fronts = layer === "outer" ? partFronts(closed, yoke.edge, piece, form) : null;
-  const rolls = hood?.front ?? [];
+  const rolls = [...(hood?.front ?? []), ...drapeFur(piece, figure, yoke.throat, isOpen)];
   return {
     back: [...(hood ?? finish).back, ...cutFrom(bolt, layer === "outer" ? [liningOf(bodice, figure)] : [])],
     front: [

@@ -3,27 +3,32 @@ import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize } from "../../geometry/box";
 import { march, marchTo } from "../../geometry/path";
 import { type Covers, DOWN, type Point, step, UP } from "../../geometry/point";
-import { evenly, lerp } from "../../geometry/scalar";
+import { clamp, evenly, lerp } from "../../geometry/scalar";
 import { heightAbove, middleOf, widthOf } from "../../geometry/strip";
-import { medianOf, plainRaster } from "../../image/colour";
+import { colourGap, lightened, plainRaster } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
-import { colourAt, isOpaqueAt, type Raster, type Rgb } from "../../image/raster";
+import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";
-import { coloursOf, commonestOf, hasOwnColour, shareOfColour } from "./palette";
+import { coloursOf, commonestOf, hasOwnColour, lostShare, paletteOf, shareOfColour } from "./palette";
 import { cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
 import { isFront, type Torso } from "./torso";
 
 const FOLDED_BACK: NeckStyle[] = ["turnDown", "lapels", "hood"];
 /** Their collars have stitching and studs that a new one would lack. */
-const TRIMMED: Kind[] = ["denimJacket", "leatherJacket"];
+const TRIMMED: Kind[] = ["leatherJacket"];
 /** As shares of the chest's width: the cloth that is cut, and how deep a collar's front and its top edge are looked at. */
 const SIZE = { width: 0.3, height: 0.9 };
 const DEPTH = { from: 0.012, front: 0.16, top: 0.05 };
-/** The largest share of a collar that may have colours which the body lacks. With more it has a trim, and stays as it is. */
+/** The largest share of a collar that may have colours which the body lacks. With more it has a trim. */
 const MOST_LOST = 0.22;
+/** With more than this, it is of another cloth altogether. */
+const LEAST_OWN = 0.6;
 /** The least share of a collar's front that has the colour of its top. */
 const LEAST_IN_FRONT = 0.12;
+
+/** A stripe differs by so many grey levels from its collar, even in shade this deep, and takes this share of it. */
+const TIPPING = { contrast: 60, shadow: 0.5, share: 0.03 };
 
 /** Points within `depth` of the top of a shape, between the two sides of the neck. */
 const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number): Point[] =>
@@ -49,11 +54,27 @@ const reachesFront = (torso: Torso, { neck, armpit }: UpperAnatomy, colour: Rgb)
   return shareOfColour(leaves, colour) > LEAST_IN_FRONT;
 };
 
+/** The stripe round a polo's collar: a second colour that is on both its sides, and is neither a shadow nor the body. */
+const tippingOf = (seen: Rgb[], ground: Rgb, body: Rgb[]): Rgb | undefined => {
+  const isStripe = (colour: Rgb): boolean =>
+    colourGap(colour, lightened(ground, clamp(luminance(...colour) / luminance(...ground), TIPPING.shadow, 1))) >
+    TIPPING.contrast;
+  const halves = [seen.slice(0, seen.length / 2), seen.slice(seen.length / 2)];
+  if (!halves.every((half) => half.filter(isStripe).length > TIPPING.share * half.length)) return;
+  const colour = commonestOf(seen.filter(isStripe));
+  return shareOfColour(body, colour) < 2 * TIPPING.share ? colour : undefined;
+};
+
 /** Cloth for a collar, lapels or a hood to be cut anew from: the body's, or a plain colour of their own. */
-export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: GarmentFacts): Raster | null => {
-  const { neckStyle, armpit } = anatomy;
+export const cutCollar = (
+  torso: Torso,
+  anatomy: UpperAnatomy,
+  { category, kind }: GarmentFacts,
+): { cloth: Raster; tipping?: Rgb } | null => {
+  const { neckStyle, armpit, isPatterned } = anatomy;
   const isHood = neckStyle === "hood";
-  if (!FOLDED_BACK.includes(neckStyle) || (TRIMMED.includes(kind) && !isHood)) return null;
+  const isCut = FOLDED_BACK.includes(neckStyle) || (neckStyle === "standing" && category === "outer");
+  if (!isCut || (!isHood && (TRIMMED.includes(kind) || (anatomy.fur.length && category === "outer")))) return null;
   const { raster } = torso;
   const size = scaleSize(SIZE, Math.max(widthOf(armpit), 16));
   const coloursAlong = (shape: Covers, depth: number): Rgb[] =>
@@ -61,12 +82,18 @@ export const cutCollar = (torso: Torso, anatomy: UpperAnatomy, { kind }: Garment
   const front = coloursAlong((x, y) => isFront(torso, x, y), DEPTH.front);
   // The top of a hood is as often its lining, so its foot has a say.
   const top = [...coloursAlong((x, y) => isOpaqueAt(raster, x, y), DEPTH.top), ...(isHood ? front : [])];
-  // A polo's collar is a plain rib, whatever its body has.
-  if (kind === "polo" && anatomy.isPatterned) return plainRaster(commonestOf(top), size);
   const body = flatBody(anatomy, alphaOf(raster), raster);
-  const pattern = anatomy.isPatterned ? "patterned" : "plain";
-  const spare = findSpare(raster, body, front, pattern);
-  const isContrasting = hasOwnColour(top, coloursOf(raster, body.patch)) && reachesFront(torso, anatomy, medianOf(top));
-  if (spare && spare.lost < MOST_LOST && !isContrasting) return cutSpare(raster, spare, pattern, size);
-  return isContrasting || isHood ? plainRaster(commonestOf(isContrasting ? top : front), size) : null;
+  const [own, onBody] = [commonestOf(top), coloursOf(raster, body.patch)];
+  const isOwn = hasOwnColour(top, onBody) || lostShare(paletteOf(top), paletteOf(onBody)) > LEAST_OWN;
+  // A polo's collar is a plain rib, whatever its body has.
+  const isPlain = (kind === "polo" && isPatterned) || (isOwn && reachesFront(torso, anatomy, own));
+  const tipping = kind === "polo" ? tippingOf(front, isPlain ? own : commonestOf(front), onBody) : undefined;
+  if (isPlain) return { cloth: plainRaster(own, size), tipping };
+
+  const pattern = isPatterned ? "patterned" : "plain";
+  const matching = findSpare(raster, body, front, pattern);
+  // Lapels and bands that have a trim can be worn as they lay. Collars and hoods would melt into the neckline.
+  if (!isHood && neckStyle !== "turnDown" && !(matching && matching.lost < MOST_LOST)) return null;
+  const spare = matching ?? (isPatterned ? findSpare(raster, body, onBody, "plain") : null);
+  return { cloth: spare ? cutSpare(raster, spare, pattern, size) : plainRaster(commonestOf(front), size), tipping };
 };

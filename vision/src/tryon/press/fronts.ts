@@ -10,11 +10,13 @@ import { findFastening } from "./fastening";
 import { isFront, sidesAt, slideTorso, type Torso } from "./torso";
 
 const ROWS = 48;
-/** As shares of the chest's width: how far from the middle a gap is looked for, and the least that counts. */
+/** As shares of the chest's width: how far from the middle a gap is looked for, and the least and the most that counts. */
 const FARTHEST_GAP = 0.16;
-const NARROWEST_GAP = 0.025;
+const [NARROWEST_GAP, WIDEST_GAP] = [0.025, 0.7];
 /** As a share of the chest's width: closed fronts overlap by this, so that no thread of lining is left between them. */
 const OVERLAP = 0.012;
+/** The most by which a gap narrows, against the way that it goes down. */
+const TAPER = 0.75;
 /** Where they meet: the width of the line as such a share, and the share of the light that it loses. */
 const JOIN = { width: 0.007, shade: 0.5 };
 /**
@@ -41,7 +43,7 @@ const gapIn = (torso: Torso, middle: number, y: number, chest: number): { offset
   const { left, right } = bothSides((side) =>
     march({ x: middle + nearest, y }, { x: outward(side), y: 0 }, chest / 2, isGap),
   );
-  return left + right < chest / 2 ? { offset: nearest + (right - left) / 2, width: left + right } : null;
+  return left + right < WIDEST_GAP * chest ? { offset: nearest + (right - left) / 2, width: left + right } : null;
 };
 
 /** The line where two fronts meet below a height, in place. Their own edges are lost in the overlap. */
@@ -55,37 +57,43 @@ const shadeJoin = ({ data, width, height }: Raster, anatomy: UpperAnatomy, from:
   }
 };
 
-/**
- * An unfastened piece hangs open off centre, and shows its lining. This moves the gap to the middle, where the try-on
- * parts an outer, and closes it on a piece that is worn fastened.
- */
+/** Where a gap stops short on the chest, the rest of its lining was missed. This runs it on to a point. */
+const tapered = (widths: number[], heights: number[], from: number): number[] =>
+  widths.map((width, row) =>
+    Math.max(
+      width,
+      ...widths
+        .slice(0, row)
+        .map((above, at) => (heights[at] > from ? above - TAPER * (heights[row] - heights[at]) : 0)),
+    ),
+  );
+
+/** An unfastened piece hangs open off centre, and shows its lining. This closes it down the middle, where the try-on parts an outer. */
 export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }: GarmentFacts): Torso => {
   const { neck, armpit, hem } = anatomy;
-  const isFastened = category !== "outer";
+  const isOuter = category === "outer";
   const chest = widthOf(armpit);
   const [top, underArms, bottom] = [neck, armpit, hem].map((span) => middleOf(span).y);
   const heights = evenly(ROWS, (t) => lerp(top, bottom, t));
   const gaps = heights.map((y) => gapIn(torso, middleOf(sidesAt(anatomy, y)).x, y, chest));
-  const widths = smoothSeries(
-    dropSpikes(
-      gaps.map((gap) => gap?.width ?? 0),
-      2,
-    ),
-    1.5,
-  );
   const { deepest, topButton } = NECKLINE[anatomy.neckStyle];
-  const belowNeckline = widths.filter((_, row) => heights[row] > lerp(top, underArms, deepest));
-  if (anatomy.trousers || (isFastened && Math.max(...belowNeckline) < NARROWEST_GAP * chest)) return torso;
+  const [belowNeckline, meeting] = [deepest, topButton].map((share) => lerp(top, underArms, share));
+  const steady = dropSpikes(
+    gaps.map((gap) => gap?.width ?? 0),
+    2,
+  );
+  const widths = smoothSeries(tapered(steady, heights, belowNeckline), 1.5);
+  const layOpen = widths.some((width, row) => heights[row] > belowNeckline && width > NARROWEST_GAP * chest);
+  if (anatomy.trousers || !(isOuter || layOpen)) return torso;
 
-  const fastening = isFastened ? () => 0 : findFastening(torso.raster, anatomy);
+  const fastening = isOuter ? findFastening(torso.raster, anatomy) : () => 0;
   const offsets = fitReadings(
     gaps.map((gap, row) =>
-      gap ? { value: gap.offset, weight: 1 } : { value: fastening(heights[row]), weight: isFastened ? 0.01 : 1 },
+      gap ? { value: gap.offset, weight: 1 } : { value: fastening(heights[row]), weight: isOuter ? 1 : 0.01 },
     ),
     1.5,
     0,
   );
-  const meeting = lerp(top, underArms, topButton);
   const slid = slideTorso(torso, (y) => {
     if (y < top) return null;
     const { left, right } = sidesAt(anatomy, y);
@@ -93,8 +101,8 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }:
     const arranged = smoothStep(top, meeting, y);
     const [seen, wanted] = [offset, (1 - arranged) * offset].map((each) => (left.x + right.x) / 2 + each);
     // What stays open of fastened fronts is a V with straight sides.
-    const neckline = isFastened ? widthOf(neck) * clamp((meeting - y) / (meeting - top)) : Infinity;
-    const closed = isFastened ? arranged : 0;
+    const neckline = layOpen ? widthOf(neck) * clamp((meeting - y) / (meeting - top)) : Infinity;
+    const closed = layOpen ? arranged : 0;
     const [seenHalf, wantedHalf] = [
       width / 2 + closed * Math.min(width, OVERLAP * chest),
       Math.min(width, neckline) / 2,
@@ -109,6 +117,6 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }:
     ];
   });
   // A short gap was a slit or a misread print.
-  if (isFastened && median(widths) > NARROWEST_GAP * chest) shadeJoin(slid.raster, anatomy, meeting);
-  return isFastened && slid.throat.y > meeting ? { ...slid, throat: { x: middleOf(armpit).x, y: meeting } } : slid;
+  if (median(widths) > NARROWEST_GAP * chest) shadeJoin(slid.raster, anatomy, meeting);
+  return layOpen && slid.throat.y > meeting ? { ...slid, throat: { x: middleOf(armpit).x, y: meeting } } : slid;
 };

@@ -18,6 +18,8 @@ const LEAST_CONTRAST = { lining: 55, other: 90 };
 const [MOST_MISSED, COLLAR_DEPTH] = [0.12, 0.22];
 /** In heights of the yoke below the neck: where lapels meet. As a share of a shoulder: how far they spread. */
 const LAPELS = { button: 1.6, breadth: 0.7 };
+/** As shares of the chest's width: the points of a collar keep off the placket, reach past its feet and below the throat, and end above `lowest`. */
+const POINTS = { placket: 0.05, aside: 0.025, below: 0.11, lowest: 0.25 };
 /** In the pixels of its mask: this near to the inside, what seems to be cloth may still be lining. */
 const DOUBTFUL_EDGE = 4;
 
@@ -48,16 +50,26 @@ const missedLining = (torso: Torso, { neck, neckStyle, shoulder, armpit, hem }: 
   };
 };
 
+/** Where the points of a collar may lie, which would peep out from under a new one. */
+const oldPoints = ({ neck, throat, armpit }: UpperAnatomy): Covers => {
+  const [chest, middle] = [widthOf(armpit), middleOf(neck).x];
+  const [nearest, farthest] = [POINTS.placket * chest, widthOf(neck) / 2 + POINTS.aside * chest];
+  const lowest = Math.min(throat.y + POINTS.below * chest, middleOf(neck).y + POINTS.lowest * chest);
+  return (x, y) => y < lowest && Math.abs(x - throat.x) > nearest && Math.abs(x - middle) < farthest;
+};
+
 /** Gives the inside the colours of the cloth beside it, so that no lining or label shows where fronts are worn closer than they lay. */
-export const coverLining = async (torso: Torso, anatomy: UpperAnatomy): Promise<Raster> => {
+export const coverLining = async (torso: Torso, anatomy: UpperAnatomy, hasNewCollar = false): Promise<Raster> => {
   const { raster, inside } = torso;
   const { neck, neckStyle, isPatterned } = anatomy;
   const zoom = raster.width / inside.width;
-  const isMissed = isPatterned ? null : missedLining(torso, anatomy);
+  const unwanted = isPatterned
+    ? []
+    : [missedLining(torso, anatomy), ...(hasNewCollar && neckStyle === "turnDown" ? [oldPoints(anatomy)] : [])];
   // The lining of a hood is worn.
   const top = neckStyle === "hood" ? Math.min(neck.left.y, neck.right.y) / zoom : 0;
   const lining = maskFrom(inside, (index, x, y) =>
-    y < top ? 0 : isMissed?.(x * zoom, y * zoom) ? 1 : inside.data[index],
+    y < top ? 0 : unwanted.some((covers) => covers(x * zoom, y * zoom)) ? 1 : inside.data[index],
   );
   const small = await resizeRaster(raster, inside);
   const shell = spreadOpaque(small, shrink(without(alphaOf(small), lining), DOUBTFUL_EDGE));

@@ -1,10 +1,11 @@
 import type { GarmentFacts } from "@penderie/core";
 import type { Anatomy } from "../../anatomy/anatomy";
 import type { Sides } from "../../geometry/point";
-import { type Raster, toSharp } from "../../image/raster";
+import { type Raster, type Rgb, toSharp } from "../../image/raster";
 import { cutCollar } from "./collarCloth";
 import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
+import { growFur } from "./fur";
 import { liftSleeves } from "./liftSleeves";
 import { coverLining } from "./lining";
 import { hasLowPrint } from "./lowPrint";
@@ -23,6 +24,10 @@ export type Pressed = {
   sleeves: Sides<Uint8Array> | null;
   /** What its collar, lapels or hood are cut from. Null where they are worn as they were photographed. */
   collar: Uint8Array | null;
+  /** The colour of a stripe along the edge of that collar. */
+  tipping?: Rgb;
+  /** A length of the fur that is worn round its neck. */
+  fur?: Uint8Array;
   /** Tucking it in would cut through a picture or lettering. */
   hasLowPrint: boolean;
 };
@@ -53,11 +58,14 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
   const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts);
   const collar = cutCollar({ raster, inside, throat }, arranged, facts);
+  const fur = growFur(sticker, anatomy, facts);
   return {
     anatomy: arranged,
-    cloth: await store(await coverLining({ raster, inside, throat }, arranged)),
+    cloth: await store(await coverLining({ raster, inside, throat }, arranged, collar !== null)),
     sleeves: sleeves && { left: await store(sleeves.left), right: await store(sleeves.right) },
-    collar: collar && (await store(collar)),
+    collar: collar && (await store(collar.cloth)),
+    tipping: collar?.tipping,
+    fur: fur && (await store(fur)),
     hasLowPrint: facts.category === "top" && hasLowPrint(raster, arranged),
   };
 };

@@ -34,6 +34,7 @@ export const pressed = async (
 ) => {
   const anatomy = {
     shape: "upper",
+    fur: [],
     isPatterned,
     hasGraphic,
     neckStyle,
