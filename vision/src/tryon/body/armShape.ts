@@ -113,7 +113,7 @@ export const armParts = (arm: Limb, side: Side, armhole: Armhole, reach: number,
   // Each bone is drawn straight on through the elbow, and rounded off there.
   const straightened = (end: Point, way: number) => {
     const axis = evenly(arm.axis.length, (t) => between(elbow, end, way * (1 - 2 * t)));
-    const overhang = (0.38 * radiusAt(0.5)) / distance(elbow, end);
+    const overhang = (0.45 * radiusAt(0.5)) / distance(elbow, end);
     const rounded: Girth = (t) => {
       const past = (way * (t - 0.5)) / overhang;
       return past > 0 ? radiusAt(0.5) * Math.sqrt(Math.max(0.1, 1 - past * past)) : radiusAt(t);

@@ -22,6 +22,8 @@ import { limbTurn, skyLight, wrap } from "./wrap";
 
 /** The light on the upper arm and the forearm of a folded arm: the one lies behind the other. */
 const FOLDED_LIGHT = [0.92, 1.1];
+/** The share of it that is lost under the elbow. */
+const ELBOW_SHADE = 0.3;
 /** As a share of the arm's length: how much higher a short sleeve ends outside the arm than inside. */
 const HEM_SLANT = 0.03;
 /** The share of the arm over which a sleeve melts into the cloth that it overlaps. */
@@ -84,7 +86,9 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
     const roomAt = byRow((v) => {
       const [above, below] = [v - 0.02, v + 0.02].map((row) => spanAt(shape, row));
       const { left, right } = bothSides((edge) => distance(above[edge], below[edge]));
-      return (u) => clamp(lerp(left, right, u) / Math.max(spacing, (left + right) / 2));
+      // A folded elbow pulls the cloth smooth.
+      const slack = parts.length > 1 ? lerp(0.15, 0.7, smoothStep(0.02, 0.2, Math.abs(along(v) - 0.5))) : 1;
+      return (u) => slack * clamp(lerp(left, right, u) / Math.max(spacing, (left + right) / 2));
     });
     return {
       texture,
@@ -108,7 +112,8 @@ export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): Cloth
       exposure: byRow((v) => {
         const [left, right] = [0, 1].map((u) => skyLight((target(u, v).y - levels.shoulder) / unit));
         const seam = 1 - SEAM_SHADE * bell(along(v), SEAM_BLEND, 0.6 * SEAM_BLEND);
-        return (u) => light * seam * lerp(left, right, u);
+        const underElbow = parts.length > 1 ? 1 - ELBOW_SHADE * bell(along(v), part ? from : to, 0.13) : 1;
+        return (u) => light * underElbow * seam * lerp(left, right, u);
       }),
     };
   });

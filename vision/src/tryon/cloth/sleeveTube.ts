@@ -6,7 +6,7 @@ import { bothSides, direction, otherSide, outward, type Side, type Sides, step }
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, outwardShare, patchOf, spanOf, widthOf } from "../../geometry/strip";
-import type { Armhole } from "../body/armShape";
+import { acrossChest, type Armhole } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";
@@ -121,6 +121,9 @@ export const hangSleeve = (
       (Math.min(0.7 * overlap, MOST_HIDDEN * unit + slit) - slit) *
       smoothStep(-3 * slit, -slit, overlap) *
       smoothStep(0.1, 0.25, t) *
+      // One that is held before the body is not pressed flat by it.
+      smoothStep(0.55, 0.9, headingAt(arm.axis, t).y) *
+      (1 - acrossChest(arm, side)) *
       smoothStep(0.05, 0.5, reach - t);
     return spanOf(side, outer, step(inner, direction(inner, outer), hidden));
   });

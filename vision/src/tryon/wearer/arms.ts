@@ -12,12 +12,14 @@ import type { Scene } from "../scene";
 import { outOfPocket, pocketIn } from "./pocketMouth";
 
 const SHADOW = { strength: 0.46, lift: 0.028 };
+/** An arm before the chest stands well off it, and only its shadow parts a sleeve from the same cloth behind. */
+const LIFTED_SHADOW = { strength: 0.66, lift: 0.04 };
 /** In units: where the edge of an armhole meets the arm, and how far it moves out for each unit up. */
 const ARMHOLE = { belowArmpit: 0.03, slant: 0.4 };
 
 /**
- * An arm with every sleeve that shows on it, in the part behind the trunk's `cloth` and the part in front. Its root goes
- * behind a sleeveless piece.
+ * An arm with every sleeve that shows on it, in the part behind the trunk's `cloth` and the part in front, and its
+ * forearm if that is `folded` over them. Its root goes behind a sleeveless piece.
  */
 export const stackArm = (
   side: Side,
@@ -25,7 +27,7 @@ export const stackArm = (
   worn: Worn[],
   cloth: Layer[],
   scene: Scene,
-): Record<"behind" | "inFront", Stacked[]> => {
+): Record<"behind" | "inFront" | "folded", Stacked[]> => {
   const { zoom } = scene;
   const arm = scene.figure.arms[side];
   const [shoulder, elbow] = [0, 0.5].map((t) => scale(pathAt(arm.axis, t), zoom));
@@ -55,11 +57,11 @@ export const stackArm = (
       ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
     ].map((layer) => (pocket ? outOfPocket(layer, pocket, side, scene) : layer)),
   );
-  const isRootInFront =
-    acrossChest(arm, side) > 0.5 || worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
+  const isAcrossChest = acrossChest(arm, side) > 0.5;
+  const isRootInFront = isAcrossChest || worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
   const inFront = upper.map((layer): Stacked => ({
     layer: isRootInFront ? layer : belowArmhole(layer),
-    shadow: { ...SHADOW, caster: fadeAlong(layer, 0.1, 0.26) },
+    shadow: { ...(isAcrossChest ? LIFTED_SHADOW : SHADOW), caster: fadeAlong(layer, 0.1, 0.26) },
   }));
   if (pocket) inFront.unshift({ layer: pocketIn(cloth, pocket, side, scene) });
   // A folded forearm melts into the upper arm at the elbow, and stands clear of it further on.
@@ -68,7 +70,13 @@ export const stackArm = (
     fadeLayer(layer, (x, y) =>
       smoothStep(from, to, dot(subtract({ x, y }, elbow), toWrist) / (zoom * scene.figure.unit)),
     );
-  for (const layer of forearm)
-    inFront.push({ layer: pastElbow(layer, -0.08, -0.01), shadow: { ...SHADOW, caster: pastElbow(layer, 0, 0.14) } });
-  return { behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.32, 0.26) })), inFront };
+  const folded = forearm.map((layer) => ({
+    layer: pastElbow(layer, -0.08, -0.01),
+    shadow: { ...LIFTED_SHADOW, caster: pastElbow(layer, 0.02, 0.18) },
+  }));
+  return {
+    behind: isRootInFront ? [] : upper.map((layer) => ({ layer: fadeAlong(layer, 0.32, 0.26) })),
+    inFront,
+    folded,
+  };
 };
