@@ -101,11 +101,11 @@ def posed_hand(bends: list[tuple[int, int, int]], splay: float, thumb: list[tupl
 
 def draw_hands() -> dict[str, np.ndarray]:
     """Two hands that hang, so that a pair are no mirror images, and one that rests on the hip."""
-    loose = [(14, 36, 22), (20, 48, 26), (24, 56, 28), (22, 60, 28)]
-    curled = [(22, 48, 26), (27, 62, 32), (30, 72, 34), (30, 78, 36)]
+    loose = [(9, 24, 15), (14, 33, 19), (18, 42, 22), (18, 48, 24)]
+    curled = [(13, 31, 18), (18, 42, 24), (22, 50, 26), (23, 56, 28)]
     resting = [(14, 16, 8), (18, 22, 10), (18, 28, 12), (12, 32, 16)]
     return {
-        "handLoose": posed_hand(loose, -1, [(-2.2, 5.0, -2.4), (-2.4, 7.8, -2.9), (-2.4, 9.8, -3.1)]).seen_from(62),
-        "handCurled": posed_hand(curled, -1, [(-2.3, 5.1, -2.0), (-2.7, 7.8, -2.8), (-2.6, 9.9, -3.0)]).seen_from(44),
+        "handLoose": posed_hand(loose, -1, [(-2.3, 4.6, -1.9), (-2.5, 7.2, -2.3), (-2.4, 9.2, -2.7)]).seen_from(62),
+        "handCurled": posed_hand(curled, -1, [(-2.3, 4.6, -1.6), (-2.8, 7.2, -2.0), (-2.6, 9.2, -2.1)]).seen_from(44),
         "handResting": posed_hand(resting, 3, [(-2.2, 4.6, -2.2), (-2.0, 6.6, -4), (-1.2, 7.8, -5)]).seen_from(20),
     }

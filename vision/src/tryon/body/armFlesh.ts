@@ -65,7 +65,7 @@ const STREAKS = Object.values<Streak>({
   radius: [0, 0.91, 0.22, 0.07, -0.05, 0.09],
 });
 /** How plain the streaks are, with no brawn and with all of it. */
-const DEFINITION = [0.78, 1.35] as const;
+const DEFINITION = [0.7, 1] as const;
 
 const streaksAt = (x: number, t: number): number => {
   let light = 0;
@@ -93,7 +93,7 @@ export const armFlesh = (
   return (x, t) => {
     const average = swatch((x + 1) / 2, t) as Rgb;
     const level = luminance(...average);
-    const slope = scale(slopeOf(SWELLS, x, t), 1 + 0.6 * brawn);
+    const slope = scale(slopeOf(SWELLS, x, t), 0.9 + 0.35 * brawn);
     const sideways = outward(side) * clamp(0.9 * (x * lerp(0.55, 0.95, x ** 4) + slope.x), -0.88, 0.88);
     const [along, down] = [
       between(upper, fore, smoothStep(0.5 - turning, 0.5 + turning, t)),
@@ -102,7 +102,7 @@ export const armFlesh = (
     const softness = 0.2 + 0.5 * Math.abs(t - 0.55);
     const inward = smoothStep(softness, -softness, x - profileAt(INNER_PLANE, t));
     const light =
-      1.07 +
+      1.03 +
       lerp(...DEFINITION, brawn) * streaksAt(x, t) +
       shade -
       lerp(...INNER_SHADE, brawn) * inward -

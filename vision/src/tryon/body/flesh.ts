@@ -41,7 +41,7 @@ export const handFlesh = (
     return {
       faceX: 0.85 * outward(side) * faceOut,
       faceY: 0.7 * faceY,
-      exposure: 1.05 * Math.max(0.58, exposure) ** (view === "handResting" ? 1 : 1.45),
+      exposure: 1.05 * Math.max(0.58, exposure),
       tint,
       cover,
     };

@@ -61,7 +61,7 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
 export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 13.5, unit: 290 };
 
 /** A hand's size against the modelled one, with no brawn and with all of it. */
-const HAND_SIZE = [1.02, 1.19] as const;
+const HAND_SIZE = [0.96, 1.11] as const;
 
 export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
