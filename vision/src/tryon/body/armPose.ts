@@ -2,7 +2,6 @@ import { headingAt, nearestOnSegment, pathLength } from "../../geometry/path";
 import {
   across,
   between,
-  bothSides,
   direction,
   distance,
   dot,
@@ -84,11 +83,13 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
   return isStraight && distance(shoulder, wrist) > 0.88 * ARM_LENGTH * unit ? "hanging" : "lowered";
 };
 
-/** How many units a wrist lies outside its shoulder, or 0 if the other arm balances it. */
-export const sticksOut = ({ pose, unit }: Framed, side: Side): number => {
-  const out = bothSides((each) => (outward(each) * (pose.wrist[each].x - pose.shoulder[each].x)) / unit);
-  return out[otherSide(side)] < out[side] / 2 ? out[side] : 0;
-};
+/** How many units a wrist lies outside its shoulder. */
+export const reachOf = ({ pose, unit }: Framed, side: Side): number =>
+  (outward(side) * (pose.wrist[side].x - pose.shoulder[side].x)) / unit;
+
+/** The same, or 0 if the other arm balances it. */
+export const sticksOut = (person: Framed, side: Side): number =>
+  reachOf(person, otherSide(side)) < reachOf(person, side) / 2 ? reachOf(person, side) : 0;
 
 /** How far a point is from an arm as the photo has it, wherever the look may hang it. */
 export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }: Pose): number =>
@@ -123,7 +124,7 @@ export const elbowInSleeve = ({ pose, unit }: Pick<Framed, "pose" | "unit">, sid
 /** An arm that reaches back to the hip bends partly away from the camera. Between these shares of the bend show. */
 const BEND_SHOWN = [0.26, 0.7] as const;
 /** In units. A coat holds an elbow out further than the arm would go by itself. */
-const WIDEST_BEND = 0.135;
+const WIDEST_BEND = 0.105;
 
 /** The elbow of an arm whose wrist is put at the hip. It stands out about as far as in the photo. */
 export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Side, wrist: Point): Point => {
@@ -143,15 +144,15 @@ export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Tru
   return [step(between(shoulder, wrist, 0.56), bend, outward(side) * AKIMBO.bend * unit), wrist];
 };
 
-/** In units out and down from the shoulder: the elbow and wrist of crossed arms. One hand holds the other upper arm, and one is tucked in. */
+/** In units out and down from the shoulder: the elbow and wrist of crossed arms. Each hand holds the other upper arm. */
 const CROSSED: Sides<Point[]> = {
   left: [
     { x: 0.065, y: 0.55 },
-    { x: -0.42, y: 0.43 },
+    { x: -0.43, y: 0.48 },
   ],
   right: [
-    { x: 0.075, y: 0.59 },
-    { x: -0.4, y: 0.56 },
+    { x: 0.075, y: 0.58 },
+    { x: -0.44, y: 0.52 },
   ],
 };
 

@@ -8,10 +8,8 @@ import type { Limb } from "./figure";
 export const SAMPLES = 41;
 /** Against the rest of its limb, no stretch of skin is fuller than this. */
 const MERGED = 1.22;
-/** A boot's shaft against the leg in it. */
-const SHAFT_EASE = 1.15;
 
-type LimbMasks = { skin: Mask; boots?: Mask; whole: Mask };
+type LimbMasks = { skin: Mask; whole: Mask };
 type Section = { shift: number; ratio: number; isBare: boolean };
 
 /** Where the mask starts and ends across the limb, if it is about as wide as a limb there. */
@@ -31,16 +29,14 @@ export const crossSection = (
   return ratio > 0.62 && ratio < 1.55 ? { shift: start + (forth - back) / 2, ratio } : null;
 };
 
-/** Bare skin gives the true width, and a boot nearly. Other clothes only give the middle, and a width to stay under. */
-export const fitLimb = (bones: Path, expected: number[], { skin, boots, whole }: LimbMasks): Limb => {
+/** Bare skin gives the true width. Clothes only give the middle, and a width to stay under. */
+export const fitLimb = (bones: Path, expected: number[], { skin, whole }: LimbMasks): Limb => {
   const normals = evenly(SAMPLES, (t) => across(headingAt(bones, t)));
   const found = evenly(SAMPLES, (t, at): Section | null => {
     if (t < 0.18) return null;
     const bare = crossSection(skin, bones[at], normals[at], expected[at]);
     // Skin that lies well off the bone belongs to the other limb, or is a tan bag.
     if (bare && Math.abs(bare.shift) < expected[at]) return { ...bare, ratio: Math.max(bare.ratio, 0.8), isBare: true };
-    const shaft = boots && t < 0.97 && crossSection(boots, bones[at], normals[at], SHAFT_EASE * expected[at]);
-    if (shaft) return { ...shaft, ratio: clamp(shaft.ratio, 0.95, 1.04), isBare: true };
     const clothed = crossSection(whole, bones[at], normals[at], expected[at]);
     return (
       clothed && {
@@ -73,7 +69,7 @@ export const fitLimb = (bones: Path, expected: number[], { skin, boots, whole }:
   const ratios = fit("ratio", bareRatios.length > 6 ? lerp(1, median(bareRatios), 0.7) : 1);
   // The root stays where the trunk expects it.
   const freedom = evenly(SAMPLES, (t) => smoothStep(0, 0.22, t));
-  // A slim calf or wrist says little of the thigh or upper arm above it.
+  // A slim wrist says little of the upper arm.
   const ratioAt = (at: number): number =>
     at < SAMPLES / 2
       ? lerp(Math.max(ratios[at], 0.97), ratios[at], Math.max(bareness[at], ((2 * at) / SAMPLES) ** 3))

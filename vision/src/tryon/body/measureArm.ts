@@ -4,6 +4,7 @@ import { bell, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scal
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
+import { keepRegions } from "../../image/regions";
 import {
   akimboJoints,
   ARM_LENGTH,
@@ -13,6 +14,7 @@ import {
   crossedJoints,
   elbowInSleeve,
   hangingJoints,
+  reachOf,
   sticksOut,
   type Trunk,
 } from "./armPose";
@@ -28,6 +30,7 @@ import {
   isElbowBare,
   isForearmBare,
   isInPocket,
+  liesOnHip,
   settleWrist,
   showsHand,
 } from "./ownHands";
@@ -47,9 +50,7 @@ const ARM_RADII: Profile = [
 /** How much of a full build each place takes. Muscle and fat lie between the joints. */
 const FILLS_OUT: Profile = [
   [0, 1],
-  [0.12, 1.3],
-  [0.22, 1.1],
-  [0.34, 1.45],
+  [0.34, 1.2],
   [0.48, 0.85],
   [0.6, 1],
   [0.85, 0.5],
@@ -68,9 +69,14 @@ const LONGEST = 1.08;
 const PUPPET = 0.24;
 /** The share of its length that an arm at ease shows, and of the swing of a sleeve that the arm from it keeps. */
 const [SLACK, SLEEVE_TRUST] = [0.93, 0.4];
+/** In square units: a smaller bag is a bangle, or a misread patch of the background. */
+const LEAST_BAG = 0.016;
 
 /** Without some skin on it, the pose may have followed an empty sleeve or a cape. */
 const isSeen = (person: Framed, side: Side): boolean => isElbowBare(person, side) || showsHand(person, side);
+
+const isInJacket = ({ pose: { elbow }, parts }: Framed, side: Side): boolean =>
+  isInside(parts.outer)(elbow[side].x, elbow[side].y);
 
 /** An arm as the photo has it. It `stays` so if it looks natural without the old clothes, pockets and bag. */
 type Traced = { arm: PosedArm; carriage: Carriage; hangs: boolean; stays: boolean };
@@ -117,12 +123,11 @@ const traceArm = (person: Framed, side: Side, radii: number[], isHandKept: boole
 };
 
 const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Traced>): Point[] => {
-  const { pose, parts, unit } = person;
+  const { pose, unit } = person;
   if (areCrossed(person) && !traced[otherSide(side)].stays) return crossedJoints(person, side);
   // Out of a jacket's sleeve, a hand at the hip is more often in its pocket.
-  const isInJacket = isInside(parts.outer)(pose.elbow[side].x, pose.elbow[side].y);
-  if (traced[side].carriage === "onHip" && isSeen(person, side) && !isInJacket && !hasBagUnderElbow(person, side))
-    return akimboJoints(person, side, trunk);
+  const isAkimbo = traced[side].carriage === "onHip" && (isInJacket(person, side) ? liesOnHip : isSeen)(person, side);
+  if (isAkimbo && !hasBagUnderElbow(person, side)) return akimboJoints(person, side, trunk);
   // From the lower shoulder an arm of full length would look the longer.
   const dropped = Math.max(0, pose.shoulder[side].y - pose.shoulder[otherSide(side)].y) / 2;
   const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit - dropped];
@@ -130,7 +135,9 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.17 * usual));
   if (!traced[side].hangs) return atEase;
   // A sleeve says which way the arm in it hung, but bows it. Arms held well away, and not by a coat, keep their line.
-  const away = isInJacket ? 0 : smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);
+  const away = isInJacket(person, side)
+    ? 0
+    : smoothStep(0.08, 0.2, (outward(side) * (pose.wrist[side].x - atEase[1].x)) / unit);
   return [pose.elbow[side], pose.wrist[side]].map(({ x, y }, at) => ({
     x: lerp(atEase[at].x, x, lerp(SLEEVE_TRUST, 1, away)),
     y: lerp(atEase[at].y, y, away),
@@ -138,25 +145,29 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
 };
 
 /** Each arm as the photo has it, or else posed anew. `wholeness` is how likely each hand is to be all in sight. */
-export const measureArms = (person: Framed, trunk: Trunk, wholeness: Sides<number>): Sides<Arm> => {
+export const measureArms = (framed: Framed, trunk: Trunk, wholeness: Sides<number>): Sides<Arm> => {
+  const bag = keepRegions(framed.parts.bag, ({ area }) => area > LEAST_BAG * framed.unit ** 2);
+  const person = { ...framed, parts: { ...framed.parts, bag } };
   const radii = radiiOf(ARM_RADII, (t) => person.unit * lerp(1, trunk.build, profileAt(FILLS_OUT, t)));
   const carriages = bothSides((side) => carriageOf(person, side, trunk));
   const isHandKept = chooseHands(person, carriages, wholeness);
   const wasInPocket = bothSides(
     (side) => !isHandKept[side] && isInPocket(person, side, carriages[side], wholeness[side]),
   );
-  const traced = bothSides((side): Traced => {
+  const alone = bothSides((side): Traced => {
     const carriage = carriages[side];
-    const arm = traceArm(
-      person,
-      side,
-      carriage === "raised" && !isElbowBare(person, side) ? flexed(radii) : radii,
-      isHandKept[side],
-    );
+    const arm = traceArm(person, side, carriage === "raised" ? flexed(radii) : radii, isHandKept[side]);
     const hangs = carriage === "hanging" && isSeen(person, side) && sticksOut(person, side) < PUPPET;
     // The pose can put a hidden wrist where the fingers are.
     const takesHand = hangs && arm.realUntil > 0 && pathLength(arm.axis) < LONGEST * ARM_LENGTH * person.unit;
     return { arm, carriage, hangs, stays: isHandKept[side] || (takesHand && !wasInPocket[side]) };
+  });
+  // Two arms that were held out balanced each other, so neither stays in the air by itself.
+  const traced = bothSides((side) => {
+    const twin = alone[otherSide(side)];
+    const isLopsided = !twin.stays && (!twin.hangs || isInJacket(person, otherSide(side)));
+    const isInTheAir = reachOf(person, side) > PUPPET && !sticksOut(person, side) && carriages[side] !== "raised";
+    return isLopsided && isInTheAir ? { ...alone[side], stays: false, hangs: false } : alone[side];
   });
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.12);
   const poseAnew = (side: Side): PosedArm => ({

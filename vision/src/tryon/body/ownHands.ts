@@ -21,13 +21,23 @@ import type { Framed } from "./frame";
 import { crossSection } from "./limb";
 
 /** How many probes it takes. Fewer are a fingertip, or a mistake. */
-const PROBES = { onAHandle: 6, onAHand: 11, onHandAndPhone: 24, overAFace: 18, onAClutch: 30, onFingers: 50 };
+const PROBES = {
+  onAHandle: 6,
+  onAHand: 11,
+  onTheHip: 17,
+  overAFace: 18,
+  onHandAndPhone: 24,
+  onAClutch: 30,
+  onFingers: 50,
+};
+/** The sine of the angle from straight down at which a hand lies across the hip rather than goes into a pocket. */
+const ACROSS_HIP = 0.84;
 /** In units: hands nearer than this touch. */
 const TOGETHER = 0.42;
 /** In units. */
 const FACE_WIDTH = 0.22;
-/** In units from the middle of the hips: a wrist this far out is beside the waist, and too high for a trouser pocket. */
-const ON_WAIST = { aside: 0.27, above: 0.24 };
+/** In units from the middle of the hips: a wrist this far out is beside the waist, too high for a trouser pocket and too low for a lapel. */
+const ON_WAIST = { aside: 0.27, above: 0.24, below: 0.42 };
 /** In the same measure: no pocket is further out, and a hand this far across is tucked under the other arm. */
 const [POCKET_REACH, CROSSED] = [0.52, -0.18];
 /** In units: how far below an elbow a bag hangs on its strap. */
@@ -38,8 +48,8 @@ const SHOULDER_TOP = 0.07;
 const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 /** In units: how far past the wrist the fingers are, and the width of the room round them. */
 const FINGERS = { past: 0.17, room: 0.27 };
-/** A hand in the open counts as this much more likely to be whole. */
-const IN_THE_OPEN = 0.35;
+/** A hand that nothing can hide counts as this much more likely to be whole. */
+const BETTER_ODDS = { inTheOpen: 0.35, onTheHip: 0.61 };
 /** In units: an arm that reaches further from its shoulder held something, or leant on it. */
 const REACHING = { out: 0.32, down: 0.15 };
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
@@ -151,6 +161,19 @@ export const areCrossed = (person: Framed): boolean =>
       handProbes(person, side, person.parts.bag).length < PROBES.onAClutch,
   );
 
+/** Whether the fingers lie on the front of the hip. Spread there, with the thumb behind, they seldom pass for a whole hand. */
+export const liesOnHip = (person: Framed, side: Side): boolean => {
+  const { pose, parts, unit } = person;
+  const along = direction(pose.wrist[side], pose.knuckle[side]);
+  const fingers = probesOn(parts.arms, step(pose.wrist[side], along, 0.28 * unit), 0.4 * unit);
+  return (
+    -outward(side) * along.x > ACROSS_HIP &&
+    besideHips(person, side, "wrist") > ON_WAIST.aside &&
+    heightOverHip(person, side) < ON_WAIST.below &&
+    fingers.length >= PROBES.onTheHip
+  );
+};
+
 /** Half behind a hip or a coat, a hand can pass for whole. */
 const isSliver = ({ pose, parts, unit }: Framed, side: Side): boolean => {
   const y = pose.wrist[side].y + PALM.below * unit;
@@ -190,14 +213,15 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
   if (carriage === "hanging" && isSliver(person, side) && !isForearmBare(person, side)) return false;
-  const odds = wholeness + IN_THE_OPEN * Number(isInTheOpen(person, side));
+  const isOnHip = carriage === "onHip" && liesOnHip(person, side);
+  const odds = wholeness + (isOnHip ? BETTER_ODDS.onTheHip : BETTER_ODDS.inTheOpen * Number(isInTheOpen(person, side)));
   // Without its bag, a hand would grip the air.
   return !holdsBag && odds > WHOLE_ENOUGH[carriage][isForearmBare(person, side) ? "bare" : "sleeved"];
 };
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */
 export const isInPocket = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
-  if (besideHips(person, side, "wrist") > POCKET_REACH) return false;
+  if (besideHips(person, side, "wrist") > POCKET_REACH || liesOnHip(person, side)) return false;
   if (!showsHand(person, side)) return carriage !== "raised";
   const isAtHip = carriage === "hanging" ? wholeness < 0.15 && heightOverHip(person, side) > 0 : wholeness < 0.6;
   return isAtHip && ["hanging", "lowered", "onHip"].includes(carriage) && !areTouching(person);

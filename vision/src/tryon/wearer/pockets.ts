@@ -15,7 +15,7 @@ const LONG_SLEEVE = 0.9;
 
 // In units.
 /** A wrist's height below the hip joint. It goes lower to pass a top's hem, and higher in a short jacket. */
-const WRIST = { lowest: 0.065, inCoat: -0.12, highest: -0.3 };
+const WRIST = { lowest: 0.04, inCoat: -0.06, highest: -0.3 };
 /** How far below a waistband the wrist is, and how much deeper one hand of a pair goes than the other. */
 const [BELOW_BAND, UNEVEN] = [0.15, 0.02];
 /** How far below the hem of a top the middle of a trouser pocket's mouth is. */
@@ -23,7 +23,7 @@ const BELOW_HEM = 0.08;
 /** How far the wrist lies inside the edge of the cloth. */
 const INSET = { trousers: 0.05, coat: 0.06 };
 /** How much of a hand shows above its pocket, and how much cloth it needs below that. */
-const [SHOWN, DEPTH] = [{ least: 0.06, most: 0.1 }, 0.28];
+const [SHOWN, DEPTH] = [{ inCoat: 0.01, least: 0.1, most: 0.13 }, 0.22];
 /** A pocket's mouth: half its length, and how far it drops for each unit outward. */
 const MOUTH = { half: 0.092, slant: 0.5 };
 
@@ -40,7 +40,7 @@ const reachFor = ({ levels, unit }: Figure, worn: PutOn[], outfit: GarmentFacts[
     return { height, inset: INSET.trousers, shown: Math.max(mouth - height, SHOWN.least) };
   }
   const height = Math.min(WRIST.inCoat, outer - DEPTH);
-  return height > WRIST.highest ? { height, inset: INSET.coat, shown: SHOWN.least } : null;
+  return height > WRIST.highest ? { height, inset: INSET.coat, shown: SHOWN.inCoat } : null;
 };
 
 const armInPocket = (figure: Figure, side: Side, wrist: Point, shown: number): Arm => {
