@@ -34,7 +34,7 @@ const ROOMY_CALF = 0.67;
 
 export type TrouserCut = { waist: Span; waistFront: Point; legs: Sides<Rung[]> };
 
-type Half = { seat: Patch; leg: Patch };
+type Half = { seat: Patch; leg: Patch; length: number };
 
 /** A pair as it lies in its photo. However unevenly they lay, both legs have one `length` and one width. */
 export type FlatTrousers = Omit<Flat, "patch"> & {
@@ -91,12 +91,13 @@ export const flatTrousers = ({ facts, silhouette, size, bolt }: Clothing, cut: T
         );
   const halves = bothSides((side): Half => {
     const [seat, leg] = [flatSeat(cut, tubes[side], side, isCloth), ends[side]];
-    if (!backs.length) return { seat, leg };
+    if (!backs.length) return { seat, leg, length: tubes[side].length };
     // An edge on one leg alone is a crease, or the top of a cuff.
     const depthAt = (u: number): number => Math.min(...backs.map((back) => back(inwardShare(side, u))));
     return {
       seat: (u, v) => step(seat(u, v), UP, v * v * depthAt(u)),
       leg: (u, v) => step(leg(u, v), UP, depthAt(u)),
+      length: tubes[side].length,
     };
   });
   const widthAt = (v: number): number => mean(SIDES.map((side) => tubes[side].widthAt(v)));

@@ -95,18 +95,18 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const gap = end > FULL_LENGTH ? Infinity : gapBetween(figure.legs, end) / unit;
   const furtherHem = lerp(hem, crotch, STAGGER.share * smoothStep(...STAGGER.gap, gap));
   const shapes = bothSides((side) => legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem }, side, form));
-  // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.
-  const seatShare = clamp(
-    flat.rise / (flat.rise + 1.3 * flat.length),
-    (crotch - band) / (hem - band),
-    Math.min(0.95, (LONGEST_SEAT * unit) / (hem - band)),
-  );
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
   const notch = unit * profileAt(NOTCH, belowCrotch(1)) * smoothStep(0.08, 0.01, gap);
 
   const drapeLeg = (side: Side): ClothPanel => {
-    const [{ outline, slack, drop, stack }, { seat, leg }] = [shapes[side], flat.halves[side]];
+    const [{ outline, slack, drop, stack }, { seat, leg, length }] = [shapes[side], flat.halves[side]];
+    // Legs that are short in the photo are not stretched alone: the seat gives as much, and its marks stay on the thigh.
+    const seatShare = clamp(
+      flat.rise / (flat.rise + 1.3 * length),
+      (crotch - band) / (hem - band),
+      Math.min(0.95, (LONGEST_SEAT * unit) / (hem - band)),
+    );
     const round = wrap(outline, [0.03, HEM_SAG * lerp(0.75, 1, smoothStep(0.1, 0.4, belowCrotch(1)))]);
     const folds = trouserFolds(slack, foldSeed(piece, fit) + 7 * outward(side));
     const asLeg = (v: number): number => smoothStep(-0.27, 0.05, belowCrotch(v));

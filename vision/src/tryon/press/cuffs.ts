@@ -20,18 +20,18 @@ const SCRAP_GAP = [30, 65] as const;
 
 const coloursOfRow = (sleeve: Raster, y: number): Rgb[] => evenly(sleeve.width, (_, x) => colourAt(sleeve, { x, y }));
 
-/** How many rows from its end a sleeve's trim of another colour begins, or 0 if it has none. */
-const trimHeight = (sleeve: Raster, cuff: number): number => {
-  const rows = evenly(Math.ceil(LONGEST_TRIM * cuff), (_, up) =>
-    medianOf(coloursOfRow(sleeve, sleeve.height - 1 - up)),
-  );
-  return 1 + rows.findLastIndex((colour) => colourGap(colour, rows[rows.length - 1]) > SCRAP_GAP[1]);
+/** How many rows a trim of another colour goes on above the usual `cuff`. */
+const trimAbove = (sleeve: Raster, cuff: number): number => {
+  const usual = medianOf(coloursOf(sleeve, boxPatch(wholeOf(sleeve))));
+  const rows = evenly((LONGEST_TRIM - 1) * cuff, (_, up) => medianOf(coloursOfRow(sleeve, sleeve.height - cuff - up)));
+  const end = rows.findIndex((colour) => colourGap(colour, usual) < SCRAP_GAP[1]);
+  return Math.max(0, end);
 };
 
 /** A sleeve with the last `cuff` rows of another. They fade into it above any trim, whose edge stays sharp. */
 export const withCuff = (sleeve: Raster, other: Raster, cuff: number): Raster => {
   const { width, height, data } = sleeve;
-  const whole = Math.max(cuff, trimHeight(other, cuff));
+  const whole = cuff + trimAbove(other, cuff);
   const faded = whole + (ABOVE_CUFF - 1) * cuff;
   const shareAt = (at: number): number => smoothStep(whole, faded, height - at / (4 * width));
   return { width, height, data: data.map((level, at) => lerp(other.data[at], level, shareAt(at))) };
