@@ -70,6 +70,17 @@ test.each([
   expect(chooseFacts(await settleSleeves(models, lying, { reading, quarterTurns: 1 })).sleeveLength).toBe(length);
 });
 
+test("sleeves that are surely long stay so on a piece that is taken for a T-shirt", async () => {
+  const sticker = await toRaster(sharp((await cutSample("cream-sweater")).thumbnail.bytes));
+  const reading = {
+    ...(await readSquare(models, await onWhite(sticker))),
+    kind: Float32Array.from(KINDS, (each) => ({ tShirt: 0.92, sweater: 0.08 })[each] ?? 0),
+    sleeve: Float32Array.from(SLEEVE_LENGTHS, (each) => ({ long: 0.88, short: 0.12 })[each] ?? 0),
+  };
+  const settled = await settleSleeves(models, sticker, { reading, quarterTurns: 0 });
+  expect([reading, settled].map((each) => chooseFacts(each).sleeveLength)).toEqual(["short", "long"]);
+});
+
 test("a sweater whose sleeves run out of the photo still has long ones", async () => {
   const image = sharp((await cutSample("cream-sweater")).thumbnail.bytes);
   const { width, height } = await image.metadata();

@@ -1,4 +1,4 @@
-import { hasSleeves, type Kind, SLEEVE_LENGTHS, type SleeveLength } from "@penderie/core";
+import { type Kind, SLEEVE_LENGTHS, type SleeveLength } from "@penderie/core";
 import { wholeFrame } from "../anatomy/frames";
 import { readParts } from "../anatomy/readParts";
 import { pathLength } from "../geometry/path";
@@ -42,8 +42,8 @@ export const settleSleeves = async (
   sticker: Raster,
   { reading, quarterTurns }: { reading: Reading; quarterTurns: number },
 ): Promise<Reading> => {
-  const { category, kind } = chooseFacts(reading);
-  if (!hasSleeves(category) || Math.max(...reading.sleeve) >= SURE) return reading;
+  const { kind, sleeveLength } = chooseFacts(reading);
+  if (!sleeveLength || reading.sleeve[SLEEVE_LENGTHS.indexOf(sleeveLength)] >= SURE) return reading;
   const { length, area } = await measureSleeves(models, await toRaster(toSharp(sticker).rotate(90 * quarterTurns)));
   const isUnlikely: Partial<Record<SleeveLength, boolean>> = {
     sleeveless: area > LEAST_AREA,
