@@ -38,7 +38,9 @@ const SOUGHT = { up: 0.015, down: 0.065, aside: 0.035, cheek: 0.06 };
 /** The evidence that it costs to stray that far, and that a wider face gains: a smile's crease is an edge too. */
 const [STRAYING, WIDENING] = [0.12, 0.07];
 /** In pixels to each side, and as a log ratio of light: how wide and how strong a plain edge is. */
-const EDGE = { reach: 2, contrast: 0.25 };
+const EDGE = { reach: 2, contrast: 0.2 };
+/** The evidence in the end of the skin: little at the chin, where it may be a collar below it, and much at the ear. */
+const SKIN_ENDS = [0, 1.15] as const;
 /** In units below the eyes: where the jaw ends. */
 const EAR_LOBE = 0.1;
 
@@ -74,14 +76,15 @@ const best = <Fit>(rivals: { fit: Fit; score: number }[]) => rivals[indexOfLarge
 /** The pose misses a jaw by up to a finger's breadth, so it is fitted to where the skin ends or turns into shade. */
 export const traceJaw = (view: Raster, person: Pick<Framed, "pose" | "unit" | "parts">): Jaw => {
   const [{ pose, parts, unit }, posed] = [person, posedJaw(person)];
-  const evidenceAt = (point: Point): number => {
+  const evidenceAt = (point: Point, towardEar: number): number => {
     const out = direction(pose.nose, point);
     const [inner, outer] = [step(point, out, -EDGE.reach), step(point, out, EDGE.reach)];
     const past = step(outer, out, EDGE.reach);
     const [onFace, goesOn] = [sampleMask(parts.skin, inner.x, inner.y), sampleMask(parts.skin, past.x, past.y)];
     const darkening = Math.log((luminanceAt(view, inner) + 8) / (luminanceAt(view, outer) + 8)) / EDGE.contrast;
     // It gets lighter past a beard, but also past the jaw's own shadow.
-    return onFace ** 2 * (0.3 + Math.max(clamp(darkening), 0.55 * clamp(-darkening)) + 0.45 * (onFace - goesOn));
+    const edge = Math.max(clamp(darkening), 0.5 * clamp(-darkening));
+    return onFace ** 2 * (0.3 + lerp(lerp(...SKIN_ENDS, towardEar) + 0.35 * edge, edge, goesOn));
   };
   const fitFrom = (aside: number, lower: number) => {
     const down = direction(posed.brow, posed.chin);
@@ -91,7 +94,7 @@ export const traceJaw = (view: Raster, person: Pick<Framed, "pose" | "unit" | "p
     const moved = { ...posed, chin, brow };
     const fitCheek = (side: Side, wider: number, rise: number) => {
       const fit = { reach: posed.cheeks[side].reach + wider * SOUGHT.cheek * unit, rise: rise * unit };
-      const evidence = evenly(10, (t) => evidenceAt(jawAt(moved, side, t * t * TRACED * unit, fit)));
+      const evidence = evenly(10, (t) => evidenceAt(jawAt(moved, side, t * t * TRACED * unit, fit), t));
       return { fit, score: mean(evidence) + 1.5 * WIDENING * wider - 2 * STRAYING * wider ** 2 };
     };
     const cheeks = bothSides((side) =>

@@ -58,23 +58,24 @@ export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area
     Number(isShown(x / zoom, y / zoom)),
   );
   const [nape, throat] = [figure.neck.top, figure.neck.base].map(middleOf);
+  const besideNeck = (x: number, y: number): number =>
+    nearestOnSegment({ x, y }, nape, throat).gap - widthOf(figure.neck.base) / 2;
   const onChest = realChestShare(figure, takenOff);
   // It runs on under the hair, or painted skin would show as a line between the two.
   const realTrunk = where(firm(unionOf(rowsOf(offArms, 0, levels.hip), parts.hair)), (x, y, index) => {
-    const aside = nearestOnSegment({ x, y }, nape, throat).gap - widthOf(figure.neck.base) / 2;
     const onNeck =
       otherSkin.data[index] *
       smoothStep(-0.04 * unit, -0.01 * unit, throat.y - y) *
-      smoothStep(1, -1, aside - NECK_LEEWAY * unit);
+      smoothStep(1, -1, besideNeck(x, y) - NECK_LEEWAY * unit);
     return (
       onChest(y) *
       hems.clearance(index, lerp(COLLAR_SHADOW, HEM_SHADOW, smoothStep(0, 0.1 * unit, y - throat.y))) ** 2 *
       Math.max(onNeck, opacityAt(paintedTrunk, { x: x * zoom, y: y * zoom }))
     );
   });
-  // Background in the middle of the chest is a misread patch of the old clothes.
+  // Background in the middle of the neck or chest is a misread patch of the old clothes.
   const isAtEdge = ({ x, y }: Point): number =>
-    Number(y < throat.y + 0.5 * Math.abs(x - breastbone) || y > levels.armpit);
+    Number((y < throat.y + 0.5 * Math.abs(x - breastbone) && besideNeck(x, y) > -0.04 * unit) || y > levels.armpit);
   const joined = joinNeck(hems.keepWithin(paintedTrunk, isAtEdge), { real: realTrunk, skin: otherSkin, hems }, scene);
   const trunk = mergeLayers([joined, lift(realTrunk, scene)]);
   return { trunk, legs: legs.stack, arms, real: unionOf(realTrunk, legs.real, arms.left.real, arms.right.real) };

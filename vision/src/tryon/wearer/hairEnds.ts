@@ -21,8 +21,8 @@ const FADE = { from: 0.5, to: 6 };
 const ROOTS = { from: 2.5, to: 8 };
 /** In the same pixels: the length of a strand, and how far from the clothes they can show between locks. */
 const [LENGTH, BETWEEN_LOCKS] = [14, 32];
-/** In units: how much further out than beside the chin hair can fall, and within what height. */
-const FAN = { most: 0.035, within: 0.1 };
+/** Below the chin, hair falls outward by at most this many pixels for each one down. */
+const FAN = 0.35;
 /** The share of the roots' pixels that grow a strand. */
 const DENSITY = 0.25;
 
@@ -72,10 +72,7 @@ export const beforeShoulders = ({ figure, parts }: Scene): ((point: Point) => nu
     return Math.max(own, outward(side) * (between(neck.base[side], shoulderTip[side]).x - jaw.chin.x));
   });
   return ({ x, y }) => {
-    const out =
-      Math.abs(x - jaw.chin.x) -
-      reach[x < jaw.chin.x ? "left" : "right"] -
-      FAN.most * unit * Math.tanh((y - jaw.chin.y) / unit / FAN.within);
+    const out = Math.abs(x - jaw.chin.x) - reach[x < jaw.chin.x ? "left" : "right"] - FAN * (y - jaw.chin.y);
     return y < jaw.chin.y ? 1 : smoothStep(LOCK, 0, out + 0.7 * LOCK * noise(out / 2, y / LENGTH / 2));
   };
 };

@@ -3,6 +3,7 @@ import { smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { maskFrom, resizeMask, sampleMask } from "../../image/mask";
 import { createRaster, paintPixel, type Rgb } from "../../image/raster";
+import { onThroat } from "../body/hair";
 import { belowJawOf } from "../body/jaw";
 import { fadeLayer, type Layer, layerAt, opacityAt, opacityOf } from "../draw/layer";
 import type { Scene } from "../scene";
@@ -14,7 +15,7 @@ const REACH = 0.055;
 /** The shares of those surroundings that hair takes where its shade starts and where it is deepest, and the light lost there. */
 const [ENCLOSED, DEEPEST] = [[0.25, 0.95], 0.7] as const;
 /** Hair shuts out this much more light beside the jaw, and no more from this many units away. */
-const BY_JAW = { gain: 0.9, reach: 0.2 };
+const BY_JAW = { gain: 1.05, reach: 0.2 };
 /** In colour levels above black: light that has passed through hair is brown. */
 const GLOW: Rgb = [16, 8, 4];
 
@@ -30,7 +31,8 @@ export const hairShade = (scene: Scene): Layer => {
     const [x, y] = [box.left + (column + 0.5) * CELL, box.top + (row + 0.5) * CELL];
     // Lower down it lies flat on the chest.
     const standsOff = smoothStep(1, 0.5, (y - box.top) / box.height);
-    return sampleMask(parts.hair, x, y) * (standsOff + BY_JAW.gain * smoothStep(BY_JAW.reach, 0, belowJaw({ x, y })));
+    const byJaw = smoothStep(BY_JAW.reach, 0, belowJaw({ x, y }));
+    return sampleMask(parts.hair, x, y) * (standsOff + BY_JAW.gain * byJaw) * (1 - onThroat(figure, x, y));
   });
   const shade = layerAt(scaleBox(box, zoom), createRaster(scaleBox(box, zoom)));
   const colour = GLOW.map((level, channel) => level + lighting.black[channel]) as Rgb;

@@ -27,7 +27,7 @@ export const paintJaw = (spoilt: Area, scene: Scene): Layer => {
   const [{ pose, unit }, outsideJaw] = [figure, outsideJawOf(figure)];
   const inSight = [parts.hair, parts.head].reduce(without, firm(possibly(spoilt)));
   const jaw = lift(
-    where(inSight, (x, y, index) => parts.whole.data[index] * smoothStep(0, -SOFTNESS, outsideJaw({ x, y }))),
+    where(inSight, (x, y, index) => parts.whole.data[index] * smoothStep(0.7, -0.3, outsideJaw({ x, y }) / SOFTNESS)),
     scene,
   );
   const placeOf = (x: number, y: number): Point => ({ x: (jaw.left + x + 0.5) / zoom, y: (jaw.top + y + 0.5) / zoom });

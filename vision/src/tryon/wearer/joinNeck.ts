@@ -22,9 +22,9 @@ const CARRY = 0.11;
 /** In units: how much of the face speaks for the neck under it, and how much of that an old collar tints. */
 const [JAW_RIM, TINTED] = [0.04, 0.02];
 /** The share of the jaw's light that the neck has right under it, in flat light and in hard. */
-const UNDER_JAW = [0.76, 0.6] as const;
+const UNDER_JAW = [0.78, 0.62] as const;
 /** The least and most gain beside a real neck and under a jaw, which may have a beard, and how far a colour's may part from that. */
-const GAIN = { neck: [0.35, 1.25], jaw: [0.68, 1.05], hue: [0.86, 1.16] } as const;
+const GAIN = { neck: [0.35, 1.25], jaw: [0.72, 1.3], hue: [0.86, 1.16] } as const;
 
 /** `real` is the part of the photo's `skin` that will lie on the paint. */
 type Seen = { real: Area; skin: Area; hems: Pick<OldHems, "clearance"> };
