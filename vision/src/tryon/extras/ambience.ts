@@ -29,7 +29,7 @@ export const inSurroundings = (layer: Layer, scene: Scene): Layer => {
     const rim = index < upward ? 1 : smoothStep(1, 0.4, depths[index - upward]);
     for (let channel = 0; data[4 * index + 3] && channel < 3; channel++) {
       const [level, light] = [data[4 * index + channel], around[channel]];
-      const share = lerp(SHARE.middle, SHARE.rim, rim) * (light > AROUND.usual ? 1 - level / 255 : 1);
+      const share = lerp(SHARE.middle, SHARE.rim, rim) * (light > AROUND.usual ? (1 - level / 255) ** 2 : 1);
       const lit = level * lerp(1, light / AROUND.usual, share);
       data[4 * index + channel] = lit + SHARE.mirrored * rim * rim * Math.max(0, light - lit);
     }

@@ -100,7 +100,7 @@ export const beanie: ShapeHat = (prop, skull, scene) => {
       const flatWidth = (body(1, down).x - body(0, down).x) / widest;
       // The head fills out the body of the hat, but not its top or a bobble, and the knit pulls in at its edge.
       const filled = lerp(0.62, 0.95, down) * (bobble ? smoothStep(0, 0.12, down - bobble) : 1);
-      const girth = skull.radius + THICKNESS * (0.8 + 0.6 * onCuff(down) - 0.7 * down ** 14);
+      const girth = skull.radius + THICKNESS * (0.65 + 0.55 * onCuff(down) - 0.8 * down ** 10);
       const width = lerp(flatWidth, dome((down - bobble) / (1 - bobble)), filled) * girth;
       const aside = roundHead(lerp(u, smoothStep(0, 1, u), 0.5), skull);
       const lump = LUMPS * smoothStep(0, 0.15, down) * (1 - down ** 6) * noise(3 * u + 0.4, 5 * down);

@@ -13,6 +13,8 @@ import { BROWS, type Skull } from "./skull";
 
 /** In centimetres: how far below a hat its hair is drawn in, and by how much at most. Curls that slant more look like wings. */
 const [FALL, MOST_DRAWN] = [13, 3];
+/** In centimetres: how far it runs on under the hat. */
+const TUCKED = 2;
 /** In centimetres inside the skull's outline: where the hair that is drawn in takes over from the hair that stays. */
 const SEAM = [1.8, 0.4] as const;
 
@@ -23,17 +25,24 @@ const swellAt = (fallen: number): number => 0.85 * Math.max(0, fallen) - 0.3 + 4
 const locksOn = (side: Side, hair: Layer, band: number, skull: Skull, scene: Scene): Solid => {
   const at = (past: number, fallen: number): Point =>
     skull.toPicture(outward(side) * (skull.radius + past), band - fallen);
+  // Hair that came out lower, from under the person's own hat, is drawn up.
+  const underOwnHat = evenly(2 * FALL, (t) => t * FALL).filter((fallen) => {
+    const { x, y } = at(-SEAM[1], fallen - TUCKED);
+    return isInside(scene.parts.head)(x, y);
+  });
+  const drawnUp = Math.min(Math.max(0, ...underOwnHat), FALL / 2);
   const [cm, holds] = [centimetreOf(scene), isInside(scene.parts.hair)];
   const spares = evenly(
     6,
-    (_, fallen) => march(at(0, fallen), { x: outward(side), y: 0 }, FALL * cm, holds) / cm - 0.6 * fallen,
+    (_, fallen) => march(at(0, fallen + drawnUp), { x: outward(side), y: 0 }, FALL * cm, holds) / cm - 0.6 * fallen,
   );
   const drawnIn = Math.min(Math.max(...spares), MOST_DRAWN);
-  const [pastAt, fallenAt] = [(u: number) => lerp(-SEAM[0] - 1, FALL, u), (v: number) => lerp(-2, FALL + 2, v)];
+  const [pastAt, fallenAt] = [(u: number) => lerp(-SEAM[0] - 1, FALL, u), (v: number) => lerp(-TUCKED, FALL + 2, v)];
   return {
     ...flat(
       (u, v) => {
-        const before = at(pastAt(u) + drawnIn * clamp(1 - fallenAt(v) / FALL) ** 1.4, fallenAt(v));
+        const pull = clamp(1 - fallenAt(v) / FALL);
+        const before = at(pastAt(u) + drawnIn * pull ** 1.4, fallenAt(v) + drawnUp * pull);
         return subtract(scale(before, scene.zoom), { x: hair.left, y: hair.top });
       },
       (u, v) => at(pastAt(u), fallenAt(v)),
@@ -41,7 +50,7 @@ const locksOn = (side: Side, hair: Layer, band: number, skull: Skull, scene: Sce
     ),
     opacity: (u, v) => {
       const [past, fallen] = [pastAt(u), fallenAt(v)];
-      const lock = 0.25 * (fallen + 2) * noise(0.9 * (past - 0.5 * fallen), 0.25 * fallen);
+      const lock = 0.25 * (fallen + TUCKED) * noise(0.9 * (past - 0.5 * fallen), 0.25 * fallen);
       return smoothStep(0.6, -0.6, past - swellAt(fallen) + lock) * smoothStep(FALL + 2, FALL, fallen);
     },
   };

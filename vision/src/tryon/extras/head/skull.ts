@@ -42,7 +42,7 @@ const EYES_TO_MOUTH = 6.8;
 export const BROWS = 2.6;
 const FOREHEAD = 4;
 const EARS_TO_EYES = 8.5;
-const RADIUS = { shaved: 7.9, underHat: 8.6, thickHair: 9.4 };
+const RADIUS = { shaved: 7.9, underHat: 8.2, thickHair: 9.4 };
 /** In centimetres: eyes that lie this far beside the ears are seen in profile. */
 const IN_PROFILE = 4.5;
 /** As a share of the way from the ears to the eyes: how much further forward the mouth seems to be. */
