@@ -67,7 +67,7 @@ export const sewFlaps = (flaps: Flap[], texture: Texture, unit: number, tipping?
   ),
   ...flaps.flatMap((flap) => [
     faceOf(flap, texture, unit),
-    ...hemsOf(flap, unit).map((line) => (tipping ? stitch("stripe", line, plain(tipping)) : stitch("seam", line))),
+    ...hemsOf(flap, unit).map((line) => (tipping ? stitch("stripe", line, plain(tipping)) : stitch("thread", line))),
     ...[flap.edge, ...endsOf(flap, unit)].map((line) => stitch("edge", line)),
   ]),
 ];

@@ -13,6 +13,7 @@ const LINES = {
   seam: { light: 0, opacity: 0.12, width: 3.2 },
   glint: { light: 1, opacity: 0.1, width: 5 },
   edge: { light: 1, opacity: 0.16, width: 2.4 },
+  thread: { light: 0, opacity: 0.07, width: 2.6 },
   stripe: { light: 1, opacity: 1, width: 3.8 },
 };
 
@@ -31,7 +32,7 @@ export const stitch = (line: keyof typeof LINES, path: Path, texture = WHITE): C
 };
 
 /** In units: how far the shadow of a loose edge reaches. */
-const SHADOW = { reach: 0.032, strength: 0.82 };
+const SHADOW = { reach: 0.032, strength: 0.76 };
 
 /** The shadow under a loose edge that runs down and round a flap on that side. */
 export const shadowAlong = (edge: Path, side: Side, unit: number): ClothPanel => ({

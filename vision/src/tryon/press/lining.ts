@@ -43,10 +43,22 @@ const missedLining = (torso: Torso, { neck, neckStyle, shoulder, armpit, hem }: 
   const button = between(middleOf(neck), middleOf(armpit), LAPELS.button);
   const vee = [{ x: left.x, y: 0 }, left, button, right, { x: right.x, y: 0 }];
   return (x, y) => {
+    if (!isOpaqueAt(raster, x, y)) return false;
     const colour = colourAt(raster, { x, y });
     const contrast = colourGap(colour, cloth);
     if (neckStyle === "lapels" && contrast > LEAST_CONTRAST.other && depthWithin(vee, { x, y }) > 0) return true;
     return isLined && y > top && colourGap(colour, lining) < contrast && isNear(x, y);
+  };
+};
+
+/** Counts that lining as inside, so that fronts close over it. */
+export const withAllLining = (torso: Torso, anatomy: UpperAnatomy): Torso => {
+  if (anatomy.isPatterned) return torso;
+  const [{ raster, inside }, isMissed] = [torso, missedLining(torso, anatomy)];
+  const zoom = raster.width / inside.width;
+  return {
+    ...torso,
+    inside: maskFrom(inside, (index, x, y) => (isMissed(x * zoom, y * zoom) ? 1 : inside.data[index])),
   };
 };
 
@@ -59,17 +71,15 @@ const oldPoints = ({ neck, throat, armpit }: UpperAnatomy): Covers => {
 };
 
 /** Gives the inside the colours of the cloth beside it, so that no lining or label shows where fronts are worn closer than they lay. */
-export const coverLining = async (torso: Torso, anatomy: UpperAnatomy, hasNewCollar = false): Promise<Raster> => {
+export const coverLining = async (torso: Torso, anatomy: UpperAnatomy, hasNewCollar: boolean): Promise<Raster> => {
   const { raster, inside } = torso;
   const { neck, neckStyle, isPatterned } = anatomy;
   const zoom = raster.width / inside.width;
-  const unwanted = isPatterned
-    ? []
-    : [missedLining(torso, anatomy), ...(hasNewCollar && neckStyle === "turnDown" ? [oldPoints(anatomy)] : [])];
+  const isOld = hasNewCollar && neckStyle === "turnDown" && !isPatterned ? oldPoints(anatomy) : null;
   // The lining of a hood is worn.
   const top = neckStyle === "hood" ? Math.min(neck.left.y, neck.right.y) / zoom : 0;
   const lining = maskFrom(inside, (index, x, y) =>
-    y < top ? 0 : unwanted.some((covers) => covers(x * zoom, y * zoom)) ? 1 : inside.data[index],
+    y < top ? 0 : isOld?.(x * zoom, y * zoom) ? 1 : inside.data[index],
   );
   const small = await resizeRaster(raster, inside);
   const shell = spreadOpaque(small, shrink(without(alphaOf(small), lining), DOUBTFUL_EDGE));

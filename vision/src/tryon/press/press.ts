@@ -7,7 +7,7 @@ import { evenLight } from "./evenLight";
 import { arrangeFronts } from "./fronts";
 import { growFur } from "./fur";
 import { liftSleeves } from "./liftSleeves";
-import { coverLining } from "./lining";
+import { coverLining, withAllLining } from "./lining";
 import { hasLowPrint } from "./lowPrint";
 import { clearNeckline } from "./neckline";
 import { deepenSeams } from "./seams";
@@ -54,7 +54,10 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
     inside: anatomy.insideMask,
     throat: anatomy.throat,
   };
-  const { raster, inside, throat } = clearNeckline(arrangeFronts(torso, anatomy, facts), anatomy);
+  const { raster, inside, throat } = clearNeckline(
+    arrangeFronts(withAllLining(torso, anatomy), anatomy, facts),
+    anatomy,
+  );
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
   const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts);
   const collar = cutCollar({ raster, inside, throat }, arranged, facts);
