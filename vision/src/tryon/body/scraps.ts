@@ -56,7 +56,7 @@ const findCollarRims = (
   const [{ parts, pose, jaw }, belowJaw] = [person, belowJawOf(person)];
   const throat = rowsOf(without(parts.skin, parts.arms), middleOf(pose.mouth).y, middleOf(pose.shoulder).y);
   const suspect = firm(
-    where(throat, (x, y, index) => 3 * Number(clothes.data[index] > SUSPECT && belowJaw({ x, y }) > -0.02)),
+    where(throat, (x, y, index) => 3 * Number(clothes.data[index] > SUSPECT && belowJaw({ x, y }) > -0.01)),
   );
   const isShade = passesFor(lightened(tone, DEEP_SHADE));
   // A beard starts above the chin, so it stays.
