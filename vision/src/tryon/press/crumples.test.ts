@@ -14,7 +14,7 @@ const excessOf = (levelAt) =>
       printable: NONE,
       showsStains: false,
     },
-    { depth: [0.05, 0.05], mostRemoved: 0.6, fineKept: 0.7 },
+    { depth: [0.05, 0.05], mostRemoved: 0.6, fineKept: 0.7, lightKept: 0 },
   ).brightness;
 const crumpled = (depth) => (x) => depth * Math.cos((Math.PI * x) / 8);
 

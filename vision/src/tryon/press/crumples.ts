@@ -29,8 +29,9 @@ export type Ironing = {
   /** The usual depth that is left of creases, and of a hanger's folds. */
   depth: [creases: number, folds: number];
   mostRemoved: number;
-  /** From 0 to 1: how far seams and grain are spared. */
+  /** From 0 to 1: how far seams and grain are spared, and gloss and fading. */
   fineKept: number;
+  lightKept: number;
 };
 
 /** Cloth in an even light. */
@@ -101,11 +102,14 @@ const findStains = ({ tones, offHue, showsStains }: Crumpled, open: Mask, shades
  * Folds from a hanger or a bed look like stripes, marbling or dirt once a body fills the cloth. This gives what to take
  * out of each pixel to leave them of a usual depth and of the ground's tint. Cloth without any looks like paper.
  */
-export const excessCrumples = (cloth: Crumpled, { depth, mostRemoved, fineKept }: Ironing): Tones => {
+export const excessCrumples = (cloth: Crumpled, { depth, mostRemoved, fineKept, lightKept }: Ironing): Tones => {
   const { tones, offHue } = cloth;
   const open = findOpenCloth(cloth);
   const [depths, left] = [usualSize(tones.brightness, open), lerp(...depth, hangingOf(tones.brightness, open))];
-  const shades = depths.map((usual, index) => clamp(tones.brightness[index], EXTREMES[0] * usual, EXTREMES[1] * usual));
+  const shades = depths.map((usual, index) => {
+    const shade = clamp(tones.brightness[index], EXTREMES[0] * usual, EXTREMES[1] * usual);
+    return shade - lightKept * Math.max(0, shade);
+  });
   const [print, stains] = [findPrint(cloth, open), findStains(cloth, open, shades)];
   const ofHue = maskFrom(open, (index) => 1 - smoothStep(...OTHER_HUE.pixel, offHue.data[index]));
   const sparing = (ofPrint: number, excessAt: (index: number) => number): Float32Array => {

@@ -20,9 +20,9 @@ const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth whose shading may be quilting, pleats, cables, fading or gloss. That of all other kinds is creases. */
 const IN_RELIEF: Kind[] = [...DENIM, "puffer", "gilet", "leatherJacket", "skirt"];
 const IRONING = {
-  creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.4 },
-  tailoring: { depth: [0.062, 0.04], mostRemoved: 0.6, fineKept: 0.7 },
-  relief: { depth: [0.1, 0.1], mostRemoved: 0.55, fineKept: 0.8 },
+  creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.4, lightKept: 0 },
+  tailoring: { depth: [0.062, 0.04], mostRemoved: 0.6, fineKept: 0.7, lightKept: 0 },
+  relief: { depth: [0.085, 0.085], mostRemoved: 0.6, fineKept: 0.8, lightKept: 0.6 },
 } satisfies Record<string, Ironing>;
 /** The power by which that depth falls as cloth gets paler than mid-grey, since light bounces about in it. */
 const BOUNCE = 0.2;
