@@ -5,6 +5,7 @@ import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 import { type Figure, legShareAt, type Levels, type Limb, type Subject } from "./figure";
+import { heftOf, spreadShoulders } from "./heft";
 import { measureArms } from "./measureArm";
 import { measureLegs } from "./measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
@@ -78,10 +79,11 @@ const buildOf = (levels: Levels, trunkAt: (y: number) => Span, { brawn, unit }: 
 
 export const measureFigure = (framed: Subject, wholeHands: Sides<number>): Figure => {
   const { unit, brawn, jaw } = framed;
-  const pose = unpadShoulders(framed);
+  const heft = heftOf(framed);
+  const pose = spreadShoulders(unpadShoulders(framed), framed, heft);
   const person = { ...framed, pose };
   const posed = levelsOf(pose);
-  const trunk = measureTrunk(person, posed);
+  const trunk = measureTrunk(person, posed, heft);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - posed.armpit) / (posed.crotch - posed.armpit)));
   const build = buildOf(posed, trunkAt, person);
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);

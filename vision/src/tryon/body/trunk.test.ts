@@ -9,13 +9,13 @@ const LEVELS = { shoulder: 100, armpit: 122, waist: 162, hip: 200, crotch: 218 }
 const pair = (half, y) => ({ left: { x: 100 - half, y, visibility: 1 }, right: { x: 100 + half, y, visibility: 0.1 } });
 
 /** The widths of a trunk in clothes that reach `half` to each side. The pose doubts the arm on the right. */
-const widthsIn = (half, arms, hips, brawn = 0) => {
+const widthsIn = (half, arms, hips, brawn = 0, heft = 0) => {
   const parts = {
     ...Object.fromEntries([...PARTS, "arms"].map((part) => [part, createMask(SIZE)])),
     whole: maskFrom(SIZE, (_, x, y) => Number(Math.abs(x - 99.5) < half && y < 230)),
   };
   const pose = { ...arms, hip: pair(hips, 200), knee: pair(12, 275), ankle: pair(12, 350) };
-  return measureTrunk({ pose, parts, unit: 100, brawn }, LEVELS).map(widthOf);
+  return measureTrunk({ pose, parts, unit: 100, brawn }, LEVELS, heft).map(widthOf);
 };
 const FACING = { shoulder: pair(32, 100), elbow: pair(38, 155), knuckle: pair(42, 215) };
 

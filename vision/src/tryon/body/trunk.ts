@@ -15,6 +15,7 @@ const EASE = { clothes: 0.018, outer: 0.05 };
 const SLEEVE_RADII = [0.105, 0.085];
 /** Times the skeleton's estimate. */
 const WIDEST = { seen: 1.75, hidden: 1.45 };
+const HEFTY = 1.25;
 /** In units: shoulders narrower than this are turned. For each unit that they lose, each side of the trunk gains `DEPTH`. */
 const [FACING_SHOULDERS, DEPTH] = [0.58, 0.3];
 
@@ -59,7 +60,7 @@ const readEdge = ({ parts, pose, unit }: Framed, side: Side, { centre, expected,
 };
 
 /** The body from armpits to crotch, read from the silhouette wherever no arm or bag hides it. */
-export const measureTrunk = (person: Subject, levels: Levels): Strip => {
+export const measureTrunk = (person: Subject, levels: Levels, heft: number): Strip => {
   const { pose, unit } = person;
   const calves = calfFullness(person);
   const skeleton = skeletonHalfWidths(person, levels);
@@ -68,7 +69,7 @@ export const measureTrunk = (person: Subject, levels: Levels): Strip => {
     return between(middleOf(pose.shoulder), middleOf(pose.hip), share);
   });
   const expected = smoothSeries(
-    centres.map(({ y }) => profileAt(skeleton, y)),
+    centres.map(({ y }) => profileAt(skeleton, y) * lerp(1, HEFTY, heft)),
     4,
   );
   const readings = bothSides((side) =>
