@@ -27,7 +27,7 @@ const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0), grey = block(0, 
   grey.data.forEach((isGrey, at) => isGrey && photo.data.set([150, 150, 150], 4 * at));
   const scene = {
     figure: { unit: 200, pose, arms },
-    parts: { skin, arms: skin },
+    parts: { skin, arms: skin, hair: block(0, 0, 0, 0) },
     skin: { arms: { left: swatch } },
     photo,
     zoom: 1,

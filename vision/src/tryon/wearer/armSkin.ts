@@ -1,4 +1,5 @@
-import type { Point, Side } from "../../geometry/point";
+import { pathAt } from "../../geometry/path";
+import { across, direction, dot, type Point, type Side, subtract } from "../../geometry/point";
 import { clamp, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, emptyArea, unionOf, without } from "../../image/area";
@@ -54,13 +55,22 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
       : 0;
   };
 
+  // Paint runs on straight past the wrist, and would stick out beside a hand that is bent.
+  const sideways = across(direction(figure.pose.wrist[side], figure.pose.knuckle[side]));
+  const underHand = (point: Point): number => {
+    const aside = Math.abs(dot(subtract(point, pathAt(arm.axis, 1)), sideways));
+    return Math.max(clamp(1.1 * seriesAt(arm.radii, 1) - aside), sampleMask(scene.parts.arms, point.x, point.y));
+  };
+
   const drawPart = ({ shape, from, to }: ArmPart): Layer => {
     const start = clamp(((cuff?.reach ?? 0) - 2 * UNDERLAP - from) / (to - from));
     const rows: [number, number] = [from / ARM_REACH, to / ARM_REACH];
     const whole = paintSwatch({ shape, raster: skin.arms[side], rows, start, fadeIn: SHOULDER_BLEND }, scene);
     const painted = fadeLayer(whole, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      return Number(!cuff || cuff.reach < from || !isInSleeve(cuff, point, placeOn(arm, point).t, figure.unit));
+      const { t } = placeOn(arm, point);
+      if (cuff && cuff.reach > from && isInSleeve(cuff, point, t, figure.unit)) return 0;
+      return t === 1 && to > 1 ? underHand(point) : 1;
     });
     const paintedHand = arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : [];
     if (real === nothing) return mergeLayers([painted, ...paintedHand]);

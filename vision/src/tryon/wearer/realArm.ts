@@ -14,7 +14,7 @@ import {
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { heightAbove, type Span } from "../../geometry/strip";
-import { type Area, where, within, without } from "../../image/area";
+import { type Area, unionOf, where, within, without } from "../../image/area";
 import { toneOf } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
 import { boundsOf, isInside, sampleMask } from "../../image/mask";
@@ -40,6 +40,8 @@ const [UPPER_ARM, SHOULDER_TOP] = [0.13, 0.18];
 const HALF_PHONE = 0.03;
 /** How far skin runs up inside a cuff, and how wide the rim of a folded arm is that melts into paint. */
 const [INSIDE_CUFF, MELTING_RIM] = [0.012, 0.02];
+/** In pixels. */
+const UNDER_HAIR = 3;
 /** In square units: about a quarter of a hand. */
 const SCRAP = 0.006;
 /** In its radii: how far the photo's arm may lie outside the painted one, and with a bangle. */
@@ -102,7 +104,10 @@ export const findRealHand = (side: Side, isAlone: boolean, hems: OldHems, scene:
   const isClasped = !arms[otherSide(side)].isHandPainted;
   const start = isAlone ? pastWatch(arms[side], scene) : -WRIST.blend;
 
-  const spreading = where(withoutRim(scene.parts.arms), (x, y) => {
+  // It runs on under the hair, or cloth would show as a line between the two.
+  const { arms: skin, hair } = scene.parts;
+  const rimmed = pointing.y < 0 ? unionOf(skin, within(grow(skin, UNDER_HAIR), hair)) : skin;
+  const spreading = where(withoutRim(rimmed), (x, y) => {
     const { t, gap } = nearestOnSegment({ x, y }, wrist, fingertips);
     if (gap > HAND[pointing.y < 0 ? "withPhone" : "room"] * unit) return 0;
     // The corner of a phone can hang beside the wrist.
