@@ -12,7 +12,7 @@ import { centimetreOf } from "./prop";
 /** The grey level of surroundings that neither brighten nor dim a piece, and the share of their colour that their light has. */
 const AROUND = { usual: 135, tint: 0.6 };
 /** The share of its light that a rounded piece has from them, in its middle and at its rim; and the share that the rim mirrors. */
-const SHARE = { middle: 0.14, rim: 0.5, mirrored: 0.2 };
+const SHARE = { middle: 0.14, rim: 0.5, mirrored: 0.15 };
 /** In centimetres. */
 const [RIM, SURROUNDINGS] = [1.6, 10];
 

@@ -81,6 +81,12 @@ describe("a belt", () => {
     expect(Math.abs(width / height - 1)).toBeLessThan(0.2);
   });
 
+  it("gets a whole buckle where only a scrap of its own lies on the strap", async () => {
+    const shape = [600, 40, '<rect width="600" height="40"/><rect x="290" width="16" height="7" fill="white"/>'];
+    const metal = boundsOf(pixelsOf(await wear(extra("belt", shape)), ([, green]) => green > 110));
+    expect(inCentimetres(metal.height)).toBeGreaterThan(3.5);
+  });
+
   it("that is slim in its photo is worn narrower", async () => {
     const looks = await Promise.all(
       [20, 45].map((width) => wear(extra("belt", [900, width, '<rect width="900" height="45"/>']))),
@@ -219,7 +225,7 @@ it("a bag that narrows toward its top but has no handles is slung, not held", as
 it("a long bag with short handles is carried at a holdall's size", async () => {
   const handle = '<circle cx="150" cy="50" r="44" fill="none" stroke="red" stroke-width="10"/>';
   const look = await wear(extra("bag", [300, 210, `${handle}<rect y="50" width="300" height="160"/>`]));
-  expect(inCentimetres(boundsOf(pictureOf(look)).width)).toBeGreaterThan(40);
+  expect(inCentimetres(boundsOf(pictureOf(look)).width)).toBeGreaterThan(42);
 });
 
 it("each hand carries one bag, and a third is set beside the figure", async () => {

@@ -9,7 +9,7 @@ import { findSwatch } from "../swatch";
 /** In centimetres. A photo has no scale, so a bag's body is given the area of a square with one of these sides. */
 const SIDE = { handbag: 27.5, shoulderBag: 22, clutch: 22.5, backpack: 33.5 };
 /** Handles are much of a size, so a wide bag on which they look this short is a holdall. */
-const HOLDALL = { side: 38, handles: [0.55, 0.35] } as const;
+const HOLDALL = { side: 36.5, handles: [0.55, 0.35] } as const;
 /** In centimetres. */
 const LONGEST_DROP = { inHand: 23, slung: 58 };
 /** Against the fullest row of its photo: the least that a row of a bag's body covers, and the most that its handles do. */

@@ -8,7 +8,6 @@ import { boxPatch, outwardShare, type Patch } from "../../../geometry/strip";
 import type { Stacked } from "../../draw/compose";
 import type { Panel } from "../../draw/panel";
 import type { Scene } from "../../scene";
-import { inSurroundings } from "../ambience";
 import { centimetreOf, paint } from "../prop";
 import { findSwatch } from "../swatch";
 import type { Bag } from "./measureBag";
@@ -33,7 +32,7 @@ export const paintBag = (bag: Bag, frame: Patch, side: Side, tilt: number, scene
     turn: (u) => 0.2 * outward(side) + 0.6 * offCentre(u),
     exposure: (_u, v) => lerp(0.96, 0.72, v ** 2),
   };
-  return { layer: inSurroundings(paint(panel, prop.cutOut, scene), scene), shadow: { strength: 0.7, lift: 0.05 } };
+  return { layer: paint(panel, prop.cutOut, scene), shadow: { strength: 0.7, lift: 0.05 } };
 };
 
 /** A strap of the bag's own material, from the shoulder down. `widths` are those at its two ends, in centimetres. */

@@ -135,6 +135,11 @@ it("a hat that hides the person's eyes stays on, and the new one is set beside t
   expect(look).toMatchObject({ placed: [{ depth: "head" }], hides: [], besideIds: [] });
 });
 
+it("a low bucket hat with a straight hem keeps its brim when it is filed as a cap", async () => {
+  const look = await wear(extra("cap", [300, 210, '<path d="M30 150Q40 0 150 0T270 150L300 210H0z"/>']));
+  expect(look.placed.map(({ depth }) => depth)).toContain("behind");
+});
+
 it("a bobble stays as wide as it is in its photo", async () => {
   const look = await wear(extra("beanie", BOBBLED));
   const [knit, bobble] = redAndBlue(look).map((pixels) => boundsOf(pixels));

@@ -61,7 +61,7 @@ export const pressHair = (skull: Skull, band: number, scene: Scene): { locks: La
   const { whole, hair, arms, skin, glasses } = scene.parts;
   // A band is highest in front, and so on the side that the face is turned to.
   const bandOn = (way: number): number => band + 0.6 * Math.max(0, way * skull.face);
-  const lowest = skull.toPicture(0, band - 2 * FALL).y;
+  const lowest = skull.toPicture(0, band - 1.5 * FALL).y;
   const lifted = liftFinely(rowsOf(hair, 0, lowest), scene);
   const hidden = where(rowsOf(whole, 0, lowest), (x, y, index) => {
     const { aside, up } = skull.fromPicture({ x, y });

@@ -42,6 +42,8 @@ const FALLS = {
 };
 /** About how many folds lie across its loop, and the shares of the light that a swell gains and a crease loses. */
 const FOLDS = { count: 7, swell: 0.14, crease: 0.28 };
+/** The share of the light that is left where it turns under. */
+const EDGE_LIGHT = 0.74;
 /** The share of its width that it keeps where it hangs free. */
 const GATHERED = 0.78;
 
@@ -85,32 +87,34 @@ const findNeck = (mask: Mask): Styled | null => {
 
 /**
  * The share of the light that each place keeps. A shop lights a scarf flatly, so its own folds are deepened, it gets
- * more that run round the neck's `centre` and then straight down, and it is rounded, with its underside in shade.
+ * more that run round the neck and then straight down, and it is rounded, with its underside in shade.
  */
-const reliefOf = ({ sketch, mask }: Prop, centre: Point, girth: number): Mask => {
+const reliefOf = ({ sketch, mask }: Prop, { photo, hole, girth }: Styled): Mask => {
+  const centre = photo(hole.x, hole.y);
   const [levels, depths] = [blur(luminanceOf(spreadColour(sketch, mask)), 1).data, depthInside(mask)];
   const usual = median(indicesIn(mask).map((index) => levels[index])) + 1;
   return maskFrom(mask, (index, x, y) => {
+    if (!mask.data[index]) return EDGE_LIGHT;
     const [aside, down] = [(x - centre.x) / girth, (y - centre.y) / girth];
     const fold = noise(FOLDS.count * Math.hypot(aside, Math.min(down, 0.6)) + 1.5 * aside, 2.2 * aside + down);
     return (
       clamp(levels[index] / usual, 0.8, 1.04) ** 1.6 *
       (1.17 + FOLDS.swell * fold - FOLDS.crease * bell(fold, -0.1, 0.22)) *
-      lerp(0.74, 1, clamp(sampleMask(depths, x, y + 3) / 11))
+      lerp(EDGE_LIGHT, 1, clamp(sampleMask(depths, x, y + 3) / 11))
     );
   });
 };
 
 /** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
 const wearAsStyled = (
-  prop: Prop,
+  { mask, cutOut }: Prop,
+  relief: Mask,
   { photo, hole, girth }: Styled,
   { spread, drape, skew }: Fall,
   scene: Scene,
 ): Layer => {
   const { radius, throat, at } = measureChest(scene);
-  const [{ mask, cutOut }, centre] = [prop, photo(hole.x, hole.y)];
-  const [rise, relief] = [clamp(throat + 1, 3.5, RISE), reliefOf(prop, centre, girth)];
+  const [rise, centre] = [clamp(throat + 1, 3.5, RISE), photo(hole.x, hole.y)];
   const length = Math.min((drape * 2 * (radius + spread) * (mask.height - centre.y)) / girth, LONGEST);
   const onChest = (u: number, v: number): [aside: number, down: number] => {
     const below = photo(u, v).y - centre.y;
@@ -175,6 +179,10 @@ const windRound = ({ mask, filled }: Prop, scene: Scene): Layer[] => {
 
 export const putOnScarf: PutOn = (prop, scene) => {
   const neck = findNeck(prop.mask);
-  const layers = neck ? FALLS[neck.style].map((fall) => wearAsStyled(prop, neck, fall, scene)) : windRound(prop, scene);
+  const relief = neck && reliefOf(prop, neck);
+  const layers =
+    neck && relief
+      ? FALLS[neck.style].map((fall) => wearAsStyled(prop, relief, neck, fall, scene))
+      : windRound(prop, scene);
   return { placed: layers.map((layer) => ({ depth: "outer", layer, shadow: { strength: 0.68, lift: 0.03 } })) };
 };

@@ -71,6 +71,28 @@ describe("shoes", () => {
     expect(heightOfRed(raised) - heightOfRed(flat)).toBeGreaterThan(4);
   });
 
+  const seenAs = async (make, pair) => ({ ...(await pair), shoes: [{ ...(await pair).shoes[0], ...make }] });
+
+  it.each(["sandals", "heels", "flats"])(
+    "that filing sees as high sandals stand open on a heel, though filed as %s and their footbed was missed",
+    async (kind) => {
+      const pair = lined(kind, [[20, 70]]);
+      const [closed, open] = await Promise.all([
+        wear(lined("sandals", [[20, 70]])),
+        wear(seenAs({ isStrapped: true, isHeeled: true }, pair)),
+      ]);
+      expect(heightOfRed(open) - heightOfRed(closed)).toBeGreaterThan(2);
+      // A modelled foot has no ankle drawn between the back and the front of its shoe.
+      expect(open.placed.length).toBeLessThan(closed.placed.length);
+    },
+  );
+
+  it("that filing sees as backless get no ankle strap, though their heel was not read as lining", async () => {
+    const pair = lined("sandals", [[115, 140]]);
+    const [strapped, mule] = await Promise.all([wear(pair), wear(seenAs({ isBackless: true }, pair))]);
+    expect(heightOfRed(strapped) - heightOfRed(mule)).toBeGreaterThan(1);
+  });
+
   it.each(KINDS_BY_CATEGORY.shoes)("filed as %s are no wider than a foot", async (kind) => {
     const { placed } = await wear(lined(kind, [[10, 50]]));
     expect(inCentimetres(boundsOf(placed.at(-1).layer).width)).toBeLessThan(12.5);
