@@ -5,7 +5,6 @@ import type { Rgb } from "../../image/raster";
 import { brightnessUnder } from "../draw/shading";
 import type { Flesh } from "./flesh";
 import type { Lighting } from "./lighting";
-import { USUAL_RESPONSE } from "./skinResponse";
 
 /** The share of the way to white that skin goes where it mirrors the main light, the sky, and what lies behind it, and for each share of light that a crest gains. */
 const SHEEN = { light: 0.12, sky: 0.28, rim: 0.11, crest: 0.22 };
@@ -47,7 +46,7 @@ export const skinColour = (tone: Rgb, lighting: Lighting, flesh: Flesh, place: P
   const flush = 0.6 * noise(7 * place.x + 40, 5 * place.y) + 0.35 * noise(43 * place.x + 9, 37 * place.y);
   const sheen = sheenOn(flesh, lighting) * (1 + 0.3 * mottle) - SHEEN_IN_TONE * Math.min(1, tone[1] / 160);
   return tone.map((value, channel) => {
-    const lit = light ** (lighting.onSkin ?? USUAL_RESPONSE)[light < 1 ? "shade" : "highlight"][channel];
+    const lit = light ** lighting.onSkin[light < 1 ? "shade" : "highlight"][channel];
     const matt = rollOff(beforeRollOff(value) * flesh.tint[channel] * lit * (1 + flush * FLUSH_TINT[channel]));
     return matt + sheen * Math.max(0, Math.min(250, lighting.white[channel] * SHEEN_TINT[channel]) - matt);
   }) as Rgb;

@@ -57,7 +57,8 @@ describe("a hem's shadow", () => {
     expect(steepest(levels.slice(26))).toBeLessThan(4);
   });
 
-  it("has a sharp edge in the sun", () => {
+  it("has a sharp edge in the sun, and still deepens toward the hem", () => {
+    expect(belowHem(1)[1]).toBeLessThan(belowHem(1)[22] - 25);
     expect(steepest(belowHem(1).slice(8))).toBeGreaterThan(2 * steepest(belowHem(0).slice(8)));
   });
 });

@@ -19,12 +19,12 @@ export type Shadow = {
 /** In a standard look's pixels: shadows are soft, so they are worked out coarsely. */
 const CELL = 2;
 /** How dark the parts of a shadow are: where two layers meet, near that, where the sky is hidden, and where the sun is. */
-const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.45, sun: 0.75, most: 1.3 };
+const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.45, sun: 0.66, most: 1.3 };
 /** In lifts: how far below a layer it hides the sun, and the last of the sky. */
 const REACH = { sun: 1.8, sky: 4.4 };
 
 /** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour by up to these levels. */
-const BOUNCE = { light: 0.42, tint: 20 };
+const BOUNCE = { light: 0.42, tint: 38 };
 
 const coarseOpacity = (layer: Layer, cell: number, margin: number, below: number): Mask => {
   const mask = createMask({
@@ -56,7 +56,8 @@ const shadowOf = (opacity: Mask, lift: number, overhangs: number[], lighting: Li
     if (!lighting.sun) return diffuse;
     const far = REACH.sun * overhang;
     const cast = sampleMask(crisp, x + 0.5 + far * toSun.x, y + 0.5 + far * toSun.y);
-    return lerp(diffuse, cast, DARKNESS.sun * lighting.sun);
+    // It still deepens toward the hem: an even band would look like a tan line.
+    return lerp(diffuse, DARKNESS.sun * (cast + diffuse), lighting.sun);
   });
 };
 
