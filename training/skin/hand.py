@@ -11,6 +11,8 @@ from skin.sculpt import cone, melt, normals_at, openness_at, trace
 
 # As HAND in vision/src/tryon/body/skinShapes.ts.
 WIDTH, HEIGHT, WRIST, PIXELS_PER_CM = 68, 132, (38, 24), 6.4
+# In pixels: the ends of a pocket's mouth, as there, and how far its middle sags.
+POCKET, POCKET_SAG = ((13, 52), (61, 69)), 4
 
 # From the first finger to the little one: its knuckle and its length.
 FINGERS = [((-2.25, 7.9, 0), 7.6), ((-0.4, 8.1, 0.3), 8.3), ((1.3, 7.7, 0.1), 7.8), ((2.7, 6.9, -0.4), 6.3)]
@@ -99,13 +101,28 @@ def posed_hand(bends: list[tuple[int, int, int]], splay: float, thumb: list[tupl
     return Hand(fingers, Digit(joints, np.array([1.25, 0.95, 0.88, 0.7]), np.array([-0.95, 0.1, 0.3])))
 
 
+def in_pocket(maps: np.ndarray) -> np.ndarray:
+    """Hides all but the thumb below the mouth of a pocket, and shades the way in."""
+    rows, columns = np.indices((HEIGHT, WIDTH)) + 0.5
+    (inner_x, inner_y), (outer_x, outer_y) = POCKET
+    along = (columns - inner_x) / (outer_x - inner_x)
+    inside = rows - inner_y - along * (outer_y - inner_y) - 4 * POCKET_SAG * along * (1 - along)
+    on_thumb = np.interp(columns, (15.5, 18), (1, 0)) * (rows < 85)
+    shade = np.interp(inside, (-20, -5, 0), (0, 0.08, 0.3)) * np.interp(columns, (13, 22), (0, 1))
+    maps[..., 2] *= 1 - shade
+    maps[..., 4] *= np.maximum(on_thumb, np.interp(inside, (-1, 1), (1, 0)))
+    return maps
+
+
 def draw_hands() -> dict[str, np.ndarray]:
-    """Two hands that hang, so that a pair are no mirror images, and one that rests on the hip."""
+    """Two hands that hang, so that a pair are no mirror images, one on the hip and one in a pocket."""
     loose = [(9, 24, 15), (14, 33, 19), (18, 42, 22), (18, 48, 24)]
     curled = [(13, 31, 18), (18, 42, 24), (22, 50, 26), (23, 56, 28)]
     resting = [(14, 16, 8), (18, 22, 10), (18, 28, 12), (12, 32, 16)]
+    flat = posed_hand([(8, 8, 4)] * 4, 0, [(-2.9, 4.1, -1), (-4.1, 6.3, -1), (-4.1, 8.1, -1)])
     return {
         "handLoose": posed_hand(loose, -1, [(-2.3, 4.6, -1.9), (-2.5, 7.2, -2.3), (-2.4, 9.2, -2.7)]).seen_from(62),
         "handCurled": posed_hand(curled, -1, [(-2.3, 4.6, -1.6), (-2.8, 7.2, -2.0), (-2.6, 9.2, -2.1)]).seen_from(44),
         "handResting": posed_hand(resting, 3, [(-2.2, 4.6, -2.2), (-2.0, 6.6, -4), (-1.2, 7.8, -5)]).seen_from(20),
+        "handInPocket": in_pocket(flat.seen_from(25)),
     }

@@ -30,7 +30,7 @@ const ROSY: Rgb = [1, 0.995, 1.01];
 
 /** `x` runs from the thumb's side (-1) to the little finger's (1). `cover` is 0 outside the hand. */
 export const handFlesh = (
-  view: "handLoose" | "handCurled" | "handResting",
+  view: "handLoose" | "handCurled" | "handResting" | "handInPocket",
   side: Side,
 ): ((x: number, v: number) => Flesh & { cover: number }) => {
   const swatch = learnedSwatch(view);

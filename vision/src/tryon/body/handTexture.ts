@@ -18,7 +18,8 @@ export const toneAcross = (skin: Raster, t: number): Rgb =>
 
 /** The modelled hand, in the colour that its arm ends in. */
 export const tintHand = (arm: Arm, side: Side, skin: Raster, lighting: Lighting): Raster => {
-  const fleshAt = handFlesh(restsOnHip(arm, side) ? "handResting" : side === "left" ? "handCurled" : "handLoose", side);
+  const atEase = side === "left" ? "handCurled" : "handLoose";
+  const fleshAt = handFlesh(arm.pocket ? "handInPocket" : restsOnHip(arm, side) ? "handResting" : atEase, side);
   const tone = toneAcross(skin, 0.96);
   const hand = createRaster(HAND);
   for (let index = 0; index < hand.width * hand.height; index++) {

@@ -221,7 +221,7 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */
 export const isInPocket = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
-  if (besideHips(person, side, "wrist") > POCKET_REACH || liesOnHip(person, side)) return false;
+  if (besideHips(person, side, "wrist") > POCKET_REACH || (wholeness > 0.02 && liesOnHip(person, side))) return false;
   if (!showsHand(person, side)) return carriage !== "raised";
   const isAtHip = carriage === "hanging" ? wholeness < 0.15 && heightOverHip(person, side) > 0 : wholeness < 0.6;
   return isAtHip && ["hanging", "lowered", "onHip"].includes(carriage) && !areTouching(person);

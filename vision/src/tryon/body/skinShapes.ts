@@ -57,8 +57,18 @@ export const bareArm = (figure: Figure, side: Side): ArmPart[] => {
     : [upper];
 };
 
-/** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, and a unit. Its thumb is on the left. */
-export const HAND = { width: 68, height: 132, wrist: { x: 38, y: 25 }, radius: 13.5, unit: 290 };
+/** In the modelled hand's pixels: the middle of its wrist, the wrist's radius, a unit, and the ends of a pocket's mouth. Its thumb is on the left. */
+export const HAND = {
+  width: 68,
+  height: 132,
+  wrist: { x: 38, y: 25 },
+  radius: 13.5,
+  unit: 290,
+  pocket: [
+    { x: 13, y: 52 },
+    { x: 61, y: 69 },
+  ],
+};
 
 /** A hand's size against the modelled one, with no brawn and with all of it. */
 const HAND_SIZE = [0.96, 1.11] as const;
@@ -68,13 +78,13 @@ export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   // A hand at ease droops a little from the line of its forearm. One on the hip bends back, and round the body.
   const forearm = headingAt(axis, 0.95);
   const isResting = restsOnHip(arms[side], side);
-  const drooping = direction({ x: 0, y: arms[side].pocket ? -0.2 : isResting ? 0.15 : -0.3 }, forearm);
+  const drooping = direction({ x: 0, y: arms[side].pocket ? 0 : isResting ? 0.15 : -0.3 }, forearm);
   const wrist = seriesAt(radii, 1) / HAND.radius;
   const size = lerp(wrist, (lerp(...HAND_SIZE, brawn) * unit) / HAND.unit, 0.6);
   return evenly(27, (v) => {
     const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
     const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));
-    const centre = step(pathAt(axis, 1), along, pastWrist * size * HAND.unit * (isResting ? 0.84 : 1));
+    const centre = step(pathAt(axis, 1), along, pastWrist * size * HAND.unit * (isResting ? 0.86 : 0.95));
     const pixel = lerp(wrist, size, smoothStep(0, 0.12, pastWrist));
     return bothSides((edge) =>
       step(centre, across(along), outward(edge) * pixel * (edge === side ? HAND.width - HAND.wrist.x : HAND.wrist.x)),

@@ -9,7 +9,7 @@ import { elbowLift } from "../cloth/sleeveTube";
 import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
-import { outOfPocket, pocketIn } from "./pocketMouth";
+import { pocketIn } from "./pocketMouth";
 
 const SHADOW = { strength: 0.46, lift: 0.028 };
 /** An arm before the chest stands well off it, and only its shadow parts a sleeve from the same cloth behind. */
@@ -51,12 +51,10 @@ export const stackArm = (
 
   const showing = worn.filter((piece, at) => worn.slice(at + 1).every((over) => over.sleeveReach < piece.sleeveReach));
   const { pocket } = arm;
-  const [upper, forearm] = [0, 1].map((part) =>
-    [
-      ...skin.slice(part, part + 1),
-      ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
-    ].map((layer) => (pocket ? outOfPocket(layer, pocket, side, scene) : layer)),
-  );
+  const [upper, forearm] = [0, 1].map((part) => [
+    ...skin.slice(part, part + 1),
+    ...showing.flatMap(({ sleeves }) => sleeves?.[side][part] ?? []).map((panel) => drawCloth([panel], scene)),
+  ]);
   const isAcrossChest = acrossChest(arm, side) > 0.5;
   const isRootInFront = isAcrossChest || worn.findLast(({ category }) => category !== "bottom")?.sleeves !== null;
   const inFront = upper.map((layer): Stacked => ({

@@ -46,7 +46,7 @@ export const outOfPocket = (arm: Layer, mouth: Span, side: Side, scene: Scene): 
   const edge = scene.softness / scene.figure.unit / 2;
   const shown: InPocket = (_aside, inside) => smoothStep(edge, -edge, inside);
   const light: InPocket = (_aside, inside) =>
-    0.92 - 0.14 * smoothStep(-0.07, 0, inside) - 0.22 * smoothStep(-0.016, 0, inside);
+    1 - 0.1 * smoothStep(-0.06, 0, inside) - 0.24 * smoothStep(-0.016, 0, inside);
   return aroundPocket(arm, mouth, side, scene, shown, light);
 };
 

@@ -9,12 +9,13 @@ const span = (half, y) => ({ left: { x: 100 - half, y }, right: { x: 100 + half,
 const tube = (half, from, to) => evenly(8, (t) => span(half, lerp(from, to, t)));
 const figure = {
   unit: 100,
+  brawn: 0,
   pose: { shoulder: span(31, 100), elbow: span(38, 157) },
   levels: { armpit: 122, hip: 200, ankle: 350 },
   outline: tube(30, 122, 350),
   arms: {
     left: { seeksPocket: false },
-    right: { seeksPocket: true, axis: [span(31, 100).right, span(36, 200).right] },
+    right: { seeksPocket: true, radii: [8, 4.7], axis: [span(31, 100).right, span(36, 200).right] },
   },
 };
 
@@ -44,8 +45,13 @@ test("it goes into the pocket of a coat, however wide that stands", () => {
   expect(x).toBeLessThan(144);
 });
 
-test("it stays out with a short sleeve, a skirt, a tunic, a bag to carry, or the person's own top", () => {
-  expect(armsIn([JEANS, { ...top(190), sleeveReach: 0.3 }])).toBeUndefined();
+test("it goes in from a short sleeve too", () => {
+  expect(armsIn([JEANS, { ...top(190), sleeveReach: 0.3 }]).right.pocket).toEqual(
+    armsIn([JEANS, top(190)]).right.pocket,
+  );
+});
+
+test("it stays out with a skirt, a tunic, a bag to carry, or the person's own top", () => {
   expect(armsIn([SKIRT, top(190)])).toBeUndefined();
   expect(armsIn([JEANS, top(230)])).toBeUndefined();
   expect(armsIn([JEANS, top(190)], [{ kind: "bag" }])).toBeUndefined();

@@ -2,6 +2,7 @@ import type { Side } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { patchOf, type Strip } from "../../geometry/strip";
 import type { Raster } from "../../image/raster";
+import { tintHand } from "../body/handTexture";
 import { bareHand } from "../body/skinShapes";
 import { addGrain } from "../draw/develop";
 import type { Layer } from "../draw/layer";
@@ -29,5 +30,9 @@ export const paintSwatch = ({ shape, raster, rows = [0, 1], start = 0, fadeIn }:
   return addGrain(drawPanel(panel, { raster, density: 1 }, scene), scene);
 };
 
-export const paintHand = (side: Side, scene: Scene): Layer =>
-  paintSwatch({ shape: bareHand(scene.figure, side), raster: scene.skin.hands[side], fadeIn: 0.17 }, scene);
+export const paintHand = (side: Side, scene: Scene): Layer => {
+  const { figure, skin, lighting } = scene;
+  const arm = figure.arms[side];
+  const raster = arm.pocket ? tintHand(arm, side, skin.arms[side], lighting) : skin.hands[side];
+  return paintSwatch({ shape: bareHand(figure, side), raster, fadeIn: 0.17 }, scene);
+};
