@@ -11,7 +11,7 @@ import type { HeadSpot } from "./skull";
 const CLOTH_THICKNESS = 0.4;
 /** In centimetres: how much of the visor's shaded underside shows, from the height that a camera is held at. */
 const UNDERSIDE = 2.1;
-/** In radians: a cap is pulled down a little, so that the top of its visor shows. */
+/** In radians: a cap is pulled down a little, so that the top of its visor shows. On a turned head that would hide an eye. */
 const TILT = 0.08;
 /** How far aside its visor points. One that points straight at the camera could be a helmet's rim. */
 const JAUNTY = 0.16;
@@ -33,7 +33,7 @@ export const cap =
   (hat, skull, scene) => {
     const [{ filled }, photo] = [hat, find(hat)];
     const size = (skull.radius + CLOTH_THICKNESS) / lerp(CAP.radius, CAP.depth, Math.sin(skull.bearingAt(0.5)) ** 2);
-    const project = skull.tiltedBy(TILT);
+    const project = skull.tiltedBy(TILT * Math.cos(2.5 * skull.bearingAt(0.5)));
     const onHead = ({ aside, up, forward }: HeadSpot, drop = 0): Place =>
       project({
         aside: aside * size + JAUNTY * Math.sign(skull.face) * Math.max(0, forward - 0.7 * CAP.depth),

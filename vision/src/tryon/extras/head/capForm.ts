@@ -2,7 +2,7 @@ import { lerp, offCentre } from "../../../geometry/scalar";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres: half the crown's width and length, the height of its top and sides, and the visor's length. */
-export const CAP = { radius: 8.6, depth: 9.8, top: 14, band: 1, visor: 7.4 };
+export const CAP = { radius: 8.6, depth: 9.8, top: 13.6, band: 0.7, visor: 7.4 };
 /** In centimetres: how much higher the band is on the forehead than over the ears. */
 const BAND_RISE = 5.9;
 /** In radians from the front: where the visor's ends are sewn on. */
@@ -29,7 +29,7 @@ export const visorSpot = (u: number, v: number, bend = 1): HeadSpot => {
   const reach = v * (1 - out ** 6) ** 0.45;
   return {
     aside: seam.aside + 1.7 * reach * out,
-    up: seam.up - bend * reach * (1.8 + 2.6 * out ** 2),
+    up: seam.up - bend * reach * (1.7 + 2.2 * out ** 2),
     forward: seam.forward + reach * (CAP.visor + 1.5 * out ** 2),
   };
 };

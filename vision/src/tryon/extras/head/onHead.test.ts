@@ -92,7 +92,7 @@ it.each([
   const looks = await Promise.all([wear(extra("beanie", DOME)), wear(extra(filed, DOME, view))]);
   const [right, misfiled] = looks.map((look) => boundsOf(pictureOf(look)));
   expect(Math.abs(inCentimetres(misfiled.width - right.width))).toBeLessThan(1.5);
-  expect(looks[1].placed.map(({ depth }) => depth)).toEqual(["arms", "head"]);
+  expect(looks[1].placed.map(({ depth }) => depth)).toEqual(["head", "head"]);
 });
 
 it("a stiff hat photographed from well above is worn level, with its ribbon round its crown", async () => {

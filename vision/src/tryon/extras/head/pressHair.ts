@@ -3,8 +3,8 @@ import { march } from "../../../geometry/path";
 import { outward, type Point, scale, type Side, SIDES, subtract } from "../../../geometry/point";
 import { clamp, evenly, lerp, smoothStep } from "../../../geometry/scalar";
 import { type Area, rowsOf, where } from "../../../image/area";
-import { isInside } from "../../../image/mask";
-import type { Layer } from "../../draw/layer";
+import { isInside, sampleMask } from "../../../image/mask";
+import { fadeLayer, type Layer } from "../../draw/layer";
 import { liftFinely } from "../../draw/lift";
 import { drawSolids, type Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
@@ -50,8 +50,9 @@ const locksOn = (side: Side, hair: Layer, band: number, skull: Skull, scene: Sce
     ),
     opacity: (u, v) => {
       const [past, fallen] = [pastAt(u), fallenAt(v)];
-      const lock = 0.25 * (fallen + TUCKED) * noise(0.9 * (past - 0.5 * fallen), 0.25 * fallen);
-      return smoothStep(0.6, -0.6, past - swellAt(fallen) + lock) * smoothStep(FALL + 2, FALL, fallen);
+      const lock = 0.16 * (fallen + TUCKED) * noise(0.6 * (past - 0.6 * fallen), 0.3 * fallen);
+      const joined = smoothStep(-SEAM[0] - 1, -SEAM[0], past) * smoothStep(FALL + 2, FALL, fallen);
+      return joined * smoothStep(0.7, -0.7, past - swellAt(fallen) + lock);
     },
   };
 };
@@ -72,5 +73,7 @@ export const pressHair = (skull: Skull, band: number, scene: Scene): { locks: La
     return (pressed * smoothStep(...SEAM, inside) * smoothStep(FALL, FALL - 3, fallen)) / whole.data[index];
   });
   const locks = SIDES.map((side) => locksOn(side, lifted, bandOn(outward(side)), skull, scene));
-  return { locks: drawSolids(locks, scene), hidden };
+  const offFace = (x: number, y: number): number =>
+    1 - sampleMask(skin, x / scene.zoom, y / scene.zoom) - sampleMask(glasses, x / scene.zoom, y / scene.zoom);
+  return { locks: fadeLayer(drawSolids(locks, scene), offFace), hidden };
 };

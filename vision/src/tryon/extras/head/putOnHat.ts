@@ -37,8 +37,8 @@ export const putOnHat: PutOn = (prop, scene) => {
   return {
     placed: [
       ...(hat.behind ? [{ depth: "behind" as const, layer: hat.behind }] : []),
-      { depth: "arms", layer: hair.locks },
       ...placed,
+      { depth: "head", layer: hair.locks },
       { depth: "head", layer: inSurroundings(hat.layer, scene), shadow: { strength: 1.45, lift: hat.overhang } },
     ],
     hides: [hair.hidden, ...hides],

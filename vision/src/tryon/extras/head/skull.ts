@@ -46,7 +46,7 @@ const RADIUS = { shaved: 7.9, underHat: 8.2, thickHair: 9.4 };
 /** In centimetres: eyes that lie this far beside the ears are seen in profile. */
 const IN_PROFILE = 4.5;
 /** As a share of the way from the ears to the eyes: how much further forward the mouth seems to be. */
-const MOUTH_FORWARD = 0.4;
+const MOUTH_FORWARD = 0.32;
 /** A head is this much longer than it is wide. */
 export const OVAL = 1.1;
 
