@@ -22,7 +22,7 @@ const FOOT: Place = [0.012, 0];
 const POINT = { fastened: [0.12, 0.072], open: [0.115, 0.085] } as const;
 /** From there too: the top and the foot of the end of a standing collar. */
 // prettier-ignore
-const BAND_END = { fastened: [[0, 0], [0, 0.075]], open: [[-0.018, -0.045], [-0.006, 0.04]] } as const;
+const BAND_END = { fastened: [[0, 0], [0, 0.075]], open: [[0.012, -0.04], [-0.012, 0.05]] } as const;
 /** In units down the fold: where a collar meets its lapel. From there: the collar's end under the lapel, and the corner of each. */
 const GORGE = { down: 0.18, tuckedIn: [0, 0.085], collar: [0.14, -0.025], lapel: [0.155, 0.065] } as const;
 /** The top of a lapel aims this far past its button, as it goes round the chest. */
@@ -65,7 +65,7 @@ const turnedDown = (half: Half): Flap[] => {
 const standing = (half: Half): Flap[] => {
   const { side, top, end, isOpen } = half;
   const [corner, foot] = BAND_END[isOpen ? "open" : "fastened"].map((place) => placed(half, end, place));
-  return [leafOf(half, bowed(top, corner, side, 0.14), foot, 0.22)];
+  return [leafOf(half, bowed(top, corner, side, 0.1), foot, 0.12)];
 };
 
 const notched = (half: Half): Flap[] => {
@@ -103,5 +103,5 @@ export const foldCollar = (
       isOpen,
     });
   });
-  return sewFlaps(flaps, collar, figure.unit, tipping);
+  return sewFlaps(flaps, { texture: collar, tipping, isPatterned: anatomy.isPatterned }, figure.unit);
 };

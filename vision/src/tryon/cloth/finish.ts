@@ -2,7 +2,7 @@ import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { between, distance, DOWN, scale, type Side, SIDES, step } from "../../geometry/point";
 import { arch, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { seriesAt, smoothSeries } from "../../geometry/series";
-import { type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
+import { heightAbove, middleOf, type Patch, patchOf, spanOf, upFrom, widthOf } from "../../geometry/strip";
 import { medianOf } from "../../image/colour";
 import { colourAt } from "../../image/raster";
 import type { Figure } from "../body/figure";
@@ -11,9 +11,9 @@ import { plain } from "../draw/solid";
 import { shareOfColour } from "../press/palette";
 import type { Clothing } from "./clothing";
 import type { ClothPanel } from "./draped";
-import { offEdge } from "./opening";
+import { curveOf, offEdge } from "./opening";
 import { BAND } from "./pins";
-import { stitch } from "./stitching";
+import { shadowAlong, stitch } from "./stitching";
 import { limbTurn, skyLight } from "./wrap";
 import type { Yoke } from "./yoke";
 
@@ -26,6 +26,8 @@ const CLOSE_NECK = 1.4;
 const STRAP_REST = [0.3, 0.55] as const;
 /** The least share of a plain band that has its usual colour. */
 const PLAIN_BAND = 0.6;
+/** In units: the height of a closed collar at the throat. Against its width: the most that its seam sags. */
+const [COLLAR_FRONT, DEEPEST_SEAM] = [0.095, 0.32];
 
 /** The inside of a collar or a band, where it goes on round the back of the neck. */
 const backOf = ({ rim, edge, clothAt }: Yoke, { unit }: Figure): Panel => {
@@ -76,22 +78,31 @@ const mendBand = ({ edge, clothAt }: Yoke, { raster, density }: Texture, { unit,
   ];
 };
 
+/** The seam round the foot of a collar that closes high on the neck. Without it a roll neck melts into the shoulders. */
+const collarSeam = ({ neck, throat }: Yoke, { unit }: Figure): ClothPanel[] => {
+  const sag = COLLAR_FRONT * unit - heightAbove(neck, throat);
+  if (sag > DEEPEST_SEAM * widthOf(neck)) return [];
+  const seam = curveOf({ rim: neck, throat: step(middleOf(neck), upFrom(neck), -sag), roundness: 1.7 }).slice(1, -1);
+  return [shadowAlong(seam, "left", unit, 0.4)];
+};
+
 /** What is sewn to the top of a yoke: behind the wearer, `under` the yoke and `over` it. */
 export const finishYoke = (
   yoke: Yoke,
-  { bolt: texture, anatomy }: Clothing<UpperAnatomy>,
+  { bolt: texture, anatomy, collar }: Clothing<UpperAnatomy>,
   figure: Figure,
 ): Record<"back" | "under" | "over", ClothPanel[]> => {
   const { finish, edge } = yoke;
   const alongEdge = (depth: number) =>
     evenly(edge.length, (t) => offEdge(edge, lerp(0.04, 0.96, t), depth * figure.unit));
   const patches = finish === "band" && !anatomy.isPatterned ? mendBand(yoke, texture, figure) : [];
+  const seam = finish === "collar" && anatomy.neckStyle === "standing" && !collar ? collarSeam(yoke, figure) : [];
   return {
     back: widthOf(yoke.rim) < CLOSE_NECK * widthOf(figure.neck.base) ? [{ ...backOf(yoke, figure), texture }] : [],
     under: finish === "straps" ? SIDES.map((side) => ({ ...strapOf(yoke, figure, side), texture })) : [],
     over:
       finish === "band" && !yoke.armholes
         ? [...patches, stitch("glint", alongEdge(0.4 * BAND)), stitch("seam", alongEdge(BAND))]
-        : [],
+        : seam,
   };
 };

@@ -12,12 +12,17 @@ import { shadowAlong, stitch } from "./stitching";
 /** Cloth that is turned back along `fold` as far as its `edge`, which has as many points. From `loose` on, that lies on the chest. */
 export type Flap = { side: Side; fold: Path; edge: Path; loose: number };
 
+/** `tipping` is the colour of a stripe along the edge. */
+type FlapCloth = { texture: Texture; tipping?: Rgb; isPatterned: boolean };
+
 /** In units: how wide the cloth that flaps are cut from would be worn. */
 const CLOTH_WIDTH = 0.24;
 /** In units: a shorter end is only the thickness of the fold. */
 const SHORTEST_END = 0.045;
 /** It stands off the chest, and so catches more light. */
 const LIGHT = { fold: 1.14, edge: 1.07 };
+/** How many times darker its shadow must be to show amid a pattern. */
+const AMID_PATTERN = 1.45;
 
 /** In units: no flap lies quite flat. */
 const CURL = 0.007;
@@ -61,9 +66,11 @@ const hemsOf = ({ fold, edge }: Flap, unit: number): Path[] => {
 };
 
 /** A shadow shows a flap on pale cloth, and the light on its edge shows it on dark cloth. */
-export const sewFlaps = (flaps: Flap[], texture: Texture, unit: number, tipping?: Rgb): ClothPanel[] => [
+export const sewFlaps = (flaps: Flap[], { texture, tipping, isPatterned }: FlapCloth, unit: number): ClothPanel[] => [
   ...flaps.flatMap((flap) =>
-    [flap.edge.slice(flap.loose), ...endsOf(flap, unit)].map((line) => shadowAlong(line, flap.side, unit)),
+    [flap.edge.slice(flap.loose), ...endsOf(flap, unit)].map((line) =>
+      shadowAlong(line, flap.side, unit, isPatterned ? AMID_PATTERN : 1),
+    ),
   ),
   ...flaps.flatMap((flap) => [
     faceOf(flap, texture, unit),

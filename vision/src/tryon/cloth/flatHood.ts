@@ -36,6 +36,6 @@ export const flatHood = (piece: Clothing<UpperAnatomy>): FlatHood | null => {
   const { anatomy, collar } = piece;
   if (anatomy.neckStyle !== "hood" || !collar) return null;
   const { width, height } = collar.raster;
-  const shell = { patch: boxPatch({ left: 0, top: 0, width: 0.8 * width, height: 0.6 * height }), texture: collar };
+  const shell = { patch: boxPatch({ left: 0, top: 0, width: 0.6 * width, height: 0.6 * height }), texture: collar };
   return { shell, lining: liningOf(piece) ?? shell };
 };

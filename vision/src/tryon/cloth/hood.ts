@@ -42,9 +42,9 @@ const LAP = 0.025;
 /** How many times that width it spreads. */
 const BREADTH = { open: 1.12, closed: 0.92 };
 /** It creases as the crook of a sleeve does, and this share as deep. */
-const FOLDS = 0.4;
+const FOLDS = 0.28;
 /** In units: how far its folds dent its outline. */
-const CRUMPLES = 0.017;
+const CRUMPLES = 0.011;
 const INSIDE_LIGHT = 0.5;
 /** How far out on that roll fur lies, how far along it, and its radius in units. */
 const FUR = { hood: { out: 0.6, length: 0.95, radius: 0.12 }, collar: { out: 0.5, length: 0.88, radius: 0.105 } };

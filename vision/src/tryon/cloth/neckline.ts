@@ -12,7 +12,7 @@ import {
   step,
   subtract,
 } from "../../geometry/point";
-import { clamp, evenly, mean, median } from "../../geometry/scalar";
+import { clamp, evenly, median } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, upFrom, widthOf } from "../../geometry/strip";
 import type { Clothing } from "./clothing";
 import { frontOf } from "./flat";
@@ -25,7 +25,7 @@ export type Finish = "band" | "collar" | "hood" | "straps" | "strapless";
 export type Neckline = Opening & { finish: Finish; edge: Path; neck: Span; shoulder: Span };
 
 /** As shares of the chest's width: how high cloth must stand to be a collar, where the style of the neck leaves that in doubt. */
-const LOWEST_COLLAR: Partial<Record<NeckStyle, number>> = { round: 0.07, vee: 0.07, standing: 0.018 };
+const LOWEST_COLLAR: Partial<Record<NeckStyle, number>> = { round: 0.07, vee: 0.09, standing: 0.018 };
 
 /** As shares of the chest's width: the steps in which a piece is searched, and the widest that a strap is. */
 const STRIDE = 0.008;
@@ -61,7 +61,7 @@ const findRim = ({ neck, neckStyle, armpit }: UpperAnatomy, isFront: Covers): Sp
     return rows.slice(0, rowsAsBroadAs(rows, 2));
   });
 
-  const height = STRIDE * mean(SIDES.map((side) => standing[side].length));
+  const height = STRIDE * Math.min(standing.left.length, standing.right.length);
   if (height < (LOWEST_COLLAR[neckStyle] ?? 0)) return null;
   return bothSides((side) => {
     const row = Math.floor(0.85 * standing[side].length);

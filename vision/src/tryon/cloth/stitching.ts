@@ -35,12 +35,12 @@ export const stitch = (line: keyof typeof LINES, path: Path, texture = WHITE): C
 const SHADOW = { reach: 0.032, strength: 0.76 };
 
 /** The shadow under a loose edge that runs down and round a flap on that side. */
-export const shadowAlong = (edge: Path, side: Side, unit: number): ClothPanel => ({
+export const shadowAlong = (edge: Path, side: Side, unit: number, share = 1): ClothPanel => ({
   texture: WHITE,
   source: () => ({ x: 1, y: 1 }),
   target: (u, v) =>
     step(pathAt(edge, v), across(headingAt(edge, v)), outward(side) * lerp(-0.5, 1, u) * SHADOW.reach * unit),
   exposure: () => 0,
   // An even one would look drawn.
-  opacity: (u, v) => SHADOW.strength * smoothStep(1, 0, u) ** 1.5 * (0.8 + 0.3 * noise(3 * v, edge[0].x)),
+  opacity: (u, v) => share * SHADOW.strength * smoothStep(1, 0, u) ** 1.5 * (0.8 + 0.3 * noise(3 * v, edge[0].x)),
 });

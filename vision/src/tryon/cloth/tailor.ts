@@ -35,10 +35,11 @@ const SLEEVE_SEAM = {
   inner: { place: 0.95, drop: 0.024 },
   outer: { place: 1, drop: 0.014 },
   tailored: { place: 1.04, drop: 0.006 },
+  gilet: { place: WIDEST_ARMHOLE, drop: 0.03 },
 };
 /** The sines of their slope: shoulders that are square, and ones that fall too steeply to be rounded further. */
 const SLOPE = { square: 0.38, steep: 0.55 };
-/** The farthest out that a neckline rests. A sweatshirt's or a jacket's is close, though a hanger pulls it wide. */
+/** The farthest out that a neckline rests. A sweatshirt's or an outer's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
 const DRAWN_IN = { sleeved: 0.16, sleeveless: 0.05 };
@@ -102,7 +103,7 @@ const placeAsCut = ({ piece: { anatomy, sleeves }, figure }: Fitting, seam: Span
 const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
   const { piece, figure } = fitting;
   const isOuter = piece.facts.category === "outer";
-  const seam = SLEEVE_SEAM[!isOuter ? "inner" : isTailored(piece) ? "tailored" : "outer"];
+  const seam = SLEEVE_SEAM[!isOuter ? "inner" : !piece.sleeves ? "gilet" : isTailored(piece) ? "tailored" : "outer"];
   const nearest = isJacket(piece) ? WIDEST_ARMHOLE : neckPlace + NARROWEST_SHOULDER;
   const armhole = clamp(placeAsCut(fitting, piece.anatomy.shoulder), nearest, WIDEST_ARMHOLE);
   const slope = mean(SIDES.map((side) => direction(figure.neck.base[side], figure.shoulderTip[side]).y));
@@ -115,7 +116,7 @@ const seamsFrom = (fitting: Fitting, neckPlace: number): Omit<Seams, "rim"> => {
 
 const restOnShoulders = (fitting: Fitting): Seams => {
   const { piece, neckline, figure, thickness } = fitting;
-  const isClose = neckline.finish === "hood" || piece.facts.kind === "sweatshirt" || isJacket(piece);
+  const isClose = neckline.finish === "hood" || piece.facts.kind === "sweatshirt" || piece.facts.category === "outer";
   const widest = WIDEST_NECK[isClose ? "close" : "any"];
   const closest = placeAt(figure, widthOf(figure.neck.base) + thickness);
   const seams = seamsFrom(fitting, clamp(placeAsCut(fitting, neckline.neck), closest, widest));
@@ -190,7 +191,8 @@ const wornRoundness = ({ piece, neckline: { finish, rim, throat, roundness } }: 
   if (isVee || finish === "strapless") return ROUNDNESS.pointed;
   const scoop = finish === "band" ? clamp(roundness, ...ROUNDNESS.scoop) : ROUNDNESS.crew;
   const depth = distance(middleOf(rim), throat) / widthOf(rim);
-  const asCut = roundness < ROUNDEST_V ? ROUNDNESS.pointed : scoop;
+  // A collar can be undone, but is never scooped out.
+  const asCut = roundness < ROUNDEST_V || finish === "collar" ? ROUNDNESS.pointed : scoop;
   if (finish === "straps") return asCut;
   return lerp(ROUNDNESS.crew, asCut, smoothStep(...SHALLOWEST_V, depth));
 };

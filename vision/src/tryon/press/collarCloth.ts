@@ -94,6 +94,6 @@ export const cutCollar = (
   const matching = findSpare(raster, body, front, pattern);
   // Lapels and bands that have a trim can be worn as they lay. Collars and hoods would melt into the neckline.
   if (!isHood && neckStyle !== "turnDown" && !(matching && matching.lost < MOST_LOST)) return null;
-  const spare = matching ?? (isPatterned ? findSpare(raster, body, onBody, "plain") : null);
+  const spare = matching ?? (isPatterned && !isHood ? findSpare(raster, body, onBody, "plain") : null);
   return { cloth: spare ? cutSpare(raster, spare, pattern, size) : plainRaster(commonestOf(front), size), tipping };
 };

@@ -21,13 +21,13 @@ const TAPER = 0.75;
 const JOIN = { width: 0.007, shade: 0.5 };
 /**
  * As shares of the way from the neck to the armpits: a gap that goes on below `deepest` is no neckline, and fronts that
- * are drawn together meet at `topButton`.
+ * are drawn together meet at `topButton`. No outer's neckline goes below its armpits.
  */
 const HIGH = { deepest: 0.62, topButton: 0.42 };
 const NECKLINE: Record<NeckStyle, typeof HIGH> = {
   round: { deepest: 2.2, topButton: 0.7 },
   vee: { deepest: 1.3, topButton: 0.85 },
-  standing: { deepest: 1, topButton: 0.6 },
+  standing: HIGH,
   turnDown: HIGH,
   lapels: { deepest: 1.2, topButton: 0.85 },
   hood: HIGH,
@@ -77,7 +77,9 @@ export const arrangeFronts = (torso: Torso, anatomy: UpperAnatomy, { category }:
   const heights = evenly(ROWS, (t) => lerp(top, bottom, t));
   const gaps = heights.map((y) => gapIn(torso, middleOf(sidesAt(anatomy, y)).x, y, chest));
   const { deepest, topButton } = NECKLINE[anatomy.neckStyle];
-  const [belowNeckline, meeting] = [deepest, topButton].map((share) => lerp(top, underArms, share));
+  const [belowNeckline, meeting] = [isOuter ? Math.min(deepest, 1) : deepest, topButton].map((share) =>
+    lerp(top, underArms, share),
+  );
   const steady = dropSpikes(
     gaps.map((gap) => gap?.width ?? 0),
     2,

@@ -3,11 +3,12 @@ import { depthWithin } from "../../geometry/path";
 import { between, type Covers } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { middleOf, patchOf, spanAt, widthOf } from "../../geometry/strip";
-import { without } from "../../image/area";
+import { unionOf, without } from "../../image/area";
 import { colourGap, medianOf } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
 import { alphaOf, maskFrom } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, resizeRaster } from "../../image/raster";
+import { keepRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
 import { coveredBy } from "../cloth/flat";
 import { isFront, layOver, type Torso } from "./torso";
@@ -15,7 +16,9 @@ import { isFront, layOver, type Torso } from "./torso";
 /** In grey levels from the cloth's colour: the least for a lining, and for whatever else lies between two lapels. */
 const LEAST_CONTRAST = { lining: 55, other: 90 };
 /** As shares of the chest's width: how far a lining may go on past where it was found, and how low a collar of its colour ends. */
-const [MOST_MISSED, COLLAR_DEPTH] = [0.12, 0.22];
+const [MOST_MISSED, COLLAR_DEPTH] = [0.18, 0.22];
+/** As a share of the chest's width: anything larger between lapels is a shirt. */
+const LARGEST_BUTTON = 0.08;
 /** In heights of the yoke below the neck: where lapels meet. As a share of a shoulder: how far they spread. */
 const LAPELS = { button: 1.6, breadth: 0.7 };
 /** As shares of the chest's width: the points of a collar keep off the placket, reach past its feet and below the throat, and end above `lowest`. */
@@ -23,8 +26,9 @@ const POINTS = { placket: 0.05, aside: 0.025, below: 0.11, lowest: 0.25 };
 /** In the pixels of its mask: this near to the inside, what seems to be cloth may still be lining. */
 const DOUBTFUL_EDGE = 4;
 
-/** The lining of a plain piece that was taken for its front. Only its colour tells. */
-const missedLining = (torso: Torso, { neck, neckStyle, shoulder, armpit, hem }: UpperAnatomy): Covers => {
+/** Counts as inside the lining of a plain piece that was taken for its front. Only its colour tells. */
+export const withAllLining = (torso: Torso, anatomy: UpperAnatomy): Torso => {
+  const { neck, neckStyle, shoulder, armpit, hem, isPatterned } = anatomy;
   const { raster, inside } = torso;
   const chest = widthOf(armpit);
   const top = middleOf(neck).y + (neckStyle === "hood" ? 0 : COLLAR_DEPTH * chest);
@@ -36,30 +40,29 @@ const missedLining = (torso: Torso, { neck, neckStyle, shoulder, armpit, hem }: 
     medianOf(points.filter(({ x, y }) => isFront(torso, x, y) === front).map((point) => colourAt(raster, point))),
   );
   const isLined = colourGap(cloth, lining) > LEAST_CONTRAST.lining;
-  if (!isLined && neckStyle !== "lapels") return () => false;
+  if (isPatterned || (!isLined && neckStyle !== "lapels")) return torso;
 
   const isNear = coveredBy(grow(inside, (MOST_MISSED * chest * inside.width) / raster.width), raster);
   const { left, right } = spanAt([neck, shoulder], LAPELS.breadth);
   const button = between(middleOf(neck), middleOf(armpit), LAPELS.button);
   const vee = [{ x: left.x, y: 0 }, left, button, right, { x: right.x, y: 0 }];
-  return (x, y) => {
+  const isLike: Covers = (x, y) => {
     if (!isOpaqueAt(raster, x, y)) return false;
     const colour = colourAt(raster, { x, y });
     const contrast = colourGap(colour, cloth);
     if (neckStyle === "lapels" && contrast > LEAST_CONTRAST.other && depthWithin(vee, { x, y }) > 0) return true;
     return isLined && y > top && colourGap(colour, lining) < contrast && isNear(x, y);
   };
-};
-
-/** Counts that lining as inside, so that fronts close over it. */
-export const withAllLining = (torso: Torso, anatomy: UpperAnatomy): Torso => {
-  if (anatomy.isPatterned) return torso;
-  const [{ raster, inside }, isMissed] = [torso, missedLining(torso, anatomy)];
   const zoom = raster.width / inside.width;
-  return {
-    ...torso,
-    inside: maskFrom(inside, (index, x, y) => (isMissed(x * zoom, y * zoom) ? 1 : inside.data[index])),
-  };
+  const likely = maskFrom(inside, (index, x, y) => (isLike(x * zoom, y * zoom) ? 1 : inside.data[index]));
+  // Buttons and lettering of its colour do not touch it.
+  const isLarge = (area: number): boolean => Math.sqrt(area) * zoom > LARGEST_BUTTON * chest;
+  const joined = keepRegions(
+    likely,
+    ({ area }, found) => found > 0 || (neckStyle === "lapels" && isLarge(area)),
+    inside,
+  );
+  return { ...torso, inside: unionOf(inside, joined) };
 };
 
 /** Where the points of a collar may lie, which would peep out from under a new one. */
