@@ -187,7 +187,7 @@ export const standAtEase = ({ pose, parts, unit }: Pick<Framed, "pose" | "parts"
   const floor = floorOf({ parts });
   const eased = bothSides((side) => (side === freeLegOf(pose) ? FREE_FOOT * unit : 0));
   return bothSides((side) => ({
-    x: lerp(x, middleOf(pose.hip).x, 0.5) + outward(side) * ((STANCE * unit) / 2 + 1.5 * eased[side]),
+    x: lerp(x, middleOf(pose.hip).x, 0.75) + outward(side) * ((STANCE * unit) / 2 + 1.5 * eased[side]),
     y: clamp(floor - HEIGHT * unit, y - 0.15 * unit, y + 0.25 * unit) - eased[otherSide(side)],
   }));
 };

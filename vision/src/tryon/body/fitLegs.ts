@@ -1,11 +1,11 @@
 import { type Path, pathAt } from "../../geometry/path";
-import { bothSides, direction, otherSide, outward, type Side, SIDES, type Sides } from "../../geometry/point";
+import { add, bothSides, direction, otherSide, type Side, SIDES, type Sides } from "../../geometry/point";
 import { seededRandom } from "../../geometry/random";
-import { bell, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { bell, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { fitReadings, type Profile, profileAt, type Reading, seriesAt } from "../../geometry/series";
 import { type Limb, shareDown } from "./figure";
 import type { Framed } from "./frame";
-import { type Covering, type Edge, type OutlineRow, readLegOutline } from "./legOutline";
+import { type Edge, type OutlineRow, readLegOutline } from "./legOutline";
 import { awkwardness, moveAside } from "./stance";
 
 // Both legs are fitted to the photo's outline at once, so those that touch or cross need no case of their own.
@@ -16,113 +16,67 @@ import { awkwardness, moveAside } from "./stance";
  */
 type Guess = Record<`${Side}${"Knee" | "Ankle"}` | "thigh" | "calf" | "looseness", number>;
 
-/** One leg in one row, `t` of the way down. */
-type Section = { t: number; middle: number; reach: number };
+/** One leg in one row, `t` of the way down, with the `slack` of the cloth round it. In pixels. */
+type Section = { t: number; middle: number; reach: number; slack: number };
 
 const SKETCHED: Guess = { leftKnee: 0, rightKnee: 0, leftAnkle: 0, rightAnkle: 0, thigh: 0, calf: 0, looseness: 0.3 };
-/** The first steps of the search, which shrink to this share over so many tries. */
-const STEPS: Guess = {
-  leftKnee: 0.12,
-  rightKnee: 0.12,
-  leftAnkle: 0.06,
-  rightAnkle: 0.06,
-  thigh: 0.25,
-  calf: 0.25,
-  looseness: 0.9,
-};
-const SEARCH = { tries: 420, finest: 0.08 };
+/** The first steps of the search, which shrink to the `finest` share over so many `tries`. */
+const SEARCH = { step: 0.16, inLooseness: 0.9, finest: 0.07, tries: 450 };
 /** How far the sketch can be off, from tights to straight trousers: joints in units, and girths as shares. */
 const DOUBT = { knee: 0.07, ankle: [0.022, 0.006], girth: [0.19, 0.065], thighByCalf: 0.1 } as const;
-/** The share of its calf's gain that a thigh usually has. */
-const THIGH_BY_CALF = 0.6;
-/** In units, down a leg: how far straight trousers stand off it. Wider ones add the same all the way. */
-const SLACK: Profile = [
-  [0.2, 0.012],
-  [0.5, 0.036],
-  [0.66, 0.024],
-  [0.92, 0.06],
-];
-const WIDER = 0.04;
+/** In units, from hip to ankle: how far straight trousers stand off a leg. Wider ones add the same all the way. */
+const [SLACK, WIDER] = [[0.01, 0.012, 0.023, 0.036, 0.024, 0.048, 0.066], 0.04];
 /** In units: how far an edge stands off its leg at least, and how far it strays. `odd` are the odds that it is no leg's. */
-const EDGES: Record<Covering, Record<"ease" | "spread" | "odd", number>> = {
+const EDGES = {
   skin: { ease: 0, spread: 0.012, odd: 0.004 },
   shoes: { ease: 0.016, spread: 0.02, odd: 0.06 },
-  bottom: { ease: 0.002, spread: 0.018, odd: 0.04 },
+  bottom: { ease: 0, spread: 0.018, odd: 0.04 },
 };
-/** In units: how far a leg usually stands out of an outline that was read too tight. */
-const OVERHANG = 0.022;
-/** How much a row counts, from tights to wide trousers. Neighbours tell much the same. */
-const ROW_WEIGHT: Profile = [
-  [0.3, 0.5],
-  [1, 0.22],
-  [2, 0.08],
-];
-/** Between these loosenesses, cloth stops showing the curves of a leg. */
-const CLINGS = [0.25, 0.6] as const;
-/** Only bare skin makes a leg slimmer than this share of its sketch, and then no slimmer than that. */
-const SLIMMEST = { clothed: 0.96, bare: 0.75 };
+/** In units: how far a leg can stand out of the outline, and how far off an edge can be that it is laid onto. */
+const [OVERHANG, SNAP] = [0.022, 0.03];
+/** How much a row counts, from a looseness of 0 to one of 2. Neighbours tell much the same. */
+const ROW_WEIGHTS = [0.5, 0.42, 0.22, 0.15, 0.08];
+/** Cloth shows a leg's curves between these loosenesses. Looser legs keep only a `share` of their gain, as baggy ones taper too. */
+const CLINGS = { from: 0.5, to: 0.25, share: 0.35 };
+/** A leg loses at most these shares of its sketch: as a whole, and where its edges show. */
+const SLIMMING = { whole: 0.04, seen: 0.25 };
+/** An edge that does not show stays where it is. */
+const UNSEEN: Reading = { value: 0, weight: 0.02 };
 
-const shiftsOf = (guess: Guess, side: Side): number[] =>
-  side === "left" ? [0, guess.leftKnee, guess.leftAnkle] : [0, guess.rightKnee, guess.rightAnkle];
+const shiftsOf = (guess: Guess, side: Side): number[] => [0, guess[`${side}Knee`], guess[`${side}Ankle`]];
 
-/** The top of a thigh stays as wide as the hips, and an ankle gains less than its calf. */
+/** From hip to ankle. The top of a thigh stays as wide as the hips. */
 const girthsOf = ({ thigh, calf }: Guess): number[] =>
-  [0, 0.8 * thigh, thigh, (thigh + calf) / 2, calf, 0.85 * calf, 0.6 * calf].map((gain) => 1 + gain);
+  [0, 0.8 * thigh, thigh, (thigh + calf) / 2, calf, 0.95 * calf, 0.8 * calf].map((gain) => 1 + gain);
 
-const jointsOf = (sketch: Sides<Limb>, guess: Guess, unit: number): Sides<Path> =>
-  bothSides((side) =>
-    shiftsOf(guess, side).map((shift, joint) => {
-      const { x, y } = pathAt(sketch[side].axis, joint / 2);
-      return { x: x + shift * unit, y };
-    }),
-  );
+/** How far an edge lies beyond where this leg would put it. */
+const missOf = ({ x, way, covering, mayGoOn }: Edge, { middle, reach, slack }: Section, unit: number): number =>
+  mayGoOn
+    ? Math.max(0, Math.abs(x - middle) - reach)
+    : way * (x - middle) - reach - (covering === "bottom" ? slack : EDGES[covering].ease * unit);
 
-/** In pixels, by how much an edge lies beyond where this leg would put it. */
-const missOf = (
-  { x, way, covering, mayGoOn }: Edge,
-  { t, middle, reach }: Section,
-  guess: Guess,
-  unit: number,
-): number => {
-  if (mayGoOn) return Math.max(0, Math.abs(x - middle) - reach);
-  const looseness = covering === "bottom" ? guess.looseness : 0;
-  const slack = Math.min(1, looseness) * profileAt(SLACK, t) + Math.max(0, looseness - 1) * WIDER;
-  return way * (x - middle) - reach - (EDGES[covering].ease + slack) * unit;
-};
-
-const rowCost = (
-  { runs, edges }: OutlineRow,
-  sections: Section[],
-  guess: Guess,
-  unit: number,
-  ofCloth: number,
-): number => {
-  let cost = 0;
+const misfitOf = ({ runs, edges }: OutlineRow, legs: Section[], unit: number, clothWeight: number): number => {
+  const sections = legs.filter(({ t }) => t < 1);
+  let misfit = 0;
   for (const edge of edges) {
     const { spread, odd } = EDGES[edge.covering];
-    let miss = Infinity;
-    for (const section of sections) miss = Math.min(miss, Math.abs(missOf(edge, section, guess, unit)));
-    const weight = edge.covering === "bottom" ? ofCloth : ROW_WEIGHT[0][1];
-    cost -= weight * Math.log(1 / (1 + (miss / (spread * unit)) ** 2) + odd);
+    const miss = sections.reduce((least, section) => Math.min(least, Math.abs(missOf(edge, section, unit))), Infinity);
+    const weight = edge.covering === "bottom" ? clothWeight : ROW_WEIGHTS[0];
+    misfit -= weight * Math.log(1 / (1 + (miss / (spread * unit)) ** 2) + odd);
   }
   for (const { middle, reach } of sections) {
-    let overhang = 2 * reach;
-    for (const run of runs)
-      overhang = Math.min(overhang, Math.max(0, run[0] - middle + reach, middle + reach - run[1]));
-    cost += ROW_WEIGHT[0][1] * Math.log(1 + (overhang / (OVERHANG * unit)) ** 2);
+    const depth = runs.reduce((most, run) => Math.max(most, Math.min(middle - run[0], run[1] - middle)), -reach);
+    if (depth < reach) misfit += ROW_WEIGHTS[0] * Math.log(1 + ((reach - depth) / (OVERHANG * unit)) ** 2);
   }
-  return cost;
+  return misfit;
 };
 
-/** The pose can put a joint anywhere, so a far move costs little more than a near one. */
-const costOfMove = (units: number, doubt: number): number => 1.5 * Math.log(1 + (units / doubt) ** 2);
-
+/** Under a coat the pose can put a knee anywhere, so a far move is hardly more of a surprise than a near one. */
 const surpriseOf = ({ leftKnee, rightKnee, leftAnkle, rightAnkle, thigh, calf, looseness }: Guess): number =>
-  costOfMove(leftKnee, DOUBT.knee) +
-  costOfMove(rightKnee, DOUBT.knee) +
-  (Math.hypot(leftAnkle, rightAnkle) / lerp(...DOUBT.ankle, clamp(looseness))) ** 2 +
-  (Math.hypot(thigh, calf) / lerp(...DOUBT.girth, clamp(looseness))) ** 2 +
-  ((thigh - THIGH_BY_CALF * calf) / DOUBT.thighByCalf) ** 2;
+  1.5 * Math.log((1 + (leftKnee / DOUBT.knee) ** 2) * (1 + (rightKnee / DOUBT.knee) ** 2)) +
+  (Math.hypot(leftAnkle, rightAnkle) / seriesAt(DOUBT.ankle, looseness)) ** 2 +
+  (Math.hypot(thigh, calf) / seriesAt(DOUBT.girth, looseness)) ** 2 +
+  ((thigh - 0.6 * calf) / DOUBT.thighByCalf) ** 2;
 
 const search = (start: Guess, costOf: (guess: Guess) => number): Guess => {
   const [random, names] = [seededRandom(1), Object.keys(start) as (keyof Guess)[]];
@@ -130,7 +84,7 @@ const search = (start: Guess, costOf: (guess: Guess) => number): Guess => {
   for (const size of evenly(SEARCH.tries, (t) => SEARCH.finest ** t)) {
     const tried = { ...best };
     for (const name of evenly(2, () => names[Math.floor(random() * names.length)]))
-      tried[name] += size * STEPS[name] * offCentre(random()) * random() ** 0.5;
+      tried[name] += size * (name === "looseness" ? SEARCH.inLooseness : SEARCH.step) * (random() - random());
     tried.looseness = Math.abs(tried.looseness);
     const cost = costOf(tried);
     if (cost < least) [best, least] = [tried, cost];
@@ -138,84 +92,59 @@ const search = (start: Guess, costOf: (guess: Guess) => number): Guess => {
   return best;
 };
 
-/** How far one edge of a leg has to move in a row to lie on bare skin or tights, where that shows. */
-const readMiss = (
-  { edges }: OutlineRow,
-  own: Section,
-  twin: Section,
-  way: number,
-  guess: Guess,
-  unit: number,
-): Reading => {
-  const readings = edges.flatMap((edge): Reading[] => {
-    const [miss, twinMiss] = [own, twin].map((section) => missOf(edge, section, guess, unit));
-    if (edge.way !== way || edge.mayGoOn || own.t > 0.97 || Math.abs(twinMiss) < Math.abs(miss)) return [];
-    const trust = { skin: 1, shoes: 0, bottom: smoothStep(CLINGS[1], CLINGS[0], guess.looseness) }[edge.covering];
-    return [{ value: trust * miss, weight: bell(miss, 0, 0.03 * unit) }];
-  });
-  return readings.reduce((a, b) => (b.weight > a.weight ? b : a), { value: 0, weight: 0.02 });
-};
-
 /** Moves and fills out a `sketch` of the legs until it agrees with the photo, as far as that shows them. */
-export const fitLegs = (person: Pick<Framed, "parts" | "unit">, sketch: Sides<Limb>): Sides<Limb> => {
-  const { unit } = person;
-  const heightsAt = (t: number): number[] => SIDES.map((side) => pathAt(sketch[side].axis, t).y);
-  const rows = readLegOutline(person, Math.max(...heightsAt(0.18)), Math.max(...heightsAt(0.96)));
-  const sketched = bothSides((side) =>
-    rows.map(({ y }) => {
-      const t = shareDown(sketch[side], y);
-      return { t, middle: pathAt(sketch[side].axis, t).x, reach: seriesAt(sketch[side].radii, t) };
-    }),
-  );
-  const sectionsOf = (guess: Guess): Sides<Section[]> => {
-    const [joints, girths] = [jointsOf(sketch, guess, unit), girthsOf(guess)];
-    return bothSides((side) => {
-      const [[hip, knee, ankle], shifts] = [joints[side], shiftsOf(guess, side)];
-      const upright = [direction(hip, knee).y, direction(knee, ankle).y].map((share) => Math.max(0.5, share));
-      return sketched[side].map(({ t, middle, reach }) => ({
-        t,
-        middle: middle + seriesAt(shifts, t) * unit,
-        reach: (reach * seriesAt(girths, t)) / upright[t < 0.5 ? 0 : 1],
-      }));
-    });
+export const fitLegs = ({ parts, unit }: Pick<Framed, "parts" | "unit">, sketch: Sides<Limb>): Sides<Limb> => {
+  const [top, bottom] = [0.18, 0.96].map((t) => Math.max(...SIDES.map((side) => pathAt(sketch[side].axis, t).y)));
+  const rows = readLegOutline(parts, top, bottom);
+  const shares = bothSides((side) => rows.map(({ y }) => shareDown(sketch[side], y)));
+  const legOf = (guess: Guess, side: Side): { joints: Path; sections: Section[] } => {
+    const [{ axis, radii }, shifts, girths] = [sketch[side], shiftsOf(guess, side), girthsOf(guess)];
+    const joints = evenly(3, (t, joint) => add(pathAt(axis, t), { x: shifts[joint] * unit, y: 0 }));
+    const [thigh, shin] = [0, 1].map((joint) => Math.max(0.5, direction(joints[joint], joints[joint + 1]).y));
+    const sections = shares[side].map((t) => ({
+      t,
+      middle: pathAt(axis, t).x + seriesAt(shifts, t) * unit,
+      reach: (seriesAt(radii, t) * seriesAt(girths, t)) / (t < 0.5 ? thigh : shin),
+      slack: (Math.min(1, guess.looseness) * seriesAt(SLACK, t) + Math.max(0, guess.looseness - 1) * WIDER) * unit,
+    }));
+    return { joints, sections };
   };
   const improve = (start: Guess): Guess =>
     search(start, (guess) => {
-      const [{ left, right }, ofCloth] = [sectionsOf(guess), profileAt(ROW_WEIGHT, start.looseness)];
-      const kneeWidth = seriesAt(sketch.left.radii, 0.5) * 2 * seriesAt(girthsOf(guess), 0.5);
+      const { left, right } = bothSides((side) => legOf(guess, side));
+      const kneeWidth = 2 * seriesAt(sketch.left.radii, 0.5) * seriesAt(girthsOf(guess), 0.5);
+      const clothWeight = seriesAt(ROW_WEIGHTS, start.looseness / 2);
       return rows.reduce(
-        (cost, row, at) =>
-          cost +
-          rowCost(
-            row,
-            [left[at], right[at]].filter(({ t }) => t < 1),
-            guess,
-            unit,
-            ofCloth,
-          ),
-        surpriseOf(guess) + awkwardness(jointsOf(sketch, guess, unit), kneeWidth, unit),
+        (cost, row, at) => cost + misfitOf(row, [left.sections[at], right.sections[at]], unit, clothWeight),
+        surpriseOf(guess) + awkwardness({ left: left.joints, right: right.joints }, kneeWidth, unit),
       );
     });
   // The first search tells how loose the cloth is, and so how far the second may go by it.
   const found = improve(improve(SKETCHED));
-  const [thigh, calf] = [found.thigh, found.calf].map((gain) => Math.max(gain, SLIMMEST.clothed - 1));
-  const guess = { ...found, thigh, calf };
-  const sections = sectionsOf(guess);
+  const trust = { skin: 1, shoes: 0, bottom: smoothStep(CLINGS.from, CLINGS.to, found.looseness) };
+  const kept = (gain: number): number => Math.max(gain * lerp(CLINGS.share, 1, trust.bottom), -SLIMMING.whole);
+  const guess = { ...found, thigh: kept(found.thigh), calf: kept(found.calf) };
+
   return bothSides((side) => {
-    const [own, twin] = [sections[side], sections[otherSide(side)]];
-    const misses = bothSides((edge): Profile => {
-      const readings = rows.map((row, at) => readMiss(row, own[at], twin[at], outward(edge), guess, unit));
+    const [own, twin] = [side, otherSide(side)].map((each) => legOf(guess, each).sections);
+    // Each edge is then laid onto bare skin or tights, where those show.
+    const [left, right] = [-1, 1].map((way): Profile => {
+      const readings = rows.map(({ edges }, at): Reading => {
+        const gapTo = (edge: Edge, leg = own): number => Math.abs(missOf(edge, leg[at], unit));
+        const [edge] = edges.filter((each) => each.way === way && !each.mayGoOn).sort((a, b) => gapTo(a) - gapTo(b));
+        const weight =
+          edge && own[at].t < 1 && gapTo(edge) <= gapTo(edge, twin) ? bell(gapTo(edge), 0, SNAP * unit) : 0;
+        return weight > UNSEEN.weight ? { value: trust[edge.covering] * missOf(edge, own[at], unit), weight } : UNSEEN;
+      });
       return [[0, 0], ...fitReadings(readings, 2, 0).map((miss, at) => [own[at].t, miss] as const)];
     });
-    const shifts = evenly(sketch[side].axis.length, (t) => {
-      const toEdges = (profileAt(misses.right, t) - profileAt(misses.left, t)) / 2;
-      return [t, seriesAt(shiftsOf(guess, side), t) * unit + toEdges] as const;
+    const radii = evenly(sketch[side].radii.length, (t, at) => {
+      const [radius, toEdges] = [sketch[side].radii[at], (profileAt(right, t) + profileAt(left, t)) / 2];
+      return Math.max(radius * seriesAt(girthsOf(guess), t) + toEdges, (1 - SLIMMING.seen) * radius);
     });
-    const radii = evenly(shifts.length, (t, at) => {
-      const toEdges = (profileAt(misses.right, t) + profileAt(misses.left, t)) / 2;
-      const radius = sketch[side].radii[at];
-      return Math.max(radius * seriesAt(girthsOf(guess), t) + toEdges, SLIMMEST.bare * radius);
-    });
+    const shiftAt = (t: number): number =>
+      seriesAt(shiftsOf(guess, side), t) * unit + (profileAt(right, t) - profileAt(left, t)) / 2;
+    const shifts = evenly(radii.length, (t) => [t, shiftAt(t)] as const);
     return { ...moveAside(sketch[side], shifts), radii };
   });
 };

@@ -1,13 +1,12 @@
 import { evenly, lerp } from "../../geometry/scalar";
 import { type Mask, rowOf, sampleMask } from "../../image/mask";
-import type { Framed } from "./frame";
+import type { BodyParts } from "./frame";
 
 /** What shows the shape of a leg. A dress, a coat or a bag only hides it. */
 const COVERINGS = ["skin", "shoes", "bottom"] as const;
-export type Covering = (typeof COVERINGS)[number];
 
 /** `way` is -1 at a left edge and 1 at a right one. Where cloth lies beside skin, the leg `mayGoOn` under it. */
-export type Edge = { x: number; way: number; covering: Covering; mayGoOn: boolean };
+export type Edge = { x: number; way: number; covering: (typeof COVERINGS)[number]; mayGoOn: boolean };
 
 type Run = [from: number, to: number];
 
@@ -28,7 +27,7 @@ const runsOf = (mask: Mask, y: number): Run[] => {
   return runs.filter(([from, to]) => to - from > 2 * INSIDE);
 };
 
-export const readLegOutline = ({ parts }: Pick<Framed, "parts">, top: number, bottom: number): OutlineRow[] =>
+export const readLegOutline = (parts: BodyParts, top: number, bottom: number): OutlineRow[] =>
   evenly(ROWS, (t) => {
     const y = lerp(top, bottom, t);
     const edgesOf = (run: Run, mayGoOn: boolean): Edge[] =>

@@ -41,25 +41,10 @@ const TAPERING_SHIN: Profile = [
   [0.7, 0.097],
   [1, 0.059],
 ];
-/** In units, outward of the straight bones: the knee sits in, and the calf swells out. */
-const LEG_BOW: Profile = [
-  [0, 0],
-  [0.25, 0.005],
-  [0.47, -0.008],
-  [0.57, 0.006],
-  [0.64, 0.009],
-  [0.74, 0.003],
-  [1, 0],
-];
-/** In units toward the toe of a leg that is seen from the side: the knee stands forward, and the calf behind. */
-const SIDE_BOW: Profile = [
-  [0, 0],
-  [0.3, 0.01],
-  [0.5, 0.008],
-  [0.67, -0.016],
-  [0.9, -0.005],
-  [1, 0],
-];
+/** In units from hip to ankle, off the straight bones. From the front, the knee sits in and the calf swells out. */
+const LEG_BOW = [0, 0.002, 0.004, 0.002, -0.004, -0.005, 0.008, 0.006, 0.002, 0.001, 0];
+/** From the side, the knee stands toward the toe and the calf away from it. */
+const SIDE_BOW = [0, 0.003, 0.007, 0.01, 0.009, 0.007, -0.007, -0.015, -0.01, -0.005, 0];
 /** A foot whose `toe` is so many units aside is seen from the side, and its `ankle` is wider by this share. */
 const SIDE_ON = { toe: 0.28, ankle: 0.22 };
 
@@ -137,7 +122,7 @@ const sketchLeg = (person: Subject, side: Side, hips: Span, foot: Footing): Limb
   const root = between(hips[side], middleOf(hips), Math.min(0.65, (2 * radii[0]) / widthOf(hips)));
   const bones = boneLine([root, settleKnee(person, side, root, foot), foot.ankle]).map(({ x, y }, at) => {
     const t = at / (SAMPLES - 1);
-    return { x: x + unit * (outward(side) * profileAt(LEG_BOW, t) + turn * profileAt(SIDE_BOW, t)), y };
+    return { x: x + unit * (outward(side) * seriesAt(LEG_BOW, t) + turn * seriesAt(SIDE_BOW, t)), y };
   });
   return { axis: smoothPath(bones, 1.5), radii, realFrom: 1 };
 };

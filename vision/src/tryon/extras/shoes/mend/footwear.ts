@@ -19,8 +19,10 @@ export type Footwear = { shoes: ByteMask; mends: { collar: Collar; patch: Layer 
 
 /** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
 const AS_ONE = { ankles: 0.12, feet: 0.255 };
-/** In units, from the left ankle to the right: shins that cross so little hide each other all the way down. */
-const IN_LINE = [-0.085, 0.03] as const;
+/** In units: over ankles that cross by less, one shin hides the other all the way down. */
+const IN_LINE = { bare: 0.025, painted: 0.085 };
+/** How far down a leg the old clothes reach where they hide these. */
+const HIDDEN = { knee: 0.55, shin: 0.92 };
 /** In units: of two feet that point this far aside and are no further apart, one hides the other. */
 const SIDE_ON = { toes: 0.2, ankles: 0.18, middles: 0.156 };
 /** A tall boot starts above this share of the leg, and its shaft is at most so much wider. */
@@ -34,8 +36,11 @@ const WIDEST_GAP = 0.19;
 export const lacksFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Wearer, "figure" | "parts">): boolean => {
   if (SIDES.some((side) => legs[side].instep === null)) return true;
   const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 1));
-  if (SIDES.every((side) => legs[side].realFrom < 0.92)) return false;
-  if (right.x - left.x > IN_LINE[0] * unit && right.x - left.x < IN_LINE[1] * unit) return true;
+  const hidden = Math.max(legs.left.realFrom, legs.right.realFrom);
+  if (hidden < HIDDEN.knee) return false;
+  const crossing = (left.x - right.x) / unit;
+  if (crossing > -IN_LINE.bare && crossing < IN_LINE[hidden < HIDDEN.shin ? "bare" : "painted"]) return true;
+  if (hidden < HIDDEN.shin) return false;
   const [apart, middlesApart] = [Math.abs(left.x - right.x), widthOf(spanAt([pose.ankle, pose.toe], 0.5))];
   const isSideOn = Math.abs(middleOf(pose.toe).x - middleOf(pose.ankle).x) > SIDE_ON.toes * unit;
   if (isSideOn && apart < SIDE_ON.ankles * unit && middlesApart < SIDE_ON.middles * unit) return true;
@@ -48,10 +53,10 @@ export const lacksFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Wearer, 
   return quantile(widths, 0.75) < AS_ONE.feet;
 };
 
-const isInShaft = (point: Point, leg: Leg): boolean => {
-  if (leg.shodFrom > TALL_BOOT.from) return false;
+const inShaft = (point: Point, leg: Leg): number => {
+  if (leg.shodFrom > TALL_BOOT.from) return 0;
   const { t, gap } = placeOn(leg, point);
-  return t > leg.shodFrom && gap < TALL_BOOT.ease * seriesAt(leg.radii, t);
+  return t > leg.shodFrom ? clamp((TALL_BOOT.ease * seriesAt(leg.radii, t) - gap) / RIM + 0.5) : 0;
 };
 
 const bridgeGaps = (shoes: Mask, { left, top, width, height }: Box, widest: number): Mask => {
@@ -73,8 +78,8 @@ const wholeShoes = ({ figure: { legs, unit }, parts: { shoes, skin, whole } }: W
   const bridged = bridgeGaps(shoes, box, WIDEST_GAP * unit).data;
   return where(areaIn(whole, box), (x, y, at) => {
     const isCloth = skin.data[at] <= 0.3 && shoes.data[at] < 0.75;
-    const isWithShoe = isCloth && (bridged[at] > 0 || SIDES.some((side) => isInShaft({ x, y }, legs[side])));
-    return smoothStep(0.3, 0.75, (isWithShoe ? whole : shoes).data[at]) / whole.data[at];
+    const withShoe = isCloth ? Math.max(bridged[at], inShaft({ x, y }, legs.left), inShaft({ x, y }, legs.right)) : 0;
+    return smoothStep(0.3, 0.75, lerp(shoes.data[at], whole.data[at], withShoe)) / whole.data[at];
   });
 };
 
