@@ -15,7 +15,7 @@ import type { Scene } from "./scene";
 import { stackArm } from "./wearer/arms";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin, offBareSkin } from "./wearer/bareSkin";
-import { shadeOn } from "./wearer/hairShade";
+import { lapelShade, shadeOn } from "./wearer/hairShade";
 import { headMask, liftHead } from "./wearer/head";
 import { keepCarriedBags, keepHeldBags } from "./wearer/ownClothes";
 import { keepOwnLower, withinOwnOutline } from "./wearer/ownLower";
@@ -83,6 +83,7 @@ export const paintLook = async (worn: Worn[], extras: Extras, scene: Scene): Pro
     ...extrasAt("behind"),
     ...worn.toReversed().flatMap(({ back }) => back.map((panel) => ({ layer: drawCloth([panel], scene) }))),
     { layer: skin.trunk },
+    ...outer.map((layer) => lapelShade(layer, scene)),
     ...arms.flatMap(({ behind }) => behind),
     ...(ownLower ? withinOwnOutline(skin.legs, ownLower, scene) : skin.legs),
     { layer: lift(shoes, scene) },

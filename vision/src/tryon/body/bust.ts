@@ -27,7 +27,7 @@ const SHADE_CONTRAST = { flat: 0.27, hard: 0.65 };
 /** In units: the notch between the collarbones, below the middle of the shoulders. */
 const NOTCH = -0.075;
 /** How far the ridge of the shoulders and the top of the chest face up. */
-const SKYWARD = { ridge: 0.6, chest: 0.2 };
+const SKYWARD = { ridge: 0.6, chest: 0.12 };
 
 /** The muscle from behind the ear to the notch, on the right of the average bust. */
 const CORD = { from: { x: 0.09, y: -0.3 }, to: { x: 0.02, y: -0.085 } };
@@ -36,7 +36,7 @@ const CORD_RELIEF = [0.06, 0.1] as const;
 /** The share of its light that the neck loses right under the jaw at full contrast, and in units where that fades out. */
 const UNDER_JAW = { loss: 0.22, reach: [0.11, 0.03] } as const;
 /** The share of light that gives the form of the chest. */
-const CHEST_RELIEF = 0.08;
+const CHEST_RELIEF = 0.1;
 
 const cordAt = ({ x, y }: Point): number => {
   const along = (y - CORD.from.y) / (CORD.to.y - CORD.from.y);
@@ -90,7 +90,7 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const onThroat = lerp(...CORD_RELIEF, brawn) * cordAt({ x, y }) - underJaw;
     // The chest rises to either side of the breastbone, and sinks again before each shoulder.
     const chest =
-      bell(y, 0.09, 0.09) * (bell(Math.abs(x), 0.1, 0.06) - bell(Math.abs(x), 0.2 + 0.4 * y, 0.03)) -
+      bell(y, 0.09, 0.09) * (bell(Math.abs(x), 0.1, 0.06) - bell(Math.abs(x), 0.2 + 0.4 * y, 0.03) - 0.7) -
       bell(x, 0, 0.03) * smoothStep(0.02, 0.22, y);
     const side = x < 0 ? "left" : "right";
     const belowRidge = nearestOnSegment(point, neck.base[side], shoulderTip[side]).gap / unit;

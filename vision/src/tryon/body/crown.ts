@@ -1,7 +1,7 @@
-import { noise, speckle } from "../../geometry/noise";
+import { noise } from "../../geometry/noise";
 import { across, between, direction, dot, subtract } from "../../geometry/point";
-import { bell, clamp, lerp, smoothStep } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
+import { bell, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { middleOf, widthOf } from "../../geometry/strip";
 import { rowsOf, unionOf, where } from "../../image/area";
 import { blendColours, colourBetween } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
@@ -16,6 +16,8 @@ import { cheeksOf } from "./jaw";
 
 /** In units from between the ears, level with the eyes: a head of flattened hair, and how far down it goes. */
 const HEAD = { halfWidth: 0.19, above: 0.25, below: 0.24 };
+/** In units. A head that is near the camera is larger than its body suggests. */
+const FACE_WIDTH = 0.26;
 /** In square units: less cloth than this on the skull is a collar's tip. */
 const LEAST_HIDDEN = 0.012;
 /** How many locks and strands lie between the parting and the edge, and the shares of light by which they differ. */
@@ -31,7 +33,8 @@ export const drawCrown = (
   head: Pick<Figure, "pose" | "jaw" | "unit">,
   parts: BodyParts,
 ): Layer | null => {
-  const { pose, jaw, unit } = head;
+  const { pose, jaw } = head;
+  const unit = mean([head.unit, widthOf(cheeksOf(head)) / FACE_WIDTH]);
   const hub = { x: between(middleOf(pose.ear), middleOf(cheeksOf(head))).x, y: jaw.brow.y };
   const down = direction(jaw.brow, jaw.chin);
   /** In radii of the head. */

@@ -22,8 +22,10 @@ const THROAT = { halfWidth: 0.08, depth: 0.3, suspicion: 8 };
 const SURELY = 0.95;
 /** In pixels: half the width of a link that is too thin to show, so that what hangs by it would look cut off. */
 const THREAD = 3;
+/** In square units: what is left of a lock that was combed out. */
+const SPECK = 0.003;
 /** In units: a thin lock that lay this far out on a bulky shoulder would stand in the air without it. */
-const WING = { thickness: 0.035, aside: 0.38 };
+const WING = { thickness: 0.035, aside: 0.3 };
 
 /** From 1 straight under the chin to 0 beside the neck and on the chest. */
 export const onThroat = ({ jaw: { chin }, unit }: Pick<Figure, "jaw" | "unit">, x: number, y: number): number =>
@@ -42,12 +44,14 @@ export const combHair = (
   const box = clipBox(padBox(bounds, THIN_ENDS * unit), photo);
   const worn = without(unionOf(parts.top, parts.outer, parts.dress, parts.neckwear), parts.head);
   const [view, hair, clothes] = [cropRaster(photo, box), cropMask(locks, box), cropMask(worn, box)];
+  const inside = shrink(cropMask(parts.whole, box), THREAD).data;
   const fromClothes = distanceOutside(clothes).data;
   const hairColour = spreadColour(view, shrink(cropMask(parts.hair, box), 0.025 * unit)).data;
   const sureCloth = where(clothes, (_x, _y, index) => Number(clothes.data[index] > SURELY));
   const clothColour = spreadColour(view, shrink(sureCloth, 1)).data;
   const cloth = where(hair, (x, y, index) => {
-    if (box.top + y < pose.nose.y) return 0;
+    // Along the outline it is the background that shows through.
+    if (box.top + y < pose.nose.y || (inside[index] < 1 && clothes.data[index] < DOUBT.least)) return 0;
     let [contrast, towardCloth] = [1, 0];
     for (let at = index * 4; at < index * 4 + 3; at++) {
       contrast += (clothColour[at] - hairColour[at]) ** 2;
@@ -60,10 +64,14 @@ export const combHair = (
     return lerp(doubt, clamp(byColour), smoothStep(0.5 * DISTINCT, DISTINCT, Math.sqrt(contrast)));
   });
   const thin = without(hair, grow(shrink(hair, WING.thickness * unit), 1.5 * WING.thickness * unit));
-  const wings = where(thin, (x, _y, index) =>
-    Number(Math.abs(box.left + x - middleOf(pose.ear).x) > WING.aside * unit && fromClothes[index] < THIN_ENDS * unit),
+  const wings = where(thin, (x, y, index) =>
+    Number(
+      Math.abs(box.left + x - middleOf(pose.ear).x) > WING.aside * unit + Math.max(0, box.top + y - jaw.chin.y) / 3 &&
+        fromClothes[index] < THIN_ENDS * unit,
+    ),
   );
   const combed = without(hair, unionOf(cloth, wings));
   const cutOff = keepRegions(shrink(combed, THREAD), (lock) => box.top + lock.box.top > jaw.chin.y);
-  return placeMask(without(combed, grow(cutOff, THREAD + 2)), box, photo);
+  const specks = keepRegions(combed, (lock) => box.top + lock.box.top > pose.nose.y && lock.area < SPECK * unit ** 2);
+  return placeMask(without(combed, unionOf(grow(cutOff, THREAD + 2), grow(specks, 2))), box, photo);
 };

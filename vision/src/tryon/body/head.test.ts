@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { wholeOf } from "../../geometry/box";
+import { plainRaster } from "../../image/colour";
 import { maskFrom, sampleMask } from "../../image/mask";
 import { colourAt, createRaster } from "../../image/raster";
 import { PARTS } from "../../person/person";
@@ -133,6 +134,29 @@ test("a hood stays whole over a hat, from which it could not be parted", () => {
 test("a hood whose top was read as a hat stays round the cheeks", () => {
   const bust = bustOf(["top", 95, 5, 205, 300], ["head", 95, 20, 205, 75], FACE);
   expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 112, 90)).toBe(1);
+});
+
+test("a hood that shows a fringe comes off, and the hair under it is drawn in that colour", () => {
+  const bust = bustOf(["top", 95, 0, 205, 300], FACE, ["hair", 122, 34, 178, 50]);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 150, 20)).toBe(0);
+  const hidden = drawHiddenHair(bust.photo, bust, bust.parts);
+  const [red, , blue] = colourAt(hidden, { x: 140 - hidden.left, y: 22 - hidden.top });
+  expect(blue / red).toBeCloseTo(50 / 120, 1);
+  expect([140, 100].map((x) => opacityAt(hidden, { x, y: 22 }))).toEqual([1, 0]);
+});
+
+test("a headscarf stays round the face, though its top is hidden behind the hair", () => {
+  const bust = bustOf(["neckwear", 110, 30, 190, 130], FACE, ["hair", 122, 15, 178, 50]);
+  const { head } = settleHeadwear(bust.parts.neckwear, bust);
+  expect([sampleMask(head, 115, 45), sampleMask(head, 150, 120)]).toEqual([1, 1]);
+});
+
+test("a roll neck of the hair's colour is combed off the throat on a slight doubt, but not beside it", () => {
+  const bust = bustOf(["hair", 100, 20, 200, 200], FACE);
+  const top = maskFrom(SIZE, (_, _x, y) => (y >= 160 && y < 200 ? 1 : y > 102 ? 0.08 : 0));
+  const photo = plainRaster(COLOURS.hair, SIZE);
+  const combed = combHair(photo, { ...bust.parts, top }, bust);
+  expect([sampleMask(combed, 150, 115), sampleMask(combed, 110, 115)]).toEqual([0, 1]);
 });
 
 test("a thin lock that lay far out on a bulky shoulder is combed out", () => {

@@ -1,26 +1,31 @@
 import { marchTo } from "../../geometry/path";
 import { between, bothSides, distance, outward, type Point, SIDES } from "../../geometry/point";
 import { smoothStep } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
-import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
+import { middleOf, widthOf } from "../../geometry/strip";
+import { type Area, emptyArea, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
 import { grow } from "../../image/distance";
-import { areaOf, boundsOf, isInside } from "../../image/mask";
-import { keepRegions } from "../../image/regions";
+import { above, areaOf, boundsOf, isInside } from "../../image/mask";
+import { keepRegions, type Region } from "../../image/regions";
 import { shareOf } from "../../image/shapes";
 import type { Subject } from "./figure";
+import { cheeksOf } from "./jaw";
 
 /** In square units: less cloth above the eyes is no hood. */
 const LEAST = 0.003;
-/** In units from the eyes: how far headwear reaches, and how wide hair does inside a hood. */
-const [REACH, SKULL] = [0.5, 0.18];
+/** In units from the eyes: how far headwear reaches. */
+const REACH = 0.5;
+/** In widths of the face: how far aside hair reaches inside a hood. */
+const SKULL = 1;
 /** In pixels: the doubtful rim of a fur hat. */
 const BLURRED = 6;
+/** How likely it has to be to count as hair there. */
+const SURELY = 0.8;
 /** In square units. Whoever shows less hair above the eyes may have covered it on purpose. */
 const FRINGE = 0.008;
 /** Cloth on the head is a headscarf if even this share of it was read as one. */
 const SCARF_SHARE = 0.25;
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
-const [UNDER_CHIN, WRAP] = [0.14, 0.24];
+const [UNDER_CHIN, WRAP] = [0.18, 0.24];
 /** The share of the way from the mouth to the chin. A chin can be painted, but lips cannot. */
 const MUFFLED = 0.15;
 
@@ -61,42 +66,47 @@ const wrapOf = (cloth: Area, person: Subject): Area => {
   return hoodOf(cloth, person);
 };
 
+/** The cloth above the eyes. A collar can rise that far too, but it lies on no hat and does not reach over the skull. */
+const overSkull = (cloth: Area, { parts, pose, jaw, unit }: Subject): Area => {
+  const eyes = middleOf(pose.eye);
+  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > jaw.chin.y);
+  const high = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
+  const over = keepRegions(unionOf(high, parts.head), ({ box }) => box.left < eyes.x && box.left + box.width > eyes.x);
+  return within(high, grow(over, 2));
+};
+
 /**
- * Settles cloth that was read as clothes but lies on the head. A hat stays. A hood is taken off where hair
- * shows in it; else it stays all round the face, as a scarf always does. So does whatever hides the mouth.
+ * Settles cloth that was read as clothes but lies on the head. A hat stays. A hood is taken off where hair shows in it;
+ * else it stays all round the face, as a scarf always does. So does whatever hides the mouth.
  */
 export const settleHeadwear = (cloth: Area, person: Subject): Record<"head" | "hair", Area> => {
   const { parts, pose, jaw, unit } = person;
-  const [eyes, chin] = [middleOf(pose.eye), jaw.chin];
+  const [eyes, mouth, ears] = [pose.eye, pose.mouth, pose.ear].map(middleOf);
   const keeping = (kept: Area) => ({ head: unionOf(parts.head, kept), hair: parts.hair });
-  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > chin.y);
-  const high = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
-  // A collar can rise past the eyes too, but it lies on no hat and does not reach over the skull.
-  const overSkull = keepRegions(
-    unionOf(high, parts.head),
-    ({ box }) => box.left < eyes.x && box.left + box.width > eyes.x,
-  );
-  const onTop = within(high, grow(overSkull, 2));
-  const covering = unionOf(cloth, parts.head);
-  const hat = keepRegions(
-    covering,
-    ({ box }, above) => above > 0 && box.top + box.height < chin.y,
-    unionOf(onTop, parts.head),
-  );
-  const [reach, mouth] = [0.7 * REACH * unit, middleOf(pose.mouth)];
-  const flanks = (area: Area, from: Point): boolean =>
-    SIDES.every((side) => marchTo(from, { x: outward(side), y: 0 }, reach, isInside(area)) < reach);
-  const isCovered = areaOf(onTop) > LEAST * unit ** 2;
-  const isScarf = flanks(parts.neckwear, eyes) || (isCovered && shareOf(onTop, parts.neckwear) > SCARF_SHARE);
-  const lowerLip = between(mouth, chin, MUFFLED);
-  if (isInside(cloth)(lowerLip.x, lowerLip.y) || (isScarf && flanks(covering, mouth)))
-    return keeping(wrapOf(cloth, person));
-  if (!isCovered || ![mouth, eyes].every((from) => flanks(covering, from)))
-    return keeping(unionOf(onTop, within(cloth, grow(hat, BLURRED))));
+  const [onTop, covering] = [overSkull(cloth, person), unionOf(cloth, parts.head)];
+  const [isCovered, hasHat] = [onTop, firm(parts.head)].map((area) => areaOf(area) > LEAST * unit ** 2);
+  // Under a hat, cloth that lies far out is a collar.
+  const reach = (hasHat ? 0.7 : 1) * REACH * unit;
+  const sidesIn = (area: Area, from: Point): number =>
+    SIDES.filter((side) => marchTo(from, { x: outward(side), y: 0 }, reach, isInside(area)) < reach).length;
 
-  const comesOff =
-    areaOf(firm(parts.head)) < LEAST * unit ** 2 && areaOf(firm(rowsOf(parts.hair, 0, eyes.y))) > FRINGE * unit ** 2;
+  const isScarf = sidesIn(parts.neckwear, eyes) === 2 || (isCovered && shareOf(onTop, parts.neckwear) > SCARF_SHARE);
+  const lowerLip = between(mouth, jaw.chin, MUFFLED);
+  if (isInside(cloth)(lowerLip.x, lowerLip.y) || (isScarf && sidesIn(covering, mouth) > 0))
+    return keeping(wrapOf(cloth, person));
+
+  const isHood = isCovered && sidesIn(covering, eyes) === 2 && sidesIn(covering, mouth) > Number(hasHat);
+  if (!isHood) {
+    const endsHigh = ({ box }: Region, above: number): boolean => above > 0 && box.top + box.height < jaw.chin.y;
+    const hat = keepRegions(covering, endsHigh, unionOf(onTop, parts.head));
+    return keeping(unionOf(onTop, within(cloth, grow(hat, BLURRED))));
+  }
+  if (hasHat || areaOf(firm(rowsOf(parts.hair, 0, eyes.y))) < FRINGE * unit ** 2) return keeping(hoodOf(cloth, person));
   // The dark inside of a hood passes for hair.
-  const onSkull = (x: number): number => smoothStep(1.1 * SKULL, SKULL, Math.abs(x - middleOf(pose.ear).x) / unit);
-  return comesOff ? { head: parts.head, hair: where(parts.hair, onSkull) } : keeping(hoodOf(cloth, person));
+  const skull = SKULL * widthOf(cheeksOf(person));
+  const sure = keepRegions(above(parts.hair, SURELY), ({ area }) => area > LEAST * unit ** 2);
+  const hair = where(within(parts.hair, grow(sure, 1)), (x, y) =>
+    smoothStep(1.1 * skull, skull, Math.hypot(x - ears.x, Math.min(0, y - ears.y))),
+  );
+  return { head: emptyArea(hair), hair };
 };

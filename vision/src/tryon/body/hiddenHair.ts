@@ -37,15 +37,15 @@ const curlToward = ({ neck, unit }: Bust, root: Point): number =>
 
 /** Carries on the hair wherever it came down on the old clothes. Thin hair falls less far. */
 const drawEnds = (layer: Layer, bust: Bust): void => {
-  const { view, hair, whole, cover, unit } = bust;
+  const { view, hair, cover, unit } = bust;
   const volume = boxBlur(hair, 2 * LOCK);
-  const [isPerson, isCover] = [whole, cover].map(isInside);
+  const isCover = isInside(shrink(cover, RIM));
   const fallFrom = ({ x, y }: Point): number =>
     isCover(x, y + ROOTS) ? ROOTS + FALL * unit * smoothStep(0.05, 0.5, sampleMask(volume, x, y - LOCK)) : 0;
   growStrands(
     layer,
     { picture: view, hair, zoom: 1 },
-    { fallFrom, curlAt: (root) => curlToward(bust, root), hasRoom: isPerson },
+    { fallFrom, curlAt: (root) => curlToward(bust, root), hasRoom: () => true },
   );
 };
 

@@ -55,6 +55,15 @@ test("the rim of a collar is swept off the neck, and a beard is not", () => {
   expect([sampleMask(skin, 100, 62), sampleMask(skin, 100, 97), sampleMask(neckwear, 100, 97)]).toEqual([1, 0, 1]);
 });
 
+test("a choker that was mostly read as skin is swept off, and the jaw's shadow is not", () => {
+  const person = personOf(DRESSED);
+  const view = skinWith([]);
+  for (let index = 58 * SIZE.width; index < 66 * SIZE.width; index++) view.data.set([70, 50, 40, 255], index * 4);
+  for (let y = 70; y < 76; y++) person.parts.top.data.fill(0.3, y * SIZE.width + 82, y * SIZE.width + 118);
+  const { skin } = sweepScraps(view, person, TONE);
+  expect([sampleMask(skin, 100, 62), sampleMask(skin, 100, 73)]).toEqual([1, 0]);
+});
+
 test("legs that are half read as cloth lose all their skin, and bare ones keep it", () => {
   const bare = personOf({ skin: [75, 105].map((x) => [x, 250, x + 20, 360]), bottom: [[70, 190, 130, 250]] });
   const onLegs = (above, below) => maskFrom(SIZE, (at, _x, y) => (y < 300 ? above : below) * bare.parts.skin.data[at]);

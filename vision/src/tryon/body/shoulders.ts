@@ -17,7 +17,7 @@ import { middleOf, type Span, widthOf } from "../../geometry/strip";
 import { without } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
-import { chinOf, type Figure, type Subject } from "./figure";
+import type { Figure, Subject } from "./figure";
 import type { Framed } from "./frame";
 import { cheeksOf } from "./jaw";
 
@@ -26,21 +26,22 @@ const NECK_RADIUS = { inUnits: 0.104, inFaces: 0.39 };
 /** In units. */
 const NECK_TOP_BELOW_EARS = 0.05;
 /** The base of the neck is about level with the chin, within these heights above the shoulders. */
-const NECK_BASE = { least: 0.125, most: 0.22, belowChin: 0.006 };
+const NECK_BASE = { least: 0.125, most: 0.24, belowChin: 0.006 };
 const PADDING = 0.016;
 /** How far shoulders at ease drop from one to the other, as a share of their width. */
 const STEEPEST = 0.07;
 /** The medians of people in street photos who wear no jacket, and the width under which they are turned. */
-const SHOULDERS = { width: 0.6, brawny: 0.7, turned: 0.56, belowEars: 0.41 };
+const SHOULDERS = { width: 0.6, brawny: 0.7, turned: 0.56, belowEars: 0.41, belowChin: 0.22 };
 
 const shoulderLine = (pose: Pose): Point => direction(pose.shoulder.left, pose.shoulder.right);
 
 /** The pose finds the shoulders of a jacket or a scarf, which are wider and higher than the ones in it. */
-export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
-  const throat = between(middleOf(pose.shoulder), chinOf(pose));
+export const unpadShoulders = ({ pose, parts, jaw, unit, brawn }: Subject): Pose => {
+  const throat = between(middleOf(pose.shoulder), jaw.chin);
   const inScarf = sampleMask(parts.neckwear, throat.x, throat.y);
   const broad = widthOf(pose.shoulder) / unit - lerp(SHOULDERS.width, SHOULDERS.brawny, brawn);
-  const hunched = SHOULDERS.belowEars - (middleOf(pose.shoulder).y - middleOf(pose.ear).y) / unit;
+  const usual = mean([middleOf(pose.ear).y + SHOULDERS.belowEars * unit, jaw.chin.y + SHOULDERS.belowChin * unit]);
+  const hunched = (usual - middleOf(pose.shoulder).y) / unit;
   const tilt = pose.shoulder.right.y - pose.shoulder.left.y;
   // An arm that was lifted hitched its shoulder up, and may not stay so.
   const hitch = Math.max(0, Math.abs(tilt) - STEEPEST * widthOf(pose.shoulder));
@@ -53,7 +54,7 @@ export const unpadShoulders = ({ pose, parts, unit, brawn }: Subject): Pose => {
     const isHigher = outward(side) * tilt < 0;
     const padding = {
       x: PADDING + clamp(0.25 * broad, -PADDING, 0.03),
-      y: PADDING + clamp(0.6 * hunched, -PADDING, 0.03),
+      y: PADDING + clamp(0.6 * hunched, -0.03, 0.03),
     };
     const eased = isClothed ? { x: squaring, y: (isHigher ? 0.55 : -0.3) * hitch } : { x: 0, y: 0 };
     return {

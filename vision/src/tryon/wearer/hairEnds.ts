@@ -54,10 +54,12 @@ const findEnds = (oldClothes: Area, { figure, parts, photo, zoom }: Scene): Ends
 };
 
 /** Hair that ends any higher goes on behind the neck, or hangs free, and is carried on in the empty view. */
-const liesOnShoulder = ({ neck, shoulderTip, unit }: Figure, { x, y }: Point): boolean => {
+const liesOnShoulder = (figure: Figure, { x, y }: Point): boolean => {
+  const { neck, shoulderTip, unit } = figure;
   const side = x < middleOf(neck.base).x ? "left" : "right";
   const [inner, outer] = [neck.base[side], shoulderTip[side]];
-  return y > lerp(inner.y, outer.y, clamp((x - inner.x) / (outer.x - inner.x))) + 0.01 * unit;
+  const line = lerp(inner.y, outer.y, clamp((x - inner.x) / (outer.x - inner.x)));
+  return y > line + 0.01 * unit && onThroat(figure, x, y) < 0.2;
 };
 
 /**

@@ -47,7 +47,7 @@ export const rinseHair = (ends: Ends): void => {
     }
     const darkened = smoothStep(0.7, 0.4, Math.max(light, oldLight) / ownLight);
     const share = Math.max(darkened, clamp((1.5 * shared) / Math.sqrt(tints * dyes))) * smoothStep(1, FULLY, clear);
-    const level = lerp(light, 0.7 * ownLight, darkened);
+    const level = lerp(light, 0.7 * ownLight, 0.6 * darkened);
     for (let channel = at; channel < at + 3; channel++)
       data[channel] = lerp(data[channel], hairAt(channel, level), share);
   });
