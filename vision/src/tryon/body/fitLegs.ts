@@ -38,6 +38,8 @@ const [OVERHANG, SNAP] = [0.022, 0.03];
 const ROW_WEIGHTS = [0.5, 0.42, 0.22, 0.15, 0.08];
 /** Cloth shows a leg's curves between these loosenesses. Looser legs keep only a `share` of their gain, as baggy ones taper too. */
 const CLINGS = { from: 0.5, to: 0.25, share: 0.35 };
+/** Up from these shares of a leg, close trousers stop bunching. */
+const BUNCHED = [0.92, 0.76] as const;
 /** A leg loses at most these shares of its sketch: as a whole, and where its edges show. */
 const SLIMMING = { whole: 0.04, seen: 0.25 };
 /** An edge that does not show stays where it is. */
@@ -121,9 +123,10 @@ export const fitLegs = ({ parts, unit }: Pick<Framed, "parts" | "unit">, sketch:
     });
   // The first search tells how loose the cloth is, and so how far the second may go by it.
   const found = improve(improve(SKETCHED));
-  const trust = { skin: 1, shoes: 0, bottom: smoothStep(CLINGS.from, CLINGS.to, found.looseness) };
-  const kept = (gain: number): number => Math.max(gain * lerp(CLINGS.share, 1, trust.bottom), -SLIMMING.whole);
-  const guess = { ...found, thigh: kept(found.thigh), calf: kept(found.calf) };
+  const cling = smoothStep(CLINGS.from, CLINGS.to, found.looseness);
+  const kept = (gain: number): number => Math.max(gain * lerp(CLINGS.share, 1, cling), -SLIMMING.whole);
+  // It is worse to slim someone than the reverse, so half of the slack goes to the leg.
+  const guess = { ...found, thigh: kept(found.thigh), calf: kept(found.calf), looseness: found.looseness / 2 };
 
   return bothSides((side) => {
     const [own, twin] = [side, otherSide(side)].map((each) => legOf(guess, each).sections);
@@ -134,7 +137,9 @@ export const fitLegs = ({ parts, unit }: Pick<Framed, "parts" | "unit">, sketch:
         const [edge] = edges.filter((each) => each.way === way && !each.mayGoOn).sort((a, b) => gapTo(a) - gapTo(b));
         const weight =
           edge && own[at].t < 1 && gapTo(edge) <= gapTo(edge, twin) ? bell(gapTo(edge), 0, SNAP * unit) : 0;
-        return weight > UNSEEN.weight ? { value: trust[edge.covering] * missOf(edge, own[at], unit), weight } : UNSEEN;
+        if (weight < UNSEEN.weight) return UNSEEN;
+        const trust = { skin: 1, shoes: 0, bottom: cling * smoothStep(...BUNCHED, own[at].t) }[edge.covering];
+        return { value: trust * missOf(edge, own[at], unit), weight };
       });
       return [[0, 0], ...fitReadings(readings, 2, 0).map((miss, at) => [own[at].t, miss] as const)];
     });

@@ -19,10 +19,8 @@ export type Footwear = { shoes: ByteMask; mends: { collar: Collar; patch: Layer 
 
 /** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
 const AS_ONE = { ankles: 0.12, feet: 0.255 };
-/** In units: over ankles that cross by less, one shin hides the other all the way down. */
-const IN_LINE = { bare: 0.025, painted: 0.085 };
-/** How far down a leg the old clothes reach where they hide these. */
-const HIDDEN = { knee: 0.55, shin: 0.92 };
+/** In units, from the left ankle to the right: shins that cross so little hide each other all the way down. */
+const IN_LINE = [-0.085, 0.03] as const;
 /** In units: of two feet that point this far aside and are no further apart, one hides the other. */
 const SIDE_ON = { toes: 0.2, ankles: 0.18, middles: 0.156 };
 /** A tall boot starts above this share of the leg, and its shaft is at most so much wider. */
@@ -36,11 +34,8 @@ const WIDEST_GAP = 0.19;
 export const lacksFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Wearer, "figure" | "parts">): boolean => {
   if (SIDES.some((side) => legs[side].instep === null)) return true;
   const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 1));
-  const hidden = Math.max(legs.left.realFrom, legs.right.realFrom);
-  if (hidden < HIDDEN.knee) return false;
-  const crossing = (left.x - right.x) / unit;
-  if (crossing > -IN_LINE.bare && crossing < IN_LINE[hidden < HIDDEN.shin ? "bare" : "painted"]) return true;
-  if (hidden < HIDDEN.shin) return false;
+  if (SIDES.every((side) => legs[side].realFrom < 0.92)) return false;
+  if (right.x - left.x > IN_LINE[0] * unit && right.x - left.x < IN_LINE[1] * unit) return true;
   const [apart, middlesApart] = [Math.abs(left.x - right.x), widthOf(spanAt([pose.ankle, pose.toe], 0.5))];
   const isSideOn = Math.abs(middleOf(pose.toe).x - middleOf(pose.ankle).x) > SIDE_ON.toes * unit;
   if (isSideOn && apart < SIDE_ON.ankles * unit && middlesApart < SIDE_ON.middles * unit) return true;

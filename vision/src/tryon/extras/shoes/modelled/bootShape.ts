@@ -6,9 +6,9 @@ import { type Form, joined, rod } from "./sculpt";
 export const BOOT = { height: 14.5, sole: 0.85, heel: 2.6 };
 
 const SHAFT = rod([0, 5.2, -1.4, 3.2], [0, BOOT.height + 2, 0.2, 3.85]);
-const INSTEP = rod([0, 7.6, 0.8, 3], [0, 2.4, 8.5, 2.9]);
-const FOOTBED = rod([0, 4.2, -1.5, 3], [0, 1.1, 9.5, 4]);
-const TOE = rod([0, 1.1, 9.5, 4], [0, 1.6, 15.4, 2.6]);
+const INSTEP = rod([0, 7.6, 0.8, 3], [0, 2.3, 7.8, 2.7]);
+const FOOTBED = rod([0, 4.2, -1.5, 3], [0, 1.1, 8.6, 3.65]);
+const TOE = rod([0, 1.1, 8.6, 3.65], [0, 1.5, 14.4, 2.1]);
 
 /** The height at which leather meets sole. */
 export const weltAt = (z: number): number =>
