@@ -23,10 +23,10 @@ import { paintBag, paintStrap } from "./paintBag";
 type Carry = (bag: Bag, side: Side, scene: Scene) => Outcome;
 
 /** In centimetres: the least drop of handles, and the widths of straps. */
-const LEAST_DROP = { hand: 15, shoulder: 27 };
+const LEAST_DROP = { hand: 16, shoulder: 27 };
 const [STRAP, PADDED_STRAP] = [1.8, 5];
-/** As a share of its width: how far past the tip of the shoulder the middle of a backpack hangs. */
-const PAST_SHOULDER = 0.02;
+/** As a share of its width: how far past the tip of the shoulder a backpack shows. */
+const PAST_SHOULDER = 0.44;
 
 const hangsFree = (side: Side, { figure: { arms, levels, unit } }: Scene): boolean => {
   const { axis, pocket } = arms[side];
@@ -58,8 +58,9 @@ const drawnOut = (bag: Bag, centimetres: number, scene: Scene): Bag => {
 
 const inHand: Carry = (bag, side, scene) => {
   const [grip, held] = [gripOf(side, scene), drawnOut(bag, LEAST_DROP.hand, scene)];
+  const inPalm = step(grip, DOWN, -1.5 * centimetreOf(scene));
   return {
-    placed: [{ depth: "outer", ...paintBag(held, hungFrom(grip, held, scene), side, 0, scene) }],
+    placed: [{ depth: "outer", ...paintBag(held, hungFrom(inPalm, held, scene), side, 0, scene) }],
     grips: [grip],
   };
 };
@@ -96,7 +97,7 @@ const acrossBody: Carry = (bag, side, scene) => {
 const onBack: Carry = (bag, side, scene) => {
   const [{ figure }, cm, out] = [scene, centimetreOf(scene), outward(side)];
   const [shoulder, ribs] = [onShoulder(side, 0.6, scene), outlineAt(figure, figure.levels.armpit + 11 * cm)[side]];
-  const left = figure.shoulderTip[side].x + (out * PAST_SHOULDER - 0.5) * bag.width;
+  const left = figure.shoulderTip[side].x + (out * (PAST_SHOULDER - 0.5) - 0.5) * bag.width;
   const path = [
     shoulder,
     { x: shoulder.x - out * 1.5 * cm, y: figure.levels.armpit - 2 * cm },
@@ -107,7 +108,7 @@ const onBack: Carry = (bag, side, scene) => {
   const overSleeve = fadeLayer(layer, (_x, y) => smoothStep(0, -4 * cm, y / scene.zoom - figure.levels.armpit));
   return {
     placed: [
-      { depth: "behind", ...paintBag(bag, boxPatch({ ...bag, left, top: shoulder.y - cm }), side, -0.2, scene) },
+      { depth: "behind", ...paintBag(bag, boxPatch({ ...bag, left, top: shoulder.y + cm }), side, -0.24, scene) },
       { depth: "outer", layer, shadow },
       ...(hangsFree(side, scene) ? [{ depth: "arms" as const, layer: overSleeve }] : []),
     ],

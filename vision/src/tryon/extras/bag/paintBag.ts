@@ -14,6 +14,8 @@ import type { Bag } from "./measureBag";
 
 /** The share of its height that a bag has at the edge that is turned away. */
 const FAR_EDGE = 0.94;
+/** The share of its light that a backpack keeps beside its wearer. */
+const BEHIND_BACK = 0.6;
 /** Its weight draws its handles in to this share of their width. */
 const PINCHED = 0.4;
 
@@ -30,7 +32,9 @@ export const paintBag = (bag: Bag, frame: Patch, side: Side, tilt: number, scene
       return step(upright, { x: (0.5 - v) * height, y: (u - 0.5) * width }, tilt * outward(side));
     },
     turn: (u) => 0.2 * outward(side) + 0.6 * offCentre(u),
-    exposure: (_u, v) => lerp(0.96, 0.72, v ** 2),
+    exposure: (u, v) =>
+      lerp(0.96, 0.72, v ** 2) *
+      (bag.style === "backpack" ? lerp(BEHIND_BACK, 1, smoothStep(0.55, 0.9, outwardShare(side, u))) : 1),
   };
   return { layer: paint(panel, prop.cutOut, scene), shadow: { strength: 0.7, lift: 0.05 } };
 };

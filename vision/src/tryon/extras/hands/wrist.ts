@@ -12,7 +12,7 @@ type Wrist = { width: number; band: (width: number) => Patch };
 /** Just below the cuff, if a sleeve reaches that far. */
 export const measureWrist = (side: Side, worn: Worn[], { figure }: Scene): Wrist => {
   const arm = figure.arms[side];
-  const wrist = limbSpanAt(arm, clamp(Math.max(...worn.map(({ sleeveReach }) => sleeveReach)) + 0.04, 0.96, 1.02));
+  const wrist = limbSpanAt(arm, clamp(Math.max(...worn.map(({ sleeveReach }) => sleeveReach)) + 0.04, 0.96, 1.04));
   return {
     width: widthOf(wrist),
     band: (width) => (u, v) =>

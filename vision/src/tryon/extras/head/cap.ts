@@ -8,7 +8,7 @@ import type { HatPhoto } from "./levelHat";
 import type { HeadSpot } from "./skull";
 
 /** In centimetres. */
-const CLOTH_THICKNESS = 0.4;
+const CLOTH_THICKNESS = 0.3;
 /** In centimetres: how much of the visor's shaded underside shows, from the height that a camera is held at. */
 const UNDERSIDE = 2.1;
 /** In radians: a cap is pulled down a little, so that the top of its visor shows. On a turned head that would hide an eye. */
@@ -33,10 +33,12 @@ export const cap =
   (hat, skull, scene) => {
     const [{ filled }, photo] = [hat, find(hat)];
     const size = (skull.radius + CLOTH_THICKNESS) / lerp(CAP.radius, CAP.depth, Math.sin(skull.bearingAt(0.5)) ** 2);
-    const project = skull.tiltedBy(TILT * Math.cos(2.5 * skull.bearingAt(0.5)));
+    const frontness = smoothStep(0.6, 0.1, Math.abs(skull.bearingAt(0.5)));
+    const project = skull.tiltedBy(TILT * frontness);
+    const jaunt = JAUNTY * Math.sign(skull.face) * frontness;
     const onHead = ({ aside, up, forward }: HeadSpot, drop = 0): Place =>
       project({
-        aside: aside * size + JAUNTY * Math.sign(skull.face) * Math.max(0, forward - 0.7 * CAP.depth),
+        aside: aside * size + jaunt * Math.max(0, forward - 0.7 * CAP.depth),
         up: up * Math.sqrt(size) - drop,
         forward,
       });

@@ -68,7 +68,7 @@ export const wearClosedShoe = (
   const outside = drawPanel({ source: fitting.source, target: fitting.target }, shoe.sheets().outside, scene);
   const front = fadeLayer(upper, (x, y) => {
     const aside = x - fitting.mouth.x * zoom;
-    const beforeLeg = smoothStep(0.2, 0.5, belowMouth(y) + 0.06 * (aside / zoom / cm) ** 2);
+    const beforeLeg = smoothStep(0.7, 1, belowMouth(y) + 0.05 * (aside / zoom / cm) ** 2);
     // The ankle swells out over the rim on either side of it, but not over a strap that crosses it.
     const inward = { x: x - aside * 0.4 * smoothStep(9, 1, belowMouth(y)), y };
     return beforeLeg * Math.min(opacityAt(outside, { x, y }), opacityAt(outside, inward));

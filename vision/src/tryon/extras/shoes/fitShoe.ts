@@ -31,7 +31,7 @@ const SHOWS_SIDE = { from: 0.32, open: 1, tongue: 1, shaft: 0.55 };
 /** The toe is nearer the camera than the heel, and so this much wider. */
 const NEARNESS = 1.09;
 /** In centimetres from the ankle: a toe that points further aside looks like a clown's, so the shoe is foreshortened. */
-const FURTHEST_ASIDE = 10;
+const FURTHEST_ASIDE = 8;
 /** In centimetres above the ankle. */
 const LOWEST_SHAFT = 4;
 /** The least share of its width that an opening is drawn in to. */
@@ -84,7 +84,7 @@ export const fitShoe = (shoe: Pictured, cut: Cut, stance: Stance, scene: Scene):
     const offset = (middleOf(row).x - middle) * pixel * lerp(snugness, spread, nearToe);
     const edges = bothSides((edge) => {
       const reach =
-        widthOf(row) * pixel * 0.5 * lerp(snugness, Math.max(spread, spread ** 0.3), nearToe) + outward(edge) * offset;
+        widthOf(row) * pixel * 0.5 * lerp(snugness, Math.max(spread, spread ** 0.45), nearToe) + outward(edge) * offset;
       return (
         middleOf(shin).x + outward(edge) * (reach + holds * Math.max(0, widthOf(shin) / 2 + cut.ease * cm - reach))
       );

@@ -33,7 +33,7 @@ const [RIM, MARGIN] = [4, 4];
 /** One pixel in so many is enough for a mean colour. */
 const SAMPLED = 11;
 /** The share by which a shoe looks wider for each squared radian that it is turned. */
-const WIDENING = 0.45;
+const WIDENING = 0.35;
 
 /** The paler half of the rim round the toe, since the rest is its shadow. */
 const soleColour = (depths: Mask, heading: Point, colourIn: Pictured["colourIn"]): Rgb => {
