@@ -48,8 +48,10 @@ const SHOULDER_TOP = 0.07;
 const PALM = { below: 0.11, reach: 0.16, least: 0.105 };
 /** In units: how far past the wrist the fingers are, and the width of the room round them. */
 const FINGERS = { past: 0.17, room: 0.27 };
-/** A hand that nothing can hide counts as this much more likely to be whole. */
-const BETTER_ODDS = { inTheOpen: 0.35, onTheHip: 0.61 };
+/** A hand in the open counts as this much more likely to be whole. */
+const IN_THE_OPEN = 0.35;
+/** A hand that lies on the hip and is less likely to be whole than these is a glove, or is broken up by shade. */
+const ON_THE_HIP = { bare: 0.02, unbroken: 0.12 };
 /** In units: an arm that reaches further from its shoulder held something, or leant on it. */
 const REACHING = { out: 0.32, down: 0.15 };
 /** How whole a hand must look to be kept. A bare arm has no cuff to hide a part of it in, nor the join of a painted one. */
@@ -208,20 +210,24 @@ const canKeepHand = (person: Framed, side: Side, carriage: Carriage, wholeness: 
     carriage === "onHip" &&
     besideHips(person, side, "wrist") > ON_WAIST.aside &&
     heightOverHip(person, side) > ON_WAIST.above;
-  if (isOnWaist && isElbowBare(person, side)) return true;
+  const isOnHip = carriage === "onHip" && liesOnHip(person, side);
+  if (isOnWaist && !isOnHip && isElbowBare(person, side)) return true;
   const holdsBag =
     (carriage !== "hanging" && hasBagUnderElbow(person, side)) ||
     handProbes(person, side, grow(parts.bag, 0.08 * unit)).length >= PROBES.onAHandle;
   if (carriage === "hanging" && isSliver(person, side) && !isForearmBare(person, side)) return false;
-  const isOnHip = carriage === "onHip" && liesOnHip(person, side);
-  const odds = wholeness + (isOnHip ? BETTER_ODDS.onTheHip : BETTER_ODDS.inTheOpen * Number(isInTheOpen(person, side)));
+  const odds = wholeness + IN_THE_OPEN * Number(isInTheOpen(person, side));
   // Without its bag, a hand would grip the air.
-  return !holdsBag && odds > WHOLE_ENOUGH[carriage][isForearmBare(person, side) ? "bare" : "sleeved"];
+  if (holdsBag) return false;
+  return (
+    odds > (isOnHip ? ON_THE_HIP.unbroken : WHOLE_ENOUGH[carriage][isForearmBare(person, side) ? "bare" : "sleeved"])
+  );
 };
 
 /** Whether a hand that is not kept was in a pocket, or else out of sight. */
 export const isInPocket = (person: Framed, side: Side, carriage: Carriage, wholeness: number): boolean => {
-  if (besideHips(person, side, "wrist") > POCKET_REACH || (wholeness > 0.02 && liesOnHip(person, side))) return false;
+  if (besideHips(person, side, "wrist") > POCKET_REACH || (wholeness > ON_THE_HIP.bare && liesOnHip(person, side)))
+    return false;
   if (!showsHand(person, side)) return carriage !== "raised";
   const isAtHip = carriage === "hanging" ? wholeness < 0.15 && heightOverHip(person, side) > 0 : wholeness < 0.6;
   return isAtHip && ["hanging", "lowered", "onHip"].includes(carriage) && !areTouching(person);

@@ -41,6 +41,8 @@ const OVER_SHOULDER = 0.17;
 const SMOOTH_HEAD = 0.26;
 /** The least reach on a lifted arm. A shorter sleeve would fold into its armhole and bare the shoulder. */
 const LIFTED_REACH = 0.3;
+/** A long sleeve comes to rest on the heel of the hand, and hides where that joins the arm. */
+const OVER_WRIST = 1.02;
 
 /** An arm's rows fan out from the armhole. This lays the cloth's grain square across them, so a pattern is not sheared. */
 const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPatterned }: SleeveSetting): Patch => {
@@ -63,7 +65,7 @@ const grainOf = ([{ shape, to }]: ArmPart[], side: Side, { texture, reach, isPat
 
 export const drapeSleeve = (asCut: SleeveSetting, side: Side, form: Form): ClothPanel[] => {
   const outerReach = Math.max(asCut.reach, LIFTED_REACH * elbowLift(form.figure.arms[side]));
-  const setting = { ...asCut, reach: Math.max(outerReach, TO_ARMPIT) };
+  const setting = { ...asCut, reach: outerReach < 1 ? Math.max(outerReach, TO_ARMPIT) : OVER_WRIST };
   const { texture, armhole, reach, isTailored, softness, seed } = setting;
   const { unit, levels } = form.figure;
   const tube = hangSleeve(setting, side, form);

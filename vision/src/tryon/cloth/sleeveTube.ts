@@ -4,7 +4,7 @@ import { noise } from "../../geometry/noise";
 import { headingAt, pathLength, smoothPath } from "../../geometry/path";
 import { bothSides, direction, otherSide, outward, type Side, type Sides, step } from "../../geometry/point";
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
-import { seriesAt, smoothSeries } from "../../geometry/series";
+import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, outwardShare, patchOf, spanOf, widthOf } from "../../geometry/strip";
 import { acrossChest, type Armhole } from "../body/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
@@ -32,7 +32,10 @@ const CAP = [0.085, 0.135] as const;
 const WIDEST_CUFF = 0.018;
 const FLARE = 0.022;
 /** In units: how much of a sleeve is hidden between the arm and the body that it hangs against, and the gap between them that it bridges. */
-const MOST_HIDDEN = 0.055;
+const MOST_HIDDEN: Profile = [
+  [0.4, 0.055],
+  [0.75, 0.015],
+];
 const SLIT = 0.02;
 /** In slits from the body: within the first a sleeve touches it, and past the second it has left it for good. */
 const [TOUCHING, PARTED] = [0.5, 1.2];
@@ -42,7 +45,7 @@ const SLEEVE_HEAD = { soft: 0.08, tailored: 0.07 };
 /** In units: the most that it stands off the arm for that. An arm before the chest would otherwise wear a box. */
 const MOST_PADDING = 0.04;
 /** In units: how far slack cloth bunches out at the elbow and above the cuff. */
-const BUNCHING = 0.008;
+const BUNCHING = 0.006;
 
 export type SleeveSetting = {
   flat: Flat;
@@ -87,7 +90,7 @@ export const hangSleeve = (
 ): Limb => {
   const { unit } = figure;
   const arm = figure.arms[side];
-  const flesh = smoothSeries(arm.radii, 4);
+  const flesh = smoothSeries(arm.radii, 5);
   const pastSeam = outward(side) * (limbSpanAt(arm, 0.11)[side].x - armhole.tip.x);
   const head = SLEEVE_HEAD[isTailored ? "tailored" : "soft"] * unit;
   const padding = clamp(head - pastSeam, 0, MOST_PADDING * unit) * (1 - elbowLift(arm));
@@ -100,7 +103,7 @@ export const hangSleeve = (
     const loosest = Math.max(0, falling * cutFactor(fit) - snug) * smoothStep(0.1, 0.35, t);
     const slack = isTailored
       ? lerp(0.5 * loosest, WIDEST_CUFF * unit, t)
-      : clamp(cut * cutFactor(fit) - snug, 0.35 * loosest * smoothStep(0.96, 0.86, t), loosest);
+      : clamp(cut * cutFactor(fit) - snug, lerp(0.3, 0.65, t) * loosest * smoothStep(0.96, 0.86, t), loosest);
     const bunching =
       (BUNCHING * unit + 0.15 * slack) * (bell(t, 0.5, 0.13) + bell(t, 0.84, 0.09)) * smoothStep(0, 0.1, reach - t);
     const opening = reach > TO_ARMPIT ? clamp((t - 0.11) / 0.3) : 1;
@@ -110,7 +113,7 @@ export const hangSleeve = (
         slack,
         edge === side ? flare + 0.5 * slack + padding * smoothStep(reach < 0.5 ? 1 : 0.5, 0.12, t) : 0,
       );
-      return limbSpanAt(arm, t, snug + room + bunching * noise(11 * t, seed + 2.3 * outward(edge) + outward(side)))[
+      return limbSpanAt(arm, t, snug + room + bunching * noise(15 * t, seed + 2.3 * outward(edge) + outward(side)))[
         edge
       ];
     });
@@ -118,7 +121,7 @@ export const hangSleeve = (
     // A sleeve that all but touches the body clings to it, as a sliver of background between them looks like a tear.
     const slit = SLIT * unit;
     const hidden =
-      (Math.min(0.7 * overlap, MOST_HIDDEN * unit + slit) - slit) *
+      (Math.min(0.7 * overlap, profileAt(MOST_HIDDEN, t) * unit + slit) - slit) *
       smoothStep(-3 * slit, -slit, overlap) *
       smoothStep(0.1, 0.25, t) *
       // One that is held before the body is not pressed flat by it.
