@@ -51,7 +51,8 @@ test.each([
 ])("the neck of the %s is read as %s, whatever it is filed as", async (name, style) => {
   const photo = await readFile(new URL(`../../../dev/samples/garments/${name}.jpg`, import.meta.url));
   const { picture } = await cutOut(models, { photo, attempt: 0 });
-  expect((await findAnatomy(models, await toRaster(sharp(picture.bytes)), factsOf("blouse"))).neckStyle).toBe(style);
+  const anatomy = await findAnatomy(models, await toRaster(sharp(picture.bytes)), factsOf("blouse"));
+  expect(anatomy).toMatchObject({ neckStyle: style, fur: [] });
 });
 
 describe("a top", () => {

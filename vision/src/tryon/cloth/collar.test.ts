@@ -66,3 +66,46 @@ it("rolls a hood that fell to one side evenly round the neck, and over a jacket"
   expect([262, 300, 338].map((x) => opacityAt(layer, { x, y: 152 }))).toEqual([1, 0, 1]);
   expect(jacket.front.at(-1)).toBe(top.hood.at(-1));
 });
+
+it("grows a hood's fur round the neck in its own colour, and none on a fluffy cardigan", async () => {
+  const cut = {
+    inside: '<path d="M250 101V0H350V101z"/>',
+    over: '<circle cx="300" cy="60" r="12" fill="#c84"/>',
+    fur: [{ x: 300, y: 60 }],
+  };
+  const [parka] = wear(await garment(JACKET, { ...cut, neckStyle: "hood" }));
+  const layer = drawCloth(parka.hood, scene);
+  for (const x of [245, 355]) expect(colourOf(layer, x, 165)).toSatisfy(([red, , blue]) => red > 2 * blue);
+  expect(opacityAt(layer, { x: 300, y: 152 })).toBe(0);
+  expect((await garment({ category: "outer", kind: "cardigan" }, cut)).fur).toBeUndefined();
+});
+
+it("keeps the stripe on a polo's collar, and takes no shadow for one", async () => {
+  const [tipped, shaded] = await Promise.all(
+    ["#fff", "#124"].map((stroke) => {
+      const over = `<path d="M255 108L280 160M345 108L320 160" stroke="${stroke}" stroke-width="6"/>`;
+      return garment({ kind: "polo" }, { neckStyle: "turnDown", over });
+    }),
+  );
+  expect(Math.min(...tipped.tipping)).toBeGreaterThan(200);
+  expect(shaded.tipping).toBeUndefined();
+});
+
+it("hides the points of a collar that lay spread wider than its new ones", async () => {
+  const over = '<path d="M246 104h14v50h-14zM340 104h14v50h-14z" fill="#fff"/>';
+  const layer = frontOf(await garment({ kind: "shirt" }, { neckStyle: "turnDown", over }));
+  const reds = evenly(60, (_, row) => evenly(140, (_, column) => colourOf(layer, 230 + column, 170 + row)[0]));
+  expect(Math.max(...reds.flat())).toBeLessThan(110);
+});
+
+it("fastens a jacket that lay open up to its collar, and a blazer up to its lapels", async () => {
+  const cut = { inside: '<path d="M275 125h50v375h-50z" fill="#fff"/>', throat: { x: 300, y: 270 } };
+  const [jacket, blazer] = await Promise.all(
+    ["turnDown", "lapels"].map(async (neckStyle) => frontOf(await garment(JACKET, { ...cut, neckStyle }))),
+  );
+  const downMiddle = (layer) => [205, 250, 380].map((y) => Math.round(opacityAt(layer, { x: 302, y })));
+  expect([jacket, blazer].map(downMiddle)).toEqual([
+    [1, 1, 1],
+    [0, 0, 1],
+  ]);
+});

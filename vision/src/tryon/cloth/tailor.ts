@@ -41,6 +41,8 @@ const SLEEVE_SEAM = {
 const SLOPE = { square: 0.38, steep: 0.55 };
 /** The farthest out that a neckline rests. A sweatshirt's or an outer's is close, though a hanger pulls it wide. */
 const WIDEST_NECK = { close: 0.15, any: 0.55 };
+/** A V that rested nearer would seem to climb the neck. */
+const CLOSEST_V = 0.15;
 /** How much nearer the neck a neckline rests than it lay, and the narrowest shoulder beside it. */
 const DRAWN_IN = { sleeved: 0.16, sleeveless: 0.05 };
 const NARROWEST_SHOULDER = 0.18;
@@ -118,7 +120,8 @@ const restOnShoulders = (fitting: Fitting): Seams => {
   const { piece, neckline, figure, thickness } = fitting;
   const isClose = neckline.finish === "hood" || piece.facts.kind === "sweatshirt" || piece.facts.category === "outer";
   const widest = WIDEST_NECK[isClose ? "close" : "any"];
-  const closest = placeAt(figure, widthOf(figure.neck.base) + thickness);
+  const isVee = !isClose && piece.anatomy.neckStyle === "vee";
+  const closest = isVee ? CLOSEST_V : placeAt(figure, widthOf(figure.neck.base) + thickness);
   const seams = seamsFrom(fitting, clamp(placeAsCut(fitting, neckline.neck), closest, widest));
   return { ...seams, rim: seams.neck };
 };
