@@ -42,7 +42,7 @@ const EYES_TO_MOUTH = 6.8;
 export const BROWS = 2.6;
 const FOREHEAD = 4;
 const EARS_TO_EYES = 8.5;
-const RADIUS = { shaved: 7.9, underHat: 8.2, thickHair: 9.4 };
+const RADIUS = { shaved: 7.9, underHat: 8.4, thickHair: 9.4 };
 /** In centimetres: eyes that lie this far beside the ears are seen in profile. */
 const IN_PROFILE = 4.5;
 /** As a share of the way from the ears to the eyes: how much further forward the mouth seems to be. */
@@ -86,9 +86,12 @@ export const measureSkull = (scene: Scene): Skull => {
     const from = step(betweenEars, up, FOREHEAD * cm);
     return Math.max(march(from, scale(right, outward(side)), 11 * cm, isInside(scene.parts.whole)) / cm, 5);
   });
-  const crown = step(betweenEars, up, 2 * FOREHEAD * cm);
+  const [onCrown, underChin] = [2, -3.5]
+    .map((foreheads) => step(betweenEars, up, foreheads * FOREHEAD * cm))
+    .map(({ x, y }) => isInside(scene.parts.head)(x, y));
   const facing = clamp(-toEars / (IN_PROFILE * cm), -1, 1);
-  const fullest = isInside(scene.parts.head)(crown.x, crown.y) ? RADIUS.underHat : RADIUS.thickHair;
+  // Their own hat comes off, but a headscarf stays on.
+  const fullest = onCrown && !underChin ? RADIUS.underHat : RADIUS.thickHair;
   const half = (reach.left + reach.right) / 2;
   const radius = clamp(half, RADIUS.shaved, fullest * lerp(1, OVAL, facing ** 2));
   // A turned head has its spare hair behind, and none before the forehead.
