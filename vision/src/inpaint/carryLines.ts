@@ -1,4 +1,5 @@
 import { bell, smoothStep } from "../geometry/scalar";
+import { type Mask, maskFrom } from "../image/mask";
 import { type Bank, crossingsOf } from "./crossings";
 import { lendTexture } from "./lendTexture";
 import { mirrorClutter } from "./mirrorClutter";
@@ -74,16 +75,18 @@ const cast = (rays: Ray[], { data, unknown }: Level, dissent: number): Float32Ar
 
 /**
  * A first guess. Each pixel of a gap takes the colours that it sees in all directions, and most from where the photo
- * runs straight toward it. So a kerb, a rail or a door frame goes on at its own angle.
+ * runs straight toward it. So a kerb, a rail or a door frame goes on at its own angle. Returns the doubt of each
+ * pixel: by how many levels those colours differ.
  */
-export const carryLines = (level: Level): void => {
+export const carryLines = (level: Level): Mask => {
   const rays = Array.from({ length: ANGLES }, (_, turn) => raysAt(level, turn)).flat();
   const says = cast(rays, level, Infinity);
   // A plain mean leaves fog between a dark wall and a pale floor.
-  cast(rays, level, DISSENT);
+  const agreed = cast(rays, level, DISSENT);
   const surroundings = readSurroundings(level);
   mirrorClutter(level, surroundings, (index, depth) =>
     smoothStep(CLUTTER.none, CLUTTER.full, says[index] / (1 + depth) ** POWER.distance),
   );
   lendTexture(level, surroundings);
+  return maskFrom(level, (index) => agreed[index] && DISSENT * Math.sqrt(says[index] / agreed[index] - 1));
 };

@@ -1,3 +1,4 @@
+import type { Raster } from "../image/raster";
 import type { Level } from "./pyramid";
 
 /** In pixels: how far back from a gap the photo is followed. */
@@ -20,7 +21,8 @@ type Crossing<End> = { pixels: Int32Array; banks: (End | null)[] };
 /** A bank as its own line shows it. `rank` is its place among those on the same side of their gaps. */
 type Sighting = Record<"rank" | "line" | "pixel" | "x" | "y", number> & Record<"along" | "mismatch", number | null>;
 
-const changeBetween = ({ data }: Level, one: number, other: number): number =>
+/** In levels, summed over the channels. */
+export const changeBetween = ({ data }: Raster, one: number, other: number): number =>
   Math.abs(data[one * 4] - data[other * 4]) +
   Math.abs(data[one * 4 + 1] - data[other * 4 + 1]) +
   Math.abs(data[one * 4 + 2] - data[other * 4 + 2]);

@@ -1,8 +1,8 @@
 import { seededRandom } from "../geometry/random";
 import { lerp } from "../geometry/scalar";
-import { within } from "../image/area";
+import { unionOf, within } from "../image/area";
 import { boxBlur } from "../image/blur";
-import { above, type Mask, maskFrom } from "../image/mask";
+import { above, createMask, type Mask, maskFrom } from "../image/mask";
 import { copyRaster, type Raster } from "../image/raster";
 import { carryLines } from "./carryLines";
 import { copyRepeats } from "./copyRepeats";
@@ -28,7 +28,7 @@ type Method = { guess: FirstGuess; guessedArea: number; isTrusted: boolean; roug
 
 /** Cloth repeats itself, so copies know best. A scene has lines of which there is no second one to copy. */
 const CLOTH = { guessedArea: 14_000, isTrusted: false, roughness: { gain: 3, steepest: 1 } };
-const SCENE = { guess: carryLines, guessedArea: 56_000, isTrusted: true, roughness: { gain: 8, steepest: 0.06 } };
+const SCENE = { guessedArea: 56_000, isTrusted: true, roughness: { gain: 8, steepest: 0.06 } };
 
 /** Fills the level from ever coarser copies of itself. The finest is only given its sources. */
 const synthesise = (level: Level, depth: number, random: () => number, method: Method): PatchField => {
@@ -80,9 +80,11 @@ const fill = (photo: Raster, hole: Mask, avoid: Mask, method: Method): Raster =>
 export const inpaint = (photo: Raster, hole: Mask, avoid: Mask, guess: FirstGuess = carryLines): Raster =>
   fill(photo, hole, avoid, { ...CLOTH, guess });
 
-/** The same for the room or street behind a person. */
-export const paintBehind = (photo: Raster, person: Mask): Raster => {
+/** The same for the room or street behind a person. The `doubt` is smaller than the picture, and in levels. */
+export const paintBehind = (photo: Raster, person: Mask, avoid = createMask(photo)): Raster & { doubt: Mask } => {
   const [completed, rest] = [copyRaster(photo), above(person, 0.02)];
   copyRepeats(completed, rest);
-  return fill(completed, within(person, rest), rest, SCENE);
+  let doubt = createMask({ width: 0, height: 0 });
+  const guess = (level: Level): Mask => (doubt = carryLines(level));
+  return { ...fill(completed, within(person, rest), unionOf(rest, avoid), { ...SCENE, guess }), doubt };
 };

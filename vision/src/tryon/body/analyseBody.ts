@@ -1,19 +1,22 @@
 import sharp from "sharp";
+import { wholeOf } from "../../geometry/box";
 import { bothSides, type Sides } from "../../geometry/point";
 import { cropRaster, type Raster, resizeRaster, toRaster } from "../../image/raster";
 import type { Models } from "../../models/runtime";
 import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
 import type { Person } from "../../person/person";
+import { paintOver } from "../draw/layer";
 import { mendFootwear } from "../extras/shoes/mend/footwear";
 import { type Body, packBody } from "./body";
 import { guessPhysique, type Physique } from "./brawn";
+import { findPeople } from "./bystanders";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
+import { drawHiddenHair } from "./hiddenHair";
 import { traceJaw } from "./jaw";
-import { findLeftovers } from "./leftovers";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { withWholePhone } from "./phone";
@@ -58,7 +61,9 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
     sun: await judgeSun(models, view),
     ...(await guessPhysique(models, view, framed)),
   });
-  const leftovers = await findLeftovers(view, { ...framed, parts: body.parts });
+  const people = await findPeople(models, view);
+  const { emptyView, leftovers } = await paintOutPerson(view, { ...framed, parts: body.parts }, people);
+  paintOver({ ...wholeOf(emptyView), ...emptyView }, drawHiddenHair(view, body.figure, body.parts));
   return {
     crop: {
       left: crop.left / photo.width,
@@ -69,7 +74,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
     ...body,
     footwear: mendFootwear({ ...body, photo: view }),
     leftovers,
-    emptyView: paintOutPerson(view, body, leftovers),
+    emptyView,
   };
 };
 

@@ -8,12 +8,12 @@ import { keepRegions } from "../../image/regions";
 import { READ } from "../../person/settleDoubts";
 import type { Framed } from "./frame";
 import { FLOOR, hemShadow, wallShadow } from "./oldShadows";
-import { findHeld, findSlivers, SMALL } from "./slivers";
+import { findHeld, findSlivers, findSpecks, SMALL } from "./slivers";
 
 /** Cells of this many pixels average out grain and weave. */
 const CELL = 3;
 /** In units: the head and the shoes stay, and so do their shadows up to this far. */
-const SPARED = 0.12;
+export const SPARED = 0.12;
 /** In units from the knuckles. */
 const HAND = 0.2;
 /** In units: how far stray hairs stand off the crown. They are only uncovered when a new hat hides it. */
@@ -48,7 +48,8 @@ export const findLeftovers = async (view: Raster, { parts, missed, pose, unit }:
     keepRegions(layout.figure, ({ area }) => area > SMALL),
     grow(whole, 1),
   );
-  const clinging = where(unionOf(shadows, scraps, halfRead), (_x, _y, index) =>
+  const specks = findSpecks(cells, unionOf(layout.figure, shadows, carried, scraps));
+  const clinging = where(unionOf(shadows, scraps, halfRead, specks), (_x, _y, index) =>
     Number(toKept[index] > SPARED * layout.unit),
   );
   const wisps = grow(within(coarse(parts.hair), overhead), WISPS * layout.unit);
