@@ -10,6 +10,8 @@ import type { Tones } from "./ground";
 const EDGE = { least: 0.06, ofUsual: 2.5 };
 /** Cloth between edges is the ground if this share of it is within so many levels of that. */
 const GROUND = { share: 0.04, within: 0.1 };
+/** Usual depths: from the deepest folds to a black collar or lining whose edge is soft. */
+const OTHER_CLOTH = [0.45, 0.75] as const;
 /** In pixels: crumples are made shallower by one factor over about this far, so that each keeps its shape. */
 const NEIGHBOURHOOD = 9;
 /** Against their usual depth there: the darkest and the lightest that crumples make cloth. */
@@ -23,7 +25,9 @@ const OTHER_HUE = { pixel: [1.2, 2.4], piece: [0.75, 1.05] } as const;
 /** How many times more shading changes across the cloth than down it: from creases to long folds. */
 const HANGING = [1.4, 2.4] as const;
 /** A print is told by the share of `edges` within `reach` pixels. It keeps its colours, and is `spared` this share of the ironing. */
-const PRINT = { reach: 5, edges: [0.05, 0.2], spared: 0.4 } as const;
+const PRINT = { reach: 5, edges: [0.05, 0.2], spared: 0.6 } as const;
+/** Usual depths: from a piece that lay flat to one that is so crumpled all over that its dark edges are folds. */
+const HEAP = [0.13, 0.22] as const;
 
 export type Ironing = {
   /** The usual depth that is left of creases, and of a hanger's folds. */
@@ -38,7 +42,7 @@ export type Ironing = {
 export type Crumpled = {
   /** Against the ground's. */
   tones: Tones;
-  /** How far each pixel's tint is from the ground's, against the most that light would do. Infinite off the cloth. */
+  /** How far each pixel's tint is from the ground's, against the most that light would do. Infinite off the ground. */
   offHue: Mask;
   /** Where it may have a picture or lettering. */
   printable: Mask;
@@ -46,23 +50,21 @@ export type Crumpled = {
   showsStains: boolean;
 };
 
-/** The ground with all its light and shade, as far as it goes without crossing an edge. */
-const findOpenCloth = ({ tones: { brightness, tints }, offHue, printable }: Crumpled): Mask => {
-  const { width } = offHue;
+/** The ground with all its light and shade, as far as it goes in `cloth` without crossing an edge. */
+const findOpenCloth = ({ brightness, tints }: Tones, cloth: Mask): Mask => {
+  const { width } = cloth;
   const riseAt = (values: Float32Array, index: number): number =>
     (values[index + 1] - values[index - 1]) ** 2 + (values[index + width] - values[index - width]) ** 2;
-  const slopes = maskFrom(offHue, (index) =>
-    offHue.data[index] < OTHER_HUE.pixel[1]
+  const slopes = maskFrom(cloth, (index) =>
+    cloth.data[index]
       ? Math.sqrt(riseAt(brightness, index) + 2 * riseAt(tints[0], index) + riseAt(tints[2], index) / 2) / 2
       : NaN,
   ).data;
   const steepest = Math.max(EDGE.least, EDGE.ofUsual * median(slopes.filter(Number.isFinite)));
   return keepRegions(
-    maskFrom(offHue, (index) => Number(slopes[index] < lerp(steepest, EDGE.least, printable.data[index]))),
+    maskFrom(cloth, (index) => Number(slopes[index] < steepest)),
     ({ area }, ofGround) => ofGround > GROUND.share * area,
-    maskFrom(offHue, (index) =>
-      Number(Math.abs(brightness[index]) < GROUND.within && offHue.data[index] < OTHER_HUE.pixel[0]),
-    ),
+    maskFrom(cloth, (index) => Number(Math.abs(brightness[index]) < GROUND.within && cloth.data[index] === 1)),
   );
 };
 
@@ -81,9 +83,14 @@ const usualSize = (values: Float32Array, open: Mask): Float32Array =>
   );
 
 /** From 0 to 1: how likely each pixel is part of a print. */
-const findPrint = ({ printable }: Crumpled, open: Mask): Float32Array => {
+const findPrint = ({ tones, printable }: Crumpled, open: Mask, depths: Float32Array): Float32Array => {
   const edges = meanAround(printable, (index) => 1 - open.data[index], PRINT.reach);
-  return maskFrom(open, (index) => printable.data[index] * smoothStep(...PRINT.edges, edges[index])).data;
+  const ifDark = 1 - smoothStep(...HEAP, median(depths.filter((_, index) => open.data[index])) || 0);
+  return maskFrom(
+    open,
+    (index) =>
+      printable.data[index] * smoothStep(...PRINT.edges, edges[index]) * (tones.brightness[index] < 0 ? ifDark : 1),
+  ).data;
 };
 
 /** The share of each pixel's tint that comes from the light, given the part of its brightness that does. */
@@ -104,21 +111,23 @@ const findStains = ({ tones, offHue, showsStains }: Crumpled, open: Mask, shades
  */
 export const excessCrumples = (cloth: Crumpled, { depth, mostRemoved, fineKept, lightKept }: Ironing): Tones => {
   const { tones, offHue } = cloth;
-  const open = findOpenCloth(cloth);
+  const ofHue = maskFrom(offHue, (index) => 1 - smoothStep(...OTHER_HUE.pixel, offHue.data[index]));
+  const open = findOpenCloth(tones, ofHue);
   const [depths, left] = [usualSize(tones.brightness, open), lerp(...depth, hangingOf(tones.brightness, open))];
   const shades = depths.map((usual, index) => {
     const shade = clamp(tones.brightness[index], EXTREMES[0] * usual, EXTREMES[1] * usual);
     return shade - lightKept * Math.max(0, shade);
   });
-  const [print, stains] = [findPrint(cloth, open), findStains(cloth, open, shades)];
-  const ofHue = maskFrom(open, (index) => 1 - smoothStep(...OTHER_HUE.pixel, offHue.data[index]));
+  const [print, stains] = [findPrint(cloth, open, depths), findStains(cloth, open, shades)];
   const sparing = (ofPrint: number, excessAt: (index: number) => number): Float32Array => {
     const coarse = meanAround(ofHue, excessAt, 1);
     const shareAt = (index: number): number => ofHue.data[index] * (1 - ofPrint * print[index]);
     return maskFrom(open, (index) => shareAt(index) * lerp(excessAt(index), coarse[index], fineKept)).data;
   };
+  const removedOf = (usual: number): number =>
+    clamp(1 - left / usual, 0, mostRemoved) * (1 - smoothStep(...OTHER_CLOTH, usual));
   return {
-    brightness: sparing(PRINT.spared, (index) => shades[index] * clamp(1 - left / depths[index], 0, mostRemoved)),
+    brightness: sparing(PRINT.spared, (index) => shades[index] * removedOf(depths[index])),
     tints: tones.tints.map((tint) => sparing(1, (index) => stains[index] * tint[index])),
   };
 };

@@ -1,14 +1,16 @@
 import type { Colour, GarmentFacts, Kind } from "@penderie/core";
 import type { Anatomy } from "../../anatomy/anatomy";
 import { lengthOf, scaleSize } from "../../geometry/box";
-import { clamp, evenly, quantile, quantiles, smoothStep } from "../../geometry/scalar";
+import { clamp, quantile, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
+import { without } from "../../image/area";
 import { shrink } from "../../image/distance";
-import { alphaOf, createMask, type Mask, maskFrom, resizeMask, rowOf } from "../../image/mask";
+import { alphaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
 import { MID_GREY } from "../draw/shading";
+import { findBlocks, withoutBands } from "./bands";
 import { excessCrumples, type Ironing } from "./crumples";
-import { findGround, FLARE, readCasts, refineLight, type Tone, type Tones, tonesOf } from "./ground";
+import { findGround, FLARE, type Ground, readCasts, refineLight, type Tones } from "./ground";
 
 /** In pixels: light is read at this size, where a weave or a fine check is one colour. */
 const LONGER_SIDE = 200;
@@ -20,7 +22,7 @@ const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth whose shading may be quilting, pleats, cables, fading or gloss. That of all other kinds is creases. */
 const IN_RELIEF: Kind[] = [...DENIM, "puffer", "gilet", "leatherJacket", "skirt"];
 const IRONING = {
-  creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.4, lightKept: 0 },
+  creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.3, lightKept: 0 },
   tailoring: { depth: [0.062, 0.04], mostRemoved: 0.6, fineKept: 0.7, lightKept: 0 },
   relief: { depth: [0.085, 0.085], mostRemoved: 0.6, fineKept: 0.8, lightKept: 0.6 },
 } satisfies Record<string, Ironing>;
@@ -52,37 +54,26 @@ const printableOf = (anatomy: Anatomy, cloth: Mask, zoom: number): Mask => {
   return maskFrom(cloth, (index, x) => cloth.data[index] * smoothStep(0.48, 0.36, Math.abs(x / zoom - middle) / chest));
 };
 
-/** What a whole row shares is a band of colour. */
-const withoutBands = (levels: Mask, cloth: Mask): Mask => {
-  const bands = evenly(levels.height, (_, y) => {
-    const row = rowOf(levels, y).filter((_, x) => cloth.data[y * cloth.width + x]);
-    const [dark, usual, light] = quantiles(row, [0.1, 0.5, 0.9]);
-    return dark * light > 0 ? usual : 0;
-  });
-  return maskFrom(levels, (index, _, y) => levels.data[index] - bands[y]);
-};
+/** The ground's `cloth`, the `light` and the `casts` on it, and the light that all of it is `wanted` to have. */
+type Lit = Ground & { cloth: Mask; light: Mask; casts: Float32Array[]; wanted: number };
 
-/** Cloth against its ground, once the `light` and its `casts` are taken out. `wanted` is the light that all of it is to have. */
-type Lit = { seen: Tones; ground: Tone; cloth: Mask; light: Mask; casts: Float32Array[]; wanted: number };
-
-const readCrumples = (lit: Lit, alpha: Mask, printable: Mask, facts: GarmentFacts): Tones => {
-  const { seen, ground, cloth, light, casts, wanted } = lit;
-  const [level, dye] = [Math.exp(ground.brightness), Math.hypot(ground.tints[0], ground.tints[2])];
-  const levels = maskFrom(cloth, (index) => seen.brightness[index] - ground.brightness - light.data[index]);
-  const tints = seen.tints.map(
-    (tint, channel) => maskFrom(cloth, (index) => tint[index] - ground.tints[channel] - casts[channel][index]).data,
+const readCrumples = (lit: Lit, printable: Mask, facts: GarmentFacts): Tones => {
+  const { level, dye, tones, cloth, light, casts, wanted } = lit;
+  const levels = maskFrom(cloth, (index) => tones.brightness[index] - light.data[index]);
+  const tints = tones.tints.map(
+    (tint, channel) => maskFrom(cloth, (index) => tint[index] - casts[channel][index]).data,
   );
   const offHue = maskFrom(cloth, (index) => {
-    if (alpha.data[index] < 0.5) return Infinity;
-    const shade = Math.min(MOST_CHANGE, Math.abs(seen.brightness[index] - ground.brightness - wanted));
+    if (cloth.data[index] < 0.5) return Infinity;
+    const shade = Math.min(MOST_CHANGE, Math.abs(tones.brightness[index] - wanted));
     // Lights differ more in blue than in red.
     const gap = Math.sqrt(2 * tints[0][index] ** 2 + 0.6 * tints[2][index] ** 2);
     return gap / (CAST.ofLamp + CAST.ofDye * dye + CAST.ofShade * shade);
   });
   const isBottom = facts.category === "bottom";
-  const tones = { brightness: (isBottom ? levels : withoutBands(levels, cloth)).data, tints };
+  const brightness = (isBottom ? levels : withoutBands(levels, cloth)).data;
   const showsStains = isBottom && dye < NEUTRAL && level > MID_GREY;
-  return excessCrumples({ tones, offHue, printable, showsStains }, ironingFor(facts, level));
+  return excessCrumples({ tones: { brightness, tints }, offHue, printable, showsStains }, ironingFor(facts, level));
 };
 
 /** For each channel, by how much in logarithms a pixel is brighter than it would be lying flat in an even light. */
@@ -90,30 +81,32 @@ type Shading = { channels: Mask[]; groundLevel: number };
 
 const readShading = (small: Raster, zoom: number, anatomy: Anatomy, facts: GarmentFacts): Shading | null => {
   const [alpha, none] = [alphaOf(small), createMask(small)];
-  const cloth = shrink(alpha, 1);
-  const pixels = [...cloth.data.keys()].filter((index) => cloth.data[index] > 0.5);
+  const piece = shrink(alpha, 1);
+  const pixels = [...piece.data.keys()].filter((index) => piece.data[index] > 0.5);
   if (pixels.length === 0) return null;
-  const seen = tonesOf(small);
-  const ground = findGround(seen, pixels);
-  const refine = (known: Mask, scale: number): Mask => refineLight(seen, ground, cloth, known, scale);
+  const ground = findGround(small, pixels);
+  const isPlain = !anatomy.isPatterned && facts.colour !== "multicolour";
+  const blocks = isPlain ? findBlocks(ground.tones.brightness, piece) : none;
+  const [cloth, sound] = [without(alpha, blocks), without(piece, blocks)];
+
+  const refine = (known: Mask, scale: number): Mask => refineLight(ground.tones, sound, known, scale);
   const broad = SCALES.broad.reduce(refine, none);
   const light = SCALES.fine.reduce(refine, broad);
   const evened = (DENIM.includes(facts.kind) ? broad : light).data;
   const onCloth = pixels.map((index) => evened[index]);
   const wanted = quantile(onCloth, WELL_LIT);
 
-  const untouched = { brightness: none.data, tints: seen.tints.map(() => none.data) };
+  const untouched = { brightness: none.data, tints: [none.data, none.data, none.data] };
   const casts = COLOURLESS.includes(facts.colour)
-    ? readCasts(seen, ground, cloth, light, SCALES.cast)
+    ? readCasts(ground.tones, sound, light, SCALES.cast)
     : untouched.tints;
-  const { brightness, tints } =
-    anatomy.isPatterned || facts.colour === "multicolour"
-      ? untouched
-      : readCrumples({ seen, ground, cloth, light, casts, wanted }, alpha, printableOf(anatomy, cloth, zoom), facts);
+  const { brightness, tints } = isPlain
+    ? readCrumples({ ...ground, cloth, light, casts, wanted }, printableOf(anatomy, piece, zoom), facts)
+    : untouched;
   const channels = casts.map((cast, channel) =>
     maskFrom(small, (index) => evened[index] - wanted + cast[index] + brightness[index] + tints[channel][index]),
   );
-  return { channels, groundLevel: Math.exp(ground.brightness) };
+  return { channels, groundLevel: ground.level };
 };
 
 /** Takes the room's uneven light, its colour casts and the deepest creases out of a sticker. */

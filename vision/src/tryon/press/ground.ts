@@ -15,10 +15,10 @@ const STRONGEST_CAST = 0.25;
 /** Logarithms of a picture's brightness, and of each channel against that. */
 export type Tones = { brightness: Float32Array; tints: Float32Array[] };
 
-/** The same for one colour. */
-export type Tone = { brightness: number; tints: number[] };
+/** The ground's grey `level` with its flare, the strength of its `dye` in logarithms, and the picture's `tones` against it. */
+export type Ground = { level: number; dye: number; tones: Tones };
 
-export const tonesOf = ({ data, ...size }: Raster): Tones => {
+const tonesOf = ({ data, ...size }: Raster): Tones => {
   const brightness = maskFrom(size, (index) =>
     Math.log(luminance(data[index * 4], data[index * 4 + 1], data[index * 4 + 2]) + FLARE),
   ).data;
@@ -27,43 +27,48 @@ export const tonesOf = ({ data, ...size }: Raster): Tones => {
   return { brightness, tints: [0, 1, 2].map(tintOf) };
 };
 
-/** How far a pixel is of cloth of that tone, if `light` more falls on it. */
-const likeness = ({ brightness, tints }: Tones, ground: Tone, index: number, light = 0): number =>
-  Math.exp(
-    -((tints[0][index] - ground.tints[0]) ** 2 + (tints[2][index] - ground.tints[2]) ** 2) / TOLERANCE.tint ** 2 -
-      ((brightness[index] - light - ground.brightness) / TOLERANCE.brightness) ** 2,
-  );
+/** From 0 to 1: how far two pixels that differ by this much are of one cloth. */
+const likeness = (brighter: number, redder: number, bluer: number): number =>
+  Math.exp(-(redder ** 2 + bluer ** 2) / TOLERANCE.tint ** 2 - (brighter / TOLERANCE.brightness) ** 2);
 
-const usualTone = ({ brightness, tints }: Tones, pixels: number[]): Tone => {
-  const usual = (values: Float32Array): number => median(pixels.map((index) => values[index]));
-  return { brightness: usual(brightness), tints: tints.map(usual) };
-};
-
-export const findGround = (tones: Tones, pixels: number[]): Tone => {
+/** `pixels` are those of the cloth. */
+export const findGround = (picture: Raster, pixels: number[]): Ground => {
+  const { brightness, tints } = tonesOf(picture);
+  const [red, , blue] = tints;
   const some = evenly(200, (t) => pixels[Math.round(t * (pixels.length - 1))]);
-  const likenesses = some
-    .map((one) => usualTone(tones, [one]))
-    .map((tone) => some.map((index) => likeness(tones, tone, index)));
+  const likenesses = some.map((a) =>
+    some.map((b) => likeness(brightness[a] - brightness[b], red[a] - red[b], blue[a] - blue[b])),
+  );
   const best = likenesses[indexOfLargest(likenesses.map(mean))];
   const alike = some.filter((_, at) => best[at] > 0.3);
-  return usualTone(tones, alike);
+  const usualOf = (values: Float32Array): number => median(alike.map((index) => values[index]));
+  const against = (values: Float32Array): Float32Array => {
+    const usual = usualOf(values);
+    return values.map((value) => value - usual);
+  };
+  return {
+    level: Math.exp(usualOf(brightness)),
+    dye: Math.hypot(usualOf(red), usualOf(blue)),
+    tones: { brightness: against(brightness), tints: tints.map(against) },
+  };
 };
 
-const groundIn = (tones: Tones, ground: Tone, cloth: Mask, light: Mask): Mask =>
-  maskFrom(cloth, (index) => cloth.data[index] && likeness(tones, ground, index, light.data[index]));
+const groundIn = ({ brightness, tints }: Tones, cloth: Mask, light: Mask): Mask =>
+  maskFrom(
+    cloth,
+    (index) => cloth.data[index] && likeness(brightness[index] - light.data[index], tints[0][index], tints[2][index]),
+  );
 
 /** For each channel, the tint that a lamp or a window gives, at a scale in pixels. */
-export const readCasts = (tones: Tones, ground: Tone, cloth: Mask, light: Mask, scale: number): Float32Array[] => {
-  const weights = groundIn(tones, ground, cloth, light);
-  return tones.tints.map((tint, channel) => {
-    const usual = ground.tints[channel];
-    return meanAround(weights, (index) => (tint[index] - usual) * bell(tint[index], usual, STRONGEST_CAST), scale);
-  });
+export const readCasts = (tones: Tones, cloth: Mask, light: Mask, scale: number): Float32Array[] => {
+  const weights = groundIn(tones, cloth, light);
+  return tones.tints.map((tint) =>
+    meanAround(weights, (index) => tint[index] * bell(tint[index], 0, STRONGEST_CAST), scale),
+  );
 };
 
 /** In logarithms, how much more light than usual falls on each pixel: what is `known`, refined at a scale in pixels. */
-export const refineLight = (tones: Tones, ground: Tone, cloth: Mask, known: Mask, scale: number): Mask => {
-  const unexplained = (index: number): number => tones.brightness[index] - ground.brightness - known.data[index];
-  const more = meanAround(groundIn(tones, ground, cloth, known), unexplained, scale);
+export const refineLight = (tones: Tones, cloth: Mask, known: Mask, scale: number): Mask => {
+  const more = meanAround(groundIn(tones, cloth, known), (index) => tones.brightness[index] - known.data[index], scale);
   return maskFrom(cloth, (index) => known.data[index] + more[index]);
 };

@@ -75,6 +75,13 @@ it("keeps the colour of fine lettering", async () => {
   expect(blue - red).toBeLessThan(10);
 });
 
+it("keeps a wide border of a darker colour", async () => {
+  const { cloth } = await pressed(`${body("#c88c7d")}<path d="M50 320h200v80H50z" fill="#82555f"/>`, {
+    colour: "pink",
+  });
+  expect(colourGap(colourAt(cloth, { x: 150, y: 380 }), [130, 85, 95])).toBeLessThan(12);
+});
+
 it("keeps the mint of a pink tie-dye", async () => {
   const { cloth } = await pressed(`${body("#e8b8b4")}<circle cx="150" cy="260" r="45" fill="#b8d8cc"/>`, {
     colour: "pink",

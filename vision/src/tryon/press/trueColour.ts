@@ -10,7 +10,7 @@ const LEVELS: Partial<Record<Colour, [darkest: number, lightest: number]>> = {
   white: [210, 255],
 };
 /** A piece may be filed under the wrong colour, so it is never made darker or lighter than by these factors. */
-const MOST_CHANGE = [0.75, 1.18] as const;
+const MOST_CHANGE = [0.75, 1.12] as const;
 /** The share of a window's blue cast that is taken out, and the shares of a level between which a cast becomes dye. */
 const CAST = { removed: 0.72, likely: 0.05, strongest: 0.08 };
 /** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
