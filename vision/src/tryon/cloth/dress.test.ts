@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 import { NECK_STYLES } from "../../anatomy/anatomy";
 import { heldApart, stacked } from "../../anatomy/order";
-import { evenly, lerp } from "../../geometry/scalar";
+import { evenly, lerp, mean } from "../../geometry/scalar";
 import { widthOf } from "../../geometry/strip";
 import { boundsOf, maskFrom } from "../../image/mask";
 import { colourAt } from "../../image/raster";
@@ -20,6 +20,14 @@ it("keeps a square print square where the body narrows", async () => {
   expect(printIn(first + height - 12, Infinity).width / printIn(0, first + 12).width).toSatisfy(
     (ratio) => Math.abs(ratio - 1) < 0.08,
   );
+});
+
+it("shades a plain top under the chest and beside the arms", async () => {
+  const layer = frontOf(await garment({}, { over: '<path d="M160 150h280v350H160z" fill="#999"/>' }));
+  const lightAt = (x, y) =>
+    mean(evenly(30, (_, down) => colourAt(layer, { x: x - layer.left, y: y + down - layer.top })[0]));
+  expect(lightAt(300, 330)).toBeLessThan(0.92 * lightAt(300, 220));
+  expect(mean([240, 360].map((x) => lightAt(x, 330)))).toBeLessThan(0.85 * lightAt(300, 330));
 });
 
 it("trims what stands up from a shoulder", async () => {

@@ -1,6 +1,6 @@
 import type { Size } from "../../geometry/box";
 import { byRow } from "../../geometry/byRow";
-import { bell, clamp, lerp, smoothStep, toAndFro } from "../../geometry/scalar";
+import { bell, clamp, lerp, offCentre, smoothStep, toAndFro } from "../../geometry/scalar";
 import { type Creases, loadCreases, type Relief } from "./creases";
 import type { Fit } from "./fit";
 
@@ -20,7 +20,7 @@ const ON_LEG = { hip: 0.083, ankle: 0.917 };
 /** How far above a waistband a top is gathered. */
 const TUCK_LENGTH = 0.3;
 /** The share of the simulated depth that is drawn, as a garment's photo has folds of its own. */
-const DEPTH = { folds: 0.75, wrinkles: 0.6, rumples: 0.32, gathers: 0.36, flutes: 0.5 };
+const DEPTH = { folds: 0.75, wrinkles: 0.6, rumples: 0.32, gathers: 0.16, flutes: 0.5 };
 
 /** The share of the rumples' map that goes across a piece, and down each unit of its `y`. */
 const RUMPLED = { trunk: { across: 1, down: 0.77 }, leg: { across: 0.55, down: 1.2 } };
@@ -54,12 +54,13 @@ export const bodiceFolds = (hips: number, softness: number, seed: number): Relie
   return rumpled(draped, seed, RUMPLED.trunk);
 };
 
-/** A top is gathered into a waistband as a skirt's flutes are; `y` is the way left to it. */
+/** A top is gathered into a waistband as a skirt's flutes are, but twice as finely; `y` is the way left to it. */
 export const tuckFolds = (seed: number): Relief => {
   const flutes = betweenCuts(SKIRTS, 1, seed);
   return byRow((y) => {
     const [pouch, depth] = [0.02 * bell(y, 0.065, 0.055), DEPTH.gathers * smoothStep(TUCK_LENGTH, -0.05, y)];
-    return (x) => pouch + (depth && depth * (1 - x * x * x * x) * flutes(x, 0.3 + y));
+    return (x) =>
+      pouch + (depth && depth * (1 - x * x * x * x) * flutes(0.8 * offCentre(toAndFro(1.3 * x + 0.5)), 0.3 + y));
   });
 };
 

@@ -153,6 +153,12 @@ it("wears a mark on the thigh there, though the legs touched far below it", () =
   expect([470, 590].map((y) => lightAt(260, y) < 60)).toEqual([false, true]);
 });
 
+it("tells two black legs that touch by the light on their fronts", () => {
+  const { lightAt } = wear(TROUSERS, { inseam: 370, hemWidth: 100, stance: 25, isStriped: () => true });
+  const [left, crease, right] = [265, 300, 335].map((x) => mean(evenly(30, (t) => lightAt(x, lerp(540, 620, t)))));
+  expect(Math.min(left, right) - crease).toBeGreaterThan(6);
+});
+
 it("shows a stripe along the outer seam", () => {
   const { covers, lightAt } = wear(TROUSERS, { inseam: 370, hemWidth: 100, isStriped: (x) => x < 192 });
   expect(evenly(300, (_, x) => x).filter((x) => covers(x, 600) && lightAt(x, 600) < 40).length).toBeGreaterThan(3);

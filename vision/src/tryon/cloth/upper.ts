@@ -23,7 +23,7 @@ import { drapeSleeve } from "./sleeve";
 import { flatSleeves, sleeveReach, underarm } from "./sleeveTube";
 import { isTailored } from "./tailor";
 import { trimYoke, UNTRIMMED } from "./trim";
-import { skyLight, trunkTurn } from "./wrap";
+import { skyLight, trunkLight, trunkTurn } from "./wrap";
 import { shapeYoke, type Yoke } from "./yoke";
 
 /** In units: how far the cloth stands off what is under it. */
@@ -82,7 +82,10 @@ const joinFront = (yoke: Yoke, bodice: Bodice, folds: Relief, figure: Figure): R
   const folded = foldedTarget(shape);
   return {
     ...shape,
-    exposure: (u, v) => seriesAt(light, v) * overLegs(offCentre(u), levelAt(v)),
+    exposure: (u, v) => {
+      const [x, y] = [offCentre(u), levelAt(v)];
+      return seriesAt(light, v) * trunkLight(x, (y - bodice.chest) / figure.unit) * overLegs(x, y);
+    },
     opacity: (u, v) => (v < chestShare ? trim(folded(u, v)) : UNTRIMMED),
   };
 };

@@ -22,10 +22,19 @@ export const roundTrunk = (u: number, surplus: number): number => {
 export const limbTurn = (u: number): number => 0.95 * offCentre(seenAt(u));
 
 /** A trunk is flatter in front than a limb. */
-export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.7, 1, limbTurn(u) ** 2);
+export const trunkTurn = (u: number): number => limbTurn(u) * lerp(0.85, 1, limbTurn(u) ** 2);
 
 /** Shoulders face the sky or the ceiling, and are lighter than what hangs this many units below them. */
-export const skyLight = (belowShoulders: number): number => lerp(1.13, 0.97, smoothStep(-0.2, 0.35, belowShoulders));
+export const skyLight = (belowShoulders: number): number => lerp(1.09, 0.96, smoothStep(-0.2, 0.35, belowShoulders));
+
+/** The shares of its light that a trunk loses beside the arms and under the chest, from and to so many units below the armpits. */
+const TRUNK_SHADE = { sides: 0.2, underChest: 0.08, from: [-0.25, 0.25], to: [1.5, 0.6] } as const;
+
+/** The light at a place across a trunk, from -1 to 1. Plain cloth without it looks cut out of paper. */
+export const trunkLight = (x: number, belowArmpits: number): number => {
+  const { sides, underChest, from, to } = TRUNK_SHADE;
+  return 1 - smoothStep(...from, belowArmpits) * smoothStep(...to, belowArmpits) * (underChest + sides * x * x);
+};
 
 /** The camera is at about shoulder height, so the lower a hem is, the more it is seen from above and the rounder it looks. */
 export const sagAt = ({ levels }: Figure, y: number): number =>

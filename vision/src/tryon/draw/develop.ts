@@ -13,9 +13,9 @@ const SPECKLE_DEVIATION = 0.58;
  * A phone that sees little but the piece boosts its colour, so that it would glow beside a face, and pulls its darks and
  * lights toward grey. `fading` is the share of the colour that is taken back, and `contrast` that of a full S-curve.
  */
-const AMONG_OTHER_THINGS = { fading: 0.05, contrast: 0.3 };
+const AMONG_OTHER_THINGS = { fading: 0.08, contrast: 0.3 };
 /** Bright dyes are boosted until they clip. At full chroma they fade this many times more, and lose this share of their light. */
-const GLARE = { fading: 0.6, dimming: 0.07 };
+const GLARE = { fading: 0.3, dimming: 0.1 };
 /** The grey level that the S-curve takes to white. */
 const SHOULDER = 245;
 

@@ -10,7 +10,7 @@ const AMBIENT = { soft: 0.48, hard: 0.34 };
 /** In grey levels: what cloth reflects of the light whatever its colour. */
 const SHEEN = 68;
 /** The share of a faint shadow that white cloth fills in. */
-const BOUNCE = 0.6;
+const BOUNCE = 0.4;
 /** The share of a highlight that is left. With all of it, every fold would gleam like satin. */
 const MATT = 0.7;
 /** The share by which threads catch more or less light. Without them, plain cloth looks airbrushed. */
