@@ -5,8 +5,10 @@ import { middleOf, widthOf } from "@penderie/vision/geometry/strip";
 import { shrink } from "@penderie/vision/image/distance";
 import { toRaster } from "@penderie/vision/image/raster";
 import { MODELS_DIR } from "@penderie/vision/models/download";
+import { unpackGarment } from "@penderie/vision/tryon/analyseGarment";
 import { unpackBody } from "@penderie/vision/tryon/body/body";
 import { outlineAt } from "@penderie/vision/tryon/body/figure";
+import { pack } from "@penderie/vision/tryon/packing";
 import { paintLook } from "@penderie/vision/tryon/paintLook";
 import { drapeLook } from "@penderie/vision/tryon/renderLook";
 import sharp from "sharp";
@@ -203,4 +205,11 @@ test("a hand in sight is kept, and one behind a bag is painted", async () => {
   const look = await render(["red-shirt", "blue-jeans"], { bodyPhoto, bodyAnalysis });
   const [red, , blue] = colourAt(look, between(onLimb(left, 0.5), onLimb(left, 1), 1.25));
   expect(red / blue).toBeGreaterThan(1.3);
+});
+
+test("a skirt that a snowsuit would hide is set beside the figure, with no tip to retake it", async () => {
+  const [coat, jeans] = ["camel-coat", "blue-jeans"].map((id) => unpackGarment(wardrobe[id].analysis));
+  const analysis = pack({ ...coat, anatomy: { ...coat.anatomy, trousers: jeans.anatomy } });
+  const { extras } = await drapeLook(request(["rust-skirt", { ...wardrobe["camel-coat"], analysis }]));
+  expect(extras).toMatchObject({ placed: [{ depth: "head" }], besideIds: [] });
 });
