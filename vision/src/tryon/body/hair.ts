@@ -72,6 +72,10 @@ export const combHair = (
   );
   const combed = without(hair, unionOf(cloth, wings));
   const cutOff = keepRegions(shrink(combed, THREAD), (lock) => box.top + lock.box.top > jaw.chin.y);
-  const specks = keepRegions(combed, (lock) => box.top + lock.box.top > pose.nose.y && lock.area < SPECK * unit ** 2);
+  const specks = keepRegions(
+    combed,
+    ({ area }, onCloth) => onCloth > 0 && area < SPECK * unit ** 2,
+    grow(clothes, THREAD),
+  );
   return placeMask(without(combed, unionOf(grow(cutOff, THREAD + 2), grow(specks, 2))), box, photo);
 };

@@ -104,7 +104,7 @@ export const settleHeadwear = (cloth: Area, person: Subject): Record<"head" | "h
   if (hasHat || areaOf(firm(rowsOf(parts.hair, 0, eyes.y))) < FRINGE * unit ** 2) return keeping(hoodOf(cloth, person));
   // The dark inside of a hood passes for hair.
   const skull = SKULL * widthOf(cheeksOf(person));
-  const sure = keepRegions(above(parts.hair, SURELY), ({ area }) => area > LEAST * unit ** 2);
+  const sure = keepRegions(above(unionOf(parts.hair, parts.skin), SURELY), ({ area }) => area > LEAST * unit ** 2);
   const hair = where(within(parts.hair, grow(sure, 1)), (x, y) =>
     smoothStep(1.1 * skull, skull, Math.hypot(x - ears.x, Math.min(0, y - ears.y))),
   );

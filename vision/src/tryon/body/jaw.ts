@@ -2,7 +2,6 @@ import {
   across,
   bothSides,
   direction,
-  distance,
   dot,
   outward,
   type Point,

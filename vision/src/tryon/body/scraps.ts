@@ -1,14 +1,16 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
+import { lerp } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
+import { type Area, rowsOf, unionOf, where, within, without } from "../../image/area";
 import { lightened } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
-import { chinOf, nearerLeg, type Subject } from "./figure";
-import type { BodyParts, Framed } from "./frame";
+import { possibly } from "./emptyView";
+import { nearerLeg, type Subject } from "./figure";
+import type { BodyParts } from "./frame";
 import { settleHeadwear } from "./headwear";
-import { belowJawOf } from "./jaw";
+import { belowJawOf, outsideJawOf } from "./jaw";
 import { findSheerTights } from "./sheerTights";
 import { findShoeBits } from "./shoeBits";
 import { passesFor } from "./skinTone";
@@ -21,9 +23,8 @@ const TUFT = 0.008;
 const CUFF = 0.17;
 /** In units. */
 const SHADED_EDGE = 0.042;
-
-/** Skin under the jaw that is this likely to be cloth is painted anew. */
-const SUSPECT = 0.22;
+/** Skin that is this likely to be cloth goes with it, from these units below the jaw without brawn and with, which may mean a beard. */
+const SUSPECT = { least: 0.22, belowJaw: [-0.01, 0.02] } as const;
 /** The share of the light that is left in the jaw's shadow. */
 const DEEP_SHADE = 0.4;
 
@@ -31,8 +32,8 @@ const DEEP_SHADE = 0.4;
 const piecesOf: typeof keepRegions = (...choice) => grow(keepRegions(...choice), RIM);
 
 /** Straps, chains and threads that lie on a bare limb. A watch stays, and so does a tattoo that is clear of the clothes. */
-const stringsOnSkin = ({ parts, pose, unit }: Framed, offColour: Area): Area => {
-  const [top, bottom] = [chinOf(pose).y + CUFF * unit, middleOf(pose.ankle).y - CUFF * unit];
+const stringsOnSkin = ({ parts, pose, jaw, unit }: Subject, offColour: Area): Area => {
+  const [top, bottom] = [jaw.chin.y + CUFF * unit, middleOf(pose.ankle).y - CUFF * unit];
   const isOnLimb = (point: Point): boolean =>
     point.y > top && point.y < bottom && SIDES.every((side) => distance(point, pose.wrist[side]) > 2 * CUFF * unit);
   const odd = where(offColour, (x, y) => Number(isOnLimb({ x, y })));
@@ -46,24 +47,17 @@ const stringsOnSkin = ({ parts, pose, unit }: Framed, offColour: Area): Area => 
   );
 };
 
-/** What is left of a collar, a choker or a scarf on the throat and chest. `odd` is the skin that has not its usual colour. */
-const findCollarRims = (
-  view: Raster,
-  { odd, clothes }: Record<"odd" | "clothes", Area>,
-  person: Subject,
-  tone: Rgb,
-): Area => {
-  const [{ parts, pose, jaw }, belowJaw] = [person, belowJawOf(person)];
+/** What is left of a collar, a choker or a scarf on the throat and chest. `odd` is the skin that no light explains. */
+const findCollarRims = (odd: Area, clothes: Area, person: Subject): Area => {
+  const [{ parts, pose, jaw, brawn }, belowJaw] = [person, belowJawOf(person)];
   const throat = rowsOf(without(parts.skin, parts.arms), middleOf(pose.mouth).y, middleOf(pose.shoulder).y);
-  const suspect = firm(
-    where(throat, (x, y, index) => 3 * Number(clothes.data[index] > SUSPECT && belowJaw({ x, y }) > -0.01)),
+  const suspect = where(possibly(throat), (x, y, index) =>
+    Number(clothes.data[index] > SUSPECT.least && belowJaw({ x, y }) > lerp(...SUSPECT.belowJaw, brawn)),
   );
-  const isShade = passesFor(lightened(tone, DEEP_SHADE));
   // A beard starts above the chin, so it stays.
   const rims = piecesOf(
-    where(odd, (x, y) => Number(y < jaw.chin.y || !isShade(colourAt(view, { x, y })))),
-    ({ box, area }, touching) =>
-      box.top > jaw.chin.y && box.top < middleOf(pose.hip).y && touching > 0 && area > TOUCHING,
+    odd,
+    ({ box }, touching) => box.top > jaw.chin.y && box.top < middleOf(pose.hip).y && touching > RIM,
     grow(unionOf(clothes, suspect), 3 * TOUCHING),
   );
   return unionOf(rims, suspect);
@@ -71,16 +65,17 @@ const findCollarRims = (
 
 /** Counts as old clothes what only makes sense with them, whatever it was read as. */
 export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyParts => {
-  const { parts, pose, unit } = person;
-  const [chin, hips, ankles] = [chinOf(pose).y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
+  const [{ parts, pose, jaw, unit }, outsideJaw] = [person, outsideJawOf(person)];
+  const [chin, hips, ankles] = [jaw.chin.y, middleOf(pose.hip).y, pose.ankle[nearerLeg(person)].y];
   const clothes = unionOf(parts.top, parts.outer, parts.dress, parts.neckwear);
-  const isSkin = passesFor(skinTone);
+  const [isSkin, isShade] = [skinTone, lightened(skinTone, DEEP_SHADE)].map(passesFor);
   const offColour = where(parts.skin, (x, y) => Number(!isSkin(colourAt(view, { x, y }))));
   const odd = without(offColour, parts.arms);
 
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
   const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
-  const collarRims = without(findCollarRims(view, { odd, clothes }, person, skinTone), grow(head, 3 * TOUCHING));
+  const unexplained = where(odd, (x, y) => Number(y < chin || !isShade(colourAt(view, { x, y }))));
+  const collarRims = without(findCollarRims(unexplained, clothes, person), grow(head, 3 * TOUCHING));
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
   const strayLocks = piecesOf(
     grow(unionOf(hair, head), RIM),
@@ -96,7 +91,8 @@ export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyP
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
   const shoeBits = findShoeBits(person);
   const strings = stringsOnSkin(person, offColour);
-  const scraps = within(unionOf(collarRims, hungGlasses, strayLocks), parts.whole);
+  const offFace = where(strayLocks, (x, y) => Number(outsideJaw({ x, y }) > 0));
+  const scraps = within(unionOf(collarRims, hungGlasses, offFace), parts.whole);
   const tights = unionOf(
     where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0)),
     findSheerTights(person),

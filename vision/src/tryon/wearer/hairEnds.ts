@@ -1,7 +1,6 @@
 import { clipBox, padBox, scaleBox } from "../../geometry/box";
-import { noise, speckle } from "../../geometry/noise";
-import { marchTo } from "../../geometry/path";
-import { between, bothSides, outward, type Point, scale } from "../../geometry/point";
+import { speckle } from "../../geometry/noise";
+import { type Point, scale } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import type { Area } from "../../image/area";
@@ -11,7 +10,7 @@ import { boundsOf, cropMask, isInside, maskFrom, resizeMask } from "../../image/
 import { createRaster, cropRaster } from "../../image/raster";
 import type { Figure } from "../body/figure";
 import { onThroat } from "../body/hair";
-import { growStrands, LOCK } from "../body/strands";
+import { growStrands } from "../body/strands";
 import { type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import type { Scene } from "../scene";
 import { type Ends, rinseHair, SHOWS_THROUGH } from "./rinseHair";
@@ -21,8 +20,6 @@ const FADE = { from: 0.5, to: 6 };
 const ROOTS = { from: 2.5, to: 8 };
 /** In the same pixels: the length of a strand, and how far from the clothes they can show between locks. */
 const [LENGTH, BETWEEN_LOCKS] = [14, 32];
-/** Below the chin, hair falls outward by at most this many pixels for each one down. */
-const FAN = 0.35;
 /** The share of the roots' pixels that grow a strand. */
 const DENSITY = 0.25;
 
@@ -35,17 +32,12 @@ const findEnds = (oldClothes: Area, { figure, parts, photo, zoom }: Scene): Ends
     (part) => cropMask(part, box).data,
   );
   const toClothes = distanceOutside(cropMask(oldClothes, box)).data;
-  // Cloth that shows between locks was read as hair and then combed out, so it is in no part.
-  const onChest = maskFrom(box, (at, x, y) =>
-    Number(skin[at] > 0.1 && liesOnShoulder(figure, { x: box.left + x, y: box.top + y })),
-  );
-  const showing = maskFrom(box, (at) =>
-    Number(
-      onChest.data[at] * skin[at] > 0.3 ||
-        (toClothes[at] < BETWEEN_LOCKS && whole[at] - skin[at] - head[at] - glasses[at] - ownHair[at] > 0.5),
-    ),
-  );
-  const offSkin = maskFrom(box, (at) => (skin[at] > 0.3 && !onChest.data[at] ? 0 : ownHair[at]));
+  const showing = maskFrom(box, (at, x, y) => {
+    if (skin[at] > 0.3) return Number(liesOnShoulder(figure, { x: box.left + x, y: box.top + y }));
+    // Cloth that shows between locks was read as hair and then combed out, so it is in no part.
+    return Number(toClothes[at] < BETWEEN_LOCKS && whole[at] - skin[at] - head[at] - glasses[at] - ownHair[at] > 0.5);
+  });
+  const offSkin = maskFrom(box, (at) => (skin[at] > 0.3 && !showing.data[at] ? 0 : ownHair[at]));
   const picture = { ...scaleBox(box, zoom), ...cropRaster(photo, scaleBox(box, zoom)) };
   const [hair, cloth, depth] = [offSkin, showing, blur(distanceOutside(showing), 1.5)].map((mask) =>
     resizeMask(mask, picture),
@@ -60,23 +52,6 @@ const liesOnShoulder = (figure: Figure, { x, y }: Point): boolean => {
   const [inner, outer] = [neck.base[side], shoulderTip[side]];
   const line = lerp(inner.y, outer.y, clamp((x - inner.x) / (outer.x - inner.x)));
   return y > line + 0.01 * unit && onThroat(figure, x, y) < 0.2;
-};
-
-/**
- * The share of the hair at each point that stays before the new clothes. What fans out over the end of a shoulder is
- * mostly what lay under it, and goes behind.
- */
-export const beforeShoulders = ({ figure, parts }: Scene): ((point: Point) => number) => {
-  const { jaw, neck, shoulderTip, unit } = figure;
-  const reach = bothSides((side) => {
-    const far = { x: jaw.chin.x + outward(side) * unit, y: jaw.chin.y };
-    const own = unit - marchTo(far, { x: -outward(side), y: 0 }, unit, isInside(parts.hair));
-    return Math.max(own, outward(side) * (between(neck.base[side], shoulderTip[side]).x - jaw.chin.x));
-  });
-  return ({ x, y }) => {
-    const out = Math.abs(x - jaw.chin.x) - reach[x < jaw.chin.x ? "left" : "right"] - FAN * (y - jaw.chin.y);
-    return y < jaw.chin.y ? 1 : smoothStep(LOCK, 0, out + 0.7 * LOCK * noise(out / 2, y / LENGTH / 2));
-  };
 };
 
 const drawTips = ({ picture, hair, depth }: Ends<Layer>, head: Layer, { figure, parts, zoom }: Scene): Layer => {
@@ -96,8 +71,8 @@ const drawTips = ({ picture, hair, depth }: Ends<Layer>, head: Layer, { figure, 
 };
 
 /**
- * Hair that lay on the old clothes has no clean edge in the photo. It fades out there, and ends in drawn strands of its
- * own colours instead. Their width is in pixels, so Refine has finer ones.
+ * Hair that lay on the old clothes or a bare shoulder has no clean edge in the photo. It fades out there, and ends in
+ * drawn strands of its own colours instead. Their width is in pixels, so Refine has finer ones.
  */
 export const withHairEnds = (head: Layer, oldClothes: Area, scene: Scene): Layer => {
   const ends = findEnds(oldClothes, scene);

@@ -8,7 +8,7 @@ import { belowJawOf } from "../body/jaw";
 import { fadeLayer, type Layer, mergeLayers, opacityOf } from "../draw/layer";
 import { liftFinely } from "../draw/lift";
 import type { Scene } from "../scene";
-import { beforeShoulders, withHairEnds } from "./hairEnds";
+import { withHairEnds } from "./hairEnds";
 import { paintJaw } from "./hiddenJaw";
 
 /** In pixels from an old collar: where the face starts to have its colour, and where it has little else. */
@@ -51,12 +51,10 @@ export const liftHead = (head: Area, oldClothes: Area, behind: Layer[], scene: S
       near.data[index],
   );
   const [belowJaw, pastJaw] = [belowJawOf(figure), lerp(...PAST_JAW, figure.brawn)];
-  const inFront = beforeShoulders(scene);
   const lifted = fadeLayer(whole, (column, row) => {
     const [x, y] = [column / zoom, row / zoom];
     const index = Math.floor(y) * head.width + Math.floor(x);
-    const worn = parts.head.data[index] + parts.glasses.data[index];
-    if (parts.hair.data[index] + worn > parts.skin.data[index]) return worn > 0.5 ? 1 : inFront({ x, y });
+    if (parts.hair.data[index] + parts.head.data[index] + parts.glasses.data[index] > parts.skin.data[index]) return 1;
     // Under the jaw skin melts into the neck, or its shadow would draw a line there.
     return (1 - sampleMask(tinted, x, y)) * smoothStep(pastJaw, pastJaw / 3, belowJaw({ x, y }));
   });

@@ -1,0 +1,63 @@
+import { noise } from "../../geometry/noise";
+import { march } from "../../geometry/path";
+import { bothSides, outward, type Point } from "../../geometry/point";
+import { bell, lerp, quantile, smoothStep } from "../../geometry/scalar";
+import { blendColours, colourBetween } from "../../image/colour";
+import { grow } from "../../image/distance";
+import { isInside, type Mask, maskFrom, pixelCentre } from "../../image/mask";
+import { colourAt, paintPixel, type Raster } from "../../image/raster";
+import { indicesIn, pointsIn } from "../../image/shapes";
+import { spreadColour } from "../../image/spread";
+
+/** In units from the hub: a head of flattened hair, its half width if that is short, and the least that it goes down. */
+export const HEAD = { halfWidth: 0.195, cropped: 0.155, above: 0.24, below: 0.07 };
+/** In pixels: how far it runs on under the photo's own hair. */
+const UNDERLAP = 8;
+/** In units. Long hair is drawn this far aside even where nothing seems to hide it, so that no wall shows by the jaw. */
+const NAPE = 0.165;
+/** The light on the crown, and behind the neck in the head's shadow. */
+const LIGHT = [1.1, 0.45] as const;
+/** How many locks and strands lie between the parting and the edge, and the shares of light by which they differ. */
+const STREAKS = [5, 14, 33].map((count) => ({ count, depth: 0.7 / Math.sqrt(count) }));
+
+/** The head and shoulders in their own pixels. `cover` can hide hair, and `hub` is between the ears, level with the eyes. */
+export type Bust = Record<"hair" | "whole" | "cover", Mask> & { view: Raster; hub: Point; unit: number };
+
+/** `u` and `v` are in radii of the skull. Strands leave the parting sideways, one behind the other, and then hang. */
+const lightAt = (u: number, v: number): number => {
+  const strand = Math.sign(u) * Math.hypot(u, 0.87 * Math.min(0, v));
+  const along = Math.atan2(Math.abs(u), Math.max(0, -v)) + Math.max(0, v) / 2;
+  const streaks = STREAKS.reduce(
+    (sum, { count, depth }) => sum + depth * noise(count * strand, 2.5 * along + count),
+    1,
+  );
+  const [sheen, parting] = [0.3 * bell(along, 0.65, 0.25), 0.5 * bell(u, 0, 0.09)];
+  return streaks * lerp(...LIGHT, smoothStep(-0.5, 0.6, v)) * (1 + sheen - parting);
+};
+
+/** Draws the hair that a hood or collar hid, round the skull and behind the neck. It is as long as that in sight on each side. */
+export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, unit }: Bust): void => {
+  // Lower down, the old clothes show through the hair.
+  const clean = maskFrom(hair, (index, _, y) => (y < hub.y + NAPE * unit ? hair.data[index] : 0));
+  const [seen, samples] = [pointsIn(hair), indicesIn(clean)];
+  if (samples.length === 0) return;
+  const [near, usual] = [spreadColour(view, clean), colourBetween(view, samples, 0.3, 0.85)];
+  const sides = bothSides((side) => {
+    const falls = seen.filter(({ x }) => outward(side) * (x - hub.x) > 0).map(({ y }) => y - hub.y);
+    const length = Math.max(HEAD.below * unit, quantile([0, ...falls], 0.99) + 2.5 * UNDERLAP);
+    const widest = lerp(HEAD.cropped, HEAD.halfWidth, smoothStep(HEAD.below, NAPE, length / unit));
+    return { length, reach: 1 + march(hub, { x: outward(side), y: 0 }, widest * unit, isInside(whole)) };
+  });
+  grow(cover, UNDERLAP).data.forEach((covered, index) => {
+    const point = pixelCentre(view, index);
+    const { length, reach } = sides[point.x < hub.x ? "left" : "right"];
+    const isNape = length > HEAD.below * unit && point.y > hub.y && Math.abs(point.x - hub.x) < NAPE * unit;
+    const hidden = whole.data[index] * (isNape ? 1 : covered);
+    if (!hidden) return;
+    const [u, v] = [(point.x - hub.x) / reach, (point.y - hub.y) / (HEAD.above * unit)];
+    const fallen = (Math.max(0, point.y - hub.y) / length) * (1 + 0.1 * noise(12 * u, 0.5));
+    const opacity = hidden * smoothStep(1.02, 0.95, Math.hypot(u, Math.min(0, v), fallen ** 3));
+    const colour = blendColours(colourAt(near, point), usual, smoothStep(0.5, -0.8, v));
+    if (opacity > 0) paintPixel(onto, index, colour, opacity, lightAt(u, v));
+  });
+};
