@@ -19,19 +19,21 @@ const SCALES = { broad: [50, 50], fine: [24, 12], cast: 16 };
 /** On any other colour, a wide patch of another tint is more often a second colour than a second light. */
 const COLOURLESS: Colour[] = ["white", "lightGrey", "cream", "grey", "black"];
 const DENIM: Kind[] = ["jeans", "denimJacket"];
-/** Cloth whose shading may be quilting, pleats, cables, fading or gloss. That of all other kinds is creases. */
+/** Cloth whose shading may be quilting, pleats, fading or gloss. */
 const IN_RELIEF: Kind[] = [...DENIM, "puffer", "gilet", "leatherJacket", "skirt"];
 const IRONING = {
   creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.3, lightKept: 0 },
   tailoring: { depth: [0.062, 0.04], mostRemoved: 0.6, fineKept: 0.7, lightKept: 0 },
   relief: { depth: [0.085, 0.085], mostRemoved: 0.6, fineKept: 0.8, lightKept: 0.6 },
 } satisfies Record<string, Ironing>;
-/** The power by which that depth falls as cloth gets paler than mid-grey, since light bounces about in it. */
+/** The power by which the depth that is left falls as cloth gets paler than mid-grey, since light bounces about in it. */
 const BOUNCE = 0.2;
 /** In logarithms, the tint that light can give: a lamp beside a window, haze for each step of dye, and bounce for each of shade. */
 const CAST = { ofLamp: 0.12, ofDye: 0.2, ofShade: 0.4 };
 /** In logarithms: cloth with less dye than this is white, grey, beige or khaki. */
 const NEUTRAL = 0.3;
+/** In widths of the chest from its middle: from a top's side seam to where its print may reach. */
+const PRINT_WITHIN = [0.48, 0.36] as const;
 /** The share of the cloth that is lit less well than all of it is to be. */
 const WELL_LIT = 0.55;
 /** In logarithms: the most that anything is made brighter or darker. */
@@ -46,12 +48,15 @@ const ironingFor = ({ category, kind }: GarmentFacts, level: number): Ironing =>
   return { ...ironing, depth: [share * ironing.depth[0], share * ironing.depth[1]] };
 };
 
-/** Where the cloth may have a picture or lettering. A top's keeps clear of its sides. */
+/** Where the cloth may have a picture or lettering. */
 const printableOf = (anatomy: Anatomy, cloth: Mask, zoom: number): Mask => {
   if (!anatomy.hasGraphic) return createMask(cloth);
   if (anatomy.shape === "lower") return cloth;
   const [middle, chest] = [middleOf(anatomy.armpit).x, widthOf(anatomy.armpit)];
-  return maskFrom(cloth, (index, x) => cloth.data[index] * smoothStep(0.48, 0.36, Math.abs(x / zoom - middle) / chest));
+  return maskFrom(
+    cloth,
+    (index, x) => cloth.data[index] * smoothStep(...PRINT_WITHIN, Math.abs(x / zoom - middle) / chest),
+  );
 };
 
 /** The ground's `cloth`, the `light` and the `casts` on it, and the light that all of it is `wanted` to have. */

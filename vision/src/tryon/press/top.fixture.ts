@@ -32,8 +32,11 @@ export const pressed = async (
     ...facts
   }: Options = {},
 ) => {
-  const anatomy = {
+  const anatomy: UpperAnatomy = {
     shape: "upper",
+    isStrapless: false,
+    hidesSleeves: false,
+    trousers: null,
     fur: [],
     isPatterned,
     hasGraphic,
@@ -49,7 +52,7 @@ export const pressed = async (
   };
   const sticker = await draw(shapes + inside + sleeve);
   const filed = { category: "top", kind: "tShirt", colour: "blue", ...facts } as GarmentFacts;
-  const result = await press(sticker, anatomy as UpperAnatomy, filed);
+  const result = await press(sticker, anatomy, filed);
   return {
     ...result,
     sticker,
