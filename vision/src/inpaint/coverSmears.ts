@@ -12,13 +12,13 @@ import { CELL, fitGraft, type Graft, layGraft } from "./graft";
 /** In cells: how far a graft reaches from its spot, and how wide a spot is. */
 const [REACH, SPOT] = [22, 3];
 /** The most spots that are tried, and in levels the least flaw of one and the least gain of a graft. */
-const [ROUNDS, LEAST] = [16, { flaw: 1.5, gain: 50 }];
+const [ROUNDS, LEAST] = [12, { flaw: 2, gain: 90 }];
 /** A spot that has had a graft loses this share of its claim to another. */
 const SERVED = 0.4;
 /** Doubt is a flaw beyond the photo's `grain` and a share of the `texture` that was laid over it, up to `most` levels. */
 const DOUBT = { grain: 4, texture: 0.6, most: 18 };
 /** In cells: a guess is good this near the rim. */
-const SHALLOW = 2.5;
+const SHALLOW = 4;
 /** A mark has so many `times` the contrast of its `ground`. It is cut short if this `share` of the cells `near` it is made up. */
 const MARK = { times: 2.5, ground: 9, share: 0.4, near: 4 };
 /** In levels: what is made up is a worse donor than the photo by this much. */

@@ -17,7 +17,7 @@ const LIKELY = { hardly: 0.05, surely: 0.5 };
 /** In cells: how far a body is taken to go on behind the old clothes, and its blurred rim. */
 const [BEHIND, RIM] = [4, 1];
 /** A bystander goes if more than this share of their surroundings would have to be made up. */
-const HIDDEN = 0.08;
+const HIDDEN = 0.085;
 /** In a full crowd that takes so many times as much, since no empty street shows to put in their place. */
 const CROWDED = 3;
 /** Parting two bystanders is as bad as making up this many cells of background on each side. */

@@ -22,11 +22,11 @@ export const FRINGE = { tinted: 5, faded: 11 };
 /** In pixels: a gap in the figure that is narrower than twice this shows more of their shade than of the background. */
 const CRANNY = 7;
 /** In units from the bones: what the slimmest outfit covers, and how much more most do. */
-const COVERED = { trunk: 0.22, thigh: 0.07, shoulder: 0.04, limb: 0.02, ease: 0.11 };
+const COVERED = { trunk: 0.22, thigh: 0.07, shoulder: 0.05, limb: 0.01, ease: 0.11 };
 /** How much counts of what is behind the figure, and behind skin, which may be moved. */
 const SEEN = { covered: 0.1, skin: 0.3 };
 /** In levels: the loss when real background is covered, and when a bystander is seen twice. */
-const WORTH = { street: 0.7, bystander: 7, spared: 100 };
+const WORTH = { street: 1, bystander: 7, spared: 100 };
 const TWIN = 2.5;
 
 /** A scrap of the old clothes left behind is worse than a little more background to make up. */
@@ -34,11 +34,12 @@ export const possibly = (area: Area): Area => where(area, () => 3);
 
 /** How likely a new outfit is to show the background in each cell. */
 const chanceOfShowing = (kept: Mask, skin: Mask, { pose, unit }: Framed): Mask => {
-  const { shoulder, elbow, hip, knee, ankle } = pose;
+  const { shoulder, elbow, wrist, hip, knee, ankle } = pose;
   const bones = SIDES.flatMap((side) => [
     { from: hip[side], to: knee[side], radius: COVERED.thigh },
     { from: knee[side], to: ankle[side], radius: COVERED.limb },
-    { from: shoulder[side], to: elbow[side], radius: COVERED.limb },
+    { from: shoulder[side], to: elbow[side], radius: COVERED.shoulder },
+    { from: elbow[side], to: wrist[side], radius: COVERED.limb },
   ]);
   bones.push({ from: shoulder.left, to: shoulder.right, radius: COVERED.shoulder });
   bones.push({ from: middleOf(shoulder), to: middleOf(hip), radius: COVERED.trunk });
