@@ -19,7 +19,7 @@ type Half = { side: Side; figure: Figure; yoke: Yoke; top: Point; end: Point; is
 const FOLD = { inside: [-0.008, -0.004], outside: [0.022, 0] } as const;
 const FOOT: Place = [0.012, 0];
 /** From the end of its fold: the point of a collar. */
-const POINT = { fastened: [0.12, 0.072], open: [0.115, 0.085] } as const;
+const POINT = { fastened: [0.12, 0.072], open: [0.125, 0.11] } as const;
 /** From there too: the top and the foot of the end of a standing collar. */
 // prettier-ignore
 const BAND_END = { fastened: [[0, 0], [0, 0.075]], open: [[0.012, -0.04], [-0.012, 0.05]] } as const;
@@ -51,7 +51,7 @@ const leafOf = (half: Half, fold: Path, point: Point, bow = 0): Flap => {
     ...evenly(STANDING + 1, (t) => between(crest, foot, t)).slice(0, -1),
     ...evenly(POINTS - STANDING, (t) => pathAt(bowed(foot, point, side, bow), t)),
   ];
-  return { side, fold, edge, loose: STANDING };
+  return { side, fold, edge, loose: STANDING + 1 };
 };
 
 const turnedDown = (half: Half): Flap[] => {

@@ -46,8 +46,11 @@ const FOLDS = 0.28;
 /** In units: how far its folds dent its outline. */
 const CRUMPLES = 0.011;
 const INSIDE_LIGHT = 0.5;
-/** How far out on that roll fur lies, how far along it, and its radius in units. */
-const FUR = { hood: { out: 0.6, length: 0.95, radius: 0.12 }, collar: { out: 0.5, length: 0.88, radius: 0.105 } };
+/** How far out on that roll fur lies, between which shares of its length, and its radius in units. */
+const FUR = {
+  hood: { out: 0.6, from: 0.12, to: 0.95, radius: 0.12 },
+  collar: { out: 0.38, from: 0.28, to: 0.92, radius: 0.105 },
+};
 /** In its radii: how far below it its shadow falls. */
 const FUR_SHADOW = { drop: 0.2, strength: 0.35 };
 
@@ -94,10 +97,10 @@ export const drapeFur = (
   isOpen: boolean,
 ): ClothPanel[] => {
   if (!fur) return [];
-  const { out, length, radius } = FUR[anatomy.neckStyle === "hood" ? "hood" : "collar"];
+  const { out, from, to, radius } = FUR[anatomy.neckStyle === "hood" ? "hood" : "collar"];
   const [rolls, reach] = [rollsOf(figure, throat, isOpen), radius * figure.unit];
   return SIDES.flatMap((side) => {
-    const line = evenly(12, (t) => rolls[side](outwardShare(side, out), lerp(0.12, length, t)));
+    const line = evenly(12, (t) => rolls[side](outwardShare(side, out), lerp(from, to, t)));
     const [first, last] = [0, 1].map((end) =>
       step(pathAt(line, end), headingAt(line, end), offCentre(end) * 0.8 * reach),
     );

@@ -5,7 +5,7 @@ import { march, marchTo } from "../../geometry/path";
 import { type Covers, DOWN, type Point, step, UP } from "../../geometry/point";
 import { clamp, evenly, lerp } from "../../geometry/scalar";
 import { heightAbove, middleOf, widthOf } from "../../geometry/strip";
-import { colourGap, lightened, plainRaster } from "../../image/colour";
+import { colourGap, lightened, medianOf, plainRaster } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
 import { flatBody } from "../cloth/flat";
@@ -39,19 +39,20 @@ const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number):
     })
     .filter(({ x, y }) => shape(x, y));
 
-/** Whether a colour goes on round to the throat, where the front of a collar is in sight. If not, it is a lining or a hanger. */
-const reachesFront = (torso: Torso, { neck, armpit }: UpperAnatomy, colour: Rgb): boolean => {
+/** How a colour looks round the throat, where the front of a collar lies in the light. If it ends before, it is a lining or a hanger. */
+const inFront = (torso: Torso, { neck, armpit }: UpperAnatomy, colour: Rgb, body: Rgb): Rgb | null => {
   const chest = widthOf(armpit);
   const onFront: Covers = (x, y) => isFront(torso, x, y);
   const edge = evenly(31, (t) => {
     const foot = { x: lerp(neck.left.x, neck.right.x, t), y: middleOf(armpit).y };
     return step(foot, UP, march(foot, UP, foot.y, onFront));
   });
-  if (edge.every((point) => heightAbove(neck, point) < DEPTH.from * chest)) return true;
+  if (edge.every((point) => heightAbove(neck, point) < DEPTH.from * chest)) return colour;
   const leaves = edge
     .flatMap((point) => evenly(13, (t) => step(point, DOWN, lerp(DEPTH.top, DEPTH.front, t) * chest)))
     .flatMap((point) => (onFront(point.x, point.y) ? [colourAt(torso.raster, point)] : []));
-  return shareOfColour(leaves, colour) > LEAST_IN_FRONT;
+  const alike = leaves.filter((each) => 2 * colourGap(each, colour) < colourGap(each, body));
+  return alike.length > LEAST_IN_FRONT * leaves.length ? commonestOf(alike) : null;
 };
 
 /** The stripe round a polo's collar: a second colour that is on both its sides, and is neither a shadow nor the body. */
@@ -86,9 +87,9 @@ export const cutCollar = (
   const [own, onBody] = [commonestOf(top), coloursOf(raster, body.patch)];
   const isOwn = hasOwnColour(top, onBody) || lostShare(paletteOf(top), paletteOf(onBody)) > LEAST_OWN;
   // A polo's collar is a plain rib, whatever its body has.
-  const isPlain = (kind === "polo" && isPatterned) || (isOwn && reachesFront(torso, anatomy, own));
-  const tipping = kind === "polo" ? tippingOf(front, isPlain ? own : commonestOf(front), onBody) : undefined;
-  if (isPlain) return { cloth: plainRaster(own, size), tipping };
+  const colour = kind === "polo" && isPatterned ? own : isOwn ? inFront(torso, anatomy, own, medianOf(onBody)) : null;
+  const tipping = kind === "polo" ? tippingOf(front, colour ?? commonestOf(front), onBody) : undefined;
+  if (colour) return { cloth: plainRaster(colour, size), tipping };
 
   const pattern = isPatterned ? "patterned" : "plain";
   const matching = findSpare(raster, body, front, pattern);

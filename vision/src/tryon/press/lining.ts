@@ -3,7 +3,7 @@ import { depthWithin } from "../../geometry/path";
 import { between, type Covers } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { middleOf, patchOf, spanAt, widthOf } from "../../geometry/strip";
-import { unionOf, without } from "../../image/area";
+import { unionOf, where, without } from "../../image/area";
 import { colourGap, medianOf } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
 import { alphaOf, maskFrom } from "../../image/mask";
@@ -13,8 +13,8 @@ import { spreadOpaque } from "../../image/spread";
 import { coveredBy } from "../cloth/flat";
 import { isFront, layOver, type Torso } from "./torso";
 
-/** In grey levels from the cloth's colour: the least for a lining, and for whatever else lies between two lapels. */
-const LEAST_CONTRAST = { lining: 55, other: 90 };
+/** In grey levels from the cloth's colour: the least for the edge of a collar, for a lining, and for whatever else lies between two lapels. */
+const LEAST_CONTRAST = { collar: 22, lining: 55, other: 90 };
 /** As shares of the chest's width: how far a lining may go on past where it was found, and how low a collar of its colour ends. */
 const [MOST_MISSED, COLLAR_DEPTH] = [0.18, 0.22];
 /** As a share of the chest's width: anything larger between lapels is a shirt. */
@@ -22,7 +22,7 @@ const LARGEST_BUTTON = 0.08;
 /** In heights of the yoke below the neck: where lapels meet. As a share of a shoulder: how far they spread. */
 const LAPELS = { button: 1.6, breadth: 0.7 };
 /** As shares of the chest's width: the points of a collar keep off the placket, reach past its feet and below the throat, and end above `lowest`. */
-const POINTS = { placket: 0.05, aside: 0.025, below: 0.11, lowest: 0.25 };
+const POINTS = { placket: 0.05, aside: 0.04, below: 0.12, lowest: 0.28 };
 /** In the pixels of its mask: this near to the inside, what seems to be cloth may still be lining. */
 const DOUBTFUL_EDGE = 4;
 
@@ -86,5 +86,11 @@ export const coverLining = async (torso: Torso, anatomy: UpperAnatomy, hasNewCol
   );
   const small = await resizeRaster(raster, inside);
   const shell = spreadOpaque(small, shrink(without(alphaOf(small), lining), DOUBTFUL_EDGE));
-  return layOver(raster, await resizeRaster(shell, raster), grow(lining, 1));
+  // Where an old collar does not stand out, the cloth keeps its grain.
+  const unwanted = where(lining, (x, y, index) =>
+    Number(
+      inside.data[index] > 0 || colourGap(colourAt(small, { x, y }), colourAt(shell, { x, y })) > LEAST_CONTRAST.collar,
+    ),
+  );
+  return layOver(raster, await resizeRaster(shell, raster), grow(unwanted, 1));
 };

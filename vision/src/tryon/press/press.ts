@@ -60,7 +60,7 @@ export const press = async (sticker: Raster, anatomy: Anatomy, facts: GarmentFac
   );
   const arranged = { ...anatomy, throat, insideMask: inside, sleeveMask: lifted?.sleeveMask ?? anatomy.sleeveMask };
   const sleeves = spreadSleeves({ sleeves: lit, body: raster }, arranged, facts);
-  const collar = cutCollar({ raster, inside, throat }, arranged, facts);
+  const collar = cutCollar(torso, arranged, facts);
   const fur = growFur(sticker, anatomy, facts);
   return {
     anatomy: arranged,
