@@ -6,7 +6,7 @@ import { blendColours, colourBetween } from "../../image/colour";
 import { grow } from "../../image/distance";
 import { isInside, type Mask, maskFrom, pixelCentre } from "../../image/mask";
 import { colourAt, paintPixel, type Raster } from "../../image/raster";
-import { indicesIn, pointsIn } from "../../image/shapes";
+import { indicesIn } from "../../image/shapes";
 import { spreadColour } from "../../image/spread";
 
 /** In units from the hub: a head of flattened hair, its half width if that is short, and the least that it goes down. */
@@ -15,6 +15,8 @@ export const HEAD = { halfWidth: 0.195, cropped: 0.155, above: 0.24, below: 0.07
 const UNDERLAP = 8;
 /** In units. Long hair is drawn this far aside even where nothing seems to hide it, so that no wall shows by the jaw. */
 const NAPE = 0.165;
+/** One pixel of hair in this many tells its length and colour. */
+const SAMPLED = 11;
 /** The light on the crown, and behind the neck in the head's shadow. */
 const LIGHT = [1.1, 0.45] as const;
 /** How many locks and strands lie between the parting and the edge, and the shares of light by which they differ. */
@@ -39,7 +41,8 @@ const lightAt = (u: number, v: number): number => {
 export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, unit }: Bust): void => {
   // Lower down, the old clothes show through the hair.
   const clean = maskFrom(hair, (index, _, y) => (y < hub.y + NAPE * unit ? hair.data[index] : 0));
-  const [seen, samples] = [pointsIn(hair), indicesIn(clean)];
+  const [all, samples] = [hair, clean].map((mask) => indicesIn(mask).filter((_, at) => at % SAMPLED === 0));
+  const seen = all.map((index) => pixelCentre(hair, index));
   if (samples.length === 0) return;
   const [near, usual] = [spreadColour(view, clean), colourBetween(view, samples, 0.3, 0.85)];
   const sides = bothSides((side) => {
@@ -53,11 +56,12 @@ export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, un
     const { length, reach } = sides[point.x < hub.x ? "left" : "right"];
     const isNape = length > HEAD.below * unit && point.y > hub.y && Math.abs(point.x - hub.x) < NAPE * unit;
     const hidden = whole.data[index] * (isNape ? 1 : covered);
-    if (!hidden) return;
+    if (!hidden || Math.abs(point.x - hub.x) > reach + 1) return;
     const [u, v] = [(point.x - hub.x) / reach, (point.y - hub.y) / (HEAD.above * unit)];
     const fallen = (Math.max(0, point.y - hub.y) / length) * (1 + 0.1 * noise(12 * u, 0.5));
     const opacity = hidden * smoothStep(1.02, 0.95, Math.hypot(u, Math.min(0, v), fallen ** 3));
+    if (!opacity) return;
     const colour = blendColours(colourAt(near, point), usual, smoothStep(0.5, -0.8, v));
-    if (opacity > 0) paintPixel(onto, index, colour, opacity, lightAt(u, v));
+    paintPixel(onto, index, colour, opacity, lightAt(u, v));
   });
 };
