@@ -86,6 +86,12 @@ test("a hand on the hip stays there even when it has to be painted", () => {
   expect(distance(wristOf(left), point(ON_HIP.wrist))).toBeLessThan(8);
 });
 
+test("fingers that lie across the hip are kept, though they seem part of a hand and a bangle seems a bag", () => {
+  const bangle = (_, x, y) => Number(distance({ x, y }, { x: 78, y: 148 }) < 5);
+  const { left } = armsOf({ left: joints(48, 130, 84, 150), right: HANGING }, { left: 0.2, right: 0.9 }, bangle);
+  expect(left).toMatchObject({ isHandPainted: false, seeksPocket: false });
+});
+
 test("a forearm that points at the camera is let hang, as long as its twin", () => {
   const { left, right } = armsOf({ left: AT_CAMERA, right: HANGING }, { left: 0.99, right: 0.99 });
   expect(pathLength(left.axis) / pathLength(right.axis)).toBeCloseTo(1, 1);
@@ -116,6 +122,13 @@ test("arms that are both held away keep their line, and seek no pocket", () => {
   const { left } = armsOf({ left: away, right: away }, { left: 0.05, right: 0.05 });
   expect(distance(wristOf(left), point(away.wrist))).toBeLessThan(1);
   expect(left.seeksPocket).toBe(false);
+});
+
+test("of two arms that were held out, neither stays in the air alone", () => {
+  const [held, wholeness] = [bothSides(() => joints(62, 128, 20, 150)), { left: 0.99, right: 0.99 }];
+  expect(wristOf(armsOf(held, wholeness).left).x).toBeLessThan(25);
+  const bag = (_, x, y) => Number(x > 215 && y > 160);
+  expect(wristOf(armsOf(held, wholeness, bag).left).x).toBeGreaterThan(75);
 });
 
 test("crossed arms stay crossed, with painted hands that seek no pocket", () => {

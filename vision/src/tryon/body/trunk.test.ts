@@ -31,3 +31,7 @@ test("the sleeve of someone who faces the camera is no part of their chest, thou
 test("a hidden chest is broader for a man's build", () => {
   expect(widthsIn(48, FACING, 18, 1)[0]).toBeGreaterThan(1.05 * widthsIn(48, FACING, 18)[0]);
 });
+
+test("a hidden trunk is broader for a large body", () => {
+  expect(widthsIn(48, FACING, 18, 0, 1)[0]).toBeGreaterThan(1.15 * widthsIn(48, FACING, 18)[0]);
+});

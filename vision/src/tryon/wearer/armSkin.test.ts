@@ -26,7 +26,7 @@ const realSkin = (held, cuff = null, stray = block(0, 0, 0, 0), grey = block(0, 
   const [swatch, photo] = [plainRaster(TONE, SIZE), plainRaster(TONE, SIZE)];
   grey.data.forEach((isGrey, at) => isGrey && photo.data.set([150, 150, 150], 4 * at));
   const scene = {
-    figure: { unit: 200, pose, arms },
+    figure: { unit: 200, pose: { ...pose, knuckle: held.knuckle ?? pose.knuckle }, arms },
     parts: { skin, arms: skin, hair: block(0, 0, 0, 0) },
     skin: { arms: { left: swatch } },
     photo,
@@ -51,6 +51,31 @@ test("a bare arm whose hand is painted keeps its own skin, but none of the old h
 
 test("a scrap of skin beside a hand is left out", () => {
   expect(realSkin(OWN_HAND, null, block(155, 165, 420, 430))(425, 160)).toBe(0);
+});
+
+test("nothing of a forearm or its bangle shows beside a long sleeve", () => {
+  const cuff = { reach: 1, edge: bothSides((side) => ({ x: side === "left" ? 116 : 144, y: 404 })) };
+  const shareAt = realSkin(OWN_HAND, cuff, block(104, 156, 370, 404));
+  expect([shareAt(385, 108), shareAt(398, 152), shareAt(425)]).toEqual([0, 0, 1]);
+});
+
+test("a watch below an old sleeve goes whole, and one on a bare forearm stays whole", () => {
+  const watch = block(118, 142, 384, 405);
+  const onWatch = (realFrom) => [388, 402].map((y) => realSkin({ ...OWN_HAND, realFrom }, null, undefined, watch)(y));
+  expect([onWatch(0.8), onWatch(0.3)]).toEqual([
+    [0, 0],
+    [1, 1],
+  ]);
+});
+
+test("a raised fist takes no piece of its bare shoulder or upper arm along", () => {
+  const axis = boneLine([pose.shoulder.left, { x: 125, y: 300 }, { x: 100, y: 225 }]);
+  const shareAt = realSkin(
+    { ...OWN_HAND, axis, knuckle: span(108, 198) },
+    null,
+    unionOf(block(118, 175, 180, 260), block(80, 108, 180, 260)),
+  );
+  expect([shareAt(200, 94), shareAt(190, 135), shareAt(190, 168), shareAt(250, 130)]).toEqual([1, 0, 0, 0]);
 });
 
 test("a phone that is held before a bare shoulder is kept whole, and the shoulder is left out", () => {

@@ -1,20 +1,19 @@
-import { pathAt } from "../../geometry/path";
+import { headingAt, pathAt } from "../../geometry/path";
 import { across, direction, dot, type Point, type Side, subtract } from "../../geometry/point";
-import { clamp, smoothStep } from "../../geometry/scalar";
+import { clamp } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { type Area, emptyArea, unionOf, without } from "../../image/area";
-import { boxBlur } from "../../image/blur";
-import { alphaOf, maskFrom, sampleMask } from "../../image/mask";
-import { spreadColour } from "../../image/spread";
+import { sampleMask } from "../../image/mask";
 import { type ArmPart, isFolded } from "../body/armShape";
-import { placeOn, realArmShare } from "../body/figure";
+import { realArmShare } from "../body/figure";
 import { ARM_REACH, bareArm } from "../body/skinShapes";
-import { fadeLayer, type Layer, layerAt, mergeLayers, opacityAt } from "../draw/layer";
+import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { relightHand } from "./handLight";
 import { type OldHems, placePastHem, UNDERLAP } from "./oldHems";
-import { type Cuff, findRealArm, findRealHand, isInSleeve } from "./realArm";
+import { type Cuff, findRealArm, isInSleeve } from "./realArm";
+import { findRealHand } from "./realHand";
 import { paintHand, paintSwatch } from "./swatch";
 
 /** The share of an arm over which it melts into the trunk. */
@@ -24,19 +23,6 @@ const NEAR_WRIST = 0.7;
 
 /** `draw` gives a layer for each part of the arm. `real` is the skin that keeps its outline in the photo. */
 export type ArmSkin = { real: Area; draw: () => Layer[] };
-
-/** A soft edge holds some of the old clothes that lay behind it. It takes the colour of the skin further in. */
-const withCleanRim = (real: Layer, hems: OldHems, { softness, zoom }: Scene): Layer => {
-  const around = boxBlur(alphaOf(real), Math.round(0.8 * softness * zoom));
-  const onCloth = boxBlur(
-    maskFrom(real, (_, x, y) => Number(hems.isTakenOff({ x: (real.left + x) / zoom, y: (real.top + y) / zoom }))),
-    Math.round(2 * softness * zoom),
-  );
-  const clean = maskFrom(real, (at) =>
-    onCloth.data[at] > 0.01 || !real.data[4 * at + 3] ? smoothStep(0.6, 0.95, around.data[at]) : 1,
-  );
-  return layerAt(real, spreadColour(real, clean));
-};
 
 export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Scene): ArmSkin => {
   const { figure, skin, zoom } = scene;
@@ -56,25 +42,26 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
   };
 
   // Paint runs on straight past the wrist, and would stick out beside a hand that is bent.
+  const [wrist, pointing] = [pathAt(arm.axis, 1), headingAt(arm.axis, 0.95)];
   const sideways = across(direction(figure.pose.wrist[side], figure.pose.knuckle[side]));
   const underHand = (point: Point): number => {
-    const aside = Math.abs(dot(subtract(point, pathAt(arm.axis, 1)), sideways));
+    const offset = subtract(point, wrist);
+    if (dot(offset, pointing) < 0) return 1;
+    const aside = Math.abs(dot(offset, sideways));
     return Math.max(clamp(1.1 * seriesAt(arm.radii, 1) - aside), sampleMask(scene.parts.arms, point.x, point.y));
   };
 
-  const drawPart = ({ shape, from, to }: ArmPart): Layer => {
+  const drawPart = ({ shape, from, to }: ArmPart, lifted: Layer | null): Layer => {
     const start = clamp(((cuff?.reach ?? 0) - 2 * UNDERLAP - from) / (to - from));
     const rows: [number, number] = [from / ARM_REACH, to / ARM_REACH];
     const whole = paintSwatch({ shape, raster: skin.arms[side], rows, start, fadeIn: SHOULDER_BLEND }, scene);
     const painted = fadeLayer(whole, (x, y) => {
       const point = { x: x / zoom, y: y / zoom };
-      const { t } = placeOn(arm, point);
-      if (cuff && cuff.reach > from && isInSleeve(cuff, point, t, figure.unit)) return 0;
-      return t === 1 && to > 1 ? underHand(point) : 1;
+      if (cuff && cuff.reach > from && isInSleeve(cuff, arm, point, figure.unit)) return 0;
+      return to > 1 ? underHand(point) : 1;
     });
     const paintedHand = arm.isHandPainted && to >= 1 ? [paintHand(side, scene)] : [];
-    if (real === nothing) return mergeLayers([painted, ...paintedHand]);
-    const lifted = relightHand(withCleanRim(lift(real, scene), hems, scene), side, scene);
+    if (!lifted) return mergeLayers([painted, ...paintedHand]);
     const inPart = (x: number, y: number): number =>
       Math.max(opacityAt(painted, { x, y }), to < 1 ? 0 : clamp(3 * sampleMask(hand, x / zoom, y / zoom)));
     return mergeLayers([
@@ -83,5 +70,9 @@ export const armSkin = (side: Side, cuff: Cuff | null, hems: OldHems, scene: Sce
       ...paintedHand,
     ]);
   };
-  return { real: folded ? hand : real, draw: () => bareArm(figure, side).map(drawPart) };
+  const draw = (): Layer[] => {
+    const lifted = real === nothing ? null : relightHand(lift(real, scene), side, scene);
+    return bareArm(figure, side).map((part) => drawPart(part, lifted));
+  };
+  return { real: folded ? hand : real, draw };
 };

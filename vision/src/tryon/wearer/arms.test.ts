@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 import { pathAt } from "../../geometry/path";
 import { evenly, lerp } from "../../geometry/scalar";
+import { limbSpanAt } from "../body/figure";
+import { boneLine } from "../body/limb";
 import { dress, setSleeves } from "../cloth/dress";
 import { figure, garment, scene } from "../cloth/dressForm.fixture";
 import { fitFor } from "../cloth/fit";
@@ -21,6 +23,21 @@ const coverOf = (top, from, to) => {
 
 test("a lifted sleeve comes out of an armhole in one piece", async () => {
   expect(coverOf(await garment(), 0.15, 0.45)).toBeGreaterThan(0.98);
+});
+
+test("a sleeve that is held across the body is not pressed thinner than its forearm", async () => {
+  const across = {
+    ...figure.arms.right,
+    axis: boneLine([
+      { x: 380, y: 200 },
+      { x: 400, y: 340 },
+      { x: 280, y: 320 },
+    ]),
+  };
+  const [posed, top] = [{ ...figure, arms: { ...figure.arms, right: across } }, await garment()];
+  const worn = setSleeves(dress(posed, [top], fitFor([top.facts], null)), posed);
+  const [{ layer }] = stackArm("right", [], worn, [], { ...scene, figure: posed }).folded;
+  for (const edge of Object.values(limbSpanAt(across, 0.7))) expect(opacityAt(layer, edge)).toBeGreaterThan(0.5);
 });
 
 test("a cap sleeve still covers the shoulder of a lifted arm", async () => {

@@ -1,6 +1,8 @@
 import { expect, test } from "vitest";
 import { evenly, lerp } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
+import { handFlesh } from "../body/flesh";
+import { HAND } from "../body/skinShapes";
 import { createLayer, opacityAt } from "../draw/layer";
 import { outOfPocket } from "./pocketMouth";
 import { withHandsInPockets } from "./pockets";
@@ -56,6 +58,11 @@ test("it stays out with a skirt, a tunic, a bag to carry, or the person's own to
   expect(armsIn([JEANS, top(230)])).toBeUndefined();
   expect(armsIn([JEANS, top(190)], [{ kind: "bag" }])).toBeUndefined();
   expect(armsIn([JEANS])).toBeUndefined();
+});
+
+test("only the thumb of a painted hand hangs over the pocket's mouth", () => {
+  const coverAt = (x, y) => handFlesh("handInPocket", "right")((2 * x) / HAND.width - 1, y / HAND.height).cover;
+  expect([coverAt(38, 50), coverAt(11, 70), coverAt(38, 75), coverAt(30, 110)]).toEqual([1, 1, 0, 0]);
 });
 
 test("the pocket hides the fingers and leaves the wrist", () => {
