@@ -16,11 +16,11 @@ import { findGround, FLARE, type Ground, readCasts, refineLight, type Tones } fr
 const LONGER_SIDE = 200;
 /** In pixels of the small picture: the scales at which light is evened. Denim's fading is as wide as the finer ones. */
 const SCALES = { broad: [50, 50], fine: [24, 12], cast: 16 };
-/** On any other colour, a wide patch of another tint is more often a second colour than a second light. */
+/** On other colours, unless of denim, a wide patch of another tint is more often a second colour than a second light. */
 const COLOURLESS: Colour[] = ["white", "lightGrey", "cream", "grey", "black"];
 const DENIM: Kind[] = ["jeans", "denimJacket"];
 /** Cloth whose shading may be quilting, pleats, fading or gloss. */
-const IN_RELIEF: Kind[] = [...DENIM, "puffer", "gilet", "leatherJacket", "skirt"];
+const IN_RELIEF: Kind[] = [...DENIM, "puffer", "gilet", "leatherJacket", "skirt", "shorts"];
 const IRONING = {
   creases: { depth: [0.042, 0.028], mostRemoved: 0.72, fineKept: 0.3, lightKept: 0 },
   tailoring: { depth: [0.062, 0.04], mostRemoved: 0.6, fineKept: 0.7, lightKept: 0 },
@@ -42,7 +42,7 @@ const MOST_CHANGE = 0.9;
 const BRIGHTEST_GROUND = 1.6;
 
 const ironingFor = ({ category, kind }: GarmentFacts, level: number): Ironing => {
-  const isTailored = category === "outer" || category === "dress" || kind === "sweater" || kind === "shorts";
+  const isTailored = category === "outer" || category === "dress" || kind === "sweater";
   const ironing = IRONING[IN_RELIEF.includes(kind) ? "relief" : isTailored ? "tailoring" : "creases"];
   const share = (MID_GREY / level) ** BOUNCE;
   return { ...ironing, depth: [share * ironing.depth[0], share * ironing.depth[1]] };
@@ -97,14 +97,14 @@ const readShading = (small: Raster, zoom: number, anatomy: Anatomy, facts: Garme
   const refine = (known: Mask, scale: number): Mask => refineLight(ground.tones, sound, known, scale);
   const broad = SCALES.broad.reduce(refine, none);
   const light = SCALES.fine.reduce(refine, broad);
-  const evened = (DENIM.includes(facts.kind) ? broad : light).data;
+  const isDenim = DENIM.includes(facts.kind);
+  const evened = (isDenim ? broad : light).data;
   const onCloth = pixels.map((index) => evened[index]);
   const wanted = quantile(onCloth, WELL_LIT);
 
   const untouched = { brightness: none.data, tints: [none.data, none.data, none.data] };
-  const casts = COLOURLESS.includes(facts.colour)
-    ? readCasts(ground.tones, sound, light, SCALES.cast)
-    : untouched.tints;
+  const casts =
+    isDenim || COLOURLESS.includes(facts.colour) ? readCasts(ground.tones, sound, light, SCALES.cast) : untouched.tints;
   const { brightness, tints } = isPlain
     ? readCrumples({ ...ground, cloth, light, casts, wanted }, printableOf(anatomy, piece, zoom), facts)
     : untouched;
