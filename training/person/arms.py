@@ -17,24 +17,31 @@ WRISTS, KNUCKLES = [15, 16], [19, 20]
 DOUBT = 0.02
 
 
-def _sight(rgb: np.ndarray, labels: np.ndarray, output: str) -> tuple[np.ndarray, np.ndarray]:
-    """One of BlazePose's outputs for the labelled figure, and the affine map from its square to the photo."""
-    left, top, width, height = cv2.boundingRect(labels)
+def _sight(rgb: np.ndarray, centre: np.ndarray, height: float, output: str) -> tuple[np.ndarray, np.ndarray]:
+    """One of BlazePose's outputs for the figure at that place, and the affine map from its square to the photo."""
     zoom = 256 / (1.25 * height)
-    shift = 128 - zoom * np.array([left + width / 2, top + height / 2])
-    to_square = np.column_stack([np.eye(2) * zoom, shift])
+    to_square = np.column_stack([np.eye(2) * zoom, 128 - zoom * centre])
     square = cv2.warpAffine(cv2.blur(rgb, (3, 3)), to_square, (256, 256))
     session = session_of(MODELS / "pose-heavy.onnx", PACKAGE)
     return session.run([output], {"pixels": square[None]})[0], cv2.invertAffineTransform(to_square)
 
 
-def find_landmarks(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
-    landmarks, to_photo = _sight(rgb, labels, "landmarks")
+def _place(labels: np.ndarray) -> tuple[np.ndarray, float]:
+    left, top, width, height = cv2.boundingRect(labels)
+    return np.array([left + width / 2, top + height / 2]), height
+
+
+def landmarks_at(rgb: np.ndarray, centre: np.ndarray, height: float) -> np.ndarray:
+    landmarks, to_photo = _sight(rgb, centre, height, "landmarks")
     return landmarks.reshape(-1, 5)[:, :2] @ to_photo[:, :2].T + to_photo[:, 2]
 
 
+def find_landmarks(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
+    return landmarks_at(rgb, *_place(labels))
+
+
 def find_silhouette(rgb: np.ndarray, labels: np.ndarray) -> np.ndarray:
-    logits, to_photo = _sight(rgb, labels, "silhouette")
+    logits, to_photo = _sight(rgb, *_place(labels), "silhouette")
     return cv2.warpAffine(0.5 + 0.5 * np.tanh(logits[0, 0] / 2), to_photo, rgb.shape[1::-1])
 
 

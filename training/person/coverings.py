@@ -19,8 +19,9 @@ def _own_cloth(scene: Scene) -> tuple[np.uint16, np.ndarray]:
     return part, scene.rgb[y - reach : y + reach, x - reach : x + reach]
 
 
-def cover_head(scene: Scene, rng: Generator) -> Scene:
-    head = scene.figure.height / HEADS_TALL
+def cover_head(scene: Scene, tall: float, rng: Generator) -> Scene:
+    """`tall` is the whole figure's height."""
+    head = tall / HEADS_TALL
     bust = np.s_[: int(scene.figure.top + 2.2 * head)]
     rgb, labels = scene.rgb.copy(), scene.labels.copy()
     face, hair = surely(labels[bust], SKIN | GLASSES), labels[bust] & (HAIR | HEAD) > 0

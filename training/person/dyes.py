@@ -14,12 +14,12 @@ LEAST_AREA = 200
 SHADING_FLOOR = 45
 
 
-def _random_dye(rng: Generator) -> np.ndarray:
+def random_dye(rng: Generator) -> np.ndarray:
     lightness = rng.choice([rng.uniform(14, 45), rng.uniform(45, 200), rng.uniform(200, 240)])
     return lightness * (1 - rng.choice([0.1, 0.45, 0.85]) * rng.random(3))
 
 
-def _dye(rgb: np.ndarray, piece: np.ndarray, cloth: np.ndarray, relief: float = 1) -> None:
+def dye(rgb: np.ndarray, piece: np.ndarray, cloth: np.ndarray, relief: float = 1) -> None:
     """Gives a piece one colour or a print of the photo's size, in place. `relief` is how much of its shading stays."""
     if np.count_nonzero(piece) < LEAST_AREA:
         return
@@ -41,22 +41,22 @@ def dye_pieces(scene: Scene, rng: Generator) -> Scene:
         if rng.random() < 0.4 or not (piece := surely(scene.labels, part)).any():
             continue
         if (draw := rng.random()) < 0.3:
-            _dye(rgb, piece, random_fabric(height, width, rng), rng.uniform(0.4, 0.9))
+            dye(rgb, piece, random_fabric(height, width, rng), rng.uniform(0.4, 0.9))
         elif draw < 0.5:
             own = mean_colour(rgb, surely(scene.labels, SKIN if draw < 0.42 else HAIR))
-            _dye(rgb, piece, (own + 8) * rng.uniform(0.85, 1.15) * rng.uniform(0.95, 1.05, 3), rng.uniform(0.5, 1))
+            dye(rgb, piece, (own + 8) * rng.uniform(0.85, 1.15) * rng.uniform(0.95, 1.05, 3), rng.uniform(0.5, 1))
         else:
-            _dye(rgb, piece, _random_dye(rng), rng.uniform(0.5, 1.1))
+            dye(rgb, piece, random_dye(rng), rng.uniform(0.5, 1.1))
     return Scene(rgb, scene.labels)
 
 
 def dye_alike(scene: Scene, rng: Generator) -> Scene:
     """The whole outfit in nearly one colour, mostly black. A top and a skirt then pass for a dress."""
     rgb, labels = scene.rgb.copy(), scene.labels
-    colour = rng.uniform(16, 48) * rng.uniform(0.88, 1.12, 3) if rng.random() < 0.65 else _random_dye(rng)
+    colour = rng.uniform(16, 48) * rng.uniform(0.88, 1.12, 3) if rng.random() < 0.65 else random_dye(rng)
     for part in (TOP, OUTER, BOTTOM, DRESS, NECKWEAR, SHOES, BAG)[: rng.integers(4, 8)]:
         shade = colour * rng.uniform(0.95, 1.05, 3) + rng.uniform(-6, 6)
-        _dye(rgb, surely(labels, part), shade, rng.uniform(0.7, 1.1) * (1.6 - colour.mean() / 255))
+        dye(rgb, surely(labels, part), shade, rng.uniform(0.7, 1.1) * (1.6 - colour.mean() / 255))
     if (labels & SKIRT).any():
         labels = labels | DRESS * (labels & (TOP | SKIRT) > 0)
     return Scene(rgb, labels)
@@ -65,7 +65,7 @@ def dye_alike(scene: Scene, rng: Generator) -> Scene:
 def dye_hair(scene: Scene, rng: Generator) -> Scene:
     rgb = scene.rgb.copy()
     grey = np.full(3, rng.choice([rng.uniform(15, 40), rng.uniform(120, 210)]))
-    _dye(rgb, scene.labels == HAIR, grey if rng.random() < 0.65 else _random_dye(rng))
+    dye(rgb, scene.labels == HAIR, grey if rng.random() < 0.65 else random_dye(rng))
     return Scene(rgb, scene.labels)
 
 
@@ -75,7 +75,7 @@ def add_tights(scene: Scene, rng: Generator) -> Scene:
     if np.count_nonzero(legs) < 20 * LEAST_AREA:
         return scene
     rgb = scene.rgb.copy()
-    _dye(rgb, legs, np.sort(_random_dye(rng)), rng.uniform(0.6, 1.1))
+    dye(rgb, legs, np.sort(random_dye(rng)), rng.uniform(0.6, 1.1))
     return Scene(cv2.addWeighted(rgb, 0.9, scene.rgb, 0.1, 0), np.where(legs, BOTTOM, scene.labels))
 
 

@@ -1,5 +1,7 @@
 """Writes the trained head to vision/models."""
 
+from pathlib import Path
+
 import torch
 
 from common.backbone import CELL, FEATURES
@@ -13,9 +15,9 @@ from person.train import CHECKPOINT
 FAVOURED = {"head": 2.5, "neckwear": 0.8}
 
 
-def main() -> None:
+def export(checkpoint: Path, graph: Path) -> None:
     head = PersonHead().eval()
-    head.load_state_dict(torch.load(CHECKPOINT))
+    head.load_state_dict(torch.load(checkpoint))
     for part, favour in FAVOURED.items():
         head.state_dict()["decoder.quarter_logits.bias"][PARTS.index(part)] += favour
     rows, columns = 12, 10
@@ -24,8 +26,8 @@ def main() -> None:
         "detail": torch.zeros(1, rows * CELL, columns * CELL, 3, dtype=torch.uint8),
     }
     axes = {"patches": GRID_AXES, "detail": DETAIL_AXES, "parts": MASK_AXES, "armShare": MASK_AXES}
-    export_head(head, MODELS / "person.onnx", inputs, ["parts", "armShare"], **axes)
+    export_head(head, graph, inputs, ["parts", "armShare"], **axes)
 
 
 if __name__ == "__main__":
-    main()
+    export(CHECKPOINT, MODELS / "person.onnx")

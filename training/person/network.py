@@ -90,10 +90,14 @@ class PersonHead(nn.Module):
         )
         self.decoder = Decoder()
 
+    def coarse(self, features: Tensor) -> Tensor:
+        """The trunk's whole answer to standardised features (N, rows, columns, FEATURES)."""
+        return functional.pixel_shuffle(self.trunk(features).permute(0, 3, 1, 2), 2)
+
     def logits(self, patches: Tensor, pixels: Tensor) -> tuple[Tensor, Tensor]:
         """The trunk's answer, every 8 pixels, and the decoder's, every 2."""
         features = (patches.permute(0, 2, 3, 1) - self.mean.to(patches.dtype)) / self.deviation.to(patches.dtype)
-        coarse = functional.pixel_shuffle(self.trunk(features).permute(0, 3, 1, 2), 2)
+        coarse = self.coarse(features)
         return coarse[:, :LOGITS], self.decoder(coarse, pixels.float().permute(0, 3, 1, 2))
 
     def forward(self, patches: Tensor, pixels: Tensor) -> tuple[Tensor, Tensor]:

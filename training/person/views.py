@@ -122,7 +122,7 @@ def _street(grid: Grid, rng: Generator) -> Scene:
     scene, hands = _pick(mended_photos("train"), rng)
     scene = _recolour(scene, rng)
     if rng.random() < 0.12:
-        scene = cover_head(scene, rng)
+        scene = cover_head(scene, scene.figure.height, rng)
     for hand in sorted(hands, key=lambda hand: hand[1])[:1]:
         if rng.random() < (0.55 if hand[1] < scene.figure.top + 0.42 * scene.figure.height else 0.05):
             scene = restyle.hold_phone(scene, hand, rng)

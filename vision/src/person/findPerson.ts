@@ -8,10 +8,10 @@ import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
 import { dropStrangers, toBackground } from "./dropStrangers";
 import { findBelongings } from "./findBelongings";
+import { BUST, lookCloser } from "./lookCloser";
 import { armsOf, figureOf, parseParts } from "./parseParts";
 import type { Parts, Person } from "./person";
 import { revisitHand } from "./revisitHand";
-import { revisitHead } from "./revisitHead";
 import { sightMainPerson } from "./sightMainPerson";
 import { toPose, toStance } from "./toPose";
 
@@ -48,7 +48,7 @@ export const findPerson = async (models: Models, photo: Raster): Promise<Person>
   const box = frame(figureOf(roughParts), wide, CLOSE_LOOK.margin);
   const patchCount = Math.min((CLOSE_LOOK.rows ** 2 * box.width) / box.height, CLOSE_LOOK.mostPatches);
   const { parts, armShare } = await parseParts(models, photo, box, patchCount);
-  await revisitHead(models, photo, box, parts);
+  await lookCloser(models, photo, { box, pose, parts, armShare }, BUST);
   keepMainPerson(parts, box);
   if (areaOf(firm(parts.skin)) <= LEAST_SKIN_SHARE * areaOf(figureOf(parts))) throw new Refusal("noPerson");
 

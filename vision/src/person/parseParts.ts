@@ -8,11 +8,14 @@ import { type Part, PARTS, type Parts } from "./person";
 /** `armShare` is how likely any skin at a pixel is an arm's. */
 export type Parse = { parts: Parts; armShare: Mask };
 
+export const partsBy = (maskOf: (part: Part, at: number) => Mask): Parts =>
+  Object.fromEntries(PARTS.map((part, at) => [part, maskOf(part, at)])) as Parts;
+
 /** The parts in a box of the photo, seen as about that many patches. */
 export const parseParts = async (models: Models, photo: Raster, box: Box, patchCount: number): Promise<Parse> => {
   const outputs = await runDenseHead(models, "person", cropRaster(photo, box), gridFor(box, patchCount));
-  const parts = Object.fromEntries(masksOf(outputs.parts).map((mask, at) => [PARTS[at], mask])) as Parts;
-  return { parts, armShare: masksOf(outputs.armShare)[0] };
+  const masks = masksOf(outputs.parts);
+  return { parts: partsBy((_, at) => masks[at]), armShare: masksOf(outputs.armShare)[0] };
 };
 
 export const armsOf = ({ parts, armShare }: Parse): Mask =>

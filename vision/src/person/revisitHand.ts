@@ -9,6 +9,7 @@ import { areaOf, createMask, cropMask, type Mask, maskFrom, reframeMask } from "
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { squareAround } from "./blazePose";
+import { insideBorder } from "./lookCloser";
 import { armsOf, parseParts } from "./parseParts";
 import { PARTS, type Person } from "./person";
 import { trimByColour } from "./trimByColour";
@@ -19,8 +20,7 @@ const CLOSE_UP = { side: 0.155, patches: 18 * 18 };
 const LEAST_SHARE = 0.004;
 /** Trimming takes about a fifth of a hand. A close-up that keeps less than this has missed a glove. */
 const LEAST_KEPT = 0.6;
-/** In the masks' pixels: the border over which the close-up fades out, and the rim of cloth around a hand. */
-const BORDER = 14;
+/** In the masks' pixels: the rim of cloth around a hand. */
 const RIM = 2;
 /** In the masks' pixels: what shows between two fingers is told from this far around. */
 const SURROUNDINGS = 5;
@@ -65,10 +65,9 @@ export const revisitHand = async (models: Models, photo: Raster, person: Person,
   // A raised hand may hold a phone, which is easier to tell with the whole figure in view.
   const core = pose.knuckle[side].y < pose.elbow[side].y ? shrink(before, RIM) : createMask(window);
   const after = maskFrom(window, (at, x, y) => {
-    const say = smoothStep(0, BORDER, Math.min(x, y, window.width - 1 - x, window.height - 1 - y));
     // A pixel in doubt is half cloth, and what the first reading ruled out is a handle or a shadow.
     const hand = smoothStep(0.35, 1, data[at]) * smoothStep(0.05, 0.4, before.data[at]);
-    return lerp(before.data[at], Math.max(hand, core.data[at]), say);
+    return lerp(before.data[at], Math.max(hand, core.data[at]), insideBorder(window, x, y));
   });
   if (areaOf(after) < LEAST_KEPT * areaOf(before)) return;
   const view = await resizeRaster(cropRaster(photo, box), arms);
