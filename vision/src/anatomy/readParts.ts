@@ -36,9 +36,8 @@ export type Landmarks = Record<(typeof PAIRED)[number], Sides<Point>> & { waistF
 /** In the order of training/anatomy/piece.py. */
 const PARTS = ["leftSleeve", "rightSleeve", "leftLeg", "rightLeg", "inside"] as const;
 
-/** A V, a collar or a hood that the piece does not have is worse than its own neck, so those need these odds. */
-const LEAST_ODDS = 0.4;
-const PLAIN_NECKS: NeckStyle[] = ["round", "standing"];
+/** A V, a collar or a hood that the piece does not have is worse than its own neck, worn as it lay. */
+const LEAST_ODDS: Partial<Record<NeckStyle, number>> = { vee: 0.45, turnDown: 0.45, lapels: 0.5, hood: 0.55 };
 
 /** The odds at which a patch is fur, and how many such patches make a trim. */
 const FUR = { odds: 0.7, patches: 9 };
@@ -92,7 +91,7 @@ export const readParts = async (models: Models, sticker: Raster, frame: Box): Pr
     maskOf: (part) => resizeMask(masks[PARTS.indexOf(part)], sticker, stickerInView),
     neckStyle: async () => {
       const odds = (await models.run("neckStyle", features)).odds.data as Float32Array;
-      const believed = NECK_STYLES.filter((style, at) => PLAIN_NECKS.includes(style) || odds[at] >= LEAST_ODDS);
+      const believed = NECK_STYLES.filter((style, at) => odds[at] >= (LEAST_ODDS[style] ?? 0));
       return likeliest(NECK_STYLES, odds, believed);
     },
     fur: async () => {

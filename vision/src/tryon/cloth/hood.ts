@@ -49,7 +49,7 @@ const INSIDE_LIGHT = 0.5;
 /** How far out on that roll fur lies, between which shares of its length, and its radius in units. */
 const FUR = {
   hood: { out: 0.6, from: 0.12, to: 0.95, radius: 0.12 },
-  collar: { out: 0.38, from: 0.28, to: 0.92, radius: 0.105 },
+  collar: { out: 0.55, from: 0.28, to: 0.92, radius: 0.105 },
 };
 /** In its radii: how far below it its shadow falls. */
 const FUR_SHADOW = { drop: 0.2, strength: 0.35 };

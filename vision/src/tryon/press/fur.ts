@@ -15,7 +15,7 @@ const HAIRS = 11000;
 /** As a share of the chest's width: how far round each of its points the colours of the fur are taken. */
 const REACH = 0.018;
 /** Ranks of brightness: what is darker or lighter there is more often the cloth beside the fur. */
-const OWN_COLOURS = [0.12, 0.94] as const;
+const OWN_COLOURS = [0.14, 0.88] as const;
 const SHADES = 12;
 /** The light at the root of a hair and at its tip, where even black fur has so many grey levels of gloss. */
 const LIGHT = { root: 0.88, tip: 1.08, gloss: 14 };
