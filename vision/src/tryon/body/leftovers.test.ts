@@ -39,6 +39,10 @@ test("findLeftovers takes a tassel", async () => {
   expect((await leftoversOn(dark(within(148, 160, 156, 184))))(152, 178)).toBe(true);
 });
 
+test("findLeftovers takes a tuft of fur that stands off the coat", async () => {
+  expect((await leftoversOn(dark(within(301, 200, 307, 212))))(304, 206)).toBe(true);
+});
+
 test("findLeftovers leaves the person's own shadow between their legs", async () => {
   expect((await leftoversOn(dark(within(280, 280, 360, 440)), within(360, 120, 400, 480)))(320, 300)).toBe(false);
 });

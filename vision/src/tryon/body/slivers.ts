@@ -1,5 +1,6 @@
 import { unionOf, where } from "../../image/area";
-import { distanceOutside, grow } from "../../image/distance";
+import { blur } from "../../image/blur";
+import { distanceOutside, grow, shrink } from "../../image/distance";
 import { above, luminanceOf, type Mask, maskFrom } from "../../image/mask";
 import { meanAround } from "../../image/meanAround";
 import type { Raster } from "../../image/raster";
@@ -79,15 +80,16 @@ export const findHeld = (cells: Raster, figure: Mask, hands: Mask, suspected: Ma
 /** In cells: how far a speck lies from the hole, and how wide its ground is. In levels and times: how it stands out. */
 const SPECK = { reach: 16, ground: 4, levels: 12, times: 3 };
 
-/** Tufts of fur, a loose thread or the end of a word: marks on a quiet ground that would trace the old outline. */
+/** Tufts of fur, a loose thread or the end of a word: thin marks on a quiet ground that would trace the old outline. */
 export const findSpecks = (cells: Raster, hole: Mask): Mask => {
   const [away, light] = [distanceOutside(hole), luminanceOf(cells).data];
   const open = above(away, RIM);
-  const [ground, share] = [(index: number) => light[index], () => 1].map((valueAt) =>
-    meanAround(open, valueAt, SPECK.ground),
+  const [ground, share] = [where(open, (_x, _y, index) => light[index]), open].map(
+    (mask) => blur(mask, SPECK.ground).data,
   );
   const gaps = light.map((value, index) => open.data[index] && 255 * Math.abs(value - ground[index] / share[index]));
   const usual = meanAround(open, (index) => Math.sqrt(gaps[index]), 2 * SPECK.reach);
   const marks = where(open, (_x, _y, index) => Number(gaps[index] > SPECK.levels + SPECK.times * usual[index] ** 2));
-  return keepRegions(grow(marks, 2 * RIM), (_, beyond) => beyond === 0, above(away, SPECK.reach));
+  const tooMuch = unionOf(above(away, SPECK.reach), shrink(marks, 2 * RIM));
+  return keepRegions(grow(marks, 2 * RIM), (_, excess) => excess === 0, tooMuch);
 };
