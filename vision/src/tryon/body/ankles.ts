@@ -105,7 +105,7 @@ const isStump = (ankle: Point, toTwin: number, isFoot: Covers, unit: number): bo
 /** A shoe that lies well beside all of the posed foot belongs to someone else. */
 const isStrangers = (place: Point, side: Side, isFoot: Covers, { pose, unit }: Framed): boolean =>
   evenly(8, (t) => between(pose.ankle[side], pose.toe[side], t)).every(
-    ({ x, y }) => Math.abs(x - place.x) > 1.5 * RADIUS * unit && !isFoot(x, y),
+    ({ x, y }) => Math.abs(x - place.x) > 1.5 * RADIUS * unit && !isFoot(x, y + RADIUS * unit),
   );
 
 /** The height at which a foot grows wider than a narrow hem. It does not reach into its twin. */

@@ -1,3 +1,4 @@
+import { noise } from "../../../../geometry/noise";
 import { clamp, evenly, largestOf, lerp, smoothStep } from "../../../../geometry/scalar";
 import { boxBlur } from "../../../../image/blur";
 import { depthInside, distanceOutside } from "../../../../image/distance";
@@ -23,8 +24,8 @@ const SHEER = [0.75, 0.5] as const;
 const LIGHT = { byShoe: 0.76, inShade: 0.86, detail: [-0.2, 0.12] } as const;
 /** Detail in skin that is darker than this is mostly noise. */
 const NOISY = 0.12;
-/** How far down its swatch a leg is plain. */
-const SHIN = 0.86;
+/** How far down its swatch a leg is plain. One row of that alone would make streaks. */
+const SHIN = { at: 0.84, reach: 0.04 };
 
 /** Drawn taut from the painted ankle to where the foot comes out of the old hem. Tights give all of its outline. */
 const footOutline = ({ side }: Collar, closeUp: CloseUp, toCloth: Float32Array, wearer: Wearer): Mask => {
@@ -66,13 +67,14 @@ export const bareInstep = (collar: Collar, wearer: Wearer): Mend => {
   const [raster, swatch] = [createRaster(box), wearer.skin.legs[collar.side]];
   outline.data.forEach((cover, at) => {
     if (!cover) return;
-    const toRight = (depths[at - 1] - depths[at + 1]) / 2 || 0;
+    const toRight = clamp(depths[at - 1] - depths[at + 1] || 0, -1, 1);
     const u = 0.5 + 0.42 * toRight * clamp(1 - depths[at] / (radii[Math.floor(at / box.width)] || 1));
+    const v = SHIN.at + SHIN.reach * noise((0.5 * (at % box.width)) / cm, 0.3 * below[at]);
     const detail = 1 + lit.data[at] * clamp((lights.data[at] - usual - around[at]) / (usual + NOISY), ...LIGHT.detail);
     const inShade = lerp(1, LIGHT.inShade, sheerness * smoothStep(-2, 8, below[at]));
     const light = detail * inShade * lerp(LIGHT.byShoe, 1, smoothStep(-cm, 2.5 * cm, toShoe[at]));
     const painted = Math.max(sheerness, smoothStep(PAST_HEM.real, PAST_HEM.shade, toCloth[at] / cm));
-    const colour = litSkin(colourAt(swatch, { x: u * swatch.width, y: SHIN * swatch.height }), light);
+    const colour = litSkin(colourAt(swatch, { x: u * swatch.width, y: v * swatch.height }), light);
     paintPixel(raster, at, colour, cover * painted * smoothStep(...FADE, below[at]));
   });
   return { collar, patch: layerAt(box, raster), cutAt: () => 0 };
