@@ -8,10 +8,10 @@ import type { Models } from "../models/runtime";
 import { Refusal } from "../refusal";
 import { dropStrangers, toBackground } from "./dropStrangers";
 import { findBelongings } from "./findBelongings";
-import { BUST, lookCloser } from "./lookCloser";
 import { armsOf, figureOf, parseParts } from "./parseParts";
 import type { Parts, Person } from "./person";
 import { revisitHand } from "./revisitHand";
+import { revisitHead } from "./revisitHead";
 import { sightMainPerson } from "./sightMainPerson";
 import { toPose, toStance } from "./toPose";
 
@@ -48,9 +48,11 @@ export const findPerson = async (models: Models, photo: Raster): Promise<Person>
   const box = frame(figureOf(roughParts), wide, CLOSE_LOOK.margin);
   const patchCount = Math.min((CLOSE_LOOK.rows ** 2 * box.width) / box.height, CLOSE_LOOK.mostPatches);
   const { parts, armShare } = await parseParts(models, photo, box, patchCount);
-  await lookCloser(models, photo, { box, pose, parts, armShare }, BUST);
   keepMainPerson(parts, box);
   if (areaOf(firm(parts.skin)) <= LEAST_SKIN_SHARE * areaOf(figureOf(parts))) throw new Refusal("noPerson");
+  await revisitHead(models, photo, { box, pose, parts, armShare });
+  // The close-up can part them from a bystander whom they seemed to touch.
+  keepMainPerson(parts, box);
 
   const belongings = await findBelongings(models, photo, { box, parts, armShare }, { silhouette, square });
   if (areaOf(belongings.strangers) > 0)

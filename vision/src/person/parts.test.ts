@@ -5,6 +5,7 @@ import { createRaster } from "../image/raster";
 import { dropStrangers } from "./dropStrangers";
 import { PARTS } from "./person";
 import { redrawArms } from "./revisitHand";
+import { weighIn } from "./revisitHead";
 import { settleOutfit } from "./settleOutfit";
 import { trimByColour } from "./trimByColour";
 
@@ -72,6 +73,34 @@ test("dropStrangers keeps a bag whose handle was barely read", () => {
     maskFrom(SIZE, (_, x) => Number(x < 40)),
   );
   expect(shares(parts).bag).toBe(30);
+});
+
+describe("weighIn", () => {
+  const weighed = (first, close, allowedAt = () => 1) => {
+    const parts = partsFrom(() => first);
+    weighIn(
+      parts,
+      partsFrom(() => close),
+      maskFrom(SIZE, allowedAt),
+    );
+    return shares(parts);
+  };
+
+  test("finds a roll neck in what the whole figure showed as hair", () => {
+    expect(weighed({ hair: 0.999, top: 0.001 }, { hair: 0.2, top: 0.8 }).top).toBeGreaterThan(70);
+  });
+
+  test("is slower to find hair in what the whole figure showed as cloth", () => {
+    expect(weighed({ top: 0.999, hair: 0.001 }, { top: 0.2, hair: 0.8 }).top).toBeGreaterThan(60);
+  });
+
+  test.each(["dress", "bag", "head", "background"])("does not turn the %s into a top", (part) => {
+    expect(weighed({ [part]: 0.999, top: 0.001 }, { top: 1 })).toEqual({ [part]: 100 });
+  });
+
+  test("changes only what it is allowed to", () => {
+    expect(weighed({ skin: 0.999, top: 0.001 }, { top: 1 }, (_, x) => Number(x < 30))).toEqual({ skin: 70, top: 30 });
+  });
 });
 
 test("redrawArms gives the gap between two fingers to the cloth that they lie on", () => {

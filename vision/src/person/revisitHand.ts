@@ -9,9 +9,9 @@ import { areaOf, createMask, cropMask, type Mask, maskFrom, reframeMask } from "
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
 import { squareAround } from "./blazePose";
-import { insideBorder } from "./lookCloser";
 import { armsOf, parseParts } from "./parseParts";
 import { PARTS, type Person } from "./person";
+import { insideBorder } from "./revisitHead";
 import { trimByColour } from "./trimByColour";
 
 /** The side is a share of the figure's height. */
