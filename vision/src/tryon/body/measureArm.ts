@@ -132,7 +132,7 @@ const newJoints = (person: Framed, side: Side, trunk: Trunk, traced: Sides<Trace
   const dropped = Math.max(0, pose.shoulder[side].y - pose.shoulder[otherSide(side)].y) / 2;
   const [twin, usual] = [traced[otherSide(side)], SLACK * ARM_LENGTH * unit - dropped];
   const length = twin.stays && twin.carriage === "hanging" ? pathLength(twin.arm.axis) : usual;
-  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.13 * usual));
+  const atEase = hangingJoints(person, side, trunk, clamp(length, 0.92 * usual, 1.17 * usual));
   if (!traced[side].hangs) return atEase;
   // A sleeve says which way the arm in it hung, but bows it. Arms held well away, and not by a coat, keep their line.
   const away = isInJacket(person, side)
