@@ -1,4 +1,4 @@
-import { type FixReason, type Garment, isClothing, type TryOn } from "@penderie/core";
+import type { FixReason, Garment, TryOn } from "@penderie/core";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -46,8 +46,7 @@ export const LookDetail = ({ look, pieces }: Props) => {
   const bestKey = picture.refinedKey ?? picture.imageKey;
   const isComparing = wantsToCompare && picture.refinedKey !== null;
   const isWorking = isBusy || look.pending !== null;
-  // Clothes are only set aside when others would hide them, and no new photo mends that.
-  const beside = pieces.filter(({ id, category }) => !isClothing(category) && look.besideGarmentIds.includes(id));
+  const beside = pieces.filter(({ id }) => look.besideGarmentIds.includes(id));
   const besideTip = t("look.besideTip", { pieces: nameOutfit(beside) });
 
   // Pieces beside the figure lie at the picture's edge, which must then stay whole.
