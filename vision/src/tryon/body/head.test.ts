@@ -145,9 +145,9 @@ test("a hood that shows a fringe comes off, and the hair under it is drawn in th
   expect([140, 100].map((x) => opacityAt(hidden, { x, y: 22 }))).toEqual([1, 0]);
 });
 
-test("a headscarf stays round the face, though its top is hidden behind the hair", () => {
-  const bust = bustOf(["neckwear", 110, 30, 190, 130], FACE, ["hair", 122, 15, 178, 50]);
-  const { head } = settleHeadwear(bust.parts.neckwear, bust);
+test.each(["neckwear", "top"])("a snug headscarf that shows hair stays, when read as %s", (part) => {
+  const bust = bustOf([part, 110, 30, 190, 130], FACE, ["hair", 122, 15, 178, 50]);
+  const { head } = settleHeadwear(bust.parts[part], bust);
   expect([sampleMask(head, 115, 45), sampleMask(head, 150, 120)]).toEqual([1, 1]);
 });
 

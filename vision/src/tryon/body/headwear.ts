@@ -1,6 +1,6 @@
-import { marchTo } from "../../geometry/path";
-import { between, bothSides, distance, outward, type Point, SIDES } from "../../geometry/point";
-import { smoothStep } from "../../geometry/scalar";
+import { march, marchTo } from "../../geometry/path";
+import { between, bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
+import { mean, smoothStep } from "../../geometry/scalar";
 import { middleOf, widthOf } from "../../geometry/strip";
 import { type Area, emptyArea, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
 import { grow } from "../../image/distance";
@@ -29,15 +29,19 @@ const [UNDER_CHIN, WRAP] = [0.18, 0.24];
 /** The share of the way from the mouth to the chin. A chin can be painted, but lips cannot. */
 const MUFFLED = 0.15;
 
+const extentFrom = (point: Point, side: Side, { parts, unit }: Subject): number =>
+  march(point, { x: outward(side), y: 0 }, REACH * unit, isInside(parts.whole));
+
+const isClosed = (cloth: Area, { jaw: { chin }, unit }: Subject): boolean =>
+  isInside(cloth)(chin.x, chin.y + (UNDER_CHIN * unit) / 2);
+
 /** Cloth round the face, cut round under the chin. */
-const hoodOf = (cloth: Area, { parts, pose, jaw, unit }: Subject): Area => {
+const hoodOf = (cloth: Area, person: Subject): Area => {
+  const { pose, jaw, unit } = person;
   const [eyes, chin] = [middleOf(pose.eye), jaw.chin];
   const depth = chin.y + UNDER_CHIN * unit - eyes.y;
   // A fur hood keeps its own outline as far down as that is free.
-  const isOutside = (x: number, y: number): boolean => !isInside(parts.whole)(x, y);
-  const widths = bothSides((side) =>
-    Math.max(WRAP * unit, 1.12 * marchTo(eyes, { x: outward(side), y: 0 }, REACH * unit, isOutside)),
-  );
+  const widths = bothSides((side) => Math.max(WRAP * unit, 1.12 * extentFrom(eyes, side, person)));
   const round = where(cloth, (x, y) => {
     const aside = Math.abs(x - eyes.x) / widths[x < eyes.x ? "left" : "right"];
     return smoothStep(1.02, 0.98, aside ** 2 + (Math.max(0, y - eyes.y) / depth) ** 2);
@@ -57,11 +61,7 @@ const wrapOf = (cloth: Area, person: Subject): Area => {
   const { parts, pose, jaw, unit } = person;
   const [eyes, chin] = [middleOf(pose.eye), jaw.chin];
   const scarf = boundsOf(parts.neckwear);
-  if (
-    scarf &&
-    isInside(parts.neckwear)(chin.x, chin.y + (UNDER_CHIN * unit) / 2) &&
-    scarf.top + scarf.height < chin.y + REACH * unit
-  )
+  if (scarf && isClosed(parts.neckwear, person) && scarf.top + scarf.height < chin.y + REACH * unit)
     return where(cloth, (_x, y, index) => Math.max(parts.neckwear.data[index], Number(y < eyes.y)));
   return hoodOf(cloth, person);
 };
@@ -90,17 +90,24 @@ export const settleHeadwear = (cloth: Area, person: Subject): Record<"head" | "h
   const sidesIn = (area: Area, from: Point): number =>
     SIDES.filter((side) => marchTo(from, { x: outward(side), y: 0 }, reach, isInside(area)) < reach).length;
 
-  const isScarf = sidesIn(parts.neckwear, eyes) === 2 || (isCovered && shareOf(onTop, parts.neckwear) > SCARF_SHARE);
-  const lowerLip = between(mouth, jaw.chin, MUFFLED);
-  if (isInside(cloth)(lowerLip.x, lowerLip.y) || (isScarf && sidesIn(covering, mouth) > 0))
+  const [forehead, lowerLip] = [between(mouth, eyes, 1.5), between(mouth, jaw.chin, MUFFLED)];
+  // What lies this close round the face and under the chin is a headscarf, whatever it was read as.
+  const isSnug = mean(SIDES.map((side) => extentFrom(mouth, side, person))) < WRAP * unit;
+  const isScarf =
+    sidesIn(isSnug && isClosed(cloth, person) ? cloth : parts.neckwear, forehead) > 0 ||
+    (isCovered && shareOf(onTop, parts.neckwear) > SCARF_SHARE);
+  if (
+    isInside(cloth)(lowerLip.x, lowerLip.y) ||
+    (isScarf && sidesIn(covering, mouth) + Number(isClosed(covering, person)) >= 2)
+  )
     return keeping(wrapOf(cloth, person));
 
-  const isHood = isCovered && sidesIn(covering, eyes) === 2 && sidesIn(covering, mouth) > Number(hasHat);
-  if (!isHood) {
-    const endsHigh = ({ box }: Region, above: number): boolean => above > 0 && box.top + box.height < jaw.chin.y;
-    const hat = keepRegions(covering, endsHigh, unionOf(onTop, parts.head));
+  const endsHigh = ({ box }: Region, marked: number): boolean => marked > 0 && box.top + box.height < jaw.chin.y;
+  const hat = keepRegions(covering, endsHigh, unionOf(onTop, parts.head));
+  const framesFace =
+    sidesIn(covering, eyes) === 2 && sidesIn(without(covering, parts.neckwear), mouth) > Number(hasHat);
+  if (!isCovered || isScarf || !framesFace || shareOf(onTop, hat) > 0.5)
     return keeping(unionOf(onTop, within(cloth, grow(hat, BLURRED))));
-  }
   if (hasHat || areaOf(firm(rowsOf(parts.hair, 0, eyes.y))) < FRINGE * unit ** 2) return keeping(hoodOf(cloth, person));
   // The dark inside of a hood passes for hair.
   const skull = SKULL * widthOf(cheeksOf(person));

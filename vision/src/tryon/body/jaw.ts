@@ -33,7 +33,7 @@ const [PAST_EAR, PAST_EYE, FACE_WIDTH] = [0.03, 0.07, 0.3];
 /** In units: how far a square, a usual and a pointed jaw rise, and how much of that is traced. */
 const [RISES, TRACED] = [[0.19, 0.25, 0.33], 0.13];
 /** In units from where the pose has them: how far the chin is sought up, down and aside, and a cheek to either side. */
-const SOUGHT = { up: 0.015, down: 0.065, aside: 0.035, cheek: 0.06 };
+const SOUGHT = { up: 0.022, down: 0.065, aside: 0.035, cheek: 0.06 };
 /** The evidence that it costs to stray that far, and that a wider face gains: a smile's crease is an edge too. */
 const [STRAYING, WIDENING] = [0.12, 0.07];
 /** In pixels to each side, and as a log ratio of light: how wide and how strong a plain edge is. */
@@ -78,12 +78,13 @@ export const traceJaw = (view: Raster, person: Pick<Framed, "pose" | "unit" | "p
   const evidenceAt = (point: Point, towardEar: number): number => {
     const out = direction(pose.nose, point);
     const [inner, outer] = [step(point, out, -EDGE.reach), step(point, out, EDGE.reach)];
-    const past = step(outer, out, EDGE.reach);
-    const [onFace, goesOn] = [sampleMask(parts.skin, inner.x, inner.y), sampleMask(parts.skin, past.x, past.y)];
+    const skinAt = (pixels: number): number =>
+      sampleMask(parts.skin, point.x + pixels * out.x, point.y + pixels * out.y);
+    const [nearFace, onFace, goesOn] = [skinAt(-5 * EDGE.reach), skinAt(-EDGE.reach), skinAt(2 * EDGE.reach)];
     const darkening = Math.log((luminanceAt(view, inner) + 8) / (luminanceAt(view, outer) + 8)) / EDGE.contrast;
     // It gets lighter past a beard, but also past the jaw's own shadow.
     const edge = Math.max(clamp(darkening), 0.5 * clamp(-darkening));
-    return onFace ** 2 * (0.3 + lerp(lerp(...SKIN_ENDS, towardEar) + 0.35 * edge, edge, goesOn));
+    return 0.4 * nearFace + onFace ** 2 * (0.25 + lerp(lerp(...SKIN_ENDS, towardEar) + 0.35 * edge, edge, goesOn));
   };
   const fitFrom = (aside: number, lower: number) => {
     const down = direction(posed.brow, posed.chin);
@@ -92,20 +93,23 @@ export const traceJaw = (view: Raster, person: Pick<Framed, "pose" | "unit" | "p
     );
     const moved = { ...posed, chin, brow };
     const fitCheek = (side: Side, wider: number, rise: number) => {
-      const fit = { reach: posed.cheeks[side].reach + wider * SOUGHT.cheek * unit, rise: rise * unit };
+      const fit = {
+        reach: Math.max(EDGE.reach, posed.cheeks[side].reach + wider * SOUGHT.cheek * unit),
+        rise: rise * unit,
+      };
       const evidence = evenly(10, (t) => evidenceAt(jawAt(moved, side, t * t * TRACED * unit, fit), t));
       return { fit, score: mean(evidence) + 1.5 * WIDENING * wider - 2 * STRAYING * wider ** 2 };
     };
     const cheeks = bothSides((side) =>
-      best(RISES.flatMap((rise) => evenly(13, (t) => fitCheek(side, offCentre(t), rise)))),
+      best(RISES.flatMap((rise) => evenly(15, (t) => fitCheek(side, lerp(-1.6, 1, t), rise)))),
     );
-    const longer = lower / SOUGHT.down;
+    const longer = lower / (lower < 0 ? SOUGHT.up : SOUGHT.down);
     return {
       fit: { chin, brow, cheeks: bothSides((side) => cheeks[side].fit) },
       score: mean(SIDES.map((side) => cheeks[side].score)) + WIDENING * longer - STRAYING * (aside ** 2 + longer ** 2),
     };
   };
-  return best(evenly(5, (u) => evenly(9, (v) => fitFrom(offCentre(u), lerp(-SOUGHT.up, SOUGHT.down, v)))).flat()).fit;
+  return best(evenly(5, (u) => evenly(10, (v) => fitFrom(offCentre(u), lerp(-SOUGHT.up, SOUGHT.down, v)))).flat()).fit;
 };
 
 /** About how many units a point lies outside the lower face. */
