@@ -5,7 +5,6 @@ import { boxPatch, type Patch, patchOf, smoothStrip, spanAt, widthOf } from "../
 import { blur } from "../../../image/blur";
 import { depthInside } from "../../../image/distance";
 import { luminanceOf, type Mask, maskFrom, sampleMask } from "../../../image/mask";
-import type { Raster } from "../../../image/raster";
 import { findRegions } from "../../../image/regions";
 import { indicesIn } from "../../../image/shapes";
 import { spreadColour } from "../../../image/spread";
