@@ -10,11 +10,11 @@ import { indicesIn } from "../../image/shapes";
 import { spreadColour } from "../../image/spread";
 
 /** In units from the hub: a head of flattened hair, its half width if that is short, and the least that it goes down. */
-export const HEAD = { halfWidth: 0.195, cropped: 0.155, above: 0.24, below: 0.07 };
+export const HEAD = { halfWidth: 0.195, cropped: 0.155, above: 0.225, below: 0.07 };
 /** In pixels: how far it runs on under the photo's own hair. */
 const UNDERLAP = 8;
-/** In units. Long hair is drawn this far aside even where nothing seems to hide it, so that no wall shows by the jaw. */
-const NAPE = 0.165;
+/** In units aside at the ears and lower down. There long hair is always drawn, so that no wall shows by the jaw. */
+const NAPE = { from: 0.12, to: 0.17 };
 /** One pixel of hair in this many tells its length and colour. */
 const SAMPLED = 11;
 /** The light on the crown, and behind the neck in the head's shadow. */
@@ -40,7 +40,7 @@ const lightAt = (u: number, v: number): number => {
 /** Draws the hair that a hood or collar hid, round the skull and behind the neck. It is as long as that in sight on each side. */
 export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, unit }: Bust): void => {
   // Lower down, the old clothes show through the hair.
-  const clean = maskFrom(hair, (index, _, y) => (y < hub.y + NAPE * unit ? hair.data[index] : 0));
+  const clean = maskFrom(hair, (index, _, y) => (y < hub.y + NAPE.to * unit ? hair.data[index] : 0));
   const [all, samples] = [hair, clean].map((mask) => indicesIn(mask).filter((_, at) => at % SAMPLED === 0));
   const seen = all.map((index) => pixelCentre(hair, index));
   if (samples.length === 0) return;
@@ -48,15 +48,16 @@ export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, un
   const sides = bothSides((side) => {
     const falls = seen.filter(({ x }) => outward(side) * (x - hub.x) > 0).map(({ y }) => y - hub.y);
     const length = Math.max(HEAD.below * unit, quantile([0, ...falls], 0.99) + 2.5 * UNDERLAP);
-    const widest = lerp(HEAD.cropped, HEAD.halfWidth, smoothStep(HEAD.below, NAPE, length / unit));
+    const widest = lerp(HEAD.cropped, HEAD.halfWidth, smoothStep(HEAD.below, NAPE.to, length / unit));
     return { length, reach: 1 + march(hub, { x: outward(side), y: 0 }, widest * unit, isInside(whole)) };
   });
   grow(cover, UNDERLAP).data.forEach((covered, index) => {
     const point = pixelCentre(view, index);
     const { length, reach } = sides[point.x < hub.x ? "left" : "right"];
-    const isNape = length > HEAD.below * unit && point.y > hub.y && Math.abs(point.x - hub.x) < NAPE * unit;
+    const [aside, down] = [Math.abs(point.x - hub.x) / unit, (point.y - hub.y) / unit];
+    const isNape = length > NAPE.from * unit && down > 0 && aside < Math.min(NAPE.to, NAPE.from + down / 3);
     const hidden = whole.data[index] * (isNape ? 1 : covered);
-    if (!hidden || Math.abs(point.x - hub.x) > reach + 1) return;
+    if (!hidden || aside * unit > reach + 1) return;
     const [u, v] = [(point.x - hub.x) / reach, (point.y - hub.y) / (HEAD.above * unit)];
     const fallen = (Math.max(0, point.y - hub.y) / length) * (1 + 0.1 * noise(12 * u, 0.5));
     const opacity = hidden * smoothStep(1.02, 0.95, Math.hypot(u, Math.min(0, v), fallen ** 3));

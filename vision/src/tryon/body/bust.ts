@@ -33,8 +33,8 @@ const SKYWARD = { ridge: 0.6, chest: 0.12 };
 const CORD = { from: { x: 0.09, y: -0.3 }, to: { x: 0.02, y: -0.085 } };
 /** The share of light that it gains and the hollows beside it lose, with no brawn and with all of it. */
 const CORD_RELIEF = [0.06, 0.1] as const;
-/** The share of its light that the neck loses right under the jaw at full contrast, and in units where that fades out. */
-const UNDER_JAW = { loss: 0.22, reach: [0.11, 0.03] } as const;
+/** The share of its light that the neck loses right under the jaw at full contrast, and in units where that fades out and how far it falls aside. */
+const UNDER_JAW = { loss: 0.5, reach: [0.09, 0], aside: 0.04 } as const;
 /** The share of light that gives the form of the chest. */
 const CHEST_RELIEF = 0.1;
 
@@ -63,12 +63,13 @@ export const realChestShare = (
 };
 
 /** The skin of neck, shoulders and trunk at each point of the picture. */
-export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Point) => Flesh) => {
+export const bustFlesh = (figure: Figure, { hardness, side: lit }: Lighting): ((point: Point) => Flesh) => {
   const { neck, pose, outline, unit, levels, shoulderTip, brawn } = figure;
   const belowJaw = belowJawOf(figure);
   const armpits = bothSides((side) => armpitOf(figure, side));
   const swatch = learnedSwatch("bust");
   const shade = lerp(SHADE_CONTRAST.flat, SHADE_CONTRAST.hard, smoothStep(0, 0.6, hardness));
+  const toLight = UNDER_JAW.aside * unit * lit;
   const toBust = warpThrough([
     ...pinsOf(neck.top, BUST.neckTop),
     ...pinsOf(neck.base, BUST.neckBase),
@@ -86,7 +87,7 @@ export const bustFlesh = (figure: Figure, { hardness }: Lighting): ((point: Poin
     const relief = (bones - 1) * smoothStep(BUST.shoulder.x, 0.2, Math.abs(x));
     const shading = broad ** (broad < 1 ? shade : CONTRAST.light) * (1 + CONTRAST.bones * relief);
     const underJaw =
-      UNDER_JAW.loss * shade * bell(x, 0, BUST.neckBase.x) * smoothStep(...UNDER_JAW.reach, belowJaw(point));
+      UNDER_JAW.loss * shade * smoothStep(...UNDER_JAW.reach, belowJaw({ x: point.x + toLight, y: point.y }));
     const onThroat = lerp(...CORD_RELIEF, brawn) * cordAt({ x, y }) - underJaw;
     // The chest rises to either side of the breastbone, and sinks again before each shoulder.
     const chest =

@@ -25,7 +25,7 @@ const FRINGE = 0.008;
 /** Cloth on the head is a headscarf if even this share of it was read as one. */
 const SCARF_SHARE = 0.25;
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
-const [UNDER_CHIN, WRAP] = [0.18, 0.24];
+const [UNDER_CHIN, WRAP] = [0.15, 0.24];
 /** The share of the way from the mouth to the chin. A chin can be painted, but lips cannot. */
 const MUFFLED = 0.15;
 

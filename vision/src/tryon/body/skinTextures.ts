@@ -1,13 +1,12 @@
-import { clipBox, padBox, type Size } from "../../geometry/box";
+import type { Size } from "../../geometry/box";
 import { pathLength } from "../../geometry/path";
 import { bothSides, outward, type Point, scale, type Sides } from "../../geometry/point";
 import { evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Patch, patchOf } from "../../geometry/strip";
 import { unionOf, where, without } from "../../image/area";
-import { blur } from "../../image/blur";
 import { blendColours } from "../../image/colour";
 import { nearnessTo, shrink } from "../../image/distance";
-import { boundsOrWhole, createMask, cropMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
+import { createMask, type Mask, pixelCentre, sampleMask } from "../../image/mask";
 import { colourAt, createRaster, type Raster, type Rgb } from "../../image/raster";
 import { armFlesh } from "./armFlesh";
 import type { ArmPart } from "./armShape";
@@ -36,8 +35,6 @@ export const HEM_SHADOW = 0.06;
 const EDGE = 2;
 /** In units: how far the look of real skin carries into painted skin. */
 const CARRY = { arm: 0.46, trunk: 0.36 };
-/** Skin under the jaw or hair loses this share of its light, in flat light and in hard, within this many units of it. */
-const HEAD_SHADE = { loss: [0.2, 0.32], reach: 0.04 } as const;
 /** The share of an arm over which its shading takes over from that of the bust. */
 const SHOULDER = 0.2;
 /** Against the hair on a man's. */
@@ -50,12 +47,6 @@ const unrolled =
     const { shape, from, to } = parts[t < 0.5 ? 0 : parts.length - 1];
     return patchOf(shape)(u, (t - from) / (to - from));
   };
-
-const blurredAt = (mask: Mask, sigma: number): ((x: number, y: number) => number) => {
-  const box = clipBox(padBox(boundsOrWhole(mask, 0), 3 * sigma), mask);
-  const blurred = blur(cropMask(mask, box), sigma);
-  return (x, y) => sampleMask(blurred, x - box.left, y - box.top);
-};
 
 export const paintSkin = (
   view: Raster,
@@ -70,8 +61,6 @@ export const paintSkin = (
   const litSkin = where(shrink(parts.skin, EDGE), (_x, _y, index) => Number(nearCloth[index] < 0.5 * hemShadow));
   const isSkin = passesFor(seen);
   const belowJaw = belowJawOf(figure);
-  const face = where(without(parts.skin, parts.arms), (x, y) => Number(y < levels.armpit && belowJaw({ x, y }) < 0));
-  const nearHead = blurredAt(unionOf(face, parts.hair, parts.head), HEAD_SHADE.reach * unit);
   const otherSkin = without(litSkin, parts.arms);
   const armSkin = without(litSkin, otherSkin);
   const tones = paintedTones(
@@ -116,16 +105,7 @@ export const paintSkin = (
 
   // A forearm or shin that was bare speaks for itself.
   const hairOn = ({ realFrom }: Limb): number => (realFrom > 0.75 ? hairiness : 0);
-  const bareBust = bustFlesh(figure, lighting);
-  const toLight = scale({ x: lighting.side, y: -0.5 }, HEAD_SHADE.reach * unit);
-  const headShade = lerp(...HEAD_SHADE.loss, smoothStep(0, 0.5, lighting.hardness));
-  const bustAt = (at: Point): Flesh => {
-    const flesh = bareBust(at);
-    return {
-      ...flesh,
-      exposure: flesh.exposure * (1 - headShade * nearHead(at.x + toLight.x, at.y + toLight.y)),
-    };
-  };
+  const bustAt = bustFlesh(figure, lighting);
   const arms = bothSides((side) => {
     const arm = figure.arms[side];
     const real = where(armSkin, (x, y) => realArmShare(arm, placeOn(arm, { x, y }).t));
