@@ -1,5 +1,5 @@
-import type { GarmentFacts, Kind } from "@penderie/core";
-import type { NeckStyle, UpperAnatomy } from "../../anatomy/anatomy";
+import type { GarmentFacts } from "@penderie/core";
+import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { scaleSize } from "../../geometry/box";
 import { march, marchTo } from "../../geometry/path";
 import { type Covers, DOWN, type Point, step, UP } from "../../geometry/point";
@@ -8,18 +8,18 @@ import { heightAbove, middleOf, widthOf } from "../../geometry/strip";
 import { colourGap, lightened, medianOf, plainRaster } from "../../image/colour";
 import { alphaOf } from "../../image/mask";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
-import { flatBody } from "../cloth/flat";
+import { type Flat, flatBody } from "../cloth/flat";
 import { coloursOf, commonestOf, hasOwnColour, lostShare, paletteOf, shareOfColour } from "./palette";
 import { cutSpare } from "./recut";
 import { findSpare } from "./spareCloth";
 import { isFront, type Torso } from "./torso";
+import { unwarp } from "./unwarp";
 
-const FOLDED_BACK: NeckStyle[] = ["turnDown", "lapels", "hood"];
-/** Their collars have stitching and studs that a new one would lack. */
-const TRIMMED: Kind[] = ["leatherJacket"];
 /** As shares of the chest's width: the cloth that is cut, and how deep a collar's front and its top edge are looked at. */
 const SIZE = { width: 0.3, height: 0.9 };
 const DEPTH = { from: 0.012, front: 0.16, top: 0.05 };
+/** As such shares too: a place on the body that is below its pockets. */
+const SWATCH = { left: 0.07, top: 0.4, height: 0.45 };
 /** The largest share of a collar that may have colours which the body lacks. With more it has a trim. */
 const MOST_LOST = 0.22;
 /** With more than this, it is of another cloth altogether. */
@@ -29,6 +29,13 @@ const LEAST_IN_FRONT = 0.12;
 
 /** A stripe differs by so many grey levels from its collar, even in shade this deep, and takes this share of it. */
 const TIPPING = { contrast: 60, shadow: 0.5, share: 0.03 };
+
+const isCutAnew = ({ neckStyle, fur }: UpperAnatomy, { category, kind }: GarmentFacts): boolean => {
+  if (neckStyle === "hood") return true;
+  // A leather collar has studs and gloss that a new one would lack.
+  if (kind === "leatherJacket" || (category === "outer" && fur.length)) return false;
+  return neckStyle === "turnDown" || neckStyle === "lapels" || (neckStyle === "standing" && category === "outer");
+};
 
 /** Points within `depth` of the top of a shape, between the two sides of the neck. */
 const alongTop = (shape: Covers, { neck, armpit }: UpperAnatomy, depth: number): Point[] =>
@@ -66,16 +73,24 @@ const tippingOf = (seen: Rgb[], ground: Rgb, body: Rgb[]): Rgb | undefined => {
   return shareOfColour(body, colour) < 2 * TIPPING.share ? colour : undefined;
 };
 
+/** A pattern that is too bold to repeat down a sleeve still does for a collar. */
+const swatchOf = (raster: Raster, { patch, length, widthAt }: Flat): Raster => {
+  const chest = Math.max(widthAt(0), 16);
+  const reach = Math.min(1, chest / length);
+  const size = scaleSize({ width: SIZE.width, height: (SWATCH.height * reach * length) / chest }, chest);
+  return unwarp(raster, (u, v) => patch(SWATCH.left + u * SIZE.width, reach * (SWATCH.top + v * SWATCH.height)), size);
+};
+
 /** Cloth for a collar, lapels or a hood to be cut anew from: the body's, or a plain colour of their own. */
 export const cutCollar = (
   torso: Torso,
   anatomy: UpperAnatomy,
-  { category, kind }: GarmentFacts,
+  facts: GarmentFacts,
 ): { cloth: Raster; tipping?: Rgb } | null => {
   const { neckStyle, armpit, isPatterned } = anatomy;
   const isHood = neckStyle === "hood";
-  const isCut = FOLDED_BACK.includes(neckStyle) || (neckStyle === "standing" && category === "outer");
-  if (!isCut || (!isHood && (TRIMMED.includes(kind) || (anatomy.fur.length && category === "outer")))) return null;
+  if (!isCutAnew(anatomy, facts)) return null;
+  const isPolo = facts.kind === "polo";
   const { raster } = torso;
   const size = scaleSize(SIZE, Math.max(widthOf(armpit), 16));
   const coloursAlong = (shape: Covers, depth: number): Rgb[] =>
@@ -87,14 +102,14 @@ export const cutCollar = (
   const [own, onBody] = [commonestOf(top), coloursOf(raster, body.patch)];
   const isOwn = hasOwnColour(top, onBody) || lostShare(paletteOf(top), paletteOf(onBody)) > LEAST_OWN;
   // A polo's collar is a plain rib, whatever its body has.
-  const colour = kind === "polo" && isPatterned ? own : isOwn ? inFront(torso, anatomy, own, medianOf(onBody)) : null;
-  const tipping = kind === "polo" ? tippingOf(front, colour ?? commonestOf(front), onBody) : undefined;
+  const colour = isPolo && isPatterned ? own : isOwn ? inFront(torso, anatomy, own, medianOf(onBody)) : null;
+  const tipping = isPolo ? tippingOf(front, colour ?? commonestOf(front), onBody) : undefined;
   if (colour) return { cloth: plainRaster(colour, size), tipping };
 
   const pattern = isPatterned ? "patterned" : "plain";
-  const matching = findSpare(raster, body, front, pattern);
+  const spare = findSpare(raster, body, front, pattern);
   // Lapels and bands that have a trim can be worn as they lay. Collars and hoods would melt into the neckline.
-  if (!isHood && neckStyle !== "turnDown" && !(matching && matching.lost < MOST_LOST)) return null;
-  const spare = matching ?? (isPatterned && !isHood ? findSpare(raster, body, onBody, "plain") : null);
-  return { cloth: spare ? cutSpare(raster, spare, pattern, size) : plainRaster(commonestOf(front), size), tipping };
+  if (!isHood && neckStyle !== "turnDown" && !(spare && spare.lost < MOST_LOST)) return null;
+  if (spare) return { cloth: cutSpare(raster, spare, pattern, size), tipping };
+  return { cloth: isPatterned && !isHood ? swatchOf(raster, body) : plainRaster(commonestOf(front), size), tipping };
 };
