@@ -41,7 +41,7 @@ const CLINGS = { from: 0.5, to: 0.25, share: 0.35 };
 /** Up from these shares of a leg, close trousers stop bunching. */
 const BUNCHED = [0.92, 0.76] as const;
 /** A leg loses at most these shares of its sketch: as a whole, and where its edges show. */
-const SLIMMING = { whole: 0.04, seen: 0.25 };
+const SLIMMING = { whole: 0.04, seen: 0.16 };
 /** An edge that does not show stays where it is. */
 const UNSEEN: Reading = { value: 0, weight: 0.02 };
 
@@ -123,7 +123,9 @@ export const fitLegs = ({ parts, unit }: Pick<Framed, "parts" | "unit">, sketch:
     });
   // The first search tells how loose the cloth is, and so how far the second may go by it.
   const found = improve(improve(SKETCHED));
-  const cling = smoothStep(CLINGS.from, CLINGS.to, found.looseness);
+  // Cloth that nowhere parts can be a skirt.
+  const areApart = rows.filter(({ edges }) => edges.filter(({ mayGoOn }) => !mayGoOn).length > 2).length > 2;
+  const cling = areApart ? smoothStep(CLINGS.from, CLINGS.to, found.looseness) : 0;
   const kept = (gain: number): number => Math.max(gain * lerp(CLINGS.share, 1, cling), -SLIMMING.whole);
   // It is worse to slim someone than the reverse, so half of the slack goes to the leg.
   const guess = { ...found, thigh: kept(found.thigh), calf: kept(found.calf), looseness: found.looseness / 2 };

@@ -73,10 +73,8 @@ export const kneeAtEase = (
 /** Under a skirt or a coat the pose only guesses how high a knee is. */
 const settleKnee = (person: Framed, side: Side, root: Point, { ankle, instep }: Footing): Point => {
   if (!instep) return kneeAtEase(person, side, root, ankle);
-  const { pose, parts, unit } = person;
-  const [knee, straight] = [pose.knee[side], between(root, ankle, THIGH_SHARE)];
-  const doubt = isInside(parts.skin)(knee.x, knee.y) ? 0 : 0.5 * (1 - kickOf(pose.ankle, side, unit));
-  return { x: knee.x, y: lerp(knee.y, straight.y, doubt) };
+  const [knee, straight] = [person.pose.knee[side], between(root, ankle, THIGH_SHARE)];
+  return isInside(person.parts.skin)(knee.x, knee.y) ? knee : { x: knee.x, y: (knee.y + straight.y) / 2 };
 };
 
 /** How full the calves are against middling ones, as far as the clothes let that be seen. */

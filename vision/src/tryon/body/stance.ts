@@ -47,10 +47,14 @@ export const moveAside = <Moved extends Limb>(leg: Moved, shifts: Profile): Move
   return { ...leg, axis: leg.axis.map(({ x, y }, at) => ({ x: x + smooth[at], y })) };
 };
 
+/** How far down a leg its shin first is bare or in its shoe. */
+const comesOutAt = ({ axis }: Limb, parts: Framed["parts"]): number | undefined =>
+  evenly(50, (t) => lerp(0.55, 1.04, t)).find((t) => isSkinOrShoe(parts)(pathAt(axis, t).x, pathAt(axis, t).y));
+
 /** Leads a painted shin into the middle of its boot or bare ankle, and widens it to match. */
 const meetFoot = ({ parts, unit }: Framed, leg: Limb, twin: Limb): Limb => {
   const isFoot = isSkinOrShoe(parts);
-  const rim = evenly(50, (t) => lerp(0.55, 1.04, t)).find((t) => isFoot(pathAt(leg.axis, t).x, pathAt(leg.axis, t).y));
+  const rim = comesOutAt(leg, parts);
   if (rim === undefined) return leg;
   const [{ x, y }, radius] = [pathAt(leg.axis, rim), seriesAt(leg.radii, rim)];
   const isBare = isInside(parts.skin)(x, y + 0.05 * unit);
@@ -103,11 +107,12 @@ export const awkwardness = (axes: Sides<Path>, kneeWidth: number, unit: number):
 };
 
 /** Trousers bag at the knee, and so bow more than the legs in them. */
-export const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
+export const easeKnees = ({ parts, unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
   const width = seriesAt(legs.left.radii, 0.5) + seriesAt(legs.right.radii, 0.5);
+  const hiddenTo = bothSides((side) => comesOutAt(legs[side], parts) ?? 1);
   const moves = bothSides((side) => {
     const [hip, knee, ankle] = evenly(3, (t) => pathAt(legs[side].axis, t));
-    const freedom = smoothStep(0.55, 0.9, legs[side].realFrom);
+    const freedom = smoothStep(0.55, 0.9, hiddenTo[side]);
     return evenly(41, (t) => {
       const shift = freedom * offCentre(t) * EASING.most * unit;
       return { shift, axis: [hip, { x: knee.x + shift, y: knee.y }, ankle] };
@@ -123,7 +128,7 @@ export const easeKnees = ({ unit }: Framed, legs: Sides<Limb>): Sides<Limb> => {
     moveAside(legs[side], [
       [0, 0],
       [0.5, pairs[indexOfLargest(merits)][side].shift],
-      [clamp(legs[side].realFrom, 0.8, 1), 0],
+      [clamp(hiddenTo[side], 0.8, 1), 0],
     ]),
   );
 };

@@ -1,6 +1,6 @@
 import { pathAt } from "../../geometry/path";
 import { add, bothSides, distance, type Side, type Sides, SIDES, subtract } from "../../geometry/point";
-import { clamp, lerp, mean } from "../../geometry/scalar";
+import { clamp, lerp } from "../../geometry/scalar";
 import { where } from "../../image/area";
 import { standAtEase } from "../body/ankles";
 import { type Leg, outlineAt } from "../body/figure";
@@ -40,7 +40,7 @@ const standAnew = ({ figure, parts }: Stage): Sides<Leg> | null => {
     const shifts = boneLine([{ x: 0, y: 0 }, kneeShift, subtract(ankle, old[side])]);
     const axis = leg.axis.map((point, at) => add(point, shifts[at]));
     // One that stood behind the other was further away, and so thinner.
-    const radii = leg.radii.map((_, at) => mean(SIDES.map((each) => figure.legs[each].radii[at])));
+    const radii = leg.radii.map((_, at) => Math.max(figure.legs.left.radii[at], figure.legs.right.radii[at]));
     return { ...leg, axis, radii, realFrom: 1, shodFrom: 1, instep: isCrowded ? null : leg.instep };
   };
   return bothSides(move);

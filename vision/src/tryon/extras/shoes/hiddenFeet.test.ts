@@ -128,8 +128,11 @@ describe("a person's own shoes", () => {
   });
 
   it("count as one where the first hides the second, unless both shins are bare", () => {
-    const stand = (width, realFrom, aside = 0) => {
-      const legs = bothSides((side) => ({ axis: [0, 150].map((y) => ({ x: 100 + 4 * outward(side), y })), realFrom }));
+    const stand = (width, realFrom, aside = 0, half = 4) => {
+      const legs = bothSides((side) => ({
+        axis: [0, 150].map((y) => ({ x: 100 + half * outward(side), y })),
+        realFrom,
+      }));
       const ankle = bothSides((side) => legs[side].axis[1]);
       const pose = { ankle, toe: bothSides((side) => ({ x: ankle[side].x + aside, y: 175 })) };
       const shoes = maskFrom({ width: 200, height: 200 }, (_, x, y) =>
@@ -138,5 +141,6 @@ describe("a person's own shoes", () => {
       return lacksFoot({ figure: { unit: 100, legs, pose }, parts: { shoes, skin: where(shoes, () => 0) } });
     };
     expect([stand(20, 1), stand(34, 1), stand(34, 1, 30), stand(20, 0.5)]).toEqual([true, false, true, false]);
+    expect([stand(34, 1, 0, -2), stand(34, 1, 0, -8)]).toEqual([true, false]);
   });
 });

@@ -49,7 +49,7 @@ const [UNEVEN, STRAP] = [0.8, 3];
 /** In its radii: how far a rim dips in front, and from the side a low shoe's rises at its tongue and dips under the ankle bone. */
 const RIM = { dip: 0.5, tongue: 0.22, scoop: 0.42 };
 /** In centimetres: soles that are no further apart in height both stand flat. */
-const LEVEL = 5;
+const LEVEL = 3.5;
 /** In centimetres from the ankle: the toe of a foot that is seen from the side. */
 const SIDE_ON = 13;
 /** An instep is often read as part of its shoe, so these odds of skin are enough. */
@@ -122,7 +122,7 @@ export const findCollars = (wearer: Wearer): Collar[] => {
     const low = clamp((ankle.y - instep.sole) / cm + lerp(...LOW_SHOE.overSole, Math.abs(turn)), ...LOW_SHOE.overAnkle);
     // Beside a shoe that bares the ankle, a little more than shows would be a strap across it.
     if (seen[otherSide(side)] === null && !isOpen && own < low && own > low - STRAP) return [];
-    const lowest = offset === null ? low : Math.max(low, Math.min(twin, TONGUE + shift) - 2 * UNEVEN);
+    const lowest = offset === null ? low : clamp(Math.min(twin, TONGUE + shift) - 2 * UNEVEN, low, TONGUE);
     const height = isOpen ? 0 : clamp(own, lowest, Math.max(twin + UNEVEN, TONGUE));
     const shin = shinAt(side, ankle.y - height * cm, wearer);
     const down = between(
