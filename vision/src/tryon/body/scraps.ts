@@ -1,9 +1,9 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
-import { lerp } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, rowsOf, unionOf, where, within, without } from "../../image/area";
+import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
 import { lightened } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
+import { areaOf } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { possibly } from "./emptyView";
@@ -23,8 +23,12 @@ const TUFT = 0.008;
 const CUFF = 0.17;
 /** In units. */
 const SHADED_EDGE = 0.042;
-/** Skin that is this likely to be cloth goes with it, from these units below the jaw without brawn and with, which may mean a beard. */
-const SUSPECT = { least: 0.22, belowJaw: [-0.01, 0.02] } as const;
+/** Skin on the throat that is this likely to be cloth goes with it. */
+const SUSPECT = 0.22;
+/** In units: how far a traced jaw may be off, and how much further a beard may reach. */
+const [JAW_RIM, BEARD] = [0.01, 0.03];
+/** In square units: less of a neck is only a blot of shade, and is painted with the rest. */
+const GLIMPSE = 0.005;
 /** The share of the light that is left in the jaw's shadow. */
 const DEEP_SHADE = 0.4;
 
@@ -49,11 +53,13 @@ const stringsOnSkin = ({ parts, pose, jaw, unit }: Subject, offColour: Area): Ar
 
 /** What is left of a collar, a choker or a scarf on the throat and chest. `odd` is the skin that no light explains. */
 const findCollarRims = (odd: Area, clothes: Area, person: Subject): Area => {
-  const [{ parts, pose, jaw, brawn }, belowJaw] = [person, belowJawOf(person)];
+  const [{ parts, pose, jaw, brawn, unit }, belowJaw] = [person, belowJawOf(person)];
   const throat = rowsOf(without(parts.skin, parts.arms), middleOf(pose.mouth).y, middleOf(pose.shoulder).y);
-  const suspect = where(possibly(throat), (x, y, index) =>
-    Number(clothes.data[index] > SUSPECT.least && belowJaw({ x, y }) > lerp(...SUSPECT.belowJaw, brawn)),
-  );
+  const below = (gap: number): Area =>
+    where(possibly(throat), (x, y) => Number(belowJaw({ x, y }) > gap + BEARD * brawn));
+  const neck = firm(below(JAW_RIM));
+  const doubted = where(below(-JAW_RIM), (_x, _y, index) => Number(clothes.data[index] > SUSPECT));
+  const suspect = areaOf(neck) < GLIMPSE * (1 - brawn) * unit ** 2 ? unionOf(doubted, neck) : doubted;
   // A beard starts above the chin, so it stays.
   const rims = piecesOf(
     odd,
@@ -91,7 +97,7 @@ export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyP
   const oddLegs = piecesOf(parts.skin, ({ box, area }, oddArea) => box.top > hips && oddArea > 0.7 * area, odd);
   const shoeBits = findShoeBits(person);
   const strings = stringsOnSkin(person, offColour);
-  const offFace = where(strayLocks, (x, y) => Number(outsideJaw({ x, y }) > 0));
+  const offFace = where(without(strayLocks, parts.arms), (x, y) => Number(outsideJaw({ x, y }) > 0));
   const scraps = within(unionOf(collarRims, hungGlasses, offFace), parts.whole);
   const tights = unionOf(
     where(oddLegs, (_x, y, index) => (y < ankles ? parts.whole.data[index] : 0)),

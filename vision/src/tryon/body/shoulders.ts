@@ -19,7 +19,7 @@ import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Figure, Subject } from "./figure";
 import type { Framed } from "./frame";
-import { cheeksOf } from "./jaw";
+import { belowJawOf, cheeksOf } from "./jaw";
 
 /** On a middling build, as the body and as the width of the face have it. */
 const NECK_RADIUS = { inUnits: 0.104, inFaces: 0.39 };
@@ -98,15 +98,14 @@ export const measureNeck = (person: Subject, build: number): Figure["neck"] => {
     march(step(foot, along, outward(side) * (radius + 0.03 * unit)), DOWN, 0.06 * unit, isClear),
   );
   foot.y += mean(drops);
-  // No collar is narrower than the neck in it.
-  const overhang = bothSides((side) =>
-    march(
-      step(between(head, foot, 0.7), along, outward(side) * radius),
-      scale(along, -outward(side)),
-      0.4 * radius,
-      isClear,
-    ),
-  );
+  const belowJaw = belowJawOf(person);
+  const overhang = bothSides((side) => {
+    const [out, inward] = [1, -1].map((way) => scale(along, way * outward(side)));
+    const [high, low] = [0.5, 0.7].map((share) => step(between(head, foot, share), out, radius));
+    // The paint has to meet as much of the neck as shows under the ear, and no collar is narrower than the neck in it.
+    const wider = march(high, out, 0.3 * radius, isNeck);
+    return march(low, inward, 0.4 * radius, isClear) - (belowJaw(step(high, out, wider)) > 0 ? 0.7 * wider : 0);
+  });
   const spanAround = (centre: Point, reach: number, yielding: number): Span =>
     bothSides((side) => step(centre, along, outward(side) * (reach - yielding * overhang[side])));
   return { top: spanAround(head, 0.94 * radius, 1.3), base: spanAround(foot, 1.1 * radius, 0.8) };

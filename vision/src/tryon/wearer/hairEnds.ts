@@ -8,6 +8,7 @@ import { blur } from "../../image/blur";
 import { distanceOutside } from "../../image/distance";
 import { boundsOf, cropMask, isInside, maskFrom, resizeMask } from "../../image/mask";
 import { createRaster, cropRaster } from "../../image/raster";
+import { topOf } from "../../image/shapes";
 import type { Figure } from "../body/figure";
 import { onThroat } from "../body/hair";
 import { growStrands } from "../body/strands";
@@ -24,7 +25,7 @@ const [LENGTH, BETWEEN_LOCKS] = [14, 32];
 const DENSITY = 0.25;
 
 const findEnds = (oldClothes: Area, { figure, parts, photo, zoom }: Scene): Ends<Layer> | null => {
-  const [bounds, top] = [boundsOf(parts.hair), middleOf(figure.pose.eye).y];
+  const [bounds, top] = [boundsOf(parts.hair), Math.min(figure.jaw.brow.y, topOf(oldClothes))];
   if (!bounds || bounds.top + bounds.height < top) return null;
   const around = padBox(bounds, LENGTH);
   const box = clipBox({ ...around, top, height: around.top + around.height - top }, oldClothes);
