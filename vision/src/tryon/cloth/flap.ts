@@ -2,7 +2,7 @@ import { noise } from "../../geometry/noise";
 import { headingAt, type Path, pathAt, pathLength } from "../../geometry/path";
 import { direction, dot, outward, type Point, type Side, step, subtract } from "../../geometry/point";
 import { lerp, smoothStep, toAndFro } from "../../geometry/scalar";
-import { heightAbove, outwardShare, patchOf, spanOf } from "../../geometry/strip";
+import { heightAbove, joinEdges, patchOf } from "../../geometry/strip";
 import type { Rgb } from "../../image/raster";
 import type { Texture } from "../draw/panel";
 import { plain } from "../draw/solid";
@@ -39,7 +39,8 @@ const endsOf = ({ fold, edge }: Flap, unit: number): Path[] =>
 const faceOf = ({ side, fold, edge }: Flap, texture: Texture, unit: number): ClothPanel => {
   const { width, height } = texture.raster;
   const density = width / (CLOTH_WIDTH * unit);
-  const target = patchOf(edge.map((point, row) => spanOf(side, point, fold[row])));
+  // Both flaps are laid from the edge inward, as a mesh blunts its last corner.
+  const target = patchOf(joinEdges(edge, fold));
   const grain = { left: fold[0], right: fold[fold.length - 1] };
   const along = direction(grain.left, grain.right);
   return {
@@ -53,8 +54,8 @@ const faceOf = ({ side, fold, edge }: Flap, texture: Texture, unit: number): Clo
       };
     },
     relief: (u, v) => CURL * unit * noise(1.5 * u + 3 * outward(side), 2.5 * v),
-    turn: (u, v) => outward(side) * (lerp(-0.5, 0.15, smoothStep(0, 0.35, outwardShare(side, u))) + 0.25 * (1 - v)),
-    exposure: (u) => lerp(LIGHT.fold, LIGHT.edge, outwardShare(side, u)),
+    turn: (u, v) => lerp(0.5, -0.15, smoothStep(1, 0.65, u)) - 0.25 * (1 - v),
+    exposure: (u) => lerp(LIGHT.edge, LIGHT.fold, u),
   };
 };
 
