@@ -1,4 +1,5 @@
 import { noise } from "../../../geometry/noise";
+import { between } from "../../../geometry/point";
 import { bell, clamp, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { middleOf, type Patch, spanAt } from "../../../geometry/strip";
 import { areaOf } from "../../../image/mask";
@@ -11,11 +12,11 @@ import type { HatPhoto } from "./levelHat";
 import { OVAL, type Skull } from "./skull";
 
 /** In centimetres above the eyes: its band, the front of a soft brim and a stiff one, and the lowest and highest top. */
-const WORN = { band: 4, soft: 3.8, stiff: 4.5, lowest: 14, highest: 15.4 };
+const WORN = { band: 4, soft: 3.8, stiff: 4.2, lowest: 14, highest: 15.4 };
 /** In centimetres: how far it stands off the head, a soft brim waves, and a stiff one curls up at the sides. */
 const [THICKNESS, WAVE, CURL] = [0.5, 0.9, 1.7];
 /** In radii of the band: a narrower brim would pass for a helmet's, and a flatter one be seen edge on. */
-const LEAST = { brim: 0.5, drop: 0.27 };
+const LEAST = { brim: 0.5, drop: 0.32 };
 /** In radians: the greatest tilts of a camera that is level with a hat, and of one that is low. */
 const TILT = { level: 0.25, low: 0.6 };
 /** The share of its hull that a soft hat fills as it lies flat, and by how many radii of its band its brim drops. */
@@ -90,7 +91,15 @@ export const brimmedHat: ShapeHat = (hat, skull, scene) => {
   const underside: Solid = {
     texture: hat.filled,
     source: (u, v) => inPhoto(u, lerp(0.8, 1, v)),
-    surface: (u, v) => onHead(skull.bearingAt(u) + Math.PI, lerp(BAND, 1, v), 1),
+    // It starts inside the band, or the sky would show beside the hair.
+    surface: (u, v) => ({
+      z: 0,
+      ...between(
+        onHead(skull.bearingAt(u) + Math.PI, lerp(BAND, 1, v), 1),
+        skull.toPicture(0, 2 * WORN.band),
+        0.25 * (1 - v) ** 3,
+      ),
+    }),
     modelling: () => 0,
     exposure: (_u, v) => lerp(0.3, 0.62, v),
   };

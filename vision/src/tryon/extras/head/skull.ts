@@ -9,12 +9,13 @@ import {
   outward,
   type Point,
   scale,
+  SIDES,
   step,
   subtract,
 } from "../../../geometry/point";
 import { clamp, lerp, median, offCentre } from "../../../geometry/scalar";
 import { middleOf, widthOf } from "../../../geometry/strip";
-import { isInside } from "../../../image/mask";
+import { isInside, type Mask } from "../../../image/mask";
 import type { Place } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { centimetreOf } from "../prop";
@@ -73,7 +74,7 @@ const rightOf = ({ eye, ear, mouth }: Scene["figure"]["pose"]): Point => {
 };
 
 export const measureSkull = (scene: Scene): Skull => {
-  const { pose } = scene.figure;
+  const [{ pose }, { whole, hair, head }] = [scene.figure, scene.parts];
   const eyes = middleOf(pose.eye);
   const byFace = [widthOf(pose.ear) / EAR_TO_EAR, distance(eyes, middleOf(pose.mouth)) / EYES_TO_MOUTH];
   const cm = median([...byFace, centimetreOf(scene)]);
@@ -84,14 +85,18 @@ export const measureSkull = (scene: Scene): Skull => {
   const betweenEars = step(eyes, right, toEars);
   const reach = bothSides((side) => {
     const from = step(betweenEars, up, FOREHEAD * cm);
-    return Math.max(march(from, scale(right, outward(side)), 11 * cm, isInside(scene.parts.whole)) / cm, 5);
+    return Math.max(march(from, scale(right, outward(side)), 11 * cm, isInside(whole)) / cm, 5);
   });
-  const [onCrown, underChin] = [2, -3.5]
-    .map((foreheads) => step(betweenEars, up, foreheads * FOREHEAD * cm))
-    .map(({ x, y }) => isInside(scene.parts.head)(x, y));
+  const holds = (part: Mask, aside: number, height: number): boolean => {
+    const { x, y } = step(step(betweenEars, right, aside * cm), up, height * cm);
+    return isInside(part)(x, y);
+  };
   const facing = clamp(-toEars / (IN_PROFILE * cm), -1, 1);
-  // Their own hat comes off, but a headscarf stays on.
-  const fullest = onCrown && !underChin ? RADIUS.underHat : RADIUS.thickHair;
+  // Under their own hat the head is slim, unless long hair or a headscarf hangs beside the jaw.
+  const isFull = [hair, head].some((part) =>
+    SIDES.some((side) => holds(part, outward(side) * RADIUS.shaved, -EYES_TO_MOUTH)),
+  );
+  const fullest = holds(head, 0, 2 * FOREHEAD) && !isFull ? RADIUS.underHat : RADIUS.thickHair;
   const half = (reach.left + reach.right) / 2;
   const radius = clamp(half, RADIUS.shaved, fullest * lerp(1, OVAL, facing ** 2));
   // A turned head has its spare hair behind, and none before the forehead.

@@ -85,9 +85,9 @@ const layRound = ({ mask, cutOut }: Prop, scene: Scene): Layer => {
       const aside = (u * mask.width - middleOf(widest).x) * cmPerPixel;
       return at(
         // Its ends turn edge on as they go round the neck.
-        lerp(Math.sign(aside) * radius, aside, lerp(0.25, 1, clamp((v * drop) / ROUND_NECK))),
+        lerp(Math.sign(aside) * (radius - 0.3), aside, lerp(0.25, 1, clamp((v * drop) / ROUND_NECK))),
         // The stretch is taken up there too, so that a pendant keeps its shape.
-        lerp(drop - (1 - v) * (mask.height - top) * cmPerPixel, -1.5, (1 - v) ** 2.5),
+        lerp(drop - (1 - v) * (mask.height - top) * cmPerPixel, -1, (1 - v) ** 2.5),
       );
     },
     exposure: (_u, v) => lerp(0.55, 1, smoothStep(0, 3, v * drop)),
