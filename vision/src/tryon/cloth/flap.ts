@@ -59,11 +59,11 @@ const faceOf = ({ side, fold, edge }: Flap, texture: Texture, unit: number): Clo
   };
 };
 
-/** Along its edge and its loose end, a little way in. */
-const hemsOf = ({ fold, edge }: Flap, unit: number): Path[] => {
+/** From the shoulder along its edge, and along its end, a little way in. */
+const hemsOf = ({ fold, edge, loose }: Flap, unit: number): Path[] => {
   const inner = edge.map((point, row) => step(point, direction(point, fold[row]), HEM * unit));
   const back = (path: Path): Point => step(pathAt(path, 1), headingAt(path, 1), -HEM * unit);
-  return [inner.with(-1, back(inner)), [back(inner), back(fold)]];
+  return [inner.with(-1, back(inner)).slice(Math.max(0, loose - 1)), [back(inner), back(fold)]];
 };
 
 /** A shadow shows a flap on pale cloth, and the light on its edge shows it on dark cloth. */
