@@ -25,9 +25,9 @@ const OTHER_HUE = { pixel: [1.2, 2.4], piece: [0.75, 1.05] } as const;
 /** How many times more shading changes across the cloth than down it: from creases to long folds. */
 const HANGING = [1.4, 2.4] as const;
 /** A print is told by the share of `edges` within `reach` pixels. It keeps its colours, and is `spared` this share of the ironing. */
-const PRINT = { reach: 5, edges: [0.05, 0.2], spared: 0.6 } as const;
+const PRINT = { reach: 5, edges: [0.05, 0.2], spared: 0.8 } as const;
 /** Usual depths: from a piece that lay flat to one that is so crumpled all over that its dark edges are folds. */
-const HEAP = [0.13, 0.22] as const;
+const HEAP = [0.19, 0.3] as const;
 
 export type Ironing = {
   /** The usual depth that is left of creases, and of a hanger's folds. */

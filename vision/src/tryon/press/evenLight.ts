@@ -96,7 +96,8 @@ const readShading = (small: Raster, zoom: number, anatomy: Anatomy, facts: Garme
 
   const refine = (known: Mask, scale: number): Mask => refineLight(ground.tones, sound, known, scale);
   const broad = SCALES.broad.reduce(refine, none);
-  const light = SCALES.fine.reduce(refine, broad);
+  // The finest scale would take pale lettering for a shadow.
+  const light = SCALES.fine.slice(0, anatomy.hasGraphic && isPlain ? -1 : undefined).reduce(refine, broad);
   const isDenim = DENIM.includes(facts.kind);
   const evened = (isDenim ? broad : light).data;
   const onCloth = pixels.map((index) => evened[index]);

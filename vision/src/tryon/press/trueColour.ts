@@ -14,7 +14,7 @@ const MOST_CHANGE = [0.75, 1.12] as const;
 /** The share of a window's blue cast that is taken out, and the shares of a level between which a cast becomes dye. */
 const CAST = { removed: 0.72, likely: 0.05, strongest: 0.08 };
 /** Light bounces about in pale cloth on a body, so its folds are this much less dark than under a lamp or a window. */
-const SHADOW_LIFT = 0.6;
+const SHADOW_LIFT = 0.35;
 const SAMPLES = 4001;
 
 /** The mean of the pixels of middling brightness, which leaves out a print. */
