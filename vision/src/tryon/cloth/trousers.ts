@@ -29,8 +29,8 @@ const RISE = [0.42, 0.58] as const;
 const BAND_SAG = 0.035;
 /** As a share of its width: how much lower a hem is in front. It is what gives each leg an end of its own. */
 const HEM_SAG = 0.18;
-/** As a share of the inside leg: how much higher a hem is for being behind the other, as the `gap` between the legs closes. */
-const STAGGER = { share: 0.14, gap: [0.04, -0.15] } as const;
+/** How much higher a hem is for being behind the other, as the `gap` between the legs closes: a `share` of the inside leg, and at `most` in units. */
+const STAGGER = { share: 0.14, most: 0.07, gap: [0.04, -0.15] } as const;
 /** In units, by those of the inside leg: how far hems ride up between thighs that touch. Level ones would make a skirt. */
 const NOTCH: Profile = [
   [0, 0],
@@ -93,7 +93,8 @@ export const drapeTrousers = (piece: Clothing, cut: TrouserCut, form: Form): Dra
   const end = legShareAt(levels, hem);
   // A long leg ends on its own foot.
   const gap = end > FULL_LENGTH ? Infinity : gapBetween(figure.legs, end) / unit;
-  const furtherHem = lerp(hem, crotch, STAGGER.share * smoothStep(...STAGGER.gap, gap));
+  const stagger = Math.min(STAGGER.share * (hem - crotch), STAGGER.most * unit);
+  const furtherHem = hem - stagger * smoothStep(...STAGGER.gap, gap);
   const shapes = bothSides((side) => legOutline(side === nearer ? sizing : { ...sizing, hem: furtherHem }, side, form));
   const belowCrotch = (v: number): number => (lerp(band, hem, v) - crotch) / unit;
   const downCrease = (v: number): number => belowCrotch(v) + Math.max(0, SHORTEST_CREASE - belowCrotch(1));
