@@ -123,7 +123,7 @@ export const findCollars = (wearer: Wearer): Collar[] => {
     // Beside a shoe that bares the ankle, a little more than shows would be a strap across it.
     if (seen[otherSide(side)] === null && !isOpen && own < low && own > low - STRAP) return [];
     const lowest = offset === null ? low : clamp(Math.min(twin, TONGUE + shift) - 2 * UNEVEN, low, TONGUE);
-    const height = isOpen ? 0 : clamp(own, lowest, Math.max(twin + UNEVEN, TONGUE));
+    const height = isOpen ? 0 : Math.max(lowest, Math.min(own, twin + UNEVEN));
     const shin = shinAt(side, ankle.y - height * cm, wearer);
     const down = between(
       DOWN,
