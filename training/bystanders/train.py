@@ -1,4 +1,4 @@
-"""Trains the head on the staged scenes, has it label the real ones, trains on both, and writes it to vision/models."""
+"""Trains the head on the staged scenes, has it outline who is in the real ones' boxes, and trains on both."""
 
 import random
 from functools import partial
@@ -20,14 +20,16 @@ BATCH, RATE = 6, 3e-3
 # Small passers-by inside the patchwork go unlabelled, so the labelled ones count for more.
 WEIGHTS = (1.0, 1.0, 1.6)
 # The head doubts real passers-by more than staged ones. Between these likelihoods one goes from none to certain.
-DOUBT = (0.15, 0.5)
+DOUBT = (0.06, 0.35)
 
 Scene = tuple[Tensor, Tensor]
 
 
 def load(kind: str) -> list[Scene]:
     stored = map(np.load, sorted(FOLDER.glob(f"{kind}-*.npz")))
-    return [(torch.tensor(each["patches"], device=DEVICE), torch.tensor(each["truth"], device=DEVICE)) for each in stored]
+    return [
+        (torch.tensor(each["patches"], device=DEVICE), torch.tensor(each["truth"], device=DEVICE)) for each in stored
+    ]
 
 
 def next_loss(network: Bystanders, scenes: list[Scene]) -> Tensor:
@@ -40,7 +42,7 @@ def next_loss(network: Bystanders, scenes: list[Scene]) -> Tensor:
 def label(network: Bystanders, scenes: list[Scene]) -> None:
     for patches, truth in scenes:
         likelihood = network.logits(patches[None].float())[0].softmax(0)[OTHER]
-        truth[OTHER] = truth[0] * ((likelihood - DOUBT[0]) / (DOUBT[1] - DOUBT[0])).clamp(0, 1)
+        truth[OTHER] *= ((likelihood - DOUBT[0]) / (DOUBT[1] - DOUBT[0])).clamp(0, 1)
         truth[0] = 1 - truth[MAIN] - truth[OTHER]
 
 

@@ -20,7 +20,7 @@ const AROUND = { cells: 2, share: 0.4 };
 /** In levels: the contrast that hides half of a seam. */
 const MASKING = 25;
 /** The cost of a cell of seam, and for each level, of a step there, of contrast that is seen twice, and of any change. */
-const COST = { length: 0.5, step: 1.2, twice: 0.11, change: 0.04 };
+const COST = { length: 0.5, step: 1.2, twice: 0.14, change: 0.04 };
 /** This share of a seam's steps stays as a flaw, which a later graft may cover. */
 const SCAR = 0.7;
 const [NEVER, NO_SHIFT] = [1e4, 128];

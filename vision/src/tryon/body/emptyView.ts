@@ -77,7 +77,7 @@ export const paintOutPerson = async (
 
   const hole = shrink(grow(unionOf(person, leftovers), FRINGE.tinted + CRANNY), CRANNY);
   const apart = keepRegions(staying, (_, touching) => touching === 0, grow(figure, 1));
-  const { doubt, ...emptyView } = paintBehind(view, hole, fine(grow(apart, 1)));
+  const { doubt, ...emptyView } = paintBehind(view, hole, fine(apart));
   const [toKept, striking] = [distanceOutside(kept).data, where(crowd, () => TWIN)];
   const worth = maskFrom(cells, (index) =>
     toKept[index] * CELL < SPARED * unit ? WORTH.spared : lerp(WORTH.street, WORTH.bystander, crowd.data[index]),
