@@ -26,12 +26,10 @@ const SEARCH = { step: 0.16, inLooseness: 0.9, finest: 0.07, tries: 450 };
 const DOUBT = { knee: 0.07, ankle: [0.022, 0.006], girth: [0.19, 0.065], thighByCalf: 0.1 } as const;
 /** In units, from hip to ankle: how far straight trousers stand off a leg. Wider ones add the same all the way. */
 const [SLACK, WIDER] = [[0.01, 0.012, 0.023, 0.036, 0.024, 0.048, 0.066], 0.04];
-/** In units: how far an edge stands off its leg at least, and how far it strays. `odd` are the odds that it is no leg's. */
-const EDGES = {
-  skin: { ease: 0, spread: 0.012, odd: 0.004 },
-  shoes: { ease: 0.016, spread: 0.02, odd: 0.06 },
-  bottom: { ease: 0, spread: 0.018, odd: 0.04 },
-};
+/** In units, how far an edge strays, and the odds that it is no leg's. */
+const EDGES = { skin: [0.012, 0.004], shoes: [0.02, 0.06], bottom: [0.018, 0.04] };
+/** In units: how far a boot stands off its leg. */
+const IN_BOOT = 0.016;
 /** In units: how far a leg can stand out of the outline, and how far off an edge can be that it is laid onto. */
 const [OVERHANG, SNAP] = [0.022, 0.03];
 /** How much a row counts, from a looseness of 0 to one of 2. Neighbours tell much the same. */
@@ -55,13 +53,13 @@ const girthsOf = ({ thigh, calf }: Guess): number[] =>
 const missOf = ({ x, way, covering, mayGoOn }: Edge, { middle, reach, slack }: Section, unit: number): number =>
   mayGoOn
     ? Math.max(0, Math.abs(x - middle) - reach)
-    : way * (x - middle) - reach - (covering === "bottom" ? slack : EDGES[covering].ease * unit);
+    : way * (x - middle) - reach - (covering === "bottom" ? slack : IN_BOOT * unit);
 
 const misfitOf = ({ runs, edges }: OutlineRow, legs: Section[], unit: number, clothWeight: number): number => {
   const sections = legs.filter(({ t }) => t < 1);
   let misfit = 0;
   for (const edge of edges) {
-    const { spread, odd } = EDGES[edge.covering];
+    const { 0: spread, 1: odd } = EDGES[edge.covering];
     const miss = sections.reduce((least, section) => Math.min(least, Math.abs(missOf(edge, section, unit))), Infinity);
     const weight = edge.covering === "bottom" ? clothWeight : ROW_WEIGHTS[0];
     misfit -= weight * Math.log(1 / (1 + (miss / (spread * unit)) ** 2) + odd);

@@ -107,7 +107,6 @@ const ankleOffset = (turns: Sides<number>, wearer: Wearer): number | null => {
 export const findCollars = (wearer: Wearer): Collar[] => {
   const { legs, pose } = wearer.figure;
   const isSnug = SIDES.some((side) => legs[side].instep?.isSnug);
-
   const [cm, seen] = [centimetreOf(wearer), bothSides((side) => heightOf(side, wearer))];
   const areInTights = isSnug && SIDES.every((side) => (seen[side] ?? DEEPEST) < VAMP);
   const areBare = SIDES.some((side) => legs[side].realFrom < BARE_SHIN);
