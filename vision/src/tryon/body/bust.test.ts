@@ -40,7 +40,7 @@ const FIGURE = {
   levels: { armpit: 122, waist: 162, ankle: 350 },
 };
 const lightAt = (hardness) => {
-  const flesh = bustFlesh(FIGURE, { hardness });
+  const flesh = bustFlesh(FIGURE, { hardness, side: 0 });
   return (x, y) => flesh({ x, y }).exposure;
 };
 

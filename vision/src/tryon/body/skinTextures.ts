@@ -54,7 +54,7 @@ export const paintSkin = (
   seen: Rgb,
   hairiness: number,
 ): SkinTextures => {
-  const { unit, levels } = figure;
+  const { unit } = figure;
   const covered = without(parts.whole, unionOf(parts.skin, parts.glasses, parts.shoes));
   const hemShadow = HEM_SHADOW * unit;
   const nearCloth = nearnessTo(covered, hemShadow).data;
