@@ -107,7 +107,7 @@ def in_pocket(maps: np.ndarray) -> np.ndarray:
     (inner_x, inner_y), (outer_x, outer_y) = POCKET
     along = (columns - inner_x) / (outer_x - inner_x)
     inside = rows - inner_y - along * (outer_y - inner_y) - 4 * POCKET_SAG * along * (1 - along)
-    on_thumb = np.interp(columns, (15.5, 18), (1, 0)) * (rows < 85)
+    on_thumb = np.interp(columns, (15.5, 18), (1, 0)) * (rows < 77)
     shade = np.interp(inside, (-20, -5, 0), (0, 0.08, 0.3)) * np.interp(columns, (13, 22), (0, 1))
     maps[..., 2] *= 1 - shade
     maps[..., 4] *= np.maximum(on_thumb, np.interp(inside, (-1, 1), (1, 0)))
@@ -119,7 +119,7 @@ def draw_hands() -> dict[str, np.ndarray]:
     loose = [(9, 24, 15), (14, 33, 19), (18, 42, 22), (18, 48, 24)]
     curled = [(13, 31, 18), (18, 42, 24), (22, 50, 26), (23, 56, 28)]
     resting = [(14, 16, 8), (18, 22, 10), (18, 28, 12), (12, 32, 16)]
-    flat = posed_hand([(8, 8, 4)] * 4, 0, [(-2.9, 4.1, -1), (-4.1, 6.3, -1), (-4.1, 8.1, -1)])
+    flat = posed_hand([(8, 8, 4)] * 4, 0, [(-3, 3.8, -1), (-4, 5.8, -1), (-3.9, 7.3, -1)])
     return {
         "handLoose": posed_hand(loose, -1, [(-2.3, 4.6, -1.9), (-2.5, 7.2, -2.3), (-2.4, 9.2, -2.7)]).seen_from(62),
         "handCurled": posed_hand(curled, -1, [(-2.3, 4.6, -1.6), (-2.8, 7.2, -2.0), (-2.6, 9.2, -2.1)]).seen_from(44),

@@ -71,7 +71,7 @@ export const HAND = {
 };
 
 /** A hand's size against the modelled one, with no brawn and with all of it. */
-const HAND_SIZE = [0.96, 1.11] as const;
+const HAND_SIZE = [0.96, 1.08] as const;
 
 export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   const { axis, radii } = arms[side];
@@ -80,7 +80,7 @@ export const bareHand = ({ arms, unit, brawn }: Figure, side: Side): Strip => {
   const isResting = restsOnHip(arms[side], side);
   const drooping = direction({ x: 0, y: arms[side].pocket ? 0 : isResting ? 0.15 : -0.3 }, forearm);
   const wrist = seriesAt(radii, 1) / HAND.radius;
-  const size = lerp(wrist, (lerp(...HAND_SIZE, brawn) * unit) / HAND.unit, 0.6);
+  const size = lerp(wrist, (lerp(...HAND_SIZE, brawn) * unit) / HAND.unit, 0.7);
   return evenly(27, (v) => {
     const pastWrist = (v * HAND.height - HAND.wrist.y) / HAND.unit;
     const along = between(forearm, drooping, smoothStep(0, 0.15, pastWrist));

@@ -12,7 +12,7 @@ const tube = (half, from, to) => evenly(8, (t) => span(half, lerp(from, to, t)))
 const figure = {
   unit: 100,
   brawn: 0,
-  pose: { shoulder: span(31, 100), elbow: span(38, 157) },
+  pose: { shoulder: span(31, 100), elbow: span(38, 157), wrist: span(32, 195) },
   levels: { armpit: 122, hip: 200, ankle: 350 },
   outline: tube(30, 122, 350),
   arms: {
@@ -60,9 +60,15 @@ test("it stays out with a skirt, a tunic, a bag to carry, or the person's own to
   expect(armsIn([JEANS])).toBeUndefined();
 });
 
+test("it stays out of the shortest shorts, and if its arm hung straight down in the photo", () => {
+  expect(armsIn([piece("bottom", "shorts", 218), top(198)])).toBeUndefined();
+  const [hanging, worn] = [{ ...figure, pose: { ...figure.pose, wrist: span(40, 207) } }, [JEANS, top(190)]];
+  expect(withHandsInPockets(hanging, worn, worn)).toBeNull();
+});
+
 test("only the thumb of a painted hand hangs over the pocket's mouth", () => {
   const coverAt = (x, y) => handFlesh("handInPocket", "right")((2 * x) / HAND.width - 1, y / HAND.height).cover;
-  expect([coverAt(38, 50), coverAt(11, 70), coverAt(38, 75), coverAt(30, 110)]).toEqual([1, 1, 0, 0]);
+  expect([coverAt(38, 50), coverAt(12, 65), coverAt(38, 75), coverAt(30, 110)]).toEqual([1, 1, 0, 0]);
 });
 
 test("the pocket hides the fingers and leaves the wrist", () => {
