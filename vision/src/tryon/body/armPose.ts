@@ -39,6 +39,8 @@ const [RAISED_REACH, STRAIGHT] = [0.65, 0.085];
 const CLEAR = 0.16;
 /** A hand on the hip: its wrist's height over the joint and gap from the trunk, and how far its elbow bends out. */
 const AKIMBO = { height: 0.3, gap: 0.07, bend: 0.25 };
+/** The same for a painted one, which follows the photo within these limits. */
+const ON_HIP = { height: [0.2, 0.3], gap: 0.105, bend: [0.22, 0.29] } as const;
 /** An arm at ease: its joints' gaps from the trunk, and how far each lies outside the joint above it. */
 const AT_EASE = {
   elbow: { gap: 0.09, least: 0.06, most: 0.17, flare: 0.03 },
@@ -71,9 +73,10 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
 
   const outside = (joint: Point): number => (outward(side) * (joint.x - spanAt(joint.y)[side].x)) / unit;
   const aboveHip = (pose.hip[side].y - wrist.y) / unit;
-  const isAkimbo = outside(elbow) > CLEAR && outward(side) * (elbow.x - wrist.x) > 0.45 * AKIMBO.bend * unit;
-  if (isAkimbo && Math.abs(outside(wrist) - AKIMBO.gap) < CLEAR && aboveHip > 0.55 * AKIMBO.height && wrist.y > elbow.y)
-    return "onHip";
+  const slant = (outward(side) * (elbow.x - wrist.x)) / (AKIMBO.bend * unit);
+  // A low hand is in its pocket, unless its elbow stands far out.
+  const isAkimbo = outside(elbow) > CLEAR && slant > 0.45 && aboveHip > (slant > 0.8 ? 0.1 : 0.55) * AKIMBO.height;
+  if (isAkimbo && Math.abs(outside(wrist) - AKIMBO.gap) < CLEAR && wrist.y > elbow.y) return "onHip";
   if (fore < IN_SIGHT.usual) return "awkward";
   const forearm = between(elbow, wrist, 0.7);
   const underArm = between(forearm, spanAt(forearm.y)[side], 0.6);
@@ -138,10 +141,11 @@ export const elbowFor = ({ pose, unit }: Pick<Framed, "pose" | "unit">, side: Si
 
 /** The elbow and wrist of an arm whose painted hand rests on the crest of the hip. */
 export const akimboJoints = ({ pose, unit }: Framed, side: Side, { spanAt }: Trunk): Point[] => {
-  const y = pose.hip[side].y - AKIMBO.height * unit;
-  const [shoulder, wrist] = [pose.shoulder[side], { x: spanAt(y)[side].x + outward(side) * AKIMBO.gap * unit, y }];
-  const bend = across(direction(shoulder, wrist));
-  return [step(between(shoulder, wrist, 0.56), bend, outward(side) * AKIMBO.bend * unit), wrist];
+  const y = pose.hip[side].y - clamp((pose.hip[side].y - pose.wrist[side].y) / unit, ...ON_HIP.height) * unit;
+  const [shoulder, wrist] = [pose.shoulder[side], { x: spanAt(y)[side].x + outward(side) * ON_HIP.gap * unit, y }];
+  const [straight, out] = [between(shoulder, wrist, 0.56), scale(across(direction(shoulder, wrist)), outward(side))];
+  const bend = clamp(dot(subtract(pose.elbow[side], straight), out) / unit, ...ON_HIP.bend);
+  return [step(straight, out, bend * unit), wrist];
 };
 
 /** In units out and down from the shoulder: the elbow and wrist of crossed arms. Each hand holds the other upper arm. */

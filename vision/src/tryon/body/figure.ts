@@ -37,7 +37,7 @@ export type PosedArm = Limb & {
 };
 
 export type Arm = PosedArm & {
-  /** Its hand goes into a pocket if the new clothes have one. */
+  /** Its hand was hidden, and can go into a pocket of the new clothes. */
   seeksPocket: boolean;
   /** The mouth of the pocket that a look puts the hand in. */
   pocket?: Span;
@@ -128,7 +128,7 @@ export const bootTop = ({ legs }: Figure): number => Math.max(legs.left.shodFrom
 
 /** Whether a painted hand is turned in to lie on the hip. */
 export const restsOnHip = ({ axis, pocket }: Arm, side: Side): boolean =>
-  !pocket && outward(side) * headingAt(axis, 0.9).x < -0.4;
+  !pocket && outward(side) * (headingAt(axis, 0.3).x - headingAt(axis, 0.9).x) > 0.78;
 
 /** Too little of such an arm shows to set the tone of the rest. */
 export const wasSleeved = ({ realFrom }: Arm): boolean => realFrom > 0.55;
