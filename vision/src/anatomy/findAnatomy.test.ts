@@ -198,6 +198,7 @@ describe("geometry is finite and in order", () => {
           parts: { dims: [1, 5, 2, 2], data },
           pattern: { data },
           odds: { data },
+          fur: { dims: [1, 1, 4, 5], data },
         });
         expectSane(await findAnatomy({ run }, sticker, factsOf(...facts)));
       }),

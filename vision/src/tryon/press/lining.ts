@@ -1,20 +1,21 @@
 import type { UpperAnatomy } from "../../anatomy/anatomy";
 import { depthWithin } from "../../geometry/path";
-import { between, type Covers } from "../../geometry/point";
+import { between, type Covers, scale } from "../../geometry/point";
 import { evenly } from "../../geometry/scalar";
 import { middleOf, patchOf, spanAt, widthOf } from "../../geometry/strip";
-import { unionOf, where, without } from "../../image/area";
+import { rowsOf, unionOf, where, without } from "../../image/area";
 import { colourGap, medianOf } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
-import { alphaOf, maskFrom } from "../../image/mask";
+import { alphaOf, type Mask, maskFrom } from "../../image/mask";
 import { colourAt, isOpaqueAt, type Raster, resizeRaster } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { spreadOpaque } from "../../image/spread";
 import { coveredBy } from "../cloth/flat";
+import { coloursOf } from "./palette";
 import { isFront, layOver, type Torso } from "./torso";
 
 /** In grey levels from the cloth's colour: the least for the edge of a collar, for a lining, and for whatever else lies between two lapels. */
-const LEAST_CONTRAST = { collar: 22, lining: 55, other: 90 };
+const LEAST_CONTRAST = { collar: 36, lining: 55, other: 90 };
 /** As shares of the chest's width: how far a lining may go on past where it was found, and how low a collar of its colour ends. */
 const [MOST_MISSED, COLLAR_DEPTH] = [0.18, 0.22];
 /** As a share of the chest's width: anything larger between lapels is a shirt. */
@@ -22,7 +23,9 @@ const LARGEST_BUTTON = 0.08;
 /** In heights of the yoke below the neck: where lapels meet. As a share of a shoulder: how far they spread. */
 const LAPELS = { button: 1.6, breadth: 0.7 };
 /** As shares of the chest's width: the points of a collar keep off the placket, reach past its feet and below the throat, and end above `lowest`. */
-const POINTS = { placket: 0.05, aside: 0.04, below: 0.12, lowest: 0.28 };
+const POINTS = { placket: 0.05, aside: 0.1, below: 0.12, lowest: 0.28 };
+/** The least share of a mark that lies there, if it belongs to the collar. */
+const LEAST_NEAR = 0.88;
 /** In the pixels of its mask: this near to the inside, what seems to be cloth may still be lining. */
 const DOUBTFUL_EDGE = 4;
 
@@ -65,12 +68,24 @@ export const withAllLining = (torso: Torso, anatomy: UpperAnatomy): Torso => {
   return { ...torso, inside: unionOf(inside, joined) };
 };
 
-/** Where the points of a collar may lie, which would peep out from under a new one. */
-const oldPoints = ({ neck, throat, armpit }: UpperAnatomy): Covers => {
-  const [chest, middle] = [widthOf(armpit), middleOf(neck).x];
-  const [nearest, farthest] = [POINTS.placket * chest, widthOf(neck) / 2 + POINTS.aside * chest];
-  const lowest = Math.min(throat.y + POINTS.below * chest, middleOf(neck).y + POINTS.lowest * chest);
-  return (x, y) => y < lowest && Math.abs(x - throat.x) > nearest && Math.abs(x - middle) < farthest;
+/** What shows of a collar on plain cloth, and would peep out beside a new one. A print goes on further, and stays. */
+const oldCollar = (small: Raster, zoom: number, { neck, throat, shoulder, armpit }: UpperAnatomy): Mask => {
+  const [chest, middle] = [widthOf(armpit), middleOf(neck)];
+  const lowest = Math.min(throat.y + POINTS.below * chest, middle.y + POINTS.lowest * chest);
+  const ground = medianOf(coloursOf(small, (u, v) => scale(patchOf([shoulder, armpit])(u, v), 1 / zoom)));
+  const marks = where(rowsOf(alphaOf(small), 0, middleOf(armpit).y / zoom), (x, y) =>
+    Number(
+      Math.abs(x * zoom - throat.x) > POINTS.placket * chest &&
+        colourGap(colourAt(small, { x, y }), ground) > LEAST_CONTRAST.collar,
+    ),
+  );
+  const near = where(marks, (x, y) =>
+    Number(y * zoom < lowest && Math.abs(x * zoom - middle.x) < widthOf(neck) / 2 + POINTS.aside * chest),
+  );
+  return grow(
+    keepRegions(marks, ({ area }, marked) => marked > LEAST_NEAR * area, near),
+    1,
+  );
 };
 
 /** Gives the inside the colours of the cloth beside it, so that no lining or label shows where fronts are worn closer than they lay. */
@@ -78,19 +93,14 @@ export const coverLining = async (torso: Torso, anatomy: UpperAnatomy, hasNewCol
   const { raster, inside } = torso;
   const { neck, neckStyle, isPatterned } = anatomy;
   const zoom = raster.width / inside.width;
-  const isOld = hasNewCollar && neckStyle === "turnDown" && !isPatterned ? oldPoints(anatomy) : null;
   // The lining of a hood is worn.
   const top = neckStyle === "hood" ? Math.min(neck.left.y, neck.right.y) / zoom : 0;
-  const lining = maskFrom(inside, (index, x, y) =>
-    y < top ? 0 : isOld?.(x * zoom, y * zoom) ? 1 : inside.data[index],
-  );
   const small = await resizeRaster(raster, inside);
-  const shell = spreadOpaque(small, shrink(without(alphaOf(small), lining), DOUBTFUL_EDGE));
-  // Where an old collar does not stand out, the cloth keeps its grain.
-  const unwanted = where(lining, (x, y, index) =>
-    Number(
-      inside.data[index] > 0 || colourGap(colourAt(small, { x, y }), colourAt(shell, { x, y })) > LEAST_CONTRAST.collar,
-    ),
+  const collar = hasNewCollar && neckStyle === "turnDown" && !isPatterned ? [oldCollar(small, zoom, anatomy)] : [];
+  const lining = unionOf(
+    maskFrom(inside, (index, _x, y) => (y < top ? 0 : inside.data[index])),
+    ...collar,
   );
-  return layOver(raster, await resizeRaster(shell, raster), grow(unwanted, 1));
+  const shell = spreadOpaque(small, shrink(without(alphaOf(small), lining), DOUBTFUL_EDGE));
+  return layOver(raster, await resizeRaster(shell, raster), grow(lining, 1));
 };
