@@ -1,7 +1,6 @@
-"""Labelled crops of people's heads and feet, all at one scale and each with its pose."""
+"""Labelled crops of people's heads and shoulders, all at one scale and each with its pose."""
 
 from pathlib import Path
-from typing import NamedTuple
 
 import cv2
 import numpy as np
@@ -14,23 +13,12 @@ from person.scene import Scene, bounds_of
 
 FOLDER = WORK / "closeups"
 CROPS = FOLDER / "crops"
-# In a crop's pixels: the height of the whole figure.
-TALL = 1100
+# In a crop's pixels: the whole figure's height, the crop's side, and how far its middle lies below the neck.
+TALL, SIDE, DROP = 1100, 462, 33
 # BlazePose's landmarks.
-EYES, EARS, MOUTH, SHOULDERS, ANKLES, FEET = [2, 5], [7, 8], [9, 10], [11, 12], [27, 28], [27, 28, 31, 32]
+EYES, EARS, MOUTH, SHOULDERS = [2, 5], [7, 8], [9, 10], [11, 12]
 MIDDLE, ABOVE_HEAD = 33, 34
 ANY_PART = int(PART_BITS.sum())
-
-
-class Region(NamedTuple):
-    """A square around some landmarks. Its side, and how far it lies below them, are shares of the figure's height."""
-
-    landmarks: list[int]
-    side: float
-    drop: float
-
-
-REGIONS = {"bust": Region(EYES + SHOULDERS, 0.42, 0.03), "feet": Region(FEET, 0.36, -0.04)}
 
 
 def find_pose(rgb: np.ndarray, figure: np.ndarray) -> tuple[np.ndarray, float]:
@@ -52,14 +40,11 @@ def moved(scene: Scene, pose: np.ndarray, move: np.ndarray, side: int) -> tuple[
     return Scene(rgb.clip(0, 255), labels), pose @ move[:, :2].T + move[:, 2]
 
 
-def cut(scene: Scene, pose: np.ndarray, height: float) -> dict[str, tuple[Scene, np.ndarray]]:
-    """Each region that is in the photo, of a figure that is `height` pixels tall."""
-    crops, zoom = {}, TALL / height
-    for name, (landmarks, share, drop) in REGIONS.items():
-        if (pose[landmarks] > 0).all() and (pose[landmarks] < scene.labels.shape[::-1]).all():
-            side, centre = round(share * TALL), pose[landmarks].mean(0) + np.array([0, drop * height])
-            crops[name] = moved(scene, pose, np.column_stack([np.eye(2) * zoom, side / 2 - zoom * centre]), side)
-    return crops
+def cut(scene: Scene, pose: np.ndarray, height: float) -> tuple[Scene, np.ndarray]:
+    """From a figure that is `height` pixels tall."""
+    zoom = TALL / height
+    shift = SIDE / 2 - zoom * pose[EYES + SHOULDERS].mean(0) - [0, DROP]
+    return moved(scene, pose, np.column_stack([np.eye(2) * zoom, shift]), SIDE)
 
 
 def write_crop(path: Path, scene: Scene, pose: np.ndarray) -> None:

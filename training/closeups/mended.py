@@ -13,12 +13,11 @@ def main() -> None:
     for photo in mended_photos("train"):
         scene = read_scene(photo)[0]
         pose = find_landmarks(scene.rgb.astype(np.uint8), (scene.labels != BACKGROUND).view(np.uint8))
-        for region, crop in cut(scene, pose, scene.figure.height).items():
-            write_crop(CROPS / "street" / region / photo.stem, *crop)
+        write_crop(CROPS / "street" / photo.stem, *cut(scene, pose, scene.figure.height))
     for photo in sorted(PORTRAITS.glob("*.webp")):
         scene = read_scene(photo)[0]
-        for region, crop in cut(scene, *find_pose(scene.rgb.astype(np.uint8), scene.labels != BACKGROUND)).items():
-            write_crop(CROPS / "portraits" / region / photo.stem, *crop)
+        pose, height = find_pose(scene.rgb.astype(np.uint8), scene.labels != BACKGROUND)
+        write_crop(CROPS / "portraits" / photo.stem, *cut(scene, pose, height))
 
 
 if __name__ == "__main__":

@@ -1,6 +1,5 @@
 """What a reading confuses around the neck, put on with exact labels: roll necks, scarves, beards and long hair."""
 
-import cv2
 import numpy as np
 from numpy.random import Generator
 
@@ -91,8 +90,10 @@ def _laid(scene: Scene, other: Scene, piece: np.ndarray) -> Scene:
 
 
 def borrow_hair(scene: Scene, pose: np.ndarray, lender: tuple[Scene, np.ndarray], rng: Generator) -> Scene:
-    other, face = _aligned(*lender, pose, rng), np.hypot(*face_frame(scene, pose)) < 0.85
-    hair = (other.labels == HAIR) & ~face & (scene.labels != HEAD)
+    """Someone else's hair, parted into locks below the chin so that cloth and skin show between them."""
+    other, (across, down) = _aligned(*lender, pose, rng), face_frame(scene, pose)
+    gaps = ripples(down.shape, 7, int(rng.integers(30, 60)), rng) * (2 * down - 2).clip(0, 1) > rng.uniform(0.5, 1.5)
+    hair = (other.labels == HAIR) & (np.hypot(across, down) > 0.85) & (scene.labels != HEAD) & ~gaps
     return _laid(_shaded(scene, hair, rng), other, hair)
 
 

@@ -39,8 +39,6 @@ BITS_OF_NAME = {name: any_of(parts.split()) for names, parts in PARTS_OF_NAMES.i
 PATCH_SIDE = 18
 # Over more than this radius in pixels, a doubt is not just an edge, and any part that is likely enough is right.
 WIDE_DOUBT, LIKELY, SURE = 3, 0.15, 0.8
-# Outside the outlines, what the head takes for cloth may be a carpet, a shadow, a beard or a necklace.
-MISTAKEN_FOR_CLOTH = {"bust": BACKGROUND | HAIR | SKIN | NECKWEAR, "feet": BACKGROUND | SKIN}
 
 
 def outlines(coco: COCO, photo: int) -> np.ndarray:
@@ -56,18 +54,19 @@ def _wide(mask: np.ndarray) -> np.ndarray:
     return grow(shrink(mask, WIDE_DOUBT), WIDE_DOUBT + 1)
 
 
-def with_bare_parts(crop: Scene, region: str) -> Scene:
+def with_bare_parts(crop: Scene) -> Scene:
     bare = read_parts(crop.rgb.astype(np.uint8), crop.labels.size // PATCH_SIDE**2)[0][..., :3]
     shares = bare / bare.sum(2, keepdims=True)
     labels = PART_BITS[shares.argmax(2)] | (shares > LIKELY) @ PART_BITS[:3] * _wide(shares.max(2) < SURE)
-    labels[_wide((bare.sum(2) < 0.3) & (crop.labels == 0))] = MISTAKEN_FOR_CLOTH[region]
+    # Outside the outlines, what the head takes for cloth may be a shadow, a beard or a necklace.
+    labels[_wide((bare.sum(2) < 0.3) & (crop.labels == 0))] = BACKGROUND | HAIR | SKIN | NECKWEAR
     return Scene(crop.rgb, np.where(crop.labels == 0, labels, crop.labels))
 
 
-def add_photo(photo: Path, labels: np.ndarray, folder: Path) -> None:
+def add_photo(photo: Path, labels: np.ndarray) -> None:
     scene = Scene(read_rgb(photo), labels)
-    for region, (crop, pose) in cut(scene, *find_pose(scene.rgb, labels > 0)).items():
-        write_crop(folder / region / photo.stem, with_bare_parts(crop, region), pose)
+    crop, pose = cut(scene, *find_pose(scene.rgb, labels > 0))
+    write_crop(CROPS / "outlined" / photo.stem, with_bare_parts(crop), pose)
 
 
 def main() -> None:
@@ -79,7 +78,7 @@ def main() -> None:
     numbers = {photo["file_name"]: number for number, photo in coco.imgs.items()}
     with Path(__file__).with_suffix(".csv").open() as table:
         for row in csv.DictReader(table):
-            add_photo(arguments.folder / row["file"], outlines(coco, numbers[row["file"]]), CROPS / "outlined")
+            add_photo(arguments.folder / row["file"], outlines(coco, numbers[row["file"]]))
 
 
 if __name__ == "__main__":

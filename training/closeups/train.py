@@ -16,7 +16,7 @@ from person.loss import loss_of
 from person.network import COARSE_STRIDE, LOGITS, PersonHead
 
 CHECKPOINT = FOLDER / "head.pt"
-BATCH, RATE = 8, 7e-4
+BATCH, RATE = 8, 5e-4
 # The decoder costs the most and works only on edges, so it sees a few windows on them, this many coarse cells wide.
 WINDOWS, WINDOW = 2, 14
 DROPPED_FEATURES = 0.15
