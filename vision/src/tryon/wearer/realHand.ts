@@ -100,7 +100,9 @@ const offBareShoulder = (area: Area, { side, wrist, fingertips, pointing }: Hand
   const isSkin = (colour: Rgb): boolean =>
     isOfTone(colour) || colour[0] > Math.max(GLARE.red, colour[2] + GLARE.warmth);
   const unlikeSkin = where(area, (x, y) => Number(!isSkin(colourAt(scene.photo, scale({ x, y }, scene.zoom)))));
-  const phone = within(unlikeSkin, grow(shrink(unlikeSkin, HALF_CAMERA * unit), 3 * HALF_CAMERA * unit));
+  const grown = grow(shrink(unlikeSkin, HALF_CAMERA * unit), 3 * HALF_CAMERA * unit);
+  // Well inside a phone, skin is a finger on it.
+  const phone = unionOf(within(unlikeSkin, grown), shrink(grown, 2.5 * HALF_CAMERA * unit));
   // Fingers reach further round a phone than they do in a fist.
   const hasPhone = boundsOf(phone) !== null;
   const [end, reach] = hasPhone ? [fingertips, HAND.radius] : [pose.knuckle[side], HAND.fist];
