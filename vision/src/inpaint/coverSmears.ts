@@ -12,7 +12,7 @@ import { CELL, fitGraft, type Graft, layGraft } from "./graft";
 /** In cells: how far a graft reaches from its spot, and how wide a spot is. */
 const [REACH, SPOT] = [22, 3];
 /** The most spots that are tried, and in levels the least flaw of one and the least gain of a graft. */
-const [ROUNDS, LEAST] = [12, { flaw: 2, gain: 90 }];
+const [ROUNDS, LEAST] = [12, { flaw: 2.5, gain: 130 }];
 /** A spot that has had a graft loses this share of its claim to another. */
 const SERVED = 0.4;
 /** Doubt is a flaw beyond the photo's `grain` and a share of the `texture` that was laid over it, up to `most` levels. */

@@ -18,27 +18,17 @@ const [MADE_UP, MISSING] = [8, 25];
  */
 export type Board = { cells: Raster } & Record<"contrast" | "flaw" | "worth" | "striking" | "seen", Mask>;
 
-/** Takes a point to the one that it is copied from. A `way` of -1 mirrors it first. */
-export type Donor = Point & { way: number };
-
-/** For each pixel of the box, the index of the one that it is copied from, or -1 outside the picture. */
-export const sourcesOf = (box: Box, { width, height }: Size, donor: Donor = { x: 0, y: 0, way: 1 }): Int32Array => {
+/** For each pixel of the box, the index of the one that lies `donor` away, or -1 outside the picture. */
+export const sourcesOf = (box: Box, { width, height }: Size, donor: Point = { x: 0, y: 0 }): Int32Array => {
   const sources = new Int32Array(box.width * box.height);
-  for (let y = box.top + donor.y, index = 0; index < sources.length; y++) {
-    for (let column = box.left; column < box.left + box.width; column++) {
-      const x = Math.floor(donor.way * (column + 0.5) + donor.x);
+  for (let y = box.top + donor.y, index = 0; index < sources.length; y++)
+    for (let x = box.left + donor.x, end = x + box.width; x < end; x++)
       sources[index++] = x < 0 || y < 0 || x >= width || y >= height ? -1 : y * width + x;
-    }
-  }
   return sources;
 };
 
 /** A donor should be like the sound cells around the spot, and sound itself where they are flawed. Stops at a `limit`. */
-const judgeFor = (
-  spot: Point,
-  box: Box,
-  board: Board,
-): ((way: number, x: number, y: number, limit: number) => number) => {
+const judgeFor = (spot: Point, box: Box, board: Board): ((aside: number, down: number, limit: number) => number) => {
   const { cells, flaw, striking, seen } = board;
   const { width, height } = cells;
   const samples: (Point & Record<"alike" | "sound", number>)[] = [];
@@ -51,10 +41,10 @@ const judgeFor = (
   }
   samples.sort((a, b) => b.sound - a.sound);
   const [xs, ys] = [Int32Array.from(samples, ({ x }) => x), Int32Array.from(samples, ({ y }) => y)];
-  return (way, aside, down, limit) => {
+  return (aside, down, limit) => {
     let cost = 0;
     for (let at = 0; at < xs.length && cost < limit; at++) {
-      const x = way > 0 ? aside + xs[at] : aside - 1 - xs[at];
+      const x = xs[at] + aside;
       const y = ys[at] + down;
       const from = y * width + x;
       const { alike, sound } = samples[at];
@@ -67,25 +57,21 @@ const judgeFor = (
   };
 };
 
-/** The few places from which the box around a spot might best be copied. */
-export const findDonors = (spot: Point, box: Box, board: Board): Donor[] => {
-  const costOf = judgeFor(spot, box, board);
-  let best: (Donor & { cost: number })[] = [];
-  for (const way of [1, -1]) {
-    for (let y = -CLIMB; y <= CLIMB; y++) {
-      for (let column = y & 1; column < board.cells.width; column += STRIDE) {
-        // A mirror image that is near its original shows as one symmetrical thing.
-        if (way < 0 ? Math.abs(column - spot.x) < 2 * SPOT : Math.hypot(column - spot.x, y) < APART) continue;
-        const x = Math.round(column + 0.5 - way * spot.x) | 0;
-        const limit = best.length < COUNT ? Infinity : best[COUNT - 1].cost;
-        const cost = costOf(way, x, y, limit);
-        if (cost >= limit) continue;
-        const rivals = best.filter((other) => other.way === way && distance(other, { x, y }) < APART);
-        if (rivals.some((rival) => rival.cost < cost)) continue;
-        best = [{ x, y, way, cost }, ...best.filter((other) => !rivals.includes(other))]
-          .sort((a, b) => a.cost - b.cost)
-          .slice(0, COUNT);
-      }
+/** The few places from which the box around a spot might best be copied, each as the way there. */
+export const findDonors = (spot: Point, box: Box, board: Board): Point[] => {
+  const [costOf, column] = [judgeFor(spot, box, board), Math.floor(spot.x)];
+  let best: (Point & { cost: number })[] = [];
+  for (let y = -CLIMB; y <= CLIMB; y++) {
+    for (let x = (y & 1) - column; x < board.cells.width - column; x += STRIDE) {
+      if (Math.hypot(x, y) < APART) continue;
+      const limit = best.length < COUNT ? Infinity : best[COUNT - 1].cost;
+      const cost = costOf(x, y, limit);
+      if (cost >= limit) continue;
+      const rivals = best.filter((other) => distance(other, { x, y }) < APART);
+      if (rivals.some((rival) => rival.cost < cost)) continue;
+      best = [{ x, y, cost }, ...best.filter((other) => !rivals.includes(other))]
+        .sort((a, b) => a.cost - b.cost)
+        .slice(0, COUNT);
     }
   }
   return best;

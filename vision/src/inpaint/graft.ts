@@ -1,4 +1,5 @@
 import { type Box, scaleBox } from "../geometry/box";
+import type { Point } from "../geometry/point";
 import { clamp, indexOfLargest, lerp, mean } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
@@ -7,7 +8,7 @@ import { indicesIn } from "../image/shapes";
 import { spreadColour } from "../image/spread";
 import { cheapestCut } from "./cheapestCut";
 import { changeBetween } from "./crossings";
-import { type Board, type Donor, sourcesOf } from "./donors";
+import { type Board, sourcesOf } from "./donors";
 
 /** Grafts are chosen in cells of this many pixels. */
 export const CELL = 6;
@@ -26,7 +27,7 @@ const SCAR = 0.7;
 const [NEVER, NO_SHIFT] = [1e4, 128];
 
 /** A donor, and the `cut` of the box that it covers. `steps` is what a seam shows at each cell, with `lights` added. */
-export type Graft = { donor: Donor; box: Box; lights: Raster; gain: number } & Record<"cut" | "seam" | "steps", Mask>;
+export type Graft = { donor: Point; box: Box; lights: Raster; gain: number } & Record<"cut" | "seam" | "steps", Mask>;
 
 const compare = (own: Int32Array, sources: Int32Array, box: Box, { data }: Raster): Pick<Graft, "lights" | "steps"> => {
   const [lights, gaps, held, squares] = [createRaster(box), createMask(box).data, createMask(box), createMask(box)];
@@ -48,7 +49,7 @@ const compare = (own: Int32Array, sources: Int32Array, box: Box, { data }: Raste
 };
 
 /** Finds the outline within which the donor cures most, less what its seam costs. It may cover real background too. */
-export const fitGraft = (donor: Donor, box: Box, board: Board, leastGain: number): Graft | null => {
+export const fitGraft = (donor: Point, box: Box, board: Board, leastGain: number): Graft | null => {
   const { cells, contrast, flaw, seen, striking, worth } = board;
   const [own, sources] = [sourcesOf(box, cells), sourcesOf(box, cells, donor)];
   const { lights, steps } = compare(own, sources, box, cells);
@@ -95,7 +96,7 @@ const paste = (picture: Raster, box: Box, sources: Int32Array, shares: Float32Ar
 const alignedSources = (picture: Raster, box: Box, { donor, seam }: Graft): Int32Array => {
   const [own, joins] = [sourcesOf(box, picture), indicesIn(resizeMask(seam, box))];
   const tries = NUDGES.flatMap((y) =>
-    NUDGES.map((x) => sourcesOf(box, picture, { x: CELL * donor.x + x, y: CELL * donor.y + y, way: donor.way })),
+    NUDGES.map((x) => sourcesOf(box, picture, { x: CELL * donor.x + x, y: CELL * donor.y + y })),
   );
   const fits = tries.map((from) => -mean(joins.map((at) => changeBetween(picture, own[at], Math.max(0, from[at])))));
   return tries[indexOfLargest(fits)];

@@ -24,8 +24,8 @@ const HIDDEN = 0.065;
 const CROWDED = 3;
 /** Parting two bystanders is as bad as making up this many cells of background on each side. */
 const PARTING = 6;
-/** In cells: less than this beside someone who goes is the rest of them. */
-const REST = 220;
+/** In cells: an upright strip of less than this beside someone who goes is the rest of them. */
+const REST = 400;
 
 /** How likely each place is the person whose photo it is, and anyone else. */
 export type People = Record<"main" | "others", Mask>;
@@ -66,7 +66,7 @@ export const sortBystanders = (
   );
   const rests = keepRegions(
     without(bodies, halves),
-    ({ area }, touching) => touching > 0 && area < REST,
+    ({ area, box }, touching) => touching > 0 && area < REST && 2 * box.width < box.height,
     grow(halves, BEHIND),
   );
   const leaving = grow(unionOf(halves, rests), RIM);

@@ -3,9 +3,9 @@ import { nearestOnSegment } from "../../geometry/path";
 import { SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, firm, unionOf, where, within, without } from "../../image/area";
+import { type Area, emptyArea, firm, unionOf, where, within, without } from "../../image/area";
 import { distanceOutside, grow, shrink } from "../../image/distance";
-import { type Mask, maskFrom, reframeMask } from "../../image/mask";
+import { boundsOf, type Mask, maskFrom, reframeMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { coverSmears } from "../../inpaint/coverSmears";
@@ -28,6 +28,8 @@ const SEEN = { covered: 0.1, skin: 0.3 };
 /** In levels: the loss when real background is covered, and when a bystander is seen twice. */
 const WORTH = { street: 1, bystander: 7, spared: 100 };
 const TWIN = 2.5;
+/** In cells: someone this near a bystander who leaves would be smeared into their place. */
+const NEIGHBOUR = 6;
 
 /** A scrap of the old clothes left behind is worse than a little more background to make up. */
 export const possibly = (area: Area): Area => where(area, () => 3);
@@ -35,14 +37,17 @@ export const possibly = (area: Area): Area => where(area, () => 3);
 /** How likely a new outfit is to show the background in each cell. */
 const chanceOfShowing = (kept: Mask, skin: Mask, { pose, unit }: Framed): Mask => {
   const { shoulder, elbow, wrist, hip, knee, ankle } = pose;
-  const bones = SIDES.flatMap((side) => [
+  const limbs = SIDES.flatMap((side) => [
     { from: hip[side], to: knee[side], radius: COVERED.thigh },
     { from: knee[side], to: ankle[side], radius: COVERED.limb },
     { from: shoulder[side], to: elbow[side], radius: COVERED.shoulder },
     { from: elbow[side], to: wrist[side], radius: COVERED.limb },
   ]);
-  bones.push({ from: shoulder.left, to: shoulder.right, radius: COVERED.shoulder });
-  bones.push({ from: middleOf(shoulder), to: middleOf(hip), radius: COVERED.trunk });
+  const bones = [
+    ...limbs,
+    { from: shoulder.left, to: shoulder.right, radius: COVERED.shoulder },
+    { from: middleOf(shoulder), to: middleOf(hip), radius: COVERED.trunk },
+  ];
   return maskFrom(kept, (index, x, y) => {
     const point = { x: CELL * (x + 0.5), y: CELL * (y + 0.5) };
     const away = Math.min(
@@ -63,7 +68,7 @@ export const paintOutPerson = async (
   const cells = { width: Math.floor(view.width / CELL), height: Math.floor(view.height / CELL) };
   const [frame, celled] = [wholeOf(view), scaleBox(wholeOf(cells), CELL)];
   const coarse = (mask: Mask): Mask => reframeMask(mask, frame, celled, cells);
-  const fine = (mask: Mask): Area => firm(reframeMask(mask, celled, frame));
+  const fine = (mask: Mask): Area => (boundsOf(mask) ? firm(reframeMask(mask, celled, frame)) : emptyArea(view));
 
   const [person, kept] = [possibly(parts.whole), coarse(unionOf(parts.hair, parts.head, parts.shoes))];
   const [figure, seen] = [grow(coarse(person), 1), chanceOfShowing(kept, coarse(parts.skin), framed)];
@@ -77,7 +82,8 @@ export const paintOutPerson = async (
 
   const hole = shrink(grow(unionOf(person, leftovers), FRINGE.tinted + CRANNY), CRANNY);
   const apart = keepRegions(staying, (_, touching) => touching === 0, grow(figure, 1));
-  const { doubt, ...emptyView } = paintBehind(view, hole, fine(apart));
+  const neighbours = keepRegions(apart, (_, near) => near > 0, grow(leaving, NEIGHBOUR));
+  const { doubt, ...emptyView } = paintBehind(view, hole, fine(neighbours));
   const [toKept, striking] = [distanceOutside(kept).data, where(crowd, () => TWIN)];
   const worth = maskFrom(cells, (index) =>
     toKept[index] * CELL < SPARED * unit ? WORTH.spared : lerp(WORTH.street, WORTH.bystander, crowd.data[index]),

@@ -78,7 +78,7 @@ export const findHeld = (cells: Raster, figure: Mask, hands: Mask, suspected: Ma
 };
 
 /** In cells: how far a speck lies from the hole, and how wide its ground is. In levels and times: how it stands out. */
-const SPECK = { reach: 16, ground: 4, levels: 12, times: 3 };
+const SPECK = { reach: 16, ground: 4, levels: 24, times: 3 };
 
 /** Tufts of fur, a loose thread or the end of a word: thin marks on a quiet ground that would trace the old outline. */
 export const findSpecks = (cells: Raster, hole: Mask): Mask => {
