@@ -26,7 +26,7 @@ const DOUBT = { worn: 0.3, other: 0.0003 };
 /** In the masks' pixels: the border over which a close-up fades out. */
 const BORDER = 14;
 /** A share of the figure's height: how far from the knuckles a phone reaches. */
-const PHONE_REACH = 0.11;
+const PHONE_REACH = 0.13;
 
 export const insideBorder = ({ width, height }: Size, x: number, y: number): number =>
   smoothStep(0, BORDER, Math.min(x, y, width - 1 - x, height - 1 - y));
@@ -45,10 +45,10 @@ const bustOf = ({ eye, shoulder }: Pose, tall: number): Box => {
 /** Moves the `whole` reading, where that is `allowed`, to what it and the `close` one make likeliest together. */
 export const weighIn = (whole: Parts, close: Parts, allowed: Mask): void => {
   const [background, covering] = [whole.background.data, whole.head.data];
-  // From this close a plain wall can pass for cloth, and a headscarf for a hood.
+  // From this close a wall or a poster can pass for cloth, and a headscarf for a hood.
   const say = maskFrom(
     allowed,
-    (at) => allowed.data[at] * smoothStep(0.99, 0.9, background[at]) * smoothStep(0.4, 0.1, covering[at]),
+    (at) => allowed.data[at] * smoothStep(0.8, 0.4, background[at]) * smoothStep(0.4, 0.1, covering[at]),
   ).data;
   const oddsOf = (before: Mask, now: Mask, doubt: number): Mask =>
     maskFrom(now, (at) => say[at] && now.data[at] * (before.data[at] + doubt) ** WHOLE_POWER);
@@ -93,7 +93,7 @@ export const revisitHead = async (
   };
   // A hand has a close-up of its own, which keeps a phone whole.
   const allowed = maskFrom(window, (at, x, y) =>
-    isArm.data[at] * whole.skin.data[at] > 0.2 && isByHand(x, y) ? 0 : insideBorder(window, x, y),
+    isArm.data[at] > 0.3 && isByHand(x, y) ? 0 : insideBorder(window, x, y),
   );
   weighIn(whole, close, allowed);
   for (const part of PARTS) {
