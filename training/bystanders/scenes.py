@@ -51,8 +51,8 @@ def _patchwork(photos: list[Path], rng: Generator) -> np.ndarray:
         zoom = np.exp(rng.uniform(np.log(0.11), np.log(0.85)))
         trim = 1 + round(rng.uniform(0.02, 0.25) * zoom * WIDTH)
         tiles = [np.dstack(_read(photos[at], zoom)) for at in rng.integers(len(photos), size=int(1 / zoom) + 2)]
-        columns.append(np.vstack(tiles)[rng.integers(zoom * HEIGHT) :, trim:-trim][:HEIGHT])
-    return cv2.GaussianBlur(np.hstack(columns)[:, rng.integers(0.3 * WIDTH) :][:, :WIDTH], (0, 0), rng.uniform(0.3, 2))
+        columns.append(np.vstack(tiles)[rng.integers(int(zoom * HEIGHT)) :, trim:-trim][:HEIGHT])
+    return cv2.GaussianBlur(np.hstack(columns)[:, rng.integers(int(0.3 * WIDTH)) :][:, :WIDTH], (0, 0), rng.uniform(0.3, 2))
 
 
 @cache

@@ -5,7 +5,7 @@ import { blur, boxBlur } from "../../image/blur";
 import { grow, shrink } from "../../image/distance";
 import { above, createMask, type Mask, maskFrom, rowOf } from "../../image/mask";
 import type { Raster } from "../../image/raster";
-import { keepRegions } from "../../image/regions";
+import { keepRegions, type Region } from "../../image/regions";
 import { cheapestCut } from "../../inpaint/cheapestCut";
 import { gridFor } from "../../models/denseHead";
 import { extractFeatures, masksOf, type Models, PATCH } from "../../models/runtime";
@@ -16,8 +16,8 @@ const PATCHES = 600;
 const LIKELY = { hardly: 0.05, surely: 0.5 };
 /** What is someone else's with less than this likelihood, on average, is no bystander. */
 const STRANGE = 0.15;
-/** In cells: how far a body is taken to go on behind the old clothes, and its blurred rim. */
-const [BEHIND, RIM] = [4, 1];
+/** In cells: how far a body is taken to go on behind the old clothes, its blurred rim, and how far a leg reaches. */
+const [BEHIND, RIM, LIMB] = [4, 1, 12];
 /** A bystander goes if more than this share of their surroundings is bared. */
 const HIDDEN = 0.065;
 /** In a full crowd that takes so many times as much, since no empty street shows to put in their place. */
@@ -26,6 +26,8 @@ const CROWDED = 3;
 const PARTING = 6;
 /** In cells: an upright strip of less than this beside someone who goes is the rest of them. */
 const REST = 400;
+/** Whatever is wider than this share of its height is a group, or else a head that is cut right across. */
+const UPRIGHT = 0.65;
 
 /** How likely each place is the person whose photo it is, and anyone else. */
 export type People = Record<"main" | "others", Mask>;
@@ -36,10 +38,23 @@ export const findPeople = async (models: Models, view: Raster): Promise<People> 
   return { main, others };
 };
 
-/**
- * Someone half hidden by the `bared` part of the figure cannot be completed, and leaves. People stand upright, so whole
- * columns are judged: the legs under a bag go or stay with the head above it.
- */
+/** People stand upright, so whole columns are judged: the legs under a bag go or stay with the head above it. */
+const columnsToClear = (bodies: Mask, figure: Mask, bared: Mask): Float32Array => {
+  const lost = blur(bared, BEHIND);
+  const [gains, ties] = [0, 1].map(() => createMask({ width: bodies.width, height: 1 }));
+  for (let y = 0; y < bodies.height; y++) {
+    const crowd = mean([...rowOf(bodies, y)]) / (1 - mean([...rowOf(figure, y)]) || 1);
+    rowOf(bodies, y).forEach((share, x) => {
+      gains.data[x] += share * (lost.data[y * bodies.width + x] / HIDDEN - lerp(1, CROWDED, crowd ** 2));
+      ties.data[x] += share ** 2 * PARTING;
+    });
+  }
+  return cheapestCut(gains, boxBlur(ties, RIM)).data;
+};
+
+const isUpright = ({ box }: Region): boolean => box.width < UPRIGHT * box.height;
+
+/** Someone half hidden by the `bared` part of the figure cannot be completed, and leaves. */
 export const sortBystanders = (
   { main, others }: People,
   figure: Mask,
@@ -49,27 +64,19 @@ export const sortBystanders = (
   const beside = grow(shrink(without(above(unionOf(main, others), LIKELY.surely), figure), 1), 1);
   const anyone = without(unionOf(others, within(main, beside)), figure);
   const bodies = maskFrom(anyone, (index) => smoothStep(LIKELY.hardly, LIKELY.surely, anyone.data[index]));
-  const lost = blur(bared, BEHIND);
-  const [gains, ties] = [0, 1].map(() => createMask({ width: bodies.width, height: 1 }));
-  for (let y = 0; y < bodies.height; y++) {
-    const crowd = mean([...rowOf(bodies, y)]) / (1 - mean([...rowOf(figure, y)]) || 1);
-    rowOf(bodies, y).forEach((share, x) => {
-      gains.data[x] += share * (lost.data[y * bodies.width + x] / HIDDEN - lerp(1, CROWDED, crowd ** 2));
-      ties.data[x] += share * PARTING;
-    });
-  }
-  const columns = cheapestCut(gains, boxBlur(ties, RIM)).data;
+  const columns = columnsToClear(bodies, figure, bared);
   const halves = keepRegions(
     where(above(anyone, 2 * LIKELY.hardly), (x) => columns[Math.floor(x)]),
-    (_, sure) => sure > 1,
-    within(above(anyone, LIKELY.surely), grow(bared, 2 * BEHIND)),
+    (region, touching) => touching > 1 && (isUpright(region) || touching > HIDDEN * region.area),
+    within(above(anyone, LIKELY.surely), grow(figure, 2 * RIM)),
   );
   const rests = keepRegions(
     without(bodies, halves),
-    ({ area, box }, touching) => touching > 0 && area < REST && 2 * box.width < box.height,
-    grow(halves, BEHIND),
+    (region, touching) => touching > 0 && isUpright(region) && region.area < REST,
+    grow(halves, RIM),
   );
   const leaving = grow(unionOf(halves, rests), RIM);
-  const staying = keepRegions(without(bodies, leaving), ({ area }, sum) => sum > STRANGE * area, others);
-  return { leaving, staying };
+  const trunks = keepRegions(without(bodies, leaving), ({ area }, sum) => sum > STRANGE * area, others);
+  const limbs = within(without(above(others, LIKELY.hardly), unionOf(figure, leaving)), grow(trunks, LIMB));
+  return { leaving, staying: unionOf(trunks, limbs) };
 };
