@@ -77,8 +77,8 @@ export const findHeld = (cells: Raster, figure: Mask, hands: Mask, suspected: Ma
   );
 };
 
-/** In cells: how far a speck lies from the hole, and how wide its ground is. In levels and times: how it stands out. */
-const SPECK = { reach: 16, ground: 4, levels: 24, times: 3 };
+/** In cells: how far a speck lies from the hole, and the size of it and its ground. The rest is how it stands out. */
+const SPECK = { reach: 16, longest: 50, ground: 4, levels: 24, times: 3 };
 
 /** Tufts of fur, a loose thread or the end of a word: thin marks on a quiet ground that would trace the old outline. */
 export const findSpecks = (cells: Raster, hole: Mask): Mask => {
@@ -91,5 +91,5 @@ export const findSpecks = (cells: Raster, hole: Mask): Mask => {
   const usual = meanAround(open, (index) => Math.sqrt(gaps[index]), 2 * SPECK.reach);
   const marks = where(open, (_x, _y, index) => Number(gaps[index] > SPECK.levels + SPECK.times * usual[index] ** 2));
   const tooMuch = unionOf(above(away, SPECK.reach), shrink(marks, 2 * RIM));
-  return keepRegions(grow(marks, 2 * RIM), (_, excess) => excess === 0, tooMuch);
+  return keepRegions(grow(marks, 2 * RIM), ({ box }, excess) => excess === 0 && box.height < SPECK.longest, tooMuch);
 };
