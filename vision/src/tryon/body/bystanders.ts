@@ -72,7 +72,7 @@ export const sortBystanders = (
   );
   const rests = keepRegions(
     without(bodies, halves),
-    (region, touching) => touching > 0 && isUpright(region) && region.area < REST,
+    (region, touching) => 2 * touching > region.box.height && isUpright(region) && region.area < REST,
     grow(halves, RIM),
   );
   const leaving = grow(unionOf(halves, rests), RIM);
