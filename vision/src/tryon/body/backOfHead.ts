@@ -1,7 +1,7 @@
 import { noise } from "../../geometry/noise";
 import { march } from "../../geometry/path";
-import { bothSides, outward, type Point } from "../../geometry/point";
-import { bell, lerp, quantile, smoothStep } from "../../geometry/scalar";
+import { bothSides, outward, type Point, subtract } from "../../geometry/point";
+import { bell, lerp, median, quantile, smoothStep } from "../../geometry/scalar";
 import { blendColours, colourBetween } from "../../image/colour";
 import { grow } from "../../image/distance";
 import { isInside, type Mask, maskFrom, pixelCentre } from "../../image/mask";
@@ -47,9 +47,11 @@ export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, un
   if (samples.length === 0) return;
   const [near, usual] = [spreadColour(view, clean), colourBetween(view, samples, 0.3, 0.85)];
   const sides = bothSides((side) => {
-    const falls = seen.filter(({ x }) => outward(side) * (x - hub.x) > 0).map(({ y }) => y - hub.y);
-    const length = Math.max(HEAD.below * unit, quantile([0, ...falls], 0.99) + 2.5 * UNDERLAP);
-    const widest = lerp(HEAD.cropped, HEAD.halfWidth, smoothStep(HEAD.below, NAPE.to, length / unit));
+    const own = seen.map((point) => subtract(point, hub)).filter(({ x }) => outward(side) * x > 0);
+    const length = Math.max(HEAD.below * unit, quantile([0, ...own.map(({ y }) => y)], 0.99) + 2.5 * UNDERLAP);
+    const flattened = lerp(HEAD.cropped, HEAD.halfWidth, smoothStep(HEAD.below, NAPE.to, length / unit));
+    // Full hair would otherwise get a hole where an earring or a collar's tip lay in it.
+    const widest = Math.max(flattened, median([0, ...own.map(({ x }) => Math.abs(x))]) / unit);
     return { length, reach: 1 + march(hub, { x: outward(side), y: 0 }, widest * unit, isInside(whole)) };
   });
   grow(cover, UNDERLAP).data.forEach((covered, index) => {

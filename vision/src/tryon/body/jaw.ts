@@ -57,12 +57,7 @@ export const posedJaw = ({ pose, unit }: Pick<Framed, "pose" | "unit">): Jaw => 
 };
 
 /** Where one side of the jaw is so many pixels higher than the chin. */
-export const jawAt = (
-  { chin, brow, cheeks }: Jaw,
-  side: Side,
-  height: number,
-  { reach, rise } = cheeks[side],
-): Point => {
+const jawAt = ({ chin, brow, cheeks }: Jaw, side: Side, height: number, { reach, rise } = cheeks[side]): Point => {
   const down = direction(brow, chin);
   return step(step(chin, down, -height), across(down), outward(side) * reach * Math.sqrt(1 - (1 - height / rise) ** 2));
 };
