@@ -53,7 +53,7 @@ const girthsOf = ({ thigh, calf }: Guess): number[] =>
 const missOf = ({ x, way, covering, mayGoOn }: Edge, { middle, reach, slack }: Section, unit: number): number =>
   mayGoOn
     ? Math.max(0, Math.abs(x - middle) - reach)
-    : way * (x - middle) - reach - (covering === "bottom" ? slack : IN_BOOT * unit);
+    : way * (x - middle) - reach - (covering === "bottom" ? slack : covering === "shoes" ? IN_BOOT * unit : 0);
 
 const misfitOf = ({ runs, edges }: OutlineRow, legs: Section[], unit: number, clothWeight: number): number => {
   const sections = legs.filter(({ t }) => t < 1);
