@@ -52,7 +52,8 @@ def _patchwork(photos: list[Path], rng: Generator) -> np.ndarray:
         trim = 1 + round(rng.uniform(0.02, 0.25) * zoom * WIDTH)
         tiles = [np.dstack(_read(photos[at], zoom)) for at in rng.integers(len(photos), size=int(1 / zoom) + 2)]
         columns.append(np.vstack(tiles)[rng.integers(int(zoom * HEIGHT)) :, trim:-trim][:HEIGHT])
-    return cv2.GaussianBlur(np.hstack(columns)[:, rng.integers(int(0.3 * WIDTH)) :][:, :WIDTH], (0, 0), rng.uniform(0.3, 2))
+    left = rng.integers(int(0.3 * WIDTH))
+    return cv2.GaussianBlur(np.hstack(columns)[:, left : left + WIDTH], (0, 0), rng.uniform(0.3, 2))
 
 
 @cache
