@@ -30,8 +30,8 @@ const IRONING = {
 const BOUNCE = 0.2;
 /** In logarithms, the tint that light can give: a lamp beside a window, haze for each step of dye, and bounce for each of shade. */
 const CAST = { ofLamp: 0.12, ofDye: 0.2, ofShade: 0.4 };
-/** In logarithms: cloth with less dye than this is white, grey, beige or khaki. */
-const NEUTRAL = 0.3;
+/** White, grey, beige and khaki have less `dye` than this, and a higher grey `level`. */
+const NEUTRAL = { dye: 0.3, level: 80 };
 /** In widths of the chest from its middle: from a top's side seam to where its print may reach. */
 const PRINT_WITHIN = [0.48, 0.36] as const;
 /** The share of the cloth that is lit less well than all of it is to be. */
@@ -77,7 +77,7 @@ const readCrumples = (lit: Lit, printable: Mask, facts: GarmentFacts): Tones => 
   });
   const isBottom = facts.category === "bottom";
   const brightness = (isBottom ? levels : withoutBands(levels, cloth)).data;
-  const showsStains = isBottom && dye < NEUTRAL && level > MID_GREY;
+  const showsStains = isBottom && dye < NEUTRAL.dye && level > NEUTRAL.level;
   return excessCrumples({ tones: { brightness, tints }, offHue, printable, showsStains }, ironingFor(facts, level));
 };
 

@@ -21,3 +21,8 @@ it("leaves blush cloth that is filed as white its pink", () => {
   const [red, green] = restoreColour(clothOf(218, 203, 209), "white").data;
   expect(red - green).toBeGreaterThan(13);
 });
+
+it("leaves mint cloth that is filed as white its green", () => {
+  const [red, green] = restoreColour(clothOf(202, 216, 208), "white").data;
+  expect(green - red).toBeGreaterThan(12);
+});

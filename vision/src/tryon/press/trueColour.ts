@@ -39,8 +39,8 @@ export const restoreColour = (sticker: Raster, colour: Colour): Raster => {
   const gain = clamp(clamp(seen, ...levels) / seen, ...MOST_CHANGE);
   const lift = colour === "black" ? 0 : SHADOW_LIFT;
   const tint = Math.max(...usual.map((level) => Math.abs(level / seen - 1)));
-  // A warm tint stays: cream, beige and blush would be lost with it.
-  const removed = usual[2] > usual[0] ? CAST.removed * smoothStep(CAST.strongest, CAST.likely, tint) : 0;
+  // Any other tint stays: cream, blush and mint would be lost with it.
+  const removed = usual[2] === Math.max(...usual) ? CAST.removed * smoothStep(CAST.strongest, CAST.likely, tint) : 0;
   const restored = copyRaster(sticker);
   usual.forEach((level, channel) => {
     const wanted = clamp((gain * level) / lerp(1, level / seen, removed), 1, 254);
