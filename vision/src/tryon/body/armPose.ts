@@ -2,6 +2,7 @@ import { headingAt, nearestOnSegment, pathLength } from "../../geometry/path";
 import {
   across,
   between,
+  bothSides,
   direction,
   distance,
   dot,
@@ -86,13 +87,11 @@ export const carriageOf = ({ pose, parts, unit }: Framed, side: Side, { spanAt }
   return isStraight && distance(shoulder, wrist) > 0.88 * ARM_LENGTH * unit ? "hanging" : "lowered";
 };
 
-/** How many units a wrist lies outside its shoulder. */
-export const reachOf = ({ pose, unit }: Framed, side: Side): number =>
-  (outward(side) * (pose.wrist[side].x - pose.shoulder[side].x)) / unit;
-
-/** The same, or 0 if the other arm balances it. */
-export const sticksOut = (person: Framed, side: Side): number =>
-  reachOf(person, otherSide(side)) < reachOf(person, side) / 2 ? reachOf(person, side) : 0;
+/** How many units a wrist lies outside its shoulder, or 0 if the other arm balances it. */
+export const sticksOut = ({ pose, unit }: Framed, side: Side): number => {
+  const out = bothSides((each) => (outward(each) * (pose.wrist[each].x - pose.shoulder[each].x)) / unit);
+  return out[otherSide(side)] < out[side] / 2 ? out[side] : 0;
+};
 
 /** How far a point is from an arm as the photo has it, wherever the look may hang it. */
 export const gapToPose = (point: Point, side: Side, { shoulder, elbow, knuckle }: Pose): number =>

@@ -14,7 +14,6 @@ import {
   crossedJoints,
   elbowInSleeve,
   hangingJoints,
-  reachOf,
   sticksOut,
   type Trunk,
 } from "./armPose";
@@ -162,11 +161,13 @@ export const measureArms = (framed: Framed, trunk: Trunk, wholeness: Sides<numbe
     const takesHand = hangs && arm.realUntil > 0 && pathLength(arm.axis) < LONGEST * ARM_LENGTH * person.unit;
     return { arm, carriage, hangs, stays: isHandKept[side] || (takesHand && !wasInPocket[side]) };
   });
-  // Two arms that were held out balanced each other, so neither stays in the air by itself.
+  // An arm that was held out balanced its twin, and does not stay in the air once that is let down.
   const traced = bothSides((side) => {
     const twin = alone[otherSide(side)];
     const isLopsided = !twin.stays && (!twin.hangs || isInJacket(person, otherSide(side)));
-    const isInTheAir = reachOf(person, side) > PUPPET && !sticksOut(person, side) && carriages[side] !== "raised";
+    const { x, y } = person.pose.wrist[side];
+    const isInTheAir =
+      y > person.pose.elbow[side].y && outward(side) * (x - trunk.spanAt(y)[side].x) > PUPPET * person.unit;
     return isLopsided && isInTheAir ? { ...alone[side], stays: false, hangs: false } : alone[side];
   });
   const girth = clamp(mean(SIDES.map((side) => mean(traced[side].arm.radii))) / mean(radii), 0.95, 1.12);
