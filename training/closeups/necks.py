@@ -19,7 +19,7 @@ def face_frame(scene: Scene, pose: np.ndarray) -> tuple[np.ndarray, np.ndarray]:
     """Where each pixel lies across and down the face, such that the jaw is the circle of radius 1."""
     eyes, mouth = pose[EYES].mean(0), pose[MOUTH].mean(0)
     size = TALL * float(np.clip(1.68 * (mouth[1] - eyes[1]) / (TO_CHIN * TALL), 0.85, 1.4))
-    rows, columns = np.indices(scene.labels.shape, np.float32)
+    rows, columns = np.indices(scene.labels.shape, "float32")
     middle = float(pose[EARS + MOUTH, 0].mean())
     return (columns - middle) / (HALF_FACE * size), (rows - float(eyes[1])) / (TO_CHIN * size)
 
