@@ -138,6 +138,16 @@ it("a pendant photographed close up is worn at a pendant's size", async () => {
   expect(inCentimetres(pendant.width)).toBeCloseTo(4, 0);
 });
 
+it("a pendant that lies aslant with its chain hangs upright at its full size", async () => {
+  const chain = '<path d="M300 0L70 230" stroke="grey" stroke-width="4"/>';
+  const look = await wear(
+    extra("necklace", [300, 300, `${chain}<path d="M80 220L12 288" stroke="red" stroke-width="30"/>`]),
+  );
+  const { width, height } = boundsOf(redAndBlue(look)[0]);
+  expect(inCentimetres(height)).toBeGreaterThan(3.5);
+  expect(width).toBeLessThan(0.7 * height);
+});
+
 it("a pendant photographed without a chain gets one, and beads stay beads", async () => {
   const drop = [100, 240, '<path d="M50 0L90 60L50 120L10 60z"/><circle cx="50" cy="180" r="50"/>'];
   const beads = [150, 300, '<path d="M6 0C6 390 144 390 144 0" fill="none" stroke="red" stroke-width="12"/>'];

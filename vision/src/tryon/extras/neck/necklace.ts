@@ -3,7 +3,7 @@ import { noise } from "../../../geometry/noise";
 import { outward, SIDES } from "../../../geometry/point";
 import { clamp, extentOf, indexOfLargest, lerp, mean, offCentre, smoothStep } from "../../../geometry/scalar";
 import { dropSpikes } from "../../../geometry/series";
-import { boxPatch, middleOf, type Patch, widthOf } from "../../../geometry/strip";
+import { boxPatch, middleOf, type Patch, spanAt, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
 import { grow } from "../../../image/distance";
 import { areaOf, type Mask } from "../../../image/mask";
@@ -24,11 +24,15 @@ const [EASE, ROUND_NECK] = [1.8, 5];
 const OPEN = { span: 0.7, empty: 0.4, filled: 0.36 };
 /** A pendant hangs from a place that has at most this share of its width, and takes up this share of the photo's height. */
 const BAIL = { width: 0.6, below: 0.08 };
+/** One that lies aslant spans less than this share of its photo in every row. */
+const ASLANT = 0.4;
 
 /** The row from which a pendant hangs, with or without a chain in its photo. Null for beads or a collar. */
 const findPendant = (mask: Mask): number | null => {
   const [widths, half] = [dropSpikes(rowSpans(grow(mask, 1)).map(widthOf), 2), Math.ceil(mask.height / 2)];
-  const [spans, areas] = [widths, rowAreas(mask)].map((rows) => rows.slice(0, half));
+  const covered = rowAreas(mask);
+  if (Math.max(...widths) < ASLANT * mask.width) return covered.findIndex((area) => area > 0.7 * Math.max(...covered));
+  const [spans, areas] = [widths, covered].map((rows) => rows.slice(0, half));
   const isOpen =
     Math.max(...spans) > OPEN.span * mask.width &&
     mean(areas) < (1 - OPEN.empty) * mean(spans) &&
@@ -50,9 +54,17 @@ const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene):
   const rows = rowSpans(mask).slice(top);
   const [left, right] = extentOf(rows.filter(widthOf).flatMap((row) => [row.left.x, row.right.x]));
   const box = { left: left - 2, top, width: right - left + 4, height: rows.length };
-  const cmPerPixel = Math.min(PENDANT.size / Math.sqrt(box.width * box.height), PENDANT.longest / lengthOf(box));
+  const lean = middleOf(rows[0]).x - middleOf(spanAt(rows, 0.95)).x;
+  const slant = Math.abs(lean) > ASLANT * box.width ? lean : 0;
+  const cmPerPixel = Math.min(
+    PENDANT.size / Math.sqrt((box.width - Math.abs(slant)) * box.height),
+    PENDANT.longest / lengthOf(box),
+  );
   const hung: Patch = (u, v) =>
-    at((u - 0.5) * box.width * cmPerPixel, PENDANT.drop - 0.8 + v * box.height * cmPerPixel);
+    at(
+      ((u - 0.5) * box.width + (v - 0.5) * slant) * cmPerPixel,
+      PENDANT.drop - 0.8 + v * Math.hypot(box.height, slant) * cmPerPixel,
+    );
   const metal = plain(
     meanColour(
       sketch,

@@ -33,8 +33,8 @@ const TIED_ASPECT = 1.6;
  */
 const FALLS = {
   loop: [
-    { spread: 8, drape: 1.05, skew: 2.5 },
-    { spread: 6, drape: 0.55, skew: -2 },
+    { spread: 7, drape: 1.05, skew: 2.5 },
+    { spread: 5.5, drape: 0.55, skew: -2 },
   ],
   tied: [{ spread: 6.3, drape: 1.2, skew: 1 }],
   tube: [{ spread: 4, drape: 0.6, skew: 0 }],
@@ -119,7 +119,7 @@ const wearAsStyled = (
     const below = photo(u, v).y - centre.y;
     const gathered = lerp(1, GATHERED, smoothStep(5, 30, (below * length) / (mask.height - centre.y)));
     // It closes in where it goes behind the neck.
-    const closed = lerp(0.8, 1, smoothStep(-centre.y, 0.2 * centre.y, below));
+    const closed = lerp(0.72, 1, smoothStep(-centre.y, 0.4 * centre.y, below));
     const aside = gathered * closed * (radius + spread) * (offCentre(u) - offCentre(hole.x) * arch(u));
     const sag = (1.5 + 2 * skew * offCentre(u)) * arch(u) * smoothStep(0, 0.3 * centre.y, below);
     return [aside, sag + below * (below < 0 ? rise / centre.y : length / (mask.height - centre.y))];
