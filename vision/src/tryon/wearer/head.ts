@@ -13,7 +13,7 @@ import { paintJaw } from "./hiddenJaw";
 
 /** In pixels from an old collar: where the face starts to have its colour, and where it has little else. */
 const TINTED = { from: 5, fully: 2 };
-/** In units: how far past the jaw the face fades out, with no brawn and with all of it, when it may have a beard. */
+/** In units: how far past the jaw the face fades out: at a bare chin, and at the cheeks or where there may be a beard. */
 const PAST_JAW = [0.016, 0.045] as const;
 
 /** Face, hair, glasses and head covering: what stays in front of every garment, pixel for pixel. */
@@ -50,11 +50,12 @@ export const liftHead = (head: Area, oldClothes: Area, behind: Layer[], scene: S
         smoothStep(0, TINTED.from - TINTED.fully, near.data[index])) /
       near.data[index],
   );
-  const [belowJaw, pastJaw] = [belowJawOf(figure), lerp(...PAST_JAW, figure.brawn)];
+  const [belowJaw, mouth] = [belowJawOf(figure), middleOf(figure.pose.mouth).y];
   const lifted = fadeLayer(whole, (column, row) => {
     const [x, y] = [column / zoom, row / zoom];
     const index = Math.floor(y) * head.width + Math.floor(x);
     if (parts.hair.data[index] + parts.head.data[index] + parts.glasses.data[index] > parts.skin.data[index]) return 1;
+    const pastJaw = lerp(...PAST_JAW, Math.max(figure.brawn, smoothStep(0.06, 0.025, (y - mouth) / figure.unit)));
     // Under the jaw skin melts into the neck, or its shadow would draw a line there.
     return (1 - sampleMask(tinted, x, y)) * smoothStep(pastJaw, pastJaw / 3, belowJaw({ x, y }));
   });
