@@ -22,7 +22,8 @@ const GIRTH: Profile = [
   [1.3, 1.26],
   [1.6, 1.45],
 ];
-const MUSCLE = 0.16;
+/** What full brawn adds to that, and full heft. */
+const [MUSCLE, FLESH] = [0.16, 0.14];
 
 const levelsOf = (pose: Pose): Levels => {
   const [shoulder, hip, knee, ankle] = [pose.shoulder, pose.hip, pose.knee, pose.ankle].map((pair) => middleOf(pair).y);
@@ -85,7 +86,7 @@ export const measureFigure = (framed: Subject, wholeHands: Sides<number>): Figur
   const posed = levelsOf(pose);
   const trunk = measureTrunk(person, posed, heft);
   const trunkAt = (y: number): Span => spanAt(trunk, clamp((y - posed.armpit) / (posed.crotch - posed.armpit)));
-  const build = buildOf(posed, trunkAt, person);
+  const build = buildOf(posed, trunkAt, person) + FLESH * heft;
   const arms = measureArms(person, { build, spanAt: trunkAt }, wholeHands);
   const legs = measureLegs(person, trunkAt(posed.hip));
   return {
