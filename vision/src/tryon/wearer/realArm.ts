@@ -1,8 +1,9 @@
+import { boxAround, clipBox, padBox } from "../../geometry/box";
 import { otherSide, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { heightAbove, type Span } from "../../geometry/strip";
-import { type Area, where } from "../../image/area";
+import { type Area, areaIn, where } from "../../image/area";
 import { isInside, sampleMask } from "../../image/mask";
 import { gapToPose } from "../body/armPose";
 import { isFolded } from "../body/armShape";
@@ -41,7 +42,9 @@ export const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene:
     const around = ring.map((way) => step(point, way, MELTING_RIM * unit));
     return smoothStep(0.6, 1, mean(around.map(({ x, y }) => sampleMask(scene.parts.arms, x, y))));
   };
-  return where(withoutRim(scene.parts.arms), (x, y, index) => {
+  const bones = arm.axis.map(({ x, y }) => ({ left: x, top: y, width: 0, height: 0 })).reduce(boxAround);
+  const box = clipBox(padBox(bones, 2 * Math.max(...arm.radii)), scene.parts.arms);
+  return where(withoutRim(areaIn(scene.parts.arms, box)), (x, y, index) => {
     const point = { x, y };
     const { t, outside, leeway } = placePastHem(arm, point, unit);
     const radius = seriesAt(arm.radii, t);
