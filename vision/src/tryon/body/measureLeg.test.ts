@@ -50,7 +50,7 @@ test("full calves in tights keep their girth, and straight trousers as wide do n
 
 test("knees that baggy trousers bowed out are straightened, and bare ones stay", () => {
   expect(kneesApart(measureIn("bottom", [40, 38, 34], span(46, 165), span(26, 330)))).toBeLessThan(70);
-  expect(kneesApart(measure(MIDDLING, 46, 26))).toBeCloseTo(92, -1);
+  expect(Math.abs(kneesApart(measure(MIDDLING, 46, 26)) - 92)).toBeLessThan(3);
 });
 
 test("two hidden knees that both bow far out are straightened", () => {
@@ -68,5 +68,5 @@ test("knees that a skirt hid do not sink into each other", () => {
 
 test("a leg that a coat hid is not traced onto the bare one", () => {
   const legs = measureIn("skin", MIDDLING, kneesAt(110, 112), span(20, 330), { isInCoat: true, shown: ["left"] });
-  expect(kneesApart(legs)).toBeGreaterThan(57);
+  expect(kneesApart(legs)).toBeGreaterThan(59);
 });
