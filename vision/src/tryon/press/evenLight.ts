@@ -10,7 +10,7 @@ import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/ra
 import { MID_GREY } from "../draw/shading";
 import { findBlocks, withoutBands } from "./bands";
 import { excessCrumples, type Ironing } from "./crumples";
-import { findGround, FLARE, type Ground, readCasts, refineLight, type Tones } from "./ground";
+import { findGround, FLARE, type Ground, readCasts, readOliveShadows, refineLight, type Tones } from "./ground";
 
 /** In pixels: light is read at this size, where a weave or a fine check is one colour. */
 const LONGER_SIDE = 200;
@@ -106,9 +106,10 @@ const readShading = (small: Raster, zoom: number, anatomy: Anatomy, facts: Garme
   const untouched = { brightness: none.data, tints: [none.data, none.data, none.data] };
   const casts =
     isDenim || COLOURLESS.includes(facts.colour) ? readCasts(ground.tones, sound, light, SCALES.cast) : untouched.tints;
+  const isWhiteShirt = facts.kind === "shirt" && facts.colour === "white";
   const { brightness, tints } = isPlain
     ? readCrumples({ ...ground, cloth, light, casts, wanted }, printableOf(anatomy, piece, zoom), facts)
-    : untouched;
+    : { ...untouched, tints: isWhiteShirt ? readOliveShadows(ground.tones) : untouched.tints };
   const channels = casts.map((cast, channel) =>
     maskFrom(small, (index) => evened[index] - wanted + cast[index] + brightness[index] + tints[channel][index]),
   );

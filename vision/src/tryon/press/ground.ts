@@ -1,4 +1,4 @@
-import { bell, evenly, indexOfLargest, mean, median } from "../../geometry/scalar";
+import { bell, evenly, indexOfLargest, mean, median, smoothStep } from "../../geometry/scalar";
 import { type Mask, maskFrom } from "../../image/mask";
 import { meanAround } from "../../image/meanAround";
 import { luminance, type Raster } from "../../image/raster";
@@ -11,6 +11,10 @@ export const FLARE = 14;
 const TOLERANCE = { tint: 0.35, brightness: 0.4 };
 /** In logarithms: a lamp beside a window tints cloth by about this much at most. More is its own colour. */
 const STRONGEST_CAST = 0.25;
+/** In logarithms, against the ground: where an olive shadow begins, and where it is whole. A pastel is not as dark, and a green has less red. */
+const OLIVE = { brightness: [-0.1, -0.35], red: [-0.12, -0.05], green: [-0.04, -0.02], blue: [0, -0.04] } as const;
+/** The share of that tint that is taken out, and the lack of blue from which it is a yellow dye. */
+const OLIVE_TINT = { removed: 0.75, dyed: [-0.8, -0.5] } as const;
 
 /** Logarithms of a picture's brightness, and of each channel against that. */
 export type Tones = { brightness: Float32Array; tints: Float32Array[] };
@@ -65,6 +69,20 @@ export const readCasts = (tones: Tones, cloth: Mask, light: Mask, scale: number)
   return tones.tints.map((tint) =>
     meanAround(weights, (index) => tint[index] * bell(tint[index], 0, STRONGEST_CAST), scale),
   );
+};
+
+/** The same for folds that a room has turned olive. Unlike their shade, that can be told from a stripe or a check. */
+export const readOliveShadows = ({ brightness, tints }: Tones): Float32Array[] => {
+  const [red, green, blue] = tints;
+  const shares = brightness.map(
+    (level, index) =>
+      smoothStep(...OLIVE.brightness, level) *
+      smoothStep(...OLIVE.red, red[index]) *
+      smoothStep(...OLIVE.green, green[index]) *
+      smoothStep(...OLIVE.blue, blue[index]) *
+      smoothStep(...OLIVE_TINT.dyed, blue[index]),
+  );
+  return tints.map((tint) => tint.map((value, index) => OLIVE_TINT.removed * shares[index] * value));
 };
 
 /** In logarithms, how much more light than usual falls on each pixel: what is `known`, refined at a scale in pixels. */

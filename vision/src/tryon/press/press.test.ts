@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { expect, it } from "vitest";
-import { colourGap } from "../../image/colour";
+import { chromaOf, colourGap } from "../../image/colour";
 import { alphaOf, sampleMask } from "../../image/mask";
 import { colourAt, toRaster } from "../../image/raster";
 import { press } from "./press";
@@ -29,6 +29,21 @@ it("takes the brown out of a shadow on pale trousers", async () => {
   const [red, , blue] = colourAt(await toRaster(sharp(cloth)), { x: 147, y: 230 });
   expect(red - blue).toBeLessThan(25);
 });
+
+it.each(["#c33", "#2b2", "#ca1"])(
+  "takes the olive out of a fold in a white shirt, and keeps its stripes of %s",
+  async (dye) => {
+    const stripes = `<path d="M60 300h180" stroke="${dye}" stroke-width="200" stroke-dasharray="6 24"/>`;
+    const { cloth } = await pressed(`${body("#ddd") + stripes}<path d="M130 250h14v60h-14z" fill="#7c7c4c"/>`, {
+      kind: "shirt",
+      colour: "white",
+      isPatterned: true,
+    });
+    const [fold, stripe] = [137, 153].map((x) => chromaOf(...colourAt(cloth, { x, y: 280 })));
+    expect(fold).toBeLessThan(20);
+    expect(stripe).toBeGreaterThan(130);
+  },
+);
 
 it("leaves the fading of denim", async () => {
   const fading =
