@@ -13,7 +13,7 @@ const figure = {
   unit: 100,
   brawn: 0,
   pose: { shoulder: span(31, 100), elbow: span(38, 157), wrist: span(32, 195) },
-  levels: { armpit: 122, hip: 200, ankle: 350 },
+  levels: { armpit: 122, waist: 162, hip: 200, ankle: 350 },
   outline: tube(30, 122, 350),
   arms: {
     left: { seeksPocket: false },
@@ -45,6 +45,11 @@ test("it goes into the pocket of a coat, however wide that stands", () => {
   const { x } = middleOf(armsIn([SKIRT, top(200), piece("outer", "coat", 280, 44)]).right.pocket);
   expect(x).toBeGreaterThan(133);
   expect(x).toBeLessThan(144);
+});
+
+test("it goes into the pocket of a jumpsuit, and not into a dress", () => {
+  expect(armsIn([piece("dress", "jumpsuit", 340)]).right.pocket).toBeDefined();
+  expect(armsIn([piece("dress", "dress", 340)])).toBeUndefined();
 });
 
 test("it goes in from a short sleeve too", () => {

@@ -28,14 +28,14 @@ const REACHING_IN = { slant: 0.025, lowest: -0.03, highest: 0.4 };
 type Reach = { height: number; inset: number };
 
 const reachFor = ({ levels, unit }: Figure, worn: PutOn[], outfit: GarmentFacts[]): Reach | null => {
-  const [top, outer, bottom] = (["top", "outer", "bottom"] as const).map(
+  const [top, outer, bottom, dress] = (["top", "outer", "bottom", "dress"] as const).map(
     (wanted) => ((worn.find(({ category }) => category === wanted)?.hem ?? 0) - levels.hip) / unit,
   );
   const pastHems = Math.max(top, outer) + BELOW_HEM - SHOWN;
   const band = (worn.find(({ category }) => category === "bottom")?.outline[0].left.y ?? levels.waist) - levels.hip;
   if (outfit.some(({ kind }) => WITH_POCKETS.includes(kind)) && pastHems < WRIST.lowest) {
     const height = clamp(Math.max(pastHems, band / unit + BELOW_BAND), WRIST.highest, WRIST.lowest);
-    if (bottom - height > DEPTH.shorts) return { height, inset: INSET.trousers };
+    if (Math.max(bottom, dress) - height > DEPTH.shorts) return { height, inset: INSET.trousers };
   }
   const height = Math.min(WRIST.inCoat, outer - DEPTH.coat);
   return height > WRIST.highest ? { height, inset: INSET.coat } : null;
