@@ -148,6 +148,13 @@ it("a pendant that lies aslant with its chain hangs upright at its full size", a
   expect(width).toBeLessThan(0.7 * height);
 });
 
+it("a pendant that lies aslant is worn though a crumb was cut out below it", async () => {
+  const chain = '<path d="M300 0L20 200" stroke="grey" stroke-width="4"/>';
+  const shapes = `${chain}<circle cx="20" cy="220" r="20"/><rect x="16" y="297" width="8" height="3"/>`;
+  const { width } = boundsOf(redAndBlue(await wear(extra("necklace", [300, 300, shapes])))[0]);
+  expect(inCentimetres(width)).toBeGreaterThan(1.5);
+});
+
 it("a pendant photographed without a chain gets one, and beads stay beads", async () => {
   const drop = [100, 240, '<path d="M50 0L90 60L50 120L10 60z"/><circle cx="50" cy="180" r="50"/>'];
   const beads = [150, 300, '<path d="M6 0C6 390 144 390 144 0" fill="none" stroke="red" stroke-width="12"/>'];

@@ -52,9 +52,10 @@ const findPendant = (mask: Mask): number | null => {
 const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene): Layer => {
   const { radius, at } = measureChest(scene);
   const rows = rowSpans(mask).slice(top);
-  const [left, right] = extentOf(rows.filter(widthOf).flatMap((row) => [row.left.x, row.right.x]));
+  const filled = rows.filter(widthOf);
+  const [left, right] = extentOf(filled.flatMap((row) => [row.left.x, row.right.x]));
   const box = { left: left - 2, top, width: right - left + 4, height: rows.length };
-  const lean = middleOf(rows[0]).x - middleOf(spanAt(rows, 0.95)).x;
+  const lean = filled.length < 2 ? 0 : middleOf(filled[0]).x - middleOf(spanAt(filled, 0.95)).x;
   const slant = Math.abs(lean) > ASLANT * box.width ? lean : 0;
   const cmPerPixel = Math.min(
     PENDANT.size / Math.sqrt((box.width - Math.abs(slant)) * box.height),
