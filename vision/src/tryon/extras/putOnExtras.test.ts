@@ -245,6 +245,12 @@ it("a long bag with short handles is carried at a holdall's size", async () => {
   expect(inCentimetres(boundsOf(pictureOf(look)).width)).toBeGreaterThan(42);
 });
 
+it("a clear bag of which only the piping was cut out is no larger than a holdall", async () => {
+  const piping = '<rect x="3" y="3" width="294" height="294" fill="none" stroke="red" stroke-width="6"/>';
+  const look = await wear(extra("bag", [300, 300, piping]));
+  expect(inCentimetres(boundsOf(look.placed.at(-1).layer).width)).toBeLessThan(45);
+});
+
 it("each hand carries one bag, and a third is set beside the figure", async () => {
   const look = await wear(...["first", "second", "third"].map((id) => extra("bag", TOTE, "front", id)));
   const { pose, unit } = scene.figure;

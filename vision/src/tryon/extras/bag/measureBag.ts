@@ -14,6 +14,8 @@ const HOLDALL = { side: 36.5, handles: [0.55, 0.35] } as const;
 const LONGEST_DROP = { inHand: 23, slung: 58 };
 /** Against the fullest row of its photo: the least that a row of a bag's body covers, and the most that its handles do. */
 const FULLNESS = { body: 0.6, handles: 0.4 };
+/** A body is taken to fill at least this share of its width, or a string bag would come out huge. */
+const SPARSEST = 0.3;
 /** A bag hangs turned toward the body's side, so it shows this share of its width. */
 const TURNED = 0.88;
 /** Handles over the height of the body: longer ones go over the shoulder, and shorter ones are no handles. */
@@ -48,7 +50,8 @@ export const measureBag = (prop: Prop, cm: number): Bag => {
       ? lerp(SIDE.handbag, HOLDALL.side, smoothStep(...HOLDALL.handles, handles))
       : SIDE[style];
   const longest = isHeld ? LONGEST_DROP.inHand : LONGEST_DROP.slung;
-  const scale = cm * Math.min(side / Math.sqrt(mean(areas.slice(drop)) * (mask.height - drop)), longest / drop);
+  const breadth = Math.max(mean(areas.slice(drop)), SPARSEST * mask.width);
+  const scale = cm * Math.min(side / Math.sqrt(breadth * (mask.height - drop)), longest / drop);
   return {
     prop,
     style,
