@@ -6,7 +6,7 @@ import { maskFrom, sampleMask } from "../../image/mask";
 import { spreadColour } from "../../image/spread";
 import { possibly } from "../body/emptyView";
 import { outsideJawOf } from "../body/jaw";
-import type { Layer } from "../draw/layer";
+import { fadeLayer, type Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 
@@ -34,6 +34,7 @@ export const paintJaw = (spoilt: Area, scene: Scene): Layer => {
     const offLips = nearestOnSegment({ x, y }, pose.mouth.left, pose.mouth.right).gap > LIPS * unit;
     return Number(offLips && sampleMask(parts.skin, x, y) - sampleMask(spoilt, x, y) > 0.7 && outsideJaw({ x, y }) < 0);
   });
+  if (!seen.data.includes(1)) return fadeLayer(jaw, () => 0);
   const light = maskFrom(jaw, (_, x, y) => lerp(UNDERSIDE, 1, smoothStep(0, -TURN, outsideJaw(placeOf(x, y))))).data;
   jaw.data.set(spreadColour(jaw, seen).data.map((level, at) => (at % 4 === 3 ? level : level * light[at >> 2])));
   return jaw;
