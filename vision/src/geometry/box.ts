@@ -1,3 +1,4 @@
+import type { Point } from "./point";
 import { clamp } from "./scalar";
 
 export type Size = { width: number; height: number };
@@ -6,6 +7,13 @@ export type Box = Size & { left: number; top: number };
 export const wholeOf = ({ width, height }: Size): Box => ({ left: 0, top: 0, width, height });
 
 export const lengthOf = ({ width, height }: Size): number => Math.max(width, height);
+
+export const squareAround = ({ x, y }: Point, side: number): Box => ({
+  left: x - side / 2,
+  top: y - side / 2,
+  width: side,
+  height: side,
+});
 
 export const padBox = (box: Box, margin: number): Box => ({
   left: box.left - margin,
@@ -47,3 +55,6 @@ export const boxAround = (a: Box, b: Box): Box => {
     height: Math.max(a.top + a.height, b.top + b.height) - top,
   };
 };
+
+export const boxAroundPoints = (points: readonly Point[]): Box =>
+  points.map((point) => squareAround(point, 0)).reduce(boxAround);

@@ -1,4 +1,4 @@
-import { clipBox, padBox, scaleBox, wholeOf } from "../geometry/box";
+import { clipBox, scaleBox, squareAround, wholeOf } from "../geometry/box";
 import { distance } from "../geometry/point";
 import { bell, clamp, largestOf, smoothStep } from "../geometry/scalar";
 import { within, without } from "../image/area";
@@ -67,7 +67,7 @@ export const coverSmears = async (picture: Raster, stakes: Stakes): Promise<Mask
     const need = largestOf(needs);
     if (need < LEAST.flaw) break;
     const spot = pixelCentre(claims, needs.indexOf(need));
-    const box = clipBox(padBox({ left: spot.x, top: spot.y, width: 0, height: 0 }, REACH), claims);
+    const box = clipBox(squareAround(spot, 2 * REACH), claims);
     const best = findDonors(spot, box, board).reduce<Graft | null>(
       (rival, donor) => fitGraft(donor, box, board, rival?.gain ?? LEAST.gain) ?? rival,
       null,

@@ -1,5 +1,5 @@
 import { Tensor } from "onnxruntime-node";
-import { type Box, clipBox, scaleSize } from "../geometry/box";
+import { type Box, clipBox, scaleSize, squareAround } from "../geometry/box";
 import { distance, type Point } from "../geometry/point";
 import { clamp } from "../geometry/scalar";
 import { type Mask, maskFrom } from "../image/mask";
@@ -31,13 +31,6 @@ export type Sighting = {
 };
 
 const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
-
-export const squareAround = ({ x, y }: Point, side: number): Box => ({
-  left: x - side / 2,
-  top: y - side / 2,
-  width: side,
-  height: side,
-});
 
 /** The square at the model's size, black where it leaves the photo. */
 const cutSquare = async (photo: Raster, square: Box): Promise<Tensor> => {

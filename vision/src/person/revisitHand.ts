@@ -1,4 +1,4 @@
-import { type Box, clipBox } from "../geometry/box";
+import { type Box, clipBox, squareAround } from "../geometry/box";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
 import type { Side } from "../geometry/point";
 import { lerp, smoothStep } from "../geometry/scalar";
@@ -8,7 +8,6 @@ import { shrink } from "../image/distance";
 import { areaOf, createMask, cropMask, type Mask, maskFrom, reframeMask } from "../image/mask";
 import { cropRaster, type Raster, resizeRaster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import { squareAround } from "./blazePose";
 import { armsOf, parseParts } from "./parseParts";
 import { PARTS, type Person } from "./person";
 import { insideBorder } from "./revisitHead";

@@ -1,4 +1,4 @@
-import { type Box, boxAround, clipBox, type Size } from "../geometry/box";
+import { type Box, boxAroundPoints, clipBox, type Size } from "../geometry/box";
 import { boxInMask, boxInPhoto } from "../geometry/frames";
 import { distance, SIDES } from "../geometry/point";
 import { lerp, smoothStep } from "../geometry/scalar";
@@ -6,7 +6,6 @@ import { cropMask, type Mask, maskFrom, reframeMask, rowOf } from "../image/mask
 import { cropRaster, type Raster, toRaster, toSharp } from "../image/raster";
 import { gridFor, runDenseHead } from "../models/denseHead";
 import { masksOf, type Models } from "../models/runtime";
-import { squareAround } from "./blazePose";
 import { anyOf, type Parse, partsBy } from "./parseParts";
 import { type Part, PARTS, type Parts, type Pose } from "./person";
 import { GARMENTS } from "./settleOutfit";
@@ -33,7 +32,7 @@ export const insideBorder = ({ width, height }: Size, x: number, y: number): num
 
 const bustOf = ({ eye, shoulder }: Pose, tall: number): Box => {
   const joints = SIDES.flatMap((side) => [eye[side], shoulder[side]]);
-  const { left, top, width, height } = joints.map((joint) => squareAround(joint, 0)).reduce(boxAround);
+  const { left, top, width, height } = boxAroundPoints(joints);
   return {
     left: left - MARGIN.beside * tall,
     top: top - MARGIN.above * tall,

@@ -1,8 +1,8 @@
-import type { Box, Size } from "../geometry/box";
+import { type Box, type Size, squareAround } from "../geometry/box";
 import { clamp } from "../geometry/scalar";
 import type { Raster } from "../image/raster";
 import type { Models } from "../models/runtime";
-import { sight, type Sighting, squareAround } from "./blazePose";
+import { sight, type Sighting } from "./blazePose";
 
 /** Sides of the squares that are searched, as shares of the photo's height. */
 const SEARCH_SIDES = [1.1, 0.6];

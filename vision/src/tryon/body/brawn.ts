@@ -1,4 +1,4 @@
-import { clipBox, padBox } from "../../geometry/box";
+import { clipBox, squareAround } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
 import { cropRaster, type Raster } from "../../image/raster";
@@ -18,8 +18,7 @@ export type Physique = {
 
 /** It looks only at the head, as a suit or a heavy coat would mislead it. */
 export const guessPhysique = async (models: Models, view: Raster, { pose, unit }: Framed): Promise<Physique> => {
-  const { x, y } = middleOf(pose.ear);
-  const head = cropRaster(view, clipBox(padBox({ left: x, top: y, width: 0, height: 0 }, (SPAN * unit) / 2), view));
+  const head = cropRaster(view, clipBox(squareAround(middleOf(pose.ear), SPAN * unit), view));
   const { brawn } = await models.run("brawn", await extractFeatures(models, head, { width: SIDE, height: SIDE }));
   const odds = Number(brawn.data[0]);
   return { brawn: smoothStep(0.25, 0.55, odds), hairiness: smoothStep(0.62, 0.82, odds) };

@@ -1,4 +1,4 @@
-import { clipBox, padBox } from "../../geometry/box";
+import { clipBox, squareAround } from "../../geometry/box";
 import { across, direction, dot, outward, scale, type Side, subtract } from "../../geometry/point";
 import { bell, smoothStep } from "../../geometry/scalar";
 import { middleOf, type Span, widthOf } from "../../geometry/strip";
@@ -63,11 +63,8 @@ const pocketLight: InPocket = (aside, inside) => {
 
 /** A glaze over the `cloth` that holds the hand: the gape of the mouth, its lit lip, and the swell below. */
 export const pocketIn = (cloth: Layer[], mouth: Span, side: Side, scene: Scene): Layer => {
-  const { x, y } = scale(middleOf(mouth), scene.zoom);
-  const patch = createLayer(
-    padBox({ left: x, top: y, width: 0, height: 0 }, REACH * scene.figure.unit * scene.zoom),
-    scene.photo,
-  );
+  const middle = scale(middleOf(mouth), scene.zoom);
+  const patch = createLayer(squareAround(middle, 2 * REACH * scene.figure.unit * scene.zoom), scene.photo);
   for (const layer of cloth) {
     const box = clipBox({ ...patch, left: patch.left - layer.left, top: patch.top - layer.top }, layer);
     if (box.width > 1 && box.height > 1)

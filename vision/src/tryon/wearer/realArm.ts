@@ -1,4 +1,4 @@
-import { boxAround, clipBox, padBox } from "../../geometry/box";
+import { boxAroundPoints, clipBox, padBox } from "../../geometry/box";
 import { otherSide, type Point, type Side, SIDES, step } from "../../geometry/point";
 import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
@@ -42,8 +42,7 @@ export const findRealArm = (side: Side, cuff: Cuff | null, hems: OldHems, scene:
     const around = ring.map((way) => step(point, way, MELTING_RIM * unit));
     return smoothStep(0.6, 1, mean(around.map(({ x, y }) => sampleMask(scene.parts.arms, x, y))));
   };
-  const bones = arm.axis.map(({ x, y }) => ({ left: x, top: y, width: 0, height: 0 })).reduce(boxAround);
-  const box = clipBox(padBox(bones, 2 * Math.max(...arm.radii)), scene.parts.arms);
+  const box = clipBox(padBox(boxAroundPoints(arm.axis), 2 * Math.max(...arm.radii)), scene.parts.arms);
   return where(withoutRim(areaIn(scene.parts.arms, box)), (x, y, index) => {
     const point = { x, y };
     const { t, outside, leeway } = placePastHem(arm, point, unit);

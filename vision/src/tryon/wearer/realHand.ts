@@ -1,4 +1,4 @@
-import { clipBox, padBox } from "../../geometry/box";
+import { clipBox, squareAround } from "../../geometry/box";
 import { headingAt, nearestOnSegment, pathAt } from "../../geometry/path";
 import {
   across,
@@ -69,8 +69,7 @@ const pastWatch = ({ wrist, pointing, radius }: Hand, { figure: { unit }, photo,
 /** The skin near a hand. A raised one runs on under the hair, or cloth would show as a line between the two. */
 const skinAround = ({ fingertips, pointing }: Hand, { figure: { unit }, parts: { arms, hair } }: Scene): Area => {
   const skin = pointing.y < 0 ? unionOf(arms, within(grow(arms, UNDER_HAIR), hair)) : arms;
-  const tip = { left: fingertips.x, top: fingertips.y, width: 0, height: 0 };
-  return withoutRim(areaIn(skin, clipBox(padBox(tip, HAND.withPhone * unit), skin)));
+  return withoutRim(areaIn(skin, clipBox(squareAround(fingertips, 2 * HAND.withPhone * unit), skin)));
 };
 
 /** A hand spreads from its wrist as a funnel does. So the corners of an old cuff, and a forearm beside a new one, are left out. */
