@@ -24,6 +24,9 @@ export const largestOf = (values: Float32Array): number => values.reduce((most, 
 
 export const indexOfLargest = (values: number[]): number => values.indexOf(Math.max(...values));
 
+export const bestOf = <T>(items: readonly T[], meritOf: (item: T) => number): T =>
+  items[indexOfLargest(items.map((item) => meritOf(item)))];
+
 export const extentOf = (values: number[]): [number, number] =>
   values.reduce<[number, number]>(
     ([low, high], value) => [Math.min(low, value), Math.max(high, value)],

@@ -1,6 +1,6 @@
 import { type Box, scaleBox } from "../geometry/box";
 import type { Point } from "../geometry/point";
-import { clamp, indexOfLargest, lerp, mean } from "../geometry/scalar";
+import { bestOf, clamp, lerp, mean } from "../geometry/scalar";
 import { boxBlur } from "../image/blur";
 import { createMask, type Mask, maskFrom, resizeMask } from "../image/mask";
 import { createRaster, type Raster } from "../image/raster";
@@ -98,8 +98,7 @@ const alignedSources = (picture: Raster, box: Box, { donor, seam }: Graft): Int3
   const tries = NUDGES.flatMap((y) =>
     NUDGES.map((x) => sourcesOf(box, picture, { x: CELL * donor.x + x, y: CELL * donor.y + y })),
   );
-  const fits = tries.map((from) => -mean(joins.map((at) => changeBetween(picture, own[at], Math.max(0, from[at])))));
-  return tries[indexOfLargest(fits)];
+  return bestOf(tries, (from) => -mean(joins.map((at) => changeBetween(picture, own[at], Math.max(0, from[at])))));
 };
 
 /** Changes both the picture and its board. */

@@ -1,16 +1,6 @@
 import { march, type Path, pathAt } from "../../geometry/path";
 import { bothSides, otherSide, outward, type Side, SIDES, type Sides } from "../../geometry/point";
-import {
-  bell,
-  clamp,
-  evenly,
-  extentOf,
-  indexOfLargest,
-  offCentre,
-  lerp,
-  median,
-  smoothStep,
-} from "../../geometry/scalar";
+import { bell, bestOf, clamp, evenly, extentOf, lerp, median, offCentre, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { isInside } from "../../image/mask";
 import { isSkinOrShoe } from "./ankles";
@@ -119,7 +109,8 @@ export const easeKnees = ({ parts, unit }: Framed, legs: Sides<Limb>): Sides<Lim
     });
   });
   const pairs = moves.left.flatMap((left) => moves.right.map((right) => ({ left, right })));
-  const merits = pairs.map(
+  const best = bestOf(
+    pairs,
     ({ left, right }) =>
       -awkwardness({ left: left.axis, right: right.axis }, width, unit) -
       (Math.hypot(left.shift, right.shift) / (EASING.usual * unit)) ** 2,
@@ -127,7 +118,7 @@ export const easeKnees = ({ parts, unit }: Framed, legs: Sides<Limb>): Sides<Lim
   return bothSides((side) =>
     moveAside(legs[side], [
       [0, 0],
-      [0.5, pairs[indexOfLargest(merits)][side].shift],
+      [0.5, best[side].shift],
       [clamp(hiddenTo[side], 0.8, 1), 0],
     ]),
   );

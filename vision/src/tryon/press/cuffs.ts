@@ -1,5 +1,5 @@
 import { wholeOf } from "../../geometry/box";
-import { clamp, evenly, indexOfLargest, lerp, mean, smoothStep } from "../../geometry/scalar";
+import { bestOf, clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { boxPatch } from "../../geometry/strip";
 import { blendColours, colourGap, lightened, medianOf } from "../../image/colour";
 import { colourAt, copyRaster, luminance, type Raster, type Rgb } from "../../image/raster";
@@ -69,7 +69,7 @@ export const hasBadge = (sleeve: Raster, cuff: number): boolean => oddShare(slee
 export const matchCuffs = (sleeves: Raster[], cuff: number): Raster[] => {
   if (sleeves.some((sleeve) => oddShare(sleeve, 1, cuff) > ODD.panel)) return sleeves;
   const cuffs = sleeves.map((sleeve) => evenCuff(sleeve, cuff));
-  const best = cuffs[indexOfLargest(cuffs.map((sleeve) => oddShare(sleeve, 1, 0)))];
+  const best = bestOf(cuffs, (sleeve) => oddShare(sleeve, 1, 0));
   return sleeves.map((sleeve, at) =>
     withCuff(sleeve, colourGap(usualLevels(sleeve), usualLevels(best)) < TRIM_GAP[0] ? best : cuffs[at], cuff),
   );

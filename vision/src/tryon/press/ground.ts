@@ -1,4 +1,4 @@
-import { bell, evenly, indexOfLargest, mean, median, smoothStep } from "../../geometry/scalar";
+import { bell, bestOf, evenly, mean, median, smoothStep } from "../../geometry/scalar";
 import { type Mask, maskFrom } from "../../image/mask";
 import { meanAround } from "../../image/meanAround";
 import { luminance, type Raster } from "../../image/raster";
@@ -43,7 +43,7 @@ export const findGround = (picture: Raster, pixels: number[]): Ground => {
   const likenesses = some.map((a) =>
     some.map((b) => likeness(brightness[a] - brightness[b], red[a] - red[b], blue[a] - blue[b])),
   );
-  const best = likenesses[indexOfLargest(likenesses.map(mean))];
+  const best = bestOf(likenesses, mean);
   const alike = some.filter((_, at) => best[at] > 0.3);
   const usualOf = (values: Float32Array): number => median(alike.map((index) => values[index]));
   const against = (values: Float32Array): Float32Array => {

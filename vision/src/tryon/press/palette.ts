@@ -1,4 +1,4 @@
-import { evenly, indexOfLargest, mean, quantile } from "../../geometry/scalar";
+import { bestOf, evenly, mean, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import { colourGap, medianOf } from "../../image/colour";
 import { colourAt, isOpaqueAt, luminance, type Raster, type Rgb } from "../../image/raster";
@@ -62,7 +62,7 @@ export const shareOfColour = (seen: Rgb[], colour: Rgb): number =>
 
 /** A median would make pink of red cloth with grey fur and a white lining. */
 export const commonestOf = (seen: Rgb[]): Rgb => {
-  const best = seen[indexOfLargest(seen.map((colour) => shareOfColour(seen, colour)))];
+  const best = bestOf(seen, (colour) => shareOfColour(seen, colour));
   return medianOf(seen.filter((colour) => colourGap(colour, best) < SAME_COLOUR));
 };
 

@@ -1,6 +1,6 @@
 import { byRow } from "../../geometry/byRow";
 import { between } from "../../geometry/point";
-import { indexOfLargest, lerp, mean, median, quantile } from "../../geometry/scalar";
+import { bestOf, lerp, mean, median, quantile } from "../../geometry/scalar";
 import type { Patch } from "../../geometry/strip";
 import type { Raster, Rgb } from "../../image/raster";
 import type { Flat } from "../cloth/flat";
@@ -95,5 +95,5 @@ export const findSpare = (picture: Raster, body: Flat, seen: Rgb[], pattern: Pat
   );
   // A smooth side panel is the calmest part of a quilted jacket, but is not its cloth.
   const usual = median(candidates.map(({ grain }) => grain));
-  return candidates[indexOfLargest(candidates.map(({ merit, grain }) => merit - Math.max(0, usual - grain)))] ?? null;
+  return bestOf(candidates, ({ merit, grain }) => merit - Math.max(0, usual - grain)) ?? null;
 };

@@ -1,6 +1,6 @@
 import { march } from "../../../geometry/path";
 import { step, UP } from "../../../geometry/point";
-import { clamp, evenly, indexOfLargest, lerp, mean, median, offCentre } from "../../../geometry/scalar";
+import { bestOf, clamp, evenly, lerp, mean, median, offCentre } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
 import { isInside } from "../../../image/mask";
 import { findEdge } from "../findEdge";
@@ -46,13 +46,13 @@ const fitOval = (outline: (aside: number) => number, deepest: number): Oval => {
     level: median(offsets({ level: 0, slant, dip: t * deepest })),
   }));
   // Toward the ends there is seldom a buckle, so they count for more.
-  const fits = ovals.map(
+  return bestOf(
+    ovals,
     (oval) =>
       -mean(
         offsets(oval).map((offset, at) => Math.min(Math.abs(offset), STRAY) * (0.3 + Math.abs(soundings[at].aside))),
       ),
   );
-  return ovals[indexOfLargest(fits)];
 };
 
 /** The near side of a ring or a coil, whose upper and lower rims are ovals that lie a strap's width apart. */

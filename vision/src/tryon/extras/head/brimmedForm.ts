@@ -1,4 +1,4 @@
-import { evenly, indexOfLargest, lerp, mean } from "../../../geometry/scalar";
+import { bestOf, evenly, lerp, mean } from "../../../geometry/scalar";
 import { spanAt, widthOf } from "../../../geometry/strip";
 import type { Mask } from "../../../image/mask";
 import { rowSpans } from "../silhouette";
@@ -70,5 +70,5 @@ export const fitBrimmedForm = (mask: Mask): BrimmedPhoto => {
       return { form: { height, dome, brim, drop }, tilt, radius, band, misfit: mean(misses) + oddness };
     }),
   );
-  return fits[indexOfLargest(fits.map(({ misfit }) => -misfit))];
+  return bestOf(fits, ({ misfit }) => -misfit);
 };

@@ -1,5 +1,5 @@
 import type { Point } from "../../../geometry/point";
-import { arch, clamp, evenly, extentOf, indexOfLargest, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
+import { arch, bestOf, clamp, evenly, extentOf, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import { type Patch, patchOf, smoothStrip } from "../../../geometry/strip";
 import { alphaOf, type Mask } from "../../../image/mask";
 import { pointsIn } from "../../../image/shapes";
@@ -73,13 +73,12 @@ const cameraAt = (
 export const findCapByOutline = ({ sketch }: HatPhoto): CapPhoto => {
   const mask = alphaOf(sketch);
   const outline = soundOutline(pointsIn(mask), mask);
-  const fits = ANGLES.map((angle) =>
+  const angle = bestOf(ANGLES, (angle) =>
     soundOutline(angle.spots.map(cameraAt(angle, mask)), mask).reduce(
       (sum, y, at) => sum - Math.abs(y - outline[at]),
       0,
     ),
   );
-  const angle = ANGLES[indexOfLargest(fits)];
   const [camera, turn] = [cameraAt(angle, mask), clamp(angle.turn, -FRONT_PANEL, FRONT_PANEL)];
   return {
     crown: (bearing, v) => {

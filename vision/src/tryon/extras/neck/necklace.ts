@@ -1,7 +1,7 @@
 import { lengthOf } from "../../../geometry/box";
 import { noise } from "../../../geometry/noise";
 import { outward, SIDES } from "../../../geometry/point";
-import { clamp, extentOf, indexOfLargest, lerp, mean, offCentre, smoothStep } from "../../../geometry/scalar";
+import { bestOf, clamp, extentOf, indexOfLargest, lerp, mean, offCentre, smoothStep } from "../../../geometry/scalar";
 import { dropSpikes } from "../../../geometry/series";
 import { boxPatch, middleOf, type Patch, spanAt, widthOf } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
@@ -88,7 +88,7 @@ const hangPendant = ({ mask, sketch, cutOut }: Prop, top: number, scene: Scene):
 const layRound = ({ mask, cutOut }: Prop, scene: Scene): Layer => {
   const { radius, at } = measureChest(scene);
   const rows = rowSpans(mask).slice(0, Math.ceil(0.6 * mask.height));
-  const widest = rows[indexOfLargest(rows.map(widthOf))];
+  const widest = bestOf(rows, widthOf);
   const top = widest.left.y;
   const cmPerPixel = (2 * (radius + EASE)) / Math.max(widthOf(widest), 0.45 * (mask.height - top));
   const drop = Math.max((mask.height - top) * cmPerPixel, 12);

@@ -1,5 +1,5 @@
 import { across, centreOf, dot, outward, subtract } from "../../../geometry/point";
-import { indexOfLargest } from "../../../geometry/scalar";
+import { bestOf } from "../../../geometry/scalar";
 import { areaOf } from "../../../image/mask";
 import { centreOfMass } from "../../../image/shapes";
 import type { View } from "../../../types";
@@ -48,13 +48,12 @@ const choicesIn = (prop: Prop): Choice[] => {
 export const putOnShoes: PutOn = (prop, scene, { worn }) => {
   const choices = choicesIn(prop);
   if (!choices.length) return "wrongAngle";
-  const shoeFor = ({ side, turn }: Stance): Pictured => {
-    const fits = choices.map(
+  const shoeFor = ({ side, turn }: Stance): Pictured =>
+    bestOf(
+      choices,
       ({ shoe, foot }) =>
         LIKING.ownFoot * foot * outward(side) - Math.abs(shoe.slant - turn - LIKING.turnedOut * outward(side)),
-    );
-    return choices[indexOfLargest(fits)].shoe;
-  };
+    ).shoe;
   const [cut, hem] = [cutOf(prop.kind, choices[0].shoe), Math.max(0, ...worn.map((piece) => piece.hem))];
   const plans = choices.filter(({ foot }) => foot < 0).map(({ shoe }) => cut.front !== "shaft" && planOf(shoe, cut));
   // A toe cap can pass for lining, but hardly on both shoes.
