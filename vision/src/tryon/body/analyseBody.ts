@@ -16,7 +16,6 @@ import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
 import { belowHemShade } from "./hemShade";
 import { drawHiddenHair } from "./hiddenHair";
-import { traceJaw } from "./jaw";
 import { readLighting } from "./lighting";
 import { measureFigure } from "./measureFigure";
 import { withWholePhone } from "./phone";
@@ -24,6 +23,7 @@ import { sweepScraps } from "./scraps";
 import { paintSkin } from "./skinTextures";
 import { seenTone } from "./skinTone";
 import { judgeSun } from "./sunlit";
+import { traceJaw } from "./traceJaw";
 import { judgeHands } from "./wholeHands";
 
 /** In pixels: more would not sharpen the masks of a standard look. */

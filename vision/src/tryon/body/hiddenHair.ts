@@ -1,6 +1,5 @@
 import type { Point } from "../../geometry/point";
-import { clamp, mean, smoothStep } from "../../geometry/scalar";
-import { middleOf } from "../../geometry/strip";
+import { clamp, smoothStep } from "../../geometry/scalar";
 import { unionOf, without } from "../../image/area";
 import { boxBlur } from "../../image/blur";
 import { shrink } from "../../image/distance";
@@ -10,7 +9,7 @@ import { createLayer, type Layer } from "../draw/layer";
 import { type Bust, drawBackOfHead, HEAD } from "./backOfHead";
 import type { Figure } from "./figure";
 import type { BodyParts } from "./frame";
-import { cheeksOf } from "./jaw";
+import { middleOfHead } from "./jaw";
 import { growStrands, LOCK } from "./strands";
 
 /** In units: how far hair that met a collar falls past it. */
@@ -35,8 +34,8 @@ export const drawHiddenHair = (
   figure: Pick<Figure, "pose" | "jaw" | "unit">,
   parts: BodyParts,
 ): Layer => {
-  const { pose, jaw, unit } = figure;
-  const [x, y] = [mean([pose.ear, cheeksOf(figure)].map((span) => middleOf(span).x)), jaw.brow.y];
+  const { jaw, unit } = figure;
+  const [x, y] = [middleOfHead(figure), jaw.brow.y];
   const layer = createLayer({ left: x - 0.6 * unit, top: y - 0.35 * unit, width: 1.2 * unit, height: unit }, photo);
   const [hair, whole, skin, arms, head, glasses] = (["hair", "whole", "skin", "arms", "head", "glasses"] as const).map(
     (part) => cropMask(parts[part], layer),

@@ -2,7 +2,8 @@ import { expect, test } from "vitest";
 import { widthOf } from "../../geometry/strip";
 import { maskFrom } from "../../image/mask";
 import { createRaster, paintPixel } from "../../image/raster";
-import { belowJawOf, cheeksOf, traceJaw } from "./jaw";
+import { belowJawOf, cheeksOf } from "./jaw";
+import { traceJaw } from "./traceJaw";
 
 const SIZE = { width: 160, height: 160 };
 const pair = (half, y) => ({ left: { x: 80 - half, y }, right: { x: 80 + half, y } });

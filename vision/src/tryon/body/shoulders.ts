@@ -19,7 +19,7 @@ import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Figure, Subject } from "./figure";
 import type { Framed } from "./frame";
-import { belowJawOf, cheeksOf } from "./jaw";
+import { belowJawOf, cheeksOf, middleOfHead } from "./jaw";
 
 /** On a middling build, as the body and as the width of the face have it. */
 const NECK_RADIUS = { inUnits: 0.104, inFaces: 0.39 };
@@ -73,7 +73,7 @@ export const measureNeck = (person: Subject, build: number): Figure["neck"] => {
   const height = clamp(toChin - NECK_BASE.belowChin, NECK_BASE.least, NECK_BASE.most);
   const foot = step(middleOf(pose.shoulder), across(along), height * unit);
   // However the head is turned or tilted, the neck enters it between the ears, behind the jaw.
-  const ears = { ...middleOf(pose.ear), x: mean([pose.ear, cheeks].map((span) => middleOf(span).x)) };
+  const ears = { ...middleOf(pose.ear), x: middleOfHead(person) };
   const head = step(ears, direction(ears, foot), NECK_TOP_BELOW_EARS * unit);
   foot.x = lerp(foot.x, head.x, 0.35);
   let radius = lerp(1, build, 0.75) * lerp(NECK_RADIUS.inUnits * unit, NECK_RADIUS.inFaces * widthOf(cheeks), 0.4);
