@@ -40,6 +40,9 @@ export const firm = (area: Area): Area => {
   return solid;
 };
 
+/** Counts a doubt as a yes, where a scrap that is left behind is worse than a little too much taken. */
+export const possibly = (area: Area): Area => where(area, () => 3);
+
 export const without = (area: Area, { data: removed }: Mask): Area => {
   const { left, top, width, height } = boxOf(area);
   const rest = createArea(area, boxOf(area));

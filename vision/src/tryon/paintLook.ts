@@ -1,8 +1,7 @@
 import { pathAt } from "../geometry/path";
 import { bothSides, SIDES } from "../geometry/point";
-import { type Area, unionOf, without } from "../image/area";
+import { type Area, possibly, unionOf, without } from "../image/area";
 import type { Raster } from "../image/raster";
-import { possibly } from "./body/emptyView";
 import { type ClothPanel, drawCloth } from "./cloth/draped";
 import type { Worn } from "./cloth/dress";
 import { checkCoverage } from "./coverage";

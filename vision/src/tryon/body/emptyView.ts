@@ -3,7 +3,7 @@ import { nearestOnSegment } from "../../geometry/path";
 import { SIDES } from "../../geometry/point";
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf } from "../../geometry/strip";
-import { type Area, emptyArea, firm, unionOf, where, within, without } from "../../image/area";
+import { type Area, emptyArea, firm, possibly, unionOf, where, within, without } from "../../image/area";
 import { distanceOutside, grow, shrink } from "../../image/distance";
 import { boundsOf, type Mask, maskFrom, reframeMask } from "../../image/mask";
 import type { Raster } from "../../image/raster";
@@ -30,9 +30,6 @@ const WORTH = { street: 1, bystander: 7, spared: 100 };
 const TWIN = 2.5;
 /** In cells: someone this near a bystander who leaves would be smeared into their place. */
 const NEIGHBOUR = 6;
-
-/** A scrap of the old clothes left behind is worse than a little more background to make up. */
-export const possibly = (area: Area): Area => where(area, () => 3);
 
 /** How likely a new outfit is to show the background in each cell. */
 const chanceOfShowing = (kept: Mask, skin: Mask, { pose, unit }: Framed): Mask => {

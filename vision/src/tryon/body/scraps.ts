@@ -1,12 +1,11 @@
 import { distance, type Point, SIDES } from "../../geometry/point";
 import { middleOf } from "../../geometry/strip";
-import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
+import { type Area, firm, possibly, rowsOf, unionOf, where, within, without } from "../../image/area";
 import { lightened } from "../../image/colour";
 import { grow, shrink } from "../../image/distance";
 import { areaOf } from "../../image/mask";
 import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
-import { possibly } from "./emptyView";
 import { nearerLeg, type Subject } from "./figure";
 import type { BodyParts } from "./frame";
 import { settleHeadwear } from "./headwear";

@@ -1,10 +1,9 @@
 import { nearestOnSegment } from "../../geometry/path";
 import type { Point } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
-import { type Area, firm, where, without } from "../../image/area";
+import { type Area, firm, possibly, where, without } from "../../image/area";
 import { maskFrom, sampleMask } from "../../image/mask";
 import { spreadColour } from "../../image/spread";
-import { possibly } from "../body/emptyView";
 import { outsideJawOf } from "../body/jaw";
 import { fadeLayer, type Layer } from "../draw/layer";
 import { lift } from "../draw/lift";

@@ -4,12 +4,11 @@ import { between, bothSides, otherSide, outward, type Point, type Side, SIDES } 
 import { clamp, evenly, extentOf, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt } from "../../geometry/series";
 import { middleOf, smoothStrip, spanOf, type Strip } from "../../geometry/strip";
-import { type Area, firm, unionOf, where, without } from "../../image/area";
+import { type Area, firm, possibly, unionOf, where, without } from "../../image/area";
 import { grow, nearnessTo } from "../../image/distance";
 import { boundsOf, isInside, sampleMask } from "../../image/mask";
 import { keepRegions, type Region } from "../../image/regions";
 import { gapToPose } from "../body/armPose";
-import { possibly } from "../body/emptyView";
 import { type Figure, outlineAt } from "../body/figure";
 import { bareLeg } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
