@@ -1,7 +1,5 @@
-import type { UpperAnatomy } from "../../anatomy/anatomy";
-import { wholeOf } from "../../geometry/box";
 import { noise } from "../../geometry/noise";
-import { headingAt, pathAt, resamplePath, smoothPath } from "../../geometry/path";
+import { pathAt, smoothPath } from "../../geometry/path";
 import {
   across,
   between,
@@ -15,10 +13,9 @@ import {
   SIDES,
   step,
 } from "../../geometry/point";
-import { arch, clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
-import { boxPatch, middleOf, outwardShare, type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
+import { clamp, evenly, lerp, offCentre, smoothStep } from "../../geometry/scalar";
+import { middleOf, outwardShare, type Patch, patchOf, spanOf, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
-import type { Clothing } from "./clothing";
 import type { Place } from "./collar";
 import type { ClothPanel } from "./draped";
 import type { FlatHood, Half } from "./flatHood";
@@ -46,13 +43,6 @@ const FOLDS = 0.28;
 /** In units: how far its folds dent its outline. */
 const CRUMPLES = 0.011;
 const INSIDE_LIGHT = 0.5;
-/** How far out on that roll fur lies, between which shares of its length, and its radius in units. */
-const FUR = {
-  hood: { out: 0.6, from: 0.12, to: 0.95, radius: 0.12 },
-  collar: { out: 0.55, from: 0.28, to: 0.92, radius: 0.105 },
-};
-/** In its radii: how far below it its shadow falls. */
-const FUR_SHADOW = { drop: 0.2, strength: 0.35 };
 
 /** The point so far to the right of the neck's base and below it. Above the base it leans with the neck. */
 const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
@@ -61,7 +51,7 @@ const byNeck = ({ neck }: Figure, aside: number, down: number): Point => {
   return step(step(base, sideways, aside), up, -down);
 };
 
-const rollsOf = (figure: Figure, throat: Point, isOpen: boolean): Sides<Patch> => {
+export const rollsOf = (figure: Figure, throat: Point, isOpen: boolean): Sides<Patch> => {
   const { unit } = figure;
   const apartAt = (down: number): number => (isOpen ? openingAt(figure, down) : -LAP * unit);
   const radius = widthOf(figure.neck.base) / 2;
@@ -86,39 +76,6 @@ const rollsOf = (figure: Figure, throat: Point, isOpen: boolean): Sides<Patch> =
       );
     });
     return patchOf(outer.map((point, row) => spanOf(side, point, inner[row])));
-  });
-};
-
-/** A fur trim or collar lies where a hood does. */
-export const drapeFur = (
-  { fur, anatomy }: Clothing<UpperAnatomy>,
-  figure: Figure,
-  throat: Point,
-  isOpen: boolean,
-): ClothPanel[] => {
-  if (!fur) return [];
-  const { out, from, to, radius } = FUR[anatomy.neckStyle === "hood" ? "hood" : "collar"];
-  const [rolls, reach] = [rollsOf(figure, throat, isOpen), radius * figure.unit];
-  return SIDES.flatMap((side) => {
-    const line = evenly(12, (t) => rolls[side](outwardShare(side, out), lerp(from, to, t)));
-    const [first, last] = [0, 1].map((end) =>
-      step(pathAt(line, end), headingAt(line, end), offCentre(end) * 0.8 * reach),
-    );
-    const spine = smoothPath(resamplePath([first, ...line, last], 25), 2);
-    const strip = evenly(25, (t, at) =>
-      bothSides((edge) => step(spine[at], across(headingAt(spine, t)), outward(edge) * reach * lerp(0.65, 1, arch(t)))),
-    );
-    const hairs = { texture: fur, source: boxPatch(wholeOf(fur.raster)), target: patchOf(strip) };
-    const shadow: Patch = (u, v) => step(hairs.target(u, v), DOWN, FUR_SHADOW.drop * reach);
-    return [
-      {
-        ...hairs,
-        target: shadow,
-        exposure: () => 0,
-        opacity: (u, v) => FUR_SHADOW.strength * arch(u) * smoothStep(0.3, 0.6, v),
-      },
-      { ...hairs, turn: (u) => 0.85 * limbTurn(u) },
-    ] satisfies ClothPanel[];
   });
 };
 

@@ -1,11 +1,10 @@
-import { type Box, clipBox, scaleBox, scaleSize, wholeOf } from "../../geometry/box";
+import { type Box, clipBox, scaleBox, scaleSize } from "../../geometry/box";
 import { smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { maskFrom, resizeMask, sampleMask } from "../../image/mask";
-import { createRaster, cropRaster, paintPixel, type Rgb } from "../../image/raster";
+import { createRaster, paintPixel, type Rgb } from "../../image/raster";
 import { onThroat } from "../body/hair";
 import { belowJawOf } from "../body/jaw";
-import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer, layerAt, opacityAt, opacityOf } from "../draw/layer";
 import type { Scene } from "../scene";
 
@@ -19,7 +18,6 @@ const [ENCLOSED, DEEPEST] = [[0.25, 0.95], 0.7] as const;
 const BY_JAW = { gain: 1.05, reach: 0.2 };
 /** In colour levels above black: light that has passed through hair is brown. */
 const GLOW: Rgb = [16, 8, 4];
-const LAPELS = { strength: 0.75, lift: 0.055 };
 
 /** The neck and shoulders, in a standard look's pixels. */
 export const bustBox = ({ figure: { jaw, unit }, parts }: Scene): Box =>
@@ -53,12 +51,4 @@ export const shadeOn = (stack: Layer[], trunk: Layer, scene: Scene): Layer => {
     const cloth = Math.max(opacityOf(before, { x, y }), opacityOf(behind, { x, y }) - opacityAt(trunk, { x, y }));
     return y < shoulders ? cloth * (1 - sampleMask(parts.arms, x / zoom, y / zoom)) : cloth;
   });
-};
-
-/** Only the shadow of an open outer's fronts. They stand well off a bare chest, which would glow between them. */
-export const lapelShade = (outer: Layer, scene: Scene): Stacked => {
-  const bust = scaleBox(bustBox(scene), scene.zoom);
-  const rows = clipBox({ ...wholeOf(outer), height: bust.top + bust.height - outer.top }, outer);
-  const layer = layerAt(outer, createRaster({ width: 1, height: 1 }));
-  return { layer, shadow: { ...LAPELS, caster: layerAt(outer, cropRaster(outer, rows)) } };
 };

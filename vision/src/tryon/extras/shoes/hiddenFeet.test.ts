@@ -9,7 +9,8 @@ import { toBytes } from "../../packing";
 import { keepOwnShoes } from "../../wearer/ownShoes";
 import { coverAt, inCentimetres, redAndBlue, scene } from "../mannequin.fixture";
 import { putOnExtras } from "../putOnExtras";
-import { lacksFoot, mendFootwear } from "./mend/footwear";
+import { mendFootwear } from "./mend/footwear";
+import { lacksFoot } from "./mend/lacksFoot";
 
 const DRESS = { category: "dress", hem: scene.figure.levels.knee };
 

@@ -1,52 +1,26 @@
 import { type Box, clipBox, padBox } from "../../../../geometry/box";
-import { pathAt } from "../../../../geometry/path";
-import { type Point, SIDES } from "../../../../geometry/point";
-import { clamp, evenly, lerp, mean, offCentre, quantile, smoothStep } from "../../../../geometry/scalar";
+import type { Point } from "../../../../geometry/point";
+import { clamp, lerp, smoothStep } from "../../../../geometry/scalar";
 import { seriesAt } from "../../../../geometry/series";
-import { middleOf, spanAt, widthOf } from "../../../../geometry/strip";
 import { type Area, areaIn, boxOf, where } from "../../../../image/area";
 import { boundsOf, createMask, type Mask } from "../../../../image/mask";
-import { isSkinOrShoe } from "../../../body/ankles";
 import { type Leg, placeOn } from "../../../body/figure";
 import type { Layer } from "../../../draw/layer";
 import { type ByteMask, toBytes } from "../../../packing";
 import { bareInstep } from "./bareInstep";
 import { type Collar, findCollars, type Wearer } from "./collars";
+import { lacksFoot } from "./lacksFoot";
 import { mendShoe } from "./mendShoe";
 
 /** The person's own shoes without the old clothes: what the photo shows of them, and what is painted on at each collar. */
 export type Footwear = { shoes: ByteMask; mends: { collar: Collar; patch: Layer }[] };
 
-/** In units: ankles that are nearer than this, over feet that are no wider than that together, stand in one shoe. */
-const AS_ONE = { ankles: 0.12, feet: 0.255 };
-/** In units, from the left ankle to the right: shins that cross so little hide each other all the way down. */
-const IN_LINE = [-0.085, 0.03] as const;
-/** In units: of two feet that point this far aside and are no further apart, one hides the other. */
-const SIDE_ON = { toes: 0.2, ankles: 0.18, middles: 0.156 };
 /** A tall boot starts above this share of the leg, and its shaft is at most so much wider. */
 const TALL_BOOT = { from: 0.88, ease: 1.27 };
 /** In pixels: the soft edge of a shoe. */
 const RIM = 4;
 /** In units, between two straps. */
 const WIDEST_GAP = 0.19;
-
-/** Whether a leg has no foot to end in: a hem hides it, or it has to be painted behind the other. */
-export const lacksFoot = ({ figure: { legs, pose, unit }, parts }: Pick<Wearer, "figure" | "parts">): boolean => {
-  if (SIDES.some((side) => legs[side].instep === null)) return true;
-  const [left, right] = SIDES.map((side) => pathAt(legs[side].axis, 1));
-  if (SIDES.every((side) => legs[side].realFrom < 0.92)) return false;
-  if (right.x - left.x > IN_LINE[0] * unit && right.x - left.x < IN_LINE[1] * unit) return true;
-  const [apart, middlesApart] = [Math.abs(left.x - right.x), widthOf(spanAt([pose.ankle, pose.toe], 0.5))];
-  const isSideOn = Math.abs(middleOf(pose.toe).x - middleOf(pose.ankle).x) > SIDE_ON.toes * unit;
-  if (isSideOn && apart < SIDE_ON.ankles * unit && middlesApart < SIDE_ON.middles * unit) return true;
-  if (apart > AS_ONE.ankles * unit) return false;
-  const isFoot = isSkinOrShoe(parts);
-  const widths = evenly(12, (v) => {
-    const y = Math.max(left.y, right.y) + lerp(-0.1, 0.3, v) * unit;
-    return 2 * mean(evenly(400, (u) => Number(isFoot(left.x + offCentre(u) * unit, y))));
-  });
-  return quantile(widths, 0.75) < AS_ONE.feet;
-};
 
 const inShaft = (point: Point, leg: Leg): number => {
   if (leg.shodFrom > TALL_BOOT.from) return 0;
