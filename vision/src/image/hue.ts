@@ -16,7 +16,7 @@ export const hueOf = (colour: Rgb): Hue => {
 };
 
 /** The colour of that hue at a grey level. */
-export const colourIn = ({ warmth, sallowness }: Hue, light: number): Rgb => {
+export const colourOfHue = ({ warmth, sallowness }: Hue, light: number): Rgb => {
   const shares = [warmth / 2, sallowness, -warmth / 2].map(Math.exp) as Rgb;
   const level = (light + NOISE_FLOOR) / luminance(...shares);
   return shares.map((share) => Math.max(0, share * level - NOISE_FLOOR)) as Rgb;

@@ -2,8 +2,8 @@ import { createMask, type Mask, maskFrom } from "../image/mask";
 
 /**
  * The pixels that gain most together, where parting two neighbours costs the sum of their `ties` (a minimum cut). Gains
- * flow along the ties to pay for losses, and whatever can reach no unpaid loss is chosen. None is if
- * they would gain less than `least`, which shows early.
+ * flow along the ties to pay for losses, and whatever can reach no unpaid loss is chosen. The search gives up, and
+ * chooses none, as soon as they cannot gain the `least` that is asked.
  */
 export const cheapestCut = (gains: Mask, { data: ties }: Mask, least = 0): Mask => {
   const { width, height } = gains;

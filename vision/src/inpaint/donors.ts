@@ -11,6 +11,10 @@ const [SPOT, STRIDE, CLIMB] = [11, 2, 16];
 const [COUNT, APART] = [5, 4];
 /** In levels: a flaw beyond which a cell's colour says little, and the cost of a cell outside the picture. */
 const [MADE_UP, MISSING] = [8, 25];
+/** From a real cell to one that is made up: how much it counts that the donor is `alike` there, and `sound` itself. */
+const WEIGHT = { alike: [1, 0.1], sound: [0.5, 5] } as const;
+/** A cell with less say than this is not worth comparing. */
+const LEAST_SAY = 0.2;
 
 /**
  * A picture in `cells`. Each has, in levels, a `contrast`, a `flaw`, a `worth` that is lost under a copy, and how
@@ -36,7 +40,13 @@ const judgeFor = (spot: Point, box: Box, board: Board): ((aside: number, down: n
     for (let x = box.left; x < box.left + box.width; x += STRIDE) {
       const say = seen.data[y * width + x] * bell(distance({ x, y }, spot), 0, SPOT);
       const madeUp = clamp(flaw.data[y * width + x] / MADE_UP);
-      if (say > 0.2) samples.push({ x, y, alike: (say * lerp(1, 0.1, madeUp)) / 3, sound: say * lerp(0.5, 5, madeUp) });
+      if (say <= LEAST_SAY) continue;
+      samples.push({
+        x,
+        y,
+        alike: (say * lerp(...WEIGHT.alike, madeUp)) / 3,
+        sound: say * lerp(...WEIGHT.sound, madeUp),
+      });
     }
   }
   samples.sort((a, b) => b.sound - a.sound);

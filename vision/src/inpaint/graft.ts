@@ -24,6 +24,7 @@ const MASKING = 25;
 const COST = { length: 0.5, step: 1.2, twice: 0.14, change: 0.04 };
 /** This share of a seam's steps stays as a flaw, which a later graft may cover. */
 const SCAR = 0.7;
+/** The loss of a cell that no graft may cover, and the level that stands for no change of light. */
 const [NEVER, NO_SHIFT] = [1e4, 128];
 
 /** A donor, and the `cut` of the box that it covers. `steps` is what a seam shows at each cell, with `lights` added. */

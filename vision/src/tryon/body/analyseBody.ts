@@ -6,7 +6,7 @@ import type { Models } from "../../models/runtime";
 import { checkBodyPhoto } from "../../person/checkBodyPhoto";
 import { findPerson } from "../../person/findPerson";
 import type { Person } from "../../person/person";
-import { paintOver } from "../draw/layer";
+import { layerAt, paintOver } from "../draw/layer";
 import { mendFootwear } from "../extras/shoes/mend/footwear";
 import { type Body, packBody } from "./body";
 import { guessPhysique, type Physique } from "./brawn";
@@ -63,7 +63,7 @@ const describeBody = async (models: Models, photo: Raster, person: Person): Prom
   });
   const people = await findPeople(models, view);
   const { emptyView, leftovers } = await paintOutPerson(view, { ...framed, parts: body.parts }, people);
-  paintOver({ ...wholeOf(emptyView), ...emptyView }, drawHiddenHair(view, body.figure, body.parts));
+  paintOver(layerAt(wholeOf(emptyView), emptyView), drawHiddenHair(view, body.figure, body.parts));
   return {
     crop: {
       left: crop.left / photo.width,

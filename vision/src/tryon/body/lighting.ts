@@ -7,7 +7,7 @@ import { rowsOf, without } from "../../image/area";
 import { boxBlur } from "../../image/blur";
 import { colourBetween } from "../../image/colour";
 import { shrink } from "../../image/distance";
-import { colourIn } from "../../image/hue";
+import { colourOfHue } from "../../image/hue";
 import { cropMask, isInside, luminanceOf, type Mask, sampleMask } from "../../image/mask";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
@@ -136,7 +136,7 @@ export const readLighting = (photo: Raster, figure: Figure, parts: BodyParts, su
     hardness: Math.max(sun, hardnessOf(grey, onSkin)),
     sun,
     black: shadows.map((value) => Math.min(0.8 * lerp(value, luminance(...shadows), 0.6), 32)) as Rgb,
-    white: colourIn(colourCast(photo, tint, onSkin, wellLit), exposure),
+    white: colourOfHue(colourCast(photo, tint, onSkin, wellLit), exposure),
     onSkin: readSkinResponse(
       photo,
       indicesIn(rowsOf(shrink(without(parts.skin, parts.arms), 2), 0, chinOf(figure.pose).y)),

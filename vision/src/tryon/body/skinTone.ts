@@ -1,7 +1,7 @@
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { colourBetween, lightened } from "../../image/colour";
 import { shrink } from "../../image/distance";
-import { colourIn, hueOf } from "../../image/hue";
+import { colourOfHue, hueOf } from "../../image/hue";
 import { luminance, type Raster, type Rgb } from "../../image/raster";
 import { indicesIn } from "../../image/shapes";
 import type { Framed } from "./frame";
@@ -16,7 +16,7 @@ const [SALLOWNESS, FLUSH] = [-0.045, 0.03];
 const ASHEN = { pale: 0.21, dark: 0.4, gain: 0.06 };
 /** Paint that is this much warmer than ashen starts to look like a false tan. */
 const ORANGE = 0.38;
-/** In grey levels. */
+/** In grey levels: about the light of dark skin. */
 export const DARK = 100;
 
 /** Dark skin mirrors the sky over much of a face, and the colour of that is not its own. */
@@ -41,7 +41,7 @@ export const bodyTone = (seen: Rgb, white: Rgb): Rgb => {
   const warmth =
     own.warmth + clamp(0.6 * (ashen - own.warmth), 0, ASHEN.gain) - 0.55 * Math.max(0, own.warmth - ashen - ORANGE);
   const sallowness = own.sallowness + clamp(0.5 * (SALLOWNESS + cast.sallowness - own.sallowness), -FLUSH, FLUSH);
-  return unburnt(colourIn({ warmth, sallowness }, light));
+  return unburnt(colourOfHue({ warmth, sallowness }, light));
 };
 
 /** Whether light and shade could make a colour out of this tone. */

@@ -10,10 +10,11 @@ import { blendPixel } from "../draw/layer";
 type Lie = { slant: number; wave: number };
 
 /** `length` rows long. Near its tip it leans by `curl` instead. It takes `bend` rows to turn, and to thin out. */
-export type Strand = Lie & Record<"length" | "curl" | "bend", number> & { root: Point; colour: Rgb };
+type Strand = Lie & Record<"length" | "curl" | "bend", number> & { root: Point; colour: Rgb };
 
 /** In a standard look's pixels: the width of a lock of hair, and how far it falls while it turns or thins out. */
-export const [LOCK, BEND] = [7, 14];
+export const LOCK = 7;
+const BEND = 14;
 const [MOST_SLANT, MOST_WAVE] = [1.2, 1.1];
 /** Squared shares of white: hair with less contrast than this shows no direction, and hangs straight. */
 const FEATURELESS = 1e-4;
@@ -45,7 +46,7 @@ const lieOf = (picture: Raster, hair: Mask, reach: number): ((index: number) => 
 };
 
 /** Draws the strand as far as there is room for it. Neighbours wave together, as a lock. */
-export const drawStrand = (
+const drawStrand = (
   { data, width, height }: Raster,
   { root, length, slant, wave, curl, bend, colour: [red, green, blue] }: Strand,
   hasRoom: (x: number, y: number) => boolean,

@@ -15,6 +15,7 @@ const EASE = { clothes: 0.018, outer: 0.05 };
 const SLEEVE_RADII = [0.105, 0.085];
 /** Times the skeleton's estimate. */
 const WIDEST = { seen: 1.75, hidden: 1.45 };
+/** How many times wider than that estimate a large body is expected to be. */
 const HEFTY = 1.25;
 /** In units: shoulders narrower than this are turned. For each unit that they lose, each side of the trunk gains `DEPTH`. */
 const [FACING_SHOULDERS, DEPTH] = [0.58, 0.3];

@@ -91,17 +91,11 @@ export const foldCollar = (
   const hasLapels = anatomy.neckStyle === "lapels";
   if (!collar || yoke.finish !== "collar" || (hasLapels && !foldEnds)) return [];
   const isOpen = Boolean(foldEnds) && fit.isOpen;
+  const flapsOf = hasLapels ? notched : anatomy.neckStyle === "standing" ? standing : turnedDown;
   const flaps = SIDES.flatMap((side) => {
     const top = placed({ side, figure }, yoke.rim[side], FOLD.inside);
     const end = foldEnds && (isOpen || hasLapels) ? foldEnds[side] : yoke.throat;
-    return (hasLapels ? notched : anatomy.neckStyle === "standing" ? standing : turnedDown)({
-      side,
-      figure,
-      yoke,
-      top,
-      end,
-      isOpen,
-    });
+    return flapsOf({ side, figure, yoke, top, end, isOpen });
   });
   return sewFlaps(flaps, { texture: collar, tipping, isPatterned: anatomy.isPatterned }, figure.unit);
 };

@@ -39,7 +39,7 @@ export type Ironing = {
 };
 
 /** Cloth in an even light. */
-export type Crumpled = {
+type Crumpled = {
   /** Against the ground's. */
   tones: Tones;
   /** How far each pixel's tint is from the ground's, against the most that light would do. Infinite off the ground. */

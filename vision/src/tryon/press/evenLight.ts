@@ -7,6 +7,7 @@ import { without } from "../../image/area";
 import { shrink } from "../../image/distance";
 import { alphaOf, createMask, type Mask, maskFrom, resizeMask } from "../../image/mask";
 import { copyRaster, luminance, type Raster, resizeRaster } from "../../image/raster";
+import { indicesIn } from "../../image/shapes";
 import { MID_GREY } from "../draw/shading";
 import { findBlocks, withoutBands } from "./bands";
 import { excessCrumples, type Ironing } from "./crumples";
@@ -87,7 +88,7 @@ type Shading = { channels: Mask[]; groundLevel: number };
 const readShading = (small: Raster, zoom: number, anatomy: Anatomy, facts: GarmentFacts): Shading | null => {
   const [alpha, none] = [alphaOf(small), createMask(small)];
   const piece = shrink(alpha, 1);
-  const pixels = [...piece.data.keys()].filter((index) => piece.data[index] > 0.5);
+  const pixels = indicesIn(piece);
   if (pixels.length === 0) return null;
   const ground = findGround(small, pixels);
   const isPlain = !anatomy.isPatterned && facts.colour !== "multicolour";

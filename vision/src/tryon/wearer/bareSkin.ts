@@ -7,7 +7,7 @@ import { realChestShare } from "../body/bust";
 import { bareTrunk } from "../body/skinShapes";
 import { HEM_SHADOW } from "../body/skinTextures";
 import type { Stacked } from "../draw/compose";
-import { fadeLayer, type Layer, mergeLayers, opacityAt } from "../draw/layer";
+import { fadeLayer, type Layer, mergeLayers, opacityAt, opacityOf } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
 import { type ArmSkin, armSkin } from "./armSkin";
@@ -33,9 +33,7 @@ const COLLAR_SHADOW = 0.036;
 
 /** The part of the head that throws a shadow. The bare neck has its own already, and a second would draw a line. */
 export const offBareSkin = (head: Layer, trunk: Layer, cloth: Layer[]): Layer =>
-  fadeLayer(head, (x, y) =>
-    Math.max(1 - opacityAt(trunk, { x, y }), ...cloth.map((layer) => opacityAt(layer, { x, y }))),
-  );
+  fadeLayer(head, (x, y) => Math.max(1 - opacityAt(trunk, { x, y }), opacityOf(cloth, { x, y })));
 
 /** Real skin wherever the photo shows it, melting into painted skin where the old clothes began. */
 export const bareSkin = ({ cuffs, legsFrom, midriffFrom }: Bared, takenOff: Area, scene: Scene): Skin => {

@@ -1,7 +1,7 @@
 import { clipBox, padBox, scaleBox } from "../../../geometry/box";
 import type { Covers } from "../../../geometry/point";
 import { smoothStep } from "../../../geometry/scalar";
-import { type Area } from "../../../image/area";
+import type { Area } from "../../../image/area";
 import { nearnessTo } from "../../../image/distance";
 import { areaOf, boundsOf, maskFrom, sampleMask } from "../../../image/mask";
 import { cropRaster } from "../../../image/raster";

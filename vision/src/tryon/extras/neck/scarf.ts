@@ -105,7 +105,7 @@ const reliefOf = ({ sketch, mask }: Prop, { photo, hole, girth }: Styled): Mask 
 };
 
 /** In its own folds and outline. What lies above the middle of its hole goes behind the neck. */
-const wearAsStyled = (
+const paintFall = (
   { mask, cutOut }: Prop,
   relief: Mask,
   { photo, hole, girth }: Styled,
@@ -145,6 +145,11 @@ const wearAsStyled = (
   );
 };
 
+const wearAsStyled = (prop: Prop, styled: Styled, scene: Scene): Layer[] => {
+  const relief = reliefOf(prop, styled);
+  return FALLS[styled.style].map((fall) => paintFall(prop, relief, styled, fall, scene));
+};
+
 /** Wound once round the neck, with both ends hanging in front. */
 const windRound = ({ mask, filled }: Prop, scene: Scene): Layer[] => {
   const { radius, at } = measureChest(scene);
@@ -178,10 +183,6 @@ const windRound = ({ mask, filled }: Prop, scene: Scene): Layer[] => {
 
 export const putOnScarf: PutOn = (prop, scene) => {
   const neck = findNeck(prop.mask);
-  const relief = neck && reliefOf(prop, neck);
-  const layers =
-    neck && relief
-      ? FALLS[neck.style].map((fall) => wearAsStyled(prop, relief, neck, fall, scene))
-      : windRound(prop, scene);
+  const layers = neck ? wearAsStyled(prop, neck, scene) : windRound(prop, scene);
   return { placed: layers.map((layer) => ({ depth: "outer", layer, shadow: { strength: 0.68, lift: 0.03 } })) };
 };

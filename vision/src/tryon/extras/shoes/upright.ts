@@ -39,11 +39,10 @@ export const setUpright = (
     .map((point) => dot(point, down))
     .filter((y) => y < lerp(top, toe, 0.55));
   const lip = quantile([top + 1, ...opening], 0.97);
+  // Seen from behind, the back of the heel lies above the opening.
+  const pastHeel = Math.max(top + HEEL_LENGTH * girth, quantile([top, ...opening], 0.3));
   const ankle =
-    front === "shaft"
-      ? Math.max(lerp(lip, toe, 0.15), toe - BOOT_FOOT * girth * Math.cos(slant))
-      : // Seen from behind, the back of the heel lies above the opening.
-        Math.max(top + HEEL_LENGTH * girth, quantile([top, ...opening], 0.3));
+    front === "shaft" ? Math.max(lerp(lip, toe, 0.15), toe - BOOT_FOOT * girth * Math.cos(slant)) : pastHeel;
   const throat = front === "shaft" ? ankle : clamp(lip - 0.1 * girth, ankle, ankle + THROAT * girth);
   return {
     frame: boxPatch(padBox({ left: first, top, width: last - first, height: toe - top }, 2)),

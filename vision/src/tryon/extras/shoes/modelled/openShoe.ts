@@ -27,6 +27,8 @@ const TOPLINE: Profile = [[-5, 5.6], [-1, 4.3], [4, 2.9], [11, 2.1], [14, 1.6]];
 const ANKLE_STRAP = { height: 7.2, width: 1.3 };
 /** In centimetres above the ankle: where the modelled foot starts and ends fading into the painted leg. */
 const FADE = [-1, 3] as const;
+/** The photo has highlights of its own. */
+const POLISH = 0.3;
 /** The share of its light that a sole keeps beside the foot. */
 const UNDER_FOOT = 0.62;
 const ON_FOOT = { strength: 0.4, lift: 0.008 };
@@ -48,7 +50,7 @@ const upperAt = ({ place, facing }: Spot, plan: Plan, finish: Finish): Coat => {
   const opacity = Math.max(vamp, backAt(plan, flat));
   if (!opacity) return null;
   const colour = vamp ? blendColours(plan.colours.upper, plan.vamp.colourAt(u, v), vamp ** 2) : plan.colours.upper;
-  return { colour: finish(colour, facing, plan.polish), opacity };
+  return { colour: finish(colour, facing, POLISH), opacity };
 };
 
 /** Skin is dark where it meets the footbed and between the toes, and uneven along the tendons. */

@@ -22,7 +22,6 @@ export type Plan = Build & {
   /** What holds the heel. The photo shows that too crumpled to be copied. */
   back: "none" | "strap" | "wall";
   colours: ShoeColours;
-  polish: number;
 };
 
 /** How far from heel to toe the lining shows where it bares the instep, where toes end with it, and where no toe cap is left. */
@@ -38,8 +37,6 @@ const RAISED = { platform: 2.2, share: 0.12 };
 const PIPING = 2;
 /** A foot is seen much foreshortened, so its colours are mixed over this share of its length each way. */
 const SMEAR = 0.006;
-/** The photo has highlights of its own. */
-const POLISH = 0.3;
 
 /** Null for a clog or a slipper, which shows too little of the foot to need it modelled. */
 export const planOf = (shoe: Pictured, cut: Cut): Plan | null => {
@@ -82,6 +79,5 @@ export const planOf = (shoe: Pictured, cut: Cut): Plan | null => {
     vamp: isPump ? vamp : tidyStraps(vamp, showsHeel, colours.upper),
     back: isPump ? "wall" : isBackless && !isRaised ? "none" : "strap",
     colours,
-    polish: POLISH,
   };
 };
