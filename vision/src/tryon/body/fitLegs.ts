@@ -92,6 +92,24 @@ const search = (start: Guess, costOf: (guess: Guess) => number): Guess => {
   return best;
 };
 
+/** How far one edge of a fitted leg has to move out to lie on bare skin or tights, where those show. */
+const gapsToEdge = (
+  way: number,
+  rows: OutlineRow[],
+  { own, twin, cling }: Record<"own" | "twin", Section[]> & { cling: number },
+  unit: number,
+): Profile => {
+  const readings = rows.map(({ edges }, at): Reading => {
+    const gapTo = (edge: Edge, leg = own): number => Math.abs(missOf(edge, leg[at], unit));
+    const [edge] = edges.filter((each) => each.way === way && !each.mayGoOn).sort((a, b) => gapTo(a) - gapTo(b));
+    const weight = edge && own[at].t < 1 && gapTo(edge) <= gapTo(edge, twin) ? bell(gapTo(edge), 0, SNAP * unit) : 0;
+    if (weight < UNSEEN.weight) return UNSEEN;
+    const trust = { skin: 1, shoes: 0, bottom: cling * smoothStep(...BUNCHED, own[at].t) }[edge.covering];
+    return { value: trust * missOf(edge, own[at], unit), weight };
+  });
+  return [[0, 0], ...fitReadings(readings, 2, 0).map((miss, at) => [own[at].t, miss] as const)];
+};
+
 /** Moves and fills out a `sketch` of the legs until it agrees with the photo, as far as that shows them. */
 export const fitLegs = ({ parts, unit }: Pick<Framed, "parts" | "unit">, sketch: Sides<Limb>): Sides<Limb> => {
   const [top, bottom] = [0.18, 0.96].map((t) => Math.max(...SIDES.map((side) => pathAt(sketch[side].axis, t).y)));
@@ -130,19 +148,7 @@ export const fitLegs = ({ parts, unit }: Pick<Framed, "parts" | "unit">, sketch:
 
   return bothSides((side) => {
     const [own, twin] = [side, otherSide(side)].map((each) => legOf(guess, each).sections);
-    // Each edge is then laid onto bare skin or tights, where those show.
-    const [left, right] = [-1, 1].map((way): Profile => {
-      const readings = rows.map(({ edges }, at): Reading => {
-        const gapTo = (edge: Edge, leg = own): number => Math.abs(missOf(edge, leg[at], unit));
-        const [edge] = edges.filter((each) => each.way === way && !each.mayGoOn).sort((a, b) => gapTo(a) - gapTo(b));
-        const weight =
-          edge && own[at].t < 1 && gapTo(edge) <= gapTo(edge, twin) ? bell(gapTo(edge), 0, SNAP * unit) : 0;
-        if (weight < UNSEEN.weight) return UNSEEN;
-        const trust = { skin: 1, shoes: 0, bottom: cling * smoothStep(...BUNCHED, own[at].t) }[edge.covering];
-        return { value: trust * missOf(edge, own[at], unit), weight };
-      });
-      return [[0, 0], ...fitReadings(readings, 2, 0).map((miss, at) => [own[at].t, miss] as const)];
-    });
+    const [left, right] = [-1, 1].map((way) => gapsToEdge(way, rows, { own, twin, cling }, unit));
     const radii = evenly(sketch[side].radii.length, (t, at) => {
       const [radius, toEdges] = [sketch[side].radii[at], (profileAt(right, t) + profileAt(left, t)) / 2];
       return Math.max(radius * seriesAt(girthsOf(guess), t) + toEdges, (1 - SLIMMING.seen) * radius);
