@@ -38,7 +38,7 @@ const lightAt = (u: number, v: number): number => {
   return streaks * lerp(...LIGHT, smoothStep(-0.5, 0.6, v)) * (1 + sheen - parting - rounding);
 };
 
-/** Draws the hair that a hood or collar hid, round the skull and behind the neck. It is as long as that in sight on each side. */
+/** Draws the hair that a high collar hid, round the skull and behind the neck. It is as long as that in sight on each side. */
 export const drawBackOfHead = (onto: Raster, { view, hair, whole, cover, hub, unit }: Bust): void => {
   // Lower down, the old clothes show through the hair.
   const clean = maskFrom(hair, (index, _, y) => (y < hub.y + NAPE.to * unit ? hair.data[index] : 0));

@@ -23,6 +23,7 @@ const POSE = {
   ear: pair(122, 178, 64),
   mouth: pair(142, 158, 85),
   shoulder: pair(85, 215, 160),
+  elbow: pair(75, 225, 230),
   wrist: pair(70, 230, 290),
   knuckle: pair(70, 230, 299),
 };
@@ -86,24 +87,24 @@ test("a hank that hangs by a thread under the old collar is combed out", () => {
 });
 
 test("a scarf stays on if it hides the mouth, without the coat around it", () => {
-  const keptOf = (scarfTop) => {
+  const keptFrom = (scarfTop) => {
     const bust = bustOf(["top", 70, 115, 230, 300], FACE, ["neckwear", 118, scarfTop, 182, 170]);
     const cloth = maskFrom(SIZE, (index) => bust.parts.top.data[index] + bust.parts.neckwear.data[index]);
-    const { head } = settleHeadwear(cloth, bust);
+    const head = settleHeadwear(cloth, bust);
     return [sampleMask(head, 150, 165), sampleMask(head, 110, 120)];
   };
-  expect(keptOf(80)).toEqual([1, 0]);
-  expect(keptOf(100)).toEqual([0, 0]);
+  expect(keptFrom(80)).toEqual([1, 0]);
+  expect(keptFrom(100)).toEqual([0, 0]);
 });
 
 test("a wide hat that was partly read as cloth stays whole below the eyes", () => {
   const bust = bustOf(["top", 90, 10, 210, 75], ["head", 110, 10, 190, 50], FACE);
-  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 100, 70)).toBe(1);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 100, 70)).toBe(1);
 });
 
 test("a collar that rises past the eyes comes off whole", () => {
   const bust = bustOf(["top", 170, 45, 220, 300], ["hair", 118, 20, 182, 70], FACE);
-  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 200, 52)).toBe(0);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 200, 52)).toBe(0);
 });
 
 test("a slouchy hat keeps its top, though a scarf reaches round the mouth", () => {
@@ -114,7 +115,7 @@ test("a slouchy hat keeps its top, though a scarf reaches round the mouth", () =
     ["hair", 120, 26, 180, 60],
     FACE,
   );
-  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 150, 5)).toBe(1);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 150, 5)).toBe(1);
 });
 
 test("braids that were half read as a scarf stay whole on a top of another colour", () => {
@@ -128,17 +129,16 @@ test("braids that were half read as a scarf stay whole on a top of another colou
 
 test("a hood stays whole over a hat, from which it could not be parted", () => {
   const bust = bustOf(["top", 95, 5, 205, 300], ["head", 120, 20, 180, 45], FACE);
-  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 105, 40)).toBe(1);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 105, 40)).toBe(1);
 });
 
 test("a hood whose top was read as a hat stays round the cheeks", () => {
   const bust = bustOf(["top", 95, 5, 205, 300], ["head", 95, 20, 205, 75], FACE);
-  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 112, 90)).toBe(1);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 112, 90)).toBe(1);
 });
 
-test("a hood that shows a fringe comes off, and the hair under it is drawn in that colour", () => {
+test("hair that old cloth hid round the skull is drawn in the colour of that in sight", () => {
   const bust = bustOf(["top", 95, 0, 205, 300], FACE, ["hair", 122, 34, 178, 50]);
-  expect(sampleMask(settleHeadwear(bust.parts.top, bust).head, 150, 20)).toBe(0);
   const hidden = drawHiddenHair(bust.photo, bust, bust.parts);
   const [red, , blue] = colourAt(hidden, { x: 140 - hidden.left, y: 22 - hidden.top });
   expect(blue / red).toBeCloseTo(50 / 120, 1);
@@ -147,8 +147,45 @@ test("a hood that shows a fringe comes off, and the hair under it is drawn in th
 
 test.each(["neckwear", "top"])("a snug headscarf that shows hair stays, when read as %s", (part) => {
   const bust = bustOf([part, 110, 30, 190, 130], FACE, ["hair", 122, 15, 178, 50]);
-  const { head } = settleHeadwear(bust.parts[part], bust);
+  const head = settleHeadwear(bust.parts[part], bust);
   expect([sampleMask(head, 115, 45), sampleMask(head, 150, 120)]).toEqual([1, 1]);
+});
+
+const keptOf = (bust, part) => {
+  const head = settleHeadwear(bust.parts[part], bust);
+  return { crown: sampleMask(head, 150, 20), cheek: sampleMask(head, 115, 80), neck: sampleMask(head, 150, 124) };
+};
+const ALL_ROUND = { crown: 1, cheek: 1, neck: 1 };
+
+test.each([
+  ["top", 75],
+  ["dress", 95],
+  ["outer", 75],
+])("a loose veil that shows a fringe stays over head and neck, when read as %s", (part, left) => {
+  expect(keptOf(bustOf([part, left, 0, 300 - left, 300], FACE, ["hair", 122, 34, 178, 50]), part)).toEqual(ALL_ROUND);
+});
+
+test("a headscarf of the dress's cloth stays on someone who holds a phone up", () => {
+  const pose = { ...POSE, wrist: { ...POSE.wrist, right: { x: 215, y: 95 } } };
+  expect(keptOf({ ...bustOf(["dress", 95, 0, 205, 300], FACE), pose }, "dress")).toEqual(ALL_ROUND);
+});
+
+test("a scarf that lies far back on the head stays, though it gapes under the chin", () => {
+  const bust = bustOf(["neckwear", 95, 30, 205, 300], FACE, ["skin", 145, 102, 155, 120], ["hair", 122, 15, 178, 50]);
+  expect(keptOf(bust, "neckwear")).toMatchObject({ cheek: 1, neck: 1 });
+});
+
+test.each([
+  ["top", 108],
+  ["neckwear", 75],
+])("the neck stays covered where the lower part of a hijab was read as %s", (part, from) => {
+  const bust = bustOf(["head", 100, 0, 200, from], [part, 100, from, 200, 300], FACE);
+  expect(keptOf(bust, part)).toEqual(ALL_ROUND);
+});
+
+test("a crack in the reading of a long headscarf is closed", () => {
+  const bust = bustOf(["head", 95, 0, 205, 220], FACE, ["top", 95, 170, 205, 175]);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 150, 172)).toBe(1);
 });
 
 test("a roll neck of the hair's colour is combed off the throat on a slight doubt, but not beside it", () => {

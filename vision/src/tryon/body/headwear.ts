@@ -1,15 +1,14 @@
-import { march, marchTo } from "../../geometry/path";
+import { march, marchTo, nearestOnSegment } from "../../geometry/path";
 import { between, bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
 import { evenly, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
 import { middleOf, widthOf } from "../../geometry/strip";
-import { type Area, emptyArea, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
-import { grow } from "../../image/distance";
-import { above, areaOf, boundsOf, isInside } from "../../image/mask";
+import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
+import { grow, shrink } from "../../image/distance";
+import { areaOf, boundsOf, isInside } from "../../image/mask";
 import { keepRegions, type Region } from "../../image/regions";
 import { shareOf } from "../../image/shapes";
 import type { Subject } from "./figure";
-import { cheeksOf } from "./jaw";
 
 /** In square units: less cloth above the eyes is no hood. */
 const LEAST = 0.003;
@@ -17,10 +16,10 @@ const LEAST = 0.003;
 const REACH = 0.5;
 /** In pixels: the doubtful rim of a fur hat. */
 const BLURRED = 6;
-/** How likely it has to be to count as hair in a hood. */
-const SURELY = 0.8;
-/** In square units. Whoever shows less hair above the eyes may have covered it on purpose. */
-const FRINGE = 0.008;
+/** In units from the middle of the face: how far out a veil hangs. */
+const VEIL = 0.33;
+/** In units from an arm's bones. */
+const SLEEVE = 0.18;
 /** Cloth on the head is a headscarf if even this share of it was read as one. */
 const SCARF_SHARE = 0.25;
 /** In units: how deep under the chin a wrap stays, and how far to each side. */
@@ -34,7 +33,7 @@ const extentFrom = (point: Point, side: Side, { parts, unit }: Subject): number 
   march(point, { x: outward(side), y: 0 }, REACH * unit, isInside(parts.whole));
 
 const isClosed = (cloth: Area, { jaw: { chin }, unit }: Subject): boolean =>
-  isInside(cloth)(chin.x, chin.y + (UNDER_CHIN * unit) / 2);
+  [0.5, 1].some((depth) => isInside(cloth)(chin.x, chin.y + depth * UNDER_CHIN * unit));
 
 /** Cloth round the face, cut round under the chin. */
 const hoodOf = (cloth: Area, person: Subject): Area => {
@@ -56,7 +55,7 @@ const hoodOf = (cloth: Area, person: Subject): Area => {
     return smoothStep(1, -1, Math.abs(x - eyes.x) - edge);
   });
   // A raised cuff or the far side of a collar would hang there on its own.
-  const loose = keepRegions(round, ({ box }) => box.top > chin.y);
+  const loose = keepRegions(round, ({ box }, touching) => box.top > chin.y && !touching, grow(person.parts.head, 2));
   return without(round, grow(loose, 2));
 };
 
@@ -73,10 +72,15 @@ const wrapOf = (cloth: Area, person: Subject): Area => {
 };
 
 /** The cloth above the eyes. A collar can rise that far too, but it lies on no hat and does not reach over the skull. */
-const overSkull = (cloth: Area, { parts, pose, jaw, unit }: Subject): Area => {
+const overSkull = (cloth: Area, { parts, pose, unit }: Subject): Area => {
   const eyes = middleOf(pose.eye);
-  const areArmsDown = SIDES.every((side) => pose.wrist[side].y > jaw.chin.y);
-  const high = where(cloth, (x, y) => Number(areArmsDown && y < eyes.y && distance({ x, y }, eyes) < REACH * unit));
+  const isSleeve = (point: Point): boolean =>
+    [pose.shoulder, pose.wrist].some((joint) =>
+      SIDES.some((side) => nearestOnSegment(point, pose.elbow[side], joint[side]).gap < SLEEVE * unit),
+    );
+  const high = where(rowsOf(cloth, 0, eyes.y), (x, y) =>
+    Number(distance({ x, y }, eyes) < REACH * unit && !isSleeve({ x, y })),
+  );
   const over = keepRegions(unionOf(high, parts.head), ({ box }) => box.left < eyes.x && box.left + box.width > eyes.x);
   return within(high, grow(over, 2));
 };
@@ -93,26 +97,25 @@ const isWrapped = (cloth: Area, person: Subject): boolean => {
   return isClosed(scarf, person) && [0, 1, 1.5].every((up) => sidesIn(scarf, between(mouth, eyes, up), REACH * unit));
 };
 
-/** The dark inside of a hood passes for hair, so only what is sure and lies on the skull counts. */
-const hairInHood = (person: Subject): Area => {
-  const { parts, pose, unit } = person;
-  const [ears, skull] = [middleOf(pose.ear), widthOf(cheeksOf(person))];
-  const sure = keepRegions(above(unionOf(parts.hair, parts.skin), SURELY), ({ area }) => area > LEAST * unit ** 2);
-  return where(within(parts.hair, grow(sure, 1)), (x, y) =>
-    smoothStep(1.1 * skull, skull, Math.hypot(x - ears.x, Math.min(0, y - ears.y))),
-  );
+/** Whether headwear runs down both cheeks, alone or into a scarf. Then the cloth on the neck is part of it. */
+const isVeiled = ({ parts, pose, jaw, unit }: Subject): boolean => {
+  const [eyes, veil] = [middleOf(pose.eye), unionOf(parts.head, parts.neckwear)];
+  const frames = (area: Area, down: number): boolean => sidesIn(area, between(eyes, jaw.chin, down), VEIL * unit) === 2;
+  return frames(parts.head, 1) || (frames(parts.head, 0) && evenly(6, (down) => frames(veil, down)).every(Boolean));
 };
 
 /**
- * Settles cloth that was read as clothes but lies on the head. A hat stays. A hood is taken off where hair shows in it;
- * else it stays all round the face, as a scarf always does. So does whatever hides the mouth.
+ * The head covering, with the cloth that was read as clothes but lies on the head. A hood cannot be told from a loose
+ * veil, so both stay all round the face. So does whatever hides the mouth.
  */
-export const settleHeadwear = (cloth: Area, person: Subject): Record<"head" | "hair", Area> => {
+export const settleHeadwear = (cloth: Area, person: Subject): Area => {
   const { parts, pose, jaw, unit } = person;
   const [eyes, mouth] = [pose.eye, pose.mouth].map(middleOf);
-  const keeping = (kept: Area) => ({ head: unionOf(parts.head, kept), hair: parts.hair });
+  const cracks = within(cloth, shrink(grow(parts.head, BLURRED), BLURRED + 1));
+  const keeping = (kept: Area): Area => unionOf(parts.head, kept, without(cracks, kept));
   const lowerLip = between(mouth, jaw.chin, MUFFLED);
-  if (isInside(cloth)(lowerLip.x, lowerLip.y) || isWrapped(cloth, person)) return keeping(wrapOf(cloth, person));
+  if (isInside(cloth)(lowerLip.x, lowerLip.y) || isWrapped(cloth, person) || isVeiled(person))
+    return keeping(wrapOf(cloth, person));
 
   const [onTop, covering] = [overSkull(cloth, person), unionOf(cloth, parts.head)];
   const endsHigh = ({ box }: Region, marked: number): boolean => marked > 0 && box.top + box.height < jaw.chin.y;
@@ -126,8 +129,5 @@ export const settleHeadwear = (cloth: Area, person: Subject): Record<"head" | "h
   const flaps = isScarf ? covering : without(covering, parts.neckwear);
   const framesFace = sidesIn(covering, eyes, reach) === 2 && sidesIn(flaps, mouth, reach) > Number(hasHat || isScarf);
   if (!isCovered || !framesFace) return keeping(unionOf(onTop, within(cloth, grow(hat, BLURRED))));
-
-  if (isScarf) return keeping(wrapOf(cloth, person));
-  if (hasHat || areaOf(firm(rowsOf(parts.hair, 0, eyes.y))) < FRINGE * unit ** 2) return keeping(hoodOf(cloth, person));
-  return { head: emptyArea(cloth), hair: hairInHood(person) };
+  return keeping((isScarf ? wrapOf : hoodOf)(cloth, person));
 };

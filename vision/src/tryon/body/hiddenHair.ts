@@ -28,7 +28,7 @@ const drawEnds = (layer: Layer, { view, hair, cover, hub, unit }: Bust): void =>
   growStrands(layer, { picture: view, hair, zoom: 1 }, { fallFrom, curlAt, hasRoom: () => true });
 };
 
-/** The hair that an old hood, collar, scarf or shoulder hid, which is uncovered there instead of the wall. */
+/** The hair that an old collar, scarf or shoulder hid, which is uncovered there instead of the wall. */
 export const drawHiddenHair = (
   photo: Raster,
   figure: Pick<Figure, "pose" | "jaw" | "unit">,

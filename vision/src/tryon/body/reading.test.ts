@@ -21,6 +21,7 @@ const personOf = (boxes, ankle = pair(85, 115, 360)) => {
     ear: pair(88, 112, 42),
     shoulder: pair(68, 132, 90),
     hip: pair(85, 115, 190),
+    elbow: pair(64, 136, 140),
     wrist: pair(60, 140, 190),
     knee: pair(85, 115, 275),
     ankle,
@@ -79,7 +80,7 @@ test("sunglasses on the chest go with the old top, and cloth on the head stays a
   expect(sampleMask(head, 100, 15)).toBe(1);
 });
 
-test("a hood comes off a head of hair, while a scarf stays all round the face", () => {
+test("a hood or a scarf stays all round the face, whether or not hair shows", () => {
   const around = [
     [78, 10, 122, 18],
     [78, 18, 86, 70],
@@ -90,7 +91,7 @@ test("a hood comes off a head of hair, while a scarf stays all round the face", 
     return [sampleMask(head, 100, 14), sampleMask(head, 82, 55)];
   };
   const hair = [[86, 18, 114, 32]];
-  expect(headIn("outer", { hair })).toEqual([0, 0]);
+  expect(headIn("outer", { hair })).toEqual([1, 1]);
   expect(headIn("outer")).toEqual([1, 1]);
   expect(headIn("neckwear", { hair })).toEqual([1, 1]);
 });

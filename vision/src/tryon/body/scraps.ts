@@ -78,7 +78,7 @@ export const sweepScraps = (view: Raster, person: Subject, skinTone: Rgb): BodyP
   const odd = without(offColour, parts.arms);
 
   const hungGlasses = piecesOf(parts.glasses, ({ box }) => box.top > chin);
-  const { head, hair } = settleHeadwear(unionOf(clothes, parts.bag), person);
+  const [head, hair] = [settleHeadwear(unionOf(clothes, parts.bag), person), parts.hair];
   const unexplained = where(odd, (x, y) => Number(y < chin || !isShade(colourAt(view, { x, y }))));
   const collarRims = without(findCollarRims(unexplained, clothes, person), grow(head, 3 * TOUCHING));
   // The shade inside a collar, or the tip of a scarf, passes for a tuft of hair.
