@@ -11,6 +11,7 @@ import { mendFootwear } from "../extras/shoes/mend/footwear";
 import { type Body, packBody } from "./body";
 import { guessPhysique, type Physique } from "./brawn";
 import { findPeople } from "./bystanders";
+import { findCompanions, withoutCompanions } from "./companions";
 import { paintOutPerson } from "./emptyView";
 import { type Framed, framePerson } from "./frame";
 import { combHair } from "./hair";
@@ -53,16 +54,18 @@ const readBody = (view: Raster, framed: Framed, { wholeHands, sun, brawn, hairin
 };
 
 const describeBody = async (models: Models, photo: Raster, person: Person): Promise<Body> => {
-  const framed = withWholePhone(framePerson(person, photo));
-  const { crop } = framed;
-  const view = await resizeRaster(cropRaster(photo, crop), framed.size);
+  const found = withWholePhone(framePerson(person, photo));
+  const { crop, size } = found;
+  const view = await resizeRaster(cropRaster(photo, crop), size);
+  const people = await findPeople(models, view);
+  const companions = findCompanions(people, found);
+  const framed = withoutCompanions(found, companions);
   const body = readBody(view, framed, {
     wholeHands: await judgeHands(models, view, framed),
     sun: await judgeSun(models, view),
     ...(await guessPhysique(models, view, framed)),
   });
-  const people = await findPeople(models, view);
-  const { emptyView, leftovers } = await paintOutPerson(view, { ...framed, parts: body.parts }, people);
+  const { emptyView, leftovers } = await paintOutPerson(view, { ...framed, parts: body.parts }, people, companions);
   paintOver(layerAt(wholeOf(emptyView), emptyView), drawHiddenHair(view, body.figure, body.parts));
   return {
     crop: {

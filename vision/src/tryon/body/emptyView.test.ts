@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { noise } from "../../geometry/noise";
 import { mean } from "../../geometry/scalar";
-import { unionOf } from "../../image/area";
+import { unionOf, without } from "../../image/area";
 import { grow } from "../../image/distance";
 import { areaOf, createMask, maskFrom } from "../../image/mask";
 import { createRaster } from "../../image/raster";
@@ -26,7 +26,7 @@ const BAG = block(270, 190, 350, 270);
 const PERSON = unionOf(block(210, 0, 270, 480), BAG);
 const [WALL, DARK] = [200, 60];
 
-const emptied = async (greyAt, others = NONE) => {
+const emptied = async (greyAt, others = NONE, companions = NONE) => {
   const view = createRaster(SIZE);
   const greys = maskFrom(SIZE, (index, x, y) => (PERSON.data[index] ? 0 : greyAt(index, x, y)));
   greys.data.forEach((grey, index) => view.data.set([grey, grey, grey, 255], index * 4));
@@ -41,7 +41,7 @@ const emptied = async (greyAt, others = NONE) => {
     dress: NONE,
   };
   const framed = { pose: POSE, unit: 160, parts, missed: NONE };
-  const { emptyView, leftovers } = await paintOutPerson(view, framed, { main: PERSON, others });
+  const { emptyView, leftovers } = await paintOutPerson(view, framed, { main: PERSON, others }, companions);
   return {
     leftovers,
     changed: maskFrom(SIZE, (index) => Number(Math.abs(emptyView.data[index * 4] - view.data[index * 4]) > 3)),
@@ -62,6 +62,12 @@ test("a companion who is hardly hidden keeps even the foot that lies against the
   const companion = unionOf(block(70, 40, 180, 380), block(180, 350, 210, 380));
   const { greysIn } = await emptied(onWall(companion), companion);
   expect(new Set(greysIn(block(70, 350, 200, 380)))).toEqual(new Set([DARK]));
+});
+
+test("a companion stays, however much of them a bag hid", async () => {
+  const friend = block(295, 120, 335, 350);
+  const { greysIn } = await emptied(onWall(friend), friend, without(friend, BAG));
+  expect(new Set(greysIn(without(friend, grow(BAG, FRINGE.faded))))).toEqual(new Set([DARK]));
 });
 
 test("half a word on a plain wall goes, and all that changed is uncovered with the person", async () => {

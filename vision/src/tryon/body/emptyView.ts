@@ -60,6 +60,7 @@ export const paintOutPerson = async (
   view: Raster,
   framed: Framed,
   people: People,
+  companions: Area,
 ): Promise<Pick<Body, "emptyView" | "leftovers">> => {
   const { parts, pose, unit } = framed;
   const cells = { width: Math.floor(view.width / CELL), height: Math.floor(view.height / CELL) };
@@ -69,21 +70,24 @@ export const paintOutPerson = async (
 
   const [person, kept] = [possibly(parts.whole), coarse(unionOf(parts.hair, parts.head, parts.shoes))];
   const [figure, seen] = [grow(coarse(person), 1), chanceOfShowing(kept, coarse(parts.skin), framed)];
+  const friends = coarse(companions);
   // Nobody stands behind the person at the height of their soles, but their shadow can pass for someone.
   const [main, others] = [people.main, people.others].map((mask) =>
-    where(coarse(mask), (_x, y) => Number(y * CELL < middleOf(pose.ankle).y)),
+    where(without(coarse(mask), friends), (_x, y) => Number(y * CELL < middleOf(pose.ankle).y)),
   );
   const { leaving, staying } = sortBystanders({ main, others }, figure, within(figure, seen));
-  const crowd = grow(staying, 1);
+  const crowd = grow(unionOf(staying, friends), 1);
   const leftovers = unionOf(without(await findLeftovers(view, framed), fine(crowd)), fine(leaving));
 
   const hole = shrink(grow(unionOf(person, leftovers), FRINGE.tinted + CRANNY), CRANNY);
   const apart = keepRegions(staying, (_, touching) => touching === 0, grow(figure, 1));
   const neighbours = keepRegions(apart, (_, near) => near > 0, grow(leaving, NEIGHBOUR));
-  const { doubt, ...emptyView } = paintBehind(view, hole, fine(neighbours));
+  const { doubt, ...emptyView } = paintBehind(view, hole, unionOf(fine(neighbours), companions));
   const [toKept, striking] = [distanceOutside(kept).data, where(crowd, () => TWIN)];
   const worth = maskFrom(cells, (index) =>
-    toKept[index] * CELL < SPARED * unit ? WORTH.spared : lerp(WORTH.street, WORTH.bystander, crowd.data[index]),
+    toKept[index] * CELL < SPARED * unit || friends.data[index] > 0
+      ? WORTH.spared
+      : lerp(WORTH.street, WORTH.bystander, crowd.data[index]),
   );
   const covered = await coverSmears(emptyView, { hole: coarse(hole), doubt: coarse(doubt), seen, worth, striking });
   return { emptyView, leftovers: unionOf(leftovers, fine(covered)) };
