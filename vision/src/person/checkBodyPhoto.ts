@@ -1,4 +1,4 @@
-import { type Size, wholeOf } from "../geometry/box";
+import { type Box, type Size, wholeOf } from "../geometry/box";
 import { between, distance, SIDES } from "../geometry/point";
 import { areaOf, cropMask } from "../image/mask";
 import { Refusal } from "../refusal";
@@ -19,6 +19,11 @@ const SEATED = [
   { kneeDrop: 0.75, thighLift: 45 },
 ];
 
+/** No train reaches this far below the ankles. */
+const TRAIN = 2;
+/** The visibility of a joint that the pose model made up. */
+const UNSEEN = 0.05;
+
 const trunkLength = ({ shoulder, hip }: Pose): number =>
   distance(between(shoulder.left, shoulder.right), between(hip.left, hip.right));
 
@@ -28,8 +33,14 @@ const isHeadless = ({ top, outer, dress, bottom }: Parts): boolean => {
   return [top, outer, dress, bottom].some((cloth) => areaOf(cropMask(cloth, firstRow)) > 0.1 * top.width);
 };
 
-const isCutOff = ({ pose, parts }: Person, photo: Size): boolean =>
+/** It squeezes one into the chest of a portrait too. */
+const isLegless = (pose: Pose, figure: Box): boolean =>
+  SIDES.every((side) => pose.ankle[side].visibility < UNSEEN) &&
+  SIDES.some((side) => figure.top + figure.height > pose.ankle[side].y + TRAIN * trunkLength(pose));
+
+const isCutOff = ({ pose, parts, box }: Person, photo: Size): boolean =>
   isHeadless(parts) ||
+  isLegless(pose, box) ||
   Math.min(pose.ankle.left.y, pose.ankle.right.y) > photo.height ||
   Math.min(pose.eye.left.y, pose.eye.right.y) < 0 ||
   pose.shoulder.left.x < 0 ||

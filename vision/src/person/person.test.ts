@@ -93,6 +93,15 @@ describe("checkBodyPhoto", () => {
     expect(() => checkBodyPhoto({ ...person, pose: seated }, photo)).toThrow("personSeated");
   });
 
+  test("refuses a portrait into whose chest a whole pose was squeezed", () => {
+    const squeeze = ({ x, y }) => ({ x, y: (y + 3 * middle("shoulder").y) / 4, visibility: 0 });
+    const [hip, knee, ankle] = [pose.hip, pose.knee, pose.ankle].map(({ left, right }) => ({
+      left: squeeze(left),
+      right: squeeze(right),
+    }));
+    expect(() => checkBodyPhoto({ ...person, pose: { ...pose, hip, knee, ankle } }, photo)).toThrow("personCutOff");
+  });
+
   test("accepts toes that touch the edge", async () => {
     const tight = band(0, middle("toe").y);
     const found = await findPerson(models, tight);
