@@ -2,7 +2,7 @@ import { march, marchTo, nearestOnSegment } from "../../geometry/path";
 import { between, bothSides, distance, outward, type Point, type Side, SIDES } from "../../geometry/point";
 import { evenly, mean, smoothStep } from "../../geometry/scalar";
 import { seriesAt } from "../../geometry/series";
-import { middleOf, widthOf } from "../../geometry/strip";
+import { middleOf } from "../../geometry/strip";
 import { type Area, firm, rowsOf, unionOf, where, within, without } from "../../image/area";
 import { grow, shrink } from "../../image/distance";
 import { areaOf, boundsOf, isInside } from "../../image/mask";
