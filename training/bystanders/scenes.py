@@ -25,7 +25,7 @@ from person.labels import BACKGROUND
 from person.scene import PORTRAITS, read_scene
 
 FOLDER = WORK / "bystanders"
-# As in vision/src/tryon/body/bystanders.ts.
+# As in vision/src/tryon/body/background/bystanders.ts.
 COLUMNS, ROWS = 20, 30
 WIDTH, HEIGHT = COLUMNS * PATCH, ROWS * PATCH
 ANSWERS = (FINER * COLUMNS, FINER * ROWS)

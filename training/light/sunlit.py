@@ -10,7 +10,7 @@ from common.images import read_rgb
 from common.probe import write_probe
 from common.splits import street_photos
 
-# As in vision/src/tryon/body/sunlit.ts.
+# As in vision/src/tryon/body/light/sunlit.ts.
 SIZE = (196, 294)
 
 if __name__ == "__main__":

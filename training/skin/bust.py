@@ -7,7 +7,7 @@ from common.paint import blur
 from skin.align import aligned
 from skin.photos import EARS, NOSE, SHOULDERS, WRISTS, Photo
 
-# As BUST in vision/src/tryon/body/bust.ts, in units from the middle of the shoulders.
+# As BUST in vision/src/tryon/body/skin/bust.ts, in units from the middle of the shoulders.
 HALF_WIDTH, TOP, BOTTOM, JOINT = 0.5, -0.19, 0.31, 0.32
 EAR_HEIGHT, PIXELS_PER_UNIT = 0.4, 160
 # The rows that hold the face, above the bust itself.

@@ -9,7 +9,7 @@ import numpy as np
 from common.paint import blur
 from skin.sculpt import cone, melt, normals_at, openness_at, trace
 
-# As HAND in vision/src/tryon/body/skinShapes.ts.
+# As HAND in vision/src/tryon/body/skin/skinShapes.ts.
 WIDTH, HEIGHT, WRIST, PIXELS_PER_CM = 68, 132, (38, 24), 6.4
 # In pixels: the ends of a pocket's mouth, as there, and how far its middle sags.
 POCKET, POCKET_SAG = ((13, 52), (61, 69)), 4

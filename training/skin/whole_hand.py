@@ -10,7 +10,7 @@ from common.paint import blur
 from common.probe import write_probe
 from skin.photos import Photo, posed_photos
 
-# As in vision/src/tryon/body/wholeHands.ts.
+# As in vision/src/tryon/body/arms/wholeHands.ts.
 SIDE, WRIST_ROW, PIXELS_PER_UNIT, BACKDROP = 112, 32, 200, (40, 80, 160)
 # Each view, by whether the hand is whole. A bare forearm is no sign of that, so whole hands also get cuffs and pockets.
 VIEWS = {True: ["", "", "cuff", "cuff", "pocket", "pocket"], False: ["", "", ""]}

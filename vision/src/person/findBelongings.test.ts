@@ -7,7 +7,7 @@ import { alphaOf, createMask, isInside, reframeMask } from "../image/mask";
 import { toRaster, toSharp } from "../image/raster";
 import { MODELS_DIR } from "../models/download";
 import { loadModels } from "../models/runtime";
-import { findLeftovers } from "../tryon/body/leftovers";
+import { findLeftovers } from "../tryon/body/background/leftovers";
 import { findBelongings } from "./findBelongings";
 import { armsOf, figureOf, parseParts } from "./parseParts";
 

@@ -11,17 +11,17 @@ import type { Shadow } from "./draw/shadow";
 import type { Depth, Extras } from "./extras/extras";
 import { closeHand, fingersPast } from "./extras/hands/closeHand";
 import type { Scene } from "./scene";
-import { stackArm } from "./wearer/arms";
+import { stackArm } from "./wearer/arms/arms";
+import type { Cuff } from "./wearer/arms/realArm";
 import { uncover } from "./wearer/backdrop";
 import { type Bared, bareSkin, offBareSkin } from "./wearer/bareSkin";
-import { shadeOn } from "./wearer/hairShade";
-import { headMask, liftHead } from "./wearer/head";
-import { lapelShade } from "./wearer/lapelShade";
-import { keepCarriedBags, keepHeldBags } from "./wearer/ownClothes";
-import { keepOwnLower, withinOwnOutline } from "./wearer/ownLower";
-import { keepOwnShoes } from "./wearer/ownShoes";
-import { keepOwnUpper } from "./wearer/ownUpper";
-import type { Cuff } from "./wearer/realArm";
+import { shadeOn } from "./wearer/head/hairShade";
+import { headMask, liftHead } from "./wearer/head/head";
+import { lapelShade } from "./wearer/head/lapelShade";
+import { keepCarriedBags, keepHeldBags } from "./wearer/kept/ownClothes";
+import { keepOwnLower, withinOwnOutline } from "./wearer/kept/ownLower";
+import { keepOwnUpper } from "./wearer/kept/ownUpper";
+import { keepOwnShoes } from "./wearer/legs/ownShoes";
 
 const SHADOWS = {
   cloth: { strength: 0.55, lift: 0.028, flare: 2 },

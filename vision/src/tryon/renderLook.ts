@@ -12,9 +12,9 @@ import { putOnExtras } from "./extras/putOnExtras";
 import { hasNewShoes } from "./extras/shoes/wearable";
 import { paintLook } from "./paintLook";
 import { type Scene, setStage, type Stage } from "./scene";
-import { inNewShoes } from "./wearer/newFooting";
-import { withKneesApart } from "./wearer/partKnees";
-import { withHandsInPockets } from "./wearer/pockets";
+import { withHandsInPockets } from "./wearer/arms/pockets";
+import { inNewShoes } from "./wearer/legs/newFooting";
+import { withKneesApart } from "./wearer/legs/partKnees";
 
 const THUMBNAIL_HEIGHT = 600;
 

@@ -5,8 +5,8 @@ import type { Footwear } from "../extras/shoes/mend/footwear";
 import { type ByteMask, fromBytes, pack, toBytes, unpack } from "../packing";
 import type { Figure } from "./figure";
 import type { BodyParts } from "./frame";
-import type { Lighting } from "./lighting";
-import type { SkinTextures } from "./skinTextures";
+import type { Lighting } from "./light/lighting";
+import type { SkinTextures } from "./skin/skinTextures";
 
 /** All that is worked out once for a body photo. */
 export type Body = {

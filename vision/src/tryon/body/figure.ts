@@ -16,7 +16,7 @@ import { middleOf, type Span, spanAt, type Strip } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
 import type { Physique } from "./brawn";
 import type { Framed } from "./frame";
-import type { Jaw } from "./jaw";
+import type { Jaw } from "./head/jaw";
 
 /** What a figure is measured from. */
 export type Subject = Framed & Pick<Figure, "brawn" | "jaw">;

@@ -4,10 +4,10 @@ import { clamp, evenly, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt } from "../../geometry/series";
 import { middleOf, smoothStrip, type Span, spanAt, type Strip, widthOf } from "../../geometry/strip";
 import type { Pose } from "../../person/person";
+import { measureArms } from "./arms/measureArm";
 import { type Figure, legShareAt, type Levels, type Limb, type Subject } from "./figure";
 import { heftOf, spreadShoulders } from "./heft";
-import { measureArms } from "./measureArm";
-import { measureLegs } from "./measureLeg";
+import { measureLegs } from "./legs/measureLeg";
 import { measureNeck, measureShoulderTip, unpadShoulders } from "./shoulders";
 import { measureTrunk } from "./trunk";
 

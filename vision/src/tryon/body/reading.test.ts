@@ -2,8 +2,8 @@ import { expect, test } from "vitest";
 import { areaOf, maskFrom, sampleMask } from "../../image/mask";
 import { createRaster } from "../../image/raster";
 import { PARTS } from "../../person/person";
-import { settleAnkles } from "./ankles";
-import { posedJaw } from "./jaw";
+import { posedJaw } from "./head/jaw";
+import { settleAnkles } from "./legs/ankles";
 import { sweepScraps } from "./scraps";
 
 const SIZE = { width: 200, height: 400 };

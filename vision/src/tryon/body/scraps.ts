@@ -8,11 +8,11 @@ import { colourAt, type Raster, type Rgb } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
 import { nearerLeg, type Subject } from "./figure";
 import type { BodyParts } from "./frame";
-import { settleHeadwear } from "./headwear";
-import { belowJawOf, outsideJawOf } from "./jaw";
-import { findSheerTights } from "./sheerTights";
-import { findShoeBits } from "./shoeBits";
-import { passesFor } from "./skinTone";
+import { settleHeadwear } from "./head/headwear";
+import { belowJawOf, outsideJawOf } from "./head/jaw";
+import { findSheerTights } from "./legs/sheerTights";
+import { findShoeBits } from "./legs/shoeBits";
+import { passesFor } from "./skin/skinTone";
 
 /** In pixels: a scrap's soft rim, and how near the clothes it has to be to touch them. */
 const [RIM, TOUCHING] = [2, 4];

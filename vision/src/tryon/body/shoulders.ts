@@ -19,7 +19,7 @@ import { isInside, sampleMask } from "../../image/mask";
 import type { Pose } from "../../person/person";
 import type { Figure, Subject } from "./figure";
 import type { Framed } from "./frame";
-import { belowJawOf, cheeksOf, middleOfHead } from "./jaw";
+import { belowJawOf, cheeksOf, middleOfHead } from "./head/jaw";
 
 /** On a middling build, as the body and as the width of the face have it. */
 const NECK_RADIUS = { inUnits: 0.104, inFaces: 0.39 };

@@ -6,7 +6,7 @@ import { joinEdges, middleOf, type Strip, widthOf } from "../../geometry/strip";
 import { isInside } from "../../image/mask";
 import type { Levels, Subject } from "./figure";
 import type { Framed } from "./frame";
-import { calfFullness } from "./measureLeg";
+import { calfFullness } from "./legs/measureLeg";
 
 const ROWS = 40;
 /** In units: how far the old clothes are taken to stand off the body. */

@@ -9,7 +9,7 @@ import type { Fit } from "./fit";
 import { addBulk } from "./hang";
 import { hemRange } from "./hem";
 import { drapeSkirt } from "./skirt";
-import { drapeTrousers } from "./trousers";
+import { drapeTrousers } from "./trousers/trousers";
 import { drapeUpper } from "./upper";
 
 export type Worn = Draped & { id: string; category: Category };

@@ -6,7 +6,7 @@ import type { Pin } from "../../geometry/warp";
 import type { Panel } from "../draw/panel";
 import type { Armholes } from "./armholes";
 import { coveredBy } from "./flat";
-import { offEdge } from "./opening";
+import { offEdge } from "./neck/opening";
 import type { Fitting, Tailored } from "./tailor";
 
 // A pin runs from a point of the figure to the point of the sticker that is worn there.

@@ -13,8 +13,8 @@ import {
   type Strip,
   widthOf,
 } from "../../geometry/strip";
-import { ARM_LENGTH } from "../body/armPose";
-import { type ArmPart, armParts, fannedUntil } from "../body/armShape";
+import { ARM_LENGTH } from "../body/arms/armPose";
+import { type ArmPart, armParts, fannedUntil } from "../body/arms/armShape";
 import type { ClothPanel, Form } from "./draped";
 import { sleeveFolds } from "./folds";
 import { elbowLift, hangSleeve, type SleeveSetting, TO_ARMPIT } from "./sleeveTube";

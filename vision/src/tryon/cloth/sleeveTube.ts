@@ -6,7 +6,7 @@ import { bothSides, direction, otherSide, outward, type Side, type Sides, step }
 import { bell, clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { type Profile, profileAt, seriesAt, smoothSeries } from "../../geometry/series";
 import { middleOf, outwardShare, patchOf, spanOf, widthOf } from "../../geometry/strip";
-import { acrossChest, type Armhole } from "../body/armShape";
+import { acrossChest, type Armhole } from "../body/arms/armShape";
 import { type Limb, limbSpanAt } from "../body/figure";
 import type { Texture } from "../draw/panel";
 import type { Clothing } from "./clothing";

@@ -4,8 +4,8 @@ import { bell, clamp, lerp, mean, smoothStep } from "../../geometry/scalar";
 import { heightAbove, middleOf, type Span, spanAt, spanDistance, upFrom, widthOf } from "../../geometry/strip";
 import type { Figure } from "../body/figure";
 import type { Clothing } from "./clothing";
-import type { Neckline } from "./neckline";
-import type { Opening } from "./opening";
+import type { Neckline } from "./neck/neckline";
+import type { Opening } from "./neck/opening";
 
 /** A piece above its armpits, and what it is put on. */
 export type Fitting = {

@@ -5,8 +5,8 @@ import { heightAbove, middleOf, type Patch, spanDistance, tabulate } from "../..
 import { warpThrough } from "../../geometry/warp";
 import type { Panel } from "../draw/panel";
 import { traceArmholes } from "./armholes";
-import type { Finish } from "./neckline";
-import { curveOf } from "./opening";
+import type { Finish } from "./neck/neckline";
+import { curveOf } from "./neck/opening";
 import { armholePins, chestPins, neckPins, seamPins } from "./pins";
 import { type Fitting, tailor, type Tailored } from "./tailor";
 

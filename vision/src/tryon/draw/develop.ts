@@ -2,7 +2,7 @@ import { speckle } from "../../geometry/noise";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { chromaOf } from "../../image/colour";
 import { luminance } from "../../image/raster";
-import type { Lighting } from "../body/lighting";
+import type { Lighting } from "../body/light/lighting";
 import type { Scene } from "../scene";
 import type { Layer } from "./layer";
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { evenly } from "../../geometry/scalar";
-import type { Lighting } from "../body/lighting";
+import type { Lighting } from "../body/light/lighting";
 import type { Scene } from "../scene";
 import { develop } from "./develop";
 import type { Layer } from "./layer";

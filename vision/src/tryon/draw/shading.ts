@@ -3,7 +3,7 @@ import { direction, distance, type Point, scale, subtract } from "../../geometry
 import { clamp, lerp, smoothStep } from "../../geometry/scalar";
 import { blur } from "../../image/blur";
 import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
-import type { Lighting } from "../body/lighting";
+import type { Lighting } from "../body/light/lighting";
 
 /** The share of the light that comes from all around, under a clouded sky and in hard light. */
 const AMBIENT = { soft: 0.48, hard: 0.34 };

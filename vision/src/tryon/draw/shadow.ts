@@ -2,7 +2,7 @@ import { clipBox, padBox } from "../../geometry/box";
 import { clamp, evenly, lerp, smoothStep } from "../../geometry/scalar";
 import { blur, boxBlur } from "../../image/blur";
 import { createMask, type Mask, maskFrom, sampleMask } from "../../image/mask";
-import type { Lighting } from "../body/lighting";
+import type { Lighting } from "../body/light/lighting";
 import type { Scene } from "../scene";
 import type { Layer } from "./layer";
 import { towardSun } from "./shading";

@@ -5,7 +5,7 @@ import { distanceOutside, grow, nearnessTo } from "../../image/distance";
 import { resizeMask, sampleMask } from "../../image/mask";
 import { resizeRaster } from "../../image/raster";
 import { keepRegions } from "../../image/regions";
-import { FRINGE } from "../body/emptyView";
+import { FRINGE } from "../body/background/emptyView";
 import type { Layer } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";

@@ -3,18 +3,18 @@ import { bothSides, type Point, type Sides } from "../../geometry/point";
 import { lerp, smoothStep } from "../../geometry/scalar";
 import { middleOf, spanAt, widthOf } from "../../geometry/strip";
 import { type Area, firm, rowsOf, unionOf, where, without } from "../../image/area";
-import { realChestShare } from "../body/bust";
-import { bareTrunk } from "../body/skinShapes";
-import { HEM_SHADOW } from "../body/skinTextures";
+import { realChestShare } from "../body/skin/bust";
+import { bareTrunk } from "../body/skin/skinShapes";
+import { HEM_SHADOW } from "../body/skin/skinTextures";
 import type { Stacked } from "../draw/compose";
 import { fadeLayer, type Layer, mergeLayers, opacityAt, opacityOf } from "../draw/layer";
 import { lift } from "../draw/lift";
 import type { Scene } from "../scene";
-import { type ArmSkin, armSkin } from "./armSkin";
-import { joinNeck } from "./joinNeck";
-import { legSkin } from "./legSkin";
+import { type ArmSkin, armSkin } from "./arms/armSkin";
+import type { Cuff } from "./arms/realArm";
+import { joinNeck } from "./head/joinNeck";
+import { legSkin } from "./legs/legSkin";
 import { findOldHems, UNDERLAP } from "./oldHems";
-import type { Cuff } from "./realArm";
 import { paintSwatch } from "./swatch";
 
 /** What the new clothes leave bare: arms past their cuffs, legs below a height, and a band of midriff. */

@@ -6,7 +6,7 @@ import { type Area, where } from "../../image/area";
 import { nearnessTo } from "../../image/distance";
 import { isInside, sampleMask } from "../../image/mask";
 import { type Limb, placeOn } from "../body/figure";
-import { HEM_SHADOW } from "../body/skinTextures";
+import { HEM_SHADOW } from "../body/skin/skinTextures";
 import { fadeLayer, type Layer } from "../draw/layer";
 import type { Scene } from "../scene";
 

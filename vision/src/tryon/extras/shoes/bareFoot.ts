@@ -3,7 +3,7 @@ import { evenly, lerp, offCentre, smoothStep } from "../../../geometry/scalar";
 import type { Patch } from "../../../geometry/strip";
 import { meanColour } from "../../../image/colour";
 import type { Rgb } from "../../../image/raster";
-import { LEG_REACH } from "../../body/skinShapes";
+import { LEG_REACH } from "../../body/skin/skinShapes";
 import type { Solid } from "../../draw/solid";
 import type { Scene } from "../../scene";
 import { flat } from "../prop";

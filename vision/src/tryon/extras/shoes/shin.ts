@@ -5,7 +5,7 @@ import { arch, clamp, lerp, smoothStep } from "../../../geometry/scalar";
 import { seriesAt } from "../../../geometry/series";
 import type { Span } from "../../../geometry/strip";
 import { nearerLeg } from "../../body/figure";
-import { LEG_REACH } from "../../body/skinShapes";
+import { LEG_REACH } from "../../body/skin/skinShapes";
 import { fadeLayer, type Layer } from "../../draw/layer";
 import { drawPanel, type Panel } from "../../draw/panel";
 import type { Shadow } from "../../draw/shadow";

@@ -2,7 +2,7 @@ import { pathAt } from "../../../../geometry/path";
 import { SIDES } from "../../../../geometry/point";
 import { evenly, lerp, mean, offCentre, quantile } from "../../../../geometry/scalar";
 import { middleOf, spanAt, widthOf } from "../../../../geometry/strip";
-import { isSkinOrShoe } from "../../../body/ankles";
+import { isSkinOrShoe } from "../../../body/legs/ankles";
 import type { Wearer } from "./collars";
 
 /** Shins that both show from above this share of the leg each lead to a foot. */
