@@ -57,6 +57,14 @@ describe("a hem's shadow", () => {
     expect(steepest(levels.slice(26))).toBeLessThan(4);
   });
 
+  it("is warm on the palest skin", () => {
+    const leg = sheet(800, 232);
+    leg.data.forEach((_, at) => (leg.data[at] += at % 4 ? 0 : 12));
+    castShadow(leg, sheet(590, 0), { strength: 0.55, lift: 0.028 }, sceneWith(1));
+    const [red, green] = leg.data.subarray((595 * 200 + 100) * 4);
+    expect(red - green).toBeGreaterThan(22);
+  });
+
   it("has a sharp edge in the sun, and still deepens toward the hem", () => {
     expect(belowHem(1)[1]).toBeLessThan(belowHem(1)[22] - 25);
     expect(steepest(belowHem(1).slice(8))).toBeGreaterThan(2 * steepest(belowHem(0).slice(8)));

@@ -23,8 +23,8 @@ const DARKNESS = { crevice: 0.85, near: 0.85, sky: 0.45, sun: 0.66, most: 1.3 };
 /** In lifts: how far below a layer it hides the sun, and the last of the sky. */
 const REACH = { sun: 1.8, sky: 4.4 };
 
-/** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour by up to these levels. */
-const BOUNCE = { light: 0.42, tint: 38 };
+/** Light bounces about in a shadow, which makes it this much lighter on white, and richer in colour: by so many `times` its own tint, up to these levels. */
+const BOUNCE = { light: 0.42, times: 2.5, tint: 30 };
 
 const coarseOpacity = (layer: Layer, cell: number, margin: number, below: number): Mask => {
   const mask = createMask({
@@ -88,7 +88,7 @@ export const castShadow = (
       const dark = rowStrength * sampleMask(shadow, (x + 0.5 - fallen.left) / cell, (y + 0.5 - fallen.top) / cell);
       const green = data[at + 1];
       for (let channel = at; channel < at + 3; channel++) {
-        const tint = clamp(data[channel] - green, -BOUNCE.tint, BOUNCE.tint);
+        const tint = clamp(BOUNCE.times * (data[channel] - green), -BOUNCE.tint, BOUNCE.tint);
         data[channel] *= 1 - dark * (1 - (BOUNCE.light * data[channel] + tint) / 255);
       }
     }

@@ -7,7 +7,7 @@ import { luminance, type Raster, type Rgb } from "../../../image/raster";
 export type SkinResponse = Record<"shade" | "highlight", Rgb>;
 
 /** Light scatters under the skin and comes back red, so red changes least. */
-export const USUAL_RESPONSE: SkinResponse = { shade: [0.96, 1.17, 1.28], highlight: [0.8, 0.96, 1.03] };
+export const USUAL_RESPONSE: SkinResponse = { shade: [0.96, 1.17, 1.28], highlight: [0.76, 0.82, 0.85] };
 /** Ranks in a face's brightness. */
 const MIDDLE = [0.45, 0.75] as const;
 /** The mean of 128 faces: by how much the log of each colour differs there from the middle. */
@@ -15,13 +15,10 @@ const USUAL_FACE = {
   shade: { ranks: [0.1, 0.35], change: [-0.255, -0.335, -0.363] },
   highlight: { ranks: [0.88, 0.99], change: [0.146, 0.228, 0.269] },
 } as const;
-/** The share of a face's unusual hue and contrast that a real arm has too, and the most that is taken over. */
-const [HUE, CONTRAST] = [
-  { share: 0.6, most: 0.11 },
-  { share: 0.55, range: [0.7, 1.18] },
-] as const;
+/** The share of a face's unusual hue that a real arm has too, and the most that is taken over. */
+const HUE = { share: 0.6, most: 0.09 };
 
-/** How this skin takes the light in this photo: matt or gleaming, and with red, brown or grey shade. */
+/** How this skin takes the light in this photo: with red, brown or grey shade. How deep that is follows from the light. */
 export const readSkinResponse = (photo: Raster, onFace: number[]): SkinResponse => {
   if (!onFace.length) return USUAL_RESPONSE;
   const middle = colourBetween(photo, onFace, ...MIDDLE);
@@ -31,9 +28,9 @@ export const readSkinResponse = (photo: Raster, onFace: number[]): SkinResponse 
       (level, channel) => (logLevel(level) - logLevel(middle[channel]) - change[channel]) / change[1],
     ) as Rgb;
     const overall = luminance(...excess);
-    const contrast = clamp(1 + CONTRAST.share * overall, ...CONTRAST.range);
+
     return USUAL_RESPONSE[end].map(
-      (power, channel) => contrast * power + clamp(HUE.share * (excess[channel] - overall), -HUE.most, HUE.most),
+      (power, channel) => power + clamp(HUE.share * (excess[channel] - overall), -HUE.most, HUE.most),
     ) as Rgb;
   };
   return { shade: powersIn("shade"), highlight: powersIn("highlight") };
