@@ -140,6 +140,11 @@ it("a low bucket hat with a straight hem keeps its brim when it is filed as a ca
   expect(look.placed.map(({ depth }) => depth)).toContain("behind");
 });
 
+it("a peaked cap that is filed as a hat gets no brim behind", async () => {
+  const look = await wear(extra("hat", [300, 140, '<path d="M0 0H200V100L300 125V140H0z"/>']));
+  expect(look.placed.map(({ depth }) => depth)).toEqual(["head", "head"]);
+});
+
 it("a bobble stays as wide as it is in its photo", async () => {
   const look = await wear(extra("beanie", BOBBLED));
   const [knit, bobble] = redAndBlue(look).map((pixels) => boundsOf(pixels));

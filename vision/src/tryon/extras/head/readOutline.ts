@@ -17,6 +17,8 @@ const DIP = { straight: 0.04, round: 0.065, flaps: -0.25 };
 const CROWN = { slim: 0.73, stout: 0.82, whole: 0.9 };
 /** As shares of its width: the narrowest top that is no point or bobble, and the most room behind a side-on cap's crown. */
 const [BLUNT, BEHIND_CAP] = [0.36, 0.11];
+/** With less room than this behind the crown, what sticks out in front is a visor. */
+const FLUSH = 0.025;
 /** The share of a hat that its mirror image covers, when nothing sticks out on one side, and when all of it lies within its brim. */
 const [EVEN, OVAL] = [0.92, 0.965];
 /** How much an outline must speak for a brim, by a slim crown, a round hem and a low whole. */
@@ -53,14 +55,15 @@ const plainToSee = ({ aspect, dip, top, crown, behind, isLopsided }: Outline, { 
 
 /** The form of the kind that it is filed as, unless that takes a brim or a visor of which there is no sign. */
 const asFiled = (
-  { aspect, dip, top, crown, isLopsided }: Outline,
+  { aspect, dip, top, crown, behind, isLopsided }: Outline,
   { kind, view, symmetry }: HatPhoto,
 ): HatForm | null => {
   const isRound = dip > DIP.round;
   if (kind === "beanie") return view === "above" && isRound ? "beret" : "beanie";
   if (kind === "hat") {
     if (isRound && crown > CROWN.whole) return symmetry > OVAL && aspect < ASPECT.brimmed ? "brimmed" : null;
-    return dip > DIP.straight || (crown < CROWN.stout && aspect < ASPECT.flared) ? "brimmed" : "dome";
+    const isFlared = crown < CROWN.stout && aspect < ASPECT.flared && behind > FLUSH;
+    return dip > DIP.straight || isFlared ? "brimmed" : "dome";
   }
   if (top < BLUNT && aspect > ASPECT.brimmed) return "beanie";
   if (isLopsided || (isRound && aspect < ASPECT.brimmed && crown > CROWN.stout)) return "capFromAside";
