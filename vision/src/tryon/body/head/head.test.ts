@@ -107,6 +107,11 @@ test("a collar that rises past the eyes comes off whole", () => {
   expect(sampleMask(settleHeadwear(bust.parts.top, bust), 200, 52)).toBe(0);
 });
 
+test("something held up well beside the face is no headscarf", () => {
+  const bust = bustOf(["top", 70, 110, 230, 300], ["top", 60, 30, 85, 130], ["hair", 120, 25, 180, 50], FACE);
+  expect(sampleMask(settleHeadwear(bust.parts.top, bust), 75, 45)).toBe(0);
+});
+
 test("a slouchy hat keeps its top, though a scarf reaches round the mouth", () => {
   const bust = bustOf(
     ["top", 90, 78, 210, 300],

@@ -93,8 +93,10 @@ const sidesIn = (area: Area, from: Point, reach: number): number =>
 const isWrapped = (cloth: Area, person: Subject): boolean => {
   const { parts, pose, unit } = person;
   const [eyes, mouth] = [pose.eye, pose.mouth].map(middleOf);
-  const scarf = mean(SIDES.map((side) => extentFrom(mouth, side, person))) < WRAP * unit ? cloth : parts.neckwear;
-  return isClosed(scarf, person) && [0, 1, 1.5].every((up) => sidesIn(scarf, between(mouth, eyes, up), REACH * unit));
+  const runsUp = (scarf: Area, reach: number): boolean =>
+    isClosed(scarf, person) && [0, 1, 1.5].every((up) => sidesIn(scarf, between(mouth, eyes, up), reach * unit));
+  const isSnug = mean(SIDES.map((side) => extentFrom(mouth, side, person))) < WRAP * unit;
+  return runsUp(parts.neckwear, REACH) || (isSnug && runsUp(cloth, WRAP));
 };
 
 /** Whether headwear runs down both cheeks, alone or into a scarf. Then the cloth on the neck is part of it. */
