@@ -4,8 +4,8 @@ import { unionOf, without } from "../../image/area";
 import { createMask, inverseOf, type Mask, maskFrom, mirrorMask, reframeMask, resizeMask } from "../../image/mask";
 import { type Raster, resizeRaster, toRaster, toSharp } from "../../image/raster";
 import type { Models } from "../../models/runtime";
-import { anyOf, parseParts } from "../../person/parseParts";
-import { type Part, type Parts, PARTS } from "../../person/person";
+import { anyOf, parseParts, partsBy } from "../../person/parseParts";
+import type { Part, Parts } from "../../person/person";
 import { fitWithin, type Photo, viewOf } from "../photo";
 import { type Cut, segment, USUAL_SCRUTINY } from "../segment";
 
@@ -19,9 +19,6 @@ const CLOSE_UP = { patches: 900, say: 0.6 };
 /** However sure the cutout head is, it may be wrong this often. */
 const LEAST_DOUBT = 0.04;
 const BARE: Part[] = ["background", "hair", "skin"];
-
-const eachPart = (make: (part: Part) => Mask): Parts =>
-  Object.fromEntries(PARTS.map((part) => [part, make(part)])) as Parts;
 
 /** What is transparent would else count as black, like many clothes. */
 const viewOnWhite = async (photo: Photo, box: Box): Promise<Raster> =>
@@ -40,7 +37,7 @@ const withSecondOpinion = (parts: Parts, { garment, cover }: Cut): Parts => {
   const odds = cloth.map((share) => (share + LEAST_DOUBT) / (1 - share + LEAST_DOUBT));
   const bareWeights = odds.map((ratio, index) => 1 / (bare[index] + ratio * (1 - bare[index])));
   const clothWeights = odds.map((ratio, index) => ratio * bareWeights[index]);
-  return eachPart((part) => {
+  return partsBy((part) => {
     const weights = BARE.includes(part) ? bareWeights : clothWeights;
     return { ...parts[part], data: parts[part].data.map((share, index) => share * weights[index]) };
   });
@@ -55,7 +52,7 @@ export const closerSight = async (models: Models, photo: Photo, first: Sight, bo
     const now = mirrorMask(mirrored);
     return maskFrom(now, (index) => lerp(before[index], now.data[index], CLOSE_UP.say));
   };
-  const parts = eachPart((part) => merge(first.parts[part], second.parts[part]));
+  const parts = partsBy((part) => merge(first.parts[part], second.parts[part]));
   return {
     box,
     view: await resizeRaster(view, second.armShare),
@@ -73,5 +70,5 @@ export const dressedIn = (sight: Sight, garment: Part, cloth: Mask): Sight => {
     background: inverseOf(unionOf(hair, skin, cloth)),
     [garment]: without(cloth, unionOf(hair, skin)),
   };
-  return { ...sight, parts: eachPart((part) => known[part] ?? createMask(cloth)) };
+  return { ...sight, parts: partsBy((part) => known[part] ?? createMask(cloth)) };
 };

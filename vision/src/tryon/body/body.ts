@@ -4,7 +4,7 @@ import type { Raster } from "../../image/raster";
 import type { Footwear } from "../extras/shoes/mend/footwear";
 import { type ByteMask, fromBytes, pack, toBytes, unpack } from "../packing";
 import type { Figure } from "./figure";
-import type { BodyParts } from "./frame";
+import { type BodyParts, mapParts, type PartName } from "./frame";
 import type { Lighting } from "./light/lighting";
 import type { SkinTextures } from "./skin/skinTextures";
 
@@ -24,11 +24,7 @@ export type Body = {
   emptyView: Raster;
 };
 
-type PartName = keyof BodyParts;
 type StoredBody = Omit<Body, "parts" | "leftovers"> & { parts: Record<PartName, ByteMask>; leftovers: ByteMask };
-
-const mapParts = <From, To>(parts: Record<PartName, From>, convert: (part: From) => To): Record<PartName, To> =>
-  Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, convert(part)])) as Record<PartName, To>;
 
 export const packBody = (body: Body): Uint8Array =>
   pack({ ...body, parts: mapParts(body.parts, toBytes), leftovers: toBytes(body.leftovers) });

@@ -21,6 +21,11 @@ const SHOULDER_WIDTH = 0.64;
 /** `arms` is the skin of arms and hands, and `whole` all of the person. */
 export type BodyParts = Record<Exclude<Part, "background"> | "arms" | "whole", Area>;
 
+export type PartName = keyof BodyParts;
+
+export const mapParts = <From, To>(parts: Record<PartName, From>, convert: (part: From) => To): Record<PartName, To> =>
+  Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, convert(part)])) as Record<PartName, To>;
+
 /** A person in the pixels of a standard look, which shows the `crop` of their photo. */
 export type Framed = { crop: Box; size: Size; pose: Pose; unit: number; parts: BodyParts; missed: Area };
 

@@ -3,7 +3,7 @@ import { unionOf, where, without } from "../../../image/area";
 import { grow, shrink } from "../../../image/distance";
 import { keepRegions } from "../../../image/regions";
 import { chinOf } from "../figure";
-import type { Framed } from "../frame";
+import { type Framed, mapParts } from "../frame";
 
 /** In units: half the widest hole in a phone, and how far under the chin the shoulders start. */
 const [HOLE, NECK] = [0.12, 0.06];
@@ -37,7 +37,7 @@ export const withWholePhone = (person: Framed): Framed => {
   const held = where(without(parts.whole, grow(unionOf(head, worn), 2)), (_x, y) => Number(y < shoulders));
   const inHand = keepRegions(held, ({ area }, onArm) => onArm > area / 2, parts.arms);
   const solid = without(shrink(grow(inHand, HOLE * unit), HOLE * unit), head);
-  const rest = Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, without(part, solid)]));
+  const rest = mapParts(parts, (part) => without(part, solid));
   const [arms, skin, whole] = [parts.arms, parts.skin, parts.whole].map((part) => unionOf(part, without(solid, part)));
-  return { ...person, parts: { ...parts, ...rest, arms, skin, whole } };
+  return { ...person, parts: { ...rest, arms, skin, whole } };
 };

@@ -4,7 +4,7 @@ import { evenly, lerp, mean, median } from "../../../geometry/scalar";
 import { middleOf } from "../../../geometry/strip";
 import { type Area, emptyArea, unionOf, where, without } from "../../../image/area";
 import { above, boundsOf, type Mask, resizeMask, sampleMask } from "../../../image/mask";
-import type { Framed } from "../frame";
+import { type Framed, mapParts } from "../frame";
 import type { People } from "./bystanders";
 
 /** In units: how far aside from the person's own a second head is looked for, in which steps, and the least of it that counts. */
@@ -72,6 +72,6 @@ export const findCompanions = ({ main, others }: People, person: Framed): Area =
 /** The reading takes much of a companion for the person's own clothes, hair and shoes. */
 export const withoutCompanions = (person: Framed, companions: Area): Framed => {
   if (!boundsOf(companions)) return person;
-  const parts = Object.entries(person.parts).map(([name, part]) => [name, without(part, companions)]);
-  return { ...person, parts: Object.fromEntries(parts), missed: without(person.missed, companions) };
+  const parts = mapParts(person.parts, (part) => without(part, companions));
+  return { ...person, parts, missed: without(person.missed, companions) };
 };

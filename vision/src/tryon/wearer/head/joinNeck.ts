@@ -48,8 +48,9 @@ export const joinNeck = (trunk: Layer, { real, skin, hems }: Seen, scene: Scene)
     const point = { x: box.left + column * CELL, y: box.top + row * CELL };
     const [index, pixel] = [point.y * skin.width + point.x, scale(point, zoom)];
     if (skin.data[index] < 0.9 || opacityAt(painted, pixel) < 1) return 0;
-    const isFace = belowJaw(point) < 0;
-    if (isFace ? belowJaw(point) < -JAW_RIM || hems.clearance(index, TINTED) < 1 : real.data[index] < 0.3) return 0;
+    const pastJaw = belowJaw(point);
+    const isFace = pastJaw < 0;
+    if (isFace ? pastJaw < -JAW_RIM || hems.clearance(index, TINTED) < 1 : real.data[index] < 0.3) return 0;
     const { light, hue } = compare(painted, scene, pixel);
     const gain = isFace ? clamp(underJaw * light, ...GAIN.jaw) : clamp(light, ...GAIN.neck);
     paintPixel(gains, cell, hue, 1, EVEN * gain);
